@@ -1,0 +1,22 @@
+import { convertToInstant } from './event-timing';
+import type { EventTiming, Instant } from './time';
+
+export const REMINDER_CHOICES = [0, 5, 15, 30, 60, 1440] as const;
+
+export type ReminderMinutes = (typeof REMINDER_CHOICES)[number];
+
+/** The mechanism that delivers a saved event's reminder. `none`: no reminder is set, or its time has passed. */
+export type ReminderChannel = 'notification' | 'calendar-alarm' | 'none';
+
+const ALL_DAY_ANCHOR_TIME = '09:00';
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** An all-day reminder counts back from 09:00 in `deviceTimeZone` on the first day. */
+export function getReminderTime(
+  { allDay, start }: EventTiming,
+  reminderMinutes: ReminderMinutes,
+  deviceTimeZone: string,
+): Instant {
+  const anchor = allDay ? convertToInstant(`${start}T${ALL_DAY_ANCHOR_TIME}`, deviceTimeZone) : start;
+  return new Date(Date.parse(anchor) - reminderMinutes * MILLISECONDS_PER_MINUTE).toISOString();
+}

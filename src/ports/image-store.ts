@@ -1,0 +1,20 @@
+import type { ImageSize } from '../domain/scan';
+
+/** Paths are relative to the document directory. */
+export interface StoredImage {
+  imagePath: string;
+  thumbnailPath: string;
+  imageSize: ImageSize;
+}
+
+export type SaveImageResult = { status: 'saved'; image: StoredImage } | { status: 'undecodable' };
+
+export interface ImageStore {
+  /** Stores an upright, downscaled copy of `sourceUri` without metadata, and a thumbnail. Rejects on a write failure. */
+  saveImage: (scanId: string, sourceUri: string) => Promise<SaveImageResult>;
+  resolveImageUri: (path: string) => string;
+  /** Deletes the image and thumbnail of `scanId`. Resolves when they are already missing. */
+  deleteImage: (scanId: string) => Promise<void>;
+  /** Lists the id of each scan that has at least one stored file. */
+  listScanIds: () => Promise<string[]>;
+}

@@ -1,0 +1,22 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ScanInput } from '../services/scans/scan-service';
+
+// React Navigation requires an implicit index signature, which an interface lacks.
+// eslint-disable-next-line @typescript-eslint/consistent-type-definitions
+export type RouteParameters = {
+  Home: undefined;
+  CaptureSource: undefined;
+  VoiceCapture: undefined;
+  TextEntry: { initialText: string } | undefined;
+  /** Imports new inputs, or resumes a stored scan. `queuedScanIds` are the scans to open after this one. */
+  Processing: { inputs: ScanInput[] } | { scanId: string; queuedScanIds?: string[] };
+  /** Shows the unsaved drafts of `scanId`, or only `draftId`, which may be a saved event. */
+  Review: { scanId: string; draftId?: string; queuedScanIds?: string[] };
+  ScanDetail: { scanId: string };
+  ImageViewer: { scanId: string };
+  EventDetail: { draftId: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RouteParameters> = NativeStackScreenProps<RouteParameters, RouteName>;

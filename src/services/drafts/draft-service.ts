@@ -1,0 +1,17 @@
+import type { EventContent, EventDraft } from '../../domain/event-draft';
+
+/** Operations on drafts that involve no calendar call. They apply in call order and reject on a storage failure. */
+export interface DraftService {
+  /** Resolves to `null` for a missing or deleted draft. */
+  getDraft: (draftId: string) => Promise<EventDraft | null>;
+  /** Appends an untitled draft that starts at the next full hour and uses the default settings. */
+  createBlankDraft: (scanId: string) => Promise<EventDraft>;
+  /** Persists `applyDraftChanges` for each draft, in one transaction. */
+  updateDrafts: (draftIds: string[], changes: Partial<EventContent>) => Promise<void>;
+  /** Clears `unsavedEdits` of a saved event. */
+  discardUnsavedEdits: (draftId: string) => Promise<void>;
+  /** Marks unsaved drafts as deleted. */
+  removeDrafts: (draftIds: string[]) => Promise<void>;
+  /** Reverses `removeDrafts`. */
+  restoreDrafts: (draftIds: string[]) => Promise<void>;
+}

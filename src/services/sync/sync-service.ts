@@ -1,0 +1,67 @@
+import type { EventDraft } from '../../domain/event-draft';
+import type { DeviceCalendar } from '../../ports/calendar';
+import type { PermissionState } from '../../ports/permission';
+
+/** A precondition that stops a save before any change. */
+export type SaveBlocker =
+  | { status: 'permission-denied' }
+  /** Several calendars are writable and `Settings.defaultCalendarId` names none. Store one, then save again. */
+  | { status: 'calendar-required'; calendars: DeviceCalendar[] };
+
+export type SaveResult =
+  | { status: 'saved'; isReminderPast: boolean }
+  | { status: 'invalid' }
+  /** The operation was rolled back, and the draft keeps its values. */
+  | { status: 'failed' }
+  | SaveBlocker;
+
+export interface SaveAllReport {
+  status: 'completed';
+  savedCount: number;
+  failedCount: number;
+  invalidCount: number;
+  /** Drafts that were skipped because the calendar already holds them. */
+  duplicateCount: number;
+  pastReminderCount: number;
+}
+
+export type SaveAllResult = SaveAllReport | SaveBlocker;
+
+export type DeleteResult = { status: 'deleted' } | { status: 'permission-denied' } | { status: 'failed' };
+
+export interface CalendarAccess {
+  permission: PermissionState;
+  /** Writable calendars, the system default first. Empty without permission. */
+  calendars: DeviceCalendar[];
+  /** Destination of a draft whose `calendarId` is `null`; `null` while it is undecided. */
+  defaultCalendarId: string | null;
+}
+
+export type DraftConflict =
+  /** The calendar holds an entry with the same title and start. */
+  | { kind: 'duplicate' }
+  /** A saved event of an earlier scan has the same title and day, at another time. */
+  | { kind: 'rescheduled'; existingEvent: EventDraft }
+  | { kind: 'overlap'; entryTitle: string };
+
+/** Operations that keep the database, the device calendar and the reminders consistent. They run one at a time. */
+export interface SyncService {
+  /** Never prompts. */
+  getCalendarAccess: () => Promise<CalendarAccess>;
+  requestCalendarAccess: () => Promise<CalendarAccess>;
+  /** Creates a draft's entries, applies a saved event's `unsavedEdits`, or recreates a removed entry. May prompt. */
+  saveEvent: (draftId: string) => Promise<SaveResult>;
+  saveAllEvents: (
+    draftIds: string[],
+    onProgress: (completedCount: number, totalCount: number) => void,
+  ) => Promise<SaveAllResult>;
+  /** Resolves a `rescheduled` conflict: the calendar ends with one event, which has the values of `draftId`. */
+  updateExistingEvent: (draftId: string, existingDraftId: string) => Promise<SaveResult>;
+  deleteEvent: (draftId: string) => Promise<DeleteResult>;
+  /** Needs calendar permission only when the scan has saved events. */
+  deleteScan: (scanId: string) => Promise<DeleteResult>;
+  /** Maps the id of each conflicting unsaved draft to its conflict. Empty without permission; never prompts. */
+  findConflicts: (scanId: string) => Promise<Record<string, DraftConflict>>;
+  /** Replays pending operations, reads upcoming events back and recomputes reminders. */
+  reconcileEvents: () => Promise<void>;
+}
