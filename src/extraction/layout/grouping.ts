@@ -1,0 +1,83 @@
+import { type Box, getAlignmentOffset, getCenterY, getHorizontalGap } from './geometry';
+import type { LineBox } from './page';
+
+/** Distances are multiples of the text height of the smaller line. */
+const MAX_ROW_CENTER_OFFSET = 0.55;
+const MAX_PARAGRAPH_GAP = 0.8;
+const MAX_PARAGRAPH_ALIGNMENT_OFFSET = 1.5;
+const MAX_PARAGRAPH_HEIGHT_RATIO = 1.45;
+/** Bounds the paragraphs that a line is compared with, which keeps grouping linear after the sort. */
+const MAX_OPEN_PARAGRAPH_COUNT = 16;
+
+/** Groups lines that share a baseline. Rows run top to bottom, and their lines left to right. */
+export function groupRows<Line extends LineBox>(lines: readonly Line[]): Line[][] {
+  const rows: Line[][] = [];
+  let row: Line[] = [];
+  for (const line of [...lines].sort(compareCenterY)) {
+    if (!row[0] || !isSameRow(row[0], line)) rows.push((row = []));
+    row.push(line);
+  }
+  return rows.map((rowLines) => (rowLines.length > 1 ? rowLines.sort(compareLeft) : rowLines));
+}
+
+export function isSameRow(first: LineBox, second: LineBox): boolean {
+  const centerOffset = Math.abs(getCenterY(first) - getCenterY(second));
+  return centerOffset <= MAX_ROW_CENTER_OFFSET * Math.min(first.textHeight, second.textHeight);
+}
+
+/** Tells whether `lower` is directly below `upper`, aligned with it and of a similar size. */
+export function isParagraphContinuation(upper: LineBox, lower: LineBox): boolean {
+  const textHeight = Math.min(upper.textHeight, lower.textHeight);
+  return (
+    lower.top - upper.bottom <= MAX_PARAGRAPH_GAP * textHeight &&
+    getHorizontalGap(upper, lower) < 0 &&
+    lower.top > getCenterY(upper) &&
+    Math.max(upper.textHeight, lower.textHeight) <= MAX_PARAGRAPH_HEIGHT_RATIO * textHeight &&
+    getAlignmentOffset(upper, lower) <= MAX_PARAGRAPH_ALIGNMENT_OFFSET * textHeight
+  );
+}
+
+/**
+ * Chains `lines`, which must be in reading order, into vertical runs. Side-by-side paragraphs stay apart.
+ * `isContinuation` replaces the default test of whether a line continues the line above it.
+ */
+export function groupParagraphs<Line extends LineBox>(
+  lines: readonly Line[],
+  isContinuation: (upper: Line, lower: Line) => boolean = isParagraphContinuation,
+): Line[][] {
+  const paragraphs: Line[][] = [];
+  const openParagraphs: { lines: Line[]; lastLine: Line }[] = [];
+  for (const line of lines) {
+    const openIndex = openParagraphs.findIndex(({ lastLine }) => isContinuation(lastLine, line));
+    const paragraph = openParagraphs[openIndex]?.lines ?? [];
+    if (openIndex < 0) paragraphs.push(paragraph);
+    else openParagraphs.splice(openIndex, 1);
+    paragraph.push(line);
+    if (openParagraphs.unshift({ lines: paragraph, lastLine: line }) > MAX_OPEN_PARAGRAPH_COUNT) openParagraphs.pop();
+  }
+  return paragraphs;
+}
+
+/**
+ * Splits `boxes` at every vertical gutter wider than `minGutterWidth` that no box crosses, so the caller must
+ * exclude headings that span columns. Columns run left to right, and their boxes top to bottom.
+ */
+export function groupColumns<Item extends Box>(boxes: readonly Item[], minGutterWidth = 0): Item[][] {
+  const columns: Item[][] = [];
+  let column: Item[] = [];
+  let columnRight = -Infinity;
+  for (const box of [...boxes].sort(compareLeft)) {
+    if (box.left - columnRight > minGutterWidth) columns.push((column = []));
+    column.push(box);
+    columnRight = Math.max(columnRight, box.right);
+  }
+  return columns.map((columnBoxes) => columnBoxes.sort(compareCenterY));
+}
+
+function compareCenterY(first: Box, second: Box): number {
+  return first.top + first.bottom - second.top - second.bottom;
+}
+
+function compareLeft(first: Box, second: Box): number {
+  return first.left - second.left;
+}

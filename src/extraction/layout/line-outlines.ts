@@ -1,0 +1,84 @@
+import type { Frame, Point, TextBlock, TextLine } from '../../domain/source-document';
+
+/** A line as a rotated rectangle in image pixels. */
+export interface LineOutline {
+  centerX: number;
+  centerY: number;
+  length: number;
+  textHeight: number;
+  /** Direction of the baseline in radians, clockwise from the x axis. */
+  angle: number;
+}
+
+/** Metrics of the text that stands in for a line without geometry. */
+const DEFAULT_TEXT_HEIGHT = 20;
+const DEFAULT_CHARACTER_WIDTH = 10;
+const DEFAULT_LINE_GAP = 6;
+
+/** Returns one outline per line of `blocks`. A line without usable geometry is placed below its predecessor. */
+export function listLineOutlines(blocks: readonly TextBlock[]): LineOutline[] {
+  const outlines: LineOutline[] = [];
+  for (const block of blocks) {
+    block.lines.forEach((line, index) => {
+      outlines.push(
+        convertCornerPoints(line.cornerPoints) ??
+          convertFrame(line.frame) ??
+          convertFrame(sliceBlockFrame(block, index)) ??
+          createDefaultOutline(line, outlines[outlines.length - 1]),
+      );
+    });
+  }
+  return outlines;
+}
+
+function convertCornerPoints(points: Point[] = []): LineOutline | null {
+  const { 0: topLeft, 1: topRight, 2: bottomRight, 3: bottomLeft } = points;
+  if (!topLeft || !topRight || !bottomRight || !bottomLeft) return null;
+  const baselineX = (topRight.x - topLeft.x + bottomRight.x - bottomLeft.x) / 2;
+  const baselineY = (topRight.y - topLeft.y + bottomRight.y - bottomLeft.y) / 2;
+  const sideX = (bottomLeft.x - topLeft.x + bottomRight.x - topRight.x) / 2;
+  const sideY = (bottomLeft.y - topLeft.y + bottomRight.y - topRight.y) / 2;
+  const length = Math.sqrt(baselineX * baselineX + baselineY * baselineY);
+  return validateOutline({
+    centerX: (topLeft.x + topRight.x + bottomRight.x + bottomLeft.x) / 4,
+    centerY: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
+    length,
+    textHeight: (baselineX * sideY - baselineY * sideX) / length,
+    angle: Math.atan2(baselineY, baselineX),
+  });
+}
+
+function convertFrame(frame: Frame | undefined): LineOutline | null {
+  if (!frame) return null;
+  return validateOutline({
+    centerX: frame.left + frame.width / 2,
+    centerY: frame.top + frame.height / 2,
+    length: frame.width,
+    textHeight: frame.height,
+    angle: 0,
+  });
+}
+
+function validateOutline(outline: LineOutline): LineOutline | null {
+  const { centerX, centerY, length, textHeight } = outline;
+  return length > 0 && textHeight > 0 && Number.isFinite(centerX + centerY + length + textHeight) ? outline : null;
+}
+
+function sliceBlockFrame({ frame, lines }: TextBlock, index: number): Frame | undefined {
+  if (!frame) return undefined;
+  const height = frame.height / lines.length;
+  return { ...frame, top: frame.top + index * height, height };
+}
+
+function createDefaultOutline({ text }: TextLine, previous: LineOutline | undefined): LineOutline {
+  const length = Math.max(1, text.length) * DEFAULT_CHARACTER_WIDTH;
+  const left = previous ? previous.centerX - previous.length / 2 : 0;
+  const top = previous ? previous.centerY + previous.textHeight / 2 + DEFAULT_LINE_GAP : 0;
+  return {
+    centerX: left + length / 2,
+    centerY: top + DEFAULT_TEXT_HEIGHT / 2,
+    length,
+    textHeight: DEFAULT_TEXT_HEIGHT,
+    angle: 0,
+  };
+}
