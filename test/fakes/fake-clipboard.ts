@@ -1,0 +1,13 @@
+import type { Clipboard } from '../../src/ports/system';
+
+export interface ClipboardState {
+  text: string;
+}
+
+export interface FakeClipboard extends Clipboard {
+  state: ClipboardState;
+}
+
+export function createFakeClipboard(state: ClipboardState = { text: '' }): FakeClipboard {
+  return { state, readText: async () => state.text };
+}
