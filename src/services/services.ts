@@ -1,13 +1,13 @@
 import type { EventDraft } from '../domain/event-draft';
 import type { Settings } from '../domain/settings';
 import type { Adapters } from '../ports/adapters';
+import type { StorageStatus } from '../storage/prepare-database';
 import type { DraftService } from './drafts/draft-service';
 import type { ScanService } from './scans/scan-service';
 import type { SpeechService } from './speech/speech-service';
 import type { SyncService } from './sync/sync-service';
 
-/** Every status except `ready` leaves the database file unchanged. */
-export type StorageStatus = 'ready' | 'corrupt' | 'newer-version' | 'failed';
+export type { StorageStatus };
 
 export interface LifecycleService {
   /** Opens and migrates the database. Other services require the status `ready`. A repeated call retries. */

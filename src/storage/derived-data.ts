@@ -1,0 +1,42 @@
+import { deleteSearchRow, writeSearchRow } from './search/search-index';
+import type { Transaction } from './sql';
+import { deriveScanStatus, type ScanStatus } from '../domain/scan';
+
+interface StaleScan {
+  sequence: number;
+  /** `null` when the scan has been deleted. */
+  status: ScanStatus | null;
+  eventCount: number;
+  savedCount: number;
+  firstEventTitle: string | null;
+}
+
+const SELECT_STALE_SCANS = `
+  SELECT stale_scans.sequence, scans.status,
+    count(drafts.id) AS eventCount,
+    count(drafts.id) FILTER (WHERE drafts.status = 'saved') AS savedCount,
+    (SELECT title FROM drafts WHERE scan_id = scans.id AND status != 'deleted' ORDER BY sequence) AS firstEventTitle
+  FROM stale_scans
+  LEFT JOIN scans USING (sequence)
+  LEFT JOIN drafts ON drafts.scan_id = scans.id AND drafts.status != 'deleted'
+  GROUP BY stale_scans.sequence`;
+
+async function refreshScan(transaction: Transaction, scan: StaleScan): Promise<void> {
+  const { sequence, eventCount, savedCount, firstEventTitle } = scan;
+  if (scan.status === null) return deleteSearchRow(transaction, sequence);
+  const isProcessing = scan.status === 'processing' && eventCount === 0;
+  const status = isProcessing ? scan.status : deriveScanStatus(eventCount, savedCount);
+  await transaction.executeSql(
+    'UPDATE scans SET status = ?, event_count = ?, saved_count = ?, first_event_title = ? WHERE sequence = ?',
+    [status, eventCount, savedCount, firstEventTitle, sequence],
+  );
+  await writeSearchRow(transaction, sequence);
+}
+
+/** Recomputes the status, counts, first title and search row of each scan that a trigger has marked as stale. */
+export async function refreshStaleScans(transaction: Transaction): Promise<{ hasDeletedScan: boolean }> {
+  const staleScans = await transaction.queryRows<StaleScan>(SELECT_STALE_SCANS);
+  for (const scan of staleScans) await refreshScan(transaction, scan);
+  if (staleScans.length > 0) await transaction.executeSql('DELETE FROM stale_scans');
+  return { hasDeletedScan: staleScans.some((scan) => scan.status === null) };
+}

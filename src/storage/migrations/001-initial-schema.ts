@@ -1,0 +1,86 @@
+import { SYNC_SCHEMA } from '../sync/sync-schema';
+
+export const INITIAL_SCHEMA = `
+CREATE TABLE scans (
+  sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+  id TEXT NOT NULL UNIQUE,
+  source TEXT NOT NULL CHECK (source IN ('photo', 'voice', 'text')),
+  status TEXT NOT NULL CHECK (status IN ('processing', 'review', 'partial', 'saved', 'empty')),
+  is_resumable INTEGER NOT NULL DEFAULT 1,
+  event_count INTEGER NOT NULL DEFAULT 0,
+  saved_count INTEGER NOT NULL DEFAULT 0,
+  first_event_title TEXT,
+  created_at TEXT NOT NULL,
+  time_zone TEXT NOT NULL,
+  reference_time TEXT NOT NULL,
+  image_path TEXT,
+  thumbnail_path TEXT,
+  image_size TEXT,
+  raw_text TEXT NOT NULL,
+  transcript TEXT,
+  blocks TEXT NOT NULL
+) STRICT;
+
+CREATE INDEX scans_unsaved ON scans (sequence) WHERE status IN ('processing', 'review', 'partial');
+CREATE INDEX scans_processing ON scans (sequence) WHERE status = 'processing';
+
+CREATE TABLE drafts (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  scan_id TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
+  status TEXT NOT NULL CHECK (status IN ('draft', 'saved', 'deleted')),
+  title TEXT NOT NULL,
+  all_day INTEGER NOT NULL,
+  start_time TEXT NOT NULL,
+  end_time TEXT NOT NULL,
+  time_zone TEXT NOT NULL,
+  stated_time_zone TEXT,
+  recurrence TEXT,
+  location_name TEXT,
+  address TEXT,
+  notes TEXT NOT NULL,
+  person_name TEXT,
+  reminder_minutes INTEGER,
+  reminder_channel TEXT NOT NULL CHECK (reminder_channel IN ('notification', 'calendar-alarm', 'none')),
+  notification_id TEXT,
+  calendar_id TEXT,
+  calendar_event_id TEXT,
+  is_removed_from_calendar INTEGER NOT NULL,
+  saved_at TEXT,
+  unsaved_edits TEXT,
+  confidence TEXT NOT NULL,
+  evidence TEXT NOT NULL
+) STRICT;
+
+CREATE INDEX drafts_by_scan ON drafts (scan_id);
+
+CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
+
+-- The rowid of a search row is the sequence of its scan. The text is normalized before it is inserted.
+CREATE VIRTUAL TABLE search_index USING fts5 (text, tokenize = 'trigram case_sensitive 1', columnsize = 0);
+INSERT INTO search_index (search_index, rank) VALUES ('secure-delete', 1);
+
+-- Scans whose derived data must be recomputed before the open transaction commits. Empty between transactions.
+CREATE TABLE stale_scans (sequence INTEGER PRIMARY KEY) STRICT;
+
+CREATE TRIGGER scan_inserted AFTER INSERT ON scans BEGIN
+  INSERT INTO stale_scans VALUES (new.sequence) ON CONFLICT DO NOTHING;
+END;
+CREATE TRIGGER scan_updated AFTER UPDATE OF status, raw_text ON scans BEGIN
+  INSERT INTO stale_scans VALUES (new.sequence) ON CONFLICT DO NOTHING;
+END;
+CREATE TRIGGER scan_deleted AFTER DELETE ON scans BEGIN
+  INSERT INTO stale_scans VALUES (old.sequence) ON CONFLICT DO NOTHING;
+END;
+CREATE TRIGGER draft_inserted AFTER INSERT ON drafts BEGIN
+  INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = new.scan_id ON CONFLICT DO NOTHING;
+END;
+CREATE TRIGGER draft_updated AFTER UPDATE ON drafts
+WHEN (old.scan_id, old.status, old.title, old.location_name, old.address, old.notes)
+  IS NOT (new.scan_id, new.status, new.title, new.location_name, new.address, new.notes) BEGIN
+  INSERT INTO stale_scans SELECT sequence FROM scans WHERE id IN (old.scan_id, new.scan_id) ON CONFLICT DO NOTHING;
+END;
+CREATE TRIGGER draft_deleted AFTER DELETE ON drafts BEGIN
+  INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = old.scan_id ON CONFLICT DO NOTHING;
+END;
+${SYNC_SCHEMA}`;
