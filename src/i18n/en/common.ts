@@ -1,0 +1,16 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  closeDialog: 'Close dialog',
+  continue: 'Continue',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  openSettings: 'Open Settings',
+  retry: 'Retry',
+  undo: 'Undo',
+  loading: 'Loading',
+  actionFailed: "That didn't work. Please try again.",
+  loadFailed: { title: "Couldn't load this", message: 'Your scans and events are still on this phone.' },
+} as const;

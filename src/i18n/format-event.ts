@@ -1,0 +1,69 @@
+import { DateTime } from 'luxon';
+
+import type { FormatContext } from './format-context';
+import { formatDate, formatDateTime, formatTime, formatWeekdayOfDate, isCurrentYear } from './format-date';
+import { translate } from './translate';
+import type { EventContent, EventDraft } from '../domain/event-draft';
+import { convertToLocalDateTime, convertToLocalTiming } from '../domain/event-timing';
+import type { EventTiming, LocalDateTime } from '../domain/time';
+
+const DAY_PERIOD_SUFFIX = /\s\D+$/;
+
+function isSameDate(first: LocalDateTime, second: LocalDateTime): boolean {
+  return first.startsWith(second.slice(0, 'YYYY-MM-DD'.length));
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinCaptionParts(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatEventTitle(title: string): string {
+  return title.trim() || translate('event.untitled');
+}
+
+/** "Saturday, October 16", or "Sat, Oct 16 – Mon, Oct 18". */
+export function formatDateRange(timing: EventTiming, context: FormatContext): string {
+  const { start, end } = convertToLocalTiming(timing, context.timeZone);
+  if (isSameDate(start, end)) return formatDate(start, context, 'long');
+  return translate('time.range', { start: formatDate(start, context), end: formatDate(end, context) });
+}
+
+/** "8:00 – 9:00 PM", "11:00 AM – 1:00 PM" or "All day". */
+export function formatTimeRange(timing: EventTiming, context: FormatContext): string {
+  if (timing.allDay) return translate('time.allDay');
+  const { start, end } = convertToLocalTiming(timing, context.timeZone);
+  const startText = formatTime(start, context);
+  if (start === end) return startText;
+  const endText = formatTime(end, context);
+  const sharedSuffix = (isSameDate(start, end) && DAY_PERIOD_SUFFIX.exec(endText)?.[0]) || '';
+  return translate('time.range', { start: startText.replace(sharedSuffix, ''), end: endText });
+}
+
+/** The line beside a date tile: "Sat · 9:00 – 10:00 AM · Field 2". It has full dates where the tile is ambiguous. */
+export function formatEventCaption(event: EventContent, context: FormatContext): string {
+  const { start, end } = convertToLocalTiming(event, context.timeZone);
+  const formatDay = isCurrentYear(start, context) ? formatWeekdayOfDate : formatDate;
+  return joinCaptionParts([
+    isSameDate(start, end) ? formatDay(start, context) : formatDateRange(event, context),
+    formatTimeRange(event, context),
+    event.locationName || event.address,
+  ]);
+}
+
+/** The start in the zone that the source names: "3:00 PM PDT". `null` when it equals the device's wall-clock time. */
+export function formatStatedTime({ allDay, start, statedTimeZone }: EventDraft, context: FormatContext): string | null {
+  if (allDay || statedTimeZone === null) return null;
+  const statedStart = convertToLocalDateTime(start, statedTimeZone);
+  const deviceStart = convertToLocalDateTime(start, context.timeZone);
+  if (statedStart === deviceStart) return null;
+  const formatStart = isSameDate(statedStart, deviceStart) ? formatTime : formatDateTime;
+  return `${formatStart(statedStart, context)} ${formatZoneName(start, statedTimeZone)}`;
+}
+
+/** Reads the name from a formatted string, because Hermes on iOS splits "GMT+2" in `formatToParts`. */
+function formatZoneName(instant: string, timeZone: string): string {
+  const dateTime = DateTime.fromISO(instant, { zone: timeZone, locale: 'en-US' });
+  const text = dateTime.toLocaleString({ hour: 'numeric', timeZoneName: 'short' });
+  return text.slice(text.lastIndexOf(' ') + 1);
+}

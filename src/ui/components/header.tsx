@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { translate } from '../../i18n/translate';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface HeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function Header({ title, trailing }: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-left" label={translate('common.back')} onPress={() => navigation.goBack()} />
+      <Text role="heading" variant="bodyStrong" style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.extraSmall },
+  title: { flex: 1, textAlign: 'center' },
+  trailing: { minWidth: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,68 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { translate } from '../../i18n/translate';
+import { Button, type ButtonProps } from '../components/button';
+import { Text } from '../components/text';
+import { RADIUS, SPACING, useColors } from '../theme';
+import { useAnnouncement } from '../use-announcement';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Rendered as `text` buttons unless they set `variant`. */
+  actions: ButtonProps[];
+  /** Called for the backdrop and the system's back action. */
+  onDismiss: () => void;
+  children?: ReactNode;
+}
+
+/** Visible while mounted. `children` render in a portal, outside the contexts of the navigator and the screen. */
+export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactElement {
+  const colors = useColors();
+  useAnnouncement(title);
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={translate('common.closeDialog')}
+        style={styles.modal}
+        contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View style={styles.heading}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="secondaryText">{message}</Text> : null}
+            </View>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} variant="text" isCompact {...action} />
+            ))}
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { padding: SPACING.large },
+  container: { alignSelf: 'center', width: '100%', maxWidth: 420, maxHeight: '100%', borderRadius: RADIUS.sheet },
+  dialog: { flexShrink: 1 },
+  heading: { gap: SPACING.small, padding: SPACING.extraLarge, paddingBottom: SPACING.small },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.small,
+    padding: SPACING.medium,
+  },
+});

@@ -1,0 +1,20 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useRefreshQueries } from './queries';
+import { translate } from '../../i18n/translate';
+import { useShowSnackbar } from '../snackbar';
+
+/** A mutation that reports a rejection in the snackbar and refreshes every query after `onSuccess`. */
+export function useServiceMutation<Result, Variables = void>(
+  callService: (variables: Variables) => Promise<Result>,
+  onSuccess?: (result: Result, variables: Variables) => void,
+): UseMutationResult<Result, Error, Variables> {
+  const refreshQueries = useRefreshQueries();
+  const showSnackbar = useShowSnackbar();
+  return useMutation({
+    mutationFn: (variables) => callService(variables),
+    onSuccess,
+    onError: () => showSnackbar({ message: translate('common.actionFailed') }),
+    onSettled: refreshQueries,
+  });
+}
