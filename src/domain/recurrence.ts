@@ -1,4 +1,4 @@
-import type { LocalDate, Weekday } from './time';
+import type { EventTiming, LocalDate, Weekday } from './time';
 
 export type RecurrenceFrequency = 'daily' | 'weekly' | 'monthly' | 'yearly';
 
@@ -15,6 +15,12 @@ export interface Recurrence {
   /** Inclusive last date. At most one of `until` and `count` is set. */
   until: LocalDate | null;
   count: number | null;
+}
+
+/** Everything that determines the occurrences of an event. The timing is that of the first occurrence. */
+export interface EventSchedule extends EventTiming {
+  timeZone: string;
+  recurrence: Recurrence | null;
 }
 
 const WEEKDAY_CODES: Record<Weekday, string> = { 1: 'MO', 2: 'TU', 3: 'WE', 4: 'TH', 5: 'FR', 6: 'SA', 7: 'SU' };

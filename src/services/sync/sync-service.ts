@@ -1,4 +1,5 @@
 import type { EventDraft } from '../../domain/event-draft';
+import type { EventSchedule, Recurrence } from '../../domain/recurrence';
 import type { DeviceCalendar } from '../../ports/calendar';
 import type { PermissionState } from '../../ports/permission';
 
@@ -49,6 +50,8 @@ export interface SyncService {
   /** Never prompts. */
   getCalendarAccess: () => Promise<CalendarAccess>;
   requestCalendarAccess: () => Promise<CalendarAccess>;
+  /** Returns the rule that saving `schedule` stores: its own, or a shorter one where this calendar cannot hold that. */
+  limitRecurrence: (schedule: EventSchedule) => Recurrence | null;
   /** Creates a draft's entries, applies a saved event's `unsavedEdits`, or recreates a removed entry. May prompt. */
   saveEvent: (draftId: string) => Promise<SaveResult>;
   saveAllEvents: (
