@@ -5,11 +5,11 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import type * as textRecognizerModule from '../dev/adapters/text-recognizer';
-import type { TextBlock } from '../src/domain/source-document';
 import { launchChromium } from './browser/chromium';
 import { renderDocument } from './browser/render-document';
 import { serveDirectory } from './browser/static-server';
+import type * as textRecognizerModule from '../dev/adapters/text-recognizer';
+import type { TextBlock } from '../src/domain/source-document';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/documents';
 const IMAGE_DIRECTORY = '.cache/fixtures';

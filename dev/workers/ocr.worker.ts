@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { expose } from 'comlink';
 
+import { createOcrEngine } from './ocr-engine';
 import type { TextRecognizer } from '../../src/ports/text-recognizer';
 import { decodeImage, drawImage } from '../adapters/canvas';
-import { createOcrEngine } from './ocr-engine';
 
 const enginePromise = createOcrEngine();
 /** An inference session rejects concurrent runs. */

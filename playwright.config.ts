@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import { PHONE_CONTEXT } from './e2e/support/app-driver';
+import { getChromiumLaunchOptions } from './scripts/browser/chromium';
+
+const PORT = 8091;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  // The first page load waits for Metro, and recognition of an image takes seconds.
+  timeout: 240_000,
+  expect: { timeout: 60_000 },
+  use: {
+    ...PHONE_CONTEXT,
+    baseURL: `http://localhost:${PORT}`,
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: { command: `npm run dev -- --port ${PORT}`, port: PORT, env: { CI: 'true' }, timeout: 120_000 },
+});
