@@ -41,6 +41,23 @@ export interface EventDraft extends EventContent {
   savedAt: Instant | null;
 }
 
+/** Returns only the `EventContent` properties of `event`. */
+export function getEventContent(event: EventContent): EventContent {
+  return {
+    title: event.title,
+    allDay: event.allDay,
+    start: event.start,
+    end: event.end,
+    timeZone: event.timeZone,
+    locationName: event.locationName,
+    address: event.address,
+    notes: event.notes,
+    reminderMinutes: event.reminderMinutes,
+    recurrence: event.recurrence,
+    calendarId: event.calendarId,
+  };
+}
+
 /** Returns `draft` with the values that its form shows. */
 export function applyUnsavedEdits(draft: EventDraft): EventDraft {
   return draft.unsavedEdits === null ? draft : { ...draft, ...draft.unsavedEdits };
@@ -49,4 +66,12 @@ export function applyUnsavedEdits(draft: EventDraft): EventDraft {
 /** Returns the address, else the location name, else `null` when both are blank. */
 export function getNavigationDestination({ address, locationName }: EventContent): string | null {
   return [address, locationName].map((value) => value?.trim()).find(Boolean) ?? null;
+}
+
+/** Joins the location name and the address for a calendar's single location field. */
+export function formatLocation({ locationName, address }: EventContent): string {
+  return [locationName, address]
+    .map((value) => value?.trim())
+    .filter(Boolean)
+    .join(', ');
 }

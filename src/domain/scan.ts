@@ -40,3 +40,8 @@ export function deriveScanStatus(eventCount: number, savedCount: number): ScanSt
 export function getSourceDocument({ source, blocks, rawText }: Scan): SourceDocument {
   return source === 'photo' ? { source, blocks } : { source, text: rawText };
 }
+
+/** A `capturedAt` after `scanTime` comes from a wrong camera clock or another zone, and is ignored. */
+export function selectReferenceTime(scanTime: LocalDateTime, capturedAt: LocalDateTime | null): LocalDateTime {
+  return capturedAt !== null && capturedAt < scanTime ? capturedAt : scanTime;
+}

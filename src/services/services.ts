@@ -3,6 +3,7 @@ import type { Settings } from '../domain/settings';
 import type { Adapters } from '../ports/adapters';
 import type { StorageStatus } from '../storage/prepare-database';
 import type { DraftService } from './drafts/draft-service';
+import type { PickerFiles } from './scans/picker-files';
 import type { ScanService } from './scans/scan-service';
 import type { SpeechService } from './speech/speech-service';
 import type { SyncService } from './sync/sync-service';
@@ -12,7 +13,10 @@ export type { StorageStatus };
 export interface LifecycleService {
   /** Opens and migrates the database. Other services require the status `ready`. A repeated call retries. */
   openStorage: () => Promise<StorageStatus>;
-  /** Reconciles events, resumes interrupted scans and deletes orphaned files. Runs after launch and on foreground. */
+  /**
+   * Reconciles events, resumes interrupted scans and deletes orphaned files. Runs after launch and on foreground.
+   * Never rejects: the next call repeats a step that failed.
+   */
   reconcileState: () => Promise<void>;
 }
 
@@ -37,8 +41,9 @@ export interface ExportService {
 /** Ports that screens call directly, because no rule applies to them. */
 export interface DeviceFacilities extends Pick<
   Adapters,
-  'appLauncher' | 'appLifecycle' | 'clipboard' | 'clock' | 'haptics' | 'imagePicker' | 'localization'
+  'appLauncher' | 'appLifecycle' | 'clipboard' | 'clock' | 'haptics' | 'localization'
 > {
+  imagePicker: PickerFiles['imagePicker'];
   subscribeToNotificationTaps: Adapters['notificationScheduler']['subscribeToTaps'];
   subscribeToShares: Adapters['shareInbox']['subscribeToShares'];
 }

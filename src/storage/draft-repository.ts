@@ -46,6 +46,15 @@ export function listDrafts(reader: SqlReader, scanId: string): Promise<EventDraf
   return queryDrafts(reader, "WHERE scan_id = ? AND status != 'deleted' ORDER BY sequence", [scanId]);
 }
 
+/** Excludes deleted drafts. */
+export async function countDrafts(reader: SqlReader, scanId: string): Promise<number> {
+  const [row] = await reader.queryRows<{ draftCount: number }>(
+    "SELECT count(*) AS draftCount FROM drafts WHERE scan_id = ? AND status != 'deleted'",
+    [scanId],
+  );
+  return row?.draftCount ?? 0;
+}
+
 export function insertDraft(transaction: Transaction, draft: EventDraft): Promise<void> {
   return draftTable.insertRecord(transaction, draft);
 }

@@ -2,6 +2,12 @@ import type { SqlReader, Transaction } from './sql';
 import { defineTable } from './table';
 import type { Scan } from '../domain/scan';
 
+export interface ProcessingScan {
+  id: string;
+  /** The temporary file of a photo whose image is not stored yet. */
+  sourceImageUri: string | null;
+}
+
 const scanTable = defineTable<Scan>('scans', {
   id: { name: 'id' },
   source: { name: 'source' },
@@ -22,8 +28,10 @@ export async function getScan(reader: SqlReader, scanId: string): Promise<Scan |
   return scan ?? null;
 }
 
-export function listProcessingScans(reader: SqlReader): Promise<Scan[]> {
-  return scanTable.selectRecords(reader, "WHERE status = 'processing' ORDER BY sequence");
+export function listProcessingScans(reader: SqlReader): Promise<ProcessingScan[]> {
+  return reader.queryRows(
+    "SELECT id, source_image_uri AS sourceImageUri FROM scans WHERE status = 'processing' ORDER BY sequence",
+  );
 }
 
 /** Returns the members of `scanIds` that have no row. */
@@ -42,6 +50,10 @@ export function insertScan(transaction: Transaction, scan: Scan): Promise<void> 
 /** On commit, any `changes.status` except `processing` is replaced by the status that the drafts determine. */
 export function updateScan(transaction: Transaction, scanId: string, changes: Partial<Scan>): Promise<void> {
   return scanTable.updateRecord(transaction, scanId, changes);
+}
+
+export function setSourceImageUri(transaction: Transaction, scanId: string, uri: string | null): Promise<void> {
+  return transaction.executeSql('UPDATE scans SET source_image_uri = ? WHERE id = ?', [uri, scanId]);
 }
 
 /** Resolves to `true` if `scanId` was still eligible for its one automatic resumption. */

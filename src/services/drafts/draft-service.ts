@@ -4,7 +4,7 @@ import type { EventContent, EventDraft } from '../../domain/event-draft';
 export interface DraftService {
   /** Resolves to `null` for a missing or deleted draft. */
   getDraft: (draftId: string) => Promise<EventDraft | null>;
-  /** Appends an untitled draft that starts at the next full hour and uses the default settings. */
+  /** Appends an untitled draft at the next full hour, with the default settings. Rejects at `MAX_DRAFTS_PER_SCAN`. */
   createBlankDraft: (scanId: string) => Promise<EventDraft>;
   /** Persists `applyDraftChanges` for each draft, in one transaction. */
   updateDrafts: (draftIds: string[], changes: Partial<EventContent>) => Promise<void>;

@@ -13,6 +13,7 @@ CREATE TABLE scans (
   created_at TEXT NOT NULL,
   time_zone TEXT NOT NULL,
   reference_time TEXT NOT NULL,
+  source_image_uri TEXT,
   image_path TEXT,
   thumbnail_path TEXT,
   image_size TEXT,

@@ -21,6 +21,7 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 const STANDALONE_CHARACTERS =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\p{Extended_Pictographic}\p{Regional_Indicator}]/gu;
 const TOKENS = /[\p{Letter}\p{Number}\p{Extended_Pictographic}\p{Regional_Indicator}]+/gu;
+const NON_TOKEN_CHARACTERS = /[^\s\p{Letter}\p{Number}\p{Extended_Pictographic}\p{Regional_Indicator}]+/gu;
 const PUNCTUATION = /[\p{Punctuation}\p{Symbol}]/gu;
 
 /** The tokens of one whitespace-delimited word: `['hip', 'hop']` for `Hip-Hop`. */
@@ -62,9 +63,9 @@ export function parseSearchQuery(query: string): SearchTerm[] {
   return words.length > 0 ? words : listPunctuation(foldedQuery).map((character) => [character]);
 }
 
-/** A term shorter than a trigram matches only at the start of a token. */
-export function isPrefixTerm(term: SearchTerm): boolean {
-  return [...term.join('')].length < TRIGRAM_LENGTH;
+/** A token shorter than a trigram matches only at the start of a word, in scripts that delimit words. */
+function isPrefixToken(token: string): boolean {
+  return [...token].length < TRIGRAM_LENGTH && token.match(STANDALONE_CHARACTERS) === null;
 }
 
 function quotePhrase(text: string): string {
@@ -72,10 +73,26 @@ function quotePhrase(text: string): string {
   return `"${padding}${text.replaceAll('"', '""')}"`;
 }
 
-/** Returns the FTS5 expression that requires each of `terms`, with its tokens either joined or adjacent. */
+/** The tokens of a term match when they are joined, or adjacent from the start of a token. */
+function createTermExpression(tokens: SearchTerm): string {
+  const joinedPhrase = quotePhrase(tokens.join(''));
+  return tokens.length === 1 ? joinedPhrase : `(${joinedPhrase} OR ${quotePhrase(` ${tokens.join(TOKEN_SEPARATOR)}`)})`;
+}
+
+/** Returns the FTS5 expression that requires each of `terms`. */
 export function createMatchExpression(terms: SearchTerm[]): string {
-  return terms
-    .map((tokens) => [...new Set([tokens.join(''), tokens.join(TOKEN_SEPARATOR)])])
-    .map((spellings) => `(${spellings.map(quotePhrase).join(' OR ')})`)
-    .join(' AND ');
+  return terms.map(createTermExpression).join(' AND ');
+}
+
+/** Returns the first UTF-16 range `[start, end)` of `foldedText` that the expression of `term` matches. */
+export function findTermRange(foldedText: string, term: SearchTerm): { start: number; end: number } | null {
+  const joinedTerm = term.join('');
+  if (joinedTerm.match(TOKENS) === null) {
+    const start = foldedText.indexOf(joinedTerm);
+    return start < 0 ? null : { start, end: start + joinedTerm.length };
+  }
+  const maskedText = foldedText.replace(NON_TOKEN_CHARACTERS, (characters) => '_'.repeat(characters.length));
+  const boundary = term.length === 1 && isPrefixToken(joinedTerm) ? '(?<![^_\\s])' : '';
+  const match = new RegExp(boundary + term.map((token) => [...token].join('_*')).join('[_\\s]*')).exec(maskedText);
+  return match && { start: match.index, end: match.index + match[0].length };
 }

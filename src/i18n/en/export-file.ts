@@ -1,0 +1,1 @@
+export const exportFile = { defaultName: 'Events' } as const;

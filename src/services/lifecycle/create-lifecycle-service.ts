@@ -1,0 +1,19 @@
+import { Mutex } from 'async-mutex';
+
+import { deleteOrphanedImages, resumeInterruptedScans } from '../scans/reconcile-scans';
+import type { ScanContext } from '../scans/scan-context';
+import type { LifecycleService } from '../services';
+import type { SyncService } from '../sync/sync-service';
+
+export function createLifecycleService(context: ScanContext, sync: SyncService): LifecycleService {
+  const resumptionMutex = new Mutex();
+  return {
+    openStorage: context.connection.openDatabase,
+    async reconcileState() {
+      await Promise.allSettled([
+        sync.reconcileEvents().finally(() => deleteOrphanedImages(context)),
+        resumptionMutex.runExclusive(() => resumeInterruptedScans(context)),
+      ]);
+    },
+  };
+}
