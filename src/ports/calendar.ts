@@ -43,12 +43,18 @@ export interface Calendar extends PermissionGate {
   createLocalCalendar: () => Promise<string>;
   /** Resolves to the id of the new entry. */
   createEvent: (calendarId: string, content: CalendarEntryContent) => Promise<string>;
-  /** Resolves to `null` only for a missing entry; a failed read rejects. A series has its first occurrence's bounds. */
+  /**
+   * Resolves to `null` only for a missing entry; a failed read rejects. A series has its first occurrence's bounds,
+   * except that on Android its `end` can equal its `start` while its calendar is hidden.
+   */
   getEvent: (entryId: string) => Promise<CalendarEntry | null>;
   /** Replaces every field of an entry or series. `content.recurrence` must equal the stored rule. */
   updateEvent: (entryId: string, content: CalendarEntryContent) => Promise<'updated' | 'not-found'>;
   /** Deletes an entry or series. Resolves when `entryId` is already missing. */
   deleteEvent: (entryId: string) => Promise<void>;
-  /** Lists one item for each occurrence that overlaps the range. Occurrences of a series share its id. */
+  /**
+   * Lists one item for each occurrence that overlaps or touches the range. Occurrences of a series share its id.
+   * Android omits an occurrence that extends over a week beyond the range; iOS searches four years at most.
+   */
   listEvents: (calendarIds: string[], rangeStart: Instant, rangeEnd: Instant) => Promise<CalendarEntry[]>;
 }
