@@ -1,3 +1,5 @@
+import { Duration } from 'luxon';
+
 import { convertToInstant } from './event-timing';
 import type { EventTiming, Instant } from './time';
 
@@ -19,4 +21,9 @@ export function getReminderTime(
 ): Instant {
   const anchor = allDay ? convertToInstant(`${start}T${ALL_DAY_ANCHOR_TIME}`, deviceTimeZone) : start;
   return new Date(Date.parse(anchor) - reminderMinutes * MILLISECONDS_PER_MINUTE).toISOString();
+}
+
+/** Returns the offset of the equivalent calendar alarm, which counts back from midnight for an all-day event. */
+export function getAlarmMinutes({ allDay }: EventTiming, reminderMinutes: ReminderMinutes): number {
+  return allDay ? reminderMinutes - Duration.fromISOTime(ALL_DAY_ANCHOR_TIME).as('minutes') : reminderMinutes;
 }

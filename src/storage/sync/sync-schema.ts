@@ -13,6 +13,7 @@ CREATE TABLE calendar_entries (
 
 CREATE INDEX calendar_entries_by_last_date ON calendar_entries (last_date, draft_id);
 CREATE INDEX drafts_saved_by_start ON drafts (start_time) WHERE status = 'saved';
+CREATE INDEX drafts_with_notification ON drafts (id) WHERE reminder_channel = 'notification';
 
 -- A row commits before its operation's first device call, and is deleted together with the operation's result.
 CREATE TABLE pending_operations (

@@ -1,0 +1,37 @@
+import { requestCalendarPermission } from './calendar-access';
+import { storeDeletion } from './operation-commit';
+import type { SyncContext } from './operation-queue';
+import { performOperation } from './operation-runner';
+import { readEventBack } from './read-back';
+import type { DeleteResult } from './sync-service';
+import type { EventDraft } from '../../domain/event-draft';
+import { getDraft } from '../../storage/draft-repository';
+import { findPendingOperation, type EntryChange } from '../../storage/sync/pending-operation-repository';
+
+/** An unsaved draft can own entries too, after an interrupted save. */
+async function mayHaveEntries({ connection }: SyncContext, draft: EventDraft): Promise<boolean> {
+  return draft.status === 'saved' || (await findPendingOperation(connection, draft.id))?.draftId === draft.id;
+}
+
+async function createEntryChange(context: SyncContext, draftId: string): Promise<EntryChange> {
+  const { entries } = await readEventBack(context, draftId);
+  return { draftId, nextDraftId: draftId, previousEntries: entries, nextEntries: [], deletedMarkers: [] };
+}
+
+/** Supersedes a pending operation of `draftId`, and deletes its partial results too. Requires calendar permission. */
+export async function deleteLinkedEvent(context: SyncContext, draftId: string): Promise<void> {
+  const change =
+    (await findPendingOperation(context.connection, draftId)) ?? (await createEntryChange(context, draftId));
+  await performOperation(context, { ...change, kind: 'delete' });
+}
+
+export async function deleteEvent(context: SyncContext, draftId: string): Promise<DeleteResult> {
+  const draft = await getDraft(context.connection, draftId);
+  if (draft !== null && (await mayHaveEntries(context, draft))) {
+    if (!(await requestCalendarPermission(context))) return { status: 'permission-denied' };
+    await deleteLinkedEvent(context, draftId);
+  } else {
+    await context.connection.runTransaction((transaction) => storeDeletion(transaction, draftId));
+  }
+  return { status: 'deleted' };
+}

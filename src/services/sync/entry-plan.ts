@@ -1,0 +1,59 @@
+import { createEntryContent, diffEntryContent, isSameRecurrence, listReminderAlarms } from './entry-content';
+import type { LinkedEvent } from './linked-event';
+import type { EventContent } from '../../domain/event-draft';
+import type { EventSchedule } from '../../domain/recurrence';
+import type { ReminderChannel } from '../../domain/reminder';
+import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
+
+/** Android shows the marker in the notes, so it holds only the last group of the UUID: 48 random bits. */
+const MARKER_ID_LENGTH = 12;
+
+/** Sequence numbers continue after those in use, because a replacement coexists with the entry that it replaces. */
+function createMarker({ draft, entries }: LinkedEvent, index: number): string {
+  const lastSequence = Math.max(0, ...entries.map(({ marker }) => Number(marker.split('.').pop())));
+  return `${draft.id.slice(-MARKER_ID_LENGTH)}.${lastSequence + index + 1}`;
+}
+
+/** The calendar can change neither the rule of an entry nor the calendar that holds it. */
+function canUpdateEntry(entry: LinkedEntry, { recurrence }: EventSchedule, calendarId: string): boolean {
+  return !entry.isRemoved && entry.calendarId === calendarId && isSameRecurrence(entry.content.recurrence, recurrence);
+}
+
+/** Returns the entries of `event` with the text that `content` changes. Each keeps its other outside edits. */
+export function planTextUpdate({ draft, entries }: LinkedEvent, content: EventContent): LinkedEntry[] {
+  const changes = diffEntryContent(createEntryContent(draft), createEntryContent(content));
+  return entries.map((entry) => ({ ...entry, content: { ...entry.content, ...changes } }));
+}
+
+/** Returns one entry for each of `schedules`: an entry of `event` where that can be updated, else a new one. */
+export function planScheduleUpdate(
+  event: LinkedEvent,
+  content: EventContent & { calendarId: string },
+  schedules: EventSchedule[],
+): LinkedEntry[] {
+  const { calendarId } = content;
+  return schedules.map((schedule, index) => {
+    const previousEntry = event.entries[index];
+    const alarmMinutes = (previousEntry ?? event.entries[0])?.content.alarmMinutes ?? [];
+    const link =
+      previousEntry && canUpdateEntry(previousEntry, schedule, calendarId)
+        ? previousEntry
+        : { marker: createMarker(event, index), entryId: null, calendarId, isRemoved: false };
+    return { ...link, content: { ...createEntryContent(content), ...schedule, alarmMinutes } };
+  });
+}
+
+/** Replaces the alarm for the reminder of `previous` with the one that `next` needs. Other alarms are the user's. */
+export function replaceReminderAlarm(
+  entries: LinkedEntry[],
+  previous: EventContent,
+  next: EventContent,
+  channel: ReminderChannel,
+): LinkedEntry[] {
+  const reminderAlarms = [...listReminderAlarms(previous), ...listReminderAlarms(next)];
+  const nextAlarms = channel === 'calendar-alarm' ? listReminderAlarms(next) : [];
+  return entries.map((entry) => {
+    const userAlarms = entry.content.alarmMinutes.filter((minutes) => !reminderAlarms.includes(minutes));
+    return { ...entry, content: { ...entry.content, alarmMinutes: [...nextAlarms, ...userAlarms] } };
+  });
+}

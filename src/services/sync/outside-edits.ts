@@ -1,0 +1,34 @@
+import { diffEntryContent, getSchedule, parseLocation } from './entry-content';
+import type { LinkedEvent } from './linked-event';
+import type { EventContent } from '../../domain/event-draft';
+import { getAlarmMinutes, REMINDER_CHOICES, type ReminderMinutes } from '../../domain/reminder';
+import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
+
+/** Returns the reminder of `event` while an entry has its alarm, else another choice that one has, else `null`. */
+function findAlarmReminder(event: EventContent, entries: LinkedEntry[]): ReminderMinutes | null {
+  const alarmMinutes = entries.flatMap(({ content }) => content.alarmMinutes);
+  const choices = REMINDER_CHOICES.filter((choice) => alarmMinutes.includes(getAlarmMinutes(event, choice)));
+  return choices.find((choice) => choice === event.reminderMinutes) ?? choices[0] ?? null;
+}
+
+/** Returns the changes that bring the draft of `event` up to date. `currentEntries` parallels `event.entries`. */
+export function findOutsideEdits(
+  { draft, entries }: LinkedEvent,
+  currentEntries: LinkedEntry[],
+): Partial<EventContent> {
+  const edits: Partial<EventContent> = {};
+  for (const [index, current] of currentEntries.entries()) {
+    const previous = entries[index] ?? current;
+    const { title, notes, location, start } = diffEntryContent(previous.content, current.content) ?? {};
+    if (current.calendarId !== previous.calendarId) edits.calendarId = current.calendarId;
+    if (title !== undefined) edits.title = title;
+    if (notes !== undefined) edits.notes = notes;
+    if (location !== undefined) Object.assign(edits, parseLocation(location, draft));
+    // One rescheduled entry among several is an exception to the series, which a draft cannot express.
+    if (start !== undefined && entries.length === 1) Object.assign(edits, getSchedule(current.content));
+  }
+  if (draft.reminderChannel === 'calendar-alarm') {
+    edits.reminderMinutes = findAlarmReminder({ ...draft, ...edits }, currentEntries);
+  }
+  return edits;
+}

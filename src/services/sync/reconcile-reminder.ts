@@ -1,0 +1,59 @@
+import { getLinkedEvent } from './linked-event';
+import { getReminderFields, writeNotification } from './notifications';
+import type { SyncContext } from './operation-queue';
+import { performOperation } from './operation-runner';
+import { selectReminderChannel } from './reminder-channel';
+import { createChannelOperation } from './save-operation';
+import type { EventDraft } from '../../domain/event-draft';
+import { getReminderTime } from '../../domain/reminder';
+import type { NotificationRequest } from '../../ports/notification-scheduler';
+import type { Clock } from '../../ports/system';
+import { getDraft, updateDraft } from '../../storage/draft-repository';
+
+/** The device state that one reconciliation reads once for all reminders. */
+export interface ReminderEnvironment {
+  hasCalendarAccess: boolean;
+  canNotify: boolean;
+  pendingRequests: NotificationRequest[];
+}
+
+/** A correct request that is about to fire can no longer be scheduled again, so it must not be cancelled. */
+function isAboutToFire(clock: Clock, { triggerTime }: NotificationRequest, draft: EventDraft | null): boolean {
+  if (draft === null || draft.calendarEventId === null || draft.reminderMinutes === null) return false;
+  const reminderTime = getReminderTime(draft, draft.reminderMinutes, clock.getTimeZone());
+  return triggerTime === reminderTime && triggerTime > clock.getCurrentTime();
+}
+
+/** Cancels only pending requests, because cancelling also dismisses a delivered notification. */
+async function clearReminder(
+  { adapters, connection }: SyncContext,
+  draft: EventDraft | null,
+  pendingRequests: NotificationRequest[],
+): Promise<void> {
+  for (const request of pendingRequests) {
+    if (isAboutToFire(adapters.clock, request, draft)) return;
+    await adapters.notificationScheduler.cancelNotification(request.identifier);
+  }
+  if (draft === null || draft.reminderChannel === 'none') return;
+  const reminderFields = getReminderFields(draft.id, 'none');
+  await connection.runTransaction((transaction) => updateDraft(transaction, draft.id, reminderFields));
+}
+
+/** Recomputes the time and channel of the reminder of `draftId`, which may be missing but has no pending operation. */
+export async function reconcileReminder(
+  context: SyncContext,
+  draftId: string,
+  { hasCalendarAccess, canNotify, pendingRequests }: ReminderEnvironment,
+): Promise<void> {
+  const draft = await getDraft(context.connection, draftId);
+  const channel = draft?.calendarEventId ? await selectReminderChannel(context, draftId, draft, canNotify) : 'none';
+  if (draft === null || channel === 'none') {
+    const draftRequests = pendingRequests.filter((request) => request.draftId === draftId);
+    await clearReminder(context, draft, draftRequests);
+  } else if (channel !== draft.reminderChannel && hasCalendarAccess) {
+    await performOperation(context, createChannelOperation(await getLinkedEvent(context.connection, draftId), channel));
+  } else if (draft.reminderChannel === 'notification') {
+    // Android lists a request even after the system has dropped its alarm, so a listed request is scheduled too.
+    await writeNotification(context.adapters, draftId, draft, 'notification');
+  }
+}

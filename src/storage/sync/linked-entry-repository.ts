@@ -1,0 +1,58 @@
+import { getLastEndDate } from '../../domain/recurrence-occurrences';
+import type { LocalDate } from '../../domain/time';
+import type { CalendarEntryContent } from '../../ports/calendar';
+import type { SqlReader, Transaction } from '../sql';
+import { defineTable } from '../table';
+
+export interface EntryContent extends Omit<CalendarEntryContent, 'marker'> {
+  timeZone: string;
+}
+
+/** The link between a draft and one of its calendar entries. */
+export interface LinkedEntry {
+  marker: string;
+  /** The last known id. `null` until the entry has been created. */
+  entryId: string | null;
+  calendarId: string;
+  /** The entry was deleted outside this app. */
+  isRemoved: boolean;
+  /** The values last written to or read from the calendar. */
+  content: EntryContent;
+}
+
+const ENDLESS_LAST_DATE: LocalDate = '9999-12-31';
+
+const entryTable = defineTable<LinkedEntry & { draftId: string; lastDate: LocalDate }>('calendar_entries', {
+  draftId: { name: 'draft_id' },
+  marker: { name: 'marker' },
+  entryId: { name: 'entry_id' },
+  calendarId: { name: 'calendar_id' },
+  isRemoved: { name: 'is_removed', encoding: 'boolean' },
+  lastDate: { name: 'last_date' },
+  content: { name: 'content', encoding: 'json' },
+});
+
+export function listLinkedEntries(reader: SqlReader, draftId: string): Promise<LinkedEntry[]> {
+  return entryTable.selectRecords(reader, 'WHERE draft_id = ? ORDER BY rowid', [draftId]);
+}
+
+export async function replaceLinkedEntries(
+  transaction: Transaction,
+  draftId: string,
+  entries: LinkedEntry[],
+): Promise<void> {
+  await transaction.executeSql('DELETE FROM calendar_entries WHERE draft_id = ?', [draftId]);
+  for (const entry of entries) {
+    const lastDate = getLastEndDate(entry.content) ?? ENDLESS_LAST_DATE;
+    await entryTable.insertRecord(transaction, { ...entry, draftId, lastDate });
+  }
+}
+
+/** Lists the drafts with an entry that ends on or after `earliestDate`, soonest first. */
+export async function listUpcomingDraftIds(reader: SqlReader, earliestDate: LocalDate): Promise<string[]> {
+  const rows = await reader.queryRows<{ draft_id: string }>(
+    'SELECT DISTINCT draft_id FROM calendar_entries WHERE last_date >= ? ORDER BY last_date',
+    [earliestDate],
+  );
+  return rows.map((row) => row.draft_id);
+}

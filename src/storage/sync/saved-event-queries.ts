@@ -1,0 +1,38 @@
+import type { EventDraft } from '../../domain/event-draft';
+import type { EventTiming, LocalDate } from '../../domain/time';
+import type { SqlReader } from '../sql';
+
+export type SavedEventSummary = EventTiming & Pick<EventDraft, 'id' | 'title'>;
+
+/** Lists the drafts whose reminder channel is `notification`. */
+export async function listNotificationDraftIds(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.queryRows<{ id: string }>("SELECT id FROM drafts WHERE reminder_channel = 'notification'");
+  return rows.map((row) => row.id);
+}
+
+/** Lists the events of scans older than `scanId` that are in the calendar and start in `[startDate, endDate)`, in UTC. */
+export async function listEarlierSavedEvents(
+  reader: SqlReader,
+  scanId: string,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<SavedEventSummary[]> {
+  const rows = await reader.queryRows<Omit<SavedEventSummary, 'allDay'> & { allDay: number }>(
+    `SELECT drafts.id, title, all_day AS allDay, start_time AS start, end_time AS end
+     FROM drafts CROSS JOIN scans ON scans.id = drafts.scan_id
+     WHERE drafts.status = 'saved' AND start_time >= ? AND start_time < ? AND NOT is_removed_from_calendar
+       AND scans.sequence < (SELECT sequence FROM scans WHERE id = ?)`,
+    [startDate, endDate, scanId],
+  );
+  return rows.map((row) => ({ ...row, allDay: row.allDay === 1 }));
+}
+
+/** Lists the drafts of `scanId` that may own calendar entries: those that are saved or have a pending operation. */
+export async function listLinkedDraftIds(reader: SqlReader, scanId: string): Promise<string[]> {
+  const rows = await reader.queryRows<{ id: string }>(
+    `SELECT id FROM drafts
+     WHERE scan_id = ? AND (status = 'saved' OR EXISTS (SELECT 1 FROM pending_operations WHERE draft_id = drafts.id))`,
+    [scanId],
+  );
+  return rows.map((row) => row.id);
+}
