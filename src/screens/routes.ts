@@ -11,8 +11,11 @@ export type RouteParameters = {
   TextEntry: { initialText: string } | undefined;
   /** Imports new inputs, or resumes a stored scan. `queuedScanIds` are the scans to open after this one. */
   Processing: { inputs: ScanInput[] } | { scanId: string; queuedScanIds?: string[] };
-  /** Shows the unsaved drafts of `scanId`, or only `draftId`, which may be a saved event. */
-  Review: { scanId: string; draftId?: string; queuedScanIds?: string[] };
+  /**
+   * Shows the unsaved drafts of `scanId`, or only `draftId`, which may be a saved event.
+   * With `isBlank`, the draft was just created, and leaving without an edit removes it.
+   */
+  Review: { scanId: string; draftId?: string; isBlank?: boolean; queuedScanIds?: string[] };
   ScanDetail: { scanId: string };
   ImageViewer: { scanId: string };
   EventDetail: { draftId: string };

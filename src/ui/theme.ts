@@ -42,6 +42,8 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const MAIN_BUTTON_SIZE = 56;
 
+export const MAX_CONTENT_WIDTH = 640;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
   heading: { fontSize: 26, lineHeight: 34, fontWeight: '700' },

@@ -4,6 +4,12 @@ export const event = {
   count_other: '{{count}} events',
   saved: 'Saved',
   unsaved: 'Unsaved',
+  unsavedChanges: 'Unsaved changes',
+  removedFromCalendar: 'Removed from calendar',
+  more_one: 'and {{count}} more event',
+  more_other: 'and {{count}} more events',
+  shareFailed: "Couldn't share the calendar file.",
+  deleteFailed: "Couldn't finish deleting.",
   calendar: 'Calendar',
   calendarDenied: 'Calendar access is off. Turn it on in Settings to save, change or delete calendar events.',
 } as const;
@@ -24,12 +30,12 @@ export const reminder = {
   none: 'No reminder',
   past: "The reminder time has passed, so you won't be reminded.",
   minutes: {
-    0: 'At time of event',
-    5: '5 minutes before',
-    15: '15 minutes before',
-    30: '30 minutes before',
-    60: '1 hour before',
-    1440: '1 day before',
+    '0': 'At time of event',
+    '5': '5 minutes before',
+    '15': '15 minutes before',
+    '30': '30 minutes before',
+    '60': '1 hour before',
+    '1440': '1 day before',
   },
 } as const;
 

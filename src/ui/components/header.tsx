@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 
 interface HeaderProps {
-  title: string;
+  title?: string;
   trailing?: ReactNode;
 }
 
@@ -17,9 +17,11 @@ export function Header({ title, trailing }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label={translate('common.back')} onPress={() => navigation.goBack()} />
-      <Text role="heading" variant="bodyStrong" style={styles.title}>
-        {title}
-      </Text>
+      {title !== undefined && (
+        <Text role="heading" variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+      )}
       <View style={styles.trailing}>{trailing}</View>
     </View>
   );

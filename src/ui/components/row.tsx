@@ -5,13 +5,15 @@ import { type ColorName, SPACING } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { WrappingRow } from './wrapping-row';
 
-interface RowProps {
+export interface RowProps {
   title: string;
   subtitle?: string | null;
   icon?: IconName;
   /** Overrides the color of `icon` and `title`. */
   color?: ColorName;
+  /** Shown when `icon` is not set. */
   leading?: ReactNode;
   /** Must not contain a control when `onPress` is set. */
   trailing?: ReactNode;
@@ -33,21 +35,16 @@ export function Row({
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
 }: RowProps): ReactElement {
   const content = (
-    <>
-      {icon && <Icon name={icon} color={color} />}
-      {leading}
-      <View style={styles.labels}>
-        <Text color={color} selectable={!onPress}>
-          {title}
+    <WrappingRow leading={icon ? <Icon name={icon} color={color} /> : leading} trailing={trailing}>
+      <Text color={color} selectable={!onPress}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="secondaryText" selectable={!onPress}>
+          {subtitle}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondaryText" selectable={!onPress}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      {trailing}
-    </>
+      ) : null}
+    </WrappingRow>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
@@ -59,12 +56,9 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.medium,
+    justifyContent: 'center',
     minHeight: 48,
     paddingHorizontal: SPACING.large,
     paddingVertical: SPACING.medium,
   },
-  labels: { flex: 1 },
 });

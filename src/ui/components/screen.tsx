@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SnackbarOutlet } from '../snackbar';
-import { SPACING, useColors } from '../theme';
+import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../theme';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -12,8 +12,6 @@ interface ScreenProps {
   footer?: ReactNode;
   children?: ReactNode;
 }
-
-const MAX_CONTENT_WIDTH = 640;
 
 /** The background, safe areas, header and footer. It does not require a navigator. */
 export function ScreenFrame({ header, footer, children }: ScreenProps): ReactElement {

@@ -1,11 +1,20 @@
+import { useEffect } from 'react';
+
 import { useServices } from './services-context';
 import { useServiceMutation } from './use-service-mutation';
 import { translate } from '../../i18n/translate';
 import type { Action } from '../components/button';
 
-/** Returns the action that opens this app's page in the system settings. */
-export function useOpenSettingsAction(): Action {
-  const { device } = useServices();
-  const { mutate: openSettings } = useServiceMutation(() => device.appLauncher.openSettings());
-  return { label: translate('common.openSettings'), onPress: openSettings };
+/** Returns the action that opens the system settings. `onReturn` runs when the app next enters the foreground. */
+export function useOpenSettingsAction(onReturn?: () => void): Action {
+  const { appLauncher, appLifecycle } = useServices().device;
+  const { mutate, reset, isIdle } = useServiceMutation(() => appLauncher.openSettings());
+  useEffect(() => {
+    if (isIdle) return;
+    return appLifecycle.subscribeToForeground(() => {
+      reset();
+      onReturn?.();
+    });
+  }, [appLifecycle, isIdle, reset, onReturn]);
+  return { label: translate('common.openSettings'), onPress: () => mutate() };
 }

@@ -1,0 +1,6 @@
+export const imageViewer = {
+  title: 'Photo',
+  image: 'Scanned photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+} as const;

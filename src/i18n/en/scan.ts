@@ -1,0 +1,6 @@
+export const scan = {
+  source: { photo: 'Photo', voice: 'Voice note', text: 'Text' },
+  partial: '{{savedCount}} of {{eventCount}} saved',
+  unfinished: 'Not finished',
+  empty: 'No events',
+} as const;

@@ -1,0 +1,12 @@
+export const textEntry = {
+  title: 'Type or paste',
+  label: 'Event text',
+  placeholder: 'Coffee with Sam on Friday at 10, or a whole message or schedule',
+  paste: 'Paste',
+  clipboardEmpty: 'There is no text to paste. Copy some first.',
+  previewUnavailable: 'This text is too long to preview. Continue to see its events.',
+  tooLong: 'This text has {{textLength, number}} characters. Shorten it to {{maxLength, number}} or fewer.',
+  discardTitle: 'Discard this text?',
+  discardMessage: "It hasn't been turned into an event yet.",
+  keepEditing: 'Keep editing',
+} as const;

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import type { EventDraft } from '../../domain/event-draft';
+import { translate } from '../../i18n/translate';
+import { Icon } from '../../ui/components/icon';
+import { Row } from '../../ui/components/row';
+import { RowGroup } from '../../ui/components/surface';
+import { DeleteRow } from '../../ui/events/delete-row';
+import { ScanThumbnail } from '../../ui/scans/scan-thumbnail';
+import { useScanDetailQuery } from '../../ui/state/queries';
+import { useServices } from '../../ui/state/services-context';
+import { useShareEvents } from '../../ui/state/use-share-events';
+import type { ScreenProps } from '../routes';
+
+interface EventActionsProps extends Pick<ScreenProps<'EventDetail'>, 'navigation'> {
+  draft: EventDraft;
+  isCalendarBlocked: boolean;
+}
+
+function getDeletionScope({ status, isRemovedFromCalendar, recurrence }: EventDraft): 'unsaved' | 'single' | 'series' {
+  if (status !== 'saved' || isRemovedFromCalendar) return 'unsaved';
+  return recurrence === null ? 'single' : 'series';
+}
+
+export function EventActions({ navigation, draft, isCalendarBlocked }: EventActionsProps): ReactElement {
+  const { sync } = useServices();
+  const scan = useScanDetailQuery(draft.scanId).data?.scan;
+  const shareEvent = useShareEvents([draft]);
+  return (
+    <>
+      <RowGroup>
+        {scan && (
+          <Row
+            leading={<ScanThumbnail scan={scan} />}
+            title={translate('eventDetail.viewScan')}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => navigation.navigate('ScanDetail', { scanId: scan.id }, { pop: true })}
+          />
+        )}
+        <Row icon="share-variant-outline" title={translate('eventDetail.share')} onPress={shareEvent} />
+      </RowGroup>
+      <DeleteRow
+        label={translate('common.delete')}
+        confirmationTitle={translate('eventDetail.deleteTitle')}
+        confirmationMessage={translate(`eventDetail.deleteMessage.${getDeletionScope(draft)}`)}
+        successMessage={translate('eventDetail.deleted')}
+        isDisabled={isCalendarBlocked}
+        deleteItem={() => sync.deleteEvent(draft.id)}
+        onDeleted={() => navigation.goBack()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { EventActions } from './event-actions';
+import { EventFields } from './event-fields';
+import { EventHeading } from './event-heading';
+import { LocationCard } from './location-card';
+import { translate } from '../../i18n/translate';
+import { Banner } from '../../ui/components/banner';
+import { Button } from '../../ui/components/button';
+import { Header } from '../../ui/components/header';
+import { QueryFallback } from '../../ui/components/query-fallback';
+import { Screen, screenStyles } from '../../ui/components/screen';
+import { StatusScreen } from '../../ui/components/status-screen';
+import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
+import { useCalendarAccessQuery, useDraftQuery } from '../../ui/state/queries';
+import type { ScreenProps } from '../routes';
+
+export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>): ReactElement {
+  const draftQuery = useDraftQuery(route.params.draftId);
+  const { data: calendarAccess } = useCalendarAccessQuery();
+  const draft = draftQuery.data;
+  const title = translate('eventDetail.title');
+  if (draft === undefined) {
+    return (
+      <Screen header={<Header title={title} />}>
+        <QueryFallback query={draftQuery} />
+      </Screen>
+    );
+  }
+  if (draft === null) {
+    return (
+      <StatusScreen
+        icon="trash-can-outline"
+        title={translate('eventDetail.missing.title')}
+        message={translate('eventDetail.missing.message')}
+      />
+    );
+  }
+
+  const isCalendarBlocked = draft.status === 'saved' && calendarAccess?.permission === 'denied';
+  const editProps = {
+    isDisabled: isCalendarBlocked,
+    onPress: () => navigation.navigate('Review', { scanId: draft.scanId, draftId: draft.id }),
+  };
+  const isInCalendar = draft.status === 'saved' && !draft.isRemovedFromCalendar;
+  const saveLabel = translate(draft.isRemovedFromCalendar ? 'eventDetail.addAgain' : 'eventDetail.reviewAndSave');
+  return (
+    <Screen
+      header={
+        <Header
+          title={title}
+          trailing={<Button variant="text" label={translate('eventDetail.edit')} {...editProps} />}
+        />
+      }
+      footer={!isInCalendar && <Button label={saveLabel} {...editProps} />}
+    >
+      <ScrollView contentContainerStyle={screenStyles.content}>
+        {isCalendarBlocked && <CalendarAccessBanner />}
+        {draft.unsavedEdits !== null && !isCalendarBlocked && (
+          <Banner
+            message={translate('eventDetail.unsavedEdits')}
+            actions={[{ label: translate('eventDetail.reviewChanges'), ...editProps }]}
+          />
+        )}
+        <EventHeading draft={draft} />
+        <LocationCard draft={draft} />
+        <EventFields draft={draft} />
+        <EventActions navigation={navigation} draft={draft} isCalendarBlocked={isCalendarBlocked} />
+      </ScrollView>
+    </Screen>
+  );
+}

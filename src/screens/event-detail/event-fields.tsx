@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import type { EventDraft } from '../../domain/event-draft';
+import { convertToLocalDateTime } from '../../domain/event-timing';
+import { getReminderTime } from '../../domain/reminder';
+import type { Instant } from '../../domain/time';
+import type { FormatContext } from '../../i18n/format-context';
+import { formatDateTime } from '../../i18n/format-date';
+import { formatRecurrence } from '../../i18n/format-recurrence';
+import { formatReminder } from '../../i18n/format-reminder';
+import { translate } from '../../i18n/translate';
+import { Badge } from '../../ui/components/badge';
+import { Row } from '../../ui/components/row';
+import { RowGroup } from '../../ui/components/surface';
+import { getEventBadge } from '../../ui/events/event-badge';
+import { useCalendarAccessQuery, useFormatContext } from '../../ui/state/queries';
+import { useServices } from '../../ui/state/services-context';
+
+function SyncStatusRow({ draft }: { draft: EventDraft }): ReactElement {
+  const calendar = useCalendarAccessQuery().data?.calendars.find(({ id }) => id === draft.calendarId);
+  const badge = <Badge {...getEventBadge(draft)} />;
+  if (draft.status !== 'saved')
+    return <Row icon="calendar-blank-outline" title={translate('eventDetail.notInCalendar')} trailing={badge} />;
+  if (draft.isRemovedFromCalendar) {
+    return (
+      <Row
+        icon="calendar-remove-outline"
+        color="warning"
+        title={translate('event.removedFromCalendar')}
+        subtitle={translate('eventDetail.removedHint')}
+      />
+    );
+  }
+  const title = calendar
+    ? translate('eventDetail.inNamedCalendar', { calendarTitle: calendar.title })
+    : translate('eventDetail.inCalendar');
+  return <Row icon="calendar-check-outline" title={title} trailing={badge} />;
+}
+
+function formatReminderTime(draft: EventDraft, currentTime: Instant, context: FormatContext): string | null {
+  if (draft.reminderMinutes === null) return null;
+  if (draft.isRemovedFromCalendar) return translate('eventDetail.reminderCancelled');
+  if (draft.recurrence !== null) return translate('eventDetail.everyOccurrence');
+  const reminderTime = getReminderTime(draft, draft.reminderMinutes, context.timeZone);
+  if (reminderTime <= currentTime) return translate('reminder.past');
+  return formatDateTime(convertToLocalDateTime(reminderTime, context.timeZone), context);
+}
+
+export function EventFields({ draft }: { draft: EventDraft }): ReactElement {
+  const { clock } = useServices().device;
+  const context = useFormatContext();
+  return (
+    <RowGroup>
+      <SyncStatusRow draft={draft} />
+      <Row
+        icon="bell-outline"
+        title={formatReminder(draft.reminderMinutes)}
+        subtitle={formatReminderTime(draft, clock.getCurrentTime(), context)}
+      />
+      {draft.recurrence !== null && <Row icon="repeat" title={formatRecurrence(draft.recurrence, context)} />}
+      {draft.personName !== null && <Row icon="account-outline" title={draft.personName} />}
+      {draft.notes.trim() !== '' && <Row icon="text" title={draft.notes} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,100 @@
+import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { VoiceSearchDialog } from './voice-search-dialog';
+import { translate } from '../../i18n/translate';
+import type { RecordingResult } from '../../services/speech/speech-service';
+import { Icon } from '../../ui/components/icon';
+import { IconButton } from '../../ui/components/icon-button';
+import { Surface } from '../../ui/components/surface';
+import { useRecorder } from '../../ui/speech/use-recorder';
+import { RADIUS, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
+
+interface SearchFieldProps {
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
+  const colors = useColors();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const { status, startRecording, stopRecording } = useRecorder();
+  const [problemStatus, setProblemStatus] = useState<RecordingResult['status'] | null>(null);
+  const isRecording = status !== 'idle';
+
+  function applyRecordingResult(result: RecordingResult): void {
+    if ('transcript' in result && result.transcript.trim() !== '') onChangeQuery(result.transcript);
+    else setProblemStatus(result.status);
+  }
+
+  function startVoiceSearch(): void {
+    setProblemStatus(null);
+    startRecording({ onTranscript: onChangeQuery, onResult: applyRecordingResult });
+  }
+
+  function focusInput(): void {
+    setProblemStatus(null);
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Surface style={[styles.field, isRecording && { backgroundColor: colors.primaryContainer }]}>
+      <Icon name="magnify" />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={translate('home.search')}
+        placeholder={translate(isRecording ? 'home.listening' : 'home.search')}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={colors.primary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onChangeQuery}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {query !== '' && !isRecording && (
+        <IconButton
+          icon="close"
+          color="secondaryText"
+          label={translate('home.clearSearch')}
+          onPress={() => onChangeQuery('')}
+        />
+      )}
+      <IconButton
+        icon={isRecording ? 'stop-circle' : 'microphone-outline'}
+        color={isRecording ? 'primary' : 'secondaryText'}
+        label={translate(isRecording ? 'home.stopListening' : 'home.voiceSearch')}
+        onPress={isRecording ? stopRecording : startVoiceSearch}
+      />
+      {problemStatus && (
+        <VoiceSearchDialog
+          status={problemStatus}
+          onRetry={startVoiceSearch}
+          onType={focusInput}
+          onDismiss={() => setProblemStatus(null)}
+        />
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SPACING.medium,
+    paddingEnd: SPACING.extraSmall,
+    borderRadius: RADIUS.pill,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: SPACING.small,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

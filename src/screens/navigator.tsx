@@ -1,0 +1,59 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useRefreshQueries } from '../ui/state/queries';
+import { useColors } from '../ui/theme';
+import { CaptureSourceScreen } from './capture-source/capture-source-screen';
+import { EventDetailScreen } from './event-detail/event-detail-screen';
+import { HomeScreen } from './home/home-screen';
+import { ImageViewerScreen } from './image-viewer/image-viewer-screen';
+import { ProcessingScreen } from './processing/processing-screen';
+import { ReviewScreen } from './review/review-screen';
+import type { RouteParameters } from './routes';
+import { ScanDetailScreen } from './scan-detail/scan-detail-screen';
+import { SettingsScreen } from './settings/settings-screen';
+import { DeviceEventListener } from './startup/device-event-listener';
+import { TextEntryScreen } from './text-entry/text-entry-screen';
+import { VoiceCaptureScreen } from './voice-capture/voice-capture-screen';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+export function Navigator(): ReactElement {
+  const navigationRef = useNavigationContainerRef<RouteParameters>();
+  const [isReady, setIsReady] = useState(false);
+  const refreshQueries = useRefreshQueries();
+  const isMotionReduced = useReducedMotion();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { background } = useColors();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+      // A screen that regains focus shows the changes made on the screens above it.
+      onStateChange={() => void refreshQueries()}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen
+          name="CaptureSource"
+          component={CaptureSourceScreen}
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+        <Stack.Screen name="VoiceCapture" component={VoiceCaptureScreen} />
+        <Stack.Screen name="TextEntry" component={TextEntryScreen} />
+        <Stack.Screen name="Processing" component={ProcessingScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="ScanDetail" component={ScanDetailScreen} getId={({ params }) => params.scanId} />
+        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+      {isReady && <DeviceEventListener navigationRef={navigationRef} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { Row } from '../../ui/components/row';
+import { StatusScreen } from '../../ui/components/status-screen';
+import { RowGroup } from '../../ui/components/surface';
+
+interface RosterQuestionProps {
+  personNames: string[];
+  /** Receives `null` to keep every person's events. */
+  onSelect: (personName: string | null) => void;
+}
+
+export function RosterQuestion({ personNames, onSelect }: RosterQuestionProps): ReactElement {
+  return (
+    <StatusScreen
+      icon="account-group-outline"
+      title={translate('processing.roster.title')}
+      message={translate('processing.roster.message')}
+      actions={[{ variant: 'tonal', label: translate('processing.roster.everyone'), onPress: () => onSelect(null) }]}
+    >
+      <RowGroup>
+        {personNames.map((personName) => (
+          <Row key={personName} icon="account-outline" title={personName} onPress={() => onSelect(personName)} />
+        ))}
+      </RowGroup>
+    </StatusScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExpandableText } from './expandable-text';
+import type { ScanSectionProps } from './section-props';
+import { translate } from '../../i18n/translate';
+import { Row } from '../../ui/components/row';
+import { SectionHeading } from '../../ui/components/section-heading';
+import { RowGroup } from '../../ui/components/surface';
+import { DeleteRow } from '../../ui/events/delete-row';
+import { useShareEvents } from '../../ui/state/use-share-events';
+import { useServices } from '../../ui/state/services-context';
+import { SPACING } from '../../ui/theme';
+
+/** The part of Scan Detail below the events. */
+export function ScanActions({ navigation, scan, drafts, isCalendarBlocked }: ScanSectionProps): ReactElement {
+  const { sync } = useServices();
+  const shareEvents = useShareEvents(drafts);
+  const entryCount = drafts.filter((draft) => draft.status === 'saved' && !draft.isRemovedFromCalendar).length;
+  return (
+    <View style={styles.actions}>
+      {scan.source === 'photo' && (
+        <>
+          <SectionHeading title={translate('scanDetail.recognizedText')} />
+          <ExpandableText text={scan.rawText.trim() || translate('scanDetail.noText')} />
+        </>
+      )}
+      <RowGroup>
+        {drafts.length > 0 && (
+          <Row
+            icon="share-variant-outline"
+            title={translate('scanDetail.share', { count: drafts.length })}
+            onPress={shareEvents}
+          />
+        )}
+        <DeleteRow
+          label={translate('scanDetail.delete')}
+          confirmationTitle={translate('scanDetail.deleteTitle')}
+          confirmationMessage={translate('scanDetail.deleteMessage', { count: entryCount })}
+          successMessage={translate('scanDetail.deleted')}
+          isDisabled={isCalendarBlocked}
+          deleteItem={() => sync.deleteScan(scan.id)}
+          onDeleted={() => navigation.popToTop()}
+        />
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.medium, paddingVertical: SPACING.small },
+});

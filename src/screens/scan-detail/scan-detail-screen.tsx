@@ -1,0 +1,91 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EventRow } from './event-row';
+import { ScanActions } from './scan-actions';
+import { ScanOverview } from './scan-overview';
+import { translate } from '../../i18n/translate';
+import type { ScanDetail } from '../../services/scans/scan-service';
+import { Button } from '../../ui/components/button';
+import { Header } from '../../ui/components/header';
+import { QueryFallback } from '../../ui/components/query-fallback';
+import { Screen } from '../../ui/components/screen';
+import { StatusScreen } from '../../ui/components/status-screen';
+import { useCalendarAccessQuery, useScanDetailQuery } from '../../ui/state/queries';
+import { SPACING } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
+
+const ESTIMATED_ROW_HEIGHT = 84;
+
+function NextStepButton({
+  navigation,
+  scan,
+  drafts,
+}: Pick<ScreenProps<'ScanDetail'>, 'navigation'> & ScanDetail): ReactElement {
+  const scanId = scan.id;
+  const unsavedCount = drafts.filter(({ status }) => status === 'draft').length;
+  if (scan.status === 'processing') {
+    return (
+      <Button label={translate('scanDetail.resume')} onPress={() => navigation.replace('Processing', { scanId })} />
+    );
+  }
+  if (unsavedCount > 0) {
+    return (
+      <Button
+        label={translate('scanDetail.review', { count: unsavedCount })}
+        onPress={() => navigation.navigate('Review', { scanId })}
+      />
+    );
+  }
+  return <Button variant="tonal" label={translate('common.done')} onPress={() => navigation.goBack()} />;
+}
+
+export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'>): ReactElement {
+  const detailQuery = useScanDetailQuery(route.params.scanId);
+  const { data: calendarAccess } = useCalendarAccessQuery();
+  const detail = detailQuery.data;
+  const header = <Header title={translate('scanDetail.title')} />;
+  if (detail === undefined) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={detailQuery} />
+      </Screen>
+    );
+  }
+  if (detail === null) {
+    return (
+      <StatusScreen
+        icon="trash-can-outline"
+        title={translate('scanDetail.missing.title')}
+        message={translate('scanDetail.missing.message')}
+      />
+    );
+  }
+  const isCalendarBlocked =
+    calendarAccess?.permission === 'denied' && detail.drafts.some(({ status }) => status === 'saved');
+  const sectionProps = { ...detail, navigation, isCalendarBlocked };
+  return (
+    <Screen header={header} footer={<NextStepButton navigation={navigation} {...detail} />}>
+      <LegendList
+        data={detail.drafts}
+        keyExtractor={(draft) => draft.id}
+        renderItem={({ item }) => (
+          <EventRow draft={item} onPress={() => navigation.push('EventDetail', { draftId: item.id })} />
+        )}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        maintainVisibleContentPosition={false}
+        ListHeaderComponent={<ScanOverview {...sectionProps} />}
+        ListFooterComponent={<ScanActions {...sectionProps} />}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: SPACING.large },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExpandableText } from './expandable-text';
+import { ImagePreview } from './image-preview';
+import type { ScanSectionProps } from './section-props';
+import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
+import { formatScanDate } from '../../i18n/format-date';
+import { joinCaptionParts } from '../../i18n/format-event';
+import { translate } from '../../i18n/translate';
+import { Button } from '../../ui/components/button';
+import { SectionHeading } from '../../ui/components/section-heading';
+import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
+import { useShowSnackbar } from '../../ui/snackbar';
+import { useFormatContext } from '../../ui/state/queries';
+import { useServices } from '../../ui/state/services-context';
+import { useServiceMutation } from '../../ui/state/use-service-mutation';
+import { SPACING } from '../../ui/theme';
+
+/** The part of Scan Detail above the events. */
+export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: ScanSectionProps): ReactElement {
+  const services = useServices();
+  const showSnackbar = useShowSnackbar();
+  const formatContext = useFormatContext();
+  const scanId = scan.id;
+  const creation = useServiceMutation(() => services.drafts.createBlankDraft(scanId));
+
+  function addEvent(): void {
+    if (drafts.length >= MAX_DRAFTS_PER_SCAN) {
+      showSnackbar({ message: translate('scanDetail.eventLimit', { count: MAX_DRAFTS_PER_SCAN }) });
+      return;
+    }
+    // This callback runs after the refresh, so Review finds the new draft in the cached scan.
+    creation.mutate(undefined, {
+      onSuccess: ({ id }) => navigation.navigate('Review', { scanId, draftId: id, isBlank: true }),
+    });
+  }
+
+  return (
+    <View style={styles.overview}>
+      {isCalendarBlocked && <CalendarAccessBanner />}
+      <SectionHeading
+        title={joinCaptionParts([
+          translate(`scan.source.${scan.source}`),
+          formatScanDate(scan.createdAt, formatContext),
+        ])}
+      />
+      {scan.imagePath !== null && (
+        <ImagePreview imagePath={scan.imagePath} onPress={() => navigation.navigate('ImageViewer', { scanId })} />
+      )}
+      {scan.transcript !== null && <ExpandableText text={scan.transcript} />}
+      {scan.status !== 'processing' && (
+        <SectionHeading
+          title={drafts.length > 0 ? translate('event.count', { count: drafts.length }) : translate('scan.empty')}
+          trailing={
+            <Button
+              variant="text"
+              icon="plus"
+              label={translate('scanDetail.addEvent')}
+              isDisabled={creation.isPending}
+              onPress={addEvent}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.medium, paddingBottom: SPACING.small },
+});

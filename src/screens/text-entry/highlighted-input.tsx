@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, TextInput } from 'react-native';
+
+import type { SourceSpan } from '../../domain/source-document';
+import { translate } from '../../i18n/translate';
+import { Surface } from '../../ui/components/surface';
+import { splitTextBySpans } from '../../ui/text-segments';
+import { SPACING, useColors } from '../../ui/theme';
+
+interface HighlightedInputProps {
+  text: string;
+  /** `null` disables highlighting: the input fills the available height and scrolls its own content. */
+  spans: SourceSpan[] | null;
+  onChangeText: (text: string) => void;
+}
+
+/**
+ * A transparent copy of `text` behind the input draws the highlights and sets the height.
+ * The input holds plain text, so a highlight never moves the cursor or interrupts the keyboard's composition.
+ */
+export function HighlightedInput({ text, spans, onChangeText }: HighlightedInputProps): ReactElement {
+  const colors = useColors();
+  const placeholder = translate('textEntry.placeholder');
+  return (
+    <Surface style={[styles.surface, spans === null && styles.fill]}>
+      {spans !== null && (
+        <Text aria-hidden textBreakStrategy="simple" style={[styles.text, styles.transparent]}>
+          {splitTextBySpans(`${text || placeholder}\n `, spans).map((segment, index) =>
+            segment.isHighlighted ? (
+              <Text key={index} testID="highlight" style={{ backgroundColor: colors.primaryContainer }}>
+                {segment.text}
+              </Text>
+            ) : (
+              segment.text
+            ),
+          )}
+        </Text>
+      )}
+      <TextInput
+        aria-label={translate('textEntry.label')}
+        placeholder={placeholder}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={colors.primary}
+        autoFocus
+        multiline
+        scrollEnabled={spans === null}
+        textBreakStrategy="simple"
+        value={text}
+        onChangeText={onChangeText}
+        style={[StyleSheet.absoluteFill, styles.text, styles.input, { color: colors.text }]}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { minHeight: 136 },
+  fill: { flex: 1 },
+  text: { padding: SPACING.large, paddingTop: SPACING.large, fontSize: 18, lineHeight: 26 },
+  transparent: { color: 'transparent' },
+  input: { verticalAlign: 'top', outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -1,0 +1,40 @@
+import { type ComponentRef, type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { translate } from '../../i18n/translate';
+import { HighlightedText } from '../../ui/components/highlighted-text';
+import { screenStyles } from '../../ui/components/screen';
+import { Text } from '../../ui/components/text';
+import { EventPreviewList } from '../../ui/preview/event-preview-list';
+import { useEventPreview } from '../../ui/preview/use-event-preview';
+import { SPACING } from '../../ui/theme';
+
+/** Shows `transcript` with its recognized phrases and events, scrolled to the latest words. */
+export function LiveTranscript({ transcript }: { transcript: string }): ReactElement {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { drafts, spans } = useEventPreview('voice', transcript);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      contentContainerStyle={screenStyles.content}
+      onContentSizeChange={() => transcript !== '' && scrollViewRef.current?.scrollToEnd({ animated: false })}
+    >
+      <View style={styles.transcript}>
+        {transcript === '' ? (
+          <>
+            <Text variant="heading">{translate('voiceCapture.prompt')}</Text>
+            <Text color="secondaryText">{translate('voiceCapture.example')}</Text>
+          </>
+        ) : (
+          <HighlightedText variant="heading" text={transcript} spans={spans} />
+        )}
+      </View>
+      <EventPreviewList drafts={drafts} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  transcript: { gap: SPACING.small, paddingHorizontal: SPACING.extraSmall, paddingVertical: SPACING.large },
+});

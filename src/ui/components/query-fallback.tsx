@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { translate } from '../../i18n/translate';
+import { useRefreshQueries } from '../state/queries';
+import { Button } from './button';
+import { StatusMessage } from './status-message';
+
+interface QueryFallbackProps {
+  query: Pick<UseQueryResult, 'isError'>;
+}
+
+/** Replaces content whose query has no data. A pending local read renders nothing, because a spinner would flicker. */
+export function QueryFallback({ query }: QueryFallbackProps): ReactElement | null {
+  const refreshQueries = useRefreshQueries();
+  if (!query.isError) return null;
+  return (
+    <StatusMessage
+      icon="alert-circle-outline"
+      title={translate('common.loadFailed.title')}
+      message={translate('common.loadFailed.message')}
+    >
+      <Button variant="text" label={translate('common.retry')} onPress={() => void refreshQueries()} />
+    </StatusMessage>
+  );
+}

@@ -1,0 +1,51 @@
+import { translate } from '../../i18n/translate';
+import type { TranscriptionResult } from '../../ports/speech-recognizer';
+import type { ButtonProps } from '../components/button';
+import { useServices } from '../state/services-context';
+import { useOpenSettingsAction } from '../state/use-open-settings-action';
+import { useServiceMutation } from '../state/use-service-mutation';
+
+export interface SpeechProblemProps {
+  /** The status of a recording that produced no text. */
+  status: TranscriptionResult['status'];
+  onRetry: () => void;
+  onType: () => void;
+}
+
+interface SpeechProblem {
+  title: string;
+  message: string;
+  /** The recommended action is first, and typing is last. */
+  actions: ButtonProps[];
+}
+
+/** Returns the explanation and next steps that voice capture and voice search share. */
+export function useSpeechProblem({ status, onRetry, onType }: SpeechProblemProps): SpeechProblem {
+  const { speech } = useServices();
+  const download = useServiceMutation(() => speech.downloadOfflineModel());
+  const settingsAction = useOpenSettingsAction(onRetry);
+  const retryAction = { label: translate('common.retry'), onPress: onRetry };
+  const downloadAction = {
+    label: translate('speech.download'),
+    isBusy: download.isPending,
+    onPress: () => download.mutate(undefined, { onSuccess: (result) => result === 'installed' && onRetry() }),
+  };
+  const actionsByProblem = {
+    'no-speech': [retryAction],
+    'permission-denied': [settingsAction, retryAction],
+    'service-disabled': [settingsAction, retryAction],
+    'model-missing': [downloadAction],
+    'download-pending': [retryAction],
+    'download-failed': [downloadAction],
+    unsupported: [],
+    failed: [retryAction],
+  };
+  const recordingProblem = status === 'transcribed' ? 'no-speech' : status;
+  const problem =
+    download.data && download.data !== 'installed' ? (`download-${download.data}` as const) : recordingProblem;
+  return {
+    title: translate(`speech.problem.${problem}.title`),
+    message: translate(`speech.problem.${problem}.message`),
+    actions: [...actionsByProblem[problem], { label: translate('speech.typeInstead'), onPress: onType }],
+  };
+}
