@@ -15,6 +15,7 @@ export type ReasonCode =
   | 'date-invalid'
   | 'date-past'
   | 'date-distant'
+  | 'week-ambiguous'
   | 'multiple-dates'
   | 'reference-date-ambiguous'
   | 'meridiem-ambiguous'

@@ -1,0 +1,85 @@
+import { createField, type FieldOptions } from './extracted-field';
+import type { ResolvedTiming } from './resolution/describe-timing';
+import type { ExtractedEvent, ExtractedField } from './types';
+import { LOW_CONFIDENCE_THRESHOLD } from '../domain/field-evidence';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../domain/limits';
+import type { ReminderMinutes } from '../domain/reminder';
+
+export interface TextValue extends FieldOptions<string> {
+  text: string;
+  /** A strategy's own estimate. It applies when it lies on the side of the threshold that `reason` implies. */
+  confidence?: number;
+}
+
+export interface ReminderValue extends FieldOptions<ReminderMinutes> {
+  minutes: ReminderMinutes | null;
+}
+
+export interface EventValues {
+  timing: ResolvedTiming;
+  title: TextValue | null;
+  locationName?: TextValue | null;
+  address?: TextValue | null;
+  notes?: TextValue | null;
+  reminder?: ReminderValue;
+  personName?: string | null;
+}
+
+function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text
+    .slice(0, maxLength - 1)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd()}…`;
+}
+
+function createTextField(value: TextValue | null | undefined, maxLength: number): ExtractedField<string> {
+  if (!value?.text) return createField();
+  const { text, reason, spans, trace, confidence } = value;
+  const alternatives = value.alternatives
+    ?.filter(
+      (alternative, index, all) => alternative !== '' && alternative !== text && all.indexOf(alternative) === index,
+    )
+    .map((alternative) => truncateText(alternative, maxLength));
+  const field = createField({ reason, spans, trace, alternatives });
+  if (confidence !== undefined && confidence < LOW_CONFIDENCE_THRESHOLD === (field.reason !== null))
+    field.confidence = confidence;
+  return field;
+}
+
+/** Builds an event from a strategy's values. It enforces the length limits and flags a missing title. */
+export function assembleEvent({
+  timing,
+  title,
+  locationName,
+  address,
+  notes,
+  reminder,
+  personName,
+}: EventValues): ExtractedEvent {
+  return {
+    title: truncateText(title?.text ?? '', MAX_TITLE_LENGTH),
+    allDay: timing.allDay,
+    start: timing.start,
+    end: timing.end,
+    locationName: locationName?.text || null,
+    address: address?.text || null,
+    notes: truncateText(notes?.text ?? '', MAX_NOTES_LENGTH),
+    recurrence: timing.recurrence,
+    reminderMinutes: reminder?.minutes,
+    statedTimeZone: timing.statedTimeZone,
+    personName: personName ?? null,
+    fields: {
+      title: title?.text
+        ? createTextField(title, MAX_TITLE_LENGTH)
+        : createField({ reason: { code: 'title-missing' } }),
+      start: timing.fields.start,
+      end: timing.fields.end,
+      locationName: createTextField(locationName, MAX_TITLE_LENGTH),
+      address: createTextField(address, MAX_TITLE_LENGTH),
+      notes: createTextField(notes, MAX_NOTES_LENGTH),
+      recurrence: timing.fields.recurrence,
+      reminderMinutes: createField(reminder),
+    },
+  };
+}

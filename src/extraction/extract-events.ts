@@ -1,0 +1,24 @@
+import { extractPhotoEvents } from './layout/extract-photo-events';
+import { extractTextEvents } from './text/extract-text-events';
+import type { ExtractionContext, ExtractionResult } from './types';
+import { parseLine } from './grammar/parse-line';
+import { MAX_TEXT_LENGTH } from '../domain/limits';
+import { listDocumentLines, type SourceDocument } from '../domain/source-document';
+
+function getTextLength(document: SourceDocument): number {
+  if (document.source !== 'photo') return document.text.length;
+  let textLength = 0;
+  for (const block of document.blocks) {
+    for (const line of block.lines) textLength += line.text.length;
+  }
+  return textLength;
+}
+
+/** Returns the events that `document` describes. It is pure, and linear in the length of the text. */
+export function extractEvents(document: SourceDocument, context: ExtractionContext): ExtractionResult {
+  const textLength = getTextLength(document);
+  if (textLength > MAX_TEXT_LENGTH) return { status: 'text-too-long', textLength };
+  if (document.source === 'photo') return { status: 'extracted', events: extractPhotoEvents(document.blocks, context) };
+  const lines = listDocumentLines(document).map(({ text }, lineIndex) => parseLine(text, lineIndex));
+  return { status: 'extracted', events: extractTextEvents(lines, context) };
+}

@@ -1,0 +1,70 @@
+import type { Rule } from './rule';
+
+export interface Transition {
+  target: PatternNode;
+  /** Position of a `<category>` element's value among the arguments of `createValue`. */
+  captureIndex: number;
+}
+
+/** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
+export interface PatternNode {
+  wordTransitions: Map<string, PatternNode[]> | null;
+  categoryTransitions: Map<string, Transition[]> | null;
+  /** The rules whose pattern ends here. */
+  rules: Rule[];
+  /** Keyed by pattern element, so that patterns share the nodes of a common prefix. */
+  children: Map<string, PatternNode>;
+}
+
+const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
+
+function createNode(): PatternNode {
+  return { wordTransitions: null, categoryTransitions: null, rules: [], children: new Map() };
+}
+
+function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+  map.set(key, [...(map.get(key) ?? []), value]);
+}
+
+function addPhrase(source: PatternNode, phrase: string, target: PatternNode): void {
+  const words = phrase.trim().split(' ');
+  const lastWord = words.pop() ?? '';
+  const node = words.reduce((parent, word) => addElement(parent, word, 0), source);
+  appendValue((node.wordTransitions ??= new Map<string, PatternNode[]>()), lastWord, target);
+}
+
+/** Returns the node that `element` leads to from `source`, creating it if necessary. */
+function addElement(source: PatternNode, element: string, captureIndex: number): PatternNode {
+  const isCategory = element.startsWith('<');
+  const key = isCategory ? element + captureIndex : element;
+  const existingTarget = source.children.get(key);
+  if (existingTarget) return existingTarget;
+
+  const target = createNode();
+  source.children.set(key, target);
+  if (isCategory) {
+    source.categoryTransitions ??= new Map();
+    appendValue(source.categoryTransitions, element.slice(1, -1), { target, captureIndex });
+  } else {
+    for (const phrase of element.replace(/[()]/g, '').split('|')) addPhrase(source, phrase, target);
+  }
+  return target;
+}
+
+function addRule(root: PatternNode, rule: Rule): void {
+  let nodes = [root];
+  let captureIndex = 0;
+  for (const element of rule.pattern.match(PATTERN_ELEMENT) ?? []) {
+    const isOptional = element.endsWith('?');
+    const targets = nodes.map((node) => addElement(node, isOptional ? element.slice(0, -1) : element, captureIndex));
+    nodes = isOptional ? Array.from(new Set([...nodes, ...targets])) : targets;
+    if (element.startsWith('<')) captureIndex++;
+  }
+  for (const node of nodes) node.rules.push(rule);
+}
+
+export function compileRules(rules: readonly Rule[]): PatternNode {
+  const root = createNode();
+  for (const rule of rules) addRule(root, rule);
+  return root;
+}

@@ -1,0 +1,79 @@
+import type { PatternNode, Transition } from './compile-rules';
+import type { Rule } from './rule';
+import type { Token } from './token';
+
+export interface Match {
+  rule: Rule;
+  value: unknown;
+  /** Index of the token after the match. */
+  endIndex: number;
+  isLatent: boolean;
+}
+
+/** The matches that start at each token index. */
+export type Chart = (Match[] | undefined)[];
+
+interface MatcherState {
+  tokens: readonly Token[];
+  chart: Chart;
+  startIndex: number;
+  captures: unknown[];
+}
+
+/** Bounds the work per token, which makes matching linear although rules are recursive. */
+const MAX_MATCH_TOKEN_COUNT = 48;
+
+function addMatch({ tokens, chart, startIndex, captures }: MatcherState, rule: Rule, endIndex: number): void {
+  const value = rule.createValue(captures[0], captures[1], captures[2], captures[3]);
+  if (value === null || rule.isApplicable?.(tokens, startIndex, endIndex) === false) return;
+  const isLatent = rule.isLatent?.(value, tokens, startIndex, endIndex) ?? false;
+  const matches = (chart[startIndex] ??= []);
+  for (const match of matches) {
+    if (match.endIndex === endIndex && match.rule.category === rule.category && match.isLatent === isLatent) return;
+  }
+  matches.push({ rule, value, endIndex, isLatent });
+}
+
+function followTransitions(state: MatcherState, transitions: Transition[], value: unknown, nextIndex: number): void {
+  for (const { target, captureIndex } of transitions) {
+    state.captures[captureIndex] = value;
+    visitNode(state, target, nextIndex);
+    state.captures[captureIndex] = undefined;
+  }
+}
+
+/** Records the rules that end at `node`, then follows each transition that the input at `index` allows. */
+function visitNode(state: MatcherState, node: PatternNode, index: number): void {
+  if (index - state.startIndex > MAX_MATCH_TOKEN_COUNT) return;
+  for (const rule of node.rules) addMatch(state, rule, index);
+  const token = state.tokens[index];
+  if (token === undefined) return;
+
+  const targets = node.wordTransitions?.get(token.text);
+  if (targets) for (const target of targets) visitNode(state, target, index + 1);
+
+  const { categoryTransitions } = node;
+  if (categoryTransitions === null) return;
+  for (const sense of token.senses) {
+    const transitions = categoryTransitions.get(sense.category);
+    if (transitions) followTransitions(state, transitions, sense.value, index + 1);
+  }
+  const matches = state.chart[index];
+  if (matches === undefined) return;
+  // At the root, `matches` grows during iteration, so a rule can extend a match that starts at the same token.
+  for (const match of matches) {
+    const transitions = match.isLatent ? undefined : categoryTransitions.get(match.rule.category);
+    if (transitions) followTransitions(state, transitions, match.value, match.endIndex);
+  }
+}
+
+/** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */
+export function matchRules(tokens: readonly Token[], root: PatternNode): Chart {
+  const chart: Chart = new Array<undefined>(tokens.length);
+  const state: MatcherState = { tokens, chart, startIndex: 0, captures: [undefined, undefined, undefined, undefined] };
+  for (let index = tokens.length - 1; index >= 0; index--) {
+    state.startIndex = index;
+    visitNode(state, root, index);
+  }
+  return chart;
+}

@@ -1,0 +1,26 @@
+const VARIANT_CHARACTER = /[^ -'*-_a-z]/g;
+
+/** Each canonical character with its variants. Patterns reserve parentheses and `|`, so tokens never contain them. */
+const CHARACTER_VARIANTS: [canonical: string, variants: RegExp][] = [
+  ['-', /[\u2010-\u2015\u2212~\u301c\uff5e\u2192\u4e00\u30fc]/],
+  ["'", /[\u2018\u2019\u02bc\u2032`\u00b4]/],
+  ['"', /[\u201c-\u201e\u00ab\u00bb]/],
+  ['[', /[({\uff08]/],
+  [']', /[)}\uff09]/],
+  ['•', /[|\u00b7\u2219\u25aa\u25cf\u25e6\u30fb\uff5c]/],
+  [',', /\u3001/],
+  [' ', /[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/],
+];
+
+function normalizeCharacter(character: string): string {
+  for (const [canonical, variants] of CHARACTER_VARIANTS) {
+    if (variants.test(character)) return canonical;
+  }
+  const compatibilityForm = character.normalize('NFKC');
+  return (compatibilityForm.length === 1 ? compatibilityForm : character).toLowerCase().charAt(0);
+}
+
+/** Returns `text` in lowercase with canonical punctuation and digits. Every character keeps its offset. */
+export function normalizeCharacters(text: string): string {
+  return text.replace(VARIANT_CHARACTER, normalizeCharacter).toLowerCase();
+}

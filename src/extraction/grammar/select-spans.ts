@@ -1,0 +1,75 @@
+import { SPAN_GROUPS } from './categories';
+import type { Chart, Match } from './match-rules';
+import type { Span } from './span';
+import { getTokenValue, type Token } from './token';
+
+const WEIGHTS = {
+  contentToken: 100,
+  /** Punctuation or a function word. */
+  connectiveToken: 10,
+  /** Subtracted per span, so that one span outranks two that cover the same tokens. */
+  spanPenalty: 2,
+  latentFactor: 0.25,
+};
+
+/** The best selection among the tokens from `startIndex` on, as a linked list. */
+interface Selection {
+  score: number;
+  startIndex: number;
+  match: Match;
+  next: Selection | undefined;
+}
+
+function scoreMatch(tokens: readonly Token[], startIndex: number, match: Match): number {
+  let score = -WEIGHTS.spanPenalty;
+  for (let index = startIndex; index < match.endIndex; index++) {
+    score += tokens[index]?.senses.length === 0 ? WEIGHTS.connectiveToken : WEIGHTS.contentToken;
+  }
+  return match.isLatent ? score * WEIGHTS.latentFactor : score;
+}
+
+function createSpan(tokens: readonly Token[], lineIndex: number, { startIndex, match }: Selection): Span {
+  return {
+    kind: match.rule.category,
+    value: match.value,
+    lineIndex,
+    start: tokens[startIndex]?.start,
+    end: tokens[match.endIndex - 1]?.end,
+    startIndex,
+    endIndex: match.endIndex,
+    isLatent: match.isLatent,
+    ruleId: match.rule.id,
+    dayPart: getTokenValue(tokens[match.endIndex - 1], 'dayPartName'),
+  } as Span;
+}
+
+/** On equal scores the leftmost match wins, then the longest, then the rule with the lowest id. */
+function isBetterSelection(score: number, startIndex: number, match: Match, best: Selection): boolean {
+  if (score !== best.score) return score > best.score;
+  if (startIndex !== best.startIndex) return true;
+  return match.endIndex === best.match.endIndex
+    ? match.rule.id < best.match.rule.id
+    : match.endIndex > best.match.endIndex;
+}
+
+/** Returns the non-overlapping matches that together explain the most text (weighted interval scheduling). */
+export function selectSpans(tokens: readonly Token[], chart: Chart, lineIndex: number): Span[] {
+  const selections = new Array<Selection | undefined>(tokens.length + 1);
+  let best: Selection | undefined;
+  for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
+    const matches = chart[startIndex];
+    if (matches) {
+      for (const match of matches) {
+        if (!(match.rule.category in SPAN_GROUPS)) continue;
+        const next = selections[match.endIndex];
+        const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
+        if (!best || isBetterSelection(score, startIndex, match, best)) best = { score, startIndex, match, next };
+      }
+    }
+    selections[startIndex] = best;
+  }
+  const spans: Span[] = [];
+  for (let selection = best; selection; selection = selection.next)
+    spans.push(createSpan(tokens, lineIndex, selection));
+  return spans;
+}

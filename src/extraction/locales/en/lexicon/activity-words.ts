@@ -1,0 +1,14 @@
+import type { DayPart } from '../../../grammar/values';
+
+const ACTIVITIES: [pattern: RegExp, dayPart: DayPart][] = [
+  [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|coffee|stand-?up meeting|standup|school run)\b/i, 'morning'],
+  [
+    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|quiz|pub|bedtime|fireworks|sunset|happy hour|comedy)\b/i,
+    'evening',
+  ],
+];
+
+/** Returns the part of day in which the activity in `title` usually occurs. */
+export function findActivityDayPart(title: string): DayPart | undefined {
+  return ACTIVITIES.find(([pattern]) => pattern.test(title))?.[1];
+}

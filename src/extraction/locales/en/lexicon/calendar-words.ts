@@ -1,0 +1,95 @@
+import { createRecurrence } from '../../../../domain/recurrence';
+import type { Weekday } from '../../../../domain/time';
+import type { AddSense } from '../../../grammar/token';
+import { splitWords } from '../../../grammar/word-set';
+
+/** Each entry is a full name followed by its abbreviations. */
+const MONTHS = [
+  'january jan',
+  'february feb',
+  'march mar',
+  'april apr',
+  'may',
+  'june jun',
+  'july jul',
+  'august aug',
+  'september sep sept',
+  'october oct',
+  'november nov',
+  'december dec',
+];
+const WEEKDAYS = [
+  'monday mon',
+  'tuesday tue tues',
+  'wednesday wed weds',
+  'thursday thu thur thurs',
+  'friday fri',
+  'saturday sat',
+  'sunday sun',
+];
+
+/** Timetable codes of Monday to Sunday, which concatenate: "MWF", "TuTh", "TR". */
+const WEEKDAY_CODES = ['m mo', 't tu', 'w we', 'th r', 'f fr', 'sa', 'su'];
+/** Concatenations of codes that are words or more common abbreviations. */
+const NON_CODE_WORDS = 'we mr mt mth mow mot moth mor wer tusa mosa tsa wsu fsu msu rsa fsa';
+
+const RELATIVE_DAYS: [words: string, dayOffset: number][] = [
+  ['yesterday', -1],
+  ['today tonight tonite tdy', 0],
+  ['tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tomorro', 1],
+];
+const IRREGULAR_MISSPELLINGS: Record<string, string> = { wednesday: 'wensday wendsday', saturday: 'saterday' };
+const MIN_MISSPELLED_WORD_LENGTH = 6;
+
+/** Returns `word` and its variants with one inner letter dropped, doubled or swapped with the next. */
+function listSpellings(word: string): string {
+  const spellings = new Set([word, IRREGULAR_MISSPELLINGS[word] ?? word]);
+  for (let index = 1; word.length >= MIN_MISSPELLED_WORD_LENGTH && index < word.length - 1; index++) {
+    const prefix = word.slice(0, index);
+    const letter = word.charAt(index);
+    spellings.add(prefix + word.slice(index + 1));
+    spellings.add(prefix + letter + word.slice(index));
+    spellings.add(prefix + word.charAt(index + 1) + letter + word.slice(index + 2));
+  }
+  return Array.from(spellings).join(' ');
+}
+
+/** Registers the abbreviations in `names` and returns every accepted spelling. */
+function addNameForms(addSense: AddSense, names: string): string {
+  const [fullName = '', ...abbreviations] = splitWords(names);
+  for (const abbreviation of abbreviations) addSense(abbreviation, { category: 'abbreviation', value: true });
+  return [listSpellings(fullName), ...abbreviations].join(' ');
+}
+
+/** Adds each concatenation of `prefix` with the codes of later weekdays. */
+function addWeekdayCodes(addSense: AddSense, prefix: string, weekdays: Weekday[], excludedWords: string[]): void {
+  if (prefix !== '' && !excludedWords.includes(prefix)) addSense(prefix, { category: 'weekdayCodes', value: weekdays });
+  for (let index = weekdays[weekdays.length - 1] ?? 0; index < WEEKDAY_CODES.length; index++) {
+    for (const code of splitWords(WEEKDAY_CODES[index] ?? '')) {
+      addWeekdayCodes(addSense, prefix + code, [...weekdays, (index + 1) as Weekday], excludedWords);
+    }
+  }
+}
+
+function addFrequencies(addSense: AddSense): void {
+  addSense('daily everyday nightly', { category: 'frequency', value: createRecurrence('daily') });
+  addSense('weekly', { category: 'frequency', value: createRecurrence('weekly') });
+  addSense('biweekly fortnightly', { category: 'frequency', value: createRecurrence('weekly', { interval: 2 }) });
+  addSense('monthly', { category: 'frequency', value: createRecurrence('monthly') });
+  addSense('bimonthly', { category: 'frequency', value: createRecurrence('monthly', { interval: 2 }) });
+  addSense('quarterly', { category: 'frequency', value: createRecurrence('monthly', { interval: 3 }) });
+  addSense('yearly annually', { category: 'frequency', value: createRecurrence('yearly') });
+}
+
+export function addCalendarWords(addSense: AddSense): void {
+  MONTHS.forEach((names, index) => addSense(addNameForms(addSense, names), { category: 'month', value: index + 1 }));
+  WEEKDAYS.forEach((names, index) => {
+    const value = (index + 1) as Weekday;
+    addSense(addNameForms(addSense, names), { category: 'weekday', value });
+    addSense(`${splitWords(names)[0]}s`, { category: 'pluralWeekday', value });
+  });
+  addWeekdayCodes(addSense, '', [], splitWords(NON_CODE_WORDS));
+  for (const [words, value] of RELATIVE_DAYS) addSense(words, { category: 'relativeDay', value });
+  addSense(listSpellings('tomorrow'), { category: 'relativeDay', value: 1 });
+  addFrequencies(addSense);
+}

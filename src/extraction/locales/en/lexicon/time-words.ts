@@ -1,0 +1,34 @@
+import type { AddSense } from '../../../grammar/token';
+import { createClockTime, type DayPart, type Duration } from '../../../grammar/values';
+
+const DAY_PARTS: [words: string, dayPart: DayPart][] = [
+  ['morning mornings morn', 'morning'],
+  ['lunchtime', 'midday'],
+  ['afternoon afternoons arvo', 'afternoon'],
+  ['evening evenings', 'evening'],
+  ['night nights nite tonight tonite', 'night'],
+];
+
+const UNITS: [words: string, length: Duration][] = [
+  ['minute minutes min mins', { amount: 1, unit: 'minute' }],
+  ['hour hours hr hrs h', { amount: 60, unit: 'minute' }],
+  ['day days', { amount: 1, unit: 'day' }],
+  ['night nights', { amount: 1, unit: 'night' }],
+  ['week weeks wk wks', { amount: 1, unit: 'week' }],
+  ['fortnight fortnights', { amount: 2, unit: 'week' }],
+  ['month months', { amount: 1, unit: 'month' }],
+  ['year years yr yrs', { amount: 1, unit: 'year' }],
+];
+
+export function addTimeWords(addSense: AddSense): void {
+  addSense('am', { category: 'meridiem', value: 'am' });
+  addSense('pm', { category: 'meridiem', value: 'pm' });
+  addSense('am pm', { category: 'abbreviation', value: true });
+  addSense('a', { category: 'meridiemLetter', value: 'am' });
+  addSense('p', { category: 'meridiemLetter', value: 'pm' });
+  addSense('noon midday noontime', { category: 'clock', value: createClockTime(12, 0, 'pm') });
+  // Hour 24 puts "Friday at midnight" at the end of Friday.
+  addSense('midnight midnite', { category: 'clock', value: createClockTime(24, 0) });
+  for (const [words, value] of DAY_PARTS) addSense(words, { category: 'dayPartName', value });
+  for (const [words, value] of UNITS) addSense(words, { category: 'unit', value });
+}

@@ -1,0 +1,100 @@
+import { isDaySpan, type Span } from '../../../grammar/span';
+import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
+import { defineWords } from '../../../grammar/word-set';
+
+const SEPARATORS = defineWords(', - • : [ /');
+const RANGE_SEPARATORS = defineWords('- to');
+
+function isClockSpan(span: Span | undefined): boolean {
+  return (
+    span !== undefined &&
+    !span.isLatent &&
+    (span.kind === 'time' || span.kind === 'timeRange' || span.kind === 'endTime')
+  );
+}
+
+/** Returns the text of the only token between the spans, '' when they touch, and `null` when they are further apart. */
+function getSeparator(tokens: readonly Token[], left: Span, right: Span): string | null {
+  if (right.startIndex === left.endIndex) return '';
+  return right.startIndex === left.endIndex + 1 ? getTokenText(tokens, left.endIndex) : null;
+}
+
+/** A range or an hour with minutes is a time beside a day; a lone number could still be anything. */
+function isProbableTime(tokens: readonly Token[], span: Span): boolean {
+  if (span.kind === 'timeRange') return true;
+  if (span.kind !== 'time') return false;
+  const isInteger = span.endIndex - span.startIndex === 1 && hasCategory(tokens[span.startIndex], 'number');
+  if (!isInteger) return true;
+  return /^\d{3,4}$/.test(getTokenText(tokens, span.startIndex)) && !hasCategory(tokens[span.endIndex], 'name');
+}
+
+function isWeekdayAbbreviation(span: Span): boolean {
+  return (
+    (span.kind === 'weekdays' && span.value.weekdays.length > 1) ||
+    (span.kind === 'date' && span.value.type === 'weekday')
+  );
+}
+
+function confirmDayAndTime(tokens: readonly Token[], day: Span, time: Span): void {
+  if ((isDaySpan(day) || isWeekdayAbbreviation(day)) && (isClockSpan(time) || isProbableTime(tokens, time))) {
+    if (day.isLatent && getTokenText(tokens, day.startIndex - 1) === 'the') return;
+    day.isLatent = false;
+    time.isLatent = false;
+  }
+}
+
+/** "7pm Central Library" and "7pm, London" name places. */
+function isZoneAfterTime(tokens: readonly Token[], zone: Span): boolean {
+  const lastWord = getTokenText(tokens, zone.endIndex - 1);
+  if (lastWord === 'time' || /^(?:[a-z]{2,3}t|utc|msk|z|[ecp]t)$/.test(lastWord)) return true;
+  return /^(?:eastern|central|mountain|pacific|mt)$/.test(lastWord) && !hasCategory(tokens[zone.endIndex], 'name');
+}
+
+function confirmPair(tokens: readonly Token[], left: Span, right: Span, separator: string): void {
+  if (right.kind === 'timeZone') {
+    if (isClockSpan(left) && isZoneAfterTime(tokens, right)) right.isLatent = false;
+  } else if (right.kind === 'dayPart') {
+    if (
+      separator === '' &&
+      (isDaySpan(left) || isWeekdayAbbreviation(left) || (left.kind === 'date' && left.value.type === 'holiday'))
+    ) {
+      left.isLatent = false;
+      right.isLatent = false;
+    }
+  } else {
+    confirmDayAndTime(tokens, left, right);
+    if (left.kind !== 'time' || !left.isLatent || !hasCategory(tokens[left.startIndex], 'digits'))
+      confirmDayAndTime(tokens, right, left);
+  }
+}
+
+/** Returns `right` as the end of a range whose start includes `left`: "May 1 at 9am to May 3", "9am EST - 11am". */
+function convertToRangeEnd(beforeLeft: Span | undefined, left: Span, right: Span, afterRight: Span | undefined): Span {
+  if (right.kind === 'date' && left.kind === 'time' && isClockSpan(left) && beforeLeft?.kind === 'date') {
+    return { ...right, kind: 'endDate' };
+  }
+  const followsStartTime =
+    beforeLeft?.kind === 'time' &&
+    isClockSpan(beforeLeft) &&
+    (left.kind === 'timeZone' || (left.kind === 'date' && afterRight?.kind === 'date'));
+  return right.kind === 'time' && followsStartTime ? { ...right, kind: 'endTime' } : right;
+}
+
+/** Updates `spans` in place where two neighbors settle each other's meaning: "Sat 2-4", "7pm ET", "Friday night". */
+export function confirmAdjacentSpans(tokens: readonly Token[], spans: Span[]): void {
+  for (let index = 1; index < spans.length; index++) {
+    const left = spans[index - 1];
+    const right = spans[index];
+    const separator = left && right ? getSeparator(tokens, left, right) : null;
+    if (!left || !right || separator === null) continue;
+    if (left.kind === 'relativeTime' && left.isLatent && (right.kind === 'time' || right.kind === 'endTime')) {
+      left.isLatent = false;
+      spans[index] = { ...right, kind: 'endTime', isLatent: false };
+      continue;
+    }
+    if ((left.isLatent || right.isLatent) && (separator === '' || SEPARATORS.has(separator)))
+      confirmPair(tokens, left, right, separator);
+    if (RANGE_SEPARATORS.has(separator))
+      spans[index] = convertToRangeEnd(spans[index - 2], left, right, spans[index + 1]);
+  }
+}

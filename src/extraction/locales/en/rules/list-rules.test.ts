@@ -1,0 +1,51 @@
+import { listRules } from './list-rules';
+import { compileRules } from '../../../grammar/compile-rules';
+import { matchRules } from '../../../grammar/match-rules';
+import { selectSpans } from '../../../grammar/select-spans';
+import { tokenizeLine } from '../../../grammar/tokenize-line';
+
+const rules = listRules();
+const patternTree = compileRules(rules);
+
+function removeBraces(example) {
+  return example.replace(/[{}]/g, '');
+}
+
+function listMatches(text) {
+  const tokens = tokenizeLine(text);
+  return matchRules(tokens, patternTree).flatMap((matches, startIndex) =>
+    (matches ?? []).map((match) => ({
+      ...match,
+      text: text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end),
+    })),
+  );
+}
+
+test('rule ids are unique', () => {
+  expect(new Set(rules.map((rule) => rule.id)).size).toBe(rules.length);
+});
+
+describe.each(rules)('$id', (rule) => {
+  test.each(rule.examples)('matches "%s"', (example) => {
+    const expectedText = /\{(.*)\}/.exec(example)?.[1] ?? example;
+    const matches = listMatches(removeBraces(example)).filter((match) => match.rule === rule);
+    expect(matches.map((match) => match.text)).toContain(expectedText);
+  });
+
+  for (const counterexample of rule.counterexamples ?? []) {
+    test(`rejects "${counterexample}"`, () => {
+      const matches = listMatches(counterexample).filter((match) => match.rule === rule && !match.isLatent);
+      expect(matches.map((match) => match.text)).toEqual([]);
+    });
+  }
+});
+
+test('selected spans are independent of rule order', () => {
+  const reversedTree = compileRules([...rules].reverse());
+  for (const text of rules.flatMap((rule) => [...rule.examples, ...(rule.counterexamples ?? [])])) {
+    const tokens = tokenizeLine(removeBraces(text));
+    const getSpans = (tree) =>
+      selectSpans(tokens, matchRules(tokens, tree), 0).map((span) => ({ ...span, text, ruleId: '' }));
+    expect(getSpans(reversedTree)).toEqual(getSpans(patternTree));
+  }
+});

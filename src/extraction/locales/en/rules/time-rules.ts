@@ -1,0 +1,200 @@
+import { APPROXIMATELY, keepValue, RANGE_SEPARATOR, returnTrue } from './pattern-parts';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
+import { getTokenText, hasCategory } from '../../../grammar/token';
+import { type ClockTime, createClockTime, type DayPart, type TimeRange } from '../../../grammar/values';
+import { defineWords } from '../../../grammar/word-set';
+
+const COUNTED_NOUNS =
+  defineWords(`people persons guests kids children students players dollars bucks pounds euros percent %
+  miles km degrees items tickets seats pages points different locations places of`);
+
+/** Rejects "at 5 dollars" and "around 10 people". */
+const isNotCount: MatchPredicate = (tokens, _startIndex, endIndex) =>
+  !hasCategory(tokens[endIndex - 1], 'number') ||
+  !(COUNTED_NOUNS.has(getTokenText(tokens, endIndex)) || hasCategory(tokens[endIndex], 'unit'));
+
+/** Also rejects a house number or year: "at 500 Oak", "by 2030". */
+const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
+  const lastToken = tokens[endIndex - 1];
+  const isLongInteger = hasCategory(lastToken, 'digits') && getTokenText(tokens, endIndex - 1).length > 2;
+  if (
+    isLongInteger &&
+    (hasCategory(tokens[endIndex], 'name') ||
+      (hasCategory(lastToken, 'year') && getTokenText(tokens, startIndex) !== 'at'))
+  )
+    return false;
+  return isNotCount(tokens, startIndex, endIndex);
+};
+
+function createRange(start: ClockTime, end: ClockTime): TimeRange {
+  return { start, end };
+}
+
+function applyDayPart({ hour, minute, meridiem }: ClockTime, dayPart: DayPart): ClockTime {
+  if (meridiem !== null || hour > 12) return createClockTime(hour, minute, meridiem);
+  if (dayPart === 'night' && hour === 12) return createClockTime(24, minute);
+  return createClockTime(hour, minute, dayPart === 'morning' || (dayPart === 'night' && hour < 5) ? 'am' : 'pm');
+}
+
+const createPointRules = (): Rule[] => [
+  defineRule({
+    id: 'time',
+    category: 'time',
+    pattern: '<clock>',
+    createValue: keepValue,
+    isLatent: (clock) => clock.isBare,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      endIndex - startIndex > 1 || !hasCategory(tokens[startIndex], 'year'),
+    examples: ['19:30', 'noon', '7'],
+    counterexamples: ['7 dwarfs', '7.30'],
+  }),
+  defineRule({
+    id: 'at-time',
+    category: 'time',
+    pattern: `(at|@|around|by|from|before|after|time :) ${APPROXIMATELY}? <clock>`,
+    createValue: keepValue,
+    isApplicable: isPlausibleTime,
+    examples: ['at 7', '@ 7.30', 'at about nine thirty'],
+    counterexamples: ['around 10 people', 'at 500 Oak', 'by 2030'],
+  }),
+  defineRule({
+    id: 'start-time',
+    category: 'time',
+    pattern: '(start|starts|starting|start time|begins|beginning) (at|@|:|is|from)? <clock>',
+    createValue: keepValue,
+    isApplicable: isPlausibleTime,
+    examples: ['starts 8', 'Start time: 08:15'],
+  }),
+  defineRule({
+    id: 'show-time',
+    category: 'time',
+    pattern: '(show|showtime|music|kickoff|kick off|kick - off) at|@|:? <clock>',
+    createValue: keepValue,
+    isApplicable: (tokens, startIndex) =>
+      startIndex > 0 && (tokens[startIndex - 1]?.kind !== 'word' || hasCategory(tokens[startIndex - 1], 'meridiem')),
+    examples: ['doors 7, {show 8}'],
+    counterexamples: ['talent show at 8'],
+  }),
+  defineRule({
+    id: 'iso-time',
+    category: 'time',
+    pattern: 't <clock>',
+    createValue: (clock) => ({ ...clock, hasLeadingZero: true }),
+    isApplicable: (tokens, startIndex) => hasCategory(tokens[startIndex - 1], 'numericDate'),
+    examples: ['2027-03-14{T10:30}'],
+  }),
+  defineRule({
+    id: 'doors-time',
+    category: 'doorsTime',
+    pattern: '(doors|door|gates|gate opens) open|opens|opening? at|@|:|from|-? <clock>',
+    createValue: keepValue,
+    examples: ['Doors 7', 'doors open at 6:30pm'],
+  }),
+  defineRule({
+    id: 'arrival-for-start',
+    category: 'time',
+    pattern: 'at? <clock> for <clock>',
+    createValue: (arrival, start) => {
+      const leadMinutes = (start.hour - arrival.hour) * 60 + start.minute - arrival.minute;
+      const isArrival = leadMinutes > 0 && (leadMinutes < 60 || (leadMinutes === 60 && !start.isBare));
+      return isArrival ? createClockTime(start.hour, start.minute, start.meridiem ?? arrival.meridiem) : null;
+    },
+    isApplicable: isNotCount,
+    examples: ['6.45 for 7', '7pm for 7.30pm'],
+    counterexamples: ['at 7 for 8', '1:30 for 2 hours'],
+  }),
+  defineRule({
+    id: 'end-time',
+    category: 'endTime',
+    pattern: `(until|up until|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|by)? ${APPROXIMATELY}? <clock>`,
+    createValue: keepValue,
+    isApplicable: isPlausibleTime,
+    examples: ['until 5', 'Ends: 17:45'],
+  }),
+  defineRule({
+    id: 'clock-day-part',
+    category: 'clock',
+    pattern: '<clock> (in the|at) <dayPartName>',
+    createValue: applyDayPart,
+    isApplicable: (tokens, startIndex) =>
+      !hasCategory(tokens[startIndex - 1], 'month') ||
+      hasCategory(tokens[startIndex - 2], 'day') ||
+      getTokenText(tokens, startIndex - 2) === 'of',
+    examples: ['6 in the morning', 'eleven at night'],
+    counterexamples: ['June 6 in the morning'],
+  }),
+  defineRule({
+    id: 'in-day-part',
+    category: 'dayPart',
+    pattern: '(in the|at|around|during the|for the|first thing in the) early|late? <dayPartName>',
+    createValue: keepValue,
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      !tokens[endIndex - 1]?.isCapitalized || !hasCategory(tokens[endIndex], 'name'),
+    examples: ['in the afternoon', 'at lunchtime'],
+    counterexamples: ['at Night Owl'],
+  }),
+  defineRule({
+    id: 'day-part',
+    category: 'dayPart',
+    pattern: 'early|late? <dayPartName>',
+    createValue: keepValue,
+    isLatent: returnTrue,
+    examples: ['evening'],
+    counterexamples: ['quiz night'],
+  }),
+];
+
+const createRangeRules = (): Rule[] => [
+  defineRule({
+    id: 'clock-range',
+    category: 'clockRange',
+    pattern: `<clock> ${RANGE_SEPARATOR} ${APPROXIMATELY}? <clock>`,
+    createValue: createRange,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      isNotCount(tokens, startIndex, endIndex) &&
+      !(hasCategory(tokens[startIndex], 'year') && hasCategory(tokens[endIndex - 1], 'year')),
+    examples: ['7–9pm', '9 till 4', '8:30am to noon'],
+    counterexamples: ['5-10 people', '2020-2025'],
+  }),
+  defineRule({
+    id: 'open-clock-range',
+    category: 'clockRange',
+    pattern: `<clock> ${RANGE_SEPARATOR} late|close|closing|whenever|dusk|dark`,
+    createValue: (start) => ({ start: { ...start, isBare: false }, end: null }),
+    examples: ['9 till late'],
+  }),
+  defineRule({
+    id: 'clock-onwards',
+    category: 'clockRange',
+    pattern: '<clock> onwards|onward',
+    createValue: (start) => ({ start, end: null }),
+    examples: ['6pm onwards'],
+  }),
+  defineRule({
+    id: 'time-range',
+    category: 'timeRange',
+    pattern: '<clockRange>',
+    createValue: keepValue,
+    isLatent: ({ start, end }) => start.isBare && (end?.isBare ?? true),
+    examples: ['7-9pm', '9a-5p', '2 - 4'],
+    counterexamples: ['won 2-1'],
+  }),
+  defineRule({
+    id: 'from-time-range',
+    category: 'timeRange',
+    pattern: `(from|at|@|between|around|time :|starting at|starts at) ${APPROXIMATELY}? <clockRange>`,
+    createValue: keepValue,
+    examples: ['from 2 to 4', 'at 6-8'],
+  }),
+  defineRule({
+    id: 'between-times',
+    category: 'timeRange',
+    pattern: 'between <clock> and|& <clock>',
+    createValue: createRange,
+    isApplicable: isNotCount,
+    examples: ['between 1 and 3'],
+    counterexamples: ['between 5 and 10 people'],
+  }),
+];
+
+export const createTimeRules = (): Rule[] => [...createPointRules(), ...createRangeRules()];

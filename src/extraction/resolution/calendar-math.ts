@@ -1,0 +1,102 @@
+import type { LocalDate, LocalDateTime, Weekday } from '../../domain/time';
+
+// Dates are integers here: an epoch day counts days since 1970-01-01, and an epoch minute counts wall-clock minutes.
+
+export const MINUTES_PER_DAY = 1440;
+const DAYS_PER_YEAR = 365.2425;
+/** Days from 0000-03-01 to 1970-01-01. */
+const EPOCH_OFFSET = 719_468;
+
+export interface DateParts {
+  year: number;
+  month: number;
+  day: number;
+}
+
+/** `month` and `day` may overflow: month 13 is January of the next year. */
+export function getEpochDay(year: number, month: number, day: number): number {
+  // Years start in March here, so the leap day comes last and month lengths follow one linear formula.
+  const monthCount = year * 12 + month - 3;
+  const yearCount = Math.floor(monthCount / 12);
+  const leapDayCount = Math.floor(yearCount / 4) - Math.floor(yearCount / 100) + Math.floor(yearCount / 400);
+  return yearCount * 365 + leapDayCount + Math.floor((153 * (monthCount % 12) + 2) / 5) + day - 1 - EPOCH_OFFSET;
+}
+
+export function getDateParts(epochDay: number): DateParts {
+  const estimatedYear = Math.floor((epochDay + EPOCH_OFFSET + 2) / DAYS_PER_YEAR);
+  const marchYear = getEpochDay(estimatedYear, 3, 1) > epochDay ? estimatedYear - 1 : estimatedYear;
+  const dayOfYear = epochDay - getEpochDay(marchYear, 3, 1);
+  const monthIndex = Math.floor((5 * dayOfYear + 2) / 153);
+  return {
+    year: monthIndex < 10 ? marchYear : marchYear + 1,
+    month: ((monthIndex + 2) % 12) + 1,
+    day: dayOfYear - Math.floor((153 * monthIndex + 2) / 5) + 1,
+  };
+}
+
+export function getMonthLength(year: number, month: number): number {
+  return getEpochDay(year, month + 1, 1) - getEpochDay(year, month, 1);
+}
+
+export function getWeekday(epochDay: number): Weekday {
+  return (((((epochDay + 3) % 7) + 7) % 7) + 1) as Weekday;
+}
+
+export function getWeekdayOnOrAfter(epochDay: number, weekday: Weekday): number {
+  return epochDay + ((weekday - getWeekday(epochDay) + 7) % 7);
+}
+
+export function getNearestWeekday(epochDay: number, weekday: Weekday): number {
+  return getWeekdayOnOrAfter(epochDay - 3, weekday);
+}
+
+/** Weeks start on Monday. */
+export function getWeekStart(epochDay: number): number {
+  return epochDay - getWeekday(epochDay) + 1;
+}
+
+/** `ordinal` -1 selects the last `weekday` of the month. */
+export function getOrdinalWeekday(year: number, month: number, ordinal: number, weekday: Weekday): number {
+  const firstCandidate = ordinal < 0 ? getEpochDay(year, month + 1, 1) - 7 : getEpochDay(year, month, ordinal * 7 - 6);
+  return getWeekdayOnOrAfter(firstCandidate, weekday);
+}
+
+/** A day that the target month lacks becomes that month's last day. */
+export function addMonths(epochDay: number, monthCount: number): number {
+  const { year, month, day } = getDateParts(epochDay);
+  return getEpochDay(year, month + monthCount, Math.min(day, getMonthLength(year, month + monthCount)));
+}
+
+/** Returns Western Easter: the first Sunday after the ecclesiastical full moon, found from the year's epact. */
+export function getEasterDay(year: number): number {
+  const century = Math.floor(year / 100) + 1;
+  const lunarCycleYear = year % 19;
+  const epact = (44 + 11 * lunarCycleYear - Math.floor((3 * century) / 4) + Math.floor((5 + 8 * century) / 25)) % 30;
+  const adjustedEpact = epact === 0 || (epact === 1 && lunarCycleYear > 10) ? epact + 1 : epact;
+  return getWeekdayOnOrAfter(getEpochDay(year, 4, 20) - adjustedEpact, 7);
+}
+
+function padNumber(value: number): string {
+  return value < 10 ? `0${value}` : String(value);
+}
+
+export function formatEpochDay(epochDay: number): LocalDate {
+  const { year, month, day } = getDateParts(epochDay);
+  return `${year}-${padNumber(month)}-${padNumber(day)}`;
+}
+
+export function formatEpochMinute(epochMinute: number): LocalDateTime {
+  const epochDay = Math.floor(epochMinute / MINUTES_PER_DAY);
+  const minuteOfDay = epochMinute - epochDay * MINUTES_PER_DAY;
+  return `${formatEpochDay(epochDay)}T${padNumber(Math.floor(minuteOfDay / 60))}:${padNumber(minuteOfDay % 60)}`;
+}
+
+export function parseEpochDay(date: LocalDate): number {
+  return getEpochDay(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8, 10)));
+}
+
+export function parseEpochMinute(dateTime: LocalDateTime): number {
+  return (
+    parseEpochDay(dateTime) * MINUTES_PER_DAY + Number(dateTime.slice(11, 13)) * 60 + Number(dateTime.slice(14, 16))
+  );
+}

@@ -1,0 +1,42 @@
+import { getDateParts, MINUTES_PER_DAY, parseEpochMinute } from './calendar-math';
+import type { Meridiem } from '../grammar/values';
+import type { ExtractionContext } from '../types';
+
+export interface ResolutionOptions {
+  /** Printed text: a distant yearless date is flagged, and so is a time without a date. */
+  isPhoto?: boolean;
+  /** A yearless date takes its first occurrence from this epoch day on. The default is today. */
+  earliestDay?: number;
+  /** A lone weekday repeats every week, as in a timetable. */
+  isWeekly?: boolean;
+  /** Applies to a start time that states neither AM nor PM. */
+  meridiem?: Meridiem;
+  /** The event's title. Its activity settles AM or PM: "dinner at 7". */
+  title?: string;
+}
+
+/** The inputs of resolution other than the spans. */
+export interface Reference {
+  context: ExtractionContext;
+  options: ResolutionOptions;
+  /** `context.now` as an epoch minute. */
+  now: number;
+  /** `context.now` as an epoch day. */
+  today: number;
+  year: number;
+  month: number;
+}
+
+const REGION_SUBTAG = /[-_]([a-z]{2})(?![a-z])/i;
+
+export function createReference(context: ExtractionContext, options: ResolutionOptions = {}): Reference {
+  const now = parseEpochMinute(context.now);
+  const today = Math.floor(now / MINUTES_PER_DAY);
+  const { year, month } = getDateParts(today);
+  return { context, options, now, today, year, month };
+}
+
+/** A locale without a region, such as `en`, follows the United States. */
+export function getRegion({ context }: Reference): string {
+  return REGION_SUBTAG.exec(context.locale)?.[1]?.toUpperCase() ?? 'US';
+}

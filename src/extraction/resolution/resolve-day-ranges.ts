@@ -1,0 +1,150 @@
+import { getEpochDay, getWeekday, getWeekdayOnOrAfter, getWeekStart } from './calendar-math';
+import type { Reference } from './reference';
+import { createResolvedDay, type ResolvedDay } from './resolve-calendar-date';
+import { resolveDate } from './resolve-date';
+import type { TimingParts } from './timing-parts';
+import type { DateExpression, Period, WeekdaySet } from '../grammar/values';
+
+/** The days of one event. `epochDay` is the first. */
+export interface DayRange extends ResolvedDay {
+  /** `null` when the text states no last day. */
+  lastDay: number | null;
+}
+
+export interface DayBounds {
+  firstDay: number;
+  lastDay: number;
+}
+
+export function createDayRange(
+  { epochDay, reason, alternatives }: ResolvedDay,
+  lastDay: number | null = null,
+): DayRange {
+  return { epochDay, lastDay, reason, alternatives };
+}
+
+export function resolvePeriod({ unit, offset, month, year }: Period, reference: Reference): DayBounds {
+  if (unit === 'week' || unit === 'weekend') {
+    const monday = getWeekStart(reference.today) + offset * 7;
+    return { firstDay: unit === 'week' ? monday : monday + 5, lastDay: monday + 6 };
+  }
+  if (unit === 'year') {
+    const statedYear = year ?? reference.year + offset;
+    return { firstDay: getEpochDay(statedYear, 1, 1), lastDay: getEpochDay(statedYear, 12, 31) };
+  }
+  const statedMonth = month ?? reference.month + offset;
+  const statedYear = year ?? reference.year + (statedMonth < reference.month ? 1 : 0);
+  return { firstDay: getEpochDay(statedYear, statedMonth, 1), lastDay: getEpochDay(statedYear, statedMonth + 1, 0) };
+}
+
+function resolveDateInPeriod(date: DateExpression, period: Period | undefined, reference: Reference): ResolvedDay {
+  if (period === undefined) return resolveDate(date, reference);
+  const { firstDay } = resolvePeriod(period, reference);
+  if (date.type !== 'weekday') return resolveDate(date, reference, firstDay);
+  return createResolvedDay(getWeekdayOnOrAfter(Math.max(firstDay, reference.today), date.weekday));
+}
+
+/** Gives `date` the month and year that only the `later` date of its range or list states. */
+function inheritComponents(date: DateExpression, later: DateExpression | undefined): DateExpression {
+  if (date.type !== 'calendar' || later?.type !== 'calendar' || date.year !== null) return date;
+  const inheritedMonth = later.month === null || date.day <= later.day ? later.month : ((later.month + 10) % 12) + 1;
+  const month = date.month ?? inheritedMonth;
+  const isInPreviousYear = month !== null && later.month !== null && month > later.month && !date.isOrderAmbiguous;
+  return { ...date, month, year: later.year !== null && isInPreviousYear ? later.year - 1 : later.year };
+}
+
+/** Returns the first day on or after `firstDay` that `date` can denote. */
+export function resolveLastDay(date: DateExpression, firstDay: number, reference: Reference): ResolvedDay {
+  return resolveDate(date, reference, date.type === 'weekday' ? firstDay + 1 : firstDay);
+}
+
+function resolveRange(
+  first: DateExpression,
+  last: DateExpression,
+  period: Period | undefined,
+  reference: Reference,
+): DayRange {
+  const firstDay = resolveDateInPeriod(inheritComponents(first, last), period, reference);
+  const lastDay = resolveLastDay(last, firstDay.epochDay, reference);
+  if (lastDay.epochDay < firstDay.epochDay)
+    return createDayRange({ ...firstDay, reason: { code: 'multiple-dates' }, alternatives: [lastDay.epochDay] });
+  return createDayRange({ ...firstDay, reason: firstDay.reason ?? lastDay.reason }, lastDay.epochDay);
+}
+
+function resolveList(dates: DateExpression[], period: Period | undefined, reference: Reference): DayRange[] {
+  const completeDates = dates.reduceRight<DateExpression[]>(
+    (laterDates, date) => [inheritComponents(date, laterDates[0]), ...laterDates],
+    [],
+  );
+  const days: DayRange[] = [];
+  for (const date of completeDates) {
+    const previousDay = days[days.length - 1];
+    const followsPreviousDay = previousDay !== undefined && date.type === 'calendar' && date.month === null;
+    days.push(
+      createDayRange(
+        followsPreviousDay
+          ? resolveDate(date, reference, previousDay.epochDay)
+          : resolveDateInPeriod(date, period, reference),
+      ),
+    );
+  }
+  return days;
+}
+
+function resolveWeekdaySet(
+  { weekdays, isRange }: WeekdaySet,
+  period: Period | undefined,
+  reference: Reference,
+): DayRange[] {
+  const dates = weekdays.map((weekday): DateExpression => ({ type: 'weekday', weekday, modifier: null }));
+  const [firstDay] = resolveList(dates.slice(0, 1), period, reference);
+  if (firstDay === undefined) return [];
+  if (isRange) return [createDayRange(firstDay, firstDay.epochDay + weekdays.length - 1)];
+  return weekdays.map((weekday) => {
+    const offset = (weekday - getWeekday(firstDay.epochDay) + 7) % 7;
+    return createDayRange(
+      createResolvedDay(
+        firstDay.epochDay + offset,
+        firstDay.reason,
+        firstDay.alternatives.map((epochDay) => epochDay + offset),
+      ),
+    );
+  });
+}
+
+function resolveApproximateDay(period: Period, hasTime: boolean, reference: Reference): DayRange {
+  const { firstDay, lastDay } = resolvePeriod(period, reference);
+  const epochDay = Math.max(firstDay, reference.today);
+  if (period.unit !== 'weekend') return createDayRange(createResolvedDay(epochDay, { code: 'date-approximate' }));
+  if (hasTime) return createDayRange(createResolvedDay(epochDay, { code: 'date-approximate' }, [lastDay]));
+  const isAmbiguous = period.offset === 1 && epochDay - 7 > reference.today;
+  return createDayRange(
+    isAmbiguous ? createResolvedDay(epochDay, { code: 'week-ambiguous' }, [epochDay - 7]) : createResolvedDay(epochDay),
+    lastDay,
+  );
+}
+
+/** Without a time, consecutive days are one event: "May 5 & 6". */
+function mergeConsecutiveDays(days: DayRange[], hasTime: boolean): DayRange[] {
+  const [first] = days;
+  if (hasTime || first === undefined || days.length === 1) return days;
+  const isConsecutive = days.every(({ epochDay }, index) => epochDay === first.epochDay + index);
+  return isConsecutive ? [createDayRange(first, first.epochDay + days.length - 1)] : days;
+}
+
+/** Returns one range per event, or none when `parts` states no day. */
+export function resolveDayRanges(parts: TimingParts, hasTime: boolean, reference: Reference): DayRange[] {
+  const { date, dateRange, dateList, endDate, weekdays, period } = parts;
+  if (dateRange) return [resolveRange(dateRange.first, dateRange.last, period, reference)];
+  if (dateList) return mergeConsecutiveDays(resolveList(dateList, period, reference), hasTime);
+  if (date && endDate) return [resolveRange(date, endDate, period, reference)];
+  if (date) return [createDayRange(resolveDateInPeriod(date, period, reference))];
+  if (weekdays) return mergeConsecutiveDays(resolveWeekdaySet(weekdays, period, reference), hasTime);
+  if (endDate) {
+    const lastDay = resolveDateInPeriod(endDate, period, reference).epochDay;
+    return [
+      createDayRange(createResolvedDay(Math.min(reference.today, lastDay), { code: 'date-approximate' }), lastDay),
+    ];
+  }
+  return period ? [resolveApproximateDay(period, hasTime, reference)] : [];
+}

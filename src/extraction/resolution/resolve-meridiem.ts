@@ -1,0 +1,96 @@
+import { MINUTES_PER_DAY } from './calendar-math';
+import type { ResolutionOptions } from './reference';
+import type { ClockTime, DayPart, Meridiem } from '../grammar/values';
+import { findActivityDayPart } from '../locales/en/lexicon/activity-words';
+
+export const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
+
+/** Hours at which events commonly start both before and after noon. */
+const AMBIGUOUS_HOURS = { first: 6, last: 9 };
+/** The earliest hour that defaults to AM. Printed events are more often in the evening. */
+const FIRST_MORNING_HOUR = { spoken: 8, printed: 9 };
+/** A range this long that starts between 5 and 11 is a daytime one: "7-3". */
+const MIN_DAYTIME_RANGE_MINUTES = 300;
+
+export interface MeridiemHints {
+  dayPart: DayPart | undefined;
+  options: ResolutionOptions;
+  /** A morning reading before this minute of the day has passed. */
+  earliestMinute: number;
+}
+
+export interface StartMinute {
+  minute: number;
+  isAmbiguous: boolean;
+}
+
+function applyMeridiem({ hour, minute }: ClockTime, meridiem: Meridiem): number {
+  return (hour % 12) * 60 + minute + (meridiem === 'pm' ? MINUTES_PER_HALF_DAY : 0);
+}
+
+/** Returns the minute of the day, or `null` when `clock` has both a morning and an afternoon reading. */
+function getStatedMinute(clock: ClockTime): number | null {
+  if (clock.meridiem !== null) return applyMeridiem(clock, clock.meridiem);
+  return clock.hour > 12 || clock.hour === 0 ? clock.hour * 60 + clock.minute : null;
+}
+
+/** Returns the positive distance from `startMinute` forward to `endMinute` on a cycle of `cycleLength` minutes. */
+function getForwardDistance(startMinute: number, endMinute: number, cycleLength: number): number {
+  return (endMinute - startMinute + 4 * MINUTES_PER_DAY) % cycleLength || cycleLength;
+}
+
+function applyDayPart(clock: ClockTime, dayPart: DayPart): number {
+  if (dayPart === 'morning') return applyMeridiem(clock, clock.hour === 12 ? 'pm' : 'am');
+  return applyMeridiem(clock, dayPart === 'midday' && clock.hour === 11 ? 'am' : 'pm');
+}
+
+/** "Tonight at 1" and "Friday night at 12" are after midnight. */
+function isAfterMidnight({ hour, meridiem }: ClockTime, dayPart: DayPart | undefined): boolean {
+  return dayPart === 'night' && meridiem !== 'pm' && (hour < 4 || hour === 12);
+}
+
+function inferFromEnd(start: ClockTime, end: ClockTime): number | null {
+  const endMinute = getStatedMinute(end);
+  if (endMinute === null) return null;
+  if (end.hour > 12 && end.hour < 24) return start.hour * 60 + start.minute;
+  const length = getForwardDistance(applyMeridiem(start, 'am'), endMinute, MINUTES_PER_HALF_DAY);
+  return (endMinute - length + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, options }: MeridiemHints): number | null {
+  if (options.meridiem) return applyMeridiem(start, options.meridiem);
+  if (dayPart) return applyDayPart(start, dayPart);
+  if (start.hasLeadingZero) return start.hour * 60 + start.minute;
+  if (start.hour < 5 || start.hour === 12) return applyMeridiem(start, 'pm');
+  const activityDayPart = findActivityDayPart(options.title ?? '');
+  if (activityDayPart && (activityDayPart === 'morning' || start.hour <= AMBIGUOUS_HOURS.last))
+    return applyDayPart(start, activityDayPart);
+  const morningMinute = applyMeridiem(start, 'am');
+  const length = end ? getForwardDistance(morningMinute, applyMeridiem(end, 'am'), MINUTES_PER_HALF_DAY) : 0;
+  return length >= MIN_DAYTIME_RANGE_MINUTES ? morningMinute : null;
+}
+
+/** Settles AM or PM from the range's end, the part of day, the activity and waking hours, in that order. */
+export function resolveStartMinute(start: ClockTime, end: ClockTime | null, hints: MeridiemHints): StartMinute {
+  if (isAfterMidnight(start, hints.dayPart))
+    return { minute: applyMeridiem(start, 'am') + MINUTES_PER_DAY, isAmbiguous: false };
+  const minute = getStatedMinute(start) ?? (end && inferFromEnd(start, end)) ?? inferFromHints(start, end, hints);
+  if (minute !== null) return { minute, isAmbiguous: false };
+
+  const { isPhoto, title = '' } = hints.options;
+  const isMorningHour = start.hour >= (isPhoto ? FIRST_MORNING_HOUR.printed : FIRST_MORNING_HOUR.spoken);
+  const hasMorningPassed = applyMeridiem(start, 'am') < hints.earliestMinute;
+  const isLateEveningPlausible =
+    start.hour > AMBIGUOUS_HOURS.last && (hasMorningPassed || findActivityDayPart(title) === 'evening');
+  return {
+    minute: applyMeridiem(start, isMorningHour && !hasMorningPassed ? 'am' : 'pm'),
+    isAmbiguous: isLateEveningPlausible || (start.hour >= AMBIGUOUS_HOURS.first && start.hour <= AMBIGUOUS_HOURS.last),
+  };
+}
+
+/** Returns the first reading of `end` after `startMinute`. It exceeds 1440 when the range crosses midnight. */
+export function resolveEndMinute(startMinute: number, end: ClockTime): number {
+  const statedMinute = getStatedMinute(end);
+  const cycleLength = statedMinute === null ? MINUTES_PER_HALF_DAY : MINUTES_PER_DAY;
+  return startMinute + getForwardDistance(startMinute, statedMinute ?? applyMeridiem(end, 'am'), cycleLength);
+}

@@ -1,0 +1,105 @@
+import { MINUTES_PER_DAY } from './calendar-math';
+import type { Reference } from './reference';
+import { type MeridiemHints, MINUTES_PER_HALF_DAY, resolveEndMinute, resolveStartMinute } from './resolve-meridiem';
+import { addElapsedMinutes } from './time-zones';
+import type { TimingParts } from './timing-parts';
+import type { Reason } from '../../domain/field-evidence';
+import type { ClockTime, DayPart } from '../grammar/values';
+
+/** Minutes since the start of the event's first day. */
+export interface MinuteRange {
+  startMinute: number;
+  /** `null` when the text states no end time. */
+  endMinute: number | null;
+}
+
+export interface TimeOfDay extends MinuteRange {
+  reason: Reason | null;
+  /** `null` is the all-day reading. */
+  alternatives: (MinuteRange | null)[];
+}
+
+const DAY_PART_HOURS: Record<DayPart, number> = { morning: 9, midday: 12, afternoon: 14, evening: 18, night: 19 };
+
+export function hasTimeOfDay(parts: TimingParts, { options }: Reference): boolean {
+  const clockPart = parts.time ?? parts.timeRange ?? parts.doorsTime ?? parts.relativeTime ?? parts.endTime;
+  return clockPart !== undefined || (parts.dayPart !== undefined && options.isPhoto !== true);
+}
+
+/** On another day, the end takes no AM or PM from the start. */
+function resolveEnd(
+  startMinute: number,
+  end: ClockTime | null,
+  parts: TimingParts,
+  hints: MeridiemHints,
+): number | null {
+  if (end === null) return null;
+  if (parts.endDate === undefined || parts.timeRange || parts.recurrence) return resolveEndMinute(startMinute, end);
+  return resolveStartMinute(end, null, { ...hints, dayPart: undefined, earliestMinute: 0 }).minute;
+}
+
+function resolveClockTimes(
+  start: ClockTime,
+  end: ClockTime | null,
+  parts: TimingParts,
+  hints: MeridiemHints,
+): TimeOfDay {
+  const doors = start === parts.doorsTime ? undefined : parts.doorsTime;
+  const doorsMinute =
+    doors &&
+    resolveStartMinute(doors, start, { ...hints, dayPart: hints.dayPart ?? (doors.hour < 10 ? 'evening' : undefined) })
+      .minute;
+  const { minute: startMinute, isAmbiguous } =
+    doorsMinute === undefined || start.meridiem !== null || start.hour === doors?.hour
+      ? resolveStartMinute(
+          start,
+          parts.endDate && !parts.timeRange ? null : end,
+          doorsMinute === undefined
+            ? hints
+            : { ...hints, options: { meridiem: doorsMinute < MINUTES_PER_HALF_DAY ? 'am' : 'pm' } },
+        )
+      : { minute: resolveEndMinute(doorsMinute, start) % MINUTES_PER_DAY, isAmbiguous: false };
+  const endMinute = resolveEnd(startMinute, end, parts, hints);
+  const time: TimeOfDay = { startMinute, endMinute, reason: null, alternatives: [] };
+
+  if (isAmbiguous) {
+    const shift = startMinute < MINUTES_PER_HALF_DAY ? MINUTES_PER_HALF_DAY : -MINUTES_PER_HALF_DAY;
+    time.reason = { code: 'meridiem-ambiguous' };
+    time.alternatives.push({
+      startMinute: startMinute + shift,
+      endMinute: resolveEnd(startMinute + shift, end, parts, hints),
+    });
+  }
+  if (doorsMinute !== undefined && doorsMinute < startMinute)
+    time.alternatives.push({ startMinute: doorsMinute, endMinute });
+  for (const otherTime of parts.timeRange && parts.time ? [parts.time] : parts.otherTimes) {
+    const otherMinute = resolveStartMinute(otherTime, null, hints).minute;
+    if (otherMinute === startMinute) continue;
+    time.reason = { code: 'multiple-times' };
+    time.alternatives.unshift({ startMinute: otherMinute, endMinute: null });
+  }
+  return time;
+}
+
+/** Requires `hasTimeOfDay(parts)`. A morning reading before `earliestMinute` has passed. */
+export function resolveTimeOfDay(parts: TimingParts, reference: Reference, earliestMinute: number): TimeOfDay {
+  const hints: MeridiemHints = { dayPart: parts.dayPart, options: reference.options, earliestMinute };
+  const start = parts.timeRange?.start ?? parts.time ?? parts.doorsTime;
+  const end = parts.timeRange?.end ?? parts.endTime ?? null;
+  if (start) return resolveClockTimes(start, end, parts, hints);
+  if (parts.relativeTime !== undefined) {
+    const startMinute =
+      addElapsedMinutes(reference.now, parts.relativeTime, reference.context.timeZone) -
+      reference.today * MINUTES_PER_DAY;
+    return { startMinute, endMinute: resolveEnd(startMinute, end, parts, hints), reason: null, alternatives: [] };
+  }
+  const approximation = { reason: { code: 'time-approximate' }, alternatives: [null] } satisfies Partial<TimeOfDay>;
+  if (end === null)
+    return { startMinute: DAY_PART_HOURS[parts.dayPart ?? 'morning'] * 60, endMinute: null, ...approximation };
+  const endMinute = resolveStartMinute(end, null, hints).minute || MINUTES_PER_DAY;
+  return {
+    startMinute: Math.max(0, endMinute - reference.context.defaultDurationMinutes),
+    endMinute,
+    ...approximation,
+  };
+}
