@@ -53,7 +53,7 @@ describe('planEntrySchedules', () => {
     ]);
   });
 
-  test('produces exactly the occurrences of the limited rule, for generated rules', () => {
+  test('produces exactly the occurrences of the limited rule, for generated rules', async () => {
     const selectSome = (values) => fastCheck.subarray(values, { minLength: 1 });
     const { constant, constantFrom, integer, oneof, record } = fastCheck;
     const input = record({
@@ -86,6 +86,6 @@ describe('planEntrySchedules', () => {
         if (entry.allDay) expect(entry.recurrence.count).toBeGreaterThan(0);
       }
     });
-    fastCheck.assert(property, { seed: 1, numRuns: 200 });
+    await fastCheck.assert(property, { seed: 1, numRuns: 200 });
   });
 });

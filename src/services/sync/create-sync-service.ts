@@ -5,8 +5,9 @@ import { deleteScan } from './delete-scan';
 import { createOperationQueue, type SyncContext } from './operation-queue';
 import { reconcileEvents } from './reconcile-events';
 import { saveAllEvents } from './save-all-events';
-import { saveEvent, updateExistingEvent } from './save-event';
+import { saveEvent } from './save-event';
 import type { SyncService } from './sync-service';
+import { updateExistingEvent } from './update-existing-event';
 import { limitRecurrence } from '../../domain/recurrence-plan';
 import type { ServiceContext } from '../service-context';
 

@@ -1,4 +1,4 @@
-import type { EventContent } from '../../domain/event-draft';
+import { formatLocation, type EventContent } from '../../domain/event-draft';
 import { formatRecurrenceRule, type EventSchedule, type Recurrence } from '../../domain/recurrence';
 import { getAlarmMinutes } from '../../domain/reminder';
 import type { CalendarEntry } from '../../ports/calendar';
@@ -9,11 +9,7 @@ type EventLocation = Pick<EventContent, 'locationName' | 'address'>;
 const LOCATION_SEPARATOR = ', ';
 const TEXT_FIELDS = ['title', 'location', 'notes'] as const;
 
-function formatLocation({ locationName, address }: EventLocation): string {
-  return [locationName?.trim(), address?.trim()].filter(Boolean).join(LOCATION_SEPARATOR);
-}
-
-/** Divides an entry's `location` at the part of `previous` that it still contains. */
+/** Reverses `formatLocation`, dividing `location` at the part of `previous` that it still contains. */
 export function parseLocation(location: string, previous: EventLocation): EventLocation {
   const { locationName, address } = previous;
   if (address && (LOCATION_SEPARATOR + location).endsWith(LOCATION_SEPARATOR + address)) {

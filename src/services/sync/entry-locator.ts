@@ -26,9 +26,21 @@ function isSameEntry({ marker, content }: LinkedEntry, candidate: CalendarEntry)
   return candidate.title === content.title && candidate.start === content.start;
 }
 
+/** Android reports no duration for a series in a hidden calendar, so the last known duration applies. */
+function restoreSeriesEnd(candidate: CalendarEntry, { content }: LinkedEntry): CalendarEntry {
+  const { allDay, start, end, recurrence } = candidate;
+  if (recurrence === null || end !== start) return candidate;
+  const restoredEnd = new Date(Date.parse(start) + Date.parse(content.end) - Date.parse(content.start)).toISOString();
+  return { ...candidate, end: allDay ? getDatePart(restoredEnd) : restoredEnd };
+}
+
 export async function createEntryLocator({ calendar, clock }: Adapters): Promise<EntryLocator> {
   const calendars = await calendar.listCalendars();
   let wideListing: CalendarEntry[] | undefined;
+
+  function findCalendar(calendarId: string): DeviceCalendar | undefined {
+    return calendars.find(({ id }) => id === calendarId);
+  }
 
   async function listWideRange(): Promise<CalendarEntry[]> {
     const today = getDatePart(clock.getCurrentTime());
@@ -40,7 +52,8 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
   async function locateById(entry: LinkedEntry, entryId: string | null): Promise<LocatedEntry | null> {
     const candidate = entryId === null ? null : await calendar.getEvent(entryId);
     if (candidate === null || !isSameEntry(entry, candidate)) return null;
-    const content = getEntryContent(candidate, entry.content.timeZone);
+    const isHidden = findCalendar(candidate.calendarId)?.isVisible === false;
+    const content = getEntryContent(isHidden ? restoreSeriesEnd(candidate, entry) : candidate, entry.content.timeZone);
     return { marker: entry.marker, entryId: candidate.id, calendarId: candidate.calendarId, isRemoved: false, content };
   }
 
@@ -51,12 +64,11 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
 
   return {
     async locateEntry(entry, searchRange) {
-      const { start } = entry.content;
       const locatedEntry =
         (await locateById(entry, entry.entryId)) ??
-        (await locateInListing(entry, await listEntriesAround(calendar, calendars, { start, end: start })));
+        (await locateInListing(entry, await listEntriesAround(calendar, calendars, entry.content)));
       return locatedEntry ?? (searchRange === 'wide' ? locateInListing(entry, await listWideRange()) : null);
     },
-    findCalendar: (calendarId) => calendars.find(({ id }) => id === calendarId),
+    findCalendar,
   };
 }

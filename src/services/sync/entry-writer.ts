@@ -26,14 +26,15 @@ export function listObsoleteEntries(operation: PendingOperation): LinkedEntry[] 
   return listSourceEntries(operation).filter(({ marker }) => !findByMarker(targets, marker));
 }
 
-/** Writes `target`, except for the values that `current` has changed since `baseline`. */
-async function updateEntry(
-  calendar: Calendar,
-  current: LocatedEntry,
-  target: EntryContent,
-  baseline: EntryContent,
-): Promise<void> {
-  const content = { ...target, ...diffEntryContent(baseline, current.content) };
+/** Returns `target` with the edits that another app has made to `current` since it equalled `baseline`. */
+function mergeOutsideEdits(target: EntryContent, baseline: EntryContent, current: EntryContent): EntryContent {
+  // Android writes alarms in a second step, so after an interruption a missing alarm is not an outside edit.
+  const addedAlarms = current.alarmMinutes.filter((minutes) => !baseline.alarmMinutes.includes(minutes));
+  const alarmMinutes = [...new Set([...target.alarmMinutes, ...addedAlarms])];
+  return { ...target, ...diffEntryContent(baseline, current), alarmMinutes };
+}
+
+async function updateEntry(calendar: Calendar, current: LocatedEntry, content: EntryContent): Promise<void> {
   if (diffEntryContent(current.content, content) === null) return;
   const result = await calendar.updateEvent(current.entryId, { ...content, marker: current.marker });
   if (result === 'not-found') throw new Error(`Calendar entry ${current.entryId} was deleted during its update`);
@@ -46,7 +47,8 @@ async function updateEntry(
 export async function writeEntries(adapters: Adapters, operation: PendingOperation, attempt: Attempt): Promise<void> {
   const { calendar } = adapters;
   const { locateEntry, findCalendar } = await createEntryLocator(adapters);
-  const searchRange = attempt === 'replay' ? 'wide' : 'narrow';
+  const isReplay = attempt === 'replay';
+  const searchRange = isReplay ? 'wide' : 'narrow';
   // A calendar that has become read-only must not block a rollback or a deletion forever.
   const isWritable = ({ calendarId }: LinkedEntry): boolean => findCalendar(calendarId)?.isWritable === true;
 
@@ -55,11 +57,13 @@ export async function writeEntries(adapters: Adapters, operation: PendingOperati
     if (operation.kind === 'rollback' && !isWritable(target)) continue;
     const current = await locateEntry(target, searchRange);
     if (current !== null) {
-      const baseline = attempt === 'first' ? current : (findByMarker(listSourceEntries(operation), marker) ?? target);
+      const baseline = (findByMarker(listSourceEntries(operation), marker) ?? target).content;
       target.entryId = current.entryId;
-      await updateEntry(calendar, current, content, baseline.content);
+      await updateEntry(calendar, current, isReplay ? mergeOutsideEdits(content, baseline, current.content) : content);
     } else if (target.entryId === null || operation.deletedMarkers.includes(marker)) {
       target.entryId = await calendar.createEvent(target.calendarId, { ...content, marker });
+    } else if (operation.kind === 'save' && !isReplay && !target.isRemoved) {
+      throw new Error(`Calendar entry ${target.entryId} cannot be found in calendar ${target.calendarId}`);
     }
   }
 

@@ -4,6 +4,7 @@ import { storeOperationResult } from './operation-commit';
 import type { SyncContext } from './operation-queue';
 import { getDraft } from '../../storage/draft-repository';
 import {
+  findPendingOperation,
   storePendingOperation,
   updatePendingOperation,
   type EntryChange,
@@ -56,8 +57,10 @@ export async function performOperation(context: SyncContext, operation: PendingO
   }
 }
 
-/** Completes an interrupted operation. On a failure, a save rolls back and any other kind stays pending. */
-export async function replayOperation(context: SyncContext, operation: PendingOperation): Promise<void> {
+/** Replays the pending operation of `draftId`, if any. On a failure a save rolls back; other kinds stay pending. */
+export async function completePendingOperation(context: SyncContext, draftId: string): Promise<void> {
+  const operation = await findPendingOperation(context.connection, draftId);
+  if (operation === null) return;
   try {
     await applyOperation(context, operation, 'replay');
   } catch (error) {

@@ -1,7 +1,7 @@
 import { completeScanDeletion } from './delete-scan';
 import { createEntryLocator, type EntryLocator } from './entry-locator';
 import type { SyncContext } from './operation-queue';
-import { replayOperation } from './operation-runner';
+import { completePendingOperation } from './operation-runner';
 import { readEventBack } from './read-back';
 import { reconcileReminder } from './reconcile-reminder';
 import { canNotifyOnTime } from './reminder-channel';
@@ -37,7 +37,7 @@ async function replayOperations(context: SyncContext, { findCalendar }: EntryLoc
     const isUnverifiable = operation?.nextEntries.some(
       ({ entryId, calendarId }) => entryId === null && findCalendar(calendarId)?.isVisible === false,
     );
-    if (operation !== null && !isUnverifiable) await replayOperation(context, operation);
+    if (!isUnverifiable) await completePendingOperation(context, draftId);
   });
 }
 

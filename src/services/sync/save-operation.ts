@@ -3,7 +3,7 @@ import { isSameSchedule } from './entry-content';
 import { planScheduleUpdate, planTextUpdate, replaceReminderAlarm } from './entry-plan';
 import type { LinkedEvent } from './linked-event';
 import { canNotifyOnTime, requestNotificationPermission, selectReminderChannel } from './reminder-channel';
-import { getEventContent, type EventContent } from '../../domain/event-draft';
+import { getEventContent, type EventContent, type EventDraft } from '../../domain/event-draft';
 import { alignStartToRecurrence } from '../../domain/recurrence-alignment';
 import { listOccurrences } from '../../domain/recurrence-occurrences';
 import { limitRecurrence, planEntrySchedules } from '../../domain/recurrence-plan';
@@ -16,6 +16,14 @@ import type { ServiceContext } from '../service-context';
 interface SavePlan {
   content: EventContent;
   entries: LinkedEntry[];
+}
+
+/** An entry in a read-only calendar can be neither updated nor deleted, so a replacement would duplicate it. */
+async function assertEntriesWritable({ adapters }: ServiceContext, { entries }: LinkedEvent): Promise<void> {
+  const calendarIds = entries.filter(({ isRemoved }) => !isRemoved).map(({ calendarId }) => calendarId);
+  const calendars = calendarIds.length > 0 ? await adapters.calendar.listCalendars() : [];
+  const readOnlyCalendar = calendars.find(({ id, isWritable }) => !isWritable && calendarIds.includes(id));
+  if (readOnlyCalendar) throw new Error(`Calendar ${readOnlyCalendar.id} is read-only`);
 }
 
 function planSave(
@@ -62,10 +70,11 @@ export function createChannelOperation(event: LinkedEvent, reminderChannel: Remi
 export async function prepareSaveOperation(
   context: ServiceContext,
   event: LinkedEvent,
-  form: EventContent & { id: string },
+  form: EventDraft,
   values: EventContent,
 ): Promise<SaveOperation> {
   const { adapters } = context;
+  await assertEntriesWritable(context, event);
   const calendarId = await resolveDestinationId(context, values.calendarId);
   const plan = planSave(event, { ...values, calendarId }, adapters.calendar.supportsDayRules);
   await requestNotificationPermission(adapters, plan.content);
