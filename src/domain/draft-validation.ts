@@ -1,5 +1,5 @@
 import type { EventContent } from './event-draft';
-import { convertToLocalTiming } from './event-timing';
+import { getStartDate } from './event-timing';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from './limits';
 
 export interface ValidationErrors {
@@ -17,7 +17,7 @@ export function validateDraft(content: EventContent): ValidationErrors {
   if (content.end < content.start) errors.end = 'end-before-start';
   if (content.notes.length > MAX_NOTES_LENGTH) errors.notes = 'notes-too-long';
   const until = content.recurrence?.until;
-  if (until && until < convertToLocalTiming(content, content.timeZone).start.slice(0, until.length)) {
+  if (until && until < getStartDate(content, content.timeZone)) {
     errors.recurrence = 'recurrence-ends-before-start';
   }
   return errors;

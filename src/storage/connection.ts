@@ -11,7 +11,7 @@ export interface Connection extends SqlReader {
   /** Retries after `failed`. Resolves to `corrupt` once any statement has detected corruption. */
   openDatabase: () => Promise<StorageStatus>;
   /**
-   * Commits `operation` together with the status, counts and search row of every scan that it affects.
+   * Commits `operation` together with the status, counts and search rows of every scan that it affects.
    * `operation` must use `transaction`: a call to the connection from inside it deadlocks.
    */
   runTransaction: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;

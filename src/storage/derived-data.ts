@@ -1,4 +1,4 @@
-import { deleteSearchRow, writeSearchRow } from './search/search-index';
+import { refreshSearchRows } from './search/search-index';
 import type { Transaction } from './sql';
 import { deriveScanStatus, type ScanStatus } from '../domain/scan';
 
@@ -23,17 +23,17 @@ const SELECT_STALE_SCANS = `
 
 async function refreshScan(transaction: Transaction, scan: StaleScan): Promise<void> {
   const { sequence, eventCount, savedCount, firstEventTitle } = scan;
-  if (scan.status === null) return deleteSearchRow(transaction, sequence);
+  if (scan.status === null) return;
   const isProcessing = scan.status === 'processing' && eventCount === 0;
   const status = isProcessing ? scan.status : deriveScanStatus(eventCount, savedCount);
   await transaction.executeSql(
     'UPDATE scans SET status = ?, event_count = ?, saved_count = ?, first_event_title = ? WHERE sequence = ?',
     [status, eventCount, savedCount, firstEventTitle, sequence],
   );
-  await writeSearchRow(transaction, sequence);
+  await refreshSearchRows(transaction, sequence);
 }
 
-/** Recomputes the status, counts, first title and search row of each scan that a trigger has marked as stale. */
+/** Recomputes the status, counts, first title and search rows of each scan that a trigger has marked as stale. */
 export async function refreshStaleScans(transaction: Transaction): Promise<{ hasDeletedScan: boolean }> {
   const staleScans = await transaction.queryRows<StaleScan>(SELECT_STALE_SCANS);
   for (const scan of staleScans) await refreshScan(transaction, scan);

@@ -1,6 +1,6 @@
-import { SEARCHABLE_TEXT } from './search/search-index';
+import { createSearchClauses, SEARCHABLE_TEXT } from './search/search-query';
 import { createSnippet } from './search/search-snippet';
-import { createMatchExpression, parseSearchQuery, type SearchTerm } from './search/search-text';
+import { parseSearchQuery, type SearchTerm } from './search/search-text';
 import type { SqlReader } from './sql';
 import type { ScanPage, ScanPageRequest, ScanSummary } from '../domain/scan-summary';
 
@@ -20,21 +20,17 @@ const IS_UNSAVED = "status IN ('processing', 'review', 'partial')";
 
 /** Reads one row more than a page, which shows whether another page follows. */
 function querySummaryRows(reader: SqlReader, request: ScanPageRequest, terms: SearchTerm[]): Promise<SummaryRow[]> {
-  const statusFilter = request.isUnsavedOnly ? `AND ${IS_UNSAVED}` : '';
+  const condition = request.isUnsavedOnly ? IS_UNSAVED : 'TRUE';
   const cursor = request.cursor ?? Number.MAX_SAFE_INTEGER;
+  const limit = `LIMIT ${PAGE_SIZE + 1}`;
   if (terms.length === 0) {
-    return reader.queryRows(
-      `SELECT ${SUMMARY_COLUMNS} FROM scans WHERE sequence < ? ${statusFilter} ORDER BY sequence DESC LIMIT ?`,
-      [cursor, PAGE_SIZE + 1],
-    );
+    const clauses = `FROM scans WHERE sequence < ? AND ${condition} ORDER BY sequence DESC`;
+    return reader.queryRows(`SELECT ${SUMMARY_COLUMNS} ${clauses} ${limit}`, [cursor]);
   }
-  // FTS5 seeks to a rowid bound only if it is an integer, and some drivers bind every number as a real.
+  const { sql, parameters } = createSearchClauses(terms, cursor, condition);
   return reader.queryRows(
-    `SELECT ${SUMMARY_COLUMNS}, ${SEARCHABLE_TEXT} AS searchableText
-     FROM search_index CROSS JOIN scans ON sequence = search_index.rowid
-     WHERE search_index MATCH ? AND search_index.rowid < CAST(? AS INTEGER) ${statusFilter}
-     ORDER BY search_index.rowid DESC LIMIT ?`,
-    [createMatchExpression(terms), cursor, PAGE_SIZE + 1],
+    `SELECT ${SUMMARY_COLUMNS}, ${SEARCHABLE_TEXT} AS searchableText ${sql} ${limit}`,
+    parameters,
   );
 }
 

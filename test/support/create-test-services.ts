@@ -1,3 +1,4 @@
+import type { ScanSummary } from '../../src/domain/scan-summary';
 import { createServices } from '../../src/services/create-services';
 import type { ImportOptions, ScanDetail, ScanInput } from '../../src/services/scans/scan-service';
 import type { Services } from '../../src/services/services';
@@ -35,4 +36,14 @@ export async function importScan(services: Services, input: ScanInput | string):
   const detail = scanId ? await services.scans.getScanDetail(scanId) : null;
   if (detail === null) throw new Error(`importScans stored no scan: ${JSON.stringify(result)}`);
   return detail;
+}
+
+/** Returns the rows of every page of `query`, newest first. */
+export async function listAllScans(
+  services: Services,
+  query = '',
+  cursor: number | null = null,
+): Promise<ScanSummary[]> {
+  const { scans, nextCursor } = await services.scans.listScans({ query, isUnsavedOnly: false, cursor });
+  return nextCursor === null ? scans : [...scans, ...(await listAllScans(services, query, nextCursor))];
 }

@@ -6,7 +6,7 @@ import type { ExportService } from '../services';
 
 /** In code points. Four UTF-8 bytes for each stay below the file systems' limit of 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 50;
-const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{Letter}\p{Number}]+/gu;
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{Alphabetic}\p{Number}]+/gu;
 
 function getFileName(drafts: EventDraft[]): string {
   const safeTitle = drafts[0]?.title.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ') ?? '';

@@ -6,11 +6,11 @@ import { formatLocation, type EventDraft } from '../../domain/event-draft';
 import { addDays, convertToInstant } from '../../domain/event-timing';
 import { formatRecurrenceRule } from '../../domain/recurrence';
 import { getLastEndDate } from '../../domain/recurrence-occurrences';
-import { getReminderTime } from '../../domain/reminder';
+import { getAlarmMinutes } from '../../domain/reminder';
 import type { Instant } from '../../domain/time';
 
-/** The number of years of zone transitions that the file holds for a series without an end. */
-const ENDLESS_SERIES_YEAR_COUNT = 10;
+const MAX_TRANSITION_YEAR_COUNT = 20;
+const SECONDS_PER_MINUTE = 60;
 
 function getTimingData(event: EventDraft): Pick<ICalEventData, 'allDay' | 'start' | 'end' | 'timezone'> {
   if (event.allDay) return { allDay: true, start: new Date(event.start), end: new Date(addDays(event.end, 1)) };
@@ -29,19 +29,28 @@ function formatRule({ allDay, recurrence, timeZone }: EventDraft): string | null
   return `${formatRecurrenceRule({ ...recurrence, until: null })};UNTIL=${until}Z`;
 }
 
-function listAlarms(event: EventDraft): ICalEventData['alarms'] {
-  if (event.reminderMinutes === null) return [];
-  const leadMilliseconds = Date.parse(event.start) - Date.parse(getReminderTime(event, event.reminderMinutes, 'utc'));
-  return [{ type: ICalAlarmType.display, trigger: leadMilliseconds / 1000, relatesTo: ICalAlarmRelatesTo.start }];
+function addEvent(calendar: ICalCalendar, event: EventDraft, currentTime: Instant): void {
+  const component = calendar.createEvent({
+    ...getTimingData(event),
+    id: event.id,
+    stamp: new Date(currentTime),
+    summary: event.title.trim(),
+    location: formatLocation(event),
+    description: event.notes,
+    repeating: formatRule(event),
+  });
+  if (event.reminderMinutes === null) return;
+  const trigger = getAlarmMinutes(event, event.reminderMinutes) * SECONDS_PER_MINUTE;
+  // createAlarm ignores its relatesTo option, and by default relates an alarm after the start to the end.
+  component.createAlarm({ type: ICalAlarmType.display, trigger }).relatesTo(ICalAlarmRelatesTo.start);
 }
 
+/** Returns the first and last year for which `event` needs zone transitions. */
 function listBoundingYears(event: EventDraft): number[] {
   const firstYear = new Date(event.start).getUTCFullYear();
   const lastEndDate = getLastEndDate(event);
-  return [
-    firstYear,
-    lastEndDate === null ? firstYear + ENDLESS_SERIES_YEAR_COUNT : new Date(lastEndDate).getUTCFullYear(),
-  ];
+  const lastYear = lastEndDate === null ? Infinity : new Date(lastEndDate).getUTCFullYear();
+  return [firstYear, Math.min(lastYear, firstYear + MAX_TRANSITION_YEAR_COUNT)];
 }
 
 /** Returns an iCalendar file. A draft's id is its UID, so importing the file again updates the events. */
@@ -53,16 +62,7 @@ export function formatICalendar(events: EventDraft[], currentTime: Instant): str
       name: null,
       generator: (timeZone) => formatTimeZoneComponent(timeZone, Math.min(...years), Math.max(...years)),
     },
-    events: events.map((event) => ({
-      ...getTimingData(event),
-      id: event.id,
-      stamp: new Date(currentTime),
-      summary: event.title.trim(),
-      location: formatLocation(event),
-      description: event.notes,
-      repeating: formatRule(event),
-      alarms: listAlarms(event),
-    })),
   });
+  for (const event of events) addEvent(calendar, event, currentTime);
   return `${calendar.toString()}\r\n`;
 }

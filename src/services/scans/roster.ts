@@ -1,9 +1,9 @@
+import { foldText, splitTokens } from '../../domain/text-folding';
 import type { ExtractedEvent } from '../../extraction/types';
-import { parseSearchQuery } from '../../storage/search/search-text';
 
 /** Ignores case, accents, punctuation and word order, so `PÉREZ, Ana` and `Ana Perez` have the same key. */
 function getNameKey(personName: string): string {
-  return parseSearchQuery(personName).flat().sort().join(' ');
+  return splitTokens(foldText(personName)).sort().join(' ');
 }
 
 export function isSamePerson(name: string, otherName: string): boolean {

@@ -30,6 +30,7 @@ CREATE TABLE drafts (
   id TEXT NOT NULL UNIQUE,
   scan_id TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
   status TEXT NOT NULL CHECK (status IN ('draft', 'saved', 'deleted')),
+  index_text TEXT,
   title TEXT NOT NULL,
   all_day INTEGER NOT NULL,
   start_time TEXT NOT NULL,
@@ -57,9 +58,11 @@ CREATE INDEX drafts_by_scan ON drafts (scan_id);
 
 CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
 
--- The rowid of a search row is the sequence of its scan. The text is normalized before it is inserted.
-CREATE VIRTUAL TABLE search_index USING fts5 (text, tokenize = 'trigram case_sensitive 1', columnsize = 0);
-INSERT INTO search_index (search_index, rank) VALUES ('secure-delete', 1);
+-- The rowid of a search row is the negated sequence of its scan: FTS5 reads and edits its lowest rowids fastest.
+CREATE VIRTUAL TABLE source_search USING fts5 (text UNINDEXED, trigram_hashes, detail = none, columnsize = 0);
+CREATE VIRTUAL TABLE draft_search USING fts5 (text UNINDEXED, trigram_hashes, detail = none, columnsize = 0);
+INSERT INTO source_search (source_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 4), ('pgsz', 500);
+INSERT INTO draft_search (draft_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 4), ('pgsz', 500);
 
 -- Scans whose derived data must be recomputed before the open transaction commits. Empty between transactions.
 CREATE TABLE stale_scans (sequence INTEGER PRIMARY KEY) STRICT;
@@ -70,16 +73,24 @@ END;
 CREATE TRIGGER scan_updated AFTER UPDATE OF status, raw_text ON scans BEGIN
   INSERT INTO stale_scans VALUES (new.sequence) ON CONFLICT DO NOTHING;
 END;
+CREATE TRIGGER scan_text_changed AFTER UPDATE OF raw_text ON scans WHEN old.raw_text != new.raw_text BEGIN
+  DELETE FROM source_search WHERE rowid = -new.sequence;
+  UPDATE drafts SET index_text = NULL WHERE scan_id = new.id;
+END;
 CREATE TRIGGER scan_deleted AFTER DELETE ON scans BEGIN
   INSERT INTO stale_scans VALUES (old.sequence) ON CONFLICT DO NOTHING;
+  DELETE FROM source_search WHERE rowid = -old.sequence;
+  DELETE FROM draft_search WHERE rowid = -old.sequence;
 END;
+
 CREATE TRIGGER draft_inserted AFTER INSERT ON drafts BEGIN
   INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = new.scan_id ON CONFLICT DO NOTHING;
 END;
-CREATE TRIGGER draft_updated AFTER UPDATE ON drafts
+CREATE TRIGGER draft_changed AFTER UPDATE OF scan_id, status, title, location_name, address, notes ON drafts
 WHEN (old.scan_id, old.status, old.title, old.location_name, old.address, old.notes)
   IS NOT (new.scan_id, new.status, new.title, new.location_name, new.address, new.notes) BEGIN
   INSERT INTO stale_scans SELECT sequence FROM scans WHERE id IN (old.scan_id, new.scan_id) ON CONFLICT DO NOTHING;
+  UPDATE drafts SET index_text = NULL WHERE sequence = new.sequence;
 END;
 CREATE TRIGGER draft_deleted AFTER DELETE ON drafts BEGIN
   INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = old.scan_id ON CONFLICT DO NOTHING;

@@ -1,0 +1,98 @@
+import { createTextBlocks } from '../../../test/fakes/fake-text-recognizer';
+import {
+  createImportOptions,
+  createTestServices,
+  importScan,
+  launchServices,
+  listAllScans,
+} from '../../../test/support/create-test-services';
+import { createPhotoInput, flushPromises } from '../../../test/support/scan-inputs';
+
+const INPUT = createPhotoInput('flyer');
+
+let adapters;
+let services;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+  ({ adapters, services } = await createTestServices());
+  adapters.textRecognizer.state.defaultResult = createTextBlocks(['Bake Sale', 'Tomorrow at 3 PM']);
+});
+
+afterEach(() => jest.useRealTimers());
+
+/** Runs `operation` until it waits for a fake that never settles, then replaces the services. */
+async function crashDuring(operation) {
+  void operation();
+  await flushPromises();
+  services = await launchServices(adapters);
+}
+
+function importPhoto() {
+  return services.scans.importScans([INPUT], createImportOptions());
+}
+
+function suspendImageWrite() {
+  jest.spyOn(adapters.imageStore, 'saveImage').mockReturnValueOnce(new Promise(() => {}));
+}
+
+test('an interrupted scan is resumed with its own time and zone', async () => {
+  adapters.textRecognizer.state.results = ['pending'];
+  await crashDuring(importPhoto);
+  Object.assign(adapters.clock.state, { currentTime: '2027-03-20T00:00:00.000Z', timeZone: 'Asia/Tokyo' });
+  await services.lifecycle.reconcileState();
+
+  const [{ id }] = await listAllScans(services);
+  expect((await services.scans.getScanDetail(id)).drafts).toMatchObject([
+    { start: '2027-03-04T20:00:00.000Z', timeZone: 'America/New_York' },
+  ]);
+});
+
+test('a scan is resumed once, then left for Retry', async () => {
+  adapters.textRecognizer.state.results = ['pending', 'pending'];
+  await crashDuring(importPhoto);
+  await crashDuring(services.lifecycle.reconcileState);
+  await services.lifecycle.reconcileState();
+
+  const [{ id, status }] = await listAllScans(services);
+  expect([status, adapters.textRecognizer.state.requestedUris.length]).toEqual(['processing', 2]);
+  expect(await services.scans.processScan(id)).toEqual({ status: 'processed', draftCount: 1 });
+});
+
+test('an interrupted image write is repeated before the temporary files are deleted', async () => {
+  suspendImageWrite();
+  await crashDuring(importPhoto);
+  const storedUrisAtDeletion = [];
+  adapters.imagePicker.deleteTemporaryFiles = async () =>
+    void storedUrisAtDeletion.push(Object.values(adapters.imageStore.state.sourceUris));
+  await services.lifecycle.reconcileState();
+
+  expect(await listAllScans(services)).toMatchObject([{ status: 'review', firstEventTitle: 'Bake Sale' }]);
+  expect(storedUrisAtDeletion).toEqual([[INPUT.image.uri]]);
+});
+
+test('a scan whose source image is gone is deleted', async () => {
+  suspendImageWrite();
+  await crashDuring(importPhoto);
+  adapters.imageStore.state.undecodableUris = [INPUT.image.uri];
+  await services.lifecycle.reconcileState();
+  expect(await listAllScans(services)).toEqual([]);
+});
+
+test('a scan whose image write crashes twice is deleted', async () => {
+  suspendImageWrite();
+  await crashDuring(importPhoto);
+  suspendImageWrite();
+  await crashDuring(services.lifecycle.reconcileState);
+  await services.lifecycle.reconcileState();
+  expect(await listAllScans(services)).toEqual([]);
+});
+
+test('orphaned images are deleted, also after an attempt fails', async () => {
+  const { scan } = await importScan(services, INPUT);
+  await adapters.imageStore.saveImage('deleted-scan', INPUT.image.uri);
+  jest.spyOn(adapters.imageStore, 'listScanIds').mockRejectedValueOnce(new Error('Injected failure'));
+  await services.lifecycle.reconcileState();
+  await services.lifecycle.reconcileState();
+  expect(await adapters.imageStore.listScanIds()).toEqual([scan.id]);
+});
