@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { EventDraft } from '../../../domain/event-draft';
+import type { Recurrence } from '../../../domain/recurrence';
+import { changeLastDay } from '../../../domain/recurrence-edits';
+import type { LocalDate } from '../../../domain/time';
+import { LastDayDialog } from '../dialogs/last-day-dialog';
+import { useReview } from '../state/review-context';
+import { getCurrentDraft } from '../state/review-store';
+
+interface BulkLastDayDialogProps {
+  /** Must include a series. Drafts that do not repeat stay unchanged. */
+  drafts: EventDraft[];
+  onDismiss: () => void;
+}
+
+function isSeries(draft: EventDraft): draft is EventDraft & { recurrence: Recurrence } {
+  return draft.recurrence !== null;
+}
+
+export function BulkLastDayDialog({ drafts, onDismiss }: BulkLastDayDialogProps): ReactElement {
+  const state = useReview().store.getState();
+  const seriesDrafts = drafts.map((draft) => getCurrentDraft(state, draft)).filter(isSeries);
+
+  function applyLastDay(lastDay: LocalDate): void {
+    for (const draft of seriesDrafts)
+      state.changeDrafts([draft], { recurrence: changeLastDay(draft.recurrence, lastDay) });
+  }
+
+  return <LastDayDialog schedules={seriesDrafts} onSelect={applyLastDay} onDismiss={onDismiss} />;
+}

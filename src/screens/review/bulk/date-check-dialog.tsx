@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { EventDraft } from '../../../domain/event-draft';
+import { translate } from '../../../i18n/translate';
+import type { ButtonProps } from '../../../ui/components/button';
+import { Text } from '../../../ui/components/text';
+import { Dialog } from '../../../ui/dialogs/dialog';
+import { EventSummary } from '../../../ui/events/event-summary';
+import { SPACING } from '../../../ui/theme';
+import { useDraftNoticeFormatter } from '../card/use-draft-notice-formatter';
+import { Notice } from '../notice';
+
+interface DateCheckDialogProps {
+  /** Number of drafts that the batch would save, `doubtfulDrafts` included. */
+  savableCount: number;
+  doubtfulDrafts: EventDraft[];
+  onSave: (excludedDrafts: EventDraft[]) => void;
+  onDismiss: () => void;
+}
+
+const MAX_LISTED_DRAFTS = 3;
+
+/** Asks whether a batch save includes the drafts with past or flagged dates. */
+export function DateCheckDialog({
+  savableCount,
+  doubtfulDrafts,
+  onSave,
+  onDismiss,
+}: DateCheckDialogProps): ReactElement {
+  const formatNotice = useDraftNoticeFormatter();
+  const checkCount = doubtfulDrafts.length;
+  const saveCount = savableCount - checkCount;
+  const checkAction: ButtonProps =
+    saveCount === 0
+      ? { label: translate('review.dateCheck.checkFirst'), onPress: onDismiss }
+      : {
+          label: translate('review.dateCheck.saveSome', { saveCount, checkCount }),
+          onPress: () => onSave(doubtfulDrafts),
+        };
+
+  return (
+    <Dialog
+      title={translate('review.dateCheck.title', { count: checkCount })}
+      actions={[
+        { label: translate('review.dateCheck.saveAll', { count: savableCount }), onPress: () => onSave([]) },
+        { ...checkAction, variant: 'filled' },
+      ]}
+      onDismiss={onDismiss}
+    >
+      <View style={styles.list}>
+        {doubtfulDrafts.slice(0, MAX_LISTED_DRAFTS).map((draft) => {
+          const notice = formatNotice(draft);
+          return (
+            <EventSummary key={draft.id} event={draft}>
+              {notice && <Notice {...notice} />}
+            </EventSummary>
+          );
+        })}
+        {checkCount > MAX_LISTED_DRAFTS && (
+          <Text color="secondaryText">
+            {translate('review.dateCheck.moreEvents', { count: checkCount - MAX_LISTED_DRAFTS })}
+          </Text>
+        )}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.medium, paddingHorizontal: SPACING.extraLarge, paddingVertical: SPACING.small },
+});

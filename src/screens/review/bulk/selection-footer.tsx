@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
+import { TextChip } from './text-chip';
+import { useBatchSave } from './use-batch-save';
+import { translate } from '../../../i18n/translate';
+import type { ButtonProps } from '../../../ui/components/button';
+import { ButtonRow } from '../../../ui/components/button-row';
+import { ChipGroup } from '../chip-group';
+import { useReview } from '../state/review-context';
+
+export function SelectionFooter({ selectedIds }: { selectedIds: string[] }): ReactElement {
+  const { storedDrafts, store, pendingSave, removeDrafts } = useReview();
+  const drafts = storedDrafts.filter(({ id }) => selectedIds.includes(id));
+  const batchSave = useBatchSave(drafts, translate('review.bulk.saveSelected'));
+
+  function removeSelection(): void {
+    removeDrafts(selectedIds);
+    store.setState({ selectedIds: null });
+  }
+
+  const removeButton: ButtonProps = {
+    variant: 'tonal',
+    label: translate('review.actions.remove'),
+    accessibilityLabel: translate('review.bulk.removeSelected'),
+    isDisabled: drafts.length === 0 || pendingSave !== null,
+    onPress: removeSelection,
+  };
+  return (
+    <>
+      <ChipGroup accessibilityLabel={translate('review.bulk.forSelected')}>
+        <TextChip drafts={drafts} property="title" />
+        <TextChip drafts={drafts} property="location" />
+        <ReminderChip drafts={drafts} scope="selection" />
+        <CalendarChip drafts={drafts} scope="selection" />
+        <LastDayChip drafts={drafts} scope="selection" />
+      </ChipGroup>
+      <ButtonRow buttons={[removeButton, batchSave.button]} />
+      {batchSave.dialog}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+
+import { BulkTextDialog } from './bulk-text-dialog';
+import type { EventDraft } from '../../../domain/event-draft';
+import type { TextProperty } from '../../../domain/text-edits';
+import { translate } from '../../../i18n/translate';
+import { Chip } from '../../../ui/components/chip';
+import { useReview } from '../state/review-context';
+
+interface TextChipProps {
+  drafts: EventDraft[];
+  property: 'title' | 'location';
+}
+
+const PROPERTY_FIELDS: Record<TextChipProps['property'], TextProperty[]> = {
+  title: ['title'],
+  location: ['locationName', 'address'],
+};
+
+/** Gives the selected `drafts` one title or one location. */
+export function TextChip({ drafts, property }: TextChipProps): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const label = translate(`review.bulk.properties.${property}`);
+  const isDisabled = useReview().pendingSave !== null || drafts.length === 0;
+  return (
+    <>
+      <Chip
+        label={label}
+        accessibilityLabel={translate('review.bulk.chipLabels.selection', { label })}
+        isDisabled={isDisabled}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <BulkTextDialog
+          title={label}
+          drafts={drafts}
+          fields={PROPERTY_FIELDS[property]}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

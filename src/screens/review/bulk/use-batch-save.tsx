@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+
+import { DateCheckDialog } from './date-check-dialog';
+import { needsDateCheck } from '../../../domain/draft-flags';
+import { isDraftValid } from '../../../domain/draft-validation';
+import type { EventDraft } from '../../../domain/event-draft';
+import { translate } from '../../../i18n/translate';
+import type { ButtonProps } from '../../../ui/components/button';
+import { useServices } from '../../../ui/state/services-context';
+import { useConflicts } from '../state/conflict-queries';
+import { useReview, useReviewState } from '../state/review-context';
+import { getCurrentDraft, type ReviewState } from '../state/review-store';
+
+interface BatchSave {
+  /** Shows the progress while the save runs. */
+  button: ButtonProps;
+  dialog: ReactElement | null;
+}
+
+function formatProgress(progress: ReviewState['saveProgress'], draftCount: number): string {
+  const { completedCount, totalCount } = progress ?? { completedCount: 0, totalCount: draftCount };
+  return translate('review.actions.saveProgress', { position: Math.min(completedCount + 1, totalCount), totalCount });
+}
+
+/** Saves `drafts` together. The first batch of a screen that has past or flagged dates asks about them. */
+export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
+  const { clock } = useServices().device;
+  const { store, pendingSave, saveDrafts } = useReview();
+  const progress = useReviewState((state) => state.saveProgress);
+  const conflicts = useConflicts((allConflicts) => allConflicts);
+  const [question, setQuestion] = useState<{ savableCount: number; doubtfulDrafts: EventDraft[] } | null>(null);
+  const isSaving = pendingSave?.kind === 'batch';
+
+  function saveBatch(excludedDrafts: EventDraft[]): void {
+    const excludedIds = new Set(excludedDrafts.map(({ id }) => id));
+    saveDrafts({ kind: 'batch', draftIds: drafts.map(({ id }) => id).filter((id) => !excludedIds.has(id)) });
+  }
+
+  function requestSave(): void {
+    const state = store.getState();
+    const savableDrafts = drafts
+      .map((draft) => getCurrentDraft(state, draft))
+      .filter((draft) => isDraftValid(draft) && conflicts?.[draft.id]?.kind !== 'duplicate');
+    const doubtfulDrafts = savableDrafts.filter((draft) =>
+      needsDateCheck(draft, clock.getCurrentTime(), clock.getTimeZone()),
+    );
+    if (doubtfulDrafts.length === 0 || state.isDateQuestionAnswered) saveBatch([]);
+    else setQuestion({ savableCount: savableDrafts.length, doubtfulDrafts });
+  }
+
+  function answerQuestion(excludedDrafts: EventDraft[]): void {
+    setQuestion(null);
+    store.setState({ isDateQuestionAnswered: true });
+    saveBatch(excludedDrafts);
+  }
+
+  return {
+    button: {
+      label: isSaving ? formatProgress(progress, pendingSave.draftIds.length) : label,
+      isBusy: isSaving,
+      isDisabled: drafts.length === 0,
+      onPress: requestSave,
+    },
+    dialog: question && <DateCheckDialog {...question} onSave={answerQuestion} onDismiss={() => setQuestion(null)} />,
+  };
+}

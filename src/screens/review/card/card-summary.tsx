@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatConflict } from './conflict-notice';
+import { useDraftNoticeFormatter } from './use-draft-notice-formatter';
+import type { EventDraft } from '../../../domain/event-draft';
+import type { DraftConflict } from '../../../services/sync/sync-service';
+import { Icon } from '../../../ui/components/icon';
+import { Text } from '../../../ui/components/text';
+import { Touchable } from '../../../ui/components/touchable';
+import { EventSummary } from '../../../ui/events/event-summary';
+import { useFormatContext } from '../../../ui/state/queries';
+import { SPACING } from '../../../ui/theme';
+import { Notice } from '../notice';
+import { useLimitedRecurrence } from '../recurrence/use-limited-recurrence';
+import { SelectionIcon } from '../selection-icon';
+import { useReview, useReviewState } from '../state/review-context';
+
+interface SummaryNoticesProps {
+  draft: EventDraft;
+  conflict: DraftConflict | undefined;
+}
+
+function SummaryNotices({ draft, conflict }: SummaryNoticesProps): ReactElement {
+  const context = useFormatContext();
+  const formatNotice = useDraftNoticeFormatter();
+  const notice = formatNotice(draft);
+  return (
+    <>
+      {notice && <Notice {...notice} />}
+      {conflict && <Notice severity="warning" message={formatConflict(conflict, context)} />}
+    </>
+  );
+}
+
+/** Expands or collapses its card. A long press starts the selection mode, in which it is a checkbox. */
+export function CardSummary({
+  draft,
+  conflict,
+  isExpanded,
+}: SummaryNoticesProps & { isExpanded: boolean }): ReactElement {
+  const { toggleExpansion, toggleSelection } = useReview().store.getState();
+  const isSelected = useReviewState((state) => state.selectedIds?.includes(draft.id));
+  const isSelecting = isSelected !== undefined;
+  const recurrence = useLimitedRecurrence(draft);
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-expanded={isSelecting ? undefined : isExpanded}
+      onPress={() => (isSelecting ? toggleSelection(draft.id) : toggleExpansion(draft.id))}
+      onLongPress={() => toggleSelection(draft.id)}
+      style={[styles.summary, !isSelecting && !isExpanded && styles.aboveActions]}
+    >
+      <View style={styles.content}>
+        <EventSummary event={{ ...draft, recurrence }}>
+          {draft.personName !== null && (
+            <Text variant="caption" color="secondaryText">
+              {draft.personName}
+            </Text>
+          )}
+          {!isExpanded && <SummaryNotices draft={draft} conflict={conflict} />}
+        </EventSummary>
+      </View>
+      {isSelecting ? (
+        <SelectionIcon isSelected={isSelected} />
+      ) : (
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, padding: SPACING.medium },
+  aboveActions: { paddingBottom: 0 },
+  content: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { FormatContext } from '../../../i18n/format-context';
+import { formatEventTitle, formatTimeRange } from '../../../i18n/format-event';
+import { translate } from '../../../i18n/translate';
+import type { DraftConflict } from '../../../services/sync/sync-service';
+import { useFormatContext } from '../../../ui/state/queries';
+import { SPACING, useColors } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { Notice } from '../notice';
+
+export function formatConflict(conflict: DraftConflict, context: FormatContext): string {
+  switch (conflict.kind) {
+    case 'duplicate':
+      return translate('review.conflicts.duplicate');
+    case 'overlap':
+      return translate('review.conflicts.overlap', { title: formatEventTitle(conflict.entryTitle) });
+    case 'rescheduled':
+      return translate('review.conflicts.rescheduled', { time: formatTimeRange(conflict.existingEvent, context) });
+  }
+}
+
+export function ConflictNotice({ conflict }: { conflict: DraftConflict }): ReactElement {
+  const backgroundColor = useColors().warningContainer;
+  const message = formatConflict(conflict, useFormatContext());
+  useAnnouncement(message);
+  return <Notice severity="warning" message={message} style={[styles.notice, { backgroundColor }]} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
+});

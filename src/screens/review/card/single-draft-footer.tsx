@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useDraftButtons } from './use-draft-buttons';
+import { useReview, useReviewState } from '../state/review-context';
+import { getCurrentDraft } from '../state/review-store';
+import type { EventDraft } from '../../../domain/event-draft';
+import { translate } from '../../../i18n/translate';
+import type { ButtonProps } from '../../../ui/components/button';
+import { ButtonRow } from '../../../ui/components/button-row';
+import { useServices } from '../../../ui/state/services-context';
+import { useServiceMutation } from '../../../ui/state/use-service-mutation';
+
+function useDiscardButton(draftId: string): ButtonProps {
+  const navigation = useNavigation();
+  const { drafts } = useServices();
+  const { store, pendingSave } = useReview();
+
+  async function discardEdits(): Promise<void> {
+    await store.getState().flushWrites();
+    await drafts.discardUnsavedEdits(draftId);
+  }
+
+  const { mutate, isPending } = useServiceMutation(discardEdits);
+  return {
+    variant: 'tonal',
+    label: translate('review.actions.discardChanges'),
+    isDisabled: isPending || pendingSave !== null,
+    onPress: () => mutate(undefined, { onSuccess: () => navigation.goBack() }),
+  };
+}
+
+/** The actions of the only card. In the footer they are reachable without scrolling. */
+export function SingleDraftFooter({ storedDraft }: { storedDraft: EventDraft }): ReactElement {
+  const draft = useReviewState((state) => getCurrentDraft(state, storedDraft));
+  const buttons = useDraftButtons(draft);
+  const discardButton = useDiscardButton(draft.id);
+  const hasUnsavedEdits = draft.status === 'saved' && (draft !== storedDraft || draft.unsavedEdits !== null);
+  return <ButtonRow buttons={hasUnsavedEdits ? [discardButton, ...buttons] : buttons} />;
+}

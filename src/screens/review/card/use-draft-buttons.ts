@@ -1,0 +1,52 @@
+import { isDraftValid } from '../../../domain/draft-validation';
+import type { EventDraft } from '../../../domain/event-draft';
+import { formatEventTitle } from '../../../i18n/format-event';
+import { translate } from '../../../i18n/translate';
+import type { ButtonProps } from '../../../ui/components/button';
+import { useConflicts } from '../state/conflict-queries';
+import { useReview } from '../state/review-context';
+
+type DraftAction = 'remove' | 'save' | 'saveAnyway' | 'updateExisting';
+
+/** Returns the buttons that resolve `draft`. The recommended one is `filled`, the others are `tonal`. */
+export function useDraftButtons(draft: EventDraft): ButtonProps[] {
+  const { pendingSave, saveDrafts, removeDrafts } = useReview();
+  const draftId = draft.id;
+  const conflict = useConflicts((conflicts) => conflicts[draftId]);
+  const pendingKind = pendingSave?.kind === 'batch' || pendingSave?.draftId === draftId ? pendingSave.kind : null;
+  const isSaveDisabled = !isDraftValid(draft) || pendingKind !== null;
+
+  function getLabels(action: DraftAction): Pick<ButtonProps, 'label' | 'accessibilityLabel'> {
+    const label = translate(`review.actions.${action}`);
+    return {
+      label,
+      accessibilityLabel: translate('review.actionLabel', { label, title: formatEventTitle(draft.title) }),
+    };
+  }
+
+  const saveButton: ButtonProps = {
+    ...getLabels(conflict?.kind === 'duplicate' ? 'saveAnyway' : 'save'),
+    variant: conflict === undefined || conflict.kind === 'overlap' ? 'filled' : 'tonal',
+    isDisabled: isSaveDisabled,
+    isBusy: pendingKind === 'single',
+    onPress: () => saveDrafts({ kind: 'single', draftId }),
+  };
+  if (draft.status === 'saved') return [saveButton];
+
+  const removeButton: ButtonProps = {
+    ...getLabels('remove'),
+    variant: conflict?.kind === 'duplicate' ? 'filled' : 'tonal',
+    isDisabled: pendingKind !== null,
+    onPress: () => removeDrafts([draftId]),
+  };
+  if (conflict?.kind !== 'rescheduled') return [removeButton, saveButton];
+
+  const updateButton: ButtonProps = {
+    ...getLabels('updateExisting'),
+    variant: 'filled',
+    isDisabled: isSaveDisabled,
+    isBusy: pendingKind === 'update-existing',
+    onPress: () => saveDrafts({ kind: 'update-existing', draftId, existingDraftId: conflict.existingEvent.id }),
+  };
+  return [removeButton, saveButton, updateButton];
+}

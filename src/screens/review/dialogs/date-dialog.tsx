@@ -1,0 +1,66 @@
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+
+import type { PickerDialogProps } from './picker-dialog-props';
+import type { LocalDate } from '../../../domain/time';
+import { translate } from '../../../i18n/translate';
+import { Dialog } from '../../../ui/dialogs/dialog';
+import { useFormatContext } from '../../../ui/state/queries';
+import { SPACING, useColors } from '../../../ui/theme';
+
+interface DateDialogProps extends PickerDialogProps<LocalDate> {
+  minimumDate?: LocalDate;
+}
+
+const MONDAY = 1;
+const SELECTABLE_YEAR_RADIUS = 15;
+/** The library's calendar fills its parent. This is its height for a month of six weeks. */
+const CALENDAR_HEIGHT = 436;
+
+/** The library reads and writes the components of a `Date` in the JavaScript engine's zone. */
+function convertToEngineDate(date: LocalDate): Date {
+  return DateTime.fromISO(date).toJSDate();
+}
+
+/** One press selects a day and closes the dialog. */
+export function DateDialog({ initialValue, minimumDate, onSelect, ...dialogProps }: DateDialogProps): ReactElement {
+  const { languageTag, firstWeekday, today } = useFormatContext();
+  // The library draws the month name at 70% opacity, which leaves the secondary text color too little contrast.
+  const theme = useTheme({ colors: { onSurfaceVariant: useColors().text } });
+  const years = [initialValue, today].map((date) => DateTime.fromISO(date).year);
+  registerTranslation(languageTag, en);
+
+  function selectDate({ date }: { date: Date | undefined }): void {
+    dialogProps.onDismiss();
+    if (date) onSelect(DateTime.fromJSDate(date).toISODate() ?? initialValue);
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      actions={[{ label: translate('common.cancel'), variant: 'neutral', onPress: dialogProps.onDismiss }]}
+    >
+      <View style={styles.calendar}>
+        <ThemeProvider theme={theme}>
+          <Calendar
+            mode="single"
+            locale={languageTag}
+            startWeekOnMonday={firstWeekday === MONDAY}
+            startYear={Math.min(...years) - SELECTABLE_YEAR_RADIUS}
+            endYear={Math.max(...years) + SELECTABLE_YEAR_RADIUS}
+            validRange={minimumDate ? { startDate: convertToEngineDate(minimumDate) } : undefined}
+            date={convertToEngineDate(initialValue)}
+            onChange={selectDate}
+          />
+        </ThemeProvider>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { height: CALENDAR_HEIGHT, paddingHorizontal: SPACING.extraSmall },
+});

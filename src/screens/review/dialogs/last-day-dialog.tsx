@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { DateDialog } from './date-dialog';
+import type { PickerDialogProps } from './picker-dialog-props';
+import { getStartDate } from '../../../domain/event-timing';
+import type { EventSchedule } from '../../../domain/recurrence';
+import type { LocalDate } from '../../../domain/time';
+import { translate } from '../../../i18n/translate';
+
+interface LastDayDialogProps extends Pick<PickerDialogProps<LocalDate>, 'onSelect' | 'onDismiss'> {
+  /** Must not be empty. */
+  schedules: EventSchedule[];
+}
+
+/** Asks for a last day of repetition that leaves each of `schedules` at least its first occurrence. */
+export function LastDayDialog({ schedules, ...dialogProps }: LastDayDialogProps): ReactElement {
+  const latestStartDate = schedules
+    .map((schedule) => getStartDate(schedule, schedule.timeZone))
+    .reduce((latestDate, date) => (date > latestDate ? date : latestDate));
+  return (
+    <DateDialog
+      {...dialogProps}
+      title={translate('review.bulk.properties.lastDay')}
+      initialValue={schedules[0]?.recurrence?.until ?? latestStartDate}
+      minimumDate={latestStartDate}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FIELD_TEXT_INSET, FieldFrame, type FieldProps, type Suggestion } from './field-frame';
+import { formatTimingAlternative } from './format-timing-alternative';
+import { useAlternatives } from './use-alternatives';
+import { isFieldFlagged } from '../../../domain/draft-flags';
+import type { EventDraft } from '../../../domain/event-draft';
+import type { SourceSpan, TextLine } from '../../../domain/source-document';
+import { changeBound, getLocalBound, getOvernightTiming, type TimingBound } from '../../../domain/timing-edits';
+import { formatDate, formatTime } from '../../../i18n/format-date';
+import { formatStatedTime } from '../../../i18n/format-event';
+import { translate } from '../../../i18n/translate';
+import { Text } from '../../../ui/components/text';
+import { Touchable } from '../../../ui/components/touchable';
+import { useFormatContext } from '../../../ui/state/queries';
+import { SPACING, useColors } from '../../../ui/theme';
+import { DateDialog } from '../dialogs/date-dialog';
+import { TimeDialog } from '../dialogs/time-dialog';
+import { useFieldActions, useReview } from '../state/review-context';
+
+interface BoundFieldProps extends FieldProps {
+  bound: TimingBound;
+}
+
+type BoundPart = 'date' | 'time';
+
+function useBoundSuggestions(draft: EventDraft, bound: TimingBound): Suggestion[] {
+  const context = useFormatContext();
+  const { allDay, start, end, evidence } = draft;
+  const alternatives = useAlternatives({ allDay, start, end }, evidence[bound].alternatives, (timing) => timing[bound]);
+  const overnightTiming = bound === 'end' ? getOvernightTiming(draft, context.timeZone) : null;
+  if (overnightTiming) return [{ label: translate('review.endNextDay'), changes: overnightTiming }];
+  return alternatives.map((timing) => ({
+    label: translate('review.useAlternative', { value: formatTimingAlternative(timing, draft, context) }),
+    changes: timing,
+  }));
+}
+
+/** A picker covers the source panel, so it quotes the text that the panel highlights. */
+function quoteSpans(lines: TextLine[], spans: SourceSpan[]): string | undefined {
+  const text = spans.map(({ lineIndex, start, end }) => lines[lineIndex]?.text.slice(start, end)).join(' ');
+  return text === '' ? undefined : translate('review.quotation', { text });
+}
+
+/** The date and time of the start or the end. */
+export function BoundField({ draft, bound, error }: BoundFieldProps): ReactElement {
+  const colors = useColors();
+  const context = useFormatContext();
+  const { sourceLines } = useReview();
+  const { changeDraft, focusField } = useFieldActions(draft, bound);
+  const suggestions = useBoundSuggestions(draft, bound);
+  const [openPart, setOpenPart] = useState<BoundPart | null>(null);
+
+  const localBound = getLocalBound(draft, bound, context.timeZone);
+  const { date, time } = localBound;
+  const texts = { date: formatDate(date, context), time: formatTime(`${date}T${time}`, context) };
+  const parts: BoundPart[] = draft.allDay ? ['date'] : ['date', 'time'];
+  const statedTime = bound === 'start' ? formatStatedTime(draft, context) : null;
+  const backgroundColor = isFieldFlagged(draft, bound) ? colors.surface : colors.background;
+  const PartDialog = openPart === 'date' ? DateDialog : TimeDialog;
+
+  function openDialog(part: BoundPart): void {
+    focusField();
+    setOpenPart(part);
+  }
+
+  return (
+    <FieldFrame draft={draft} field={bound} error={error} suggestions={suggestions}>
+      <View style={styles.row}>
+        <Text>{translate(`review.bounds.${bound}.label`)}</Text>
+        <View style={styles.parts}>
+          {parts.map((part) => (
+            <Touchable
+              key={part}
+              aria-label={translate('review.labeledValue', {
+                label: translate(`review.bounds.${bound}.${part}`),
+                value: texts[part],
+              })}
+              onPress={() => openDialog(part)}
+              style={styles.target}
+            >
+              <View style={[styles.part, { backgroundColor }]}>
+                <Text color={error && 'error'}>{texts[part]}</Text>
+              </View>
+            </Touchable>
+          ))}
+        </View>
+        {statedTime !== null && (
+          <Text variant="caption" color="secondaryText" style={styles.statedTime}>
+            {translate('review.statedTime', { time: statedTime })}
+          </Text>
+        )}
+      </View>
+      {openPart && (
+        <PartDialog
+          title={translate(`review.bounds.${bound}.${openPart}`)}
+          message={quoteSpans(sourceLines, draft.evidence[bound].spans)}
+          initialValue={localBound[openPart]}
+          onSelect={(value) => changeDraft(changeBound(draft, bound, { [openPart]: value }, context.timeZone))}
+          onDismiss={() => setOpenPart(null)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.small,
+    paddingLeft: FIELD_TEXT_INSET,
+    paddingRight: SPACING.large,
+    paddingVertical: 2,
+  },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small, maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.extraSmall },
+  part: { paddingHorizontal: 10, paddingVertical: 7, borderRadius: 10 },
+  statedTime: { width: '100%', paddingBottom: SPACING.extraSmall },
+});

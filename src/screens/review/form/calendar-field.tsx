@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import type { FieldProps } from './field-frame';
+import { OptionRow } from './option-row';
+import { translate } from '../../../i18n/translate';
+import { CalendarSwatch } from '../../../ui/events/calendar-swatch';
+import { useCalendarPicker, useDestinationCalendar } from '../dialogs/use-calendar-picker';
+import { useReviewState } from '../state/review-context';
+
+export function CalendarField({ draft }: FieldProps): ReactElement {
+  const changeDrafts = useReviewState((state) => state.changeDrafts);
+  const calendar = useDestinationCalendar(draft.calendarId);
+  const picker = useCalendarPicker(calendar?.id, (calendarId) => changeDrafts([draft], { calendarId }));
+  return (
+    <>
+      <OptionRow
+        icon="calendar-blank-outline"
+        label={translate('event.calendar')}
+        value={calendar?.title ?? translate('review.defaultCalendar')}
+        note={calendar?.accountName}
+        trailing={calendar && <CalendarSwatch color={calendar.color} />}
+        onPress={picker.openDialog}
+      />
+      {picker.dialog}
+    </>
+  );
+}

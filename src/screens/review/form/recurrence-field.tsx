@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+
+import { FieldFrame, type FieldProps } from './field-frame';
+import { OptionRow } from './option-row';
+import { useAlternatives } from './use-alternatives';
+import type { Recurrence } from '../../../domain/recurrence';
+import { formatRecurrence } from '../../../i18n/format-recurrence';
+import { translate } from '../../../i18n/translate';
+import { useFormatContext } from '../../../ui/state/queries';
+import { RecurrenceDialog } from '../recurrence/recurrence-dialog';
+import { useLimitedRecurrence } from '../recurrence/use-limited-recurrence';
+import { useFieldActions } from '../state/review-context';
+
+export function RecurrenceField({ draft, error }: FieldProps): ReactElement {
+  const context = useFormatContext();
+  const { changeDraft, focusField } = useFieldActions(draft, 'recurrence');
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const limitedRecurrence = useLimitedRecurrence(draft);
+  const formatRule = (recurrence: Recurrence | null): string => formatRecurrence(recurrence, context);
+  const alternatives = useAlternatives(draft.recurrence, draft.evidence.recurrence.alternatives, formatRule);
+  const suggestions = alternatives.map((recurrence) => ({ label: formatRule(recurrence), changes: { recurrence } }));
+
+  function openDialog(): void {
+    focusField();
+    setIsDialogOpen(true);
+  }
+
+  return (
+    <FieldFrame draft={draft} field="recurrence" error={error} suggestions={suggestions}>
+      <OptionRow
+        icon="repeat"
+        label={translate('review.fields.recurrence')}
+        value={formatRule(limitedRecurrence)}
+        note={limitedRecurrence === draft.recurrence ? null : translate('review.recurrenceLimited')}
+        onPress={openDialog}
+      />
+      {isDialogOpen && (
+        <RecurrenceDialog schedule={draft} onChange={changeDraft} onDismiss={() => setIsDialogOpen(false)} />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
+import { PlainTextInput } from './plain-text-input';
+import { useAlternatives } from './use-alternatives';
+import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/text-edits';
+import { translate } from '../../../i18n/translate';
+import { Icon, type IconName } from '../../../ui/components/icon';
+import { IconButton } from '../../../ui/components/icon-button';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
+import { PhotoTextPicker } from '../picker/photo-text-picker';
+import { useFieldActions, useReview } from '../state/review-context';
+
+interface TextFieldProps extends FieldProps {
+  field: TextProperty;
+  icon?: IconName;
+}
+
+/** The text wraps, and the return key closes the keyboard. */
+const SINGLE_PARAGRAPH_PROPS = { submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' } as const;
+
+export function TextField({ draft, field, icon, error }: TextFieldProps): ReactElement {
+  const { scan, sourceLines } = useReview();
+  const { changeDraft, focusField } = useFieldActions(draft, field);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = translate(`review.fields.${field}`);
+  const value = draft[field] ?? '';
+  const isTitle = field === 'title';
+  const suggestions = useAlternatives(value, draft.evidence[field].alternatives, String).map((text) => ({
+    label: translate('review.useText', { text }),
+    changes: createTextChanges(field, text),
+  }));
+
+  function openPicker(): void {
+    focusField();
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <FieldFrame draft={draft} field={field} error={error} suggestions={suggestions}>
+      <View style={styles.row}>
+        {!isTitle && <View style={styles.icon}>{icon && <Icon name={icon} />}</View>}
+        <PlainTextInput
+          multiline
+          scrollEnabled={false}
+          {...(field !== 'notes' && SINGLE_PARAGRAPH_PROPS)}
+          label={label}
+          variant={isTitle ? 'title' : 'body'}
+          value={value}
+          onChangeText={(text) => changeDraft(createTextChanges(field, text))}
+          onFocus={focusField}
+          style={styles.input}
+        />
+        {scan.source === 'photo' && sourceLines.length > 0 && (
+          <IconButton
+            icon="text-recognition"
+            color="primary"
+            label={translate('review.picker.openLabel', { label })}
+            onPress={openPicker}
+          />
+        )}
+      </View>
+      {isPickerOpen && (
+        <PhotoTextPicker
+          field={field}
+          onPick={(text) => changeDraft(createTextChanges(field, mergePickedText(field, value, text)))}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingLeft: SPACING.large, paddingRight: 6, paddingVertical: 2 },
+  icon: { justifyContent: 'center', width: FIELD_TEXT_INSET - SPACING.large, height: MIN_TOUCH_SIZE },
+  input: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MonthlyDaysEditor, WeekdaysEditor } from './rule-days-editor';
+import type { RuleEditorProps } from './rule-editor-props';
+import { RuleEndEditor } from './rule-end-editor';
+import { RuleOptions } from './rule-options';
+import { Stepper } from './stepper';
+import { getStartDate } from '../../../domain/event-timing';
+import type { EventSchedule, Recurrence } from '../../../domain/recurrence';
+import { changeFrequency, changeLastDay, resolveImplicitDays } from '../../../domain/recurrence-edits';
+import { formatRecurrence } from '../../../i18n/format-recurrence';
+import { translate } from '../../../i18n/translate';
+import { Dialog } from '../../../ui/dialogs/dialog';
+import { useFormatContext } from '../../../ui/state/queries';
+import { SPACING } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { LastDayDialog } from '../dialogs/last-day-dialog';
+
+interface RecurrenceDialogProps {
+  schedule: EventSchedule;
+  /** Called for every edit; the dialog has no pending state. */
+  onChange: (changes: Partial<EventSchedule>) => void;
+  onDismiss: () => void;
+}
+
+const FREQUENCIES = ['never', 'daily', 'weekly', 'monthly', 'yearly'] as const;
+
+function RulePatternEditor(editorProps: RuleEditorProps): ReactElement {
+  const { recurrence, onChange } = editorProps;
+  const { frequency, interval } = recurrence;
+  return (
+    <>
+      <Stepper
+        value={interval}
+        valueText={translate(`recurrence.${frequency}`, { count: interval })}
+        decrementLabel={translate('review.repeat.decreaseInterval')}
+        incrementLabel={translate('review.repeat.increaseInterval')}
+        onChange={(value) => onChange({ ...recurrence, interval: value })}
+      />
+      {frequency === 'weekly' && <WeekdaysEditor {...editorProps} />}
+      {frequency === 'monthly' && <MonthlyDaysEditor {...editorProps} />}
+    </>
+  );
+}
+
+export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDialogProps): ReactElement {
+  const [initialTiming] = useState({ start: schedule.start, end: schedule.end, allDay: schedule.allDay });
+  const [isLastDayOpen, setIsLastDayOpen] = useState(false);
+  const startDate = getStartDate(initialTiming, schedule.timeZone);
+  const recurrence = schedule.recurrence && resolveImplicitDays(schedule.recurrence, startDate);
+  const description = formatRecurrence(recurrence, useFormatContext());
+  useAnnouncement(description);
+
+  /** A rule moves the start forward to its first occurrence. Restoring the start keeps such moves from adding up. */
+  function changeRule(rule: Recurrence | null): void {
+    onChange({ ...(schedule.start !== initialTiming.start && initialTiming), recurrence: rule });
+  }
+
+  function selectFrequency(frequency: (typeof FREQUENCIES)[number]): void {
+    if (frequency === recurrence?.frequency) return;
+    changeRule(frequency === 'never' ? null : changeFrequency(recurrence, frequency, startDate));
+  }
+
+  if (recurrence && isLastDayOpen) {
+    return (
+      <LastDayDialog
+        schedules={[schedule]}
+        onSelect={(lastDay) => changeRule(changeLastDay(recurrence, lastDay))}
+        onDismiss={() => setIsLastDayOpen(false)}
+      />
+    );
+  }
+  const editorProps = recurrence && { recurrence, startDate, onChange: changeRule };
+  return (
+    <Dialog
+      title={translate('review.fields.recurrence')}
+      message={description}
+      actions={[{ label: translate('common.done'), onPress: onDismiss }]}
+      onDismiss={onDismiss}
+    >
+      <View style={styles.content}>
+        <RuleOptions
+          label={translate('review.repeat.frequency')}
+          values={FREQUENCIES}
+          selectedValues={[recurrence?.frequency ?? 'never']}
+          formatValue={(frequency) => translate(`review.repeat.frequencies.${frequency}`)}
+          onPress={selectFrequency}
+        />
+        {editorProps && <RulePatternEditor {...editorProps} />}
+        {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayOpen(true)} />}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.medium, paddingHorizontal: SPACING.extraLarge, paddingTop: SPACING.small },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import type { RuleEditorProps } from './rule-editor-props';
+import { RuleOptions } from './rule-options';
+import { changeMonthlyMode, getMonthlyMode, toggleRuleValue, type MonthlyMode } from '../../../domain/recurrence-edits';
+import type { Weekday } from '../../../domain/time';
+import { formatWeekday } from '../../../i18n/format-date';
+import { translate } from '../../../i18n/translate';
+import { useFormatContext } from '../../../ui/state/queries';
+
+const LAST_POSITION = -1;
+const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 7];
+const WEEK_ORDINALS = [1, 2, 3, 4, LAST_POSITION];
+const MONTH_DAYS = [...Array.from({ length: 31 }, (_value, index) => index + 1), LAST_POSITION];
+const MONTHLY_MODES: MonthlyMode[] = ['month-days', 'week-ordinals'];
+
+function formatMonthDay(monthDay: number): string {
+  return monthDay === LAST_POSITION ? translate('review.repeat.last') : String(monthDay);
+}
+
+function formatWeekOrdinal(count: number): string {
+  return count === LAST_POSITION
+    ? translate('review.repeat.last')
+    : translate('recurrence.position', { count, ordinal: true });
+}
+
+export function WeekdaysEditor({ recurrence, onChange }: RuleEditorProps): ReactElement {
+  const context = useFormatContext();
+  const firstIndex = WEEKDAYS.indexOf(context.firstWeekday);
+  return (
+    <RuleOptions
+      label={translate('review.repeat.weekdays')}
+      values={[...WEEKDAYS.slice(firstIndex), ...WEEKDAYS.slice(0, firstIndex)]}
+      selectedValues={recurrence.weekdays}
+      formatValue={(weekday) => formatWeekday(weekday, context, 'short')}
+      onPress={(weekday) => onChange({ ...recurrence, weekdays: toggleRuleValue(recurrence.weekdays, weekday) })}
+    />
+  );
+}
+
+export function MonthlyDaysEditor(editorProps: RuleEditorProps): ReactElement {
+  const { recurrence, startDate, onChange } = editorProps;
+  const { monthDays, weekOrdinals } = recurrence;
+  const currentMode = getMonthlyMode(recurrence);
+
+  function selectMode(mode: MonthlyMode): void {
+    if (mode !== currentMode) onChange(changeMonthlyMode(recurrence, mode, startDate));
+  }
+
+  return (
+    <>
+      <RuleOptions
+        label={translate('review.repeat.monthlyMode')}
+        values={MONTHLY_MODES}
+        selectedValues={[currentMode]}
+        formatValue={(mode) => translate(`review.repeat.monthlyModes.${mode}`)}
+        onPress={selectMode}
+      />
+      {currentMode === 'month-days' ? (
+        <RuleOptions
+          label={translate('review.repeat.monthDays')}
+          values={MONTH_DAYS}
+          selectedValues={monthDays}
+          formatValue={formatMonthDay}
+          onPress={(monthDay) => onChange({ ...recurrence, monthDays: toggleRuleValue(monthDays, monthDay) })}
+        />
+      ) : (
+        <>
+          <RuleOptions
+            label={translate('review.repeat.weekOrdinals')}
+            values={WEEK_ORDINALS}
+            selectedValues={weekOrdinals}
+            formatValue={formatWeekOrdinal}
+            onPress={(ordinal) => onChange({ ...recurrence, weekOrdinals: toggleRuleValue(weekOrdinals, ordinal) })}
+          />
+          <WeekdaysEditor {...editorProps} />
+        </>
+      )}
+    </>
+  );
+}

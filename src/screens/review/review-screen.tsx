@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { ReviewEditor } from './review-editor';
+import { applyUnsavedEdits, type EventDraft } from '../../domain/event-draft';
+import { translate } from '../../i18n/translate';
+import { Header } from '../../ui/components/header';
+import { QueryFallback } from '../../ui/components/query-fallback';
+import { Screen } from '../../ui/components/screen';
+import { StatusScreen } from '../../ui/components/status-screen';
+import { useScanDetailQuery } from '../../ui/state/queries';
+import type { ScreenProps } from '../routes';
+
+function selectReviewedDrafts(drafts: EventDraft[], draftId: string | undefined): EventDraft[] {
+  return drafts
+    .filter(({ id, status }) => (draftId === undefined ? status === 'draft' : id === draftId))
+    .map(applyUnsavedEdits);
+}
+
+export function ReviewScreen(screenProps: ScreenProps<'Review'>): ReactElement {
+  const { scanId, draftId } = screenProps.route.params;
+  const detailQuery = useScanDetailQuery(scanId);
+  // A result that another screen cached can lack a draft that was created or restored just now.
+  const detail = detailQuery.isFetchedAfterMount ? detailQuery.data : undefined;
+  const storedDrafts = useMemo(() => selectReviewedDrafts(detail?.drafts ?? [], draftId), [detail, draftId]);
+
+  if (detail === undefined) {
+    return (
+      <Screen header={<Header />}>
+        <QueryFallback query={detailQuery} />
+      </Screen>
+    );
+  }
+  if (detail === null) {
+    return (
+      <StatusScreen
+        icon="trash-can-outline"
+        title={translate('scanDetail.missing.title')}
+        message={translate('scanDetail.missing.message')}
+      />
+    );
+  }
+  return <ReviewEditor {...screenProps} scan={detail.scan} storedDrafts={storedDrafts} />;
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { HighlightBox } from './highlight-box';
+import { getImagePlacement, type ImagePlacement } from './image-viewport';
+import { listSpanBoxes, scaleBox, type TextBox } from './text-geometry';
+import type { ImageSize } from '../../../domain/scan';
+import type { SourceSpan, TextLine } from '../../../domain/source-document';
+import { translate } from '../../../i18n/translate';
+import { Icon } from '../../../ui/components/icon';
+import { Touchable } from '../../../ui/components/touchable';
+import { StoredImage } from '../../../ui/scans/stored-image';
+import { RADIUS, SPACING, useColors } from '../../../ui/theme';
+
+export interface PhotoProps {
+  imagePath: string;
+  imageSize: ImageSize;
+}
+
+interface PhotoPreviewProps extends PhotoProps {
+  lines: TextLine[];
+  highlightedSpans: SourceSpan[];
+  /** The text to keep in view while nothing is highlighted. */
+  contextSpans: SourceSpan[];
+  onPress: () => void;
+}
+
+interface PlacedPhotoProps extends PhotoProps {
+  placement: ImagePlacement;
+  highlightedBoxes: TextBox[];
+}
+
+const HIGHLIGHT_PADDING = 5;
+const BACKDROP_BLUR_RADIUS = 40;
+
+function PlacedPhoto({ imagePath, imageSize, placement, highlightedBoxes }: PlacedPhotoProps): ReactElement {
+  const { scale, left, top } = placement;
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(left) }, { translateY: withTiming(top) }],
+  }));
+  const size = { width: imageSize.width * scale, height: imageSize.height * scale };
+  return (
+    <Animated.View style={[styles.photo, size, positionStyle]}>
+      <StoredImage path={imagePath} alt="" allowDownscaling={false} style={size} />
+      {highlightedBoxes.map((box, index) => (
+        <HighlightBox key={index} box={scaleBox(box, scale, HIGHLIGHT_PADDING)} />
+      ))}
+    </Animated.View>
+  );
+}
+
+/** Fills its parent with the part of a photo that holds the highlighted text. */
+export function PhotoPreview({
+  lines,
+  highlightedSpans,
+  contextSpans,
+  onPress,
+  ...photoProps
+}: PhotoPreviewProps): ReactElement {
+  const backgroundColor = useColors().surface;
+  const [viewport, setViewport] = useState<ImageSize | null>(null);
+  const highlightedBoxes = listSpanBoxes(lines, highlightedSpans);
+  const targetBoxes = highlightedBoxes.length > 0 ? highlightedBoxes : listSpanBoxes(lines, contextSpans);
+  return (
+    <Touchable
+      aria-label={translate('review.source.enlargePhoto')}
+      onPress={onPress}
+      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      style={styles.viewport}
+    >
+      <StoredImage path={photoProps.imagePath} alt="" blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+      {viewport !== null && viewport.width > 0 && (
+        <PlacedPhoto
+          {...photoProps}
+          placement={getImagePlacement(photoProps.imageSize, viewport, targetBoxes)}
+          highlightedBoxes={highlightedBoxes}
+        />
+      )}
+      <View style={[styles.expandIcon, { backgroundColor }]}>
+        <Icon name="arrow-expand" color="text" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
+  photo: { position: 'absolute', left: 0, top: 0 },
+  expandIcon: {
+    position: 'absolute',
+    right: SPACING.small,
+    bottom: SPACING.small,
+    padding: 6,
+    borderRadius: RADIUS.pill,
+  },
+});

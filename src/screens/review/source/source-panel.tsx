@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { PhotoPreview } from './photo-preview';
+import { TextPreview } from './text-preview';
+import { findFlaggedField } from '../../../domain/draft-flags';
+import { Surface } from '../../../ui/components/surface';
+import { SPACING } from '../../../ui/theme';
+import { useReview, useReviewState } from '../state/review-context';
+
+const MAX_HEIGHT = 168;
+/** Leaves room for the focused field between the panel and the keyboard of a small phone. */
+const MAX_WINDOW_FRACTION = 0.2;
+
+/**
+ * Stays above the cards while a form is visible, and highlights the source text of the focused field.
+ * Before any field has the focus, it highlights that of the first flagged field.
+ */
+export function SourcePanel({ onOpenPhoto }: { onOpenPhoto: () => void }): ReactElement | null {
+  const { scan, sourceLines, storedDrafts, isCollapsible } = useReview();
+  const focus = useReviewState((state) => state.focus);
+  const expandedIds = useReviewState((state) => (state.selectedIds === null ? state.expandedIds : null));
+  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_WINDOW_FRACTION);
+  const openDrafts = storedDrafts.filter(({ id }) => !isCollapsible || expandedIds?.includes(id));
+  const draft = openDrafts.find(({ id }) => id === focus?.draftId) ?? openDrafts[0];
+  const focusedField = draft && ((draft.id === focus?.draftId ? focus.field : null) ?? findFlaggedField(draft));
+  const spans = draft && focusedField ? draft.evidence[focusedField].spans : [];
+  const { imagePath, imageSize } = scan;
+
+  if (imagePath === null || imageSize === null) {
+    return (
+      <Surface style={styles.panel}>
+        <TextPreview lines={sourceLines} spans={spans} maxHeight={height} />
+      </Surface>
+    );
+  }
+  if (draft === undefined) return null;
+  return (
+    <Surface style={[styles.panel, { height }]}>
+      <PhotoPreview
+        imagePath={imagePath}
+        imageSize={imageSize}
+        lines={sourceLines}
+        highlightedSpans={spans}
+        contextSpans={[...draft.evidence.title.spans, ...draft.evidence.start.spans]}
+        onPress={onOpenPhoto}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { marginHorizontal: SPACING.large, marginBottom: SPACING.medium },
+});

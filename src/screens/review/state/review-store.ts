@@ -1,0 +1,81 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { createDraftWriter } from './draft-writer';
+import { applyDraftChanges } from '../../../domain/draft-changes';
+import { isDraftValid } from '../../../domain/draft-validation';
+import { applyUnsavedEdits, type EventContent, type EventDraft } from '../../../domain/event-draft';
+import type { DraftField } from '../../../domain/field-evidence';
+import type { DraftService } from '../../../services/drafts/draft-service';
+import { toggleItem } from '../toggle-item';
+
+export interface ReviewFocus {
+  draftId: string;
+  /** `null` when the card as a whole has the focus. */
+  field: DraftField | null;
+}
+
+export interface ReviewState {
+  /** Drafts that were edited on this screen, by id. They take precedence over the stored drafts, which lag behind. */
+  editedDrafts: Record<string, EventDraft>;
+  hasWriteFailed: boolean;
+  /** Selects the text that the source panel highlights. */
+  focus: ReviewFocus | null;
+  expandedIds: string[];
+  /** `null` outside the selection mode. */
+  selectedIds: string[] | null;
+  saveProgress: { completedCount: number; totalCount: number } | null;
+  isDateQuestionAnswered: boolean;
+  /** Applies `changes` at once and persists them in the background. */
+  changeDrafts: (drafts: EventDraft[], changes: Partial<EventContent>) => void;
+  /** Retries failed writes. Resolves to `true` when every edit is persisted. */
+  flushWrites: () => Promise<boolean>;
+  focusField: (draftId: string, field: DraftField) => void;
+  toggleExpansion: (draftId: string) => void;
+  toggleSelection: (draftId: string) => void;
+}
+
+export type ReviewStore = StoreApi<ReviewState>;
+
+export function getCurrentDraft({ editedDrafts }: ReviewState, draft: EventDraft): EventDraft {
+  return editedDrafts[draft.id] ?? draft;
+}
+
+export function createReviewStore(draftService: DraftService, initialDrafts: EventDraft[]): ReviewStore {
+  const writer = createDraftWriter(draftService);
+
+  return createStore<ReviewState>((setState, getState) => ({
+    editedDrafts: {},
+    hasWriteFailed: false,
+    focus: null,
+    expandedIds: initialDrafts.filter((draft) => !isDraftValid(draft)).map((draft) => draft.id),
+    selectedIds: null,
+    saveProgress: null,
+    isDateQuestionAnswered: false,
+
+    changeDrafts(drafts, changes) {
+      const state = getState();
+      const editedDrafts = { ...state.editedDrafts };
+      for (const draft of drafts) {
+        editedDrafts[draft.id] = applyUnsavedEdits(applyDraftChanges(getCurrentDraft(state, draft), changes));
+      }
+      setState({ editedDrafts });
+      writer.enqueueWrite({ draftIds: drafts.map((draft) => draft.id), changes });
+      void state.flushWrites();
+    },
+
+    async flushWrites() {
+      const isPersisted = await writer.flushWrites();
+      if (getState().hasWriteFailed === isPersisted) setState({ hasWriteFailed: !isPersisted });
+      return isPersisted;
+    },
+
+    focusField: (draftId, field) => setState({ focus: { draftId, field } }),
+
+    toggleExpansion(draftId) {
+      const expandedIds = toggleItem(getState().expandedIds, draftId);
+      setState({ expandedIds, focus: expandedIds.includes(draftId) ? { draftId, field: null } : null });
+    },
+
+    toggleSelection: (draftId) => setState({ selectedIds: toggleItem(getState().selectedIds ?? [], draftId) }),
+  }));
+}

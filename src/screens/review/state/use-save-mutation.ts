@@ -1,0 +1,72 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
+
+import type { ReviewStore } from './review-store';
+import { translate } from '../../../i18n/translate';
+import type { SaveAllReport, SaveAllResult, SaveResult } from '../../../services/sync/sync-service';
+import { useShowSnackbar } from '../../../ui/snackbar';
+import { useServices } from '../../../ui/state/services-context';
+import { useServiceMutation } from '../../../ui/state/use-service-mutation';
+
+export type SaveRequest = (
+  | { kind: 'single'; draftId: string }
+  | { kind: 'update-existing'; draftId: string; existingDraftId: string }
+  | { kind: 'batch'; draftIds: string[] }
+) & {
+  /** The answer to a `calendar-required` result. It is stored before the save. */
+  defaultCalendarId?: string;
+};
+
+/** `write-failed`: an edit is not persisted, so the calendar would have received outdated values. */
+type SaveOutcome = SaveResult | SaveAllResult | { status: 'write-failed' };
+
+export type SaveMutation = UseMutationResult<SaveOutcome, Error, SaveRequest>;
+
+export function formatSaveReport(report: SaveAllReport): string {
+  const { savedCount, failedCount, duplicateCount, invalidCount, pastReminderCount } = report;
+  return [
+    translate('review.results.report', { savedCount, failedCount }),
+    duplicateCount > 0 && translate('review.results.duplicates', { count: duplicateCount }),
+    invalidCount > 0 && translate('review.results.invalid', { count: invalidCount }),
+    pastReminderCount > 0 && translate('review.results.pastReminders', { count: pastReminderCount }),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+/** Saves drafts and reports a success in the snackbar. `SaveFeedback` renders the outcomes that need an answer. */
+export function useSaveMutation(store: ReviewStore): SaveMutation {
+  const { device, settings, sync } = useServices();
+  const showSnackbar = useShowSnackbar();
+
+  async function saveDrafts(request: SaveRequest): Promise<SaveOutcome> {
+    Keyboard.dismiss();
+    store.setState({ saveProgress: null });
+    if (!(await store.getState().flushWrites())) return { status: 'write-failed' };
+    if (request.defaultCalendarId) await settings.updateSettings({ defaultCalendarId: request.defaultCalendarId });
+    switch (request.kind) {
+      case 'single':
+        return sync.saveEvent(request.draftId);
+      case 'update-existing':
+        return sync.updateExistingEvent(request.draftId, request.existingDraftId);
+      case 'batch':
+        return sync.saveAllEvents(request.draftIds, (completedCount, totalCount) =>
+          store.setState({ saveProgress: { completedCount, totalCount } }),
+        );
+    }
+  }
+
+  function reportOutcome(outcome: SaveOutcome): void {
+    if (outcome.status === 'saved') {
+      const message = translate('review.results.saved');
+      showSnackbar({ message: outcome.isReminderPast ? `${message} ${translate('reminder.past')}` : message });
+      device.haptics.playFeedback('saved');
+    } else if (outcome.status === 'completed') {
+      store.setState({ selectedIds: null });
+      if (outcome.failedCount === 0) showSnackbar({ message: formatSaveReport(outcome) });
+      if (outcome.savedCount > 0) device.haptics.playFeedback('saved');
+    }
+  }
+
+  return useServiceMutation(saveDrafts, reportOutcome);
+}
