@@ -1,5 +1,6 @@
 import type { TextBlock } from '../../domain/source-document';
 import type { ExtractedEvent, ExtractionContext } from '../types';
+import { mapToSourceSpans } from './join-lines';
 import { normalizeDocument } from './normalize-document';
 import type { Page } from './page';
 
@@ -14,7 +15,20 @@ export function extractPhotoEvents(blocks: TextBlock[], context: ExtractionConte
   const page = normalizeDocument(blocks);
   for (const extractLayoutEvents of LAYOUT_STRATEGIES) {
     const events = extractLayoutEvents(page, context);
-    if (events !== null) return events;
+    if (events !== null) return restoreSourceSpans(events, page);
   }
   return [];
+}
+
+/** Replaces, in place, each span of a joined line with the spans of the lines that it was joined from. */
+function restoreSourceSpans(events: ExtractedEvent[], { sourceMap }: Page): ExtractedEvent[] {
+  if (sourceMap.size === 0) return events;
+  for (const event of events) {
+    for (const field of Object.values(event.fields)) {
+      if (field.spans.some((span) => span.lineIndex < 0)) {
+        field.spans = field.spans.flatMap((span) => mapToSourceSpans(sourceMap, span));
+      }
+    }
+  }
+  return events;
 }

@@ -1,7 +1,14 @@
-import type { Frame, Point, TextBlock, TextLine } from '../../domain/source-document';
+import type { Frame, Point, TextBlock } from '../../domain/source-document';
 
-/** A line as a rotated rectangle in image pixels. */
 export interface LineOutline {
+  text: string;
+  /** Index in `listDocumentLines`. */
+  lineIndex: number;
+  rectangle: Rectangle;
+}
+
+/** A rotated rectangle in image pixels. */
+interface Rectangle {
   centerX: number;
   centerY: number;
   length: number;
@@ -15,23 +22,27 @@ const DEFAULT_TEXT_HEIGHT = 20;
 const DEFAULT_CHARACTER_WIDTH = 10;
 const DEFAULT_LINE_GAP = 6;
 
-/** Returns one outline per line of `blocks`. A line without usable geometry is placed below its predecessor. */
+/** Returns the outline of each line that has text. A line without usable geometry is placed below its predecessor. */
 export function listLineOutlines(blocks: readonly TextBlock[]): LineOutline[] {
   const outlines: LineOutline[] = [];
+  let rectangle: Rectangle | undefined;
+  let firstLineIndex = 0;
   for (const block of blocks) {
-    block.lines.forEach((line, index) => {
-      outlines.push(
-        convertCornerPoints(line.cornerPoints) ??
-          convertFrame(line.frame) ??
-          convertFrame(sliceBlockFrame(block, index)) ??
-          createDefaultOutline(line, outlines[outlines.length - 1]),
-      );
+    block.lines.forEach(({ text, cornerPoints, frame }, index) => {
+      if (text.trim() === '') return;
+      rectangle =
+        convertCornerPoints(cornerPoints) ??
+        convertFrame(frame) ??
+        convertFrame(sliceBlockFrame(block, index)) ??
+        createDefaultRectangle(text, rectangle);
+      outlines.push({ text, lineIndex: firstLineIndex + index, rectangle });
     });
+    firstLineIndex += block.lines.length;
   }
   return outlines;
 }
 
-function convertCornerPoints(points: Point[] = []): LineOutline | null {
+function convertCornerPoints(points: Point[] = []): Rectangle | null {
   const { 0: topLeft, 1: topRight, 2: bottomRight, 3: bottomLeft } = points;
   if (!topLeft || !topRight || !bottomRight || !bottomLeft) return null;
   const baselineX = (topRight.x - topLeft.x + bottomRight.x - bottomLeft.x) / 2;
@@ -39,7 +50,7 @@ function convertCornerPoints(points: Point[] = []): LineOutline | null {
   const sideX = (bottomLeft.x - topLeft.x + bottomRight.x - topRight.x) / 2;
   const sideY = (bottomLeft.y - topLeft.y + bottomRight.y - topRight.y) / 2;
   const length = Math.sqrt(baselineX * baselineX + baselineY * baselineY);
-  return validateOutline({
+  return validateRectangle({
     centerX: (topLeft.x + topRight.x + bottomRight.x + bottomLeft.x) / 4,
     centerY: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
     length,
@@ -48,9 +59,9 @@ function convertCornerPoints(points: Point[] = []): LineOutline | null {
   });
 }
 
-function convertFrame(frame: Frame | undefined): LineOutline | null {
+function convertFrame(frame: Frame | undefined): Rectangle | null {
   if (!frame) return null;
-  return validateOutline({
+  return validateRectangle({
     centerX: frame.left + frame.width / 2,
     centerY: frame.top + frame.height / 2,
     length: frame.width,
@@ -59,9 +70,9 @@ function convertFrame(frame: Frame | undefined): LineOutline | null {
   });
 }
 
-function validateOutline(outline: LineOutline): LineOutline | null {
-  const { centerX, centerY, length, textHeight } = outline;
-  return length > 0 && textHeight > 0 && Number.isFinite(centerX + centerY + length + textHeight) ? outline : null;
+function validateRectangle(rectangle: Rectangle): Rectangle | null {
+  const { centerX, centerY, length, textHeight } = rectangle;
+  return length > 0 && textHeight > 0 && Number.isFinite(centerX + centerY + length + textHeight) ? rectangle : null;
 }
 
 function sliceBlockFrame({ frame, lines }: TextBlock, index: number): Frame | undefined {
@@ -70,7 +81,7 @@ function sliceBlockFrame({ frame, lines }: TextBlock, index: number): Frame | un
   return { ...frame, top: frame.top + index * height, height };
 }
 
-function createDefaultOutline({ text }: TextLine, previous: LineOutline | undefined): LineOutline {
+function createDefaultRectangle(text: string, previous: Rectangle | undefined): Rectangle {
   const length = Math.max(1, text.length) * DEFAULT_CHARACTER_WIDTH;
   const left = previous ? previous.centerX - previous.length / 2 : 0;
   const top = previous ? previous.centerY + previous.textHeight / 2 + DEFAULT_LINE_GAP : 0;

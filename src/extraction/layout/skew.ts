@@ -1,6 +1,6 @@
 import { getCenterX, getCenterY } from './geometry';
 import type { LineOutline } from './line-outlines';
-import type { LineBox } from './page';
+import type { LineBox, TextFragment } from './page';
 
 /** Radians. A page within this angle is level, and its columns are taken to be vertical. */
 const MAX_LEVEL_ANGLE = 0.005;
@@ -13,7 +13,7 @@ const SHEAR_NEIGHBOR_COUNT = 16;
 const MIN_SHEAR_VOTE_COUNT = 3;
 
 /** Returns the box of each outline in a coordinate system in which baselines are level and columns vertical. */
-export function correctSkew(outlines: readonly LineOutline[]): LineBox[] {
+export function correctSkew(outlines: readonly LineOutline[]): TextFragment[] {
   const pageAngle = estimatePageAngle(outlines);
   const boxes = rotateOutlines(outlines, pageAngle);
   if (Math.abs(pageAngle) <= MAX_LEVEL_ANGLE) return boxes;
@@ -28,19 +28,20 @@ export function correctSkew(outlines: readonly LineOutline[]): LineBox[] {
 
 /** Returns the median baseline angle, weighted by line length because short lines have unreliable angles. */
 function estimatePageAngle(outlines: readonly LineOutline[]): number {
-  let remainingLength = outlines.reduce((sum, outline) => sum + outline.length, 0) / 2;
-  for (const { angle, length } of [...outlines].sort((first, second) => first.angle - second.angle)) {
+  const rectangles = outlines.map((outline) => outline.rectangle);
+  let remainingLength = rectangles.reduce((sum, rectangle) => sum + rectangle.length, 0) / 2;
+  for (const { angle, length } of rectangles.sort((first, second) => first.angle - second.angle)) {
     remainingLength -= length;
     if (remainingLength <= 0) return angle;
   }
   return 0;
 }
 
-function rotateOutlines(outlines: readonly LineOutline[], pageAngle: number): LineBox[] {
+function rotateOutlines(outlines: readonly LineOutline[], pageAngle: number): TextFragment[] {
   const cosine = Math.cos(pageAngle);
   const sine = Math.sin(pageAngle);
   const minLevelCosine = Math.cos(MIN_ROTATED_ANGLE);
-  return outlines.map(({ centerX, centerY, length, textHeight, angle }) => {
+  return outlines.map(({ text, lineIndex, rectangle: { centerX, centerY, length, textHeight, angle } }) => {
     const isRotated = Math.cos(angle - pageAngle) < minLevelCosine;
     const alongX = isRotated ? Math.abs(Math.cos(angle - pageAngle)) : 1;
     const alongY = isRotated ? Math.abs(Math.sin(angle - pageAngle)) : 0;
@@ -48,7 +49,7 @@ function rotateOutlines(outlines: readonly LineOutline[], pageAngle: number): Li
     const height = length * alongY + textHeight * alongX;
     const left = centerX * cosine + centerY * sine - width / 2;
     const top = centerY * cosine - centerX * sine - height / 2;
-    return { left, top, right: left + width, bottom: top + height, textHeight, isRotated };
+    return { left, top, right: left + width, bottom: top + height, textHeight, isRotated, lineIndex, text };
   });
 }
 

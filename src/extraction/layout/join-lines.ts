@@ -1,0 +1,60 @@
+import { getBoundingBox } from './geometry';
+import { type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
+import type { SourceSpan } from '../../domain/source-document';
+
+/** Horizontal overlap, as a multiple of the text height, from which two boxes can contain the same character. */
+const MIN_SHARED_CHARACTER_OVERLAP = 0.1;
+
+/**
+ * Concatenates `lines` with spaces and parses the result as one line. Spans of the joined line are valid in an event:
+ * `extractPhotoEvents` maps them back to the original lines.
+ */
+export function joinLines(page: Page, lines: readonly TextFragment[]): PageLine {
+  return parseFragment(joinFragments(page.sourceMap, lines));
+}
+
+/** Registers the joined text in `sourceMap`. A character that two overlapping boxes both contain is kept once. */
+export function joinFragments(sourceMap: SourceMap, fragments: readonly TextFragment[]): TextFragment {
+  const sources: SourceSpan[] = [];
+  const texts = fragments.map((fragment, index) => {
+    const { text, lineIndex } = fragment;
+    const previous = index > 0 ? fragments[index - 1] : undefined;
+    const next = fragments[index + 1];
+    const start =
+      previous && text[1] === ' ' && !hasLoneEnd(previous) && hasSharedCharacter(previous, fragment) ? 2 : 0;
+    const end = next && hasLoneEnd(fragment) && hasSharedCharacter(fragment, next) ? text.length - 2 : text.length;
+    sources.push({ lineIndex, start, end: Math.max(start, end) });
+    return text.slice(start, end);
+  });
+  const lineIndex = -1 - sourceMap.size;
+  sourceMap.set(lineIndex, sources);
+  const { left, top, right, bottom } = getBoundingBox(fragments);
+  const textHeight = fragments.reduce((sum, fragment) => sum + fragment.textHeight, 0) / fragments.length;
+  return { left, top, right, bottom, textHeight, isRotated: false, lineIndex, text: texts.join(' ') };
+}
+
+/** Returns the ranges of the document's own lines that `span` covers. */
+export function mapToSourceSpans(sourceMap: SourceMap, span: SourceSpan): SourceSpan[] {
+  const sources = sourceMap.get(span.lineIndex);
+  if (sources === undefined) return [span];
+  let offset = 0;
+  return sources.flatMap((source) => {
+    const start = Math.max(source.start, source.start + span.start - offset);
+    const end = Math.min(source.end, source.start + span.end - offset);
+    offset += source.end - source.start + 1;
+    return start < end ? mapToSourceSpans(sourceMap, { lineIndex: source.lineIndex, start, end }) : [];
+  });
+}
+
+function hasLoneEnd({ text }: TextFragment): boolean {
+  return text.charAt(text.length - 2) === ' ';
+}
+
+function hasSharedCharacter(left: TextFragment, right: TextFragment): boolean {
+  const overlap = (left.right - right.left) / left.textHeight;
+  return (
+    overlap > MIN_SHARED_CHARACTER_OVERLAP &&
+    Math.abs(right.top - left.top) < left.textHeight / 2 &&
+    left.text.slice(-1).toLowerCase() === right.text.charAt(0).toLowerCase()
+  );
+}
