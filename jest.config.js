@@ -24,6 +24,9 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.ts'],
   };
 }
 

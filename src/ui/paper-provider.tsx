@@ -5,6 +5,7 @@ import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider, ThemeProvide
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { IconName } from './components/icon';
+import { DialogHost } from './dialogs/dialog-host';
 import { getColors } from './theme';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -65,7 +66,9 @@ export function ThemedPaperProvider({ children }: PropsWithChildren): ReactEleme
   // `PaperProvider` resets `animation.scale` of a custom theme to 1, so `ThemeProvider` applies the theme again.
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+      <ThemeProvider theme={theme}>
+        <DialogHost>{children}</DialogHost>
+      </ThemeProvider>
     </PaperProvider>
   );
 }

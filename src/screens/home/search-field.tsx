@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const colors = useColors();
+  const navigation = useNavigation();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const { status, startRecording, stopRecording } = useRecorder();
   const [problemStatus, setProblemStatus] = useState<RecordingResult['status'] | null>(null);
@@ -24,7 +26,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
 
   function applyRecordingResult(result: RecordingResult): void {
     if ('transcript' in result && result.transcript.trim() !== '') onChangeQuery(result.transcript);
-    else setProblemStatus(result.status);
+    else if (navigation.isFocused()) setProblemStatus(result.status);
   }
 
   function startVoiceSearch(): void {

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { useDialogRegistration } from './dialog-host';
 import { translate } from '../../i18n/translate';
 import { Button, type ButtonProps } from '../components/button';
 import { Text } from '../components/text';
@@ -21,6 +22,7 @@ interface DialogProps {
 /** Visible while mounted. `children` render in a portal, outside the contexts of the navigator and the screen. */
 export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactElement {
   const colors = useColors();
+  useDialogRegistration();
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
   return (
