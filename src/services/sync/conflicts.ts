@@ -2,15 +2,15 @@ import { listEntriesAround } from './entry-listing';
 import type { DraftConflict } from './sync-service';
 import type { EventDraft } from '../../domain/event-draft';
 import { addDays, getDatePart, getStartDate } from '../../domain/event-timing';
+import { foldText, splitTokens } from '../../domain/text-folding';
 import type { CalendarEntry } from '../../ports/calendar';
 import { getDraft, listDrafts } from '../../storage/draft-repository';
-import { parseSearchQuery } from '../../storage/search/search-text';
 import { listEarlierSavedEvents } from '../../storage/sync/saved-event-queries';
 import type { ServiceContext } from '../service-context';
 
 /** Like search, title comparison ignores case, accents, spacing and punctuation. */
 function normalizeTitle(title: string): string {
-  return parseSearchQuery(title).flat().join('');
+  return splitTokens(foldText(title)).join('') || title.trim();
 }
 
 function isSameTitle(left: string, right: string): boolean {

@@ -34,9 +34,9 @@ export function isSameSchedule(left: EventSchedule, right: EventSchedule): boole
   return left.start === right.start && left.end === right.end && isSameRecurrence(left.recurrence, right.recurrence);
 }
 
-/** Lists the alarm that is equivalent to the reminder of `event`, if it has one. */
-export function listReminderAlarms(event: EventContent): number[] {
-  return event.reminderMinutes === null ? [] : [getAlarmMinutes(event, event.reminderMinutes)];
+/** Returns the alarm that is equivalent to the reminder of `event`, or `null` when it has no reminder. */
+export function getReminderAlarm(event: EventContent): number | null {
+  return event.reminderMinutes === null ? null : getAlarmMinutes(event, event.reminderMinutes);
 }
 
 /** Returns `event` as one entry without alarms. */

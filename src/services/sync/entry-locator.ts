@@ -54,7 +54,7 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
     if (candidate === null || !isSameEntry(entry, candidate)) return null;
     const isHidden = findCalendar(candidate.calendarId)?.isVisible === false;
     const content = getEntryContent(isHidden ? restoreSeriesEnd(candidate, entry) : candidate, entry.content.timeZone);
-    return { marker: entry.marker, entryId: candidate.id, calendarId: candidate.calendarId, isRemoved: false, content };
+    return { ...entry, entryId: candidate.id, calendarId: candidate.calendarId, isRemoved: false, content };
   }
 
   /** A listed item is one occurrence, so its entry is read again by id. */

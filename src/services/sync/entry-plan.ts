@@ -1,4 +1,4 @@
-import { createEntryContent, diffEntryContent, isSameRecurrence, listReminderAlarms } from './entry-content';
+import { createEntryContent, diffEntryContent, getReminderAlarm, isSameRecurrence } from './entry-content';
 import type { LinkedEvent } from './linked-event';
 import type { EventContent } from '../../domain/event-draft';
 import type { EventSchedule } from '../../domain/recurrence';
@@ -19,6 +19,10 @@ function canUpdateEntry(entry: LinkedEntry, { recurrence }: EventSchedule, calen
   return !entry.isRemoved && entry.calendarId === calendarId && isSameRecurrence(entry.content.recurrence, recurrence);
 }
 
+function listUserAlarms(entry: LinkedEntry | undefined): number[] {
+  return entry?.content.alarmMinutes.filter((minutes) => minutes !== entry.reminderAlarmMinutes) ?? [];
+}
+
 /** Returns the entries of `event` with the text that `content` changes. Each keeps its other outside edits. */
 export function planTextUpdate({ draft, entries }: LinkedEvent, content: EventContent): LinkedEntry[] {
   const changes = diffEntryContent(createEntryContent(draft), createEntryContent(content));
@@ -34,26 +38,33 @@ export function planScheduleUpdate(
   const { calendarId } = content;
   return schedules.map((schedule, index) => {
     const previousEntry = event.entries[index];
-    const alarmMinutes = (previousEntry ?? event.entries[0])?.content.alarmMinutes ?? [];
+    const alarmMinutes = listUserAlarms(previousEntry ?? event.entries[0]);
     const link =
       previousEntry && canUpdateEntry(previousEntry, schedule, calendarId)
         ? previousEntry
-        : { marker: createMarker(event, index), entryId: null, calendarId, isRemoved: false };
+        : {
+            marker: createMarker(event, index),
+            entryId: null,
+            calendarId,
+            isRemoved: false,
+            reminderAlarmMinutes: null,
+          };
     return { ...link, content: { ...createEntryContent(content), ...schedule, alarmMinutes } };
   });
 }
 
-/** Replaces the alarm for the reminder of `previous` with the one that `next` needs. Other alarms are the user's. */
+/** Replaces the alarm for the reminder of `previous` with the one that `next` needs on `channel`, if any. */
 export function replaceReminderAlarm(
   entries: LinkedEntry[],
   previous: EventContent,
   next: EventContent,
   channel: ReminderChannel,
 ): LinkedEntry[] {
-  const reminderAlarms = [...listReminderAlarms(previous), ...listReminderAlarms(next)];
-  const nextAlarms = channel === 'calendar-alarm' ? listReminderAlarms(next) : [];
+  const replacedAlarms = [getReminderAlarm(previous), getReminderAlarm(next)];
+  const reminderAlarmMinutes = channel === 'calendar-alarm' ? getReminderAlarm(next) : null;
   return entries.map((entry) => {
-    const userAlarms = entry.content.alarmMinutes.filter((minutes) => !reminderAlarms.includes(minutes));
-    return { ...entry, content: { ...entry.content, alarmMinutes: [...nextAlarms, ...userAlarms] } };
+    const alarmMinutes = listUserAlarms(entry).filter((minutes) => !replacedAlarms.includes(minutes));
+    if (reminderAlarmMinutes !== null) alarmMinutes.push(reminderAlarmMinutes);
+    return { ...entry, reminderAlarmMinutes, content: { ...entry.content, alarmMinutes } };
   });
 }

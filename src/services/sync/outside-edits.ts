@@ -2,13 +2,17 @@ import { diffEntryContent, getSchedule, parseLocation } from './entry-content';
 import type { LinkedEvent } from './linked-event';
 import type { EventContent } from '../../domain/event-draft';
 import { getAlarmMinutes, REMINDER_CHOICES, type ReminderMinutes } from '../../domain/reminder';
+import type { EventTiming } from '../../domain/time';
 import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
 
-/** Returns the reminder of `event` while an entry has its alarm, else another choice that one has, else `null`. */
-function findAlarmReminder(event: EventContent, entries: LinkedEntry[]): ReminderMinutes | null {
+function hasReminderAlarm({ content, reminderAlarmMinutes }: LinkedEntry): boolean {
+  return content.alarmMinutes.some((minutes) => minutes === reminderAlarmMinutes);
+}
+
+/** Returns the reminder choice that equals an alarm of `entries`, or `null`. */
+function findAlarmReminder(timing: EventTiming, entries: LinkedEntry[]): ReminderMinutes | null {
   const alarmMinutes = entries.flatMap(({ content }) => content.alarmMinutes);
-  const choices = REMINDER_CHOICES.filter((choice) => alarmMinutes.includes(getAlarmMinutes(event, choice)));
-  return choices.find((choice) => choice === event.reminderMinutes) ?? choices[0] ?? null;
+  return REMINDER_CHOICES.find((choice) => alarmMinutes.includes(getAlarmMinutes(timing, choice))) ?? null;
 }
 
 /** Returns the changes that bring the draft of `event` up to date. `currentEntries` parallels `event.entries`. */
@@ -27,7 +31,7 @@ export function findOutsideEdits(
     // One rescheduled entry among several is an exception to the series, which a draft cannot express.
     if (start !== undefined && entries.length === 1) Object.assign(edits, getSchedule(current.content));
   }
-  if (draft.reminderChannel === 'calendar-alarm') {
+  if (draft.reminderChannel === 'calendar-alarm' && !currentEntries.some(hasReminderAlarm)) {
     edits.reminderMinutes = findAlarmReminder({ ...draft, ...edits }, currentEntries);
   }
   return edits;

@@ -62,6 +62,13 @@ describe('outside edit', () => {
     expect(entry.alarmMinutes).toEqual(alarmMinutes);
   });
 
+  test('that makes the event all-day moves its alarm to the morning', async () => {
+    const { entry, reconcileDraft } = await createSavedEventFixture({ recurrence: createRecurrence('weekly') });
+    Object.assign(entry, { allDay: true, start: '2027-03-10', end: '2027-03-10' });
+    expect(await reconcileDraft()).toMatchObject({ allDay: true, reminderMinutes: 30 });
+    expect(entry.alarmMinutes).toEqual([-510]);
+  });
+
   test('that moves the event into the past cancels the notification', async () => {
     const { calendar, notificationScheduler, entry, reconcileDraft } = await createSavedEventFixture();
     calendar.editEntry(entry.id, shiftTiming(-1000));

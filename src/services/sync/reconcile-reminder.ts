@@ -1,14 +1,16 @@
-import { getLinkedEvent } from './linked-event';
+import { getReminderAlarm } from './entry-content';
+import type { LinkedEvent } from './linked-event';
 import { getReminderFields, writeNotification } from './notifications';
 import type { SyncContext } from './operation-queue';
 import { performOperation } from './operation-runner';
 import { selectReminderChannel } from './reminder-channel';
 import { createChannelOperation } from './save-operation';
 import type { EventDraft } from '../../domain/event-draft';
-import { getReminderTime } from '../../domain/reminder';
+import { getReminderTime, type ReminderChannel } from '../../domain/reminder';
 import type { NotificationRequest } from '../../ports/notification-scheduler';
 import type { Clock } from '../../ports/system';
 import { getDraft, updateDraft } from '../../storage/draft-repository';
+import { listLinkedEntries } from '../../storage/sync/linked-entry-repository';
 
 /** The device state that one reconciliation reads once for all reminders. */
 export interface ReminderEnvironment {
@@ -39,6 +41,12 @@ async function clearReminder(
   await connection.runTransaction((transaction) => updateDraft(transaction, draft.id, reminderFields));
 }
 
+/** An alarm's offset is outdated after an outside edit has switched the event between timed and all-day. */
+function needsEntryUpdate({ draft, entries }: LinkedEvent, channel: ReminderChannel): boolean {
+  const expectedAlarm = channel === 'calendar-alarm' ? getReminderAlarm(draft) : null;
+  return channel !== draft.reminderChannel || entries.some((entry) => entry.reminderAlarmMinutes !== expectedAlarm);
+}
+
 /** Recomputes the time and channel of the reminder of `draftId`, which may be missing but has no pending operation. */
 export async function reconcileReminder(
   context: SyncContext,
@@ -49,9 +57,12 @@ export async function reconcileReminder(
   const channel = draft?.calendarEventId ? await selectReminderChannel(context, draftId, draft, canNotify) : 'none';
   if (draft === null || channel === 'none') {
     const draftRequests = pendingRequests.filter((request) => request.draftId === draftId);
-    await clearReminder(context, draft, draftRequests);
-  } else if (channel !== draft.reminderChannel && hasCalendarAccess) {
-    await performOperation(context, createChannelOperation(await getLinkedEvent(context.connection, draftId), channel));
+    return clearReminder(context, draft, draftRequests);
+  }
+
+  const event = { draft, entries: await listLinkedEntries(context.connection, draftId) };
+  if (hasCalendarAccess && needsEntryUpdate(event, channel)) {
+    await performOperation(context, createChannelOperation(event, channel));
   } else if (draft.reminderChannel === 'notification') {
     // Android lists a request even after the system has dropped its alarm, so a listed request is scheduled too.
     await writeNotification(context.adapters, draftId, draft, 'notification');

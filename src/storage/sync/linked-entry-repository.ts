@@ -16,6 +16,8 @@ export interface LinkedEntry {
   calendarId: string;
   /** The entry was deleted outside this app. */
   isRemoved: boolean;
+  /** The alarm that this app last wrote for the reminder. Every other alarm is the user's. */
+  reminderAlarmMinutes: number | null;
   /** The values last written to or read from the calendar. */
   content: EntryContent;
 }
@@ -28,6 +30,7 @@ const entryTable = defineTable<LinkedEntry & { draftId: string; lastDate: LocalD
   entryId: { name: 'entry_id' },
   calendarId: { name: 'calendar_id' },
   isRemoved: { name: 'is_removed', encoding: 'boolean' },
+  reminderAlarmMinutes: { name: 'reminder_alarm_minutes' },
   lastDate: { name: 'last_date' },
   content: { name: 'content', encoding: 'json' },
 });

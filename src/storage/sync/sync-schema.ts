@@ -6,6 +6,7 @@ CREATE TABLE calendar_entries (
   entry_id TEXT,
   calendar_id TEXT NOT NULL,
   is_removed INTEGER NOT NULL,
+  reminder_alarm_minutes INTEGER,
   last_date TEXT NOT NULL,
   content TEXT NOT NULL,
   UNIQUE (draft_id, marker)

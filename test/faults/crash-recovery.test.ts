@@ -1,0 +1,150 @@
+import { checkInvariants } from './invariants';
+import { captureFlyer, createSimulatedPhone } from './simulated-phone';
+import { createRecurrence } from '../../src/domain/recurrence';
+import { queryDrafts } from '../../src/storage/draft-repository';
+import { shiftTiming } from '../support/create-sync-fixture';
+
+const TWICE_WEEKLY = createRecurrence('weekly', { weekdays: [3, 5], count: 6 });
+
+/** Stores a photo scan with a single event, a series and another single event. */
+async function addScan(phone) {
+  const { createBlankDraft, updateDrafts } = phone.services.drafts;
+  const [{ scanId }] = (await captureFlyer(phone, 'Concert')).items;
+  const draftIds = [];
+  for (const changes of [{ title: 'Lecture' }, { title: 'Class', recurrence: TWICE_WEEKLY }, { title: 'Dinner' }]) {
+    const { id } = await createBlankDraft(scanId);
+    await updateDrafts([id], { ...shiftTiming(draftIds.length), ...changes });
+    draftIds.push(id);
+  }
+  return { scanId, draftIds, eventId: draftIds[0], seriesId: draftIds[1], otherEventId: draftIds[2] };
+}
+
+const saveEvent = ({ services }, { eventId }) => services.sync.saveEvent(eventId);
+const saveSeries = ({ services }, { seriesId }) => services.sync.saveEvent(seriesId);
+const saveAllEvents = ({ services }, { draftIds }) => services.sync.saveAllEvents(draftIds, () => undefined);
+const saveAndEdit = (changes) => async (phone, scan) => {
+  await saveAllEvents(phone, scan);
+  await phone.services.drafts.updateDrafts([scan.eventId, scan.seriesId], changes);
+};
+
+const SCENARIOS = [
+  { name: 'capture', run: (phone) => captureFlyer(phone, 'Festival') },
+  { name: 'save', run: saveEvent },
+  { name: 'save of a series', run: saveSeries },
+  {
+    name: 'save without a calendar',
+    prepare: ({ device }) => device.calendar.state.calendars.splice(0),
+    run: saveEvent,
+  },
+  { name: 'Save All', run: saveAllEvents, needsRetry: true },
+  { name: 'edit', prepare: saveAndEdit({ title: 'Edited', ...shiftTiming(3) }), run: saveEvent },
+  { name: 'edit of a series', prepare: saveAndEdit({ title: 'Edited', ...shiftTiming(3) }), run: saveSeries },
+  { name: 'edit that adds a rule', prepare: saveAndEdit({ recurrence: TWICE_WEEKLY }), run: saveEvent },
+  { name: 'edit that removes a rule', prepare: saveAndEdit({ recurrence: null }), run: saveSeries },
+  { name: 'move to another calendar', prepare: saveAndEdit({ calendarId: 'work' }), run: saveSeries },
+  {
+    name: 'Update existing',
+    prepare: saveEvent,
+    run: ({ services }, { eventId, otherEventId }) => services.sync.updateExistingEvent(otherEventId, eventId),
+  },
+  { name: 'delete', prepare: saveEvent, run: ({ services }, { eventId }) => services.sync.deleteEvent(eventId) },
+  {
+    name: 'delete of a series',
+    prepare: saveSeries,
+    run: ({ services }, { seriesId }) => services.sync.deleteEvent(seriesId),
+  },
+  { name: 'delete scan', prepare: saveAllEvents, run: ({ services }, { scanId }) => services.sync.deleteScan(scanId) },
+];
+
+async function readState({ device: { database, calendar, notificationScheduler, imageStore } }) {
+  return {
+    drafts: await queryDrafts(database, 'ORDER BY sequence'),
+    calendarCount: calendar.state.calendars.length,
+    entries: calendar.state.entries.map((entry) => ({ ...entry })),
+    notifications: new Set(notificationScheduler.state.pending),
+    imageScanIds: await imageStore.listScanIds(),
+  };
+}
+
+async function runScenario(platform, { prepare, run }, fault) {
+  const phone = await createSimulatedPhone(platform);
+  const scan = await addScan(phone);
+  await prepare?.(phone, scan);
+  const initialState = await readState(phone);
+  return { phone, scan, initialState, crashPoint: await phone.runWithFault(fault, () => run(phone, scan)) };
+}
+
+/** Runs `scenario` on a new phone for each of its crash points. Each phone has restarted but not reconciled. */
+async function crashAtEachPoint(platform, scenario) {
+  const runs = [];
+  for (;;) {
+    const run = await runScenario(platform, scenario, { kind: 'crash', pointIndex: runs.length });
+    if (run.crashPoint === null) return runs;
+    runs.push(run);
+  }
+}
+
+describe.each(['ios', 'android'])('on %s', (platform) => {
+  test.each(SCENARIOS)('$name completes after a crash at any point that follows its first commit', async (scenario) => {
+    const finalState = await readState((await runScenario(platform, scenario, null)).phone);
+    const runs = await crashAtEachPoint(platform, scenario);
+    const firstCommittedIndex = runs.findIndex(({ crashPoint }) => crashPoint === 'after COMMIT');
+    expect(runs.length).toBeGreaterThanOrEqual(8);
+
+    for (const [index, { phone, scan, initialState, crashPoint }] of runs.entries()) {
+      await phone.services.lifecycle.reconcileState();
+      await checkInvariants(phone);
+      if (index < firstCommittedIndex) {
+        expect(await readState(phone)).toEqual({ ...initialState, calendarCount: expect.any(Number) });
+        continue;
+      }
+      if (scenario.needsRetry) await scenario.run(phone, scan);
+      expect({ crashPoint, ...(await readState(phone)) }).toEqual({ crashPoint, ...finalState });
+    }
+  });
+});
+
+test.each([
+  ['capture', 'no image is orphaned or missing'],
+  ['save', 'no entry is duplicated, orphaned or missing'],
+  ['edit', 'entries hold the occurrences of their draft'],
+  ['delete', 'a draft names its first entry'],
+  ['delete scan', 'no image is orphaned or missing'],
+])('without recovery, a crash during %s violates "%s"', async (scenarioName, invariant) => {
+  const scenario = SCENARIOS.find(({ name }) => name === scenarioName);
+  const runs = await crashAtEachPoint('android', scenario);
+  const messages = await Promise.all(runs.map(({ phone }) => checkInvariants(phone).catch(String)));
+  expect(messages).toContainEqual(expect.stringContaining(invariant));
+});
+
+describe('after a crash that follows createEvent', () => {
+  async function crashAfterCreation(run) {
+    const result = await runScenario('android', { run }, { kind: 'crash', pointIndex: 3 });
+    expect(result.crashPoint).toBe('after createEvent');
+    return { ...result, calendar: result.phone.device.calendar };
+  }
+
+  test('a delete supersedes the save and deletes its entry', async () => {
+    const { phone, scan, calendar } = await crashAfterCreation(saveSeries);
+    expect(await phone.services.sync.deleteEvent(scan.seriesId)).toEqual({ status: 'deleted' });
+    expect(calendar.state.entries).toEqual([]);
+    await checkInvariants(phone);
+  });
+
+  test('the replay writes the alarm that Android had not yet stored', async () => {
+    const { phone, calendar } = await crashAfterCreation(saveSeries);
+    calendar.state.entries[0].alarmMinutes = [];
+    await phone.services.lifecycle.reconcileState();
+    expect(calendar.state.entries).toMatchObject([{ alarmMinutes: [30] }, { alarmMinutes: [30] }]);
+  });
+
+  test('the replay waits while the calendar is hidden', async () => {
+    const { phone, calendar } = await crashAfterCreation(saveEvent);
+    for (const isVisible of [false, true]) {
+      calendar.state.calendars[0].isVisible = isVisible;
+      await phone.services.lifecycle.reconcileState();
+      expect(calendar.state.entries).toHaveLength(1);
+    }
+    await checkInvariants(phone);
+  });
+});
