@@ -1,0 +1,92 @@
+import type { Image as PickedImage, ImageCropPicker } from 'react-native-image-crop-picker';
+
+import { findCaptureTime } from './capture-time';
+import { getStoredImageSize } from './image-format';
+import type { ImageLibrary } from './image-store-adapter';
+import { convertToLocalDateTime } from '../../domain/event-timing';
+import { translate } from '../../i18n/translate';
+import type { ImagePicker, IncomingImage, PickResult } from '../../ports/image-picker';
+import type { PhonePlatform } from '../../ports/platform';
+import type { Clock } from '../../ports/system';
+import { getErrorCode } from '../error-code';
+import { deleteIfExists, type FileSystemLibrary } from '../file-system';
+
+export interface PickerLibraries extends Pick<ImageLibrary, 'getImageSize'> {
+  picker: Omit<ImageCropPicker, 'cleanSingle'>;
+  fileSystem: FileSystemLibrary;
+}
+
+/** With the library's patch, an unreadable item of a selection is `null` on iOS and has no fields on Android. */
+type SelectionItem = Partial<PickedImage> | null;
+
+const PERMISSION_ERROR_CODES = ['E_NO_CAMERA_PERMISSION', 'E_NO_LIBRARY_PERMISSION'];
+/** With the library's patch, this cache directory holds every file that the picker creates on Android. */
+const ANDROID_DIRECTORY_NAME = 'react-native-image-crop-picker';
+const MILLISECONDS_PER_SECOND = 1000;
+
+/** `path` is unescaped on both platforms, and has a scheme only on Android. */
+function convertToFileUri(path: string): string {
+  const segments = path.replace(/^file:\/\//, '').split('/');
+  return `file://${segments.map(encodeURIComponent).join('/')}`;
+}
+
+async function runPicker(pickImages: () => Promise<IncomingImage[]>): Promise<PickResult> {
+  try {
+    return { status: 'picked', images: await pickImages() };
+  } catch (error) {
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'E_PICKER_CANCELLED') return { status: 'cancelled' };
+    return { status: PERMISSION_ERROR_CODES.includes(errorCode) ? 'permission-denied' : 'failed' };
+  }
+}
+
+export function createImagePickerAdapter(
+  { picker, fileSystem, getImageSize }: PickerLibraries,
+  platform: PhonePlatform,
+  clock: Clock,
+): ImagePicker {
+  function convertToIncomingImage(item: SelectionItem): IncomingImage {
+    // The image store reports an empty URI as undecodable, which leaves the other items unaffected.
+    if (!item?.path) return { uri: '', byteCount: null, capturedAt: null };
+    // iOS reports the photo library's date, in seconds. Android reports only EXIF tags.
+    const creationTime = item.creationDate ? new Date(Number(item.creationDate) * MILLISECONDS_PER_SECOND) : null;
+    return {
+      uri: convertToFileUri(item.path),
+      byteCount: item.size ?? null,
+      capturedAt: creationTime
+        ? convertToLocalDateTime(creationTime.toISOString(), clock.getTimeZone())
+        : findCaptureTime(JSON.stringify(item.exif ?? {})),
+    };
+  }
+
+  return {
+    // Cropping is a separate call: on iOS, cancelling the cropper of `openCamera` never settles its promise.
+    capturePhoto: () =>
+      runPicker(async () => [convertToIncomingImage(await picker.openCamera({ mediaType: 'photo' }))]),
+    pickImages: (maxFiles) =>
+      runPicker(async () => {
+        const includeExif = platform === 'android';
+        const items = await picker.openPicker({ mediaType: 'photo', multiple: true, maxFiles, includeExif });
+        return items.map(convertToIncomingImage);
+      }),
+    cropImage: ({ uri, capturedAt }) =>
+      runPicker(async () => {
+        const croppedImage = await picker.openCropper({
+          path: uri,
+          mediaType: 'photo',
+          freeStyleCropEnabled: true,
+          // iOS scales the result to fit these dimensions, 200 by 200 by default. Android would stretch it to them.
+          ...(platform === 'ios' ? getStoredImageSize(await getImageSize(uri)) : {}),
+          cropperToolbarTitle: translate('device.cropTitle'),
+          cropperChooseText: translate('device.cropConfirm'),
+          cropperCancelText: translate('common.cancel'),
+        });
+        return [{ ...convertToIncomingImage(croppedImage), capturedAt }];
+      }),
+    async deleteTemporaryFiles() {
+      // Through Android 10, `clean` prompts for the storage permission.
+      if (platform === 'ios') await picker.clean();
+      else deleteIfExists(new fileSystem.Directory(fileSystem.Paths.cache, ANDROID_DIRECTORY_NAME));
+    },
+  };
+}
