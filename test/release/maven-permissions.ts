@@ -1,0 +1,46 @@
+/**
+ * Maps a prefix of Maven coordinates to the permissions that those artifacts and their dependencies declare.
+ * Only Gradle can read the artifacts, so docs/release.md has the check against a built app.
+ */
+export const MAVEN_PERMISSIONS: Record<string, string[]> = {
+  'androidx.': [],
+  'com.android.installreferrer:': ['com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE'],
+  'com.caverock:': [],
+  'com.facebook.': [],
+  'com.github.bumptech.glide:': [],
+  'com.github.penfeizhou.android.animation:': [],
+  'com.github.yalantis:': [],
+  'com.google.android.material:': [],
+  'com.google.code.gson:': [],
+  'com.google.firebase:firebase-messaging': [
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.INTERNET',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.WAKE_LOCK',
+    'com.google.android.c2dm.permission.RECEIVE',
+  ],
+  'com.google.mlkit:text-recognition': ['android.permission.ACCESS_NETWORK_STATE', 'android.permission.INTERNET'],
+  'com.squareup.': ['android.permission.INTERNET'],
+  'commons-codec:': [],
+  'commons-io:': [],
+  'io.github.expo': [],
+  'jp.wasabeef:': [],
+  'me.leolin:ShortcutBadger': [
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
+  ],
+  'org.brotli:': [],
+  'org.jetbrains.': [],
+};

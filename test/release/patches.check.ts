@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { globSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { REPOSITORY_DIRECTORY } from './expo-commands';
+
+function findInstalledFiles(pattern: string) {
+  return globSync(path.join(REPOSITORY_DIRECTORY, 'node_modules', pattern));
+}
+
+function readInstalledSource(pattern: string) {
+  const [filePath] = findInstalledFiles(pattern);
+  assert.ok(filePath, `No installed file matches ${pattern}`);
+  return readFileSync(filePath, 'utf8');
+}
+
+test('the patched packages ship no precompiled binary that would bypass a patch', () => {
+  const pattern = '{expo-speech-recognition,react-native-image-crop-picker}/**/*.{aar,xcframework,tar.gz}';
+  assert.deepEqual(findInstalledFiles(pattern), []);
+});
+
+test('iOS speech recognition rejects a recognizer without on-device support before it creates a request', () => {
+  const source = readInstalledSource('expo-speech-recognition/ios/ExpoSpeechRecognizer.swift');
+  assert.match(source, /&& !recognizer\.supportsOnDeviceRecognition \{[^}]+return\s+\}\s+do \{\s+let request =/);
+  assert.match(source, /\n {4}request\.requiresOnDeviceRecognition = options\.requiresOnDeviceRecognition\n/);
+});
+
+test('iOS speech recognition allows haptic feedback while recording', () => {
+  const source = readInstalledSource('expo-speech-recognition/ios/ExpoSpeechRecognizer.swift');
+  assert.match(source, /setAllowHapticsAndSystemSoundsDuringRecording\(true\)/);
+});
+
+test('Android speech recognition writes no transcript to the system log by default', () => {
+  assert.doesNotMatch(
+    readInstalledSource('expo-speech-recognition/android/**/ExpoSpeechService.kt'),
+    /^ *Log\.d\(.*message\)/m,
+  );
+});
+
+test('the Android picker writes camera photos, library copies and conversions to its private cache directory', () => {
+  const privateDirectory = /getCacheDir\(\), "react-native-image-crop-picker/g;
+  const countMatches = (fileName: string) =>
+    readInstalledSource(`react-native-image-crop-picker/android/**/${fileName}`).match(privateDirectory)?.length;
+  assert.equal(countMatches('ImageCropPicker.java'), 2);
+  assert.equal(countMatches('Compression.java'), 1);
+  assert.match(readInstalledSource('react-native-image-crop-picker/android/src/main/res/xml/*.xml'), /<cache-path/);
+});
+
+test('an unreadable image does not fail a whole selection', () => {
+  assert.match(
+    readInstalledSource('react-native-image-crop-picker/ios/**/ImageCropPicker.mm'),
+    /if \(imageData != nil\) @auto/,
+  );
+  assert.match(
+    readInstalledSource('react-native-image-crop-picker/android/**/ImageCropPicker.java'),
+    /try \{\s+image = getImage/,
+  );
+});
