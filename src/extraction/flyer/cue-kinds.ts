@@ -1,0 +1,43 @@
+/** The roles that a word or phrase can signal on a flyer, as bit flags. */
+export const CUES = {
+  eventNoun: 1 << 0,
+  /** Qualifies the title that follows: "annual". */
+  edition: 1 << 1,
+  venueNoun: 1 << 2,
+  weakVenueNoun: 1 << 3,
+  onlineVenue: 1 << 4,
+  organization: 1 << 5,
+  /** An honorific or a job title. */
+  person: 1 << 6,
+  /** The title follows, and the organizer may precede: "presents". */
+  invitation: 1 << 7,
+  /** A sponsor, host or performer follows. */
+  credit: 1 << 8,
+  /** A call to action or other boilerplate. */
+  promotion: 1 << 9,
+  /** Common in sentences and rare in names. */
+  sentenceWord: 1 << 10,
+  titleLabel: 1 << 11,
+  timingLabel: 1 << 12,
+  venueLabel: 1 << 13,
+  /** The date that follows is not the event's. */
+  deadline: 1 << 14,
+  /** Its time precedes the event's start: "check-in". */
+  preliminaryActivity: 1 << 15,
+  openingHours: 1 << 16,
+  /** Its line is worth keeping in the notes. */
+  detail: 1 << 17,
+  appointment: 1 << 18,
+  wedding: 1 << 19,
+  receipt: 1 << 20,
+};
+
+export type CueKind = keyof typeof CUES;
+
+/** A union of `CUES` flags. */
+export type CueMask = number;
+
+/** Returns whether `text` has any of the cues in `mask`. */
+export function hasCue(text: { cues: CueMask } | undefined, mask: CueMask): boolean {
+  return text !== undefined && (text.cues & mask) !== 0;
+}

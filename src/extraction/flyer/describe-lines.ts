@@ -1,0 +1,23 @@
+import { describeLocation } from './describe-location';
+import { describeNotes } from './describe-notes';
+import { describeTitle } from './describe-title';
+import { createFlyer, type Flyer, type FlyerLine } from './flyer';
+import { rankTitles } from './rank-titles';
+import type { EventValues } from '../assemble-event';
+import type { Page, PageLine } from '../layout/page';
+
+export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' | 'notes'>;
+
+/** Selects the text fields of the event whose date and time are on `timingLines`. */
+export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
+  const titles = rankTitles(flyer);
+  const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
+  const { locationName, address, phrases } = describeLocation(flyer, timingLines, titleLines);
+  const usedLines = new Set(titleLines.concat(timingLines, phrases.map(({ line }) => line)));
+  return { title: describeTitle(titles, flyer), locationName, address, notes: describeNotes(flyer, usedLines) };
+}
+
+/** Selects a title, venue, address and notes among `lines`, a subsequence of `page.lines`. */
+export function describeLines(page: Page, lines: readonly PageLine[]): TextValues {
+  return describeFlyer(createFlyer(page, lines), []);
+}

@@ -1,0 +1,62 @@
+import { CUES, hasCue } from './cue-kinds';
+import type { Flyer } from './flyer';
+import { getPhraseSpan, type Phrase } from './phrase';
+import type { TitleCandidate } from './rank-titles';
+import { listFeatureNames } from './scoring';
+import type { SourceSpan } from '../../domain/source-document';
+import { convertCapitalsToTitleCase } from '../../domain/title-case';
+import type { TextValue } from '../assemble-event';
+import { COUPLE_CONNECTIVES } from '../locales/en/flyer/connective-words';
+import { formatAppointmentTitle, formatWeddingTitle } from '../locales/en/flyer/title-templates';
+
+/** A title that leads the next candidate by less than this score is flagged. */
+const MIN_CONFIDENT_MARGIN = 1;
+/** Converts the margin of a heading's boundary to the scale of title scores. */
+const VARIANT_MARGIN_FACTOR = 1.5;
+
+/** Punctuation between the lines of a heading belongs to it; punctuation around it does not. */
+function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
+  return phrases.map((phrase, index) => {
+    const span = getPhraseSpan(phrase);
+    if (phrase.line.fieldSpans.length > 0) return span;
+    if (index > 0) span.start = 0;
+    if (index < phrases.length - 1) span.end = phrase.line.text.length;
+    return span;
+  });
+}
+
+function formatHeading(phrases: readonly Phrase[]): string {
+  const texts = getHeadingSpans(phrases).map(({ start, end }, index) => phrases[index]?.line.text.slice(start, end));
+  return convertCapitalsToTitleCase(texts.join(' '));
+}
+
+/** A card's largest text names a provider or a couple, and its small print the occasion. */
+function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string {
+  if (title.features.eventNoun) return text;
+  if (hasCue(flyer, CUES.appointment)) return formatAppointmentTitle(title.features.boilerplate ? '' : text);
+  const isWedding =
+    hasCue(flyer, CUES.wedding) &&
+    title.phrases.some(({ line }) => line.tokens.some((token) => COUPLE_CONNECTIVES.has(token.text)));
+  return isWedding ? formatWeddingTitle(text) : text;
+}
+
+export function describeTitle(candidates: readonly TitleCandidate[], flyer: Flyer): TextValue | null {
+  const title = candidates[0];
+  if (!title) return null;
+  const heading = formatHeading(title.phrases);
+  const text = addOccasion(heading, title, flyer);
+  const rivals = candidates.slice(1, 3).map(({ phrases, score }) => ({ phrases, margin: title.score - score }));
+  const alternatives = title.variants
+    .map(({ phrases, margin }) => ({ phrases, margin: margin * VARIANT_MARGIN_FACTOR }))
+    .concat(rivals)
+    .sort((first, second) => first.margin - second.margin)
+    .slice(0, 2)
+    .map(({ phrases }) => formatHeading(phrases));
+  return {
+    text,
+    spans: getHeadingSpans(title.phrases),
+    alternatives: text === heading ? alternatives : [heading, ...alternatives],
+    reason: (rivals[0]?.margin ?? Infinity) < MIN_CONFIDENT_MARGIN ? { code: 'title-ambiguous' } : null,
+    trace: listFeatureNames(title),
+  };
+}

@@ -1,0 +1,51 @@
+import type { ParsedLine } from '../grammar/parse-line';
+import type { Span } from '../grammar/span';
+import { hasCategory } from '../grammar/token';
+
+/** Returns whether `span` has a form that titles and venue names do not contain. */
+function isExplicit(span: Span): boolean {
+  if (span.isLatent) return false;
+  switch (span.kind) {
+    case 'date':
+      return span.value.type === 'calendar' && (span.value.month !== null || span.value.weekday !== null);
+    case 'dateRange':
+    case 'dateList':
+    case 'endDate':
+    case 'time':
+    case 'timeRange':
+    case 'endTime':
+    case 'doorsTime':
+    case 'timeZone':
+    case 'address':
+    case 'contact':
+    case 'link':
+    case 'price':
+      return true;
+    default:
+      return false;
+  }
+}
+
+/** Returns whether `span` names a day in words that a title may also use: "Taco Tuesday", "A Brighter Tomorrow". */
+export function isDayName(span: Span): boolean {
+  const { kind } = span;
+  return (kind === 'date' || kind === 'weekdays' || kind === 'recurrence') && !span.isLatent && !isExplicit(span);
+}
+
+export function isClockSpan({ kind }: Span): boolean {
+  return kind === 'time' || kind === 'timeRange' || kind === 'doorsTime';
+}
+
+/** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
+export function listFieldSpans({ tokens, spans }: ParsedLine): Span[] {
+  if (spans.length === 0) return spans;
+  if (!spans.some(isDayName)) return spans.filter(isExplicit);
+  const dayNameIndexes = new Set<number>();
+  for (const span of spans.filter(isDayName)) {
+    for (let index = span.startIndex; index < span.endIndex; index++) dayNameIndexes.add(index);
+  }
+  const isDayNameField =
+    spans.some((span) => isExplicit(span) && (isClockSpan(span) || span.kind.startsWith('date'))) ||
+    tokens.every((token, index) => dayNameIndexes.has(index) || !hasCategory(token, 'name'));
+  return spans.filter((span) => isExplicit(span) || (isDayNameField && isDayName(span)));
+}

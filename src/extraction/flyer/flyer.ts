@@ -1,0 +1,98 @@
+import type { CueMask } from './cue-kinds';
+import { listFieldSpans } from './field-spans';
+import { matchCues } from './match-cues';
+import type { Span } from '../grammar/span';
+import { getHorizontalGap, getVerticalGap } from '../layout/geometry';
+import { findLineAbove, findLineBelow } from '../layout/neighbors';
+import type { LineBox, Page, PageLine } from '../layout/page';
+
+/** A page line with the features that every field's ranking reads. */
+export interface FlyerLine extends PageLine {
+  tokenCues: CueMask[];
+  /** Union of `tokenCues`. */
+  cues: CueMask;
+  fieldSpans: Span[];
+  /** The nearest line above, if it is close enough to be read together with this one. */
+  above: FlyerLine | undefined;
+  below: FlyerLine | undefined;
+}
+
+export interface Flyer {
+  page: Page;
+  /** In reading order. */
+  lines: FlyerLine[];
+  /** Union of the cues of all lines. */
+  cues: CueMask;
+}
+
+/** Multiple of the text height of the larger line. */
+const MAX_NEIGHBOR_GAP = 1.6;
+
+export function createFlyerLine(line: PageLine): FlyerLine {
+  const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens, spans } = line;
+  const tokenCues = matchCues(tokens);
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    textHeight,
+    isRotated,
+    lineIndex,
+    text,
+    tokens,
+    spans,
+    tokenCues,
+    cues: combineCues(tokenCues, 0, tokenCues.length),
+    fieldSpans: listFieldSpans(line),
+    above: undefined,
+    below: undefined,
+  };
+}
+
+/** `pageLines` is `page.lines` or a subsequence of it. */
+export function createFlyer(page: Page, pageLines: readonly PageLine[]): Flyer {
+  const lines = pageLines.map(createFlyerLine);
+  let cues = 0;
+  lines.forEach((line, index) => {
+    const above = findLineAbove(lines, index);
+    const below = findLineBelow(lines, index);
+    if (above && getLineGap(above, line) <= MAX_NEIGHBOR_GAP) line.above = above;
+    if (below && getLineGap(line, below) <= MAX_NEIGHBOR_GAP) line.below = below;
+    cues |= line.cues;
+  });
+  return { page, lines, cues };
+}
+
+/** Returns the union of `tokenCues` in `[startIndex, endIndex)`. */
+export function combineCues(tokenCues: readonly CueMask[], startIndex: number, endIndex: number): CueMask {
+  let cues = 0;
+  for (let index = startIndex; index < endIndex; index++) cues |= tokenCues[index] ?? 0;
+  return cues;
+}
+
+/** Returns the vertical gap between two stacked lines, as a multiple of the larger text height. */
+export function getLineGap(upper: LineBox, lower: LineBox): number {
+  return (lower.top - upper.bottom) / (upper.textHeight > lower.textHeight ? upper.textHeight : lower.textHeight);
+}
+
+/** Returns the number of doublings between the text heights of two lines. */
+export function getSizeDifference(first: LineBox, second: LineBox): number {
+  return Math.abs(Math.log2(first.textHeight / second.textHeight));
+}
+
+/** Returns the gap between two lines as a fraction of the page's longer side. */
+export function getRelativeDistance({ bounds }: Page, first: LineBox, second: LineBox): number {
+  const gap = Math.max(0, getHorizontalGap(first, second)) / 2 + Math.max(0, getVerticalGap(first, second));
+  return gap / Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top);
+}
+
+/** Returns 0 for a line at the top of the page's text and nearly 1 for a line at the bottom. */
+export function getRelativeTop({ bounds }: Page, line: LineBox): number {
+  return (line.top - bounds.top) / (bounds.bottom - bounds.top);
+}
+
+/** Returns the number of doublings from the page's median text height to that of `line`. */
+export function getRelativeSize(page: Page, line: LineBox): number {
+  return Math.log2(line.textHeight / page.medianTextHeight);
+}

@@ -1,0 +1,54 @@
+import type { CueMask } from './cue-kinds';
+import { combineCues, type FlyerLine, getLineGap } from './flyer';
+import { getLastText } from './phrase';
+import type { Scored } from './scoring';
+import type { Span } from '../grammar/span';
+import { OPEN_ENDINGS } from '../locales/en/flyer/connective-words';
+
+/** One date or time on the page. */
+export interface Mention {
+  line: FlyerLine;
+  span: Span;
+  /** Cues of the words that say what the date or time is for. */
+  cues: CueMask;
+}
+
+export interface ScoredMention extends Mention, Scored {}
+
+const MAX_LABEL_TOKEN_COUNT = 12;
+const MAX_HEADING_TOKEN_COUNT = 3;
+const MAX_HEADING_GAP = 0.7;
+const MIN_PROSE_TOKEN_COUNT = 8;
+
+/** Returns the cues of the line above `line` if it is a label, or a sentence that continues on `line`. */
+function getHeadingCues(line: FlyerLine): CueMask {
+  const { above } = line;
+  if (!above || above.cues === 0 || above.fieldSpans.length > 0 || getLineGap(above, line) > MAX_HEADING_GAP) return 0;
+  const lastText = getLastText(above);
+  const isHeading = above.tokens.length <= MAX_HEADING_TOKEN_COUNT || lastText === ':' || OPEN_ENDINGS.has(lastText);
+  return isHeading ? above.cues : 0;
+}
+
+/** Lists the spans that `isMentioned` accepts. A label precedes its span, unless the line starts with such a span. */
+export function listMentions(lines: readonly FlyerLine[], isMentioned: (span: Span) => boolean): Mention[] {
+  const mentions: Mention[] = [];
+  for (const line of lines) {
+    const spans = line.spans.filter(isMentioned);
+    const hasTrailingLabels = spans[0]?.startIndex === 0;
+    spans.forEach((span, index) => {
+      const next = spans[index + 1];
+      const labelStart = Math.max(index > 0 ? (spans[index - 1]?.endIndex ?? 0) : 0, span.startIndex - MAX_LABEL_TOKEN_COUNT);
+      let cues = combineCues(line.tokenCues, labelStart, span.endIndex);
+      if (hasTrailingLabels && !next && index === 0) {
+        cues |= combineCues(line.tokenCues, span.endIndex, span.endIndex + MAX_HEADING_TOKEN_COUNT);
+      }
+      mentions.push({ line, span, cues: span.startIndex <= 1 ? cues | getHeadingCues(line) : cues });
+    });
+  }
+  return mentions;
+}
+
+export function isInProse({ line }: Mention): boolean {
+  const fieldTokenCount = line.fieldSpans.reduce((count, span) => count + span.endIndex - span.startIndex, 0);
+  return line.tokens.length - fieldTokenCount >= MIN_PROSE_TOKEN_COUNT;
+}

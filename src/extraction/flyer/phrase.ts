@@ -1,0 +1,90 @@
+import type { CueMask } from './cue-kinds';
+import type { FlyerLine } from './flyer';
+import type { SourceSpan } from '../../domain/source-document';
+import type { Token } from '../grammar/token';
+
+/** A range of the tokens of one line that starts and ends with a word or a number. */
+export interface Phrase {
+  line: FlyerLine;
+  startIndex: number;
+  endIndex: number;
+  cues: CueMask;
+  /** Cues of the last word, which is the head noun of a name. */
+  lastWordCues: CueMask;
+  wordCount: number;
+  /** Uncapitalized words other than function words. */
+  lowercaseCount: number;
+}
+
+const CLOSING_MARKS = /^[!?)\]"”]+/;
+
+/** Returns tokens `[startIndex, endIndex)` of `line` without outer punctuation, or `null` when nothing remains. */
+export function createPhrase(line: FlyerLine, startIndex: number, endIndex: number): Phrase | null {
+  const phrase = { line, startIndex: -1, endIndex, cues: 0, lastWordCues: 0, wordCount: 0, lowercaseCount: 0 };
+  for (let index = startIndex; index < endIndex; index++) {
+    const token = line.tokens[index];
+    if (token === undefined || (token.kind === 'symbol' && token.text !== "'s")) continue;
+    if (phrase.startIndex < 0) phrase.startIndex = index;
+    phrase.endIndex = index + 1;
+    if (token.kind !== 'word') continue;
+    phrase.lastWordCues = line.tokenCues[index] ?? 0;
+    phrase.cues |= phrase.lastWordCues;
+    phrase.wordCount++;
+    if (!token.isCapitalized && token.senses.length > 0) phrase.lowercaseCount++;
+  }
+  return phrase.startIndex < 0 ? null : phrase;
+}
+
+/** Returns the phrases between the field spans of `line`, further divided at each token that `isSeparator` accepts. */
+export function splitPhrases(line: FlyerLine, isSeparator?: (line: FlyerLine, index: number) => boolean): Phrase[] {
+  const phrases: Phrase[] = [];
+  let startIndex = 0;
+  let spanIndex = 0;
+  for (let index = 0; index <= line.tokens.length; index++) {
+    const span = line.fieldSpans[spanIndex];
+    const isSpanStart = span?.startIndex === index;
+    if (!isSpanStart && index < line.tokens.length && !isSeparator?.(line, index)) continue;
+    const phrase = index > startIndex && createPhrase(line, startIndex, index);
+    if (phrase) phrases.push(phrase);
+    if (isSpanStart) {
+      index = span.endIndex - 1;
+      spanIndex++;
+    }
+    startIndex = index + 1;
+  }
+  return phrases;
+}
+
+export function isFunctionWord(token: Token | undefined): boolean {
+  return token?.kind === 'word' && token.senses.length === 0;
+}
+
+/** The span includes the marks that close a bracket or quotation opened inside the phrase. */
+export function getPhraseSpan({ line, startIndex, endIndex }: Phrase): SourceSpan {
+  const start = line.tokens[startIndex]?.start ?? 0;
+  const end = line.tokens[endIndex - 1]?.end ?? 0;
+  const isOpen = end < line.text.length && /[(["“][^()[\]"“”]*$/.test(line.text.slice(start, end));
+  const closingLength = isOpen ? (CLOSING_MARKS.exec(line.text.slice(end))?.[0].length ?? 0) : 0;
+  return { lineIndex: line.lineIndex, start, end: end + closingLength };
+}
+
+export function getPhraseText(phrase: Phrase): string {
+  const { start, end } = getPhraseSpan(phrase);
+  return phrase.line.text.slice(start, end);
+}
+
+export function getFirstText({ tokens }: FlyerLine): string {
+  return tokens[0]?.text ?? '';
+}
+
+export function getLastText({ tokens }: FlyerLine): string {
+  return tokens[tokens.length - 1]?.text ?? '';
+}
+
+/** Returns whether the last word of `line`, and so any label that the line consists of, has a cue in `mask`. */
+export function endsWithCue(line: FlyerLine | undefined, mask: CueMask): boolean {
+  if (line === undefined || (line.cues & mask) === 0) return false;
+  let index = line.tokens.length - 1;
+  while (index > 0 && line.tokens[index]?.kind === 'symbol') index--;
+  return ((line.tokenCues[index] ?? 0) & mask) !== 0;
+}

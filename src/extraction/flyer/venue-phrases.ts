@@ -1,0 +1,65 @@
+import { CUES } from './cue-kinds';
+import type { FlyerLine } from './flyer';
+import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from './phrase';
+import { getTokenText, hasCategory, isAttached } from '../grammar/token';
+import {
+  NAME_CONNECTIVES,
+  VENUE_NOUN_CONNECTIVES,
+  WEAK_VENUE_PREPOSITIONS,
+} from '../locales/en/flyer/connective-words';
+
+const MAX_ROOM_CODE_WORD_COUNT = 4;
+const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
+
+function isNameBoundary({ tokens, tokenCues }: FlyerLine, index: number): boolean {
+  const token = tokens[index];
+  if (token === undefined || token.kind === 'number') return false;
+  const { text } = token;
+  if (token.kind === 'symbol') {
+    if (text === '-' || text === '/') return !isAttached(tokens, index) && !isAttached(tokens, index + 1);
+    if (text === '[') return tokens[index + 1]?.kind === 'word' && !tokens[index + 1]?.isCapitalized;
+    if (text === '.') return getTokenText(tokens, index - 1).length > 3;
+    return '•@:;!?*'.includes(text);
+  }
+  if ((tokenCues[index] ?? 0) & CUES.venueLabel) return true;
+  if (!isFunctionWord(token) && !WEAK_VENUE_PREPOSITIONS.has(text)) return false;
+  if (NAME_CONNECTIVES.has(text) || (text.length === 1 && (isAttached(tokens, index) || isAttached(tokens, index + 1)))) return false;
+  const followsVenueNoun = index > 0 && ((tokenCues[index - 1] ?? 0) & CUES.venueNoun) !== 0;
+  if (text === 'a') return !followsVenueNoun;
+  const nextWord = tokens[getTokenText(tokens, index + 1) === 'the' ? index + 2 : index + 1];
+  return !(followsVenueNoun && VENUE_NOUN_CONNECTIVES.has(text) && nextWord?.isCapitalized);
+}
+
+function trimConnectives(phrase: Phrase): Phrase | null {
+  const { tokens } = phrase.line;
+  let { startIndex, endIndex } = phrase;
+  while (isFunctionWord(tokens[startIndex]) && !tokens[startIndex]?.isCapitalized && startIndex < endIndex) startIndex++;
+  while (endIndex > startIndex && NAME_CONNECTIVES.has(getTokenText(tokens, endIndex - 1))) endIndex--;
+  const isUnchanged = startIndex === phrase.startIndex && endIndex === phrase.endIndex;
+  return isUnchanged ? phrase : createPhrase(phrase.line, startIndex, endIndex);
+}
+
+/** Returns the noun phrases of `line` that end at or before token `maxIndex`. */
+export function listVenuePhrases(line: FlyerLine, address: Phrase | undefined): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const phrase of splitPhrases(line, isNameBoundary)) {
+    const overlapsAddress = address && phrase.endIndex > address.startIndex && phrase.startIndex < address.endIndex;
+    const remainder = overlapsAddress ? createPhrase(line, phrase.startIndex, address.startIndex) : phrase;
+    const name = remainder && trimConnectives(remainder);
+    if (name && name.wordCount > 0) phrases.push(name);
+  }
+  return phrases;
+}
+
+/** Returns whether `phrase` names a room: "Room 12", or a building with a number, as in "Baird 210". */
+export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
+  if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
+    return true;
+  }
+  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || !line.tokens[startIndex]?.isCapitalized) return false;
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const token = line.tokens[index];
+    if (token?.kind === 'number' && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')) return true;
+  }
+  return false;
+}

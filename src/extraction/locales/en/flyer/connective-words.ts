@@ -1,0 +1,29 @@
+import { defineWords } from '../../../grammar/word-set';
+
+export const ARTICLES = defineWords('a an the our');
+
+/** A line that ends with one of these continues on the next line. */
+export const OPEN_ENDINGS = defineWords("a an the of and & + x for on in at to with from by vs or through before - 's");
+
+/** A line that starts with one of these continues the previous line. */
+export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or through');
+
+/** Words that join the parts of a date or time. */
+export const TIMING_CONNECTIVES = defineWords('- to until through from at @ of & and , th st nd rd');
+
+/** Directly before a date, these make it a deadline. */
+export const DEADLINE_PREPOSITIONS = defineWords('by until before after');
+
+export const VENUE_PREPOSITIONS = defineWords('at @');
+export const WEAK_VENUE_PREPOSITIONS = defineWords('in inside outside on via');
+
+/** Function words inside the name of a venue: "Museum of the Sea". */
+export const NAME_CONNECTIVES = defineWords('of the and our');
+
+/** Function words that belong to the name only after a venue noun: "Center for the Arts". */
+export const VENUE_NOUN_CONNECTIVES = defineWords('for at');
+
+export const COUPLE_CONNECTIVES = defineWords('and & + weds');
+
+/** Stated in place of a venue. */
+export const PLACEHOLDERS = defineWords('tba tbc tbd free');

@@ -1,0 +1,79 @@
+import { EVENT_NOUNS, EVENT_PHRASES } from './event-nouns';
+import { ONLINE_VENUES, ORGANIZATION_NOUNS, VENUE_NOUNS, VENUE_PHRASES, WEAK_VENUE_NOUNS } from './venue-nouns';
+import type { CueKind } from '../../../flyer/cue-kinds';
+
+/** `words` is separated by whitespace and `phrases` by commas. The longest match at a token wins. */
+export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string }> = {
+  eventNoun: { words: EVENT_NOUNS, phrases: EVENT_PHRASES },
+  edition: { words: 'annual biannual biennial semiannual inaugural monthly weekly international national grand' },
+  venueNoun: { words: VENUE_NOUNS, phrases: VENUE_PHRASES },
+  weakVenueNoun: { words: WEAK_VENUE_NOUNS },
+  onlineVenue: { phrases: ONLINE_VENUES },
+  organization: { words: ORGANIZATION_NOUNS },
+  person: {
+    words: `dr prof professor mr mrs ms rev phd director founder ceo cto president manager engineer scientist lecturer
+      researcher candidate fellow chair dean coordinator convenor principal conductor soloist`,
+  },
+  invitation: {
+    words: 'presents present presenting announces announcing introducing organizes organises',
+    phrases: `proudly presents, proudly present, invite you to, invites you to, invite you for, invites you for,
+      invited to, invited for, invite you to attend, invited to attend, join us for, join us at, join us in,
+      join us to celebrate, invite you to celebrate, invited to celebrate, welcome to, welcomes you to, come to,
+      come out to, is hosting, will host, get ready for, it's time for, save the date for, brings you`,
+  },
+  credit: {
+    words: `featuring feat ft starring sponsor sponsors sponsored sponsoring speaker speakers benefiting benefitting
+      proceeds panelists moderator performers supporters`,
+    phrases: `presented by, hosted by, organized by, organised by, sponsored by, supported by, powered by, funded by,
+      brought to you by, directed by, conducted by, led by, music by, written by, provided by, performances by,
+      in association with, in partnership with, in collaboration with, in aid of, in support of, to benefit,
+      thanks to, special guest, special guests, guest speaker, keynote speaker, chief guest, courtesy of`,
+  },
+  promotion: {
+    words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
+      information details contact call email visit website questions apply invited invitation swipe click follow donate
+      donation donations limited refreshments provided required available deadline reminder attention`,
+    phrases: `save the date, save the, sign up, join us, join now, join today, book now, shop now, buy now, open now,
+      now open, coming soon, stay tuned, don't miss, mark your calendar, mark your calendars, all welcome,
+      all are welcome, everyone welcome, everyone is welcome, open to, open for, all ages, free food, free pizza,
+      free event, free lunch, learn more, and more, & more, sold out, thank you, calling all, link in bio, to follow`,
+  },
+  sentenceWord: {
+    words: `you your we our us is are will be please if can have has come bring learn enjoy get discover join
+      'll 're 've this that their it`,
+  },
+  titleLabel: { phrases: 'what:, event:, topic:, title:, subject:, event name:' },
+  timingLabel: { words: 'when date dates time', phrases: 'start time' },
+  venueLabel: {
+    words: 'where venue location',
+    phrases: 'place:, address:, held at, held in, located at, located in, meet at, takes place at, take place at',
+  },
+  deadline: {
+    words: `deadline deadlines rsvp due register registration registrations apply applications submit submission
+      submissions entries nominations abstracts bookings respond reply regrets close closes closing expires before
+      issued printed posted updated revised published born dob founded established since presale postponed`,
+    phrases: `rain date, snow date, make-up date, backup date, early bird, sign up, on sale, pre sale, last date,
+      last day to, date of birth, r.s.v.p, order by, book by, reserve by, purchase by, passed away, in advance`,
+  },
+  preliminaryActivity: {
+    words: `doors door gates registration register viewing preview arrive arrival arrivals seating setup`,
+    phrases: 'check in, check-in, sign in, sign-in, sign up, bar opens, set up, warm up, packet pickup, line up',
+  },
+  openingHours: {
+    phrases: `office hours, opening hours, business hours, store hours, opening times, hours of operation, box office,
+      we are open, we're open, open daily, open 7 days`,
+  },
+  detail: {
+    words: `rsvp register registration tickets admission entry bring dress attire wear ages parking refreshments byob
+      deadline donation donations accessible wheelchair childcare passcode featuring speaker cancel reschedule notice
+      arrive provided served`,
+    phrases: `rain date, rain or shine, sign up, early bird, all ages, meeting id, free event, free food, free pizza,
+      open to, to follow, special guest, special guests, guest speaker, keynote speaker, black tie`,
+  },
+  appointment: {
+    phrases: `your appointment, next appointment, has an appointment, have an appointment, appointment reminder,
+      appointment card, appointment date, appointment confirmation, appointment details, your next visit`,
+  },
+  wedding: { words: 'wedding marriage married weds', phrases: 'tie the knot, together with their families' },
+  receipt: { words: 'subtotal cashier', phrases: 'sub total, change due, sales tax, total due, amount tendered' },
+};

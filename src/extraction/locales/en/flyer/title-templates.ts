@@ -1,0 +1,7 @@
+export function formatAppointmentTitle(providerName: string): string {
+  return `${providerName} Appointment`.trim();
+}
+
+export function formatWeddingTitle(coupleNames: string): string {
+  return `Wedding of ${coupleNames}`;
+}
