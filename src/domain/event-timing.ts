@@ -42,13 +42,17 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return getDatePart(new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString());
 }
 
+export function getDurationMilliseconds({ start, end }: EventTiming): number {
+  return Date.parse(end) - Date.parse(start);
+}
+
 export function getStartDate({ allDay, start }: EventTiming, timeZone: string): LocalDate {
   return allDay ? start : getDatePart(convertToLocalDateTime(start, timeZone));
 }
 
 /** Returns `timing` starting on `date`, with the same duration and the same wall-clock start in `timeZone`. */
 export function moveTimingToDate({ allDay, start, end }: EventTiming, date: LocalDate, timeZone: string): EventTiming {
-  const duration = Date.parse(end) - Date.parse(start);
+  const duration = getDurationMilliseconds({ allDay, start, end });
   if (allDay) return { allDay, start: date, end: addDays(date, duration / MILLISECONDS_PER_DAY) };
 
   const localStart = convertToLocalDateTime(start, timeZone);

@@ -1,12 +1,13 @@
 import { getStartDate, moveTimingToDate } from './event-timing';
-import { createRecurrence, type EventSchedule, type Recurrence, type RecurrenceFrequency } from './recurrence';
+import type { EventSchedule, Recurrence, RecurrenceFrequency } from './recurrence';
 import { alignStartToRecurrence } from './recurrence-alignment';
 import { listOccurrenceDates, listOccurrences } from './recurrence-occurrences';
+import type { LocalDate } from './time';
 
 /** Occurrence limit of a rule that needs one calendar entry for each occurrence. */
 const MAX_SEPARATE_OCCURRENCES = 36;
 
-/** Occurrence limit of a series that the calendar accepts only with a count. */
+/** Occurrence limit of a series whose end is converted to a count. Android accepts an all-day series only with one. */
 const MAX_COUNTED_OCCURRENCES: Record<RecurrenceFrequency, number> = {
   daily: 730,
   weekly: 520,
@@ -31,22 +32,32 @@ function splitRuleByDay(recurrence: Recurrence): Recurrence[] {
   return [recurrence];
 }
 
-/** Returns one series without day rules for each weekday or day of the month, in order of their starts. */
-function planPlainSeries(schedule: EventSchedule, recurrence: Recurrence): EventSchedule[] {
-  const { allDay, timeZone } = schedule;
-  const { frequency, interval, until } = recurrence;
-  const startDate = getStartDate(schedule, timeZone);
-  const maxCount = recurrence.count ?? MAX_COUNTED_OCCURRENCES[frequency];
-  const dates = allDay || recurrence.count !== null ? listOccurrenceDates(startDate, recurrence, maxCount + 1) : null;
-  const lastDate = dates !== null && dates.length <= maxCount ? dates.pop() : undefined;
+/** Returns the date of the last occurrence, or `null` for an endless rule or an `until` beyond the limit. */
+function findLastDate(startDate: LocalDate, recurrence: Recurrence): LocalDate | null {
+  if (recurrence.until === null && recurrence.count === null) return null;
+  const maxCount = recurrence.count ?? MAX_COUNTED_OCCURRENCES[recurrence.frequency];
+  const dates = listOccurrenceDates(startDate, recurrence, maxCount + 1);
+  return dates.length > maxCount ? null : (dates.pop() ?? null);
+}
 
-  return splitRuleByDay({ ...recurrence, until: lastDate ?? until, count: null })
-    .flatMap((dayRule) => {
-      const dayDates = listOccurrenceDates(startDate, dayRule, lastDate ? maxCount : 1);
-      if (dayDates[0] === undefined) return [];
-      const bound = lastDate ? { count: dayDates.length } : { until };
-      const timing = moveTimingToDate(schedule, dayDates[0], timeZone);
-      return [{ ...timing, timeZone, recurrence: createRecurrence(frequency, { interval, ...bound }) }];
+/**
+ * Returns one series, or with `isSplitByDay` one without day rules for each day, in order of their starts.
+ * A series ends by count, because the calendars store an end date as an instant, whose date depends on the zone.
+ */
+function planSeries(schedule: EventSchedule, recurrence: Recurrence, isSplitByDay: boolean): EventSchedule[] {
+  const { timeZone } = schedule;
+  const startDate = getStartDate(schedule, timeZone);
+  const lastDate = findLastDate(startDate, recurrence);
+  const datedRule = { ...recurrence, until: lastDate ?? recurrence.until, count: null };
+
+  return (isSplitByDay ? splitRuleByDay(datedRule) : [datedRule])
+    .flatMap((rule) => {
+      const dates = listOccurrenceDates(startDate, rule, lastDate === null ? 1 : Infinity);
+      if (dates[0] === undefined) return [];
+      const days = isSplitByDay ? { weekdays: [], monthDays: [] } : {};
+      const bound = lastDate === null ? {} : { until: null, count: dates.length };
+      const timing = moveTimingToDate(schedule, dates[0], timeZone);
+      return [{ ...timing, timeZone, recurrence: { ...rule, ...days, ...bound } }];
     })
     .sort((left, right) => Date.parse(left.start) - Date.parse(right.start));
 }
@@ -73,10 +84,9 @@ export function limitRecurrence(schedule: EventSchedule, supportsDayRules: boole
  */
 export function planEntrySchedules(schedule: EventSchedule, supportsDayRules: boolean): EventSchedule[] {
   const { allDay, start, end, timeZone, recurrence } = schedule;
-  if (recurrence === null || (supportsDayRules && !dependsOnWeekStart(recurrence))) {
-    return [{ allDay, start, end, timeZone, recurrence }];
-  }
-  if (!needsSeparateEntries(recurrence)) return planPlainSeries(schedule, recurrence);
+  if (recurrence === null) return [{ allDay, start, end, timeZone, recurrence }];
+  if (supportsDayRules) return planSeries(schedule, recurrence, dependsOnWeekStart(recurrence));
+  if (!needsSeparateEntries(recurrence)) return planSeries(schedule, recurrence, true);
   const occurrences = listOccurrences(schedule, MAX_SEPARATE_OCCURRENCES);
   return occurrences.map((timing) => ({ ...timing, timeZone, recurrence: null }));
 }

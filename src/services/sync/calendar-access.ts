@@ -8,13 +8,20 @@ function compareCalendars(left: DeviceCalendar, right: DeviceCalendar): number {
   return Number(right.isDefault) - Number(left.isDefault) || Number(right.isVisible) - Number(left.isVisible);
 }
 
+/** A hidden calendar is a destination only by the user's choice, because an event in it seems not to be saved. */
+function listVisibleCalendars(calendars: DeviceCalendar[]): DeviceCalendar[] {
+  return calendars.filter(({ isVisible }) => isVisible);
+}
+
 export async function getCalendarAccess({ adapters, connection }: ServiceContext): Promise<CalendarAccess> {
   const permission = await adapters.calendar.getPermission();
   if (permission !== 'granted') return { permission, calendars: [], defaultCalendarId: null };
 
   const calendars = (await adapters.calendar.listCalendars()).filter(({ isWritable }) => isWritable);
   const { defaultCalendarId } = await getSettings(connection);
-  const defaultCalendar = calendars.length === 1 ? calendars[0] : calendars.find(({ id }) => id === defaultCalendarId);
+  const visibleCalendars = listVisibleCalendars(calendars);
+  const soleCalendar = visibleCalendars.length === 1 ? visibleCalendars[0] : undefined;
+  const defaultCalendar = calendars.find(({ id }) => id === defaultCalendarId) ?? soleCalendar;
   return { permission, calendars: calendars.sort(compareCalendars), defaultCalendarId: defaultCalendar?.id ?? null };
 }
 
@@ -33,14 +40,14 @@ export async function findSaveBlocker(context: ServiceContext, drafts: EventDraf
   const access = await getCalendarAccess(context);
   const isUndecided = drafts.some((draft) => findDestinationId(access, applyUnsavedEdits(draft).calendarId) === null);
   const { calendars } = access;
-  return isUndecided && calendars.length > 0 ? { status: 'calendar-required', calendars } : null;
+  return isUndecided && listVisibleCalendars(calendars).length > 0 ? { status: 'calendar-required', calendars } : null;
 }
 
-/** Resolves to `calendarId` if it is writable, else to the default. Creates a calendar when none is writable. */
+/** Resolves to `calendarId` if it is writable, else to the default. Creates a calendar when none is eligible. */
 export async function resolveDestinationId(context: ServiceContext, calendarId: string | null): Promise<string> {
   const access = await getCalendarAccess(context);
-  if (access.calendars.length === 0) return context.adapters.calendar.createLocalCalendar();
   const destinationId = findDestinationId(access, calendarId);
-  if (destinationId === null) throw new Error(`calendarId ${calendarId} is not writable and no default is set`);
-  return destinationId;
+  if (destinationId !== null) return destinationId;
+  if (listVisibleCalendars(access.calendars).length === 0) return context.adapters.calendar.createLocalCalendar();
+  throw new Error(`calendarId ${calendarId} is not writable and no default calendar is set`);
 }

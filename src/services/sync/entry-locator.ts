@@ -1,6 +1,6 @@
 import { getEntryContent } from './entry-content';
 import { listEntriesAround } from './entry-listing';
-import { addDays, getDatePart } from '../../domain/event-timing';
+import { addDays, getDatePart, getDurationMilliseconds } from '../../domain/event-timing';
 import type { Adapters } from '../../ports/adapters';
 import type { CalendarEntry, DeviceCalendar } from '../../ports/calendar';
 import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
@@ -30,7 +30,7 @@ function isSameEntry({ marker, content }: LinkedEntry, candidate: CalendarEntry)
 function restoreSeriesEnd(candidate: CalendarEntry, { content }: LinkedEntry): CalendarEntry {
   const { allDay, start, end, recurrence } = candidate;
   if (recurrence === null || end !== start) return candidate;
-  const restoredEnd = new Date(Date.parse(start) + Date.parse(content.end) - Date.parse(content.start)).toISOString();
+  const restoredEnd = new Date(Date.parse(start) + getDurationMilliseconds(content)).toISOString();
   return { ...candidate, end: allDay ? getDatePart(restoredEnd) : restoredEnd };
 }
 

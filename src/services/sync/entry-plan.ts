@@ -1,6 +1,7 @@
 import { createEntryContent, diffEntryContent, getReminderAlarm, isSameRecurrence } from './entry-content';
 import type { LinkedEvent } from './linked-event';
 import type { EventContent } from '../../domain/event-draft';
+import { getDurationMilliseconds } from '../../domain/event-timing';
 import type { EventSchedule } from '../../domain/recurrence';
 import type { ReminderChannel } from '../../domain/reminder';
 import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
@@ -14,8 +15,11 @@ function createMarker({ draft, entries }: LinkedEvent, index: number): string {
   return `${draft.id.slice(-MARKER_ID_LENGTH)}.${lastSequence + index + 1}`;
 }
 
-/** The calendar can change neither the rule of an entry nor the calendar that holds it. */
-function canUpdateEntry(entry: LinkedEntry, { recurrence }: EventSchedule, calendarId: string): boolean {
+/** An update cannot change an entry's calendar, its rule or, on Android, the duration of an all-day series. */
+function canUpdateEntry(entry: LinkedEntry, schedule: EventSchedule, calendarId: string): boolean {
+  const { allDay, recurrence } = schedule;
+  const isDurationChanged = getDurationMilliseconds(entry.content) !== getDurationMilliseconds(schedule);
+  if (allDay && recurrence !== null && (isDurationChanged || !entry.content.allDay)) return false;
   return !entry.isRemoved && entry.calendarId === calendarId && isSameRecurrence(entry.content.recurrence, recurrence);
 }
 
@@ -23,10 +27,15 @@ function listUserAlarms(entry: LinkedEntry | undefined): number[] {
   return entry?.content.alarmMinutes.filter((minutes) => minutes !== entry.reminderAlarmMinutes) ?? [];
 }
 
+/** A removed entry keeps its last synchronized content, so its old values are no outside edit if it reappears. */
+function mapPresentEntries(entries: LinkedEntry[], mapEntry: (entry: LinkedEntry) => LinkedEntry): LinkedEntry[] {
+  return entries.map((entry) => (entry.isRemoved ? entry : mapEntry(entry)));
+}
+
 /** Returns the entries of `event` with the text that `content` changes. Each keeps its other outside edits. */
 export function planTextUpdate({ draft, entries }: LinkedEvent, content: EventContent): LinkedEntry[] {
   const changes = diffEntryContent(createEntryContent(draft), createEntryContent(content));
-  return entries.map((entry) => ({ ...entry, content: { ...entry.content, ...changes } }));
+  return mapPresentEntries(entries, (entry) => ({ ...entry, content: { ...entry.content, ...changes } }));
 }
 
 /** Returns one entry for each of `schedules`: an entry of `event` where that can be updated, else a new one. */
@@ -62,7 +71,7 @@ export function replaceReminderAlarm(
 ): LinkedEntry[] {
   const replacedAlarms = [getReminderAlarm(previous), getReminderAlarm(next)];
   const reminderAlarmMinutes = channel === 'calendar-alarm' ? getReminderAlarm(next) : null;
-  return entries.map((entry) => {
+  return mapPresentEntries(entries, (entry) => {
     const alarmMinutes = listUserAlarms(entry).filter((minutes) => !replacedAlarms.includes(minutes));
     if (reminderAlarmMinutes !== null) alarmMinutes.push(reminderAlarmMinutes);
     return { ...entry, reminderAlarmMinutes, content: { ...entry.content, alarmMinutes } };

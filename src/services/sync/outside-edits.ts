@@ -31,8 +31,10 @@ export function findOutsideEdits(
     // One rescheduled entry among several is an exception to the series, which a draft cannot express.
     if (start !== undefined && entries.length === 1) Object.assign(edits, getSchedule(current.content));
   }
-  if (draft.reminderChannel === 'calendar-alarm' && !currentEntries.some(hasReminderAlarm)) {
-    edits.reminderMinutes = findAlarmReminder({ ...draft, ...edits }, currentEntries);
+  const presentEntries = currentEntries.filter(({ isRemoved }) => !isRemoved);
+  const isAlarmEdited = presentEntries.length > 0 && !presentEntries.some(hasReminderAlarm);
+  if (draft.reminderChannel === 'calendar-alarm' && isAlarmEdited) {
+    edits.reminderMinutes = findAlarmReminder({ ...draft, ...edits }, presentEntries);
   }
   return edits;
 }

@@ -126,7 +126,7 @@ describe('outside removal', () => {
     expect(notificationScheduler.state.pending).toHaveLength(1);
   });
 
-  test('of one weekday of a series is kept by a later text edit', async () => {
+  test('of one weekday of a series survives a text edit, and its reversal does not undo that edit', async () => {
     const recurrence = createRecurrence('weekly', { weekdays: [3, 5] });
     const fixture = await createSavedEventFixture({ recurrence }, { platform: 'android' });
     fixture.calendar.removeEntry(fixture.entry.id);
@@ -134,5 +134,8 @@ describe('outside removal', () => {
 
     await fixture.saveEdits(fixture.draftId, { title: 'Edited' });
     expect(fixture.calendar.state.entries).toMatchObject([{ title: 'Edited', ...shiftTiming(48) }]);
+
+    fixture.calendar.addOutsideEntry(fixture.entry);
+    expect(await fixture.reconcileDraft()).toMatchObject({ title: 'Edited' });
   });
 });

@@ -44,7 +44,8 @@ async function clearReminder(
 /** An alarm's offset is outdated after an outside edit has switched the event between timed and all-day. */
 function needsEntryUpdate({ draft, entries }: LinkedEvent, channel: ReminderChannel): boolean {
   const expectedAlarm = channel === 'calendar-alarm' ? getReminderAlarm(draft) : null;
-  return channel !== draft.reminderChannel || entries.some((entry) => entry.reminderAlarmMinutes !== expectedAlarm);
+  const hasOutdatedAlarm = entries.some((entry) => !entry.isRemoved && entry.reminderAlarmMinutes !== expectedAlarm);
+  return hasOutdatedAlarm || channel !== draft.reminderChannel;
 }
 
 /** Recomputes the time and channel of the reminder of `draftId`, which may be missing but has no pending operation. */

@@ -127,14 +127,17 @@ describe('destination calendar', () => {
     expect(await sync.saveEvent(await addDraft())).toMatchObject({ status: 'calendar-required' });
   });
 
-  test('one local calendar is created when none is writable', async () => {
-    const { calendar, addSavedEvent } = await createSyncFixture({ platform: 'android' });
-    calendar.state.calendars = [];
-    await addSavedEvent();
-    await addSavedEvent({ title: 'Concert' });
-    expect(calendar.state.calendars).toHaveLength(1);
-    expect(calendar.state.entries).toHaveLength(2);
-  });
+  test.each([{ isWritable: false }, { isVisible: false }])(
+    'one local calendar is created when the only one has %j',
+    async (state) => {
+      const { calendar, addSavedEvent } = await createSyncFixture({ platform: 'android' });
+      Object.assign(calendar.state.calendars[0], state);
+      await addSavedEvent();
+      await addSavedEvent({ title: 'Concert' });
+      const calendarId = calendar.state.calendars[1].id;
+      expect(calendar.state.entries).toMatchObject([{ calendarId }, { calendarId }]);
+    },
+  );
 
   test('changing the calendar moves the entry with the alarms that the user added', async () => {
     const { calendar, addSavedEvent, saveEdits, getDraft } = await createTwoCalendarFixture();

@@ -45,7 +45,10 @@ export type DraftConflict =
   | { kind: 'rescheduled'; existingEvent: EventDraft }
   | { kind: 'overlap'; entryTitle: string };
 
-/** Operations that keep the database, the device calendar and the reminders consistent. They run one at a time. */
+/**
+ * Operations that keep the database, the device calendar and the reminders consistent. They run one at a time.
+ * Saves, deletions and reconciliation never reject.
+ */
 export interface SyncService {
   /** Never prompts. */
   getCalendarAccess: () => Promise<CalendarAccess>;
@@ -58,7 +61,7 @@ export interface SyncService {
     draftIds: string[],
     onProgress: (completedCount: number, totalCount: number) => void,
   ) => Promise<SaveAllResult>;
-  /** Resolves a `rescheduled` conflict: the calendar ends with one event, which has the values of `draftId`. */
+  /** Resolves a `rescheduled` conflict: `draftId` replaces the existing event, which fills its blank fields. */
   updateExistingEvent: (draftId: string, existingDraftId: string) => Promise<SaveResult>;
   deleteEvent: (draftId: string) => Promise<DeleteResult>;
   /** Needs calendar permission only when the scan has saved events. */
