@@ -1,7 +1,6 @@
 import { extractPhotoEvents } from './layout/extract-photo-events';
 import { extractTextEvents } from './text/extract-text-events';
 import type { ExtractionContext, ExtractionResult } from './types';
-import { parseLine } from './grammar/parse-line';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
 import { listDocumentLines, type SourceDocument } from '../domain/source-document';
 
@@ -19,6 +18,5 @@ export function extractEvents(document: SourceDocument, context: ExtractionConte
   const textLength = getTextLength(document);
   if (textLength > MAX_TEXT_LENGTH) return { status: 'text-too-long', textLength };
   if (document.source === 'photo') return { status: 'extracted', events: extractPhotoEvents(document.blocks, context) };
-  const lines = listDocumentLines(document).map(({ text }, lineIndex) => parseLine(text, lineIndex));
-  return { status: 'extracted', events: extractTextEvents(lines, context) };
+  return { status: 'extracted', events: extractTextEvents(listDocumentLines(document), context) };
 }

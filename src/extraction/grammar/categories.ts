@@ -48,6 +48,8 @@ export interface SpanValues {
   price: true;
   /** A number that resembles a date or time and is neither: "ages 5-12", "1 on 1", "24/7". */
   quantity: true;
+  /** "30 minutes before", in minutes. It is a reminder in a sentence that asks for one. */
+  leadTime: number;
 }
 
 /** The value type of each category that only occurs inside a span. */
@@ -131,4 +133,5 @@ export const SPAN_GROUPS: Record<SpanKind, SpanGroup> = {
   link: 'detail',
   price: 'detail',
   quantity: 'text',
+  leadTime: 'text',
 };

@@ -1,24 +1,22 @@
-import type { Rule } from './rule';
-
-export interface Transition {
-  target: PatternNode;
+export interface Transition<Rule> {
+  target: PatternNode<Rule>;
   /** Position of a `<category>` element's value among the arguments of `createValue`. */
   captureIndex: number;
 }
 
 /** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
-export interface PatternNode {
-  wordTransitions: Map<string, PatternNode[]> | null;
-  categoryTransitions: Map<string, Transition[]> | null;
+export interface PatternNode<Rule> {
+  wordTransitions: Map<string, PatternNode<Rule>[]> | null;
+  categoryTransitions: Map<string, Transition<Rule>[]> | null;
   /** The rules whose pattern ends here. */
   rules: Rule[];
   /** Keyed by pattern element, so that patterns share the nodes of a common prefix. */
-  children: Map<string, PatternNode>;
+  children: Map<string, PatternNode<Rule>>;
 }
 
 const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
 
-function createNode(): PatternNode {
+function createNode<Rule>(): PatternNode<Rule> {
   return { wordTransitions: null, categoryTransitions: null, rules: [], children: new Map() };
 }
 
@@ -26,21 +24,21 @@ function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value
   map.set(key, [...(map.get(key) ?? []), value]);
 }
 
-function addPhrase(source: PatternNode, phrase: string, target: PatternNode): void {
+function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
   const words = phrase.trim().split(' ');
   const lastWord = words.pop() ?? '';
   const node = words.reduce((parent, word) => addElement(parent, word, 0), source);
-  appendValue((node.wordTransitions ??= new Map<string, PatternNode[]>()), lastWord, target);
+  appendValue((node.wordTransitions ??= new Map<string, PatternNode<Rule>[]>()), lastWord, target);
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */
-function addElement(source: PatternNode, element: string, captureIndex: number): PatternNode {
+function addElement<Rule>(source: PatternNode<Rule>, element: string, captureIndex: number): PatternNode<Rule> {
   const isCategory = element.startsWith('<');
   const key = isCategory ? element + captureIndex : element;
   const existingTarget = source.children.get(key);
   if (existingTarget) return existingTarget;
 
-  const target = createNode();
+  const target = createNode<Rule>();
   source.children.set(key, target);
   if (isCategory) {
     source.categoryTransitions ??= new Map();
@@ -51,7 +49,7 @@ function addElement(source: PatternNode, element: string, captureIndex: number):
   return target;
 }
 
-function addRule(root: PatternNode, rule: Rule): void {
+function addRule<Rule extends { pattern: string }>(root: PatternNode<Rule>, rule: Rule): void {
   let nodes = [root];
   let captureIndex = 0;
   for (const element of rule.pattern.match(PATTERN_ELEMENT) ?? []) {
@@ -63,8 +61,8 @@ function addRule(root: PatternNode, rule: Rule): void {
   for (const node of nodes) node.rules.push(rule);
 }
 
-export function compileRules(rules: readonly Rule[]): PatternNode {
-  const root = createNode();
+export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternNode<Rule> {
+  const root = createNode<Rule>();
   for (const rule of rules) addRule(root, rule);
   return root;
 }

@@ -34,7 +34,12 @@ function addMatch({ tokens, chart, startIndex, captures }: MatcherState, rule: R
   matches.push({ rule, value, endIndex, isLatent });
 }
 
-function followTransitions(state: MatcherState, transitions: Transition[], value: unknown, nextIndex: number): void {
+function followTransitions(
+  state: MatcherState,
+  transitions: Transition<Rule>[],
+  value: unknown,
+  nextIndex: number,
+): void {
   for (const { target, captureIndex } of transitions) {
     state.captures[captureIndex] = value;
     visitNode(state, target, nextIndex);
@@ -43,7 +48,7 @@ function followTransitions(state: MatcherState, transitions: Transition[], value
 }
 
 /** Records the rules that end at `node`, then follows each transition that the input at `index` allows. */
-function visitNode(state: MatcherState, node: PatternNode, index: number): void {
+function visitNode(state: MatcherState, node: PatternNode<Rule>, index: number): void {
   if (index - state.startIndex > MAX_MATCH_TOKEN_COUNT) return;
   for (const rule of node.rules) addMatch(state, rule, index);
   const token = state.tokens[index];
@@ -68,7 +73,7 @@ function visitNode(state: MatcherState, node: PatternNode, index: number): void 
 }
 
 /** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */
-export function matchRules(tokens: readonly Token[], root: PatternNode): Chart {
+export function matchRules(tokens: readonly Token[], root: PatternNode<Rule>): Chart {
   const chart: Chart = new Array<undefined>(tokens.length);
   const state: MatcherState = { tokens, chart, startIndex: 0, captures: [undefined, undefined, undefined, undefined] };
   for (let index = tokens.length - 1; index >= 0; index--) {

@@ -1,5 +1,6 @@
 import { compileRules, type PatternNode } from './compile-rules';
 import { matchRules } from './match-rules';
+import type { Rule } from './rule';
 import { selectSpans } from './select-spans';
 import type { Span } from './span';
 import type { Token } from './token';
@@ -16,7 +17,7 @@ export interface ParsedLine {
   spans: Span[];
 }
 
-let patternTree: PatternNode | undefined;
+let patternTree: PatternNode<Rule> | undefined;
 
 /** Returns the spans of `tokens`. The result depends on neither the reference date nor the region. */
 export function parseTokens(tokens: readonly Token[], lineIndex: number): Span[] {

@@ -1,21 +1,36 @@
-import { assembleEvent } from '../assemble-event';
-import type { ParsedLine } from '../grammar/parse-line';
-import { isTemporalSpan } from '../grammar/span';
-import { resolveTimings } from '../resolution/resolve-timings';
+import { createEvents } from './create-events';
+import { extractHolidayEvents } from './extract-holiday-events';
+import { readLine, type TokenizedLine } from './read-line';
+import { readMessage } from './read-message';
+import { createSpanSplitter, joinWrappedLines } from './wrapped-lines';
+import type { TextLine } from '../../domain/source-document';
+import { tokenizeLine } from '../grammar/tokenize-line';
+import type { ResolutionOptions } from '../resolution/reference';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
-function removeTemporalText({ text, spans }: ParsedLine): string {
-  return spans
-    .filter(isTemporalSpan)
-    .reduceRight((rest, span) => rest.slice(0, span.start) + rest.slice(span.end), text)
-    .trim();
+/** Returns the events in the sentences of one paragraph. A photo strategy joins a paragraph's lines first. */
+export function extractProseEvents(
+  paragraph: TokenizedLine,
+  context: ExtractionContext,
+  options: ResolutionOptions,
+): ExtractedEvent[] {
+  return createEvents(readLine(paragraph, false), context, options);
 }
 
-export function extractTextEvents(lines: ParsedLine[], context: ExtractionContext): ExtractedEvent[] {
-  const title = lines.map(removeTemporalText).find(Boolean) ?? '';
-  return resolveTimings(
-    lines.flatMap((line) => line.spans),
-    context,
-    { title },
-  ).map((timing) => assembleEvent({ timing, title: { text: title } }));
+/** Returns the events in dictated, typed or pasted text. */
+export function extractTextEvents(lines: readonly TextLine[], context: ExtractionContext): ExtractedEvent[] {
+  const paragraphs = joinWrappedLines(lines).map(({ text, lineIndex }) => ({
+    text,
+    lineIndex,
+    tokens: tokenizeLine(text),
+  }));
+  const { statements, sentAt } = readMessage(paragraphs, context);
+  let events = createEvents(statements, sentAt === null ? context : { ...context, now: sentAt }, {});
+  if (events.length === 0) events = extractHolidayEvents(statements, context);
+  if (paragraphs.length < lines.length) {
+    const splitSpan = createSpanSplitter(lines);
+    for (const field of events.flatMap((event) => Object.values(event.fields)))
+      field.spans = field.spans.flatMap(splitSpan);
+  }
+  return events;
 }

@@ -5,6 +5,7 @@ import { createDateRules } from './date-rules';
 import { createDetailRules } from './detail-rules';
 import { createDurationRules } from './duration-rules';
 import { createHolidayRules } from './holiday-rules';
+import { createLeadTimeRules } from './lead-time-rules';
 import { createNumberRules } from './number-rules';
 import { createRecurrenceRules } from './recurrence-rules';
 import { createRelativeDateRules } from './relative-date-rules';
@@ -23,6 +24,7 @@ export function listRules(): Rule[] {
     createDetailRules,
     createDurationRules,
     createHolidayRules,
+    createLeadTimeRules,
     createNumberRules,
     createRecurrenceRules,
     createRelativeDateRules,

@@ -1,6 +1,6 @@
 import { APPROXIMATELY, isNotBeforeName, returnTrue } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
-import { defineRule, type Rule } from '../../../grammar/rule';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getTokenText } from '../../../grammar/token';
 import {
   createDayOffset,
@@ -14,6 +14,9 @@ import { defineWords } from '../../../grammar/word-set';
 
 const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
 const WEEKDAY_CUES = defineWords('on by for until through from due');
+
+const isNotReminder: MatchPredicate = (tokens, startIndex) =>
+  getTokenText(tokens, startIndex - 1) !== 'me' && getTokenText(tokens, startIndex - 2) !== 'me';
 
 function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
   return { type: 'weekday', weekday, modifier };
@@ -193,7 +196,9 @@ const createOffsetRules = (): Rule[] => [
     category: 'date',
     pattern: '<length> (before|prior to) <date>',
     createValue: ({ amount, unit }, date) => createOffsetDate({ amount: -amount, unit }, date),
+    isApplicable: isNotReminder,
     examples: ['three days before Easter'],
+    counterexamples: ['remind me 3 days before May 2'],
   }),
   defineRule({
     id: 'day-after-date',
@@ -207,6 +212,7 @@ const createOffsetRules = (): Rule[] => [
     category: 'date',
     pattern: 'the? day|night before <date>',
     createValue: (date) => createDayOffset(-1, date),
+    isApplicable: isNotReminder,
     examples: ['the day before Thanksgiving'],
   }),
 ];

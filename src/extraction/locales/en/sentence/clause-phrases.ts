@@ -1,0 +1,73 @@
+import { definePhrases } from '../../../grammar/phrase-set';
+import { defineWords } from '../../../grammar/word-set';
+
+/** Phrases that start a new clause although no punctuation precedes them. */
+export const CLAUSE_STARTERS = definePhrases(
+  '(and|but|so|,|as|since|and then) i|we|it|its|he|she|they|there|you|that',
+  "(it 's|it is|it 'll|it will|it starts|it ends|it should|it lasts|that 's|which is|which will|because|- -|please|thanks|thank you|hopefully|so that)",
+  '(can|could|would|will) you',
+  "(don't|do not) (forget|let me)",
+  'remind|alert|notify|warn|ping me|us',
+  '(and|,|then|and then|and also) (remind|alert|notify|invite|need it|make sure|remember|be sure|show me|mark me|set my|let me know|give me|send me)',
+  'set|add|put|tag|mark|save|make|schedule|repeat it',
+  'set|add|put|mark|save this|that to|on|in|as|into|event|date|down',
+  'set|add|create|make|put up? a|an|the? reminder|alert|alarm|notification|event',
+  'the? location|venue|address (is|will be|:)',
+);
+
+/** After these words a clause starter continues the clause: "tell Sam that it's ready". */
+export const SUBORDINATORS = defineWords('to that if when whether sure');
+
+export const STRONG_CONJUNCTIONS = definePhrases(
+  ',? (and then|and also|then|plus|also|followed by|as well as|and after that|after that|oh and)',
+);
+export const WEAK_CONJUNCTIONS = definePhrases('(,|and|, and|&|but|, but|•)');
+
+/** Words that introduce a date or time and leave the title with it. */
+export const TIMING_PREPOSITIONS =
+  defineWords(`on at @ for from by in to of the a an this around about between during until
+  before after starting starts start beginning begins commencing repeating repeats repeat recurring like say maybe
+  approximately exactly - , : [ • /`);
+
+/** After a date, time or place, the title resumes only with one of these words. */
+export const TITLE_CONTINUATIONS = defineWords('with w for to about regarding re from of on by vs against in at');
+
+/** Words that link the title to a date or place, or close the sentence. */
+export const TRAILING_PHRASES = definePhrases(
+  "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|i|we|so)",
+  '(held|scheduled|planned|confirmed|booked|added|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
+  '(is set|are set|is on|is coming|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
+  '(starts|begins|runs|falls|meets|will start|will begin|will run|will meet)',
+  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|cheers)',
+);
+
+export const COPULAS = definePhrases('(is|are|will be) due|closed|open|off|out|away');
+
+/** Clauses that mention a date without announcing an event, when the text has another event. */
+export const INCIDENTAL_PHRASES = definePhrases(
+  '(rsvp|rsvps|r . s . v . p|rain date|early bird|on sale|posted|ordered|purchased|issued|printed|updated|wrote)',
+  '(register|reply|respond|sign up|apply|confirm|cancel|let me know|let us know|book|enroll|registration) (by|before|closes|ends|deadline|no later)',
+  '(was|were|had|went|did|enjoyed|spoke|talked|discussed|met|sent|received|thanks for|thank you for|hope you|great to|good to|nice to|great seeing|yesterday)',
+);
+
+export const LOCATION_LABELS = definePhrases(
+  'the? location|venue|address|where|place (is|will be|:|-)',
+  'location|located at|in?',
+);
+
+/** A length after one of these is the event's duration: "block out two hours". */
+export const BLOCKING_VERBS = defineWords('block off out book reserve schedule aside add');
+/** With one of these, "for 4" is a number of people. */
+export const COUNT_CUES = defineWords(
+  'table reservation reservations booking dinner lunch brunch breakfast tickets room party cook',
+);
+export const DEADLINE_CUES = defineWords('due by for from is');
+/** A number after one of these identifies an item: "table 4". */
+export const NUMBERED_NOUNS = defineWords(
+  'table court field lane pitch studio hall screen stage bus route line flight week day year class lesson unit module act quiz test exam assignment homework sprint version group team top buy get order won lost score',
+);
+
+export const NON_TITLE_STARTERS = defineWords(
+  'i we you he she it they there this that with for to if because hope hopefully looking let feel',
+);
+export const PURPOSE_LINKS = defineWords('with for about regarding');

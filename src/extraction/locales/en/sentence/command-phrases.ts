@@ -1,0 +1,104 @@
+import { definePhrases } from '../../../grammar/phrase-set';
+import { defineWords } from '../../../grammar/word-set';
+
+const DO_NOT = "(don't|don ' t|do not)";
+const CALENDAR = 'calendar|calendars|schedule|diary|agenda|planner|reminders';
+
+/** Greetings, politeness and intentions that precede a command or a task. */
+export const PREAMBLES = definePhrases(
+  '(hi|hello|hey|hi there|hey there|hello there|good morning|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thank you)',
+  '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar)',
+  '(please|pls|plz|kindly|just|also|and|then|plus|but|now|actually|maybe|fyi|btw|no ,|well ,|right ,|by the way|followed by|after that|afterwards|as well as)',
+  "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|help me|help me to|try to|try and|how about|what about|how to)",
+  '(can|could|would|will|shall) you|u|we|i possibly?',
+  '(see if you can|is it possible to|would it be possible to|would you mind|do you mind|i was wondering if you could|do you think you could)',
+  '(be sure|make sure|make sure that|remember|need|needs|want|have|got|remember that) to|i|you',
+  `${DO_NOT} (let me)? forget (to|about|that)?`,
+  '(remember|remember that|remember about|gotta|must|wanna|note that|note to self)',
+  "i|we also|really|still|just|will|'ll|would|'d? (need|needs|want|wanted|like|love|have|'ve got|have got|got|plan|hope|wish) (you|for you|u)? to",
+  "i|we (gotta|must|should|wanna|'ve gotta|'m supposed to|am supposed to|'m planning to|am planning to|'m gonna|'re gonna)",
+);
+
+/** Requests for a reminder. What follows is the event or the task. */
+export const REMINDER_REQUESTS = definePhrases(
+  'remind|reminds|reminder|reminding|remaind|notify|alert|warn|ping|nudge|tell|inform|remember|prompt me|us|myself again?',
+  '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding)',
+  '(this is)? (a|just a)? friendly|quick|gentle? reminder (that|of|about|:|,|-)',
+);
+
+/** Verbs that always address the calendar. */
+export const CALENDAR_VERBS = definePhrases(
+  '(add|adding|add in|create|creating|schedule|scheduling|schedule in|insert|pencil|pencil in|put down|jot down|note down|write down|mark down|slot in|block|block off|block out|set aside|carve out)',
+  '(schedule|pencil|put|mark|book|sign|set|show|add) me|us (in|down|up|off)? (as|for)?',
+);
+
+/** Verbs that also start a task: "book a flight", "make dinner", "set the table". */
+export const AMBIGUOUS_VERBS = definePhrases(
+  '(set|set up|setup|setting up|make|put|put in|place|book|book in|reserve|mark|mark off|enter|arrange|plan|organize|organise|fix|save|log|record|note|include|open|activate|start|new|get|give|send|leave|write|feed|tag|label|update|keep|have|need|want|repeat|input|program|do)',
+  'give|send|get|make me|us',
+  "i|we (need|want|would like|'d like|will need|'ll need)",
+);
+
+/** Among the ambiguous verbs, those that address the calendar when an event follows. */
+export const SCHEDULING_VERBS = defineWords(
+  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input',
+);
+
+/** Names of the calendar item itself, which say nothing about the event. */
+export const ITEM_NOUNS = definePhrases(
+  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|note|slot|time slot|block|time block|things|something)',
+);
+
+/** Names of the calendar item that only count after a verb. */
+export const VAGUE_ITEM_NOUNS = definePhrases(
+  '(an alarm|alarm|some time|time|a time|the date|the day|it|this|that) (up|in|down)?',
+);
+
+/** Event names whose first word is otherwise a command or a preamble. */
+export const COMPOUND_NOUNS = definePhrases(
+  'book club|fair|launch|signing|sale|group|reading|swap|drive|discussion|talk|festival|review|report',
+  '(block party|schedule review|plan review|new hire|new year|new years|new student|new member|new patient|new employee|thank you notes|thank you cards|add / drop)',
+);
+
+/** Words that link an item noun or a reminder request to the title. */
+export const TITLE_CONNECTORS = definePhrases(
+  '(for me|for us|for myself|to me|to remind me|reminding me|that reminds me)',
+  '(to|for|of|about|that|as|on|regarding|re|saying|that says|to say|when|so that|so|because|,|:|-|")',
+);
+
+/** Phrases after which the title is literal. */
+export const TITLE_INTRODUCERS = definePhrases(
+  '(called|named|titled|entitled|labeled|labelled|labled) as?',
+  'and? call|name|title|label (it|the event|this) as?',
+  '(with the|with) title|name|subject (of|:)?',
+  'the? title|subject (is|will be|should be)',
+);
+
+export const CALENDAR_DESTINATIONS = definePhrases(
+  `(to|on|in|into|onto|in to|on to) my|the|our|your? work|personal|family|google|shared? ${CALENDAR}`,
+  `my|your ${CALENDAR}`,
+  "(the calendar|'s calendar|'s schedule|'s agenda|to my reminder list|to my to do list|to my events)",
+);
+
+/** Subjects and invitations that introduce the event: "I have", "join us for". */
+export const EVENT_INTRODUCERS = definePhrases(
+  "i|we|you also|still|will|'ll? (have|'ve got|have got|got|'ve) (scheduled|booked|planned)?",
+  "i|we (am|'m|are|'re|will be|'ll be) (having|hosting|throwing|holding|attending|going to|going to be|going to have|going for|going on|gonna be|doing|off to|scheduled for|booked for)?",
+  "i|we (will|'ll|scheduled|booked|will have|will host|will hold)",
+  "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|is|are|will be)",
+  "there (is|'s|are|will be|'ll be|is going to be|'s going to be)",
+  "you (are|'re) cordially|all|warmly? (invited|booked|booked in|confirmed|registered|scheduled|signed up|all set) (to|for|to attend)?",
+  '(come|come and)? join us|me (for|in|as we|to)?',
+  "(we invite you to|invite you to|don't miss|save the date for|save the date|see you|are you free|are you available|are we still on|still on) for?",
+);
+
+export const DETERMINERS = defineWords('a an the my our your');
+export const REMINDER_WORDS = defineWords(
+  'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',
+);
+export const RECURRENCE_ADJECTIVES = defineWords('recurring reoccurring recurrent repeating');
+
+export const REMINDER_REFUSALS = definePhrases(
+  '(no|with no|without|without a|without any) (reminder|reminders|alert|alerts|alarm|notification) needed?',
+  "(no need to|don't|do not) remind|alert|notify me",
+);

@@ -1,0 +1,30 @@
+import { defineWords } from '../../../grammar/word-set';
+
+/** Verbs whose "at" or "in" is a particle: "look at", "hand in". */
+export const PARTICLE_VERBS = {
+  at: defineWords('look looking laugh aim glance yell good better'),
+  in: defineWords(
+    'check turn hand sign fill drop bring log clock move tune weigh sleep lie put send stand call dial phone plug lock trade interested participate enroll invest',
+  ),
+};
+
+/** Objects of "at" or "in" that are no place. */
+export const NON_PLACE_WORDS =
+  defineWords(`least all once which latest earliest some same any time times lunch dinner breakfast bedtime sunset sunrise dawn
+  dusk end beginning start moment advance order case person regards regard honor honour memory support celebration
+  preparation total full general addition charge touch need mind future meantime my me it that this there half
+  spring summer fall autumn winter english spanish french cash`);
+
+/** Words that end the name of a place. */
+export const PLACE_TERMINATORS =
+  defineWords(`with w for to about regarding re from by until between around before after is are was will has have that which
+  where when so but or then plus also starting starts beginning every called named i we if as via instead and
+  yeah ok okay`);
+
+/** Words that can join the parts of a place's name: "Museum of Art", "Cafe Rio on Main". */
+export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / de');
+
+/** Places that take "on" rather than "at". */
+export const OUTDOOR_PLACE_WORDS = defineWords(
+  'mt mount mountain lake island beach campus field court pitch lawn quad patio rooftop terrace pier trail street st avenue ave road rd boulevard blvd broadway',
+);

@@ -1,0 +1,41 @@
+import type { StatementGroup } from './group-statements';
+import type { Statement } from './read-line';
+import { selectTitleTerms } from './select-title-terms';
+import { formatTerms, isSymbolTerm, listSourceSpans, type Term } from './terms';
+import { MAX_NOTES_LENGTH } from '../../domain/limits';
+import type { SourceSpan } from '../../domain/source-document';
+import type { TextValue } from '../assemble-event';
+
+/** A clause that says more than the fields hold is kept whole; otherwise only its remainder and details are. */
+function listNoteTerms({ clause }: Statement, isUsed: boolean, isAnchor: boolean): readonly Term[] {
+  const { title, remainder } = clause.titleTerms;
+  if (!isUsed && (title.length > 0 || (!isAnchor && clause.details.length > 0))) return clause.terms;
+  if (remainder.length === 0 || selectTitleTerms(remainder, [], false).title.length === 0) return clause.details;
+  const contentIndex = remainder.findIndex((term) => term.text === '[' || (!isSymbolTerm(term) && term.text !== 'and'));
+  const remainderTerms = new Set(remainder);
+  return [...remainder.slice(contentIndex), ...clause.details.filter((detail) => !remainderTerms.has(detail))];
+}
+
+/** Returns the text of `group` that no other field holds. `usedSpans` are the sources of the title and the venue. */
+export function collectNotes(
+  { statements, anchors }: StatementGroup,
+  usedSpans: readonly (SourceSpan | undefined)[],
+): TextValue | null {
+  let text = '';
+  let spans: SourceSpan[] = [];
+  for (const statement of statements) {
+    const { clause, line, label } = statement;
+    const isUsed = usedSpans.some(
+      (span) => span?.lineIndex === line.lineIndex && clause.terms.some(({ start }) => start === span.start),
+    );
+    const terms = listNoteTerms(statement, isUsed, clause.timingSpans.length > 0 && anchors.length > 0);
+    if (terms.length === 0 && label !== 'notes') continue;
+    const isSameLine = spans[spans.length - 1]?.lineIndex === line.lineIndex;
+    if (text !== '') text += isSameLine ? ' ' : '\n';
+    if (label !== 'notes') text += formatTerms(clause.lineText, terms);
+    else if (!isSameLine) text += line.text.trim();
+    spans = spans.concat(listSourceSpans(label === 'notes' ? clause.terms : terms));
+    if (text.length > MAX_NOTES_LENGTH) break;
+  }
+  return text === '' ? null : { text, spans, trace: ['unassigned-text'] };
+}

@@ -1,0 +1,122 @@
+import { isDaySpan, isTemporalSpan, type Span, type SpanOf } from '../grammar/span';
+import { getTokenText, hasCategory, isAttached, type Token } from '../grammar/token';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
+import { BLOCKING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from '../locales/en/sentence/clause-phrases';
+import { DETERMINERS, ITEM_NOUNS, REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
+
+interface Surroundings {
+  tokens: readonly Token[];
+  hasDay: boolean;
+  hasTime: boolean;
+  hasRecurrence: boolean;
+  /** A day or time span ends where this span starts, or one punctuation mark before. */
+  followsTiming: boolean;
+  precedesTiming: boolean;
+}
+
+const MAX_NOUN_PHRASE_LENGTH = 3;
+
+function precedesEventNoun(tokens: readonly Token[], { endIndex }: Span): boolean {
+  if (ITEM_NOUNS.startsAt(tokens, endIndex)) return true;
+  for (let index = endIndex; index < endIndex + MAX_NOUN_PHRASE_LENGTH && hasCategory(tokens[index], 'name'); index++) {
+    if (isEventNoun(getTokenText(tokens, index))) return true;
+  }
+  return false;
+}
+
+function isTime(
+  span: SpanOf<'time' | 'timeRange'>,
+  { tokens, hasDay, hasTime, followsTiming, precedesTiming }: Surroundings,
+): boolean {
+  const { startIndex, endIndex } = span;
+  const previousWord = getTokenText(tokens, startIndex - 1);
+  if (
+    hasTime ||
+    NUMBERED_NOUNS.has(previousWord) ||
+    (isAttached(tokens, startIndex) && previousWord !== ',' && previousWord !== '[')
+  )
+    return false;
+  const isLoneNumber =
+    'minute' in span.value &&
+    span.value.meridiem === null &&
+    (span.value.minute === 0 || span.value.minute % 5 !== 0 || /^\d{3,}$/.test(getTokenText(tokens, startIndex)));
+  if (!isLoneNumber)
+    return endIndex - startIndex === tokens.length || (hasDay && !hasCategory(tokens[endIndex], 'name'));
+  if (hasCategory(tokens[endIndex], 'name') || ('hour' in span.value && span.value.hour > 12)) return false;
+  if (previousWord === 'for')
+    return !tokens.slice(Math.max(0, startIndex - 5), startIndex).some(({ text }) => COUNT_CUES.has(text));
+  return followsTiming || precedesTiming;
+}
+
+function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroundings): boolean {
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (BLOCKING_VERBS.has(previousWord) || getTokenText(tokens, span.endIndex - 1) === 'long') return true;
+  if (span.value.unit !== 'minute' && span.value.amount === 1) return false;
+  if (span.value.unit === 'month' || span.value.unit === 'year' || previousWord === 'at') return false;
+  if (hasCategory(tokens[span.endIndex], 'name')) return span.value.unit !== 'week' && precedesEventNoun(tokens, span);
+  return followsTiming || (span.value.unit === 'minute' && previousWord !== 'every');
+}
+
+function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surroundings): boolean {
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (hasDay || DETERMINERS.has(previousWord) || hasCategory(tokens[span.endIndex], 'name')) return false;
+  if (span.value.type === 'weekday')
+    return span.endIndex === tokens.length || tokens[span.startIndex]?.isCapitalized === true;
+  return (
+    span.value.type === 'calendar' &&
+    tokens[span.startIndex]?.kind === 'number' &&
+    (precedesTiming || DEADLINE_CUES.has(previousWord))
+  );
+}
+
+function isConfirmed(span: Span, surroundings: Surroundings): boolean {
+  switch (span.kind) {
+    case 'time':
+    case 'timeRange':
+      return isTime(span, surroundings);
+    case 'duration':
+      return isDuration(span, surroundings);
+    case 'date':
+      return isDate(span, surroundings);
+    case 'recurrence':
+      return span.startIndex === 0 || surroundings.followsTiming || precedesEventNoun(surroundings.tokens, span);
+    case 'occurrenceCount':
+      return (
+        surroundings.hasRecurrence &&
+        getTokenText(surroundings.tokens, span.endIndex) !== 'a' &&
+        !surroundings.precedesTiming
+      );
+    default:
+      return false;
+  }
+}
+
+/** Settles the latent `spans` in place, using what the whole sentence states. */
+export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): void {
+  const surroundings: Surroundings = {
+    tokens,
+    hasDay: false,
+    hasTime: false,
+    hasRecurrence: false,
+    followsTiming: false,
+    precedesTiming: false,
+  };
+  let hasReminderWord: boolean | undefined;
+  for (const span of spans) {
+    if (span.isLatent) continue;
+    surroundings.hasDay ||= isDaySpan(span);
+    surroundings.hasTime ||= span.kind === 'time' || span.kind === 'timeRange';
+    surroundings.hasRecurrence ||= span.kind === 'recurrence' || span.kind === 'weekdays';
+    if (span.kind === 'leadTime')
+      span.isLatent = !(hasReminderWord ??= tokens.some(({ text }) => REMINDER_WORDS.has(text)));
+  }
+  spans.forEach((span, index) => {
+    if (!span.isLatent) return;
+    const previous = index > 0 ? spans[index - 1] : undefined;
+    const next = spans[index + 1];
+    const gapStart = span.startIndex - (tokens[span.startIndex - 1]?.kind === 'symbol' ? 1 : 0);
+    surroundings.followsTiming = previous !== undefined && isTemporalSpan(previous) && previous.endIndex >= gapStart;
+    surroundings.precedesTiming = next !== undefined && isTemporalSpan(next) && next.startIndex === span.endIndex;
+    span.isLatent = !isConfirmed(span, surroundings);
+  });
+}

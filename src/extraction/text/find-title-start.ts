@@ -1,0 +1,92 @@
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
+import type { PhraseSet } from '../grammar/phrase-set';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
+import {
+  AMBIGUOUS_VERBS,
+  CALENDAR_VERBS,
+  COMPOUND_NOUNS,
+  DETERMINERS,
+  EVENT_INTRODUCERS,
+  ITEM_NOUNS,
+  PREAMBLES,
+  REMINDER_REQUESTS,
+  SCHEDULING_VERBS,
+  TITLE_CONNECTORS,
+  VAGUE_ITEM_NOUNS,
+} from '../locales/en/sentence/command-phrases';
+
+export interface TitleStart {
+  index: number;
+  /** The words before `index` ask for an event or a reminder. */
+  hasCommand: boolean;
+}
+
+const OPENING_SYMBOLS = ['"', '[', '#', '$'];
+const MAX_OBJECT_LENGTH = 6;
+
+/** Skips every consecutive phrase of `phrases`, and the punctuation between them. */
+function skipPhrases(words: readonly Term[], startIndex: number, phrases: PhraseSet): number {
+  let index = startIndex;
+  for (;;) {
+    const isPunctuation = isSymbolTerm(words[index]) && !OPENING_SYMBOLS.includes(getTermText(words, index));
+    const endIndex = isPunctuation ? index + 1 : phrases.findEnd(words, index);
+    if (endIndex === index || COMPOUND_NOUNS.startsAt(words, index)) return index;
+    index = endIndex;
+  }
+}
+
+function hasEventObject(words: readonly Term[], startIndex: number): boolean {
+  for (let index = startIndex; index < Math.min(words.length, startIndex + MAX_OBJECT_LENGTH); index++) {
+    const word = getTermText(words, index);
+    if (isEventNoun(word) || word === 'with' || word === 'as' || words[index]?.span?.kind === 'quantity') return true;
+    if (words[index]?.token.senses.length === 0 && !isSymbolTerm(words[index]) && !DETERMINERS.has(word)) return false;
+  }
+  return startIndex === words.length;
+}
+
+/** Returns the index after an item noun that is not the start of a longer noun, as it is in "event planning". */
+function findItemEnd(words: readonly Term[], index: number, followsVerb: boolean): number {
+  const itemEnd = ITEM_NOUNS.findEnd(words, index);
+  if (itemEnd > index)
+    return followsVerb || !isNameTerm(words[itemEnd]) || getTermText(words, itemEnd - 1) === 'reminder'
+      ? itemEnd
+      : index;
+  const vagueEnd = followsVerb ? VAGUE_ITEM_NOUNS.findEnd(words, index) : index;
+  return isNameTerm(words[vagueEnd]) || isEventNoun(getTermText(words, vagueEnd)) ? index : vagueEnd;
+}
+
+function findCommandEnd(words: readonly Term[], index: number, hasDestination: boolean): number {
+  const requestEnd = REMINDER_REQUESTS.findEnd(words, index);
+  if (requestEnd > index) return requestEnd;
+  if (COMPOUND_NOUNS.startsAt(words, index)) return index;
+  const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
+  const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
+  if (getTermText(words, verbEnd) === "'s") return index;
+  const itemEnd = findItemEnd(words, verbEnd, verbEnd > index);
+  if (itemEnd > verbEnd || calendarVerbEnd > index) return itemEnd;
+  const verb = getTermText(words, index);
+  const isScheduling =
+    hasDestination ||
+    (SCHEDULING_VERBS.has(verb) && hasEventObject(words, verbEnd)) ||
+    (verb.startsWith('set') && /^an?$/.test(getTermText(words, verbEnd)));
+  return isScheduling ? verbEnd : index;
+}
+
+/**
+ * Finds the end of "please add a reminder that I have a ...". `words` excludes dates, times and the destination.
+ * With `hasDestination` ("on my calendar"), any verb addresses the calendar.
+ */
+export function findTitleStart(words: readonly Term[], hasDestination: boolean): TitleStart {
+  const commandStart = skipPhrases(words, 0, PREAMBLES);
+  let index = findCommandEnd(words, commandStart, hasDestination);
+  const hasCommand = index > commandStart;
+  if (hasCommand) {
+    index = skipPhrases(words, index, TITLE_CONNECTORS);
+    if (getTermText(words, index - 1) === 'as')
+      index = skipPhrases(words, findItemEnd(words, index, false), TITLE_CONNECTORS);
+    index = skipPhrases(words, index, PREAMBLES);
+  }
+  index = skipPhrases(words, index, EVENT_INTRODUCERS);
+  while (DETERMINERS.has(getTermText(words, index))) index++;
+  return { index, hasCommand };
+}

@@ -1,0 +1,53 @@
+import { readLine, type Statement, type TokenizedLine } from './read-line';
+import type { LocalDateTime } from '../../domain/time';
+import { type LineLabel, SALUTATIONS, SIGN_OFFS } from '../locales/en/sentence/line-labels';
+import { parseEpochDay } from '../resolution/calendar-math';
+import { resolveTimings } from '../resolution/resolve-timings';
+import type { ExtractionContext } from '../types';
+
+export interface Message {
+  statements: Statement[];
+  /** The time in an email's header, which anchors its relative dates. */
+  sentAt: LocalDateTime | null;
+}
+
+const MAX_SALUTATION_TOKEN_COUNT = 6;
+const HEADER_LABELS: (LineLabel | null)[] = ['sender', 'recipient', 'subject', 'sent', 'timing'];
+
+function resolveSentTime(statements: Statement[], context: ExtractionContext): LocalDateTime | null {
+  const spans = statements.flatMap(({ clause }) => clause.timingSpans);
+  const [timing] = resolveTimings(spans, context, { earliestDay: parseEpochDay(context.now) - 364 });
+  if (timing === undefined || timing.start > context.now) return null;
+  return timing.allDay ? `${timing.start}T00:00` : timing.start;
+}
+
+/** Reads `lines`, leaving out the headers, salutation and signature of a pasted message. */
+export function readMessage(lines: readonly TokenizedLine[], context: ExtractionContext): Message {
+  const message: Message = { statements: [], sentAt: null };
+  let section: 'header' | 'body' | 'signature' = 'body';
+  let startsBlock = false;
+  for (const line of lines) {
+    const { tokens } = line;
+    const statements = readLine(line, startsBlock);
+    const label = statements[0]?.label ?? null;
+    const hasTiming = statements.some(({ clause }) => clause.timingSpans.length > 0);
+    startsBlock = statements.length === 0;
+
+    if (!hasTiming && (label === 'sender' || label === 'recipient')) {
+      section = 'header';
+      continue;
+    }
+    if (section === 'header' && !HEADER_LABELS.includes(label)) section = 'body';
+    const sentAt =
+      label === 'sent' || (label === 'timing' && section === 'header') ? resolveSentTime(statements, context) : null;
+    message.sentAt ??= sentAt;
+    if (sentAt !== null || label === 'sent') continue;
+
+    if (hasTiming && section === 'signature') section = 'body';
+    if (!hasTiming && tokens.length > 0 && SIGN_OFFS.findEnd(tokens, 0) === tokens.length) section = 'signature';
+    const isSalutation = !hasTiming && tokens.length <= MAX_SALUTATION_TOKEN_COUNT && SALUTATIONS.startsAt(tokens, 0);
+    if (section !== 'signature' && !isSalutation)
+      for (const statement of statements) message.statements.push(statement);
+  }
+  return message;
+}

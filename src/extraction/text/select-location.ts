@@ -1,0 +1,80 @@
+import { isPlaceTerm } from './find-venue';
+import type { StatementGroup } from './group-statements';
+import { createTextValue } from './read-clause';
+import type { Statement } from './read-line';
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
+import type { TextValue } from '../assemble-event';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
+import { ONLINE_VENUES } from '../locales/en/lexicon/venue-nouns';
+
+function listTermsBeforeAddress({ clause: { terms } }: Statement): readonly Term[] {
+  const addressIndex = terms.findIndex(({ span }) => span?.kind === 'address' || span?.kind === 'link');
+  let endIndex = addressIndex < 0 ? terms.length : addressIndex;
+  while (
+    getTermText(terms, endIndex - 1) === 'at' ||
+    (isSymbolTerm(terms[endIndex - 1]) && !["'s", ']'].includes(getTermText(terms, endIndex - 1)))
+  )
+    endIndex--;
+  return terms.slice(getTermText(terms, 0) === 'at' ? 1 : 0, endIndex);
+}
+
+/** Reads a line of its own as a venue when it names a kind of place, precedes the address, or is a proper name. */
+function readVenueLine(statement: Statement, next: Statement | undefined, followsTiming: boolean): TextValue | null {
+  const { clause, label, isStandalone } = statement;
+  if (!isStandalone || label !== null || clause.timingSpans.length + clause.details.length > 0) return null;
+  const terms = listTermsBeforeAddress(statement);
+  const isProperName = terms.every((term) => !isNameTerm(term) || term.token.isCapitalized);
+  const precedesAddress = clause.address !== null || next?.clause.terms[0]?.span?.kind === 'address';
+  if (terms.length === 0 || getTermText(clause.terms, clause.terms.length - 1) === '!') return null;
+  if (precedesAddress) return createTextValue(clause.lineText, terms, 'venue-before-address');
+  if (terms.some((term) => isPlaceTerm(term) || ONLINE_VENUES.has(term.text))) {
+    return isProperName || terms.length <= 3 ? createTextValue(clause.lineText, terms, 'venue-line') : null;
+  }
+  const isPossibleVenue =
+    followsTiming && isProperName && terms.length > 1 && !terms.some(({ text }) => isEventNoun(text));
+  return isPossibleVenue
+    ? { ...createTextValue(clause.lineText, terms, 'venue-proper-name'), reason: { code: 'location-ambiguous' } }
+    : null;
+}
+
+/** Prefers a labelled venue, then one beside the timing, then a line of its own, then one in the title's clause. */
+export function selectVenue(
+  { statements, anchors }: StatementGroup,
+  titleStatement: Statement | undefined,
+): TextValue | null {
+  if (statements.length === 1) return statements[0]?.clause.venue ?? null;
+  const labelled = statements.find(
+    (statement) => statement.label === 'location' && listTermsBeforeAddress(statement).length > 0,
+  );
+  if (labelled) return createTextValue(labelled.clause.lineText, listTermsBeforeAddress(labelled), 'venue-label');
+  const lastAnchor = anchors[anchors.length - 1];
+  const venues = [
+    ...anchors.map(({ clause }) => clause.venue),
+    ...statements.map((statement, index) => {
+      if (statement === titleStatement || statement.label === 'notes') return null;
+      if (statement.clause.titleTerms.title.length <= 1 && statement.clause.venue && !statement.isStandalone)
+        return statement.clause.venue;
+      return (
+        readVenueLine(statement, statements[index + 1], index > 0 && statements[index - 1] === lastAnchor) ??
+        (statement.clause.titleTerms.title.length <= 1 ? statement.clause.venue : null)
+      );
+    }),
+    titleStatement?.clause.venue,
+  ];
+  return venues.find((venue) => venue && !venue.reason) ?? venues.find(Boolean) ?? null;
+}
+
+/** Returns the first address, joined with a town and postcode on the next line. */
+export function selectAddress({ statements }: StatementGroup): TextValue | null {
+  const index = statements.findIndex(({ clause }) => clause.address !== null);
+  const address = index < 0 ? null : statements[index]?.clause.address;
+  if (!address) return null;
+  const next = statements[index + 1]?.clause;
+  const nextSpan = next?.terms[0]?.span;
+  if (!next?.address || nextSpan?.kind !== 'address' || nextSpan.value.hasStreet) return address;
+  return {
+    ...address,
+    text: `${address.text}, ${next.address.text}`,
+    spans: [address, next.address].flatMap(({ spans = [] }) => spans),
+  };
+}

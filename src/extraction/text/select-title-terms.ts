@@ -1,0 +1,104 @@
+import { findTitleStart } from './find-title-start';
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
+import { COPULAS, TITLE_CONTINUATIONS, TRAILING_PHRASES } from '../locales/en/sentence/clause-phrases';
+import { DETERMINERS, TITLE_INTRODUCERS } from '../locales/en/sentence/command-phrases';
+
+export interface TitleTerms {
+  title: Term[];
+  /** Words after the date, time or place that do not continue the title. */
+  remainder: Term[];
+  /** How the clause presents the title: by "called", as a command's object, or plainly. */
+  feature: 'named' | 'commanded' | 'stated';
+}
+
+const CLOSING_SYMBOLS = ['"', ']', "'", '%', '+'];
+const MAX_TRAILING_PHRASE_LENGTH = 4;
+
+function findTrailingPhraseStart(words: readonly Term[], endIndex: number): number {
+  if (isSymbolTerm(words[endIndex - 1])) {
+    const text = getTermText(words, endIndex - 1);
+    return CLOSING_SYMBOLS.includes(text) || text === "'s" ? endIndex : endIndex - 1;
+  }
+  for (let index = Math.max(0, endIndex - MAX_TRAILING_PHRASE_LENGTH); index < endIndex; index++) {
+    if (TRAILING_PHRASES.findEnd(words, index) === endIndex) return index;
+  }
+  return endIndex;
+}
+
+/** Removes the punctuation and linking words that a removed date or place leaves behind: "the fair will be held". */
+function trimEnd(words: Term[]): Term[] {
+  for (let endIndex = words.length; endIndex > 0; endIndex = words.length) {
+    words.length = findTrailingPhraseStart(words, endIndex);
+    if (words.length === endIndex) break;
+  }
+  const isQuoted =
+    words.length > 2 &&
+    getTermText(words, 0) === '"' &&
+    words.findIndex(({ text }, index) => index > 0 && text === '"') === words.length - 1;
+  return isQuoted ? words.slice(1, -1) : words;
+}
+
+/** "With Ana for a budget review" becomes "budget review with Ana". */
+function moveAttendeesLast(words: Term[]): Term[] {
+  if (getTermText(words, 0) !== 'with') return words;
+  const linkIndex = words.findIndex(({ text }) => text === 'for' || text === 'to');
+  if (linkIndex < 0) return words;
+  const purposeIndex = linkIndex + (DETERMINERS.has(getTermText(words, linkIndex + 1)) ? 2 : 1);
+  return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
+}
+
+function findLiteralTitleStart(words: readonly Term[], titleStart: number): number {
+  for (let index = 0; index < words.length; index++) {
+    const endIndex = TITLE_INTRODUCERS.findEnd(words, index);
+    const followsEvent = endIndex > index + 1 || index <= titleStart || isEventNoun(getTermText(words, index - 1));
+    if (endIndex > index && endIndex < words.length && followsEvent) return endIndex;
+  }
+  return -1;
+}
+
+/** The title stops at a gap unless what follows reads as its continuation. */
+function findTitleEnd(words: readonly Term[], gapIndexes: readonly number[], titleStart: number): number {
+  const isRemainderStart = (index: number): boolean => {
+    const wordIndex = getTermText(words, index) === ',' ? index + 1 : index;
+    const word = getTermText(words, wordIndex);
+    if (
+      TITLE_CONTINUATIONS.has(word) ||
+      (!isNameTerm(words[index - 1]) && DETERMINERS.has(getTermText(words, index - 1)))
+    )
+      return false;
+    return (
+      wordIndex > index ||
+      !(isEventNoun(word) && !isEventNoun(getTermText(words, index - 1)) && !isNameTerm(words[index + 1]))
+    );
+  };
+  return gapIndexes.find((index) => index > titleStart && isRemainderStart(index)) ?? words.length;
+}
+
+/** `words` are a clause's terms without its timing and place, which stood before each of `gapIndexes`. */
+export function selectTitleTerms(
+  words: readonly Term[],
+  gapIndexes: readonly number[],
+  hasDestination: boolean,
+): TitleTerms {
+  const { index: leadEnd, hasCommand } = findTitleStart(words, hasDestination);
+  const literalStart = findLiteralTitleStart(words, leadEnd);
+  const startIndex = literalStart < 0 ? leadEnd : literalStart;
+  const endIndex = findTitleEnd(words, gapIndexes, startIndex);
+  const remainder = words.slice(endIndex);
+  let copulaEnd = 0;
+  const title = trimEnd(words.slice(startIndex, endIndex));
+  if (literalStart >= 0) return { title, remainder, feature: 'named' };
+
+  const lastWord = getTermText(title, title.length - 1);
+  if (
+    hasCommand &&
+    title.length > 1 &&
+    (lastWord === 'reminder' || (lastWord === 'event' && isEventNoun(getTermText(title, title.length - 2))))
+  )
+    title.pop();
+  const withoutCopulas = title.filter(
+    (_term, index) => index >= (copulaEnd = Math.max(copulaEnd, COPULAS.findEnd(title, index) - 1)),
+  );
+  return { title: moveAttendeesLast(withoutCopulas), remainder, feature: hasCommand ? 'commanded' : 'stated' };
+}

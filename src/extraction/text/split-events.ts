@@ -1,0 +1,93 @@
+import { findTitleStart } from './find-title-start';
+import { getTermText, isNameTerm, type Term } from './terms';
+import { areCompetingDays, listTimingClusters, type TimingCluster } from './timing-clusters';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
+import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from '../locales/en/sentence/clause-phrases';
+import { DETERMINERS } from '../locales/en/sentence/command-phrases';
+
+function hasTitleText(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
+  const words = terms.slice(startIndex, endIndex).filter((term) => !term.isTiming);
+  return words
+    .slice(findTitleStart(words, false).index)
+    .some((term) => isNameTerm(term) || term.span?.kind === 'quantity');
+}
+
+function startsEventPhrase(terms: readonly Term[], index: number): boolean {
+  const word = getTermText(terms, index);
+  return DETERMINERS.has(word) || isEventNoun(word) || isEventNoun(getTermText(terms, index + 1));
+}
+
+/** Returns the index of the conjunction between two events, or -1. Other conjunctions join names: "Tom and Ana". */
+function findConjunction(terms: readonly Term[], startIndex: number, endIndex: number): number {
+  const weakIndexes: number[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (STRONG_CONJUNCTIONS.startsAt(terms, index)) return index;
+    if (WEAK_CONJUNCTIONS.startsAt(terms, index) && getTermText(terms, index - 1) !== ',') weakIndexes.push(index);
+  }
+  const eventIndex = weakIndexes.find(
+    (index) => index === startIndex || startsEventPhrase(terms, WEAK_CONJUNCTIONS.findEnd(terms, index)),
+  );
+  return eventIndex ?? weakIndexes.pop() ?? -1;
+}
+
+function haveSameDateType({ day: first }: TimingCluster, { day: second }: TimingCluster): boolean {
+  return first?.kind === 'date' && second?.kind === 'date' && first.value.type === second.value.type;
+}
+
+/** Returns the index at which the event of `next` starts, or -1 when `next` belongs to the `current` event. */
+function findBoundary(
+  terms: readonly Term[],
+  current: TimingCluster,
+  next: TimingCluster,
+  hasLeadingTitle: boolean,
+): number {
+  const repeatsTime = current.time !== null && next.time !== null;
+  const repeatsDay = current.day !== null && next.day !== null && areCompetingDays(current.day, next.day);
+  const conjunctionIndex = findConjunction(terms, current.endIndex, next.startIndex);
+  if (conjunctionIndex >= 0) {
+    if (repeatsTime) return conjunctionIndex;
+    const hasOwnTitle = hasTitleText(terms, conjunctionIndex, next.startIndex);
+    const isComma =
+      getTermText(terms, WEAK_CONJUNCTIONS.findEnd(terms, conjunctionIndex) - 1) === ',' &&
+      !STRONG_CONJUNCTIONS.startsAt(terms, conjunctionIndex);
+    if (repeatsDay) return hasOwnTitle || !isComma || haveSameDateType(current, next) ? conjunctionIndex : -1;
+    return hasOwnTitle && hasLeadingTitle && !isComma && (next.day ?? next.time) ? conjunctionIndex : -1;
+  }
+  if (
+    !repeatsTime &&
+    !(
+      repeatsDay &&
+      haveSameDateType(current, next) &&
+      current.day?.kind === 'date' &&
+      current.day.value.type === 'calendar'
+    )
+  )
+    return -1;
+  if (!hasTitleText(terms, current.endIndex, next.startIndex))
+    return repeatsTime && repeatsDay && next.startIndex === current.endIndex ? next.startIndex : -1;
+  if (TITLE_CONTINUATIONS.has(getTermText(terms, current.endIndex)) || !isNameTerm(terms[current.endIndex])) return -1;
+  return hasLeadingTitle ? current.endIndex : next.startIndex;
+}
+
+/** Splits a clause that lists several events: "haircut tomorrow at 10 | and dinner on Friday". */
+export function splitEvents(terms: Term[]): Term[][] {
+  const [firstCluster, ...laterClusters] = listTimingClusters(terms);
+  if (firstCluster === undefined || laterClusters.length === 0) return [terms];
+  const segments: Term[][] = [];
+  let startIndex = 0;
+  let current = firstCluster;
+  let hasLeadingTitle = hasTitleText(terms, 0, current.startIndex);
+  for (const next of laterClusters) {
+    const boundary = findBoundary(terms, current, next, hasLeadingTitle);
+    if (boundary < 0) {
+      hasLeadingTitle ||= hasTitleText(terms, current.endIndex, next.startIndex);
+      current = { ...next, day: current.day ?? next.day, time: current.time ?? next.time };
+    } else {
+      segments.push(terms.slice(startIndex, boundary));
+      hasLeadingTitle = hasTitleText(terms, boundary, next.startIndex);
+      startIndex = boundary;
+      current = next;
+    }
+  }
+  return [...segments, terms.slice(startIndex)];
+}
