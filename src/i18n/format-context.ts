@@ -1,4 +1,4 @@
-import { convertToLocalDateTime } from '../domain/event-timing';
+import { convertToLocalDateTime, getDatePart } from '../domain/event-timing';
 import type { LocalDate } from '../domain/time';
 import type { Adapters } from '../ports/adapters';
 import type { LocalePreferences } from '../ports/system';
@@ -11,6 +11,6 @@ export interface FormatContext extends LocalePreferences {
 
 export function getFormatContext({ clock, localization }: Pick<Adapters, 'clock' | 'localization'>): FormatContext {
   const timeZone = clock.getTimeZone();
-  const today = convertToLocalDateTime(clock.getCurrentTime(), timeZone).slice(0, 'YYYY-MM-DD'.length);
+  const today = getDatePart(convertToLocalDateTime(clock.getCurrentTime(), timeZone));
   return { ...localization.getLocalePreferences(), timeZone, today };
 }

@@ -4,13 +4,13 @@ import type { FormatContext } from './format-context';
 import { formatDate, formatDateTime, formatTime, formatWeekdayOfDate, isCurrentYear } from './format-date';
 import { translate } from './translate';
 import type { EventContent, EventDraft } from '../domain/event-draft';
-import { convertToLocalDateTime, convertToLocalTiming } from '../domain/event-timing';
-import type { EventTiming, LocalDateTime } from '../domain/time';
+import { convertToLocalDateTime, convertToLocalTiming, getDatePart } from '../domain/event-timing';
+import type { EventTiming, Instant, LocalDateTime } from '../domain/time';
 
 const DAY_PERIOD_SUFFIX = /\s\D+$/;
 
 function isSameDate(first: LocalDateTime, second: LocalDateTime): boolean {
-  return first.startsWith(second.slice(0, 'YYYY-MM-DD'.length));
+  return getDatePart(first) === getDatePart(second);
 }
 
 /** Joins the non-empty `parts` with a middle dot. */
@@ -62,8 +62,8 @@ export function formatStatedTime({ allDay, start, statedTimeZone }: EventDraft, 
 }
 
 /** Reads the name from a formatted string, because Hermes on iOS splits "GMT+2" in `formatToParts`. */
-function formatZoneName(instant: string, timeZone: string): string {
+function formatZoneName(instant: Instant, timeZone: string): string {
   const dateTime = DateTime.fromISO(instant, { zone: timeZone, locale: 'en-US' });
   const text = dateTime.toLocaleString({ hour: 'numeric', timeZoneName: 'short' });
-  return text.slice(text.lastIndexOf(' ') + 1);
+  return text.split(/\s/).at(-1) ?? timeZone;
 }

@@ -46,7 +46,7 @@ function createPaperTheme(isDark: boolean, isMotionReduced: boolean): MD3Theme {
       backdrop: colors.backdrop,
       inverseSurface: text,
       inverseOnSurface: colors.background,
-      inversePrimary: getColors(!isDark).primary,
+      inversePrimary: colors.inversePrimary,
       elevation: {
         level0: 'transparent',
         level1: surface,

@@ -1,41 +1,40 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useCallback, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import type { Action } from './components/button';
-import { RADIUS, SPACING } from './theme';
+import { translate } from '../i18n/translate';
+import { type Action, Button } from './components/button';
+import { IconButton } from './components/icon-button';
+import { Text } from './components/text';
+import { WrappingRow } from './components/wrapping-row';
+import { RADIUS, SPACING, useColors } from './theme';
 
 interface SnackbarContent {
   message: string;
   action?: Action;
 }
 
-interface SnackbarState {
-  /** Remounts Paper's `Snackbar` for each message, which restarts its timeout. */
-  key: number;
-  content: SnackbarContent | null;
-}
-
 /** Replaces the current snackbar and announces the message. `null` dismisses it. */
 type ShowSnackbar = (content: SnackbarContent | null) => void;
 
-const INITIAL_STATE: SnackbarState = { key: 0, content: null };
-const MESSAGE_TIMEOUT_MILLISECONDS = 5000;
+const MESSAGE_TIMEOUT_MILLISECONDS = 6000;
 const ACTION_TIMEOUT_MILLISECONDS = 10_000;
 
-const SnackbarStateContext = createContext(INITIAL_STATE);
+const SnackbarContentContext = createContext<SnackbarContent | null>(null);
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
 
-/** Holds the snackbar above the navigator, so a message outlives the screen that showed it. */
+/** Holds the content and its timeout above the navigator, so a message outlives the screen that showed it. */
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
-  const [state, setState] = useState(INITIAL_STATE);
-  const showSnackbar = useCallback<ShowSnackbar>((content) => {
-    if (content) AccessibilityInfo.announceForAccessibility(content.message);
-    setState(({ key }) => ({ key: key + 1, content }));
-  }, []);
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+  useEffect(() => {
+    if (content === null) return;
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timeout = content.action ? ACTION_TIMEOUT_MILLISECONDS : MESSAGE_TIMEOUT_MILLISECONDS;
+    const timer = setTimeout(() => setContent(null), timeout);
+    return () => clearTimeout(timer);
+  }, [content]);
   return (
-    <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarStateContext value={state}>{children}</SnackbarStateContext>
+    <ShowSnackbarContext value={setContent}>
+      <SnackbarContentContext value={content}>{children}</SnackbarContentContext>
     </ShowSnackbarContext>
   );
 }
@@ -46,27 +45,50 @@ export function useShowSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
+/** Paper's `Snackbar` is unsuitable: its action is below the minimum touch size and does not wrap with large text. */
 export function SnackbarOutlet(): ReactElement | null {
-  const { key, content } = use(SnackbarStateContext);
+  const colors = useColors();
+  const content = use(SnackbarContentContext);
   const showSnackbar = useShowSnackbar();
   if (content === null) return null;
+  const { message, action } = content;
+
+  function runAction(): void {
+    showSnackbar(null);
+    action?.onPress();
+  }
+
   return (
-    <Snackbar
-      key={key}
-      visible
-      action={content.action}
-      duration={content.action ? ACTION_TIMEOUT_MILLISECONDS : MESSAGE_TIMEOUT_MILLISECONDS}
-      elevation={0}
-      onDismiss={() => showSnackbar(null)}
-      style={styles.snackbar}
-      wrapperStyle={styles.wrapper}
-    >
-      {content.message}
-    </Snackbar>
+    <View role="status" style={[styles.snackbar, { backgroundColor: colors.text }]}>
+      <View style={styles.content}>
+        <WrappingRow trailing={action && <Button variant="inverse" label={action.label} onPress={runAction} />}>
+          <Text color="background" style={styles.message}>
+            {message}
+          </Text>
+        </WrappingRow>
+      </View>
+      <IconButton
+        icon="close"
+        color="background"
+        label={translate('common.dismiss')}
+        onPress={() => showSnackbar(null)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbar: { borderRadius: RADIUS.tile },
-  wrapper: { paddingBottom: 0, paddingHorizontal: SPACING.small },
+  snackbar: {
+    position: 'absolute',
+    start: SPACING.large,
+    end: SPACING.large,
+    bottom: SPACING.extraSmall,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.extraSmall,
+    paddingStart: SPACING.large,
+    borderRadius: RADIUS.tile,
+  },
+  content: { flex: 1 },
+  message: { paddingVertical: SPACING.small, fontSize: 14, lineHeight: 20 },
 });

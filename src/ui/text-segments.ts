@@ -15,7 +15,10 @@ function listLineOffsets(text: string): number[] {
   });
 }
 
-/** Partitions `text` into non-empty segments. `spans` may overlap and be in any order. */
+/**
+ * Partitions `text` into non-empty segments. `spans` may overlap and be in any order.
+ * A single space between two spans is highlighted with them.
+ */
 export function splitTextBySpans(text: string, spans: SourceSpan[]): TextSegment[] {
   const lineOffsets = listLineOffsets(text);
   const ranges = spans
@@ -27,8 +30,9 @@ export function splitTextBySpans(text: string, spans: SourceSpan[]): TextSegment
   const segments: TextSegment[] = [];
   let offset = 0;
   for (const { start, end } of ranges) {
+    const gap = text.slice(offset, start);
     segments.push(
-      { text: text.slice(offset, start), isHighlighted: false },
+      { text: gap, isHighlighted: offset > 0 && gap === ' ' },
       { text: text.slice(Math.max(offset, start), end), isHighlighted: true },
     );
     offset = Math.max(offset, end);

@@ -105,7 +105,7 @@ test('8. deleting an event removes its calendar entry, its notification and its 
   await importSavedScan(device, 'Dentist tomorrow at 3 pm');
   const { calendar, notificationScheduler } = (await renderApp(device)).adapters;
   await pressButton(/^Dentist, 1 event/);
-  await pressButton(/^Dentist, Thursday/);
+  await pressButton(/^Mar 4 Dentist/);
 
   await pressButton('Delete');
   expect(calendar.state.entries).toHaveLength(1);
@@ -115,7 +115,7 @@ test('8. deleting an event removes its calendar entry, its notification and its 
   expect(calendar.state.entries).toEqual([]);
   expect(notificationScheduler.state.pending).toEqual([]);
   expect(screen.getByText('No events')).toBeVisible();
-  expect(screen.queryByRole('button', { name: /^Dentist/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Dentist/ })).toBeNull();
 });
 
 test('9. deleting a scan removes both calendar entries and its history row', async () => {
@@ -138,7 +138,7 @@ test('10. a typed and a spoken search for "dentist" list only the matching scans
   await importScan(device.services, 'Dentist tomorrow at 3 pm');
   await importScan(device.services, 'Choir March 9 at 7 pm');
   const { adapters } = await renderApp(device);
-  const expectedLabels = ['Dentist, 1 event · Today, Unsaved'];
+  const expectedLabels = ['Dentist, 1 event · Today, Unsaved, Dentist tomorrow at 3 pm'];
 
   await changeText('Search scans', 'dentist');
   expect(listHistoryLabels()).toEqual(expectedLabels);
@@ -160,12 +160,12 @@ test('11. Navigate opens the address in the maps app, and is disabled without a 
   const { adapters } = await renderApp(device);
   await pressButton(/^Pottery, 2 events/);
 
-  await pressButton(/^Pottery, Monday/);
+  await pressButton(/^Mar 8 Pottery/);
   await pressButton('Navigate');
   expect(adapters.appLauncher.state.mapDestinations).toEqual(['9 Kiln Road']);
 
   await pressButton('Back');
-  await pressButton(/^Choir, Tuesday/);
+  await pressButton(/^Mar 9 Choir/);
   expect(getButton('Navigate')).toBeDisabled();
 });
 
@@ -180,7 +180,7 @@ test('12. the photo-to-save flow succeeds offline without a network call', async
   await pressButton('Take photo');
   await pressButton('Save Harbor Lights Concert');
 
-  expect(getButton(/^Harbor Lights Concert, .*, Saved$/)).toBeVisible();
+  expect(getButton(/Harbor Lights Concert .* Saved$/)).toBeVisible();
   expect(adapters.calendar.state.entries).toMatchObject([{ title: 'Harbor Lights Concert' }]);
   expect(fetchSpy).not.toHaveBeenCalled();
 });

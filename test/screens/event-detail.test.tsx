@@ -18,7 +18,7 @@ async function openEvent({ text = 'Dentist March 9 at 3 pm', changes = {}, isSav
   await device.services.drafts.updateDrafts([draftId], changes);
   if (isSaved) await device.services.sync.saveEvent(draftId);
   await openOnlyScan(device);
-  await pressButton(/^Dentist, /);
+  await pressButton(/Dentist/);
   return device;
 }
 

@@ -40,7 +40,7 @@ test('unsaved events resume in Review, which returns with their new status', asy
 
   await pressButton('Review 1 unsaved event');
   await pressButton('Save Dentist');
-  expect(getButton('Dentist, Thursday, March 4, 3:00 – 4:00 PM, Saved')).toBeVisible();
+  expect(getButton('Mar 4 Dentist Thu · 3:00 – 4:00 PM Saved')).toBeVisible();
 
   await pressButton('Done');
   expect(getButton('Snap')).toBeVisible();
@@ -54,7 +54,7 @@ test('Add event opens a blank card and lists the saved event', async () => {
   await changeText('Title', 'Pharmacy');
   await pressButton('Save Pharmacy');
 
-  expect(getButton(/^Pharmacy, .*, Saved$/)).toBeVisible();
+  expect(getButton(/Pharmacy .* Saved$/)).toBeVisible();
 });
 
 test('a scan at the draft limit mounts a subset of its rows, and Add event states the limit', async () => {

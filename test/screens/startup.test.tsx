@@ -114,6 +114,7 @@ describe.each([
     await launchWithEvent(device, () => notificationScheduler.tapNotification(identifier));
 
     expect(screen.getByRole('heading', { name: 'Dentist' })).toBeVisible();
+    expect(screen.queryByText(/won't be reminded/)).toBeNull();
     await pressButton('Back');
     expect(getButton('Snap')).toBeVisible();
   });

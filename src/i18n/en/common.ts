@@ -6,11 +6,17 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   discard: 'Discard',
+  dismiss: 'Dismiss',
   done: 'Done',
   openSettings: 'Open Settings',
   retry: 'Retry',
   undo: 'Undo',
   loading: 'Loading',
+  discardText: {
+    title: 'Discard this text?',
+    message: "It hasn't been turned into an event yet.",
+    cancel: 'Keep editing',
+  },
   actionFailed: "That didn't work. Please try again.",
   loadFailed: { title: "Couldn't load this", message: 'Your scans and events are still on this phone.' },
 } as const;

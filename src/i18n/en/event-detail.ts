@@ -4,7 +4,6 @@ export const eventDetail = {
   navigate: 'Navigate',
   noLocation: 'No location',
   mapsUnavailable: 'No maps app could be opened. Install one, then try again.',
-  statedTime: 'Listed as {{time}}',
   inNamedCalendar: 'In your {{calendarTitle}} calendar',
   inCalendar: 'In your calendar',
   notInCalendar: 'Not in your calendar yet',

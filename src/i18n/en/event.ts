@@ -10,6 +10,7 @@ export const event = {
   more_other: 'and {{count}} more events',
   shareFailed: "Couldn't share the calendar file.",
   deleteFailed: "Couldn't finish deleting.",
+  statedTime: 'Listed as {{time}}',
   calendar: 'Calendar',
   calendarDenied: 'Calendar access is off. Turn it on in Settings to save, change or delete calendar events.',
 } as const;

@@ -1,5 +1,5 @@
 export const scan = {
-  source: { photo: 'Photo', voice: 'Voice note', text: 'Text' },
+  source: { photo: 'Photo', voice: 'Voice', text: 'Text' },
   partial: '{{savedCount}} of {{eventCount}} saved',
   unfinished: 'Not finished',
   empty: 'No events',

@@ -13,6 +13,7 @@ export const settings = {
   rosterName: 'Your name on work schedules',
   forget: 'Forget',
   forgetName: 'Forget {{name}}',
-  privacyTitle: 'Everything stays on this phone',
-  privacy: 'Photos, speech and text are read on this phone. There is no account, and nothing is collected.',
+  privacyTitle: 'Your scans stay on this phone',
+  privacy:
+    'Photos, speech and text are read on this phone. There is no account, and nothing is collected. Saved events sync like the rest of the calendar you put them in.',
 } as const;

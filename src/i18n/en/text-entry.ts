@@ -6,7 +6,4 @@ export const textEntry = {
   clipboardEmpty: 'There is no text to paste. Copy some first.',
   previewUnavailable: 'This text is too long to preview. Continue to see its events.',
   tooLong: 'This text has {{textLength, number}} characters. Shorten it to {{maxLength, number}} or fewer.',
-  discardTitle: 'Discard this text?',
-  discardMessage: "It hasn't been turned into an event yet.",
-  keepEditing: 'Keep editing',
 } as const;

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { EventDraft } from '../../domain/event-draft';
-import { convertToLocalDateTime } from '../../domain/event-timing';
-import { getReminderTime } from '../../domain/reminder';
 import type { Instant } from '../../domain/time';
 import type { FormatContext } from '../../i18n/format-context';
-import { formatDateTime } from '../../i18n/format-date';
 import { formatRecurrence } from '../../i18n/format-recurrence';
-import { formatReminder } from '../../i18n/format-reminder';
+import { formatReminder, formatReminderTime } from '../../i18n/format-reminder';
 import { translate } from '../../i18n/translate';
 import { Badge } from '../../ui/components/badge';
 import { Row } from '../../ui/components/row';
@@ -37,13 +34,15 @@ function SyncStatusRow({ draft }: { draft: EventDraft }): ReactElement {
   return <Row icon="calendar-check-outline" title={title} trailing={badge} />;
 }
 
-function formatReminderTime(draft: EventDraft, currentTime: Instant, context: FormatContext): string | null {
+function formatReminderNote(draft: EventDraft, currentTime: Instant, context: FormatContext): string | null {
   if (draft.reminderMinutes === null) return null;
   if (draft.isRemovedFromCalendar) return translate('eventDetail.reminderCancelled');
   if (draft.recurrence !== null) return translate('eventDetail.everyOccurrence');
-  const reminderTime = getReminderTime(draft, draft.reminderMinutes, context.timeZone);
-  if (reminderTime <= currentTime) return translate('reminder.past');
-  return formatDateTime(convertToLocalDateTime(reminderTime, context.timeZone), context);
+  // A reminder that was in the future at `savedAt` was scheduled, and may have fired since.
+  return (
+    formatReminderTime(draft, draft.reminderMinutes, draft.savedAt ?? currentTime, context) ??
+    translate('reminder.past')
+  );
 }
 
 export function EventFields({ draft }: { draft: EventDraft }): ReactElement {
@@ -55,7 +54,7 @@ export function EventFields({ draft }: { draft: EventDraft }): ReactElement {
       <Row
         icon="bell-outline"
         title={formatReminder(draft.reminderMinutes)}
-        subtitle={formatReminderTime(draft, clock.getCurrentTime(), context)}
+        subtitle={formatReminderNote(draft, clock.getCurrentTime(), context)}
       />
       {draft.recurrence !== null && <Row icon="repeat" title={formatRecurrence(draft.recurrence, context)} />}
       {draft.personName !== null && <Row icon="account-outline" title={draft.personName} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventDraft } from '../../domain/event-draft';
-import { convertToLocalTiming } from '../../domain/event-timing';
+import { getStartDate } from '../../domain/event-timing';
 import { formatRelativeDay } from '../../i18n/format-date';
 import {
   formatDateRange,
@@ -18,7 +18,7 @@ import { SPACING } from '../../ui/theme';
 
 export function EventHeading({ draft }: { draft: EventDraft }): ReactElement {
   const context = useFormatContext();
-  const { start } = convertToLocalTiming(draft, context.timeZone);
+  const startDate = getStartDate(draft, context.timeZone);
   const statedTime = formatStatedTime(draft, context);
   return (
     <View style={styles.heading}>
@@ -29,12 +29,10 @@ export function EventHeading({ draft }: { draft: EventDraft }): ReactElement {
       <Text color="secondaryText">
         {joinCaptionParts([
           formatTimeRange(draft, context),
-          draft.recurrence ? null : formatRelativeDay(start, context),
+          draft.recurrence ? null : formatRelativeDay(startDate, context),
         ])}
       </Text>
-      {statedTime !== null && (
-        <Text color="secondaryText">{translate('eventDetail.statedTime', { time: statedTime })}</Text>
-      )}
+      {statedTime !== null && <Text color="secondaryText">{translate('event.statedTime', { time: statedTime })}</Text>}
     </View>
   );
 }

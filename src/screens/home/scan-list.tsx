@@ -2,7 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { ScanRow } from './scan-row';
 import type { ScanPage, ScanPageRequest, ScanSummary } from '../../domain/scan-summary';
@@ -23,6 +23,17 @@ function flattenPages({ pages }: InfiniteData<ScanPage>): ScanSummary[] {
 
 function getScanKey(scan: ScanSummary): string {
   return scan.id;
+}
+
+function renderScrollView(scrollViewProps: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      testID="scan-list"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
 }
 
 function EmptyState({ query, isUnsavedOnly }: ScanFilter): ReactElement {
@@ -54,6 +65,13 @@ export function ScanList({ query, isUnsavedOnly }: ScanFilter): ReactElement | n
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, isUnsavedOnly]);
 
+  /** A query runs one fetch at a time, so a refresh in progress completes first. */
+  async function loadNextPage(): Promise<void> {
+    if (!history.hasNextPage) return;
+    if (history.isRefetching) await history.refetch({ cancelRefetch: false });
+    await history.fetchNextPage({ cancelRefetch: false });
+  }
+
   if (history.isError || history.data === undefined) return <QueryFallback query={history} />;
   const lastScanId = history.data.at(-1)?.id;
   if (lastScanId === undefined) {
@@ -63,24 +81,25 @@ export function ScanList({ query, isUnsavedOnly }: ScanFilter): ReactElement | n
     );
   }
   return (
-    <LegendList
-      ref={listRef}
-      testID="scan-list"
-      data={history.data}
-      extraData={lastScanId}
-      keyExtractor={getScanKey}
-      renderItem={({ item }) => <ScanRow scan={item} isLast={item.id === lastScanId} />}
-      recycleItems
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      onEndReached={() => void (history.hasNextPage && history.fetchNextPage({ cancelRefetch: false }))}
-      onEndReachedThreshold={1}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-    />
+    <View style={styles.surface}>
+      <LegendList
+        ref={listRef}
+        data={history.data}
+        extraData={lastScanId}
+        keyExtractor={getScanKey}
+        renderItem={({ item }) => <ScanRow scan={item} isLast={item.id === lastScanId} />}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        onEndReached={() => void loadNextPage()}
+        onEndReachedThreshold={1}
+        renderScrollComponent={renderScrollView}
+        style={styles.list}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: SPACING.large, borderRadius: RADIUS.surface },
+  surface: { flex: 1, marginHorizontal: SPACING.large, borderRadius: RADIUS.surface, overflow: 'hidden' },
+  list: { flex: 1 },
 });

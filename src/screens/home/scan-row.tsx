@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ScanSummary, SearchSnippet } from '../../domain/scan-summary';
 import { formatScanDate } from '../../i18n/format-date';
@@ -50,16 +50,18 @@ export const ScanRow = memo(function ScanRow({ scan, isLast }: ScanRowProps): Re
     formatScanDate(scan.createdAt, formatContext),
   ]);
   const badge = getScanBadge(scan);
+  const snippetText = snippet && snippet.before + snippet.match + snippet.after;
   return (
     <Touchable
       testID="scan-row"
-      aria-label={[title, caption, badge.label].join(', ')}
-      accessibilityHint={snippet ? snippet.before + snippet.match + snippet.after : undefined}
+      aria-label={[title, caption, badge.label, snippetText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ScanDetail', { scanId: scan.id })}
       style={[styles.row, isLast && styles.lastRow, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <WrappingRow leading={<ScanThumbnail scan={scan} />} trailing={<Badge {...badge} />}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
         <Text variant="caption" color="secondaryText">
           {caption}
         </Text>

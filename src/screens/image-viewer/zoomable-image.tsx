@@ -42,7 +42,8 @@ export function ZoomableImage({ imagePath, imageSize }: ZoomableImageProps): Rea
         >
           <StoredImage
             path={imagePath}
-            alt={translate('imageViewer.image')}
+            accessible
+            accessibilityLabel={translate('imageViewer.image')}
             allowDownscaling={false}
             style={fittedSize}
           />

@@ -8,12 +8,25 @@ import { Touchable } from '../../ui/components/touchable';
 import { StoredImage } from '../../ui/scans/stored-image';
 import { SPACING } from '../../ui/theme';
 
-export function ImagePreview({ imagePath, onPress }: { imagePath: string; onPress: () => void }): ReactElement {
+interface ImagePreviewProps {
+  imagePath: string;
+  thumbnailPath: string;
+  onPress: () => void;
+}
+
+const BACKDROP_BLUR_RADIUS = 24;
+
+export function ImagePreview({ imagePath, thumbnailPath, onPress }: ImagePreviewProps): ReactElement {
   return (
     <Surface>
       <Touchable aria-label={translate('scanDetail.viewImage')} onPress={onPress}>
         <View aria-hidden>
-          <StoredImage path={imagePath} alt="" contentPosition="top" style={styles.image} />
+          <StoredImage
+            path={thumbnailPath}
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          <StoredImage path={imagePath} contentFit="contain" style={styles.image} />
         </View>
         <Surface style={styles.zoomHint}>
           <Icon name="arrow-expand" color="text" size={18} />
@@ -24,6 +37,7 @@ export function ImagePreview({ imagePath, onPress }: { imagePath: string; onPres
 }
 
 const styles = StyleSheet.create({
-  image: { height: 200 },
+  backdrop: { opacity: 0.5, transform: [{ scale: 1.3 }] },
+  image: { height: 220 },
   zoomHint: { position: 'absolute', end: SPACING.small, bottom: SPACING.small, padding: 7 },
 });

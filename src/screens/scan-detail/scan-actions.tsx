@@ -8,8 +8,8 @@ import { Row } from '../../ui/components/row';
 import { SectionHeading } from '../../ui/components/section-heading';
 import { RowGroup } from '../../ui/components/surface';
 import { DeleteRow } from '../../ui/events/delete-row';
-import { useShareEvents } from '../../ui/state/use-share-events';
 import { useServices } from '../../ui/state/services-context';
+import { useShareEvents } from '../../ui/state/use-share-events';
 import { SPACING } from '../../ui/theme';
 
 /** The part of Scan Detail below the events. */

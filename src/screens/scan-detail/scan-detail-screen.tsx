@@ -1,6 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { EventRow } from './event-row';
 import { ScanActions } from './scan-actions';
@@ -15,8 +14,6 @@ import { StatusScreen } from '../../ui/components/status-screen';
 import { useCalendarAccessQuery, useScanDetailQuery } from '../../ui/state/queries';
 import { SPACING } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
-
-const ESTIMATED_ROW_HEIGHT = 84;
 
 function NextStepButton({
   navigation,
@@ -67,18 +64,14 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
   const sectionProps = { ...detail, navigation, isCalendarBlocked };
   return (
     <Screen header={header} footer={<NextStepButton navigation={navigation} {...detail} />}>
-      <LegendList
+      <FlatList
         data={detail.drafts}
         keyExtractor={(draft) => draft.id}
         renderItem={({ item }) => (
-          <EventRow draft={item} onPress={() => navigation.push('EventDetail', { draftId: item.id })} />
+          <EventRow draft={item} onPress={() => navigation.navigate('EventDetail', { draftId: item.id })} />
         )}
-        recycleItems
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        maintainVisibleContentPosition={false}
         ListHeaderComponent={<ScanOverview {...sectionProps} />}
         ListFooterComponent={<ScanActions {...sectionProps} />}
-        style={styles.list}
         contentContainerStyle={styles.content}
       />
     </Screen>
@@ -86,6 +79,5 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   content: { paddingHorizontal: SPACING.large },
 });

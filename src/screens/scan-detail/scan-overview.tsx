@@ -45,8 +45,12 @@ export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: Sc
           formatScanDate(scan.createdAt, formatContext),
         ])}
       />
-      {scan.imagePath !== null && (
-        <ImagePreview imagePath={scan.imagePath} onPress={() => navigation.navigate('ImageViewer', { scanId })} />
+      {scan.imagePath !== null && scan.thumbnailPath !== null && (
+        <ImagePreview
+          imagePath={scan.imagePath}
+          thumbnailPath={scan.thumbnailPath}
+          onPress={() => navigation.navigate('ImageViewer', { scanId })}
+        />
       )}
       {scan.transcript !== null && <ExpandableText text={scan.transcript} />}
       {scan.status !== 'processing' && (

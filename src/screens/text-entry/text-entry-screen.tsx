@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DiscardGuard } from '../../ui/dialogs/discard-guard';
 import { HighlightedInput } from './highlighted-input';
 import { MAX_TEXT_LENGTH } from '../../domain/limits';
 import { translate } from '../../i18n/translate';
@@ -12,6 +11,7 @@ import { ButtonRow } from '../../ui/components/button-row';
 import { Header } from '../../ui/components/header';
 import { Screen, screenStyles } from '../../ui/components/screen';
 import { Text } from '../../ui/components/text';
+import { DiscardGuard } from '../../ui/dialogs/discard-guard';
 import { EventPreviewList } from '../../ui/preview/event-preview-list';
 import { MAX_PREVIEW_TEXT_LENGTH, useEventPreview } from '../../ui/preview/use-event-preview';
 import { useShowSnackbar } from '../../ui/snackbar';

@@ -1,20 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { LiveTranscript } from './live-transcript';
+import { RecordingControls, ResumeControls } from './recording-controls';
 import { useDictation } from './use-dictation';
-import { Waveform } from './waveform';
 import { translate } from '../../i18n/translate';
-import { Button } from '../../ui/components/button';
-import { ButtonRow } from '../../ui/components/button-row';
 import { Header } from '../../ui/components/header';
 import { Screen } from '../../ui/components/screen';
 import { StatusScreen } from '../../ui/components/status-screen';
-import { Text } from '../../ui/components/text';
 import { type SpeechProblemProps, useSpeechProblem } from '../../ui/speech/use-speech-problem';
-import { SPACING } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/use-announcement';
 import type { ScreenProps } from '../routes';
 
 /** How long "Keep talking" is offered after an automatic stop. */
@@ -51,13 +45,7 @@ export function VoiceCaptureScreen({ navigation }: ScreenProps<'VoiceCapture'>):
 
   const footer =
     result === null ? (
-      <>
-        <Waveform volume={volume} />
-        <Text variant="caption" color="secondaryText" style={styles.status}>
-          {translate(isListening ? 'voiceCapture.listening' : 'voiceCapture.starting')}
-        </Text>
-        <Button icon="stop" label={translate('voiceCapture.stop')} onPress={stopRecording} />
-      </>
+      <RecordingControls volume={volume} isListening={isListening} onStop={stopRecording} />
     ) : (
       <ResumeControls
         isInterrupted={result.status !== 'transcribed'}
@@ -72,31 +60,3 @@ export function VoiceCaptureScreen({ navigation }: ScreenProps<'VoiceCapture'>):
     </Screen>
   );
 }
-
-interface ResumeControlsProps {
-  isInterrupted: boolean;
-  onResume: () => void;
-  onContinue: () => void;
-}
-
-function ResumeControls({ isInterrupted, onResume, onContinue }: ResumeControlsProps): ReactElement {
-  const message = translate(isInterrupted ? 'voiceCapture.interrupted' : 'voiceCapture.continuing');
-  useAnnouncement(message);
-  return (
-    <>
-      <Text variant="caption" color={isInterrupted ? 'warning' : 'secondaryText'} style={styles.status}>
-        {message}
-      </Text>
-      <ButtonRow
-        buttons={[
-          { variant: 'tonal', icon: 'microphone', label: translate('voiceCapture.keepTalking'), onPress: onResume },
-          { label: translate('common.continue'), onPress: onContinue },
-        ]}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  status: { paddingVertical: SPACING.medium, textAlign: 'center' },
-});

@@ -8,8 +8,8 @@ import { Button, type ButtonProps } from './button';
 export function ButtonRow({ buttons, children }: PropsWithChildren<{ buttons: ButtonProps[] }>): ReactElement {
   return (
     <View style={styles.row}>
-      {buttons.map((button) => (
-        <Button key={button.label} {...button} style={styles.button} />
+      {buttons.map((button, index) => (
+        <Button key={index} {...button} style={[styles.button, button.style]} />
       ))}
       {children}
     </View>

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'text' | 'neutral' | 'destructive';
+export type ButtonVariant = 'filled' | 'tonal' | 'text' | 'neutral' | 'destructive' | 'inverse';
 
 export interface Action {
   label: string;
@@ -32,6 +32,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; container?: Co
   text: { content: 'primary' },
   neutral: { content: 'secondaryText' },
   destructive: { content: 'error' },
+  inverse: { content: 'inversePrimary' },
 };
 
 export function Button({

@@ -16,7 +16,12 @@ export function Header({ title, trailing }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-left" label={translate('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="chevron-left"
+        label={translate('common.back')}
+        onPress={() => navigation.goBack()}
+        style={styles.backButton}
+      />
       {title !== undefined && (
         <Text role="heading" variant="bodyStrong" style={styles.title}>
           {title}
@@ -30,5 +35,6 @@ export function Header({ title, trailing }: HeaderProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.extraSmall },
   title: { flex: 1, textAlign: 'center' },
-  trailing: { minWidth: MIN_TOUCH_SIZE },
+  backButton: { marginEnd: SPACING.small },
+  trailing: { alignItems: 'flex-end', minWidth: MIN_TOUCH_SIZE + SPACING.small },
 });

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { translate } from '../../i18n/translate';
-import { useRefreshQueries } from '../state/queries';
 import { Button } from './button';
 import { StatusMessage } from './status-message';
+import { translate } from '../../i18n/translate';
+import { useRefreshQueries } from '../state/queries';
 
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'isError'>;

@@ -29,10 +29,10 @@ export function StatusMessage({ icon, title, message, children }: StatusMessageP
           <ActivityIndicator aria-label={title} size="large" color={colors.primary} />
         )}
       </View>
-      <Text role="heading" variant="title" style={styles.text}>
+      <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
-      <Text color="secondaryText" style={styles.text}>
+      <Text color="secondaryText" style={styles.message}>
         {message}
       </Text>
       {children}
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.medium,
     borderRadius: SYMBOL_SIZE / 2,
   },
-  text: { textAlign: 'center' },
+  title: { textAlign: 'center' },
+  message: { marginBottom: SPACING.small, textAlign: 'center' },
 });

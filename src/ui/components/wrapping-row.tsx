@@ -9,7 +9,7 @@ interface WrappingRowProps {
   children: ReactNode;
 }
 
-const MIN_LABELS_WIDTH = 124;
+const MIN_LABELS_WIDTH = 116;
 
 /** A column of labels between two elements. `trailing` wraps below the labels on narrow screens and with large text. */
 export function WrappingRow({ leading, trailing, children }: WrappingRowProps): ReactElement {

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useDialogRegistration } from './dialog-host';
@@ -22,6 +23,7 @@ interface DialogProps {
 /** Visible while mounted. `children` render in a portal, outside the contexts of the navigator and the screen. */
 export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactElement {
   const colors = useColors();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   useDialogRegistration();
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -31,7 +33,7 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={translate('common.closeDialog')}
-        style={styles.modal}
+        style={[styles.modal, { paddingBottom: SPACING.large + keyboardHeight }]}
         contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>

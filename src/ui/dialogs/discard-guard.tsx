@@ -1,8 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { translate } from '../../i18n/translate';
 import { ConfirmationDialog } from './confirmation-dialog';
+import { translate } from '../../i18n/translate';
 
 /** Asks before the screen is left with text. Submitting replaces the route and passes without a question. */
 export function DiscardGuard({ hasText }: { hasText: boolean }): ReactElement | null {
@@ -15,10 +15,10 @@ export function DiscardGuard({ hasText }: { hasText: boolean }): ReactElement | 
   if (blockedAction === null) return null;
   return (
     <ConfirmationDialog
-      title={translate('textEntry.discardTitle')}
-      message={translate('textEntry.discardMessage')}
+      title={translate('common.discardText.title')}
+      message={translate('common.discardText.message')}
       confirmLabel={translate('common.discard')}
-      cancelLabel={translate('textEntry.keepEditing')}
+      cancelLabel={translate('common.discardText.cancel')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onDismiss={() => setBlockedAction(null)}
     />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { DateTile } from './date-tile';
 import type { EventContent } from '../../domain/event-draft';
-import { convertToLocalTiming } from '../../domain/event-timing';
+import { getStartDate } from '../../domain/event-timing';
 import { formatEventCaption, formatEventTitle } from '../../i18n/format-event';
 import { formatRecurrence } from '../../i18n/format-recurrence';
 import { Text } from '../components/text';
@@ -19,9 +19,9 @@ interface EventSummaryProps {
 /** A date tile, the title and a caption. The caller adds the surface, padding and press handling. */
 export function EventSummary({ event, trailing, children }: EventSummaryProps): ReactElement {
   const formatContext = useFormatContext();
-  const { start } = convertToLocalTiming(event, formatContext.timeZone);
+  const startDate = getStartDate(event, formatContext.timeZone);
   return (
-    <WrappingRow leading={<DateTile date={start} />} trailing={trailing}>
+    <WrappingRow leading={<DateTile date={startDate} />} trailing={trailing}>
       <Text variant="bodyStrong">{formatEventTitle(event.title)}</Text>
       <Text variant="caption" color="secondaryText">
         {formatEventCaption(event, formatContext)}

@@ -19,7 +19,7 @@ export function ScanThumbnail({ scan }: { scan: Pick<Scan, 'source' | 'thumbnail
       {scan.thumbnailPath === null ? (
         <Icon name={SOURCE_ICONS[scan.source]} color="primary" />
       ) : (
-        <StoredImage path={scan.thumbnailPath} alt="" style={StyleSheet.absoluteFill} />
+        <StoredImage path={scan.thumbnailPath} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );
