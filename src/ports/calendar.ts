@@ -36,7 +36,10 @@ export interface CalendarEntry extends CalendarEntryContent {
 
 /** Every function except the permission functions rejects without permission. */
 export interface Calendar extends PermissionGate {
-  /** When `false`, an entry's rule can hold only `frequency`, `interval`, `until` and `count`. */
+  /**
+   * When `false`, an entry's rule can hold only `frequency`, `interval`, `until` and `count`. An all-day series
+   * then needs `until` or `count`, and `updateEvent` can reject a change of its length in days.
+   */
   supportsDayRules: boolean;
   listCalendars: () => Promise<DeviceCalendar[]>;
   /** Creates a calendar on the device, for a phone that has no writable one. Resolves to its id. */

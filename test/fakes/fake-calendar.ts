@@ -80,6 +80,9 @@ export function createFakeCalendar(
   function buildEntry(id: string, calendarId: string, content: CalendarEntryContent): CalendarEntry {
     const entry = copyEntry({ ...content, id, calendarId });
     if (state.platform === 'ios' || entry.recurrence === null) return entry;
+    if (entry.allDay && entry.recurrence.until === null && entry.recurrence.count === null) {
+      throw new Error('An all-day series needs until or count on Android');
+    }
     return { ...entry, recurrence: { ...entry.recurrence, weekdays: [], weekOrdinals: [], monthDays: [] } };
   }
 

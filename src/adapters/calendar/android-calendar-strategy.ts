@@ -3,10 +3,8 @@ import { addDays } from '../../domain/event-timing';
 
 /** Part of the stored format, so it is not translated. */
 const MARKER_LABEL = 'Photo Calendar ID: ';
-/** Not anchored: users can type after the marker, and account servers can wrap the notes in HTML. */
-const MARKER_PATTERN = new RegExp(`(?:\\r?\\n){0,2}${MARKER_LABEL}([\\w.-]+)`);
-/** Google Calendar's limit for one series. */
-const MAX_OCCURRENCE_COUNT = 730;
+/** Matches the last marker, because notes can be pasted from another entry. Users can also type after it. */
+const MARKER_PATTERN = new RegExp(`(?:\\r?\\n){0,2}${MARKER_LABEL}([\\w.-]+)(?![\\s\\S]*${MARKER_LABEL})`);
 const MILLISECONDS_PER_DAY = 86_400_000;
 const LISTING_PADDING = 7 * MILLISECONDS_PER_DAY;
 /** Lengths of the ranges in which an occurrence of a series is searched. Users can delete the first ones. */
@@ -46,8 +44,6 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
 
   return {
     supportsDayRules: false,
-    // The provider cannot parse the DURATION that the library writes for an unbounded all-day series.
-    unboundedAllDayCount: MAX_OCCURRENCE_COUNT,
     getAllDayTimeZone: () => 'UTC',
     readTimeZone: ({ timeZone }) => timeZone,
     readMarkedNotes: ({ notes }) => ({

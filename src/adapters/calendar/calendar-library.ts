@@ -46,8 +46,6 @@ export interface CalendarStrategy {
   readMarkedNotes: (event: NativeEvent) => MarkedNotes;
   buildMarkedNotes: (markedNotes: MarkedNotes) => EventDetails;
   buildAllDayBounds: (firstDate: LocalDate, lastDate: LocalDate) => BoundedEventDetails;
-  /** When set, the occurrence count that represents an all-day series without an end. */
-  unboundedAllDayCount: number | null;
   findDefaultCalendarId: (calendars: ExpoCalendar.Calendar[]) => Promise<string | undefined>;
   createLocalCalendar: (title: string, color: string) => Promise<string>;
   /** Returns at least the occurrences that overlap the range. */

@@ -3,7 +3,6 @@ import type { Alarm } from 'expo-calendar/legacy';
 import type { BoundedEventDetails, CalendarLibrary, CalendarStrategy, NativeEvent } from './calendar-library';
 import { convertFromNativeRule, convertToNativeRule } from './recurrence-conversion';
 import { convertToLocalDateTime, getDatePart } from '../../domain/event-timing';
-import type { Recurrence } from '../../domain/recurrence';
 import type { EventTiming, LocalDate } from '../../domain/time';
 import type { CalendarEntry, CalendarEntryContent } from '../../ports/calendar';
 import type { Clock } from '../../ports/system';
@@ -36,13 +35,6 @@ function readTiming({ allDay, startDate, endDate }: NativeEvent, timeZone: strin
   };
 }
 
-function readRecurrence(event: NativeEvent, timeZone: string, strategy: CalendarStrategy): Recurrence | null {
-  if (!event.recurrenceRule) return null;
-  const recurrence = convertFromNativeRule(event.recurrenceRule, timeZone);
-  const isUnbounded = event.allDay && recurrence.count === strategy.unboundedAllDayCount;
-  return isUnbounded ? { ...recurrence, count: null } : recurrence;
-}
-
 export function convertToEntry(event: NativeEvent, { library, strategy, clock }: ConversionContext): CalendarEntry {
   const timeZone = event.allDay ? null : strategy.readTimeZone(event);
   const effectiveTimeZone = event.allDay ? strategy.getAllDayTimeZone() : (timeZone ?? clock.getTimeZone());
@@ -54,7 +46,7 @@ export function convertToEntry(event: NativeEvent, { library, strategy, clock }:
     ...strategy.readMarkedNotes(event),
     ...readTiming(event, effectiveTimeZone),
     timeZone,
-    recurrence: readRecurrence(event, effectiveTimeZone, strategy),
+    recurrence: event.recurrenceRule ? convertFromNativeRule(event.recurrenceRule, effectiveTimeZone) : null,
     alarmMinutes: (event.alarms ?? [])
       .filter((alarm) => isRelativeAlert(alarm, library))
       // Subtraction, unlike negation, never yields -0.
@@ -73,7 +65,7 @@ export function convertToEventDetails(
 ): BoundedEventDetails {
   const { title, location, allDay, start, end, recurrence } = content;
   const timeZone = allDay ? strategy.getAllDayTimeZone() : (content.timeZone ?? clock.getTimeZone());
-  const details: BoundedEventDetails = {
+  return {
     title,
     location,
     allDay,
@@ -87,8 +79,6 @@ export function convertToEventDetails(
       ...content.alarmMinutes.map((minutes) => ({ relativeOffset: -minutes, method: library.AlarmMethod.ALERT })),
       ...(storedEvent?.alarms ?? []).filter((alarm) => !isRelativeAlert(alarm, library)),
     ],
+    recurrenceRule: recurrence && convertToNativeRule(recurrence, timeZone),
   };
-  if (recurrence === null) return details;
-  const count = recurrence.count ?? (allDay && recurrence.until === null ? strategy.unboundedAllDayCount : null);
-  return { ...details, recurrenceRule: convertToNativeRule({ ...recurrence, count }, timeZone) };
 }

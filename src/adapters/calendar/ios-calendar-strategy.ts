@@ -8,7 +8,6 @@ const MILLISECONDS_PER_SECOND = 1000;
 export function createIosCalendarStrategy(library: CalendarLibrary, clock: Clock): CalendarStrategy {
   return {
     supportsDayRules: true,
-    unboundedAllDayCount: null,
     getAllDayTimeZone: clock.getTimeZone,
     // The library reports a localized abbreviation.
     readTimeZone: () => null,
