@@ -1,14 +1,15 @@
 import { normalizeCharacters } from './normalize-characters';
 import { getNumericSenses } from './numeric-senses';
 import { hasCategory, type Sense, type Token } from './token';
-import { getLexicon, type Lexicon } from '../locales/en/lexicon/lexicon';
+import { findFirstWordLength } from '../locales/en/lexicon/joined-words';
+import { getLexicon } from '../locales/en/lexicon/lexicon';
 import { repairOcrErrors } from '../locales/en/lexicon/ocr-repairs';
 import { ORDINAL_FORM, WORD_FORMS } from '../locales/en/lexicon/token-forms';
 
 const NUMBER_FORMS = [
   /\d{4}[-/.]\d\d?[-/.]\d\d?(?![\d:])/,
   /\d{3}[-.]\d{3}[-.]\d{4}/,
-  /\d\d?(?:\/\d\d?\/|\.\d\d?\.|-\d\d?-)(?:\d{4}|\d\d(?![\d:]| ?[ap]m))/,
+  /\d\d?(?: ?\/ ?\d\d? ?\/ ?|\.\d\d?\.|-\d\d?-)(?:\d{4}|\d\d(?![\d:]| ?[ap]m))/,
   /\d\d?:\d\d(?::00)?/,
   /\d\d?\/\d\d?(?!\d|:\d|st|nd|rd|th)/,
   /\d{1,3}\.\d\d?(?!\d|:\d)/,
@@ -54,24 +55,25 @@ function getUnlistedSenses(text: string, kind: Token['kind'], hasLinkHint: boole
   return kind === 'word' ? NAME_SENSES : NO_SENSES;
 }
 
-function createToken(line: string, text: string, start: number, lexicon: Lexicon, hasLinkHint: boolean): Token {
+function addToken(tokens: Token[], line: string, text: string, start: number, hasLinkHint: boolean): void {
   const kind = getTokenKind(text);
-  const entry = lexicon.get(text);
-  return {
-    kind,
-    text: entry?.text ?? text,
-    start,
-    end: start + text.length,
-    isCapitalized: kind === 'word' && line.charCodeAt(start) !== text.charCodeAt(0),
-    senses: entry?.senses ?? getUnlistedSenses(text, kind, hasLinkHint),
-  };
+  const entry = getLexicon().get(text);
+  const senses = entry?.senses ?? getUnlistedSenses(text, kind, hasLinkHint);
+  const length = senses === NAME_SENSES ? findFirstWordLength(text, line, start) : text.length;
+  if (length < text.length) {
+    addToken(tokens, line, text.slice(0, length), start, false);
+    addToken(tokens, line, text.slice(length), start + length, false);
+    return;
+  }
+  const isCapitalized = kind === 'word' && line.charCodeAt(start) !== text.charCodeAt(0);
+  tokens.push({ kind, text: entry?.text ?? text, start, end: start + length, isCapitalized, senses });
 }
 
 /** Splits `line` into words, numbers and symbols. Letters and digits separate ("7PM"); "7:30" and "3/4" do not. */
 export function tokenizeLine(line: string): Token[] {
   const normalizedLine = repairOcrErrors(normalizeCharacters(line));
   const hasLinkHint = LINK_HINT.test(normalizedLine);
-  const lexicon = getLexicon();
+
   const tokens: Token[] = [];
   let previous: Token | undefined;
   let offset = 0;
@@ -82,8 +84,8 @@ export function tokenizeLine(line: string): Token[] {
       previous.end = offset;
       previous = undefined;
     } else {
-      previous = createToken(line, text, start, lexicon, hasLinkHint);
-      tokens.push(previous);
+      addToken(tokens, line, text, start, hasLinkHint);
+      previous = tokens[tokens.length - 1];
     }
   }
   return tokens;

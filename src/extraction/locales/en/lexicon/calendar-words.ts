@@ -39,9 +39,19 @@ const RELATIVE_DAYS: [words: string, dayOffset: number][] = [
   ['tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tomorro', 1],
 ];
 const IRREGULAR_MISSPELLINGS: Record<string, string> = { wednesday: 'wensday wendsday', saturday: 'saterday' };
+const MISREADINGS: [letters: string, misreading: string][] = [
+  ['v', 'u'],
+  ['u', 'v'],
+  ['y', 'v'],
+  ['m', 'rn'],
+  ['i', 'l'],
+  ['e', 'c'],
+  ['b', 'h'],
+  ['g', 'q'],
+];
 const MIN_MISSPELLED_WORD_LENGTH = 6;
 
-/** Returns `word` and its variants with one inner letter dropped, doubled or swapped with the next. */
+/** Returns `word` and its variants with one inner letter dropped, doubled or swapped with the next, or misread by OCR. */
 function listSpellings(word: string): string {
   const spellings = new Set([word, IRREGULAR_MISSPELLINGS[word] ?? word]);
   for (let index = 1; word.length >= MIN_MISSPELLED_WORD_LENGTH && index < word.length - 1; index++) {
@@ -51,6 +61,8 @@ function listSpellings(word: string): string {
     spellings.add(prefix + letter + word.slice(index));
     spellings.add(prefix + word.charAt(index + 1) + letter + word.slice(index + 2));
   }
+  for (const [letters, misreading] of word.length >= MIN_MISSPELLED_WORD_LENGTH ? MISREADINGS : [])
+    spellings.add(word.replace(letters, misreading));
   return Array.from(spellings).join(' ');
 }
 

@@ -30,6 +30,13 @@ const isStreetAddress: MatchPredicate = (tokens, startIndex, endIndex) => {
     getTokenText(tokens, startIndex - 2) !== 'of'
   )
     return false;
+  // In "12 Elm Rd St Albans" the second suffix starts the town.
+  if (
+    endIndex - startIndex > 3 &&
+    hasCategory(tokens[endIndex - 2], 'streetSuffix') &&
+    !AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, endIndex - 2))
+  )
+    return false;
   if (!AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, endIndex - 1))) return true;
   return (
     tokens[endIndex - 2]?.kind === 'number' ||
@@ -73,6 +80,13 @@ export const createAddressRules = (): Rule[] => [
     isApplicable: (tokens, startIndex) =>
       getTokenText(tokens, startIndex).length > 2 && !hasCategory(tokens[startIndex], 'year'),
     examples: ['1560 Broadway', '410 W Main'],
+  }),
+  defineRule({
+    id: 'grid-address',
+    category: 'address',
+    pattern: '<digits> n|s|e|w|north|south|east|west <digits> n|s|e|w|north|south|east|west',
+    createValue: () => STREET,
+    examples: ['250 S. 400 E.'],
   }),
   defineRule({
     id: 'highway-address',

@@ -18,9 +18,20 @@ const isMonthNoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
   return !hasCategory(tokens[endIndex], 'name') || hasCategory(tokens[endIndex - 2], 'ordinal');
 };
 
+/** Rejects a month whose day precedes it, so that a time can follow: "3rd of May 9 till 4". */
+const isMonthWithoutDay: MatchPredicate = (tokens, startIndex) => {
+  if (getTokenText(tokens, startIndex - 1) === 'of') return !hasCategory(tokens[startIndex - 2], 'day');
+  if (!hasCategory(tokens[startIndex - 1], 'day') || hasCategory(tokens[startIndex + 1], 'ordinal')) return true;
+  return (
+    !hasCategory(tokens[startIndex - 2], 'weekday') &&
+    (!hasCategory(tokens[startIndex - 1], 'ordinal') || hasCategory(tokens[startIndex - 2], 'month'))
+  );
+};
+
 /** Rejects "the 3rd floor" and "the second interview". */
 const isOrdinalPronoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
   if (ORDINAL_NOUNS.has(getTokenText(tokens, endIndex))) return false;
+  if (hasCategory(tokens[endIndex - 1], 'weekOrdinals') && hasCategory(tokens[endIndex], 'weekday')) return false;
   return (
     tokens[endIndex - 1]?.kind === 'number' ||
     !hasCategory(tokens[endIndex - 1], 'weekOrdinals') ||
@@ -35,13 +46,14 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: '<month> (the|-|/|.|,)? <day>',
     createValue: (month, day) => createCalendarDate(month, day),
+    isApplicable: isMonthWithoutDay,
     examples: ['March 13', 'Sept. 3rd', 'March13th', 'june the twenty first', 'Nov/4', '0ct 1Oth'],
-    counterexamples: ['March 32', 'we may go'],
+    counterexamples: ['March 32', 'we may go', '3rd of May 9 till 4', 'Sunday 8 June, 12 - 6'],
   }),
   defineRule({
     id: 'day-month',
     category: 'date',
-    pattern: 'the? <day> (of|day of|-|/|.|,|th|st|nd|rd|")? <month>',
+    pattern: 'the? <day> (of|day of|-|/|.|,|th|st|nd|rd|"|t|h|tb|°)? <month>',
     createValue: (day, month) => createCalendarDate(month, day),
     isApplicable: (tokens, startIndex, endIndex) =>
       isMonthNoun(tokens, startIndex, endIndex) &&
@@ -52,7 +64,7 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'month-day-detached-suffix',
     category: 'date',
-    pattern: '<month> <day> th|nd|"|t|h',
+    pattern: '<month> <day> th|nd|"|t|h|tb|°',
     createValue: (month, day) => createCalendarDate(month, day),
     examples: ['April 5 th', 'April 5"'],
   }),
@@ -85,9 +97,21 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'spaced-numeric-date',
     category: 'date',
-    pattern: '<digits> /|.|-|• <digits> /|.|-|• <year>',
+    pattern: '<digits> /|.|-|•? <digits> /|.|-|•? <year>',
     createValue: createNumericDate,
-    examples: ['3 / 14 / 2027', '14 | 03 | 2027'],
+    examples: ['3 / 14 / 2027', '14 | 03 | 2027', '03 14 2027'],
+  }),
+  defineRule({
+    id: 'day-part-of-date',
+    category: 'dayPart',
+    pattern: 'the <dayPartName> of',
+    createValue: keepValue,
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      hasCategory(tokens[endIndex], 'month') ||
+      hasCategory(tokens[endIndex], 'weekday') ||
+      hasCategory(tokens[endIndex + 1], 'ordinal'),
+    examples: ['{the morning of} May 3'],
+    counterexamples: ['the night of stars'],
   }),
   defineRule({
     id: 'dotted-date',

@@ -1,7 +1,7 @@
 import { APPROXIMATELY, isNotBeforeName, returnTrue } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText } from '../../../grammar/token';
+import { getTokenText, type Token } from '../../../grammar/token';
 import {
   createDayOffset,
   type DateExpression,
@@ -14,6 +14,13 @@ import { defineWords } from '../../../grammar/word-set';
 
 const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
 const WEEKDAY_CUES = defineWords('on by for until through from due');
+
+function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
+  return (
+    (getTokenText(tokens, index) === 'sunday' && getTokenText(tokens, index + 1) === 'school') ||
+    getTokenText(tokens, index - 1) === 'ruby'
+  );
+}
 
 const isNotReminder: MatchPredicate = (tokens, startIndex) =>
   getTokenText(tokens, startIndex - 1) !== 'me' && getTokenText(tokens, startIndex - 2) !== 'me';
@@ -41,11 +48,12 @@ const createWeekdayDateRules = (): Rule[] => [
     pattern: '<weekday>',
     createValue: (weekday) => createWeekdayDate(weekday),
     isLatent: (_date, tokens, startIndex) =>
-      tokens.length > 1 &&
-      AMBIGUOUS_WEEKDAYS.has(getTokenText(tokens, startIndex)) &&
-      !WEEKDAY_CUES.has(getTokenText(tokens, startIndex - 1)),
+      isWeekdayInName(tokens, startIndex) ||
+      (tokens.length > 1 &&
+        AMBIGUOUS_WEEKDAYS.has(getTokenText(tokens, startIndex)) &&
+        !WEEKDAY_CUES.has(getTokenText(tokens, startIndex - 1))),
     examples: ['Friday', 'Thurs.', 'Wendesday', 'on {Sat}'],
-    counterexamples: ['we sat down', 'fun in the sun'],
+    counterexamples: ['we sat down', 'fun in the sun', 'after Sunday School'],
   }),
   defineRule({
     id: 'this-weekday',
@@ -267,7 +275,8 @@ const createPeriodRules = (): Rule[] => [
   defineRule({
     id: 'in-month',
     category: 'period',
-    pattern: '(in|during|throughout|this|next|the month of) <month> <year>?',
+    pattern:
+      '(in|during|throughout|this|next|the month of|early|mid|mid -|late|in early|in mid|in mid -|in late|the beginning of|the middle of|the start of) <month> <year>?',
     createValue: createMonthPeriod,
     isApplicable: isNotBeforeName,
     examples: ['in April', 'during June 2028'],

@@ -1,6 +1,6 @@
 import { APPROXIMATELY, keepValue, RANGE_SEPARATOR, returnTrue } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory } from '../../../grammar/token';
+import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 import { type ClockTime, createClockTime, type DayPart, type TimeRange } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
@@ -25,6 +25,10 @@ const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
     return false;
   return isNotCount(tokens, startIndex, endIndex);
 };
+
+function isDottedTime(token: Token | undefined): boolean {
+  return token !== undefined && /\.(?:00|15|30|45)$/.test(token.text);
+}
 
 function createRange(start: ClockTime, end: ClockTime): TimeRange {
   return { start, end };
@@ -106,7 +110,7 @@ const createPointRules = (): Rule[] => [
   defineRule({
     id: 'end-time',
     category: 'endTime',
-    pattern: `(until|up until|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|by)? ${APPROXIMATELY}? <clock>`,
+    pattern: `(until|up until|to :|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|by)? ${APPROXIMATELY}? <clock>`,
     createValue: keepValue,
     isApplicable: isPlausibleTime,
     examples: ['until 5', 'Ends: 17:45'],
@@ -175,8 +179,11 @@ const createRangeRules = (): Rule[] => [
     category: 'timeRange',
     pattern: '<clockRange>',
     createValue: keepValue,
-    isLatent: ({ start, end }) => start.isBare && (end?.isBare ?? true),
-    examples: ['7-9pm', '9a-5p', '2 - 4'],
+    isLatent: ({ start, end }, tokens, startIndex, endIndex) =>
+      start.isBare &&
+      (end?.isBare ?? true) &&
+      !(isDottedTime(tokens[startIndex]) && isDottedTime(tokens[endIndex - 1])),
+    examples: ['7-9pm', '9a-5p', '2 - 4', '2.00 to 3.30'],
     counterexamples: ['won 2-1'],
   }),
   defineRule({

@@ -1,0 +1,50 @@
+const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?|september|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+
+const LEADING_WORD = new RegExp(
+  `^(?:${WEEKDAY}(?:s(?!ep|at|un))?|(?:mon|tues?|wed|thu|thurs|fri|sat|sun|of|on)(?=${MONTH}$))`,
+);
+const LEADING_WORD_AFTER_DIGIT = new RegExp(
+  `^(?:[ap]m|noon|${MONTH}(?=at$|from$|to$)|(?:to|till?|until)(?=late$|noon$|midnight$))`,
+);
+const TRAILING_WORD = new RegExp(`${WEEKDAY}s?(?:${MONTH}|at|from|the)?$`);
+const TRAILING_WORD_AFTER_DIGIT = /(?:street|st|avenue|ave|road|rd|blvd|lane|drive)$/;
+const TRAILING_WORD_BEFORE_DIGIT =
+  /(?:january|february|march|april|june|july|august|september|october|november|december|from|until)$/;
+const MAX_JOINED_LENGTH = 60;
+const CASE_CHANGE = /[a-z][A-Z]/;
+
+function findSplitIndex(word: string, sourceText: string, followsDigit: boolean, precedesDigit: boolean): number {
+  const leadingWord = LEADING_WORD.exec(word) ?? (followsDigit ? LEADING_WORD_AFTER_DIGIT.exec(word) : null);
+  if (leadingWord) return leadingWord[0].length;
+  const indexes = [
+    word.search(TRAILING_WORD),
+    followsDigit ? sourceText.search(CASE_CHANGE) + 1 : -1,
+    followsDigit ? word.search(TRAILING_WORD_AFTER_DIGIT) : -1,
+    precedesDigit ? word.search(TRAILING_WORD_BEFORE_DIGIT) : -1,
+  ];
+  return indexes.find((index) => index > 0) ?? word.length;
+}
+
+function isDigitAt(line: string, offset: number): boolean {
+  const code = offset >= 0 && offset < line.length ? line.charCodeAt(offset) : 0;
+  return code >= 0x30 && code <= 0x39;
+}
+
+/**
+ * OCR drops spaces: "SATURDAYMARCH13", "6PMTO9PM", "12MainSt". Returns the length of the first word in the unlisted
+ * `word`, which starts at offset `start` of the unmodified `line`.
+ */
+export function findFirstWordLength(word: string, line: string, start: number): number {
+  const end = start + word.length;
+  const followsDigit = isDigitAt(line, start - 1);
+  const precedesDigit = isDigitAt(line, end) || isDigitAt(line, end + 1);
+  if (
+    word.length < 4 ||
+    word.length > MAX_JOINED_LENGTH ||
+    !(followsDigit || precedesDigit || (word.length > 7 && word.includes('day')))
+  )
+    return word.length;
+  return findSplitIndex(word, line.slice(start, end), followsDigit, precedesDigit);
+}
