@@ -9,7 +9,7 @@ export const CUES = {
   organization: 1 << 5,
   /** An honorific or a job title. */
   person: 1 << 6,
-  /** The title follows, and the organizer may precede: "presents". */
+  /** The title follows: "join us for". */
   invitation: 1 << 7,
   /** A sponsor, host or performer follows. */
   credit: 1 << 8,
@@ -30,6 +30,12 @@ export const CUES = {
   appointment: 1 << 18,
   wedding: 1 << 19,
   receipt: 1 << 20,
+  /** A posting that announces no event: "for rent". */
+  notice: 1 << 21,
+  /** The organizer precedes: "presents". */
+  presenting: 1 << 22,
+  /** Its time follows the event's start: "after party". */
+  laterActivity: 1 << 23,
 };
 
 export type CueKind = keyof typeof CUES;

@@ -1,8 +1,8 @@
-import { describeLocation } from './describe-location';
+import { describeLocation } from './location/describe-location';
 import { describeNotes } from './describe-notes';
-import { describeTitle } from './describe-title';
+import { describeTitle } from './title/describe-title';
 import { createFlyer, type Flyer, type FlyerLine } from './flyer';
-import { rankTitles } from './rank-titles';
+import { rankTitles } from './title/rank-titles';
 import type { EventValues } from '../assemble-event';
 import type { Page, PageLine } from '../layout/page';
 
@@ -12,8 +12,8 @@ export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' 
 export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
   const titles = rankTitles(flyer);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
-  const { locationName, address, phrases } = describeLocation(flyer, timingLines, titleLines);
-  const usedLines = new Set(titleLines.concat(timingLines, phrases.map(({ line }) => line)));
+  const { locationName, address, lines } = describeLocation(flyer, timingLines, titleLines);
+  const usedLines = new Set(titleLines.concat(timingLines, lines));
   return { title: describeTitle(titles, flyer), locationName, address, notes: describeNotes(flyer, usedLines) };
 }
 

@@ -1,7 +1,6 @@
 import { CUES, hasCue } from './cue-kinds';
 import { isClockSpan } from './field-spans';
-import { isSameBlock } from './find-address';
-import type { Flyer, FlyerLine } from './flyer';
+import { type Flyer, type FlyerLine, isSameBlock } from './flyer';
 import { getLastText } from './phrase';
 import type { SourceSpan } from '../../domain/source-document';
 import type { TextValue } from '../assemble-event';

@@ -1,5 +1,6 @@
 import type { CueMask } from './cue-kinds';
 import { listFieldSpans } from './field-spans';
+import { joinSpacedWords } from './join-spaced-words';
 import { matchCues } from './match-cues';
 import type { Span } from '../grammar/span';
 import { getHorizontalGap, getVerticalGap } from '../layout/geometry';
@@ -25,8 +26,11 @@ export interface Flyer {
   cues: CueMask;
 }
 
-/** Multiple of the text height of the larger line. */
+/** Multiples of the text height of the larger line. */
 const MAX_NEIGHBOR_GAP = 1.6;
+const MAX_BLOCK_GAP = 0.9;
+/** Doublings of the text height. */
+const MAX_BLOCK_SIZE_DIFFERENCE = 0.7;
 
 export function createFlyerLine(line: PageLine): FlyerLine {
   const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens, spans } = line;
@@ -52,7 +56,7 @@ export function createFlyerLine(line: PageLine): FlyerLine {
 
 /** `pageLines` is `page.lines` or a subsequence of it. */
 export function createFlyer(page: Page, pageLines: readonly PageLine[]): Flyer {
-  const lines = pageLines.map(createFlyerLine);
+  const lines = joinSpacedWords(page, pageLines).map(createFlyerLine);
   let cues = 0;
   lines.forEach((line, index) => {
     const above = findLineAbove(lines, index);
@@ -79,6 +83,11 @@ export function getLineGap(upper: LineBox, lower: LineBox): number {
 /** Returns the number of doublings between the text heights of two lines. */
 export function getSizeDifference(first: LineBox, second: LineBox): number {
   return Math.abs(Math.log2(first.textHeight / second.textHeight));
+}
+
+/** Returns whether two stacked lines are close enough in position and size to be one address, name or sentence. */
+export function isSameBlock(upper: LineBox, lower: LineBox): boolean {
+  return getLineGap(upper, lower) <= MAX_BLOCK_GAP && getSizeDifference(upper, lower) <= MAX_BLOCK_SIZE_DIFFERENCE;
 }
 
 /** Returns the gap between two lines as a fraction of the page's longer side. */

@@ -1,7 +1,7 @@
 import type { CueMask } from './cue-kinds';
 import type { FlyerLine } from './flyer';
 import type { SourceSpan } from '../../domain/source-document';
-import type { Token } from '../grammar/token';
+import { hasCategory, type Token } from '../grammar/token';
 
 /** A range of the tokens of one line that starts and ends with a word or a number. */
 export interface Phrase {
@@ -12,6 +12,7 @@ export interface Phrase {
   /** Cues of the last word, which is the head noun of a name. */
   lastWordCues: CueMask;
   wordCount: number;
+  functionWordCount: number;
   /** Uncapitalized words other than function words. */
   lowercaseCount: number;
 }
@@ -20,7 +21,7 @@ const CLOSING_MARKS = /^[!?)\]"”]+/;
 
 /** Returns tokens `[startIndex, endIndex)` of `line` without outer punctuation, or `null` when nothing remains. */
 export function createPhrase(line: FlyerLine, startIndex: number, endIndex: number): Phrase | null {
-  const phrase = { line, startIndex: -1, endIndex, cues: 0, lastWordCues: 0, wordCount: 0, lowercaseCount: 0 };
+  const phrase = { line, startIndex: -1, endIndex, cues: 0, lastWordCues: 0, wordCount: 0, functionWordCount: 0, lowercaseCount: 0 };
   for (let index = startIndex; index < endIndex; index++) {
     const token = line.tokens[index];
     if (token === undefined || (token.kind === 'symbol' && token.text !== "'s")) continue;
@@ -30,7 +31,8 @@ export function createPhrase(line: FlyerLine, startIndex: number, endIndex: numb
     phrase.lastWordCues = line.tokenCues[index] ?? 0;
     phrase.cues |= phrase.lastWordCues;
     phrase.wordCount++;
-    if (!token.isCapitalized && token.senses.length > 0) phrase.lowercaseCount++;
+    if (token.senses.length === 0 || token.text === 'a') phrase.functionWordCount++;
+    else if (!token.isCapitalized) phrase.lowercaseCount++;
   }
   return phrase.startIndex < 0 ? null : phrase;
 }
@@ -53,6 +55,14 @@ export function splitPhrases(line: FlyerLine, isSeparator?: (line: FlyerLine, in
     startIndex = index + 1;
   }
   return phrases;
+}
+
+/** A month or weekday outside the field spans is usually the remainder of a date that OCR has damaged. */
+export function hasCalendarWord({ line: { tokens, spans }, startIndex, endIndex }: Phrase): boolean {
+  return spans.some((span) => {
+    const token = span.startIndex >= startIndex && span.startIndex < endIndex ? tokens[span.startIndex] : undefined;
+    return hasCategory(token, 'month') || hasCategory(token, 'weekday');
+  });
 }
 
 export function isFunctionWord(token: Token | undefined): boolean {

@@ -1,5 +1,5 @@
 import { getBoundingBox } from './geometry';
-import { type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
+import { getTextBox, type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
 import type { SourceSpan } from '../../domain/source-document';
 
 /** Horizontal overlap, as a multiple of the text height, from which two boxes can contain the same character. */
@@ -11,6 +11,12 @@ const MIN_SHARED_CHARACTER_OVERLAP = 0.1;
  */
 export function joinLines(page: Page, lines: readonly TextFragment[]): PageLine {
   return parseFragment(joinFragments(page.sourceMap, lines));
+}
+
+/** Parses the characters `[start, end)` of `line` as a line of their own, whose spans map back like a joined line's. */
+export function sliceLine({ sourceMap }: Page, line: TextFragment, start: number, end: number): PageLine {
+  const lineIndex = registerSources(sourceMap, [{ lineIndex: line.lineIndex, start, end }]);
+  return parseFragment({ ...getTextBox(line, start, end), lineIndex, text: line.text.slice(start, end) });
 }
 
 /** Registers the joined text in `sourceMap`. A character that two overlapping boxes both contain is kept once. */
@@ -26,8 +32,7 @@ export function joinFragments(sourceMap: SourceMap, fragments: readonly TextFrag
     sources.push({ lineIndex, start, end: Math.max(start, end) });
     return text.slice(start, end);
   });
-  const lineIndex = -1 - sourceMap.size;
-  sourceMap.set(lineIndex, sources);
+  const lineIndex = registerSources(sourceMap, sources);
   const { left, top, right, bottom } = getBoundingBox(fragments);
   const textHeight = fragments.reduce((sum, fragment) => sum + fragment.textHeight, 0) / fragments.length;
   return { left, top, right, bottom, textHeight, isRotated: false, lineIndex, text: texts.join(' ') };
@@ -44,6 +49,13 @@ export function mapToSourceSpans(sourceMap: SourceMap, span: SourceSpan): Source
     offset += source.end - source.start + 1;
     return start < end ? mapToSourceSpans(sourceMap, { lineIndex: source.lineIndex, start, end }) : [];
   });
+}
+
+/** Returns the `lineIndex` of a derived line that consists of `sources`. */
+function registerSources(sourceMap: SourceMap, sources: SourceSpan[]): number {
+  const lineIndex = -1 - sourceMap.size;
+  sourceMap.set(lineIndex, sources);
+  return lineIndex;
 }
 
 function hasLoneEnd({ text }: TextFragment): boolean {

@@ -17,8 +17,11 @@ export const DEADLINE_PREPOSITIONS = defineWords('by until before after');
 export const VENUE_PREPOSITIONS = defineWords('at @');
 export const WEAK_VENUE_PREPOSITIONS = defineWords('in inside outside on via');
 
+/** Words other than function words that end the name of a venue. */
+export const NAME_TERMINATORS = defineWords('inside outside via near opposite behind following followed');
+
 /** Function words inside the name of a venue: "Museum of the Sea". */
-export const NAME_CONNECTIVES = defineWords('of the and our');
+export const NAME_CONNECTIVES = defineWords('of the and & our');
 
 /** Function words that belong to the name only after a venue noun: "Center for the Arts". */
 export const VENUE_NOUN_CONNECTIVES = defineWords('for at');

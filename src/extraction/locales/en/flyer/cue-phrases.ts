@@ -2,6 +2,10 @@ import { EVENT_NOUNS, EVENT_PHRASES } from './event-nouns';
 import { ONLINE_VENUES, ORGANIZATION_NOUNS, VENUE_NOUNS, VENUE_PHRASES, WEAK_VENUE_NOUNS } from './venue-nouns';
 import type { CueKind } from '../../../flyer/cue-kinds';
 
+const PRESENTING_PHRASES = `presents, present, proudly presents, proudly present, announces, organizes, organises,
+  invite you to, invites you to, cordially invite you to, cordially invites you to, invite you for, invites you for,
+  welcomes you to, is hosting, is organizing, is organising, will host, brings you`;
+
 /** `words` is separated by whitespace and `phrases` by commas. The longest match at a token wins. */
 export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string }> = {
   eventNoun: { words: EVENT_NOUNS, phrases: EVENT_PHRASES },
@@ -15,12 +19,12 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       researcher candidate fellow chair dean coordinator convenor principal conductor soloist`,
   },
   invitation: {
-    words: 'presents present presenting announces announcing introducing organizes organises',
-    phrases: `proudly presents, proudly present, invite you to, invites you to, invite you for, invites you for,
-      invited to, invited for, invite you to attend, invited to attend, join us for, join us at, join us in,
-      join us to celebrate, invite you to celebrate, invited to celebrate, welcome to, welcomes you to, come to,
-      come out to, is hosting, will host, get ready for, it's time for, save the date for, brings you`,
+    words: 'presenting announcing introducing',
+    phrases: `${PRESENTING_PHRASES}, invited to, invited for, invite you to attend, invited to attend, join us for, join us at, join us in,
+      join us to celebrate, invite you to celebrate, invited to celebrate, welcome to, come to,
+      come out to, get ready for, it's time for, save the date for, participate in, celebrate the, come celebrate`,
   },
+  presenting: { phrases: PRESENTING_PHRASES },
   credit: {
     words: `featuring feat ft starring sponsor sponsors sponsored sponsoring speaker speakers benefiting benefitting
       proceeds panelists moderator performers supporters`,
@@ -32,7 +36,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   promotion: {
     words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
       information details contact call email visit website questions apply invited invitation swipe click follow donate
-      donation donations limited refreshments provided required available deadline reminder attention`,
+      donation donations limited refreshments provided required available deadline reminder attention needed wanted`,
     phrases: `save the date, save the, sign up, join us, join now, join today, book now, shop now, buy now, open now,
       now open, coming soon, stay tuned, don't miss, mark your calendar, mark your calendars, all welcome,
       all are welcome, everyone welcome, everyone is welcome, open to, open for, all ages, free food, free pizza,
@@ -40,13 +44,13 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   },
   sentenceWord: {
     words: `you your we our us is are will be please if can have has come bring learn enjoy get discover join
-      'll 're 've this that their it`,
+      'll 're 've this that their let`,
   },
   titleLabel: { phrases: 'what:, event:, topic:, title:, subject:, event name:' },
   timingLabel: { words: 'when date dates time', phrases: 'start time' },
   venueLabel: {
     words: 'where venue location',
-    phrases: 'place:, address:, held at, held in, located at, located in, meet at, takes place at, take place at',
+    phrases: 'place:, room:, address:, held at, held in, located at, located in, meet at, takes place at, take place at',
   },
   deadline: {
     words: `deadline deadlines rsvp due register registration registrations apply applications submit submission
@@ -59,9 +63,11 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
     words: `doors door gates registration register viewing preview arrive arrival arrivals seating setup`,
     phrases: 'check in, check-in, sign in, sign-in, sign up, bar opens, set up, warm up, packet pickup, line up',
   },
+  laterActivity: { words: 'afterparty curfew', phrases: 'followed by, after party, last entry, last orders' },
   openingHours: {
     phrases: `office hours, opening hours, business hours, store hours, opening times, hours of operation, box office,
-      we are open, we're open, open daily, open 7 days`,
+      gallery hours, we are open, we're open, open daily, open 7 days, open mon, open monday, open tue, open tuesday,
+      hours: mon, hours: monday, no parking`,
   },
   detail: {
     words: `rsvp register registration tickets admission entry bring dress attire wear ages parking refreshments byob
@@ -75,5 +81,9 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       appointment card, appointment date, appointment confirmation, appointment details, your next visit`,
   },
   wedding: { words: 'wedding marriage married weds', phrases: 'tie the knot, together with their families' },
-  receipt: { words: 'subtotal cashier', phrases: 'sub total, change due, sales tax, total due, amount tendered' },
+  receipt: { words: 'total subtotal cashier', phrases: 'change due, sales tax, amount tendered' },
+  notice: {
+    phrases: `last seen, lost cat, lost dog, missing since, now hiring, we're hiring, we are hiring, help wanted,
+      for rent, for lease, best before, nutrition facts`,
+  },
 };

@@ -1,11 +1,11 @@
-import { CUES, hasCue } from './cue-kinds';
-import { isClockSpan } from './field-spans';
-import { type FlyerLine, getRelativeDistance, getRelativeSize } from './flyer';
+import { CUES, hasCue } from '../cue-kinds';
+import { isClockSpan } from '../field-spans';
+import { type FlyerLine, getRelativeDistance, getRelativeSize } from '../flyer';
 import { isInProse, listMentions, type Mention, type ScoredMention } from './mention';
-import { rankCandidates, sumWeights } from './scoring';
-import type { Span } from '../grammar/span';
-import type { ClockTime } from '../grammar/values';
-import type { Page } from '../layout/page';
+import { rankCandidates, sumWeights } from '../scoring';
+import type { Span } from '../../grammar/span';
+import type { ClockTime } from '../../grammar/values';
+import type { Page } from '../../layout/page';
 
 const TIME_WEIGHTS = {
   range: 1.5,
@@ -18,6 +18,9 @@ const TIME_WEIGHTS = {
   /** A bare range such as "7-9" that fills its line. */
   latent: -3,
   preliminaryActivity: -3,
+  laterActivity: -2.5,
+  /** An agenda lists the start first. */
+  afterOtherTime: -0.5,
   onOtherDateLine: -4,
   openingHours: -6,
 };
@@ -32,7 +35,7 @@ export function getStartClock(span: Span): ClockTime | undefined {
 }
 
 function isTimeCandidate(span: Span): boolean {
-  return isClockSpan(span) && (!span.isLatent || span.kind === 'timeRange' || getStartClock(span)?.minute === 30);
+  return isClockSpan(span) && (!span.isLatent || span.kind === 'timeRange' || (getStartClock(span)?.minute ?? 0) > 0);
 }
 
 /** Position confirms a bare "7-9" or "7.30": it has a label, or a line of its own next to the date. */
@@ -48,11 +51,11 @@ export function rankTimes(
   lines: readonly FlyerLine[],
   page: Page,
   dateLine: FlyerLine | undefined,
-  otherDateLines: ReadonlySet<FlyerLine>,
+  otherDateLines: readonly FlyerLine[],
 ): ScoredMention[] {
   const times = listMentions(lines, isTimeCandidate)
     .filter((mention) => isConfirmed(mention, dateLine, page))
-    .map((mention): ScoredMention => {
+    .map((mention, index): ScoredMention => {
       const { line, span, cues } = mention;
       const features = {
         range: span.kind === 'timeRange',
@@ -64,7 +67,9 @@ export function rankTimes(
         prose: isInProse(mention),
         latent: span.isLatent,
         preliminaryActivity: span.kind === 'doorsTime' || hasCue(mention, CUES.preliminaryActivity),
-        onOtherDateLine: line !== dateLine && otherDateLines.has(line),
+        laterActivity: hasCue(mention, CUES.laterActivity),
+        afterOtherTime: Math.log2(1 + index),
+        onOtherDateLine: line !== dateLine && otherDateLines.includes(line),
         openingHours: hasCue(mention, CUES.openingHours),
       };
       return { line, span, cues, features, score: sumWeights(TIME_WEIGHTS, features) };

@@ -1,13 +1,13 @@
-import { CUES, hasCue } from './cue-kinds';
-import { isClockSpan, isDayName } from './field-spans';
-import { type FlyerLine, getRelativeSize } from './flyer';
+import { CUES, hasCue } from '../cue-kinds';
+import { isClockSpan, isDayName } from '../field-spans';
+import { type FlyerLine, getRelativeSize } from '../flyer';
 import { isInProse, listMentions, type Mention, type ScoredMention } from './mention';
-import { rankCandidates, sumWeights } from './scoring';
-import type { Span } from '../grammar/span';
-import { getTokenText } from '../grammar/token';
-import type { DateExpression } from '../grammar/values';
-import type { Page } from '../layout/page';
-import { DEADLINE_PREPOSITIONS } from '../locales/en/flyer/connective-words';
+import { rankCandidates, sumWeights } from '../scoring';
+import { isDaySpan, type Span } from '../../grammar/span';
+import { getTokenText } from '../../grammar/token';
+import type { DateExpression } from '../../grammar/values';
+import type { Page } from '../../layout/page';
+import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
 
 const DATE_WEIGHTS = {
   calendarDate: 4,
@@ -19,14 +19,19 @@ const DATE_WEIGHTS = {
   timeOnAdjacentLine: 1,
   prose: -0.5,
   endOnly: -2,
-  /** A day name among other words, and no time: "Join today". */
-  partOfName: -3,
+  /** A day or month among other words, and no time: "Taco Tuesday". */
+  partOfName: -1.5,
+  /** "Join today", "you may". */
+  commonWord: -2,
   deadline: -5,
   openingHours: -8,
 };
 
-function isDateSpan({ kind, isLatent }: Span): boolean {
-  return !isLatent && (kind.startsWith('date') || kind === 'weekdays' || kind === 'recurrence' || kind === 'endDate');
+/** A latent holiday or month stands in for a date that the page omits or OCR has damaged. */
+function isDateSpan(span: Span): boolean {
+  if (span.kind === 'period') return span.value.month !== null;
+  if (span.kind === 'date' && span.value.type === 'holiday') return true;
+  return isDaySpan(span) && span.kind !== 'occurrenceCount';
 }
 
 export function getFirstDate(span: Span): DateExpression | undefined {
@@ -35,7 +40,7 @@ export function getFirstDate(span: Span): DateExpression | undefined {
   return span.kind === 'dateList' ? span.value[0] : undefined;
 }
 
-export function isDeadline(mention: Mention): boolean {
+function isDeadline(mention: Mention): boolean {
   const previousText = getTokenText(mention.line.tokens, mention.span.startIndex - 1);
   return hasCue(mention, CUES.deadline) || DEADLINE_PREPOSITIONS.has(previousText);
 }
@@ -47,18 +52,20 @@ function hasTime(line: FlyerLine | undefined): boolean {
 function scoreDate(mention: Mention, page: Page): ScoredMention {
   const { line, span, cues } = mention;
   const date = getFirstDate(span);
+  const isField = line.fieldSpans.includes(span);
   const timeOnLine = hasTime(line);
   const features = {
-    calendarDate: !isDayName(span),
+    calendarDate: !span.isLatent && span.kind !== 'period' && !isDayName(span),
     statedWeekday: date?.type === 'calendar' && date.weekday !== null,
     recurrence: span.kind === 'recurrence' || span.kind === 'weekdays',
-    size: getRelativeSize(page, line),
+    size: isField ? getRelativeSize(page, line) : 0,
     labelled: hasCue(mention, CUES.timingLabel | CUES.appointment),
     timeOnLine,
     timeOnAdjacentLine: !timeOnLine && (hasTime(line.above) || hasTime(line.below)),
     prose: isInProse(mention),
     endOnly: span.kind === 'endDate',
-    partOfName: !line.fieldSpans.includes(span),
+    partOfName: !isField,
+    commonWord: !isField && (date?.type === 'offset' || line.tokens[span.endIndex - 1]?.kind === 'word' && !line.tokens[span.endIndex - 1]?.isCapitalized),
     deadline: isDeadline(mention),
     openingHours: isDayName(span) && hasCue(mention, CUES.openingHours),
   };

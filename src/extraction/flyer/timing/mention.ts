@@ -1,9 +1,9 @@
-import type { CueMask } from './cue-kinds';
-import { combineCues, type FlyerLine, getLineGap } from './flyer';
-import { getLastText } from './phrase';
-import type { Scored } from './scoring';
-import type { Span } from '../grammar/span';
-import { OPEN_ENDINGS } from '../locales/en/flyer/connective-words';
+import type { CueMask } from '../cue-kinds';
+import { combineCues, type FlyerLine, getLineGap } from '../flyer';
+import { getLastText } from '../phrase';
+import type { Scored } from '../scoring';
+import type { Span } from '../../grammar/span';
+import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 
 /** One date or time on the page. */
 export interface Mention {

@@ -1,10 +1,11 @@
-import { createFlyerLine, type Flyer, type FlyerLine, getLineGap } from './flyer';
-import type { Category } from '../grammar/categories';
-import { isTemporalSpan, type Span } from '../grammar/span';
-import type { Token } from '../grammar/token';
-import { joinLines } from '../layout/join-lines';
-import { findLineRight } from '../layout/neighbors';
-import { TIMING_CONNECTIVES } from '../locales/en/flyer/connective-words';
+import { createFlyerLine, type Flyer, type FlyerLine, getLineGap } from '../flyer';
+import { getLastText } from '../phrase';
+import type { Category } from '../../grammar/categories';
+import { isTemporalSpan, type Span } from '../../grammar/span';
+import type { Token } from '../../grammar/token';
+import { joinLines } from '../../layout/join-lines';
+import { findLineRight } from '../../layout/neighbors';
+import { TIMING_CONNECTIVES } from '../../locales/en/flyer/connective-words';
 
 const TIMING_CATEGORIES = new Set<Category>(['month', 'weekday', 'meridiem', 'clock']);
 /** Multiples of the text height of the larger line. */
@@ -31,7 +32,7 @@ function canContinue(line: FlyerLine, next: FlyerLine): boolean {
 }
 
 function findContinuation(lines: readonly FlyerLine[], line: FlyerLine, index: number): FlyerLine | undefined {
-  if (!isTimingToken(line.tokens[line.tokens.length - 1])) return undefined;
+  if (!isTimingToken(line.tokens[line.tokens.length - (getLastText(line) === '.' ? 2 : 1)])) return undefined;
   const right = findLineRight(lines, index);
   const isRightNear = right && right.left - line.right <= MAX_SIDE_GAP * Math.max(line.textHeight, right.textHeight);
   if (isRightNear && !isInTimingSpan(right, 0) && canContinue(line, right)) return right;

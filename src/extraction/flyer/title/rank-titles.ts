@@ -1,8 +1,8 @@
-import { CUES, hasCue } from './cue-kinds';
-import { type Flyer, type FlyerLine, getRelativeTop } from './flyer';
+import { CUES, hasCue } from '../cue-kinds';
+import { type Flyer, type FlyerLine, getRelativeTop } from '../flyer';
 import { groupHeading, type Heading } from './group-heading';
-import { endsWithCue, getLastText, type Phrase } from './phrase';
-import { rankCandidates, type Scored, sumWeights } from './scoring';
+import { endsWithCue, getLastText, hasCalendarWord, type Phrase } from '../phrase';
+import { rankCandidates, type Scored, sumWeights } from '../scoring';
 import {
   findIntroductionEnd,
   findTitlePhrase,
@@ -11,8 +11,8 @@ import {
   isOrganization,
   isSentence,
   isVenue,
-} from './title-lines';
-import type { Page } from '../layout/page';
+} from './title-phrases';
+import type { Page } from '../../layout/page';
 
 const TITLE_WEIGHTS = {
   size: 2.2,
@@ -32,6 +32,10 @@ const TITLE_WEIGHTS = {
   person: -1.5,
   boilerplate: -4,
   sentence: -1,
+  lowercaseStart: -1.2,
+  /** Part of a line of running text. */
+  embedded: -1.5,
+  calendarWord: -1,
   question: -2,
   list: -1.5,
   sharesLineWithField: -1.5,
@@ -42,9 +46,7 @@ const MAX_CANDIDATE_COUNT = 6;
 const FULL_TITLE_LENGTH = 14;
 const FOOTER_TOP = 0.85;
 
-export interface TitleCandidate extends Heading, Scored {
-  cues: number;
-}
+export interface TitleCandidate extends Heading, Scored {}
 
 function isIntroduced({ line, startIndex }: Phrase): boolean {
   if (startIndex > 0 && hasCue(line, CUES.invitation)) return true;
@@ -53,10 +55,10 @@ function isIntroduced({ line, startIndex }: Phrase): boolean {
 }
 
 function isPresenter({ line: { below } }: Phrase): boolean {
-  return below !== undefined && ((below.tokenCues[0] ?? 0) & CUES.invitation) !== 0 && /^(?:pr|inv|org|ann|is|will)/.test(below.tokens[0]?.text ?? '');
+  return below !== undefined && ((below.tokenCues[0] ?? 0) & CUES.presenting) !== 0;
 }
 
-function scoreHeading({ phrases, variants }: Heading, seed: Phrase, page: Page): TitleCandidate {
+function scoreHeading({ phrases, links }: Heading, seed: Phrase, page: Page): TitleCandidate {
   const first = phrases[0] ?? seed;
   const last = phrases[phrases.length - 1] ?? seed;
   let cues = 0;
@@ -85,11 +87,14 @@ function scoreHeading({ phrases, variants }: Heading, seed: Phrase, page: Page):
     boilerplate: isBoilerplate(seed),
     sentence: isSentence(seed),
     question: getLastText(last.line) === '?',
+    lowercaseStart: first.line.tokens[first.startIndex]?.kind === 'word' && first.lowercaseCount > 0 && first.line.tokens[first.startIndex]?.isCapitalized === false,
+    embedded: first.startIndex > 1 && first.lowercaseCount > 0,
+    calendarWord: !eventNoun && hasCalendarWord(seed),
     list: isList(seed),
     sharesLineWithField: seed.line.fieldSpans.length > 0,
     rotated: seed.line.isRotated,
   };
-  return { phrases, variants, cues, features, score: sumWeights(TITLE_WEIGHTS, features) };
+  return { phrases, links, features, score: sumWeights(TITLE_WEIGHTS, features) };
 }
 
 /** Returns the headings around the largest lines of `flyer`, the most likely title first. */
@@ -97,10 +102,10 @@ export function rankTitles({ page, lines }: Flyer): TitleCandidate[] {
   const candidates: TitleCandidate[] = [];
   const groupedLines = new Set<FlyerLine>();
   for (const line of [...lines].sort((first, second) => second.textHeight - first.textHeight)) {
-    if (candidates.length >= MAX_CANDIDATE_COUNT && !hasCue(line, CUES.titleLabel)) continue;
+    if (candidates.length >= MAX_CANDIDATE_COUNT + (hasCue(line, CUES.titleLabel) ? 1 : 0)) continue;
     const seed = groupedLines.has(line) ? null : findTitlePhrase(line);
     if (!seed || seed.wordCount === 0) continue;
-    const heading = groupHeading(seed, groupedLines);
+    const heading = groupHeading(seed, lines, groupedLines);
     for (const phrase of heading.phrases) groupedLines.add(phrase.line);
     candidates.push(scoreHeading(heading, seed, page));
   }

@@ -1,16 +1,17 @@
-import { CUES, hasCue } from './cue-kinds';
-import { combineCues, type Flyer, type FlyerLine, getRelativeDistance, getRelativeSize } from './flyer';
-import { endsWithCue, type Phrase } from './phrase';
-import { rankCandidates, type Scored, sumWeights } from './scoring';
+import { CUES, hasCue } from '../cue-kinds';
+import { combineCues, type Flyer, type FlyerLine, getRelativeDistance, getRelativeSize } from '../flyer';
+import { NON_LOCATION_CUES, VENUE_NOUN_CUES } from './location-lines';
+import { endsWithCue, hasCalendarWord, type Phrase } from '../phrase';
+import { rankCandidates, type Scored, sumWeights } from '../scoring';
 import { hasRoom, listVenuePhrases } from './venue-phrases';
-import { getTokenText } from '../grammar/token';
-import type { Page } from '../layout/page';
+import { getTokenText } from '../../grammar/token';
+import type { Page } from '../../layout/page';
 import {
   ARTICLES,
   PLACEHOLDERS,
   VENUE_PREPOSITIONS,
   WEAK_VENUE_PREPOSITIONS,
-} from '../locales/en/flyer/connective-words';
+} from '../../locales/en/flyer/connective-words';
 
 const VENUE_WEIGHTS = {
   labelled: 5,
@@ -26,24 +27,28 @@ const VENUE_WEIGHTS = {
   distanceFromTiming: -2.5,
   smallPrint: 1.5,
   partOfSentence: -1.2,
-  lowercase: -1.5,
+  lowercaseWord: -0.7,
   /** A venue noun without a name: "the library". */
   nounOnly: -1.5,
   tooShort: -3,
   excessWord: -0.7,
   eventNoun: -2.5,
   organization: -1.2,
-  boilerplate: -3,
+  boilerplate: -5,
+  calendarWord: -2,
+  contactLine: -2.5,
+  /** An unknown word before a colon. */
+  label: -2,
   /** A sponsor, a ticket outlet or a speaker's affiliation. */
   credited: -3,
   inTitle: -4,
 };
 
-const MIN_VENUE_SCORE = 1.2;
+const MIN_VENUE_SCORE = 1;
 const MAX_NAME_WORD_COUNT = 7;
 /** Fraction of the page. */
 const MAX_ADJACENT_DISTANCE = 0.05;
-const VENUE_CUES = CUES.venueNoun | CUES.weakVenueNoun | CUES.venueLabel | CUES.onlineVenue;
+const VENUE_CUES = VENUE_NOUN_CUES | CUES.venueLabel | CUES.onlineVenue;
 
 export interface VenueCandidate extends Scored {
   phrase: Phrase;
@@ -92,15 +97,18 @@ function scoreVenue(phrase: Phrase, page: Page, context: VenueContext, distance:
     distanceFromTiming: distance,
     smallPrint: Math.min(0, getRelativeSize(page, line)),
     partOfSentence: !labelled && line.fieldSpans.length === 0 && line.tokens.length - (endIndex - startIndex) > 2,
-    lowercase: phrase.lowercaseCount / wordCount,
-    nounOnly: endIndex - startIndex === 1 && hasCue(phrase, CUES.venueNoun | CUES.weakVenueNoun),
+    lowercaseWord: phrase.lowercaseCount,
+    nounOnly: endIndex - startIndex === 1 && hasCue(phrase, VENUE_NOUN_CUES),
     tooShort: endIndex - startIndex === 1 && getTokenText(line.tokens, startIndex).length < 3,
     excessWord: Math.max(0, wordCount - MAX_NAME_WORD_COUNT),
     eventNoun: (phrase.lastWordCues & CUES.eventNoun) !== 0,
     organization: !venueNoun && hasCue(phrase, CUES.organization),
     boilerplate:
-      hasCue(phrase, CUES.promotion | CUES.invitation | CUES.timingLabel | CUES.preliminaryActivity | CUES.sentenceWord | CUES.deadline) ||
+      hasCue(phrase, NON_LOCATION_CUES) ||
       PLACEHOLDERS.has(getTokenText(line.tokens, startIndex)),
+    calendarWord: hasCalendarWord(phrase),
+    contactLine: !onTimingLine && ((precedingCues & CUES.promotion) !== 0 || line.fieldSpans.some(({ kind }) => kind === 'contact')),
+    label: getTokenText(line.tokens, endIndex) === ':',
     credited:
       ((precedingCues | phrase.cues) & (CUES.credit | CUES.person)) !== 0 ||
       (!onTimingLine && (hasCue(line.above, CUES.person) || endsWithCue(line.above, CUES.credit))),

@@ -1,18 +1,22 @@
-import { CUES, hasCue } from './cue-kinds';
-import type { Flyer } from './flyer';
-import { getPhraseSpan, type Phrase } from './phrase';
+import { CUES, hasCue } from '../cue-kinds';
+import type { Flyer } from '../flyer';
+import { getPhraseSpan, type Phrase } from '../phrase';
 import type { TitleCandidate } from './rank-titles';
-import { listFeatureNames } from './scoring';
-import type { SourceSpan } from '../../domain/source-document';
-import { convertCapitalsToTitleCase } from '../../domain/title-case';
-import type { TextValue } from '../assemble-event';
-import { COUPLE_CONNECTIVES } from '../locales/en/flyer/connective-words';
-import { formatAppointmentTitle, formatWeddingTitle } from '../locales/en/flyer/title-templates';
+import { listFeatureNames } from '../scoring';
+import type { SourceSpan } from '../../../domain/source-document';
+import { formatName, repairGlyphs } from '../format-name';
+import { reverseLink } from './group-heading';
+import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import type { TextValue } from '../../assemble-event';
+import { COUPLE_CONNECTIVES } from '../../locales/en/flyer/connective-words';
+import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
 
 /** A title that leads the next candidate by less than this score is flagged. */
 const MIN_CONFIDENT_MARGIN = 1;
 /** Converts the margin of a heading's boundary to the scale of title scores. */
-const VARIANT_MARGIN_FACTOR = 1.5;
+const LINK_MARGIN_FACTOR = 1.5;
+/** Beside mixed-case lines, a line of capitals up to this length is kept as an acronym. */
+const MAX_ACRONYM_LENGTH = 4;
 
 /** Punctuation between the lines of a heading belongs to it; punctuation around it does not. */
 function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
@@ -26,8 +30,10 @@ function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
 }
 
 function formatHeading(phrases: readonly Phrase[]): string {
-  const texts = getHeadingSpans(phrases).map(({ start, end }, index) => phrases[index]?.line.text.slice(start, end));
-  return convertCapitalsToTitleCase(texts.join(' '));
+  const texts = getHeadingSpans(phrases).map(({ start, end }, index) => phrases[index]?.line.text.slice(start, end) ?? '');
+  const text = texts.join(' ');
+  if (texts.length === 1 || text === text.toUpperCase()) return formatName(text);
+  return texts.map((part) => (part.length > MAX_ACRONYM_LENGTH ? formatName(part) : repairGlyphs(part))).join(' ');
 }
 
 /** A card's largest text names a provider or a couple, and its small print the occasion. */
@@ -45,12 +51,12 @@ export function describeTitle(candidates: readonly TitleCandidate[], flyer: Flye
   if (!title) return null;
   const heading = formatHeading(title.phrases);
   const text = addOccasion(heading, title, flyer);
-  const rivals = candidates.slice(1, 3).map(({ phrases, score }) => ({ phrases, margin: title.score - score }));
-  const alternatives = title.variants
-    .map(({ phrases, margin }) => ({ phrases, margin: margin * VARIANT_MARGIN_FACTOR }))
+  const rivals = candidates.slice(1).map(({ phrases, score }) => ({ phrases, margin: title.score - score }));
+  const alternatives = title.links
+    .map((link) => ({ phrases: reverseLink(title, link), margin: Math.abs(link.score) * LINK_MARGIN_FACTOR }))
     .concat(rivals)
     .sort((first, second) => first.margin - second.margin)
-    .slice(0, 2)
+    .slice(0, MAX_ALTERNATIVE_COUNT)
     .map(({ phrases }) => formatHeading(phrases));
   return {
     text,

@@ -1,7 +1,7 @@
-import { CUES, hasCue } from './cue-kinds';
-import type { FlyerLine } from './flyer';
-import { createPhrase, type Phrase, splitPhrases } from './phrase';
-import { ARTICLES } from '../locales/en/flyer/connective-words';
+import { CUES, hasCue } from '../cue-kinds';
+import type { FlyerLine } from '../flyer';
+import { createPhrase, getFirstText, type Phrase, splitPhrases } from '../phrase';
+import { ARTICLES } from '../../locales/en/flyer/connective-words';
 
 const INTRODUCTIONS = CUES.invitation | CUES.titleLabel;
 
@@ -30,7 +30,7 @@ export function endsWithEventNoun(phrase: Phrase): boolean {
 }
 
 export function isSentence(phrase: Phrase): boolean {
-  return phrase.lowercaseCount >= 3 || (phrase.wordCount >= 4 && hasCue(phrase, CUES.sentenceWord));
+  return phrase.lowercaseCount >= 3 || (phrase.wordCount >= 3 && hasCue(phrase, CUES.sentenceWord));
 }
 
 export function isBoilerplate(phrase: Phrase): boolean {
@@ -42,7 +42,12 @@ export function isOrganization(phrase: Phrase): boolean {
 }
 
 export function isVenue(phrase: Phrase): boolean {
-  return (phrase.lastWordCues & CUES.venueNoun) !== 0 && phrase.wordCount > 1 && !hasCue(phrase, CUES.eventNoun);
+  if (hasCue(phrase, CUES.eventNoun)) return false;
+  return (hasCue(phrase, CUES.venueNoun) && phrase.wordCount > 1) || getFirstText(phrase.line) === '@';
+}
+
+export function isConnective(phrase: Phrase): boolean {
+  return phrase.functionWordCount === phrase.endIndex - phrase.startIndex;
 }
 
 export function isList({ line, startIndex, endIndex }: Phrase): boolean {

@@ -1,12 +1,12 @@
-import { CUES } from './cue-kinds';
-import type { FlyerLine } from './flyer';
-import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from './phrase';
-import { getTokenText, hasCategory, isAttached } from '../grammar/token';
+import { CUES } from '../cue-kinds';
+import type { FlyerLine } from '../flyer';
+import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../phrase';
+import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
 import {
   NAME_CONNECTIVES,
   VENUE_NOUN_CONNECTIVES,
-  WEAK_VENUE_PREPOSITIONS,
-} from '../locales/en/flyer/connective-words';
+  NAME_TERMINATORS,
+} from '../../locales/en/flyer/connective-words';
 
 const MAX_ROOM_CODE_WORD_COUNT = 4;
 const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
@@ -22,7 +22,8 @@ function isNameBoundary({ tokens, tokenCues }: FlyerLine, index: number): boolea
     return '•@:;!?*'.includes(text);
   }
   if ((tokenCues[index] ?? 0) & CUES.venueLabel) return true;
-  if (!isFunctionWord(token) && !WEAK_VENUE_PREPOSITIONS.has(text)) return false;
+  if ((tokenCues[index + 1] ?? 0) & CUES.onlineVenue) return isFunctionWord(token);
+  if (!isFunctionWord(token) && !NAME_TERMINATORS.has(text)) return false;
   if (NAME_CONNECTIVES.has(text) || (text.length === 1 && (isAttached(tokens, index) || isAttached(tokens, index + 1)))) return false;
   const followsVenueNoun = index > 0 && ((tokenCues[index - 1] ?? 0) & CUES.venueNoun) !== 0;
   if (text === 'a') return !followsVenueNoun;
@@ -39,7 +40,7 @@ function trimConnectives(phrase: Phrase): Phrase | null {
   return isUnchanged ? phrase : createPhrase(phrase.line, startIndex, endIndex);
 }
 
-/** Returns the noun phrases of `line` that end at or before token `maxIndex`. */
+/** Returns the noun phrases of `line`, without any text of `address`. */
 export function listVenuePhrases(line: FlyerLine, address: Phrase | undefined): Phrase[] {
   const phrases: Phrase[] = [];
   for (const phrase of splitPhrases(line, isNameBoundary)) {
@@ -56,7 +57,7 @@ export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount 
   if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
     return true;
   }
-  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || !line.tokens[startIndex]?.isCapitalized) return false;
+  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word') return false;
   for (let index = startIndex + 1; index < endIndex; index++) {
     const token = line.tokens[index];
     if (token?.kind === 'number' && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')) return true;

@@ -1,0 +1,81 @@
+import { findNamePhrase, NON_LOCATION_CUES } from './location-lines';
+import type { AddressCandidate } from './rank-addresses';
+import type { Span } from '../../grammar/span';
+import type { Token } from '../../grammar/token';
+import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
+import { CUES, hasCue } from '../cue-kinds';
+import { type FlyerLine, getLineGap, isSameBlock } from '../flyer';
+import { createPhrase, getLastText, isFunctionWord, type Phrase } from '../phrase';
+
+const MAX_ADDRESS_LINE_COUNT = 4;
+const MAX_LOCALITY_WORD_COUNT = 5;
+const MAX_TOWN_WORD_COUNT = 3;
+/** Multiple of the text height. */
+const MAX_TOWN_GAP = 0.4;
+const ADDRESS_PUNCTUATION = [',', '.', "'s"];
+
+function findAddressSpan(line: FlyerLine | undefined): Span | undefined {
+  return line?.spans.find(({ kind }) => kind === 'address');
+}
+
+function isAddressToken({ tokens, tokenCues }: FlyerLine, index: number): boolean {
+  const token = tokens[index];
+  if (!token || isFunctionWord(token) || (tokenCues[index] ?? 0) & (NON_LOCATION_CUES | CUES.venueNoun)) return false;
+  return token.isCapitalized || token.kind === 'number' || ADDRESS_PUNCTUATION.includes(token.text);
+}
+
+/** Includes the names and codes after `span`, which the grammar omits when OCR has damaged a postcode. */
+function extendOverLine(line: FlyerLine, startIndex: number, span: Span): Phrase | null {
+  const nextField = line.fieldSpans.find((other) => other.startIndex >= span.endIndex && other.kind !== 'address');
+  let { endIndex } = span;
+  while (endIndex !== nextField?.startIndex && isAddressToken(line, endIndex)) endIndex++;
+  return createPhrase(line, startIndex, endIndex);
+}
+
+function isLocalityMark({ kind, text }: Token): boolean {
+  return text === ',' || kind === 'number' || LARGE_CITIES.has(text);
+}
+
+/** Returns the part of the line below `upper` that continues an address or follows a venue name. */
+export function findLocality(upper: FlyerLine): Phrase | null {
+  const line = upper.below;
+  if (!line || !isSameBlock(upper, line)) return null;
+  const span = findAddressSpan(line);
+  if (span && span.startIndex <= 2 && (line.fieldSpans[0] ?? span).startIndex >= span.startIndex) {
+    return extendOverLine(line, 0, span);
+  }
+  const phrase = hasCue(line, CUES.organization | CUES.venueNoun | CUES.detail) ? null : findNamePhrase(line);
+  if (!phrase || phrase.wordCount > MAX_LOCALITY_WORD_COUNT) return null;
+  const isTownOfStreet =
+    upper.tokens[0]?.kind === 'number' &&
+    !upper.text.includes(',') &&
+    phrase.wordCount <= MAX_TOWN_WORD_COUNT &&
+    phrase.lowercaseCount === 0 &&
+    getLineGap(upper, line) <= MAX_TOWN_GAP;
+  return isTownOfStreet || getLastText(upper) === ',' || line.tokens.some(isLocalityMark) ? phrase : null;
+}
+
+/** Returns `first` and the lines below it up to a postcode. */
+export function appendLocalities(first: Phrase | null): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (let phrase = first; phrase && phrases.length < MAX_ADDRESS_LINE_COUNT; phrase = findLocality(phrase.line)) {
+    phrases.push(phrase);
+    if (phrase.line.spans.some((span) => span.kind === 'address' && span.value.hasPostcode)) break;
+  }
+  return phrases;
+}
+
+function startsWithHouseNumber({ tokens, fieldSpans }: FlyerLine): boolean {
+  return tokens[0]?.kind === 'number' && tokens[1]?.isCapitalized === true && fieldSpans.every(({ kind }) => kind === 'address');
+}
+
+/** Returns the lines of the address that contains `candidate`, top to bottom. */
+export function collectAddress({ line, span }: AddressCandidate): Phrase[] {
+  if (span.value.hasStreet) return appendLocalities(extendOverLine(line, span.startIndex, span));
+  if (startsWithHouseNumber(line)) return appendLocalities(extendOverLine(line, 0, span));
+  const above = line.above && isSameBlock(line.above, line) && span.startIndex <= 2 ? line.above : undefined;
+  const street = findAddressSpan(above);
+  if (above && street) return appendLocalities(extendOverLine(above, street.startIndex, street));
+  const streetWithoutSuffix = above && startsWithHouseNumber(above) ? findNamePhrase(above) : null;
+  return appendLocalities(streetWithoutSuffix ?? extendOverLine(line, span.startIndex, span));
+}
