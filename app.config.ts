@@ -10,7 +10,7 @@ import { withoutShareReplay } from './plugins/without-share-replay';
 import { MAX_IMAGES_PER_IMPORT } from './src/domain/limits';
 import permissionTexts from './src/i18n/en/permissions.json';
 
-const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.photocalendar.mobile';
+const APPLICATION_ID = 'app.photocalendar.mobile';
 const PRIMARY_COLOR = '#0B6B5D';
 
 const config: ExpoConfig = {
