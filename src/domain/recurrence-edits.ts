@@ -1,13 +1,20 @@
 import { getWeekday } from './event-timing';
-import { createRecurrence, type Recurrence, type RecurrenceFrequency } from './recurrence';
+import { createRecurrence, type EventSchedule, type Recurrence, type RecurrenceFrequency } from './recurrence';
 import { getWeekOrdinal } from './recurrence-alignment';
 import type { LocalDate } from './time';
 
 /** A monthly rule selects days of the month ("the 16th") or weekdays by ordinal ("the third Saturday"). */
 export type MonthlyMode = 'month-days' | 'week-ordinals';
 
-export function isEndless({ until, count }: Recurrence): boolean {
-  return until === null && count === null;
+const MIN_TIMETABLE_SERIES_COUNT = 2;
+
+export function isEndlessWeeklySeries({ recurrence }: EventSchedule): boolean {
+  return recurrence?.frequency === 'weekly' && recurrence.until === null && recurrence.count === null;
+}
+
+/** Returns `true` for the events of a timetable that states no last day. */
+export function isEndlessTimetable(schedules: EventSchedule[]): boolean {
+  return schedules.filter(isEndlessWeeklySeries).length >= MIN_TIMETABLE_SERIES_COUNT;
 }
 
 export function getMonthlyMode({ weekOrdinals }: Recurrence): MonthlyMode {

@@ -4,6 +4,7 @@ import {
   convertToLocalDateTime,
   convertToLocalTiming,
   getDatePart,
+  getDurationMilliseconds,
   getStartDate,
   moveTimingToDate,
 } from './event-timing';
@@ -22,10 +23,6 @@ export interface LocalBound {
 const DEFAULT_START_TIME: LocalTime = '09:00';
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
-
-function getDurationMilliseconds({ start, end }: EventTiming): number {
-  return Date.parse(end) - Date.parse(start);
-}
 
 function addMilliseconds(dateOrInstant: string, milliseconds: number): Instant {
   return new Date(Date.parse(dateOrInstant) + milliseconds).toISOString();

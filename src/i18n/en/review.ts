@@ -86,7 +86,7 @@ export const review = {
   },
 
   results: {
-    saved: 'Saved to your calendar.',
+    saved: 'Saved “{{title}}” to your calendar.',
     saveFailed: "Couldn't save to your calendar. Your event is still here.",
     report: '{{savedCount}} saved, {{failedCount}} failed',
     duplicates: '{{count}} skipped: already in your calendar',
@@ -152,6 +152,8 @@ export const review = {
   source: {
     enlargePhoto: 'Enlarge photo',
     viewPhoto: 'View photo',
+    viewText: 'View original text',
+    originalText: 'Original text',
   },
 
   picker: {

@@ -1,56 +1,62 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo, type ScrollViewProps } from 'react-native';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BulkToolbar } from './bulk/bulk-toolbar';
-import { TimetableQuestion } from './bulk/timetable-question';
 import { EventCard } from './card/event-card';
+import { ProblemBanner } from './problem-banner';
 import { useReview } from './state/review-context';
+import type { ReviewFocus } from './state/review-store';
+import type { SaveMutation } from './state/use-save-mutation';
 import type { EventDraft } from '../../domain/event-draft';
 import { SPACING } from '../../ui/theme';
-
-interface CardListProps {
-  /** Scrolls with the cards, above them. */
-  header: ReactNode;
-  ref: Ref<FlatList<EventDraft>>;
-}
 
 /** Keeps the error below a focused field above the keyboard too. */
 const KEYBOARD_MARGIN = 56;
 /** Number of viewport heights that stay mounted. */
 const WINDOW_SIZE = 5;
 
-function renderCard({ item }: ListRenderItemInfo<EventDraft>): ReactElement {
-  return (
-    <View style={styles.item}>
-      <EventCard storedDraft={item} />
-    </View>
-  );
-}
-
 function renderScrollView(scrollProps: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_MARGIN} />;
 }
 
-/** A `FlatList` keeps the row with the focused input mounted, and its rows stay in the screen reader's order. */
-export function CardList({ header, ref }: CardListProps): ReactElement {
-  const { storedDrafts } = useReview();
+/** `FlatList` does not reposition recycled containers, so the focus order of the forms follows their visual order. */
+export function CardList({ saveMutation }: { saveMutation: SaveMutation }): ReactElement {
+  const { storedDrafts, store } = useReview();
+  const listRef = useRef<FlatList<EventDraft>>(null);
+  const revealedFocus = useRef<ReviewFocus>(null);
+  const animated = !useReducedMotion();
+  const scrollToTop = useCallback(() => listRef.current?.scrollToOffset({ offset: 0, animated }), [animated]);
+
+  /** Scrolls a card to the top once after the user expands it. The list has measured the card by the next frame. */
+  function revealExpandedCard(draftId: string, index: number): void {
+    const { focus } = store.getState();
+    if (focus?.draftId !== draftId || focus.field !== null || focus === revealedFocus.current) return;
+    revealedFocus.current = focus;
+    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index, animated }));
+  }
+
   return (
     <FlatList
-      ref={ref}
+      ref={listRef}
       data={storedDrafts}
-      renderItem={renderCard}
+      renderItem={({ item, index }) => (
+        <View onLayout={() => revealExpandedCard(item.id, index)} style={styles.item}>
+          <EventCard storedDraft={item} />
+        </View>
+      )}
       renderScrollComponent={renderScrollView}
       windowSize={WINDOW_SIZE}
+      // On Android, clipping detaches a focused input and closes the keyboard.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
-          {header}
+          <ProblemBanner saveMutation={saveMutation} onShow={scrollToTop} />
           {storedDrafts.length > 1 && (
             <View style={styles.item}>
               <BulkToolbar />
-              <TimetableQuestion />
             </View>
           )}
         </>

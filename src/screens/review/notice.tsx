@@ -4,14 +4,14 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '../../ui/components/icon';
 import { Text } from '../../ui/components/text';
 
-export interface NoticeContent {
+interface NoticeProps extends Pick<ViewProps, 'style'> {
   message: string;
   /** An `error` prevents saving; a `warning` does not. */
   severity: 'warning' | 'error';
 }
 
-/** A one-line message inside a card. */
-export function Notice({ message, severity, style }: NoticeContent & Pick<ViewProps, 'style'>): ReactElement {
+/** A short message with an icon, inside a card. */
+export function Notice({ message, severity, style }: NoticeProps): ReactElement {
   return (
     <View style={[styles.notice, style]}>
       <Icon name={severity === 'error' ? 'alert-circle' : 'alert-circle-outline'} color={severity} size={16} />

@@ -1,9 +1,7 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import type { FlatList } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { CardList } from './card-list';
 import { DefaultCalendarDialog } from './dialogs/default-calendar-dialog';
-import { ProblemBanner } from './problem-banner';
 import { ReviewFooter } from './review-footer';
 import { ReviewHeader } from './review-header';
 import { SourcePanel } from './source/source-panel';
@@ -36,7 +34,6 @@ export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEdito
   const [store] = useState(() => createReviewStore(draftService, storedDrafts));
   const saveMutation = useSaveMutation(store);
   const removeDrafts = useDraftRemoval(screenProps);
-  const listRef = useRef<FlatList<EventDraft>>(null);
 
   const isEventSaved = route.params.draftId !== undefined && saveMutation.data?.status === 'saved';
   useReviewExit(screenProps, isEventSaved || storedDrafts.length === 0);
@@ -54,7 +51,6 @@ export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEdito
     [scan, sourceLines, storedDrafts, isCollapsible, store, pendingSave, saveDrafts, removeDrafts],
   );
 
-  const scrollToTop = useCallback(() => listRef.current?.scrollToOffset({ offset: 0 }), []);
   const openPhoto = (): void => navigation.navigate('ImageViewer', { scanId: scan.id });
 
   return (
@@ -64,7 +60,7 @@ export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEdito
         footer={<ReviewFooter queuedScanCount={route.params.queuedScanIds?.length ?? 0} />}
       >
         <SourcePanel onOpenPhoto={openPhoto} />
-        <CardList ref={listRef} header={<ProblemBanner saveMutation={saveMutation} onShow={scrollToTop} />} />
+        <CardList saveMutation={saveMutation} />
       </Screen>
       <DefaultCalendarDialog saveMutation={saveMutation} />
       <WriteFailureGuard />

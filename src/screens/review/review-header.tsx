@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SourceButton } from './source/source-button';
 import { useReview, useReviewState } from './state/review-context';
 import type { EventDraft } from '../../domain/event-draft';
 import { translate } from '../../i18n/translate';
 import { Button } from '../../ui/components/button';
 import { Header } from '../../ui/components/header';
-import { IconButton } from '../../ui/components/icon-button';
 
 function formatTitle(drafts: EventDraft[]): string {
   if (drafts.length > 1) return translate('review.titleWithCount', { count: drafts.length });
@@ -14,7 +14,7 @@ function formatTitle(drafts: EventDraft[]): string {
 }
 
 export function ReviewHeader({ onOpenPhoto }: { onOpenPhoto: () => void }): ReactElement {
-  const { scan, storedDrafts, isCollapsible, store } = useReview();
+  const { storedDrafts, isCollapsible, store } = useReview();
   const selectedCount = useReviewState((state) => state.selectedIds?.length);
   if (!isCollapsible) return <Header title={formatTitle(storedDrafts)} />;
 
@@ -37,14 +37,7 @@ export function ReviewHeader({ onOpenPhoto }: { onOpenPhoto: () => void }): Reac
       title={formatTitle(storedDrafts)}
       trailing={
         <View style={styles.actions}>
-          {scan.source === 'photo' && (
-            <IconButton
-              icon="image-outline"
-              color="primary"
-              label={translate('review.source.viewPhoto')}
-              onPress={onOpenPhoto}
-            />
-          )}
+          <SourceButton onOpenPhoto={onOpenPhoto} />
           <Button
             variant="text"
             label={translate('review.bulk.select')}

@@ -1,20 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
+import { TimetableQuestion } from './timetable-question';
+import { isEndlessTimetable, isEndlessWeeklySeries } from '../../../domain/recurrence-edits';
 import { translate } from '../../../i18n/translate';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
 import { ChipGroup } from '../chip-group';
-import { useReview, useReviewState } from '../state/review-context';
+import { useDraftsValue, useReview, useReviewState } from '../state/review-context';
 
-function SelectAllChip(): ReactElement {
+function SelectionToolbar(): ReactElement {
   const { storedDrafts, store } = useReview();
   const isAllSelected = useReviewState((state) => state.selectedIds?.length === storedDrafts.length);
   return (
-    <Chip
-      label={translate(isAllSelected ? 'review.bulk.selectNone' : 'review.bulk.selectAll')}
-      onPress={() => store.setState({ selectedIds: isAllSelected ? [] : storedDrafts.map(({ id }) => id) })}
-    />
+    <ChipGroup accessibilityLabel={translate('review.bulk.select')}>
+      <Chip
+        label={translate(isAllSelected ? 'review.bulk.selectNone' : 'review.bulk.selectAll')}
+        onPress={() => store.setState({ selectedIds: isAllSelected ? [] : storedDrafts.map(({ id }) => id) })}
+      />
+    </ChipGroup>
   );
 }
 
@@ -22,21 +26,25 @@ function SelectAllChip(): ReactElement {
 export function BulkToolbar(): ReactElement {
   const { storedDrafts } = useReview();
   const isSelecting = useReviewState((state) => state.selectedIds !== null);
+  const [expectsLastDay, setExpectsLastDay] = useState(() => isEndlessTimetable(storedDrafts));
+  const isQuestionVisible = useDraftsValue(
+    storedDrafts,
+    (drafts) => expectsLastDay && drafts.some(isEndlessWeeklySeries),
+  );
+  if (isSelecting) return <SelectionToolbar />;
+
   const label = translate('review.bulk.forAll');
   return (
-    <ChipGroup accessibilityLabel={label}>
-      {isSelecting ? (
-        <SelectAllChip />
-      ) : (
-        <>
-          <Text variant="caption" color="secondaryText">
-            {label}
-          </Text>
-          <CalendarChip drafts={storedDrafts} scope="all" />
-          <ReminderChip drafts={storedDrafts} scope="all" />
-          <LastDayChip drafts={storedDrafts} scope="all" />
-        </>
-      )}
-    </ChipGroup>
+    <>
+      <ChipGroup accessibilityLabel={label}>
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+        <CalendarChip drafts={storedDrafts} scope="all" />
+        <ReminderChip drafts={storedDrafts} scope="all" />
+        {!isQuestionVisible && <LastDayChip drafts={storedDrafts} scope="all" />}
+      </ChipGroup>
+      {isQuestionVisible && <TimetableQuestion onDecline={() => setExpectsLastDay(false)} />}
+    </>
   );
 }

@@ -8,8 +8,9 @@ import { Text } from '../../../ui/components/text';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { EventSummary } from '../../../ui/events/event-summary';
 import { SPACING } from '../../../ui/theme';
-import { useDraftNoticeFormatter } from '../card/use-draft-notice-formatter';
-import { Notice } from '../notice';
+import { DraftNotices } from '../card/draft-notices';
+import { useConflicts } from '../state/conflict-queries';
+import { useReview } from '../state/review-context';
 
 interface DateCheckDialogProps {
   /** Number of drafts that the batch would save, `doubtfulDrafts` included. */
@@ -21,14 +22,15 @@ interface DateCheckDialogProps {
 
 const MAX_LISTED_DRAFTS = 3;
 
-/** Asks whether a batch save includes the drafts with past or flagged dates. */
+/** Asks whether a batch save includes the drafts whose dates are past, flagged or rescheduled. */
 export function DateCheckDialog({
   savableCount,
   doubtfulDrafts,
   onSave,
   onDismiss,
 }: DateCheckDialogProps): ReactElement {
-  const formatNotice = useDraftNoticeFormatter();
+  const { source } = useReview().scan;
+  const conflicts = useConflicts();
   const checkCount = doubtfulDrafts.length;
   const saveCount = savableCount - checkCount;
   const checkAction: ButtonProps =
@@ -49,14 +51,11 @@ export function DateCheckDialog({
       onDismiss={onDismiss}
     >
       <View style={styles.list}>
-        {doubtfulDrafts.slice(0, MAX_LISTED_DRAFTS).map((draft) => {
-          const notice = formatNotice(draft);
-          return (
-            <EventSummary key={draft.id} event={draft}>
-              {notice && <Notice {...notice} />}
-            </EventSummary>
-          );
-        })}
+        {doubtfulDrafts.slice(0, MAX_LISTED_DRAFTS).map((draft) => (
+          <EventSummary key={draft.id} event={draft}>
+            <DraftNotices draft={draft} source={source} conflict={conflicts[draft.id]} />
+          </EventSummary>
+        ))}
         {checkCount > MAX_LISTED_DRAFTS && (
           <Text color="secondaryText">
             {translate('review.dateCheck.moreEvents', { count: checkCount - MAX_LISTED_DRAFTS })}

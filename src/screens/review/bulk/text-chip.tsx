@@ -21,18 +21,19 @@ const PROPERTY_FIELDS: Record<TextChipProps['property'], TextProperty[]> = {
 export function TextChip({ drafts, property }: TextChipProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const label = translate(`review.bulk.properties.${property}`);
+  const description = translate('review.bulk.chipLabels.selection', { label });
   const isDisabled = useReview().pendingSave !== null || drafts.length === 0;
   return (
     <>
       <Chip
         label={label}
-        accessibilityLabel={translate('review.bulk.chipLabels.selection', { label })}
+        accessibilityLabel={description}
         isDisabled={isDisabled}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
         <BulkTextDialog
-          title={label}
+          title={description}
           drafts={drafts}
           fields={PROPERTY_FIELDS[property]}
           onDismiss={() => setIsDialogOpen(false)}

@@ -22,12 +22,12 @@ function formatProgress(progress: ReviewState['saveProgress'], draftCount: numbe
   return translate('review.actions.saveProgress', { position: Math.min(completedCount + 1, totalCount), totalCount });
 }
 
-/** Saves `drafts` together. The first batch of a screen that has past or flagged dates asks about them. */
+/** Saves `drafts` together. The first batch of a screen that has doubtful dates asks about them. */
 export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
   const { clock } = useServices().device;
   const { store, pendingSave, saveDrafts } = useReview();
   const progress = useReviewState((state) => state.saveProgress);
-  const conflicts = useConflicts((allConflicts) => allConflicts);
+  const conflicts = useConflicts();
   const [question, setQuestion] = useState<{ savableCount: number; doubtfulDrafts: EventDraft[] } | null>(null);
   const isSaving = pendingSave?.kind === 'batch';
 
@@ -36,14 +36,17 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
     saveDrafts({ kind: 'batch', draftIds: drafts.map(({ id }) => id).filter((id) => !excludedIds.has(id)) });
   }
 
+  function isDoubtful(draft: EventDraft): boolean {
+    const isRescheduled = conflicts[draft.id]?.kind === 'rescheduled';
+    return isRescheduled || needsDateCheck(draft, clock.getCurrentTime(), clock.getTimeZone());
+  }
+
   function requestSave(): void {
     const state = store.getState();
     const savableDrafts = drafts
       .map((draft) => getCurrentDraft(state, draft))
-      .filter((draft) => isDraftValid(draft) && conflicts?.[draft.id]?.kind !== 'duplicate');
-    const doubtfulDrafts = savableDrafts.filter((draft) =>
-      needsDateCheck(draft, clock.getCurrentTime(), clock.getTimeZone()),
-    );
+      .filter((draft) => isDraftValid(draft) && conflicts[draft.id]?.kind !== 'duplicate');
+    const doubtfulDrafts = savableDrafts.filter(isDoubtful);
     if (doubtfulDrafts.length === 0 || state.isDateQuestionAnswered) saveBatch([]);
     else setQuestion({ savableCount: savableDrafts.length, doubtfulDrafts });
   }

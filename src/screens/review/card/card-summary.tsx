@@ -1,45 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatConflict } from './conflict-notice';
-import { useDraftNoticeFormatter } from './use-draft-notice-formatter';
+import { DraftNotices } from './draft-notices';
 import type { EventDraft } from '../../../domain/event-draft';
 import type { DraftConflict } from '../../../services/sync/sync-service';
 import { Icon } from '../../../ui/components/icon';
 import { Text } from '../../../ui/components/text';
 import { Touchable } from '../../../ui/components/touchable';
 import { EventSummary } from '../../../ui/events/event-summary';
-import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING } from '../../../ui/theme';
-import { Notice } from '../notice';
 import { useLimitedRecurrence } from '../recurrence/use-limited-recurrence';
 import { SelectionIcon } from '../selection-icon';
 import { useReview, useReviewState } from '../state/review-context';
 
-interface SummaryNoticesProps {
+interface CardSummaryProps {
   draft: EventDraft;
   conflict: DraftConflict | undefined;
-}
-
-function SummaryNotices({ draft, conflict }: SummaryNoticesProps): ReactElement {
-  const context = useFormatContext();
-  const formatNotice = useDraftNoticeFormatter();
-  const notice = formatNotice(draft);
-  return (
-    <>
-      {notice && <Notice {...notice} />}
-      {conflict && <Notice severity="warning" message={formatConflict(conflict, context)} />}
-    </>
-  );
+  isExpanded: boolean;
 }
 
 /** Expands or collapses its card. A long press starts the selection mode, in which it is a checkbox. */
-export function CardSummary({
-  draft,
-  conflict,
-  isExpanded,
-}: SummaryNoticesProps & { isExpanded: boolean }): ReactElement {
-  const { toggleExpansion, toggleSelection } = useReview().store.getState();
+export function CardSummary({ draft, conflict, isExpanded }: CardSummaryProps): ReactElement {
+  const { scan, store } = useReview();
+  const { toggleExpansion, toggleSelection } = store.getState();
   const isSelected = useReviewState((state) => state.selectedIds?.includes(draft.id));
   const isSelecting = isSelected !== undefined;
   const recurrence = useLimitedRecurrence(draft);
@@ -59,7 +42,7 @@ export function CardSummary({
               {draft.personName}
             </Text>
           )}
-          {!isExpanded && <SummaryNotices draft={draft} conflict={conflict} />}
+          {!isExpanded && <DraftNotices draft={draft} source={scan.source} conflict={conflict} />}
         </EventSummary>
       </View>
       {isSelecting ? (

@@ -6,7 +6,7 @@ import { ConflictNotice } from './conflict-notice';
 import type { EventDraft } from '../../../domain/event-draft';
 import { Divider, Surface } from '../../../ui/components/surface';
 import { EventForm } from '../form/event-form';
-import { useConflicts } from '../state/conflict-queries';
+import { useDraftConflict } from '../state/conflict-queries';
 import { useReview, useReviewState } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 
@@ -16,7 +16,7 @@ export const EventCard = memo(function EventCard({ storedDraft }: { storedDraft:
   const draft = useReviewState((state) => getCurrentDraft(state, storedDraft));
   const isSelecting = useReviewState((state) => state.selectedIds !== null);
   const isExpanded = useReviewState((state) => state.selectedIds === null && state.expandedIds.includes(draft.id));
-  const conflict = useConflicts((conflicts) => conflicts[draft.id]);
+  const conflict = useDraftConflict(draft.id);
   const isFormVisible = isExpanded || !isCollapsible;
   return (
     <Surface testID="event-card">

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useDraftButtons } from './use-draft-buttons';
-import { useReview, useReviewState } from '../state/review-context';
-import { getCurrentDraft } from '../state/review-store';
 import type { EventDraft } from '../../../domain/event-draft';
 import { translate } from '../../../i18n/translate';
 import type { ButtonProps } from '../../../ui/components/button';
 import { ButtonRow } from '../../../ui/components/button-row';
 import { useServices } from '../../../ui/state/services-context';
 import { useServiceMutation } from '../../../ui/state/use-service-mutation';
+import { useReview, useReviewState } from '../state/review-context';
+import { getCurrentDraft } from '../state/review-store';
 
 function useDiscardButton(draftId: string): ButtonProps {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import type { EventDraft } from '../../../domain/event-draft';
 import { formatEventTitle } from '../../../i18n/format-event';
 import { translate } from '../../../i18n/translate';
 import type { ButtonProps } from '../../../ui/components/button';
-import { useConflicts } from '../state/conflict-queries';
+import { useDraftConflict } from '../state/conflict-queries';
 import { useReview } from '../state/review-context';
 
 type DraftAction = 'remove' | 'save' | 'saveAnyway' | 'updateExisting';
@@ -12,16 +12,14 @@ type DraftAction = 'remove' | 'save' | 'saveAnyway' | 'updateExisting';
 export function useDraftButtons(draft: EventDraft): ButtonProps[] {
   const { pendingSave, saveDrafts, removeDrafts } = useReview();
   const draftId = draft.id;
-  const conflict = useConflicts((conflicts) => conflicts[draftId]);
+  const conflict = useDraftConflict(draftId);
+  const title = formatEventTitle(draft.title);
   const pendingKind = pendingSave?.kind === 'batch' || pendingSave?.draftId === draftId ? pendingSave.kind : null;
   const isSaveDisabled = !isDraftValid(draft) || pendingKind !== null;
 
   function getLabels(action: DraftAction): Pick<ButtonProps, 'label' | 'accessibilityLabel'> {
     const label = translate(`review.actions.${action}`);
-    return {
-      label,
-      accessibilityLabel: translate('review.actionLabel', { label, title: formatEventTitle(draft.title) }),
-    };
+    return { label, accessibilityLabel: translate('review.actionLabel', { label, title }) };
   }
 
   const saveButton: ButtonProps = {
@@ -29,7 +27,7 @@ export function useDraftButtons(draft: EventDraft): ButtonProps[] {
     variant: conflict === undefined || conflict.kind === 'overlap' ? 'filled' : 'tonal',
     isDisabled: isSaveDisabled,
     isBusy: pendingKind === 'single',
-    onPress: () => saveDrafts({ kind: 'single', draftId }),
+    onPress: () => saveDrafts({ kind: 'single', draftId, title }),
   };
   if (draft.status === 'saved') return [saveButton];
 
@@ -46,7 +44,7 @@ export function useDraftButtons(draft: EventDraft): ButtonProps[] {
     variant: 'filled',
     isDisabled: isSaveDisabled,
     isBusy: pendingKind === 'update-existing',
-    onPress: () => saveDrafts({ kind: 'update-existing', draftId, existingDraftId: conflict.existingEvent.id }),
+    onPress: () => saveDrafts({ kind: 'update-existing', draftId, title, existingDraftId: conflict.existingEvent.id }),
   };
   return [removeButton, saveButton, updateButton];
 }

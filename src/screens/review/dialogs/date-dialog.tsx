@@ -9,7 +9,7 @@ import type { LocalDate } from '../../../domain/time';
 import { translate } from '../../../i18n/translate';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';
-import { SPACING, useColors } from '../../../ui/theme';
+import { SPACING, TYPOGRAPHY, useColors } from '../../../ui/theme';
 
 interface DateDialogProps extends PickerDialogProps<LocalDate> {
   minimumDate?: LocalDate;
@@ -29,7 +29,7 @@ function convertToEngineDate(date: LocalDate): Date {
 export function DateDialog({ initialValue, minimumDate, onSelect, ...dialogProps }: DateDialogProps): ReactElement {
   const { languageTag, firstWeekday, today } = useFormatContext();
   // The library draws the month name at 70% opacity, which leaves the secondary text color too little contrast.
-  const theme = useTheme({ colors: { onSurfaceVariant: useColors().text } });
+  const theme = useTheme({ colors: { onSurfaceVariant: useColors().text }, fonts: { bodySmall: TYPOGRAPHY.body } });
   const years = [initialValue, today].map((date) => DateTime.fromISO(date).year);
   registerTranslation(languageTag, en);
 

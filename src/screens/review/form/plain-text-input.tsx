@@ -24,5 +24,12 @@ export function PlainTextInput({ label, variant = 'body', style, ...inputProps }
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0, paddingTop: 11, paddingBottom: 11 },
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingTop: 11,
+    paddingBottom: 11,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

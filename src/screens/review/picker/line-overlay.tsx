@@ -32,7 +32,9 @@ export function LineOverlay({
     <View onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)} style={styles.viewport}>
       <ScrollView>
         <ScrollView horizontal scrollEnabled={isZoomed} contentContainerStyle={size}>
-          <StoredImage path={imagePath} alt="" allowDownscaling={false} style={size} />
+          <View aria-hidden>
+            <StoredImage path={imagePath} allowDownscaling={false} style={size} />
+          </View>
           {lines.map((line, index) => {
             const box = getLineBox(line);
             const isSelected = selectedIndexes.includes(index);

@@ -1,6 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { useState, type ReactElement } from 'react';
 
 import { LineList } from './line-list';
 import { LineOverlay } from './line-overlay';
@@ -10,10 +8,8 @@ import { joinPickedLines, type TextProperty } from '../../../domain/text-edits';
 import { translate } from '../../../i18n/translate';
 import { Button } from '../../../ui/components/button';
 import { IconButton } from '../../../ui/components/icon-button';
-import { ScreenFrame } from '../../../ui/components/screen';
 import { Text } from '../../../ui/components/text';
-import { SPACING } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/use-announcement';
+import { FullScreenDialog } from '../dialogs/full-screen-dialog';
 import { getLineBox } from '../source/text-geometry';
 import { useReview } from '../state/review-context';
 
@@ -24,39 +20,33 @@ interface PhotoTextPickerProps {
   onDismiss: () => void;
 }
 
-/** A full-screen dialog that composes the value of `field` from recognized lines, on the photo or in a list. */
+/** Composes the value of `field` from recognized lines, on the photo or in a list. */
 export function PhotoTextPicker({ field, onPick, onDismiss }: PhotoTextPickerProps): ReactElement {
   const { scan, sourceLines } = useReview();
   const { imagePath, imageSize } = scan;
   const selection = useLineSelection(sourceLines);
   const [isListVisible, setIsListVisible] = useState(() => !sourceLines.some(getLineBox));
   const pickedText = joinPickedLines(field, selection.pickedLines);
-  const title = translate('review.picker.title');
-  const instruction = translate(`review.picker.instruction.${field}`);
-  useAnnouncement(instruction);
-  useEffect(() => Keyboard.dismiss(), []);
 
   function confirmText(): void {
     onDismiss();
     onPick(pickedText);
   }
 
-  const header = (
-    <View style={styles.header}>
-      <IconButton icon="close" label={translate('common.cancel')} onPress={onDismiss} />
-      <Text role="heading" variant="bodyStrong" style={styles.title}>
-        {title}
-      </Text>
-      <IconButton
-        icon={isListVisible ? 'image-outline' : 'format-list-bulleted'}
-        label={translate(isListVisible ? 'review.picker.showPhoto' : 'review.picker.showList')}
-        onPress={() => setIsListVisible(!isListVisible)}
-      />
-    </View>
+  const viewToggle = (
+    <IconButton
+      icon={isListVisible ? 'image-outline' : 'format-list-bulleted'}
+      label={translate(isListVisible ? 'review.picker.showPhoto' : 'review.picker.showList')}
+      onPress={() => setIsListVisible(!isListVisible)}
+    />
   );
   const footer = (
     <>
-      {selection.words.length > 0 ? <PickedWords {...selection} /> : <Text color="secondaryText">{instruction}</Text>}
+      {selection.words.length > 0 ? (
+        <PickedWords {...selection} />
+      ) : (
+        <Text color="secondaryText">{translate(`review.picker.instruction.${field}`)}</Text>
+      )}
       <Button
         label={translate(`review.picker.confirm.${field}`)}
         isDisabled={pickedText === ''}
@@ -65,25 +55,17 @@ export function PhotoTextPicker({ field, onPick, onDismiss }: PhotoTextPickerPro
     </>
   );
   return (
-    <Portal>
-      <Modal visible onDismiss={onDismiss} style={styles.modal} contentContainerStyle={styles.fill}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
-          <ScreenFrame header={header} footer={footer}>
-            {isListVisible || imagePath === null || imageSize === null ? (
-              <LineList {...selection} />
-            ) : (
-              <LineOverlay {...selection} imagePath={imagePath} imageSize={imageSize} />
-            )}
-          </ScreenFrame>
-        </View>
-      </Modal>
-    </Portal>
+    <FullScreenDialog
+      title={translate('review.picker.title')}
+      trailing={viewToggle}
+      footer={footer}
+      onDismiss={onDismiss}
+    >
+      {isListVisible || imagePath === null || imageSize === null ? (
+        <LineList {...selection} />
+      ) : (
+        <LineOverlay {...selection} imagePath={imagePath} imageSize={imageSize} />
+      )}
+    </FullScreenDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  modal: { marginTop: 0, marginBottom: 0 },
-  fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.extraSmall },
-  title: { flex: 1, textAlign: 'center' },
-});

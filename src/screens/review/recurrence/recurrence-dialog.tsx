@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { MonthlyDaysEditor, WeekdaysEditor } from './rule-days-editor';
 import type { RuleEditorProps } from './rule-editor-props';
 import { RuleEndEditor } from './rule-end-editor';
 import { RuleOptions } from './rule-options';
+import { RuleSummary } from './rule-summary';
 import { Stepper } from './stepper';
 import { getStartDate } from '../../../domain/event-timing';
 import type { EventSchedule, Recurrence } from '../../../domain/recurrence';
 import { changeFrequency, changeLastDay, resolveImplicitDays } from '../../../domain/recurrence-edits';
-import { formatRecurrence } from '../../../i18n/format-recurrence';
 import { translate } from '../../../i18n/translate';
-import { Dialog } from '../../../ui/dialogs/dialog';
-import { useFormatContext } from '../../../ui/state/queries';
+import { Button } from '../../../ui/components/button';
+import { screenStyles } from '../../../ui/components/screen';
+import { Surface } from '../../../ui/components/surface';
 import { SPACING } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/use-announcement';
+import { FullScreenDialog } from '../dialogs/full-screen-dialog';
 import { LastDayDialog } from '../dialogs/last-day-dialog';
 
 interface RecurrenceDialogProps {
@@ -49,8 +50,6 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
   const [isLastDayOpen, setIsLastDayOpen] = useState(false);
   const startDate = getStartDate(initialTiming, schedule.timeZone);
   const recurrence = schedule.recurrence && resolveImplicitDays(schedule.recurrence, startDate);
-  const description = formatRecurrence(recurrence, useFormatContext());
-  useAnnouncement(description);
 
   /** A rule moves the start forward to its first occurrence. Restoring the start keeps such moves from adding up. */
   function changeRule(rule: Recurrence | null): void {
@@ -62,38 +61,38 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
     changeRule(frequency === 'never' ? null : changeFrequency(recurrence, frequency, startDate));
   }
 
-  if (recurrence && isLastDayOpen) {
-    return (
-      <LastDayDialog
-        schedules={[schedule]}
-        onSelect={(lastDay) => changeRule(changeLastDay(recurrence, lastDay))}
-        onDismiss={() => setIsLastDayOpen(false)}
-      />
-    );
-  }
   const editorProps = recurrence && { recurrence, startDate, onChange: changeRule };
   return (
-    <Dialog
+    <FullScreenDialog
       title={translate('review.fields.recurrence')}
-      message={description}
-      actions={[{ label: translate('common.done'), onPress: onDismiss }]}
+      footer={<Button label={translate('common.done')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
-      <View style={styles.content}>
-        <RuleOptions
-          label={translate('review.repeat.frequency')}
-          values={FREQUENCIES}
-          selectedValues={[recurrence?.frequency ?? 'never']}
-          formatValue={(frequency) => translate(`review.repeat.frequencies.${frequency}`)}
-          onPress={selectFrequency}
+      <ScrollView aria-hidden={isLastDayOpen} contentContainerStyle={screenStyles.content}>
+        <Surface style={styles.editors}>
+          <RuleOptions
+            label={translate('review.repeat.frequency')}
+            values={FREQUENCIES}
+            selectedValues={[recurrence?.frequency ?? 'never']}
+            formatValue={(frequency) => translate(`review.repeat.frequencies.${frequency}`)}
+            onPress={selectFrequency}
+          />
+          {editorProps && <RulePatternEditor {...editorProps} />}
+          {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayOpen(true)} />}
+        </Surface>
+        <RuleSummary schedule={schedule} />
+      </ScrollView>
+      {recurrence && isLastDayOpen && (
+        <LastDayDialog
+          schedules={[schedule]}
+          onSelect={(lastDay) => changeRule(changeLastDay(recurrence, lastDay))}
+          onDismiss={() => setIsLastDayOpen(false)}
         />
-        {editorProps && <RulePatternEditor {...editorProps} />}
-        {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayOpen(true)} />}
-      </View>
-    </Dialog>
+      )}
+    </FullScreenDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.medium, paddingHorizontal: SPACING.extraLarge, paddingTop: SPACING.small },
+  editors: { gap: SPACING.medium, padding: SPACING.large },
 });

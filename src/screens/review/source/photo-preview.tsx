@@ -19,6 +19,8 @@ export interface PhotoProps {
 }
 
 interface PhotoPreviewProps extends PhotoProps {
+  /** Blurred, it fills the space around a photo that does not cover the preview. */
+  thumbnailPath: string;
   lines: TextLine[];
   highlightedSpans: SourceSpan[];
   /** The text to keep in view while nothing is highlighted. */
@@ -32,7 +34,7 @@ interface PlacedPhotoProps extends PhotoProps {
 }
 
 const HIGHLIGHT_PADDING = 5;
-const BACKDROP_BLUR_RADIUS = 40;
+const BACKDROP_BLUR_RADIUS = 24;
 
 function PlacedPhoto({ imagePath, imageSize, placement, highlightedBoxes }: PlacedPhotoProps): ReactElement {
   const { scale, left, top } = placement;
@@ -41,8 +43,8 @@ function PlacedPhoto({ imagePath, imageSize, placement, highlightedBoxes }: Plac
   }));
   const size = { width: imageSize.width * scale, height: imageSize.height * scale };
   return (
-    <Animated.View style={[styles.photo, size, positionStyle]}>
-      <StoredImage path={imagePath} alt="" allowDownscaling={false} style={size} />
+    <Animated.View aria-hidden style={[styles.photo, size, positionStyle]}>
+      <StoredImage path={imagePath} allowDownscaling={false} style={size} />
       {highlightedBoxes.map((box, index) => (
         <HighlightBox key={index} box={scaleBox(box, scale, HIGHLIGHT_PADDING)} />
       ))}
@@ -52,6 +54,7 @@ function PlacedPhoto({ imagePath, imageSize, placement, highlightedBoxes }: Plac
 
 /** Fills its parent with the part of a photo that holds the highlighted text. */
 export function PhotoPreview({
+  thumbnailPath,
   lines,
   highlightedSpans,
   contextSpans,
@@ -67,9 +70,11 @@ export function PhotoPreview({
       aria-label={translate('review.source.enlargePhoto')}
       onPress={onPress}
       onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
-      style={styles.viewport}
+      style={styles.fill}
     >
-      <StoredImage path={photoProps.imagePath} alt="" blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+      <View aria-hidden style={styles.backdrop}>
+        <StoredImage path={thumbnailPath} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.fill} />
+      </View>
       {viewport !== null && viewport.width > 0 && (
         <PlacedPhoto
           {...photoProps}
@@ -85,8 +90,8 @@ export function PhotoPreview({
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: -3 * BACKDROP_BLUR_RADIUS },
   photo: { position: 'absolute', left: 0, top: 0 },
   expandIcon: {
     position: 'absolute',

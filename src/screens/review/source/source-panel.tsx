@@ -23,8 +23,10 @@ export function SourcePanel({ onOpenPhoto }: { onOpenPhoto: () => void }): React
   const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_WINDOW_FRACTION);
   const openDrafts = storedDrafts.filter(({ id }) => !isCollapsible || expandedIds?.includes(id));
   const draft = openDrafts.find(({ id }) => id === focus?.draftId) ?? openDrafts[0];
-  const focusedField = draft && ((draft.id === focus?.draftId ? focus.field : null) ?? findFlaggedField(draft));
-  const spans = draft && focusedField ? draft.evidence[focusedField].spans : [];
+  if (draft === undefined) return null;
+
+  const focusedField = (draft.id === focus?.draftId ? focus.field : null) ?? findFlaggedField(draft);
+  const spans = focusedField ? draft.evidence[focusedField].spans : [];
   const { imagePath, imageSize } = scan;
 
   if (imagePath === null || imageSize === null) {
@@ -34,11 +36,11 @@ export function SourcePanel({ onOpenPhoto }: { onOpenPhoto: () => void }): React
       </Surface>
     );
   }
-  if (draft === undefined) return null;
   return (
     <Surface style={[styles.panel, { height }]}>
       <PhotoPreview
         imagePath={imagePath}
+        thumbnailPath={scan.thumbnailPath ?? imagePath}
         imageSize={imageSize}
         lines={sourceLines}
         highlightedSpans={spans}

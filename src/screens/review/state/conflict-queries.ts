@@ -6,6 +6,9 @@ import type { ReviewStore } from './review-store';
 import type { DraftConflict } from '../../../services/sync/sync-service';
 import { useServices } from '../../../ui/state/services-context';
 
+/** Maps the id of each conflicting draft to its conflict. */
+type DraftConflicts = Record<string, DraftConflict>;
+
 const REFRESH_DEBOUNCE_MILLISECONDS = 400;
 
 function getConflictsKey(scanId: string): string[] {
@@ -13,7 +16,7 @@ function getConflictsKey(scanId: string): string[] {
 }
 
 /** The caller renders only when the result of `select` changes. The value is `undefined` until the query resolves. */
-export function useConflicts<Value>(select: (conflicts: Record<string, DraftConflict>) => Value): Value | undefined {
+function useConflictsQuery<Value>(select: (conflicts: DraftConflicts) => Value): Value | undefined {
   const { sync } = useServices();
   const scanId = useReview().scan.id;
   return useQuery({
@@ -22,6 +25,14 @@ export function useConflicts<Value>(select: (conflicts: Record<string, DraftConf
     staleTime: Infinity,
     select,
   }).data;
+}
+
+export function useConflicts(): DraftConflicts {
+  return useConflictsQuery((conflicts) => conflicts) ?? {};
+}
+
+export function useDraftConflict(draftId: string): DraftConflict | undefined {
+  return useConflictsQuery((conflicts) => conflicts[draftId]);
 }
 
 /** Looks for conflicts again after each pause in editing. */

@@ -14,13 +14,13 @@ interface DraftWriter {
   flushWrites: () => Promise<boolean>;
 }
 
-export function createDraftWriter({ updateDrafts }: Pick<DraftService, 'updateDrafts'>): DraftWriter {
+export function createDraftWriter(draftService: DraftService): DraftWriter {
   const queue: DraftWrite[] = [];
   const mutex = new Mutex();
 
   async function drainQueue(): Promise<boolean> {
     for (let write = queue[0]; write !== undefined; write = queue[0]) {
-      await updateDrafts(write.draftIds, write.changes);
+      await draftService.updateDrafts(write.draftIds, write.changes);
       queue.shift();
     }
     return true;

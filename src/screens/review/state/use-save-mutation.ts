@@ -9,8 +9,8 @@ import { useServices } from '../../../ui/state/services-context';
 import { useServiceMutation } from '../../../ui/state/use-service-mutation';
 
 export type SaveRequest = (
-  | { kind: 'single'; draftId: string }
-  | { kind: 'update-existing'; draftId: string; existingDraftId: string }
+  | { kind: 'single'; draftId: string; title: string }
+  | { kind: 'update-existing'; draftId: string; title: string; existingDraftId: string }
   | { kind: 'batch'; draftIds: string[] }
 ) & {
   /** The answer to a `calendar-required` result. It is stored before the save. */
@@ -34,7 +34,7 @@ export function formatSaveReport(report: SaveAllReport): string {
     .join('. ');
 }
 
-/** Saves drafts and reports a success in the snackbar. `SaveFeedback` renders the outcomes that need an answer. */
+/** Reports a success in the snackbar. `ProblemBanner` and `DefaultCalendarDialog` render the other outcomes. */
 export function useSaveMutation(store: ReviewStore): SaveMutation {
   const { device, settings, sync } = useServices();
   const showSnackbar = useShowSnackbar();
@@ -56,9 +56,9 @@ export function useSaveMutation(store: ReviewStore): SaveMutation {
     }
   }
 
-  function reportOutcome(outcome: SaveOutcome): void {
-    if (outcome.status === 'saved') {
-      const message = translate('review.results.saved');
+  function reportOutcome(outcome: SaveOutcome, request: SaveRequest): void {
+    if (outcome.status === 'saved' && request.kind !== 'batch') {
+      const message = translate('review.results.saved', { title: request.title });
       showSnackbar({ message: outcome.isReminderPast ? `${message} ${translate('reminder.past')}` : message });
       device.haptics.playFeedback('saved');
     } else if (outcome.status === 'completed') {

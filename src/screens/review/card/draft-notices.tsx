@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { formatConflict } from './conflict-notice';
+import { findFlaggedField, isEventPast } from '../../../domain/draft-flags';
+import { validateDraft } from '../../../domain/draft-validation';
+import type { EventDraft } from '../../../domain/event-draft';
+import type { ScanSource } from '../../../domain/scan';
+import { translate } from '../../../i18n/translate';
+import type { DraftConflict } from '../../../services/sync/sync-service';
+import { useFormatContext } from '../../../ui/state/queries';
+import { useServices } from '../../../ui/state/services-context';
+import { formatError } from '../form/format-error';
+import { formatReason } from '../form/format-reason';
+import { Notice } from '../notice';
+
+interface DraftNoticesProps {
+  draft: EventDraft;
+  source: ScanSource;
+  conflict: DraftConflict | undefined;
+}
+
+/** Stands in for the hints of a hidden form: the most important problem of `draft`, and its conflict. */
+export function DraftNotices({ draft, source, conflict }: DraftNoticesProps): ReactElement {
+  const { clock } = useServices().device;
+  const context = useFormatContext();
+  const { title, end, recurrence, notes } = validateDraft(draft);
+  const error = title ?? end ?? recurrence ?? notes;
+  const flaggedField = findFlaggedField(draft);
+  const warning = isEventPast(draft, clock.getCurrentTime(), context.timeZone)
+    ? translate('review.reasons.date-past')
+    : flaggedField && formatReason(draft, flaggedField, source, context);
+  return (
+    <>
+      {error && <Notice severity="error" message={formatError(error)} />}
+      {!error && warning !== null && <Notice severity="warning" message={warning} />}
+      {conflict && <Notice severity="warning" message={formatConflict(conflict, context)} />}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { EventDraft } from '../../src/domain/event-draft';
+import { convertToEventTiming } from '../../src/domain/event-timing';
+import type { DraftEvidence, DraftField } from '../../src/domain/field-evidence';
+import type { Scan } from '../../src/domain/scan';
+import { insertDraft } from '../../src/storage/draft-repository';
+import { insertScan } from '../../src/storage/scan-repository';
+import { createDeviceCalendar } from '../fakes/fake-calendar';
+import { createTextBlocks } from '../fakes/fake-text-recognizer';
+import { pressButton, pressElement } from '../support/app-actions';
+import type { TestServices } from '../support/create-test-services';
+import { openConnection } from '../support/database-files';
+import { createTestDraft, createTestScan } from '../support/event-factories';
+import { advanceTimers, createTestDevice, renderApp } from '../support/render-app';
+
+/** Arguments are wall-clock values in the fake clock's zone. Dates without a time make an all-day timing. */
+export function createTiming(start: string, end: string) {
+  return convertToEventTiming({ allDay: !start.includes('T'), start, end }, 'America/New_York');
+}
+
+/** Wednesday, one week after the fake clock's date. */
+const DEFAULT_TIMING = createTiming('2027-03-10T15:00', '2027-03-10T16:00');
+
+/** Returns draft overrides with the given evidence. A field with a reason gets a low confidence. */
+export function createEvidence(overrides: { [Field in DraftField]?: Partial<DraftEvidence[Field]> }) {
+  const { evidence, confidence } = createTestDraft();
+  for (const field of Object.keys(overrides) as DraftField[]) {
+    Object.assign(evidence, { [field]: { ...evidence[field], ...overrides[field] } });
+    confidence[field] = overrides[field]?.reason ? 0.5 : 0.9;
+  }
+  return { evidence, confidence };
+}
+
+export function createPhotoScan(lines: string[]): Partial<Scan> {
+  const image = { imagePath: 'photo.jpg', thumbnailPath: 'thumbnail.jpg', imageSize: { width: 1200, height: 1600 } };
+  return { source: 'photo', ...image, blocks: createTextBlocks(lines), rawText: lines.join('\n') };
+}
+
+/** Returns "Game 1" to "Game N" on consecutive days from 1 April. */
+export function createGames(gameCount: number): Partial<EventDraft>[] {
+  return Array.from({ length: gameCount }, (_value, index) => ({
+    title: `Game ${index + 1}`,
+    start: new Date(Date.UTC(2027, 3, index + 1, 13)).toISOString(),
+    end: new Date(Date.UTC(2027, 3, index + 1, 14)).toISOString(),
+  }));
+}
+
+export function addWorkCalendar({ adapters }: TestServices) {
+  adapters.calendar.state.calendars.push(createDeviceCalendar({ id: 'work', title: 'Work', accountName: 'Office' }));
+}
+
+/** Stores drafts directly, so the tests do not depend on extraction. */
+export async function storeScan({ adapters }: TestServices, drafts: Partial<EventDraft>[], scan: Partial<Scan> = {}) {
+  const scanId = adapters.idGenerator.createId();
+  const connection = await openConnection(adapters.database);
+  const storedDrafts = drafts.map((overrides) =>
+    createTestDraft({ id: adapters.idGenerator.createId(), scanId, ...DEFAULT_TIMING, ...overrides }),
+  );
+  await connection.runTransaction(async (transaction) => {
+    await insertScan(transaction, createTestScan({ id: scanId, ...scan }));
+    for (const draft of storedDrafts) await insertDraft(transaction, draft);
+  });
+  return { scanId, draftIds: storedDrafts.map(({ id }) => id) };
+}
+
+/** Launches the app and opens Review for a new scan, which must be the device's only one with unsaved drafts. */
+export async function openReview(
+  drafts: Partial<EventDraft>[] = [{}],
+  options: { scan?: Partial<Scan>; device?: TestServices } = {},
+) {
+  const device = options.device ?? (await createTestDevice());
+  const { scanId } = await storeScan(device, drafts, options.scan);
+  await renderApp(device);
+  await pressButton(/, Unsaved$/);
+  await pressButton(/^Review/);
+  return {
+    ...device,
+    listDrafts: async () => (await device.services.scans.getScanDetail(scanId))!.drafts,
+    listEntryTitles: () => device.adapters.calendar.state.entries.map(({ title }) => title),
+  };
+}
+
+/** Presses `date` in the open date dialog. */
+export function selectDate(date: string) {
+  const [year, month, day] = date.split('-').map(Number);
+  return pressElement(screen.getByTestId(`react-native-paper-dates-day-${year}-${month! - 1}-${day}`));
+}
+
+/** Types a time into the open time dialog and confirms it. */
+export async function enterTime(hours: string, minutes: string, period?: 'AM' | 'PM') {
+  await pressButton('Type the time');
+  for (const [index, text] of [hours, minutes].entries()) {
+    await fireEvent.changeText(screen.getAllByPlaceholderText('00')[index]!, text);
+    await advanceTimers();
+  }
+  if (period) await pressButton(period);
+  await pressButton('Done');
+}
+
+export function toggleCheckbox(name: string | RegExp) {
+  return pressElement(screen.getByRole('checkbox', { name }));
+}
+
+export function getHeading(name: string) {
+  return screen.getByRole('heading', { name });
+}
