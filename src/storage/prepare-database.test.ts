@@ -3,12 +3,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { createConnection } from './connection';
 import { MIGRATIONS } from './migrations/migrations';
 import { prepareDatabase } from './prepare-database';
+import { PAGE_BYTE_COUNT } from './row-padding';
+import { listScans } from './scan-history';
 import { getScan, insertScan } from './scan-repository';
 import { updateSettings } from './settings-repository';
 import { createDatabaseFile, openConnection } from '../../test/support/database-files';
 import { createTestScan } from '../../test/support/event-factories';
-
-const PAGE_BYTE_COUNT = 4096;
 
 let file;
 
@@ -43,6 +43,7 @@ function expectFileBytes(expectedBytes) {
 
 test.each([
   ['journal_mode', 'wal'],
+  ['page_size', PAGE_BYTE_COUNT],
   ['foreign_keys', 1],
   ['secure_delete', 1],
   ['user_version', MIGRATIONS.length],
@@ -100,6 +101,13 @@ test('each migration commits or rolls back together with its user_version', asyn
 
   expect(await prepareDatabase(file.database, [...validMigrations, 'CREATE TABLE added_second (id)'])).toBe('ready');
   expect(await getPragma('user_version')).toBe(validMigrations.length + 1);
+});
+
+test('a migration that marks scans as stale rebuilds their search rows', async () => {
+  const migration = 'DELETE FROM source_search; INSERT INTO stale_scans SELECT sequence FROM scans';
+  expect(await prepareDatabase(file.database, [...MIGRATIONS, migration])).toBe('ready');
+  const { scans } = await listScans(file.database, { query: 'picnic', isUnsavedOnly: false, cursor: null });
+  expect(scans).toHaveLength(1);
 });
 
 test('openDatabase retries after a transient failure', async () => {

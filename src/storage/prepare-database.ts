@@ -1,3 +1,5 @@
+import { refreshStaleScans } from './derived-data';
+import { PAGE_BYTE_COUNT } from './row-padding';
 import { executeAtomically } from './sql';
 import type { Database } from '../ports/database';
 
@@ -7,6 +9,7 @@ export type StorageStatus = 'ready' | 'corrupt' | 'newer-version' | 'failed';
 // A pending operation must be durable before its calendar call, which requires synchronous = FULL in WAL mode.
 // Temporary storage stays in memory so that no user text reaches a file that secure deletion does not cover.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = ${PAGE_BYTE_COUNT};
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
@@ -37,6 +40,21 @@ async function passesIntegrityCheck(database: Database): Promise<boolean> {
   return row?.quick_check === 'ok';
 }
 
+async function applyMigrations(
+  database: Database,
+  migrations: readonly string[],
+  schemaVersion: number,
+): Promise<void> {
+  for (const [index, script] of migrations.entries()) {
+    if (index < schemaVersion) continue;
+    await executeAtomically(database, async () => {
+      await database.executeScript(`${script}; PRAGMA user_version = ${index + 1}`);
+      // Derived data can be computed only on the current schema.
+      if (index === migrations.length - 1) await refreshStaleScans(database);
+    });
+  }
+}
+
 /** Validates, configures and migrates `database`. Nothing is written before validation succeeds. */
 export async function prepareDatabase(database: Database, migrations: readonly string[]): Promise<StorageStatus> {
   try {
@@ -46,10 +64,7 @@ export async function prepareDatabase(database: Database, migrations: readonly s
     if (schemaVersion < migrations.length && !(await passesIntegrityCheck(database))) return 'corrupt';
 
     await database.executeScript(CONNECTION_PRAGMAS);
-    for (const [index, script] of migrations.entries()) {
-      if (index < schemaVersion) continue;
-      await executeAtomically(database, () => database.executeScript(`${script}; PRAGMA user_version = ${index + 1}`));
-    }
+    await applyMigrations(database, migrations, schemaVersion);
     await truncateWriteAheadLog(database);
     return 'ready';
   } catch (error) {

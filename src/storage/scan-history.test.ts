@@ -167,6 +167,19 @@ describe('paging', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
+  test.each([
+    ['', false, 'INTEGER PRIMARY KEY'],
+    ['', true, 'scans_unsaved'],
+    ['picnic', false, 'MERGE (UNION)'],
+  ])('query "%s" with isUnsavedOnly %s uses %s and needs no sort', async (query, isUnsavedOnly, expectedStep) => {
+    const queryRows = jest.fn(connection.queryRows);
+    await listScans({ queryRows }, { query, isUnsavedOnly, cursor: null });
+    const [[sql, parameters]] = queryRows.mock.calls;
+    const plan = JSON.stringify(await connection.queryRows(`EXPLAIN QUERY PLAN ${sql}`, parameters));
+    expect(plan).toContain(expectedStep);
+    expect(plan).not.toContain('TEMP B-TREE');
+  });
+
   test('a blank query lists every scan without a snippet', async () => {
     await addScan('scan', 'Picnic');
     expect((await getPage(' \n')).scans).toMatchObject([{ id: 'scan', snippet: null }]);

@@ -1,8 +1,8 @@
 import type { ScanSummary } from '../../src/domain/scan-summary';
+import type { Adapters } from '../../src/ports/adapters';
 import { createServices } from '../../src/services/create-services';
 import type { ImportOptions, ScanDetail, ScanInput } from '../../src/services/scans/scan-service';
 import type { Services } from '../../src/services/services';
-import type { Adapters } from '../../src/ports/adapters';
 import { createFakeAdapters, type FakeAdapterOptions, type FakeAdapters } from '../fakes/create-fake-adapters';
 
 export interface TestServices {

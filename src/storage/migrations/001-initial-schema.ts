@@ -1,3 +1,4 @@
+import { PADDING_COLUMN } from '../row-padding';
 import { SYNC_SCHEMA } from '../sync/sync-schema';
 
 export const INITIAL_SCHEMA = `
@@ -9,14 +10,15 @@ CREATE TABLE scans (
   is_resumable INTEGER NOT NULL DEFAULT 1,
   event_count INTEGER NOT NULL DEFAULT 0,
   saved_count INTEGER NOT NULL DEFAULT 0,
-  first_event_title TEXT,
   created_at TEXT NOT NULL,
   time_zone TEXT NOT NULL,
   reference_time TEXT NOT NULL,
-  source_image_uri TEXT,
   image_path TEXT,
   thumbnail_path TEXT,
   image_size TEXT,
+  ${PADDING_COLUMN},
+  first_event_title TEXT,
+  source_image_uri TEXT,
   raw_text TEXT NOT NULL,
   transcript TEXT,
   blocks TEXT NOT NULL
@@ -30,6 +32,7 @@ CREATE TABLE drafts (
   id TEXT NOT NULL UNIQUE,
   scan_id TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
   status TEXT NOT NULL CHECK (status IN ('draft', 'saved', 'deleted')),
+  ${PADDING_COLUMN},
   index_text TEXT,
   title TEXT NOT NULL,
   all_day INTEGER NOT NULL,
@@ -59,8 +62,8 @@ CREATE INDEX drafts_by_scan ON drafts (scan_id);
 CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
 
 -- The rowid of a search row is the negated sequence of its scan: FTS5 reads and edits its lowest rowids fastest.
-CREATE VIRTUAL TABLE source_search USING fts5 (text UNINDEXED, trigram_hashes, detail = none, columnsize = 0);
-CREATE VIRTUAL TABLE draft_search USING fts5 (text UNINDEXED, trigram_hashes, detail = none, columnsize = 0);
+CREATE VIRTUAL TABLE source_search USING fts5 (padding UNINDEXED, text UNINDEXED, hashes, detail = none, columnsize = 0);
+CREATE VIRTUAL TABLE draft_search USING fts5 (padding UNINDEXED, text UNINDEXED, hashes, detail = none, columnsize = 0);
 INSERT INTO source_search (source_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 4), ('pgsz', 500);
 INSERT INTO draft_search (draft_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 4), ('pgsz', 500);
 

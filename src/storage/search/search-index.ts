@@ -1,5 +1,6 @@
 import { listIndexPhrases } from './search-text';
 import { hashTrigrams } from './trigram-hashes';
+import { PAGE_BYTE_COUNT } from '../row-padding';
 import type { Transaction } from '../sql';
 
 type SearchTable = 'source_search' | 'draft_search';
@@ -22,8 +23,8 @@ function writeIndexText(
   scanSequence: number,
   text: string,
 ): Promise<void> {
-  const sql = `REPLACE INTO ${table} (rowid, text, trigram_hashes) VALUES (-CAST(? AS INTEGER), ?, ?)`;
-  return transaction.executeSql(sql, [scanSequence, text, hashTrigrams(text)]);
+  const sql = `REPLACE INTO ${table} (rowid, padding, text, hashes) VALUES (-CAST(? AS INTEGER), zeroblob(?), ?, ?)`;
+  return transaction.executeSql(sql, [scanSequence, PAGE_BYTE_COUNT, text, hashTrigrams(text)]);
 }
 
 /** Resolves to the index text of the scan's raw text. A trigger deletes that row when the raw text changes. */
