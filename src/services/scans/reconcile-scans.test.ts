@@ -88,6 +88,23 @@ test('a scan whose image write crashes twice is deleted', async () => {
   expect(await listAllScans(services)).toEqual([]);
 });
 
+test.each([
+  [0, 1],
+  [1, 0],
+])('a shared image is not imported again after a crash and %i crashed resumptions', async (crashCount, scanCount) => {
+  adapters.shareInbox.receiveShare({ images: [INPUT.image] });
+  suspendImageWrite();
+  await crashDuring(importPhoto);
+  for (let index = 0; index < crashCount; index += 1) {
+    suspendImageWrite();
+    await crashDuring(services.lifecycle.reconcileState);
+  }
+  expect(await services.scans.takeSharedInputs()).toEqual([]);
+  await services.lifecycle.reconcileState();
+  expect(adapters.shareInbox.state.images).toEqual([]);
+  expect(await listAllScans(services)).toHaveLength(scanCount);
+});
+
 test('orphaned images are deleted, also after an attempt fails', async () => {
   const { scan } = await importScan(services, INPUT);
   await adapters.imageStore.saveImage('deleted-scan', INPUT.image.uri);

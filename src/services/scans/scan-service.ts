@@ -55,7 +55,7 @@ export interface ScanService {
   processScan: (scanId: string) => Promise<ProcessScanResult>;
   /** Answers `person-required` and stores `personName` in the settings. `null` keeps every person's events. */
   selectRosterPerson: (scanId: string, personName: string | null) => Promise<ProcessScanResult>;
-  /** Returns shared content that no earlier call in this launch returned, for `importScans`. */
+  /** Returns new shared content for `importScans`. Content is returned again only after `storage-failed`. */
   takeSharedInputs: () => Promise<ScanInput[]>;
   listScans: (request: ScanPageRequest) => Promise<ScanPage>;
   /** Resolves to `true` when a scan has status `processing`, `review` or `partial`. */
