@@ -58,7 +58,8 @@ const SCENARIOS = [
 
 async function readState({ device: { database, calendar, notificationScheduler, imageStore } }) {
   return {
-    drafts: await queryDrafts(database, 'ORDER BY sequence'),
+    // A resumed capture generates new draft ids.
+    drafts: (await queryDrafts(database, 'ORDER BY sequence')).map((draft) => ({ ...draft, id: undefined })),
     calendarCount: calendar.state.calendars.length,
     entries: calendar.state.entries.map((entry) => ({ ...entry })),
     notifications: new Set(notificationScheduler.state.pending),

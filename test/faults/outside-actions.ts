@@ -64,7 +64,7 @@ export const OUTSIDE_ACTIONS: Record<string, Action> = {
     const variants = [
       { title: createUniqueTitle(context) },
       createUniqueTiming(context),
-      { notes: 'Outside' + context.stepIndex },
+      { notes: `Outside ${context.stepIndex}` },
     ];
     const changes = selectItem(variants, context.variantSelector);
     Object.assign(entry, changes);

@@ -17,7 +17,7 @@ const FAULT_POINT_COUNTS = { crash: 12, failure: 20, 'full-disk': 3, revocation:
 const ACTION_WEIGHTS = { saveEvent: 3, editAndSaveEvent: 5, editEntry: 3, addDraft: 2, enterForeground: 2 };
 const ACTIONS = { ...APP_ACTIONS, ...OUTSIDE_ACTIONS, recoverAndCheck };
 
-/** Every sequence starts from a scan with a saved event and an unsaved series. */
+/** Every sequence starts from a scan with an extracted draft, a saved event and an unsaved series. */
 const INITIAL_STEPS = [
   { actionName: 'captureFlyer', targetSelector: 0, variantSelector: 0 },
   { actionName: 'addDraft', targetSelector: 2, variantSelector: 0 },

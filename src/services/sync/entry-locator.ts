@@ -8,17 +8,20 @@ import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
 /** A `LinkedEntry` with the id, calendar and content that its entry has now. */
 export type LocatedEntry = LinkedEntry & { entryId: string };
 
-/** `narrow` searches the days around the last known start. `wide` also finds an entry that was moved further. */
-export type SearchRange = 'narrow' | 'wide';
+/** The days before and after today in which an entry is searched when it is not on its last known dates. */
+const SEARCH_RANGES = {
+  none: null,
+  near: { pastDayCount: 1, futureDayCount: 60 },
+  wide: { pastDayCount: 180, futureDayCount: 730 },
+};
+
+export type SearchRange = keyof typeof SEARCH_RANGES;
 
 /** Finds this app's entries. It caches listings, so it serves one operation or one reconciliation. */
 export interface EntryLocator {
   locateEntry: (entry: LinkedEntry, searchRange: SearchRange) => Promise<LocatedEntry | null>;
   findCalendar: (calendarId: string) => DeviceCalendar | undefined;
 }
-
-const WIDE_RANGE_PAST_DAYS = 180;
-const WIDE_RANGE_FUTURE_DAYS = 730;
 
 /** An id alone proves nothing, because Android reuses ids. A marker is absent after the user has erased it. */
 function isSameEntry({ marker, content }: LinkedEntry, candidate: CalendarEntry): boolean {
@@ -36,17 +39,18 @@ function restoreSeriesEnd(candidate: CalendarEntry, { content }: LinkedEntry): C
 
 export async function createEntryLocator({ calendar, clock }: Adapters): Promise<EntryLocator> {
   const calendars = await calendar.listCalendars();
-  let wideListing: CalendarEntry[] | undefined;
+  const listings: Partial<Record<SearchRange, CalendarEntry[]>> = {};
 
   function findCalendar(calendarId: string): DeviceCalendar | undefined {
     return calendars.find(({ id }) => id === calendarId);
   }
 
-  async function listWideRange(): Promise<CalendarEntry[]> {
+  async function listRangeEntries(searchRange: SearchRange): Promise<CalendarEntry[]> {
+    const range = SEARCH_RANGES[searchRange];
+    if (range === null) return [];
     const today = getDatePart(clock.getCurrentTime());
-    const range = { start: addDays(today, -WIDE_RANGE_PAST_DAYS), end: addDays(today, WIDE_RANGE_FUTURE_DAYS) };
-    wideListing ??= await listEntriesAround(calendar, calendars, range);
-    return wideListing;
+    const dates = { start: addDays(today, -range.pastDayCount), end: addDays(today, range.futureDayCount) };
+    return (listings[searchRange] ??= await listEntriesAround(calendar, calendars, dates));
   }
 
   async function locateById(entry: LinkedEntry, entryId: string | null): Promise<LocatedEntry | null> {
@@ -63,12 +67,10 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
   }
 
   return {
-    async locateEntry(entry, searchRange) {
-      const locatedEntry =
-        (await locateById(entry, entry.entryId)) ??
-        (await locateInListing(entry, await listEntriesAround(calendar, calendars, entry.content)));
-      return locatedEntry ?? (searchRange === 'wide' ? locateInListing(entry, await listWideRange()) : null);
-    },
+    locateEntry: async (entry, searchRange) =>
+      (await locateById(entry, entry.entryId)) ??
+      (await locateInListing(entry, await listEntriesAround(calendar, calendars, entry.content))) ??
+      (await locateInListing(entry, await listRangeEntries(searchRange))),
     findCalendar,
   };
 }

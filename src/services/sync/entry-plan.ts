@@ -48,17 +48,12 @@ export function planScheduleUpdate(
   return schedules.map((schedule, index) => {
     const previousEntry = event.entries[index];
     const alarmMinutes = listUserAlarms(previousEntry ?? event.entries[0]);
-    const link =
-      previousEntry && canUpdateEntry(previousEntry, schedule, calendarId)
-        ? previousEntry
-        : {
-            marker: createMarker(event, index),
-            entryId: null,
-            calendarId,
-            isRemoved: false,
-            reminderAlarmMinutes: null,
-          };
-    return { ...link, content: { ...createEntryContent(content), ...schedule, alarmMinutes } };
+    const entryContent = { ...createEntryContent(content), ...schedule, alarmMinutes };
+    if (previousEntry && canUpdateEntry(previousEntry, schedule, calendarId)) {
+      return { ...previousEntry, content: entryContent };
+    }
+    const marker = createMarker(event, index);
+    return { marker, entryId: null, calendarId, isRemoved: false, reminderAlarmMinutes: null, content: entryContent };
   });
 }
 

@@ -48,7 +48,7 @@ export async function writeEntries(adapters: Adapters, operation: PendingOperati
   const { calendar } = adapters;
   const { locateEntry, findCalendar } = await createEntryLocator(adapters);
   const isReplay = attempt === 'replay';
-  const searchRange = isReplay ? 'wide' : 'narrow';
+  const searchRange = isReplay ? 'wide' : 'none';
   // A calendar that has become read-only must not block a rollback or a deletion forever.
   const isWritable = ({ calendarId }: LinkedEntry): boolean => findCalendar(calendarId)?.isWritable === true;
 

@@ -98,13 +98,23 @@ describe('outside removal', () => {
     expect(calendar.state.entries).toHaveLength(1);
   });
 
-  test('is reversed when the entry reappears under another id', async () => {
+  test('is reversed when the entry reappears with another id and date', async () => {
     const { calendar, notificationScheduler, entry, reconcileDraft } = await createSavedEventFixture();
     calendar.removeEntry(entry.id);
     await reconcileDraft();
-    const calendarEventId = calendar.addOutsideEntry(entry);
+    const calendarEventId = calendar.addOutsideEntry({ ...entry, ...shiftTiming(240) });
     expect(await reconcileDraft()).toMatchObject({ isRemovedFromCalendar: false, calendarEventId });
     expect(notificationScheduler.state.pending).toHaveLength(1);
+  });
+
+  test('is reversed by a save, without a duplicate, when the entry reappears months away', async () => {
+    const { sync, calendar, draftId, entry, reconcileDraft } = await createSavedEventFixture();
+    calendar.removeEntry(entry.id);
+    await reconcileDraft();
+    calendar.addOutsideEntry({ ...entry, ...shiftTiming(2000) });
+    await sync.saveEvent(draftId);
+    expect(await reconcileDraft()).toMatchObject({ isRemovedFromCalendar: false, ...shiftTiming(2000) });
+    expect(calendar.state.entries).toHaveLength(1);
   });
 
   test.each([

@@ -44,8 +44,9 @@ async function replayOperations(context: SyncContext, { findCalendar }: EntryLoc
 async function reconcileEntries(context: SyncContext): Promise<void> {
   const locator = await createEntryLocator(context.adapters);
   await replayOperations(context, locator);
+  // A wide search lists years of entries, which is too slow to repeat for a known removal at every foreground.
   await runForEachSettledDraft(context, await listUpcomingIds(context), (draftId) =>
-    readEventBack(context, draftId, { locator, removedEntryRange: 'narrow' }),
+    readEventBack(context, draftId, { locator, removedEntryRange: 'near' }),
   );
 }
 

@@ -33,10 +33,12 @@ function planSave(
 ): SavePlan {
   const { draft } = event;
   const isInDestination = draft.calendarEventId !== null && draft.calendarId === values.calendarId;
-  if (isInDestination && isSameSchedule(draft, values))
-    return { content: values, entries: planTextUpdate(event, values) };
+  const limitedValues = { ...values, recurrence: limitRecurrence(values, supportsDayRules) };
+  if (isInDestination && isSameSchedule(draft, limitedValues)) {
+    return { content: limitedValues, entries: planTextUpdate(event, limitedValues) };
+  }
 
-  const content = { ...alignStartToRecurrence(values), recurrence: limitRecurrence(values, supportsDayRules) };
+  const content = alignStartToRecurrence(limitedValues);
   if (listOccurrences(content, 1).length === 0) throw new RangeError(`The rule of draft ${draft.id} has no occurrence`);
   return { content, entries: planScheduleUpdate(event, content, planEntrySchedules(content, supportsDayRules)) };
 }

@@ -1,3 +1,5 @@
+import { PADDING_COLUMN } from '../row-padding';
+
 export const SYNC_SCHEMA = `
 -- The calendar entries of each saved draft, with their last synchronized content.
 CREATE TABLE calendar_entries (
@@ -8,6 +10,7 @@ CREATE TABLE calendar_entries (
   is_removed INTEGER NOT NULL,
   reminder_alarm_minutes INTEGER,
   last_date TEXT NOT NULL,
+  ${PADDING_COLUMN},
   content TEXT NOT NULL,
   UNIQUE (draft_id, marker)
 ) STRICT;
@@ -19,6 +22,7 @@ CREATE INDEX drafts_with_notification ON drafts (id) WHERE reminder_channel = 'n
 -- A row commits before its operation's first device call, and is deleted together with the operation's result.
 CREATE TABLE pending_operations (
   draft_id TEXT PRIMARY KEY REFERENCES drafts (id) ON DELETE CASCADE,
+  ${PADDING_COLUMN},
   operation TEXT NOT NULL
 ) STRICT;
 
