@@ -36,6 +36,12 @@ export const CUES = {
   presenting: 1 << 22,
   /** Its time follows the event's start: "after party". */
   laterActivity: 1 << 23,
+  /** Completes an invitation that ends the line above: "celebrate". */
+  invitedAction: 1 << 24,
+  /** A `promotion` word that titles also use: "information". */
+  topicWord: 1 << 25,
+  /** An event noun whose topic is usually the better title: "webinar". */
+  format: 1 << 26,
 };
 
 export type CueKind = keyof typeof CUES;

@@ -10,7 +10,7 @@ export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' 
 
 /** Selects the text fields of the event whose date and time are on `timingLines`. */
 export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
-  const titles = rankTitles(flyer);
+  const titles = rankTitles(flyer, timingLines[0]);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
   const { locationName, address, lines } = describeLocation(flyer, timingLines, titleLines);
   const usedLines = new Set(titleLines.concat(timingLines, lines));

@@ -44,8 +44,18 @@ export function describeNotes({ lines }: Flyer, usedLines: ReadonlySet<FlyerLine
       }
     } else if (hasDetail(line) && !notedLines.has(line)) {
       const sentence = [line];
-      for (let first = line; isAvailable(first.above) && isWrapped(first.above, first) && sentence.length < 4; first = first.above) sentence.unshift(first.above);
-      for (let last = line; isAvailable(last.below) && isWrapped(last, last.below) && sentence.length < 6; last = last.below) sentence.push(last.below);
+      for (
+        let first = line;
+        isAvailable(first.above) && isWrapped(first.above, first) && sentence.length < 4;
+        first = first.above
+      )
+        sentence.unshift(first.above);
+      for (
+        let last = line;
+        isAvailable(last.below) && isWrapped(last, last.below) && sentence.length < 6;
+        last = last.below
+      )
+        sentence.push(last.below);
       for (const part of sentence) {
         notedLines.add(part);
         spans.push({ lineIndex: part.lineIndex, start: 0, end: part.text.length });

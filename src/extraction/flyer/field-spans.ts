@@ -1,6 +1,6 @@
 import type { ParsedLine } from '../grammar/parse-line';
 import type { Span } from '../grammar/span';
-import { hasCategory } from '../grammar/token';
+import { hasCategory, type Token } from '../grammar/token';
 
 /** Returns whether `span` has a form that titles and venue names do not contain. */
 function isExplicit(span: Span): boolean {
@@ -36,9 +36,16 @@ export function isClockSpan({ kind }: Span): boolean {
   return kind === 'time' || kind === 'timeRange' || kind === 'doorsTime';
 }
 
+/** "Noon Concert", or "MIDNIGHT" alone on a line. */
+function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean {
+  const span = spans[0];
+  if (spans.length > 1 || span?.kind !== 'time' || span.endIndex !== 1 || tokens[0]?.kind !== 'word') return false;
+  return tokens.length === 1 || hasCategory(tokens[1], 'name');
+}
+
 /** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
 export function listFieldSpans({ tokens, spans }: ParsedLine): Span[] {
-  if (spans.length === 0) return spans;
+  if (spans.length === 0 || isTimeInName(tokens, spans)) return [];
   if (!spans.some(isDayName)) return spans.filter(isExplicit);
   const dayNameIndexes = new Set<number>();
   for (const span of spans.filter(isDayName)) {

@@ -21,7 +21,12 @@ function isNextWord(left: PageLine, right: PageLine, page: Page): boolean {
   const textHeight = Math.max(left.textHeight, right.textHeight);
   if (textHeight <= page.medianTextHeight || right.left - left.right > MAX_WORD_GAP * textHeight) return false;
   const isSameSize = textHeight <= MAX_HEIGHT_RATIO * Math.min(left.textHeight, right.textHeight);
-  return (isSameSize || isConnective(left) || isConnective(right)) && isSameRow(left, right) && isWordBox(left) && isWordBox(right);
+  return (
+    (isSameSize || isConnective(left) || isConnective(right)) &&
+    isSameRow(left, right) &&
+    isWordBox(left) &&
+    isWordBox(right)
+  );
 }
 
 /** Display type is spaced so widely that engines report each word as a line. Returns `lines` with them rejoined. */

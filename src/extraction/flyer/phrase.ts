@@ -2,6 +2,7 @@ import type { CueMask } from './cue-kinds';
 import type { FlyerLine } from './flyer';
 import type { SourceSpan } from '../../domain/source-document';
 import { hasCategory, type Token } from '../grammar/token';
+import { AMBIGUOUS_FUNCTION_WORDS } from '../locales/en/flyer/connective-words';
 
 /** A range of the tokens of one line that starts and ends with a word or a number. */
 export interface Phrase {
@@ -21,7 +22,16 @@ const CLOSING_MARKS = /^[!?)\]"”]+/;
 
 /** Returns tokens `[startIndex, endIndex)` of `line` without outer punctuation, or `null` when nothing remains. */
 export function createPhrase(line: FlyerLine, startIndex: number, endIndex: number): Phrase | null {
-  const phrase = { line, startIndex: -1, endIndex, cues: 0, lastWordCues: 0, wordCount: 0, functionWordCount: 0, lowercaseCount: 0 };
+  const phrase = {
+    line,
+    startIndex: -1,
+    endIndex,
+    cues: 0,
+    lastWordCues: 0,
+    wordCount: 0,
+    functionWordCount: 0,
+    lowercaseCount: 0,
+  };
   for (let index = startIndex; index < endIndex; index++) {
     const token = line.tokens[index];
     if (token === undefined || (token.kind === 'symbol' && token.text !== "'s")) continue;
@@ -31,7 +41,7 @@ export function createPhrase(line: FlyerLine, startIndex: number, endIndex: numb
     phrase.lastWordCues = line.tokenCues[index] ?? 0;
     phrase.cues |= phrase.lastWordCues;
     phrase.wordCount++;
-    if (token.senses.length === 0 || token.text === 'a') phrase.functionWordCount++;
+    if (token.senses.length === 0 || (token.text.length <= 2 && isFunctionWord(token))) phrase.functionWordCount++;
     else if (!token.isCapitalized) phrase.lowercaseCount++;
   }
   return phrase.startIndex < 0 ? null : phrase;
@@ -66,7 +76,7 @@ export function hasCalendarWord({ line: { tokens, spans }, startIndex, endIndex 
 }
 
 export function isFunctionWord(token: Token | undefined): boolean {
-  return token?.kind === 'word' && token.senses.length === 0;
+  return token?.kind === 'word' && (token.senses.length === 0 || AMBIGUOUS_FUNCTION_WORDS.has(token.text));
 }
 
 /** The span includes the marks that close a bracket or quotation opened inside the phrase. */

@@ -8,13 +8,13 @@ const MAX_STACKED_OVERLAP = 0.6;
 const MIN_COLUMN_OVERLAP = 0.3;
 
 /** Returns the nearest line above `lines[index]` that overlaps it horizontally. `lines` is in reading order. */
-export function findLineAbove<Line extends LineBox>(lines: readonly Line[], index: number, minTextHeight = 0): Line | undefined {
-  return findStackedLine(lines, index, -1, minTextHeight);
+export function findLineAbove<Line extends LineBox>(lines: readonly Line[], index: number): Line | undefined {
+  return findStackedLine(lines, index, -1);
 }
 
 /** Returns the nearest line below `lines[index]` that overlaps it horizontally. `lines` is in reading order. */
-export function findLineBelow<Line extends LineBox>(lines: readonly Line[], index: number, minTextHeight = 0): Line | undefined {
-  return findStackedLine(lines, index, 1, minTextHeight);
+export function findLineBelow<Line extends LineBox>(lines: readonly Line[], index: number): Line | undefined {
+  return findStackedLine(lines, index, 1);
 }
 
 /** Returns the nearest line to the right of `lines[index]` that overlaps it vertically, whatever its size. */
@@ -35,17 +35,18 @@ export function findLineRight<Line extends LineBox>(lines: readonly Line[], inde
   return nearest;
 }
 
-function findStackedLine<Line extends LineBox>(lines: readonly Line[], index: number, step: 1 | -1, minTextHeight: number): Line | undefined {
+function findStackedLine<Line extends LineBox>(lines: readonly Line[], index: number, step: 1 | -1): Line | undefined {
   const line = lines[index];
   if (!line) return undefined;
   const visitCount = Math.min(MAX_VISITED_LINE_COUNT, step === 1 ? lines.length - 1 - index : index);
   for (let distance = 1; distance <= visitCount; distance++) {
     const other = lines[index + step * distance];
-    if (!other || other.isRotated || other.textHeight < minTextHeight) continue;
+    if (!other || other.isRotated) continue;
     const textHeight = line.textHeight < other.textHeight ? line.textHeight : other.textHeight;
     const minOverlap = MIN_COLUMN_OVERLAP * textHeight;
     if (line.right - other.left < minOverlap || other.right - line.left < minOverlap) continue;
-    if ((step === 1 ? line.bottom - other.top : other.bottom - line.top) <= MAX_STACKED_OVERLAP * textHeight) return other;
+    if ((step === 1 ? line.bottom - other.top : other.bottom - line.top) <= MAX_STACKED_OVERLAP * textHeight)
+      return other;
   }
   return undefined;
 }

@@ -66,7 +66,11 @@ export function appendLocalities(first: Phrase | null): Phrase[] {
 }
 
 function startsWithHouseNumber({ tokens, fieldSpans }: FlyerLine): boolean {
-  return tokens[0]?.kind === 'number' && tokens[1]?.isCapitalized === true && fieldSpans.every(({ kind }) => kind === 'address');
+  return (
+    tokens[0]?.kind === 'number' &&
+    tokens[1]?.isCapitalized === true &&
+    fieldSpans.every(({ kind }) => kind === 'address')
+  );
 }
 
 /** Returns the lines of the address that contains `candidate`, top to bottom. */

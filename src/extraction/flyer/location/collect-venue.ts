@@ -25,14 +25,18 @@ function findVenuePart(line: FlyerLine | undefined, { titleLines, address }: Ven
 
 function isLinked(upper: Phrase, lower: Phrase, added: Phrase): boolean {
   const isAdjacent = upper.endIndex >= upper.line.tokens.length - 1 && lower.startIndex <= 1;
-  return isAdjacent && isSameBlock(upper.line, lower.line) && (hasCue(added, VENUE_NOUN_CUES) || hasRoom(added) || isWrappedName(upper, lower));
+  return (
+    isAdjacent &&
+    isSameBlock(upper.line, lower.line) &&
+    (hasCue(added, VENUE_NOUN_CUES) || hasRoom(added) || isWrappedName(upper, lower))
+  );
 }
 
 /** Returns `venue` with the adjacent lines that name its room, building or campus, top to bottom. */
 export function collectVenue(venue: Phrase, context: VenueContext): Phrase[] {
   const upper = findVenuePart(venue.line.above, context);
   const phrases = upper && isLinked(upper, venue, upper) ? [upper, venue] : [venue];
-  for (let last = venue; phrases.length < MAX_VENUE_LINE_COUNT; ) {
+  for (let last = venue; phrases.length < MAX_VENUE_LINE_COUNT;) {
     const lower = findVenuePart(last.line.below, context);
     if (!lower || !isLinked(last, lower, lower)) break;
     phrases.push(lower);

@@ -44,7 +44,9 @@ function describeVenue(candidates: readonly VenueCandidate[], name: readonly Phr
 
 function describeAddress(candidates: readonly AddressCandidate[], address: readonly Phrase[]): TextValue {
   const best = candidates[0];
-  const rivals = candidates.filter(({ line, features }) => features.confirmed && !address.some((part) => part.line === line));
+  const rivals = candidates.filter(
+    ({ line, features }) => features.confirmed && !address.some((part) => part.line === line),
+  );
   const isAmbiguous = best && rivals[0] && best.score - rivals[0].score < MIN_CONFIDENT_MARGIN;
   return {
     text: formatAddress(address),
@@ -55,7 +57,11 @@ function describeAddress(candidates: readonly AddressCandidate[], address: reado
   };
 }
 
-export function describeLocation(flyer: Flyer, timingLines: readonly FlyerLine[], titleLines: readonly FlyerLine[]): Location {
+export function describeLocation(
+  flyer: Flyer,
+  timingLines: readonly FlyerLine[],
+  titleLines: readonly FlyerLine[],
+): Location {
   const addresses = rankAddresses(flyer, timingLines[0], titleLines);
   const bestAddress = addresses[0];
   const context = {

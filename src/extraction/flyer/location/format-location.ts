@@ -36,7 +36,8 @@ function formatAddressLine(phrase: Phrase): string {
   const offset = getPhraseSpan(phrase).start;
   for (const token of line.tokens.slice(startIndex + 1, endIndex)) {
     if (token.text.length > MAX_REGION_CODE_LENGTH || !hasCategory(token, 'region')) continue;
-    text = text.slice(0, token.start - offset) + line.text.slice(token.start, token.end) + text.slice(token.end - offset);
+    text =
+      text.slice(0, token.start - offset) + line.text.slice(token.start, token.end) + text.slice(token.end - offset);
   }
   return text;
 }

@@ -5,7 +5,14 @@ import { createPhrase, getLastText, hasCalendarWord, type Phrase } from '../phra
 
 export const VENUE_NOUN_CUES = CUES.venueNoun | CUES.weakVenueNoun;
 export const NON_LOCATION_CUES =
-  CUES.promotion | CUES.credit | CUES.invitation | CUES.sentenceWord | CUES.timingLabel | CUES.deadline | CUES.preliminaryActivity | CUES.openingHours;
+  CUES.promotion |
+  CUES.credit |
+  CUES.invitation |
+  CUES.sentenceWord |
+  CUES.timingLabel |
+  CUES.deadline |
+  CUES.preliminaryActivity |
+  CUES.openingHours;
 
 const MAX_LOWERCASE_COUNT = 2;
 
@@ -15,8 +22,11 @@ function isListSeparator({ text }: Token): boolean {
 
 /** Returns the whole of `line` if it reads as the name of a room, building, street or town. */
 export function findNamePhrase(line: FlyerLine): Phrase | null {
-  if (line.fieldSpans.length > 0 || hasCue(line, NON_LOCATION_CUES | CUES.venueLabel) || getLastText(line) === '!') return null;
+  if (line.fieldSpans.length > 0 || hasCue(line, NON_LOCATION_CUES | CUES.venueLabel) || getLastText(line) === '!')
+    return null;
   const phrase = createPhrase(line, 0, line.tokens.length);
   if (!phrase || phrase.wordCount === 0 || phrase.lastWordCues & CUES.eventNoun) return null;
-  return phrase.lowercaseCount > MAX_LOWERCASE_COUNT || line.tokens.some(isListSeparator) || hasCalendarWord(phrase) ? null : phrase;
+  return phrase.lowercaseCount > MAX_LOWERCASE_COUNT || line.tokens.some(isListSeparator) || hasCalendarWord(phrase)
+    ? null
+    : phrase;
 }

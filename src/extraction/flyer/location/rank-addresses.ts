@@ -44,7 +44,8 @@ export function rankAddresses(
         fillsLine: span.endIndex - span.startIndex >= line.tokens.length - 1,
         distanceFromTiming: timingLine ? getRelativeDistance(page, line, timingLine) : 0,
         inTitle: titleLines.includes(line),
-        contactLine: hasCue(line, CUES.promotion | CUES.credit) || line.fieldSpans.some(({ kind }) => kind === 'contact'),
+        contactLine:
+          hasCue(line, CUES.promotion | CUES.credit) || line.fieldSpans.some(({ kind }) => kind === 'contact'),
         unconfirmedInSentence: span.isLatent && hasCue(line, CUES.sentenceWord | CUES.eventNoun),
       };
       const score = sumWeights(ADDRESS_WEIGHTS, features);

@@ -17,19 +17,19 @@ const VENUE_WEIGHTS = {
   labelled: 5,
   afterAt: 2.2,
   afterWeakPreposition: 0.5,
-  venueNoun: 3.2,
-  weakVenueNoun: 1.6,
+  venueNoun: 3.4,
+  weakVenueNoun: 2,
   onlineVenue: 1,
-  room: 2.5,
-  beforeAddress: 4,
+  room: 2.8,
+  beforeAddress: 4.3,
   onTimingLine: 1.8,
   besideTiming: 1.5,
-  distanceFromTiming: -2.5,
+  distanceFromTiming: -2.8,
   smallPrint: 1.5,
-  partOfSentence: -1.2,
+  partOfSentence: -1.7,
   lowercaseWord: -0.7,
   /** A venue noun without a name: "the library". */
-  nounOnly: -1.5,
+  nounOnly: -1.8,
   tooShort: -3,
   excessWord: -0.7,
   eventNoun: -2.5,
@@ -76,13 +76,21 @@ function isBeforeAddress({ line, endIndex }: Phrase, address: Phrase | undefined
   return address.line.above === line && address.startIndex <= 1 && endIndex >= line.tokens.length - 1;
 }
 
-function scoreVenue(phrase: Phrase, page: Page, context: VenueContext, distance: number, hasLabel: boolean): VenueCandidate {
+function scoreVenue(
+  phrase: Phrase,
+  page: Page,
+  context: VenueContext,
+  distance: number,
+  hasLabel: boolean,
+): VenueCandidate {
   const { line, startIndex, endIndex, wordCount } = phrase;
   const preposition = getPreposition(phrase);
   const precedingCues = combineCues(line.tokenCues, 0, startIndex);
   const venueNoun = hasCue(phrase, CUES.venueNoun);
   const onTimingLine = context.timingLines.includes(line);
-  const labelled = (hasLabel && startIndex === 0) || (combineCues(line.tokenCues, Math.max(0, startIndex - 2), startIndex) & CUES.venueLabel) !== 0;
+  const labelled =
+    (hasLabel && startIndex === 0) ||
+    (combineCues(line.tokenCues, Math.max(0, startIndex - 2), startIndex) & CUES.venueLabel) !== 0;
   const features = {
     labelled,
     afterAt: VENUE_PREPOSITIONS.has(preposition),
@@ -103,11 +111,11 @@ function scoreVenue(phrase: Phrase, page: Page, context: VenueContext, distance:
     excessWord: Math.max(0, wordCount - MAX_NAME_WORD_COUNT),
     eventNoun: (phrase.lastWordCues & CUES.eventNoun) !== 0,
     organization: !venueNoun && hasCue(phrase, CUES.organization),
-    boilerplate:
-      hasCue(phrase, NON_LOCATION_CUES) ||
-      PLACEHOLDERS.has(getTokenText(line.tokens, startIndex)),
+    boilerplate: hasCue(phrase, NON_LOCATION_CUES) || PLACEHOLDERS.has(getTokenText(line.tokens, startIndex)),
     calendarWord: hasCalendarWord(phrase),
-    contactLine: !onTimingLine && ((precedingCues & CUES.promotion) !== 0 || line.fieldSpans.some(({ kind }) => kind === 'contact')),
+    contactLine:
+      !onTimingLine &&
+      ((precedingCues & CUES.promotion) !== 0 || line.fieldSpans.some(({ kind }) => kind === 'contact')),
     label: getTokenText(line.tokens, endIndex) === ':',
     credited:
       ((precedingCues | phrase.cues) & (CUES.credit | CUES.person)) !== 0 ||
@@ -123,7 +131,8 @@ export function rankVenues({ page, lines }: Flyer, context: VenueContext): Venue
   const addressLine = context.address[0]?.line;
   lines.forEach((line, index) => {
     let distance = context.timingLines.length > 0 ? 1 : 2 * MAX_ADJACENT_DISTANCE;
-    for (const timingLine of context.timingLines) distance = Math.min(distance, getRelativeDistance(page, line, timingLine));
+    for (const timingLine of context.timingLines)
+      distance = Math.min(distance, getRelativeDistance(page, line, timingLine));
     const previous = index > 0 ? lines[index - 1] : undefined;
     const hasLabel = isLabel(line.above) || (previous !== undefined && previous.bottom > line.top && isLabel(previous));
     const hasEvidence =
@@ -134,7 +143,10 @@ export function rankVenues({ page, lines }: Flyer, context: VenueContext): Venue
       line === addressLine?.above ||
       line.tokens.some(({ kind, text }) => kind === 'number' || VENUE_PREPOSITIONS.has(text));
     if (!hasEvidence) return;
-    for (const phrase of listVenuePhrases(line, context.address.find((part) => part.line === line))) {
+    for (const phrase of listVenuePhrases(
+      line,
+      context.address.find((part) => part.line === line),
+    )) {
       const candidate = scoreVenue(phrase, page, context, distance, hasLabel);
       if (candidate.score >= MIN_VENUE_SCORE) candidates.push(candidate);
     }

@@ -2,11 +2,7 @@ import { CUES } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../phrase';
 import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
-import {
-  NAME_CONNECTIVES,
-  VENUE_NOUN_CONNECTIVES,
-  NAME_TERMINATORS,
-} from '../../locales/en/flyer/connective-words';
+import { NAME_CONNECTIVES, VENUE_NOUN_CONNECTIVES, NAME_TERMINATORS } from '../../locales/en/flyer/connective-words';
 
 const MAX_ROOM_CODE_WORD_COUNT = 4;
 const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
@@ -24,7 +20,14 @@ function isNameBoundary({ tokens, tokenCues }: FlyerLine, index: number): boolea
   if ((tokenCues[index] ?? 0) & CUES.venueLabel) return true;
   if ((tokenCues[index + 1] ?? 0) & CUES.onlineVenue) return isFunctionWord(token);
   if (!isFunctionWord(token) && !NAME_TERMINATORS.has(text)) return false;
-  if (NAME_CONNECTIVES.has(text) || (text.length === 1 && (isAttached(tokens, index) || isAttached(tokens, index + 1)))) return false;
+  if (text === 'and')
+    return (
+      tokens[index - 1]?.isCapitalized === true &&
+      hasCategory(tokens[index + 1], 'name') &&
+      !tokens[index + 1]?.isCapitalized
+    );
+  if (NAME_CONNECTIVES.has(text) || (text.length === 1 && (isAttached(tokens, index) || isAttached(tokens, index + 1))))
+    return false;
   const followsVenueNoun = index > 0 && ((tokenCues[index - 1] ?? 0) & CUES.venueNoun) !== 0;
   if (text === 'a') return !followsVenueNoun;
   const nextWord = tokens[getTokenText(tokens, index + 1) === 'the' ? index + 2 : index + 1];
@@ -34,7 +37,8 @@ function isNameBoundary({ tokens, tokenCues }: FlyerLine, index: number): boolea
 function trimConnectives(phrase: Phrase): Phrase | null {
   const { tokens } = phrase.line;
   let { startIndex, endIndex } = phrase;
-  while (isFunctionWord(tokens[startIndex]) && !tokens[startIndex]?.isCapitalized && startIndex < endIndex) startIndex++;
+  while (isFunctionWord(tokens[startIndex]) && !tokens[startIndex]?.isCapitalized && startIndex < endIndex)
+    startIndex++;
   while (endIndex > startIndex && NAME_CONNECTIVES.has(getTokenText(tokens, endIndex - 1))) endIndex--;
   const isUnchanged = startIndex === phrase.startIndex && endIndex === phrase.endIndex;
   return isUnchanged ? phrase : createPhrase(phrase.line, startIndex, endIndex);
@@ -57,7 +61,8 @@ export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount 
   if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
     return true;
   }
-  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word') return false;
+  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word')
+    return false;
   for (let index = startIndex + 1; index < endIndex; index++) {
     const token = line.tokens[index];
     if (token?.kind === 'number' && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')) return true;

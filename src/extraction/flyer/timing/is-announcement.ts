@@ -20,7 +20,12 @@ const ANNOUNCEMENT_WEIGHTS = {
 const MIN_ANNOUNCEMENT_SCORE = 3;
 
 /** Tells an event's announcement from other text with a date or time. `daysAhead` is the distance to `date`. */
-export function isAnnouncement(flyer: Flyer, date: ScoredMention | undefined, time: ScoredMention | undefined, daysAhead: number): boolean {
+export function isAnnouncement(
+  flyer: Flyer,
+  date: ScoredMention | undefined,
+  time: ScoredMention | undefined,
+  daysAhead: number,
+): boolean {
   if (!date && !time) return false;
   const calendarDate = date?.features.calendarDate === true;
   const score = sumWeights(ANNOUNCEMENT_WEIGHTS, {

@@ -2,7 +2,10 @@ import { createFlyerLine, type Flyer, type FlyerLine, getLineGap } from '../flye
 import { getLastText } from '../phrase';
 import type { Category } from '../../grammar/categories';
 import { isTemporalSpan, type Span } from '../../grammar/span';
-import type { Token } from '../../grammar/token';
+import { confirmDottedDate, findDateBadge } from './recover-date';
+import { isDayName } from '../field-spans';
+import { getFirstDate } from './rank-dates';
+import { hasCategory, type Token } from '../../grammar/token';
 import { joinLines } from '../../layout/join-lines';
 import { findLineRight } from '../../layout/neighbors';
 import { TIMING_CONNECTIVES } from '../../locales/en/flyer/connective-words';
@@ -11,7 +14,15 @@ const TIMING_CATEGORIES = new Set<Category>(['month', 'weekday', 'meridiem', 'cl
 /** Multiples of the text height of the larger line. */
 const MAX_STACKED_GAP = 1;
 const MAX_SIDE_GAP = 1.5;
-const MAX_JOINED_LINE_COUNT = 5;
+const MAX_JOINED_LINE_COUNT = 7;
+/** Bounds the work on a page that is full of numbers. */
+const MAX_CHAIN_COUNT = 12;
+
+interface TimingLines {
+  lines: FlyerLine[];
+  /** The lines that each joined line replaces. */
+  joinedParts: Map<FlyerLine, FlyerLine[]>;
+}
 
 function isTimingToken(token: Token | undefined): boolean {
   if (token === undefined) return false;
@@ -22,20 +33,21 @@ function isTimingToken(token: Token | undefined): boolean {
   );
 }
 
-/** A lone weekday is complete too: the resolver merges it with a date from another line. */
-function isInTimingSpan(line: FlyerLine, tokenIndex: number): boolean {
-  return line.fieldSpans.some((span) => span.startIndex <= tokenIndex && tokenIndex < span.endIndex);
-}
-
+/** Two complete values are not joined. A lone weekday is complete: the resolver merges it with any date. */
 function canContinue(line: FlyerLine, next: FlyerLine): boolean {
-  return isTimingToken(next.tokens[0]) && !(isInTimingSpan(line, line.tokens.length - 1) && isInTimingSpan(next, 0));
+  const firstToken = next.tokens[0];
+  const lastSpan = line.fieldSpans[line.fieldSpans.length - 1];
+  if (!firstToken || !isTimingToken(firstToken)) return false;
+  if (lastSpan?.endIndex !== line.tokens.length) return true;
+  if (next.fieldSpans[0]?.startIndex === 0) return false;
+  return firstToken.kind !== 'number' || isDayName(lastSpan) || hasCategory(firstToken, 'year');
 }
 
 function findContinuation(lines: readonly FlyerLine[], line: FlyerLine, index: number): FlyerLine | undefined {
   if (!isTimingToken(line.tokens[line.tokens.length - (getLastText(line) === '.' ? 2 : 1)])) return undefined;
   const right = findLineRight(lines, index);
   const isRightNear = right && right.left - line.right <= MAX_SIDE_GAP * Math.max(line.textHeight, right.textHeight);
-  if (isRightNear && !isInTimingSpan(right, 0) && canContinue(line, right)) return right;
+  if (isRightNear && right.fieldSpans[0]?.startIndex !== 0 && canContinue(line, right)) return right;
   const { below } = line;
   return below && getLineGap(line, below) <= MAX_STACKED_GAP && canContinue(line, below) ? below : undefined;
 }
@@ -48,28 +60,72 @@ function crossesLines(span: Span, chain: readonly FlyerLine[]): boolean {
   });
 }
 
-/**
- * Returns the lines of `flyer` that have spans, with each date or time that is stacked or wrapped over several lines
- * ("SAT", "MAR", "13") joined into one line.
- */
-export function joinTimingLines({ page, lines }: Flyer): FlyerLine[] {
+/** Returns the runs of lines in which each line can continue the date or time that ends the previous one. */
+function listChains(lines: readonly FlyerLine[]): FlyerLine[][] {
   const continuations = new Map<FlyerLine, FlyerLine>();
   lines.forEach((line, index) => {
     const continuation = findContinuation(lines, line, index);
     if (continuation) continuations.set(line, continuation);
   });
-  const joinedLines: FlyerLine[] = [];
-  const replacedLines = new Set<FlyerLine>();
-  continuations.forEach((continuation, line) => {
-    if (replacedLines.has(line)) return;
+  const chains: FlyerLine[][] = [];
+  continuations.forEach((_continuation, line) => {
     const chain = [line];
-    for (let next: FlyerLine | undefined = continuation; next; next = continuations.get(next)) {
-      if (chain.push(next) === MAX_JOINED_LINE_COUNT) break;
+    for (
+      let next = continuations.get(line);
+      next && chain.length < MAX_JOINED_LINE_COUNT;
+      next = continuations.get(next)
+    ) {
+      chain.push(next);
     }
-    const joinedLine = joinLines(page, chain);
-    if (!joinedLine.spans.some((span) => isTemporalSpan(span) && crossesLines(span, chain))) return;
-    for (const part of chain) replacedLines.add(part);
-    joinedLines.push({ ...createFlyerLine(joinedLine), above: line.above, below: chain[chain.length - 1]?.below });
+    for (const part of chain) continuations.delete(part);
+    chains.push(chain);
   });
-  return lines.filter((line) => line.spans.length > 0 && !replacedLines.has(line)).concat(joinedLines);
+  return chains;
+}
+
+function replaceLines(timingLines: TimingLines, parts: FlyerLine[], replacement: FlyerLine): void {
+  timingLines.lines = timingLines.lines.filter(
+    (line) => !(timingLines.joinedParts.get(line) ?? [line]).some((part) => parts.includes(part)),
+  );
+  timingLines.lines.unshift(replacement);
+  timingLines.joinedParts.set(replacement, parts);
+}
+
+/** Replaces `chain` with one line if a date or time then runs across its line breaks. */
+function joinChain(timingLines: TimingLines, chain: FlyerLine[], page: Page): void {
+  const joinedLine = joinLines(page, chain);
+  if (!joinedLine.spans.some((span) => isTemporalSpan(span) && crossesLines(span, chain))) return;
+  const replacement = createFlyerLine(joinedLine);
+  replacement.above = chain[0]?.above;
+  replacement.below = chain[chain.length - 1]?.below;
+  replaceLines(timingLines, chain, replacement);
+}
+
+function statesMonthAndDay(span: Span): boolean {
+  const date = getFirstDate(span);
+  return date?.type === 'calendar' && (date.month !== null || span.kind !== 'date');
+}
+
+function hasDayOfMonth({ lines }: TimingLines): boolean {
+  return lines.some((line) => line.fieldSpans.some(statesMonthAndDay));
+}
+
+/**
+ * Returns the lines of `flyer` that have spans, with each date or time that is stacked or wrapped over several lines
+ * ("SAT", "MAR", "13") joined into one line. Looser forms are read only on a page that has no other date.
+ */
+export function joinTimingLines({ page, lines }: Flyer): TimingLines {
+  const timingLines: TimingLines = { lines: lines.filter((line) => line.spans.length > 0), joinedParts: new Map() };
+  for (const chain of listChains(lines).slice(0, MAX_CHAIN_COUNT)) joinChain(timingLines, chain, page);
+  if (hasDayOfMonth(timingLines)) return timingLines;
+  const badge = findDateBadge(lines);
+  if (badge.length > 0) {
+    joinChain(timingLines, badge, page);
+    return timingLines;
+  }
+  for (const line of lines) {
+    const dateLine = timingLines.joinedParts.size < MAX_CHAIN_COUNT && confirmDottedDate(line);
+    if (dateLine) replaceLines(timingLines, [line], dateLine);
+  }
+  return timingLines;
 }

@@ -29,19 +29,21 @@ function getHeadingCues(line: FlyerLine): CueMask {
   return isHeading ? above.cues : 0;
 }
 
-/** Lists the spans that `isMentioned` accepts. A label precedes its span, unless the line starts with such a span. */
+/** Lists the spans that `isMentioned` accepts. A label precedes its span, except in the form "6pm doors". */
 export function listMentions(lines: readonly FlyerLine[], isMentioned: (span: Span) => boolean): Mention[] {
   const mentions: Mention[] = [];
   for (const line of lines) {
     const spans = line.spans.filter(isMentioned);
-    const hasTrailingLabels = spans[0]?.startIndex === 0;
+    const hasTrailingLabels =
+      spans[0]?.startIndex === 0 &&
+      line.tokens[line.tokens.length - 1]?.kind === 'word' &&
+      spans[spans.length - 1]?.endIndex !== line.tokens.length;
     spans.forEach((span, index) => {
-      const next = spans[index + 1];
-      const labelStart = Math.max(index > 0 ? (spans[index - 1]?.endIndex ?? 0) : 0, span.startIndex - MAX_LABEL_TOKEN_COUNT);
-      let cues = combineCues(line.tokenCues, labelStart, span.endIndex);
-      if (hasTrailingLabels && !next && index === 0) {
-        cues |= combineCues(line.tokenCues, span.endIndex, span.endIndex + MAX_HEADING_TOKEN_COUNT);
-      }
+      const previousEnd = index > 0 ? (spans[index - 1]?.endIndex ?? 0) : 0;
+      const nextStart = spans[index + 1]?.startIndex ?? line.tokens.length;
+      const cues = hasTrailingLabels
+        ? combineCues(line.tokenCues, span.startIndex, Math.min(nextStart, span.endIndex + MAX_HEADING_TOKEN_COUNT))
+        : combineCues(line.tokenCues, Math.max(previousEnd, span.startIndex - MAX_LABEL_TOKEN_COUNT), span.endIndex);
       mentions.push({ line, span, cues: span.startIndex <= 1 ? cues | getHeadingCues(line) : cues });
     });
   }

@@ -11,6 +11,7 @@ import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
 
 const DATE_WEIGHTS = {
   calendarDate: 4,
+  dottedDate: 2,
   statedWeekday: 1,
   recurrence: 1,
   size: 1,
@@ -27,10 +28,10 @@ const DATE_WEIGHTS = {
   openingHours: -8,
 };
 
-/** A latent holiday or month stands in for a date that the page omits or OCR has damaged. */
+/** A latent holiday, month or "5.12" stands in for a date that the page omits or OCR has damaged. */
 function isDateSpan(span: Span): boolean {
   if (span.kind === 'period') return span.value.month !== null;
-  if (span.kind === 'date' && span.value.type === 'holiday') return true;
+  if (span.kind === 'date' && (span.value.type === 'holiday' || span.ruleId === 'dotted-date')) return true;
   return isDaySpan(span) && span.kind !== 'occurrenceCount';
 }
 
@@ -56,6 +57,7 @@ function scoreDate(mention: Mention, page: Page): ScoredMention {
   const timeOnLine = hasTime(line);
   const features = {
     calendarDate: !span.isLatent && span.kind !== 'period' && !isDayName(span),
+    dottedDate: span.isLatent && date?.type === 'calendar',
     statedWeekday: date?.type === 'calendar' && date.weekday !== null,
     recurrence: span.kind === 'recurrence' || span.kind === 'weekdays',
     size: isField ? getRelativeSize(page, line) : 0,
@@ -65,7 +67,10 @@ function scoreDate(mention: Mention, page: Page): ScoredMention {
     prose: isInProse(mention),
     endOnly: span.kind === 'endDate',
     partOfName: !isField,
-    commonWord: !isField && (date?.type === 'offset' || line.tokens[span.endIndex - 1]?.kind === 'word' && !line.tokens[span.endIndex - 1]?.isCapitalized),
+    commonWord:
+      !isField &&
+      (date?.type === 'offset' ||
+        (line.tokens[span.endIndex - 1]?.kind === 'word' && !line.tokens[span.endIndex - 1]?.isCapitalized)),
     deadline: isDeadline(mention),
     openingHours: isDayName(span) && hasCue(mention, CUES.openingHours),
   };

@@ -4,6 +4,7 @@ import { type FlyerLine, getRelativeDistance, getRelativeSize } from '../flyer';
 import { isInProse, listMentions, type Mention, type ScoredMention } from './mention';
 import { rankCandidates, sumWeights } from '../scoring';
 import type { Span } from '../../grammar/span';
+import { hasCategory } from '../../grammar/token';
 import type { ClockTime } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 
@@ -17,6 +18,7 @@ const TIME_WEIGHTS = {
   prose: -0.5,
   /** A bare range such as "7-9" that fills its line. */
   latent: -3,
+  partOfName: -4,
   preliminaryActivity: -3,
   laterActivity: -2.5,
   /** An agenda lists the start first. */
@@ -35,14 +37,16 @@ export function getStartClock(span: Span): ClockTime | undefined {
 }
 
 function isTimeCandidate(span: Span): boolean {
-  return isClockSpan(span) && (!span.isLatent || span.kind === 'timeRange' || (getStartClock(span)?.minute ?? 0) > 0);
+  return isClockSpan(span) && (!span.isLatent || span.kind === 'timeRange' || span.end - span.start >= '7.30'.length);
 }
 
 /** Position confirms a bare "7-9" or "7.30": it has a label, or a line of its own next to the date. */
 function isConfirmed(mention: Mention, dateLine: FlyerLine | undefined, page: Page): boolean {
   const { line, span } = mention;
   if (!span.isLatent || hasCue(mention, CUES.timingLabel)) return true;
-  const fillsLine = span.endIndex - span.startIndex === line.tokens.length;
+  const fillsLine =
+    span.endIndex - span.startIndex === line.tokens.length &&
+    !(span.kind === 'time' && hasCategory(line.tokens[0], 'number'));
   return fillsLine && dateLine !== undefined && getRelativeDistance(page, line, dateLine) <= MAX_LATENT_DISTANCE;
 }
 
@@ -66,6 +70,7 @@ export function rankTimes(
         distanceFromDate: dateLine ? getRelativeDistance(page, line, dateLine) : 0,
         prose: isInProse(mention),
         latent: span.isLatent,
+        partOfName: !span.isLatent && line.fieldSpans.length === 0,
         preliminaryActivity: span.kind === 'doorsTime' || hasCue(mention, CUES.preliminaryActivity),
         laterActivity: hasCue(mention, CUES.laterActivity),
         afterOtherTime: Math.log2(1 + index),

@@ -39,10 +39,16 @@ export function selectTimes(times: readonly ScoredMention[]): TimeSelection {
   if (!best) return { timeSpans: [], competingTimes: [] };
   const isPair = times.length === 2;
   const start =
-    times.find((time) => (time.features.range && isSameStart(time.span, best.span)) || (isPair && isRangeEnd(time, best))) ?? best;
+    times.find(
+      (time) => (time.features.range && isSameStart(time.span, best.span)) || (isPair && isRangeEnd(time, best)),
+    ) ?? best;
   const end = isPair ? times.find((time) => isRangeEnd(start, time)) : undefined;
-  const doors = start.features.preliminaryActivity ? undefined : times.find((time) => time.features.preliminaryActivity);
-  const nearbySpans = start.line.fieldSpans.concat(start.line.below?.fieldSpans.filter((span) => span.startIndex === 0) ?? []);
+  const doors = start.features.preliminaryActivity
+    ? undefined
+    : times.find((time) => time.features.preliminaryActivity);
+  const nearbySpans = start.line.fieldSpans.concat(
+    start.line.below?.fieldSpans.filter((span) => span.startIndex === 0) ?? [],
+  );
   const zone = findSpan(nearbySpans, 'timeZone');
   const timeSpans = [
     start.span.isLatent ? confirmSpan(start.span) : start.span,
@@ -54,7 +60,13 @@ export function selectTimes(times: readonly ScoredMention[]): TimeSelection {
   return {
     timeSpans: timeSpans.filter((span) => span !== undefined),
     competingTimes: times
-      .filter((time) => time.score > best.score - COMPETING_TIME_MARGIN && time !== end && !hasOtherZone(time) && !isSameStart(time.span, start.span))
+      .filter(
+        (time) =>
+          time.score > best.score - COMPETING_TIME_MARGIN &&
+          time !== end &&
+          !hasOtherZone(time) &&
+          !isSameStart(time.span, start.span),
+      )
       .slice(0, MAX_COMPETING_TIME_COUNT)
       .map(({ span }) => span),
   };

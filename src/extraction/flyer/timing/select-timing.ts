@@ -54,7 +54,7 @@ function isQualifier(other: ScoredMention, date: ScoredMention, page: Page): boo
 /** Returns `null` when `flyer` announces no event. */
 export function selectTiming(flyer: Flyer, reference: Reference): TimingSelection | null {
   const { page } = flyer;
-  const lines = joinTimingLines(flyer);
+  const { lines, joinedParts } = joinTimingLines(flyer);
   const dates = rankDates(lines, page).slice(0, MAX_COMPARED_DATE_COUNT);
   const date = dates.find(({ score }) => score >= MIN_DATE_SCORE);
   const day = date && resolveFirstDay(date, reference);
@@ -64,7 +64,12 @@ export function selectTiming(flyer: Flyer, reference: Reference): TimingSelectio
       !eventDates.includes(other) &&
       (other.features.calendarDate ? resolveFirstDay(other, reference) !== day : other.features.openingHours),
   );
-  const times = rankTimes(lines, page, date?.line, otherDates.map(({ line }) => line));
+  const times = rankTimes(
+    lines,
+    page,
+    date?.line,
+    otherDates.map(({ line }) => line),
+  );
   if (!isAnnouncement(flyer, date, times[0], (day ?? Infinity) - reference.today)) return null;
 
   const rival = otherDates.find(({ features }) => !features.deadline);
@@ -75,6 +80,6 @@ export function selectTiming(flyer: Flyer, reference: Reference): TimingSelectio
     hasCalendarDate: date?.features.calendarDate === true,
     competingDay: date && rival && rival.score > date.score - COMPETING_DATE_MARGIN ? rival.span : undefined,
     competingTimes,
-    lines: [date?.line, times[0]?.line].filter((line) => line !== undefined),
+    lines: [date, times[0]].flatMap((mention) => (mention ? (joinedParts.get(mention.line) ?? mention.line) : [])),
   };
 }

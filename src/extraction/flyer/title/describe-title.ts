@@ -5,16 +5,13 @@ import type { TitleCandidate } from './rank-titles';
 import { listFeatureNames } from '../scoring';
 import type { SourceSpan } from '../../../domain/source-document';
 import { formatName, repairGlyphs } from '../format-name';
-import { reverseLink } from './group-heading';
-import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import { listAlternatives } from './list-alternatives';
 import type { TextValue } from '../../assemble-event';
 import { COUPLE_CONNECTIVES } from '../../locales/en/flyer/connective-words';
 import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
 
 /** A title that leads the next candidate by less than this score is flagged. */
 const MIN_CONFIDENT_MARGIN = 1;
-/** Converts the margin of a heading's boundary to the scale of title scores. */
-const LINK_MARGIN_FACTOR = 1.5;
 /** Beside mixed-case lines, a line of capitals up to this length is kept as an acronym. */
 const MAX_ACRONYM_LENGTH = 4;
 
@@ -30,7 +27,9 @@ function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
 }
 
 function formatHeading(phrases: readonly Phrase[]): string {
-  const texts = getHeadingSpans(phrases).map(({ start, end }, index) => phrases[index]?.line.text.slice(start, end) ?? '');
+  const texts = getHeadingSpans(phrases).map(
+    ({ start, end }, index) => phrases[index]?.line.text.slice(start, end) ?? '',
+  );
   const text = texts.join(' ');
   if (texts.length === 1 || text === text.toUpperCase()) return formatName(text);
   return texts.map((part) => (part.length > MAX_ACRONYM_LENGTH ? formatName(part) : repairGlyphs(part))).join(' ');
@@ -51,18 +50,13 @@ export function describeTitle(candidates: readonly TitleCandidate[], flyer: Flye
   if (!title) return null;
   const heading = formatHeading(title.phrases);
   const text = addOccasion(heading, title, flyer);
-  const rivals = candidates.slice(1).map(({ phrases, score }) => ({ phrases, margin: title.score - score }));
-  const alternatives = title.links
-    .map((link) => ({ phrases: reverseLink(title, link), margin: Math.abs(link.score) * LINK_MARGIN_FACTOR }))
-    .concat(rivals)
-    .sort((first, second) => first.margin - second.margin)
-    .slice(0, MAX_ALTERNATIVE_COUNT)
-    .map(({ phrases }) => formatHeading(phrases));
+  const alternatives = listAlternatives(title, candidates.slice(1)).map(formatHeading);
+  const margin = title.score - (candidates[1]?.score ?? -Infinity);
   return {
     text,
     spans: getHeadingSpans(title.phrases),
     alternatives: text === heading ? alternatives : [heading, ...alternatives],
-    reason: (rivals[0]?.margin ?? Infinity) < MIN_CONFIDENT_MARGIN ? { code: 'title-ambiguous' } : null,
+    reason: margin < MIN_CONFIDENT_MARGIN ? { code: 'title-ambiguous' } : null,
     trace: listFeatureNames(title),
   };
 }

@@ -1,9 +1,13 @@
 import { CUES, hasCue } from '../cue-kinds';
-import { type Flyer, type FlyerLine, getRelativeTop } from '../flyer';
+import { type Flyer, type FlyerLine, getRelativeDistance, getRelativeSize, getRelativeTop } from '../flyer';
+import { findEventName } from './inner-titles';
 import { groupHeading, type Heading } from './group-heading';
 import { endsWithCue, getLastText, hasCalendarWord, type Phrase } from '../phrase';
 import { rankCandidates, type Scored, sumWeights } from '../scoring';
 import {
+  endsOpen,
+  getCharacterWidth,
+  startsLowercase,
   findIntroductionEnd,
   findTitlePhrase,
   isBoilerplate,
@@ -12,15 +16,20 @@ import {
   isSentence,
   isVenue,
 } from './title-phrases';
+import { getCenterX, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 
 const TITLE_WEIGHTS = {
-  size: 2.2,
+  height: 1.5,
+  characterWidth: 1,
+  /** Doublings of the widest line, relative to the page. */
+  width: 1.1,
   /** Doublings of the character count, up to `FULL_TITLE_LENGTH`. Logos and OCR noise are short. */
-  length: 1.3,
+  length: 1.2,
   distanceFromTop: -2,
   footer: -1.5,
-  eventNoun: 1.8,
+  eventNoun: 2,
+  formatOnly: -1.3,
   edition: 0.7,
   introduced: 1.8,
   labelled: 3,
@@ -30,8 +39,13 @@ const TITLE_WEIGHTS = {
   venue: -1.5,
   aboveAddress: -1,
   person: -1.5,
-  boilerplate: -4,
+  boilerplate: -5,
   sentence: -1,
+  /** The heading ends with a preposition or an article. */
+  incomplete: -2,
+  excessWord: -0.3,
+  distanceFromTiming: -0.6,
+  offCenter: -0.5,
   lowercaseStart: -1.2,
   /** Part of a line of running text. */
   embedded: -1.5,
@@ -42,8 +56,12 @@ const TITLE_WEIGHTS = {
   rotated: -2,
 };
 
-const MAX_CANDIDATE_COUNT = 6;
+const MAX_CANDIDATE_COUNT = 5;
+/** A smaller line is still a candidate when it is the first line or has one of `TITLE_CUES`. */
+const MAX_CUED_CANDIDATE_COUNT = 8;
+const TITLE_CUES = CUES.titleLabel | CUES.eventNoun;
 const FULL_TITLE_LENGTH = 14;
+const MAX_TYPICAL_WORD_COUNT = 10;
 const FOOTER_TOP = 0.85;
 
 export interface TitleCandidate extends Heading, Scored {}
@@ -58,23 +76,37 @@ function isPresenter({ line: { below } }: Phrase): boolean {
   return below !== undefined && ((below.tokenCues[0] ?? 0) & CUES.presenting) !== 0;
 }
 
-function scoreHeading({ phrases, links }: Heading, seed: Phrase, page: Page): TitleCandidate {
+function scoreHeading(
+  { phrases, links }: Heading,
+  seed: Phrase,
+  page: Page,
+  timingLine: FlyerLine | undefined,
+): TitleCandidate {
   const first = phrases[0] ?? seed;
   const last = phrases[phrases.length - 1] ?? seed;
   let cues = 0;
   let length = 0;
-  for (const { line, startIndex, endIndex, cues: phraseCues } of phrases) {
-    cues |= phraseCues;
-    length += (line.tokens[endIndex - 1]?.end ?? 0) - (line.tokens[startIndex]?.start ?? 0);
+  let width = 0;
+  let wordCount = 0;
+  for (const phrase of phrases) {
+    const { tokens } = phrase.line;
+    const phraseLength = (tokens[phrase.endIndex - 1]?.end ?? 0) - (tokens[phrase.startIndex]?.start ?? 0);
+    cues |= phrase.cues;
+    length += phraseLength;
+    width = Math.max(width, phraseLength * getCharacterWidth(phrase.line));
+    wordCount += phrase.wordCount;
   }
   const eventNoun = (cues & CUES.eventNoun) !== 0;
   const distanceFromTop = getRelativeTop(page, first.line);
   const features = {
-    size: Math.log2(seed.line.textHeight / page.medianTextHeight),
+    height: getRelativeSize(page, seed.line),
+    characterWidth: Math.log2(getCharacterWidth(seed.line) / page.medianTextHeight),
+    width: Math.log2(width / getWidth(page.bounds)),
     length: Math.log2(Math.min(length, FULL_TITLE_LENGTH) / FULL_TITLE_LENGTH),
     distanceFromTop,
     footer: distanceFromTop > FOOTER_TOP,
     eventNoun,
+    formatOnly: phrases.length === 1 && seed.wordCount <= 2 && (seed.lastWordCues & CUES.format) !== 0,
     edition: (cues & CUES.edition) !== 0,
     introduced: isIntroduced(first),
     labelled: hasCue(first.line, CUES.titleLabel),
@@ -84,13 +116,18 @@ function scoreHeading({ phrases, links }: Heading, seed: Phrase, page: Page): Ti
     venue: !eventNoun && isVenue(last),
     aboveAddress: !eventNoun && last.line.below?.fieldSpans[0]?.kind === 'address',
     person: (cues & CUES.person) !== 0,
-    boilerplate: isBoilerplate(seed),
+    boilerplate: isBoilerplate(seed) || (!eventNoun && isBoilerplate(last)),
     sentence: isSentence(seed),
     question: getLastText(last.line) === '?',
-    lowercaseStart: first.line.tokens[first.startIndex]?.kind === 'word' && first.lowercaseCount > 0 && first.line.tokens[first.startIndex]?.isCapitalized === false,
-    embedded: first.startIndex > 1 && first.lowercaseCount > 0,
+    lowercaseStart: startsLowercase(first),
+    embedded:
+      first.startIndex > 1 && (first.lowercaseCount > 0 || !hasCue(first.line, CUES.invitation | CUES.titleLabel)),
     calendarWord: !eventNoun && hasCalendarWord(seed),
     list: isList(seed),
+    incomplete: endsOpen(last),
+    excessWord: Math.max(0, wordCount - MAX_TYPICAL_WORD_COUNT),
+    distanceFromTiming: timingLine ? getRelativeDistance(page, last.line, timingLine) : 0,
+    offCenter: Math.abs(getCenterX(seed.line) - getCenterX(page.bounds)) / getWidth(page.bounds),
     sharesLineWithField: seed.line.fieldSpans.length > 0,
     rotated: seed.line.isRotated,
   };
@@ -98,16 +135,22 @@ function scoreHeading({ phrases, links }: Heading, seed: Phrase, page: Page): Ti
 }
 
 /** Returns the headings around the largest lines of `flyer`, the most likely title first. */
-export function rankTitles({ page, lines }: Flyer): TitleCandidate[] {
+export function rankTitles({ page, lines }: Flyer, timingLine: FlyerLine | undefined): TitleCandidate[] {
   const candidates: TitleCandidate[] = [];
   const groupedLines = new Set<FlyerLine>();
   for (const line of [...lines].sort((first, second) => second.textHeight - first.textHeight)) {
-    if (candidates.length >= MAX_CANDIDATE_COUNT + (hasCue(line, CUES.titleLabel) ? 1 : 0)) continue;
-    const seed = groupedLines.has(line) ? null : findTitlePhrase(line);
-    if (!seed || seed.wordCount === 0) continue;
-    const heading = groupHeading(seed, lines, groupedLines);
-    for (const phrase of heading.phrases) groupedLines.add(phrase.line);
-    candidates.push(scoreHeading(heading, seed, page));
+    if (
+      candidates.length >=
+      (hasCue(line, TITLE_CUES) || line === lines[0] ? MAX_CUED_CANDIDATE_COUNT : MAX_CANDIDATE_COUNT)
+    )
+      continue;
+    const phrase = groupedLines.has(line) ? null : findTitlePhrase(line);
+    if (!phrase || phrase.wordCount === 0) continue;
+    const eventName = candidates.length > 0 && isSentence(phrase) ? findEventName(line) : null;
+    const seed = eventName ?? phrase;
+    const heading = eventName ? { phrases: [eventName], links: [] } : groupHeading(seed, lines, groupedLines);
+    for (const part of heading.phrases) groupedLines.add(part.line);
+    candidates.push(scoreHeading(heading, seed, page, timingLine));
   }
   return rankCandidates(candidates);
 }

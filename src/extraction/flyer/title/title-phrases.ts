@@ -1,22 +1,56 @@
+import { getTokenText } from '../../grammar/token';
+import { ARTICLES, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';
+import { isDayName } from '../field-spans';
 import type { FlyerLine } from '../flyer';
-import { createPhrase, getFirstText, type Phrase, splitPhrases } from '../phrase';
-import { ARTICLES } from '../../locales/en/flyer/connective-words';
+import { createPhrase, endsWithCue, getFirstText, isFunctionWord, type Phrase, splitPhrases } from '../phrase';
 
 const INTRODUCTIONS = CUES.invitation | CUES.titleLabel;
+const LABELS = CUES.venueLabel | CUES.timingLabel;
+const MAX_LABEL_WORD_COUNT = 2;
+const MAX_SLOGAN_WORD_COUNT = 3;
+const MIN_SENTENCE_WORD_COUNT = 3;
 
 /** Returns the index after the last token of "X presents", "Join us for" or "Topic:", or 0 without such words. */
 export function findIntroductionEnd(line: FlyerLine): number {
-  if (!hasCue(line, INTRODUCTIONS)) return 0;
+  const continuesInvitation = hasCue(line, CUES.invitedAction) && endsWithCue(line.above, CUES.invitation);
+  const cues = continuesInvitation ? CUES.invitedAction : INTRODUCTIONS;
+  if (!hasCue(line, cues)) return 0;
   let index = line.tokens.length;
-  while (((line.tokenCues[index - 1] ?? 0) & INTRODUCTIONS) === 0) index--;
-  return ARTICLES.has(line.tokens[index]?.text ?? '') ? index + 1 : index;
+  while (((line.tokenCues[index - 1] ?? 0) & cues) === 0) index--;
+  return ARTICLES.has(getTokenText(line.tokens, index)) && !hasCue(line, CUES.presenting | CUES.titleLabel)
+    ? index + 1
+    : index;
+}
+
+/** "First Friday" and "4th of July Parade" are titles as well as dates. */
+function isNamedAfterDay({ tokens, tokenCues, fieldSpans }: FlyerLine): boolean {
+  const span = fieldSpans[0];
+  if (!span || fieldSpans.length > 1 || span.startIndex > 1) return false;
+  const isBeforeEventNoun =
+    span.endIndex === tokens.length - 1 && ((tokenCues[span.endIndex] ?? 0) & CUES.eventNoun) !== 0;
+  return (isDayName(span) && span.endIndex === tokens.length) || (span.kind === 'date' && isBeforeEventNoun);
+}
+
+/** Removes a credit ("Jazz Night featuring X") and the preposition of a date or time that follows. */
+function trimPhraseEnd(phrase: Phrase): Phrase | null {
+  const { line, startIndex } = phrase;
+  const creditIndex = hasCue(phrase, CUES.credit) ? line.tokenCues.findIndex((cues) => cues & CUES.credit) : -1;
+  let endIndex = creditIndex > startIndex + 1 ? creditIndex : phrase.endIndex;
+  if (endIndex >= line.tokens.length) return phrase;
+  while (endIndex > startIndex && isFunctionWord(line.tokens[endIndex - 1])) endIndex--;
+  return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
 }
 
 /** Returns the part of `line` that can be title text: its longest phrase after any introduction. */
 export function findTitlePhrase(line: FlyerLine): Phrase | null {
+  const phrase = findLongestPhrase(line);
+  return phrase && trimPhraseEnd(phrase);
+}
+
+function findLongestPhrase(line: FlyerLine): Phrase | null {
   const startIndex = findIntroductionEnd(line);
-  if (line.fieldSpans.length === 0) return createPhrase(line, startIndex, line.tokens.length);
+  if (line.fieldSpans.length === 0 || isNamedAfterDay(line)) return createPhrase(line, startIndex, line.tokens.length);
   let longest: Phrase | null = null;
   for (const phrase of splitPhrases(line)) {
     const remainder = phrase.startIndex < startIndex ? createPhrase(line, startIndex, phrase.endIndex) : phrase;
@@ -25,20 +59,40 @@ export function findTitlePhrase(line: FlyerLine): Phrase | null {
   return longest;
 }
 
+/** Unlike the text height, the mean character width does not depend on ascenders, descenders or flourishes. */
+export function getCharacterWidth(line: FlyerLine): number {
+  return Math.max(line.right - line.left, line.isRotated ? line.bottom - line.top : 0) / line.text.length;
+}
+
 export function endsWithEventNoun(phrase: Phrase): boolean {
   return (phrase.lastWordCues & CUES.eventNoun) !== 0;
 }
 
-export function isSentence(phrase: Phrase): boolean {
-  return phrase.lowercaseCount >= 3 || (phrase.wordCount >= 3 && hasCue(phrase, CUES.sentenceWord));
+export function endsOpen({ line, endIndex }: Phrase): boolean {
+  const token = line.tokens[endIndex - 1];
+  return token?.kind === 'word' && OPEN_ENDINGS.has(token.text);
 }
 
+export function startsLowercase({ line, startIndex }: Phrase): boolean {
+  const token = line.tokens[startIndex];
+  return token?.kind === 'word' && !token.isCapitalized;
+}
+
+export function isSentence(phrase: Phrase): boolean {
+  return (hasCue(phrase, CUES.sentenceWord) ? phrase.wordCount : phrase.lowercaseCount) >= MIN_SENTENCE_WORD_COUNT;
+}
+
+/** In a longer phrase, a word such as "information" or "time" may be part of a title. */
 export function isBoilerplate(phrase: Phrase): boolean {
-  return hasCue(phrase, CUES.appointment) || (hasCue(phrase, CUES.promotion | CUES.venueLabel | CUES.timingLabel) && !endsWithEventNoun(phrase));
+  const { cues, wordCount } = phrase;
+  if (cues & CUES.appointment) return true;
+  if (endsWithEventNoun(phrase)) return false;
+  if (cues & CUES.promotion) return wordCount <= MAX_SLOGAN_WORD_COUNT || (cues & CUES.topicWord) === 0;
+  return (cues & LABELS) !== 0 && wordCount <= MAX_LABEL_WORD_COUNT;
 }
 
 export function isOrganization(phrase: Phrase): boolean {
-  return hasCue(phrase, CUES.organization) && !hasCue(phrase, CUES.eventNoun);
+  return (phrase.cues & (CUES.organization | CUES.eventNoun)) === CUES.organization;
 }
 
 export function isVenue(phrase: Phrase): boolean {
@@ -50,11 +104,7 @@ export function isConnective(phrase: Phrase): boolean {
   return phrase.functionWordCount === phrase.endIndex - phrase.startIndex;
 }
 
-export function isList({ line, startIndex, endIndex }: Phrase): boolean {
-  let separatorCount = 0;
-  for (let index = startIndex; index < endIndex; index++) {
-    const text = line.tokens[index]?.text;
-    if (text === '•' || text === ',' || text === '*') separatorCount++;
-  }
-  return separatorCount >= 2;
+export function isList({ line, startIndex, endIndex, wordCount }: Phrase): boolean {
+  if (endIndex - startIndex - wordCount < 2) return false;
+  return line.tokens.slice(startIndex, endIndex).filter(({ text }) => '•,*.'.includes(text)).length >= 2;
 }

@@ -1,5 +1,8 @@
 import { defineWords } from '../../../grammar/word-set';
 
+/** Function words that the lexicon also lists as a letter or a state code. */
+export const AMBIGUOUS_FUNCTION_WORDS = defineWords('a in or');
+
 export const ARTICLES = defineWords('a an the our');
 
 /** A line that ends with one of these continues on the next line. */
@@ -7,6 +10,9 @@ export const OPEN_ENDINGS = defineWords("a an the of and & + x for on in at to w
 
 /** A line that starts with one of these continues the previous line. */
 export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or through');
+
+/** Inside a heading, these start a subtitle. */
+export const SUBTITLE_OPENINGS = defineWords(': ; • " [ @ with at by');
 
 /** Words that join the parts of a date or time. */
 export const TIMING_CONNECTIVES = defineWords('- to until through from at @ of & and , th st nd rd');

@@ -19,11 +19,17 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       researcher candidate fellow chair dean coordinator convenor principal conductor soloist`,
   },
   invitation: {
-    words: 'presenting announcing introducing',
+    words: 'announcing',
     phrases: `${PRESENTING_PHRASES}, invited to, invited for, invite you to attend, invited to attend, join us for, join us at, join us in,
       join us to celebrate, invite you to celebrate, invited to celebrate, welcome to, come to,
-      come out to, get ready for, it's time for, save the date for, participate in, celebrate the, come celebrate`,
+      come out to, get ready for, it's time for, save the date for, come celebrate`,
   },
+  invitedAction: { phrases: 'celebrate, attend, participate in, take part in' },
+  topicWord: {
+    words: 'information call contact attention entry ticket win visit questions details follow limited',
+    phrases: 'present and, present &, the present, and present, & present',
+  },
+  format: { words: 'seminar webinar lecture colloquium talk presentation discussion' },
   presenting: { phrases: PRESENTING_PHRASES },
   credit: {
     words: `featuring feat ft starring sponsor sponsors sponsored sponsoring speaker speakers benefiting benefitting
@@ -31,7 +37,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
     phrases: `presented by, hosted by, organized by, organised by, sponsored by, supported by, powered by, funded by,
       brought to you by, directed by, conducted by, led by, music by, written by, provided by, performances by,
       in association with, in partnership with, in collaboration with, in aid of, in support of, to benefit,
-      thanks to, special guest, special guests, guest speaker, keynote speaker, chief guest, courtesy of`,
+      thanks to, special guest, special guests, guest speaker, keynote speaker, chief guest, resource person, courtesy of`,
   },
   promotion: {
     words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
@@ -40,7 +46,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
     phrases: `save the date, save the, sign up, join us, join now, join today, book now, shop now, buy now, open now,
       now open, coming soon, stay tuned, don't miss, mark your calendar, mark your calendars, all welcome,
       all are welcome, everyone welcome, everyone is welcome, open to, open for, all ages, free food, free pizza,
-      free event, free lunch, learn more, and more, & more, sold out, thank you, calling all, link in bio, to follow`,
+      free event, free lunch, learn more, and more, & more, sold out, thank you, calling all, link in bio, no cover, volunteers needed, to follow`,
   },
   sentenceWord: {
     words: `you your we our us is are will be please if can have has come bring learn enjoy get discover join
@@ -50,7 +56,8 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   timingLabel: { words: 'when date dates time', phrases: 'start time' },
   venueLabel: {
     words: 'where venue location',
-    phrases: 'place:, room:, address:, held at, held in, located at, located in, meet at, takes place at, take place at',
+    phrases:
+      'place:, room:, address:, held at, held in, located at, located in, meet at, takes place at, take place at',
   },
   deadline: {
     words: `deadline deadlines rsvp due register registration registrations apply applications submit submission

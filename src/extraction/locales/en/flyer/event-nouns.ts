@@ -21,4 +21,4 @@ export const EVENT_PHRASES = `
   open house, open mic, open studio, open studios, happy hour, coffee hour, social hour, meet and greet, meet & greet,
   clean up, clean-up, cook-off, cook off, kick-off, get together, get-together, meet up, meet-up, book club,
   trunk or treat, summer school, winter school, bible study, bible school, celebration of life, lunch and learn,
-  lunch & learn, q & a, 5 k, 10 k, flu clinic, vaccine clinic, vaccination clinic`;
+  lunch & learn, speaker series, speaker event, speaker session, call for papers, car wash, is turning, vs, q & a, 5 k, 10 k, flu clinic, vaccine clinic, vaccination clinic`;

@@ -1,0 +1,52 @@
+import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
+import { NAME_CONNECTIVES, SUBTITLE_OPENINGS } from '../../locales/en/flyer/connective-words';
+import { CUES, hasCue } from '../cue-kinds';
+import type { FlyerLine } from '../flyer';
+import { createPhrase, isFunctionWord, type Phrase } from '../phrase';
+
+const NON_NAME_CUES = CUES.invitation | CUES.sentenceWord | CUES.promotion | CUES.credit;
+
+function isNameToken({ tokens, tokenCues }: FlyerLine, index: number): boolean {
+  const token = index < 0 ? undefined : tokens[index];
+  if (!token || (tokenCues[index] ?? 0) & NON_NAME_CUES) return false;
+  if (token.kind === 'symbol') return token.text === "'s" || (token.text === '-' && isAttached(tokens, index));
+  return token.kind === 'number' || (token.isCapitalized && !isFunctionWord(token));
+}
+
+/** Returns the capitalized name that ends in an event noun inside running text: "at our Spring Book Fair". */
+export function findEventName(line: FlyerLine): Phrase | null {
+  if (!hasCue(line, CUES.eventNoun)) return null;
+  const { tokens, tokenCues } = line;
+  for (let endIndex = tokens.length; endIndex > 1; endIndex--) {
+    if (((tokenCues[endIndex - 1] ?? 0) & CUES.eventNoun) === 0 || !tokens[endIndex - 1]?.isCapitalized) continue;
+    let startIndex = endIndex - 1;
+    for (;;) {
+      const step = NAME_CONNECTIVES.has(getTokenText(tokens, startIndex - 1)) ? 2 : 1;
+      if (!isNameToken(line, startIndex - step)) break;
+      startIndex -= step;
+    }
+    if (endIndex - startIndex > 1)
+      return createPhrase(line, startIndex, hasCategory(tokens[endIndex], 'year') ? endIndex + 1 : endIndex);
+  }
+  return null;
+}
+
+function isSubtitleBoundary({ tokens }: FlyerLine, index: number): boolean {
+  const text = getTokenText(tokens, index);
+  return text === '-' ? !isAttached(tokens, index) : SUBTITLE_OPENINGS.has(text);
+}
+
+/** Splits a heading at its first colon, dash, quotation mark or "with". Returns no part when it has none. */
+export function splitSubtitle(phrases: readonly Phrase[]): Phrase[][] {
+  for (const [phraseIndex, { line, startIndex, endIndex }] of phrases.entries()) {
+    const firstIndex = phraseIndex > 0 ? 0 : startIndex + 1;
+    const lastIndex = phraseIndex < phrases.length - 1 ? line.tokens.length : endIndex - 1;
+    for (let index = firstIndex; index < lastIndex; index++) {
+      if (!isSubtitleBoundary(line, index)) continue;
+      const head = phrases.slice(0, phraseIndex).concat(createPhrase(line, startIndex, index) ?? []);
+      const tail = [createPhrase(line, index + 1, endIndex) ?? [], phrases.slice(phraseIndex + 1)].flat();
+      return (line.tokens[index]?.kind === 'word' ? [head] : [head, tail]).filter((part) => part.length > 0);
+    }
+  }
+  return [];
+}
