@@ -1,14 +1,7 @@
 import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
-/** Permissions that Expo's template or a library's Maven dependency declares and the app does not use. */
-export const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  // Firebase Messaging, a dependency of expo-notifications
-  'android.permission.WAKE_LOCK',
-  'com.google.android.c2dm.permission.RECEIVE',
-  // Install Referrer, a dependency of expo-application
-  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-  // ShortcutBadger, a dependency of expo-notifications
+/** Declared by ShortcutBadger, a dependency of expo-notifications. */
+export const LAUNCHER_BADGE_PERMISSIONS = [
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',
   'com.htc.launcher.permission.READ_SETTINGS',
@@ -25,6 +18,17 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
   'me.everything.badger.permission.BADGE_COUNT_READ',
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** Permissions that Expo's template or a library's Maven dependency declares and the app does not use. */
+export const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // Firebase Messaging, a dependency of expo-notifications
+  'android.permission.WAKE_LOCK',
+  'com.google.android.c2dm.permission.RECEIVE',
+  // Install Referrer, a dependency of expo-application
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ...LAUNCHER_BADGE_PERMISSIONS,
 ];
 
 const THROUGH_ANDROID_10 = { 'android:maxSdkVersion': '29', 'tools:replace': 'android:maxSdkVersion' };

@@ -97,6 +97,14 @@ describe('calendar adapter on Android only', () => {
     expect(await calendar.listEvents([CALENDAR_ID], start, end)).toMatchObject([{ id: '41' }]);
   });
 
+  test('a series whose zone is not an IANA identifier reads back without a zone', async () => {
+    const { calendar, state } = createAndroidSubject();
+    const recurrence = createRecurrence('weekly', { until: '2027-04-01' });
+    const entryId = await calendar.createEvent(CALENDAR_ID, createContent({ recurrence }));
+    state.events[0]!.timeZone = 'Eastern Standard Time';
+    expect(await calendar.getEvent(entryId)).toMatchObject({ timeZone: null, recurrence });
+  });
+
   test('the default calendar is the primary one among the visible, writable calendars', async () => {
     const { calendar, state } = createAndroidSubject();
     state.calendars = [

@@ -12,8 +12,8 @@ export interface SpeechRecognizerState extends PermissionGateState {
   /** Queue with one utterance for each recording. When it is empty, the user is silent. */
   utterances: string[];
   wordIntervalMilliseconds: number;
-  /** What follows an utterance: `silence` until the signal aborts, a `system-stop`, or a `failure`. */
-  utteranceEnding: 'silence' | 'system-stop' | 'failure';
+  /** What follows an utterance: `silence` until the signal aborts, or a `failure`. */
+  utteranceEnding: 'silence' | 'failure';
   downloadStatus: ModelDownloadStatus;
   isRecording: boolean;
 }
@@ -66,7 +66,6 @@ export function createFakeSpeechRecognizer(state = createSpeechRecognizerState()
       function endUtterance(): void {
         clearInterval(timer);
         onVolume(0);
-        if (state.utteranceEnding === 'system-stop') stopRecording('transcribed');
         if (state.utteranceEnding === 'failure') stopRecording('failed');
       }
 

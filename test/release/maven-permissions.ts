@@ -1,3 +1,5 @@
+import { LAUNCHER_BADGE_PERMISSIONS } from '../../plugins/with-android-permissions';
+
 /**
  * Maps a prefix of Maven coordinates to the permissions that those artifacts and their dependencies declare.
  * Only Gradle can read the artifacts, so docs/release.md has the check against a built app.
@@ -25,22 +27,7 @@ export const MAVEN_PERMISSIONS: Record<string, string[]> = {
   'commons-io:': [],
   'io.github.expo': [],
   'jp.wasabeef:': [],
-  'me.leolin:ShortcutBadger': [
-    'android.permission.READ_APP_BADGE',
-    'com.anddoes.launcher.permission.UPDATE_COUNT',
-    'com.htc.launcher.permission.READ_SETTINGS',
-    'com.htc.launcher.permission.UPDATE_SHORTCUT',
-    'com.huawei.android.launcher.permission.CHANGE_BADGE',
-    'com.majeur.launcher.permission.UPDATE_BADGE',
-    'com.oppo.launcher.permission.READ_SETTINGS',
-    'com.oppo.launcher.permission.WRITE_SETTINGS',
-    'com.sec.android.provider.badge.permission.READ',
-    'com.sec.android.provider.badge.permission.WRITE',
-    'com.sonyericsson.home.permission.BROADCAST_BADGE',
-    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
-    'me.everything.badger.permission.BADGE_COUNT_READ',
-    'me.everything.badger.permission.BADGE_COUNT_WRITE',
-  ],
+  'me.leolin:ShortcutBadger': LAUNCHER_BADGE_PERMISSIONS,
   'org.brotli:': [],
   'org.jetbrains.': [],
 };

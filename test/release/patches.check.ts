@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { REPOSITORY_DIRECTORY } from './expo-commands';
+import packageManifest from '../../package.json';
 
 function findInstalledFiles(pattern: string) {
   return globSync(path.join(REPOSITORY_DIRECTORY, 'node_modules', pattern));
@@ -15,9 +16,18 @@ function readInstalledSource(pattern: string) {
   return readFileSync(filePath, 'utf8');
 }
 
-test('the patched packages ship no precompiled binary that would bypass a patch', () => {
+test('no precompiled binary bypasses a patch', () => {
+  assert.deepEqual(packageManifest.expo.autolinking.android.buildFromSource, ['expo-calendar']);
   const pattern = '{expo-speech-recognition,react-native-image-crop-picker}/**/*.{aar,xcframework,tar.gz}';
   assert.deepEqual(findInstalledFiles(pattern), []);
+});
+
+test("another app's malformed row does not fail a calendar listing on Android", () => {
+  assert.match(readInstalledSource('expo-calendar/android/**/event/extensions/CursorExtensions.kt'), /runCatching/);
+  assert.match(
+    readInstalledSource('expo-calendar/android/**/modules/calendar/extensions/CursorExtensions.kt'),
+    /orEmpty/,
+  );
 });
 
 test('iOS speech recognition rejects a recognizer without on-device support before it creates a request', () => {

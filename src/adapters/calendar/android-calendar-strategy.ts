@@ -1,3 +1,5 @@
+import { IANAZone } from 'luxon';
+
 import type { BoundedEventDetails, CalendarLibrary, CalendarStrategy, NativeEvent } from './calendar-library';
 import { addDays } from '../../domain/event-timing';
 
@@ -45,7 +47,8 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
   return {
     supportsDayRules: false,
     getAllDayTimeZone: () => 'UTC',
-    readTimeZone: ({ timeZone }) => timeZone,
+    // Other apps can store identifiers such as "GMT+05:30".
+    readTimeZone: ({ timeZone }) => (IANAZone.create(timeZone).isValid ? timeZone : null),
     readMarkedNotes: ({ notes }) => ({
       notes: notes?.replace(MARKER_PATTERN, '') ?? '',
       marker: notes?.match(MARKER_PATTERN)?.[1] ?? null,
