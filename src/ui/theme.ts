@@ -18,7 +18,7 @@ const LIGHT_COLORS = {
 
 export type ColorName = keyof typeof LIGHT_COLORS;
 
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 const DARK_COLORS: Colors = {
   background: '#101413',

@@ -11,7 +11,6 @@ export const common = {
   openSettings: 'Open Settings',
   retry: 'Retry',
   undo: 'Undo',
-  loading: 'Loading',
   discardText: {
     title: 'Discard this text?',
     message: "It hasn't been turned into an event yet.",

@@ -2,7 +2,7 @@ export const startup = {
   corrupt: {
     title: "Your scans can't be read",
     message:
-      'The file that holds them is damaged. It has not been erased, and events already in your calendar are safe.',
+      'The file that holds them is damaged. It has not been erased, and events already in your calendar are safe. To start again with no scans, reinstall the app.',
   },
   'newer-version': {
     title: 'Update Photo Calendar',

@@ -9,7 +9,7 @@ import { translate } from '../../i18n/translate';
 import { Banner } from '../../ui/components/banner';
 import { Button } from '../../ui/components/button';
 import { Header } from '../../ui/components/header';
-import { QueryFallback } from '../../ui/components/query-fallback';
+import { QueryFallbackScreen } from '../../ui/components/query-fallback';
 import { Screen, screenStyles } from '../../ui/components/screen';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
@@ -21,13 +21,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   const { data: calendarAccess } = useCalendarAccessQuery();
   const draft = draftQuery.data;
   const title = translate('eventDetail.title');
-  if (draft === undefined) {
-    return (
-      <Screen header={<Header title={title} />}>
-        <QueryFallback query={draftQuery} />
-      </Screen>
-    );
-  }
+  if (draft === undefined) return <QueryFallbackScreen title={title} query={draftQuery} />;
   if (draft === null) {
     return (
       <StatusScreen

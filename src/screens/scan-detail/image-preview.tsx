@@ -37,7 +37,7 @@ export function ImagePreview({ imagePath, thumbnailPath, onPress }: ImagePreview
 }
 
 const styles = StyleSheet.create({
-  backdrop: { opacity: 0.5, transform: [{ scale: 1.3 }] },
+  backdrop: { opacity: 0.85, transform: [{ scale: 1.5 }] },
   image: { height: 220 },
   zoomHint: { position: 'absolute', end: SPACING.small, bottom: SPACING.small, padding: 7 },
 });

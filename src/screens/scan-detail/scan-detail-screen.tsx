@@ -8,7 +8,7 @@ import { translate } from '../../i18n/translate';
 import type { ScanDetail } from '../../services/scans/scan-service';
 import { Button } from '../../ui/components/button';
 import { Header } from '../../ui/components/header';
-import { QueryFallback } from '../../ui/components/query-fallback';
+import { QueryFallbackScreen } from '../../ui/components/query-fallback';
 import { Screen } from '../../ui/components/screen';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { useCalendarAccessQuery, useScanDetailQuery } from '../../ui/state/queries';
@@ -42,14 +42,8 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
   const detailQuery = useScanDetailQuery(route.params.scanId);
   const { data: calendarAccess } = useCalendarAccessQuery();
   const detail = detailQuery.data;
-  const header = <Header title={translate('scanDetail.title')} />;
-  if (detail === undefined) {
-    return (
-      <Screen header={header}>
-        <QueryFallback query={detailQuery} />
-      </Screen>
-    );
-  }
+  const title = translate('scanDetail.title');
+  if (detail === undefined) return <QueryFallbackScreen title={title} query={detailQuery} />;
   if (detail === null) {
     return (
       <StatusScreen
@@ -63,7 +57,7 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
     calendarAccess?.permission === 'denied' && detail.drafts.some(({ status }) => status === 'saved');
   const sectionProps = { ...detail, navigation, isCalendarBlocked };
   return (
-    <Screen header={header} footer={<NextStepButton navigation={navigation} {...detail} />}>
+    <Screen header={<Header title={title} />} footer={<NextStepButton navigation={navigation} {...detail} />}>
       <FlatList
         data={detail.drafts}
         keyExtractor={(draft) => draft.id}

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { translate } from '../../i18n/translate';
 import { HighlightedText } from '../../ui/components/highlighted-text';
@@ -9,18 +9,24 @@ import { EventPreviewList } from '../../ui/preview/event-preview-list';
 import { useEventPreview } from '../../ui/preview/use-event-preview';
 import { SPACING } from '../../ui/theme';
 
+const MIN_VISIBLE_TRANSCRIPT_HEIGHT = 152;
+
 /** Shows `transcript` with its recognized phrases and events, scrolled to the latest words. */
 export function LiveTranscript({ transcript }: { transcript: string }): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { drafts, spans } = useEventPreview('voice', transcript);
+
+  function scrollToLatestWords({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (transcript !== '')
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(0, layout.height - MIN_VISIBLE_TRANSCRIPT_HEIGHT),
+        animated: false,
+      });
+  }
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      tabIndex={0}
-      contentContainerStyle={screenStyles.content}
-      onContentSizeChange={() => transcript !== '' && scrollViewRef.current?.scrollToEnd({ animated: false })}
-    >
-      <View style={styles.transcript}>
+    <ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={screenStyles.content}>
+      <View style={styles.transcript} onLayout={scrollToLatestWords}>
         {transcript === '' ? (
           <>
             <Text variant="heading">{translate('voiceCapture.prompt')}</Text>

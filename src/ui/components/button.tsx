@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'text' | 'neutral' | 'destructive' | 'inverse';
+type ButtonVariant = 'filled' | 'tonal' | 'text' | 'neutral' | 'destructive' | 'inverse';
 
 export interface Action {
   label: string;

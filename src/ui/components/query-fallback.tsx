@@ -2,6 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Button } from './button';
+import { Header } from './header';
+import { Screen } from './screen';
 import { StatusMessage } from './status-message';
 import { translate } from '../../i18n/translate';
 import { useRefreshQueries } from '../state/queries';
@@ -22,5 +24,14 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement | nul
     >
       <Button variant="text" label={translate('common.retry')} onPress={() => void refreshQueries()} />
     </StatusMessage>
+  );
+}
+
+/** Replaces a whole route whose query has no data. */
+export function QueryFallbackScreen({ title, query }: QueryFallbackProps & { title: string }): ReactElement {
+  return (
+    <Screen header={<Header title={title} />}>
+      <QueryFallback query={query} />
+    </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { SPACING } from '../theme';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -5,7 +5,7 @@ import type { TranscriptionOptions } from '../../ports/speech-recognizer';
 import type { RecordingResult } from '../../services/speech/speech-service';
 import { useServices } from '../state/services-context';
 
-export type RecorderStatus = 'idle' | 'starting' | 'listening';
+type RecorderStatus = 'idle' | 'starting' | 'listening';
 
 interface RecordingListeners extends Pick<TranscriptionOptions, 'onTranscript'> {
   onVolume?: TranscriptionOptions['onVolume'];

@@ -8,13 +8,9 @@ import { type FormatContext, getFormatContext } from '../../i18n/format-context'
 import type { ScanDetail } from '../../services/scans/scan-service';
 import type { CalendarAccess } from '../../services/sync/sync-service';
 
-export function getScanDetailKey(scanId: string): string[] {
-  return ['scanDetail', scanId];
-}
-
 export function useScanDetailQuery(scanId: string): UseQueryResult<ScanDetail | null> {
   const { scans } = useServices();
-  return useQuery({ queryKey: getScanDetailKey(scanId), queryFn: () => scans.getScanDetail(scanId) });
+  return useQuery({ queryKey: ['scanDetail', scanId], queryFn: () => scans.getScanDetail(scanId) });
 }
 
 export function useDraftQuery(draftId: string): UseQueryResult<EventDraft | null> {
