@@ -9,6 +9,7 @@ import type {
   HolidayDate,
   Meridiem,
   Period,
+  RecurrencePattern,
   TimeRange,
   WeekdaySet,
 } from './values';
@@ -25,7 +26,7 @@ export interface SpanValues {
   endDate: DateExpression;
   period: Period;
   weekdays: WeekdaySet;
-  recurrence: Recurrence;
+  recurrence: RecurrencePattern;
   /** "6 times". */
   occurrenceCount: number;
   time: ClockTime;
@@ -50,6 +51,8 @@ export interface SpanValues {
   quantity: true;
   /** "30 minutes before", in minutes. It is a reminder in a sentence that asks for one. */
   leadTime: number;
+  /** Quoted text in a sentence, which is read as part of the title. */
+  quotation: true;
 }
 
 /** The value type of each category that only occurs inside a span. */
@@ -134,4 +137,19 @@ export const SPAN_GROUPS: Record<SpanKind, SpanGroup> = {
   price: 'detail',
   quantity: 'text',
   leadTime: 'text',
+  quotation: 'text',
 };
+
+const categoryIds = new Map<string, number>();
+
+/** Returns a small integer for `category`, so that the matcher indexes an array instead of hashing a string. */
+export function getCategoryId(category: string): number {
+  const categoryId = categoryIds.get(category) ?? categoryIds.size;
+  if (categoryId === categoryIds.size) categoryIds.set(category, categoryId);
+  return categoryId;
+}
+
+/** Several categories share a bit, so a set of bits can rule a category out but cannot confirm it. */
+export function getCategoryBit(categoryId: number): number {
+  return 1 << (categoryId % 30);
+}

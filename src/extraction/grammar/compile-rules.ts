@@ -1,48 +1,61 @@
+import { getCategoryBit, getCategoryId } from './categories';
+import { hashWord, type Token } from './token';
+
 export interface Transition<Rule> {
   target: PatternNode<Rule>;
   /** Position of a `<category>` element's value among the arguments of `createValue`. */
   captureIndex: number;
 }
 
+interface WordTransition<Rule> {
+  word: string;
+  target: PatternNode<Rule>;
+}
+
 /** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
 export interface PatternNode<Rule> {
-  wordTransitions: Map<string, PatternNode<Rule>[]> | null;
-  categoryTransitions: Map<string, Transition<Rule>[]> | null;
+  /** Indexed by `hashWord(word)`. */
+  wordTransitions: (WordTransition<Rule>[] | undefined)[];
+  /** Indexed by category id. */
+  categoryTransitions: (Transition<Rule>[] | undefined)[] | null;
+  /** The union of the `getCategoryBit` of each category transition. */
+  categoryBits: number;
   /** The rules whose pattern ends here. */
-  rules: Rule[];
+  rules: Rule[] | null;
   /** Keyed by pattern element, so that patterns share the nodes of a common prefix. */
-  children: Map<string, PatternNode<Rule>>;
+  children: Map<string, PatternNode<Rule>> | null;
 }
+
+export type Word = Pick<Token, 'text' | 'hash'>;
 
 const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
 
 function createNode<Rule>(): PatternNode<Rule> {
-  return { wordTransitions: null, categoryTransitions: null, rules: [], children: new Map() };
-}
-
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  map.set(key, [...(map.get(key) ?? []), value]);
+  return { wordTransitions: [], categoryTransitions: null, categoryBits: 0, rules: null, children: null };
 }
 
 function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
-  const words = phrase.trim().split(' ');
+  const words = phrase.split(' ');
   const lastWord = words.pop() ?? '';
   const node = words.reduce((parent, word) => addElement(parent, word, 0), source);
-  appendValue((node.wordTransitions ??= new Map<string, PatternNode<Rule>[]>()), lastWord, target);
+  (node.wordTransitions[hashWord(lastWord)] ??= []).push({ word: lastWord, target });
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */
 function addElement<Rule>(source: PatternNode<Rule>, element: string, captureIndex: number): PatternNode<Rule> {
   const isCategory = element.startsWith('<');
   const key = isCategory ? element + captureIndex : element;
+  source.children ??= new Map();
   const existingTarget = source.children.get(key);
   if (existingTarget) return existingTarget;
 
   const target = createNode<Rule>();
   source.children.set(key, target);
   if (isCategory) {
-    source.categoryTransitions ??= new Map();
-    appendValue(source.categoryTransitions, element.slice(1, -1), { target, captureIndex });
+    const categoryId = getCategoryId(element.slice(1, -1));
+    source.categoryBits |= getCategoryBit(categoryId);
+    source.categoryTransitions ??= [];
+    (source.categoryTransitions[categoryId] ??= []).push({ target, captureIndex });
   } else {
     for (const phrase of element.replace(/[()]/g, '').split('|')) addPhrase(source, phrase, target);
   }
@@ -58,7 +71,7 @@ function addRule<Rule extends { pattern: string }>(root: PatternNode<Rule>, rule
     nodes = isOptional ? Array.from(new Set([...nodes, ...targets])) : targets;
     if (element.startsWith('<')) captureIndex++;
   }
-  for (const node of nodes) node.rules.push(rule);
+  for (const node of nodes) (node.rules ??= []).push(rule);
 }
 
 export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternNode<Rule> {

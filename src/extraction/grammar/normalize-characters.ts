@@ -22,5 +22,7 @@ function normalizeCharacter(character: string): string {
 
 /** Returns `text` in lowercase with canonical punctuation and digits. Every character keeps its offset. */
 export function normalizeCharacters(text: string): string {
-  return text.replace(VARIANT_CHARACTER, normalizeCharacter).toLowerCase();
+  return (
+    text.search(VARIANT_CHARACTER) < 0 ? text : text.replace(VARIANT_CHARACTER, normalizeCharacter)
+  ).toLowerCase();
 }

@@ -1,4 +1,4 @@
-import type { Sense } from './token';
+import { createSense, type Sense } from './token';
 import { type CalendarDate, createCalendarDate } from './values';
 
 const MIN_YEAR = 1970;
@@ -24,25 +24,23 @@ export function createNumericDate(first: number, second: number, year: number | 
   return { ...createCalendarDate(first, second, year), isOrderAmbiguous: true };
 }
 
-function getClockSenses(text: string, hour: number, minute: number, isBare: boolean): Sense[] {
-  if (hour > 24 || minute > 59) return [];
-  return [{ category: 'clock', value: { hour, minute, meridiem: null, hasLeadingZero: text.startsWith('0'), isBare } }];
+function addClockSense(senses: Sense[], text: string, hour: number, minute: number, isBare: boolean): Sense[] {
+  if (hour <= 24 && minute <= 59)
+    senses.push(createSense('clock', { hour, minute, meridiem: null, hasLeadingZero: text.startsWith('0'), isBare }));
+  return senses;
 }
 
 function getDateSenses(category: 'numericDate' | 'dottedDate', value: CalendarDate | null): Sense[] {
-  return value ? [{ category, value }] : [];
+  return value ? [createSense(category, value)] : [];
 }
 
 /** Three or four digits can be a time without its colon: "730", "1900". */
-function getIntegerSenses(text: string): Sense[] {
-  const value = Number(text);
-  const senses: Sense[] = [
-    { category: 'number', value },
-    { category: 'digits', value },
-  ];
-  if (isYear(value)) senses.push({ category: 'year', value });
-  if (text.length > 4 || value % 5 !== 0) return senses;
-  return senses.concat(getClockSenses(text, Math.floor(value / 100), value % 100, true));
+function getIntegerSenses(text: string, value: number): Sense[] {
+  const senses = [createSense('number', value), createSense('digits', value)];
+  if (isYear(value)) senses.push(createSense('year', value));
+  return text.length > 4 || value % 5 !== 0
+    ? senses
+    : addClockSense(senses, text, Math.floor(value / 100), value % 100, true);
 }
 
 function createFullDate(first: number, second: number, third: number): CalendarDate | null {
@@ -52,20 +50,20 @@ function createFullDate(first: number, second: number, third: number): CalendarD
 
 /** Returns the senses of a token that starts with a digit and is not in the lexicon. */
 export function getNumericSenses(text: string): Sense[] {
-  if (text.length >= 10 && PHONE_NUMBER.test(text)) return [{ category: 'phoneNumber', value: true }];
-  const separator = SEPARATOR.exec(text)?.[0];
-  if (separator === undefined) {
-    return Number.isNaN(Number(text)) ? [{ category: 'ordinal', value: parseInt(text, 10) }] : getIntegerSenses(text);
-  }
-  const parts = text.split(separator);
-  const first = Number(parts[0]);
-  const second = Number(parts[1]);
-  if (separator === ':') return getClockSenses(text, first, second, false);
-  if (parts.length === 3) return getDateSenses('numericDate', createFullDate(first, second, Number(parts[2])));
+  if (text.length >= 10 && PHONE_NUMBER.test(text)) return [createSense('phoneNumber', true)];
+  const first = parseInt(text, 10);
+  const separatorIndex = text.search(SEPARATOR);
+  if (separatorIndex < 0) return /\d$/.test(text) ? getIntegerSenses(text, first) : [createSense('ordinal', first)];
+  const separator = text.charAt(separatorIndex);
+  const second = parseInt(text.slice(separatorIndex + 1), 10);
+  if (separator === ':') return addClockSense([], text, first, second, false);
+  const thirdIndex = text.indexOf(separator, separatorIndex + 1) + 1;
+  if (thirdIndex > 0)
+    return getDateSenses('numericDate', createFullDate(first, second, Number(text.slice(thirdIndex))));
   if (separator === '/') return getDateSenses('numericDate', createNumericDate(first, second, null));
-  return [
-    { category: 'decimal', value: Number(text) },
+  const senses = [
+    createSense('decimal', Number(text)),
     ...getDateSenses('dottedDate', createNumericDate(first, second, null)),
-    ...(parts[1]?.length === 2 ? getClockSenses(text, first, second, true) : []),
   ];
+  return text.length - separatorIndex === 3 ? addClockSense(senses, text, first, second, true) : senses;
 }

@@ -7,6 +7,7 @@ import type { Token } from './token';
 import { tokenizeLine } from './tokenize-line';
 import { confirmAdjacentSpans } from '../locales/en/refiners/confirm-adjacent-spans';
 import { extendAddresses } from '../locales/en/refiners/extend-addresses';
+import { markRangeEnds } from '../locales/en/refiners/mark-range-ends';
 import { listRules } from '../locales/en/rules/list-rules';
 
 export interface ParsedLine {
@@ -23,7 +24,10 @@ let patternTree: PatternNode<Rule> | undefined;
 export function parseTokens(tokens: readonly Token[], lineIndex: number): Span[] {
   patternTree ??= compileRules(listRules());
   const spans = selectSpans(tokens, matchRules(tokens, patternTree), lineIndex);
-  confirmAdjacentSpans(tokens, spans);
+  if (spans.length > 1) {
+    confirmAdjacentSpans(tokens, spans);
+    markRangeEnds(tokens, spans);
+  }
   return extendAddresses(tokens, spans);
 }
 

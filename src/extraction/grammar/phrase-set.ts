@@ -1,31 +1,53 @@
-import { compileRules, type PatternNode } from './compile-rules';
+import { compileRules, type PatternNode, type Word } from './compile-rules';
 
 interface Phrase {
   pattern: string;
 }
 
-type Words = readonly { text: string }[];
-
-export interface PhraseSet {
-  /** Returns the index after the longest phrase that starts at `index`, or `index` when none does. */
-  findEnd: (words: Words, index: number) => number;
-  startsAt: (words: Words, index: number) => boolean;
+/** Returns the index after the longest match that continues from `node` at `index`, or -1. */
+function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], index: number): number {
+  let endIndex = node.rules === null ? -1 : index;
+  const next = words[index];
+  const transitions = next && node.wordTransitions[next.hash];
+  if (transitions === undefined) return endIndex;
+  for (const { word, target } of transitions) {
+    if (word === next?.text) endIndex = Math.max(endIndex, findLongestMatch(target, words, index + 1));
+  }
+  return endIndex;
 }
 
-function findLongestMatch(node: PatternNode<Phrase>, words: Words, index: number): number {
-  let endIndex = node.rules.length > 0 ? index : -1;
-  const word = index < 0 ? undefined : words[index];
-  const targets = word && node.wordTransitions?.get(word.text);
-  if (targets) for (const target of targets) endIndex = Math.max(endIndex, findLongestMatch(target, words, index + 1));
-  return endIndex;
+export class PhraseSet {
+  private readonly patterns: string[];
+  private root: PatternNode<Phrase> | null = null;
+
+  constructor(patterns: string[]) {
+    this.patterns = patterns;
+  }
+
+  /** Returns the index after the longest phrase that starts at `index`, or `index` when none does. */
+  findEnd(words: readonly Word[], index: number): number {
+    const root = this.root ?? this.compilePatterns();
+    const word = index < 0 ? undefined : words[index];
+    if (word === undefined || root.wordTransitions[word.hash] === undefined) return index;
+    return Math.max(index, findLongestMatch(root, words, index));
+  }
+
+  startsAt(words: readonly Word[], index: number): boolean {
+    return this.findEnd(words, index) > index;
+  }
+
+  occursIn(words: readonly Word[]): boolean {
+    const { wordTransitions } = this.root ?? this.compilePatterns();
+    return words.some(({ hash }, index) => wordTransitions[hash] !== undefined && this.startsAt(words, index));
+  }
+
+  private compilePatterns(): PatternNode<Phrase> {
+    this.root = compileRules(this.patterns.map((pattern) => ({ pattern })));
+    return this.root;
+  }
 }
 
 /** `patterns` have the syntax of rule patterns, without categories. They are compiled on first use. */
 export function definePhrases(...patterns: string[]): PhraseSet {
-  let root: PatternNode<Phrase> | undefined;
-  const getRoot = (): PatternNode<Phrase> => (root ??= compileRules(patterns.map((pattern) => ({ pattern }))));
-  return {
-    findEnd: (words, index) => Math.max(index, findLongestMatch(root ?? getRoot(), words, index)),
-    startsAt: (words, index) => findLongestMatch(root ?? getRoot(), words, index) > index,
-  };
+  return new PhraseSet(patterns);
 }

@@ -1,4 +1,4 @@
-import type { Category, CategoryValues } from './categories';
+import { type Category, type CategoryValues, getCategoryId, SPAN_GROUPS } from './categories';
 import type { Token } from './token';
 
 /** The value types of the `<category>` elements of `Pattern`, in order. */
@@ -29,11 +29,28 @@ interface RuleDefinition<Name extends Category, Pattern extends string, Values e
   counterexamples?: string[];
 }
 
-export type Rule = RuleDefinition<Category, string, unknown[]>;
+export interface Rule extends RuleDefinition<Category, string, unknown[]> {
+  categoryId: number;
+  producesSpan: boolean;
+}
 
 /** Checks the parameters of `createValue` against `pattern` at compile time. */
 export function defineRule<Name extends Category, const Pattern extends string>(
   definition: RuleDefinition<Name, Pattern, Captures<Pattern>>,
 ): Rule {
-  return definition as unknown as Rule;
+  const { id, category, pattern, createValue, isApplicable, isLatent, examples, counterexamples } =
+    definition as unknown as Rule;
+  // Every rule gets the same object shape, which keeps the matcher's property reads monomorphic.
+  return {
+    id,
+    category,
+    categoryId: getCategoryId(category),
+    producesSpan: category in SPAN_GROUPS,
+    pattern,
+    createValue,
+    isApplicable,
+    isLatent,
+    examples,
+    counterexamples,
+  };
 }

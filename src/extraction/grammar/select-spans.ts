@@ -1,4 +1,3 @@
-import { SPAN_GROUPS } from './categories';
 import type { Chart, Match } from './match-rules';
 import type { Span } from './span';
 import { getTokenValue, type Token } from './token';
@@ -60,7 +59,7 @@ export function selectSpans(tokens: readonly Token[], chart: Chart, lineIndex: n
     const matches = chart[startIndex];
     if (matches) {
       for (const match of matches) {
-        if (!(match.rule.category in SPAN_GROUPS)) continue;
+        if (!match.rule.producesSpan) continue;
         const next = selections[match.endIndex];
         const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
         if (!best || isBetterSelection(score, startIndex, match, best)) best = { score, startIndex, match, next };

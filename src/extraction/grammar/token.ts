@@ -1,20 +1,41 @@
-import type { Category, CategoryValues } from './categories';
+import { type Category, type CategoryValues, getCategoryId } from './categories';
 
 /** One meaning of a token: "second" is both the ordinal 2 and day 2. */
-export type Sense = { [Name in Category]: { category: Name; value: CategoryValues[Name] } }[Category];
+export interface Sense {
+  category: Category;
+  categoryId: number;
+  value: unknown;
+}
 
-/** Adds `sense` to the lexicon entry of each of the whitespace-separated `words`. */
-export type AddSense = (words: string, sense: Sense) => void;
+/** Adds a sense to the lexicon entry of each of the whitespace-separated `words`. */
+export type AddSense = <Name extends Category>(words: string, category: Name, value: CategoryValues[Name]) => void;
 
 export interface Token {
   kind: 'word' | 'number' | 'symbol';
   /** Lowercase text after `normalizeCharacters` and OCR repair, without an abbreviation's period. */
   text: string;
+  /** `hashWord(text)`. */
+  hash: number;
   /** Character range `[start, end)` in the unmodified line. */
   start: number;
   end: number;
   isCapitalized: boolean;
   senses: readonly Sense[];
+}
+
+const WORD_HASH_COUNT = 256;
+
+/** Returns a constant-time hash, so that the matcher indexes an array instead of searching a map. */
+export function hashWord(text: string): number {
+  const { length } = text;
+  return (
+    (text.charCodeAt(0) * 7 + text.charCodeAt(length >> 1) * 3 + text.charCodeAt(length - 1) * 31 + length * 61) %
+    WORD_HASH_COUNT
+  );
+}
+
+export function createSense<Name extends Category>(category: Name, value: CategoryValues[Name]): Sense {
+  return { category, categoryId: getCategoryId(category), value };
 }
 
 export function getTokenValue<Name extends Category>(
@@ -30,6 +51,11 @@ export function getTokenValue<Name extends Category>(
 
 export function hasCategory(token: Token | undefined, category: Category): boolean {
   return getTokenValue(token, category) !== undefined;
+}
+
+/** Avoids reading a negative `index`, which engines treat as a slow property lookup. */
+export function getToken(tokens: readonly Token[], index: number): Token | undefined {
+  return index < 0 ? undefined : tokens[index];
 }
 
 /** Returns the text of `tokens[index]`, or the empty string when `index` is out of range. */

@@ -1,3 +1,4 @@
+import type { Recurrence } from '../../domain/recurrence';
 import type { Weekday } from '../../domain/time';
 
 /** A date as written. `null` marks a component that the text omits. */
@@ -72,6 +73,11 @@ export interface WeekdaySet {
   isRange: boolean;
   /** The form implies repetition: "Mondays", "MWF". */
   isRecurring: boolean;
+}
+
+export interface RecurrencePattern extends Recurrence {
+  /** Another rule that the text can mean: "every second Friday" is monthly or fortnightly. */
+  alternative?: Recurrence;
 }
 
 export type Meridiem = 'am' | 'pm';

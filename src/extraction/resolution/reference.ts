@@ -9,6 +9,8 @@ export interface ResolutionOptions {
   earliestDay?: number;
   /** A lone weekday repeats every week, as in a timetable. */
   isWeekly?: boolean;
+  /** The text calls the event recurring without saying how often, so its date implies the frequency. */
+  isRecurring?: boolean;
   /** Applies to a start time that states neither AM nor PM. */
   meridiem?: Meridiem;
   /** The event's title. Its activity settles AM or PM: "dinner at 7". */

@@ -41,7 +41,10 @@ function getForwardDistance(startMinute: number, endMinute: number, cycleLength:
 
 function applyDayPart(clock: ClockTime, dayPart: DayPart): number {
   if (dayPart === 'morning') return applyMeridiem(clock, clock.hour === 12 ? 'pm' : 'am');
-  return applyMeridiem(clock, dayPart === 'midday' && clock.hour === 11 ? 'am' : 'pm');
+  return applyMeridiem(
+    clock,
+    dayPart === 'midday' && clock.hour >= FIRST_MORNING_HOUR.spoken && clock.hour < 12 ? 'am' : 'pm',
+  );
 }
 
 /** "Tonight at 1" and "Friday night at 12" are after midnight. */
@@ -57,14 +60,19 @@ function inferFromEnd(start: ClockTime, end: ClockTime): number | null {
   return (endMinute - length + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
+/** A party at 11 and a meeting at 7 can be at either end of the day, as can a public meeting at 8. */
+function isUsualHour(hour: number, activityDayPart: DayPart, { isPhoto }: ResolutionOptions): boolean {
+  if (activityDayPart === 'midday') return hour !== 7 && !(hour === 8 && isPhoto);
+  return activityDayPart === 'morning' || hour <= AMBIGUOUS_HOURS.last;
+}
+
 function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, options }: MeridiemHints): number | null {
   if (options.meridiem) return applyMeridiem(start, options.meridiem);
   if (dayPart) return applyDayPart(start, dayPart);
   if (start.hasLeadingZero) return start.hour * 60 + start.minute;
   if (start.hour < 5 || start.hour === 12) return applyMeridiem(start, 'pm');
   const activityDayPart = findActivityDayPart(options.title ?? '');
-  if (activityDayPart && (activityDayPart === 'morning' || start.hour <= AMBIGUOUS_HOURS.last))
-    return applyDayPart(start, activityDayPart);
+  if (activityDayPart && isUsualHour(start.hour, activityDayPart, options)) return applyDayPart(start, activityDayPart);
   const morningMinute = applyMeridiem(start, 'am');
   const length = end ? getForwardDistance(morningMinute, applyMeridiem(end, 'am'), MINUTES_PER_HALF_DAY) : 0;
   return length >= MIN_DAYTIME_RANGE_MINUTES ? morningMinute : null;

@@ -4,47 +4,20 @@ import { createResolvedDay } from './resolve-calendar-date';
 import { addDuration } from './resolve-date';
 import { createDayRange, type DayRange, resolveDayRanges, resolveLastDay, resolvePeriod } from './resolve-day-ranges';
 import type { TimingParts } from './timing-parts';
-import type { Reason } from '../../domain/field-evidence';
-import { createRecurrence, type Recurrence } from '../../domain/recurrence';
+
+import type { Recurrence } from '../../domain/recurrence';
+import type { RecurrencePattern } from '../grammar/values';
 
 export interface Series {
   /** The first occurrence. */
   days: DayRange;
   recurrence: Recurrence | null;
-  recurrenceReason: Reason | null;
+  /** Other rules that the text can mean. `null` is a single event. */
+  otherRecurrences: (Recurrence | null)[];
 }
 
 /** The longest gap between occurrences of a supported rule, that of a fifth weekday, is shorter. */
 const MAX_OCCURRENCE_GAP_DAYS = 124;
-
-/** Returns the rule that `parts` states or implies, without its end. */
-export function findRecurrence(parts: TimingParts, hasTime: boolean, { options }: Reference): Recurrence | null {
-  const { recurrence, weekdays, date, dateRange, dateList, period, duration } = parts;
-  const statedWeekdays = weekdays?.weekdays ?? (date?.type === 'weekday' ? [date.weekday] : []);
-  if (dateList && recurrence?.frequency !== 'monthly') return null;
-  if (recurrence) {
-    if (dateList) {
-      const monthDays = dateList.flatMap((listed) =>
-        listed.type === 'calendar' && listed.month === null ? [listed.day] : [],
-      );
-      return monthDays.length === dateList.length ? { ...recurrence, monthDays } : null;
-    }
-    const takesWeekdays =
-      recurrence.frequency === 'weekly' || (recurrence.frequency === 'daily' && weekdays !== undefined);
-    return takesWeekdays && recurrence.weekdays.length === 0
-      ? { ...recurrence, frequency: 'weekly', weekdays: statedWeekdays }
-      : recurrence;
-  }
-  if (statedWeekdays.length === 0) return null;
-  const isWeekly =
-    options.isWeekly === true ||
-    weekdays?.isRecurring === true ||
-    (hasTime && (duration?.unit === 'week' || dateRange !== undefined)) ||
-    (hasTime &&
-      weekdays !== undefined &&
-      (weekdays.isRange || parts.endDate !== undefined || period?.unit === 'month' || date !== undefined));
-  return isWeekly ? createRecurrence('weekly', { weekdays: statedWeekdays }) : null;
-}
 
 function isOccurrence({ weekdays, weekOrdinals, monthDays }: Recurrence, epochDay: number): boolean {
   if (weekdays.length > 0 && !weekdays.includes(getWeekday(epochDay))) return false;
@@ -73,49 +46,62 @@ function getDefaultFirstDay(
     : today + 1;
 }
 
-/** Returns the first occurrence of `rule`, and `rule` with the end that `parts` states. */
-export function resolveSeries(
+function findLastDay(
+  firstDay: number,
+  { endDate, duration, period, date }: TimingParts,
+  reference: Reference,
+): number | null {
+  if (endDate) return resolveLastDay(endDate, firstDay, reference).epochDay;
+  if (duration && addDuration(firstDay, duration) > firstDay + 1) return addDuration(firstDay, duration) - 1;
+  return period && !period.isStart && !date ? resolvePeriod(period, reference).lastDay : null;
+}
+
+function resolveFirstOccurrence(
   rule: Recurrence,
   parts: TimingParts,
   startMinute: number | null,
   reference: Reference,
+): DayRange {
+  const statedDays =
+    parts.date || parts.dateRange ? resolveDayRanges({ ...parts, endDate: undefined }, true, reference)[0] : undefined;
+  if (statedDays) {
+    const alternatives = statedDays.alternatives.filter((epochDay) => isOccurrence(rule, epochDay));
+    return { ...statedDays, epochDay: findFirstOccurrence(rule, statedDays.epochDay), alternatives };
+  }
+  const periodStart = parts.period ? resolvePeriod(parts.period, reference).firstDay : 0;
+  const firstDay = findFirstOccurrence(rule, Math.max(getDefaultFirstDay(rule, startMinute, reference), periodStart));
+  const namesDays = rule.frequency === 'daily' || rule.weekdays.length + rule.monthDays.length > 0;
+  const alternatives = firstDay === reference.today + 7 && rule.frequency === 'weekly' ? [reference.today] : [];
+  return createDayRange(createResolvedDay(firstDay, namesDays ? null : { code: 'date-missing' }, alternatives));
+}
+
+/** Returns the first occurrence of `rule`, and `rule` with the end that `parts` states. */
+export function resolveSeries(
+  rule: RecurrencePattern,
+  parts: TimingParts,
+  startMinute: number | null,
+  reference: Reference,
 ): Series {
-  const { date, dateRange, endDate, period, duration, occurrenceCount } = parts;
-  const [statedDays] = date || dateRange ? resolveDayRanges({ ...parts, endDate: undefined }, true, reference) : [];
-  const bounds = period && resolvePeriod(period, reference);
-  const earliestDay =
-    statedDays?.epochDay ?? Math.max(getDefaultFirstDay(rule, startMinute, reference), bounds?.firstDay ?? 0);
-  const firstDay = findFirstOccurrence(rule, earliestDay);
+  const days = resolveFirstOccurrence(rule, parts, startMinute, reference);
+  const lastDay = days.lastDay ?? findLastDay(days.epochDay, parts, reference);
+  const count = parts.occurrenceCount ?? rule.count;
+  const until = count === null && lastDay !== null ? formatEpochDay(Math.max(days.epochDay, lastDay)) : null;
+  const addEnd = ({ frequency, interval, weekdays, weekOrdinals, monthDays }: Recurrence): Recurrence => ({
+    frequency,
+    interval,
+    weekdays,
+    weekOrdinals,
+    monthDays,
+    until,
+    count,
+  });
 
-  let lastDay = statedDays?.lastDay ?? null;
-  if (endDate) lastDay = resolveLastDay(endDate, firstDay, reference).epochDay;
-  else if (duration && duration.unit !== 'minute' && addDuration(firstDay, duration) > firstDay + 1)
-    lastDay = addDuration(firstDay, duration) - 1;
-  else if (bounds && !statedDays && !period.isStart) lastDay = bounds.lastDay;
-
-  const count = occurrenceCount ?? rule.count;
-  const isAnchored =
-    statedDays !== undefined || rule.frequency === 'daily' || rule.weekdays.length + rule.monthDays.length > 0;
-  const isImplied =
-    parts.recurrence === undefined && parts.weekdays?.isRecurring !== true && reference.options.isWeekly !== true;
-  const reason = isAnchored ? (statedDays?.reason ?? null) : ({ code: 'date-missing' } as const);
-  const alternatives =
-    statedDays?.alternatives ??
-    (firstDay === reference.today + 7 && rule.frequency === 'weekly' ? [reference.today] : []);
+  const { isWeekly, isRecurring } = reference.options;
+  const isStated = parts.recurrence !== undefined || parts.weekdays?.isRecurring || isWeekly || isRecurring;
+  const otherRecurrences = isStated || lastDay !== null ? [] : [null];
   return {
-    days: createDayRange(
-      createResolvedDay(
-        firstDay,
-        reason,
-        alternatives.filter((epochDay) => isOccurrence(rule, epochDay)),
-      ),
-      firstDay,
-    ),
-    recurrence: {
-      ...rule,
-      count,
-      until: count === null && lastDay !== null ? formatEpochDay(Math.max(firstDay, lastDay)) : null,
-    },
-    recurrenceReason: isImplied && lastDay === null ? { code: 'recurrence-ambiguous' } : null,
+    days: createDayRange(days, days.epochDay),
+    recurrence: addEnd(rule),
+    otherRecurrences: rule.alternative ? [addEnd(rule.alternative)] : otherRecurrences,
   };
 }

@@ -38,27 +38,26 @@ function resolveEnd(
   return resolveStartMinute(end, null, { ...hints, dayPart: undefined, earliestMinute: 0 }).minute;
 }
 
+/** Doors open in the evening unless the text or a late-morning hour says otherwise. */
+function resolveDoorsMinute(doors: ClockTime, start: ClockTime | null, hints: MeridiemHints): number {
+  return resolveStartMinute(doors, start, {
+    ...hints,
+    dayPart: hints.dayPart ?? (doors.hour < 10 && !doors.hasLeadingZero ? 'evening' : undefined),
+  }).minute;
+}
+
 function resolveClockTimes(
   start: ClockTime,
   end: ClockTime | null,
   parts: TimingParts,
   hints: MeridiemHints,
 ): TimeOfDay {
-  const doors = start === parts.doorsTime ? undefined : parts.doorsTime;
   const doorsMinute =
-    doors &&
-    resolveStartMinute(doors, start, { ...hints, dayPart: hints.dayPart ?? (doors.hour < 10 ? 'evening' : undefined) })
-      .minute;
+    parts.doorsTime && parts.doorsTime !== start ? resolveDoorsMinute(parts.doorsTime, start, hints) : undefined;
   const { minute: startMinute, isAmbiguous } =
-    doorsMinute === undefined || start.meridiem !== null || start.hour === doors?.hour
-      ? resolveStartMinute(
-          start,
-          parts.endDate && !parts.timeRange ? null : end,
-          doorsMinute === undefined
-            ? hints
-            : { ...hints, options: { meridiem: doorsMinute < MINUTES_PER_HALF_DAY ? 'am' : 'pm' } },
-        )
-      : { minute: resolveEndMinute(doorsMinute, start) % MINUTES_PER_DAY, isAmbiguous: false };
+    doorsMinute === undefined || start.meridiem !== null
+      ? resolveStartMinute(start, parts.endDate && !parts.timeRange ? null : end, hints)
+      : { minute: resolveEndMinute(doorsMinute - 1, start) % MINUTES_PER_DAY, isAmbiguous: false };
   const endMinute = resolveEnd(startMinute, end, parts, hints);
   const time: TimeOfDay = { startMinute, endMinute, reason: null, alternatives: [] };
 

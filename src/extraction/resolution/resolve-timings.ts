@@ -1,10 +1,11 @@
 import { formatEpochDay, getWeekday, MINUTES_PER_DAY } from './calendar-math';
 import { describeTiming, type ResolvedTiming } from './describe-timing';
+import { findRecurrence } from './find-recurrence';
 import { createReference, type Reference, type ResolutionOptions } from './reference';
 import { createResolvedDay } from './resolve-calendar-date';
 import { resolveDate } from './resolve-date';
 import { createDayRange, type DayRange, resolveDayRanges } from './resolve-day-ranges';
-import { findRecurrence, resolveSeries, type Series } from './resolve-series';
+import { resolveSeries, type Series } from './resolve-series';
 import { hasTimeOfDay, resolveTimeOfDay, type TimeOfDay } from './resolve-time-of-day';
 import { collectTimingParts, type TimingParts } from './timing-parts';
 import { createRecurrence } from '../../domain/recurrence';
@@ -33,12 +34,12 @@ function createSeries(days: DayRange, time: TimeOfDay | null, parts: TimingParts
   const { epochDay, lastDay } = days;
   const isContinuous =
     time === null || lastDay === null || lastDay === epochDay || (parts.endDate !== undefined && !parts.timeRange);
-  if (isContinuous) return { days, recurrence: null, recurrenceReason: null };
+  if (isContinuous) return { days, recurrence: null, otherRecurrences: [] };
   const isOvernight = lastDay === epochDay + 1 && time.endMinute !== null && time.endMinute > MINUTES_PER_DAY;
   return {
     days: createDayRange(days, epochDay),
     recurrence: isOvernight ? null : createRecurrence('daily', { until: formatEpochDay(lastDay) }),
-    recurrenceReason: time.endMinute === null ? { code: 'recurrence-ambiguous' } : null,
+    otherRecurrences: time.endMinute === null ? [null] : [],
   };
 }
 
@@ -59,7 +60,7 @@ export function resolveTimings(
   const parts = collectTimingParts(spans);
   const hasTime = hasTimeOfDay(parts, reference);
 
-  const rule = findRecurrence(parts, hasTime, reference);
+  const rule = findRecurrence(parts, hasTime, reference.options);
   if (rule) {
     const time = hasTime ? resolveTimeOfDay(parts, reference, 0) : null;
     const series = resolveSeries(rule, parts, time?.startMinute ?? null, reference);

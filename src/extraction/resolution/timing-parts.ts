@@ -1,3 +1,4 @@
+import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
 import type { SpanValues } from '../grammar/categories';
 import { isDaySpan, type Span } from '../grammar/span';
 import type { ClockTime, DateExpression } from '../grammar/values';
@@ -8,7 +9,7 @@ export interface TimingParts extends Partial<SpanValues> {
   otherTimes: ClockTime[];
 }
 
-function isPartialDate(date: DateExpression): boolean {
+export function isPartialDate(date: DateExpression): boolean {
   return date.type === 'weekday' || (date.type === 'calendar' && date.month === null);
 }
 
@@ -48,7 +49,9 @@ function addSpan(parts: TimingParts, span: Span): void {
   if (span.kind === 'date') {
     addDate(parts, span.value);
   } else if (span.kind === 'time' && parts.time) {
-    parts.otherTimes.push(span.value);
+    // A time after a zone restates the first one in another zone: "2pm ET / 11am PT".
+    if (parts.timeZone === undefined && parts.otherTimes.length < MAX_ALTERNATIVE_COUNT)
+      parts.otherTimes.push(span.value);
   } else if (span.kind === 'recurrence' && parts.recurrence) {
     // "Biweekly, every Monday": the more specific rule supplies the days, and either supplies the interval.
     const isMoreSpecific = span.value.weekdays.length + span.value.monthDays.length > 0;
@@ -62,7 +65,27 @@ function addSpan(parts: TimingParts, span: Span): void {
 }
 
 export function collectTimingParts(spans: readonly Span[]): TimingParts {
-  const parts: TimingParts = { otherDates: [], otherTimes: [] };
+  // Listing every property gives all results one object shape, which keeps property reads monomorphic.
+  const parts: TimingParts = {
+    date: undefined,
+    dateRange: undefined,
+    dateList: undefined,
+    endDate: undefined,
+    period: undefined,
+    weekdays: undefined,
+    recurrence: undefined,
+    occurrenceCount: undefined,
+    time: undefined,
+    timeRange: undefined,
+    endTime: undefined,
+    doorsTime: undefined,
+    relativeTime: undefined,
+    dayPart: undefined,
+    duration: undefined,
+    timeZone: undefined,
+    otherDates: [],
+    otherTimes: [],
+  };
   for (const span of spans) addSpan(parts, span);
   if (parts.date && (parts.dateList ?? parts.dateRange ?? parts.weekdays) && convertOffsetToPeriod(parts, parts.date))
     parts.date = undefined;

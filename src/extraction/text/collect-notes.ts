@@ -9,8 +9,10 @@ import type { TextValue } from '../assemble-event';
 /** A clause that says more than the fields hold is kept whole; otherwise only its remainder and details are. */
 function listNoteTerms({ clause }: Statement, isUsed: boolean, isAnchor: boolean): readonly Term[] {
   const { title, remainder } = clause.titleTerms;
-  if (!isUsed && (title.length > 0 || (!isAnchor && clause.details.length > 0))) return clause.terms;
-  if (remainder.length === 0 || selectTitleTerms(remainder, [], false).title.length === 0) return clause.details;
+  const isGeneric = isAnchor && title.length === 1;
+  if (!isUsed && ((title.length > 0 && !isGeneric) || (!isAnchor && clause.details.length > 0))) return clause.terms;
+  if (remainder.length === 0 || selectTitleTerms(remainder, [], false).title.length === 0)
+    return clause.details.filter((detail) => detail.span?.kind !== 'price' || !title.includes(detail));
   const contentIndex = remainder.findIndex((term) => term.text === '[' || (!isSymbolTerm(term) && term.text !== 'and'));
   const remainderTerms = new Set(remainder);
   return [...remainder.slice(contentIndex), ...clause.details.filter((detail) => !remainderTerms.has(detail))];

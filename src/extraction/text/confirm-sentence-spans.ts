@@ -30,6 +30,7 @@ function isTime(
 ): boolean {
   const { startIndex, endIndex } = span;
   const previousWord = getTokenText(tokens, startIndex - 1);
+  if (previousWord === 'or' && hasTime) return !hasCategory(tokens[endIndex], 'name');
   if (
     hasTime ||
     NUMBERED_NOUNS.has(previousWord) ||
@@ -59,7 +60,9 @@ function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroun
 
 function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surroundings): boolean {
   const previousWord = getTokenText(tokens, span.startIndex - 1);
-  if (hasDay || DETERMINERS.has(previousWord) || hasCategory(tokens[span.endIndex], 'name')) return false;
+  if (hasDay) return false;
+  if (span.value.type === 'weekday' && !hasCategory(tokens[span.startIndex], 'abbreviation')) return true;
+  if (DETERMINERS.has(previousWord) || hasCategory(tokens[span.endIndex], 'name')) return false;
   if (span.value.type === 'weekday')
     return span.endIndex === tokens.length || tokens[span.startIndex]?.isCapitalized === true;
   return (
@@ -91,6 +94,19 @@ function isConfirmed(span: Span, surroundings: Surroundings): boolean {
   }
 }
 
+/** "At 5 Spice" names a place when the sentence has one event and another time. */
+function rejectNumberedName(tokens: readonly Token[], spans: Span[]): void {
+  const times = spans.filter((span) => span.kind === 'time' && !span.isLatent);
+  if (spans.filter(isDaySpan).length > 1) return;
+  const name = times.find(
+    ({ endIndex }) =>
+      hasCategory(tokens[endIndex - 1], 'digits') &&
+      hasCategory(tokens[endIndex], 'name') &&
+      tokens[endIndex]?.isCapitalized,
+  );
+  if (name) name.isLatent = true;
+}
+
 /** Settles the latent `spans` in place, using what the whole sentence states. */
 export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): void {
   const surroundings: Surroundings = {
@@ -101,20 +117,23 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
     followsTiming: false,
     precedesTiming: false,
   };
+  let timeCount = 0;
   let hasReminderWord: boolean | undefined;
   for (const span of spans) {
     if (span.isLatent) continue;
     surroundings.hasDay ||= isDaySpan(span);
+    if (span.kind === 'time') timeCount++;
     surroundings.hasTime ||= span.kind === 'time' || span.kind === 'timeRange';
     surroundings.hasRecurrence ||= span.kind === 'recurrence' || span.kind === 'weekdays';
     if (span.kind === 'leadTime')
       span.isLatent = !(hasReminderWord ??= tokens.some(({ text }) => REMINDER_WORDS.has(text)));
   }
+  if (timeCount === 2) rejectNumberedName(tokens, spans);
   spans.forEach((span, index) => {
     if (!span.isLatent) return;
     const previous = index > 0 ? spans[index - 1] : undefined;
     const next = spans[index + 1];
-    const gapStart = span.startIndex - (tokens[span.startIndex - 1]?.kind === 'symbol' ? 1 : 0);
+    const gapStart = span.startIndex - (span.startIndex > 0 && tokens[span.startIndex - 1]?.kind === 'symbol' ? 1 : 0);
     surroundings.followsTiming = previous !== undefined && isTemporalSpan(previous) && previous.endIndex >= gapStart;
     surroundings.precedesTiming = next !== undefined && isTemporalSpan(next) && next.startIndex === span.endIndex;
     span.isLatent = !isConfirmed(span, surroundings);

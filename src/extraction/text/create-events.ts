@@ -1,5 +1,5 @@
 import { collectNotes } from './collect-notes';
-import { createTitle } from './create-title';
+import { createPlaceTitle, createTitle } from './create-title';
 import { groupStatements, type StatementGroup } from './group-statements';
 import { rankTitles } from './rank-titles';
 import type { Statement } from './read-line';
@@ -13,6 +13,7 @@ import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
 interface Description {
+  group: StatementGroup;
   title: TextValue | null;
   locationName: TextValue | null;
   address: TextValue | null;
@@ -27,26 +28,37 @@ function describeGroup(group: StatementGroup, hasOtherEvents: boolean): Descript
   const locationName = selectVenue(group, candidates[0]?.statement);
   const title = createTitle(candidates, locationName);
   const notes = collectNotes(group, [title?.spans?.[0], locationName?.spans?.[0]]);
-  return { title, locationName, address: selectAddress(group), notes, timingSpans: group.timingSpans };
+  return { group, title, locationName, address: selectAddress(group), notes, timingSpans: group.timingSpans };
 }
 
-/** An event without a day shares the previous one's. One without a title is another occurrence of it. */
-function inheritValues(description: Description, previous: Description, hasSharedLocation: boolean): void {
-  if (!description.timingSpans.some((span) => isDaySpan(span) || span.kind === 'relativeTime')) {
-    description.timingSpans = previous.timingSpans
-      .filter(isDaySpan)
-      .slice(0, MAX_INHERITED_SPAN_COUNT)
-      .concat(description.timingSpans);
-  }
-  if (
-    (description.title === null || hasSharedLocation) &&
-    description.locationName === null &&
-    description.address === null
-  ) {
-    description.locationName = previous.locationName;
-    description.address = previous.address;
-  }
-  description.title ??= previous.title;
+function copyLocation(target: Description, source: Description): void {
+  if (target.locationName !== null || target.address !== null) return;
+  target.locationName = source.locationName;
+  target.address = source.address;
+}
+
+/** Copies the spans that `isShared` selects, unless `target` has such a span of its own. */
+function copySpans(target: Description, source: Description, isShared: (span: Span) => boolean): void {
+  if (target.timingSpans.some((span) => isShared(span) || span.kind === 'relativeTime')) return;
+  target.timingSpans = source.timingSpans
+    .filter(isShared)
+    .slice(0, MAX_INHERITED_SPAN_COUNT)
+    .concat(target.timingSpans);
+}
+
+/**
+ * An event without a day is on the previous one's. An event without a title is another occurrence of it, and in
+ * "at 2 and at 7 on Friday" it also supplies what the previous one lacks.
+ */
+function shareValues(description: Description, previous: Description, isListed: boolean): void {
+  copySpans(description, previous, isDaySpan);
+  if (description.title !== null) return;
+  description.title = previous.title;
+  copyLocation(description, previous);
+  if (!isListed) return;
+  copyLocation(previous, description);
+  copySpans(previous, description, isDaySpan);
+  copySpans(previous, description, ({ kind }) => kind === 'duration' || kind === 'endDate');
 }
 
 /** A location on a line above the first date applies to the whole list. */
@@ -57,8 +69,15 @@ function precedesTiming({ locationName, address, timingSpans }: Description): bo
   );
 }
 
-function isCalledRecurring({ clause }: Statement): boolean {
-  return clause.terms.some(({ text }) => RECURRENCE_ADJECTIVES.has(text));
+function describeGroups(groups: StatementGroup[]): Description[] {
+  const descriptions = groups.map((group) => describeGroup(group, groups.length > 1));
+  let previous: Description | undefined;
+  for (const description of descriptions) {
+    if (previous) shareValues(description, previous, description.group.anchors[0]?.isListed === true);
+    if (previous && descriptions[0] && precedesTiming(descriptions[0])) copyLocation(description, descriptions[0]);
+    previous = description;
+  }
+  return descriptions;
 }
 
 export function createEvents(
@@ -66,29 +85,14 @@ export function createEvents(
   context: ExtractionContext,
   options: ResolutionOptions,
 ): ExtractedEvent[] {
-  const groups = groupStatements(statements);
   const events: ExtractedEvent[] = [];
-  let previous: Description | undefined;
-  let hasSharedLocation = false;
-  for (const group of groups) {
-    const description = describeGroup(group, groups.length > 1);
-    if (previous) inheritValues(description, previous, hasSharedLocation);
-    else hasSharedLocation = precedesTiming(description);
-    previous = description;
-
-    const { title, locationName, address, notes, timingSpans } = description;
-    const isWeekly = options.isWeekly ?? group.statements.some(isCalledRecurring);
-    for (const timing of resolveTimings(timingSpans, context, { ...options, isWeekly, title: title?.text })) {
-      events.push(
-        assembleEvent({
-          timing,
-          title,
-          locationName,
-          address,
-          notes,
-          reminder: resolveReminder(group, timing, context),
-        }),
-      );
+  for (const description of describeGroups(groupStatements(statements))) {
+    const { group, locationName, address, notes, timingSpans } = description;
+    const title = description.title ?? (locationName && createPlaceTitle(locationName));
+    const isRecurring = group.statements.some(({ clause }) => RECURRENCE_ADJECTIVES.occursIn(clause.terms));
+    for (const timing of resolveTimings(timingSpans, context, { isRecurring, title: title?.text, ...options })) {
+      const reminder = resolveReminder(group, timing, context);
+      events.push(assembleEvent({ timing, title, locationName, address, notes, reminder }));
     }
   }
   return events;

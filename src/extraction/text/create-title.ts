@@ -1,25 +1,32 @@
 import type { TitleCandidate } from './rank-titles';
 import type { Clause } from './read-clause';
-import { formatTerms, listSourceSpans, type Term } from './terms';
+import { formatTerms, getTermText, listSourceSpans, type Term } from './terms';
 import { convertCapitalsToTitleCase } from '../../domain/title-case';
 import type { TextValue } from '../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
-import { NON_TITLE_STARTERS, PURPOSE_LINKS } from '../locales/en/sentence/clause-phrases';
+import { NON_TITLE_STARTERS } from '../locales/en/sentence/clause-phrases';
 
 /** With a smaller lead over the next candidate, the title is flagged. */
 const DECISIVE_MARGIN = 1;
 const MAX_CONFIDENT_TERM_COUNT = 16;
 
-function formatTitle({ lineText }: Clause, terms: readonly Term[], suffix = ''): string {
-  const text = convertCapitalsToTitleCase(formatTerms(lineText, terms) + suffix);
-  return /^.[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+function capitalizeTitle(text: string): string {
+  if (/^[A-Z][a-z]/.test(text)) return text;
+  return /^[^A-Z]{2}/.test(text) && /[a-z]/.test(text)
+    ? text.charAt(0).toUpperCase() + text.slice(1)
+    : convertCapitalsToTitleCase(text);
 }
 
-/** Offers the title without its purpose or attendees: "Lunch" for "Lunch with Ana". */
-function listShortTitles(clause: Clause): string[] {
-  const { title } = clause.titleTerms;
-  const linkIndex = title.findIndex(({ text }, index) => index > 0 && PURPOSE_LINKS.has(text));
-  return linkIndex < 0 ? [] : [formatTitle(clause, title.slice(0, linkIndex))];
+/** Names an untitled event after its place: "I'll be in Denver on Friday". */
+export function createPlaceTitle(venue: TextValue): TextValue {
+  return { ...venue, text: capitalizeTitle(venue.text), reason: { code: 'title-ambiguous' } };
+}
+
+function formatTitle({ lineText }: Clause, terms: readonly Term[], suffix = ''): string {
+  const text = formatTerms(lineText, terms);
+  return capitalizeTitle(
+    (terms.length === 1 && terms[0]?.span?.kind === 'quotation' ? text.slice(1, -1).trim() : text) + suffix,
+  );
 }
 
 /** Formats the best of `candidates`. A place in its clause stays in the title unless it is the event's `venue`. */
@@ -28,21 +35,25 @@ export function createTitle(candidates: readonly TitleCandidate[], venue: TextVa
   if (best === undefined) return null;
   const { clause } = best.statement;
   const { title } = clause.titleTerms;
-  const texts = [formatTitle(clause, title)];
-  if (clause.venuePhrase !== '')
-    texts.splice(clause.venue === venue ? 1 : 0, 0, formatTitle(clause, title, ` ${clause.venuePhrase}`));
-  const rivals = candidates.slice(1, 1 + MAX_ALTERNATIVE_COUNT).filter(({ score }) => score > 0);
-  const isAmbiguous =
-    rivals.some(({ score }) => best.score - score < DECISIVE_MARGIN) ||
-    title.length > MAX_CONFIDENT_TERM_COUNT ||
-    NON_TITLE_STARTERS.has(title[0]?.text ?? '');
+  let text = formatTitle(clause, title);
+  let isAmbiguous = title.length > MAX_CONFIDENT_TERM_COUNT || NON_TITLE_STARTERS.has(getTermText(title, 0));
+  const alternatives: string[] = [];
+  for (const rival of candidates) {
+    if (rival.score <= 0 || alternatives.length === MAX_ALTERNATIVE_COUNT) break;
+    if (rival === best) continue;
+    isAmbiguous ||= best.score - rival.score < DECISIVE_MARGIN;
+    alternatives.push(formatTitle(rival.statement.clause, rival.statement.clause.titleTerms.title));
+  }
+  if (clause.venuePhrase !== '') {
+    const textWithVenue = formatTitle(clause, title, ` ${clause.venuePhrase}`);
+    alternatives.push(clause.venue === venue ? textWithVenue : text);
+    if (clause.venue !== venue) text = textWithVenue;
+  }
   return {
-    text: texts.shift() ?? '',
+    text,
     reason: isAmbiguous ? { code: 'title-ambiguous' } : null,
     spans: listSourceSpans(title),
-    alternatives: rivals
-      .map(({ statement }) => formatTitle(statement.clause, statement.clause.titleTerms.title))
-      .concat(texts, listShortTitles(clause)),
+    alternatives,
     trace: best.features,
   };
 }

@@ -2,20 +2,29 @@ import { createEvents } from './create-events';
 import type { Statement } from './read-line';
 import { flagField } from '../extracted-field';
 import { parseTokens } from '../grammar/parse-line';
-import { confirmSpan } from '../grammar/span';
+import { confirmSpan, isDaySpan } from '../grammar/span';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
-/** Dates a lone statement by the holiday that starts its title. "Halloween party" is flagged: it may be on another day. */
-export function extractHolidayEvents(statements: readonly Statement[], context: ExtractionContext): ExtractedEvent[] {
+/**
+ * Dates a lone statement without a day by the holiday that starts or ends its title, or returns `null`.
+ * "Halloween party" is flagged, because it may be on another day.
+ */
+export function extractHolidayEvents(
+  statements: readonly Statement[],
+  context: ExtractionContext,
+): ExtractedEvent[] | null {
   const statement = statements[0];
-  if (statement === undefined || statements.length > 1) return [];
-  const tokens = statement.clause.titleTerms.title.map(({ token }) => token);
+  if (statement === undefined || statements.length > 1) return null;
+  const { timingSpans, titleTerms } = statement.clause;
+  if (timingSpans.some((span) => isDaySpan(span) || span.kind === 'relativeTime')) return null;
+  const tokens = titleTerms.title.map(({ token }) => token);
   const holiday = parseTokens(tokens, statement.line.lineIndex).find(
     (span) => span.kind === 'date' && span.value.type === 'holiday',
   );
-  if (holiday === undefined || (holiday.startIndex > 0 && holiday.endIndex < tokens.length - 1)) return [];
+  if (holiday === undefined || (holiday.startIndex > 0 && (holiday.endIndex < tokens.length || timingSpans.length > 0)))
+    return null;
   const events = createEvents(
-    [{ ...statement, clause: { ...statement.clause, timingSpans: [confirmSpan(holiday)] } }],
+    [{ ...statement, clause: { ...statement.clause, timingSpans: [confirmSpan(holiday), ...timingSpans] } }],
     context,
     {},
   );

@@ -22,11 +22,12 @@ export function extractTextEvents(lines: readonly TextLine[], context: Extractio
   const paragraphs = joinWrappedLines(lines).map(({ text, lineIndex }) => ({
     text,
     lineIndex,
-    tokens: tokenizeLine(text),
+    tokens: tokenizeLine(text, false),
   }));
   const { statements, sentAt } = readMessage(paragraphs, context);
-  let events = createEvents(statements, sentAt === null ? context : { ...context, now: sentAt }, {});
-  if (events.length === 0) events = extractHolidayEvents(statements, context);
+  const events =
+    extractHolidayEvents(statements, context) ??
+    createEvents(statements, sentAt === null ? context : { ...context, now: sentAt }, {});
   if (paragraphs.length < lines.length) {
     const splitSpan = createSpanSplitter(lines);
     for (const field of events.flatMap((event) => Object.values(event.fields)))

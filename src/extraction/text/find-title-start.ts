@@ -9,11 +9,14 @@ import {
   EVENT_INTRODUCERS,
   ITEM_NOUNS,
   PREAMBLES,
+  RECURRENCE_ADJECTIVES,
   REMINDER_REQUESTS,
   SCHEDULING_VERBS,
+  TASK_PARTICLES,
   TITLE_CONNECTORS,
   VAGUE_ITEM_NOUNS,
 } from '../locales/en/sentence/command-phrases';
+import { SALUTATIONS } from '../locales/en/sentence/line-labels';
 
 export interface TitleStart {
   index: number;
@@ -38,7 +41,14 @@ function skipPhrases(words: readonly Term[], startIndex: number, phrases: Phrase
 function hasEventObject(words: readonly Term[], startIndex: number): boolean {
   for (let index = startIndex; index < Math.min(words.length, startIndex + MAX_OBJECT_LENGTH); index++) {
     const word = getTermText(words, index);
-    if (isEventNoun(word) || word === 'with' || word === 'as' || words[index]?.span?.kind === 'quantity') return true;
+    if (
+      isEventNoun(word) ||
+      word === 'with' ||
+      word === 'as' ||
+      word === 'scheduled' ||
+      words[index]?.span?.kind === 'quantity'
+    )
+      return true;
     if (words[index]?.token.senses.length === 0 && !isSymbolTerm(words[index]) && !DETERMINERS.has(word)) return false;
   }
   return startIndex === words.length;
@@ -64,12 +74,23 @@ function findCommandEnd(words: readonly Term[], index: number, hasDestination: b
   if (getTermText(words, verbEnd) === "'s") return index;
   const itemEnd = findItemEnd(words, verbEnd, verbEnd > index);
   if (itemEnd > verbEnd || calendarVerbEnd > index) return itemEnd;
+  if (verbEnd === index) return index;
   const verb = getTermText(words, index);
   const isScheduling =
     hasDestination ||
     (SCHEDULING_VERBS.has(verb) && hasEventObject(words, verbEnd)) ||
-    (verb.startsWith('set') && /^an?$/.test(getTermText(words, verbEnd)));
+    (verb.startsWith('set') && /^an?$/.test(getTermText(words, verbEnd))) ||
+    (verb === 'put' && !words.slice(verbEnd).some(({ text }) => TASK_PARTICLES.has(text)));
   return isScheduling ? verbEnd : index;
+}
+
+/** Skips the recipient in "a reminder to the choir about ...". */
+function skipRecipient(words: readonly Term[], index: number): number {
+  if (getTermText(words, index) !== 'to' || !DETERMINERS.has(getTermText(words, index + 1))) return index;
+  const offset = words
+    .slice(index + 1, index + MAX_OBJECT_LENGTH)
+    .findIndex(({ text }) => text === 'about' || text === 'that' || text === 'to');
+  return index + 1 + offset;
 }
 
 /**
@@ -77,16 +98,20 @@ function findCommandEnd(words: readonly Term[], index: number, hasDestination: b
  * With `hasDestination` ("on my calendar"), any verb addresses the calendar.
  */
 export function findTitleStart(words: readonly Term[], hasDestination: boolean): TitleStart {
-  const commandStart = skipPhrases(words, 0, PREAMBLES);
+  const salutationEnd = SALUTATIONS.findEnd(words, 0);
+  const namesAddressee =
+    salutationEnd > 0 && isNameTerm(words[salutationEnd]) && getTermText(words, salutationEnd + 1) === ',';
+  const commandStart = skipPhrases(words, namesAddressee ? salutationEnd + 1 : 0, PREAMBLES);
   let index = findCommandEnd(words, commandStart, hasDestination);
-  const hasCommand = index > commandStart;
+  const hasCommand = hasDestination || index > commandStart;
   if (hasCommand) {
-    index = skipPhrases(words, index, TITLE_CONNECTORS);
+    index = skipPhrases(words, skipRecipient(words, index), TITLE_CONNECTORS);
     if (getTermText(words, index - 1) === 'as')
       index = skipPhrases(words, findItemEnd(words, index, false), TITLE_CONNECTORS);
     index = skipPhrases(words, index, PREAMBLES);
   }
   index = skipPhrases(words, index, EVENT_INTRODUCERS);
   while (DETERMINERS.has(getTermText(words, index))) index++;
+  if (hasCommand && RECURRENCE_ADJECTIVES.startsAt(words, index)) index++;
   return { index, hasCommand };
 }

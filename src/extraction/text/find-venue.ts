@@ -23,9 +23,14 @@ export interface VenuePhrase {
 }
 
 const MAX_NAME_LENGTH = 12;
+const NAME_SYMBOLS = ["'s", "'", '&', '/', '+', '.'];
 
 function isProperName(term: Term | undefined): boolean {
   return isNameTerm(term) && term?.token.isCapitalized === true;
+}
+
+function isSeparator(term: Term | undefined): boolean {
+  return term !== undefined && isSymbolTerm(term) && !NAME_SYMBOLS.includes(term.text);
 }
 
 export function isPlaceTerm({ text, token, span }: Term): boolean {
@@ -51,7 +56,7 @@ function continuesName(terms: readonly Term[], index: number, term: Term): boole
       (isProperName(terms[index + 1]) && (isProperName(terms[index + 2]) || !isNameTerm(terms[index + 2])))
     );
   if (term.text === '-') return term.start === terms[index - 1]?.end;
-  if (isSymbolTerm(term)) return ["'s", "'", '&', '/', '+', '.'].includes(term.text);
+  if (isSymbolTerm(term)) return !isSeparator(term);
   return !PLACE_TERMINATORS.has(term.text) && !CALENDAR_DESTINATIONS.startsAt(terms, index);
 }
 
@@ -119,12 +124,7 @@ function findBareVenue(terms: readonly Term[]): VenuePhrase | null {
   let endIndex = addressIndex < 0 ? terms.length : addressIndex;
   while (endIndex > 0 && isSymbolTerm(terms[endIndex - 1]) && getTermText(terms, endIndex - 1) !== "'s") endIndex--;
   let nameIndex = endIndex;
-  while (
-    nameIndex > 0 &&
-    !terms[nameIndex - 1]?.isTiming &&
-    ![',', '•', '-', '['].includes(getTermText(terms, nameIndex - 1))
-  )
-    nameIndex--;
+  while (nameIndex > 0 && !terms[nameIndex - 1]?.isTiming && !isSeparator(terms[nameIndex - 1])) nameIndex--;
   if (nameIndex === endIndex || findNameEnd(terms, nameIndex) < endIndex) return null;
   const name = terms.slice(nameIndex, endIndex);
   const hasTitle = terms.slice(0, nameIndex).some(isNameTerm);

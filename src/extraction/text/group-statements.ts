@@ -1,5 +1,5 @@
 import type { Statement } from './read-line';
-import { areCompetingDays, TIMING_SLOTS } from './timing-clusters';
+import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import { isDaySpan, type Span } from '../grammar/span';
 import { INCIDENTAL_PHRASES } from '../locales/en/sentence/clause-phrases';
 import { REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
@@ -20,14 +20,14 @@ export function hasTitle({ clause }: Statement): boolean {
 }
 
 function findSlotSpan(statement: Statement | undefined, slot: 'day' | 'time'): Span | undefined {
-  return statement?.clause.timingSpans.find((span) => TIMING_SLOTS[span.kind] === slot);
+  return statement?.clause.timingSpans.find((span) => getTimingSlot(span) === slot);
 }
 
 /** A deadline, a recollection or a subject line dates an event only when nothing else does. */
 function isIncidental({ clause, label }: Statement): boolean {
   if (label === 'subject' || label === 'notes' || label === 'location' || label === 'title') return true;
   if (clause.timingSpans.every((span) => span.kind === 'period') && clause.titleTerms.title.length > 3) return true;
-  return clause.terms.some((_term, index) => INCIDENTAL_PHRASES.startsAt(clause.terms, index));
+  return INCIDENTAL_PHRASES.occursIn(clause.terms);
 }
 
 function listAnchors(statements: readonly Statement[]): Statement[] {
@@ -61,6 +61,15 @@ function isSeparateItem(group: StatementGroup, anchor: Statement, nextAnchor: St
 /** "... at 5, and remind me at 4". */
 function isReminderTime(statement: Statement): boolean {
   return !hasTitle(statement) && statement.clause.terms.some(({ text }) => REMINDER_WORDS.has(text));
+}
+
+/** "Remind me at 2 about the lesson, which is at 4". */
+function describesEarlierEvent({ anchors }: StatementGroup, anchor: Statement): boolean {
+  if (hasTitle(anchor) || anchor.isListed || anchor.isStandalone || anchors.length > 1) return false;
+  return (
+    anchors.some(({ clause }) => clause.terms.some(({ text }) => REMINDER_WORDS.has(text))) &&
+    /^(?:it|its|that|which)$/.test(anchor.clause.terms[0]?.text ?? '')
+  );
 }
 
 /** Returns how many of the `pending` statements between two events belong to the earlier one. */
@@ -99,7 +108,9 @@ export function groupStatements(statements: readonly Statement[]): StatementGrou
       group.reminderSpans = anchor.clause.timingSpans;
       return;
     }
-    if (
+    if (group && isConflicting && describesEarlierEvent(group, anchor)) {
+      group.reminderSpans = group.timingSpans.splice(0);
+    } else if (
       group === undefined ||
       isConflicting ||
       anchor.isListed ||

@@ -2,28 +2,58 @@ import { applyCorrections } from './apply-corrections';
 import { confirmSentenceSpans } from './confirm-sentence-spans';
 import { createTerms, type Term } from './terms';
 import { parseTokens } from '../grammar/parse-line';
-import { getTokenText, type Token } from '../grammar/token';
+import { isTemporalSpan, type Span } from '../grammar/span';
+import type { Token } from '../grammar/token';
 import { FILLERS } from '../locales/en/sentence/speech-phrases';
 
-function removeFillers(tokens: readonly Token[]): Token[] {
+const MAX_QUOTATION_TOKEN_COUNT = 24;
+
+/** A repeated function word: "the the". "Check in in an hour" is correct as it is. */
+function isStutter(token: Token, next: Token | undefined): boolean {
+  return (
+    token.hash === next?.hash &&
+    token.text === next.text &&
+    token.kind === 'word' &&
+    token.senses.length === 0 &&
+    token.text !== 'in' &&
+    token.text !== 'on'
+  );
+}
+
+function removeFillers(tokens: readonly Token[]): readonly Token[] {
+  if (!tokens.some((token, index) => FILLERS.startsAt(tokens, index) || isStutter(token, tokens[index + 1])))
+    return tokens;
   let fillerEndIndex = 0;
   return tokens.filter((token, index) => {
-    if (index >= fillerEndIndex && getTokenText(tokens, index - 1) !== 'let')
+    if (index >= fillerEndIndex && (index === 0 || tokens[index - 1]?.text !== 'let'))
       fillerEndIndex = FILLERS.findEnd(tokens, index);
-    const isStutter =
-      token.senses.length === 0 &&
-      token.kind === 'word' &&
-      token.text === getTokenText(tokens, index + 1) &&
-      token.text !== 'in' &&
-      token.text !== 'on';
-    return index >= fillerEndIndex && !isStutter;
+    return index >= fillerEndIndex && !isStutter(token, tokens[index + 1]);
   });
+}
+
+/** Replaces the spans inside the first quotation with one span, unless the quotation holds the only timing. */
+function markQuotation(tokens: readonly Token[], spans: Span[], lineIndex: number): Span[] {
+  const startIndex = tokens.findIndex(({ kind, text }) => kind === 'symbol' && text === '"');
+  if (startIndex < 0) return spans;
+  const endIndex = tokens.findIndex(({ text }, index) => index > startIndex && text === '"') + 1;
+  const before = spans.filter((span) => span.endIndex <= startIndex);
+  const after = spans.filter((span) => span.startIndex >= endIndex);
+  if (endIndex === 0 || endIndex - startIndex > MAX_QUOTATION_TOKEN_COUNT || !before.concat(after).some(isTemporalSpan))
+    return spans;
+  const range = {
+    lineIndex,
+    start: tokens[startIndex]?.start ?? 0,
+    end: tokens[endIndex - 1]?.end ?? 0,
+    startIndex,
+    endIndex,
+  };
+  return [...before, { kind: 'quotation', value: true, ...range, isLatent: false, ruleId: 'quotation' }, ...after];
 }
 
 /** Returns what the speaker meant to say: the terms of `lineTokens` without fillers and retracted words. */
 export function parseTerms(lineTokens: readonly Token[], lineIndex: number): Term[] {
   const tokens = removeFillers(lineTokens);
-  const spans = parseTokens(tokens, lineIndex);
+  const spans = markQuotation(tokens, parseTokens(tokens, lineIndex), lineIndex);
   confirmSentenceSpans(tokens, spans);
   return applyCorrections(createTerms(tokens, spans, lineIndex), spans);
 }

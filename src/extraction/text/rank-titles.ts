@@ -59,7 +59,7 @@ function getFeatures(
     fragment: NON_TITLE_STARTERS.has(getTermText(title, 0)),
     placeName:
       !isAnchor && !hasEventNoun && (clause.address !== null || (lastTerm !== undefined && isPlaceTerm(lastTerm))),
-    incidental: !isAnchor && clause.terms.some((_term, index) => INCIDENTAL_PHRASES.startsAt(clause.terms, index)),
+    incidental: !isAnchor && INCIDENTAL_PHRASES.occursIn(clause.terms),
     boilerplate: BOILERPLATE_HEADINGS.findEnd(title, 0) === title.length,
     otherLabel: label === 'location' || label === 'notes' || label === 'timing',
   };

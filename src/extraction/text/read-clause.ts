@@ -1,10 +1,11 @@
-import { findVenue, type VenuePhrase } from './find-venue';
-import { selectTiming } from './select-timing';
+import { findVenue, isPlaceTerm, type VenuePhrase } from './find-venue';
+import { isWeekdayInName, selectTiming } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
 import { formatTerms, getTermText, isNameTerm, listSourceSpans, type Term } from './terms';
 import type { TextValue } from '../assemble-event';
 import { SPAN_GROUPS } from '../grammar/categories';
 import type { Span, SpanOf } from '../grammar/span';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { TIMING_PREPOSITIONS } from '../locales/en/sentence/clause-phrases';
 import { CALENDAR_DESTINATIONS, REMINDER_REFUSALS } from '../locales/en/sentence/command-phrases';
 import { PARTICLE_VERBS } from '../locales/en/sentence/location-words';
@@ -56,15 +57,11 @@ function removePrepositions(words: Term[], minLength: number): void {
   }
 }
 
-function isRemovedSpan({ isTiming, span }: Term, previousWord: string): boolean {
+function isRemovedSpan(terms: readonly Term[], index: number, { isTiming, span }: Term): boolean {
   if (span === null) return false;
-  return (
-    isTiming ||
-    span.kind === 'address' ||
-    span.kind === 'leadTime' ||
-    span.kind === 'link' ||
-    (span.kind === 'contact' && (previousWord === 'at' || previousWord === 'on'))
-  );
+  if (isTiming) return !isWeekdayInName(terms, index);
+  if (span.kind === 'contact') return ['at', 'on'].includes(getTermText(terms, index - 1));
+  return span.kind === 'address' || span.kind === 'leadTime' || span.kind === 'link';
 }
 
 /** Returns the title in what remains of `terms` without the timing, the place and "on my calendar". */
@@ -76,8 +73,8 @@ function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerm
     const destinationEnd = CALENDAR_DESTINATIONS.findEnd(terms, index);
     let endIndex =
       index === venue?.startIndex ? venue.endIndex : Math.max(destinationEnd, REMINDER_REFUSALS.findEnd(terms, index));
-    hasDestination ||= destinationEnd > index;
-    if (isRemovedSpan(term, getTermText(terms, index - 1))) {
+    hasDestination ||= destinationEnd > index || (term.span?.kind === 'leadTime' && words.length <= 4);
+    if (isRemovedSpan(terms, index, term)) {
       endIndex = index + 1;
       const isPossessive = getTermText(terms, endIndex) === "'s" && !CALENDAR_DESTINATIONS.startsAt(terms, endIndex);
       const isModifier =
@@ -121,5 +118,16 @@ export function readClause(lineText: string, terms: readonly Term[]): Clause {
     else if (span.kind === 'leadTime') clause.leadTime ??= span;
     else if (SPAN_GROUPS[span.kind] === 'detail') clause.details.push(term);
   });
+  if (
+    venue &&
+    clause.titleTerms.title.length === 0 &&
+    isEventNoun(getTermText(terms, venue.endIndex - 1)) &&
+    !terms.slice(venue.nameIndex, venue.endIndex).some(isPlaceTerm)
+  ) {
+    // "I'll be at the conference" names the event, not its place.
+    clause.titleTerms = selectTitleTerms(terms.slice(venue.nameIndex, venue.endIndex), [], false);
+    clause.venue = null;
+    clause.venuePhrase = '';
+  }
   return clause;
 }

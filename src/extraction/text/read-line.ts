@@ -1,6 +1,6 @@
 import { parseTerms } from './parse-terms';
 import { type Clause, readClause } from './read-clause';
-import { splitClauses, splitSentences } from './split-clauses';
+import { splitClauses } from './split-clauses';
 import { splitEvents } from './split-events';
 import { getTermText, isSymbolTerm, type Term } from './terms';
 import { getTokenText, type Token } from '../grammar/token';
@@ -39,8 +39,7 @@ function findContentStart(tokens: readonly Token[]): number {
 }
 
 function findLabel(tokens: readonly Token[], startIndex: number): { label: LineLabel; endIndex: number } | null {
-  if (!tokens.slice(startIndex, startIndex + MAX_LABEL_TOKEN_COUNT).some(({ text }) => text === ':' || text === '-'))
-    return null;
+  if (!tokens.some(({ kind }, index) => kind === 'symbol' && index < startIndex + MAX_LABEL_TOKEN_COUNT)) return null;
   for (const [label, phrases] of LINE_LABELS) {
     let endIndex = phrases.findEnd(tokens, startIndex);
     if (endIndex === startIndex) continue;
@@ -67,7 +66,8 @@ export function readLine(line: TokenizedLine, startsBlock: boolean): Statement[]
   // "To: 5 pm" keeps its label, which the grammar reads as an end.
   const startIndex = label === 'recipient' ? contentStart : (prefix?.endIndex ?? contentStart);
   const terms = parseTerms(startIndex === 0 ? line.tokens : line.tokens.slice(startIndex), line.lineIndex);
-  const clauses = label === null ? splitSentences(line.text, terms).flatMap(splitClauses) : [terms];
+  if (terms.length === 0 && label === null) return [];
+  const clauses = label === null ? splitClauses(line.text, terms) : [terms];
 
   const statements: Statement[] = [];
   for (const clauseTerms of clauses) {

@@ -1,9 +1,10 @@
 import { getTermText, isNameTerm, type Term } from './terms';
-import { areCompetingDays, TIMING_SLOTS } from './timing-clusters';
+import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import type { Span } from '../grammar/span';
-import { TIMING_PREPOSITIONS } from '../locales/en/sentence/clause-phrases';
+import { hasCategory } from '../grammar/token';
+import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from '../locales/en/sentence/clause-phrases';
 import { DETERMINERS, REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
-import { RESCHEDULING_VERBS } from '../locales/en/sentence/speech-phrases';
+import { RESCHEDULING_PHRASES } from '../locales/en/sentence/speech-phrases';
 
 export interface SelectedTiming {
   /** The event's day and time spans, the preferred ones first. */
@@ -16,8 +17,7 @@ export interface SelectedTiming {
 const WEIGHTS = {
   /** "Friday's game", "the 6pm train". */
   modifiesNoun: -3,
-  /** "Taco Tuesday". */
-  followsCapitalizedName: -1,
+
   followsPreposition: 1,
   isBesideOtherTiming: 2,
   isCalendarDate: 1,
@@ -27,17 +27,31 @@ const WEIGHTS = {
 /** With a smaller margin, the other value becomes an alternative instead of title text. */
 const DECISIVE_MARGIN = 2;
 
+function modifiesNoun(terms: readonly Term[], index: number): boolean {
+  if (getTermText(terms, index + 1) === "'s") return true;
+  return isNameTerm(terms[index + 1]) && (index === 0 || DETERMINERS.has(getTermText(terms, index - 1)));
+}
+
+/** The weekday of "Taco Tuesday" or "Friday Night Trivia" stays in the title even when it dates the event. */
+export function isWeekdayInName(terms: readonly Term[], index: number): boolean {
+  if (terms[index]?.span?.ruleId !== 'weekday') return false;
+  const next = terms[index + 1];
+  const precedesName =
+    next?.span === null && (next.token.isCapitalized ? hasCategory(next.token, 'dayPartName') : false);
+  return (
+    precedesName ||
+    (next?.text === 'school' && terms[index].token.text === 'sunday') ||
+    WEEKDAY_NAME_PREFIXES.has(getTermText(terms, index - 1))
+  );
+}
+
 function scoreTerm(terms: readonly Term[], index: number, isRescheduling: boolean): number {
   const span = terms[index]?.span;
   const previous = index > 0 ? terms[index - 1] : undefined;
   const next = terms[index + 1];
   let score = 0;
-  if (
-    next?.text === "'s" ||
-    (isNameTerm(next) && (index === 0 || DETERMINERS.has(previous?.text ?? '') || previous?.token.isCapitalized))
-  )
-    score += WEIGHTS.modifiesNoun;
-  if (isNameTerm(previous) && previous?.token.isCapitalized) score += WEIGHTS.followsCapitalizedName;
+  if (modifiesNoun(terms, index) || isWeekdayInName(terms, index)) score += WEIGHTS.modifiesNoun;
+
   if (
     previous?.text === 'on' ||
     previous?.text === 'is' ||
@@ -88,12 +102,13 @@ function settleCompetition(
   isRescheduling: boolean,
 ): [Outcome, Outcome] {
   const linkIndex = skipTiming(terms, firstIndex, 1);
-  if (linkIndex > secondIndex && isNameTerm(terms[firstIndex - 1]) === false) return ['event', 'alternative'];
+
   if (linkIndex < secondIndex && followsReminderRequest(terms, firstIndex)) {
     return getTermText(terms, linkIndex) === 'to' ? ['event', 'title'] : ['reminder', 'event'];
   }
   const margin = scoreTerm(terms, secondIndex, isRescheduling) - scoreTerm(terms, firstIndex, isRescheduling);
-  const isRestated = linkIndex > secondIndex && getTermText(terms, secondIndex - 1) !== 'on';
+  const isRestated =
+    linkIndex > secondIndex && !modifiesNoun(terms, secondIndex) && !isWeekdayInName(terms, firstIndex);
   if (isRestated || Math.abs(margin) < DECISIVE_MARGIN || getTermText(terms, linkIndex) === 'or')
     return ['event', 'alternative'];
   return margin > 0 ? [isRescheduling ? 'discarded' : 'title', 'event'] : ['event', 'title'];
@@ -101,32 +116,31 @@ function settleCompetition(
 
 /** Selects the timing of a clause with one event. It clears `isTiming` on each term that belongs to the title. */
 export function selectTiming(terms: readonly Term[]): SelectedTiming {
-  const outcomes = new Map<number, Outcome>();
+  const timing: SelectedTiming = { spans: [], reminderSpans: [] };
   const slotIndexes = { day: -1, time: -1 };
-  let isRescheduling = false;
+  const isRescheduling = RESCHEDULING_PHRASES.occursIn(terms);
+  const applyOutcome = (term: Term, span: Span, outcome: Outcome): void => {
+    if (outcome === 'event' || outcome === 'alternative') return;
+    timing.spans.splice(timing.spans.lastIndexOf(span), 1);
+    if (outcome === 'title') term.isTiming = false;
+    if (outcome === 'reminder') timing.reminderSpans.push(span);
+  };
   terms.forEach((term, index) => {
-    isRescheduling ||= RESCHEDULING_VERBS.has(term.text) && !isNameTerm(terms[index - 1]) === !term.text.endsWith('ed');
-    isRescheduling ||= term.text.endsWith('ed') && RESCHEDULING_VERBS.has(term.text);
     if (term.span === null || !term.isTiming) return;
-    if (isRescheduling && (term.token.text === 'from' || term.token.text === 'until') && slotIndexes.day < 0)
+    if (isRescheduling && timing.spans.length === 0 && getTermText(terms, index - 1) !== 'to')
       term.span = getReschedulingTarget(term.span);
-    const slot = TIMING_SLOTS[term.span.kind];
-    if (slot === undefined) return;
-    const holder = slotIndexes[slot] < 0 ? null : terms[slotIndexes[slot]]?.span;
-    if (holder && (slot === 'time' || areCompetingDays(holder, term.span))) {
-      const [firstOutcome, secondOutcome] = settleCompetition(terms, slotIndexes[slot], index, isRescheduling);
-      outcomes.set(slotIndexes[slot], firstOutcome).set(index, secondOutcome);
-      if (firstOutcome === 'event') return;
+    timing.spans.push(term.span);
+    const slot = getTimingSlot(term.span);
+    if (slot === null) return;
+    const holderIndex = slot === 'day' ? slotIndexes.day : slotIndexes.time;
+    const holder = holderIndex < 0 ? undefined : terms[holderIndex];
+    if (holder?.span && (slot === 'time' || areCompetingDays(holder.span, term.span))) {
+      const [holderOutcome, outcome] = settleCompetition(terms, holderIndex, index, isRescheduling);
+      applyOutcome(holder, holder.span, holderOutcome);
+      applyOutcome(term, term.span, outcome);
+      if (holderOutcome === 'event') return;
     }
     slotIndexes[slot] = index;
-  });
-
-  const timing: SelectedTiming = { spans: [], reminderSpans: [] };
-  terms.forEach((term, index) => {
-    if (term.span === null || !term.isTiming) return;
-    const outcome = outcomes.get(index);
-    if (outcome === 'title') term.isTiming = false;
-    else if (outcome !== 'discarded') (outcome === 'reminder' ? timing.reminderSpans : timing.spans).push(term.span);
   });
   return timing;
 }

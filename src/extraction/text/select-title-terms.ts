@@ -1,7 +1,7 @@
 import { findTitleStart } from './find-title-start';
 import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { COPULAS, TITLE_CONTINUATIONS, TRAILING_PHRASES } from '../locales/en/sentence/clause-phrases';
+import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from '../locales/en/sentence/clause-phrases';
 import { DETERMINERS, TITLE_INTRODUCERS } from '../locales/en/sentence/command-phrases';
 
 export interface TitleTerms {
@@ -15,35 +15,41 @@ export interface TitleTerms {
 const CLOSING_SYMBOLS = ['"', ']', "'", '%', '+'];
 const MAX_TRAILING_PHRASE_LENGTH = 4;
 
-function findTrailingPhraseStart(words: readonly Term[], endIndex: number): number {
+function findTrailingPhraseStart(words: readonly Term[], startIndex: number, endIndex: number): number {
   if (isSymbolTerm(words[endIndex - 1])) {
     const text = getTermText(words, endIndex - 1);
     return CLOSING_SYMBOLS.includes(text) || text === "'s" ? endIndex : endIndex - 1;
   }
-  for (let index = Math.max(0, endIndex - MAX_TRAILING_PHRASE_LENGTH); index < endIndex; index++) {
+  for (let index = Math.max(startIndex, endIndex - MAX_TRAILING_PHRASE_LENGTH); index < endIndex; index++) {
     if (TRAILING_PHRASES.findEnd(words, index) === endIndex) return index;
   }
   return endIndex;
 }
 
 /** Removes the punctuation and linking words that a removed date or place leaves behind: "the fair will be held". */
-function trimEnd(words: Term[]): Term[] {
-  for (let endIndex = words.length; endIndex > 0; endIndex = words.length) {
-    words.length = findTrailingPhraseStart(words, endIndex);
-    if (words.length === endIndex) break;
+function trimEnd(words: readonly Term[], startIndex: number, endIndex: number): Term[] {
+  let trimmedEnd = endIndex;
+  for (let previousEnd = -1; trimmedEnd !== previousEnd && trimmedEnd > startIndex;) {
+    previousEnd = trimmedEnd;
+    trimmedEnd = findTrailingPhraseStart(words, startIndex, previousEnd);
   }
-  const isQuoted =
-    words.length > 2 &&
-    getTermText(words, 0) === '"' &&
-    words.findIndex(({ text }, index) => index > 0 && text === '"') === words.length - 1;
-  return isQuoted ? words.slice(1, -1) : words;
+  return words.slice(startIndex, trimmedEnd);
 }
 
-/** "With Ana for a budget review" becomes "budget review with Ana". */
-function moveAttendeesLast(words: Term[]): Term[] {
+function removeRedundantWords(title: Term[]): Term[] {
+  if (!REDUNDANT_PHRASES.occursIn(title)) return title;
+  let keptIndex = 0;
+  return title.filter((_term, index) => {
+    keptIndex = Math.max(keptIndex, REDUNDANT_PHRASES.findEnd(title, index) - 1);
+    return index >= keptIndex;
+  });
+}
+
+/** "With Ana for a budget review" becomes "budget review with Ana". Without a purpose, "event" stays as the head. */
+function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term[] {
   if (getTermText(words, 0) !== 'with') return words;
   const linkIndex = words.findIndex(({ text }) => text === 'for' || text === 'to');
-  if (linkIndex < 0) return words;
+  if (linkIndex < 0) return precedingTerm?.text === 'event' ? [precedingTerm, ...words] : words;
   const purposeIndex = linkIndex + (DETERMINERS.has(getTermText(words, linkIndex + 1)) ? 2 : 1);
   return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
 }
@@ -86,8 +92,8 @@ export function selectTitleTerms(
   const startIndex = literalStart < 0 ? leadEnd : literalStart;
   const endIndex = findTitleEnd(words, gapIndexes, startIndex);
   const remainder = words.slice(endIndex);
-  let copulaEnd = 0;
-  const title = trimEnd(words.slice(startIndex, endIndex));
+
+  const title = trimEnd(words, startIndex, endIndex);
   if (literalStart >= 0) return { title, remainder, feature: 'named' };
 
   const lastWord = getTermText(title, title.length - 1);
@@ -97,8 +103,10 @@ export function selectTitleTerms(
     (lastWord === 'reminder' || (lastWord === 'event' && isEventNoun(getTermText(title, title.length - 2))))
   )
     title.pop();
-  const withoutCopulas = title.filter(
-    (_term, index) => index >= (copulaEnd = Math.max(copulaEnd, COPULAS.findEnd(title, index) - 1)),
-  );
-  return { title: moveAttendeesLast(withoutCopulas), remainder, feature: hasCommand ? 'commanded' : 'stated' };
+
+  return {
+    title: moveAttendeesLast(removeRedundantWords(title), startIndex > 0 ? words[startIndex - 1] : undefined),
+    remainder,
+    feature: hasCommand ? 'commanded' : 'stated',
+  };
 }

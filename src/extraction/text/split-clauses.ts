@@ -1,40 +1,43 @@
 import { getTermText, isNameTerm, type Term } from './terms';
 import { hasCategory } from '../grammar/token';
-import { CLAUSE_STARTERS, SUBORDINATORS } from '../locales/en/sentence/clause-phrases';
+import { AUXILIARY_VERBS, CLAUSE_STARTERS, SUBORDINATORS } from '../locales/en/sentence/clause-phrases';
 
-function isSentenceEnd(lineText: string, terms: readonly Term[], index: number, term: Term): boolean {
-  const next = terms[index + 1];
-  if (next === undefined) return true;
+function endsSentence(lineText: string, previous: Term | undefined, term: Term, next: Term): boolean {
   // The period of "p.m." or "St." can also end the sentence.
-  if (term.span) return lineText[term.end - 1] === '.' && next.span === null && next.token.isCapitalized && index > 0;
+  if (term.span)
+    return next.token.isCapitalized && next.span === null && previous !== undefined && lineText[term.end - 1] === '.';
+  if (term.token.kind !== 'symbol') return false;
   if (term.text !== '.') return term.text === '!' || term.text === '?' || term.text === ';';
-  const followsInitial =
-    index > 0 && terms[index - 1]?.span === null && hasCategory(terms[index - 1]?.token, 'letter') && isNameTerm(next);
-  return next.start > term.end && !followsInitial && getTermText(terms, index - 1) !== '.';
+  if (previous?.isTiming && lineText[previous.end - 1] === 'm' && !next.token.isCapitalized) return false;
+  const followsInitial = previous?.span === null && hasCategory(previous.token, 'letter') && isNameTerm(next);
+  return next.start > term.end && !followsInitial && previous?.text !== '.';
 }
 
-export function splitSentences(lineText: string, terms: Term[]): Term[][] {
-  const sentences: Term[][] = [];
-  let startIndex = 0;
-  terms.forEach((term, index) => {
-    if (!isSentenceEnd(lineText, terms, index, term)) return;
-    sentences.push(terms.slice(startIndex, index + 1));
-    startIndex = index + 1;
-  });
-  return sentences;
+/** Returns the index of the clause that the words at `index` announce, or -1. A comma stays with the earlier clause. */
+function findClauseStart(terms: readonly Term[], index: number, { text, token }: Term): number {
+  const isComma = token.kind === 'symbol' && text === ',';
+  const precedesSubject = isComma && isNameTerm(terms[index + 1]) && AUXILIARY_VERBS.has(getTermText(terms, index + 2));
+  if (!precedesSubject && (!CLAUSE_STARTERS.startsAt(terms, index) || SUBORDINATORS.has(getTermText(terms, index - 1))))
+    return -1;
+  return isComma ? index + 1 : index;
 }
 
-/** Splits a sentence before each phrase that starts a clause: "... at 5 | can you remind me". */
-export function splitClauses(terms: Term[]): Term[][] {
+/** Splits a line after each sentence, and before each phrase that starts a clause: "at 5 | can you remind me". */
+export function splitClauses(lineText: string, terms: Term[]): Term[][] {
   const clauses: Term[][] = [];
   let startIndex = 0;
-  for (let index = 1; index < terms.length; index++) {
-    const starterEnd = CLAUSE_STARTERS.findEnd(terms, index);
-    if (starterEnd === index || SUBORDINATORS.has(getTermText(terms, index - 1))) continue;
-    clauses.push(terms.slice(startIndex, index));
-    startIndex = index;
-    index = starterEnd - 1;
-  }
-  clauses.push(startIndex === 0 ? terms : terms.slice(startIndex));
-  return clauses;
+  let starterEndIndex = 1;
+  let previous: Term | undefined;
+  terms.forEach((term, index) => {
+    const next = terms[index + 1];
+    let boundary = index < starterEndIndex ? -1 : findClauseStart(terms, index, term);
+    if (next && endsSentence(lineText, previous, term, next)) boundary = index + 1;
+    if (boundary > startIndex) {
+      clauses.push(terms.slice(startIndex, boundary));
+      startIndex = boundary;
+      starterEndIndex = CLAUSE_STARTERS.findEnd(terms, index);
+    }
+    previous = term;
+  });
+  return startIndex === 0 ? [terms] : [...clauses, terms.slice(startIndex)];
 }

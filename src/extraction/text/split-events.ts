@@ -41,6 +41,7 @@ function findBoundary(
   next: TimingCluster,
   hasLeadingTitle: boolean,
 ): number {
+  if (current.day === null && current.time === null) return -1;
   const repeatsTime = current.time !== null && next.time !== null;
   const repeatsDay = current.day !== null && next.day !== null && areCompetingDays(current.day, next.day);
   const conjunctionIndex = findConjunction(terms, current.endIndex, next.startIndex);
@@ -71,13 +72,14 @@ function findBoundary(
 
 /** Splits a clause that lists several events: "haircut tomorrow at 10 | and dinner on Friday". */
 export function splitEvents(terms: Term[]): Term[][] {
-  const [firstCluster, ...laterClusters] = listTimingClusters(terms);
-  if (firstCluster === undefined || laterClusters.length === 0) return [terms];
+  const clusters = listTimingClusters(terms);
+  const firstCluster = clusters[0];
+  if (firstCluster === undefined || clusters.length === 1) return [terms];
   const segments: Term[][] = [];
   let startIndex = 0;
   let current = firstCluster;
   let hasLeadingTitle = hasTitleText(terms, 0, current.startIndex);
-  for (const next of laterClusters) {
+  for (const next of clusters.slice(1)) {
     const boundary = findBoundary(terms, current, next, hasLeadingTitle);
     if (boundary < 0) {
       hasLeadingTitle ||= hasTitleText(terms, current.endIndex, next.startIndex);

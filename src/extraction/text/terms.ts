@@ -6,6 +6,7 @@ import { hasCategory, type Token } from '../grammar/token';
 export interface Term extends SourceSpan {
   /** The token's text. It is empty for a span, so no phrase matches across one. */
   text: string;
+  hash: number;
   /** The first token. */
   token: Token;
   span: Span | null;
@@ -22,6 +23,7 @@ export function createTerms(tokens: readonly Token[], spans: readonly Span[], li
     for (let token = tokens[index]; token && index < endIndex; token = tokens[++index]) {
       terms.push({
         text: token.text,
+        hash: token.hash,
         token,
         span: null,
         isTiming: false,
@@ -35,7 +37,16 @@ export function createTerms(tokens: readonly Token[], spans: readonly Span[], li
     const token = tokens[span.startIndex];
     if (span.isLatent || token === undefined) continue;
     addTokens(span.startIndex);
-    terms.push({ text: '', token, span, isTiming: isTemporalSpan(span), lineIndex, start: span.start, end: span.end });
+    terms.push({
+      text: '',
+      hash: 0,
+      token,
+      span,
+      isTiming: isTemporalSpan(span),
+      lineIndex,
+      start: span.start,
+      end: span.end,
+    });
     index = span.endIndex;
   }
   addTokens(tokens.length);
@@ -62,8 +73,7 @@ export function formatTerms(lineText: string, terms: readonly Term[]): string {
   for (const term of terms) {
     if (term.start !== previousEnd && !(isSymbolTerm(term) && CLOSING_PUNCTUATION.test(term.text))) text += ' ';
     const sourceText = lineText.slice(term.start, term.end);
-    text +=
-      term.token.kind === 'word' && term.span === null ? sourceText : sourceText.replace(/\s+/g, term.span ? ' ' : '');
+    text += isSymbolTerm(term) ? sourceText.replace(' ', '') : sourceText;
     previousEnd = term.end;
   }
   return text;

@@ -1,7 +1,8 @@
 import { getTermText, type Term } from './terms';
-import type { SpanKind } from '../grammar/categories';
+
 import type { Span } from '../grammar/span';
 import { TIMING_PREPOSITIONS } from '../locales/en/sentence/clause-phrases';
+import { isPartialDate } from '../resolution/timing-parts';
 
 /** Adjacent day and time terms, from `startIndex` up to `endIndex`: "on Friday at 3". */
 export interface TimingCluster {
@@ -12,16 +13,23 @@ export interface TimingCluster {
 }
 
 /** An event has one span per slot. A second one announces another event, or belongs to the title. */
-export const TIMING_SLOTS: Partial<Record<SpanKind, 'day' | 'time'>> = {
-  date: 'day',
-  dateRange: 'day',
-  dateList: 'day',
-  weekdays: 'day',
-  recurrence: 'day',
-  time: 'time',
-  timeRange: 'time',
-  relativeTime: 'time',
-};
+export function getTimingSlot({ kind }: Span): 'day' | 'time' | null {
+  if (kind === 'time' || kind === 'timeRange' || kind === 'relativeTime') return 'time';
+  return kind === 'date' || kind === 'dateRange' || kind === 'dateList' || kind === 'weekdays' || kind === 'recurrence'
+    ? 'day'
+    : null;
+}
+
+/** "In two weeks" selects the week of "on Tuesday". */
+function isNarrowedBy(date: Span, offset: Span): boolean {
+  return (
+    date.kind === 'date' &&
+    isPartialDate(date.value) &&
+    offset.kind === 'date' &&
+    offset.value.type === 'offset' &&
+    offset.value.offset.unit !== 'day'
+  );
+}
 
 function isPattern(span: Span): boolean {
   return span.kind === 'recurrence' || span.kind === 'weekdays';
@@ -29,7 +37,8 @@ function isPattern(span: Span): boolean {
 
 /** A rule and a date complement each other ("every week starting Monday"), as do two rules unless both name days. */
 export function areCompetingDays(first: Span, second: Span): boolean {
-  if (isPattern(first) !== isPattern(second)) return false;
+  if (isPattern(first) !== isPattern(second) || isNarrowedBy(first, second) || isNarrowedBy(second, first))
+    return false;
   return [first, second].every((span) => span.kind !== 'recurrence' || span.value.weekdays.length > 0);
 }
 
@@ -45,9 +54,9 @@ export function listTimingClusters(terms: readonly Term[]): TimingCluster[] {
   let cluster: TimingCluster | undefined;
   terms.forEach(({ span, isTiming }, index) => {
     if (span === null || !isTiming) return;
-    const slot = TIMING_SLOTS[span.kind];
+    const slot = getTimingSlot(span);
     const isComplete =
-      slot !== undefined &&
+      slot !== null &&
       Boolean(cluster?.day && cluster.time && (slot === 'time' || areCompetingDays(cluster.day, span)));
     if (cluster === undefined || isComplete || !isAdjacent(terms, cluster.endIndex, index)) {
       cluster = { startIndex: index, endIndex: index, day: null, time: null };

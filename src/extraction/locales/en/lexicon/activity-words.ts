@@ -1,10 +1,14 @@
 import type { DayPart } from '../../../grammar/values';
 
 const ACTIVITIES: [pattern: RegExp, dayPart: DayPart][] = [
-  [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|coffee|stand-?up meeting|standup|school run)\b/i, 'morning'],
+  [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|coffee|standup|school run)\b/i, 'morning'],
   [
     /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|quiz|pub|bedtime|fireworks|sunset|happy hour|comedy)\b/i,
     'evening',
+  ],
+  [
+    /\b(?:meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch)\b/i,
+    'midday',
   ],
 ];
 

@@ -30,11 +30,8 @@ export const LARGE_CITIES = defineWords(`
   wellington ahmedabad bangalore bengaluru chennai delhi hyderabad jaipur kolkata mumbai noida pune`);
 
 export function addAddressWords(addSense: AddSense): void {
-  addSense(`${SUFFIX_ABBREVIATIONS} ${COMMON_SUFFIXES} ${AMBIGUOUS_SUFFIXES}`, {
-    category: 'streetSuffix',
-    value: true,
-  });
-  addSense(`${SUFFIX_ABBREVIATIONS} n s e w ne nw se sw apt ste rm bldg`, { category: 'abbreviation', value: true });
-  addSense(`${US_STATES} ${CANADIAN_PROVINCES} ${AUSTRALIAN_STATES} sa nt act`, { category: 'region', value: true });
-  addSense('a b c d e f g h j k l m n p q r s t u v w x y z', { category: 'letter', value: true });
+  addSense(`${SUFFIX_ABBREVIATIONS} ${COMMON_SUFFIXES} ${AMBIGUOUS_SUFFIXES}`, 'streetSuffix', true);
+  addSense(`${SUFFIX_ABBREVIATIONS} n s e w ne nw se sw apt ste rm bldg`, 'abbreviation', true);
+  addSense(`${US_STATES} ${CANADIAN_PROVINCES} ${AUSTRALIAN_STATES} sa nt act`, 'region', true);
+  addSense('a b c d e f g h j k l m n p q r s t u v w x y z', 'letter', true);
 }

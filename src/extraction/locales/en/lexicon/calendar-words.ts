@@ -31,7 +31,7 @@ const WEEKDAYS = [
 /** Timetable codes of Monday to Sunday, which concatenate: "MWF", "TuTh", "TR". */
 const WEEKDAY_CODES = ['m mo', 't tu', 'w we', 'th r', 'f fr', 'sa', 'su'];
 /** Concatenations of codes that are words or more common abbreviations. */
-const NON_CODE_WORDS = 'we mr mt mth mow mot moth mor wer tusa mosa tsa wsu fsu msu rsa fsa';
+const NON_CODE_WORDS = 'mr mt mth mow mot moth mor wer tusa mosa tsa wsu fsu msu rsa fsa';
 
 const RELATIVE_DAYS: [words: string, dayOffset: number][] = [
   ['yesterday', -1],
@@ -69,13 +69,13 @@ function listSpellings(word: string): string {
 /** Registers the abbreviations in `names` and returns every accepted spelling. */
 function addNameForms(addSense: AddSense, names: string): string {
   const [fullName = '', ...abbreviations] = splitWords(names);
-  for (const abbreviation of abbreviations) addSense(abbreviation, { category: 'abbreviation', value: true });
+  for (const abbreviation of abbreviations) addSense(abbreviation, 'abbreviation', true);
   return [listSpellings(fullName), ...abbreviations].join(' ');
 }
 
 /** Adds each concatenation of `prefix` with the codes of later weekdays. */
 function addWeekdayCodes(addSense: AddSense, prefix: string, weekdays: Weekday[], excludedWords: string[]): void {
-  if (prefix !== '' && !excludedWords.includes(prefix)) addSense(prefix, { category: 'weekdayCodes', value: weekdays });
+  if (prefix !== '' && !excludedWords.includes(prefix)) addSense(prefix, 'weekdayCodes', weekdays);
   for (let index = weekdays[weekdays.length - 1] ?? 0; index < WEEKDAY_CODES.length; index++) {
     for (const code of splitWords(WEEKDAY_CODES[index] ?? '')) {
       addWeekdayCodes(addSense, prefix + code, [...weekdays, (index + 1) as Weekday], excludedWords);
@@ -84,24 +84,24 @@ function addWeekdayCodes(addSense: AddSense, prefix: string, weekdays: Weekday[]
 }
 
 function addFrequencies(addSense: AddSense): void {
-  addSense('daily everyday nightly', { category: 'frequency', value: createRecurrence('daily') });
-  addSense('weekly', { category: 'frequency', value: createRecurrence('weekly') });
-  addSense('biweekly fortnightly', { category: 'frequency', value: createRecurrence('weekly', { interval: 2 }) });
-  addSense('monthly', { category: 'frequency', value: createRecurrence('monthly') });
-  addSense('bimonthly', { category: 'frequency', value: createRecurrence('monthly', { interval: 2 }) });
-  addSense('quarterly', { category: 'frequency', value: createRecurrence('monthly', { interval: 3 }) });
-  addSense('yearly annually', { category: 'frequency', value: createRecurrence('yearly') });
+  addSense('daily everyday nightly', 'frequency', createRecurrence('daily'));
+  addSense('weekly', 'frequency', createRecurrence('weekly'));
+  addSense('biweekly fortnightly', 'frequency', createRecurrence('weekly', { interval: 2 }));
+  addSense('monthly', 'frequency', createRecurrence('monthly'));
+  addSense('bimonthly', 'frequency', createRecurrence('monthly', { interval: 2 }));
+  addSense('quarterly', 'frequency', createRecurrence('monthly', { interval: 3 }));
+  addSense('yearly annually', 'frequency', createRecurrence('yearly'));
 }
 
 export function addCalendarWords(addSense: AddSense): void {
-  MONTHS.forEach((names, index) => addSense(addNameForms(addSense, names), { category: 'month', value: index + 1 }));
+  MONTHS.forEach((names, index) => addSense(addNameForms(addSense, names), 'month', index + 1));
   WEEKDAYS.forEach((names, index) => {
     const value = (index + 1) as Weekday;
-    addSense(addNameForms(addSense, names), { category: 'weekday', value });
-    addSense(`${splitWords(names)[0]}s`, { category: 'pluralWeekday', value });
+    addSense(addNameForms(addSense, names), 'weekday', value);
+    addSense(`${splitWords(names)[0]}s`, 'pluralWeekday', value);
   });
   addWeekdayCodes(addSense, '', [], splitWords(NON_CODE_WORDS));
-  for (const [words, value] of RELATIVE_DAYS) addSense(words, { category: 'relativeDay', value });
-  addSense(listSpellings('tomorrow'), { category: 'relativeDay', value: 1 });
+  for (const [words, value] of RELATIVE_DAYS) addSense(words, 'relativeDay', value);
+  addSense(listSpellings('tomorrow'), 'relativeDay', 1);
   addFrequencies(addSense);
 }

@@ -1,14 +1,12 @@
-const MONTH =
-  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?|september|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
-const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+import { MONTH_FORM, WEEKDAY_FORM } from './token-forms';
 
 const LEADING_WORD = new RegExp(
-  `^(?:${WEEKDAY}(?:s(?!ep|at|un))?|(?:mon|tues?|wed|thu|thurs|fri|sat|sun|of|on)(?=${MONTH}$))`,
+  `^(?:${WEEKDAY_FORM}(?:s(?!ep|at|un))?|(?:mon|tues?|wed|thu|thurs|fri|sat|sun|of|on)(?=${MONTH_FORM}$))`,
 );
 const LEADING_WORD_AFTER_DIGIT = new RegExp(
-  `^(?:[ap]m|noon|${MONTH}(?=at$|from$|to$)|(?:to|till?|until)(?=late$|noon$|midnight$))`,
+  `^(?:[ap]m|noon|${MONTH_FORM}(?=at$|from$|to$)|(?:to|till?|until)(?=late$|noon$|midnight$))`,
 );
-const TRAILING_WORD = new RegExp(`${WEEKDAY}s?(?:${MONTH}|at|from|the)?$`);
+const TRAILING_WORD = new RegExp(`${WEEKDAY_FORM}s?(?:${MONTH_FORM}|at|from|the)?$`);
 const TRAILING_WORD_AFTER_DIGIT = /(?:street|st|avenue|ave|road|rd|blvd|lane|drive)$/;
 const TRAILING_WORD_BEFORE_DIGIT =
   /(?:january|february|march|april|june|july|august|september|october|november|december|from|until)$/;
@@ -47,4 +45,13 @@ export function findFirstWordLength(word: string, line: string, start: number): 
   )
     return word.length;
   return findSplitIndex(word, line.slice(start, end), followsDigit, precedesDigit);
+}
+
+/** Returns the length of the first number in the `digits` after a month: "MARCH202027", "March 207PM". */
+export function findFirstNumberLength(digits: string, line: string, start: number): number {
+  const text = line.slice(start, start + digits.length + 4);
+  return (
+    /^(?:[0-3]?\d(?=20\d\d(?!\d))|(?:20\d\d|[0-3]?\d)(?=(?:1[0-2]|[1-9])(?::| ?[ap]m)))/i.exec(text)?.[0].length ??
+    digits.length
+  );
 }

@@ -6,11 +6,12 @@ import { addTimeWords } from './time-words';
 import { addTimeZoneNames } from './time-zone-names';
 import { CANONICAL_SPELLINGS } from './token-forms';
 import type { Category } from '../../../grammar/categories';
-import type { Sense } from '../../../grammar/token';
+import { type AddSense, createSense, hashWord, type Sense } from '../../../grammar/token';
 import { splitWords } from '../../../grammar/word-set';
 
 interface LexiconEntry {
   text: string;
+  hash: number;
   senses: Sense[];
 }
 
@@ -31,19 +32,21 @@ const RESERVED_CATEGORIES: Category[] = [
 
 function buildLexicon(): Lexicon {
   const entries: Lexicon = new Map();
-  const getEntry = (text: string): LexiconEntry => entries.get(text) ?? { text, senses: [] };
-  const addSense = (words: string, sense: Sense): void => {
-    for (const text of splitWords(words)) entries.set(text, { text, senses: [...getEntry(text).senses, sense] });
+  const getEntry = (text: string): LexiconEntry => entries.get(text) ?? { text, hash: hashWord(text), senses: [] };
+  const addSense: AddSense = (words, category, value) => {
+    const sense = createSense(category, value);
+    for (const text of splitWords(words))
+      entries.set(text, { text, hash: hashWord(text), senses: [...getEntry(text).senses, sense] });
   };
   for (const addWords of [addNumberWords, addCalendarWords, addTimeWords, addTimeZoneNames, addAddressWords]) {
     addWords(addSense);
   }
-  addSense(NAME_ABBREVIATIONS, { category: 'abbreviation', value: true });
+  addSense(NAME_ABBREVIATIONS, 'abbreviation', true);
 
   const functionWords = new Set(splitWords(FUNCTION_WORDS));
   for (const { text, senses } of entries.values()) {
     const isReserved = functionWords.has(text) || senses.some((sense) => RESERVED_CATEGORIES.includes(sense.category));
-    if (!isReserved) senses.push({ category: 'name', value: true });
+    if (!isReserved) senses.push(createSense('name', true));
   }
   for (const text of functionWords) entries.set(text, getEntry(text));
   for (const [text, spellings] of Object.entries(CANONICAL_SPELLINGS)) {

@@ -10,22 +10,22 @@ const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth ten
 const OTHER_ORDINALS = { thirtieth: 30, nineth: 9, twelth: 12, eigth: 8 };
 
 function addCardinal(addSense: AddSense, text: string, value: number): void {
-  addSense(text, { category: 'number', value });
-  if (value >= 1 && value <= 31) addSense(text, { category: 'day', value });
-  if (value <= 24) addSense(text, { category: 'hour', value });
-  if (value >= 1 && value <= 24) addSense(text, { category: 'clock', value: createBareClockTime(value, 0) });
-  if (value < 60 && (value >= 10 || /^0\d/.test(text))) addSense(text, { category: 'minute', value });
+  addSense(text, 'number', value);
+  if (value >= 1 && value <= 31) addSense(text, 'day', value);
+  if (value <= 24) addSense(text, 'hour', value);
+  if (value >= 1 && value <= 24) addSense(text, 'clock', createBareClockTime(value, 0));
+  if (value < 60 && (value >= 10 || /^0\d/.test(text))) addSense(text, 'minute', value);
 }
 
 function addOrdinal(addSense: AddSense, words: string, value: number): void {
-  addSense(words, { category: 'ordinal', value });
-  addSense(words, { category: 'day', value });
-  if (value <= 5) addSense(words, { category: 'weekOrdinals', value: [value] });
+  addSense(words, 'ordinal', value);
+  addSense(words, 'day', value);
+  if (value <= 5) addSense(words, 'weekOrdinals', [value]);
 }
 
 function addDigits(addSense: AddSense, text: string): void {
   addCardinal(addSense, text, Number(text));
-  addSense(text, { category: 'digits', value: Number(text) });
+  addSense(text, 'digits', Number(text));
 }
 
 export function addNumberWords(addSense: AddSense): void {
@@ -37,13 +37,13 @@ export function addNumberWords(addSense: AddSense): void {
 
   splitWords(CARDINALS).forEach((word, index) => {
     addCardinal(addSense, word, index + 1);
-    if (index < 9) addSense(word, { category: 'digitWord', value: index + 1 });
+    if (index < 9) addSense(word, 'digitWord', index + 1);
   });
   splitWords(TENS).forEach((word, index) => {
     addCardinal(addSense, word, (index + 2) * 10);
-    addSense(word, { category: 'tensWord', value: (index + 2) * 10 });
+    addSense(word, 'tensWord', (index + 2) * 10);
   });
   splitWords(ORDINALS).forEach((word, index) => addOrdinal(addSense, word, index + 1));
   for (const [word, value] of Object.entries(OTHER_ORDINALS)) addOrdinal(addSense, word, value);
-  addSense('last final', { category: 'weekOrdinals', value: [-1] });
+  addSense('last final', 'weekOrdinals', [-1]);
 }

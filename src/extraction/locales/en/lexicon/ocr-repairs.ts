@@ -1,40 +1,110 @@
-const REPAIR_HINT = /\d[oil]|[oil][\d:]|[:.][oil]|[01][b-z]|1 [01]|0 0/;
+import { MONTH_FORM, WEEKDAY_FORM } from './token-forms';
 
-function restoreDigits(text: string): string {
-  return /\d/.test(text) ? text.replace(/o/g, '0').replace(/[il]/g, '1') : text;
+/** Fills the positions that a repair frees. `normalizeCharacters` never leaves this character in a line. */
+export const REPAIR_PADDING = '~';
+
+type Repair = [context: RegExp, repairText: (text: string) => string];
+
+interface RepairGroup {
+  /** A cheap necessary condition for the contexts of `repairs`. */
+  hint: RegExp;
+  repairs: Repair[];
 }
 
-function removeSpaces(text: string): string {
-  return text.startsWith(':')
-    ? text.replace(/ /g, '').padEnd(text.length)
-    : text.replace(/ /g, '').padStart(text.length);
+const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
+
+function restoreDigits(text: string): string {
+  return text.replace(/[oilsb]/g, (letter) => DIGITS_BY_LETTER[letter] ?? letter);
+}
+
+function restoreMixedDigits(text: string): string {
+  return /\d/.test(text) ? restoreDigits(text) : text;
 }
 
 function restoreLetters(text: string): string {
   return text.replace(/0/g, 'o').replace(/1/g, 'l');
 }
 
-/** Contexts that settle whether a glyph is `O` or `0`, and `l`, `I` or `1`. */
-const REPAIRS: [context: RegExp, repair: (text: string) => string][] = [
-  // "1O:3O"
-  [/\b[\dil]?[\doil]:[0-5oil][\doil](?=[ap]\.?m|\b)/g, restoreDigits],
-  // "l0am", "7.OOpm", "1Oth", "2lst"
-  [/\b[\dil][\doil]?(?:\.[0-5o][\do])?(?= ?[ap]\.?m\b|(?:st|th)\b)/g, restoreDigits],
-  // "1 0pm", "1 1:30 am", "9:0 0"
-  [/\b1 (?:0(?= ?[ap]m|:\d\d)|1(?=(?::\d\d)? ?am ?-))|: ?[03] 0\b/g, removeSpaces],
-  // "SEl5 4ST", "SWIA 2AA"
-  [/\b(?:[ns][ew]|[ew]c)[il](?=[\da-z]? \d[a-z]{2}\b)/g, (text) => `${text.slice(0, 2)}1`],
-  // "R0AD", "CANY0N"
-  [/\br0ad\b|[a-z]{3}0[b-z]+\b/g, restoreLetters],
-  // "2O27"
-  [/\b2[o0][\dil][\doil]\b/g, restoreDigits],
-  // "3O", "l5"
-  [/\b(?:[123]o|l\d(?= (?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)|, ?20\d\d))\b(?!'| ?clock)/g, restoreDigits],
-  [/\b(?:0ct(?:[o0]ber)?|oct0ber|n0v(?:ember)?|m0n(?:day)?|n[o0]{2}n|ju1y)\b/g, restoreLetters],
-];
+function removeSpaces(text: string): string {
+  return text.replace(/ /g, '').padEnd(text.length, REPAIR_PADDING);
+}
 
-/** Repairs confusable glyphs in the dates and times of the lowercase `line`. Every character keeps its offset. */
+/** Returns the contexts that settle a misread glyph or a spurious space. */
+function createRepairGroups(): RepairGroup[] {
+  const longNames =
+    'january|february|march|april|june|july|august|september|october|november|december|monday|tuesday|wednesday|thursday|friday|saturday|sunday';
+  const spacedName = `\\b(?!${MONTH_FORM}\\b(?! [a-z])|${WEEKDAY_FORM})(?:${longNames.replace(/\B(?=\w)/g, ' ?')})\\b`;
+  return [
+    // "MAR CH", "F R I D A Y"
+    { hint: new RegExp(spacedName), repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
+    {
+      hint: /\d \d/,
+      repairs: [
+        // "2 0 2 7", "1 0pm", "9:0 0"
+        [/\b2 0 \d \d\b|\b1 (?:0(?= ?[ap]m|:\d\d)|1(?=(?::\d\d)? ?am ?-))|: ?[03] 0\b/g, removeSpaces],
+        // "1 4TH JUNE", "JUNE 1 4"
+        [
+          new RegExp(
+            `(?<=^|day,? )[123] \\d(?=(?:st|nd|rd|th)? ${MONTH_FORM})|(?<=${MONTH_FORM}~{0,8} )[123] \\d(?=$|,| 20\\d\\d|st|nd|rd|th)`,
+            'g',
+          ),
+          removeSpaces,
+        ],
+      ],
+    },
+    {
+      hint: /\d[oil]|[oil][\d:]|:[oil]|\b[ilsb][ilo]?(?:[ap]m|st|th)\b/,
+      repairs: [
+        // "1O:3O", "2O27", "2O-03-2027"
+        [
+          /\b[\dil]?[\doil]:[0-5oil][\doil](?=[ap]\.?m|\b)|\b2[o0][\dil][\doil]\b|\b[123]o\b(?!'| ?clock)/g,
+          restoreMixedDigits,
+        ],
+        // "l0am", "7.OOpm", "2lst"
+        [/\b[\dil][\doil]?(?:\.[0-5o][\do])?(?= ?[ap]\.?m\b|(?:st|th)\b)/g, restoreMixedDigits],
+        // "IOam", "llth", "Spm", "Ist June"
+        [
+          new RegExp(
+            `\\b(?:[il][ilo](?=[ap]m\\b|th\\b)|(?<!\\d )[sb](?=pm\\b|th\\b)|(?:[il](?=st)|l\\d)(?=(?:st)? ${MONTH_FORM}\\b))`,
+            'g',
+          ),
+          restoreDigits,
+        ],
+        // "MAY 3I", "MARCH2O", "JUNE I4TH", "May Ist"
+        [
+          new RegExp(`(?<=${MONTH_FORM}\\.? ?)(?:[123][oil]|\\b[il](?:\\d|(?=st)))(?=(?:st|nd|rd|th|[hst])?\\b)`, 'g'),
+          restoreDigits,
+        ],
+      ],
+    },
+    {
+      hint: /[a-z][01]|0ct/,
+      repairs: [
+        [
+          /\b(?:0ct(?:[o0]ber)?|n0v(?:ember)?|m0n(?:day)?|n[o0]{2}n|r[o0]{2}m|r0ad|ju1y|t0)\b|[a-z]{3}0[b-z]+\b/g,
+          restoreLetters,
+        ],
+      ],
+    },
+    {
+      hint: /\d ?[ap](?:rn|n|im)\b| \d[a-z]{2}$/,
+      repairs: [
+        // "7 prn", "9:00 PN"
+        [/(?<=\d ?)(?:[ap]rn|pn|pim)\b/g, (text) => `${text.charAt(0)}m`.padEnd(text.length, REPAIR_PADDING)],
+        // The postcodes "SEl5 4ST" and "SWIA 2AA".
+        [/(?<=\b(?:[ns][ew]|[ew]c))[il](?=[\da-z]? \d[a-z]{2}$)/g, restoreDigits],
+      ],
+    },
+  ];
+}
+
+let repairGroups: RepairGroup[] | undefined;
+
+/** Repairs OCR errors in the dates, times and addresses of the normalized `line`, without changing its length. */
 export function repairOcrErrors(line: string): string {
-  if (!REPAIR_HINT.test(line)) return line;
-  return REPAIRS.reduce((text, [context, repair]) => text.replace(context, repair), line);
+  let text = line;
+  for (const { hint, repairs } of (repairGroups ??= createRepairGroups())) {
+    if (hint.test(text)) for (const [context, repairText] of repairs) text = text.replace(context, repairText);
+  }
+  return text;
 }

@@ -21,14 +21,14 @@ const UNITS: [words: string, length: Duration][] = [
 ];
 
 export function addTimeWords(addSense: AddSense): void {
-  addSense('am', { category: 'meridiem', value: 'am' });
-  addSense('pm', { category: 'meridiem', value: 'pm' });
-  addSense('am pm', { category: 'abbreviation', value: true });
-  addSense('a', { category: 'meridiemLetter', value: 'am' });
-  addSense('p', { category: 'meridiemLetter', value: 'pm' });
-  addSense('noon midday noontime', { category: 'clock', value: createClockTime(12, 0, 'pm') });
+  addSense('am', 'meridiem', 'am');
+  addSense('pm', 'meridiem', 'pm');
+  addSense('am pm', 'abbreviation', true);
+  addSense('a', 'meridiemLetter', 'am');
+  addSense('p', 'meridiemLetter', 'pm');
+  addSense('noon midday noontime', 'clock', createClockTime(12, 0, 'pm'));
   // Hour 24 puts "Friday at midnight" at the end of Friday.
-  addSense('midnight midnite', { category: 'clock', value: createClockTime(24, 0) });
-  for (const [words, value] of DAY_PARTS) addSense(words, { category: 'dayPartName', value });
-  for (const [words, value] of UNITS) addSense(words, { category: 'unit', value });
+  addSense('midnight midnite', 'clock', createClockTime(24, 0));
+  for (const [words, value] of DAY_PARTS) addSense(words, 'dayPartName', value);
+  for (const [words, value] of UNITS) addSense(words, 'unit', value);
 }

@@ -38,6 +38,6 @@ const ZONES_BY_NAMES = {
 
 export function addTimeZoneNames(addSense: AddSense): void {
   for (const [names, zones] of Object.entries(ZONES_BY_NAMES)) {
-    addSense(names, { category: 'zoneName', value: splitWords(zones) });
+    addSense(names, 'zoneName', splitWords(zones));
   }
 }

@@ -27,3 +27,7 @@ export const CANONICAL_SPELLINGS: Record<string, string[]> = {
   next: ['nxt'],
   calendar: ['calender', 'calander', 'calandar'],
 };
+
+export const MONTH_FORM =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?|september|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+export const WEEKDAY_FORM = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';

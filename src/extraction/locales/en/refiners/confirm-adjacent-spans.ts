@@ -3,7 +3,6 @@ import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
 
 const SEPARATORS = defineWords(', - • : [ /');
-const RANGE_SEPARATORS = defineWords('- to');
 
 function isClockSpan(span: Span | undefined): boolean {
   return (
@@ -30,17 +29,33 @@ function isProbableTime(tokens: readonly Token[], span: Span): boolean {
 
 function isWeekdayAbbreviation(span: Span): boolean {
   return (
-    (span.kind === 'weekdays' && span.value.weekdays.length > 1) ||
-    (span.kind === 'date' && span.value.type === 'weekday')
+    (span.kind === 'weekdays' && span.end - span.start > 1) || (span.kind === 'date' && span.value.type === 'weekday')
   );
 }
 
 function confirmDayAndTime(tokens: readonly Token[], day: Span, time: Span): void {
   if ((isDaySpan(day) || isWeekdayAbbreviation(day)) && (isClockSpan(time) || isProbableTime(tokens, time))) {
-    if (day.isLatent && getTokenText(tokens, day.startIndex - 1) === 'the') return;
+    if (
+      day.isLatent &&
+      (getTokenText(tokens, day.startIndex - 1) === 'the' ||
+        (getTokenText(tokens, day.startIndex) === 'we' && day.startIndex > time.startIndex))
+    )
+      return;
     day.isLatent = false;
     time.isLatent = false;
   }
+}
+
+function confirmDayAndDayPart(tokens: readonly Token[], day: Span, dayPart: Span): void {
+  const isHoliday = day.kind === 'date' && day.value.type === 'holiday';
+  // "Friday Night Trivia" is a name.
+  const startsName =
+    tokens[dayPart.startIndex]?.isCapitalized === true &&
+    tokens[dayPart.endIndex]?.isCapitalized === true &&
+    hasCategory(tokens[dayPart.endIndex], 'name');
+  if (startsName || !(isDaySpan(day) || isWeekdayAbbreviation(day) || isHoliday)) return;
+  day.isLatent = false;
+  dayPart.isLatent = false;
 }
 
 /** "7pm Central Library" and "7pm, London" name places. */
@@ -54,30 +69,12 @@ function confirmPair(tokens: readonly Token[], left: Span, right: Span, separato
   if (right.kind === 'timeZone') {
     if (isClockSpan(left) && isZoneAfterTime(tokens, right)) right.isLatent = false;
   } else if (right.kind === 'dayPart') {
-    if (
-      separator === '' &&
-      (isDaySpan(left) || isWeekdayAbbreviation(left) || (left.kind === 'date' && left.value.type === 'holiday'))
-    ) {
-      left.isLatent = false;
-      right.isLatent = false;
-    }
+    if (separator === '') confirmDayAndDayPart(tokens, left, right);
   } else {
     confirmDayAndTime(tokens, left, right);
     if (left.kind !== 'time' || !left.isLatent || !hasCategory(tokens[left.startIndex], 'digits'))
       confirmDayAndTime(tokens, right, left);
   }
-}
-
-/** Returns `right` as the end of a range whose start includes `left`: "May 1 at 9am to May 3", "9am EST - 11am". */
-function convertToRangeEnd(beforeLeft: Span | undefined, left: Span, right: Span, afterRight: Span | undefined): Span {
-  if (right.kind === 'date' && left.kind === 'time' && isClockSpan(left) && beforeLeft?.kind === 'date') {
-    return { ...right, kind: 'endDate' };
-  }
-  const followsStartTime =
-    beforeLeft?.kind === 'time' &&
-    isClockSpan(beforeLeft) &&
-    (left.kind === 'timeZone' || (left.kind === 'date' && afterRight?.kind === 'date'));
-  return right.kind === 'time' && followsStartTime ? { ...right, kind: 'endTime' } : right;
 }
 
 /** Updates `spans` in place where two neighbors settle each other's meaning: "Sat 2-4", "7pm ET", "Friday night". */
@@ -94,7 +91,5 @@ export function confirmAdjacentSpans(tokens: readonly Token[], spans: Span[]): v
     }
     if ((left.isLatent || right.isLatent) && (separator === '' || SEPARATORS.has(separator)))
       confirmPair(tokens, left, right, separator);
-    if (RANGE_SEPARATORS.has(separator))
-      spans[index] = convertToRangeEnd(spans[index - 2], left, right, spans[index + 1]);
   }
 }

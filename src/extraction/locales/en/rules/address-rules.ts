@@ -1,6 +1,6 @@
 import { returnTrue } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
+import { getToken, getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
 import type { Address } from '../../../grammar/values';
 import { AMBIGUOUS_STREET_SUFFIXES, FOUR_DIGIT_POSTCODE_REGIONS, LARGE_CITIES } from '../lexicon/address-words';
 
@@ -24,24 +24,24 @@ const isStreetAddress: MatchPredicate = (tokens, startIndex, endIndex) => {
   if (hasCategory(tokens[startIndex + 1], 'unit') || ['k', 'km', 'mile'].includes(getTokenText(tokens, startIndex + 1)))
     return false;
   if (
-    hasCategory(tokens[startIndex - 1], 'month') &&
+    hasCategory(getToken(tokens, startIndex - 1), 'month') &&
     hasCategory(tokens[startIndex], 'day') &&
-    !hasCategory(tokens[startIndex - 2], 'day') &&
+    !hasCategory(getToken(tokens, startIndex - 2), 'day') &&
     getTokenText(tokens, startIndex - 2) !== 'of'
   )
     return false;
   // In "12 Elm Rd St Albans" the second suffix starts the town.
   if (
     endIndex - startIndex > 3 &&
-    hasCategory(tokens[endIndex - 2], 'streetSuffix') &&
+    hasCategory(getToken(tokens, endIndex - 2), 'streetSuffix') &&
     !AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, endIndex - 2))
   )
     return false;
   if (!AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, endIndex - 1))) return true;
   return (
-    tokens[endIndex - 2]?.kind === 'number' ||
+    getToken(tokens, endIndex - 2)?.kind === 'number' ||
     tokens[endIndex - 1]?.isCapitalized === false ||
-    tokens[endIndex - 2]?.isCapitalized === true
+    getToken(tokens, endIndex - 2)?.isCapitalized === true
   );
 };
 
@@ -111,7 +111,8 @@ export const createAddressRules = (): Rule[] => [
     isLatent: returnTrue,
     isApplicable: (tokens, startIndex) =>
       !AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, startIndex)) &&
-      (hasCategory(tokens[startIndex - 1], 'name') || hasCategory(tokens[startIndex - 1], 'ordinal')),
+      (hasCategory(getToken(tokens, startIndex - 1), 'name') ||
+        hasCategory(getToken(tokens, startIndex - 1), 'ordinal')),
     examples: ['Oak {Street}'],
     counterexamples: ['across the street'],
   }),
@@ -180,8 +181,8 @@ export const createAddressRules = (): Rule[] => [
     createValue: () => ({ hasStreet: false, hasPostcode: false }),
     isLatent: returnTrue,
     isApplicable: (tokens, startIndex, endIndex) =>
-      tokens[startIndex - 1]?.isCapitalized === true &&
-      hasCategory(tokens[startIndex - 1], 'name') &&
+      getToken(tokens, startIndex - 1)?.isCapitalized === true &&
+      hasCategory(getToken(tokens, startIndex - 1), 'name') &&
       tokens[endIndex - 1]?.isCapitalized === true &&
       !hasCategory(tokens[endIndex], 'name'),
     examples: ['Salem{, OR}'],
@@ -202,6 +203,29 @@ export const createAddressRules = (): Rule[] => [
     pattern: 'room|rm <letter>? <decimal>',
     createValue: returnTrue,
     examples: ['Room 2.15'],
+  }),
+  defineRule({
+    id: 'numbered-facility',
+    category: 'room',
+    pattern: 'field|court|ward|studio|pitch|lab|hall|rink|screen|diamond #? <digits>',
+    createValue: returnTrue,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      !hasCategory(tokens[endIndex], 'name') &&
+      !hasCategory(tokens[endIndex], 'month') &&
+      getTokenText(tokens, endIndex) !== '-' &&
+      !hasCategory(tokens[startIndex + 1], 'year'),
+    examples: ['Court 2'],
+    counterexamples: ['Town Hall 5 May', 'Lab 3 due'],
+  }),
+  defineRule({
+    id: 'lettered-room',
+    category: 'room',
+    pattern: 'room|hall|studio|suite|building|court|field <letter>',
+    createValue: returnTrue,
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      tokens[endIndex - 1]?.isCapitalized === true && !hasCategory(tokens[endIndex], 'name'),
+    examples: ['Hall B'],
+    counterexamples: ['building a shed'],
   }),
   defineRule({
     id: 'floor-number',

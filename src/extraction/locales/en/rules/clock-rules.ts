@@ -53,6 +53,15 @@ export const createClockRules = (): Rule[] => [
     examples: ['7 : 30', '7;30'],
   }),
   defineRule({
+    id: 'clock-with-comma',
+    category: 'clock',
+    pattern: '<hour> , <minute> <meridiem>',
+    createValue: (hour, minute, meridiem) =>
+      hour <= 12 && minute % 15 === 0 ? createClockTime(hour, minute, meridiem) : null,
+    examples: ['7,30 pm'],
+    counterexamples: ['May 7, 10 am'],
+  }),
+  defineRule({
     id: 'clock-with-h',
     category: 'clock',
     pattern: '<hour> h <minute>?',
@@ -127,6 +136,16 @@ export const createClockRules = (): Rule[] => [
     pattern: '<clock> midnight',
     createValue: ({ hour, minute }) => (hour === 12 ? createClockTime(24, minute) : null),
     examples: ['12:00 midnight'],
+  }),
+  defineRule({
+    id: 'end-of-business',
+    category: 'clock',
+    pattern: '(eod|end of day|end of the day|the end of the day|close of business)',
+    createValue: () => createClockTime(5, 0, 'pm'),
+    isApplicable: (tokens, startIndex) =>
+      getTokenText(tokens, startIndex - 1) !== 'at' && getTokenText(tokens, startIndex - 2) !== 'at',
+    examples: ['EOD', 'close of business'],
+    counterexamples: ['at the end of the day'],
   }),
   defineRule({
     id: 'half-past',

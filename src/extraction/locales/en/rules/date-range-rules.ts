@@ -1,6 +1,6 @@
 import { isNotBeforeName, keepValue, LIST_SEPARATOR, RANGE_SEPARATOR } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory, isAttached } from '../../../grammar/token';
+import { getToken, getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
 import {
   type CalendarDate,
   createCalendarDate,
@@ -8,6 +8,17 @@ import {
   type DateExpression,
   type DateRange,
 } from '../../../grammar/values';
+
+const MAX_RANGE_TOKEN_COUNT = 12;
+
+function startsDay(token: Token): boolean {
+  return (
+    token.text === 'every' ||
+    (['month', 'weekday', 'pluralWeekday', 'relativeDay', 'numericDate', 'frequency'] as const).some((category) =>
+      hasCategory(token, category),
+    )
+  );
+}
 
 function hasMonth(date: DateExpression | undefined): date is CalendarDate {
   return date?.type === 'calendar' && date.month !== null;
@@ -33,13 +44,25 @@ function appendDay(dates: DateExpression[], day: number): DateExpression[] | nul
   return [...dates, createCalendarDate(last.month, day)];
 }
 
+function startsTimeRange(tokens: readonly Token[], separatorIndex: number): boolean {
+  return (
+    ['-', 'to', 'until'].includes(getTokenText(tokens, separatorIndex)) &&
+    hasCategory(tokens[separatorIndex - 1], 'hour') &&
+    hasCategory(tokens[separatorIndex + 1], 'clock') &&
+    !(
+      isAttached(tokens, separatorIndex - 1) &&
+      isAttached(tokens, separatorIndex - 2) &&
+      !isAttached(tokens, separatorIndex)
+    )
+  );
+}
+
 /** Rejects a final number that starts a time range or counts something: "May 5, 6-8", "May 5, 20 seats". */
 const endsWithDay: MatchPredicate = (tokens, startIndex, endIndex) => {
   if (getTokenText(tokens, endIndex - 2) !== ',') return true;
-  if (hasCategory(tokens[endIndex - 3], 'month')) return false;
-  const startsRange =
-    ['-', 'to', 'until'].includes(getTokenText(tokens, endIndex)) && hasCategory(tokens[endIndex + 1], 'clock');
-  return !startsRange && isNotBeforeName(tokens, startIndex, endIndex);
+  if (hasCategory(getToken(tokens, endIndex - 3), 'month')) return false;
+
+  return !startsTimeRange(tokens, endIndex) && isNotBeforeName(tokens, startIndex, endIndex);
 };
 
 /** Rejects "Week 2 - June 5", where the date after the separator does not start with its day. */
@@ -73,13 +96,14 @@ export const createDateRangeRules = (): Rule[] => [
     createValue: createRangeToDay,
     isApplicable: (tokens, startIndex, endIndex) =>
       getTokenText(tokens, endIndex - 1) !== ',' &&
+      !startsTimeRange(tokens, endIndex) &&
       (getTokenText(tokens, endIndex - 2) !== '-' ||
         isAttached(tokens, endIndex - 1) ||
         isNotBeforeName(tokens, startIndex, endIndex) ||
         !hasCategory(tokens[endIndex - 1], 'ordinal') ||
-        hasCategory(tokens[endIndex - 3], 'ordinal')),
+        hasCategory(getToken(tokens, endIndex - 3), 'ordinal')),
     examples: ['June 5-7', 'June 5 to 7, 2028'],
-    counterexamples: ['June 5 - 8th grade dance'],
+    counterexamples: ['June 5 - 8th grade dance', 'June 5 - 1 to 4 pm'],
   }),
   defineRule({
     id: 'between-date-and-day',
@@ -137,9 +161,21 @@ export const createDateRangeRules = (): Rule[] => [
   defineRule({
     id: 'until-date',
     category: 'endDate',
-    pattern: '(until|up until|through|ending|ends|end date|to :|returning|back on|coming back) on|:? <date>',
+    pattern: '(until|up until|through|end date|to :) on|:? <date>',
     createValue: keepValue,
-    examples: ['until June 5', 'ending on the 20th'],
+    examples: ['until June 5'],
+  }),
+  defineRule({
+    id: 'ending-date',
+    category: 'endDate',
+    pattern: '(ending|ends|returning|back on|coming back) on|:? <date>',
+    createValue: keepValue,
+    // Without an earlier day, the end is itself the event: "trial ends May 5".
+    isApplicable: (tokens, startIndex) =>
+      (startIndex === 0 && tokens[0]?.text === 'ends') ||
+      tokens.slice(Math.max(0, startIndex - MAX_RANGE_TOKEN_COUNT), startIndex).some(startsDay),
+    examples: ['every week {ending on the 20th}', 'Friday {returning Monday}'],
+    counterexamples: ['trial ends May 5'],
   }),
   defineRule({
     id: 'until-month',
@@ -179,6 +215,13 @@ export const createDateRangeRules = (): Rule[] => [
     isApplicable: endsWithDay,
     examples: ['May 2 & 9'],
     counterexamples: ['May 5, 6-8', 'May 5, 20 seats', 'May 9, 2'],
+  }),
+  defineRule({
+    id: 'date-and-next-day',
+    category: 'dateList',
+    pattern: '<date> and the (day after|next day|following day)',
+    createValue: (date) => [date, createDayOffset(1, date)],
+    examples: ['tomorrow and the day after'],
   }),
   defineRule({
     id: 'list-and-date',

@@ -1,7 +1,7 @@
 import { hasNoSpaces, isNotBeforeName, keepValue, returnTrue } from './pattern-parts';
 import { createNumericDate, expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory } from '../../../grammar/token';
+import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
 import { createCalendarDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
@@ -15,16 +15,18 @@ const isMonthNoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
   const month = tokens[endIndex - 1];
   if (month?.text !== 'may' || month.isCapitalized || getTokenText(tokens, endIndex - 2) === 'of') return true;
   if (AUXILIARY_FOLLOWERS.has(getTokenText(tokens, endIndex))) return false;
-  return !hasCategory(tokens[endIndex], 'name') || hasCategory(tokens[endIndex - 2], 'ordinal');
+  return !hasCategory(tokens[endIndex], 'name') || hasCategory(getToken(tokens, endIndex - 2), 'ordinal');
 };
 
 /** Rejects a month whose day precedes it, so that a time can follow: "3rd of May 9 till 4". */
 const isMonthWithoutDay: MatchPredicate = (tokens, startIndex) => {
-  if (getTokenText(tokens, startIndex - 1) === 'of') return !hasCategory(tokens[startIndex - 2], 'day');
-  if (!hasCategory(tokens[startIndex - 1], 'day') || hasCategory(tokens[startIndex + 1], 'ordinal')) return true;
+  if (getTokenText(tokens, startIndex - 1) === 'of') return !hasCategory(getToken(tokens, startIndex - 2), 'day');
+  if (!hasCategory(getToken(tokens, startIndex - 1), 'day') || hasCategory(tokens[startIndex + 1], 'ordinal'))
+    return true;
   return (
-    !hasCategory(tokens[startIndex - 2], 'weekday') &&
-    (!hasCategory(tokens[startIndex - 1], 'ordinal') || hasCategory(tokens[startIndex - 2], 'month'))
+    !hasCategory(getToken(tokens, startIndex - 2), 'weekday') &&
+    (!hasCategory(getToken(tokens, startIndex - 1), 'ordinal') ||
+      hasCategory(getToken(tokens, startIndex - 2), 'month'))
   );
 };
 
@@ -35,7 +37,7 @@ const isOrdinalPronoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
   return (
     tokens[endIndex - 1]?.kind === 'number' ||
     !hasCategory(tokens[endIndex - 1], 'weekOrdinals') ||
-    hasCategory(tokens[endIndex - 2], 'tensWord') ||
+    hasCategory(getToken(tokens, endIndex - 2), 'tensWord') ||
     !hasCategory(tokens[endIndex], 'name')
   );
 };
@@ -64,7 +66,7 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'month-day-detached-suffix',
     category: 'date',
-    pattern: '<month> <day> th|nd|"|t|h|tb|°',
+    pattern: '<month> <day> th|nd|"|t|h|s|tb|°',
     createValue: (month, day) => createCalendarDate(month, day),
     examples: ['April 5 th', 'April 5"'],
   }),
@@ -81,9 +83,14 @@ export const createDateRules = (): Rule[] => [
     pattern: '<day> -|/? <month> -|/? <digits>',
     createValue: (day, month, year) =>
       year >= 10 && year < 100 ? createCalendarDate(month, day, expandYear(year)) : null,
-    isApplicable: hasNoSpaces,
-    examples: ['04-Mar-27', '04MAR27'],
-    counterexamples: ['4 March 12'],
+    isApplicable: (tokens, startIndex, endIndex) =>
+      hasNoSpaces(tokens, startIndex, endIndex) ||
+      (endIndex === tokens.length &&
+        startIndex <= 2 &&
+        /^(?:2[5-9]|3\d)$/.test(getTokenText(tokens, endIndex - 1)) &&
+        !hasCategory(tokens[0], 'name')),
+    examples: ['04-Mar-27', '04MAR27', '4 March 27'],
+    counterexamples: ['4 March 12', 'Round 4 March 27'],
   }),
   defineRule({
     id: 'numeric-date',
@@ -91,7 +98,7 @@ export const createDateRules = (): Rule[] => [
     pattern: '<numericDate>',
     createValue: keepValue,
     isApplicable: (tokens, _startIndex, endIndex) => !FRACTION_FOLLOWERS.has(getTokenText(tokens, endIndex)),
-    examples: ['3/14', '14/3/27', '2027-03-14', '14.03.2027', '3-14-2027'],
+    examples: ['3/14', '14/3/27', '3 / 14 / 2027', '2027-03-14', '14.03.2027', '3-14-2027'],
     counterexamples: ['1/2 price', '13/13', '555-010-2027'],
   }),
   defineRule({
@@ -99,7 +106,7 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: '<digits> /|.|-|•? <digits> /|.|-|•? <year>',
     createValue: createNumericDate,
-    examples: ['3 / 14 / 2027', '14 | 03 | 2027', '03 14 2027'],
+    examples: ['3 . 14 . 2027', '14 | 03 | 2027', '03 14 2027'],
   }),
   defineRule({
     id: 'day-part-of-date',
@@ -112,6 +119,15 @@ export const createDateRules = (): Rule[] => [
       hasCategory(tokens[endIndex + 1], 'ordinal'),
     examples: ['{the morning of} May 3'],
     counterexamples: ['the night of stars'],
+  }),
+  defineRule({
+    id: 'spaced-short-numeric-date',
+    category: 'date',
+    pattern: '<digits> /|.|• <digits> /|.|• <digits>',
+    createValue: (first, second, year) =>
+      year >= 20 && year < 50 ? createNumericDate(first, second, expandYear(year)) : null,
+    examples: ['03 · 14 · 27'],
+    counterexamples: ['5 | 10 | 15'],
   }),
   defineRule({
     id: 'dotted-date',
@@ -161,11 +177,11 @@ export const createDateRules = (): Rule[] => [
     isApplicable: (tokens, startIndex, endIndex) =>
       hasCategory(tokens[endIndex - 1], 'ordinal')
         ? isOrdinalPronoun(tokens, startIndex, endIndex)
-        : Number(getTokenText(tokens, endIndex - 1)) > 12 &&
+        : (Number(getTokenText(tokens, endIndex - 1)) > 12 || endIndex - startIndex === tokens.length) &&
           getTokenText(tokens, endIndex) !== '-' &&
           isNotBeforeName(tokens, startIndex, endIndex),
     examples: ['Tue 9th', 'Tuesday 23'],
-    counterexamples: ['Tuesday 9', 'Friday 5th grade', 'Friday 20 people'],
+    counterexamples: ['Gym Tuesday 9', 'Friday 5th grade', 'Friday 20 people'],
   }),
   defineRule({
     id: 'day-of-month',

@@ -1,7 +1,7 @@
 import type { MatchPredicate } from '../../../grammar/rule';
 import { hasCategory, isAttached } from '../../../grammar/token';
 
-export const RANGE_SEPARATOR = "(-|- -|to|until|through|up to|up until|through to|' until)";
+export const RANGE_SEPARATOR = "(-|- -|_|>|=|- >|to|until|through|up to|up until|through to|' until)";
 export const LIST_SEPARATOR = '(,|and|&|+|, and|, &)';
 export const APPROXIMATELY = '(about|around|approximately|approx|roughly|like|maybe|say)';
 

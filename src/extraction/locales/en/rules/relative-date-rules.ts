@@ -16,10 +16,7 @@ const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
 const WEEKDAY_CUES = defineWords('on by for until through from due');
 
 function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
-  return (
-    (getTokenText(tokens, index) === 'sunday' && getTokenText(tokens, index + 1) === 'school') ||
-    getTokenText(tokens, index - 1) === 'ruby'
-  );
+  return getTokenText(tokens, index) === 'sunday' && getTokenText(tokens, index + 1) === 'school';
 }
 
 const isNotReminder: MatchPredicate = (tokens, startIndex) =>

@@ -1,8 +1,9 @@
 import { APPROXIMATELY, keepValue, RANGE_SEPARATOR, returnTrue } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
+import { getToken, getTokenText, hasCategory, type Token } from '../../../grammar/token';
 import { type ClockTime, createClockTime, type DayPart, type TimeRange } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
+import { isEventNoun } from '../lexicon/event-nouns';
 
 const COUNTED_NOUNS =
   defineWords(`people persons guests kids children students players dollars bucks pounds euros percent %
@@ -13,7 +14,7 @@ const isNotCount: MatchPredicate = (tokens, _startIndex, endIndex) =>
   !hasCategory(tokens[endIndex - 1], 'number') ||
   !(COUNTED_NOUNS.has(getTokenText(tokens, endIndex)) || hasCategory(tokens[endIndex], 'unit'));
 
-/** Also rejects a house number or year: "at 500 Oak", "by 2030". */
+/** Also rejects a house number, year or name: "at 500 Oak", "by 2030", "at Seven Sisters". */
 const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
   const lastToken = tokens[endIndex - 1];
   const isLongInteger = hasCategory(lastToken, 'digits') && getTokenText(tokens, endIndex - 1).length > 2;
@@ -23,7 +24,14 @@ const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
       (hasCategory(lastToken, 'year') && getTokenText(tokens, startIndex) !== 'at'))
   )
     return false;
-  return isNotCount(tokens, startIndex, endIndex);
+  const next = tokens[endIndex];
+  const isInProperName =
+    lastToken?.isCapitalized === true &&
+    tokens[startIndex]?.isCapitalized === false &&
+    hasCategory(lastToken, 'number') &&
+    hasCategory(next, 'name') &&
+    next?.isCapitalized === true;
+  return !isInProperName && isNotCount(tokens, startIndex, endIndex);
 };
 
 function isDottedTime(token: Token | undefined): boolean {
@@ -46,11 +54,12 @@ const createPointRules = (): Rule[] => [
     category: 'time',
     pattern: '<clock>',
     createValue: keepValue,
-    isLatent: (clock) => clock.isBare,
+    isLatent: (clock, tokens, startIndex, endIndex) =>
+      clock.isBare || (getTokenText(tokens, startIndex) === 'midnight' && isEventNoun(getTokenText(tokens, endIndex))),
     isApplicable: (tokens, startIndex, endIndex) =>
       endIndex - startIndex > 1 || !hasCategory(tokens[startIndex], 'year'),
     examples: ['19:30', 'noon', '7'],
-    counterexamples: ['7 dwarfs', '7.30'],
+    counterexamples: ['7 dwarfs', 'Midnight Mass', '7.30'],
   }),
   defineRule({
     id: 'at-time',
@@ -59,7 +68,7 @@ const createPointRules = (): Rule[] => [
     createValue: keepValue,
     isApplicable: isPlausibleTime,
     examples: ['at 7', '@ 7.30', 'at about nine thirty'],
-    counterexamples: ['around 10 people', 'at 500 Oak', 'by 2030'],
+    counterexamples: ['around 10 people', 'at 500 Oak', 'by 2030', 'at Seven Sisters'],
   }),
   defineRule({
     id: 'start-time',
@@ -75,7 +84,8 @@ const createPointRules = (): Rule[] => [
     pattern: '(show|showtime|music|kickoff|kick off|kick - off) at|@|:? <clock>',
     createValue: keepValue,
     isApplicable: (tokens, startIndex) =>
-      startIndex > 0 && (tokens[startIndex - 1]?.kind !== 'word' || hasCategory(tokens[startIndex - 1], 'meridiem')),
+      startIndex > 0 &&
+      (getToken(tokens, startIndex - 1)?.kind !== 'word' || hasCategory(getToken(tokens, startIndex - 1), 'meridiem')),
     examples: ['doors 7, {show 8}'],
     counterexamples: ['talent show at 8'],
   }),
@@ -84,7 +94,7 @@ const createPointRules = (): Rule[] => [
     category: 'time',
     pattern: 't <clock>',
     createValue: (clock) => ({ ...clock, hasLeadingZero: true }),
-    isApplicable: (tokens, startIndex) => hasCategory(tokens[startIndex - 1], 'numericDate'),
+    isApplicable: (tokens, startIndex) => hasCategory(getToken(tokens, startIndex - 1), 'numericDate'),
     examples: ['2027-03-14{T10:30}'],
   }),
   defineRule({
@@ -121,8 +131,8 @@ const createPointRules = (): Rule[] => [
     pattern: '<clock> (in the|at) <dayPartName>',
     createValue: applyDayPart,
     isApplicable: (tokens, startIndex) =>
-      !hasCategory(tokens[startIndex - 1], 'month') ||
-      hasCategory(tokens[startIndex - 2], 'day') ||
+      !hasCategory(getToken(tokens, startIndex - 1), 'month') ||
+      hasCategory(getToken(tokens, startIndex - 2), 'day') ||
       getTokenText(tokens, startIndex - 2) === 'of',
     examples: ['6 in the morning', 'eleven at night'],
     counterexamples: ['June 6 in the morning'],

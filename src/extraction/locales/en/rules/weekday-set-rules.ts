@@ -118,6 +118,15 @@ export const createWeekdaySetRules = (): Rule[] => [
     examples: ['T/Th'],
   }),
   defineRule({
+    id: 'spaced-weekday-codes',
+    category: 'weekdayCodes',
+    pattern: '<weekdayCodes> <weekdayCodes>',
+    createValue: (first, rest) => (first.length === 1 && (first[0] ?? 7) < (rest[0] ?? 0) ? [...first, ...rest] : null),
+    isApplicable: (tokens, startIndex) => tokens[startIndex]?.isCapitalized === true,
+    examples: ['M W F', 'Tu Th'],
+    counterexamples: ['F M'],
+  }),
+  defineRule({
     id: 'weekday-code-list',
     category: 'weekdays',
     pattern: '<weekdays> /|,|& <weekdayCodes>',

@@ -30,18 +30,28 @@ export const TIMING_PREPOSITIONS =
   approximately exactly - , : [ • /`);
 
 /** After a date, time or place, the title resumes only with one of these words. */
-export const TITLE_CONTINUATIONS = defineWords('with w for to about regarding re from of on by vs against in at');
+export const TITLE_CONTINUATIONS = defineWords(
+  'with w for to about regarding re from of on by vs against in at off out up back away due',
+);
 
 /** Words that link the title to a date or place, or close the sentence. */
 export const TRAILING_PHRASES = definePhrases(
-  "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|i|we|so)",
+  "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|i|we|so|should)",
   '(held|scheduled|planned|confirmed|booked|added|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
-  '(is set|are set|is on|is coming|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
+  '(is set|are set|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   '(starts|begins|runs|falls|meets|will start|will begin|will run|will meet)',
-  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|cheers)',
+  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|cheers|to go|to attend)',
 );
 
-export const COPULAS = definePhrases('(is|are|will be) due|closed|open|off|out|away');
+/** Words that add nothing inside a title. The last word of each phrase stays. */
+export const REDUNDANT_PHRASES = definePhrases(
+  '(is|are|will be) due|closed|open|off|out|away',
+  "(that is|that 's)? (scheduled|booked|planned|arranged|set up) with|for",
+);
+
+/** A weekday after one of these is part of a name: "Taco Tuesday". */
+export const WEEKDAY_NAME_PREFIXES = defineWords('taco giving super fat throwback first casual meatless maundy');
+export const AUXILIARY_VERBS = defineWords('is are will might may should can wants needs has');
 
 /** Clauses that mention a date without announcing an event, when the text has another event. */
 export const INCIDENTAL_PHRASES = definePhrases(
@@ -70,4 +80,3 @@ export const NUMBERED_NOUNS = defineWords(
 export const NON_TITLE_STARTERS = defineWords(
   'i we you he she it they there this that with for to if because hope hopefully looking let feel',
 );
-export const PURPOSE_LINKS = defineWords('with for about regarding');

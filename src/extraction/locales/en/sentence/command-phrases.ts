@@ -8,7 +8,8 @@ const CALENDAR = 'calendar|calendars|schedule|diary|agenda|planner|reminders';
 export const PREAMBLES = definePhrases(
   '(hi|hello|hey|hi there|hey there|hello there|good morning|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thank you)',
   '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar)',
-  '(please|pls|plz|kindly|just|also|and|then|plus|but|now|actually|maybe|fyi|btw|no ,|well ,|right ,|by the way|followed by|after that|afterwards|as well as)',
+  '(please|pls|plz|kindly|just|also|and|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|as well as|as|since|because)',
+  'no|nope|well|right|great|perfect|cool|awesome|good|sorry ,|.|!',
   "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|help me|help me to|try to|try and|how about|what about|how to)",
   '(can|could|would|will|shall) you|u|we|i possibly?',
   '(see if you can|is it possible to|would it be possible to|would you mind|do you mind|i was wondering if you could|do you think you could)',
@@ -22,7 +23,7 @@ export const PREAMBLES = definePhrases(
 /** Requests for a reminder. What follows is the event or the task. */
 export const REMINDER_REQUESTS = definePhrases(
   'remind|reminds|reminder|reminding|remaind|notify|alert|warn|ping|nudge|tell|inform|remember|prompt me|us|myself again?',
-  '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding)',
+  '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding|i need reminding)',
   '(this is)? (a|just a)? friendly|quick|gentle? reminder (that|of|about|:|,|-)',
 );
 
@@ -41,7 +42,7 @@ export const AMBIGUOUS_VERBS = definePhrases(
 
 /** Among the ambiguous verbs, those that address the calendar when an event follows. */
 export const SCHEDULING_VERBS = defineWords(
-  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input',
+  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input do',
 );
 
 /** Names of the calendar item itself, which say nothing about the event. */
@@ -63,7 +64,8 @@ export const COMPOUND_NOUNS = definePhrases(
 /** Words that link an item noun or a reminder request to the title. */
 export const TITLE_CONNECTORS = definePhrases(
   '(for me|for us|for myself|to me|to remind me|reminding me|that reminds me)',
-  '(to|for|of|about|that|as|on|regarding|re|saying|that says|to say|when|so that|so|because|,|:|-|")',
+  '(scheduled|blocked|blocked off|blocked out|booked|reserved)',
+  '(to|for|of|about|abt|that|as|on|regarding|re|saying|that says|to say|when|so that|so|because|,|:|-|")',
 );
 
 /** Phrases after which the title is literal. */
@@ -76,27 +78,30 @@ export const TITLE_INTRODUCERS = definePhrases(
 
 export const CALENDAR_DESTINATIONS = definePhrases(
   `(to|on|in|into|onto|in to|on to) my|the|our|your? work|personal|family|google|shared? ${CALENDAR}`,
-  `my|your ${CALENDAR}`,
-  "(the calendar|'s calendar|'s schedule|'s agenda|to my reminder list|to my to do list|to my events)",
+  `(mark|block|block off|block out|set|book|make sure|i need|i want) my|your|the ${CALENDAR} (to show|shows|has)?`,
+  "('s calendar|'s schedule|'s agenda|to my reminder list|to my to do list|to my events)",
 );
 
 /** Subjects and invitations that introduce the event: "I have", "join us for". */
 export const EVENT_INTRODUCERS = definePhrases(
   "i|we|you also|still|will|'ll? (have|'ve got|have got|got|'ve) (scheduled|booked|planned)?",
-  "i|we (am|'m|are|'re|will be|'ll be) (having|hosting|throwing|holding|attending|going to|going to be|going to have|going for|going on|gonna be|doing|off to|scheduled for|booked for)?",
+  "i|we (am|'m|are|'re|will be|'ll be) (having|hosting|throwing|holding|attending|going to|going to be|going to have|going for|going on|gonna be|doing|off to|on|scheduled for|booked for)?",
   "i|we (will|'ll|scheduled|booked|will have|will host|will hold)",
-  "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|is|are|will be)",
+  "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|it should be|it should|it 's time for|it 's time to|it is time for|it is time to|is|are|will be)",
   "there (is|'s|are|will be|'ll be|is going to be|'s going to be)",
   "you (are|'re) cordially|all|warmly? (invited|booked|booked in|confirmed|registered|scheduled|signed up|all set) (to|for|to attend)?",
   '(come|come and)? join us|me (for|in|as we|to)?',
   "(we invite you to|invite you to|don't miss|save the date for|save the date|see you|are you free|are you available|are we still on|still on) for?",
 );
 
+/** With one of these, "put" describes a task: "put the bins out". */
+export const TASK_PARTICLES = defineWords('the out away in into on back up together to off');
+
 export const DETERMINERS = defineWords('a an the my our your');
 export const REMINDER_WORDS = defineWords(
   'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',
 );
-export const RECURRENCE_ADJECTIVES = defineWords('recurring reoccurring recurrent repeating');
+export const RECURRENCE_ADJECTIVES = definePhrases('recurring|reoccurring|recurrent|repeating');
 
 export const REMINDER_REFUSALS = definePhrases(
   '(no|with no|without|without a|without any) (reminder|reminders|alert|alerts|alarm|notification) needed?',

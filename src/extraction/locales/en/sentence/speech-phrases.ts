@@ -1,5 +1,4 @@
 import { definePhrases } from '../../../grammar/phrase-set';
-import { defineWords } from '../../../grammar/word-set';
 
 export const FILLERS = definePhrases(
   ',? um|umm|ummm|uh|uhh|uhm|erm|hmm|hm|hmmm|mmm|ah|ahh|eh ,? (right|well|like)? ,?',
@@ -23,6 +22,7 @@ export const CORRECTION_PADDING = definePhrases("(,|.|-|!|…|it 's|it is|that '
 
 export const NEGATIONS = definePhrases('(,|and|but)? (not|instead of|rather than) (on|at|in)?');
 
-export const RESCHEDULING_VERBS = defineWords(
-  'move moved moving reschedule rescheduled postpone postponed push pushed change changed switch switched',
+export const RESCHEDULING_PHRASES = definePhrases(
+  'moved|reschedule|rescheduled|postpone|postponed|pushed|changed|switched',
+  'move|change|push|switch my|the|our? meeting|appointment|call|lunch|dinner|event|it',
 );

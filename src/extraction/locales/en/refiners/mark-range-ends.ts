@@ -1,0 +1,47 @@
+import type { Span } from '../../../grammar/span';
+import { getTokenText, type Token } from '../../../grammar/token';
+
+/** The spans before the one being examined. */
+interface RangeStart {
+  hasDate: boolean;
+  hasTime: boolean;
+  previous: Span;
+}
+
+function isEndDate(separator: string, isLastToken: boolean, { hasDate, previous }: RangeStart): boolean {
+  if (!hasDate) return false;
+  if (separator === '-' || separator === 'to') return previous.kind === 'time' || previous.kind === 'timeZone';
+  return (
+    (separator === '' || separator === 'on') &&
+    (previous.kind === 'endTime' || (previous.kind === 'timeRange' && isLastToken))
+  );
+}
+
+function isEndTime(separator: string, next: Span | undefined, { hasTime, previous }: RangeStart): boolean {
+  if (!hasTime) return false;
+  if (previous.kind === 'endDate') return true;
+  return (
+    (separator === '-' || separator === 'to') &&
+    (previous.kind === 'timeZone' || (previous.kind === 'date' && next?.kind === 'date'))
+  );
+}
+
+/** Changes the second date and time of "May 1 at 9am to May 3 at 5pm" into `endDate` and `endTime`, in place. */
+export function markRangeEnds(tokens: readonly Token[], spans: Span[]): void {
+  let rangeStart: RangeStart | undefined;
+  spans.forEach((span, index) => {
+    if (span.isLatent) return;
+    if (rangeStart && span.startIndex - rangeStart.previous.endIndex <= 1) {
+      const separator =
+        span.startIndex === rangeStart.previous.endIndex ? '' : getTokenText(tokens, span.startIndex - 1);
+      if (span.kind === 'date' && isEndDate(separator, span.endIndex === tokens.length, rangeStart))
+        spans[index] = { ...span, kind: 'endDate' };
+      if (span.kind === 'time' && isEndTime(separator, spans[index + 1], rangeStart))
+        spans[index] = { ...span, kind: 'endTime' };
+    }
+    rangeStart ??= { hasDate: false, hasTime: false, previous: span };
+    rangeStart.hasDate ||= span.kind === 'date';
+    rangeStart.hasTime ||= span.kind === 'time';
+    rangeStart.previous = spans[index] ?? span;
+  });
+}

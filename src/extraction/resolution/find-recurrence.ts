@@ -1,0 +1,58 @@
+import type { ResolutionOptions } from './reference';
+import type { TimingParts } from './timing-parts';
+import { createRecurrence } from '../../domain/recurrence';
+import type { Weekday } from '../../domain/time';
+import type { RecurrencePattern } from '../grammar/values';
+
+const MIN_ROUTINE_WEEKDAY_COUNT = 3;
+
+/** Completes `recurrence` with days that are stated apart from it: "every month on the 1st and 15th". */
+function completeRecurrence(
+  recurrence: RecurrencePattern,
+  weekdays: Weekday[] | undefined,
+  parts: TimingParts,
+): RecurrencePattern | null {
+  if (parts.dateList) {
+    const monthDays = parts.dateList.flatMap((date) =>
+      date.type === 'calendar' && date.month === null ? [date.day] : [],
+    );
+    return recurrence.frequency === 'monthly' && monthDays.length === parts.dateList.length
+      ? { ...recurrence, monthDays }
+      : null;
+  }
+  const takesWeekdays =
+    recurrence.frequency === 'weekly' || (recurrence.frequency === 'daily' && parts.weekdays !== undefined);
+  return weekdays && takesWeekdays && recurrence.weekdays.length === 0
+    ? { ...recurrence, frequency: 'weekly', weekdays }
+    : recurrence;
+}
+
+/** Weekdays with hours describe a routine when they are many, printed, or bounded by dates. */
+function isRoutine(
+  { weekdays, date, dateRange, endDate, period, duration }: TimingParts,
+  options: ResolutionOptions,
+): boolean {
+  if (duration?.unit === 'week' || dateRange) return true;
+  if (weekdays === undefined) return false;
+  if (weekdays.isRange || weekdays.weekdays.length >= MIN_ROUTINE_WEEKDAY_COUNT || options.isPhoto) return true;
+  return date !== undefined || endDate !== undefined || period?.unit === 'month';
+}
+
+/** Returns the rule that `parts` states or implies, without its end. */
+export function findRecurrence(
+  parts: TimingParts,
+  hasTime: boolean,
+  options: ResolutionOptions,
+): RecurrencePattern | null {
+  const { recurrence, date } = parts;
+  const weekdays = parts.weekdays?.weekdays ?? (date?.type === 'weekday' ? [date.weekday] : undefined);
+  if (recurrence) return completeRecurrence(recurrence, weekdays, parts);
+  if (parts.dateList) return null;
+  if (weekdays) {
+    const isWeekly =
+      options.isWeekly || options.isRecurring || parts.weekdays?.isRecurring || (hasTime && isRoutine(parts, options));
+    return isWeekly ? createRecurrence('weekly', { weekdays }) : null;
+  }
+  if (!options.isRecurring || date?.type !== 'calendar') return null;
+  return createRecurrence(date.month === null ? 'monthly' : 'yearly');
+}
