@@ -1,8 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { type ComponentProps, type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider, ThemeProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
+import { type MD3Theme, PaperProvider, ThemeProvider, useTheme } from 'react-native-paper';
 
 import type { IconName } from './components/icon';
 import { DialogHost } from './dialogs/dialog-host';
@@ -14,12 +12,10 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   ),
 };
 
-function createPaperTheme(isDark: boolean, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  const { primary, onPrimary, primaryContainer, surface, text, secondaryText, ...colors } = getColors(isDark);
+function createPaperTheme(baseTheme: MD3Theme): MD3Theme {
+  const { primary, onPrimary, primaryContainer, surface, text, secondaryText, ...colors } = getColors(baseTheme.dark);
   return {
     ...baseTheme,
-    animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
       ...baseTheme.colors,
       primary,
@@ -59,16 +55,19 @@ function createPaperTheme(isDark: boolean, isMotionReduced: boolean): MD3Theme {
   };
 }
 
+/** Applies the app's colors to Paper's default theme, which follows the system's dark mode and reduced motion. */
+function ColorThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const baseTheme = useTheme();
+  const theme = useMemo(() => createPaperTheme(baseTheme), [baseTheme]);
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+}
+
 export function ThemedPaperProvider({ children }: PropsWithChildren): ReactElement {
-  const isDark = useColorScheme() === 'dark';
-  const isMotionReduced = useReducedMotion();
-  const theme = useMemo(() => createPaperTheme(isDark, isMotionReduced), [isDark, isMotionReduced]);
-  // `PaperProvider` resets `animation.scale` of a custom theme to 1, so `ThemeProvider` applies the theme again.
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <ThemeProvider theme={theme}>
+    <PaperProvider settings={PAPER_SETTINGS}>
+      <ColorThemeProvider>
         <DialogHost>{children}</DialogHost>
-      </ThemeProvider>
+      </ColorThemeProvider>
     </PaperProvider>
   );
 }

@@ -79,7 +79,7 @@ test('a return from the system settings rechecks a denied permission', async () 
 test.each<[string, Partial<SpeechRecognizerState>]>([
   ['Microphone access is off', { promptAnswer: 'denied' }],
   ["Speech isn't available here", { availability: 'unsupported' }],
-  ['Dictation is off', { availability: 'service-disabled' }],
+  ['English dictation is off', { availability: 'service-disabled' }],
   ['Offline speech needs a download', { availability: 'model-missing' }],
   ['The recording was interrupted', { utteranceEnding: 'failure' }],
 ])('"%s" offers typing', async (expectedTitle, recognizerState) => {

@@ -24,8 +24,8 @@ export const speech = {
       message: "This phone can't recognize speech without sending your voice to a server, which this app never does.",
     },
     'service-disabled': {
-      title: 'Dictation is off',
-      message: "Turn on dictation in your phone's keyboard settings, then try again.",
+      title: 'English dictation is off',
+      message: "In your phone's keyboard settings, turn on dictation and add English, then try again.",
     },
     failed: { title: 'The recording was interrupted', message: 'Another app or a call may be using the microphone.' },
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, useColors } from '../theme';
+import { type ColorName, RADIUS, SPACING, useColors } from '../theme';
 import type { Action } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -11,22 +11,31 @@ interface ChipProps extends Action {
   icon?: IconName;
   /** A defined value makes the chip a checkbox. */
   isSelected?: boolean;
+  /** Uses neutral colors, for a suggestion that needs no attention. */
+  isSubtle?: boolean;
   isDisabled?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
 }
+
+const CHIP_COLORS = {
+  outlined: { content: 'primary', container: 'surface', border: 'primary' },
+  selected: { content: 'onPrimary', container: 'primary', border: 'primary' },
+  subtle: { content: 'secondaryText', container: 'background', border: 'background' },
+} satisfies Record<string, Record<string, ColorName>>;
 
 export function Chip({
   label,
   onPress,
   icon,
   isSelected,
+  isSubtle,
   isDisabled,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const colors = useColors();
-  const contentColor = isSelected ? 'onPrimary' : 'primary';
-  const backgroundColor = isSelected ? colors.primary : colors.surface;
+  const unselectedColors = isSubtle ? CHIP_COLORS.subtle : CHIP_COLORS.outlined;
+  const { content, container, border } = isSelected ? CHIP_COLORS.selected : unselectedColors;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -36,9 +45,9 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor, borderColor: colors.primary }]}>
-        {icon && <Icon name={icon} color={contentColor} size={16} />}
-        <Text variant="captionStrong" color={contentColor} style={styles.label}>
+      <View style={[styles.chip, { backgroundColor: colors[container], borderColor: colors[border] }]}>
+        {icon && <Icon name={icon} color={content} size={16} />}
+        <Text variant="captionStrong" color={content} style={styles.label}>
           {label}
         </Text>
       </View>
