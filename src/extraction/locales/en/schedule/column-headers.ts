@@ -1,0 +1,29 @@
+import { defineWords, type WordSet } from '../../../grammar/word-set';
+import type { ColumnRole } from '../../../schedule/cells/cell';
+
+/** A header has the first role that lists one of its words. */
+export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
+  ['end', defineWords('end ends finish finishes until out')],
+  ['timing', defineWords('date dates day days time times when schedule start starts begins kickoff kick ko')],
+  [
+    'other',
+    defineWords(`instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter
+      host notes note comments remarks price cost fee tickets status units credits section seat seats code id no crn
+      hours hrs total duration length age ages grade week wk round result score tv snack snacks mode break`),
+  ],
+  ['person', defineWords('employee staff who volunteer volunteers person nurse assigned')],
+  ['opponent', defineWords('opponent opponents opposition versus vs against')],
+  [
+    'location',
+    defineWords(`location locations venue where room rooms place field court ground pitch rink site studio building
+      hall unit ward store facility address city stage`),
+  ],
+  ['homeTeam', defineWords('home')],
+  ['awayTeam', defineWords('away visitor visitors visiting')],
+  [
+    'title',
+    defineWords(`title event events activity activities topic subject description what name program programme film movie
+      show artist band performer game match matchup fixture shift assignment task workshop holiday occasion service`),
+  ],
+  ['category', defineWords('class classes course module session paper exam type role position job department team')],
+];

@@ -1,0 +1,79 @@
+import { definePhrases } from '../../../grammar/phrase-set';
+import { defineWords } from '../../../grammar/word-set';
+
+/** In a heading, these announce several events. */
+export const SCHEDULE_NOUNS = defineWords('schedule timetable agenda programme program itinerary fixtures calendar');
+
+/** In a heading, these imply that an event on a weekday repeats every week. */
+export const TIMETABLE_WORDS = defineWords('schedule timetable weekly classes semester term regular every');
+
+export const ROSTER_PHRASES = definePhrases('roster|rota|shift|shifts', 'staff|employee|crew|work|duty schedule');
+
+/** In a heading, these restrict weekdays to one week. */
+export const SINGLE_WEEK_PHRASES = definePhrases('this|next|spirit|welcome|homecoming week|weekend');
+
+/** Before a date, these make it a property of the document rather than an event. */
+export const DOCUMENT_DATE_WORDS = defineWords(`
+  printed updated revised issued issue published posted generated synced created vol volume edition dated sent approved adopted dob`);
+
+/** Before a date, these make it the first day of a weekly timetable. */
+export const EFFECTIVE_DATE_WORDS = defineWords(
+  'effective valid commencing starting beginning from starts begins begin',
+);
+
+/** Labels of the two dates that bound one event. */
+export const BOUNDARY_LABELS = definePhrases(
+  'start|starts|begins|from|end|ends|to|until|opens|closes|arrival|arrive|arrives|departure date?',
+  'check -? in|out',
+  'checkin|checkout',
+  'pick -? up',
+  'drop -? off',
+);
+
+/** In a sentence with a time, these apply the time to every row: "All talks start at 6pm". */
+export const QUANTIFIERS = defineWords('all each every meetings sessions classes games concerts');
+
+/** Start a line that qualifies an event and names neither it nor its venue. */
+export const DETAIL_PHRASES = definePhrases(
+  'by invitation|appointment|invite',
+  'invitation|invite|members|adults only',
+  'business|smart|campus casual|professional|formal',
+  'sponsored|presented|hosted|led|taught by',
+  'presenter|presenters|speaker|speakers|instructor|teacher|moderator|chair|host|cost|price|fee|note|notes :',
+  'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd|details|info',
+  'w /',
+  'buy|get|find tickets',
+  'sold out',
+  'learn|read|view more',
+  'more info|details',
+  'book|register now|here|online',
+  'free entry|admission',
+  'registration|booking required|essential',
+);
+
+/** Labels that precede a value, followed by a colon. */
+export const FIELD_LABELS = defineWords(
+  'date dates time times when where location venue place address what topic title',
+);
+
+/** Separate a title from its venue in one line. */
+export const VENUE_SEPARATORS = defineWords('- , @ at in [');
+
+/** Left over at the edge of a phrase when its date or time is removed. */
+export const DANGLING_WORDS = defineWords('at on from and or to is are in by every starting starts');
+
+export const RANGE_WORDS = defineWords('- to until');
+
+/** In the label of a date, these tie it to another event, in addition to the flyer's deadline cues. */
+export const SECONDARY_DATE_WORDS = defineWords('notification acceptance announced winners alternate rescheduled');
+
+export const OPENING_HOURS_WORDS = defineWords('hours open opening');
+
+/** Precede the opposing team in a season's list of games. */
+export const HOME_MATCH_WORDS = defineWords('vs v versus');
+export const AWAY_MATCH_WORDS = defineWords('at @');
+
+export const LEGEND_LABELS = defineWords('key legend codes');
+
+/** Beside a date, these exempt it from a timetable: "No classes March 15-19". */
+export const EXCEPTION_WORDS = defineWords('no not except excluding closed break');

@@ -1,0 +1,109 @@
+import { getLineGap, getSizeDifference } from '../../flyer/flyer';
+import { type Box, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
+import type { Cell } from '../cells/cell';
+
+/** Fraction of the height of a cell, or of a lower row. */
+const MIN_ROW_OVERLAP = 0.3;
+/** Multiple of the text height. */
+const MAX_WRAPPED_GAP = 0.9;
+/** A line between two rows joins the lower one only when it is this much nearer to it, in text heights. */
+const UPPER_ROW_PREFERENCE = 0.15;
+/** Bounds the rows that a cell is compared with. */
+const MAX_VISITED_ROW_COUNT = 12;
+const MAX_LEADING_LINE_COUNT = 3;
+const MAX_TRAILING_LINE_COUNT = 4;
+/** In doublings of the text height. */
+const MAX_COLUMN_SIZE_DIFFERENCE = 0.4;
+
+/** Prefers a row on the left to one on the right, then the nearer column, then the larger overlap. */
+function isBetterRow(row: Box, best: Box, cell: Cell): boolean {
+  if (getHorizontalGap(row, best) < 0) return getVerticalGap(row, cell) < getVerticalGap(best, cell);
+  const isOnLeft = row.left < cell.left;
+  return isOnLeft === best.left < cell.left ? getHorizontalGap(row, cell) < getHorizontalGap(best, cell) : isOnLeft;
+}
+
+function assignOverlappingCells<Row extends Box>(rows: readonly Row[], cells: readonly Cell[]): Map<Cell, Row> {
+  const sortedRows = [...rows].sort((first, second) => first.top - second.top);
+  const rowsByCell = new Map<Cell, Row>();
+  let endIndex = 0;
+  for (const cell of cells) {
+    while ((sortedRows[endIndex]?.top ?? Infinity) < cell.bottom) endIndex++;
+    let best: Row | undefined;
+    for (let index = Math.max(0, endIndex - MAX_VISITED_ROW_COUNT); index < endIndex; index++) {
+      const row = sortedRows[index];
+      if (!row || row.bottom <= cell.top) continue;
+      const isOverlapping = -getVerticalGap(row, cell) >= MIN_ROW_OVERLAP * Math.min(getHeight(cell), getHeight(row));
+      if (isOverlapping && (!best || isBetterRow(row, best, cell))) best = row;
+    }
+    if (best) rowsByCell.set(cell, best);
+  }
+  return rowsByCell;
+}
+
+function isAdjacentLine(upper: Cell, lower: Cell): boolean {
+  return upper.left < lower.right && lower.left < upper.right && getLineGap(upper, lower) <= MAX_WRAPPED_GAP;
+}
+
+/** Returns the index in `(startIndex, endIndex]` of the line of `column` with the widest gap above it. */
+function findWidestGap(column: readonly Cell[], startIndex: number, endIndex: number): number {
+  let widestIndex = endIndex;
+  let widestGap = -Infinity;
+  for (let index = endIndex; index > startIndex; index--) {
+    const upper = column[index - 1];
+    const lower = column[index];
+    const gap = upper && lower ? getLineGap(upper, lower) + (index === endIndex ? UPPER_ROW_PREFERENCE : 0) : 0;
+    if (gap <= widestGap) continue;
+    widestGap = gap;
+    widestIndex = index;
+  }
+  return widestIndex;
+}
+
+/** Adds the lines of `column` that overlap no row to the row of the line that they continue or precede. */
+function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell: Map<Cell, Row>): void {
+  const assignLines = (startIndex: number, endIndex: number, row: Row | undefined): void => {
+    for (const line of column.slice(startIndex, endIndex))
+      if (row && getHorizontalGap(row, line) > 0) rowsByCell.set(line, row);
+  };
+  let previousRow: Row | undefined;
+  let previousIndex = -1;
+  column.forEach((cell, index) => {
+    const row = rowsByCell.get(cell);
+    if (!row) return;
+    if (previousRow && index > previousIndex + 1) {
+      const boundaryIndex = findWidestGap(column, previousIndex, index);
+      assignLines(previousIndex + 1, boundaryIndex, previousRow);
+      assignLines(boundaryIndex, index, row);
+    } else if (!previousRow && index > 0 && isParagraphContinuation(column[index - 1] ?? cell, cell)) {
+      assignLines(index - 1, index, row);
+    }
+    previousRow = row;
+    previousIndex = index;
+  });
+  assignLines(previousIndex + 1, previousIndex + 1 + MAX_TRAILING_LINE_COUNT, previousRow);
+}
+
+/**
+ * Maps each of `cells` to the row that it is printed beside. A cell beside no row is absent from the result, and so is
+ * a column of text that starts well above the rows and merely runs past them.
+ */
+export function assignRows<Row extends Box>(rows: readonly Row[], cells: readonly Cell[]): Map<Cell, Row> {
+  const rowsByCell = assignOverlappingCells(rows, cells);
+  if (rowsByCell.size === 0 || rowsByCell.size === cells.length) return rowsByCell;
+  for (const column of groupParagraphs(cells, isAdjacentLine)) {
+    const firstIndex = column.findIndex((cell) => rowsByCell.has(cell));
+    const firstCell = column[firstIndex];
+    const firstRow = firstCell && rowsByCell.get(firstCell);
+    if (!firstRow) continue;
+    const leadingLines = column
+      .slice(0, firstIndex)
+      .filter(
+        (cell) =>
+          getHorizontalGap(cell, firstRow) > 0 && getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE,
+      );
+    if (leadingLines.length <= MAX_LEADING_LINE_COUNT) assignWrappedLines(column, rowsByCell);
+    else for (const cell of column) rowsByCell.delete(cell);
+  }
+  return rowsByCell;
+}

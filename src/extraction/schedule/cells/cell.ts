@@ -1,0 +1,103 @@
+import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
+import { listCellFieldSpans } from './field-spans';
+import { isClockSpan } from '../../flyer/field-spans';
+import { createFlyerLine, type FlyerLine } from '../../flyer/flyer';
+import { createPhrase, type Phrase, splitPhrases } from '../../flyer/phrase';
+import type { PhraseSet } from '../../grammar/phrase-set';
+import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
+import { getTokenText } from '../../grammar/token';
+import type { WordSet } from '../../grammar/word-set';
+import type { PageLine } from '../../layout/page';
+import { DANGLING_WORDS, FIELD_LABELS } from '../../locales/en/schedule/schedule-words';
+
+export type ColumnRole =
+  'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';
+
+/** One line of a schedule, divided into its days, its times and its remaining text. */
+export interface Cell extends FlyerLine {
+  daySpans: Span[];
+  timeSpans: Span[];
+  phrases: Phrase[];
+  /** What the table header above the cell calls its column. */
+  role: ColumnRole | null;
+  /** The cell is a line of running text. */
+  isProse: boolean;
+}
+
+export function createCell(line: PageLine): Cell {
+  const cell = createFlyerLine(line) as Cell;
+  cell.spans = confirmCellSpans(line);
+  if (cell.spans.length > 0) cell.fieldSpans = listCellFieldSpans(cell);
+  cell.daySpans = cell.fieldSpans.filter(isDaySpan);
+  cell.timeSpans = cell.fieldSpans.filter(isTimeSpan);
+  cell.phrases = listPhrases(cell);
+  cell.role = null;
+  cell.isProse = false;
+  return cell;
+}
+
+function isPhraseSeparator({ tokens }: FlyerLine, index: number): boolean {
+  const text = getTokenText(tokens, index);
+  return text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
+}
+
+function listPhrases(cell: Cell): Phrase[] {
+  const phrases = splitPhrases(cell, isPhraseSeparator);
+  return cell.fieldSpans.length === 0 ? phrases : phrases.flatMap((phrase) => trimDanglingWords(phrase) ?? []);
+}
+
+/** Removes the words that introduce the following date or time: "Quiz on" becomes "Quiz". */
+function trimDanglingWords(phrase: Phrase): Phrase | null {
+  const { line, startIndex } = phrase;
+  let { endIndex } = phrase;
+  if (phrase.wordCount === 0) return null;
+  if (endIndex === line.tokens.length) return phrase;
+  const isLoneWord = phrase.wordCount === 1;
+  while (endIndex > startIndex && DANGLING_WORDS.has(getTokenText(line.tokens, endIndex - 1))) {
+    if (!isLoneWord && line.tokens[endIndex - 1]?.senses.length !== 0) break;
+    endIndex--;
+  }
+  return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
+}
+
+export function hasDay(cell: Cell): boolean {
+  return cell.daySpans.length > 0;
+}
+
+export function hasTime({ timeSpans }: { timeSpans: Span[] }): boolean {
+  return timeSpans.length > 0 && timeSpans.some(isClockSpan);
+}
+
+export function hasText(cell: Cell): boolean {
+  return cell.phrases.some((phrase) => phrase.wordCount > 0);
+}
+
+export function hasWord({ tokens }: Cell, words: WordSet): boolean {
+  return tokens.some((token) => words.has(token.text));
+}
+
+export function hasPhrase({ tokens }: Cell, phrases: PhraseSet): boolean {
+  return tokens.some((_token, index) => phrases.startsAt(tokens, index));
+}
+
+/** Returns whether the whole of `phrase` is one of `phrases`. */
+export function matchesPhrase({ line, startIndex, endIndex }: Phrase, phrases: PhraseSet): boolean {
+  return phrases.findEnd(line.tokens, startIndex) >= endIndex;
+}
+
+/** Returns the members of `cells` that are not in `excludedCells`. */
+export function excludeCells(cells: readonly Cell[], excludedCells: readonly Cell[]): Cell[] {
+  const excluded = new Set(excludedCells);
+  return cells.filter((cell) => !excluded.has(cell));
+}
+
+/** Returns the times that `cells` state for their event. Descriptions and secondary columns mention other times. */
+export function listTimeSpans(cells: readonly Cell[]): Span[] {
+  return cells.flatMap((cell) => (cell.isProse || cell.role === 'other' ? [] : cell.timeSpans));
+}
+
+/** Reads `cell` again, given that its row or column holds days or times. */
+export function createTimingCell(cell: Cell): Cell {
+  const isSettled = cell.fieldSpans.length > 0 || cell.spans.length === 0;
+  return isSettled ? cell : createCell({ ...cell, spans: confirmTimingSpans(cell) });
+}

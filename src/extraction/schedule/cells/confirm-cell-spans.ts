@@ -1,0 +1,52 @@
+import type { ParsedLine } from '../../grammar/parse-line';
+import { confirmSpan, type Span } from '../../grammar/span';
+import { getTokenText, getTokenValue } from '../../grammar/token';
+import { createCalendarDate } from '../../grammar/values';
+
+const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
+
+function isSettledByPosition(span: Span, { tokens }: ParsedLine): boolean {
+  const startsLine = span.startIndex === 0;
+  const endsLine = span.endIndex === tokens.length;
+  switch (span.kind) {
+    case 'weekdays':
+      return startsLine && endsLine && span.value.weekdays.length > 1;
+    case 'timeRange':
+      return (startsLine || endsLine) && getTokenText(tokens, span.startIndex).length > 3;
+    case 'time':
+      return startsLine && !endsLine && DOTTED_TIME.test(getTokenText(tokens, 0));
+    case 'address':
+      return endsLine && !span.value.hasStreet;
+    default:
+      return false;
+  }
+}
+
+/** In a sentence the number in "Tue 9" can be an hour. At the start of a cell it is the day of the month. */
+function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
+  const [first, second] = spans;
+  if (first?.endIndex !== 1 || second?.endIndex !== 2 || !(first.isLatent || second.isLatent)) return spans;
+  const weekdayIndex = tokens[0]?.kind === 'word' ? 0 : 1;
+  const weekday = getTokenValue(tokens[weekdayIndex], 'weekday');
+  const day = getTokenValue(tokens[1 - weekdayIndex], 'day');
+  if (weekday === undefined || day === undefined) return spans;
+  const value = { ...createCalendarDate(null, day), weekday };
+  return [{ ...first, kind: 'date', value, isLatent: false, end: second.end, endIndex: 2 }, ...spans.slice(2)];
+}
+
+/** Confirms the latent spans that the edge of a cell disambiguates: "TuTh", "0700-1500", "10.30 Baking", "Salem, OR". */
+export function confirmCellSpans(line: ParsedLine): Span[] {
+  if (!line.spans.some((span) => span.isLatent)) return line.spans;
+  return mergeWeekdayAndDay(line).map((span) =>
+    span.isLatent && isSettledByPosition(span, line) ? confirmSpan(span) : span,
+  );
+}
+
+/** Returns the spans of a cell that its column or row declares to hold a day or a time: "W", "9-5", "10.30". */
+export function confirmTimingSpans({ spans, tokens }: ParsedLine): Span[] {
+  return spans.map((span) => {
+    const fillsLine = span.startIndex === 0 && span.endIndex === tokens.length;
+    const isTime = span.kind === 'timeRange' || (span.kind === 'time' && getTokenText(tokens, 0).length > 2);
+    return fillsLine && (isTime || span.kind === 'weekdays') ? confirmSpan(span) : span;
+  });
+}

@@ -1,0 +1,81 @@
+import { type Cell, createCell, hasText } from './cell';
+import { getLineGap } from '../../flyer/flyer';
+import { getLastText } from '../../flyer/phrase';
+import { isTemporalSpan } from '../../grammar/span';
+import { hasCategory } from '../../grammar/token';
+import { joinLines } from '../../layout/join-lines';
+import { findLineBelow } from '../../layout/neighbors';
+import type { Page } from '../../layout/page';
+import { RANGE_WORDS } from '../../locales/en/schedule/schedule-words';
+
+type DatePart = 'weekday' | 'month' | 'day';
+
+/** Multiple of the text height of the larger line. */
+const MAX_STACKED_GAP = 0.9;
+const MAX_STACK_SIZE = 3;
+
+/** Returns the date component that is the whole text of `cell`. A day can be a range: "28-29". */
+export function getDatePart({ tokens }: Cell): DatePart | null {
+  const [first, separator, last] = tokens;
+  if (first?.kind === 'number' && hasCategory(first, 'day')) {
+    return tokens.length === 1 || (tokens.length === 3 && separator?.text === '-' && hasCategory(last, 'day'))
+      ? 'day'
+      : null;
+  }
+  if (tokens.length !== 1) return null;
+  if (hasCategory(first, 'month')) return 'month';
+  return hasCategory(first, 'weekday') ? 'weekday' : null;
+}
+
+function endsInsideRange(cell: Cell): boolean {
+  const span = cell.fieldSpans[cell.fieldSpans.length - 1];
+  return span?.endIndex === cell.tokens.length - 1 && isTemporalSpan(span) && RANGE_WORDS.has(getLastText(cell));
+}
+
+function startsInsideRange(cell: Cell): boolean {
+  const first = cell.tokens[0];
+  return (
+    hasCategory(first, 'meridiem') || (RANGE_WORDS.has(first?.text ?? '') && cell.spans.length > 0 && !hasText(cell))
+  );
+}
+
+function continuesStack(stack: readonly Cell[], upper: Cell, lower: Cell): boolean {
+  if (getLineGap(upper, lower) > MAX_STACKED_GAP) return false;
+  if (endsInsideRange(upper) || (startsInsideRange(lower) && !startsInsideRange(upper))) return true;
+  const part = getDatePart(lower);
+  return part !== null && stack.every((cell) => ![null, part].includes(getDatePart(cell)));
+}
+
+function joinStack(page: Page, first: Cell, stack: readonly Cell[]): Cell | null {
+  const joined = createCell(joinLines(page, stack));
+  const breakOffset = first.text.length;
+  const crossesLines = joined.fieldSpans.some(({ start, end }) => start < breakOffset && end > breakOffset);
+  return crossesLines || stack.length > 2 ? joined : null;
+}
+
+/** Joins each date badge ("SAT", "MAR", "13") and each wrapped range ("9:00 -", "10:30") into one cell. */
+export function joinStackedCells(page: Page, cells: readonly Cell[]): Cell[] {
+  const cellsBelow = new Map<Cell, Cell>();
+  cells.forEach((cell, index) => {
+    const canStack = getDatePart(cell) !== null || cell.timeSpans.length + cell.daySpans.length > 0;
+    const lower = canStack && findLineBelow(cells, index);
+    if (lower) cellsBelow.set(cell, lower);
+  });
+  const joinedCells: Cell[] = [];
+  const consumedCells = new Set<Cell>();
+  for (const cell of cells) {
+    if (consumedCells.has(cell)) continue;
+    const stack = [cell];
+    let upper = cell;
+    for (let lower = cellsBelow.get(cell); lower && stack.length < MAX_STACK_SIZE; lower = cellsBelow.get(lower)) {
+      if (consumedCells.has(lower) || !continuesStack(stack, upper, lower)) break;
+      stack.push((upper = lower));
+    }
+    const next = cellsBelow.get(upper);
+    const headsDayList = stack.length === 2 && next && getDatePart(cell) === 'month' && getDatePart(next) === 'day';
+    const joined = stack.length > 1 && !headsDayList ? joinStack(page, cell, stack) : null;
+    if (joined) for (const part of stack) consumedCells.add(part);
+    joinedCells.push(joined ?? cell);
+  }
+  return joinedCells;
+}

@@ -1,0 +1,23 @@
+import type { Cell } from './cell';
+
+export interface Section<Header> {
+  header: Header;
+  /** The rows between the header and the next one. */
+  rows: Cell[][];
+}
+
+/** Divides `rows` at each row for which `parseHeader` returns a value. */
+export function splitSections<Header>(
+  rows: readonly Cell[][],
+  parseHeader: (row: Cell[]) => Header | null,
+): { leadingRows: Cell[][]; sections: Section<Header>[] } {
+  const leadingRows: Cell[][] = [];
+  const sections: Section<Header>[] = [];
+  let currentRows = leadingRows;
+  for (const row of rows) {
+    const header = parseHeader(row);
+    if (header === null) currentRows.push(row);
+    else sections.push({ header, rows: (currentRows = []) });
+  }
+  return { leadingRows, sections };
+}

@@ -1,0 +1,38 @@
+import type { Cell } from './cell';
+import { splitCell } from './split-cell';
+import { getLineGap } from '../../flyer/flyer';
+import { getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
+import type { Page } from '../../layout/page';
+
+/** Multiples of the text height. */
+const MIN_BRIDGING_WIDTH = 10;
+const MAX_NEIGHBOR_GAP = 0.35;
+/** Bounds the cells, on each side in reading order, that a cell is compared with. */
+const MAX_NEIGHBOR_DISTANCE = 6;
+
+/** Returns the two lines of `cells` that touch `cell` side by side, from left to right. */
+function findNeighborPair(cells: readonly Cell[], cell: Cell): [Cell, Cell] | null {
+  const [left, right, third] = cells
+    .filter((other) => {
+      const gap = getCenterY(other) < getCenterY(cell) ? getLineGap(other, cell) : getLineGap(cell, other);
+      return gap <= MAX_NEIGHBOR_GAP && getHorizontalGap(other, cell) < -cell.textHeight;
+    })
+    .sort((first, second) => first.left - second.left);
+  return left && right && !third && left.right < right.left ? [left, right] : null;
+}
+
+/** Splits each line that crosses the gutter between two cards, where the lines above and below it do not. */
+export function splitBridgingCells(page: Page, cells: readonly Cell[]): Cell[] {
+  return cells.flatMap((cell, index) => {
+    if (getWidth(cell) < MIN_BRIDGING_WIDTH * cell.textHeight) return cell;
+    const upper = findNeighborPair(cells.slice(Math.max(0, index - MAX_NEIGHBOR_DISTANCE), index), cell);
+    const lower = upper && findNeighborPair(cells.slice(index + 1, index + 1 + MAX_NEIGHBOR_DISTANCE), cell);
+    if (!upper || !lower) return cell;
+    const gutterLeft = Math.max(upper[0].right, lower[0].right);
+    const gutterRight = Math.min(upper[1].left, lower[1].left);
+    const isLeftAligned = Math.abs(upper[0].left - cell.left) < cell.textHeight / 2;
+    return gutterLeft < gutterRight
+      ? splitCell(page, cell, [isLeftAligned ? gutterRight : (gutterLeft + gutterRight) / 2])
+      : cell;
+  });
+}

@@ -1,0 +1,66 @@
+import { type Cell, type ColumnRole, createCell } from './cell';
+import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
+import { confirmTimingSpans } from './confirm-cell-spans';
+import { splitSections } from './sections';
+import { splitCell } from './split-cell';
+import type { Span } from '../../grammar/span';
+import { getHorizontalGap } from '../../layout/geometry';
+import type { Page } from '../../layout/page';
+import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
+
+const MAX_HEADER_TOKEN_COUNT = 6;
+const MIN_KNOWN_HEADER_RATIO = 0.6;
+
+export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
+  if (tokens.length > MAX_HEADER_TOKEN_COUNT || fieldSpans.length > 0) return null;
+  if (tokens.some((token) => token.kind === 'number')) return null;
+  return COLUMN_HEADER_WORDS.find(([, words]) => tokens.some((token) => words.has(token.text)))?.[0] ?? null;
+}
+
+function isHeaderRow(row: readonly Cell[]): boolean {
+  if (row.length < 2 || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0)) return false;
+  const roles = row.map(getHeaderRole).filter((role) => role !== null);
+  const isTerse = row.some((cell) => cell.tokens.length === 1);
+  return isTerse && roles.length >= MIN_KNOWN_HEADER_RATIO * row.length && new Set(roles).size > 1;
+}
+
+function convertToEndSpan(span: Span): Span {
+  if (span.kind === 'time') return { ...span, kind: 'endTime' };
+  return span.kind === 'date' ? { ...span, kind: 'endDate' } : span;
+}
+
+function assignRole(cell: Cell, role: ColumnRole | null): Cell {
+  let typedCell = cell;
+  if (role === 'end') {
+    typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell).map(convertToEndSpan) });
+  } else if (role === 'timing' && cell.fieldSpans.length === 0) {
+    typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell) });
+  }
+  typedCell.role = role;
+  return typedCell;
+}
+
+function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
+  const roles = headers.map(getHeaderRole);
+  const edges = findColumnEdges(headers, rows.flat());
+  const innerEdges = edges.slice(1, -1);
+  const spansColumns = (cell: Cell): boolean =>
+    headers.filter((header) => getHorizontalGap(header, cell) < 0).length > 1;
+  return rows.flatMap((row) => {
+    const isFootnote = row.length === 1 && row.every(spansColumns);
+    if (isFootnote) return row;
+    const cells =
+      row.length < headers.length
+        ? row.flatMap((cell) => (spansColumns(cell) ? splitCell(page, cell, innerEdges) : cell))
+        : row;
+    return cells.map((cell) =>
+      assignRole(cell, roles[Math.min(findColumnIndex(edges, cell), roles.length - 1)] ?? null),
+    );
+  });
+}
+
+/** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */
+export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
+  const { leadingRows, sections } = splitSections(rows, (row) => (isHeaderRow(row) ? row : null));
+  return leadingRows.flat().concat(sections.flatMap((section) => readTable(page, section.header, section.rows)));
+}

@@ -1,0 +1,16 @@
+/** Groups `items` by key, keeping the order of first occurrence. */
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Returns the fraction of `items` that satisfy `predicate`, or 0 for an empty list. */
+export function getRatio<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+}

@@ -1,0 +1,52 @@
+import { hasText, hasTime } from './cells/cell';
+import { getRatio } from './collections';
+import type { Schedule, ScheduleEntry } from './schedule-entry';
+import { assembleEvent } from '../assemble-event';
+import type { ExtractedEvent } from '../types';
+import { describeEntries } from './text/describe-entries';
+import { describeSharedText } from './text/describe-shared-text';
+import { classifySubject, inheritText } from './text/inherit-text';
+import { isNonEvent, isRoster } from './text/non-events';
+import { completeDates } from './timing/complete-dates';
+import { resolveEntry } from './timing/resolve-entry';
+import { inferMeridiems } from './timing/shared-meridiem';
+import { findSharedTiming } from './timing/shared-timing';
+import type { Page } from '../layout/page';
+import type { Reference } from '../resolution/reference';
+
+/** Among entries that mostly have content, a day with none is an empty row or the date of the document. */
+function selectEvents(entries: readonly ScheduleEntry[], hasShifts: boolean): ScheduleEntry[] {
+  const events = entries.filter((entry) => !isNonEvent(entry));
+  const hasContent = (entry: ScheduleEntry): boolean =>
+    hasTime(entry) ||
+    (!hasShifts && entry.cells.some((cell) => hasText(cell) || cell.fieldSpans.length > cell.daySpans.length));
+  return getRatio(events, hasContent) > 0.6 ? events.filter(hasContent) : events;
+}
+
+function getPersonName({ personName, cells }: ScheduleEntry): string | undefined {
+  return personName ?? cells.find((cell) => cell.role === 'person')?.text;
+}
+
+/** Converts the entries of any layout to events, each completed with what the page states once for all of them. */
+export function createScheduleEvents(schedule: Schedule, page: Page, reference: Reference): ExtractedEvent[] {
+  const { layout, sharedCells } = schedule;
+  const hasShifts = layout === 'roster' || isRoster(schedule.entries, sharedCells);
+  const entries = selectEvents(completeDates(schedule, page, reference), hasShifts);
+  const texts = describeEntries(entries);
+  const sharedText = describeSharedText(page, schedule);
+  const subject = hasShifts ? 'shifts' : classifySubject(texts, sharedText);
+  const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
+  const meridiems = inferMeridiems(entries);
+  const personNames = entries.map(getPersonName);
+  const hasSeveralPeople = hasShifts && new Set(personNames).size > 1;
+
+  return texts.flatMap((text, index) => {
+    const { title, locationName, address, notes } = inheritText(text, sharedText, subject);
+    const personName = hasSeveralPeople ? personNames[index] : null;
+    const hints = { title: title?.text, meridiem: meridiems[index] };
+    return resolveEntry(text.entry, sharedTiming, reference, hints).map((timing) => {
+      timing.fields.start.trace.push(layout);
+      return assembleEvent({ timing, title, locationName, address, notes, personName });
+    });
+  });
+}

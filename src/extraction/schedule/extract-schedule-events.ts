@@ -1,0 +1,58 @@
+import type { ExtractedEvent, ExtractionContext } from '../types';
+import { createCell } from './cells/cell';
+import { joinStackedCells } from './cells/join-stacked-cells';
+import { markProse } from './cells/mark-prose';
+import { applyMonthHeadings } from './cells/month-headings';
+import { splitBridgingCells } from './cells/split-bridging-cells';
+import { applyTableHeaders } from './cells/table-headers';
+import { createScheduleEvents } from './create-schedule-events';
+import { readMonthGrid } from './grid/read-month-grid';
+import { readWeekGrid } from './grid/read-week-grid';
+import { readAgenda } from './list/read-agenda';
+import { readList } from './list/read-list';
+import { readNewsletter } from './read-newsletter';
+import { isDaySpan, isTimeSpan } from '../grammar/span';
+import { hasCategory } from '../grammar/token';
+import { groupRows } from '../layout/grouping';
+import type { Page } from '../layout/page';
+import { createReference } from '../resolution/reference';
+
+const MIN_EVENT_COUNT = 2;
+const MIN_TIME_COUNT = 3;
+
+/** Most pages announce one event. Counting spans rejects them before any layout analysis. */
+function hasSeveralTimings({ lines }: Page): boolean {
+  let dayCount = 0;
+  let timeCount = 0;
+  for (const { spans, tokens } of lines) {
+    for (const span of spans) {
+      if (isDaySpan(span)) dayCount++;
+      else if (isTimeSpan(span)) timeCount++;
+    }
+    if (tokens[0]?.kind === 'number' && hasCategory(tokens[0], 'day') && spans[0]?.isLatent !== false) dayCount += 0.5;
+  }
+  return dayCount >= MIN_EVENT_COUNT || timeCount >= MIN_TIME_COUNT;
+}
+
+/** Returns one event per row, card or slot of a schedule, or `null` when `page` does not list several events. */
+export function extractScheduleEvents(page: Page, context: ExtractionContext): ExtractedEvent[] | null {
+  if (!hasSeveralTimings(page)) return null;
+  const reference = createReference(context);
+  const lineRows = page.rows.map((row) =>
+    row.filter((line) => !line.isRotated || line.text.length <= 2).map(createCell),
+  );
+  const monthGrid = readMonthGrid(page, lineRows, reference);
+  if (monthGrid) return createScheduleEvents(monthGrid, page, reference);
+
+  const rows = groupRows(applyMonthHeadings(page, joinStackedCells(page, lineRows.flat())));
+  const weekGrid = readWeekGrid(page, rows);
+  const gridEvents = weekGrid ? createScheduleEvents(weekGrid, page, reference) : [];
+  if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
+
+  const cells = splitBridgingCells(page, applyTableHeaders(page, rows));
+  markProse(cells);
+  const list = readList(cells) ?? readAgenda(cells);
+  const listedEvents = list ? createScheduleEvents(list, page, reference) : [];
+  const events = listedEvents.concat(readNewsletter(page, list?.sharedCells ?? cells, listedEvents, reference));
+  return events.length >= MIN_EVENT_COUNT ? events : null;
+}

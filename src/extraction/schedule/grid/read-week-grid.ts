@@ -1,0 +1,98 @@
+import { parseDayHeaders } from './day-headers';
+import { createMatrix } from './matrix';
+import { type DaySlot, readDaySlots } from './read-day-slots';
+import { getLineGap } from '../../flyer/flyer';
+import { groupColumns, groupParagraphs } from '../../layout/grouping';
+import type { Page } from '../../layout/page';
+import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
+import { MAX_COLUMN_COUNT } from '../cells/columns';
+import { splitSections } from '../cells/sections';
+import { splitCellAtOffsets } from '../cells/split-cell';
+import { getHeaderRole } from '../cells/table-headers';
+import { getRatio } from '../collections';
+import { selectParallelCells } from '../list/select-anchors';
+import type { Schedule } from '../schedule-entry';
+
+const MIN_LABEL_COUNT = 2;
+const MIN_DAY_ROW_COUNT = 3;
+/** A line this near to a name, in text heights, is the person's role rather than another person. */
+const MAX_LABEL_LINE_GAP = 0.15;
+
+/** Rows are labelled by their times when they have any, else by the names in the first column. */
+function selectRowLabels(cells: Cell[]): Cell[] {
+  const timeCells = cells.map(createTimingCell).filter(hasTime);
+  if (timeCells.length >= MIN_LABEL_COUNT) return timeCells;
+  const names = groupColumns(cells.filter(hasText))[0] ?? [];
+  const labels = groupParagraphs(names, (upper, lower) => getLineGap(upper, lower) <= MAX_LABEL_LINE_GAP);
+  if (labels.some((lines) => lines.length > 2)) return names;
+  return labels.flatMap(([first, second]) => (first ? { ...first, bottom: (second ?? first).bottom } : []));
+}
+
+function readDayColumns(page: Page, rows: Cell[][]): Schedule | null {
+  const { leadingRows, sections } = splitSections(rows, (row) => parseDayHeaders(page, row));
+  const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_ROW_COUNT;
+  if (followsTable) return null;
+  const matrices = sections.map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));
+  const slots = matrices
+    .flatMap((matrix) => matrix.slots)
+    .map(({ columnHeader, rowLabel, cells, isAmbiguous }): DaySlot => ({
+      day: columnHeader,
+      label: rowLabel,
+      cells,
+      isAmbiguous,
+    }));
+  if (slots.length === 0) return null;
+  return readDaySlots(page, slots, leadingRows.flat().concat(matrices.flatMap((matrix) => matrix.footerCells)));
+}
+
+function isDayRow([first]: readonly Cell[]): boolean {
+  return first !== undefined && hasDay(first) && !hasText(first) && !hasTime(first);
+}
+
+/** Returns the times or names that head the columns right of `dayLabel`. "Time" and "Venue" head a plain table. */
+function parseColumnLabels(page: Page, row: readonly Cell[], dayLabel: Cell): Cell[] {
+  const cells = row
+    .filter((cell) => cell.left > dayLabel.right)
+    .flatMap((cell) =>
+      splitCellAtOffsets(page, cell, cell.timeSpans.length > 1 ? cell.timeSpans.map((span) => span.start) : []),
+    )
+    .map(createTimingCell);
+  if (cells.length > MAX_COLUMN_COUNT || row.some(hasDay)) return [];
+  return getRatio(cells, (cell) => getHeaderRole(cell) === null) > 0.7 ? cells : [];
+}
+
+function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
+  const dayLabels = selectParallelCells(
+    rows
+      .filter(isDayRow)
+      .flatMap((row) => row.slice(0, 1))
+      .filter((cell) => cell.daySpans[0]?.kind !== 'dateRange'),
+  );
+  const [firstLabel] = dayLabels;
+  if (!firstLabel || dayLabels.length < MIN_DAY_ROW_COUNT) return null;
+  const firstIndex = rows.findIndex((row) => row[0] === firstLabel);
+  const candidateRows = rows
+    .slice(Math.max(0, firstIndex - 3), firstIndex)
+    .filter((row) => row.every((cell) => cell.bottom < firstLabel.top + firstLabel.textHeight / 4))
+    .reverse();
+  const headerRow =
+    candidateRows.find((row) => row.map(createTimingCell).filter(hasTime).length >= MIN_LABEL_COUNT) ??
+    candidateRows[0] ??
+    [];
+  const headers = parseColumnLabels(page, headerRow, firstLabel);
+  if (headers.length < MIN_LABEL_COUNT) return null;
+  const headerIndex = rows.indexOf(headerRow);
+  const matrix = createMatrix(page, headers, rows.slice(headerIndex + 1), () => dayLabels);
+  const slots = matrix.slots.map(({ columnHeader, rowLabel, cells, isAmbiguous }): DaySlot => ({
+    day: rowLabel,
+    label: columnHeader,
+    cells,
+    isAmbiguous,
+  }));
+  return readDaySlots(page, slots, rows.slice(0, headerIndex).flat().concat(matrix.footerCells));
+}
+
+/** Reads timetables and rosters: grids with days along one axis, and times, people or activities along the other. */
+export function readWeekGrid(page: Page, rows: Cell[][]): Schedule | null {
+  return readDayColumns(page, rows) ?? readDayRows(page, rows);
+}

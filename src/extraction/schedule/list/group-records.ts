@@ -1,0 +1,62 @@
+import { groupStacks } from './group-stacks';
+import { type Box, getBoundingBox, getMedian } from '../../layout/geometry';
+import { groupColumns } from '../../layout/grouping';
+import { assignRows } from '../cells/assign-rows';
+import { type Cell, excludeCells } from '../cells/cell';
+import { groupBy } from '../collections';
+
+/** The cells of one row or card. The box is that of the anchor's own column. */
+export interface CellRecord extends Box {
+  anchor: Cell;
+  cells: Cell[];
+}
+
+/** Text this much larger than a record's is a heading or a logo beside the list. */
+const MAX_SIDE_HEIGHT_RATIO = 2;
+const MAX_COLUMN_HEIGHT_RATIO = 1.6;
+/** The fraction of records that must have text on a side for that side to be part of the layout. */
+const MIN_SIDE_SUPPORT = { left: 0.7, right: 0.4 };
+
+/** Removes the cells beside too few records, and those whose size differs from their peers'. */
+function selectRegularCells(cells: Cell[], recordsByCell: Map<Cell, CellRecord>, minRecordCount: number): Cell[] {
+  const maxHeight = MAX_COLUMN_HEIGHT_RATIO * getMedian(cells.map((cell) => cell.textHeight));
+  const regularCells = cells.filter((cell) => cell.textHeight <= maxHeight || cell.role !== null);
+  const recordCount = new Set(regularCells.map((cell) => recordsByCell.get(cell))).size;
+  return recordCount >= Math.max(2, minRecordCount) ? regularCells : [];
+}
+
+/**
+ * Groups `cells` into one record per anchor: first the lines in the anchor's column, then the cells beside those.
+ * `barriers` belong to no record, and no record extends across one.
+ */
+export function groupRecords(
+  cells: readonly Cell[],
+  anchors: readonly Cell[],
+  barriers: readonly Cell[],
+): CellRecord[] {
+  const records = groupStacks(cells, anchors, barriers).map(({ anchor, above, below }): CellRecord => {
+    const stackCells = above.reverse().concat(anchor, below);
+    const { left, top, right, bottom } = getBoundingBox(stackCells);
+    return { left, top, right, bottom, anchor, cells: stackCells };
+  });
+  const remainingCells = excludeCells(cells, records.flatMap((record) => record.cells).concat(barriers));
+  const recordsByCell = assignRows(records, remainingCells);
+  const cellsBySide = groupBy(remainingCells, (cell) => {
+    const anchor = recordsByCell.get(cell)?.anchor;
+    if (!anchor || cell.textHeight > MAX_SIDE_HEIGHT_RATIO * anchor.textHeight) return null;
+    return cell.left < anchor.left ? 'left' : 'right';
+  });
+  for (const side of ['left', 'right'] as const) {
+    const sideCells = selectRegularCells(
+      cellsBySide.get(side) ?? [],
+      recordsByCell,
+      MIN_SIDE_SUPPORT[side] * records.length,
+    );
+    groupBy(sideCells, (cell) => recordsByCell.get(cell)).forEach((recordCells, record) => {
+      if (!record) return;
+      const orderedCells = recordCells.length > 1 ? groupColumns(recordCells).flat() : recordCells;
+      record.cells = side === 'left' ? orderedCells.concat(record.cells) : record.cells.concat(orderedCells);
+    });
+  }
+  return records;
+}

@@ -1,0 +1,50 @@
+import { type CellRecord, groupRecords } from './group-records';
+import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
+import { isSessionTime, readDaySections } from './read-day-sections';
+import { selectDayAnchors } from './select-anchors';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import type { Span } from '../../grammar/span';
+import { type Cell, excludeCells, hasDay, hasText, listTimeSpans } from '../cells/cell';
+import { getRatio } from '../collections';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { hasCalendarDate } from '../timing/day-spans';
+
+/** A weekday or an end date in another cell completes the anchor's date. */
+function listDaySpans({ anchor, cells }: CellRecord): Span[] {
+  const otherSpans = cells
+    .filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell))
+    .flatMap((cell) => cell.daySpans)
+    .filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== anchor.daySpans.some(hasCalendarDate));
+  return anchor.daySpans.concat(otherSpans);
+}
+
+/** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */
+function createEntries(record: CellRecord): ScheduleEntry[] {
+  const { anchor } = record;
+  const daySpans = listDaySpans(record);
+  const isSession = (cell: Cell): boolean =>
+    isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
+  const sessionCells = isSession(anchor) ? record.cells.filter((cell) => cell !== anchor && isSession(cell)) : [];
+  const cells = sessionCells.length > 0 ? excludeCells(record.cells, sessionCells) : record.cells;
+  return [
+    { anchor, cells, daySpans, timeSpans: listTimeSpans(cells) },
+    ...sessionCells.map((cell) => ({ anchor: cell, cells: [cell], daySpans, timeSpans: cell.timeSpans })),
+  ];
+}
+
+/** A deadline is an event among other titled events. Among the showings of one event it is a note on that event. */
+function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
+  const events = entries.filter((entry) => !isSecondaryDate(entry));
+  return events.length > 0 && getRatio(events, isTitled) < 0.5 ? events : entries;
+}
+
+/** Reads lists, tables and cards: layouts in which each event, or each group of events, has a day of its own. */
+export function readList(cells: readonly Cell[]): Schedule | null {
+  const anchors = selectDayAnchors(cells);
+  const primaryAnchors = anchors.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
+  if (anchors.length < 2 || (primaryAnchors.length === 1 && anchors.length < 4)) return null;
+  const sessions = readDaySections(cells, anchors);
+  const entries = sessions ?? removeSecondaryDates(groupRecords(cells, anchors, []).flatMap(createEntries));
+  const sharedCells = excludeCells(cells, entries.flatMap((entry) => entry.cells).concat(sessions ? anchors : []));
+  return isEventList(entries, sharedCells) ? { layout: 'list', entries, sharedCells } : null;
+}

@@ -1,0 +1,81 @@
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { getSizeDifference } from '../../flyer/flyer';
+import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geometry';
+import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
+import { type Cell, hasDay } from '../cells/cell';
+import { getRatio } from '../collections';
+import { getDayKey, hasCalendarDate, listCalendarDates, listWeekdays } from '../timing/day-spans';
+
+/** In doublings of the text height. */
+const MAX_PEER_SIZE_DIFFERENCE = 0.55;
+/** Multiple of the text height. */
+const MAX_PEER_ALIGNMENT_OFFSET = 1;
+/** Bounds the anchors, on each side in reading order, that an anchor is compared with. */
+const MAX_PEER_DISTANCE = 7;
+/** From this many dates of one size on, they need not be aligned: a timeline, or staggered cards. */
+const MIN_SCATTERED_COUNT = 4;
+
+/** Returns whether the date of `cell` describes the document: "Printed 3 May". */
+export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
+  const startIndex = daySpans[0]?.startIndex ?? 0;
+  return startIndex > 0 && tokens.slice(0, startIndex).some((token) => DOCUMENT_DATE_WORDS.has(token.text));
+}
+
+function isPeer(first: Cell, second: Cell): boolean {
+  return (
+    first !== second &&
+    getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE &&
+    (getAlignmentOffset(first, second) <= MAX_PEER_ALIGNMENT_OFFSET * first.textHeight ||
+      getVerticalGap(first, second) < 0)
+  );
+}
+
+/** Keeps the cells that are set like another one: in one column or row, and in the same size. */
+export function selectParallelCells(cells: readonly Cell[]): Cell[] {
+  const medianHeight = getMedian(cells.map((cell) => cell.textHeight));
+  return cells.filter((cell, index) => {
+    const neighbors = cells.slice(Math.max(0, index - MAX_PEER_DISTANCE), index + MAX_PEER_DISTANCE + 1);
+    if (neighbors.some((neighbor) => isPeer(cell, neighbor))) return true;
+    const hasTypicalSize = Math.abs(Math.log2(cell.textHeight / medianHeight)) <= MAX_PEER_SIZE_DIFFERENCE;
+    return cells.length >= MIN_SCATTERED_COUNT && hasTypicalSize && cell.fieldSpans[0]?.startIndex === 0;
+  });
+}
+
+/** Returns whether `cell` states the period that most of `otherCells` lie in: "March 1 - 7" above its days. */
+function isPeriodHeading(cell: Cell, otherCells: readonly Cell[]): boolean {
+  const range = cell.daySpans.find((span) => span.kind === 'dateRange');
+  if (!range || cell.role !== null) return false;
+  const [first, last] = listCalendarDates(range);
+  if (!first || !last) return true;
+  const firstKey = getDayKey({ ...first, month: first.month ?? last.month });
+  const lastKey = getDayKey({ ...last, month: last.month ?? first.month });
+  const otherDates = otherCells.flatMap((other) => other.daySpans.flatMap(listCalendarDates));
+  const containedRatio = getRatio(otherDates, (date) => {
+    const key = getDayKey(date);
+    if (date.month === null || date.isOrderAmbiguous !== first.isOrderAmbiguous) return true;
+    return firstKey <= lastKey ? key >= firstKey && key <= lastKey : key >= firstKey || key <= lastKey;
+  });
+  return containedRatio > 0.6;
+}
+
+/** Returns the cells whose days start the rows, cards or sections of a list, in reading order. */
+export function selectDayAnchors(cells: readonly Cell[]): Cell[] {
+  const dayCells = cells.filter(
+    (cell) =>
+      hasDay(cell) &&
+      !cell.isProse &&
+      cell.role !== 'end' &&
+      cell.role !== 'other' &&
+      !isDocumentDate(cell) &&
+      !hasCue(cell, CUES.openingHours),
+  );
+  const dateCells = dayCells.filter((cell) =>
+    cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span)),
+  );
+  const weekdayCells = dayCells.filter(
+    (cell) => !cell.daySpans.some(hasCalendarDate) && cell.daySpans.some((span) => listWeekdays(span).length > 0),
+  );
+  const [firstCell, ...otherCells] = dateCells;
+  const dateAnchors = selectParallelCells(firstCell && isPeriodHeading(firstCell, otherCells) ? otherCells : dateCells);
+  return dateAnchors.length * 2 >= weekdayCells.length ? dateAnchors : selectParallelCells(weekdayCells);
+}

@@ -1,0 +1,122 @@
+import { type Cell, hasText, hasWord } from './cells/cell';
+import { hasCalendarDate } from './timing/day-spans';
+import type { ReasonCode } from '../../domain/field-evidence';
+import { createField } from '../extracted-field';
+import { CUES, hasCue } from '../flyer/cue-kinds';
+import { getLineGap } from '../flyer/flyer';
+import { formatName } from '../flyer/format-name';
+import { matchCues } from '../flyer/match-cues';
+import { isDaySpan } from '../grammar/span';
+import { tokenizeLine } from '../grammar/tokenize-line';
+import { getHorizontalGap } from '../layout/geometry';
+import { groupParagraphs } from '../layout/grouping';
+import { joinLines } from '../layout/join-lines';
+import type { Page, PageLine } from '../layout/page';
+import { NEWSLETTER_WORDS, PAST_TENSE_WORDS, SECTION_HEADING_WORDS } from '../locales/en/schedule/newsletter-words';
+import { formatEpochDay } from '../resolution/calendar-math';
+import type { Reference } from '../resolution/reference';
+import { resolveDate } from '../resolution/resolve-date';
+import { extractProseEvents } from '../text/extract-text-events';
+import type { ExtractedEvent, ExtractionContext } from '../types';
+
+const MAX_HEADING_TOKEN_COUNT = 8;
+/** Multiple of the text height. */
+const MAX_ARTICLE_GAP = 1.6;
+/** A date in the masthead is the day of issue if it is at most this long ago. */
+const MAX_ISSUE_AGE_DAY_COUNT = 45;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+/** Prose also mentions opening hours and last month's events. A yearless past date resolves to a distant one. */
+const NON_EVENT_REASONS: (ReasonCode | 'weekday-mismatch' | undefined)[] = [
+  'date-missing',
+  'date-approximate',
+  'date-distant',
+];
+
+/** An article is a run of prose lines, with the line above them as its heading. */
+function continuesArticle(upper: Cell, lower: Cell): boolean {
+  return lower.isProse && getHorizontalGap(upper, lower) < 0 && getLineGap(upper, lower) <= MAX_ARTICLE_GAP;
+}
+
+/** Returns the context in which "this Friday" counts from the day of issue. */
+function getIssueContext(cells: readonly Cell[], reference: Reference): ExtractionContext {
+  const { context, today } = reference;
+  const masthead = cells.slice(
+    0,
+    cells.findIndex((cell) => cell.isProse),
+  );
+  const span = masthead.flatMap((cell) => cell.daySpans).find(hasCalendarDate);
+  if (span?.kind !== 'date') return context;
+  const { epochDay } = resolveDate(span.value, reference, today - MAX_ISSUE_AGE_DAY_COUNT);
+  const isRecent = epochDay < today && epochDay >= today - MAX_ISSUE_AGE_DAY_COUNT;
+  return isRecent ? { ...context, now: `${formatEpochDay(epochDay)}T00:00` } : context;
+}
+
+/** Returns the words of the sentence of `line` that precede the date or time of `event`. */
+function listLeadingWords({ tokens }: PageLine, event: ExtractedEvent): string[] {
+  const timingStart = event.fields.start.spans[0]?.start ?? 0;
+  const words = tokens.filter((token) => token.start < timingStart).map((token) => token.text);
+  return words.slice(Math.max(words.lastIndexOf('.'), words.lastIndexOf('!'), words.lastIndexOf('?')) + 1);
+}
+
+function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
+  const spans = [{ lineIndex: heading.lineIndex, start: 0, end: heading.text.length }];
+  const title = createField({ spans, alternatives: event.title ? [event.title] : [], trace: ['articleHeading'] });
+  return { ...event, title: formatName(heading.text.replace(/[\s:]+$/, '')), fields: { ...event.fields, title } };
+}
+
+function isEventHeading(cell: Cell): boolean {
+  const isShortText = hasText(cell) && cell.fieldSpans.length === 0 && cell.tokens.length <= MAX_HEADING_TOKEN_COUNT;
+  return isShortText && !cell.isProse && !hasWord(cell, SECTION_HEADING_WORDS) && !hasWord(cell, NEWSLETTER_WORDS);
+}
+
+function readArticle(page: Page, article: Cell[], context: ExtractionContext): ExtractedEvent[] {
+  const [heading] = article;
+  const lines = article.filter((cell) => cell.isProse);
+  if (!heading || !lines.some((line) => line.spans.some((span) => isDaySpan(span) || span.kind === 'period')))
+    return [];
+  const text = joinLines(page, lines);
+  const events = extractProseEvents(text, context, { isPhoto: true }).filter(
+    (event) =>
+      !NON_EVENT_REASONS.includes(event.fields.start.reason?.code) &&
+      !listLeadingWords(text, event).some((word) => PAST_TENSE_WORDS.has(word)),
+  );
+  return events.map((event) =>
+    isEventHeading(heading) && (events.length === 1 || !event.title) ? applyHeading(event, heading) : event,
+  );
+}
+
+function isDeadline({ title }: ExtractedEvent): boolean {
+  return matchCues(tokenizeLine(title)).some((cues) => hasCue({ cues }, CUES.deadline));
+}
+
+/**
+ * Returns the events that the sentences among `cells` announce, other than on the days of `listedEvents`. The
+ * sentences of a flyer describe its one event, so a page that is not titled as a newsletter must have no date outside
+ * its sentences.
+ */
+export function readNewsletter(
+  page: Page,
+  cells: readonly Cell[],
+  listedEvents: readonly ExtractedEvent[],
+  reference: Reference,
+): ExtractedEvent[] {
+  if (!cells.some((cell) => cell.isProse && cell.spans.length > 0)) return [];
+  const hasMasthead = cells.some((cell) => !cell.isProse && hasWord(cell, NEWSLETTER_WORDS));
+  const hasDisplayedDate =
+    listedEvents.length > 0 || cells.some((cell) => !cell.isProse && cell.daySpans.some(hasCalendarDate));
+  if (hasDisplayedDate && !hasMasthead) return [];
+
+  const context = getIssueContext(cells, reference);
+  const today = formatEpochDay(reference.today);
+  const listedDays = new Set(listedEvents.map((event) => event.start.slice(0, DATE_LENGTH)));
+  const events = groupParagraphs(cells, continuesArticle)
+    .flatMap((article) => readArticle(page, article, context))
+    .filter(
+      ({ start, end, recurrence }) =>
+        (end >= today || recurrence !== null) && !listedDays.has(start.slice(0, DATE_LENGTH)),
+    );
+  const eventDays = new Set(
+    events.filter((event) => !isDeadline(event)).map((event) => event.start.slice(0, DATE_LENGTH)),
+  );
+  return listedDays.size + eventDays.size > 1 ? events : [];
+}

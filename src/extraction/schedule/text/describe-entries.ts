@@ -1,0 +1,134 @@
+import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
+import {
+  describeSegment,
+  formatSegment,
+  getSegmentSpans,
+  getSegmentText,
+  listSegments,
+  type Segment,
+} from './segments';
+import type { TextValue } from '../../assemble-event';
+import { formatName } from '../../flyer/format-name';
+import { listFeatureNames } from '../../flyer/scoring';
+import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
+import { getSourceSpan } from '../../grammar/span';
+import type { Cell } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
+
+/** The text fields that an entry states itself. */
+export interface EntryText {
+  entry: ScheduleEntry;
+  /** The segments that can name something, in reading order. */
+  names: Segment[];
+  titleSegment: Segment | undefined;
+  title: TextValue | null;
+  locationName: TextValue | null;
+  address: TextValue | null;
+  notes: TextValue | null;
+}
+
+const MIN_CONFIDENT_TITLE_MARGIN = 0.4;
+const MIN_CONFIDENT_VENUE_SCORE = 2;
+
+/** Concatenates the texts of `values`. Returns `null` when all are empty. */
+export function joinValues(values: readonly (TextValue | null | undefined)[], separator: string): TextValue | null {
+  let joined: TextValue | null = null;
+  for (const value of values) {
+    if (!value?.text) continue;
+    joined = joined === null ? value : concatenateValues(joined, value, separator);
+  }
+  return joined;
+}
+
+function concatenateValues(first: TextValue, second: TextValue, separator: string): TextValue {
+  return {
+    ...first,
+    text: first.text + separator + second.text,
+    spans: (first.spans ?? []).concat(second.spans ?? []),
+  };
+}
+
+function listSpanValues(cells: readonly Cell[], group: SpanGroup): TextValue[] {
+  const values: TextValue[] = [];
+  for (const { fieldSpans, text, isProse } of cells) {
+    for (const span of fieldSpans) {
+      if (isProse || SPAN_GROUPS[span.kind] !== group) continue;
+      values.push({ text: text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] });
+    }
+  }
+  return values;
+}
+
+function describeCandidates(candidates: readonly SegmentCandidate[], reason: TextValue['reason']): TextValue | null {
+  const [best] = candidates;
+  if (!best) return null;
+  const value = describeSegment(best.segment, listFeatureNames(best));
+  value.alternatives = candidates.slice(1, 3).map(({ segment }) => formatSegment(segment));
+  value.reason = reason;
+  return value;
+}
+
+function describeNotes({ cells }: ScheduleEntry, unusedSegments: readonly Segment[]): TextValue | null {
+  const trace = ['entryText'];
+  const remarks = unusedSegments
+    .filter(({ cell, opening }) => !cell.isProse && opening.wordCount > 0 && cell.role !== 'person')
+    .map((segment): TextValue => ({ text: getSegmentText(segment), spans: getSegmentSpans(segment), trace }));
+  const proseLines = cells
+    .filter((cell) => cell.isProse)
+    .map(({ text, lineIndex }) => ({ text, spans: [{ lineIndex, start: 0, end: text.length }], trace }));
+  return joinValues([...remarks, joinValues(proseLines, ' '), ...listSpanValues(cells, 'detail')], '\n');
+}
+
+function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: readonly number[]): EntryText {
+  const names = segments.filter((segment) => !segment.isDetail);
+  const titles = rankTitleSegments(names, entry.anchor, venueRatios);
+  const titleSegment = titles[0]?.segment;
+  const addressCell = findAddressCell(entry);
+  const venues = rankVenueSegments(names, addressCell, venueRatios).filter(({ segment }) => segment !== titleSegment);
+  const isTitleAmbiguous = (titles[0]?.score ?? 0) - (titles[1]?.score ?? -Infinity) < MIN_CONFIDENT_TITLE_MARGIN;
+  const isVenueAmbiguous = (venues[0]?.score ?? 0) < MIN_CONFIDENT_VENUE_SCORE;
+  const address = joinValues(listSpanValues(entry.cells, 'place'), ', ');
+  return {
+    entry,
+    names,
+    titleSegment,
+    title: describeCandidates(titles, isTitleAmbiguous ? { code: 'title-ambiguous' } : null),
+    locationName: describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null),
+    address: address && { ...address, text: formatName(address.text) },
+    notes: describeNotes(
+      entry,
+      segments.filter((segment) => segment !== titleSegment && segment !== venues[0]?.segment),
+    ),
+  };
+}
+
+function findAddressCell({ cells }: ScheduleEntry): Cell | undefined {
+  return cells.find((cell) => cell.fieldSpans.some((span) => span.kind === 'address'));
+}
+
+/**
+ * Returns, for each position among an entry's names, the mean venue likelihood over the entries that have it. An
+ * address counts as a last name, which lets a town that the grammar does not recognize follow those that it does.
+ */
+function getVenueRatios(entries: readonly ScheduleEntry[], segmentLists: readonly Segment[][]): number[] {
+  const totals: { sum: number; count: number }[] = [];
+  entries.forEach((entry, entryIndex) => {
+    const likelihoods = (segmentLists[entryIndex] ?? [])
+      .filter((segment) => !segment.isDetail)
+      .map((segment) => segment.venueLikelihood);
+    if (findAddressCell(entry)) likelihoods.push(1);
+    likelihoods.forEach((likelihood, index) => {
+      const total = (totals[index] ??= { sum: 0, count: 0 });
+      total.sum += likelihood;
+      total.count++;
+    });
+  });
+  return totals.map(({ sum, count }) => sum / Math.max(count, entries.length / 2));
+}
+
+/** Selects the title, location and notes of each entry. Entries share a structure, so they inform each other. */
+export function describeEntries(entries: readonly ScheduleEntry[]): EntryText[] {
+  const segmentLists = entries.map((entry) => listSegments(entry.cells));
+  const venueRatios = getVenueRatios(entries, segmentLists);
+  return entries.map((entry, index) => describeEntry(entry, segmentLists[index] ?? [], venueRatios));
+}

@@ -1,0 +1,20 @@
+import { getWidth } from '../../layout/geometry';
+import type { TextFragment } from '../../layout/page';
+
+/** Typical advance widths of a proportional font, in ems. */
+const CHARACTER_WIDTHS = { narrow: 0.28, regular: 0.55, capital: 0.68, wide: 0.86 };
+/** The margin that an OCR box adds at both ends together, in ems. */
+const BOX_MARGIN = 0.2;
+
+function getCharacterWidth(character: string): number {
+  if (" ilrtfjI.,:;'!|()-/".includes(character)) return CHARACTER_WIDTHS.narrow;
+  if ('mwMW@'.includes(character)) return CHARACTER_WIDTHS.wide;
+  return character >= 'A' && character <= 'Z' ? CHARACTER_WIDTHS.capital : CHARACTER_WIDTHS.regular;
+}
+
+/** Estimates the font size of `line` from its width. Unlike its height, that does not depend on descenders. */
+export function estimateFontSize(line: TextFragment): number {
+  let emCount = BOX_MARGIN;
+  for (let index = 0; index < line.text.length; index++) emCount += getCharacterWidth(line.text.charAt(index));
+  return getWidth(line) / emCount;
+}

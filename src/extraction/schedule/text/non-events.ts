@@ -1,0 +1,28 @@
+import type { PhraseSet } from '../../grammar/phrase-set';
+import { BREAK_PHRASES, DAY_OFF_PHRASES, EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
+import { ROSTER_PHRASES } from '../../locales/en/schedule/schedule-words';
+import { type Cell, hasPhrase, hasTime, matchesPhrase } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
+import { hasCalendarDate } from '../timing/day-spans';
+
+function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
+  return cells.some((cell) => cell.phrases.some((phrase) => matchesPhrase(phrase, phrases)));
+}
+
+function isDayOff(entry: ScheduleEntry): boolean {
+  return !hasTime(entry) && hasWholePhrase(entry, DAY_OFF_PHRASES);
+}
+
+/** Returns whether `entries` are work shifts, judging by the page's headings and by days off. */
+export function isRoster(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): boolean {
+  return sharedCells.some((cell) => !cell.isProse && hasPhrase(cell, ROSTER_PHRASES)) || entries.some(isDayOff);
+}
+
+/** Returns whether `entry` states that nothing takes place: a day off, a bye, a cancellation or a break between lessons. */
+export function isNonEvent(entry: ScheduleEntry): boolean {
+  return (
+    isDayOff(entry) ||
+    hasWholePhrase(entry, EMPTY_ROW_PHRASES) ||
+    (!entry.daySpans.some(hasCalendarDate) && hasWholePhrase(entry, BREAK_PHRASES))
+  );
+}

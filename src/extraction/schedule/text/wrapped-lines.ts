@@ -1,0 +1,64 @@
+import { estimateFontSize } from './font-size';
+import { getVenueLikelihood } from './venue-likelihood';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { getLineGap } from '../../flyer/flyer';
+import { getFirstText, getLastText } from '../../flyer/phrase';
+import { getHorizontalGap } from '../../layout/geometry';
+import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
+import { DETAIL_PHRASES } from '../../locales/en/schedule/schedule-words';
+import type { Cell } from '../cells/cell';
+
+/** Multiple of the text height. */
+const MAX_WRAPPED_GAP = 0.6;
+
+const MAX_HEIGHT_RATIO = 1.35;
+const MAX_FONT_SIZE_RATIO = 1.1;
+
+function getSizeRatio(first: number, second: number): number {
+  return Math.max(first / second, second / first);
+}
+
+function isUppercase({ text }: Cell): boolean {
+  return text === text.toUpperCase();
+}
+
+function hasSameFont(upper: Cell, lower: Cell): boolean {
+  return (
+    getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO &&
+    isUppercase(upper) === isUppercase(lower) &&
+    getSizeRatio(estimateFontSize(upper), estimateFontSize(lower)) <= MAX_FONT_SIZE_RATIO
+  );
+}
+
+/** Returns whether the text that ends `upper` continues at the start of `lower`. */
+export function isWrappedLine(upper: Cell, lower: Cell): boolean {
+  const ending = upper.phrases[upper.phrases.length - 1];
+  const opening = lower.phrases[0];
+  if (!ending || !opening || upper.isProse !== lower.isProse || upper.role !== lower.role) return false;
+  if (upper.fieldSpans.some((span) => span.startIndex >= ending.endIndex)) return false;
+  if ((lower.fieldSpans[0]?.startIndex ?? Infinity) < opening.startIndex) return false;
+  if (getHorizontalGap(upper, lower) >= 0 || getLineGap(upper, lower) > MAX_WRAPPED_GAP) return false;
+  if (
+    getLastText(upper) === ',' ||
+    (OPEN_ENDINGS.has(getLastText(upper)) && (getLastText(upper) !== "'s" || lower.fieldSpans.length === 0)) ||
+    CONTINUATIONS.has(getFirstText(lower))
+  )
+    return true;
+  if (
+    opening.startIndex > 0 ||
+    (lower.tokens[0]?.isCapitalized && ARTICLES.has(getFirstText(lower)) && !isUppercase(lower)) ||
+    DETAIL_PHRASES.startsAt(lower.tokens, 0) ||
+    hasCue(opening, CUES.person)
+  )
+    return false;
+  const startsLowercase = lower.tokens[0]?.kind === 'word' && !lower.tokens[0].isCapitalized;
+  if (startsLowercase) return getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO;
+  const isVenueLine =
+    lower.role === null && getVenueLikelihood(opening) > 0 && opening.wordCount + opening.endIndex > 2;
+  return (
+    !isVenueLine &&
+    lower.fieldSpans.length === 0 &&
+    (upper.fieldSpans.length === 0 || lower.tokens.length <= 2) &&
+    hasSameFont(upper, lower)
+  );
+}

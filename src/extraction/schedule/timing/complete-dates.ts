@@ -1,0 +1,73 @@
+import { listCalendarDates, mapCalendarDates } from './day-spans';
+import { findSeason, getSeasonYear } from './shared-year';
+import { getTokenValue } from '../../grammar/token';
+import type { CalendarDate } from '../../grammar/values';
+import type { Page } from '../../layout/page';
+import { getDateParts, getEpochDay } from '../../resolution/calendar-math';
+import type { Reference } from '../../resolution/reference';
+import { resolveDate } from '../../resolution/resolve-date';
+import { getRatio } from '../collections';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
+
+const HALF_YEAR_DAY_COUNT = 183;
+
+function listEntryDates(entries: readonly ScheduleEntry[]): CalendarDate[] {
+  return entries.flatMap((entry) => entry.daySpans.flatMap(listCalendarDates));
+}
+
+function mapEntryDates(
+  entries: readonly ScheduleEntry[],
+  transform: (date: CalendarDate) => CalendarDate,
+): ScheduleEntry[] {
+  return entries.map((entry) => ({
+    ...entry,
+    daySpans: entry.daySpans.map((span) => mapCalendarDates(span, transform)),
+  }));
+}
+
+/** Returns whether the numeric dates that admit one order ("25/3") put the day first, or `null` without any. */
+function findPrintedOrder(page: Page): boolean | null {
+  const votes: boolean[] = [];
+  for (const { tokens } of page.lines) {
+    for (const token of tokens) {
+      const date = token.kind === 'number' ? getTokenValue(token, 'numericDate') : undefined;
+      if (date && date.day > 12) votes.push(parseInt(token.text, 10) === date.day);
+    }
+  }
+  return votes.length === 0 ? null : getRatio(votes, (isDayFirst) => isDayFirst) > 0.5;
+}
+
+/** All numeric dates of a page have one order: that of its unambiguous dates, else the one that most resolve to. */
+function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Reference): ScheduleEntry[] {
+  const ambiguousDates = listEntryDates(entries).filter((date) => date.isOrderAmbiguous);
+  if (ambiguousDates.length === 0) return entries;
+  let isDayFirst = findPrintedOrder(page);
+  if (isDayFirst === null) {
+    const readings = ambiguousDates.map((date) => ({
+      date,
+      ...resolveDate(date, reference, reference.today - HALF_YEAR_DAY_COUNT),
+    }));
+    if (readings.every(({ reason }) => reason?.code === 'date-order-ambiguous')) return entries;
+    isDayFirst = getRatio(readings, ({ date, epochDay }) => getDateParts(epochDay).day !== date.day) > 0.5;
+  }
+  return mapEntryDates(entries, (date) => {
+    if (!date.isOrderAmbiguous) return date;
+    const { month, day } = date;
+    return { ...date, isOrderAmbiguous: false, ...(isDayFirst && { month: day, day: month ?? day }) };
+  });
+}
+
+/**
+ * Gives the dates of `entries` the day-month order and the year that they share. A future date keeps its missing year
+ * unless the page confirms it, so that the resolver still flags a distant one.
+ */
+export function completeDates({ entries, sharedCells }: Schedule, page: Page, reference: Reference): ScheduleEntry[] {
+  const orderedEntries = applyDateOrder(entries, page, reference);
+  const season = findSeason(listEntryDates(orderedEntries), sharedCells, reference);
+  if (!season) return orderedEntries;
+  return mapEntryDates(orderedEntries, (date) => {
+    if (date.year !== null || date.month === null || date.isOrderAmbiguous) return date;
+    const year = getSeasonYear(date, season);
+    return season.isConfirmed || getEpochDay(year, date.month, date.day) < reference.today ? { ...date, year } : date;
+  });
+}

@@ -1,0 +1,37 @@
+import type { Weekday } from '../../../domain/time';
+import type { Span } from '../../grammar/span';
+import type { CalendarDate, DateExpression } from '../../grammar/values';
+
+function listDates(span: Span): DateExpression[] {
+  if (span.kind === 'date' || span.kind === 'endDate') return [span.value];
+  if (span.kind === 'dateRange') return [span.value.first, span.value.last];
+  return span.kind === 'dateList' ? span.value : [];
+}
+
+export function listCalendarDates(span: Span): CalendarDate[] {
+  return listDates(span).filter((date) => date.type === 'calendar');
+}
+
+export function hasCalendarDate(span: Span): boolean {
+  return span.kind === 'date' ? span.value.type === 'calendar' : listCalendarDates(span).length > 0;
+}
+
+/** Returns the weekdays of a span that names no date. */
+export function listWeekdays(span: Span): Weekday[] {
+  if (span.kind === 'weekdays' || span.kind === 'recurrence') return span.value.weekdays;
+  return span.kind === 'date' && span.value.type === 'weekday' ? [span.value.weekday] : [];
+}
+
+/** Returns a copy of `span` with `transform` applied to each of its calendar dates. */
+export function mapCalendarDates(span: Span, transform: (date: CalendarDate) => CalendarDate): Span {
+  const mapDate = (date: DateExpression): DateExpression => (date.type === 'calendar' ? transform(date) : date);
+  if (span.kind === 'date' || span.kind === 'endDate') return { ...span, value: mapDate(span.value) };
+  if (span.kind === 'dateList') return { ...span, value: span.value.map(mapDate) };
+  if (span.kind !== 'dateRange') return span;
+  return { ...span, value: { ...span.value, first: mapDate(span.value.first), last: mapDate(span.value.last) } };
+}
+
+/** Returns a number that orders dates within a year. */
+export function getDayKey({ month, day }: CalendarDate): number {
+  return (month ?? 0) * 31 + day;
+}

@@ -1,0 +1,85 @@
+import { hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import type { SchedulePeriod, SharedTiming } from './shared-timing';
+import type { Reason } from '../../../domain/field-evidence';
+import { flagField } from '../../extracted-field';
+import type { Span } from '../../grammar/span';
+import { createCalendarDate, type CalendarDate } from '../../grammar/values';
+import { getDateParts, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
+import type { ResolvedTiming } from '../../resolution/describe-timing';
+import type { Reference, ResolutionOptions } from '../../resolution/reference';
+import { resolveDate } from '../../resolution/resolve-date';
+import { resolveTimings } from '../../resolution/resolve-timings';
+import { hasTime } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
+import { listShowings } from './showings';
+
+function convertToDate(epochDay: number): CalendarDate {
+  const { year, month, day } = getDateParts(epochDay);
+  return createCalendarDate(month, day, year);
+}
+
+/** Bounds a weekly entry by `period`, or moves a one-off entry's weekdays into it. */
+function applyPeriod(
+  daySpans: Span[],
+  { span, firstDay, lastDay }: SchedulePeriod,
+  isWeekly: boolean,
+  today: number,
+): Span[] {
+  if (!isWeekly) {
+    return daySpans.map((daySpan): Span => {
+      const value = listWeekdays(daySpan).map((weekday) => convertToDate(getWeekdayOnOrAfter(firstDay, weekday)));
+      return value.length > 0 ? { ...daySpan, kind: 'dateList', value } : daySpan;
+    });
+  }
+  const weeklySpans = daySpans.map((daySpan): Span =>
+    daySpan.kind === 'date'
+      ? { ...daySpan, kind: 'weekdays', value: { weekdays: listWeekdays(daySpan), isRange: false, isRecurring: true } }
+      : daySpan,
+  );
+  if (lastDay !== null) {
+    return [
+      ...weeklySpans,
+      { ...span, kind: 'dateRange', value: { first: convertToDate(firstDay), last: convertToDate(lastDay) } },
+    ];
+  }
+  return firstDay > today ? [...weeklySpans, { ...span, kind: 'date', value: convertToDate(firstDay) }] : weeklySpans;
+}
+
+function findSharedTimeSpans({ daySpans }: ScheduleEntry, { times }: SharedTiming, reference: Reference): Span[] {
+  if (times.length === 0) return [];
+  const [date] = daySpans.flatMap(listCalendarDates);
+  const weekday = date ? getWeekday(resolveDate(date, reference).epochDay) : daySpans.flatMap(listWeekdays)[0];
+  return times
+    .filter(({ weekdays }) => weekdays.length === 0 || (weekday !== undefined && weekdays.includes(weekday)))
+    .flatMap(({ spans }) => spans);
+}
+
+/** Returns one timing per day and showing of `entry`. */
+export function resolveEntry(
+  entry: ScheduleEntry,
+  shared: SharedTiming,
+  reference: Reference,
+  hints: ResolutionOptions,
+): ResolvedTiming[] {
+  const { period } = shared;
+  const isDated = entry.daySpans.some(hasCalendarDate);
+  const isWeekly = shared.isWeekly && !isDated;
+  const daySpans = period && !isDated ? applyPeriod(entry.daySpans, period, isWeekly, reference.today) : entry.daySpans;
+  const lacksMonth = period !== null && daySpans.flatMap(listCalendarDates).every((date) => date.month === null);
+  const options = {
+    title: hints.title,
+    meridiem: hints.meridiem,
+    isPhoto: true,
+    isWeekly,
+    earliestDay: lacksMonth ? period.firstDay : undefined,
+  };
+  const showings = hasTime(entry) ? listShowings(entry) : [findSharedTimeSpans(entry, shared, reference)];
+  const timings = showings.flatMap((timeSpans) =>
+    resolveTimings(daySpans.concat(timeSpans), reference.context, options),
+  );
+
+  let reason: Reason | null | undefined = entry.isAmbiguous ? { code: 'layout-ambiguous' } : null;
+  if (!isDated) reason ??= period?.reason;
+  if (reason) for (const { fields } of timings) fields.start = flagField(fields.start, reason);
+  return timings;
+}

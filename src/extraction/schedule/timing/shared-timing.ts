@@ -1,0 +1,93 @@
+import { hasCalendarDate, listWeekdays } from './day-spans';
+import type { Reason } from '../../../domain/field-evidence';
+import type { Weekday } from '../../../domain/time';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import type { Span } from '../../grammar/span';
+import {
+  EFFECTIVE_DATE_WORDS,
+  EXCEPTION_WORDS,
+  QUANTIFIERS,
+  SINGLE_WEEK_PHRASES,
+  TIMETABLE_WORDS,
+} from '../../locales/en/schedule/schedule-words';
+import type { Reference } from '../../resolution/reference';
+import { resolveDayRanges } from '../../resolution/resolve-day-ranges';
+import { collectTimingParts } from '../../resolution/timing-parts';
+import { type Cell, hasPhrase, hasTime, hasWord } from '../cells/cell';
+import { getRatio } from '../collections';
+import { isDocumentDate } from '../list/select-anchors';
+import type { Schedule } from '../schedule-entry';
+
+/** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */
+export interface SchedulePeriod {
+  span: Span;
+  firstDay: number;
+  lastDay: number | null;
+  reason: Reason | null;
+}
+
+export interface SharedTime {
+  spans: Span[];
+  /** The time applies only on these weekdays; an empty list means every day. */
+  weekdays: Weekday[];
+}
+
+/** What a page states once about the timing of all its entries. */
+export interface SharedTiming {
+  period: SchedulePeriod | null;
+  times: SharedTime[];
+  /** An entry with a weekday and no date repeats every week. */
+  isWeekly: boolean;
+}
+
+/** A period that began at most this long ago is current rather than next year's. */
+const MAX_ELAPSED_DAY_COUNT = 150;
+const MAX_TIMED_RATIO = 0.5;
+
+function findPeriod(sharedCells: readonly Cell[], reference: Reference): SchedulePeriod | null {
+  const cells = sharedCells.filter(
+    (cell) =>
+      cell.daySpans.some(hasCalendarDate) &&
+      !isDocumentDate(cell) &&
+      !hasCue(cell, CUES.deadline) &&
+      !hasWord(cell, EXCEPTION_WORDS),
+  );
+  const span =
+    cells.flatMap((cell) => cell.daySpans).find(({ kind }) => kind === 'dateRange') ??
+    cells.find((cell) => hasWord(cell, EFFECTIVE_DATE_WORDS))?.daySpans.find(hasCalendarDate);
+  if (!span) return null;
+  const options = { earliestDay: reference.today - MAX_ELAPSED_DAY_COUNT };
+  const [days] = resolveDayRanges(collectTimingParts([span]), false, { ...reference, options });
+  return days ? { span, firstDay: days.epochDay, lastDay: days.lastDay, reason: days.reason } : null;
+}
+
+/** A lone clock time at the very top of the page is a phone's status bar. */
+function isSharedTime(cell: Cell, index: number): boolean {
+  if (!hasTime(cell) || cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span))) return false;
+  if (
+    hasCue(cell, CUES.openingHours | CUES.deadline) ||
+    (index === 0 && cell.phrases.length + cell.daySpans.length === 0)
+  )
+    return false;
+  return !cell.isProse || hasWord(cell, QUANTIFIERS) || cell.daySpans.some((span) => span.kind === 'weekdays');
+}
+
+function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
+  if (period) return period.lastDay === null || period.lastDay - period.firstDay > 7;
+  if (entries.some((entry) => entry.daySpans.some((span) => span.kind === 'weekdays' && span.value.isRecurring)))
+    return true;
+  if (sharedCells.some((cell) => hasPhrase(cell, SINGLE_WEEK_PHRASES))) return false;
+  return layout === 'timetable' || sharedCells.some((cell) => hasWord(cell, TIMETABLE_WORDS));
+}
+
+export function findSharedTiming(schedule: Schedule, isRoster: boolean, reference: Reference): SharedTiming {
+  const { entries, sharedCells, layout } = schedule;
+  const period = findPeriod(sharedCells, reference);
+  const inheritsTime = layout === 'list' && !isRoster && getRatio(entries, hasTime) <= MAX_TIMED_RATIO;
+  const timeCells = inheritsTime ? sharedCells.filter(isSharedTime) : [];
+  return {
+    period,
+    times: timeCells.map((cell) => ({ spans: cell.timeSpans, weekdays: cell.daySpans.flatMap(listWeekdays) })),
+    isWeekly: !isRoster && isWeeklySchedule(schedule, period),
+  };
+}

@@ -1,0 +1,85 @@
+import { getDayKey } from './day-spans';
+import { rankCandidates, sumWeights } from '../../flyer/scoring';
+import { getTokenValue } from '../../grammar/token';
+import type { CalendarDate } from '../../grammar/values';
+import { getEpochDay, getWeekday } from '../../resolution/calendar-math';
+import type { Reference } from '../../resolution/reference';
+import type { Cell } from '../cells/cell';
+import { getRatio } from '../collections';
+
+/** The twelve months in which the yearless dates of a schedule lie. */
+export interface Season {
+  startYear: number;
+  /** `getDayKey` of the first date. A date with a lower key is in the year after `startYear`. */
+  startKey: number;
+  /** A printed year or the printed weekdays agree with `startYear`. */
+  isConfirmed: boolean;
+}
+
+const YEAR_WEIGHTS = {
+  /** Times the fraction of printed weekdays that match. */
+  weekdays: 6,
+  printedYear: 4,
+  /** The season crosses New Year, and the heading names one of its two years. */
+  printedEitherYear: 3,
+  /** The first year in which the last date has not passed. */
+  upcoming: 2,
+};
+const KEYS_PER_YEAR = 12 * 31;
+/** Fewer weekdays than this can match a past year through a misprint. */
+const MIN_WEEKDAY_COUNT = 2;
+
+export function getSeasonYear(date: CalendarDate, { startYear, startKey }: Omit<Season, 'isConfirmed'>): number {
+  return getDayKey(date) < startKey ? startYear + 1 : startYear;
+}
+
+/** Dates in chronological order start with the first. Otherwise the season starts after the longest pause. */
+function findStartKey(keys: readonly number[]): number {
+  const descentCount = keys.filter((key, index) => key > (keys[(index + 1) % keys.length] ?? key)).length;
+  const sortedKeys = [...keys].sort((first, second) => first - second);
+  const pauses = sortedKeys.map((key, index) => ({
+    key,
+    score: key - (sortedKeys[index - 1] ?? (sortedKeys[keys.length - 1] ?? key) - KEYS_PER_YEAR),
+  }));
+  const [longestPause] = rankCandidates(pauses);
+  const isChronological = descentCount <= 1 && (longestPause?.score ?? 0) < KEYS_PER_YEAR / 2;
+  return (isChronological ? keys[0] : longestPause?.key) ?? 0;
+}
+
+function findPrintedYear(sharedCells: readonly Cell[], reference: Reference): number | undefined {
+  return sharedCells
+    .filter((cell) => !cell.isProse && cell.fieldSpans.every((span) => span.kind === 'dateRange'))
+    .flatMap((cell) => cell.tokens.flatMap((token) => getTokenValue(token, 'year') ?? []))
+    .find((year) => Math.abs(year - reference.year) <= 1);
+}
+
+/** Finds the year that `allDates` share, even when the first of them have passed. Returns `null` if none needs one. */
+export function findSeason(
+  allDates: readonly CalendarDate[],
+  sharedCells: readonly Cell[],
+  reference: Reference,
+): Season | null {
+  const dates = allDates.filter((date) => date.year === null && date.month !== null && !date.isOrderAmbiguous);
+  if (dates.length === 0) return null;
+  const startKey = findStartKey(dates.map(getDayKey));
+  const printedYear = findPrintedYear(sharedCells, reference);
+  const datesWithWeekday = dates.filter((date) => date.weekday !== null);
+  const resolveDay = (date: CalendarDate, startYear: number): number =>
+    getEpochDay(getSeasonYear(date, { startYear, startKey }), date.month ?? 1, date.day);
+  const years = [reference.year - 1, reference.year, reference.year + 1];
+  const upcomingYear = years.find((year) => dates.some((date) => resolveDay(date, year) >= reference.today));
+  const crossesYear = dates.some((date) => getDayKey(date) < startKey);
+
+  const candidates = years.map((startYear) => {
+    const matchRatio = getRatio(datesWithWeekday, (date) => getWeekday(resolveDay(date, startYear)) === date.weekday);
+    const features = {
+      weekdays: datesWithWeekday.length >= MIN_WEEKDAY_COUNT ? matchRatio : 0,
+      printedYear: printedYear === startYear && !crossesYear,
+      printedEitherYear: crossesYear && (printedYear === startYear || printedYear === startYear + 1),
+      upcoming: startYear === upcomingYear,
+    };
+    const isConfirmed = features.weekdays > 0.5 || features.printedYear || features.printedEitherYear;
+    return { startYear, startKey, isConfirmed, score: sumWeights(YEAR_WEIGHTS, features) };
+  });
+  return rankCandidates(candidates)[0] ?? null;
+}
