@@ -10,11 +10,11 @@ export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' 
 
 /** Selects the text fields of the event whose date and time are on `timingLines`. */
 export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
-  const titles = rankTitles(flyer, timingLines[0]);
+  const titles = rankTitles(flyer);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
   const { locationName, address, lines } = describeLocation(flyer, timingLines, titleLines);
-  const usedLines = new Set(titleLines.concat(timingLines, lines));
-  return { title: describeTitle(titles, flyer), locationName, address, notes: describeNotes(flyer, usedLines) };
+  const usedLines = titleLines.concat(timingLines, lines);
+  return { title: describeTitle(titles, flyer, lines), locationName, address, notes: describeNotes(flyer, usedLines) };
 }
 
 /** Selects a title, venue, address and notes among `lines`, a subsequence of `page.lines`. */

@@ -9,55 +9,57 @@ import type { Span } from '../grammar/span';
 import { OPEN_ENDINGS } from '../locales/en/flyer/connective-words';
 
 const MAX_NOTE_LINE_COUNT = 16;
+const MAX_WRAPPED_LINE_COUNT = 3;
 
 function isDetailSpan(span: Span): boolean {
   return SPAN_GROUPS[span.kind] === 'detail';
 }
 
-function hasDetail(line: FlyerLine): boolean {
-  if (line.fieldSpans.some((span) => isDetailSpan(span) || isClockSpan(span))) return true;
-  return hasCue(line, line.fieldSpans.length > 0 ? CUES.detail | CUES.deadline : CUES.detail) && line.tokens.length > 1;
+function hasDetail({ cues, fieldSpans, tokens }: FlyerLine): boolean {
+  if (fieldSpans.length === 0) return (cues & CUES.detail) !== 0 && tokens.length > 1;
+  return (cues & (CUES.detail | CUES.deadline)) !== 0 || fieldSpans.some(isDetailSpan) || fieldSpans.some(isClockSpan);
 }
 
 /** Returns whether the sentence on `upper` continues on `lower`. */
 function isWrapped(upper: FlyerLine, lower: FlyerLine): boolean {
   const lastText = getLastText(upper);
   const first = lower.tokens[0];
-  const startsLowercase = first?.kind === 'word' && !first.isCapitalized && lastText !== '.' && lastText !== '!';
-  return (startsLowercase || lastText === ':' || OPEN_ENDINGS.has(lastText)) && isSameBlock(upper, lower);
+  const startsLowercase = first?.kind === 'word' && !first.isCapitalized && lower.fieldSpans[0]?.startIndex !== 0;
+  const isOpen =
+    lastText === ':' || OPEN_ENDINGS.has(lastText) || (upper.tokens.length === 1 && hasCue(upper, CUES.detail));
+  return (isOpen || (startsLowercase && lastText !== '.' && lastText !== '!')) && isSameBlock(upper, lower);
+}
+
+function collectSentence(line: FlyerLine, excludedLines: readonly FlyerLine[]): FlyerLine[] {
+  const sentence = [line];
+  for (let first = line; first.above && sentence.length <= MAX_WRAPPED_LINE_COUNT; first = first.above) {
+    if (!isWrapped(first.above, first) || excludedLines.includes(first.above)) break;
+    sentence.unshift(first.above);
+  }
+  for (let last = line; last.below && sentence.length <= 2 * MAX_WRAPPED_LINE_COUNT; last = last.below) {
+    if (!isWrapped(last, last.below) || excludedLines.includes(last.below)) break;
+    sentence.push(last.below);
+  }
+  return sentence;
 }
 
 /** Collects prices, links, contacts, deadlines and instructions. `usedLines` contribute only their detail spans. */
-export function describeNotes({ lines }: Flyer, usedLines: ReadonlySet<FlyerLine>): TextValue {
+export function describeNotes({ lines }: Flyer, usedLines: readonly FlyerLine[]): TextValue {
   const notes: string[] = [];
   const spans: SourceSpan[] = [];
-  const notedLines = new Set<FlyerLine>();
-  const isAvailable = (line: FlyerLine | undefined): line is FlyerLine =>
-    line !== undefined && !usedLines.has(line) && !notedLines.has(line);
-
+  const excludedLines = usedLines.slice();
   for (const line of lines) {
     if (spans.length >= MAX_NOTE_LINE_COUNT) break;
-    if (usedLines.has(line)) {
+    if (!hasDetail(line)) continue;
+    if (usedLines.includes(line)) {
       for (const { lineIndex, start, end } of line.fieldSpans.filter(isDetailSpan)) {
         notes.push(line.text.slice(start, end));
         spans.push({ lineIndex, start, end });
       }
-    } else if (hasDetail(line) && !notedLines.has(line)) {
-      const sentence = [line];
-      for (
-        let first = line;
-        isAvailable(first.above) && isWrapped(first.above, first) && sentence.length < 4;
-        first = first.above
-      )
-        sentence.unshift(first.above);
-      for (
-        let last = line;
-        isAvailable(last.below) && isWrapped(last, last.below) && sentence.length < 6;
-        last = last.below
-      )
-        sentence.push(last.below);
+    } else if (!excludedLines.includes(line)) {
+      const sentence = collectSentence(line, excludedLines);
       for (const part of sentence) {
-        notedLines.add(part);
+        excludedLines.push(part);
         spans.push({ lineIndex: part.lineIndex, start: 0, end: part.text.length });
       }
       notes.push(sentence.map((part) => part.text.trim()).join(' '));

@@ -3,7 +3,6 @@ import { listFieldSpans } from './field-spans';
 import { joinSpacedWords } from './join-spaced-words';
 import { matchCues } from './match-cues';
 import type { Span } from '../grammar/span';
-import { getHorizontalGap, getVerticalGap } from '../layout/geometry';
 import { findLineAbove, findLineBelow } from '../layout/neighbors';
 import type { LineBox, Page, PageLine } from '../layout/page';
 
@@ -16,6 +15,8 @@ export interface FlyerLine extends PageLine {
   /** The nearest line above, if it is close enough to be read together with this one. */
   above: FlyerLine | undefined;
   below: FlyerLine | undefined;
+  /** The lines of the flyer that a joined date or time replaces. */
+  parts: FlyerLine[] | undefined;
 }
 
 export interface Flyer {
@@ -51,6 +52,7 @@ export function createFlyerLine(line: PageLine): FlyerLine {
     fieldSpans: listFieldSpans(line),
     above: undefined,
     below: undefined,
+    parts: undefined,
   };
 }
 
@@ -66,6 +68,13 @@ export function createFlyer(page: Page, pageLines: readonly PageLine[]): Flyer {
     cues |= line.cues;
   });
   return { page, lines, cues };
+}
+
+/** Returns the number of tokens of `line` outside its field spans. */
+export function countTextTokens({ tokens, fieldSpans }: FlyerLine): number {
+  let tokenCount = tokens.length;
+  for (const span of fieldSpans) tokenCount -= span.endIndex - span.startIndex;
+  return tokenCount;
 }
 
 /** Returns the union of `tokenCues` in `[startIndex, endIndex)`. */
@@ -90,10 +99,11 @@ export function isSameBlock(upper: LineBox, lower: LineBox): boolean {
   return getLineGap(upper, lower) <= MAX_BLOCK_GAP && getSizeDifference(upper, lower) <= MAX_BLOCK_SIZE_DIFFERENCE;
 }
 
-/** Returns the gap between two lines as a fraction of the page's longer side. */
+/** Returns the gap between two lines as a fraction of the page's longer side. A horizontal gap counts half. */
 export function getRelativeDistance({ bounds }: Page, first: LineBox, second: LineBox): number {
-  const gap = Math.max(0, getHorizontalGap(first, second)) / 2 + Math.max(0, getVerticalGap(first, second));
-  return gap / Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top);
+  const horizontalGap = Math.max(0, first.left - second.right, second.left - first.right);
+  const verticalGap = Math.max(0, first.top - second.bottom, second.top - first.bottom);
+  return (horizontalGap / 2 + verticalGap) / Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top);
 }
 
 /** Returns 0 for a line at the top of the page's text and nearly 1 for a line at the bottom. */

@@ -1,18 +1,29 @@
 import { convertCapitalsToTitleCase } from '../../domain/title-case';
 
-/** A zero between letters, or before the rest of a word: "R0AD", "0ak". */
-const ZERO_IN_WORD = /([a-z]|\b)0(?=[a-z]{2,}\b)|([a-z]{2})0(?=[a-z]\b)/gi;
-/** A letter O inside a year or after a digit at the end of a word: "2O27", "U1O". */
-const LETTER_IN_NUMBER = /(\d)o(?=\d|\b)/gi;
+const MIXED_GLYPHS = /\d[a-z]|[a-z]\d/i;
+const ALPHANUMERIC_WORD = /[\da-z]+/gi;
+/** "2O27", "5Oth", "l0K", "U1O". */
+const MISREAD_NUMBER = /^([a-hj-km-np-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;
+/** One digit inside a word: "R0AD", "N1GHT", "0ak". */
+const MISREAD_WORD = /^(?:[a-z]+[015][a-z]{2,}|[a-z]{2,}[015][a-z]|0[a-z]{2,})$/i;
+const LETTERS_BY_DIGIT: Record<string, [uppercase: string, lowercase: string]> = {
+  0: ['O', 'o'],
+  1: ['I', 'l'],
+  5: ['S', 's'],
+};
 
-function restoreLetter(match: string): string {
-  const prefix = match.slice(0, -1);
-  return prefix + (prefix === prefix.toUpperCase() ? 'O' : 'o');
+function repairWord(word: string): string {
+  if (!MIXED_GLYPHS.test(word)) return word;
+  const number = word.startsWith('0') ? null : MISREAD_NUMBER.exec(word);
+  if (number) return `${number[1]}${number[2]?.replace(/o/gi, '0').replace(/[il]/gi, '1')}${number[3] ?? ''}`;
+  if (!MISREAD_WORD.test(word)) return word;
+  const isUppercase = word === word.toUpperCase() || word.startsWith('0');
+  return word.replace(/\d/, (digit) => LETTERS_BY_DIGIT[digit]?.[isUppercase ? 0 : 1] ?? digit);
 }
 
-/** Repairs the confusion of `O` and `0` where the surrounding characters settle it. */
+/** Repairs confusable letters and digits where the rest of their word settles which is meant. */
 export function repairGlyphs(text: string): string {
-  return /0[a-z]|\do/i.test(text) ? text.replace(ZERO_IN_WORD, restoreLetter).replace(LETTER_IN_NUMBER, '$010') : text;
+  return MIXED_GLYPHS.test(text) ? text.replace(ALPHANUMERIC_WORD, repairWord) : text;
 }
 
 /** Returns printed `text` as it is shown in a field. Every character keeps its offset. */

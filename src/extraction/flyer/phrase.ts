@@ -41,7 +41,7 @@ export function createPhrase(line: FlyerLine, startIndex: number, endIndex: numb
     phrase.lastWordCues = line.tokenCues[index] ?? 0;
     phrase.cues |= phrase.lastWordCues;
     phrase.wordCount++;
-    if (token.senses.length === 0 || (token.text.length <= 2 && isFunctionWord(token))) phrase.functionWordCount++;
+    if (isFunctionWord(token)) phrase.functionWordCount++;
     else if (!token.isCapitalized) phrase.lowercaseCount++;
   }
   return phrase.startIndex < 0 ? null : phrase;
@@ -69,6 +69,7 @@ export function splitPhrases(line: FlyerLine, isSeparator?: (line: FlyerLine, in
 
 /** A month or weekday outside the field spans is usually the remainder of a date that OCR has damaged. */
 export function hasCalendarWord({ line: { tokens, spans }, startIndex, endIndex }: Phrase): boolean {
+  if (spans.length === 0) return false;
   return spans.some((span) => {
     const token = span.startIndex >= startIndex && span.startIndex < endIndex ? tokens[span.startIndex] : undefined;
     return hasCategory(token, 'month') || hasCategory(token, 'weekday');
@@ -76,7 +77,10 @@ export function hasCalendarWord({ line: { tokens, spans }, startIndex, endIndex 
 }
 
 export function isFunctionWord(token: Token | undefined): boolean {
-  return token?.kind === 'word' && (token.senses.length === 0 || AMBIGUOUS_FUNCTION_WORDS.has(token.text));
+  return (
+    token?.kind === 'word' &&
+    (token.senses.length === 0 || (token.text.length <= 2 && AMBIGUOUS_FUNCTION_WORDS.has(token.text)))
+  );
 }
 
 /** The span includes the marks that close a bracket or quotation opened inside the phrase. */

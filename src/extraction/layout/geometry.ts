@@ -54,5 +54,5 @@ export function getBoundingBox(boxes: readonly Box[]): Box {
 
 /** Returns the upper median of `values`, or 0 for an empty list. */
 export function getMedian(values: readonly number[]): number {
-  return [...values].sort((first, second) => first - second)[values.length >> 1] ?? 0;
+  return new Float64Array(values).sort()[values.length >> 1] ?? 0;
 }

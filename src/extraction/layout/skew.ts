@@ -16,7 +16,7 @@ const MIN_SHEAR_VOTE_COUNT = 3;
 export function correctSkew(outlines: readonly LineOutline[]): TextFragment[] {
   const pageAngle = estimatePageAngle(outlines);
   const boxes = rotateOutlines(outlines, pageAngle);
-  if (Math.abs(pageAngle) <= MAX_LEVEL_ANGLE) return boxes;
+  if (pageAngle === 0) return boxes;
   const shear = estimateShear(boxes);
   for (const box of boxes) {
     const drift = shear * getCenterY(box);
@@ -29,7 +29,15 @@ export function correctSkew(outlines: readonly LineOutline[]): TextFragment[] {
 /** Returns the median baseline angle, weighted by line length because short lines have unreliable angles. */
 function estimatePageAngle(outlines: readonly LineOutline[]): number {
   const rectangles = outlines.map((outline) => outline.rectangle);
-  let remainingLength = rectangles.reduce((sum, rectangle) => sum + rectangle.length, 0) / 2;
+  let remainingLength = 0;
+  let risingLength = 0;
+  let fallingLength = 0;
+  for (const { angle, length } of rectangles) {
+    remainingLength += length / 2;
+    if (angle < -MAX_LEVEL_ANGLE) risingLength += length;
+    if (angle > MAX_LEVEL_ANGLE) fallingLength += length;
+  }
+  if (risingLength < remainingLength && fallingLength < remainingLength) return 0;
   for (const { angle, length } of rectangles.sort((first, second) => first.angle - second.angle)) {
     remainingLength -= length;
     if (remainingLength <= 0) return angle;

@@ -1,5 +1,5 @@
 import { findNamePhrase, VENUE_NOUN_CUES } from './location-lines';
-import type { VenueContext } from './rank-venues';
+import type { VenueContext } from './score-venue';
 import { hasRoom, listVenuePhrases } from './venue-phrases';
 import { NAME_CONNECTIVES } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';

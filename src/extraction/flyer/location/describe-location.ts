@@ -2,16 +2,18 @@ import { appendLocalities, collectAddress, findLocality } from './collect-addres
 import { collectVenue } from './collect-venue';
 import { formatAddress, formatVenue } from './format-location';
 import { type AddressCandidate, rankAddresses } from './rank-addresses';
-import { rankVenues, type VenueCandidate } from './rank-venues';
+import { rankVenues } from './rank-venues';
+import type { VenueCandidate } from './score-venue';
 import type { TextValue } from '../../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import type { Page } from '../../layout/page';
 import { type Flyer, type FlyerLine, getRelativeDistance } from '../flyer';
 import { getPhraseSpan, type Phrase } from '../phrase';
-import { listFeatureNames } from '../scoring';
+import { hasFeature } from '../scoring';
 
 const MIN_CONFIDENT_SCORE = 2.5;
 const MIN_CONFIDENT_MARGIN = 0.7;
+const MAX_RIVAL_MARGIN = 3;
 /** Fraction of the page within which any address belongs to the venue. */
 const MAX_ADDRESS_DISTANCE = 0.08;
 
@@ -23,37 +25,37 @@ export interface Location {
 }
 
 /** Away from the venue, a bare street name or an address in a contact line is that of some other place. */
-function isUnrelated({ line, features }: AddressCandidate, venue: readonly Phrase[], page: Page): boolean {
-  if (venue.length === 0 || (features.confirmed && !features.contactLine)) return false;
-  return venue.every((phrase) => getRelativeDistance(page, phrase.line, line) > MAX_ADDRESS_DISTANCE);
+function isUnrelated(address: AddressCandidate, venue: readonly Phrase[], page: Page): boolean {
+  if (venue.length === 0 || (hasFeature(address, 'confirmed') && !hasFeature(address, 'contactLine'))) return false;
+  return venue.every((phrase) => getRelativeDistance(page, phrase.line, address.line) > MAX_ADDRESS_DISTANCE);
 }
 
 function describeVenue(candidates: readonly VenueCandidate[], name: readonly Phrase[]): TextValue | null {
   const venue = candidates[0];
   if (!venue) return null;
-  const rivals = candidates.filter(({ phrase }) => !name.some((part) => part.line === phrase.line));
+  const rivals = candidates.filter(
+    ({ phrase, score }) => venue.score - score <= MAX_RIVAL_MARGIN && !name.some((part) => part.line === phrase.line),
+  );
   const isAmbiguous = venue.score < MIN_CONFIDENT_SCORE || venue.score - (rivals[0]?.score ?? 0) < MIN_CONFIDENT_MARGIN;
   return {
     text: formatVenue(name),
     spans: name.map(getPhraseSpan),
     alternatives: rivals.slice(0, MAX_ALTERNATIVE_COUNT).map(({ phrase }) => formatVenue([phrase])),
     reason: isAmbiguous ? { code: 'location-ambiguous' } : null,
-    trace: listFeatureNames(venue),
+    trace: venue.features,
   };
 }
 
 function describeAddress(candidates: readonly AddressCandidate[], address: readonly Phrase[]): TextValue {
   const best = candidates[0];
-  const rivals = candidates.filter(
-    ({ line, features }) => features.confirmed && !address.some((part) => part.line === line),
-  );
+  const rivals = candidates.filter(({ line, span }) => !span.isLatent && !address.some((part) => part.line === line));
   const isAmbiguous = best && rivals[0] && best.score - rivals[0].score < MIN_CONFIDENT_MARGIN;
   return {
     text: formatAddress(address),
     spans: address.map(getPhraseSpan),
     alternatives: rivals.slice(0, MAX_ALTERNATIVE_COUNT).map((rival) => formatAddress(collectAddress(rival))),
     reason: isAmbiguous ? { code: 'location-ambiguous' } : null,
-    trace: best ? listFeatureNames(best) : ['belowVenue'],
+    trace: best?.features ?? ['belowVenue'],
   };
 }
 
@@ -65,11 +67,12 @@ export function describeLocation(
   const addresses = rankAddresses(flyer, timingLines[0], titleLines);
   const bestAddress = addresses[0];
   const context = {
+    page: flyer.page,
     timingLines,
     titleLines,
     address: bestAddress ? collectAddress(bestAddress) : [],
   };
-  const venues = rankVenues(flyer, context);
+  const venues = rankVenues(flyer.lines, context);
   const name = venues[0] ? collectVenue(venues[0].phrase, context) : [];
   const lastNameLine = name[name.length - 1]?.line;
   const hasAddress = bestAddress !== undefined && !isUnrelated(bestAddress, name, flyer.page);

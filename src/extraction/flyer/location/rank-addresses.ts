@@ -1,16 +1,17 @@
 import { VENUE_NOUN_CUES } from './location-lines';
 import type { SpanOf } from '../../grammar/span';
+import type { Page } from '../../layout/page';
 import { CUES, hasCue } from '../cue-kinds';
 import { type Flyer, type FlyerLine, getRelativeDistance, getRelativeSize } from '../flyer';
-import { rankCandidates, type Scored, sumWeights } from '../scoring';
+import { addFeature, insertRanked, type Score } from '../scoring';
 
 const ADDRESS_WEIGHTS = {
   confirmed: 3,
   street: 1.5,
-  smallPrint: 0.7,
   nearVenueNoun: 1.5,
   labelled: 3,
   fillsLine: 1.5,
+  smallPrint: 0.7,
   distanceFromTiming: -3,
   inTitle: -4,
   /** The address of an office or a ticket outlet. */
@@ -20,9 +21,24 @@ const ADDRESS_WEIGHTS = {
 
 const MIN_ADDRESS_SCORE = 0.3;
 
-export interface AddressCandidate extends Scored {
+export interface AddressCandidate extends Score<keyof typeof ADDRESS_WEIGHTS> {
   line: FlyerLine;
   span: SpanOf<'address'>;
+}
+
+function scoreAddress(line: FlyerLine, span: SpanOf<'address'>, page: Page): AddressCandidate {
+  const candidate: AddressCandidate = { weights: ADDRESS_WEIGHTS, score: 0, features: [], line, span };
+  const nearbyCues = line.cues | (line.above?.cues ?? 0);
+  if (!span.isLatent) addFeature(candidate, 'confirmed');
+  else if (hasCue(line, CUES.sentenceWord | CUES.eventNoun)) addFeature(candidate, 'unconfirmedInSentence');
+  if (span.value.hasStreet) addFeature(candidate, 'street');
+  if (nearbyCues & VENUE_NOUN_CUES) addFeature(candidate, 'nearVenueNoun');
+  if (nearbyCues & CUES.venueLabel) addFeature(candidate, 'labelled');
+  if (span.endIndex - span.startIndex >= line.tokens.length - 1) addFeature(candidate, 'fillsLine');
+  if (line.textHeight < page.medianTextHeight) addFeature(candidate, 'smallPrint', getRelativeSize(page, line));
+  const hasContact = line.fieldSpans.some(({ kind }) => kind === 'contact');
+  if (hasContact || hasCue(line, CUES.promotion | CUES.credit)) addFeature(candidate, 'contactLine');
+  return candidate;
 }
 
 /** Returns the addresses, streets and towns of `flyer`, the most likely address of the event first. */
@@ -35,22 +51,11 @@ export function rankAddresses(
   for (const line of lines) {
     for (const span of line.spans) {
       if (span.kind !== 'address') continue;
-      const features = {
-        confirmed: !span.isLatent,
-        street: span.value.hasStreet,
-        smallPrint: Math.min(0, getRelativeSize(page, line)),
-        nearVenueNoun: hasCue(line, VENUE_NOUN_CUES) || hasCue(line.above, VENUE_NOUN_CUES),
-        labelled: hasCue(line, CUES.venueLabel) || hasCue(line.above, CUES.venueLabel),
-        fillsLine: span.endIndex - span.startIndex >= line.tokens.length - 1,
-        distanceFromTiming: timingLine ? getRelativeDistance(page, line, timingLine) : 0,
-        inTitle: titleLines.includes(line),
-        contactLine:
-          hasCue(line, CUES.promotion | CUES.credit) || line.fieldSpans.some(({ kind }) => kind === 'contact'),
-        unconfirmedInSentence: span.isLatent && hasCue(line, CUES.sentenceWord | CUES.eventNoun),
-      };
-      const score = sumWeights(ADDRESS_WEIGHTS, features);
-      if (score >= MIN_ADDRESS_SCORE) candidates.push({ line, span, features, score });
+      const candidate = scoreAddress(line, span, page);
+      if (timingLine) addFeature(candidate, 'distanceFromTiming', getRelativeDistance(page, line, timingLine));
+      if (titleLines.includes(line)) addFeature(candidate, 'inTitle');
+      if (candidate.score >= MIN_ADDRESS_SCORE) insertRanked(candidates, candidate);
     }
   }
-  return rankCandidates(candidates);
+  return candidates;
 }

@@ -18,8 +18,8 @@ function isNameBoundary({ tokens, tokenCues }: FlyerLine, index: number): boolea
     return '•@:;!?*'.includes(text);
   }
   if ((tokenCues[index] ?? 0) & CUES.venueLabel) return true;
-  if ((tokenCues[index + 1] ?? 0) & CUES.onlineVenue) return isFunctionWord(token);
-  if (!isFunctionWord(token) && !NAME_TERMINATORS.has(text)) return false;
+  if (!isFunctionWord(token)) return NAME_TERMINATORS.has(text);
+  if ((tokenCues[index + 1] ?? 0) & CUES.onlineVenue) return true;
   if (text === 'and')
     return (
       tokens[index - 1]?.isCapitalized === true &&
@@ -56,16 +56,22 @@ export function listVenuePhrases(line: FlyerLine, address: Phrase | undefined): 
   return phrases;
 }
 
+export function isRoomNumber(token: Token | undefined): boolean {
+  return (
+    token?.kind === 'number' && token.text.length > 2 && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')
+  );
+}
+
 /** Returns whether `phrase` names a room: "Room 12", or a building with a number, as in "Baird 210". */
 export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
+  if (endIndex - startIndex === wordCount && line.spans.length === 0) return false;
   if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
     return true;
   }
   if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word')
     return false;
   for (let index = startIndex + 1; index < endIndex; index++) {
-    const token = line.tokens[index];
-    if (token?.kind === 'number' && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')) return true;
+    if (isRoomNumber(line.tokens[index])) return true;
   }
   return false;
 }

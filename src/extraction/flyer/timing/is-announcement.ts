@@ -1,7 +1,8 @@
-import type { ScoredMention } from './mention';
-import { CUES, hasCue } from '../cue-kinds';
+import type { DateCandidate } from './rank-dates';
+import type { TimeCandidate } from './rank-times';
+import { CUES } from '../cue-kinds';
 import type { Flyer } from '../flyer';
-import { sumWeights } from '../scoring';
+import { hasFeature } from '../scoring';
 
 const ANNOUNCEMENT_WEIGHTS = {
   calendarDate: 3,
@@ -21,23 +22,22 @@ const MIN_ANNOUNCEMENT_SCORE = 3;
 
 /** Tells an event's announcement from other text with a date or time. `daysAhead` is the distance to `date`. */
 export function isAnnouncement(
-  flyer: Flyer,
-  date: ScoredMention | undefined,
-  time: ScoredMention | undefined,
+  { cues }: Flyer,
+  date: DateCandidate | undefined,
+  time: TimeCandidate | undefined,
   daysAhead: number,
 ): boolean {
   if (!date && !time) return false;
-  const calendarDate = date?.features.calendarDate === true;
-  const score = sumWeights(ANNOUNCEMENT_WEIGHTS, {
-    calendarDate,
-    partialDate: date !== undefined && !calendarDate,
-    time: time !== undefined && (date !== undefined || time.features.meridiem === true || time.features.range === true),
-    eventWord: hasCue(flyer, CUES.eventNoun | CUES.invitation | CUES.appointment),
-    venueWord: hasCue(flyer, CUES.venueNoun | CUES.weakVenueNoun | CUES.venueLabel),
-    pastDate: daysAhead < 0,
-    openingHours: !calendarDate && hasCue(flyer, CUES.openingHours),
-    notice: hasCue(flyer, CUES.notice),
-    receipt: daysAhead <= 0 && hasCue(flyer, CUES.receipt),
-  });
+  const weights = ANNOUNCEMENT_WEIGHTS;
+  const hasCalendarDate = hasFeature(date, 'calendarDate');
+  let score = 0;
+  if (date) score += hasCalendarDate ? weights.calendarDate : weights.partialDate;
+  if (time && (date || hasFeature(time, 'meridiem') || hasFeature(time, 'range'))) score += weights.time;
+  if (cues & (CUES.eventNoun | CUES.invitation | CUES.appointment)) score += weights.eventWord;
+  if (cues & (CUES.venueNoun | CUES.weakVenueNoun | CUES.venueLabel)) score += weights.venueWord;
+  if (daysAhead < 0) score += weights.pastDate;
+  if (!hasCalendarDate && cues & CUES.openingHours) score += weights.openingHours;
+  if (cues & CUES.notice) score += weights.notice;
+  if (daysAhead <= 0 && cues & CUES.receipt) score += weights.receipt;
   return score >= MIN_ANNOUNCEMENT_SCORE;
 }

@@ -8,6 +8,7 @@ import { getFirstDate } from './rank-dates';
 import { hasCategory, type Token } from '../../grammar/token';
 import { joinLines } from '../../layout/join-lines';
 import { findLineRight } from '../../layout/neighbors';
+import type { Page } from '../../layout/page';
 import { TIMING_CONNECTIVES } from '../../locales/en/flyer/connective-words';
 
 const TIMING_CATEGORIES = new Set<Category>(['month', 'weekday', 'meridiem', 'clock']);
@@ -16,13 +17,7 @@ const MAX_STACKED_GAP = 1;
 const MAX_SIDE_GAP = 1.5;
 const MAX_JOINED_LINE_COUNT = 7;
 /** Bounds the work on a page that is full of numbers. */
-const MAX_CHAIN_COUNT = 12;
-
-interface TimingLines {
-  lines: FlyerLine[];
-  /** The lines that each joined line replaces. */
-  joinedParts: Map<FlyerLine, FlyerLine[]>;
-}
+const MAX_CHAINED_LINE_COUNT = 32;
 
 function isTimingToken(token: Token | undefined): boolean {
   if (token === undefined) return false;
@@ -60,45 +55,43 @@ function crossesLines(span: Span, chain: readonly FlyerLine[]): boolean {
   });
 }
 
-/** Returns the runs of lines in which each line can continue the date or time that ends the previous one. */
-function listChains(lines: readonly FlyerLine[]): FlyerLine[][] {
-  const continuations = new Map<FlyerLine, FlyerLine>();
+/** Returns `line` and the lines that can continue the date or time that ends it. */
+function collectChain(lines: readonly FlyerLine[], line: FlyerLine, continuation: FlyerLine): FlyerLine[] {
+  const chain = [line];
+  let next: FlyerLine | undefined = continuation;
+  while (next && chain.push(next) < MAX_JOINED_LINE_COUNT) next = findContinuation(lines, next, lines.indexOf(next));
+  return chain;
+}
+
+/** Returns `chain` as one line if a date or time then runs across its line breaks. */
+function joinChain(chain: FlyerLine[], page: Page): FlyerLine | null {
+  const pageLine = joinLines(page, chain);
+  if (!pageLine.spans.some((span) => isTemporalSpan(span) && crossesLines(span, chain))) return null;
+  const line = createFlyerLine(pageLine);
+  line.above = chain[0]?.above;
+  line.below = chain[chain.length - 1]?.below;
+  line.parts = chain;
+  return line;
+}
+
+function joinChains({ page, lines }: Flyer): FlyerLine[] {
+  const joinedLines: FlyerLine[] = [];
+  const chainedLines: FlyerLine[] = [];
   lines.forEach((line, index) => {
-    const continuation = findContinuation(lines, line, index);
-    if (continuation) continuations.set(line, continuation);
+    const continuation = chainedLines.length < MAX_CHAINED_LINE_COUNT && findContinuation(lines, line, index);
+    if (!continuation || chainedLines.includes(line)) return;
+    const chain = collectChain(lines, line, continuation);
+    chainedLines.push(...chain);
+    const joinedLine = joinChain(chain, page);
+    if (joinedLine) joinedLines.push(joinedLine);
   });
-  const chains: FlyerLine[][] = [];
-  continuations.forEach((_continuation, line) => {
-    const chain = [line];
-    for (
-      let next = continuations.get(line);
-      next && chain.length < MAX_JOINED_LINE_COUNT;
-      next = continuations.get(next)
-    ) {
-      chain.push(next);
-    }
-    for (const part of chain) continuations.delete(part);
-    chains.push(chain);
-  });
-  return chains;
+  return joinedLines;
 }
 
-function replaceLines(timingLines: TimingLines, parts: FlyerLine[], replacement: FlyerLine): void {
-  timingLines.lines = timingLines.lines.filter(
-    (line) => !(timingLines.joinedParts.get(line) ?? [line]).some((part) => parts.includes(part)),
-  );
-  timingLines.lines.unshift(replacement);
-  timingLines.joinedParts.set(replacement, parts);
-}
-
-/** Replaces `chain` with one line if a date or time then runs across its line breaks. */
-function joinChain(timingLines: TimingLines, chain: FlyerLine[], page: Page): void {
-  const joinedLine = joinLines(page, chain);
-  if (!joinedLine.spans.some((span) => isTemporalSpan(span) && crossesLines(span, chain))) return;
-  const replacement = createFlyerLine(joinedLine);
-  replacement.above = chain[0]?.above;
-  replacement.below = chain[chain.length - 1]?.below;
-  replaceLines(timingLines, chain, replacement);
+function replaceLines(lines: FlyerLine[], replacements: FlyerLine[]): FlyerLine[] {
+  if (replacements.length === 0) return lines;
+  const replacedLines = new Set(replacements.flatMap((line) => line.parts));
+  return replacements.concat(lines.filter((line) => !(line.parts ?? [line]).some((part) => replacedLines.has(part))));
 }
 
 function statesMonthAndDay(span: Span): boolean {
@@ -106,26 +99,18 @@ function statesMonthAndDay(span: Span): boolean {
   return date?.type === 'calendar' && (date.month !== null || span.kind !== 'date');
 }
 
-function hasDayOfMonth({ lines }: TimingLines): boolean {
-  return lines.some((line) => line.fieldSpans.some(statesMonthAndDay));
-}
-
 /**
  * Returns the lines of `flyer` that have spans, with each date or time that is stacked or wrapped over several lines
  * ("SAT", "MAR", "13") joined into one line. Looser forms are read only on a page that has no other date.
  */
-export function joinTimingLines({ page, lines }: Flyer): TimingLines {
-  const timingLines: TimingLines = { lines: lines.filter((line) => line.spans.length > 0), joinedParts: new Map() };
-  for (const chain of listChains(lines).slice(0, MAX_CHAIN_COUNT)) joinChain(timingLines, chain, page);
-  if (hasDayOfMonth(timingLines)) return timingLines;
-  const badge = findDateBadge(lines);
-  if (badge.length > 0) {
-    joinChain(timingLines, badge, page);
-    return timingLines;
-  }
-  for (const line of lines) {
-    const dateLine = timingLines.joinedParts.size < MAX_CHAIN_COUNT && confirmDottedDate(line);
-    if (dateLine) replaceLines(timingLines, [line], dateLine);
-  }
-  return timingLines;
+export function joinTimingLines(flyer: Flyer): FlyerLine[] {
+  const spanLines = flyer.lines.filter((line) => line.spans.length > 0);
+  const lines = replaceLines(spanLines, joinChains(flyer));
+  if (lines.some((line) => line.fieldSpans.some(statesMonthAndDay))) return lines;
+  const badge = findDateBadge(flyer.lines);
+  const dateLines = badge.length > 0 ? [joinChain(badge, flyer.page)] : flyer.lines.map(confirmDottedDate);
+  return replaceLines(
+    lines,
+    dateLines.filter((line) => line !== null),
+  );
 }

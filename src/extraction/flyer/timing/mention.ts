@@ -1,7 +1,6 @@
 import type { CueMask } from '../cue-kinds';
-import { combineCues, type FlyerLine, getLineGap } from '../flyer';
+import { combineCues, countTextTokens, type FlyerLine, getLineGap } from '../flyer';
 import { getLastText } from '../phrase';
-import type { Scored } from '../scoring';
 import type { Span } from '../../grammar/span';
 import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 
@@ -12,8 +11,6 @@ export interface Mention {
   /** Cues of the words that say what the date or time is for. */
   cues: CueMask;
 }
-
-export interface ScoredMention extends Mention, Scored {}
 
 const MAX_LABEL_TOKEN_COUNT = 12;
 const MAX_HEADING_TOKEN_COUNT = 3;
@@ -30,10 +27,14 @@ function getHeadingCues(line: FlyerLine): CueMask {
 }
 
 /** Lists the spans that `isMentioned` accepts. A label precedes its span, except in the form "6pm doors". */
-export function listMentions(lines: readonly FlyerLine[], isMentioned: (span: Span) => boolean): Mention[] {
+export function listMentions(
+  lines: readonly FlyerLine[],
+  isMentioned: (span: Span, line: FlyerLine) => boolean,
+): Mention[] {
   const mentions: Mention[] = [];
   for (const line of lines) {
-    const spans = line.spans.filter(isMentioned);
+    const spans = line.spans.filter((span) => isMentioned(span, line));
+    if (spans.length === 0) continue;
     const hasTrailingLabels =
       spans[0]?.startIndex === 0 &&
       line.tokens[line.tokens.length - 1]?.kind === 'word' &&
@@ -51,6 +52,5 @@ export function listMentions(lines: readonly FlyerLine[], isMentioned: (span: Sp
 }
 
 export function isInProse({ line }: Mention): boolean {
-  const fieldTokenCount = line.fieldSpans.reduce((count, span) => count + span.endIndex - span.startIndex, 0);
-  return line.tokens.length - fieldTokenCount >= MIN_PROSE_TOKEN_COUNT;
+  return countTextTokens(line) >= MIN_PROSE_TOKEN_COUNT;
 }

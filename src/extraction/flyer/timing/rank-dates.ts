@@ -1,25 +1,27 @@
-import { CUES, hasCue } from '../cue-kinds';
-import { isClockSpan, isDayName } from '../field-spans';
-import { type FlyerLine, getRelativeSize } from '../flyer';
-import { isInProse, listMentions, type Mention, type ScoredMention } from './mention';
-import { rankCandidates, sumWeights } from '../scoring';
+import { isInProse, listMentions, type Mention } from './mention';
 import { isDaySpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
+import { CUES, hasCue } from '../cue-kinds';
+import { isClockSpan, isDayName } from '../field-spans';
+import { type FlyerLine, getRelativeSize } from '../flyer';
+import { addFeature, insertRanked, type Score } from '../scoring';
 
 const DATE_WEIGHTS = {
   calendarDate: 4,
+  /** "5.12", which can also be a time. */
   dottedDate: 2,
   statedWeekday: 1,
   recurrence: 1,
+  endOnly: -2,
+
   size: 1,
   labelled: 1,
   timeOnLine: 1.5,
   timeOnAdjacentLine: 1,
   prose: -0.5,
-  endOnly: -2,
   /** A day or month among other words, and no time: "Taco Tuesday". */
   partOfName: -1.5,
   /** "Join today", "you may". */
@@ -28,7 +30,9 @@ const DATE_WEIGHTS = {
   openingHours: -8,
 };
 
-/** A latent holiday, month or "5.12" stands in for a date that the page omits or OCR has damaged. */
+export interface DateCandidate extends Mention, Score<keyof typeof DATE_WEIGHTS> {}
+
+/** A latent holiday, month or dotted date stands in for a date that the page omits or OCR has damaged. */
 function isDateSpan(span: Span): boolean {
   if (span.kind === 'period') return span.value.month !== null;
   if (span.kind === 'date' && (span.value.type === 'holiday' || span.ruleId === 'dotted-date')) return true;
@@ -41,43 +45,47 @@ export function getFirstDate(span: Span): DateExpression | undefined {
   return span.kind === 'dateList' ? span.value[0] : undefined;
 }
 
-function isDeadline(mention: Mention): boolean {
-  const previousText = getTokenText(mention.line.tokens, mention.span.startIndex - 1);
-  return hasCue(mention, CUES.deadline) || DEADLINE_PREPOSITIONS.has(previousText);
-}
-
 function hasTime(line: FlyerLine | undefined): boolean {
   return line !== undefined && line.fieldSpans.some(isClockSpan);
 }
 
-function scoreDate(mention: Mention, page: Page): ScoredMention {
-  const { line, span, cues } = mention;
+function addFormFeatures(candidate: DateCandidate): void {
+  const { span } = candidate;
   const date = getFirstDate(span);
-  const isField = line.fieldSpans.includes(span);
-  const timeOnLine = hasTime(line);
-  const features = {
-    calendarDate: !span.isLatent && span.kind !== 'period' && !isDayName(span),
-    dottedDate: span.isLatent && date?.type === 'calendar',
-    statedWeekday: date?.type === 'calendar' && date.weekday !== null,
-    recurrence: span.kind === 'recurrence' || span.kind === 'weekdays',
-    size: isField ? getRelativeSize(page, line) : 0,
-    labelled: hasCue(mention, CUES.timingLabel | CUES.appointment),
-    timeOnLine,
-    timeOnAdjacentLine: !timeOnLine && (hasTime(line.above) || hasTime(line.below)),
-    prose: isInProse(mention),
-    endOnly: span.kind === 'endDate',
-    partOfName: !isField,
-    commonWord:
-      !isField &&
-      (date?.type === 'offset' ||
-        (line.tokens[span.endIndex - 1]?.kind === 'word' && !line.tokens[span.endIndex - 1]?.isCapitalized)),
-    deadline: isDeadline(mention),
-    openingHours: isDayName(span) && hasCue(mention, CUES.openingHours),
-  };
-  return { line, span, cues, features, score: sumWeights(DATE_WEIGHTS, features) };
+  if (!span.isLatent && span.kind !== 'period' && !isDayName(span)) addFeature(candidate, 'calendarDate');
+  if (date?.type === 'calendar' && span.isLatent) addFeature(candidate, 'dottedDate');
+  if (date?.type === 'calendar' && date.weekday !== null) addFeature(candidate, 'statedWeekday');
+  if (span.kind === 'recurrence' || span.kind === 'weekdays') addFeature(candidate, 'recurrence');
+  if (span.kind === 'endDate') addFeature(candidate, 'endOnly');
 }
 
-/** Returns every date, weekday and recurrence in `lines`, the most likely day of the event first. */
-export function rankDates(lines: readonly FlyerLine[], page: Page): ScoredMention[] {
-  return rankCandidates(listMentions(lines, isDateSpan).map((mention) => scoreDate(mention, page)));
+function addContextFeatures(candidate: DateCandidate, page: Page): void {
+  const { line, span } = candidate;
+  if (line.fieldSpans.includes(span)) {
+    addFeature(candidate, 'size', getRelativeSize(page, line));
+  } else {
+    const lastToken = line.tokens[span.endIndex - 1];
+    const isLowercase = lastToken?.kind === 'word' && !lastToken.isCapitalized;
+    addFeature(candidate, 'partOfName');
+    if (isLowercase || getFirstDate(span)?.type === 'offset') addFeature(candidate, 'commonWord');
+  }
+  if (hasCue(candidate, CUES.timingLabel | CUES.appointment)) addFeature(candidate, 'labelled');
+  if (hasTime(line)) addFeature(candidate, 'timeOnLine');
+  else if (hasTime(line.above) || hasTime(line.below)) addFeature(candidate, 'timeOnAdjacentLine');
+  if (isInProse(candidate)) addFeature(candidate, 'prose');
+  const previousText = getTokenText(line.tokens, span.startIndex - 1);
+  if (hasCue(candidate, CUES.deadline) || DEADLINE_PREPOSITIONS.has(previousText)) addFeature(candidate, 'deadline');
+  if (hasCue(candidate, CUES.openingHours) && isDayName(span)) addFeature(candidate, 'openingHours');
+}
+
+/** Returns the dates, weekdays and recurrences in `lines`, the most likely day of the event first. */
+export function rankDates(lines: readonly FlyerLine[], page: Page): DateCandidate[] {
+  const candidates: DateCandidate[] = [];
+  for (const { line, span, cues } of listMentions(lines, isDateSpan)) {
+    const candidate: DateCandidate = { weights: DATE_WEIGHTS, score: 0, features: [], line, span, cues };
+    addFormFeatures(candidate);
+    addContextFeatures(candidate, page);
+    insertRanked(candidates, candidate);
+  }
+  return candidates;
 }

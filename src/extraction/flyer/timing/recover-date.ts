@@ -59,5 +59,5 @@ export function confirmDottedDate(line: FlyerLine): FlyerLine | null {
   };
   const insertDate = (spans: Span[]): Span[] =>
     [...spans.filter(isOutside), date].sort((first, second) => first.start - second.start);
-  return { ...line, spans: insertDate(line.spans), fieldSpans: insertDate(line.fieldSpans) };
+  return { ...line, spans: insertDate(line.spans), fieldSpans: insertDate(line.fieldSpans), parts: [line] };
 }

@@ -1,5 +1,5 @@
-import type { ScoredMention } from './mention';
-import { getStartClock } from './rank-times';
+import { hasFeature } from '../scoring';
+import { getStartClock, type TimeCandidate } from './rank-times';
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
 import { isSameBlock } from '../flyer';
 
@@ -20,7 +20,7 @@ function isSameStart(first: Span, second: Span): boolean {
 }
 
 /** Two times with nothing between them are a range whose dash is drawn, or lost to OCR. */
-function isRangeEnd(start: ScoredMention, end: ScoredMention): boolean {
+function isRangeEnd(start: TimeCandidate, end: TimeCandidate): boolean {
   if (start.span.kind !== 'time' || end.span.kind !== 'time' || end.span.ruleId !== start.span.ruleId) return false;
   if (end.span.endIndex < end.line.tokens.length) return false;
   if (start.line === end.line) return start.span.endIndex === end.span.startIndex;
@@ -28,24 +28,24 @@ function isRangeEnd(start: ScoredMention, end: ScoredMention): boolean {
   return isStacked && start.span.endIndex === start.line.tokens.length && end.span.startIndex === 0;
 }
 
-function convertSpan({ span }: ScoredMention, kind: 'endTime' | 'doorsTime'): Span | undefined {
+function convertSpan({ span }: TimeCandidate, kind: 'endTime' | 'doorsTime'): Span | undefined {
   const value = getStartClock(span);
   return value && { ...span, kind, value, isLatent: false };
 }
 
 /** `times` is ranked, best first. */
-export function selectTimes(times: readonly ScoredMention[]): TimeSelection {
+export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
   const best = times[0];
   if (!best) return { timeSpans: [], competingTimes: [] };
   const isPair = times.length === 2;
   const start =
     times.find(
-      (time) => (time.features.range && isSameStart(time.span, best.span)) || (isPair && isRangeEnd(time, best)),
+      (time) => (hasFeature(time, 'range') && isSameStart(time.span, best.span)) || (isPair && isRangeEnd(time, best)),
     ) ?? best;
   const end = isPair ? times.find((time) => isRangeEnd(start, time)) : undefined;
-  const doors = start.features.preliminaryActivity
+  const doors = hasFeature(start, 'preliminaryActivity')
     ? undefined
-    : times.find((time) => time.features.preliminaryActivity);
+    : times.find((time) => hasFeature(time, 'preliminaryActivity'));
   const nearbySpans = start.line.fieldSpans.concat(
     start.line.below?.fieldSpans.filter((span) => span.startIndex === 0) ?? [],
   );
@@ -56,7 +56,7 @@ export function selectTimes(times: readonly ScoredMention[]): TimeSelection {
     zone,
     doors && convertSpan(doors, 'doorsTime'),
   ];
-  const hasOtherZone = (time: ScoredMention): boolean => time.line === start.line && zone !== undefined;
+  const hasOtherZone = (time: TimeCandidate): boolean => time.line === start.line && zone !== undefined;
   return {
     timeSpans: timeSpans.filter((span) => span !== undefined),
     competingTimes: times

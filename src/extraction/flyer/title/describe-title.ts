@@ -1,8 +1,9 @@
 import { CUES, hasCue } from '../cue-kinds';
-import type { Flyer } from '../flyer';
+import type { Flyer, FlyerLine } from '../flyer';
 import { getPhraseSpan, type Phrase } from '../phrase';
-import type { TitleCandidate } from './rank-titles';
-import { listFeatureNames } from '../scoring';
+import type { TitleCandidate } from './score-heading';
+import { hasFeature } from '../scoring';
+import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import type { SourceSpan } from '../../../domain/source-document';
 import { formatName, repairGlyphs } from '../format-name';
 import { listAlternatives } from './list-alternatives';
@@ -20,7 +21,7 @@ function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
   return phrases.map((phrase, index) => {
     const span = getPhraseSpan(phrase);
     if (phrase.line.fieldSpans.length > 0) return span;
-    if (index > 0) span.start = 0;
+    if (index > 0 && phrase.startIndex <= 1) span.start = 0;
     if (index < phrases.length - 1) span.end = phrase.line.text.length;
     return span;
   });
@@ -37,26 +38,35 @@ function formatHeading(phrases: readonly Phrase[]): string {
 
 /** A card's largest text names a provider or a couple, and its small print the occasion. */
 function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string {
-  if (title.features.eventNoun) return text;
-  if (hasCue(flyer, CUES.appointment)) return formatAppointmentTitle(title.features.boilerplate ? '' : text);
+  if (hasFeature(title, 'eventNoun')) return text;
+  if (hasCue(flyer, CUES.appointment)) return formatAppointmentTitle(hasFeature(title, 'boilerplate') ? '' : text);
   const isWedding =
     hasCue(flyer, CUES.wedding) &&
     title.phrases.some(({ line }) => line.tokens.some((token) => COUPLE_CONNECTIVES.has(token.text)));
   return isWedding ? formatWeddingTitle(text) : text;
 }
 
-export function describeTitle(candidates: readonly TitleCandidate[], flyer: Flyer): TextValue | null {
+export function describeTitle(
+  candidates: readonly TitleCandidate[],
+  flyer: Flyer,
+  locationLines: readonly FlyerLine[],
+): TextValue | null {
   const title = candidates[0];
   if (!title) return null;
   const heading = formatHeading(title.phrases);
   const text = addOccasion(heading, title, flyer);
-  const alternatives = listAlternatives(title, candidates.slice(1)).map(formatHeading);
+  const alternatives = text === heading ? [] : [heading];
+  for (const phrases of listAlternatives(title, candidates.slice(1), locationLines)) {
+    if (alternatives.length === MAX_ALTERNATIVE_COUNT) break;
+    const alternative = formatHeading(phrases);
+    if (!alternatives.includes(alternative)) alternatives.push(alternative);
+  }
   const margin = title.score - (candidates[1]?.score ?? -Infinity);
   return {
     text,
     spans: getHeadingSpans(title.phrases),
-    alternatives: text === heading ? alternatives : [heading, ...alternatives],
+    alternatives,
     reason: margin < MIN_CONFIDENT_MARGIN ? { code: 'title-ambiguous' } : null,
-    trace: listFeatureNames(title),
+    trace: ['prominence', ...title.features],
   };
 }

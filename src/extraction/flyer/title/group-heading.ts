@@ -42,7 +42,7 @@ function findPeer(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean
   return nearbyLines.find(
     (other) =>
       other.textHeight >= MIN_PEER_SIZE * line.textHeight &&
-      !other.isRotated &&
+      other.isRotated === line.isRotated &&
       getVerticalGap(line, other) <= maxGap &&
       getHorizontalGap(line, other) <=
         (line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT ? maxGap : 0),
@@ -50,6 +50,7 @@ function findPeer(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean
 }
 
 function findAdjacentLine(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean): FlyerLine | undefined {
+  if (line.isRotated) return findPeer(lines, line, isBelow);
   const nearest = isBelow ? line.below : line.above;
   const isPeer =
     nearest &&
@@ -79,13 +80,13 @@ function extendHeading(
   seed: Phrase,
   isBelow: boolean,
   lines: readonly FlyerLine[],
-  groupedLines: ReadonlySet<FlyerLine>,
+  groupedLines: readonly FlyerLine[],
 ): void {
   const { phrases, links } = heading;
   let edge = seed;
-  while (phrases.length < MAX_HEADING_LINE_COUNT && !edge.line.isRotated) {
+  while (phrases.length < MAX_HEADING_LINE_COUNT) {
     const line = findAdjacentLine(lines, edge.line, isBelow);
-    if (!line || groupedLines.has(line) || hasCue(isBelow ? line : edge.line, CUES.invitation | CUES.titleLabel))
+    if (!line || groupedLines.includes(line) || hasCue(isBelow ? line : edge.line, CUES.invitation | CUES.titleLabel))
       return;
     const phrase = findLinkedPhrase(line);
     if (!phrase) return;
@@ -102,7 +103,7 @@ function extendHeading(
 }
 
 /** Grows a heading from `seed` downward and then upward, over the `lines` that are not in `groupedLines`. */
-export function groupHeading(seed: Phrase, lines: readonly FlyerLine[], groupedLines: ReadonlySet<FlyerLine>): Heading {
+export function groupHeading(seed: Phrase, lines: readonly FlyerLine[], groupedLines: readonly FlyerLine[]): Heading {
   const heading: Heading = { phrases: [seed], links: [] };
   extendHeading(heading, seed, true, lines, groupedLines);
   const last = heading.phrases[heading.phrases.length - 1] ?? seed;

@@ -50,3 +50,19 @@ export function splitSubtitle(phrases: readonly Phrase[]): Phrase[][] {
   }
   return [];
 }
+
+function isBareNumber({ tokens }: FlyerLine, index: number): boolean {
+  return hasCategory(tokens[index], 'digits') && !hasCategory(tokens[index], 'year');
+}
+
+/** OCR reads icons as digits and damages years. Returns the heading without such a number, or no line if it has none. */
+export function removeOuterNumber(phrases: readonly Phrase[]): Phrase[] {
+  const first = phrases[0];
+  const last = phrases[phrases.length - 1];
+  if (last && isBareNumber(last.line, last.endIndex - 1)) {
+    return phrases.slice(0, -1).concat(createPhrase(last.line, last.startIndex, last.endIndex - 1) ?? []);
+  }
+  if (!first || !isBareNumber(first.line, first.startIndex)) return [];
+  const remainder = createPhrase(first.line, first.startIndex + 1, first.endIndex);
+  return remainder ? [remainder, ...phrases.slice(1)] : phrases.slice(1);
+}

@@ -1,26 +1,32 @@
 import type { Link } from './group-heading';
-import { splitSubtitle } from './inner-titles';
-import type { TitleCandidate } from './rank-titles';
-import { endsOpen, isBoilerplate, isConnective } from './title-phrases';
-import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import { removeOuterNumber, splitSubtitle } from './inner-titles';
+import type { TitleCandidate } from './score-heading';
+import { endsOpen, isBoilerplate, isConnective, isSentence } from './title-phrases';
 import { getTokenText } from '../../grammar/token';
 import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
+import type { FlyerLine } from '../flyer';
 import type { Phrase } from '../phrase';
-import { rankCandidates } from '../scoring';
+import { hasFeature, insertRanked } from '../scoring';
 
 const ALTERNATIVE_WEIGHTS = {
-  /** Per point of the link score that a variant overrules. */
-  linkMargin: -0.8,
-  /** Per point by which a rival trails the title. */
-  rivalMargin: -0.45,
+  /** Per doubling of the score by which a link was decided, or by which a rival trails. */
+  margin: -1.1,
   addedLines: -0.5,
-  removedLines: -0.7,
-  removedSubtitle: -1.2,
+  removedLines: -0.3,
+  removedSubtitle: -1.5,
+  removedNumber: -1,
   /** Only the rival says what kind of event it is. */
-  suppliesEventNoun: 1,
-  oneWord: -1,
+  suppliesEventNoun: 0.8,
+  oneWord: -0.7,
+  sentence: -1,
+  location: -2,
   incomplete: -4,
 };
+
+interface Alternative {
+  phrases: Phrase[];
+  score: number;
+}
 
 /** Returns the lines of `title` with the decision on `link` reversed. An added line brings its own heading. */
 function reverseLink(
@@ -34,39 +40,45 @@ function reverseLink(
   return isBelow ? phrases.concat(added) : added.concat(phrases);
 }
 
-function scoreForm(phrases: readonly Phrase[]): number {
-  const first = phrases[0];
-  const last = phrases[phrases.length - 1];
-  if (!first || !last || isBoilerplate(first) || isBoilerplate(last)) return -Infinity;
-  const isIncomplete =
-    isConnective(last) || endsOpen(last) || CONTINUATIONS.has(getTokenText(first.line.tokens, first.startIndex));
-  return (
-    (isIncomplete ? ALTERNATIVE_WEIGHTS.incomplete : 0) +
-    (first === last && first.wordCount <= 1 ? ALTERNATIVE_WEIGHTS.oneWord : 0)
-  );
+function scoreMargin(margin: number): number {
+  return ALTERNATIVE_WEIGHTS.margin * Math.log2(1 + Math.abs(margin));
+}
+
+function scoreForm(first: Phrase, last: Phrase, locationLines: readonly FlyerLine[]): number {
+  const weights = ALTERNATIVE_WEIGHTS;
+  let score = 0;
+  const startsOpen = CONTINUATIONS.has(getTokenText(first.line.tokens, first.startIndex));
+  if (startsOpen || isConnective(last) || endsOpen(last)) score += weights.incomplete;
+  if (first === last && first.wordCount <= 1) score += weights.oneWord;
+  if (isSentence(first) || isSentence(last)) score += weights.sentence;
+  return locationLines.includes(last.line) ? score + weights.location : score;
 }
 
 /** Returns the most likely other titles: `title` with text added or removed, and its `rivals`. */
-export function listAlternatives(title: TitleCandidate, rivals: readonly TitleCandidate[]): Phrase[][] {
-  const { linkMargin, rivalMargin, addedLines, removedLines, removedSubtitle, suppliesEventNoun } = ALTERNATIVE_WEIGHTS;
-  const alternatives: { phrases: Phrase[]; score: number }[] = [];
+export function listAlternatives(
+  title: TitleCandidate,
+  rivals: readonly TitleCandidate[],
+  locationLines: readonly FlyerLine[],
+): Phrase[][] {
+  const weights = ALTERNATIVE_WEIGHTS;
+  const alternatives: Alternative[] = [];
   const addAlternative = (phrases: Phrase[], score: number): void => {
-    const formScore = scoreForm(phrases);
-    if (formScore > -Infinity) alternatives.push({ phrases, score: score + formScore });
+    const first = phrases[0];
+    const last = first && phrases[phrases.length - 1];
+    if (!first || !last || isBoilerplate(first) || isBoilerplate(last)) return;
+    insertRanked(alternatives, { phrases, score: score + scoreForm(first, last, locationLines) });
   };
   for (const link of title.links) {
     addAlternative(
       reverseLink(title, link, rivals),
-      linkMargin * Math.abs(link.score) + (link.score > 0 ? removedLines : addedLines),
+      scoreMargin(link.score) + (link.score > 0 ? weights.removedLines : weights.addedLines),
     );
   }
-  for (const part of splitSubtitle(title.phrases)) addAlternative(part, removedSubtitle);
-  for (const { phrases, score, features } of rivals) {
-    const bonus = features.eventNoun && !title.features.eventNoun ? suppliesEventNoun : 0;
-    addAlternative(phrases, rivalMargin * (title.score - score) + bonus);
+  for (const part of splitSubtitle(title.phrases)) addAlternative(part, weights.removedSubtitle);
+  addAlternative(removeOuterNumber(title.phrases), weights.removedNumber);
+  for (const rival of rivals) {
+    const bonus = hasFeature(rival, 'eventNoun') && !hasFeature(title, 'eventNoun') ? weights.suppliesEventNoun : 0;
+    addAlternative(rival.phrases, scoreMargin(title.score - rival.score) + bonus);
   }
-  // Two alternatives can have the same text, and `assembleEvent` drops the duplicate.
-  return rankCandidates(alternatives)
-    .slice(0, MAX_ALTERNATIVE_COUNT + 1)
-    .map(({ phrases }) => phrases);
+  return alternatives.map(({ phrases }) => phrases);
 }

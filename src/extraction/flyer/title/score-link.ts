@@ -8,31 +8,34 @@ import {
   isSentence,
   isVenue,
 } from './title-phrases';
+import { getAlignmentOffset, getWidth } from '../../layout/geometry';
 import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';
+import { isDayName } from '../field-spans';
 import { type FlyerLine, getLineGap, getSizeDifference } from '../flyer';
 import { getFirstText, getLastText, hasCalendarWord, type Phrase } from '../phrase';
-import { isDayName } from '../field-spans';
-import { sumWeights } from '../scoring';
-import { getAlignmentOffset, getWidth } from '../../layout/geometry';
 
-const LINK_WEIGHTS = {
-  stacked: 2.2,
+/** Differences of size are counted in doublings, and gaps in text heights. */
+const STYLE_WEIGHTS = {
+  adjacent: 2.2,
   heightDifference: -1.3,
   characterWidthDifference: -0.9,
-  /** Doublings from the added line to the heading's largest line. */
-  shrinkage: -0.4,
-  /** Equal size and close spacing, as when one text wraps. */
+  /** From the added line to the heading's largest line. */
+  seedDifference: -0.4,
+  excessGap: -3,
+  misaligned: -1,
+  caseChange: -0.6,
+  /** Equal size and close spacing, as when one text wraps. The weights below apply only without it. */
   sameStyle: 1.2,
   /** Lines of different sizes that are set to one width. */
   justified: 0.8,
-  /** The added line resembles the line beyond it more than it resembles the heading. */
+  /** The added line has the style of the line beyond it. */
   otherParagraph: -1,
-  beforeArticle: -1.5,
-  gap: -3,
-  misaligned: -1,
-  caseChange: -0.6,
   excessWord: -0.4,
+  sentenceBesideName: -1.5,
+};
+
+const WORDING_WEIGHTS = {
   openEnding: 3,
   continuation: 1.5,
   /** The added line is only "of the" or "&", which designers set small. */
@@ -41,45 +44,117 @@ const LINK_WEIGHTS = {
   edition: 2.5,
   /** The lower line supplies the event noun that the upper one lacks. */
   completingNoun: 1.3,
-  /** The heading so far is one word, which seldom stands alone. */
+  /** One word seldom stands alone. */
   singleWord: 1.2,
   afterEventNoun: -1.7,
   afterSentenceEnd: -1,
-  addsSentence: -1.5,
-  addsOrganization: -1.5,
-  addsVenue: -2.5,
-  addsPerson: -2.5,
-  addsList: -2.5,
-  addsParenthesis: -2.5,
-  addsCalendarWord: -1.5,
+  beforeArticle: -1.5,
+  beforeParenthesis: -2.5,
+};
+
+/** The added line has another role on the page. */
+const ROLE_WEIGHTS = {
+  organization: -1.5,
+  venue: -2.5,
+  person: -2.5,
+  boilerplate: -4,
+  list: -2.5,
   /** Digits without a word, other than a year or an ordinal. */
-  addsNumber: -3,
-  addsBoilerplate: -4,
-  addsDayName: -1.5,
-  addsField: -5,
+  number: -3,
+  calendarWord: -1.5,
+  /** A weekday, or a field that follows the last words of the heading. */
+  titleBesideField: -1.5,
+  field: -5,
 };
 
 const TYPICAL_WORD_COUNT = 7;
 const MAX_COMPLETING_WORD_COUNT = 3;
-/** Multiples of the text height of the larger line. */
 const TYPICAL_LINE_GAP = 0.35;
-const MAX_ALIGNMENT_OFFSET = 1;
-/** Doublings. */
-const MAX_SAME_SIZE_DIFFERENCE = 0.25;
-const MAX_SAME_WIDTH_DIFFERENCE = 0.12;
+const MAX_SAME_STYLE_GAP = 0.7;
+const MAX_SAME_STYLE_DIFFERENCE = 0.5;
+const MAX_JUSTIFIED_DIFFERENCE = 0.12;
 const EDITION_NUMBER = /^(?:(?:19|20)\d\d|\d+[a-z]{2})$/;
+
+function countDoublings(first: number, second: number): number {
+  return Math.log2(first > second ? first / second : second / first);
+}
 
 function isUppercase({ text }: FlyerLine): boolean {
   return text === text.toUpperCase();
 }
 
-function getWidthDifference(first: FlyerLine, second: FlyerLine): number {
-  return Math.abs(Math.log2(getCharacterWidth(first) / getCharacterWidth(second)));
+function isSameStyle(upper: FlyerLine | undefined, lower: FlyerLine | undefined): boolean {
+  if (!upper || !lower || getLineGap(upper, lower) > MAX_SAME_STYLE_GAP) return false;
+  const widthDifference = countDoublings(getCharacterWidth(upper), getCharacterWidth(lower));
+  return getSizeDifference(upper, lower) + widthDifference <= MAX_SAME_STYLE_DIFFERENCE;
 }
 
-function isSameStyle(upper: FlyerLine | undefined, lower: FlyerLine | undefined): boolean {
-  if (!upper || !lower || getLineGap(upper, lower) > 2 * TYPICAL_LINE_GAP) return false;
-  return getSizeDifference(upper, lower) + getWidthDifference(upper, lower) <= 2 * MAX_SAME_SIZE_DIFFERENCE;
+function scoreStyle(upper: Phrase, lower: Phrase, added: Phrase, seed: Phrase, wordCount: number): number {
+  const weights = STYLE_WEIGHTS;
+  const kept = added === upper ? lower : upper;
+  const reference = isConnective(kept) ? seed.line : kept.line;
+  let score =
+    weights.adjacent +
+    weights.heightDifference * getSizeDifference(reference, added.line) +
+    weights.characterWidthDifference * countDoublings(getCharacterWidth(reference), getCharacterWidth(added.line)) +
+    weights.seedDifference * getSizeDifference(seed.line, added.line) +
+    weights.excessGap * Math.max(0, getLineGap(upper.line, lower.line) - TYPICAL_LINE_GAP);
+  if (getAlignmentOffset(upper.line, lower.line) > kept.line.textHeight) score += weights.misaligned;
+  if (added.wordCount > 0 && isUppercase(upper.line) !== isUppercase(lower.line)) score += weights.caseChange;
+  if (isSameStyle(upper.line, lower.line)) return score + weights.sameStyle;
+
+  if (countDoublings(getWidth(upper.line), getWidth(lower.line)) <= MAX_JUSTIFIED_DIFFERENCE)
+    score += weights.justified;
+  const { line } = added;
+  if (added === upper ? isSameStyle(line.above, line) : isSameStyle(line, line.below)) score += weights.otherParagraph;
+  if (isSentence(upper) !== isSentence(lower)) score += weights.sentenceBesideName;
+  return score + weights.excessWord * Math.max(0, wordCount + added.wordCount - TYPICAL_WORD_COUNT);
+}
+
+function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: number): number {
+  const weights = WORDING_WEIGHTS;
+  const lastText = getLastText(upper.line);
+  const firstText = getFirstText(lower.line);
+  let score = 0;
+  if (lastText === ':' || OPEN_ENDINGS.has(lastText)) score += weights.openEnding;
+  if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
+  if (CONTINUATIONS.has(firstText)) score += weights.continuation;
+  if (firstText === '[') score += weights.beforeParenthesis;
+  if (added === lower && isConnective(lower)) score += weights.connective;
+  else if (ARTICLES.has(firstText)) score += weights.beforeArticle;
+  if (upper.lastWordCues & CUES.edition) score += weights.edition;
+  if (wordCount === 1 || added.wordCount === 1) score += weights.singleWord;
+  if (endsWithEventNoun(upper)) {
+    if (lower.wordCount > 0 && !endsWithEventNoun(lower)) score += weights.afterEventNoun;
+  } else if (endsWithEventNoun(lower) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT) {
+    score += weights.completingNoun;
+  }
+  return score;
+}
+
+function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
+  const weights = ROLE_WEIGHTS;
+  let score = 0;
+  if (upper.line.cues !== 0 || lower.line.cues !== 0) {
+    if (isOrganization(added)) score += weights.organization;
+    if (isVenue(added) || (!endsWithEventNoun(lower) && (isVenue(upper) || isVenue(lower)))) score += weights.venue;
+    if (hasCue(added, CUES.person)) score += weights.person;
+    const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;
+    if (isCredit || isBoilerplate(upper) !== isBoilerplate(lower)) score += weights.boilerplate;
+  }
+  if (isList(added)) score += weights.list;
+  const firstText = getFirstText(added.line);
+  if (added.wordCount === 0 && !EDITION_NUMBER.test(firstText)) score += weights.number;
+  if (added.line.spans.length > 0 && added.endIndex > 1 && hasCalendarWord(added)) score += weights.calendarWord;
+  if (firstText === '@') return score + weights.field;
+  if (upper.line.fieldSpans.length === 0 && lower.line.fieldSpans.length === 0) return score;
+  const isFieldBetween = !upper.line.fieldSpans.every(isDayName) || lower.startIndex > 0;
+  return (
+    score +
+    (isFieldBetween || (added === lower && !lower.line.fieldSpans.every(isDayName) && !endsWithEventNoun(lower))
+      ? weights.field
+      : weights.titleBesideField)
+  );
 }
 
 /**
@@ -87,49 +162,9 @@ function isSameStyle(upper: FlyerLine | undefined, lower: FlyerLine | undefined)
  * `wordCount` words and the largest line `seed`.
  */
 export function scoreLink(upper: Phrase, lower: Phrase, added: Phrase, seed: Phrase, wordCount: number): number {
-  const lastText = getLastText(upper.line);
-  const kept = added === upper ? lower : upper;
-  const sameStyle = isSameStyle(upper.line, lower.line);
-  const reference = isConnective(kept) ? seed.line : kept.line;
-  const addsField =
-    getFirstText(added.line) === '@' || added.line.fieldSpans.length > 0 || kept.line.fieldSpans.length > 0;
-  const addsDayName = addsField && upper.line.fieldSpans.every(isDayName) && lower.line.fieldSpans.every(isDayName);
-  return sumWeights(LINK_WEIGHTS, {
-    stacked: true,
-    heightDifference: getSizeDifference(reference, added.line),
-    characterWidthDifference: getWidthDifference(reference, added.line),
-    shrinkage: getSizeDifference(seed.line, added.line),
-    sameStyle,
-    justified:
-      !sameStyle && Math.abs(Math.log2(getWidth(upper.line) / getWidth(lower.line))) <= MAX_SAME_WIDTH_DIFFERENCE,
-    otherParagraph:
-      !sameStyle &&
-      (added === upper ? isSameStyle(upper.line.above, upper.line) : isSameStyle(lower.line, lower.line.below)),
-    beforeArticle: ARTICLES.has(getFirstText(lower.line)) && !(added === lower && isConnective(lower)),
-    gap: Math.max(0, getLineGap(upper.line, lower.line) - TYPICAL_LINE_GAP),
-    misaligned: getAlignmentOffset(upper.line, lower.line) > MAX_ALIGNMENT_OFFSET * kept.line.textHeight,
-    caseChange: added.wordCount > 0 && isUppercase(upper.line) !== isUppercase(lower.line),
-    excessWord: sameStyle ? 0 : Math.max(0, wordCount + added.wordCount - TYPICAL_WORD_COUNT),
-    openEnding: OPEN_ENDINGS.has(lastText) || lastText === ':',
-    continuation: CONTINUATIONS.has(getFirstText(lower.line)),
-    connective: added === lower && isConnective(added),
-    edition: (upper.lastWordCues & CUES.edition) !== 0,
-    completingNoun:
-      endsWithEventNoun(lower) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT && !endsWithEventNoun(upper),
-    singleWord: wordCount === 1 || added.wordCount === 1,
-    afterEventNoun: endsWithEventNoun(upper) && lower.wordCount > 0 && !endsWithEventNoun(lower),
-    afterSentenceEnd: lastText === '!' || lastText === '?' || lastText === '.',
-    addsSentence: !sameStyle && isSentence(added) !== isSentence(kept),
-    addsOrganization: isOrganization(added),
-    addsVenue: isVenue(added) || (isVenue(kept) && !endsWithEventNoun(lower)),
-    addsPerson: hasCue(added, CUES.person),
-    addsList: isList(added),
-    addsParenthesis: getFirstText(lower.line) === '[',
-    addsCalendarWord: added.endIndex > 1 && hasCalendarWord(added),
-    addsNumber: added.wordCount === 0 && !EDITION_NUMBER.test(getFirstText(added.line)),
-    addsBoilerplate:
-      isBoilerplate(added) !== isBoilerplate(kept) || hasCue(added, CUES.credit) || hasCue(upper.line, CUES.credit),
-    addsDayName,
-    addsField: addsField && !addsDayName,
-  });
+  return (
+    scoreStyle(upper, lower, added, seed, wordCount) +
+    scoreWording(upper, lower, added, wordCount) +
+    scoreRole(upper, lower, added)
+  );
 }

@@ -85,8 +85,10 @@ export function isSentence(phrase: Phrase): boolean {
 /** In a longer phrase, a word such as "information" or "time" may be part of a title. */
 export function isBoilerplate(phrase: Phrase): boolean {
   const { cues, wordCount } = phrase;
+  if (cues === 0) return false;
   if (cues & CUES.appointment) return true;
   if (endsWithEventNoun(phrase)) return false;
+  if (cues & CUES.eventNoun) return ((phrase.line.tokenCues[phrase.startIndex] ?? 0) & CUES.promotion) !== 0;
   if (cues & CUES.promotion) return wordCount <= MAX_SLOGAN_WORD_COUNT || (cues & CUES.topicWord) === 0;
   return (cues & LABELS) !== 0 && wordCount <= MAX_LABEL_WORD_COUNT;
 }

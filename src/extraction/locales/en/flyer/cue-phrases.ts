@@ -22,7 +22,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
     words: 'announcing',
     phrases: `${PRESENTING_PHRASES}, invited to, invited for, invite you to attend, invited to attend, join us for, join us at, join us in,
       join us to celebrate, invite you to celebrate, invited to celebrate, welcome to, come to,
-      come out to, get ready for, it's time for, save the date for, come celebrate`,
+      come out to, get ready for, it's time for, save the date for, save the date:, join us:, come celebrate`,
   },
   invitedAction: { phrases: 'celebrate, attend, participate in, take part in' },
   topicWord: {
