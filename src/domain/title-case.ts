@@ -13,7 +13,11 @@ function convertWord(word: string, offset: number, text: string): string {
   const lowercaseWord = word.toLowerCase();
   if (/\d/.test(word)) return /^\d+(?:ST|ND|RD|TH|['’]?S)$/.test(word) ? lowercaseWord : word;
   const stem = word.replace(/['’]S$/, '');
-  if (isAcronym(stem)) return stem + lowercaseWord.slice(stem.length);
+  const isRegionCode =
+    word.length === 2 &&
+    text.startsWith(', ', offset - 2) &&
+    /^(?:$|[^ ]| \d)/.test(text.slice(offset + 2, offset + 4));
+  if (isAcronym(stem) || isRegionCode) return stem + lowercaseWord.slice(stem.length);
   const isInnerWord =
     offset > 1 && /[^:.!?–—-] $/.test(text.slice(offset - 2, offset)) && text[offset + word.length] === ' ';
   if (isInnerWord && MINOR_WORD.test(lowercaseWord)) return lowercaseWord;

@@ -65,6 +65,8 @@ export interface Period {
   year: number | null;
   /** "Starting in May": a series continues past the period. */
   isStart?: boolean;
+  /** The length of a period of several months. */
+  monthCount?: number;
 }
 
 export interface WeekdaySet {

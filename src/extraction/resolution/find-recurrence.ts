@@ -20,6 +20,17 @@ function completeRecurrence(
       ? { ...recurrence, monthDays }
       : null;
   }
+  if (
+    parts.date?.type === 'ordinal-weekday' &&
+    (recurrence.frequency === 'monthly' || recurrence.frequency === 'yearly')
+  ) {
+    const interval = recurrence.interval * (recurrence.frequency === 'yearly' ? 12 : 1);
+    return createRecurrence('monthly', {
+      interval,
+      weekOrdinals: [parts.date.ordinal],
+      weekdays: [parts.date.weekday],
+    });
+  }
   const takesWeekdays =
     recurrence.frequency === 'weekly' || (recurrence.frequency === 'daily' && parts.weekdays !== undefined);
   return weekdays && takesWeekdays && recurrence.weekdays.length === 0

@@ -1,4 +1,4 @@
-import { getEpochDay, getWeekday, getWeekdayOnOrAfter, getWeekStart } from './calendar-math';
+import { addMonths, getEpochDay, getWeekday, getWeekdayOnOrAfter, getWeekStart } from './calendar-math';
 import type { Reference } from './reference';
 import { createResolvedDay, type ResolvedDay } from './resolve-calendar-date';
 import { resolveDate } from './resolve-date';
@@ -16,6 +16,9 @@ export interface DayBounds {
   lastDay: number;
 }
 
+/** A longer yearless range more probably has its dates reversed. */
+const MAX_ONGOING_DAY_COUNT = 330;
+
 export function createDayRange(
   { epochDay, reason, alternatives }: ResolvedDay,
   lastDay: number | null = null,
@@ -23,7 +26,7 @@ export function createDayRange(
   return { epochDay, lastDay, reason, alternatives };
 }
 
-export function resolvePeriod({ unit, offset, month, year }: Period, reference: Reference): DayBounds {
+export function resolvePeriod({ unit, offset, month, year, monthCount = 1 }: Period, reference: Reference): DayBounds {
   if (unit === 'week' || unit === 'weekend') {
     const monday = getWeekStart(reference.today) + offset * 7;
     return { firstDay: unit === 'week' ? monday : monday + 5, lastDay: monday + 6 };
@@ -34,14 +37,19 @@ export function resolvePeriod({ unit, offset, month, year }: Period, reference: 
   }
   const statedMonth = month ?? reference.month + offset;
   const statedYear = year ?? reference.year + (statedMonth < reference.month ? 1 : 0);
-  return { firstDay: getEpochDay(statedYear, statedMonth, 1), lastDay: getEpochDay(statedYear, statedMonth + 1, 0) };
+  return {
+    firstDay: getEpochDay(statedYear, statedMonth, 1),
+    lastDay: getEpochDay(statedYear, statedMonth + monthCount, 0),
+  };
 }
 
 function resolveDateInPeriod(date: DateExpression, period: Period | undefined, reference: Reference): ResolvedDay {
   if (period === undefined) return resolveDate(date, reference);
   const { firstDay } = resolvePeriod(period, reference);
   if (date.type !== 'weekday') return resolveDate(date, reference, firstDay);
-  return createResolvedDay(getWeekdayOnOrAfter(Math.max(firstDay, reference.today), date.weekday));
+  return createResolvedDay(
+    getWeekdayOnOrAfter(period.unit === 'week' ? firstDay : Math.max(firstDay, reference.today), date.weekday),
+  );
 }
 
 /** Gives `date` the month and year that only the `later` date of its range or list states. */
@@ -54,8 +62,24 @@ function inheritComponents(date: DateExpression, later: DateExpression | undefin
 }
 
 /** Returns the first day on or after `firstDay` that `date` can denote. */
-export function resolveLastDay(date: DateExpression, firstDay: number, reference: Reference): ResolvedDay {
+function resolveLastDay(date: DateExpression, firstDay: number, reference: Reference): ResolvedDay {
   return resolveDate(date, reference, date.type === 'weekday' ? firstDay + 1 : firstDay);
+}
+
+function lacksOnlyYear(date: DateExpression): boolean {
+  return date.type === 'calendar' && date.month !== null && date.year === null;
+}
+
+/** A yearless range that has started and not ended is the current one, not next year's. */
+function resolveRangeStart(first: DateExpression, last: DateExpression, reference: Reference): ResolvedDay {
+  const earliestDay = reference.options.earliestDay ?? reference.today;
+  const previousStart = resolveDate(first, reference, addMonths(earliestDay, -12));
+  const lastDay = resolveLastDay(last, previousStart.epochDay, reference).epochDay;
+  const isOngoing =
+    lastDay >= earliestDay &&
+    lastDay - previousStart.epochDay < MAX_ONGOING_DAY_COUNT &&
+    previousStart.reason?.code !== 'weekday-mismatch';
+  return isOngoing ? previousStart : resolveDate(first, reference);
 }
 
 function resolveRange(
@@ -64,7 +88,11 @@ function resolveRange(
   period: Period | undefined,
   reference: Reference,
 ): DayRange {
-  const firstDay = resolveDateInPeriod(inheritComponents(first, last), period, reference);
+  const firstDate = inheritComponents(first, last);
+  const firstDay =
+    period === undefined && lacksOnlyYear(firstDate)
+      ? resolveRangeStart(firstDate, last, reference)
+      : resolveDateInPeriod(firstDate, period, reference);
   const lastDay = resolveLastDay(last, firstDay.epochDay, reference);
   if (lastDay.epochDay < firstDay.epochDay)
     return createDayRange({ ...firstDay, reason: { code: 'multiple-dates' }, alternatives: [lastDay.epochDay] });

@@ -1,8 +1,8 @@
 import { formatEpochDay, getDateParts, getMonthLength, getWeekday, MINUTES_PER_DAY } from './calendar-math';
 import type { Reference } from './reference';
 import { createResolvedDay } from './resolve-calendar-date';
-import { addDuration } from './resolve-date';
-import { createDayRange, type DayRange, resolveDayRanges, resolveLastDay, resolvePeriod } from './resolve-day-ranges';
+import { addDuration, resolveDate } from './resolve-date';
+import { createDayRange, type DayRange, resolveDayRanges, resolvePeriod } from './resolve-day-ranges';
 import type { TimingParts } from './timing-parts';
 
 import type { Recurrence } from '../../domain/recurrence';
@@ -51,7 +51,7 @@ function findLastDay(
   { endDate, duration, period, date }: TimingParts,
   reference: Reference,
 ): number | null {
-  if (endDate) return resolveLastDay(endDate, firstDay, reference).epochDay;
+  if (endDate) return resolveDate(endDate, reference, firstDay).epochDay;
   if (duration && addDuration(firstDay, duration) > firstDay + 1) return addDuration(firstDay, duration) - 1;
   return period && !period.isStart && !date ? resolvePeriod(period, reference).lastDay : null;
 }

@@ -1,7 +1,7 @@
 import type { StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
-import { selectTitleTerms } from './select-title-terms';
-import { formatTerms, isSymbolTerm, listSourceSpans, type Term } from './terms';
+
+import { formatTerms, listSourceSpans, type Term } from './terms';
 import { MAX_NOTES_LENGTH } from '../../domain/limits';
 import type { SourceSpan } from '../../domain/source-document';
 import type { TextValue } from '../assemble-event';
@@ -11,11 +11,11 @@ function listNoteTerms({ clause }: Statement, isUsed: boolean, isAnchor: boolean
   const { title, remainder } = clause.titleTerms;
   const isGeneric = isAnchor && title.length === 1;
   if (!isUsed && ((title.length > 0 && !isGeneric) || (!isAnchor && clause.details.length > 0))) return clause.terms;
-  if (remainder.length === 0 || selectTitleTerms(remainder, [], false).title.length === 0)
+  if (remainder.length === 0)
     return clause.details.filter((detail) => detail.span?.kind !== 'price' || !title.includes(detail));
-  const contentIndex = remainder.findIndex((term) => term.text === '[' || (!isSymbolTerm(term) && term.text !== 'and'));
+
   const remainderTerms = new Set(remainder);
-  return [...remainder.slice(contentIndex), ...clause.details.filter((detail) => !remainderTerms.has(detail))];
+  return [...remainder, ...clause.details.filter((detail) => !remainderTerms.has(detail))];
 }
 
 /** Returns the text of `group` that no other field holds. `usedSpans` are the sources of the title and the venue. */

@@ -72,6 +72,14 @@ function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surrou
   );
 }
 
+/** "A weekly meeting" repeats. "The weekly meeting on May 5" is one occurrence. */
+function isRecurrence(span: Span, { tokens, hasDay, hasRecurrence, followsTiming }: Surroundings): boolean {
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (hasDay && !hasRecurrence && (previousWord === 'the' || previousWord === 'our' || previousWord === "'s"))
+    return false;
+  return span.startIndex === 0 || followsTiming || precedesEventNoun(tokens, span);
+}
+
 function isConfirmed(span: Span, surroundings: Surroundings): boolean {
   switch (span.kind) {
     case 'time':
@@ -82,7 +90,7 @@ function isConfirmed(span: Span, surroundings: Surroundings): boolean {
     case 'date':
       return isDate(span, surroundings);
     case 'recurrence':
-      return span.startIndex === 0 || surroundings.followsTiming || precedesEventNoun(surroundings.tokens, span);
+      return isRecurrence(span, surroundings);
     case 'occurrenceCount':
       return (
         surroundings.hasRecurrence &&
@@ -105,6 +113,16 @@ function rejectNumberedName(tokens: readonly Token[], spans: Span[]): void {
       tokens[endIndex]?.isCapitalized,
   );
   if (name) name.isLatent = true;
+}
+
+/** The weekday in "at Fat Tuesdays tomorrow" ends a name, because another day follows it. */
+function endsPlaceName(tokens: readonly Token[], span: Span, next: Span | undefined): boolean {
+  if (next?.kind !== 'date' || next.isLatent || (span.ruleId !== 'weekday' && span.ruleId !== 'plural-weekday'))
+    return false;
+  const isAdjacent = next.startIndex === span.endIndex || getTokenText(tokens, span.endIndex) === 'on';
+  return (
+    isAdjacent && getTokenText(tokens, span.startIndex - 2) === 'at' && hasCategory(tokens[span.startIndex - 1], 'name')
+  );
 }
 
 /** Settles the latent `spans` in place, using what the whole sentence states. */
@@ -130,7 +148,10 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
   }
   if (timeCount === 2) rejectNumberedName(tokens, spans);
   spans.forEach((span, index) => {
-    if (!span.isLatent) return;
+    if (!span.isLatent) {
+      span.isLatent = endsPlaceName(tokens, span, spans[index + 1]);
+      return;
+    }
     const previous = index > 0 ? spans[index - 1] : undefined;
     const next = spans[index + 1];
     const gapStart = span.startIndex - (span.startIndex > 0 && tokens[span.startIndex - 1]?.kind === 'symbol' ? 1 : 0);

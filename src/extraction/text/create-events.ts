@@ -56,6 +56,16 @@ function shareValues(description: Description, previous: Description, isListed: 
   description.title = previous.title;
   copyLocation(description, previous);
   if (!isListed) return;
+  const { day } = description.group;
+  const previousDay = previous.group.day;
+  if (
+    day?.kind === 'date' &&
+    day.value.type === 'weekday' &&
+    previousDay?.kind === 'recurrence' &&
+    previousDay.value.frequency === 'weekly'
+  ) {
+    description.timingSpans.push({ ...previousDay, value: { ...previousDay.value, weekdays: [] } });
+  }
   copyLocation(previous, description);
   copySpans(previous, description, isDaySpan);
   copySpans(previous, description, ({ kind }) => kind === 'duration' || kind === 'endDate');

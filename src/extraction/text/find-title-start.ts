@@ -7,6 +7,8 @@ import {
   COMPOUND_NOUNS,
   DETERMINERS,
   EVENT_INTRODUCERS,
+  GROUP_NOUNS,
+  ITEM_MODIFIERS,
   ITEM_NOUNS,
   PREAMBLES,
   RECURRENCE_ADJECTIVES,
@@ -45,7 +47,7 @@ function hasEventObject(words: readonly Term[], startIndex: number): boolean {
       isEventNoun(word) ||
       word === 'with' ||
       word === 'as' ||
-      word === 'scheduled' ||
+      (index === startIndex && /^(?:for|scheduled|marked|blocked)$/.test(word)) ||
       words[index]?.span?.kind === 'quantity'
     )
       return true;
@@ -68,6 +70,8 @@ function findItemEnd(words: readonly Term[], index: number, followsVerb: boolean
 function findCommandEnd(words: readonly Term[], index: number, hasDestination: boolean): number {
   const requestEnd = REMINDER_REQUESTS.findEnd(words, index);
   if (requestEnd > index) return requestEnd;
+  if (getTermText(words, index) === 'remind')
+    return Math.max(index, findRecipientEnd(words, index + 1, ['about', 'that', 'of']));
   if (COMPOUND_NOUNS.startsAt(words, index)) return index;
   const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
   const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
@@ -78,19 +82,44 @@ function findCommandEnd(words: readonly Term[], index: number, hasDestination: b
   const verb = getTermText(words, index);
   const isScheduling =
     hasDestination ||
-    (SCHEDULING_VERBS.has(verb) && hasEventObject(words, verbEnd)) ||
+    ((SCHEDULING_VERBS.has(verb) || getTermText(words, verbEnd - 1) === 'me') && hasEventObject(words, verbEnd)) ||
     (verb.startsWith('set') && /^an?$/.test(getTermText(words, verbEnd))) ||
     (verb === 'put' && !words.slice(verbEnd).some(({ text }) => TASK_PARTICLES.has(text)));
   return isScheduling ? verbEnd : index;
 }
 
-/** Skips the recipient in "a reminder to the choir about ...". */
-function skipRecipient(words: readonly Term[], index: number): number {
-  if (getTermText(words, index) !== 'to' || !DETERMINERS.has(getTermText(words, index + 1))) return index;
-  const offset = words
-    .slice(index + 1, index + MAX_OBJECT_LENGTH)
-    .findIndex(({ text }) => text === 'about' || text === 'that' || text === 'to');
-  return index + 1 + offset;
+/** Returns the index of the word in `links` that ends a short list of people at `startIndex`, or -1. */
+function findRecipientEnd(words: readonly Term[], startIndex: number, links: string[]): number {
+  for (let index = startIndex; index < startIndex + MAX_OBJECT_LENGTH; index++) {
+    const word = getTermText(words, index);
+    if (links.includes(word)) return index;
+    if (
+      (isEventNoun(word) && !GROUP_NOUNS.has(word)) ||
+      !(isNameTerm(words[index]) || DETERMINERS.has(word) || word === 'and' || word === 'me')
+    )
+      break;
+  }
+  return -1;
+}
+
+/** Skips the recipients in "a reminder to the choir about ..." and "remind me and Jo to ...". */
+function skipRecipients(words: readonly Term[], index: number): number {
+  const word = getTermText(words, index);
+  const nextWord = getTermText(words, index + 1);
+  if (word === 'and' || (word === 'for' && nextWord === 'me') || (word === 'to' && DETERMINERS.has(nextWord))) {
+    return Math.max(index, findRecipientEnd(words, index + 1, ['about', 'that', 'to', 'of']));
+  }
+  return word === 'for' ? Math.max(index, findRecipientEnd(words, index + 1, ['about'])) : index;
+}
+
+/** Skips the words that link a command to its object. After "to" a task follows, whose verb is part of the title. */
+function skipConnectors(words: readonly Term[], startIndex: number): number {
+  let index = skipRecipients(words, startIndex);
+  while (TITLE_CONNECTORS.startsAt(words, index)) {
+    index = TITLE_CONNECTORS.findEnd(words, index);
+    if (getTermText(words, index - 1) === 'to') break;
+  }
+  return index;
 }
 
 /**
@@ -105,13 +134,20 @@ export function findTitleStart(words: readonly Term[], hasDestination: boolean):
   let index = findCommandEnd(words, commandStart, hasDestination);
   const hasCommand = hasDestination || index > commandStart;
   if (hasCommand) {
-    index = skipPhrases(words, skipRecipient(words, index), TITLE_CONNECTORS);
-    if (getTermText(words, index - 1) === 'as')
-      index = skipPhrases(words, findItemEnd(words, index, false), TITLE_CONNECTORS);
+    index = skipConnectors(words, index);
+    if (getTermText(words, index - 1) === 'as') index = skipConnectors(words, findItemEnd(words, index, false));
     index = skipPhrases(words, index, PREAMBLES);
   }
   index = skipPhrases(words, index, EVENT_INTRODUCERS);
-  while (DETERMINERS.has(getTermText(words, index))) index++;
-  if (hasCommand && RECURRENCE_ADJECTIVES.startsAt(words, index)) index++;
-  return { index, hasCommand };
+  while (
+    DETERMINERS.has(getTermText(words, index)) ||
+    (hasCommand && /^(?:his|her|their)$/.test(getTermText(words, index)))
+  )
+    index++;
+  if (getTermText(words, index) === 'next' && DETERMINERS.has(getTermText(words, index - 1))) index++;
+  const isItemModifier =
+    hasCommand &&
+    (RECURRENCE_ADJECTIVES.startsAt(words, index) ||
+      (ITEM_MODIFIERS.has(getTermText(words, index)) && isEventNoun(getTermText(words, index + 1))));
+  return { index: isItemModifier ? index + 1 : index, hasCommand };
 }

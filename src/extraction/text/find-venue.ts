@@ -11,6 +11,7 @@ import {
   PARTICLE_VERBS,
   PLACE_CONNECTORS,
   PLACE_TERMINATORS,
+  PLACEMENT_PHRASES,
 } from '../locales/en/sentence/location-words';
 
 /** A place's name from `nameIndex` up to `endIndex`, after a preposition or label at `startIndex`. */
@@ -23,6 +24,7 @@ export interface VenuePhrase {
 }
 
 const MAX_NAME_LENGTH = 12;
+const MAX_PLACEMENT_LENGTH = 5;
 const NAME_SYMBOLS = ["'s", "'", '&', '/', '+', '.'];
 
 function isProperName(term: Term | undefined): boolean {
@@ -44,12 +46,20 @@ export function isPlaceTerm({ text, token, span }: Term): boolean {
 
 function continuesName(terms: readonly Term[], index: number, term: Term): boolean {
   if (term.span) return term.span.kind === 'room' || term.span.kind === 'quantity';
-  if (term.text === 'and' || term.text === 'for')
+  if (term.text === 'for')
     return (
-      isProperName(terms[index - 1]) &&
       isProperName(terms[index + 1]) &&
-      (term.text === 'and' || /^(?:center|centre|institute|school)$/.test(getTermText(terms, index - 1)))
+      /^(?:center|centre|institute|school)$/.test(getTermText(terms, index - 1)) &&
+      isProperName(terms[index - 1])
     );
+  if (term.text === 'and') {
+    if (isProperName(terms[index - 1])) return isProperName(terms[index + 1]);
+    return (
+      isNameTerm(terms[index + 1]) &&
+      !isEventNoun(getTermText(terms, index + 1)) &&
+      ['', 'on', "'s"].includes(getTermText(terms, index + 2))
+    );
+  }
   if (term.text === ',')
     return (
       terms[index + 1]?.span?.kind === 'room' ||
@@ -100,6 +110,11 @@ function classifyObject(
   return preposition === 'on' && isOutdoors ? 'venue-noun' : null;
 }
 
+/** In "to put the rice in the cooker", the object of "in" is no venue. */
+function followsPlacement(terms: readonly Term[], index: number): boolean {
+  return PLACEMENT_PHRASES.occursIn(terms.slice(Math.max(0, index - MAX_PLACEMENT_LENGTH), index));
+}
+
 function findVenueAt(terms: readonly Term[], startIndex: number, { text, span }: Term): VenuePhrase | null {
   if (span?.kind === 'room') return { startIndex, nameIndex: startIndex, endIndex: startIndex + 1, feature: 'room' };
   const isPreposition =
@@ -108,6 +123,7 @@ function findVenueAt(terms: readonly Term[], startIndex: number, { text, span }:
   if (nameIndex === startIndex || ['at', 'in', 'on'].includes(getTermText(terms, nameIndex))) return null;
   const endIndex = findNameEnd(terms, nameIndex);
   if (endIndex === nameIndex || CALENDAR_DESTINATIONS.startsAt(terms, startIndex)) return null;
+  if (text === 'in' && followsPlacement(terms, startIndex)) return null;
   const feature = isPreposition
     ? classifyObject(
         text,

@@ -1,7 +1,7 @@
 import type { Statement } from './read-line';
 import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import { isDaySpan, type Span } from '../grammar/span';
-import { INCIDENTAL_PHRASES } from '../locales/en/sentence/clause-phrases';
+import { ANAPHORS, INCIDENTAL_PHRASES, RECOLLECTIONS } from '../locales/en/sentence/clause-phrases';
 import { REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
 
 /** The statements about one event. */
@@ -24,10 +24,11 @@ function findSlotSpan(statement: Statement | undefined, slot: 'day' | 'time'): S
 }
 
 /** A deadline, a recollection or a subject line dates an event only when nothing else does. */
-function isIncidental({ clause, label }: Statement): boolean {
+export function isIncidental({ clause, label, isStandalone }: Statement): boolean {
   if (label === 'subject' || label === 'notes' || label === 'location' || label === 'title') return true;
-  if (clause.timingSpans.every((span) => span.kind === 'period') && clause.titleTerms.title.length > 3) return true;
-  return INCIDENTAL_PHRASES.occursIn(clause.terms);
+  if (clause.timingSpans.length === 1 && clause.timingSpans[0]?.kind === 'period' && clause.titleTerms.title.length > 3)
+    return true;
+  return INCIDENTAL_PHRASES.occursIn(clause.terms) || (!isStandalone && RECOLLECTIONS.occursIn(clause.terms));
 }
 
 function listAnchors(statements: readonly Statement[]): Statement[] {
@@ -68,7 +69,7 @@ function describesEarlierEvent({ anchors }: StatementGroup, anchor: Statement): 
   if (hasTitle(anchor) || anchor.isListed || anchor.isStandalone || anchors.length > 1) return false;
   return (
     anchors.some(({ clause }) => clause.terms.some(({ text }) => REMINDER_WORDS.has(text))) &&
-    /^(?:it|its|that|which)$/.test(anchor.clause.terms[0]?.text ?? '')
+    ANAPHORS.has(anchor.clause.terms[0]?.text ?? '')
   );
 }
 

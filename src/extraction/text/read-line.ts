@@ -4,7 +4,7 @@ import { splitClauses } from './split-clauses';
 import { splitEvents } from './split-events';
 import { getTermText, isSymbolTerm, type Term } from './terms';
 import { getTokenText, type Token } from '../grammar/token';
-import { LINE_LABELS, type LineLabel, SUBJECT_PREFIXES } from '../locales/en/sentence/line-labels';
+import { LINE_LABELS, type LineLabel, QUOTE_ATTRIBUTIONS, SUBJECT_PREFIXES } from '../locales/en/sentence/line-labels';
 
 export interface TokenizedLine {
   text: string;
@@ -26,7 +26,7 @@ export interface Statement {
 }
 
 const MAX_STANDALONE_TERM_COUNT = 12;
-const MAX_LABEL_TOKEN_COUNT = 5;
+const MAX_ATTRIBUTION_TOKEN_COUNT = 12;
 
 /** Skips quotation marks, bullets and list numbers: "> ", "• ", "2) ". */
 function findContentStart(tokens: readonly Token[]): number {
@@ -39,7 +39,6 @@ function findContentStart(tokens: readonly Token[]): number {
 }
 
 function findLabel(tokens: readonly Token[], startIndex: number): { label: LineLabel; endIndex: number } | null {
-  if (!tokens.some(({ kind }, index) => kind === 'symbol' && index < startIndex + MAX_LABEL_TOKEN_COUNT)) return null;
   for (const [label, phrases] of LINE_LABELS) {
     let endIndex = phrases.findEnd(tokens, startIndex);
     if (endIndex === startIndex) continue;
@@ -58,29 +57,52 @@ function isStandalone(terms: readonly Term[]): boolean {
   );
 }
 
-/** Returns the statements of `line`, each about at most one event. */
-export function readLine(line: TokenizedLine, startsBlock: boolean): Statement[] {
-  const contentStart = findContentStart(line.tokens);
-  const prefix = findLabel(line.tokens, contentStart);
-  const label = prefix?.label ?? null;
-  // "To: 5 pm" keeps its label, which the grammar reads as an end.
-  const startIndex = label === 'recipient' ? contentStart : (prefix?.endIndex ?? contentStart);
-  const terms = parseTerms(startIndex === 0 ? line.tokens : line.tokens.slice(startIndex), line.lineIndex);
-  if (terms.length === 0 && label === null) return [];
-  const clauses = label === null ? splitClauses(line.text, terms) : [terms];
+/** Returns the index after the timestamp and sender of "[1/6/27, 8:14 PM] Sam:" or "On Jan 4, Sam wrote:", or 0. */
+function findAttributionEnd(tokens: readonly Token[]): number {
+  if (QUOTE_ATTRIBUTIONS.startsAt(tokens, tokens.length - 2)) return tokens.length;
+  if (getTokenText(tokens, 0) !== '[' || tokens[1]?.kind !== 'number') return 0;
+  const texts = tokens.slice(0, MAX_ATTRIBUTION_TOKEN_COUNT).map(({ text }) => text);
+  return texts.includes(']') ? texts.indexOf(':', texts.indexOf(']')) + 1 : 0;
+}
 
+function readStatements(
+  line: TokenizedLine,
+  tokens: readonly Token[],
+  label: LineLabel | null,
+  startsBlock: boolean,
+): Statement[] {
+  const terms = parseTerms(tokens, line.lineIndex);
+  if (terms.length === 0 && label === null) return [];
   const statements: Statement[] = [];
-  for (const clauseTerms of clauses) {
-    splitEvents(clauseTerms).forEach((eventTerms, index) => {
+  for (const clauseTerms of label === null ? splitClauses(line.text, terms) : [terms]) {
+    const clauseStart = statements.length;
+    for (const eventTerms of splitEvents(clauseTerms)) {
       statements.push({
         clause: readClause(line.text, eventTerms),
         line,
         label,
         isStandalone: eventTerms.length === terms.length && isStandalone(terms),
-        isListed: index > 0,
+        isListed: statements.length > clauseStart,
         startsBlock: startsBlock && statements.length === 0,
       });
-    });
+    }
   }
   return statements;
+}
+
+/** Returns the statements of `line`, each about at most one event. */
+export function readLine(line: TokenizedLine, startsBlock: boolean): Statement[] {
+  const { tokens } = line;
+  if (!tokens.some(({ kind }) => kind === 'symbol')) return readStatements(line, tokens, null, startsBlock);
+  const attributionEnd = findAttributionEnd(tokens);
+  if (attributionEnd > 0) {
+    return readStatements(line, tokens.slice(0, attributionEnd), 'sent', startsBlock).concat(
+      readStatements(line, tokens.slice(attributionEnd), null, startsBlock),
+    );
+  }
+  const contentStart = findContentStart(tokens);
+  const prefix = findLabel(tokens, contentStart);
+  // "To: 5 pm" keeps its label, which the grammar reads as an end.
+  const startIndex = prefix === null || prefix.label === 'recipient' ? contentStart : prefix.endIndex;
+  return readStatements(line, tokens.slice(startIndex), prefix?.label ?? null, startsBlock);
 }

@@ -28,7 +28,7 @@ export function readMessage(lines: readonly TokenizedLine[], context: Extraction
   let startsBlock = false;
   for (const line of lines) {
     const { tokens } = line;
-    const statements = readLine(line, startsBlock);
+    let statements = readLine(line, startsBlock);
     const label = statements[0]?.label ?? null;
     const hasTiming = statements.some(({ clause }) => clause.timingSpans.length > 0);
     startsBlock = statements.length === 0;
@@ -38,10 +38,14 @@ export function readMessage(lines: readonly TokenizedLine[], context: Extraction
       continue;
     }
     if (section === 'header' && !HEADER_LABELS.includes(label)) section = 'body';
-    const sentAt =
-      label === 'sent' || (label === 'timing' && section === 'header') ? resolveSentTime(statements, context) : null;
-    message.sentAt ??= sentAt;
-    if (sentAt !== null || label === 'sent') continue;
+    if (label === 'sent' || (label === 'timing' && section === 'header')) {
+      const sentAt = resolveSentTime(
+        statements.filter((statement) => statement.label === label),
+        context,
+      );
+      message.sentAt ??= sentAt;
+      if (sentAt !== null || label === 'sent') statements = statements.filter((statement) => statement.label !== label);
+    }
 
     if (hasTiming && section === 'signature') section = 'body';
     if (!hasTiming && tokens.length > 0 && SIGN_OFFS.findEnd(tokens, 0) === tokens.length) section = 'signature';

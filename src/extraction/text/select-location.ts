@@ -1,11 +1,13 @@
 import { isPlaceTerm } from './find-venue';
-import type { StatementGroup } from './group-statements';
+import { isIncidental, type StatementGroup } from './group-statements';
 import { createTextValue } from './read-clause';
 import type { Statement } from './read-line';
 import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
 import type { TextValue } from '../assemble-event';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { ONLINE_VENUES } from '../locales/en/lexicon/venue-nouns';
+
+const MAX_FRAGMENT_TERM_COUNT = 4;
 
 function listTermsBeforeAddress({ clause: { terms } }: Statement): readonly Term[] {
   const addressIndex = terms.findIndex(({ span }) => span?.kind === 'address' || span?.kind === 'link');
@@ -21,17 +23,26 @@ function listTermsBeforeAddress({ clause: { terms } }: Statement): readonly Term
 /** Reads a line of its own as a venue when it names a kind of place, precedes the address, or is a proper name. */
 function readVenueLine(statement: Statement, next: Statement | undefined, followsTiming: boolean): TextValue | null {
   const { clause, label, isStandalone } = statement;
-  if (!isStandalone || label !== null || clause.timingSpans.length + clause.details.length > 0) return null;
+  if (
+    (!isStandalone && clause.terms.length > MAX_FRAGMENT_TERM_COUNT) ||
+    label !== null ||
+    clause.timingSpans.length + clause.details.length > 0
+  )
+    return null;
   const terms = listTermsBeforeAddress(statement);
   const isProperName = terms.every((term) => !isNameTerm(term) || term.token.isCapitalized);
   const precedesAddress = clause.address !== null || next?.clause.terms[0]?.span?.kind === 'address';
   if (terms.length === 0 || getTermText(clause.terms, clause.terms.length - 1) === '!') return null;
   if (precedesAddress) return createTextValue(clause.lineText, terms, 'venue-before-address');
-  if (terms.some((term) => isPlaceTerm(term) || ONLINE_VENUES.has(term.text))) {
+  const onlineVenue = terms.find(
+    ({ text, token }) => ONLINE_VENUES.has(text) && token.isCapitalized && !isEventNoun(text),
+  );
+  if (onlineVenue) return createTextValue(clause.lineText, [onlineVenue], 'venue-online');
+  if (terms.some(isPlaceTerm)) {
     return isProperName || terms.length <= 3 ? createTextValue(clause.lineText, terms, 'venue-line') : null;
   }
   const isPossibleVenue =
-    followsTiming && isProperName && terms.length > 1 && !terms.some(({ text }) => isEventNoun(text));
+    followsTiming && isStandalone && isProperName && terms.length > 1 && !terms.some(({ text }) => isEventNoun(text));
   return isPossibleVenue
     ? { ...createTextValue(clause.lineText, terms, 'venue-proper-name'), reason: { code: 'location-ambiguous' } }
     : null;
@@ -51,13 +62,10 @@ export function selectVenue(
   const venues = [
     ...anchors.map(({ clause }) => clause.venue),
     ...statements.map((statement, index) => {
-      if (statement === titleStatement || statement.label === 'notes') return null;
-      if (statement.clause.titleTerms.title.length <= 1 && statement.clause.venue && !statement.isStandalone)
-        return statement.clause.venue;
-      return (
-        readVenueLine(statement, statements[index + 1], index > 0 && statements[index - 1] === lastAnchor) ??
-        (statement.clause.titleTerms.title.length <= 1 ? statement.clause.venue : null)
-      );
+      if (statement === titleStatement || isIncidental(statement)) return null;
+      const { venue, titleTerms } = statement.clause;
+      if (venue && titleTerms.title.length <= (statement.isStandalone ? 0 : 1)) return venue;
+      return readVenueLine(statement, statements[index + 1], index > 0 && statements[index - 1] === lastAnchor);
     }),
     titleStatement?.clause.venue,
   ];

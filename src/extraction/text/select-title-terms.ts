@@ -12,13 +12,13 @@ export interface TitleTerms {
   feature: 'named' | 'commanded' | 'stated';
 }
 
-const CLOSING_SYMBOLS = ['"', ']', "'", '%', '+'];
+const CLOSING_SYMBOLS = ['"', ']', "'s", '%', '+'];
 const MAX_TRAILING_PHRASE_LENGTH = 4;
 
 function findTrailingPhraseStart(words: readonly Term[], startIndex: number, endIndex: number): number {
   if (isSymbolTerm(words[endIndex - 1])) {
     const text = getTermText(words, endIndex - 1);
-    return CLOSING_SYMBOLS.includes(text) || text === "'s" ? endIndex : endIndex - 1;
+    return CLOSING_SYMBOLS.includes(text) ? endIndex : endIndex - 1;
   }
   for (let index = Math.max(startIndex, endIndex - MAX_TRAILING_PHRASE_LENGTH); index < endIndex; index++) {
     if (TRAILING_PHRASES.findEnd(words, index) === endIndex) return index;
@@ -37,7 +37,7 @@ function trimEnd(words: readonly Term[], startIndex: number, endIndex: number): 
 }
 
 function removeRedundantWords(title: Term[]): Term[] {
-  if (!REDUNDANT_PHRASES.occursIn(title)) return title;
+  if (!REDUNDANT_PHRASES.occursIn(title) || title.some(({ text }) => text === 'if')) return title;
   let keptIndex = 0;
   return title.filter((_term, index) => {
     keptIndex = Math.max(keptIndex, REDUNDANT_PHRASES.findEnd(title, index) - 1);
@@ -52,6 +52,14 @@ function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term
   if (linkIndex < 0) return precedingTerm?.text === 'event' ? [precedingTerm, ...words] : words;
   const purposeIndex = linkIndex + (DETERMINERS.has(getTermText(words, linkIndex + 1)) ? 2 : 1);
   return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
+}
+
+/** The last noun of "a dentist reminder" or "a birthday event for Jo" names the calendar item. */
+function isItemNoun(title: readonly Term[], index: number, hasCommand: boolean): boolean {
+  const word = getTermText(title, index);
+  if (index === 0 || (word !== 'reminder' && word !== 'event') || isNameTerm(title[index + 1])) return false;
+  if (word === 'reminder') return isNameTerm(title[index - 1]);
+  return hasCommand && (isEventNoun(getTermText(title, index - 1)) || title[index - 1]?.span?.kind === 'quotation');
 }
 
 function findLiteralTitleStart(words: readonly Term[], titleStart: number): number {
@@ -70,6 +78,7 @@ function findTitleEnd(words: readonly Term[], gapIndexes: readonly number[], tit
     const word = getTermText(words, wordIndex);
     if (
       TITLE_CONTINUATIONS.has(word) ||
+      REDUNDANT_PHRASES.startsAt(words, wordIndex) ||
       (!isNameTerm(words[index - 1]) && DETERMINERS.has(getTermText(words, index - 1)))
     )
       return false;
@@ -79,6 +88,14 @@ function findTitleEnd(words: readonly Term[], gapIndexes: readonly number[], tit
     );
   };
   return gapIndexes.find((index) => index > titleStart && isRemainderStart(index)) ?? words.length;
+}
+
+/** Returns `remainder` without its leading connective, or nothing when it is only politeness or a command. */
+function trimRemainder(remainder: Term[]): Term[] {
+  if (trimEnd(remainder, findTitleStart(remainder, false).index, remainder.length).length === 0) return [];
+  return remainder.slice(
+    remainder.findIndex((term) => term.text === '[' || (!isSymbolTerm(term) && term.text !== 'and')),
+  );
 }
 
 /** `words` are a clause's terms without its timing and place, which stood before each of `gapIndexes`. */
@@ -91,18 +108,13 @@ export function selectTitleTerms(
   const literalStart = findLiteralTitleStart(words, leadEnd);
   const startIndex = literalStart < 0 ? leadEnd : literalStart;
   const endIndex = findTitleEnd(words, gapIndexes, startIndex);
-  const remainder = words.slice(endIndex);
+  const remainder = endIndex < words.length ? trimRemainder(words.slice(endIndex)) : [];
 
   const title = trimEnd(words, startIndex, endIndex);
   if (literalStart >= 0) return { title, remainder, feature: 'named' };
 
-  const lastWord = getTermText(title, title.length - 1);
-  if (
-    hasCommand &&
-    title.length > 1 &&
-    (lastWord === 'reminder' || (lastWord === 'event' && isEventNoun(getTermText(title, title.length - 2))))
-  )
-    title.pop();
+  const itemNounIndex = title.findIndex((_term, index) => isItemNoun(title, index, hasCommand));
+  if (itemNounIndex >= 0) title.splice(itemNounIndex, 1);
 
   return {
     title: moveAttendeesLast(removeRedundantWords(title), startIndex > 0 ? words[startIndex - 1] : undefined),

@@ -19,6 +19,12 @@ function findClauseStart(terms: readonly Term[], index: number, { text, token }:
   const precedesSubject = isComma && isNameTerm(terms[index + 1]) && AUXILIARY_VERBS.has(getTermText(terms, index + 2));
   if (!precedesSubject && (!CLAUSE_STARTERS.startsAt(terms, index) || SUBORDINATORS.has(getTermText(terms, index - 1))))
     return -1;
+  const joinsPeople =
+    text === 'and' &&
+    getTermText(terms, index + 1) === 'i' &&
+    isNameTerm(terms[index - 1]) &&
+    ['are', 'on', 'for', ''].includes(getTermText(terms, index + 2));
+  if (joinsPeople) return -1;
   return isComma ? index + 1 : index;
 }
 

@@ -52,7 +52,11 @@ function findBoundary(
       getTermText(terms, WEAK_CONJUNCTIONS.findEnd(terms, conjunctionIndex) - 1) === ',' &&
       !STRONG_CONJUNCTIONS.startsAt(terms, conjunctionIndex);
     if (repeatsDay) return hasOwnTitle || !isComma || haveSameDateType(current, next) ? conjunctionIndex : -1;
-    return hasOwnTitle && hasLeadingTitle && !isComma && (next.day ?? next.time) ? conjunctionIndex : -1;
+    const joinsNames =
+      conjunctionIndex > current.endIndex &&
+      !startsEventPhrase(terms, WEAK_CONJUNCTIONS.findEnd(terms, conjunctionIndex)) &&
+      !STRONG_CONJUNCTIONS.startsAt(terms, conjunctionIndex);
+    return hasOwnTitle && hasLeadingTitle && !isComma && !joinsNames && (next.day ?? next.time) ? conjunctionIndex : -1;
   }
   if (
     !repeatsTime &&

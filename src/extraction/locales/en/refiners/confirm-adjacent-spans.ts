@@ -1,5 +1,5 @@
 import { isDaySpan, type Span } from '../../../grammar/span';
-import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
+import { getTokenText, getTokenValue, hasCategory, type Token } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
 
 const SEPARATORS = defineWords(', - • : [ /');
@@ -84,7 +84,15 @@ export function confirmAdjacentSpans(tokens: readonly Token[], spans: Span[]): v
     const right = spans[index];
     const separator = left && right ? getSeparator(tokens, left, right) : null;
     if (!left || !right || separator === null) continue;
-    if (left.kind === 'relativeTime' && left.isLatent && (right.kind === 'time' || right.kind === 'endTime')) {
+    const otherDay = separator === 'or' && right.isLatent ? getTokenValue(tokens[right.startIndex], 'day') : undefined;
+    if (otherDay !== undefined && left.kind === 'date' && left.value.type === 'calendar') {
+      spans[index] = {
+        ...right,
+        kind: 'date',
+        value: { ...left.value, day: otherDay, weekday: null },
+        isLatent: left.isLatent,
+      };
+    } else if (left.kind === 'relativeTime' && left.isLatent && (right.kind === 'time' || right.kind === 'endTime')) {
       left.isLatent = false;
       spans[index] = { ...right, kind: 'endTime', isLatent: false };
       continue;

@@ -5,6 +5,7 @@ import { getTokenText, type Token } from '../../../grammar/token';
 interface RangeStart {
   hasDate: boolean;
   hasTime: boolean;
+  followsBetween: boolean;
   previous: Span;
 }
 
@@ -18,8 +19,8 @@ function isEndDate(separator: string, isLastToken: boolean, { hasDate, previous 
 }
 
 function isEndTime(separator: string, next: Span | undefined, { hasTime, previous }: RangeStart): boolean {
+  if (previous.kind === 'endDate') return hasTime || previous.startIndex === 0;
   if (!hasTime) return false;
-  if (previous.kind === 'endDate') return true;
   return (
     (separator === '-' || separator === 'to') &&
     (previous.kind === 'timeZone' || (previous.kind === 'date' && next?.kind === 'date'))
@@ -32,14 +33,19 @@ export function markRangeEnds(tokens: readonly Token[], spans: Span[]): void {
   spans.forEach((span, index) => {
     if (span.isLatent) return;
     if (rangeStart && span.startIndex - rangeStart.previous.endIndex <= 1) {
-      const separator =
-        span.startIndex === rangeStart.previous.endIndex ? '' : getTokenText(tokens, span.startIndex - 1);
+      const word = span.startIndex === rangeStart.previous.endIndex ? '' : getTokenText(tokens, span.startIndex - 1);
+      const separator = word === 'and' && rangeStart.followsBetween ? 'to' : word;
       if (span.kind === 'date' && isEndDate(separator, span.endIndex === tokens.length, rangeStart))
         spans[index] = { ...span, kind: 'endDate' };
       if (span.kind === 'time' && isEndTime(separator, spans[index + 1], rangeStart))
         spans[index] = { ...span, kind: 'endTime' };
     }
-    rangeStart ??= { hasDate: false, hasTime: false, previous: span };
+    rangeStart ??= {
+      hasDate: false,
+      hasTime: false,
+      followsBetween: getTokenText(tokens, span.startIndex - 1) === 'between',
+      previous: span,
+    };
     rangeStart.hasDate ||= span.kind === 'date';
     rangeStart.hasTime ||= span.kind === 'time';
     rangeStart.previous = spans[index] ?? span;

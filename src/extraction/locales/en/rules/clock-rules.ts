@@ -20,7 +20,7 @@ export const createClockRules = (): Rule[] => [
   defineRule({
     id: 'spelled-meridiem',
     category: 'meridiem',
-    pattern: '<meridiemLetter> .? m',
+    pattern: '<meridiemLetter> (m|. m|. m .)',
     createValue: (meridiem) => meridiem,
     examples: ['p m', 'a . m'],
   }),

@@ -1,4 +1,5 @@
 import { isNotBeforeName, keepValue, LIST_SEPARATOR, RANGE_SEPARATOR } from './pattern-parts';
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
 import {
@@ -9,6 +10,7 @@ import {
   type DateRange,
 } from '../../../grammar/values';
 
+const RELATIVE_MONTHS = definePhrases('of|in? this|next month');
 const MAX_RANGE_TOKEN_COUNT = 12;
 
 function startsDay(token: Token): boolean {
@@ -36,6 +38,13 @@ function createRangeToDay(first: DateExpression, day: number, year?: number): Da
 
 function createRangeFromDay(day: number, last: DateExpression): DateRange | null {
   return hasMonth(last) ? { first: createCalendarDate(null, day), last } : null;
+}
+
+/** The tokenizer reads the "5/6" of "March 5/6" as a month and a day. */
+function listConsecutiveDays(month: number, { month: firstDay, day, year }: CalendarDate): DateExpression[] | null {
+  return year === null && firstDay === day - 1
+    ? [createCalendarDate(month, firstDay), createCalendarDate(month, day)]
+    : null;
 }
 
 function appendDay(dates: DateExpression[], day: number): DateExpression[] | null {
@@ -144,6 +153,29 @@ export const createDateRangeRules = (): Rule[] => [
     examples: ['now through May 6'],
   }),
   defineRule({
+    id: 'day-to-day',
+    category: 'dateRange',
+    pattern: `from? <day> ${RANGE_SEPARATOR} <day>`,
+    createValue: (first, last) =>
+      first < last ? { first: createCalendarDate(null, first), last: createCalendarDate(null, last) } : null,
+    isApplicable: (tokens, _startIndex, endIndex) => RELATIVE_MONTHS.startsAt(tokens, endIndex),
+    examples: ['{5th-9th} next month'],
+    counterexamples: ['5th-9th grade', '5-9 every month'],
+  }),
+  defineRule({
+    id: 'month-to-month',
+    category: 'period',
+    pattern: 'from|in|during <month> -|to|through|until|and <month>',
+    createValue: (month, lastMonth) => ({
+      unit: 'month',
+      offset: 0,
+      month,
+      year: null,
+      monthCount: ((lastMonth - month + 12) % 12) + 1,
+    }),
+    examples: ['from February to April'],
+  }),
+  defineRule({
     id: 'week-of-date',
     category: 'dateRange',
     pattern: '(the week of|week of|week commencing|week beginning|w / c) :? <date>',
@@ -161,7 +193,7 @@ export const createDateRangeRules = (): Rule[] => [
   defineRule({
     id: 'until-date',
     category: 'endDate',
-    pattern: '(until|up until|through|end date|to :) on|:? <date>',
+    pattern: '(until|up until|through|end date|to :|arrive :|arrives :) on|:? <date>',
     createValue: keepValue,
     examples: ['until June 5'],
   }),
@@ -210,7 +242,7 @@ export const createDateRangeRules = (): Rule[] => [
   defineRule({
     id: 'date-and-day',
     category: 'dateList',
-    pattern: `<date> ${LIST_SEPARATOR} <day>`,
+    pattern: '<date> (,|and|&|+|/|, and) <day>',
     createValue: (date, day) => appendDay([date], day),
     isApplicable: endsWithDay,
     examples: ['May 2 & 9'],
@@ -222,6 +254,21 @@ export const createDateRangeRules = (): Rule[] => [
     pattern: '<date> and the (day after|next day|following day)',
     createValue: (date) => [date, createDayOffset(1, date)],
     examples: ['tomorrow and the day after'],
+  }),
+  defineRule({
+    id: 'month-two-days',
+    category: 'dateList',
+    pattern: '<month> <numericDate>',
+    createValue: listConsecutiveDays,
+    examples: ['March 5/6'],
+    counterexamples: ['April 3/14'],
+  }),
+  defineRule({
+    id: 'two-days-month',
+    category: 'dateList',
+    pattern: '<numericDate> <month>',
+    createValue: (days, month) => listConsecutiveDays(month, days),
+    examples: ['5/6 March'],
   }),
   defineRule({
     id: 'list-and-date',

@@ -7,8 +7,17 @@ import { defineWords } from '../../../grammar/word-set';
 
 const ORDINAL_NOUNS = defineWords(`floor grade annual anniversary birthday time day week month year half quarter round
   edition century place session semester term period street st avenue ave hole inning class graders`);
+const COMMON_FRACTIONS = defineWords('1/2 1/3 2/3 1/4 3/4 1/8');
 const FRACTION_FOLLOWERS = defineWords('off price cup cups mile miles inch hour hr lb tsp tbsp of day marathon');
 const AUXILIARY_FOLLOWERS = defineWords('be have not do');
+
+const isNotFraction: MatchPredicate = (tokens, startIndex, endIndex) => {
+  if (!COMMON_FRACTIONS.has(getTokenText(tokens, startIndex))) return true;
+  const next = tokens[endIndex];
+  const isBetweenWords =
+    hasCategory(getToken(tokens, startIndex - 1), 'name') && hasCategory(next, 'name') && !next?.isCapitalized;
+  return !isBetweenWords && !FRACTION_FOLLOWERS.has(getTokenText(tokens, endIndex));
+};
 
 /** Rejects the verb in "all 3 may come". */
 const isMonthNoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
@@ -73,9 +82,14 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'year-month-day',
     category: 'date',
-    pattern: '<year> -|/ <month> -|/ <day>',
+    pattern: '<year> -|/|,? <month> -|/? <day>',
+    isApplicable: (tokens, startIndex) =>
+      !hasCategory(getToken(tokens, startIndex - 1), 'day') &&
+      !hasCategory(getToken(tokens, startIndex - 2), 'day') &&
+      !['of', '-', '/'].includes(getTokenText(tokens, startIndex - 1)),
     createValue: (year, month, day) => createCalendarDate(month, day, year),
-    examples: ['2027-Mar-04'],
+    examples: ['2027-Mar-04', '2027 March 4'],
+    counterexamples: ['class of 2007 March 4'],
   }),
   defineRule({
     id: 'day-month-short-year',
@@ -97,9 +111,9 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: '<numericDate>',
     createValue: keepValue,
-    isApplicable: (tokens, _startIndex, endIndex) => !FRACTION_FOLLOWERS.has(getTokenText(tokens, endIndex)),
+    isApplicable: isNotFraction,
     examples: ['3/14', '14/3/27', '3 / 14 / 2027', '2027-03-14', '14.03.2027', '3-14-2027'],
-    counterexamples: ['1/2 price', '13/13', '555-010-2027'],
+    counterexamples: ['1/2 price', 'take 1/2 tablet', '13/13', '555-010-2027'],
   }),
   defineRule({
     id: 'spaced-numeric-date',
@@ -197,9 +211,10 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: 'on the <number>',
     createValue: (day) => (day >= 1 && day <= 31 ? createCalendarDate(null, day) : null),
-    isApplicable: isNotBeforeName,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      isNotBeforeName(tokens, startIndex, endIndex) && !hasCategory(tokens[endIndex - 1], 'tensWord'),
     examples: ['on the 12'],
-    counterexamples: ['on the 12 bus'],
+    counterexamples: ['on the 12 bus', 'on the twenty-third'],
   }),
   defineRule({
     id: 'bare-ordinal',
@@ -223,8 +238,12 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: 'the? <weekOrdinals> <weekday> of|in?',
     createValue: ([ordinal = 1], weekday) => ({ type: 'ordinal-weekday', ordinal, weekday, month: null, year: null }),
-    isApplicable: (tokens, _startIndex, endIndex) => getTokenText(tokens, endIndex + 1) === 'month',
-    examples: ['{the first Monday of} next month'],
+    isApplicable: (tokens, startIndex, endIndex) =>
+      getTokenText(tokens, endIndex + 1) === 'month' ||
+      (getTokenText(tokens, startIndex) === 'the' &&
+        hasCategory(tokens[endIndex - 1], 'weekday') &&
+        isNotBeforeName(tokens, startIndex, endIndex)),
+    examples: ['{the first Monday of} next month', 'the third Tuesday'],
     counterexamples: ['First Friday art walk'],
   }),
   defineRule({

@@ -88,6 +88,13 @@ const createIntervalRules = (): Rule[] => [
     examples: ['every third day'],
   }),
   defineRule({
+    id: 'times-a-week',
+    category: 'recurrence',
+    pattern: '(twice|two times|three times|2 times|3 times|2 x|3 x) (a week|per week|weekly)',
+    createValue: () => createRecurrence('weekly'),
+    examples: ['twice a week'],
+  }),
+  defineRule({
     id: 'every-quarter',
     category: 'recurrence',
     pattern: 'every|each quarter',

@@ -1,5 +1,6 @@
 import { APPROXIMATELY, isNotBeforeName, returnTrue } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getTokenText, type Token } from '../../../grammar/token';
 import {
@@ -13,10 +14,14 @@ import {
 import { defineWords } from '../../../grammar/word-set';
 
 const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
+const NAMES_WITH_WEEKDAY = definePhrases(
+  '(sunday school|good friday|black friday|ash wednesday|shrove tuesday|cyber monday|easter monday)',
+  'easter|palm|mothering sunday',
+);
 const WEEKDAY_CUES = defineWords('on by for until through from due');
 
 function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
-  return getTokenText(tokens, index) === 'sunday' && getTokenText(tokens, index + 1) === 'school';
+  return NAMES_WITH_WEEKDAY.startsAt(tokens, index) || NAMES_WITH_WEEKDAY.startsAt(tokens, index - 1);
 }
 
 const isNotReminder: MatchPredicate = (tokens, startIndex) =>
@@ -91,6 +96,14 @@ const createWeekdayDateRules = (): Rule[] => [
     counterexamples: ['Tuesday week 3'],
   }),
   defineRule({
+    id: 'weekdays-from-now',
+    category: 'date',
+    pattern: '<number> <pluralWeekday> from now|today',
+    createValue: (count, weekday) =>
+      count >= 1 && count <= 52 ? createDayOffset((count - 1) * 7, createWeekdayDate(weekday)) : null,
+    examples: ['two Fridays from now'],
+  }),
+  defineRule({
     id: 'weekday-after-date',
     category: 'date',
     pattern: '(the|the first)? <weekday> after|following <date>',
@@ -138,9 +151,11 @@ const createOffsetRules = (): Rule[] => [
   defineRule({
     id: 'next-day',
     category: 'date',
-    pattern: 'the next|following day',
+    pattern: 'the? next|following day',
     createValue: () => createDayOffset(1),
+    isApplicable: isNotBeforeName,
     examples: ['the next day'],
+    counterexamples: ['next day delivery'],
   }),
   defineRule({
     id: 'in-days',
@@ -149,6 +164,14 @@ const createOffsetRules = (): Rule[] => [
     createValue: (length) => createOffsetDate(length),
     examples: ['in 3 days', "in two weeks' time", 'in about a month'],
     counterexamples: ['in 3 hours'],
+  }),
+  defineRule({
+    id: 'in-two-lengths',
+    category: 'date',
+    pattern: 'in <length> and|,? <length>',
+    createValue: (first, second) =>
+      first.unit === 'minute' ? null : createOffsetDate(second, createOffsetDate(first)),
+    examples: ['in a week and two days'],
   }),
   defineRule({
     id: 'days-from-now',
@@ -285,6 +308,13 @@ const createPeriodRules = (): Rule[] => [
     pattern: '(starting|beginning|starts|from|starting from) <period>',
     createValue: (period) => ({ ...period, isStart: true }),
     examples: ['starting next week'],
+  }),
+  defineRule({
+    id: 'numeric-month',
+    category: 'period',
+    pattern: '<digits> / <year>',
+    createValue: (month, year) => (month >= 1 && month <= 12 ? createMonthPeriod(month, year) : null),
+    examples: ['03/2028'],
   }),
   defineRule({
     id: 'month',

@@ -120,7 +120,7 @@ const createPointRules = (): Rule[] => [
   defineRule({
     id: 'end-time',
     category: 'endTime',
-    pattern: `(until|up until|to :|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|by)? ${APPROXIMATELY}? <clock>`,
+    pattern: `(until|up until|to :|arrive :|arrives :|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|by)? ${APPROXIMATELY}? <clock>`,
     createValue: keepValue,
     isApplicable: isPlausibleTime,
     examples: ['until 5', 'Ends: 17:45'],

@@ -8,8 +8,8 @@ const FRACTIONAL_OFFSET_ZONES: Record<string, string> = {
   '9:30': 'Australia/Darwin',
 };
 const MULTIWORD_ZONES = {
-  'new york|east coast': 'America/New_York',
-  'los angeles|west coast': 'America/Los_Angeles',
+  'new york|new _ york|east coast': 'America/New_York',
+  'los angeles|los _ angeles|west coast': 'America/Los_Angeles',
   'central european': 'Europe/Paris',
   'greenwich mean': 'UTC',
 };
@@ -20,7 +20,7 @@ function getEasternOffsetZones({ hour, minute }: ClockTime): string[] | null {
   return zone === undefined ? null : [zone];
 }
 
-/** Every zone is latent until it follows a time, because "PT" and "Central" have other meanings. */
+/** A zone's name is latent until it follows a time, because "PT" and "Central" have other meanings. */
 export const createTimeZoneRules = (): Rule[] => [
   ...Object.entries(MULTIWORD_ZONES).map(([names, zone]) =>
     defineRule({
@@ -39,6 +39,13 @@ export const createTimeZoneRules = (): Rule[] => [
     isLatent: returnTrue,
     examples: ['EST', 'Pacific Standard Time', 'London time'],
     counterexamples: ['Central Library'],
+  }),
+  defineRule({
+    id: 'labelled-zone',
+    category: 'timeZone',
+    pattern: '(time zone|timezone) : (america /|europe /|asia /|australia /)? <zoneName> time?',
+    createValue: keepValue,
+    examples: ['Time zone: America/Los_Angeles', 'Timezone: CET'],
   }),
   defineRule({
     id: 'zone-east-of-utc',

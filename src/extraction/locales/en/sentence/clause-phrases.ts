@@ -31,22 +31,23 @@ export const TIMING_PREPOSITIONS =
 
 /** After a date, time or place, the title resumes only with one of these words. */
 export const TITLE_CONTINUATIONS = defineWords(
-  'with w for to about regarding re from of on by vs against in at off out up back away due',
+  'with w for to about regarding re from of on by vs against in at off out up back away due cancelled canceled',
 );
 
 /** Words that link the title to a date or place, or close the sentence. */
 export const TRAILING_PHRASES = definePhrases(
-  "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|i|we|so|should)",
-  '(held|scheduled|planned|confirmed|booked|added|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
-  '(is set|are set|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
+  "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|so|should|needs|i need|i want|i have|we have)",
+  '(held|scheduled|planned|confirmed|booked|added|put|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
+  '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   '(starts|begins|runs|falls|meets|will start|will begin|will run|will meet)',
   '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|cheers|to go|to attend)',
 );
 
 /** Words that add nothing inside a title. The last word of each phrase stays. */
 export const REDUNDANT_PHRASES = definePhrases(
-  '(is|are|will be) due|closed|open|off|out|away',
+  '(is|are|will be) due|closed|cancelled|canceled|open|off|out|away',
   "(that is|that 's)? (scheduled|booked|planned|arranged|set up) with|for",
+  'for me with',
 );
 
 /** A weekday after one of these is part of a name: "Taco Tuesday". */
@@ -55,9 +56,14 @@ export const AUXILIARY_VERBS = defineWords('is are will might may should can wan
 
 /** Clauses that mention a date without announcing an event, when the text has another event. */
 export const INCIDENTAL_PHRASES = definePhrases(
-  '(rsvp|rsvps|r . s . v . p|rain date|early bird|on sale|posted|ordered|purchased|issued|printed|updated|wrote)',
+  '(rsvp|rsvps|r . s . v . p|rain date|early bird|on sale|posted|ordered|purchased|issued|printed|updated|see you)',
   '(register|reply|respond|sign up|apply|confirm|cancel|let me know|let us know|book|enroll|registration) (by|before|closes|ends|deadline|no later)',
-  '(was|were|had|went|did|enjoyed|spoke|talked|discussed|met|sent|received|thanks for|thank you for|hope you|great to|good to|nice to|great seeing|yesterday)',
+);
+
+/** Sentences that recall a day or restate it. */
+export const RECOLLECTIONS = definePhrases(
+  '(was|were|had|went|did|enjoyed|spoke|talked|discussed|met|sent|received|yesterday)',
+  '(thanks for|thank you for|hope you|great to|good to|nice to|great seeing)',
 );
 
 export const LOCATION_LABELS = definePhrases(
@@ -80,3 +86,4 @@ export const NUMBERED_NOUNS = defineWords(
 export const NON_TITLE_STARTERS = defineWords(
   'i we you he she it they there this that with for to if because hope hopefully looking let feel',
 );
+export const ANAPHORS = defineWords('it its that which');

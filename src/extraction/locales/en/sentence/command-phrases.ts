@@ -7,7 +7,7 @@ const CALENDAR = 'calendar|calendars|schedule|diary|agenda|planner|reminders';
 /** Greetings, politeness and intentions that precede a command or a task. */
 export const PREAMBLES = definePhrases(
   '(hi|hello|hey|hi there|hey there|hello there|good morning|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thank you)',
-  '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar)',
+  '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar|calendar ,)',
   '(please|pls|plz|kindly|just|also|and|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|as well as|as|since|because)',
   'no|nope|well|right|great|perfect|cool|awesome|good|sorry ,|.|!',
   "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|help me|help me to|try to|try and|how about|what about|how to)",
@@ -15,9 +15,11 @@ export const PREAMBLES = definePhrases(
   '(see if you can|is it possible to|would it be possible to|would you mind|do you mind|i was wondering if you could|do you think you could)',
   '(be sure|make sure|make sure that|remember|need|needs|want|have|got|remember that) to|i|you',
   `${DO_NOT} (let me)? forget (to|about|that)?`,
+  "i|we (can't|cannot|must not|mustn't) forget to|about?",
+  '(that i need to|that i want to|i have plans to|i have plans for|we have plans to)',
   '(remember|remember that|remember about|gotta|must|wanna|note that|note to self)',
   "i|we also|really|still|just|will|'ll|would|'d? (need|needs|want|wanted|like|love|have|'ve got|have got|got|plan|hope|wish) (you|for you|u)? to",
-  "i|we (gotta|must|should|wanna|'ve gotta|'m supposed to|am supposed to|'m planning to|am planning to|'m gonna|'re gonna)",
+  "i|we (gotta|must|should|wanna|'ve gotta|'m supposed to|am supposed to|'m planning to|am planning to|'m planning on|am planning on|'m gonna|'re gonna)",
 );
 
 /** Requests for a reminder. What follows is the event or the task. */
@@ -35,14 +37,14 @@ export const CALENDAR_VERBS = definePhrases(
 
 /** Verbs that also start a task: "book a flight", "make dinner", "set the table". */
 export const AMBIGUOUS_VERBS = definePhrases(
-  '(set|set up|setup|setting up|make|put|put in|place|book|book in|reserve|mark|mark off|enter|arrange|plan|organize|organise|fix|save|log|record|note|include|open|activate|start|new|get|give|send|leave|write|feed|tag|label|update|keep|have|need|want|repeat|input|program|do)',
+  '(set|set up|setup|setting up|make|put|put in|place|book|book in|reserve|mark|mark off|enter|arrange|plan|organize|organise|fix|save|log|record|note|include|open|activate|start|new|get|give|send|leave|write|feed|tag|label|update|keep|have|need|want|repeat|input|program|do|throw|stick|pop|find|hold)',
   'give|send|get|make me|us',
   "i|we (need|want|would like|'d like|will need|'ll need)",
 );
 
 /** Among the ambiguous verbs, those that address the calendar when an event follows. */
 export const SCHEDULING_VERBS = defineWords(
-  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input do',
+  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input do hold',
 );
 
 /** Names of the calendar item itself, which say nothing about the event. */
@@ -52,7 +54,7 @@ export const ITEM_NOUNS = definePhrases(
 
 /** Names of the calendar item that only count after a verb. */
 export const VAGUE_ITEM_NOUNS = definePhrases(
-  '(an alarm|alarm|some time|time|a time|the date|the day|it|this|that) (up|in|down)?',
+  '(an alarm|alarm|some time|time|a time|the date|the day|plans|it|this|that) (up|in|down)?',
 );
 
 /** Event names whose first word is otherwise a command or a preamble. */
@@ -64,7 +66,9 @@ export const COMPOUND_NOUNS = definePhrases(
 /** Words that link an item noun or a reminder request to the title. */
 export const TITLE_CONNECTORS = definePhrases(
   '(for me|for us|for myself|to me|to remind me|reminding me|that reminds me)',
-  '(scheduled|blocked|blocked off|blocked out|booked|reserved)',
+  '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked) for|to|as|about|that',
+  '(in advance|ahead of time|beforehand|on my phone|early about|early of|early to)',
+  'before my|the|our',
   '(to|for|of|about|abt|that|as|on|regarding|re|saying|that says|to say|when|so that|so|because|,|:|-|")',
 );
 
@@ -73,11 +77,14 @@ export const TITLE_INTRODUCERS = definePhrases(
   '(called|named|titled|entitled|labeled|labelled|labled) as?',
   'and? call|name|title|label (it|the event|this) as?',
   '(with the|with) title|name|subject (of|:)?',
-  'the? title|subject (is|will be|should be)',
+  '(the title|the subject|the name|title|subject) (is|will be|should be)',
+  '(event title|event name|, title|, subject)',
 );
 
 export const CALENDAR_DESTINATIONS = definePhrases(
-  `(to|on|in|into|onto|in to|on to) my|the|our|your? work|personal|family|google|shared? ${CALENDAR}`,
+  `(to|on|in|into|onto|in to|on to) my|the|our|your work|personal|family|google|shared? ${CALENDAR}`,
+  'to|on|in|into calendar',
+  '(update|open|go to|check) my|the? calendar (and|with|to include|to show)',
   `(mark|block|block off|block out|set|book|make sure|i need|i want) my|your|the ${CALENDAR} (to show|shows|has)?`,
   "('s calendar|'s schedule|'s agenda|to my reminder list|to my to do list|to my events)",
 );
@@ -85,11 +92,12 @@ export const CALENDAR_DESTINATIONS = definePhrases(
 /** Subjects and invitations that introduce the event: "I have", "join us for". */
 export const EVENT_INTRODUCERS = definePhrases(
   "i|we|you also|still|will|'ll? (have|'ve got|have got|got|'ve) (scheduled|booked|planned)?",
-  "i|we (am|'m|are|'re|will be|'ll be) (having|hosting|throwing|holding|attending|going to|going to be|going to have|going for|going on|gonna be|doing|off to|on|scheduled for|booked for)?",
+  "i|we (am|'m|are|'re|will be|'ll be) (having|planning|hosting|throwing|holding|attending|going to|going to be|going to have|going for|going on|gonna be|doing|off to|on|scheduled for|booked for)?",
   "i|we (will|'ll|scheduled|booked|will have|will host|will hold)",
   "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|it should be|it should|it 's time for|it 's time to|it is time for|it is time to|is|are|will be)",
   "there (is|'s|are|will be|'ll be|is going to be|'s going to be)",
   "you (are|'re) cordially|all|warmly? (invited|booked|booked in|confirmed|registered|scheduled|signed up|all set) (to|for|to attend)?",
+  "i|we ('ve been|have been|am|'m|was|were|got) invited to",
   '(come|come and)? join us|me (for|in|as we|to)?',
   "(we invite you to|invite you to|don't miss|save the date for|save the date|see you|are you free|are you available|are we still on|still on) for?",
 );
@@ -97,6 +105,9 @@ export const EVENT_INTRODUCERS = definePhrases(
 /** With one of these, "put" describes a task: "put the bins out". */
 export const TASK_PARTICLES = defineWords('the out away in into on back up together to off');
 
+/** Words between a command and the event that describe the calendar item. */
+export const ITEM_MODIFIERS = defineWords('new another calendar');
+export const GROUP_NOUNS = defineWords('club class choir');
 export const DETERMINERS = defineWords('a an the my our your');
 export const REMINDER_WORDS = defineWords(
   'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',

@@ -14,7 +14,7 @@ export const LINE_LABELS: [label: LineLabel, phrases: PhraseSet][] = [
   [
     'timing',
     definePhrases(
-      '(when|date|dates|day|time|times|hours|date and time|date & time|date / time|start date|start|starts) :',
+      '(when|date|dates|day|time|times|hours|date and time|date & time|date / time|start date|start|starts|depart|departs) :',
     ),
   ],
   ['location', definePhrases('(where|location|venue|place|address|addr|meeting point) :|-')],
@@ -41,5 +41,8 @@ export const SIGN_OFFS = definePhrases(
 );
 export const BOILERPLATE_HEADINGS = definePhrases(
   "(you 're invited|you are invited|save the date|invitation|reminder|announcement|join us|please join us|forwarded message|original message|begin forwarded message|all|everyone|team|folks)",
+  'party of 2|3|4|5|6|7|8',
   'booking|appointment|reservation|order|registration confirmed|confirmation|reminder',
 );
+
+export const QUOTE_ATTRIBUTIONS = definePhrases('wrote :');

@@ -1,3 +1,4 @@
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineWords } from '../../../grammar/word-set';
 
 /** Verbs whose "at" or "in" is a particle: "look at", "hand in". */
@@ -13,7 +14,8 @@ export const NON_PLACE_WORDS =
   defineWords(`least all once which latest earliest some same any time times lunch dinner breakfast bedtime sunset sunrise dawn
   dusk end beginning start moment advance order case person regards regard honor honour memory support celebration
   preparation total full general addition charge touch need mind future meantime my me it that this there half
-  spring summer fall autumn winter english spanish french cash`);
+  spring summer fall autumn winter english spanish french cash
+  hr accounting marketing sales finance engineering legal`);
 
 /** Words that end the name of a place. */
 export const PLACE_TERMINATORS =
@@ -28,3 +30,5 @@ export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / de')
 export const OUTDOOR_PLACE_WORDS = defineWords(
   'mt mount mountain lake island beach campus field court pitch lawn quad patio rooftop terrace pier trail street st avenue ave road rd boulevard blvd broadway',
 );
+
+export const PLACEMENT_PHRASES = definePhrases('to put|place|leave|keep|throw|deposit|pack');
