@@ -8,32 +8,32 @@ interface StaleScan {
   status: ScanStatus | null;
   eventCount: number;
   savedCount: number;
-  firstEventTitle: string | null;
 }
 
 const SELECT_STALE_SCANS = `
   SELECT stale_scans.sequence, scans.status,
     count(drafts.id) AS eventCount,
-    count(drafts.id) FILTER (WHERE drafts.status = 'saved') AS savedCount,
-    (SELECT title FROM drafts WHERE scan_id = scans.id AND status != 'deleted' ORDER BY sequence) AS firstEventTitle
+    count(drafts.id) FILTER (WHERE drafts.status = 'saved') AS savedCount
   FROM stale_scans
   LEFT JOIN scans USING (sequence)
   LEFT JOIN drafts ON drafts.scan_id = scans.id AND drafts.status != 'deleted'
   GROUP BY stale_scans.sequence`;
 
 async function refreshScan(transaction: Transaction, scan: StaleScan): Promise<void> {
-  const { sequence, eventCount, savedCount, firstEventTitle } = scan;
+  const { sequence, eventCount, savedCount } = scan;
   if (scan.status === null) return;
   const isProcessing = scan.status === 'processing' && eventCount === 0;
   const status = isProcessing ? scan.status : deriveScanStatus(eventCount, savedCount);
-  await transaction.executeSql(
-    'UPDATE scans SET status = ?, event_count = ?, saved_count = ?, first_event_title = ? WHERE sequence = ?',
-    [status, eventCount, savedCount, firstEventTitle, sequence],
-  );
+  await transaction.executeSql('UPDATE scans SET status = ?, event_count = ?, saved_count = ? WHERE sequence = ?', [
+    status,
+    eventCount,
+    savedCount,
+    sequence,
+  ]);
   await refreshSearchRows(transaction, sequence);
 }
 
-/** Recomputes the status, counts, first title and search rows of each scan that a trigger has marked as stale. */
+/** Recomputes the status, counts and search rows of each scan that a trigger has marked as stale. */
 export async function refreshStaleScans(transaction: Transaction): Promise<{ hasDeletedScan: boolean }> {
   const staleScans = await transaction.queryRows<StaleScan>(SELECT_STALE_SCANS);
   for (const scan of staleScans) await refreshScan(transaction, scan);

@@ -13,7 +13,8 @@ interface SummaryRow extends Omit<ScanSummary, 'snippet'> {
 
 const SUMMARY_COLUMNS = `
   sequence, id, source, status, created_at AS createdAt, thumbnail_path AS thumbnailPath,
-  first_event_title AS firstEventTitle, event_count AS eventCount, saved_count AS savedCount`;
+  event_count AS eventCount, saved_count AS savedCount,
+  (SELECT title FROM drafts WHERE scan_id = scans.id AND status != 'deleted' ORDER BY sequence) AS firstEventTitle`;
 
 /** Identical to the condition of the partial index `scans_unsaved`, which SQLite uses only on an exact match. */
 const IS_UNSAVED = "status IN ('processing', 'review', 'partial')";

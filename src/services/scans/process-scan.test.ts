@@ -31,6 +31,7 @@ async function importBlocks(blocks, capturedAt = null) {
 /** Returns a grid with five shifts for each person. */
 function createRosterBlocks(personNames) {
   const rows = [
+    ['Staff Roster'],
     ['Name', 'Mon 3/15', 'Tue 3/16', 'Wed 3/17', 'Thu 3/18', 'Fri 3/19'],
     ...personNames.map((personName) => [personName, '9am-5pm', '8am-4pm', '1pm-9pm', '9am-5pm', '7am-3pm']),
   ];
@@ -63,15 +64,20 @@ describe('defaults', () => {
 });
 
 describe('reference date', () => {
-  const blocks = createTextBlocks(['Bake Sale', 'Tomorrow at 3 PM']);
+  test.each([
+    [null, '2027-03-04'],
+    ['2027-02-01T18:00', '2027-02-02'],
+  ])('with capturedAt %s, "tomorrow" is %s', async (capturedAt, expectedDate) => {
+    const { drafts } = await importBlocks(createTextBlocks(['Bake Sale', 'Tomorrow at 3 PM']), capturedAt);
+    expect(drafts).toMatchObject([{ start: `${expectedDate}T20:00:00.000Z` }]);
+  });
 
   test.each([
-    [null, '2027-03-04', null],
-    ['2027-03-02T18:00', '2027-03-03', null],
-    ['2027-02-01T18:00', '2027-02-02', { code: 'date-past' }],
-  ])('with capturedAt %s, "tomorrow" is %s', async (capturedAt, expectedDate, expectedReason) => {
-    const [draft] = (await importBlocks(blocks, capturedAt)).drafts;
-    expect([draft.start, draft.evidence.start.reason]).toEqual([`${expectedDate}T20:00:00.000Z`, expectedReason]);
+    ['March 2', { code: 'date-past' }],
+    ['March 3', null],
+  ])('%s in an older image, scanned on March 3, has the reason %j', async (date, expectedReason) => {
+    const [draft] = (await importBlocks(createTextBlocks(['Bake Sale', `${date} at 3 PM`]), '2027-02-01T18:00')).drafts;
+    expect(draft.evidence.start.reason).toEqual(expectedReason);
     expect(draft.confidence.start < LOW_CONFIDENCE_THRESHOLD).toBe(expectedReason !== null);
   });
 });
@@ -120,7 +126,8 @@ describe('rosters', () => {
 
   test('selecting everyone keeps every event and the remembered name', async () => {
     await services.settings.updateSettings({ rosterName: 'Greta Walsh' });
-    const { scan } = await importBlocks(createRosterBlocks(PERSON_NAMES.slice(0, 3)));
+    const { scan, result } = await importBlocks(createRosterBlocks(PERSON_NAMES.slice(0, 3)));
+    expect(result.status).toBe('person-required');
     expect(await services.scans.selectRosterPerson(scan.id, null)).toEqual({ status: 'processed', draftCount: 15 });
     expect(await services.settings.getSettings()).toMatchObject({ rosterName: 'Greta Walsh' });
   });

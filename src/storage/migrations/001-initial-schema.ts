@@ -17,7 +17,6 @@ CREATE TABLE scans (
   thumbnail_path TEXT,
   image_size TEXT,
   ${PADDING_COLUMN},
-  first_event_title TEXT,
   source_image_uri TEXT,
   raw_text TEXT NOT NULL,
   transcript TEXT,
