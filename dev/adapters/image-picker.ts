@@ -1,7 +1,11 @@
+import { findCaptureTime } from '../../src/adapters/images/capture-time';
 import type { ImagePicker, IncomingImage, PickResult } from '../../src/ports/image-picker';
 import { createFakePermissionGate, type PermissionGateState } from '../../test/fakes/fake-permission-gate';
 import type { DeviceState } from '../device-state';
 import { openCropDialog } from './crop-dialog';
+
+/** A JPEG's EXIF segment precedes its pixels and is at most this long. */
+const METADATA_BYTE_COUNT = 65_536;
 
 type FileInputOptions = Partial<Pick<HTMLInputElement, 'capture' | 'multiple'>>;
 
@@ -21,16 +25,17 @@ function selectFiles(options: FileInputOptions): Promise<File[]> {
   });
 }
 
+async function createIncomingImage(blob: Blob): Promise<IncomingImage> {
+  const capturedAt = findCaptureTime(await blob.slice(0, METADATA_BYTE_COUNT).text());
+  return { uri: URL.createObjectURL(blob), byteCount: blob.size, capturedAt };
+}
+
 /** Picks images with the browser's file input, behind the simulated permissions. */
 export function createBrowserImagePicker(state: DeviceState): ImagePicker {
   const temporaryUris: string[] = [];
 
-  function createPickResult(blobs: Blob[]): PickResult {
-    const images = blobs.map((blob): IncomingImage => ({
-      uri: URL.createObjectURL(blob),
-      byteCount: blob.size,
-      capturedAt: null,
-    }));
+  async function createPickResult(blobs: Blob[]): Promise<PickResult> {
+    const images = await Promise.all(blobs.map(createIncomingImage));
     temporaryUris.push(...images.map(({ uri }) => uri));
     return images.length === 0 ? { status: 'cancelled' } : { status: 'picked', images };
   }

@@ -38,6 +38,44 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  getScanRows(): Locator {
+    return this.page.getByTestId('scan-row').filter({ visible: true });
+  }
+
+  getEventRows(): Locator {
+    return this.page.getByTestId('event-row').filter({ visible: true });
+  }
+
+  getHighlights(): Locator {
+    return this.page.getByTestId('highlight').filter({ visible: true });
+  }
+
+  async selectChoice(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+  }
+
+  async confirmDialog(buttonName: string | RegExp): Promise<void> {
+    await this.page.locator('[role$=dialog]').getByRole('button', { name: buttonName, exact: true }).click();
+  }
+
+  /** Presses a save button and answers the calendar question of the first save. */
+  async saveToCalendar(buttonName: string | RegExp = /^Save /): Promise<void> {
+    await this.getButton(buttonName).click();
+    await this.selectChoice('Personal');
+    await this.getButton('Delete scan').waitFor();
+  }
+
+  async dictateEvent(utterance: string): Promise<void> {
+    await this.queueUtterance(utterance);
+    await this.getButton('Speak').click();
+    await this.getText(utterance).waitFor();
+    await this.getButton(/^(?:Stop|Continue)$/).click();
+  }
+
+  async listEntryTitles(): Promise<string[]> {
+    return (await this.getDeviceState()).calendar.entries.map(({ title }) => title);
+  }
+
   async launchApp(): Promise<void> {
     await this.page.goto('/');
     await this.getButton('Snap').waitFor();

@@ -61,3 +61,10 @@ export function listClippedText(page: Page): Promise<string[]> {
     return [...new Set(clippedTexts)];
   });
 }
+
+const TRANSITION_MILLISECONDS = 500;
+
+/** The app animates from JavaScript, so the page reports no end of a transition. */
+export async function waitForTransitions(page: Page): Promise<void> {
+  await page.waitForTimeout(TRANSITION_MILLISECONDS);
+}

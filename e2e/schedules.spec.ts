@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import { renderRoster, renderTable, THREE_EVENTS } from './support/test-inputs';
+
+test('a twelve-game season is saved with one reminder in four taps', async ({ app }) => {
+  await app.shareSample('season-schedule');
+  await app.getButton(/^Reminder for all/).click();
+  await app.selectChoice('1 hour before');
+  await app.getButton('Save All').click();
+  await app.selectChoice('Personal');
+  await expect(app.getText(/^12 saved, 0 failed/)).toBeVisible();
+  const { calendar, notifications } = await app.getDeviceState();
+  expect(calendar.entries[0]).toMatchObject({
+    title: 'Hawks vs Otters',
+    start: '2027-09-04T13:00:00.000Z',
+    location: 'Field 2',
+  });
+  expect(notifications.pending.map(({ triggerTime }) => Date.parse(triggerTime))).toEqual(
+    calendar.entries.map(({ start }) => Date.parse(start) - 3_600_000),
+  );
+});
+
+test('Undo restores a removed draft', async ({ app }) => {
+  await app.shareText(THREE_EVENTS);
+  await app.getButton(/^Remove Book club/).click();
+  await expect(app.getText('Review 2 events')).toBeVisible();
+  await app.getButton('Undo').click();
+  await expect(app.getButton(/^Save Book club/)).toBeVisible();
+});
+
+test('bulk actions apply to the selected drafts only', async ({ app, page }) => {
+  await app.shareText(THREE_EVENTS);
+  await app.getButton('Select').click();
+  await page.getByRole('checkbox', { name: 'Swim lesson' }).click();
+  await page.getByRole('checkbox', { name: 'Piano recital' }).click();
+  await app.getButton('Calendar for selected events').click();
+  await app.selectChoice('Work');
+  await app.getButton('Save selected').click();
+  await expect(app.getButton(/^Save Book club/)).toBeEnabled();
+  expect((await app.getDeviceState()).calendar.entries).toMatchObject([
+    { title: 'Swim lesson', calendarId: 'work' },
+    { title: 'Piano recital', calendarId: 'work' },
+  ]);
+});
+
+test('one last day bounds every series of a timetable', async ({ app, page }) => {
+  await app.chooseImages(
+    await renderTable(page, 'Class Timetable', [
+      ['Time', 'Monday', 'Tuesday', 'Thursday'],
+      ['9:00-10:00 AM', 'Biology', 'History', 'French'],
+      ['1:00-2:00 PM', 'Music', 'Physics', 'Drama'],
+    ]),
+  );
+  await app.getButton('Set last day').click();
+  await page.getByTestId('react-native-paper-dates-day-2027-8-30').click();
+  await expect(app.getText('When does this timetable end?')).toBeHidden();
+  await app.saveToCalendar('Save All');
+  const { calendar } = await app.getDeviceState();
+  expect(calendar.entries.map(({ recurrence }) => recurrence?.until)).toEqual(Array(6).fill('2027-09-30'));
+});
+
+test('a roster asks for the person once', async ({ app, page }) => {
+  const roster = await renderRoster(page);
+  await app.chooseImages(roster);
+  await expect(app.getText('Which one is you?')).toBeVisible();
+  await app.getButton('Maya').click();
+  await expect(app.getText('Review 2 events')).toBeVisible();
+  await app.getButton('Back').click();
+  await app.chooseImages(roster);
+  await expect(app.getText('Review 2 events')).toBeVisible();
+});
