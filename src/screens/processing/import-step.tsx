@@ -64,8 +64,8 @@ export function ImportStep({ navigation, inputs }: ImportStepProps): ReactElemen
   const items = result?.status === 'completed' ? result.items : [];
   const [item] = items;
   if (item === undefined) {
-    // Text is extracted at once, and cancelling would discard it.
-    if (inputs.every(({ source }) => source !== 'photo')) return <ProgressScreen />;
+    // A single text is extracted at once, and cancelling would discard it.
+    if (totalCount === 1 && inputs[0]?.source !== 'photo') return <ProgressScreen />;
     return <ProgressScreen title={formatProgress(completedCount, totalCount)} onCancel={cancelImport} />;
   }
   if (totalCount > 1) return <ImportReport inputs={inputs} items={items} onContinue={() => openImportedScans(items)} />;

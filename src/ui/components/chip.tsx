@@ -56,7 +56,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.extraSmall },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
 
 import type { SourceSpan } from '../../domain/source-document';
 import { splitTextBySpans } from '../text-segments';
@@ -14,14 +15,14 @@ interface HighlightedTextProps extends TextProps {
 
 export function HighlightedText({ text, spans, tone = 'primary', ...textProps }: HighlightedTextProps): ReactElement {
   const colors = useColors();
-  const highlightStyle = tone === 'warning' && { backgroundColor: colors.warningContainer };
+  const highlightStyle = [{ color: colors[tone] }, tone === 'warning' && { backgroundColor: colors.warningContainer }];
   return (
     <Text {...textProps}>
       {splitTextBySpans(text, spans).map((segment, index) =>
         segment.isHighlighted ? (
-          <Text key={index} testID="highlight" variant={textProps.variant} color={tone} style={highlightStyle}>
+          <NativeText key={index} testID="highlight" style={highlightStyle}>
             {segment.text}
-          </Text>
+          </NativeText>
         ) : (
           segment.text
         ),
