@@ -1,6 +1,6 @@
 import type * as ExpoNotifications from 'expo-notifications';
 
-import { translate } from '../i18n/translate';
+import { getString } from '../i18n/get-string';
 import type { NotificationRequest, NotificationScheduler } from '../ports/notification-scheduler';
 import type { PermissionState } from '../ports/permission';
 import type { PhonePlatform } from '../ports/platform';
@@ -47,7 +47,7 @@ export function createNotificationSchedulerAdapter(
   async function createChannel(): Promise<ExpoNotifications.NotificationChannel | null> {
     if (platform !== 'android') return null;
     return library.setNotificationChannelAsync(CHANNEL_ID, {
-      name: translate('device.reminderChannelName'),
+      name: getString('device.reminderChannelName'),
       importance: library.AndroidImportance.HIGH,
     });
   }

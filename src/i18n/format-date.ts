@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 import type { FormatContext } from './format-context';
-import { translate } from './translate';
+import { getString } from './get-string';
 import { convertToLocalDateTime } from '../domain/event-timing';
 import type { Instant, LocalDate, LocalDateTime, Weekday } from '../domain/time';
 
@@ -41,7 +41,7 @@ export function formatTime(dateTime: LocalDateTime, context: FormatContext): str
 }
 
 export function formatDateTime(dateTime: LocalDateTime, context: FormatContext): string {
-  return translate('time.dateAndTime', { date: formatDate(dateTime, context), time: formatTime(dateTime, context) });
+  return getString('time.dateAndTime', { date: formatDate(dateTime, context), time: formatTime(dateTime, context) });
 }
 
 export function formatMonthAndDay(date: LocalValue, context: FormatContext): { month: string; day: string } {
@@ -64,10 +64,10 @@ function countDaysFromToday(date: LocalValue, context: FormatContext): number {
 /** "Today", "Tomorrow", "Yesterday", "in 6 days" or "6 days ago". */
 export function formatRelativeDay(date: LocalValue, context: FormatContext): string {
   const dayCount = countDaysFromToday(date, context);
-  if (dayCount === 0) return translate('time.today');
-  if (dayCount === 1) return translate('time.tomorrow');
-  if (dayCount === -1) return translate('time.yesterday');
-  return translate(dayCount > 0 ? 'time.inDays' : 'time.daysAgo', { count: Math.abs(dayCount) });
+  if (dayCount === 0) return getString('time.today');
+  if (dayCount === 1) return getString('time.tomorrow');
+  if (dayCount === -1) return getString('time.yesterday');
+  return getString(dayCount > 0 ? 'time.inDays' : 'time.daysAgo', { count: Math.abs(dayCount) });
 }
 
 /** "Today", "Yesterday" or "Oct 2". */

@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import type { FormatContext } from './format-context';
 import { formatDate, formatDateTime, formatTime, formatWeekdayOfDate, isCurrentYear } from './format-date';
-import { translate } from './translate';
+import { getString } from './get-string';
 import type { EventContent, EventDraft } from '../domain/event-draft';
 import { convertToLocalDateTime, convertToLocalTiming, getDatePart } from '../domain/event-timing';
 import type { EventTiming, Instant, LocalDateTime } from '../domain/time';
@@ -19,25 +19,25 @@ export function joinCaptionParts(parts: (string | null | undefined)[]): string {
 }
 
 export function formatEventTitle(title: string): string {
-  return title.trim() || translate('event.untitled');
+  return title.trim() || getString('event.untitled');
 }
 
 /** "Saturday, October 16", or "Sat, Oct 16 – Mon, Oct 18". */
 export function formatDateRange(timing: EventTiming, context: FormatContext): string {
   const { start, end } = convertToLocalTiming(timing, context.timeZone);
   if (isSameDate(start, end)) return formatDate(start, context, 'long');
-  return translate('time.range', { start: formatDate(start, context), end: formatDate(end, context) });
+  return getString('time.range', { start: formatDate(start, context), end: formatDate(end, context) });
 }
 
 /** "8:00 – 9:00 PM", "11:00 AM – 1:00 PM" or "All day". */
 export function formatTimeRange(timing: EventTiming, context: FormatContext): string {
-  if (timing.allDay) return translate('time.allDay');
+  if (timing.allDay) return getString('time.allDay');
   const { start, end } = convertToLocalTiming(timing, context.timeZone);
   const startText = formatTime(start, context);
   if (start === end) return startText;
   const endText = formatTime(end, context);
   const sharedSuffix = (isSameDate(start, end) && DAY_PERIOD_SUFFIX.exec(endText)?.[0]) || '';
-  return translate('time.range', { start: startText.replace(sharedSuffix, ''), end: endText });
+  return getString('time.range', { start: startText.replace(sharedSuffix, ''), end: endText });
 }
 
 /** The line beside a date tile: "Sat · 9:00 – 10:00 AM · Field 2". It has full dates where the tile is ambiguous. */

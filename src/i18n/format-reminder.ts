@@ -1,12 +1,12 @@
 import type { FormatContext } from './format-context';
 import { formatDateTime } from './format-date';
-import { translate } from './translate';
+import { getString } from './get-string';
 import { convertToLocalDateTime } from '../domain/event-timing';
 import { getReminderTime, type ReminderMinutes } from '../domain/reminder';
 import type { EventTiming, Instant } from '../domain/time';
 
 export function formatReminder(reminderMinutes: ReminderMinutes | null): string {
-  return translate(reminderMinutes === null ? 'reminder.none' : `reminder.minutes.${reminderMinutes}`);
+  return getString(reminderMinutes === null ? 'reminder.none' : `reminder.minutes.${reminderMinutes}`);
 }
 
 /** Returns the reminder's date and time, or `null` when it is not after `referenceTime`. */

@@ -2,7 +2,7 @@ import type { FormatContext } from './format-context';
 import { formatDate, formatRelativeDay, formatScanDate, formatTime } from './format-date';
 import { formatEventCaption, formatStatedTime, formatTimeRange } from './format-event';
 import { formatRecurrence } from './format-recurrence';
-import { translate } from './translate';
+import { getString } from './get-string';
 import { createTestDraft } from '../../test/support/event-factories';
 import { convertToEventTiming } from '../domain/event-timing';
 import { createRecurrence } from '../domain/recurrence';
@@ -99,7 +99,7 @@ test.each([
   expect(formatRecurrence(recurrence, CONTEXT)).toBe(expectedText);
 });
 
-test('translate interpolates user text literally', () => {
+test('getString interpolates user text literally', () => {
   const name = "<b>O'Neil & $t(common.back) {{name}} $&";
-  expect(translate('settings.forgetName', { name })).toBe(`Forget ${name}`);
+  expect(getString('settings.forgetName', { name })).toBe(`Forget ${name}`);
 });

@@ -1,7 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { translate } from '../i18n/translate';
+import { getString } from '../i18n/get-string';
 import { type Action, Button } from './components/button';
 import { IconButton } from './components/icon-button';
 import { Text } from './components/text';
@@ -70,7 +70,7 @@ export function SnackbarOutlet(): ReactElement | null {
       <IconButton
         icon="close"
         color="background"
-        label={translate('common.dismiss')}
+        label={getString('common.dismiss')}
         onPress={() => showSnackbar(null)}
       />
     </View>

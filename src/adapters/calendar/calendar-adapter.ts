@@ -5,7 +5,7 @@ import { WHOLE_SERIES, type CalendarLibrary, type NativeEvent } from './calendar
 import { convertToEntry, convertToEventDetails } from './event-conversion';
 import { createIosCalendarStrategy } from './ios-calendar-strategy';
 import { convertToLocalDateTime, getDatePart } from '../../domain/event-timing';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { Calendar } from '../../ports/calendar';
 import type { PhonePlatform } from '../../ports/platform';
 import type { Clock } from '../../ports/system';
@@ -56,7 +56,7 @@ export function createCalendarAdapter(library: CalendarLibrary, platform: PhoneP
       }));
     },
     createLocalCalendar: () =>
-      strategy.createLocalCalendar(translate('device.localCalendarTitle'), DEFAULT_CALENDAR_COLOR),
+      strategy.createLocalCalendar(getString('device.localCalendarTitle'), DEFAULT_CALENDAR_COLOR),
     createEvent: serializeCalls((calendarId, content) =>
       library.createEventAsync(calendarId, convertToEventDetails(content, null, context)),
     ),

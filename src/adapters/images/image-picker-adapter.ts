@@ -4,7 +4,7 @@ import { findCaptureTime } from './capture-time';
 import { getStoredImageSize } from './image-format';
 import type { ImageLibrary } from './image-store-adapter';
 import { convertToLocalDateTime } from '../../domain/event-timing';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ImagePicker, IncomingImage, PickResult } from '../../ports/image-picker';
 import type { PhonePlatform } from '../../ports/platform';
 import type { Clock } from '../../ports/system';
@@ -77,9 +77,9 @@ export function createImagePickerAdapter(
           freeStyleCropEnabled: true,
           // iOS scales the result to fit these dimensions, 200 by 200 by default. Android would stretch it to them.
           ...(platform === 'ios' ? getStoredImageSize(await getImageSize(uri)) : {}),
-          cropperToolbarTitle: translate('device.cropTitle'),
-          cropperChooseText: translate('device.cropConfirm'),
-          cropperCancelText: translate('common.cancel'),
+          cropperToolbarTitle: getString('device.cropTitle'),
+          cropperChooseText: getString('device.cropConfirm'),
+          cropperCancelText: getString('common.cancel'),
         });
         return [{ ...convertToIncomingImage(croppedImage), capturedAt }];
       }),

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { type ImageOrigin, pickImages } from './pick-images';
 import { Sheet } from './sheet';
 import { MAX_IMAGES_PER_IMPORT } from '../../domain/limits';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Banner } from '../../ui/components/banner';
 import { Button } from '../../ui/components/button';
 import { SwitchRow } from '../../ui/components/switch-row';
@@ -27,29 +27,29 @@ export function CaptureSourceScreen({ navigation }: ScreenProps<'CaptureSource'>
   const status = picker.data?.status;
 
   return (
-    <Sheet title={translate('captureSource.title')} onDismiss={() => navigation.goBack()}>
+    <Sheet title={getString('captureSource.title')} onDismiss={() => navigation.goBack()}>
       <Text color="secondaryText" aria-live="polite">
         {status === 'cancelled'
-          ? translate('captureSource.cancelled')
-          : translate('captureSource.hint', { count: MAX_IMAGES_PER_IMPORT })}
+          ? getString('captureSource.cancelled')
+          : getString('captureSource.hint', { count: MAX_IMAGES_PER_IMPORT })}
       </Text>
       {picker.isSuccess && (status === 'permission-denied' || status === 'failed') && (
         <Banner
-          message={translate(`captureSource.${status}.${picker.variables}`)}
+          message={getString(`captureSource.${status}.${picker.variables}`)}
           actions={status === 'permission-denied' ? [settingsAction] : []}
         />
       )}
-      <SwitchRow icon="crop" label={translate('captureSource.crop')} value={shouldCrop} onChange={setShouldCrop} />
+      <SwitchRow icon="crop" label={getString('captureSource.crop')} value={shouldCrop} onChange={setShouldCrop} />
       <Button
         icon="camera"
-        label={translate('captureSource.takePhoto')}
+        label={getString('captureSource.takePhoto')}
         isDisabled={picker.isPending}
         onPress={() => picker.mutate('camera')}
       />
       <Button
         variant="tonal"
         icon="image-multiple-outline"
-        label={translate('captureSource.chooseFromLibrary')}
+        label={getString('captureSource.chooseFromLibrary')}
         isDisabled={picker.isPending}
         onPress={() => picker.mutate('library')}
       />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { IconButton } from '../../ui/components/icon-button';
 import { Text } from '../../ui/components/text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from '../../ui/theme';
@@ -32,7 +32,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
             <Text role="heading" variant="title" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" color="secondaryText" label={translate('common.close')} onPress={onDismiss} />
+            <IconButton icon="close" color="secondaryText" label={getString('common.close')} onPress={onDismiss} />
           </View>
           {children}
         </ScrollView>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { EventDraft } from '../../domain/event-draft';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Icon } from '../../ui/components/icon';
 import { Row } from '../../ui/components/row';
 import { RowGroup } from '../../ui/components/surface';
@@ -32,18 +32,18 @@ export function EventActions({ navigation, draft, isCalendarBlocked }: EventActi
         {scan && (
           <Row
             leading={<ScanThumbnail scan={scan} />}
-            title={translate('eventDetail.viewScan')}
+            title={getString('eventDetail.viewScan')}
             trailing={<Icon name="chevron-right" />}
             onPress={() => navigation.navigate('ScanDetail', { scanId: scan.id }, { pop: true })}
           />
         )}
-        <Row icon="share-variant-outline" title={translate('eventDetail.share')} onPress={shareEvent} />
+        <Row icon="share-variant-outline" title={getString('eventDetail.share')} onPress={shareEvent} />
       </RowGroup>
       <DeleteRow
-        label={translate('common.delete')}
-        confirmationTitle={translate('eventDetail.deleteTitle')}
-        confirmationMessage={translate(`eventDetail.deleteMessage.${getDeletionScope(draft)}`)}
-        successMessage={translate('eventDetail.deleted')}
+        label={getString('common.delete')}
+        confirmationTitle={getString('eventDetail.deleteTitle')}
+        confirmationMessage={getString(`eventDetail.deleteMessage.${getDeletionScope(draft)}`)}
+        successMessage={getString('eventDetail.deleted')}
         isDisabled={isCalendarBlocked}
         deleteItem={() => sync.deleteEvent(draft.id)}
         onDeleted={() => navigation.goBack()}

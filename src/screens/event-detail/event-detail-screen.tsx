@@ -5,7 +5,7 @@ import { EventActions } from './event-actions';
 import { EventFields } from './event-fields';
 import { EventHeading } from './event-heading';
 import { LocationCard } from './location-card';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Banner } from '../../ui/components/banner';
 import { Button } from '../../ui/components/button';
 import { Header } from '../../ui/components/header';
@@ -20,14 +20,14 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   const draftQuery = useDraftQuery(route.params.draftId);
   const { data: calendarAccess } = useCalendarAccessQuery();
   const draft = draftQuery.data;
-  const title = translate('eventDetail.title');
+  const title = getString('eventDetail.title');
   if (draft === undefined) return <QueryFallbackScreen title={title} query={draftQuery} />;
   if (draft === null) {
     return (
       <StatusScreen
         icon="trash-can-outline"
-        title={translate('eventDetail.missing.title')}
-        message={translate('eventDetail.missing.message')}
+        title={getString('eventDetail.missing.title')}
+        message={getString('eventDetail.missing.message')}
       />
     );
   }
@@ -38,13 +38,13 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
     onPress: () => navigation.navigate('Review', { scanId: draft.scanId, draftId: draft.id }),
   };
   const isInCalendar = draft.status === 'saved' && !draft.isRemovedFromCalendar;
-  const saveLabel = translate(draft.isRemovedFromCalendar ? 'eventDetail.addAgain' : 'eventDetail.reviewAndSave');
+  const saveLabel = getString(draft.isRemovedFromCalendar ? 'eventDetail.addAgain' : 'eventDetail.reviewAndSave');
   return (
     <Screen
       header={
         <Header
           title={title}
-          trailing={<Button variant="text" label={translate('eventDetail.edit')} {...editProps} />}
+          trailing={<Button variant="text" label={getString('eventDetail.edit')} {...editProps} />}
         />
       }
       footer={!isInCalendar && <Button label={saveLabel} {...editProps} />}
@@ -53,8 +53,8 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
         {isCalendarBlocked && <CalendarAccessBanner />}
         {draft.unsavedEdits !== null && !isCalendarBlocked && (
           <Banner
-            message={translate('eventDetail.unsavedEdits')}
-            actions={[{ label: translate('eventDetail.reviewChanges'), ...editProps }]}
+            message={getString('eventDetail.unsavedEdits')}
+            actions={[{ label: getString('eventDetail.reviewChanges'), ...editProps }]}
           />
         )}
         <EventHeading draft={draft} />

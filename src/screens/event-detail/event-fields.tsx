@@ -5,7 +5,7 @@ import type { Instant } from '../../domain/time';
 import type { FormatContext } from '../../i18n/format-context';
 import { formatRecurrence } from '../../i18n/format-recurrence';
 import { formatReminder, formatReminderTime } from '../../i18n/format-reminder';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Badge } from '../../ui/components/badge';
 import { Row } from '../../ui/components/row';
 import { RowGroup } from '../../ui/components/surface';
@@ -17,31 +17,31 @@ function SyncStatusRow({ draft }: { draft: EventDraft }): ReactElement {
   const calendar = useCalendarAccessQuery().data?.calendars.find(({ id }) => id === draft.calendarId);
   const badge = <Badge {...getEventBadge(draft)} />;
   if (draft.status !== 'saved')
-    return <Row icon="calendar-blank-outline" title={translate('eventDetail.notInCalendar')} trailing={badge} />;
+    return <Row icon="calendar-blank-outline" title={getString('eventDetail.notInCalendar')} trailing={badge} />;
   if (draft.isRemovedFromCalendar) {
     return (
       <Row
         icon="calendar-remove-outline"
         color="warning"
-        title={translate('event.removedFromCalendar')}
-        subtitle={translate('eventDetail.removedHint')}
+        title={getString('event.removedFromCalendar')}
+        subtitle={getString('eventDetail.removedHint')}
       />
     );
   }
   const title = calendar
-    ? translate('eventDetail.inNamedCalendar', { calendarTitle: calendar.title })
-    : translate('eventDetail.inCalendar');
+    ? getString('eventDetail.inNamedCalendar', { calendarTitle: calendar.title })
+    : getString('eventDetail.inCalendar');
   return <Row icon="calendar-check-outline" title={title} trailing={badge} />;
 }
 
 function formatReminderNote(draft: EventDraft, currentTime: Instant, context: FormatContext): string | null {
   if (draft.reminderMinutes === null) return null;
-  if (draft.isRemovedFromCalendar) return translate('eventDetail.reminderCancelled');
-  if (draft.recurrence !== null) return translate('eventDetail.everyOccurrence');
+  if (draft.isRemovedFromCalendar) return getString('eventDetail.reminderCancelled');
+  if (draft.recurrence !== null) return getString('eventDetail.everyOccurrence');
   // A reminder that was in the future at `savedAt` was scheduled, and may have fired since.
   return (
     formatReminderTime(draft, draft.reminderMinutes, draft.savedAt ?? currentTime, context) ??
-    translate('reminder.past')
+    getString('reminder.past')
   );
 }
 

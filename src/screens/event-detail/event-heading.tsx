@@ -11,7 +11,7 @@ import {
   formatTimeRange,
   joinCaptionParts,
 } from '../../i18n/format-event';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Text } from '../../ui/components/text';
 import { useFormatContext } from '../../ui/state/queries';
 import { SPACING } from '../../ui/theme';
@@ -32,7 +32,7 @@ export function EventHeading({ draft }: { draft: EventDraft }): ReactElement {
           draft.recurrence ? null : formatRelativeDay(startDate, context),
         ])}
       </Text>
-      {statedTime !== null && <Text color="secondaryText">{translate('event.statedTime', { time: statedTime })}</Text>}
+      {statedTime !== null && <Text color="secondaryText">{getString('event.statedTime', { time: statedTime })}</Text>}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type EventDraft, getNavigationDestination } from '../../domain/event-draft';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { Row } from '../../ui/components/row';
 import { Surface } from '../../ui/components/surface';
@@ -15,16 +15,16 @@ export function LocationCard({ draft }: { draft: EventDraft }): ReactElement {
   const { appLauncher } = useServices().device;
   const showSnackbar = useShowSnackbar();
   const { mutate: openMaps } = useServiceMutation(appLauncher.openMaps, (result) => {
-    if (result === 'unavailable') showSnackbar({ message: translate('eventDetail.mapsUnavailable') });
+    if (result === 'unavailable') showSnackbar({ message: getString('eventDetail.mapsUnavailable') });
   });
   const destination = getNavigationDestination(draft);
   const [title, subtitle] = [draft.locationName, draft.address].filter((value) => value?.trim());
   return (
     <Surface>
-      <Row icon="map-marker-outline" title={title ?? translate('eventDetail.noLocation')} subtitle={subtitle} />
+      <Row icon="map-marker-outline" title={title ?? getString('eventDetail.noLocation')} subtitle={subtitle} />
       <Button
         icon="near-me"
-        label={translate('eventDetail.navigate')}
+        label={getString('eventDetail.navigate')}
         variant={destination !== null && draft.status === 'saved' ? 'filled' : 'tonal'}
         isCompact
         isDisabled={destination === null}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { ButtonRow } from '../../ui/components/button-row';
 import { IconButton } from '../../ui/components/icon-button';
 import { MAIN_BUTTON_SIZE, useColors } from '../../ui/theme';
@@ -12,14 +12,14 @@ export function CaptureButtons({ navigation }: Pick<ScreenProps<'Home'>, 'naviga
   return (
     <ButtonRow
       buttons={[
-        { icon: 'camera', label: translate('home.snap'), onPress: () => navigation.navigate('CaptureSource') },
-        { icon: 'microphone', label: translate('home.speak'), onPress: () => navigation.navigate('VoiceCapture') },
+        { icon: 'camera', label: getString('home.snap'), onPress: () => navigation.navigate('CaptureSource') },
+        { icon: 'microphone', label: getString('home.speak'), onPress: () => navigation.navigate('VoiceCapture') },
       ]}
     >
       <IconButton
         icon="keyboard-outline"
         color="primary"
-        label={translate('home.type')}
+        label={getString('home.type')}
         onPress={() => navigation.navigate('TextEntry')}
         style={[styles.typeButton, { backgroundColor: colors.primaryContainer }]}
       />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CaptureButtons } from './capture-buttons';
 import { ScanList } from './scan-list';
 import { SearchField } from './search-field';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Chip } from '../../ui/components/chip';
 import { IconButton } from '../../ui/components/icon-button';
 import { Screen } from '../../ui/components/screen';
@@ -25,11 +25,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <View style={styles.titleRow}>
         <View style={styles.titleAndFilter}>
           <Text role="heading" variant="display">
-            {translate('home.title')}
+            {getString('home.title')}
           </Text>
           {(hasUnsavedScans || isUnsavedOnly) && (
             <Chip
-              label={translate('home.unsavedOnly')}
+              label={getString('home.unsavedOnly')}
               isSelected={isUnsavedOnly}
               onPress={() => setIsUnsavedOnly(!isUnsavedOnly)}
             />
@@ -37,7 +37,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         </View>
         <IconButton
           icon="cog-outline"
-          label={translate('settings.title')}
+          label={getString('settings.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </View>

@@ -6,7 +6,7 @@ import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native
 
 import { ScanRow } from './scan-row';
 import type { ScanPage, ScanPageRequest, ScanSummary } from '../../domain/scan-summary';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { QueryFallback } from '../../ui/components/query-fallback';
 import { StatusMessage } from '../../ui/components/status-message';
 import { useServices } from '../../ui/state/services-context';
@@ -42,8 +42,8 @@ function EmptyState({ query, isUnsavedOnly }: ScanFilter): ReactElement {
   return (
     <StatusMessage
       icon={EMPTY_STATE_ICONS[kind]}
-      title={translate(`home.empty.${kind}.title`)}
-      message={translate(`home.empty.${kind}.message`)}
+      title={getString(`home.empty.${kind}.title`)}
+      message={getString(`home.empty.${kind}.message`)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ScanSummary, SearchSnippet } from '../../domain/scan-summary';
 import { formatScanDate } from '../../i18n/format-date';
 import { formatEventTitle, joinCaptionParts } from '../../i18n/format-event';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Badge } from '../../ui/components/badge';
 import { Text } from '../../ui/components/text';
 import { Touchable } from '../../ui/components/touchable';
@@ -44,9 +44,9 @@ export const ScanRow = memo(function ScanRow({ scan, isLast }: ScanRowProps): Re
   const formatContext = useFormatContext();
   const navigation = useNavigation<ScreenProps<'Home'>['navigation']>();
   const { eventCount, snippet } = scan;
-  const title = eventCount > 0 ? formatEventTitle(scan.firstEventTitle ?? '') : translate(`scan.source.${scan.source}`);
+  const title = eventCount > 0 ? formatEventTitle(scan.firstEventTitle ?? '') : getString(`scan.source.${scan.source}`);
   const caption = joinCaptionParts([
-    eventCount > 0 ? translate('event.count', { count: eventCount }) : null,
+    eventCount > 0 ? getString('event.count', { count: eventCount }) : null,
     formatScanDate(scan.createdAt, formatContext),
   ]);
   const badge = getScanBadge(scan);

@@ -3,7 +3,7 @@ import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { VoiceSearchDialog } from './voice-search-dialog';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { RecordingResult } from '../../services/speech/speech-service';
 import { Icon } from '../../ui/components/icon';
 import { IconButton } from '../../ui/components/icon-button';
@@ -45,8 +45,8 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={translate('home.search')}
-        placeholder={translate(isRecording ? 'home.listening' : 'home.search')}
+        aria-label={getString('home.search')}
+        placeholder={getString(isRecording ? 'home.listening' : 'home.search')}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
         autoCapitalize="none"
@@ -60,14 +60,14 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         <IconButton
           icon="close"
           color="secondaryText"
-          label={translate('home.clearSearch')}
+          label={getString('home.clearSearch')}
           onPress={() => onChangeQuery('')}
         />
       )}
       <IconButton
         icon={isRecording ? 'stop-circle' : 'microphone-outline'}
         color={isRecording ? 'primary' : 'secondaryText'}
-        label={translate(isRecording ? 'home.stopListening' : 'home.voiceSearch')}
+        label={getString(isRecording ? 'home.stopListening' : 'home.voiceSearch')}
         onPress={isRecording ? stopRecording : startVoiceSearch}
       />
       {problemStatus && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ZoomableImage } from './zoomable-image';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Header } from '../../ui/components/header';
 import { QueryFallback } from '../../ui/components/query-fallback';
 import { Screen } from '../../ui/components/screen';
@@ -12,7 +12,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>): ReactE
   const detailQuery = useScanDetailQuery(route.params.scanId);
   const scan = detailQuery.data?.scan;
   return (
-    <Screen header={<Header title={translate('imageViewer.title')} />}>
+    <Screen header={<Header title={getString('imageViewer.title')} />}>
       {scan?.imagePath && scan.imageSize ? (
         <ZoomableImage imagePath={scan.imagePath} imageSize={scan.imageSize} />
       ) : (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import type { ImageSize } from '../../domain/scan';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { IconButton } from '../../ui/components/icon-button';
 import { Surface } from '../../ui/components/surface';
 import { StoredImage } from '../../ui/scans/stored-image';
@@ -43,7 +43,7 @@ export function ZoomableImage({ imagePath, imageSize }: ZoomableImageProps): Rea
           <StoredImage
             path={imagePath}
             accessible
-            accessibilityLabel={translate('imageViewer.image')}
+            accessibilityLabel={getString('imageViewer.image')}
             allowDownscaling={false}
             style={fittedSize}
           />
@@ -52,12 +52,12 @@ export function ZoomableImage({ imagePath, imageSize }: ZoomableImageProps): Rea
       <Surface style={styles.controls}>
         <IconButton
           icon="magnify-minus-outline"
-          label={translate('imageViewer.zoomOut')}
+          label={getString('imageViewer.zoomOut')}
           onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
         />
         <IconButton
           icon="magnify-plus-outline"
-          label={translate('imageViewer.zoomIn')}
+          label={getString('imageViewer.zoomIn')}
           onPress={() => multiplyScale(ZOOM_FACTOR)}
         />
       </Surface>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeProblem, isScanProblem } from './scan-problem';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ImportItemResult, ScanInput } from '../../services/scans/scan-service';
 import { Row } from '../../ui/components/row';
 import { StatusScreen } from '../../ui/components/status-screen';
@@ -20,16 +20,16 @@ export function ImportReport({ inputs, items, onContinue }: ImportReportProps): 
     const result = items[index]?.result;
     if (result === undefined || !isScanProblem(result)) return [];
     const { title, message } = describeProblem(result);
-    const values = { source: translate(`scan.source.${source}`), position: index + 1, problem: title };
-    return [<Row key={index} title={translate('processing.failedInput', values)} subtitle={message} />];
+    const values = { source: getString(`scan.source.${source}`), position: index + 1, problem: title };
+    return [<Row key={index} title={getString('processing.failedInput', values)} subtitle={message} />];
   });
   const importedCount = inputs.length - failureRows.length;
   return (
     <StatusScreen
       icon="image-multiple-outline"
-      title={translate('processing.imported', { importedCount, totalCount: inputs.length })}
-      message={translate('processing.failures', { count: failureRows.length })}
-      actions={[{ label: translate(importedCount > 0 ? 'common.continue' : 'common.close'), onPress: onContinue }]}
+      title={getString('processing.imported', { importedCount, totalCount: inputs.length })}
+      message={getString('processing.failures', { count: failureRows.length })}
+      actions={[{ label: getString(importedCount > 0 ? 'common.continue' : 'common.close'), onPress: onContinue }]}
     >
       <RowGroup>{failureRows}</RowGroup>
     </StatusScreen>

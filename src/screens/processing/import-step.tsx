@@ -7,7 +7,7 @@ import { isScanProblem } from './scan-problem';
 import { ScanStep } from './scan-step';
 import { useImport } from './use-import';
 import { MAX_IMAGES_PER_IMPORT } from '../../domain/limits';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ImportItemResult, ImportResult, ScanInput } from '../../services/scans/scan-service';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { useShowSnackbar } from '../../ui/snackbar';
@@ -23,8 +23,8 @@ function listImportedScanIds(items: ImportItemResult[]): string[] {
 }
 
 function formatProgress(completedCount: number, totalCount: number): string {
-  if (totalCount === 1) return translate('processing.readingPhoto');
-  return translate('processing.readingPhotos', { position: Math.min(completedCount + 1, totalCount), totalCount });
+  if (totalCount === 1) return getString('processing.readingPhoto');
+  return getString('processing.readingPhotos', { position: Math.min(completedCount + 1, totalCount), totalCount });
 }
 
 /** Only Cancel aborts the import. After any other exit it continues, and its scans appear in the history. */
@@ -41,9 +41,9 @@ export function ImportStep({ navigation, inputs }: ImportStepProps): ReactElemen
     if (importResult.status === 'too-many-images') return;
     const importedCount = listImportedScanIds(importResult.items).length;
     if (!navigation.isFocused()) {
-      showSnackbar({ message: translate('processing.imported', { importedCount, totalCount }) });
+      showSnackbar({ message: getString('processing.imported', { importedCount, totalCount }) });
     } else if (importResult.status === 'cancelled') {
-      showSnackbar({ message: translate('processing.cancelled', { count: importedCount }) });
+      showSnackbar({ message: getString('processing.cancelled', { count: importedCount }) });
       navigation.goBack();
     } else if (totalCount > 1 && importedCount === totalCount) {
       openImportedScans(importResult.items);
@@ -55,9 +55,9 @@ export function ImportStep({ navigation, inputs }: ImportStepProps): ReactElemen
     return (
       <StatusScreen
         icon="image-multiple-outline"
-        title={translate('processing.tooManyImages.title')}
-        message={translate('processing.tooManyImages.message', counts)}
-        actions={[{ label: translate('processing.chooseAgain'), onPress: () => navigation.replace('CaptureSource') }]}
+        title={getString('processing.tooManyImages.title')}
+        message={getString('processing.tooManyImages.message', counts)}
+        actions={[{ label: getString('processing.chooseAgain'), onPress: () => navigation.replace('CaptureSource') }]}
       />
     );
   }

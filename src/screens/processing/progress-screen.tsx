@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { Screen } from '../../ui/components/screen';
 import { StatusMessage } from '../../ui/components/status-message';
@@ -11,12 +11,12 @@ interface ProgressScreenProps {
 }
 
 export function ProgressScreen({
-  title = translate('processing.findingEvents'),
+  title = getString('processing.findingEvents'),
   onCancel,
 }: ProgressScreenProps): ReactElement {
   return (
-    <Screen footer={onCancel && <Button variant="tonal" label={translate('common.cancel')} onPress={onCancel} />}>
-      <StatusMessage icon={null} title={title} message={translate('processing.privacy')} />
+    <Screen footer={onCancel && <Button variant="tonal" label={getString('common.cancel')} onPress={onCancel} />}>
+      <StatusMessage icon={null} title={title} message={getString('processing.privacy')} />
     </Screen>
   );
 }

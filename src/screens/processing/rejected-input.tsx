@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeProblem, type ScanProblem } from './scan-problem';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ScanInput } from '../../services/scans/scan-service';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { DiscardGuard } from '../../ui/dialogs/discard-guard';
@@ -18,12 +18,12 @@ export function RejectedInput({ navigation, input, problem, onRetry }: RejectedI
   const text = input?.source === 'photo' ? undefined : input?.text;
   const changeAction =
     text === undefined
-      ? { label: translate('processing.chooseAnother'), onPress: () => navigation.replace('CaptureSource') }
+      ? { label: getString('processing.chooseAnother'), onPress: () => navigation.replace('CaptureSource') }
       : {
-          label: translate('processing.editText'),
+          label: getString('processing.editText'),
           onPress: () => navigation.replace('TextEntry', { initialText: text }),
         };
-  const retryAction = { label: translate('common.retry'), onPress: onRetry };
+  const retryAction = { label: getString('common.retry'), onPress: onRetry };
   return (
     <StatusScreen
       icon="alert-circle-outline"

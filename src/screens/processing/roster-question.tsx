@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Row } from '../../ui/components/row';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { RowGroup } from '../../ui/components/surface';
@@ -15,9 +15,9 @@ export function RosterQuestion({ personNames, onSelect }: RosterQuestionProps): 
   return (
     <StatusScreen
       icon="account-group-outline"
-      title={translate('processing.roster.title')}
-      message={translate('processing.roster.message')}
-      actions={[{ variant: 'tonal', label: translate('processing.roster.everyone'), onPress: () => onSelect(null) }]}
+      title={getString('processing.roster.title')}
+      message={getString('processing.roster.message')}
+      actions={[{ variant: 'tonal', label: getString('processing.roster.everyone'), onPress: () => onSelect(null) }]}
     >
       <RowGroup>
         {personNames.map((personName) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeProblem, type ScanProblem } from './scan-problem';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ButtonProps } from '../../ui/components/button';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { useShowSnackbar } from '../../ui/snackbar';
@@ -40,21 +40,21 @@ export function UnresolvedScan({
   );
   const deletion = useServiceMutation(
     () => sync.deleteScan(scanId),
-    ({ status }) => (status === 'deleted' ? leaveScan() : showSnackbar({ message: translate('event.deleteFailed') })),
+    ({ status }) => (status === 'deleted' ? leaveScan() : showSnackbar({ message: getString('event.deleteFailed') })),
   );
 
   const isDisabled = creation.isPending || deletion.isPending;
   const actions: ButtonProps[] = onRetry
     ? [
-        { label: translate('common.retry'), onPress: onRetry },
-        { label: translate('processing.keepForLater'), onPress: leaveScan },
+        { label: getString('common.retry'), onPress: onRetry },
+        { label: getString('processing.keepForLater'), onPress: leaveScan },
       ]
-    : [{ label: translate('processing.createBlank'), isDisabled, onPress: creation.mutate }];
+    : [{ label: getString('processing.createBlank'), isDisabled, onPress: creation.mutate }];
   const description = problem
     ? describeProblem(problem)
     : {
-        title: translate('processing.problem.no-events.title'),
-        message: translate('processing.problem.no-events.message'),
+        title: getString('processing.problem.no-events.title'),
+        message: getString('processing.problem.no-events.message'),
       };
   return (
     <StatusScreen
@@ -62,7 +62,7 @@ export function UnresolvedScan({
       {...description}
       actions={[
         ...actions,
-        { variant: 'destructive', label: translate('common.discard'), isDisabled, onPress: deletion.mutate },
+        { variant: 'destructive', label: getString('common.discard'), isDisabled, onPress: deletion.mutate },
       ]}
     />
   );

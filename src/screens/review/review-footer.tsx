@@ -5,7 +5,7 @@ import { SaveAllFooter } from './bulk/save-all-footer';
 import { SelectionFooter } from './bulk/selection-footer';
 import { SingleDraftFooter } from './card/single-draft-footer';
 import { useReview, useReviewState } from './state/review-context';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Text } from '../../ui/components/text';
 
 function FooterActions(): ReactElement | null {
@@ -21,7 +21,7 @@ export function ReviewFooter({ queuedScanCount }: { queuedScanCount: number }): 
     <>
       {queuedScanCount > 0 && (
         <Text variant="caption" color="secondaryText" style={styles.queueNote}>
-          {translate('review.queuedScans', { count: queuedScanCount })}
+          {getString('review.queuedScans', { count: queuedScanCount })}
         </Text>
       )}
       <FooterActions />

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { Surface } from '../../ui/components/surface';
 import { Text } from '../../ui/components/text';
@@ -29,7 +29,7 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
       {isTruncated && (
         <Button
           variant="text"
-          label={translate(isExpanded ? 'scanDetail.showLess' : 'scanDetail.showAll')}
+          label={getString(isExpanded ? 'scanDetail.showLess' : 'scanDetail.showAll')}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         />

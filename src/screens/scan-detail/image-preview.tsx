@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Icon } from '../../ui/components/icon';
 import { Surface } from '../../ui/components/surface';
 import { Touchable } from '../../ui/components/touchable';
@@ -19,7 +19,7 @@ const BACKDROP_BLUR_RADIUS = 24;
 export function ImagePreview({ imagePath, thumbnailPath, onPress }: ImagePreviewProps): ReactElement {
   return (
     <Surface>
-      <Touchable aria-label={translate('scanDetail.viewImage')} onPress={onPress}>
+      <Touchable aria-label={getString('scanDetail.viewImage')} onPress={onPress}>
         <View aria-hidden>
           <StoredImage
             path={thumbnailPath}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExpandableText } from './expandable-text';
 import type { ScanSectionProps } from './section-props';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Row } from '../../ui/components/row';
 import { SectionHeading } from '../../ui/components/section-heading';
 import { RowGroup } from '../../ui/components/surface';
@@ -21,23 +21,23 @@ export function ScanActions({ navigation, scan, drafts, isCalendarBlocked }: Sca
     <View style={styles.actions}>
       {scan.source === 'photo' && (
         <>
-          <SectionHeading title={translate('scanDetail.recognizedText')} />
-          <ExpandableText text={scan.rawText.trim() || translate('scanDetail.noText')} />
+          <SectionHeading title={getString('scanDetail.recognizedText')} />
+          <ExpandableText text={scan.rawText.trim() || getString('scanDetail.noText')} />
         </>
       )}
       <RowGroup>
         {drafts.length > 0 && (
           <Row
             icon="share-variant-outline"
-            title={translate('scanDetail.share', { count: drafts.length })}
+            title={getString('scanDetail.share', { count: drafts.length })}
             onPress={shareEvents}
           />
         )}
         <DeleteRow
-          label={translate('scanDetail.delete')}
-          confirmationTitle={translate('scanDetail.deleteTitle')}
-          confirmationMessage={translate('scanDetail.deleteMessage', { count: entryCount })}
-          successMessage={translate('scanDetail.deleted')}
+          label={getString('scanDetail.delete')}
+          confirmationTitle={getString('scanDetail.deleteTitle')}
+          confirmationMessage={getString('scanDetail.deleteMessage', { count: entryCount })}
+          successMessage={getString('scanDetail.deleted')}
           isDisabled={isCalendarBlocked}
           deleteItem={() => sync.deleteScan(scan.id)}
           onDeleted={() => navigation.popToTop()}

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EventRow } from './event-row';
 import { ScanActions } from './scan-actions';
 import { ScanOverview } from './scan-overview';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ScanDetail } from '../../services/scans/scan-service';
 import { Button } from '../../ui/components/button';
 import { Header } from '../../ui/components/header';
@@ -24,32 +24,32 @@ function NextStepButton({
   const unsavedCount = drafts.filter(({ status }) => status === 'draft').length;
   if (scan.status === 'processing') {
     return (
-      <Button label={translate('scanDetail.resume')} onPress={() => navigation.replace('Processing', { scanId })} />
+      <Button label={getString('scanDetail.resume')} onPress={() => navigation.replace('Processing', { scanId })} />
     );
   }
   if (unsavedCount > 0) {
     return (
       <Button
-        label={translate('scanDetail.review', { count: unsavedCount })}
+        label={getString('scanDetail.review', { count: unsavedCount })}
         onPress={() => navigation.navigate('Review', { scanId })}
       />
     );
   }
-  return <Button variant="tonal" label={translate('common.done')} onPress={() => navigation.goBack()} />;
+  return <Button variant="tonal" label={getString('common.done')} onPress={() => navigation.goBack()} />;
 }
 
 export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'>): ReactElement {
   const detailQuery = useScanDetailQuery(route.params.scanId);
   const { data: calendarAccess } = useCalendarAccessQuery();
   const detail = detailQuery.data;
-  const title = translate('scanDetail.title');
+  const title = getString('scanDetail.title');
   if (detail === undefined) return <QueryFallbackScreen title={title} query={detailQuery} />;
   if (detail === null) {
     return (
       <StatusScreen
         icon="trash-can-outline"
-        title={translate('scanDetail.missing.title')}
-        message={translate('scanDetail.missing.message')}
+        title={getString('scanDetail.missing.title')}
+        message={getString('scanDetail.missing.message')}
       />
     );
   }

@@ -7,7 +7,7 @@ import type { ScanSectionProps } from './section-props';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
 import { formatScanDate } from '../../i18n/format-date';
 import { joinCaptionParts } from '../../i18n/format-event';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { SectionHeading } from '../../ui/components/section-heading';
 import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
@@ -27,7 +27,7 @@ export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: Sc
 
   function addEvent(): void {
     if (drafts.length >= MAX_DRAFTS_PER_SCAN) {
-      showSnackbar({ message: translate('scanDetail.eventLimit', { count: MAX_DRAFTS_PER_SCAN }) });
+      showSnackbar({ message: getString('scanDetail.eventLimit', { count: MAX_DRAFTS_PER_SCAN }) });
       return;
     }
     // This callback runs after the refresh, so Review finds the new draft in the cached scan.
@@ -41,7 +41,7 @@ export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: Sc
       {isCalendarBlocked && <CalendarAccessBanner />}
       <SectionHeading
         title={joinCaptionParts([
-          translate(`scan.source.${scan.source}`),
+          getString(`scan.source.${scan.source}`),
           formatScanDate(scan.createdAt, formatContext),
         ])}
       />
@@ -55,12 +55,12 @@ export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: Sc
       {scan.transcript !== null && <ExpandableText text={scan.transcript} />}
       {scan.status !== 'processing' && (
         <SectionHeading
-          title={drafts.length > 0 ? translate('event.count', { count: drafts.length }) : translate('scan.empty')}
+          title={drafts.length > 0 ? getString('event.count', { count: drafts.length }) : getString('scan.empty')}
           trailing={
             <Button
               variant="text"
               icon="plus"
-              label={translate('scanDetail.addEvent')}
+              label={getString('scanDetail.addEvent')}
               isDisabled={creation.isPending}
               onPress={addEvent}
             />

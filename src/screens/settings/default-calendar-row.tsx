@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { SettingRow } from './setting-row';
 import { joinCaptionParts } from '../../i18n/format-event';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { DeviceCalendar } from '../../ports/calendar';
 import { CalendarDialog } from '../../ui/dialogs/calendar-dialog';
 import { useShowSnackbar } from '../../ui/snackbar';
@@ -18,22 +18,22 @@ export function DefaultCalendarRow({ onSelect }: { onSelect: (calendarId: string
   const [dialogCalendars, setDialogCalendars] = useState<DeviceCalendar[] | null>(null);
   const { mutate: requestAccess } = useServiceMutation(sync.requestCalendarAccess, ({ permission, calendars }) => {
     if (calendars.length > 0) setDialogCalendars(calendars);
-    else if (permission === 'granted') showSnackbar({ message: translate('settings.noCalendars') });
+    else if (permission === 'granted') showSnackbar({ message: getString('settings.noCalendars') });
   });
   const calendar = access?.calendars.find(({ id }) => id === access.defaultCalendarId);
   return (
     <>
       <SettingRow
         icon="calendar-blank-outline"
-        title={translate('settings.calendar')}
+        title={getString('settings.calendar')}
         subtitle={
-          calendar ? joinCaptionParts([calendar.title, calendar.accountName]) : translate('settings.calendarUndecided')
+          calendar ? joinCaptionParts([calendar.title, calendar.accountName]) : getString('settings.calendarUndecided')
         }
         onPress={requestAccess}
       />
       {dialogCalendars && (
         <CalendarDialog
-          title={translate('settings.calendar')}
+          title={getString('settings.calendar')}
           calendars={dialogCalendars}
           selectedValue={calendar?.id}
           onSelect={onSelect}

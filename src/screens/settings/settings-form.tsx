@@ -5,7 +5,7 @@ import { DefaultCalendarRow } from './default-calendar-row';
 import { SettingRow } from './setting-row';
 import type { Settings } from '../../domain/settings';
 import { formatReminder } from '../../i18n/format-reminder';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { Row } from '../../ui/components/row';
 import { screenStyles } from '../../ui/components/screen';
@@ -24,8 +24,8 @@ const MINUTES_PER_HOUR = 60;
 function formatDuration(minutes: number): string {
   const hours = minutes / MINUTES_PER_HOUR;
   return Number.isInteger(hours)
-    ? translate('settings.hours', { count: hours })
-    : translate('settings.minutes', { count: minutes });
+    ? getString('settings.hours', { count: hours })
+    : getString('settings.minutes', { count: minutes });
 }
 
 export function SettingsForm({ settings }: { settings: Settings }): ReactElement {
@@ -37,31 +37,31 @@ export function SettingsForm({ settings }: { settings: Settings }): ReactElement
   return (
     <ScrollView contentContainerStyle={screenStyles.content}>
       {calendarAccess?.permission === 'denied' && <CalendarAccessBanner />}
-      <SectionHeading title={translate('settings.newEvents')} />
+      <SectionHeading title={getString('settings.newEvents')} />
       <RowGroup>
         <DefaultCalendarRow onSelect={(defaultCalendarId) => updateSettings({ defaultCalendarId })} />
         <SettingRow
           icon="clock-outline"
-          title={translate('settings.duration')}
+          title={getString('settings.duration')}
           subtitle={formatDuration(defaultDurationMinutes)}
           onPress={() => setVisibleDialog('duration')}
         />
         <SettingRow
           icon="bell-outline"
-          title={translate('settings.reminder')}
+          title={getString('settings.reminder')}
           subtitle={formatReminder(defaultReminderMinutes)}
           onPress={() => setVisibleDialog('reminder')}
         />
         {rosterName !== null && (
           <Row
             icon="account-outline"
-            title={translate('settings.rosterName')}
+            title={getString('settings.rosterName')}
             subtitle={rosterName}
             trailing={
               <Button
                 variant="text"
-                label={translate('settings.forget')}
-                accessibilityLabel={translate('settings.forgetName', { name: rosterName })}
+                label={getString('settings.forget')}
+                accessibilityLabel={getString('settings.forgetName', { name: rosterName })}
                 onPress={() => updateSettings({ rosterName: null })}
               />
             }
@@ -71,14 +71,14 @@ export function SettingsForm({ settings }: { settings: Settings }): ReactElement
       <RowGroup>
         <Row
           icon="shield-check-outline"
-          title={translate('settings.privacyTitle')}
-          subtitle={translate('settings.privacy')}
+          title={getString('settings.privacyTitle')}
+          subtitle={getString('settings.privacy')}
         />
       </RowGroup>
       {visibleDialog === 'duration' && (
         <ChoiceDialog
-          title={translate('settings.duration')}
-          message={translate('settings.durationHint')}
+          title={getString('settings.duration')}
+          message={getString('settings.durationHint')}
           choices={DURATION_CHOICES.map((value) => ({ value, label: formatDuration(value) }))}
           selectedValue={defaultDurationMinutes}
           onSelect={(minutes) => updateSettings({ defaultDurationMinutes: minutes })}

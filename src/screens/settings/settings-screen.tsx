@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SettingsForm } from './settings-form';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Header } from '../../ui/components/header';
 import { QueryFallback } from '../../ui/components/query-fallback';
 import { Screen } from '../../ui/components/screen';
@@ -10,7 +10,7 @@ import { useSettingsQuery } from '../../ui/state/queries';
 export function SettingsScreen(): ReactElement {
   const settingsQuery = useSettingsQuery();
   return (
-    <Screen header={<Header title={translate('settings.title')} />}>
+    <Screen header={<Header title={getString('settings.title')} />}>
       {settingsQuery.data ? <SettingsForm settings={settingsQuery.data} /> : <QueryFallback query={settingsQuery} />}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { StorageStatus } from '../../services/services';
 import { Button } from '../../ui/components/button';
 import { ScreenFrame } from '../../ui/components/screen';
@@ -14,11 +14,11 @@ interface RecoveryScreenProps {
 /** Replaces the navigator when the database cannot be opened or a screen throws. */
 export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactElement {
   return (
-    <ScreenFrame footer={<Button label={translate('common.retry')} onPress={onRetry} />}>
+    <ScreenFrame footer={<Button label={getString('common.retry')} onPress={onRetry} />}>
       <StatusMessage
         icon="alert-circle-outline"
-        title={translate(`startup.${cause}.title`)}
-        message={translate(`startup.${cause}.message`)}
+        title={getString(`startup.${cause}.title`)}
+        message={getString(`startup.${cause}.message`)}
       />
     </ScreenFrame>
   );

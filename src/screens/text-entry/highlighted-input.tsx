@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, TextInput } from 'react-native';
 
 import type { SourceSpan } from '../../domain/source-document';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Surface } from '../../ui/components/surface';
 import { splitTextBySpans } from '../../ui/text-segments';
 import { SPACING, useColors } from '../../ui/theme';
@@ -20,7 +20,7 @@ interface HighlightedInputProps {
  */
 export function HighlightedInput({ text, spans, onChangeText }: HighlightedInputProps): ReactElement {
   const colors = useColors();
-  const placeholder = translate('textEntry.placeholder');
+  const placeholder = getString('textEntry.placeholder');
   return (
     <Surface style={[styles.surface, spans === null && styles.fill]}>
       {spans !== null && (
@@ -37,7 +37,7 @@ export function HighlightedInput({ text, spans, onChangeText }: HighlightedInput
         </Text>
       )}
       <TextInput
-        aria-label={translate('textEntry.label')}
+        aria-label={getString('textEntry.label')}
         placeholder={placeholder}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HighlightedInput } from './highlighted-input';
 import { MAX_TEXT_LENGTH } from '../../domain/limits';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Banner } from '../../ui/components/banner';
 import { ButtonRow } from '../../ui/components/button-row';
 import { Header } from '../../ui/components/header';
@@ -21,11 +21,11 @@ import type { ScreenProps } from '../routes';
 
 function LengthNotice({ textLength }: { textLength: number }): ReactElement {
   if (textLength > MAX_TEXT_LENGTH) {
-    return <Banner message={translate('textEntry.tooLong', { textLength, maxLength: MAX_TEXT_LENGTH })} />;
+    return <Banner message={getString('textEntry.tooLong', { textLength, maxLength: MAX_TEXT_LENGTH })} />;
   }
   return (
     <Text variant="caption" color="secondaryText">
-      {translate('textEntry.previewUnavailable')}
+      {getString('textEntry.previewUnavailable')}
     </Text>
   );
 }
@@ -37,7 +37,7 @@ export function TextEntryScreen({ navigation, route }: ScreenProps<'TextEntry'>)
   const [text, setText] = useState(route.params?.initialText ?? '');
   const { drafts, spans } = useEventPreview('text', text);
   const { mutate: pasteText } = useServiceMutation(clipboard.readText, (pastedText) => {
-    if (pastedText.trim() === '') showSnackbar({ message: translate('textEntry.clipboardEmpty') });
+    if (pastedText.trim() === '') showSnackbar({ message: getString('textEntry.clipboardEmpty') });
     else setText((currentText) => (currentText.trim() === '' ? pastedText : `${currentText}\n${pastedText}`));
   });
   const hasText = text.trim() !== '';
@@ -46,9 +46,9 @@ export function TextEntryScreen({ navigation, route }: ScreenProps<'TextEntry'>)
   const footer = (
     <ButtonRow
       buttons={[
-        { variant: 'tonal', icon: 'content-paste', label: translate('textEntry.paste'), onPress: pasteText },
+        { variant: 'tonal', icon: 'content-paste', label: getString('textEntry.paste'), onPress: pasteText },
         {
-          label: translate('common.continue'),
+          label: getString('common.continue'),
           isDisabled: !hasText || text.length > MAX_TEXT_LENGTH,
           onPress: () => navigation.replace('Processing', { inputs: [{ source: 'text', text }] }),
         },
@@ -58,7 +58,7 @@ export function TextEntryScreen({ navigation, route }: ScreenProps<'TextEntry'>)
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
-      <Screen header={<Header title={translate('textEntry.title')} />} footer={footer}>
+      <Screen header={<Header title={getString('textEntry.title')} />} footer={footer}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[screenStyles.content, styles.content]}>
           {!hasPreview && <LengthNotice textLength={text.length} />}
           <HighlightedInput text={text} spans={hasPreview ? spans : null} onChangeText={setText} />

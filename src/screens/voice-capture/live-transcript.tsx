@@ -1,7 +1,7 @@
 import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { HighlightedText } from '../../ui/components/highlighted-text';
 import { screenStyles } from '../../ui/components/screen';
 import { Text } from '../../ui/components/text';
@@ -29,8 +29,8 @@ export function LiveTranscript({ transcript }: { transcript: string }): ReactEle
       <View style={styles.transcript} onLayout={scrollToLatestWords}>
         {transcript === '' ? (
           <>
-            <Text variant="heading">{translate('voiceCapture.prompt')}</Text>
-            <Text color="secondaryText">{translate('voiceCapture.example')}</Text>
+            <Text variant="heading">{getString('voiceCapture.prompt')}</Text>
+            <Text color="secondaryText">{getString('voiceCapture.example')}</Text>
           </>
         ) : (
           <HighlightedText variant="heading" text={transcript} spans={spans} />

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { Waveform } from './waveform';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { ButtonRow } from '../../ui/components/button-row';
 import { Text } from '../../ui/components/text';
@@ -22,9 +22,9 @@ export function RecordingControls({ volume, isListening, onStop }: RecordingCont
     <>
       <Waveform volume={volume} />
       <Text variant="caption" color="secondaryText" style={styles.status}>
-        {translate(isListening ? 'voiceCapture.listening' : 'voiceCapture.starting')}
+        {getString(isListening ? 'voiceCapture.listening' : 'voiceCapture.starting')}
       </Text>
-      <Button icon="stop" label={translate('voiceCapture.stop')} onPress={onStop} />
+      <Button icon="stop" label={getString('voiceCapture.stop')} onPress={onStop} />
     </>
   );
 }
@@ -36,7 +36,7 @@ interface ResumeControlsProps {
 }
 
 export function ResumeControls({ isInterrupted, onResume, onContinue }: ResumeControlsProps): ReactElement {
-  const message = translate(isInterrupted ? 'voiceCapture.interrupted' : 'voiceCapture.continuing');
+  const message = getString(isInterrupted ? 'voiceCapture.interrupted' : 'voiceCapture.continuing');
   useAnnouncement(message);
   return (
     <>
@@ -45,8 +45,8 @@ export function ResumeControls({ isInterrupted, onResume, onContinue }: ResumeCo
       </Text>
       <ButtonRow
         buttons={[
-          { variant: 'tonal', icon: 'microphone', label: translate('voiceCapture.keepTalking'), onPress: onResume },
-          { label: translate('common.continue'), onPress: onContinue },
+          { variant: 'tonal', icon: 'microphone', label: getString('voiceCapture.keepTalking'), onPress: onResume },
+          { label: getString('common.continue'), onPress: onContinue },
         ]}
       />
     </>

@@ -4,7 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 import { LiveTranscript } from './live-transcript';
 import { RecordingControls, ResumeControls } from './recording-controls';
 import { useDictation } from './use-dictation';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Header } from '../../ui/components/header';
 import { Screen } from '../../ui/components/screen';
 import { StatusScreen } from '../../ui/components/status-screen';
@@ -55,7 +55,7 @@ export function VoiceCaptureScreen({ navigation }: ScreenProps<'VoiceCapture'>):
     );
 
   return (
-    <Screen header={<Header title={translate('voiceCapture.title')} />} footer={footer}>
+    <Screen header={<Header title={getString('voiceCapture.title')} />} footer={footer}>
       <LiveTranscript transcript={transcript} />
     </Screen>
   );

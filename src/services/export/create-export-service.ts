@@ -1,6 +1,6 @@
 import { formatICalendar } from './icalendar';
 import type { EventDraft } from '../../domain/event-draft';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { ServiceContext } from '../service-context';
 import type { ExportService } from '../services';
 
@@ -11,7 +11,7 @@ const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{Alphabetic}\p{Number}]+/gu;
 function getFileName(drafts: EventDraft[]): string {
   const safeTitle = drafts[0]?.title.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ') ?? '';
   const baseName = [...safeTitle].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
-  return `${baseName || translate('exportFile.defaultName')}.ics`;
+  return `${baseName || getString('exportFile.defaultName')}.ics`;
 }
 
 export function createExportService({ adapters: { clock, shareSheet } }: ServiceContext): ExportService {

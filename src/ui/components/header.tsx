@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -18,7 +18,7 @@ export function Header({ title, trailing }: HeaderProps): ReactElement {
     <View style={styles.header}>
       <IconButton
         icon="chevron-left"
-        label={translate('common.back')}
+        label={getString('common.back')}
         onPress={() => navigation.goBack()}
         style={styles.backButton}
       />

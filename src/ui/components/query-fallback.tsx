@@ -5,7 +5,7 @@ import { Button } from './button';
 import { Header } from './header';
 import { Screen } from './screen';
 import { StatusMessage } from './status-message';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { useRefreshQueries } from '../state/queries';
 
 interface QueryFallbackProps {
@@ -19,10 +19,10 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement | nul
   return (
     <StatusMessage
       icon="alert-circle-outline"
-      title={translate('common.loadFailed.title')}
-      message={translate('common.loadFailed.message')}
+      title={getString('common.loadFailed.title')}
+      message={getString('common.loadFailed.message')}
     >
-      <Button variant="text" label={translate('common.retry')} onPress={() => void refreshQueries()} />
+      <Button variant="text" label={getString('common.retry')} onPress={() => void refreshQueries()} />
     </StatusMessage>
   );
 }

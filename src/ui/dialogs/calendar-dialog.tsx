@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChoiceDialog, type SelectionProps } from './choice-dialog';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { DeviceCalendar } from '../../ports/calendar';
 import { CalendarSwatch } from '../events/calendar-swatch';
 
@@ -14,7 +14,7 @@ interface CalendarDialogProps extends SelectionProps<string> {
 
 export function CalendarDialog({
   calendars,
-  title = translate('event.calendar'),
+  title = getString('event.calendar'),
   ...dialogProps
 }: CalendarDialogProps): ReactElement {
   const choices = calendars.map((calendar) => ({

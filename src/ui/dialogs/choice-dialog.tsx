@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from './dialog';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Icon } from '../components/icon';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
@@ -48,7 +48,7 @@ export function ChoiceDialog<Value>({
       title={title}
       message={message}
       onDismiss={onDismiss}
-      actions={[{ label: translate('common.cancel'), variant: 'neutral', onPress: onDismiss }]}
+      actions={[{ label: getString('common.cancel'), variant: 'neutral', onPress: onDismiss }]}
     >
       <View role="radiogroup" aria-label={title}>
         {choices.map(({ value, label, description, leading }, index) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Dialog } from './dialog';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 
 interface ConfirmationDialogProps {
   title: string;
@@ -18,7 +18,7 @@ export function ConfirmationDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = translate('common.cancel'),
+  cancelLabel = getString('common.cancel'),
   onConfirm,
   onDismiss,
 }: ConfirmationDialogProps): ReactElement {

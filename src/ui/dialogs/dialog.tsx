@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useDialogRegistration } from './dialog-host';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Button, type ButtonProps } from '../components/button';
 import { Text } from '../components/text';
 import { RADIUS, SPACING, useColors } from '../theme';
@@ -32,7 +32,7 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
       <Modal
         visible
         onDismiss={onDismiss}
-        overlayAccessibilityLabel={translate('common.closeDialog')}
+        overlayAccessibilityLabel={getString('common.closeDialog')}
         style={[styles.modal, { paddingBottom: SPACING.large + keyboardHeight }]}
         contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
       >

@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmationDialog } from './confirmation-dialog';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 
 /** Asks before the screen is left with text. Submitting replaces the route and passes without a question. */
 export function DiscardGuard({ hasText }: { hasText: boolean }): ReactElement | null {
@@ -15,10 +15,10 @@ export function DiscardGuard({ hasText }: { hasText: boolean }): ReactElement | 
   if (blockedAction === null) return null;
   return (
     <ConfirmationDialog
-      title={translate('common.discardText.title')}
-      message={translate('common.discardText.message')}
-      confirmLabel={translate('common.discard')}
-      cancelLabel={translate('common.discardText.cancel')}
+      title={getString('common.discardText.title')}
+      message={getString('common.discardText.message')}
+      confirmLabel={getString('common.discard')}
+      cancelLabel={getString('common.discardText.cancel')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onDismiss={() => setBlockedAction(null)}
     />

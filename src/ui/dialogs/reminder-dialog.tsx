@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ChoiceDialog, type SelectionProps } from './choice-dialog';
 import { REMINDER_CHOICES, type ReminderMinutes } from '../../domain/reminder';
 import { formatReminder } from '../../i18n/format-reminder';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 
 export function ReminderDialog(selectionProps: SelectionProps<ReminderMinutes | null>): ReactElement {
   const choices = [null, ...REMINDER_CHOICES].map((value) => ({ value, label: formatReminder(value) }));
-  return <ChoiceDialog title={translate('reminder.title')} choices={choices} {...selectionProps} />;
+  return <ChoiceDialog title={getString('reminder.title')} choices={choices} {...selectionProps} />;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { DeleteResult } from '../../services/sync/sync-service';
 import { Row } from '../components/row';
 import { Surface } from '../components/surface';
@@ -42,11 +42,11 @@ export function DeleteRow({
       showSnackbar({ message: successMessage });
       if (navigation.isFocused()) onDeleted();
     } else if (status === 'permission-denied') {
-      showSnackbar({ message: translate('event.calendarDenied'), action: settingsAction });
+      showSnackbar({ message: getString('event.calendarDenied'), action: settingsAction });
     } else {
       showSnackbar({
-        message: translate('event.deleteFailed'),
-        action: { label: translate('common.retry'), onPress: () => deletion.mutate() },
+        message: getString('event.deleteFailed'),
+        action: { label: getString('common.retry'), onPress: () => deletion.mutate() },
       });
     }
   }
@@ -64,7 +64,7 @@ export function DeleteRow({
         <ConfirmationDialog
           title={confirmationTitle}
           message={confirmationMessage}
-          confirmLabel={translate('common.delete')}
+          confirmLabel={getString('common.delete')}
           onConfirm={deletion.mutate}
           onDismiss={() => setIsConfirming(false)}
         />

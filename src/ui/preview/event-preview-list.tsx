@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EventDraft } from '../../domain/event-draft';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Surface } from '../components/surface';
 import { Text } from '../components/text';
 import { EventSummary } from '../events/event-summary';
@@ -21,7 +21,7 @@ export function EventPreviewList({ drafts }: { drafts: EventDraft[] }): ReactEle
       ))}
       {hiddenCount > 0 && (
         <Text variant="caption" color="secondaryText" style={styles.hiddenCount}>
-          {translate('event.more', { count: hiddenCount })}
+          {getString('event.more', { count: hiddenCount })}
         </Text>
       )}
     </>

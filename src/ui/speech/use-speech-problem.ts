@@ -1,4 +1,4 @@
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { TranscriptionResult } from '../../ports/speech-recognizer';
 import type { ButtonProps } from '../components/button';
 import { useServices } from '../state/services-context';
@@ -24,9 +24,9 @@ export function useSpeechProblem({ status, onRetry, onType }: SpeechProblemProps
   const { speech } = useServices();
   const download = useServiceMutation(() => speech.downloadOfflineModel());
   const settingsAction = useOpenSettingsAction(onRetry);
-  const retryAction = { label: translate('common.retry'), onPress: onRetry };
+  const retryAction = { label: getString('common.retry'), onPress: onRetry };
   const downloadAction = {
-    label: translate('speech.download'),
+    label: getString('speech.download'),
     isBusy: download.isPending,
     onPress: () => download.mutate(undefined, { onSuccess: (result) => result === 'installed' && onRetry() }),
   };
@@ -44,8 +44,8 @@ export function useSpeechProblem({ status, onRetry, onType }: SpeechProblemProps
   const problem =
     download.data && download.data !== 'installed' ? (`download-${download.data}` as const) : recordingProblem;
   return {
-    title: translate(`speech.problem.${problem}.title`),
-    message: translate(`speech.problem.${problem}.message`),
-    actions: [...actionsByProblem[problem], { label: translate('speech.typeInstead'), onPress: onType }],
+    title: getString(`speech.problem.${problem}.title`),
+    message: getString(`speech.problem.${problem}.message`),
+    actions: [...actionsByProblem[problem], { label: getString('speech.typeInstead'), onPress: onType }],
   };
 }

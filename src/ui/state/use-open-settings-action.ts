@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from './services-context';
 import { useServiceMutation } from './use-service-mutation';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import type { Action } from '../components/button';
 
 /** Returns the action that opens the system settings. `onReturn` runs when the app next enters the foreground. */
@@ -16,5 +16,5 @@ export function useOpenSettingsAction(onReturn?: () => void): Action {
       onReturn?.();
     });
   }, [appLifecycle, isIdle, reset, onReturn]);
-  return { label: translate('common.openSettings'), onPress: () => mutate() };
+  return { label: getString('common.openSettings'), onPress: () => mutate() };
 }

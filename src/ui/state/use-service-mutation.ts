@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useRefreshQueries } from './queries';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { useShowSnackbar } from '../snackbar';
 
 /** A mutation that reports a rejection in the snackbar and refreshes every query after `onSuccess`. */
@@ -14,7 +14,7 @@ export function useServiceMutation<Result, Variables = void>(
   return useMutation({
     mutationFn: (variables) => callService(variables),
     onSuccess,
-    onError: () => showSnackbar({ message: translate('common.actionFailed') }),
+    onError: () => showSnackbar({ message: getString('common.actionFailed') }),
     onSettled: refreshQueries,
   });
 }

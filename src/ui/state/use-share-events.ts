@@ -1,6 +1,6 @@
 import { useServices } from './services-context';
 import type { EventDraft } from '../../domain/event-draft';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { useShowSnackbar } from '../snackbar';
 
 /** Returns a function that shares `drafts` as one .ics file and offers a retry after a failure. */
@@ -10,8 +10,8 @@ export function useShareEvents(drafts: EventDraft[]): () => void {
   return function shareEvents() {
     exporter.shareEvents(drafts).catch(() => {
       showSnackbar({
-        message: translate('event.shareFailed'),
-        action: { label: translate('common.retry'), onPress: shareEvents },
+        message: getString('event.shareFailed'),
+        action: { label: getString('common.retry'), onPress: shareEvents },
       });
     });
   };

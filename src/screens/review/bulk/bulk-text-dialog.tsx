@@ -5,7 +5,7 @@ import { findSharedValue } from './shared-value';
 import { validateDraft } from '../../../domain/draft-validation';
 import type { EventContent, EventDraft } from '../../../domain/event-draft';
 import { createTextChanges, type TextProperty } from '../../../domain/text-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { formatError } from '../form/format-error';
@@ -43,9 +43,9 @@ export function BulkTextDialog({ title, drafts, fields, onDismiss }: BulkTextDia
       title={title}
       onDismiss={onDismiss}
       actions={[
-        { label: translate('common.cancel'), variant: 'neutral', onPress: onDismiss },
+        { label: getString('common.cancel'), variant: 'neutral', onPress: onDismiss },
         {
-          label: translate('review.bulk.apply', { count: drafts.length }),
+          label: getString('review.bulk.apply', { count: drafts.length }),
           isDisabled: error !== undefined || Object.keys(changes).length === 0,
           onPress: applyChanges,
         },
@@ -56,7 +56,7 @@ export function BulkTextDialog({ title, drafts, fields, onDismiss }: BulkTextDia
           <PlainTextInput
             key={field}
             autoFocus={field === fields[0]}
-            label={translate(`review.fields.${field}`)}
+            label={getString(`review.fields.${field}`)}
             defaultValue={findSharedValue(currentDrafts.map((draft) => draft[field])) ?? ''}
             onChangeText={(text) => setChanges((current) => ({ ...current, ...createTextChanges(field, text) }))}
             style={[styles.input, { backgroundColor }]}

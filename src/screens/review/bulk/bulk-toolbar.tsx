@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
 import { TimetableQuestion } from './timetable-question';
 import { isEndlessTimetable, isEndlessWeeklySeries } from '../../../domain/recurrence-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
 import { ChipGroup } from '../chip-group';
@@ -13,9 +13,9 @@ function SelectionToolbar(): ReactElement {
   const { storedDrafts, store } = useReview();
   const isAllSelected = useReviewState((state) => state.selectedIds?.length === storedDrafts.length);
   return (
-    <ChipGroup accessibilityLabel={translate('review.bulk.select')}>
+    <ChipGroup accessibilityLabel={getString('review.bulk.select')}>
       <Chip
-        label={translate(isAllSelected ? 'review.bulk.selectNone' : 'review.bulk.selectAll')}
+        label={getString(isAllSelected ? 'review.bulk.selectNone' : 'review.bulk.selectAll')}
         onPress={() => store.setState({ selectedIds: isAllSelected ? [] : storedDrafts.map(({ id }) => id) })}
       />
     </ChipGroup>
@@ -33,7 +33,7 @@ export function BulkToolbar(): ReactElement {
   );
   if (isSelecting) return <SelectionToolbar />;
 
-  const label = translate('review.bulk.forAll');
+  const label = getString('review.bulk.forAll');
   return (
     <>
       <ChipGroup accessibilityLabel={label}>

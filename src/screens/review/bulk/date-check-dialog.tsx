@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventDraft } from '../../../domain/event-draft';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
 import { Text } from '../../../ui/components/text';
 import { Dialog } from '../../../ui/dialogs/dialog';
@@ -35,17 +35,17 @@ export function DateCheckDialog({
   const saveCount = savableCount - checkCount;
   const checkAction: ButtonProps =
     saveCount === 0
-      ? { label: translate('review.dateCheck.checkFirst'), onPress: onDismiss }
+      ? { label: getString('review.dateCheck.checkFirst'), onPress: onDismiss }
       : {
-          label: translate('review.dateCheck.saveSome', { saveCount, checkCount }),
+          label: getString('review.dateCheck.saveSome', { saveCount, checkCount }),
           onPress: () => onSave(doubtfulDrafts),
         };
 
   return (
     <Dialog
-      title={translate('review.dateCheck.title', { count: checkCount })}
+      title={getString('review.dateCheck.title', { count: checkCount })}
       actions={[
-        { label: translate('review.dateCheck.saveAll', { count: savableCount }), onPress: () => onSave([]) },
+        { label: getString('review.dateCheck.saveAll', { count: savableCount }), onPress: () => onSave([]) },
         { ...checkAction, variant: 'filled' },
       ]}
       onDismiss={onDismiss}
@@ -58,7 +58,7 @@ export function DateCheckDialog({
         ))}
         {checkCount > MAX_LISTED_DRAFTS && (
           <Text color="secondaryText">
-            {translate('review.dateCheck.moreEvents', { count: checkCount - MAX_LISTED_DRAFTS })}
+            {getString('review.dateCheck.moreEvents', { count: checkCount - MAX_LISTED_DRAFTS })}
           </Text>
         )}
       </View>

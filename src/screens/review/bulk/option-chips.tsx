@@ -5,7 +5,7 @@ import { findSharedValue } from './shared-value';
 import type { EventDraft } from '../../../domain/event-draft';
 import { formatDate } from '../../../i18n/format-date';
 import { formatReminder } from '../../../i18n/format-reminder';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { ReminderDialog } from '../../../ui/dialogs/reminder-dialog';
 import { useCalendarAccessQuery, useFormatContext } from '../../../ui/state/queries';
@@ -26,13 +26,13 @@ interface OptionChipProps extends BulkChipProps {
 }
 
 function OptionChip({ drafts, scope, property, valueText, onPress }: OptionChipProps): ReactElement {
-  const label = translate(`review.bulk.properties.${property}`);
-  const value = valueText ?? translate(`review.bulk.mixed.${property}`);
+  const label = getString(`review.bulk.properties.${property}`);
+  const value = valueText ?? getString(`review.bulk.mixed.${property}`);
   const isDisabled = useReview().pendingSave !== null || drafts.length === 0;
   return (
     <Chip
       label={scope === 'all' ? value : label}
-      accessibilityLabel={translate(`review.bulk.chipLabels.${scope}`, { label, value })}
+      accessibilityLabel={getString(`review.bulk.chipLabels.${scope}`, { label, value })}
       isDisabled={isDisabled}
       onPress={onPress}
     />
@@ -66,7 +66,7 @@ export function CalendarChip({ drafts, scope }: BulkChipProps): ReactElement {
   const sharedId = useDraftsValue(drafts, (current) =>
     findSharedValue(current.map((draft) => draft.calendarId ?? defaultId)),
   );
-  const calendarTitle = useDestinationCalendar(sharedId ?? null)?.title ?? translate('review.defaultCalendar');
+  const calendarTitle = useDestinationCalendar(sharedId ?? null)?.title ?? getString('review.defaultCalendar');
   const picker = useCalendarPicker(sharedId ?? undefined, (calendarId) => changeDrafts(drafts, { calendarId }));
   const valueText = sharedId === undefined ? null : calendarTitle;
   return (
@@ -89,9 +89,9 @@ export function LastDayChip({ drafts, scope }: BulkChipProps): ReactElement | nu
 
   function formatSharedEnd(): string | null {
     if (sharedEnd === undefined) return null;
-    if (sharedEnd === null) return translate('review.repeat.endModes.endless');
-    if (typeof sharedEnd === 'number') return translate('review.repeat.count', { count: sharedEnd });
-    return translate('review.repeat.until', { date: formatDate(sharedEnd, context, 'short') });
+    if (sharedEnd === null) return getString('review.repeat.endModes.endless');
+    if (typeof sharedEnd === 'number') return getString('review.repeat.count', { count: sharedEnd });
+    return getString('review.repeat.until', { date: formatDate(sharedEnd, context, 'short') });
   }
 
   return (

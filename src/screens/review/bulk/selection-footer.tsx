@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
 import { TextChip } from './text-chip';
 import { useBatchSave } from './use-batch-save';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
 import { ButtonRow } from '../../../ui/components/button-row';
 import { ChipGroup } from '../chip-group';
@@ -12,7 +12,7 @@ import { useReview } from '../state/review-context';
 export function SelectionFooter({ selectedIds }: { selectedIds: string[] }): ReactElement {
   const { storedDrafts, store, pendingSave, removeDrafts } = useReview();
   const drafts = storedDrafts.filter(({ id }) => selectedIds.includes(id));
-  const batchSave = useBatchSave(drafts, translate('review.bulk.saveSelected'));
+  const batchSave = useBatchSave(drafts, getString('review.bulk.saveSelected'));
 
   function removeSelection(): void {
     removeDrafts(selectedIds);
@@ -21,14 +21,14 @@ export function SelectionFooter({ selectedIds }: { selectedIds: string[] }): Rea
 
   const removeButton: ButtonProps = {
     variant: 'tonal',
-    label: translate('review.actions.remove'),
-    accessibilityLabel: translate('review.bulk.removeSelected'),
+    label: getString('review.actions.remove'),
+    accessibilityLabel: getString('review.bulk.removeSelected'),
     isDisabled: drafts.length === 0 || pendingSave !== null,
     onPress: removeSelection,
   };
   return (
     <>
-      <ChipGroup accessibilityLabel={translate('review.bulk.forSelected')}>
+      <ChipGroup accessibilityLabel={getString('review.bulk.forSelected')}>
         <TextChip drafts={drafts} property="title" />
         <TextChip drafts={drafts} property="location" />
         <ReminderChip drafts={drafts} scope="selection" />

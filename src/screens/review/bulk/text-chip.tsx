@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { BulkTextDialog } from './bulk-text-dialog';
 import type { EventDraft } from '../../../domain/event-draft';
 import type { TextProperty } from '../../../domain/text-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { useReview } from '../state/review-context';
 
@@ -20,8 +20,8 @@ const PROPERTY_FIELDS: Record<TextChipProps['property'], TextProperty[]> = {
 /** Gives the selected `drafts` one title or one location. */
 export function TextChip({ drafts, property }: TextChipProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const label = translate(`review.bulk.properties.${property}`);
-  const description = translate('review.bulk.chipLabels.selection', { label });
+  const label = getString(`review.bulk.properties.${property}`);
+  const description = getString('review.bulk.chipLabels.selection', { label });
   const isDisabled = useReview().pendingSave !== null || drafts.length === 0;
   return (
     <>

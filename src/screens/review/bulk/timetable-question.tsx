@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BulkLastDayDialog } from './bulk-last-day-dialog';
 import { isEndlessWeeklySeries } from '../../../domain/recurrence-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { ButtonRow } from '../../../ui/components/button-row';
 import { Surface } from '../../../ui/components/surface';
 import { Text } from '../../../ui/components/text';
@@ -19,13 +19,13 @@ export function TimetableQuestion({ onDecline }: { onDecline: () => void }): Rea
   return (
     <Surface style={[styles.question, { backgroundColor }]}>
       <View>
-        <Text variant="bodyStrong">{translate('review.timetable.question')}</Text>
-        <Text variant="caption">{translate('review.timetable.explanation')}</Text>
+        <Text variant="bodyStrong">{getString('review.timetable.question')}</Text>
+        <Text variant="caption">{getString('review.timetable.explanation')}</Text>
       </View>
       <ButtonRow
         buttons={[
-          { variant: 'text', label: translate('review.timetable.keepRepeating'), onPress: onDecline },
-          { isCompact: true, label: translate('review.timetable.setLastDay'), onPress: () => setIsDialogOpen(true) },
+          { variant: 'text', label: getString('review.timetable.keepRepeating'), onPress: onDecline },
+          { isCompact: true, label: getString('review.timetable.setLastDay'), onPress: () => setIsDialogOpen(true) },
         ]}
       />
       {isDialogOpen && (

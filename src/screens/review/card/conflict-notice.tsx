@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { FormatContext } from '../../../i18n/format-context';
 import { formatEventTitle, formatTimeRange } from '../../../i18n/format-event';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { DraftConflict } from '../../../services/sync/sync-service';
 import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
@@ -13,11 +13,11 @@ import { Notice } from '../notice';
 export function formatConflict(conflict: DraftConflict, context: FormatContext): string {
   switch (conflict.kind) {
     case 'duplicate':
-      return translate('review.conflicts.duplicate');
+      return getString('review.conflicts.duplicate');
     case 'overlap':
-      return translate('review.conflicts.overlap', { title: formatEventTitle(conflict.entryTitle) });
+      return getString('review.conflicts.overlap', { title: formatEventTitle(conflict.entryTitle) });
     case 'rescheduled':
-      return translate('review.conflicts.rescheduled', { time: formatTimeRange(conflict.existingEvent, context) });
+      return getString('review.conflicts.rescheduled', { time: formatTimeRange(conflict.existingEvent, context) });
   }
 }
 

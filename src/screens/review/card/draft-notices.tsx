@@ -5,7 +5,7 @@ import { findFlaggedField, isEventPast } from '../../../domain/draft-flags';
 import { validateDraft } from '../../../domain/draft-validation';
 import type { EventDraft } from '../../../domain/event-draft';
 import type { ScanSource } from '../../../domain/scan';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { DraftConflict } from '../../../services/sync/sync-service';
 import { useFormatContext } from '../../../ui/state/queries';
 import { useServices } from '../../../ui/state/services-context';
@@ -27,7 +27,7 @@ export function DraftNotices({ draft, source, conflict }: DraftNoticesProps): Re
   const error = title ?? end ?? recurrence ?? notes;
   const flaggedField = findFlaggedField(draft);
   const warning = isEventPast(draft, clock.getCurrentTime(), context.timeZone)
-    ? translate('review.reasons.date-past')
+    ? getString('review.reasons.date-past')
     : flaggedField && formatReason(draft, flaggedField, source, context);
   return (
     <>

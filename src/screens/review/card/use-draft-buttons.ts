@@ -1,7 +1,7 @@
 import { isDraftValid } from '../../../domain/draft-validation';
 import type { EventDraft } from '../../../domain/event-draft';
 import { formatEventTitle } from '../../../i18n/format-event';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
 import { useDraftConflict } from '../state/conflict-queries';
 import { useReview } from '../state/review-context';
@@ -18,8 +18,8 @@ export function useDraftButtons(draft: EventDraft): ButtonProps[] {
   const isSaveDisabled = !isDraftValid(draft) || pendingKind !== null;
 
   function getLabels(action: DraftAction): Pick<ButtonProps, 'label' | 'accessibilityLabel'> {
-    const label = translate(`review.actions.${action}`);
-    return { label, accessibilityLabel: translate('review.actionLabel', { label, title }) };
+    const label = getString(`review.actions.${action}`);
+    return { label, accessibilityLabel: getString('review.actionLabel', { label, title }) };
   }
 
   const saveButton: ButtonProps = {

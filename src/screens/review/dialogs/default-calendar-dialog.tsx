@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { CalendarDialog } from '../../../ui/dialogs/calendar-dialog';
 import type { SaveMutation } from '../state/use-save-mutation';
 
@@ -9,8 +9,8 @@ export function DefaultCalendarDialog({ saveMutation }: { saveMutation: SaveMuta
   if (!saveMutation.isSuccess || saveMutation.data.status !== 'calendar-required') return null;
   return (
     <CalendarDialog
-      title={translate('review.firstCalendar.title')}
-      message={translate('review.firstCalendar.message')}
+      title={getString('review.firstCalendar.title')}
+      message={getString('review.firstCalendar.message')}
       calendars={saveMutation.data.calendars}
       selectedValue={undefined}
       onSelect={(defaultCalendarId) => saveMutation.mutate({ ...saveMutation.variables, defaultCalendarId })}

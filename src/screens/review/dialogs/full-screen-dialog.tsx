@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { IconButton } from '../../../ui/components/icon-button';
 import { ScreenFrame } from '../../../ui/components/screen';
 import { Text } from '../../../ui/components/text';
@@ -32,7 +32,7 @@ export function FullScreenDialog({
   useEffect(() => Keyboard.dismiss(), []);
   const header = (
     <View style={styles.header}>
-      <IconButton icon="close" label={translate('common.close')} onPress={onDismiss} />
+      <IconButton icon="close" label={getString('common.close')} onPress={onDismiss} />
       <Text role="heading" variant="bodyStrong" style={styles.title}>
         {title}
       </Text>
@@ -44,7 +44,7 @@ export function FullScreenDialog({
       <Modal
         visible
         onDismiss={onDismiss}
-        overlayAccessibilityLabel={translate('common.closeDialog')}
+        overlayAccessibilityLabel={getString('common.closeDialog')}
         style={styles.modal}
         contentContainerStyle={styles.fill}
       >

@@ -5,7 +5,7 @@ import type { PickerDialogProps } from './picker-dialog-props';
 import { getStartDate } from '../../../domain/event-timing';
 import type { EventSchedule } from '../../../domain/recurrence';
 import type { LocalDate } from '../../../domain/time';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 
 interface LastDayDialogProps extends Pick<PickerDialogProps<LocalDate>, 'onSelect' | 'onDismiss'> {
   /** Must not be empty. */
@@ -20,7 +20,7 @@ export function LastDayDialog({ schedules, ...dialogProps }: LastDayDialogProps)
   return (
     <DateDialog
       {...dialogProps}
-      title={translate('review.bulk.properties.lastDay')}
+      title={getString('review.bulk.properties.lastDay')}
       initialValue={schedules[0]?.recurrence?.until ?? latestStartDate}
       minimumDate={latestStartDate}
     />

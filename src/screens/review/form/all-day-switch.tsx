@@ -5,7 +5,7 @@ import type { FieldProps } from './field-frame';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import type { EventTiming } from '../../../domain/time';
 import { convertToAllDayTiming, convertToTimedTiming, restoreTimedTiming } from '../../../domain/timing-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { SwitchRow } from '../../../ui/components/switch-row';
 import { useFormatContext, useSettingsQuery } from '../../../ui/state/queries';
 import { SPACING } from '../../../ui/theme';
@@ -33,7 +33,7 @@ export function AllDaySwitch({ draft }: FieldProps): ReactElement {
   return (
     <SwitchRow
       icon="clock-outline"
-      label={translate('time.allDay')}
+      label={getString('time.allDay')}
       value={draft.allDay}
       onChange={changeAllDay}
       style={styles.row}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { FieldProps } from './field-frame';
 import { OptionRow } from './option-row';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { CalendarSwatch } from '../../../ui/events/calendar-swatch';
 import { useCalendarPicker, useDestinationCalendar } from '../dialogs/use-calendar-picker';
 import { useReviewState } from '../state/review-context';
@@ -15,8 +15,8 @@ export function CalendarField({ draft }: FieldProps): ReactElement {
     <>
       <OptionRow
         icon="calendar-blank-outline"
-        label={translate('event.calendar')}
-        value={calendar?.title ?? translate('review.defaultCalendar')}
+        label={getString('event.calendar')}
+        value={calendar?.title ?? getString('review.defaultCalendar')}
         note={calendar?.accountName}
         trailing={calendar && <CalendarSwatch color={calendar.color} />}
         onPress={picker.openDialog}

@@ -5,7 +5,7 @@ import type { ScanSource } from '../../../domain/scan';
 import type { EventTiming } from '../../../domain/time';
 import type { FormatContext } from '../../../i18n/format-context';
 import { formatDate, formatWeekday } from '../../../i18n/format-date';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 
 function formatStartDate(timing: EventTiming, context: FormatContext): string {
   return formatDate(getStartDate(timing, context.timeZone), context, 'short');
@@ -21,7 +21,7 @@ export function formatReason(
   const { reason } = draft.evidence[field];
   if (reason === null) return null;
   if (reason.code === 'weekday-mismatch') {
-    return translate(`review.weekdayMismatch.${source}`, {
+    return getString(`review.weekdayMismatch.${source}`, {
       statedWeekday: formatWeekday(reason.statedWeekday, context, 'long'),
       weekday: formatWeekday(getWeekday(getStartDate(draft, context.timeZone)), context, 'long'),
     });
@@ -29,8 +29,8 @@ export function formatReason(
   const [otherTiming, thirdTiming] = draft.evidence.start.alternatives;
   if (reason.code === 'date-order-ambiguous' && otherTiming) {
     const dates = { date: formatStartDate(draft, context), otherDate: formatStartDate(otherTiming, context) };
-    return translate('review.dateOrder', dates);
+    return getString('review.dateOrder', dates);
   }
-  if (reason.code === 'multiple-times' && otherTiming && !thirdTiming) return translate('review.twoTimes');
-  return translate(`review.reasons.${reason.code}`);
+  if (reason.code === 'multiple-times' && otherTiming && !thirdTiming) return getString('review.twoTimes');
+  return getString(`review.reasons.${reason.code}`);
 }

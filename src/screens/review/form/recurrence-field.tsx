@@ -5,7 +5,7 @@ import { OptionRow } from './option-row';
 import { useAlternatives } from './use-alternatives';
 import type { Recurrence } from '../../../domain/recurrence';
 import { formatRecurrence } from '../../../i18n/format-recurrence';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { useFormatContext } from '../../../ui/state/queries';
 import { RecurrenceDialog } from '../recurrence/recurrence-dialog';
 import { useLimitedRecurrence } from '../recurrence/use-limited-recurrence';
@@ -29,9 +29,9 @@ export function RecurrenceField({ draft, error }: FieldProps): ReactElement {
     <FieldFrame draft={draft} field="recurrence" error={error} suggestions={suggestions}>
       <OptionRow
         icon="repeat"
-        label={translate('review.fields.recurrence')}
+        label={getString('review.fields.recurrence')}
         value={formatRule(limitedRecurrence)}
-        note={limitedRecurrence === draft.recurrence ? null : translate('review.recurrenceLimited')}
+        note={limitedRecurrence === draft.recurrence ? null : getString('review.recurrenceLimited')}
         onPress={openDialog}
       />
       {isDialogOpen && (

@@ -5,7 +5,7 @@ import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
 import { PlainTextInput } from './plain-text-input';
 import { useAlternatives } from './use-alternatives';
 import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/text-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Icon, type IconName } from '../../../ui/components/icon';
 import { IconButton } from '../../../ui/components/icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
@@ -24,11 +24,11 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
   const { scan, sourceLines } = useReview();
   const { changeDraft, focusField } = useFieldActions(draft, field);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const label = translate(`review.fields.${field}`);
+  const label = getString(`review.fields.${field}`);
   const value = draft[field] ?? '';
   const isTitle = field === 'title';
   const suggestions = useAlternatives(value, draft.evidence[field].alternatives, String).map((text) => ({
-    label: translate('review.useText', { text }),
+    label: getString('review.useText', { text }),
     changes: createTextChanges(field, text),
   }));
 
@@ -56,7 +56,7 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
           <IconButton
             icon="text-recognition"
             color="primary"
-            label={translate('review.picker.openLabel', { label })}
+            label={getString('review.picker.openLabel', { label })}
             onPress={openPicker}
           />
         )}

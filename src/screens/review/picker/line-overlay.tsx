@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { LineSelectionProps } from './use-line-selection';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { IconButton } from '../../../ui/components/icon-button';
 import { StoredImage } from '../../../ui/scans/stored-image';
 import { getColors, SPACING, useColors } from '../../../ui/theme';
@@ -60,7 +60,7 @@ export function LineOverlay({
       </ScrollView>
       <IconButton
         icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-        label={translate(isZoomed ? 'review.picker.zoomOut' : 'review.picker.zoomIn')}
+        label={getString(isZoomed ? 'review.picker.zoomOut' : 'review.picker.zoomIn')}
         onPress={() => setIsZoomed(!isZoomed)}
         style={[styles.zoomButton, { backgroundColor }]}
       />

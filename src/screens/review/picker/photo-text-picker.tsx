@@ -5,7 +5,7 @@ import { LineOverlay } from './line-overlay';
 import { PickedWords } from './picked-words';
 import { useLineSelection } from './use-line-selection';
 import { joinPickedLines, type TextProperty } from '../../../domain/text-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Button } from '../../../ui/components/button';
 import { IconButton } from '../../../ui/components/icon-button';
 import { Text } from '../../../ui/components/text';
@@ -36,7 +36,7 @@ export function PhotoTextPicker({ field, onPick, onDismiss }: PhotoTextPickerPro
   const viewToggle = (
     <IconButton
       icon={isListVisible ? 'image-outline' : 'format-list-bulleted'}
-      label={translate(isListVisible ? 'review.picker.showPhoto' : 'review.picker.showList')}
+      label={getString(isListVisible ? 'review.picker.showPhoto' : 'review.picker.showList')}
       onPress={() => setIsListVisible(!isListVisible)}
     />
   );
@@ -45,10 +45,10 @@ export function PhotoTextPicker({ field, onPick, onDismiss }: PhotoTextPickerPro
       {selection.words.length > 0 ? (
         <PickedWords {...selection} />
       ) : (
-        <Text color="secondaryText">{translate(`review.picker.instruction.${field}`)}</Text>
+        <Text color="secondaryText">{getString(`review.picker.instruction.${field}`)}</Text>
       )}
       <Button
-        label={translate(`review.picker.confirm.${field}`)}
+        label={getString(`review.picker.confirm.${field}`)}
         isDisabled={pickedText === ''}
         onPress={confirmText}
       />
@@ -56,7 +56,7 @@ export function PhotoTextPicker({ field, onPick, onDismiss }: PhotoTextPickerPro
   );
   return (
     <FullScreenDialog
-      title={translate('review.picker.title')}
+      title={getString('review.picker.title')}
       trailing={viewToggle}
       footer={footer}
       onDismiss={onDismiss}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { PickedWord } from './use-line-selection';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
@@ -18,9 +18,9 @@ export function PickedWords({ words, toggleWord }: PickedWordsProps): ReactEleme
   return (
     <ScrollView style={styles.words}>
       <Text variant="caption" color="secondaryText">
-        {translate('review.picker.wordInstruction')}
+        {getString('review.picker.wordInstruction')}
       </Text>
-      <ChipGroup accessibilityLabel={translate('review.picker.pickedWords')}>
+      <ChipGroup accessibilityLabel={getString('review.picker.pickedWords')}>
         {words.map(({ key, text, isIncluded }) => (
           <Chip key={key} label={text} isSelected={isIncluded} onPress={() => toggleWord(key)} />
         ))}

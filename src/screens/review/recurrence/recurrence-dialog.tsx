@@ -10,7 +10,7 @@ import { Stepper } from './stepper';
 import { getStartDate } from '../../../domain/event-timing';
 import type { EventSchedule, Recurrence } from '../../../domain/recurrence';
 import { changeFrequency, changeLastDay, resolveImplicitDays } from '../../../domain/recurrence-edits';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Button } from '../../../ui/components/button';
 import { screenStyles } from '../../../ui/components/screen';
 import { Surface } from '../../../ui/components/surface';
@@ -34,9 +34,9 @@ function RulePatternEditor(editorProps: RuleEditorProps): ReactElement {
     <>
       <Stepper
         value={interval}
-        valueText={translate(`recurrence.${frequency}`, { count: interval })}
-        decrementLabel={translate('review.repeat.decreaseInterval')}
-        incrementLabel={translate('review.repeat.increaseInterval')}
+        valueText={getString(`recurrence.${frequency}`, { count: interval })}
+        decrementLabel={getString('review.repeat.decreaseInterval')}
+        incrementLabel={getString('review.repeat.increaseInterval')}
         onChange={(value) => onChange({ ...recurrence, interval: value })}
       />
       {frequency === 'weekly' && <WeekdaysEditor {...editorProps} />}
@@ -64,17 +64,17 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
   const editorProps = recurrence && { recurrence, startDate, onChange: changeRule };
   return (
     <FullScreenDialog
-      title={translate('review.fields.recurrence')}
-      footer={<Button label={translate('common.done')} onPress={onDismiss} />}
+      title={getString('review.fields.recurrence')}
+      footer={<Button label={getString('common.done')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       <ScrollView aria-hidden={isLastDayOpen} contentContainerStyle={screenStyles.content}>
         <Surface style={styles.editors}>
           <RuleOptions
-            label={translate('review.repeat.frequency')}
+            label={getString('review.repeat.frequency')}
             values={FREQUENCIES}
             selectedValues={[recurrence?.frequency ?? 'never']}
-            formatValue={(frequency) => translate(`review.repeat.frequencies.${frequency}`)}
+            formatValue={(frequency) => getString(`review.repeat.frequencies.${frequency}`)}
             onPress={selectFrequency}
           />
           {editorProps && <RulePatternEditor {...editorProps} />}

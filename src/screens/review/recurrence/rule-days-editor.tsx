@@ -5,7 +5,7 @@ import { RuleOptions } from './rule-options';
 import { changeMonthlyMode, getMonthlyMode, toggleRuleValue, type MonthlyMode } from '../../../domain/recurrence-edits';
 import type { Weekday } from '../../../domain/time';
 import { formatWeekday } from '../../../i18n/format-date';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { useFormatContext } from '../../../ui/state/queries';
 
 const LAST_POSITION = -1;
@@ -15,13 +15,13 @@ const MONTH_DAYS = [...Array.from({ length: 31 }, (_value, index) => index + 1),
 const MONTHLY_MODES: MonthlyMode[] = ['month-days', 'week-ordinals'];
 
 function formatMonthDay(monthDay: number): string {
-  return monthDay === LAST_POSITION ? translate('review.repeat.last') : String(monthDay);
+  return monthDay === LAST_POSITION ? getString('review.repeat.last') : String(monthDay);
 }
 
 function formatWeekOrdinal(count: number): string {
   return count === LAST_POSITION
-    ? translate('review.repeat.last')
-    : translate('recurrence.position', { count, ordinal: true });
+    ? getString('review.repeat.last')
+    : getString('recurrence.position', { count, ordinal: true });
 }
 
 export function WeekdaysEditor({ recurrence, onChange }: RuleEditorProps): ReactElement {
@@ -29,7 +29,7 @@ export function WeekdaysEditor({ recurrence, onChange }: RuleEditorProps): React
   const firstIndex = WEEKDAYS.indexOf(context.firstWeekday);
   return (
     <RuleOptions
-      label={translate('review.repeat.weekdays')}
+      label={getString('review.repeat.weekdays')}
       values={[...WEEKDAYS.slice(firstIndex), ...WEEKDAYS.slice(0, firstIndex)]}
       selectedValues={recurrence.weekdays}
       formatValue={(weekday) => formatWeekday(weekday, context, 'short')}
@@ -50,15 +50,15 @@ export function MonthlyDaysEditor(editorProps: RuleEditorProps): ReactElement {
   return (
     <>
       <RuleOptions
-        label={translate('review.repeat.monthlyMode')}
+        label={getString('review.repeat.monthlyMode')}
         values={MONTHLY_MODES}
         selectedValues={[currentMode]}
-        formatValue={(mode) => translate(`review.repeat.monthlyModes.${mode}`)}
+        formatValue={(mode) => getString(`review.repeat.monthlyModes.${mode}`)}
         onPress={selectMode}
       />
       {currentMode === 'month-days' ? (
         <RuleOptions
-          label={translate('review.repeat.monthDays')}
+          label={getString('review.repeat.monthDays')}
           values={MONTH_DAYS}
           selectedValues={monthDays}
           formatValue={formatMonthDay}
@@ -67,7 +67,7 @@ export function MonthlyDaysEditor(editorProps: RuleEditorProps): ReactElement {
       ) : (
         <>
           <RuleOptions
-            label={translate('review.repeat.weekOrdinals')}
+            label={getString('review.repeat.weekOrdinals')}
             values={WEEK_ORDINALS}
             selectedValues={weekOrdinals}
             formatValue={formatWeekOrdinal}

@@ -5,7 +5,7 @@ import { RuleOptions } from './rule-options';
 import { Stepper } from './stepper';
 import type { Recurrence } from '../../../domain/recurrence';
 import { formatDate } from '../../../i18n/format-date';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { useFormatContext } from '../../../ui/state/queries';
 
 interface RuleEndEditorProps extends RuleEditorProps {
@@ -28,8 +28,8 @@ export function RuleEndEditor({ recurrence, onChange, onOpenLastDay }: RuleEndEd
   const { until, count } = recurrence;
 
   function formatMode(mode: EndMode): string {
-    if (mode !== 'until' || until === null) return translate(`review.repeat.endModes.${mode}`);
-    return translate('review.repeat.until', { date: formatDate(until, context, 'short') });
+    if (mode !== 'until' || until === null) return getString(`review.repeat.endModes.${mode}`);
+    return getString('review.repeat.until', { date: formatDate(until, context, 'short') });
   }
 
   function selectMode(mode: EndMode): void {
@@ -40,7 +40,7 @@ export function RuleEndEditor({ recurrence, onChange, onOpenLastDay }: RuleEndEd
   return (
     <>
       <RuleOptions
-        label={translate('review.repeat.end')}
+        label={getString('review.repeat.end')}
         values={END_MODES}
         selectedValues={[getEndMode(recurrence)]}
         formatValue={formatMode}
@@ -49,9 +49,9 @@ export function RuleEndEditor({ recurrence, onChange, onOpenLastDay }: RuleEndEd
       {count !== null && (
         <Stepper
           value={count}
-          valueText={translate('review.repeat.count', { count })}
-          decrementLabel={translate('review.repeat.decreaseCount')}
-          incrementLabel={translate('review.repeat.increaseCount')}
+          valueText={getString('review.repeat.count', { count })}
+          decrementLabel={getString('review.repeat.decreaseCount')}
+          incrementLabel={getString('review.repeat.increaseCount')}
           onChange={(value) => onChange({ ...recurrence, count: value })}
         />
       )}

@@ -1,4 +1,4 @@
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { useShowSnackbar } from '../../../ui/snackbar';
 import { useServices } from '../../../ui/state/services-context';
 import { useServiceMutation } from '../../../ui/state/use-service-mutation';
@@ -17,8 +17,8 @@ export function useDraftRemoval({ navigation, route }: ScreenProps<'Review'>): (
 
   return useServiceMutation(drafts.removeDrafts, (_result, draftIds) =>
     showSnackbar({
-      message: translate('review.results.removed', { count: draftIds.length }),
-      action: { label: translate('common.undo'), onPress: () => restoreDrafts(draftIds) },
+      message: getString('review.results.removed', { count: draftIds.length }),
+      action: { label: getString('common.undo'), onPress: () => restoreDrafts(draftIds) },
     }),
   ).mutate;
 }

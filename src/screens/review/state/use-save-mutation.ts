@@ -2,7 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
 import type { ReviewStore } from './review-store';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { SaveAllReport, SaveAllResult, SaveResult } from '../../../services/sync/sync-service';
 import { useShowSnackbar } from '../../../ui/snackbar';
 import { useServices } from '../../../ui/state/services-context';
@@ -25,10 +25,10 @@ export type SaveMutation = UseMutationResult<SaveOutcome, Error, SaveRequest>;
 export function formatSaveReport(report: SaveAllReport): string {
   const { savedCount, failedCount, duplicateCount, invalidCount, pastReminderCount } = report;
   return [
-    translate('review.results.report', { savedCount, failedCount }),
-    duplicateCount > 0 && translate('review.results.duplicates', { count: duplicateCount }),
-    invalidCount > 0 && translate('review.results.invalid', { count: invalidCount }),
-    pastReminderCount > 0 && translate('review.results.pastReminders', { count: pastReminderCount }),
+    getString('review.results.report', { savedCount, failedCount }),
+    duplicateCount > 0 && getString('review.results.duplicates', { count: duplicateCount }),
+    invalidCount > 0 && getString('review.results.invalid', { count: invalidCount }),
+    pastReminderCount > 0 && getString('review.results.pastReminders', { count: pastReminderCount }),
   ]
     .filter(Boolean)
     .join('. ');
@@ -58,8 +58,8 @@ export function useSaveMutation(store: ReviewStore): SaveMutation {
 
   function reportOutcome(outcome: SaveOutcome, request: SaveRequest): void {
     if (outcome.status === 'saved' && request.kind !== 'batch') {
-      const message = translate('review.results.saved', { title: request.title });
-      showSnackbar({ message: outcome.isReminderPast ? `${message} ${translate('reminder.past')}` : message });
+      const message = getString('review.results.saved', { title: request.title });
+      showSnackbar({ message: outcome.isReminderPast ? `${message} ${getString('reminder.past')}` : message });
       device.haptics.playFeedback('saved');
     } else if (outcome.status === 'completed') {
       store.setState({ selectedIds: null });

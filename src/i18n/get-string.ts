@@ -19,4 +19,4 @@ void i18next.init({
 });
 
 /** Returns the string for a key such as `common.cancel`. The compiler checks keys and interpolation values. */
-export const translate = i18next.t;
+export const getString = i18next.t;
