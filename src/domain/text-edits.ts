@@ -1,7 +1,9 @@
 import type { EventContent } from './event-draft';
 import { convertCapitalsToTitleCase } from './title-case';
 
-export type TextProperty = 'title' | 'locationName' | 'address' | 'notes';
+export const TEXT_PROPERTIES = ['title', 'locationName', 'address', 'notes'] as const;
+
+export type TextProperty = (typeof TEXT_PROPERTIES)[number];
 
 /** A word that only separates or introduces the fields of a printed line. */
 const DELIMITER_WORD = /^[-–—·•|/@*:,]+$/;

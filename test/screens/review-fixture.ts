@@ -89,7 +89,7 @@ export function selectDate(date: string) {
 
 /** Types a time into the open time dialog and confirms it. */
 export async function enterTime(hours: string, minutes: string, period?: 'AM' | 'PM') {
-  await pressButton('Type the time');
+  await pressButton('Type');
   for (const [index, text] of [hours, minutes].entries()) {
     await fireEvent.changeText(screen.getAllByPlaceholderText('00')[index]!, text);
     await advanceTimers();

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createGames, getHeading, openReview, storeScan, toggleCheckbox } from './review-fixture';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import { changeText, chooseImages, getButton, openOnlyScan, pressButton } from '../support/app-actions';
-import { createTestDevice, renderApp } from '../support/render-app';
+import { createTestDevice, emitDeviceEvent, renderApp } from '../support/render-app';
 
 async function openSavedScan() {
   const device = await createTestDevice();
@@ -109,6 +109,21 @@ test('removing the last card opens Scan Detail, and Undo reopens Review', async 
   await pressButton('Undo');
 
   expect(getButton('Save Dentist')).toBeEnabled();
+});
+
+test('Scan Detail shows an edit whose write finishes after Back', async () => {
+  const { drafts } = (await openReview()).services;
+  const { updateDrafts } = drafts;
+  const storageDelay = Promise.withResolvers<void>();
+  jest
+    .spyOn(drafts, 'updateDrafts')
+    .mockImplementation((...parameters) => storageDelay.promise.then(() => updateDrafts(...parameters)));
+
+  await changeText('Title', 'Check-up');
+  await pressButton('Back');
+  await emitDeviceEvent(storageDelay.resolve);
+
+  expect(getButton(/Check-up/)).toBeOnTheScreen();
 });
 
 describe('a failed write', () => {

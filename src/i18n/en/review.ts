@@ -21,10 +21,10 @@ export const review = {
   useText: 'Use “{{text}}”',
   quotation: '“{{text}}”',
   endNextDay: 'End the next day',
-  statedTime: 'In your time zone. Listed as {{time}}',
   defaultCalendar: 'Default calendar',
-  typeTime: 'Type the time',
-  useClock: 'Use the clock',
+  noCalendars: 'This phone has no calendar yet. One will be created when you save.',
+  typeTime: 'Type',
+  useClock: 'Clock',
   recurrenceLimited: "This phone's calendar needs a last day for this repeat",
 
   errors: {

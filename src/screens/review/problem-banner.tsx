@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReview, useReviewState } from './state/review-context';
 import { formatSaveReport, type SaveMutation, type SaveRequest } from './state/use-save-mutation';
-import { translate } from '../../i18n/translate';
+import { getString } from '../../i18n/get-string';
 import { Banner } from '../../ui/components/banner';
 import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
 import { useCalendarAccessQuery } from '../../ui/state/queries';
@@ -16,7 +16,7 @@ interface ProblemBannerProps {
 }
 
 function formatSaveFailure(outcome: SaveMutation['data']): string | null {
-  if (outcome?.status === 'failed' || outcome?.status === 'invalid') return translate('review.results.saveFailed');
+  if (outcome?.status === 'failed' || outcome?.status === 'invalid') return getString('review.results.saveFailed');
   return outcome?.status === 'completed' && outcome.failedCount > 0 ? formatSaveReport(outcome) : null;
 }
 
@@ -31,11 +31,11 @@ function useBanner({ data: outcome, variables: request }: SaveMutation): ReactEl
   const { store, storedDrafts, saveDrafts } = useReview();
   const hasWriteFailed = useReviewState((state) => state.hasWriteFailed);
   const permission = useCalendarAccessQuery().data?.permission;
-  const label = translate('common.retry');
+  const label = getString('common.retry');
 
   if (hasWriteFailed) {
     const retryWrites = (): void => void store.getState().flushWrites();
-    return <Banner message={translate('review.writeFailure.message')} actions={[{ label, onPress: retryWrites }]} />;
+    return <Banner message={getString('review.writeFailure.message')} actions={[{ label, onPress: retryWrites }]} />;
   }
   // Dismissing Android's prompt refuses a save and leaves the permission undetermined.
   if (permission === 'denied' || (permission !== 'granted' && outcome?.status === 'permission-denied')) {
@@ -59,7 +59,14 @@ export function ProblemBanner({ saveMutation, onShow }: ProblemBannerProps): Rea
   useEffect(() => {
     if (isVisible) onShow();
   }, [isVisible, onShow, saveMutation.submittedAt]);
-  return banner && <View style={styles.banner}>{banner}</View>;
+  // The key remounts the banner after a refused save, which announces it again.
+  return (
+    banner && (
+      <View key={saveMutation.submittedAt} style={styles.banner}>
+        {banner}
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { CardList } from './card-list';
 import { DefaultCalendarDialog } from './dialogs/default-calendar-dialog';
+import { PendingWriteGuard } from './pending-write-guard';
 import { ReviewFooter } from './review-footer';
 import { ReviewHeader } from './review-header';
 import { SourcePanel } from './source/source-panel';
@@ -12,7 +13,6 @@ import { useBlankDraftCleanup } from './state/use-blank-draft-cleanup';
 import { useDraftRemoval } from './state/use-draft-removal';
 import { useReviewExit } from './state/use-review-exit';
 import { useSaveMutation } from './state/use-save-mutation';
-import { WriteFailureGuard } from './write-failure-guard';
 import type { EventDraft } from '../../domain/event-draft';
 import { getSourceDocument, type Scan } from '../../domain/scan';
 import { listDocumentLines } from '../../domain/source-document';
@@ -29,13 +29,13 @@ const MIN_COLLAPSIBLE_COUNT = 3;
 
 /** Owns the state of one visit to Review and lays the screen out. */
 export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEditorProps): ReactElement {
-  const { navigation, route } = screenProps;
+  const { draftId, queuedScanIds = [] } = screenProps.route.params;
   const { drafts: draftService } = useServices();
   const [store] = useState(() => createReviewStore(draftService, storedDrafts));
   const saveMutation = useSaveMutation(store);
   const removeDrafts = useDraftRemoval(screenProps);
 
-  const isEventSaved = route.params.draftId !== undefined && saveMutation.data?.status === 'saved';
+  const isEventSaved = draftId !== undefined && saveMutation.data?.status === 'saved';
   useReviewExit(screenProps, isEventSaved || storedDrafts.length === 0);
   useBlankDraftCleanup(screenProps, storedDrafts, store);
   useConflictRefresh(scan.id, store);
@@ -51,19 +51,14 @@ export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEdito
     [scan, sourceLines, storedDrafts, isCollapsible, store, pendingSave, saveDrafts, removeDrafts],
   );
 
-  const openPhoto = (): void => navigation.navigate('ImageViewer', { scanId: scan.id });
-
   return (
     <ReviewContext value={review}>
-      <Screen
-        header={<ReviewHeader onOpenPhoto={openPhoto} />}
-        footer={<ReviewFooter queuedScanCount={route.params.queuedScanIds?.length ?? 0} />}
-      >
-        <SourcePanel onOpenPhoto={openPhoto} />
+      <Screen header={<ReviewHeader />} footer={<ReviewFooter queuedScanCount={queuedScanIds.length} />}>
+        <SourcePanel />
         <CardList saveMutation={saveMutation} />
       </Screen>
       <DefaultCalendarDialog saveMutation={saveMutation} />
-      <WriteFailureGuard />
+      <PendingWriteGuard />
     </ReviewContext>
   );
 }

@@ -2,10 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { ReviewEditor } from './review-editor';
 import { applyUnsavedEdits, type EventDraft } from '../../domain/event-draft';
-import { translate } from '../../i18n/translate';
-import { Header } from '../../ui/components/header';
-import { QueryFallback } from '../../ui/components/query-fallback';
-import { Screen } from '../../ui/components/screen';
+import { getString } from '../../i18n/get-string';
+import { QueryFallbackScreen } from '../../ui/components/query-fallback';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { useScanDetailQuery } from '../../ui/state/queries';
 import type { ScreenProps } from '../routes';
@@ -23,19 +21,13 @@ export function ReviewScreen(screenProps: ScreenProps<'Review'>): ReactElement {
   const detail = detailQuery.isFetchedAfterMount ? detailQuery.data : undefined;
   const storedDrafts = useMemo(() => selectReviewedDrafts(detail?.drafts ?? [], draftId), [detail, draftId]);
 
-  if (detail === undefined) {
-    return (
-      <Screen header={<Header />}>
-        <QueryFallback query={detailQuery} />
-      </Screen>
-    );
-  }
+  if (detail === undefined) return <QueryFallbackScreen title={getString('review.title')} query={detailQuery} />;
   if (detail === null) {
     return (
       <StatusScreen
         icon="trash-can-outline"
-        title={translate('scanDetail.missing.title')}
-        message={translate('scanDetail.missing.message')}
+        title={getString('scanDetail.missing.title')}
+        message={getString('scanDetail.missing.message')}
       />
     );
   }

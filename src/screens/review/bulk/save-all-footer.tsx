@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { useBatchSave } from './use-batch-save';
-import { translate } from '../../../i18n/translate';
-import { Button } from '../../../ui/components/button';
+import { getString } from '../../../i18n/get-string';
+import { ButtonRow } from '../../../ui/components/button-row';
+import { SourceButton } from '../source/source-button';
 import { useReview } from '../state/review-context';
 
 export function SaveAllFooter(): ReactElement {
-  const { button, dialog } = useBatchSave(useReview().storedDrafts, translate('review.actions.saveAll'));
+  const { storedDrafts, isCollapsible } = useReview();
+  const { button, dialog } = useBatchSave(storedDrafts, getString('review.actions.saveAll'));
   return (
     <>
-      <Button {...button} />
+      <ButtonRow buttons={[button]}>{isCollapsible && <SourceButton />}</ButtonRow>
       {dialog}
     </>
   );

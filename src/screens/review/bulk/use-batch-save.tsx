@@ -4,7 +4,7 @@ import { DateCheckDialog } from './date-check-dialog';
 import { needsDateCheck } from '../../../domain/draft-flags';
 import { isDraftValid } from '../../../domain/draft-validation';
 import type { EventDraft } from '../../../domain/event-draft';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
 import { useServices } from '../../../ui/state/services-context';
 import { useConflicts } from '../state/conflict-queries';
@@ -19,10 +19,10 @@ interface BatchSave {
 
 function formatProgress(progress: ReviewState['saveProgress'], draftCount: number): string {
   const { completedCount, totalCount } = progress ?? { completedCount: 0, totalCount: draftCount };
-  return translate('review.actions.saveProgress', { position: Math.min(completedCount + 1, totalCount), totalCount });
+  return getString('review.actions.saveProgress', { position: Math.min(completedCount + 1, totalCount), totalCount });
 }
 
-/** Saves `drafts` together. The first batch of a screen that has doubtful dates asks about them. */
+/** Saves `drafts` together. It asks first about doubtful dates, once for each draft. */
 export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
   const { clock } = useServices().device;
   const { store, pendingSave, saveDrafts } = useReview();
@@ -47,13 +47,14 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
       .map((draft) => getCurrentDraft(state, draft))
       .filter((draft) => isDraftValid(draft) && conflicts[draft.id]?.kind !== 'duplicate');
     const doubtfulDrafts = savableDrafts.filter(isDoubtful);
-    if (doubtfulDrafts.length === 0 || state.isDateQuestionAnswered) saveBatch([]);
+    if (doubtfulDrafts.every(({ id }) => state.questionedIds.includes(id))) saveBatch([]);
     else setQuestion({ savableCount: savableDrafts.length, doubtfulDrafts });
   }
 
   function answerQuestion(excludedDrafts: EventDraft[]): void {
     setQuestion(null);
-    store.setState({ isDateQuestionAnswered: true });
+    const doubtfulIds = question?.doubtfulDrafts.map(({ id }) => id) ?? [];
+    store.setState(({ questionedIds }) => ({ questionedIds: [...questionedIds, ...doubtfulIds] }));
     saveBatch(excludedDrafts);
   }
 

@@ -3,27 +3,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDraftButtons } from './use-draft-buttons';
 import type { EventDraft } from '../../../domain/event-draft';
-import { Button } from '../../../ui/components/button';
+import { Button, type ButtonProps } from '../../../ui/components/button';
 import { ButtonRow } from '../../../ui/components/button-row';
 import { SPACING } from '../../../ui/theme';
 
-interface CardActionsProps {
-  draft: EventDraft;
-  /** Renders text buttons, for a collapsed card. */
-  isCompact: boolean;
+/** A row in which the recommended button is the widest. */
+export function DraftButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement {
+  return (
+    <ButtonRow buttons={buttons.map((button) => ({ ...button, style: button.variant === 'filled' && styles.wide }))} />
+  );
 }
 
-export function CardActions({ draft, isCompact }: CardActionsProps): ReactElement {
+interface CardActionsProps {
+  draft: EventDraft;
+  isCollapsed: boolean;
+}
+
+export function CardActions({ draft, isCollapsed }: CardActionsProps): ReactElement {
   const buttons = useDraftButtons(draft);
-  if (!isCompact) {
+  if (!isCollapsed) {
     return (
       <View style={styles.actions}>
-        <ButtonRow buttons={buttons.map((button) => ({ ...button, isCompact: true }))} />
+        <DraftButtonRow buttons={buttons.map((button) => ({ ...button, isCompact: true }))} />
       </View>
     );
   }
   return (
-    <View style={styles.compactActions}>
+    <View style={styles.collapsedActions}>
       {buttons.map((button) => (
         <Button key={button.label} {...button} variant={button.variant === 'filled' ? 'text' : 'neutral'} />
       ))}
@@ -32,8 +38,9 @@ export function CardActions({ draft, isCompact }: CardActionsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  wide: { flexGrow: 4 },
   actions: { padding: SPACING.large, paddingTop: SPACING.small },
-  compactActions: {
+  collapsedActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

@@ -24,7 +24,7 @@ export const EventCard = memo(function EventCard({ storedDraft }: { storedDraft:
       {isCollapsible && isExpanded && <Divider />}
       {isFormVisible && conflict && <ConflictNotice conflict={conflict} />}
       {isFormVisible && <EventForm draft={draft} />}
-      {storedDrafts.length > 1 && !isSelecting && <CardActions draft={draft} isCompact={!isFormVisible} />}
+      {storedDrafts.length > 1 && !isSelecting && <CardActions draft={draft} isCollapsed={!isFormVisible} />}
     </Surface>
   );
 });

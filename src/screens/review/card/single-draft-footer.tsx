@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DraftButtonRow } from './card-actions';
 import { useDraftButtons } from './use-draft-buttons';
 import type { EventDraft } from '../../../domain/event-draft';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
-import { ButtonRow } from '../../../ui/components/button-row';
 import { useServices } from '../../../ui/state/services-context';
 import { useServiceMutation } from '../../../ui/state/use-service-mutation';
 import { useReview, useReviewState } from '../state/review-context';
@@ -24,7 +24,7 @@ function useDiscardButton(draftId: string): ButtonProps {
   const { mutate, isPending } = useServiceMutation(discardEdits);
   return {
     variant: 'tonal',
-    label: translate('review.actions.discardChanges'),
+    label: getString('review.actions.discardChanges'),
     isDisabled: isPending || pendingSave !== null,
     onPress: () => mutate(undefined, { onSuccess: () => navigation.goBack() }),
   };
@@ -36,5 +36,5 @@ export function SingleDraftFooter({ storedDraft }: { storedDraft: EventDraft }):
   const buttons = useDraftButtons(draft);
   const discardButton = useDiscardButton(draft.id);
   const hasUnsavedEdits = draft.status === 'saved' && (draft !== storedDraft || draft.unsavedEdits !== null);
-  return <ButtonRow buttons={hasUnsavedEdits ? [discardButton, ...buttons] : buttons} />;
+  return <DraftButtonRow buttons={hasUnsavedEdits ? [discardButton, ...buttons] : buttons} />;
 }

@@ -6,16 +6,17 @@ import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import type { PickerDialogProps } from './picker-dialog-props';
 import type { LocalDate } from '../../../domain/time';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';
-import { SPACING, TYPOGRAPHY, useColors } from '../../../ui/theme';
+import { SPACING, useColors } from '../../../ui/theme';
 
 interface DateDialogProps extends PickerDialogProps<LocalDate> {
   minimumDate?: LocalDate;
 }
 
 const MONDAY = 1;
+const DAY_FONT_SIZE = 14;
 const SELECTABLE_YEAR_RADIUS = 15;
 /** The library's calendar fills its parent. This is its height for a month of six weeks. */
 const CALENDAR_HEIGHT = 436;
@@ -29,7 +30,10 @@ function convertToEngineDate(date: LocalDate): Date {
 export function DateDialog({ initialValue, minimumDate, onSelect, ...dialogProps }: DateDialogProps): ReactElement {
   const { languageTag, firstWeekday, today } = useFormatContext();
   // The library draws the month name at 70% opacity, which leaves the secondary text color too little contrast.
-  const theme = useTheme({ colors: { onSurfaceVariant: useColors().text }, fonts: { bodySmall: TYPOGRAPHY.body } });
+  const theme = useTheme({
+    colors: { onSurfaceVariant: useColors().text },
+    fonts: { bodySmall: { fontSize: DAY_FONT_SIZE } },
+  });
   const years = [initialValue, today].map((date) => DateTime.fromISO(date).year);
   registerTranslation(languageTag, en);
 
@@ -41,7 +45,7 @@ export function DateDialog({ initialValue, minimumDate, onSelect, ...dialogProps
   return (
     <Dialog
       {...dialogProps}
-      actions={[{ label: translate('common.cancel'), variant: 'neutral', onPress: dialogProps.onDismiss }]}
+      actions={[{ label: getString('common.cancel'), variant: 'neutral', onPress: dialogProps.onDismiss }]}
     >
       <View style={styles.calendar}>
         <ThemeProvider theme={theme}>

@@ -4,8 +4,7 @@ import { en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import type { PickerDialogProps } from './picker-dialog-props';
 import type { LocalTime } from '../../../domain/timing-edits';
-import { translate } from '../../../i18n/translate';
-import { Button } from '../../../ui/components/button';
+import { getString } from '../../../i18n/get-string';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING } from '../../../ui/theme';
@@ -16,6 +15,7 @@ type PickerState = Required<PickerChange>;
 
 const HOURS_PER_HALF_DAY = 12;
 const HOURS_PER_DAY = 24;
+const INPUT_FONT_SIZE = 40;
 
 function parseTime(time: LocalTime): PickerState {
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
@@ -55,8 +55,14 @@ export function TimeDialog({ initialValue, onSelect, ...dialogProps }: PickerDia
     <Dialog
       {...dialogProps}
       actions={[
-        { label: translate('common.cancel'), variant: 'neutral', onPress: dialogProps.onDismiss },
-        { label: translate('common.done'), onPress: confirmTime },
+        {
+          icon: isTyping ? 'clock-outline' : 'keyboard-outline',
+          label: getString(isTyping ? 'review.useClock' : 'review.typeTime'),
+          onPress: () => setIsTyping(!isTyping),
+          style: styles.inputToggle,
+        },
+        { label: getString('common.cancel'), variant: 'neutral', onPress: dialogProps.onDismiss },
+        { label: getString('common.done'), onPress: confirmTime },
       ]}
     >
       <View style={styles.content}>
@@ -65,15 +71,9 @@ export function TimeDialog({ initialValue, onSelect, ...dialogProps }: PickerDia
           locale={languageTag}
           use24HourClock={uses24HourClock}
           inputType={isTyping ? 'keyboard' : 'picker'}
-          inputFontSize={44}
+          inputFontSize={INPUT_FONT_SIZE}
           onFocusInput={(focused) => setState({ ...state, focused })}
           onChange={(change) => setState((current) => applyPickerChange(current, change, uses24HourClock))}
-        />
-        <Button
-          variant="text"
-          icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
-          label={translate(isTyping ? 'review.useClock' : 'review.typeTime')}
-          onPress={() => setIsTyping(!isTyping)}
         />
       </View>
     </Dialog>
@@ -81,5 +81,6 @@ export function TimeDialog({ initialValue, onSelect, ...dialogProps }: PickerDia
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: SPACING.small, paddingTop: SPACING.small },
+  inputToggle: { marginRight: 'auto' },
+  content: { alignItems: 'center', paddingTop: SPACING.small },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import type { DeviceCalendar } from '../../../ports/calendar';
 import { CalendarDialog } from '../../../ui/dialogs/calendar-dialog';
 import { useShowSnackbar } from '../../../ui/snackbar';
@@ -31,13 +31,19 @@ export function useCalendarPicker(
     mutate,
     reset,
   } = useServiceMutation(sync.requestCalendarAccess, ({ permission }) => {
-    if (permission !== 'granted') showSnackbar({ message: translate('event.calendarDenied') });
+    if (permission !== 'granted') showSnackbar({ message: getString('event.calendarDenied') });
   });
   return {
     openDialog: () => mutate(),
     dialog:
       access?.permission === 'granted' ? (
-        <CalendarDialog calendars={access.calendars} selectedValue={selectedId} onSelect={onSelect} onDismiss={reset} />
+        <CalendarDialog
+          calendars={access.calendars}
+          message={access.calendars.length === 0 ? getString('review.noCalendars') : undefined}
+          selectedValue={selectedId}
+          onSelect={onSelect}
+          onDismiss={reset}
+        />
       ) : null,
   };
 }

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FIELD_TEXT_INSET, FieldFrame, type FieldProps, type Suggestion } from './field-frame';
-import { formatTimingAlternative } from './format-timing-alternative';
-import { useAlternatives } from './use-alternatives';
+import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
+import { useBoundSuggestions } from './use-bound-suggestions';
 import { isFieldFlagged } from '../../../domain/draft-flags';
-import type { EventDraft } from '../../../domain/event-draft';
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
-import { changeBound, getLocalBound, getOvernightTiming, type TimingBound } from '../../../domain/timing-edits';
+import { changeBound, getLocalBound, type TimingBound } from '../../../domain/timing-edits';
 import { formatDate, formatTime } from '../../../i18n/format-date';
 import { formatStatedTime } from '../../../i18n/format-event';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Text } from '../../../ui/components/text';
 import { Touchable } from '../../../ui/components/touchable';
 import { useFormatContext } from '../../../ui/state/queries';
@@ -25,28 +23,20 @@ interface BoundFieldProps extends FieldProps {
 
 type BoundPart = 'date' | 'time';
 
-function useBoundSuggestions(draft: EventDraft, bound: TimingBound): Suggestion[] {
-  const context = useFormatContext();
-  const { allDay, start, end, evidence } = draft;
-  const alternatives = useAlternatives({ allDay, start, end }, evidence[bound].alternatives, (timing) => timing[bound]);
-  const overnightTiming = bound === 'end' ? getOvernightTiming(draft, context.timeZone) : null;
-  if (overnightTiming) return [{ label: translate('review.endNextDay'), changes: overnightTiming }];
-  return alternatives.map((timing) => ({
-    label: translate('review.useAlternative', { value: formatTimingAlternative(timing, draft, context) }),
-    changes: timing,
-  }));
-}
+/** Below this window width, at the default text size, the row fits on one line only without its indentation. */
+const MIN_INDENTED_WIDTH = 375;
 
 /** A picker covers the source panel, so it quotes the text that the panel highlights. */
 function quoteSpans(lines: TextLine[], spans: SourceSpan[]): string | undefined {
   const text = spans.map(({ lineIndex, start, end }) => lines[lineIndex]?.text.slice(start, end)).join(' ');
-  return text === '' ? undefined : translate('review.quotation', { text });
+  return text === '' ? undefined : getString('review.quotation', { text });
 }
 
 /** The date and time of the start or the end. */
 export function BoundField({ draft, bound, error }: BoundFieldProps): ReactElement {
   const colors = useColors();
   const context = useFormatContext();
+  const { width, fontScale } = useWindowDimensions();
   const { sourceLines } = useReview();
   const { changeDraft, focusField } = useFieldActions(draft, bound);
   const suggestions = useBoundSuggestions(draft, bound);
@@ -67,14 +57,14 @@ export function BoundField({ draft, bound, error }: BoundFieldProps): ReactEleme
 
   return (
     <FieldFrame draft={draft} field={bound} error={error} suggestions={suggestions}>
-      <View style={styles.row}>
-        <Text>{translate(`review.bounds.${bound}.label`)}</Text>
+      <View style={[styles.row, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>
+        <Text>{getString(`review.bounds.${bound}.label`)}</Text>
         <View style={styles.parts}>
           {parts.map((part) => (
             <Touchable
               key={part}
-              aria-label={translate('review.labeledValue', {
-                label: translate(`review.bounds.${bound}.${part}`),
+              aria-label={getString('review.labeledValue', {
+                label: getString(`review.bounds.${bound}.${part}`),
                 value: texts[part],
               })}
               onPress={() => openDialog(part)}
@@ -88,13 +78,13 @@ export function BoundField({ draft, bound, error }: BoundFieldProps): ReactEleme
         </View>
         {statedTime !== null && (
           <Text variant="caption" color="secondaryText" style={styles.statedTime}>
-            {translate('review.statedTime', { time: statedTime })}
+            {getString('event.statedTime', { time: statedTime })}
           </Text>
         )}
       </View>
       {openPart && (
         <PartDialog
-          title={translate(`review.bounds.${bound}.${openPart}`)}
+          title={getString(`review.bounds.${bound}.${openPart}`)}
           message={quoteSpans(sourceLines, draft.evidence[bound].spans)}
           initialValue={localBound[openPart]}
           onSelect={(value) => changeDraft(changeBound(draft, bound, { [openPart]: value }, context.timeZone))}
@@ -112,12 +102,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.small,
-    paddingLeft: FIELD_TEXT_INSET,
-    paddingRight: SPACING.large,
+    paddingHorizontal: SPACING.large,
     paddingVertical: 2,
   },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small, maxWidth: '100%' },
+  indented: { paddingLeft: FIELD_TEXT_INSET },
+  parts: {
+    marginLeft: 'auto',
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.small,
+    maxWidth: '100%',
+  },
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.extraSmall },
   part: { paddingHorizontal: 10, paddingVertical: 7, borderRadius: 10 },
-  statedTime: { width: '100%', paddingBottom: SPACING.extraSmall },
+  statedTime: { width: '100%', textAlign: 'right', paddingBottom: SPACING.extraSmall },
 });

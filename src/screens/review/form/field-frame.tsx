@@ -54,9 +54,14 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
           {message !== null && (
             <Notice message={message} severity={error ? 'error' : 'warning'} style={styles.notice} />
           )}
-          <View style={styles.suggestions}>
+          <View style={[styles.suggestions, (field === 'start' || field === 'end') && styles.trailing]}>
             {suggestions.map((suggestion, index) => (
-              <Chip key={index} label={suggestion.label} onPress={() => applySuggestion(suggestion)} />
+              <Chip
+                key={index}
+                label={suggestion.label}
+                isSubtle={message === null}
+                onPress={() => applySuggestion(suggestion)}
+              />
             ))}
           </View>
         </View>
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.extraSmall,
   },
   indented: { paddingLeft: FIELD_TEXT_INSET },
+  trailing: { justifyContent: 'flex-end', marginLeft: 'auto' },
   notice: { paddingVertical: SPACING.extraSmall },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small, maxWidth: '100%' },
 });

@@ -4,24 +4,21 @@ import { FieldFrame, type FieldProps } from './field-frame';
 import { OptionRow } from './option-row';
 import { useAlternatives } from './use-alternatives';
 import type { EventContent } from '../../../domain/event-draft';
-import { convertToLocalDateTime } from '../../../domain/event-timing';
-import { getReminderTime } from '../../../domain/reminder';
 import type { Instant } from '../../../domain/time';
 import type { FormatContext } from '../../../i18n/format-context';
-import { formatDateTime } from '../../../i18n/format-date';
-import { formatReminder } from '../../../i18n/format-reminder';
-import { translate } from '../../../i18n/translate';
+import { formatReminder, formatReminderTime } from '../../../i18n/format-reminder';
+import { getString } from '../../../i18n/get-string';
 import { ReminderDialog } from '../../../ui/dialogs/reminder-dialog';
 import { useFormatContext } from '../../../ui/state/queries';
 import { useServices } from '../../../ui/state/services-context';
 import { useFieldActions } from '../state/review-context';
 
-/** A past first reminder of a series gets no note, because later occurrences are still reminded of. */
+/** A past first reminder of a series gets no note, because its later reminders still fire. */
 function formatReminderNote(event: EventContent, currentTime: Instant, context: FormatContext): string | null {
   if (event.reminderMinutes === null) return null;
-  const reminderTime = getReminderTime(event, event.reminderMinutes, context.timeZone);
-  if (reminderTime <= currentTime) return event.recurrence === null ? translate('reminder.past') : null;
-  return event.allDay ? formatDateTime(convertToLocalDateTime(reminderTime, context.timeZone), context) : null;
+  const timeText = formatReminderTime(event, event.reminderMinutes, currentTime, context);
+  if (timeText === null) return event.recurrence === null ? getString('reminder.past') : null;
+  return event.allDay ? timeText : null;
 }
 
 export function ReminderField({ draft }: FieldProps): ReactElement {
@@ -35,7 +32,7 @@ export function ReminderField({ draft }: FieldProps): ReactElement {
     formatReminder,
   );
   const suggestions = alternatives.map((reminderMinutes) => ({
-    label: translate('review.useAlternative', { value: formatReminder(reminderMinutes) }),
+    label: getString('review.useAlternative', { value: formatReminder(reminderMinutes) }),
     changes: { reminderMinutes },
   }));
 
@@ -48,7 +45,7 @@ export function ReminderField({ draft }: FieldProps): ReactElement {
     <FieldFrame draft={draft} field="reminderMinutes" suggestions={suggestions}>
       <OptionRow
         icon="bell-outline"
-        label={translate('reminder.title')}
+        label={getString('reminder.title')}
         value={formatReminder(draft.reminderMinutes)}
         note={formatReminderNote(draft, clock.getCurrentTime(), context)}
         onPress={openDialog}

@@ -20,7 +20,7 @@ test('a legible target is centered vertically in an image that covers the viewpo
 });
 
 test('small text is enlarged to a legible height', () => {
-  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(450, 990, 100, 20)])).toEqual({
+  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(450, 992, 100, 16)])).toEqual({
     scale: 1,
     left: -300,
     top: -900,
@@ -28,7 +28,7 @@ test('small text is enlarged to a legible height', () => {
 });
 
 test('a target in a corner leaves no gap at the edges of the viewport', () => {
-  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(0, 1980, 100, 20)])).toEqual({ scale: 1, left: 0, top: -1800 });
+  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(0, 1984, 100, 16)])).toEqual({ scale: 1, left: 0, top: -1800 });
 });
 
 test('distant targets are both inside the viewport', () => {

@@ -8,7 +8,7 @@ export interface ImagePlacement {
   top: number;
 }
 
-const LEGIBLE_LINE_HEIGHT = 20;
+const LEGIBLE_LINE_HEIGHT = 16;
 const TARGET_MARGIN = 14;
 
 /** Centers `targetPosition` as far as the image still covers the viewport. A smaller image is centered itself. */

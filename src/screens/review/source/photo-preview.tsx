@@ -5,9 +5,10 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { HighlightBox } from './highlight-box';
 import { getImagePlacement, type ImagePlacement } from './image-viewport';
 import { listSpanBoxes, scaleBox, type TextBox } from './text-geometry';
+import { useOpenPhoto } from './use-open-photo';
 import type { ImageSize } from '../../../domain/scan';
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
-import { translate } from '../../../i18n/translate';
+import { getString } from '../../../i18n/get-string';
 import { Icon } from '../../../ui/components/icon';
 import { Touchable } from '../../../ui/components/touchable';
 import { StoredImage } from '../../../ui/scans/stored-image';
@@ -25,7 +26,6 @@ interface PhotoPreviewProps extends PhotoProps {
   highlightedSpans: SourceSpan[];
   /** The text to keep in view while nothing is highlighted. */
   contextSpans: SourceSpan[];
-  onPress: () => void;
 }
 
 interface PlacedPhotoProps extends PhotoProps {
@@ -58,17 +58,17 @@ export function PhotoPreview({
   lines,
   highlightedSpans,
   contextSpans,
-  onPress,
   ...photoProps
 }: PhotoPreviewProps): ReactElement {
   const backgroundColor = useColors().surface;
+  const openPhoto = useOpenPhoto();
   const [viewport, setViewport] = useState<ImageSize | null>(null);
   const highlightedBoxes = listSpanBoxes(lines, highlightedSpans);
   const targetBoxes = highlightedBoxes.length > 0 ? highlightedBoxes : listSpanBoxes(lines, contextSpans);
   return (
     <Touchable
-      aria-label={translate('review.source.enlargePhoto')}
-      onPress={onPress}
+      aria-label={getString('review.source.enlargePhoto')}
+      onPress={openPhoto}
       onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
       style={styles.fill}
     >

@@ -1,38 +1,34 @@
 import { useState, type ReactElement } from 'react';
 
-import { translate } from '../../../i18n/translate';
+import { useOpenPhoto } from './use-open-photo';
+import { getString } from '../../../i18n/get-string';
 import { IconButton } from '../../../ui/components/icon-button';
 import { Dialog } from '../../../ui/dialogs/dialog';
+import { MAIN_BUTTON_SIZE, useColors } from '../../../ui/theme';
 import { useReview } from '../state/review-context';
 
 /** Opens the whole photo or text from a collapsed list, which has no source panel. */
-export function SourceButton({ onOpenPhoto }: { onOpenPhoto: () => void }): ReactElement {
+export function SourceButton(): ReactElement {
   const { source, rawText } = useReview().scan;
+  const openPhoto = useOpenPhoto();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  if (source === 'photo') {
-    return (
-      <IconButton
-        icon="image-outline"
-        color="primary"
-        label={translate('review.source.viewPhoto')}
-        onPress={onOpenPhoto}
-      />
-    );
-  }
+  const backgroundColor = useColors().primaryContainer;
+  const isPhoto = source === 'photo';
   const closeDialog = (): void => setIsDialogOpen(false);
   return (
     <>
       <IconButton
-        icon="text-box-outline"
+        icon={isPhoto ? 'image-outline' : 'text-box-outline'}
         color="primary"
-        label={translate('review.source.viewText')}
-        onPress={() => setIsDialogOpen(true)}
+        label={getString(isPhoto ? 'review.source.viewPhoto' : 'review.source.viewText')}
+        onPress={isPhoto ? openPhoto : () => setIsDialogOpen(true)}
+        style={{ width: MAIN_BUTTON_SIZE, backgroundColor }}
       />
       {isDialogOpen && (
         <Dialog
-          title={translate('review.source.originalText')}
+          title={getString('review.source.originalText')}
           message={rawText}
-          actions={[{ label: translate('common.close'), onPress: closeDialog }]}
+          actions={[{ label: getString('common.close'), onPress: closeDialog }]}
           onDismiss={closeDialog}
         />
       )}

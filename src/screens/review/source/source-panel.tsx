@@ -16,7 +16,7 @@ const MAX_WINDOW_FRACTION = 0.2;
  * Stays above the cards while a form is visible, and highlights the source text of the focused field.
  * Before any field has the focus, it highlights that of the first flagged field.
  */
-export function SourcePanel({ onOpenPhoto }: { onOpenPhoto: () => void }): ReactElement | null {
+export function SourcePanel(): ReactElement | null {
   const { scan, sourceLines, storedDrafts, isCollapsible } = useReview();
   const focus = useReviewState((state) => state.focus);
   const expandedIds = useReviewState((state) => (state.selectedIds === null ? state.expandedIds : null));
@@ -45,7 +45,6 @@ export function SourcePanel({ onOpenPhoto }: { onOpenPhoto: () => void }): React
         lines={sourceLines}
         highlightedSpans={spans}
         contextSpans={[...draft.evidence.title.spans, ...draft.evidence.start.spans]}
-        onPress={onOpenPhoto}
       />
     </Surface>
   );

@@ -6,28 +6,37 @@ interface TextExcerpt {
   spans: SourceSpan[];
 }
 
-/** A span within this many characters and lines of the beginning is visible without an omission. */
-const VISIBLE_CHARACTER_COUNT = 120;
-const VISIBLE_LINE_COUNT = 4;
-const CONTEXT_CHARACTER_COUNT = 40;
+/** The estimated size of a viewport, in characters. */
+interface TextCapacity {
+  rowCount: number;
+  columnCount: number;
+}
+
 const ELLIPSIS = '…';
 
+function isSpanVisible(
+  texts: string[],
+  { lineIndex, end }: SourceSpan,
+  { rowCount, columnCount }: TextCapacity,
+): boolean {
+  const lengths = [...texts.slice(0, lineIndex).map((text) => text.length), end];
+  return lengths.reduce((total, length) => total + Math.max(1, Math.ceil(length / columnCount)), 0) <= rowCount;
+}
+
 /** Returns the text of `lines`, without its beginning where that would push the first of `spans` out of view. */
-export function createTextExcerpt(lines: TextLine[], spans: SourceSpan[]): TextExcerpt {
+export function createTextExcerpt(lines: TextLine[], spans: SourceSpan[], capacity: TextCapacity): TextExcerpt {
   const texts = lines.map((line) => line.text);
   const [firstSpan] = [...spans].sort((left, right) => left.lineIndex - right.lineIndex || left.start - right.start);
-  const { lineIndex, start } = firstSpan ?? { lineIndex: 0, start: 0 };
-  const precedingLength = texts.slice(0, lineIndex).join('').length + start;
-  if (lineIndex < VISIBLE_LINE_COUNT && precedingLength < VISIBLE_CHARACTER_COUNT) {
-    return { text: texts.join('\n'), spans };
-  }
+  if (firstSpan === undefined || isSpanVisible(texts, firstSpan, capacity)) return { text: texts.join('\n'), spans };
 
+  const { lineIndex, start } = firstSpan;
   const text = texts.slice(lineIndex).join('\n');
-  const wordStart = start > CONTEXT_CHARACTER_COUNT ? text.lastIndexOf(' ', start - CONTEXT_CHARACTER_COUNT) + 1 : 0;
+  const contextStart = start > capacity.columnCount ? text.lastIndexOf(' ', start - capacity.columnCount) + 1 : 0;
+  const prefix = lineIndex + contextStart > 0 ? ELLIPSIS : '';
   return {
-    text: ELLIPSIS + text.slice(wordStart),
+    text: prefix + text.slice(contextStart),
     spans: spans.map((span) => {
-      const offset = span.lineIndex === lineIndex ? ELLIPSIS.length - wordStart : 0;
+      const offset = span.lineIndex === lineIndex ? prefix.length - contextStart : 0;
       return { lineIndex: span.lineIndex - lineIndex, start: span.start + offset, end: span.end + offset };
     }),
   };

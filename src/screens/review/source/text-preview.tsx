@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { createTextExcerpt } from './text-excerpt';
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
 import { HighlightedText } from '../../../ui/components/highlighted-text';
-import { SPACING } from '../../../ui/theme';
+import { SPACING, TYPOGRAPHY } from '../../../ui/theme';
 
 interface TextPreviewProps {
   lines: TextLine[];
@@ -12,11 +12,20 @@ interface TextPreviewProps {
   maxHeight: number;
 }
 
+/** The margins of the panel and the padding of its content. */
+const HORIZONTAL_INSETS = 4 * SPACING.large;
+const AVERAGE_CHARACTER_WIDTH = TYPOGRAPHY.body.fontSize / 2;
+
 /** Shows a transcript or typed text. New `spans` reset the scroll position, which brings them into view. */
 export function TextPreview({ lines, spans, maxHeight }: TextPreviewProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const excerpt = createTextExcerpt(lines, spans, {
+    rowCount: Math.floor((maxHeight - SPACING.medium) / (TYPOGRAPHY.body.lineHeight * fontScale)),
+    columnCount: Math.floor((width - HORIZONTAL_INSETS) / (AVERAGE_CHARACTER_WIDTH * fontScale)),
+  });
   return (
     <ScrollView key={JSON.stringify(spans)} tabIndex={0} style={{ maxHeight }} contentContainerStyle={styles.content}>
-      <HighlightedText {...createTextExcerpt(lines, spans)} selectable tone="warning" color="secondaryText" />
+      <HighlightedText {...excerpt} selectable tone="warning" color="secondaryText" />
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { EventContent } from '../../../domain/event-draft';
+import { TEXT_PROPERTIES } from '../../../domain/text-edits';
 import type { DraftService } from '../../../services/drafts/draft-service';
 
 interface DraftWrite {
@@ -14,20 +15,33 @@ interface DraftWriter {
   flushWrites: () => Promise<boolean>;
 }
 
-export function createDraftWriter(draftService: DraftService): DraftWriter {
-  const queue: DraftWrite[] = [];
+/** Only a text write can be superseded: a timing or a rule also changes the other, depending on the previous value. */
+function isSuperseded(write: DraftWrite, laterWrite: DraftWrite): boolean {
+  const replacedProperties: string[] = TEXT_PROPERTIES.filter((property) => property in laterWrite.changes);
+  return (
+    write.draftIds.join() === laterWrite.draftIds.join() &&
+    Object.keys(write.changes).every((property) => replacedProperties.includes(property))
+  );
+}
+
+/** Keystrokes replace each other in the queue, so slow storage builds no backlog. */
+export function createDraftWriter(draftService: Pick<DraftService, 'updateDrafts'>): DraftWriter {
+  // Iteration over a set includes later additions and skips deletions.
+  const queue = new Set<DraftWrite>();
   const mutex = new Mutex();
 
+  function enqueueWrite(write: DraftWrite): void {
+    for (const queuedWrite of queue) if (isSuperseded(queuedWrite, write)) queue.delete(queuedWrite);
+    queue.add(write);
+  }
+
   async function drainQueue(): Promise<boolean> {
-    for (let write = queue[0]; write !== undefined; write = queue[0]) {
+    for (const write of queue) {
       await draftService.updateDrafts(write.draftIds, write.changes);
-      queue.shift();
+      queue.delete(write);
     }
     return true;
   }
 
-  return {
-    enqueueWrite: (write) => void queue.push(write),
-    flushWrites: () => mutex.runExclusive(drainQueue).catch(() => false),
-  };
+  return { enqueueWrite, flushWrites: () => mutex.runExclusive(drainQueue).catch(() => false) };
 }
