@@ -42,6 +42,8 @@ export const CUES = {
   topicWord: 1 << 25,
   /** An event noun whose topic is usually the better title: "webinar". */
   format: 1 << 26,
+  /** Its time is the event's end: "9pm close". */
+  ending: 1 << 27,
 };
 
 export type CueKind = keyof typeof CUES;

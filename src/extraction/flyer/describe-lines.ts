@@ -1,9 +1,10 @@
-import { describeLocation } from './location/describe-location';
+import { CUES, hasCue } from './cue-kinds';
 import { describeNotes } from './describe-notes';
-import { describeTitle } from './title/describe-title';
 import { createFlyer, type Flyer, type FlyerLine } from './flyer';
-import { rankTitles } from './title/rank-titles';
 import type { EventValues } from '../assemble-event';
+import { describeLocation } from './location/describe-location';
+import { describeTitle } from './title/describe-title';
+import { rankTitles } from './title/rank-titles';
 import type { Page, PageLine } from '../layout/page';
 
 export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' | 'notes'>;
@@ -12,7 +13,12 @@ export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' 
 export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
   const titles = rankTitles(flyer);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
-  const { locationName, address, lines } = describeLocation(flyer, timingLines, titleLines);
+  // The provider that an appointment is named after is also its venue.
+  const { locationName, address, lines } = describeLocation(
+    flyer,
+    timingLines,
+    hasCue(flyer, CUES.appointment) ? [] : titleLines,
+  );
   const usedLines = titleLines.concat(timingLines, lines);
   return { title: describeTitle(titles, flyer, lines), locationName, address, notes: describeNotes(flyer, usedLines) };
 }

@@ -1,11 +1,12 @@
 import { CUES, hasCue } from './cue-kinds';
 import { isClockSpan } from './field-spans';
-import { type Flyer, type FlyerLine, isSameBlock } from './flyer';
+import { countTextTokens, type Flyer, type FlyerLine, isSameBlock } from './flyer';
 import { getLastText } from './phrase';
 import type { SourceSpan } from '../../domain/source-document';
 import type { TextValue } from '../assemble-event';
 import { SPAN_GROUPS } from '../grammar/categories';
 import type { Span } from '../grammar/span';
+import type { Token } from '../grammar/token';
 import { OPEN_ENDINGS } from '../locales/en/flyer/connective-words';
 
 const MAX_NOTE_LINE_COUNT = 16;
@@ -15,9 +16,16 @@ function isDetailSpan(span: Span): boolean {
   return SPAN_GROUPS[span.kind] === 'detail';
 }
 
-function hasDetail({ cues, fieldSpans, tokens }: FlyerLine): boolean {
-  if (fieldSpans.length === 0) return (cues & CUES.detail) !== 0 && tokens.length > 1;
-  return (cues & (CUES.detail | CUES.deadline)) !== 0 || fieldSpans.some(isDetailSpan) || fieldSpans.some(isClockSpan);
+/** A bare "Sign up!" or an unlabelled time says nothing. */
+function hasDetail(line: FlyerLine): boolean {
+  const { fieldSpans, tokens, tokenCues } = line;
+  if (fieldSpans.length === 0) {
+    const isCallToAction = (token: Token, index: number): boolean =>
+      token.kind === 'symbol' || ((tokenCues[index] ?? 0) & CUES.deadline) !== 0;
+    return hasCue(line, CUES.detail) && tokens.length > 1 && !tokens.every(isCallToAction);
+  }
+  if (hasCue(line, CUES.detail | CUES.deadline) || fieldSpans.some(isDetailSpan)) return true;
+  return fieldSpans.some(isClockSpan) && countTextTokens(line) > 0;
 }
 
 /** Returns whether the sentence on `upper` continues on `lower`. */

@@ -1,8 +1,8 @@
 import { describeFlyer } from './describe-lines';
 import { createFlyer } from './flyer';
+import { assembleEvent } from '../assemble-event';
 import { resolveSelection } from './timing/resolve-selection';
 import { selectTiming } from './timing/select-timing';
-import { assembleEvent } from '../assemble-event';
 import type { Page } from '../layout/page';
 import { createReference } from '../resolution/reference';
 import type { ExtractedEvent, ExtractionContext } from '../types';

@@ -2,10 +2,10 @@ import { convertCapitalsToTitleCase } from '../../domain/title-case';
 
 const MIXED_GLYPHS = /\d[a-z]|[a-z]\d/i;
 const ALPHANUMERIC_WORD = /[\da-z]+/gi;
-/** "2O27", "5Oth", "l0K", "U1O". */
-const MISREAD_NUMBER = /^([a-hj-km-np-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;
+/** "2O27", "5Oth", "l0K", "U1O", but not the room code "L3". */
+const MISREAD_NUMBER = /^([ilo](?=\d+$)|[a-hjkmnp-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;
 /** One digit inside a word: "R0AD", "N1GHT", "0ak". */
-const MISREAD_WORD = /^(?:[a-z]+[015][a-z]{2,}|[a-z]{2,}[015][a-z]|0[a-z]{2,})$/i;
+const MISREAD_WORD = /^(?:[a-z]+[015][a-z]{2,}|[a-z]{2,}0[a-z]|0[a-z]{2,})$/i;
 const LETTERS_BY_DIGIT: Record<string, [uppercase: string, lowercase: string]> = {
   0: ['O', 'o'],
   1: ['I', 'l'],

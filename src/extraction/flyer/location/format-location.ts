@@ -2,6 +2,7 @@ import { isWrappedName } from './collect-venue';
 import { VENUE_NOUN_CUES } from './location-lines';
 import { hasRoom } from './venue-phrases';
 import { hasCategory } from '../../grammar/token';
+import { ADDRESS_CODES } from '../../locales/en/flyer/connective-words';
 import { hasCue } from '../cue-kinds';
 import { formatName } from '../format-name';
 import { getPhraseSpan, getPhraseText, type Phrase } from '../phrase';
@@ -27,7 +28,7 @@ export function formatVenue(phrases: readonly Phrase[]): string {
   return names.join(', ');
 }
 
-/** A state or province code keeps its capitals. */
+/** A state, province or compass code keeps its capitals. */
 function formatAddressLine(phrase: Phrase): string {
   const { line, startIndex, endIndex } = phrase;
   const printedText = getPhraseText(phrase);
@@ -35,7 +36,8 @@ function formatAddressLine(phrase: Phrase): string {
   if (text === printedText) return text;
   const offset = getPhraseSpan(phrase).start;
   for (const token of line.tokens.slice(startIndex + 1, endIndex)) {
-    if (token.text.length > MAX_REGION_CODE_LENGTH || !hasCategory(token, 'region')) continue;
+    const isCode = hasCategory(token, 'region') || ADDRESS_CODES.has(token.text);
+    if (!isCode || token.text.length > MAX_REGION_CODE_LENGTH) continue;
     text =
       text.slice(0, token.start - offset) + line.text.slice(token.start, token.end) + text.slice(token.end - offset);
   }

@@ -48,6 +48,8 @@ const VENUE_WEIGHTS = {
 
 const MAX_NAME_WORD_COUNT = 7;
 const MIN_NAME_LENGTH = 3;
+/** Tokens: "Where", ":", "the". */
+const MAX_LABEL_DISTANCE = 3;
 /** Fraction of the page. */
 export const MAX_ADJACENT_DISTANCE = 0.05;
 
@@ -93,7 +95,9 @@ function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, i
     if (WEAK_VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterWeakPreposition');
   }
   const isLabelled =
-    startIndex === 0 ? followsLabel : combineCues(tokenCues, Math.max(0, startIndex - 2), startIndex) & CUES.venueLabel;
+    startIndex === 0
+      ? followsLabel
+      : combineCues(tokenCues, Math.max(0, startIndex - MAX_LABEL_DISTANCE), startIndex) & CUES.venueLabel;
   if (isLabelled) addFeature(candidate, 'labelled');
   else if (fieldSpans.length === 0 && tokens.length - (endIndex - startIndex) > 2)
     addFeature(candidate, 'partOfSentence');

@@ -1,8 +1,8 @@
+import { getTokenText, hasCategory, isAttached, type Token } from '../../grammar/token';
+import { NAME_CONNECTIVES, VENUE_NOUN_CONNECTIVES, NAME_TERMINATORS } from '../../locales/en/flyer/connective-words';
 import { CUES } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../phrase';
-import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
-import { NAME_CONNECTIVES, VENUE_NOUN_CONNECTIVES, NAME_TERMINATORS } from '../../locales/en/flyer/connective-words';
 
 const MAX_ROOM_CODE_WORD_COUNT = 4;
 const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;

@@ -1,15 +1,15 @@
-import { createFlyerLine, type Flyer, type FlyerLine, getLineGap } from '../flyer';
-import { getLastText } from '../phrase';
-import type { Category } from '../../grammar/categories';
-import { isTemporalSpan, type Span } from '../../grammar/span';
 import { confirmDottedDate, findDateBadge } from './recover-date';
 import { isDayName } from '../field-spans';
 import { getFirstDate } from './rank-dates';
+import type { Category } from '../../grammar/categories';
+import { isTemporalSpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';
 import { joinLines } from '../../layout/join-lines';
 import { findLineRight } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { TIMING_CONNECTIVES } from '../../locales/en/flyer/connective-words';
+import { createFlyerLine, type Flyer, type FlyerLine, getLineGap } from '../flyer';
+import { getLastText } from '../phrase';
 
 const TIMING_CATEGORIES = new Set<Category>(['month', 'weekday', 'meridiem', 'clock']);
 /** Multiples of the text height of the larger line. */

@@ -1,8 +1,8 @@
+import type { Span } from '../../grammar/span';
+import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 import type { CueMask } from '../cue-kinds';
 import { combineCues, countTextTokens, type FlyerLine, getLineGap } from '../flyer';
 import { getLastText } from '../phrase';
-import type { Span } from '../../grammar/span';
-import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 
 /** One date or time on the page. */
 export interface Mention {

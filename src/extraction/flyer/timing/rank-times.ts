@@ -18,19 +18,20 @@ const TIME_WEIGHTS = {
   latent: -3,
   /** "Noon Concert". */
   partOfName: -4,
-  preliminaryActivity: -3,
+  preliminaryActivity: -4,
   laterActivity: -2.5,
-  openingHours: -6,
+  openingHours: -8,
 
-  onDateLine: 1,
-  onOtherDateLine: -4,
+  onDateLine: 1.6,
+  besideDateLine: 0.8,
+  onOtherDateLine: -6,
   distanceFromDate: -4,
   /** Per doubling of the times before it: an agenda lists the start first. */
   afterOtherTimes: -0.5,
 };
 
 /** A time below this score is not the event's, even when the page has no other. */
-const MIN_TIME_SCORE = -4;
+const MIN_TIME_SCORE = -5;
 /** Fraction of the page. */
 const MAX_LATENT_DISTANCE = 0.06;
 
@@ -66,7 +67,7 @@ function scoreTime({ line, span, cues }: Mention, page: Page): TimeCandidate {
   if (span.isLatent) addFeature(candidate, 'latent');
   else if (line.fieldSpans.length === 0) addFeature(candidate, 'partOfName');
   if (span.kind === 'doorsTime' || cues & CUES.preliminaryActivity) addFeature(candidate, 'preliminaryActivity');
-  if (cues & CUES.laterActivity) addFeature(candidate, 'laterActivity');
+  if (cues & (CUES.laterActivity | CUES.ending)) addFeature(candidate, 'laterActivity');
   if (cues & CUES.openingHours) addFeature(candidate, 'openingHours');
   return candidate;
 }
@@ -86,6 +87,7 @@ export function rankTimes(
     const candidate = scoreTime(mention, page);
     if (line === dateLine) addFeature(candidate, 'onDateLine');
     else if (otherDateLines.includes(line)) addFeature(candidate, 'onOtherDateLine');
+    else if (dateLine && (dateLine.below === line || dateLine.above === line)) addFeature(candidate, 'besideDateLine');
     if (distance) addFeature(candidate, 'distanceFromDate', distance);
     if (candidates.length > 0) addFeature(candidate, 'afterOtherTimes', Math.log2(1 + candidates.length));
     if (candidate.score >= MIN_TIME_SCORE) insertRanked(candidates, candidate);

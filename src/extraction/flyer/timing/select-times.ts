@@ -1,6 +1,7 @@
 import { hasFeature } from '../scoring';
 import { getStartClock, type TimeCandidate } from './rank-times';
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
+import { CUES } from '../cue-kinds';
 import { isSameBlock } from '../flyer';
 
 const COMPETING_TIME_MARGIN = 1;
@@ -28,6 +29,11 @@ function isRangeEnd(start: TimeCandidate, end: TimeCandidate): boolean {
   return isStacked && start.span.endIndex === start.line.tokens.length && end.span.startIndex === 0;
 }
 
+/** "Registration ends" names the end of something else. */
+function isEnding({ span, cues }: TimeCandidate): boolean {
+  return span.kind === 'time' && (cues & (CUES.ending | CUES.preliminaryActivity | CUES.promotion)) === CUES.ending;
+}
+
 function convertSpan({ span }: TimeCandidate, kind: 'endTime' | 'doorsTime'): Span | undefined {
   const value = getStartClock(span);
   return value && { ...span, kind, value, isLatent: false };
@@ -42,7 +48,7 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
     times.find(
       (time) => (hasFeature(time, 'range') && isSameStart(time.span, best.span)) || (isPair && isRangeEnd(time, best)),
     ) ?? best;
-  const end = isPair ? times.find((time) => isRangeEnd(start, time)) : undefined;
+  const end = times.find((time) => time !== start && (isEnding(time) || (isPair && isRangeEnd(start, time))));
   const doors = hasFeature(start, 'preliminaryActivity')
     ? undefined
     : times.find((time) => hasFeature(time, 'preliminaryActivity'));

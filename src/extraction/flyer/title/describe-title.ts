@@ -1,28 +1,31 @@
+import type { SourceSpan } from '../../../domain/source-document';
+import type { TextValue } from '../../assemble-event';
+import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import { COUPLE_CONNECTIVES } from '../../locales/en/flyer/connective-words';
+import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
 import { CUES, hasCue } from '../cue-kinds';
 import type { Flyer, FlyerLine } from '../flyer';
 import { getPhraseSpan, type Phrase } from '../phrase';
-import type { TitleCandidate } from './score-heading';
-import { hasFeature } from '../scoring';
-import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
-import type { SourceSpan } from '../../../domain/source-document';
-import { formatName, repairGlyphs } from '../format-name';
 import { listAlternatives } from './list-alternatives';
-import type { TextValue } from '../../assemble-event';
-import { COUPLE_CONNECTIVES } from '../../locales/en/flyer/connective-words';
-import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
+import type { TitleCandidate } from './score-heading';
+import { formatName, repairGlyphs } from '../format-name';
+import { hasFeature } from '../scoring';
 
 /** A title that leads the next candidate by less than this score is flagged. */
 const MIN_CONFIDENT_MARGIN = 1;
+const MIN_CONFIDENT_LINK_SCORE = 0.4;
 /** Beside mixed-case lines, a line of capitals up to this length is kept as an acronym. */
 const MAX_ACRONYM_LENGTH = 4;
 
-/** Punctuation between the lines of a heading belongs to it; punctuation around it does not. */
+/** Punctuation between the lines of a heading belongs to it; around it, only a question mark does. */
 function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
   return phrases.map((phrase, index) => {
     const span = getPhraseSpan(phrase);
     if (phrase.line.fieldSpans.length > 0) return span;
     if (index > 0 && phrase.startIndex <= 1) span.start = 0;
-    if (index < phrases.length - 1) span.end = phrase.line.text.length;
+    if (index < phrases.length - 1 && phrase.endIndex >= phrase.line.tokens.length - 2)
+      span.end = phrase.line.text.length;
+    else if (phrase.line.text.startsWith('?', span.end)) span.end++;
     return span;
   });
 }
@@ -61,12 +64,14 @@ export function describeTitle(
     const alternative = formatHeading(phrases);
     if (!alternatives.includes(alternative)) alternatives.push(alternative);
   }
-  const margin = title.score - (candidates[1]?.score ?? -Infinity);
+  const isAmbiguous =
+    title.score - (candidates[1]?.score ?? -Infinity) < MIN_CONFIDENT_MARGIN ||
+    title.links.some((link) => Math.abs(link.score) < MIN_CONFIDENT_LINK_SCORE);
   return {
     text,
     spans: getHeadingSpans(title.phrases),
     alternatives,
-    reason: margin < MIN_CONFIDENT_MARGIN ? { code: 'title-ambiguous' } : null,
+    reason: isAmbiguous ? { code: 'title-ambiguous' } : null,
     trace: ['prominence', ...title.features],
   };
 }

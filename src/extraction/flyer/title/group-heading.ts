@@ -1,6 +1,6 @@
 import { scoreLink } from './score-link';
 import { findTitlePhrase, isConnective } from './title-phrases';
-import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
@@ -56,8 +56,16 @@ function findAdjacentLine(lines: readonly FlyerLine[], line: FlyerLine, isBelow:
     nearest &&
     nearest.textHeight >= MIN_PEER_SIZE * line.textHeight &&
     getVerticalGap(line, nearest) <= MAX_PEER_GAP * line.textHeight;
-  if (nearest && (isPeer || CONTINUATIONS.has(getFirstText(nearest)))) return nearest;
-  return findPeer(lines, line, isBelow) ?? nearest;
+  if (nearest && (isPeer || CONTINUATIONS.has(getFirstText(nearest)) || hasCue(nearest, CUES.invitation | CUES.credit)))
+    return nearest;
+  const peer = findPeer(lines, line, isBelow);
+  const isSeparated =
+    peer &&
+    nearest &&
+    nearest.tokens.length > 1 &&
+    getVerticalGap(line, peer) > nearest.textHeight &&
+    getAlignmentOffset(line, nearest) < nearest.textHeight;
+  return isSeparated ? nearest : (peer ?? nearest);
 }
 
 /** A line that consists of "&" has no word, yet joins the lines around it. */

@@ -51,18 +51,25 @@ export function splitSubtitle(phrases: readonly Phrase[]): Phrase[][] {
   return [];
 }
 
-function isBareNumber({ tokens }: FlyerLine, index: number): boolean {
-  return hasCategory(tokens[index], 'digits') && !hasCategory(tokens[index], 'year');
+/** Returns whether tokens `[startIndex, endIndex)` are a number other than a year, or one or two stray letters. */
+function isNoise({ tokens }: FlyerLine, startIndex: number, endIndex: number): boolean {
+  const token = tokens[startIndex];
+  if (token?.kind === 'number') return !hasCategory(token, 'year') && !hasCategory(token, 'ordinal');
+  return token !== undefined && endIndex - startIndex === 1 && token.text.length <= 2 && !isFunctionWord(token);
 }
 
-/** OCR reads icons as digits and damages years. Returns the heading without such a number, or no line if it has none. */
-export function removeOuterNumber(phrases: readonly Phrase[]): Phrase[] {
+/** OCR reads icons as characters and damages years. Returns the heading without such a first or last word, if any. */
+export function removeOuterNoise(phrases: readonly Phrase[]): Phrase[] {
   const first = phrases[0];
   const last = phrases[phrases.length - 1];
-  if (last && isBareNumber(last.line, last.endIndex - 1)) {
-    return phrases.slice(0, -1).concat(createPhrase(last.line, last.startIndex, last.endIndex - 1) ?? []);
+  if (!first || !last) return [];
+  let lastWordIndex = last.endIndex - 1;
+  while (lastWordIndex > last.startIndex && isAttached(last.line.tokens, lastWordIndex)) lastWordIndex--;
+  if (isNoise(last.line, lastWordIndex, last.endIndex)) {
+    return phrases.slice(0, -1).concat(createPhrase(last.line, last.startIndex, lastWordIndex) ?? []);
   }
-  if (!first || !isBareNumber(first.line, first.startIndex)) return [];
-  const remainder = createPhrase(first.line, first.startIndex + 1, first.endIndex);
+  const nextIndex = first.startIndex + 1;
+  if (isAttached(first.line.tokens, nextIndex) || !isNoise(first.line, first.startIndex, nextIndex)) return [];
+  const remainder = createPhrase(first.line, nextIndex, first.endIndex);
   return remainder ? [remainder, ...phrases.slice(1)] : phrases.slice(1);
 }

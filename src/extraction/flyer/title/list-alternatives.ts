@@ -1,5 +1,5 @@
 import type { Link } from './group-heading';
-import { removeOuterNumber, splitSubtitle } from './inner-titles';
+import { findEventName, removeOuterNoise, splitSubtitle } from './inner-titles';
 import type { TitleCandidate } from './score-heading';
 import { endsOpen, isBoilerplate, isConnective, isSentence } from './title-phrases';
 import { getTokenText } from '../../grammar/token';
@@ -14,10 +14,12 @@ const ALTERNATIVE_WEIGHTS = {
   addedLines: -0.5,
   removedLines: -0.3,
   removedSubtitle: -1.5,
-  removedNumber: -1,
+  removedNoise: -1.2,
+  /** Only the words that end in an event noun. */
+  eventName: -1.8,
   /** Only the rival says what kind of event it is. */
   suppliesEventNoun: 0.8,
-  oneWord: -0.7,
+  oneWord: -1.2,
   sentence: -1,
   location: -2,
   incomplete: -4,
@@ -75,7 +77,11 @@ export function listAlternatives(
     );
   }
   for (const part of splitSubtitle(title.phrases)) addAlternative(part, weights.removedSubtitle);
-  addAlternative(removeOuterNumber(title.phrases), weights.removedNumber);
+  addAlternative(removeOuterNoise(title.phrases), weights.removedNoise);
+  for (const { line, startIndex, endIndex } of title.phrases) {
+    const name = findEventName(line);
+    if (name && name.endIndex - name.startIndex < endIndex - startIndex - 1) addAlternative([name], weights.eventName);
+  }
   for (const rival of rivals) {
     const bonus = hasFeature(rival, 'eventNoun') && !hasFeature(title, 'eventNoun') ? weights.suppliesEventNoun : 0;
     addAlternative(rival.phrases, scoreMargin(title.score - rival.score) + bonus);

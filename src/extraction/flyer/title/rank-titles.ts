@@ -17,6 +17,7 @@ const MAX_PLAIN_BONUS = 0.3;
 const MAX_RIVAL_MARGIN = 8;
 
 function getMaxBonus(line: FlyerLine): number {
+  if (hasCue(line, CUES.titleLabel)) return Infinity;
   const isCued = hasCue(line, TITLE_CUES) || hasCue(line.above, TITLE_CUES) || hasCue(line.below, CUES.eventNoun);
   return isCued ? MAX_CUED_BONUS : MAX_PLAIN_BONUS;
 }

@@ -32,7 +32,7 @@ const TITLE_WEIGHTS = {
   eventNoun: 2,
   edition: 0.7,
   /** "Free Webinar" says less than the topic does. */
-  formatOnly: -1.3,
+  formatOnly: -1.8,
   organization: -2,
   venue: -1.5,
   person: -1.5,
@@ -45,8 +45,9 @@ const TITLE_WEIGHTS = {
   /** The heading ends with a preposition or an article. */
   incomplete: -2,
   excessWord: -0.3,
+  tooShort: -4,
 
-  labelled: 3,
+  labelled: 4.5,
   introduced: 1.8,
   presenter: -3,
   credited: -3,
@@ -58,6 +59,7 @@ const TITLE_WEIGHTS = {
   footer: -1.5,
 };
 
+const MIN_TITLE_LENGTH = 3;
 const FULL_TITLE_LENGTH = 14;
 const MAX_TYPICAL_WORD_COUNT = 10;
 const MAX_INTRODUCTION_TAIL_COUNT = 3;
@@ -149,6 +151,7 @@ export function scoreHeading({ phrases, links }: Heading, seed: Phrase, page: Pa
   const candidate: TitleCandidate = { weights: TITLE_WEIGHTS, score, features: [], phrases, links };
   const first = phrases[0] ?? seed;
   const last = phrases[phrases.length - 1] ?? seed;
+  if (length < MIN_TITLE_LENGTH) addFeature(candidate, 'tooShort');
   addWordingFeatures(candidate, seed, first, last);
   addContextFeatures(candidate, seed, first, last, page);
   return candidate;

@@ -136,7 +136,7 @@ function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
   const weights = ROLE_WEIGHTS;
   let score = 0;
   if (upper.line.cues !== 0 || lower.line.cues !== 0) {
-    if (isOrganization(added)) score += weights.organization;
+    if (isOrganization(added) || upper.lastWordCues & CUES.organization) score += weights.organization;
     if (isVenue(added) || (!endsWithEventNoun(lower) && (isVenue(upper) || isVenue(lower)))) score += weights.venue;
     if (hasCue(added, CUES.person)) score += weights.person;
     const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;

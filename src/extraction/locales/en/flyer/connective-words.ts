@@ -32,6 +32,9 @@ export const NAME_CONNECTIVES = defineWords('of the and & our');
 /** Function words that belong to the name only after a venue noun: "Center for the Arts". */
 export const VENUE_NOUN_CONNECTIVES = defineWords('for at');
 
+/** Written in capitals in an address, like the lexicon's region codes. */
+export const ADDRESS_CODES = defineWords('on ne nw se sw');
+
 export const COUPLE_CONNECTIVES = defineWords('and & + weds');
 
 /** Stated in place of a venue. */

@@ -70,7 +70,8 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
     words: `doors door gates registration register viewing preview arrive arrival arrivals seating setup`,
     phrases: 'check in, check-in, sign in, sign-in, sign up, bar opens, set up, warm up, packet pickup, line up',
   },
-  laterActivity: { words: 'afterparty curfew', phrases: 'followed by, after party, last entry, last orders' },
+  ending: { words: 'end ends close finish finishes concludes adjourn carriages curfew' },
+  laterActivity: { words: 'afterparty', phrases: 'followed by, after party, last entry, last orders' },
   openingHours: {
     phrases: `office hours, opening hours, business hours, store hours, opening times, hours of operation, box office,
       gallery hours, we are open, we're open, open daily, open 7 days, open mon, open monday, open tue, open tuesday,

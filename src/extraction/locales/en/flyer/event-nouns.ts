@@ -1,20 +1,24 @@
 /** Nouns that name a kind of event. */
 export const EVENT_NOUNS = `
-  agm anniversary assembly auction audition auditions awards ball banquet baptism barbecue barbeque bash bazaar bbq bee
-  benefit bingo birthday blowout bonanza bonfire bootcamp breakfast briefing brunch cabaret camp campout carnival carols
-  ceilidh celebration ceremony challenge championship championships chat christening class classes classic cleanup
-  colloquium comedy commencement competition con concert conclave conference congress contest convention conversation
-  convocation cookoff cookout course crawl cruise cup dance day days debate defense demo derby dinner disco discussion
-  drive engagement ensemble eve evening event exhibit exhibition expo extravaganza fair faire fayre feast fest festival
-  fete fiesta final finals fireworks formal forum fry fundraiser funeral gala game games gathering gig giveaway
-  graduation hack hackathon hike homecoming hunt ideathon iftar invitational jam jamboree karaoke keynote kickoff launch
-  lecture lessons luau lunch luncheon marathon market masquerade masterclass match meet meeting meetup mela mixer
-  mitzvah morning movie musical night nights oktoberfest olympiad opening orientation pageant panel parade party
-  performance picnic potluck premiere presentation prom protest quiz race raffle rally rave reading reception recital
-  regatta rehearsal retreat reunion revival ride rodeo roundtable run sale screening seminar series service session
-  sessions show showcase showdown shower slam social soiree spectacular storytime summit supper swap symposium tailgate
-  talk talks tasting tour tournament training triathlon trip trivia tryouts tutorial utsav vigil walk walkathon webinar
-  wedding week weekend workshop workshops yoga`;
+  activities agm anniversary assembly auction audition auditions awards ball banquet baptism barbecue barbeque bash
+  bazaar bbq bee benefit bingo birthday blowout bonanza bonfire bonspiel bootcamp breakfast briefing brunch cabaret
+  camp campout carnival caroling carolling carols ceilidh celebration celebrations ceremony challenge championship
+  championships chat christening class classes classic cleanup codeathon colloquium comedy commemoration commencement
+  competition con concert concerts conclave conference congress contest convention conversation convocation cookoff
+  cookout course crawl cruise cup dance datathon day days debate dedication defense demo demonstration derby dialogue
+  dinner disco discussion drive engagement ensemble eve evening event exhibit exhibition expedition expo extravaganza
+  fair faire fayre feast fest festival festivities fete fiesta final finals fireworks formal forum fry fundraiser
+  funeral gala game gamejam games gathering gig giveaway graduation groundbreaking hack hackathon hangout hike
+  homecoming hunt hustings ideathon iftar inauguration induction infosession installfest invitational jam jamboree
+  karaoke keynote kickoff launch lecture lessons luau lunch luncheon mahotsav marathon market masquerade masterclass
+  match matinee meet meeting meetup meetups mela mitzvah mixer morning movie musical night nights oktoberfest olympiad
+  opening orientation outing pageant panel pantomime parade party performance picnic playoffs pooja potluck premiere
+  presentation prom protest puja quinceanera quiz race races raffle rally rave reading reception recital regatta
+  rehearsal remembrance retreat reunion revival ride rodeo roundtable run sale screening scrimmage seminar seminars
+  series service session sessions show showcase showdown shower showing singalong slam sleepover social soiree
+  spectacular sprint storytime summit supper swap symposium tailgate talk talks tasting tour tournament tourney
+  training triathlon trip trivia tryouts tutorial unconference utsav vigil walk walkathon webinar wedding week weekend
+  workday workshop workshops yoga`;
 
 /** Event names whose last word has another meaning alone. */
 export const EVENT_PHRASES = `

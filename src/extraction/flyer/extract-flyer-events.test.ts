@@ -1,0 +1,122 @@
+import { extractFlyerEvents } from './extract-flyer-events';
+import { typesetFlyer } from '../../../test/support/typeset-flyer';
+import { normalizeDocument } from '../layout/normalize-document';
+
+const CONTEXT = { now: '2027-03-01T10:00', timeZone: 'America/New_York', locale: 'en-US', defaultDurationMinutes: 60 };
+const TITLE = ['[110] Spring Gala', ''];
+const TIMING = ['', 'March 20, 7-9pm'];
+
+function extractRows(rows: string[]) {
+  return extractFlyerEvents(normalizeDocument(typesetFlyer(rows)), CONTEXT);
+}
+
+describe('timing', () => {
+  test.each([
+    ['stacked date', ['SAT', 'MAR', '[70] 20', '7-9PM']],
+    ['stacked range', ['March 20', '', '7PM', 'TILL', '9PM']],
+    ['range without a dash', ['March 20', '', '7PM', '9PM']],
+    ['wrapped sentence', ['Dance with us on Saturday 20th', 'March from 7pm until', '9pm in good company.']],
+    ['dotted date', ['[40] 03.20', '19.00-21.00']],
+    ['bare range below the date', ['March 20', '7-9']],
+    ['bare range below a label', ['Date || Time', '20 March || 7.00 - 9.00']],
+    ['labelled start and end', ['March 20', 'Start: 7pm', 'End: 9pm']],
+    ['time across the page', ['March 20', '', '', '', '', '', '7-9pm']],
+    ['larger deadline', ['[50] Register by March 10', '', 'March 20, 7-9pm']],
+    ['deadline with a time', ['Entries close March 10 at 5pm', '', 'March 20', '', '7-9pm']],
+    ['deadline below its label', ['RSVP before', 'March 10', '', 'March 20', '', '7-9pm']],
+    ['rain date', ['Rain date: March 21', 'March 20', '7-9pm']],
+    ['check-in time', ['March 20', 'Check-in 6-6:45pm', 'Games 7-9pm']],
+    ['office hours', ['Office hours: Mon-Fri 8am-5pm', 'March 20', '', '7-9pm']],
+    ['agenda of ranges', ['March 20', '', 'Dinner 7-8pm', 'Dancing 8-9pm']],
+    ['agenda with a closing time', ['March 20', '7pm Welcome', '8pm Dinner', '9pm Close']],
+  ])('resolves a %s', (_name, rows) => {
+    expect(extractRows([...TITLE, ...rows])).toMatchObject([
+      { start: '2027-03-20T19:00', end: '2027-03-20T21:00', recurrence: null },
+    ]);
+  });
+
+  test('offers the time of doors whose label trails it', () => {
+    const [event] = extractRows([...TITLE, 'March 20', '6pm doors | 7pm music']);
+    expect(event.start).toBe('2027-03-20T19:00');
+    expect(event.fields.start.alternatives).toMatchObject([{ start: '2027-03-20T18:00' }]);
+  });
+
+  test.each([
+    ['multiple-dates', ['March 20', '', '', 'April 3', '', '', '7pm']],
+    ['multiple-times', ['March 20', '', '6pm Cocktails', '7pm Dinner']],
+    ['time-missing', ['March 20']],
+    ['date-approximate', ['Saturday 7pm']],
+    ['date-missing', ['7pm']],
+  ])('flags the start with %s', (code, rows) => {
+    expect(extractRows([...TITLE, ...rows])[0].fields.start.reason).toEqual({ code });
+  });
+});
+
+describe('title', () => {
+  test.each([
+    ['9th Annual Chili Contest', ['[44] 9TH ANNUAL', '[130] CHILI', '[80] CONTEST']],
+    ['Tea with a Poet', ['[110] TEA', '[45] WITH A', '[110] POET']],
+    ['Salsa Saturday', ['[120] SALSA', '[100] SATURDAY']],
+    ['Midnight Bowling', ['[120] MIDNIGHT', '[120] BOWLING']],
+    ['Copper Sky', ['[90] Tern Records', '[24] presents', '[70] Copper Sky']],
+    ['Harvest Supper', ['[60] Join us for our Harvest Supper']],
+    ['Jazz Night', ['[60] Jazz Night featuring Ada Brook']],
+    ['Members Meeting', ['[100] SAVE THE DATE', '', '[50] Members Meeting']],
+    ['Spring Recital', ['[70] Fenwick Music Society', '', '[56] Spring Recital']],
+    ['Tidal Power', ['[40] Guest Lecture', '', 'Topic: Tidal Power']],
+    [
+      'Information limits of learning from time series with gaps',
+      ['[42] Information limits of', '[40] learning from time series', '[43] with gaps'],
+    ],
+    ['Movie Night 2027', ['[90] M0VIE N1GHT 2O27']],
+  ])('is %s', (title, rows) => {
+    expect(extractRows([...rows, ...TIMING])).toMatchObject([{ title }]);
+  });
+
+  test.each([
+    ['Night Skies', ['[70] Night Skies: A Family Guide']],
+    ['Winter Market', ['[90] 8 Winter Market']],
+    ['Autumn Craft Fair', ['[120] Xqzzle', '', 'Come and see our Autumn Craft Fair with friends']],
+  ])('has the alternative %s', (alternative, rows) => {
+    expect(extractRows([...rows, ...TIMING])[0].fields.title.alternatives).toContain(alternative);
+  });
+
+  test('is flagged when two headings rank alike', () => {
+    const [event] = extractRows(['[80] Copper Sky', '', '', '[90] Velvet Moth', ...TIMING]);
+    expect(event.fields.title.reason).toEqual({ code: 'title-ambiguous' });
+  });
+});
+
+describe('location', () => {
+  test.each([
+    [['Rudy’s'], 'Rudy’s', null],
+    [['', 'KEMP 301'], 'KEMP 301', null],
+    [['', 'Where: the old boathouse'], 'old boathouse', null],
+    [['', 'AT LARCH PRIMARY', 'SCHOOL'], 'Larch Primary School', null],
+    [['', 'Lecture Room 2,', 'Darwin Building'], 'Lecture Room 2, Darwin Building', null],
+    [['', 'Moonrise', '48 TANNERY ROAD', 'DOVER, NH 03820'], 'Moonrise', '48 Tannery Road, Dover, NH 03820'],
+    [['', 'Elm Hall, Mill Lane, Ripon HG4 1AB'], 'Elm Hall', 'Mill Lane, Ripon HG4 1AB'],
+    [['', 'Elm Hall', 'Sector 12, Noida'], 'Elm Hall', 'Sector 12, Noida'],
+    [['', 'Sponsored by Grand Plaza Hotel'], null, null],
+    [['', 'Dr. Ada Brook', 'Northfield University'], null, null],
+    [['Elm Hall', '', '', 'Tickets from Corner Bookshop, 3 Mill Lane'], 'Elm Hall', null],
+  ])('reads %j', (rows, locationName, address) => {
+    expect(extractRows([...TITLE, ...TIMING, ...rows])).toMatchObject([{ locationName, address }]);
+  });
+});
+
+test('notes keep prices, links and wrapped instructions, and omit slogans', () => {
+  const details = ['A night to treasure', '', 'Bring a dish to', 'share with others', '', 'gala.example.org'];
+  const [event] = extractRows([...TITLE, 'March 20, 7pm, $15', '', ...details]);
+  expect(event.notes).toBe('$15\nBring a dish to share with others\ngala.example.org');
+});
+
+test.each([
+  ['blank page', []],
+  ['menu', ['[70] Corner Diner', 'Open Mon-Sat 7am - 3pm', 'Breakfast', 'Pancakes 7.50']],
+  ['receipt', ['CORNER MART', '02/27/2027 14:32', 'MILK 3.49', 'TOTAL 3.49']],
+  ['notice', ['[120] LOST CAT', 'Last seen February 20 near Oak Park']],
+  ['call to action', ['[100] Love school events?', 'Join today!']],
+])('a %s yields no event', (_name, rows) => {
+  expect(extractRows(rows)).toEqual([]);
+});
