@@ -1,8 +1,8 @@
 import { DateTime, IANAZone } from 'luxon';
 
+import { MAX_TEXT_LENGTH } from '../src/domain/limits';
 import { formatRecurrenceRule } from '../src/domain/recurrence';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { MAX_TEXT_LENGTH } from '../src/domain/limits';
 import { listDocumentLines, type SourceDocument } from '../src/domain/source-document';
 import { extractEvents } from '../src/extraction/extract-events';
 import type { ExtractedEvent, ExtractedField, ExtractionContext } from '../src/extraction/types';

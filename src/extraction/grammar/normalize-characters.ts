@@ -1,4 +1,4 @@
-const VARIANT_CHARACTER = /[^ -'*-_a-z]/g;
+const VARIANT_CHARACTER = /[^ -'*-_]/gi;
 
 /** Each canonical character with its variants. Patterns reserve parentheses and `|`, so tokens never contain them. */
 const CHARACTER_VARIANTS: [canonical: string, variants: RegExp][] = [

@@ -4,7 +4,6 @@ import { createResolvedDay } from './resolve-calendar-date';
 import { addDuration, resolveDate } from './resolve-date';
 import { createDayRange, type DayRange, resolveDayRanges, resolvePeriod } from './resolve-day-ranges';
 import type { TimingParts } from './timing-parts';
-
 import type { Recurrence } from '../../domain/recurrence';
 import type { RecurrencePattern } from '../grammar/values';
 

@@ -1,10 +1,9 @@
 import type { StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
-
-import { formatTerms, listSourceSpans, type Term } from './terms';
 import { MAX_NOTES_LENGTH } from '../../domain/limits';
 import type { SourceSpan } from '../../domain/source-document';
 import type { TextValue } from '../assemble-event';
+import { formatTerms, listSourceSpans, type Term } from '../grammar/terms';
 
 /** A clause that says more than the fields hold is kept whole; otherwise only its remainder and details are. */
 function listNoteTerms({ clause }: Statement, isUsed: boolean, isAnchor: boolean): readonly Term[] {

@@ -7,7 +7,7 @@ import { resolveReminder } from './resolve-reminder';
 import { selectAddress, selectVenue } from './select-location';
 import { assembleEvent, type TextValue } from '../assemble-event';
 import { isDaySpan, type Span } from '../grammar/span';
-import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/command-phrases';
+import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
 import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';

@@ -1,10 +1,10 @@
 import type { TitleCandidate } from './rank-titles';
-import type { Clause } from './read-clause';
-import { formatTerms, getTermText, listSourceSpans, type Term } from './terms';
 import { convertCapitalsToTitleCase } from '../../domain/title-case';
 import type { TextValue } from '../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
-import { NON_TITLE_STARTERS } from '../locales/en/sentence/clause-phrases';
+import { formatTerms, getTermText, listSourceSpans, type Term } from '../grammar/terms';
+import type { Clause } from '../locales/en/sentence/read-clause';
+import { NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 
 /** With a smaller lead over the next candidate, the title is flagged. */
 const DECISIVE_MARGIN = 1;

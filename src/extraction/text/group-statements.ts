@@ -1,8 +1,10 @@
+import { listAnchors } from './list-anchors';
 import type { Statement } from './read-line';
-import { areCompetingDays, getTimingSlot } from './timing-clusters';
-import { isDaySpan, type Span } from '../grammar/span';
-import { ANAPHORS, INCIDENTAL_PHRASES, RECOLLECTIONS } from '../locales/en/sentence/clause-phrases';
-import { REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
+import type { Span } from '../grammar/span';
+import { areCompetingDays, getTimingSlot } from '../locales/en/sentence/timing-clusters';
+import { ANAPHORS } from '../locales/en/sentence/vocabulary/clause-phrases';
+import { REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
+import { WEAK_CORRECTION_CUES } from '../locales/en/sentence/vocabulary/speech-phrases';
 
 /** The statements about one event. */
 export interface StatementGroup {
@@ -21,24 +23,6 @@ export function hasTitle({ clause }: Statement): boolean {
 
 function findSlotSpan(statement: Statement | undefined, slot: 'day' | 'time'): Span | undefined {
   return statement?.clause.timingSpans.find((span) => getTimingSlot(span) === slot);
-}
-
-/** A deadline, a recollection or a subject line dates an event only when nothing else does. */
-export function isIncidental({ clause, label, isStandalone }: Statement): boolean {
-  if (label === 'subject' || label === 'notes' || label === 'location' || label === 'title') return true;
-  if (clause.timingSpans.length === 1 && clause.timingSpans[0]?.kind === 'period' && clause.titleTerms.title.length > 3)
-    return true;
-  return INCIDENTAL_PHRASES.occursIn(clause.terms) || (!isStandalone && RECOLLECTIONS.occursIn(clause.terms));
-}
-
-function listAnchors(statements: readonly Statement[]): Statement[] {
-  const candidates = statements.filter(({ clause }) => clause.timingSpans.length > 0);
-  if (candidates.length < 2) return candidates;
-  const anchors = candidates.filter((statement) => !isIncidental(statement));
-  if (anchors.some((anchor) => anchor.clause.timingSpans.some(isDaySpan))) return anchors;
-  return anchors.length === 0
-    ? candidates
-    : candidates.filter((statement) => statement.label !== null || !isIncidental(statement));
 }
 
 function hasConflict(group: StatementGroup, anchor: Statement): boolean {
@@ -73,6 +57,11 @@ function describesEarlierEvent({ anchors }: StatementGroup, anchor: Statement): 
   );
 }
 
+/** A later line such as "Actually, make it 8". */
+function isCorrection(statement: Statement): boolean {
+  return !hasTitle(statement) && WEAK_CORRECTION_CUES.occursIn(statement.clause.terms);
+}
+
 /** Returns how many of the `pending` statements between two events belong to the earlier one. */
 function countTrailingStatements(pending: readonly Statement[], anchor: Statement, isTitleFirst: boolean): number {
   const labelIndex = pending.findIndex(({ label }) => label === 'title');
@@ -92,6 +81,33 @@ function addAnchor(group: StatementGroup, anchor: Statement): void {
   if (anchor.clause.reminderSpans.length > 0) group.reminderSpans = anchor.clause.reminderSpans;
 }
 
+/** Adds `anchor` to `group` and returns `true` when it is about the same event. */
+function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: Statement | undefined): boolean {
+  if (!hasConflict(group, anchor)) {
+    if (anchor.isListed || isSeparateItem(group, anchor, nextAnchor)) return false;
+  } else if (isReminderTime(anchor)) {
+    group.reminderSpans = anchor.clause.timingSpans;
+    return true;
+  } else if (describesEarlierEvent(group, anchor)) {
+    group.reminderSpans = group.timingSpans.splice(0);
+  } else if (isCorrection(anchor)) {
+    const slots = anchor.clause.timingSpans.map(getTimingSlot);
+    group.timingSpans = group.timingSpans.filter((span) => !slots.includes(getTimingSlot(span)));
+  } else {
+    return false;
+  }
+  addAnchor(group, anchor);
+  return true;
+}
+
+function createGroup(anchor: Statement, previous: StatementGroup | undefined): StatementGroup {
+  // An agenda item is on the day of the item before it, so the next day heading starts another event.
+  const day = previous && hasTitle(anchor) && !findSlotSpan(anchor, 'day') ? previous.day : undefined;
+  const group = { statements: [], anchors: [], timingSpans: [], reminderSpans: [], day, time: undefined };
+  addAnchor(group, anchor);
+  return group;
+}
+
 /** Starts a group at each statement whose day or time cannot belong to the event before it. */
 export function groupStatements(statements: readonly Statement[]): StatementGroup[] {
   const anchors = listAnchors(statements);
@@ -101,35 +117,17 @@ export function groupStatements(statements: readonly Statement[]): StatementGrou
   let pendingStart = 0;
   let isTitleFirst = false;
   anchors.forEach((anchor, anchorIndex) => {
-    const index = statements.indexOf(anchor, pendingStart);
-    const pending = statements.slice(pendingStart, index);
-    pendingStart = index + 1;
-    const isConflicting = group !== undefined && hasConflict(group, anchor);
-    if (group && isConflicting && isReminderTime(anchor)) {
-      group.reminderSpans = anchor.clause.timingSpans;
-      return;
+    const pending = statements.slice(pendingStart, statements.indexOf(anchor, pendingStart));
+    if (group === undefined) {
+      isTitleFirst = pending.some(hasTitle);
+      groups.push((group = createGroup(anchor, undefined)));
+    } else if (!extendGroup(group, anchor, anchors[anchorIndex + 1])) {
+      const groupEnd = pendingStart + countTrailingStatements(pending, anchor, isTitleFirst);
+      group.statements = statements.slice(groupStart, groupEnd);
+      groupStart = groupEnd;
+      groups.push((group = createGroup(anchor, group)));
     }
-    if (group && isConflicting && describesEarlierEvent(group, anchor)) {
-      group.reminderSpans = group.timingSpans.splice(0);
-    } else if (
-      group === undefined ||
-      isConflicting ||
-      anchor.isListed ||
-      isSeparateItem(group, anchor, anchors[anchorIndex + 1])
-    ) {
-      if (group) {
-        const groupEnd = index - pending.length + countTrailingStatements(pending, anchor, isTitleFirst);
-        group.statements = statements.slice(groupStart, groupEnd);
-        groupStart = groupEnd;
-      } else {
-        isTitleFirst = pending.some(hasTitle);
-      }
-      // An agenda item is on the day of the item before it, so the next day heading starts another event.
-      const inheritedDay = hasTitle(anchor) && !findSlotSpan(anchor, 'day') ? group?.day : undefined;
-      group = { statements: [], anchors: [], timingSpans: [], reminderSpans: [], day: inheritedDay, time: undefined };
-      groups.push(group);
-    }
-    addAnchor(group, anchor);
+    pendingStart += pending.length + 1;
   });
   if (group) group.statements = statements.slice(groupStart);
   return groups;

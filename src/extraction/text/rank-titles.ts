@@ -1,10 +1,10 @@
-import { isPlaceTerm } from './find-venue';
 import { hasTitle, type StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
-import { getTermText } from './terms';
+import { getTermText } from '../grammar/terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/clause-phrases';
-import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/line-labels';
+import { isPlaceTerm } from '../locales/en/sentence/find-venue';
+import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
+import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/vocabulary/line-labels';
 
 const TITLE_WEIGHTS = {
   labelled: 12,

@@ -1,10 +1,15 @@
-import { parseTerms } from './parse-terms';
-import { type Clause, readClause } from './read-clause';
-import { splitClauses } from './split-clauses';
-import { splitEvents } from './split-events';
-import { getTermText, isSymbolTerm, type Term } from './terms';
+import { getTermText, isSymbolTerm, type Term } from '../grammar/terms';
 import { getTokenText, type Token } from '../grammar/token';
-import { LINE_LABELS, type LineLabel, QUOTE_ATTRIBUTIONS, SUBJECT_PREFIXES } from '../locales/en/sentence/line-labels';
+import { parseTerms } from '../locales/en/sentence/parse-terms';
+import { type Clause, readClause } from '../locales/en/sentence/read-clause';
+import { splitClauses } from '../locales/en/sentence/split-clauses';
+import { splitEvents } from '../locales/en/sentence/split-events';
+import {
+  LINE_LABELS,
+  type LineLabel,
+  QUOTE_ATTRIBUTIONS,
+  SUBJECT_PREFIXES,
+} from '../locales/en/sentence/vocabulary/line-labels';
 
 export interface TokenizedLine {
   text: string;

@@ -1,6 +1,6 @@
 import { readLine, type Statement, type TokenizedLine } from './read-line';
 import type { LocalDateTime } from '../../domain/time';
-import { type LineLabel, SALUTATIONS, SIGN_OFFS } from '../locales/en/sentence/line-labels';
+import { type LineLabel, SALUTATIONS, SIGN_OFFS } from '../locales/en/sentence/vocabulary/line-labels';
 import { parseEpochDay } from '../resolution/calendar-math';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractionContext } from '../types';

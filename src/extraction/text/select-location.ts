@@ -1,11 +1,12 @@
-import { isPlaceTerm } from './find-venue';
-import { isIncidental, type StatementGroup } from './group-statements';
-import { createTextValue } from './read-clause';
+import type { StatementGroup } from './group-statements';
+import { isIncidental } from './list-anchors';
 import type { Statement } from './read-line';
-import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
 import type { TextValue } from '../assemble-event';
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../grammar/terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { ONLINE_VENUES } from '../locales/en/lexicon/venue-nouns';
+import { isPlaceTerm } from '../locales/en/sentence/find-venue';
+import { createTextValue } from '../locales/en/sentence/read-clause';
+import { CALL_SERVICES } from '../locales/en/sentence/vocabulary/location-words';
 
 const MAX_FRAGMENT_TERM_COUNT = 4;
 
@@ -35,7 +36,7 @@ function readVenueLine(statement: Statement, next: Statement | undefined, follow
   if (terms.length === 0 || getTermText(clause.terms, clause.terms.length - 1) === '!') return null;
   if (precedesAddress) return createTextValue(clause.lineText, terms, 'venue-before-address');
   const onlineVenue = terms.find(
-    ({ text, token }) => ONLINE_VENUES.has(text) && token.isCapitalized && !isEventNoun(text),
+    ({ text, token }) => CALL_SERVICES.has(text) && token.isCapitalized && !isEventNoun(text),
   );
   if (onlineVenue) return createTextValue(clause.lineText, [onlineVenue], 'venue-online');
   if (terms.some(isPlaceTerm)) {

@@ -33,7 +33,7 @@ function removeSpaces(text: string): string {
 function createRepairGroups(): RepairGroup[] {
   const longNames =
     'january|february|march|april|june|july|august|september|october|november|december|monday|tuesday|wednesday|thursday|friday|saturday|sunday';
-  const spacedName = `\\b(?!${MONTH_FORM}\\b(?! [a-z])|${WEEKDAY_FORM})(?:${longNames.replace(/\B(?=\w)/g, ' ?')})\\b`;
+  const spacedName = `\\b(?!${MONTH_FORM}\\b(?! [a-z])|${WEEKDAY_FORM})(?:${longNames.replace(/\B\B/g, ' ?')})\\b`;
   return [
     // "MAR CH", "F R I D A Y"
     { hint: new RegExp(spacedName), repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
@@ -57,7 +57,7 @@ function createRepairGroups(): RepairGroup[] {
       repairs: [
         // "1O:3O", "2O27", "2O-03-2027"
         [
-          /\b[\dil]?[\doil]:[0-5oil][\doil](?=[ap]\.?m|\b)|\b2[o0][\dil][\doil]\b|\b[123]o\b(?!'| ?clock)/g,
+          /\b[\dil]?[\doil]:[0-5oil][\doil](?=[ap]\.?m|\b)|\b2[o0][\dil][\doil]\b|\b[123]o\b(?!'| clock)/g,
           restoreMixedDigits,
         ],
         // "l0am", "7.OOpm", "2lst"

@@ -1,16 +1,12 @@
-import { isNotBeforeName, keepValue, LIST_SEPARATOR, RANGE_SEPARATOR } from './pattern-parts';
+import { continuesWithDay, hasMonth, startsTimeRange } from './date-sequence-checks';
+import { isNotBeforeName, keepValue, RANGE_SEPARATOR } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
-import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
+import { defineRule, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
-import {
-  type CalendarDate,
-  createCalendarDate,
-  createDayOffset,
-  type DateExpression,
-  type DateRange,
-} from '../../../grammar/values';
+import { createCalendarDate, createDayOffset, type DateExpression, type DateRange } from '../../../grammar/values';
 
 const RELATIVE_MONTHS = definePhrases('of|in? this|next month');
+
 const MAX_RANGE_TOKEN_COUNT = 12;
 
 function startsDay(token: Token): boolean {
@@ -20,10 +16,6 @@ function startsDay(token: Token): boolean {
       hasCategory(token, category),
     )
   );
-}
-
-function hasMonth(date: DateExpression | undefined): date is CalendarDate {
-  return date?.type === 'calendar' && date.month !== null;
 }
 
 /** Two plain weekdays are a `weekdays` span, and "Friday - March 5" is one date. */
@@ -39,45 +31,6 @@ function createRangeToDay(first: DateExpression, day: number, year?: number): Da
 function createRangeFromDay(day: number, last: DateExpression): DateRange | null {
   return hasMonth(last) ? { first: createCalendarDate(null, day), last } : null;
 }
-
-/** The tokenizer reads the "5/6" of "March 5/6" as a month and a day. */
-function listConsecutiveDays(month: number, { month: firstDay, day, year }: CalendarDate): DateExpression[] | null {
-  return year === null && firstDay === day - 1
-    ? [createCalendarDate(month, firstDay), createCalendarDate(month, day)]
-    : null;
-}
-
-function appendDay(dates: DateExpression[], day: number): DateExpression[] | null {
-  const last = dates[dates.length - 1];
-  if (last?.type !== 'calendar' || last.year !== null || last.isOrderAmbiguous || day <= last.day) return null;
-  return [...dates, createCalendarDate(last.month, day)];
-}
-
-function startsTimeRange(tokens: readonly Token[], separatorIndex: number): boolean {
-  return (
-    ['-', 'to', 'until'].includes(getTokenText(tokens, separatorIndex)) &&
-    hasCategory(tokens[separatorIndex - 1], 'hour') &&
-    hasCategory(tokens[separatorIndex + 1], 'clock') &&
-    !(
-      isAttached(tokens, separatorIndex - 1) &&
-      isAttached(tokens, separatorIndex - 2) &&
-      !isAttached(tokens, separatorIndex)
-    )
-  );
-}
-
-/** Rejects a final number that starts a time range or counts something: "May 5, 6-8", "May 5, 20 seats". */
-const endsWithDay: MatchPredicate = (tokens, startIndex, endIndex) => {
-  if (getTokenText(tokens, endIndex - 2) !== ',') return true;
-  if (hasCategory(getToken(tokens, endIndex - 3), 'month')) return false;
-
-  return !startsTimeRange(tokens, endIndex) && isNotBeforeName(tokens, startIndex, endIndex);
-};
-
-/** Rejects "Week 2 - June 5", where the date after the separator does not start with its day. */
-const continuesWithDay: MatchPredicate = (tokens, startIndex) =>
-  hasCategory(tokens[startIndex], 'ordinal') ||
-  !(hasCategory(tokens[startIndex + 2], 'month') || hasCategory(tokens[startIndex + 2], 'weekday'));
 
 export const createDateRangeRules = (): Rule[] => [
   defineRule({
@@ -106,13 +59,14 @@ export const createDateRangeRules = (): Rule[] => [
     isApplicable: (tokens, startIndex, endIndex) =>
       getTokenText(tokens, endIndex - 1) !== ',' &&
       !startsTimeRange(tokens, endIndex) &&
+      !hasCategory(tokens[endIndex - 3], 'month') &&
       (getTokenText(tokens, endIndex - 2) !== '-' ||
         isAttached(tokens, endIndex - 1) ||
         isNotBeforeName(tokens, startIndex, endIndex) ||
         !hasCategory(tokens[endIndex - 1], 'ordinal') ||
         hasCategory(getToken(tokens, endIndex - 3), 'ordinal')),
     examples: ['June 5-7', 'June 5 to 7, 2028'],
-    counterexamples: ['June 5 - 8th grade dance', 'June 5 - 1 to 4 pm'],
+    counterexamples: ['June 5 - 8th grade dance', 'June 5 - 1 to 4 pm', '05-Jun-27'],
   }),
   defineRule({
     id: 'between-date-and-day',
@@ -229,89 +183,5 @@ export const createDateRangeRules = (): Rule[] => [
     pattern: 'for the rest of the|this month',
     createValue: () => createCalendarDate(null, -1),
     examples: ['for the rest of the month'],
-  }),
-
-  defineRule({
-    id: 'date-and-date',
-    category: 'dateList',
-    pattern: `<date> ${LIST_SEPARATOR} <date>`,
-    createValue: (first, second) => (first.type === second.type && first.type !== 'weekday' ? [first, second] : null),
-    examples: ['May 2 and June 6', 'today and tomorrow'],
-    counterexamples: ['tomorrow, June 6'],
-  }),
-  defineRule({
-    id: 'date-and-day',
-    category: 'dateList',
-    pattern: '<date> (,|and|&|+|/|, and) <day>',
-    createValue: (date, day) => appendDay([date], day),
-    isApplicable: endsWithDay,
-    examples: ['May 2 & 9'],
-    counterexamples: ['May 5, 6-8', 'May 5, 20 seats', 'May 9, 2'],
-  }),
-  defineRule({
-    id: 'date-and-next-day',
-    category: 'dateList',
-    pattern: '<date> and the (day after|next day|following day)',
-    createValue: (date) => [date, createDayOffset(1, date)],
-    examples: ['tomorrow and the day after'],
-  }),
-  defineRule({
-    id: 'month-two-days',
-    category: 'dateList',
-    pattern: '<month> <numericDate>',
-    createValue: listConsecutiveDays,
-    examples: ['March 5/6'],
-    counterexamples: ['April 3/14'],
-  }),
-  defineRule({
-    id: 'two-days-month',
-    category: 'dateList',
-    pattern: '<numericDate> <month>',
-    createValue: (days, month) => listConsecutiveDays(month, days),
-    examples: ['5/6 March'],
-  }),
-  defineRule({
-    id: 'list-and-date',
-    category: 'dateList',
-    pattern: `<dateList> ${LIST_SEPARATOR} <date>`,
-    createValue: (dates, date) => (date.type === 'calendar' ? [...dates, date] : null),
-    examples: ['May 2, June 6 and July 4'],
-  }),
-  defineRule({
-    id: 'list-and-day',
-    category: 'dateList',
-    pattern: `<dateList> ${LIST_SEPARATOR} <day>`,
-    createValue: appendDay,
-    isApplicable: endsWithDay,
-    examples: ['May 2, 9, and 16'],
-  }),
-  defineRule({
-    id: 'list-year',
-    category: 'dateList',
-    pattern: '<dateList> ,? <year>',
-    createValue: (dates, year) => {
-      const last = dates[dates.length - 1];
-      return hasMonth(last) && last.year === null ? [...dates.slice(0, -1), { ...last, year }] : null;
-    },
-    examples: ['May 2 & 9, 2028'],
-  }),
-  defineRule({
-    id: 'day-and-date',
-    category: 'dateList',
-    pattern: '<day> (,|and|&|+|/) <date>',
-    createValue: (day, date) => (hasMonth(date) && day < date.day ? [createCalendarDate(null, day), date] : null),
-    isApplicable: continuesWithDay,
-    examples: ['2nd & 9th May'],
-    counterexamples: ['Round 2, May 9'],
-  }),
-  defineRule({
-    id: 'day-and-list',
-    category: 'dateList',
-    pattern: '<day> , <dateList>',
-    createValue: (day, dates) =>
-      dates[0]?.type === 'calendar' && dates[0].month === null && day < dates[0].day
-        ? [createCalendarDate(null, day), ...dates]
-        : null,
-    examples: ['2, 9 and 16 May'],
   }),
 ];

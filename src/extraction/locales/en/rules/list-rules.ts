@@ -1,35 +1,51 @@
-import { createAddressRules } from './address-rules';
 import { createClockRules } from './clock-rules';
+import { createContactRules } from './contact-rules';
+import { createDateListRules } from './date-list-rules';
 import { createDateRangeRules } from './date-range-rules';
 import { createDateRules } from './date-rules';
-import { createDetailRules } from './detail-rules';
 import { createDurationRules } from './duration-rules';
 import { createHolidayRules } from './holiday-rules';
 import { createLeadTimeRules } from './lead-time-rules';
 import { createNumberRules } from './number-rules';
+import { createOffsetRules } from './offset-rules';
+import { createPeriodRules } from './period-rules';
+import { createPostcodeRules } from './postcode-rules';
+import { createPriceRules } from './price-rules';
+import { createQuantityRules } from './quantity-rules';
 import { createRecurrenceRules } from './recurrence-rules';
-import { createRelativeDateRules } from './relative-date-rules';
+import { createRoomRules } from './room-rules';
+import { createStreetRules } from './street-rules';
+import { createTimeRangeRules } from './time-range-rules';
 import { createTimeRules } from './time-rules';
 import { createTimeZoneRules } from './time-zone-rules';
+import { createWeekdayDateRules } from './weekday-date-rules';
 import { createWeekdaySetRules } from './weekday-set-rules';
 import type { Rule } from '../../../grammar/rule';
 
 /** Returns the rules that speech, text and photos share. Their order has no effect on the result. */
 export function listRules(): Rule[] {
   return [
-    createAddressRules,
     createClockRules,
+    createContactRules,
+    createDateListRules,
     createDateRangeRules,
     createDateRules,
-    createDetailRules,
     createDurationRules,
     createHolidayRules,
     createLeadTimeRules,
     createNumberRules,
+    createOffsetRules,
+    createPeriodRules,
+    createPostcodeRules,
+    createPriceRules,
+    createQuantityRules,
     createRecurrenceRules,
-    createRelativeDateRules,
+    createRoomRules,
+    createStreetRules,
+    createTimeRangeRules,
     createTimeRules,
     createTimeZoneRules,
+    createWeekdayDateRules,
     createWeekdaySetRules,
   ].flatMap((createRules) => createRules());
 }

@@ -1,5 +1,6 @@
 import type { MatchPredicate } from '../../../grammar/rule';
-import { hasCategory, isAttached } from '../../../grammar/token';
+import { getTokenText, hasCategory, isAttached } from '../../../grammar/token';
+import { defineWords } from '../../../grammar/word-set';
 
 export const RANGE_SEPARATOR = "(-|- -|_|>|=|- >|to|until|through|up to|up until|through to|' until)";
 export const LIST_SEPARATOR = '(,|and|&|+|, and|, &)';
@@ -23,3 +24,12 @@ export const hasNoSpaces: MatchPredicate = (tokens, startIndex, endIndex) => {
   }
   return true;
 };
+
+const COUNTED_NOUNS =
+  defineWords(`people persons guests kids children students players dollars bucks pounds euros percent %
+  miles km degrees items tickets seats pages points different locations places of`);
+
+/** Rejects "at 5 dollars" and "around 10 people". */
+export const isNotCount: MatchPredicate = (tokens, _startIndex, endIndex) =>
+  !hasCategory(tokens[endIndex - 1], 'number') ||
+  !(COUNTED_NOUNS.has(getTokenText(tokens, endIndex)) || hasCategory(tokens[endIndex], 'unit'));

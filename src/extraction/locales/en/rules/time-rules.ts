@@ -1,20 +1,10 @@
-import { APPROXIMATELY, keepValue, RANGE_SEPARATOR, returnTrue } from './pattern-parts';
+import { APPROXIMATELY, isNotCount, keepValue, returnTrue } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getToken, getTokenText, hasCategory, type Token } from '../../../grammar/token';
-import { type ClockTime, createClockTime, type DayPart, type TimeRange } from '../../../grammar/values';
-import { defineWords } from '../../../grammar/word-set';
+import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
+import { type ClockTime, createClockTime, type DayPart } from '../../../grammar/values';
 import { isEventNoun } from '../lexicon/event-nouns';
 
-const COUNTED_NOUNS =
-  defineWords(`people persons guests kids children students players dollars bucks pounds euros percent %
-  miles km degrees items tickets seats pages points different locations places of`);
-
-/** Rejects "at 5 dollars" and "around 10 people". */
-const isNotCount: MatchPredicate = (tokens, _startIndex, endIndex) =>
-  !hasCategory(tokens[endIndex - 1], 'number') ||
-  !(COUNTED_NOUNS.has(getTokenText(tokens, endIndex)) || hasCategory(tokens[endIndex], 'unit'));
-
-/** Also rejects a house number, year or name: "at 500 Oak", "by 2030", "at Seven Sisters". */
+/** Rejects a count, house number, year or name: "at 500 Oak", "by 2030", "at Seven Sisters". */
 const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
   const lastToken = tokens[endIndex - 1];
   const isLongInteger = hasCategory(lastToken, 'digits') && getTokenText(tokens, endIndex - 1).length > 2;
@@ -34,21 +24,13 @@ const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
   return !isInProperName && isNotCount(tokens, startIndex, endIndex);
 };
 
-function isDottedTime(token: Token | undefined): boolean {
-  return token !== undefined && /\.(?:00|15|30|45)$/.test(token.text);
-}
-
-function createRange(start: ClockTime, end: ClockTime): TimeRange {
-  return { start, end };
-}
-
 function applyDayPart({ hour, minute, meridiem }: ClockTime, dayPart: DayPart): ClockTime {
   if (meridiem !== null || hour > 12) return createClockTime(hour, minute, meridiem);
   if (dayPart === 'night' && hour === 12) return createClockTime(24, minute);
   return createClockTime(hour, minute, dayPart === 'morning' || (dayPart === 'night' && hour < 5) ? 'am' : 'pm');
 }
 
-const createPointRules = (): Rule[] => [
+export const createTimeRules = (): Rule[] => [
   defineRule({
     id: 'time',
     category: 'time',
@@ -157,61 +139,3 @@ const createPointRules = (): Rule[] => [
     counterexamples: ['quiz night'],
   }),
 ];
-
-const createRangeRules = (): Rule[] => [
-  defineRule({
-    id: 'clock-range',
-    category: 'clockRange',
-    pattern: `<clock> ${RANGE_SEPARATOR} ${APPROXIMATELY}? <clock>`,
-    createValue: createRange,
-    isApplicable: (tokens, startIndex, endIndex) =>
-      isNotCount(tokens, startIndex, endIndex) &&
-      !(hasCategory(tokens[startIndex], 'year') && hasCategory(tokens[endIndex - 1], 'year')),
-    examples: ['7–9pm', '9 till 4', '8:30am to noon'],
-    counterexamples: ['5-10 people', '2020-2025'],
-  }),
-  defineRule({
-    id: 'open-clock-range',
-    category: 'clockRange',
-    pattern: `<clock> ${RANGE_SEPARATOR} late|close|closing|whenever|dusk|dark`,
-    createValue: (start) => ({ start: { ...start, isBare: false }, end: null }),
-    examples: ['9 till late'],
-  }),
-  defineRule({
-    id: 'clock-onwards',
-    category: 'clockRange',
-    pattern: '<clock> onwards|onward',
-    createValue: (start) => ({ start, end: null }),
-    examples: ['6pm onwards'],
-  }),
-  defineRule({
-    id: 'time-range',
-    category: 'timeRange',
-    pattern: '<clockRange>',
-    createValue: keepValue,
-    isLatent: ({ start, end }, tokens, startIndex, endIndex) =>
-      start.isBare &&
-      (end?.isBare ?? true) &&
-      !(isDottedTime(tokens[startIndex]) && isDottedTime(tokens[endIndex - 1])),
-    examples: ['7-9pm', '9a-5p', '2 - 4', '2.00 to 3.30'],
-    counterexamples: ['won 2-1'],
-  }),
-  defineRule({
-    id: 'from-time-range',
-    category: 'timeRange',
-    pattern: `(from|at|@|between|around|time :|starting at|starts at) ${APPROXIMATELY}? <clockRange>`,
-    createValue: keepValue,
-    examples: ['from 2 to 4', 'at 6-8'],
-  }),
-  defineRule({
-    id: 'between-times',
-    category: 'timeRange',
-    pattern: 'between <clock> and|& <clock>',
-    createValue: createRange,
-    isApplicable: isNotCount,
-    examples: ['between 1 and 3'],
-    counterexamples: ['between 5 and 10 people'],
-  }),
-];
-
-export const createTimeRules = (): Rule[] => [...createPointRules(), ...createRangeRules()];

@@ -1,5 +1,5 @@
-import { definePhrases } from '../../../grammar/phrase-set';
-import { defineWords } from '../../../grammar/word-set';
+import { definePhrases } from '../../../../grammar/phrase-set';
+import { defineWords } from '../../../../grammar/word-set';
 
 const DO_NOT = "(don't|don ' t|do not)";
 const CALENDAR = 'calendar|calendars|schedule|diary|agenda|planner|reminders';

@@ -1,9 +1,9 @@
 import { findTitleStart } from './find-title-start';
-import { getTermText, isNameTerm, type Term } from './terms';
 import { areCompetingDays, listTimingClusters, type TimingCluster } from './timing-clusters';
-import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from '../locales/en/sentence/clause-phrases';
-import { DETERMINERS } from '../locales/en/sentence/command-phrases';
+import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+import { isEventNoun } from '../lexicon/event-nouns';
+import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from './vocabulary/clause-phrases';
+import { DETERMINERS } from './vocabulary/command-phrases';
 
 function hasTitleText(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
   const words = terms.slice(startIndex, endIndex).filter((term) => !term.isTiming);

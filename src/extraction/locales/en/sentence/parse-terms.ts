@@ -1,10 +1,10 @@
 import { applyCorrections } from './apply-corrections';
 import { confirmSentenceSpans } from './confirm-sentence-spans';
-import { createTerms, type Term } from './terms';
-import { parseTokens } from '../grammar/parse-line';
-import { isTemporalSpan, type Span } from '../grammar/span';
-import type { Token } from '../grammar/token';
-import { FILLERS } from '../locales/en/sentence/speech-phrases';
+import { FILLERS } from './vocabulary/speech-phrases';
+import { parseTokens } from '../../../grammar/parse-line';
+import { isTemporalSpan, type Span } from '../../../grammar/span';
+import { createTerms, type Term } from '../../../grammar/terms';
+import type { Token } from '../../../grammar/token';
 
 const MAX_QUOTATION_TOKEN_COUNT = 24;
 

@@ -1,4 +1,4 @@
-import { definePhrases } from '../../../grammar/phrase-set';
+import { definePhrases } from '../../../../grammar/phrase-set';
 
 export const FILLERS = definePhrases(
   ',? um|umm|ummm|uh|uhh|uhm|erm|hmm|hm|hmmm|mmm|ah|ahh|eh ,? (right|well|like)? ,?',

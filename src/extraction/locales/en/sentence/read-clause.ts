@@ -1,14 +1,14 @@
 import { findVenue, isPlaceTerm, type VenuePhrase } from './find-venue';
 import { isWeekdayInName, selectTiming } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
-import { formatTerms, getTermText, isNameTerm, listSourceSpans, type Term } from './terms';
-import type { TextValue } from '../assemble-event';
-import { SPAN_GROUPS } from '../grammar/categories';
-import type { Span, SpanOf } from '../grammar/span';
-import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { TIMING_PREPOSITIONS } from '../locales/en/sentence/clause-phrases';
-import { CALENDAR_DESTINATIONS, REMINDER_REFUSALS } from '../locales/en/sentence/command-phrases';
-import { PARTICLE_VERBS } from '../locales/en/sentence/location-words';
+import type { TextValue } from '../../../assemble-event';
+import { SPAN_GROUPS } from '../../../grammar/categories';
+import type { Span, SpanOf } from '../../../grammar/span';
+import { isEventNoun } from '../lexicon/event-nouns';
+import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
+import { CALENDAR_DESTINATIONS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
+import { PARTICLE_VERBS } from './vocabulary/location-words';
+import { formatTerms, getTermText, isNameTerm, listSourceSpans, type Term } from '../../../grammar/terms';
 
 /** What one clause says about one event. */
 export interface Clause {
@@ -96,7 +96,7 @@ function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerm
 
 export function readClause(lineText: string, terms: readonly Term[]): Clause {
   const { spans: timingSpans, reminderSpans } = selectTiming(terms);
-  const venue = findVenue(terms);
+  const venue = findVenue(lineText, terms);
   const clause: Clause = {
     lineText,
     terms,

@@ -1,14 +1,9 @@
-import { getTermText, isNameTerm, type Term } from './terms';
-import { SPAN_GROUPS } from '../grammar/categories';
-import type { Span } from '../grammar/span';
-import { getTokenValue } from '../grammar/token';
-import { TIMING_PREPOSITIONS } from '../locales/en/sentence/clause-phrases';
-import {
-  CORRECTION_CUES,
-  CORRECTION_PADDING,
-  NEGATIONS,
-  WEAK_CORRECTION_CUES,
-} from '../locales/en/sentence/speech-phrases';
+import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
+import { CORRECTION_CUES, CORRECTION_PADDING, NEGATIONS, WEAK_CORRECTION_CUES } from './vocabulary/speech-phrases';
+import { SPAN_GROUPS } from '../../../grammar/categories';
+import type { Span } from '../../../grammar/span';
+import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+import { getTokenValue } from '../../../grammar/token';
 
 interface Cue {
   endIndex: number;

@@ -1,18 +1,19 @@
-import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
-import { hasCategory } from '../grammar/token';
-import { LARGE_CITIES } from '../locales/en/lexicon/address-words';
-import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { ONLINE_VENUES, VENUE_NOUNS } from '../locales/en/lexicon/venue-nouns';
-import { LOCATION_LABELS } from '../locales/en/sentence/clause-phrases';
-import { CALENDAR_DESTINATIONS, DETERMINERS } from '../locales/en/sentence/command-phrases';
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
+import { hasCategory } from '../../../grammar/token';
+import { LARGE_CITIES } from '../lexicon/address-words';
+import { isEventNoun } from '../lexicon/event-nouns';
+import { LOCATION_LABELS } from './vocabulary/clause-phrases';
+import { CALENDAR_DESTINATIONS, DETERMINERS } from './vocabulary/command-phrases';
 import {
+  CALL_SERVICES,
   NON_PLACE_WORDS,
   OUTDOOR_PLACE_WORDS,
   PARTICLE_VERBS,
   PLACE_CONNECTORS,
+  PLACE_NOUNS,
   PLACE_TERMINATORS,
   PLACEMENT_PHRASES,
-} from '../locales/en/sentence/location-words';
+} from './vocabulary/location-words';
 
 /** A place's name from `nameIndex` up to `endIndex`, after a preposition or label at `startIndex`. */
 export interface VenuePhrase {
@@ -38,7 +39,7 @@ function isSeparator(term: Term | undefined): boolean {
 export function isPlaceTerm({ text, token, span }: Term): boolean {
   if (span) return span.kind === 'room';
   return (
-    VENUE_NOUNS.has(text) ||
+    PLACE_NOUNS.has(text) ||
     LARGE_CITIES.has(text) ||
     (text.length > 3 && (hasCategory(token, 'streetSuffix') || hasCategory(token, 'region')))
   );
@@ -105,7 +106,7 @@ function classifyObject(
       ? null
       : classifyObjectOfIn(name, head);
   }
-  if (name.length <= 2 && ONLINE_VENUES.has(getTermText(name, name.length - 1))) return 'online';
+  if (name.length <= 2 && CALL_SERVICES.has(getTermText(name, name.length - 1))) return 'online';
   const isOutdoors = name.some((term) => OUTDOOR_PLACE_WORDS.has(term.text) || term.span?.kind === 'room');
   return preposition === 'on' && isOutdoors ? 'venue-noun' : null;
 }
@@ -135,18 +136,21 @@ function findVenueAt(terms: readonly Term[], startIndex: number, { text, span }:
 }
 
 /** Returns the unintroduced place that fills a gap between the timing and an address or the end: "7pm, Town Hall". */
-function findBareVenue(terms: readonly Term[]): VenuePhrase | null {
+function findBareVenue(lineText: string, terms: readonly Term[]): VenuePhrase | null {
   const addressIndex = terms.findIndex((term) => term.span?.kind === 'address');
   let endIndex = addressIndex < 0 ? terms.length : addressIndex;
   while (endIndex > 0 && isSymbolTerm(terms[endIndex - 1]) && getTermText(terms, endIndex - 1) !== "'s") endIndex--;
   let nameIndex = endIndex;
-  while (nameIndex > 0 && !terms[nameIndex - 1]?.isTiming && !isSeparator(terms[nameIndex - 1])) nameIndex--;
+  while (nameIndex > 0 && !terms[nameIndex - 1]?.isTiming && !isSeparator(terms[nameIndex - 1])) {
+    nameIndex--;
+    if (lineText[(terms[nameIndex]?.start ?? 1) - 1] === '\t') break;
+  }
   if (nameIndex === endIndex || findNameEnd(terms, nameIndex) < endIndex) return null;
   const name = terms.slice(nameIndex, endIndex);
   const hasTitle = terms.slice(0, nameIndex).some(isNameTerm);
   const isPlace =
     addressIndex >= 0 ||
-    (name.some((term) => isPlaceTerm(term) || ONLINE_VENUES.has(term.text)) &&
+    (name.some((term) => isPlaceTerm(term) || CALL_SERVICES.has(term.text)) &&
       (name.length <= 3 || name[0]?.token.isCapitalized === true));
   return hasTitle && isPlace
     ? { startIndex: nameIndex, nameIndex, endIndex, feature: addressIndex < 0 ? 'venue-noun' : 'before-address' }
@@ -154,12 +158,12 @@ function findBareVenue(terms: readonly Term[]): VenuePhrase | null {
 }
 
 /** Returns the first phrase that names a place. One whose name is unknown yields to a later, better one. */
-export function findVenue(terms: readonly Term[]): VenuePhrase | null {
+export function findVenue(lineText: string, terms: readonly Term[]): VenuePhrase | null {
   let uncertainVenue: VenuePhrase | null = null;
   for (let index = 0, term = terms[0]; term; term = terms[++index]) {
     const venue = findVenueAt(terms, index, term);
     if (venue && venue.feature !== 'unknown-name' && venue.feature !== 'proper-name') return venue;
     uncertainVenue = venue ?? uncertainVenue;
   }
-  return uncertainVenue ?? findBareVenue(terms);
+  return uncertainVenue ?? findBareVenue(lineText, terms);
 }

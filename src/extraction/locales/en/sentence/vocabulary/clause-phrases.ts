@@ -1,5 +1,5 @@
-import { definePhrases } from '../../../grammar/phrase-set';
-import { defineWords } from '../../../grammar/word-set';
+import { definePhrases } from '../../../../grammar/phrase-set';
+import { defineWords } from '../../../../grammar/word-set';
 
 /** Phrases that start a new clause although no punctuation precedes them. */
 export const CLAUSE_STARTERS = definePhrases(

@@ -1,10 +1,10 @@
-import { getTermText, isNameTerm, type Term } from './terms';
 import { areCompetingDays, getTimingSlot } from './timing-clusters';
-import type { Span } from '../grammar/span';
-import { hasCategory } from '../grammar/token';
-import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from '../locales/en/sentence/clause-phrases';
-import { DETERMINERS, REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
-import { RESCHEDULING_PHRASES } from '../locales/en/sentence/speech-phrases';
+import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from './vocabulary/clause-phrases';
+import { DETERMINERS, REMINDER_WORDS } from './vocabulary/command-phrases';
+import { RESCHEDULING_PHRASES } from './vocabulary/speech-phrases';
+import type { Span } from '../../../grammar/span';
+import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+import { hasCategory } from '../../../grammar/token';
 
 export interface SelectedTiming {
   /** The event's day and time spans, the preferred ones first. */

@@ -1,8 +1,9 @@
-import { isDaySpan, isTemporalSpan, type Span, type SpanOf } from '../grammar/span';
-import { getTokenText, hasCategory, isAttached, type Token } from '../grammar/token';
-import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { BLOCKING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from '../locales/en/sentence/clause-phrases';
-import { DETERMINERS, ITEM_NOUNS, REMINDER_WORDS } from '../locales/en/sentence/command-phrases';
+import { isDaySpan, isTemporalSpan, type Span, type SpanOf } from '../../../grammar/span';
+import { getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
+import { isEventNoun } from '../lexicon/event-nouns';
+import { BLOCKING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from './vocabulary/clause-phrases';
+import { DETERMINERS, ITEM_NOUNS, REMINDER_WORDS } from './vocabulary/command-phrases';
+import { WEAK_CORRECTION_CUES } from './vocabulary/speech-phrases';
 
 interface Surroundings {
   tokens: readonly Token[];
@@ -46,7 +47,7 @@ function isTime(
   if (hasCategory(tokens[endIndex], 'name') || ('hour' in span.value && span.value.hour > 12)) return false;
   if (previousWord === 'for')
     return !tokens.slice(Math.max(0, startIndex - 5), startIndex).some(({ text }) => COUNT_CUES.has(text));
-  return followsTiming || precedesTiming;
+  return followsTiming || precedesTiming || WEAK_CORRECTION_CUES.findEnd(tokens, startIndex - 2) === startIndex;
 }
 
 function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroundings): boolean {

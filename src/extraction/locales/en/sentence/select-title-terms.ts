@@ -1,8 +1,8 @@
 import { findTitleStart } from './find-title-start';
-import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
-import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from '../locales/en/sentence/clause-phrases';
-import { DETERMINERS, TITLE_INTRODUCERS } from '../locales/en/sentence/command-phrases';
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
+import { isEventNoun } from '../lexicon/event-nouns';
+import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
+import { DETERMINERS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
 
 export interface TitleTerms {
   title: Term[];

@@ -1,6 +1,6 @@
-import { getTermText, isNameTerm, type Term } from './terms';
-import { hasCategory } from '../grammar/token';
-import { AUXILIARY_VERBS, CLAUSE_STARTERS, SUBORDINATORS } from '../locales/en/sentence/clause-phrases';
+import { AUXILIARY_VERBS, CLAUSE_STARTERS, SUBORDINATORS } from './vocabulary/clause-phrases';
+import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+import { hasCategory } from '../../../grammar/token';
 
 function endsSentence(lineText: string, previous: Term | undefined, term: Term, next: Term): boolean {
   // The period of "p.m." or "St." can also end the sentence.

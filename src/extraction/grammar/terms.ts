@@ -1,6 +1,6 @@
+import { isTemporalSpan, type Span } from './span';
+import { hasCategory, type Token } from './token';
 import type { SourceSpan } from '../../domain/source-document';
-import { isTemporalSpan, type Span } from '../grammar/span';
-import { hasCategory, type Token } from '../grammar/token';
 
 /** One token of a sentence, or one whole span. */
 export interface Term extends SourceSpan {

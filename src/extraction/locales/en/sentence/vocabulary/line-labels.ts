@@ -1,4 +1,4 @@
-import { definePhrases, type PhraseSet } from '../../../grammar/phrase-set';
+import { definePhrases, type PhraseSet } from '../../../../grammar/phrase-set';
 
 export type LineLabel = 'title' | 'subject' | 'timing' | 'location' | 'notes' | 'sender' | 'recipient' | 'sent';
 

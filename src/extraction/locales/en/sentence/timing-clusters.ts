@@ -1,8 +1,7 @@
-import { getTermText, type Term } from './terms';
-
-import type { Span } from '../grammar/span';
-import { TIMING_PREPOSITIONS } from '../locales/en/sentence/clause-phrases';
-import { isPartialDate } from '../resolution/timing-parts';
+import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
+import type { Span } from '../../../grammar/span';
+import { getTermText, type Term } from '../../../grammar/terms';
+import { isPartialDate } from '../../../resolution/timing-parts';
 
 /** Adjacent day and time terms, from `startIndex` up to `endIndex`: "on Friday at 3". */
 export interface TimingCluster {

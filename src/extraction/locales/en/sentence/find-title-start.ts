@@ -1,6 +1,6 @@
-import { getTermText, isNameTerm, isSymbolTerm, type Term } from './terms';
-import type { PhraseSet } from '../grammar/phrase-set';
-import { isEventNoun } from '../locales/en/lexicon/event-nouns';
+import type { PhraseSet } from '../../../grammar/phrase-set';
+import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
+import { isEventNoun } from '../lexicon/event-nouns';
 import {
   AMBIGUOUS_VERBS,
   CALENDAR_VERBS,
@@ -17,8 +17,8 @@ import {
   TASK_PARTICLES,
   TITLE_CONNECTORS,
   VAGUE_ITEM_NOUNS,
-} from '../locales/en/sentence/command-phrases';
-import { SALUTATIONS } from '../locales/en/sentence/line-labels';
+} from './vocabulary/command-phrases';
+import { SALUTATIONS } from './vocabulary/line-labels';
 
 export interface TitleStart {
   index: number;

@@ -1,0 +1,36 @@
+import { parseLine } from './parse-line';
+
+function listConfirmedSpans(text) {
+  return parseLine(text, 0)
+    .spans.filter((span) => !span.isLatent)
+    .map((span) => `${span.kind}: ${text.slice(span.start, span.end)}`);
+}
+
+test.each([
+  ['March 5 - 7 pm', ['date: March 5', 'time: 7 pm']],
+  ['March 5 - 7', ['dateRange: March 5 - 7']],
+  ['March 5, 6-8', ['date: March 5', 'timeRange: 6-8']],
+  ['march twenty five pm', ['date: march twenty', 'time: five pm']],
+  ['Sat 2-4', ['date: Sat', 'timeRange: 2-4']],
+  ['TuTh 9:30', ['weekdays: TuTh', 'time: 9:30']],
+  ['7pm ET', ['time: 7pm', 'timeZone: ET']],
+  ['7pm Central Library', ['time: 7pm']],
+  ['İzmir 🎉 ｜ May 5', ['date: May 5']],
+  ['Ages 5-12, $7.30, 555-010-1230', ['quantity: Ages 5-12', 'price: $7.30', 'contact: 555-010-1230']],
+  ['Fun in the sun may follow', []],
+])('"%s" has the confirmed spans %j', (text, expected) => {
+  expect(listConfirmedSpans(text)).toEqual(expected);
+});
+
+test.each([
+  '12 Oak St., Suite 4, Salem, OR 97301',
+  '900 Mill Road NW',
+  '14 Albert Road, Bristol BS2 0XJ',
+  '55 King St W, Toronto, ON M5K 1A1',
+  '8 Crown Street, Surry Hills NSW 2010',
+  '14, Residency Road, Bengaluru 560025',
+  'Mill Lane, Hexham NE46 1AB',
+  'Salem, OR 97301',
+])('the address "%s" is one span', (text) => {
+  expect(listConfirmedSpans(text)).toEqual([`address: ${text}`]);
+});

@@ -1,0 +1,112 @@
+import { continuesWithDay, hasMonth, startsTimeRange } from './date-sequence-checks';
+import { isNotBeforeName, LIST_SEPARATOR } from './pattern-parts';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
+import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
+import { type CalendarDate, createCalendarDate, createDayOffset, type DateExpression } from '../../../grammar/values';
+
+/** The tokenizer reads the "5/6" of "March 5/6" as a month and a day. */
+function listConsecutiveDays(month: number, { month: firstDay, day, year }: CalendarDate): DateExpression[] | null {
+  return year === null && firstDay === day - 1
+    ? [createCalendarDate(month, firstDay), createCalendarDate(month, day)]
+    : null;
+}
+
+function appendDay(dates: DateExpression[], day: number): DateExpression[] | null {
+  const last = dates[dates.length - 1];
+  if (last?.type !== 'calendar' || last.year !== null || last.isOrderAmbiguous || day <= last.day) return null;
+  return [...dates, createCalendarDate(last.month, day)];
+}
+
+/** Rejects a final number that starts a time range or counts something: "May 5, 6-8", "May 5, 20 seats". */
+const endsWithDay: MatchPredicate = (tokens, startIndex, endIndex) => {
+  if (getTokenText(tokens, endIndex - 2) !== ',') return true;
+  if (hasCategory(getToken(tokens, endIndex - 3), 'month')) return false;
+
+  return !startsTimeRange(tokens, endIndex) && isNotBeforeName(tokens, startIndex, endIndex);
+};
+
+export const createDateListRules = (): Rule[] => [
+  defineRule({
+    id: 'date-and-date',
+    category: 'dateList',
+    pattern: `<date> ${LIST_SEPARATOR} <date>`,
+    createValue: (first, second) => (first.type === second.type && first.type !== 'weekday' ? [first, second] : null),
+    examples: ['May 2 and June 6', 'today and tomorrow'],
+    counterexamples: ['tomorrow, June 6'],
+  }),
+  defineRule({
+    id: 'date-and-day',
+    category: 'dateList',
+    pattern: '<date> (,|and|&|+|/|, and) <day>',
+    createValue: (date, day) => appendDay([date], day),
+    isApplicable: endsWithDay,
+    examples: ['May 2 & 9'],
+    counterexamples: ['May 5, 6-8', 'May 5, 20 seats', 'May 9, 2'],
+  }),
+  defineRule({
+    id: 'date-and-next-day',
+    category: 'dateList',
+    pattern: '<date> and the (day after|next day|following day)',
+    createValue: (date) => [date, createDayOffset(1, date)],
+    examples: ['tomorrow and the day after'],
+  }),
+  defineRule({
+    id: 'month-two-days',
+    category: 'dateList',
+    pattern: '<month> <numericDate>',
+    createValue: listConsecutiveDays,
+    examples: ['March 5/6'],
+    counterexamples: ['April 3/14'],
+  }),
+  defineRule({
+    id: 'two-days-month',
+    category: 'dateList',
+    pattern: '<numericDate> <month>',
+    createValue: (days, month) => listConsecutiveDays(month, days),
+    examples: ['5/6 March'],
+  }),
+  defineRule({
+    id: 'list-and-date',
+    category: 'dateList',
+    pattern: `<dateList> ${LIST_SEPARATOR} <date>`,
+    createValue: (dates, date) => (date.type === 'calendar' ? [...dates, date] : null),
+    examples: ['May 2, June 6 and July 4'],
+  }),
+  defineRule({
+    id: 'list-and-day',
+    category: 'dateList',
+    pattern: `<dateList> ${LIST_SEPARATOR} <day>`,
+    createValue: appendDay,
+    isApplicable: endsWithDay,
+    examples: ['May 2, 9, and 16'],
+  }),
+  defineRule({
+    id: 'list-year',
+    category: 'dateList',
+    pattern: '<dateList> ,? <year>',
+    createValue: (dates, year) => {
+      const last = dates[dates.length - 1];
+      return hasMonth(last) && last.year === null ? [...dates.slice(0, -1), { ...last, year }] : null;
+    },
+    examples: ['May 2 & 9, 2028'],
+  }),
+  defineRule({
+    id: 'day-and-date',
+    category: 'dateList',
+    pattern: '<day> (,|and|&|+|/) <date>',
+    createValue: (day, date) => (hasMonth(date) && day < date.day ? [createCalendarDate(null, day), date] : null),
+    isApplicable: continuesWithDay,
+    examples: ['2nd & 9th May'],
+    counterexamples: ['Round 2, May 9'],
+  }),
+  defineRule({
+    id: 'day-and-list',
+    category: 'dateList',
+    pattern: '<day> , <dateList>',
+    createValue: (day, dates) =>
+      dates[0]?.type === 'calendar' && dates[0].month === null && day < dates[0].day
+        ? [createCalendarDate(null, day), ...dates]
+        : null,
+    examples: ['2, 9 and 16 May'],
+  }),
+];

@@ -1,0 +1,130 @@
+import { APPROXIMATELY, isNotBeforeName, returnTrue } from './pattern-parts';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
+import { getTokenText } from '../../../grammar/token';
+import { createDayOffset, type DateExpression, type Duration, type OffsetDate } from '../../../grammar/values';
+
+const isNotReminder: MatchPredicate = (tokens, startIndex) =>
+  getTokenText(tokens, startIndex - 1) !== 'me' && getTokenText(tokens, startIndex - 2) !== 'me';
+
+function createOffsetDate(offset: Duration, base: DateExpression | null = null): OffsetDate | null {
+  return offset.unit === 'minute' ? null : { type: 'offset', base, offset };
+}
+
+export const createOffsetRules = (): Rule[] => [
+  defineRule({
+    id: 'relative-day',
+    category: 'date',
+    pattern: 'later? <relativeDay>',
+    createValue: (dayCount) => createDayOffset(dayCount),
+    examples: ['today', 'later tonight', 'tmrw', 'tomorrrow'],
+  }),
+  defineRule({
+    id: 'this-day-part',
+    category: 'date',
+    pattern: 'later? this <dayPartName>',
+    createValue: () => createDayOffset(0),
+    examples: ['this evening'],
+  }),
+  defineRule({
+    id: 'next-day-part',
+    category: 'date',
+    pattern: 'the? next|following <dayPartName>',
+    createValue: () => createDayOffset(1),
+    examples: ['the next morning'],
+  }),
+  defineRule({
+    id: 'next-day',
+    category: 'date',
+    pattern: 'the? next|following day',
+    createValue: () => createDayOffset(1),
+    isApplicable: isNotBeforeName,
+    examples: ['the next day'],
+    counterexamples: ['next day delivery'],
+  }),
+  defineRule({
+    id: 'in-days',
+    category: 'date',
+    pattern: `in|within|after ${APPROXIMATELY}? <length> (time|'s time|' time)?`,
+    createValue: (length) => createOffsetDate(length),
+    examples: ['in 3 days', "in two weeks' time", 'in about a month'],
+    counterexamples: ['in 3 hours'],
+  }),
+  defineRule({
+    id: 'in-two-lengths',
+    category: 'date',
+    pattern: 'in <length> and|,? <length>',
+    createValue: (first, second) =>
+      first.unit === 'minute' ? null : createOffsetDate(second, createOffsetDate(first)),
+    examples: ['in a week and two days'],
+  }),
+  defineRule({
+    id: 'days-from-now',
+    category: 'date',
+    pattern: 'in? <length> (from now|later|hence)',
+    createValue: (length) => createOffsetDate(length),
+    examples: ['six weeks from now'],
+  }),
+  defineRule({
+    id: 'days-ago',
+    category: 'date',
+    pattern: '<length> ago',
+    createValue: ({ amount, unit }) => createOffsetDate({ amount: -amount, unit }),
+    isLatent: returnTrue,
+    examples: ['two days ago'],
+  }),
+  defineRule({
+    id: 'days-after-date',
+    category: 'date',
+    pattern: 'in? <length> from|after <date>',
+    createValue: createOffsetDate,
+    examples: ['a week from Thursday', '10 days after May 2'],
+  }),
+  defineRule({
+    id: 'weeks-on-date',
+    category: 'date',
+    pattern: '<length> on? <date>',
+    createValue: (length, date) =>
+      length.unit === 'week' && (date.type === 'weekday' || date.type === 'offset')
+        ? createOffsetDate(length, date)
+        : null,
+    isApplicable: (tokens, startIndex) =>
+      !['for', 'in', 'every', 'once', 'twice', 'times', 'next'].includes(getTokenText(tokens, startIndex - 1)),
+    examples: ['a week on Friday', 'two weeks tomorrow'],
+    counterexamples: ['once a week on Friday'],
+  }),
+  defineRule({
+    id: 'compound-offset',
+    category: 'date',
+    pattern: '<length> and <date>',
+    createValue: (length, date) =>
+      date.type === 'offset' && date.offset.unit !== length.unit
+        ? createOffsetDate(date.offset, createOffsetDate(length, date.base))
+        : null,
+    isApplicable: (tokens, startIndex) => getTokenText(tokens, startIndex - 1) !== 'for',
+    examples: ['two weeks and three days from now'],
+  }),
+  defineRule({
+    id: 'days-before-date',
+    category: 'date',
+    pattern: '<length> (before|prior to) <date>',
+    createValue: ({ amount, unit }, date) => createOffsetDate({ amount: -amount, unit }, date),
+    isApplicable: isNotReminder,
+    examples: ['three days before Easter'],
+    counterexamples: ['remind me 3 days before May 2'],
+  }),
+  defineRule({
+    id: 'day-after-date',
+    category: 'date',
+    pattern: 'the? day after <date>',
+    createValue: (date) => createDayOffset(1, date),
+    examples: ['the day after tomorrow'],
+  }),
+  defineRule({
+    id: 'day-before-date',
+    category: 'date',
+    pattern: 'the? day|night before <date>',
+    createValue: (date) => createDayOffset(-1, date),
+    isApplicable: isNotReminder,
+    examples: ['the day before Thanksgiving'],
+  }),
+];

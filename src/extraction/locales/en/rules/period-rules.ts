@@ -1,0 +1,107 @@
+import { isNotBeforeName, returnTrue } from './pattern-parts';
+import type { Weekday } from '../../../../domain/time';
+import { defineRule, type Rule } from '../../../grammar/rule';
+import { getTokenText } from '../../../grammar/token';
+import type { Duration, Period, WeekdayDate } from '../../../grammar/values';
+
+function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
+  return { type: 'weekday', weekday, modifier };
+}
+
+function createPeriod(unit: Duration['unit'] | 'weekend', offset: number): Period | null {
+  return unit === 'minute' || unit === 'day' || unit === 'night' ? null : { unit, offset, month: null, year: null };
+}
+
+function createMonthPeriod(month: number, year?: number): Period {
+  return { unit: 'month', offset: 0, month, year: year ?? null };
+}
+
+export const createPeriodRules = (): Rule[] => [
+  defineRule({
+    id: 'this-period',
+    category: 'period',
+    pattern: 'later? this <unit>',
+    createValue: ({ unit }) => createPeriod(unit, 0),
+    examples: ['this week'],
+    counterexamples: ['this minute'],
+  }),
+  defineRule({
+    id: 'next-period',
+    category: 'period',
+    pattern: '(next|early next|late next|the following|this coming|the coming) <unit>',
+    createValue: ({ unit }) => createPeriod(unit, 1),
+    examples: ['next month', 'the following week'],
+  }),
+  defineRule({
+    id: 'period-after-next',
+    category: 'period',
+    pattern: 'the? <unit> after next',
+    createValue: ({ unit }) => createPeriod(unit, 2),
+    examples: ['the week after next'],
+  }),
+  defineRule({
+    id: 'this-weekend',
+    category: 'period',
+    pattern: '(this|this coming|at the|on the|over the|for the) weekend',
+    createValue: () => createPeriod('weekend', 0),
+    examples: ['this weekend'],
+  }),
+  defineRule({
+    id: 'next-weekend',
+    category: 'period',
+    pattern: 'next weekend',
+    createValue: () => createPeriod('weekend', 1),
+    examples: ['next weekend'],
+  }),
+  defineRule({
+    id: 'end-of-week',
+    category: 'date',
+    pattern: 'the? end of (the week|week)?',
+    createValue: () => createWeekdayDate(5),
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      getTokenText(tokens, endIndex - 1) === 'week' || getTokenText(tokens, endIndex + 1) === 'week',
+    examples: ['the end of the week', '{end of} next week'],
+    counterexamples: ['end of term'],
+  }),
+  defineRule({
+    id: 'in-month',
+    category: 'period',
+    pattern:
+      '(in|during|throughout|this|next|the month of|early|mid|mid -|late|in early|in mid|in mid -|in late|the beginning of|the middle of|the start of) <month> <year>?',
+    createValue: createMonthPeriod,
+    isApplicable: isNotBeforeName,
+    examples: ['in April', 'during June 2028'],
+    counterexamples: ['this may help'],
+  }),
+  defineRule({
+    id: 'starting-period',
+    category: 'period',
+    pattern: '(starting|beginning|starts|from|starting from) <period>',
+    createValue: (period) => ({ ...period, isStart: true }),
+    examples: ['starting next week'],
+  }),
+  defineRule({
+    id: 'numeric-month',
+    category: 'period',
+    pattern: '<digits> / <year>',
+    createValue: (month, year) => (month >= 1 && month <= 12 ? createMonthPeriod(month, year) : null),
+    examples: ['03/2028'],
+  }),
+  defineRule({
+    id: 'month',
+    category: 'period',
+    pattern: '<month> <year>?',
+    createValue: createMonthPeriod,
+    isLatent: returnTrue,
+    examples: ['May', 'March 2027'],
+    counterexamples: ['we may go'],
+  }),
+  defineRule({
+    id: 'year',
+    category: 'period',
+    pattern: '<year>',
+    createValue: (year) => ({ unit: 'year', offset: 0, month: null, year }),
+    isLatent: returnTrue,
+    examples: ['2027'],
+  }),
+];

@@ -1,0 +1,106 @@
+import { returnTrue } from './pattern-parts';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
+import { getToken, getTokenText, hasCategory, isAttached } from '../../../grammar/token';
+import type { Address } from '../../../grammar/values';
+import { AMBIGUOUS_STREET_SUFFIXES } from '../lexicon/address-words';
+
+const STREET: Address = { hasStreet: true, hasPostcode: false };
+
+/** Rejects "10 minute drive" and "2027 Food Drive", and "3 see Dr Lee" where "Dr" is a title. */
+const isStreetAddress: MatchPredicate = (tokens, startIndex, endIndex) => {
+  if (hasCategory(tokens[startIndex + 1], 'unit') || ['k', 'km', 'mile'].includes(getTokenText(tokens, startIndex + 1)))
+    return false;
+  if (
+    hasCategory(getToken(tokens, startIndex - 1), 'month') &&
+    hasCategory(tokens[startIndex], 'day') &&
+    !hasCategory(getToken(tokens, startIndex - 2), 'day') &&
+    getTokenText(tokens, startIndex - 2) !== 'of'
+  )
+    return false;
+  // In "12 Elm Rd St Albans" the second suffix starts the town.
+  if (
+    endIndex - startIndex > 3 &&
+    hasCategory(getToken(tokens, endIndex - 2), 'streetSuffix') &&
+    !AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, endIndex - 2))
+  )
+    return false;
+  if (!AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, endIndex - 1))) return true;
+  return (
+    getToken(tokens, endIndex - 2)?.kind === 'number' ||
+    tokens[endIndex - 1]?.isCapitalized === false ||
+    getToken(tokens, endIndex - 2)?.isCapitalized === true
+  );
+};
+
+/** `extendAddresses` adds the town and joins a street with its postcode. */
+export const createStreetRules = (): Rule[] => [
+  defineRule({
+    id: 'street-address',
+    category: 'address',
+    pattern: '<digits> <name> <name>? <name>? <name>? <streetSuffix>',
+    createValue: () => STREET,
+    isApplicable: isStreetAddress,
+    examples: ['12 Oak Street', '221B Baker St.', '900 N. Lake Shore Drive'],
+    counterexamples: ['a 10 minute drive', 'June 5 Main Street', 'at 3 see Dr Lee'],
+  }),
+  defineRule({
+    id: 'numbered-street-address',
+    category: 'address',
+    pattern: '<digits> <name>? <ordinal> <streetSuffix>',
+    createValue: () => STREET,
+    examples: ['350 Fifth Avenue', '18 W. 103rd St'],
+  }),
+  defineRule({
+    id: 'street-address-with-comma',
+    category: 'address',
+    pattern: '<digits> , <name> <name>? road|street|marg|lane',
+    createValue: () => STREET,
+    isApplicable: (tokens, startIndex) => startIndex === 0 && !hasCategory(tokens[startIndex], 'year'),
+    examples: ['14, Residency Road'],
+  }),
+  defineRule({
+    id: 'suffixless-street-address',
+    category: 'address',
+    pattern:
+      '<digits> (broadway|n broadway|s broadway|e broadway|w broadway|main|n main|s main|e main|w main|el camino real)',
+    createValue: () => STREET,
+    isApplicable: (tokens, startIndex) =>
+      getTokenText(tokens, startIndex).length > 2 && !hasCategory(tokens[startIndex], 'year'),
+    examples: ['1560 Broadway', '410 W Main'],
+  }),
+  defineRule({
+    id: 'grid-address',
+    category: 'address',
+    pattern: '<digits> n|s|e|w|north|south|east|west <digits> n|s|e|w|north|south|east|west',
+    createValue: () => STREET,
+    examples: ['250 S. 400 E.'],
+  }),
+  defineRule({
+    id: 'highway-address',
+    category: 'address',
+    pattern: '<digits> (us|state|county|n|s|e|w)? highway|hwy|route|rte <digits>',
+    createValue: () => STREET,
+    examples: ['4800 State Route 9'],
+  }),
+  defineRule({
+    id: 'house-number-range',
+    category: 'address',
+    pattern: '<digits> -|/ <address>',
+    createValue: (_number, address) => (address.hasStreet ? address : null),
+    isApplicable: (tokens, startIndex) => isAttached(tokens, startIndex + 1) && isAttached(tokens, startIndex + 2),
+    examples: ['120-124 Oak Street'],
+  }),
+  defineRule({
+    id: 'street-without-number',
+    category: 'address',
+    pattern: '<streetSuffix>',
+    createValue: () => STREET,
+    isLatent: returnTrue,
+    isApplicable: (tokens, startIndex) =>
+      !AMBIGUOUS_STREET_SUFFIXES.has(getTokenText(tokens, startIndex)) &&
+      (hasCategory(getToken(tokens, startIndex - 1), 'name') ||
+        hasCategory(getToken(tokens, startIndex - 1), 'ordinal')),
+    examples: ['Oak {Street}'],
+    counterexamples: ['across the street'],
+  }),
+];

@@ -1,0 +1,106 @@
+import type { Weekday } from '../../../../domain/time';
+import { definePhrases } from '../../../grammar/phrase-set';
+import { defineRule, type Rule } from '../../../grammar/rule';
+import { getTokenText, type Token } from '../../../grammar/token';
+import { createDayOffset, type WeekdayDate } from '../../../grammar/values';
+import { defineWords } from '../../../grammar/word-set';
+
+const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
+
+const NAMES_WITH_WEEKDAY = definePhrases(
+  '(sunday school|good friday|black friday|ash wednesday|shrove tuesday|cyber monday|easter monday)',
+  'easter|palm|mothering sunday',
+);
+
+const WEEKDAY_CUES = defineWords('on by for until through from due');
+
+function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
+  return NAMES_WITH_WEEKDAY.startsAt(tokens, index) || NAMES_WITH_WEEKDAY.startsAt(tokens, index - 1);
+}
+
+function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
+  return { type: 'weekday', weekday, modifier };
+}
+
+export const createWeekdayDateRules = (): Rule[] => [
+  defineRule({
+    id: 'weekday',
+    category: 'date',
+    pattern: '<weekday>',
+    createValue: (weekday) => createWeekdayDate(weekday),
+    isLatent: (_date, tokens, startIndex) =>
+      isWeekdayInName(tokens, startIndex) ||
+      (tokens.length > 1 &&
+        AMBIGUOUS_WEEKDAYS.has(getTokenText(tokens, startIndex)) &&
+        !WEEKDAY_CUES.has(getTokenText(tokens, startIndex - 1))),
+    examples: ['Friday', 'Thurs.', 'Wendesday', 'on {Sat}'],
+    counterexamples: ['we sat down', 'fun in the sun', 'after Sunday School'],
+  }),
+  defineRule({
+    id: 'this-weekday',
+    category: 'date',
+    pattern: '(this|coming|this coming|the coming|upcoming|this upcoming) <weekday>',
+    createValue: (weekday) => createWeekdayDate(weekday, 'this'),
+    examples: ['this Friday', 'this coming Sat'],
+  }),
+  defineRule({
+    id: 'next-weekday',
+    category: 'date',
+    pattern: 'the|this? next|following <weekday>',
+    createValue: (weekday) => createWeekdayDate(weekday, 'next'),
+    examples: ['next Friday'],
+  }),
+  defineRule({
+    id: 'possessive-weekday',
+    category: 'date',
+    pattern: 'this|next <pluralWeekday>',
+    createValue: (weekday) => createWeekdayDate(weekday, 'this'),
+    examples: ['{this fridays} game'],
+  }),
+  defineRule({
+    id: 'last-weekday',
+    category: 'date',
+    pattern: '(last|this past) <weekday>',
+    createValue: (weekday) => createWeekdayDate(weekday, 'last'),
+    examples: ['last Friday'],
+  }),
+  defineRule({
+    id: 'weekday-after-next',
+    category: 'date',
+    pattern: 'the? <weekday> (after next|week)',
+    createValue: (weekday) => createDayOffset(7, createWeekdayDate(weekday)),
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      getTokenText(tokens, endIndex - 1) === 'next' || tokens[endIndex]?.kind !== 'number',
+    examples: ['the Friday after next', 'Tuesday week'],
+    counterexamples: ['Tuesday week 3'],
+  }),
+  defineRule({
+    id: 'weekdays-from-now',
+    category: 'date',
+    pattern: '<number> <pluralWeekday> from now|today',
+    createValue: (count, weekday) =>
+      count >= 1 && count <= 52 ? createDayOffset((count - 1) * 7, createWeekdayDate(weekday)) : null,
+    examples: ['two Fridays from now'],
+  }),
+  defineRule({
+    id: 'weekday-after-date',
+    category: 'date',
+    pattern: '(the|the first)? <weekday> after|following <date>',
+    createValue: (weekday, base) => ({ type: 'adjacent-weekday', weekday, direction: 'after', base }),
+    examples: ['the Monday after June 3'],
+  }),
+  defineRule({
+    id: 'weekday-before-date',
+    category: 'date',
+    pattern: '(the|the last)? <weekday> before <date>',
+    createValue: (weekday, base) => ({ type: 'adjacent-weekday', weekday, direction: 'before', base }),
+    examples: ['the Sunday before Christmas'],
+  }),
+  defineRule({
+    id: 'weekday-nearest-date',
+    category: 'date',
+    pattern: 'the? <weekday> closest|nearest to? <date>',
+    createValue: (weekday, base) => ({ type: 'adjacent-weekday', weekday, direction: 'nearest', base }),
+    examples: ['the Sunday nearest June 3'],
+  }),
+];

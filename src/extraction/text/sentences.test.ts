@@ -1,0 +1,135 @@
+import { extractAllEvents, extractOnlyEvent } from '../../../test/support/extract-text';
+
+test.each([
+  ['Dentist tomorrow at 3 pm', 'Dentist'],
+  ['DENTIST TOMORROW AT 3 PM', 'Dentist'],
+  ['could you please put my eye exam on the calendar for friday', 'Eye exam'],
+  ['Remind me on Friday to schedule a haircut', 'Schedule a haircut'],
+  ['set a reminder that I have a fitting on Friday', 'Fitting'],
+  ["Add Friday's rehearsal", 'Rehearsal'],
+  ['i have a recital on friday can you remind me', 'Recital'],
+  ['Schedule a 30 minute call tomorrow at 2 with Ines', 'Call with Ines'],
+  ['Create an event with Ines for a budget review on Friday', 'Budget review with Ines'],
+  ['Create an event on Friday called Focus time', 'Focus time'],
+  ['Add "Breakfast at Noon" on Friday', 'Breakfast at Noon'],
+  ['Um, so, pottery with, like, Ines on Friday, thanks', 'Pottery with Ines'],
+  ['Hi Ines, dinner on Friday?', 'Dinner'],
+  ['Book club on Friday', 'Book club'],
+  ['Set the mousetraps on Friday', 'Set the mousetraps'],
+  ["Mark's birthday is on Friday", "Mark's birthday"],
+  ['Taco Tuesday party on Friday', 'Taco Tuesday party'],
+  ['Friday Night Trivia at 7pm', 'Friday Night Trivia'],
+  ['Remind me tomorrow to reserve seats for Sunday', 'Reserve seats for Sunday'],
+  ['1:1 with April on Friday', '1:1 with April'],
+  ['Dinner for 2 on Friday', 'Dinner for 2'],
+  ['Hand in the essay on Friday', 'Hand in the essay'],
+  ['The plant sale will be held on Friday.', 'Plant sale'],
+  ['Consent forms are due Friday', 'Consent forms due'],
+  ['iPhone repair on Friday', 'iPhone repair'],
+])('"%s" has the title "%s" and no location', (text, title) => {
+  expect(extractOnlyEvent(text)).toMatchObject({
+    title,
+    start: expect.stringMatching(/^2027-01-08/),
+    locationName: null,
+    notes: '',
+  });
+});
+
+test.each([
+  ['Lunch at the Copper Pot with Ines on Friday', 'Lunch with Ines', 'Copper Pot', null],
+  ['Lunch at Salt and Straw on Friday', 'Lunch', 'Salt and Straw', null],
+  ['Lunch at 5 Spice at 1', 'Lunch', '5 Spice', null],
+  ['Yoga in the park on Friday', 'Yoga', 'park', null],
+  ['Interview on Zoom on Friday', 'Interview', 'Zoom', null],
+  ['Practice Friday 5pm, Alder Field', 'Practice', 'Alder Field', null],
+  ['Recital on Friday. It is at Alder Hall, 12 Oak Street.', 'Recital', 'Alder Hall', '12 Oak Street'],
+  ['Viewing at 10 Oak Street at 10', 'Viewing', null, '10 Oak Street'],
+  ['Women in Tech meetup on Friday', 'Women in Tech meetup', null, null],
+  ["I'll be at the robotics conference on Friday", 'Robotics conference', null, null],
+])('"%s" separates the title from the location', (text, title, locationName, address) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ title, locationName, address });
+});
+
+test.each([
+  ['Vet on Monday, sorry, Tuesday at 3', { start: '2027-01-12T15:00' }],
+  ['Vet on Tuesday, not Monday, at 3', { start: '2027-01-12T15:00' }],
+  ['Vet tomorrow at 7 pm. Actually make it 8.', { start: '2027-01-08T20:00' }],
+  ['Vet tomorrow at 3\nActually make it 4', { start: '2027-01-08T16:00' }],
+  ['Vet March 4, I mean the 5th', { start: '2027-03-05' }],
+  ['Vet every Monday no wait Tuesday', { rule: 'FREQ=WEEKLY;BYDAY=TU' }],
+  ['Vet moved from Monday to Wednesday', { start: '2027-01-13', end: '2027-01-13' }],
+  ['Vet tomorrow at Northside I mean Eastgate', { locationName: 'Eastgate' }],
+  ['Vet tomorrow at 12 Oak Street, no, 14 Oak Street', { address: '14 Oak Street' }],
+  ['Dentist, I mean vet, tomorrow', { start: '2027-01-08' }],
+])('the correction in "%s" replaces the retracted value', (text, expected) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ title: 'Vet', ...expected });
+});
+
+test.each([
+  ['', undefined, null],
+  ['and remind me 30 minutes before', 30, null],
+  ['remind me the day before', 1440, null],
+  ['remind me at 2', 60, null],
+  ['with a 10 minute reminder', 15, { code: 'reminder-rounded' }],
+  ['alert me a week in advance', 1440, { code: 'reminder-rounded' }],
+  ['no reminder', null, null],
+])('the suffix "%s" sets reminderMinutes to %s', (suffix, reminderMinutes, reason) => {
+  expect(extractOnlyEvent(`Vet on Monday at 3 ${suffix}`)).toMatchObject({
+    title: 'Vet',
+    start: '2027-01-11T15:00',
+    reminderMinutes,
+    fields: { reminderMinutes: { reason } },
+  });
+});
+
+test.each([
+  ['Vet on Monday at 3 and choir on Tuesday', ['Vet 2027-01-11T15:00', 'Choir 2027-01-12']],
+  ['Vet Monday at 3 choir Tuesday at 5', ['Vet 2027-01-11T15:00', 'Choir 2027-01-12T17:00']],
+  ['On Monday I have the vet at 3 and then choir at 5', ['Vet 2027-01-11T15:00', 'Choir 2027-01-11T17:00']],
+  ['Monday vet, Tuesday choir', ['Vet 2027-01-11', 'Choir 2027-01-12']],
+  ['Matinee at 2pm and at 5pm on Sunday', ['Matinee 2027-01-10T14:00', 'Matinee 2027-01-10T17:00']],
+  [
+    'Lunch on Monday with Ines and Omar and dentist on Tuesday',
+    ['Lunch with Ines and Omar 2027-01-11', 'Dentist 2027-01-12'],
+  ],
+  ['Lunch on Monday with Ines and Omar at 1', ['Lunch with Ines and Omar 2027-01-11T13:00']],
+])('"%s" yields %j', (text, expected) => {
+  expect(extractAllEvents(text).map(({ title, start }) => `${title} ${start}`)).toEqual(expected);
+});
+
+test.each([
+  '',
+  'Call me at 555-0123',
+  'My number is 212 555 0147',
+  'It costs $7.30',
+  'All 3 may go running',
+  'We won 3-1',
+  'Version 2.10 is out',
+  'Good morning',
+  'We sat in the sun',
+])('"%s" yields no event', (text) => {
+  expect(extractAllEvents(text)).toEqual([]);
+});
+
+test('words after the timing that do not continue the title become notes', () => {
+  expect(extractOnlyEvent('Vet tomorrow at 3 bring the records https://example.com/map')).toMatchObject({
+    title: 'Vet',
+    notes: 'bring the records https://example.com/map',
+  });
+});
+
+test('a timing without a title is flagged', () => {
+  expect(extractOnlyEvent('Tomorrow at 3')).toMatchObject({
+    title: '',
+    fields: { title: { reason: { code: 'title-missing' } } },
+  });
+});
+
+test('source spans locate each field in the input', () => {
+  const text = 'Add lunch at Rosa on Friday at 1 with Ines';
+  const { title, start, locationName } = extractOnlyEvent(text).fields;
+  const sourceTexts = [title, start, locationName].map(({ spans }) =>
+    spans.map((span) => text.slice(span.start, span.end)),
+  );
+  expect(sourceTexts).toEqual([['lunch', 'with Ines'], ['Friday', 'at 1'], ['Rosa']]);
+});
