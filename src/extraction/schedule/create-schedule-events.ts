@@ -19,7 +19,10 @@ function selectEvents(entries: readonly ScheduleEntry[], hasShifts: boolean): Sc
   const events = entries.filter((entry) => !isNonEvent(entry));
   const hasContent = (entry: ScheduleEntry): boolean =>
     hasTime(entry) ||
-    (!hasShifts && entry.cells.some((cell) => hasText(cell) || cell.fieldSpans.length > cell.daySpans.length));
+    (!hasShifts &&
+      entry.cells.some(
+        (cell) => (hasText(cell) && cell.text.length > 1) || cell.fieldSpans.length > cell.daySpans.length,
+      ));
   return getRatio(events, hasContent) > 0.6 ? events.filter(hasContent) : events;
 }
 

@@ -1,3 +1,7 @@
+import { applyHolidayHeadings } from './cells/holiday-headings';
+import { applyShiftLegend } from './cells/shift-legend';
+import { readVenueGrid } from './grid/read-venue-grid';
+import type { Schedule } from './schedule-entry';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { createCell } from './cells/cell';
 import { joinStackedCells } from './cells/join-stacked-cells';
@@ -38,21 +42,23 @@ function hasSeveralTimings({ lines }: Page): boolean {
 export function extractScheduleEvents(page: Page, context: ExtractionContext): ExtractedEvent[] | null {
   if (!hasSeveralTimings(page)) return null;
   const reference = createReference(context);
+  const createEvents = (schedule: Schedule | null): ExtractedEvent[] =>
+    schedule ? createScheduleEvents(applyShiftLegend(page, schedule), page, reference) : [];
+
+  // The day numbers of a month grid must not be joined to the weekdays above them, so it reads the lines as printed.
   const lineRows = page.rows.map((row) =>
     row.filter((line) => !line.isRotated || line.text.length <= 2).map(createCell),
   );
-  const monthGrid = readMonthGrid(page, lineRows, reference);
-  if (monthGrid) return createScheduleEvents(monthGrid, page, reference);
+  const monthEvents = createEvents(readMonthGrid(page, lineRows, reference));
+  if (monthEvents.length >= MIN_EVENT_COUNT) return monthEvents;
 
-  const rows = groupRows(applyMonthHeadings(page, joinStackedCells(page, lineRows.flat())));
-  const weekGrid = readWeekGrid(page, rows);
-  const gridEvents = weekGrid ? createScheduleEvents(weekGrid, page, reference) : [];
+  const rows = groupRows(applyHolidayHeadings(applyMonthHeadings(page, joinStackedCells(page, lineRows.flat()))));
+  const gridEvents = createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows));
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
   const cells = splitBridgingCells(page, applyTableHeaders(page, rows));
   markProse(cells);
-  const list = readList(cells) ?? readAgenda(cells);
-  const listedEvents = list ? createScheduleEvents(list, page, reference) : [];
-  const events = listedEvents.concat(readNewsletter(page, list?.sharedCells ?? cells, listedEvents, reference));
-  return events.length >= MIN_EVENT_COUNT ? events : null;
+  const listedEvents = createEvents(readList(cells) ?? readAgenda(cells));
+  const events = listedEvents.concat(readNewsletter(page, cells, listedEvents, reference));
+  return events.length > 0 ? events : null;
 }

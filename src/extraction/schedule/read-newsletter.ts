@@ -1,6 +1,6 @@
 import { type Cell, hasText, hasWord } from './cells/cell';
 import { hasCalendarDate } from './timing/day-spans';
-import type { ReasonCode } from '../../domain/field-evidence';
+import type { Reason } from '../../domain/field-evidence';
 import { createField } from '../extracted-field';
 import { CUES, hasCue } from '../flyer/cue-kinds';
 import { getLineGap } from '../flyer/flyer';
@@ -12,7 +12,12 @@ import { getHorizontalGap } from '../layout/geometry';
 import { groupParagraphs } from '../layout/grouping';
 import { joinLines } from '../layout/join-lines';
 import type { Page, PageLine } from '../layout/page';
-import { NEWSLETTER_WORDS, PAST_TENSE_WORDS, SECTION_HEADING_WORDS } from '../locales/en/schedule/newsletter-words';
+import {
+  ANNOUNCING_WORDS,
+  isPastTense,
+  NEWSLETTER_WORDS,
+  SECTION_HEADING_WORDS,
+} from '../locales/en/schedule/newsletter-words';
 import { formatEpochDay } from '../resolution/calendar-math';
 import type { Reference } from '../resolution/reference';
 import { resolveDate } from '../resolution/resolve-date';
@@ -26,11 +31,7 @@ const MAX_ARTICLE_GAP = 1.6;
 const MAX_ISSUE_AGE_DAY_COUNT = 45;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 /** Prose also mentions opening hours and last month's events. A yearless past date resolves to a distant one. */
-const NON_EVENT_REASONS: (ReasonCode | 'weekday-mismatch' | undefined)[] = [
-  'date-missing',
-  'date-approximate',
-  'date-distant',
-];
+const NON_EVENT_REASONS: (Reason['code'] | undefined)[] = ['date-missing', 'date-approximate', 'date-distant'];
 
 /** An article is a run of prose lines, with the line above them as its heading. */
 function continuesArticle(upper: Cell, lower: Cell): boolean {
@@ -51,11 +52,12 @@ function getIssueContext(cells: readonly Cell[], reference: Reference): Extracti
   return isRecent ? { ...context, now: `${formatEpochDay(epochDay)}T00:00` } : context;
 }
 
-/** Returns the words of the sentence of `line` that precede the date or time of `event`. */
-function listLeadingWords({ tokens }: PageLine, event: ExtractedEvent): string[] {
+/** Returns whether the sentence of `line` that dates `event` reports something that has happened. */
+function isReport({ tokens }: PageLine, event: ExtractedEvent): boolean {
   const timingStart = event.fields.start.spans[0]?.start ?? 0;
   const words = tokens.filter((token) => token.start < timingStart).map((token) => token.text);
-  return words.slice(Math.max(words.lastIndexOf('.'), words.lastIndexOf('!'), words.lastIndexOf('?')) + 1);
+  const sentence = words.slice(Math.max(words.lastIndexOf('.'), words.lastIndexOf('!'), words.lastIndexOf('?')) + 1);
+  return sentence.some(isPastTense) && !sentence.some((word) => ANNOUNCING_WORDS.has(word));
 }
 
 function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
@@ -69,20 +71,21 @@ function isEventHeading(cell: Cell): boolean {
   return isShortText && !cell.isProse && !hasWord(cell, SECTION_HEADING_WORDS) && !hasWord(cell, NEWSLETTER_WORDS);
 }
 
-function readArticle(page: Page, article: Cell[], context: ExtractionContext): ExtractedEvent[] {
-  const [heading] = article;
-  const lines = article.filter((cell) => cell.isProse);
-  if (!heading || !lines.some((line) => line.spans.some((span) => isDaySpan(span) || span.kind === 'period')))
-    return [];
+function readParagraph(page: Page, lines: Cell[], context: ExtractionContext): ExtractedEvent[] {
+  if (!lines.some((line) => line.spans.some((span) => isDaySpan(span) || span.kind === 'period'))) return [];
   const text = joinLines(page, lines);
-  const events = extractProseEvents(text, context, { isPhoto: true }).filter(
-    (event) =>
-      !NON_EVENT_REASONS.includes(event.fields.start.reason?.code) &&
-      !listLeadingWords(text, event).some((word) => PAST_TENSE_WORDS.has(word)),
+  return extractProseEvents(text, context, { isPhoto: true }).filter(
+    (event) => !NON_EVENT_REASONS.includes(event.fields.start.reason?.code) && !isReport(text, event),
   );
-  return events.map((event) =>
-    isEventHeading(heading) && (events.length === 1 || !event.title) ? applyHeading(event, heading) : event,
+}
+
+function readArticle(page: Page, article: Cell[], context: ExtractionContext): ExtractedEvent[] {
+  const heading = article[0];
+  const events = groupParagraphs(article.filter((cell) => cell.isProse)).flatMap((lines) =>
+    readParagraph(page, lines, context),
   );
+  if (!heading || events.length === 0 || !isEventHeading(heading)) return events;
+  return events.map((event) => (events.length === 1 || !event.title ? applyHeading(event, heading) : event));
 }
 
 function isDeadline({ title }: ExtractedEvent): boolean {

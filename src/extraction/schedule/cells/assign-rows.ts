@@ -1,3 +1,4 @@
+import { getRatio } from '../collections';
 import { getLineGap, getSizeDifference } from '../../flyer/flyer';
 import { type Box, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
@@ -102,7 +103,10 @@ export function assignRows<Row extends Box>(rows: readonly Row[], cells: readonl
         (cell) =>
           getHorizontalGap(cell, firstRow) > 0 && getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE,
       );
-    if (leadingLines.length <= MAX_LEADING_LINE_COUNT) assignWrappedLines(column, rowsByCell);
+    const isArticle =
+      getRatio(column, (cell) => cell.isProse) > 0.7 &&
+      column.some((cell) => (rowsByCell.get(cell) ?? firstRow) !== firstRow);
+    if (leadingLines.length <= MAX_LEADING_LINE_COUNT && !isArticle) assignWrappedLines(column, rowsByCell);
     else for (const cell of column) rowsByCell.delete(cell);
   }
   return rowsByCell;

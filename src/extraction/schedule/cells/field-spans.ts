@@ -1,3 +1,4 @@
+import { isFunctionWord } from '../../flyer/phrase';
 import { isClockSpan, isDayName, listFieldSpans } from '../../flyer/field-spans';
 import type { ParsedLine } from '../../grammar/parse-line';
 import type { Span } from '../../grammar/span';
@@ -9,7 +10,7 @@ function isDayInName(span: Span, fieldSpans: readonly Span[], { tokens }: Parsed
   if (span.kind !== 'date' || !isDayName(span)) return false;
   const isFreeWord = (index: number): boolean =>
     tokens[index]?.kind === 'word' &&
-    tokens[index].senses.length > 0 &&
+    (tokens[index].isCapitalized || !isFunctionWord(tokens[index])) &&
     !fieldSpans.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
   if (!isFreeWord(span.startIndex - 1) && !isFreeWord(span.endIndex)) return false;
   return (

@@ -5,6 +5,8 @@ import { getWidth } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
 
 const MIN_SENTENCE_WORD_COUNT = 7;
+/** Capitals hide the difference between a sentence and a title, which leaves the length. */
+const MIN_CAPITALS_WORD_COUNT = 10;
 const MIN_LOWERCASE_RATIO = 0.3;
 const MIN_WRAPPED_TOKEN_COUNT = 3;
 const SENTENCE_ENDINGS = ['.', '!', '?', ':'];
@@ -47,8 +49,10 @@ function isProse(lines: readonly Cell[]): boolean {
     lowercaseCount += countLowercaseWords(line);
   }
   const hasVerb = lines.some((line) => hasCue(line, CUES.sentenceWord));
-  const hasPeriod = getLastText(last) === '.';
-  if (hasVerb && (hasPeriod || getLastText(last) === '!')) return lowercaseCount > 0;
+  const hasPeriod = last.text.endsWith('.') && (getLastText(last) === '.' || hasVerb);
+  if (lowercaseCount === 0)
+    return wordCount >= MIN_CAPITALS_WORD_COUNT && first.fieldSpans.length === 0 && !/[a-z]/.test(first.text);
+  if (hasVerb && (hasPeriod || getLastText(last) === '!')) return true;
   return (
     wordCount >= MIN_SENTENCE_WORD_COUNT &&
     lowercaseCount >= MIN_LOWERCASE_RATIO * wordCount &&

@@ -2,6 +2,7 @@ import type { Cell } from './cell';
 
 export interface Section<Header> {
   header: Header;
+  headerRow: Cell[];
   /** The rows between the header and the next one. */
   rows: Cell[][];
 }
@@ -17,7 +18,7 @@ export function splitSections<Header>(
   for (const row of rows) {
     const header = parseHeader(row);
     if (header === null) currentRows.push(row);
-    else sections.push({ header, rows: (currentRows = []) });
+    else sections.push({ header, headerRow: row, rows: (currentRows = []) });
   }
   return { leadingRows, sections };
 }

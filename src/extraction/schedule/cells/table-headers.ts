@@ -11,10 +11,15 @@ import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
 const MAX_HEADER_TOKEN_COUNT = 6;
 const MIN_KNOWN_HEADER_RATIO = 0.6;
 
+/** Returns the role that `cell` names, provided that at least half of its words are header vocabulary. */
 export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
   if (tokens.length > MAX_HEADER_TOKEN_COUNT || fieldSpans.length > 0) return null;
-  if (tokens.some((token) => token.kind === 'number')) return null;
-  return COLUMN_HEADER_WORDS.find(([, words]) => tokens.some((token) => words.has(token.text)))?.[0] ?? null;
+  const roleIndexes = tokens
+    .filter((token) => token.kind !== 'symbol' && token.text !== 's')
+    .map((token) => COLUMN_HEADER_WORDS.findIndex((entry) => entry[1].has(token.text)));
+  const knownIndexes = roleIndexes.filter((index) => index >= 0);
+  if (knownIndexes.length * 2 < roleIndexes.length || tokens.some((token) => token.kind === 'number')) return null;
+  return COLUMN_HEADER_WORDS[Math.min(...knownIndexes)]?.[0] ?? null;
 }
 
 function isHeaderRow(row: readonly Cell[]): boolean {
@@ -41,6 +46,7 @@ function assignRole(cell: Cell, role: ColumnRole | null): Cell {
 }
 
 function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
+  if (!rows.some((row) => row.some((cell) => cell.spans.length > 0))) return headers.concat(rows.flat());
   const roles = headers.map(getHeaderRole);
   const edges = findColumnEdges(headers, rows.flat());
   const innerEdges = edges.slice(1, -1);

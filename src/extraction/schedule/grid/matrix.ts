@@ -1,4 +1,4 @@
-import { isLegendLine } from './shift-legend';
+import { isLegendLine } from '../cells/shift-legend';
 import { getBoundingBox, getCenterY } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { assignRows } from '../cells/assign-rows';

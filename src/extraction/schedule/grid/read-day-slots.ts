@@ -1,8 +1,9 @@
-import { getCodeKey, isLegendLine, readShiftLegend, type ShiftLegend } from './shift-legend';
+import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
+import { applyShiftLegend } from '../cells/shift-legend';
 import { splitSlot } from './split-slot';
 import { formatName } from '../../flyer/format-name';
 import type { Page } from '../../layout/page';
-import { type Cell, createTimingCell, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { type Cell, createTimingCell, hasText, hasTime, hasWord, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import { groupRecords } from '../list/group-records';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
@@ -25,6 +26,27 @@ function readLesson({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntry 
   const ownTimeSpans = listTimeSpans(cells);
   const timeSpans = ownTimeSpans.length > 0 ? ownTimeSpans : label.timeSpans;
   return { anchor: cells[0] ?? label, cells, daySpans: day.daySpans, timeSpans, isAmbiguous };
+}
+
+function readBlocks(day: Cell, cells: readonly Cell[]): ScheduleEntry[] {
+  return groupRecords(cells, cells.filter(hasTime), []).map((record) => ({
+    anchor: record.anchor,
+    cells: record.cells,
+    daySpans: day.daySpans,
+    timeSpans: record.anchor.timeSpans,
+  }));
+}
+
+function readLessons(slots: readonly DaySlot[]): ScheduleEntry[] {
+  const isSelfTimed = getRatio(slots, (slot) => slot.cells.some(hasTime)) >= MIN_SELF_TIMED_RATIO;
+  return [...groupBy(slots, (slot) => slot.day)].flatMap(([day, daySlots]) =>
+    isSelfTimed
+      ? readBlocks(
+          day,
+          daySlots.flatMap((slot) => slot.cells),
+        )
+      : daySlots.filter((slot) => hasTime(slot.label) && slot.cells.some(hasText)).map(readLesson),
+  );
 }
 
 function readShift({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntry {
@@ -50,44 +72,20 @@ function readActivity({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntr
   }));
 }
 
-/** Replaces a shift code with its definition, and reads "9-5" as hours. */
-function expandSlot(slot: DaySlot, legend: ShiftLegend): DaySlot {
-  const cells = slot.cells.map(
-    (cell) => legend.get(getCodeKey(cell.text)) ?? (hasText(cell) ? cell : createTimingCell(cell)),
-  );
-  return { ...slot, cells };
+/** Reads "9-5" as hours. */
+function confirmHours(slot: DaySlot): DaySlot {
+  return { ...slot, cells: slot.cells.map((cell) => (hasText(cell) ? cell : createTimingCell(cell))) };
 }
 
-/** Converts the slots of a grid to entries. Returns `null` when neither the labels nor the slots state times. */
+/** Converts the slots of a grid to entries. Returns `null` when the grid is no roster and states no times. */
 export function readDaySlots(page: Page, slots: DaySlot[], sharedCells: Cell[]): Schedule | null {
-  const hasOwnTime = (slot: DaySlot): boolean => slot.cells.some(hasTime);
-  if (getRatio(slots, (slot) => hasTime(slot.label)) > 0.5) {
-    const lessons = [...groupBy(slots, (slot) => slot.day).values()]
-      .flat()
-      .filter((slot) => hasTime(slot.label) && slot.cells.some(hasText));
-    const entries = getRatio(slots, hasOwnTime) >= MIN_SELF_TIMED_RATIO ? readBlocks(slots) : lessons.map(readLesson);
-    return { layout: 'timetable', entries, sharedCells };
-  }
-  const legend = readShiftLegend(page, sharedCells);
-  const expandedSlots = slots.map((slot) => expandSlot(slot, legend));
-  const hasHours = expandedSlots.filter(hasOwnTime).length >= MIN_TIMED_SLOT_COUNT;
-  const shifts = expandedSlots.map(readShift);
-  if ((hasHours && legend.size > 1) || isRoster(shifts, sharedCells)) {
-    return { layout: 'roster', entries: shifts, sharedCells: sharedCells.filter((cell) => !isLegendLine(cell)) };
-  }
-  return hasHours
-    ? { layout: 'timetable', entries: expandedSlots.flatMap(readActivity).filter(hasTime), sharedCells }
-    : null;
-}
-
-function readBlocks(slots: readonly DaySlot[]): ScheduleEntry[] {
-  return [...groupBy(slots, (slot) => slot.day)].flatMap(([day, daySlots]) => {
-    const cells = daySlots.flatMap((slot) => slot.cells);
-    return groupRecords(cells, cells.filter(hasTime), []).map((record) => ({
-      anchor: record.anchor,
-      cells: record.cells,
-      daySpans: day.daySpans,
-      timeSpans: record.anchor.timeSpans,
-    }));
-  });
+  if (getRatio(slots, (slot) => hasTime(slot.label)) > 0.5)
+    return { layout: 'timetable', entries: readLessons(slots), sharedCells };
+  const timedSlots = slots.map(confirmHours);
+  const shifts: Schedule = { layout: 'roster', entries: timedSlots.map(readShift), sharedCells };
+  const codedShifts = applyShiftLegend(page, shifts);
+  if (codedShifts !== shifts || isRoster(shifts.entries, sharedCells)) return codedShifts;
+  if (shifts.entries.filter(hasTime).length < MIN_TIMED_SLOT_COUNT) return null;
+  if (sharedCells.some((cell) => cell.tokens.length <= 2 && hasWord(cell, PERSON_COLUMN_WORDS))) return shifts;
+  return { layout: 'timetable', entries: timedSlots.flatMap(readActivity).filter(hasTime), sharedCells };
 }

@@ -55,19 +55,17 @@ function readSlot(page: Page, slotCells: Cell[], epochDay: number, isAmbiguous: 
       : cell,
   );
   const numberCell = cells.find((cell) => cell.text === dayText);
-  return splitSlot(cells.filter((cell) => hasTime(cell) || (hasText(cell) && cell.text.length > 1))).flatMap(
-    (eventCells) => {
-      const [anchor] = eventCells;
-      if (!anchor) return [];
-      return {
-        anchor,
-        cells: eventCells,
-        daySpans: [createDaySpan(numberCell ?? anchor, epochDay)],
-        timeSpans: listTimeSpans(eventCells),
-        isAmbiguous,
-      };
-    },
-  );
+  return splitSlot(cells.filter((cell) => hasTime(cell) || hasText(cell))).flatMap((eventCells) => {
+    const [anchor] = eventCells;
+    if (!anchor) return [];
+    return {
+      anchor,
+      cells: eventCells,
+      daySpans: [createDaySpan(numberCell ?? anchor, epochDay)],
+      timeSpans: listTimeSpans(eventCells),
+      isAmbiguous,
+    };
+  });
 }
 
 /** Adds the events of one month to `schedule`, whose shared cells so far include the month's heading. */

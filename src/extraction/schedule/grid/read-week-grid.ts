@@ -42,7 +42,14 @@ function readDayColumns(page: Page, rows: Cell[][]): Schedule | null {
       isAmbiguous,
     }));
   if (slots.length === 0) return null;
-  return readDaySlots(page, slots, leadingRows.flat().concat(matrices.flatMap((matrix) => matrix.footerCells)));
+  return readDaySlots(
+    page,
+    slots,
+    leadingRows.flat().concat(
+      sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell))),
+      matrices.flatMap((matrix) => matrix.footerCells),
+    ),
+  );
 }
 
 function isDayRow([first]: readonly Cell[]): boolean {

@@ -14,6 +14,10 @@ const AGENDA_THRESHOLDS = {
 };
 const MIN_SHOWING_COUNT = 3;
 
+export function isAgendaDay(cell: Cell): boolean {
+  return hasDay(cell) && !isDocumentDate(cell) && !hasCue(cell, CUES.deadline);
+}
+
 function isAgenda(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[], cellCount: number): boolean {
   const hasHeading = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
   const { sessionCount, lineRatio } = AGENDA_THRESHOLDS[hasHeading ? 'withScheduleHeading' : 'withOtherHeading'];
@@ -32,7 +36,7 @@ function isShowing({ timeSpans, phrases, tokens }: Cell): boolean {
 export function readAgenda(cells: readonly Cell[]): Schedule | null {
   const timeCells = cells.filter(isSessionTime);
   if (timeCells.length < MIN_SHOWING_COUNT) return null;
-  const dayCells = cells.filter((cell) => hasDay(cell) && !isDocumentDate(cell) && !hasCue(cell, CUES.deadline));
+  const dayCells = cells.filter(isAgendaDay);
   const day = dayCells.find((cell) => cell.daySpans.some(hasCalendarDate)) ?? dayCells[0];
   const daySpans = day?.daySpans ?? [];
   const barriers = day ? [day] : [];
@@ -48,7 +52,10 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
     daySpans,
     timeSpans: listTimeSpans(record.cells),
   }));
-  const sharedCells = excludeCells(cells, entries.flatMap((entry) => entry.cells).concat(barriers));
+  const sharedCells = excludeCells(
+    cells,
+    entries.flatMap((entry) => entry.cells),
+  );
   return hasShowings || isAgenda(entries, sharedCells, cells.length)
     ? { layout: 'agenda', entries, sharedCells }
     : null;

@@ -1,3 +1,4 @@
+import { VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
 import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
 import {
   describeSegment,
@@ -87,13 +88,14 @@ function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: r
   const venues = rankVenueSegments(names, addressCell, venueRatios).filter(({ segment }) => segment !== titleSegment);
   const isTitleAmbiguous = (titles[0]?.score ?? 0) - (titles[1]?.score ?? -Infinity) < MIN_CONFIDENT_TITLE_MARGIN;
   const isVenueAmbiguous = (venues[0]?.score ?? 0) < MIN_CONFIDENT_VENUE_SCORE;
+  const venue = describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null);
   const address = joinValues(listSpanValues(entry.cells, 'place'), ', ');
   return {
     entry,
     names,
     titleSegment,
     title: describeCandidates(titles, isTitleAmbiguous ? { code: 'title-ambiguous' } : null),
-    locationName: describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null),
+    locationName: venue && { ...venue, text: venue.text.replace(VENUE_PREFIX, '') },
     address: address && { ...address, text: formatName(address.text) },
     notes: describeNotes(
       entry,

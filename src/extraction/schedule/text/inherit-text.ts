@@ -5,7 +5,12 @@ import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { TextValues } from '../../flyer/describe-lines';
 import { getTokenText } from '../../grammar/token';
 import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/schedule-words';
-import { DEFAULT_SHIFT_TITLE, formatMatchTitle, formatShiftTitle } from '../../locales/en/schedule/title-templates';
+import {
+  DEFAULT_SHIFT_TITLE,
+  formatMatchTitle,
+  formatShiftTitle,
+  getTeamName,
+} from '../../locales/en/schedule/title-templates';
 import { getRatio } from '../collections';
 
 /** What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one event. */
@@ -45,7 +50,11 @@ function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
     const isAway = AWAY_MATCH_WORDS.has(firstWord) || AWAY_MATCH_WORDS.has(getTokenText(tokens, startIndex - 1));
     return role === 'opponent' || role === 'awayTeam' || isAway || HOME_MATCH_WORDS.has(firstWord);
   });
-  if (!opponent) return text;
+  if (!opponent)
+    return {
+      ...text,
+      title: joinValues([heading && { ...heading, text: getTeamName(heading.text) }, text.title], ': '),
+    };
   const homeTeam = names.find(({ cell }) => cell.role === 'homeTeam' && opponent.cell.role === 'awayTeam');
   const team = homeTeam ? describeSegment(homeTeam, []) : heading;
   const { text: opponentName, spans = [] } = describeSegment(opponent, []);
@@ -56,7 +65,14 @@ function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
     alternatives: [formatMatchTitle('', prefix + opponentName)],
     trace: ['opponent'],
   };
-  return { ...text, title, locationName: locationName?.text === opponentName ? null : locationName };
+  return {
+    ...text,
+    title,
+    locationName:
+      locationName?.spans?.[0]?.lineIndex === spans[0]?.lineIndex && opponentName.endsWith(locationName?.text ?? '')
+        ? null
+        : locationName,
+  };
 }
 
 function applySubject(text: EntryText, heading: TextValue | null, subject: Subject): EntryText {

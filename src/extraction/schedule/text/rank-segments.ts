@@ -15,7 +15,7 @@ const TITLE_WEIGHTS = {
   onAnchorLine: 0.6,
   /** A caption or logo beside a line that has text of its own. */
   besideAnchorText: -2,
-  /** Per doubling of the text height over the anchor's. */
+  /** Per doubling of the text height over the first segment's. */
   relativeSize: 1.2,
   /** Per earlier segment of the entry. */
   position: -1,
@@ -86,7 +86,7 @@ export function rankTitleSegments(
       labelledVenue: hasLabel(segment, CUES.venueLabel),
       onAnchorLine: cell === anchor,
       besideAnchorText: cell.right < anchor.left && anchor.phrases.some((phrase) => phrase.wordCount > 1),
-      relativeSize: Math.log2(cell.textHeight / anchor.textHeight),
+      relativeSize: Math.log2(cell.textHeight / (segments[0]?.cell ?? cell).textHeight),
       position: index,
       eventNoun: segment.phrases.some((phrase) => hasCue(phrase, CUES.eventNoun)),
       venueWords: isHeadline ? 0 : segment.venueLikelihood,

@@ -1,3 +1,5 @@
+import { EXCEPTION_WORDS } from '../../locales/en/schedule/schedule-words';
+import { getTokenText } from '../../grammar/token';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { hasRoom } from '../../flyer/location/venue-phrases';
 import type { Phrase } from '../../flyer/phrase';
@@ -21,6 +23,7 @@ function hasStreetName({ line, startIndex, endIndex }: Phrase): boolean {
 /** Returns how much the words of `phrase` suggest a venue, from 0 to 1. */
 export function getVenueLikelihood(phrase: Phrase): number {
   const { lastWordCues } = phrase;
+  if (EXCEPTION_WORDS.has(getTokenText(phrase.line.tokens, phrase.startIndex))) return 0;
   if (lastWordCues & CUES.venueNoun) return VENUE_LIKELIHOODS.endsWithVenueNoun;
   if (lastWordCues & CUES.onlineVenue) return VENUE_LIKELIHOODS.online;
   if (hasRoom(phrase)) return VENUE_LIKELIHOODS.roomCode;

@@ -12,7 +12,9 @@ import type { Cell } from '../cells/cell';
 const MAX_WRAPPED_GAP = 0.6;
 
 const MAX_HEIGHT_RATIO = 1.35;
-const MAX_FONT_SIZE_RATIO = 1.1;
+const MAX_FONT_SIZE_RATIO = 1.06;
+/** The error of an estimated font size, which matters most on short lines. */
+const WIDTH_ERROR_CHARACTER_COUNT = 0.8;
 
 function getSizeRatio(first: number, second: number): number {
   return Math.max(first / second, second / first);
@@ -26,7 +28,8 @@ function hasSameFont(upper: Cell, lower: Cell): boolean {
   return (
     getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO &&
     isUppercase(upper) === isUppercase(lower) &&
-    getSizeRatio(estimateFontSize(upper), estimateFontSize(lower)) <= MAX_FONT_SIZE_RATIO
+    getSizeRatio(estimateFontSize(upper), estimateFontSize(lower)) <=
+      MAX_FONT_SIZE_RATIO + WIDTH_ERROR_CHARACTER_COUNT / Math.min(upper.text.length, lower.text.length)
   );
 }
 

@@ -12,8 +12,10 @@ export function listCalendarDates(span: Span): CalendarDate[] {
   return listDates(span).filter((date) => date.type === 'calendar');
 }
 
+/** Returns whether `span` names a date or a holiday, rather than only a weekday. */
 export function hasCalendarDate(span: Span): boolean {
-  return span.kind === 'date' ? span.value.type === 'calendar' : listCalendarDates(span).length > 0;
+  if (span.kind === 'date') return span.value.type === 'calendar' || span.value.type === 'holiday';
+  return listCalendarDates(span).length > 0;
 }
 
 /** Returns the weekdays of a span that names no date. */

@@ -8,7 +8,7 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
   [
     'other',
     defineWords(`instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter
-      host notes note comments remarks price cost fee tickets status units credits section seat seats code id no crn
+      host provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits section seat seats code id no crn
       hours hrs total duration length age ages grade week wk round result score tv snack snacks mode break`),
   ],
   ['person', defineWords('employee staff who volunteer volunteers person nurse assigned')],
@@ -27,3 +27,6 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
   ],
   ['category', defineWords('class classes course module session paper exam type role position job department team')],
 ];
+
+/** In the corner of a grid, these declare its rows to be people. */
+export const PERSON_COLUMN_WORDS = defineWords('name names employee employees staff member associate volunteer');

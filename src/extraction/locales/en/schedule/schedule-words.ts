@@ -40,7 +40,7 @@ export const DETAIL_PHRASES = definePhrases(
   'business|smart|campus casual|professional|formal',
   'sponsored|presented|hosted|led|taught by',
   'presenter|presenters|speaker|speakers|instructor|teacher|moderator|chair|host|cost|price|fee|note|notes :',
-  'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd|details|info',
+  'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd',
   'w /',
   'buy|get|find tickets',
   'sold out',
@@ -77,3 +77,6 @@ export const LEGEND_LABELS = defineWords('key legend codes');
 
 /** Beside a date, these exempt it from a timetable: "No classes March 15-19". */
 export const EXCEPTION_WORDS = defineWords('no not except excluding closed break');
+
+/** Introduces a venue without being part of its name. */
+export const VENUE_PREFIX = /^(?:[Aa]t|[Ii]n|on|via) (?:the )?/;

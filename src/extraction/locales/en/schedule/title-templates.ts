@@ -3,7 +3,7 @@ const SEASON_WORDS =
   /\b(?:(?:game|match|season) )?(?:schedule|fixtures|fixture list|calendar)\b|\b(?:spring|summer|fall|autumn|winter|season)\b|\b20\d\d(?:[-–/]\d{2,4})?\b/gi;
 
 /** Starts a title that names only the other team. */
-export const OPPONENT_PREFIX = /^(?:(?:vs?|versus|at)\b|@)/i;
+const OPPONENT_PREFIX = /^(?:(?:vs?|versus|at)\b|@)/i;
 
 export const DEFAULT_SHIFT_TITLE = 'Work shift';
 
@@ -12,12 +12,15 @@ export function formatShiftTitle(shiftName: string): string {
   return SHIFT_PERIOD.test(shiftName) ? `${shiftName} shift` : shiftName;
 }
 
-/** `heading` names the team, possibly among words such as "2027 Spring Schedule". */
-export function formatMatchTitle(heading: string, opponent: string): string {
-  const teamName = heading
+/** Removes words such as "2027 Spring Schedule" from the heading of a season. */
+export function getTeamName(heading: string): string {
+  return heading
     .replace(SEASON_WORDS, '')
     .split(' ')
     .filter((word) => !/^[-–:|]*$/.test(word))
     .join(' ');
-  return `${teamName} ${OPPONENT_PREFIX.test(opponent) ? '' : 'vs '}${opponent}`.trim();
+}
+
+export function formatMatchTitle(heading: string, opponent: string): string {
+  return `${getTeamName(heading)} ${OPPONENT_PREFIX.test(opponent) ? '' : 'vs '}${opponent}`.trim();
 }

@@ -1,0 +1,21 @@
+import { type Cell, createCell, hasDay, hasTime } from './cell';
+import { confirmSpan } from '../../grammar/span';
+import { isSameRow } from '../../layout/grouping';
+import { findLineAbove, findLineBelow } from '../../layout/neighbors';
+
+function isHolidayHeading(cells: readonly Cell[], cell: Cell, index: number): boolean {
+  const [span] = cell.spans;
+  if (span?.kind !== 'date' || span.value.type !== 'holiday' || span.startIndex > 0) return false;
+  if (span.endIndex < cell.tokens.length) return false;
+  const rowNeighbors = [cells[index - 1], cells[index + 1]].filter((other) => other && isSameRow(other, cell));
+  const below = findLineBelow(cells, index);
+  const hasPrintedDay = [...rowNeighbors, findLineAbove(cells, index), below].some((other) => other && hasDay(other));
+  return !hasPrintedDay && [...rowNeighbors, below].some((other) => other && hasTime(other));
+}
+
+/** Reads "Christmas Eve" as a day where it heads times. Next to a printed date, a holiday is a title. */
+export function applyHolidayHeadings(cells: readonly Cell[]): Cell[] {
+  return cells.map((cell, index) =>
+    isHolidayHeading(cells, cell, index) ? createCell({ ...cell, spans: cell.spans.map(confirmSpan) }) : cell,
+  );
+}
