@@ -5,7 +5,7 @@ import { getTokenText } from '../../grammar/token';
 import { sliceLine } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { LEGEND_LABELS } from '../../locales/en/schedule/schedule-words';
-import { type Cell, createCell, hasDay, hasTime, listTimeSpans } from './cell';
+import { type Cell, createCell, hasDay, hasText, hasTime, listTimeSpans } from './cell';
 
 /** The definition of each shift code, by `getCodeKey`: its name and hours. */
 type ShiftLegend = Map<string, Cell>;
