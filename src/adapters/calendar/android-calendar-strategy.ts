@@ -1,16 +1,28 @@
 import { IANAZone } from 'luxon';
 
-import type { BoundedEventDetails, CalendarLibrary, CalendarStrategy, NativeEvent } from './calendar-library';
+import type {
+  BoundedEventDetails,
+  CalendarLibrary,
+  CalendarStrategy,
+  MarkedNotes,
+  NativeEvent,
+} from './calendar-library';
 import { addDays } from '../../domain/event-timing';
 
 /** Part of the stored format, so it is not translated. */
 const MARKER_LABEL = 'Photo Calendar ID: ';
-/** Matches the last marker, because notes can be pasted from another entry. Users can also type after it. */
-const MARKER_PATTERN = new RegExp(`(?:\\r?\\n){0,2}${MARKER_LABEL}([\\w.-]+)(?![\\s\\S]*${MARKER_LABEL})`);
+const MARKER_PATTERN = new RegExp(`(?:\\r?\\n){0,2}${MARKER_LABEL}([\\w.-]+)`, 'g');
 const MILLISECONDS_PER_DAY = 86_400_000;
 const LISTING_PADDING = 7 * MILLISECONDS_PER_DAY;
 /** Lengths of the ranges in which an occurrence of a series is searched. Users can delete the first ones. */
 const OCCURRENCE_SEARCH_DAYS = [2, 70, 800];
+
+/** The last marker counts, because notes can be pasted from another entry. Users can also type after it. */
+function parseMarkedNotes(text: string): MarkedNotes {
+  const match = [...text.matchAll(MARKER_PATTERN)].pop();
+  if (!match) return { notes: text, marker: null };
+  return { notes: text.slice(0, match.index) + text.slice(match.index + match[0].length), marker: match[1] ?? null };
+}
 
 function getDuration({ startDate, endDate }: Pick<NativeEvent, 'startDate' | 'endDate'>): number {
   return new Date(endDate).getTime() - new Date(startDate).getTime();
@@ -49,10 +61,7 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
     getAllDayTimeZone: () => 'UTC',
     // Other apps can store identifiers such as "GMT+05:30".
     readTimeZone: ({ timeZone }) => (IANAZone.create(timeZone).isValid ? timeZone : null),
-    readMarkedNotes: ({ notes }) => ({
-      notes: notes?.replace(MARKER_PATTERN, '') ?? '',
-      marker: notes?.match(MARKER_PATTERN)?.[1] ?? null,
-    }),
+    readMarkedNotes: ({ notes }) => parseMarkedNotes(notes ?? ''),
     buildMarkedNotes({ notes, marker }) {
       if (marker === null) return { notes };
       return { notes: notes === '' ? MARKER_LABEL + marker : `${notes}\n\n${MARKER_LABEL}${marker}` };
