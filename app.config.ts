@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import 'tsx/cjs';
 
 import { BLOCKED_ANDROID_PERMISSIONS, withAndroidPermissions } from './plugins/with-android-permissions';
+import { withIosSourceMap } from './plugins/with-ios-source-map';
 import { withShareExtensionName } from './plugins/with-share-extension-name';
 import { withoutAndroidBackup } from './plugins/without-android-backup';
 import { withoutAndroidNetwork } from './plugins/without-android-network';
@@ -99,6 +100,7 @@ const LOCAL_PLUGINS = [
   withoutAndroidBackup,
   withoutAndroidNetwork,
   withoutShareReplay,
+  withIosSourceMap,
   withShareExtensionName,
 ];
 

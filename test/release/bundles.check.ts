@@ -32,6 +32,17 @@ for (const platform of ['ios', 'android']) {
     assert.deepEqual(developmentPaths, []);
   });
 
+  test(`the ${platform} bundle imports Paper by component and not through its index`, () => {
+    const indexPaths = sourcePaths.filter((sourcePath) =>
+      /\/react-native-paper\/(?:src|lib\/\w+)\/index\./.test(sourcePath),
+    );
+    assert.deepEqual(
+      indexPaths,
+      [],
+      'An imported name, such as MD3DarkTheme, has no mapping in react-native-paper/babel',
+    );
+  });
+
   test(`the ${platform} bytecode is at most ${MAX_BYTECODE_BYTES} bytes`, (context) => {
     const { size } = statSync(path.join(outputDirectory, bundlePath));
     const byteCount = CAN_COMPILE_BYTECODE ? size : Math.round(size * BYTECODE_BYTES_PER_SOURCE_BYTE);

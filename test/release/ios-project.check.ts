@@ -68,6 +68,13 @@ test('the App Group is the only entitlement of the app and of its share extensio
   }
 });
 
+test('release builds write a source map, so their bytecode matches the size that check:bundles measures', () => {
+  assert.match(
+    readProjectFile('PhotoCalendar.xcodeproj/project.pbxproj'),
+    /SOURCEMAP_FILE = [^}]+\};\s+name = Release/,
+  );
+});
+
 test('the privacy manifest declares no tracking and no collected data', () => {
   const manifest = readPropertyList('PhotoCalendar/PrivacyInfo.xcprivacy');
   assert.equal(manifest.NSPrivacyTracking, false);
