@@ -37,5 +37,5 @@ test('a list of 200 drafts mounts a bounded number of cards', async () => {
   await openReview(createGames(MAX_DRAFTS_PER_SCAN));
   await advanceTimers(SETTLE_MILLISECONDS);
 
-  expect(screen.getAllByTestId('event-card').length).toBeLessThanOrEqual(50);
+  expect(screen.getAllByTestId('event-card').length).toBeLessThanOrEqual(30);
 });

@@ -1,5 +1,6 @@
-import { useCallback, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,36 +10,36 @@ import { ProblemBanner } from './problem-banner';
 import { useReview } from './state/review-context';
 import type { ReviewFocus } from './state/review-store';
 import type { SaveMutation } from './state/use-save-mutation';
-import type { EventDraft } from '../../domain/event-draft';
 import { SPACING } from '../../ui/theme';
 
 /** Keeps the error below a focused field above the keyboard too. */
 const KEYBOARD_MARGIN = 56;
-/** Number of viewport heights that stay mounted. */
-const WINDOW_SIZE = 5;
+const ESTIMATED_CARD_HEIGHT = 120;
 
 function renderScrollView(scrollProps: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_MARGIN} />;
 }
 
-/** `FlatList` does not reposition recycled containers, so the focus order of the forms follows their visual order. */
 export function CardList({ saveMutation }: { saveMutation: SaveMutation }): ReactElement {
   const { storedDrafts, store } = useReview();
-  const listRef = useRef<FlatList<EventDraft>>(null);
+  const listRef = useRef<LegendListRef>(null);
   const revealedFocus = useRef<ReviewFocus>(null);
   const animated = !useReducedMotion();
-  const scrollToTop = useCallback(() => listRef.current?.scrollToOffset({ offset: 0, animated }), [animated]);
+
+  function scrollToTop(): void {
+    requestAnimationFrame(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }));
+  }
 
   /** Scrolls a card to the top once after the user expands it. The list has measured the card by the next frame. */
   function revealExpandedCard(draftId: string, index: number): void {
     const { focus } = store.getState();
     if (focus?.draftId !== draftId || focus.field !== null || focus === revealedFocus.current) return;
     revealedFocus.current = focus;
-    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index, animated }));
+    requestAnimationFrame(() => void listRef.current?.scrollToIndex({ index, animated }));
   }
 
   return (
-    <FlatList
+    <LegendList
       ref={listRef}
       data={storedDrafts}
       renderItem={({ item, index }) => (
@@ -47,9 +48,11 @@ export function CardList({ saveMutation }: { saveMutation: SaveMutation }): Reac
         </View>
       )}
       renderScrollComponent={renderScrollView}
-      windowSize={WINDOW_SIZE}
-      // On Android, clipping detaches a focused input and closes the keyboard.
-      removeClippedSubviews={false}
+      keyExtractor={(draft) => draft.id}
+      estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+      // A form has local state, which must not pass to another draft.
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
@@ -61,12 +64,12 @@ export function CardList({ saveMutation }: { saveMutation: SaveMutation }): Reac
           )}
         </>
       }
-      contentContainerStyle={styles.content}
+      style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.large },
-  item: { gap: SPACING.small, paddingBottom: SPACING.small },
+  list: { flex: 1 },
+  item: { gap: SPACING.small, paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
 });

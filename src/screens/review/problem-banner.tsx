@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useReview, useReviewState } from './state/review-context';
@@ -11,7 +11,7 @@ import { SPACING } from '../../ui/theme';
 
 interface ProblemBannerProps {
   saveMutation: SaveMutation;
-  /** Called when the banner appears and after each save that it outlasts. Must be a stable reference. */
+  /** Called when the banner appears and after each save that it outlasts. */
   onShow: () => void;
 }
 
@@ -55,14 +55,10 @@ function useBanner({ data: outcome, variables: request }: SaveMutation): ReactEl
 /** Shows the first problem that prevents saving: a failed write, denied calendar access, or a failed save. */
 export function ProblemBanner({ saveMutation, onShow }: ProblemBannerProps): ReactElement | null {
   const banner = useBanner(saveMutation);
-  const isVisible = banner !== null;
-  useEffect(() => {
-    if (isVisible) onShow();
-  }, [isVisible, onShow, saveMutation.submittedAt]);
   // The key remounts the banner after a refused save, which announces it again.
   return (
     banner && (
-      <View key={saveMutation.submittedAt} style={styles.banner}>
+      <View key={saveMutation.submittedAt} onLayout={onShow} style={styles.banner}>
         {banner}
       </View>
     )
@@ -70,5 +66,5 @@ export function ProblemBanner({ saveMutation, onShow }: ProblemBannerProps): Rea
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingBottom: SPACING.small },
+  banner: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
 });

@@ -4,10 +4,10 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { HighlightBox } from './highlight-box';
 import { getImagePlacement, type ImagePlacement } from './image-viewport';
+import type { PreviewProps } from './preview-props';
 import { listSpanBoxes, scaleBox, type TextBox } from './text-geometry';
 import { useOpenPhoto } from './use-open-photo';
 import type { ImageSize } from '../../../domain/scan';
-import type { SourceSpan, TextLine } from '../../../domain/source-document';
 import { getString } from '../../../i18n/get-string';
 import { Icon } from '../../../ui/components/icon';
 import { Touchable } from '../../../ui/components/touchable';
@@ -19,13 +19,9 @@ export interface PhotoProps {
   imageSize: ImageSize;
 }
 
-interface PhotoPreviewProps extends PhotoProps {
+interface PhotoPreviewProps extends PhotoProps, PreviewProps {
   /** Blurred, it fills the space around a photo that does not cover the preview. */
   thumbnailPath: string;
-  lines: TextLine[];
-  highlightedSpans: SourceSpan[];
-  /** The text to keep in view while nothing is highlighted. */
-  contextSpans: SourceSpan[];
 }
 
 interface PlacedPhotoProps extends PhotoProps {

@@ -14,7 +14,7 @@ const MAX_WINDOW_FRACTION = 0.2;
 
 /**
  * Stays above the cards while a form is visible, and highlights the source text of the focused field.
- * Before any field has the focus, it highlights that of the first flagged field.
+ * Before any field has the focus, it highlights that of the first flagged field, else the event's row of a schedule.
  */
 export function SourcePanel(): ReactElement | null {
   const { scan, sourceLines, storedDrafts, isCollapsible } = useReview();
@@ -26,13 +26,16 @@ export function SourcePanel(): ReactElement | null {
   if (draft === undefined) return null;
 
   const focusedField = (draft.id === focus?.draftId ? focus.field : null) ?? findFlaggedField(draft);
-  const spans = focusedField ? draft.evidence[focusedField].spans : [];
+  const eventSpans = [...draft.evidence.title.spans, ...draft.evidence.start.spans];
+  const defaultSpans = isCollapsible ? eventSpans : [];
+  const highlightedSpans = focusedField ? draft.evidence[focusedField].spans : defaultSpans;
+  const previewProps = { lines: sourceLines, highlightedSpans, contextSpans: eventSpans };
   const { imagePath, imageSize } = scan;
 
   if (imagePath === null || imageSize === null) {
     return (
       <Surface style={styles.panel}>
-        <TextPreview lines={sourceLines} spans={spans} maxHeight={height} />
+        <TextPreview {...previewProps} maxHeight={height} />
       </Surface>
     );
   }
@@ -42,9 +45,7 @@ export function SourcePanel(): ReactElement | null {
         imagePath={imagePath}
         thumbnailPath={scan.thumbnailPath ?? imagePath}
         imageSize={imageSize}
-        lines={sourceLines}
-        highlightedSpans={spans}
-        contextSpans={[...draft.evidence.title.spans, ...draft.evidence.start.spans]}
+        {...previewProps}
       />
     </Surface>
   );
