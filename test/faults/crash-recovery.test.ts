@@ -125,8 +125,9 @@ describe('after a crash that follows createEvent', () => {
     return { ...result, calendar: result.phone.device.calendar };
   }
 
-  test('a delete supersedes the save and deletes its entry', async () => {
+  test('a delete supersedes the save and deletes its entry, even on another date', async () => {
     const { phone, scan, calendar } = await crashAfterCreation(saveSeries);
+    Object.assign(calendar.state.entries[0], shiftTiming(500));
     expect(await phone.services.sync.deleteEvent(scan.seriesId)).toEqual({ status: 'deleted' });
     expect(calendar.state.entries).toEqual([]);
     await checkInvariants(phone);

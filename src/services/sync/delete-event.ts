@@ -6,23 +6,21 @@ import { readEventBack } from './read-back';
 import type { DeleteResult } from './sync-service';
 import type { EventDraft } from '../../domain/event-draft';
 import { getDraft } from '../../storage/draft-repository';
-import { findPendingOperation, type EntryChange } from '../../storage/sync/pending-operation-repository';
+import { findPendingOperation } from '../../storage/sync/pending-operation-repository';
 
 /** An unsaved draft can own entries too, after an interrupted save. */
 async function mayHaveEntries({ connection }: SyncContext, draft: EventDraft): Promise<boolean> {
   return draft.status === 'saved' || (await findPendingOperation(connection, draft.id))?.draftId === draft.id;
 }
 
-async function createEntryChange(context: SyncContext, draftId: string): Promise<EntryChange> {
-  const { entries } = await readEventBack(context, draftId);
-  return { draftId, nextDraftId: draftId, previousEntries: entries, nextEntries: [], deletedMarkers: [] };
-}
-
 /** Supersedes a pending operation of `draftId`, and deletes its partial results too. Requires calendar permission. */
 export async function deleteLinkedEvent(context: SyncContext, draftId: string): Promise<void> {
-  const change =
-    (await findPendingOperation(context.connection, draftId)) ?? (await createEntryChange(context, draftId));
-  await performOperation(context, { ...change, kind: 'delete' });
+  const pendingOperation = await findPendingOperation(context.connection, draftId);
+  if (pendingOperation !== null) return performOperation(context, { ...pendingOperation, kind: 'delete' }, 'replay');
+
+  const { entries } = await readEventBack(context, draftId);
+  const change = { draftId, nextDraftId: draftId, previousEntries: entries, nextEntries: [], deletedMarkers: [] };
+  return performOperation(context, { ...change, kind: 'delete' });
 }
 
 export async function deleteEvent(context: SyncContext, draftId: string): Promise<DeleteResult> {

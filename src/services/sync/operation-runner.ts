@@ -46,13 +46,17 @@ function assumeDeletionsDone(operation: PendingOperation): PendingOperation {
 }
 
 /** Commits `operation` as pending, applies it to the device and commits its result. A failure rolls back and rejects. */
-export async function performOperation(context: SyncContext, operation: PendingOperation): Promise<void> {
+export async function performOperation(
+  context: SyncContext,
+  operation: PendingOperation,
+  attempt: Attempt = 'first',
+): Promise<void> {
   const storedOperation = assumeDeletionsDone(operation);
   await context.connection.runTransaction((transaction) => storePendingOperation(transaction, storedOperation));
   try {
-    await applyOperation(context, operation, 'first');
+    await applyOperation(context, operation, attempt);
   } catch (error) {
-    await rollBackChange(context, operation, 'first');
+    await rollBackChange(context, operation, attempt);
     throw error;
   }
 }

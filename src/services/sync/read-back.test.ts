@@ -43,6 +43,14 @@ describe('outside edit', () => {
     expect(await reconcileDraft()).toMatchObject({ notes: 'Outside', unsavedEdits: { title: 'Inside' } });
   });
 
+  test('survives a change of the reminder channel that follows a failed read', async () => {
+    const { calendar, notificationScheduler, entry, reconcileDraft } = await createSavedEventFixture();
+    entry.title = 'Outside';
+    notificationScheduler.state.permission = 'denied';
+    jest.spyOn(calendar, 'getEvent').mockRejectedValueOnce(new Error('Injected failure'));
+    expect(await reconcileDraft()).toMatchObject({ title: 'Outside', reminderChannel: 'calendar-alarm' });
+  });
+
   test('survives a save of another field that precedes reconciliation', async () => {
     const { calendar, draftId, entry, saveEdits } = await createSavedEventFixture();
     const changes = { ...shiftTiming(3), notes: 'Outside', alarmMinutes: [120] };

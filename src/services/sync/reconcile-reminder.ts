@@ -3,6 +3,7 @@ import type { LinkedEvent } from './linked-event';
 import { getReminderFields, writeNotification } from './notifications';
 import type { SyncContext } from './operation-queue';
 import { performOperation } from './operation-runner';
+import { readEventBack } from './read-back';
 import { selectReminderChannel } from './reminder-channel';
 import { createChannelOperation } from './save-operation';
 import type { EventDraft } from '../../domain/event-draft';
@@ -54,8 +55,11 @@ export async function reconcileReminder(
   draftId: string,
   { hasCalendarAccess, canNotify, pendingRequests }: ReminderEnvironment,
 ): Promise<void> {
+  const selectChannel = async (draft: EventDraft | null): Promise<ReminderChannel> =>
+    draft?.calendarEventId ? selectReminderChannel(context, draftId, draft, canNotify) : 'none';
+
   const draft = await getDraft(context.connection, draftId);
-  const channel = draft?.calendarEventId ? await selectReminderChannel(context, draftId, draft, canNotify) : 'none';
+  const channel = await selectChannel(draft);
   if (draft === null || channel === 'none') {
     const draftRequests = pendingRequests.filter((request) => request.draftId === draftId);
     return clearReminder(context, draft, draftRequests);
@@ -63,7 +67,9 @@ export async function reconcileReminder(
 
   const event = { draft, entries: await listLinkedEntries(context.connection, draftId) };
   if (hasCalendarAccess && needsEntryUpdate(event, channel)) {
-    await performOperation(context, createChannelOperation(event, channel));
+    // An update writes every field, and the earlier read-back may have failed or be outdated.
+    const currentEvent = await readEventBack(context, draftId);
+    await performOperation(context, createChannelOperation(currentEvent, await selectChannel(currentEvent.draft)));
   } else if (draft.reminderChannel === 'notification') {
     // Android lists a request even after the system has dropped its alarm, so a listed request is scheduled too.
     await writeNotification(context.adapters, draftId, draft, 'notification');
