@@ -6,7 +6,7 @@ import type { Database } from '../../src/ports/database';
 import { createConnection, type Connection } from '../../src/storage/connection';
 import { createNodeDatabase, type NodeDatabase } from '../fakes/node-database';
 
-export interface DatabaseFile {
+interface DatabaseFile {
   path: string;
   database: NodeDatabase;
   /** Returns the bytes of the database file, its WAL and its shared-memory file. */

@@ -7,7 +7,7 @@ import type { Settings } from '../../domain/settings';
 import type { EventTiming, Instant, LocalTiming } from '../../domain/time';
 import type { ExtractedEvent, ExtractedFields } from '../../extraction/types';
 
-export interface DraftOrigin {
+interface DraftOrigin {
   id: string;
   scanId: string;
   timeZone: string;

@@ -6,7 +6,7 @@ const BACKGROUND_SAMPLE_COUNT = 30;
 /** A sample that exceeds the background volume by more than this value is speech. */
 const SPEECH_VOLUME_MARGIN = 0.25;
 
-export interface AutoStop {
+interface AutoStop {
   startTimers: () => void;
   handleTranscript: (transcript: string) => void;
   handleVolume: (volume: number) => void;

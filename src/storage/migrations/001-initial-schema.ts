@@ -63,8 +63,9 @@ CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHO
 -- The rowid of a search row is the negated sequence of its scan: FTS5 reads and edits its lowest rowids fastest.
 CREATE VIRTUAL TABLE source_search USING fts5 (padding UNINDEXED, text UNINDEXED, hashes, detail = none, columnsize = 0);
 CREATE VIRTUAL TABLE draft_search USING fts5 (padding UNINDEXED, text UNINDEXED, hashes, detail = none, columnsize = 0);
-INSERT INTO source_search (source_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 4), ('pgsz', 500);
-INSERT INTO draft_search (draft_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 4), ('pgsz', 500);
+-- Erasing a hash seeks in every segment and rewrites a page, so segments are merged early and pages are small.
+INSERT INTO source_search (source_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 2), ('pgsz', 250);
+INSERT INTO draft_search (draft_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 2), ('pgsz', 250);
 
 -- Scans whose derived data must be recomputed before the open transaction commits. Empty between transactions.
 CREATE TABLE stale_scans (sequence INTEGER PRIMARY KEY) STRICT;
