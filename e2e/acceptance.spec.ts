@@ -69,7 +69,7 @@ test('8. deleting an event removes its entry, its notification and its row', asy
   await app.saveToCalendar('Save All');
   await app.getEventRows().filter({ hasText: 'Book club' }).click();
   await app.getButton('Delete').click();
-  await app.confirmDialog('Delete');
+  await app.getDialogButton('Delete').click();
   await expect(app.getEventRows()).toHaveCount(2);
   const { notifications } = await app.getDeviceState();
   expect(await app.listEntryTitles()).toEqual(['Swim lesson', 'Piano recital']);
@@ -81,7 +81,7 @@ test('9. deleting a scan removes both entries and the history row', async ({ app
   await app.saveToCalendar('Save All');
   expect(await app.listEntryTitles()).toHaveLength(2);
   await app.getButton('Delete scan').click();
-  await app.confirmDialog(/^Delete/);
+  await app.getDialogButton(/^Delete/).click();
   await expect(app.getText('No scans yet')).toBeVisible();
   expect(await app.listEntryTitles()).toEqual([]);
 });

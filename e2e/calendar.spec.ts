@@ -8,31 +8,24 @@ import { THREE_EVENTS } from './support/test-inputs';
 
 for (const platform of ['ios', 'android'] as const) {
   test(`a dictated weekly class is saved, edited and deleted as a series on ${platform}`, async ({ app, page }) => {
-    async function listOccurrenceDays() {
-      const occurrences = await page.evaluate(() =>
-        window.device.calendar.listEvents(['personal'], '2027-01-01T00:00:00.000Z', '2029-01-01T00:00:00.000Z'),
-      );
-      return occurrences.map(({ start }) => start.slice(5, 10)).sort();
-    }
-
     await page.evaluate((value) => (window.device.state.calendar.platform = value), platform);
     await app.launchApp();
     await app.dictateEvent('Yoga every Tuesday and Thursday at 6 pm until September 10');
     await expect(app.getButton(/^Repeat/)).toContainText(/Every week on Tue\w* and Thu\w*, until/);
     await app.saveToCalendar();
-    expect(await listOccurrenceDays()).toEqual(['09-02', '09-07', '09-09']);
+    expect(await app.listOccurrenceDays()).toEqual(['09-02', '09-07', '09-09']);
 
     await app.getEventRows().click();
     await app.getButton('Edit').click();
     await app.getButton(/^Repeat/).click();
-    await page.getByRole('checkbox', { name: 'Tuesday' }).click();
+    await page.getByRole('checkbox', { name: 'Tue' }).click();
     await app.getButton('Done').click();
     await app.getButton(/^Save Yoga/).click();
     await app.getButton('Delete').click();
-    expect(await listOccurrenceDays()).toEqual(['09-02', '09-09']);
+    expect(await app.listOccurrenceDays()).toEqual(['09-02', '09-09']);
 
-    await app.confirmDialog('Delete');
-    await expect.poll(listOccurrenceDays).toEqual([]);
+    await app.getDialogButton('Delete').click();
+    await expect.poll(() => app.listOccurrenceDays()).toEqual([]);
   });
 }
 

@@ -119,3 +119,9 @@ test('a crop excludes the text outside it', async ({ app, page }) => {
   await expect(app.getField('Title')).toHaveValue('Autumn Jazz Night');
   await expect(app.getField('Address')).toHaveValue('');
 });
+
+test('text at the bottom of a tall screenshot stays legible after downscaling', async ({ app, page }) => {
+  const html = '<h1 style="margin-top: 7000px">Seed Swap</h1><p>October 9 at 11 AM</p><p>62 Orchard Lane</p>';
+  await app.chooseImages(await renderImage(page, html));
+  await expect(app.getField('Address')).toHaveValue('62 Orchard Lane');
+});

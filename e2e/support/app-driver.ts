@@ -29,6 +29,10 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  getDialogButton(name: string | RegExp): Locator {
+    return this.page.locator('[role$=dialog]').getByRole('button', { name, exact: true });
+  }
+
   getField(name: string | RegExp): Locator {
     return this.page.getByRole('textbox', { name, exact: true });
   }
@@ -54,10 +58,6 @@ export class AppDriver {
     await this.page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
   }
 
-  async confirmDialog(buttonName: string | RegExp): Promise<void> {
-    await this.page.locator('[role$=dialog]').getByRole('button', { name: buttonName, exact: true }).click();
-  }
-
   /** Presses a save button and answers the calendar question of the first save. */
   async saveToCalendar(buttonName: string | RegExp = /^Save /): Promise<void> {
     await this.getButton(buttonName).click();
@@ -74,6 +74,14 @@ export class AppDriver {
 
   async listEntryTitles(): Promise<string[]> {
     return (await this.getDeviceState()).calendar.entries.map(({ title }) => title);
+  }
+
+  /** Lists the UTC month and day of each occurrence in the default calendar, in ascending order. */
+  async listOccurrenceDays(): Promise<string[]> {
+    const occurrences = await this.page.evaluate(() =>
+      window.device.calendar.listEvents(['personal'], '2027-01-01T00:00:00.000Z', '2028-01-01T00:00:00.000Z'),
+    );
+    return occurrences.map(({ start }) => start.slice(5, 10)).sort();
   }
 
   async launchApp(): Promise<void> {

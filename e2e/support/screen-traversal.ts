@@ -24,7 +24,7 @@ async function traverseInputScreens(app: AppDriver, visitScreen: ScreenVisitor):
   ] as const) {
     await app.getButton(buttonName).click();
     await visitScreen(screenName);
-    await app.confirmDialog(/^(?:Cancel|Close)$/);
+    await app.getDialogButton(/^(?:Cancel|Close)$/).click();
   }
   await app.saveToCalendar();
   await app.getButton('Back').click();

@@ -11,7 +11,7 @@ export async function renderImage(page: Page, html: string) {
   await renderPage.setContent(
     `<style>body { margin: 40px; font: 28px sans-serif } td { padding: 16px 28px; border: 1px solid #bbb }</style>${html}`,
   );
-  const buffer = await renderPage.screenshot();
+  const buffer = await renderPage.screenshot({ fullPage: true });
   await renderPage.close();
   return { name: 'image.png', mimeType: 'image/png', buffer };
 }
