@@ -100,7 +100,8 @@ function getSenseBits({ senses }: Token): number {
 
 /** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */
 export function matchRules(tokens: readonly Token[], root: PatternNode<Rule>): Chart {
-  const chart: Chart = new Array<undefined>(tokens.length);
+  // Hermes moves a sparse array's elements on each write below its first index, so the array must be filled.
+  const chart: Chart = new Array<undefined>(tokens.length).fill(undefined);
   const captures = [undefined, undefined, undefined, undefined];
   const state: MatcherState = { tokens, chart, categoryBits: tokens.map(getSenseBits), startIndex: 0, captures };
   for (let index = tokens.length - 1; index >= 0; index--) {

@@ -53,7 +53,7 @@ function isBetterSelection(score: number, startIndex: number, match: Match, best
 
 /** Returns the non-overlapping matches that together explain the most text (weighted interval scheduling). */
 export function selectSpans(tokens: readonly Token[], chart: Chart, lineIndex: number): Span[] {
-  const selections = new Array<Selection | undefined>(tokens.length + 1);
+  const selections = new Array<Selection | undefined>(tokens.length + 1).fill(undefined);
   let best: Selection | undefined;
   for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
     const matches = chart[startIndex];

@@ -7,6 +7,8 @@ export interface ResolutionOptions {
   isPhoto?: boolean;
   /** A yearless date takes its first occurrence from this epoch day on. The default is today. */
   earliestDay?: number;
+  /** Overrides the region's order of day and month, when the document's other dates show it. */
+  isDayFirst?: boolean;
   /** A lone weekday repeats every week, as in a timetable. */
   isWeekly?: boolean;
   /** The text calls the event recurring without saying how often, so its date implies the frequency. */

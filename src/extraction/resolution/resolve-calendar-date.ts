@@ -54,12 +54,14 @@ function resolveDayMonthOrder(date: CalendarDate, reference: Reference, earliest
   const region = getRegion(reference);
   const monthFirstDay = findOccurrence(date, earliestDay).epochDay;
   const dayFirstDay = findOccurrence({ ...date, month: date.day, day: date.month ?? date.day }, earliestDay).epochDay;
-  const isMonthFirst = MONTH_FIRST_REGIONS.includes(region);
+  const { isDayFirst } = reference.options;
+  const isMonthFirst = isDayFirst === undefined ? MONTH_FIRST_REGIONS.includes(region) : !isDayFirst;
   const regionalDay = isMonthFirst ? monthFirstDay : dayFirstDay;
   const transposedDay = isMonthFirst ? dayFirstDay : monthFirstDay;
   if (getWeekday(regionalDay) === date.weekday) return createResolvedDay(regionalDay);
   if (getWeekday(transposedDay) === date.weekday) return createResolvedDay(transposedDay, null, [regionalDay]);
 
+  if (isDayFirst !== undefined) return createResolvedDay(regionalDay);
   const isNear = (epochDay: number): boolean =>
     epochDay >= reference.today && epochDay < reference.today + DISTANT_DAY_COUNT;
   const isAmbiguous = MIXED_ORDER_REGIONS.includes(region) || (isNear(transposedDay) && !isNear(regionalDay));

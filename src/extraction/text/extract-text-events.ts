@@ -5,6 +5,7 @@ import { readMessage } from './read-message';
 import { createSpanSplitter, joinWrappedLines } from './wrapped-lines';
 import type { TextLine } from '../../domain/source-document';
 import { tokenizeLine } from '../grammar/tokenize-line';
+import { inferIsDayFirst } from '../resolution/infer-date-order';
 import type { ResolutionOptions } from '../resolution/reference';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
@@ -27,7 +28,9 @@ export function extractTextEvents(lines: readonly TextLine[], context: Extractio
   const { statements, sentAt } = readMessage(paragraphs, context);
   const events =
     extractHolidayEvents(statements, context) ??
-    createEvents(statements, sentAt === null ? context : { ...context, now: sentAt }, {});
+    createEvents(statements, sentAt === null ? context : { ...context, now: sentAt }, {
+      isDayFirst: inferIsDayFirst(paragraphs),
+    });
   if (paragraphs.length < lines.length) {
     const splitSpan = createSpanSplitter(lines);
     for (const field of events.flatMap((event) => Object.values(event.fields)))

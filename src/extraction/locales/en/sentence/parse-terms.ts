@@ -31,11 +31,15 @@ function removeFillers(tokens: readonly Token[]): readonly Token[] {
   });
 }
 
-/** Replaces the spans inside the first quotation with one span, unless the quotation holds the only timing. */
+/** Replaces the spans inside the first quotation with one span, unless the quotation is a date or time, or holds the only one. */
 function markQuotation(tokens: readonly Token[], spans: Span[], lineIndex: number): Span[] {
   const startIndex = tokens.findIndex(({ kind, text }) => kind === 'symbol' && text === '"');
   if (startIndex < 0) return spans;
   const endIndex = tokens.findIndex(({ text }, index) => index > startIndex && text === '"') + 1;
+  if (
+    spans.some((span) => span.startIndex === startIndex + 1 && span.endIndex === endIndex - 1 && isTemporalSpan(span))
+  )
+    return spans;
   const before = spans.filter((span) => span.endIndex <= startIndex);
   const after = spans.filter((span) => span.startIndex >= endIndex);
   if (endIndex === 0 || endIndex - startIndex > MAX_QUOTATION_TOKEN_COUNT || !before.concat(after).some(isTemporalSpan))

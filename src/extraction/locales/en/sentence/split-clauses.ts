@@ -7,7 +7,7 @@ function endsSentence(lineText: string, previous: Term | undefined, term: Term, 
   if (term.span)
     return next.token.isCapitalized && next.span === null && previous !== undefined && lineText[term.end - 1] === '.';
   if (term.token.kind !== 'symbol') return false;
-  if (term.text !== '.') return term.text === '!' || term.text === '?' || term.text === ';';
+  if (term.text !== '.') return term.text === '!' || term.text === '?' || (term.text === ';' && next.start > term.end);
   if (previous?.isTiming && lineText[previous.end - 1] === 'm' && !next.token.isCapitalized) return false;
   const followsInitial = previous?.span === null && hasCategory(previous.token, 'letter') && isNameTerm(next);
   return next.start > term.end && !followsInitial && previous?.text !== '.';

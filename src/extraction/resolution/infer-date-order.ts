@@ -1,0 +1,14 @@
+import { getTokenValue, type Token } from '../grammar/token';
+
+/** Returns whether the first numeric date with only one reading ("14/1") has its day first, or `undefined` without one. */
+export function inferIsDayFirst(lines: readonly { tokens: readonly Token[] }[]): boolean | undefined {
+  for (const { tokens } of lines) {
+    for (const token of tokens) {
+      const date = token.kind === 'number' ? getTokenValue(token, 'numericDate') : undefined;
+      if (date === undefined || date.day <= 12) continue;
+      const firstNumber = parseInt(token.text, 10);
+      if (firstNumber !== date.year) return firstNumber === date.day;
+    }
+  }
+  return undefined;
+}
