@@ -1,3 +1,5 @@
+import { getMedian } from '../layout/geometry';
+
 /** Groups `items` by key, keeping the order of first occurrence. */
 export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
@@ -13,4 +15,9 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 /** Returns the fraction of `items` that satisfy `predicate`, or 0 for an empty list. */
 export function getRatio<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
   return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+}
+
+/** Returns the lower median of `values`, or 0 for an empty list. */
+export function getLowerMedian(values: readonly number[]): number {
+  return 0 - getMedian(values.map((value) => -value));
 }

@@ -6,7 +6,7 @@ import type { ExtractedEvent } from '../types';
 import { describeEntries } from './text/describe-entries';
 import { describeSharedText } from './text/describe-shared-text';
 import { classifySubject, inheritText } from './text/inherit-text';
-import { isNonEvent, isRoster } from './text/non-events';
+import { isHistorical, isNonEvent, isRoster } from './text/non-events';
 import { completeDates } from './timing/complete-dates';
 import { resolveEntry } from './timing/resolve-entry';
 import { inferMeridiems } from './timing/shared-meridiem';
@@ -15,15 +15,14 @@ import type { Page } from '../layout/page';
 import type { Reference } from '../resolution/reference';
 
 /** Among entries that mostly have content, a day with none is an empty row or the date of the document. */
-function selectEvents(entries: readonly ScheduleEntry[], hasShifts: boolean): ScheduleEntry[] {
-  const events = entries.filter((entry) => !isNonEvent(entry));
+function removeEmptyEntries(entries: ScheduleEntry[], hasShifts: boolean): ScheduleEntry[] {
   const hasContent = (entry: ScheduleEntry): boolean =>
     hasTime(entry) ||
     (!hasShifts &&
       entry.cells.some(
         (cell) => (hasText(cell) && cell.text.length > 1) || cell.fieldSpans.length > cell.daySpans.length,
       ));
-  return getRatio(events, hasContent) > 0.6 ? events.filter(hasContent) : events;
+  return getRatio(entries, hasContent) > 0.6 ? entries.filter(hasContent) : entries;
 }
 
 function getPersonName({ personName, cells }: ScheduleEntry): string | undefined {
@@ -34,10 +33,14 @@ function getPersonName({ personName, cells }: ScheduleEntry): string | undefined
 export function createScheduleEvents(schedule: Schedule, page: Page, reference: Reference): ExtractedEvent[] {
   const { layout, sharedCells } = schedule;
   const hasShifts = layout === 'roster' || isRoster(schedule.entries, sharedCells);
-  const entries = selectEvents(completeDates(schedule, page, reference), hasShifts);
+  const datedEntries = completeDates(schedule, page, reference);
+  const entries = removeEmptyEntries(
+    datedEntries.filter((entry) => !isNonEvent(entry, layout) && !isHistorical(entry, reference)),
+    hasShifts,
+  );
   const texts = describeEntries(entries);
   const sharedText = describeSharedText(page, schedule);
-  const subject = hasShifts ? 'shifts' : classifySubject(texts, sharedText);
+  const subject = hasShifts ? 'shifts' : classifySubject(texts, sharedText, sharedCells);
   const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
   const meridiems = inferMeridiems(entries);
   const personNames = entries.map(getPersonName);

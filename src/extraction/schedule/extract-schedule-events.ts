@@ -1,12 +1,11 @@
-import { applyHolidayHeadings } from './cells/holiday-headings';
+import { completeCells } from './cells/complete-cells';
+import { readBlocks } from './list/read-blocks';
 import { applyShiftLegend } from './cells/shift-legend';
 import { readVenueGrid } from './grid/read-venue-grid';
 import type { Schedule } from './schedule-entry';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { createCell } from './cells/cell';
-import { joinStackedCells } from './cells/join-stacked-cells';
 import { markProse } from './cells/mark-prose';
-import { applyMonthHeadings } from './cells/month-headings';
 import { splitBridgingCells } from './cells/split-bridging-cells';
 import { applyTableHeaders } from './cells/table-headers';
 import { createScheduleEvents } from './create-schedule-events';
@@ -16,8 +15,7 @@ import { readAgenda } from './list/read-agenda';
 import { readList } from './list/read-list';
 import { readNewsletter } from './read-newsletter';
 import { isDaySpan, isTimeSpan } from '../grammar/span';
-import { hasCategory } from '../grammar/token';
-import { groupRows } from '../layout/grouping';
+import { isClockSpan } from '../flyer/field-spans';
 import type { Page } from '../layout/page';
 import { createReference } from '../resolution/reference';
 
@@ -28,14 +26,16 @@ const MIN_TIME_COUNT = 3;
 function hasSeveralTimings({ lines }: Page): boolean {
   let dayCount = 0;
   let timeCount = 0;
+  let leadingNumberCount = 0;
   for (const { spans, tokens } of lines) {
     for (const span of spans) {
       if (isDaySpan(span)) dayCount++;
-      else if (isTimeSpan(span)) timeCount++;
+      else if (isTimeSpan(span) && isClockSpan(span)) timeCount++;
     }
-    if (tokens[0]?.kind === 'number' && hasCategory(tokens[0], 'day') && spans[0]?.isLatent !== false) dayCount += 0.5;
+    const isFieldFirst = spans[0]?.startIndex === 0 && !spans[0].isLatent;
+    if (tokens[0]?.kind === 'number' && !isFieldFirst) leadingNumberCount++;
   }
-  return dayCount >= MIN_EVENT_COUNT || timeCount >= MIN_TIME_COUNT;
+  return dayCount >= MIN_EVENT_COUNT || timeCount >= MIN_TIME_COUNT || leadingNumberCount >= MIN_EVENT_COUNT;
 }
 
 /** Returns one event per row, card or slot of a schedule, or `null` when `page` does not list several events. */
@@ -52,13 +52,13 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
   const monthEvents = createEvents(readMonthGrid(page, lineRows, reference));
   if (monthEvents.length >= MIN_EVENT_COUNT) return monthEvents;
 
-  const rows = groupRows(applyHolidayHeadings(applyMonthHeadings(page, joinStackedCells(page, lineRows.flat()))));
+  const rows = completeCells(page, lineRows);
   const gridEvents = createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows));
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
   const cells = splitBridgingCells(page, applyTableHeaders(page, rows));
   markProse(cells);
-  const listedEvents = createEvents(readList(cells) ?? readAgenda(cells));
+  const listedEvents = createEvents(readList(cells) ?? readBlocks(cells) ?? readAgenda(cells));
   const events = listedEvents.concat(readNewsletter(page, cells, listedEvents, reference));
-  return events.length > 0 ? events : null;
+  return events.length >= MIN_EVENT_COUNT ? events : null;
 }

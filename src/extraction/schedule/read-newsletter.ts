@@ -60,6 +60,11 @@ function isReport({ tokens }: PageLine, event: ExtractedEvent): boolean {
   return sentence.some(isPastTense) && !sentence.some((word) => ANNOUNCING_WORDS.has(word));
 }
 
+/** "Read every night" is advice rather than an event. */
+function isHabit({ recurrence, allDay }: ExtractedEvent): boolean {
+  return recurrence?.until === null && (allDay || recurrence.frequency === 'daily' || recurrence.weekdays.length > 3);
+}
+
 function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
   const spans = [{ lineIndex: heading.lineIndex, start: 0, end: heading.text.length }];
   const title = createField({ spans, alternatives: event.title ? [event.title] : [], trace: ['articleHeading'] });
@@ -75,7 +80,8 @@ function readParagraph(page: Page, lines: Cell[], context: ExtractionContext): E
   if (!lines.some((line) => line.spans.some((span) => isDaySpan(span) || span.kind === 'period'))) return [];
   const text = joinLines(page, lines);
   return extractProseEvents(text, context, { isPhoto: true }).filter(
-    (event) => !NON_EVENT_REASONS.includes(event.fields.start.reason?.code) && !isReport(text, event),
+    (event) =>
+      !NON_EVENT_REASONS.includes(event.fields.start.reason?.code) && !isHabit(event) && !isReport(text, event),
   );
 }
 

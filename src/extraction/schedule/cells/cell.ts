@@ -1,14 +1,14 @@
-import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
-import { listCellFieldSpans } from './field-spans';
 import { isClockSpan } from '../../flyer/field-spans';
 import { createFlyerLine, type FlyerLine } from '../../flyer/flyer';
 import { createPhrase, type Phrase, splitPhrases } from '../../flyer/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
-import { getTokenText } from '../../grammar/token';
+import { getTokenText, hasCategory } from '../../grammar/token';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
-import { DANGLING_WORDS, FIELD_LABELS } from '../../locales/en/schedule/schedule-words';
+import { DANGLING_WORDS, ENTRY_LABELS, FIELD_LABELS, NUMBERED_LABELS } from '../../locales/en/schedule/schedule-words';
+import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
+import { listCellFieldSpans } from './field-spans';
 
 export type ColumnRole =
   'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';
@@ -41,9 +41,21 @@ function isPhraseSeparator({ tokens }: FlyerLine, index: number): boolean {
   return text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
 }
 
+/** "Week 2", "Matinee" and "or" order the entries of a schedule without naming them. */
+function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boolean {
+  const tokenCount = endIndex - startIndex;
+  const firstText = getTokenText(tokens, startIndex);
+  if (tokenCount === 1) return ENTRY_LABELS.has(firstText);
+  return tokenCount === 2 && NUMBERED_LABELS.has(firstText) && hasCategory(tokens[startIndex + 1], 'number');
+}
+
 function listPhrases(cell: Cell): Phrase[] {
-  const phrases = splitPhrases(cell, isPhraseSeparator);
-  return cell.fieldSpans.length === 0 ? phrases : phrases.flatMap((phrase) => trimDanglingWords(phrase) ?? []);
+  const phrases: Phrase[] = [];
+  for (const phrase of splitPhrases(cell, isPhraseSeparator)) {
+    const trimmedPhrase = cell.fieldSpans.length === 0 ? phrase : trimDanglingWords(phrase);
+    if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
+  }
+  return phrases;
 }
 
 /** Removes the words that introduce the following date or time: "Quiz on" becomes "Quiz". */

@@ -7,26 +7,34 @@ import { hasCalendarDate } from '../timing/day-spans';
 
 /** "Taco Tuesday" and "Friday Night Jazz" are titles, even on a line that also has a date or a time. */
 function isDayInName(span: Span, fieldSpans: readonly Span[], { tokens }: ParsedLine): boolean {
-  if (span.kind !== 'date' || !isDayName(span)) return false;
+  const isCodeAfterTime = span.kind === 'weekdays' && span.end - span.start <= 2 && span !== fieldSpans[0];
+  if (!isCodeAfterTime && (span.kind !== 'date' || !isDayName(span))) return false;
   const isFreeWord = (index: number): boolean =>
     tokens[index]?.kind === 'word' &&
     (tokens[index].isCapitalized || !isFunctionWord(tokens[index])) &&
     !fieldSpans.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
   if (!isFreeWord(span.startIndex - 1) && !isFreeWord(span.endIndex)) return false;
   return (
+    isCodeAfterTime ||
     fieldSpans.length === 1 ||
     fieldSpans.some((other) => hasCalendarDate(other) || (other.start < span.start && isDayName(other)))
   );
 }
 
-/** Schedules print hours in digits, so "From One World" has no time. */
-function isSpelledHour(span: Span, { tokens }: ParsedLine): boolean {
+/** Schedules print hours in digits, so "From One World" has no time and "12:00 Noon Prayer" has one. */
+function isSpelledHour(span: Span, fieldSpans: readonly Span[], { tokens }: ParsedLine): boolean {
   const last = tokens[span.endIndex - 1];
-  return isClockSpan(span) && last?.kind === 'word' && hasCategory(last, 'number');
+  return (
+    isClockSpan(span) &&
+    last?.kind === 'word' &&
+    (hasCategory(last, 'number') ||
+      (span.endIndex - span.startIndex === 1 &&
+        fieldSpans.some((other) => other.endIndex === span.startIndex && isClockSpan(other))))
+  );
 }
 
 /** Returns the spans of `line` that belong to no title or venue. */
 export function listCellFieldSpans(line: ParsedLine): Span[] {
   const fieldSpans = listFieldSpans(line);
-  return fieldSpans.filter((span) => !isDayInName(span, fieldSpans, line) && !isSpelledHour(span, line));
+  return fieldSpans.filter((span) => !isDayInName(span, fieldSpans, line) && !isSpelledHour(span, fieldSpans, line));
 }

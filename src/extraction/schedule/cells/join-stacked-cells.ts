@@ -1,7 +1,7 @@
 import { type Cell, createCell, hasText } from './cell';
 import { getLineGap } from '../../flyer/flyer';
 import { getLastText } from '../../flyer/phrase';
-import { isTemporalSpan } from '../../grammar/span';
+
 import { hasCategory } from '../../grammar/token';
 import { joinLines } from '../../layout/join-lines';
 import { findLineBelow } from '../../layout/neighbors';
@@ -15,7 +15,7 @@ const MAX_STACKED_GAP = 0.9;
 const MAX_STACK_SIZE = 3;
 
 /** Returns the date component that is the whole text of `cell`. A day can be a range: "28-29". */
-export function getDatePart({ tokens }: Cell): DatePart | null {
+function getDatePart({ tokens }: Cell): DatePart | null {
   const [first, separator, last] = tokens;
   if (first?.kind === 'number' && hasCategory(first, 'day')) {
     return tokens.length === 1 || (tokens.length === 3 && separator?.text === '-' && hasCategory(last, 'day'))
@@ -28,20 +28,35 @@ export function getDatePart({ tokens }: Cell): DatePart | null {
 }
 
 function endsInsideRange(cell: Cell): boolean {
-  const span = cell.fieldSpans[cell.fieldSpans.length - 1];
-  return span?.endIndex === cell.tokens.length - 1 && isTemporalSpan(span) && RANGE_WORDS.has(getLastText(cell));
+  const { spans, tokens } = cell;
+  return (
+    RANGE_WORDS.has(getLastText(cell)) &&
+    (tokens.length === 1 || spans[spans.length - 1]?.endIndex === tokens.length - 1)
+  );
 }
 
 function startsInsideRange(cell: Cell): boolean {
   const first = cell.tokens[0];
   return (
-    hasCategory(first, 'meridiem') || (RANGE_WORDS.has(first?.text ?? '') && cell.spans.length > 0 && !hasText(cell))
+    hasCategory(first, 'meridiem') ||
+    (RANGE_WORDS.has(first?.text ?? '') && (cell.tokens.length === 1 || !hasText(cell)))
+  );
+}
+
+function isBareDate(cell: Cell): boolean {
+  const span = cell.fieldSpans[0];
+  return (
+    span?.kind === 'date' &&
+    span.endIndex - span.startIndex === cell.tokens.length &&
+    span.value.type === 'calendar' &&
+    span.value.weekday === null
   );
 }
 
 function continuesStack(stack: readonly Cell[], upper: Cell, lower: Cell): boolean {
   if (getLineGap(upper, lower) > MAX_STACKED_GAP) return false;
   if (endsInsideRange(upper) || (startsInsideRange(lower) && !startsInsideRange(upper))) return true;
+  if (stack.length === 1 && isBareDate(lower)) return getDatePart(upper) === 'weekday';
   const part = getDatePart(lower);
   return part !== null && stack.every((cell) => ![null, part].includes(getDatePart(cell)));
 }
@@ -57,7 +72,7 @@ function joinStack(page: Page, first: Cell, stack: readonly Cell[]): Cell | null
 export function joinStackedCells(page: Page, cells: readonly Cell[]): Cell[] {
   const cellsBelow = new Map<Cell, Cell>();
   cells.forEach((cell, index) => {
-    const canStack = getDatePart(cell) !== null || cell.timeSpans.length + cell.daySpans.length > 0;
+    const canStack = getDatePart(cell) !== null || cell.spans.length > 0 || endsInsideRange(cell);
     const lower = canStack && findLineBelow(cells, index);
     if (lower) cellsBelow.set(cell, lower);
   });

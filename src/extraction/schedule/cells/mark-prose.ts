@@ -9,7 +9,7 @@ const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_CAPITALS_WORD_COUNT = 10;
 const MIN_LOWERCASE_RATIO = 0.3;
 const MIN_WRAPPED_TOKEN_COUNT = 3;
-const SENTENCE_ENDINGS = ['.', '!', '?', ':'];
+const SENTENCE_ENDINGS = ['!', '?', ':'];
 
 /** A list item starts with its day or time, possibly after a bullet. */
 function startsWithTiming({ daySpans, timeSpans, tokens }: Cell): boolean {
@@ -25,6 +25,8 @@ function countLowercaseWords({ tokens }: Cell): number {
 
 function continuesSentence(upper: Cell, lower: Cell): boolean {
   if (upper.tokens.length < MIN_WRAPPED_TOKEN_COUNT || !isParagraphContinuation(upper, lower)) return false;
+  if (getLastText(upper) === '.')
+    return getLastText(lower) === '.' && !startsWithTiming(lower) && upper.fieldSpans.length === 0;
   if (SENTENCE_ENDINGS.includes(getLastText(upper)) || !hasText(upper) || countLowercaseWords(upper) === 0)
     return false;
   const first = lower.tokens[0];

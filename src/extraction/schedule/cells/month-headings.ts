@@ -1,4 +1,6 @@
-import { type Cell, createCell } from './cell';
+import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
+import { isSameRow } from '../../layout/grouping';
+import { type Cell, createCell, hasWord } from './cell';
 import type { SpanOf } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
 import { getHorizontalGap } from '../../layout/geometry';
@@ -24,7 +26,14 @@ export function findMonthHeading(cell: Cell): MonthHeading | null {
   const { tokens, spans } = cell;
   if (cell.isProse || tokens.length > MAX_HEADING_TOKEN_COUNT || cell.fieldSpans.length > 0) return null;
   for (const span of spans) {
-    if (span.kind === 'period' && span.value.month !== null && !startsWithDayNumber(cell)) return { cell, span };
+    if (span.kind !== 'period' || span.value.month === null || startsWithDayNumber(cell)) continue;
+    if (
+      span.startIndex === 0 ||
+      span.endIndex === tokens.length ||
+      span.value.year !== null ||
+      hasWord(cell, SCHEDULE_NOUNS)
+    )
+      return { cell, span };
   }
   return null;
 }
@@ -66,8 +75,11 @@ export function applyMonthHeadings(page: Page, cells: Cell[]): Cell[] {
   const headings: MonthHeading[] = [];
   const headingsByCell = new Map<Cell, MonthHeading>();
   let completeDateCount = 0;
+  let previous: Cell | undefined;
   for (const cell of cells) {
-    const ownHeading = findMonthHeading(cell);
+    const isRowTitle = previous && headingsByCell.has(previous) && isSameRow(previous, cell) && cell.tokens.length > 1;
+    const ownHeading = !isRowTitle && findMonthHeading(cell);
+    previous = cell;
     const heading = headings.length > 0 && lacksMonth(cell) && findNearestHeading(headings, cell);
     if (heading) headingsByCell.set(cell, heading);
     else if (ownHeading) headings.push(ownHeading);

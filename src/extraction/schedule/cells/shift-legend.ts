@@ -1,9 +1,10 @@
+import { groupRows } from '../../layout/grouping';
 import { getPhraseText } from '../../flyer/phrase';
 import type { Schedule } from '../schedule-entry';
 import { confirmSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
-import { sliceLine } from '../../layout/join-lines';
-import type { Page } from '../../layout/page';
+import { joinLines, sliceLine } from '../../layout/join-lines';
+import type { Page, PageLine } from '../../layout/page';
 import { LEGEND_LABELS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, createCell, hasDay, hasText, hasTime, listTimeSpans } from './cell';
 
@@ -12,6 +13,7 @@ type ShiftLegend = Map<string, Cell>;
 
 /** A code (up to three capitals and digits, or a word), then the sign that introduces its meaning. */
 const CODE_DEFINITION = /(?:^|[\s,;|(:])([A-Z][A-Z\d/]{0,2}|[A-Z][a-z]{2,8}) ?(?:[=:]|[-–](?= ))/g;
+const LONE_CODE = /^[A-Z][A-Z\d/]{0,2}$/;
 const MERIDIEM = /^[AP]M$/;
 
 function getCodeKey(text: string): string {
@@ -22,7 +24,14 @@ export function isLegendLine({ tokens }: Cell): boolean {
   return LEGEND_LABELS.has(getTokenText(tokens, 0)) || tokens.some((token) => token.text === '=');
 }
 
-/** Reads definitions such as "E = Early 07:00-15:00" and "N: 7pm-7am", any number to a line. */
+function createDefinition(line: PageLine): Cell {
+  return createCell({
+    ...line,
+    spans: line.spans.map((span) => (span.kind === 'timeRange' ? confirmSpan(span) : span)),
+  });
+}
+
+/** Reads definitions such as "E = Early 07:00-15:00" and "N: 7pm-7am", any number to a line, or one to a table row. */
 function readShiftLegend(page: Page, cells: readonly Cell[]): ShiftLegend {
   const legend: ShiftLegend = new Map();
   for (const cell of cells) {
@@ -33,10 +42,12 @@ function readShiftLegend(page: Page, cells: readonly Cell[]): ShiftLegend {
       const start = match.index + match[0].length;
       const end = matches[index + 1]?.index ?? cell.text.length;
       if (start >= end) return;
-      const line = sliceLine(page, cell, start, end);
-      const spans = line.spans.map((span) => (span.kind === 'timeRange' ? confirmSpan(span) : span));
-      legend.set(getCodeKey(match[1] ?? ''), createCell({ ...line, spans }));
+      legend.set(getCodeKey(match[1] ?? ''), createDefinition(sliceLine(page, cell, start, end)));
     });
+  }
+  for (const [code, ...definition] of groupRows(cells)) {
+    if (code && definition.length > 0 && LONE_CODE.test(code.text))
+      legend.set(code.text, createDefinition(joinLines(page, definition)));
   }
   return legend;
 }
@@ -53,10 +64,11 @@ function expandShiftCodes(cells: readonly Cell[], legend: ShiftLegend): Cell[] {
 
 /** Gives the entries of `schedule` that have a code in place of hours the name and hours that the page defines. */
 export function applyShiftLegend(page: Page, schedule: Schedule): Schedule {
-  const legendCells = schedule.sharedCells.filter(
-    (cell) => !cell.isProse && !hasDay(cell) && (cell.spans.length > 0 || isLegendLine(cell)),
-  );
-  const legend = schedule.entries.every(hasTime) ? null : readShiftLegend(page, legendCells);
+  const legendCells = schedule.sharedCells.filter((cell) => !cell.isProse && !hasDay(cell));
+  const legend =
+    schedule.entries.every(hasTime) || !legendCells.some((cell) => cell.spans.some((span) => span.kind === 'timeRange'))
+      ? null
+      : readShiftLegend(page, legendCells);
   if (!legend?.size) return schedule;
   const entries = schedule.entries.map((entry) => {
     if (hasTime(entry)) return entry;

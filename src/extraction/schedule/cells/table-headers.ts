@@ -1,15 +1,18 @@
+import { groupColumns } from '../../layout/grouping';
 import { type Cell, type ColumnRole, createCell } from './cell';
 import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
 import { confirmTimingSpans } from './confirm-cell-spans';
 import { splitSections } from './sections';
 import { splitCell } from './split-cell';
 import type { Span } from '../../grammar/span';
-import { getHorizontalGap } from '../../layout/geometry';
+import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
 
 const MAX_HEADER_TOKEN_COUNT = 6;
-const MIN_KNOWN_HEADER_RATIO = 0.6;
+const MIN_KNOWN_HEADER_RATIO = 0.5;
+/** Multiple of the text height. */
+const MAX_HEADER_LINE_GAP = 0.3;
 
 /** Returns the role that `cell` names, provided that at least half of its words are header vocabulary. */
 export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
@@ -45,9 +48,24 @@ function assignRole(cell: Cell, role: ColumnRole | null): Cell {
   return typedCell;
 }
 
+/** Joins the lines of each wrapped header into one cell with the role of the first line that names one. */
+function createHeaders(headerCells: readonly Cell[]): Cell[] {
+  return groupColumns(headerCells).flatMap((lines) => {
+    const role = lines.map(getHeaderRole).find((lineRole) => lineRole !== null) ?? null;
+    return lines[0] ? { ...lines[0], ...getBoundingBox(lines), role } : [];
+  });
+}
+
+function continuesHeader(headerRow: readonly Cell[], row: readonly Cell[]): boolean {
+  const { bottom } = getBoundingBox(headerRow);
+  return row.every(
+    (cell) =>
+      cell.top - bottom <= MAX_HEADER_LINE_GAP * cell.textHeight && cell.tokens.length <= 3 && !/\d/.test(cell.text),
+  );
+}
+
 function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
-  if (!rows.some((row) => row.some((cell) => cell.spans.length > 0))) return headers.concat(rows.flat());
-  const roles = headers.map(getHeaderRole);
+  const roles = headers.map((header) => header.role);
   const edges = findColumnEdges(headers, rows.flat());
   const innerEdges = edges.slice(1, -1);
   const spansColumns = (cell: Cell): boolean =>
@@ -68,5 +86,13 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
 /** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */
 export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
   const { leadingRows, sections } = splitSections(rows, (row) => (isHeaderRow(row) ? row : null));
-  return leadingRows.flat().concat(sections.flatMap((section) => readTable(page, section.header, section.rows)));
+  const tableCells = sections.flatMap(({ header, rows: bodyRows }) => {
+    const firstRow = bodyRows[0];
+    if (!firstRow || !bodyRows.some((row) => row.some((cell) => cell.spans.length > 0)))
+      return header.concat(bodyRows.flat());
+    return continuesHeader(header, firstRow)
+      ? readTable(page, createHeaders(header.concat(firstRow)), bodyRows.slice(1))
+      : readTable(page, createHeaders(header), bodyRows);
+  });
+  return leadingRows.flat().concat(tableCells);
 }

@@ -5,7 +5,7 @@ import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { MAX_COLUMN_COUNT } from '../cells/columns';
 import { splitCellAtOffsets } from '../cells/split-cell';
 
-const MIN_DAY_COLUMN_COUNT = 3;
+const MIN_DAY_COLUMN_COUNT = 2;
 
 /** Separates the headers of narrow columns that the OCR engine read as one line: "Wednesday Thursday". */
 function splitWeekdays(page: Page, cell: Cell): Cell[] {

@@ -1,8 +1,8 @@
 import { isLegendLine } from '../cells/shift-legend';
-import { getBoundingBox, getCenterY } from '../../layout/geometry';
+import { getBoundingBox, getCenterX, getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { assignRows } from '../cells/assign-rows';
-import type { Cell } from '../cells/cell';
+import { type Cell, hasText, hasTime } from '../cells/cell';
 import { findColumnEdges, findColumnIndex } from '../cells/columns';
 import { splitCell } from '../cells/split-cell';
 import { groupBy } from '../collections';
@@ -12,8 +12,8 @@ export interface Slot {
   rowLabel: Cell;
   columnHeader: Cell;
   cells: Cell[];
-  /** The text lies between two rows, as in a merged cell. */
-  isAmbiguous: boolean;
+  /** The next row label or column header, when the text lies between it and the slot's own, as in a merged cell. */
+  mergedLabel: Cell | undefined;
 }
 
 export interface Matrix {
@@ -25,27 +25,51 @@ export interface Matrix {
 
 /** A line alone in its row that crosses this many column edges is a note below the grid. */
 const MIN_FOOTER_EDGE_COUNT = 2;
+/** Multiple of the text height. */
+const MAX_MERGED_CENTER_OFFSET = 0.5;
 
 function isFooterRow(row: readonly Cell[], edges: readonly number[]): boolean {
   const [first] = row;
   if (!first) return false;
   const margin = first.textHeight;
   const crossedCount = edges.filter((edge) => edge > first.left + margin && edge < first.right - margin).length;
-  return (row.length === 1 && crossedCount >= MIN_FOOTER_EDGE_COUNT) || isLegendLine(first);
+  return (
+    (row.length === 1 && crossedCount >= MIN_FOOTER_EDGE_COUNT) ||
+    isLegendLine(first) ||
+    (first.text.length <= 2 && hasText(first) && row.length <= 3 && row.some(hasTime))
+  );
 }
 
-/** Assigns each cell that is beside no label to the label above it, provided that another label follows. */
-function assignMergedCells(labels: readonly Cell[], cells: readonly Cell[], labelsByCell: Map<Cell, Cell>): Set<Cell> {
-  const mergedCells = new Set<Cell>();
+/** Assigns each cell between two labels to the upper one. Returns the lower label of each such cell. */
+function assignMergedCells(
+  labels: readonly Cell[],
+  cells: readonly Cell[],
+  labelsByCell: Map<Cell, Cell>,
+): Map<Cell, Cell> {
+  const lowerLabels = new Map<Cell, Cell>();
   let nextIndex = 0;
   for (const cell of cells) {
     while ((labels[nextIndex]?.top ?? Infinity) < cell.top) nextIndex++;
-    const label = labels[nextIndex - 1];
-    if (!label || nextIndex === labels.length || labelsByCell.has(cell)) continue;
-    labelsByCell.set(cell, label);
-    mergedCells.add(cell);
+    const upperLabel = labels[nextIndex - 1];
+    const lowerLabel = labels[nextIndex];
+    if (!upperLabel || !lowerLabel || labelsByCell.has(cell)) continue;
+    labelsByCell.set(cell, upperLabel);
+    lowerLabels.set(cell, lowerLabel);
   }
-  return mergedCells;
+  return lowerLabels;
+}
+
+/** Returns the column of `cell`. Text centered on the edge between two columns is at the index halfway between them. */
+function findColumnPosition(edges: readonly number[], cell: Cell): number {
+  const centerX = getCenterX(cell);
+  const edgeIndex = edges.findIndex((edge) => Math.abs(edge - centerX) <= MAX_MERGED_CENTER_OFFSET * cell.textHeight);
+  return edgeIndex > 0 && edgeIndex < edges.length - 1 ? edgeIndex - 0.5 : findColumnIndex(edges, cell);
+}
+
+/** A line that reaches under two headers, or from the labels to the first header, is the text of two cells. */
+function spansColumns(cell: Cell, headers: readonly Cell[], firstEdge: number): boolean {
+  const headerCount = headers.filter((header) => getHorizontalGap(header, cell) < -getWidth(header) / 2).length;
+  return headerCount > (cell.left < firstEdge ? 0 : 1);
 }
 
 /**
@@ -62,24 +86,24 @@ export function createMatrix(
   const footerIndex = rows.findIndex((row) => isFooterRow(row, edges));
   const bodyRows = footerIndex < 0 ? rows : rows.slice(0, footerIndex);
   const cells = bodyRows.flatMap((row) =>
-    row.length > headers.length ? row : row.flatMap((cell) => splitCell(page, cell, edges)),
+    row.length > headers.length
+      ? row
+      : row.flatMap((cell) => (spansColumns(cell, headers, edges[0] ?? 0) ? splitCell(page, cell, edges) : cell)),
   );
-  const columns = groupBy(cells, (cell) => findColumnIndex(edges, cell));
+  const columns = groupBy(cells, (cell) => Math.floor(findColumnPosition(edges, cell)));
   const rowLabels = selectLabels(columns.get(-1) ?? []);
 
   const slots: Slot[] = [];
   headers.forEach((columnHeader, columnIndex) => {
     const columnCells = columns.get(columnIndex) ?? [];
     const labelsByCell = assignRows(rowLabels, columnCells);
-    const mergedCells = assignMergedCells(rowLabels, columnCells, labelsByCell);
+    const lowerLabels = assignMergedCells(rowLabels, columnCells, labelsByCell);
     groupBy(columnCells, (cell) => labelsByCell.get(cell)).forEach((slotCells, rowLabel) => {
-      if (!rowLabel) return;
-      slots.push({
-        rowLabel,
-        columnHeader,
-        cells: slotCells,
-        isAmbiguous: slotCells.some((cell) => mergedCells.has(cell)),
-      });
+      const firstCell = slotCells[0];
+      if (!rowLabel || !firstCell) return;
+      const mergedLabel =
+        findColumnPosition(edges, firstCell) > columnIndex ? headers[columnIndex + 1] : lowerLabels.get(firstCell);
+      slots.push({ rowLabel, columnHeader, cells: slotCells, mergedLabel });
     });
   });
   const slotsByLabel = groupBy(slots, (slot) => slot.rowLabel);

@@ -1,3 +1,4 @@
+import type { Span } from '../../grammar/span';
 import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
 import { applyShiftLegend } from '../cells/shift-legend';
 import { splitSlot } from './split-slot';
@@ -15,17 +16,41 @@ export interface DaySlot {
   /** The header on the other axis: a time, a person or an activity. */
   label: Cell;
   cells: Cell[];
-  isAmbiguous: boolean;
+  /** The next header on either axis, when the slot is merged with its neighbor. */
+  mergedLabel: Cell | undefined;
 }
 
 /** With this fraction of slots stating their own time, the time axis is only a scale, as in a calendar app. */
 const MIN_SELF_TIMED_RATIO = 0.5;
 const MIN_TIMED_SLOT_COUNT = 2;
 
-function readLesson({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntry {
-  const ownTimeSpans = listTimeSpans(cells);
-  const timeSpans = ownTimeSpans.length > 0 ? ownTimeSpans : label.timeSpans;
-  return { anchor: cells[0] ?? label, cells, daySpans: day.daySpans, timeSpans, isAmbiguous };
+/** A lesson in a merged cell lasts until the end of its second period. */
+function listLessonTimes({ label, cells, mergedLabel }: DaySlot): Span[] {
+  if (cells.some(hasTime)) return listTimeSpans(cells);
+  const first = label.timeSpans[0];
+  const second = mergedLabel?.timeSpans[0];
+  if (first?.kind !== 'timeRange' || second?.kind !== 'timeRange') return label.timeSpans;
+  return [{ ...first, value: { start: first.value.start, end: second.value.end } }];
+}
+
+function readLesson(slot: DaySlot): ScheduleEntry {
+  const { day, label, cells, mergedLabel } = slot;
+  return {
+    anchor: cells[0] ?? label,
+    cells,
+    daySpans: day.daySpans,
+    timeSpans: listLessonTimes(slot),
+    isAmbiguous: mergedLabel !== undefined,
+  };
+}
+
+/** A word such as "LUNCH" written down a column leaves single letters in the slots. */
+function hasLesson({ label, cells }: DaySlot): boolean {
+  return hasTime(label) && cells.some((cell) => hasText(cell) && cell.text.length > 1);
+}
+
+export function isPersonHeader(cell: Cell): boolean {
+  return cell.tokens.length <= 2 && hasWord(cell, PERSON_COLUMN_WORDS);
 }
 
 function readBlocks(day: Cell, cells: readonly Cell[]): ScheduleEntry[] {
@@ -45,22 +70,22 @@ function readLessons(slots: readonly DaySlot[]): ScheduleEntry[] {
           day,
           daySlots.flatMap((slot) => slot.cells),
         )
-      : daySlots.filter((slot) => hasTime(slot.label) && slot.cells.some(hasText)).map(readLesson),
+      : daySlots.filter(hasLesson).map(readLesson),
   );
 }
 
-function readShift({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntry {
+function readShift({ day, label, cells, mergedLabel }: DaySlot): ScheduleEntry {
   return {
     anchor: cells[0] ?? label,
     cells,
     daySpans: day.daySpans,
     timeSpans: listTimeSpans(cells),
     personName: formatName(label.text.trim()),
-    isAmbiguous,
+    isAmbiguous: mergedLabel !== undefined,
   };
 }
 
-function readActivity({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntry[] {
+function readActivity({ day, label, cells, mergedLabel }: DaySlot): ScheduleEntry[] {
   return splitSlot(cells).map((eventCells) => ({
     anchor: label,
     cells: label.spans.some((span) => span.kind === 'dayPart' || span.kind === 'room')
@@ -68,7 +93,7 @@ function readActivity({ day, label, cells, isAmbiguous }: DaySlot): ScheduleEntr
       : [label, ...eventCells],
     daySpans: day.daySpans,
     timeSpans: listTimeSpans(eventCells),
-    isAmbiguous,
+    isAmbiguous: mergedLabel !== undefined,
   }));
 }
 
@@ -86,6 +111,6 @@ export function readDaySlots(page: Page, slots: DaySlot[], sharedCells: Cell[]):
   const codedShifts = applyShiftLegend(page, shifts);
   if (codedShifts !== shifts || isRoster(shifts.entries, sharedCells)) return codedShifts;
   if (shifts.entries.filter(hasTime).length < MIN_TIMED_SLOT_COUNT) return null;
-  if (sharedCells.some((cell) => cell.tokens.length <= 2 && hasWord(cell, PERSON_COLUMN_WORDS))) return shifts;
+  if (sharedCells.some(isPersonHeader)) return shifts;
   return { layout: 'timetable', entries: timedSlots.flatMap(readActivity).filter(hasTime), sharedCells };
 }

@@ -33,10 +33,17 @@ export function readVenueGrid(page: Page, rows: Cell[][]): Schedule | null {
     const gridRows = nextDayIndex < 0 ? section.rows : section.rows.slice(0, nextDayIndex);
     const { slots, rowLabels } = createMatrix(page, section.header, gridRows, (cells) => cells.filter(hasTime));
     if (rowLabels.length < 2) return null;
-    for (const { rowLabel, columnHeader, cells, isAmbiguous } of slots) {
+    for (const { rowLabel, columnHeader, cells, mergedLabel } of slots) {
       const anchor = cells.find(hasText);
       const timeSpans = listTimeSpans(cells.some(hasTime) ? cells : [rowLabel]);
-      if (anchor) schedule.entries.push({ anchor, cells: [...cells, columnHeader], daySpans, timeSpans, isAmbiguous });
+      if (anchor)
+        schedule.entries.push({
+          anchor,
+          cells: [...cells, columnHeader],
+          daySpans,
+          timeSpans,
+          isAmbiguous: mergedLabel !== undefined && hasTime(mergedLabel),
+        });
     }
     precedingCells = section.rows.flat();
   }

@@ -1,10 +1,11 @@
+import { TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
 import { parseDayHeaders } from './day-headers';
 import { createMatrix } from './matrix';
-import { type DaySlot, readDaySlots } from './read-day-slots';
+import { type DaySlot, isPersonHeader, readDaySlots } from './read-day-slots';
 import { getLineGap } from '../../flyer/flyer';
 import { groupColumns, groupParagraphs } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
-import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
+import { type Cell, createTimingCell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { MAX_COLUMN_COUNT } from '../cells/columns';
 import { splitSections } from '../cells/sections';
 import { splitCellAtOffsets } from '../cells/split-cell';
@@ -14,7 +15,7 @@ import { selectParallelCells } from '../list/select-anchors';
 import type { Schedule } from '../schedule-entry';
 
 const MIN_LABEL_COUNT = 2;
-const MIN_DAY_ROW_COUNT = 3;
+const MIN_DAY_COUNT = 3;
 /** A line this near to a name, in text heights, is the person's role rather than another person. */
 const MAX_LABEL_LINE_GAP = 0.15;
 
@@ -22,7 +23,10 @@ const MAX_LABEL_LINE_GAP = 0.15;
 function selectRowLabels(cells: Cell[]): Cell[] {
   const timeCells = cells.map(createTimingCell).filter(hasTime);
   if (timeCells.length >= MIN_LABEL_COUNT) return timeCells;
-  const names = groupColumns(cells.filter(hasText))[0] ?? [];
+  const names =
+    groupColumns(
+      cells.filter((cell) => hasText(cell) && !hasWord(cell, TOTAL_ROW_WORDS) && !isPersonHeader(cell)),
+    )[0] ?? [];
   const labels = groupParagraphs(names, (upper, lower) => getLineGap(upper, lower) <= MAX_LABEL_LINE_GAP);
   if (labels.some((lines) => lines.length > 2)) return names;
   return labels.flatMap(([first, second]) => (first ? { ...first, bottom: (second ?? first).bottom } : []));
@@ -30,18 +34,20 @@ function selectRowLabels(cells: Cell[]): Cell[] {
 
 function readDayColumns(page: Page, rows: Cell[][]): Schedule | null {
   const { leadingRows, sections } = splitSections(rows, (row) => parseDayHeaders(page, row));
-  const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_ROW_COUNT;
+  const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
   if (followsTable) return null;
   const matrices = sections.map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));
   const slots = matrices
     .flatMap((matrix) => matrix.slots)
-    .map(({ columnHeader, rowLabel, cells, isAmbiguous }): DaySlot => ({
+    .map(({ columnHeader, rowLabel, cells, mergedLabel }): DaySlot => ({
       day: columnHeader,
       label: rowLabel,
       cells,
-      isAmbiguous,
+      mergedLabel,
     }));
-  if (slots.length === 0) return null;
+  const isNarrow = sections.every((section) => section.header.length < MIN_DAY_COUNT);
+  if (slots.length === 0 || (isNarrow && !slots.every((slot) => hasTime(slot.label) && !slot.cells.some(hasTime))))
+    return null;
   return readDaySlots(
     page,
     slots,
@@ -76,7 +82,7 @@ function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
       .filter((cell) => cell.daySpans[0]?.kind !== 'dateRange'),
   );
   const [firstLabel] = dayLabels;
-  if (!firstLabel || dayLabels.length < MIN_DAY_ROW_COUNT) return null;
+  if (!firstLabel || dayLabels.length < MIN_DAY_COUNT) return null;
   const firstIndex = rows.findIndex((row) => row[0] === firstLabel);
   const candidateRows = rows
     .slice(Math.max(0, firstIndex - 3), firstIndex)
@@ -90,11 +96,11 @@ function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
   if (headers.length < MIN_LABEL_COUNT) return null;
   const headerIndex = rows.indexOf(headerRow);
   const matrix = createMatrix(page, headers, rows.slice(headerIndex + 1), () => dayLabels);
-  const slots = matrix.slots.map(({ columnHeader, rowLabel, cells, isAmbiguous }): DaySlot => ({
+  const slots = matrix.slots.map(({ columnHeader, rowLabel, cells, mergedLabel }): DaySlot => ({
     day: rowLabel,
     label: columnHeader,
     cells,
-    isAmbiguous,
+    mergedLabel,
   }));
   return readDaySlots(page, slots, rows.slice(0, headerIndex).flat().concat(matrix.footerCells));
 }

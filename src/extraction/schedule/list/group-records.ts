@@ -1,4 +1,6 @@
-import { groupStacks } from './group-stacks';
+import { divideStacks } from './divide-stacks';
+import { createStacks } from './stacks';
+import { trimStacks } from './trim-stacks';
 import { type Box, getBoundingBox, getMedian } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import { assignRows } from '../cells/assign-rows';
@@ -34,7 +36,10 @@ export function groupRecords(
   anchors: readonly Cell[],
   barriers: readonly Cell[],
 ): CellRecord[] {
-  const records = groupStacks(cells, anchors, barriers).map(({ anchor, above, below }): CellRecord => {
+  const stacks = createStacks(cells, anchors, barriers);
+  divideStacks(stacks);
+  trimStacks(stacks);
+  const records = stacks.map(({ anchor, above, below }): CellRecord => {
     const stackCells = above.reverse().concat(anchor, below);
     const { left, top, right, bottom } = getBoundingBox(stackCells);
     return { left, top, right, bottom, anchor, cells: stackCells };

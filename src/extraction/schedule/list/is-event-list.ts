@@ -6,7 +6,7 @@ import { BOUNDARY_LABELS, OPENING_HOURS_WORDS, SECONDARY_DATE_WORDS } from '../.
 import { type Cell, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { getDayKey, hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 
 /** Fewer entries than this do not outweigh a date that the page displays apart from them. */
 const MIN_DECISIVE_ENTRY_COUNT = 3;
@@ -40,9 +40,7 @@ function isDateList(entries: readonly ScheduleEntry[], displayedDates: readonly 
   if (events.length * 2 <= entries.length) {
     return displayedDates.length === 0 && events.length !== 1 && entries.length >= MIN_DECISIVE_ENTRY_COUNT;
   }
-  const dayCount = new Set(
-    events.flatMap((entry) => entry.daySpans.flatMap(listCalendarDates).slice(0, 1).map(getDayKey)),
-  ).size;
+  const dayCount = countDistinctDates(events);
   if (dayCount >= MIN_DECISIVE_ENTRY_COUNT || events.filter(hasTime).length >= MIN_DECISIVE_ENTRY_COUNT) return true;
   const minHeadlineHeight = MIN_HEADLINE_HEIGHT_RATIO * (events[0]?.anchor.textHeight ?? 0);
   return (

@@ -1,13 +1,14 @@
-import { type CellRecord, groupRecords } from './group-records';
-import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
-import { isSessionTime, readDaySections } from './read-day-sections';
-import { selectDayAnchors } from './select-anchors';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { Span } from '../../grammar/span';
 import { type Cell, excludeCells, hasDay, hasText, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate } from '../timing/day-spans';
+import { type CellRecord, groupRecords } from './group-records';
+import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
+import { isSessionTime, readDaySections } from './read-day-sections';
+import { selectDayAnchors } from './select-anchors';
+import { applySubheadings } from './subheadings';
 
 /** A weekday or an end date in another cell completes the anchor's date. */
 function listDaySpans({ anchor, cells }: CellRecord): Span[] {
@@ -43,8 +44,12 @@ export function readList(cells: readonly Cell[]): Schedule | null {
   const anchors = selectDayAnchors(cells);
   const primaryAnchors = anchors.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
   if (anchors.length < 2 || (primaryAnchors.length === 1 && anchors.length < 4)) return null;
+  const listSharedCells = (entries: readonly ScheduleEntry[], headings: readonly Cell[]): Cell[] =>
+    excludeCells(cells, entries.flatMap((entry) => entry.cells).concat(headings));
   const sessions = readDaySections(cells, anchors);
-  const entries = sessions ?? removeSecondaryDates(groupRecords(cells, anchors, []).flatMap(createEntries));
-  const sharedCells = excludeCells(cells, entries.flatMap((entry) => entry.cells).concat(sessions ? anchors : []));
+  const rows = sessions ?? removeSecondaryDates(groupRecords(cells, anchors, []).flatMap(createEntries));
+  const otherCells = listSharedCells(rows, sessions ? anchors : []);
+  const entries = sessions ?? applySubheadings(rows, otherCells);
+  const sharedCells = entries === rows ? otherCells : listSharedCells(entries, []);
   return isEventList(entries, sharedCells) ? { layout: 'list', entries, sharedCells } : null;
 }

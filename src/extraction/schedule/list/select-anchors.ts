@@ -4,7 +4,7 @@ import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geom
 import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasDay } from '../cells/cell';
 import { getRatio } from '../collections';
-import { getDayKey, hasCalendarDate, listCalendarDates, listWeekdays } from '../timing/day-spans';
+import { countDistinctDates, getDayKey, hasCalendarDate, listCalendarDates, listWeekdays } from '../timing/day-spans';
 
 /** In doublings of the text height. */
 const MAX_PEER_SIZE_DIFFERENCE = 0.55;
@@ -58,24 +58,40 @@ function isPeriodHeading(cell: Cell, otherCells: readonly Cell[]): boolean {
   return containedRatio > 0.6;
 }
 
+function isDayAnchor(cell: Cell): boolean {
+  return (
+    hasDay(cell) &&
+    !cell.isProse &&
+    cell.role !== 'end' &&
+    cell.role !== 'other' &&
+    !isDocumentDate(cell) &&
+    !hasCue(cell, CUES.openingHours)
+  );
+}
+
+export function isDateAnchor(cell: Cell): boolean {
+  return isDayAnchor(cell) && cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span));
+}
+
+function isWeekdayAnchor(cell: Cell): boolean {
+  return (
+    isDayAnchor(cell) &&
+    !cell.daySpans.some(hasCalendarDate) &&
+    cell.daySpans.some((span) => listWeekdays(span).length > 0)
+  );
+}
+
 /** Returns the cells whose days start the rows, cards or sections of a list, in reading order. */
 export function selectDayAnchors(cells: readonly Cell[]): Cell[] {
-  const dayCells = cells.filter(
-    (cell) =>
-      hasDay(cell) &&
-      !cell.isProse &&
-      cell.role !== 'end' &&
-      cell.role !== 'other' &&
-      !isDocumentDate(cell) &&
-      !hasCue(cell, CUES.openingHours),
+  const dateCells = cells.filter(isDateAnchor);
+  const weekdayCells = cells.filter(isWeekdayAnchor);
+  const otherCells = dateCells.slice(1);
+  const dateAnchors = selectParallelCells(
+    dateCells[0] && isPeriodHeading(dateCells[0], otherCells) ? otherCells : dateCells,
   );
-  const dateCells = dayCells.filter((cell) =>
-    cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span)),
-  );
-  const weekdayCells = dayCells.filter(
-    (cell) => !cell.daySpans.some(hasCalendarDate) && cell.daySpans.some((span) => listWeekdays(span).length > 0),
-  );
-  const [firstCell, ...otherCells] = dateCells;
-  const dateAnchors = selectParallelCells(firstCell && isPeriodHeading(firstCell, otherCells) ? otherCells : dateCells);
-  return dateAnchors.length * 2 >= weekdayCells.length ? dateAnchors : selectParallelCells(weekdayCells);
+  // The rows of a course list differ in their weekdays and repeat the dates of the term.
+  const hasDatedRows =
+    countDistinctDates(dateAnchors) * 2 > Math.min(weekdayCells.length, dateAnchors.length) &&
+    dateAnchors.length * 2 >= weekdayCells.length;
+  return hasDatedRows ? dateAnchors : selectParallelCells(weekdayCells);
 }

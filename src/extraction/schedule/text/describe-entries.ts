@@ -5,7 +5,7 @@ import {
   formatSegment,
   getSegmentSpans,
   getSegmentText,
-  listSegments,
+  listEntrySegments,
   type Segment,
 } from './segments';
 import type { TextValue } from '../../assemble-event';
@@ -130,7 +130,7 @@ function getVenueRatios(entries: readonly ScheduleEntry[], segmentLists: readonl
 
 /** Selects the title, location and notes of each entry. Entries share a structure, so they inform each other. */
 export function describeEntries(entries: readonly ScheduleEntry[]): EntryText[] {
-  const segmentLists = entries.map((entry) => listSegments(entry.cells));
+  const segmentLists = listEntrySegments(entries);
   const venueRatios = getVenueRatios(entries, segmentLists);
   return entries.map((entry, index) => describeEntry(entry, segmentLists[index] ?? [], venueRatios));
 }

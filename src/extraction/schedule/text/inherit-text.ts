@@ -1,10 +1,17 @@
+import { type Cell, hasWord } from '../cells/cell';
 import { type EntryText, joinValues } from './describe-entries';
-import { describeSegment } from './segments';
+import { describeSegment, type Segment } from './segments';
 import type { TextValue } from '../../assemble-event';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { TextValues } from '../../flyer/describe-lines';
 import { getTokenText } from '../../grammar/token';
-import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/schedule-words';
+import {
+  AWAY_MATCH_WORDS,
+  HOME_MATCH_WORDS,
+  QUALIFIER_WORDS,
+  SCHEDULE_NOUNS,
+  SPORT_WORDS,
+} from '../../locales/en/schedule/schedule-words';
 import {
   DEFAULT_SHIFT_TITLE,
   formatMatchTitle,
@@ -36,20 +43,51 @@ function isHomeMatch({ names }: EntryText): boolean {
   );
 }
 
-export function classifySubject(texts: readonly EntryText[], shared: TextValues): Subject {
-  if (getRatio(texts, isHomeMatch) >= MIN_HOME_MATCH_RATIO) return 'matches';
+function isQualifier({ phrases }: Segment): boolean {
+  return phrases.every(({ line, startIndex, endIndex }) =>
+    line.tokens.slice(startIndex, endIndex).every((token) => token.kind !== 'word' || QUALIFIER_WORDS.has(token.text)),
+  );
+}
+
+function namesEvent({ phrases }: Segment): boolean {
+  return phrases.some(
+    (phrase) => hasCue(phrase, CUES.eventNoun) || phrase.line.tokens.some((token) => HOME_MATCH_WORDS.has(token.text)),
+  );
+}
+
+function isSeason(texts: readonly EntryText[], sharedCells: readonly Cell[]): boolean {
+  if (getRatio(texts, isHomeMatch) >= MIN_HOME_MATCH_RATIO) return true;
+  const hasSeasonHeading = [SPORT_WORDS, SCHEDULE_NOUNS].every((words) =>
+    sharedCells.some((cell) => hasWord(cell, words)),
+  );
+  return hasSeasonHeading && getRatio(texts, ({ names }) => names.length > 0 && !names.some(namesEvent)) > 0.7;
+}
+
+export function classifySubject(
+  texts: readonly EntryText[],
+  shared: TextValues,
+  sharedCells: readonly Cell[],
+): Subject {
+  if (isSeason(texts, sharedCells)) return 'matches';
   if (!shared.title) return 'events';
   if (getRatio(texts, isTourStop) >= MIN_TOUR_STOP_RATIO) return 'tour';
-  return getRatio(texts, (text) => text.title !== null) > 0.5 ? 'events' : 'showings';
+  const isTimetable = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
+  return getRatio(
+    texts,
+    ({ titleSegment }) => titleSegment !== undefined && (isTimetable || !isQualifier(titleSegment)),
+  ) > 0.5
+    ? 'events'
+    : 'showings';
 }
 
 function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
   const { names, locationName } = text;
-  const opponent = names.find(({ cell: { role, tokens }, opening: { startIndex } }) => {
-    const firstWord = getTokenText(tokens, startIndex);
-    const isAway = AWAY_MATCH_WORDS.has(firstWord) || AWAY_MATCH_WORDS.has(getTokenText(tokens, startIndex - 1));
-    return role === 'opponent' || role === 'awayTeam' || isAway || HOME_MATCH_WORDS.has(firstWord);
-  });
+  const opponent =
+    names.find(({ cell: { role, tokens }, opening: { startIndex } }) => {
+      const firstWord = getTokenText(tokens, startIndex);
+      const isAway = AWAY_MATCH_WORDS.has(firstWord) || AWAY_MATCH_WORDS.has(getTokenText(tokens, startIndex - 1));
+      return role === 'opponent' || role === 'awayTeam' || isAway || HOME_MATCH_WORDS.has(firstWord);
+    }) ?? names.find((name) => name === text.titleSegment && !namesEvent(name));
   if (!opponent)
     return {
       ...text,

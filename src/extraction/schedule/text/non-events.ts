@@ -1,9 +1,10 @@
+import type { Reference } from '../../resolution/reference';
 import type { PhraseSet } from '../../grammar/phrase-set';
 import { BREAK_PHRASES, DAY_OFF_PHRASES, EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
 import { ROSTER_PHRASES } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasPhrase, hasTime, matchesPhrase } from '../cells/cell';
-import type { ScheduleEntry } from '../schedule-entry';
-import { hasCalendarDate } from '../timing/day-spans';
+import type { LayoutName, ScheduleEntry } from '../schedule-entry';
+import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 
 function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
   return cells.some((cell) => cell.phrases.some((phrase) => matchesPhrase(phrase, phrases)));
@@ -19,10 +20,18 @@ export function isRoster(entries: readonly ScheduleEntry[], sharedCells: readonl
 }
 
 /** Returns whether `entry` states that nothing takes place: a day off, a bye, a cancellation or a break between lessons. */
-export function isNonEvent(entry: ScheduleEntry): boolean {
+export function isNonEvent(entry: ScheduleEntry, layout: LayoutName): boolean {
   return (
     isDayOff(entry) ||
     hasWholePhrase(entry, EMPTY_ROW_PHRASES) ||
-    (!entry.daySpans.some(hasCalendarDate) && hasWholePhrase(entry, BREAK_PHRASES))
+    ((layout === 'timetable' || layout === 'agenda' || !entry.daySpans.some(hasCalendarDate)) &&
+      hasWholePhrase(entry, BREAK_PHRASES))
+  );
+}
+
+/** Returns whether `entry` states a year before last year, as a biography or a history does. */
+export function isHistorical({ daySpans }: ScheduleEntry, reference: Reference): boolean {
+  return daySpans.some((span) =>
+    listCalendarDates(span).some(({ year }) => year !== null && year < reference.year - 1),
   );
 }

@@ -20,9 +20,9 @@ const TITLE_WEIGHTS = {
   /** Per earlier segment of the entry. */
   position: -1,
   eventNoun: 0.7,
-  venueWords: -2,
+  venueWords: -1.2,
   /** The mean of `venueWords` at this position over all entries. */
-  venuePosition: -3,
+  venuePosition: -3.5,
   afterAt: -3,
   tooShort: -4,
 };
@@ -77,7 +77,10 @@ export function rankTitleSegments(
   const candidates = segments.map((segment, index) => {
     const { cell } = segment;
     const { role } = cell;
-    const isHeadline = index === 0 && cell.bottom < anchor.top + anchor.textHeight / 2 && segment.venueLikelihood < 1;
+    const isHeadline =
+      index === 0 &&
+      cell.bottom < anchor.top + anchor.textHeight / 2 &&
+      (segment.venueLikelihood < 1 || (venueRatios[0] ?? 0) < 0.5);
     const features = {
       titleColumn: role === 'title' || role === 'opponent',
       categoryColumn: role === 'category',

@@ -1,12 +1,15 @@
+import { splitVenue, type VenueSplit } from './split-venue';
+import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
+import type { ScheduleEntry } from '../schedule-entry';
 import { getVenueLikelihood } from './venue-likelihood';
 import { isWrappedLine } from './wrapped-lines';
 import type { SourceSpan } from '../../../domain/source-document';
 import type { TextValue } from '../../assemble-event';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { formatName } from '../../flyer/format-name';
-import { createPhrase, getPhraseSpan, type Phrase } from '../../flyer/phrase';
-import { getTokenText, isAttached } from '../../grammar/token';
-import { DETAIL_PHRASES, VENUE_SEPARATORS } from '../../locales/en/schedule/schedule-words';
+import { getPhraseSpan, type Phrase } from '../../flyer/phrase';
+import { getTokenText } from '../../grammar/token';
+import { DETAIL_PHRASES } from '../../locales/en/schedule/schedule-words';
 import type { Cell } from '../cells/cell';
 
 /** A run of an entry's text that has one purpose, such as its title. It has one phrase per printed line. */
@@ -20,32 +23,9 @@ export interface Segment {
   isDetail: boolean;
 }
 
-/** Bounds the search for a venue at the end of a long line. */
-const MAX_VENUE_TOKEN_COUNT = 10;
+const MIN_COMMON_SPLIT_RATIO = 0.4;
 /** A course or room code keeps its capitals: "BIO 210". */
-const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20\d\d)\d{3}/;
-
-function isVenueSeparator({ line: { tokens } }: Phrase, index: number): boolean {
-  const text = getTokenText(tokens, index);
-  return VENUE_SEPARATORS.has(text) && !(text === '-' && isAttached(tokens, index) && isAttached(tokens, index + 1));
-}
-
-/** Divides "Quiz Night - Main Hall, Room 2" before the trailing parts that name a venue. */
-function splitVenue(phrase: Phrase): Phrase[] {
-  const { line, startIndex, endIndex } = phrase;
-  let splitIndex = endIndex;
-  let partEndIndex = endIndex;
-  for (let index = endIndex - 2; index > Math.max(startIndex, endIndex - MAX_VENUE_TOKEN_COUNT); index--) {
-    if (!isVenueSeparator(phrase, index)) continue;
-    const part = createPhrase(line, index + 1, partEndIndex);
-    if (part && (getVenueLikelihood(part) > 0 || getTokenText(line.tokens, index) === '@')) splitIndex = index;
-    partEndIndex = index;
-  }
-  if (splitIndex === endIndex) return [phrase];
-  const head = createPhrase(line, startIndex, splitIndex);
-  const venue = createPhrase(line, splitIndex + 1, endIndex);
-  return head && venue && getVenueLikelihood(head) < 1 ? [head, venue] : [phrase];
-}
+const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20\d\d)(?:\d{3}|\d\.\d\d)/;
 
 function createSegment(cell: Cell, phrase: Phrase): Segment {
   const { tokens, spans } = cell;
@@ -56,12 +36,17 @@ function createSegment(cell: Cell, phrase: Phrase): Segment {
     phrase.wordCount === 0 ||
     DETAIL_PHRASES.startsAt(tokens, startIndex) ||
     (getTokenText(tokens, startIndex - 1) === '[' && venueLikelihood === 0) ||
-    spans.some((span) => span.kind === 'duration' && span.startIndex <= startIndex && span.endIndex >= endIndex);
+    spans.some(
+      (span) =>
+        span.kind === 'duration' &&
+        span.startIndex === startIndex &&
+        (span.endIndex >= endIndex || phrase.lowercaseCount > 1),
+    );
   return { cell, opening: phrase, phrases: [phrase], venueLikelihood, isDetail };
 }
 
 /** Divides the text of `cells` at separators and joins its wrapped lines. */
-export function listSegments(cells: readonly Cell[]): Segment[] {
+function listSegments(cells: readonly Cell[]): Segment[] {
   const segments: Segment[] = [];
   let previousCell: Cell | undefined;
   for (const cell of cells) {
@@ -76,12 +61,36 @@ export function listSegments(cells: readonly Cell[]): Segment[] {
     });
     previousCell = cell;
   }
-  const names = segments.filter((segment) => !segment.isDetail);
-  const [name] = names;
-  if (!name || names.length > 1 || name.phrases.length > 1 || name.cell.role === 'location') return segments;
-  return segments.flatMap((segment) =>
-    segment === name ? splitVenue(name.opening).map((phrase) => createSegment(name.cell, phrase)) : segment,
+  return segments;
+}
+
+/** Returns where the first name among `segments` divides into a title and a venue, unless another names the venue. */
+function findVenueSplit(segments: readonly Segment[]): VenueSplit | null {
+  const name = segments.find((segment) => !segment.isDetail);
+  if (!name || name.phrases.length > 1) return null;
+  const hasVenue = segments.some(
+    (segment) =>
+      segment.cell.role === 'location' || (segment !== name && !segment.isDetail && segment.venueLikelihood > 0),
   );
+  return hasVenue ? null : splitVenue(name.opening);
+}
+
+/** Returns the segments of each entry. A separator that precedes a venue in many entries does so in all. */
+export function listEntrySegments(entries: readonly ScheduleEntry[]): Segment[][] {
+  const segmentLists = entries.map((entry) => listSegments(entry.cells));
+  const splits = segmentLists.map(findVenueSplit);
+  const likelySplits = splits.filter(
+    (split) => split && (split.isConfident || VENUE_PREPOSITIONS.has(split.separator)),
+  );
+  const commonSeparator = likelySplits.length >= MIN_COMMON_SPLIT_RATIO * entries.length && likelySplits[0]?.separator;
+  return segmentLists.map((segments, index) => {
+    const split = splits[index];
+    if (!split || !(split.isConfident || split.separator === commonSeparator)) return segments;
+    const name = segments.find((segment) => !segment.isDetail);
+    return segments.flatMap((segment) =>
+      segment === name ? [createSegment(name.cell, split.title), createSegment(name.cell, split.venue)] : segment,
+    );
+  });
 }
 
 /** Punctuation at a line break inside the segment belongs to it. */
@@ -90,6 +99,7 @@ export function getSegmentSpans({ phrases }: Segment): SourceSpan[] {
     const span = getPhraseSpan(phrase);
     if (index > 0) span.start = 0;
     if (index < phrases.length - 1) span.end = phrase.line.text.length;
+    else if (phrase.line.text[span.end] === '?') span.end++;
     return span;
   });
 }

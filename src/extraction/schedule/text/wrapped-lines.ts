@@ -54,12 +54,14 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
     hasCue(opening, CUES.person)
   )
     return false;
+  if (lower.tokens[0]?.kind === 'number' && lower.tokens.length > 1) return false;
   const startsLowercase = lower.tokens[0]?.kind === 'word' && !lower.tokens[0].isCapitalized;
   if (startsLowercase) return getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO;
   const isVenueLine =
     lower.role === null && getVenueLikelihood(opening) > 0 && opening.wordCount + opening.endIndex > 2;
   return (
     !isVenueLine &&
+    !upper.spans.some((span) => span.kind === 'room') &&
     lower.fieldSpans.length === 0 &&
     (upper.fieldSpans.length === 0 || lower.tokens.length <= 2) &&
     hasSameFont(upper, lower)

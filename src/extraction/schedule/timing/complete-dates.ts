@@ -1,3 +1,4 @@
+import { DOTTED_DATE_RULE_ID } from '../cells/dotted-dates';
 import { listCalendarDates, mapCalendarDates } from './day-spans';
 import { findSeason, getSeasonYear } from './shared-year';
 import { getTokenValue } from '../../grammar/token';
@@ -26,11 +27,12 @@ function mapEntryDates(
 }
 
 /** Returns whether the numeric dates that admit one order ("25/3") put the day first, or `null` without any. */
-function findPrintedOrder(page: Page): boolean | null {
+function findPrintedOrder(page: Page, hasDottedDates: boolean): boolean | null {
   const votes: boolean[] = [];
   for (const { tokens } of page.lines) {
     for (const token of tokens) {
-      const date = token.kind === 'number' ? getTokenValue(token, 'numericDate') : undefined;
+      const date =
+        token.kind === 'number' ? getTokenValue(token, hasDottedDates ? 'dottedDate' : 'numericDate') : undefined;
       if (date && date.day > 12) votes.push(parseInt(token.text, 10) === date.day);
     }
   }
@@ -41,7 +43,10 @@ function findPrintedOrder(page: Page): boolean | null {
 function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Reference): ScheduleEntry[] {
   const ambiguousDates = listEntryDates(entries).filter((date) => date.isOrderAmbiguous);
   if (ambiguousDates.length === 0) return entries;
-  let isDayFirst = findPrintedOrder(page);
+  let isDayFirst = findPrintedOrder(
+    page,
+    entries.some((entry) => entry.daySpans.some((span) => span.ruleId === DOTTED_DATE_RULE_ID)),
+  );
   if (isDayFirst === null) {
     const readings = ambiguousDates.map((date) => ({
       date,

@@ -37,3 +37,13 @@ export function mapCalendarDates(span: Span, transform: (date: CalendarDate) => 
 export function getDayKey({ month, day }: CalendarDate): number {
   return (month ?? 0) * 31 + day;
 }
+
+/** Returns the number of different days that the first dates of `items` name. */
+export function countDistinctDates(items: readonly { daySpans: Span[] }[]): number {
+  const keys = items.flatMap<number | Span>(({ daySpans }) => {
+    const span = daySpans.find(hasCalendarDate);
+    const date = span && listCalendarDates(span)[0];
+    return date ? getDayKey(date) : (span ?? []);
+  });
+  return new Set<number | Span>(keys).size;
+}

@@ -6,7 +6,9 @@ import type { Span } from '../../grammar/span';
 import {
   EFFECTIVE_DATE_WORDS,
   EXCEPTION_WORDS,
+  OCCASION_WORDS,
   QUANTIFIERS,
+  SCHEDULE_NOUNS,
   SINGLE_WEEK_PHRASES,
   TIMETABLE_WORDS,
 } from '../../locales/en/schedule/schedule-words';
@@ -43,6 +45,8 @@ export interface SharedTiming {
 /** A period that began at most this long ago is current rather than next year's. */
 const MAX_ELAPSED_DAY_COUNT = 150;
 const MAX_TIMED_RATIO = 0.5;
+/** Without a heading that says otherwise, this many entries on weekdays are a timetable. */
+const MIN_TIMETABLE_ENTRY_COUNT = 8;
 
 function findPeriod(sharedCells: readonly Cell[], reference: Reference): SchedulePeriod | null {
   const cells = sharedCells.filter(
@@ -77,7 +81,13 @@ function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: Sc
   if (entries.some((entry) => entry.daySpans.some((span) => span.kind === 'weekdays' && span.value.isRecurring)))
     return true;
   if (sharedCells.some((cell) => hasPhrase(cell, SINGLE_WEEK_PHRASES))) return false;
-  return layout === 'timetable' || sharedCells.some((cell) => hasWord(cell, TIMETABLE_WORDS));
+  if (sharedCells.some((cell) => hasWord(cell, TIMETABLE_WORDS))) return true;
+  if (sharedCells.some((cell) => hasWord(cell, OCCASION_WORDS))) return false;
+  return (
+    layout === 'timetable' ||
+    entries.length >= MIN_TIMETABLE_ENTRY_COUNT ||
+    sharedCells.some((cell) => hasWord(cell, SCHEDULE_NOUNS))
+  );
 }
 
 export function findSharedTiming(schedule: Schedule, isRoster: boolean, reference: Reference): SharedTiming {

@@ -26,6 +26,8 @@ const YEAR_WEIGHTS = {
   upcoming: 2,
 };
 const KEYS_PER_YEAR = 12 * 31;
+/** In day keys. A school's summer break is longer; the interval between monthly meetings is shorter. */
+const MIN_SEASON_PAUSE = 42;
 /** Fewer weekdays than this can match a past year through a misprint. */
 const MIN_WEEKDAY_COUNT = 2;
 
@@ -33,17 +35,22 @@ export function getSeasonYear(date: CalendarDate, { startYear, startKey }: Omit<
   return getDayKey(date) < startKey ? startYear + 1 : startYear;
 }
 
-/** Dates in chronological order start with the first. Otherwise the season starts after the longest pause. */
+/**
+ * A season starts after its longest pause. Dates that fill the whole year start with the first one printed if they are
+ * in chronological order, and otherwise in January.
+ */
 function findStartKey(keys: readonly number[]): number {
-  const descentCount = keys.filter((key, index) => key > (keys[(index + 1) % keys.length] ?? key)).length;
   const sortedKeys = [...keys].sort((first, second) => first - second);
-  const pauses = sortedKeys.map((key, index) => ({
-    key,
-    score: key - (sortedKeys[index - 1] ?? (sortedKeys[keys.length - 1] ?? key) - KEYS_PER_YEAR),
-  }));
-  const [longestPause] = rankCandidates(pauses);
-  const isChronological = descentCount <= 1 && (longestPause?.score ?? 0) < KEYS_PER_YEAR / 2;
-  return (isChronological ? keys[0] : longestPause?.key) ?? 0;
+  let previousKey = (sortedKeys[keys.length - 1] ?? 0) - KEYS_PER_YEAR;
+  let longestPause = { length: 0, endKey: 0 };
+  for (const key of sortedKeys) {
+    if (key - previousKey > longestPause.length) longestPause = { length: key - previousKey, endKey: key };
+    previousKey = key;
+  }
+  if (longestPause.length >= KEYS_PER_YEAR / 2) return longestPause.endKey;
+  const descentCount = keys.filter((key, index) => key > (keys[(index + 1) % keys.length] ?? key)).length;
+  if (descentCount <= 1) return keys[0] ?? 0;
+  return longestPause.length >= MIN_SEASON_PAUSE ? longestPause.endKey : 0;
 }
 
 function findPrintedYear(sharedCells: readonly Cell[], reference: Reference): number | undefined {

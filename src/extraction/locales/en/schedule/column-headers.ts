@@ -4,12 +4,18 @@ import type { ColumnRole } from '../../../schedule/cells/cell';
 /** A header has the first role that lists one of its words. */
 export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
   ['end', defineWords('end ends finish finishes until out')],
-  ['timing', defineWords('date dates day days time times when schedule start starts begins kickoff kick ko')],
+  [
+    'timing',
+    defineWords(
+      'date dates day days time times when schedule start starts begins kickoff kick ko timing timings pattern patterns',
+    ),
+  ],
   [
     'other',
     defineWords(`instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter
       host provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits section seat seats code id no crn
-      hours hrs total duration length age ages grade week wk round result score tv snack snacks mode break`),
+      hours hrs total duration length age ages grade week wk round result score tv snack snacks mode break
+      credit grading format component delivery registration nbr number campus level capacity availability`),
   ],
   ['person', defineWords('employee staff who volunteer volunteers person nurse assigned')],
   ['opponent', defineWords('opponent opponents opposition versus vs against')],
@@ -30,3 +36,5 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
 
 /** In the corner of a grid, these declare its rows to be people. */
 export const PERSON_COLUMN_WORDS = defineWords('name names employee employees staff member associate volunteer');
+
+export const TOTAL_ROW_WORDS = defineWords('total totals');

@@ -5,12 +5,15 @@ import { defineWords } from '../../../grammar/word-set';
 export const SCHEDULE_NOUNS = defineWords('schedule timetable agenda programme program itinerary fixtures calendar');
 
 /** In a heading, these imply that an event on a weekday repeats every week. */
-export const TIMETABLE_WORDS = defineWords('schedule timetable weekly classes semester term regular every');
+export const TIMETABLE_WORDS = defineWords('timetable weekly class classes semester term regular every');
+
+/** In a heading, these imply that an event on a weekday happens once. */
+export const OCCASION_WORDS = defineWords('week weekend festival conference retreat orientation hackathon trip');
 
 export const ROSTER_PHRASES = definePhrases('roster|rota|shift|shifts', 'staff|employee|crew|work|duty schedule');
 
 /** In a heading, these restrict weekdays to one week. */
-export const SINGLE_WEEK_PHRASES = definePhrases('this|next|spirit|welcome|homecoming week|weekend');
+export const SINGLE_WEEK_PHRASES = definePhrases('this|next week|weekend');
 
 /** Before a date, these make it a property of the document rather than an event. */
 export const DOCUMENT_DATE_WORDS = defineWords(`
@@ -18,7 +21,7 @@ export const DOCUMENT_DATE_WORDS = defineWords(`
 
 /** Before a date, these make it the first day of a weekly timetable. */
 export const EFFECTIVE_DATE_WORDS = defineWords(
-  'effective valid commencing starting beginning from starts begins begin',
+  'effective valid commencing starting beginning from starts begins begin wef effect',
 );
 
 /** Labels of the two dates that bound one event. */
@@ -42,6 +45,8 @@ export const DETAIL_PHRASES = definePhrases(
   'presenter|presenters|speaker|speakers|instructor|teacher|moderator|chair|host|cost|price|fee|note|notes :',
   'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd',
   'w /',
+  'location|venue|time tba|tbc|tbd',
+  'miss|coach|casual|enrolled|registered',
   'buy|get|find tickets',
   'sold out',
   'learn|read|view more',
@@ -80,3 +85,25 @@ export const EXCEPTION_WORDS = defineWords('no not except excluding closed break
 
 /** Introduces a venue without being part of its name. */
 export const VENUE_PREFIX = /^(?:[Aa]t|[Ii]n|on|via) (?:the )?/;
+
+/** Alone, these introduce or connect entries. */
+export const ENTRY_LABELS = defineWords(
+  'or and at also plus then date dates time times when showtimes matinee matinees evenings',
+);
+
+/** With a number, these count entries. */
+export const NUMBERED_LABELS = defineWords(
+  'day week wk session part round option game match class night show period no',
+);
+
+/** A title made of these says whom or which area one of several showings is for. */
+export const QUALIFIER_WORDS = defineWords(`
+  boys girls men women ladies adults adult kids children teens youth juniors junior seniors senior jv varsity grade grades
+  year years u under beginner beginners intermediate advanced north south east west central county district region
+  morning afternoon evening daytime first second third final last opening closing early late session sessions show night
+  day performance in person english spanish group and only`);
+
+export const SPORT_WORDS = defineWords(`
+  baseball basketball cricket football hockey lacrosse netball rugby soccer softball volleyball wrestling fixtures`);
+
+export const LIST_SEPARATORS = defineWords(', & + / • and or');

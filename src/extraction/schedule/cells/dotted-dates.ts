@@ -1,0 +1,53 @@
+import { type Cell, createCell, hasDay } from './cell';
+import type { Span } from '../../grammar/span';
+import { getTokenValue, hasCategory } from '../../grammar/token';
+import { getRatio } from '../collections';
+import { hasCalendarDate } from '../timing/day-spans';
+
+export const DOTTED_DATE_RULE_ID = 'listed-dotted-date';
+const MIN_DOTTED_DATE_COUNT = 3;
+const ROUND_MINUTES = /\.\d[05]$/;
+
+/** Reads the first number of `cell`, which may follow a weekday, as a date. */
+function findDottedDate({ tokens, lineIndex }: Cell): Span | null {
+  const startIndex = hasCategory(tokens[0], 'weekday') ? tokens.findIndex((token) => token.kind === 'number') : 0;
+  const token = startIndex < 0 || startIndex > 2 ? undefined : tokens[startIndex];
+  const value = token?.kind === 'number' ? getTokenValue(token, 'dottedDate') : undefined;
+  if (!token || !value || hasCategory(tokens[startIndex + 1], 'meridiem')) return null;
+  const { start, end } = token;
+  return {
+    kind: 'date',
+    value,
+    lineIndex,
+    start,
+    end,
+    startIndex,
+    endIndex: startIndex + 1,
+    isLatent: false,
+    ruleId: DOTTED_DATE_RULE_ID,
+  };
+}
+
+/** "10.04" is a time or a price, unless several lines start that way, the page has no other dates and few are round. */
+export function applyDottedDates(cells: Cell[]): Cell[] {
+  const texts = cells.flatMap((cell) => {
+    const span = findDottedDate(cell);
+    return span ? cell.text.slice(span.start, span.end) : [];
+  });
+  if (texts.length < MIN_DOTTED_DATE_COUNT || getRatio(texts, (text) => ROUND_MINUTES.test(text)) > 0.7) return cells;
+  const isOutlineNumbering = texts.every((text) => text.length === 3);
+  if (
+    isOutlineNumbering ||
+    cells.filter((cell) => hasDay(cell) && cell.daySpans.some(hasCalendarDate)).length * 2 > texts.length
+  )
+    return cells;
+  return cells.map((cell) => {
+    const span = findDottedDate(cell);
+    if (!span) return cell;
+    const spansBefore = cell.spans.filter((other) => other.end <= span.start);
+    return createCell({
+      ...cell,
+      spans: [...spansBefore, span, ...cell.spans.filter((other) => other.start >= span.end)],
+    });
+  });
+}

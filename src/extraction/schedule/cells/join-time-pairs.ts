@@ -1,0 +1,72 @@
+import { type Cell, createCell, hasText } from './cell';
+import { getLineGap } from '../../flyer/flyer';
+import { isSameRow } from '../../layout/grouping';
+import { findLineBelow } from '../../layout/neighbors';
+import { getRatio } from '../collections';
+import { estimateFontSize } from '../text/font-size';
+
+/** Multiple of the text height. */
+const MAX_PAIR_GAP = 0.7;
+const MAX_SUBTITLE_SIZE_RATIO = 0.92;
+
+interface TimePair {
+  start: Cell;
+  end: Cell;
+}
+
+function isLoneTime({ spans, tokens }: Cell): boolean {
+  const span = spans[0];
+  return span?.kind === 'time' && span.startIndex === 0 && span.endIndex === tokens.length && span.end - span.start > 2;
+}
+
+/** Returns the lone times that are stacked in twos. */
+function listTimePairs(cells: readonly Cell[]): TimePair[] {
+  const endsByStart = new Map<Cell, Cell>();
+  cells.forEach((cell, index) => {
+    const below = isLoneTime(cell) && findLineBelow(cells, index);
+    if (below && isLoneTime(below) && getLineGap(cell, below) <= MAX_PAIR_GAP) endsByStart.set(cell, below);
+  });
+  const ends = new Set(endsByStart.values());
+  return [...endsByStart]
+    .filter(([start, end]) => !ends.has(start) && !endsByStart.has(end))
+    .map(([start, end]) => ({ start, end }));
+}
+
+function findTextBeside(cells: readonly Cell[], index: number): Cell | undefined {
+  const cell = cells[index];
+  return [cells[index + 1], cells[index - 1]].find(
+    (other) => cell && other && isSameRow(cell, other) && hasText(other),
+  );
+}
+
+function joinPair({ start, end }: TimePair): Cell {
+  const startSpan = start.spans[0];
+  const endSpan = end.spans[0];
+  if (startSpan?.kind !== 'time' || endSpan?.kind !== 'time') return start;
+  const value = { start: startSpan.value, end: endSpan.value };
+  return createCell({
+    ...start,
+    bottom: end.bottom,
+    spans: [{ ...startSpan, kind: 'timeRange', value, isLatent: false }],
+  });
+}
+
+/**
+ * Joins a start time to the end time printed under it, as in calendar apps and narrow column headers. The lower time
+ * starts another event when the text beside it is as large as the text beside the upper one.
+ */
+export function joinTimePairs(cells: Cell[]): Cell[] {
+  const pairs = listTimePairs(cells);
+  if (pairs.length < 2) return cells;
+  const indexes = new Map(cells.map((cell, index) => [cell, index]));
+  const isRange = ({ start, end }: TimePair): boolean => {
+    const title = findTextBeside(cells, indexes.get(start) ?? -1);
+    const subtitle = findTextBeside(cells, indexes.get(end) ?? -1);
+    if (!title) return pairs.length > 3;
+    return !subtitle || estimateFontSize(subtitle) <= MAX_SUBTITLE_SIZE_RATIO * estimateFontSize(title);
+  };
+  if (getRatio(pairs, isRange) < 0.7) return cells;
+  const replacements = new Map<Cell, Cell[]>();
+  for (const pair of pairs) replacements.set(pair.start, [joinPair(pair)]).set(pair.end, []);
+  return cells.flatMap((cell) => replacements.get(cell) ?? cell);
+}

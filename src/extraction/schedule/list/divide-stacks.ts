@@ -1,0 +1,68 @@
+import { countNearLines, GAP_TOLERANCE, getRunGap, type Stack } from './stacks';
+import { getSizeDifference } from '../../flyer/flyer';
+import { getLowerMedian, getRatio } from '../collections';
+import { isWrappedLine } from '../text/wrapped-lines';
+
+/** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
+const BOUNDARY_WEIGHTS = {
+  typicalLineCount: 0.35,
+  insideWrappedText: -0.3,
+};
+/** In doublings of the text height. */
+const MAX_SIZE_DIFFERENCE = 0.6;
+
+/** Returns how many of the lines between `stack` and the previous anchor belong to `stack`. */
+function findBoundary({ anchor, above, previous }: Stack, typicalCount: number): number {
+  let bestCount = 0;
+  let bestScore = -Infinity;
+  for (let count = 0; previous && above.length > 0 && count <= above.length; count++) {
+    const lower = above[count - 1] ?? anchor;
+    const upper = above[count] ?? previous.anchor;
+    const score =
+      (lower.top - upper.bottom) / anchor.textHeight +
+      (count === typicalCount ? BOUNDARY_WEIGHTS.typicalLineCount : 0) +
+      (isWrappedLine(upper, lower) ? BOUNDARY_WEIGHTS.insideWrappedText : 0);
+    if (score <= bestScore) continue;
+    bestScore = score;
+    bestCount = count;
+  }
+  return bestCount;
+}
+
+/** With even spacing, a line that the last entry of a column lacks below its anchor is one above each anchor. */
+function lacksLineBelow({ anchor, above, below }: Stack): boolean {
+  const maxGap = above.reduce((gap, _cell, index) => Math.max(gap, getRunGap(anchor, above, index)), 0);
+  return countNearLines(anchor, below, maxGap + GAP_TOLERANCE) < above.length;
+}
+
+/** Returns whether the line above the first anchor of a column is set like the line above the second. */
+function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
+  const line = above[0];
+  const nextLine = next?.above[0];
+  if (!line || !next || !nextLine || getSizeDifference(line, nextLine) > MAX_SIZE_DIFFERENCE) return false;
+  return getRunGap(anchor, above, 0) <= 1.5 * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE;
+}
+
+/** Divides the lines between each two anchors of a column at the widest gap, preferring what other entries do. */
+export function divideStacks(stacks: readonly Stack[]): void {
+  const innerStacks = stacks.filter((stack) => stack.previous);
+  const firstStacks = stacks.filter((stack) => stack.next && !stack.previous);
+  if (getRatio(firstStacks, hasMatchingLineAbove) < 0.5) {
+    const isCropped = firstStacks.length === 1 && innerStacks.length > 2;
+    if (!isCropped) for (const stack of innerStacks) stack.above = [];
+  }
+  const estimate =
+    getRatio(
+      innerStacks.filter((stack) => !stack.next),
+      lacksLineBelow,
+    ) >= 0.5
+      ? 1
+      : 0;
+  const typicalCount = getLowerMedian(innerStacks.map((stack) => findBoundary(stack, estimate)));
+  for (const stack of innerStacks) {
+    const { above, previous } = stack;
+    above.length = findBoundary(stack, typicalCount);
+    const firstLine = above[above.length - 1];
+    if (previous && firstLine) previous.below = previous.below.filter((cell) => cell.top < firstLine.top);
+  }
+}

@@ -1,0 +1,97 @@
+import { getLineGap } from '../../flyer/flyer';
+import { getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { groupParagraphs } from '../../layout/grouping';
+import type { Cell } from '../cells/cell';
+
+/** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */
+export interface Stack {
+  anchor: Cell;
+  above: Cell[];
+  below: Cell[];
+  /** The neighbors in the same column. */
+  previous: Stack | undefined;
+  next: Stack | undefined;
+}
+
+/** Distances are multiples of the text height. A picture fits in the largest gap. */
+const MAX_LINE_GAP = 12;
+const MAX_TEXT_GAP = 2.8;
+const MAX_ALIGNMENT_OFFSET = { afterText: 2.2, afterPicture: 0.5 };
+
+function isSameColumn(upper: Cell, lower: Cell): boolean {
+  if (upper.left >= lower.right || lower.left >= upper.right) return false;
+  const gap = getLineGap(upper, lower);
+  const maxOffset = gap <= MAX_TEXT_GAP ? MAX_ALIGNMENT_OFFSET.afterText : MAX_ALIGNMENT_OFFSET.afterPicture;
+  return (
+    gap <= MAX_LINE_GAP &&
+    getCenterY(lower) > upper.bottom - upper.textHeight / 4 &&
+    getAlignmentOffset(upper, lower) <= maxOffset * Math.max(upper.textHeight, lower.textHeight)
+  );
+}
+
+/** Ends a run at the first line that also spans the anchor of a card beside `stack`: a shared heading or footer. */
+function removeSharedLines(stack: Stack, neighbor: Stack | undefined): void {
+  if (!neighbor || getVerticalGap(stack.anchor, neighbor.anchor) > 0) return;
+  if (getHorizontalGap(stack.anchor, neighbor.anchor) < 0) return;
+  for (const run of [stack.above, stack.below]) {
+    const sharedIndex = run.findIndex((cell) => getHorizontalGap(cell, neighbor.anchor) < -cell.textHeight);
+    if (sharedIndex >= 0) run.length = sharedIndex;
+  }
+}
+
+/**
+ * Returns one stack per anchor, in the order of `anchors`. The lines between two anchors of a column are in both
+ * stacks. No stack extends across one of `barriers`.
+ */
+export function createStacks(cells: readonly Cell[], anchors: readonly Cell[], barriers: readonly Cell[]): Stack[] {
+  const stacks = anchors.map((anchor): Stack => ({
+    anchor,
+    above: [],
+    below: [],
+    previous: undefined,
+    next: undefined,
+  }));
+  const stacksByCell = new Map<Cell, Stack | null>();
+  for (const stack of stacks) stacksByCell.set(stack.anchor, stack);
+  for (const barrier of barriers) stacksByCell.set(barrier, null);
+  for (const column of groupParagraphs(cells, isSameColumn)) {
+    let previous: Stack | undefined;
+    let run: Cell[] = [];
+    for (const cell of column) {
+      const stack = stacksByCell.get(cell);
+      if (stack === undefined) {
+        run.push(cell);
+        continue;
+      }
+      if (stack) {
+        stack.above = run.slice().reverse();
+        stack.previous = previous;
+        if (previous) previous.next = stack;
+      }
+      previous = stack ?? undefined;
+      run = stack?.below ?? [];
+    }
+  }
+  stacks.forEach((stack, index) => {
+    if (index > 0) removeSharedLines(stack, stacks[index - 1]);
+    removeSharedLines(stack, stacks[index + 1]);
+  });
+  return stacks;
+}
+
+/** Returns the gap before line `index` of a run of `anchor`, as a multiple of the smaller text height. */
+export function getRunGap(anchor: Cell, run: readonly Cell[], index: number): number {
+  const inner = index > 0 ? run[index - 1] : anchor;
+  const outer = run[index];
+  return inner && outer ? getVerticalGap(inner, outer) / Math.min(inner.textHeight, outer.textHeight) : Infinity;
+}
+
+/** Returns the number of leading lines of `run` that follow each other at no more than `maxGap`. */
+export function countNearLines(anchor: Cell, run: readonly Cell[], maxGap: number): number {
+  let lineCount = 0;
+  while (getRunGap(anchor, run, lineCount) <= maxGap) lineCount++;
+  return lineCount;
+}
+
+/** Two gaps that differ by less than this multiple of the text height are the same in print. */
+export const GAP_TOLERANCE = 0.45;

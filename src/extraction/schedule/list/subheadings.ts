@@ -1,0 +1,49 @@
+import { getSizeDifference } from '../../flyer/flyer';
+import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
+import { type Cell, hasText } from '../cells/cell';
+import { getRatio } from '../collections';
+import type { ScheduleEntry } from '../schedule-entry';
+import { getVenueLikelihood } from '../text/venue-likelihood';
+
+const MAX_SUBHEADING_TOKEN_COUNT = 14;
+/** In doublings of the text height. */
+const MAX_SIZE_DIFFERENCE = 0.55;
+/** Bounds the lines above an entry that are tried as its subheading. */
+const MAX_CANDIDATE_COUNT = 6;
+
+function hasOwnTitle({ cells }: ScheduleEntry): boolean {
+  return cells.some(
+    ({ isProse, role, phrases }) =>
+      !isProse &&
+      role !== 'other' &&
+      role !== 'location' &&
+      phrases.some((phrase) => phrase.wordCount > 0 && getVenueLikelihood(phrase) < 1),
+  );
+}
+
+/** Where untitled dates are grouped under several headings of one size, adds to each entry the heading above it. */
+export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly Cell[]): ScheduleEntry[] {
+  if (getRatio(entries, hasOwnTitle) > 0.4) return entries;
+  const candidates = sharedCells.filter(
+    (cell) =>
+      !cell.isProse &&
+      cell.fieldSpans.length === 0 &&
+      cell.tokens.length <= MAX_SUBHEADING_TOKEN_COUNT &&
+      hasText(cell),
+  );
+  const subheadings: Cell[] = [];
+  let endIndex = 0;
+  for (const entry of entries) {
+    const box = getBoundingBox(entry.cells);
+    while ((candidates[endIndex]?.top ?? Infinity) < box.top) endIndex++;
+    const nearest = candidates
+      .slice(Math.max(0, endIndex - MAX_CANDIDATE_COUNT), endIndex)
+      .filter((cell) => getHorizontalGap(cell, box) < 0)
+      .pop();
+    if (!nearest || getSizeDifference(nearest, subheadings[0] ?? nearest) > MAX_SIZE_DIFFERENCE) return entries;
+    subheadings.push(nearest);
+  }
+  if (new Set(subheadings).size < 2) return entries;
+  for (const subheading of subheadings) subheading.role = null;
+  return entries.map((entry, index) => ({ ...entry, cells: subheadings.slice(index, index + 1).concat(entry.cells) }));
+}
