@@ -14,8 +14,10 @@ const SECRET_LETTERS = [...'აბგდევზთიკლმნოპჟრ�
 const getSecretWord = (index) => SECRET_LETTERS.slice(index * 4, index * 4 + 4).join('');
 let file;
 
-beforeEach(() => {
+beforeEach(async () => {
   file = createDatabaseFile();
+  // An automatic checkpoint can overwrite the WAL, which would hide a missing truncation.
+  await file.database.executeScript('PRAGMA wal_autocheckpoint = 0');
 });
 
 afterEach(() => file.deleteFiles());
