@@ -13,7 +13,7 @@ const ANNOUNCEMENT_WEIGHTS = {
   venueWord: 1,
   pastDate: -0.5,
   /** A sign or a menu. */
-  openingHours: -3,
+  openingHours: -4,
   notice: -3,
   receipt: -6,
 };
@@ -36,7 +36,7 @@ export function isAnnouncement(
   if (cues & (CUES.eventNoun | CUES.invitation | CUES.appointment)) score += weights.eventWord;
   if (cues & (CUES.venueNoun | CUES.weakVenueNoun | CUES.venueLabel)) score += weights.venueWord;
   if (daysAhead < 0) score += weights.pastDate;
-  if (!hasCalendarDate && cues & CUES.openingHours) score += weights.openingHours;
+  if (!hasCalendarDate && date?.span.kind !== 'recurrence' && cues & CUES.openingHours) score += weights.openingHours;
   if (cues & CUES.notice) score += weights.notice;
   if (daysAhead <= 0 && cues & CUES.receipt) score += weights.receipt;
   return score >= MIN_ANNOUNCEMENT_SCORE;

@@ -4,9 +4,10 @@ import type { TitleCandidate } from './score-heading';
 import { endsOpen, isBoilerplate, isConnective, isSentence } from './title-phrases';
 import { getTokenText } from '../../grammar/token';
 import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
+import { CUES } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
 import type { Phrase } from '../phrase';
-import { hasFeature, insertRanked } from '../scoring';
+import { insertRanked } from '../scoring';
 
 const ALTERNATIVE_WEIGHTS = {
   /** Per doubling of the score by which a link was decided, or by which a rival trails. */
@@ -17,13 +18,14 @@ const ALTERNATIVE_WEIGHTS = {
   removedNoise: -1.2,
   /** Only the words that end in an event noun. */
   eventName: -1.8,
-  /** Only the rival says what kind of event it is. */
-  suppliesEventNoun: 0.8,
+  eventNoun: 0.7,
   oneWord: -1.2,
-  sentence: -1,
-  location: -2,
+  sentence: -1.3,
   incomplete: -4,
 };
+
+/** Review shows every alternative, so an implausible one is worse than none. */
+const MIN_ALTERNATIVE_SCORE = -3.5;
 
 interface Alternative {
   phrases: Phrase[];
@@ -46,14 +48,15 @@ function scoreMargin(margin: number): number {
   return ALTERNATIVE_WEIGHTS.margin * Math.log2(1 + Math.abs(margin));
 }
 
-function scoreForm(first: Phrase, last: Phrase, locationLines: readonly FlyerLine[]): number {
+function scoreForm(first: Phrase, last: Phrase): number {
   const weights = ALTERNATIVE_WEIGHTS;
   let score = 0;
   const startsOpen = CONTINUATIONS.has(getTokenText(first.line.tokens, first.startIndex));
   if (startsOpen || isConnective(last) || endsOpen(last)) score += weights.incomplete;
   if (first === last && first.wordCount <= 1) score += weights.oneWord;
+  if ((first.cues | last.cues) & CUES.eventNoun) score += weights.eventNoun;
   if (isSentence(first) || isSentence(last)) score += weights.sentence;
-  return locationLines.includes(last.line) ? score + weights.location : score;
+  return score;
 }
 
 /** Returns the most likely other titles: `title` with text added or removed, and its `rivals`. */
@@ -68,7 +71,9 @@ export function listAlternatives(
     const first = phrases[0];
     const last = first && phrases[phrases.length - 1];
     if (!first || !last || isBoilerplate(first) || isBoilerplate(last)) return;
-    insertRanked(alternatives, { phrases, score: score + scoreForm(first, last, locationLines) });
+    if (locationLines.includes(last.line) && !title.phrases.some(({ line }) => line === last.line)) return;
+    const alternative = { phrases, score: score + scoreForm(first, last) };
+    if (alternative.score >= MIN_ALTERNATIVE_SCORE) insertRanked(alternatives, alternative);
   };
   for (const link of title.links) {
     addAlternative(
@@ -82,9 +87,6 @@ export function listAlternatives(
     const name = findEventName(line);
     if (name && name.endIndex - name.startIndex < endIndex - startIndex - 1) addAlternative([name], weights.eventName);
   }
-  for (const rival of rivals) {
-    const bonus = hasFeature(rival, 'eventNoun') && !hasFeature(title, 'eventNoun') ? weights.suppliesEventNoun : 0;
-    addAlternative(rival.phrases, scoreMargin(title.score - rival.score) + bonus);
-  }
+  for (const rival of rivals) addAlternative(rival.phrases, scoreMargin(title.score - rival.score));
   return alternatives.map(({ phrases }) => phrases);
 }

@@ -8,7 +8,7 @@ import {
   isSentence,
   isVenue,
 } from './title-phrases';
-import { getAlignmentOffset, getWidth } from '../../layout/geometry';
+import { getAlignmentOffset, getHorizontalGap, getWidth } from '../../layout/geometry';
 import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';
 import { isDayName } from '../field-spans';
@@ -31,6 +31,8 @@ const STYLE_WEIGHTS = {
   justified: 0.8,
   /** The added line has the style of the line beyond it. */
   otherParagraph: -1,
+  /** The lines barely overlap horizontally, as when one is a logo in a corner. */
+  offset: -1.5,
   excessWord: -0.4,
   sentenceBesideName: -1.5,
 };
@@ -50,6 +52,8 @@ const WORDING_WEIGHTS = {
   afterSentenceEnd: -1,
   beforeArticle: -1.5,
   beforeParenthesis: -2.5,
+  /** A logo or a subtitle that repeats the heading. */
+  repeatedWord: -3,
 };
 
 /** The added line has another role on the page. */
@@ -73,6 +77,8 @@ const TYPICAL_LINE_GAP = 0.35;
 const MAX_SAME_STYLE_GAP = 0.7;
 const MAX_SAME_STYLE_DIFFERENCE = 0.5;
 const MAX_JUSTIFIED_DIFFERENCE = 0.12;
+/** Fraction of the narrower line. */
+const MIN_STACKED_OVERLAP = 0.7;
 const EDITION_NUMBER = /^(?:(?:19|20)\d\d|\d+[a-z]{2})$/;
 
 function countDoublings(first: number, second: number): number {
@@ -106,6 +112,8 @@ function scoreStyle(upper: Phrase, lower: Phrase, added: Phrase, seed: Phrase, w
   if (countDoublings(getWidth(upper.line), getWidth(lower.line)) <= MAX_JUSTIFIED_DIFFERENCE)
     score += weights.justified;
   const { line } = added;
+  const overlap = -getHorizontalGap(upper.line, lower.line) / Math.min(getWidth(upper.line), getWidth(lower.line));
+  if (overlap < MIN_STACKED_OVERLAP && !endsWithEventNoun(added)) score += weights.offset;
   if (added === upper ? isSameStyle(line.above, line) : isSameStyle(line, line.below)) score += weights.otherParagraph;
   if (isSentence(upper) !== isSentence(lower)) score += weights.sentenceBesideName;
   return score + weights.excessWord * Math.max(0, wordCount + added.wordCount - TYPICAL_WORD_COUNT);
@@ -122,6 +130,7 @@ function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: nu
   if (firstText === '[') score += weights.beforeParenthesis;
   if (added === lower && isConnective(lower)) score += weights.connective;
   else if (ARTICLES.has(firstText)) score += weights.beforeArticle;
+  if (lastText.length > 3 && lower.line.tokens.some(({ text }) => text === lastText)) score += weights.repeatedWord;
   if (upper.lastWordCues & CUES.edition) score += weights.edition;
   if (wordCount === 1 || added.wordCount === 1) score += weights.singleWord;
   if (endsWithEventNoun(upper)) {
