@@ -15,7 +15,7 @@ export type TimingBound = 'start' | 'end';
 /** Time of day on a 24-hour clock: `15:00`. */
 export type LocalTime = string;
 
-export interface LocalBound {
+interface LocalBound {
   date: LocalDate;
   time: LocalTime;
 }

@@ -100,6 +100,17 @@ test('Save All skips and reports a duplicate, which can still be saved on its ow
   expect(listEntryTitles()).toEqual(['Dentist', 'Game 1', 'Game 2', 'Dentist']);
 });
 
+test('several duplicates are removed with one press, and their entries stay', async () => {
+  const device = await createDeviceWithEntry('Dentist');
+  device.adapters.calendar.addOutsideEntry({ title: 'Call', ...DRAFT_TIMING });
+  const { listDrafts, listEntryTitles } = await openReview([{}, { title: 'Call' }, ...createGames(1)], { device });
+
+  await pressButton('Remove 2 duplicates');
+
+  expect(await listDrafts()).toMatchObject([{ title: 'Game 1' }]);
+  expect(listEntryTitles()).toEqual(['Dentist', 'Call']);
+});
+
 test('an overlap does not block saving and follows edits', async () => {
   await openReview([{}], { device: await createDeviceWithEntry('Swim lesson') });
   expect(screen.getByText('Overlaps “Swim lesson”')).toBeVisible();

@@ -12,7 +12,7 @@ import {
 import { changeText, getButton, pressButton, selectChoice } from '../support/app-actions';
 import { createTestDevice, emitDeviceEvent } from '../support/render-app';
 
-const DOUBTFUL_SCHEDULE = [
+const UNCERTAIN_SCHEDULE = [
   ...createGames(2),
   { title: 'Flagged', ...createEvidence({ start: { reason: { code: 'meridiem-ambiguous' } } }) },
   { title: 'Past', ...createTiming('2027-03-01', '2027-03-01') },
@@ -90,7 +90,7 @@ test('Save All reports failed and invalid cards, keeps them, and retries', async
 });
 
 test('Save All can leave past and flagged dates for checking, and asks only once', async () => {
-  const { listEntryTitles } = await openReview(DOUBTFUL_SCHEDULE);
+  const { listEntryTitles } = await openReview(UNCERTAIN_SCHEDULE);
 
   await pressButton('Save All');
   await pressButton('Save 2, check 2');
@@ -103,7 +103,7 @@ test('Save All can leave past and flagged dates for checking, and asks only once
 });
 
 test('Save All can include past and flagged dates', async () => {
-  await openReview(DOUBTFUL_SCHEDULE);
+  await openReview(UNCERTAIN_SCHEDULE);
 
   await pressButton('Save All');
   await pressButton('Save all 4');

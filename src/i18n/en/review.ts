@@ -132,6 +132,7 @@ export const review = {
       calendar: 'Calendar',
       lastDay: 'Last day',
     },
+    removeDuplicates: 'Remove {{count}} duplicates',
     select: 'Select',
     selectAll: 'Select all',
     selectNone: 'Select none',

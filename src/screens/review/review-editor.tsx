@@ -27,7 +27,7 @@ interface ReviewEditorProps extends ScreenProps<'Review'> {
 
 const MIN_COLLAPSIBLE_COUNT = 3;
 
-/** Owns the state of one visit to Review and lays the screen out. */
+/** Creates the store and the actions of the screen, and provides them to its parts. */
 export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEditorProps): ReactElement {
   const { draftId, queuedScanIds = [] } = screenProps.route.params;
   const { drafts: draftService } = useServices();

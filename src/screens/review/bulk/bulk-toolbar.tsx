@@ -7,6 +7,7 @@ import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
 import { ChipGroup } from '../chip-group';
+import { useConflicts } from '../state/conflict-queries';
 import { useDraftsValue, useReview, useReviewState } from '../state/review-context';
 
 function SelectionToolbar(): ReactElement {
@@ -19,6 +20,22 @@ function SelectionToolbar(): ReactElement {
         onPress={() => store.setState({ selectedIds: isAllSelected ? [] : storedDrafts.map(({ id }) => id) })}
       />
     </ChipGroup>
+  );
+}
+
+/** Save All skips duplicates, so a schedule that was scanned twice would have to be cleared card by card. */
+function RemoveDuplicatesChip(): ReactElement | null {
+  const { storedDrafts, pendingSave, removeDrafts } = useReview();
+  const conflicts = useConflicts();
+  const duplicateIds = storedDrafts.map(({ id }) => id).filter((id) => conflicts[id]?.kind === 'duplicate');
+  if (duplicateIds.length <= 1) return null;
+  return (
+    <Chip
+      icon="close"
+      label={getString('review.bulk.removeDuplicates', { count: duplicateIds.length })}
+      isDisabled={pendingSave !== null}
+      onPress={() => removeDrafts(duplicateIds)}
+    />
   );
 }
 
@@ -43,6 +60,7 @@ export function BulkToolbar(): ReactElement {
         <CalendarChip drafts={storedDrafts} scope="all" />
         <ReminderChip drafts={storedDrafts} scope="all" />
         {!isQuestionVisible && <LastDayChip drafts={storedDrafts} scope="all" />}
+        <RemoveDuplicatesChip />
       </ChipGroup>
       {isQuestionVisible && <TimetableQuestion onDecline={() => setExpectsLastDay(false)} />}
     </>

@@ -13,9 +13,9 @@ import { useConflicts } from '../state/conflict-queries';
 import { useReview } from '../state/review-context';
 
 interface DateCheckDialogProps {
-  /** Number of drafts that the batch would save, `doubtfulDrafts` included. */
+  /** Number of drafts that the batch would save, `uncertainDrafts` included. */
   savableCount: number;
-  doubtfulDrafts: EventDraft[];
+  uncertainDrafts: EventDraft[];
   onSave: (excludedDrafts: EventDraft[]) => void;
   onDismiss: () => void;
 }
@@ -25,20 +25,20 @@ const MAX_LISTED_DRAFTS = 3;
 /** Asks whether a batch save includes the drafts whose dates are past, flagged or rescheduled. */
 export function DateCheckDialog({
   savableCount,
-  doubtfulDrafts,
+  uncertainDrafts,
   onSave,
   onDismiss,
 }: DateCheckDialogProps): ReactElement {
   const { source } = useReview().scan;
   const conflicts = useConflicts();
-  const checkCount = doubtfulDrafts.length;
+  const checkCount = uncertainDrafts.length;
   const saveCount = savableCount - checkCount;
   const checkAction: ButtonProps =
     saveCount === 0
       ? { label: getString('review.dateCheck.checkFirst'), onPress: onDismiss }
       : {
           label: getString('review.dateCheck.saveSome', { saveCount, checkCount }),
-          onPress: () => onSave(doubtfulDrafts),
+          onPress: () => onSave(uncertainDrafts),
         };
 
   return (
@@ -51,7 +51,7 @@ export function DateCheckDialog({
       onDismiss={onDismiss}
     >
       <View style={styles.list}>
-        {doubtfulDrafts.slice(0, MAX_LISTED_DRAFTS).map((draft) => (
+        {uncertainDrafts.slice(0, MAX_LISTED_DRAFTS).map((draft) => (
           <EventSummary key={draft.id} event={draft}>
             <DraftNotices draft={draft} source={source} conflict={conflicts[draft.id]} />
           </EventSummary>

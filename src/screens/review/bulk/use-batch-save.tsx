@@ -22,13 +22,13 @@ function formatProgress(progress: ReviewState['saveProgress'], draftCount: numbe
   return getString('review.actions.saveProgress', { position: Math.min(completedCount + 1, totalCount), totalCount });
 }
 
-/** Saves `drafts` together. It asks first about doubtful dates, once for each draft. */
+/** Saves `drafts` together. It asks first about uncertain dates, once for each draft. */
 export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
   const { clock } = useServices().device;
   const { store, pendingSave, saveDrafts } = useReview();
   const progress = useReviewState((state) => state.saveProgress);
   const conflicts = useConflicts();
-  const [question, setQuestion] = useState<{ savableCount: number; doubtfulDrafts: EventDraft[] } | null>(null);
+  const [question, setQuestion] = useState<{ savableCount: number; uncertainDrafts: EventDraft[] } | null>(null);
   const isSaving = pendingSave?.kind === 'batch';
 
   function saveBatch(excludedDrafts: EventDraft[]): void {
@@ -36,7 +36,7 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
     saveDrafts({ kind: 'batch', draftIds: drafts.map(({ id }) => id).filter((id) => !excludedIds.has(id)) });
   }
 
-  function isDoubtful(draft: EventDraft): boolean {
+  function hasUncertainDate(draft: EventDraft): boolean {
     const isRescheduled = conflicts[draft.id]?.kind === 'rescheduled';
     return isRescheduled || needsDateCheck(draft, clock.getCurrentTime(), clock.getTimeZone());
   }
@@ -46,15 +46,15 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
     const savableDrafts = drafts
       .map((draft) => getCurrentDraft(state, draft))
       .filter((draft) => isDraftValid(draft) && conflicts[draft.id]?.kind !== 'duplicate');
-    const doubtfulDrafts = savableDrafts.filter(isDoubtful);
-    if (doubtfulDrafts.every(({ id }) => state.questionedIds.includes(id))) saveBatch([]);
-    else setQuestion({ savableCount: savableDrafts.length, doubtfulDrafts });
+    const uncertainDrafts = savableDrafts.filter(hasUncertainDate);
+    if (uncertainDrafts.every(({ id }) => state.promptedIds.includes(id))) saveBatch([]);
+    else setQuestion({ savableCount: savableDrafts.length, uncertainDrafts });
   }
 
   function answerQuestion(excludedDrafts: EventDraft[]): void {
     setQuestion(null);
-    const doubtfulIds = question?.doubtfulDrafts.map(({ id }) => id) ?? [];
-    store.setState(({ questionedIds }) => ({ questionedIds: [...questionedIds, ...doubtfulIds] }));
+    const uncertainIds = question?.uncertainDrafts.map(({ id }) => id) ?? [];
+    store.setState(({ promptedIds }) => ({ promptedIds: [...promptedIds, ...uncertainIds] }));
     saveBatch(excludedDrafts);
   }
 

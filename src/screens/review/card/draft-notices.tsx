@@ -19,7 +19,7 @@ interface DraftNoticesProps {
   conflict: DraftConflict | undefined;
 }
 
-/** Stands in for the hints of a hidden form: the most important problem of `draft`, and its conflict. */
+/** Summarizes the hints of a hidden form: the most important problem of `draft`, and its conflict. */
 export function DraftNotices({ draft, source, conflict }: DraftNoticesProps): ReactElement {
   const { clock } = useServices().device;
   const context = useFormatContext();

@@ -10,7 +10,7 @@ import { useDraftConflict } from '../state/conflict-queries';
 import { useReview, useReviewState } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 
-/** The only card of a screen has its actions in the footer. */
+/** When it is the only card, its actions are in the screen's footer. */
 export const EventCard = memo(function EventCard({ storedDraft }: { storedDraft: EventDraft }): ReactElement {
   const { isCollapsible, storedDrafts } = useReview();
   const draft = useReviewState((state) => getCurrentDraft(state, storedDraft));

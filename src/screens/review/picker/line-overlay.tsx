@@ -5,7 +5,7 @@ import type { LineSelectionProps } from './use-line-selection';
 import { getString } from '../../../i18n/get-string';
 import { IconButton } from '../../../ui/components/icon-button';
 import { StoredImage } from '../../../ui/scans/stored-image';
-import { getColors, SPACING, useColors } from '../../../ui/theme';
+import { getColors, MIN_TOUCH_SIZE, SPACING, useColors } from '../../../ui/theme';
 import { getBoxStyle } from '../source/box-style';
 import type { PhotoProps } from '../source/photo-preview';
 import { getLineBox, scaleBox } from '../source/text-geometry';
@@ -30,7 +30,7 @@ export function LineOverlay({
 
   return (
     <View onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)} style={styles.viewport}>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
         <ScrollView horizontal scrollEnabled={isZoomed} contentContainerStyle={size}>
           <View aria-hidden>
             <StoredImage path={imagePath} allowDownscaling={false} style={size} />
@@ -71,6 +71,7 @@ export function LineOverlay({
 // A photo can be light or dark in either color scheme, so a box has a border in a color of each scheme.
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  content: { paddingBottom: MIN_TOUCH_SIZE + SPACING.large },
   line: {
     borderRadius: 4,
     borderWidth: 1,

@@ -29,7 +29,7 @@ interface PlacedPhotoProps extends PhotoProps {
   highlightedBoxes: TextBox[];
 }
 
-const HIGHLIGHT_PADDING = 5;
+const HIGHLIGHT_PADDING = 3;
 const BACKDROP_BLUR_RADIUS = 24;
 
 function PlacedPhoto({ imagePath, imageSize, placement, highlightedBoxes }: PlacedPhotoProps): ReactElement {

@@ -9,7 +9,7 @@ import type { Scan } from '../../../domain/scan';
 import type { TextLine } from '../../../domain/source-document';
 
 /** No edit changes this value. Components subscribe to edits through `store`, so a keystroke renders one card. */
-export interface ReviewContextValue {
+interface ReviewContextValue {
   scan: Scan;
   sourceLines: TextLine[];
   /** The draft of each card, as last read from storage. */

@@ -24,8 +24,8 @@ export interface ReviewState {
   /** `null` outside the selection mode. */
   selectedIds: string[] | null;
   saveProgress: { completedCount: number; totalCount: number } | null;
-  /** Drafts whose doubtful dates a batch save has already asked about. */
-  questionedIds: string[];
+  /** Drafts whose uncertain dates a batch save has already asked about. */
+  promptedIds: string[];
   /** Applies `changes` at once and persists them in the background. */
   changeDrafts: (drafts: EventDraft[], changes: Partial<EventContent>) => void;
   /** Retries failed writes. Resolves to `true` when every edit is persisted. */
@@ -51,7 +51,7 @@ export function createReviewStore(draftService: DraftService, initialDrafts: Eve
     expandedIds: initialDrafts.filter((draft) => !isDraftValid(draft)).map((draft) => draft.id),
     selectedIds: null,
     saveProgress: null,
-    questionedIds: [],
+    promptedIds: [],
 
     changeDrafts(drafts, changes) {
       const state = getState();
