@@ -1,23 +1,27 @@
 import { getCategoryBit, getCategoryId } from './categories';
-import { hashWord, type Token } from './token';
+import { hashWord } from './token';
 
-export interface Transition<Rule> {
+// Transitions form linked lists, which the matcher traverses faster than arrays.
+
+export interface CategoryTransition<Rule> {
   target: PatternNode<Rule>;
   /** Position of a `<category>` element's value among the arguments of `createValue`. */
   captureIndex: number;
+  next: CategoryTransition<Rule> | undefined;
 }
 
 interface WordTransition<Rule> {
   word: string;
   target: PatternNode<Rule>;
+  next: WordTransition<Rule> | undefined;
 }
 
 /** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
 export interface PatternNode<Rule> {
   /** Indexed by `hashWord(word)`. */
-  wordTransitions: (WordTransition<Rule>[] | undefined)[];
+  wordTransitions: (WordTransition<Rule> | undefined)[] | null;
   /** Indexed by category id. */
-  categoryTransitions: (Transition<Rule>[] | undefined)[] | null;
+  categoryTransitions: (CategoryTransition<Rule> | undefined)[];
   /** The union of the `getCategoryBit` of each category transition. */
   categoryBits: number;
   /** The rules whose pattern ends here. */
@@ -26,19 +30,18 @@ export interface PatternNode<Rule> {
   children: Map<string, PatternNode<Rule>> | null;
 }
 
-export type Word = Pick<Token, 'text' | 'hash'>;
-
 const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
 
 function createNode<Rule>(): PatternNode<Rule> {
-  return { wordTransitions: [], categoryTransitions: null, categoryBits: 0, rules: null, children: null };
+  return { wordTransitions: null, categoryTransitions: [], categoryBits: 0, rules: null, children: null };
 }
 
 function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
   const words = phrase.split(' ');
-  const lastWord = words.pop() ?? '';
-  const node = words.reduce((parent, word) => addElement(parent, word, 0), source);
-  (node.wordTransitions[hashWord(lastWord)] ??= []).push({ word: lastWord, target });
+  const word = words.pop() ?? '';
+  const node = words.reduce((parent, innerWord) => addElement(parent, innerWord, 0), source);
+  node.wordTransitions ??= [];
+  node.wordTransitions[hashWord(word)] = { word, target, next: node.wordTransitions[hashWord(word)] };
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */
@@ -54,8 +57,7 @@ function addElement<Rule>(source: PatternNode<Rule>, element: string, captureInd
   if (isCategory) {
     const categoryId = getCategoryId(element.slice(1, -1));
     source.categoryBits |= getCategoryBit(categoryId);
-    source.categoryTransitions ??= [];
-    (source.categoryTransitions[categoryId] ??= []).push({ target, captureIndex });
+    source.categoryTransitions[categoryId] = { target, captureIndex, next: source.categoryTransitions[categoryId] };
   } else {
     for (const phrase of element.replace(/[()]/g, '').split('|')) addPhrase(source, phrase, target);
   }

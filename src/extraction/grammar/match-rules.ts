@@ -1,5 +1,5 @@
 import { getCategoryBit } from './categories';
-import type { PatternNode, Transition } from './compile-rules';
+import type { CategoryTransition, PatternNode } from './compile-rules';
 import type { Rule } from './rule';
 import type { Token } from './token';
 
@@ -9,16 +9,21 @@ export interface Match {
   /** Index of the token after the match. */
   endIndex: number;
   isLatent: boolean;
+  /** The next match that starts at the same token. */
+  next: Match | null;
 }
 
-/** The matches that start at each token index. */
-export type Chart = (Match[] | undefined)[];
+/** A token and the matches that start at it. */
+export interface ChartEntry {
+  token: Token;
+  firstMatch: Match | null;
+  /** The bits of the categories of the token's senses and matches. */
+  categoryBits: number;
+}
 
 interface MatcherState {
   tokens: readonly Token[];
-  chart: Chart;
-  /** The bits of the categories that start at each token index. */
-  categoryBits: number[];
+  chart: ChartEntry[];
   startIndex: number;
   captures: unknown[];
 }
@@ -26,20 +31,20 @@ interface MatcherState {
 /** Bounds the work per token, which makes matching linear although rules are recursive. */
 const MAX_MATCH_TOKEN_COUNT = 48;
 
-function addMatch(
-  { tokens, chart, categoryBits, startIndex, captures }: MatcherState,
-  rule: Rule,
-  endIndex: number,
-): void {
+function addMatch({ tokens, chart, startIndex, captures }: MatcherState, rule: Rule, endIndex: number): void {
   const value = rule.createValue(captures[0], captures[1], captures[2], captures[3]);
-  if (value === null || rule.isApplicable?.(tokens, startIndex, endIndex) === false) return;
+  const entry = chart[startIndex];
+  if (value === null || entry === undefined || rule.isApplicable?.(tokens, startIndex, endIndex) === false) return;
   const isLatent = rule.isLatent?.(value, tokens, startIndex, endIndex) ?? false;
-  const matches = (chart[startIndex] ??= []);
-  for (const match of matches) {
+  let lastMatch: Match | null = null;
+  for (let match = entry.firstMatch; match !== null; match = match.next) {
     if (match.endIndex === endIndex && match.rule.categoryId === rule.categoryId && match.isLatent === isLatent) return;
+    lastMatch = match;
   }
-  matches.push({ rule, value, endIndex, isLatent });
-  categoryBits[startIndex] = (categoryBits[startIndex] ?? 0) | getCategoryBit(rule.categoryId);
+  const match = { rule, value, endIndex, isLatent, next: null };
+  if (lastMatch === null) entry.firstMatch = match;
+  else lastMatch.next = match;
+  entry.categoryBits |= getCategoryBit(rule.categoryId);
 }
 
 function addMatches(state: MatcherState, rules: Rule[], endIndex: number): void {
@@ -48,33 +53,31 @@ function addMatches(state: MatcherState, rules: Rule[], endIndex: number): void 
 
 function followTransitions(
   state: MatcherState,
-  transitions: Transition<Rule>[],
+  first: CategoryTransition<Rule> | undefined,
   value: unknown,
   nextIndex: number,
 ): void {
-  for (const { target, captureIndex } of transitions) {
-    state.captures[captureIndex] = value;
-    visitNode(state, target, nextIndex);
-    state.captures[captureIndex] = undefined;
+  for (let transition = first; transition !== undefined; transition = transition.next) {
+    state.captures[transition.captureIndex] = value;
+    visitNode(state, transition.target, nextIndex);
+    state.captures[transition.captureIndex] = undefined;
   }
 }
 
 function followCategories(
   state: MatcherState,
-  categoryTransitions: (Transition<Rule>[] | undefined)[],
-  token: Token,
+  { categoryTransitions }: PatternNode<Rule>,
+  entry: ChartEntry,
   index: number,
 ): void {
-  for (const sense of token.senses) {
-    const transitions = categoryTransitions[sense.categoryId];
-    if (transitions) followTransitions(state, transitions, sense.value, index + 1);
+  for (const sense of entry.token.senses) {
+    const transition = categoryTransitions[sense.categoryId];
+    if (transition !== undefined) followTransitions(state, transition, sense.value, index + 1);
   }
-  const matches = state.chart[index];
-  if (matches === undefined) return;
-  // At the root, `matches` grows during iteration, so a rule can extend a match that starts at the same token.
-  for (const match of matches) {
-    const transitions = match.isLatent ? undefined : categoryTransitions[match.rule.categoryId];
-    if (transitions) followTransitions(state, transitions, match.value, match.endIndex);
+  // At the root, the list grows during iteration, so a rule can extend a match that starts at the same token.
+  for (let match = entry.firstMatch; match !== null; match = match.next) {
+    const transition = match.isLatent ? undefined : categoryTransitions[match.rule.categoryId];
+    if (transition !== undefined) followTransitions(state, transition, match.value, match.endIndex);
   }
 }
 
@@ -82,28 +85,28 @@ function followCategories(
 function visitNode(state: MatcherState, node: PatternNode<Rule>, index: number): void {
   if (index - state.startIndex > MAX_MATCH_TOKEN_COUNT) return;
   if (node.rules !== null) addMatches(state, node.rules, index);
-  const token = state.tokens[index];
-  if (token === undefined) return;
-  const transitions = node.wordTransitions[token.hash];
-  if (transitions)
-    for (const { word, target } of transitions) if (word === token.text) visitNode(state, target, index + 1);
-  if (node.categoryTransitions !== null && (node.categoryBits & (state.categoryBits[index] ?? 0)) !== 0) {
-    followCategories(state, node.categoryTransitions, token, index);
+  const entry = state.chart[index];
+  if (entry === undefined) return;
+  for (
+    let transition = node.wordTransitions?.[entry.token.hash];
+    transition !== undefined;
+    transition = transition.next
+  ) {
+    if (transition.word === entry.token.text) visitNode(state, transition.target, index + 1);
   }
+  if ((node.categoryBits & entry.categoryBits) !== 0) followCategories(state, node, entry, index);
 }
 
-function getSenseBits({ senses }: Token): number {
-  let bits = 0;
-  for (const { categoryId } of senses) bits |= getCategoryBit(categoryId);
-  return bits;
+function createChartEntry(token: Token): ChartEntry {
+  let categoryBits = 0;
+  for (const sense of token.senses) categoryBits |= sense.categoryBit;
+  return { token, firstMatch: null, categoryBits };
 }
 
 /** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */
-export function matchRules(tokens: readonly Token[], root: PatternNode<Rule>): Chart {
-  // Hermes moves a sparse array's elements on each write below its first index, so the array must be filled.
-  const chart: Chart = new Array<undefined>(tokens.length).fill(undefined);
-  const captures = [undefined, undefined, undefined, undefined];
-  const state: MatcherState = { tokens, chart, categoryBits: tokens.map(getSenseBits), startIndex: 0, captures };
+export function matchRules(tokens: readonly Token[], root: PatternNode<Rule>): ChartEntry[] {
+  const chart = tokens.map(createChartEntry);
+  const state: MatcherState = { tokens, chart, startIndex: 0, captures: [undefined, undefined, undefined, undefined] };
   for (let index = tokens.length - 1; index >= 0; index--) {
     state.startIndex = index;
     visitNode(state, root, index);

@@ -1,4 +1,7 @@
-import { compileRules, type PatternNode, type Word } from './compile-rules';
+import { compileRules, type PatternNode } from './compile-rules';
+import type { Token } from './token';
+
+type Word = Pick<Token, 'text' | 'hash'>;
 
 interface Phrase {
   pattern: string;
@@ -7,11 +10,11 @@ interface Phrase {
 /** Returns the index after the longest match that continues from `node` at `index`, or -1. */
 function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], index: number): number {
   let endIndex = node.rules === null ? -1 : index;
-  const next = words[index];
-  const transitions = next && node.wordTransitions[next.hash];
-  if (transitions === undefined) return endIndex;
-  for (const { word, target } of transitions) {
-    if (word === next?.text) endIndex = Math.max(endIndex, findLongestMatch(target, words, index + 1));
+  const word = words[index];
+  if (word === undefined) return endIndex;
+  for (let transition = node.wordTransitions?.[word.hash]; transition !== undefined; transition = transition.next) {
+    if (transition.word === word.text)
+      endIndex = Math.max(endIndex, findLongestMatch(transition.target, words, index + 1));
   }
   return endIndex;
 }
@@ -28,7 +31,7 @@ export class PhraseSet {
   findEnd(words: readonly Word[], index: number): number {
     const root = this.root ?? this.compilePatterns();
     const word = index < 0 ? undefined : words[index];
-    if (word === undefined || root.wordTransitions[word.hash] === undefined) return index;
+    if (word === undefined || root.wordTransitions?.[word.hash] === undefined) return index;
     return Math.max(index, findLongestMatch(root, words, index));
   }
 
@@ -38,7 +41,7 @@ export class PhraseSet {
 
   occursIn(words: readonly Word[]): boolean {
     const { wordTransitions } = this.root ?? this.compilePatterns();
-    return words.some(({ hash }, index) => wordTransitions[hash] !== undefined && this.startsAt(words, index));
+    return words.some(({ hash }, index) => wordTransitions?.[hash] !== undefined && this.startsAt(words, index));
   }
 
   private compilePatterns(): PatternNode<Phrase> {

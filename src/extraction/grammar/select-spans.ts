@@ -1,4 +1,4 @@
-import type { Chart, Match } from './match-rules';
+import type { ChartEntry, Match } from './match-rules';
 import type { Span } from './span';
 import { getTokenValue, type Token } from './token';
 
@@ -52,20 +52,18 @@ function isBetterSelection(score: number, startIndex: number, match: Match, best
 }
 
 /** Returns the non-overlapping matches that together explain the most text (weighted interval scheduling). */
-export function selectSpans(tokens: readonly Token[], chart: Chart, lineIndex: number): Span[] {
-  const selections = new Array<Selection | undefined>(tokens.length + 1).fill(undefined);
+export function selectSpans(tokens: readonly Token[], chart: readonly ChartEntry[], lineIndex: number): Span[] {
+  // Element `count` is the best selection among the last `count` tokens.
+  const selections: (Selection | undefined)[] = [undefined];
   let best: Selection | undefined;
   for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
-    const matches = chart[startIndex];
-    if (matches) {
-      for (const match of matches) {
-        if (!match.rule.producesSpan) continue;
-        const next = selections[match.endIndex];
-        const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
-        if (!best || isBetterSelection(score, startIndex, match, best)) best = { score, startIndex, match, next };
-      }
+    for (let match = chart[startIndex]?.firstMatch; match; match = match.next) {
+      if (!match.rule.producesSpan) continue;
+      const next = selections[tokens.length - match.endIndex];
+      const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
+      if (!best || isBetterSelection(score, startIndex, match, best)) best = { score, startIndex, match, next };
     }
-    selections[startIndex] = best;
+    selections.push(best);
   }
   const spans: Span[] = [];
   for (let selection = best; selection; selection = selection.next)

@@ -1,9 +1,10 @@
-import { type Category, type CategoryValues, getCategoryId } from './categories';
+import { type Category, type CategoryValues, getCategoryBit, getCategoryId } from './categories';
 
 /** One meaning of a token: "second" is both the ordinal 2 and day 2. */
 export interface Sense {
   category: Category;
   categoryId: number;
+  categoryBit: number;
   value: unknown;
 }
 
@@ -35,7 +36,8 @@ export function hashWord(text: string): number {
 }
 
 export function createSense<Name extends Category>(category: Name, value: CategoryValues[Name]): Sense {
-  return { category, categoryId: getCategoryId(category), value };
+  const categoryId = getCategoryId(category);
+  return { category, categoryId, categoryBit: getCategoryBit(categoryId), value };
 }
 
 export function getTokenValue<Name extends Category>(

@@ -91,12 +91,18 @@ export function formatEpochMinute(epochMinute: number): LocalDateTime {
   return `${formatEpochDay(epochDay)}T${padNumber(Math.floor(minuteOfDay / 60))}:${padNumber(minuteOfDay % 60)}`;
 }
 
+function parseTwoDigits(text: string, offset: number): number {
+  return (text.charCodeAt(offset) - 0x30) * 10 + text.charCodeAt(offset + 1) - 0x30;
+}
+
 export function parseEpochDay(date: LocalDate): number {
-  return getEpochDay(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8, 10)));
+  return getEpochDay(
+    parseTwoDigits(date, 0) * 100 + parseTwoDigits(date, 2),
+    parseTwoDigits(date, 5),
+    parseTwoDigits(date, 8),
+  );
 }
 
 export function parseEpochMinute(dateTime: LocalDateTime): number {
-  return (
-    parseEpochDay(dateTime) * MINUTES_PER_DAY + Number(dateTime.slice(11, 13)) * 60 + Number(dateTime.slice(14, 16))
-  );
+  return parseEpochDay(dateTime) * MINUTES_PER_DAY + parseTwoDigits(dateTime, 11) * 60 + parseTwoDigits(dateTime, 14);
 }

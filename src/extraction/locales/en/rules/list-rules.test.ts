@@ -13,12 +13,13 @@ function removeBraces(example) {
 
 function listMatches(text) {
   const tokens = tokenizeLine(text);
-  return matchRules(tokens, patternTree).flatMap((matches, startIndex) =>
-    (matches ?? []).map((match) => ({
-      ...match,
-      text: text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end),
-    })),
-  );
+  const matches = [];
+  for (const { token, firstMatch } of matchRules(tokens, patternTree)) {
+    for (let match = firstMatch; match; match = match.next) {
+      matches.push({ ...match, text: text.slice(token.start, tokens[match.endIndex - 1].end) });
+    }
+  }
+  return matches;
 }
 
 test('rule ids are unique', () => {

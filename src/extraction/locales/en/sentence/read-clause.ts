@@ -69,6 +69,7 @@ function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerm
   const words: Term[] = [];
   const gapIndexes: number[] = [];
   let hasDestination = false;
+  let lastGapIndex = 0;
   for (let index = 0, term = terms[0]; term; term = terms[index]) {
     const destinationEnd = CALENDAR_DESTINATIONS.findEnd(terms, index);
     let endIndex =
@@ -84,11 +85,11 @@ function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerm
         index = isPossessive ? endIndex + 1 : endIndex;
         continue;
       }
-      removePrepositions(words, gapIndexes[gapIndexes.length - 1] ?? 0);
+      removePrepositions(words, lastGapIndex);
       if (getTermText(terms, endIndex) === ']') endIndex++;
     }
     if (endIndex === index) words.push(term);
-    else gapIndexes.push(words.length);
+    else gapIndexes.push((lastGapIndex = words.length));
     index = Math.max(endIndex, index + 1);
   }
   return selectTitleTerms(words, gapIndexes, hasDestination);
