@@ -13,6 +13,12 @@ import permissionTexts from './src/i18n/en/permissions.json';
 
 const APPLICATION_ID = 'app.photocalendar.mobile';
 const PRIMARY_COLOR = '#0B6B5D';
+/** R8 minifies Android releases, and would remove members that ML Kit loads by reflection and the cropper by JNI. */
+const PROGUARD_RULES = `
+-keep class com.google.mlkit.** { *; }
+-keep class com.google.android.gms.internal.mlkit_** { *; }
+-keep class com.yalantis.ucrop.** { *; }
+`;
 
 const config: ExpoConfig = {
   name: 'Photo Calendar',
@@ -55,6 +61,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    ['expo-build-properties', { android: { extraProguardRules: PROGUARD_RULES } }],
     ['expo-calendar', { calendarPermission: permissionTexts.calendar, remindersPermission: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     [

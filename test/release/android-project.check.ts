@@ -99,6 +99,13 @@ test('cloud backup and device transfer exclude all app data', async () => {
   }
 });
 
+test('minification keeps the classes of ML Kit and of the cropper', () => {
+  const rules = readFileSync(path.join(sourceDirectory, '../proguard-rules.pro'), 'utf8');
+  for (const prefix of ['com.google.mlkit.', 'com.google.android.gms.internal.mlkit_', 'com.yalantis.ucrop.']) {
+    assert.ok(rules.includes(`-keep class ${prefix}** { *; }`), `No rule keeps ${prefix}`);
+  }
+});
+
 test('Firebase has no configuration file', () => {
   assert.deepEqual(globSync('**/google-services.json', { cwd: path.dirname(sourceDirectory) }), []);
 });
