@@ -1,18 +1,19 @@
+import { assembleEvent } from '../assemble-event';
+import type { Page } from '../layout/page';
+import type { Reference } from '../resolution/reference';
+import type { ExtractedEvent } from '../types';
 import { hasText, hasTime } from './cells/cell';
 import { getRatio } from './collections';
 import type { Schedule, ScheduleEntry } from './schedule-entry';
-import { assembleEvent } from '../assemble-event';
-import type { ExtractedEvent } from '../types';
+import { classifySubject } from './text/classify-subject';
 import { describeEntries } from './text/describe-entries';
 import { describeSharedText } from './text/describe-shared-text';
-import { classifySubject, inheritText } from './text/inherit-text';
+import { inheritText } from './text/inherit-text';
 import { isHistorical, isNonEvent, isRoster } from './text/non-events';
 import { completeDates } from './timing/complete-dates';
 import { resolveEntry } from './timing/resolve-entry';
 import { inferMeridiems } from './timing/shared-meridiem';
 import { findSharedTiming } from './timing/shared-timing';
-import type { Page } from '../layout/page';
-import type { Reference } from '../resolution/reference';
 
 /** Among entries that mostly have content, a day with none is an empty row or the date of the document. */
 function removeEmptyEntries(entries: ScheduleEntry[], hasShifts: boolean): ScheduleEntry[] {
@@ -22,7 +23,7 @@ function removeEmptyEntries(entries: ScheduleEntry[], hasShifts: boolean): Sched
       entry.cells.some(
         (cell) => (hasText(cell) && cell.text.length > 1) || cell.fieldSpans.length > cell.daySpans.length,
       ));
-  return getRatio(entries, hasContent) > 0.6 ? entries.filter(hasContent) : entries;
+  return getRatio(entries, hasContent) >= 0.5 ? entries.filter(hasContent) : entries;
 }
 
 function getPersonName({ personName, cells }: ScheduleEntry): string | undefined {

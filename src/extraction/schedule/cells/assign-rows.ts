@@ -11,7 +11,7 @@ const MAX_WRAPPED_GAP = 0.9;
 /** A line between two rows joins the lower one only when it is this much nearer to it, in text heights. */
 const UPPER_ROW_PREFERENCE = 0.15;
 /** Bounds the rows that a cell is compared with. */
-const MAX_VISITED_ROW_COUNT = 12;
+const MAX_VISITED_ROW_COUNT = 7;
 const MAX_LEADING_LINE_COUNT = 3;
 const MAX_TRAILING_LINE_COUNT = 4;
 /** In doublings of the text height. */
@@ -31,19 +31,26 @@ function assignOverlappingCells<Row extends Box>(rows: readonly Row[], cells: re
   for (const cell of cells) {
     while ((sortedRows[endIndex]?.top ?? Infinity) < cell.bottom) endIndex++;
     let best: Row | undefined;
-    for (let index = Math.max(0, endIndex - MAX_VISITED_ROW_COUNT); index < endIndex; index++) {
+    const startIndex = Math.max(0, endIndex - MAX_VISITED_ROW_COUNT);
+    for (let index = startIndex; index < endIndex; index++) {
       const row = sortedRows[index];
       if (!row || row.bottom <= cell.top) continue;
       const isOverlapping = -getVerticalGap(row, cell) >= MIN_ROW_OVERLAP * Math.min(getHeight(cell), getHeight(row));
       if (isOverlapping && (!best || isBetterRow(row, best, cell))) best = row;
     }
-    if (best) rowsByCell.set(cell, best);
+    const row = best;
+    const isBetween = (other: Box): boolean => row !== undefined && other.left > row.right && other.right < cell.left;
+    if (row && !sortedRows.slice(startIndex, endIndex + 1).some(isBetween)) rowsByCell.set(cell, row);
   }
   return rowsByCell;
 }
 
 function isAdjacentLine(upper: Cell, lower: Cell): boolean {
   return upper.left < lower.right && lower.left < upper.right && getLineGap(upper, lower) <= MAX_WRAPPED_GAP;
+}
+
+function isLeadingLine(upper: Cell, lower: Cell): boolean {
+  return isParagraphContinuation(upper, lower) && getLineGap(upper, lower) <= MAX_WRAPPED_GAP / 2;
 }
 
 /** Returns the index in `(startIndex, endIndex]` of the line of `column` with the widest gap above it. */
@@ -76,7 +83,7 @@ function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell
       const boundaryIndex = findWidestGap(column, previousIndex, index);
       assignLines(previousIndex + 1, boundaryIndex, previousRow);
       assignLines(boundaryIndex, index, row);
-    } else if (!previousRow && index > 0 && isParagraphContinuation(column[index - 1] ?? cell, cell)) {
+    } else if (!previousRow && index > 0 && isLeadingLine(column[index - 1] ?? cell, cell)) {
       assignLines(index - 1, index, row);
     }
     previousRow = row;

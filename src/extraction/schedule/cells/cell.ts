@@ -6,7 +6,13 @@ import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText, hasCategory } from '../../grammar/token';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
-import { DANGLING_WORDS, ENTRY_LABELS, FIELD_LABELS, NUMBERED_LABELS } from '../../locales/en/schedule/schedule-words';
+import {
+  DANGLING_WORDS,
+  ENTRY_LABELS,
+  FIELD_LABELS,
+  NUMBERED_LABELS,
+  RANGE_WORDS,
+} from '../../locales/en/schedule/schedule-words';
 import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
 import { listCellFieldSpans } from './field-spans';
 
@@ -112,4 +118,16 @@ export function listTimeSpans(cells: readonly Cell[]): Span[] {
 export function createTimingCell(cell: Cell): Cell {
   const isSettled = cell.fieldSpans.length > 0 || cell.spans.length === 0;
   return isSettled ? cell : createCell({ ...cell, spans: confirmTimingSpans(cell) });
+}
+
+/** Returns `cells` with each key of `replacements` replaced by its value, or removed where that is `null`. */
+export function replaceCells(cells: Cell[], replacements: Map<Cell, Cell | null>): Cell[] {
+  if (replacements.size === 0) return cells;
+  return cells.filter((cell) => replacements.get(cell) !== null).map((cell) => replacements.get(cell) ?? cell);
+}
+
+/** OCR reads icons and logos as one or two characters. A code in capitals, a number or a range word is content. */
+export function isContent({ text, isRotated, spans }: PageLine): boolean {
+  if (text.length > 2) return !isRotated;
+  return text !== '0' && (spans.length > 0 || /^[A-Z\d]+$/.test(text) || RANGE_WORDS.has(text));
 }

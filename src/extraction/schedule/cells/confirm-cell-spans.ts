@@ -16,7 +16,7 @@ function isSettledByPosition(span: Span, { tokens }: ParsedLine): boolean {
     case 'time':
       return startsLine && !endsLine && DOTTED_TIME.test(getTokenText(tokens, 0));
     case 'address':
-      return endsLine && !span.value.hasStreet;
+      return !span.value.hasStreet && (endsLine || span.ruleId === 'town-region');
     default:
       return false;
   }

@@ -1,10 +1,9 @@
-import { type Cell, createCell, hasDay } from './cell';
 import type { Span } from '../../grammar/span';
 import { getTokenValue, hasCategory } from '../../grammar/token';
 import { getRatio } from '../collections';
-import { hasCalendarDate } from '../timing/day-spans';
+import { hasCalendarDate, mapCalendarDates, settleDateOrder } from '../timing/day-spans';
+import { type Cell, createCell, hasDay } from './cell';
 
-export const DOTTED_DATE_RULE_ID = 'listed-dotted-date';
 const MIN_DOTTED_DATE_COUNT = 3;
 const ROUND_MINUTES = /\.\d[05]$/;
 
@@ -24,7 +23,7 @@ function findDottedDate({ tokens, lineIndex }: Cell): Span | null {
     startIndex,
     endIndex: startIndex + 1,
     isLatent: false,
-    ruleId: DOTTED_DATE_RULE_ID,
+    ruleId: 'listed-dotted-date',
   };
 }
 
@@ -41,13 +40,17 @@ export function applyDottedDates(cells: Cell[]): Cell[] {
     cells.filter((cell) => hasDay(cell) && cell.daySpans.some(hasCalendarDate)).length * 2 > texts.length
   )
     return cells;
+  const unambiguousText = texts.find((text) => text.split('.').some((part) => Number(part) > 12));
   return cells.map((cell) => {
     const span = findDottedDate(cell);
     if (!span) return cell;
+    const dateSpan = unambiguousText
+      ? mapCalendarDates(span, (date) => settleDateOrder(date, parseInt(unambiguousText, 10) > 12))
+      : span;
     const spansBefore = cell.spans.filter((other) => other.end <= span.start);
     return createCell({
       ...cell,
-      spans: [...spansBefore, span, ...cell.spans.filter((other) => other.start >= span.end)],
+      spans: [...spansBefore, dateSpan, ...cell.spans.filter((other) => other.start >= span.end)],
     });
   });
 }

@@ -1,8 +1,9 @@
-import { isFunctionWord } from '../../flyer/phrase';
 import { isClockSpan, isDayName, listFieldSpans } from '../../flyer/field-spans';
+import { isFunctionWord } from '../../flyer/phrase';
 import type { ParsedLine } from '../../grammar/parse-line';
 import type { Span } from '../../grammar/span';
-import { hasCategory } from '../../grammar/token';
+import { getTokenText, hasCategory } from '../../grammar/token';
+import { FIELD_LABELS } from '../../locales/en/schedule/schedule-words';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** "Taco Tuesday" and "Friday Night Jazz" are titles, even on a line that also has a date or a time. */
@@ -33,8 +34,20 @@ function isSpelledHour(span: Span, fieldSpans: readonly Span[], { tokens }: Pars
   );
 }
 
+/** "Days: Mon, Wed". */
+function isLabelledDay(span: Span, { tokens }: ParsedLine): boolean {
+  return (
+    span.startIndex === 2 &&
+    span.endIndex === tokens.length &&
+    isDayName(span) &&
+    FIELD_LABELS.has(getTokenText(tokens, 0))
+  );
+}
+
 /** Returns the spans of `line` that belong to no title or venue. */
 export function listCellFieldSpans(line: ParsedLine): Span[] {
+  const labelledDay = line.spans.find((span) => isLabelledDay(span, line));
+  if (labelledDay) return [labelledDay];
   const fieldSpans = listFieldSpans(line);
   return fieldSpans.filter((span) => !isDayInName(span, fieldSpans, line) && !isSpelledHour(span, fieldSpans, line));
 }

@@ -1,18 +1,22 @@
-import { type Cell, createCell, hasText } from './cell';
 import { getLineGap } from '../../flyer/flyer';
-import { getLastText } from '../../flyer/phrase';
+import { getFirstText, getLastText } from '../../flyer/phrase';
+import { type Cell, createCell, hasDay, hasText } from './cell';
 
 import { hasCategory } from '../../grammar/token';
+import { createCalendarDate } from '../../grammar/values';
 import { joinLines } from '../../layout/join-lines';
 import { findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
-import { RANGE_WORDS } from '../../locales/en/schedule/schedule-words';
+import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/schedule-words';
+import { listCalendarDates } from '../timing/day-spans';
 
 type DatePart = 'weekday' | 'month' | 'day';
 
 /** Multiple of the text height of the larger line. */
 const MAX_STACKED_GAP = 0.9;
 const MAX_STACK_SIZE = 3;
+
+export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
 
 /** Returns the date component that is the whole text of `cell`. A day can be a range: "28-29". */
 function getDatePart({ tokens }: Cell): DatePart | null {
@@ -43,19 +47,26 @@ function startsInsideRange(cell: Cell): boolean {
   );
 }
 
+/** "May 3, 10" continues with "and 17"; "May 3, 10," with "17, 24". */
+function continuesDateList(upper: Cell, lower: Cell): boolean {
+  const dayIndex = LIST_SEPARATORS.has(getFirstText(lower)) ? 1 : 0;
+  const hasSeparator = dayIndex === 1 || LIST_SEPARATORS.has(getLastText(upper));
+  return hasSeparator && hasDay(upper) && hasCategory(lower.tokens[dayIndex], 'day');
+}
+
 function isBareDate(cell: Cell): boolean {
   const span = cell.fieldSpans[0];
   return (
-    span?.kind === 'date' &&
+    span !== undefined &&
     span.endIndex - span.startIndex === cell.tokens.length &&
-    span.value.type === 'calendar' &&
-    span.value.weekday === null
+    listCalendarDates(span)[0]?.weekday === null
   );
 }
 
 function continuesStack(stack: readonly Cell[], upper: Cell, lower: Cell): boolean {
   if (getLineGap(upper, lower) > MAX_STACKED_GAP) return false;
   if (endsInsideRange(upper) || (startsInsideRange(lower) && !startsInsideRange(upper))) return true;
+  if (continuesDateList(upper, lower)) return true;
   if (stack.length === 1 && isBareDate(lower)) return getDatePart(upper) === 'weekday';
   const part = getDatePart(lower);
   return part !== null && stack.every((cell) => ![null, part].includes(getDatePart(cell)));
@@ -66,6 +77,18 @@ function joinStack(page: Page, first: Cell, stack: readonly Cell[]): Cell | null
   const breakOffset = first.text.length;
   const crossesLines = joined.fieldSpans.some(({ start, end }) => start < breakOffset && end > breakOffset);
   return crossesLines || stack.length > 2 ? joined : null;
+}
+
+/** OCR often misses a lone digit. The badge's event is kept, on the first of the month and flagged. */
+function completeEmptyBadge(cell: Cell): Cell {
+  const span = cell.spans[0];
+  if (span?.kind !== 'period' || getDatePart(cell) !== 'month') return cell;
+  const value = createCalendarDate(span.value.month, 1);
+  return createCell({
+    ...cell,
+    bottom: cell.bottom + 2 * cell.textHeight,
+    spans: [{ ...span, kind: 'date', value, isLatent: false, ruleId: EMPTY_BADGE_RULE_ID }],
+  });
 }
 
 /** Joins each date badge ("SAT", "MAR", "13") and each wrapped range ("9:00 -", "10:30") into one cell. */
@@ -92,5 +115,8 @@ export function joinStackedCells(page: Page, cells: readonly Cell[]): Cell[] {
     if (joined) for (const part of stack) consumedCells.add(part);
     joinedCells.push(joined ?? cell);
   }
-  return joinedCells;
+  const badgeCount = [...consumedCells].filter((cell) => getDatePart(cell) === 'month').length;
+  return badgeCount > 1 && badgeCount > joinedCells.filter((cell) => getDatePart(cell) === 'day').length
+    ? joinedCells.map(completeEmptyBadge)
+    : joinedCells;
 }

@@ -1,9 +1,9 @@
-import { type Cell, createCell, hasText } from './cell';
 import { getLineGap } from '../../flyer/flyer';
 import { isSameRow } from '../../layout/grouping';
 import { findLineBelow } from '../../layout/neighbors';
 import { getRatio } from '../collections';
 import { estimateFontSize } from '../text/font-size';
+import { type Cell, createCell, hasText, replaceCells } from './cell';
 
 /** Multiple of the text height. */
 const MAX_PAIR_GAP = 0.7;
@@ -66,7 +66,7 @@ export function joinTimePairs(cells: Cell[]): Cell[] {
     return !subtitle || estimateFontSize(subtitle) <= MAX_SUBTITLE_SIZE_RATIO * estimateFontSize(title);
   };
   if (getRatio(pairs, isRange) < 0.7) return cells;
-  const replacements = new Map<Cell, Cell[]>();
-  for (const pair of pairs) replacements.set(pair.start, [joinPair(pair)]).set(pair.end, []);
-  return cells.flatMap((cell) => replacements.get(cell) ?? cell);
+  const replacements = new Map<Cell, Cell | null>();
+  for (const pair of pairs) replacements.set(pair.start, joinPair(pair)).set(pair.end, null);
+  return replaceCells(cells, replacements);
 }

@@ -1,12 +1,12 @@
-import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
-import { isSameRow } from '../../layout/grouping';
-import { type Cell, createCell, hasWord } from './cell';
 import type { SpanOf } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
-import { getHorizontalGap } from '../../layout/geometry';
+import { isSameRow } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
+import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
 import { hasCalendarDate, listCalendarDates, mapCalendarDates } from '../timing/day-spans';
+import { type Cell, createCell, hasWord, replaceCells } from './cell';
+import { groupUnderHeadings } from './group-under-headings';
 
 export interface MonthHeading {
   cell: Cell;
@@ -14,12 +14,8 @@ export interface MonthHeading {
 }
 
 const MAX_HEADING_TOKEN_COUNT = 9;
-/** Bounds the headings that a cell is compared with. A page has at most this many columns of months. */
-const MAX_OPEN_HEADING_COUNT = 6;
 /** A lone number below a month name is as often a count or a house number. */
 const MIN_DAY_COUNT = 3;
-/** Cost of a pixel of horizontal distance from a heading, relative to one of vertical distance. */
-const HORIZONTAL_DISTANCE_WEIGHT = 4;
 
 /** Recognizes a short line that names a month and no day: "March 2027", "Events in June". */
 export function findMonthHeading(cell: Cell): MonthHeading | null {
@@ -49,12 +45,6 @@ function lacksMonth(cell: Cell): boolean {
   return dates.length === 0 ? startsWithDayNumber(cell) : dates.every((date) => date.month === null);
 }
 
-function findNearestHeading(headings: readonly MonthHeading[], cell: Cell): MonthHeading | undefined {
-  const getDistance = (heading: MonthHeading): number =>
-    cell.top - heading.cell.top + HORIZONTAL_DISTANCE_WEIGHT * Math.max(0, getHorizontalGap(heading.cell, cell));
-  return headings.slice(-MAX_OPEN_HEADING_COUNT).sort((first, second) => getDistance(first) - getDistance(second))[0];
-}
-
 function addMonth(page: Page, cell: Cell, { cell: heading, span }: MonthHeading): Cell {
   const monthToken = heading.tokens.find((token) => token.start >= span.start && hasCategory(token, 'month'));
   let datedCell = cell;
@@ -70,26 +60,37 @@ function addMonth(page: Page, cell: Cell, { cell: heading, span }: MonthHeading)
   return { ...datedCell, daySpans };
 }
 
-/** Completes each day number ("9", "15-17", "Tue 9") with the month and year of the heading above it. */
-export function applyMonthHeadings(page: Page, cells: Cell[]): Cell[] {
+/** The title beside a day number is no heading, even if it names a month. */
+function listMonthHeadings(cells: readonly Cell[]): MonthHeading[] {
   const headings: MonthHeading[] = [];
-  const headingsByCell = new Map<Cell, MonthHeading>();
-  let completeDateCount = 0;
   let previous: Cell | undefined;
   for (const cell of cells) {
-    const isRowTitle = previous && headingsByCell.has(previous) && isSameRow(previous, cell) && cell.tokens.length > 1;
-    const ownHeading = !isRowTitle && findMonthHeading(cell);
+    const heading = findMonthHeading(cell);
+    const isRowTitle =
+      heading && previous && cell.tokens.length > 1 && isSameRow(previous, cell) && lacksMonth(previous);
+    if (heading && !isRowTitle) headings.push(heading);
     previous = cell;
-    const heading = headings.length > 0 && lacksMonth(cell) && findNearestHeading(headings, cell);
-    if (heading) headingsByCell.set(cell, heading);
-    else if (ownHeading) headings.push(ownHeading);
-    else if (cell.daySpans.some(hasCalendarDate)) completeDateCount++;
   }
-  if (headingsByCell.size < MIN_DAY_COUNT || headingsByCell.size <= completeDateCount) return cells;
-  return cells.flatMap((cell) => {
-    const heading = headingsByCell.get(cell);
-    if (heading) return addMonth(page, cell, heading);
-    const span = findMonthHeading(cell)?.span;
-    return span && span.endIndex - span.startIndex === cell.tokens.length ? [] : cell;
-  });
+  return headings;
+}
+
+/** Completes each day number ("9", "15-17", "Tue 9") with the month and year of the heading above it. */
+export function applyMonthHeadings(page: Page, cells: Cell[]): Cell[] {
+  const headings = listMonthHeadings(cells);
+  if (headings.length === 0) return cells;
+  const dayCells = cells.filter(lacksMonth);
+  const completeDateCount = cells.filter((cell) => cell.daySpans.some(hasCalendarDate) && !lacksMonth(cell)).length;
+  if (dayCells.length < MIN_DAY_COUNT || dayCells.length <= completeDateCount) return cells;
+
+  const daysByHeading = groupUnderHeadings(
+    dayCells,
+    headings.map((heading) => heading.cell),
+  );
+  const replacements = new Map<Cell, Cell | null>();
+  for (const heading of headings) {
+    const { cell, span } = heading;
+    if (span.endIndex - span.startIndex === cell.tokens.length) replacements.set(cell, null);
+    for (const dayCell of daysByHeading.get(cell) ?? []) replacements.set(dayCell, addMonth(page, dayCell, heading));
+  }
+  return replaceCells(cells, replacements);
 }

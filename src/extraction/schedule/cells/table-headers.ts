@@ -1,18 +1,20 @@
+import type { Span } from '../../grammar/span';
+import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
-import { type Cell, type ColumnRole, createCell } from './cell';
+import type { Page } from '../../layout/page';
+import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
+import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from './cell';
 import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
 import { confirmTimingSpans } from './confirm-cell-spans';
 import { splitSections } from './sections';
 import { splitCell } from './split-cell';
-import type { Span } from '../../grammar/span';
-import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
-import type { Page } from '../../layout/page';
-import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
 
 const MAX_HEADER_TOKEN_COUNT = 6;
 const MIN_KNOWN_HEADER_RATIO = 0.5;
 /** Multiple of the text height. */
 const MAX_HEADER_LINE_GAP = 0.3;
+/** A menu bar can read like a header, but no day or time follows it within this many rows. */
+const MAX_UNTIMED_ROW_COUNT = 4;
 
 /** Returns the role that `cell` names, provided that at least half of its words are header vocabulary. */
 export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
@@ -56,12 +58,27 @@ function createHeaders(headerCells: readonly Cell[]): Cell[] {
   });
 }
 
-function continuesHeader(headerRow: readonly Cell[], row: readonly Cell[]): boolean {
-  const { bottom } = getBoundingBox(headerRow);
-  return row.every(
-    (cell) =>
-      cell.top - bottom <= MAX_HEADER_LINE_GAP * cell.textHeight && cell.tokens.length <= 3 && !/\d/.test(cell.text),
-  );
+function isLabel({ tokens }: Cell): boolean {
+  return tokens.length <= MAX_HEADER_TOKEN_COUNT && tokens.every((token) => token.kind !== 'number');
+}
+
+/** Merges the rows that the wrapped headers of one table occupy. */
+function mergeHeaderRows(rows: readonly Cell[][]): Cell[][] {
+  const mergedRows: Cell[][] = [];
+  let labelRow: Cell[] | undefined;
+  for (const row of rows) {
+    const isLabelRow = row.every(isLabel);
+    const bottom =
+      isLabelRow && labelRow && labelRow.length < MAX_COLUMN_COUNT ? getBoundingBox(labelRow).bottom : -Infinity;
+    const isWrapped = row.every((cell) => cell.top - bottom <= MAX_HEADER_LINE_GAP * cell.textHeight);
+    if (labelRow && isWrapped && (isHeaderRow(labelRow) || isHeaderRow(row))) {
+      labelRow.push(...row);
+    } else {
+      labelRow = isLabelRow ? row.slice() : undefined;
+      mergedRows.push(labelRow ?? row);
+    }
+  }
+  return mergedRows;
 }
 
 function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
@@ -85,14 +102,14 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
 
 /** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */
 export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
-  const { leadingRows, sections } = splitSections(rows, (row) => (isHeaderRow(row) ? row : null));
-  const tableCells = sections.flatMap(({ header, rows: bodyRows }) => {
-    const firstRow = bodyRows[0];
-    if (!firstRow || !bodyRows.some((row) => row.some((cell) => cell.spans.length > 0)))
-      return header.concat(bodyRows.flat());
-    return continuesHeader(header, firstRow)
-      ? readTable(page, createHeaders(header.concat(firstRow)), bodyRows.slice(1))
-      : readTable(page, createHeaders(header), bodyRows);
+  const { leadingRows, sections } = splitSections(mergeHeaderRows(rows), (row) =>
+    isHeaderRow(row) ? createHeaders(row) : null,
+  );
+  const tableCells = sections.flatMap(({ header, headerRow, rows: bodyRows }) => {
+    const hasTiming = bodyRows
+      .slice(0, MAX_UNTIMED_ROW_COUNT)
+      .some((row) => row.some((cell) => hasDay(cell) || hasTime(cell)));
+    return hasTiming ? readTable(page, header, bodyRows) : headerRow.concat(bodyRows.flat());
   });
   return leadingRows.flat().concat(tableCells);
 }

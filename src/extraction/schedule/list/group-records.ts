@@ -1,11 +1,11 @@
-import { divideStacks } from './divide-stacks';
-import { createStacks } from './stacks';
-import { trimStacks } from './trim-stacks';
 import { type Box, getBoundingBox, getMedian } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import { assignRows } from '../cells/assign-rows';
-import { type Cell, excludeCells } from '../cells/cell';
+import { type Cell, excludeCells, hasText } from '../cells/cell';
 import { groupBy } from '../collections';
+import { divideStacks } from './divide-stacks';
+import { createStacks } from './stacks';
+import { trimStacks } from './trim-stacks';
 
 /** The cells of one row or card. The box is that of the anchor's own column. */
 export interface CellRecord extends Box {
@@ -13,11 +13,20 @@ export interface CellRecord extends Box {
   cells: Cell[];
 }
 
-/** Text this much larger than a record's is a heading or a logo beside the list. */
+/** Multiple of the text height. */
+const MIN_SIDEBAR_GAP = 6;
 const MAX_SIDE_HEIGHT_RATIO = 2;
 const MAX_COLUMN_HEIGHT_RATIO = 1.6;
 /** The fraction of records that must have text on a side for that side to be part of the layout. */
 const MIN_SIDE_SUPPORT = { left: 0.7, right: 0.4 };
+
+/** A heading, a logo or a sidebar menu can stand beside a list. A card of several lines needs no text from its left. */
+function isOutsideList(cell: Cell, { anchor, cells, left }: CellRecord): boolean {
+  if (cell.textHeight > MAX_SIDE_HEIGHT_RATIO * anchor.textHeight) return true;
+  return (
+    cell.role === null && left - cell.right > MIN_SIDEBAR_GAP * anchor.textHeight && cells.filter(hasText).length > 1
+  );
+}
 
 /** Removes the cells beside too few records, and those whose size differs from their peers'. */
 function selectRegularCells(cells: Cell[], recordsByCell: Map<Cell, CellRecord>, minRecordCount: number): Cell[] {
@@ -47,9 +56,9 @@ export function groupRecords(
   const remainingCells = excludeCells(cells, records.flatMap((record) => record.cells).concat(barriers));
   const recordsByCell = assignRows(records, remainingCells);
   const cellsBySide = groupBy(remainingCells, (cell) => {
-    const anchor = recordsByCell.get(cell)?.anchor;
-    if (!anchor || cell.textHeight > MAX_SIDE_HEIGHT_RATIO * anchor.textHeight) return null;
-    return cell.left < anchor.left ? 'left' : 'right';
+    const record = recordsByCell.get(cell);
+    if (!record || isOutsideList(cell, record)) return null;
+    return cell.left < record.anchor.left ? 'left' : 'right';
   });
   for (const side of ['left', 'right'] as const) {
     const sideCells = selectRegularCells(

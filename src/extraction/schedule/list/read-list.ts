@@ -3,7 +3,7 @@ import type { Span } from '../../grammar/span';
 import { type Cell, excludeCells, hasDay, hasText, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
-import { hasCalendarDate } from '../timing/day-spans';
+import { convertToWeekly, hasCalendarDate } from '../timing/day-spans';
 import { type CellRecord, groupRecords } from './group-records';
 import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
 import { isSessionTime, readDaySections } from './read-day-sections';
@@ -16,7 +16,8 @@ function listDaySpans({ anchor, cells }: CellRecord): Span[] {
     .filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell))
     .flatMap((cell) => cell.daySpans)
     .filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== anchor.daySpans.some(hasCalendarDate));
-  return anchor.daySpans.concat(otherSpans);
+  const isTerm = otherSpans.some((span) => span.kind === 'endDate' || span.kind === 'dateRange');
+  return (isTerm ? anchor.daySpans.map(convertToWeekly) : anchor.daySpans).concat(otherSpans);
 }
 
 /** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */
@@ -33,10 +34,13 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
   ];
 }
 
-/** A deadline is an event among other titled events. Among the showings of one event it is a note on that event. */
+/** A deadline is an event where it is set like titled events. Otherwise it is a note on the others. */
 function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
   const events = entries.filter((entry) => !isSecondaryDate(entry));
-  return events.length > 0 && getRatio(events, isTitled) < 0.5 ? events : entries;
+  if (events.length === 0 || events.length === entries.length) return entries;
+  if (getRatio(events, isTitled) < 0.5) return events;
+  const hasInlineTitles = getRatio(events, (entry) => hasText(entry.anchor)) >= 0.5;
+  return entries.filter((entry) => hasText(entry.anchor) === hasInlineTitles || !isSecondaryDate(entry));
 }
 
 /** Reads lists, tables and cards: layouts in which each event, or each group of events, has a day of its own. */

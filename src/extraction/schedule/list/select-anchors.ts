@@ -3,6 +3,7 @@ import { getSizeDifference } from '../../flyer/flyer';
 import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geometry';
 import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasDay } from '../cells/cell';
+import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
 import { getRatio } from '../collections';
 import { countDistinctDates, getDayKey, hasCalendarDate, listCalendarDates, listWeekdays } from '../timing/day-spans';
 
@@ -35,7 +36,8 @@ export function selectParallelCells(cells: readonly Cell[]): Cell[] {
   const medianHeight = getMedian(cells.map((cell) => cell.textHeight));
   return cells.filter((cell, index) => {
     const neighbors = cells.slice(Math.max(0, index - MAX_PEER_DISTANCE), index + MAX_PEER_DISTANCE + 1);
-    if (neighbors.some((neighbor) => isPeer(cell, neighbor))) return true;
+    if (cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID || neighbors.some((neighbor) => isPeer(cell, neighbor)))
+      return true;
     const hasTypicalSize = Math.abs(Math.log2(cell.textHeight / medianHeight)) <= MAX_PEER_SIZE_DIFFERENCE;
     return cells.length >= MIN_SCATTERED_COUNT && hasTypicalSize && cell.fieldSpans[0]?.startIndex === 0;
   });

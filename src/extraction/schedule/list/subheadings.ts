@@ -1,5 +1,6 @@
 import { getSizeDifference } from '../../flyer/flyer';
 import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
+import { findLineAbove } from '../../layout/neighbors';
 import { type Cell, hasText } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
@@ -45,5 +46,11 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
   }
   if (new Set(subheadings).size < 2) return entries;
   for (const subheading of subheadings) subheading.role = null;
-  return entries.map((entry, index) => ({ ...entry, cells: subheadings.slice(index, index + 1).concat(entry.cells) }));
+  const linesBySubheading = new Map(subheadings.map((subheading) => [subheading, [subheading]]));
+  sharedCells.forEach((cell, index) => {
+    const above = cell.fieldSpans[0]?.kind === 'address' && findLineAbove(sharedCells, index);
+    if (above) linesBySubheading.get(above)?.push(cell);
+  });
+  const headingLines = subheadings.map((subheading) => linesBySubheading.get(subheading));
+  return entries.map((entry, index) => ({ ...entry, cells: (headingLines[index] ?? []).concat(entry.cells) }));
 }

@@ -3,6 +3,8 @@ import { type Cell, hasText, hasTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
 import { isWrappedLine } from '../text/wrapped-lines';
 
+type Side = 'above' | 'below';
+
 /** The typical run on one side of an anchor. */
 interface RunProfile {
   lineCount: number;
@@ -15,7 +17,11 @@ interface RunProfile {
 const MIN_BOUNDED_RATIO = 0.3;
 /** A gap of more text heights than this is part of a profile only when the entries agree on it. */
 const MAX_IRREGULAR_GAP = 1.5;
+const MIN_REGULAR_RATIO = 0.8;
+const MIN_TIMELINE_LENGTH = 3;
 const MAX_PROFILE_LINE_COUNT = 12;
+/** A line beyond the profile's last belongs to the entry only within this many text heights. */
+const MAX_EXTRA_LINE_GAP = 0.9;
 
 /** Costs of taking a line as the first of an entry. */
 const FIRST_LINE_WEIGHTS = {
@@ -26,18 +32,27 @@ const FIRST_LINE_WEIGHTS = {
   prose: 1,
 };
 
-function measureRuns(stacks: readonly Stack[], side: 'above' | 'below'): RunProfile {
+/** Returns the typical gap before line `index` of the runs and its typical height, or `null` unless most runs agree. */
+function measureLine(samples: readonly Stack[], side: Side, index: number): { gap: number; textHeight: number } | null {
+  const stacks = samples.filter((stack) => index < stack[side].length);
+  if (stacks.length * 2 <= samples.length) return null;
+  const gaps = stacks.map((stack) => getRunGap(stack.anchor, stack[side], index));
+  const gap = getLowerMedian(gaps);
+  const regularCount = gaps.filter((other) => Math.abs(other - gap) <= gap / 3).length;
+  if (gap > MAX_IRREGULAR_GAP && regularCount < MIN_REGULAR_RATIO * samples.length) return null;
+  return { gap, textHeight: getLowerMedian(stacks.map((stack) => stack[side][index]?.textHeight ?? 0)) };
+}
+
+function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
   const boundedStacks = stacks.filter((stack) => (side === 'above' ? stack.previous : stack.next));
   const samples = boundedStacks.length >= MIN_BOUNDED_RATIO * stacks.length ? boundedStacks : stacks;
   const profile = { lineCount: 0, maxGap: GAP_TOLERANCE, outerTextHeight: 1 };
-  for (let index = 0; index < MAX_PROFILE_LINE_COUNT; index++) {
-    const gaps = samples.map((stack) => getRunGap(stack.anchor, stack[side], index)).filter(Number.isFinite);
-    const gap = getLowerMedian(gaps);
-    const regularGaps = gap <= MAX_IRREGULAR_GAP ? gaps : gaps.filter((other) => Math.abs(other - gap) <= gap / 3);
-    if (regularGaps.length * 2 <= samples.length) break;
+  while (profile.lineCount < MAX_PROFILE_LINE_COUNT) {
+    const line = measureLine(samples, side, profile.lineCount);
+    if (!line || (profile.lineCount > 1 && line.gap > MAX_IRREGULAR_GAP)) break;
     profile.lineCount++;
-    profile.maxGap = Math.max(profile.maxGap, 1.2 * gap + GAP_TOLERANCE);
-    profile.outerTextHeight = getLowerMedian(samples.flatMap((stack) => stack[side][index]?.textHeight ?? []));
+    profile.maxGap = Math.max(profile.maxGap, 1.2 * line.gap + GAP_TOLERANCE);
+    profile.outerTextHeight = line.textHeight;
   }
   return profile;
 }
@@ -68,13 +83,37 @@ function continuesAnchor(anchor: Cell, line: Cell | undefined): boolean {
 function countLinesBelow({ anchor, below, next }: Stack, profile: RunProfile): number {
   if (next && profile.lineCount > 0) return below.length;
   const hasLines = next !== undefined || profile.lineCount > 0 || continuesAnchor(anchor, below[0]);
-  return hasLines ? countNearLines(anchor, below, profile.maxGap) : 0;
+  const nearCount = hasLines ? countNearLines(anchor, below, profile.maxGap) : 0;
+  let lineCount = Math.min(nearCount, profile.lineCount);
+  while (lineCount < nearCount && getRunGap(anchor, below, lineCount) <= MAX_EXTRA_LINE_GAP) lineCount++;
+  return lineCount;
+}
+
+function getNearerSide({ anchor, above, below }: Stack): Side {
+  return getRunGap(anchor, above, 0) < getRunGap(anchor, below, 0) ? 'above' : 'below';
+}
+
+/** A horizontal timeline prints its entries alternately above and below their dates. */
+function isAlternatingTimeline(stacks: readonly Stack[]): boolean {
+  if (stacks.length < MIN_TIMELINE_LENGTH || stacks.some((stack) => stack.next)) return false;
+  return stacks.map(getNearerSide).every((side, index, sides) => side !== sides[index + 1]);
+}
+
+function keepNearerBlock(stack: Stack): void {
+  const side = getNearerSide(stack);
+  const [first, ...otherLines] = stack[side];
+  stack[side].length = first ? 1 + countNearLines(first, otherLines, MAX_EXTRA_LINE_GAP) : 0;
+  stack[side === 'above' ? 'below' : 'above'].length = 0;
 }
 
 /** Removes the headings, subheadings and footnotes from `stacks` by comparing each with the typical entry. */
 export function trimStacks(stacks: readonly Stack[]): void {
   const profileAbove = measureRuns(stacks, 'above');
   const profileBelow = measureRuns(stacks, 'below');
+  if (profileAbove.lineCount + profileBelow.lineCount === 0 && isAlternatingTimeline(stacks)) {
+    stacks.forEach(keepNearerBlock);
+    return;
+  }
   for (const stack of stacks) {
     stack.above.length = countLinesAbove(stack, profileAbove);
     stack.below.length = countLinesBelow(stack, profileBelow);

@@ -1,84 +1,16 @@
-import { type Cell, hasWord } from '../cells/cell';
-import { type EntryText, joinValues } from './describe-entries';
-import { describeSegment, type Segment } from './segments';
 import type { TextValue } from '../../assemble-event';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { TextValues } from '../../flyer/describe-lines';
 import { getTokenText } from '../../grammar/token';
-import {
-  AWAY_MATCH_WORDS,
-  HOME_MATCH_WORDS,
-  QUALIFIER_WORDS,
-  SCHEDULE_NOUNS,
-  SPORT_WORDS,
-} from '../../locales/en/schedule/schedule-words';
+import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/schedule-words';
 import {
   DEFAULT_SHIFT_TITLE,
   formatMatchTitle,
   formatShiftTitle,
   getTeamName,
 } from '../../locales/en/schedule/title-templates';
-import { getRatio } from '../collections';
-
-/** What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one event. */
-export type Subject = 'events' | 'shifts' | 'matches' | 'tour' | 'showings';
-
-const MIN_TOUR_STOP_RATIO = 0.6;
-const MIN_HOME_MATCH_RATIO = 0.25;
-
-function isTourStop({ names, address }: EntryText): boolean {
-  return (
-    address !== null &&
-    names.length <= 1 &&
-    !names.some(({ opening, cell }) => hasCue(opening, CUES.eventNoun) || cell.role === 'title')
-  );
-}
-
-function isHomeMatch({ names }: EntryText): boolean {
-  return names.some(
-    ({ cell, opening }) =>
-      cell.role === 'opponent' ||
-      cell.role === 'awayTeam' ||
-      HOME_MATCH_WORDS.has(getTokenText(cell.tokens, opening.startIndex)),
-  );
-}
-
-function isQualifier({ phrases }: Segment): boolean {
-  return phrases.every(({ line, startIndex, endIndex }) =>
-    line.tokens.slice(startIndex, endIndex).every((token) => token.kind !== 'word' || QUALIFIER_WORDS.has(token.text)),
-  );
-}
-
-function namesEvent({ phrases }: Segment): boolean {
-  return phrases.some(
-    (phrase) => hasCue(phrase, CUES.eventNoun) || phrase.line.tokens.some((token) => HOME_MATCH_WORDS.has(token.text)),
-  );
-}
-
-function isSeason(texts: readonly EntryText[], sharedCells: readonly Cell[]): boolean {
-  if (getRatio(texts, isHomeMatch) >= MIN_HOME_MATCH_RATIO) return true;
-  const hasSeasonHeading = [SPORT_WORDS, SCHEDULE_NOUNS].every((words) =>
-    sharedCells.some((cell) => hasWord(cell, words)),
-  );
-  return hasSeasonHeading && getRatio(texts, ({ names }) => names.length > 0 && !names.some(namesEvent)) > 0.7;
-}
-
-export function classifySubject(
-  texts: readonly EntryText[],
-  shared: TextValues,
-  sharedCells: readonly Cell[],
-): Subject {
-  if (isSeason(texts, sharedCells)) return 'matches';
-  if (!shared.title) return 'events';
-  if (getRatio(texts, isTourStop) >= MIN_TOUR_STOP_RATIO) return 'tour';
-  const isTimetable = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
-  return getRatio(
-    texts,
-    ({ titleSegment }) => titleSegment !== undefined && (isTimetable || !isQualifier(titleSegment)),
-  ) > 0.5
-    ? 'events'
-    : 'showings';
-}
+import { namesEvent, Subject } from './classify-subject';
+import { type EntryText, joinValues } from './describe-entries';
+import { describeSegment } from './segments';
 
 function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
   const { names, locationName } = text;

@@ -77,10 +77,7 @@ export function rankTitleSegments(
   const candidates = segments.map((segment, index) => {
     const { cell } = segment;
     const { role } = cell;
-    const isHeadline =
-      index === 0 &&
-      cell.bottom < anchor.top + anchor.textHeight / 2 &&
-      (segment.venueLikelihood < 1 || (venueRatios[0] ?? 0) < 0.5);
+    const isHeadline = index === 0 && cell.bottom < anchor.top + anchor.textHeight / 2 && (venueRatios[0] ?? 0) < 0.5;
     const features = {
       titleColumn: role === 'title' || role === 'opponent',
       categoryColumn: role === 'category',

@@ -1,16 +1,16 @@
-import { splitVenue, type VenueSplit } from './split-venue';
-import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import type { ScheduleEntry } from '../schedule-entry';
-import { getVenueLikelihood } from './venue-likelihood';
-import { isWrappedLine } from './wrapped-lines';
 import type { SourceSpan } from '../../../domain/source-document';
 import type { TextValue } from '../../assemble-event';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { formatName } from '../../flyer/format-name';
 import { getPhraseSpan, type Phrase } from '../../flyer/phrase';
 import { getTokenText } from '../../grammar/token';
+import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
 import { DETAIL_PHRASES } from '../../locales/en/schedule/schedule-words';
-import type { Cell } from '../cells/cell';
+import { hasTime, type Cell } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
+import { splitVenue, type VenueSplit } from './split-venue';
+import { getVenueLikelihood, isBareCode } from './venue-likelihood';
+import { isWrappedLine } from './wrapped-lines';
 
 /** A run of an entry's text that has one purpose, such as its title. It has one phrase per printed line. */
 export interface Segment {
@@ -25,7 +25,7 @@ export interface Segment {
 
 const MIN_COMMON_SPLIT_RATIO = 0.4;
 /** A course or room code keeps its capitals: "BIO 210". */
-const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20\d\d)(?:\d{3}|\d\.\d\d)/;
+const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20[2-4]\d)(?:\d{3}|\d\.\d\d)/;
 
 function createSegment(cell: Cell, phrase: Phrase): Segment {
   const { tokens, spans } = cell;
@@ -75,9 +75,29 @@ function findVenueSplit(segments: readonly Segment[]): VenueSplit | null {
   return hasVenue ? null : splitVenue(name.opening);
 }
 
+/**
+ * Clears the venue likelihood of codes that open their entries and so name courses. A code is a room where it is an
+ * entry's only name, follows its time and is the same in several entries.
+ */
+function markCourseCodes(entries: readonly ScheduleEntry[], segmentLists: readonly Segment[][]): void {
+  const nameLists = segmentLists.map((segments) => segments.filter((segment) => !segment.isDetail));
+  const codes = nameLists.flatMap(([name]) =>
+    name && name.venueLikelihood > 0 && isBareCode(name.opening) ? name : [],
+  );
+  if (codes.length === 0) return;
+  const followsTime = nameLists.every(([name, otherName], index) => {
+    const timeCell = entries[index]?.cells.find((cell) => hasTime(cell) || cell === name?.cell);
+    return !otherName && timeCell && hasTime(timeCell) && (timeCell !== name?.cell || name.opening.startIndex > 0);
+  });
+  const texts = codes.map(getSegmentText);
+  if (followsTime && (new Set(texts).size < entries.length || !texts.every((text) => CODE.test(text)))) return;
+  for (const code of codes) code.venueLikelihood = 0;
+}
+
 /** Returns the segments of each entry. A separator that precedes a venue in many entries does so in all. */
 export function listEntrySegments(entries: readonly ScheduleEntry[]): Segment[][] {
   const segmentLists = entries.map((entry) => listSegments(entry.cells));
+  markCourseCodes(entries, segmentLists);
   const splits = segmentLists.map(findVenueSplit);
   const likelySplits = splits.filter(
     (split) => split && (split.isConfident || VENUE_PREPOSITIONS.has(split.separator)),

@@ -32,3 +32,8 @@ export function getVenueLikelihood(phrase: Phrase): number {
   if (hasCue(phrase, CUES.venueNoun)) return VENUE_LIKELIHOODS.containsVenueNoun;
   return lastWordCues & CUES.weakVenueNoun ? VENUE_LIKELIHOODS.endsWithWeakVenueNoun : 0;
 }
+
+/** Returns whether `phrase` suggests a venue only by a number, as a course does too. */
+export function isBareCode(phrase: Phrase): boolean {
+  return !hasCue(phrase, CUES.venueNoun) && !phrase.line.spans.some((span) => span.kind === 'room') && hasRoom(phrase);
+}

@@ -1,16 +1,20 @@
-import { estimateFontSize } from './font-size';
-import { getVenueLikelihood } from './venue-likelihood';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getLineGap } from '../../flyer/flyer';
+import { hasRoom } from '../../flyer/location/venue-phrases';
 import { getFirstText, getLastText } from '../../flyer/phrase';
 import { getHorizontalGap } from '../../layout/geometry';
-import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
-import { DETAIL_PHRASES } from '../../locales/en/schedule/schedule-words';
+import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS, PLACEHOLDERS } from '../../locales/en/flyer/connective-words';
+import { DETAIL_PHRASES, VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
 import type { Cell } from '../cells/cell';
+import { estimateFontSize } from './font-size';
+import { getVenueLikelihood } from './venue-likelihood';
 
 /** Multiple of the text height. */
 const MAX_WRAPPED_GAP = 0.6;
 
+/** A line of this many characters has probably reached the margin. */
+const MIN_FULL_LINE_LENGTH = 55;
+const VENUE_CUES = CUES.venueNoun | CUES.weakVenueNoun | CUES.onlineVenue;
 const MAX_HEIGHT_RATIO = 1.35;
 const MAX_FONT_SIZE_RATIO = 1.06;
 /** The error of an estimated font size, which matters most on short lines. */
@@ -55,15 +59,19 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   )
     return false;
   if (lower.tokens[0]?.kind === 'number' && lower.tokens.length > 1) return false;
+  if (VENUE_PREFIX.test(lower.text) && getVenueLikelihood(opening) > 0) return false;
+  if (lower.tokens.length === 1 && PLACEHOLDERS.has(getFirstText(lower))) return false;
   const startsLowercase = lower.tokens[0]?.kind === 'word' && !lower.tokens[0].isCapitalized;
   if (startsLowercase) return getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO;
+  const endsVenue =
+    upper.role === null && (hasRoom(ending) || (upper.fieldSpans.length > 0 && getVenueLikelihood(ending) === 1));
   const isVenueLine =
-    lower.role === null && getVenueLikelihood(opening) > 0 && opening.wordCount + opening.endIndex > 2;
+    lower.role === null && (hasRoom(opening) || (opening.endIndex > 1 && (opening.lastWordCues & VENUE_CUES) !== 0));
   return (
     !isVenueLine &&
-    !upper.spans.some((span) => span.kind === 'room') &&
+    !endsVenue &&
     lower.fieldSpans.length === 0 &&
-    (upper.fieldSpans.length === 0 || lower.tokens.length <= 2) &&
+    (upper.fieldSpans.length === 0 || lower.tokens.length <= 2 || upper.text.length >= MIN_FULL_LINE_LENGTH) &&
     hasSameFont(upper, lower)
   );
 }

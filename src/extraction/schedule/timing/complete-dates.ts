@@ -1,14 +1,13 @@
-import { DOTTED_DATE_RULE_ID } from '../cells/dotted-dates';
-import { listCalendarDates, mapCalendarDates } from './day-spans';
-import { findSeason, getSeasonYear } from './shared-year';
-import { getTokenValue } from '../../grammar/token';
 import type { CalendarDate } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 import { getDateParts, getEpochDay } from '../../resolution/calendar-math';
+import { inferIsDayFirst } from '../../resolution/infer-date-order';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { getRatio } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { listCalendarDates, mapCalendarDates, settleDateOrder } from './day-spans';
+import { findSeason, getSeasonYear } from './shared-year';
 
 const HALF_YEAR_DAY_COUNT = 183;
 
@@ -26,28 +25,12 @@ function mapEntryDates(
   }));
 }
 
-/** Returns whether the numeric dates that admit one order ("25/3") put the day first, or `null` without any. */
-function findPrintedOrder(page: Page, hasDottedDates: boolean): boolean | null {
-  const votes: boolean[] = [];
-  for (const { tokens } of page.lines) {
-    for (const token of tokens) {
-      const date =
-        token.kind === 'number' ? getTokenValue(token, hasDottedDates ? 'dottedDate' : 'numericDate') : undefined;
-      if (date && date.day > 12) votes.push(parseInt(token.text, 10) === date.day);
-    }
-  }
-  return votes.length === 0 ? null : getRatio(votes, (isDayFirst) => isDayFirst) > 0.5;
-}
-
 /** All numeric dates of a page have one order: that of its unambiguous dates, else the one that most resolve to. */
 function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Reference): ScheduleEntry[] {
   const ambiguousDates = listEntryDates(entries).filter((date) => date.isOrderAmbiguous);
   if (ambiguousDates.length === 0) return entries;
-  let isDayFirst = findPrintedOrder(
-    page,
-    entries.some((entry) => entry.daySpans.some((span) => span.ruleId === DOTTED_DATE_RULE_ID)),
-  );
-  if (isDayFirst === null) {
+  let isDayFirst = inferIsDayFirst(page.lines);
+  if (isDayFirst === undefined) {
     const readings = ambiguousDates.map((date) => ({
       date,
       ...resolveDate(date, reference, reference.today - HALF_YEAR_DAY_COUNT),
@@ -55,11 +38,7 @@ function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Referen
     if (readings.every(({ reason }) => reason?.code === 'date-order-ambiguous')) return entries;
     isDayFirst = getRatio(readings, ({ date, epochDay }) => getDateParts(epochDay).day !== date.day) > 0.5;
   }
-  return mapEntryDates(entries, (date) => {
-    if (!date.isOrderAmbiguous) return date;
-    const { month, day } = date;
-    return { ...date, isOrderAmbiguous: false, ...(isDayFirst && { month: day, day: month ?? day }) };
-  });
+  return mapEntryDates(entries, (date) => settleDateOrder(date, isDayFirst));
 }
 
 /**

@@ -47,3 +47,17 @@ export function countDistinctDates(items: readonly { daySpans: Span[] }[]): numb
   });
   return new Set<number | Span>(keys).size;
 }
+
+/** Reads a lone weekday as that weekday of every week. */
+export function convertToWeekly(span: Span): Span {
+  if (span.kind !== 'date' || span.value.type !== 'weekday') return span;
+  return { ...span, kind: 'weekdays', value: { weekdays: [span.value.weekday], isRange: false, isRecurring: true } };
+}
+
+export function settleDateOrder(date: CalendarDate, isDayFirst: boolean): CalendarDate {
+  if (!date.isOrderAmbiguous) return date;
+  const { month, day } = date;
+  return isDayFirst
+    ? { ...date, isOrderAmbiguous: false, month: day, day: month ?? day }
+    : { ...date, isOrderAmbiguous: false };
+}

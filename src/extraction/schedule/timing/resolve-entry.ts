@@ -1,5 +1,3 @@
-import { hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
-import type { SchedulePeriod, SharedTiming } from './shared-timing';
 import type { Reason } from '../../../domain/field-evidence';
 import { flagField } from '../../extracted-field';
 import type { Span } from '../../grammar/span';
@@ -10,7 +8,10 @@ import type { Reference, ResolutionOptions } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import { hasTime } from '../cells/cell';
+import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
 import type { ScheduleEntry } from '../schedule-entry';
+import { convertToWeekly, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import type { SchedulePeriod, SharedTiming } from './shared-timing';
 import { listShowings } from './showings';
 
 function convertToDate(epochDay: number): CalendarDate {
@@ -31,11 +32,7 @@ function applyPeriod(
       return value.length > 0 ? { ...daySpan, kind: 'dateList', value } : daySpan;
     });
   }
-  const weeklySpans = daySpans.map((daySpan): Span =>
-    daySpan.kind === 'date'
-      ? { ...daySpan, kind: 'weekdays', value: { weekdays: listWeekdays(daySpan), isRange: false, isRecurring: true } }
-      : daySpan,
-  );
+  const weeklySpans = daySpans.map(convertToWeekly);
   if (lastDay !== null) {
     return [
       ...weeklySpans,
@@ -79,6 +76,7 @@ export function resolveEntry(
   );
 
   let reason: Reason | null | undefined = entry.isAmbiguous ? { code: 'layout-ambiguous' } : null;
+  if (daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) reason = { code: 'date-approximate' };
   if (!isDated) reason ??= period?.reason;
   if (reason) for (const { fields } of timings) fields.start = flagField(fields.start, reason);
   return timings;

@@ -34,7 +34,9 @@ export const BOUNDARY_LABELS = definePhrases(
 );
 
 /** In a sentence with a time, these apply the time to every row: "All talks start at 6pm". */
-export const QUANTIFIERS = defineWords('all each every meetings sessions classes games concerts');
+export const QUANTIFIERS = defineWords(
+  'all each every meetings sessions classes games concerts talks held start starts begin begins',
+);
 
 /** Start a line that qualifies an event and names neither it nor its venue. */
 export const DETAIL_PHRASES = definePhrases(
@@ -42,7 +44,7 @@ export const DETAIL_PHRASES = definePhrases(
   'invitation|invite|members|adults only',
   'business|smart|campus casual|professional|formal',
   'sponsored|presented|hosted|led|taught by',
-  'presenter|presenters|speaker|speakers|instructor|teacher|moderator|chair|host|cost|price|fee|note|notes :',
+  'presenter|presenters|speaker|speakers|instructor|teacher|moderator|chair|host|cost|price|fee|note|notes|credits|units|section :',
   'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd',
   'w /',
   'location|venue|time tba|tbc|tbd',
@@ -52,13 +54,14 @@ export const DETAIL_PHRASES = definePhrases(
   'learn|read|view more',
   'more info|details',
   'book|register now|here|online',
-  'free entry|admission',
+  'free entry|admission|event',
+  'formal|casual|cocktail attire',
   'registration|booking required|essential',
 );
 
 /** Labels that precede a value, followed by a colon. */
 export const FIELD_LABELS = defineWords(
-  'date dates time times when where location venue place address what topic title',
+  'date dates time times when where location venue place address what topic title day days room',
 );
 
 /** Separate a title from its venue in one line. */
@@ -107,3 +110,5 @@ export const SPORT_WORDS = defineWords(`
   baseball basketball cricket football hockey lacrosse netball rugby soccer softball volleyball wrestling fixtures`);
 
 export const LIST_SEPARATORS = defineWords(', & + / • and or');
+
+export const CONJUNCTIONS = defineWords('& + and or');

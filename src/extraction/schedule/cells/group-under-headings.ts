@@ -1,0 +1,31 @@
+import type { Cell } from './cell';
+import { getCenterY, getHorizontalGap } from '../../layout/geometry';
+import { groupBy } from '../collections';
+
+/** Bounds the columns of headings that a cell is compared with. */
+const MAX_OPEN_HEADING_COUNT = 8;
+/** Cost of a pixel of horizontal distance from a heading, relative to one of vertical distance. */
+const DISTANCE_WEIGHTS = { rightOfHeading: 2, leftOfHeading: 3 };
+
+function getHeadingDistance(heading: Cell, cell: Cell): number {
+  const weight = cell.left < heading.left ? DISTANCE_WEIGHTS.leftOfHeading : DISTANCE_WEIGHTS.rightOfHeading;
+  return cell.top - heading.top + weight * Math.max(0, getHorizontalGap(heading, cell));
+}
+
+/** Groups `cells` by the nearest of `headings` above or beside them. Both lists are in reading order. */
+export function groupUnderHeadings(cells: readonly Cell[], headings: readonly Cell[]): Map<Cell | undefined, Cell[]> {
+  let openHeadings: Cell[] = [];
+  let nextIndex = 0;
+  return groupBy(cells, (cell) => {
+    for (let next = headings[nextIndex]; next && next.top < getCenterY(cell); next = headings[++nextIndex]) {
+      const heading = next;
+      const otherColumns = openHeadings.filter((other) => getHorizontalGap(other, heading) > 0);
+      openHeadings = [heading].concat(otherColumns.slice(0, MAX_OPEN_HEADING_COUNT));
+    }
+    let nearest = openHeadings[0];
+    for (const heading of openHeadings) {
+      if (nearest && getHeadingDistance(heading, cell) < getHeadingDistance(nearest, cell)) nearest = heading;
+    }
+    return nearest;
+  });
+}

@@ -1,0 +1,23 @@
+import type { Cell } from './cell';
+import { splitCellAtOffsets } from './split-cell';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { getTokenText } from '../../grammar/token';
+import type { Page } from '../../layout/page';
+import { hasCalendarDate } from '../timing/day-spans';
+
+/** Divides a line that starts with a date before each further date: "May 14 | June 11", or two columns read as one. */
+export function splitDateRun(page: Page, cell: Cell): Cell[] {
+  const dateSpans = cell.daySpans.filter(
+    (span) =>
+      span.kind !== 'endDate' && hasCalendarDate(span) && getTokenText(cell.tokens, span.startIndex - 1) !== '[',
+  );
+  const startsWithDate = (dateSpans[0]?.startIndex ?? 0) < (cell.phrases[0]?.startIndex ?? Infinity);
+  // Two dates with nothing between them are more often a range whose dash OCR has dropped.
+  const isUnmarkedRange = dateSpans.length === 2 && dateSpans[0]?.endIndex === dateSpans[1]?.startIndex;
+  if (!startsWithDate || isUnmarkedRange || hasCue(cell, CUES.deadline | CUES.sentenceWord)) return [cell];
+  return splitCellAtOffsets(
+    page,
+    cell,
+    dateSpans.slice(1).map((span) => span.start),
+  );
+}

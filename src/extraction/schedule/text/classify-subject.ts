@@ -1,0 +1,93 @@
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import type { TextValues } from '../../flyer/describe-lines';
+import { getFirstText } from '../../flyer/phrase';
+import { getTokenText } from '../../grammar/token';
+import { getMedian } from '../../layout/geometry';
+import {
+  HOME_MATCH_WORDS,
+  QUALIFIER_WORDS,
+  SCHEDULE_NOUNS,
+  SPORT_WORDS,
+} from '../../locales/en/schedule/schedule-words';
+import { type Cell, hasText, hasWord } from '../cells/cell';
+import { getRatio } from '../collections';
+import { type EntryText } from './describe-entries';
+import { estimateFontSize } from './font-size';
+import { type Segment } from './segments';
+
+/** What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one event. */
+export type Subject = 'events' | 'shifts' | 'matches' | 'tour' | 'showings';
+
+const MIN_TOUR_STOP_RATIO = 0.6;
+/** A tour poster prints the name of the act larger than its dates. */
+const MIN_HEADLINE_HEIGHT_RATIO = 1.4;
+const MIN_LINEUP_LENGTH = 4;
+const MIN_TITLE_SIZE_RATIO = 1.1;
+const MAX_FESTIVAL_DAY_COUNT = 3;
+const MIN_HOME_MATCH_RATIO = 0.25;
+
+function isTourStop({ names, address }: EntryText): boolean {
+  return (
+    address !== null &&
+    names.length <= 1 &&
+    !names.some(({ opening, cell }) => hasCue(opening, CUES.eventNoun) || cell.role === 'title')
+  );
+}
+
+function isHomeMatch({ names }: EntryText): boolean {
+  return names.some(
+    ({ cell, opening }) =>
+      cell.role === 'opponent' ||
+      cell.role === 'awayTeam' ||
+      HOME_MATCH_WORDS.has(getTokenText(cell.tokens, opening.startIndex)),
+  );
+}
+
+function isQualifier({ phrases }: Segment): boolean {
+  return phrases.every(({ line, startIndex, endIndex }) =>
+    line.tokens.slice(startIndex, endIndex).every((token) => token.kind !== 'word' || QUALIFIER_WORDS.has(token.text)),
+  );
+}
+
+export function namesEvent({ phrases }: Segment): boolean {
+  return phrases.some(
+    (phrase) => hasCue(phrase, CUES.eventNoun) || phrase.line.tokens.some((token) => HOME_MATCH_WORDS.has(token.text)),
+  );
+}
+
+function isSeason(texts: readonly EntryText[], sharedCells: readonly Cell[]): boolean {
+  if (getRatio(texts, isHomeMatch) >= MIN_HOME_MATCH_RATIO) return true;
+  const hasSeasonHeading = [SPORT_WORDS, SCHEDULE_NOUNS].every((words) =>
+    sharedCells.some((cell) => hasWord(cell, words)),
+  );
+  return hasSeasonHeading && getRatio(texts, ({ names }) => names.length > 0 && !names.some(namesEvent)) > 0.7;
+}
+
+/** The day of a festival lists acts or attractions in one size, none of which is its title. */
+function hasLineup({ entry }: EntryText): boolean {
+  const lines = entry.cells.filter((cell) => cell.fieldSpans.length === 0 && hasText(cell) && cell.role === null);
+  const [first, ...otherLines] = lines;
+  if (!first || lines.length < MIN_LINEUP_LENGTH || first.top < entry.anchor.top) return false;
+  return estimateFontSize(first) < MIN_TITLE_SIZE_RATIO * getMedian(otherLines.map(estimateFontSize));
+}
+
+export function classifySubject(
+  texts: readonly EntryText[],
+  { title }: TextValues,
+  sharedCells: readonly Cell[],
+): Subject {
+  if (isSeason(texts, sharedCells)) return 'matches';
+  if (!title) return 'events';
+  const minHeadlineHeight = MIN_HEADLINE_HEIGHT_RATIO * getMedian(texts.map((text) => text.entry.anchor.textHeight));
+  const isProminent = sharedCells.some(
+    (cell) => cell.textHeight >= minHeadlineHeight && title.text.toLowerCase().includes(getFirstText(cell)),
+  );
+  if (isProminent && getRatio(texts, isTourStop) >= MIN_TOUR_STOP_RATIO) return 'tour';
+  if (isProminent && texts.length <= MAX_FESTIVAL_DAY_COUNT && texts.every(hasLineup)) return 'showings';
+  const isTimetable = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
+  const titledRatio = getRatio(
+    texts,
+    ({ titleSegment }) => titleSegment !== undefined && (isTimetable || !isQualifier(titleSegment)),
+  );
+  return titledRatio > 0.5 ? 'events' : 'showings';
+}
