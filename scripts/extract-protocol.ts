@@ -9,7 +9,7 @@ import type { ExtractedEvent, ExtractedField, ExtractionContext } from '../src/e
 
 type ExtractionRequest = SourceDocument & Omit<ExtractionContext, 'defaultDurationMinutes'>;
 
-export interface ExtractionResponse {
+interface ExtractionResponse {
   events: object[];
   error?: string;
 }

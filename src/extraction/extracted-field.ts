@@ -2,7 +2,7 @@ import type { ExtractedField } from './types';
 import type { Reason } from '../domain/field-evidence';
 import type { SourceSpan } from '../domain/source-document';
 
-export const CONFIDENCE = {
+const CONFIDENCE = {
   /** The source states the value. */
   stated: 0.95,
   /** A default or a convention supplies the value. */

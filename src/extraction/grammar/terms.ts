@@ -62,6 +62,19 @@ export function isNameTerm(term: Term | undefined): boolean {
   return term?.span === null && hasCategory(term.token, 'name');
 }
 
+export function isProperName(term: Term | undefined): boolean {
+  return term?.token.isCapitalized === true && isNameTerm(term);
+}
+
+export function isFunctionWord({ span, token }: Term): boolean {
+  return span === null && token.kind === 'word' && token.senses.length === 0;
+}
+
+/** Returns the text of the word before `index`, looking past a hyphen: "check-in". */
+export function getPreviousWord(terms: readonly Term[], index: number): string {
+  return getTermText(terms, getTermText(terms, index - 1) === '-' ? index - 2 : index - 1);
+}
+
 export function isSymbolTerm(term: Term | undefined): boolean {
   return term?.span === null && term.token.kind === 'symbol';
 }

@@ -7,7 +7,7 @@ import type { TimingParts } from './timing-parts';
 import type { Reason } from '../../domain/field-evidence';
 import type { Recurrence } from '../../domain/recurrence';
 
-export interface StartAssessment {
+interface StartAssessment {
   reason: Reason | null;
   alternatives: Interval[];
 }

@@ -7,7 +7,7 @@ const DAYS_PER_YEAR = 365.2425;
 /** Days from 0000-03-01 to 1970-01-01. */
 const EPOCH_OFFSET = 719_468;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   month: number;
   day: number;

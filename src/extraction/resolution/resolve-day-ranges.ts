@@ -11,7 +11,7 @@ export interface DayRange extends ResolvedDay {
   lastDay: number | null;
 }
 
-export interface DayBounds {
+interface DayBounds {
   firstDay: number;
   lastDay: number;
 }

@@ -19,7 +19,7 @@ export interface MeridiemHints {
   earliestMinute: number;
 }
 
-export interface StartMinute {
+interface StartMinute {
   minute: number;
   isAmbiguous: boolean;
 }

@@ -10,7 +10,7 @@ import { NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phr
 const DECISIVE_MARGIN = 1;
 const MAX_CONFIDENT_TERM_COUNT = 16;
 
-function capitalizeTitle(text: string): string {
+export function capitalizeTitle(text: string): string {
   if (/^[A-Z][a-z]/.test(text)) return text;
   return /^[^A-Z]{2}/.test(text) && /[a-z]/.test(text)
     ? text.charAt(0).toUpperCase() + text.slice(1)

@@ -112,3 +112,7 @@ test.each([
     ),
   ).toEqual(expected);
 });
+
+test('one unambiguous numeric date settles the day-month order of the others', () => {
+  expect(extractAllEvents('Vet 03/02\nChoir 14/02').map(({ start }) => start)).toEqual(['2027-02-03', '2027-02-14']);
+});

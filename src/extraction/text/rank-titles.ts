@@ -2,7 +2,7 @@ import { hasTitle, type StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
 import { getTermText } from '../grammar/terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { isPlaceTerm } from '../locales/en/sentence/find-venue';
+import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/vocabulary/line-labels';
 

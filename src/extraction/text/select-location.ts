@@ -4,7 +4,7 @@ import type { Statement } from './read-line';
 import type { TextValue } from '../assemble-event';
 import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../grammar/terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
-import { isPlaceTerm } from '../locales/en/sentence/find-venue';
+import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { createTextValue } from '../locales/en/sentence/read-clause';
 import { CALL_SERVICES } from '../locales/en/sentence/vocabulary/location-words';
 
@@ -74,7 +74,7 @@ export function selectVenue(
 }
 
 /** Returns the first address, joined with a town and postcode on the next line. */
-export function selectAddress({ statements }: StatementGroup): TextValue | null {
+export function selectAddress({ statements }: Pick<StatementGroup, 'statements'>): TextValue | null {
   const index = statements.findIndex(({ clause }) => clause.address !== null);
   const address = index < 0 ? null : statements[index]?.clause.address;
   if (!address) return null;

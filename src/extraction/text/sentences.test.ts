@@ -15,6 +15,8 @@ test.each([
   ['Um, so, pottery with, like, Ines on Friday, thanks', 'Pottery with Ines'],
   ['Hi Ines, dinner on Friday?', 'Dinner'],
   ['Book club on Friday', 'Book club'],
+  ["If I'm free, add lunch with Ines on Friday", 'Lunch with Ines'],
+  ['Call Ines to schedule a meeting on Friday', 'Call Ines to schedule a meeting'],
   ['Set the mousetraps on Friday', 'Set the mousetraps'],
   ["Mark's birthday is on Friday", "Mark's birthday"],
   ['Taco Tuesday party on Friday', 'Taco Tuesday party'],

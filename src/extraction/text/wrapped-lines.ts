@@ -1,7 +1,7 @@
 import type { SourceSpan, TextLine } from '../../domain/source-document';
 
 /** One line, or several that a mail program wrapped, joined with spaces. `lineIndex` is that of the first. */
-export interface Paragraph {
+interface Paragraph {
   text: string;
   lineIndex: number;
 }

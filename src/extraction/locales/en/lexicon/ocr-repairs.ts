@@ -1,4 +1,4 @@
-import { MONTH_FORM, WEEKDAY_FORM } from './token-forms';
+import { MONTH_FORM } from './token-forms';
 
 /** Fills the positions that a repair frees. `normalizeCharacters` never leaves this character in a line. */
 export const REPAIR_PADDING = '~';
@@ -33,12 +33,13 @@ function removeSpaces(text: string): string {
 function createRepairGroups(): RepairGroup[] {
   const longNames =
     'january|february|march|april|june|july|august|september|october|november|december|monday|tuesday|wednesday|thursday|friday|saturday|sunday';
-  const spacedName = `\\b(?!${MONTH_FORM}\\b(?! [a-z])|${WEEKDAY_FORM})(?:${longNames.replace(/\B\B/g, ' ?')})\\b`;
+  // The lookbehind rejects an unbroken name, and the lookahead spares most words the alternatives.
+  const spacedName = `\\b(?=[adfjmnostw] ?[acehopru] ?[bcdeginprtuvl])(?:${longNames.replace(/\B\B/g, ' ?')})\\b(?<!${longNames})`;
   return [
     // "MAR CH", "F R I D A Y"
     { hint: new RegExp(spacedName), repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
     {
-      hint: /\d \d/,
+      hint: /\b[0-3] \d(?![\d/.])/,
       repairs: [
         // "2 0 2 7", "1 0pm", "9:0 0"
         [/\b2 0 \d \d\b|\b1 (?:0(?= ?[ap]m|:\d\d)|1(?=(?::\d\d)? ?am ?-))|: ?[03] 0\b/g, removeSpaces],
@@ -53,7 +54,7 @@ function createRepairGroups(): RepairGroup[] {
       ],
     },
     {
-      hint: /\d[oil]|[oil][\d:]|:[oil]|\b[ilsb][ilo]?(?:[ap]m|st|th)\b/,
+      hint: /\d[oil]|[oil]:?\d|:[oil]|\b[ilsb][ilo]?(?:[ap]m|st|th)\b/,
       repairs: [
         // "1O:3O", "2O27", "2O-03-2027"
         [
@@ -81,13 +82,13 @@ function createRepairGroups(): RepairGroup[] {
       hint: /[a-z][01]|0ct/,
       repairs: [
         [
-          /\b(?:0ct(?:[o0]ber)?|n0v(?:ember)?|m0n(?:day)?|n[o0]{2}n|r[o0]{2}m|r0ad|ju1y|t0)\b|[a-z]{3}0[b-z]+\b/g,
+          /\b(?:0ct(?:[o0]ber)?|n0v(?:ember)?|m0n(?:day)?|n[o0]{2}n|r[o0]{2}m|d[o0]{2}rs|r0ad|ju1y|t0)\b|[a-z]{3}0[b-z]+\b/g,
           restoreLetters,
         ],
       ],
     },
     {
-      hint: /\d ?[ap](?:rn|n|im)\b| \d[a-z]{2}$/,
+      hint: /\d ?[ap](?:rn|n|im)\b|[ewc][il]\w? \d[a-z]{2}$/,
       repairs: [
         // "7 prn", "9:00 PN"
         [/(?<=\d ?)(?:[ap]rn|pn|pim)\b/g, (text) => `${text.charAt(0)}m`.padEnd(text.length, REPAIR_PADDING)],

@@ -32,6 +32,11 @@ const isStreetAddress: MatchPredicate = (tokens, startIndex, endIndex) => {
   );
 };
 
+const hasCompassAbbreviation: MatchPredicate = (tokens, startIndex) => {
+  const compassPoint = tokens[startIndex + 1];
+  return compassPoint?.isCapitalized === true && compassPoint.end - compassPoint.start === 'N.'.length;
+};
+
 /** `extendAddresses` adds the town and joins a street with its postcode. */
 export const createStreetRules = (): Rule[] => [
   defineRule({
@@ -67,6 +72,23 @@ export const createStreetRules = (): Rule[] => [
     isApplicable: (tokens, startIndex) =>
       getTokenText(tokens, startIndex).length > 2 && !hasCategory(tokens[startIndex], 'year'),
     examples: ['1560 Broadway', '410 W Main'],
+  }),
+  defineRule({
+    id: 'compass-street-address',
+    category: 'address',
+    pattern: '<digits> n|s|e|w <name>',
+    createValue: () => STREET,
+    isApplicable: hasCompassAbbreviation,
+    examples: ['12 N. Elm'],
+    counterexamples: ['at 12 w Ann'],
+  }),
+  defineRule({
+    id: 'compass-numbered-street-address',
+    category: 'address',
+    pattern: '<digits> n|s|e|w <ordinal>',
+    createValue: () => STREET,
+    isApplicable: hasCompassAbbreviation,
+    examples: ['410 W. 3rd'],
   }),
   defineRule({
     id: 'grid-address',

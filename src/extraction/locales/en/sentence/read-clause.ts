@@ -1,14 +1,14 @@
-import { findVenue, isPlaceTerm, type VenuePhrase } from './find-venue';
-import { isWeekdayInName, selectTiming } from './select-timing';
-import { selectTitleTerms, type TitleTerms } from './select-title-terms';
+import { findTitle } from './find-title';
+import { findVenue, type VenuePhrase } from './find-venue';
+import { isPlaceTerm } from './place-names';
+import { selectTiming } from './select-timing';
+import type { TitleTerms } from './select-title-terms';
+import { REMINDER_REFUSALS } from './vocabulary/command-phrases';
 import type { TextValue } from '../../../assemble-event';
 import { SPAN_GROUPS } from '../../../grammar/categories';
 import type { Span, SpanOf } from '../../../grammar/span';
+import { formatTerms, getTermText, listSourceSpans, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
-import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
-import { CALENDAR_DESTINATIONS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
-import { PARTICLE_VERBS } from './vocabulary/location-words';
-import { formatTerms, getTermText, isNameTerm, listSourceSpans, type Term } from '../../../grammar/terms';
 
 /** What one clause says about one event. */
 export interface Clause {
@@ -31,68 +31,28 @@ export function createTextValue(lineText: string, terms: readonly Term[], featur
   return { text: formatTerms(lineText, terms), spans: listSourceSpans(terms), trace: [feature] };
 }
 
-function createVenue(
-  lineText: string,
-  terms: readonly Term[],
-  { nameIndex, endIndex, feature }: VenuePhrase,
-): TextValue {
+function addVenue(clause: Clause, { startIndex, nameIndex, endIndex, feature }: VenuePhrase): void {
+  const { lineText, terms } = clause;
   const hasPlainArticle = getTermText(terms, nameIndex) === 'the' && terms[nameIndex]?.token.isCapitalized === false;
-  const venue = createTextValue(
-    lineText,
-    terms.slice(hasPlainArticle ? nameIndex + 1 : nameIndex, endIndex),
-    `venue-${feature}`,
-  );
-  if (feature === 'unknown-name') venue.reason = { code: 'location-ambiguous' };
-  return venue;
-}
-
-/** Removes the prepositions that introduced a removed term from the end of `words`, but not the "in" of "check in". */
-function removePrepositions(words: Term[], minLength: number): void {
-  while (words.length > minLength && TIMING_PREPOSITIONS.has(getTermText(words, words.length - 1))) {
-    const { text, token } = words[words.length - 1] as Term;
-    const verb = getTermText(words, words.length - (getTermText(words, words.length - 2) === '-' ? 3 : 2));
-    if ((text === 'in' && PARTICLE_VERBS.in.has(verb)) || (text === 'a' && token.isCapitalized && words.length > 1))
-      return;
-    words.pop();
+  const name = terms.slice(hasPlainArticle ? nameIndex + 1 : nameIndex, endIndex);
+  // "I'll be at the conference" names the event, not its place.
+  if (
+    clause.titleTerms.title.length === 0 &&
+    isEventNoun(getTermText(terms, endIndex - 1)) &&
+    !name.some(isPlaceTerm)
+  ) {
+    clause.titleTerms = findTitle(name, null);
+    return;
   }
+  clause.venue = createTextValue(lineText, name, `venue-${feature}`);
+  if (feature === 'unknown-name') clause.venue.reason = { code: 'location-ambiguous' };
+  if (feature !== 'label') clause.venuePhrase = formatTerms(lineText, terms.slice(startIndex, endIndex));
 }
 
-function isRemovedSpan(terms: readonly Term[], index: number, { isTiming, span }: Term): boolean {
-  if (span === null) return false;
-  if (isTiming) return !isWeekdayInName(terms, index);
-  if (span.kind === 'contact') return ['at', 'on'].includes(getTermText(terms, index - 1));
-  return span.kind === 'address' || span.kind === 'leadTime' || span.kind === 'link';
-}
-
-/** Returns the title in what remains of `terms` without the timing, the place and "on my calendar". */
-function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerms {
-  const words: Term[] = [];
-  const gapIndexes: number[] = [];
-  let hasDestination = false;
-  let lastGapIndex = 0;
-  for (let index = 0, term = terms[0]; term; term = terms[index]) {
-    const destinationEnd = CALENDAR_DESTINATIONS.findEnd(terms, index);
-    let endIndex =
-      index === venue?.startIndex ? venue.endIndex : Math.max(destinationEnd, REMINDER_REFUSALS.findEnd(terms, index));
-    hasDestination ||= destinationEnd > index || (term.span?.kind === 'leadTime' && words.length <= 4);
-    if (isRemovedSpan(terms, index, term)) {
-      endIndex = index + 1;
-      const isPossessive = getTermText(terms, endIndex) === "'s" && !CALENDAR_DESTINATIONS.startsAt(terms, endIndex);
-      const isModifier =
-        isPossessive ||
-        (term.isTiming && isNameTerm(terms[endIndex]) && /^(?:the|an?|my|our)$/.test(getTermText(terms, index - 1)));
-      if (isModifier) {
-        index = isPossessive ? endIndex + 1 : endIndex;
-        continue;
-      }
-      removePrepositions(words, lastGapIndex);
-      if (getTermText(terms, endIndex) === ']') endIndex++;
-    }
-    if (endIndex === index) words.push(term);
-    else gapIndexes.push((lastGapIndex = words.length));
-    index = Math.max(endIndex, index + 1);
-  }
-  return selectTitleTerms(words, gapIndexes, hasDestination);
+function addSpan(clause: Clause, term: Term, span: Span): void {
+  if (span.kind === 'address') clause.address ??= createTextValue(clause.lineText, [term], span.ruleId);
+  else if (span.kind === 'leadTime') clause.leadTime ??= span;
+  else if (SPAN_GROUPS[span.kind] === 'detail') clause.details.push(term);
 }
 
 export function readClause(lineText: string, terms: readonly Term[]): Clause {
@@ -103,32 +63,16 @@ export function readClause(lineText: string, terms: readonly Term[]): Clause {
     terms,
     timingSpans,
     titleTerms: findTitle(terms, venue),
-    venue: venue && createVenue(lineText, terms, venue),
-    venuePhrase:
-      venue && venue.feature !== 'label' ? formatTerms(lineText, terms.slice(venue.startIndex, venue.endIndex)) : '',
+    venue: null,
+    venuePhrase: '',
     address: null,
-    leadTime: undefined,
+    leadTime: REMINDER_REFUSALS.occursIn(terms) ? null : undefined,
     reminderSpans,
     details: [],
   };
-  terms.forEach((term, index) => {
-    const { span } = term;
-    if (span === null) {
-      if (REMINDER_REFUSALS.startsAt(terms, index)) clause.leadTime = null;
-    } else if (span.kind === 'address') clause.address ??= createTextValue(lineText, [term], span.ruleId);
-    else if (span.kind === 'leadTime') clause.leadTime ??= span;
-    else if (SPAN_GROUPS[span.kind] === 'detail') clause.details.push(term);
-  });
-  if (
-    venue &&
-    clause.titleTerms.title.length === 0 &&
-    isEventNoun(getTermText(terms, venue.endIndex - 1)) &&
-    !terms.slice(venue.nameIndex, venue.endIndex).some(isPlaceTerm)
-  ) {
-    // "I'll be at the conference" names the event, not its place.
-    clause.titleTerms = selectTitleTerms(terms.slice(venue.nameIndex, venue.endIndex), [], false);
-    clause.venue = null;
-    clause.venuePhrase = '';
+  if (venue) addVenue(clause, venue);
+  for (const term of terms) {
+    if (term.span && !term.isTiming) addSpan(clause, term, term.span);
   }
   return clause;
 }

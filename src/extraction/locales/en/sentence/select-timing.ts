@@ -6,7 +6,7 @@ import type { Span } from '../../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
 
-export interface SelectedTiming {
+interface SelectedTiming {
   /** The event's day and time spans, the preferred ones first. */
   spans: Span[];
   /** The day or time in "remind me at 6 about the meeting at 7". */
@@ -121,9 +121,14 @@ export function selectTiming(terms: readonly Term[]): SelectedTiming {
   const isRescheduling = RESCHEDULING_PHRASES.occursIn(terms);
   const applyOutcome = (term: Term, span: Span, outcome: Outcome): void => {
     if (outcome === 'event' || outcome === 'alternative') return;
-    timing.spans.splice(timing.spans.lastIndexOf(span), 1);
-    if (outcome === 'title') term.isTiming = false;
-    if (outcome === 'reminder') timing.reminderSpans.push(span);
+    if (outcome === 'reminder') {
+      timing.reminderSpans = timing.spans.splice(0, timing.spans.length - 1);
+      slotIndexes.day = -1;
+      slotIndexes.time = -1;
+    } else {
+      timing.spans.splice(timing.spans.lastIndexOf(span), 1);
+      term.isTiming = outcome === 'discarded';
+    }
   };
   terms.forEach((term, index) => {
     if (term.span === null || !term.isTiming) return;

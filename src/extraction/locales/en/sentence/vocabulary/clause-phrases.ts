@@ -8,7 +8,7 @@ export const CLAUSE_STARTERS = definePhrases(
   '(can|could|would|will) you',
   "(don't|do not) (forget|let me)",
   'remind|alert|notify|warn|ping me|us',
-  '(and|,|then|and then|and also) (remind|alert|notify|invite|need it|make sure|remember|be sure|show me|mark me|set my|let me know|give me|send me)',
+  '(and|,|then|and then|and also) (remind|alert|notify|invite|need it|make sure|remember|be sure|show me|mark me|make it|set my|let me know|give me|send me)',
   'set|add|put|tag|mark|save|make|schedule|repeat it',
   'set|add|put|mark|save this|that to|on|in|as|into|event|date|down',
   'set|add|create|make|put up? a|an|the? reminder|alert|alarm|notification|event',
@@ -31,7 +31,7 @@ export const TIMING_PREPOSITIONS =
 
 /** After a date, time or place, the title resumes only with one of these words. */
 export const TITLE_CONTINUATIONS = defineWords(
-  'with w for to about regarding re from of on by vs against in at off out up back away due cancelled canceled',
+  'with w for to about regarding re from of on by vs against between concerning including celebrating discussing in at off out up back away due cancelled canceled',
 );
 
 /** Words that link the title to a date or place, or close the sentence. */
@@ -39,6 +39,7 @@ export const TRAILING_PHRASES = definePhrases(
   "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|so|should|needs|i need|i want|i have|we have)",
   '(held|scheduled|planned|confirmed|booked|added|put|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
+  'as a|an? new|recurring|calendar? event|appointment|reminder',
   '(starts|begins|runs|falls|meets|will start|will begin|will run|will meet)',
   '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|cheers|to go|to attend)',
 );

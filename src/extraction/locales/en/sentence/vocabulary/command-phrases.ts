@@ -19,7 +19,7 @@ export const PREAMBLES = definePhrases(
   '(that i need to|that i want to|i have plans to|i have plans for|we have plans to)',
   '(remember|remember that|remember about|gotta|must|wanna|note that|note to self)',
   "i|we also|really|still|just|will|'ll|would|'d? (need|needs|want|wanted|like|love|have|'ve got|have got|got|plan|hope|wish) (you|for you|u)? to",
-  "i|we (gotta|must|should|wanna|'ve gotta|'m supposed to|am supposed to|'m planning to|am planning to|'m planning on|am planning on|'m gonna|'re gonna)",
+  "i|we (gotta|must|should|wanna|'ve gotta|'m supposed to|am supposed to|'m planning to|am planning to|'m planning on|am planning on|'m gonna|'re gonna|'m trying to|am trying to|'m looking to|am looking to|forgot to|need help)",
 );
 
 /** Requests for a reminder. What follows is the event or the task. */
@@ -38,7 +38,7 @@ export const CALENDAR_VERBS = definePhrases(
 /** Verbs that also start a task: "book a flight", "make dinner", "set the table". */
 export const AMBIGUOUS_VERBS = definePhrases(
   '(set|set up|setup|setting up|make|put|put in|place|book|book in|reserve|mark|mark off|enter|arrange|plan|organize|organise|fix|save|log|record|note|include|open|activate|start|new|get|give|send|leave|write|feed|tag|label|update|keep|have|need|want|repeat|input|program|do|throw|stick|pop|find|hold)',
-  'give|send|get|make me|us',
+  'give|send|text|get|make|set me|us|myself',
   "i|we (need|want|would like|'d like|will need|'ll need)",
 );
 
@@ -49,7 +49,7 @@ export const SCHEDULING_VERBS = defineWords(
 
 /** Names of the calendar item itself, which say nothing about the event. */
 export const ITEM_NOUNS = definePhrases(
-  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|note|slot|time slot|block|time block|things|something)',
+  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal|one time|one - time|group|important|urgent|simple|separate|following)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|heads up|note|slot|time slot|block|time block|things|something)',
 );
 
 /** Names of the calendar item that only count after a verb. */
@@ -65,7 +65,7 @@ export const COMPOUND_NOUNS = definePhrases(
 
 /** Words that link an item noun or a reminder request to the title. */
 export const TITLE_CONNECTORS = definePhrases(
-  '(for me|for us|for myself|to me|to remind me|reminding me|that reminds me)',
+  '(for me|for us|for myself|to me|to self|to myself|to remind me|reminding me|that reminds me)',
   '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked) for|to|as|about|that',
   '(in advance|ahead of time|beforehand|on my phone|early about|early of|early to)',
   'before my|the|our',
@@ -74,7 +74,8 @@ export const TITLE_CONNECTORS = definePhrases(
 
 /** Phrases after which the title is literal. */
 export const TITLE_INTRODUCERS = definePhrases(
-  '(called|named|titled|entitled|labeled|labelled|labled) as?',
+  "(to be|that is|that 's)? (called|named|titled|entitled|labeled|labelled|labled) as?",
+  'appointment :',
   'and? call|name|title|label (it|the event|this) as?',
   '(with the|with) title|name|subject (of|:)?',
   '(the title|the subject|the name|title|subject) (is|will be|should be)',
@@ -107,7 +108,11 @@ export const TASK_PARTICLES = defineWords('the out away in into on back up toget
 
 /** Words between a command and the event that describe the calendar item. */
 export const ITEM_MODIFIERS = defineWords('new another calendar');
-export const GROUP_NOUNS = defineWords('club class choir');
+/** Words that follow a scheduling verb directly once the time is removed: "reserve Friday at 2 for a call". */
+export const SCHEDULING_LINKS = defineWords('for scheduled marked blocked');
+/** Words other than names in a list of a reminder's recipients. */
+export const RECIPIENT_WORDS = defineWords('the my our your and me club class choir');
+export const POSSESSIVE_PRONOUNS = defineWords('his her their');
 export const DETERMINERS = defineWords('a an the my our your');
 export const REMINDER_WORDS = defineWords(
   'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',

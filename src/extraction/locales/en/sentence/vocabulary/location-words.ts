@@ -34,11 +34,16 @@ export const PLACE_TERMINATORS =
   yeah ok okay`);
 
 /** Words that can join the parts of a place's name: "Museum of Art", "Cafe Rio on Main". */
-export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / de');
+export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / . de');
 
 /** Places that take "on" rather than "at". */
 export const OUTDOOR_PLACE_WORDS = defineWords(
   'mt mount mountain lake island beach campus field court pitch lawn quad patio rooftop terrace pier trail street st avenue ave road rd boulevard blvd broadway',
 );
+
+/** Nouns whose name can continue with "for": "Center for Dance". */
+export const INSTITUTION_NOUNS = defineWords('center centre institute school');
+
+export const PLACE_PREPOSITIONS = definePhrases('at|@|in|on|via|over');
 
 export const PLACEMENT_PHRASES = definePhrases('to put|place|leave|keep|throw|deposit|pack');

@@ -1,0 +1,92 @@
+import { createRecurrence, type Recurrence } from '../../../../domain/recurrence';
+import type { Weekday } from '../../../../domain/time';
+import { defineRule, type Rule } from '../../../grammar/rule';
+
+const EVERY_OTHER = '(every other|every second|every alternate|alternate|alternating)';
+
+function createWeeklyRecurrence(weekdays: Weekday[], interval = 1): Recurrence {
+  return createRecurrence('weekly', { weekdays, interval });
+}
+
+export const createWeeklyRules = (): Rule[] => [
+  defineRule({
+    id: 'every-weekday',
+    category: 'recurrence',
+    pattern: 'every|each <weekday>',
+    createValue: (weekday) => createWeeklyRecurrence([weekday]),
+    examples: ['every Friday'],
+  }),
+  defineRule({
+    id: 'every-weekday-set',
+    category: 'recurrence',
+    pattern: 'every|each|all <weekdays>',
+    createValue: ({ weekdays }) => createWeeklyRecurrence(weekdays),
+    examples: ['every Tuesday and Thursday', 'every Mon-Fri'],
+  }),
+  defineRule({
+    id: 'every-working-day',
+    category: 'recurrence',
+    pattern: 'every|each (weekday|week day|weeknight|workday|work day|working day|business day)',
+    createValue: () => createWeeklyRecurrence([1, 2, 3, 4, 5]),
+    examples: ['every weekday'],
+  }),
+  defineRule({
+    id: 'every-weekend',
+    category: 'recurrence',
+    pattern: 'every|each weekend',
+    createValue: () => createWeeklyRecurrence([6, 7]),
+    examples: ['every weekend'],
+  }),
+  defineRule({
+    id: 'every-other-weekend',
+    category: 'recurrence',
+    pattern: `${EVERY_OTHER} weekend`,
+    createValue: () => createWeeklyRecurrence([6, 7], 2),
+    examples: ['every other weekend'],
+  }),
+  defineRule({
+    id: 'every-other-weekday',
+    category: 'recurrence',
+    pattern: '(every other|every alternate|alternate) <weekday>',
+    createValue: (weekday) => createWeeklyRecurrence([weekday], 2),
+    examples: ['every other Monday'],
+  }),
+  defineRule({
+    id: 'every-other-weekday-set',
+    category: 'recurrence',
+    pattern: `${EVERY_OTHER} <weekdays>`,
+    createValue: ({ weekdays }) => createWeeklyRecurrence(weekdays, 2),
+    examples: ['alternate Mondays'],
+  }),
+  defineRule({
+    id: 'counted-weekdays',
+    category: 'recurrence',
+    pattern: 'for? (the next|next)? <number> consecutive? <pluralWeekday>',
+    createValue: (count, weekday) =>
+      count >= 2 && count <= 52 ? createRecurrence('weekly', { weekdays: [weekday], count }) : null,
+    isApplicable: (_tokens, startIndex, endIndex) => endIndex - startIndex > 2,
+    examples: ['for the next four Mondays'],
+    counterexamples: ['at 6 Mondays'],
+  }),
+  defineRule({
+    id: 'recurrence-except-weekday',
+    category: 'recurrence',
+    pattern: '<recurrence> ,? except|but|excluding on|for? <weekday>',
+    createValue: (recurrence, weekday) => excludeWeekdays(recurrence, [weekday]),
+    examples: ['every day except Sunday'],
+  }),
+  defineRule({
+    id: 'recurrence-except-weekdays',
+    category: 'recurrence',
+    pattern: '<recurrence> ,? except|but|excluding on|for? <weekdays>',
+    createValue: (recurrence, { weekdays }) => excludeWeekdays(recurrence, weekdays),
+    examples: ['daily except weekends'],
+    counterexamples: ['monthly except Mondays'],
+  }),
+];
+
+function excludeWeekdays({ frequency, weekdays }: Recurrence, excludedWeekdays: Weekday[]): Recurrence | null {
+  const candidates: Weekday[] = frequency === 'daily' ? [1, 2, 3, 4, 5, 6, 7] : weekdays;
+  const remainingWeekdays = candidates.filter((weekday) => !excludedWeekdays.includes(weekday));
+  return remainingWeekdays.length > 0 ? createWeeklyRecurrence(remainingWeekdays) : null;
+}

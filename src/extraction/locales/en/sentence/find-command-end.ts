@@ -1,0 +1,116 @@
+import {
+  AMBIGUOUS_VERBS,
+  CALENDAR_VERBS,
+  COMPOUND_NOUNS,
+  DETERMINERS,
+  ITEM_NOUNS,
+  RECIPIENT_WORDS,
+  REMINDER_REQUESTS,
+  SCHEDULING_LINKS,
+  SCHEDULING_VERBS,
+  TASK_PARTICLES,
+  TITLE_CONNECTORS,
+  VAGUE_ITEM_NOUNS,
+} from './vocabulary/command-phrases';
+import { getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
+import { isEventNoun } from '../lexicon/event-nouns';
+
+const MAX_OBJECT_LENGTH = 6;
+
+/** Returns whether the noun phrase at `startIndex` names an event: "a quick call", "tennis with Jo". */
+function hasEventObject(words: readonly Term[], startIndex: number): boolean {
+  if (startIndex === words.length || SCHEDULING_LINKS.has(getTermText(words, startIndex))) return true;
+  for (const word of words.slice(startIndex, startIndex + MAX_OBJECT_LENGTH)) {
+    if (isEventNoun(word.text) || word.text === 'with' || word.text === 'as' || word.span?.kind === 'quantity')
+      return true;
+    if (isFunctionWord(word) && !DETERMINERS.has(word.text)) break;
+  }
+  return false;
+}
+
+/** Returns the index after an item noun that is not the start of a longer noun, as it is in "event planning". */
+function findItemEnd(words: readonly Term[], index: number, followsVerb: boolean): number {
+  const itemEnd = ITEM_NOUNS.findEnd(words, index);
+  if (itemEnd > index) {
+    const isComplete = followsVerb || !isNameTerm(words[itemEnd]) || getTermText(words, itemEnd - 1) === 'reminder';
+    return isComplete ? itemEnd : index;
+  }
+  const vagueEnd = followsVerb ? VAGUE_ITEM_NOUNS.findEnd(words, index) : index;
+  return isNameTerm(words[vagueEnd]) || isEventNoun(getTermText(words, vagueEnd)) ? index : vagueEnd;
+}
+
+/** Returns the index of the word in `links` that ends a short list of people after `index`, or `index` without one. */
+function findRecipientEnd(words: readonly Term[], index: number, links: string[]): number {
+  for (let endIndex = index + 1; endIndex <= index + MAX_OBJECT_LENGTH; endIndex++) {
+    const word = getTermText(words, endIndex);
+    if (links.includes(word)) return endIndex;
+    if (!RECIPIENT_WORDS.has(word) && (!isNameTerm(words[endIndex]) || isEventNoun(word))) break;
+  }
+  return index;
+}
+
+/** Separates "book a lesson" and "put payday" from the tasks "book the hall" and "put the bins out". */
+function addressesCalendar(words: readonly Term[], verbIndex: number, verbEnd: number): boolean {
+  const verb = getTermText(words, verbIndex);
+  if (verb.startsWith('set') && ['a', 'an'].includes(getTermText(words, verbEnd))) return true;
+  if (verb === 'put' && !words.slice(verbEnd).some(({ text }) => TASK_PARTICLES.has(text))) return true;
+  return (SCHEDULING_VERBS.has(verb) || getTermText(words, verbEnd - 1) === 'me') && hasEventObject(words, verbEnd);
+}
+
+/**
+ * Returns the index after a command at `index` ("remind me", "add a new event"), or `index` without one.
+ * With `hasDestination` ("on my calendar"), an ambiguous verb is a command too.
+ */
+export function findCommandEnd(words: readonly Term[], index: number, hasDestination: boolean): number {
+  const requestEnd = REMINDER_REQUESTS.findEnd(words, index);
+  if (requestEnd > index) return requestEnd;
+  if (getTermText(words, index) === 'remind') return findRecipientEnd(words, index, ['about', 'that', 'of']);
+  const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
+  const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
+  if (COMPOUND_NOUNS.startsAt(words, index) || getTermText(words, verbEnd) === "'s") return index;
+  const itemEnd = findItemEnd(words, verbEnd, verbEnd > index);
+  if (itemEnd > verbEnd || calendarVerbEnd > index || verbEnd === index) return itemEnd;
+  return hasDestination || addressesCalendar(words, index, verbEnd) ? verbEnd : index;
+}
+
+/** Finds a command behind words that are no task ("if I'm free, add lunch"), but not in "call Jo to schedule lunch". */
+export function findDelayedCommandEnd(words: readonly Term[], startIndex: number): number {
+  const startsWithTask = isNameTerm(words[startIndex]);
+  for (let index = startIndex + 1; index < Math.min(words.length - 1, startIndex + 2 * MAX_OBJECT_LENGTH); index++) {
+    if (startsWithTask && getTermText(words, index - 1) !== ',') continue;
+    const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
+    const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
+    if (verbEnd === index) continue;
+    if (ITEM_NOUNS.startsAt(words, verbEnd)) return ITEM_NOUNS.findEnd(words, verbEnd);
+    if (
+      calendarVerbEnd > index &&
+      !DETERMINERS.has(getTermText(words, index - 1)) &&
+      !COMPOUND_NOUNS.startsAt(words, index) &&
+      hasEventObject(words, verbEnd)
+    )
+      return verbEnd;
+  }
+  return startIndex;
+}
+
+/** Skips the recipients in "a reminder to the choir about ..." and "remind me and Jo to ...". */
+function skipRecipients(words: readonly Term[], index: number): number {
+  const word = getTermText(words, index);
+  const nextWord = getTermText(words, index + 1);
+  if (word === 'and' || (word === 'for' && nextWord === 'me') || (word === 'to' && DETERMINERS.has(nextWord))) {
+    return findRecipientEnd(words, index, ['about', 'that', 'to', 'of']);
+  }
+  return word === 'for' ? findRecipientEnd(words, index, ['about']) : index;
+}
+
+/** Skips the words that link a command to its object. After "to" a task follows, whose verb is part of the title. */
+export function skipConnectors(words: readonly Term[], commandEnd: number): number {
+  let index = skipRecipients(words, commandEnd);
+  while (TITLE_CONNECTORS.startsAt(words, index)) {
+    index = TITLE_CONNECTORS.findEnd(words, index);
+    const connector = getTermText(words, index - 1);
+    if (connector === 'to') break;
+    if (connector === 'as') index = findItemEnd(words, index, false);
+  }
+  return index;
+}

@@ -1,0 +1,61 @@
+import type { VenuePhrase } from './find-venue';
+import { isWeekdayInName } from './select-timing';
+import { selectTitleTerms, type TitleTerms } from './select-title-terms';
+import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
+import { CALENDAR_DESTINATIONS, DETERMINERS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
+import { PARTICLE_VERBS } from './vocabulary/location-words';
+import { getPreviousWord, getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+
+/** Returns whether the last of `words` introduces what follows, unlike the end of "check in" or "Plan A". */
+function endsWithPreposition(words: readonly Term[]): boolean {
+  const index = words.length - 1;
+  const word = getTermText(words, index);
+  if (word === 'in') return !PARTICLE_VERBS.in.has(getPreviousWord(words, index));
+  if (word === 'a') return index === 0 || words[index]?.token.isCapitalized === false;
+  return TIMING_PREPOSITIONS.has(word);
+}
+
+function belongsToOtherField(terms: readonly Term[], index: number, { isTiming, span }: Term): boolean {
+  if (span === null) return false;
+  if (isTiming) return !isWeekdayInName(terms, index);
+  if (span.kind === 'contact') return ['at', 'on'].includes(getTermText(terms, index - 1));
+  return span.kind === 'address' || span.kind === 'leadTime' || span.kind === 'link';
+}
+
+/** Returns the index after a span inside a noun phrase ("Friday's game", "my 3 pm call"), or `index` otherwise. */
+function findModifierEnd(terms: readonly Term[], index: number): number {
+  if (getTermText(terms, index + 1) === "'s")
+    return CALENDAR_DESTINATIONS.startsAt(terms, index + 1) ? index : index + 2;
+  return isNameTerm(terms[index + 1]) && DETERMINERS.has(getTermText(terms, index - 1)) ? index + 1 : index;
+}
+
+/** Returns the title in what remains of `terms` without the timing, the place and "on my calendar". */
+export function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerms {
+  const words: Term[] = [];
+  const gapIndexes: number[] = [];
+  let lastGapIndex = 0;
+  let hasDestination = false;
+  let nextIndex = 0;
+  terms.forEach((term, index) => {
+    if (index < nextIndex) return;
+    if (index === venue?.startIndex) {
+      nextIndex = venue.endIndex;
+    } else if (belongsToOtherField(terms, index, term)) {
+      nextIndex = findModifierEnd(terms, index);
+      if (nextIndex > index) return;
+      while (words.length > lastGapIndex && endsWithPreposition(words)) words.pop();
+      nextIndex = getTermText(terms, index + 1) === ']' ? index + 2 : index + 1;
+    } else {
+      nextIndex = CALENDAR_DESTINATIONS.findEnd(terms, index);
+      hasDestination ||= nextIndex > index;
+      nextIndex = REMINDER_REFUSALS.findEnd(terms, nextIndex);
+    }
+    if (nextIndex === index) {
+      words.push(term);
+    } else {
+      lastGapIndex = words.length;
+      gapIndexes.push(lastGapIndex);
+    }
+  });
+  return selectTitleTerms(words, gapIndexes, hasDestination);
+}

@@ -1,0 +1,102 @@
+import { BLOCKING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from './vocabulary/clause-phrases';
+import { DETERMINERS, ITEM_NOUNS } from './vocabulary/command-phrases';
+import { WEAK_CORRECTION_CUES } from './vocabulary/speech-phrases';
+import type { Span, SpanOf } from '../../../grammar/span';
+import { getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
+import { isEventNoun } from '../lexicon/event-nouns';
+
+/** What the sentence around a latent span states. */
+export interface Surroundings {
+  tokens: readonly Token[];
+  hasDay: boolean;
+  hasTime: boolean;
+  hasRecurrence: boolean;
+  /** A day or time span ends where this span starts, or one punctuation mark before. */
+  followsTiming: boolean;
+  precedesTiming: boolean;
+}
+
+const MAX_NOUN_PHRASE_LENGTH = 3;
+const MAX_CUE_DISTANCE = 5;
+
+function precedesEventNoun(tokens: readonly Token[], { endIndex }: Span): boolean {
+  if (ITEM_NOUNS.startsAt(tokens, endIndex)) return true;
+  for (let index = endIndex; index < endIndex + MAX_NOUN_PHRASE_LENGTH && hasCategory(tokens[index], 'name'); index++) {
+    if (isEventNoun(getTokenText(tokens, index))) return true;
+  }
+  return false;
+}
+
+/** A range, or an hour with round minutes, is rarely anything but a time: "2-4", "three thirty". */
+function hasTimeForm(span: SpanOf<'time'> | SpanOf<'timeRange'>, tokens: readonly Token[]): boolean {
+  if (span.kind === 'timeRange' || span.value.meridiem !== null) return true;
+  const isInteger = span.endIndex === span.startIndex + 1 && hasCategory(tokens[span.startIndex], 'number');
+  return !isInteger && span.value.minute % 5 === 0;
+}
+
+function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surroundings): boolean {
+  const { tokens, hasDay, hasTime, followsTiming, precedesTiming } = surroundings;
+  const { startIndex, endIndex } = span;
+  const previousWord = getTokenText(tokens, startIndex - 1);
+  const isPartOfCode = isAttached(tokens, startIndex) && previousWord !== ',' && previousWord !== '[';
+  if (isPartOfCode || hasCategory(tokens[endIndex], 'name') || NUMBERED_NOUNS.has(previousWord)) return false;
+  if (hasTime) return previousWord === 'or';
+  if (WEAK_CORRECTION_CUES.findEnd(tokens, startIndex - 2) === startIndex) return true;
+  if (hasTimeForm(span, tokens)) return hasDay || previousWord === 'for' || endIndex - startIndex === tokens.length;
+  if (span.kind === 'time' && span.value.hour > 12) return false;
+  if (previousWord !== 'for') return followsTiming || precedesTiming;
+  return !tokens.slice(Math.max(0, startIndex - MAX_CUE_DISTANCE), startIndex).some(({ text }) => COUNT_CUES.has(text));
+}
+
+function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroundings): boolean {
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (BLOCKING_VERBS.has(previousWord) || getTokenText(tokens, span.endIndex - 1) === 'long') return true;
+  if (span.value.unit !== 'minute' && span.value.amount === 1) return false;
+  if (span.value.unit === 'month' || span.value.unit === 'year' || previousWord === 'at') return false;
+  if (hasCategory(tokens[span.endIndex], 'name')) return span.value.unit !== 'week' && precedesEventNoun(tokens, span);
+  return followsTiming || (span.value.unit === 'minute' && previousWord !== 'every');
+}
+
+function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surroundings): boolean {
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (hasDay) return false;
+  if (span.value.type === 'weekday' && !hasCategory(tokens[span.startIndex], 'abbreviation')) return true;
+  if (DETERMINERS.has(previousWord) || hasCategory(tokens[span.endIndex], 'name')) return false;
+  if (span.value.type === 'weekday')
+    return span.endIndex === tokens.length || tokens[span.startIndex]?.isCapitalized === true;
+  return (
+    span.value.type === 'calendar' &&
+    tokens[span.startIndex]?.kind === 'number' &&
+    (precedesTiming || DEADLINE_CUES.has(previousWord))
+  );
+}
+
+/** "A weekly meeting" repeats. "The weekly meeting on May 5" is one occurrence. */
+function isRecurrence(span: Span, { tokens, hasDay, hasRecurrence, followsTiming }: Surroundings): boolean {
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (hasDay && !hasRecurrence && (previousWord === 'the' || previousWord === 'our' || previousWord === "'s"))
+    return false;
+  return span.startIndex === 0 || followsTiming || precedesEventNoun(tokens, span);
+}
+
+export function isConfirmed(span: Span, surroundings: Surroundings): boolean {
+  switch (span.kind) {
+    case 'time':
+    case 'timeRange':
+      return isTime(span, surroundings);
+    case 'duration':
+      return isDuration(span, surroundings);
+    case 'date':
+      return isDate(span, surroundings);
+    case 'recurrence':
+      return isRecurrence(span, surroundings);
+    case 'occurrenceCount':
+      return (
+        surroundings.hasRecurrence &&
+        getTokenText(surroundings.tokens, span.endIndex) !== 'a' &&
+        !surroundings.precedesTiming
+      );
+    default:
+      return false;
+  }
+}
