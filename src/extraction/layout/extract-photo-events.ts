@@ -1,6 +1,7 @@
 import type { TextBlock } from '../../domain/source-document';
 import { extractFlyerEvents } from '../flyer/extract-flyer-events';
 import { extractScheduleEvents } from '../schedule/extract-schedule-events';
+import { extractScreenshotEvents } from '../screenshot/extract-screenshot-events';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { mapToSourceSpans } from './join-lines';
 import { normalizeDocument } from './normalize-document';
@@ -10,7 +11,7 @@ import type { Page } from './page';
 type LayoutStrategy = (page: Page, context: ExtractionContext) => ExtractedEvent[] | null;
 
 /** Ordered from the most specific layout to the most general. */
-const LAYOUT_STRATEGIES: LayoutStrategy[] = [extractScheduleEvents, extractFlyerEvents];
+const LAYOUT_STRATEGIES: LayoutStrategy[] = [extractScreenshotEvents, extractScheduleEvents, extractFlyerEvents];
 
 /** Returns the events of the first strategy that recognizes the page. */
 export function extractPhotoEvents(blocks: TextBlock[], context: ExtractionContext): ExtractedEvent[] {

@@ -1,0 +1,47 @@
+import { definePhraseTable } from '../../../screenshot/phrase-table';
+
+/** Labels that fill a line or precede a colon. */
+export const FIELD_LABELS = definePhraseTable({
+  title: [
+    '(what|title|event|event name|event title|event type|topic|occasion|service|services|treatment|class|course|activity|experience|tour|movie|film|exam|procedure|appointment type|visit type|meeting type|reason|reason for visit|purpose)',
+  ],
+  venue: [
+    '(where|location|venue|place|address|cinema|theater|theatre|restaurant|hotel|clinic|hospital|branch|store|salon|studio|test center|test centre|meeting point|pickup location|pick - up location)',
+  ],
+  start: [
+    '(when|date|dates|day|time|date and time|date & time|date / time|date + time|showtime|show time|showing|slot|time slot|kick - off|kick off|kickoff|start|starts|begins)',
+    'start|event|booking|appointment|visit|show|reservation|travel|entry date|time',
+  ],
+  end: ['(end|ends|finish|finishes) date|time?'],
+  checkIn: ['(check - in|check in|checkin|pick - up|pick up|pickup) date|time?'],
+  checkOut: ['(check - out|check out|checkout|drop - off|drop off|dropoff) date|time?'],
+  duration: ['(duration|length)'],
+  timeZone: ['(time zone|timezone)'],
+  departure: ['(departs|depart|departure|departing|dep|leaves) time|date?'],
+  arrival: ['(arrives|arrive|arrival|arriving|arr) time|date?'],
+  /** A time before the start. */
+  admission: [
+    '(boarding|boards|board|boarding time|doors|doors open|gates open|gate opens|gate closes|bag drop closes)',
+  ],
+  vehicle: ['flight|train|bus (no|no .|number|#)?'],
+  transactionDate: [
+    '(booked|ordered|purchased|issued|paid|created|placed|submitted) on|at',
+    '(order info|order date|purchase date|issue date|payment date|transaction date|invoice date|date of issue|date of purchase|date of birth|dob|expires|valid until)',
+  ],
+  seat: [
+    '(section|sec|row|seat|seats|block|aisle|gate|terminal|group|zone|coach|carriage|car|platform|screen|auditorium|entry|entrance|table|passenger|passengers|ticket type|ticket holder)',
+  ],
+  reference: [
+    '(booking|confirmation|order|reservation|ticket|meeting) (reference|ref|number|no|code|id|#)',
+    '(reference|ref|pnr|passcode|pin)',
+  ],
+  detail: [
+    '(guests|guest|party size|party|people|tickets|quantity|qty|price|cost|fee|total|total price|total paid|subtotal|amount|amount paid|paid|deposit|payment|status|menu|requests|special requests|notes|note|dress code|age group|ages|category)',
+    '(name|patient|customer|client|attendee|attendees|invitee|invitees|who|with|host|organizer|organiser|provider|doctor|specialist|stylist|barber|therapist|practitioner|instructor|teacher|staff|technician|phone|email|contact|calendar|alert|repeat)',
+    'refund|cancellation policy',
+  ],
+  from: ['from|origin'],
+  to: ['(to|cc|bcc|reply - to|destination)'],
+  subject: ['subject'],
+  sent: ['sent|received'],
+});

@@ -1,0 +1,58 @@
+import type { ChatLayout } from './chat-layout';
+import { isSenderHeader } from './senders';
+import { findSpan } from '../../grammar/span';
+import { getWidth } from '../../layout/geometry';
+import type { PageLine } from '../../layout/page';
+import { countRole, getRole, type Screen } from '../screen/screen';
+import { isHeading } from '../screen/text-blocks';
+
+const CHAT_WEIGHTS = {
+  composer: 3,
+  receipt: 2,
+  /** "Today" or "Yesterday", centered. */
+  relativeSeparator: 2,
+  /** A reply in the right half, and text at the left margin. */
+  outgoingReply: 2,
+  severalReplies: 1,
+  senderHeaders: 2,
+  bubbleTimestamps: 2,
+  presence: 1,
+  mailHeader: -3,
+  appControl: -1,
+  heading: -2,
+};
+
+const MIN_CHAT_SCORE = 3;
+/** Fractions of the page's width. */
+const MIN_OUTGOING_INDENT = 0.2;
+const MIN_OUTGOING_ASYMMETRY = 0.12;
+
+function isRelativeSeparator({ spans }: PageLine): boolean {
+  const date = findSpan(spans, 'date')?.value;
+  return date?.type === 'offset' && date.offset.amount <= 0;
+}
+
+export function isOutgoing(line: PageLine, { page: { bounds } }: Screen): boolean {
+  const indent = (line.left - bounds.left) / getWidth(bounds);
+  const rightMargin = (bounds.right - line.right) / getWidth(bounds);
+  return indent >= MIN_OUTGOING_INDENT && indent - rightMargin >= MIN_OUTGOING_ASYMMETRY;
+}
+
+export function isChat(screen: Screen, layout: ChatLayout): boolean {
+  const { textLines, separators, hasBubbleTimestamps, hasSenderHeaders, hasComposer } = layout;
+  const weights = CHAT_WEIGHTS;
+  const replies = textLines.filter((line) => getRole(screen, line) === 'reply' || getRole(screen, line) === 'question');
+  let score = 0;
+  if (hasComposer) score += weights.composer;
+  if (countRole(screen, 'receipt') > 0) score += weights.receipt;
+  if (countRole(screen, 'presence') > 0) score += weights.presence;
+  if (countRole(screen, 'mailRecipient') + countRole(screen, 'subject') > 0) score += weights.mailHeader;
+  if (countRole(screen, 'appControl') > 0) score += weights.appControl;
+  if (textLines.some((line) => isHeading(line, screen.page))) score += weights.heading;
+  if (separators.some(isRelativeSeparator)) score += weights.relativeSeparator;
+  if (replies.some((line) => isOutgoing(line, screen))) score += weights.outgoingReply;
+  if (replies.length > 1) score += weights.severalReplies;
+  if (hasBubbleTimestamps && replies.length > 0) score += weights.bubbleTimestamps;
+  if (hasSenderHeaders && textLines.filter(isSenderHeader).length > 1) score += weights.senderHeaders;
+  return score >= MIN_CHAT_SCORE;
+}

@@ -1,0 +1,45 @@
+import { findSpan, isTemporalSpan } from '../../grammar/span';
+import type { Token } from '../../grammar/token';
+import type { PageLine } from '../../layout/page';
+import { CONVERSATION_WORDS } from '../../locales/en/screenshot/activity-words';
+import { isActivityNoun } from '../conversation/find-activity';
+import { isContentWord } from '../screen/line-roles';
+import { findTimestampStart, hasClock, isClockToken } from '../screen/timestamps';
+
+const MAX_NAME_TOKEN_COUNT = 4;
+
+function isName(tokens: readonly Token[]): boolean {
+  return (
+    tokens.length <= MAX_NAME_TOKEN_COUNT &&
+    tokens.some(isContentWord) &&
+    tokens.every(({ text }) => !'?!,:'.includes(text) && !CONVERSATION_WORDS.has(text) && !isActivityNoun(text))
+  );
+}
+
+/** "Ana Ruiz 9:14 AM" above a message. Its day, if any, is today, yesterday or a calendar date. */
+export function isSenderHeader(line: PageLine): boolean {
+  if (!hasClock(line)) return false;
+  const startIndex = findTimestampStart(line);
+  if (startIndex <= 0 || !isName(line.tokens.slice(0, startIndex))) return false;
+  const date = findSpan(line.spans, 'date')?.value;
+  if (date === undefined) return isClockToken(line.tokens[startIndex]);
+  return date.type === 'offset' ? date.offset.amount <= 0 : date.type === 'calendar' && date.weekday === null;
+}
+
+/** A name on the first line of a group chat's bubble. A name above an address is a venue. */
+export function isSenderLabel({ tokens, spans }: PageLine, nextLine: PageLine): boolean {
+  return (
+    tokens.every(({ kind, isCapitalized }) => kind !== 'word' || isCapitalized) &&
+    isName(tokens) &&
+    !spans.some(isTemporalSpan) &&
+    findSpan(nextLine.spans, 'address')?.startIndex !== 0
+  );
+}
+
+/** Returns the words that start `line`, without a nickname's suffix or the chevron that follows a contact. */
+export function readName({ text, tokens }: PageLine): string | null {
+  const startIndex = tokens.findIndex(({ kind }) => kind !== 'symbol');
+  let endIndex = startIndex;
+  for (let token = tokens[endIndex]; token && isContentWord(token); token = tokens[endIndex]) endIndex++;
+  return endIndex > startIndex ? text.slice(tokens[startIndex]?.start, tokens[endIndex - 1]?.end) : null;
+}

@@ -1,0 +1,30 @@
+import { isTemporalSpan } from '../../grammar/span';
+import type { Reference } from '../../resolution/reference';
+import { countRole, type Screen } from '../screen/screen';
+import { isTimestampLine, resolveSentDay } from '../screen/timestamps';
+
+const MIN_HISTORY_ENTRY_COUNT = 3;
+const MAX_HISTORY_AGE_DAYS = 180;
+const MIN_TEMPERATURE_COUNT = 3;
+
+/** An inbox, a call log or a bank statement lists the newest entry first. A schedule never does. */
+function isHistoryList({ lines }: Screen, reference: Reference): boolean {
+  const timestamps = lines.filter(isTimestampLine);
+  if (timestamps.length < MIN_HISTORY_ENTRY_COUNT) return false;
+  const days = timestamps.map(({ spans }) => resolveSentDay(spans, reference));
+  const isNewestFirst = days.every((day, index) => day <= (index === 0 ? reference.today : (days[index - 1] ?? day)));
+  const age = reference.today - (days[days.length - 1] ?? 0);
+  return isNewestFirst && age <= MAX_HISTORY_AGE_DAYS && new Set(days).size >= MIN_HISTORY_ENTRY_COUNT;
+}
+
+function isForecast({ lines }: Screen): boolean {
+  return lines.filter(({ text }) => text.includes('°')).length >= MIN_TEMPERATURE_COUNT;
+}
+
+/** Returns whether no date or time on `screen` can be that of an upcoming event. */
+export function isNonEventScreen(screen: Screen, reference: Reference): boolean {
+  if (countRole(screen, 'cancellation') > 0 || !screen.lines.some(({ spans }) => spans.some(isTemporalSpan)))
+    return true;
+  if (!screen.hasStatusBar) return false;
+  return countRole(screen, 'nonEventHeading') > 0 || isForecast(screen) || isHistoryList(screen, reference);
+}

@@ -1,0 +1,86 @@
+import type { TextValue } from '../../assemble-event';
+import { isTemporalSpan } from '../../grammar/span';
+import { joinLines, sliceLine } from '../../layout/join-lines';
+import type { PageLine } from '../../layout/page';
+import type { Reference } from '../../resolution/reference';
+import { type RoleKind, isContentWord } from '../screen/line-roles';
+import { getRole, type Screen } from '../screen/screen';
+import { getMaxWidth, groupTextBlocks, isLargeType, splitParagraphs } from '../screen/text-blocks';
+import { findSentDate, hasClock, resolveSentDay } from '../screen/timestamps';
+
+export interface Email {
+  subject: PageLine | null;
+  sentDay: number | null;
+  bodyLines: PageLine[];
+}
+
+const ADDRESS_ROLES: (RoleKind | undefined)[] = ['mailRecipient', 'from', 'to'];
+const MAX_SUBJECT_LINE_COUNT = 3;
+/** Multiples of the median text height. */
+const MAX_SENDER_ROW_DISTANCE = 1.8;
+const MAX_HEADER_LINE_GAP = 1;
+
+/** "From: 9am" and "To: Boston" label other things, so a lone address label needs a colon and no time. */
+function isAddressLine(screen: Screen, line: PageLine): boolean {
+  const role = getRole(screen, line);
+  return (
+    role === 'mailRecipient' ||
+    (ADDRESS_ROLES.includes(role) && /[:：]/.test(line.text) && !line.spans.some(isTemporalSpan))
+  );
+}
+
+/** Returns the index after the run of header lines that starts at `startIndex`. */
+function findHeaderEnd(screen: Screen, startIndex: number): number {
+  const { lines, page } = screen;
+  let bottom = lines[startIndex]?.bottom ?? 0;
+  let endIndex = startIndex + 1;
+  for (let line = lines[endIndex]; line; line = lines[++endIndex]) {
+    const role = getRole(screen, line);
+    const isHeaderLine = isAddressLine(screen, line) || role === 'subject' || role === 'sent' || role === 'start';
+    const isBeside = line.top < bottom - line.textHeight / 2;
+    if (!isBeside && !(isHeaderLine && line.top - bottom <= MAX_HEADER_LINE_GAP * page.medianTextHeight)) break;
+    bottom = Math.max(bottom, line.bottom);
+  }
+  return endIndex;
+}
+
+/** Phones print the subject in larger type, either above the sender or below the recipient. */
+function findSubjectLines(screen: Screen, linesAbove: PageLine[], linesBelow: PageLine[]): PageLine[] {
+  const { page } = screen;
+  const isLarge = (line: PageLine): boolean => isLargeType(line, page);
+  const isText = (line: PageLine): boolean =>
+    line.tokens.some(isContentWord) && !['mailControl', 'control'].includes(getRole(screen, line) ?? '');
+  const blockAbove = groupTextBlocks(page, linesAbove.filter(isText)).pop();
+  if (blockAbove) return blockAbove;
+  const [block = []] = groupTextBlocks(
+    page,
+    linesBelow.slice(0, MAX_SUBJECT_LINE_COUNT),
+    (line) => !isLarge(line) || screen.roles.has(line),
+  );
+  const [blockBelow = []] = splitParagraphs(block, getMaxWidth(linesBelow));
+  return blockBelow.some(isLarge) && getRole(screen, blockBelow[0]) !== 'courtesy' ? blockBelow : [];
+}
+
+/** Returns `null` when `screen` has no email header. */
+export function readEmail(screen: Screen, reference: Reference): Email | null {
+  const { lines, page, roles } = screen;
+  const addressIndex = lines.findIndex((line) => isAddressLine(screen, line));
+  const addressLine = lines[addressIndex];
+  if (!addressLine) return null;
+  const minTop = addressLine.top - MAX_SENDER_ROW_DISTANCE * page.medianTextHeight;
+  const startIndex =
+    getRole(screen, addressLine) === 'from' ? addressIndex : lines.findIndex(({ top }) => top >= minTop);
+  const endIndex = findHeaderEnd(screen, addressIndex);
+  const header = lines.slice(startIndex, endIndex);
+  const subjectLabel = header.find((line) => getRole(screen, line) === 'subject');
+  const timestamp = header.find((line) => line !== subjectLabel && (findSentDate(line.spans) ?? hasClock(line)));
+  const sentDay = timestamp ? resolveSentDay(timestamp.spans, reference) : null;
+  if (sentDay !== null && sentDay > reference.today) return null;
+
+  const subjectLines = subjectLabel ? [] : findSubjectLines(screen, lines.slice(0, startIndex), lines.slice(endIndex));
+  const subjectStart = subjectLabel?.tokens[roles.get(subjectLabel)?.endIndex ?? 0]?.start;
+  const bodyLines = lines.slice(endIndex).filter((line) => !subjectLines.includes(line));
+  let subject = subjectLines.length > 1 ? joinLines(page, subjectLines) : (subjectLines[0] ?? null);
+  if (subjectLabel && subjectStart) subject = sliceLine(page, subjectLabel, subjectStart, subjectLabel.text.length);
+  return { subject, sentDay, bodyLines };
+}

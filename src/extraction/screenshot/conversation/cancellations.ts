@@ -1,0 +1,55 @@
+import { findSlotSpan, getLastAnchor, hasOtherDay, hasOtherTime, type Plan } from './plan';
+import type { Utterance } from './read-utterances';
+import { getTermText } from '../../grammar/terms';
+import { CANCELLATIONS, CONDITIONS, REJECTIONS, WITHDRAWALS } from '../../locales/en/screenshot/conversation-phrases';
+import type { Reference } from '../../resolution/reference';
+
+/** A rejection answers a proposal only when at most this many utterances separate them. */
+const MAX_REPLY_DISTANCE = 2;
+
+/** "Need to cancel?" opens a business's instructions. */
+function isInstruction({ clause: { terms } }: Utterance): boolean {
+  return (
+    CONDITIONS.occursIn(terms) || (getTermText(terms, 0) === 'need' && getTermText(terms, terms.length - 1) === '?')
+  );
+}
+
+function isCancellation(utterance: Utterance, isGroup: boolean): boolean {
+  const { clause, stance, spans, message } = utterance;
+  if (spans.length > 0 && stance !== 'neutral') return false;
+  const declinesDay = stance === 'refusal' && findSlotSpan({ spans: clause.timingSpans }, 'day') !== undefined;
+  const isWithdrawal = !isGroup && message.senderName === null && (declinesDay || WITHDRAWALS.occursIn(clause.terms));
+  return (isWithdrawal || CANCELLATIONS.occursIn(clause.terms)) && !isInstruction(utterance);
+}
+
+function isRejection(plan: Plan, { index, message, clause, spans }: Utterance): boolean {
+  const anchor = getLastAnchor(plan);
+  return (
+    spans.length === 0 &&
+    anchor.message !== message &&
+    index - anchor.index <= MAX_REPLY_DISTANCE &&
+    REJECTIONS.startsAt(clause.terms, 0)
+  );
+}
+
+/** Returns whether `utterance` cancels something. It also applies a cancellation or a rejection to `plan`. */
+export function applyCancellation(
+  plan: Plan | undefined,
+  utterance: Utterance,
+  isGroup: boolean,
+  reference: Reference,
+): boolean {
+  const isCancelling = isCancellation(utterance, isGroup);
+  if (plan && !plan.isContested && !isGroup && !isCancelling && isRejection(plan, utterance)) {
+    if (plan.alternative) [plan.proposal, plan.alternative] = [plan.alternative, plan.proposal];
+    plan.isContested = true;
+  }
+  if (!isCancelling) return false;
+  if (plan === undefined || plan.anchors[0].message === utterance.message) return true;
+  const { activity, clause, message } = utterance;
+  const stated = { spans: clause.timingSpans, sentDay: message.sentDay };
+  const isOtherActivity = activity && plan.activity && !activity.isGeneric && activity.noun !== plan.activity.noun;
+  if (!isOtherActivity && !hasOtherDay(plan.proposal, stated, reference) && !hasOtherTime(plan.proposal, stated))
+    plan.isCancelled = true;
+  return true;
+}

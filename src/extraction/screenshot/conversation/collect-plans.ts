@@ -1,0 +1,107 @@
+import { applyCancellation } from './cancellations';
+import { type Activity, isDescriptiveTerm } from './find-activity';
+import {
+  createProposal,
+  findSelectedOption,
+  findSlotSpan,
+  getLastAnchor,
+  hasOtherDay,
+  hasOtherTime,
+  mergeProposals,
+  type Plan,
+} from './plan';
+import type { Utterance } from './read-utterances';
+import { isAffirmative } from './select-proposed-spans';
+import type { Reference } from '../../resolution/reference';
+
+/** Bounds the plans that an utterance is compared with, which keeps the pass linear. */
+const MAX_OPEN_PLAN_COUNT = 4;
+
+function isComplete(proposal: Pick<Utterance, 'spans'>): boolean {
+  return findSlotSpan(proposal, 'day') !== undefined && findSlotSpan(proposal, 'time') !== undefined;
+}
+
+/** "The sitter comes at 6" has a subject of its own, unlike "6 then" or "can we do 6". */
+function hasOwnTopic({ stance, clause }: Utterance): boolean {
+  return stance === 'neutral' && clause.titleTerms.title.some(isDescriptiveTerm);
+}
+
+function isSameActivity(first: Activity | null, second: Activity | null): boolean {
+  if (first === null || second === null) return false;
+  const [shorter, longer] = first.terms.length <= second.terms.length ? [first, second] : [second, first];
+  return shorter.terms.every(({ text }) => longer.terms.some((term) => term.text === text));
+}
+
+/** Returns the plan that `activity` names, else the latest one. */
+function findAddressedPlan(plans: readonly Plan[], activity: Activity | null): Plan | undefined {
+  const openPlans = plans.slice(-MAX_OPEN_PLAN_COUNT).reverse();
+  return openPlans.find((plan) => isSameActivity(plan.activity, activity)) ?? openPlans[0];
+}
+
+function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null, reference: Reference): boolean {
+  const proposal = createProposal(utterance);
+  const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
+  const isOtherActivity = activity !== null && !activity.isGeneric && !isSameActivity(plan.activity, activity);
+  const lastMessage = getLastAnchor(plan).message;
+  if (!isOtherDay) {
+    if (plan.activity === null && lastMessage.sentDay !== proposal.sentDay) return !isComplete(plan.proposal);
+    const isSeparate = utterance.statement.isListed || findSlotSpan(proposal, 'day') !== undefined;
+    return isOtherActivity && isSeparate && hasOtherTime(plan.proposal, proposal);
+  }
+  if (isOtherActivity && (utterance.activity !== null || utterance.stance === 'neutral')) return true;
+  if (utterance.stance !== 'neutral' || plan.isCancelled) return false;
+  if (plan.activity === null && !isComplete(plan.proposal)) return true;
+  return isComplete(proposal) && (lastMessage === utterance.message || hasOwnTopic(utterance));
+}
+
+/** Returns whether the day or time of `utterance` became part of `plan`. */
+function updatePlan(plan: Plan, utterance: Utterance, reference: Reference): boolean {
+  const proposal = createProposal(utterance);
+  const option = findSelectedOption(plan, proposal, reference);
+  const merged = option ?? mergeProposals(plan.proposal, proposal, reference);
+  const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
+  if (option === null && (isOtherDay || hasOtherTime(plan.proposal, proposal))) {
+    if (utterance.stance === 'arrival') return false;
+    const isAside = hasOwnTopic(utterance) && !isSameActivity(plan.activity, utterance.activity);
+    if (isAside && !findSlotSpan(proposal, 'time') && isComplete(plan.proposal)) return false;
+    plan.alternative = isAside ? merged : plan.proposal;
+    plan.isContested = isAside;
+    if (isAside) return false;
+    plan.isCancelled = false;
+  } else if (utterance.stance === 'proposal') {
+    plan.isContested = false;
+  }
+  plan.proposal = merged;
+  return true;
+}
+
+/** Follows a conversation in order: each day or time starts a plan, completes one or changes one. */
+export function collectPlans(utterances: readonly Utterance[], isGroup: boolean, reference: Reference): Plan[] {
+  const plans: Plan[] = [];
+  /** The latest utterance that names an activity and that no day or time has followed. */
+  let topic: Utterance | undefined;
+  for (const utterance of utterances) {
+    if (topic?.message.sentDay !== utterance.message.sentDay) topic = undefined;
+    if (utterance.activity && isAffirmative(utterance.stance)) topic = utterance;
+    const activity = topic?.activity ?? null;
+    const plan = findAddressedPlan(plans, utterance.activity ?? activity);
+    if (applyCancellation(plan, utterance, isGroup, reference) || utterance.spans.length === 0) continue;
+    topic = undefined;
+    if (!plan || startsPlan(plan, utterance, activity, reference)) {
+      const proposal = createProposal(utterance);
+      const sharedDay = plan && !findSlotSpan(proposal, 'day') && utterance.statement.isListed;
+      plans.push({
+        anchors: [utterance],
+        activity,
+        proposal: sharedDay ? mergeProposals(plan.proposal, proposal, reference) : proposal,
+        alternative: null,
+        isContested: false,
+        isCancelled: false,
+      });
+    } else if (updatePlan(plan, utterance, reference)) {
+      plan.anchors.push(utterance);
+      plan.activity ??= activity;
+    }
+  }
+  return plans;
+}

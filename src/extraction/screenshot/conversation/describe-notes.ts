@@ -1,0 +1,38 @@
+import type { Plan } from './plan';
+import { isQuestion, type Utterance } from './read-utterances';
+import type { TextValue } from '../../assemble-event';
+import { CUES } from '../../flyer/cue-kinds';
+import { matchCues } from '../../flyer/match-cues';
+import type { Term } from '../../grammar/terms';
+import { createTextValue } from '../../locales/en/sentence/read-clause';
+import { joinValues } from '../screen/text-values';
+
+const SENTENCE_END = /[!.?]/;
+
+function isDetail(utterance: Utterance): boolean {
+  const { clause, stance } = utterance;
+  if (clause.details.length > 0) return true;
+  if (stance === 'logistics' || stance === 'arrival') return clause.timingSpans.length > 0;
+  if (stance !== 'neutral' || isQuestion(utterance)) return false;
+  return matchCues(clause.terms.map(({ token }) => token)).some((cues) => cues & CUES.detail);
+}
+
+function continuesSentence({ statement, clause }: Utterance, next: Utterance): boolean {
+  const end = clause.terms[clause.terms.length - 1]?.end ?? 0;
+  return statement.line === next.statement.line && !SENTENCE_END.test(clause.lineText.charAt(end - 1));
+}
+
+/** Collects prices, contacts, deadlines and instructions, each with the clauses that lead up to it. */
+export function describeNotes({ anchors }: Plan, utterances: readonly Utterance[]): TextValue | null {
+  const notes: TextValue[] = [];
+  let terms: Term[] = [];
+  let previous: Utterance | undefined;
+  for (const utterance of utterances) {
+    terms = (previous && continuesSentence(previous, utterance) ? terms : []).concat(utterance.clause.terms);
+    const isAnchor = anchors.includes(utterance);
+    const isNote = !isAnchor && isDetail(utterance);
+    if (isNote) notes.push(createTextValue(utterance.clause.lineText, terms, 'detailClause'));
+    previous = isAnchor || isNote ? undefined : utterance;
+  }
+  return joinValues(notes, '\n');
+}

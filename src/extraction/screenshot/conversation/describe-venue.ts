@@ -1,0 +1,136 @@
+import type { Conversation } from './conversation';
+import { findProperNameEnd, isDescriptiveTerm, isProperTerm } from './find-activity';
+import type { Plan } from './plan';
+import type { Utterance } from './read-utterances';
+import { isAffirmative } from './select-proposed-spans';
+import type { TextValue } from '../../assemble-event';
+import { addFeature, insertRanked, type Score } from '../../flyer/scoring';
+import { getTermText, type Term } from '../../grammar/terms';
+import { tokenizeLine } from '../../grammar/tokenize-line';
+import { NAME_CONNECTORS } from '../../locales/en/screenshot/activity-words';
+import { OWN_HOME, VENUE_QUESTIONS, VENUE_SUGGESTIONS } from '../../locales/en/screenshot/conversation-phrases';
+import { formatHomeName } from '../../locales/en/screenshot/title-templates';
+import { isPlaceTerm } from '../../locales/en/sentence/place-names';
+import { createTextValue } from '../../locales/en/sentence/read-clause';
+import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
+
+const VENUE_WEIGHTS = {
+  /** The sentence grammar found it after "at" or "in". */
+  introduced: 3,
+  labelled: 5,
+  answersQuestion: 3,
+  suggested: 2,
+  placeNoun: 2.5,
+  /** "Luca's", "The Anchor". */
+  venueForm: 2,
+  besideAddress: 3,
+  besideTiming: 1,
+  severalWords: 1,
+  /** The business that signs an automated reminder. */
+  businessSender: 2.5,
+  replacement: 3,
+  uncertain: -2,
+  beforePlan: -1,
+};
+
+const MIN_VENUE_SCORE = 2;
+const MIN_CONFIDENT_SCORE = 2.5;
+const MAX_BUSINESS_TERM_COUNT = 6;
+
+interface VenueCandidate extends Score<keyof typeof VENUE_WEIGHTS> {
+  value: TextValue;
+  utterance: Utterance;
+}
+
+/** Returns the name in "Oak Dental: your visit is on Friday". */
+export function findBusinessName({ clause: { terms, lineText } }: Utterance): TextValue | null {
+  if (terms[0]?.start !== 0 || !isProperTerm(terms[0])) return null;
+  const endIndex = terms.slice(0, MAX_BUSINESS_TERM_COUNT).findIndex(({ text }) => text === ':' || text === '-');
+  if (endIndex < 2 || findProperNameEnd(terms, 0) < endIndex || terms[endIndex + 1]?.span) return null;
+  return createTextValue(lineText, terms.slice(0, endIndex), 'businessSender');
+}
+
+function createCandidate(utterance: Utterance, value: TextValue): VenueCandidate {
+  return { weights: VENUE_WEIGHTS, score: 0, features: [], value, utterance };
+}
+
+/** Scores a proper name that no preposition introduces, as in the answer to "where?". */
+function scoreBareName(utterance: Utterance, previous: Utterance | undefined, next?: Utterance): VenueCandidate | null {
+  const { terms, lineText, address } = utterance.clause;
+  let startIndex = terms.findIndex((term) => isProperTerm(term) && !utterance.activity?.terms.includes(term));
+  if (startIndex < 0) return null;
+  const endIndex = findProperNameEnd(terms, startIndex);
+  const hasArticle = getTermText(terms, startIndex - 1) === 'the';
+  const lead = terms.slice(0, hasArticle ? startIndex - 1 : startIndex);
+  const isSuggested = VENUE_SUGGESTIONS.occursIn(lead.slice(-2));
+  if ((!isSuggested && lead.some(isDescriptiveTerm)) || isDescriptiveTerm(terms[endIndex])) return null;
+  if (getTermText(terms, endIndex) === ':') return null;
+  if (hasArticle && terms[startIndex - 1]?.token.isCapitalized) startIndex--;
+  const name = terms.slice(startIndex, endIndex);
+  const candidate = createCandidate(utterance, createTextValue(lineText, name, 'properName'));
+  if (isSuggested) addFeature(candidate, 'suggested');
+  if (previous && VENUE_QUESTIONS.occursIn(previous.clause.terms)) addFeature(candidate, 'answersQuestion');
+  if (name.some(isPlaceTerm)) addFeature(candidate, 'placeNoun');
+  if (hasArticle || getTermText(terms, endIndex - 1) === "'s") addFeature(candidate, 'venueForm');
+  else if (name.length > 1) addFeature(candidate, 'severalWords');
+  if (address ?? next?.clause.terms[0]?.span?.kind === 'address') addFeature(candidate, 'besideAddress');
+  return candidate;
+}
+
+/** Returns the name in "Clinic: Oak Dental". The sentence grammar has already removed the labels that it knows. */
+function findLabelledName({ clause: { terms, lineText }, statement }: Utterance): TextValue | null {
+  const label = FIELD_LABELS.findMatch(terms, 0);
+  const hasLabel = label?.kind === 'venue' && getTermText(terms, label.endIndex) === ':';
+  if (!hasLabel && statement.label !== 'location') return null;
+  const startIndex = hasLabel ? label.endIndex + 1 : 0;
+  const name = terms.slice(startIndex, findProperNameEnd(terms, startIndex));
+  return name.length > 0 ? createTextValue(lineText, name, 'labelled') : null;
+}
+
+function scoreVenue(utterance: Utterance, previous: Utterance | undefined, next?: Utterance): VenueCandidate | null {
+  const labelledName = findLabelledName(utterance);
+  const { venue } = utterance.clause;
+  const value = labelledName ?? venue ?? findBusinessName(utterance);
+  if (value === null) return scoreBareName(utterance, previous, next);
+  const candidate = createCandidate(utterance, value);
+  if (labelledName) addFeature(candidate, 'labelled');
+  else addFeature(candidate, venue ? 'introduced' : 'businessSender');
+  if (value.reason) addFeature(candidate, 'uncertain');
+  return candidate;
+}
+
+/** In the reader's calendar, the sender's "my place" needs the sender's name. */
+function formatVenue({ value, utterance: { message } }: VenueCandidate, { contact }: Conversation): string {
+  const hostName = message.isOutgoing ? undefined : (message.senderName ?? contact?.text);
+  const tokens = hostName ? tokenizeLine(value.text) : [];
+  return hostName && OWN_HOME.findEnd(tokens, 0) === tokens.length ? formatHomeName(hostName) : value.text;
+}
+
+/** `utterances` are those about `plan`, in order. */
+export function describeVenue(
+  plan: Plan,
+  utterances: readonly Utterance[],
+  conversation: Conversation,
+): TextValue | null {
+  const candidates: VenueCandidate[] = [];
+  utterances.forEach((utterance, index) => {
+    const previous = index > 0 ? utterances[index - 1] : undefined;
+    const candidate = isAffirmative(utterance.stance) ? scoreVenue(utterance, previous, utterances[index + 1]) : null;
+    if (candidate === null) return;
+    if (utterance.spans.length > 0) addFeature(candidate, 'besideTiming');
+    if (utterance.index < plan.anchors[0].index && utterance.message !== plan.anchors[0].message)
+      addFeature(candidate, 'beforePlan');
+    if (candidate.score < MIN_VENUE_SCORE) return;
+    if (candidates.length > 0 && utterance.stance !== 'neutral') addFeature(candidate, 'replacement');
+    insertRanked(candidates, candidate);
+  });
+  const [best, ...rivals] = candidates;
+  if (!best) return null;
+  return {
+    text: formatVenue(best, conversation),
+    spans: best.value.spans,
+    alternatives: rivals.map((rival) => formatVenue(rival, conversation)),
+    reason: best.score < MIN_CONFIDENT_SCORE ? { code: 'location-ambiguous' } : null,
+    trace: best.features,
+  };
+}

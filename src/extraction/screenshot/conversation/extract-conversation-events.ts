@@ -1,0 +1,97 @@
+import { collectPlans } from './collect-plans';
+import type { Conversation } from './conversation';
+import { describeVenue } from './describe-venue';
+import { describeTitle } from './describe-title';
+import { findSlotSpan, getLastAnchor, type Plan } from './plan';
+import { readUtterances, type Utterance } from './read-utterances';
+import { resolvePlan } from './resolve-plan';
+import { assembleEvent, type TextValue } from '../../assemble-event';
+import { isClockSpan } from '../../flyer/field-spans';
+import { parseEpochDay } from '../../resolution/calendar-math';
+import type { Reference } from '../../resolution/reference';
+import { selectAddress } from '../../text/select-location';
+import type { ExtractedEvent } from '../../types';
+import { describeNotes } from './describe-notes';
+
+/** Evidence that a day or time in a conversation is an event rather than small talk. */
+const PLAN_WEIGHTS = {
+  activity: 2,
+  confidentTitle: 1,
+  calendarDate: 2,
+  /** A weekday or "tomorrow". */
+  relativeDay: 1,
+  today: 0.5,
+  time: 1.5,
+  location: 1,
+  proposal: 1,
+};
+
+const MIN_PLAN_SCORE = 3;
+/** Bounds the utterances before and after a plan's first day or time that can describe it. */
+const MAX_CONTEXT_DISTANCE = 24;
+
+function isEvent({ activity, proposal, anchors }: Plan, title: TextValue | null, hasLocation: boolean): boolean {
+  const weights = PLAN_WEIGHTS;
+  const day = findSlotSpan(proposal, 'day');
+  const date = day?.kind === 'date' ? day.value : undefined;
+  let score = 0;
+  if (activity) score += weights.activity;
+  else if (title && !title.reason) score += weights.confidentTitle;
+  if (date?.type === 'offset' && date.offset.amount === 0) score += weights.today;
+  else if (day)
+    score += date?.type === 'calendar' || day.kind === 'dateRange' ? weights.calendarDate : weights.relativeDay;
+  if (proposal.spans.some(isClockSpan)) score += weights.time;
+  else if (!day) return false;
+  if (hasLocation) score += weights.location;
+  if (anchors.some(({ stance }) => stance !== 'neutral')) score += weights.proposal;
+  return score >= MIN_PLAN_SCORE;
+}
+
+/** Returns the utterances between the neighboring plans. Untitled items of one message's list share its text. */
+function listPlanUtterances(utterances: readonly Utterance[], plans: readonly Plan[], planIndex: number): Utterance[] {
+  const { anchors, activity } = plans[planIndex] as Plan;
+  const { index, message } = anchors[0];
+  const previous = planIndex > 0 ? getLastAnchor(plans[planIndex - 1] as Plan) : undefined;
+  const nextPlan = plans[planIndex + 1];
+  const next = nextPlan?.anchors[0];
+  return utterances.slice(Math.max(0, index - MAX_CONTEXT_DISTANCE), index + MAX_CONTEXT_DISTANCE).filter((other) => {
+    const isSameMessage = other.message === message;
+    if (other.index < index) {
+      if (other.message.sentDay !== message.sentDay) return false;
+      if (previous === undefined || (isSameMessage && activity === null)) return true;
+      return other.index > previous.index && (isSameMessage || other.activity === activity);
+    }
+    if (next === undefined || anchors.includes(other) || (isSameMessage && nextPlan?.activity === null)) return true;
+    return other.index < next.index && (isSameMessage || other.message !== next.message);
+  });
+}
+
+function createPlanEvents(
+  plan: Plan,
+  utterances: readonly Utterance[],
+  conversation: Conversation,
+  reference: Reference,
+): ExtractedEvent[] {
+  const locationName = describeVenue(plan, utterances, conversation);
+  const address = selectAddress({ statements: utterances.map(({ statement }) => statement) });
+  const title = describeTitle(plan, utterances, locationName, conversation);
+  if (!isEvent(plan, title, locationName !== null || address !== null)) return [];
+  const notes = describeNotes(plan, utterances);
+  // An event that took place before the conversation's last message is history.
+  const lastSentDay = conversation.messages[conversation.messages.length - 1]?.sentDay ?? -Infinity;
+  return resolvePlan(plan, title?.text, conversation, reference)
+    .filter(({ end, recurrence }) => recurrence !== null || parseEpochDay(end) >= lastSentDay)
+    .map((timing) => assembleEvent({ timing, title, locationName, address, notes }));
+}
+
+/** Returns the events that `conversation` arranges, as they stand after its last message. */
+export function extractConversationEvents(conversation: Conversation, reference: Reference): ExtractedEvent[] {
+  const utterances = readUtterances(conversation);
+  const isGroup = conversation.messages.some(({ senderName }) => senderName !== null);
+  const plans = collectPlans(utterances, isGroup, reference);
+  return plans.flatMap((plan, index) =>
+    plan.isCancelled
+      ? []
+      : createPlanEvents(plan, listPlanUtterances(utterances, plans, index), conversation, reference),
+  );
+}

@@ -1,0 +1,113 @@
+import type { Activity } from './find-activity';
+import type { Utterance } from './read-utterances';
+import { getStartClock } from '../../flyer/timing/rank-times';
+import type { Span } from '../../grammar/span';
+import { areCompetingDays, getTimingSlot, listTimingClusters } from '../../locales/en/sentence/timing-clusters';
+import { getWeekday } from '../../resolution/calendar-math';
+import { createReference, type Reference } from '../../resolution/reference';
+import { resolveDate } from '../../resolution/resolve-date';
+import { createSentContext } from '../screen/timestamps';
+
+/** A day and time that were on offer at some point of a conversation. */
+export interface Proposal {
+  spans: Span[];
+  /** The sent day of the message that names the day. */
+  sentDay: number | null;
+}
+
+/** One event that a conversation arranges. */
+export interface Plan {
+  /** The utterances that state or change its day or time. */
+  anchors: [Utterance, ...Utterance[]];
+  activity: Activity | null;
+  proposal: Proposal;
+  /** The proposal that `proposal` replaced, or one that failed to replace it. */
+  alternative: Proposal | null;
+  /** The conversation does not settle between `proposal` and `alternative`. */
+  isContested: boolean;
+  isCancelled: boolean;
+}
+
+export function findSlotSpan({ spans }: { spans: readonly Span[] }, slot: 'day' | 'time'): Span | undefined {
+  return spans.find((span) => getTimingSlot(span) === slot);
+}
+
+export function createProposal({ spans, message }: Utterance): Proposal {
+  return { spans, sentDay: message.sentDay };
+}
+
+export function getLastAnchor({ anchors }: Plan): Utterance {
+  return anchors[anchors.length - 1] ?? anchors[0];
+}
+
+function isSameTime(first: Span | null | undefined, second: Span | undefined): boolean {
+  const firstClock = first && getStartClock(first);
+  const secondClock = second && getStartClock(second);
+  if (!firstClock || !secondClock) return false;
+  if (firstClock.meridiem && secondClock.meridiem && firstClock.meridiem !== secondClock.meridiem) return false;
+  return firstClock.hour % 12 === secondClock.hour % 12 && firstClock.minute === secondClock.minute;
+}
+
+/** A weekday restates any earlier date that falls on it. */
+function isSameDay(earlier: Proposal, later: Proposal, reference: Reference): boolean {
+  const earlierDay = findSlotSpan(earlier, 'day');
+  const laterDay = findSlotSpan(later, 'day');
+  if (earlierDay?.kind !== 'date' || laterDay?.kind !== 'date') return false;
+  const createSentReference = ({ sentDay }: Proposal): Reference =>
+    createReference(createSentContext(sentDay, reference));
+  const { epochDay } = resolveDate(earlierDay.value, createSentReference(earlier));
+  if (laterDay.value.type === 'weekday' && laterDay.value.modifier !== 'next')
+    return laterDay.value.weekday === getWeekday(epochDay) && epochDay >= (later.sentDay ?? epochDay);
+  return resolveDate(laterDay.value, createSentReference(later)).epochDay === epochDay;
+}
+
+export function hasOtherDay(earlier: Proposal, later: Proposal, reference: Reference): boolean {
+  const earlierDay = findSlotSpan(earlier, 'day');
+  const laterDay = findSlotSpan(later, 'day');
+  return !!earlierDay && !!laterDay && areCompetingDays(earlierDay, laterDay) && !isSameDay(earlier, later, reference);
+}
+
+export function hasOtherTime(earlier: Proposal, later: Proposal): boolean {
+  const earlierTime = findSlotSpan(earlier, 'time');
+  const laterTime = findSlotSpan(later, 'time');
+  return !!earlierTime && !!laterTime && !isSameTime(earlierTime, laterTime);
+}
+
+/** Returns the option that `reply` selects from "Monday at 4 or Friday at 5", with both its day and its time. */
+export function findSelectedOption(plan: Plan, reply: Proposal, reference: Reference): Proposal | null {
+  const { clause, message } = getLastAnchor(plan);
+  const options = listTimingClusters(clause.terms).map(({ day, time }) => ({
+    spans: [day, time].filter((span) => span !== null),
+    sentDay: message.sentDay,
+  }));
+  if (options.length < 2) return null;
+  const replyTime = findSlotSpan(reply, 'time');
+  const option = options.find(
+    (other) =>
+      (isSameDay(other, reply, reference) && !hasOtherTime(other, reply)) ||
+      (isSameTime(findSlotSpan(other, 'time'), replyTime) && !hasOtherDay(other, reply, reference)),
+  );
+  return option ? mergeProposals(replaceSlots(plan.proposal, option), reply, reference) : null;
+}
+
+function competesWith(earlier: Span, later: Span): boolean {
+  const slot = getTimingSlot(later);
+  if (slot === null) return earlier.kind === later.kind;
+  return getTimingSlot(earlier) === slot && (slot === 'time' || areCompetingDays(earlier, later));
+}
+
+function replaceSlots(earlier: Proposal, later: Proposal): Proposal {
+  const keptSpans = earlier.spans.filter((span) => !later.spans.some((other) => competesWith(span, other)));
+  return { spans: keptSpans.concat(later.spans), sentDay: (findSlotSpan(later, 'day') ? later : earlier).sentDay };
+}
+
+/** Applies `later` to `earlier`. A restated day or time keeps its first, usually fuller, wording. */
+export function mergeProposals(earlier: Proposal, later: Proposal, reference: Reference): Proposal {
+  const earlierTime = findSlotSpan(earlier, 'time');
+  const spans = later.spans.filter((span) =>
+    span.kind === 'date'
+      ? !isSameDay(earlier, later, reference)
+      : span.kind !== 'time' || !isSameTime(earlierTime, span),
+  );
+  return replaceSlots(earlier, { spans, sentDay: later.sentDay });
+}

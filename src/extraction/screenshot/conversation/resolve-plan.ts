@@ -1,0 +1,61 @@
+import type { Conversation } from './conversation';
+import { findSlotSpan, getLastAnchor, type Plan, type Proposal } from './plan';
+import { flagField } from '../../extracted-field';
+import { getStartClock } from '../../flyer/timing/rank-times';
+import { isQuestion } from './read-utterances';
+import type { Meridiem } from '../../grammar/values';
+import { MINUTES_PER_DAY, parseEpochDay, parseEpochMinute } from '../../resolution/calendar-math';
+import type { ResolvedTiming } from '../../resolution/describe-timing';
+import type { Reference } from '../../resolution/reference';
+import { resolveTimings } from '../../resolution/resolve-timings';
+import { createSentContext } from '../screen/timestamps';
+
+/** "10am", changed to "11:30", stays within six hours of the first time. */
+function inferMeridiem(proposal: Proposal, earlier: ResolvedTiming | undefined): Meridiem | undefined {
+  const time = findSlotSpan(proposal, 'time');
+  const clock = time && getStartClock(time);
+  if (!clock || !earlier || earlier.allDay || earlier.fields.start.reason) return undefined;
+  const earlierHour = (parseEpochMinute(earlier.start) % MINUTES_PER_DAY) / 60;
+  return earlierHour - (clock.hour % 12) >= 6 ? 'pm' : 'am';
+}
+
+/** A change that the last message asks for has no answer yet. */
+function isUnanswered(plan: Plan, { messages }: Conversation): boolean {
+  const anchor = getLastAnchor(plan);
+  return anchor.message === messages[messages.length - 1] && isQuestion(anchor);
+}
+
+/** Without a sent date "tomorrow" is uncertain. So is a weekday in a message that precedes a dated one. */
+function hasUnknownReference({ proposal }: Plan, { messages }: Conversation): boolean {
+  const day = findSlotSpan(proposal, 'day');
+  if (proposal.sentDay !== null || day?.kind !== 'date') return false;
+  return (
+    day.value.type === 'offset' || (day.value.type === 'weekday' && messages[messages.length - 1]?.sentDay !== null)
+  );
+}
+
+/** Resolves `plan` against its sent day. A superseded day or time becomes an alternative. */
+export function resolvePlan(
+  plan: Plan,
+  title: string | undefined,
+  conversation: Conversation,
+  reference: Reference,
+): ResolvedTiming[] {
+  const resolveProposal = ({ spans, sentDay }: Proposal, meridiem?: Meridiem): ResolvedTiming[] =>
+    resolveTimings(spans, createSentContext(sentDay, reference), { isPhoto: true, title, meridiem });
+  const other = plan.alternative ? resolveProposal(plan.alternative)[0] : undefined;
+  const timings = resolveProposal(plan.proposal, inferMeridiem(plan.proposal, other));
+  for (const { fields, start } of timings) {
+    if (other && other.start !== start) {
+      const alternative = { allDay: other.allDay, start: other.start, end: other.end };
+      fields.start.alternatives = [...fields.start.alternatives.slice(0, 1), alternative];
+    }
+    if (plan.isContested || (other && isUnanswered(plan, conversation))) {
+      const isOtherDay = other !== undefined && parseEpochDay(other.start) !== parseEpochDay(start);
+      fields.start = flagField(fields.start, { code: isOtherDay ? 'multiple-dates' : 'multiple-times' });
+    }
+    if (hasUnknownReference(plan, conversation))
+      fields.start = flagField(fields.start, { code: 'reference-date-ambiguous' });
+  }
+  return timings;
+}

@@ -1,0 +1,50 @@
+import { describeDetails, isNoteLine } from './describe-details';
+import { findLabelledInterval, listLabelledQualifiers } from './labelled-timing';
+import { assembleEvent } from '../../assemble-event';
+import { createFlyer } from '../../flyer/flyer';
+import { resolveSelection } from '../../flyer/timing/resolve-selection';
+import { selectTiming } from '../../flyer/timing/select-timing';
+import { isTemporalSpan } from '../../grammar/span';
+import type { PageLine } from '../../layout/page';
+import { createReference } from '../../resolution/reference';
+import { resolveTimings } from '../../resolution/resolve-timings';
+import { extractListEvents } from './extract-list-events';
+import type { ExtractedEvent } from '../../types';
+import type { Content } from '../content/content';
+import { isNoteField } from '../screen/labelled-fields';
+import type { RoleKind } from '../screen/line-roles';
+import type { Screen } from '../screen/screen';
+
+const BOILERPLATE_ROLES: (RoleKind | undefined)[] = ['confirmation', 'courtesy', 'heading', 'ticketTerm'];
+
+/** The flyer strategy ranks a date by its label, and would take any other label for a name. */
+function isBoilerplate({ roles }: Screen, line: PageLine): boolean {
+  const role = roles.get(line);
+  if (role?.isLabel) return role.kind !== 'start' && role.endIndex === line.tokens.length;
+  return BOILERPLATE_ROLES.includes(role?.kind) && !line.spans.some(isTemporalSpan);
+}
+
+/** Leaves out boilerplate, and the labelled fields that are neither the event's name, timing nor location. */
+function listEventLines({ screen, lines, fields }: Content): PageLine[] {
+  const otherFields = fields.filter((field) => isNoteField(field) || field.kind === 'transactionDate');
+  const otherLines = new Set(otherFields.flatMap((field) => field.lines));
+  return lines.filter((line) => !otherLines.has(line) && !isNoteLine(screen, line) && !isBoilerplate(screen, line));
+}
+
+/** Reads an event page, a booking or a mobile ticket, and passes a list of events to the schedule strategy. */
+export function extractDetailEvents(content: Content): ExtractedEvent[] {
+  const { screen, fields, context } = content;
+  const interval = findLabelledInterval(fields);
+  const listEvents = interval === null ? extractListEvents(content) : null;
+  if (listEvents) return listEvents;
+
+  const flyer = createFlyer(screen.page, listEventLines(content));
+  const selection = selectTiming(flyer, createReference(context));
+  if (selection === null) return [];
+  selection.timeSpans.push(...listLabelledQualifiers(fields));
+  const { title, locationName, address, notes } = describeDetails(content, flyer, selection.lines);
+  const timings = interval
+    ? resolveTimings(interval, context, { isPhoto: true })
+    : resolveSelection(selection, context, title?.text);
+  return timings.map((timing) => assembleEvent({ timing, title, locationName, address, notes }));
+}

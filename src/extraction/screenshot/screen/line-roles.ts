@@ -1,0 +1,72 @@
+import { hasCategory, getTokenText, type Token } from '../../grammar/token';
+import type { PageLine } from '../../layout/page';
+import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
+import { BOILERPLATE_OPENERS, LINE_PREFIX_ROLES, WHOLE_LINE_ROLES } from '../../locales/en/screenshot/line-roles';
+import type { KindOf, PhraseMatch } from '../phrase-table';
+import { isParagraphContinuation } from '../../layout/grouping';
+import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
+import { SIGN_OFFS } from '../../locales/en/sentence/vocabulary/line-labels';
+
+export type LabelKind = KindOf<typeof FIELD_LABELS>;
+export type RoleKind =
+  LabelKind | 'signOff' | 'question' | KindOf<typeof WHOLE_LINE_ROLES> | KindOf<typeof LINE_PREFIX_ROLES>;
+
+/** The function of a line in an app's interface. For a label, `endIndex` is the first token of its value. */
+export type LineRole = (PhraseMatch<LabelKind> & { isLabel: true }) | (PhraseMatch<RoleKind> & { isLabel: false });
+
+/** OCR reads an icon as a symbol or as a word of up to this length. */
+const MAX_ICON_LENGTH = 1;
+const SENTENCE_ROLES: RoleKind[] = ['confirmation', 'cancellation', 'smallPrint'];
+
+/** Returns whether `token` is a word other than a date, a time, a function word or a misread icon. */
+export function isContentWord(token: Token): boolean {
+  return token.kind === 'word' && token.text.length > MAX_ICON_LENGTH && hasCategory(token, 'name');
+}
+
+function findLabelRole({ tokens }: PageLine, startIndex: number): LineRole | null {
+  const match = FIELD_LABELS.findMatch(tokens, startIndex);
+  if (match === null) return null;
+  const { kind, endIndex } = match;
+  if (getTokenText(tokens, endIndex) === ':') return { kind, endIndex: endIndex + 1, isLabel: true };
+  return endIndex === tokens.length || kind === 'reference' ? { kind, endIndex, isLabel: true } : null;
+}
+
+/** The phrase can follow a timestamp: "9:14 AM · Read". */
+function findWholeLineRole({ tokens, spans }: PageLine, startIndex: number): PhraseMatch<RoleKind> | null {
+  const time = spans[0];
+  let index = time?.kind === 'time' && time.startIndex === 0 ? time.endIndex : startIndex;
+  if (tokens[index]?.kind === 'symbol') index++;
+  const match = WHOLE_LINE_ROLES.findMatch(tokens, index);
+  if (match === null) return null;
+  const remainder = tokens.slice(match.endIndex);
+  if (match.kind === 'receipt' || match.kind === 'presence') return remainder.some(isContentWord) ? null : match;
+  const isAlone = remainder.every(({ text }) => text.length <= MAX_ICON_LENGTH) && spans.every((span) => span.isLatent);
+  return isAlone ? match : null;
+}
+
+/** A heading can wrap inside its phrase: "Your booking has been" above "cancelled". */
+function findPrefixRole(line: PageLine, startIndex: number, next: PageLine | undefined): PhraseMatch<RoleKind> | null {
+  const isWrapped =
+    next && BOILERPLATE_OPENERS.startsAt(line.tokens, startIndex) && isParagraphContinuation(line, next);
+  return LINE_PREFIX_ROLES.findMatch(isWrapped ? line.tokens.concat(next.tokens) : line.tokens, startIndex);
+}
+
+export function findLineRole(line: PageLine, next?: PageLine): LineRole | null {
+  const startIndex = line.tokens[0]?.kind === 'symbol' ? 1 : 0;
+  const label = findLabelRole(line, startIndex);
+  if (label) return label;
+  const endIndex = line.tokens.length;
+  if (line.text.endsWith(',') && SIGN_OFFS.findEnd(line.tokens, 0) === endIndex)
+    return { kind: 'signOff', endIndex, isLabel: false };
+  const match = findWholeLineRole(line, startIndex) ?? findPrefixRole(line, startIndex, next);
+  if (match) return { kind: match.kind, endIndex: match.endIndex, isLabel: false };
+  return line.text.includes('?') ? { kind: 'question', endIndex, isLabel: false } : null;
+}
+
+/** Returns the role of `line` when it continues the boilerplate on `upper`. */
+export function findInheritedRole(line: PageLine, upper: PageLine, { kind, endIndex }: LineRole): LineRole | null {
+  if (!SENTENCE_ROLES.includes(kind) || !isParagraphContinuation(upper, line)) return null;
+  const isUnfinished =
+    endIndex > upper.tokens.length || OPEN_ENDINGS.has(getTokenText(upper.tokens, upper.tokens.length - 1));
+  return isUnfinished || /^[a-z]/.test(line.text) ? { kind, endIndex: 0, isLabel: false } : null;
+}

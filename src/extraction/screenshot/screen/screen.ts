@@ -1,0 +1,92 @@
+import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
+import { listStatusBarLines } from './status-bar';
+import type { Page, PageLine } from '../../layout/page';
+import type { ExtractionContext } from '../../types';
+import { isHeading } from './text-blocks';
+
+export interface Screen {
+  page: Page;
+  /** The lines outside the status bar, in reading order. */
+  lines: PageLine[];
+  hasStatusBar: boolean;
+  /** When `false`, the page is a screenshot only if it has the layout of a chat. */
+  isConfirmed: boolean;
+  roles: Map<PageLine, LineRole>;
+  roleCounts: Map<RoleKind, number>;
+}
+
+/** Evidence per line that a page is a screenshot or a ticket. Roles that flyers and schedules share have none. */
+const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
+  confirmation: 3,
+  cancellation: 3,
+  mailRecipient: 3,
+  relatedHeading: 2,
+  ticketTerm: 2,
+  admissionTerm: 1,
+  mailControl: 1.5,
+  appControl: 1.5,
+  transactionDate: 1.5,
+  checkIn: 1.5,
+  checkOut: 1.5,
+  departure: 1.5,
+  vehicle: 1.5,
+  arrival: 1,
+  reference: 1,
+  seat: 1,
+  from: 1,
+  to: 1,
+  subject: 1,
+  sent: 1,
+  socialControl: 1,
+  nonEventHeading: 1,
+  signOff: 1,
+  heading: 1,
+  courtesy: 1,
+  control: 0.5,
+  smallPrint: 0.5,
+};
+
+/** This evidence only warrants an analysis of the layout, which decides whether the page is a chat. */
+const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
+  composer: 3,
+  receipt: 3,
+  relativeDay: 1.5,
+  reply: 1.5,
+  question: 1.5,
+  presence: 1,
+};
+
+const MIN_EVIDENCE = 3;
+
+/** Returns `null` when `page` shows too little of a phone's, an app's or a ticket's fixed text. */
+export function readScreen(page: Page, context: ExtractionContext): Screen | null {
+  const roles = new Map<PageLine, LineRole>();
+  const roleCounts = new Map<RoleKind, number>();
+  let evidence = 0;
+  let chatEvidence = 0;
+  let upperRole: LineRole | null = null;
+  page.lines.forEach((line, index, lines) => {
+    const inheritedRole = upperRole && findInheritedRole(line, lines[index - 1] as PageLine, upperRole);
+    const role = (upperRole = inheritedRole ?? findLineRole(line, lines[index + 1]));
+    // A poster's title can consist of a label's words: "MOVIE" above "NIGHT".
+    if (role === null || (role.isLabel && isHeading(line, page))) return;
+    roles.set(line, role);
+    roleCounts.set(role.kind, (roleCounts.get(role.kind) ?? 0) + 1);
+    evidence += EVIDENCE_WEIGHTS[role.kind] ?? 0;
+    chatEvidence += CHAT_EVIDENCE_WEIGHTS[role.kind] ?? 0;
+  });
+  const statusBarLines = listStatusBarLines(page, context);
+  const hasStatusBar = statusBarLines.length > 0;
+  const isConfirmed = hasStatusBar || evidence >= MIN_EVIDENCE;
+  if (!isConfirmed && chatEvidence < MIN_EVIDENCE) return null;
+  const lines = page.lines.filter((line) => !statusBarLines.includes(line));
+  return { page, lines, hasStatusBar, isConfirmed, roles, roleCounts };
+}
+
+export function getRole({ roles }: Screen, line: PageLine | undefined): RoleKind | undefined {
+  return line && roles.get(line)?.kind;
+}
+
+export function countRole({ roleCounts }: Screen, kind: RoleKind): number {
+  return roleCounts.get(kind) ?? 0;
+}

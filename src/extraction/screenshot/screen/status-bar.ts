@@ -1,0 +1,63 @@
+import { hasClock, isClockToken, resolveSentDay } from './timestamps';
+import { getHeight, getWidth } from '../../layout/geometry';
+import type { Page, PageLine } from '../../layout/page';
+import { findSpan } from '../../grammar/span';
+import { createReference } from '../../resolution/reference';
+import type { ExtractionContext } from '../../types';
+
+const NETWORK = /[345]G|LTE|\bWi-?Fi\b/;
+const BATTERY = /\d ?%/;
+const MAX_STATUS_BAR_LINE_COUNT = 8;
+/** OCR reads the signal and battery icons as short strings. */
+const MAX_ICON_TEXT_LENGTH = 7;
+const MAX_CLOCK_LINE_LENGTH = 12;
+/** Fraction of the page's width. */
+const MAX_CLOCK_INDENT = 0.2;
+const MIN_DESKTOP_CLOCK_INDENT = 0.7;
+const MAX_CLOCK_HEIGHT_RATIO = 1.6;
+const MAX_DESKTOP_CLOCK_AGE_DAYS = 7;
+
+/** A clock without AM or PM in the top left corner of a portrait page, with nothing but icons beside it. */
+function isCornerClock(line: PageLine, row: readonly PageLine[], { bounds }: Page): boolean {
+  const time = line.spans[0];
+  return (
+    isClockToken(line.tokens[0]) &&
+    time?.kind === 'time' &&
+    time.value.meridiem === null &&
+    line.text.length <= MAX_CLOCK_LINE_LENGTH &&
+    line.left - bounds.left <= MAX_CLOCK_INDENT * getWidth(bounds) &&
+    getHeight(bounds) > getWidth(bounds) / 2 &&
+    row.every((other) => other === line || (other.text.length <= MAX_ICON_TEXT_LENGTH && !hasClock(other)))
+  );
+}
+
+/** A lock screen's status bar has no clock. */
+function isPhoneStatusBar(row: readonly PageLine[], page: Page): boolean {
+  const clockLine = row.find(hasClock);
+  if (!clockLine)
+    return row.length > 1 && row.some(({ text }) => NETWORK.test(text)) && row.some(({ text }) => BATTERY.test(text));
+  if (clockLine.textHeight > MAX_CLOCK_HEIGHT_RATIO * page.medianTextHeight) return false;
+  return row.some(({ text }) => NETWORK.test(text) || BATTERY.test(text)) || isCornerClock(clockLine, row, page);
+}
+
+/** A desktop's menu bar or taskbar ends with a clock and today's date. `rows` are those at an edge of the page. */
+function listDesktopClockLines(rows: readonly PageLine[][], { bounds }: Page, context: ExtractionContext): PageLine[] {
+  const minLeft = bounds.left + MIN_DESKTOP_CLOCK_INDENT * getWidth(bounds);
+  const lines = rows.map((row) => row[row.length - 1] as PageLine).filter(({ left }) => left >= minLeft);
+  const dateLine = lines.some(hasClock) && lines.find(({ spans }) => findSpan(spans, 'date'));
+  if (!dateLine) return [];
+  const reference = createReference(context);
+  const age = reference.today - resolveSentDay(dateLine.spans, reference);
+  return age >= 0 && age <= MAX_DESKTOP_CLOCK_AGE_DAYS ? lines : [];
+}
+
+/** Returns the lines with which the operating system shows the current time, or none. */
+export function listStatusBarLines(page: Page, context: ExtractionContext): PageLine[] {
+  const firstRow = page.rows[0];
+  if (!firstRow) return [];
+  if (firstRow.length <= MAX_STATUS_BAR_LINE_COUNT && isPhoneStatusBar(firstRow, page)) return firstRow;
+  if (getWidth(page.bounds) < getHeight(page.bounds)) return [];
+  return listDesktopClockLines([firstRow], page, context).concat(
+    listDesktopClockLines(page.rows.slice(-2), page, context),
+  );
+}

@@ -1,0 +1,77 @@
+import { getCenterY, getWidth } from '../../layout/geometry';
+import { groupParagraphs } from '../../layout/grouping';
+import type { Page, PageLine } from '../../layout/page';
+
+/** Multiples of the page's median text height. */
+const MAX_LINE_PITCH = 1.7;
+const MAX_INDENT = 1;
+const MIN_LARGE_TYPE_HEIGHT = 1.12;
+const MIN_HEADING_HEIGHT = 1.35;
+/** Fraction of the widest line that a line and the next word must fill for the break to be automatic. */
+const MIN_WRAPPED_WIDTH = 0.85;
+const MIN_SENTENCE_WORD_COUNT = 3;
+const MIN_HEADING_LENGTH = 4;
+const LABEL_PREFIX = /^[A-Z][ A-Za-z]{1,14}[:：]/;
+
+/** Groups left-aligned, closely stacked lines: a chat bubble, or a paragraph of an email. */
+export function groupTextBlocks(
+  { medianTextHeight }: Page,
+  lines: readonly PageLine[],
+  startsBlock?: (line: PageLine) => boolean,
+): PageLine[][] {
+  return groupParagraphs(
+    lines,
+    (upper, lower) =>
+      getCenterY(lower) - getCenterY(upper) <=
+        MAX_LINE_PITCH * Math.max(medianTextHeight, Math.min(upper.textHeight, lower.textHeight)) &&
+      Math.abs(lower.left - upper.left) <= MAX_INDENT * medianTextHeight &&
+      !startsBlock?.(lower),
+  );
+}
+
+export function getMaxWidth(lines: readonly PageLine[]): number {
+  return lines.reduce((maxWidth, line) => Math.max(maxWidth, getWidth(line)), 0);
+}
+
+/** Returns whether `lower` continues the sentence on `upper`, in text that is `maxWidth` pixels wide. */
+function isWrapped(upper: PageLine, lower: PageLine, maxWidth: number): boolean {
+  const first = lower.tokens[0];
+  if (first?.kind === 'word' && !first.isCapitalized) return true;
+  const wordWidth = (getWidth(lower) * (`${lower.text} `.indexOf(' ') + 1)) / lower.text.length;
+  return getWidth(upper) + wordWidth >= MIN_WRAPPED_WIDTH * maxWidth && !LABEL_PREFIX.test(lower.text);
+}
+
+/** Splits `block` at each line break that its author typed. */
+export function splitParagraphs(block: readonly PageLine[], maxWidth: number): PageLine[][] {
+  const paragraphs: PageLine[][] = [];
+  let paragraph: PageLine[] = [];
+  let upper: PageLine | undefined;
+  for (const line of block) {
+    if (!upper || !isWrapped(upper, line, maxWidth)) paragraphs.push((paragraph = []));
+    paragraph.push(line);
+    upper = line;
+  }
+  return paragraphs;
+}
+
+export function isHeading({ textHeight, text }: PageLine, { medianTextHeight }: Page): boolean {
+  return textHeight >= MIN_HEADING_HEIGHT * medianTextHeight && text.length >= MIN_HEADING_LENGTH;
+}
+
+export function isLargeType({ textHeight }: PageLine, { medianTextHeight }: Page): boolean {
+  return textHeight >= MIN_LARGE_TYPE_HEIGHT * medianTextHeight;
+}
+
+/** Counts the lowercase words outside dates, times and addresses. */
+function countSentenceWords({ tokens, spans }: PageLine): number {
+  const countWords = (startIndex: number, endIndex: number): number =>
+    tokens.slice(startIndex, endIndex).filter(({ kind, isCapitalized }) => kind === 'word' && !isCapitalized).length;
+  return spans.reduce(
+    (count, { isLatent, startIndex, endIndex }) => (isLatent ? count : count - countWords(startIndex, endIndex)),
+    countWords(0, tokens.length),
+  );
+}
+
+export function isSentence(paragraph: readonly PageLine[]): boolean {
+  return paragraph.reduce((count, line) => count + countSentenceWords(line), 0) >= MIN_SENTENCE_WORD_COUNT;
+}

@@ -1,0 +1,94 @@
+import { findRoutes, type Route } from './find-routes';
+import { assembleEvent, type TextValue } from '../../assemble-event';
+import { flagField } from '../../extracted-field';
+import { findSpan, type Span } from '../../grammar/span';
+import type { PageLine } from '../../layout/page';
+import { formatTravelTitle, type TravelMode } from '../../locales/en/screenshot/title-templates';
+import { TRAVEL_MODES } from '../../locales/en/screenshot/travel-words';
+import { resolveTimings } from '../../resolution/resolve-timings';
+import type { ExtractedEvent } from '../../types';
+import type { Content } from '../content/content';
+import { convertToEndSpans, listSpans } from '../details/labelled-timing';
+import { describeNoteFields, findField, type LabelledField } from '../screen/labelled-fields';
+import { getLineSpan } from '../screen/text-values';
+
+/** One journey of an itinerary. */
+interface Leg {
+  route: Route | undefined;
+  lines: PageLine[];
+  fields: LabelledField[];
+}
+
+const FLIGHT_NUMBER = /\b(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{2,4}\b(?![:.])/;
+
+function findTravelMode({ screen }: Content): TravelMode {
+  for (const { tokens } of screen.lines) {
+    for (let index = 0; index < tokens.length; index++) {
+      const match = TRAVEL_MODES.findMatch(tokens, index);
+      if (match) return match.kind;
+    }
+  }
+  return 'unknown';
+}
+
+/** A leg starts at its date or at its route, whichever the page prints first. */
+function splitLegs({ lines, fields }: Content, routes: readonly Route[]): Leg[] {
+  const dateLines = lines.filter(({ spans }) => findSpan(spans, 'date'));
+  if (routes.length < 2 || dateLines.length !== routes.length) return [{ route: routes[0], lines, fields }];
+  const tops = routes.map(({ top }, index) => Math.min(top, dateLines[index]?.top ?? top));
+  return routes.map((route, index) => {
+    const isInLeg = (line: PageLine | undefined): boolean =>
+      line !== undefined && line.bottom > (tops[index] ?? 0) && line.bottom <= (tops[index + 1] ?? Infinity);
+    return { route, lines: lines.filter(isInLeg), fields: fields.filter((field) => isInLeg(field.lines[0])) };
+  });
+}
+
+function describeTitle({ route, fields }: Leg, unlabelledLines: readonly PageLine[], mode: TravelMode): TextValue {
+  const numberLine = (findField(fields, 'vehicle')?.values ?? unlabelledLines).find(
+    ({ text, spans }) => mode === 'flight' && FLIGHT_NUMBER.test(text) && !findSpan(spans, 'date'),
+  );
+  const serviceNumber = numberLine && FLIGHT_NUMBER.exec(numberLine.text)?.[0];
+  return {
+    text: formatTravelTitle(mode, serviceNumber, route?.destination.text),
+    spans: (numberLine ? [getLineSpan(numberLine)] : []).concat(route?.destination.spans ?? []),
+    alternatives: [formatTravelTitle(mode, '', route?.destination.text)],
+    reason: route || serviceNumber ? null : { code: 'title-ambiguous' },
+    trace: ['travel', mode],
+  };
+}
+
+function createLegEvents(leg: Leg, mode: TravelMode, { context }: Content): ExtractedEvent[] {
+  const { route, lines, fields } = leg;
+  const labelledLines = new Set(fields.flatMap((field) => (field.kind === 'start' ? [] : field.lines)));
+  const unlabelledLines = lines.filter((line) => !labelledLines.has(line));
+  const listFieldSpans = (kind: LabelledField['kind']): Span[] => listSpans(findField(fields, kind)?.values);
+  const spans = listFieldSpans('departure').concat(listSpans(unlabelledLines));
+  const [departure, nextTime] = spans.filter(
+    ({ kind, isLatent }) => !isLatent && (kind === 'time' || kind === 'timeRange'),
+  );
+  const boarding = findSpan(listFieldSpans('admission'), 'time');
+  const arrivalSpans = convertToEndSpans(listFieldSpans('arrival').concat(nextTime ?? []));
+  const startSpans = [findSpan(spans, 'date'), departure ?? boarding].filter((span) => span !== undefined);
+  const title = describeTitle(leg, unlabelledLines, mode);
+  return resolveTimings([...startSpans, ...arrivalSpans], context, { isPhoto: true }).map((timing) => {
+    if (!departure)
+      timing.fields.start = flagField(timing.fields.start, { code: boarding ? 'time-approximate' : 'time-missing' });
+    // An airline prints the arrival in the destination's zone, which the page does not name.
+    if (mode === 'flight' && arrivalSpans.length > 0)
+      timing.fields.end = flagField(timing.fields.end, { code: 'time-zone-ambiguous' });
+    return assembleEvent({ timing, title, locationName: route?.origin, notes: describeNoteFields(fields) });
+  });
+}
+
+/** Reads a boarding pass, a rail ticket or an itinerary, with one event per leg. Returns `null` for other content. */
+export function extractTravelEvents(content: Content): ExtractedEvent[] | null {
+  const hasDeparture = findField(content.fields, 'departure') !== undefined;
+  const statedMode = findTravelMode(content);
+  if (statedMode === 'unknown' && !hasDeparture && !findField(content.fields, 'seat')) return null;
+  const routes = findRoutes(content);
+  const mode = statedMode === 'unknown' && routes[0]?.origin.trace?.includes('airport') ? 'flight' : statedMode;
+  const evidenceCount = Number(hasDeparture) + Number(routes.length > 0) + Number(mode !== 'unknown');
+  if (evidenceCount < 2) return null;
+  const events = splitLegs(content, routes).flatMap((leg) => createLegEvents(leg, mode, content));
+  return events.length > 0 ? events : null;
+}
