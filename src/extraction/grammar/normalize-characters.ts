@@ -1,4 +1,5 @@
-const VARIANT_CHARACTER = /[^ -'*-_]/gi;
+/** Anything but printable ASCII, and the ASCII characters that have a canonical form. */
+const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5f\x61-\x7a]/g;
 
 /** Each canonical character with its variants. Patterns reserve parentheses and `|`, so tokens never contain them. */
 const CHARACTER_VARIANTS: [canonical: string, variants: RegExp][] = [

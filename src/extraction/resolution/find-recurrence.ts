@@ -17,7 +17,7 @@ function completeRecurrence(
       date.type === 'calendar' && date.month === null ? [date.day] : [],
     );
     return recurrence.frequency === 'monthly' && monthDays.length === parts.dateList.length
-      ? { ...recurrence, monthDays }
+      ? createRecurrence('monthly', { interval: recurrence.interval, monthDays })
       : null;
   }
   if (

@@ -19,7 +19,7 @@ export interface MeridiemHints {
   earliestMinute: number;
 }
 
-interface StartMinute {
+export interface StartMinute {
   minute: number;
   isAmbiguous: boolean;
 }

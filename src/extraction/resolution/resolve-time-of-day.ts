@@ -1,6 +1,12 @@
 import { MINUTES_PER_DAY } from './calendar-math';
 import type { Reference } from './reference';
-import { type MeridiemHints, MINUTES_PER_HALF_DAY, resolveEndMinute, resolveStartMinute } from './resolve-meridiem';
+import {
+  type MeridiemHints,
+  MINUTES_PER_HALF_DAY,
+  resolveEndMinute,
+  resolveStartMinute,
+  type StartMinute,
+} from './resolve-meridiem';
 import { addElapsedMinutes } from './time-zones';
 import type { TimingParts } from './timing-parts';
 import type { Reason } from '../../domain/field-evidence';
@@ -39,11 +45,16 @@ function resolveEnd(
 }
 
 /** Doors open in the evening unless the text or a late-morning hour says otherwise. */
-function resolveDoorsMinute(doors: ClockTime, start: ClockTime | null, hints: MeridiemHints): number {
-  return resolveStartMinute(doors, start, {
+function resolveDoorsMinute(doors: ClockTime, laterTime: ClockTime | null, hints: MeridiemHints): number {
+  return resolveStartMinute(doors, laterTime, {
     ...hints,
     dayPart: hints.dayPart ?? (doors.hour < 10 && !doors.hasLeadingZero ? 'evening' : undefined),
   }).minute;
+}
+
+/** A start without AM or PM is the first such time from the opening of the doors on. */
+function resolveStartAfterDoors(start: ClockTime, doorsMinute: number): StartMinute {
+  return { minute: resolveEndMinute(doorsMinute - 1, start) % MINUTES_PER_DAY, isAmbiguous: false };
 }
 
 function resolveClockTimes(
@@ -52,12 +63,13 @@ function resolveClockTimes(
   parts: TimingParts,
   hints: MeridiemHints,
 ): TimeOfDay {
+  const sameDayEnd = parts.endDate && !parts.timeRange ? null : end;
   const doorsMinute =
-    parts.doorsTime && parts.doorsTime !== start ? resolveDoorsMinute(parts.doorsTime, start, hints) : undefined;
+    parts.doorsTime && resolveDoorsMinute(parts.doorsTime, start === parts.doorsTime ? sameDayEnd : start, hints);
   const { minute: startMinute, isAmbiguous } =
-    doorsMinute === undefined || start.meridiem !== null
-      ? resolveStartMinute(start, parts.endDate && !parts.timeRange ? null : end, hints)
-      : { minute: resolveEndMinute(doorsMinute - 1, start) % MINUTES_PER_DAY, isAmbiguous: false };
+    doorsMinute === undefined
+      ? resolveStartMinute(start, sameDayEnd, hints)
+      : resolveStartAfterDoors(start, doorsMinute);
   const endMinute = resolveEnd(startMinute, end, parts, hints);
   const time: TimeOfDay = { startMinute, endMinute, reason: null, alternatives: [] };
 

@@ -46,6 +46,13 @@ function copySpans(target: Description, source: Description, isShared: (span: Sp
     .concat(target.timingSpans);
 }
 
+/** In "every Monday at 6 and Thursday at 7", Thursday repeats too. */
+function copyWeeklyRule({ group: { day }, timingSpans }: Description, previousDay: Span | undefined): void {
+  if (previousDay?.kind !== 'recurrence' || previousDay.value.frequency !== 'weekly') return;
+  if (day?.kind !== 'date' || day.value.type !== 'weekday') return;
+  timingSpans.push({ ...previousDay, value: { ...previousDay.value, weekdays: [] } });
+}
+
 /**
  * An event without a day is on the previous one's. An event without a title is another occurrence of it, and in
  * "at 2 and at 7 on Friday" it also supplies what the previous one lacks.
@@ -56,16 +63,7 @@ function shareValues(description: Description, previous: Description, isListed: 
   description.title = previous.title;
   copyLocation(description, previous);
   if (!isListed) return;
-  const { day } = description.group;
-  const previousDay = previous.group.day;
-  if (
-    day?.kind === 'date' &&
-    day.value.type === 'weekday' &&
-    previousDay?.kind === 'recurrence' &&
-    previousDay.value.frequency === 'weekly'
-  ) {
-    description.timingSpans.push({ ...previousDay, value: { ...previousDay.value, weekdays: [] } });
-  }
+  copyWeeklyRule(description, previous.group.day);
   copyLocation(previous, description);
   copySpans(previous, description, isDaySpan);
   copySpans(previous, description, ({ kind }) => kind === 'duration' || kind === 'endDate');

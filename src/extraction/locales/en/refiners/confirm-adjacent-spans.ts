@@ -1,15 +1,16 @@
+import { definePhrases } from '../../../grammar/phrase-set';
 import { isDaySpan, type Span } from '../../../grammar/span';
-import { getTokenText, getTokenValue, hasCategory, type Token } from '../../../grammar/token';
+import { getToken, getTokenText, getTokenValue, hasCategory, type Token } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
 
 const SEPARATORS = defineWords(', - • : [ /');
 
-function isClockSpan(span: Span | undefined): boolean {
-  return (
-    span !== undefined &&
-    !span.isLatent &&
-    (span.kind === 'time' || span.kind === 'timeRange' || span.kind === 'endTime')
-  );
+const ZONE_ABBREVIATION = /^(?:[a-z]{1,3}t|utc|msk|z)$/;
+const ZONE_ADJECTIVES = defineWords('eastern central mountain pacific mt');
+const MEDICAL_TERMS = definePhrases('ct|pt scan|appointment|appt|session');
+
+function isClockSpan(span: Span): boolean {
+  return !span.isLatent && (span.kind === 'time' || span.kind === 'timeRange' || span.kind === 'endTime');
 }
 
 /** Returns the text of the only token between the spans, '' when they touch, and `null` when they are further apart. */
@@ -33,36 +34,38 @@ function isWeekdayAbbreviation(span: Span): boolean {
   );
 }
 
+/** "The sun 3pm", "at 5 we leave" and "call Mo at 5" name no weekday. */
+function hasOtherMeaning(tokens: readonly Token[], day: Span, time: Span): boolean {
+  if (day.kind !== 'weekdays') return ['the', 'with'].includes(getTokenText(tokens, day.startIndex - 1));
+  if (day.value.weekdays.length > 1) return getTokenText(tokens, time.startIndex) === 'at';
+  return day.startIndex > time.startIndex || getToken(tokens, day.startIndex - 1)?.kind === 'word';
+}
+
 function confirmDayAndTime(tokens: readonly Token[], day: Span, time: Span): void {
-  if ((isDaySpan(day) || isWeekdayAbbreviation(day)) && (isClockSpan(time) || isProbableTime(tokens, time))) {
-    if (
-      day.isLatent &&
-      (getTokenText(tokens, day.startIndex - 1) === 'the' ||
-        (getTokenText(tokens, day.startIndex) === 'we' && day.startIndex > time.startIndex))
-    )
-      return;
-    day.isLatent = false;
-    time.isLatent = false;
-  }
+  const isDay = isDaySpan(day) || (isWeekdayAbbreviation(day) && !hasOtherMeaning(tokens, day, time));
+  if (!isDay || !(isClockSpan(time) || isProbableTime(tokens, time))) return;
+  day.isLatent = false;
+  time.isLatent = false;
 }
 
 function confirmDayAndDayPart(tokens: readonly Token[], day: Span, dayPart: Span): void {
-  const isHoliday = day.kind === 'date' && day.value.type === 'holiday';
+  const isNamedDay = day.kind === 'date' && (day.value.type === 'holiday' || day.value.type === 'weekday');
   // "Friday Night Trivia" is a name.
   const startsName =
     tokens[dayPart.startIndex]?.isCapitalized === true &&
     tokens[dayPart.endIndex]?.isCapitalized === true &&
     hasCategory(tokens[dayPart.endIndex], 'name');
-  if (startsName || !(isDaySpan(day) || isWeekdayAbbreviation(day) || isHoliday)) return;
+  if (startsName || !(isDaySpan(day) || isNamedDay)) return;
   day.isLatent = false;
   dayPart.isLatent = false;
 }
 
-/** "7pm Central Library" and "7pm, London" name places. */
+/** "7pm Central Library" and "7pm, London" name places, and "9am CT scan" an examination. */
 function isZoneAfterTime(tokens: readonly Token[], zone: Span): boolean {
   const lastWord = getTokenText(tokens, zone.endIndex - 1);
-  if (lastWord === 'time' || /^(?:[a-z]{2,3}t|utc|msk|z|[ecp]t)$/.test(lastWord)) return true;
-  return /^(?:eastern|central|mountain|pacific|mt)$/.test(lastWord) && !hasCategory(tokens[zone.endIndex], 'name');
+  if (MEDICAL_TERMS.startsAt(tokens, zone.startIndex)) return false;
+  if (ZONE_ADJECTIVES.has(lastWord)) return !hasCategory(tokens[zone.endIndex], 'name');
+  return lastWord === 'time' || ZONE_ABBREVIATION.test(lastWord);
 }
 
 function confirmPair(tokens: readonly Token[], left: Span, right: Span, separator: string): void {
@@ -72,9 +75,19 @@ function confirmPair(tokens: readonly Token[], left: Span, right: Span, separato
     if (separator === '') confirmDayAndDayPart(tokens, left, right);
   } else {
     confirmDayAndTime(tokens, left, right);
-    if (left.kind !== 'time' || !left.isLatent || !hasCategory(tokens[left.startIndex], 'digits'))
-      confirmDayAndTime(tokens, right, left);
+    const isNumberBeforeDay = left.kind === 'time' && left.isLatent && hasCategory(tokens[left.startIndex], 'digits');
+    if (!isNumberBeforeDay) confirmDayAndTime(tokens, right, left);
   }
+}
+
+/** Returns `right` with the meaning that `left` gives it: the day in "March 5 or 6", the end in "from now to 5". */
+function reinterpretSpan(tokens: readonly Token[], left: Span, right: Span, separator: string): Span | null {
+  if (left.kind === 'relativeTime' && left.isLatent && (right.kind === 'time' || right.kind === 'endTime')) {
+    return { ...right, kind: 'endTime', isLatent: false };
+  }
+  const day = separator === 'or' && right.isLatent ? getTokenValue(tokens[right.startIndex], 'day') : undefined;
+  if (day === undefined || left.isLatent || left.kind !== 'date' || left.value.type !== 'calendar') return null;
+  return { ...right, kind: 'date', value: { ...left.value, day, weekday: null }, isLatent: false };
 }
 
 /** Updates `spans` in place where two neighbors settle each other's meaning: "Sat 2-4", "7pm ET", "Friday night". */
@@ -82,22 +95,15 @@ export function confirmAdjacentSpans(tokens: readonly Token[], spans: Span[]): v
   for (let index = 1; index < spans.length; index++) {
     const left = spans[index - 1];
     const right = spans[index];
-    const separator = left && right ? getSeparator(tokens, left, right) : null;
-    if (!left || !right || separator === null) continue;
-    const otherDay = separator === 'or' && right.isLatent ? getTokenValue(tokens[right.startIndex], 'day') : undefined;
-    if (otherDay !== undefined && left.kind === 'date' && left.value.type === 'calendar') {
-      spans[index] = {
-        ...right,
-        kind: 'date',
-        value: { ...left.value, day: otherDay, weekday: null },
-        isLatent: left.isLatent,
-      };
-    } else if (left.kind === 'relativeTime' && left.isLatent && (right.kind === 'time' || right.kind === 'endTime')) {
+    if (!left || !right || !(left.isLatent || right.isLatent)) continue;
+    const separator = getSeparator(tokens, left, right);
+    if (separator === null) continue;
+    const replacement = reinterpretSpan(tokens, left, right, separator);
+    if (replacement) {
       left.isLatent = false;
-      spans[index] = { ...right, kind: 'endTime', isLatent: false };
-      continue;
-    }
-    if ((left.isLatent || right.isLatent) && (separator === '' || SEPARATORS.has(separator)))
+      spans[index] = replacement;
+    } else if (separator === '' || SEPARATORS.has(separator)) {
       confirmPair(tokens, left, right, separator);
+    }
   }
 }

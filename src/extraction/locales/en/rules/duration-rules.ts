@@ -99,7 +99,7 @@ export const createDurationRules = (): Rule[] => [
     pattern: `(for|for the next|for next|over the next|lasting|lasts|last|lasting for|lasts for|takes|take|duration|duration :) ${APPROXIMATELY}? <length> long?`,
     createValue: keepValue,
     isApplicable: (tokens, _startIndex, endIndex) =>
-      !['old', 'olds', 'of', 'out'].includes(tokens[endIndex]?.text ?? ''),
+      !['old', 'olds', 'of', 'off', 'out'].includes(tokens[endIndex]?.text ?? ''),
     examples: ['for 2 hours', 'lasts about an hour', 'for the next six weeks'],
     counterexamples: ['for 5 year olds', 'for a night of music'],
   }),

@@ -1,10 +1,8 @@
-import { keepValue, returnTrue } from './pattern-parts';
+import { EVERY_OTHER, keepValue, returnTrue } from './pattern-parts';
 import { createRecurrence, type Recurrence, type RecurrenceFrequency } from '../../../../domain/recurrence';
 import { defineRule, type Rule } from '../../../grammar/rule';
 import { hasCategory } from '../../../grammar/token';
 import type { Duration } from '../../../grammar/values';
-
-const EVERY_OTHER = '(every other|every second|every alternate|alternate|alternating)';
 
 const FREQUENCIES: Record<Duration['unit'], RecurrenceFrequency | null> = {
   minute: null,

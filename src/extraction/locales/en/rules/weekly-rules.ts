@@ -1,8 +1,7 @@
+import { EVERY_OTHER } from './pattern-parts';
 import { createRecurrence, type Recurrence } from '../../../../domain/recurrence';
 import type { Weekday } from '../../../../domain/time';
 import { defineRule, type Rule } from '../../../grammar/rule';
-
-const EVERY_OTHER = '(every other|every second|every alternate|alternate|alternating)';
 
 function createWeeklyRecurrence(weekdays: Weekday[], interval = 1): Recurrence {
   return createRecurrence('weekly', { weekdays, interval });

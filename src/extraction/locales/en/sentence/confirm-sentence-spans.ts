@@ -1,4 +1,4 @@
-import { isConfirmed, type Surroundings } from './latent-span-checks';
+import { isConfirmed, precedesEventNoun, type Surroundings } from './latent-span-checks';
 import { REMINDER_WORDS } from './vocabulary/command-phrases';
 import { isDaySpan, isTemporalSpan, type Span } from '../../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
@@ -8,7 +8,8 @@ function rejectNumberedName(tokens: readonly Token[], spans: Span[]): void {
   const times = spans.filter((span) => span.kind === 'time' && !span.isLatent);
   if (spans.filter(isDaySpan).length > 1) return;
   const name = times.find(
-    ({ endIndex }) =>
+    ({ startIndex, endIndex }) =>
+      tokens[startIndex]?.isCapitalized === false &&
       hasCategory(tokens[endIndex - 1], 'digits') &&
       hasCategory(tokens[endIndex], 'name') &&
       tokens[endIndex]?.isCapitalized,
@@ -26,11 +27,21 @@ function endsPlaceName(tokens: readonly Token[], span: Span, next: Span | undefi
   );
 }
 
+/** In "plan next week's meals on Sunday" and "renew for 2 years on May 1", the last date alone is the timing. */
+function describesTaskObject(tokens: readonly Token[], span: Span, { hasDate, hasRecurrence }: Surroundings): boolean {
+  if (!hasDate || hasRecurrence) return false;
+  if (span.kind === 'period')
+    return getTokenText(tokens, span.endIndex) === "'s" && !precedesEventNoun(tokens, { endIndex: span.endIndex + 1 });
+  if (span.kind !== 'duration' || (span.value.unit !== 'month' && span.value.unit !== 'year')) return false;
+  return getTokenText(tokens, span.endIndex) === 'on' || hasCategory(tokens[span.endIndex], 'relativeDay');
+}
+
 /** Settles the latent `spans` in place, using what the whole sentence states. */
 export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): void {
   const surroundings: Surroundings = {
     tokens,
     hasDay: false,
+    hasDate: false,
     hasTime: false,
     hasRecurrence: false,
     followsTiming: false,
@@ -41,6 +52,7 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
   for (const span of spans) {
     if (span.isLatent) continue;
     surroundings.hasDay ||= isDaySpan(span);
+    surroundings.hasDate ||= span.kind === 'date';
     if (span.kind === 'time') timeCount++;
     surroundings.hasTime ||= span.kind === 'time' || span.kind === 'timeRange';
     surroundings.hasRecurrence ||= span.kind === 'recurrence' || span.kind === 'weekdays';
@@ -52,7 +64,7 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
   if (timeCount === 2) rejectNumberedName(tokens, spans);
   spans.forEach((span, index) => {
     if (!span.isLatent) {
-      span.isLatent = endsPlaceName(tokens, span, spans[index + 1]);
+      span.isLatent = endsPlaceName(tokens, span, spans[index + 1]) || describesTaskObject(tokens, span, surroundings);
       return;
     }
     const previous = index > 0 ? spans[index - 1] : undefined;

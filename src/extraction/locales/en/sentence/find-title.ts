@@ -11,7 +11,7 @@ function endsWithPreposition(words: readonly Term[]): boolean {
   const index = words.length - 1;
   const word = getTermText(words, index);
   if (word === 'in') return !PARTICLE_VERBS.in.has(getPreviousWord(words, index));
-  if (word === 'a') return index === 0 || words[index]?.token.isCapitalized === false;
+  if (word === 'a') return index === 0 || !isNameTerm(words[index - 1]) || words[index]?.token.isCapitalized === false;
   return TIMING_PREPOSITIONS.has(word);
 }
 

@@ -12,6 +12,7 @@ import {
 import {
   getPreviousWord,
   getTermText,
+  isFunctionWord,
   isNameTerm,
   isProperName,
   isSymbolTerm,
@@ -102,8 +103,12 @@ function findBareVenue(lineText: string, terms: readonly Term[]): VenuePhrase | 
 
   const name = terms.slice(nameIndex, endIndex);
   const maxLowercaseLength = terms[nameIndex - 1]?.isTiming ? 1 : MAX_LOWERCASE_NAME_LENGTH;
-  const isName = name.length <= maxLowercaseLength || name[0]?.token.isCapitalized === true;
-  const isPlace = isName && name.some((term) => isPlaceTerm(term) || CALL_SERVICES.has(term.text));
+  const isName =
+    (name.length <= maxLowercaseLength && !name.slice(1).some(isFunctionWord)) || name[0]?.token.isCapitalized === true;
+  const isPlace =
+    isName &&
+    !name.some((term) => isEventNoun(term.text) && !isPlaceTerm(term) && !CALL_SERVICES.has(term.text)) &&
+    name.some((term) => isPlaceTerm(term) || CALL_SERVICES.has(term.text));
   return isPlace ? { startIndex: nameIndex, nameIndex, endIndex, feature: 'venue-noun' } : null;
 }
 

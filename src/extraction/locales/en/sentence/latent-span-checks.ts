@@ -9,6 +9,7 @@ import { isEventNoun } from '../lexicon/event-nouns';
 export interface Surroundings {
   tokens: readonly Token[];
   hasDay: boolean;
+  hasDate: boolean;
   hasTime: boolean;
   hasRecurrence: boolean;
   /** A day or time span ends where this span starts, or one punctuation mark before. */
@@ -19,7 +20,7 @@ export interface Surroundings {
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_CUE_DISTANCE = 5;
 
-function precedesEventNoun(tokens: readonly Token[], { endIndex }: Span): boolean {
+export function precedesEventNoun(tokens: readonly Token[], { endIndex }: Pick<Span, 'endIndex'>): boolean {
   if (ITEM_NOUNS.startsAt(tokens, endIndex)) return true;
   for (let index = endIndex; index < endIndex + MAX_NOUN_PHRASE_LENGTH && hasCategory(tokens[index], 'name'); index++) {
     if (isEventNoun(getTokenText(tokens, index))) return true;
@@ -38,7 +39,12 @@ function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surrou
   const { tokens, hasDay, hasTime, followsTiming, precedesTiming } = surroundings;
   const { startIndex, endIndex } = span;
   const previousWord = getTokenText(tokens, startIndex - 1);
-  const isPartOfCode = isAttached(tokens, startIndex) && previousWord !== ',' && previousWord !== '[';
+  // "Q1", "DL 1230".
+  const isPartOfCode = isAttached(tokens, startIndex)
+    ? previousWord !== ',' && previousWord !== '['
+    : previousWord.length === 2 &&
+      hasCategory(tokens[startIndex - 1], 'name') &&
+      /^\d{3}/.test(getTokenText(tokens, startIndex));
   if (isPartOfCode || hasCategory(tokens[endIndex], 'name') || NUMBERED_NOUNS.has(previousWord)) return false;
   if (hasTime) return previousWord === 'or';
   if (WEAK_CORRECTION_CUES.findEnd(tokens, startIndex - 2) === startIndex) return true;

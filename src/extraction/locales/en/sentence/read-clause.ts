@@ -57,12 +57,18 @@ function addSpan(clause: Clause, term: Term, span: Span): void {
 
 export function readClause(lineText: string, terms: readonly Term[]): Clause {
   const { spans: timingSpans, reminderSpans } = selectTiming(terms);
-  const venue = findVenue(lineText, terms);
+  let venue = findVenue(lineText, terms);
+  let titleTerms = findTitle(terms, venue);
+  // An unintroduced place needs a title beside it. Otherwise it is the title: "Reminder: library books".
+  if (titleTerms.title.length === 0 && venue?.feature === 'venue-noun' && venue.startIndex === venue.nameIndex) {
+    venue = null;
+    titleTerms = findTitle(terms, null);
+  }
   const clause: Clause = {
     lineText,
     terms,
     timingSpans,
-    titleTerms: findTitle(terms, venue),
+    titleTerms,
     venue: null,
     venuePhrase: '',
     address: null,
