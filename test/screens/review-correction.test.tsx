@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import {
   createEvidence,
@@ -10,7 +10,7 @@ import {
   toggleCheckbox,
 } from './review-fixture';
 import { changeText, getButton, getHighlightedText, pressButton } from '../support/app-actions';
-import { advanceTimers } from '../support/render-app';
+import { advanceTimers, emitDeviceEvent } from '../support/render-app';
 
 const POSTER = createPhotoScan([
   'LIVE MUSIC',
@@ -163,6 +163,24 @@ describe('Pick from photo', () => {
     await pressButton('Close');
 
     expect(screen.getByLabelText('Location name')).toHaveDisplayValue('Clinic');
+  });
+
+  test('fills the height of the screen', async () => {
+    await openReview([{}], { scan: POSTER });
+
+    await pressButton('Pick from photo: Title');
+
+    expect(screen.getByTestId('modal-surface')).toHaveStyle(Platform.OS === 'ios' ? { flex: 1 } : { height: '100%' });
+  });
+
+  test('closes when a share opens another screen', async () => {
+    const { adapters } = await openReview([{}], { scan: POSTER });
+    await pressButton('Pick from photo: Title');
+
+    await emitDeviceEvent(() => adapters.shareInbox.receiveShare({ texts: ['Lunch tomorrow at noon'] }));
+
+    expect(await screen.findByDisplayValue('Lunch')).toBeVisible();
+    expect(screen.queryByText('Pick from photo')).toBeNull();
   });
 
   test('is absent for a scan without a photo', async () => {

@@ -64,6 +64,8 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
         renderItem={({ item }) => (
           <EventRow draft={item} onPress={() => navigation.navigate('EventDetail', { draftId: item.id })} />
         )}
+        // On Android, clipping prevents text selection.
+        removeClippedSubviews={false}
         ListHeaderComponent={<ScanOverview {...sectionProps} />}
         ListFooterComponent={<ScanActions {...sectionProps} />}
         contentContainerStyle={styles.content}

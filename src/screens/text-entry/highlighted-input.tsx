@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   surface: { minHeight: 136 },
   fill: { flex: 1 },
   text: { padding: SPACING.large, paddingTop: SPACING.large, fontSize: 18, lineHeight: 26 },
-  transparent: { color: 'transparent' },
+  // Android reads the keyword `transparent`, the integer 0, as an unset color.
+  transparent: { color: '#FFFFFF00' },
   input: { verticalAlign: 'top', outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getString } from '../../i18n/get-string';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme';
+import type { Action } from './button';
+import type { IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -12,16 +14,15 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-export function Header({ title, trailing }: HeaderProps): ReactElement {
-  const navigation = useNavigation();
+interface HeaderFrameProps extends HeaderProps {
+  leadingAction: Action & { icon: IconName };
+}
+
+/** A title between two controls. It does not require a navigator. */
+export function HeaderFrame({ title, leadingAction, trailing }: HeaderFrameProps): ReactElement {
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-left"
-        label={getString('common.back')}
-        onPress={() => navigation.goBack()}
-        style={styles.backButton}
-      />
+      <IconButton {...leadingAction} style={styles.leading} />
       {title !== undefined && (
         <Text role="heading" variant="bodyStrong" style={styles.title}>
           {title}
@@ -32,9 +33,18 @@ export function Header({ title, trailing }: HeaderProps): ReactElement {
   );
 }
 
+/** The header of a route, with its back button. */
+export function Header(headerProps: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const label = getString('common.back');
+  return (
+    <HeaderFrame {...headerProps} leadingAction={{ icon: 'chevron-left', label, onPress: () => navigation.goBack() }} />
+  );
+}
+
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.extraSmall },
   title: { flex: 1, textAlign: 'center' },
-  backButton: { marginEnd: SPACING.small },
+  leading: { marginEnd: SPACING.small },
   trailing: { alignItems: 'flex-end', minWidth: MIN_TOUCH_SIZE + SPACING.small },
 });

@@ -26,7 +26,7 @@ export function StatusMessage({ icon, title, message, children }: StatusMessageP
         {icon ? (
           <Icon name={icon} color="primary" size={36} />
         ) : (
-          <ActivityIndicator aria-label={title} size="large" color={colors.primary} />
+          <ActivityIndicator accessibilityLabel={title} size="large" color={colors.primary} />
         )}
       </View>
       <Text role="heading" variant="title" style={styles.title}>

@@ -22,7 +22,7 @@ export function SwitchRow({ label, icon, value, onChange, style }: SwitchRowProp
       <Text aria-hidden style={styles.label}>
         {label}
       </Text>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
     </Pressable>
   );
 }

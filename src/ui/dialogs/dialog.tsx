@@ -1,14 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
 
-import { useDialogRegistration } from './dialog-host';
-import { getString } from '../../i18n/get-string';
+import { DialogModal } from './dialog-modal';
 import { Button, type ButtonProps } from '../components/button';
 import { Text } from '../components/text';
 import { RADIUS, SPACING, useColors } from '../theme';
-import { useAnnouncement } from '../use-announcement';
 
 interface DialogProps {
   title: string;
@@ -24,36 +21,30 @@ interface DialogProps {
 export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactElement {
   const colors = useColors();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  useDialogRegistration();
-  useAnnouncement(title);
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={getString('common.closeDialog')}
-        style={[styles.modal, { paddingBottom: SPACING.large + keyboardHeight }]}
-        contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
-      >
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View style={styles.heading}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {message ? <Text color="secondaryText">{message}</Text> : null}
-            </View>
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} variant="text" isCompact {...action} />
-            ))}
-          </View>
+    <DialogModal
+      title={title}
+      onDismiss={onDismiss}
+      dialogStyle={styles.dialog}
+      style={[styles.modal, { paddingBottom: SPACING.large + keyboardHeight }]}
+      contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
+    >
+      {/* On iOS, a bounce would cancel a drag inside the dialog. */}
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message ? <Text color="secondaryText">{message}</Text> : null}
         </View>
-      </Modal>
-    </Portal>
+        {children}
+      </ScrollView>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} variant="text" isCompact {...action} />
+        ))}
+      </View>
+    </DialogModal>
   );
 }
 

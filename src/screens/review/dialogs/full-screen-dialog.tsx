@@ -1,14 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getString } from '../../../i18n/get-string';
-import { IconButton } from '../../../ui/components/icon-button';
+import { HeaderFrame } from '../../../ui/components/header';
 import { ScreenFrame } from '../../../ui/components/screen';
-import { Text } from '../../../ui/components/text';
-import { useDialogRegistration } from '../../../ui/dialogs/dialog-host';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/use-announcement';
+import { DialogModal } from '../../../ui/dialogs/dialog-modal';
 
 interface FullScreenDialogProps {
   title: string;
@@ -27,41 +23,28 @@ export function FullScreenDialog({
   onDismiss,
   children,
 }: FullScreenDialogProps): ReactElement {
-  useDialogRegistration();
-  useAnnouncement(title);
-  useEffect(() => Keyboard.dismiss(), []);
-  const header = (
-    <View style={styles.header}>
-      <IconButton icon="close" label={getString('common.close')} onPress={onDismiss} />
-      <Text role="heading" variant="bodyStrong" style={styles.title}>
-        {title}
-      </Text>
-      <View style={styles.trailing}>{trailing}</View>
-    </View>
-  );
+  const closeAction = { icon: 'close', label: getString('common.close'), onPress: onDismiss } as const;
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={getString('common.closeDialog')}
-        style={styles.modal}
-        contentContainerStyle={styles.fill}
+    <DialogModal
+      title={title}
+      onDismiss={onDismiss}
+      style={styles.modal}
+      contentContainerStyle={styles.container}
+      dialogStyle={styles.dialog}
+    >
+      <ScreenFrame
+        header={<HeaderFrame title={title} leadingAction={closeAction} trailing={trailing} />}
+        footer={footer}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
-          <ScreenFrame header={header} footer={footer}>
-            {children}
-          </ScreenFrame>
-        </View>
-      </Modal>
-    </Portal>
+        {children}
+      </ScreenFrame>
+    </DialogModal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
-  fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.extraSmall },
-  title: { flex: 1, textAlign: 'center' },
-  trailing: { minWidth: MIN_TOUCH_SIZE },
+  // On iOS, the inner layer of Paper's modal surface grows only for `height`, not for `flex`.
+  container: { height: '100%' },
+  dialog: { flex: 1 },
 });

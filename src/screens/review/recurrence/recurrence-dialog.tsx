@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MonthlyDaysEditor, WeekdaysEditor } from './rule-days-editor';
 import type { RuleEditorProps } from './rule-editor-props';
@@ -63,25 +63,29 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
 
   const editorProps = recurrence && { recurrence, startDate, onChange: changeRule };
   return (
-    <FullScreenDialog
-      title={getString('review.fields.recurrence')}
-      footer={<Button label={getString('common.done')} onPress={onDismiss} />}
-      onDismiss={onDismiss}
-    >
-      <ScrollView aria-hidden={isLastDayOpen} contentContainerStyle={screenStyles.content}>
-        <Surface style={styles.editors}>
-          <RuleOptions
-            label={getString('review.repeat.frequency')}
-            values={FREQUENCIES}
-            selectedValues={[recurrence?.frequency ?? 'never']}
-            formatValue={(frequency) => getString(`review.repeat.frequencies.${frequency}`)}
-            onPress={selectFrequency}
-          />
-          {editorProps && <RulePatternEditor {...editorProps} />}
-          {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayOpen(true)} />}
-        </Surface>
-        <RuleSummary schedule={schedule} />
-      </ScrollView>
+    <>
+      <FullScreenDialog
+        title={getString('review.fields.recurrence')}
+        footer={<Button label={getString('common.done')} onPress={onDismiss} />}
+        onDismiss={onDismiss}
+      >
+        <View aria-hidden={isLastDayOpen} style={styles.content}>
+          <ScrollView contentContainerStyle={screenStyles.content}>
+            <Surface style={styles.editors}>
+              <RuleOptions
+                label={getString('review.repeat.frequency')}
+                values={FREQUENCIES}
+                selectedValues={[recurrence?.frequency ?? 'never']}
+                formatValue={(frequency) => getString(`review.repeat.frequencies.${frequency}`)}
+                onPress={selectFrequency}
+              />
+              {editorProps && <RulePatternEditor {...editorProps} />}
+              {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayOpen(true)} />}
+            </Surface>
+            <RuleSummary schedule={schedule} />
+          </ScrollView>
+        </View>
+      </FullScreenDialog>
       {recurrence && isLastDayOpen && (
         <LastDayDialog
           schedules={[schedule]}
@@ -89,10 +93,11 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
           onDismiss={() => setIsLastDayOpen(false)}
         />
       )}
-    </FullScreenDialog>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   editors: { gap: SPACING.medium, padding: SPACING.large },
 });
