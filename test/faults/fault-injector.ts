@@ -13,7 +13,7 @@ export interface Fault {
   pointIndex: number;
 }
 
-export interface FaultInjector {
+interface FaultInjector {
   /** The adapters of one process. */
   adapters: Adapters;
   setFault: (fault: Fault | null) => void;

@@ -58,6 +58,20 @@ function editEvent(context: ActionContext, owner: EntryOwner, changes: Partial<C
   if (applyUnsavedEdits(draft).recurrence !== null) context.model.allowAnyValue(draft.id, 'start');
 }
 
+function removeEntry(context: ActionContext, entry: CalendarEntry, owners: EntryOwner[]): void {
+  context.phone.device.calendar.removeEntry(entry.id);
+  context.model.removedEntries.push(entry);
+  for (const owner of owners) allowException(context, entry, owner);
+}
+
+/** Copies the title or the start of `original`. A copy of both under a reused id would count as this app's entry. */
+function addForeignEntry(context: ActionContext, original: CalendarEntry): void {
+  const { calendar } = context.phone.device;
+  const difference = selectItem([{ title: 'Lunch' }, createUniqueTiming(context)], context.variantSelector);
+  calendar.addOutsideEntry({ ...original, ...difference, marker: null });
+  context.model.foreignEntries.push(JSON.parse(JSON.stringify(calendar.state.entries.at(-1))));
+}
+
 /** What the user, other apps and the system do outside this app. */
 export const OUTSIDE_ACTIONS: Record<string, Action> = {
   editEntry: targetEntry((context, entry, owners) => {
@@ -77,11 +91,7 @@ export const OUTSIDE_ACTIONS: Record<string, Action> = {
   addAlarm: targetEntry((_context, entry) => {
     entry.alarmMinutes = [...new Set([...entry.alarmMinutes, USER_ALARM_MINUTES])];
   }),
-  removeEntry: targetEntry((context, entry, owners) => {
-    context.phone.device.calendar.removeEntry(entry.id);
-    context.model.removedEntries.push(entry);
-    for (const owner of owners) allowException(context, entry, owner);
-  }),
+  removeEntry: targetEntry(removeEntry),
   async restoreEntry(context) {
     const { calendar } = context.phone.device;
     const entry = context.model.removedEntries.pop();
@@ -92,23 +102,12 @@ export const OUTSIDE_ACTIONS: Record<string, Action> = {
     calendar.addOutsideEntry(entry);
     allowException(context, entry, owner);
   },
-  /** On Android the new entry takes the id of the newest entry if that was just removed. */
-  addForeignEntry(context) {
-    const { calendar } = context.phone.device;
-    const { title } = context.model.removedEntries.at(-1) ?? { title: 'Lunch' };
-    const original = selectItem(
-      [...calendar.state.entries, { title, ...createUniqueTiming(context) }],
-      context.targetSelector,
-    );
-    calendar.addOutsideEntry({ ...original, marker: null });
-    context.model.foreignEntries.push(JSON.parse(JSON.stringify(calendar.state.entries.at(-1))));
-  },
-  async reuseEntryId(context) {
-    const { entries } = context.phone.device.calendar.state;
-    const markedCount = entries.filter(({ marker }) => marker !== null).length;
-    await OUTSIDE_ACTIONS.removeEntry!({ ...context, targetSelector: markedCount - 1 });
-    OUTSIDE_ACTIONS.addForeignEntry!({ ...context, targetSelector: entries.length });
-  },
+  addForeignEntry: targetEntry(addForeignEntry),
+  /** On Android, a new entry takes the id of the newest entry once that is removed. */
+  replaceWithForeignEntry: targetEntry((context, entry, owners) => {
+    removeEntry(context, entry, owners);
+    addForeignEntry(context, entry);
+  }),
   reassignEntryIds: ({ phone }) => phone.device.calendar.reassignEntryIds(),
   changeCalendarPermission({ phone, variantSelector }) {
     phone.device.calendar.state.permission = selectItem(PERMISSIONS, variantSelector);

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../service-context';
 
 type Cancellation = (transaction: Transaction) => Promise<void>;
 
-export interface OperationQueue {
+interface OperationQueue {
   /** Runs `task` after every earlier task. Rejects without running it while a cancellation cannot be committed. */
   runExclusive: <Result>(task: () => Promise<Result>) => Promise<Result>;
   /**

@@ -45,7 +45,7 @@ function assumeDeletionsDone(operation: PendingOperation): PendingOperation {
   return { ...operation, deletedMarkers: presentEntries.map(({ marker }) => marker) };
 }
 
-/** Commits `operation` as pending, applies it to the device and commits its result. A failure rolls back and rejects. */
+/** Commits `operation` as pending, applies it and commits its result. A failure rolls back and rejects. */
 export async function performOperation(
   context: SyncContext,
   operation: PendingOperation,

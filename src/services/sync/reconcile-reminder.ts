@@ -14,7 +14,7 @@ import { getDraft, updateDraft } from '../../storage/draft-repository';
 import { listLinkedEntries } from '../../storage/sync/linked-entry-repository';
 
 /** The device state that one reconciliation reads once for all reminders. */
-export interface ReminderEnvironment {
+interface ReminderEnvironment {
   hasCalendarAccess: boolean;
   canNotify: boolean;
   pendingRequests: NotificationRequest[];
@@ -27,13 +27,13 @@ function isAboutToFire(clock: Clock, { triggerTime }: NotificationRequest, draft
   return triggerTime === reminderTime && triggerTime > clock.getCurrentTime();
 }
 
-/** Cancels only pending requests, because cancelling also dismisses a delivered notification. */
+/** Cancels only a pending `request`, because cancelling also dismisses a delivered notification. */
 async function clearReminder(
   { adapters, connection }: SyncContext,
   draft: EventDraft | null,
-  pendingRequests: NotificationRequest[],
+  request: NotificationRequest | undefined,
 ): Promise<void> {
-  for (const request of pendingRequests) {
+  if (request !== undefined) {
     if (isAboutToFire(adapters.clock, request, draft)) return;
     await adapters.notificationScheduler.cancelNotification(request.identifier);
   }
@@ -61,8 +61,8 @@ export async function reconcileReminder(
   const draft = await getDraft(context.connection, draftId);
   const channel = await selectChannel(draft);
   if (draft === null || channel === 'none') {
-    const draftRequests = pendingRequests.filter((request) => request.draftId === draftId);
-    return clearReminder(context, draft, draftRequests);
+    const pendingRequest = pendingRequests.find((request) => request.draftId === draftId);
+    return clearReminder(context, draft, pendingRequest);
   }
 
   const event = { draft, entries: await listLinkedEntries(context.connection, draftId) };

@@ -54,7 +54,8 @@ export async function replaceLinkedEntries(
 /** Lists the drafts with an entry that ends on or after `earliestDate`, soonest first. */
 export async function listUpcomingDraftIds(reader: SqlReader, earliestDate: LocalDate): Promise<string[]> {
   const rows = await reader.queryRows<{ id: string }>(
-    'SELECT id FROM drafts WHERE id IN (SELECT draft_id FROM calendar_entries WHERE last_date >= ?) ORDER BY start_time',
+    `SELECT id FROM drafts WHERE id IN (SELECT draft_id FROM calendar_entries WHERE last_date >= ?)
+     ORDER BY start_time`,
     [earliestDate],
   );
   return rows.map((row) => row.id);

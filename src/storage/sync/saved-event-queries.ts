@@ -2,7 +2,7 @@ import type { EventDraft } from '../../domain/event-draft';
 import type { EventTiming, LocalDate } from '../../domain/time';
 import type { SqlReader } from '../sql';
 
-export type SavedEventSummary = EventTiming & Pick<EventDraft, 'id' | 'title'>;
+type SavedEventSummary = EventTiming & Pick<EventDraft, 'id' | 'title'>;
 
 /** Lists the drafts whose reminder channel is `notification`. */
 export async function listNotificationDraftIds(reader: SqlReader): Promise<string[]> {
@@ -10,7 +10,7 @@ export async function listNotificationDraftIds(reader: SqlReader): Promise<strin
   return rows.map((row) => row.id);
 }
 
-/** Lists the events of scans older than `scanId` that are in the calendar and start in `[startDate, endDate)`, in UTC. */
+/** Lists the saved events of scans older than `scanId` whose UTC start date is in `[startDate, endDate)`. */
 export async function listEarlierSavedEvents(
   reader: SqlReader,
   scanId: string,
