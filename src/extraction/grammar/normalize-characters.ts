@@ -1,5 +1,5 @@
 /** Anything but printable ASCII, and the ASCII characters that have a canonical form. */
-const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5f\x61-\x7a]/g;
+const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5f]/gi;
 
 /** Each canonical character with its variants. Patterns reserve parentheses and `|`, so tokens never contain them. */
 const CHARACTER_VARIANTS: [canonical: string, variants: RegExp][] = [

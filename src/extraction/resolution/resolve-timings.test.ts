@@ -60,6 +60,7 @@ test.each([
   ['Call Friday at midnight', '2027-01-09T00:00', '2027-01-09T01:00'],
   ['Call Friday at quarter to noon', '2027-01-08T11:45', '2027-01-08T12:45'],
   ['Call Friday 11-1pm', '2027-01-08T11:00', '2027-01-08T13:00'],
+  ['Call Friday at 2. It will be over at 4.', '2027-01-08T14:00', '2027-01-08T16:00'],
   ['Shift Friday 7-3', '2027-01-08T07:00', '2027-01-08T15:00'],
   ['Shift Friday 10pm to 6am', '2027-01-08T22:00', '2027-01-09T06:00'],
   ['Call Friday at 2 for 45 minutes', '2027-01-08T14:00', '2027-01-08T14:45'],

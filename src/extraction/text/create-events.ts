@@ -59,6 +59,7 @@ function copyWeeklyRule({ group: { day }, timingSpans }: Description, previousDa
  */
 function shareValues(description: Description, previous: Description, isListed: boolean): void {
   copySpans(description, previous, isDaySpan);
+  if (isListed) previous.title ??= description.title;
   if (description.title !== null) return;
   description.title = previous.title;
   copyLocation(description, previous);

@@ -1,6 +1,7 @@
 import { listAnchors } from './list-anchors';
 import type { Statement } from './read-line';
-import type { Span } from '../grammar/span';
+import { isDaySpan, type Span } from '../grammar/span';
+import { getTermText } from '../grammar/terms';
 import { areCompetingDays, getTimingSlot } from '../locales/en/sentence/timing-clusters';
 import { ANAPHORS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
@@ -43,18 +44,25 @@ function isSeparateItem(group: StatementGroup, anchor: Statement, nextAnchor: St
   );
 }
 
-/** "... at 5, and remind me at 4". */
-function isReminderTime(statement: Statement): boolean {
-  return !hasTitle(statement) && statement.clause.terms.some(({ text }) => REMINDER_WORDS.has(text));
+function asksForReminder({ clause }: Statement): boolean {
+  return clause.terms.some(({ text }) => REMINDER_WORDS.has(text));
 }
 
-/** "Remind me at 2 about the lesson, which is at 4". */
-function describesEarlierEvent({ anchors }: StatementGroup, anchor: Statement): boolean {
-  if (hasTitle(anchor) || anchor.isListed || anchor.isStandalone || anchors.length > 1) return false;
-  return (
-    anchors.some(({ clause }) => clause.terms.some(({ text }) => REMINDER_WORDS.has(text))) &&
-    ANAPHORS.has(anchor.clause.terms[0]?.text ?? '')
-  );
+/** Returns whether `anchor` refers back to the group's event by its noun: "... the party is at 8". */
+function repeatsEventNoun({ anchors }: StatementGroup, { clause, isStandalone }: Statement): boolean {
+  const [noun, ...otherTerms] = clause.titleTerms.title;
+  if (noun === undefined || otherTerms.length > 0 || isStandalone) return false;
+  const isDefinite = ANAPHORS.has(getTermText(clause.terms, clause.terms.indexOf(noun) - 1));
+  return isDefinite && anchors[0]?.clause.titleTerms.title.some(({ text }) => text === noun.text) === true;
+}
+
+/** "Remind me at 2 about the lesson, which is at 4", "remind me at 2, my lesson is at 4". */
+function followsReminderRequest({ anchors }: StatementGroup, anchor: Statement): boolean {
+  const [request] = anchors;
+  if (request === undefined || anchors.length > 1 || anchor.isStandalone || !asksForReminder(request)) return false;
+  if (!hasTitle(request))
+    return (anchor.clause.titleTerms.title[0]?.start ?? Infinity) < (anchor.clause.timingSpans[0]?.start ?? 0);
+  return !hasTitle(anchor) && !anchor.isListed && ANAPHORS.has(getTermText(anchor.clause.terms, 0));
 }
 
 /** A later line such as "Actually, make it 8". */
@@ -85,12 +93,13 @@ function addAnchor(group: StatementGroup, anchor: Statement): void {
 function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: Statement | undefined): boolean {
   if (!hasConflict(group, anchor)) {
     if (anchor.isListed || isSeparateItem(group, anchor, nextAnchor)) return false;
-  } else if (isReminderTime(anchor)) {
+  } else if (asksForReminder(anchor) && (!hasTitle(anchor) || repeatsEventNoun(group, anchor))) {
     group.reminderSpans = anchor.clause.timingSpans;
     return true;
-  } else if (describesEarlierEvent(group, anchor)) {
-    group.reminderSpans = group.timingSpans.splice(0);
-  } else if (isCorrection(anchor)) {
+  } else if (followsReminderRequest(group, anchor)) {
+    group.reminderSpans = group.timingSpans;
+    group.timingSpans = findSlotSpan(anchor, 'day') ? [] : group.reminderSpans.filter(isDaySpan);
+  } else if (isCorrection(anchor) || repeatsEventNoun(group, anchor)) {
     const slots = anchor.clause.timingSpans.map(getTimingSlot);
     group.timingSpans = group.timingSpans.filter((span) => !slots.includes(getTimingSlot(span)));
   } else {

@@ -94,6 +94,11 @@ test.each([
   ['Vet on Monday at 3 and choir on Tuesday', ['Vet 2027-01-11T15:00', 'Choir 2027-01-12']],
   ['Vet Monday at 3 choir Tuesday at 5', ['Vet 2027-01-11T15:00', 'Choir 2027-01-12T17:00']],
   ['On Monday I have the vet at 3 and then choir at 5', ['Vet 2027-01-11T15:00', 'Choir 2027-01-11T17:00']],
+  ['Remind me at 2pm and 4pm to stretch', ['Stretch 2027-01-07T14:00', 'Stretch 2027-01-07T16:00']],
+  ['Remind me tomorrow at 9 about the call at 11', ['Call 2027-01-08T11:00']],
+  ['Set a reminder tomorrow at 9, my lesson is at 11', ['Lesson 2027-01-08T11:00']],
+  ['My exam is on Tuesday. Remind me about the exam on Monday.', ['Exam 2027-01-12']],
+  ['Add a party on Friday. The party is on Friday at 8.', ['Party 2027-01-08T20:00']],
   ['Monday vet, Tuesday choir', ['Vet 2027-01-11', 'Choir 2027-01-12']],
   ['Matinee at 2pm and at 5pm on Sunday', ['Matinee 2027-01-10T14:00', 'Matinee 2027-01-10T17:00']],
   [

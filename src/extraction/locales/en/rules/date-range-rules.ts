@@ -154,7 +154,7 @@ export const createDateRangeRules = (): Rule[] => [
   defineRule({
     id: 'ending-date',
     category: 'endDate',
-    pattern: '(ending|ends|returning|back on|coming back) on|:? <date>',
+    pattern: '(ending|ends|returning|back on|coming back|come back|goes to|runs to) on|:? <date>',
     createValue: keepValue,
     // Without an earlier day, the end is itself the event: "trial ends May 5".
     isApplicable: (tokens, startIndex) =>

@@ -55,7 +55,7 @@ export const createTimeRules = (): Rule[] => [
   defineRule({
     id: 'start-time',
     category: 'time',
-    pattern: '(start|starts|starting|start time|begins|beginning) (at|@|:|is|from)? <clock>',
+    pattern: '(start|starts|starting|start time|begins|beginning) (at|@|:|is|of|from)? <clock>',
     createValue: keepValue,
     isApplicable: isPlausibleTime,
     examples: ['starts 8', 'Start time: 08:15'],
@@ -102,10 +102,19 @@ export const createTimeRules = (): Rule[] => [
   defineRule({
     id: 'end-time',
     category: 'endTime',
-    pattern: `(until|up until|to :|arrive :|arrives :|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|by)? ${APPROXIMATELY}? <clock>`,
+    pattern: `(until|up until|to :|arrive :|arrives :|end|ends|ending|end time|finish|finishes|finishing) (at|@|:|is|of|by)? ${APPROXIMATELY}? <clock>`,
     createValue: keepValue,
     isApplicable: isPlausibleTime,
     examples: ['until 5', 'Ends: 17:45'],
+  }),
+  defineRule({
+    id: 'spoken-end-time',
+    category: 'endTime',
+    pattern: '(be over at|be over by|is over at|will be done at|will be done by|goes to|runs to) <clock>',
+    createValue: keepValue,
+    isApplicable: isPlausibleTime,
+    examples: ['it will {be over at 4}', 'it {goes to 4}'],
+    counterexamples: ['goes to 4 people'],
   }),
   defineRule({
     id: 'clock-day-part',

@@ -2,7 +2,7 @@ import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from './vocabulary/clause-phrases';
 import { DETERMINERS, REMINDER_WORDS } from './vocabulary/command-phrases';
 import { RESCHEDULING_PHRASES } from './vocabulary/speech-phrases';
-import type { Span } from '../../../grammar/span';
+import { isDaySpan, type Span } from '../../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
 
@@ -147,5 +147,8 @@ export function selectTiming(terms: readonly Term[]): SelectedTiming {
     }
     slotIndexes[slot] = index;
   });
+  // In "remind me tomorrow at 9 about the call at 11", the call is tomorrow too.
+  if (timing.reminderSpans.length > 0 && !timing.spans.some(isDaySpan))
+    timing.spans.push(...timing.reminderSpans.filter(isDaySpan));
   return timing;
 }

@@ -87,4 +87,4 @@ export const NUMBERED_NOUNS = defineWords(
 export const NON_TITLE_STARTERS = defineWords(
   'i we you he she it they there this that with for to if because hope hopefully looking let feel',
 );
-export const ANAPHORS = defineWords('it its that which');
+export const ANAPHORS = defineWords('it its that this the which');
