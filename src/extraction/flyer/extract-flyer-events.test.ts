@@ -75,6 +75,7 @@ describe('title', () => {
 
   test.each([
     ['Night Skies', ['[70] Night Skies: A Family Guide']],
+    ['Low Moon', ['[70] LOW MOON', '[70] GLASS TEETH', '[70] DRY HARBOR', '[70] TIN FOXES']],
     ['Winter Market', ['[90] 8 Winter Market']],
     ['Autumn Craft Fair', ['[120] Xqzzle', '', 'Come and see our Autumn Craft Fair with friends']],
   ])('has the alternative %s', (alternative, rows) => {

@@ -94,3 +94,19 @@ test('a span of a slice of joined lines maps back to the original lines', () => 
     { lineIndex: 1, start: 0, end: 2 },
   ]);
 });
+
+test('converging rows are leveled', () => {
+  const lines = [-2, -1, 0, 1, 2].flatMap((row) =>
+    [-500, -100, 300].map((left) => {
+      const getCorner = (x: number, offset: number) => ({ x, y: row * (200 + 0.03 * x) + offset });
+      const cornerPoints = [
+        getCorner(left, 0),
+        getCorner(left + 200, 0),
+        getCorner(left + 200, 20),
+        getCorner(left, 20),
+      ];
+      return { text: 'cell', cornerPoints };
+    }),
+  );
+  expect(normalizeLines(lines).rows.map((row) => row.length)).toEqual([3, 3, 3, 3, 3]);
+});

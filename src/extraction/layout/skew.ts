@@ -1,4 +1,5 @@
 import { getCenterX, getCenterY } from './geometry';
+import { correctKeystone } from './keystone';
 import type { LineOutline } from './line-outlines';
 import type { LineBox, TextFragment } from './page';
 
@@ -16,6 +17,10 @@ const MIN_SHEAR_VOTE_COUNT = 3;
 export function correctSkew(outlines: readonly LineOutline[]): TextFragment[] {
   const pageAngle = estimatePageAngle(outlines);
   const boxes = rotateOutlines(outlines, pageAngle);
+  correctKeystone(
+    boxes,
+    outlines.map(({ rectangle }) => Math.sin(rectangle.angle - pageAngle)),
+  );
   if (pageAngle === 0) return boxes;
   const shear = estimateShear(boxes);
   for (const box of boxes) {

@@ -7,13 +7,14 @@ import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
 import { CUES } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
 import type { Phrase } from '../phrase';
-import { insertRanked } from '../scoring';
+import { hasFeature, insertRanked } from '../scoring';
 
 const ALTERNATIVE_WEIGHTS = {
   /** Per doubling of the score by which a link was decided, or by which a rival trails. */
   margin: -1.1,
   addedLines: -0.5,
   removedLines: -0.3,
+  headliner: -1,
   removedSubtitle: -1.5,
   removedNoise: -1.2,
   /** Only the words that end in an event noun. */
@@ -26,6 +27,8 @@ const ALTERNATIVE_WEIGHTS = {
 
 /** Review shows every alternative, so an implausible one is worse than none. */
 const MIN_ALTERNATIVE_SCORE = -3.5;
+
+const MIN_LINE_UP_COUNT = 3;
 
 interface Alternative {
   phrases: Phrase[];
@@ -42,6 +45,12 @@ function reverseLink(
   if (index >= 0) return isBelow ? phrases.slice(0, index) : phrases.slice(index + 1);
   const added = rivals.find((rival) => rival.phrases.some(({ line }) => line === phrase.line))?.phrases ?? [phrase];
   return isBelow ? phrases.concat(added) : added.concat(phrases);
+}
+
+/** Several lines without an event noun can be a line-up, which is named after its first act. */
+function findHeadliner(heading: TitleCandidate): Phrase[] {
+  const isLineUp = heading.phrases.length >= MIN_LINE_UP_COUNT && !hasFeature(heading, 'eventNoun');
+  return isLineUp ? heading.phrases.slice(0, 1) : [];
 }
 
 function scoreMargin(margin: number): number {
@@ -87,6 +96,7 @@ export function listAlternatives(
     const name = findEventName(line);
     if (name && name.endIndex - name.startIndex < endIndex - startIndex - 1) addAlternative([name], weights.eventName);
   }
+  addAlternative(findHeadliner(title), weights.headliner);
   for (const rival of rivals) addAlternative(rival.phrases, scoreMargin(title.score - rival.score));
   return alternatives.map(({ phrases }) => phrases);
 }

@@ -16,10 +16,10 @@ const MAX_CUED_BONUS = 3;
 const MAX_PLAIN_BONUS = 0.3;
 const MAX_RIVAL_MARGIN = 8;
 
-function getMaxBonus(line: FlyerLine): number {
+function getMaxBonus(line: FlyerLine, isFirstLine: boolean): number {
   if (hasCue(line, CUES.titleLabel)) return Infinity;
   const isCued = hasCue(line, TITLE_CUES) || hasCue(line.above, TITLE_CUES) || hasCue(line.below, CUES.eventNoun);
-  return isCued ? MAX_CUED_BONUS : MAX_PLAIN_BONUS;
+  return isCued || isFirstLine ? MAX_CUED_BONUS : MAX_PLAIN_BONUS;
 }
 
 /** Returns the headings around the largest lines of `flyer`, the most likely title first. */
@@ -29,7 +29,10 @@ export function rankTitles({ page, lines }: Flyer): TitleCandidate[] {
   let minScore = -Infinity;
   const seedLines = lines.filter((line) => line.fieldSpans.length < 2 || hasCue(line, TITLE_CUES));
   for (const line of seedLines.sort((first, second) => second.textHeight - first.textHeight).slice(0, MAX_SEED_COUNT)) {
-    if (groupedLines.includes(line) || scoreProminence(line, page, getWidth(line)) + getMaxBonus(line) < minScore)
+    if (
+      groupedLines.includes(line) ||
+      scoreProminence(line, page, getWidth(line)) + getMaxBonus(line, line === lines[0]) < minScore
+    )
       continue;
     const phrase = findTitlePhrase(line);
     if (!phrase || phrase.wordCount === 0) continue;

@@ -10,6 +10,7 @@ import {
   isVenue,
   startsLowercase,
 } from './title-phrases';
+import { isDaySpan } from '../../grammar/span';
 import { getCenterX, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { CUES, hasCue } from '../cue-kinds';
@@ -49,6 +50,8 @@ const TITLE_WEIGHTS = {
 
   labelled: 4.5,
   introduced: 1.8,
+  /** The heading opens the page and the date follows it. */
+  headsDate: 1.5,
   presenter: -3,
   credited: -3,
   aboveAddress: -1,
@@ -112,7 +115,7 @@ function addWordingFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
     if (wordCount <= 2 && last.lastWordCues & CUES.format) addFeature(candidate, 'formatOnly');
   } else {
     if (candidate.phrases.some(isOrganization)) addFeature(candidate, 'organization');
-    if (isVenue(last)) addFeature(candidate, 'venue');
+    if (isVenue(last) || last.line.text.includes('@')) addFeature(candidate, 'venue');
     if (hasCalendarWord(seed)) addFeature(candidate, 'calendarWord');
     if (last.line.below?.fieldSpans[0]?.kind === 'address') addFeature(candidate, 'aboveAddress');
   }
@@ -132,6 +135,8 @@ function addContextFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
   if (hasCue(first.line, CUES.titleLabel)) addFeature(candidate, 'labelled');
   if (isIntroduced(first)) addFeature(candidate, 'introduced');
   if ((last.line.below?.tokenCues[0] ?? 0) & CUES.presenting) addFeature(candidate, 'presenter');
+  const isFirstHeading = first.line.lineIndex === page.lines[0]?.lineIndex;
+  if (isFirstHeading && last.line.below?.fieldSpans.some(isDaySpan)) addFeature(candidate, 'headsDate');
   if (isCredited(first)) addFeature(candidate, 'credited');
   if (first.startIndex > 1 && (first.lowercaseCount > 0 || !hasIntroduction)) addFeature(candidate, 'embedded');
   if (seed.line.fieldSpans.length > 0) addFeature(candidate, 'sharesLineWithField');

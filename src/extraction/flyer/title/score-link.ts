@@ -39,6 +39,7 @@ const STYLE_WEIGHTS = {
 
 const WORDING_WEIGHTS = {
   openEnding: 3,
+  colon: 1,
   continuation: 1.5,
   /** The added line is only "of the" or "&", which designers set small. */
   connective: 2.5,
@@ -124,7 +125,8 @@ function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: nu
   const lastText = getLastText(upper.line);
   const firstText = getFirstText(lower.line);
   let score = 0;
-  if (lastText === ':' || OPEN_ENDINGS.has(lastText)) score += weights.openEnding;
+  if (OPEN_ENDINGS.has(lastText)) score += weights.openEnding;
+  if (lastText === ':') score += weights.colon;
   if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
   if (CONTINUATIONS.has(firstText)) score += weights.continuation;
   if (firstText === '[') score += weights.beforeParenthesis;
@@ -155,7 +157,7 @@ function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
   const firstText = getFirstText(added.line);
   if (added.wordCount === 0 && !EDITION_NUMBER.test(firstText)) score += weights.number;
   if (added.line.spans.length > 0 && added.endIndex > 1 && hasCalendarWord(added)) score += weights.calendarWord;
-  if (firstText === '@') return score + weights.field;
+  if (added.line.text.includes('@')) return score + weights.field;
   if (upper.line.fieldSpans.length === 0 && lower.line.fieldSpans.length === 0) return score;
   const isFieldBetween = !upper.line.fieldSpans.every(isDayName) || lower.startIndex > 0;
   return (

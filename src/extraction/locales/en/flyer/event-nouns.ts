@@ -22,6 +22,7 @@ export const EVENT_NOUNS = `
 
 /** Event names whose last word has another meaning alone. */
 export const EVENT_PHRASES = `
+  album release, record release, cd release, ep release, book release,
   open house, open mic, open studio, open studios, happy hour, coffee hour, social hour, meet and greet, meet & greet,
   clean up, clean-up, cook-off, cook off, kick-off, get together, get-together, meet up, meet-up, book club,
   trunk or treat, summer school, winter school, bible study, bible school, celebration of life, lunch and learn,
