@@ -21,3 +21,10 @@ export function getRatio<Item>(items: readonly Item[], predicate: (item: Item) =
 export function getLowerMedian(values: readonly number[]): number {
   return 0 - getMedian(values.map((value) => -value));
 }
+
+/** Equals `lists.flat()`, which is several times slower on V8. */
+export function flattenLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  const items: Item[] = [];
+  for (const list of lists) for (const item of list) items.push(item);
+  return items;
+}

@@ -41,7 +41,7 @@ export function createScheduleEvents(schedule: Schedule, page: Page, reference: 
   );
   const texts = describeEntries(entries);
   const sharedText = describeSharedText(page, schedule);
-  const subject = hasShifts ? 'shifts' : classifySubject(texts, sharedText, sharedCells);
+  const subject = hasShifts ? 'shifts' : classifySubject(texts, sharedText, schedule);
   const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
   const meridiems = inferMeridiems(entries);
   const personNames = entries.map(getPersonName);
@@ -50,7 +50,7 @@ export function createScheduleEvents(schedule: Schedule, page: Page, reference: 
   return texts.flatMap((text, index) => {
     const { title, locationName, address, notes } = inheritText(text, sharedText, subject);
     const personName = hasSeveralPeople ? personNames[index] : null;
-    const hints = { title: title?.text, meridiem: meridiems[index] };
+    const hints = { title: title?.text, meridiem: meridiems.get(text.entry) };
     return resolveEntry(text.entry, sharedTiming, reference, hints).map((timing) => {
       timing.fields.start.trace.push(layout);
       return assembleEvent({ timing, title, locationName, address, notes, personName });

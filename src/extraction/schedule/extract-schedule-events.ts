@@ -1,8 +1,4 @@
-import { isClockSpan } from '../flyer/field-spans';
-import { isDaySpan, isTimeSpan } from '../grammar/span';
-import { getTokenText } from '../grammar/token';
 import type { Page } from '../layout/page';
-import { CONJUNCTIONS } from '../locales/en/schedule/schedule-words';
 import { createReference } from '../resolution/reference';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { createCell, isContent } from './cells/cell';
@@ -11,10 +7,12 @@ import { markProse } from './cells/mark-prose';
 import { applyShiftLegend } from './cells/shift-legend';
 import { splitBridgingCells } from './cells/split-bridging-cells';
 import { applyTableHeaders } from './cells/table-headers';
+import { flattenLists } from './collections';
 import { createScheduleEvents } from './create-schedule-events';
 import { readMonthGrid } from './grid/read-month-grid';
 import { readVenueGrid } from './grid/read-venue-grid';
 import { readWeekGrid } from './grid/read-week-grid';
+import { hasSeveralTimings } from './has-several-timings';
 import { readAgenda } from './list/read-agenda';
 import { readBlocks } from './list/read-blocks';
 import { readInlineShowings } from './list/read-inline-showings';
@@ -23,24 +21,6 @@ import { readNewsletter } from './read-newsletter';
 import type { Schedule } from './schedule-entry';
 
 const MIN_EVENT_COUNT = 2;
-const MIN_TIME_COUNT = 3;
-
-/** Most pages announce one event. Counting spans rejects them before any layout analysis. */
-function hasSeveralTimings({ lines }: Page): boolean {
-  let dayCount = 0;
-  let timeCount = 0;
-  let leadingNumberCount = 0;
-  for (const { spans, tokens } of lines) {
-    for (const span of spans) {
-      if (isDaySpan(span)) dayCount++;
-      else if (isTimeSpan(span) && isClockSpan(span)) timeCount++;
-      if (timeCount > 1 && CONJUNCTIONS.has(getTokenText(tokens, span.startIndex - 1))) return true;
-    }
-    const isFieldFirst = spans[0]?.startIndex === 0 && !spans[0].isLatent;
-    if (tokens[0]?.kind === 'number' && !isFieldFirst) leadingNumberCount++;
-  }
-  return dayCount >= MIN_EVENT_COUNT || timeCount >= MIN_TIME_COUNT || leadingNumberCount >= MIN_EVENT_COUNT;
-}
 
 /** Returns one event per row, card or slot of a schedule, or `null` when `page` does not list several events. */
 export function extractScheduleEvents(page: Page, context: ExtractionContext): ExtractedEvent[] | null {
@@ -58,7 +38,8 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
   const gridEvents = createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows));
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
-  const cells = splitBridgingCells(page, applyTableHeaders(page, rows));
+  const hasColumns = rows.some((row) => row.length > 1);
+  const cells = hasColumns ? splitBridgingCells(page, applyTableHeaders(page, rows)) : flattenLists(rows);
   markProse(cells);
   const listedEvents = createEvents(
     readList(cells) ?? readBlocks(cells) ?? readAgenda(cells) ?? readInlineShowings(page, cells),

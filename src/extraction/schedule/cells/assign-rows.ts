@@ -1,8 +1,8 @@
-import { getRatio } from '../collections';
 import { getLineGap, getSizeDifference } from '../../flyer/flyer';
 import { type Box, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
 import type { Cell } from '../cells/cell';
+import { getRatio } from '../collections';
 
 /** Fraction of the height of a cell, or of a lower row. */
 const MIN_ROW_OVERLAP = 0.3;

@@ -1,9 +1,12 @@
-import { isClockSpan } from '../../flyer/field-spans';
-import { createFlyerLine, type FlyerLine } from '../../flyer/flyer';
+import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
+import { listCellFieldSpans } from './field-spans';
+import { isClockSpan, listFieldSpans } from '../../flyer/field-spans';
+import { countTextTokens, createFlyerLine, type FlyerLine } from '../../flyer/flyer';
 import { createPhrase, type Phrase, splitPhrases } from '../../flyer/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText, hasCategory } from '../../grammar/token';
+import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
 import {
@@ -13,8 +16,6 @@ import {
   NUMBERED_LABELS,
   RANGE_WORDS,
 } from '../../locales/en/schedule/schedule-words';
-import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
-import { listCellFieldSpans } from './field-spans';
 
 export type ColumnRole =
   'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';
@@ -30,13 +31,19 @@ export interface Cell extends FlyerLine {
   isProse: boolean;
 }
 
+/** Every separator involves a character that is not in this class. Most lines have none. */
+const PHRASE_SEPARATOR_MARK = /[^\w ,.'&/-]/;
+
 export function createCell(line: PageLine): Cell {
   const cell = createFlyerLine(line) as Cell;
-  cell.spans = confirmCellSpans(line);
-  if (cell.spans.length > 0) cell.fieldSpans = listCellFieldSpans(cell);
-  cell.daySpans = cell.fieldSpans.filter(isDaySpan);
-  cell.timeSpans = cell.fieldSpans.filter(isTimeSpan);
-  cell.phrases = listPhrases(cell);
+  if (line.spans.length > 0) cell.spans = confirmCellSpans(line);
+  if (cell.spans !== line.spans) cell.fieldSpans = listFieldSpans(cell);
+  const hasTextTokens = countTextTokens(cell) > 0;
+  if (hasTextTokens && line.spans.length > 0) cell.fieldSpans = listCellFieldSpans(cell);
+  const { fieldSpans } = cell;
+  cell.daySpans = fieldSpans.length > 0 ? fieldSpans.filter(isDaySpan) : fieldSpans;
+  cell.timeSpans = fieldSpans.length > 0 ? fieldSpans.filter(isTimeSpan) : fieldSpans;
+  cell.phrases = hasTextTokens ? listPhrases(cell) : [];
   cell.role = null;
   cell.isProse = false;
   return cell;
@@ -57,7 +64,7 @@ function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boole
 
 function listPhrases(cell: Cell): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const phrase of splitPhrases(cell, isPhraseSeparator)) {
+  for (const phrase of splitPhrases(cell, PHRASE_SEPARATOR_MARK.test(cell.text) ? isPhraseSeparator : undefined)) {
     const trimmedPhrase = cell.fieldSpans.length === 0 ? phrase : trimDanglingWords(phrase);
     if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
   }
@@ -86,8 +93,12 @@ export function hasTime({ timeSpans }: { timeSpans: Span[] }): boolean {
   return timeSpans.length > 0 && timeSpans.some(isClockSpan);
 }
 
-export function hasText(cell: Cell): boolean {
-  return cell.phrases.some((phrase) => phrase.wordCount > 0);
+export function hasText({ phrases }: Cell): boolean {
+  return phrases.length > 0 && phrases.some(hasWords);
+}
+
+function hasWords(phrase: Phrase): boolean {
+  return phrase.wordCount > 0;
 }
 
 export function hasWord({ tokens }: Cell, words: WordSet): boolean {
@@ -111,7 +122,11 @@ export function excludeCells(cells: readonly Cell[], excludedCells: readonly Cel
 
 /** Returns the times that `cells` state for their event. Descriptions and secondary columns mention other times. */
 export function listTimeSpans(cells: readonly Cell[]): Span[] {
-  return cells.flatMap((cell) => (cell.isProse || cell.role === 'other' ? [] : cell.timeSpans));
+  const spans: Span[] = [];
+  for (const { timeSpans, isProse, role } of cells) {
+    if (!isProse && role !== 'other') for (const span of timeSpans) spans.push(span);
+  }
+  return spans;
 }
 
 /** Reads `cell` again, given that its row or column holds days or times. */
@@ -130,4 +145,19 @@ export function replaceCells(cells: Cell[], replacements: Map<Cell, Cell | null>
 export function isContent({ text, isRotated, spans }: PageLine): boolean {
   if (text.length > 2) return !isRotated;
   return text !== '0' && (spans.length > 0 || /^[A-Z\d]+$/.test(text) || RANGE_WORDS.has(text));
+}
+
+/** Returns a span over the whole of `cell` for a day that follows from its position. */
+export function createLineSpan({ lineIndex, text, tokens }: Cell, value: DateExpression, ruleId: string): Span {
+  return {
+    kind: 'date',
+    value,
+    lineIndex,
+    start: 0,
+    end: text.length,
+    startIndex: 0,
+    endIndex: tokens.length,
+    isLatent: false,
+    ruleId,
+  };
 }

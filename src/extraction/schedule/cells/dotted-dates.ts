@@ -1,8 +1,8 @@
 import type { Span } from '../../grammar/span';
 import { getTokenValue, hasCategory } from '../../grammar/token';
 import { getRatio } from '../collections';
-import { hasCalendarDate, mapCalendarDates, settleDateOrder } from '../timing/day-spans';
 import { type Cell, createCell, hasDay } from './cell';
+import { hasCalendarDate, mapCalendarDates, settleDateOrder } from '../timing/day-spans';
 
 const MIN_DOTTED_DATE_COUNT = 3;
 const ROUND_MINUTES = /\.\d[05]$/;
@@ -29,10 +29,12 @@ function findDottedDate({ tokens, lineIndex }: Cell): Span | null {
 
 /** "10.04" is a time or a price, unless several lines start that way, the page has no other dates and few are round. */
 export function applyDottedDates(cells: Cell[]): Cell[] {
-  const texts = cells.flatMap((cell) => {
-    const span = findDottedDate(cell);
-    return span ? cell.text.slice(span.start, span.end) : [];
-  });
+  const texts = cells
+    .filter((cell) => cell.text.includes('.'))
+    .flatMap((cell) => {
+      const span = findDottedDate(cell);
+      return span ? cell.text.slice(span.start, span.end) : [];
+    });
   if (texts.length < MIN_DOTTED_DATE_COUNT || getRatio(texts, (text) => ROUND_MINUTES.test(text)) > 0.7) return cells;
   const isOutlineNumbering = texts.every((text) => text.length === 3);
   if (

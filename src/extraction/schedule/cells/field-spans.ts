@@ -1,4 +1,5 @@
-import { isClockSpan, isDayName, listFieldSpans } from '../../flyer/field-spans';
+import { isClockSpan, isDayName } from '../../flyer/field-spans';
+import type { FlyerLine } from '../../flyer/flyer';
 import { isFunctionWord } from '../../flyer/phrase';
 import type { ParsedLine } from '../../grammar/parse-line';
 import type { Span } from '../../grammar/span';
@@ -44,10 +45,10 @@ function isLabelledDay(span: Span, { tokens }: ParsedLine): boolean {
   );
 }
 
-/** Returns the spans of `line` that belong to no title or venue. */
-export function listCellFieldSpans(line: ParsedLine): Span[] {
+/** Adapts the field spans of `line` to schedules, where one line often holds both a title and its day. */
+export function listCellFieldSpans(line: FlyerLine): Span[] {
   const labelledDay = line.spans.find((span) => isLabelledDay(span, line));
   if (labelledDay) return [labelledDay];
-  const fieldSpans = listFieldSpans(line);
+  const { fieldSpans } = line;
   return fieldSpans.filter((span) => !isDayInName(span, fieldSpans, line) && !isSpelledHour(span, fieldSpans, line));
 }

@@ -1,10 +1,10 @@
-import { type Cell, createCell, hasDay, hasTime } from './cell';
+import { type Cell, createCell, hasDay, hasTime, replaceCells } from './cell';
 import { confirmSpan } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 
 function isHolidayHeading(cells: readonly Cell[], cell: Cell, index: number): boolean {
-  const [span] = cell.spans;
+  const span = cell.spans[0];
   if (span?.kind !== 'date' || span.value.type !== 'holiday' || span.startIndex > 0) return false;
   if (span.endIndex < cell.tokens.length) return false;
   const rowNeighbors = [cells[index - 1], cells[index + 1]].filter((other) => other && isSameRow(other, cell));
@@ -14,8 +14,10 @@ function isHolidayHeading(cells: readonly Cell[], cell: Cell, index: number): bo
 }
 
 /** Reads "Christmas Eve" as a day where it heads times. Next to a printed date, a holiday is a title. */
-export function applyHolidayHeadings(cells: readonly Cell[]): Cell[] {
-  return cells.map((cell, index) =>
-    isHolidayHeading(cells, cell, index) ? createCell({ ...cell, spans: cell.spans.map(confirmSpan) }) : cell,
+export function applyHolidayHeadings(cells: Cell[]): Cell[] {
+  const headings = cells.filter((cell, index) => isHolidayHeading(cells, cell, index));
+  return replaceCells(
+    cells,
+    new Map(headings.map((cell) => [cell, createCell({ ...cell, spans: cell.spans.map(confirmSpan) })])),
   );
 }

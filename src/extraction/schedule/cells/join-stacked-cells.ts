@@ -1,11 +1,10 @@
+import { type Cell, createCell, hasDay, hasText, replaceCells } from './cell';
 import { getLineGap } from '../../flyer/flyer';
 import { getFirstText, getLastText } from '../../flyer/phrase';
-import { type Cell, createCell, hasDay, hasText } from './cell';
-
 import { hasCategory } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
 import { joinLines } from '../../layout/join-lines';
-import { findLineBelow } from '../../layout/neighbors';
+import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/schedule-words';
 import { listCalendarDates } from '../timing/day-spans';
@@ -20,9 +19,9 @@ export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
 
 /** Returns the date component that is the whole text of `cell`. A day can be a range: "28-29". */
 function getDatePart({ tokens }: Cell): DatePart | null {
-  const [first, separator, last] = tokens;
+  const first = tokens[0];
   if (first?.kind === 'number' && hasCategory(first, 'day')) {
-    return tokens.length === 1 || (tokens.length === 3 && separator?.text === '-' && hasCategory(last, 'day'))
+    return tokens.length === 1 || (tokens.length === 3 && tokens[1]?.text === '-' && hasCategory(tokens[2], 'day'))
       ? 'day'
       : null;
   }
@@ -91,32 +90,44 @@ function completeEmptyBadge(cell: Cell): Cell {
   });
 }
 
-/** Joins each date badge ("SAT", "MAR", "13") and each wrapped range ("9:00 -", "10:30") into one cell. */
-export function joinStackedCells(page: Page, cells: readonly Cell[]): Cell[] {
+/** Returns the line below each line that is, or is followed by, an incomplete date or time. */
+function findLinesBelow(cells: readonly Cell[]): Map<Cell, Cell> {
   const cellsBelow = new Map<Cell, Cell>();
   cells.forEach((cell, index) => {
-    const canStack = getDatePart(cell) !== null || cell.spans.length > 0 || endsInsideRange(cell);
-    const lower = canStack && findLineBelow(cells, index);
+    if (cell.spans.length === 0 && cell.tokens.length > 2 && hasText(cell)) return;
+    const lastText = getLastText(cell);
+    const isOpenEnded = getDatePart(cell) !== null || RANGE_WORDS.has(lastText) || LIST_SEPARATORS.has(lastText);
+    const lower = isOpenEnded && findLineBelow(cells, index);
     if (lower) cellsBelow.set(cell, lower);
+    const upper = (startsInsideRange(cell) || LIST_SEPARATORS.has(getFirstText(cell))) && findLineAbove(cells, index);
+    if (upper) cellsBelow.set(upper, cell);
   });
-  const joinedCells: Cell[] = [];
-  const consumedCells = new Set<Cell>();
-  for (const cell of cells) {
-    if (consumedCells.has(cell)) continue;
-    const stack = [cell];
-    let upper = cell;
-    for (let lower = cellsBelow.get(cell); lower && stack.length < MAX_STACK_SIZE; lower = cellsBelow.get(lower)) {
-      if (consumedCells.has(lower) || !continuesStack(stack, upper, lower)) break;
-      stack.push((upper = lower));
-    }
-    const next = cellsBelow.get(upper);
-    const headsDayList = stack.length === 2 && next && getDatePart(cell) === 'month' && getDatePart(next) === 'day';
-    const joined = stack.length > 1 && !headsDayList ? joinStack(page, cell, stack) : null;
-    if (joined) for (const part of stack) consumedCells.add(part);
-    joinedCells.push(joined ?? cell);
+  return cellsBelow;
+}
+
+function collectStack(first: Cell, cellsBelow: Map<Cell, Cell>): Cell[] {
+  const stack = [first];
+  let upper = first;
+  for (let lower = cellsBelow.get(first); lower && stack.length < MAX_STACK_SIZE; lower = cellsBelow.get(lower)) {
+    if (!continuesStack(stack, upper, lower)) break;
+    stack.push((upper = lower));
   }
-  const badgeCount = [...consumedCells].filter((cell) => getDatePart(cell) === 'month').length;
-  return badgeCount > 1 && badgeCount > joinedCells.filter((cell) => getDatePart(cell) === 'day').length
-    ? joinedCells.map(completeEmptyBadge)
-    : joinedCells;
+  const next = cellsBelow.get(upper);
+  const headsDayList = stack.length === 2 && next && getDatePart(first) === 'month' && getDatePart(next) === 'day';
+  return headsDayList ? [first] : stack;
+}
+
+/** Joins each date badge ("SAT", "MAR", "13") and each wrapped range ("9:00 -", "10:30") into one cell. */
+export function joinStackedCells(page: Page, cells: Cell[]): Cell[] {
+  const cellsBelow = findLinesBelow(cells);
+  const replacements = new Map<Cell, Cell | null>();
+  for (const cell of cellsBelow.size > 0 ? cells.filter((upper) => cellsBelow.has(upper)) : []) {
+    const stack = collectStack(cell, cellsBelow);
+    const joined = stack.length > 1 && !stack.some((part) => replacements.has(part)) && joinStack(page, cell, stack);
+    if (joined) for (const part of stack) replacements.set(part, part === cell ? joined : null);
+  }
+  const joinedCells = replaceCells(cells, replacements);
+  const badgeCount = [...replacements.keys()].filter((cell) => getDatePart(cell) === 'month').length;
+  const hasBadges = badgeCount > 1 && badgeCount > joinedCells.filter((cell) => getDatePart(cell) === 'day').length;
+  return hasBadges ? joinedCells.map(completeEmptyBadge) : joinedCells;
 }

@@ -1,13 +1,12 @@
+import { type Cell, createCell, hasText, replaceCells } from './cell';
 import { getLineGap } from '../../flyer/flyer';
 import { isSameRow } from '../../layout/grouping';
 import { findLineBelow } from '../../layout/neighbors';
 import { getRatio } from '../collections';
-import { estimateFontSize } from '../text/font-size';
-import { type Cell, createCell, hasText, replaceCells } from './cell';
+import { hasSmallerFont } from '../text/font-size';
 
 /** Multiple of the text height. */
 const MAX_PAIR_GAP = 0.7;
-const MAX_SUBTITLE_SIZE_RATIO = 0.92;
 
 interface TimePair {
   start: Cell;
@@ -63,7 +62,7 @@ export function joinTimePairs(cells: Cell[]): Cell[] {
     const title = findTextBeside(cells, indexes.get(start) ?? -1);
     const subtitle = findTextBeside(cells, indexes.get(end) ?? -1);
     if (!title) return pairs.length > 3;
-    return !subtitle || estimateFontSize(subtitle) <= MAX_SUBTITLE_SIZE_RATIO * estimateFontSize(title);
+    return !subtitle || hasSmallerFont(subtitle, title);
   };
   if (getRatio(pairs, isRange) < 0.7) return cells;
   const replacements = new Map<Cell, Cell | null>();

@@ -1,8 +1,13 @@
 import { type Cell, hasText } from './cell';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { combineCues, countTextTokens } from '../../flyer/flyer';
 import { getLastText, isFunctionWord } from '../../flyer/phrase';
+import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
-import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
+import { isParagraphContinuation } from '../../layout/grouping';
+import { findLineBelow } from '../../layout/neighbors';
+import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/schedule-words';
+import { hasCalendarDate } from '../timing/day-spans';
 
 const MIN_SENTENCE_WORD_COUNT = 7;
 /** Capitals hide the difference between a sentence and a title, which leaves the length. */
@@ -40,6 +45,19 @@ function continuesSentence(upper: Cell, lower: Cell): boolean {
   return hasCue(upper, CUES.sentenceWord) || upper.fieldSpans.length === 0;
 }
 
+/** Returns `cells[firstIndex]` with the lines over which its sentences continue. */
+function collectPassage(cells: readonly Cell[], firstIndex: number): Cell[] {
+  const passage: Cell[] = [];
+  let index = firstIndex;
+  for (let line = cells[index]; line; line = cells[index]) {
+    passage.push(line);
+    const lower = findLineBelow(cells, index);
+    if (!lower || !continuesSentence(line, lower)) break;
+    index = cells.indexOf(lower, index);
+  }
+  return passage;
+}
+
 function isProse(lines: readonly Cell[]): boolean {
   const first = lines[0];
   const last = lines[lines.length - 1];
@@ -64,11 +82,31 @@ function isProse(lines: readonly Cell[]): boolean {
   );
 }
 
-/** Sets `isProse` on the lines of running text. Their dates start no row, and their words title none. */
-export function markProse(cells: readonly Cell[]): void {
-  const passages = groupParagraphs(
-    cells.filter((cell) => cell.role === null),
-    continuesSentence,
+/** "Open Tue-Sun", "Museum hours: 9-5". */
+function statesOpeningHours(cell: Cell): boolean {
+  const span = cell.daySpans[0] ?? cell.timeSpans[0];
+  if (!span || hasCalendarDate(span)) return false;
+  const labelIndex = span.startIndex - (getTokenText(cell.tokens, span.startIndex - 1) === ':' ? 2 : 1);
+  return (
+    (combineCues(cell.tokenCues, 0, span.startIndex) & CUES.openingHours) !== 0 ||
+    OPENING_HOURS_WORDS.has(getTokenText(cell.tokens, labelIndex))
   );
-  for (const passage of passages.filter(isProse)) for (const cell of passage) cell.isProse = true;
+}
+
+/** Sets `isProse` on the lines of running text and on opening hours. Their dates start no row, and their words title none. */
+export function markProse(cells: readonly Cell[]): void {
+  const visitedCells = new Set<Cell>();
+  cells.forEach((cell, index) => {
+    if (cell.role !== null || countTextTokens(cell) < MIN_WRAPPED_TOKEN_COUNT || visitedCells.has(cell)) return;
+    const passage = collectPassage(cells, index);
+    const hasSentences = isProse(passage);
+    for (const line of passage) {
+      visitedCells.add(line);
+      line.isProse ||= hasSentences;
+    }
+  });
+  for (const cell of cells.filter(statesOpeningHours)) {
+    cell.isProse = true;
+    cell.cues |= CUES.openingHours;
+  }
 }

@@ -1,3 +1,5 @@
+import { type Cell, createCell, hasWord, replaceCells } from './cell';
+import { groupUnderHeadings } from './group-under-headings';
 import type { SpanOf } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
@@ -5,8 +7,6 @@ import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
 import { hasCalendarDate, listCalendarDates, mapCalendarDates } from '../timing/day-spans';
-import { type Cell, createCell, hasWord, replaceCells } from './cell';
-import { groupUnderHeadings } from './group-under-headings';
 
 export interface MonthHeading {
   cell: Cell;

@@ -1,12 +1,12 @@
-import { groupRows } from '../../layout/grouping';
+import { type Cell, createCell, hasDay, hasText, hasTime, listTimeSpans } from './cell';
 import { getPhraseText } from '../../flyer/phrase';
-import type { Schedule } from '../schedule-entry';
 import { confirmSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
+import { groupRows } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page, PageLine } from '../../layout/page';
 import { LEGEND_LABELS } from '../../locales/en/schedule/schedule-words';
-import { type Cell, createCell, hasDay, hasText, hasTime, listTimeSpans } from './cell';
+import type { Schedule } from '../schedule-entry';
 
 /** The definition of each shift code, by `getCodeKey`: its name and hours. */
 type ShiftLegend = Map<string, Cell>;

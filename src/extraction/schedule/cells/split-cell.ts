@@ -4,7 +4,7 @@ import { getTextBox, type Page } from '../../layout/page';
 
 /** Distances are multiples of the text height. */
 const MIN_PART_WIDTH = 1.2;
-const MAX_BOUNDARY_OFFSET = 2;
+const MAX_BOUNDARY_OFFSET = 2.5;
 const LOWERCASE_START_PENALTY = 1.2;
 
 /** Returns the character offset of the word of `cell` that starts nearest to `boundaryX`, or 0 when none is near. */

@@ -6,7 +6,7 @@ import type { Page } from '../../layout/page';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** Divides a line that starts with a date before each further date: "May 14 | June 11", or two columns read as one. */
-export function splitDateRun(page: Page, cell: Cell): Cell[] {
+function splitDateRun(page: Page, cell: Cell): Cell[] {
   const dateSpans = cell.daySpans.filter(
     (span) =>
       span.kind !== 'endDate' && hasCalendarDate(span) && getTokenText(cell.tokens, span.startIndex - 1) !== '[',
@@ -20,4 +20,11 @@ export function splitDateRun(page: Page, cell: Cell): Cell[] {
     cell,
     dateSpans.slice(1).map((span) => span.start),
   );
+}
+
+export function splitDateRuns(page: Page, cells: Cell[]): Cell[] {
+  const hasSeveralDays = (cell: Cell): boolean => cell.daySpans.length > 1;
+  return cells.some(hasSeveralDays)
+    ? cells.flatMap((cell) => (hasSeveralDays(cell) ? splitDateRun(page, cell) : cell))
+    : cells;
 }

@@ -3,11 +3,12 @@ import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
+import { flattenLists } from '../collections';
 import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from './cell';
 import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
 import { confirmTimingSpans } from './confirm-cell-spans';
 import { splitSections } from './sections';
-import { splitCell } from './split-cell';
+import { splitCell, splitCellAtOffsets } from './split-cell';
 
 const MAX_HEADER_TOKEN_COUNT = 6;
 const MIN_KNOWN_HEADER_RATIO = 0.5;
@@ -29,9 +30,9 @@ export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
 
 function isHeaderRow(row: readonly Cell[]): boolean {
   if (row.length < 2 || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0)) return false;
+  if (!row.some((cell) => cell.tokens.length === 1 && getHeaderRole(cell) !== null)) return false;
   const roles = row.map(getHeaderRole).filter((role) => role !== null);
-  const isTerse = row.some((cell) => cell.tokens.length === 1);
-  return isTerse && roles.length >= MIN_KNOWN_HEADER_RATIO * row.length && new Set(roles).size > 1;
+  return roles.length >= MIN_KNOWN_HEADER_RATIO * row.length && new Set(roles).size > 1;
 }
 
 function convertToEndSpan(span: Span): Span {
@@ -48,6 +49,17 @@ function assignRole(cell: Cell, role: ColumnRole | null): Cell {
   }
   typedCell.role = role;
   return typedCell;
+}
+
+/** Separates narrow headers that normalization has joined. Two words are one header: "Start Date". */
+function splitHeaders(page: Page, cell: Cell): Cell[] {
+  const sources = cell.tokens.length > 2 ? page.sourceMap.get(cell.lineIndex) : undefined;
+  let offset = 0;
+  return splitCellAtOffsets(
+    page,
+    cell,
+    sources?.slice(0, -1).map(({ start, end }) => (offset += end - start + 1)) ?? [],
+  );
 }
 
 /** Joins the lines of each wrapped header into one cell with the role of the first line that names one. */
@@ -83,7 +95,7 @@ function mergeHeaderRows(rows: readonly Cell[][]): Cell[][] {
 
 function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
   const roles = headers.map((header) => header.role);
-  const edges = findColumnEdges(headers, rows.flat());
+  const edges = findColumnEdges(headers, flattenLists(rows));
   const innerEdges = edges.slice(1, -1);
   const spansColumns = (cell: Cell): boolean =>
     headers.filter((header) => getHorizontalGap(header, cell) < 0).length > 1;
@@ -103,13 +115,13 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
 /** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */
 export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
   const { leadingRows, sections } = splitSections(mergeHeaderRows(rows), (row) =>
-    isHeaderRow(row) ? createHeaders(row) : null,
+    isHeaderRow(row) ? createHeaders(row.flatMap((cell) => splitHeaders(page, cell))) : null,
   );
   const tableCells = sections.flatMap(({ header, headerRow, rows: bodyRows }) => {
     const hasTiming = bodyRows
       .slice(0, MAX_UNTIMED_ROW_COUNT)
       .some((row) => row.some((cell) => hasDay(cell) || hasTime(cell)));
-    return hasTiming ? readTable(page, header, bodyRows) : headerRow.concat(bodyRows.flat());
+    return hasTiming ? readTable(page, header, bodyRows) : headerRow.concat(flattenLists(bodyRows));
   });
-  return leadingRows.flat().concat(tableCells);
+  return flattenLists(leadingRows).concat(tableCells);
 }

@@ -1,11 +1,11 @@
-import { isLegendLine } from '../cells/shift-legend';
 import { getBoundingBox, getCenterX, getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { assignRows } from '../cells/assign-rows';
 import { type Cell, hasText, hasTime } from '../cells/cell';
 import { findColumnEdges, findColumnIndex } from '../cells/columns';
+import { isLegendLine } from '../cells/shift-legend';
 import { splitCell } from '../cells/split-cell';
-import { groupBy } from '../collections';
+import { flattenLists, groupBy } from '../collections';
 
 /** The text at the crossing of a labelled row and a labelled column. */
 export interface Slot {
@@ -82,7 +82,7 @@ export function createMatrix(
   rows: Cell[][],
   selectLabels: (cells: Cell[]) => Cell[],
 ): Matrix {
-  const edges = findColumnEdges(headers, rows.flat());
+  const edges = findColumnEdges(headers, flattenLists(rows));
   const footerIndex = rows.findIndex((row) => isFooterRow(row, edges));
   const bodyRows = footerIndex < 0 ? rows : rows.slice(0, footerIndex);
   const cells = bodyRows.flatMap((row) =>
@@ -111,6 +111,6 @@ export function createMatrix(
   return {
     rowLabels,
     slots: rowLabels.flatMap((label) => slotsByLabel.get(label) ?? []),
-    footerCells: rows.flat().filter((cell) => getCenterY(cell) > bottom),
+    footerCells: flattenLists(rows).filter((cell) => getCenterY(cell) > bottom),
   };
 }

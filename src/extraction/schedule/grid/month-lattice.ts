@@ -14,9 +14,9 @@ export interface MonthLattice {
   firstSlotDay: number;
 }
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 const MIN_DAY_NUMBER_COUNT = 8;
-const MIN_WEEK_COUNT = 3;
+export const MIN_WEEK_COUNT = 3;
 
 /**
  * Fits a lattice to the day numbers among `cells`. OCR misses many one-digit numbers, and a grid shows days of the

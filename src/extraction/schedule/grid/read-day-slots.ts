@@ -1,10 +1,10 @@
-import type { Span } from '../../grammar/span';
-import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
-import { applyShiftLegend } from '../cells/shift-legend';
 import { splitSlot } from './split-slot';
 import { formatName } from '../../flyer/format-name';
+import type { Span } from '../../grammar/span';
 import type { Page } from '../../layout/page';
+import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, createTimingCell, hasText, hasTime, hasWord, listTimeSpans } from '../cells/cell';
+import { applyShiftLegend } from '../cells/shift-legend';
 import { getRatio, groupBy } from '../collections';
 import { groupRecords } from '../list/group-records';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';

@@ -1,31 +1,24 @@
-import { getHeaderWeekday, parseDayHeaders } from './day-headers';
-import { DAYS_PER_WEEK, findSlotDay, fitMonthLattice } from './month-lattice';
+import { parseDayHeaders } from './day-headers';
+import { findSlotDay, fitMonthLattice, MIN_WEEK_COUNT } from './month-lattice';
 import { splitSlot } from './split-slot';
+import { parseWeekdayInitials } from './weekday-initials';
 import type { Span } from '../../grammar/span';
 import { createCalendarDate } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 import { getDateParts, getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
-import { type Cell, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { type Cell, createLineSpan, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { findColumnEdges } from '../cells/columns';
 import { findMonthHeading, type MonthHeading, startsWithDayNumber } from '../cells/month-headings';
 import { type Section, splitSections } from '../cells/sections';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
-import { groupBy } from '../collections';
+import { flattenLists, groupBy } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { listWeekdays } from '../timing/day-spans';
 
 /** The months that a grid without a heading can show, and the years that one without a year can, relative to now. */
 const MONTH_OFFSETS = [0, 1, 2, -1, 3];
 const YEAR_OFFSETS = [0, 1, -1];
-const MIN_INITIAL_COUNT = 5;
-
-function parseWeekdayHeaders(page: Page, row: Cell[]): Cell[] | null {
-  const isInitialRow =
-    row.length === DAYS_PER_WEEK &&
-    row.every((cell) => cell.text.length <= 2) &&
-    row.filter((cell) => cell.tokens[0]?.kind === 'word').length >= MIN_INITIAL_COUNT;
-  return isInitialRow ? row : parseDayHeaders(page, row);
-}
 
 /** Returns the epoch days on which the grid's month can start, most likely first. */
 function listMonthStarts(heading: MonthHeading | undefined, reference: Reference): number[] {
@@ -35,16 +28,9 @@ function listMonthStarts(heading: MonthHeading | undefined, reference: Reference
   return YEAR_OFFSETS.map((offset) => getEpochDay(reference.year + offset, month, 1));
 }
 
-function createDaySpan({ lineIndex, text, tokens }: Cell, epochDay: number): Span {
+function createDaySpan(cell: Cell, epochDay: number): Span {
   const { year, month, day } = getDateParts(epochDay);
-  const position = { lineIndex, start: 0, end: text.length, startIndex: 0, endIndex: tokens.length };
-  return {
-    ...position,
-    kind: 'date',
-    value: createCalendarDate(month, day, year),
-    isLatent: false,
-    ruleId: 'month-grid-slot',
-  };
+  return createLineSpan(cell, createCalendarDate(month, day, year), 'month-grid-slot');
 }
 
 function readSlot(page: Page, slotCells: Cell[], epochDay: number, isAmbiguous: boolean): ScheduleEntry[] {
@@ -70,7 +56,7 @@ function readSlot(page: Page, slotCells: Cell[], epochDay: number, isAmbiguous: 
 
 /** Adds the events of one month to `schedule`, whose shared cells so far include the month's heading. */
 function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Schedule, reference: Reference): void {
-  const lines = rows.flat();
+  const lines = flattenLists(rows);
   const edges = findColumnEdges(header, lines);
   const innerEdges = edges.slice(1, -1);
   const lattice = fitMonthLattice(lines, edges);
@@ -87,8 +73,10 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
   const monthStarts = listMonthStarts(heading, reference);
   const matchingStart = monthStarts.find(
     (start) =>
-      header.filter((cell, index) => getHeaderWeekday(cell) === getWeekday(start + lattice.firstSlotDay - 1 + index))
-        .length > 2,
+      header.filter(
+        (cell, index) =>
+          cell.daySpans.flatMap(listWeekdays)[0] === getWeekday(start + lattice.firstSlotDay - 1 + index),
+      ).length > 2,
   );
   const monthStart = matchingStart ?? monthStarts[0] ?? reference.today;
   const cells = lines.filter((cell) => cell.top < gridBottom).flatMap((cell) => splitCell(page, cell, innerEdges));
@@ -100,9 +88,13 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
 
 /** Reads wall calendars: a column per weekday, a row per week, and events under the day numbers. */
 export function readMonthGrid(page: Page, rows: Cell[][], reference: Reference): Schedule | null {
-  const { leadingRows, sections } = splitSections(rows, (row) => parseWeekdayHeaders(page, row));
+  if (rows.filter((row) => row.length > 1 && row.some(startsWithDayNumber)).length < MIN_WEEK_COUNT) return null;
+  const { leadingRows, sections } = splitSections(
+    rows,
+    (row) => parseDayHeaders(page, row) ?? parseWeekdayInitials(row),
+  );
   if (sections.length === 0) return null;
-  const schedule: Schedule = { layout: 'month-grid', entries: [], sharedCells: leadingRows.flat() };
+  const schedule: Schedule = { layout: 'month-grid', entries: [], sharedCells: flattenLists(leadingRows) };
   for (const section of sections) readMonth(page, section, schedule, reference);
   return schedule.entries.length > 0 ? schedule : null;
 }

@@ -1,10 +1,11 @@
 import { createMatrix } from './matrix';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { Page } from '../../layout/page';
 import { type Cell, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { MAX_COLUMN_COUNT } from '../cells/columns';
 import { splitSections } from '../cells/sections';
 import { getHeaderRole } from '../cells/table-headers';
-import { getRatio } from '../collections';
+import { flattenLists, getRatio } from '../collections';
 import { isAgendaDay } from '../list/read-agenda';
 import type { Schedule } from '../schedule-entry';
 import { getVenueLikelihood } from '../text/venue-likelihood';
@@ -14,6 +15,7 @@ const MIN_VENUE_COUNT = 2;
 function parseVenueHeaders(row: Cell[]): Cell[] | null {
   if (row.length < MIN_VENUE_COUNT || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0))
     return null;
+  if (!row.some((cell) => hasCue(cell, CUES.venueNoun | CUES.weakVenueNoun))) return null;
   const headers = row.filter((cell) => getHeaderRole(cell) !== 'timing');
   const venueRatio = getRatio(headers, (cell) => cell.phrases.some((phrase) => getVenueLikelihood(phrase) > 0));
   return headers.length >= MIN_VENUE_COUNT && venueRatio > 0.5
@@ -25,7 +27,7 @@ function parseVenueHeaders(row: Cell[]): Cell[] | null {
 export function readVenueGrid(page: Page, rows: Cell[][]): Schedule | null {
   const { leadingRows, sections } = splitSections(rows, parseVenueHeaders);
   if (sections.length === 0) return null;
-  const schedule: Schedule = { layout: 'agenda', entries: [], sharedCells: leadingRows.flat() };
+  const schedule: Schedule = { layout: 'agenda', entries: [], sharedCells: flattenLists(leadingRows) };
   let precedingCells = schedule.sharedCells;
   for (const section of sections) {
     const daySpans = precedingCells.filter(isAgendaDay).pop()?.daySpans ?? [];
@@ -45,7 +47,7 @@ export function readVenueGrid(page: Page, rows: Cell[][]): Schedule | null {
           isAmbiguous: mergedLabel !== undefined && hasTime(mergedLabel),
         });
     }
-    precedingCells = section.rows.flat();
+    precedingCells = flattenLists(section.rows);
   }
   return schedule;
 }

@@ -1,23 +1,32 @@
-import { TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
 import { parseDayHeaders } from './day-headers';
 import { createMatrix } from './matrix';
 import { type DaySlot, isPersonHeader, readDaySlots } from './read-day-slots';
+import { parseWeekdayInitials } from './weekday-initials';
 import { getLineGap } from '../../flyer/flyer';
 import { groupColumns, groupParagraphs } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
+import { TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, createTimingCell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { MAX_COLUMN_COUNT } from '../cells/columns';
 import { splitSections } from '../cells/sections';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { getHeaderRole } from '../cells/table-headers';
-import { getRatio } from '../collections';
+import { flattenLists, getRatio } from '../collections';
 import { selectParallelCells } from '../list/select-anchors';
 import type { Schedule } from '../schedule-entry';
+import { hasSmallerFont } from '../text/font-size';
 
 const MIN_LABEL_COUNT = 2;
 const MIN_DAY_COUNT = 3;
 /** A line this near to a name, in text heights, is the person's role rather than another person. */
-const MAX_LABEL_LINE_GAP = 0.15;
+const MAX_LABEL_LINE_GAP = { sameStyle: 0.15, subtitle: 0.45 };
+
+function continuesLabel(upper: Cell, lower: Cell): boolean {
+  return (
+    getLineGap(upper, lower) <=
+    MAX_LABEL_LINE_GAP[hasSmallerFont(lower, upper) || !lower.tokens[0]?.isCapitalized ? 'subtitle' : 'sameStyle']
+  );
+}
 
 /** Rows are labelled by their times when they have any, else by the names in the first column. */
 function selectRowLabels(cells: Cell[]): Cell[] {
@@ -27,13 +36,14 @@ function selectRowLabels(cells: Cell[]): Cell[] {
     groupColumns(
       cells.filter((cell) => hasText(cell) && !hasWord(cell, TOTAL_ROW_WORDS) && !isPersonHeader(cell)),
     )[0] ?? [];
-  const labels = groupParagraphs(names, (upper, lower) => getLineGap(upper, lower) <= MAX_LABEL_LINE_GAP);
+  const labels = groupParagraphs(names, continuesLabel);
   if (labels.some((lines) => lines.length > 2)) return names;
   return labels.flatMap(([first, second]) => (first ? { ...first, bottom: (second ?? first).bottom } : []));
 }
 
-function readDayColumns(page: Page, rows: Cell[][]): Schedule | null {
-  const { leadingRows, sections } = splitSections(rows, (row) => parseDayHeaders(page, row));
+function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) => Cell[] | null): Schedule | null {
+  const { leadingRows, sections } = splitSections(rows, parseHeaders);
+  if (sections.length === 0) return null;
   const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
   if (followsTable) return null;
   const matrices = sections.map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));
@@ -51,14 +61,15 @@ function readDayColumns(page: Page, rows: Cell[][]): Schedule | null {
   return readDaySlots(
     page,
     slots,
-    leadingRows.flat().concat(
+    flattenLists(leadingRows).concat(
       sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell))),
       matrices.flatMap((matrix) => matrix.footerCells),
     ),
   );
 }
 
-function isDayRow([first]: readonly Cell[]): boolean {
+function isDayRow(row: readonly Cell[]): boolean {
+  const first = row[0];
   return first !== undefined && hasDay(first) && !hasText(first) && !hasTime(first);
 }
 
@@ -102,10 +113,14 @@ function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
     cells,
     mergedLabel,
   }));
-  return readDaySlots(page, slots, rows.slice(0, headerIndex).flat().concat(matrix.footerCells));
+  return readDaySlots(page, slots, flattenLists(rows.slice(0, headerIndex)).concat(matrix.footerCells));
 }
 
 /** Reads timetables and rosters: grids with days along one axis, and times, people or activities along the other. */
 export function readWeekGrid(page: Page, rows: Cell[][]): Schedule | null {
-  return readDayColumns(page, rows) ?? readDayRows(page, rows);
+  return (
+    readDayColumns(page, rows, (row) => parseDayHeaders(page, row)) ??
+    readDayRows(page, rows) ??
+    readDayColumns(page, rows, parseWeekdayInitials)
+  );
 }

@@ -1,11 +1,13 @@
-import { type Box, getBoundingBox, getMedian } from '../../layout/geometry';
-import { groupColumns } from '../../layout/grouping';
-import { assignRows } from '../cells/assign-rows';
-import { type Cell, excludeCells, hasText } from '../cells/cell';
-import { groupBy } from '../collections';
 import { divideStacks } from './divide-stacks';
 import { createStacks } from './stacks';
 import { trimStacks } from './trim-stacks';
+import type { Span } from '../../grammar/span';
+import { type Box, getBoundingBox, getMedian } from '../../layout/geometry';
+import { groupColumns } from '../../layout/grouping';
+import { assignRows } from '../cells/assign-rows';
+import { type Cell, excludeCells, hasDay, hasText } from '../cells/cell';
+import { flattenLists, groupBy } from '../collections';
+import { convertToWeekly, hasCalendarDate } from '../timing/day-spans';
 
 /** The cells of one row or card. The box is that of the anchor's own column. */
 export interface CellRecord extends Box {
@@ -68,9 +70,19 @@ export function groupRecords(
     );
     groupBy(sideCells, (cell) => recordsByCell.get(cell)).forEach((recordCells, record) => {
       if (!record) return;
-      const orderedCells = recordCells.length > 1 ? groupColumns(recordCells).flat() : recordCells;
+      const orderedCells = recordCells.length > 1 ? flattenLists(groupColumns(recordCells)) : recordCells;
       record.cells = side === 'left' ? orderedCells.concat(record.cells) : record.cells.concat(orderedCells);
     });
   }
   return records;
+}
+
+/** A weekday or an end date in another cell completes the anchor's date. */
+export function listDaySpans(anchor: Cell, cells: readonly Cell[]): Span[] {
+  const otherSpans = cells
+    .filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell))
+    .flatMap((cell) => cell.daySpans)
+    .filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== anchor.daySpans.some(hasCalendarDate));
+  const isTerm = otherSpans.some((span) => span.kind === 'endDate' || span.kind === 'dateRange');
+  return (isTerm ? anchor.daySpans.map(convertToWeekly) : anchor.daySpans).concat(otherSpans);
 }

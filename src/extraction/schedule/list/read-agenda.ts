@@ -1,27 +1,33 @@
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
+import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
+import { getRatio } from '../collections';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { groupRecords } from './group-records';
 import { isSessionTime } from './read-day-sections';
 import { isDocumentDate, selectParallelCells } from './select-anchors';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
-import { type Cell, excludeCells, hasDay, hasWord, listTimeSpans } from '../cells/cell';
-import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** The sessions that make a page an agenda, and the fraction of its lines that they must fill. */
-const AGENDA_THRESHOLDS = {
-  withScheduleHeading: { sessionCount: 4, lineRatio: 0.6 },
-  withOtherHeading: { sessionCount: 6, lineRatio: 0.7 },
-};
+const AGENDA_THRESHOLDS = [
+  { sessionCount: 3, lineRatio: 0.8 },
+  { sessionCount: 5, lineRatio: 0.7 },
+  { sessionCount: 8, lineRatio: 0.6 },
+];
+/** Added to that fraction when a heading calls the page a schedule. */
+const SCHEDULE_HEADING_BONUS = 0.1;
 const MIN_SHOWING_COUNT = 3;
 
 export function isAgendaDay(cell: Cell): boolean {
   return hasDay(cell) && !isDocumentDate(cell) && !hasCue(cell, CUES.deadline);
 }
 
-function isAgenda(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[], cellCount: number): boolean {
+function isAgenda({ entries, sharedCells }: Schedule, cellCount: number): boolean {
   const hasHeading = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
-  const { sessionCount, lineRatio } = AGENDA_THRESHOLDS[hasHeading ? 'withScheduleHeading' : 'withOtherHeading'];
-  return entries.length >= sessionCount && 1 - sharedCells.length / cellCount >= lineRatio;
+  const lineRatio = 1 - sharedCells.length / cellCount + (hasHeading ? SCHEDULE_HEADING_BONUS : 0);
+  return AGENDA_THRESHOLDS.some(
+    (threshold) => entries.length >= threshold.sessionCount && lineRatio >= threshold.lineRatio,
+  );
 }
 
 /** A showing is a range of hours with no title, at most a remark in parentheses. */
@@ -42,21 +48,24 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
   const barriers = day ? [day] : [];
   const anchors = selectParallelCells(excludeCells(timeCells, barriers));
 
-  const hasShowings = day !== undefined && anchors.length === timeCells.length && anchors.every(isShowing);
-  const records = hasShowings
-    ? anchors.map((anchor) => ({ anchor, cells: [anchor] }))
-    : groupRecords(cells, anchors, barriers);
-  const entries = records.map((record): ScheduleEntry => ({
-    anchor: record.anchor,
-    cells: record.cells,
-    daySpans,
-    timeSpans: listTimeSpans(record.cells),
-  }));
-  const sharedCells = excludeCells(
-    cells,
-    entries.flatMap((entry) => entry.cells),
-  );
-  return hasShowings || isAgenda(entries, sharedCells, cells.length)
-    ? { layout: 'agenda', entries, sharedCells }
-    : null;
+  const records = groupRecords(cells, anchors, barriers);
+  const hasTitles =
+    getRatio(records, (record) => record.cells.some((cell) => hasText(cell) && !cell.isProse && !isShowing(cell))) >
+    0.7;
+  const entries = records.map(({ anchor, cells: recordCells }): ScheduleEntry => {
+    const entryCells = hasTitles ? recordCells : [anchor];
+    return { anchor, cells: entryCells, daySpans, timeSpans: listTimeSpans(entryCells) };
+  });
+  const schedule: Schedule = {
+    layout: 'agenda',
+    entries,
+    sharedCells: excludeCells(
+      cells,
+      entries.flatMap((entry) => entry.cells),
+    ),
+  };
+  const isSchedule = hasTitles
+    ? isAgenda(schedule, cells.length)
+    : day && anchors.length === timeCells.length && anchors.every(isShowing);
+  return isSchedule ? schedule : null;
 }

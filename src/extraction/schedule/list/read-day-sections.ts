@@ -1,31 +1,20 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { getTokenText } from '../../grammar/token';
-import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, excludeCells, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { hasCalendarDate } from '../timing/day-spans';
 import { groupByDay } from './assign-days';
-import { groupRecords } from './group-records';
+import { groupRecords, listDaySpans } from './group-records';
 import { isTitled } from './is-event-list';
+import { hasCalendarDate } from '../timing/day-spans';
 
 /** The fraction of days that must have several sessions. */
 const MIN_MULTIPLE_SESSION_RATIO = 0.25;
 const MIN_TITLED_RATIO = 0.7;
-
-/** "Museum hours: 9-5". */
-function hasHoursLabel({ tokens, timeSpans }: Cell): boolean {
-  const startIndex = timeSpans[0]?.startIndex ?? 0;
-  return getTokenText(tokens, startIndex - 1) === ':' && OPENING_HOURS_WORDS.has(getTokenText(tokens, startIndex - 2));
-}
 
 export function isSessionTime(cell: Cell): boolean {
   return (
     hasTime(cell) &&
     !cell.isProse &&
     cell.role !== 'other' &&
-    !hasCue(cell, CUES.openingHours) &&
-    !hasHoursLabel(cell) &&
     cell.timeSpans.some((span) => span.kind === 'time' || span.kind === 'timeRange')
   );
 }
@@ -54,7 +43,7 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
     (recordsByDay.get(day) ?? []).map((record) => ({
       anchor: record.anchor,
       cells: record.cells,
-      daySpans: day.daySpans,
+      daySpans: day.role === null ? day.daySpans : listDaySpans(day, record.cells),
       timeSpans: listTimeSpans(record.cells),
     })),
   );

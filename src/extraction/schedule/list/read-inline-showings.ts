@@ -58,6 +58,7 @@ export function readInlineShowings(page: Page, cells: Cell[]): Schedule | null {
   }
   if (cells.flatMap((cell) => cell.timeSpans).length < 2) return null;
   const lines = groupParagraphs(cells).find((paragraph) => paragraph.includes(day)) ?? passage;
+  if (lines.flatMap((cell) => cell.timeSpans).length < 2) return null;
   const entries = listDatedShowings(createCell(joinLines(page, lines)));
   return entries.length > 0 ? { layout: 'list', entries, sharedCells: cells } : null;
 }

@@ -1,35 +1,23 @@
 import { CUES, hasCue } from '../../flyer/cue-kinds';
-import type { Span } from '../../grammar/span';
-import { type Cell, excludeCells, hasDay, hasText, listTimeSpans } from '../cells/cell';
+import { type Cell, excludeCells, hasText, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
-import { convertToWeekly, hasCalendarDate } from '../timing/day-spans';
-import { type CellRecord, groupRecords } from './group-records';
+import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
 import { isSessionTime, readDaySections } from './read-day-sections';
 import { selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
 
-/** A weekday or an end date in another cell completes the anchor's date. */
-function listDaySpans({ anchor, cells }: CellRecord): Span[] {
-  const otherSpans = cells
-    .filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell))
-    .flatMap((cell) => cell.daySpans)
-    .filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== anchor.daySpans.some(hasCalendarDate));
-  const isTerm = otherSpans.some((span) => span.kind === 'endDate' || span.kind === 'dateRange');
-  return (isTerm ? anchor.daySpans.map(convertToWeekly) : anchor.daySpans).concat(otherSpans);
-}
-
 /** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */
 function createEntries(record: CellRecord): ScheduleEntry[] {
   const { anchor } = record;
-  const daySpans = listDaySpans(record);
+  const daySpans = listDaySpans(anchor, record.cells);
   const isSession = (cell: Cell): boolean =>
     isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
   const sessionCells = isSession(anchor) ? record.cells.filter((cell) => cell !== anchor && isSession(cell)) : [];
   const cells = sessionCells.length > 0 ? excludeCells(record.cells, sessionCells) : record.cells;
   return [
-    { anchor, cells, daySpans, timeSpans: listTimeSpans(cells) },
+    { anchor, cells, daySpans, timeSpans: anchor.isProse ? anchor.timeSpans : listTimeSpans(cells) },
     ...sessionCells.map((cell) => ({ anchor: cell, cells: [cell], daySpans, timeSpans: cell.timeSpans })),
   ];
 }

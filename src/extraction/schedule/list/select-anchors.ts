@@ -2,7 +2,7 @@ import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getSizeDifference } from '../../flyer/flyer';
 import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geometry';
 import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
-import { type Cell, hasDay } from '../cells/cell';
+import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
 import { getRatio } from '../collections';
 import { countDistinctDates, getDayKey, hasCalendarDate, listCalendarDates, listWeekdays } from '../timing/day-spans';
@@ -35,6 +35,7 @@ function isPeer(first: Cell, second: Cell): boolean {
 export function selectParallelCells(cells: readonly Cell[]): Cell[] {
   const medianHeight = getMedian(cells.map((cell) => cell.textHeight));
   return cells.filter((cell, index) => {
+    if (cell.role === 'timing' && cell.phrases.length === 0) return true;
     const neighbors = cells.slice(Math.max(0, index - MAX_PEER_DISTANCE), index + MAX_PEER_DISTANCE + 1);
     if (cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID || neighbors.some((neighbor) => isPeer(cell, neighbor)))
       return true;
@@ -61,18 +62,16 @@ function isPeriodHeading(cell: Cell, otherCells: readonly Cell[]): boolean {
 }
 
 function isDayAnchor(cell: Cell): boolean {
-  return (
-    hasDay(cell) &&
-    !cell.isProse &&
-    cell.role !== 'end' &&
-    cell.role !== 'other' &&
-    !isDocumentDate(cell) &&
-    !hasCue(cell, CUES.openingHours)
-  );
+  return hasDay(cell) && !cell.isProse && cell.role !== 'end' && cell.role !== 'other' && !isDocumentDate(cell);
 }
 
 export function isDateAnchor(cell: Cell): boolean {
   return isDayAnchor(cell) && cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span));
+}
+
+/** Among cards that display their dates, one can state its date and time in a sentence. */
+function isDatedSentence(cell: Cell): boolean {
+  return cell.isProse && hasTime(cell) && cell.daySpans.some(hasCalendarDate) && !hasCue(cell, CUES.deadline);
 }
 
 function isWeekdayAnchor(cell: Cell): boolean {
@@ -83,9 +82,19 @@ function isWeekdayAnchor(cell: Cell): boolean {
   );
 }
 
-/** Returns the cells whose days start the rows, cards or sections of a list, in reading order. */
-export function selectDayAnchors(cells: readonly Cell[]): Cell[] {
-  const dateCells = cells.filter(isDateAnchor);
+/** Returns the cells whose days start the rows, cards or sections of a list, in reading order. Days above a table describe the whole table. */
+export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
+  const cells = pageCells
+    .slice(
+      Math.max(
+        0,
+        pageCells.findIndex((cell) => cell.role !== null),
+      ),
+    )
+    .filter(hasDay);
+  const displayedDates = cells.filter(isDateAnchor);
+  const hasCards = displayedDates.length > 1 && !displayedDates.some(hasText);
+  const dateCells = hasCards ? cells.filter((cell) => isDateAnchor(cell) || isDatedSentence(cell)) : displayedDates;
   const weekdayCells = cells.filter(isWeekdayAnchor);
   const otherCells = dateCells.slice(1);
   const dateAnchors = selectParallelCells(
@@ -95,5 +104,9 @@ export function selectDayAnchors(cells: readonly Cell[]): Cell[] {
   const hasDatedRows =
     countDistinctDates(dateAnchors) * 2 > Math.min(weekdayCells.length, dateAnchors.length) &&
     dateAnchors.length * 2 >= weekdayCells.length;
-  return hasDatedRows ? dateAnchors : selectParallelCells(weekdayCells);
+  if (hasDatedRows) return dateAnchors;
+  const timedWeekdays = weekdayCells.filter(hasTime);
+  return selectParallelCells(
+    timedWeekdays.length > 2 ? weekdayCells.filter((cell) => hasTime(cell) || hasText(cell)) : weekdayCells,
+  );
 }

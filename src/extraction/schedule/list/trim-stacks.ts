@@ -38,7 +38,7 @@ function measureLine(samples: readonly Stack[], side: Side, index: number): { ga
   if (stacks.length * 2 <= samples.length) return null;
   const gaps = stacks.map((stack) => getRunGap(stack.anchor, stack[side], index));
   const gap = getLowerMedian(gaps);
-  const regularCount = gaps.filter((other) => Math.abs(other - gap) <= gap / 3).length;
+  const regularCount = gaps.filter((other) => Math.abs(other - gap) <= gap / 2).length;
   if (gap > MAX_IRREGULAR_GAP && regularCount < MIN_REGULAR_RATIO * samples.length) return null;
   return { gap, textHeight: getLowerMedian(stacks.map((stack) => stack[side][index]?.textHeight ?? 0)) };
 }

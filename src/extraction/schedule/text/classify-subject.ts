@@ -3,7 +3,9 @@ import type { TextValues } from '../../flyer/describe-lines';
 import { getFirstText } from '../../flyer/phrase';
 import { getTokenText } from '../../grammar/token';
 import { getMedian } from '../../layout/geometry';
+import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 import {
+  GUEST_TITLES,
   HOME_MATCH_WORDS,
   QUALIFIER_WORDS,
   SCHEDULE_NOUNS,
@@ -11,6 +13,7 @@ import {
 } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasText, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
+import type { Schedule } from '../schedule-entry';
 import { type EntryText } from './describe-entries';
 import { estimateFontSize } from './font-size';
 import { type Segment } from './segments';
@@ -43,9 +46,14 @@ function isHomeMatch({ names }: EntryText): boolean {
   );
 }
 
+/** An audience, a city or a guest distinguishes the showings of one event. */
 function isQualifier({ phrases }: Segment): boolean {
-  return phrases.every(({ line, startIndex, endIndex }) =>
-    line.tokens.slice(startIndex, endIndex).every((token) => token.kind !== 'word' || QUALIFIER_WORDS.has(token.text)),
+  return phrases.every(
+    ({ line, startIndex, endIndex }) =>
+      GUEST_TITLES.has(getTokenText(line.tokens, startIndex)) ||
+      line.tokens
+        .slice(startIndex, endIndex)
+        .every(({ kind, text }) => kind !== 'word' || QUALIFIER_WORDS.has(text) || LARGE_CITIES.has(text)),
   );
 }
 
@@ -74,7 +82,7 @@ function hasLineup({ entry }: EntryText): boolean {
 export function classifySubject(
   texts: readonly EntryText[],
   { title }: TextValues,
-  sharedCells: readonly Cell[],
+  { layout, sharedCells }: Schedule,
 ): Subject {
   if (isSeason(texts, sharedCells)) return 'matches';
   if (!title) return 'events';
@@ -84,7 +92,7 @@ export function classifySubject(
   );
   if (isProminent && getRatio(texts, isTourStop) >= MIN_TOUR_STOP_RATIO) return 'tour';
   if (isProminent && texts.length <= MAX_FESTIVAL_DAY_COUNT && texts.every(hasLineup)) return 'showings';
-  const isTimetable = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
+  const isTimetable = layout !== 'list' || sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
   const titledRatio = getRatio(
     texts,
     ({ titleSegment }) => titleSegment !== undefined && (isTimetable || !isQualifier(titleSegment)),

@@ -1,4 +1,10 @@
+import type { TextValue } from '../../assemble-event';
+import { formatName } from '../../flyer/format-name';
+import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
+import { getSourceSpan } from '../../grammar/span';
 import { VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
+import type { Cell } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
 import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
 import {
   describeSegment,
@@ -8,13 +14,6 @@ import {
   listEntrySegments,
   type Segment,
 } from './segments';
-import type { TextValue } from '../../assemble-event';
-import { formatName } from '../../flyer/format-name';
-import { listFeatureNames } from '../../flyer/scoring';
-import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
-import { getSourceSpan } from '../../grammar/span';
-import type { Cell } from '../cells/cell';
-import type { ScheduleEntry } from '../schedule-entry';
 
 /** The text fields that an entry states itself. */
 export interface EntryText {
@@ -60,10 +59,13 @@ function listSpanValues(cells: readonly Cell[], group: SpanGroup): TextValue[] {
   return values;
 }
 
-function describeCandidates(candidates: readonly SegmentCandidate[], reason: TextValue['reason']): TextValue | null {
+function describeCandidates(
+  candidates: readonly SegmentCandidate<string>[],
+  reason: TextValue['reason'],
+): TextValue | null {
   const [best] = candidates;
   if (!best) return null;
-  const value = describeSegment(best.segment, listFeatureNames(best));
+  const value = describeSegment(best.segment, best.features);
   value.alternatives = candidates.slice(1, 3).map(({ segment }) => formatSegment(segment));
   value.reason = reason;
   return value;
@@ -82,14 +84,14 @@ function describeNotes({ cells }: ScheduleEntry, unusedSegments: readonly Segmen
 
 function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: readonly number[]): EntryText {
   const names = segments.filter((segment) => !segment.isDetail);
-  const titles = rankTitleSegments(names, entry.anchor, venueRatios);
+  const address = joinValues(listSpanValues(entry.cells, 'place'), ', ');
+  const entryNames = { names, anchor: entry.anchor, hasAddress: address !== null, venueRatios };
+  const titles = rankTitleSegments(entryNames);
   const titleSegment = titles[0]?.segment;
-  const addressCell = findAddressCell(entry);
-  const venues = rankVenueSegments(names, addressCell, venueRatios).filter(({ segment }) => segment !== titleSegment);
+  const venues = rankVenueSegments(entryNames, titleSegment);
   const isTitleAmbiguous = (titles[0]?.score ?? 0) - (titles[1]?.score ?? -Infinity) < MIN_CONFIDENT_TITLE_MARGIN;
   const isVenueAmbiguous = (venues[0]?.score ?? 0) < MIN_CONFIDENT_VENUE_SCORE;
   const venue = describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null);
-  const address = joinValues(listSpanValues(entry.cells, 'place'), ', ');
   return {
     entry,
     names,
@@ -104,8 +106,8 @@ function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: r
   };
 }
 
-function findAddressCell({ cells }: ScheduleEntry): Cell | undefined {
-  return cells.find((cell) => cell.fieldSpans.some((span) => span.kind === 'address'));
+function hasAddress({ cells }: ScheduleEntry): boolean {
+  return cells.some((cell) => cell.fieldSpans.some((span) => span.kind === 'address'));
 }
 
 /**
@@ -118,7 +120,7 @@ function getVenueRatios(entries: readonly ScheduleEntry[], segmentLists: readonl
     const likelihoods = (segmentLists[entryIndex] ?? [])
       .filter((segment) => !segment.isDetail)
       .map((segment) => segment.venueLikelihood);
-    if (findAddressCell(entry)) likelihoods.push(1);
+    if (hasAddress(entry)) likelihoods.push(1);
     likelihoods.forEach((likelihood, index) => {
       const total = (totals[index] ??= { sum: 0, count: 0 });
       total.sum += likelihood;

@@ -2,11 +2,13 @@ import type { TextValue } from '../../assemble-event';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { describeFlyer, type TextValues } from '../../flyer/describe-lines';
 import { createFlyer } from '../../flyer/flyer';
+import { hasRoom } from '../../flyer/location/venue-phrases';
 import type { Page } from '../../layout/page';
 import { QUANTIFIERS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasWord } from '../cells/cell';
 import type { Schedule } from '../schedule-entry';
 
+const MIN_LOWER_HEADING_HEIGHT_RATIO = 1.3;
 const VENUE_CUES = CUES.venueNoun | CUES.venueLabel | CUES.onlineVenue;
 
 /** A wrong shared venue spoils every event, so nearness to the entries is not enough evidence for one. */
@@ -14,17 +16,25 @@ function isSharedVenue({ spans, reason }: TextValue, sharedCells: readonly Cell[
   const cells = sharedCells.filter((cell) => spans?.some((span) => span.lineIndex === cell.lineIndex));
   if (cells.some((cell) => hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, QUANTIFIERS))))
     return false;
-  return !reason || cells.some((cell) => hasCue(cell, VENUE_CUES));
+  return !reason || cells.some((cell) => hasCue(cell, VENUE_CUES) || cell.phrases.some(hasRoom));
+}
+
+/** Small print below the entries is a button or a footnote. */
+function isHeading({ spans }: TextValue, sharedCells: readonly Cell[], anchor: Cell | undefined): boolean {
+  const cell = sharedCells.find(({ lineIndex }) => lineIndex === spans?.[0]?.lineIndex);
+  return (
+    !cell || !anchor || cell.top < anchor.bottom || cell.textHeight > MIN_LOWER_HEADING_HEIGHT_RATIO * anchor.textHeight
+  );
 }
 
 /** Reads the headings and footnotes as a flyer whose date stands where the first entry does. */
 export function describeSharedText(page: Page, { entries, sharedCells }: Schedule): TextValues {
-  const values = describeFlyer(
-    createFlyer(page, sharedCells),
-    entries.slice(0, 1).map((entry) => entry.anchor),
-  );
-  const { locationName, address } = values;
-  return !locationName || address?.text || isSharedVenue(locationName, sharedCells)
-    ? values
-    : { ...values, locationName: null };
+  const anchor = entries[0]?.anchor;
+  const { title, locationName, address, notes } = describeFlyer(createFlyer(page, sharedCells), anchor ? [anchor] : []);
+  return {
+    title: title && isHeading(title, sharedCells, anchor) ? title : null,
+    locationName: locationName && (address?.text || isSharedVenue(locationName, sharedCells)) ? locationName : null,
+    address,
+    notes,
+  };
 }

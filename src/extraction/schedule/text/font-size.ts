@@ -5,6 +5,7 @@ import type { TextFragment } from '../../layout/page';
 const CHARACTER_WIDTHS = { narrow: 0.28, regular: 0.55, capital: 0.68, wide: 0.86 };
 /** The margin that an OCR box adds at both ends together, in ems. */
 const BOX_MARGIN = 0.2;
+const MAX_SMALLER_SIZE_RATIO = 0.92;
 
 function getCharacterWidth(character: string): number {
   if (" ilrtfjI.,:;'!|()-/".includes(character)) return CHARACTER_WIDTHS.narrow;
@@ -17,4 +18,8 @@ export function estimateFontSize(line: TextFragment): number {
   let emCount = BOX_MARGIN;
   for (let index = 0; index < line.text.length; index++) emCount += getCharacterWidth(line.text.charAt(index));
   return getWidth(line) / emCount;
+}
+
+export function hasSmallerFont(line: TextFragment, otherLine: TextFragment): boolean {
+  return estimateFontSize(line) <= MAX_SMALLER_SIZE_RATIO * estimateFontSize(otherLine);
 }

@@ -1,3 +1,7 @@
+import type { Subject } from './classify-subject';
+import { namesEvent } from './classify-subject';
+import { type EntryText, joinValues } from './describe-entries';
+import { describeSegment } from './segments';
 import type { TextValue } from '../../assemble-event';
 import type { TextValues } from '../../flyer/describe-lines';
 import { getTokenText } from '../../grammar/token';
@@ -8,9 +12,6 @@ import {
   formatShiftTitle,
   getTeamName,
 } from '../../locales/en/schedule/title-templates';
-import { namesEvent, Subject } from './classify-subject';
-import { type EntryText, joinValues } from './describe-entries';
-import { describeSegment } from './segments';
 
 function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
   const { names, locationName } = text;
@@ -71,7 +72,7 @@ function applySubject(text: EntryText, heading: TextValue | null, subject: Subje
 export function inheritText(text: EntryText, shared: TextValues, subject: Subject): TextValues {
   const { title, locationName, address, notes } = applySubject(text, shared.title, subject);
   return {
-    title: title ?? shared.title,
+    title: title ?? shared.title ?? locationName,
     locationName: locationName ?? (subject === 'tour' && text.names.length > 0 ? null : shared.locationName),
     address: address ?? (locationName ? null : shared.address),
     notes: joinValues([notes, shared.notes], '\n'),

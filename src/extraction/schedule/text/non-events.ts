@@ -1,7 +1,7 @@
-import type { Reference } from '../../resolution/reference';
 import type { PhraseSet } from '../../grammar/phrase-set';
 import { BREAK_PHRASES, DAY_OFF_PHRASES, EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
 import { ROSTER_PHRASES } from '../../locales/en/schedule/schedule-words';
+import type { Reference } from '../../resolution/reference';
 import { type Cell, hasPhrase, hasTime, matchesPhrase } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';

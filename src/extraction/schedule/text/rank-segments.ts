@@ -1,13 +1,15 @@
+import { estimateFontSize } from './font-size';
 import type { Segment } from './segments';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { type CueMask, CUES, hasCue } from '../../flyer/cue-kinds';
 import { combineCues } from '../../flyer/flyer';
-import { rankCandidates, type Scored, sumWeights } from '../../flyer/scoring';
+import { addFeature, insertRanked, type Score } from '../../flyer/scoring';
 import { getTokenText } from '../../grammar/token';
 import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
+import { START_VERBS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasTime } from '../cells/cell';
 
 const TITLE_WEIGHTS = {
-  titleColumn: 8,
+  titleColumn: 10,
   categoryColumn: 6,
   otherColumn: -8,
   labelledTitle: 5,
@@ -15,15 +17,17 @@ const TITLE_WEIGHTS = {
   onAnchorLine: 0.6,
   /** A caption or logo beside a line that has text of its own. */
   besideAnchorText: -2,
-  /** Per doubling of the text height over the first segment's. */
-  relativeSize: 1.2,
+  /** Per doubling of the font size over the first segment's. */
+  relativeSize: 3,
+  firstName: 0.6,
   /** Per earlier segment of the entry. */
-  position: -1,
+  position: -0.6,
   eventNoun: 0.7,
-  venueWords: -1.2,
+  person: -0.8,
+  venueWords: -1.4,
   /** The mean of `venueWords` at this position over all entries. */
-  venuePosition: -3.5,
-  afterAt: -3,
+  venuePosition: -5,
+  afterAt: -3.5,
   tooShort: -4,
 };
 
@@ -37,8 +41,9 @@ const VENUE_WEIGHTS = {
   besideTime: 1.5,
   beforeAddress: 2,
   person: -3,
+  eventNoun: -2,
   lowercase: -2,
-  tooShort: -2,
+  tooShort: -4,
   position: -0.1,
   /** Per word beyond the length of a typical name. */
   excessWord: -0.8,
@@ -48,12 +53,24 @@ const MIN_TITLE_SCORE = -2.2;
 const MIN_VENUE_SCORE = 0.8;
 const TYPICAL_VENUE_WORD_COUNT = 5;
 
-export interface SegmentCandidate extends Scored {
+export interface SegmentCandidate<Name extends string> extends Score<Name> {
   segment: Segment;
 }
 
-function hasLabel({ cell, opening }: Segment, cue: number): boolean {
-  return (combineCues(cell.tokenCues, Math.max(0, opening.startIndex - 2), opening.startIndex) & cue) !== 0;
+type TitleCandidate = SegmentCandidate<keyof typeof TITLE_WEIGHTS>;
+type VenueCandidate = SegmentCandidate<keyof typeof VENUE_WEIGHTS>;
+
+/** The segments of one entry that can name something, with what the entry and its peers say about them. */
+export interface EntryNames {
+  names: readonly Segment[];
+  anchor: Cell;
+  hasAddress: boolean;
+  /** For each index of `names`, the mean venue likelihood over all entries. */
+  venueRatios: readonly number[];
+}
+
+function hasLabel({ cell, opening: { startIndex } }: Segment, cue: CueMask): boolean {
+  return startIndex > 0 && (combineCues(cell.tokenCues, Math.max(0, startIndex - 2), startIndex) & cue) !== 0;
 }
 
 function isAfterAt({ cell: { tokens }, opening: { startIndex } }: Segment): boolean {
@@ -63,71 +80,81 @@ function isAfterAt({ cell: { tokens }, opening: { startIndex } }: Segment): bool
   );
 }
 
+/** In "Parade begins at 11" the text is the subject of the time, not its venue. */
+function isBesideTime({ cell, opening }: Segment): boolean {
+  return hasTime(cell) && !START_VERBS.has(getTokenText(cell.tokens, opening.endIndex));
+}
+
 function isTooShort({ cell, opening, phrases }: Segment): boolean {
   const isOneToken = phrases.length === 1 && opening.endIndex - opening.startIndex === 1;
   return isOneToken && getTokenText(cell.tokens, opening.startIndex).length < 2;
 }
 
-/** `venueRatios[index]` is the mean venue likelihood of segment `index` over all entries. */
-export function rankTitleSegments(
-  segments: readonly Segment[],
-  anchor: Cell,
-  venueRatios: readonly number[],
-): SegmentCandidate[] {
-  const candidates = segments.map((segment, index) => {
-    const { cell } = segment;
-    const { role } = cell;
-    const isHeadline = index === 0 && cell.bottom < anchor.top + anchor.textHeight / 2 && (venueRatios[0] ?? 0) < 0.5;
-    const features = {
-      titleColumn: role === 'title' || role === 'opponent',
-      categoryColumn: role === 'category',
-      otherColumn: role === 'other' || role === 'location' || role === 'person',
-      labelledTitle: hasLabel(segment, CUES.titleLabel),
-      labelledVenue: hasLabel(segment, CUES.venueLabel),
-      onAnchorLine: cell === anchor,
-      besideAnchorText: cell.right < anchor.left && anchor.phrases.some((phrase) => phrase.wordCount > 1),
-      relativeSize: Math.log2(cell.textHeight / (segments[0]?.cell ?? cell).textHeight),
-      position: index,
-      eventNoun: segment.phrases.some((phrase) => hasCue(phrase, CUES.eventNoun)),
-      venueWords: isHeadline ? 0 : segment.venueLikelihood,
-      venuePosition: isHeadline ? 0 : (venueRatios[index] ?? 0),
-      afterAt: isAfterAt(segment),
-      tooShort: isTooShort(segment),
-    };
-    return { segment, features, score: sumWeights(TITLE_WEIGHTS, features) };
-  });
-  return rankCandidates(candidates.filter(({ score }) => score >= MIN_TITLE_SCORE));
+function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatios }: EntryNames): TitleCandidate {
+  const candidate: TitleCandidate = { segment, weights: TITLE_WEIGHTS, score: 0, features: [] };
+  const { cell, venueLikelihood } = segment;
+  const { role } = cell;
+  const firstCell = names[0]?.cell ?? cell;
+  const venueRatio = venueRatios[index] ?? 0;
+  if (role === 'title' || role === 'opponent') addFeature(candidate, 'titleColumn');
+  if (role === 'category') addFeature(candidate, 'categoryColumn');
+  if (role === 'other' || role === 'location' || role === 'person') addFeature(candidate, 'otherColumn');
+  if (hasLabel(segment, CUES.titleLabel)) addFeature(candidate, 'labelledTitle');
+  if (hasLabel(segment, CUES.venueLabel)) addFeature(candidate, 'labelledVenue');
+  if (cell === anchor) addFeature(candidate, 'onAnchorLine');
+  if (cell.right < anchor.left && (anchor.phrases[0]?.wordCount ?? 0) > 1) addFeature(candidate, 'besideAnchorText');
+  if (cell !== firstCell)
+    addFeature(candidate, 'relativeSize', Math.log2(estimateFontSize(cell) / estimateFontSize(firstCell)));
+  if (index === 0) addFeature(candidate, 'firstName');
+  else addFeature(candidate, 'position', index);
+  if (hasCue(segment, CUES.eventNoun)) addFeature(candidate, 'eventNoun');
+  if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
+  const isHeadline = index === 0 && cell.bottom < anchor.top + anchor.textHeight / 2 && venueRatio < 0.5;
+  if (!isHeadline && venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
+  if (!isHeadline && venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
+  if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
+  if (isTooShort(segment)) addFeature(candidate, 'tooShort');
+  return candidate;
 }
 
-/** `addressCell` is the cell of the entry that has a street address or a town. */
-export function rankVenueSegments(
-  segments: readonly Segment[],
-  addressCell: Cell | undefined,
-  venueRatios: readonly number[],
-): SegmentCandidate[] {
-  const candidates = segments.map((segment, index) => {
-    const { cell, opening } = segment;
-    const features = {
-      locationColumn: cell.role === 'location',
-      otherColumn:
-        cell.role !== null &&
-        cell.role !== 'location' &&
-        cell.role !== 'timing' &&
-        opening.startIndex === 0 &&
-        segment.venueLikelihood < 1,
-      labelledVenue: hasLabel(segment, CUES.venueLabel),
-      venueWords: segment.venueLikelihood,
-      venuePosition: venueRatios[index] ?? 0,
-      afterAt: isAfterAt(segment),
-      besideTime: hasTime(cell) && segments[0]?.cell !== cell,
-      beforeAddress: addressCell !== undefined && index === segments.length - 1,
-      person: hasCue(opening, CUES.person),
-      lowercase: opening.lowercaseCount / opening.wordCount,
-      tooShort: isTooShort(segment),
-      position: index,
-      excessWord: Math.max(0, opening.wordCount - TYPICAL_VENUE_WORD_COUNT),
-    };
-    return { segment, features, score: sumWeights(VENUE_WEIGHTS, features) };
+function scoreVenue(segment: Segment, index: number, { names, hasAddress, venueRatios }: EntryNames): VenueCandidate {
+  const candidate: VenueCandidate = { segment, weights: VENUE_WEIGHTS, score: 0, features: [] };
+  const { cell, opening, venueLikelihood } = segment;
+  const { role } = cell;
+  const venueRatio = venueRatios[index] ?? 0;
+  if (role === 'location') addFeature(candidate, 'locationColumn');
+  else if (role !== null && role !== 'timing' && opening.startIndex === 0 && venueLikelihood < 1)
+    addFeature(candidate, 'otherColumn');
+  if (hasLabel(segment, CUES.venueLabel)) addFeature(candidate, 'labelledVenue');
+  if (venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
+  if (venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
+  if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
+  if (isBesideTime(segment) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
+  if (hasAddress && index === names.length - 1) addFeature(candidate, 'beforeAddress');
+  if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
+  if (opening.lastWordCues & CUES.eventNoun && venueLikelihood === 0) addFeature(candidate, 'eventNoun');
+  if (opening.lowercaseCount > 0) addFeature(candidate, 'lowercase', opening.lowercaseCount / opening.wordCount);
+  if (isTooShort(segment)) addFeature(candidate, 'tooShort');
+  if (index > 0) addFeature(candidate, 'position', index);
+  if (opening.wordCount > TYPICAL_VENUE_WORD_COUNT)
+    addFeature(candidate, 'excessWord', opening.wordCount - TYPICAL_VENUE_WORD_COUNT);
+  return candidate;
+}
+
+export function rankTitleSegments(entry: EntryNames): TitleCandidate[] {
+  const ranking: TitleCandidate[] = [];
+  entry.names.forEach((segment, index) => {
+    const candidate = scoreTitle(segment, index, entry);
+    if (candidate.score >= MIN_TITLE_SCORE) insertRanked(ranking, candidate);
   });
-  return rankCandidates(candidates.filter(({ score }) => score >= MIN_VENUE_SCORE));
+  return ranking;
+}
+
+export function rankVenueSegments(entry: EntryNames, titleSegment: Segment | undefined): VenueCandidate[] {
+  const ranking: VenueCandidate[] = [];
+  entry.names.forEach((segment, index) => {
+    const candidate = segment !== titleSegment && scoreVenue(segment, index, entry);
+    if (candidate && candidate.score >= MIN_VENUE_SCORE) insertRanked(ranking, candidate);
+  });
+  return ranking;
 }

@@ -1,5 +1,6 @@
 import type { SourceSpan } from '../../../domain/source-document';
 import type { TextValue } from '../../assemble-event';
+import type { CueMask } from '../../flyer/cue-kinds';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { formatName } from '../../flyer/format-name';
 import { getPhraseSpan, type Phrase } from '../../flyer/phrase';
@@ -18,6 +19,8 @@ export interface Segment {
   cell: Cell;
   opening: Phrase;
   phrases: Phrase[];
+  /** Union of the cues of `phrases`. */
+  cues: CueMask;
   venueLikelihood: number;
   /** A remark, a speaker or a condition of entry. */
   isDetail: boolean;
@@ -42,7 +45,7 @@ function createSegment(cell: Cell, phrase: Phrase): Segment {
         span.startIndex === startIndex &&
         (span.endIndex >= endIndex || phrase.lowercaseCount > 1),
     );
-  return { cell, opening: phrase, phrases: [phrase], venueLikelihood, isDetail };
+  return { cell, opening: phrase, phrases: [phrase], cues: phrase.cues, venueLikelihood, isDetail };
 }
 
 /** Divides the text of `cells` at separators and joins its wrapped lines. */
@@ -56,6 +59,7 @@ function listSegments(cells: readonly Cell[]): Segment[] {
         segments.push(createSegment(cell, phrase));
       } else {
         previous.phrases.push(phrase);
+        previous.cues |= phrase.cues;
         previous.venueLikelihood = getVenueLikelihood(phrase);
       }
     });

@@ -1,8 +1,8 @@
-import { EXCEPTION_WORDS } from '../../locales/en/schedule/schedule-words';
-import { getTokenText } from '../../grammar/token';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { hasRoom } from '../../flyer/location/venue-phrases';
 import type { Phrase } from '../../flyer/phrase';
+import { getTokenText } from '../../grammar/token';
+import { EXCEPTION_WORDS } from '../../locales/en/schedule/schedule-words';
 
 const VENUE_LIKELIHOODS = {
   endsWithVenueNoun: 1,

@@ -1,3 +1,5 @@
+import { estimateFontSize } from './font-size';
+import { getVenueLikelihood } from './venue-likelihood';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getLineGap } from '../../flyer/flyer';
 import { hasRoom } from '../../flyer/location/venue-phrases';
@@ -6,8 +8,6 @@ import { getHorizontalGap } from '../../layout/geometry';
 import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS, PLACEHOLDERS } from '../../locales/en/flyer/connective-words';
 import { DETAIL_PHRASES, VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
 import type { Cell } from '../cells/cell';
-import { estimateFontSize } from './font-size';
-import { getVenueLikelihood } from './venue-likelihood';
 
 /** Multiple of the text height. */
 const MAX_WRAPPED_GAP = 0.6;

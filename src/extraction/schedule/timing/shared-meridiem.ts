@@ -1,41 +1,62 @@
 import type { Span } from '../../grammar/span';
 import type { ClockTime, Meridiem } from '../../grammar/values';
+import { groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
 
-const FIRST_MORNING_HOUR = 7;
-
-function listClockTimes(span: Span): ClockTime[] {
-  if (span.kind === 'time' || span.kind === 'endTime') return [span.value];
-  if (span.kind !== 'timeRange') return [];
-  return span.value.end ? [span.value.start, span.value.end] : [span.value.start];
+interface EntryStart {
+  entry: ScheduleEntry;
+  hour: number;
 }
 
-function isMorningHour({ hour }: ClockTime): boolean {
-  return hour >= FIRST_MORNING_HOUR && hour < 12;
+/** On a daytime schedule, the hours between these two can lie on either side of noon. */
+const LAST_AFTERNOON_HOUR = 4;
+const FIRST_MORNING_HOUR = 8;
+
+function getStartClock(span: Span | undefined): ClockTime | undefined {
+  if (span?.kind === 'timeRange') return span.value.start;
+  return span?.kind === 'time' || span?.kind === 'endTime' ? span.value : undefined;
+}
+
+function has24HourClock(span: Span): boolean {
+  const hour = Math.max(getStartClock(span)?.hour ?? 0, span.kind === 'timeRange' ? (span.value.end?.hour ?? 0) : 0);
+  return hour > 12 && hour < 24;
+}
+
+/** Returns the index of the first of a day's starts from noon on, if its hours drop or reach 12 after a morning. */
+function findNoonIndex(starts: readonly EntryStart[]): number {
+  return starts.findIndex(({ hour }, index) => {
+    const previousHour = index > 0 ? (starts[index - 1]?.hour ?? 0) : 0;
+    return previousHour > LAST_AFTERNOON_HOUR && previousHour < 12 && hour % 12 < previousHour;
+  });
 }
 
 /**
- * Returns the meridiem that neighboring rows imply for the start of each entry. A page with an hour above 12 uses the
+ * Returns the meridiem that neighboring rows imply for the start of an entry. A page with an hour above 12 uses the
  * 24-hour clock. On other pages, a day whose hours drop ("11:15", "01:00") has passed noon, whatever the leading zero.
  */
-export function inferMeridiems(entries: readonly ScheduleEntry[]): (Meridiem | undefined)[] {
-  const clockLists = entries.map((entry) => entry.timeSpans.flatMap(listClockTimes));
-  const starts = clockLists.map((clocks) => clocks[0]);
-  if (clockLists.some((clocks) => clocks.some(({ hour }) => hour > 12 && hour < 24))) {
-    return starts.map((start) => (start && start.hour < 12 ? 'am' : 'pm'));
+export function inferMeridiems(entries: readonly ScheduleEntry[]): Map<ScheduleEntry, Meridiem> {
+  const meridiems = new Map<ScheduleEntry, Meridiem>();
+  const starts: EntryStart[] = [];
+  for (const entry of entries) {
+    const clock = getStartClock(entry.timeSpans[0]);
+    if (clock?.meridiem === null) starts.push({ entry, hour: clock.hour });
   }
-  const isSameDay = (index: number): boolean =>
-    entries[index]?.daySpans[0]?.lineIndex === entries[index - 1]?.daySpans[0]?.lineIndex;
-  const crossesNoon = starts.some((start, index) => {
-    const previous = starts[index - 1];
-    return start && previous && isSameDay(index) && isMorningHour(previous) && !isMorningHour(start);
-  });
-  let isAfternoon = false;
-  return starts.map((start, index) => {
-    if (!start || !crossesNoon) return undefined;
-    isAfternoon = !isMorningHour(start) || (isAfternoon && isSameDay(index) && start.hour < 10);
-    const isAlone = !isSameDay(index) && !isSameDay(index + 1);
-    if (isAfternoon) return 'pm';
-    return isAlone && start.hour < 9 ? undefined : 'am';
-  });
+  if (starts.length === 0) return meridiems;
+  if (entries.some((entry) => entry.timeSpans.some(has24HourClock))) {
+    for (const { entry, hour } of starts) meridiems.set(entry, hour < 12 ? 'am' : 'pm');
+    return meridiems;
+  }
+  const days = [...groupBy(starts, ({ entry }) => entry.daySpans[0]?.lineIndex).values()];
+  if (!days.some((dayStarts) => findNoonIndex(dayStarts) > 0)) return meridiems;
+  for (const dayStarts of days) {
+    const noonIndex = findNoonIndex(dayStarts);
+    let isAfternoon = false;
+    dayStarts.forEach(({ entry, hour }, index) => {
+      isAfternoon ||= index === noonIndex || hour % 12 <= LAST_AFTERNOON_HOUR;
+      if (isAfternoon) meridiems.set(entry, 'pm');
+      else if (index < noonIndex || hour >= FIRST_MORNING_HOUR + (dayStarts.length === 1 ? 1 : 0))
+        meridiems.set(entry, 'am');
+    });
+  }
+  return meridiems;
 }

@@ -1,11 +1,12 @@
-import { getDayKey } from './day-spans';
-import { rankCandidates, sumWeights } from '../../flyer/scoring';
+import type { Score } from '../../flyer/scoring';
+import { addFeature, insertRanked } from '../../flyer/scoring';
 import { getTokenValue } from '../../grammar/token';
 import type { CalendarDate } from '../../grammar/values';
 import { getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import type { Cell } from '../cells/cell';
 import { getRatio } from '../collections';
+import { getDayKey } from './day-spans';
 
 /** The twelve months in which the yearless dates of a schedule lie. */
 export interface Season {
@@ -17,7 +18,7 @@ export interface Season {
 }
 
 const YEAR_WEIGHTS = {
-  /** Times the fraction of printed weekdays that match. */
+  /** Most printed weekdays match. */
   weekdays: 6,
   printedYear: 4,
   /** The season crosses New Year, and the heading names one of its two years. */
@@ -30,6 +31,8 @@ const KEYS_PER_YEAR = 12 * 31;
 const MIN_SEASON_PAUSE = 42;
 /** Fewer weekdays than this can match a past year through a misprint. */
 const MIN_WEEKDAY_COUNT = 2;
+
+type SeasonCandidate = Season & Score<keyof typeof YEAR_WEIGHTS>;
 
 export function getSeasonYear(date: CalendarDate, { startYear, startKey }: Omit<Season, 'isConfirmed'>): number {
   return getDayKey(date) < startKey ? startYear + 1 : startYear;
@@ -77,16 +80,23 @@ export function findSeason(
   const upcomingYear = years.find((year) => dates.some((date) => resolveDay(date, year) >= reference.today));
   const crossesYear = dates.some((date) => getDayKey(date) < startKey);
 
-  const candidates = years.map((startYear) => {
+  const ranking: SeasonCandidate[] = [];
+  for (const startYear of years) {
     const matchRatio = getRatio(datesWithWeekday, (date) => getWeekday(resolveDay(date, startYear)) === date.weekday);
-    const features = {
-      weekdays: datesWithWeekday.length >= MIN_WEEKDAY_COUNT ? matchRatio : 0,
-      printedYear: printedYear === startYear && !crossesYear,
-      printedEitherYear: crossesYear && (printedYear === startYear || printedYear === startYear + 1),
-      upcoming: startYear === upcomingYear,
+    const hasWeekdays = datesWithWeekday.length >= MIN_WEEKDAY_COUNT && matchRatio > 0.5;
+    const isPrinted = printedYear === startYear || (crossesYear && printedYear === startYear + 1);
+    const season: SeasonCandidate = {
+      startYear,
+      startKey,
+      isConfirmed: hasWeekdays || isPrinted,
+      weights: YEAR_WEIGHTS,
+      score: 0,
+      features: [],
     };
-    const isConfirmed = features.weekdays > 0.5 || features.printedYear || features.printedEitherYear;
-    return { startYear, startKey, isConfirmed, score: sumWeights(YEAR_WEIGHTS, features) };
-  });
-  return rankCandidates(candidates)[0] ?? null;
+    if (hasWeekdays) addFeature(season, 'weekdays');
+    if (isPrinted) addFeature(season, crossesYear ? 'printedEitherYear' : 'printedYear');
+    if (startYear === upcomingYear) addFeature(season, 'upcoming');
+    insertRanked(ranking, season);
+  }
+  return ranking[0] ?? null;
 }

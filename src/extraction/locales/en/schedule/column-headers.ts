@@ -38,3 +38,6 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
 export const PERSON_COLUMN_WORDS = defineWords('name names employee employees staff member associate volunteer');
 
 export const TOTAL_ROW_WORDS = defineWords('total totals');
+
+/** From Monday to Sunday. */
+export const WEEKDAY_INITIALS = ['m', 't', 'w', 't', 'f', 's', 's'];

@@ -112,3 +112,8 @@ export const SPORT_WORDS = defineWords(`
 export const LIST_SEPARATORS = defineWords(', & + / • and or');
 
 export const CONJUNCTIONS = defineWords('& + and or');
+
+/** The guest of one night of a series is its speaker, not its title. */
+export const GUEST_TITLES = defineWords('rev reverend pastor bishop evangelist elder');
+
+export const START_VERBS = defineWords('start starts begin begins open opens');

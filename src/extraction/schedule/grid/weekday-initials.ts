@@ -1,0 +1,42 @@
+import type { Weekday } from '../../../domain/time';
+import type { Span } from '../../grammar/span';
+import { getCenterX } from '../../layout/geometry';
+import { WEEKDAY_INITIALS } from '../../locales/en/schedule/column-headers';
+import { type Cell, createLineSpan } from '../cells/cell';
+
+const MIN_INITIAL_COUNT = 4;
+
+function createHeader(cell: Cell, weekdayIndex: number, offsetX: number): Cell {
+  const weekday = ((weekdayIndex % WEEKDAY_INITIALS.length) + 1) as Weekday;
+  const daySpans: Span[] = [createLineSpan(cell, { type: 'weekday', weekday, modifier: null }, 'weekday-initial')];
+  return { ...cell, left: cell.left + offsetX, right: cell.right + offsetX, daySpans, phrases: [] };
+}
+
+/** Reads an evenly spaced "M T W T F" as column headers, restoring the initials that OCR has missed between others. */
+export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
+  if (row.length < MIN_INITIAL_COUNT) return null;
+  const initials = row.filter((cell) => cell.text.length <= 2 && cell.tokens[0]?.kind === 'word');
+  const first = initials[0];
+  if (
+    !first ||
+    initials.length < Math.max(MIN_INITIAL_COUNT, row.length - 1) ||
+    initials.length > WEEKDAY_INITIALS.length
+  )
+    return null;
+  const offsets = initials.map((cell) => getCenterX(cell) - getCenterX(first));
+  const columnWidth = Math.min(...offsets.slice(1).map((offset, index) => offset - (offsets[index] ?? 0)));
+  const columnIndexes = offsets.map((offset) => Math.round(offset / columnWidth));
+  const columnCount = Math.max(...columnIndexes) + 1;
+  const firstWeekdayIndex = WEEKDAY_INITIALS.findIndex((_initial, weekdayIndex) =>
+    initials.every(
+      (cell, index) =>
+        cell.text[0]?.toLowerCase() ===
+        WEEKDAY_INITIALS[(weekdayIndex + (columnIndexes[index] ?? 0)) % WEEKDAY_INITIALS.length],
+    ),
+  );
+  if (firstWeekdayIndex < 0 || columnCount > WEEKDAY_INITIALS.length) return null;
+  return Array.from({ length: columnCount }, (_, columnIndex) => {
+    const cell = initials[columnIndexes.indexOf(columnIndex)];
+    return createHeader(cell ?? first, firstWeekdayIndex + columnIndex, cell ? 0 : columnIndex * columnWidth);
+  });
+}

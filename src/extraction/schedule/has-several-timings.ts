@@ -1,0 +1,46 @@
+import { hasCalendarDate } from './timing/day-spans';
+import { CUES } from '../flyer/cue-kinds';
+import { matchCues } from '../flyer/match-cues';
+import { isDaySpan } from '../grammar/span';
+import { getTokenText, hasCategory } from '../grammar/token';
+import type { Page, PageLine } from '../layout/page';
+import { CONJUNCTIONS } from '../locales/en/schedule/schedule-words';
+
+/** Any of these counts lets a page be a schedule. */
+const MIN_COUNTS = { dates: 3, datesWithoutDeadline: 2, weekdays: 2, months: 2, times: 3, dayNumbers: 3 };
+
+/** A day under a month heading, or a dotted date. */
+function startsWithBareNumber({ tokens, spans }: PageLine): boolean {
+  const token = tokens[0];
+  if (token?.kind !== 'number' || (spans[0]?.startIndex === 0 && !spans[0].isLatent)) return false;
+  return hasCategory(token, 'day') || hasCategory(token, 'dottedDate');
+}
+
+function statesDeadline({ tokens }: PageLine): boolean {
+  return matchCues(tokens).some((cues) => (cues & CUES.deadline) !== 0);
+}
+
+/** Most pages announce one event. Counting their spans rejects them before any layout analysis. */
+export function hasSeveralTimings({ lines }: Page): boolean {
+  const dateLines: PageLine[] = [];
+  let weekdayCount = 0;
+  let monthCount = 0;
+  let timeCount = 0;
+  for (const line of lines) {
+    for (const span of line.spans) {
+      if (span.isLatent) {
+        if (span.kind === 'period' && span.value.month !== null) monthCount++;
+      } else if (span.kind === 'time' || span.kind === 'timeRange') {
+        if (timeCount++ > 0 && CONJUNCTIONS.has(getTokenText(line.tokens, span.startIndex - 1))) return true;
+      } else if (isDaySpan(span)) {
+        if (hasCalendarDate(span)) dateLines.push(line);
+        else weekdayCount++;
+      }
+    }
+    if (dateLines.length >= MIN_COUNTS.dates || weekdayCount >= MIN_COUNTS.weekdays || timeCount >= MIN_COUNTS.times)
+      return true;
+  }
+  if (monthCount > 0 && monthCount + dateLines.length >= MIN_COUNTS.months) return true;
+  if (dateLines.length >= MIN_COUNTS.datesWithoutDeadline && !dateLines.some(statesDeadline)) return true;
+  return lines.filter(startsWithBareNumber).length >= MIN_COUNTS.dayNumbers;
+}
