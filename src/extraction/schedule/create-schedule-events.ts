@@ -3,7 +3,6 @@ import type { Page } from '../layout/page';
 import type { Reference } from '../resolution/reference';
 import type { ExtractedEvent } from '../types';
 import { hasText, hasTime } from './cells/cell';
-import { getRatio } from './collections';
 import type { Schedule, ScheduleEntry } from './schedule-entry';
 import { classifySubject } from './text/classify-subject';
 import { describeEntries } from './text/describe-entries';
@@ -15,15 +14,14 @@ import { resolveEntry } from './timing/resolve-entry';
 import { inferMeridiems } from './timing/shared-meridiem';
 import { findSharedTiming } from './timing/shared-timing';
 
+function hasContent(entry: ScheduleEntry): boolean {
+  return hasTime(entry) || entry.cells.some((cell) => hasText(cell) || cell.fieldSpans.length > cell.daySpans.length);
+}
+
 /** Among entries that mostly have content, a day with none is an empty row or the date of the document. */
-function removeEmptyEntries(entries: ScheduleEntry[], hasShifts: boolean): ScheduleEntry[] {
-  const hasContent = (entry: ScheduleEntry): boolean =>
-    hasTime(entry) ||
-    (!hasShifts &&
-      entry.cells.some(
-        (cell) => (hasText(cell) && cell.text.length > 1) || cell.fieldSpans.length > cell.daySpans.length,
-      ));
-  return getRatio(entries, hasContent) >= 0.5 ? entries.filter(hasContent) : entries;
+function removeEmptyEntries(entries: ScheduleEntry[]): ScheduleEntry[] {
+  const filledEntries = entries.filter(hasContent);
+  return filledEntries.length > 1 && filledEntries.length * 2 >= entries.length ? filledEntries : entries;
 }
 
 function getPersonName({ personName, cells }: ScheduleEntry): string | undefined {
@@ -37,7 +35,6 @@ export function createScheduleEvents(schedule: Schedule, page: Page, reference: 
   const datedEntries = completeDates(schedule, page, reference);
   const entries = removeEmptyEntries(
     datedEntries.filter((entry) => !isNonEvent(entry, layout) && !isHistorical(entry, reference)),
-    hasShifts,
   );
   const texts = describeEntries(entries);
   const sharedText = describeSharedText(page, schedule);

@@ -51,7 +51,7 @@ function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
     const line = measureLine(samples, side, profile.lineCount);
     if (!line || (profile.lineCount > 1 && line.gap > MAX_IRREGULAR_GAP)) break;
     profile.lineCount++;
-    profile.maxGap = Math.max(profile.maxGap, 1.2 * line.gap + GAP_TOLERANCE);
+    profile.maxGap = Math.max(profile.maxGap, 1.35 * line.gap + GAP_TOLERANCE);
     profile.outerTextHeight = line.textHeight;
   }
   return profile;

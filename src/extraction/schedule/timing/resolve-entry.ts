@@ -51,6 +51,15 @@ function findSharedTimeSpans({ daySpans }: ScheduleEntry, { times }: SharedTimin
     .flatMap(({ spans }) => spans);
 }
 
+/** Returns the doubt about `entry` that the resolver cannot see in its spans. */
+function findEntryReason(entry: ScheduleEntry, { period, isRoster }: SharedTiming, isDated: boolean): Reason | null {
+  if (entry.isAmbiguous) return { code: 'layout-ambiguous' };
+  if (entry.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) return { code: 'date-approximate' };
+  if (isRoster && !isDated && !period) return { code: 'week-ambiguous' };
+  if (isRoster && !hasTime(entry)) return { code: 'time-missing' };
+  return isDated ? null : (period?.reason ?? null);
+}
+
 /** Returns one timing per day and showing of `entry`. */
 export function resolveEntry(
   entry: ScheduleEntry,
@@ -75,9 +84,7 @@ export function resolveEntry(
     resolveTimings(daySpans.concat(timeSpans), reference.context, options),
   );
 
-  let reason: Reason | null | undefined = entry.isAmbiguous ? { code: 'layout-ambiguous' } : null;
-  if (daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) reason = { code: 'date-approximate' };
-  if (!isDated) reason ??= period?.reason;
+  const reason = findEntryReason(entry, shared, isDated);
   if (reason) for (const { fields } of timings) fields.start = flagField(fields.start, reason);
   return timings;
 }

@@ -40,6 +40,8 @@ export interface SharedTiming {
   times: SharedTime[];
   /** An entry with a weekday and no date repeats every week. */
   isWeekly: boolean;
+  /** Every entry should have hours and belong to a stated week. */
+  isRoster: boolean;
 }
 
 /** A period that began at most this long ago is current rather than next year's. */
@@ -98,6 +100,7 @@ export function findSharedTiming(schedule: Schedule, isRoster: boolean, referenc
   return {
     period,
     times: timeCells.map((cell) => ({ spans: cell.timeSpans, weekdays: cell.daySpans.flatMap(listWeekdays) })),
+    isRoster,
     isWeekly: !isRoster && isWeeklySchedule(schedule, period),
   };
 }

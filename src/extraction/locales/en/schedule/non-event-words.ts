@@ -7,7 +7,7 @@ export const DAY_OFF_PHRASES = definePhrases(
   'not scheduled|working|available',
   'no shift|shifts scheduled?',
   'annual|sick|study|on? leave',
-  'unavailable|pto|rdo|rto|vac|x',
+  'unavailable|pto|rdo|rto|vac|vacation|holiday|hol|sick|al|x|o',
   'a|n / l|a',
 );
 

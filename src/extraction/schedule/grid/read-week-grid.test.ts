@@ -1,0 +1,79 @@
+import { extractSchedule, summarizeSchedule } from '../../../../test/support/typeset-schedule';
+
+const TIMETABLE = `
+              Monday    Tuesday   Wednesday
+  9:00-10:00  Maths               Art
+
+  10:00-11:00           Music`;
+
+test('creates a weekly event per timetable slot', () => {
+  expect(summarizeSchedule(TIMETABLE)).toEqual([
+    'Maths | 2027-01-11T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO',
+    'Music | 2027-01-12T10:00/11:00 | FREQ=WEEKLY;BYDAY=TU',
+    'Art | 2027-01-13T09:00/10:00 | FREQ=WEEKLY;BYDAY=WE',
+  ]);
+});
+
+test.each([
+  ['Week of March 8', 'Maths | 2027-03-08T09:00/10:00'],
+  ['February 1 - May 28', 'Maths | 2027-02-01T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO;UNTIL=20270528'],
+  ['Effective February 3', 'Maths | 2027-02-08T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO'],
+  ['No classes March 8-12', 'Maths | 2027-01-11T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO'],
+])('bounds a timetable under the heading "%s"', (heading, expected) => {
+  expect(summarizeSchedule(`${heading}\n${TIMETABLE}`)?.[0]).toBe(expected);
+});
+
+test('extends a lesson between two rows over both and flags it', () => {
+  const events = extractSchedule(`
+                  Monday    Tuesday   Wednesday
+    1pm-2pm       Maths
+                            Pottery
+    2pm-3pm                           Art`);
+  expect(events?.[1]).toMatchObject({
+    title: 'Pottery',
+    start: '2027-01-12T13:00',
+    end: '2027-01-12T15:00',
+    fields: { start: { reason: { code: 'layout-ambiguous' } } },
+  });
+});
+
+test('records the person of each shift and skips days off', () => {
+  expect(
+    summarizeSchedule(`
+      Name    Mon 3/8   Tue 3/9   Wed 3/10
+      Amara   9-5       OFF       10pm-6am
+      Bruno   OFF       1pm-9pm   PTO`),
+  ).toEqual([
+    'Work shift | 2027-03-08T09:00/17:00 | Amara',
+    'Work shift | 2027-03-10T22:00/06:00 | Amara',
+    'Work shift | 2027-03-09T13:00/21:00 | Bruno',
+  ]);
+});
+
+test('expands shift codes and names no person in a roster of one', () => {
+  expect(
+    summarizeSchedule(`
+              Mon 3/8   Tue 3/9   Wed 3/10
+      Amara   E         R         N
+
+      E = Early 07:00-15:00, N = Night 21:00-07:00, R = Rest day`),
+  ).toEqual(['Early shift | 2027-03-08T07:00/15:00', 'Night shift | 2027-03-10T21:00/07:00']);
+});
+
+test('keeps and flags a shift whose code has no hours', () => {
+  const events = extractSchedule(`
+      Name    Mon 3/8   Tue 3/9    Wed 3/10
+      Amara   9am-5pm   Training   9am-5pm`);
+  expect(events?.[1]).toMatchObject({
+    title: 'Training',
+    allDay: true,
+    fields: { start: { reason: { code: 'time-missing' } } },
+  });
+});
+
+test('flags the days of a roster that names no week', () => {
+  const events = extractSchedule(`
+      Name    Mon       Tue       Wed
+      Amara   9am-5pm   OFF       9am-5pm`);
+  expect(events?.map((event) => event.fields.start.reason?.code)).toEqual(['week-ambiguous', 'week-ambiguous']);
+});
