@@ -56,11 +56,14 @@ describe('title', () => {
   test.each([
     ['9th Annual Chili Contest', ['[44] 9TH ANNUAL', '[130] CHILI', '[80] CONTEST']],
     ['Tea with a Poet', ['[110] TEA', '[45] WITH A', '[110] POET']],
+    ['Lantern Parade', ['[120] LANTERN', '[20] * * *', '[120] PARADE']],
     ['Salsa Saturday', ['[120] SALSA', '[100] SATURDAY']],
     ['Midnight Bowling', ['[120] MIDNIGHT', '[120] BOWLING']],
     ['Copper Sky', ['[90] Tern Records', '[24] presents', '[70] Copper Sky']],
     ['Harvest Supper', ['[60] Join us for our Harvest Supper']],
     ['Jazz Night', ['[60] Jazz Night featuring Ada Brook']],
+    ['Robot Workshop', ['[70] Robot Workshop - Register Now!']],
+    ['Science Fair', ['[50] Science Fair will return this spring']],
     ['Members Meeting', ['[100] SAVE THE DATE', '', '[50] Members Meeting']],
     ['Spring Recital', ['[70] Fenwick Music Society', '', '[56] Spring Recital']],
     ['Tidal Power', ['[40] Guest Lecture', '', 'Topic: Tidal Power']],
@@ -76,6 +79,7 @@ describe('title', () => {
   test.each([
     ['Night Skies', ['[70] Night Skies: A Family Guide']],
     ['Low Moon', ['[70] LOW MOON', '[70] GLASS TEETH', '[70] DRY HARBOR', '[70] TIN FOXES']],
+    ['Come to the Cabaret', ['[90] Come to the Cabaret']],
     ['Winter Market', ['[90] 8 Winter Market']],
     ['Autumn Craft Fair', ['[120] Xqzzle', '', 'Come and see our Autumn Craft Fair with friends']],
   ])('has the alternative %s', (alternative, rows) => {

@@ -5,6 +5,7 @@ import { matchCues } from './match-cues';
 import type { Span } from '../grammar/span';
 import { findLineAbove, findLineBelow } from '../layout/neighbors';
 import type { LineBox, Page, PageLine } from '../layout/page';
+import { ARTICLES, CONTINUATIONS, TIMING_CONNECTIVES } from '../locales/en/flyer/connective-words';
 
 /** A page line with the features that every field's ranking reads. */
 export interface FlyerLine extends PageLine {
@@ -56,9 +57,24 @@ export function createFlyerLine(line: PageLine): FlyerLine {
   };
 }
 
+/** OCR reads an ornament or an icon as a lone letter or a few symbols, which would separate related lines. */
+function isText({ tokens }: PageLine): boolean {
+  const token = tokens[0];
+  if (!token) return false;
+  if (tokens.length > 1) return tokens.some(({ kind }) => kind !== 'symbol');
+  const { kind, text } = token;
+  return (
+    kind === 'number' ||
+    text.length > 1 ||
+    ARTICLES.has(text) ||
+    CONTINUATIONS.has(text) ||
+    TIMING_CONNECTIVES.has(text)
+  );
+}
+
 /** `pageLines` is `page.lines` or a subsequence of it. */
 export function createFlyer(page: Page, pageLines: readonly PageLine[]): Flyer {
-  const lines = joinSpacedWords(page, pageLines).map(createFlyerLine);
+  const lines = joinSpacedWords(page, pageLines.filter(isText)).map(createFlyerLine);
   let cues = 0;
   lines.forEach((line, index) => {
     const above = findLineAbove(lines, index);

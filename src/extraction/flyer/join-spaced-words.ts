@@ -1,11 +1,14 @@
-import { isSameRow } from '../layout/grouping';
+import { getVerticalGap } from '../layout/geometry';
 import { joinLines } from '../layout/join-lines';
+import { findLineRight } from '../layout/neighbors';
 import type { Page, PageLine } from '../layout/page';
 import { CONTINUATIONS } from '../locales/en/flyer/connective-words';
 
 /** Multiple of the text height of the larger word. */
 const MAX_WORD_GAP = 0.8;
 const MAX_HEIGHT_RATIO = 1.35;
+/** Fraction of the text height of the smaller word. */
+const MIN_VERTICAL_OVERLAP = 0.6;
 const MAX_TOKEN_COUNT = 3;
 
 function isWordBox({ tokens, spans, isRotated }: PageLine): boolean {
@@ -16,28 +19,34 @@ function isConnective({ tokens }: PageLine): boolean {
   return tokens.length === 1 && CONTINUATIONS.has(tokens[0]?.text ?? '');
 }
 
-function isNextWord(left: PageLine, right: PageLine, page: Page): boolean {
-  if (right.left < left.right - left.textHeight) return false;
-  const textHeight = Math.max(left.textHeight, right.textHeight);
-  if (textHeight <= page.medianTextHeight || right.left - left.right > MAX_WORD_GAP * textHeight) return false;
-  const isSameSize = textHeight <= MAX_HEIGHT_RATIO * Math.min(left.textHeight, right.textHeight);
+function isNextWord(left: PageLine, right: PageLine): boolean {
+  const maxHeight = Math.max(left.textHeight, right.textHeight);
+  const minHeight = Math.min(left.textHeight, right.textHeight);
   return (
-    (isSameSize || isConnective(left) || isConnective(right)) &&
-    isSameRow(left, right) &&
-    isWordBox(left) &&
+    right.left - left.right <= MAX_WORD_GAP * maxHeight &&
+    -getVerticalGap(left, right) >= MIN_VERTICAL_OVERLAP * minHeight &&
+    (maxHeight <= MAX_HEIGHT_RATIO * minHeight || isConnective(left) || isConnective(right)) &&
     isWordBox(right)
   );
 }
 
 /** Display type is spaced so widely that engines report each word as a line. Returns `lines` with them rejoined. */
-export function joinSpacedWords(page: Page, lines: readonly PageLine[]): PageLine[] {
-  const joinedLines: PageLine[] = [];
-  let startIndex = 0;
+export function joinSpacedWords(page: Page, lines: readonly PageLine[]): readonly PageLine[] {
+  const nextWords = new Map<PageLine, PageLine>();
+  const innerWords = new Set<PageLine>();
   lines.forEach((line, index) => {
-    const next = lines[index + 1];
-    if (next && isNextWord(line, next, page)) return;
-    joinedLines.push(index > startIndex ? joinLines(page, lines.slice(startIndex, index + 1)) : line);
-    startIndex = index + 1;
+    const isDisplayWord = (line.textHeight > page.medianTextHeight || isConnective(line)) && isWordBox(line);
+    const right = isDisplayWord ? findLineRight(lines, index) : undefined;
+    if (!right || innerWords.has(right) || !isNextWord(line, right)) return;
+    nextWords.set(line, right);
+    innerWords.add(right);
   });
-  return joinedLines;
+  if (nextWords.size === 0) return lines;
+  return lines
+    .filter((line) => !innerWords.has(line))
+    .map((line) => {
+      const words = [line];
+      for (let word = nextWords.get(line); word; word = nextWords.get(word)) words.push(word);
+      return words.length > 1 ? joinLines(page, words) : line;
+    });
 }

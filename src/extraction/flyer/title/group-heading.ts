@@ -1,19 +1,12 @@
+import { findAdjacentLine } from './adjacent-line';
 import { scoreLink } from './score-link';
 import { findTitlePhrase, isConnective } from './title-phrases';
-import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
 import { getFirstText, type Phrase } from '../phrase';
 
 const MAX_HEADING_LINE_COUNT = 6;
-/** A line below this fraction of a heading's text height can be a sticker or a logo between its lines. */
-const MIN_PEER_SIZE = 0.6;
-/** Multiple of the text height. */
-const MAX_PEER_GAP = 0.6;
-/** Lines in reading order. */
-const MAX_PEER_DISTANCE = 5;
-const MAX_SIDE_BY_SIDE_TOKEN_COUNT = 4;
 
 /** Stacked lines that read as one text. */
 export interface Heading {
@@ -27,45 +20,6 @@ export interface Link {
   phrase: Phrase;
   isBelow: boolean;
   score: number;
-}
-
-/**
- * Returns the next or previous large line in reading order, if it nearly touches `line`. Display titles are often
- * staggered, overlapping or side by side, with small text between their lines.
- */
-function findPeer(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean): FlyerLine | undefined {
-  const index = lines.indexOf(line);
-  const maxGap = MAX_PEER_GAP * line.textHeight;
-  const nearbyLines = isBelow
-    ? lines.slice(index + 1, index + 1 + MAX_PEER_DISTANCE)
-    : lines.slice(Math.max(0, index - MAX_PEER_DISTANCE), index).reverse();
-  return nearbyLines.find(
-    (other) =>
-      other.textHeight >= MIN_PEER_SIZE * line.textHeight &&
-      other.isRotated === line.isRotated &&
-      getVerticalGap(line, other) <= maxGap &&
-      getHorizontalGap(line, other) <=
-        (line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT ? maxGap : 0),
-  );
-}
-
-function findAdjacentLine(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean): FlyerLine | undefined {
-  if (line.isRotated) return findPeer(lines, line, isBelow);
-  const nearest = isBelow ? line.below : line.above;
-  const isPeer =
-    nearest &&
-    nearest.textHeight >= MIN_PEER_SIZE * line.textHeight &&
-    getVerticalGap(line, nearest) <= MAX_PEER_GAP * line.textHeight;
-  if (nearest && (isPeer || CONTINUATIONS.has(getFirstText(nearest)) || hasCue(nearest, CUES.invitation | CUES.credit)))
-    return nearest;
-  const peer = findPeer(lines, line, isBelow);
-  const isSeparated =
-    peer &&
-    nearest &&
-    nearest.tokens.length > 1 &&
-    getVerticalGap(line, peer) > nearest.textHeight &&
-    getAlignmentOffset(line, nearest) < nearest.textHeight;
-  return isSeparated ? nearest : (peer ?? nearest);
 }
 
 /** A line that consists of "&" has no word, yet joins the lines around it. */

@@ -4,29 +4,32 @@ import type { TitleCandidate } from './score-heading';
 import { endsOpen, isBoilerplate, isConnective, isSentence } from './title-phrases';
 import { getTokenText } from '../../grammar/token';
 import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
-import { CUES } from '../cue-kinds';
+import { CUES, hasCue } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
-import type { Phrase } from '../phrase';
+import { createPhrase, type Phrase } from '../phrase';
 import { hasFeature, insertRanked } from '../scoring';
 
 const ALTERNATIVE_WEIGHTS = {
   /** Per doubling of the score by which a link was decided, or by which a rival trails. */
   margin: -1.1,
+  rival: 0.7,
   addedLines: -0.5,
-  removedLines: -0.3,
-  headliner: -1,
-  removedSubtitle: -1.5,
+  removedLines: -0.5,
+  /** "Welcome to" can be part of the title. */
+  addedIntroduction: -1.5,
+  headliner: -1.3,
+  removedSubtitle: -1.7,
   removedNoise: -1.2,
   /** Only the words that end in an event noun. */
   eventName: -1.8,
   eventNoun: 0.7,
-  oneWord: -1.2,
+  oneWord: -0.6,
   sentence: -1.3,
   incomplete: -4,
 };
 
 /** Review shows every alternative, so an implausible one is worse than none. */
-const MIN_ALTERNATIVE_SCORE = -3.5;
+const MIN_ALTERNATIVE_SCORE = -3;
 
 const MIN_LINE_UP_COUNT = 3;
 
@@ -51,6 +54,12 @@ function reverseLink(
 function findHeadliner(heading: TitleCandidate): Phrase[] {
   const isLineUp = heading.phrases.length >= MIN_LINE_UP_COUNT && !hasFeature(heading, 'eventNoun');
   return isLineUp ? heading.phrases.slice(0, 1) : [];
+}
+
+function restoreIntroduction({ phrases }: TitleCandidate): Phrase[] {
+  const first = phrases[0];
+  const phrase = first && hasCue(first.line, CUES.invitation) && createPhrase(first.line, 0, first.endIndex);
+  return phrase ? [phrase, ...phrases.slice(1)] : [];
 }
 
 function scoreMargin(margin: number): number {
@@ -80,7 +89,7 @@ export function listAlternatives(
     const first = phrases[0];
     const last = first && phrases[phrases.length - 1];
     if (!first || !last || isBoilerplate(first) || isBoilerplate(last)) return;
-    if (locationLines.includes(last.line) && !title.phrases.some(({ line }) => line === last.line)) return;
+    if (locationLines.includes(first.line) && !title.phrases.some(({ line }) => line === first.line)) return;
     const alternative = { phrases, score: score + scoreForm(first, last) };
     if (alternative.score >= MIN_ALTERNATIVE_SCORE) insertRanked(alternatives, alternative);
   };
@@ -96,7 +105,8 @@ export function listAlternatives(
     const name = findEventName(line);
     if (name && name.endIndex - name.startIndex < endIndex - startIndex - 1) addAlternative([name], weights.eventName);
   }
+  addAlternative(restoreIntroduction(title), weights.addedIntroduction);
   addAlternative(findHeadliner(title), weights.headliner);
-  for (const rival of rivals) addAlternative(rival.phrases, scoreMargin(title.score - rival.score));
+  for (const rival of rivals) addAlternative(rival.phrases, scoreMargin(title.score - rival.score) + weights.rival);
   return alternatives.map(({ phrases }) => phrases);
 }

@@ -64,6 +64,8 @@ const ROLE_WEIGHTS = {
   person: -2.5,
   boilerplate: -4,
   list: -2.5,
+  /** Other words precede the upper line's part of the heading, or follow it. */
+  partOfLine: -3.5,
   /** Digits without a word, other than a year or an ordinal. */
   number: -3,
   calendarWord: -1.5,
@@ -128,16 +130,18 @@ function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: nu
   if (OPEN_ENDINGS.has(lastText)) score += weights.openEnding;
   if (lastText === ':') score += weights.colon;
   if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
-  if (CONTINUATIONS.has(firstText)) score += weights.continuation;
+  if (CONTINUATIONS.has(firstText) || (wordCount === 1 && OPEN_ENDINGS.has(firstText))) score += weights.continuation;
   if (firstText === '[') score += weights.beforeParenthesis;
   if (added === lower && isConnective(lower)) score += weights.connective;
   else if (ARTICLES.has(firstText)) score += weights.beforeArticle;
   if (lastText.length > 3 && lower.line.tokens.some(({ text }) => text === lastText)) score += weights.repeatedWord;
   if (upper.lastWordCues & CUES.edition) score += weights.edition;
-  if (wordCount === 1 || added.wordCount === 1) score += weights.singleWord;
+  const isLargeWord = added.wordCount === 1 && (added === lower || getSizeDifference(upper.line, lower.line) <= 1);
+  if (wordCount === 1 || isLargeWord || isConnective(added)) score += weights.singleWord;
   if (endsWithEventNoun(upper)) {
-    if (lower.wordCount > 0 && !endsWithEventNoun(lower)) score += weights.afterEventNoun;
-  } else if (endsWithEventNoun(lower) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT) {
+    if (lower.wordCount > 0 && !endsWithEventNoun(lower) && (wordCount > 1 || added === upper))
+      score += weights.afterEventNoun;
+  } else if (endsWithEventNoun(lower) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT && lower.lowercaseCount <= 1) {
     score += weights.completingNoun;
   }
   return score;
@@ -153,6 +157,8 @@ function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
     const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;
     if (isCredit || isBoilerplate(upper) !== isBoilerplate(lower)) score += weights.boilerplate;
   }
+  if ((added === upper && upper.startIndex > 2) || upper.endIndex < upper.line.tokens.length - 3)
+    score += weights.partOfLine;
   if (isList(added)) score += weights.list;
   const firstText = getFirstText(added.line);
   if (added.wordCount === 0 && !EDITION_NUMBER.test(firstText)) score += weights.number;

@@ -7,6 +7,7 @@ import { createPhrase, endsWithCue, getFirstText, isFunctionWord, type Phrase, s
 
 const INTRODUCTIONS = CUES.invitation | CUES.titleLabel;
 const LABELS = CUES.venueLabel | CUES.timingLabel;
+const REMARK_SEPARATORS = ['-', '•', '!', '['];
 const MAX_LABEL_WORD_COUNT = 2;
 const MAX_SLOGAN_WORD_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 3;
@@ -32,11 +33,28 @@ function isNamedAfterDay({ tokens, tokenCues, fieldSpans }: FlyerLine): boolean 
   return (isDayName(span) && span.endIndex === tokens.length) || (span.kind === 'date' && isBeforeEventNoun);
 }
 
-/** Removes a credit ("Jazz Night featuring X") and the preposition of a date or time that follows. */
+/** Returns where a title ends in "Jazz Night featuring X", "Jazz Night is back" and "Jazz Night - Book now". */
+function findRemarkStart({ line: { tokens, tokenCues }, startIndex, endIndex, cues }: Phrase): number {
+  if ((cues & (CUES.credit | CUES.sentenceWord | CUES.promotion)) === 0) return endIndex;
+  for (let index = startIndex + 2; index < endIndex; index++) {
+    const previousCues = tokenCues[index - 1] ?? 0;
+    const newCues = (tokenCues[index] ?? 0) & ~previousCues;
+    if (newCues & CUES.credit) return index;
+    if (newCues & CUES.sentenceWord && previousCues & CUES.eventNoun && !tokens[index]?.isCapitalized) return index;
+    if (
+      newCues & CUES.promotion &&
+      !(newCues & CUES.topicWord) &&
+      REMARK_SEPARATORS.includes(getTokenText(tokens, index - 1))
+    )
+      return index;
+  }
+  return endIndex;
+}
+
+/** Removes a remark, and the preposition of a date or time that follows. */
 function trimPhraseEnd(phrase: Phrase): Phrase | null {
   const { line, startIndex } = phrase;
-  const creditIndex = hasCue(phrase, CUES.credit) ? line.tokenCues.findIndex((cues) => cues & CUES.credit) : -1;
-  let endIndex = creditIndex > startIndex + 1 ? creditIndex : phrase.endIndex;
+  let endIndex = findRemarkStart(phrase);
   if (endIndex >= line.tokens.length) return phrase;
   while (endIndex > startIndex && isFunctionWord(line.tokens[endIndex - 1])) endIndex--;
   return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
@@ -87,7 +105,7 @@ export function isBoilerplate(phrase: Phrase): boolean {
   const { cues, wordCount } = phrase;
   if (cues === 0) return false;
   if (cues & CUES.appointment) return true;
-  if (endsWithEventNoun(phrase)) return false;
+  if (endsWithEventNoun(phrase) && (wordCount <= MAX_SLOGAN_WORD_COUNT || !(cues & CUES.detail))) return false;
   if (cues & CUES.eventNoun) return ((phrase.line.tokenCues[phrase.startIndex] ?? 0) & CUES.promotion) !== 0;
   if (cues & CUES.promotion) return wordCount <= MAX_SLOGAN_WORD_COUNT || (cues & CUES.topicWord) === 0;
   return (cues & LABELS) !== 0 && wordCount <= MAX_LABEL_WORD_COUNT;

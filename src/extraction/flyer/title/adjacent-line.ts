@@ -1,0 +1,55 @@
+import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
+import { CUES, hasCue } from '../cue-kinds';
+import type { FlyerLine } from '../flyer';
+import { getFirstText } from '../phrase';
+
+/** A line below this fraction of a heading's text height can be a sticker or a logo between its lines. */
+const MIN_PEER_SIZE = 0.6;
+/** Multiple of the text height. */
+const MAX_PEER_GAP = 0.6;
+/** Lines in reading order. */
+const MAX_PEER_DISTANCE = 5;
+const MAX_SIDE_BY_SIDE_TOKEN_COUNT = 4;
+
+function isPeer(line: FlyerLine, other: FlyerLine): boolean {
+  if (other.textHeight < MIN_PEER_SIZE * line.textHeight || other.isRotated !== line.isRotated) return false;
+  const maxGap = MAX_PEER_GAP * line.textHeight;
+  const canBeSideBySide = line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT;
+  return getVerticalGap(line, other) <= maxGap && getHorizontalGap(line, other) <= (canBeSideBySide ? maxGap : 0);
+}
+
+function findPeer(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean): FlyerLine | undefined {
+  const index = lines.indexOf(line);
+  const maxDistance = Math.min(MAX_PEER_DISTANCE, isBelow ? lines.length - 1 - index : index);
+  for (let distance = 1; distance <= maxDistance; distance++) {
+    const other = lines[isBelow ? index + distance : index - distance];
+    if (other && isPeer(line, other)) return other;
+  }
+  return undefined;
+}
+
+/** Returns whether `smallLine` is read between `line` and `peer`, rather than being a sticker or a logo beside them. */
+function isReadBetween(smallLine: FlyerLine, line: FlyerLine, peer: FlyerLine): boolean {
+  if (CONTINUATIONS.has(getFirstText(smallLine)) || hasCue(smallLine, CUES.invitation | CUES.credit)) return true;
+  const { tokens, textHeight } = smallLine;
+  return (
+    tokens.length > 1 && getVerticalGap(line, peer) > textHeight && getAlignmentOffset(line, smallLine) < textHeight
+  );
+}
+
+/**
+ * Returns the line that is read after or before `line` in a heading. It need not be the nearest one: display titles
+ * are often staggered, overlapping or side by side, with small text between their lines.
+ */
+export function findAdjacentLine(
+  lines: readonly FlyerLine[],
+  line: FlyerLine,
+  isBelow: boolean,
+): FlyerLine | undefined {
+  if (line.isRotated) return findPeer(lines, line, isBelow);
+  const nearest = isBelow ? line.below : line.above;
+  if (nearest && isPeer(line, nearest)) return nearest;
+  const peer = findPeer(lines, line, isBelow);
+  return !peer || (nearest && isReadBetween(nearest, line, peer)) ? nearest : peer;
+}
