@@ -64,6 +64,8 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { extraProguardRules: PROGUARD_RULES } }],
     ['expo-calendar', { calendarPermission: permissionTexts.calendar, remindersPermission: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],
+    // The interface is English. A right-to-left layout would mirror the highlights on a photo, but not the photo.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, enableRemoteNotifications: false },

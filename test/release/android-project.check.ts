@@ -106,6 +106,10 @@ test('minification keeps the classes of ML Kit and of the cropper', () => {
   }
 });
 
+test('the layout is left-to-right in every device language', async () => {
+  assert.equal(getMainApplicationOrThrow(await readAppManifest('main')).$['android:supportsRtl'], 'false');
+});
+
 test('Firebase has no configuration file', () => {
   assert.deepEqual(globSync('**/google-services.json', { cwd: path.dirname(sourceDirectory) }), []);
 });
