@@ -7,8 +7,10 @@ import type { Schedule, ScheduleEntry } from './schedule-entry';
 import { classifySubject } from './text/classify-subject';
 import { describeEntries } from './text/describe-entries';
 import { describeSharedText } from './text/describe-shared-text';
-import { inheritText } from './text/inherit-text';
+import { inheritText, shareTrailingLocation } from './text/inherit-text';
 import { isHistorical, isNonEvent, isRoster } from './text/non-events';
+import { readDescription } from './text/read-description';
+import { markAfterMidnight } from './timing/after-midnight';
 import { completeDates } from './timing/complete-dates';
 import { resolveEntry } from './timing/resolve-entry';
 import { inferMeridiems } from './timing/shared-meridiem';
@@ -32,15 +34,18 @@ function getPersonName({ personName, cells }: ScheduleEntry): string | undefined
 export function createScheduleEvents(schedule: Schedule, page: Page, reference: Reference): ExtractedEvent[] {
   const { layout, sharedCells } = schedule;
   const hasShifts = layout === 'roster' || isRoster(schedule.entries, sharedCells);
-  const datedEntries = completeDates(schedule, page, reference);
+  const datedEntries = markAfterMidnight(completeDates(schedule, page, reference));
   const entries = removeEmptyEntries(
-    datedEntries.filter((entry) => !isNonEvent(entry, layout) && !isHistorical(entry, reference)),
+    datedEntries.filter(
+      (entry) => !isNonEvent(entry, hasShifts ? 'roster' : layout) && !isHistorical(entry, reference),
+    ),
   );
-  const texts = describeEntries(entries);
-  const sharedText = describeSharedText(page, schedule);
-  const subject = hasShifts ? 'shifts' : classifySubject(texts, sharedText, schedule);
+  const texts = describeEntries(entries).map((text) => readDescription(page, text, reference.context));
+  const pageText = describeSharedText(page, schedule);
+  const subject = hasShifts ? 'shifts' : classifySubject(texts, pageText, schedule);
+  const sharedText = subject === 'showings' ? shareTrailingLocation(texts, pageText) : pageText;
   const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
-  const meridiems = inferMeridiems(entries);
+  const meridiems = inferMeridiems(entries, layout);
   const personNames = entries.map(getPersonName);
   const hasSeveralPeople = hasShifts && new Set(personNames).size > 1;
 

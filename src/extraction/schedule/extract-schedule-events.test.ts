@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { extractSchedule, SCHEDULE_CONTEXT, typesetSchedule } from '../../../test/support/typeset-schedule';
 import { listDocumentLines, type SourceSpan } from '../../domain/source-document';

@@ -30,6 +30,7 @@ export function hasSeveralTimings({ lines }: Page): boolean {
     for (const span of line.spans) {
       if (span.isLatent) {
         if (span.kind === 'period' && span.value.month !== null) monthCount++;
+        if (span.kind === 'weekdays' && line.tokens.length === 1 && line.text.length > 1) weekdayCount++;
       } else if (span.kind === 'time' || span.kind === 'timeRange') {
         if (timeCount++ > 0 && CONJUNCTIONS.has(getTokenText(line.tokens, span.startIndex - 1))) return true;
       } else if (isDaySpan(span)) {

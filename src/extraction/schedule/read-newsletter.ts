@@ -1,13 +1,9 @@
-import { type Cell, hasText, hasWord } from './cells/cell';
-import { hasCalendarDate } from './timing/day-spans';
 import type { Reason } from '../../domain/field-evidence';
 import { createField } from '../extracted-field';
-import { CUES, hasCue } from '../flyer/cue-kinds';
+import { CUES } from '../flyer/cue-kinds';
 import { getLineGap } from '../flyer/flyer';
 import { formatName } from '../flyer/format-name';
-import { matchCues } from '../flyer/match-cues';
 import { isDaySpan } from '../grammar/span';
-import { tokenizeLine } from '../grammar/tokenize-line';
 import { getHorizontalGap } from '../layout/geometry';
 import { groupParagraphs } from '../layout/grouping';
 import { joinLines } from '../layout/join-lines';
@@ -23,6 +19,9 @@ import type { Reference } from '../resolution/reference';
 import { resolveDate } from '../resolution/resolve-date';
 import { extractProseEvents } from '../text/extract-text-events';
 import type { ExtractedEvent, ExtractionContext } from '../types';
+import { type Cell, hasText, hasWord } from './cells/cell';
+import { hasTextCue } from './text/has-text-cue';
+import { hasCalendarDate } from './timing/day-spans';
 
 const MAX_HEADING_TOKEN_COUNT = 8;
 /** Multiple of the text height. */
@@ -94,10 +93,6 @@ function readArticle(page: Page, article: Cell[], context: ExtractionContext): E
   return events.map((event) => (events.length === 1 || !event.title ? applyHeading(event, heading) : event));
 }
 
-function isDeadline({ title }: ExtractedEvent): boolean {
-  return matchCues(tokenizeLine(title)).some((cues) => hasCue({ cues }, CUES.deadline));
-}
-
 /**
  * Returns the events that the sentences among `cells` announce, other than on the days of `listedEvents`. The
  * sentences of a flyer describe its one event, so a page that is not titled as a newsletter must have no date outside
@@ -125,7 +120,7 @@ export function readNewsletter(
         (end >= today || recurrence !== null) && !listedDays.has(start.slice(0, DATE_LENGTH)),
     );
   const eventDays = new Set(
-    events.filter((event) => !isDeadline(event)).map((event) => event.start.slice(0, DATE_LENGTH)),
+    events.filter((event) => !hasTextCue(event.title, CUES.deadline)).map((event) => event.start.slice(0, DATE_LENGTH)),
   );
   return listedDays.size + eventDays.size > 1 ? events : [];
 }

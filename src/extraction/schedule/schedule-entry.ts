@@ -1,5 +1,6 @@
-import type { Cell } from './cells/cell';
 import type { Span } from '../grammar/span';
+import { type Cell, excludeCells } from './cells/cell';
+import { flattenLists } from './collections';
 
 /** The text that a layout has grouped for one row, card or grid slot. */
 export interface ScheduleEntry {
@@ -22,4 +23,9 @@ export interface Schedule {
   entries: ScheduleEntry[];
   /** Headings and footnotes: the cells outside every entry, in reading order. */
   sharedCells: Cell[];
+}
+
+/** Returns the members of `cells` that are in none of `entries`. */
+export function listSharedCells(cells: readonly Cell[], entries: readonly ScheduleEntry[]): Cell[] {
+  return excludeCells(cells, flattenLists(entries.map((entry) => entry.cells)));
 }

@@ -32,7 +32,7 @@ export interface Cell extends FlyerLine {
 }
 
 /** Every separator involves a character that is not in this class. Most lines have none. */
-const PHRASE_SEPARATOR_MARK = /[^\w ,.'&/-]/;
+const PHRASE_SEPARATOR_MARK = /[^\w ,'&/-]/;
 
 export function createCell(line: PageLine): Cell {
   const cell = createFlyerLine(line) as Cell;
@@ -51,7 +51,8 @@ export function createCell(line: PageLine): Cell {
 
 function isPhraseSeparator({ tokens }: FlyerLine, index: number): boolean {
   const text = getTokenText(tokens, index);
-  return text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
+  const endsListNumber = index === 1 && tokens[0]?.kind === 'number' && (text === '.' || text === ']');
+  return endsListNumber || text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
 }
 
 /** "Week 2", "Matinee" and "or" order the entries of a schedule without naming them. */
@@ -141,10 +142,10 @@ export function replaceCells(cells: Cell[], replacements: Map<Cell, Cell | null>
   return cells.filter((cell) => replacements.get(cell) !== null).map((cell) => replacements.get(cell) ?? cell);
 }
 
-/** OCR reads icons and logos as one or two characters. A code in capitals, a number or a range word is content. */
+/** OCR reads icons and logos as one or two characters. A code, a name, a number or a range word is content. */
 export function isContent({ text, isRotated, spans }: PageLine): boolean {
   if (text.length > 2) return !isRotated;
-  return text !== '0' && (spans.length > 0 || /^[A-Z\d]+$/.test(text) || RANGE_WORDS.has(text));
+  return text !== '0' && (spans.length > 0 || /^[A-Z\d][A-Za-z\d]?$/.test(text) || RANGE_WORDS.has(text));
 }
 
 /** Returns a span over the whole of `cell` for a day that follows from its position. */

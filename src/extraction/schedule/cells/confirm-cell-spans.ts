@@ -2,15 +2,23 @@ import type { ParsedLine } from '../../grammar/parse-line';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { getTokenText, getTokenValue } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
+import { DAY_SEPARATORS } from '../../locales/en/schedule/schedule-words';
 
 const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
 
-function isSettledByPosition(span: Span, { tokens }: ParsedLine): boolean {
+function isSettledByPosition(span: Span, { tokens, spans }: ParsedLine): boolean {
   const startsLine = span.startIndex === 0;
   const endsLine = span.endIndex === tokens.length;
   switch (span.kind) {
     case 'weekdays':
-      return startsLine && endsLine && span.value.weekdays.length > 1;
+      return (
+        startsLine &&
+        (endsLine
+          ? span.end - span.start > 1
+          : spans[1]?.kind === 'timeRange' && spans[1].startIndex === span.endIndex && !spans[1].isLatent)
+      );
+    case 'date':
+      return startsLine && span.value.type === 'weekday' && DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex));
     case 'timeRange':
       return (startsLine || endsLine) && getTokenText(tokens, span.startIndex).length > 3;
     case 'time':

@@ -4,7 +4,7 @@ import { isFunctionWord } from '../../flyer/phrase';
 import type { ParsedLine } from '../../grammar/parse-line';
 import type { Span } from '../../grammar/span';
 import { getTokenText, hasCategory } from '../../grammar/token';
-import { FIELD_LABELS } from '../../locales/en/schedule/schedule-words';
+import { DAY_SEPARATORS, FIELD_LABELS } from '../../locales/en/schedule/schedule-words';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** "Taco Tuesday" and "Friday Night Jazz" are titles, even on a line that also has a date or a time. */
@@ -45,10 +45,17 @@ function isLabelledDay(span: Span, { tokens }: ParsedLine): boolean {
   );
 }
 
+/** "Monday: Pajama Day". */
+function isLeadingDay(span: Span, { tokens }: ParsedLine): boolean {
+  return span.startIndex === 0 && isDayName(span) && DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex));
+}
+
 /** Adapts the field spans of `line` to schedules, where one line often holds both a title and its day. */
 export function listCellFieldSpans(line: FlyerLine): Span[] {
   const labelledDay = line.spans.find((span) => isLabelledDay(span, line));
   if (labelledDay) return [labelledDay];
-  const { fieldSpans } = line;
+  const first = line.spans[0];
+  const fieldSpans =
+    first && first !== line.fieldSpans[0] && isLeadingDay(first, line) ? [first, ...line.fieldSpans] : line.fieldSpans;
   return fieldSpans.filter((span) => !isDayInName(span, fieldSpans, line) && !isSpelledHour(span, fieldSpans, line));
 }

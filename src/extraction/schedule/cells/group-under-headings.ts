@@ -12,12 +12,22 @@ function getHeadingDistance(heading: Cell, cell: Cell): number {
   return cell.top - heading.top + weight * Math.max(0, getHorizontalGap(heading, cell));
 }
 
-/** Groups `cells` by the nearest of `headings` above or beside them. Both lists are in reading order. */
-export function groupUnderHeadings(cells: readonly Cell[], headings: readonly Cell[]): Map<Cell | undefined, Cell[]> {
+/** Groups `cells` by the nearest of `headings` above or beside them. Both lists are in reading order.
+ * `headingOffset` is the distance by which each heading is printed lower than its first cell.
+ */
+export function groupUnderHeadings(
+  cells: readonly Cell[],
+  headings: readonly Cell[],
+  headingOffset = 0,
+): Map<Cell | undefined, Cell[]> {
   let openHeadings: Cell[] = [];
   let nextIndex = 0;
   return groupBy(cells, (cell) => {
-    for (let next = headings[nextIndex]; next && next.top < getCenterY(cell); next = headings[++nextIndex]) {
+    for (
+      let next = headings[nextIndex];
+      next && next.top - headingOffset < getCenterY(cell);
+      next = headings[++nextIndex]
+    ) {
       const heading = next;
       const otherColumns = openHeadings.filter((other) => getHorizontalGap(other, heading) > 0);
       openHeadings = [heading].concat(otherColumns.slice(0, MAX_OPEN_HEADING_COUNT));

@@ -1,19 +1,20 @@
-import { type Cell, hasText } from './cell';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { combineCues, countTextTokens } from '../../flyer/flyer';
 import { getLastText, isFunctionWord } from '../../flyer/phrase';
 import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
-import { isParagraphContinuation } from '../../layout/grouping';
+import { isParagraphContinuation, isSameRow } from '../../layout/grouping';
 import { findLineBelow } from '../../layout/neighbors';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/schedule-words';
 import { hasCalendarDate } from '../timing/day-spans';
+import { type Cell, hasText } from './cell';
 
 const MIN_SENTENCE_WORD_COUNT = 7;
 /** Capitals hide the difference between a sentence and a title, which leaves the length. */
 const MIN_CAPITALS_WORD_COUNT = 10;
 const MIN_LOWERCASE_RATIO = 0.3;
 const MIN_WRAPPED_TOKEN_COUNT = 3;
+const MAX_TITLE_LINE_COUNT = 2;
 const SENTENCE_ENDINGS = ['!', '?', ':'];
 
 /** A list item starts with its day or time, possibly after a bullet. */
@@ -45,6 +46,22 @@ function continuesSentence(upper: Cell, lower: Cell): boolean {
   return hasCue(upper, CUES.sentenceWord) || upper.fieldSpans.length === 0;
 }
 
+/** A capitalized line beside a date or a time is the title of another row. */
+function startsRow(cell: Cell, neighbors: readonly (Cell | undefined)[]): boolean {
+  return (
+    cell.tokens[0]?.isCapitalized === true &&
+    neighbors.some((other) => other && isSameRow(cell, other) && startsWithTiming(other) && !hasText(other))
+  );
+}
+
+/** A sentence that is the only text of a dated row is its title. */
+function isOnlyRowText(cells: readonly Cell[], index: number): boolean {
+  const cell = cells[index];
+  const timing = cells[index - 1];
+  if (!cell || !timing || !startsRow(cell, [timing])) return false;
+  return ![cells[index - 2], cells[index + 1]].some((other) => other && isSameRow(cell, other) && hasText(other));
+}
+
 /** Returns `cells[firstIndex]` with the lines over which its sentences continue. */
 function collectPassage(cells: readonly Cell[], firstIndex: number): Cell[] {
   const passage: Cell[] = [];
@@ -54,6 +71,7 @@ function collectPassage(cells: readonly Cell[], firstIndex: number): Cell[] {
     const lower = findLineBelow(cells, index);
     if (!lower || !continuesSentence(line, lower)) break;
     index = cells.indexOf(lower, index);
+    if (startsRow(lower, [cells[index - 1], cells[index + 1]])) break;
   }
   return passage;
 }
@@ -99,7 +117,7 @@ export function markProse(cells: readonly Cell[]): void {
   cells.forEach((cell, index) => {
     if (cell.role !== null || countTextTokens(cell) < MIN_WRAPPED_TOKEN_COUNT || visitedCells.has(cell)) return;
     const passage = collectPassage(cells, index);
-    const hasSentences = isProse(passage);
+    const hasSentences = isProse(passage) && !(passage.length <= MAX_TITLE_LINE_COUNT && isOnlyRowText(cells, index));
     for (const line of passage) {
       visitedCells.add(line);
       line.isProse ||= hasSentences;

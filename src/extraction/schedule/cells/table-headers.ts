@@ -100,8 +100,9 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
   const spansColumns = (cell: Cell): boolean =>
     headers.filter((header) => getHorizontalGap(header, cell) < 0).length > 1;
   return rows.flatMap((row) => {
-    const isFootnote = row.length === 1 && row.every(spansColumns);
-    if (isFootnote) return row;
+    const isHeadingOrFootnote =
+      row.length === 1 && row.every((cell) => spansColumns(cell) || (hasDay(cell) && !hasTime(cell)));
+    if (isHeadingOrFootnote) return row;
     const cells =
       row.length < headers.length
         ? row.flatMap((cell) => (spansColumns(cell) ? splitCell(page, cell, innerEdges) : cell))

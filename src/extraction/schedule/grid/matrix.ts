@@ -25,8 +25,8 @@ export interface Matrix {
 
 /** A line alone in its row that crosses this many column edges is a note below the grid. */
 const MIN_FOOTER_EDGE_COUNT = 2;
-/** Multiple of the text height. */
-const MAX_MERGED_CENTER_OFFSET = 0.5;
+/** Fraction of the width of the text. */
+const MAX_MERGED_CENTER_OFFSET = 0.15;
 
 function isFooterRow(row: readonly Cell[], edges: readonly number[]): boolean {
   const [first] = row;
@@ -62,7 +62,7 @@ function assignMergedCells(
 /** Returns the column of `cell`. Text centered on the edge between two columns is at the index halfway between them. */
 function findColumnPosition(edges: readonly number[], cell: Cell): number {
   const centerX = getCenterX(cell);
-  const edgeIndex = edges.findIndex((edge) => Math.abs(edge - centerX) <= MAX_MERGED_CENTER_OFFSET * cell.textHeight);
+  const edgeIndex = edges.findIndex((edge) => Math.abs(edge - centerX) <= MAX_MERGED_CENTER_OFFSET * getWidth(cell));
   return edgeIndex > 0 && edgeIndex < edges.length - 1 ? edgeIndex - 0.5 : findColumnIndex(edges, cell);
 }
 

@@ -1,6 +1,6 @@
-import { splitSlot } from './split-slot';
 import { formatName } from '../../flyer/format-name';
 import type { Span } from '../../grammar/span';
+import { isSameRow } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, createTimingCell, hasText, hasTime, hasWord, listTimeSpans } from '../cells/cell';
@@ -9,6 +9,7 @@ import { getRatio, groupBy } from '../collections';
 import { groupRecords } from '../list/group-records';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { isRoster } from '../text/non-events';
+import { splitSlot } from './split-slot';
 
 /** A slot of a grid, whichever axis has the days. */
 export interface DaySlot {
@@ -64,14 +65,23 @@ function readBlocks(day: Cell, cells: readonly Cell[]): ScheduleEntry[] {
 
 function readLessons(slots: readonly DaySlot[]): ScheduleEntry[] {
   const isSelfTimed = getRatio(slots, (slot) => slot.cells.some(hasTime)) >= MIN_SELF_TIMED_RATIO;
-  return [...groupBy(slots, (slot) => slot.day)].flatMap(([day, daySlots]) =>
-    isSelfTimed
-      ? readBlocks(
-          day,
-          daySlots.flatMap((slot) => slot.cells),
-        )
-      : daySlots.filter(hasLesson).map(readLesson),
-  );
+  return [...groupBy(slots, (slot) => slot.day)]
+    .sort(([first], [second]) => (isSameRow(first, second) ? first.left - second.left : first.top - second.top))
+    .flatMap(([day, daySlots]) =>
+      isSelfTimed
+        ? readBlocks(
+            day,
+            daySlots.flatMap((slot) => slot.cells),
+          )
+        : daySlots.filter(hasLesson).map(readLesson),
+    );
+}
+
+/** In a roster with a row per shift, each line of a slot names a person. */
+function listStaffedShifts(entry: ScheduleEntry): ScheduleEntry[] {
+  return entry.cells
+    .filter(hasText)
+    .map((cell) => ({ ...entry, anchor: cell, cells: [], personName: formatName(cell.text.trim()) }));
 }
 
 function readShift({ day, label, cells, mergedLabel }: DaySlot): ScheduleEntry {
@@ -104,8 +114,13 @@ function confirmHours(slot: DaySlot): DaySlot {
 
 /** Converts the slots of a grid to entries. Returns `null` when the grid is no roster and states no times. */
 export function readDaySlots(page: Page, slots: DaySlot[], sharedCells: Cell[]): Schedule | null {
-  if (getRatio(slots, (slot) => hasTime(slot.label)) > 0.5)
-    return { layout: 'timetable', entries: readLessons(slots), sharedCells };
+  if (getRatio(slots, (slot) => hasTime(slot.label)) > 0.5) {
+    const entries = readLessons(slots);
+    const hasPeople = isRoster([], sharedCells) && !entries.some((entry) => entry.cells.some(hasTime));
+    return hasPeople
+      ? { layout: 'roster', entries: entries.flatMap(listStaffedShifts), sharedCells }
+      : { layout: 'timetable', entries, sharedCells };
+  }
   const timedSlots = slots.map(confirmHours);
   const shifts: Schedule = { layout: 'roster', entries: timedSlots.map(readShift), sharedCells };
   const codedShifts = applyShiftLegend(page, shifts);

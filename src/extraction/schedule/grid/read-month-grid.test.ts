@@ -14,15 +14,15 @@ const GRID = `
 
 
   21        22        23        24        25        26        27
-            Book
-            Fair`;
+            Bake
+            Sale`;
 
 test.each(['February 2027', 'February'])('dates each slot under the heading "%s"', (heading) => {
   expect(summarizeSchedule(heading + GRID)).toEqual([
     'Chess | 2027-02-02',
     'Quiz | 2027-02-12T15:00/16:00',
     'Band | 2027-02-12T19:00/20:00',
-    'Book Fair | 2027-02-22',
+    'Bake Sale | 2027-02-22',
   ]);
 });
 

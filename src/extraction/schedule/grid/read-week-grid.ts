@@ -93,7 +93,7 @@ function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
       .filter((cell) => cell.daySpans[0]?.kind !== 'dateRange'),
   );
   const [firstLabel] = dayLabels;
-  if (!firstLabel || dayLabels.length < MIN_DAY_COUNT) return null;
+  if (!firstLabel || dayLabels.length < MIN_LABEL_COUNT) return null;
   const firstIndex = rows.findIndex((row) => row[0] === firstLabel);
   const candidateRows = rows
     .slice(Math.max(0, firstIndex - 3), firstIndex)
@@ -104,7 +104,7 @@ function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
     candidateRows[0] ??
     [];
   const headers = parseColumnLabels(page, headerRow, firstLabel);
-  if (headers.length < MIN_LABEL_COUNT) return null;
+  if (headers.length < MIN_LABEL_COUNT || (dayLabels.length < MIN_DAY_COUNT && !headers.every(hasTime))) return null;
   const headerIndex = rows.indexOf(headerRow);
   const matrix = createMatrix(page, headers, rows.slice(headerIndex + 1), () => dayLabels);
   const slots = matrix.slots.map(({ columnHeader, rowLabel, cells, mergedLabel }): DaySlot => ({

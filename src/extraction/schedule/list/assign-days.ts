@@ -17,17 +17,28 @@ function groupBesideCenteredLabels(timeCells: readonly Cell[], days: readonly Ce
   });
 }
 
+/** Returns whether every day is printed `offset` lower than its first time. */
+function hasConstantOffset(groups: Map<Cell | undefined, Cell[]>, offset: number): boolean {
+  return [...groups].every(
+    ([day, [time]]) => day && time && Math.abs(getCenterY(day) - getCenterY(time) - offset) < time.textHeight / 2,
+  );
+}
+
 /** Groups `timeCells` by the day that is printed above or beside them. Times above every day have no key. */
 export function groupByDay(timeCells: readonly Cell[], days: readonly Cell[]): Map<Cell | undefined, Cell[]> {
-  const [firstTime, secondTime] = timeCells;
-  const [firstDay] = days;
-  const hasCenteredLabels =
+  const firstDay = days[0];
+  const firstTime = timeCells.find((cell) => firstDay && cell.left > firstDay.right);
+  const hasLoweredLabels =
     firstDay &&
     firstTime &&
-    secondTime &&
-    getCenterY(firstTime) < firstDay.top &&
-    getHorizontalGap(firstTime, secondTime) < 0 &&
+    getCenterY(firstTime) < firstDay.top + firstDay.textHeight / 5 &&
     days.every((day) => day.right < firstTime.left);
-  const centeredGroups = hasCenteredLabels && groupBesideCenteredLabels(timeCells, days);
-  return centeredGroups && centeredGroups.size === days.length ? centeredGroups : groupUnderHeadings(timeCells, days);
+  if (!hasLoweredLabels) return groupUnderHeadings(timeCells, days);
+  const offset = getCenterY(firstDay) - getCenterY(firstTime);
+  const offsetGroups = groupUnderHeadings(timeCells, days, offset);
+  if (hasConstantOffset(offsetGroups, offset)) return offsetGroups;
+  const centeredGroups = groupBesideCenteredLabels(timeCells, days);
+  const isCentered =
+    centeredGroups.size === days.length && timeCells.every((cell) => getHorizontalGap(cell, firstTime) < 0);
+  return isCentered ? centeredGroups : groupUnderHeadings(timeCells, days);
 }

@@ -1,12 +1,15 @@
-import { countNearLines, GAP_TOLERANCE, getRunGap, type Stack } from './stacks';
 import { getSizeDifference } from '../../flyer/flyer';
+import { hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 import { isWrappedLine } from '../text/wrapped-lines';
+import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 
 /** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
 const BOUNDARY_WEIGHTS = {
   typicalLineCount: 0.35,
   insideWrappedText: -0.3,
+  /** Per doubling of the text height from the line above the boundary to the line below it. */
+  sizeIncrease: 0.5,
 };
 /** In doublings of the text height. */
 const MAX_SIZE_DIFFERENCE = 0.6;
@@ -17,9 +20,11 @@ function findBoundary({ anchor, above, previous }: Stack, typicalCount: number):
   let bestScore = -Infinity;
   for (let count = 0; previous && above.length > 0 && count <= above.length; count++) {
     const lower = above[count - 1] ?? anchor;
+    if (count > 0 && hasTime(lower) && hasTime(anchor) && !lower.isProse) break;
     const upper = above[count] ?? previous.anchor;
     const score =
       (lower.top - upper.bottom) / anchor.textHeight +
+      BOUNDARY_WEIGHTS.sizeIncrease * Math.log2(lower.textHeight / upper.textHeight) +
       (count === typicalCount ? BOUNDARY_WEIGHTS.typicalLineCount : 0) +
       (isWrappedLine(upper, lower) ? BOUNDARY_WEIGHTS.insideWrappedText : 0);
     if (score <= bestScore) continue;
@@ -49,7 +54,7 @@ export function divideStacks(stacks: readonly Stack[]): void {
   const firstStacks = stacks.filter((stack) => stack.next && !stack.previous);
   if (getRatio(firstStacks, hasMatchingLineAbove) < 0.5) {
     const isCropped = firstStacks.length === 1 && innerStacks.length > 2;
-    if (!isCropped) for (const stack of innerStacks) stack.above = [];
+    if (!isCropped) for (const stack of innerStacks) if (!hasWrappedTitle(stack)) stack.above = [];
   }
   const estimate =
     getRatio(

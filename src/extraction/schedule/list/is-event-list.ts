@@ -1,4 +1,3 @@
-import { isDocumentDate } from './select-anchors';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
@@ -6,7 +5,8 @@ import { BOUNDARY_LABELS, OPENING_HOURS_WORDS, SECONDARY_DATE_WORDS } from '../.
 import { type Cell, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
+import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';
+import { isDocumentDate } from './select-anchors';
 
 /** Fewer entries than this do not outweigh a date that the page displays apart from them. */
 const MIN_DECISIVE_ENTRY_COUNT = 3;
@@ -16,8 +16,9 @@ const MIN_HEADLINE_HEIGHT_RATIO = 1.2;
 export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' | 'cells'>): boolean {
   const label = hasText(anchor) ? anchor : cells.find((cell) => hasText(cell) && !cell.isProse);
   if (!label) return false;
+  const namesEvent = label.phrases.every(({ lastWordCues }) => lastWordCues === CUES.eventNoun);
   return (
-    hasCue(label, CUES.deadline) ||
+    (hasCue(label, CUES.deadline) && !namesEvent) ||
     hasWord(label, SECONDARY_DATE_WORDS) ||
     DEADLINE_PREPOSITIONS.has(getTokenText(anchor.tokens, (anchor.daySpans[0]?.startIndex ?? 0) - 1)) ||
     label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
@@ -65,6 +66,7 @@ function isWeekdayList(
 /** Distinguishes several events from one event whose flyer mentions several days. */
 export function isEventList(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): boolean {
   const displayedDates = listDisplayedDates(sharedCells);
-  const isDated = getRatio(entries, (entry) => entry.daySpans.some(hasCalendarDate)) > 0.5;
+  const isDated =
+    getRatio(entries, ({ daySpans }) => daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span))) > 0.5;
   return isDated ? isDateList(entries, displayedDates) : isWeekdayList(entries, displayedDates, sharedCells);
 }

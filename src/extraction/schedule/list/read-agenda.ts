@@ -2,11 +2,12 @@ import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
-import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
+import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 import { groupRecords } from './group-records';
 import { isSessionTime } from './read-day-sections';
 import { isDocumentDate, selectParallelCells } from './select-anchors';
-import { hasCalendarDate } from '../timing/day-spans';
+import { splitTracks } from './split-tracks';
 
 /** The sessions that make a page an agenda, and the fraction of its lines that they must fill. */
 const AGENDA_THRESHOLDS = [
@@ -48,21 +49,19 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
   const barriers = day ? [day] : [];
   const anchors = selectParallelCells(excludeCells(timeCells, barriers));
 
-  const records = groupRecords(cells, anchors, barriers);
+  const isAmbiguous = countDistinctDates(dayCells) > 1 || daySpans.some((span) => span.kind === 'dateRange');
+  const records = groupRecords(cells, anchors, barriers).flatMap(splitTracks);
   const hasTitles =
     getRatio(records, (record) => record.cells.some((cell) => hasText(cell) && !cell.isProse && !isShowing(cell))) >
     0.7;
   const entries = records.map(({ anchor, cells: recordCells }): ScheduleEntry => {
     const entryCells = hasTitles ? recordCells : [anchor];
-    return { anchor, cells: entryCells, daySpans, timeSpans: listTimeSpans(entryCells) };
+    return { anchor, cells: entryCells, daySpans, timeSpans: listTimeSpans(entryCells), isAmbiguous };
   });
   const schedule: Schedule = {
     layout: 'agenda',
     entries,
-    sharedCells: excludeCells(
-      cells,
-      entries.flatMap((entry) => entry.cells),
-    ),
+    sharedCells: listSharedCells(cells, entries),
   };
   const isSchedule = hasTitles
     ? isAgenda(schedule, cells.length)

@@ -1,14 +1,21 @@
-import { type Cell, excludeCells, hasTime, listTimeSpans } from '../cells/cell';
+import { getLineGap } from '../../flyer/flyer';
+import { findLineAbove } from '../../layout/neighbors';
+import { type Cell, excludeCells, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { groupByDay } from './assign-days';
-import { groupRecords, listDaySpans } from './group-records';
-import { isTitled } from './is-event-list';
 import { hasCalendarDate } from '../timing/day-spans';
+import { groupByDay } from './assign-days';
+import { CellRecord, groupRecords, listDaySpans } from './group-records';
+import { isTitled } from './is-event-list';
+import { isPeer } from './select-anchors';
+import { splitTracks } from './split-tracks';
 
 /** The fraction of days that must have several sessions. */
 const MIN_MULTIPLE_SESSION_RATIO = 0.25;
 const MIN_TITLED_RATIO = 0.7;
+const MAX_RUNNING_ORDER_LENGTH = 3;
+/** Multiple of the text height. */
+const MAX_TITLE_GAP = 0.6;
 
 export function isSessionTime(cell: Cell): boolean {
   return (
@@ -17,6 +24,18 @@ export function isSessionTime(cell: Cell): boolean {
     cell.role !== 'other' &&
     cell.timeSpans.some((span) => span.kind === 'time' || span.kind === 'timeRange')
   );
+}
+
+/** A title directly above each day makes that day one event, and its times a running order. */
+function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], records: readonly CellRecord[]): boolean {
+  if (records.length > MAX_RUNNING_ORDER_LENGTH * days.length) return false;
+  const daySet = new Set(days);
+  const sessionCells = new Set(records.flatMap((record) => record.cells));
+  return cells.every((cell, index) => {
+    if (!daySet.has(cell)) return true;
+    const above = findLineAbove(cells, index);
+    return above && hasText(above) && !sessionCells.has(above) && getLineGap(above, cell) <= MAX_TITLE_GAP;
+  });
 }
 
 /**
@@ -29,6 +48,7 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
     dayAnchors,
   );
   const timesByDay = groupByDay(excludeCells(cells.filter(isSessionTime), otherDayCells), dayAnchors);
+  const undatedTime = timesByDay.get(undefined)?.pop();
   timesByDay.delete(undefined);
   if (getRatio([...timesByDay.values()], (times) => times.length > 1) < MIN_MULTIPLE_SESSION_RATIO) return null;
 
@@ -36,15 +56,21 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
   for (const day of dayAnchors) for (const anchor of timesByDay.get(day) ?? [day]) daysByAnchor.set(anchor, day);
   const anchors = cells.filter((cell) => daysByAnchor.has(cell));
   const records = groupRecords(cells, anchors, excludeCells(dayAnchors, anchors));
-  if (getRatio(records, isTitled) < MIN_TITLED_RATIO) return null;
+  if (getRatio(records, isTitled) < MIN_TITLED_RATIO || hasTitlesAboveDays(cells, dayAnchors, records)) return null;
 
-  const recordsByDay = groupBy(records, (record) => daysByAnchor.get(record.anchor));
+  // A session above the first day, in the column of the others, suggests that the days label other rows than assumed.
+  const isAmbiguous =
+    undatedTime !== undefined &&
+    anchors.filter((anchor) => isPeer(undatedTime, anchor)).length > 1 &&
+    dayAnchors.every((day) => day.right < undatedTime.left);
+  const recordsByDay = groupBy(records.flatMap(splitTracks), (record) => daysByAnchor.get(record.anchor));
   return dayAnchors.flatMap((day) =>
     (recordsByDay.get(day) ?? []).map((record) => ({
       anchor: record.anchor,
       cells: record.cells,
       daySpans: day.role === null ? day.daySpans : listDaySpans(day, record.cells),
       timeSpans: listTimeSpans(record.cells),
+      isAmbiguous,
     })),
   );
 }

@@ -101,3 +101,59 @@ test('keeps and flags the event of a date badge whose digit is missing', () => {
     ['Fair', undefined],
   ]);
 });
+
+test('keeps the sentence-case titles of consecutive rows apart', () => {
+  expect(
+    summarizeSchedule('Jan 29   Last day to add classes\nFeb 12   Last day to drop\nMar 1    Spring break begins'),
+  ).toEqual([
+    'Last day to add classes | 2027-01-29',
+    'Last day to drop | 2027-02-12',
+    'Spring break begins | 2027-03-01',
+  ]);
+});
+
+test('dates weekday rows from a date list above them', () => {
+  expect(summarizeSchedule('Blood Drive\n\nFebruary 9 & 10\n\nTuesday 10am-4pm\nWednesday 12pm-6pm')).toEqual([
+    'Blood Drive | 2027-02-09T10:00/16:00',
+    'Blood Drive | 2027-02-10T12:00/18:00',
+  ]);
+});
+
+test('reads "Today" and "Tomorrow" as days of a list', () => {
+  expect(summarizeSchedule('Today\n1pm Haircut\n\nTomorrow\n7pm Choir\n\nWed, Jan 13\n6pm Tennis')).toEqual([
+    'Haircut | 2027-01-10T13:00/14:00',
+    'Choir | 2027-01-11T19:00/20:00',
+    'Tennis | 2027-01-13T18:00/19:00',
+  ]);
+});
+
+test('moves a session after midnight to the next day', () => {
+  expect(summarizeSchedule('May 8\n11pm     Karaoke\n12:30am  Pizza\n\nMay 9\n9am      Demos')?.[1]).toBe(
+    'Pizza | 2027-05-09T00:30/01:30',
+  );
+});
+
+test('assigns sessions to a day label that is centered beside them', () => {
+  const events = extractSchedule(`
+            9am    Welcome
+    May 7   11am   Tour
+            2pm    Advising
+            9am    Breakfast
+    May 8   1pm    Fair
+            7pm    Concert`);
+  expect(events?.map((event) => event.start.slice(8, 13))).toEqual([
+    '07T09',
+    '07T11',
+    '07T14',
+    '08T09',
+    '08T13',
+    '08T19',
+  ]);
+});
+
+test('yields no event for a row whose date is to be announced', () => {
+  expect(summarizeSchedule('Date     Subject\nMay 10   Biology\nMay 12   French\nTBA      Physics')).toEqual([
+    'Biology | 2027-05-10',
+    'French | 2027-05-12',
+  ]);
+});

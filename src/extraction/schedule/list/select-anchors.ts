@@ -5,7 +5,14 @@ import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
 import { getRatio } from '../collections';
-import { countDistinctDates, getDayKey, hasCalendarDate, listCalendarDates, listWeekdays } from '../timing/day-spans';
+import {
+  countDistinctDates,
+  getDayKey,
+  hasCalendarDate,
+  isOffsetDate,
+  listCalendarDates,
+  listWeekdays,
+} from '../timing/day-spans';
 
 /** In doublings of the text height. */
 const MAX_PEER_SIZE_DIFFERENCE = 0.55;
@@ -22,7 +29,7 @@ export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
   return startIndex > 0 && tokens.slice(0, startIndex).some((token) => DOCUMENT_DATE_WORDS.has(token.text));
 }
 
-function isPeer(first: Cell, second: Cell): boolean {
+export function isPeer(first: Cell, second: Cell): boolean {
   return (
     first !== second &&
     getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE &&
@@ -74,6 +81,11 @@ function isDatedSentence(cell: Cell): boolean {
   return cell.isProse && hasTime(cell) && cell.daySpans.some(hasCalendarDate) && !hasCue(cell, CUES.deadline);
 }
 
+/** Apps label the first days of a list "Today" and "Tomorrow". */
+function isRelativeDay(cell: Cell): boolean {
+  return !cell.isProse && cell.daySpans.some(isOffsetDate);
+}
+
 function isWeekdayAnchor(cell: Cell): boolean {
   return (
     isDayAnchor(cell) &&
@@ -82,19 +94,19 @@ function isWeekdayAnchor(cell: Cell): boolean {
   );
 }
 
-/** Returns the cells whose days start the rows, cards or sections of a list, in reading order. Days above a table describe the whole table. */
+/** Returns the cells whose days start the rows, cards or sections of a list, in reading order. */
 export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
-  const cells = pageCells
-    .slice(
-      Math.max(
-        0,
-        pageCells.findIndex((cell) => cell.role !== null),
-      ),
-    )
-    .filter(hasDay);
-  const displayedDates = cells.filter(isDateAnchor);
+  // Days above a table describe the whole table.
+  const tableIndex = pageCells.findIndex((cell) => cell.role !== null);
+  const isDatedTable = pageCells.some((cell) => cell.role === 'timing' && hasDay(cell));
+  const cells = pageCells.slice(isDatedTable ? tableIndex : 0).filter(hasDay);
+  const hasSeveralTimes = pageCells.filter(hasTime).length > 1;
+  const displayedDates = cells.filter((cell) => isDateAnchor(cell) || (hasSeveralTimes && isRelativeDay(cell)));
   const hasCards = displayedDates.length > 1 && !displayedDates.some(hasText);
-  const dateCells = hasCards ? cells.filter((cell) => isDateAnchor(cell) || isDatedSentence(cell)) : displayedDates;
+  const dateCells =
+    hasCards && cells.some(isDatedSentence)
+      ? cells.filter((cell) => isDateAnchor(cell) || isDatedSentence(cell))
+      : displayedDates;
   const weekdayCells = cells.filter(isWeekdayAnchor);
   const otherCells = dateCells.slice(1);
   const dateAnchors = selectParallelCells(

@@ -1,7 +1,8 @@
 import { getLineGap } from '../../flyer/flyer';
-import { getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
-import type { Cell } from '../cells/cell';
+import { hasText, type Cell } from '../cells/cell';
+import { isWrappedLine } from '../text/wrapped-lines';
 
 /** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */
 export interface Stack {
@@ -95,3 +96,12 @@ export function countNearLines(anchor: Cell, run: readonly Cell[], maxGap: numbe
 
 /** Two gaps that differ by less than this multiple of the text height are the same in print. */
 export const GAP_TOLERANCE = 0.45;
+
+/** Returns whether the date of `stack` has wrapped below its title, where its neighbor has both on one line. */
+export function hasWrappedTitle({ anchor, above, previous, next }: Stack): boolean {
+  const neighbor = (previous ?? next)?.anchor;
+  const line = above[0];
+  if (!neighbor || !line || line.isProse || getRunGap(anchor, above, 0) > GAP_TOLERANCE) return false;
+  const endsWithTiming = (neighbor.phrases[0]?.startIndex ?? Infinity) < (neighbor.fieldSpans[0]?.startIndex ?? 0);
+  return endsWithTiming && getWidth(line) > getWidth(anchor) && (!hasText(anchor) || isWrappedLine(line, anchor));
+}

@@ -1,12 +1,18 @@
 import { getSizeDifference } from '../../flyer/flyer';
-import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
+import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
+import { isSameRow } from '../../layout/grouping';
 import { findLineAbove } from '../../layout/neighbors';
-import { type Cell, hasText } from '../cells/cell';
+import { SESSION_KINDS } from '../../locales/en/schedule/schedule-words';
+import { type Cell, hasText, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
 import { getVenueLikelihood } from '../text/venue-likelihood';
 
 const MAX_SUBHEADING_TOKEN_COUNT = 14;
+/** Multiple of the text height. A table header fits in it. */
+const MAX_SUBHEADING_GAP = 4;
+/** Relative to the dates. Larger text is the headline of the page. */
+const MAX_HEIGHT_RATIO = 1.9;
 /** In doublings of the text height. */
 const MAX_SIZE_DIFFERENCE = 0.55;
 /** Bounds the lines above an entry that are tried as its subheading. */
@@ -18,11 +24,13 @@ function hasOwnTitle({ cells }: ScheduleEntry): boolean {
       !isProse &&
       role !== 'other' &&
       role !== 'location' &&
-      phrases.some((phrase) => phrase.wordCount > 0 && getVenueLikelihood(phrase) < 1),
+      phrases.some(
+        (phrase) => phrase.wordCount > 0 && getVenueLikelihood(phrase) < 0.7 && !matchesPhrase(phrase, SESSION_KINDS),
+      ),
   );
 }
 
-/** Where untitled dates are grouped under several headings of one size, adds to each entry the heading above it. */
+/** Where untitled dates are grouped under several headings of one size, adds to each entry the heading above or beside it. */
 export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly Cell[]): ScheduleEntry[] {
   if (getRatio(entries, hasOwnTitle) > 0.4) return entries;
   const candidates = sharedCells.filter(
@@ -30,18 +38,26 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
       !cell.isProse &&
       cell.fieldSpans.length === 0 &&
       cell.tokens.length <= MAX_SUBHEADING_TOKEN_COUNT &&
+      cell.tokens[0]?.kind !== 'symbol' &&
       hasText(cell),
   );
   const subheadings: Cell[] = [];
   let endIndex = 0;
   for (const entry of entries) {
     const box = getBoundingBox(entry.cells);
-    while ((candidates[endIndex]?.top ?? Infinity) < box.top) endIndex++;
+    while ((candidates[endIndex]?.top ?? Infinity) < getCenterY(entry.anchor)) endIndex++;
     const nearest = candidates
       .slice(Math.max(0, endIndex - MAX_CANDIDATE_COUNT), endIndex)
-      .filter((cell) => getHorizontalGap(cell, box) < 0)
+      .filter(
+        (cell) =>
+          getHorizontalGap(cell, box) < 0 ||
+          (cell.right < box.left && (cell === subheadings[subheadings.length - 1] || isSameRow(cell, entry.anchor))),
+      )
       .pop();
-    if (!nearest || getSizeDifference(nearest, subheadings[0] ?? nearest) > MAX_SIZE_DIFFERENCE) return entries;
+    if (!nearest || nearest.textHeight > MAX_HEIGHT_RATIO * entry.anchor.textHeight) return entries;
+    if (getSizeDifference(nearest, subheadings[0] ?? nearest) > MAX_SIZE_DIFFERENCE) return entries;
+    const isFirstUse = !subheadings.slice(-MAX_CANDIDATE_COUNT).includes(nearest);
+    if (isFirstUse && box.top - nearest.bottom > MAX_SUBHEADING_GAP * entry.anchor.textHeight) return entries;
     subheadings.push(nearest);
   }
   if (new Set(subheadings).size < 2) return entries;

@@ -1,7 +1,7 @@
-import { countNearLines, GAP_TOLERANCE, getRunGap, type Stack } from './stacks';
-import { type Cell, hasText, hasTime } from '../cells/cell';
+import { hasTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
 import { isWrappedLine } from '../text/wrapped-lines';
+import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 
 type Side = 'above' | 'below';
 
@@ -58,8 +58,9 @@ function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
 }
 
 /** An entry starts at the line most like the first lines of the others. */
-function countLinesAbove({ anchor, above }: Stack, profile: RunProfile): number {
-  if (profile.lineCount === 0) return 0;
+function countLinesAbove(stack: Stack, profile: RunProfile): number {
+  if (profile.lineCount === 0) return hasWrappedTitle(stack) ? 1 : 0;
+  const { anchor, above } = stack;
   const nearLines = above.slice(0, countNearLines(anchor, above, profile.maxGap));
   let lineCount = 0;
   let minCost = Infinity;
@@ -75,14 +76,21 @@ function countLinesAbove({ anchor, above }: Stack, profile: RunProfile): number 
   return lineCount;
 }
 
-function continuesAnchor(anchor: Cell, line: Cell | undefined): boolean {
-  return line !== undefined && (isWrappedLine(anchor, line) || (hasTime(line) && !hasText(line) && hasText(anchor)));
+/** The time of a long line wraps, where the previous line has its time inline. */
+function continuesAnchor({ anchor, below, previous }: Stack): boolean {
+  const line = below[0];
+  if (!line) return false;
+  return (
+    isWrappedLine(anchor, line) ||
+    (hasTime(line) && !hasTime(anchor) && previous !== undefined && hasTime(previous.anchor))
+  );
 }
 
 /** The last entry of a column has lines below its anchor only if the others do, or if its anchor line wraps. */
-function countLinesBelow({ anchor, below, next }: Stack, profile: RunProfile): number {
+function countLinesBelow(stack: Stack, profile: RunProfile): number {
+  const { anchor, below, next } = stack;
   if (next && profile.lineCount > 0) return below.length;
-  const hasLines = next !== undefined || profile.lineCount > 0 || continuesAnchor(anchor, below[0]);
+  const hasLines = next !== undefined || profile.lineCount > 0 || continuesAnchor(stack);
   const nearCount = hasLines ? countNearLines(anchor, below, profile.maxGap) : 0;
   let lineCount = Math.min(nearCount, profile.lineCount);
   while (lineCount < nearCount && getRunGap(anchor, below, lineCount) <= MAX_EXTRA_LINE_GAP) lineCount++;

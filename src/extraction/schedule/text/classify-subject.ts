@@ -15,13 +15,13 @@ import { type Cell, hasText, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule } from '../schedule-entry';
 import { type EntryText } from './describe-entries';
-import { estimateFontSize } from './font-size';
+import { estimateFontSize, hasSmallerFont } from './font-size';
 import { type Segment } from './segments';
 
 /** What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one event. */
 export type Subject = 'events' | 'shifts' | 'matches' | 'tour' | 'showings';
 
-const MIN_TOUR_STOP_RATIO = 0.6;
+const MIN_TOUR_STOP_RATIO = 0.5;
 /** A tour poster prints the name of the act larger than its dates. */
 const MIN_HEADLINE_HEIGHT_RATIO = 1.4;
 const MIN_LINEUP_LENGTH = 4;
@@ -79,6 +79,14 @@ function hasLineup({ entry }: EntryText): boolean {
   return estimateFontSize(first) < MIN_TITLE_SIZE_RATIO * getMedian(otherLines.map(estimateFontSize));
 }
 
+/** "Half price after noon" describes one day of an event. A title names an event, is capitalized or stands out. */
+function hasRemarkOnly({ title, titleSegment, entry }: EntryText): boolean {
+  if (!titleSegment) return title === null;
+  const { cell, opening } = titleSegment;
+  const isSentence = opening.lowercaseCount > (cell.text.endsWith('!') ? 0 : 1);
+  return isSentence && !namesEvent(titleSegment) && cell.role === null && !hasSmallerFont(entry.anchor, cell);
+}
+
 export function classifySubject(
   texts: readonly EntryText[],
   { title }: TextValues,
@@ -91,11 +99,12 @@ export function classifySubject(
     (cell) => cell.textHeight >= minHeadlineHeight && title.text.toLowerCase().includes(getFirstText(cell)),
   );
   if (isProminent && getRatio(texts, isTourStop) >= MIN_TOUR_STOP_RATIO) return 'tour';
-  if (isProminent && texts.length <= MAX_FESTIVAL_DAY_COUNT && texts.every(hasLineup)) return 'showings';
+  const isOneEvent = isProminent && texts.length <= MAX_FESTIVAL_DAY_COUNT && layout === 'list';
+  if (isOneEvent && (texts.every(hasLineup) || texts.every(hasRemarkOnly))) return 'showings';
   const isTimetable = layout !== 'list' || sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
   const titledRatio = getRatio(
     texts,
-    ({ titleSegment }) => titleSegment !== undefined && (isTimetable || !isQualifier(titleSegment)),
+    (text) => text.title !== null && (isTimetable || !text.titleSegment || !isQualifier(text.titleSegment)),
   );
   return titledRatio > 0.5 ? 'events' : 'showings';
 }

@@ -1,10 +1,12 @@
 import type { TextValue } from '../../assemble-event';
 import { formatName } from '../../flyer/format-name';
+import { hasRoom } from '../../flyer/location/venue-phrases';
 import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
 import { getSourceSpan } from '../../grammar/span';
 import { VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
 import type { Cell } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
+import { joinValues } from './join-values';
 import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
 import {
   describeSegment,
@@ -29,24 +31,6 @@ export interface EntryText {
 
 const MIN_CONFIDENT_TITLE_MARGIN = 0.4;
 const MIN_CONFIDENT_VENUE_SCORE = 2;
-
-/** Concatenates the texts of `values`. Returns `null` when all are empty. */
-export function joinValues(values: readonly (TextValue | null | undefined)[], separator: string): TextValue | null {
-  let joined: TextValue | null = null;
-  for (const value of values) {
-    if (!value?.text) continue;
-    joined = joined === null ? value : concatenateValues(joined, value, separator);
-  }
-  return joined;
-}
-
-function concatenateValues(first: TextValue, second: TextValue, separator: string): TextValue {
-  return {
-    ...first,
-    text: first.text + separator + second.text,
-    spans: (first.spans ?? []).concat(second.spans ?? []),
-  };
-}
 
 function listSpanValues(cells: readonly Cell[], group: SpanGroup): TextValue[] {
   const values: TextValue[] = [];
@@ -82,6 +66,21 @@ function describeNotes({ cells }: ScheduleEntry, unusedSegments: readonly Segmen
   return joinValues([...remarks, joinValues(proseLines, ' '), ...listSpanValues(cells, 'detail')], '\n');
 }
 
+function areVenueParts(first: Segment, second: Segment): boolean {
+  if (first.cell.role === 'location') return second.cell.role === 'location';
+  return first.venueLikelihood > 0 && second.venueLikelihood > 0 && (hasRoom(first.opening) || hasRoom(second.opening));
+}
+
+/** A building and its room, on consecutive lines or in adjacent columns, are one venue. */
+function listVenueSegments(names: readonly Segment[], venues: readonly SegmentCandidate<string>[]): Segment[] {
+  const best = venues[0]?.segment;
+  const second = venues[1]?.segment;
+  if (!best) return [];
+  const offset = second ? names.indexOf(second) - names.indexOf(best) : 0;
+  if (!second || Math.abs(offset) > 1 || !areVenueParts(best, second)) return [best];
+  return offset > 0 ? [best, second] : [second, best];
+}
+
 function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: readonly number[]): EntryText {
   const names = segments.filter((segment) => !segment.isDetail);
   const address = joinValues(listSpanValues(entry.cells, 'place'), ', ');
@@ -91,7 +90,15 @@ function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: r
   const venues = rankVenueSegments(entryNames, titleSegment);
   const isTitleAmbiguous = (titles[0]?.score ?? 0) - (titles[1]?.score ?? -Infinity) < MIN_CONFIDENT_TITLE_MARGIN;
   const isVenueAmbiguous = (venues[0]?.score ?? 0) < MIN_CONFIDENT_VENUE_SCORE;
-  const venue = describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null);
+  const venueSegments = listVenueSegments(names, venues);
+  const bestVenue = describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null);
+  const venue =
+    venueSegments.length > 1
+      ? joinValues(
+          venueSegments.map((segment) => describeSegment(segment, ['adjacentVenues'])),
+          ', ',
+        )
+      : bestVenue;
   return {
     entry,
     names,
@@ -101,7 +108,7 @@ function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: r
     address: address && { ...address, text: formatName(address.text) },
     notes: describeNotes(
       entry,
-      segments.filter((segment) => segment !== titleSegment && segment !== venues[0]?.segment),
+      segments.filter((segment) => segment !== titleSegment && !venueSegments.includes(segment)),
     ),
   };
 }

@@ -1,10 +1,7 @@
-import type { Subject } from './classify-subject';
-import { namesEvent } from './classify-subject';
-import { type EntryText, joinValues } from './describe-entries';
-import { describeSegment } from './segments';
 import type { TextValue } from '../../assemble-event';
 import type { TextValues } from '../../flyer/describe-lines';
 import { getTokenText } from '../../grammar/token';
+import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/schedule-words';
 import {
   DEFAULT_SHIFT_TITLE,
@@ -12,6 +9,11 @@ import {
   formatShiftTitle,
   getTeamName,
 } from '../../locales/en/schedule/title-templates';
+import type { Subject } from './classify-subject';
+import { namesEvent } from './classify-subject';
+import type { EntryText } from './describe-entries';
+import { joinValues } from './join-values';
+import { describeSegment } from './segments';
 
 function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
   const { names, locationName } = text;
@@ -46,6 +48,15 @@ function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
   };
 }
 
+/** The text that distinguishes a showing becomes a note. The name after a city is the venue there. */
+function describeShowing(text: EntryText): EntryText {
+  const [first, second] = text.names;
+  const isCity =
+    first?.opening.wordCount === 1 && LARGE_CITIES.has(getTokenText(first.cell.tokens, first.opening.startIndex));
+  const locationName = text.locationName ?? (isCity ? describeSegment(second ?? first, ['afterCity']) : null);
+  return { ...text, title: null, locationName, notes: joinValues([text.title, text.notes], '\n') };
+}
+
 function applySubject(text: EntryText, heading: TextValue | null, subject: Subject): EntryText {
   const { title, locationName } = text;
   switch (subject) {
@@ -54,7 +65,7 @@ function applySubject(text: EntryText, heading: TextValue | null, subject: Subje
     case 'tour':
       return { ...text, title: null, locationName: locationName ?? title };
     case 'showings':
-      return { ...text, title: null, notes: joinValues([title, text.notes], '\n') };
+      return describeShowing(text);
     case 'shifts':
       return {
         ...text,
@@ -63,6 +74,10 @@ function applySubject(text: EntryText, heading: TextValue | null, subject: Subje
           : { text: DEFAULT_SHIFT_TITLE, trace: ['shift'] },
       };
     case 'events':
+      if (!title && !text.address && text.names.length === 1)
+        return { ...text, title: locationName, locationName: locationName?.text.includes(' ') ? locationName : null };
+      if (!title && text.names[0] && text.names.length > 1)
+        return { ...text, title: describeSegment(text.names[0], ['firstName']) };
       if (title && heading) title.alternatives?.splice(1, 0, `${heading.text}: ${title.text}`);
       return text;
   }
@@ -77,4 +92,11 @@ export function inheritText(text: EntryText, shared: TextValues, subject: Subjec
     address: address ?? (locationName ? null : shared.address),
     notes: joinValues([notes, shared.notes], '\n'),
   };
+}
+
+/** A venue that follows only the last of several showings is the venue of all. */
+export function shareTrailingLocation(texts: readonly EntryText[], shared: TextValues): TextValues {
+  const first = texts.find((text) => text.locationName ?? text.address);
+  const isTrailing = first !== undefined && first === texts[texts.length - 1] && !shared.locationName;
+  return isTrailing ? { ...shared, locationName: first.locationName, address: first.address } : shared;
 }

@@ -1,10 +1,18 @@
 import type { PhraseSet } from '../../grammar/phrase-set';
-import { BREAK_PHRASES, DAY_OFF_PHRASES, EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
+import {
+  BREAK_PHRASES,
+  CANCELLATION_PHRASES,
+  DAY_OFF_PHRASES,
+  EMPTY_ROW_PHRASES,
+} from '../../locales/en/schedule/non-event-words';
 import { ROSTER_PHRASES } from '../../locales/en/schedule/schedule-words';
 import type { Reference } from '../../resolution/reference';
-import { type Cell, hasPhrase, hasTime, matchesPhrase } from '../cells/cell';
+import { type Cell, hasDay, hasPhrase, hasText, hasTime, matchesPhrase } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+
+/** The grammar reads only years near the present. "1930" alone after a date can also be a time. */
+const PAST_CENTURY_YEAR = /^,? 1[6-9](?!00|15|30|45)\d\d\b/;
 
 function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
   return cells.some((cell) => cell.phrases.some((phrase) => matchesPhrase(phrase, phrases)));
@@ -23,14 +31,16 @@ export function isRoster(entries: readonly ScheduleEntry[], sharedCells: readonl
 export function isNonEvent(entry: ScheduleEntry, layout: LayoutName): boolean {
   return (
     isDayOff(entry) ||
-    hasWholePhrase(entry, EMPTY_ROW_PHRASES) ||
-    ((layout === 'timetable' || layout === 'agenda' || !entry.daySpans.some(hasCalendarDate)) &&
+    hasWholePhrase(entry, CANCELLATION_PHRASES) ||
+    (hasWholePhrase(entry, EMPTY_ROW_PHRASES) && entry.cells.filter(hasText).length === 1) ||
+    (((layout !== 'list' && layout !== 'month-grid') || !entry.daySpans.some(hasCalendarDate)) &&
       hasWholePhrase(entry, BREAK_PHRASES))
   );
 }
 
 /** Returns whether `entry` states a year before last year, as a biography or a history does. */
-export function isHistorical({ daySpans }: ScheduleEntry, reference: Reference): boolean {
+export function isHistorical({ anchor, daySpans }: ScheduleEntry, reference: Reference): boolean {
+  if (hasDay(anchor) && PAST_CENTURY_YEAR.test(anchor.text.slice(anchor.daySpans[0]?.end))) return true;
   return daySpans.some((span) =>
     listCalendarDates(span).some(({ year }) => year !== null && year < reference.year - 1),
   );

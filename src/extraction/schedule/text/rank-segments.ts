@@ -23,7 +23,8 @@ const TITLE_WEIGHTS = {
   /** Per earlier segment of the entry. */
   position: -0.6,
   eventNoun: 0.7,
-  person: -0.8,
+  quoted: 5,
+  person: -1.2,
   venueWords: -1.4,
   /** The mean of `venueWords` at this position over all entries. */
   venuePosition: -5,
@@ -39,6 +40,7 @@ const VENUE_WEIGHTS = {
   venuePosition: 3,
   afterAt: 2,
   besideTime: 1.5,
+  subjectOfTime: -4,
   beforeAddress: 2,
   person: -3,
   eventNoun: -2,
@@ -81,8 +83,8 @@ function isAfterAt({ cell: { tokens }, opening: { startIndex } }: Segment): bool
 }
 
 /** In "Parade begins at 11" the text is the subject of the time, not its venue. */
-function isBesideTime({ cell, opening }: Segment): boolean {
-  return hasTime(cell) && !START_VERBS.has(getTokenText(cell.tokens, opening.endIndex));
+function isSubjectOfTime({ cell, opening }: Segment): boolean {
+  return START_VERBS.has(getTokenText(cell.tokens, opening.endIndex));
 }
 
 function isTooShort({ cell, opening, phrases }: Segment): boolean {
@@ -107,6 +109,7 @@ function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatio
     addFeature(candidate, 'relativeSize', Math.log2(estimateFontSize(cell) / estimateFontSize(firstCell)));
   if (index === 0) addFeature(candidate, 'firstName');
   else addFeature(candidate, 'position', index);
+  if (getTokenText(cell.tokens, segment.opening.startIndex - 1) === '"') addFeature(candidate, 'quoted');
   if (hasCue(segment, CUES.eventNoun)) addFeature(candidate, 'eventNoun');
   if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
   const isHeadline = index === 0 && cell.bottom < anchor.top + anchor.textHeight / 2 && venueRatio < 0.5;
@@ -129,7 +132,8 @@ function scoreVenue(segment: Segment, index: number, { names, hasAddress, venueR
   if (venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
   if (venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
   if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
-  if (isBesideTime(segment) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
+  if (isSubjectOfTime(segment)) addFeature(candidate, 'subjectOfTime');
+  else if (hasTime(cell) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
   if (hasAddress && index === names.length - 1) addFeature(candidate, 'beforeAddress');
   if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
   if (opening.lastWordCues & CUES.eventNoun && venueLikelihood === 0) addFeature(candidate, 'eventNoun');

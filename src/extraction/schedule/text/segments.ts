@@ -36,7 +36,7 @@ function createSegment(cell: Cell, phrase: Phrase): Segment {
   const venueLikelihood = getVenueLikelihood(phrase);
   const isDetail =
     cell.isProse ||
-    phrase.wordCount === 0 ||
+    (phrase.wordCount === 0 && cell.role !== 'location') ||
     DETAIL_PHRASES.startsAt(tokens, startIndex) ||
     (getTokenText(tokens, startIndex - 1) === '[' && venueLikelihood === 0) ||
     spans.some(

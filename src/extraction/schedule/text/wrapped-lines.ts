@@ -1,13 +1,14 @@
-import { estimateFontSize } from './font-size';
-import { getVenueLikelihood } from './venue-likelihood';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getLineGap } from '../../flyer/flyer';
 import { hasRoom } from '../../flyer/location/venue-phrases';
 import { getFirstText, getLastText } from '../../flyer/phrase';
 import { getHorizontalGap } from '../../layout/geometry';
 import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS, PLACEHOLDERS } from '../../locales/en/flyer/connective-words';
+import { EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
 import { DETAIL_PHRASES, VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
 import type { Cell } from '../cells/cell';
+import { estimateFontSize } from './font-size';
+import { getVenueLikelihood } from './venue-likelihood';
 
 /** Multiple of the text height. */
 const MAX_WRAPPED_GAP = 0.6;
@@ -55,6 +56,7 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
     opening.startIndex > 0 ||
     (lower.tokens[0]?.isCapitalized && ARTICLES.has(getFirstText(lower)) && !isUppercase(lower)) ||
     DETAIL_PHRASES.startsAt(lower.tokens, 0) ||
+    EMPTY_ROW_PHRASES.startsAt(lower.tokens, 0) ||
     hasCue(opening, CUES.person)
   )
     return false;

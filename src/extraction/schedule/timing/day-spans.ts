@@ -41,7 +41,7 @@ export function getDayKey({ month, day }: CalendarDate): number {
 /** Returns the number of different days that the first dates of `items` name. */
 export function countDistinctDates(items: readonly { daySpans: Span[] }[]): number {
   const keys = items.flatMap<number | Span>(({ daySpans }) => {
-    const span = daySpans.find(hasCalendarDate);
+    const span = daySpans.find(hasCalendarDate) ?? daySpans.find(isOffsetDate);
     const date = span && listCalendarDates(span)[0];
     return date ? getDayKey(date) : (span ?? []);
   });
@@ -60,4 +60,8 @@ export function settleDateOrder(date: CalendarDate, isDayFirst: boolean): Calend
   return isDayFirst
     ? { ...date, isOrderAmbiguous: false, month: day, day: month ?? day }
     : { ...date, isOrderAmbiguous: false };
+}
+
+export function isOffsetDate(span: Span): boolean {
+  return span.kind === 'date' && span.value.type === 'offset';
 }

@@ -51,11 +51,19 @@ function findSharedTimeSpans({ daySpans }: ScheduleEntry, { times }: SharedTimin
     .flatMap(({ spans }) => spans);
 }
 
+function isSingleWeekday(span: Span): boolean {
+  return span.kind === 'date' && span.value.type === 'weekday';
+}
+
 /** Returns the doubt about `entry` that the resolver cannot see in its spans. */
-function findEntryReason(entry: ScheduleEntry, { period, isRoster }: SharedTiming, isDated: boolean): Reason | null {
+function findEntryReason(
+  entry: ScheduleEntry,
+  { period, isRoster, isWeekly }: SharedTiming,
+  isDated: boolean,
+): Reason | null {
   if (entry.isAmbiguous) return { code: 'layout-ambiguous' };
   if (entry.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) return { code: 'date-approximate' };
-  if (isRoster && !isDated && !period) return { code: 'week-ambiguous' };
+  if (!isWeekly && !isDated && !period && entry.daySpans.some(isSingleWeekday)) return { code: 'week-ambiguous' };
   if (isRoster && !hasTime(entry)) return { code: 'time-missing' };
   return isDated ? null : (period?.reason ?? null);
 }
@@ -79,7 +87,9 @@ export function resolveEntry(
     isWeekly,
     earliestDay: lacksMonth ? period.firstDay : undefined,
   };
-  const showings = hasTime(entry) ? listShowings(entry) : [findSharedTimeSpans(entry, shared, reference)];
+  const showings = hasTime(entry)
+    ? listShowings(entry, shared.hasTimePairs)
+    : [findSharedTimeSpans(entry, shared, reference)];
   const timings = showings.flatMap((timeSpans) =>
     resolveTimings(daySpans.concat(timeSpans), reference.context, options),
   );

@@ -1,7 +1,7 @@
 import type { Span } from '../../grammar/span';
 import type { ClockTime, Meridiem } from '../../grammar/values';
 import { groupBy } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
+import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 
 interface EntryStart {
   entry: ScheduleEntry;
@@ -12,7 +12,7 @@ interface EntryStart {
 const LAST_AFTERNOON_HOUR = 4;
 const FIRST_MORNING_HOUR = 8;
 
-function getStartClock(span: Span | undefined): ClockTime | undefined {
+export function getStartClock(span: Span | undefined): ClockTime | undefined {
   if (span?.kind === 'timeRange') return span.value.start;
   return span?.kind === 'time' || span?.kind === 'endTime' ? span.value : undefined;
 }
@@ -30,11 +30,15 @@ function findNoonIndex(starts: readonly EntryStart[]): number {
   });
 }
 
+function startsInAfternoon(starts: readonly EntryStart[]): boolean {
+  return starts.length > 1 && (starts[0]?.hour ?? 0) % 12 <= LAST_AFTERNOON_HOUR;
+}
+
 /**
  * Returns the meridiem that neighboring rows imply for the start of an entry. A page with an hour above 12 uses the
  * 24-hour clock. On other pages, a day whose hours drop ("11:15", "01:00") has passed noon, whatever the leading zero.
  */
-export function inferMeridiems(entries: readonly ScheduleEntry[]): Map<ScheduleEntry, Meridiem> {
+export function inferMeridiems(entries: readonly ScheduleEntry[], layout: LayoutName): Map<ScheduleEntry, Meridiem> {
   const meridiems = new Map<ScheduleEntry, Meridiem>();
   const starts: EntryStart[] = [];
   for (const entry of entries) {
@@ -47,7 +51,10 @@ export function inferMeridiems(entries: readonly ScheduleEntry[]): Map<ScheduleE
     return meridiems;
   }
   const days = [...groupBy(starts, ({ entry }) => entry.daySpans[0]?.lineIndex).values()];
-  if (!days.some((dayStarts) => findNoonIndex(dayStarts) > 0)) return meridiems;
+  const hasLateMorning =
+    (layout === 'timetable' || layout === 'agenda') && starts.some(({ hour }) => hour === 10 || hour === 11);
+  if (!hasLateMorning && !days.some((dayStarts) => findNoonIndex(dayStarts) > 0 || startsInAfternoon(dayStarts)))
+    return meridiems;
   for (const dayStarts of days) {
     const noonIndex = findNoonIndex(dayStarts);
     let isAfternoon = false;

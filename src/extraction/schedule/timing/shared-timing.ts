@@ -40,8 +40,10 @@ export interface SharedTiming {
   times: SharedTime[];
   /** An entry with a weekday and no date repeats every week. */
   isWeekly: boolean;
-  /** Every entry should have hours and belong to a stated week. */
+  /** Every entry should have hours. */
   isRoster: boolean;
+  /** Every entry with a time has exactly two, which suggests a start and an end column. */
+  hasTimePairs: boolean;
 }
 
 /** A period that began at most this long ago is current rather than next year's. */
@@ -59,12 +61,14 @@ function findPeriod(sharedCells: readonly Cell[], reference: Reference): Schedul
       !hasWord(cell, EXCEPTION_WORDS),
   );
   const span =
-    cells.flatMap((cell) => cell.daySpans).find(({ kind }) => kind === 'dateRange') ??
+    cells.flatMap((cell) => cell.daySpans).find(({ kind }) => kind === 'dateRange' || kind === 'dateList') ??
     cells.find((cell) => hasWord(cell, EFFECTIVE_DATE_WORDS))?.daySpans.find(hasCalendarDate);
   if (!span) return null;
   const options = { earliestDay: reference.today - MAX_ELAPSED_DAY_COUNT };
-  const [days] = resolveDayRanges(collectTimingParts([span]), false, { ...reference, options });
-  return days ? { span, firstDay: days.epochDay, lastDay: days.lastDay, reason: days.reason } : null;
+  const ranges = resolveDayRanges(collectTimingParts([span]), false, { ...reference, options });
+  const first = ranges[0];
+  const lastDay = ranges.length > 1 ? ranges[ranges.length - 1]?.epochDay : first?.lastDay;
+  return first ? { span, firstDay: first.epochDay, lastDay: lastDay ?? null, reason: first.reason } : null;
 }
 
 /** A lone clock time at the very top of the page is a phone's status bar. */
@@ -101,6 +105,7 @@ export function findSharedTiming(schedule: Schedule, isRoster: boolean, referenc
     period,
     times: timeCells.map((cell) => ({ spans: cell.timeSpans, weekdays: cell.daySpans.flatMap(listWeekdays) })),
     isRoster,
+    hasTimePairs: entries.every(({ timeSpans }) => timeSpans.length === 0 || timeSpans.length === 2),
     isWeekly: !isRoster && isWeeklySchedule(schedule, period),
   };
 }

@@ -22,9 +22,9 @@ function hasTimeList({ timeSpans, tokens }: Cell): boolean {
 }
 
 /** Two times side by side are a start and an end: OCR drops dashes, and tables print the two in columns. */
-function isUnmarkedRange([first, second]: readonly Cell[]): boolean {
+function isUnmarkedRange([first, second]: readonly Cell[], hasTimePairs: boolean): boolean {
   if (!first) return false;
-  if (second) return isSameRow(first, second) && !hasText(first) && !hasText(second);
+  if (second) return hasTimePairs && isSameRow(first, second) && !hasText(first) && !hasText(second);
   return first.timeSpans[0]?.endIndex === first.timeSpans[1]?.startIndex;
 }
 
@@ -32,13 +32,18 @@ function isUnmarkedRange([first, second]: readonly Cell[]): boolean {
  * Returns the time spans of each event of `entry`. "2pm & 7pm" are two showings. "Arrive 8:30, kickoff 9:00" is one
  * event, whose competing times the resolver flags.
  */
-export function listShowings({ timeSpans, cells }: ScheduleEntry): Span[][] {
+export function listShowings({ timeSpans, cells }: ScheduleEntry, hasTimePairs: boolean): Span[][] {
   const startSpans = timeSpans.length > 1 ? timeSpans.filter(isStartSpan) : timeSpans;
   const [first, second] = startSpans;
   if (!first || !second) return [timeSpans];
   const zoneSpans = timeSpans.filter((span) => span.kind === 'timeZone');
   const timeCells = cells.filter((cell) => cell.timeSpans.some(isStartSpan) && !cell.isProse);
-  if (startSpans.length === 2 && first.kind === 'time' && second.kind === 'time' && isUnmarkedRange(timeCells)) {
+  if (
+    startSpans.length === 2 &&
+    first.kind === 'time' &&
+    second.kind === 'time' &&
+    isUnmarkedRange(timeCells, hasTimePairs)
+  ) {
     return [[first, { ...second, kind: 'endTime' }, ...zoneSpans]];
   }
   if (zoneSpans.length > 1 && timeCells.length === 1) return [[first, ...zoneSpans]];

@@ -7,13 +7,13 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
   [
     'timing',
     defineWords(
-      'date dates day days time times when schedule start starts begins kickoff kick ko timing timings pattern patterns',
+      'date dates day days time times when schedule start starts begin begins from kickoff kick ko timing timings pattern patterns',
     ),
   ],
   [
     'other',
     defineWords(`instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter
-      host provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits section seat seats code id no crn
+      host provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits section sec seat seats code id no crn
       hours hrs total duration length age ages grade week wk round result score tv snack snacks mode break
       credit grading format component delivery registration nbr number campus level capacity availability`),
   ],
@@ -21,7 +21,7 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
   ['opponent', defineWords('opponent opponents opposition versus vs against')],
   [
     'location',
-    defineWords(`location locations venue where room rooms place field court ground pitch rink site studio building
+    defineWords(`location locations venue where room rooms place field court ground pitch rink site studio building bldg
       hall unit ward store facility address city stage`),
   ],
   ['homeTeam', defineWords('home')],

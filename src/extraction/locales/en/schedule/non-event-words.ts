@@ -5,7 +5,7 @@ export const DAY_OFF_PHRASES = definePhrases(
   'day|time|requested|req? off',
   'rest day?',
   'not scheduled|working|available',
-  'no shift|shifts scheduled?',
+  '(you have)? no scheduled? shift|shifts scheduled|today?',
   'annual|sick|study|on? leave',
   'unavailable|pto|rdo|rto|vac|vacation|holiday|hol|sick|al|x|o',
   'a|n / l|a',
@@ -15,15 +15,17 @@ export const DAY_OFF_PHRASES = definePhrases(
 export const EMPTY_ROW_PHRASES = definePhrases(
   'bye week?',
   'open date',
-  'cancelled|canceled|postponed',
+
   'no game|games|match|fixture|event|events scheduled?',
   'nothing planned|scheduled',
 );
 
 /** The whole text of a timetable slot between lessons. */
 export const BREAK_PHRASES = definePhrases(
-  'lunch|morning|short|tea|coffee? break',
-  'lunch|recess|interval|closed',
+  'lunch|meal|morning|short|tea|coffee? break',
+  'lunch|meal|recess|interval|closed',
   'free period?',
   'no class|classes',
 );
+
+export const CANCELLATION_PHRASES = definePhrases('cancelled|canceled|postponed');

@@ -35,7 +35,7 @@ export const BOUNDARY_LABELS = definePhrases(
 
 /** In a sentence with a time, these apply the time to every row: "All talks start at 6pm". */
 export const QUANTIFIERS = defineWords(
-  'all each every meetings sessions classes games concerts talks held start starts begin begins',
+  'all each every meetings sessions classes games concerts talks meet meets held start starts begin begins',
 );
 
 /** Start a line that qualifies an event and names neither it nor its venue. */
@@ -73,7 +73,9 @@ export const DANGLING_WORDS = defineWords('at on from and or to is are in by eve
 export const RANGE_WORDS = defineWords('- to until');
 
 /** In the label of a date, these tie it to another event, in addition to the flyer's deadline cues. */
-export const SECONDARY_DATE_WORDS = defineWords('notification acceptance announced winners alternate rescheduled');
+export const SECONDARY_DATE_WORDS = defineWords(
+  'notification acceptance announced winners alternate rescheduled donations setup',
+);
 
 export const OPENING_HOURS_WORDS = defineWords('hours open opening');
 
@@ -117,3 +119,13 @@ export const CONJUNCTIONS = defineWords('& + and or');
 export const GUEST_TITLES = defineWords('rev reverend pastor bishop evangelist elder');
 
 export const START_VERBS = defineWords('start starts begin begins open opens');
+
+export const DATE_PLACEHOLDERS = defineWords('tba tbc tbd');
+
+/** Separate a weekday at the start of a line from its event. */
+export const DAY_SEPARATORS = defineWords(': - • , @ /');
+
+/** Alone, these name the kind of a course's session and not the course. */
+export const SESSION_KINDS = definePhrases(
+  'lecture|lec|lab|laboratory|discussion|dis|recitation|tutorial|tut|seminar|practical',
+);
