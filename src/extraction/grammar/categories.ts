@@ -27,6 +27,8 @@ export interface SpanValues {
   period: Period;
   weekdays: WeekdaySet;
   recurrence: RecurrencePattern;
+  /** "except Sundays". */
+  excludedWeekdays: Weekday[];
   /** "6 times". */
   occurrenceCount: number;
   time: ClockTime;
@@ -121,6 +123,7 @@ export const SPAN_GROUPS: Record<SpanKind, SpanGroup> = {
   period: 'day',
   weekdays: 'day',
   recurrence: 'day',
+  excludedWeekdays: 'day',
   occurrenceCount: 'day',
   time: 'time',
   timeRange: 'time',

@@ -49,8 +49,7 @@ function isRoutine(
   return date !== undefined || endDate !== undefined || period?.unit === 'month';
 }
 
-/** Returns the rule that `parts` states or implies, without its end. */
-export function findRecurrence(
+function findUnrestrictedRecurrence(
   parts: TimingParts,
   hasTime: boolean,
   options: ResolutionOptions,
@@ -66,4 +65,18 @@ export function findRecurrence(
   }
   if (!options.isRecurring || date?.type !== 'calendar') return null;
   return createRecurrence(date.month === null ? 'monthly' : 'yearly');
+}
+
+/** Returns the rule that `parts` states or implies, without its end. */
+export function findRecurrence(
+  parts: TimingParts,
+  hasTime: boolean,
+  options: ResolutionOptions,
+): RecurrencePattern | null {
+  const rule = findUnrestrictedRecurrence(parts, hasTime, options);
+  const { excludedWeekdays } = parts;
+  if (rule === null || excludedWeekdays === undefined || rule.frequency === 'monthly') return rule;
+  const candidates: Weekday[] = rule.frequency === 'daily' ? [1, 2, 3, 4, 5, 6, 7] : rule.weekdays;
+  const weekdays = candidates.filter((weekday) => !excludedWeekdays.includes(weekday));
+  return weekdays.length > 0 ? { ...rule, frequency: 'weekly', weekdays } : rule;
 }

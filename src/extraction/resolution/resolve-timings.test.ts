@@ -61,6 +61,7 @@ test.each([
   ['Call Friday at quarter to noon', '2027-01-08T11:45', '2027-01-08T12:45'],
   ['Call Friday 11-1pm', '2027-01-08T11:00', '2027-01-08T13:00'],
   ['Call Friday at 2. It will be over at 4.', '2027-01-08T14:00', '2027-01-08T16:00'],
+  ['Flight Friday 6:40 am landing at 9:05', '2027-01-08T06:40', '2027-01-08T09:05'],
   ['Shift Friday 7-3', '2027-01-08T07:00', '2027-01-08T15:00'],
   ['Shift Friday 10pm to 6am', '2027-01-08T22:00', '2027-01-09T06:00'],
   ['Call Friday at 2 for 45 minutes', '2027-01-08T14:00', '2027-01-08T14:45'],
@@ -91,6 +92,7 @@ test.each([
   ['every day at 5pm', '2027-01-07T17:00', 'FREQ=DAILY'],
   ['every day at 8am for 10 days', '2027-01-08T08:00', 'FREQ=DAILY;UNTIL=20270117'],
   ['weekdays at 6am', '2027-01-08T06:00', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR'],
+  ['weekdays at 6am except Friday', '2027-01-11T06:00', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH'],
   ['every day except Sunday', '2027-01-07', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR,SA'],
   [
     'every other Wednesday starting January 20 for 10 lessons',

@@ -74,6 +74,7 @@ export function collectTimingParts(spans: readonly Span[]): TimingParts {
     period: undefined,
     weekdays: undefined,
     recurrence: undefined,
+    excludedWeekdays: undefined,
     occurrenceCount: undefined,
     time: undefined,
     timeRange: undefined,

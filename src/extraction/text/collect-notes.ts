@@ -1,4 +1,5 @@
 import type { StatementGroup } from './group-statements';
+import { isIncidental } from './list-anchors';
 import type { Statement } from './read-line';
 import { MAX_NOTES_LENGTH } from '../../domain/limits';
 import type { SourceSpan } from '../../domain/source-document';
@@ -19,7 +20,7 @@ function listNoteTerms({ clause }: Statement, isUsed: boolean, isAnchor: boolean
 
 /** Returns the text of `group` that no other field holds. `usedSpans` are the sources of the title and the venue. */
 export function collectNotes(
-  { statements, anchors }: StatementGroup,
+  { statements }: Pick<StatementGroup, 'statements'>,
   usedSpans: readonly (SourceSpan | undefined)[],
 ): TextValue | null {
   let text = '';
@@ -29,7 +30,11 @@ export function collectNotes(
     const isUsed = usedSpans.some(
       (span) => span?.lineIndex === line.lineIndex && clause.terms.some(({ start }) => start === span.start),
     );
-    const terms = listNoteTerms(statement, isUsed, clause.timingSpans.length > 0 && anchors.length > 0);
+    const terms = listNoteTerms(
+      statement,
+      isUsed,
+      clause.timingSpans.length > 0 && (statements.length === 1 || !isIncidental(statement)),
+    );
     if (terms.length === 0 && label !== 'notes') continue;
     const isSameLine = spans[spans.length - 1]?.lineIndex === line.lineIndex;
     if (text !== '') text += isSameLine ? ' ' : '\n';

@@ -1,108 +1,39 @@
-import { collectNotes } from './collect-notes';
-import { createPlaceTitle, createTitle } from './create-title';
-import { groupStatements, type StatementGroup } from './group-statements';
-import { rankTitles } from './rank-titles';
+import { flagUnparsedTiming, mayBeOneEvent } from './ambiguity-checks';
+import { createPlaceTitle } from './create-title';
+import { describeGroups } from './describe-groups';
+import { groupStatements } from './group-statements';
 import type { Statement } from './read-line';
 import { resolveReminder } from './resolve-reminder';
-import { selectAddress, selectVenue } from './select-location';
-import { assembleEvent, type TextValue } from '../assemble-event';
-import { isDaySpan, type Span } from '../grammar/span';
+import { assembleEvent } from '../assemble-event';
+import { flagField } from '../extracted-field';
 import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
 import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';
-
-interface Description {
-  group: StatementGroup;
-  title: TextValue | null;
-  locationName: TextValue | null;
-  address: TextValue | null;
-  notes: TextValue | null;
-  timingSpans: Span[];
-}
-
-const MAX_INHERITED_SPAN_COUNT = 4;
-
-function describeGroup(group: StatementGroup, hasOtherEvents: boolean): Description {
-  const candidates = rankTitles(group, hasOtherEvents);
-  const locationName = selectVenue(group, candidates[0]?.statement);
-  const title = createTitle(candidates, locationName);
-  const notes = collectNotes(group, [title?.spans?.[0], locationName?.spans?.[0]]);
-  return { group, title, locationName, address: selectAddress(group), notes, timingSpans: group.timingSpans };
-}
-
-function copyLocation(target: Description, source: Description): void {
-  if (target.locationName !== null || target.address !== null) return;
-  target.locationName = source.locationName;
-  target.address = source.address;
-}
-
-/** Copies the spans that `isShared` selects, unless `target` has such a span of its own. */
-function copySpans(target: Description, source: Description, isShared: (span: Span) => boolean): void {
-  if (target.timingSpans.some((span) => isShared(span) || span.kind === 'relativeTime')) return;
-  target.timingSpans = source.timingSpans
-    .filter(isShared)
-    .slice(0, MAX_INHERITED_SPAN_COUNT)
-    .concat(target.timingSpans);
-}
-
-/** In "every Monday at 6 and Thursday at 7", Thursday repeats too. */
-function copyWeeklyRule({ group: { day }, timingSpans }: Description, previousDay: Span | undefined): void {
-  if (previousDay?.kind !== 'recurrence' || previousDay.value.frequency !== 'weekly') return;
-  if (day?.kind !== 'date' || day.value.type !== 'weekday') return;
-  timingSpans.push({ ...previousDay, value: { ...previousDay.value, weekdays: [] } });
-}
-
-/**
- * An event without a day is on the previous one's. An event without a title is another occurrence of it, and in
- * "at 2 and at 7 on Friday" it also supplies what the previous one lacks.
- */
-function shareValues(description: Description, previous: Description, isListed: boolean): void {
-  copySpans(description, previous, isDaySpan);
-  if (isListed) previous.title ??= description.title;
-  if (description.title !== null) return;
-  description.title = previous.title;
-  copyLocation(description, previous);
-  if (!isListed) return;
-  copyWeeklyRule(description, previous.group.day);
-  copyLocation(previous, description);
-  copySpans(previous, description, isDaySpan);
-  copySpans(previous, description, ({ kind }) => kind === 'duration' || kind === 'endDate');
-}
-
-/** A location on a line above the first date applies to the whole list. */
-function precedesTiming({ locationName, address, timingSpans }: Description): boolean {
-  return (
-    ((locationName ?? address)?.spans?.[0]?.lineIndex ?? Infinity) <
-    (timingSpans[timingSpans.length - 1]?.lineIndex ?? 0)
-  );
-}
-
-function describeGroups(groups: StatementGroup[]): Description[] {
-  const descriptions = groups.map((group) => describeGroup(group, groups.length > 1));
-  let previous: Description | undefined;
-  for (const description of descriptions) {
-    if (previous) shareValues(description, previous, description.group.anchors[0]?.isListed === true);
-    if (previous && descriptions[0] && precedesTiming(descriptions[0])) copyLocation(description, descriptions[0]);
-    previous = description;
-  }
-  return descriptions;
-}
 
 export function createEvents(
   statements: readonly Statement[],
   context: ExtractionContext,
   options: ResolutionOptions,
 ): ExtractedEvent[] {
+  const groups = groupStatements(statements);
   const events: ExtractedEvent[] = [];
-  for (const description of describeGroups(groupStatements(statements))) {
+  describeGroups(groups).forEach((description, index) => {
     const { group, locationName, address, notes, timingSpans } = description;
     const title = description.title ?? (locationName && createPlaceTitle(locationName));
     const isRecurring = group.statements.some(({ clause }) => RECURRENCE_ADJECTIVES.occursIn(clause.terms));
+    const isSplitAmbiguous =
+      (index > 0 && mayBeOneEvent(groups[index - 1], group)) || mayBeOneEvent(group, groups[index + 1]);
     for (const timing of resolveTimings(timingSpans, context, { isRecurring, title: title?.text, ...options })) {
       const reminder = resolveReminder(group, timing, context);
-      events.push(assembleEvent({ timing, title, locationName, address, notes, reminder }));
+      const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
+      if (isSplitAmbiguous)
+        event.fields.start = flagField(event.fields.start, {
+          code: timing.allDay ? 'multiple-dates' : 'multiple-times',
+        });
+      flagUnparsedTiming(event, group);
+      events.push(event);
     }
-  }
+  });
   return events;
 }

@@ -1,9 +1,16 @@
 import type { Statement } from './read-line';
 import { isDaySpan } from '../grammar/span';
-import { INCIDENTAL_PHRASES, RECOLLECTIONS } from '../locales/en/sentence/vocabulary/clause-phrases';
+import { getTermText, type Term } from '../grammar/terms';
+import { DAY_OFF_MARKS, INCIDENTAL_PHRASES, RECOLLECTIONS } from '../locales/en/sentence/vocabulary/clause-phrases';
+
+/** The row "Tue off" in a list of shifts. */
+export function isDayOff(title: readonly Term[]): boolean {
+  return title.length === 1 && DAY_OFF_MARKS.has(getTermText(title, 0));
+}
 
 /** A deadline, a recollection or a subject line dates an event only when nothing else does. */
 export function isIncidental({ clause, label, isStandalone }: Statement): boolean {
+  if (isDayOff(clause.titleTerms.title)) return true;
   if (label === 'subject' || label === 'notes' || label === 'location' || label === 'title') return true;
   if (clause.timingSpans.length === 1 && clause.timingSpans[0]?.kind === 'period' && clause.titleTerms.title.length > 3)
     return true;

@@ -73,6 +73,7 @@ test('a wrapped sentence is read whole, with source spans in its own lines', () 
 });
 
 test.each([
+  ['a list of shifts', 'Work\nMon 9-5\nTue off\nWed 12-8', ['Work 2027-01-11T09:00', 'Work 2027-01-13T12:00']],
   ['a dated list', 'Jan 12 - Photo day\nJan 18 - No school', ['Photo day 2027-01-12', 'No school 2027-01-18']],
   ['a numbered list', '1. Dentist Jan 12 3pm\n2) Vet Jan 14', ['Dentist 2027-01-12T15:00', 'Vet 2027-01-14']],
   [

@@ -1,4 +1,5 @@
 import { hasTitle, type StatementGroup } from './group-statements';
+import { isDayOff } from './list-anchors';
 import type { Statement } from './read-line';
 import { getTermText } from '../grammar/terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
@@ -67,7 +68,9 @@ function getFeatures(
 
 /** Returns the statements that could name the event, best first. */
 export function rankTitles({ statements, anchors }: StatementGroup, hasOtherEvents: boolean): TitleCandidate[] {
-  const titledStatements = statements.filter(hasTitle);
+  const titledStatements = statements.filter(
+    (statement) => hasTitle(statement) && !(statements.length > 1 && isDayOff(statement.clause.titleTerms.title)),
+  );
   if (titledStatements.length === 1) {
     return titledStatements.map((statement) => ({
       statement,

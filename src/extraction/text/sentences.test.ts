@@ -99,6 +99,8 @@ test.each([
   ['Set a reminder tomorrow at 9, my lesson is at 11', ['Lesson 2027-01-08T11:00']],
   ['My exam is on Tuesday. Remind me about the exam on Monday.', ['Exam 2027-01-12']],
   ['Add a party on Friday. The party is on Friday at 8.', ['Party 2027-01-08T20:00']],
+  ['Soccer at 10 and piano at 2 on Saturday', ['Soccer 2027-01-09T10:00', 'Piano 2027-01-09T14:00']],
+  ['Review got moved from Monday at 2 to Tuesday at 4', ['Review 2027-01-12T16:00']],
   ['Monday vet, Tuesday choir', ['Vet 2027-01-11', 'Choir 2027-01-12']],
   ['Matinee at 2pm and at 5pm on Sunday', ['Matinee 2027-01-10T14:00', 'Matinee 2027-01-10T17:00']],
   [
@@ -113,6 +115,8 @@ test.each([
 test.each([
   '',
   'Call me at 555-0123',
+  'Call me at 555-1230',
+  'The order number is 1-15-2027-33',
   'My number is 212 555 0147',
   'It costs $7.30',
   'All 3 may go running',
@@ -145,4 +149,16 @@ test('source spans locate each field in the input', () => {
     spans.map((span) => text.slice(span.start, span.end)),
   );
   expect(sourceTexts).toEqual([['lunch', 'with Ines'], ['Friday', 'at 1'], ['Rosa']]);
+});
+
+test('two events from one request are flagged, because it may describe only one', () => {
+  const events = extractAllEvents('The roofer comes on Tuesday, so remind me on Monday to move the car');
+  expect(events.map(({ fields }) => fields.start.reason?.code)).toEqual(['multiple-dates', 'multiple-dates']);
+});
+
+test.each([
+  ['Review at 25:00 tomorrow', 'start', 'time-missing'],
+  ['Piano every Monday until spring break', 'recurrence', 'recurrence-ambiguous'],
+])('the unparsed words in "%s" flag the field %s', (text, fieldName, code) => {
+  expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });
 });

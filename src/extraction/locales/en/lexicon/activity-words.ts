@@ -3,7 +3,7 @@ import type { DayPart } from '../../../grammar/values';
 const ACTIVITIES: [pattern: RegExp, dayPart: DayPart][] = [
   [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|coffee|standup|school run)\b/i, 'morning'],
   [
-    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|quiz|pub|bedtime|fireworks|sunset|happy hour|comedy)\b/i,
+    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|quiz|pub|bedtime|fireworks|sunset|happy hour|comedy|pints?|bowling|poker|theat(?:re|er)|film)\b/i,
     'evening',
   ],
   [

@@ -1,5 +1,6 @@
 import type { Span } from '../../../grammar/span';
 import { getTokenText, type Token } from '../../../grammar/token';
+import { defineWords } from '../../../grammar/word-set';
 
 /** The spans before the one being examined. */
 interface RangeStart {
@@ -8,6 +9,8 @@ interface RangeStart {
   followsBetween: boolean;
   previous: Span;
 }
+
+const ARRIVAL_VERBS = defineWords('landing lands arriving arrives back');
 
 function isEndDate(separator: string, isLastToken: boolean, { hasDate, previous }: RangeStart): boolean {
   if (!hasDate) return false;
@@ -21,6 +24,7 @@ function isEndDate(separator: string, isLastToken: boolean, { hasDate, previous 
 function isEndTime(separator: string, next: Span | undefined, { hasTime, previous }: RangeStart): boolean {
   if (previous.kind === 'endDate') return hasTime || previous.startIndex === 0;
   if (!hasTime) return false;
+  if (ARRIVAL_VERBS.has(separator)) return true;
   return (
     (separator === '-' || separator === 'to') &&
     (previous.kind === 'timeZone' || (previous.kind === 'date' && next?.kind === 'date'))
@@ -32,7 +36,10 @@ export function markRangeEnds(tokens: readonly Token[], spans: Span[]): void {
   let rangeStart: RangeStart | undefined;
   spans.forEach((span, index) => {
     if (span.isLatent) return;
-    if (rangeStart && span.startIndex - rangeStart.previous.endIndex <= 1) {
+    if (
+      rangeStart &&
+      span.startIndex - rangeStart.previous.endIndex <= (getTokenText(tokens, span.startIndex - 2) === ',' ? 2 : 1)
+    ) {
       const word = span.startIndex === rangeStart.previous.endIndex ? '' : getTokenText(tokens, span.startIndex - 1);
       const separator = word === 'and' && rangeStart.followsBetween ? 'to' : word;
       if (span.kind === 'date' && isEndDate(separator, span.endIndex === tokens.length, rangeStart))

@@ -1,4 +1,4 @@
-import { keepValue } from './pattern-parts';
+import { hasNoSpaces, keepValue } from './pattern-parts';
 import { createNumericDate, expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
@@ -7,6 +7,13 @@ import { defineWords } from '../../../grammar/word-set';
 const COMMON_FRACTIONS = defineWords('1/2 1/3 2/3 1/4 3/4 1/8');
 
 const FRACTION_FOLLOWERS = defineWords('off price cup cups mile miles inch hour hr lb tsp tbsp of day marathon');
+
+/** A full date that a dash joins to more digits. */
+const startsIdentifier: MatchPredicate = (tokens, startIndex, endIndex) =>
+  getTokenText(tokens, endIndex) === '-' &&
+  getTokenText(tokens, startIndex).includes('-') &&
+  hasCategory(tokens[endIndex + 1], 'digits') &&
+  hasNoSpaces(tokens, startIndex, endIndex + 2);
 
 const isNotFraction: MatchPredicate = (tokens, startIndex, endIndex) => {
   if (!COMMON_FRACTIONS.has(getTokenText(tokens, startIndex))) return true;
@@ -22,9 +29,10 @@ export const createNumericDateRules = (): Rule[] => [
     category: 'date',
     pattern: '<numericDate>',
     createValue: keepValue,
-    isApplicable: isNotFraction,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      isNotFraction(tokens, startIndex, endIndex) && !startsIdentifier(tokens, startIndex, endIndex),
     examples: ['3/14', '14/3/27', '3 / 14 / 2027', '2027-03-14', '14.03.2027', '3-14-2027'],
-    counterexamples: ['1/2 price', 'take 1/2 tablet', '13/13', '555-010-2027'],
+    counterexamples: ['1/2 price', '1-15-2027-33', 'take 1/2 tablet', '13/13', '555-010-2027'],
   }),
   defineRule({
     id: 'spaced-numeric-date',

@@ -1,10 +1,14 @@
 import { APPROXIMATELY, isNotCount, keepValue, RANGE_SEPARATOR } from './pattern-parts';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { hasCategory, type Token } from '../../../grammar/token';
+import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 import type { ClockTime, TimeRange } from '../../../grammar/values';
 
 function isDottedTime(token: Token | undefined): boolean {
   return token !== undefined && /\.(?:00|15|30|45)$/.test(token.text);
+}
+
+function isPhonePrefix(tokens: readonly Token[], index: number): boolean {
+  return /^\d(?!00|15|30|45)\d\d$/.test(getTokenText(tokens, index)) && getTokenText(tokens, index + 2).length === 4;
 }
 
 function createRange(start: ClockTime, end: ClockTime): TimeRange {
@@ -19,9 +23,10 @@ export const createTimeRangeRules = (): Rule[] => [
     createValue: createRange,
     isApplicable: (tokens, startIndex, endIndex) =>
       isNotCount(tokens, startIndex, endIndex) &&
+      !isPhonePrefix(tokens, startIndex) &&
       !(hasCategory(tokens[startIndex], 'year') && hasCategory(tokens[endIndex - 1], 'year')),
     examples: ['7–9pm', '9 till 4', '8:30am to noon'],
-    counterexamples: ['5-10 people', '2020-2025'],
+    counterexamples: ['5-10 people', '2020-2025', '555-1230'],
   }),
   defineRule({
     id: 'open-clock-range',

@@ -68,24 +68,17 @@ export const createWeeklyRules = (): Rule[] => [
     counterexamples: ['at 6 Mondays'],
   }),
   defineRule({
-    id: 'recurrence-except-weekday',
-    category: 'recurrence',
-    pattern: '<recurrence> ,? except|but|excluding on|for? <weekday>',
-    createValue: (recurrence, weekday) => excludeWeekdays(recurrence, [weekday]),
-    examples: ['every day except Sunday'],
+    id: 'except-weekday',
+    category: 'excludedWeekdays',
+    pattern: 'except|excluding on|for? <weekday>',
+    createValue: (weekday) => [weekday],
+    examples: ['except Sunday'],
   }),
   defineRule({
-    id: 'recurrence-except-weekdays',
-    category: 'recurrence',
-    pattern: '<recurrence> ,? except|but|excluding on|for? <weekdays>',
-    createValue: (recurrence, { weekdays }) => excludeWeekdays(recurrence, weekdays),
-    examples: ['daily except weekends'],
-    counterexamples: ['monthly except Mondays'],
+    id: 'except-weekdays',
+    category: 'excludedWeekdays',
+    pattern: 'except|excluding on|for? <weekdays>',
+    createValue: ({ weekdays }) => weekdays,
+    examples: ['except on weekends'],
   }),
 ];
-
-function excludeWeekdays({ frequency, weekdays }: Recurrence, excludedWeekdays: Weekday[]): Recurrence | null {
-  const candidates: Weekday[] = frequency === 'daily' ? [1, 2, 3, 4, 5, 6, 7] : weekdays;
-  const remainingWeekdays = candidates.filter((weekday) => !excludedWeekdays.includes(weekday));
-  return remainingWeekdays.length > 0 ? createWeeklyRecurrence(remainingWeekdays) : null;
-}

@@ -47,6 +47,8 @@ function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surrou
       /^\d{3}/.test(getTokenText(tokens, startIndex));
   if (isPartOfCode || hasCategory(tokens[endIndex], 'name') || NUMBERED_NOUNS.has(previousWord)) return false;
   if (hasTime) return previousWord === 'or';
+  if (span.kind === 'timeRange' && isEventNoun(previousWord) && getTokenText(tokens, startIndex + 1) !== '-')
+    return true;
   if (WEAK_CORRECTION_CUES.findEnd(tokens, startIndex - 2) === startIndex) return true;
   if (hasTimeForm(span, tokens)) return hasDay || previousWord === 'for' || endIndex - startIndex === tokens.length;
   if (span.kind === 'time' && span.value.hour > 12) return false;
@@ -78,7 +80,12 @@ function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surrou
 }
 
 /** "A weekly meeting" repeats. "The weekly meeting on May 5" is one occurrence. */
-function isRecurrence(span: Span, { tokens, hasDay, hasRecurrence, followsTiming }: Surroundings): boolean {
+function isRecurrence(
+  span: SpanOf<'recurrence'>,
+  { tokens, hasDay, hasRecurrence, followsTiming }: Surroundings,
+): boolean {
+  // Beside a stated rule, the adjective that starts a title is part of it: "Quarterly review every three months".
+  if (hasRecurrence && span.startIndex === 0 && span.value.frequency !== 'weekly') return false;
   const previousWord = getTokenText(tokens, span.startIndex - 1);
   if (hasDay && !hasRecurrence && (previousWord === 'the' || previousWord === 'our' || previousWord === "'s"))
     return false;

@@ -119,12 +119,15 @@ export function selectTiming(terms: readonly Term[]): SelectedTiming {
   const timing: SelectedTiming = { spans: [], reminderSpans: [] };
   const slotIndexes = { day: -1, time: -1 };
   const isRescheduling = RESCHEDULING_PHRASES.occursIn(terms);
+  const takeSelectedSpans = (count: number): Span[] => {
+    slotIndexes.day = -1;
+    slotIndexes.time = -1;
+    return timing.spans.splice(0, count);
+  };
   const applyOutcome = (term: Term, span: Span, outcome: Outcome): void => {
     if (outcome === 'event' || outcome === 'alternative') return;
     if (outcome === 'reminder') {
-      timing.reminderSpans = timing.spans.splice(0, timing.spans.length - 1);
-      slotIndexes.day = -1;
-      slotIndexes.time = -1;
+      timing.reminderSpans = takeSelectedSpans(timing.spans.length - 1);
     } else {
       timing.spans.splice(timing.spans.lastIndexOf(span), 1);
       term.isTiming = outcome === 'discarded';
@@ -132,8 +135,13 @@ export function selectTiming(terms: readonly Term[]): SelectedTiming {
   };
   terms.forEach((term, index) => {
     if (term.span === null || !term.isTiming) return;
-    if (isRescheduling && timing.spans.length === 0 && getTermText(terms, index - 1) !== 'to')
-      term.span = getReschedulingTarget(term.span);
+    if (isRescheduling) {
+      if (term.span.kind === 'endDate') takeSelectedSpans(timing.spans.length);
+      const isNewTime = term.span.kind === 'endTime' && slotIndexes.time < 0;
+      const isFirstRange =
+        timing.spans.length === 0 && (term.span.kind === 'endDate' || getTermText(terms, index - 1) !== 'to');
+      if (isNewTime || isFirstRange) term.span = getReschedulingTarget(term.span);
+    }
     timing.spans.push(term.span);
     const slot = getTimingSlot(term.span);
     if (slot === null) return;

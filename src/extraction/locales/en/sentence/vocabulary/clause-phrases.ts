@@ -26,7 +26,7 @@ export const WEAK_CONJUNCTIONS = definePhrases('(,|and|, and|&|but|, but|•)');
 /** Words that introduce a date or time and leave the title with it. */
 export const TIMING_PREPOSITIONS =
   defineWords(`on at @ for from by in to of the a an this around about between during until
-  before after starting starts start beginning begins commencing repeating repeats repeat recurring like say maybe
+  before after starting starts start beginning begins commencing landing lands repeating repeats repeat recurring like say maybe
   approximately exactly - , : [ • /`);
 
 /** After a date, time or place, the title resumes only with one of these words. */
@@ -36,7 +36,7 @@ export const TITLE_CONTINUATIONS = defineWords(
 
 /** Words that link the title to a date or place, or close the sentence. */
 export const TRAILING_PHRASES = definePhrases(
-  "(is|are|am|was|will|be|'m|'re|has|have|been|being|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|so|should|needs|i need|i want|i have|we have)",
+  "(is|are|am|was|will|be|'m|'re|has|have|been|being|got|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|so|should|needs|i need|i want|i have|we have)",
   '(held|scheduled|planned|confirmed|booked|added|put|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   'as a|an? new|recurring|calendar? event|appointment|reminder',
@@ -88,3 +88,7 @@ export const NON_TITLE_STARTERS = defineWords(
   'i we you he she it they there this that with for to if because hope hopefully looking let feel',
 );
 export const ANAPHORS = defineWords('it its that this the which');
+
+/** Words that limit a series. Outside a span, they show a limit that the grammar has not read. */
+export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during');
+export const DAY_OFF_MARKS = defineWords('off rest free');

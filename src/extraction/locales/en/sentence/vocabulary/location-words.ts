@@ -31,7 +31,7 @@ export const NON_PLACE_WORDS =
 export const PLACE_TERMINATORS =
   defineWords(`with w for to about regarding re from by until between around before after is are was will has have that which
   where when so but or then plus also starting starts beginning every called named i we if as via instead and
-  yeah ok okay`);
+  yeah ok okay bring wear ask rsvp byob`);
 
 /** Words that can join the parts of a place's name: "Museum of Art", "Cafe Rio on Main". */
 export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / . de');
