@@ -133,7 +133,8 @@ function resolveWeekdaySet(
     return createDayRange(
       createResolvedDay(
         firstDay.epochDay + offset,
-        firstDay.reason,
+        // The list may describe a weekly routine, or lie in another week.
+        period ? firstDay.reason : { code: 'week-ambiguous' },
         firstDay.alternatives.map((epochDay) => epochDay + offset),
       ),
     );

@@ -62,7 +62,8 @@ function inferFromEnd(start: ClockTime, end: ClockTime): number | null {
 
 /** A party at 11 and a meeting at 7 can be at either end of the day, as can a public meeting at 8. */
 function isUsualHour(hour: number, activityDayPart: DayPart, { isPhoto }: ResolutionOptions): boolean {
-  if (activityDayPart === 'midday') return hour !== 7 && !(hour === 8 && isPhoto);
+  if (activityDayPart === 'midday')
+    return hour < AMBIGUOUS_HOURS.first || hour >= (isPhoto ? FIRST_MORNING_HOUR.printed : FIRST_MORNING_HOUR.spoken);
   return activityDayPart === 'morning' || hour <= AMBIGUOUS_HOURS.last;
 }
 

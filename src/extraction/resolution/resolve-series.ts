@@ -70,8 +70,16 @@ function resolveFirstOccurrence(
   const periodStart = parts.period ? resolvePeriod(parts.period, reference).firstDay : 0;
   const firstDay = findFirstOccurrence(rule, Math.max(getDefaultFirstDay(rule, startMinute, reference), periodStart));
   const namesDays = rule.frequency === 'daily' || rule.weekdays.length + rule.monthDays.length > 0;
-  const alternatives = firstDay === reference.today + 7 && rule.frequency === 'weekly' ? [reference.today] : [];
-  return createDayRange(createResolvedDay(firstDay, namesDays ? null : { code: 'date-missing' }, alternatives));
+  if (!namesDays) return createDayRange(createResolvedDay(firstDay, { code: 'date-missing' }));
+  const { today, now } = reference;
+  const canStartToday =
+    rule.frequency === 'weekly' &&
+    periodStart <= today &&
+    isOccurrence(rule, today) &&
+    today * MINUTES_PER_DAY + (startMinute ?? MINUTES_PER_DAY) > now;
+  if (!canStartToday) return createDayRange(createResolvedDay(firstDay));
+  const otherDay = firstDay === today ? findFirstOccurrence(rule, today + 1) : today;
+  return createDayRange(createResolvedDay(firstDay, { code: 'week-ambiguous' }, [otherDay]));
 }
 
 /** Returns the first occurrence of `rule`, and `rule` with the end that `parts` states. */

@@ -81,6 +81,14 @@ function resolveClockTimes(
       endMinute: resolveEnd(startMinute + shift, end, parts, hints),
     });
   }
+  // "Midnight on Friday" can be either end of the day.
+  if (start.hour === 24 && parts.date && parts.dayPart === undefined) {
+    time.reason = { code: 'multiple-dates' };
+    time.alternatives.push({
+      startMinute: startMinute - MINUTES_PER_DAY,
+      endMinute: endMinute && endMinute - MINUTES_PER_DAY,
+    });
+  }
   if (doorsMinute !== undefined && doorsMinute < startMinute)
     time.alternatives.push({ startMinute: doorsMinute, endMinute });
   for (const otherTime of parts.timeRange && parts.time ? [parts.time] : parts.otherTimes) {

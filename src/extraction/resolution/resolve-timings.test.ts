@@ -57,7 +57,7 @@ test.each([
   ['Breakfast Friday at 7', '2027-01-08T07:00', '2027-01-08T08:00'],
   ['Call Friday evening at 9', '2027-01-08T21:00', '2027-01-08T22:00'],
   ['Call tonight at 12', '2027-01-08T00:00', '2027-01-08T01:00'],
-  ['Call Friday at midnight', '2027-01-09T00:00', '2027-01-09T01:00'],
+  ['Coffee Friday at 5', '2027-01-08T17:00', '2027-01-08T18:00'],
   ['Call Friday at quarter to noon', '2027-01-08T11:45', '2027-01-08T12:45'],
   ['Call Friday 11-1pm', '2027-01-08T11:00', '2027-01-08T13:00'],
   ['Call Friday at 2. It will be over at 4.', '2027-01-08T14:00', '2027-01-08T16:00'],
@@ -117,6 +117,8 @@ test.each([
 test.each([
   ['Call Friday at 8', 'meridiem-ambiguous', '2027-01-08T08:00', ['2027-01-08T20:00']],
   ['Call Thursday', 'week-ambiguous', '2027-01-14', ['2027-01-07']],
+  ['Call Friday at midnight', 'multiple-dates', '2027-01-09T00:00', ['2027-01-08T00:00']],
+  ['Call every Thursday at 5pm', 'week-ambiguous', '2027-01-14T17:00', ['2027-01-07T17:00']],
   ['Call next Friday', 'week-ambiguous', '2027-01-08', ['2027-01-15']],
   ['Call Thursday March 5', 'weekday-mismatch', '2027-03-05', ['2026-03-05', '2027-03-04']],
   ['Call February 30', 'date-invalid', '2027-02-28', ['2027-03-01']],

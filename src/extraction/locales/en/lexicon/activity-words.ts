@@ -1,13 +1,13 @@
 import type { DayPart } from '../../../grammar/values';
 
 const ACTIVITIES: [pattern: RegExp, dayPart: DayPart][] = [
-  [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|coffee|standup|school run)\b/i, 'morning'],
+  [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|standup|school run)\b/i, 'morning'],
   [
-    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|quiz|pub|bedtime|fireworks|sunset|happy hour|comedy|pints?|bowling|poker|theat(?:re|er)|film)\b/i,
+    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|pub|bedtime|fireworks|sunset|happy hour|comedy|pints?|bowling|poker|theat(?:re|er)|film)\b/i,
     'evening',
   ],
   [
-    /\b(?:meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch)\b/i,
+    /\b(?:meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch|coffee)\b/i,
     'midday',
   ],
 ];
