@@ -116,7 +116,7 @@ function resolveList(dates: DateExpression[], period: Period | undefined, refere
       ),
     );
   }
-  return days;
+  return days.filter((day, index) => index === 0 || day.epochDay !== days[index - 1]?.epochDay);
 }
 
 function resolveWeekdaySet(
@@ -153,22 +153,25 @@ function resolveApproximateDay(period: Period, hasTime: boolean, reference: Refe
   );
 }
 
-/** Without a time, consecutive days are one event: "May 5 & 6". */
-function mergeConsecutiveDays(days: DayRange[], hasTime: boolean): DayRange[] {
+/** Consecutive days ("May 5 & 6") are one event. With a time they stay separate, which in a sentence is flagged. */
+function mergeConsecutiveDays(days: DayRange[], hasTime: boolean, { options }: Reference): DayRange[] {
   const [first] = days;
-  if (hasTime || first === undefined || days.length === 1) return days;
+  if ((hasTime && options.isPhoto) || first === undefined || days.length === 1) return days;
   const isConsecutive = days.every(({ epochDay }, index) => epochDay === first.epochDay + index);
-  return isConsecutive ? [createDayRange(first, first.epochDay + days.length - 1)] : days;
+  if (!isConsecutive) return days;
+  return hasTime
+    ? days.map((day) => ({ ...day, reason: day.reason ?? { code: 'multiple-dates' } }))
+    : [createDayRange(first, first.epochDay + days.length - 1)];
 }
 
 /** Returns one range per event, or none when `parts` states no day. */
 export function resolveDayRanges(parts: TimingParts, hasTime: boolean, reference: Reference): DayRange[] {
   const { date, dateRange, dateList, endDate, weekdays, period } = parts;
   if (dateRange) return [resolveRange(dateRange.first, dateRange.last, period, reference)];
-  if (dateList) return mergeConsecutiveDays(resolveList(dateList, period, reference), hasTime);
+  if (dateList) return mergeConsecutiveDays(resolveList(dateList, period, reference), hasTime, reference);
   if (date && endDate) return [resolveRange(date, endDate, period, reference)];
   if (date) return [createDayRange(resolveDateInPeriod(date, period, reference))];
-  if (weekdays) return mergeConsecutiveDays(resolveWeekdaySet(weekdays, period, reference), hasTime);
+  if (weekdays) return mergeConsecutiveDays(resolveWeekdaySet(weekdays, period, reference), hasTime, reference);
   if (endDate) {
     const lastDay = resolveDateInPeriod(endDate, period, reference).epochDay;
     return [

@@ -3,9 +3,10 @@ import type { Statement } from './read-line';
 import type { ReasonCode } from '../../domain/field-evidence';
 import { flagField } from '../extracted-field';
 import { isTemporalSpan } from '../grammar/span';
-import { isNameTerm, type Term } from '../grammar/terms';
-import { hasCategory } from '../grammar/token';
-import { SERIES_QUALIFIERS } from '../locales/en/sentence/vocabulary/clause-phrases';
+import { getTermText, isNameTerm, type Term } from '../grammar/terms';
+import { getTokenValue, hasCategory } from '../grammar/token';
+import { isWeekdayInName } from '../locales/en/sentence/select-timing';
+import { DAY_FRAGMENT, SERIES_QUALIFIERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import type { ExtractedEvent } from '../types';
 
 function hasCommand({ clause }: Statement): boolean {
@@ -23,8 +24,8 @@ export function mayBeOneEvent(first: StatementGroup | undefined, second: Stateme
 }
 
 /** A day or time that lost to another one and stayed in the title: "remind me Monday to book for Friday". */
-function isRejectedTiming({ span, isTiming }: Term): boolean {
-  return span !== null && !isTiming && isTemporalSpan(span);
+function isRejectedTiming({ span, isTiming }: Term, index: number, terms: readonly Term[]): boolean {
+  return span !== null && !isTiming && isTemporalSpan(span) && !isWeekdayInName(terms, index);
 }
 
 /** An hour, AM or PM that no rule has read and that counts nothing: "dinner for 6", "25:00". */
@@ -33,11 +34,28 @@ function isUnparsedTime({ span, token }: Term, index: number, terms: readonly Te
   return hasCategory(token, 'clock') || token.text === 'pm' || (token.kind === 'number' && token.text.includes(':'));
 }
 
-function findStartReason({ allDay }: ExtractedEvent, { anchors, reminderSpans }: StatementGroup): ReasonCode | null {
-  if (reminderSpans.length > 0 || anchors.some(({ clause }) => clause.terms.some(isRejectedTiming))) {
+/** Part of a date that no rule has read, such as a lone month or a misspelled weekday. */
+function isUnparsedDay({ span, token }: Term, index: number, terms: readonly Term[]): boolean {
+  if (span !== null || isNameTerm(terms[index + 1])) return false;
+  if (getTermText(terms, index - 1) === 'with') return false;
+  return hasCategory(token, 'month') || hasCategory(token, 'ordinal') || DAY_FRAGMENT.test(token.text);
+}
+
+/** A unit of time that no duration includes: "for hour". */
+function isUnparsedDuration({ span, token }: Term, index: number, terms: readonly Term[]): boolean {
+  if (span !== null || index === 0 || getTokenValue(token, 'unit')?.unit !== 'minute') return false;
+  return token.text.length > 'hr'.length && !isNameTerm(terms[index - 1]);
+}
+
+function hasTerm({ anchors }: StatementGroup, predicate: typeof isUnparsedTime): boolean {
+  return anchors.some(({ clause }) => clause.terms.some(predicate));
+}
+
+function findStartReason({ allDay }: ExtractedEvent, group: StatementGroup): ReasonCode | null {
+  if (group.anchors.some(({ clause }) => clause.reminderSpans.length > 0) || hasTerm(group, isRejectedTiming))
     return allDay ? 'multiple-dates' : 'multiple-times';
-  }
-  return allDay && anchors.some(({ clause }) => clause.terms.some(isUnparsedTime)) ? 'time-missing' : null;
+  if (group.day === undefined && hasTerm(group, isUnparsedDay)) return 'date-approximate';
+  return allDay && hasTerm(group, isUnparsedTime) ? 'time-missing' : null;
 }
 
 /** Flags the fields of `event` that other words of `group` may contradict: "at 25:00", "until spring break". */
@@ -45,6 +63,8 @@ export function flagUnparsedTiming(event: ExtractedEvent, group: StatementGroup)
   const { recurrence, fields } = event;
   const code = findStartReason(event, group);
   if (code) fields.start = flagField(fields.start, { code });
+  if (!event.allDay && hasTerm(group, isUnparsedDuration))
+    fields.end = flagField(fields.end, { code: 'end-ambiguous' });
   if (recurrence && group.anchors.some(({ clause }) => SERIES_QUALIFIERS.occursIn(clause.terms))) {
     fields.recurrence = flagField(fields.recurrence, { code: 'recurrence-ambiguous' });
   }

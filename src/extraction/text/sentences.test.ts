@@ -158,6 +158,8 @@ test('two events from one request are flagged, because it may describe only one'
 
 test.each([
   ['Review at 25:00 tomorrow', 'start', 'time-missing'],
+  ['Review on Toosday at 2', 'start', 'date-approximate'],
+  ['Review tomorrow at 2 for several hours', 'end', 'end-ambiguous'],
   ['Piano every Monday until spring break', 'recurrence', 'recurrence-ambiguous'],
 ])('the unparsed words in "%s" flag the field %s', (text, fieldName, code) => {
   expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });

@@ -35,10 +35,10 @@ const NON_CODE_WORDS = 'mr mt mth mow mot moth mor wer tusa mosa tsa wsu fsu msu
 
 const RELATIVE_DAYS: [words: string, dayOffset: number][] = [
   ['yesterday', -1],
-  ['today tonight tonite tdy', 0],
-  ['tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tomorro', 1],
+  ['today tonight tonite tdy toady', 0],
+  ['tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tomorro tomarrow tommarow tomarow', 1],
 ];
-const IRREGULAR_MISSPELLINGS: Record<string, string> = { wednesday: 'wensday wendsday', saturday: 'saterday' };
+const IRREGULAR_MISSPELLINGS: Record<string, string> = { wednesday: 'wensday wendsday wendsay', saturday: 'saterday' };
 const MISREADINGS: [letters: string, misreading: string][] = [
   ['v', 'u'],
   ['u', 'v'],

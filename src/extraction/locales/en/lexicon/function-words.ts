@@ -1,5 +1,5 @@
 export const FUNCTION_WORDS = `
-  the a an this that these those my our your his her their its every each next last
+  the a an this that these those my our your his her their its every each several next last
   i we you he she it they me us him them
   at on in for from to until through by with of about around between before after during into as
   and or but so if then because please except excluding

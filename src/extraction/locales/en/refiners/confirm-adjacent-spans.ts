@@ -48,15 +48,20 @@ function confirmDayAndTime(tokens: readonly Token[], day: Span, time: Span): voi
   time.isLatent = false;
 }
 
-function confirmDayAndDayPart(tokens: readonly Token[], day: Span, dayPart: Span): void {
-  const isNamedDay = day.kind === 'date' && (day.value.type === 'holiday' || day.value.type === 'weekday');
+function confirmDayPart(tokens: readonly Token[], previous: Span, dayPart: Span): void {
+  const isNamedDay =
+    previous.kind === 'date' && (previous.value.type === 'holiday' || previous.value.type === 'weekday');
   // "Friday Night Trivia" is a name.
   const startsName =
     tokens[dayPart.startIndex]?.isCapitalized === true &&
     tokens[dayPart.endIndex]?.isCapitalized === true &&
     hasCategory(tokens[dayPart.endIndex], 'name');
-  if (startsName || !(isDaySpan(day) || isNamedDay)) return;
-  day.isLatent = false;
+  if (
+    startsName ||
+    !(isDaySpan(previous) || isNamedDay || (isClockSpan(previous) && !hasCategory(tokens[dayPart.endIndex], 'name')))
+  )
+    return;
+  previous.isLatent = false;
   dayPart.isLatent = false;
 }
 
@@ -72,7 +77,7 @@ function confirmPair(tokens: readonly Token[], left: Span, right: Span, separato
   if (right.kind === 'timeZone') {
     if (isClockSpan(left) && isZoneAfterTime(tokens, right)) right.isLatent = false;
   } else if (right.kind === 'dayPart') {
-    if (separator === '') confirmDayAndDayPart(tokens, left, right);
+    if (separator === '') confirmDayPart(tokens, left, right);
   } else {
     confirmDayAndTime(tokens, left, right);
     const isNumberBeforeDay = left.kind === 'time' && left.isLatent && hasCategory(tokens[left.startIndex], 'digits');

@@ -1,6 +1,6 @@
 import { hasNoSpaces } from './pattern-parts';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { getTokenText, isAttached } from '../../../grammar/token';
+import { getTokenText, hasCategory, isAttached } from '../../../grammar/token';
 import { type ClockTime, createBareClockTime, createClockTime, type Meridiem } from '../../../grammar/values';
 
 function addMeridiem({ hour, minute, meridiem: statedMeridiem }: ClockTime, meridiem: Meridiem): ClockTime | null {
@@ -53,12 +53,12 @@ export const createClockRules = (): Rule[] => [
     examples: ['7 : 30', '7;30'],
   }),
   defineRule({
-    id: 'clock-with-comma',
+    id: 'clock-with-other-separator',
     category: 'clock',
-    pattern: '<hour> , <minute> <meridiem>',
+    pattern: '<hour> ,|.|- <minute> <meridiem>',
     createValue: (hour, minute, meridiem) =>
       hour <= 12 && minute % 15 === 0 ? createClockTime(hour, minute, meridiem) : null,
-    examples: ['7,30 pm'],
+    examples: ['7,30 pm', '7-30pm'],
     counterexamples: ['May 7, 10 am'],
   }),
   defineRule({
@@ -180,12 +180,15 @@ export const createClockRules = (): Rule[] => [
     category: 'clock',
     pattern: '<number> minutes|mins? to <clock>',
     createValue: (minuteCount, clock) => (minuteCount % 5 === 0 ? addMinutes(clock, -minuteCount) : null),
-    // "Ten to four" is a range unless it follows "at".
-    isApplicable: (tokens, startIndex) =>
+    // "Ten to four" is a range unless it follows "at" and has no AM or PM.
+    isApplicable: (tokens, startIndex, endIndex) =>
       getTokenText(tokens, startIndex) === 'twenty' ||
       getTokenText(tokens, startIndex + 1) !== 'to' ||
-      (tokens[startIndex]?.kind === 'word' && getTokenText(tokens, startIndex - 1) === 'at'),
+      (tokens[startIndex]?.kind === 'word' &&
+        getTokenText(tokens, startIndex - 1) === 'at' &&
+        !hasCategory(tokens[endIndex - 1], 'meridiem') &&
+        !hasCategory(tokens[endIndex], 'meridiem')),
     examples: ['twenty to six', '5 minutes to 9', 'at {ten to four}'],
-    counterexamples: ['from ten to four', 'at 10 to 4'],
+    counterexamples: ['from ten to four', 'at 10 to 4', 'at ten to eleven am'],
   }),
 ];

@@ -1,4 +1,4 @@
-import { APPROXIMATELY, keepValue, returnTrue } from './pattern-parts';
+import { APPROXIMATELY, isNotBeforeName, keepValue, returnTrue } from './pattern-parts';
 import { defineRule, type Rule } from '../../../grammar/rule';
 import type { Duration } from '../../../grammar/values';
 
@@ -34,7 +34,7 @@ const createLengthRules = (): Rule[] => [
   defineRule({
     id: 'single-unit',
     category: 'length',
-    pattern: 'a|an <unit>',
+    pattern: '(a|an|the whole|the entire|a whole|a full) <unit>',
     createValue: keepValue,
     examples: ['an hour', 'a fortnight'],
   }),
@@ -69,7 +69,7 @@ const createLengthRules = (): Rule[] => [
   defineRule({
     id: 'number-and-half-unit',
     category: 'length',
-    pattern: '<number> (and a half|1/2|½) <unit>',
+    pattern: '<number> (and a half|and half|and 1/2|1/2|½) <unit>',
     createValue: (count, unit) => multiplyUnit(count + 0.5, unit),
     examples: ['two and a half hours'],
   }),
@@ -80,6 +80,16 @@ const createLengthRules = (): Rule[] => [
     createValue: ({ amount, unit }) =>
       unit === 'minute' ? { amount: amount + 30, unit } : multiplyUnit(amount + 0.5, { amount: 1, unit }),
     examples: ['an hour and a half'],
+  }),
+  defineRule({
+    id: 'hours-and-bare-minutes',
+    category: 'length',
+    pattern: '<length> and? <minute>',
+    createValue: ({ amount, unit }, minuteCount) =>
+      unit === 'minute' && amount % 60 === 0 && minuteCount % 15 === 0 ? { amount: amount + minuteCount, unit } : null,
+    isApplicable: isNotBeforeName,
+    examples: ['1 hr 30'],
+    counterexamples: ['1 hr 30 guests'],
   }),
   defineRule({
     id: 'hours-and-minutes',

@@ -49,6 +49,13 @@ export const createNumberRules = (): Rule[] => [
     counterexamples: ['thirty third', 'twenty tenth'],
   }),
   defineRule({
+    id: 'ordinal-with-detached-suffix',
+    category: 'ordinal',
+    pattern: '<digits> th|nd',
+    createValue: keepValue,
+    examples: ['5 th'],
+  }),
+  defineRule({
     id: 'ordinal-in-words',
     category: 'ordinal',
     pattern: '<compoundOrdinal>',

@@ -61,8 +61,8 @@ export const createNumericDateRules = (): Rule[] => [
   defineRule({
     id: 'dashed-date',
     category: 'date',
-    pattern: '(on|date :) <digits> - <digits>',
+    pattern: '(on|date :) <digits> -|/ <digits>',
     createValue: (first, second) => createNumericDate(first, second, null),
-    examples: ['on 3-14'],
+    examples: ['on 3-14', 'on 3 / 14'],
   }),
 ];

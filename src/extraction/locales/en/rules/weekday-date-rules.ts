@@ -67,10 +67,10 @@ export const createWeekdayDateRules = (): Rule[] => [
   defineRule({
     id: 'weekday-after-next',
     category: 'date',
-    pattern: 'the? <weekday> (after next|week)',
+    pattern: 'the? <weekday> (after next|after this one|week)',
     createValue: (weekday) => createDayOffset(7, createWeekdayDate(weekday)),
     isApplicable: (tokens, _startIndex, endIndex) =>
-      getTokenText(tokens, endIndex - 1) === 'next' || tokens[endIndex]?.kind !== 'number',
+      getTokenText(tokens, endIndex - 1) !== 'week' || tokens[endIndex]?.kind !== 'number',
     examples: ['the Friday after next', 'Tuesday week'],
     counterexamples: ['Tuesday week 3'],
   }),

@@ -61,7 +61,11 @@ function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroun
   if (BLOCKING_VERBS.has(previousWord) || getTokenText(tokens, span.endIndex - 1) === 'long') return true;
   if (span.value.unit !== 'minute' && span.value.amount === 1) return false;
   if (span.value.unit === 'month' || span.value.unit === 'year' || previousWord === 'at') return false;
-  if (hasCategory(tokens[span.endIndex], 'name')) return span.value.unit !== 'week' && precedesEventNoun(tokens, span);
+  if (hasCategory(tokens[span.endIndex], 'name'))
+    return (
+      span.value.unit !== 'week' &&
+      (precedesEventNoun(tokens, span) || (span.value.unit === 'minute' && DETERMINERS.has(previousWord)))
+    );
   return followsTiming || (span.value.unit === 'minute' && previousWord !== 'every');
 }
 
