@@ -1,20 +1,22 @@
+import { flagField } from '../extracted-field';
+import type { ExtractedEvent, ExtractionContext } from '../types';
 import { extractChatEvents } from './chat/extract-chat-events';
 import { readContent } from './content/content';
 import { extractProseContentEvents } from './content/extract-prose-content-events';
 import { isNonEventScreen } from './content/is-non-event-screen';
 import { extractDetailEvents } from './details/extract-detail-events';
-import { extractTicketStubEvents } from './extract-ticket-stub-events';
 import { readScreen, type Screen } from './screen/screen';
+import { extractTicketStubEvents } from './ticket/extract-ticket-stub-events';
 import { extractTravelEvents } from './travel/extract-travel-events';
-import { flagField } from '../extracted-field';
 import type { Page } from '../layout/page';
 import { parseEpochDay } from '../resolution/calendar-math';
 import { createReference, type Reference } from '../resolution/reference';
-import type { ExtractedEvent, ExtractionContext } from '../types';
+import { extractListEvents } from './details/extract-list-events';
 
 function extractContentEvents(screen: Screen, reference: Reference): ExtractedEvent[] {
   if (isNonEventScreen(screen, reference)) return [];
   const content = readContent(screen, reference);
+  if (content.isCancelled) return extractListEvents(content) ?? [];
   return extractTravelEvents(content) ?? extractProseContentEvents(content, reference) ?? extractDetailEvents(content);
 }
 

@@ -1,16 +1,18 @@
+import { parseTokens } from '../../grammar/parse-line';
+import { isDaySpan } from '../../grammar/span';
 import { getToken, getTokenText, hasCategory } from '../../grammar/token';
-import { getWidth } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import type { PageLine } from '../../layout/page';
-import { isDaySpan } from '../../grammar/span';
-import { parseTokens } from '../../grammar/parse-line';
+import { TIME_QUESTIONS } from '../../locales/en/screenshot/conversation-phrases';
+import { TIMING_PREPOSITIONS } from '../../locales/en/sentence/vocabulary/clause-phrases';
 import { isContentWord } from '../screen/line-roles';
 import { isClockToken } from '../screen/timestamps';
 
 /** AM or PM, and the check marks that OCR reads as a letter or a symbol. */
 const MAX_SUFFIX_TOKEN_COUNT = 3;
 const MAX_SUFFIX_TOKEN_LENGTH = 2;
-/** Multiple of the text height. */
+/** Multiples of the text height. */
+const MAX_WRAPPED_INDENT = 0.25;
 const MAX_TIMESTAMP_GAP = 0.6;
 
 /** Returns the index of the clock token that ends `line`, or -1. */
@@ -43,9 +45,23 @@ export function isTimestampOf(timestamp: PageLine, lastLine: PageLine): boolean 
   return isSameRow(timestamp, lastLine) || timestamp.top - lastLine.bottom <= MAX_TIMESTAMP_GAP * lastLine.textHeight;
 }
 
-/** Digits are wider than the average letter, so a line of digits that is narrower per character has smaller type. */
-export function isSmallType(line: PageLine, bodyCharacterWidth: number): boolean {
-  return getWidth(line) / line.text.length < bodyCharacterWidth;
+/** "Dinner on Friday at" above "7:30". */
+export function isWrappedTime({ tokens, spans, left }: PageLine, clockLine: PageLine): boolean {
+  const isOpen =
+    TIMING_PREPOSITIONS.has(getTokenText(tokens, tokens.length - 1)) ||
+    spans.some((span) => span.endIndex === tokens.length && isDaySpan(span));
+  return (
+    isOpen &&
+    Math.abs(clockLine.left - left) < MAX_WRAPPED_INDENT * clockLine.textHeight &&
+    !hasUnroundedClock(clockLine)
+  );
+}
+
+/** "What time?" above a bubble with "7:30". */
+export function isTimeAnswer(question: PageLine, clockLine: PageLine): boolean {
+  return (
+    TIME_QUESTIONS.occursIn(question.tokens) && !isTimestampOf(clockLine, question) && !hasUnroundedClock(clockLine)
+  );
 }
 
 export function removeTrailingClock(line: PageLine): PageLine {

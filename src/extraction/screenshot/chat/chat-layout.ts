@@ -1,12 +1,13 @@
-import { findTrailingClock, hasDetachedClock, isSmallType } from './bubble-timestamps';
+import { findTrailingClock, hasDetachedClock, isTimeAnswer, isTimestampOf, isWrappedTime } from './bubble-timestamps';
+import { countSenderHeaders, joinSenderHeaders } from './senders';
 import { getCenterX, getHeight, getWidth } from '../../layout/geometry';
-import { isParagraphContinuation, isSameRow } from '../../layout/grouping';
+import { isSameRow } from '../../layout/grouping';
 import type { Page, PageLine } from '../../layout/page';
+import { hasSmallerFont } from '../../schedule/text/font-size';
 import type { RoleKind } from '../screen/line-roles';
 import { getRole, type Screen } from '../screen/screen';
+import { getMaxWidth } from '../screen/text-blocks';
 import { isTimestampLine } from '../screen/timestamps';
-import { joinLines } from '../../layout/join-lines';
-import { isSenderHeader } from './senders';
 
 /** The lines of a screen, classified as if it were a chat. */
 export interface ChatLayout {
@@ -33,13 +34,14 @@ const MAX_ICON_LENGTH = 3;
 const MIN_BUBBLE_TIMESTAMP_COUNT = 2;
 const MIN_BUBBLE_TIMESTAMPS_PER_LINE = 0.18;
 
-function isSeparator(line: PageLine, { bounds }: Page): boolean {
+/** A time alone is a separator only away from the text above it. Otherwise it is that text's timestamp. */
+function isSeparator(line: PageLine, previous: PageLine | undefined, { bounds }: Page): boolean {
   const pageWidth = getWidth(bounds);
   return (
     Math.abs(getCenterX(line) - getCenterX(bounds)) <= MAX_SEPARATOR_OFFSET * pageWidth &&
     line.left - bounds.left >= MIN_SEPARATOR_INDENT * pageWidth &&
     isTimestampLine(line) &&
-    findTrailingClock(line) !== 0
+    !(findTrailingClock(line) === 0 && previous && isTimestampOf(line, previous))
   );
 }
 
@@ -55,63 +57,52 @@ function findComposerIndex(screen: Screen): number {
   });
 }
 
-function getMeanCharacterWidth(lines: readonly PageLine[]): number {
-  return lines.reduce((sum, line) => sum + getWidth(line), 0) / lines.reduce((sum, { text }) => sum + text.length, 0);
-}
-
 /** An avatar's initial, or a misread icon. */
 function isIcon({ text, tokens }: PageLine): boolean {
   return text.length === 1 && tokens[0]?.kind !== 'number';
 }
 
-function isAboveText(line: PageLine, next: PageLine | undefined): boolean {
-  return next !== undefined && isParagraphContinuation(line, next);
-}
-
-/** OCR can return a sender's name and the time beside it as two lines. */
-function joinSenderHeaders(page: Page, lines: readonly PageLine[]): PageLine[] {
-  const joinedLines: PageLine[] = [];
-  for (let index = 0, line = lines[0]; line; line = lines[++index]) {
+/** A time on its own line is a timestamp, unless it is a whole message or the wrapped end of one. */
+function splitTimestamps(
+  lines: readonly PageLine[],
+  hasBubbleTimestamps: boolean,
+): Pick<ChatLayout, 'textLines' | 'timestamps'> {
+  const textLines: PageLine[] = [];
+  const timestamps = new Map<PageLine, PageLine>();
+  const maxWidth = getMaxWidth(lines);
+  const bodyLine = lines.find((line) => getWidth(line) === maxWidth);
+  lines.forEach((line, index) => {
+    const previous = index > 0 ? lines[index - 1] : undefined;
     const next = lines[index + 1];
-    const isSplit = next && isSameRow(line, next) && isAboveText(line, lines[index + 2]) && isTimestampLine(next);
-    const header = isSplit ? joinLines(page, [line, next]) : null;
-    if (header && isSenderHeader(header)) index++;
-    joinedLines.push(header && isSenderHeader(header) ? header : line);
-  }
-  return joinedLines;
+    const isTimestamp =
+      findTrailingClock(line) === 0 &&
+      !(next && isSameRow(line, next)) &&
+      !(previous && isWrappedTime(previous, line)) &&
+      (hasBubbleTimestamps || (hasSmallerFont(line, bodyLine ?? line) && !(previous && isTimeAnswer(previous, line))));
+    if (!isTimestamp) textLines.push(line);
+    else if (previous) timestamps.set(previous, line);
+  });
+  return { textLines, timestamps };
 }
 
 export function readChatLayout(screen: Screen): ChatLayout {
+  const { page } = screen;
   const separators: PageLine[] = [];
   const otherLines: PageLine[] = [];
   const composerIndex = findComposerIndex(screen);
+  let previous: PageLine | undefined;
   // The keyboard and its suggestions are below the composer.
   for (const line of composerIndex < 0 ? screen.lines : screen.lines.slice(0, composerIndex)) {
     if (isIcon(line) || CHROME_ROLES.includes(getRole(screen, line))) continue;
-    (isSeparator(line, screen.page) ? separators : otherLines).push(line);
+    (isSeparator(line, previous, page) ? separators : otherLines).push(line);
+    previous = line;
   }
-  const lines = joinSenderHeaders(screen.page, otherLines);
+  const lines = joinSenderHeaders(page, otherLines);
   const clockCount = lines.filter(hasDetachedClock).length;
-  const headerCount = lines.filter((line, index) => isAboveText(line, lines[index + 1]) && isSenderHeader(line)).length;
+  const headerCount = countSenderHeaders(page, lines);
   const hasSenderHeaders = headerCount > 0 && 2 * headerCount >= clockCount;
-  const hasBubbleTimestamps =
-    !hasSenderHeaders &&
-    clockCount >= Math.max(MIN_BUBBLE_TIMESTAMP_COUNT, MIN_BUBBLE_TIMESTAMPS_PER_LINE * lines.length);
-  const characterWidth = getMeanCharacterWidth(lines);
-  const layout: ChatLayout = {
-    textLines: [],
-    separators,
-    timestamps: new Map(),
-    hasBubbleTimestamps,
-    hasSenderHeaders,
-    hasComposer: composerIndex >= 0,
-  };
-  lines.forEach((line, index) => {
-    const next = lines[index + 1];
-    const isLoneClock = findTrailingClock(line) === 0 && !(next && isSameRow(line, next));
-    const previous = index > 0 ? lines[index - 1] : undefined;
-    if (!isLoneClock || !(hasBubbleTimestamps || isSmallType(line, characterWidth))) layout.textLines.push(line);
-    else if (previous) layout.timestamps.set(previous, line);
-  });
-  return layout;
+  const minClockCount = Math.max(MIN_BUBBLE_TIMESTAMP_COUNT, MIN_BUBBLE_TIMESTAMPS_PER_LINE * lines.length);
+  const hasBubbleTimestamps = !hasSenderHeaders && clockCount >= minClockCount;
+  const { textLines, timestamps } = splitTimestamps(lines, hasBubbleTimestamps);
+  return { textLines, separators, timestamps, hasBubbleTimestamps, hasSenderHeaders, hasComposer: composerIndex >= 0 };
 }

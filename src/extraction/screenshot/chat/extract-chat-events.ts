@@ -63,6 +63,7 @@ function readMessages(screen: Screen, layout: ChatLayout, lines: PageLine[], ref
 
 /** Returns the plans that a chat agrees on, or `null` when `screen` is no chat. */
 export function extractChatEvents(screen: Screen, reference: Reference): ExtractedEvent[] | null {
+  if (!screen.hasChatEvidence) return null;
   const layout = readChatLayout(screen);
   if (!isChat(screen, layout)) return null;
   const titleBarLines = listTitleBarLines(screen, layout);

@@ -1,10 +1,13 @@
 import { findSpan, isTemporalSpan } from '../../grammar/span';
 import type { Token } from '../../grammar/token';
-import type { PageLine } from '../../layout/page';
+import { isSameRow } from '../../layout/grouping';
+import { joinLines } from '../../layout/join-lines';
+import type { Page, PageLine } from '../../layout/page';
 import { CONVERSATION_WORDS } from '../../locales/en/screenshot/activity-words';
 import { isActivityNoun } from '../conversation/find-activity';
 import { isContentWord } from '../screen/line-roles';
-import { findTimestampStart, hasClock, isClockToken } from '../screen/timestamps';
+import { isNextLine } from '../screen/text-blocks';
+import { findTimestampStart, hasClock, isClockToken, isTimestampLine } from '../screen/timestamps';
 
 const MAX_NAME_TOKEN_COUNT = 4;
 
@@ -42,4 +45,25 @@ export function readName({ text, tokens }: PageLine): string | null {
   let endIndex = startIndex;
   for (let token = tokens[endIndex]; token && isContentWord(token); token = tokens[endIndex]) endIndex++;
   return endIndex > startIndex ? text.slice(tokens[startIndex]?.start, tokens[endIndex - 1]?.end) : null;
+}
+
+function isAboveText(line: PageLine, next: PageLine | undefined, page: Page): boolean {
+  return next !== undefined && isNextLine(line, next, page);
+}
+
+/** OCR can return a sender's name and the time beside it as two lines. */
+export function joinSenderHeaders(page: Page, lines: readonly PageLine[]): PageLine[] {
+  const joinedLines: PageLine[] = [];
+  for (let index = 0, line = lines[0]; line; line = lines[++index]) {
+    const next = lines[index + 1];
+    const isSplit = next && isSameRow(line, next) && isAboveText(line, lines[index + 2], page) && isTimestampLine(next);
+    const header = isSplit ? joinLines(page, [line, next]) : null;
+    if (header && isSenderHeader(header)) index++;
+    joinedLines.push(header && isSenderHeader(header) ? header : line);
+  }
+  return joinedLines;
+}
+
+export function countSenderHeaders(page: Page, lines: readonly PageLine[]): number {
+  return lines.filter((line, index) => isSenderHeader(line) && isAboveText(line, lines[index + 1], page)).length;
 }

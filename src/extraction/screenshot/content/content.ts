@@ -1,15 +1,16 @@
 import { listDocumentDates } from './document-dates';
 import { readEmail } from './read-email';
-import { isDaySpan, isTemporalSpan } from '../../grammar/span';
+import { isTemporalSpan } from '../../grammar/span';
+import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
+import { QUOTE_ATTRIBUTIONS } from '../../locales/en/sentence/vocabulary/line-labels';
 import type { Reference } from '../../resolution/reference';
 import type { ExtractionContext } from '../../types';
 import { type LabelledField, readLabelledFields } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import { getRole, type Screen } from '../screen/screen';
-import { createSentContext, resolveSentDay } from '../screen/timestamps';
-import { QUOTE_ATTRIBUTIONS } from '../../locales/en/sentence/vocabulary/line-labels';
 import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
+import { createSentContext, hasDay, resolveSentDay } from '../screen/timestamps';
 
 /** What a screen other than a chat says, without the text that its app adds. */
 export interface Content {
@@ -18,6 +19,8 @@ export interface Content {
   /** `lines`, grouped where their text wraps. */
   paragraphs: PageLine[][];
   fields: LabelledField[];
+  /** A heading or a badge says so. A tab or a table cell does not count. */
+  isCancelled: boolean;
   isEmail: boolean;
   subject: PageLine | null;
   /** The epoch day on which the email was sent or the post was published. */
@@ -26,7 +29,16 @@ export interface Content {
   context: ExtractionContext;
 }
 
-const CHROME_ROLES: (RoleKind | undefined)[] = ['mailControl', 'appControl', 'socialControl', 'control', 'smallPrint'];
+const CHROME_ROLES: (RoleKind | undefined)[] = [
+  'mailControl',
+  'appControl',
+  'socialControl',
+  'control',
+  'smallPrint',
+  'openingStatus',
+];
+/** Multiple of the median text height that a line can fill before it wraps. */
+const MIN_TEXT_WIDTH = 16;
 const MIN_NAVIGATION_CONTROL_COUNT = 2;
 
 /** Two known controls make a row a navigation bar, whatever its other items are. */
@@ -39,12 +51,13 @@ function isNavigationBar(screen: Screen, row: readonly PageLine[]): boolean {
 function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
   const navigationLines = new Set(screen.page.rows.filter((row) => isNavigationBar(screen, row)).flat());
   const mainLines: PageLine[] = [];
-  let hasDay = false;
+  let followsDay = false;
   for (const line of lines) {
     const role = getRole(screen, line);
-    if (hasDay && (role === 'relatedHeading' || role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens))) break;
+    if (followsDay && (role === 'relatedHeading' || role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens)))
+      break;
     if (CHROME_ROLES.includes(role) || navigationLines.has(line)) continue;
-    hasDay ||= line.spans.some(isDaySpan);
+    followsDay ||= hasDay(line);
     mainLines.push(line);
   }
   return mainLines;
@@ -54,14 +67,18 @@ export function readContent(screen: Screen, reference: Reference): Content {
   const email = readEmail(screen, reference);
   const mainLines = listMainLines(screen, email?.bodyLines ?? screen.lines);
   const documentDates = listDocumentDates(screen, mainLines, reference);
-  const lines = mainLines.filter((line) => !documentDates.includes(line));
+  const excludedLines = new Set(documentDates);
+  const lines = mainLines.filter((line) => !excludedLines.has(line));
+  if (email?.subject && hasDay(email.subject) && !lines.some(hasDay)) lines.unshift(email.subject);
   const sentDay = email?.sentDay ?? (documentDates[0] ? resolveSentDay(documentDates[0].spans, reference) : null);
-  const maxWidth = getMaxWidth(screen.lines);
+  const { bounds, medianTextHeight } = screen.page;
+  const maxWidth = Math.max(getMaxWidth(screen.lines), Math.min(getWidth(bounds), MIN_TEXT_WIDTH * medianTextHeight));
   return {
     screen,
     lines,
     paragraphs: groupTextBlocks(screen.page, lines).flatMap((block) => splitParagraphs(block, maxWidth)),
     fields: readLabelledFields(screen, lines),
+    isCancelled: screen.page.rows.some((row) => row.length === 1 && getRole(screen, row[0]) === 'cancellation'),
     isEmail: email !== null,
     subject: email?.subject ?? null,
     sentDay,

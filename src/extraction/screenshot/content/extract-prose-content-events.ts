@@ -1,12 +1,12 @@
 import type { Content } from './content';
 import { readEventName } from './event-names';
-import { isDaySpan } from '../../grammar/span';
 import type { Reference } from '../../resolution/reference';
 import type { ExtractedEvent } from '../../types';
 import { extractConversationEvents } from '../conversation/extract-conversation-events';
 import { findField } from '../screen/labelled-fields';
-import { isHeading, isSentence } from '../screen/text-blocks';
 import { countRole } from '../screen/screen';
+import { isHeading, isSentence } from '../screen/text-blocks';
+import { hasDay } from '../screen/timestamps';
 
 /** Reads an email or a post that states its days in sentences. Returns `null` when a day has a line of its own. */
 export function extractProseContentEvents(content: Content, reference: Reference): ExtractedEvent[] | null {
@@ -15,7 +15,7 @@ export function extractProseContentEvents(content: Content, reference: Reference
   const hasHeading = lines.some((line) => isHeading(line, page) && !roles.has(line));
   if ((hasHeading && !isEmail && sentDay === null && countRole(screen, 'courtesy') === 0) || findField(fields, 'start'))
     return null;
-  const datedParagraphs = paragraphs.filter((paragraph) => paragraph.some(({ spans }) => spans.some(isDaySpan)));
+  const datedParagraphs = paragraphs.filter((paragraph) => paragraph[0] !== subject && paragraph.some(hasDay));
   if (!datedParagraphs.every(isSentence)) return null;
   return extractConversationEvents(
     {

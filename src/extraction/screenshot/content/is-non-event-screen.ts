@@ -1,4 +1,5 @@
-import { isTemporalSpan } from '../../grammar/span';
+import { isDayName } from '../../flyer/field-spans';
+import { isDaySpan, isTemporalSpan } from '../../grammar/span';
 import type { Reference } from '../../resolution/reference';
 import { countRole, type Screen } from '../screen/screen';
 import { isTimestampLine, resolveSentDay } from '../screen/timestamps';
@@ -17,14 +18,28 @@ function isHistoryList({ lines }: Screen, reference: Reference): boolean {
   return isNewestFirst && age <= MAX_HISTORY_AGE_DAYS && new Set(days).size >= MIN_HISTORY_ENTRY_COUNT;
 }
 
+/** The weekdays on a map's page for a shop are its opening hours. */
+function isBusinessListing(screen: Screen): boolean {
+  return (
+    countRole(screen, 'openingStatus') > 0 &&
+    screen.lines.every(({ spans }) =>
+      spans.every((span) => !isDaySpan(span) || (isDayName(span) && span.kind !== 'recurrence')),
+    )
+  );
+}
+
 function isForecast({ lines }: Screen): boolean {
   return lines.filter(({ text }) => text.includes('°')).length >= MIN_TEMPERATURE_COUNT;
 }
 
 /** Returns whether no date or time on `screen` can be that of an upcoming event. */
 export function isNonEventScreen(screen: Screen, reference: Reference): boolean {
-  if (countRole(screen, 'cancellation') > 0 || !screen.lines.some(({ spans }) => spans.some(isTemporalSpan)))
-    return true;
+  if (!screen.lines.some(({ spans }) => spans.some(isTemporalSpan))) return true;
   if (!screen.hasStatusBar) return false;
-  return countRole(screen, 'nonEventHeading') > 0 || isForecast(screen) || isHistoryList(screen, reference);
+  return (
+    countRole(screen, 'nonEventHeading') > 0 ||
+    isForecast(screen) ||
+    isBusinessListing(screen) ||
+    isHistoryList(screen, reference)
+  );
 }

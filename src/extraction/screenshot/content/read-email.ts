@@ -1,6 +1,7 @@
-import type { TextValue } from '../../assemble-event';
 import { isTemporalSpan } from '../../grammar/span';
+import { isSameRow } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
+import { findLineAbove } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import { type RoleKind, isContentWord } from '../screen/line-roles';
@@ -8,7 +9,7 @@ import { getRole, type Screen } from '../screen/screen';
 import { getMaxWidth, groupTextBlocks, isLargeType, splitParagraphs } from '../screen/text-blocks';
 import { findSentDate, hasClock, resolveSentDay } from '../screen/timestamps';
 
-export interface Email {
+interface Email {
   subject: PageLine | null;
   sentDay: number | null;
   bodyLines: PageLine[];
@@ -16,9 +17,8 @@ export interface Email {
 
 const ADDRESS_ROLES: (RoleKind | undefined)[] = ['mailRecipient', 'from', 'to'];
 const MAX_SUBJECT_LINE_COUNT = 3;
-/** Multiples of the median text height. */
-const MAX_SENDER_ROW_DISTANCE = 1.8;
-const MAX_HEADER_LINE_GAP = 1;
+/** Multiple of the median text height. */
+const MAX_HEADER_LINE_GAP = 1.2;
 
 /** "From: 9am" and "To: Boston" label other things, so a lone address label needs a colon and no time. */
 function isAddressLine(screen: Screen, line: PageLine): boolean {
@@ -27,6 +27,13 @@ function isAddressLine(screen: Screen, line: PageLine): boolean {
     role === 'mailRecipient' ||
     (ADDRESS_ROLES.includes(role) && /[:：]/.test(line.text) && !line.spans.some(isTemporalSpan))
   );
+}
+
+/** Without a "From:" label, the sender and the sent date are on the row above the recipient. */
+function findHeaderStart(screen: Screen, addressIndex: number): number {
+  const { lines } = screen;
+  const sender = getRole(screen, lines[addressIndex]) === 'from' ? undefined : findLineAbove(lines, addressIndex);
+  return sender ? lines.findIndex((line) => isSameRow(line, sender)) : addressIndex;
 }
 
 /** Returns the index after the run of header lines that starts at `startIndex`. */
@@ -51,7 +58,7 @@ function findSubjectLines(screen: Screen, linesAbove: PageLine[], linesBelow: Pa
   const isText = (line: PageLine): boolean =>
     line.tokens.some(isContentWord) && !['mailControl', 'control'].includes(getRole(screen, line) ?? '');
   const blockAbove = groupTextBlocks(page, linesAbove.filter(isText)).pop();
-  if (blockAbove) return blockAbove;
+  if (blockAbove) return blockAbove.slice(0, MAX_SUBJECT_LINE_COUNT);
   const [block = []] = groupTextBlocks(
     page,
     linesBelow.slice(0, MAX_SUBJECT_LINE_COUNT),
@@ -67,9 +74,7 @@ export function readEmail(screen: Screen, reference: Reference): Email | null {
   const addressIndex = lines.findIndex((line) => isAddressLine(screen, line));
   const addressLine = lines[addressIndex];
   if (!addressLine) return null;
-  const minTop = addressLine.top - MAX_SENDER_ROW_DISTANCE * page.medianTextHeight;
-  const startIndex =
-    getRole(screen, addressLine) === 'from' ? addressIndex : lines.findIndex(({ top }) => top >= minTop);
+  const startIndex = findHeaderStart(screen, addressIndex);
   const endIndex = findHeaderEnd(screen, addressIndex);
   const header = lines.slice(startIndex, endIndex);
   const subjectLabel = header.find((line) => getRole(screen, line) === 'subject');

@@ -1,6 +1,7 @@
+import { isActivityNoun, isDescriptiveTerm } from './find-activity';
 import { findSlotSpan, getLastAnchor, hasOtherDay, hasOtherTime, type Plan } from './plan';
 import type { Utterance } from './read-utterances';
-import { getTermText } from '../../grammar/terms';
+import { getTermText, type Term } from '../../grammar/terms';
 import { CANCELLATIONS, CONDITIONS, REJECTIONS, WITHDRAWALS } from '../../locales/en/screenshot/conversation-phrases';
 import type { Reference } from '../../resolution/reference';
 
@@ -14,21 +15,32 @@ function isInstruction({ clause: { terms } }: Utterance): boolean {
   );
 }
 
-function isCancellation(utterance: Utterance, isGroup: boolean): boolean {
-  const { clause, stance, spans, message } = utterance;
-  if (spans.length > 0 && stance !== 'neutral') return false;
-  const declinesDay = stance === 'refusal' && findSlotSpan({ spans: clause.timingSpans }, 'day') !== undefined;
-  const isWithdrawal = !isGroup && message.senderName === null && (declinesDay || WITHDRAWALS.occursIn(clause.terms));
-  return (isWithdrawal || CANCELLATIONS.occursIn(clause.terms)) && !isInstruction(utterance);
+/** "Jo can't come" is about someone else. */
+function isOwnWithdrawal(terms: readonly Term[]): boolean {
+  const index = terms.findIndex((_term, termIndex) => WITHDRAWALS.startsAt(terms, termIndex));
+  return (
+    index === 0 ||
+    (index > 0 && (!isDescriptiveTerm(terms[index - 1]) || isActivityNoun(getTermText(terms, index - 1))))
+  );
 }
 
-function isRejection(plan: Plan, { index, message, clause, spans }: Utterance): boolean {
+function isCancellation(utterance: Utterance, isGroup: boolean): boolean {
+  const { activity, clause, stance, spans, message } = utterance;
+  if (spans.length > 0 && stance !== 'neutral') return false;
+  const declinesDay = stance === 'refusal' && findSlotSpan({ spans: clause.timingSpans }, 'day') !== undefined;
+  const isWithdrawal = !isGroup && message.senderName === null && (declinesDay || isOwnWithdrawal(clause.terms));
+  const isNegated =
+    activity !== null && getTermText(clause.terms, clause.terms.indexOf(activity.terms[0] as Term) - 1) === 'no';
+  return (isWithdrawal || isNegated || CANCELLATIONS.occursIn(clause.terms)) && !isInstruction(utterance);
+}
+
+function isRejection(plan: Plan, { index, message, clause, spans, stance }: Utterance): boolean {
   const anchor = getLastAnchor(plan);
   return (
     spans.length === 0 &&
     anchor.message !== message &&
     index - anchor.index <= MAX_REPLY_DISTANCE &&
-    REJECTIONS.startsAt(clause.terms, 0)
+    (stance === 'refusal' || REJECTIONS.startsAt(clause.terms, 0))
   );
 }
 

@@ -1,29 +1,31 @@
 import { applyCancellation } from './cancellations';
 import { type Activity, isDescriptiveTerm } from './find-activity';
 import {
+  createPlan,
   createProposal,
   findSelectedOption,
   findSlotSpan,
   getLastAnchor,
   hasOtherDay,
   hasOtherTime,
+  isComplete,
   mergeProposals,
   type Plan,
+  type Proposal,
+  shareDay,
 } from './plan';
 import type { Utterance } from './read-utterances';
-import { isAffirmative } from './select-proposed-spans';
+import { isAffirmative, isProposing } from './select-proposed-spans';
+import { findSpan } from '../../grammar/span';
+import { EARLIER_WORDS, LATER_WORDS } from '../../locales/en/screenshot/conversation-phrases';
 import type { Reference } from '../../resolution/reference';
 
 /** Bounds the plans that an utterance is compared with, which keeps the pass linear. */
 const MAX_OPEN_PLAN_COUNT = 4;
 
-function isComplete(proposal: Pick<Utterance, 'spans'>): boolean {
-  return findSlotSpan(proposal, 'day') !== undefined && findSlotSpan(proposal, 'time') !== undefined;
-}
-
 /** "The sitter comes at 6" has a subject of its own, unlike "6 then" or "can we do 6". */
 function hasOwnTopic({ stance, clause }: Utterance): boolean {
-  return stance === 'neutral' && clause.titleTerms.title.some(isDescriptiveTerm);
+  return (stance === 'neutral' || stance === 'suggestion') && clause.titleTerms.title.some(isDescriptiveTerm);
 }
 
 function isSameActivity(first: Activity | null, second: Activity | null): boolean {
@@ -38,6 +40,7 @@ function findAddressedPlan(plans: readonly Plan[], activity: Activity | null): P
   return openPlans.find((plan) => isSameActivity(plan.activity, activity)) ?? openPlans[0];
 }
 
+/** Another activity, or a full day and time with no cue of a change, is another event. */
 function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null, reference: Reference): boolean {
   const proposal = createProposal(utterance);
   const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
@@ -54,23 +57,46 @@ function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null,
   return isComplete(proposal) && (lastMessage === utterance.message || hasOwnTopic(utterance));
 }
 
+/** Returns the signed minutes in "push it back an hour" or "can we do 30 minutes earlier", or 0. */
+function findShiftMinutes({ spans, stance, clause: { terms } }: Utterance): number {
+  const duration = spans.length === 1 ? findSpan(spans, 'duration')?.value : undefined;
+  if (duration?.unit !== 'minute' || !isProposing(stance)) return 0;
+  if (EARLIER_WORDS.occursIn(terms)) return -duration.amount;
+  return stance === 'change' || LATER_WORDS.occursIn(terms) ? duration.amount : 0;
+}
+
+/** Returns whether `changed` replaces the proposal. A time with a topic of its own only becomes an alternative. */
+function settleConflict(plan: Plan, utterance: Utterance, changed: Proposal): boolean {
+  if (utterance.stance === 'arrival') return false;
+  if (hasOwnTopic(utterance) && !isSameActivity(plan.activity, utterance.activity)) {
+    if (findSlotSpan(utterance, 'time') || !isComplete(plan.proposal)) {
+      plan.alternative = changed;
+      plan.isContested = true;
+    }
+    return false;
+  }
+  plan.alternative = plan.proposal;
+  plan.proposal = changed;
+  plan.isContested = false;
+  plan.isCancelled = false;
+  plan.shiftMinutes = 0;
+  return true;
+}
+
 /** Returns whether the day or time of `utterance` became part of `plan`. */
 function updatePlan(plan: Plan, utterance: Utterance, reference: Reference): boolean {
   const proposal = createProposal(utterance);
+  if (!findSlotSpan(proposal, 'day') && !findSlotSpan(proposal, 'time')) {
+    const shiftMinutes = findShiftMinutes(utterance);
+    plan.shiftMinutes ||= shiftMinutes;
+    if (shiftMinutes !== 0 || hasOwnTopic(utterance)) return shiftMinutes !== 0;
+  }
   const option = findSelectedOption(plan, proposal, reference);
   const merged = option ?? mergeProposals(plan.proposal, proposal, reference);
   const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
-  if (option === null && (isOtherDay || hasOtherTime(plan.proposal, proposal))) {
-    if (utterance.stance === 'arrival') return false;
-    const isAside = hasOwnTopic(utterance) && !isSameActivity(plan.activity, utterance.activity);
-    if (isAside && !findSlotSpan(proposal, 'time') && isComplete(plan.proposal)) return false;
-    plan.alternative = isAside ? merged : plan.proposal;
-    plan.isContested = isAside;
-    if (isAside) return false;
-    plan.isCancelled = false;
-  } else if (utterance.stance === 'proposal') {
-    plan.isContested = false;
-  }
+  if (option === null && (isOtherDay || hasOtherTime(plan.proposal, proposal)))
+    return settleConflict(plan, utterance, merged);
+  if (utterance.stance === 'proposal') plan.isContested = false;
   plan.proposal = merged;
   return true;
 }
@@ -88,16 +114,9 @@ export function collectPlans(utterances: readonly Utterance[], isGroup: boolean,
     if (applyCancellation(plan, utterance, isGroup, reference) || utterance.spans.length === 0) continue;
     topic = undefined;
     if (!plan || startsPlan(plan, utterance, activity, reference)) {
-      const proposal = createProposal(utterance);
-      const sharedDay = plan && !findSlotSpan(proposal, 'day') && utterance.statement.isListed;
-      plans.push({
-        anchors: [utterance],
-        activity,
-        proposal: sharedDay ? mergeProposals(plan.proposal, proposal, reference) : proposal,
-        alternative: null,
-        isContested: false,
-        isCancelled: false,
-      });
+      const newPlan = createPlan(utterance, activity);
+      if (plan && utterance.statement.isListed) shareDay(plan.proposal, newPlan.proposal);
+      plans.push(newPlan);
     } else if (updatePlan(plan, utterance, reference)) {
       plan.anchors.push(utterance);
       plan.activity ??= activity;

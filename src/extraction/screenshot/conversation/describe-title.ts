@@ -7,7 +7,7 @@ import { isAffirmative } from './select-proposed-spans';
 import type { TextValue } from '../../assemble-event';
 import { repairGlyphs } from '../../flyer/format-name';
 import { addFeature, hasFeature, insertRanked, type Score } from '../../flyer/scoring';
-import type { Term } from '../../grammar/terms';
+import { getTermText, type Term } from '../../grammar/terms';
 import { NAME_CONNECTORS } from '../../locales/en/screenshot/activity-words';
 import {
   formatMeetingTitle,
@@ -27,6 +27,7 @@ const TITLE_WEIGHTS = {
   confirmedSubject: 4,
   besideTiming: 2,
   sameMessage: 1,
+  laterMessage: -1.5,
   /** Per utterance from the first day or time. */
   distance: -0.3,
   declinedOrRecalled: -4,
@@ -44,12 +45,13 @@ function isNounPhrase(terms: readonly Term[]): boolean {
   return (
     terms.length <= MAX_NOUN_PHRASE_TERM_COUNT &&
     terms.some(isDescriptiveTerm) &&
+    !NAME_CONNECTORS.has(getTermText(terms, terms.length - 1)) &&
     terms.every((term) => isDescriptiveTerm(term) || term.token.kind === 'number' || NAME_CONNECTORS.has(term.text))
   );
 }
 
 function scoreUtterance(utterance: Utterance, anchor: Utterance): TitleCandidate | null {
-  const { activity, clause, spans, stance } = utterance;
+  const { activity, clause, stance } = utterance;
   const { title } = clause.titleTerms;
   const isWholeTitle = (utterance === anchor || utterance.index === anchor.index - 1) && isNounPhrase(title);
   const terms = isWholeTitle && (!activity || title.includes(activity.terms[0] as Term)) ? title : activity?.terms;
@@ -58,8 +60,9 @@ function scoreUtterance(utterance: Utterance, anchor: Utterance): TitleCandidate
   const candidate: TitleCandidate = { weights: TITLE_WEIGHTS, score: 0, features: [], value };
   if (activity === null) addFeature(candidate, 'nounPhrase');
   else addFeature(candidate, activity.isGeneric ? 'genericActivity' : 'activity');
-  if (spans.length > 0) addFeature(candidate, 'besideTiming');
+  if (utterance === anchor) addFeature(candidate, 'besideTiming');
   if (utterance.message === anchor.message) addFeature(candidate, 'sameMessage');
+  else if (utterance.index > anchor.index) addFeature(candidate, 'laterMessage');
   if (utterance !== anchor) addFeature(candidate, 'distance', Math.abs(utterance.index - anchor.index));
   if (!isAffirmative(stance)) addFeature(candidate, 'declinedOrRecalled');
   return candidate;

@@ -7,12 +7,11 @@ import type { TextValue } from '../../assemble-event';
 import { addFeature, insertRanked, type Score } from '../../flyer/scoring';
 import { getTermText, type Term } from '../../grammar/terms';
 import { tokenizeLine } from '../../grammar/tokenize-line';
-import { NAME_CONNECTORS } from '../../locales/en/screenshot/activity-words';
 import { OWN_HOME, VENUE_QUESTIONS, VENUE_SUGGESTIONS } from '../../locales/en/screenshot/conversation-phrases';
+import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 import { formatHomeName } from '../../locales/en/screenshot/title-templates';
 import { isPlaceTerm } from '../../locales/en/sentence/place-names';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
-import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 
 const VENUE_WEIGHTS = {
   /** The sentence grammar found it after "at" or "in". */
@@ -42,8 +41,12 @@ interface VenueCandidate extends Score<keyof typeof VENUE_WEIGHTS> {
   utterance: Utterance;
 }
 
-/** Returns the name in "Oak Dental: your visit is on Friday". */
+/** Returns the name in "Oak Dental: your visit is on Friday" or "this is Ana from Oak Dental". */
 export function findBusinessName({ clause: { terms, lineText } }: Utterance): TextValue | null {
+  const employerIndex =
+    1 + terms.findIndex(({ text }, index) => text === 'from' && index > 0 && isProperTerm(terms[index - 1]));
+  const employer = employerIndex > 0 ? terms.slice(employerIndex, findProperNameEnd(terms, employerIndex)) : [];
+  if (employer.length > 1) return createTextValue(lineText, employer, 'businessSender');
   if (terms[0]?.start !== 0 || !isProperTerm(terms[0])) return null;
   const endIndex = terms.slice(0, MAX_BUSINESS_TERM_COUNT).findIndex(({ text }) => text === ':' || text === '-');
   if (endIndex < 2 || findProperNameEnd(terms, 0) < endIndex || terms[endIndex + 1]?.span) return null;
@@ -54,12 +57,26 @@ function createCandidate(utterance: Utterance, value: TextValue): VenueCandidate
   return { weights: VENUE_WEIGHTS, score: 0, features: [], value, utterance };
 }
 
+/** Includes a kind of place in lowercase: "Oak Hill car park". */
+function findPlaceNameEnd(terms: readonly Term[], startIndex: number): number {
+  const nameEnd = findProperNameEnd(terms, startIndex);
+  if (!isDescriptiveTerm(terms[nameEnd])) return nameEnd;
+  return (
+    nameEnd +
+    1 +
+    terms
+      .slice(nameEnd, nameEnd + 2)
+      .map(isPlaceTerm)
+      .lastIndexOf(true)
+  );
+}
+
 /** Scores a proper name that no preposition introduces, as in the answer to "where?". */
 function scoreBareName(utterance: Utterance, previous: Utterance | undefined, next?: Utterance): VenueCandidate | null {
   const { terms, lineText, address } = utterance.clause;
   let startIndex = terms.findIndex((term) => isProperTerm(term) && !utterance.activity?.terms.includes(term));
   if (startIndex < 0) return null;
-  const endIndex = findProperNameEnd(terms, startIndex);
+  const endIndex = findPlaceNameEnd(terms, startIndex);
   const hasArticle = getTermText(terms, startIndex - 1) === 'the';
   const lead = terms.slice(0, hasArticle ? startIndex - 1 : startIndex);
   const isSuggested = VENUE_SUGGESTIONS.occursIn(lead.slice(-2));
@@ -70,7 +87,7 @@ function scoreBareName(utterance: Utterance, previous: Utterance | undefined, ne
   const candidate = createCandidate(utterance, createTextValue(lineText, name, 'properName'));
   if (isSuggested) addFeature(candidate, 'suggested');
   if (previous && VENUE_QUESTIONS.occursIn(previous.clause.terms)) addFeature(candidate, 'answersQuestion');
-  if (name.some(isPlaceTerm)) addFeature(candidate, 'placeNoun');
+  if (name.slice(-2).some(isPlaceTerm)) addFeature(candidate, 'placeNoun');
   if (hasArticle || getTermText(terms, endIndex - 1) === "'s") addFeature(candidate, 'venueForm');
   else if (name.length > 1) addFeature(candidate, 'severalWords');
   if (address ?? next?.clause.terms[0]?.span?.kind === 'address') addFeature(candidate, 'besideAddress');

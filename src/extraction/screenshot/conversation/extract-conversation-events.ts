@@ -1,51 +1,20 @@
 import { collectPlans } from './collect-plans';
 import type { Conversation } from './conversation';
-import { describeVenue } from './describe-venue';
+import { describeNotes } from './describe-notes';
 import { describeTitle } from './describe-title';
-import { findSlotSpan, getLastAnchor, type Plan } from './plan';
+import { describeVenue } from './describe-venue';
+import { isDefinite, isEvent } from './is-event';
+import { getLastAnchor, type Plan } from './plan';
 import { readUtterances, type Utterance } from './read-utterances';
 import { resolvePlan } from './resolve-plan';
-import { assembleEvent, type TextValue } from '../../assemble-event';
-import { isClockSpan } from '../../flyer/field-spans';
+import { assembleEvent } from '../../assemble-event';
 import { parseEpochDay } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { selectAddress } from '../../text/select-location';
 import type { ExtractedEvent } from '../../types';
-import { describeNotes } from './describe-notes';
 
-/** Evidence that a day or time in a conversation is an event rather than small talk. */
-const PLAN_WEIGHTS = {
-  activity: 2,
-  confidentTitle: 1,
-  calendarDate: 2,
-  /** A weekday or "tomorrow". */
-  relativeDay: 1,
-  today: 0.5,
-  time: 1.5,
-  location: 1,
-  proposal: 1,
-};
-
-const MIN_PLAN_SCORE = 3;
 /** Bounds the utterances before and after a plan's first day or time that can describe it. */
 const MAX_CONTEXT_DISTANCE = 24;
-
-function isEvent({ activity, proposal, anchors }: Plan, title: TextValue | null, hasLocation: boolean): boolean {
-  const weights = PLAN_WEIGHTS;
-  const day = findSlotSpan(proposal, 'day');
-  const date = day?.kind === 'date' ? day.value : undefined;
-  let score = 0;
-  if (activity) score += weights.activity;
-  else if (title && !title.reason) score += weights.confidentTitle;
-  if (date?.type === 'offset' && date.offset.amount === 0) score += weights.today;
-  else if (day)
-    score += date?.type === 'calendar' || day.kind === 'dateRange' ? weights.calendarDate : weights.relativeDay;
-  if (proposal.spans.some(isClockSpan)) score += weights.time;
-  else if (!day) return false;
-  if (hasLocation) score += weights.location;
-  if (anchors.some(({ stance }) => stance !== 'neutral')) score += weights.proposal;
-  return score >= MIN_PLAN_SCORE;
-}
 
 /** Returns the utterances between the neighboring plans. Untitled items of one message's list share its text. */
 function listPlanUtterances(utterances: readonly Utterance[], plans: readonly Plan[], planIndex: number): Utterance[] {
@@ -69,13 +38,14 @@ function listPlanUtterances(utterances: readonly Utterance[], plans: readonly Pl
 function createPlanEvents(
   plan: Plan,
   utterances: readonly Utterance[],
+  hasDefinitePlan: boolean,
   conversation: Conversation,
   reference: Reference,
 ): ExtractedEvent[] {
   const locationName = describeVenue(plan, utterances, conversation);
   const address = selectAddress({ statements: utterances.map(({ statement }) => statement) });
   const title = describeTitle(plan, utterances, locationName, conversation);
-  if (!isEvent(plan, title, locationName !== null || address !== null)) return [];
+  if (!isEvent(plan, { title, hasLocation: locationName !== null || address !== null, hasDefinitePlan })) return [];
   const notes = describeNotes(plan, utterances);
   // An event that took place before the conversation's last message is history.
   const lastSentDay = conversation.messages[conversation.messages.length - 1]?.sentDay ?? -Infinity;
@@ -89,9 +59,10 @@ export function extractConversationEvents(conversation: Conversation, reference:
   const utterances = readUtterances(conversation);
   const isGroup = conversation.messages.some(({ senderName }) => senderName !== null);
   const plans = collectPlans(utterances, isGroup, reference);
+  const hasDefinitePlan = plans.some(isDefinite);
   return plans.flatMap((plan, index) =>
     plan.isCancelled
       ? []
-      : createPlanEvents(plan, listPlanUtterances(utterances, plans, index), conversation, reference),
+      : createPlanEvents(plan, listPlanUtterances(utterances, plans, index), hasDefinitePlan, conversation, reference),
   );
 }

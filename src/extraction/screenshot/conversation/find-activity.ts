@@ -9,8 +9,8 @@ import {
   NAME_CONNECTORS,
   SHOW_INTRODUCERS,
 } from '../../locales/en/screenshot/activity-words';
-import { COMPOUND_NOUNS } from '../../locales/en/sentence/vocabulary/command-phrases';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
+import { COMPOUND_NOUNS } from '../../locales/en/sentence/vocabulary/command-phrases';
 
 /** A noun phrase that names an event inside a sentence: "piano lesson with Ana". */
 export interface Activity {

@@ -26,6 +26,8 @@ export interface Plan {
   /** The conversation does not settle between `proposal` and `alternative`. */
   isContested: boolean;
   isCancelled: boolean;
+  /** A change relative to `proposal`: "an hour later". */
+  shiftMinutes: number;
 }
 
 export function findSlotSpan({ spans }: { spans: readonly Span[] }, slot: 'day' | 'time'): Span | undefined {
@@ -34,6 +36,30 @@ export function findSlotSpan({ spans }: { spans: readonly Span[] }, slot: 'day' 
 
 export function createProposal({ spans, message }: Utterance): Proposal {
   return { spans, sentDay: message.sentDay };
+}
+
+export function createPlan(anchor: Utterance, activity: Activity | null): Plan {
+  const proposal = createProposal(anchor);
+  return {
+    anchors: [anchor],
+    activity,
+    proposal,
+    alternative: null,
+    isContested: false,
+    isCancelled: false,
+    shiftMinutes: 0,
+  };
+}
+
+/** Two events of one sentence have the same day when only one of them states it. */
+export function shareDay(first: Proposal, second: Proposal): void {
+  const day = findSlotSpan(first, 'day') ?? findSlotSpan(second, 'day');
+  for (const proposal of [first, second])
+    if (day && !findSlotSpan(proposal, 'day')) proposal.spans = [day, ...proposal.spans];
+}
+
+export function isComplete(proposal: Proposal): boolean {
+  return findSlotSpan(proposal, 'day') !== undefined && findSlotSpan(proposal, 'time') !== undefined;
 }
 
 export function getLastAnchor({ anchors }: Plan): Utterance {

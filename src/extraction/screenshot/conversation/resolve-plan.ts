@@ -1,10 +1,11 @@
 import type { Conversation } from './conversation';
 import { findSlotSpan, getLastAnchor, type Plan, type Proposal } from './plan';
+import { isQuestion } from './read-utterances';
+import type { ReasonCode } from '../../../domain/field-evidence';
 import { flagField } from '../../extracted-field';
 import { getStartClock } from '../../flyer/timing/rank-times';
-import { isQuestion } from './read-utterances';
 import type { Meridiem } from '../../grammar/values';
-import { MINUTES_PER_DAY, parseEpochDay, parseEpochMinute } from '../../resolution/calendar-math';
+import { formatEpochMinute, MINUTES_PER_DAY, parseEpochDay, parseEpochMinute } from '../../resolution/calendar-math';
 import type { ResolvedTiming } from '../../resolution/describe-timing';
 import type { Reference } from '../../resolution/reference';
 import { resolveTimings } from '../../resolution/resolve-timings';
@@ -34,6 +35,23 @@ function hasUnknownReference({ proposal }: Plan, { messages }: Conversation): bo
   );
 }
 
+function findDoubt(
+  plan: Plan,
+  timing: ResolvedTiming,
+  other: ResolvedTiming | undefined,
+  conversation: Conversation,
+): ReasonCode | null {
+  if (plan.isContested || plan.shiftMinutes !== 0 || (other && isUnanswered(plan, conversation)))
+    return other && parseEpochDay(other.start) !== parseEpochDay(timing.start) ? 'multiple-dates' : 'multiple-times';
+  if (hasUnknownReference(plan, conversation)) return 'reference-date-ambiguous';
+  return timing.allDay && timing.start === timing.end ? 'time-missing' : null;
+}
+
+function shiftTiming(timing: ResolvedTiming, minuteCount: number): void {
+  timing.start = formatEpochMinute(parseEpochMinute(timing.start) + minuteCount);
+  timing.end = formatEpochMinute(parseEpochMinute(timing.end) + minuteCount);
+}
+
 /** Resolves `plan` against its sent day. A superseded day or time becomes an alternative. */
 export function resolvePlan(
   plan: Plan,
@@ -45,17 +63,18 @@ export function resolvePlan(
     resolveTimings(spans, createSentContext(sentDay, reference), { isPhoto: true, title, meridiem });
   const other = plan.alternative ? resolveProposal(plan.alternative)[0] : undefined;
   const timings = resolveProposal(plan.proposal, inferMeridiem(plan.proposal, other));
-  for (const { fields, start } of timings) {
-    if (other && other.start !== start) {
-      const alternative = { allDay: other.allDay, start: other.start, end: other.end };
-      fields.start.alternatives = [...fields.start.alternatives.slice(0, 1), alternative];
-    }
-    if (plan.isContested || (other && isUnanswered(plan, conversation))) {
-      const isOtherDay = other !== undefined && parseEpochDay(other.start) !== parseEpochDay(start);
-      fields.start = flagField(fields.start, { code: isOtherDay ? 'multiple-dates' : 'multiple-times' });
-    }
-    if (hasUnknownReference(plan, conversation))
-      fields.start = flagField(fields.start, { code: 'reference-date-ambiguous' });
+  for (const timing of timings) {
+    const isShifted = plan.shiftMinutes !== 0 && !timing.allDay;
+    const alternative = isShifted ? { ...timing } : other;
+    if (isShifted) shiftTiming(timing, plan.shiftMinutes);
+    const { start } = timing.fields;
+    if (alternative && alternative.start !== timing.start)
+      start.alternatives = [
+        ...start.alternatives.slice(0, 1),
+        { allDay: alternative.allDay, start: alternative.start, end: alternative.end },
+      ];
+    const code = findDoubt(plan, timing, other, conversation);
+    if (code) timing.fields.start = flagField(start, { code });
   }
   return timings;
 }

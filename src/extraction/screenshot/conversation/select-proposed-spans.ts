@@ -2,9 +2,10 @@ import { confirmSpan, isTemporalSpan, type Span } from '../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../grammar/terms';
 import { STANCE_CUES, TRAILING_STANCE_CUES } from '../../locales/en/screenshot/conversation-phrases';
 import type { Clause } from '../../locales/en/sentence/read-clause';
+import { getTimingSlot } from '../../locales/en/sentence/timing-clusters';
 import type { KindOf } from '../phrase-table';
 
-export type Stance = KindOf<typeof STANCE_CUES>;
+type Stance = KindOf<typeof STANCE_CUES>;
 
 export interface ProposedSpans {
   /** The days and times that the clause offers for an event. */
@@ -13,8 +14,15 @@ export interface ProposedSpans {
   stance: Stance;
 }
 
+/** Bounds the spans that each span is compared with. */
+const MAX_SPAN_COUNT = 12;
+
+export function isProposing(stance: Stance): boolean {
+  return stance === 'proposal' || stance === 'suggestion' || stance === 'change';
+}
+
 export function isAffirmative(stance: Stance): boolean {
-  return stance === 'neutral' || stance === 'proposal' || stance === 'change';
+  return stance === 'neutral' || isProposing(stance);
 }
 
 /** A comma inside a date and time, as in "Friday, 7pm", does not end the scope of a cue. */
@@ -30,42 +38,59 @@ function findTrailingStance(terms: readonly Term[], index: number): Stance | und
 }
 
 /** A bare number or an abbreviated weekday is a day or time in "how about 8", "7 works" and "sat?". */
-function isConfirmedByDialogue(terms: readonly Term[], index: number, span: Span, followsProposal: boolean): boolean {
+function isConfirmedByDialogue(terms: readonly Term[], index: number, span: Span, isExpected: boolean): boolean {
+  if (span.kind === 'duration') return isExpected;
   const nextIndex = index + span.endIndex - span.startIndex;
   const isAccepted = findTrailingStance(terms, nextIndex - 1) === 'proposal';
-  if (span.kind === 'date')
-    return span.value.type === 'weekday' && (isAccepted || getTermText(terms, nextIndex) === '?');
+  const isAsked = getTermText(terms, nextIndex) === '?';
+  if (span.kind === 'date') return span.value.type === 'weekday' && (isAccepted || isAsked);
   if (span.kind !== 'time' && span.kind !== 'timeRange') return false;
   if (terms[index]?.token.kind !== 'number' || (!isAccepted && isNameTerm(terms[nextIndex]))) return false;
-  return followsProposal || isAccepted || (index === 0 && getTermText(terms, nextIndex) === '?');
+  return isExpected || isAccepted || (index === 0 && isAsked);
 }
 
-/** Leaves out the days and times that `clause` declines or recalls. `latentSpans` is keyed by character offset. */
-export function selectProposedSpans({ terms, timingSpans }: Clause, latentSpans: Map<number, Span>): ProposedSpans {
+/**
+ * Leaves out the days and times that `clause` declines or recalls. `latentSpans` is keyed by character offset.
+ * With `isTimeExpected`, the clause answers "what time?".
+ */
+export function selectProposedSpans(
+  { terms, timingSpans }: Clause,
+  latentSpans: Map<number, Span>,
+  isTimeExpected: boolean,
+): ProposedSpans {
   const spans: Span[] = [];
   let stance: Stance = 'neutral';
   let proposedStance: Stance = 'neutral';
   let cueEndIndex = 0;
   let hasExcludedSpan = false;
-  terms.forEach((term, index) => {
-    if (index < cueEndIndex) return;
+  for (
+    let index = 0, term = terms[0];
+    term && spans.length < MAX_SPAN_COUNT;
+    term = terms[(index = Math.max(index + 1, cueEndIndex))]
+  ) {
     const cue = STANCE_CUES.findMatch(terms, index);
     if (cue) ({ kind: stance, endIndex: cueEndIndex } = cue);
-    else if (stance !== 'change' && endsScope(terms, index)) stance = 'neutral';
+    else if (stance === 'negation' ? index > cueEndIndex : stance !== 'change' && endsScope(terms, index))
+      stance = 'neutral';
 
     const latentSpan = term.span ? undefined : latentSpans.get(term.start);
-    const followsProposal = index === cueEndIndex && (stance === 'proposal' || stance === 'change');
-    const isConfirmed = latentSpan && isConfirmedByDialogue(terms, index, latentSpan, followsProposal);
+    const isChangeTarget = stance === 'change' && getTermText(terms, index - 1) === 'to';
+    const isExpected = isChangeTarget || (index === cueEndIndex && (isTimeExpected || isProposing(stance)));
+    const isConfirmed = latentSpan && isConfirmedByDialogue(terms, index, latentSpan, isExpected);
     const span = isConfirmed ? confirmSpan(latentSpan) : term.span;
-    if (!span || !isTemporalSpan(span)) return;
-    const spanStance = findTrailingStance(terms, index) ?? stance;
+    if (!span || !isTemporalSpan(span)) continue;
+    const spanStance: Stance = findTrailingStance(terms, index) ?? stance;
     if (!isAffirmative(spanStance) && spanStance !== 'arrival') {
       hasExcludedSpan = true;
       stance = spanStance;
     } else if (isConfirmed || hasExcludedSpan || (term.isTiming && timingSpans.includes(span))) {
-      spans.push(span);
+      const rivalIndex = spans.findIndex(
+        (other) => getTimingSlot(span) !== null && getTimingSlot(other) === getTimingSlot(span),
+      );
+      if (rivalIndex >= 0 && spanStance === 'arrival') continue;
+      spans[rivalIndex >= 0 && isChangeTarget ? rivalIndex : spans.length] = span;
       if (spanStance !== 'neutral') proposedStance = spanStance;
     }
-  });
+  }
   return { spans, stance: spans.length > 0 ? proposedStance : stance };
 }

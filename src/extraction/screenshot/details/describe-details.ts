@@ -1,38 +1,22 @@
+import { rankHeadings } from './rank-headings';
+import { describeUnnamedBooking, findStatedTitle } from './stated-titles';
 import type { TextValue } from '../../assemble-event';
+import { CUES } from '../../flyer/cue-kinds';
 import type { TextValues } from '../../flyer/describe-lines';
-import { findSpan, isDaySpan } from '../../grammar/span';
-import type { PageLine } from '../../layout/page';
-import { HOSPITALITY_PHRASES, PARTY_SIZE_PHRASES, TITLE_PREFIXES } from '../../locales/en/screenshot/booking-words';
-import type { Content } from '../content/content';
-import { readEventName } from '../content/event-names';
-import { describeNoteFields, findField } from '../screen/labelled-fields';
-import { createNameValue, joinValues } from '../screen/text-values';
-import { getRole, type Screen } from '../screen/screen';
 import { describeNotes } from '../../flyer/describe-notes';
+import { isClockSpan } from '../../flyer/field-spans';
 import type { Flyer, FlyerLine } from '../../flyer/flyer';
 import { describeLocation } from '../../flyer/location/describe-location';
+import { endsWithCue } from '../../flyer/phrase';
 import { describeTitle } from '../../flyer/title/describe-title';
-import { rankHeadings } from './rank-headings';
+import { findSpan, isDaySpan } from '../../grammar/span';
+import type { PageLine } from '../../layout/page';
+import { GUEST_WORDS, HOSPITALITY_PHRASES, PARTY_SIZE_PHRASES } from '../../locales/en/screenshot/booking-words';
+import type { Content } from '../content/content';
+import { describeNoteFields, findField } from '../screen/labelled-fields';
+import { getRole, type Screen } from '../screen/screen';
 import { isLargeType } from '../screen/text-blocks';
-import { isClockSpan } from '../../flyer/field-spans';
-
-/** A label or "Your tickets for" names the event. An email's subject does so unless its body has a heading. */
-function findStatedTitle(content: Content, heading: PageLine | undefined): TextValue | null {
-  const { screen, lines, fields, subject } = content;
-  const labelledLines = findField(fields, 'title')?.values;
-  if (labelledLines)
-    return joinValues(
-      labelledLines.map((line) => createNameValue(line, 'labelled')),
-      ' ',
-    );
-  const introducedName = (subject ? [subject, ...lines] : lines)
-    .filter(({ tokens }) => TITLE_PREFIXES.startsAt(tokens, 0))
-    .map((line) => readEventName(line, 'introduced'))
-    .find((name) => name !== null && /^[A-Z]/.test(name.text));
-  if (introducedName) return introducedName;
-  const hasHeading = heading !== undefined && isLargeType(heading, screen.page);
-  return subject && !hasHeading ? readEventName(subject, 'subject') : null;
-}
+import { createNameValue, joinValues } from '../screen/text-values';
 
 /** Returns the part of a labelled location that precedes its address. */
 function findLabelledVenue({ fields }: Content): TextValue | null {
@@ -46,6 +30,19 @@ function findLabelledVenue({ fields }: Content): TextValue | null {
   return null;
 }
 
+/** A flyer's "Oak Tennis Club" can be its sponsor. An app's page has none, so there it is the venue. */
+function findPlaceName({ lines }: Flyer, usedLines: readonly FlyerLine[]): TextValue | null {
+  const line = lines.find(
+    (other) =>
+      endsWithCue(other, CUES.venueNoun | CUES.weakVenueNoun) &&
+      other.tokens.length > 1 &&
+      other.tokens.every(({ isCapitalized }) => isCapitalized) &&
+      other.top > (usedLines[0]?.top ?? Infinity) &&
+      !usedLines.includes(other),
+  );
+  return line ? { ...createNameValue(line, 'weakVenueNoun'), reason: { code: 'location-ambiguous' } } : null;
+}
+
 /** "Pacific Time (US and Canada)". */
 function isZoneName(venue: TextValue | null, timingLines: readonly FlyerLine[]): boolean {
   const source = venue?.spans?.[0];
@@ -53,6 +50,13 @@ function isZoneName(venue: TextValue | null, timingLines: readonly FlyerLine[]):
     const zone = findSpan(spans, 'timeZone');
     return zone !== undefined && lineIndex === source?.lineIndex && tokens[zone.endIndex]?.text === '[';
   });
+}
+
+/** A video call has guests too, but no address. */
+function isHospitalityBooking({ lines }: Screen, hasAddress: boolean): boolean {
+  return lines.some(
+    ({ tokens }) => HOSPITALITY_PHRASES.occursIn(tokens) || (hasAddress && GUEST_WORDS.occursIn(tokens)),
+  );
 }
 
 function overrideValue(stated: TextValue | null, ranked: TextValue | null | undefined): TextValue | null {
@@ -74,22 +78,29 @@ export function describeDetails(content: Content, flyer: Flyer, timingLines: rea
   const titles = rankHeadings(content, flyer, timingLines[0]);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
   const statedTitle = findStatedTitle(content, titleLines[0]);
-  const location = describeLocation(flyer, timingLines, titleLines);
+  const labelledIndexes = findField(fields, 'title')?.lines.map(({ lineIndex }) => lineIndex);
+  const location = describeLocation(
+    flyer,
+    timingLines,
+    labelledIndexes ? flyer.lines.filter(({ lineIndex }) => labelledIndexes.includes(lineIndex)) : titleLines,
+  );
   const title = overrideValue(statedTitle, describeTitle(titles, flyer, location.lines));
   const venue = overrideValue(
     findLabelledVenue(content),
-    isZoneName(location.locationName, timingLines) ? null : location.locationName,
+    isZoneName(location.locationName, timingLines)
+      ? null
+      : (location.locationName ?? findPlaceName(flyer, titleLines.concat(location.lines))),
   );
   const isNamedAfterVenue =
     title !== null &&
     (venue === null || Boolean(venue.reason)) &&
-    screen.lines.some(({ tokens }) => HOSPITALITY_PHRASES.occursIn(tokens));
+    isHospitalityBooking(screen, location.address.text !== '');
   const noteLines = lines
     .filter((line) => isNoteLine(screen, line))
     .map((line) => createNameValue(line, 'detailLines'));
   const otherNotes = describeNotes(flyer, titleLines.concat(timingLines, location.lines));
   return {
-    title,
+    title: title ?? describeUnnamedBooking(content, venue),
     locationName: isNamedAfterVenue ? { text: title.text, spans: title.spans, trace: ['bookedBusiness'] } : venue,
     address: location.address,
     notes: joinValues([...noteLines, describeNoteFields(fields), otherNotes], '\n'),

@@ -1,5 +1,6 @@
 import { describeDetails, isNoteLine } from './describe-details';
-import { findLabelledInterval, listLabelledQualifiers } from './labelled-timing';
+import { extractListEvents } from './extract-list-events';
+import { findLabelledInterval, listLabelledQualifiers, listSpans } from './labelled-timing';
 import { assembleEvent } from '../../assemble-event';
 import { createFlyer } from '../../flyer/flyer';
 import { resolveSelection } from '../../flyer/timing/resolve-selection';
@@ -8,7 +9,6 @@ import { isTemporalSpan } from '../../grammar/span';
 import type { PageLine } from '../../layout/page';
 import { createReference } from '../../resolution/reference';
 import { resolveTimings } from '../../resolution/resolve-timings';
-import { extractListEvents } from './extract-list-events';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
 import { isNoteField } from '../screen/labelled-fields';
@@ -17,10 +17,10 @@ import type { Screen } from '../screen/screen';
 
 const BOILERPLATE_ROLES: (RoleKind | undefined)[] = ['confirmation', 'courtesy', 'heading', 'ticketTerm'];
 
-/** The flyer strategy ranks a date by its label, and would take any other label for a name. */
-function isBoilerplate({ roles }: Screen, line: PageLine): boolean {
+/** The flyer strategy would take a label for a name. It needs one only to read a bare "7.30" as a time. */
+function isBoilerplate({ roles }: Screen, line: PageLine, hasBareTime: boolean): boolean {
   const role = roles.get(line);
-  if (role?.isLabel) return role.kind !== 'start' && role.endIndex === line.tokens.length;
+  if (role?.isLabel) return !(hasBareTime && role.kind === 'start') && role.endIndex === line.tokens.length;
   return BOILERPLATE_ROLES.includes(role?.kind) && !line.spans.some(isTemporalSpan);
 }
 
@@ -28,14 +28,16 @@ function isBoilerplate({ roles }: Screen, line: PageLine): boolean {
 function listEventLines({ screen, lines, fields }: Content): PageLine[] {
   const otherFields = fields.filter((field) => isNoteField(field) || field.kind === 'transactionDate');
   const otherLines = new Set(otherFields.flatMap((field) => field.lines));
-  return lines.filter((line) => !otherLines.has(line) && !isNoteLine(screen, line) && !isBoilerplate(screen, line));
+  const hasBareTime = fields.some(({ kind, values }) => kind === 'start' && !listSpans(values).some(isTemporalSpan));
+  return lines.filter(
+    (line) => !otherLines.has(line) && !isNoteLine(screen, line) && !isBoilerplate(screen, line, hasBareTime),
+  );
 }
 
 /** Reads an event page, a booking or a mobile ticket, and passes a list of events to the schedule strategy. */
 export function extractDetailEvents(content: Content): ExtractedEvent[] {
   const { screen, fields, context } = content;
-  const interval = findLabelledInterval(fields);
-  const listEvents = interval === null ? extractListEvents(content) : null;
+  const listEvents = extractListEvents(content);
   if (listEvents) return listEvents;
 
   const flyer = createFlyer(screen.page, listEventLines(content));
@@ -43,6 +45,7 @@ export function extractDetailEvents(content: Content): ExtractedEvent[] {
   if (selection === null) return [];
   selection.timeSpans.push(...listLabelledQualifiers(fields));
   const { title, locationName, address, notes } = describeDetails(content, flyer, selection.lines);
+  const interval = findLabelledInterval(fields);
   const timings = interval
     ? resolveTimings(interval, context, { isPhoto: true })
     : resolveSelection(selection, context, title?.text);

@@ -1,42 +1,69 @@
-import { isDaySpan } from '../../grammar/span';
+import { findSpan, isTimeSpan } from '../../grammar/span';
 import { getBoundingBox } from '../../layout/geometry';
 import { groupRows } from '../../layout/grouping';
+import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
+import { isPartialDate } from '../../resolution/timing-parts';
 import { extractScheduleEvents } from '../../schedule/extract-schedule-events';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
 import { countRole } from '../screen/screen';
 import { isSentence } from '../screen/text-blocks';
+import { hasDay } from '../screen/timestamps';
 
-/** With more dates, a lone "Date" label is the header of a column. */
-const MAX_RECORD_DATE_COUNT = 2;
+/** More lines that start with a number, beside one date, can be an agenda or a month grid. */
+const MAX_NUMERIC_LINE_COUNT = 2;
+const MIN_DECISIVE_EVENT_COUNT = 4;
 
-function hasDay({ spans }: PageLine): boolean {
-  return spans.some(isDaySpan);
+/** A "Date" label with several dates below it is the header of a column. */
+function hasOneLabelledDate({ fields }: Content, lines: readonly PageLine[]): boolean {
+  const dateFields = fields.filter(({ kind }) => kind === 'start' || kind === 'checkIn');
+  const [dateLine, otherDateLine] = dateFields.flatMap((field) => field.lines.filter(hasDay));
+  if (!dateLine || otherDateLine) return false;
+  const below = findLineBelow(lines, lines.indexOf(dateLine));
+  return !below || !hasDay(below) || fields.some((field) => field.lines.includes(below));
 }
 
-/** A confirmation displays one date. Its sentences restate that date, or give deadlines. */
-function isSingleRecord({ screen, fields, isEmail }: Content, lines: readonly PageLine[]): boolean {
-  const displayedDateCount = lines.filter((line) => hasDay(line) && !isSentence([line])).length;
-  if (displayedDateCount === 1 && (isEmail || countRole(screen, 'confirmation') + countRole(screen, 'appControl') > 0))
-    return true;
-  const dateFields = fields.filter(({ kind, values }) => kind === 'start' && values.some(hasDay));
+function isDayHeader({ spans, tokens }: PageLine): boolean {
+  const date = findSpan(spans, 'date');
   return (
-    dateFields.length === 1 &&
-    dateFields[0]?.values.filter(hasDay).length === 1 &&
-    displayedDateCount <= MAX_RECORD_DATE_COUNT &&
-    fields.length > 2
+    date?.startIndex === 0 &&
+    date.endIndex === tokens.length &&
+    (isPartialDate(date.value) || date.value.type === 'offset')
   );
 }
 
-/** Passes `content` to the schedule strategy. Returns `null` unless it lists events with different starts. */
+/** A confirmation displays one date. Sentences restate it or give deadlines, and a calendar behind it has headers. */
+function hasOneDisplayedDate({ screen, isEmail }: Content, lines: readonly PageLine[]): boolean {
+  const dateLines = lines.filter((line) => hasDay(line) && !isSentence([line]));
+  if (isEmail || countRole(screen, 'confirmation') + countRole(screen, 'appControl') > 0) {
+    const fullDateLines = dateLines.filter((line) => !isDayHeader(line));
+    return (
+      dateLines.length === 1 ||
+      (fullDateLines.length === 1 && fullDateLines.some(({ spans }) => spans.some(isTimeSpan)))
+    );
+  }
+  return (
+    dateLines.length === 1 &&
+    lines.filter(({ tokens }) => tokens[0]?.kind === 'number').length <= MAX_NUMERIC_LINE_COUNT
+  );
+}
+
+/** One event with a restated date, or with the past date of its booking, is no list. */
+function isList(events: readonly ExtractedEvent[]): boolean {
+  const upcomingEvents = events.filter(({ fields }) => fields.start.reason?.code !== 'date-past');
+  const startCount = new Set((upcomingEvents.length > 0 ? upcomingEvents : events).map(({ start }) => start)).size;
+  return startCount > 1 || events.length >= MIN_DECISIVE_EVENT_COUNT;
+}
+
+/** Passes `content` to the schedule strategy. Returns `null` unless it lists several events. */
 export function extractListEvents(content: Content): ExtractedEvent[] | null {
   const { screen, fields, context } = content;
   const orderFields = fields.filter(({ kind }) => kind === 'transactionDate' || kind === 'reference');
   const orderLines = new Set(orderFields.flatMap((field) => field.lines));
   const lines = content.lines.filter((line) => !orderLines.has(line));
-  if (isSingleRecord(content, lines)) return null;
+  if (hasOneDisplayedDate(content, lines) || hasOneLabelledDate(content, lines)) return null;
   const page = { ...screen.page, lines, rows: groupRows(lines), bounds: getBoundingBox(lines) };
   const events = extractScheduleEvents(page, context);
-  return events?.some(({ start }) => start !== events[0]?.start) ? events : null;
+  return events && isList(events) ? events : null;
 }

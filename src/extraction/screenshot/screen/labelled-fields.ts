@@ -1,10 +1,11 @@
 import type { LabelKind } from './line-roles';
 import type { Screen } from './screen';
+import { isNextLine } from './text-blocks';
 import { getLineSpan, joinValues } from './text-values';
 import type { TextValue } from '../../assemble-event';
+import { listFieldSpans } from '../../flyer/field-spans';
 import { getLineGap } from '../../flyer/flyer';
 import { isTemporalSpan } from '../../grammar/span';
-import { getAlignmentOffset } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { sliceLine } from '../../layout/join-lines';
 import { findLineBelow } from '../../layout/neighbors';
@@ -18,19 +19,27 @@ export interface LabelledField {
   lines: PageLine[];
 }
 
-/** Multiples of the text height. */
-const MAX_LABEL_GAP = 1.3;
-const MAX_VALUE_LINE_GAP = 0.5;
+/** Multiple of the text height. */
+const MAX_LABEL_GAP = 1.6;
+/** "Notes", "Tickets" and "Calendar" are also the titles of screens. */
+const MAX_DETAIL_LABEL_GAP = 0.9;
 const MAX_VALUE_LINE_COUNT = 3;
 
 const TIMING_LABELS: LabelKind[] = ['start', 'end', 'checkIn', 'checkOut', 'departure', 'arrival'];
 const OTHER_TIMING_LABELS: LabelKind[] = ['admission', 'transactionDate', 'duration', 'timeZone', 'sent'];
-const NOTE_LABELS: LabelKind[] = ['admission', 'seat', 'reference', 'detail'];
+const NOTE_LABELS: LabelKind[] = ['admission', 'seat', 'reference', 'provider', 'detail'];
 
-/** A date belongs only to a label that announces one, so "Guests" does not take the date line below it. */
+/** Only a label that announces a date or time takes one, so "Guests" does not take the date line below it. */
 function acceptsValue({ roles }: Screen, kind: LabelKind, line: PageLine | undefined): line is PageLine {
-  if (line === undefined || roles.get(line)?.isLabel || roles.get(line)?.kind === 'appControl') return false;
-  return TIMING_LABELS.includes(kind) || OTHER_TIMING_LABELS.includes(kind) || !line.spans.some(isTemporalSpan);
+  const role = line && roles.get(line);
+  if (line === undefined || role?.isLabel || role?.kind === 'appControl') return false;
+  if (!TIMING_LABELS.includes(kind) && !OTHER_TIMING_LABELS.includes(kind))
+    return !listFieldSpans(line).some(isTemporalSpan);
+  return (
+    kind === 'departure' ||
+    kind === 'arrival' ||
+    line.spans.some((span) => isTemporalSpan(span) || (span.isLatent && span.startIndex === 0))
+  );
 }
 
 /** The value is beside its label in a table, and below it on a card. */
@@ -39,7 +48,8 @@ function findValueLine(screen: Screen, lines: readonly PageLine[], index: number
   const next = lines[index + 1];
   if (acceptsValue(screen, kind, next) && isSameRow(label, next)) return next;
   const below = findLineBelow(lines, index);
-  return acceptsValue(screen, kind, below) && getLineGap(label, below) <= MAX_LABEL_GAP ? below : null;
+  const maxGap = kind === 'detail' ? MAX_DETAIL_LABEL_GAP : MAX_LABEL_GAP;
+  return acceptsValue(screen, kind, below) && getLineGap(label, below) <= maxGap ? below : null;
 }
 
 function listContinuations(screen: Screen, lines: readonly PageLine[], index: number, kind: LabelKind): PageLine[] {
@@ -47,8 +57,7 @@ function listContinuations(screen: Screen, lines: readonly PageLine[], index: nu
   for (let upperIndex = index; continuations.length < MAX_VALUE_LINE_COUNT - 1;) {
     const upper = lines[upperIndex] as PageLine;
     const lower = findLineBelow(lines, upperIndex);
-    if (!acceptsValue(screen, kind, lower) || getLineGap(upper, lower) > MAX_VALUE_LINE_GAP) break;
-    if (getAlignmentOffset(upper, lower) > upper.textHeight) break;
+    if (!acceptsValue(screen, kind, lower) || !isNextLine(upper, lower, screen.page)) break;
     continuations.push(lower);
     upperIndex = lines.indexOf(lower, upperIndex);
   }
@@ -67,6 +76,10 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
     if (valueLine === null) return;
     const isMultiline = kind === 'title' || kind === 'venue' || TIMING_LABELS.includes(kind);
     const rest = isMultiline ? listContinuations(screen, lines, lines.indexOf(valueLine, index), kind) : [];
+    const thirdCell = lines[index + 2];
+    const hasTimeCell =
+      valueLine === lines[index + 1] && TIMING_LABELS.includes(kind) && acceptsValue(screen, kind, thirdCell);
+    if (hasTimeCell && isSameRow(label, thirdCell)) rest.unshift(thirdCell);
     if (inlineStart === undefined) {
       fields.push({ kind, values: [valueLine, ...rest], lines: [label, valueLine, ...rest] });
     } else {

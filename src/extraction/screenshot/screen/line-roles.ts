@@ -1,15 +1,25 @@
 import { hasCategory, getTokenText, type Token } from '../../grammar/token';
-import type { PageLine } from '../../layout/page';
+import type { Page, PageLine } from '../../layout/page';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
-import { BOILERPLATE_OPENERS, LINE_PREFIX_ROLES, WHOLE_LINE_ROLES } from '../../locales/en/screenshot/line-roles';
+import {
+  BOILERPLATE_OPENERS,
+  CONFIRMATION_ENDINGS,
+  LINE_PREFIX_ROLES,
+  WHOLE_LINE_ROLES,
+} from '../../locales/en/screenshot/line-roles';
 import type { KindOf, PhraseMatch } from '../phrase-table';
-import { isParagraphContinuation } from '../../layout/grouping';
+import { isNextLine } from './text-blocks';
 import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
 import { SIGN_OFFS } from '../../locales/en/sentence/vocabulary/line-labels';
 
 export type LabelKind = KindOf<typeof FIELD_LABELS>;
 export type RoleKind =
-  LabelKind | 'signOff' | 'question' | KindOf<typeof WHOLE_LINE_ROLES> | KindOf<typeof LINE_PREFIX_ROLES>;
+  | LabelKind
+  | 'signOff'
+  | 'confirmedTitle'
+  | 'question'
+  | KindOf<typeof WHOLE_LINE_ROLES>
+  | KindOf<typeof LINE_PREFIX_ROLES>;
 
 /** The function of a line in an app's interface. For a label, `endIndex` is the first token of its value. */
 export type LineRole = (PhraseMatch<LabelKind> & { isLabel: true }) | (PhraseMatch<RoleKind> & { isLabel: false });
@@ -45,27 +55,46 @@ function findWholeLineRole({ tokens, spans }: PageLine, startIndex: number): Phr
 }
 
 /** A heading can wrap inside its phrase: "Your booking has been" above "cancelled". */
-function findPrefixRole(line: PageLine, startIndex: number, next: PageLine | undefined): PhraseMatch<RoleKind> | null {
-  const isWrapped =
-    next && BOILERPLATE_OPENERS.startsAt(line.tokens, startIndex) && isParagraphContinuation(line, next);
+function findPrefixRole(
+  line: PageLine,
+  startIndex: number,
+  next: PageLine | undefined,
+  page: Page,
+): PhraseMatch<RoleKind> | null {
+  const isWrapped = next && BOILERPLATE_OPENERS.startsAt(line.tokens, startIndex) && isNextLine(line, next, page);
   return LINE_PREFIX_ROLES.findMatch(isWrapped ? line.tokens.concat(next.tokens) : line.tokens, startIndex);
 }
 
-export function findLineRole(line: PageLine, next?: PageLine): LineRole | null {
-  const startIndex = line.tokens[0]?.kind === 'symbol' ? 1 : 0;
+function findEndingRole({ text, tokens }: PageLine): PhraseMatch<RoleKind> | null {
+  const endIndex = tokens.length;
+  if (text.endsWith(',')) return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex } : null;
+  if (CONFIRMATION_ENDINGS.startsAt(tokens, endIndex - 1)) return { kind: 'confirmedTitle', endIndex };
+  return text.includes('?') ? { kind: 'question', endIndex } : null;
+}
+
+export function findLineRole(line: PageLine, next: PageLine | undefined, page: Page): LineRole | null {
+  const firstKind = line.tokens[0]?.kind;
+  // Most cells of a table or grid are one number, date or time.
+  if (firstKind === 'number' && (line.spans[0]?.endIndex ?? 1) === line.tokens.length) return null;
+  const startIndex = firstKind === 'symbol' ? 1 : 0;
   const label = findLabelRole(line, startIndex);
   if (label) return label;
-  const endIndex = line.tokens.length;
-  if (line.text.endsWith(',') && SIGN_OFFS.findEnd(line.tokens, 0) === endIndex)
-    return { kind: 'signOff', endIndex, isLabel: false };
-  const match = findWholeLineRole(line, startIndex) ?? findPrefixRole(line, startIndex, next);
-  if (match) return { kind: match.kind, endIndex: match.endIndex, isLabel: false };
-  return line.text.includes('?') ? { kind: 'question', endIndex, isLabel: false } : null;
+  const ending = findEndingRole(line);
+  const match =
+    ending?.kind === 'signOff'
+      ? ending
+      : (findWholeLineRole(line, startIndex) ?? findPrefixRole(line, startIndex, next, page) ?? ending);
+  return match && { kind: match.kind, endIndex: match.endIndex, isLabel: false };
 }
 
 /** Returns the role of `line` when it continues the boilerplate on `upper`. */
-export function findInheritedRole(line: PageLine, upper: PageLine, { kind, endIndex }: LineRole): LineRole | null {
-  if (!SENTENCE_ROLES.includes(kind) || !isParagraphContinuation(upper, line)) return null;
+export function findInheritedRole(
+  line: PageLine,
+  upper: PageLine,
+  { kind, endIndex }: LineRole,
+  page: Page,
+): LineRole | null {
+  if (!SENTENCE_ROLES.includes(kind) || !isNextLine(upper, line, page)) return null;
   const isUnfinished =
     endIndex > upper.tokens.length || OPEN_ENDINGS.has(getTokenText(upper.tokens, upper.tokens.length - 1));
   return isUnfinished || /^[a-z]/.test(line.text) ? { kind, endIndex: 0, isLabel: false } : null;

@@ -1,8 +1,9 @@
 import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
 import { listStatusBarLines } from './status-bar';
-import type { Page, PageLine } from '../../layout/page';
-import type { ExtractionContext } from '../../types';
 import { isHeading } from './text-blocks';
+import type { Page, PageLine } from '../../layout/page';
+import { CONDITIONS } from '../../locales/en/screenshot/conversation-phrases';
+import type { ExtractionContext } from '../../types';
 
 export interface Screen {
   page: Page;
@@ -11,18 +12,20 @@ export interface Screen {
   hasStatusBar: boolean;
   /** When `false`, the page is a screenshot only if it has the layout of a chat. */
   isConfirmed: boolean;
+  hasChatEvidence: boolean;
   roles: Map<PageLine, LineRole>;
   roleCounts: Map<RoleKind, number>;
 }
 
-/** Evidence per line that a page is a screenshot or a ticket. Roles that flyers and schedules share have none. */
+/** Evidence per line that a page is a screenshot or a ticket. Roles that flyers and schedules share weigh least. */
 const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   confirmation: 3,
   cancellation: 3,
   mailRecipient: 3,
   relatedHeading: 2,
   ticketTerm: 2,
-  admissionTerm: 1,
+  end: 2,
+  confirmedTitle: 1.5,
   mailControl: 1.5,
   appControl: 1.5,
   transactionDate: 1.5,
@@ -30,20 +33,24 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   checkOut: 1.5,
   departure: 1.5,
   vehicle: 1.5,
+  from: 1.5,
+  subject: 1.5,
+  admissionTerm: 1,
   arrival: 1,
   reference: 1,
   seat: 1,
-  from: 1,
   to: 1,
-  subject: 1,
   sent: 1,
   socialControl: 1,
   nonEventHeading: 1,
   signOff: 1,
   heading: 1,
   courtesy: 1,
+  smallPrint: 1,
   control: 0.5,
-  smallPrint: 0.5,
+  start: 0.5,
+  organizer: 0.5,
+  venue: 0.5,
 };
 
 /** This evidence only warrants an analysis of the layout, which decides whether the page is a chat. */
@@ -58,6 +65,12 @@ const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
 
 const MIN_EVIDENCE = 3;
 
+/** A title can consist of a label's or a control's words, and a flyer can say "Event cancelled if it rains". */
+function isHomonym({ kind, isLabel }: LineRole, line: PageLine, page: Page): boolean {
+  if (kind === 'cancellation') return CONDITIONS.occursIn(line.tokens);
+  return (isLabel || kind === 'control' || kind === 'smallPrint') && isHeading(line, page);
+}
+
 /** Returns `null` when `page` shows too little of a phone's, an app's or a ticket's fixed text. */
 export function readScreen(page: Page, context: ExtractionContext): Screen | null {
   const roles = new Map<PageLine, LineRole>();
@@ -66,11 +79,11 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
   let chatEvidence = 0;
   let upperRole: LineRole | null = null;
   page.lines.forEach((line, index, lines) => {
-    const inheritedRole = upperRole && findInheritedRole(line, lines[index - 1] as PageLine, upperRole);
-    const role = (upperRole = inheritedRole ?? findLineRole(line, lines[index + 1]));
-    // A poster's title can consist of a label's words: "MOVIE" above "NIGHT".
-    if (role === null || (role.isLabel && isHeading(line, page))) return;
+    const inheritedRole = upperRole && findInheritedRole(line, lines[index - 1] as PageLine, upperRole, page);
+    const role = (upperRole = inheritedRole ?? findLineRole(line, lines[index + 1], page));
+    if (role === null || isHomonym(role, line, page)) return;
     roles.set(line, role);
+    if (inheritedRole) return;
     roleCounts.set(role.kind, (roleCounts.get(role.kind) ?? 0) + 1);
     evidence += EVIDENCE_WEIGHTS[role.kind] ?? 0;
     chatEvidence += CHAT_EVIDENCE_WEIGHTS[role.kind] ?? 0;
@@ -80,7 +93,7 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
   const isConfirmed = hasStatusBar || evidence >= MIN_EVIDENCE;
   if (!isConfirmed && chatEvidence < MIN_EVIDENCE) return null;
   const lines = page.lines.filter((line) => !statusBarLines.includes(line));
-  return { page, lines, hasStatusBar, isConfirmed, roles, roleCounts };
+  return { page, lines, hasStatusBar, isConfirmed, hasChatEvidence: chatEvidence > 0, roles, roleCounts };
 }
 
 export function getRole({ roles }: Screen, line: PageLine | undefined): RoleKind | undefined {

@@ -1,7 +1,7 @@
 import { hasClock, isClockToken, resolveSentDay } from './timestamps';
+import { findSpan } from '../../grammar/span';
 import { getHeight, getWidth } from '../../layout/geometry';
 import type { Page, PageLine } from '../../layout/page';
-import { findSpan } from '../../grammar/span';
 import { createReference } from '../../resolution/reference';
 import type { ExtractionContext } from '../../types';
 

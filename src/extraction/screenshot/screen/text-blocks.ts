@@ -1,8 +1,10 @@
-import { getCenterY, getWidth } from '../../layout/geometry';
+import { getAlignmentOffset, getCenterY, getWidth } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
 import type { Page, PageLine } from '../../layout/page';
+import { estimateFontSize } from '../../schedule/text/font-size';
 
 /** Multiples of the page's median text height. */
+const MIN_LINE_PITCH = 0.5;
 const MAX_LINE_PITCH = 1.7;
 const MAX_INDENT = 1;
 const MIN_LARGE_TYPE_HEIGHT = 1.12;
@@ -13,19 +15,35 @@ const MIN_SENTENCE_WORD_COUNT = 3;
 const MIN_HEADING_LENGTH = 4;
 const LABEL_PREFIX = /^[A-Z][ A-Za-z]{1,14}[:：]/;
 
+/** A tight box understates the size of a line without descenders, which its width reveals. */
+function getTypeSize(line: PageLine): number {
+  return Math.max(line.textHeight, estimateFontSize(line));
+}
+
+/** Compares line centers, because engines differ in how tightly a box fits its letters. */
+export function isNextLine(upper: PageLine, lower: PageLine, { medianTextHeight }: Page): boolean {
+  const pitch = getCenterY(lower) - getCenterY(upper);
+  if (pitch < MIN_LINE_PITCH * medianTextHeight || getAlignmentOffset(upper, lower) > MAX_INDENT * medianTextHeight)
+    return false;
+  if (pitch <= MAX_LINE_PITCH * medianTextHeight) return true;
+  return (
+    upper.textHeight > medianTextHeight &&
+    pitch <= MAX_LINE_PITCH * getTypeSize(upper) &&
+    pitch <= MAX_LINE_PITCH * getTypeSize(lower)
+  );
+}
+
 /** Groups left-aligned, closely stacked lines: a chat bubble, or a paragraph of an email. */
 export function groupTextBlocks(
-  { medianTextHeight }: Page,
+  page: Page,
   lines: readonly PageLine[],
   startsBlock?: (line: PageLine) => boolean,
 ): PageLine[][] {
+  const maxIndent = MAX_INDENT * page.medianTextHeight;
   return groupParagraphs(
     lines,
     (upper, lower) =>
-      getCenterY(lower) - getCenterY(upper) <=
-        MAX_LINE_PITCH * Math.max(medianTextHeight, Math.min(upper.textHeight, lower.textHeight)) &&
-      Math.abs(lower.left - upper.left) <= MAX_INDENT * medianTextHeight &&
-      !startsBlock?.(lower),
+      Math.abs(lower.left - upper.left) <= maxIndent && isNextLine(upper, lower, page) && !startsBlock?.(lower),
   );
 }
 

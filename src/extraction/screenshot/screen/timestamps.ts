@@ -1,18 +1,22 @@
 import { isContentWord } from './line-roles';
-import type { Span } from '../../grammar/span';
+import { isDaySpan, type Span } from '../../grammar/span';
 import type { Token } from '../../grammar/token';
+import type { DateExpression } from '../../grammar/values';
 import type { PageLine } from '../../layout/page';
 import { formatEpochDay, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import type { ExtractionContext } from '../../types';
-import type { DateExpression } from '../../grammar/values';
 
 const MAX_SENT_AGE_DAYS = 364;
 
 /** Apps print every time of day with a colon, so "7pm" and "7.30" are never timestamps. */
 export function isClockToken(token: Token | undefined): boolean {
   return token?.kind === 'number' && token.text.includes(':');
+}
+
+export function hasDay({ spans }: PageLine): boolean {
+  return spans.some(isDaySpan);
 }
 
 export function hasClock({ tokens }: PageLine): boolean {

@@ -1,10 +1,10 @@
-import { findRoutes, type Route } from './find-routes';
+import { findJourney } from './find-journey';
+import type { Route } from './find-routes';
 import { assembleEvent, type TextValue } from '../../assemble-event';
 import { flagField } from '../../extracted-field';
 import { findSpan, type Span } from '../../grammar/span';
 import type { PageLine } from '../../layout/page';
 import { formatTravelTitle, type TravelMode } from '../../locales/en/screenshot/title-templates';
-import { TRAVEL_MODES } from '../../locales/en/screenshot/travel-words';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
@@ -19,22 +19,14 @@ interface Leg {
   fields: LabelledField[];
 }
 
+const MAX_LEG_COUNT = 12;
 const FLIGHT_NUMBER = /\b(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{2,4}\b(?![:.])/;
-
-function findTravelMode({ screen }: Content): TravelMode {
-  for (const { tokens } of screen.lines) {
-    for (let index = 0; index < tokens.length; index++) {
-      const match = TRAVEL_MODES.findMatch(tokens, index);
-      if (match) return match.kind;
-    }
-  }
-  return 'unknown';
-}
 
 /** A leg starts at its date or at its route, whichever the page prints first. */
 function splitLegs({ lines, fields }: Content, routes: readonly Route[]): Leg[] {
   const dateLines = lines.filter(({ spans }) => findSpan(spans, 'date'));
-  if (routes.length < 2 || dateLines.length !== routes.length) return [{ route: routes[0], lines, fields }];
+  if (routes.length < 2 || routes.length > MAX_LEG_COUNT || dateLines.length !== routes.length)
+    return [{ route: routes[0], lines, fields }];
   const tops = routes.map(({ top }, index) => Math.min(top, dateLines[index]?.top ?? top));
   return routes.map((route, index) => {
     const isInLeg = (line: PageLine | undefined): boolean =>
@@ -74,7 +66,7 @@ function createLegEvents(leg: Leg, mode: TravelMode, { context }: Content): Extr
     if (!departure)
       timing.fields.start = flagField(timing.fields.start, { code: boarding ? 'time-approximate' : 'time-missing' });
     // An airline prints the arrival in the destination's zone, which the page does not name.
-    if (mode === 'flight' && arrivalSpans.length > 0)
+    if (mode === 'flight' && timing.fields.end.spans.length > 0)
       timing.fields.end = flagField(timing.fields.end, { code: 'time-zone-ambiguous' });
     return assembleEvent({ timing, title, locationName: route?.origin, notes: describeNoteFields(fields) });
   });
@@ -82,13 +74,8 @@ function createLegEvents(leg: Leg, mode: TravelMode, { context }: Content): Extr
 
 /** Reads a boarding pass, a rail ticket or an itinerary, with one event per leg. Returns `null` for other content. */
 export function extractTravelEvents(content: Content): ExtractedEvent[] | null {
-  const hasDeparture = findField(content.fields, 'departure') !== undefined;
-  const statedMode = findTravelMode(content);
-  if (statedMode === 'unknown' && !hasDeparture && !findField(content.fields, 'seat')) return null;
-  const routes = findRoutes(content);
-  const mode = statedMode === 'unknown' && routes[0]?.origin.trace?.includes('airport') ? 'flight' : statedMode;
-  const evidenceCount = Number(hasDeparture) + Number(routes.length > 0) + Number(mode !== 'unknown');
-  if (evidenceCount < 2) return null;
-  const events = splitLegs(content, routes).flatMap((leg) => createLegEvents(leg, mode, content));
+  const journey = findJourney(content);
+  if (journey === null) return null;
+  const events = splitLegs(content, journey.routes).flatMap((leg) => createLegEvents(leg, journey.mode, content));
   return events.length > 0 ? events : null;
 }

@@ -1,11 +1,16 @@
 import type { TextValue } from '../../assemble-event';
 import { getLineGap } from '../../flyer/flyer';
 import { isTemporalSpan } from '../../grammar/span';
-import type { Token } from '../../grammar/token';
+import { getTokenText, type Token } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
-import { NON_AIRPORT_CODES, ROUTE_SEPARATORS, TRAVEL_MODES } from '../../locales/en/screenshot/travel-words';
+import {
+  NON_AIRPORT_CODES,
+  NON_ORIGIN_WORDS,
+  ROUTE_SEPARATORS,
+  TRAVEL_MODES,
+} from '../../locales/en/screenshot/travel-words';
 import type { Content } from '../content/content';
 import { findField } from '../screen/labelled-fields';
 import { isContentWord } from '../screen/line-roles';
@@ -21,7 +26,7 @@ export interface Route {
 const AIRPORT_CODE = /^[A-Z]{3}$/;
 const MAX_STATION_TOKEN_COUNT = 7;
 /** Multiple of the text height of the code. */
-const MAX_CITY_GAP = 0.5;
+const MAX_CITY_GAP = 0.9;
 
 function isStationName(tokens: readonly Token[]): boolean {
   return (
@@ -72,7 +77,8 @@ function readCodePair(content: Content, index: number): Route | null {
 function readRouteLine(line: PageLine): Route | null {
   const { tokens } = line;
   const index = tokens.findIndex((_token, tokenIndex) => ROUTE_SEPARATORS.startsAt(tokens, tokenIndex));
-  if (index <= 0 || line.spans.some(isTemporalSpan)) return null;
+  if (index <= 0 || NON_ORIGIN_WORDS.has(getTokenText(tokens, index - 1)) || line.spans.some(isTemporalSpan))
+    return null;
   const endIndex = ROUTE_SEPARATORS.findEnd(tokens, index);
   if (!isStationName(tokens.slice(0, index)) || !isStationName(tokens.slice(endIndex))) return null;
   return {

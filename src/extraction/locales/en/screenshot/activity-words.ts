@@ -1,17 +1,17 @@
-import { defineWords } from '../../../grammar/word-set';
 import { definePhrases } from '../../../grammar/phrase-set';
+import { defineWords } from '../../../grammar/word-set';
 
 /** Plans that people name in messages, beyond the general event nouns. */
 export const INFORMAL_ACTIVITIES = defineWords(`
   babysit babysitting badminton baseball basketball beer beers bouldering bowling camping climbing cocktails cricket curry
-  cycling drink electrician engineer facial film fishing fitting football footy frisbee golf grooming hiking hockey
+  cycling drink due electrician engineer facial film fishing fitting football footy frisbee golf grooming hiking hockey
   installation jab kayaking manicure mot netball padel pedicure pickleball pint pints pizza plumber poker ramen repair
   rugby sailing scan shopping skating skiing soccer softball squash surfing sushi swim swimming tacos technician tennis
   trim ultrasound vaccination volleyball walkthrough zumba`);
 
 /** Event nouns that in a message are usually verbs or units of time, unless another noun qualifies them. */
 export const DEPENDENT_NOUNS = defineWords(`
-  activities ball bee benefit challenge chat classic club con course cup date day days drive eve evening event final
+  activities ball bee benefit challenge chat classic club con course cup date day days drive due eve evening event final
   formal fry hack meet morning night nights opening series talk talks week weekend`);
 
 /** Event nouns that say little about the event. */
@@ -28,9 +28,9 @@ export const CONVERSATION_WORDS = defineWords(`
   what when where who why how which any some another other more much many one ones there here anyone someone somebody
   just still also again too only really actually maybe instead already now soon later earlier back up out off over ish
   originally officially planned happening finally definitely probably usual upcoming scheduled booked confirmed reminder remember forget free available
-  want wanna need needs gonna gotta get getting got grab grabbing go going come coming make making take taking bring
+  want wanna need needs gonna gotta get gets getting got comes goes lands arrives grab grabbing go going come coming make making take taking bring
   fancy like see watch play playing join try say think thinking know book offer cover host hosting having doing
-  throwing planning attend confirm cancel move moved moving change changed push pushed start starts starting works
+  throwing planning attend confirm confirming cancel move moved moving change changed push pushed start starts starting works
   did shall might must invite invited miss keep catch meet check help put set hope looking heads`);
 
 /** Words that attach a name or a topic to an activity: "dinner with Ana". */

@@ -6,21 +6,33 @@ const CANNOT = "(can't|cant|cannot|can not|won't|wont|couldn't|unable to)";
 /** What the writer means by the days and times that follow the phrase. */
 export const STANCE_CUES = definePhraseTable({
   proposal: [
-    "(how about|what about|how bout|hbu|make it|make that|let 's say|lets say|let 's do|lets do|say|maybe|actually|rather|instead|now)",
+    "(how about|what about|how bout|hbu|make it|make that|let 's say|lets say|let 's do|lets do|rather|instead)",
     'can|could|shall|should we|you|u|i (do|say|try|make it|make|meet|come)',
-    '(i can do|i could do|can do|does|would|are you free|u free|you free)',
-    '(meet|meet up|meet you|meet me|come over|come round|come by|be there|starts|start|starting|begins)',
+    '(i can do|i could do|can do|are you free|u free|you free)',
+    '(meet|meet up|meet you|meet me|come over|come round|come by)',
   ],
+  /** A proposal unless the clause has a subject of its own: "starts at 8", but "my course starts on Monday". */
+  suggestion: ['(say|maybe|actually|now|does|would|starts|start|starting|begins)'],
   change: [
     '(move|moved|moving|push|pushed|pushing|change|changed|switch|switched|reschedule|rescheduled|postponed|bumped|brought forward) (it|you|this|that)? back? (to|until|for)?',
-    '(new time|new date|change of plan|change of plans|is now|correction)',
+    '(update|new time|new date|change of plan|change of plans|is now|correction)',
   ],
   refusal: [
     `${CANNOT} (do|make|come|be|go|manage|attend|on)?`,
-    "(busy|not free|not around|not available|unavailable|away|out of town|fully booked|not|no longer|instead of|rather than|i work|i 'm working|im working|i finish|i get off|i have work)",
+    "(busy|not free|not around|not available|unavailable|away|out of town|fully booked|no longer|i work|i 'm working|im working|i finish|i get off|i have work)",
   ],
+  /** A refusal of only the next word: "at 6, not 7, on Friday". */
+  negation: ['(not|instead of|rather than) on|at?'],
   /** Cancels `refusal` for a longer phrase that is no refusal. */
-  neutral: [`${CANNOT} wait`, '(why not|do not forget|not forget|was thinking|was wondering|was hoping|were thinking)'],
+  neutral: [
+    `${CANNOT} wait|believe`,
+    'did you|u still? want|wanna',
+    '(had an idea|to confirm|rsvp for)',
+    '(thanks|thank you) for booking|choosing|scheduling|registering',
+    'away game|match|day',
+    'leaving drinks|do|party|lunch|dinner',
+    '(why not|do not forget|not forget|was thinking|was wondering|was hoping|were thinking)',
+  ],
   recollection: [
     '(was|were|had|went|did|saw|came|got home|got back|enjoyed|loved|missed|spoke|talked|met|sent|received|placed|ordered|posted|paid|charged|delivered|since|thanks for|thank you for)',
   ],
@@ -31,17 +43,15 @@ export const STANCE_CUES = definePhraseTable({
     '(reply|rsvp|be home|on my way|running late|eta|let you know|text you|talk soon|talk to you|ttyl)',
   ],
   /** Its time is the event's only when the conversation has no other. */
-  arrival: [
-    '(arrive|arriving|check in|pick you up|pick u up|leave|leaving|get there|warm up|warmup)',
-    "('ll|ill|will|might|should) be there",
-  ],
+  arrival: ['(arrive|arriving|check in|pick you up|pick u up|leave|leaving|get there|be there|warm up|warmup)'],
 });
 
 /** The same, for the day or time that precedes the phrase. */
 export const TRAILING_STANCE_CUES = definePhraseTable({
   proposal: [
-    '(instead|then|works|work|ok|okay|it is|please|pls|ish|suits|sounds good|sounds great|is fine|is good|is great|is perfect|is better|would be better|would be great|any good|sharp)',
+    '(instead|now|then|works|work|ok|okay|it is|please|pls|ish|suits|sounds good|sounds great|is fine|is good|is great|is perfect|is better|would be better|would be great|any good|sharp)',
   ],
+  recollection: ['was|were|went'],
   refusal: [
     "(doesn't|doesnt|does not|won't|wont|will not|no longer) work|works|suit",
     "(is no good|'s no good|is out|is bad|is too early|is too late|is tricky|isn't good|isn't great|is not good|is full|is taken|i can't|i cant|i 'm busy|im busy)",
@@ -49,20 +59,24 @@ export const TRAILING_STANCE_CUES = definePhraseTable({
 });
 
 export const CANCELLATIONS = definePhrases(
-  "(cancelled|canceled|cancelling|canceling|called off|is off|'s off|postponed|rain check|raincheck|not happening|not going ahead)",
+  "is|'s off ,|.|!|-|now|then|this|due|because",
+  '(cancelled|canceled|cancelling|canceling|called off|postponed|rain check|raincheck|not happening|not going ahead)',
   "(have to|need to|got to|gotta|going to|gonna|must|let 's|lets|can we|we should) (cancel|skip|bail|postpone|reschedule|call it off)",
 );
 /** Cancels a plan between two people. In a group, the others still meet. */
-export const WITHDRAWALS = definePhrases(`${CANNOT} (make it|come|go) (anymore|any more|after all)?`, 'another time');
+export const WITHDRAWALS = definePhrases(`${CANNOT} (make it|come|go)`, 'another time', "is|'s off");
 /** With one of these, a cancellation is an instruction or a possibility. */
 export const CONDITIONS = definePhrases(
   "(if|unless|in case|reply|text|call us|must be|may be|can be|not cancelled|not canceled|isn't)",
 );
 
 export const REJECTIONS = definePhrases(
-  `(no|nope|nah|sorry|sadly|unfortunately|ah)? ,? i? ${CANNOT} (,|.|!|sorry|do|make|that)`,
   "(no ,|no sorry|nope|nah|afraid not|too late|too early|that 's too|that doesn't work|that won't work)",
 );
+
+export const TIME_QUESTIONS = definePhrases('(what time|when|time)');
+export const EARLIER_WORDS = definePhrases('earlier|forward|up|sooner');
+export const LATER_WORDS = definePhrases('later|back');
 
 export const VENUE_QUESTIONS = definePhrases('(where|what place|which place|which one|location)');
 export const VENUE_SUGGESTIONS = definePhrases(
@@ -70,3 +84,6 @@ export const VENUE_SUGGESTIONS = definePhrases(
 );
 export const OWN_HOME = definePhrases('(mine|ours)', 'my|our place|house|flat|apartment|home');
 export const APOLOGIES = definePhrases('sorry|actually|oops');
+
+/** Words that precede a place or an instruction in a message without capitals. */
+export const ARRANGEMENT_WORDS = definePhrases('at|@|in|bring|wear|dress|parking');

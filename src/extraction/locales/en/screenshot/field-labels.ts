@@ -25,8 +25,8 @@ export const FIELD_LABELS = definePhraseTable({
   ],
   vehicle: ['flight|train|bus (no|no .|number|#)?'],
   transactionDate: [
-    '(booked|ordered|purchased|issued|paid|created|placed|submitted) on|at',
-    '(order info|order date|purchase date|issue date|payment date|transaction date|invoice date|date of issue|date of purchase|date of birth|dob|expires|valid until)',
+    '(booked|ordered|purchased|issued|paid|registered|created|placed|submitted) on|at',
+    '(created|registration deadline|order info|order date|purchase date|issue date|payment date|transaction date|invoice date|date of issue|date of purchase|date of birth|dob|expires|valid until)',
   ],
   seat: [
     '(section|sec|row|seat|seats|block|aisle|gate|terminal|group|zone|coach|carriage|car|platform|screen|auditorium|entry|entrance|table|passenger|passengers|ticket type|ticket holder)',
@@ -35,10 +35,14 @@ export const FIELD_LABELS = definePhraseTable({
     '(booking|confirmation|order|reservation|ticket|meeting) (reference|ref|number|no|code|id|#)',
     '(reference|ref|pnr|passcode|pin)',
   ],
+  provider: [
+    '(with|provider|doctor|physician|dentist|specialist|stylist|barber|therapist|practitioner|instructor|teacher|staff|technician) name?',
+  ],
   detail: [
     '(guests|guest|party size|party|people|tickets|quantity|qty|price|cost|fee|total|total price|total paid|subtotal|amount|amount paid|paid|deposit|payment|status|menu|requests|special requests|notes|note|dress code|age group|ages|category)',
-    '(name|patient|customer|client|attendee|attendees|invitee|invitees|who|with|host|organizer|organiser|provider|doctor|specialist|stylist|barber|therapist|practitioner|instructor|teacher|staff|technician|phone|email|contact|calendar|alert|repeat)',
+    '(name|patient|customer|client|attendee|attendees|invitee|invitees|who|host|organizer|organiser|phone|email|contact|calendar|alert|repeat)',
     'refund|cancellation policy',
+    'patient|customer|guest|full name',
   ],
   from: ['from|origin'],
   to: ['(to|cc|bcc|reply - to|destination)'],

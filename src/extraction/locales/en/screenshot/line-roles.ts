@@ -1,5 +1,5 @@
-import { definePhraseTable } from '../../../screenshot/phrase-table';
 import { definePhrases } from '../../../grammar/phrase-set';
+import { definePhraseTable } from '../../../screenshot/phrase-table';
 
 const BOOKING = 'booking|reservation|appointment|order|registration|rsvp|purchase|visit|spot|table|ticket|tickets';
 const YOU_ARE = "(you 're|you are|youre|your)";
@@ -7,7 +7,7 @@ const YOU_ARE = "(you 're|you are|youre|your)";
 /** Phrases that fill a line, apart from symbols, counts and a timestamp. */
 export const WHOLE_LINE_ROLES = definePhraseTable({
   composer: [
-    '(imessage|i message|lmessage|text message|rcs message|sms message|chat message|signal message|message|aa) (• sms|• rcs|sms|rcs)?',
+    '(imessage|i message|lmessage|text message|rcs message|sms message|chat message|signal message|message|aa|mute|unmute) (• sms|• rcs|sms|rcs)?',
     'type|write|send|start a|your? new? message here?',
   ],
   receipt: ['(delivered|read|seen|edited|sms|mms|not delivered|sent as text message|seen just now|seen by everyone)'],
@@ -37,15 +37,16 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
     '(upcoming|similar|related|more|other|suggested|recommended|popular) events|shows|classes (nearby|near you|like this|you may like|you might like|from this organizer)?',
     '(you may also like|you might also like|recommended for you|more like this|people also viewed|recent posts|reviews)',
   ],
+  cancellation: ['cancelled|canceled'],
   /** Marks a screen whose dates and times are never events. */
   nonEventHeading: [
-    '(recents|voicemail|keypad|compose|search in mail|recent transactions|transactions|transaction history|alarms|stopwatch|world clock|screen time|battery health|hourly forecast|feels like|now playing)',
+    '(recents|voicemail|keypad|compose|search in mail|recent transactions|transactions|transaction history|alarms|stopwatch|world clock|screen time|do not disturb|battery health|hourly forecast|feels like|now playing|lyrics)',
   ],
 });
 
 /** Phrases that start a line, whatever follows. */
 export const LINE_PREFIX_ROLES = definePhraseTable({
-  composer: ['message #|@'],
+  composer: ['message #|@', "(sender doesn't support replies|can't reply to this)"],
   presence: ['(messages and calls are|tap here for)'],
   relativeDay: ['today|yesterday'],
   mailRecipient: ['(to me|tome)'],
@@ -54,6 +55,8 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
     `${YOU_ARE} (all set|all booked|booked|confirmed|registered|scheduled|signed up|in !|going !|going to|on the list)`,
     `(thanks|thank you) for (booking|registering|choosing|reserving|scheduling|signing up|your order|your booking|your purchase|your reservation|your registration)`,
     'join zoom|teams|webex|the meeting now?',
+    'join with google meet',
+    'you have successfully? registered|booked|scheduled',
     '(confirmed|payment successful|payment received|enjoy the show|we sent|we have sent|a confirmation|a calendar invitation)',
   ],
   cancellation: [
@@ -62,11 +65,12 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
   ],
   /** Its dates and times are those of a transaction, a policy or a business. */
   smallPrint: [
-    '(ordered|purchased|placed|issued|printed|posted|published|created|updated|last updated|last synced|booked on|paid|sent on|order placed|order #|order no)',
+    '(ordered|purchased|placed|issued|printed|posted|published|created|updated on|last updated|last synced|booked on|paid|sent on|order placed|order #|order no)',
     '(free cancellation|late cancellation|late cancellations|cancellations|cancellation available|cancellation deadline|cancel before|cancel by|cancel up to|cancel for free|refunds|refundable|sales end|sales start|on sale|offer ends)',
     'online? (check - in|check in) opens|closes',
-    '(open today|open daily|open now|open until|closed now|we use cookies|this site uses cookies|copyright|©|powered by|liked by)',
+    '(we use cookies|this site uses cookies|copyright|©|powered by|liked by)',
   ],
+  openingStatus: ['open (today|daily|now|until|• closes)', 'closed (now|• opens)'],
   courtesy: ["(hi|hello|dear|thanks|thank you|see you|we look forward|we can't wait|congratulations)"],
   ticketTerm: [
     'no (refund|refunds|exchange|exchanges|cameras|re - entry|reentry|readmission)',
@@ -76,7 +80,7 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
   admissionTerm: [
     '(all ages|general admission|ga|adult|standing|stalls|reserved seating|ticketmaster|ticket no|ticket #)',
   ],
-  organizer: ['(with|hosted by|organized by|organised by|event by|public •|private •|public event)'],
+  organizer: ['(by|with|hosted by|organized by|organised by|event by|public •|private •|public event)'],
   /** Words with which people start a reply. */
   reply: [
     "(i|im|ok|okay|yes|yeah|yep|yup|ya|sure|hey|lol|haha|omg|sorry|perfect|cool|sounds good|works for me|how about|what time|wanna|can we|can you|are you|are we|let 's)",
@@ -85,3 +89,6 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
 
 /** The first words of the prefixes that are long enough to wrap. */
 export const BOILERPLATE_OPENERS = definePhrases('your|thanks|thank|booking|reservation|appointment');
+
+/** The last words of a heading that also names the event: "Eye Exam Confirmed". */
+export const CONFIRMATION_ENDINGS = definePhrases('confirmation|confirmed|booked');

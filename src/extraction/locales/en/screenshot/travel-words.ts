@@ -4,7 +4,7 @@ import { definePhraseTable } from '../../../screenshot/phrase-table';
 
 export const TRAVEL_MODES = definePhraseTable({
   flight: ['(flight|flights|airlines|airline|airways|boarding pass|nonstop)'],
-  train: ['(train|trains|rail|railway|railways|railcard|platform|carriage)'],
+  train: ['(train|trains|rail|railway|railways|railcard|carriage|coach a|coach b|coach c|coach d)'],
   bus: ['(bus|coach station)'],
   ferry: ['(ferry|ferries)'],
 });
@@ -15,4 +15,9 @@ export const ROUTE_SEPARATORS = definePhrases('(to|- >|>|-|✈)');
 /** Three capitals that are no airport code. */
 export const NON_AIRPORT_CODES = defineWords(
   'air lte sms row seq pnr ref dep arr eta usd gbp eur the and for tsa pre gen adm',
+);
+
+/** Words that precede "to" in a title or a button rather than in a route. */
+export const NON_ORIGIN_WORDS = defineWords(
+  'add back go guide how intro introduction journey return road tribute welcome',
 );

@@ -1,74 +1,30 @@
-import { isContentWord, type RoleKind } from './screen/line-roles';
-import { countRole, type Screen } from './screen/screen';
-import { createNameValue } from './screen/text-values';
-import { assembleEvent, type TextValue } from '../assemble-event';
-import { CUES, hasCue } from '../flyer/cue-kinds';
-import { describeNotes } from '../flyer/describe-notes';
-import { createFlyer, type FlyerLine } from '../flyer/flyer';
-import { describeLocation } from '../flyer/location/describe-location';
-import { resolveSelection } from '../flyer/timing/resolve-selection';
-import { selectTiming } from '../flyer/timing/select-timing';
-import { findSpan, isDaySpan } from '../grammar/span';
-import { hasCategory, isAttached } from '../grammar/token';
-import { getCenterX } from '../layout/geometry';
-import type { Page, PageLine } from '../layout/page';
-import { PRESENTER_WORDS, SUPPORT_PREFIXES, TICKET_CONDITIONS } from '../locales/en/screenshot/booking-words';
-import type { Reference } from '../resolution/reference';
-import type { ExtractedEvent } from '../types';
-import { groupColumns } from '../layout/grouping';
-import { joinLines } from '../layout/join-lines';
-import { LINE_PREFIX_ROLES } from '../locales/en/screenshot/line-roles';
+import { isTicketStub, listColumnLines } from './ticket-layout';
+import { assembleEvent, type TextValue } from '../../assemble-event';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { describeNotes } from '../../flyer/describe-notes';
+import { createFlyer, type FlyerLine } from '../../flyer/flyer';
+import { describeLocation } from '../../flyer/location/describe-location';
+import { resolveSelection } from '../../flyer/timing/resolve-selection';
+import { selectTiming } from '../../flyer/timing/select-timing';
+import { findSpan } from '../../grammar/span';
+import { hasCategory, isAttached } from '../../grammar/token';
+import type { PageLine } from '../../layout/page';
+import { LINE_PREFIX_ROLES } from '../../locales/en/screenshot/line-roles';
+import {
+  OPPONENT_LINKS,
+  PRESENTER_WORDS,
+  SUBTITLE_WORDS,
+  SUPPORT_PREFIXES,
+  TICKET_CONDITIONS,
+} from '../../locales/en/screenshot/ticket-words';
+import type { Reference } from '../../resolution/reference';
+import type { ExtractedEvent } from '../../types';
+import { isContentWord } from '../screen/line-roles';
+import type { Screen } from '../screen/screen';
+import { createNameValue, joinValues } from '../screen/text-values';
 
-const STUB_ROLES: RoleKind[] = ['ticketTerm', 'admissionTerm', 'seat'];
-const DOCUMENT_ROLES: RoleKind[] = ['title', 'venue', 'reference', 'confirmation', 'mailRecipient', 'appControl'];
-const TRAVEL_ROLES: RoleKind[] = ['departure', 'vehicle', 'from'];
-const MIN_STUB_LINE_COUNT = 2;
-/** The event's date and the purchase date. */
-const MAX_DATE_LINE_COUNT = 2;
 const MIN_NAME_LENGTH = 3;
 const SEGMENT_SEPARATORS = ['*', '•'];
-
-/** A mobile ticket or a printed confirmation labels its fields instead. */
-function isTicketStub(screen: Screen): boolean {
-  const countRoles = (kinds: RoleKind[]): number => kinds.reduce((count, kind) => count + countRole(screen, kind), 0);
-  if (screen.hasStatusBar || countRoles(TRAVEL_ROLES) > 0) return false;
-  if (countRoles(STUB_ROLES) < MIN_STUB_LINE_COUNT * (1 + countRoles(DOCUMENT_ROLES))) return false;
-  // A timetable also has sections, blocks and groups.
-  const dateLineCount = screen.lines.filter(({ spans }) => spans.some(isDaySpan)).length;
-  return countRole(screen, 'ticketTerm') > 0 || dateLineCount <= MAX_DATE_LINE_COUNT;
-}
-
-/** The counterfoils beside the column hold codes and prices. */
-function isInColumn(line: PageLine, dateLine: PageLine): boolean {
-  const center = getCenterX(dateLine);
-  const isAligned =
-    (line.left < center && line.right > center) || Math.abs(line.left - dateLine.left) < line.textHeight;
-  return isAligned && !line.isRotated;
-}
-
-function isWordFragment({ tokens, isRotated }: PageLine): boolean {
-  return (
-    !isRotated &&
-    tokens.every(({ kind, text }) => kind !== 'number' || /^\d{1,4}$/.test(text)) &&
-    !TICKET_CONDITIONS.occursIn(tokens)
-  );
-}
-
-/** A ticket printer's spaces are so wide that OCR returns the words of a name as separate lines. */
-function joinWideWords(page: Page): PageLine[] {
-  return page.rows.flatMap((row) => {
-    const fragments = row.filter(isWordFragment);
-    const names = groupColumns(fragments, fragments[0]?.textHeight).map((words) =>
-      words.length > 1
-        ? joinLines(
-            page,
-            row.filter((line) => words.includes(line)),
-          )
-        : words,
-    );
-    return row.filter((line) => !fragments.includes(line)).concat(...names);
-  });
-}
 
 /** Returns the index at which a separator, an address, a time or a price ends the name on `line`. */
 function findNameEnd({ tokens, fieldSpans }: FlyerLine): number {
@@ -112,7 +68,7 @@ function selectVenueLine(names: readonly FlyerLine[]): FlyerLine | undefined {
   return (
     names.find(({ spans, below }) => findSpan(spans, 'address') ?? below?.fieldSpans[0]?.kind === 'address') ??
     reversedNames.find((line) => hasCue(line, CUES.venueNoun)) ??
-    reversedNames.find((line) => line !== names[0] && !line.tokens.some(({ text }) => text === 'tour'))
+    reversedNames.find((line) => line !== names[0] && !SUBTITLE_WORDS.occursIn(line.tokens))
   );
 }
 
@@ -135,26 +91,36 @@ function describeName(line: FlyerLine | undefined, names: readonly FlyerLine[], 
   return line ? { ...createValue(line), alternatives } : null;
 }
 
+/** The title is the first of `names`, or the two teams around "vs". */
+function describeTitle(names: readonly FlyerLine[]): TextValue | null {
+  const [first, second] = names;
+  if (first && second) {
+    const lines = first.below && first.below === second.above ? [first, first.below, second] : [first, second];
+    const isMatch = lines.some(
+      ({ tokens }) => OPPONENT_LINKS.startsAt(tokens, 0) || OPPONENT_LINKS.startsAt(tokens, tokens.length - 1),
+    );
+    if (isMatch)
+      return joinValues(
+        lines.map((line) => createNameValue(line, 'opponents')),
+        ' ',
+      );
+  }
+  const title = describeName(first, names, 'firstTicketName');
+  return title && { ...title, reason: second ? { code: 'title-ambiguous' } : null };
+}
+
 /** Reads a box-office ticket, whose event is the column above and below its date. Returns `null` for other pages. */
 export function extractTicketStubEvents(screen: Screen, reference: Reference): ExtractedEvent[] | null {
   if (!isTicketStub(screen)) return null;
   const selection = selectTiming(createFlyer(screen.page, screen.lines), reference);
   const dateLine = selection?.lines[0];
   if (!selection || !dateLine) return null;
-  const column = createFlyer(
-    screen.page,
-    joinWideWords(screen.page).filter((line) => isInColumn(line, dateLine)),
-  );
+  const column = createFlyer(screen.page, listColumnLines(screen.page, dateLine));
   const { address } = describeLocation(createFlyer(screen.page, column.lines.filter(isAddressLine)), [], []);
   const names = column.lines.filter(isNameLine);
   const venueLine = selectVenueLine(names);
-  const title = describeName(
-    names.find((line) => line !== venueLine),
-    names,
-    'firstTicketName',
-  );
+  const title = describeTitle(names.filter((line) => line !== venueLine));
   const locationName = describeName(venueLine, names, 'ticketVenue');
-  if (title && names.length > 2) title.reason = { code: 'title-ambiguous' };
   if (locationName && !hasCue(venueLine, CUES.venueNoun)) locationName.reason = { code: 'location-ambiguous' };
   const notes = describeNotes(column, names);
   return resolveSelection(selectTiming(column, reference) ?? selection, reference.context, title?.text).map((timing) =>

@@ -1,0 +1,112 @@
+import { extractChatMessages } from '../../../../test/support/typeset-screenshot';
+
+const DINNER = '< Dinner Friday at 7pm';
+
+function listTitlesAndStarts(messages: string[]) {
+  return extractChatMessages(messages).map(({ title, start }) => `${title} ${start}`);
+}
+
+describe('changes', () => {
+  test.each([
+    ['bare hour after a cue', ['> can we push it to 8', '< np'], '2027-03-12T20:00'],
+    ['new day', ["< Actually let's do Saturday", '> ok'], '2027-03-13T19:00'],
+    ['refusal with a counteroffer', ["> Friday doesn't work. Thursday?", '< ok'], '2027-03-11T19:00'],
+    ['apology before a counteroffer', ["> Can't do Friday, sorry. Sunday instead?", '< ok'], '2027-03-14T19:00'],
+    ['new day after a cancellation', ['> can we reschedule?', '< how about Sunday', '> ok'], '2027-03-14T19:00'],
+    ['relative shift', ['> can we push it back an hour', '< np'], '2027-03-12T20:00'],
+  ])('a %s replaces the start and offers the earlier one', (_name, replies, start) => {
+    expect(extractChatMessages([DINNER, ...replies])).toMatchObject([
+      { start, fields: { start: { alternatives: [{ start: '2027-03-12T19:00' }] } } },
+    ]);
+  });
+
+  test.each([
+    ['restated hour', '> 7 works'],
+    ["other person's absence", "> Jo can't come but I will"],
+    ['conditional cancellation', '> If it rains we should cancel'],
+    ["other event's cancellation", '> my class got cancelled'],
+    ['refusal of another day', "> I'm away Saturday so that's perfect"],
+    ['remark about another day', '> my new job starts Wednesday'],
+    ['pickup time', "> I'll pick you up at 6:30"],
+    ['idiom', "> Can't wait!"],
+  ])('a %s leaves the start unchanged', (_name, reply) => {
+    expect(listTitlesAndStarts([DINNER, reply])).toEqual(['Dinner 2027-03-12T19:00']);
+  });
+
+  test.each([
+    ['unanswered change', ['> could we do 8?'], '2027-03-12T20:00'],
+    ['rejected change', ['> could we do 8?', '< no sorry, too late'], '2027-03-12T19:00'],
+    ['refusal without a counteroffer', ["> sorry I can't"], '2027-03-12T19:00'],
+    ['time with another subject', ['> the sitter leaves at 9'], '2027-03-12T19:00'],
+  ])('a %s flags the start', (_name, replies, start) => {
+    expect(extractChatMessages([DINNER, ...replies])).toMatchObject([
+      { start, fields: { start: { reason: { code: 'multiple-times' } } } },
+    ]);
+  });
+
+  test('a changed time without AM or PM stays near the earlier time', () => {
+    expect(listTitlesAndStarts(['< Tennis Friday 7am', '> make it 7:30', '< ok'])).toEqual(['Tennis 2027-03-12T07:30']);
+  });
+
+  test('a weekday does not replace the calendar date that falls on it', () => {
+    expect(listTitlesAndStarts(['< Party on March 20 at 8pm', '> see you Saturday!'])).toEqual([
+      'Party 2027-03-20T20:00',
+    ]);
+  });
+});
+
+describe('plans', () => {
+  test.each([
+    ['answer to a time question', ['< movie saturday?', '> what time', '< 9'], ['Movie 2027-03-13T21:00']],
+    [
+      'selected option',
+      ['< Haircut Wednesday at 4pm or Friday at 5pm?', '> Friday please'],
+      ['Haircut 2027-03-12T17:00'],
+    ],
+    ['negated hour', ['< Rehearsal is at 6pm not 7 on Thursday'], ['Rehearsal 2027-03-11T18:00']],
+    ['arrival time', ['< kickoff is 10am saturday, be there by 9:30'], ['Kickoff 2027-03-13T10:00']],
+    ['move within one message', ['< Can we move our 3pm call to 4 tomorrow?', '> sure'], ['Call 2027-03-09T16:00']],
+    ['name of a show', ['< Got tickets for Neon Coast on May 2 at 8pm'], ['Neon Coast 2027-05-02T20:00']],
+    ['errand beside a plan', ['< the wedding is Aug 14', "> I'll book flights tomorrow"], ['Wedding 2027-08-14']],
+    [
+      'shared day',
+      ['< Dinner at 6 then the concert at 8 on Friday'],
+      ['Dinner 2027-03-12T18:00', 'Concert 2027-03-12T20:00'],
+    ],
+  ])('a conversation with a %s yields its events', (_name, messages, expected) => {
+    expect(listTitlesAndStarts(messages)).toEqual(expected);
+  });
+
+  test.each([
+    ['cancelled plan', [DINNER, "< Dinner's off, Jo is sick"]],
+    ['cancellation notice', ['< Your appointment on 3/15 at 9:00 AM has been cancelled.']],
+    ['negated activity', ['< No practice Thursday']],
+    ['recollection', ['< I went to the dentist on Friday at 3pm']],
+    ['promise to call', ["< I'll call you tomorrow"]],
+    ['closing time', ['< the store closes at 9 tonight']],
+    ['parcel notice', ['< Your package will arrive tomorrow by 8pm.']],
+  ])('a %s yields no event', (_name, messages) => {
+    expect(extractChatMessages(messages)).toEqual([]);
+  });
+});
+
+describe('text fields', () => {
+  test.each([
+    ['answer to a question', [DINNER, '> where?', '< Marigold'], 'Marigold'],
+    ['later suggestion', [`${DINNER} at Nopa`, '> how about Bar Sorrel'], 'Bar Sorrel'],
+    ['employer of the sender', ["< It's Kim from Glow Spa confirming your facial Friday at 4pm"], 'Glow Spa'],
+    ['home of the sender', [`${DINNER} at my place`], "Sam's place"],
+  ])('the %s is the venue', (_name, messages, locationName) => {
+    expect(extractChatMessages(messages)).toMatchObject([{ locationName }]);
+  });
+
+  test('instructions become notes and small talk does not', () => {
+    expect(extractChatMessages([DINNER, '> Yay', '< Bring a salad.'])).toMatchObject([{ notes: 'Bring a salad.' }]);
+  });
+
+  test('a plan without an activity has a flagged title that names the contact', () => {
+    expect(extractChatMessages(['< Thursday at 4?', '> yes'])).toMatchObject([
+      { title: 'Meet Sam', fields: { title: { reason: { code: 'title-ambiguous' } } } },
+    ]);
+  });
+});

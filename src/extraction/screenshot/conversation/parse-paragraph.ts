@@ -1,0 +1,52 @@
+import type { Span } from '../../grammar/span';
+import { getToken, getTokenText, type Token } from '../../grammar/token';
+import { joinFragments } from '../../layout/join-lines';
+import type { Page, PageLine } from '../../layout/page';
+import { APOLOGIES, STANCE_CUES } from '../../locales/en/screenshot/conversation-phrases';
+import { readLine, type Statement } from '../../text/read-line';
+
+interface ParsedParagraph {
+  statements: Statement[];
+  /** Keyed by character offset in the paragraph. */
+  latentSpans: Map<number, Span>;
+}
+
+const EMOJI_DIGITS = ['0', '8'];
+
+function shiftToken({ kind, text, hash, start, end, isCapitalized, senses }: Token, offset: number): Token {
+  return { kind, text, hash, start: start + offset, end: end + offset, isCapitalized, senses };
+}
+
+/** OCR reads a round emoji at the end of a message as a digit, which after a date would be an hour. */
+function endsWithEmoji(tokens: readonly Token[]): boolean {
+  return (
+    getToken(tokens, tokens.length - 2)?.kind === 'number' &&
+    EMOJI_DIGITS.includes(getTokenText(tokens, tokens.length - 1))
+  );
+}
+
+/** The sentence grammar reads "sorry" as a self-correction, which would put a counteroffer into the refusal. */
+function removeApologies(tokens: Token[]): Token[] {
+  if (!APOLOGIES.occursIn(tokens)) return tokens;
+  const hasRefusal = tokens.some((_token, index) => STANCE_CUES.findMatch(tokens, index)?.kind === 'refusal');
+  return hasRefusal ? tokens.filter((_token, index) => !APOLOGIES.startsAt(tokens, index)) : tokens;
+}
+
+/** Passes wrapped `lines` to the sentence grammar as one line, without tokenizing them again. */
+export function parseParagraph({ sourceMap }: Page, lines: readonly PageLine[]): ParsedParagraph {
+  const { text, lineIndex } = lines.length === 1 ? (lines[0] as PageLine) : joinFragments(sourceMap, lines);
+  const tokens: Token[] = [];
+  const latentSpans = new Map<number, Span>();
+  let offset = 0;
+  for (const line of lines) {
+    for (const token of line.tokens) tokens.push(offset === 0 ? token : shiftToken(token, offset));
+    for (const span of line.spans) {
+      if (!span.isLatent) continue;
+      const start = span.start + offset;
+      latentSpans.set(start, lines.length === 1 ? span : { ...span, lineIndex, start, end: span.end + offset });
+    }
+    offset += line.text.length + 1;
+  }
+  if (endsWithEmoji(tokens)) tokens.pop();
+  return { statements: readLine({ text, lineIndex, tokens: removeApologies(tokens) }, false), latentSpans };
+}
