@@ -1,6 +1,8 @@
 import type { ScanSource, ScanStatus } from './scan';
 import type { Instant } from './time';
 
+export const SCAN_PAGE_SIZE = 20;
+
 /** An excerpt of a scan's text, divided around the first match of a search query. */
 export interface SearchSnippet {
   before: string;

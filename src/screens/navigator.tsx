@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useRefreshQueries } from '../ui/state/queries';
 import { useColors } from '../ui/theme';
 import { CaptureSourceScreen } from './capture-source/capture-source-screen';
 import { EventDetailScreen } from './event-detail/event-detail-screen';
@@ -24,7 +23,6 @@ const Stack = createNativeStackNavigator<RouteParameters>();
 export function Navigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RouteParameters>();
   const [isReady, setIsReady] = useState(false);
-  const refreshQueries = useRefreshQueries();
   const isMotionReduced = useReducedMotion();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { background } = useColors();
@@ -34,8 +32,6 @@ export function Navigator(): ReactElement {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
-      // A screen that regains focus shows the changes made on the screens above it.
-      onStateChange={() => void refreshQueries()}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
         <Stack.Screen name="Home" component={HomeScreen} />

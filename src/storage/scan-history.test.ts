@@ -1,10 +1,11 @@
 import * as fastCheck from 'fast-check';
 
 import { insertDraft, updateDraft } from './draft-repository';
-import { hasUnsavedScans, listScans, PAGE_SIZE } from './scan-history';
+import { hasUnsavedScans, listScans } from './scan-history';
 import { deleteScanRow, insertScan } from './scan-repository';
 import { openConnection } from '../../test/support/database-files';
 import { createTestDraft, createTestScan } from '../../test/support/event-factories';
+import { SCAN_PAGE_SIZE } from '../domain/scan-summary';
 
 let connection;
 
@@ -156,7 +157,7 @@ describe('search', () => {
 
 describe('paging', () => {
   test.each(['', 'picnic', 'p'])('query "%s" lists each scan once, newest first, while rows change', async (query) => {
-    const scanIds = Array.from({ length: PAGE_SIZE * 2 }, (_, index) => `scan-${index}`);
+    const scanIds = Array.from({ length: SCAN_PAGE_SIZE * 2 }, (_, index) => `scan-${index}`);
     for (const scanId of scanIds) await addScan(scanId, 'Picnic');
     const firstPage = await getPage(query);
     await addScan('newer', 'Picnic');

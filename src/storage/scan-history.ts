@@ -2,9 +2,7 @@ import { createSearchClauses, SEARCHABLE_TEXT } from './search/search-query';
 import { createSnippet } from './search/search-snippet';
 import { parseSearchQuery, type SearchTerm } from './search/search-text';
 import type { SqlReader } from './sql';
-import type { ScanPage, ScanPageRequest, ScanSummary } from '../domain/scan-summary';
-
-export const PAGE_SIZE = 20;
+import { SCAN_PAGE_SIZE, type ScanPage, type ScanPageRequest, type ScanSummary } from '../domain/scan-summary';
 
 interface SummaryRow extends Omit<ScanSummary, 'snippet'> {
   sequence: number;
@@ -23,7 +21,7 @@ const IS_UNSAVED = "status IN ('processing', 'review', 'partial')";
 function querySummaryRows(reader: SqlReader, request: ScanPageRequest, terms: SearchTerm[]): Promise<SummaryRow[]> {
   const condition = request.isUnsavedOnly ? IS_UNSAVED : 'TRUE';
   const cursor = request.cursor ?? Number.MAX_SAFE_INTEGER;
-  const limit = `LIMIT ${PAGE_SIZE + 1}`;
+  const limit = `LIMIT ${SCAN_PAGE_SIZE + 1}`;
   if (terms.length === 0) {
     const clauses = `FROM scans WHERE sequence < ? AND ${condition} ORDER BY sequence DESC`;
     return reader.queryRows(`SELECT ${SUMMARY_COLUMNS} ${clauses} ${limit}`, [cursor]);
@@ -38,13 +36,13 @@ function querySummaryRows(reader: SqlReader, request: ScanPageRequest, terms: Se
 export async function listScans(reader: SqlReader, request: ScanPageRequest): Promise<ScanPage> {
   const terms = parseSearchQuery(request.query);
   const rows = await querySummaryRows(reader, request, terms);
-  const pageRows = rows.slice(0, PAGE_SIZE);
+  const pageRows = rows.slice(0, SCAN_PAGE_SIZE);
   return {
     scans: pageRows.map(({ sequence: _sequence, searchableText, ...summary }) => ({
       ...summary,
       snippet: searchableText === undefined ? null : createSnippet(searchableText, terms),
     })),
-    nextCursor: rows.length > PAGE_SIZE ? (pageRows.at(-1)?.sequence ?? null) : null,
+    nextCursor: rows.length > SCAN_PAGE_SIZE ? (pageRows.at(-1)?.sequence ?? null) : null,
   };
 }
 

@@ -11,6 +11,16 @@ async function renderHistory(texts: string[]) {
   return renderApp(device);
 }
 
+async function scrollHistory(startOffset: number, endOffset: number) {
+  const step = 500 * Math.sign(endOffset - startOffset);
+  for (let offset = startOffset + step; offset !== endOffset + step; offset += step) {
+    await fireEvent.scroll(screen.getByTestId('scan-list'), {
+      nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize: { width: 390, height: 16_000 } },
+    });
+    await advanceTimers();
+  }
+}
+
 describe('history', () => {
   test('a row shows the first title, the event count, the scan date and the save status', async () => {
     const device = await createTestDevice();
@@ -41,15 +51,33 @@ describe('history', () => {
     await renderHistory(['Dentist tomorrow at 3 pm', ...Array<string>(99).fill('Choir March 9 at 7 pm')]);
     expect(screen.queryByText('Dentist')).toBeNull();
 
-    for (let offset = 500; offset <= 7500; offset += 500) {
-      await fireEvent.scroll(screen.getByTestId('scan-list'), {
-        nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize: { width: 390, height: 8000 } },
-      });
-      await advanceTimers();
-    }
+    await scrollHistory(0, 7500);
 
     expect(screen.getByText('Dentist')).toBeVisible();
     expect(listHistoryLabels().length).toBeLessThan(40);
+  });
+
+  test('returning after a deep scroll reads three pages, and changes elsewhere appear on scrolling', async () => {
+    const { services } = await renderHistory(Array<string>(200).fill('Choir March 9 at 7 pm'));
+    await scrollHistory(0, 12_000);
+    await pressButton('Settings');
+    await importScan(services, 'Dentist tomorrow at 3 pm');
+    const listSpy = jest.spyOn(services.scans, 'listScans');
+
+    await pressButton('Back');
+    expect(listSpy).toHaveBeenCalledTimes(3);
+
+    await scrollHistory(12_000, 0);
+    expect(screen.getByText('Dentist')).toBeVisible();
+  });
+
+  test('opening another screen repeats no query of Home', async () => {
+    const { services } = await renderHistory(['Dentist tomorrow at 3 pm']);
+    const spies = [jest.spyOn(services.scans, 'listScans'), jest.spyOn(services.scans, 'hasUnsavedScans')];
+
+    await pressButton('Settings');
+
+    for (const spy of spies) expect(spy).not.toHaveBeenCalled();
   });
 
   test('a failed read offers Retry', async () => {
