@@ -10,6 +10,7 @@ import { Navigator } from './screens/navigator';
 import { RecoveryScreen } from './screens/startup/recovery-screen';
 import { StartupGate } from './screens/startup/startup-gate';
 import type { Services } from './services/services';
+import { DoubleTapGuard } from './ui/components/double-tap-guard';
 import { ThemedPaperProvider } from './ui/paper-provider';
 import { SnackbarProvider } from './ui/snackbar';
 import { createQueryClient } from './ui/state/query-client';
@@ -30,11 +31,13 @@ export function App({ services }: { services: Services }): ReactElement {
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
                 <SnackbarProvider>
-                  <ThemedPaperProvider>
-                    <StartupGate>
-                      <Navigator />
-                    </StartupGate>
-                  </ThemedPaperProvider>
+                  <DoubleTapGuard>
+                    <ThemedPaperProvider>
+                      <StartupGate>
+                        <Navigator />
+                      </StartupGate>
+                    </ThemedPaperProvider>
+                  </DoubleTapGuard>
                 </SnackbarProvider>
               </QueryClientProvider>
             </ServicesContext>

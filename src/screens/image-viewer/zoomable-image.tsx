@@ -51,11 +51,13 @@ export function ZoomableImage({ imagePath, imageSize }: ZoomableImageProps): Rea
       )}
       <Surface style={styles.controls}>
         <IconButton
+          isRepeatable
           icon="magnify-minus-outline"
           label={getString('imageViewer.zoomOut')}
           onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
         />
         <IconButton
+          isRepeatable
           icon="magnify-plus-outline"
           label={getString('imageViewer.zoomIn')}
           onPress={() => multiplyScale(ZOOM_FACTOR)}

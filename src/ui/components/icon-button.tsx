@@ -10,13 +10,28 @@ interface IconButtonProps extends Action {
   icon: IconName;
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** `label` is the accessibility label. */
-export function IconButton({ icon, label, onPress, color = 'text', isDisabled, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'text',
+  isDisabled,
+  isRepeatable,
+  style,
+}: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={[styles.button, style]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      isRepeatable={isRepeatable}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
       <Icon name={icon} color={color} />
     </Touchable>
   );

@@ -18,9 +18,15 @@ export function Stepper({ value, valueText, decrementLabel, incrementLabel, onCh
   const colors = useColors();
   return (
     <View style={[styles.stepper, { backgroundColor: colors.background }]}>
-      <IconButton icon="minus" label={decrementLabel} isDisabled={value <= 1} onPress={() => onChange(value - 1)} />
+      <IconButton
+        isRepeatable
+        icon="minus"
+        label={decrementLabel}
+        isDisabled={value <= 1}
+        onPress={() => onChange(value - 1)}
+      />
       <Text style={styles.value}>{valueText}</Text>
-      <IconButton icon="plus" label={incrementLabel} onPress={() => onChange(value + 1)} />
+      <IconButton isRepeatable icon="plus" label={incrementLabel} onPress={() => onChange(value + 1)} />
     </View>
   );
 }
