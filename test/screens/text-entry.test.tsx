@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_TEXT_LENGTH } from '../../src/domain/limits';
 import { changeText, getButton, getHighlightedText, pressButton } from '../support/app-actions';
-import { renderApp } from '../support/render-app';
+import { advanceTimers, renderApp } from '../support/render-app';
 
 async function enterText(text: string) {
   const device = await renderApp();
@@ -23,6 +23,17 @@ test('the preview shows three events and counts the others', async () => {
 
   expect(screen.getAllByTestId('event-preview')).toHaveLength(3);
   expect(screen.getByText('and 2 more events')).toBeVisible();
+});
+
+test('a long text is extracted once after a pause in typing', async () => {
+  const text = 'Choir March 8 at 7 pm\n'.repeat(200);
+  const { services } = await enterText(text);
+  const previewSpy = jest.spyOn(services.preview, 'previewEvents');
+
+  for (const suffix of ['T', 'Te', 'Tea']) await changeText('Event text', text + suffix);
+  await advanceTimers(500);
+
+  expect(previewSpy.mock.calls.map(([, previewedText]) => previewedText)).toEqual([`${text}Tea`]);
 });
 
 test('blank text disables Continue, and Back leaves without a question', async () => {
@@ -62,6 +73,7 @@ test('text at the length limit is accepted and is not extracted on a keystroke',
   const previewSpy = jest.spyOn(services.preview, 'previewEvents');
 
   await changeText('Event text', 'x'.repeat(MAX_TEXT_LENGTH));
+  await advanceTimers(500);
 
   expect(screen.getByText(/too long to preview/)).toBeVisible();
   expect(getButton('Continue')).toBeEnabled();
