@@ -66,6 +66,17 @@ test('a failure after some words keeps them and waits for a choice', async () =>
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
 });
 
+test('a share interrupts the recording, which can be resumed after Back', async () => {
+  const { shareInbox } = await startRecording({ utterances: ['Dentist tomorrow', 'at 3 pm'] });
+
+  await emitDeviceEvent(() => shareInbox.receiveShare({ texts: ['Lunch tomorrow at noon'] }));
+  await screen.findByDisplayValue('Lunch');
+  await pressButton('Back');
+  await pressButton('Keep talking');
+
+  expect(screen.getByText('Dentist tomorrow at 3 pm')).toBeVisible();
+});
+
 test('a return from the system settings rechecks a denied permission', async () => {
   const { speechRecognizer, appLifecycle } = await startRecording({ permission: 'denied' });
 

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { RecordingResult } from '../../services/speech/speech-service';
 import { useRecorder } from '../../ui/speech/use-recorder';
+
+type DictationResult = Pick<RecordingResult, 'status' | 'stopCause'>;
 
 interface Dictation {
   /** The text of every recording so far. */
@@ -10,7 +13,7 @@ interface Dictation {
   volume: SharedValue<number>;
   isListening: boolean;
   /** The result of the last recording, or `null` while one is in progress. */
-  result: RecordingResult | null;
+  result: DictationResult | null;
   /** Starts another recording, which appends to `transcript`. */
   resumeRecording: () => void;
   stopRecording: () => void;
@@ -18,9 +21,10 @@ interface Dictation {
 
 /** Starts recording on mount. */
 export function useDictation(): Dictation {
+  const navigation = useNavigation();
   const { status, startRecording, stopRecording } = useRecorder();
   const [transcript, setTranscript] = useState('');
-  const [result, setResult] = useState<RecordingResult | null>(null);
+  const [result, setResult] = useState<DictationResult | null>(null);
   const volume = useSharedValue(0);
 
   const recordSegment = useCallback(
@@ -32,11 +36,12 @@ export function useDictation(): Dictation {
         onResult: (recordingResult) => {
           if ('transcript' in recordingResult) updateTranscript(recordingResult.transcript);
           volume.set(0);
-          setResult(recordingResult);
+          // A screen that opens above this one interrupts the recording, possibly in mid-sentence.
+          setResult(navigation.isFocused() ? recordingResult : { status: 'failed', stopCause: 'system' });
         },
       });
     },
-    [startRecording, volume],
+    [navigation, startRecording, volume],
   );
   useEffect(() => recordSegment(''), [recordSegment]);
 
