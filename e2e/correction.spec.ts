@@ -43,3 +43,21 @@ test('Pick from photo fills a blank event when extraction finds none', async ({ 
   await app.getButton('Use as title').click();
   await expect(app.getField('Title')).toHaveValue('Garden Volunteers');
 });
+
+test('the alternatives of a confident title share one line, and one tap applies one', async ({ app }) => {
+  await app.shareSample('concert-poster');
+  await app.getButton('Use “The Paper Kestrels”').click();
+  await expect(app.getField('Title')).toHaveValue('The Paper Kestrels');
+  const chipTops = await app
+    .getButton(/^Use “/)
+    .evaluateAll((chips) => chips.map((chip) => chip.getBoundingClientRect().top));
+  expect(new Set(chipTops).size).toBe(1);
+});
+
+test('a start with a year and a time fits on the line of its label', async ({ app }) => {
+  await app.shareText('Craft fair May 28, 2025 at 10 am');
+  const timeBox = (await app.getButton(/^Start time/).boundingBox())!;
+  const labelBox = (await app.getText('Starts').boundingBox())!;
+  expect(timeBox.y).toBeLessThanOrEqual(labelBox.y);
+  await expect(app.getButton(/^Start date/)).toHaveText('May 28, 2025');
+});

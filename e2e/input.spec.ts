@@ -83,8 +83,11 @@ test('a corrupt file shows a message and leaves no scan', async ({ app }) => {
   await expect(app.getText('No scans yet')).toBeVisible();
 });
 
-test('an image without text offers a blank event or Discard', async ({ app, page }) => {
+test('an image without text can be viewed before it is discarded', async ({ app, page }) => {
   await app.chooseImages(await renderImage(page, ''));
+  await app.getButton('View full photo').click();
+  await expect(page.getByTestId('image-viewport')).toBeVisible();
+  await app.getButton('Back').click();
   await expect(app.getButton('Create blank event')).toBeVisible();
   await app.getButton('Discard').click();
   await expect(app.getText('No scans yet')).toBeVisible();

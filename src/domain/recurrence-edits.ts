@@ -1,5 +1,6 @@
+import type { EventDraft } from './event-draft';
 import { getWeekday } from './event-timing';
-import { createRecurrence, type EventSchedule, type Recurrence, type RecurrenceFrequency } from './recurrence';
+import { createRecurrence, type Recurrence, type RecurrenceFrequency } from './recurrence';
 import { getWeekOrdinal } from './recurrence-alignment';
 import type { LocalDate } from './time';
 
@@ -8,13 +9,15 @@ export type MonthlyMode = 'month-days' | 'week-ordinals';
 
 const MIN_TIMETABLE_SERIES_COUNT = 2;
 
-export function isEndlessWeeklySeries({ recurrence }: EventSchedule): boolean {
-  return recurrence?.frequency === 'weekly' && recurrence.until === null && recurrence.count === null;
+/** Returns `true` for an endless weekly series whose rule the user has neither edited nor confirmed. */
+export function needsLastDay({ recurrence, confidence }: EventDraft): boolean {
+  const isEndless = recurrence?.frequency === 'weekly' && recurrence.until === null && recurrence.count === null;
+  return isEndless && confidence.recurrence < 1;
 }
 
-/** Returns `true` for the events of a timetable that states no last day. */
-export function isEndlessTimetable(schedules: EventSchedule[]): boolean {
-  return schedules.filter(isEndlessWeeklySeries).length >= MIN_TIMETABLE_SERIES_COUNT;
+/** Returns `true` for the drafts of a timetable that states no last day. */
+export function isEndlessTimetable(drafts: EventDraft[]): boolean {
+  return drafts.filter(needsLastDay).length >= MIN_TIMETABLE_SERIES_COUNT;
 }
 
 export function getMonthlyMode({ weekOrdinals }: Recurrence): MonthlyMode {

@@ -36,8 +36,10 @@ export function formatDate(
 }
 
 export function formatTime(dateTime: LocalDateTime, context: FormatContext): string {
-  const hourCycle = context.uses24HourClock ? 'h23' : 'h12';
-  return parseLocalValue(dateTime, context).toLocaleString({ hour: 'numeric', minute: '2-digit', hourCycle });
+  const hourOptions = context.uses24HourClock
+    ? ({ hour: '2-digit', hourCycle: 'h23' } as const)
+    : ({ hour: 'numeric', hourCycle: 'h12' } as const);
+  return parseLocalValue(dateTime, context).toLocaleString({ ...hourOptions, minute: '2-digit' });
 }
 
 export function formatDateTime(dateTime: LocalDateTime, context: FormatContext): string {

@@ -40,15 +40,20 @@ export function formatTimeRange(timing: EventTiming, context: FormatContext): st
   return getString('time.range', { start: startText.replace(sharedSuffix, ''), end: endText });
 }
 
+function formatTimingCaption(timing: EventTiming, context: FormatContext): string {
+  const { start, end } = convertToLocalTiming(timing, context.timeZone);
+  const isSingleDay = isSameDate(start, end);
+  if (!isSingleDay && !timing.allDay) {
+    return getString('time.range', { start: formatDateTime(start, context), end: formatDateTime(end, context) });
+  }
+  const formatDay = isCurrentYear(start, context) ? formatWeekdayOfDate : formatDate;
+  const dateText = isSingleDay ? formatDay(start, context) : formatDateRange(timing, context);
+  return joinCaptionParts([dateText, formatTimeRange(timing, context)]);
+}
+
 /** The line beside a date tile: "Sat · 9:00 – 10:00 AM · Field 2". It has full dates where the tile is ambiguous. */
 export function formatEventCaption(event: EventContent, context: FormatContext): string {
-  const { start, end } = convertToLocalTiming(event, context.timeZone);
-  const formatDay = isCurrentYear(start, context) ? formatWeekdayOfDate : formatDate;
-  return joinCaptionParts([
-    isSameDate(start, end) ? formatDay(start, context) : formatDateRange(event, context),
-    formatTimeRange(event, context),
-    event.locationName || event.address,
-  ]);
+  return joinCaptionParts([formatTimingCaption(event, context), event.locationName || event.address]);
 }
 
 /** The start in the zone that the source names: "3:00 PM PDT". `null` when it equals the device's wall-clock time. */

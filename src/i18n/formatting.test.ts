@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   ['en-US', true, '00:05'],
+  ['en-GB', true, '00:05'],
   ['en-GB', false, '12:05 am'],
 ])('formatTime in %s follows uses24HourClock = %s', (languageTag, uses24HourClock, expectedText) => {
   expect(normalizeSpaces(formatTime('2027-03-03T00:05', { ...CONTEXT, languageTag, uses24HourClock }))).toBe(
@@ -67,6 +68,7 @@ test.each([
 
 test.each([
   ['2027-03-06T09:00', '2027-03-06T10:00', 'Sat · 9:00 – 10:00 AM · Field 2'],
+  ['2027-03-06T09:00', '2027-03-08T17:00', 'Sat, Mar 6, 9:00 AM – Mon, Mar 8, 5:00 PM · Field 2'],
   ['2028-01-07', '2028-01-07', 'Fri, Jan 7, 2028 · All day · Field 2'],
   ['2027-03-06', '2027-03-08', 'Sat, Mar 6 – Mon, Mar 8 · All day · Field 2'],
 ])('formatEventCaption formats %s to %s as "%s"', (start, end, expectedText) => {

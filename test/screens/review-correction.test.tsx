@@ -121,6 +121,28 @@ test('a confident title offers its alternatives', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('The Paper Kites');
 });
 
+test('a confident location offers its alternatives only while it has the focus', async () => {
+  await openReview([{ locationName: 'Clinic', ...createEvidence({ locationName: { alternatives: ['Elm Hall'] } }) }]);
+  expect(screen.queryByText('Elm Hall')).toBeNull();
+
+  await focusField('Location name');
+  expect(getButton('Use “Elm Hall”')).toBeVisible();
+
+  await focusField('Notes');
+  expect(screen.queryByText('Elm Hall')).toBeNull();
+});
+
+test('the source panel renders only the part of a long text around the highlight', async () => {
+  const filler = 'Lorem ipsum dolor. '.repeat(1000);
+  const evidence = createEvidence({ title: { spans: [{ lineIndex: 1, start: 0, end: 7 }] } });
+  await openReview([evidence], { scan: { rawText: `Prologue ${filler}\nDentist\n${filler}Epilogue` } });
+
+  await focusField('Title');
+
+  expect(getHighlightedText()).toBe('Dentist');
+  expect(screen.queryByText(/Prologue|Epilogue/)).toBeNull();
+});
+
 describe('Pick from photo', () => {
   test('joins lines pressed on the photo into a title in title case', async () => {
     const { listDrafts } = await openReview([{}], { scan: POSTER });

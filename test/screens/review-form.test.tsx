@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { createTiming, enterTime, openReview, selectDate } from './review-fixture';
 import { changeText, getButton, pressButton, selectChoice } from '../support/app-actions';
-import { advanceTimers, createTestDevice } from '../support/render-app';
+import { advanceTimers, createTestDevice, emitDeviceEvent } from '../support/render-app';
 
 async function setAllDay(allDay: boolean) {
   await fireEvent(screen.getByLabelText('All day'), 'valueChange', allDay);
@@ -142,4 +143,16 @@ test('a stated time zone is shown beside the local time', async () => {
 
   expect(getButton('Start time, 3:00 PM')).toBeVisible();
   expect(screen.getByText(/Listed as 12:00 PM PST/)).toBeVisible();
+});
+
+test('the month label grows only as far as it fits beside the arrows of the date picker', async () => {
+  await openReview();
+  await pressButton(/^Start date/);
+  const window = Dimensions.get('window');
+
+  await emitDeviceEvent(() => Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } }));
+  const { style, maxFontSizeMultiplier } = screen.getByText('March 2027').props;
+  await emitDeviceEvent(() => Dimensions.set({ window }));
+
+  expect(StyleSheet.flatten(style).fontSize * maxFontSizeMultiplier).toBeCloseTo(16, 0);
 });

@@ -101,6 +101,17 @@ test('a finished scan continues to the next queued scan', async () => {
   expect(await screen.findByDisplayValue('Book Fair')).toBeVisible();
 });
 
+test('Skip opens the next queued scan and keeps the skipped scan unsaved', async () => {
+  const images = ['Jazz Night', 'Book Fair'].map((title) => createTextBlocks([title, 'March 13 at 8 PM']));
+  await chooseImages(await renderApp(), images);
+
+  await pressButton('Skip');
+  expect(await screen.findByDisplayValue('Book Fair')).toBeVisible();
+
+  await pressButton('Back');
+  expect(getButton('Jazz Night, 1 event · Today, Unsaved')).toBeVisible();
+});
+
 test('removing the last card opens Scan Detail, and Undo reopens Review', async () => {
   await openReview();
 

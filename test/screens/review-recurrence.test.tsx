@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createTiming, openReview, selectDate, toggleCheckbox } from './review-fixture';
+import { createEvidence, createTiming, openReview, selectDate, toggleCheckbox } from './review-fixture';
 import { createRecurrence } from '../../src/domain/recurrence';
 import { getButton, pressButton } from '../support/app-actions';
 
@@ -11,7 +11,7 @@ const TIMETABLE = [
   { title: 'Art', recurrence: createRecurrence('weekly', { weekdays: [3, 5] }) },
   { title: 'Lab', recurrence: { ...WEDNESDAYS, count: 4 } },
   { title: 'Exam' },
-];
+].map((draft) => ({ ...draft, ...createEvidence({ recurrence: {} }) }));
 
 test('a weekly rule gets an interval, weekdays and a last day', async () => {
   const { listDrafts } = await openReview();
@@ -84,10 +84,10 @@ test('a timetable asks once for the last day of its endless series', async () =>
   ]);
 });
 
-test('a declined last day can still be set for all series', async () => {
+test('a declined last day is not asked for again, and can still be set for all series', async () => {
   await openReview(TIMETABLE);
 
-  await pressButton('Keep repeating');
+  for (const name of ['Keep repeating', 'Back', /^Review/]) await pressButton(name);
   expect(screen.queryByText('When does this timetable end?')).toBeNull();
   await pressButton('Last day for all, Mixed last days');
   await selectDate('2027-03-24');

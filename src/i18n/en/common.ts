@@ -10,6 +10,8 @@ export const common = {
   done: 'Done',
   openSettings: 'Open Settings',
   retry: 'Retry',
+  showAll: 'Show all',
+  showLess: 'Show less',
   undo: 'Undo',
   discardText: {
     title: 'Discard this text?',

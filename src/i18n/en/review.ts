@@ -4,6 +4,7 @@ export const review = {
   editTitle: 'Edit event',
   queuedScans_one: '{{count}} more scan after this one',
   queuedScans_other: '{{count}} more scans after this one',
+  skipScan: 'Skip',
   labeledValue: '{{label}}, {{value}}',
 
   fields: {

@@ -1,10 +1,7 @@
 export const scanDetail = {
   title: 'Scan',
-  viewImage: 'View full photo',
   recognizedText: 'Recognized text',
   noText: 'No text was recognized.',
-  showAll: 'Show all',
-  showLess: 'Show less',
   addEvent: 'Add event',
   eventLimit: 'A scan holds up to {{count}} events.',
   review_one: 'Review {{count}} unsaved event',

@@ -4,7 +4,9 @@ import { describeProblem, type ScanProblem } from './scan-problem';
 import { getString } from '../../i18n/get-string';
 import type { ButtonProps } from '../../ui/components/button';
 import { StatusScreen } from '../../ui/components/status-screen';
+import { SourcePreview } from '../../ui/scans/source-preview';
 import { useShowSnackbar } from '../../ui/snackbar';
+import { useScanDetailQuery } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';
 import { useServiceMutation } from '../../ui/state/use-service-mutation';
 import type { ScreenProps } from '../routes';
@@ -29,6 +31,7 @@ export function UnresolvedScan({
 }: UnresolvedScanProps): ReactElement {
   const { drafts, sync } = useServices();
   const showSnackbar = useShowSnackbar();
+  const scan = useScanDetailQuery(scanId).data?.scan;
 
   function leaveScan(): void {
     if (navigation.isFocused() && !openNextQueuedScan(navigation, queuedScanIds)) navigation.goBack();
@@ -64,6 +67,8 @@ export function UnresolvedScan({
         ...actions,
         { variant: 'destructive', label: getString('common.discard'), isDisabled, onPress: deletion.mutate },
       ]}
-    />
+    >
+      {scan && <SourcePreview scan={scan} onOpenImage={() => navigation.navigate('ImageViewer', { scanId })} />}
+    </StatusScreen>
   );
 }

@@ -29,7 +29,7 @@ const MIN_COLLAPSIBLE_COUNT = 3;
 
 /** Creates the store and the actions of the screen, and provides them to its parts. */
 export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEditorProps): ReactElement {
-  const { draftId, queuedScanIds = [] } = screenProps.route.params;
+  const { draftId } = screenProps.route.params;
   const { drafts: draftService } = useServices();
   const [store] = useState(() => createReviewStore(draftService, storedDrafts));
   const saveMutation = useSaveMutation(store);
@@ -53,7 +53,7 @@ export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEdito
 
   return (
     <ReviewContext value={review}>
-      <Screen header={<ReviewHeader />} footer={<ReviewFooter queuedScanCount={queuedScanIds.length} />}>
+      <Screen header={<ReviewHeader />} footer={<ReviewFooter {...screenProps} />}>
         <SourcePanel />
         <CardList saveMutation={saveMutation} />
       </Screen>

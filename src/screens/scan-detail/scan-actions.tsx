@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExpandableText } from './expandable-text';
 import type { ScanSectionProps } from './section-props';
 import { getString } from '../../i18n/get-string';
+import { ExpandableText } from '../../ui/components/expandable-text';
 import { Row } from '../../ui/components/row';
 import { SectionHeading } from '../../ui/components/section-heading';
 import { RowGroup } from '../../ui/components/surface';
@@ -19,7 +19,7 @@ export function ScanActions({ navigation, scan, drafts, isCalendarBlocked }: Sca
   const entryCount = drafts.filter((draft) => draft.status === 'saved' && !draft.isRemovedFromCalendar).length;
   return (
     <View style={styles.actions}>
-      {scan.source === 'photo' && (
+      {scan.source === 'photo' && scan.status !== 'processing' && (
         <>
           <SectionHeading title={getString('scanDetail.recognizedText')} />
           <ExpandableText text={scan.rawText.trim() || getString('scanDetail.noText')} />

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExpandableText } from './expandable-text';
-import { ImagePreview } from './image-preview';
 import type { ScanSectionProps } from './section-props';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
 import { formatScanDate } from '../../i18n/format-date';
@@ -11,6 +9,7 @@ import { getString } from '../../i18n/get-string';
 import { Button } from '../../ui/components/button';
 import { SectionHeading } from '../../ui/components/section-heading';
 import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
+import { SourcePreview } from '../../ui/scans/source-preview';
 import { useShowSnackbar } from '../../ui/snackbar';
 import { useFormatContext } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';
@@ -45,14 +44,7 @@ export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: Sc
           formatScanDate(scan.createdAt, formatContext),
         ])}
       />
-      {scan.imagePath !== null && scan.thumbnailPath !== null && (
-        <ImagePreview
-          imagePath={scan.imagePath}
-          thumbnailPath={scan.thumbnailPath}
-          onPress={() => navigation.navigate('ImageViewer', { scanId })}
-        />
-      )}
-      {scan.transcript !== null && <ExpandableText text={scan.transcript} />}
+      <SourcePreview scan={scan} onOpenImage={() => navigation.navigate('ImageViewer', { scanId })} />
       {scan.status !== 'processing' && (
         <SectionHeading
           title={drafts.length > 0 ? getString('event.count', { count: drafts.length }) : getString('scan.empty')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, RADIUS, SPACING, useColors } from '../theme';
 import type { Action } from './button';
@@ -11,11 +11,12 @@ interface ChipProps extends Action {
   icon?: IconName;
   /** A defined value makes the chip a checkbox. */
   isSelected?: boolean;
-  /** Uses neutral colors, for a suggestion that needs no attention. */
+  /** Uses neutral colors and one line, for a suggestion that needs no attention. */
   isSubtle?: boolean;
   isDisabled?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 const CHIP_COLORS = {
@@ -32,6 +33,7 @@ export function Chip({
   isSubtle,
   isDisabled,
   accessibilityLabel = label,
+  style,
 }: ChipProps): ReactElement {
   const colors = useColors();
   const unselectedColors = isSubtle ? CHIP_COLORS.subtle : CHIP_COLORS.outlined;
@@ -43,11 +45,11 @@ export function Chip({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View style={[styles.chip, { backgroundColor: colors[container], borderColor: colors[border] }]}>
         {icon && <Icon name={icon} color={content} size={16} />}
-        <Text variant="captionStrong" color={content} style={styles.label}>
+        <Text variant="captionStrong" color={content} numberOfLines={isSubtle ? 1 : undefined} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -56,7 +58,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.extraSmall },
+  target: { flexShrink: 1, justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.extraSmall },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -22,7 +22,9 @@ export function EventSummary({ event, trailing, children }: EventSummaryProps): 
   const startDate = getStartDate(event, formatContext.timeZone);
   return (
     <WrappingRow leading={<DateTile date={startDate} />} trailing={trailing}>
-      <Text variant="bodyStrong">{formatEventTitle(event.title)}</Text>
+      <Text variant="bodyStrong" numberOfLines={3}>
+        {formatEventTitle(event.title)}
+      </Text>
       <Text variant="caption" color="secondaryText">
         {formatEventCaption(event, formatContext)}
       </Text>

@@ -15,7 +15,10 @@ const SOURCE_ICONS: Record<ScanSource, IconName> = {
 export function ScanThumbnail({ scan }: { scan: Pick<Scan, 'source' | 'thumbnailPath'> }): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
+    <View
+      aria-hidden
+      style={[styles.thumbnail, { backgroundColor: colors.primaryContainer, borderColor: colors.divider }]}
+    >
       {scan.thumbnailPath === null ? (
         <Icon name={SOURCE_ICONS[scan.source]} color="primary" />
       ) : (
@@ -32,6 +35,7 @@ const styles = StyleSheet.create({
     width: 56,
     height: 56,
     borderRadius: RADIUS.tile,
+    borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
 });

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
 import { TimetableQuestion } from './timetable-question';
-import { isEndlessTimetable, isEndlessWeeklySeries } from '../../../domain/recurrence-edits';
+import { isEndlessTimetable } from '../../../domain/recurrence-edits';
 import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
@@ -43,11 +43,7 @@ function RemoveDuplicatesChip(): ReactElement | null {
 export function BulkToolbar(): ReactElement {
   const { storedDrafts } = useReview();
   const isSelecting = useReviewState((state) => state.selectedIds !== null);
-  const [expectsLastDay, setExpectsLastDay] = useState(() => isEndlessTimetable(storedDrafts));
-  const isQuestionVisible = useDraftsValue(
-    storedDrafts,
-    (drafts) => expectsLastDay && drafts.some(isEndlessWeeklySeries),
-  );
+  const isQuestionVisible = useDraftsValue(storedDrafts, isEndlessTimetable);
   if (isSelecting) return <SelectionToolbar />;
 
   const label = getString('review.bulk.forAll');
@@ -62,7 +58,7 @@ export function BulkToolbar(): ReactElement {
         {!isQuestionVisible && <LastDayChip drafts={storedDrafts} scope="all" />}
         <RemoveDuplicatesChip />
       </ChipGroup>
-      {isQuestionVisible && <TimetableQuestion onDecline={() => setExpectsLastDay(false)} />}
+      {isQuestionVisible && <TimetableQuestion />}
     </>
   );
 }

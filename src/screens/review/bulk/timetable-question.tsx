@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BulkLastDayDialog } from './bulk-last-day-dialog';
-import { isEndlessWeeklySeries } from '../../../domain/recurrence-edits';
+import type { EventDraft } from '../../../domain/event-draft';
+import { needsLastDay } from '../../../domain/recurrence-edits';
 import { getString } from '../../../i18n/get-string';
 import { ButtonRow } from '../../../ui/components/button-row';
 import { Surface } from '../../../ui/components/surface';
@@ -12,10 +13,20 @@ import { useReview } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 
 /** Asks for one last day for all weekly series that have none. */
-export function TimetableQuestion({ onDecline }: { onDecline: () => void }): ReactElement {
+export function TimetableQuestion(): ReactElement {
   const backgroundColor = useColors().primaryContainer;
   const { storedDrafts, store } = useReview();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function listEndlessDrafts(): EventDraft[] {
+    return storedDrafts.map((draft) => getCurrentDraft(store.getState(), draft)).filter(needsLastDay);
+  }
+
+  /** Writing an unchanged rule stores it as confirmed. */
+  function confirmRules(): void {
+    for (const draft of listEndlessDrafts()) store.getState().changeDrafts([draft], { recurrence: draft.recurrence });
+  }
+
   return (
     <Surface style={[styles.question, { backgroundColor }]}>
       <View>
@@ -24,16 +35,11 @@ export function TimetableQuestion({ onDecline }: { onDecline: () => void }): Rea
       </View>
       <ButtonRow
         buttons={[
-          { variant: 'text', label: getString('review.timetable.keepRepeating'), onPress: onDecline },
+          { variant: 'text', label: getString('review.timetable.keepRepeating'), onPress: confirmRules },
           { isCompact: true, label: getString('review.timetable.setLastDay'), onPress: () => setIsDialogOpen(true) },
         ]}
       />
-      {isDialogOpen && (
-        <BulkLastDayDialog
-          drafts={storedDrafts.filter((draft) => isEndlessWeeklySeries(getCurrentDraft(store.getState(), draft)))}
-          onDismiss={() => setIsDialogOpen(false)}
-        />
-      )}
+      {isDialogOpen && <BulkLastDayDialog drafts={listEndlessDrafts()} onDismiss={() => setIsDialogOpen(false)} />}
     </Surface>
   );
 }

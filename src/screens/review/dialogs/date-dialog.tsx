@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
@@ -16,7 +16,13 @@ interface DateDialogProps extends PickerDialogProps<LocalDate> {
 }
 
 const MONDAY = 1;
-const DAY_FONT_SIZE = 14;
+const FONT_SIZE = 14;
+/** The library's `maxFontSizeMultiplier`. */
+const MAX_FONT_SCALE = 1.5;
+/** The part of the window width that margins, the month arrows and the year icon occupy beside the month label. */
+const MONTH_LABEL_INSETS = 198;
+/** The width of "September 2027" divided by its font size. */
+const MONTH_LABEL_ASPECT_RATIO = 7.6;
 const SELECTABLE_YEAR_RADIUS = 15;
 /** The library's calendar fills its parent. This is its height for a month of six weeks. */
 const CALENDAR_HEIGHT = 436;
@@ -26,13 +32,20 @@ function convertToEngineDate(date: LocalDate): Date {
   return DateTime.fromISO(date).toJSDate();
 }
 
+/** The library draws its arrows over a month label that is too wide. */
+function useMonthFontSize(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const maxScaledSize = (width - MONTH_LABEL_INSETS) / MONTH_LABEL_ASPECT_RATIO;
+  return Math.min(FONT_SIZE, maxScaledSize / Math.min(fontScale, MAX_FONT_SCALE));
+}
+
 /** One press selects a day and closes the dialog. */
 export function DateDialog({ initialValue, minimumDate, onSelect, ...dialogProps }: DateDialogProps): ReactElement {
   const { languageTag, firstWeekday, today } = useFormatContext();
   // The library draws the month name at 70% opacity, which leaves the secondary text color too little contrast.
   const theme = useTheme({
     colors: { onSurfaceVariant: useColors().text },
-    fonts: { bodySmall: { fontSize: DAY_FONT_SIZE } },
+    fonts: { bodySmall: { fontSize: FONT_SIZE }, titleSmall: { fontSize: useMonthFontSize() } },
   });
   const years = [initialValue, today].map((date) => DateTime.fromISO(date).year);
   registerTranslation(languageTag, en);

@@ -6,7 +6,7 @@ import { useBoundSuggestions } from './use-bound-suggestions';
 import { isFieldFlagged } from '../../../domain/draft-flags';
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
 import { changeBound, getLocalBound, type TimingBound } from '../../../domain/timing-edits';
-import { formatDate, formatTime } from '../../../i18n/format-date';
+import { formatDate, formatTime, isCurrentYear } from '../../../i18n/format-date';
 import { formatStatedTime } from '../../../i18n/format-event';
 import { getString } from '../../../i18n/get-string';
 import { Text } from '../../../ui/components/text';
@@ -44,7 +44,9 @@ export function BoundField({ draft, bound, error }: BoundFieldProps): ReactEleme
 
   const localBound = getLocalBound(draft, bound, context.timeZone);
   const { date, time } = localBound;
-  const texts = { date: formatDate(date, context), time: formatTime(`${date}T${time}`, context) };
+  // Beside a time, the row has room for the weekday or the year.
+  const dateStyle = draft.allDay || isCurrentYear(date, context) ? 'medium' : 'short';
+  const texts = { date: formatDate(date, context, dateStyle), time: formatTime(`${date}T${time}`, context) };
   const parts: BoundPart[] = draft.allDay ? ['date'] : ['date', 'time'];
   const statedTime = bound === 'start' ? formatStatedTime(draft, context) : null;
   const backgroundColor = isFieldFlagged(draft, bound) ? colors.surface : colors.background;
@@ -58,7 +60,7 @@ export function BoundField({ draft, bound, error }: BoundFieldProps): ReactEleme
   return (
     <FieldFrame draft={draft} field={bound} error={error} suggestions={suggestions}>
       <View style={[styles.row, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>
-        <Text>{getString(`review.bounds.${bound}.label`)}</Text>
+        <Text style={styles.label}>{getString(`review.bounds.${bound}.label`)}</Text>
         <View style={styles.parts}>
           {parts.map((part) => (
             <Touchable
@@ -106,6 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   indented: { paddingLeft: FIELD_TEXT_INSET },
+  label: { paddingVertical: SPACING.small },
   parts: {
     marginLeft: 'auto',
     justifyContent: 'flex-end',

@@ -10,11 +10,12 @@ import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { Notice } from '../notice';
-import { useFieldActions, useReview } from '../state/review-context';
+import { useFieldActions, useReview, useReviewState } from '../state/review-context';
 
 /** A one-tap correction. */
 export interface Suggestion {
   label: string;
+  accessibilityLabel?: string;
   changes: Partial<EventContent>;
 }
 
@@ -32,16 +33,24 @@ interface FieldFrameProps extends FieldProps {
 /** Distance from the edge of the card to the text of a row that is led by an icon. */
 export const FIELD_TEXT_INSET = SPACING.large + 24 + SPACING.medium;
 
-/** Wraps the control of a field with its low-confidence highlight, its reason or error, and its suggestions. */
+/**
+ * Wraps the control of a field with its low-confidence highlight, its reason or error, and its suggestions.
+ * A confident field limits its suggestions to one line, which only an unsaved title shows without the focus.
+ */
 export function FieldFrame({ draft, field, error, suggestions, children }: FieldFrameProps): ReactElement {
   const colors = useColors();
   const { changeDraft, focusField } = useFieldActions(draft, field);
+  const isFocused = useReviewState(({ focus }) => focus?.draftId === draft.id && focus.field === field);
   const reason = formatReason(draft, field, useReview().scan.source, useFormatContext());
   const errorMessage = error ? formatError(error) : null;
   const message = errorMessage ?? reason;
+  const isConfident = message === null;
+  const isTiming = field === 'start' || field === 'end';
+  const isUnsavedTitle = field === 'title' && draft.status === 'draft';
+  const hasHints = !isConfident || (suggestions.length > 0 && (isFocused || isUnsavedTitle));
   useAnnouncement(errorMessage);
 
-  function applySuggestion({ changes }: Suggestion): void {
+  function applyChanges(changes: Suggestion['changes']): void {
     focusField();
     changeDraft(changes);
   }
@@ -49,18 +58,19 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
   return (
     <View style={reason !== null && { backgroundColor: colors.warningContainer }}>
       {children}
-      {(message !== null || suggestions.length > 0) && (
+      {hasHints && (
         <View style={[styles.hints, field !== 'title' && styles.indented]}>
-          {message !== null && (
-            <Notice message={message} severity={error ? 'error' : 'warning'} style={styles.notice} />
-          )}
-          <View style={[styles.suggestions, (field === 'start' || field === 'end') && styles.trailing]}>
-            {suggestions.map((suggestion, index) => (
+          {!isConfident && <Notice message={message} severity={error ? 'error' : 'warning'} style={styles.notice} />}
+          <View
+            style={[styles.suggestions, isConfident ? styles.singleLine : styles.wrapping, isTiming && styles.trailing]}
+          >
+            {suggestions.map(({ changes, ...labels }, index) => (
               <Chip
                 key={index}
-                label={suggestion.label}
-                isSubtle={message === null}
-                onPress={() => applySuggestion(suggestion)}
+                {...labels}
+                isSubtle={isConfident}
+                onPress={() => applyChanges(changes)}
+                style={isConfident && { maxWidth: `${100 / suggestions.length}%` }}
               />
             ))}
           </View>
@@ -84,5 +94,7 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: FIELD_TEXT_INSET },
   trailing: { justifyContent: 'flex-end', marginLeft: 'auto' },
   notice: { paddingVertical: SPACING.extraSmall },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small, maxWidth: '100%' },
+  suggestions: { flexDirection: 'row', columnGap: SPACING.small, maxWidth: '100%' },
+  singleLine: { width: '100%' },
+  wrapping: { flexWrap: 'wrap' },
 });

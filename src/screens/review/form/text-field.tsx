@@ -28,7 +28,8 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
   const value = draft[field] ?? '';
   const isTitle = field === 'title';
   const suggestions = useAlternatives(value, draft.evidence[field].alternatives, String).map((text) => ({
-    label: getString('review.useText', { text }),
+    label: text,
+    accessibilityLabel: getString('review.useText', { text }),
     changes: createTextChanges(field, text),
   }));
 

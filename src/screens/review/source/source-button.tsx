@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { useOpenPhoto } from './use-open-photo';
 import { getString } from '../../../i18n/get-string';
+import { ExpandableText } from '../../../ui/components/expandable-text';
 import { IconButton } from '../../../ui/components/icon-button';
 import { Dialog } from '../../../ui/dialogs/dialog';
-import { MAIN_BUTTON_SIZE, useColors } from '../../../ui/theme';
+import { MAIN_BUTTON_SIZE, SPACING, useColors } from '../../../ui/theme';
 import { useReview } from '../state/review-context';
+
+const EXCERPT_LINE_COUNT = 20;
 
 /** Opens the whole photo or text from a collapsed list, which has no source panel. */
 export function SourceButton(): ReactElement {
@@ -27,10 +30,15 @@ export function SourceButton(): ReactElement {
       {isDialogOpen && (
         <Dialog
           title={getString('review.source.originalText')}
-          message={rawText}
           actions={[{ label: getString('common.close'), onPress: closeDialog }]}
           onDismiss={closeDialog}
-        />
+        >
+          <ExpandableText
+            text={rawText}
+            excerptLineCount={EXCERPT_LINE_COUNT}
+            style={{ paddingHorizontal: SPACING.extraLarge, paddingTop: 0 }}
+          />
+        </Dialog>
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
+import { truncateText } from '../../../domain/truncate-text';
 
 interface TextExcerpt {
   text: string;
@@ -13,6 +14,8 @@ interface TextCapacity {
 }
 
 const ELLIPSIS = '…';
+/** Bounds the cost of laying out the excerpt, which recurs with each change of focus. */
+const MAX_EXCERPT_LENGTH = 1500;
 
 function isSpanVisible(
   texts: string[],
@@ -23,18 +26,19 @@ function isSpanVisible(
   return lengths.reduce((total, length) => total + Math.max(1, Math.ceil(length / columnCount)), 0) <= rowCount;
 }
 
-/** Returns the text of `lines`, without its beginning where that would push the first of `spans` out of view. */
+/** Returns an excerpt of `lines`, without their beginning where that would push the first of `spans` out of view. */
 export function createTextExcerpt(lines: TextLine[], spans: SourceSpan[], capacity: TextCapacity): TextExcerpt {
   const texts = lines.map((line) => line.text);
   const [firstSpan] = [...spans].sort((left, right) => left.lineIndex - right.lineIndex || left.start - right.start);
-  if (firstSpan === undefined || isSpanVisible(texts, firstSpan, capacity)) return { text: texts.join('\n'), spans };
+  if (firstSpan === undefined || isSpanVisible(texts, firstSpan, capacity))
+    return { text: truncateText(texts.join('\n'), MAX_EXCERPT_LENGTH), spans };
 
   const { lineIndex, start } = firstSpan;
   const text = texts.slice(lineIndex).join('\n');
   const contextStart = start > capacity.columnCount ? text.lastIndexOf(' ', start - capacity.columnCount) + 1 : 0;
   const prefix = lineIndex + contextStart > 0 ? ELLIPSIS : '';
   return {
-    text: prefix + text.slice(contextStart),
+    text: prefix + truncateText(text.slice(contextStart), MAX_EXCERPT_LENGTH),
     spans: spans.map((span) => {
       const offset = span.lineIndex === lineIndex ? prefix.length - contextStart : 0;
       return { lineIndex: span.lineIndex - lineIndex, start: span.start + offset, end: span.end + offset };

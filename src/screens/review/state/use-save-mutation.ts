@@ -2,6 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
 import type { ReviewStore } from './review-store';
+import { truncateText } from '../../../domain/truncate-text';
 import { getString } from '../../../i18n/get-string';
 import type { SaveAllReport, SaveAllResult, SaveResult } from '../../../services/sync/sync-service';
 import { useShowSnackbar } from '../../../ui/snackbar';
@@ -21,6 +22,8 @@ export type SaveRequest = (
 type SaveOutcome = SaveResult | SaveAllResult | { status: 'write-failed' };
 
 export type SaveMutation = UseMutationResult<SaveOutcome, Error, SaveRequest>;
+
+const MAX_QUOTED_TITLE_LENGTH = 40;
 
 export function formatSaveReport(report: SaveAllReport): string {
   const { savedCount, failedCount, duplicateCount, invalidCount, pastReminderCount } = report;
@@ -58,7 +61,9 @@ export function useSaveMutation(store: ReviewStore): SaveMutation {
 
   function reportOutcome(outcome: SaveOutcome, request: SaveRequest): void {
     if (outcome.status === 'saved' && request.kind !== 'batch') {
-      const message = getString('review.results.saved', { title: request.title });
+      const message = getString('review.results.saved', {
+        title: truncateText(request.title, MAX_QUOTED_TITLE_LENGTH),
+      });
       showSnackbar({ message: outcome.isReminderPast ? `${message} ${getString('reminder.past')}` : message });
       device.haptics.playFeedback('saved');
     } else if (outcome.status === 'completed') {

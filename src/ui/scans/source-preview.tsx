@@ -1,25 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StoredImage } from './stored-image';
+import type { Scan } from '../../domain/scan';
 import { getString } from '../../i18n/get-string';
-import { Icon } from '../../ui/components/icon';
-import { Surface } from '../../ui/components/surface';
-import { Touchable } from '../../ui/components/touchable';
-import { StoredImage } from '../../ui/scans/stored-image';
-import { SPACING } from '../../ui/theme';
+import { ExpandableText } from '../components/expandable-text';
+import { Icon } from '../components/icon';
+import { Surface } from '../components/surface';
+import { Touchable } from '../components/touchable';
+import { SPACING } from '../theme';
 
-interface ImagePreviewProps {
-  imagePath: string;
-  thumbnailPath: string;
-  onPress: () => void;
+interface SourcePreviewProps {
+  scan: Scan;
+  onOpenImage: () => void;
 }
 
 const BACKDROP_BLUR_RADIUS = 24;
 
-export function ImagePreview({ imagePath, thumbnailPath, onPress }: ImagePreviewProps): ReactElement {
+/** The photo of `scan`, or its dictated or typed text. */
+export function SourcePreview({ scan, onOpenImage }: SourcePreviewProps): ReactElement | null {
+  const { transcript, imagePath, thumbnailPath } = scan;
+  if (transcript !== null) return <ExpandableText text={transcript} />;
+  if (imagePath === null || thumbnailPath === null) return null;
   return (
     <Surface>
-      <Touchable aria-label={getString('scanDetail.viewImage')} onPress={onPress}>
+      <Touchable aria-label={getString('scan.viewImage')} onPress={onOpenImage}>
         <View aria-hidden>
           <StoredImage
             path={thumbnailPath}
