@@ -117,3 +117,19 @@ test('a shared scan is an iCalendar file with each event', async ({ app, page })
     ['Piano recital', '2027-09-18T18:00:00.000Z'],
   ]);
 });
+
+test('a shared series keeps its zone, its rule and its escaped text', async ({ app, page }) => {
+  const title = 'Yoga; mats, blocks \\ straps 🧘';
+  await app.shareText('Yoga every Tuesday at 6 pm');
+  await app.getField('Title').fill(title);
+  await app.saveToCalendar();
+  await app.getEventRows().click();
+  const download = page.waitForEvent('download');
+  await app.getButton('Share event').click();
+  const calendar = ICAL.Component.fromString(await readFile(await (await download).path(), 'utf8'));
+  const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent')!);
+  expect(event.summary).toBe(title);
+  expect(event.startDate.zone.tzid).toBe('America/New_York');
+  expect(event.startDate.toJSDate().toISOString()).toBe('2027-09-07T22:00:00.000Z');
+  expect(event.component.getFirstPropertyValue('rrule')).toMatchObject({ freq: 'WEEKLY', parts: { BYDAY: ['TU'] } });
+});

@@ -71,3 +71,43 @@ test('a roster asks for the person once', async ({ app, page }) => {
   await app.chooseImages(roster);
   await expect(app.getText('Review 2 events')).toBeVisible();
 });
+
+test('Save All shows its progress, counts a failure and retries it', async ({ app, page }) => {
+  const pendingWrite = await page.evaluateHandle(() => {
+    const { calendar } = window.device;
+    const { createEvent } = calendar;
+    const write = Promise.withResolvers<never>();
+    calendar.createEvent = () => {
+      calendar.createEvent = createEvent;
+      return write.promise;
+    };
+    return write;
+  });
+  await app.shareText(THREE_EVENTS);
+  await app.getButton('Save All').click();
+  await app.selectChoice('Personal');
+  await expect(app.getText('Saving 1 of 3…')).toBeVisible();
+  await pendingWrite.evaluate(async ({ promise, reject }) => {
+    reject(new Error('Injected calendar failure'));
+    await Promise.allSettled([promise]);
+  });
+  await expect(app.getText('2 saved, 1 failed')).toBeVisible();
+  await app.getButton('Retry').click();
+  await expect.poll(() => app.listEntryTitles()).toEqual(['Book club', 'Piano recital', 'Swim lesson']);
+});
+
+test('Save All can leave a past date in review', async ({ app }) => {
+  await app.shareText(`${THREE_EVENTS}\nPicnic August 14, 2027 at 1 pm`);
+  await app.getButton('Save All').click();
+  await app.getButton('Save 3, check 1').click();
+  await app.selectChoice('Personal');
+  await expect(app.getField('Title')).toHaveValue('Picnic');
+  expect(await app.listEntryTitles()).toHaveLength(3);
+});
+
+test('a collapsed card expands to its form and highlights its source line', async ({ app, page }) => {
+  await app.shareText(THREE_EVENTS);
+  await page.getByRole('button', { name: /Book club/, expanded: false }).click();
+  await expect(app.getField('Title')).toHaveValue('Book club');
+  await expect(app.getHighlights().first()).toHaveText('Book club');
+});
