@@ -1,10 +1,10 @@
-import { hasCalendarDate } from './timing/day-spans';
 import { CUES } from '../flyer/cue-kinds';
 import { matchCues } from '../flyer/match-cues';
 import { isDaySpan } from '../grammar/span';
 import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';
-import { CONJUNCTIONS } from '../locales/en/schedule/schedule-words';
+import { hasCalendarDate } from './timing/day-spans';
+import { CONJUNCTIONS } from '../locales/en/schedule/timing-words';
 
 /** Any of these counts lets a page be a schedule. */
 const MIN_COUNTS = { dates: 3, datesWithoutDeadline: 2, weekdays: 2, months: 2, times: 3, dayNumbers: 3 };

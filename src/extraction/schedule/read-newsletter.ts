@@ -28,6 +28,8 @@ const MAX_HEADING_TOKEN_COUNT = 8;
 const MAX_ARTICLE_GAP = 1.6;
 /** A date in the masthead is the day of issue if it is at most this long ago. */
 const MAX_ISSUE_AGE_DAY_COUNT = 45;
+/** A longer paragraph is divided at a sentence end, because each event costs time in proportion to its paragraph. */
+const MAX_PARAGRAPH_LINE_COUNT = 20;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 /** Prose also mentions opening hours and last month's events. A yearless past date resolves to a distant one. */
 const NON_EVENT_REASONS: (Reason['code'] | undefined)[] = ['date-missing', 'date-approximate', 'date-distant'];
@@ -75,6 +77,16 @@ function isEventHeading(cell: Cell): boolean {
   return isShortText && !cell.isProse && !hasWord(cell, SECTION_HEADING_WORDS) && !hasWord(cell, NEWSLETTER_WORDS);
 }
 
+function splitLongParagraph(lines: readonly Cell[]): Cell[][] {
+  const parts: Cell[][] = [];
+  let part: Cell[] = [];
+  for (const line of lines) {
+    if (part.length === 0) parts.push(part);
+    if (part.push(line) >= MAX_PARAGRAPH_LINE_COUNT && line.text.endsWith('.')) part = [];
+  }
+  return parts;
+}
+
 function readParagraph(page: Page, lines: Cell[], context: ExtractionContext): ExtractedEvent[] {
   if (!lines.some((line) => line.spans.some((span) => isDaySpan(span) || span.kind === 'period'))) return [];
   const text = joinLines(page, lines);
@@ -86,9 +98,9 @@ function readParagraph(page: Page, lines: Cell[], context: ExtractionContext): E
 
 function readArticle(page: Page, article: Cell[], context: ExtractionContext): ExtractedEvent[] {
   const heading = article[0];
-  const events = groupParagraphs(article.filter((cell) => cell.isProse)).flatMap((lines) =>
-    readParagraph(page, lines, context),
-  );
+  const events = groupParagraphs(article.filter((cell) => cell.isProse))
+    .flatMap(splitLongParagraph)
+    .flatMap((lines) => readParagraph(page, lines, context));
   if (!heading || events.length === 0 || !isEventHeading(heading)) return events;
   return events.map((event) => (events.length === 1 || !event.title ? applyHeading(event, heading) : event));
 }

@@ -16,6 +16,7 @@ const MAX_LEADING_LINE_COUNT = 3;
 const MAX_TRAILING_LINE_COUNT = 4;
 /** In doublings of the text height. */
 const MAX_COLUMN_SIZE_DIFFERENCE = 0.4;
+const MIN_ARTICLE_PROSE_RATIO = 0.7;
 
 /** Prefers a row on the left to one on the right, then the nearer column, then the larger overlap. */
 function isBetterRow(row: Box, best: Box, cell: Cell): boolean {
@@ -111,7 +112,7 @@ export function assignRows<Row extends Box>(rows: readonly Row[], cells: readonl
           getHorizontalGap(cell, firstRow) > 0 && getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE,
       );
     const isArticle =
-      getRatio(column, (cell) => cell.isProse) > 0.7 &&
+      getRatio(column, (cell) => cell.isProse) > MIN_ARTICLE_PROSE_RATIO &&
       column.some((cell) => (rowsByCell.get(cell) ?? firstRow) !== firstRow);
     if (leadingLines.length <= MAX_LEADING_LINE_COUNT && !isArticle) assignWrappedLines(column, rowsByCell);
     else for (const cell of column) rowsByCell.delete(cell);

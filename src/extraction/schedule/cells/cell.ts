@@ -9,13 +9,8 @@ import { getTokenText, hasCategory } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
-import {
-  DANGLING_WORDS,
-  ENTRY_LABELS,
-  FIELD_LABELS,
-  NUMBERED_LABELS,
-  RANGE_WORDS,
-} from '../../locales/en/schedule/schedule-words';
+import { DANGLING_WORDS, ENTRY_LABELS, NUMBERED_LABELS, FIELD_LABELS } from '../../locales/en/schedule/entry-words';
+import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 
 export type ColumnRole =
   'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';

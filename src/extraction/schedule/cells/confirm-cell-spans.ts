@@ -2,7 +2,7 @@ import type { ParsedLine } from '../../grammar/parse-line';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { getTokenText, getTokenValue } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
-import { DAY_SEPARATORS } from '../../locales/en/schedule/schedule-words';
+import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 
 const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
 
@@ -42,7 +42,9 @@ function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
   return [{ ...first, kind: 'date', value, isLatent: false, end: second.end, endIndex: 2 }, ...spans.slice(2)];
 }
 
-/** Confirms the latent spans that the edge of a cell disambiguates: "TuTh", "0700-1500", "10.30 Baking", "Salem, OR". */
+/**
+ * Confirms the latent spans that the edge of a cell disambiguates: "TuTh", "0700-1500", "10.30 Baking", "Salem, OR".
+ */
 export function confirmCellSpans(line: ParsedLine): Span[] {
   if (!line.spans.some((span) => span.isLatent)) return line.spans;
   return mergeWeekdayAndDay(line).map((span) =>

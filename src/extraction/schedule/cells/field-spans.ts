@@ -4,7 +4,8 @@ import { isFunctionWord } from '../../flyer/phrase';
 import type { ParsedLine } from '../../grammar/parse-line';
 import type { Span } from '../../grammar/span';
 import { getTokenText, hasCategory } from '../../grammar/token';
-import { DAY_SEPARATORS, FIELD_LABELS } from '../../locales/en/schedule/schedule-words';
+import { FIELD_LABELS } from '../../locales/en/schedule/entry-words';
+import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** "Taco Tuesday" and "Friday Night Jazz" are titles, even on a line that also has a date or a time. */

@@ -12,7 +12,8 @@ function getHeadingDistance(heading: Cell, cell: Cell): number {
   return cell.top - heading.top + weight * Math.max(0, getHorizontalGap(heading, cell));
 }
 
-/** Groups `cells` by the nearest of `headings` above or beside them. Both lists are in reading order.
+/**
+ * Groups `cells` by the nearest of `headings` above or beside them. Both lists are in reading order.
  * `headingOffset` is the distance by which each heading is printed lower than its first cell.
  */
 export function groupUnderHeadings(

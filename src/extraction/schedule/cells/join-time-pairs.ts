@@ -7,6 +7,7 @@ import { hasSmallerFont } from '../text/font-size';
 
 /** Multiple of the text height. */
 const MAX_PAIR_GAP = 0.7;
+const MIN_RANGE_RATIO = 0.7;
 
 interface TimePair {
   start: Cell;
@@ -64,7 +65,7 @@ export function joinTimePairs(cells: Cell[]): Cell[] {
     if (!title) return pairs.length > 3;
     return !subtitle || hasSmallerFont(subtitle, title);
   };
-  if (getRatio(pairs, isRange) < 0.7) return cells;
+  if (getRatio(pairs, isRange) < MIN_RANGE_RATIO) return cells;
   const replacements = new Map<Cell, Cell | null>();
   for (const pair of pairs) replacements.set(pair.start, joinPair(pair)).set(pair.end, null);
   return replaceCells(cells, replacements);

@@ -1,3 +1,4 @@
+import { type Cell, hasText } from './cell';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { combineCues, countTextTokens } from '../../flyer/flyer';
 import { getLastText, isFunctionWord } from '../../flyer/phrase';
@@ -5,9 +6,8 @@ import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
 import { isParagraphContinuation, isSameRow } from '../../layout/grouping';
 import { findLineBelow } from '../../layout/neighbors';
-import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/schedule-words';
+import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
 import { hasCalendarDate } from '../timing/day-spans';
-import { type Cell, hasText } from './cell';
 
 const MIN_SENTENCE_WORD_COUNT = 7;
 /** Capitals hide the difference between a sentence and a title, which leaves the length. */
@@ -15,6 +15,8 @@ const MIN_CAPITALS_WORD_COUNT = 10;
 const MIN_LOWERCASE_RATIO = 0.3;
 const MIN_WRAPPED_TOKEN_COUNT = 3;
 const MAX_TITLE_LINE_COUNT = 2;
+/** Multiple of the text height. Text further from a date is in another column of the page. */
+const MAX_ROW_GAP = 5;
 const SENTENCE_ENDINGS = ['!', '?', ':'];
 
 /** A list item starts with its day or time, possibly after a bullet. */
@@ -58,7 +60,8 @@ function startsRow(cell: Cell, neighbors: readonly (Cell | undefined)[]): boolea
 function isOnlyRowText(cells: readonly Cell[], index: number): boolean {
   const cell = cells[index];
   const timing = cells[index - 1];
-  if (!cell || !timing || !startsRow(cell, [timing])) return false;
+  if (!cell || !timing || !startsRow(cell, [timing]) || cell.left - timing.right > MAX_ROW_GAP * cell.textHeight)
+    return false;
   return ![cells[index - 2], cells[index + 1]].some((other) => other && isSameRow(cell, other) && hasText(other));
 }
 
@@ -111,7 +114,10 @@ function statesOpeningHours(cell: Cell): boolean {
   );
 }
 
-/** Sets `isProse` on the lines of running text and on opening hours. Their dates start no row, and their words title none. */
+/**
+ * Sets `isProse` on the lines of running text and on opening hours. Their dates start no row, and their words title
+ * none.
+ */
 export function markProse(cells: readonly Cell[]): void {
   const visitedCells = new Set<Cell>();
   cells.forEach((cell, index) => {

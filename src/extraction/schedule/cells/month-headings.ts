@@ -5,7 +5,7 @@ import { hasCategory } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
-import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
+import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { hasCalendarDate, listCalendarDates, mapCalendarDates } from '../timing/day-spans';
 
 export interface MonthHeading {

@@ -1,12 +1,12 @@
-import { type Cell, createCell, hasDay, hasText, hasTime, listTimeSpans } from './cell';
 import { getPhraseText } from '../../flyer/phrase';
 import { confirmSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { groupRows } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page, PageLine } from '../../layout/page';
-import { LEGEND_LABELS } from '../../locales/en/schedule/schedule-words';
+import { LEGEND_LABELS } from '../../locales/en/schedule/heading-words';
 import type { Schedule } from '../schedule-entry';
+import { type Cell, createCell, hasDay, hasText, hasTime, listTimeSpans } from './cell';
 
 /** The definition of each shift code, by `getCodeKey`: its name and hours. */
 type ShiftLegend = Map<string, Cell>;
@@ -52,7 +52,9 @@ function readShiftLegend(page: Page, cells: readonly Cell[]): ShiftLegend {
   return legend;
 }
 
-/** Replaces each shift code among `cells` with its definition. A definition with only hours keeps the code as its name. */
+/**
+ * Replaces each shift code among `cells` with its definition. A definition with only hours keeps the code as its name.
+ */
 function expandShiftCodes(cells: readonly Cell[], legend: ShiftLegend): Cell[] {
   return cells.flatMap((cell) => {
     const phrase = cell.phrases[0];

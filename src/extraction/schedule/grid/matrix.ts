@@ -8,7 +8,7 @@ import { splitCell } from '../cells/split-cell';
 import { flattenLists, groupBy } from '../collections';
 
 /** The text at the crossing of a labelled row and a labelled column. */
-export interface Slot {
+interface Slot {
   rowLabel: Cell;
   columnHeader: Cell;
   cells: Cell[];
@@ -16,7 +16,7 @@ export interface Slot {
   mergedLabel: Cell | undefined;
 }
 
-export interface Matrix {
+interface Matrix {
   rowLabels: Cell[];
   slots: Slot[];
   /** The cells below the last row. */

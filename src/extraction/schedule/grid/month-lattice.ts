@@ -6,7 +6,7 @@ import { startsWithDayNumber } from '../cells/month-headings';
 import { groupBy } from '../collections';
 
 /** The positions of the days of a month. The slot in week `w` and column `c` is day `7 * w + c + firstSlotDay`. */
-export interface MonthLattice {
+interface MonthLattice {
   columnEdges: number[];
   /** The y coordinates of the top of each week, and of the bottom of the last. */
   weekEdges: number[];

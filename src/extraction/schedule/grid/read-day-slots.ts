@@ -1,3 +1,4 @@
+import { splitSlot } from './split-slot';
 import { formatName } from '../../flyer/format-name';
 import type { Span } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
@@ -9,7 +10,6 @@ import { getRatio, groupBy } from '../collections';
 import { groupRecords } from '../list/group-records';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { isRoster } from '../text/non-events';
-import { splitSlot } from './split-slot';
 
 /** A slot of a grid, whichever axis has the days. */
 export interface DaySlot {
@@ -54,7 +54,7 @@ export function isPersonHeader(cell: Cell): boolean {
   return cell.tokens.length <= 2 && hasWord(cell, PERSON_COLUMN_WORDS);
 }
 
-function readBlocks(day: Cell, cells: readonly Cell[]): ScheduleEntry[] {
+function readTimedBlocks(day: Cell, cells: readonly Cell[]): ScheduleEntry[] {
   return groupRecords(cells, cells.filter(hasTime), []).map((record) => ({
     anchor: record.anchor,
     cells: record.cells,
@@ -69,7 +69,7 @@ function readLessons(slots: readonly DaySlot[]): ScheduleEntry[] {
     .sort(([first], [second]) => (isSameRow(first, second) ? first.left - second.left : first.top - second.top))
     .flatMap(([day, daySlots]) =>
       isSelfTimed
-        ? readBlocks(
+        ? readTimedBlocks(
             day,
             daySlots.flatMap((slot) => slot.cells),
           )

@@ -19,6 +19,8 @@ import { listWeekdays } from '../timing/day-spans';
 /** The months that a grid without a heading can show, and the years that one without a year can, relative to now. */
 const MONTH_OFFSETS = [0, 1, 2, -1, 3];
 const YEAR_OFFSETS = [0, 1, -1];
+/** The month heading nearest above a grid applies, unless an earlier one is this much larger. */
+const MIN_DOMINANT_HEIGHT_RATIO = 1.3;
 
 /** Returns the epoch days on which the grid's month can start, most likely first. */
 function listMonthStarts(heading: MonthHeading | undefined, reference: Reference): number[] {
@@ -64,7 +66,7 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
   const heading = schedule.sharedCells
     .flatMap((cell) => findMonthHeading(cell) ?? [])
     .reduce<MonthHeading | undefined>(
-      (best, next) => (best && best.cell.textHeight > 1.3 * next.cell.textHeight ? best : next),
+      (best, next) => (best && best.cell.textHeight > MIN_DOMINANT_HEIGHT_RATIO * next.cell.textHeight ? best : next),
       undefined,
     );
   schedule.sharedCells.push(...lines.filter((cell) => cell.top >= gridBottom));

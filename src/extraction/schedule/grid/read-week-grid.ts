@@ -18,6 +18,7 @@ import { hasSmallerFont } from '../text/font-size';
 
 const MIN_LABEL_COUNT = 2;
 const MIN_DAY_COUNT = 3;
+const MIN_GRID_LABEL_RATIO = 0.7;
 /** A line this near to a name, in text heights, is the person's role rather than another person. */
 const MAX_LABEL_LINE_GAP = { sameStyle: 0.15, subtitle: 0.45 };
 
@@ -82,7 +83,7 @@ function parseColumnLabels(page: Page, row: readonly Cell[], dayLabel: Cell): Ce
     )
     .map(createTimingCell);
   if (cells.length > MAX_COLUMN_COUNT || row.some(hasDay)) return [];
-  return getRatio(cells, (cell) => getHeaderRole(cell) === null) > 0.7 ? cells : [];
+  return getRatio(cells, (cell) => getHeaderRole(cell) === null) > MIN_GRID_LABEL_RATIO ? cells : [];
 }
 
 function readDayRows(page: Page, rows: Cell[][]): Schedule | null {

@@ -3,6 +3,9 @@ import type { Cell } from '../cells/cell';
 import { groupUnderHeadings } from '../cells/group-under-headings';
 import { groupBy } from '../collections';
 
+/** A label is lower than a time whose center lies within this top fraction of the label's text height. */
+const MAX_LOWERED_LABEL_OVERLAP = 0.2;
+
 /** A label centered on its rows is as far above the last of them as it is below the first. */
 function groupBesideCenteredLabels(timeCells: readonly Cell[], days: readonly Cell[]): Map<Cell | undefined, Cell[]> {
   let dayIndex = -1;
@@ -20,7 +23,7 @@ function groupBesideCenteredLabels(timeCells: readonly Cell[], days: readonly Ce
 /** Returns whether every day is printed `offset` lower than its first time. */
 function hasConstantOffset(groups: Map<Cell | undefined, Cell[]>, offset: number): boolean {
   return [...groups].every(
-    ([day, [time]]) => day && time && Math.abs(getCenterY(day) - getCenterY(time) - offset) < time.textHeight / 2,
+    ([day, [time]]) => !day || !time || Math.abs(getCenterY(day) - getCenterY(time) - offset) < time.textHeight / 2,
   );
 }
 
@@ -31,7 +34,7 @@ export function groupByDay(timeCells: readonly Cell[], days: readonly Cell[]): M
   const hasLoweredLabels =
     firstDay &&
     firstTime &&
-    getCenterY(firstTime) < firstDay.top + firstDay.textHeight / 5 &&
+    getCenterY(firstTime) < firstDay.top + MAX_LOWERED_LABEL_OVERLAP * firstDay.textHeight &&
     days.every((day) => day.right < firstTime.left);
   if (!hasLoweredLabels) return groupUnderHeadings(timeCells, days);
   const offset = getCenterY(firstDay) - getCenterY(firstTime);

@@ -1,8 +1,8 @@
 import { getSizeDifference } from '../../flyer/flyer';
 import { hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
-import { isWrappedLine } from '../text/wrapped-lines';
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
+import { isWrappedLine } from '../text/wrapped-lines';
 
 /** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
 const BOUNDARY_WEIGHTS = {
@@ -13,6 +13,7 @@ const BOUNDARY_WEIGHTS = {
 };
 /** In doublings of the text height. */
 const MAX_SIZE_DIFFERENCE = 0.6;
+const MAX_GAP_RATIO = 1.5;
 
 /** Returns how many of the lines between `stack` and the previous anchor belong to `stack`. */
 function findBoundary({ anchor, above, previous }: Stack, typicalCount: number): number {
@@ -20,6 +21,8 @@ function findBoundary({ anchor, above, previous }: Stack, typicalCount: number):
   let bestScore = -Infinity;
   for (let count = 0; previous && above.length > 0 && count <= above.length; count++) {
     const lower = above[count - 1] ?? anchor;
+
+    // An anchor with a time of its own leaves the time above it to the previous anchor.
     if (count > 0 && hasTime(lower) && hasTime(anchor) && !lower.isProse) break;
     const upper = above[count] ?? previous.anchor;
     const score =
@@ -45,7 +48,9 @@ function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
   const line = above[0];
   const nextLine = next?.above[0];
   if (!line || !next || !nextLine || getSizeDifference(line, nextLine) > MAX_SIZE_DIFFERENCE) return false;
-  return getRunGap(anchor, above, 0) <= 1.5 * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE;
+  return (
+    getRunGap(anchor, above, 0) <= MAX_GAP_RATIO * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE
+  );
 }
 
 /** Divides the lines between each two anchors of a column at the widest gap, preferring what other entries do. */

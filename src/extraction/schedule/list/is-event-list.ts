@@ -1,12 +1,13 @@
+import { isDocumentDate } from './select-anchors';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import { BOUNDARY_LABELS, OPENING_HOURS_WORDS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
+import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
+import { BOUNDARY_LABELS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';
-import { isDocumentDate } from './select-anchors';
 
 /** Fewer entries than this do not outweigh a date that the page displays apart from them. */
 const MIN_DECISIVE_ENTRY_COUNT = 3;

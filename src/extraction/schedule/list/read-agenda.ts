@@ -1,13 +1,13 @@
 import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { SCHEDULE_NOUNS } from '../../locales/en/schedule/schedule-words';
+import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 import { groupRecords } from './group-records';
 import { isSessionTime } from './read-day-sections';
 import { isDocumentDate, selectParallelCells } from './select-anchors';
 import { splitTracks } from './split-tracks';
+import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 
 /** The sessions that make a page an agenda, and the fraction of its lines that they must fill. */
 const AGENDA_THRESHOLDS = [

@@ -1,11 +1,11 @@
+import { isSecondaryDate, isTitled } from './is-event-list';
+import { isDateAnchor } from './select-anchors';
 import { getLineGap } from '../../flyer/flyer';
 import { getHorizontalGap } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
 import { type Cell, hasTime } from '../cells/cell';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
-import { isSecondaryDate, isTitled } from './is-event-list';
-import { isDateAnchor } from './select-anchors';
 
 /** Multiples of the text height. The loose gap applies when the tight one separates a date from its title. */
 const MAX_BLOCK_GAP = { tight: 0.7, loose: 2.4 };

@@ -3,12 +3,13 @@ import { findLineAbove } from '../../layout/neighbors';
 import { type Cell, excludeCells, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { hasCalendarDate } from '../timing/day-spans';
 import { groupByDay } from './assign-days';
-import { CellRecord, groupRecords, listDaySpans } from './group-records';
+import type { CellRecord } from './group-records';
+import { groupRecords, listDaySpans } from './group-records';
 import { isTitled } from './is-event-list';
 import { isPeer } from './select-anchors';
 import { splitTracks } from './split-tracks';
+import { hasCalendarDate } from '../timing/day-spans';
 
 /** The fraction of days that must have several sessions. */
 const MIN_MULTIPLE_SESSION_RATIO = 0.25;

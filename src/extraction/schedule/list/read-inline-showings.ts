@@ -6,7 +6,7 @@ import { getTokenText } from '../../grammar/token';
 import { groupParagraphs } from '../../layout/grouping';
 import { joinLines } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
-import { CONJUNCTIONS } from '../../locales/en/schedule/schedule-words';
+import { CONJUNCTIONS } from '../../locales/en/schedule/timing-words';
 import { type Cell, createCell, hasTime } from '../cells/cell';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate } from '../timing/day-spans';
@@ -56,7 +56,7 @@ export function readInlineShowings(page: Page, cells: Cell[]): Schedule | null {
     const entry = { anchor: day, cells: [], daySpans: day.daySpans, timeSpans: timeCell.timeSpans };
     return { layout: 'list', entries: [entry], sharedCells: cells };
   }
-  if (cells.flatMap((cell) => cell.timeSpans).length < 2) return null;
+
   const lines = groupParagraphs(cells).find((paragraph) => paragraph.includes(day)) ?? passage;
   if (lines.flatMap((cell) => cell.timeSpans).length < 2) return null;
   const entries = listDatedShowings(createCell(joinLines(page, lines)));

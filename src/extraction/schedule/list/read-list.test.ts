@@ -157,3 +157,16 @@ test('yields no event for a row whose date is to be announced', () => {
     'French | 2027-05-12',
   ]);
 });
+
+test('keeps a shift that lists its meal break', () => {
+  const rows = [
+    'My Shifts',
+    '',
+    'May 3   9am-5pm',
+    '        Meal 1pm-2pm',
+    ...[4, 5, 6, 7].map((day) => `May ${day}   9am-1pm`),
+  ];
+  const events = summarizeSchedule(rows.join('\n'));
+  expect(events).toHaveLength(5);
+  expect(events?.[0]).toBe('Work shift | 2027-05-03T09:00/17:00');
+});

@@ -1,16 +1,17 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { getFirstText } from '../../flyer/phrase';
-import { Span } from '../../grammar/span';
-import { getHorizontalGap } from '../../layout/geometry';
-import { DATE_PLACEHOLDERS } from '../../locales/en/schedule/schedule-words';
-import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
-import { getRatio } from '../collections';
-import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
 import { isSessionTime, readDaySections } from './read-day-sections';
 import { selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
+import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { getFirstText } from '../../flyer/phrase';
+import type { Span } from '../../grammar/span';
+import { getHorizontalGap } from '../../layout/geometry';
+import { DATE_PLACEHOLDERS } from '../../locales/en/schedule/timing-words';
+import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { getRatio } from '../collections';
+import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
+import { isBreak } from '../text/non-events';
 
 /** A description supplies the time only when no other line does. */
 function findEntryTimes(cells: readonly Cell[]): Span[] {
@@ -29,7 +30,9 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
   const isSession = (cell: Cell): boolean =>
     isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
   const sessionCells = isSession(anchor) ? record.cells.filter((cell) => cell !== anchor && isSession(cell)) : [];
-  const cells = sessionCells.length > 0 ? excludeCells(record.cells, sessionCells) : record.cells;
+  // The hours of a meal break lie inside the shift above them.
+  const otherCells = sessionCells.concat(record.cells.filter(hasTime).slice(1).filter(isBreak));
+  const cells = otherCells.length > 0 ? excludeCells(record.cells, otherCells) : record.cells;
   return [
     { anchor, cells, daySpans, timeSpans: findEntryTimes(cells) },
     ...sessionCells.map((cell) => ({

@@ -1,7 +1,7 @@
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getSizeDifference } from '../../flyer/flyer';
 import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geometry';
-import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/schedule-words';
+import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
 import { getRatio } from '../collections';
@@ -22,6 +22,7 @@ const MAX_PEER_ALIGNMENT_OFFSET = 1;
 const MAX_PEER_DISTANCE = 7;
 /** From this many dates of one size on, they need not be aligned: a timeline, or staggered cards. */
 const MIN_SCATTERED_COUNT = 4;
+const MIN_CONTAINED_RATIO = 0.6;
 
 /** Returns whether the date of `cell` describes the document: "Printed 3 May". */
 export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
@@ -65,7 +66,7 @@ function isPeriodHeading(cell: Cell, otherCells: readonly Cell[]): boolean {
     if (date.month === null || date.isOrderAmbiguous !== first.isOrderAmbiguous) return true;
     return firstKey <= lastKey ? key >= firstKey && key <= lastKey : key >= firstKey || key <= lastKey;
   });
-  return containedRatio > 0.6;
+  return containedRatio > MIN_CONTAINED_RATIO;
 }
 
 function isDayAnchor(cell: Cell): boolean {

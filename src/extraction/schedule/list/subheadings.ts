@@ -2,7 +2,7 @@ import { getSizeDifference } from '../../flyer/flyer';
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { findLineAbove } from '../../layout/neighbors';
-import { SESSION_KINDS } from '../../locales/en/schedule/schedule-words';
+import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
@@ -17,6 +17,8 @@ const MAX_HEIGHT_RATIO = 1.9;
 const MAX_SIZE_DIFFERENCE = 0.55;
 /** Bounds the lines above an entry that are tried as its subheading. */
 const MAX_CANDIDATE_COUNT = 6;
+const MIN_VENUE_LIKELIHOOD = 0.7;
+const MAX_TITLED_RATIO = 0.4;
 
 function hasOwnTitle({ cells }: ScheduleEntry): boolean {
   return cells.some(
@@ -25,14 +27,20 @@ function hasOwnTitle({ cells }: ScheduleEntry): boolean {
       role !== 'other' &&
       role !== 'location' &&
       phrases.some(
-        (phrase) => phrase.wordCount > 0 && getVenueLikelihood(phrase) < 0.7 && !matchesPhrase(phrase, SESSION_KINDS),
+        (phrase) =>
+          phrase.wordCount > 0 &&
+          getVenueLikelihood(phrase) < MIN_VENUE_LIKELIHOOD &&
+          !matchesPhrase(phrase, SESSION_KINDS),
       ),
   );
 }
 
-/** Where untitled dates are grouped under several headings of one size, adds to each entry the heading above or beside it. */
+/**
+ * Where untitled dates are grouped under several headings of one size, adds to each entry the heading above or beside
+ * it.
+ */
 export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly Cell[]): ScheduleEntry[] {
-  if (getRatio(entries, hasOwnTitle) > 0.4) return entries;
+  if (getRatio(entries, hasOwnTitle) > MAX_TITLED_RATIO) return entries;
   const candidates = sharedCells.filter(
     (cell) =>
       !cell.isProse &&

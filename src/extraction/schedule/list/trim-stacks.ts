@@ -1,7 +1,7 @@
 import { hasTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
-import { isWrappedLine } from '../text/wrapped-lines';
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
+import { isWrappedLine } from '../text/wrapped-lines';
 
 type Side = 'above' | 'below';
 

@@ -4,13 +4,8 @@ import { getFirstText } from '../../flyer/phrase';
 import { getTokenText } from '../../grammar/token';
 import { getMedian } from '../../layout/geometry';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
-import {
-  GUEST_TITLES,
-  HOME_MATCH_WORDS,
-  QUALIFIER_WORDS,
-  SCHEDULE_NOUNS,
-  SPORT_WORDS,
-} from '../../locales/en/schedule/schedule-words';
+import { GUEST_TITLES, HOME_MATCH_WORDS, QUALIFIER_WORDS } from '../../locales/en/schedule/entry-words';
+import { SCHEDULE_NOUNS, SPORT_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, hasText, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule } from '../schedule-entry';
@@ -18,7 +13,10 @@ import { type EntryText } from './describe-entries';
 import { estimateFontSize, hasSmallerFont } from './font-size';
 import { type Segment } from './segments';
 
-/** What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one event. */
+/**
+ * What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one
+ * event.
+ */
 export type Subject = 'events' | 'shifts' | 'matches' | 'tour' | 'showings';
 
 const MIN_TOUR_STOP_RATIO = 0.5;
@@ -28,6 +26,7 @@ const MIN_LINEUP_LENGTH = 4;
 const MIN_TITLE_SIZE_RATIO = 1.1;
 const MAX_FESTIVAL_DAY_COUNT = 3;
 const MIN_HOME_MATCH_RATIO = 0.25;
+const MIN_OPPONENT_RATIO = 0.7;
 
 function isTourStop({ names, address }: EntryText): boolean {
   return (
@@ -68,7 +67,9 @@ function isSeason(texts: readonly EntryText[], sharedCells: readonly Cell[]): bo
   const hasSeasonHeading = [SPORT_WORDS, SCHEDULE_NOUNS].every((words) =>
     sharedCells.some((cell) => hasWord(cell, words)),
   );
-  return hasSeasonHeading && getRatio(texts, ({ names }) => names.length > 0 && !names.some(namesEvent)) > 0.7;
+  return (
+    hasSeasonHeading && getRatio(texts, ({ names }) => names.length > 0 && !names.some(namesEvent)) > MIN_OPPONENT_RATIO
+  );
 }
 
 /** The day of a festival lists acts or attractions in one size, none of which is its title. */

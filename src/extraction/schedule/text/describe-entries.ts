@@ -3,7 +3,7 @@ import { formatName } from '../../flyer/format-name';
 import { hasRoom } from '../../flyer/location/venue-phrases';
 import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
 import { getSourceSpan } from '../../grammar/span';
-import { VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
+import { VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
 import type { Cell } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 import { joinValues } from './join-values';

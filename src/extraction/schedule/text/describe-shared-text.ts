@@ -4,7 +4,7 @@ import { describeFlyer, type TextValues } from '../../flyer/describe-lines';
 import { createFlyer } from '../../flyer/flyer';
 import { hasRoom } from '../../flyer/location/venue-phrases';
 import type { Page } from '../../layout/page';
-import { QUANTIFIERS } from '../../locales/en/schedule/schedule-words';
+import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, hasWord } from '../cells/cell';
 import type { Schedule } from '../schedule-entry';
 
@@ -14,7 +14,7 @@ const VENUE_CUES = CUES.venueNoun | CUES.venueLabel | CUES.onlineVenue;
 /** A wrong shared venue spoils every event, so nearness to the entries is not enough evidence for one. */
 function isSharedVenue({ spans, reason }: TextValue, sharedCells: readonly Cell[]): boolean {
   const cells = sharedCells.filter((cell) => spans?.some((span) => span.lineIndex === cell.lineIndex));
-  if (cells.some((cell) => hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, QUANTIFIERS))))
+  if (cells.some((cell) => hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, SHARED_DETAIL_WORDS))))
     return false;
   return !reason || cells.some((cell) => hasCue(cell, VENUE_CUES) || cell.phrases.some(hasRoom));
 }

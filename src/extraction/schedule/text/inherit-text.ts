@@ -1,19 +1,19 @@
+import type { Subject } from './classify-subject';
+import { namesEvent } from './classify-subject';
+import type { EntryText } from './describe-entries';
+import { joinValues } from './join-values';
+import { describeSegment } from './segments';
 import type { TextValue } from '../../assemble-event';
 import type { TextValues } from '../../flyer/describe-lines';
 import { getTokenText } from '../../grammar/token';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
-import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/schedule-words';
+import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/entry-words';
 import {
   DEFAULT_SHIFT_TITLE,
   formatMatchTitle,
   formatShiftTitle,
   getTeamName,
 } from '../../locales/en/schedule/title-templates';
-import type { Subject } from './classify-subject';
-import { namesEvent } from './classify-subject';
-import type { EntryText } from './describe-entries';
-import { joinValues } from './join-values';
-import { describeSegment } from './segments';
 
 function describeMatch(text: EntryText, heading: TextValue | null): EntryText {
   const { names, locationName } = text;
@@ -57,6 +57,17 @@ function describeShowing(text: EntryText): EntryText {
   return { ...text, title: null, locationName, notes: joinValues([text.title, text.notes], '\n') };
 }
 
+/**
+ * Among titled entries, a name that reads like a venue is a title too: "City Zoo". The heading offers a longer title.
+ */
+function describeOwnEvent(text: EntryText, heading: TextValue | null): EntryText {
+  const { title, names, address, locationName } = text;
+  if (title && heading) title.alternatives?.splice(1, 0, `${heading.text}: ${title.text}`);
+  if (title || !names[0] || (address && names.length === 1)) return text;
+  const repeatsTitle = names.length === 1 && names[0].opening.wordCount === 1;
+  return { ...text, title: describeSegment(names[0], ['firstName']), locationName: repeatsTitle ? null : locationName };
+}
+
 function applySubject(text: EntryText, heading: TextValue | null, subject: Subject): EntryText {
   const { title, locationName } = text;
   switch (subject) {
@@ -74,12 +85,7 @@ function applySubject(text: EntryText, heading: TextValue | null, subject: Subje
           : { text: DEFAULT_SHIFT_TITLE, trace: ['shift'] },
       };
     case 'events':
-      if (!title && !text.address && text.names.length === 1)
-        return { ...text, title: locationName, locationName: locationName?.text.includes(' ') ? locationName : null };
-      if (!title && text.names[0] && text.names.length > 1)
-        return { ...text, title: describeSegment(text.names[0], ['firstName']) };
-      if (title && heading) title.alternatives?.splice(1, 0, `${heading.text}: ${title.text}`);
-      return text;
+      return describeOwnEvent(text, heading);
   }
 }
 

@@ -1,11 +1,11 @@
 import type { PhraseSet } from '../../grammar/phrase-set';
+import { ROSTER_PHRASES } from '../../locales/en/schedule/heading-words';
 import {
   BREAK_PHRASES,
   CANCELLATION_PHRASES,
   DAY_OFF_PHRASES,
   EMPTY_ROW_PHRASES,
 } from '../../locales/en/schedule/non-event-words';
-import { ROSTER_PHRASES } from '../../locales/en/schedule/schedule-words';
 import type { Reference } from '../../resolution/reference';
 import { type Cell, hasDay, hasPhrase, hasText, hasTime, matchesPhrase } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
@@ -18,6 +18,11 @@ function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
   return cells.some((cell) => cell.phrases.some((phrase) => matchesPhrase(phrase, phrases)));
 }
 
+export function isBreak(cell: Cell | undefined): boolean {
+  const phrase = cell?.phrases[0];
+  return phrase !== undefined && matchesPhrase(phrase, BREAK_PHRASES);
+}
+
 function isDayOff(entry: ScheduleEntry): boolean {
   return !hasTime(entry) && hasWholePhrase(entry, DAY_OFF_PHRASES);
 }
@@ -27,14 +32,17 @@ export function isRoster(entries: readonly ScheduleEntry[], sharedCells: readonl
   return sharedCells.some((cell) => !cell.isProse && hasPhrase(cell, ROSTER_PHRASES)) || entries.some(isDayOff);
 }
 
-/** Returns whether `entry` states that nothing takes place: a day off, a bye, a cancellation or a break between lessons. */
+/**
+ * Returns whether `entry` states that nothing takes place: a day off, a bye, a cancellation or a break between
+ * lessons.
+ */
 export function isNonEvent(entry: ScheduleEntry, layout: LayoutName): boolean {
   return (
     isDayOff(entry) ||
     hasWholePhrase(entry, CANCELLATION_PHRASES) ||
     (hasWholePhrase(entry, EMPTY_ROW_PHRASES) && entry.cells.filter(hasText).length === 1) ||
     (((layout !== 'list' && layout !== 'month-grid') || !entry.daySpans.some(hasCalendarDate)) &&
-      hasWholePhrase(entry, BREAK_PHRASES))
+      isBreak(entry.cells.find(hasText)))
   );
 }
 

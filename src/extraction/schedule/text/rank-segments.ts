@@ -5,7 +5,6 @@ import { combineCues } from '../../flyer/flyer';
 import { addFeature, insertRanked, type Score } from '../../flyer/scoring';
 import { getTokenText } from '../../grammar/token';
 import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import { START_VERBS } from '../../locales/en/schedule/schedule-words';
 import { type Cell, hasTime } from '../cells/cell';
 
 const TITLE_WEIGHTS = {
@@ -29,7 +28,6 @@ const TITLE_WEIGHTS = {
   /** The mean of `venueWords` at this position over all entries. */
   venuePosition: -5,
   afterAt: -3.5,
-  tooShort: -4,
 };
 
 const VENUE_WEIGHTS = {
@@ -40,12 +38,10 @@ const VENUE_WEIGHTS = {
   venuePosition: 3,
   afterAt: 2,
   besideTime: 1.5,
-  subjectOfTime: -4,
   beforeAddress: 2,
   person: -3,
   eventNoun: -2,
   lowercase: -2,
-  tooShort: -4,
   position: -0.1,
   /** Per word beyond the length of a typical name. */
   excessWord: -0.8,
@@ -63,7 +59,7 @@ type TitleCandidate = SegmentCandidate<keyof typeof TITLE_WEIGHTS>;
 type VenueCandidate = SegmentCandidate<keyof typeof VENUE_WEIGHTS>;
 
 /** The segments of one entry that can name something, with what the entry and its peers say about them. */
-export interface EntryNames {
+interface EntryNames {
   names: readonly Segment[];
   anchor: Cell;
   hasAddress: boolean;
@@ -80,16 +76,6 @@ function isAfterAt({ cell: { tokens }, opening: { startIndex } }: Segment): bool
     VENUE_PREPOSITIONS.has(getTokenText(tokens, startIndex - 1)) ||
     VENUE_PREPOSITIONS.has(getTokenText(tokens, startIndex))
   );
-}
-
-/** In "Parade begins at 11" the text is the subject of the time, not its venue. */
-function isSubjectOfTime({ cell, opening }: Segment): boolean {
-  return START_VERBS.has(getTokenText(cell.tokens, opening.endIndex));
-}
-
-function isTooShort({ cell, opening, phrases }: Segment): boolean {
-  const isOneToken = phrases.length === 1 && opening.endIndex - opening.startIndex === 1;
-  return isOneToken && getTokenText(cell.tokens, opening.startIndex).length < 2;
 }
 
 function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatios }: EntryNames): TitleCandidate {
@@ -116,7 +102,6 @@ function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatio
   if (!isHeadline && venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
   if (!isHeadline && venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
   if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
-  if (isTooShort(segment)) addFeature(candidate, 'tooShort');
   return candidate;
 }
 
@@ -132,13 +117,11 @@ function scoreVenue(segment: Segment, index: number, { names, hasAddress, venueR
   if (venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
   if (venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
   if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
-  if (isSubjectOfTime(segment)) addFeature(candidate, 'subjectOfTime');
-  else if (hasTime(cell) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
+  if (hasTime(cell) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
   if (hasAddress && index === names.length - 1) addFeature(candidate, 'beforeAddress');
   if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
   if (opening.lastWordCues & CUES.eventNoun && venueLikelihood === 0) addFeature(candidate, 'eventNoun');
   if (opening.lowercaseCount > 0) addFeature(candidate, 'lowercase', opening.lowercaseCount / opening.wordCount);
-  if (isTooShort(segment)) addFeature(candidate, 'tooShort');
   if (index > 0) addFeature(candidate, 'position', index);
   if (opening.wordCount > TYPICAL_VENUE_WORD_COUNT)
     addFeature(candidate, 'excessWord', opening.wordCount - TYPICAL_VENUE_WORD_COUNT);

@@ -1,10 +1,10 @@
+import type { EntryText } from './describe-entries';
+import { hasTextCue } from './has-text-cue';
 import { CUES } from '../../flyer/cue-kinds';
 import { joinLines } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { extractProseEvents } from '../../text/extract-text-events';
 import type { ExtractionContext } from '../../types';
-import type { EntryText } from './describe-entries';
-import { hasTextCue } from './has-text-cue';
 
 /** Takes the title and venue of an entry that has only sentences from those sentences, if they name an event. */
 export function readDescription(page: Page, text: EntryText, context: ExtractionContext): EntryText {

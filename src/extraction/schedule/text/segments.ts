@@ -6,7 +6,7 @@ import { formatName } from '../../flyer/format-name';
 import { getPhraseSpan, type Phrase } from '../../flyer/phrase';
 import { getTokenText } from '../../grammar/token';
 import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import { DETAIL_PHRASES } from '../../locales/en/schedule/schedule-words';
+import { DETAIL_PHRASES } from '../../locales/en/schedule/entry-words';
 import { hasTime, type Cell } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 import { splitVenue, type VenueSplit } from './split-venue';

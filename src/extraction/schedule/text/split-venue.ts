@@ -1,7 +1,7 @@
 import { getVenueLikelihood } from './venue-likelihood';
 import { createPhrase, type Phrase } from '../../flyer/phrase';
 import { getTokenText, isAttached } from '../../grammar/token';
-import { VENUE_SEPARATORS } from '../../locales/en/schedule/schedule-words';
+import { VENUE_SEPARATORS } from '../../locales/en/schedule/entry-words';
 
 export interface VenueSplit {
   title: Phrase;

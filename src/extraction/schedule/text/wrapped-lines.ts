@@ -1,14 +1,15 @@
+import { estimateFontSize } from './font-size';
+import { getVenueLikelihood } from './venue-likelihood';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { getLineGap } from '../../flyer/flyer';
 import { hasRoom } from '../../flyer/location/venue-phrases';
+import type { Phrase } from '../../flyer/phrase';
 import { getFirstText, getLastText } from '../../flyer/phrase';
 import { getHorizontalGap } from '../../layout/geometry';
-import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS, PLACEHOLDERS } from '../../locales/en/flyer/connective-words';
+import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
+import { DETAIL_PHRASES, TEACHER_TITLES, VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
 import { EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
-import { DETAIL_PHRASES, VENUE_PREFIX } from '../../locales/en/schedule/schedule-words';
 import type { Cell } from '../cells/cell';
-import { estimateFontSize } from './font-size';
-import { getVenueLikelihood } from './venue-likelihood';
 
 /** Multiple of the text height. */
 const MAX_WRAPPED_GAP = 0.6;
@@ -38,6 +39,34 @@ function hasSameFont(upper: Cell, lower: Cell): boolean {
   );
 }
 
+function hasConnective(upper: Cell, lower: Cell): boolean {
+  const lastText = getLastText(upper);
+  if (lastText === "'s") return lower.fieldSpans.length === 0;
+  return lastText === ',' || OPEN_ENDINGS.has(lastText) || CONTINUATIONS.has(getFirstText(lower));
+}
+
+/** Returns whether `opening`, the first phrase of `cell`, starts like a remark, a person, a quantity or a new name. */
+function startsNewSegment(cell: Cell, opening: Phrase): boolean {
+  const { tokens } = cell;
+  const first = tokens[0];
+  if (!first || opening.startIndex > 0) return true;
+  if (first.kind === 'number') return tokens.length > 1;
+  return (
+    (first.isCapitalized && ARTICLES.has(first.text) && !isUppercase(cell)) ||
+    DETAIL_PHRASES.startsAt(tokens, 0) ||
+    EMPTY_ROW_PHRASES.startsAt(tokens, 0) ||
+    TEACHER_TITLES.has(first.text) ||
+    hasCue(opening, CUES.person) ||
+    (VENUE_PREFIX.test(cell.text) && getVenueLikelihood(opening) > 0)
+  );
+}
+
+/** Returns whether a venue ends with `ending` or starts with `opening`. */
+function hasVenueBoundary(ending: Phrase, opening: Phrase): boolean {
+  if (hasRoom(ending) || hasRoom(opening) || (opening.endIndex > 1 && opening.lastWordCues & VENUE_CUES)) return true;
+  return (ending.line.fieldSpans.length > 0 || opening.lowercaseCount > 0) && getVenueLikelihood(ending) === 1;
+}
+
 /** Returns whether the text that ends `upper` continues at the start of `lower`. */
 export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   const ending = upper.phrases[upper.phrases.length - 1];
@@ -46,34 +75,12 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   if (upper.fieldSpans.some((span) => span.startIndex >= ending.endIndex)) return false;
   if ((lower.fieldSpans[0]?.startIndex ?? Infinity) < opening.startIndex) return false;
   if (getHorizontalGap(upper, lower) >= 0 || getLineGap(upper, lower) > MAX_WRAPPED_GAP) return false;
-  if (
-    getLastText(upper) === ',' ||
-    (OPEN_ENDINGS.has(getLastText(upper)) && (getLastText(upper) !== "'s" || lower.fieldSpans.length === 0)) ||
-    CONTINUATIONS.has(getFirstText(lower))
-  )
-    return true;
-  if (
-    opening.startIndex > 0 ||
-    (lower.tokens[0]?.isCapitalized && ARTICLES.has(getFirstText(lower)) && !isUppercase(lower)) ||
-    DETAIL_PHRASES.startsAt(lower.tokens, 0) ||
-    EMPTY_ROW_PHRASES.startsAt(lower.tokens, 0) ||
-    hasCue(opening, CUES.person)
-  )
-    return false;
-  if (lower.tokens[0]?.kind === 'number' && lower.tokens.length > 1) return false;
-  if (VENUE_PREFIX.test(lower.text) && getVenueLikelihood(opening) > 0) return false;
-  if (lower.tokens.length === 1 && PLACEHOLDERS.has(getFirstText(lower))) return false;
+  if (hasConnective(upper, lower)) return true;
+  if (startsNewSegment(lower, opening)) return false;
   const startsLowercase = lower.tokens[0]?.kind === 'word' && !lower.tokens[0].isCapitalized;
   if (startsLowercase) return getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO;
-  const endsVenue =
-    upper.role === null && (hasRoom(ending) || (upper.fieldSpans.length > 0 && getVenueLikelihood(ending) === 1));
-  const isVenueLine =
-    lower.role === null && (hasRoom(opening) || (opening.endIndex > 1 && (opening.lastWordCues & VENUE_CUES) !== 0));
-  return (
-    !isVenueLine &&
-    !endsVenue &&
-    lower.fieldSpans.length === 0 &&
-    (upper.fieldSpans.length === 0 || lower.tokens.length <= 2 || upper.text.length >= MIN_FULL_LINE_LENGTH) &&
-    hasSameFont(upper, lower)
-  );
+  if (lower.fieldSpans.length > 0 || (upper.role === null && hasVenueBoundary(ending, opening))) return false;
+  const canWrap =
+    upper.fieldSpans.length === 0 || lower.tokens.length <= 2 || upper.text.length >= MIN_FULL_LINE_LENGTH;
+  return canWrap && hasSameFont(upper, lower);
 }

@@ -49,7 +49,7 @@ test('flags the day-month order where the region uses both', () => {
 test.each([
   ['afternoon after a morning', '09:00 Maths\n11:00 Art\n02:00 Music', ['09:00', '11:00', '14:00']],
   ['morning before later mornings', '6:30 Spin\n9:30 Yoga\n6:00 Boxing', ['06:30', '09:30', '18:00']],
-  ['morning on a 24-hour page', '02:00 Feed\n7:00 Walk\n15:00 Feed', ['02:00', '07:00', '15:00']],
+  ['morning on a 24-hour page', '2:00 Feed\n7:00 Walk\n15:00 Feed', ['02:00', '07:00', '15:00']],
 ])('reads a small hour as %s', (_description, rows, times) => {
   expect(listStarts(`May 3\n${rows}\n\nMay 4\n10:00 Exam`)?.slice(0, 3)).toEqual(
     times.map((time) => `2027-05-03T${time}`),

@@ -1,17 +1,15 @@
-import { hasCalendarDate, listWeekdays } from './day-spans';
 import type { Reason } from '../../../domain/field-evidence';
 import type { Weekday } from '../../../domain/time';
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { Span } from '../../grammar/span';
 import {
-  EFFECTIVE_DATE_WORDS,
-  EXCEPTION_WORDS,
   OCCASION_WORDS,
-  QUANTIFIERS,
   SCHEDULE_NOUNS,
+  SHARED_DETAIL_WORDS,
   SINGLE_WEEK_PHRASES,
   TIMETABLE_WORDS,
-} from '../../locales/en/schedule/schedule-words';
+} from '../../locales/en/schedule/heading-words';
+import { EFFECTIVE_DATE_WORDS, EXCEPTION_WORDS } from '../../locales/en/schedule/timing-words';
 import type { Reference } from '../../resolution/reference';
 import { resolveDayRanges } from '../../resolution/resolve-day-ranges';
 import { collectTimingParts } from '../../resolution/timing-parts';
@@ -19,6 +17,7 @@ import { type Cell, hasPhrase, hasTime, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isDocumentDate } from '../list/select-anchors';
 import type { Schedule } from '../schedule-entry';
+import { hasCalendarDate, listWeekdays } from './day-spans';
 
 /** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */
 export interface SchedulePeriod {
@@ -28,7 +27,7 @@ export interface SchedulePeriod {
   reason: Reason | null;
 }
 
-export interface SharedTime {
+interface SharedTime {
   spans: Span[];
   /** The time applies only on these weekdays; an empty list means every day. */
   weekdays: Weekday[];
@@ -49,6 +48,8 @@ export interface SharedTiming {
 /** A period that began at most this long ago is current rather than next year's. */
 const MAX_ELAPSED_DAY_COUNT = 150;
 const MAX_TIMED_RATIO = 0.5;
+/** One per weekday. It bounds the times that each entry is compared with. */
+const MAX_SHARED_TIME_COUNT = 7;
 /** Without a heading that says otherwise, this many entries on weekdays are a timetable. */
 const MIN_TIMETABLE_ENTRY_COUNT = 8;
 
@@ -79,7 +80,7 @@ function isSharedTime(cell: Cell, index: number): boolean {
     (index === 0 && cell.phrases.length + cell.daySpans.length === 0)
   )
     return false;
-  return !cell.isProse || hasWord(cell, QUANTIFIERS) || cell.daySpans.some((span) => span.kind === 'weekdays');
+  return !cell.isProse || hasWord(cell, SHARED_DETAIL_WORDS) || cell.daySpans.some((span) => span.kind === 'weekdays');
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
@@ -100,7 +101,7 @@ export function findSharedTiming(schedule: Schedule, isRoster: boolean, referenc
   const { entries, sharedCells, layout } = schedule;
   const period = findPeriod(sharedCells, reference);
   const inheritsTime = layout === 'list' && !isRoster && getRatio(entries, hasTime) <= MAX_TIMED_RATIO;
-  const timeCells = inheritsTime ? sharedCells.filter(isSharedTime) : [];
+  const timeCells = inheritsTime ? sharedCells.filter(isSharedTime).slice(0, MAX_SHARED_TIME_COUNT) : [];
   return {
     period,
     times: timeCells.map((cell) => ({ spans: cell.timeSpans, weekdays: cell.daySpans.flatMap(listWeekdays) })),

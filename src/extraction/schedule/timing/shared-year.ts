@@ -9,7 +9,7 @@ import { getRatio } from '../collections';
 import { getDayKey } from './day-spans';
 
 /** The twelve months in which the yearless dates of a schedule lie. */
-export interface Season {
+interface Season {
   startYear: number;
   /** `getDayKey` of the first date. A date with a lower key is in the year after `startYear`. */
   startKey: number;

@@ -1,7 +1,7 @@
 import { CUES, hasCue } from '../../flyer/cue-kinds';
 import type { Span } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
-import { LIST_SEPARATORS } from '../../locales/en/schedule/schedule-words';
+import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasText } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 

@@ -12,24 +12,28 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
   ],
   [
     'other',
-    defineWords(`instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter
-      host provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits section sec seat seats code id no crn
-      hours hrs total duration length age ages grade week wk round result score tv snack snacks mode break
-      credit grading format component delivery registration nbr number campus level capacity availability`),
+    defineWords(`
+      instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter host
+      provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits
+      section sec seat seats code id no crn hours hrs total duration length age ages grade week wk round result
+      score tv snack snacks mode break credit grading format component delivery registration nbr number campus level
+      capacity availability`),
   ],
   ['person', defineWords('employee staff who volunteer volunteers person nurse assigned')],
   ['opponent', defineWords('opponent opponents opposition versus vs against')],
   [
     'location',
-    defineWords(`location locations venue where room rooms place field court ground pitch rink site studio building bldg
-      hall unit ward store facility address city stage`),
+    defineWords(`
+      location locations venue where room rooms place field court ground pitch rink site studio building bldg hall
+      unit ward store facility address city stage`),
   ],
   ['homeTeam', defineWords('home')],
   ['awayTeam', defineWords('away visitor visitors visiting')],
   [
     'title',
-    defineWords(`title event events activity activities topic subject description what name program programme film movie
-      show artist band performer game match matchup fixture shift assignment task workshop holiday occasion service`),
+    defineWords(`
+      title event events activity activities topic subject description what name program programme film movie show
+      artist band performer game match matchup fixture shift assignment task workshop holiday occasion service`),
   ],
   ['category', defineWords('class classes course module session paper exam type role position job department team')],
 ];

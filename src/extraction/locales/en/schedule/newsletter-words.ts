@@ -4,8 +4,8 @@ export const NEWSLETTER_WORDS = defineWords('newsletter news bulletin announceme
 
 /** In the heading of an article, these make it the name of a section rather than of an event. */
 export const SECTION_HEADING_WORDS = defineWords(`
-  upcoming coming ahead reminder reminders dates date diary calendar events update updates message note notes important
-  principal headteacher pastor president welcome hello hi information what happening other`);
+  upcoming coming ahead reminder reminders dates date diary calendar events update updates message note notes
+  important principal headteacher pastor president welcome hello hi information what happening other`);
 
 /** Before a date, these place it in the future, whatever the tense of the other verbs. */
 export const ANNOUNCING_WORDS = defineWords("is are will 'll 're be been please join come remember");

@@ -1,0 +1,28 @@
+import { definePhrases } from '../../../grammar/phrase-set';
+import { defineWords } from '../../../grammar/word-set';
+
+/** In a heading, these announce several events. */
+export const SCHEDULE_NOUNS = defineWords('schedule timetable agenda programme program itinerary fixtures calendar');
+
+/** In a heading, these imply that an event on a weekday repeats every week. */
+export const TIMETABLE_WORDS = defineWords('timetable weekly class classes semester term regular every');
+
+/** In a heading, these imply that an event on a weekday happens once. */
+export const OCCASION_WORDS = defineWords('week weekend festival conference retreat orientation hackathon trip');
+
+export const ROSTER_PHRASES = definePhrases('roster|rota|shift|shifts', 'staff|employee|crew|work|duty schedule');
+
+/** In a heading, these restrict weekdays to one week. */
+export const SINGLE_WEEK_PHRASES = definePhrases('this|next week|weekend');
+
+/** In a sentence, these apply its time or venue to every row: "All talks start at 6pm". */
+export const SHARED_DETAIL_WORDS = defineWords(
+  'all each every meetings sessions classes games concerts talks meet meets held start starts begin begins',
+);
+
+export const OPENING_HOURS_WORDS = defineWords('hours open opening');
+
+export const LEGEND_LABELS = defineWords('key legend codes');
+
+export const SPORT_WORDS = defineWords(`
+  baseball basketball cricket football hockey lacrosse netball rugby soccer softball volleyball wrestling fixtures`);

@@ -1,0 +1,40 @@
+import { definePhrases } from '../../../grammar/phrase-set';
+import { defineWords } from '../../../grammar/word-set';
+
+/** Before a date, these make it a property of the document rather than an event. */
+export const DOCUMENT_DATE_WORDS = defineWords(`
+  printed updated revised issued issue published posted generated synced created vol volume edition dated sent
+  approved adopted dob`);
+
+/** Before a date, these make it the first day of a weekly timetable. */
+export const EFFECTIVE_DATE_WORDS = defineWords(
+  'effective valid commencing starting beginning from starts begins begin wef effect',
+);
+
+/** Labels of the two dates that bound one event. */
+export const BOUNDARY_LABELS = definePhrases(
+  'start|starts|begins|from|end|ends|to|until|opens|closes|arrival|arrive|arrives|departure date?',
+  'check -? in|out',
+  'checkin|checkout',
+  'pick -? up',
+  'drop -? off',
+);
+
+export const RANGE_WORDS = defineWords('- to until');
+
+/** In the label of a date, these tie it to another event, in addition to the flyer's deadline cues. */
+export const SECONDARY_DATE_WORDS = defineWords(
+  'notification acceptance announced winners alternate rescheduled donations setup',
+);
+
+/** Beside a date, these exempt it from a timetable: "No classes March 15-19". */
+export const EXCEPTION_WORDS = defineWords('no not except excluding closed break');
+
+export const LIST_SEPARATORS = defineWords(', & + / • and or');
+
+export const CONJUNCTIONS = defineWords('& + and or');
+
+export const DATE_PLACEHOLDERS = defineWords('tba tbc tbd');
+
+/** Separate a weekday at the start of a line from its event. */
+export const DAY_SEPARATORS = defineWords(': - • , @ /');
