@@ -1,4 +1,4 @@
-import { hasNoSpaces, keepValue } from './pattern-parts';
+import { hasNoSpaces, isNotBeforeName, keepValue } from './pattern-parts';
 import { expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
@@ -104,6 +104,19 @@ export const createDateRules = (): Rule[] => [
         : null,
     examples: ['March 13, 2027', '13 March 2O27', 'may first twenty thirty'],
     counterexamples: ['tomorrow 2027'],
+  }),
+  defineRule({
+    id: 'date-historical-year',
+    category: 'date',
+    pattern: '<date> , <digits>',
+    // 1900 and 1930 are also times.
+    createValue: (date, year) =>
+      date.type === 'calendar' && date.year === null && year > 1600 && year < 2000 && (year % 100) % 15 !== 0
+        ? { ...date, year }
+        : null,
+    isApplicable: isNotBeforeName,
+    examples: ['June 2, 1941'],
+    counterexamples: ['June 2, 1930', 'June 2, 1941 Oak'],
   }),
   defineRule({
     id: 'weekday-date',

@@ -38,7 +38,7 @@ export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / . de
 
 /** Places that take "on" rather than "at". */
 export const OUTDOOR_PLACE_WORDS = defineWords(
-  'mt mount mountain lake island beach campus field court pitch lawn quad patio rooftop terrace pier trail street st avenue ave road rd boulevard blvd broadway',
+  'mt mount mountain lake island beach campus field court pitch playground grounds green lawn quad patio rooftop terrace pier trail street st avenue ave road rd boulevard blvd broadway',
 );
 
 /** Nouns whose name can continue with "for": "Center for Dance". */
