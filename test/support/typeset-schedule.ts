@@ -20,7 +20,12 @@ export const SCHEDULE_CONTEXT: ExtractionContext = {
 export function typesetSchedule(text: string): TextBlock[] {
   return text.split('\n').flatMap((row, rowIndex) =>
     [...row.matchAll(/\S+(?: \S+)*/g)].map((match) => {
-      const frame = { left: match.index * CHARACTER_WIDTH, top: rowIndex * LINE_HEIGHT, width: match[0].length * CHARACTER_WIDTH, height: TEXT_HEIGHT };
+      const frame = {
+        left: match.index * CHARACTER_WIDTH,
+        top: rowIndex * LINE_HEIGHT,
+        width: match[0].length * CHARACTER_WIDTH,
+        height: TEXT_HEIGHT,
+      };
       return { text: match[0], frame, lines: [{ text: match[0], frame }] };
     }),
   );
@@ -34,6 +39,8 @@ export function extractSchedule(text: string, context: Partial<ExtractionContext
 export function summarizeSchedule(text: string, context?: Partial<ExtractionContext>): string[] | undefined {
   return extractSchedule(text, context)?.map(({ title, allDay, start, end, locationName, recurrence, personName }) => {
     const bounds = start === end ? start : `${start}/${allDay ? end : end.slice(-5)}`;
-    return [title, bounds, locationName, recurrence && formatRecurrenceRule(recurrence), personName].filter(Boolean).join(' | ');
+    return [title, bounds, locationName, recurrence && formatRecurrenceRule(recurrence), personName]
+      .filter(Boolean)
+      .join(' | ');
   });
 }

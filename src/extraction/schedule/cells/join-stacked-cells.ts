@@ -1,12 +1,12 @@
-import { type Cell, createCell, hasText, replaceCells } from './cell';
+import { type Cell, createCell, hasDay, hasText, replaceCells } from './cell';
 import { getLineGap } from '../../flyer/flyer';
-import { getLastText } from '../../flyer/phrase';
+import { getFirstText, getLastText } from '../../flyer/phrase';
 import { hasCategory } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
 import { joinLines } from '../../layout/join-lines';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
-import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
+import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 import { listCalendarDates } from '../timing/day-spans';
 
 type DatePart = 'weekday' | 'month' | 'day';
@@ -46,6 +46,13 @@ function startsInsideRange(cell: Cell): boolean {
   );
 }
 
+/** "May 3, 10" continues with "and 17"; "May 3, 10," with "17, 24". */
+function continuesDateList(upper: Cell, lower: Cell): boolean {
+  const dayIndex = LIST_SEPARATORS.has(getFirstText(lower)) ? 1 : 0;
+  const hasSeparator = dayIndex === 1 || LIST_SEPARATORS.has(getLastText(upper));
+  return hasSeparator && hasDay(upper) && hasCategory(lower.tokens[dayIndex], 'day');
+}
+
 function isBareDate(cell: Cell): boolean {
   const span = cell.fieldSpans[0];
   return (
@@ -58,7 +65,7 @@ function isBareDate(cell: Cell): boolean {
 function continuesStack(stack: readonly Cell[], upper: Cell, lower: Cell): boolean {
   if (getLineGap(upper, lower) > MAX_STACKED_GAP) return false;
   if (endsInsideRange(upper) || (startsInsideRange(lower) && !startsInsideRange(upper))) return true;
-
+  if (continuesDateList(upper, lower)) return true;
   if (stack.length === 1 && isBareDate(lower)) return getDatePart(upper) === 'weekday';
   const part = getDatePart(lower);
   return part !== null && stack.every((cell) => ![null, part].includes(getDatePart(cell)));
@@ -88,11 +95,11 @@ function findLinesBelow(cells: readonly Cell[]): Map<Cell, Cell> {
   const cellsBelow = new Map<Cell, Cell>();
   cells.forEach((cell, index) => {
     if (cell.spans.length === 0 && cell.tokens.length > 2 && hasText(cell)) return;
-
-    const isOpenEnded = getDatePart(cell) !== null || endsInsideRange(cell);
+    const lastText = getLastText(cell);
+    const isOpenEnded = getDatePart(cell) !== null || RANGE_WORDS.has(lastText) || LIST_SEPARATORS.has(lastText);
     const lower = isOpenEnded && findLineBelow(cells, index);
     if (lower) cellsBelow.set(cell, lower);
-    const upper = startsInsideRange(cell) && findLineAbove(cells, index);
+    const upper = (startsInsideRange(cell) || LIST_SEPARATORS.has(getFirstText(cell))) && findLineAbove(cells, index);
     if (upper) cellsBelow.set(upper, cell);
   });
   return cellsBelow;

@@ -170,3 +170,8 @@ test('keeps a shift that lists its meal break', () => {
   expect(events).toHaveLength(5);
   expect(events?.[0]).toBe('Work shift | 2027-05-03T09:00/17:00');
 });
+
+test('joins a date list that wraps', () => {
+  const events = extractSchedule('Pottery Class\n\nMarch 2, 9,\n16 and 23\n\nApril 6, 13');
+  expect(events?.map((event) => event.start.slice(5))).toEqual(['03-02', '03-09', '03-16', '03-23', '04-06', '04-13']);
+});

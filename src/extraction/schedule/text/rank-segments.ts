@@ -28,6 +28,7 @@ const TITLE_WEIGHTS = {
   /** The mean of `venueWords` at this position over all entries. */
   venuePosition: -5,
   afterAt: -3.5,
+  tooShort: -4,
 };
 
 const VENUE_WEIGHTS = {
@@ -42,6 +43,7 @@ const VENUE_WEIGHTS = {
   person: -3,
   eventNoun: -2,
   lowercase: -2,
+  tooShort: -4,
   position: -0.1,
   /** Per word beyond the length of a typical name. */
   excessWord: -0.8,
@@ -78,6 +80,11 @@ function isAfterAt({ cell: { tokens }, opening: { startIndex } }: Segment): bool
   );
 }
 
+function isTooShort({ cell, opening, phrases }: Segment): boolean {
+  const isOneToken = phrases.length === 1 && opening.endIndex - opening.startIndex === 1;
+  return isOneToken && getTokenText(cell.tokens, opening.startIndex).length < 2;
+}
+
 function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatios }: EntryNames): TitleCandidate {
   const candidate: TitleCandidate = { segment, weights: TITLE_WEIGHTS, score: 0, features: [] };
   const { cell, venueLikelihood } = segment;
@@ -102,6 +109,7 @@ function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatio
   if (!isHeadline && venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
   if (!isHeadline && venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
   if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
+  if (isTooShort(segment)) addFeature(candidate, 'tooShort');
   return candidate;
 }
 
@@ -117,6 +125,7 @@ function scoreVenue(segment: Segment, index: number, { names, hasAddress, venueR
   if (venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
   if (venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
   if (isAfterAt(segment)) addFeature(candidate, 'afterAt');
+  if (isTooShort(segment)) addFeature(candidate, 'tooShort');
   if (hasTime(cell) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
   if (hasAddress && index === names.length - 1) addFeature(candidate, 'beforeAddress');
   if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');

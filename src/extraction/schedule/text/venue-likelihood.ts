@@ -9,9 +9,16 @@ const VENUE_LIKELIHOODS = {
   online: 1,
   /** A course has the same form: "BIO 210". */
   roomCode: 0.7,
+  streetName: 0.7,
   containsVenueNoun: 0.6,
   endsWithWeakVenueNoun: 0.4,
 };
+
+function hasStreetName({ line, startIndex, endIndex }: Phrase): boolean {
+  return line.spans.some(
+    (span) => span.kind === 'address' && span.startIndex >= startIndex && span.startIndex < endIndex,
+  );
+}
 
 /** Returns how much the words of `phrase` suggest a venue, from 0 to 1. */
 export function getVenueLikelihood(phrase: Phrase): number {
@@ -21,6 +28,7 @@ export function getVenueLikelihood(phrase: Phrase): number {
   if (lastWordCues & CUES.onlineVenue) return VENUE_LIKELIHOODS.online;
   if (hasRoom(phrase)) return VENUE_LIKELIHOODS.roomCode;
   if (lastWordCues & CUES.eventNoun) return 0;
+  if (hasStreetName(phrase)) return VENUE_LIKELIHOODS.streetName;
   if (hasCue(phrase, CUES.venueNoun)) return VENUE_LIKELIHOODS.containsVenueNoun;
   return lastWordCues & CUES.weakVenueNoun ? VENUE_LIKELIHOODS.endsWithWeakVenueNoun : 0;
 }

@@ -6,7 +6,7 @@ import { hasRoom } from '../../flyer/location/venue-phrases';
 import type { Phrase } from '../../flyer/phrase';
 import { getFirstText, getLastText } from '../../flyer/phrase';
 import { getHorizontalGap } from '../../layout/geometry';
-import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
+import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS, PLACEHOLDERS } from '../../locales/en/flyer/connective-words';
 import { DETAIL_PHRASES, TEACHER_TITLES, VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
 import { EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
 import type { Cell } from '../cells/cell';
@@ -56,6 +56,7 @@ function startsNewSegment(cell: Cell, opening: Phrase): boolean {
     DETAIL_PHRASES.startsAt(tokens, 0) ||
     EMPTY_ROW_PHRASES.startsAt(tokens, 0) ||
     TEACHER_TITLES.has(first.text) ||
+    (tokens.length === 1 && PLACEHOLDERS.has(first.text)) ||
     hasCue(opening, CUES.person) ||
     (VENUE_PREFIX.test(cell.text) && getVenueLikelihood(opening) > 0)
   );
