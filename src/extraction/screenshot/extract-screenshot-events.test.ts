@@ -26,6 +26,22 @@ test.each([
   expect(extractPhoneRows(rows)).toEqual([]);
 });
 
+test.each([
+  [
+    'flyer with a left-aligned title',
+    ['[70] Annual Members\nMeeting', '[40] and Potluck', 'March 20, 7pm', 'Oak Hall'],
+  ],
+  ['weekly timetable', ['[50] Classes', 'Judo || Sunday 9:00am', 'Yoga || Friday 6:00pm', 'Tango || Tuesday 7:00pm']],
+  [
+    'table with a "Home" column',
+    ['Date || Home || Away', 'Apr 3 || Swifts || Owls', 'Apr 10 || Larks || Swifts', 'Apr 17 || Owls || Larks'],
+  ],
+])('a status bar does not change the events of a %s', (_name, rows) => {
+  const expected = extractScreenshotRows(rows).map(({ title, start }) => ({ title, start }));
+  expect(expected).not.toEqual([]);
+  expect(extractPhoneRows(rows)).toMatchObject(expected);
+});
+
 describe('emails', () => {
   test('the sent date anchors a weekday', () => {
     const rows = [...MAIL_HEADER, 'Subject: Re: Budget review', 'We will meet on Monday at 4pm.'];
@@ -56,6 +72,12 @@ describe('bookings', () => {
     expect(extractPhoneRows(['[48] Booking confirmed', 'Service || Oil change', ...rows])).toMatchObject([
       { title: 'Oil change', start: '2027-03-19T14:00', end },
     ]);
+  });
+
+  test('the events of a confirmation with several dates are flagged', () => {
+    const rows = ['[44] Booking confirmed', 'Mar 16, 9:30 AM || Eye exam', 'Apr 2, 2:00 PM || Lens fitting'];
+    const reasons = extractPhoneRows(rows).map(({ fields }) => fields.start.reason?.code);
+    expect(reasons).toEqual(['layout-ambiguous', 'layout-ambiguous']);
   });
 
   test('a confirmation that names no event is titled by its provider', () => {

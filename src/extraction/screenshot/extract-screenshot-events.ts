@@ -11,7 +11,7 @@ import { extractTravelEvents } from './travel/extract-travel-events';
 import type { Page } from '../layout/page';
 import { parseEpochDay } from '../resolution/calendar-math';
 import { createReference, type Reference } from '../resolution/reference';
-import { extractListEvents } from './details/extract-list-events';
+import { extractListEvents } from './content/extract-list-events';
 
 function extractContentEvents(screen: Screen, reference: Reference): ExtractedEvent[] {
   if (isNonEventScreen(screen, reference)) return [];

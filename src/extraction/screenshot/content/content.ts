@@ -8,7 +8,7 @@ import type { Reference } from '../../resolution/reference';
 import type { ExtractionContext } from '../../types';
 import { type LabelledField, readLabelledFields } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
-import { getRole, type Screen } from '../screen/screen';
+import { countRole, getRole, type Screen } from '../screen/screen';
 import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
 import { createSentContext, hasDay, resolveSentDay } from '../screen/timestamps';
 
@@ -21,6 +21,8 @@ export interface Content {
   fields: LabelledField[];
   /** A heading or a badge says so. A tab or a table cell does not count. */
   isCancelled: boolean;
+  /** An app or a site has laid the text out. Otherwise the screen can show a picture of a flyer or a schedule. */
+  isAppPage: boolean;
   isEmail: boolean;
   subject: PageLine | null;
   /** The epoch day on which the email was sent or the post was published. */
@@ -33,30 +35,44 @@ const CHROME_ROLES: (RoleKind | undefined)[] = [
   'mailControl',
   'appControl',
   'socialControl',
-  'control',
   'smallPrint',
   'openingStatus',
 ];
 /** Multiple of the median text height that a line can fill before it wraps. */
 const MIN_TEXT_WIDTH = 16;
+const APP_PAGE_ROLES: RoleKind[] = [
+  'confirmation',
+  'confirmedTitle',
+  'appControl',
+  'relatedHeading',
+  'heading',
+  'openingStatus',
+  'reference',
+  'transactionDate',
+  'seat',
+  'checkOut',
+  'end',
+];
 const MIN_NAVIGATION_CONTROL_COUNT = 2;
 
-/** Two known controls make a row a navigation bar, whatever its other items are. */
-function isNavigationBar(screen: Screen, row: readonly PageLine[]): boolean {
-  if (row.length <= MIN_NAVIGATION_CONTROL_COUNT || row.some(({ spans }) => spans.some(isTemporalSpan))) return false;
-  return row.filter((line) => getRole(screen, line) === 'control').length >= MIN_NAVIGATION_CONTROL_COUNT;
+/** Two controls make a row a navigation bar, whatever its other items are. In a table's row, "Home" is a cell. */
+function listControls(screen: Screen, row: PageLine[]): PageLine[] {
+  const controls = row.filter((line) => getRole(screen, line) === 'control');
+  if (controls.length === 0 || row.some((line) => line.spans.some(isTemporalSpan) || getRole(screen, line) === 'start'))
+    return [];
+  return controls.length >= MIN_NAVIGATION_CONTROL_COUNT ? row : controls;
 }
 
 /** After the first day, a signature, a quoted message or a list of other events ends the content. */
 function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
-  const navigationLines = new Set(screen.page.rows.filter((row) => isNavigationBar(screen, row)).flat());
+  const controls = new Set(screen.page.rows.flatMap((row) => listControls(screen, row)));
   const mainLines: PageLine[] = [];
   let followsDay = false;
   for (const line of lines) {
     const role = getRole(screen, line);
     if (followsDay && (role === 'relatedHeading' || role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens)))
       break;
-    if (CHROME_ROLES.includes(role) || navigationLines.has(line)) continue;
+    if (CHROME_ROLES.includes(role) || controls.has(line)) continue;
     followsDay ||= hasDay(line);
     mainLines.push(line);
   }
@@ -79,6 +95,7 @@ export function readContent(screen: Screen, reference: Reference): Content {
     paragraphs: groupTextBlocks(screen.page, lines).flatMap((block) => splitParagraphs(block, maxWidth)),
     fields: readLabelledFields(screen, lines),
     isCancelled: screen.page.rows.some((row) => row.length === 1 && getRole(screen, row[0]) === 'cancellation'),
+    isAppPage: email !== null || APP_PAGE_ROLES.some((kind) => countRole(screen, kind) > 0),
     isEmail: email !== null,
     subject: email?.subject ?? null,
     sentDay,

@@ -1,5 +1,6 @@
 import type { Content } from './content';
 import { readEventName } from './event-names';
+import { extractListEvents } from './extract-list-events';
 import type { Reference } from '../../resolution/reference';
 import type { ExtractedEvent } from '../../types';
 import { extractConversationEvents } from '../conversation/extract-conversation-events';
@@ -17,6 +18,9 @@ export function extractProseContentEvents(content: Content, reference: Reference
     return null;
   const datedParagraphs = paragraphs.filter((paragraph) => paragraph[0] !== subject && paragraph.some(hasDay));
   if (!datedParagraphs.every(isSentence)) return null;
+  const isLetter = isEmail || countRole(screen, 'signOff') + countRole(screen, 'confirmation') > 0;
+  const listEvents = isLetter ? null : extractListEvents(content);
+  if (listEvents) return listEvents;
   return extractConversationEvents(
     {
       page,

@@ -1,8 +1,8 @@
 import { isDayName } from '../../flyer/field-spans';
-import { isDaySpan, isTemporalSpan } from '../../grammar/span';
+import { isDaySpan } from '../../grammar/span';
 import type { Reference } from '../../resolution/reference';
 import { countRole, type Screen } from '../screen/screen';
-import { isTimestampLine, resolveSentDay } from '../screen/timestamps';
+import { findSentDate, isTimestampLine, resolveSentDay } from '../screen/timestamps';
 
 const MIN_HISTORY_ENTRY_COUNT = 3;
 const MAX_HISTORY_AGE_DAYS = 180;
@@ -12,6 +12,8 @@ const MIN_TEMPERATURE_COUNT = 3;
 function isHistoryList({ lines }: Screen, reference: Reference): boolean {
   const timestamps = lines.filter(isTimestampLine);
   if (timestamps.length < MIN_HISTORY_ENTRY_COUNT) return false;
+  // Weekdays alone have no order in time: a weekly timetable can list them in any.
+  if (timestamps.every(({ spans }) => findSentDate(spans)?.type === 'weekday')) return false;
   const days = timestamps.map(({ spans }) => resolveSentDay(spans, reference));
   const isNewestFirst = days.every((day, index) => day <= (index === 0 ? reference.today : (days[index - 1] ?? day)));
   const age = reference.today - (days[days.length - 1] ?? 0);
@@ -34,7 +36,6 @@ function isForecast({ lines }: Screen): boolean {
 
 /** Returns whether no date or time on `screen` can be that of an upcoming event. */
 export function isNonEventScreen(screen: Screen, reference: Reference): boolean {
-  if (!screen.lines.some(({ spans }) => spans.some(isTemporalSpan))) return true;
   if (!screen.hasStatusBar) return false;
   return (
     countRole(screen, 'nonEventHeading') > 0 ||

@@ -1,7 +1,7 @@
 import { describeDetails, isNoteLine } from './describe-details';
-import { extractListEvents } from './extract-list-events';
 import { findLabelledInterval, listLabelledQualifiers, listSpans } from './labelled-timing';
 import { assembleEvent } from '../../assemble-event';
+import { extractFlyerEvents } from '../../flyer/extract-flyer-events';
 import { createFlyer } from '../../flyer/flyer';
 import { resolveSelection } from '../../flyer/timing/resolve-selection';
 import { selectTiming } from '../../flyer/timing/select-timing';
@@ -11,6 +11,7 @@ import { createReference } from '../../resolution/reference';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
+import { extractListEvents } from '../content/extract-list-events';
 import { isNoteField } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
@@ -34,11 +35,12 @@ function listEventLines({ screen, lines, fields }: Content): PageLine[] {
   );
 }
 
-/** Reads an event page, a booking or a mobile ticket, and passes a list of events to the schedule strategy. */
+/** Reads an event page, a booking or a mobile ticket, and passes a list or a flyer to its own strategy. */
 export function extractDetailEvents(content: Content): ExtractedEvent[] {
   const { screen, fields, context } = content;
   const listEvents = extractListEvents(content);
   if (listEvents) return listEvents;
+  if (!content.isAppPage) return extractFlyerEvents({ ...screen.page, lines: content.lines }, context);
 
   const flyer = createFlyer(screen.page, listEventLines(content));
   const selection = selectTiming(flyer, createReference(context));

@@ -1,8 +1,8 @@
-import { hasClock, isClockToken, resolveSentDay } from './timestamps';
-import { findSpan } from '../../grammar/span';
+import { hasClock, hasDay, isClockToken } from './timestamps';
 import { getHeight, getWidth } from '../../layout/geometry';
 import type { Page, PageLine } from '../../layout/page';
-import { createReference } from '../../resolution/reference';
+import { parseEpochMinute } from '../../resolution/calendar-math';
+import { resolveTimings } from '../../resolution/resolve-timings';
 import type { ExtractionContext } from '../../types';
 
 const NETWORK = /[345]G|LTE|\bWi-?Fi\b/;
@@ -15,7 +15,7 @@ const MAX_CLOCK_LINE_LENGTH = 12;
 const MAX_CLOCK_INDENT = 0.2;
 const MIN_DESKTOP_CLOCK_INDENT = 0.7;
 const MAX_CLOCK_HEIGHT_RATIO = 1.6;
-const MAX_DESKTOP_CLOCK_AGE_DAYS = 7;
+const MAX_CLOCK_AGE_MINUTES = 120;
 
 /** A clock without AM or PM in the top left corner of a portrait page, with nothing but icons beside it. */
 function isCornerClock(line: PageLine, row: readonly PageLine[], { bounds }: Page): boolean {
@@ -40,15 +40,18 @@ function isPhoneStatusBar(row: readonly PageLine[], page: Page): boolean {
   return row.some(({ text }) => NETWORK.test(text) || BATTERY.test(text)) || isCornerClock(clockLine, row, page);
 }
 
-/** A desktop's menu bar or taskbar ends with a clock and today's date. `rows` are those at an edge of the page. */
+/** A desktop's menu bar or taskbar ends with the date and time of the capture. `rows` are at an edge of the page. */
 function listDesktopClockLines(rows: readonly PageLine[][], { bounds }: Page, context: ExtractionContext): PageLine[] {
   const minLeft = bounds.left + MIN_DESKTOP_CLOCK_INDENT * getWidth(bounds);
   const lines = rows.map((row) => row[row.length - 1] as PageLine).filter(({ left }) => left >= minLeft);
-  const dateLine = lines.some(hasClock) && lines.find(({ spans }) => findSpan(spans, 'date'));
-  if (!dateLine) return [];
-  const reference = createReference(context);
-  const age = reference.today - resolveSentDay(dateLine.spans, reference);
-  return age >= 0 && age <= MAX_DESKTOP_CLOCK_AGE_DAYS ? lines : [];
+  if (!lines.some(hasClock) || !lines.some(hasDay)) return [];
+  const [timing] = resolveTimings(
+    lines.flatMap(({ spans }) => spans),
+    context,
+  );
+  if (!timing || timing.allDay) return [];
+  const ageMinutes = parseEpochMinute(context.now) - parseEpochMinute(timing.start);
+  return ageMinutes >= 0 && ageMinutes <= MAX_CLOCK_AGE_MINUTES ? lines : [];
 }
 
 /** Returns the lines with which the operating system shows the current time, or none. */

@@ -29,8 +29,10 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
     '(going fast|selling fast|almost full|sales end soon|few tickets left|just added|free|public|private)',
   ],
   heading: [
-    `(my|your|upcoming)? (${BOOKING}|event|trip|class|meeting|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder)?`,
-    "(details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect|you 're invited|you are invited)",
+    `(my|your|upcoming)? (${BOOKING}|event|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder)?`,
+    'my|your|upcoming trip|class|meeting details?',
+    'trip|class|meeting details|summary|info|information|reminder',
+    '(details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect)',
   ],
   /** What follows is about other events, or by other people. */
   relatedHeading: [

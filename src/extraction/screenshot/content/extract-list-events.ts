@@ -1,3 +1,5 @@
+import type { Content } from './content';
+import { flagField } from '../../extracted-field';
 import { findSpan, isTimeSpan } from '../../grammar/span';
 import { getBoundingBox } from '../../layout/geometry';
 import { groupRows } from '../../layout/grouping';
@@ -6,7 +8,6 @@ import type { PageLine } from '../../layout/page';
 import { isPartialDate } from '../../resolution/timing-parts';
 import { extractScheduleEvents } from '../../schedule/extract-schedule-events';
 import type { ExtractedEvent } from '../../types';
-import type { Content } from '../content/content';
 import { countRole } from '../screen/screen';
 import { isSentence } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
@@ -56,14 +57,23 @@ function isList(events: readonly ExtractedEvent[]): boolean {
   return startCount > 1 || events.length >= MIN_DECISIVE_EVENT_COUNT;
 }
 
+/** A confirmation rarely lists events, and a few entries of mixed form can be the dates of one record. */
+function isDoubtfulList({ screen, isEmail }: Content, events: readonly ExtractedEvent[]): boolean {
+  if (isEmail || countRole(screen, 'confirmation') + countRole(screen, 'confirmedTitle') === 1) return true;
+  return events.length <= MIN_DECISIVE_EVENT_COUNT && events.some(({ allDay }) => allDay !== events[0]?.allDay);
+}
+
 /** Passes `content` to the schedule strategy. Returns `null` unless it lists several events. */
 export function extractListEvents(content: Content): ExtractedEvent[] | null {
   const { screen, fields, context } = content;
   const orderFields = fields.filter(({ kind }) => kind === 'transactionDate' || kind === 'reference');
   const orderLines = new Set(orderFields.flatMap((field) => field.lines));
   const lines = content.lines.filter((line) => !orderLines.has(line));
-  if (hasOneDisplayedDate(content, lines) || hasOneLabelledDate(content, lines)) return null;
+  if (content.isAppPage && (hasOneDisplayedDate(content, lines) || hasOneLabelledDate(content, lines))) return null;
   const page = { ...screen.page, lines, rows: groupRows(lines), bounds: getBoundingBox(lines) };
   const events = extractScheduleEvents(page, context);
-  return events && isList(events) ? events : null;
+  if (!events || !isList(events)) return null;
+  if (isDoubtfulList(content, events))
+    for (const event of events) event.fields.start = flagField(event.fields.start, { code: 'layout-ambiguous' });
+  return events;
 }
