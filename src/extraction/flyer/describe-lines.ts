@@ -1,11 +1,10 @@
 import { CUES, hasCue } from './cue-kinds';
 import { describeNotes } from './describe-notes';
-import { createFlyer, type Flyer, type FlyerLine } from './flyer';
+import type { Flyer, FlyerLine } from './flyer';
 import type { EventValues } from '../assemble-event';
 import { describeLocation } from './location/describe-location';
 import { describeTitle } from './title/describe-title';
 import { rankTitles } from './title/rank-titles';
-import type { Page, PageLine } from '../layout/page';
 
 export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' | 'notes'>;
 
@@ -21,9 +20,4 @@ export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): 
   );
   const usedLines = titleLines.concat(timingLines, lines);
   return { title: describeTitle(titles, flyer, lines), locationName, address, notes: describeNotes(flyer, usedLines) };
-}
-
-/** Selects a title, venue, address and notes among `lines`, a subsequence of `page.lines`. */
-export function describeLines(page: Page, lines: readonly PageLine[]): TextValues {
-  return describeFlyer(createFlyer(page, lines), []);
 }

@@ -13,9 +13,11 @@ function extractRows(rows: string[]) {
 describe('timing', () => {
   test.each([
     ['stacked date', ['SAT', 'MAR', '[70] 20', '7-9PM']],
+    ['day beside its month', ['SAT || [90] 20 || MAR || 7-9PM']],
     ['stacked range', ['March 20', '', '7PM', 'TILL', '9PM']],
     ['range without a dash', ['March 20', '', '7PM', '9PM']],
     ['wrapped sentence', ['Dance with us on Saturday 20th', 'March from 7pm until', '9pm in good company.']],
+    ['date below an unrelated preposition', ['Eat in or drive through', 'March 20, 7-9pm']],
     ['dotted date', ['[40] 03.20', '19.00-21.00']],
     ['bare range below the date', ['March 20', '7-9']],
     ['bare range below a label', ['Date || Time', '20 March || 7.00 - 9.00']],
@@ -32,6 +34,15 @@ describe('timing', () => {
   ])('resolves a %s', (_name, rows) => {
     expect(extractRows([...TITLE, ...rows])).toMatchObject([
       { start: '2027-03-20T19:00', end: '2027-03-20T21:00', recurrence: null },
+    ]);
+  });
+
+  test.each([
+    ['Registration 9-11:30am', '2027-03-20T09:00', '2027-03-20T10:00', 'time-approximate'],
+    ['1 AM - 3 PM', '2027-03-20T11:00', '2027-03-20T15:00', 'text-repaired'],
+  ])('reinterprets and flags %s', (row, start, end, code) => {
+    expect(extractRows([...TITLE, 'March 20', '', row])).toMatchObject([
+      { start, end, fields: { start: { reason: { code } } } },
     ]);
   });
 
@@ -78,7 +89,6 @@ describe('title', () => {
 
   test.each([
     ['Night Skies', ['[70] Night Skies: A Family Guide']],
-    ['Low Moon', ['[70] LOW MOON', '[70] GLASS TEETH', '[70] DRY HARBOR', '[70] TIN FOXES']],
     ['Come to the Cabaret', ['[90] Come to the Cabaret']],
     ['Winter Market', ['[90] 8 Winter Market']],
     ['Autumn Craft Fair', ['[120] Xqzzle', '', 'Come and see our Autumn Craft Fair with friends']],

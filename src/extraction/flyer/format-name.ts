@@ -4,8 +4,8 @@ const MIXED_GLYPHS = /\d[a-z]|[a-z]\d/i;
 const ALPHANUMERIC_WORD = /[\da-z]+/gi;
 /** "2O27", "5Oth", "l0K", "U1O", but not the room code "L3". */
 const MISREAD_NUMBER = /^([ilo](?=\d+$)|[a-hjkmnp-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;
-/** One digit inside a word: "R0AD", "N1GHT", "0ak". */
-const MISREAD_WORD = /^(?:[a-z]+[015][a-z]{2,}|[a-z]{2,}0[a-z]|0[a-z]{2,})$/i;
+/** Digits inside a word: "R0AD", "N1GHT", "0ak". */
+const MISREAD_WORD = /^(?:[a-z]+[015][a-z]{2,}|[a-z]{2,}0[a-z]|[a-z]+00[a-z]+|0[a-z]{2,})$/i;
 const LETTERS_BY_DIGIT: Record<string, [uppercase: string, lowercase: string]> = {
   0: ['O', 'o'],
   1: ['I', 'l'],
@@ -18,7 +18,7 @@ function repairWord(word: string): string {
   if (number) return `${number[1]}${number[2]?.replace(/o/gi, '0').replace(/[il]/gi, '1')}${number[3] ?? ''}`;
   if (!MISREAD_WORD.test(word)) return word;
   const isUppercase = word === word.toUpperCase() || word.startsWith('0');
-  return word.replace(/\d/, (digit) => LETTERS_BY_DIGIT[digit]?.[isUppercase ? 0 : 1] ?? digit);
+  return word.replace(/\d/g, (digit) => LETTERS_BY_DIGIT[digit]?.[isUppercase ? 0 : 1] ?? digit);
 }
 
 /** Repairs confusable letters and digits where the rest of their word settles which is meant. */

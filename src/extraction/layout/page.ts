@@ -11,14 +11,14 @@ export interface LineBox extends Box {
 }
 
 export interface TextFragment extends LineBox {
-  /** Index in `listDocumentLines`, or a negative key of `SourceMap` for joined text. */
+  /** Index in `listDocumentLines`, or a negative key of `SourceMap` for joined or sliced text. */
   lineIndex: number;
   text: string;
 }
 
 export interface PageLine extends TextFragment, ParsedLine {}
 
-/** For each joined line, the source ranges that its text consists of. One space separates consecutive ranges. */
+/** For each derived line, the source ranges that its text consists of. One space separates consecutive ranges. */
 export type SourceMap = Map<number, SourceSpan[]>;
 
 export interface Page {

@@ -39,6 +39,7 @@ function canContinue(line: FlyerLine, next: FlyerLine): boolean {
 }
 
 function findContinuation(lines: readonly FlyerLine[], line: FlyerLine, index: number): FlyerLine | undefined {
+  if (line.spans.length === 0 && line.tokens.length > 1) return undefined;
   if (!isTimingToken(line.tokens[line.tokens.length - (getLastText(line) === '.' ? 2 : 1)])) return undefined;
   const right = findLineRight(lines, index);
   const isRightNear = right && right.left - line.right <= MAX_SIDE_GAP * Math.max(line.textHeight, right.textHeight);

@@ -35,7 +35,7 @@ function mergeAgenda(timing: ResolvedTiming, items: readonly ResolvedTiming[]): 
 
 /** Returns one timing per listed date. `title` settles AM or PM where the page omits it. */
 export function resolveSelection(selection: TimingSelection, context: ExtractionContext, title = ''): ResolvedTiming[] {
-  const { daySpans, timeSpans, hasCalendarDate, competingDay, competingTimes } = selection;
+  const { daySpans, timeSpans, timeReason, hasCalendarDate, competingDay, competingTimes } = selection;
   const resolveSpans = (spans: Span[]): ResolvedTiming[] => resolveTimings(spans, context, { isPhoto: true, title });
   const timings = resolveSpans(daySpans.concat(timeSpans));
   const otherDays = competingDay ? resolveSpans([competingDay, ...timeSpans]) : [];
@@ -49,6 +49,7 @@ export function resolveSelection(selection: TimingSelection, context: Extraction
       flagStart(timing, 'multiple-times', alternatives);
     }
     if (hasDoorsTime && timing.fields.start.alternatives.length > 0) flagStart(timing, 'multiple-times');
+    if (timeReason) flagStart(timing, timeReason);
     if (!hasCalendarDate && timing.recurrence === null) flagStart(timing, 'date-approximate');
     if (timing.allDay && timing.start === timing.end) flagStart(timing, 'time-missing');
   });

@@ -1,15 +1,18 @@
 import { hasFeature } from '../scoring';
 import { getStartClock, type TimeCandidate } from './rank-times';
+import type { ReasonCode } from '../../../domain/field-evidence';
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
 import { CUES } from '../cue-kinds';
 import { isSameBlock } from '../flyer';
 
 const COMPETING_TIME_MARGIN = 1;
+const REGISTRATION_CUES = CUES.preliminaryActivity | CUES.deadline;
 const MAX_COMPETING_TIME_COUNT = 6;
 
 export interface TimeSelection {
   /** The start with its end and zone, and the time at which doors open. */
   timeSpans: Span[];
+  timeReason: ReasonCode | null;
   /** Other times that rank almost as high. */
   competingTimes: Span[];
 }
@@ -23,8 +26,8 @@ function isSameStart(first: Span, second: Span): boolean {
 /** Two times with nothing between them are a range whose dash is drawn, or lost to OCR. */
 function isRangeEnd(start: TimeCandidate, end: TimeCandidate): boolean {
   if (start.span.kind !== 'time' || end.span.kind !== 'time' || end.span.ruleId !== start.span.ruleId) return false;
-  if (end.span.endIndex < end.line.tokens.length) return false;
   if (start.line === end.line) return start.span.endIndex === end.span.startIndex;
+  if (end.span.endIndex < end.line.tokens.length) return false;
   const isStacked = start.line.below === end.line && isSameBlock(start.line, end.line);
   return isStacked && start.span.endIndex === start.line.tokens.length && end.span.startIndex === 0;
 }
@@ -39,10 +42,29 @@ function convertSpan({ span }: TimeCandidate, kind: 'endTime' | 'doorsTime'): Sp
   return value && { ...span, kind, value, isLatent: false };
 }
 
+/** "Registration: 9-11am". Doors, in contrast, can be open for the whole event. */
+function isRegistration({ line, span }: TimeCandidate): boolean {
+  return ((line.tokenCues[0] ?? 0) & REGISTRATION_CUES) === REGISTRATION_CUES && span.startIndex <= 2;
+}
+
+/** The event outlasts its registration. "1 AM - 4 PM" is "11 AM - 4 PM" with a glyph lost to OCR. */
+function interpretStart(time: TimeCandidate): { span: Span; reason: ReasonCode | null } {
+  const span = time.span.isLatent ? confirmSpan(time.span) : time.span;
+  if (span.kind !== 'timeRange') return { span, reason: null };
+  const { start, end } = span.value;
+  if (isRegistration(time)) {
+    return { span: { ...span, value: { start, end: null } }, reason: 'time-approximate' };
+  }
+  if (start.hour === 1 && start.meridiem === 'am' && end?.meridiem === 'pm') {
+    return { span: { ...span, value: { start: { ...start, hour: 11 }, end } }, reason: 'text-repaired' };
+  }
+  return { span, reason: null };
+}
+
 /** `times` is ranked, best first. */
 export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
   const best = times[0];
-  if (!best) return { timeSpans: [], competingTimes: [] };
+  if (!best) return { timeSpans: [], timeReason: null, competingTimes: [] };
   const isPair = times.length === 2;
   const start =
     times.find(
@@ -56,15 +78,17 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
     start.line.below?.fieldSpans.filter((span) => span.startIndex === 0) ?? [],
   );
   const zone = findSpan(nearbySpans, 'timeZone');
+  const { span, reason } = interpretStart(start);
   const timeSpans = [
-    start.span.isLatent ? confirmSpan(start.span) : start.span,
+    span,
     end ? convertSpan(end, 'endTime') : findSpan(nearbySpans, 'endTime'),
     zone,
     doors && convertSpan(doors, 'doorsTime'),
   ];
   const hasOtherZone = (time: TimeCandidate): boolean => time.line === start.line && zone !== undefined;
   return {
-    timeSpans: timeSpans.filter((span) => span !== undefined),
+    timeSpans: timeSpans.filter((timeSpan) => timeSpan !== undefined),
+    timeReason: reason,
     competingTimes: times
       .filter(
         (time) =>
@@ -74,6 +98,6 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
           !isSameStart(time.span, start.span),
       )
       .slice(0, MAX_COMPETING_TIME_COUNT)
-      .map(({ span }) => span),
+      .map((time) => time.span),
   };
 }

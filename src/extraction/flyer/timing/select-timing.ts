@@ -75,10 +75,11 @@ export function selectTiming(flyer: Flyer, reference: Reference): TimingSelectio
 
   const getParts = (line: FlyerLine | undefined): FlyerLine[] => (line ? (line.parts ?? [line]) : []);
   const rival = otherDates.find((other) => !hasFeature(other, 'deadline'));
-  const { timeSpans, competingTimes } = selectTimes(times);
+  const { timeSpans, timeReason, competingTimes } = selectTimes(times);
   return {
     daySpans: eventDates.map(({ span }) => (span.isLatent ? confirmSpan(span) : span)),
     timeSpans,
+    timeReason,
     hasCalendarDate: hasFeature(date, 'calendarDate'),
     competingDay: date && rival && rival.score > date.score - COMPETING_DATE_MARGIN ? rival.span : undefined,
     competingTimes,

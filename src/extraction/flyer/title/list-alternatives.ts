@@ -7,7 +7,7 @@ import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
 import { CUES, hasCue } from '../cue-kinds';
 import type { FlyerLine } from '../flyer';
 import { createPhrase, type Phrase } from '../phrase';
-import { hasFeature, insertRanked } from '../scoring';
+import { insertRanked } from '../scoring';
 
 const ALTERNATIVE_WEIGHTS = {
   /** Per doubling of the score by which a link was decided, or by which a rival trails. */
@@ -17,7 +17,6 @@ const ALTERNATIVE_WEIGHTS = {
   removedLines: -0.5,
   /** "Welcome to" can be part of the title. */
   addedIntroduction: -1.5,
-  headliner: -1.3,
   removedSubtitle: -1.7,
   removedNoise: -1.2,
   /** Only the words that end in an event noun. */
@@ -30,8 +29,6 @@ const ALTERNATIVE_WEIGHTS = {
 
 /** Review shows every alternative, so an implausible one is worse than none. */
 const MIN_ALTERNATIVE_SCORE = -3;
-
-const MIN_LINE_UP_COUNT = 3;
 
 interface Alternative {
   phrases: Phrase[];
@@ -48,12 +45,6 @@ function reverseLink(
   if (index >= 0) return isBelow ? phrases.slice(0, index) : phrases.slice(index + 1);
   const added = rivals.find((rival) => rival.phrases.some(({ line }) => line === phrase.line))?.phrases ?? [phrase];
   return isBelow ? phrases.concat(added) : added.concat(phrases);
-}
-
-/** Several lines without an event noun can be a line-up, which is named after its first act. */
-function findHeadliner(heading: TitleCandidate): Phrase[] {
-  const isLineUp = heading.phrases.length >= MIN_LINE_UP_COUNT && !hasFeature(heading, 'eventNoun');
-  return isLineUp ? heading.phrases.slice(0, 1) : [];
 }
 
 function restoreIntroduction({ phrases }: TitleCandidate): Phrase[] {
@@ -106,7 +97,6 @@ export function listAlternatives(
     if (name && name.endIndex - name.startIndex < endIndex - startIndex - 1) addAlternative([name], weights.eventName);
   }
   addAlternative(restoreIntroduction(title), weights.addedIntroduction);
-  addAlternative(findHeadliner(title), weights.headliner);
   for (const rival of rivals) addAlternative(rival.phrases, scoreMargin(title.score - rival.score) + weights.rival);
   return alternatives.map(({ phrases }) => phrases);
 }

@@ -44,7 +44,7 @@ const WORDING_WEIGHTS = {
   /** The added line is only "of the" or "&", which designers set small. */
   connective: 2.5,
   /** "12th Annual" above the rest. */
-  edition: 2.5,
+  edition: 3.7,
   /** The lower line supplies the event noun that the upper one lacks. */
   completingNoun: 1.3,
   /** One word seldom stands alone. */
