@@ -4,6 +4,7 @@ import type { ExtractedEvent, ExtractedField } from './types';
 import { LOW_CONFIDENCE_THRESHOLD } from '../domain/field-evidence';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../domain/limits';
 import type { ReminderMinutes } from '../domain/reminder';
+import { truncateText } from '../domain/truncate-text';
 
 export interface TextValue extends FieldOptions<string> {
   text: string;
@@ -23,14 +24,6 @@ export interface EventValues {
   notes?: TextValue | null;
   reminder?: ReminderValue;
   personName?: string | null;
-}
-
-function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text
-    .slice(0, maxLength - 1)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd()}…`;
 }
 
 function createTextField(value: TextValue | null | undefined, maxLength: number): ExtractedField<string> {
