@@ -7,12 +7,9 @@ import {
   EMPTY_ROW_PHRASES,
 } from '../../locales/en/schedule/non-event-words';
 import type { Reference } from '../../resolution/reference';
-import { type Cell, hasDay, hasPhrase, hasText, hasTime, matchesPhrase } from '../cells/cell';
+import { type Cell, hasPhrase, hasText, hasTime, matchesPhrase } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
-
-/** The grammar reads only years near the present. "1930" alone after a date can also be a time. */
-const PAST_CENTURY_YEAR = /^,? 1[6-9](?!00|15|30|45)\d\d\b/;
 
 function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
   return cells.some((cell) => cell.phrases.some((phrase) => matchesPhrase(phrase, phrases)));
@@ -48,7 +45,6 @@ export function isNonEvent(entry: ScheduleEntry, layout: LayoutName): boolean {
 
 /** Returns whether `entry` states a year before last year, as a biography or a history does. */
 export function isHistorical({ anchor, daySpans }: ScheduleEntry, reference: Reference): boolean {
-  if (hasDay(anchor) && PAST_CENTURY_YEAR.test(anchor.text.slice(anchor.daySpans[0]?.end))) return true;
   return daySpans.some((span) =>
     listCalendarDates(span).some(({ year }) => year !== null && year < reference.year - 1),
   );
