@@ -17,7 +17,7 @@ describe('timing', () => {
     ['stacked range', ['March 20', '', '7PM', 'TILL', '9PM']],
     ['range without a dash', ['March 20', '', '7PM', '9PM']],
     ['wrapped sentence', ['Dance with us on Saturday 20th', 'March from 7pm until', '9pm in good company.']],
-    ['date below an unrelated preposition', ['Eat in or drive through', 'March 20, 7-9pm']],
+    ['date below an unrelated preposition', ['Eat in at night or drive through', 'March 20, 7-9pm']],
     ['dotted date', ['[40] 03.20', '19.00-21.00']],
     ['bare range below the date', ['March 20', '7-9']],
     ['bare range below a label', ['Date || Time', '20 March || 7.00 - 9.00']],

@@ -28,6 +28,14 @@ function isTimingToken(token: Token | undefined): boolean {
   );
 }
 
+/** A final "through" or period belongs to a date or time only when one precedes it. */
+function endsWithTiming(line: FlyerLine): boolean {
+  const { tokens } = line;
+  const lastText = getLastText(line);
+  const hasTrailingMark = tokens.length > 1 && (lastText === '.' || TIMING_CONNECTIVES.has(lastText));
+  return isTimingToken(tokens[tokens.length - (hasTrailingMark ? 2 : 1)]);
+}
+
 /** Two complete values are not joined. A lone weekday is complete: the resolver merges it with any date. */
 function canContinue(line: FlyerLine, next: FlyerLine): boolean {
   const firstToken = next.tokens[0];
@@ -39,8 +47,7 @@ function canContinue(line: FlyerLine, next: FlyerLine): boolean {
 }
 
 function findContinuation(lines: readonly FlyerLine[], line: FlyerLine, index: number): FlyerLine | undefined {
-  if (line.spans.length === 0 && line.tokens.length > 1) return undefined;
-  if (!isTimingToken(line.tokens[line.tokens.length - (getLastText(line) === '.' ? 2 : 1)])) return undefined;
+  if (!endsWithTiming(line)) return undefined;
   const right = findLineRight(lines, index);
   const isRightNear = right && right.left - line.right <= MAX_SIDE_GAP * Math.max(line.textHeight, right.textHeight);
   if (isRightNear && right.fieldSpans[0]?.startIndex !== 0 && canContinue(line, right)) return right;

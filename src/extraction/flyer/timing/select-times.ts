@@ -53,7 +53,8 @@ function interpretStart(time: TimeCandidate): { span: Span; reason: ReasonCode |
   if (span.kind !== 'timeRange') return { span, reason: null };
   const { start, end } = span.value;
   if (isRegistration(time)) {
-    return { span: { ...span, value: { start, end: null } }, reason: 'time-approximate' };
+    const meridiem = start.meridiem ?? (end && start.hour % 12 <= end.hour % 12 ? end.meridiem : null);
+    return { span: { ...span, value: { start: { ...start, meridiem }, end: null } }, reason: 'time-approximate' };
   }
   if (start.hour === 1 && start.meridiem === 'am' && end?.meridiem === 'pm') {
     return { span: { ...span, value: { start: { ...start, hour: 11 }, end } }, reason: 'text-repaired' };
