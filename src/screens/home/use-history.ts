@@ -50,7 +50,7 @@ export function useHistory({ query, isUnsavedOnly }: ScanFilter): History {
 
   function setLastVisibleIndex(rowIndex: number): void {
     const pageCount = Math.ceil((rowIndex + PRELOADED_ROW_COUNT) / SCAN_PAGE_SIZE);
-    if (pageCount === requiredPageCountRef.current) return;
+    if (pageCount === requiredPageCountRef.current || historyQuery.isPlaceholderData) return;
     requiredPageCountRef.current = pageCount;
     void historyQuery.refetch();
   }
