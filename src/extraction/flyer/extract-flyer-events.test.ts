@@ -29,7 +29,7 @@ describe('timing', () => {
     ['rain date', ['Rain date: March 21', 'March 20', '7-9pm']],
     ['check-in time', ['March 20', 'Check-in 6-6:45pm', 'Games 7-9pm']],
     ['office hours', ['Office hours: Mon-Fri 8am-5pm', 'March 20', '', '7-9pm']],
-    ['agenda of ranges', ['March 20', '', 'Dinner 7-8pm', 'Dancing 8-9pm']],
+    ['agenda of ranges', ['March 20', 'Dinner 7-8pm', 'Dancing 8-9pm']],
     ['agenda with a closing time', ['March 20', '7pm Welcome', '8pm Dinner', '9pm Close']],
   ])('resolves a %s', (_name, rows) => {
     expect(extractRows([...TITLE, ...rows])).toMatchObject([

@@ -6,6 +6,8 @@ import { CUES } from '../cue-kinds';
 import { isSameBlock } from '../flyer';
 
 const COMPETING_TIME_MARGIN = 1;
+/** The second item of an agenda trails the first by its position alone. */
+const AGENDA_ITEM_MARGIN = 2;
 const REGISTRATION_CUES = CUES.preliminaryActivity | CUES.deadline;
 const MAX_COMPETING_TIME_COUNT = 6;
 
@@ -93,7 +95,7 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
     competingTimes: times
       .filter(
         (time) =>
-          time.score > best.score - COMPETING_TIME_MARGIN &&
+          time.score > best.score - (time.line === start.line.below ? AGENDA_ITEM_MARGIN : COMPETING_TIME_MARGIN) &&
           time !== end &&
           !hasOtherZone(time) &&
           !isSameStart(time.span, start.span),
