@@ -18,8 +18,10 @@ interface WordTransition<Rule> {
 
 /** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
 export interface PatternNode<Rule> {
-  /** Indexed by `hashWord(word)`. */
-  wordTransitions: (WordTransition<Rule> | undefined)[] | null;
+  /** Indexed by `hashWord(word) & BUCKET_MASK`. */
+  wordTransitions: (WordTransition<Rule> | undefined)[];
+  /** The union of the `getWordBit` of each word transition. */
+  wordBits: number;
   /** Indexed by category id. */
   categoryTransitions: (CategoryTransition<Rule> | undefined)[];
   /** The union of the `getCategoryBit` of each category transition. */
@@ -32,16 +34,24 @@ export interface PatternNode<Rule> {
 
 const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
 
+export const BUCKET_MASK = 0xff;
+
+/** Many words share a bit, so a set of bits can rule a word out but cannot confirm it. */
+export function getWordBit(wordHash: number): number {
+  return 1 << (wordHash >> 7);
+}
+
 function createNode<Rule>(): PatternNode<Rule> {
-  return { wordTransitions: null, categoryTransitions: [], categoryBits: 0, rules: null, children: null };
+  return { wordTransitions: [], wordBits: 0, categoryTransitions: [], categoryBits: 0, rules: null, children: null };
 }
 
 function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
   const words = phrase.split(' ');
   const word = words.pop() ?? '';
   const node = words.reduce((parent, innerWord) => addElement(parent, innerWord, 0), source);
-  node.wordTransitions ??= [];
-  node.wordTransitions[hashWord(word)] = { word, target, next: node.wordTransitions[hashWord(word)] };
+  const hash = hashWord(word);
+  node.wordBits |= getWordBit(hash);
+  node.wordTransitions[hash & BUCKET_MASK] = { word, target, next: node.wordTransitions[hash & BUCKET_MASK] };
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */

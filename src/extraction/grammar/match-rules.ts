@@ -1,5 +1,5 @@
 import { getCategoryBit } from './categories';
-import type { CategoryTransition, PatternNode } from './compile-rules';
+import { BUCKET_MASK, type CategoryTransition, getWordBit, type PatternNode } from './compile-rules';
 import type { Rule } from './rule';
 import type { Token } from './token';
 
@@ -19,6 +19,7 @@ export interface ChartEntry {
   firstMatch: Match | null;
   /** The bits of the categories of the token's senses and matches. */
   categoryBits: number;
+  wordBit: number;
 }
 
 interface MatcherState {
@@ -81,26 +82,30 @@ function followCategories(
   }
 }
 
+function followWord(state: MatcherState, node: PatternNode<Rule>, { text, hash }: Token, index: number): void {
+  for (
+    let transition = node.wordTransitions[hash & BUCKET_MASK];
+    transition !== undefined;
+    transition = transition.next
+  ) {
+    if (transition.word === text) visitNode(state, transition.target, index + 1);
+  }
+}
+
 /** Records the rules that end at `node`, then follows each transition that the input at `index` allows. */
 function visitNode(state: MatcherState, node: PatternNode<Rule>, index: number): void {
   if (index - state.startIndex > MAX_MATCH_TOKEN_COUNT) return;
   if (node.rules !== null) addMatches(state, node.rules, index);
   const entry = state.chart[index];
   if (entry === undefined) return;
-  for (
-    let transition = node.wordTransitions?.[entry.token.hash];
-    transition !== undefined;
-    transition = transition.next
-  ) {
-    if (transition.word === entry.token.text) visitNode(state, transition.target, index + 1);
-  }
+  if ((node.wordBits & entry.wordBit) !== 0) followWord(state, node, entry.token, index);
   if ((node.categoryBits & entry.categoryBits) !== 0) followCategories(state, node, entry, index);
 }
 
 function createChartEntry(token: Token): ChartEntry {
   let categoryBits = 0;
   for (const sense of token.senses) categoryBits |= sense.categoryBit;
-  return { token, firstMatch: null, categoryBits };
+  return { token, firstMatch: null, categoryBits, wordBit: getWordBit(token.hash) };
 }
 
 /** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */

@@ -1,7 +1,7 @@
-import { compileRules, type PatternNode } from './compile-rules';
+import { BUCKET_MASK, compileRules, type PatternNode } from './compile-rules';
 import type { Token } from './token';
 
-type Word = Pick<Token, 'text' | 'hash'>;
+export type Word = Pick<Token, 'text' | 'hash'>;
 
 interface Phrase {
   pattern: string;
@@ -12,7 +12,11 @@ function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], ind
   let endIndex = node.rules === null ? -1 : index;
   const word = words[index];
   if (word === undefined) return endIndex;
-  for (let transition = node.wordTransitions?.[word.hash]; transition !== undefined; transition = transition.next) {
+  for (
+    let transition = node.wordTransitions[word.hash & BUCKET_MASK];
+    transition !== undefined;
+    transition = transition.next
+  ) {
     if (transition.word === word.text)
       endIndex = Math.max(endIndex, findLongestMatch(transition.target, words, index + 1));
   }
@@ -20,7 +24,7 @@ function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], ind
 }
 
 export class PhraseSet {
-  private readonly patterns: string[];
+  readonly patterns: readonly string[];
   private root: PatternNode<Phrase> | null = null;
 
   constructor(patterns: string[]) {
@@ -31,7 +35,7 @@ export class PhraseSet {
   findEnd(words: readonly Word[], index: number): number {
     const root = this.root ?? this.compilePatterns();
     const word = index < 0 ? undefined : words[index];
-    if (word === undefined || root.wordTransitions?.[word.hash] === undefined) return index;
+    if (word === undefined || root.wordTransitions[word.hash & BUCKET_MASK] === undefined) return index;
     return Math.max(index, findLongestMatch(root, words, index));
   }
 
@@ -40,8 +44,12 @@ export class PhraseSet {
   }
 
   occursIn(words: readonly Word[]): boolean {
-    const { wordTransitions } = this.root ?? this.compilePatterns();
-    return words.some(({ hash }, index) => wordTransitions?.[hash] !== undefined && this.startsAt(words, index));
+    const root = this.root ?? this.compilePatterns();
+    for (let index = 0; index < words.length; index++) {
+      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash & BUCKET_MASK] !== undefined;
+      if (mayStartPhrase && findLongestMatch(root, words, index) > index) return true;
+    }
+    return false;
   }
 
   private compilePatterns(): PatternNode<Phrase> {

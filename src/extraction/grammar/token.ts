@@ -24,14 +24,14 @@ export interface Token {
   senses: readonly Sense[];
 }
 
-const WORD_HASH_COUNT = 256;
+export const WORD_HASH_COUNT = 4096;
 
-/** Returns a constant-time hash, so that the matcher indexes an array instead of searching a map. */
+/** Returns a constant-time hash, so that a lookup indexes an array instead of searching a map. */
 export function hashWord(text: string): number {
   const { length } = text;
   return (
-    (text.charCodeAt(0) * 7 + text.charCodeAt(length >> 1) * 3 + text.charCodeAt(length - 1) * 31 + length * 61) %
-    WORD_HASH_COUNT
+    (text.charCodeAt(0) * 599 + text.charCodeAt(length >> 1) * 163 + text.charCodeAt(length - 1) * 31 + length * 1061) &
+    (WORD_HASH_COUNT - 1)
   );
 }
 

@@ -2,21 +2,20 @@ import { normalizeCharacters } from './normalize-characters';
 import { getNumericSenses } from './numeric-senses';
 import { createSense, getToken, hasCategory, hashWord, type Sense, type Token } from './token';
 import { findFirstNumberLength, findFirstWordLength } from '../locales/en/lexicon/joined-words';
-import { getLexicon, type Lexicon } from '../locales/en/lexicon/lexicon';
+import { findLexiconEntry } from '../locales/en/lexicon/lexicon';
 import { REPAIR_PADDING, repairOcrErrors } from '../locales/en/lexicon/ocr-repairs';
-import { ORDINAL_FORM, WORD_FORMS } from '../locales/en/lexicon/token-forms';
+import { CLITIC_FORM, ORDINAL_FORM, WORD_ENDING_FORM } from '../locales/en/lexicon/token-forms';
 
 interface Scanner {
   /** The unmodified text. */
   line: string;
-  lexicon: Lexicon;
   isOcrText: boolean;
   hasLinkHint: boolean;
   tokens: Token[];
 }
 
 const MAX_CELL_LENGTH = 9;
-const NUMBER_FORMS = [
+const NUMBER_FORM = combineForms([
   /\d{4}[-/.]\d\d?[-/.]\d\d?(?![\d:])/,
   /\d{3}[-.]\d{3}[-.]\d{4}/,
   /\d\d?(?: ?\/ ?\d\d? ?\/ ?|\.\d\d?\.|-\d\d?-)(?:\d{4}|\d\d(?![\d:]| ?[ap]m))/,
@@ -25,36 +24,52 @@ const NUMBER_FORMS = [
   /\d{1,3}\.\d\d?(?!\d|:\d)/,
   ORDINAL_FORM,
   /\d+/,
-];
+]);
 const LINK_HINT = /@\w|www\.|:\/\/|\.(?:com|org|net|edu|gov|info|io|co|ly|me|us|uk|ca|au|gle|gg|app)\b/;
-const LINK_FORMS = [
+const LINK_FORM = combineForms([
   /(?:https?:\/\/|www\.)[^\s\]>"]*[\w/=#]/,
   /\w[\w.+-]{0,63}@[a-z][\w-]{0,63}(?:\.[a-z][\w-]{1,63}){1,4}/,
   /(?:\w[\w-]{1,63}\.){1,4}(?:com|org|net|edu|gov|info|io|ly|uk|au|gle|gg|app|(?:co|me|us|ca)(?! ?\d))\b(?:\/[^\s\]>"]*\w)?/,
-];
+]);
 const NAME_SENSES: Sense[] = [createSense('name', true)];
 const NO_SENSES: Sense[] = [];
-const NON_ASCII_LETTER = /^[\u00c0-\u1fff\u3040-\ud7ff]/;
 const LINK_TOKEN = /[\w-]{2}\.[a-z]{2}|:\/\/|^www\.|.@/;
 
+const SPACE = 0x20;
+const APOSTROPHE = 0x27;
+const PERIOD = 0x2e;
+const PADDING = REPAIR_PADDING.charCodeAt(0);
+
 function combineForms(forms: RegExp[]): RegExp {
-  return new RegExp([...forms, /\S/].map((form) => form.source).join('|'), 'y');
+  return new RegExp(forms.map((form) => form.source).join('|'), 'y');
 }
 
-let plainTokenPattern: RegExp | undefined;
-let linkTokenPattern: RegExp | undefined;
-
-/** The link forms rescan every word, so they are only tried on a line that may contain a link. */
-function getTokenPattern(hasLinkHint: boolean): RegExp {
-  if (hasLinkHint) return (linkTokenPattern ??= combineForms([...LINK_FORMS, ...NUMBER_FORMS, ...WORD_FORMS]));
-  return (plainTokenPattern ??= combineForms([...WORD_FORMS, ...NUMBER_FORMS]));
+function getTokenKind(code: number): Token['kind'] {
+  if (code < 0x61) return code >= 0x30 && code <= 0x39 ? 'number' : 'symbol';
+  return code <= 0x7a || (code >= 0xc0 && code <= 0x1fff) || (code >= 0x3040 && code <= 0xd7ff) ? 'word' : 'symbol';
 }
 
-function getTokenKind(text: string): Token['kind'] {
-  const code = text.charCodeAt(0);
-  if (code >= 0x61 && code <= 0x7a) return 'word';
-  if (code >= 0x30 && code <= 0x39) return 'number';
-  return code > 0x7f && NON_ASCII_LETTER.test(text) ? 'word' : 'symbol';
+/** Returns the offset after the match of the sticky `form` at `start`, or `start` without one. */
+function findFormEnd(form: RegExp, text: string, start: number): number {
+  form.lastIndex = start;
+  return form.test(text) ? form.lastIndex : start;
+}
+
+function findWordEnd(text: string, start: number): number {
+  for (let end = start + 1; end < text.length; end++) {
+    const code = text.charCodeAt(end);
+    if (code >= 0x61 && (code <= 0x7a || getTokenKind(code) === 'word')) continue;
+    return code === APOSTROPHE || code === PERIOD ? findFormEnd(WORD_ENDING_FORM, text, end) : end;
+  }
+  return text.length;
+}
+
+function findTokenEnd(text: string, start: number, kind: Token['kind'], hasLinkHint: boolean): number {
+  const linkEnd = hasLinkHint ? findFormEnd(LINK_FORM, text, start) : start;
+  if (linkEnd > start) return linkEnd;
+  if (kind === 'word') return findWordEnd(text, start);
+  if (kind === 'number') return findFormEnd(NUMBER_FORM, text, start);
+  return text[start] === "'" ? Math.max(start + 1, findFormEnd(CLITIC_FORM, text, start)) : start + 1;
 }
 
 function getUnlistedSenses(text: string, kind: Token['kind'], hasLinkHint: boolean): readonly Sense[] {
@@ -80,20 +95,20 @@ function findFirstTokenLength(
   return kind === 'number' && followsMonth ? findFirstNumberLength(text, line, start) : text.length;
 }
 
-function addToken(scanner: Scanner, text: string, start: number): void {
-  const kind = getTokenKind(text);
-  const entry = scanner.lexicon.get(text);
+function addToken(scanner: Scanner, text: string, kind: Token['kind'], start: number): void {
+  const hash = hashWord(text);
+  const entry = findLexiconEntry(text, hash);
   const length =
     entry === undefined && scanner.isOcrText ? findFirstTokenLength(scanner, text, kind, start) : text.length;
   if (length < text.length) {
-    addToken(scanner, text.slice(0, length), start);
-    addToken(scanner, text.slice(length), start + length);
+    addToken(scanner, text.slice(0, length), kind, start);
+    addToken(scanner, text.slice(length), getTokenKind(text.charCodeAt(length)), start + length);
     return;
   }
   scanner.tokens.push({
     kind,
     text: entry?.text ?? text,
-    hash: entry?.hash ?? hashWord(text),
+    hash: entry?.hash ?? hash,
     start,
     end: start + length,
     isCapitalized: kind === 'word' && scanner.line.charCodeAt(start) !== text.charCodeAt(0),
@@ -106,35 +121,31 @@ function addToken(scanner: Scanner, text: string, start: number): void {
  * With `isOcrText`, it also repairs misread glyphs and spaces.
  */
 export function tokenizeLine(line: string, isOcrText = true): Token[] {
-  const lexicon = getLexicon();
   let text = normalizeCharacters(line);
-  const scanner: Scanner = { line, lexicon, isOcrText, hasLinkHint: false, tokens: [] };
+  const scanner: Scanner = { line, isOcrText, hasLinkHint: false, tokens: [] };
   // Most cells of a table or grid are one listed token.
-  if (text.length <= MAX_CELL_LENGTH && lexicon.has(text)) {
-    addToken(scanner, text, 0);
+  if (text.length <= MAX_CELL_LENGTH && text !== '' && findLexiconEntry(text, hashWord(text))) {
+    addToken(scanner, text, getTokenKind(text.charCodeAt(0)), 0);
     return scanner.tokens;
   }
   if (isOcrText) text = repairOcrErrors(text);
   scanner.hasLinkHint = LINK_HINT.test(text);
-  const pattern = getTokenPattern(scanner.hasLinkHint);
   for (let offset = 0; offset < text.length;) {
     const start = offset++;
-    const character = text[start];
-    if (character === ' ') continue;
+    const code = text.charCodeAt(start);
+    if (code === SPACE) continue;
     const previous =
-      character === '.' || character === REPAIR_PADDING
-        ? getToken(scanner.tokens, scanner.tokens.length - 1)
-        : undefined;
+      code === PERIOD || code === PADDING ? getToken(scanner.tokens, scanner.tokens.length - 1) : undefined;
     if (
       previous?.end === start &&
-      (character === REPAIR_PADDING || (hasCategory(previous, 'abbreviation') && text[start - 1] !== '.'))
+      (code === PADDING || (hasCategory(previous, 'abbreviation') && text[start - 1] !== '.'))
     ) {
       previous.end = offset;
       continue;
     }
-    pattern.lastIndex = start;
-    if (pattern.test(text)) offset = pattern.lastIndex;
-    addToken(scanner, text.slice(start, offset), start);
+    const kind = getTokenKind(code);
+    offset = findTokenEnd(text, start, kind, scanner.hasLinkHint);
+    addToken(scanner, text.slice(start, offset), kind, start);
   }
   return scanner.tokens;
 }

@@ -9,5 +9,12 @@ export function splitWords(words: string): string[] {
 /** Returns the set of the whitespace-separated `words`. It is built on first use, to keep app launch short. */
 export function defineWords(words: string): WordSet {
   let wordSet: Set<string> | undefined;
-  return { has: (word) => (wordSet ??= new Set(splitWords(words))).has(word) };
+  // One bit per word length, which rules most words out without hashing them.
+  let lengthBits = -1;
+  const buildSet = (): Set<string> => {
+    const wordList = splitWords(words);
+    lengthBits = wordList.reduce((bits, word) => bits | (1 << word.length), 0);
+    return new Set(wordList);
+  };
+  return { has: (word) => (lengthBits & (1 << word.length)) !== 0 && (wordSet ??= buildSet()).has(word) };
 }

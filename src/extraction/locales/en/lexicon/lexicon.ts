@@ -6,7 +6,7 @@ import { addTimeWords } from './time-words';
 import { addTimeZoneNames } from './time-zone-names';
 import { CANONICAL_SPELLINGS } from './token-forms';
 import type { Category } from '../../../grammar/categories';
-import { type AddSense, createSense, hashWord, type Sense } from '../../../grammar/token';
+import { type AddSense, createSense, hashWord, type Sense, WORD_HASH_COUNT } from '../../../grammar/token';
 import { splitWords } from '../../../grammar/word-set';
 
 interface LexiconEntry {
@@ -15,7 +15,12 @@ interface LexiconEntry {
   senses: Sense[];
 }
 
-export type Lexicon = Map<string, LexiconEntry>;
+/** A linked list of the spellings with one hash. */
+interface Bucket {
+  spelling: string;
+  entry: LexiconEntry;
+  next: Bucket | undefined;
+}
 
 /** A word with a sense in one of these categories is not a `name`. */
 const RESERVED_CATEGORIES: Category[] = [
@@ -30,8 +35,8 @@ const RESERVED_CATEGORIES: Category[] = [
   'dayPartName',
 ];
 
-function buildLexicon(): Lexicon {
-  const entries: Lexicon = new Map();
+function createEntries(): Map<string, LexiconEntry> {
+  const entries = new Map<string, LexiconEntry>();
   const getEntry = (text: string): LexiconEntry => entries.get(text) ?? { text, hash: hashWord(text), senses: [] };
   const addSense: AddSense = (words, category, value) => {
     const sense = createSense(category, value);
@@ -55,9 +60,20 @@ function buildLexicon(): Lexicon {
   return entries;
 }
 
-let lexicon: Lexicon | undefined;
+function createBuckets(): (Bucket | undefined)[] {
+  const bucketsByHash = new Array<Bucket | undefined>(WORD_HASH_COUNT).fill(undefined);
+  createEntries().forEach((entry, spelling) => {
+    const hash = hashWord(spelling);
+    bucketsByHash[hash] = { spelling, entry, next: bucketsByHash[hash] };
+  });
+  return bucketsByHash;
+}
 
-/** Returns the entry of each known token text. An unlisted word is a `name`; a function word has no sense. */
-export function getLexicon(): Lexicon {
-  return (lexicon ??= buildLexicon());
+let buckets: (Bucket | undefined)[] | undefined;
+
+/** Returns the entry of `text`, whose `hashWord` is `hash`. An unlisted word is a `name`; a function word has no sense. */
+export function findLexiconEntry(text: string, hash: number): LexiconEntry | undefined {
+  let bucket = (buckets ??= createBuckets())[hash];
+  while (bucket !== undefined && bucket.spelling !== text) bucket = bucket.next;
+  return bucket?.entry;
 }

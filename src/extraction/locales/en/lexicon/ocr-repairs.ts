@@ -8,9 +8,12 @@ type Repair = [context: RegExp, repairText: (text: string) => string];
 interface RepairGroup {
   /** A cheap necessary condition for the contexts of `repairs`. */
   hint: RegExp;
+  /** `hint` only matches a line with a digit. */
+  requiresDigit: boolean;
   repairs: Repair[];
 }
 
+const DIGIT = /\d/;
 const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 
 function restoreDigits(text: string): string {
@@ -18,7 +21,7 @@ function restoreDigits(text: string): string {
 }
 
 function restoreMixedDigits(text: string): string {
-  return /\d/.test(text) ? restoreDigits(text) : text;
+  return DIGIT.test(text) ? restoreDigits(text) : text;
 }
 
 function restoreLetters(text: string): string {
@@ -37,9 +40,10 @@ function createRepairGroups(): RepairGroup[] {
   const spacedName = `\\b(?=[adfjmnostw] ?[acehopru] ?[bcdeginprtuvl])(?:${longNames.replace(/\B\B/g, ' ?')})\\b(?<!${longNames})`;
   return [
     // "MAR CH", "F R I D A Y"
-    { hint: new RegExp(spacedName), repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
+    { hint: new RegExp(spacedName), requiresDigit: false, repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
     {
       hint: /\b[0-3] \d(?![\d/.])/,
+      requiresDigit: true,
       repairs: [
         // "2 0 2 7", "1 0pm", "9:0 0"
         [/\b2 0 \d \d\b|\b1 (?:0(?= ?[ap]m|:\d\d)|1(?=(?::\d\d)? ?am ?-))|: ?[03] 0\b/g, removeSpaces],
@@ -55,6 +59,7 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /\d[oil]|[oil]:?\d|:[oil]|\b[ilsb][ilo]?(?:[ap]m|st|th)\b/,
+      requiresDigit: false,
       repairs: [
         // "1O:3O", "2O27", "2O-03-2027"
         [
@@ -80,6 +85,7 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /[a-z][01]|0ct/,
+      requiresDigit: true,
       repairs: [
         [
           /\b(?:0ct(?:[o0]ber)?|n0v(?:ember)?|m0n(?:day)?|n[o0]{2}n|r[o0]{2}m|d[o0]{2}rs|r0ad|ju1y|t0)\b|[a-z]{3}0[b-z]+\b/g,
@@ -89,6 +95,7 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /\d ?[ap](?:rn|n|im)\b|[ewc][il]\w? \d[a-z]{2}$/,
+      requiresDigit: true,
       repairs: [
         // "7 prn", "9:00 PN"
         [/(?<=\d ?)(?:[ap]rn|pn|pim)\b/g, (text) => `${text.charAt(0)}m`.padEnd(text.length, REPAIR_PADDING)],
@@ -104,8 +111,10 @@ let repairGroups: RepairGroup[] | undefined;
 /** Repairs OCR errors in the dates, times and addresses of the normalized `line`, without changing its length. */
 export function repairOcrErrors(line: string): string {
   let text = line;
-  for (const { hint, repairs } of (repairGroups ??= createRepairGroups())) {
-    if (hint.test(text)) for (const [context, repairText] of repairs) text = text.replace(context, repairText);
+  const hasDigit = DIGIT.test(line);
+  for (const { hint, requiresDigit, repairs } of (repairGroups ??= createRepairGroups())) {
+    if ((requiresDigit && !hasDigit && text === line) || !hint.test(text)) continue;
+    for (const [context, repairText] of repairs) text = text.replace(context, repairText);
   }
   return text;
 }

@@ -1,14 +1,12 @@
 /** The lookaheads keep "21Street" and "3Thursday" from reading as ordinals. */
 export const ORDINAL_FORM = /\d{1,3}(?:st(?!reet|art|ud|at[ei])|nd|rd|th(?!u|e\b|r))/;
 
-export const WORD_FORMS = [
-  // "a.m", "p. m"
-  /[ap]\. ?m(?![a-z])/,
-  // A word, with any inner apostrophe that does not start a clitic: "o'clock", "don't".
-  /[a-z\u00c0-\u1fff\u3040-\ud7ff]+(?:'(?!(?:[sdm]|ll|ve|re)\b)[a-z]+)?/,
-  // A clitic is a token of its own, so "Friday's" contains "friday".
-  /' ?(?:[sdm]|ll|ve|re)\b/,
-];
+/** What a word can contain after its first letters: the rest of "a.m", or an apostrophe that starts no clitic ("don't"). */
+export const WORD_ENDING_FORM =
+  /(?<=(?:^|[^a-z\u00c0-\u1fff\u3040-\ud7ff])[ap])\. ?m(?![a-z])|'(?!(?:[sdm]|ll|ve|re)\b)[a-z]+/y;
+
+/** A clitic is a token of its own, so "Friday's" contains "friday". */
+export const CLITIC_FORM = /' ?(?:[sdm]|ll|ve|re)\b/y;
 
 /** Spellings that tokens replace with a canonical text. */
 export const CANONICAL_SPELLINGS: Record<string, string[]> = {
