@@ -42,6 +42,23 @@ describe('editing a saved event', () => {
     expect(adapters.calendar.state.entries).toMatchObject([{ title: 'Dentist' }]);
   });
 
+  test('Discard changes also drops an edit whose write failed', async () => {
+    const { listDrafts, services } = await editTitle();
+    const error = new Error('SQLITE_FULL');
+    const updateSpy = jest.spyOn(services.drafts, 'updateDrafts').mockRejectedValue(error);
+    const { discardUnsavedEdits } = services.drafts;
+    jest.spyOn(services.drafts, 'discardUnsavedEdits').mockImplementation((draftId) => {
+      updateSpy.mockRestore();
+      return discardUnsavedEdits(draftId);
+    });
+    await changeText('Notes', 'Bring the referral');
+
+    await pressButton('Discard changes');
+
+    expect(getHeading('Dentist')).toBeVisible();
+    expect(await listDrafts()).toMatchObject([{ unsavedEdits: null }]);
+  });
+
   test('Discard changes restores the saved values', async () => {
     const { listDrafts } = await editTitle();
 

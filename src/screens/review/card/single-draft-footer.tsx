@@ -6,27 +6,19 @@ import { useDraftButtons } from './use-draft-buttons';
 import type { EventDraft } from '../../../domain/event-draft';
 import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
-import { useServices } from '../../../ui/state/services-context';
 import { useServiceMutation } from '../../../ui/state/use-service-mutation';
 import { useReview, useReviewState } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 
 function useDiscardButton(draftId: string): ButtonProps {
   const navigation = useNavigation();
-  const { drafts } = useServices();
   const { store, pendingSave } = useReview();
-
-  async function discardEdits(): Promise<void> {
-    await store.getState().flushWrites();
-    await drafts.discardUnsavedEdits(draftId);
-  }
-
-  const { mutate, isPending } = useServiceMutation(discardEdits);
+  const { mutate, isPending } = useServiceMutation(store.getState().discardEdits);
   return {
     variant: 'tonal',
     label: getString('review.actions.discardChanges'),
     isDisabled: isPending || pendingSave !== null,
-    onPress: () => mutate(undefined, { onSuccess: () => navigation.goBack() }),
+    onPress: () => mutate(draftId, { onSuccess: () => navigation.goBack() }),
   };
 }
 

@@ -13,6 +13,8 @@ interface DraftWriter {
   enqueueWrite: (write: DraftWrite) => void;
   /** Persists the queue in order. Resolves to `false` at a failure, which leaves that write and later ones queued. */
   flushWrites: () => Promise<boolean>;
+  /** Discards the stored and the queued edits of a saved event. A rejection leaves both unchanged. */
+  discardEdits: (draftId: string) => Promise<void>;
 }
 
 /** Only a text write can be superseded: a timing or a rule also changes the other, depending on the previous value. */
@@ -25,7 +27,9 @@ function isSuperseded(write: DraftWrite, laterWrite: DraftWrite): boolean {
 }
 
 /** Keystrokes replace each other in the queue, so slow storage builds no backlog. */
-export function createDraftWriter(draftService: Pick<DraftService, 'updateDrafts'>): DraftWriter {
+export function createDraftWriter(
+  draftService: Pick<DraftService, 'discardUnsavedEdits' | 'updateDrafts'>,
+): DraftWriter {
   // Iteration over a set includes later additions and skips deletions.
   const queue = new Set<DraftWrite>();
   const mutex = new Mutex();
@@ -43,5 +47,14 @@ export function createDraftWriter(draftService: Pick<DraftService, 'updateDrafts
     return true;
   }
 
-  return { enqueueWrite, flushWrites: () => mutex.runExclusive(drainQueue).catch(() => false) };
+  async function discardEdits(draftId: string): Promise<void> {
+    await draftService.discardUnsavedEdits(draftId);
+    for (const write of queue) if (write.draftIds.includes(draftId)) queue.delete(write);
+  }
+
+  return {
+    enqueueWrite,
+    flushWrites: () => mutex.runExclusive(drainQueue).catch(() => false),
+    discardEdits: (draftId) => mutex.runExclusive(() => discardEdits(draftId)),
+  };
 }

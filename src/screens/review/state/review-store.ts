@@ -30,6 +30,8 @@ export interface ReviewState {
   changeDrafts: (drafts: EventDraft[], changes: Partial<EventContent>) => void;
   /** Retries failed writes. Resolves to `true` when every edit is persisted. */
   flushWrites: () => Promise<boolean>;
+  /** Discards the unsaved edits of a saved event, including those whose write has failed. */
+  discardEdits: (draftId: string) => Promise<void>;
   focusField: (draftId: string, field: DraftField) => void;
   toggleExpansion: (draftId: string) => void;
   toggleSelection: (draftId: string) => void;
@@ -70,6 +72,7 @@ export function createReviewStore(draftService: DraftService, initialDrafts: Eve
       return isPersisted;
     },
 
+    discardEdits: writer.discardEdits,
     focusField: (draftId, field) => setState({ focus: { draftId, field } }),
 
     toggleExpansion(draftId) {
