@@ -10,6 +10,11 @@ import type { SyncService } from './sync/sync-service';
 
 export type { StorageStatus };
 
+interface ReconciliationReport {
+  /** Photo scans that were deleted because their interrupted image write could not be repeated. */
+  discardedScanCount: number;
+}
+
 export interface LifecycleService {
   /** Opens and migrates the database. Other services require the status `ready`. A repeated call retries. */
   openStorage: () => Promise<StorageStatus>;
@@ -17,7 +22,7 @@ export interface LifecycleService {
    * Reconciles events, resumes interrupted scans and deletes orphaned files. Runs after launch and on foreground.
    * Never rejects: the next call repeats a step that failed.
    */
-  reconcileState: () => Promise<void>;
+  reconcileState: () => Promise<ReconciliationReport>;
 }
 
 export interface SettingsService {

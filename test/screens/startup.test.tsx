@@ -11,9 +11,12 @@ import {
   importSavedScan,
   listHistoryLabels,
   pressButton,
+  submitText,
 } from '../support/app-actions';
+import { importScan, launchServices } from '../support/create-test-services';
 import { createDatabaseFile } from '../support/database-files';
-import { createFreshInstall, createTestDevice, emitDeviceEvent, renderApp } from '../support/render-app';
+import { advanceTimers, createFreshInstall, createTestDevice, emitDeviceEvent, renderApp } from '../support/render-app';
+import { createPhotoInput } from '../support/scan-inputs';
 
 const SHARED_TEXT = { images: [], texts: ['Choir March 9 at 7 pm'] };
 const CONCERT = createTextBlocks(['Harbor Concert', 'March 6 at 8 PM']);
@@ -77,6 +80,19 @@ describe('reconciliation', () => {
 
     expect(reconcileSpy).toHaveBeenCalledTimes(1);
     expect(screen.getByText('No scans yet')).toBeVisible();
+  });
+
+  test('a photo whose interrupted write cannot be repeated is reported', async () => {
+    const { adapters, services } = await createTestDevice();
+    const input = createPhotoInput('flyer');
+    jest.spyOn(adapters.imageStore, 'saveImage').mockReturnValueOnce(new Promise(() => {}));
+    void importScan(services, input);
+    await advanceTimers();
+    adapters.imageStore.state.undecodableUris = [input.image.uri];
+
+    await renderApp({ adapters, services: await launchServices(adapters) });
+
+    expect(screen.getByText('The app closed before it could store a photo. Please scan it again.')).toBeVisible();
   });
 
   test('a changed time zone and clock format apply on foreground', async () => {
@@ -145,6 +161,19 @@ describe('a share that interrupts another screen', () => {
     await pressButton('Back');
 
     expect(screen.getByLabelText('Event text')).toHaveDisplayValue('Dentist');
+  });
+
+  test('typed text that could not be stored is kept', async () => {
+    const { adapters, services } = await renderApp();
+    jest.spyOn(services.scans, 'importScans').mockRejectedValueOnce(new Error('database or disk is full'));
+    await submitText('Dentist tomorrow');
+
+    await emitDeviceEvent(() => adapters.shareInbox.receiveShare(SHARED_TEXT));
+    await screen.findByDisplayValue('Choir');
+    await pressButton('Back');
+    await pressButton('Edit text');
+
+    expect(screen.getByLabelText('Event text')).toHaveDisplayValue('Dentist tomorrow');
   });
 
   test('a running import completes in the background, and Back skips Processing', async () => {

@@ -10,6 +10,8 @@ export const processing = {
   failures_one: 'One had a problem.',
   failures_other: '{{count}} had a problem.',
   failedInput: '{{source}} {{position}}: {{problem}}',
+  discarded_one: 'The app closed before it could store a photo. Please scan it again.',
+  discarded_other: 'The app closed before it could store {{count}} photos. Please scan them again.',
   createBlank: 'Create blank event',
   keepForLater: 'Keep for later',
   chooseAnother: 'Choose another photo',

@@ -2,6 +2,8 @@ import { type NavigationContainerRef, StackActions } from '@react-navigation/nat
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { getString } from '../../i18n/get-string';
+import { useShowSnackbar } from '../../ui/snackbar';
 import { useRefreshQueries } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';
 import { useServiceMutation } from '../../ui/state/use-service-mutation';
@@ -9,15 +11,20 @@ import type { RouteParameters } from '../routes';
 
 type NavigationRef = NavigationContainerRef<RouteParameters>;
 
-/** Routes to which Back must not return. */
-const TRANSIENT_ROUTE_NAMES = new Set<string | undefined>(['CaptureSource', 'Processing']);
+/** Back must not return to a transient route. The import of one text is not transient: it may hold the only copy. */
+function isCurrentRouteTransient(navigationRef: NavigationRef): boolean {
+  const route = navigationRef.getCurrentRoute();
+  if (route?.name !== 'Processing') return route?.name === 'CaptureSource';
+  const inputs = 'inputs' in route.params ? route.params.inputs : [];
+  return inputs.length !== 1 || inputs[0]?.source === 'photo';
+}
 
 function openRoute<Name extends keyof RouteParameters>(
   navigationRef: NavigationRef,
   name: Name,
   parameters: RouteParameters[Name],
 ): void {
-  const isTransient = TRANSIENT_ROUTE_NAMES.has(navigationRef.getCurrentRoute()?.name);
+  const isTransient = isCurrentRouteTransient(navigationRef);
   navigationRef.dispatch(isTransient ? StackActions.replace(name, parameters) : StackActions.push(name, parameters));
 }
 
@@ -25,10 +32,14 @@ function openRoute<Name extends keyof RouteParameters>(
 export function DeviceEventListener({ navigationRef }: { navigationRef: NavigationRef }): null {
   const { device, lifecycle, scans } = useServices();
   const refreshQueries = useRefreshQueries();
+  const showSnackbar = useShowSnackbar();
 
   // The first refresh rechecks permissions and lets Home load first. A failed run repeats on the next foreground.
   const { mutate: reconcileState } = useMutation({
     mutationFn: () => refreshQueries().then(lifecycle.reconcileState),
+    onSuccess: ({ discardedScanCount: count }) => {
+      if (count > 0) showSnackbar({ message: getString('processing.discarded', { count }) });
+    },
     onSettled: refreshQueries,
   });
   const { mutate: openSharedInputs } = useServiceMutation(scans.takeSharedInputs, (inputs) => {

@@ -10,10 +10,11 @@ export function createLifecycleService(context: ScanContext, sync: SyncService):
   return {
     openStorage: context.connection.openDatabase,
     async reconcileState() {
-      await Promise.allSettled([
+      const [, resumption] = await Promise.allSettled([
         sync.reconcileEvents().finally(() => deleteOrphanedImages(context)),
         resumptionMutex.runExclusive(() => resumeInterruptedScans(context)),
       ]);
+      return { discardedScanCount: resumption.status === 'fulfilled' ? resumption.value : 0 };
     },
   };
 }

@@ -4,7 +4,7 @@ import type { ScanContext } from './scan-context';
 import type { ScanService } from './scan-service';
 import { listDrafts } from '../../storage/draft-repository';
 import { hasUnsavedScans, listScans } from '../../storage/scan-history';
-import { getScan, listProcessingScans } from '../../storage/scan-repository';
+import { getScan } from '../../storage/scan-repository';
 import { updateSettings } from '../../storage/settings-repository';
 
 export function createScanService(context: ScanContext): ScanService {
@@ -21,12 +21,7 @@ export function createScanService(context: ScanContext): ScanService {
       }
       return processScan(context, scanId, 'remembered-person');
     },
-    async takeSharedInputs() {
-      // An image whose write was interrupted already has a scan, which reconciliation recovers.
-      const claimedUris = (await listProcessingScans(connection)).map((scan) => scan.sourceImageUri);
-      const inputs = await context.sharedInputs.takeInputs();
-      return inputs.filter((input) => input.source !== 'photo' || !claimedUris.includes(input.image.uri));
-    },
+    takeSharedInputs: context.sharedInputs.takeInputs,
     listScans: (request) => listScans(connection, request),
     hasUnsavedScans: () => hasUnsavedScans(connection),
     async getScanDetail(scanId) {

@@ -71,20 +71,20 @@ test('an interrupted image write is repeated before the temporary files are dele
   expect(storedUrisAtDeletion).toEqual([[INPUT.image.uri]]);
 });
 
-test('a scan whose source image is gone is deleted', async () => {
+test('a scan whose source image is missing is deleted and counted', async () => {
   suspendImageWrite();
   await crashDuring(importPhoto);
   adapters.imageStore.state.undecodableUris = [INPUT.image.uri];
-  await services.lifecycle.reconcileState();
+  expect(await services.lifecycle.reconcileState()).toEqual({ discardedScanCount: 1 });
   expect(await listAllScans(services)).toEqual([]);
 });
 
-test('a scan whose image write crashes twice is deleted', async () => {
+test('a scan whose image write crashes twice is deleted and counted', async () => {
   suspendImageWrite();
   await crashDuring(importPhoto);
   suspendImageWrite();
   await crashDuring(services.lifecycle.reconcileState);
-  await services.lifecycle.reconcileState();
+  expect(await services.lifecycle.reconcileState()).toEqual({ discardedScanCount: 1 });
   expect(await listAllScans(services)).toEqual([]);
 });
 
@@ -93,6 +93,7 @@ test.each([
   [1, 0],
 ])('a shared image is not imported again after a crash and %i crashed resumptions', async (crashCount, scanCount) => {
   adapters.shareInbox.receiveShare({ images: [INPUT.image] });
+  await services.scans.takeSharedInputs();
   suspendImageWrite();
   await crashDuring(importPhoto);
   for (let index = 0; index < crashCount; index += 1) {

@@ -19,7 +19,7 @@ export function createScanContext(context: ServiceContext): ScanContext {
   return {
     ...context,
     pickerFiles: createPickerFiles(context.adapters.imagePicker),
-    sharedInputs: createSharedInputs(context.adapters.shareInbox),
+    sharedInputs: createSharedInputs(context),
     importingScanIds: new Set(),
     processScan(scanId) {
       const run =

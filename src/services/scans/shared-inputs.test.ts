@@ -3,8 +3,9 @@ import {
   createTestServices,
   importScan,
   launchServices,
+  listAllScans,
 } from '../../../test/support/create-test-services';
-import { createPhotoInput } from '../../../test/support/scan-inputs';
+import { createPhotoInput, flushPromises } from '../../../test/support/scan-inputs';
 
 const PHOTO_INPUT = createPhotoInput('screenshot');
 const TEXT_INPUT = { source: 'text', text: 'Dentist tomorrow at 3 pm' };
@@ -64,4 +65,35 @@ test('content above a limit is cleared once it has been reported', async () => {
   adapters.shareInbox.receiveShare({ images });
   expect(await importSharedInputs()).toMatchObject({ status: 'too-many-images' });
   expect(adapters.shareInbox.state).toEqual(EMPTY_CONTENT);
+});
+
+describe('after a restart, a stored item is not returned again', () => {
+  test('when the app ended before it cleared the inbox', async () => {
+    jest.spyOn(adapters.shareInbox, 'clearSharedContent').mockReturnValueOnce(new Promise(() => {}));
+    void importSharedInputs();
+    await flushPromises();
+    services = await launchServices(adapters);
+    await services.lifecycle.reconcileState();
+
+    expect(await services.scans.takeSharedInputs()).toEqual([]);
+    expect(adapters.shareInbox.state).toEqual(EMPTY_CONTENT);
+    expect(await listAllScans(services)).toHaveLength(2);
+    adapters.shareInbox.receiveShare(CONTENT);
+    expect(await services.scans.takeSharedInputs()).toEqual([PHOTO_INPUT, TEXT_INPUT]);
+  });
+
+  test('when another item of its share could not be stored', async () => {
+    adapters.imageStore.state.isDiskFull = true;
+    await importSharedInputs();
+    expect(await (await launchServices(adapters)).scans.takeSharedInputs()).toEqual([PHOTO_INPUT]);
+  });
+});
+
+test('a stored item can be shared again after another share has replaced it', async () => {
+  adapters.imageStore.state.isDiskFull = true;
+  await importSharedInputs();
+  adapters.shareInbox.receiveShare({ texts: ['Lunch on Friday'] });
+  await services.scans.takeSharedInputs();
+  adapters.shareInbox.receiveShare(CONTENT);
+  expect(await services.scans.takeSharedInputs()).toEqual([PHOTO_INPUT, TEXT_INPUT]);
 });

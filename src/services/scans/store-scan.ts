@@ -5,6 +5,8 @@ import { selectReferenceTime, type Scan } from '../../domain/scan';
 import type { Clock } from '../../ports/system';
 import { deleteScanRow, getScan, insertScan, setSourceImageUri, updateScan } from '../../storage/scan-repository';
 import type { ServiceContext } from '../service-context';
+import type { ScanContext } from './scan-context';
+import { setShareKey } from '../../storage/share-key-repository';
 
 function createProcessingScan(id: string, input: ScanInput, clock: Clock): Scan {
   const createdAt = clock.getCurrentTime();
@@ -73,15 +75,17 @@ export async function storeScanImage(context: ServiceContext, scanId: string, ur
 }
 
 /** Commits the row before it writes the image, so an image without a row is always an orphan. Never rejects. */
-export async function storeScan(context: ServiceContext, scanId: string, input: ScanInput): Promise<CreateScanResult> {
+export async function storeScan(context: ScanContext, scanId: string, input: ScanInput): Promise<CreateScanResult> {
   const image = input.source === 'photo' ? input.image : null;
   const scan = createProcessingScan(scanId, input, context.adapters.clock);
   if (scan.rawText.length > MAX_TEXT_LENGTH) return { status: 'text-too-long', textLength: scan.rawText.length };
   if ((image?.byteCount ?? 0) > MAX_IMAGE_BYTES) return { status: 'image-too-large' };
+  const shareKey = context.sharedInputs.findShareKey(input);
   try {
     await context.connection.runTransaction(async (transaction) => {
       await insertScan(transaction, scan);
       if (image !== null) await setSourceImageUri(transaction, scanId, image.uri);
+      if (shareKey !== null) await setShareKey(transaction, scanId, shareKey);
     });
   } catch {
     return { status: 'storage-failed' };

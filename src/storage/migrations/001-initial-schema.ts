@@ -18,6 +18,7 @@ CREATE TABLE scans (
   image_size TEXT,
   ${PADDING_COLUMN},
   source_image_uri TEXT,
+  share_key TEXT,
   raw_text TEXT NOT NULL,
   transcript TEXT,
   blocks TEXT NOT NULL
@@ -25,6 +26,7 @@ CREATE TABLE scans (
 
 CREATE INDEX scans_unsaved ON scans (sequence) WHERE status IN ('processing', 'review', 'partial');
 CREATE INDEX scans_processing ON scans (sequence) WHERE status = 'processing';
+CREATE INDEX scans_shared ON scans (sequence) WHERE share_key IS NOT NULL;
 
 CREATE TABLE drafts (
   sequence INTEGER PRIMARY KEY,
