@@ -26,15 +26,19 @@ export interface EventValues {
   personName?: string | null;
 }
 
+function listDistinctAlternatives(alternatives: string[], text: string, maxLength: number): string[] {
+  return alternatives
+    .filter(
+      (alternative, index) => alternative !== '' && alternative !== text && alternatives.indexOf(alternative) === index,
+    )
+    .map((alternative) => truncateText(alternative, maxLength));
+}
+
 function createTextField(value: TextValue | null | undefined, maxLength: number): ExtractedField<string> {
   if (!value?.text) return createField();
   const { text, reason, spans, trace, confidence } = value;
-  const alternatives = value.alternatives
-    ?.filter(
-      (alternative, index, all) => alternative !== '' && alternative !== text && all.indexOf(alternative) === index,
-    )
-    .map((alternative) => truncateText(alternative, maxLength));
-  const field = createField({ reason, spans, trace, alternatives });
+  const alternatives = value.alternatives?.length ? listDistinctAlternatives(value.alternatives, text, maxLength) : [];
+  const field = createField({ reason, spans, alternatives, trace });
   if (confidence !== undefined && confidence < LOW_CONFIDENCE_THRESHOLD === (field.reason !== null))
     field.confidence = confidence;
   return field;

@@ -28,7 +28,9 @@ function getConfidence(reason: Reason | null, isStated: boolean): number {
   return reason.code === 'title-missing' || reason.code === 'date-missing' ? CONFIDENCE.missing : CONFIDENCE.flagged;
 }
 
-export function createField<Alternative = never>(options: FieldOptions<Alternative> = {}): ExtractedField<Alternative> {
+export function createField<Alternative = never>(options?: FieldOptions<Alternative>): ExtractedField<Alternative> {
+  if (options === undefined)
+    return { confidence: CONFIDENCE.inferred, reason: null, spans: [], alternatives: [], trace: [] };
   const { reason = null, spans = [], alternatives = [], trace = [] } = options;
   return {
     confidence: getConfidence(reason, spans.length > 0),

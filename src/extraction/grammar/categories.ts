@@ -143,7 +143,7 @@ export const SPAN_GROUPS: Record<SpanKind, SpanGroup> = {
   quotation: 'text',
 };
 
-const categoryIds = new Map<string, number>();
+const categoryIds = new Map<string, number>([['name', 0]]);
 
 /** Returns a small integer for `category`, so that the matcher indexes an array instead of hashing a string. */
 export function getCategoryId(category: string): number {
@@ -152,7 +152,10 @@ export function getCategoryId(category: string): number {
   return categoryId;
 }
 
-/** Several categories share a bit, so a set of bits can rule a category out but cannot confirm it. */
+/**
+ * Several categories share a bit, so a set of bits can rule a category out but cannot confirm it.
+ * `name`, the most frequent category, has its own.
+ */
 export function getCategoryBit(categoryId: number): number {
-  return 1 << (categoryId % 30);
+  return categoryId === 0 ? 1 : 2 << (categoryId % 29);
 }

@@ -12,6 +12,7 @@ export interface CategoryTransition<Rule> {
 
 interface WordTransition<Rule> {
   word: string;
+  hash: number;
   target: PatternNode<Rule>;
   next: WordTransition<Rule> | undefined;
 }
@@ -51,7 +52,7 @@ function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: Patt
   const node = words.reduce((parent, innerWord) => addElement(parent, innerWord, 0), source);
   const hash = hashWord(word);
   node.wordBits |= getWordBit(hash);
-  node.wordTransitions[hash & BUCKET_MASK] = { word, target, next: node.wordTransitions[hash & BUCKET_MASK] };
+  node.wordTransitions[hash & BUCKET_MASK] = { word, hash, target, next: node.wordTransitions[hash & BUCKET_MASK] };
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */

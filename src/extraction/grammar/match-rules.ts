@@ -1,7 +1,7 @@
 import { getCategoryBit } from './categories';
 import { BUCKET_MASK, type CategoryTransition, getWordBit, type PatternNode } from './compile-rules';
 import type { Rule } from './rule';
-import type { Token } from './token';
+import type { Sense, Token } from './token';
 
 export interface Match {
   rule: Rule;
@@ -48,8 +48,8 @@ function addMatch({ tokens, chart, startIndex, captures }: MatcherState, rule: R
   entry.categoryBits |= getCategoryBit(rule.categoryId);
 }
 
-function addMatches(state: MatcherState, rules: Rule[], endIndex: number): void {
-  for (const rule of rules) addMatch(state, rule, endIndex);
+function canContinue(node: PatternNode<Rule>, entry: ChartEntry | undefined): boolean {
+  return entry !== undefined && ((node.wordBits & entry.wordBit) | (node.categoryBits & entry.categoryBits)) !== 0;
 }
 
 function followTransitions(
@@ -59,6 +59,7 @@ function followTransitions(
   nextIndex: number,
 ): void {
   for (let transition = first; transition !== undefined; transition = transition.next) {
+    if (transition.target.rules === null && !canContinue(transition.target, state.chart[nextIndex])) continue;
     state.captures[transition.captureIndex] = value;
     visitNode(state, transition.target, nextIndex);
     state.captures[transition.captureIndex] = undefined;
@@ -71,7 +72,9 @@ function followCategories(
   entry: ChartEntry,
   index: number,
 ): void {
-  for (const sense of entry.token.senses) {
+  const { senses } = entry.token;
+  for (let senseIndex = 0; senseIndex < senses.length; senseIndex++) {
+    const sense = senses[senseIndex] as Sense;
     const transition = categoryTransitions[sense.categoryId];
     if (transition !== undefined) followTransitions(state, transition, sense.value, index + 1);
   }
@@ -88,14 +91,16 @@ function followWord(state: MatcherState, node: PatternNode<Rule>, { text, hash }
     transition !== undefined;
     transition = transition.next
   ) {
-    if (transition.word === text) visitNode(state, transition.target, index + 1);
+    if (transition.hash === hash && transition.word === text) visitNode(state, transition.target, index + 1);
   }
 }
 
 /** Records the rules that end at `node`, then follows each transition that the input at `index` allows. */
 function visitNode(state: MatcherState, node: PatternNode<Rule>, index: number): void {
   if (index - state.startIndex > MAX_MATCH_TOKEN_COUNT) return;
-  if (node.rules !== null) addMatches(state, node.rules, index);
+  const { rules } = node;
+  if (rules !== null)
+    for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex++) addMatch(state, rules[ruleIndex] as Rule, index);
   const entry = state.chart[index];
   if (entry === undefined) return;
   if ((node.wordBits & entry.wordBit) !== 0) followWord(state, node, entry.token, index);

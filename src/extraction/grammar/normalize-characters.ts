@@ -1,5 +1,6 @@
 /** Anything but printable ASCII, and the ASCII characters that have a canonical form. */
-const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5f]/gi;
+const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5fa-z]/;
+const VARIANT_CHARACTERS = new RegExp(VARIANT_CHARACTER, 'g');
 
 /** Each canonical character with its variants. Patterns reserve parentheses and `|`, so tokens never contain them. */
 const CHARACTER_VARIANTS: [canonical: string, variants: RegExp][] = [
@@ -23,7 +24,5 @@ function normalizeCharacter(character: string): string {
 
 /** Returns `text` in lowercase with canonical punctuation and digits. Every character keeps its offset. */
 export function normalizeCharacters(text: string): string {
-  return (
-    text.search(VARIANT_CHARACTER) < 0 ? text : text.replace(VARIANT_CHARACTER, normalizeCharacter)
-  ).toLowerCase();
+  return (VARIANT_CHARACTER.test(text) ? text.replace(VARIANT_CHARACTERS, normalizeCharacter) : text).toLowerCase();
 }

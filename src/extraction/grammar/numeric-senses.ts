@@ -4,7 +4,6 @@ import { type CalendarDate, createCalendarDate } from './values';
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
 const PHONE_NUMBER = /^\d{3}[-.]\d{3}[-.]\d{4}$|^\d{10,12}$/;
-const SEPARATOR = /[-:./]/;
 
 export function expandYear(year: number): number {
   if (year >= 100) return year;
@@ -48,11 +47,19 @@ function createFullDate(first: number, second: number, third: number): CalendarD
   return second >= 1 && second <= 12 && third >= 1 && third <= 31 ? createCalendarDate(second, third, first) : null;
 }
 
+function findSeparator(text: string): number {
+  for (let index = 1; index < text.length; index++) {
+    const character = text[index];
+    if (character === ':' || character === '/' || character === '.' || character === '-') return index;
+  }
+  return -1;
+}
+
 /** Returns the senses of a token that starts with a digit and is not in the lexicon. */
 export function getNumericSenses(text: string): Sense[] {
   if (text.length >= 10 && PHONE_NUMBER.test(text)) return [createSense('phoneNumber', true)];
   const first = parseInt(text, 10);
-  const separatorIndex = text.search(SEPARATOR);
+  const separatorIndex = findSeparator(text);
   if (separatorIndex < 0) return /\d$/.test(text) ? getIntegerSenses(text, first) : [createSense('ordinal', first)];
   const separator = text.charAt(separatorIndex);
   const second = parseInt(text.slice(separatorIndex + 1), 10);

@@ -17,7 +17,7 @@ function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], ind
     transition !== undefined;
     transition = transition.next
   ) {
-    if (transition.word === word.text)
+    if (transition.hash === word.hash && transition.word === word.text)
       endIndex = Math.max(endIndex, findLongestMatch(transition.target, words, index + 1));
   }
   return endIndex;

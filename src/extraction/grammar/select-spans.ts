@@ -8,7 +8,8 @@ const WEIGHTS = {
   connectiveToken: 10,
   /** Subtracted per span, so that one span outranks two that cover the same tokens. */
   spanPenalty: 2,
-  latentFactor: 0.25,
+  /** Multiplies the score of a match that is not latent. */
+  confirmedFactor: 4,
 };
 
 /** The best selection among the tokens from `startIndex` on, as a linked list. */
@@ -24,7 +25,7 @@ function scoreMatch(tokens: readonly Token[], startIndex: number, match: Match):
   for (let index = startIndex; index < match.endIndex; index++) {
     score += tokens[index]?.senses.length === 0 ? WEIGHTS.connectiveToken : WEIGHTS.contentToken;
   }
-  return match.isLatent ? score * WEIGHTS.latentFactor : score;
+  return match.isLatent ? score : score * WEIGHTS.confirmedFactor;
 }
 
 function createSpan(tokens: readonly Token[], lineIndex: number, { startIndex, match }: Selection): Span {
@@ -53,17 +54,17 @@ function isBetterSelection(score: number, startIndex: number, match: Match, best
 
 /** Returns the non-overlapping matches that together explain the most text (weighted interval scheduling). */
 export function selectSpans(tokens: readonly Token[], chart: readonly ChartEntry[], lineIndex: number): Span[] {
-  // Element `count` is the best selection among the last `count` tokens.
-  const selections: (Selection | undefined)[] = [undefined];
+  // Element `index` is the best selection among the tokens from `index` on.
+  const selections = new Array<Selection | undefined>(tokens.length + 1);
   let best: Selection | undefined;
   for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
     for (let match = chart[startIndex]?.firstMatch; match; match = match.next) {
       if (!match.rule.producesSpan) continue;
-      const next = selections[tokens.length - match.endIndex];
+      const next = selections[match.endIndex];
       const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
       if (!best || isBetterSelection(score, startIndex, match, best)) best = { score, startIndex, match, next };
     }
-    selections.push(best);
+    selections[startIndex] = best;
   }
   const spans: Span[] = [];
   for (let selection = best; selection; selection = selection.next)

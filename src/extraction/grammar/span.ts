@@ -31,7 +31,9 @@ export function isTimeSpan(span: Span): boolean {
 }
 
 export function isTemporalSpan(span: Span): boolean {
-  return isDaySpan(span) || isTimeSpan(span);
+  if (span.isLatent) return false;
+  const group = SPAN_GROUPS[span.kind];
+  return group === 'day' || group === 'time';
 }
 
 /** Returns a copy of `span` that is not latent, for a caller whose context settles its meaning. */

@@ -16,40 +16,21 @@ export interface Term extends SourceSpan {
 
 const CLOSING_PUNCTUATION = /^[,.;:!?\]]|^'./;
 
+function createTerm(token: Token, span: Span | null, lineIndex: number): Term {
+  const { start, end } = span ?? token;
+  const isTiming = span !== null && isTemporalSpan(span);
+  return { text: span ? '' : token.text, hash: span ? 0 : token.hash, token, span, isTiming, lineIndex, start, end };
+}
+
 export function createTerms(tokens: readonly Token[], spans: readonly Span[], lineIndex: number): Term[] {
   const terms: Term[] = [];
-  let index = 0;
-  const addTokens = (endIndex: number): void => {
-    for (let token = tokens[index]; token && index < endIndex; token = tokens[++index]) {
-      terms.push({
-        text: token.text,
-        hash: token.hash,
-        token,
-        span: null,
-        isTiming: false,
-        lineIndex,
-        start: token.start,
-        end: token.end,
-      });
-    }
-  };
-  for (const span of spans) {
-    const token = tokens[span.startIndex];
-    if (span.isLatent || token === undefined) continue;
-    addTokens(span.startIndex);
-    terms.push({
-      text: '',
-      hash: 0,
-      token,
-      span,
-      isTiming: isTemporalSpan(span),
-      lineIndex,
-      start: span.start,
-      end: span.end,
-    });
-    index = span.endIndex;
+  let spanIndex = 0;
+  for (let index = 0; index < tokens.length;) {
+    const span = spans[spanIndex]?.startIndex === index ? spans[spanIndex++] : undefined;
+    const confirmedSpan = span === undefined || span.isLatent ? null : span;
+    terms.push(createTerm(tokens[index] as Token, confirmedSpan, lineIndex));
+    index = confirmedSpan?.endIndex ?? index + 1;
   }
-  addTokens(tokens.length);
   return terms;
 }
 
@@ -82,14 +63,24 @@ export function isSymbolTerm(term: Term | undefined): boolean {
 /** Returns the source text of `terms` in `lineText`, with one space wherever text between them is left out. */
 export function formatTerms(lineText: string, terms: readonly Term[]): string {
   let text = '';
-  let previousEnd = terms[0]?.start;
+  // The source range that is yet to be appended. Terms extend it for as long as it needs no change.
+  let runStart = terms[0]?.start ?? 0;
+  let runEnd = runStart;
   for (const term of terms) {
-    if (term.start !== previousEnd && !(isSymbolTerm(term) && CLOSING_PUNCTUATION.test(term.text))) text += ' ';
-    const sourceText = lineText.slice(term.start, term.end);
-    text += isSymbolTerm(term) ? sourceText.replace(' ', '') : sourceText;
-    previousEnd = term.end;
+    const isSymbol = isSymbolTerm(term);
+    const needsSpace = term.start !== runEnd && !(isSymbol && CLOSING_PUNCTUATION.test(term.text));
+    if (needsSpace ? term.start !== runEnd + 1 || lineText[runEnd] !== ' ' : term.start !== runEnd) {
+      text += lineText.slice(runStart, runEnd) + (needsSpace ? ' ' : '');
+      runStart = term.start;
+    }
+    runEnd = term.end;
+    // The space inside a clitic: "Jo' s".
+    if (isSymbol && term.end - term.start > term.text.length) {
+      text += lineText.slice(runStart, term.start) + lineText.slice(term.start, term.end).replace(' ', '');
+      runStart = runEnd;
+    }
   }
-  return text;
+  return text + lineText.slice(runStart, runEnd);
 }
 
 /** Returns one source span per run of adjacent `terms`. */

@@ -45,7 +45,9 @@ export function getTokenValue<Name extends Category>(
   category: Name,
 ): CategoryValues[Name] | undefined {
   if (token === undefined) return undefined;
-  for (const sense of token.senses) {
+  const { senses } = token;
+  for (let index = 0; index < senses.length; index++) {
+    const sense = senses[index] as Sense;
     if (sense.category === category) return sense.value as CategoryValues[Name];
   }
   return undefined;

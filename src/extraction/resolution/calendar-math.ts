@@ -76,19 +76,21 @@ export function getEasterDay(year: number): number {
   return getWeekdayOnOrAfter(getEpochDay(year, 4, 20) - adjustedEpact, 7);
 }
 
-function padNumber(value: number): string {
-  return value < 10 ? `0${value}` : String(value);
-}
+const TWO_DIGIT_NUMBERS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 
 export function formatEpochDay(epochDay: number): LocalDate {
   const { year, month, day } = getDateParts(epochDay);
-  return `${year}-${padNumber(month)}-${padNumber(day)}`;
+  return `${year}-${TWO_DIGIT_NUMBERS[month]}-${TWO_DIGIT_NUMBERS[day]}`;
+}
+
+/** Returns the part of a `LocalDateTime` that follows its date. */
+export function formatTimeSuffix(minuteOfDay: number): string {
+  return `T${TWO_DIGIT_NUMBERS[Math.floor(minuteOfDay / 60)]}:${TWO_DIGIT_NUMBERS[minuteOfDay % 60]}`;
 }
 
 export function formatEpochMinute(epochMinute: number): LocalDateTime {
   const epochDay = Math.floor(epochMinute / MINUTES_PER_DAY);
-  const minuteOfDay = epochMinute - epochDay * MINUTES_PER_DAY;
-  return `${formatEpochDay(epochDay)}T${padNumber(Math.floor(minuteOfDay / 60))}:${padNumber(minuteOfDay % 60)}`;
+  return formatEpochDay(epochDay) + formatTimeSuffix(epochMinute - epochDay * MINUTES_PER_DAY);
 }
 
 function parseTwoDigits(text: string, offset: number): number {

@@ -1,4 +1,4 @@
-import { formatEpochDay, formatEpochMinute, MINUTES_PER_DAY } from './calendar-math';
+import { formatEpochDay, formatEpochMinute, formatTimeSuffix, MINUTES_PER_DAY } from './calendar-math';
 import type { Reference } from './reference';
 import { addDuration } from './resolve-date';
 import type { MinuteRange } from './resolve-time-of-day';
@@ -57,7 +57,14 @@ export function createInterval(
 }
 
 export function formatInterval({ allDay, start, end }: Interval): LocalTiming {
-  if (!allDay) return { allDay, start: formatEpochMinute(start), end: formatEpochMinute(end) };
-  const startDate = formatEpochDay(start);
-  return { allDay, start: startDate, end: end === start ? startDate : formatEpochDay(end) };
+  const startDay = allDay ? start : Math.floor(start / MINUTES_PER_DAY);
+  const startDate = formatEpochDay(startDay);
+  if (allDay) return { allDay, start: startDate, end: end === start ? startDate : formatEpochDay(end) };
+  const midnight = startDay * MINUTES_PER_DAY;
+  const endsOnStartDay = Math.floor(end / MINUTES_PER_DAY) === startDay;
+  return {
+    allDay,
+    start: startDate + formatTimeSuffix(start - midnight),
+    end: endsOnStartDay ? startDate + formatTimeSuffix(end - midnight) : formatEpochMinute(end),
+  };
 }

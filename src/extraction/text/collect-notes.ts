@@ -18,6 +18,10 @@ function listNoteTerms({ clause }: Statement, isUsed: boolean, isAnchor: boolean
   return [...remainder, ...clause.details.filter((detail) => !remainderTerms.has(detail))];
 }
 
+function hasTermAt(terms: readonly Term[], offset: number): boolean {
+  return terms.some(({ start }) => start === offset);
+}
+
 /** Returns the text of `group` that no other field holds. `usedSpans` are the sources of the title and the venue. */
 export function collectNotes(
   { statements }: Pick<StatementGroup, 'statements'>,
@@ -27,16 +31,14 @@ export function collectNotes(
   let spans: SourceSpan[] = [];
   for (const statement of statements) {
     const { clause, line, label } = statement;
-    const isUsed = usedSpans.some(
-      (span) => span?.lineIndex === line.lineIndex && clause.terms.some(({ start }) => start === span.start),
-    );
+    const isUsed = usedSpans.some((span) => span?.lineIndex === line.lineIndex && hasTermAt(clause.terms, span.start));
     const terms = listNoteTerms(
       statement,
       isUsed,
       clause.timingSpans.length > 0 && (statements.length === 1 || !isIncidental(statement)),
     );
     if (terms.length === 0 && label !== 'notes') continue;
-    const isSameLine = spans[spans.length - 1]?.lineIndex === line.lineIndex;
+    const isSameLine = spans.length > 0 && spans[spans.length - 1]?.lineIndex === line.lineIndex;
     if (text !== '') text += isSameLine ? ' ' : '\n';
     if (label !== 'notes') text += formatTerms(clause.lineText, terms);
     else if (!isSameLine) text += line.text.trim();

@@ -1,11 +1,12 @@
 import { flagUnparsedTiming, mayBeOneEvent } from './ambiguity-checks';
 import { createPlaceTitle } from './create-title';
-import { describeGroups } from './describe-groups';
+import { describeGroups, type Description } from './describe-groups';
 import { groupStatements } from './group-statements';
 import type { Statement } from './read-line';
 import { resolveReminder } from './resolve-reminder';
 import { assembleEvent } from '../assemble-event';
 import { flagField } from '../extracted-field';
+import { CUES } from '../locales/en/sentence/line-cues';
 import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
 import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
@@ -17,11 +18,16 @@ export function createEvents(
   options: ResolutionOptions,
 ): ExtractedEvent[] {
   const groups = groupStatements(statements);
+  if (groups.length === 0) return [];
   const events: ExtractedEvent[] = [];
-  describeGroups(groups).forEach((description, index) => {
+  const descriptions = describeGroups(groups);
+  for (let index = 0; index < descriptions.length; index++) {
+    const description = descriptions[index] as Description;
     const { group, locationName, address, notes, timingSpans } = description;
     const title = description.title ?? (locationName && createPlaceTitle(locationName));
-    const isRecurring = group.statements.some(({ clause }) => RECURRENCE_ADJECTIVES.occursIn(clause.terms));
+    const isRecurring = group.statements.some(
+      ({ clause }) => clause.cues & CUES.recurrenceAdjective && RECURRENCE_ADJECTIVES.occursIn(clause.terms),
+    );
     const isSplitAmbiguous =
       (index > 0 && mayBeOneEvent(groups[index - 1], group)) || mayBeOneEvent(group, groups[index + 1]);
     for (const timing of resolveTimings(timingSpans, context, { isRecurring, title: title?.text, ...options })) {
@@ -34,6 +40,6 @@ export function createEvents(
       flagUnparsedTiming(event, group);
       events.push(event);
     }
-  });
+  }
   return events;
 }

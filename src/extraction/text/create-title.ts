@@ -9,12 +9,17 @@ import { NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phr
 /** With a smaller lead over the next candidate, the title is flagged. */
 const DECISIVE_MARGIN = 1;
 const MAX_CONFIDENT_TERM_COUNT = 16;
+const LOWERCASE_A = 0x61;
+const LOWERCASE_Z = 0x7a;
+
+function isLowercaseAt(text: string, offset: number): boolean {
+  return offset < text.length && text.charCodeAt(offset) >= LOWERCASE_A && text.charCodeAt(offset) <= LOWERCASE_Z;
+}
 
 export function capitalizeTitle(text: string): string {
-  if (/^[A-Z][a-z]/.test(text)) return text;
-  return /^[^A-Z]{2}/.test(text) && /[a-z]/.test(text)
-    ? text.charAt(0).toUpperCase() + text.slice(1)
-    : convertCapitalsToTitleCase(text);
+  if (!isLowercaseAt(text, 1) && !(/^[^A-Z]{2}/.test(text) && /[a-z]/.test(text)))
+    return convertCapitalsToTitleCase(text);
+  return text.charCodeAt(0) < LOWERCASE_A ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Names an untitled event after its place: "I'll be in Denver on Friday". */

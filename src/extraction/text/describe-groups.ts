@@ -6,7 +6,7 @@ import { selectAddress, selectVenue } from './select-location';
 import type { TextValue } from '../assemble-event';
 import { isDaySpan, type Span } from '../grammar/span';
 
-interface Description {
+export interface Description {
   group: StatementGroup;
   title: TextValue | null;
   locationName: TextValue | null;
@@ -77,11 +77,13 @@ function precedesTiming({ locationName, address, timingSpans }: Description): bo
 
 /** Returns the text fields and timing spans of each group, with the values that neighboring groups share. */
 export function describeGroups(groups: StatementGroup[]): Description[] {
-  const descriptions = groups.map((group) => describeGroup(group, groups.length > 1));
+  const descriptions: Description[] = [];
   let previous: Description | undefined;
-  for (const description of descriptions) {
-    if (previous) shareValues(description, previous, description.group.anchors[0]?.isListed === true);
+  for (const group of groups) {
+    const description = describeGroup(group, groups.length > 1);
+    if (previous) shareValues(description, previous, group.anchors[0]?.isListed === true);
     if (previous && descriptions[0] && precedesTiming(descriptions[0])) copyLocation(description, descriptions[0]);
+    descriptions.push(description);
     previous = description;
   }
   return descriptions;

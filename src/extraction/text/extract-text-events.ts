@@ -20,11 +20,9 @@ export function extractProseEvents(
 
 /** Returns the events in dictated, typed or pasted text. */
 export function extractTextEvents(lines: readonly TextLine[], context: ExtractionContext): ExtractedEvent[] {
-  const paragraphs = joinWrappedLines(lines).map(({ text, lineIndex }) => ({
-    text,
-    lineIndex,
-    tokens: tokenizeLine(text, false),
-  }));
+  const paragraphs: TokenizedLine[] = [];
+  for (const { text, lineIndex } of joinWrappedLines(lines))
+    paragraphs.push({ text, lineIndex, tokens: tokenizeLine(text, false) });
   const { statements, sentAt } = readMessage(paragraphs, context);
   const events =
     extractHolidayEvents(statements, context) ??

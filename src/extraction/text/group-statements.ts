@@ -120,24 +120,24 @@ function createGroup(anchor: Statement, previous: StatementGroup | undefined): S
 /** Starts a group at each statement whose day or time cannot belong to the event before it. */
 export function groupStatements(statements: readonly Statement[]): StatementGroup[] {
   const anchors = listAnchors(statements);
-  const groups: StatementGroup[] = [];
-  let group: StatementGroup | undefined;
+  const firstAnchor = anchors[0];
+  if (firstAnchor === undefined) return [];
+  let group = createGroup(firstAnchor, undefined);
+  const groups = [group];
   let groupStart = 0;
-  let pendingStart = 0;
-  let isTitleFirst = false;
-  anchors.forEach((anchor, anchorIndex) => {
+  let pendingStart = statements.indexOf(firstAnchor) + 1;
+  const isTitleFirst = pendingStart > 1 && statements.slice(0, pendingStart - 1).some(hasTitle);
+  for (let anchorIndex = 1; anchorIndex < anchors.length; anchorIndex++) {
+    const anchor = anchors[anchorIndex] as Statement;
     const pending = statements.slice(pendingStart, statements.indexOf(anchor, pendingStart));
-    if (group === undefined) {
-      isTitleFirst = pending.some(hasTitle);
-      groups.push((group = createGroup(anchor, undefined)));
-    } else if (!extendGroup(group, anchor, anchors[anchorIndex + 1])) {
+    if (!extendGroup(group, anchor, anchors[anchorIndex + 1])) {
       const groupEnd = pendingStart + countTrailingStatements(pending, anchor, isTitleFirst);
       group.statements = statements.slice(groupStart, groupEnd);
       groupStart = groupEnd;
       groups.push((group = createGroup(anchor, group)));
     }
     pendingStart += pending.length + 1;
-  });
-  if (group) group.statements = statements.slice(groupStart);
+  }
+  group.statements = statements.slice(groupStart);
   return groups;
 }

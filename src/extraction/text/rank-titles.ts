@@ -31,39 +31,50 @@ const MAX_SHORT_TITLE_TERM_COUNT = 10;
 
 type TitleFeature = keyof typeof TITLE_WEIGHTS;
 
+interface StatementPosition {
+  isAnchor: boolean;
+  isFirst: boolean;
+  precedesTiming: boolean;
+}
+
 export interface TitleCandidate {
   statement: Statement;
   score: number;
   features: string[];
 }
 
-function getFeatures(
+function addFeature(candidate: TitleCandidate, feature: TitleFeature): void {
+  candidate.features.push(feature);
+  candidate.score += TITLE_WEIGHTS[feature];
+}
+
+function scoreStatement(
   statement: Statement,
-  isAnchor: boolean,
-  precedesTiming: boolean,
+  { isAnchor, isFirst, precedesTiming }: StatementPosition,
   hasOtherEvents: boolean,
-): Record<Exclude<TitleFeature, 'first'>, boolean> {
+): TitleCandidate {
   const { label, clause, isStandalone } = statement;
   const { title, feature } = clause.titleTerms;
   const hasEventNoun = title.some(({ text }) => isEventNoun(text));
   const lastTerm = title[title.length - 1];
-  return {
-    labelled: label === 'title',
-    named: feature === 'named',
-    listItem: isAnchor && hasOtherEvents,
-    subject: label === 'subject',
-    heading: label === null && isStandalone && precedesTiming,
-    commanded: feature === 'commanded',
-    besideTiming: isAnchor,
-    eventNoun: hasEventNoun,
-    long: title.length > MAX_SHORT_TITLE_TERM_COUNT,
-    fragment: NON_TITLE_STARTERS.has(getTermText(title, 0)),
-    placeName:
-      !isAnchor && !hasEventNoun && (clause.address !== null || (lastTerm !== undefined && isPlaceTerm(lastTerm))),
-    incidental: !isAnchor && INCIDENTAL_PHRASES.occursIn(clause.terms),
-    boilerplate: BOILERPLATE_HEADINGS.findEnd(title, 0) === title.length,
-    otherLabel: label === 'location' || label === 'notes' || label === 'timing',
-  };
+  const candidate: TitleCandidate = { statement, score: 0, features: [] };
+  if (label === 'title') addFeature(candidate, 'labelled');
+  if (feature === 'named') addFeature(candidate, 'named');
+  if (isAnchor && hasOtherEvents) addFeature(candidate, 'listItem');
+  if (label === 'subject') addFeature(candidate, 'subject');
+  if (label === null && isStandalone && precedesTiming) addFeature(candidate, 'heading');
+  if (feature === 'commanded') addFeature(candidate, 'commanded');
+  if (isAnchor) addFeature(candidate, 'besideTiming');
+  if (hasEventNoun) addFeature(candidate, 'eventNoun');
+  if (title.length > MAX_SHORT_TITLE_TERM_COUNT) addFeature(candidate, 'long');
+  if (NON_TITLE_STARTERS.has(getTermText(title, 0))) addFeature(candidate, 'fragment');
+  if (!isAnchor && !hasEventNoun && (clause.address !== null || (lastTerm !== undefined && isPlaceTerm(lastTerm))))
+    addFeature(candidate, 'placeName');
+  if (!isAnchor && INCIDENTAL_PHRASES.occursIn(clause.terms)) addFeature(candidate, 'incidental');
+  if (BOILERPLATE_HEADINGS.findEnd(title, 0) === title.length) addFeature(candidate, 'boilerplate');
+  if (label === 'location' || label === 'notes' || label === 'timing') addFeature(candidate, 'otherLabel');
+  if (isFirst) addFeature(candidate, 'first');
+  return candidate;
 }
 
 /** Returns the statements that could name the event, best first. */
@@ -71,25 +82,23 @@ export function rankTitles({ statements, anchors }: StatementGroup, hasOtherEven
   const titledStatements = statements.filter(
     (statement) => hasTitle(statement) && !(statements.length > 1 && isDayOff(statement.clause.titleTerms.title)),
   );
-  if (titledStatements.length === 1) {
-    return titledStatements.map((statement) => ({
-      statement,
-      score: 0,
-      features: [statement.clause.titleTerms.feature],
-    }));
-  }
+  const firstStatement = titledStatements[0];
+  if (firstStatement === undefined) return [];
+  if (titledStatements.length === 1)
+    return [{ statement: firstStatement, score: 0, features: [firstStatement.clause.titleTerms.feature] }];
   const anchorSet = new Set(anchors);
   const timingLineIndex = anchors[0]?.line.lineIndex ?? 0;
   return titledStatements
     .map((statement, index) => {
-      const flags = {
-        ...getFeatures(statement, anchorSet.has(statement), statement.line.lineIndex < timingLineIndex, hasOtherEvents),
-        first: index === 0,
+      const position = {
+        isAnchor: anchorSet.has(statement),
+        isFirst: index === 0,
+        precedesTiming: statement.line.lineIndex < timingLineIndex,
       };
-      const features = (Object.keys(flags) as TitleFeature[]).filter((name) => flags[name]);
+      const candidate = scoreStatement(statement, position, hasOtherEvents);
       // The index term keeps document order among equal weights.
-      const score = features.reduce((sum, name) => sum + TITLE_WEIGHTS[name], 0) - index / titledStatements.length;
-      return { statement, score, features };
+      candidate.score -= index / titledStatements.length;
+      return candidate;
     })
     .sort((first, second) => second.score - first.score);
 }

@@ -1,3 +1,4 @@
+import { definePhrases } from '../grammar/phrase-set';
 import { getTermText, isSymbolTerm, type Term } from '../grammar/terms';
 import { getTokenText, type Token } from '../grammar/token';
 import { parseTerms } from '../locales/en/sentence/parse-terms';
@@ -30,6 +31,7 @@ export interface Statement {
   startsBlock: boolean;
 }
 
+const ANY_LINE_LABEL = definePhrases(...LINE_LABELS.flatMap(([, phrases]) => phrases.patterns));
 const MAX_STANDALONE_TERM_COUNT = 12;
 const MAX_ATTRIBUTION_TOKEN_COUNT = 12;
 
@@ -44,6 +46,7 @@ function findContentStart(tokens: readonly Token[]): number {
 }
 
 function findLabel(tokens: readonly Token[], startIndex: number): { label: LineLabel; endIndex: number } | null {
+  if (!ANY_LINE_LABEL.startsAt(tokens, startIndex)) return null;
   for (const [label, phrases] of LINE_LABELS) {
     let endIndex = phrases.findEnd(tokens, startIndex);
     if (endIndex === startIndex) continue;
@@ -76,14 +79,14 @@ function readStatements(
   label: LineLabel | null,
   startsBlock: boolean,
 ): Statement[] {
-  const terms = parseTerms(tokens, line.lineIndex);
+  const { terms, cues } = parseTerms(tokens, line.lineIndex);
   if (terms.length === 0 && label === null) return [];
   const statements: Statement[] = [];
-  for (const clauseTerms of label === null ? splitClauses(line.text, terms) : [terms]) {
+  for (const clauseTerms of label === null ? splitClauses(line.text, terms, cues) : [terms]) {
     const clauseStart = statements.length;
     for (const eventTerms of splitEvents(clauseTerms)) {
       statements.push({
-        clause: readClause(line.text, eventTerms),
+        clause: readClause(line.text, eventTerms, cues),
         line,
         label,
         isStandalone: eventTerms.length === terms.length && isStandalone(terms),
@@ -109,5 +112,5 @@ export function readLine(line: TokenizedLine, startsBlock: boolean): Statement[]
   const prefix = findLabel(tokens, contentStart);
   // "To: 5 pm" keeps its label, which the grammar reads as an end.
   const startIndex = prefix === null || prefix.label === 'recipient' ? contentStart : prefix.endIndex;
-  return readStatements(line, tokens.slice(startIndex), prefix?.label ?? null, startsBlock);
+  return readStatements(line, startIndex === 0 ? tokens : tokens.slice(startIndex), prefix?.label ?? null, startsBlock);
 }

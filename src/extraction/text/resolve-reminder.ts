@@ -39,6 +39,7 @@ export function resolveReminder(
   const leadTime = group.statements.find(({ clause }) => clause.leadTime !== undefined)?.clause.leadTime;
   if (leadTime === null) return { minutes: null, trace: ['reminder-declined'] };
   if (leadTime) return roundLeadTime(leadTime.value, [leadTime]);
+  if (group.reminderSpans.length === 0) return undefined;
   const leadMinutes = getLeadMinutes(group.reminderSpans, timing, context);
   return leadMinutes === null || leadMinutes < 0 ? undefined : roundLeadTime(leadMinutes, group.reminderSpans);
 }

@@ -21,11 +21,12 @@ export function joinWrappedLines(lines: readonly TextLine[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   let paragraph: Paragraph | undefined;
   let previousText = '';
-  lines.forEach(({ text }, lineIndex) => {
+  for (let lineIndex = 0; lineIndex < lines.length; lineIndex++) {
+    const { text } = lines[lineIndex] as TextLine;
     if (paragraph && continuesLine(previousText, text)) paragraph.text += ` ${text}`;
     else paragraphs.push((paragraph = { text, lineIndex }));
     previousText = text;
-  });
+  }
   return paragraphs;
 }
 

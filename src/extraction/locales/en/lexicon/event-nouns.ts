@@ -1,5 +1,5 @@
 import { defineWords } from '../../../grammar/word-set';
-import { EVENT_NOUNS } from '../flyer/event-nouns';
+import { EVENT_NOUNS } from '../annotation/event-nouns';
 
 /** Events that people put in their own calendars and rarely advertise. */
 const PERSONAL_EVENT_NOUNS = `

@@ -109,7 +109,7 @@ export function extendAddresses(tokens: readonly Token[], spans: Span[]): Span[]
   if (!spans.some((span) => span.kind === 'address')) return spans;
   const result: Span[] = [];
   let confirmedEndIndex = 0;
-  const getCoveredEndIndex = (): number => result[result.length - 1]?.endIndex ?? 0;
+  const getCoveredEndIndex = (): number => (result.length === 0 ? 0 : (result[result.length - 1] as Span).endIndex);
   spans.forEach((span, spanIndex) => {
     if (span.startIndex < getCoveredEndIndex()) return;
     const extendedSpan =

@@ -34,8 +34,9 @@ function isEndTime(separator: string, next: Span | undefined, { hasTime, previou
 /** Changes the second date and time of "May 1 at 9am to May 3 at 5pm" into `endDate` and `endTime`, in place. */
 export function markRangeEnds(tokens: readonly Token[], spans: Span[]): void {
   let rangeStart: RangeStart | undefined;
-  spans.forEach((span, index) => {
-    if (span.isLatent) return;
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index] as Span;
+    if (span.isLatent) continue;
     if (
       rangeStart &&
       span.startIndex - rangeStart.previous.endIndex <= (getTokenText(tokens, span.startIndex - 2) === ',' ? 2 : 1)
@@ -56,5 +57,5 @@ export function markRangeEnds(tokens: readonly Token[], spans: Span[]): void {
     rangeStart.hasDate ||= span.kind === 'date';
     rangeStart.hasTime ||= span.kind === 'time';
     rangeStart.previous = spans[index] ?? span;
-  });
+  }
 }

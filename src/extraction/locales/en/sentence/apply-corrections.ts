@@ -176,8 +176,6 @@ function applyCorrection(kept: Term[], terms: readonly Term[], cue: Cue, latentS
 
 /** Returns `terms` without self-corrections ("Monday, sorry, Tuesday") and negated dates ("not Monday"). */
 export function applyCorrections(terms: Term[], spans: readonly Span[]): Term[] {
-  if (!CORRECTION_CUES.occursIn(terms) && !WEAK_CORRECTION_CUES.occursIn(terms) && !NEGATIONS.occursIn(terms))
-    return terms;
   const kept: Term[] = [];
   let latentSpans: Map<number, Span> | undefined;
   let nextIndex = 0;

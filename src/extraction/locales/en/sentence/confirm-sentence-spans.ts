@@ -62,10 +62,11 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
     }
   }
   if (timeCount === 2) rejectNumberedName(tokens, spans);
-  spans.forEach((span, index) => {
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index] as Span;
     if (!span.isLatent) {
       span.isLatent = endsPlaceName(tokens, span, spans[index + 1]) || describesTaskObject(tokens, span, surroundings);
-      return;
+      continue;
     }
     const previous = index > 0 ? spans[index - 1] : undefined;
     const next = spans[index + 1];
@@ -73,5 +74,5 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
     surroundings.followsTiming = previous !== undefined && isTemporalSpan(previous) && previous.endIndex >= gapStart;
     surroundings.precedesTiming = next !== undefined && isTemporalSpan(next) && next.startIndex === span.endIndex;
     span.isLatent = !isConfirmed(span, surroundings);
-  });
+  }
 }

@@ -1,4 +1,5 @@
 import type { VenuePhrase } from './find-venue';
+import { CUES } from './line-cues';
 import { isWeekdayInName } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
 import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
@@ -30,32 +31,37 @@ function findModifierEnd(terms: readonly Term[], index: number): number {
 }
 
 /** Returns the title in what remains of `terms` without the timing, the place and "on my calendar". */
-export function findTitle(terms: readonly Term[], venue: VenuePhrase | null): TitleTerms {
+export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cues: number): TitleTerms {
   const words: Term[] = [];
   const gapIndexes: number[] = [];
   let lastGapIndex = 0;
   let hasDestination = false;
-  let nextIndex = 0;
-  terms.forEach((term, index) => {
-    if (index < nextIndex) return;
+  for (let index = 0; index < terms.length;) {
+    const term = terms[index] as Term;
+    let nextIndex = index;
     if (index === venue?.startIndex) {
       nextIndex = venue.endIndex;
     } else if (belongsToOtherField(terms, index, term)) {
       nextIndex = findModifierEnd(terms, index);
-      if (nextIndex > index) return;
+      if (nextIndex > index) {
+        index = nextIndex;
+        continue;
+      }
       while (words.length > lastGapIndex && endsWithPreposition(words)) words.pop();
       nextIndex = getTermText(terms, index + 1) === ']' ? index + 2 : index + 1;
-    } else {
+    } else if (cues & (CUES.calendarDestination | CUES.reminderRefusal)) {
       nextIndex = CALENDAR_DESTINATIONS.findEnd(terms, index);
       hasDestination ||= nextIndex > index;
       nextIndex = REMINDER_REFUSALS.findEnd(terms, nextIndex);
     }
     if (nextIndex === index) {
       words.push(term);
+      index++;
     } else {
       lastGapIndex = words.length;
       gapIndexes.push(lastGapIndex);
+      index = nextIndex;
     }
-  });
+  }
   return selectTitleTerms(words, gapIndexes, hasDestination);
 }

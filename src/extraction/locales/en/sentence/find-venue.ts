@@ -1,3 +1,4 @@
+import { CUES } from './line-cues';
 import { findNameEnd, isPlaceTerm, isSeparator } from './place-names';
 import { LOCATION_LABELS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS } from './vocabulary/command-phrases';
@@ -65,13 +66,14 @@ function classifyObject(terms: readonly Term[], index: number, name: readonly Te
   return preposition === 'on' && isOutdoors ? 'venue-noun' : null;
 }
 
-function findVenueAt(terms: readonly Term[], startIndex: number): VenuePhrase | null {
+function findVenueAt(terms: readonly Term[], startIndex: number, cues: number): VenuePhrase | null {
   const span = terms[startIndex]?.span;
   if (span)
     return span.kind === 'room'
       ? { startIndex, nameIndex: startIndex, endIndex: startIndex + 1, feature: 'room' }
       : null;
   const isPreposition = PLACE_PREPOSITIONS.startsAt(terms, startIndex);
+  if (!isPreposition && !(cues & CUES.locationLabel)) return null;
   const nameIndex = isPreposition ? startIndex + 1 : LOCATION_LABELS.findEnd(terms, startIndex);
   if (nameIndex === startIndex || PLACE_PREPOSITIONS.startsAt(terms, nameIndex)) return null;
   const endIndex = findNameEnd(terms, nameIndex);
@@ -113,10 +115,10 @@ function findBareVenue(lineText: string, terms: readonly Term[]): VenuePhrase | 
 }
 
 /** Returns the first phrase that names a place. One without a known place word yields to a later one. */
-export function findVenue(lineText: string, terms: readonly Term[]): VenuePhrase | null {
+export function findVenue(lineText: string, terms: readonly Term[], cues: number): VenuePhrase | null {
   let uncertainVenue: VenuePhrase | null = null;
   for (let index = 0; index < terms.length; index++) {
-    const venue = findVenueAt(terms, index);
+    const venue = findVenueAt(terms, index, cues);
     if (venue && venue.feature !== 'unknown-name' && venue.feature !== 'proper-name') return venue;
     uncertainVenue = venue ?? uncertainVenue;
   }

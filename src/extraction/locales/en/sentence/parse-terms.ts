@@ -1,10 +1,17 @@
 import { applyCorrections } from './apply-corrections';
 import { confirmSentenceSpans } from './confirm-sentence-spans';
+import { CUES, detectCues } from './line-cues';
 import { FILLERS } from './vocabulary/speech-phrases';
 import { parseTokens } from '../../../grammar/parse-line';
 import { isTemporalSpan, type Span } from '../../../grammar/span';
 import { createTerms, type Term } from '../../../grammar/terms';
 import type { Token } from '../../../grammar/token';
+
+interface ParsedTerms {
+  terms: Term[];
+  /** Includes the `CUES` of `terms`. */
+  cues: number;
+}
 
 const MAX_QUOTATION_TOKEN_COUNT = 24;
 
@@ -20,9 +27,14 @@ function isStutter(token: Token, next: Token | undefined): boolean {
   );
 }
 
+function hasStutter(tokens: readonly Token[]): boolean {
+  for (let index = 1; index < tokens.length; index++) {
+    if (isStutter(tokens[index - 1] as Token, tokens[index])) return true;
+  }
+  return false;
+}
+
 function removeFillers(tokens: readonly Token[]): readonly Token[] {
-  if (!tokens.some((token, index) => FILLERS.startsAt(tokens, index) || isStutter(token, tokens[index + 1])))
-    return tokens;
   let fillerEndIndex = 0;
   return tokens.filter((token, index) => {
     if (index >= fillerEndIndex && (index === 0 || tokens[index - 1]?.text !== 'let'))
@@ -34,7 +46,6 @@ function removeFillers(tokens: readonly Token[]): readonly Token[] {
 /** Replaces the spans inside the first quotation with one span, unless the quotation is a date or time, or holds the only one. */
 function markQuotation(tokens: readonly Token[], spans: Span[], lineIndex: number): Span[] {
   const startIndex = tokens.findIndex(({ kind, text }) => kind === 'symbol' && text === '"');
-  if (startIndex < 0) return spans;
   const endIndex = tokens.findIndex(({ text }, index) => index > startIndex && text === '"') + 1;
   if (
     spans.some((span) => span.startIndex === startIndex + 1 && span.endIndex === endIndex - 1 && isTemporalSpan(span))
@@ -55,9 +66,20 @@ function markQuotation(tokens: readonly Token[], spans: Span[], lineIndex: numbe
 }
 
 /** Returns what the speaker meant to say: the terms of `lineTokens` without fillers and retracted words. */
-export function parseTerms(lineTokens: readonly Token[], lineIndex: number): Term[] {
-  const tokens = removeFillers(lineTokens);
-  const spans = markQuotation(tokens, parseTokens(tokens, lineIndex), lineIndex);
+export function parseTerms(lineTokens: readonly Token[], lineIndex: number): ParsedTerms {
+  let tokens = lineTokens;
+  let cues = detectCues(tokens);
+  if (cues & CUES.filler || hasStutter(tokens)) {
+    tokens = removeFillers(tokens);
+    cues = detectCues(tokens);
+  }
+  let spans = parseTokens(tokens, lineIndex);
+  if (cues & CUES.quotationMark) spans = markQuotation(tokens, spans, lineIndex);
   confirmSentenceSpans(tokens, spans);
-  return applyCorrections(createTerms(tokens, spans, lineIndex), spans);
+  let terms = createTerms(tokens, spans, lineIndex);
+  if (cues & CUES.correction) {
+    terms = applyCorrections(terms, spans);
+    cues = detectCues(terms);
+  }
+  return { terms, cues };
 }

@@ -1,5 +1,6 @@
 import { findTitle } from './find-title';
 import { findVenue, type VenuePhrase } from './find-venue';
+import { CUES } from './line-cues';
 import { isPlaceTerm } from './place-names';
 import { selectTiming } from './select-timing';
 import type { TitleTerms } from './select-title-terms';
@@ -14,6 +15,8 @@ import { isEventNoun } from '../lexicon/event-nouns';
 export interface Clause {
   lineText: string;
   terms: readonly Term[];
+  /** The `CUES` of the clause's line. */
+  cues: number;
   timingSpans: Span[];
   titleTerms: TitleTerms;
   venue: TextValue | null;
@@ -41,7 +44,7 @@ function addVenue(clause: Clause, { startIndex, nameIndex, endIndex, feature }: 
     isEventNoun(getTermText(terms, endIndex - 1)) &&
     !name.some(isPlaceTerm)
   ) {
-    clause.titleTerms = findTitle(name, null);
+    clause.titleTerms = findTitle(name, null, clause.cues);
     return;
   }
   clause.venue = createTextValue(lineText, name, `venue-${feature}`);
@@ -55,24 +58,25 @@ function addSpan(clause: Clause, term: Term, span: Span): void {
   else if (SPAN_GROUPS[span.kind] === 'detail') clause.details.push(term);
 }
 
-export function readClause(lineText: string, terms: readonly Term[]): Clause {
-  const { spans: timingSpans, reminderSpans } = selectTiming(terms);
-  let venue = findVenue(lineText, terms);
-  let titleTerms = findTitle(terms, venue);
+export function readClause(lineText: string, terms: readonly Term[], cues: number): Clause {
+  const { spans: timingSpans, reminderSpans } = selectTiming(terms, cues);
+  let venue = findVenue(lineText, terms, cues);
+  let titleTerms = findTitle(terms, venue, cues);
   // An unintroduced place needs a title beside it. Otherwise it is the title: "Reminder: library books".
   if (titleTerms.title.length === 0 && venue?.feature === 'venue-noun' && venue.startIndex === venue.nameIndex) {
     venue = null;
-    titleTerms = findTitle(terms, null);
+    titleTerms = findTitle(terms, null, cues);
   }
   const clause: Clause = {
     lineText,
     terms,
+    cues,
     timingSpans,
     titleTerms,
     venue: null,
     venuePhrase: '',
     address: null,
-    leadTime: REMINDER_REFUSALS.occursIn(terms) ? null : undefined,
+    leadTime: cues & CUES.reminderRefusal && REMINDER_REFUSALS.occursIn(terms) ? null : undefined,
     reminderSpans,
     details: [],
   };

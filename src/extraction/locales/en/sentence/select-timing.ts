@@ -1,3 +1,4 @@
+import { CUES } from './line-cues';
 import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from './vocabulary/clause-phrases';
 import { DETERMINERS, REMINDER_WORDS } from './vocabulary/command-phrases';
@@ -11,6 +12,12 @@ interface SelectedTiming {
   spans: Span[];
   /** The day or time in "remind me at 6 about the meeting at 7". */
   reminderSpans: Span[];
+}
+
+interface Selection extends SelectedTiming {
+  /** The index of the term that holds the event's day, or -1. */
+  dayIndex: number;
+  timeIndex: number;
 }
 
 /** Scores that decide which of two competing days or times is the event's. */
@@ -114,49 +121,54 @@ function settleCompetition(
   return margin > 0 ? [isRescheduling ? 'discarded' : 'title', 'event'] : ['event', 'title'];
 }
 
+function takeSelectedSpans(selection: Selection, count: number): Span[] {
+  selection.dayIndex = -1;
+  selection.timeIndex = -1;
+  return selection.spans.splice(0, count);
+}
+
+function applyOutcome(selection: Selection, term: Term, span: Span, outcome: Outcome): void {
+  if (outcome === 'event' || outcome === 'alternative') return;
+  if (outcome === 'reminder') {
+    selection.reminderSpans = takeSelectedSpans(selection, selection.spans.length - 1);
+  } else {
+    selection.spans.splice(selection.spans.lastIndexOf(span), 1);
+    term.isTiming = outcome === 'discarded';
+  }
+}
+
+/** Returns the meaning of `span` in a clause that reschedules. A new day discards the spans selected so far. */
+function applyRescheduling(selection: Selection, span: Span, previousWord: string): Span {
+  if (span.kind === 'endDate') takeSelectedSpans(selection, selection.spans.length);
+  const isNewTime = span.kind === 'endTime' && selection.timeIndex < 0;
+  const isFirstRange = selection.spans.length === 0 && (span.kind === 'endDate' || previousWord !== 'to');
+  return isNewTime || isFirstRange ? getReschedulingTarget(span) : span;
+}
+
 /** Selects the timing of a clause with one event. It clears `isTiming` on each term that belongs to the title. */
-export function selectTiming(terms: readonly Term[]): SelectedTiming {
-  const timing: SelectedTiming = { spans: [], reminderSpans: [] };
-  const slotIndexes = { day: -1, time: -1 };
-  const isRescheduling = RESCHEDULING_PHRASES.occursIn(terms);
-  const takeSelectedSpans = (count: number): Span[] => {
-    slotIndexes.day = -1;
-    slotIndexes.time = -1;
-    return timing.spans.splice(0, count);
-  };
-  const applyOutcome = (term: Term, span: Span, outcome: Outcome): void => {
-    if (outcome === 'event' || outcome === 'alternative') return;
-    if (outcome === 'reminder') {
-      timing.reminderSpans = takeSelectedSpans(timing.spans.length - 1);
-    } else {
-      timing.spans.splice(timing.spans.lastIndexOf(span), 1);
-      term.isTiming = outcome === 'discarded';
-    }
-  };
-  terms.forEach((term, index) => {
-    if (term.span === null || !term.isTiming) return;
-    if (isRescheduling) {
-      if (term.span.kind === 'endDate') takeSelectedSpans(timing.spans.length);
-      const isNewTime = term.span.kind === 'endTime' && slotIndexes.time < 0;
-      const isFirstRange =
-        timing.spans.length === 0 && (term.span.kind === 'endDate' || getTermText(terms, index - 1) !== 'to');
-      if (isNewTime || isFirstRange) term.span = getReschedulingTarget(term.span);
-    }
-    timing.spans.push(term.span);
+export function selectTiming(terms: readonly Term[], cues: number): SelectedTiming {
+  const selection: Selection = { spans: [], reminderSpans: [], dayIndex: -1, timeIndex: -1 };
+  const isRescheduling = (cues & CUES.rescheduling) !== 0 && RESCHEDULING_PHRASES.occursIn(terms);
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index] as Term;
+    if (term.span === null || !term.isTiming) continue;
+    if (isRescheduling) term.span = applyRescheduling(selection, term.span, getTermText(terms, index - 1));
+    selection.spans.push(term.span);
     const slot = getTimingSlot(term.span);
-    if (slot === null) return;
-    const holderIndex = slot === 'day' ? slotIndexes.day : slotIndexes.time;
+    if (slot === null) continue;
+    const holderIndex = slot === 'day' ? selection.dayIndex : selection.timeIndex;
     const holder = holderIndex < 0 ? undefined : terms[holderIndex];
     if (holder?.span && (slot === 'time' || areCompetingDays(holder.span, term.span))) {
       const [holderOutcome, outcome] = settleCompetition(terms, holderIndex, index, isRescheduling);
-      applyOutcome(holder, holder.span, holderOutcome);
-      applyOutcome(term, term.span, outcome);
-      if (holderOutcome === 'event') return;
+      applyOutcome(selection, holder, holder.span, holderOutcome);
+      applyOutcome(selection, term, term.span, outcome);
+      if (holderOutcome === 'event') continue;
     }
-    slotIndexes[slot] = index;
-  });
+    if (slot === 'day') selection.dayIndex = index;
+    else selection.timeIndex = index;
+  }
   // In "remind me tomorrow at 9 about the call at 11", the call is tomorrow too.
-  if (timing.reminderSpans.length > 0 && !timing.spans.some(isDaySpan))
-    timing.spans.push(...timing.reminderSpans.filter(isDaySpan));
-  return timing;
+  if (selection.reminderSpans.length > 0 && !selection.spans.some(isDaySpan))
+    selection.spans.push(...selection.reminderSpans.filter(isDaySpan));
+  return selection;
 }

@@ -65,29 +65,28 @@ function isItemNoun(title: readonly Term[], index: number, hasCommand: boolean):
 function findLiteralTitleStart(words: readonly Term[], titleStart: number): number {
   for (let index = 0; index < words.length; index++) {
     const endIndex = TITLE_INTRODUCERS.findEnd(words, index);
+    if (endIndex === index || endIndex === words.length) continue;
     const followsEvent = endIndex > index + 1 || index <= titleStart || isEventNoun(getTermText(words, index - 1));
-    if (endIndex > index && endIndex < words.length && followsEvent) return endIndex;
+    if (followsEvent) return endIndex;
   }
   return -1;
 }
 
 /** The title stops at a gap unless what follows reads as its continuation. */
+function isRemainderStart(words: readonly Term[], gapIndex: number): boolean {
+  const wordIndex = getTermText(words, gapIndex) === ',' ? gapIndex + 1 : gapIndex;
+  const word = getTermText(words, wordIndex);
+  const previousWord = getTermText(words, gapIndex - 1);
+  if (TITLE_CONTINUATIONS.has(word) || REDUNDANT_PHRASES.startsAt(words, wordIndex)) return false;
+  if (!isNameTerm(words[gapIndex - 1]) && DETERMINERS.has(previousWord)) return false;
+  return wordIndex > gapIndex || !isEventNoun(word) || isEventNoun(previousWord) || isNameTerm(words[gapIndex + 1]);
+}
+
 function findTitleEnd(words: readonly Term[], gapIndexes: readonly number[], titleStart: number): number {
-  const isRemainderStart = (index: number): boolean => {
-    const wordIndex = getTermText(words, index) === ',' ? index + 1 : index;
-    const word = getTermText(words, wordIndex);
-    if (
-      TITLE_CONTINUATIONS.has(word) ||
-      REDUNDANT_PHRASES.startsAt(words, wordIndex) ||
-      (!isNameTerm(words[index - 1]) && DETERMINERS.has(getTermText(words, index - 1)))
-    )
-      return false;
-    return (
-      wordIndex > index ||
-      !(isEventNoun(word) && !isEventNoun(getTermText(words, index - 1)) && !isNameTerm(words[index + 1]))
-    );
-  };
-  return gapIndexes.find((index) => index > titleStart && isRemainderStart(index)) ?? words.length;
+  for (const gapIndex of gapIndexes) {
+    if (gapIndex > titleStart && gapIndex < words.length && isRemainderStart(words, gapIndex)) return gapIndex;
+  }
+  return words.length;
 }
 
 /** Returns `remainder` without its leading connective, or nothing when it is only politeness or a command. */

@@ -1,3 +1,4 @@
+import { CUES } from './line-cues';
 import { AUXILIARY_VERBS, CLAUSE_STARTERS, SUBORDINATORS } from './vocabulary/clause-phrases';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
@@ -29,14 +30,15 @@ function findClauseStart(terms: readonly Term[], index: number, { text, token }:
 }
 
 /** Splits a line after each sentence, and before each phrase that starts a clause: "at 5 | can you remind me". */
-export function splitClauses(lineText: string, terms: Term[]): Term[][] {
+export function splitClauses(lineText: string, terms: Term[], cues: number): Term[][] {
   const clauses: Term[][] = [];
   let startIndex = 0;
   let starterEndIndex = 1;
   let previous: Term | undefined;
-  terms.forEach((term, index) => {
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index] as Term;
     const next = terms[index + 1];
-    let boundary = index < starterEndIndex ? -1 : findClauseStart(terms, index, term);
+    let boundary = cues & CUES.clauseStarter && index >= starterEndIndex ? findClauseStart(terms, index, term) : -1;
     if (next && endsSentence(lineText, previous, term, next)) boundary = index + 1;
     if (boundary > startIndex) {
       clauses.push(terms.slice(startIndex, boundary));
@@ -44,6 +46,8 @@ export function splitClauses(lineText: string, terms: Term[]): Term[][] {
       starterEndIndex = CLAUSE_STARTERS.findEnd(terms, index);
     }
     previous = term;
-  });
-  return startIndex === 0 ? [terms] : [...clauses, terms.slice(startIndex)];
+  }
+  if (startIndex === 0) return [terms];
+  clauses.push(terms.slice(startIndex));
+  return clauses;
 }

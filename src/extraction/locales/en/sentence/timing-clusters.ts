@@ -51,8 +51,9 @@ function isAdjacent(terms: readonly Term[], startIndex: number, endIndex: number
 export function listTimingClusters(terms: readonly Term[]): TimingCluster[] {
   const clusters: TimingCluster[] = [];
   let cluster: TimingCluster | undefined;
-  terms.forEach(({ span, isTiming }, index) => {
-    if (span === null || !isTiming) return;
+  for (let index = 0; index < terms.length; index++) {
+    const { span, isTiming } = terms[index] as Term;
+    if (span === null || !isTiming) continue;
     const slot = getTimingSlot(span);
     const isComplete =
       slot !== null &&
@@ -62,7 +63,8 @@ export function listTimingClusters(terms: readonly Term[]): TimingCluster[] {
       clusters.push(cluster);
     }
     cluster.endIndex = index + 1;
-    if (slot) cluster[slot] ??= span;
-  });
+    if (slot === 'day') cluster.day ??= span;
+    else if (slot === 'time') cluster.time ??= span;
+  }
   return clusters;
 }

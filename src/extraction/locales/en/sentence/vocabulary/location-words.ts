@@ -1,6 +1,6 @@
 import { definePhrases } from '../../../../grammar/phrase-set';
 import { defineWords } from '../../../../grammar/word-set';
-import { VENUE_NOUNS, WEAK_VENUE_NOUNS } from '../../flyer/venue-nouns';
+import { VENUE_NOUNS, WEAK_VENUE_NOUNS } from '../../annotation/venue-nouns';
 
 /** Places of errands and private events, which flyers rarely name. */
 const PERSONAL_PLACE_NOUNS = `

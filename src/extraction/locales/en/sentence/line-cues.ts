@@ -1,0 +1,40 @@
+import { CLAUSE_STARTERS, LOCATION_LABELS } from './vocabulary/clause-phrases';
+import { CALENDAR_DESTINATIONS, RECURRENCE_ADJECTIVES, REMINDER_REFUSALS } from './vocabulary/command-phrases';
+import {
+  CORRECTION_CUES,
+  FILLERS,
+  NEGATIONS,
+  RESCHEDULING_PHRASES,
+  WEAK_CORRECTION_CUES,
+} from './vocabulary/speech-phrases';
+import { definePhraseDetector } from '../../../grammar/phrase-detector';
+import { definePhrases } from '../../../grammar/phrase-set';
+
+/** One bit per kind of phrase that most lines lack. A line without the bit skips the search for that kind. */
+export const CUES = {
+  filler: 1 << 0,
+  quotationMark: 1 << 1,
+  correction: 1 << 2,
+  clauseStarter: 1 << 3,
+  rescheduling: 1 << 4,
+  locationLabel: 1 << 5,
+  calendarDestination: 1 << 6,
+  reminderRefusal: 1 << 7,
+  recurrenceAdjective: 1 << 8,
+};
+
+/** Returns the union of the `CUES` that occur in a line's tokens or terms. */
+export const detectCues = definePhraseDetector([
+  [CUES.filler, FILLERS],
+  [CUES.quotationMark, definePhrases('"')],
+  [CUES.correction, CORRECTION_CUES],
+  [CUES.correction, WEAK_CORRECTION_CUES],
+  [CUES.correction, NEGATIONS],
+  [CUES.clauseStarter, CLAUSE_STARTERS],
+  [CUES.clauseStarter, definePhrases(',')],
+  [CUES.rescheduling, RESCHEDULING_PHRASES],
+  [CUES.locationLabel, LOCATION_LABELS],
+  [CUES.calendarDestination, CALENDAR_DESTINATIONS],
+  [CUES.reminderRefusal, REMINDER_REFUSALS],
+  [CUES.recurrenceAdjective, RECURRENCE_ADJECTIVES],
+]);

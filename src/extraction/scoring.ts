@@ -1,0 +1,31 @@
+export interface Score<Name extends string> {
+  weights: Readonly<Record<Name, number>>;
+  score: number;
+  /** The features that were added, which become the trace of a field. */
+  features: Name[];
+}
+
+/** Bounds every ranking, which keeps it linear in the number of lines. */
+const MAX_RANKED_COUNT = 12;
+
+/** Adds `amount` times the weight of the feature `name` to `candidate`. */
+export function addFeature<Name extends string>(candidate: Score<Name>, name: NoInfer<Name>, amount = 1): void {
+  candidate.score += candidate.weights[name] * amount;
+  candidate.features.push(name);
+}
+
+export function hasFeature<Name extends string>(candidate: Score<Name> | undefined, name: NoInfer<Name>): boolean {
+  return candidate !== undefined && candidate.features.includes(name);
+}
+
+/** Inserts `candidate` into `ranking`, which is sorted best first. Of equal scores, the earlier one ranks higher. */
+export function insertRanked<Candidate extends { score: number }>(ranking: Candidate[], candidate: Candidate): void {
+  let index = ranking.push(candidate) - 1;
+  for (; index > 0; index--) {
+    const previous = ranking[index - 1];
+    if (!previous || previous.score >= candidate.score) break;
+    ranking[index] = previous;
+  }
+  ranking[index] = candidate;
+  if (ranking.length > MAX_RANKED_COUNT) ranking.pop();
+}
