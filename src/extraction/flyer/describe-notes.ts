@@ -1,13 +1,14 @@
-import { CUES, hasCue } from './cue-kinds';
-import { isClockSpan } from './field-spans';
-import { countTextTokens, type Flyer, type FlyerLine, isSameBlock } from './flyer';
-import { getLastText } from './phrase';
+import type { Flyer } from './flyer';
 import type { SourceSpan } from '../../domain/source-document';
+import { type AnnotatedLine, countTextTokens, getLastText } from '../annotation/annotated-line';
+import { CUES, hasCue } from '../annotation/cues';
+import { isClockSpan } from '../annotation/field-spans';
 import type { TextValue } from '../assemble-event';
 import { SPAN_GROUPS } from '../grammar/categories';
 import type { Span } from '../grammar/span';
 import type { Token } from '../grammar/token';
-import { OPEN_ENDINGS } from '../locales/en/flyer/connective-words';
+import { isSameBlock } from '../layout/line-metrics';
+import { OPEN_ENDINGS } from '../locales/en/annotation/connective-words';
 
 const MAX_NOTE_LINE_COUNT = 16;
 const MAX_WRAPPED_LINE_COUNT = 3;
@@ -17,7 +18,7 @@ function isDetailSpan(span: Span): boolean {
 }
 
 /** A bare "Sign up!" or an unlabelled time says nothing. */
-function hasDetail(line: FlyerLine): boolean {
+function hasDetail(line: AnnotatedLine): boolean {
   const { fieldSpans, tokens, tokenCues } = line;
   if (fieldSpans.length === 0) {
     const isCallToAction = (token: Token, index: number): boolean =>
@@ -29,7 +30,7 @@ function hasDetail(line: FlyerLine): boolean {
 }
 
 /** Returns whether the sentence on `upper` continues on `lower`. */
-function isWrapped(upper: FlyerLine, lower: FlyerLine): boolean {
+function isWrapped(upper: AnnotatedLine, lower: AnnotatedLine): boolean {
   const lastText = getLastText(upper);
   const first = lower.tokens[0];
   const startsLowercase = first?.kind === 'word' && !first.isCapitalized && lower.fieldSpans[0]?.startIndex !== 0;
@@ -38,7 +39,7 @@ function isWrapped(upper: FlyerLine, lower: FlyerLine): boolean {
   return (isOpen || (startsLowercase && lastText !== '.' && lastText !== '!')) && isSameBlock(upper, lower);
 }
 
-function collectSentence(line: FlyerLine, excludedLines: readonly FlyerLine[]): FlyerLine[] {
+function collectSentence(line: AnnotatedLine, excludedLines: readonly AnnotatedLine[]): AnnotatedLine[] {
   const sentence = [line];
   for (let first = line; first.above && sentence.length <= MAX_WRAPPED_LINE_COUNT; first = first.above) {
     if (!isWrapped(first.above, first) || excludedLines.includes(first.above)) break;
@@ -52,7 +53,7 @@ function collectSentence(line: FlyerLine, excludedLines: readonly FlyerLine[]): 
 }
 
 /** Collects prices, links, contacts, deadlines and instructions. `usedLines` contribute only their detail spans. */
-export function describeNotes({ lines }: Flyer, usedLines: readonly FlyerLine[]): TextValue {
+export function describeNotes({ lines }: Flyer, usedLines: readonly AnnotatedLine[]): TextValue {
   const notes: string[] = [];
   const spans: SourceSpan[] = [];
   const excludedLines = usedLines.slice();

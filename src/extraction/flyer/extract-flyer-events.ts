@@ -1,4 +1,4 @@
-import { describeFlyer } from './describe-lines';
+import { describeFlyer } from './describe-flyer';
 import { createFlyer } from './flyer';
 import { assembleEvent } from '../assemble-event';
 import { resolveSelection } from './timing/resolve-selection';

@@ -2,7 +2,7 @@ import { getVerticalGap } from '../layout/geometry';
 import { joinLines } from '../layout/join-lines';
 import { findLineRight } from '../layout/neighbors';
 import type { Page, PageLine } from '../layout/page';
-import { CONTINUATIONS } from '../locales/en/flyer/connective-words';
+import { CONTINUATIONS } from '../locales/en/annotation/connective-words';
 
 /** Multiple of the text height of the larger word. */
 const MAX_WORD_GAP = 0.8;

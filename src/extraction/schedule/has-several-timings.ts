@@ -1,5 +1,5 @@
-import { CUES } from '../flyer/cue-kinds';
-import { matchCues } from '../flyer/match-cues';
+import { CUES } from '../annotation/cues';
+import { matchCues } from '../annotation/match-cues';
 import { isDaySpan } from '../grammar/span';
 import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';

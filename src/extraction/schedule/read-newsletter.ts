@@ -1,12 +1,12 @@
 import type { Reason } from '../../domain/field-evidence';
+import { CUES } from '../annotation/cues';
+import { formatName } from '../annotation/format-name';
 import { createField } from '../extracted-field';
-import { CUES } from '../flyer/cue-kinds';
-import { getLineGap } from '../flyer/flyer';
-import { formatName } from '../flyer/format-name';
 import { isDaySpan } from '../grammar/span';
 import { getHorizontalGap } from '../layout/geometry';
 import { groupParagraphs } from '../layout/grouping';
 import { joinLines } from '../layout/join-lines';
+import { getLineGap } from '../layout/line-metrics';
 import type { Page, PageLine } from '../layout/page';
 import {
   ANNOUNCING_WORDS,

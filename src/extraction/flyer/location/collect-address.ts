@@ -1,11 +1,12 @@
 import { findNamePhrase, NON_LOCATION_CUES } from './location-lines';
 import type { AddressCandidate } from './rank-addresses';
+import { type AnnotatedLine, getLastText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
 import type { Span } from '../../grammar/span';
 import type { Token } from '../../grammar/token';
+import { getLineGap, isSameBlock } from '../../layout/line-metrics';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { type FlyerLine, getLineGap, isSameBlock } from '../flyer';
-import { createPhrase, getLastText, isFunctionWord, type Phrase } from '../phrase';
 
 const MAX_ADDRESS_LINE_COUNT = 4;
 const MAX_LOCALITY_WORD_COUNT = 5;
@@ -14,18 +15,18 @@ const MAX_TOWN_WORD_COUNT = 3;
 const MAX_TOWN_GAP = 0.4;
 const ADDRESS_PUNCTUATION = [',', '.', "'s"];
 
-function findAddressSpan(line: FlyerLine | undefined): Span | undefined {
+function findAddressSpan(line: AnnotatedLine | undefined): Span | undefined {
   return line?.spans.find(({ kind }) => kind === 'address');
 }
 
-function isAddressToken({ tokens, tokenCues }: FlyerLine, index: number): boolean {
+function isAddressToken({ tokens, tokenCues }: AnnotatedLine, index: number): boolean {
   const token = tokens[index];
   if (!token || isFunctionWord(token) || (tokenCues[index] ?? 0) & (NON_LOCATION_CUES | CUES.venueNoun)) return false;
   return token.isCapitalized || token.kind === 'number' || ADDRESS_PUNCTUATION.includes(token.text);
 }
 
 /** Includes the names and codes after `span`, which the grammar omits when OCR has damaged a postcode. */
-function extendOverLine(line: FlyerLine, startIndex: number, span: Span): Phrase | null {
+function extendOverLine(line: AnnotatedLine, startIndex: number, span: Span): Phrase | null {
   const nextField = line.fieldSpans.find((other) => other.startIndex >= span.endIndex && other.kind !== 'address');
   let { endIndex } = span;
   while (endIndex !== nextField?.startIndex && isAddressToken(line, endIndex)) endIndex++;
@@ -37,7 +38,7 @@ function isLocalityMark({ kind, text }: Token): boolean {
 }
 
 /** Returns the part of the line below `upper` that continues an address or follows a venue name. */
-export function findLocality(upper: FlyerLine): Phrase | null {
+export function findLocality(upper: AnnotatedLine): Phrase | null {
   const line = upper.below;
   if (!line || !isSameBlock(upper, line)) return null;
   const span = findAddressSpan(line);
@@ -65,7 +66,7 @@ export function appendLocalities(first: Phrase | null): Phrase[] {
   return phrases;
 }
 
-function startsWithHouseNumber({ tokens, fieldSpans }: FlyerLine): boolean {
+function startsWithHouseNumber({ tokens, fieldSpans }: AnnotatedLine): boolean {
   return (
     tokens[0]?.kind === 'number' &&
     tokens[1]?.isCapitalized === true &&

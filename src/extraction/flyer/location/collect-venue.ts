@@ -1,10 +1,12 @@
 import { findNamePhrase, VENUE_NOUN_CUES } from './location-lines';
 import type { VenueContext } from './score-venue';
-import { hasRoom, listVenuePhrases } from './venue-phrases';
-import { NAME_CONNECTIVES } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { type FlyerLine, isSameBlock } from '../flyer';
-import { getFirstText, getLastText, type Phrase } from '../phrase';
+import { listVenuePhrases } from './venue-phrases';
+import { type AnnotatedLine, getFirstText, getLastText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import type { Phrase } from '../../annotation/phrase';
+import { hasRoom } from '../../annotation/rooms';
+import { isSameBlock } from '../../layout/line-metrics';
+import { NAME_CONNECTIVES } from '../../locales/en/annotation/connective-words';
 
 const MAX_VENUE_LINE_COUNT = 3;
 
@@ -16,7 +18,7 @@ export function isWrappedName(upper: Phrase, lower: Phrase): boolean {
   return lastText !== ',' && (isHeadNoun || getFirstText(lower.line) === '&');
 }
 
-function findVenuePart(line: FlyerLine | undefined, { titleLines, address }: VenueContext): Phrase | undefined {
+function findVenuePart(line: AnnotatedLine | undefined, { titleLines, address }: VenueContext): Phrase | undefined {
   if (!line || titleLines.includes(line) || address.some((part) => part.line === line)) return undefined;
   if (hasCue(line, CUES.person) || !findNamePhrase(line)) return undefined;
   const phrases = listVenuePhrases(line, undefined);

@@ -4,12 +4,14 @@ import { formatAddress, formatVenue } from './format-location';
 import { type AddressCandidate, rankAddresses } from './rank-addresses';
 import { rankVenues } from './rank-venues';
 import type { VenueCandidate } from './score-venue';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { getPhraseSpan, type Phrase } from '../../annotation/phrase';
 import type { TextValue } from '../../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import { getRelativeDistance } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
-import { type Flyer, type FlyerLine, getRelativeDistance } from '../flyer';
-import { getPhraseSpan, type Phrase } from '../phrase';
-import { hasFeature } from '../scoring';
+import { hasFeature } from '../../scoring';
+import type { Flyer } from '../flyer';
 
 const MIN_CONFIDENT_SCORE = 2.5;
 const MIN_CONFIDENT_MARGIN = 0.7;
@@ -21,7 +23,7 @@ export interface Location {
   locationName: TextValue | null;
   address: TextValue;
   /** The lines that the two values come from. */
-  lines: FlyerLine[];
+  lines: AnnotatedLine[];
 }
 
 /** Away from the venue, a bare street name or an address in a contact line is that of some other place. */
@@ -61,8 +63,8 @@ function describeAddress(candidates: readonly AddressCandidate[], address: reado
 
 export function describeLocation(
   flyer: Flyer,
-  timingLines: readonly FlyerLine[],
-  titleLines: readonly FlyerLine[],
+  timingLines: readonly AnnotatedLine[],
+  titleLines: readonly AnnotatedLine[],
 ): Location {
   const addresses = rankAddresses(flyer, timingLines[0], titleLines);
   const bestAddress = addresses[0];

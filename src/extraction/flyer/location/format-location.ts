@@ -1,11 +1,11 @@
 import { isWrappedName } from './collect-venue';
 import { VENUE_NOUN_CUES } from './location-lines';
-import { hasRoom } from './venue-phrases';
+import { hasCue } from '../../annotation/cues';
+import { formatName } from '../../annotation/format-name';
+import { getPhraseSpan, getPhraseText, type Phrase } from '../../annotation/phrase';
+import { hasRoom } from '../../annotation/rooms';
 import { hasCategory } from '../../grammar/token';
-import { ADDRESS_CODES } from '../../locales/en/flyer/connective-words';
-import { hasCue } from '../cue-kinds';
-import { formatName } from '../format-name';
-import { getPhraseSpan, getPhraseText, type Phrase } from '../phrase';
+import { ADDRESS_CODES } from '../../locales/en/annotation/connective-words';
 
 const MAX_REGION_CODE_LENGTH = 3;
 

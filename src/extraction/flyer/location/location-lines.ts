@@ -1,7 +1,7 @@
+import { type AnnotatedLine, getLastText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { createPhrase, hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import type { Token } from '../../grammar/token';
-import { CUES, hasCue } from '../cue-kinds';
-import type { FlyerLine } from '../flyer';
-import { createPhrase, getLastText, hasCalendarWord, type Phrase } from '../phrase';
 
 export const VENUE_NOUN_CUES = CUES.venueNoun | CUES.weakVenueNoun;
 export const NON_LOCATION_CUES =
@@ -21,7 +21,7 @@ function isListSeparator({ text }: Token): boolean {
 }
 
 /** Returns the whole of `line` if it reads as the name of a room, building, street or town. */
-export function findNamePhrase(line: FlyerLine): Phrase | null {
+export function findNamePhrase(line: AnnotatedLine): Phrase | null {
   if (line.fieldSpans.length > 0 || hasCue(line, NON_LOCATION_CUES | CUES.venueLabel) || getLastText(line) === '!')
     return null;
   const phrase = createPhrase(line, 0, line.tokens.length);

@@ -1,9 +1,11 @@
 import { VENUE_NOUN_CUES } from './location-lines';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
 import type { SpanOf } from '../../grammar/span';
+import { getRelativeDistance, getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
-import { CUES, hasCue } from '../cue-kinds';
-import { type Flyer, type FlyerLine, getRelativeDistance, getRelativeSize } from '../flyer';
-import { addFeature, insertRanked, type Score } from '../scoring';
+import { addFeature, insertRanked, type Score } from '../../scoring';
+import type { Flyer } from '../flyer';
 
 const ADDRESS_WEIGHTS = {
   confirmed: 3,
@@ -22,11 +24,11 @@ const ADDRESS_WEIGHTS = {
 const MIN_ADDRESS_SCORE = 0.3;
 
 export interface AddressCandidate extends Score<keyof typeof ADDRESS_WEIGHTS> {
-  line: FlyerLine;
+  line: AnnotatedLine;
   span: SpanOf<'address'>;
 }
 
-function scoreAddress(line: FlyerLine, span: SpanOf<'address'>, page: Page): AddressCandidate {
+function scoreAddress(line: AnnotatedLine, span: SpanOf<'address'>, page: Page): AddressCandidate {
   const candidate: AddressCandidate = { weights: ADDRESS_WEIGHTS, score: 0, features: [], line, span };
   const nearbyCues = line.cues | (line.above?.cues ?? 0);
   if (!span.isLatent) addFeature(candidate, 'confirmed');
@@ -44,8 +46,8 @@ function scoreAddress(line: FlyerLine, span: SpanOf<'address'>, page: Page): Add
 /** Returns the addresses, streets and towns of `flyer`, the most likely address of the event first. */
 export function rankAddresses(
   { page, lines }: Flyer,
-  timingLine: FlyerLine | undefined,
-  titleLines: readonly FlyerLine[],
+  timingLine: AnnotatedLine | undefined,
+  titleLines: readonly AnnotatedLine[],
 ): AddressCandidate[] {
   const candidates: AddressCandidate[] = [];
   for (const line of lines) {

@@ -1,12 +1,13 @@
 import { VENUE_NOUN_CUES } from './location-lines';
 import { MAX_ADJACENT_DISTANCE, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
-import { isRoomNumber, listVenuePhrases } from './venue-phrases';
+import { listVenuePhrases } from './venue-phrases';
+import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { isRoomNumber } from '../../annotation/rooms';
 import type { Token } from '../../grammar/token';
-import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { countTextTokens, type FlyerLine, getRelativeDistance } from '../flyer';
-import { endsWithCue } from '../phrase';
-import { insertRanked } from '../scoring';
+import { getRelativeDistance } from '../../layout/line-metrics';
+import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { insertRanked } from '../../scoring';
 
 const MIN_VENUE_SCORE = 1;
 const MAX_LABEL_TOKEN_COUNT = 3;
@@ -14,7 +15,7 @@ const MAX_LABEL_TOKEN_COUNT = 3;
 const MAX_UNCUED_TOKEN_COUNT = 9;
 const VENUE_CUES = VENUE_NOUN_CUES | CUES.venueLabel | CUES.onlineVenue;
 
-function isLabel(line: FlyerLine | undefined): line is FlyerLine {
+function isLabel(line: AnnotatedLine | undefined): line is AnnotatedLine {
   return (
     line !== undefined &&
     line.cues !== 0 &&
@@ -28,7 +29,7 @@ function isVenueMark(token: Token): boolean {
 }
 
 /** Without a date or time, every line is at one distance just beyond adjacency. */
-function getTimingDistance(line: FlyerLine, { page, timingLines }: VenueContext): number {
+function getTimingDistance(line: AnnotatedLine, { page, timingLines }: VenueContext): number {
   const first = timingLines[0];
   const last = first && timingLines[timingLines.length - 1];
   if (!first || !last) return 2 * MAX_ADJACENT_DISTANCE;
@@ -37,7 +38,7 @@ function getTimingDistance(line: FlyerLine, { page, timingLines }: VenueContext)
 }
 
 /** Returns the phrases of `lines` that can name the venue, most likely first. */
-export function rankVenues(lines: readonly FlyerLine[], context: VenueContext): VenueCandidate[] {
+export function rankVenues(lines: readonly AnnotatedLine[], context: VenueContext): VenueCandidate[] {
   const candidates: VenueCandidate[] = [];
   const addressLine = context.address[0]?.line;
   lines.forEach((line, index) => {

@@ -1,17 +1,18 @@
 import { NON_LOCATION_CUES, VENUE_NOUN_CUES } from './location-lines';
-import { hasRoom } from './venue-phrases';
+import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
+import { combineCues, CUES, hasCue } from '../../annotation/cues';
+import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
+import { hasRoom } from '../../annotation/rooms';
 import { getTokenText } from '../../grammar/token';
+import { getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import {
   ARTICLES,
   PLACEHOLDERS,
   VENUE_PREPOSITIONS,
   WEAK_VENUE_PREPOSITIONS,
-} from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { combineCues, type FlyerLine, getRelativeSize } from '../flyer';
-import { endsWithCue, hasCalendarWord, type Phrase } from '../phrase';
-import { addFeature, type Score } from '../scoring';
+} from '../../locales/en/annotation/connective-words';
+import { addFeature, type Score } from '../../scoring';
 
 const VENUE_WEIGHTS = {
   venueNoun: 3.4,
@@ -60,8 +61,8 @@ export interface VenueCandidate extends Score<keyof typeof VENUE_WEIGHTS> {
 /** The page, and the fields that are selected before the venue. */
 export interface VenueContext {
   page: Page;
-  timingLines: readonly FlyerLine[];
-  titleLines: readonly FlyerLine[];
+  timingLines: readonly AnnotatedLine[];
+  titleLines: readonly AnnotatedLine[];
   address: readonly Phrase[];
 }
 

@@ -1,13 +1,14 @@
-import { getTokenText, hasCategory, isAttached, type Token } from '../../grammar/token';
-import { NAME_CONNECTIVES, VENUE_NOUN_CONNECTIVES, NAME_TERMINATORS } from '../../locales/en/flyer/connective-words';
-import { CUES } from '../cue-kinds';
-import type { FlyerLine } from '../flyer';
-import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../phrase';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES } from '../../annotation/cues';
+import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
+import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
+import {
+  NAME_CONNECTIVES,
+  NAME_TERMINATORS,
+  VENUE_NOUN_CONNECTIVES,
+} from '../../locales/en/annotation/connective-words';
 
-const MAX_ROOM_CODE_WORD_COUNT = 4;
-const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
-
-function isNameBoundary({ tokens, tokenCues }: FlyerLine, index: number): boolean {
+function isNameBoundary({ tokens, tokenCues }: AnnotatedLine, index: number): boolean {
   const token = tokens[index];
   if (token === undefined || token.kind === 'number') return false;
   const { text } = token;
@@ -45,7 +46,7 @@ function trimConnectives(phrase: Phrase): Phrase | null {
 }
 
 /** Returns the noun phrases of `line`, without any text of `address`. */
-export function listVenuePhrases(line: FlyerLine, address: Phrase | undefined): Phrase[] {
+export function listVenuePhrases(line: AnnotatedLine, address: Phrase | undefined): Phrase[] {
   const phrases: Phrase[] = [];
   for (const phrase of splitPhrases(line, isNameBoundary)) {
     const overlapsAddress = address && phrase.endIndex > address.startIndex && phrase.startIndex < address.endIndex;
@@ -54,24 +55,4 @@ export function listVenuePhrases(line: FlyerLine, address: Phrase | undefined): 
     if (name && name.wordCount > 0) phrases.push(name);
   }
   return phrases;
-}
-
-export function isRoomNumber(token: Token | undefined): boolean {
-  return (
-    token?.kind === 'number' && token.text.length > 2 && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')
-  );
-}
-
-/** Returns whether `phrase` names a room: "Room 12", or a building with a number, as in "Baird 210". */
-export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
-  if (endIndex - startIndex === wordCount && line.spans.length === 0) return false;
-  if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
-    return true;
-  }
-  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word')
-    return false;
-  for (let index = startIndex + 1; index < endIndex; index++) {
-    if (isRoomNumber(line.tokens[index])) return true;
-  }
-  return false;
 }

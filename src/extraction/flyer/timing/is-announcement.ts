@@ -1,8 +1,8 @@
 import type { DateCandidate } from './rank-dates';
 import type { TimeCandidate } from './rank-times';
-import { CUES } from '../cue-kinds';
+import { CUES } from '../../annotation/cues';
+import { hasFeature } from '../../scoring';
 import type { Flyer } from '../flyer';
-import { hasFeature } from '../scoring';
 
 const ANNOUNCEMENT_WEIGHTS = {
   calendarDate: 3,

@@ -1,15 +1,16 @@
-import { confirmDottedDate, findDateBadge } from './recover-date';
-import { isDayName } from '../field-spans';
 import { getFirstDate } from './rank-dates';
+import { confirmDottedDate, findDateBadge } from './recover-date';
+import { type AnnotatedLine, annotateLine, getLastText } from '../../annotation/annotated-line';
+import { isDayName } from '../../annotation/field-spans';
 import type { Category } from '../../grammar/categories';
 import { isTemporalSpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';
 import { joinLines } from '../../layout/join-lines';
+import { getLineGap } from '../../layout/line-metrics';
 import { findLineRight } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
-import { TIMING_CONNECTIVES } from '../../locales/en/flyer/connective-words';
-import { createFlyerLine, type Flyer, type FlyerLine, getLineGap } from '../flyer';
-import { getLastText } from '../phrase';
+import { TIMING_CONNECTIVES } from '../../locales/en/annotation/connective-words';
+import type { Flyer } from '../flyer';
 
 const TIMING_CATEGORIES = new Set<Category>(['month', 'weekday', 'meridiem', 'clock']);
 /** Multiples of the text height of the larger line. */
@@ -29,7 +30,7 @@ function isTimingToken(token: Token | undefined): boolean {
 }
 
 /** A final "through" or period belongs to a date or time only when one precedes it. */
-function endsWithTiming(line: FlyerLine): boolean {
+function endsWithTiming(line: AnnotatedLine): boolean {
   const { tokens } = line;
   const lastText = getLastText(line);
   const hasTrailingMark = tokens.length > 1 && (lastText === '.' || TIMING_CONNECTIVES.has(lastText));
@@ -37,7 +38,7 @@ function endsWithTiming(line: FlyerLine): boolean {
 }
 
 /** Two complete values are not joined. A lone weekday is complete: the resolver merges it with any date. */
-function canContinue(line: FlyerLine, next: FlyerLine): boolean {
+function canContinue(line: AnnotatedLine, next: AnnotatedLine): boolean {
   const firstToken = next.tokens[0];
   const lastSpan = line.fieldSpans[line.fieldSpans.length - 1];
   if (!firstToken || !isTimingToken(firstToken)) return false;
@@ -46,7 +47,11 @@ function canContinue(line: FlyerLine, next: FlyerLine): boolean {
   return firstToken.kind !== 'number' || isDayName(lastSpan) || hasCategory(firstToken, 'year');
 }
 
-function findContinuation(lines: readonly FlyerLine[], line: FlyerLine, index: number): FlyerLine | undefined {
+function findContinuation(
+  lines: readonly AnnotatedLine[],
+  line: AnnotatedLine,
+  index: number,
+): AnnotatedLine | undefined {
   if (!endsWithTiming(line)) return undefined;
   const right = findLineRight(lines, index);
   const isRightNear = right && right.left - line.right <= MAX_SIDE_GAP * Math.max(line.textHeight, right.textHeight);
@@ -55,7 +60,7 @@ function findContinuation(lines: readonly FlyerLine[], line: FlyerLine, index: n
   return below && getLineGap(line, below) <= MAX_STACKED_GAP && canContinue(line, below) ? below : undefined;
 }
 
-function crossesLines(span: Span, chain: readonly FlyerLine[]): boolean {
+function crossesLines(span: Span, chain: readonly AnnotatedLine[]): boolean {
   let offset = -1;
   return chain.some((line) => {
     offset += line.text.length + 1;
@@ -64,27 +69,31 @@ function crossesLines(span: Span, chain: readonly FlyerLine[]): boolean {
 }
 
 /** Returns `line` and the lines that can continue the date or time that ends it. */
-function collectChain(lines: readonly FlyerLine[], line: FlyerLine, continuation: FlyerLine): FlyerLine[] {
+function collectChain(
+  lines: readonly AnnotatedLine[],
+  line: AnnotatedLine,
+  continuation: AnnotatedLine,
+): AnnotatedLine[] {
   const chain = [line];
-  let next: FlyerLine | undefined = continuation;
+  let next: AnnotatedLine | undefined = continuation;
   while (next && chain.push(next) < MAX_JOINED_LINE_COUNT) next = findContinuation(lines, next, lines.indexOf(next));
   return chain;
 }
 
 /** Returns `chain` as one line if a date or time then runs across its line breaks. */
-function joinChain(chain: FlyerLine[], page: Page): FlyerLine | null {
+function joinChain(chain: AnnotatedLine[], page: Page): AnnotatedLine | null {
   const pageLine = joinLines(page, chain);
   if (!pageLine.spans.some((span) => isTemporalSpan(span) && crossesLines(span, chain))) return null;
-  const line = createFlyerLine(pageLine);
+  const line = annotateLine(pageLine);
   line.above = chain[0]?.above;
   line.below = chain[chain.length - 1]?.below;
   line.parts = chain;
   return line;
 }
 
-function joinChains({ page, lines }: Flyer): FlyerLine[] {
-  const joinedLines: FlyerLine[] = [];
-  const chainedLines: FlyerLine[] = [];
+function joinChains({ page, lines }: Flyer): AnnotatedLine[] {
+  const joinedLines: AnnotatedLine[] = [];
+  const chainedLines: AnnotatedLine[] = [];
   lines.forEach((line, index) => {
     const continuation = chainedLines.length < MAX_CHAINED_LINE_COUNT && findContinuation(lines, line, index);
     if (!continuation || chainedLines.includes(line)) return;
@@ -96,7 +105,7 @@ function joinChains({ page, lines }: Flyer): FlyerLine[] {
   return joinedLines;
 }
 
-function replaceLines(lines: FlyerLine[], replacements: FlyerLine[]): FlyerLine[] {
+function replaceLines(lines: AnnotatedLine[], replacements: AnnotatedLine[]): AnnotatedLine[] {
   if (replacements.length === 0) return lines;
   const replacedLines = new Set(replacements.flatMap((line) => line.parts));
   return replacements.concat(lines.filter((line) => !(line.parts ?? [line]).some((part) => replacedLines.has(part))));
@@ -111,7 +120,7 @@ function statesMonthAndDay(span: Span): boolean {
  * Returns the lines of `flyer` that have spans, with each date or time that is stacked or wrapped over several lines
  * ("SAT", "MAR", "13") joined into one line. Looser forms are read only on a page that has no other date.
  */
-export function joinTimingLines(flyer: Flyer): FlyerLine[] {
+export function joinTimingLines(flyer: Flyer): AnnotatedLine[] {
   const spanLines = flyer.lines.filter((line) => line.spans.length > 0);
   const lines = replaceLines(spanLines, joinChains(flyer));
   if (lines.some((line) => line.fieldSpans.some(statesMonthAndDay))) return lines;

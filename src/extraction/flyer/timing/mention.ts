@@ -1,12 +1,12 @@
+import { type AnnotatedLine, countTextTokens, getLastText } from '../../annotation/annotated-line';
+import { combineCues, type CueMask } from '../../annotation/cues';
 import type { Span } from '../../grammar/span';
-import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
-import type { CueMask } from '../cue-kinds';
-import { combineCues, countTextTokens, type FlyerLine, getLineGap } from '../flyer';
-import { getLastText } from '../phrase';
+import { getLineGap } from '../../layout/line-metrics';
+import { OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 
 /** One date or time on the page. */
 export interface Mention {
-  line: FlyerLine;
+  line: AnnotatedLine;
   span: Span;
   /** Cues of the words that say what the date or time is for. */
   cues: CueMask;
@@ -18,7 +18,7 @@ const MAX_HEADING_GAP = 0.7;
 const MIN_PROSE_TOKEN_COUNT = 8;
 
 /** Returns the cues of the line above `line` if it is a label, or a sentence that continues on `line`. */
-function getHeadingCues(line: FlyerLine): CueMask {
+function getHeadingCues(line: AnnotatedLine): CueMask {
   const { above } = line;
   if (!above || above.cues === 0 || above.fieldSpans.length > 0 || getLineGap(above, line) > MAX_HEADING_GAP) return 0;
   const lastText = getLastText(above);
@@ -28,8 +28,8 @@ function getHeadingCues(line: FlyerLine): CueMask {
 
 /** Lists the spans that `isMentioned` accepts. A label precedes its span, except in the form "6pm doors". */
 export function listMentions(
-  lines: readonly FlyerLine[],
-  isMentioned: (span: Span, line: FlyerLine) => boolean,
+  lines: readonly AnnotatedLine[],
+  isMentioned: (span: Span, line: AnnotatedLine) => boolean,
 ): Mention[] {
   const mentions: Mention[] = [];
   for (const line of lines) {

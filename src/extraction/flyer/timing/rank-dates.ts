@@ -1,13 +1,14 @@
 import { isInProse, listMentions, type Mention } from './mention';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { isClockSpan, isDayName } from '../../annotation/field-spans';
 import { isDaySpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
+import { getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
-import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { isClockSpan, isDayName } from '../field-spans';
-import { type FlyerLine, getRelativeSize } from '../flyer';
-import { addFeature, insertRanked, type Score } from '../scoring';
+import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { addFeature, insertRanked, type Score } from '../../scoring';
 
 const DATE_WEIGHTS = {
   calendarDate: 4,
@@ -45,7 +46,7 @@ export function getFirstDate(span: Span): DateExpression | undefined {
   return span.kind === 'dateList' ? span.value[0] : undefined;
 }
 
-function hasTime(line: FlyerLine | undefined): boolean {
+function hasTime(line: AnnotatedLine | undefined): boolean {
   return line !== undefined && line.fieldSpans.some(isClockSpan);
 }
 
@@ -79,7 +80,7 @@ function addContextFeatures(candidate: DateCandidate, page: Page): void {
 }
 
 /** Returns the dates, weekdays and recurrences in `lines`, the most likely day of the event first. */
-export function rankDates(lines: readonly FlyerLine[], page: Page): DateCandidate[] {
+export function rankDates(lines: readonly AnnotatedLine[], page: Page): DateCandidate[] {
   const candidates: DateCandidate[] = [];
   for (const { line, span, cues } of listMentions(lines, isDateSpan)) {
     const candidate: DateCandidate = { weights: DATE_WEIGHTS, score: 0, features: [], line, span, cues };

@@ -1,12 +1,13 @@
 import { isInProse, listMentions, type Mention } from './mention';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
 import type { ClockTime } from '../../grammar/values';
+import { getRelativeDistance, getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
-import { CUES, hasCue } from '../cue-kinds';
-import { isClockSpan } from '../field-spans';
-import { type FlyerLine, getRelativeDistance, getRelativeSize } from '../flyer';
-import { addFeature, insertRanked, type Score } from '../scoring';
+import { addFeature, insertRanked, type Score } from '../../scoring';
 
 const TIME_WEIGHTS = {
   range: 1.5,
@@ -42,7 +43,7 @@ export function getStartClock(span: Span): ClockTime | undefined {
   return span.kind === 'time' || span.kind === 'doorsTime' ? span.value : undefined;
 }
 
-function isPossibleTime(span: Span, { tokens }: FlyerLine): boolean {
+function isPossibleTime(span: Span, { tokens }: AnnotatedLine): boolean {
   if (!isClockSpan(span)) return false;
   return !span.isLatent || span.kind === 'timeRange' || hasCategory(tokens[span.startIndex], 'decimal');
 }
@@ -74,10 +75,10 @@ function scoreTime({ line, span, cues }: Mention, page: Page): TimeCandidate {
 
 /** Returns the times that can belong to the event on `dateLine`, most likely start first. */
 export function rankTimes(
-  lines: readonly FlyerLine[],
+  lines: readonly AnnotatedLine[],
   page: Page,
-  dateLine: FlyerLine | undefined,
-  otherDateLines: readonly FlyerLine[],
+  dateLine: AnnotatedLine | undefined,
+  otherDateLines: readonly AnnotatedLine[],
 ): TimeCandidate[] {
   const candidates: TimeCandidate[] = [];
   for (const mention of listMentions(lines, isPossibleTime)) {

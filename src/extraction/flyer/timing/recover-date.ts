@@ -1,13 +1,13 @@
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import type { Span } from '../../grammar/span';
 import { getTokenValue, hasCategory } from '../../grammar/token';
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
-import type { FlyerLine } from '../flyer';
 
 /** Multiple of the text height of the larger line. */
 const MAX_BADGE_DISTANCE = 3;
 const MAX_BADGE_TOKEN_COUNT = 3;
 
-function isMonthLine({ tokens }: FlyerLine): boolean {
+function isMonthLine({ tokens }: AnnotatedLine): boolean {
   return (
     tokens.length <= MAX_BADGE_TOKEN_COUNT &&
     tokens.some((token) => hasCategory(token, 'month')) &&
@@ -15,16 +15,16 @@ function isMonthLine({ tokens }: FlyerLine): boolean {
   );
 }
 
-function isDayLine({ tokens }: FlyerLine): boolean {
+function isDayLine({ tokens }: AnnotatedLine): boolean {
   const dayIndex = hasCategory(tokens[0], 'weekday') ? 1 : 0;
   return tokens.length === dayIndex + 1 && hasCategory(tokens[dayIndex], 'day');
 }
 
 /** Returns a lone day number and the lone month near it, in any direction, or an empty list. */
-export function findDateBadge(lines: readonly FlyerLine[]): FlyerLine[] {
+export function findDateBadge(lines: readonly AnnotatedLine[]): AnnotatedLine[] {
   const monthLine = lines.find(isMonthLine);
   if (!monthLine) return [];
-  let badge: FlyerLine[] = [];
+  let badge: AnnotatedLine[] = [];
   let minDistance = MAX_BADGE_DISTANCE;
   for (const dayLine of lines.filter(isDayLine)) {
     const gap = Math.max(getHorizontalGap(monthLine, dayLine), getVerticalGap(monthLine, dayLine));
@@ -37,7 +37,7 @@ export function findDateBadge(lines: readonly FlyerLine[]): FlyerLine[] {
 }
 
 /** Returns `line` with "5.12" read as a date, if that starts the line or follows its weekday. */
-export function confirmDottedDate(line: FlyerLine): FlyerLine | null {
+export function confirmDottedDate(line: AnnotatedLine): AnnotatedLine | null {
   const { tokens, lineIndex } = line;
   const startIndex = tokens.findIndex((token) => token.kind !== 'symbol' && !hasCategory(token, 'weekday'));
   const token = startIndex < 0 ? undefined : tokens[startIndex];

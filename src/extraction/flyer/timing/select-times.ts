@@ -1,9 +1,9 @@
-import { hasFeature } from '../scoring';
 import { getStartClock, type TimeCandidate } from './rank-times';
 import type { ReasonCode } from '../../../domain/field-evidence';
+import { CUES } from '../../annotation/cues';
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
-import { CUES } from '../cue-kinds';
-import { isSameBlock } from '../flyer';
+import { isSameBlock } from '../../layout/line-metrics';
+import { hasFeature } from '../../scoring';
 
 const COMPETING_TIME_MARGIN = 1;
 /** The second item of an agenda trails the first by its position alone. */

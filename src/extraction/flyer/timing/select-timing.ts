@@ -1,14 +1,16 @@
 import { isAnnouncement } from './is-announcement';
 import { joinTimingLines } from './join-timing-lines';
-import { hasFeature } from '../scoring';
 import { type DateCandidate, getFirstDate, rankDates } from './rank-dates';
 import { rankTimes } from './rank-times';
 import { selectTimes, type TimeSelection } from './select-times';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { confirmSpan, type Span } from '../../grammar/span';
+import { getRelativeDistance } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
-import { type Flyer, type FlyerLine, getRelativeDistance } from '../flyer';
+import { hasFeature } from '../../scoring';
+import type { Flyer } from '../flyer';
 
 /** The spans that state when the event takes place. */
 export interface TimingSelection extends TimeSelection {
@@ -18,7 +20,7 @@ export interface TimingSelection extends TimeSelection {
   /** Another day that ranks almost as high. */
   competingDay: Span | undefined;
   /** The lines of the selected date and time. */
-  lines: FlyerLine[];
+  lines: AnnotatedLine[];
 }
 
 const MIN_DATE_SCORE = -2;
@@ -73,7 +75,7 @@ export function selectTiming(flyer: Flyer, reference: Reference): TimingSelectio
   );
   if (!isAnnouncement(flyer, date, times[0], (day ?? Infinity) - reference.today)) return null;
 
-  const getParts = (line: FlyerLine | undefined): FlyerLine[] => (line ? (line.parts ?? [line]) : []);
+  const getParts = (line: AnnotatedLine | undefined): AnnotatedLine[] => (line ? (line.parts ?? [line]) : []);
   const rival = otherDates.find((other) => !hasFeature(other, 'deadline'));
   const { timeSpans, timeReason, competingTimes } = selectTimes(times);
   return {

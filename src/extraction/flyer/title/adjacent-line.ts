@@ -1,8 +1,7 @@
+import { type AnnotatedLine, getFirstText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
 import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
-import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import type { FlyerLine } from '../flyer';
-import { getFirstText } from '../phrase';
+import { CONTINUATIONS } from '../../locales/en/annotation/connective-words';
 
 /** A line below this fraction of a heading's text height can be a sticker or a logo between its lines. */
 const MIN_PEER_SIZE = 0.6;
@@ -12,14 +11,14 @@ const MAX_PEER_GAP = 0.6;
 const MAX_PEER_DISTANCE = 5;
 const MAX_SIDE_BY_SIDE_TOKEN_COUNT = 4;
 
-function isPeer(line: FlyerLine, other: FlyerLine): boolean {
+function isPeer(line: AnnotatedLine, other: AnnotatedLine): boolean {
   if (other.textHeight < MIN_PEER_SIZE * line.textHeight || other.isRotated !== line.isRotated) return false;
   const maxGap = MAX_PEER_GAP * line.textHeight;
   const canBeSideBySide = line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT;
   return getVerticalGap(line, other) <= maxGap && getHorizontalGap(line, other) <= (canBeSideBySide ? maxGap : 0);
 }
 
-function findPeer(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean): FlyerLine | undefined {
+function findPeer(lines: readonly AnnotatedLine[], line: AnnotatedLine, isBelow: boolean): AnnotatedLine | undefined {
   const index = lines.indexOf(line);
   const maxDistance = Math.min(MAX_PEER_DISTANCE, isBelow ? lines.length - 1 - index : index);
   for (let distance = 1; distance <= maxDistance; distance++) {
@@ -30,7 +29,7 @@ function findPeer(lines: readonly FlyerLine[], line: FlyerLine, isBelow: boolean
 }
 
 /** Returns whether `smallLine` is read between `line` and `peer`, rather than being a sticker or a logo beside them. */
-function isReadBetween(smallLine: FlyerLine, line: FlyerLine, peer: FlyerLine): boolean {
+function isReadBetween(smallLine: AnnotatedLine, line: AnnotatedLine, peer: AnnotatedLine): boolean {
   if (CONTINUATIONS.has(getFirstText(smallLine)) || hasCue(smallLine, CUES.invitation | CUES.credit)) return true;
   const { tokens, textHeight } = smallLine;
   return (
@@ -43,10 +42,10 @@ function isReadBetween(smallLine: FlyerLine, line: FlyerLine, peer: FlyerLine): 
  * are often staggered, overlapping or side by side, with small text between their lines.
  */
 export function findAdjacentLine(
-  lines: readonly FlyerLine[],
-  line: FlyerLine,
+  lines: readonly AnnotatedLine[],
+  line: AnnotatedLine,
   isBelow: boolean,
-): FlyerLine | undefined {
+): AnnotatedLine | undefined {
   if (line.isRotated) return findPeer(lines, line, isBelow);
   const nearest = isBelow ? line.below : line.above;
   if (nearest && isPeer(line, nearest)) return nearest;

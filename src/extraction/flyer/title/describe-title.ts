@@ -1,15 +1,16 @@
-import type { SourceSpan } from '../../../domain/source-document';
-import type { TextValue } from '../../assemble-event';
-import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
-import { COUPLE_CONNECTIVES } from '../../locales/en/flyer/connective-words';
-import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
-import { CUES, hasCue } from '../cue-kinds';
-import type { Flyer, FlyerLine } from '../flyer';
-import { getPhraseSpan, type Phrase } from '../phrase';
 import { listAlternatives } from './list-alternatives';
 import type { TitleCandidate } from './score-heading';
-import { formatName, repairGlyphs } from '../format-name';
-import { hasFeature } from '../scoring';
+import type { SourceSpan } from '../../../domain/source-document';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { formatName, repairGlyphs } from '../../annotation/format-name';
+import { getPhraseSpan, type Phrase } from '../../annotation/phrase';
+import type { TextValue } from '../../assemble-event';
+import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import { COUPLE_CONNECTIVES } from '../../locales/en/annotation/connective-words';
+import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
+import { hasFeature } from '../../scoring';
+import type { Flyer } from '../flyer';
 
 /** A title that leads the next candidate by less than this score is flagged. */
 const MIN_CONFIDENT_MARGIN = 1;
@@ -52,7 +53,7 @@ function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string 
 export function describeTitle(
   candidates: readonly TitleCandidate[],
   flyer: Flyer,
-  locationLines: readonly FlyerLine[],
+  locationLines: readonly AnnotatedLine[],
 ): TextValue | null {
   const title = candidates[0];
   if (!title) return null;

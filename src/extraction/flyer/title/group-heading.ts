@@ -1,10 +1,10 @@
 import { findAdjacentLine } from './adjacent-line';
 import { scoreLink } from './score-link';
 import { findTitlePhrase, isConnective } from './title-phrases';
-import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import type { FlyerLine } from '../flyer';
-import { getFirstText, type Phrase } from '../phrase';
+import { type AnnotatedLine, getFirstText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import type { Phrase } from '../../annotation/phrase';
+import { CONTINUATIONS } from '../../locales/en/annotation/connective-words';
 
 const MAX_HEADING_LINE_COUNT = 6;
 
@@ -23,7 +23,7 @@ export interface Link {
 }
 
 /** A line that consists of "&" has no word, yet joins the lines around it. */
-function findLinkedPhrase(line: FlyerLine): Phrase | null {
+function findLinkedPhrase(line: AnnotatedLine): Phrase | null {
   if (line.tokens.length > 1 || !CONTINUATIONS.has(getFirstText(line))) return findTitlePhrase(line);
   return {
     line,
@@ -41,8 +41,8 @@ function extendHeading(
   heading: Heading,
   seed: Phrase,
   isBelow: boolean,
-  lines: readonly FlyerLine[],
-  groupedLines: readonly FlyerLine[],
+  lines: readonly AnnotatedLine[],
+  groupedLines: readonly AnnotatedLine[],
 ): void {
   const { phrases, links } = heading;
   let edge = seed;
@@ -65,7 +65,11 @@ function extendHeading(
 }
 
 /** Grows a heading from `seed` downward and then upward, over the `lines` that are not in `groupedLines`. */
-export function groupHeading(seed: Phrase, lines: readonly FlyerLine[], groupedLines: readonly FlyerLine[]): Heading {
+export function groupHeading(
+  seed: Phrase,
+  lines: readonly AnnotatedLine[],
+  groupedLines: readonly AnnotatedLine[],
+): Heading {
   const heading: Heading = { phrases: [seed], links: [] };
   extendHeading(heading, seed, true, lines, groupedLines);
   const last = heading.phrases[heading.phrases.length - 1] ?? seed;

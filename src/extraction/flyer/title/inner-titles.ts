@@ -1,12 +1,12 @@
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
 import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
-import { NAME_CONNECTIVES, SUBTITLE_OPENINGS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import type { FlyerLine } from '../flyer';
-import { createPhrase, isFunctionWord, type Phrase } from '../phrase';
+import { NAME_CONNECTIVES, SUBTITLE_OPENINGS } from '../../locales/en/annotation/connective-words';
 
 const NON_NAME_CUES = CUES.invitation | CUES.sentenceWord | CUES.promotion | CUES.credit;
 
-function isNameToken({ tokens, tokenCues }: FlyerLine, index: number): boolean {
+function isNameToken({ tokens, tokenCues }: AnnotatedLine, index: number): boolean {
   const token = index < 0 ? undefined : tokens[index];
   if (!token || (tokenCues[index] ?? 0) & NON_NAME_CUES) return false;
   if (token.kind === 'symbol') return token.text === "'s" || (token.text === '-' && isAttached(tokens, index));
@@ -14,7 +14,7 @@ function isNameToken({ tokens, tokenCues }: FlyerLine, index: number): boolean {
 }
 
 /** Returns the capitalized name that ends in an event noun inside running text: "at our Spring Book Fair". */
-export function findEventName(line: FlyerLine): Phrase | null {
+export function findEventName(line: AnnotatedLine): Phrase | null {
   if (!hasCue(line, CUES.eventNoun)) return null;
   const { tokens, tokenCues } = line;
   for (let endIndex = tokens.length; endIndex > 1; endIndex--) {
@@ -31,7 +31,7 @@ export function findEventName(line: FlyerLine): Phrase | null {
   return null;
 }
 
-function isSubtitleBoundary({ tokens }: FlyerLine, index: number): boolean {
+function isSubtitleBoundary({ tokens }: AnnotatedLine, index: number): boolean {
   const text = getTokenText(tokens, index);
   return text === '-' ? !isAttached(tokens, index) : SUBTITLE_OPENINGS.has(text);
 }
@@ -52,7 +52,7 @@ export function splitSubtitle(phrases: readonly Phrase[]): Phrase[][] {
 }
 
 /** Returns whether tokens `[startIndex, endIndex)` are a number other than a year, or one or two stray letters. */
-function isNoise({ tokens }: FlyerLine, startIndex: number, endIndex: number): boolean {
+function isNoise({ tokens }: AnnotatedLine, startIndex: number, endIndex: number): boolean {
   const token = tokens[startIndex];
   if (token?.kind === 'number') return !hasCategory(token, 'year') && !hasCategory(token, 'ordinal');
   return token !== undefined && endIndex - startIndex === 1 && token.text.length <= 2 && !isFunctionWord(token);

@@ -2,12 +2,12 @@ import type { Link } from './group-heading';
 import { findEventName, removeOuterNoise, splitSubtitle } from './inner-titles';
 import type { TitleCandidate } from './score-heading';
 import { endsOpen, isBoilerplate, isConnective, isSentence } from './title-phrases';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { createPhrase, type Phrase } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
-import { CONTINUATIONS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import type { FlyerLine } from '../flyer';
-import { createPhrase, type Phrase } from '../phrase';
-import { insertRanked } from '../scoring';
+import { CONTINUATIONS } from '../../locales/en/annotation/connective-words';
+import { insertRanked } from '../../scoring';
 
 const ALTERNATIVE_WEIGHTS = {
   /** Per doubling of the score by which a link was decided, or by which a rival trails. */
@@ -72,7 +72,7 @@ function scoreForm(first: Phrase, last: Phrase): number {
 export function listAlternatives(
   title: TitleCandidate,
   rivals: readonly TitleCandidate[],
-  locationLines: readonly FlyerLine[],
+  locationLines: readonly AnnotatedLine[],
 ): Phrase[][] {
   const weights = ALTERNATIVE_WEIGHTS;
   const alternatives: Alternative[] = [];

@@ -2,10 +2,11 @@ import { groupHeading } from './group-heading';
 import { findEventName } from './inner-titles';
 import { scoreHeading, scoreProminence, type TitleCandidate } from './score-heading';
 import { findTitlePhrase, isSentence } from './title-phrases';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
 import { getWidth } from '../../layout/geometry';
-import { CUES, hasCue } from '../cue-kinds';
-import type { Flyer, FlyerLine } from '../flyer';
-import { insertRanked } from '../scoring';
+import { insertRanked } from '../../scoring';
+import type { Flyer } from '../flyer';
 
 /** The title and its rivals. A line that cannot outscore all of them is not grouped. */
 const RETAINED_CANDIDATE_COUNT = 3;
@@ -16,7 +17,7 @@ const MAX_CUED_BONUS = 3;
 const MAX_PLAIN_BONUS = 0.3;
 const MAX_RIVAL_MARGIN = 8;
 
-function getMaxBonus(line: FlyerLine, isFirstLine: boolean): number {
+function getMaxBonus(line: AnnotatedLine, isFirstLine: boolean): number {
   if (hasCue(line, CUES.titleLabel)) return Infinity;
   const isCued = hasCue(line, TITLE_CUES) || hasCue(line.above, TITLE_CUES) || hasCue(line.below, CUES.eventNoun);
   return isCued || isFirstLine ? MAX_CUED_BONUS : MAX_PLAIN_BONUS;
@@ -25,7 +26,7 @@ function getMaxBonus(line: FlyerLine, isFirstLine: boolean): number {
 /** Returns the headings around the largest lines of `flyer`, the most likely title first. */
 export function rankTitles({ page, lines }: Flyer): TitleCandidate[] {
   const candidates: TitleCandidate[] = [];
-  const groupedLines: FlyerLine[] = [];
+  const groupedLines: AnnotatedLine[] = [];
   let minScore = -Infinity;
   const seedLines = lines.filter((line) => line.fieldSpans.length < 2 || hasCue(line, TITLE_CUES));
   for (const line of seedLines.sort((first, second) => second.textHeight - first.textHeight).slice(0, MAX_SEED_COUNT)) {

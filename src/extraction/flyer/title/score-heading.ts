@@ -10,13 +10,14 @@ import {
   isVenue,
   startsLowercase,
 } from './title-phrases';
+import { type AnnotatedLine, endsWithCue, getLastText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { isDaySpan } from '../../grammar/span';
 import { getCenterX, getWidth } from '../../layout/geometry';
+import { getLineGap, getRelativeSize, getRelativeTop } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
-import { CUES, hasCue } from '../cue-kinds';
-import { type FlyerLine, getLineGap, getRelativeSize, getRelativeTop } from '../flyer';
-import { endsWithCue, getLastText, hasCalendarWord, type Phrase } from '../phrase';
-import { addFeature, type Score } from '../scoring';
+import { addFeature, type Score } from '../../scoring';
 
 /** Sizes are counted in doublings, and distances as fractions of the page. */
 const PROMINENCE_WEIGHTS = {
@@ -77,7 +78,7 @@ function getLength({ line: { tokens }, startIndex, endIndex }: Phrase): number {
 }
 
 /** Scores the size and position of `length` characters that are `width` pixels wide and have the style of `line`. */
-export function scoreProminence(line: FlyerLine, page: Page, width: number, length = FULL_TITLE_LENGTH): number {
+export function scoreProminence(line: AnnotatedLine, page: Page, width: number, length = FULL_TITLE_LENGTH): number {
   const weights = PROMINENCE_WEIGHTS;
   const pageWidth = getWidth(page.bounds);
   return (

@@ -8,12 +8,13 @@ import {
   isSentence,
   isVenue,
 } from './title-phrases';
+import { type AnnotatedLine, getFirstText, getLastText, isUppercase } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { isDayName } from '../../annotation/field-spans';
+import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { getAlignmentOffset, getHorizontalGap, getWidth } from '../../layout/geometry';
-import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { isDayName } from '../field-spans';
-import { type FlyerLine, getLineGap, getSizeDifference } from '../flyer';
-import { getFirstText, getLastText, hasCalendarWord, type Phrase } from '../phrase';
+import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
+import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 
 /** Differences of size are counted in doublings, and gaps in text heights. */
 const STYLE_WEIGHTS = {
@@ -88,11 +89,7 @@ function countDoublings(first: number, second: number): number {
   return Math.log2(first > second ? first / second : second / first);
 }
 
-function isUppercase({ text }: FlyerLine): boolean {
-  return text === text.toUpperCase();
-}
-
-function isSameStyle(upper: FlyerLine | undefined, lower: FlyerLine | undefined): boolean {
+function isSameStyle(upper: AnnotatedLine | undefined, lower: AnnotatedLine | undefined): boolean {
   if (!upper || !lower || getLineGap(upper, lower) > MAX_SAME_STYLE_GAP) return false;
   const widthDifference = countDoublings(getCharacterWidth(upper), getCharacterWidth(lower));
   return getSizeDifference(upper, lower) + widthDifference <= MAX_SAME_STYLE_DIFFERENCE;

@@ -1,9 +1,9 @@
+import { type AnnotatedLine, endsWithCue, getFirstText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import { isDayName } from '../../annotation/field-spans';
+import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
-import { ARTICLES, OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
-import { CUES, hasCue } from '../cue-kinds';
-import { isDayName } from '../field-spans';
-import type { FlyerLine } from '../flyer';
-import { createPhrase, endsWithCue, getFirstText, isFunctionWord, type Phrase, splitPhrases } from '../phrase';
+import { ARTICLES, OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 
 const INTRODUCTIONS = CUES.invitation | CUES.titleLabel;
 const LABELS = CUES.venueLabel | CUES.timingLabel;
@@ -13,7 +13,7 @@ const MAX_SLOGAN_WORD_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 3;
 
 /** Returns the index after the last token of "X presents", "Join us for" or "Topic:", or 0 without such words. */
-export function findIntroductionEnd(line: FlyerLine): number {
+export function findIntroductionEnd(line: AnnotatedLine): number {
   const continuesInvitation = hasCue(line, CUES.invitedAction) && endsWithCue(line.above, CUES.invitation);
   const cues = continuesInvitation ? CUES.invitedAction : INTRODUCTIONS;
   if (!hasCue(line, cues)) return 0;
@@ -25,7 +25,7 @@ export function findIntroductionEnd(line: FlyerLine): number {
 }
 
 /** "First Friday" and "4th of July Parade" are titles as well as dates. */
-function isNamedAfterDay({ tokens, tokenCues, fieldSpans }: FlyerLine): boolean {
+function isNamedAfterDay({ tokens, tokenCues, fieldSpans }: AnnotatedLine): boolean {
   const span = fieldSpans[0];
   if (!span || fieldSpans.length > 1 || span.startIndex > 1) return false;
   const isBeforeEventNoun =
@@ -61,12 +61,12 @@ function trimPhraseEnd(phrase: Phrase): Phrase | null {
 }
 
 /** Returns the part of `line` that can be title text: its longest phrase after any introduction. */
-export function findTitlePhrase(line: FlyerLine): Phrase | null {
+export function findTitlePhrase(line: AnnotatedLine): Phrase | null {
   const phrase = findLongestPhrase(line);
   return phrase && trimPhraseEnd(phrase);
 }
 
-function findLongestPhrase(line: FlyerLine): Phrase | null {
+function findLongestPhrase(line: AnnotatedLine): Phrase | null {
   const startIndex = findIntroductionEnd(line);
   if (line.fieldSpans.length === 0 || isNamedAfterDay(line)) return createPhrase(line, startIndex, line.tokens.length);
   let longest: Phrase | null = null;
@@ -78,7 +78,7 @@ function findLongestPhrase(line: FlyerLine): Phrase | null {
 }
 
 /** Unlike the text height, the mean character width does not depend on ascenders, descenders or flourishes. */
-export function getCharacterWidth(line: FlyerLine): number {
+export function getCharacterWidth(line: AnnotatedLine): number {
   return Math.max(line.right - line.left, line.isRotated ? line.bottom - line.top : 0) / line.text.length;
 }
 

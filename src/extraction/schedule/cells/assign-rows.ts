@@ -1,7 +1,7 @@
-import { getLineGap, getSizeDifference } from '../../flyer/flyer';
+import type { Cell } from './cell';
 import { type Box, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
-import type { Cell } from '../cells/cell';
+import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
 import { getRatio } from '../collections';
 
 /** Fraction of the height of a cell, or of a lower row. */

@@ -1,22 +1,22 @@
 import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
 import { listCellFieldSpans } from './field-spans';
-import { isClockSpan, listFieldSpans } from '../../flyer/field-spans';
-import { countTextTokens, createFlyerLine, type FlyerLine } from '../../flyer/flyer';
-import { createPhrase, type Phrase, splitPhrases } from '../../flyer/phrase';
+import { type AnnotatedLine, annotateLine, countTextTokens } from '../../annotation/annotated-line';
+import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
+import { createPhrase, type Phrase, splitPhrases } from '../../annotation/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText, hasCategory } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
-import { DANGLING_WORDS, ENTRY_LABELS, NUMBERED_LABELS, FIELD_LABELS } from '../../locales/en/schedule/entry-words';
+import { DANGLING_WORDS, ENTRY_LABELS, FIELD_LABELS, NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
 import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 
 export type ColumnRole =
   'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';
 
 /** One line of a schedule, divided into its days, its times and its remaining text. */
-export interface Cell extends FlyerLine {
+export interface Cell extends AnnotatedLine {
   daySpans: Span[];
   timeSpans: Span[];
   phrases: Phrase[];
@@ -30,7 +30,7 @@ export interface Cell extends FlyerLine {
 const PHRASE_SEPARATOR_MARK = /[^\w ,'&/-]/;
 
 export function createCell(line: PageLine): Cell {
-  const cell = createFlyerLine(line) as Cell;
+  const cell = annotateLine(line) as Cell;
   if (line.spans.length > 0) cell.spans = confirmCellSpans(line);
   if (cell.spans !== line.spans) cell.fieldSpans = listFieldSpans(cell);
   const hasTextTokens = countTextTokens(cell) > 0;
@@ -44,7 +44,7 @@ export function createCell(line: PageLine): Cell {
   return cell;
 }
 
-function isPhraseSeparator({ tokens }: FlyerLine, index: number): boolean {
+function isPhraseSeparator({ tokens }: AnnotatedLine, index: number): boolean {
   const text = getTokenText(tokens, index);
   const endsListNumber = index === 1 && tokens[0]?.kind === 'number' && (text === '.' || text === ']');
   return endsListNumber || text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));

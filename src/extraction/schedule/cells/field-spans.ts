@@ -1,6 +1,6 @@
-import { isClockSpan, isDayName } from '../../flyer/field-spans';
-import type { FlyerLine } from '../../flyer/flyer';
-import { isFunctionWord } from '../../flyer/phrase';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { isClockSpan, isDayName } from '../../annotation/field-spans';
+import { isFunctionWord } from '../../annotation/phrase';
 import type { ParsedLine } from '../../grammar/parse-line';
 import type { Span } from '../../grammar/span';
 import { getTokenText, hasCategory } from '../../grammar/token';
@@ -52,7 +52,7 @@ function isLeadingDay(span: Span, { tokens }: ParsedLine): boolean {
 }
 
 /** Adapts the field spans of `line` to schedules, where one line often holds both a title and its day. */
-export function listCellFieldSpans(line: FlyerLine): Span[] {
+export function listCellFieldSpans(line: AnnotatedLine): Span[] {
   const labelledDay = line.spans.find((span) => isLabelledDay(span, line));
   if (labelledDay) return [labelledDay];
   const first = line.spans[0];

@@ -1,9 +1,9 @@
 import { type Cell, createCell, hasDay, hasText, replaceCells } from './cell';
-import { getLineGap } from '../../flyer/flyer';
-import { getFirstText, getLastText } from '../../flyer/phrase';
+import { getFirstText, getLastText } from '../../annotation/annotated-line';
 import { hasCategory } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
 import { joinLines } from '../../layout/join-lines';
+import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';

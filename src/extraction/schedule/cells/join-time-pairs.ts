@@ -1,9 +1,9 @@
 import { type Cell, createCell, hasText, replaceCells } from './cell';
-import { getLineGap } from '../../flyer/flyer';
+import { hasSmallerFont } from '../../layout/font-size';
 import { isSameRow } from '../../layout/grouping';
+import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import { getRatio } from '../collections';
-import { hasSmallerFont } from '../text/font-size';
 
 /** Multiple of the text height. */
 const MAX_PAIR_GAP = 0.7;

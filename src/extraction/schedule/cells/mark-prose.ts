@@ -1,7 +1,7 @@
 import { type Cell, hasText } from './cell';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { combineCues, countTextTokens } from '../../flyer/flyer';
-import { getLastText, isFunctionWord } from '../../flyer/phrase';
+import { countTextTokens, getLastText } from '../../annotation/annotated-line';
+import { combineCues, CUES, hasCue } from '../../annotation/cues';
+import { isFunctionWord } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
 import { isParagraphContinuation, isSameRow } from '../../layout/grouping';

@@ -1,4 +1,4 @@
-import { getPhraseText } from '../../flyer/phrase';
+import { getPhraseText } from '../../annotation/phrase';
 import { confirmSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { groupRows } from '../../layout/grouping';

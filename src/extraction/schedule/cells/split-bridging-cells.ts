@@ -1,7 +1,7 @@
 import type { Cell } from './cell';
 import { splitCell } from './split-cell';
-import { getLineGap } from '../../flyer/flyer';
 import { getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
+import { getLineGap } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 
 /** Multiples of the text height. */

@@ -1,6 +1,6 @@
 import type { Cell } from './cell';
 import { splitCellAtOffsets } from './split-cell';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
 import { hasCalendarDate } from '../timing/day-spans';

@@ -1,5 +1,5 @@
 import { splitSlot } from './split-slot';
-import { formatName } from '../../flyer/format-name';
+import { formatName } from '../../annotation/format-name';
 import type { Span } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
 import type { Page } from '../../layout/page';

@@ -1,5 +1,5 @@
 import { createMatrix } from './matrix';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import type { Page } from '../../layout/page';
 import { type Cell, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { MAX_COLUMN_COUNT } from '../cells/columns';

@@ -2,8 +2,9 @@ import { parseDayHeaders } from './day-headers';
 import { createMatrix } from './matrix';
 import { type DaySlot, isPersonHeader, readDaySlots } from './read-day-slots';
 import { parseWeekdayInitials } from './weekday-initials';
-import { getLineGap } from '../../flyer/flyer';
+import { hasSmallerFont } from '../../layout/font-size';
 import { groupColumns, groupParagraphs } from '../../layout/grouping';
+import { getLineGap } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import { TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, createTimingCell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
@@ -14,7 +15,6 @@ import { getHeaderRole } from '../cells/table-headers';
 import { flattenLists, getRatio } from '../collections';
 import { selectParallelCells } from '../list/select-anchors';
 import type { Schedule } from '../schedule-entry';
-import { hasSmallerFont } from '../text/font-size';
 
 const MIN_LABEL_COUNT = 2;
 const MIN_DAY_COUNT = 3;

@@ -1,4 +1,4 @@
-import { getLineGap } from '../../flyer/flyer';
+import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, hasText, hasTime } from '../cells/cell';
 import { getVenueLikelihood } from '../text/venue-likelihood';
 

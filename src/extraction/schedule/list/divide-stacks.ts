@@ -1,4 +1,4 @@
-import { getSizeDifference } from '../../flyer/flyer';
+import { getSizeDifference } from '../../layout/line-metrics';
 import { hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';

@@ -1,7 +1,7 @@
 import { isDocumentDate } from './select-anchors';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import { getTokenText } from '../../grammar/token';
-import { DEADLINE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
+import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
 import { BOUNDARY_LABELS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';

@@ -1,4 +1,4 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';

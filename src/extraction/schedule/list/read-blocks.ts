@@ -1,8 +1,8 @@
 import { isSecondaryDate, isTitled } from './is-event-list';
 import { isDateAnchor } from './select-anchors';
-import { getLineGap } from '../../flyer/flyer';
 import { getHorizontalGap } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
+import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, hasTime } from '../cells/cell';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';

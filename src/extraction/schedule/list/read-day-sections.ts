@@ -1,11 +1,10 @@
-import { getLineGap } from '../../flyer/flyer';
+import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
 import { type Cell, excludeCells, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
 import { groupByDay } from './assign-days';
-import type { CellRecord } from './group-records';
-import { groupRecords, listDaySpans } from './group-records';
+import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isTitled } from './is-event-list';
 import { isPeer } from './select-anchors';
 import { splitTracks } from './split-tracks';

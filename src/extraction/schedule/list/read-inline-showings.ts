@@ -1,6 +1,6 @@
 import { isSecondaryDate } from './is-event-list';
 import { isDocumentDate } from './select-anchors';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import type { Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { groupParagraphs } from '../../layout/grouping';

@@ -1,6 +1,6 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { getSizeDifference } from '../../flyer/flyer';
+import { CUES, hasCue } from '../../annotation/cues';
 import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geometry';
+import { getSizeDifference } from '../../layout/line-metrics';
 import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';

@@ -1,7 +1,7 @@
-import { getLineGap } from '../../flyer/flyer';
 import { getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
-import { hasText, type Cell } from '../cells/cell';
+import { getLineGap } from '../../layout/line-metrics';
+import { type Cell, hasText } from '../cells/cell';
 import { isWrappedLine } from '../text/wrapped-lines';
 
 /** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */

@@ -1,6 +1,6 @@
-import { getSizeDifference } from '../../flyer/flyer';
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
+import { getSizeDifference } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
 import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';

@@ -1,7 +1,8 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import type { TextValues } from '../../flyer/describe-lines';
-import { getFirstText } from '../../flyer/phrase';
+import { getFirstText } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
+import type { TextValues } from '../../flyer/describe-flyer';
 import { getTokenText } from '../../grammar/token';
+import { estimateFontSize, hasSmallerFont } from '../../layout/font-size';
 import { getMedian } from '../../layout/geometry';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 import { GUEST_TITLES, HOME_MATCH_WORDS, QUALIFIER_WORDS } from '../../locales/en/schedule/entry-words';
@@ -9,9 +10,8 @@ import { SCHEDULE_NOUNS, SPORT_WORDS } from '../../locales/en/schedule/heading-w
 import { type Cell, hasText, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule } from '../schedule-entry';
-import { type EntryText } from './describe-entries';
-import { estimateFontSize, hasSmallerFont } from './font-size';
-import { type Segment } from './segments';
+import type { EntryText } from './describe-entries';
+import type { Segment } from './segments';
 
 /**
  * What the entries of a schedule name: their own events, shifts, opposing teams, or the stops or showings of one

@@ -1,12 +1,3 @@
-import type { TextValue } from '../../assemble-event';
-import { formatName } from '../../flyer/format-name';
-import { hasRoom } from '../../flyer/location/venue-phrases';
-import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
-import { getSourceSpan } from '../../grammar/span';
-import { VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
-import type { Cell } from '../cells/cell';
-import type { ScheduleEntry } from '../schedule-entry';
-import { joinValues } from './join-values';
 import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
 import {
   describeSegment,
@@ -16,6 +7,15 @@ import {
   listEntrySegments,
   type Segment,
 } from './segments';
+import { formatName } from '../../annotation/format-name';
+import { hasRoom } from '../../annotation/rooms';
+import type { TextValue } from '../../assemble-event';
+import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
+import { getSourceSpan } from '../../grammar/span';
+import { joinValues } from '../../join-values';
+import { VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
+import type { Cell } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
 
 /** The text fields that an entry states itself. */
 export interface EntryText {

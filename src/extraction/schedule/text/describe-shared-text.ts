@@ -1,8 +1,8 @@
+import { CUES, hasCue } from '../../annotation/cues';
+import { hasRoom } from '../../annotation/rooms';
 import type { TextValue } from '../../assemble-event';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { describeFlyer, type TextValues } from '../../flyer/describe-lines';
+import { describeFlyer, type TextValues } from '../../flyer/describe-flyer';
 import { createFlyer } from '../../flyer/flyer';
-import { hasRoom } from '../../flyer/location/venue-phrases';
 import type { Page } from '../../layout/page';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, hasWord } from '../cells/cell';

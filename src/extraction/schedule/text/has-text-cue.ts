@@ -1,5 +1,5 @@
-import type { CueMask } from '../../flyer/cue-kinds';
-import { matchCues } from '../../flyer/match-cues';
+import type { CueMask } from '../../annotation/cues';
+import { matchCues } from '../../annotation/match-cues';
 import { tokenizeLine } from '../../grammar/tokenize-line';
 
 /** Returns whether a word of the extracted `text` has a cue in `mask`. */

@@ -1,11 +1,10 @@
-import type { Subject } from './classify-subject';
-import { namesEvent } from './classify-subject';
+import { namesEvent, type Subject } from './classify-subject';
 import type { EntryText } from './describe-entries';
-import { joinValues } from './join-values';
 import { describeSegment } from './segments';
 import type { TextValue } from '../../assemble-event';
-import type { TextValues } from '../../flyer/describe-lines';
+import type { TextValues } from '../../flyer/describe-flyer';
 import { getTokenText } from '../../grammar/token';
+import { joinValues } from '../../join-values';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/entry-words';
 import {

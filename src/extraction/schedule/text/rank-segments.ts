@@ -1,10 +1,9 @@
-import { estimateFontSize } from './font-size';
 import type { Segment } from './segments';
-import { type CueMask, CUES, hasCue } from '../../flyer/cue-kinds';
-import { combineCues } from '../../flyer/flyer';
-import { addFeature, insertRanked, type Score } from '../../flyer/scoring';
+import { combineCues, type CueMask, CUES, hasCue } from '../../annotation/cues';
 import { getTokenText } from '../../grammar/token';
-import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
+import { estimateFontSize } from '../../layout/font-size';
+import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { addFeature, insertRanked, type Score } from '../../scoring';
 import { type Cell, hasTime } from '../cells/cell';
 
 const TITLE_WEIGHTS = {

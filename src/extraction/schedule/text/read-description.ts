@@ -1,6 +1,6 @@
 import type { EntryText } from './describe-entries';
 import { hasTextCue } from './has-text-cue';
-import { CUES } from '../../flyer/cue-kinds';
+import { CUES } from '../../annotation/cues';
 import { joinLines } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { extractProseEvents } from '../../text/extract-text-events';

@@ -1,17 +1,16 @@
-import type { SourceSpan } from '../../../domain/source-document';
-import type { TextValue } from '../../assemble-event';
-import type { CueMask } from '../../flyer/cue-kinds';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { formatName } from '../../flyer/format-name';
-import { getPhraseSpan, type Phrase } from '../../flyer/phrase';
-import { getTokenText } from '../../grammar/token';
-import { VENUE_PREPOSITIONS } from '../../locales/en/flyer/connective-words';
-import { DETAIL_PHRASES } from '../../locales/en/schedule/entry-words';
-import { hasTime, type Cell } from '../cells/cell';
-import type { ScheduleEntry } from '../schedule-entry';
 import { splitVenue, type VenueSplit } from './split-venue';
 import { getVenueLikelihood, isBareCode } from './venue-likelihood';
 import { isWrappedLine } from './wrapped-lines';
+import type { SourceSpan } from '../../../domain/source-document';
+import { type CueMask, CUES, hasCue } from '../../annotation/cues';
+import { formatName } from '../../annotation/format-name';
+import { getPhraseSpan, type Phrase } from '../../annotation/phrase';
+import type { TextValue } from '../../assemble-event';
+import { getTokenText } from '../../grammar/token';
+import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { DETAIL_PHRASES } from '../../locales/en/schedule/entry-words';
+import { type Cell, hasTime } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
 
 /** A run of an entry's text that has one purpose, such as its title. It has one phrase per printed line. */
 export interface Segment {

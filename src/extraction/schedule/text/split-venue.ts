@@ -1,5 +1,5 @@
 import { getVenueLikelihood } from './venue-likelihood';
-import { createPhrase, type Phrase } from '../../flyer/phrase';
+import { createPhrase, type Phrase } from '../../annotation/phrase';
 import { getTokenText, isAttached } from '../../grammar/token';
 import { VENUE_SEPARATORS } from '../../locales/en/schedule/entry-words';
 

@@ -1,6 +1,6 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
-import { hasRoom } from '../../flyer/location/venue-phrases';
-import type { Phrase } from '../../flyer/phrase';
+import { CUES, hasCue } from '../../annotation/cues';
+import type { Phrase } from '../../annotation/phrase';
+import { hasRoom } from '../../annotation/rooms';
 import { getTokenText } from '../../grammar/token';
 import { EXCEPTION_WORDS } from '../../locales/en/schedule/timing-words';
 

@@ -1,6 +1,6 @@
 import type { Reason } from '../../../domain/field-evidence';
 import type { Weekday } from '../../../domain/time';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import type { Span } from '../../grammar/span';
 import {
   OCCASION_WORDS,

@@ -1,12 +1,11 @@
-import type { Score } from '../../flyer/scoring';
-import { addFeature, insertRanked } from '../../flyer/scoring';
+import { getDayKey } from './day-spans';
 import { getTokenValue } from '../../grammar/token';
 import type { CalendarDate } from '../../grammar/values';
 import { getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
+import { addFeature, insertRanked, type Score } from '../../scoring';
 import type { Cell } from '../cells/cell';
 import { getRatio } from '../collections';
-import { getDayKey } from './day-spans';
 
 /** The twelve months in which the yearless dates of a schedule lie. */
 interface Season {

@@ -1,4 +1,4 @@
-import { CUES, hasCue } from '../../flyer/cue-kinds';
+import { CUES, hasCue } from '../../annotation/cues';
 import type { Span } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
 import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';

@@ -1,9 +1,9 @@
 import { findTrailingClock, hasDetachedClock, isTimeAnswer, isTimestampOf, isWrappedTime } from './bubble-timestamps';
 import { countSenderHeaders, joinSenderHeaders } from './senders';
+import { hasSmallerFont } from '../../layout/font-size';
 import { getCenterX, getHeight, getWidth } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import type { Page, PageLine } from '../../layout/page';
-import { hasSmallerFont } from '../../schedule/text/font-size';
 import type { RoleKind } from '../screen/line-roles';
 import { getRole, type Screen } from '../screen/screen';
 import { getMaxWidth } from '../screen/text-blocks';

@@ -1,4 +1,4 @@
-import { isDayName } from '../../flyer/field-spans';
+import { isDayName } from '../../annotation/field-spans';
 import { isDaySpan } from '../../grammar/span';
 import type { Reference } from '../../resolution/reference';
 import { countRole, type Screen } from '../screen/screen';

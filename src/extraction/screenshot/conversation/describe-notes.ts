@@ -1,11 +1,11 @@
 import type { Plan } from './plan';
 import { isQuestion, type Utterance } from './read-utterances';
+import { CUES } from '../../annotation/cues';
+import { matchCues } from '../../annotation/match-cues';
 import type { TextValue } from '../../assemble-event';
-import { CUES } from '../../flyer/cue-kinds';
-import { matchCues } from '../../flyer/match-cues';
 import type { Term } from '../../grammar/terms';
+import { joinValues } from '../../join-values';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
-import { joinValues } from '../screen/text-values';
 
 const SENTENCE_END = /[!.?]/;
 

@@ -4,9 +4,8 @@ import { isDescriptiveTerm } from './find-activity';
 import type { Plan } from './plan';
 import type { Utterance } from './read-utterances';
 import { isAffirmative } from './select-proposed-spans';
+import { repairGlyphs } from '../../annotation/format-name';
 import type { TextValue } from '../../assemble-event';
-import { repairGlyphs } from '../../flyer/format-name';
-import { addFeature, hasFeature, insertRanked, type Score } from '../../flyer/scoring';
 import { getTermText, type Term } from '../../grammar/terms';
 import { NAME_CONNECTORS } from '../../locales/en/screenshot/activity-words';
 import {
@@ -15,6 +14,7 @@ import {
   formatTitleWithVenue,
 } from '../../locales/en/screenshot/title-templates';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
+import { addFeature, hasFeature, insertRanked, type Score } from '../../scoring';
 import { capitalizeTitle } from '../../text/create-title';
 
 const TITLE_WEIGHTS = {

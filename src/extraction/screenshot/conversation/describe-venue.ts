@@ -4,7 +4,6 @@ import type { Plan } from './plan';
 import type { Utterance } from './read-utterances';
 import { isAffirmative } from './select-proposed-spans';
 import type { TextValue } from '../../assemble-event';
-import { addFeature, insertRanked, type Score } from '../../flyer/scoring';
 import { getTermText, type Term } from '../../grammar/terms';
 import { tokenizeLine } from '../../grammar/tokenize-line';
 import { OWN_HOME, VENUE_QUESTIONS, VENUE_SUGGESTIONS } from '../../locales/en/screenshot/conversation-phrases';
@@ -12,6 +11,7 @@ import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 import { formatHomeName } from '../../locales/en/screenshot/title-templates';
 import { isPlaceTerm } from '../../locales/en/sentence/place-names';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
+import { addFeature, insertRanked, type Score } from '../../scoring';
 
 const VENUE_WEIGHTS = {
   /** The sentence grammar found it after "at" or "in". */

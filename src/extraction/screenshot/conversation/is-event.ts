@@ -1,7 +1,7 @@
 import { findSlotSpan, isComplete, type Plan } from './plan';
 import { isProposing } from './select-proposed-spans';
+import { isClockSpan, isDayName } from '../../annotation/field-spans';
 import type { TextValue } from '../../assemble-event';
-import { isClockSpan, isDayName } from '../../flyer/field-spans';
 
 /** Evidence that a day or time in a conversation is an event rather than small talk. */
 const PLAN_WEIGHTS = {

@@ -1,22 +1,23 @@
 import { rankHeadings } from './rank-headings';
 import { describeUnnamedBooking, findStatedTitle } from './stated-titles';
+import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
+import { CUES } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
 import type { TextValue } from '../../assemble-event';
-import { CUES } from '../../flyer/cue-kinds';
-import type { TextValues } from '../../flyer/describe-lines';
+import type { TextValues } from '../../flyer/describe-flyer';
 import { describeNotes } from '../../flyer/describe-notes';
-import { isClockSpan } from '../../flyer/field-spans';
-import type { Flyer, FlyerLine } from '../../flyer/flyer';
+import type { Flyer } from '../../flyer/flyer';
 import { describeLocation } from '../../flyer/location/describe-location';
-import { endsWithCue } from '../../flyer/phrase';
 import { describeTitle } from '../../flyer/title/describe-title';
 import { findSpan, isDaySpan } from '../../grammar/span';
+import { joinValues } from '../../join-values';
 import type { PageLine } from '../../layout/page';
 import { GUEST_WORDS, HOSPITALITY_PHRASES, PARTY_SIZE_PHRASES } from '../../locales/en/screenshot/booking-words';
 import type { Content } from '../content/content';
 import { describeNoteFields, findField } from '../screen/labelled-fields';
 import { getRole, type Screen } from '../screen/screen';
 import { isLargeType } from '../screen/text-blocks';
-import { createNameValue, joinValues } from '../screen/text-values';
+import { createNameValue } from '../screen/text-values';
 
 /** Returns the part of a labelled location that precedes its address. */
 function findLabelledVenue({ fields }: Content): TextValue | null {
@@ -31,7 +32,7 @@ function findLabelledVenue({ fields }: Content): TextValue | null {
 }
 
 /** A flyer's "Oak Tennis Club" can be its sponsor. An app's page has none, so there it is the venue. */
-function findPlaceName({ lines }: Flyer, usedLines: readonly FlyerLine[]): TextValue | null {
+function findPlaceName({ lines }: Flyer, usedLines: readonly AnnotatedLine[]): TextValue | null {
   const line = lines.find(
     (other) =>
       endsWithCue(other, CUES.venueNoun | CUES.weakVenueNoun) &&
@@ -44,7 +45,7 @@ function findPlaceName({ lines }: Flyer, usedLines: readonly FlyerLine[]): TextV
 }
 
 /** "Pacific Time (US and Canada)". */
-function isZoneName(venue: TextValue | null, timingLines: readonly FlyerLine[]): boolean {
+function isZoneName(venue: TextValue | null, timingLines: readonly AnnotatedLine[]): boolean {
   const source = venue?.spans?.[0];
   return timingLines.some(({ lineIndex, spans, tokens }) => {
     const zone = findSpan(spans, 'timeZone');
@@ -73,7 +74,7 @@ export function isNoteLine(screen: Screen, line: PageLine): boolean {
 }
 
 /** Ranks the lines of `flyer` by their layout, and overrides the result with the values that `content` labels. */
-export function describeDetails(content: Content, flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
+export function describeDetails(content: Content, flyer: Flyer, timingLines: readonly AnnotatedLine[]): TextValues {
   const { screen, lines, fields } = content;
   const titles = rankHeadings(content, flyer, timingLines[0]);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];

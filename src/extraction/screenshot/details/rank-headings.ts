@@ -1,9 +1,10 @@
-import type { Flyer, FlyerLine } from '../../flyer/flyer';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import type { Flyer } from '../../flyer/flyer';
 import { rankTitles } from '../../flyer/title/rank-titles';
 import type { TitleCandidate } from '../../flyer/title/score-heading';
+import { estimateFontSize } from '../../layout/font-size';
 import { getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { estimateFontSize } from '../../schedule/text/font-size';
 import type { Content } from '../content/content';
 import { isHeading, isLargeType } from '../screen/text-blocks';
 
@@ -21,7 +22,7 @@ const MIN_POSTER_TITLE_HEIGHT = 2.2;
 const MIN_WRAPPED_TITLE_WIDTH = 0.55;
 
 /** An app prints a category or a subtitle on its own line at the title's left margin. A poster centers its title. */
-function isCaption(line: FlyerLine, largestLine: FlyerLine, page: Page): boolean {
+function isCaption(line: AnnotatedLine, largestLine: AnnotatedLine, page: Page): boolean {
   if (line === largestLine || Math.abs(line.left - largestLine.left) > line.textHeight / 2) return false;
   if (!isLargeType(line, page) && estimateFontSize(line) < MAX_CAPTION_FONT_SIZE * estimateFontSize(largestLine))
     return true;
@@ -30,7 +31,7 @@ function isCaption(line: FlyerLine, largestLine: FlyerLine, page: Page): boolean
 }
 
 /** Returns the flyer strategy's title candidates, without captions and labelled fields, in an app's order of rank. */
-export function rankHeadings({ fields }: Content, flyer: Flyer, dateLine: FlyerLine | undefined): TitleCandidate[] {
+export function rankHeadings({ fields }: Content, flyer: Flyer, dateLine: AnnotatedLine | undefined): TitleCandidate[] {
   const fieldLineIndexes = new Set(fields.flatMap(({ lines }) => lines.map(({ lineIndex }) => lineIndex)));
   const candidates = rankTitles(flyer);
   const minPosterHeight = MIN_POSTER_TITLE_HEIGHT * flyer.page.medianTextHeight;

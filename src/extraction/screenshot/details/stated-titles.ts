@@ -1,4 +1,5 @@
 import type { TextValue } from '../../assemble-event';
+import { joinValues } from '../../join-values';
 import type { PageLine } from '../../layout/page';
 import { BOOKING_NOUNS, TITLE_PREFIXES, TITLE_SUFFIXES } from '../../locales/en/screenshot/booking-words';
 import { formatTitleWithPerson } from '../../locales/en/screenshot/title-templates';
@@ -8,7 +9,7 @@ import { readEventName } from '../content/event-names';
 import { findField } from '../screen/labelled-fields';
 import { getRole } from '../screen/screen';
 import { isLargeType } from '../screen/text-blocks';
-import { createNameValue, joinValues } from '../screen/text-values';
+import { createNameValue } from '../screen/text-values';
 
 /** "Your tickets for NAME" on any line, or "NAME is confirmed" in the heading. */
 function findIntroducedName({ lines, subject }: Content, heading: PageLine | undefined): TextValue | null {

@@ -1,13 +1,14 @@
 import type { LabelKind } from './line-roles';
 import type { Screen } from './screen';
 import { isNextLine } from './text-blocks';
-import { getLineSpan, joinValues } from './text-values';
+import { getLineSpan } from './text-values';
+import { listFieldSpans } from '../../annotation/field-spans';
 import type { TextValue } from '../../assemble-event';
-import { listFieldSpans } from '../../flyer/field-spans';
-import { getLineGap } from '../../flyer/flyer';
 import { isTemporalSpan } from '../../grammar/span';
+import { joinValues } from '../../join-values';
 import { isSameRow } from '../../layout/grouping';
 import { sliceLine } from '../../layout/join-lines';
+import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 

@@ -1,4 +1,4 @@
-import { hasCategory, getTokenText, type Token } from '../../grammar/token';
+import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import type { Page, PageLine } from '../../layout/page';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../locales/en/screenshot/line-roles';
 import type { KindOf, PhraseMatch } from '../phrase-table';
 import { isNextLine } from './text-blocks';
-import { OPEN_ENDINGS } from '../../locales/en/flyer/connective-words';
+import { OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 import { SIGN_OFFS } from '../../locales/en/sentence/vocabulary/line-labels';
 
 export type LabelKind = KindOf<typeof FIELD_LABELS>;

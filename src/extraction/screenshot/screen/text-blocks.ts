@@ -1,7 +1,7 @@
+import { estimateFontSize } from '../../layout/font-size';
 import { getAlignmentOffset, getCenterY, getWidth } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
 import type { Page, PageLine } from '../../layout/page';
-import { estimateFontSize } from '../../schedule/text/font-size';
 
 /** Multiples of the page's median text height. */
 const MIN_LINE_PITCH = 0.5;

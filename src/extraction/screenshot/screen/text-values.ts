@@ -1,6 +1,6 @@
 import type { SourceSpan } from '../../../domain/source-document';
+import { formatName } from '../../annotation/format-name';
 import type { TextValue } from '../../assemble-event';
-import { formatName } from '../../flyer/format-name';
 import type { PageLine } from '../../layout/page';
 
 export function getLineSpan({ lineIndex, text }: PageLine): SourceSpan {
@@ -20,16 +20,5 @@ export function createNameValue(
     text: formatName(line.text.slice(start, end)),
     spans: [{ lineIndex: line.lineIndex, start, end }],
     trace: [feature],
-  };
-}
-
-/** Returns `null` when none of `values` has text. */
-export function joinValues(values: readonly (TextValue | null | undefined)[], separator: string): TextValue | null {
-  const parts = values.filter((value): value is TextValue => Boolean(value?.text));
-  if (parts.length <= 1) return parts[0] ?? null;
-  return {
-    text: parts.map(({ text }) => text).join(separator),
-    spans: parts.flatMap(({ spans = [] }) => spans),
-    trace: parts[0]?.trace,
   };
 }

@@ -1,13 +1,15 @@
 import { isTicketStub, listColumnLines } from './ticket-layout';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
 import { assembleEvent, type TextValue } from '../../assemble-event';
-import { CUES, hasCue } from '../../flyer/cue-kinds';
 import { describeNotes } from '../../flyer/describe-notes';
-import { createFlyer, type FlyerLine } from '../../flyer/flyer';
+import { createFlyer } from '../../flyer/flyer';
 import { describeLocation } from '../../flyer/location/describe-location';
 import { resolveSelection } from '../../flyer/timing/resolve-selection';
 import { selectTiming } from '../../flyer/timing/select-timing';
 import { findSpan } from '../../grammar/span';
 import { hasCategory, isAttached } from '../../grammar/token';
+import { joinValues } from '../../join-values';
 import type { PageLine } from '../../layout/page';
 import { LINE_PREFIX_ROLES } from '../../locales/en/screenshot/line-roles';
 import {
@@ -21,13 +23,13 @@ import type { Reference } from '../../resolution/reference';
 import type { ExtractedEvent } from '../../types';
 import { isContentWord } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
-import { createNameValue, joinValues } from '../screen/text-values';
+import { createNameValue } from '../screen/text-values';
 
 const MIN_NAME_LENGTH = 3;
 const SEGMENT_SEPARATORS = ['*', '•'];
 
 /** Returns the index at which a separator, an address, a time or a price ends the name on `line`. */
-function findNameEnd({ tokens, fieldSpans }: FlyerLine): number {
+function findNameEnd({ tokens, fieldSpans }: AnnotatedLine): number {
   const separatorIndex = tokens.findIndex(({ text }, index) => index > 0 && SEGMENT_SEPARATORS.includes(text));
   let endIndex = Math.min(separatorIndex < 0 ? tokens.length : separatorIndex, fieldSpans[0]?.startIndex ?? Infinity);
   while (endIndex > 0 && tokens[endIndex - 1]?.kind === 'symbol' && tokens[endIndex - 1]?.text !== "'s") endIndex--;
@@ -47,7 +49,7 @@ function isAddressLine({ tokens, spans }: PageLine): boolean {
   return hasCategory(tokens[0], 'digits') || spans.some(({ kind }) => kind === 'address');
 }
 
-function isNameLine(line: FlyerLine): boolean {
+function isNameLine(line: AnnotatedLine): boolean {
   const tokens = line.tokens.slice(0, findNameEnd(line));
   const isPresenter = PRESENTER_WORDS.occursIn(line.tokens) || PRESENTER_WORDS.startsAt(line.below?.tokens ?? [], 0);
   return (
@@ -62,7 +64,7 @@ function isNameLine(line: FlyerLine): boolean {
 }
 
 /** The performer comes first and the venue last, unless an address or a venue noun shows otherwise. */
-function selectVenueLine(names: readonly FlyerLine[]): FlyerLine | undefined {
+function selectVenueLine(names: readonly AnnotatedLine[]): AnnotatedLine | undefined {
   if (names.length < 2) return undefined;
   const reversedNames = [...names].reverse();
   return (
@@ -73,14 +75,18 @@ function selectVenueLine(names: readonly FlyerLine[]): FlyerLine | undefined {
 }
 
 /** A ticket abbreviates the street after the venue to a number and a name: "THE LOFT * 12 GRAND". */
-function findShortAddress(venueLine: FlyerLine | undefined): TextValue | null {
+function findShortAddress(venueLine: AnnotatedLine | undefined): TextValue | null {
   if (!venueLine) return null;
   const startIndex = findNameEnd(venueLine) + 1;
   return venueLine.tokens[startIndex]?.kind === 'number' ? createNameValue(venueLine, 'afterVenue', startIndex) : null;
 }
 
-function describeName(line: FlyerLine | undefined, names: readonly FlyerLine[], feature: string): TextValue | null {
-  const createValue = (name: FlyerLine): TextValue =>
+function describeName(
+  line: AnnotatedLine | undefined,
+  names: readonly AnnotatedLine[],
+  feature: string,
+): TextValue | null {
+  const createValue = (name: AnnotatedLine): TextValue =>
     createNameValue(
       name,
       feature,
@@ -92,7 +98,7 @@ function describeName(line: FlyerLine | undefined, names: readonly FlyerLine[], 
 }
 
 /** The title is the first of `names`, or the two teams around "vs". */
-function describeTitle(names: readonly FlyerLine[]): TextValue | null {
+function describeTitle(names: readonly AnnotatedLine[]): TextValue | null {
   const [first, second] = names;
   if (first && second) {
     const lines = first.below && first.below === second.above ? [first, first.below, second] : [first, second];

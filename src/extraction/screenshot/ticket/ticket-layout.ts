@@ -1,9 +1,9 @@
+import { estimateFontSize } from '../../layout/font-size';
 import { getCenterX } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import { joinLines } from '../../layout/join-lines';
 import type { Page, PageLine } from '../../layout/page';
 import { TICKET_CONDITIONS } from '../../locales/en/screenshot/ticket-words';
-import { estimateFontSize } from '../../schedule/text/font-size';
 import type { RoleKind } from '../screen/line-roles';
 import { countRole, type Screen } from '../screen/screen';
 import { hasDay } from '../screen/timestamps';

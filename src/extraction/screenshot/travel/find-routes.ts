@@ -1,8 +1,8 @@
 import type { TextValue } from '../../assemble-event';
-import { getLineGap } from '../../flyer/flyer';
 import { isTemporalSpan } from '../../grammar/span';
 import { getTokenText, type Token } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
+import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import {

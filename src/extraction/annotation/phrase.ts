@@ -1,12 +1,12 @@
-import type { CueMask } from './cue-kinds';
-import type { FlyerLine } from './flyer';
+import type { AnnotatedLine } from './annotated-line';
+import type { CueMask } from './cues';
 import type { SourceSpan } from '../../domain/source-document';
 import { hasCategory, type Token } from '../grammar/token';
-import { AMBIGUOUS_FUNCTION_WORDS } from '../locales/en/flyer/connective-words';
+import { AMBIGUOUS_FUNCTION_WORDS } from '../locales/en/annotation/connective-words';
 
 /** A range of the tokens of one line that starts and ends with a word or a number. */
 export interface Phrase {
-  line: FlyerLine;
+  line: AnnotatedLine;
   startIndex: number;
   endIndex: number;
   cues: CueMask;
@@ -21,7 +21,7 @@ export interface Phrase {
 const CLOSING_MARKS = /^[!?)\]"”]+/;
 
 /** Returns tokens `[startIndex, endIndex)` of `line` without outer punctuation, or `null` when nothing remains. */
-export function createPhrase(line: FlyerLine, startIndex: number, endIndex: number): Phrase | null {
+export function createPhrase(line: AnnotatedLine, startIndex: number, endIndex: number): Phrase | null {
   const phrase = {
     line,
     startIndex: -1,
@@ -48,7 +48,10 @@ export function createPhrase(line: FlyerLine, startIndex: number, endIndex: numb
 }
 
 /** Returns the phrases between the field spans of `line`, further divided at each token that `isSeparator` accepts. */
-export function splitPhrases(line: FlyerLine, isSeparator?: (line: FlyerLine, index: number) => boolean): Phrase[] {
+export function splitPhrases(
+  line: AnnotatedLine,
+  isSeparator?: (line: AnnotatedLine, index: number) => boolean,
+): Phrase[] {
   const phrases: Phrase[] = [];
   let startIndex = 0;
   let spanIndex = 0;
@@ -95,20 +98,4 @@ export function getPhraseSpan({ line, startIndex, endIndex }: Phrase): SourceSpa
 export function getPhraseText(phrase: Phrase): string {
   const { start, end } = getPhraseSpan(phrase);
   return phrase.line.text.slice(start, end);
-}
-
-export function getFirstText({ tokens }: FlyerLine): string {
-  return tokens[0]?.text ?? '';
-}
-
-export function getLastText({ tokens }: FlyerLine): string {
-  return tokens[tokens.length - 1]?.text ?? '';
-}
-
-/** Returns whether the last word of `line`, and so any label that the line consists of, has a cue in `mask`. */
-export function endsWithCue(line: FlyerLine | undefined, mask: CueMask): boolean {
-  if (line === undefined || (line.cues & mask) === 0) return false;
-  let index = line.tokens.length - 1;
-  while (index > 0 && line.tokens[index]?.kind === 'symbol') index--;
-  return ((line.tokenCues[index] ?? 0) & mask) !== 0;
 }

@@ -1,4 +1,4 @@
-/** The roles that a word or phrase can signal on a flyer, as bit flags. */
+/** The roles that a word or phrase can signal on a page, as bit flags. */
 export const CUES = {
   eventNoun: 1 << 0,
   /** Qualifies the title that follows: "annual". */
@@ -54,4 +54,11 @@ export type CueMask = number;
 /** Returns whether `text` has any of the cues in `mask`. */
 export function hasCue(text: { cues: CueMask } | undefined, mask: CueMask): boolean {
   return text !== undefined && (text.cues & mask) !== 0;
+}
+
+/** Returns the union of `tokenCues` in `[startIndex, endIndex)`. */
+export function combineCues(tokenCues: readonly CueMask[], startIndex: number, endIndex: number): CueMask {
+  let cues = 0;
+  for (let index = startIndex; index < endIndex; index++) cues |= tokenCues[index] ?? 0;
+  return cues;
 }

@@ -1,6 +1,6 @@
 import { EVENT_NOUNS, EVENT_PHRASES } from './event-nouns';
 import { ONLINE_VENUES, ORGANIZATION_NOUNS, VENUE_NOUNS, VENUE_PHRASES, WEAK_VENUE_NOUNS } from './venue-nouns';
-import type { CueKind } from '../../../flyer/cue-kinds';
+import type { CueKind } from '../../../annotation/cues';
 
 const PRESENTING_PHRASES = `presents, present, proudly presents, proudly present, announces, organizes, organises,
   invite you to, invites you to, cordially invite you to, cordially invites you to, invite you for, invites you for,

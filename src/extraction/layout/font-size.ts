@@ -1,5 +1,5 @@
-import { getWidth } from '../../layout/geometry';
-import type { TextFragment } from '../../layout/page';
+import { getWidth } from './geometry';
+import type { TextFragment } from './page';
 
 /** Typical advance widths of a proportional font, in ems. */
 const CHARACTER_WIDTHS = { narrow: 0.28, regular: 0.55, capital: 0.68, wide: 0.86 };

@@ -1,6 +1,7 @@
-import { CUES, hasCue } from './cue-kinds';
 import { describeNotes } from './describe-notes';
-import type { Flyer, FlyerLine } from './flyer';
+import type { Flyer } from './flyer';
+import type { AnnotatedLine } from '../annotation/annotated-line';
+import { CUES, hasCue } from '../annotation/cues';
 import type { EventValues } from '../assemble-event';
 import { describeLocation } from './location/describe-location';
 import { describeTitle } from './title/describe-title';
@@ -9,7 +10,7 @@ import { rankTitles } from './title/rank-titles';
 export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' | 'notes'>;
 
 /** Selects the text fields of the event whose date and time are on `timingLines`. */
-export function describeFlyer(flyer: Flyer, timingLines: readonly FlyerLine[]): TextValues {
+export function describeFlyer(flyer: Flyer, timingLines: readonly AnnotatedLine[]): TextValues {
   const titles = rankTitles(flyer);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
   // The provider that an appointment is named after is also its venue.

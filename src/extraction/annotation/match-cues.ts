@@ -1,7 +1,7 @@
-import { type CueKind, type CueMask, CUES } from './cue-kinds';
+import { type CueKind, type CueMask, CUES } from './cues';
 import type { Token } from '../grammar/token';
 import { splitWords } from '../grammar/word-set';
-import { CUE_VOCABULARY } from '../locales/en/flyer/cue-phrases';
+import { CUE_VOCABULARY } from '../locales/en/annotation/cue-phrases';
 
 type CueTrie = Map<string, CueNode>;
 

@@ -1,0 +1,68 @@
+import { combineCues, type CueMask } from './cues';
+import { listFieldSpans } from './field-spans';
+import { matchCues } from './match-cues';
+import type { Span } from '../grammar/span';
+import type { PageLine } from '../layout/page';
+
+/** A page line with the features that every field's ranking reads. */
+export interface AnnotatedLine extends PageLine {
+  tokenCues: CueMask[];
+  /** Union of `tokenCues`. */
+  cues: CueMask;
+  fieldSpans: Span[];
+  /** The nearest line above, if it is close enough to be read together with this one. */
+  above: AnnotatedLine | undefined;
+  below: AnnotatedLine | undefined;
+  /** The lines of the page that a joined date or time replaces. */
+  parts: AnnotatedLine[] | undefined;
+}
+
+export function annotateLine(line: PageLine): AnnotatedLine {
+  const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens, spans } = line;
+  const tokenCues = matchCues(tokens);
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    textHeight,
+    isRotated,
+    lineIndex,
+    text,
+    tokens,
+    spans,
+    tokenCues,
+    cues: combineCues(tokenCues, 0, tokenCues.length),
+    fieldSpans: listFieldSpans(line),
+    above: undefined,
+    below: undefined,
+    parts: undefined,
+  };
+}
+
+/** Returns the number of tokens of `line` outside its field spans. */
+export function countTextTokens({ tokens, fieldSpans }: AnnotatedLine): number {
+  let tokenCount = tokens.length;
+  for (const span of fieldSpans) tokenCount -= span.endIndex - span.startIndex;
+  return tokenCount;
+}
+
+export function getFirstText({ tokens }: AnnotatedLine): string {
+  return tokens[0]?.text ?? '';
+}
+
+export function getLastText({ tokens }: AnnotatedLine): string {
+  return tokens[tokens.length - 1]?.text ?? '';
+}
+
+/** Returns whether the last word of `line`, and so any label that the line consists of, has a cue in `mask`. */
+export function endsWithCue(line: AnnotatedLine | undefined, mask: CueMask): boolean {
+  if (line === undefined || (line.cues & mask) === 0) return false;
+  let index = line.tokens.length - 1;
+  while (index > 0 && line.tokens[index]?.kind === 'symbol') index--;
+  return ((line.tokenCues[index] ?? 0) & mask) !== 0;
+}
+
+export function isUppercase({ text }: PageLine): boolean {
+  return text === text.toUpperCase();
+}

@@ -1,0 +1,25 @@
+import type { Phrase } from './phrase';
+import { hasCategory, type Token } from '../grammar/token';
+
+const MAX_ROOM_CODE_WORD_COUNT = 4;
+const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
+
+export function isRoomNumber(token: Token | undefined): boolean {
+  return (
+    token?.kind === 'number' && token.text.length > 2 && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')
+  );
+}
+
+/** Returns whether `phrase` names a room: "Room 12", or a building with a number, as in "Baird 210". */
+export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
+  if (endIndex - startIndex === wordCount && line.spans.length === 0) return false;
+  if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
+    return true;
+  }
+  if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word')
+    return false;
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    if (isRoomNumber(line.tokens[index])) return true;
+  }
+  return false;
+}
