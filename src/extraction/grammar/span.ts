@@ -36,6 +36,10 @@ export function isTemporalSpan(span: Span): boolean {
   return group === 'day' || group === 'time';
 }
 
+export function isHolidaySpan(span: Span): boolean {
+  return span.kind === 'date' && span.value.type === 'holiday';
+}
+
 /** Returns a copy of `span` that is not latent, for a caller whose context settles its meaning. */
 export function confirmSpan(span: Span): Span {
   return { ...span, isLatent: false };

@@ -26,12 +26,23 @@ export interface Token {
 
 export const WORD_HASH_COUNT = 4096;
 
+function combineCodes(firstCode: number, middleCode: number, lastCode: number, length: number): number {
+  return (firstCode * 599 + middleCode * 163 + lastCode * 31 + length * 1061) & (WORD_HASH_COUNT - 1);
+}
+
 /** Returns a constant-time hash, so that a lookup indexes an array instead of searching a map. */
-export function hashWord(text: string): number {
-  const { length } = text;
-  return (
-    (text.charCodeAt(0) * 599 + text.charCodeAt(length >> 1) * 163 + text.charCodeAt(length - 1) * 31 + length * 1061) &
-    (WORD_HASH_COUNT - 1)
+export function hashWord(word: string): number {
+  const { length } = word;
+  return combineCodes(word.charCodeAt(0), word.charCodeAt(length >> 1), word.charCodeAt(length - 1), length);
+}
+
+/** Returns `hashWord(text.slice(start, end))` without creating the substring. */
+export function hashRange(text: string, start: number, end: number): number {
+  return combineCodes(
+    text.charCodeAt(start),
+    text.charCodeAt((start + end) >> 1),
+    text.charCodeAt(end - 1),
+    end - start,
   );
 }
 

@@ -1,6 +1,6 @@
 import { normalizeCharacters } from './normalize-characters';
 import { getNumericSenses } from './numeric-senses';
-import { createSense, getToken, hasCategory, hashWord, type Sense, type Token } from './token';
+import { createSense, getToken, hasCategory, hashRange, type Sense, type Token } from './token';
 import { findFirstNumberLength, findFirstWordLength } from '../locales/en/lexicon/joined-words';
 import { findLexiconEntry } from '../locales/en/lexicon/lexicon';
 import { REPAIR_PADDING, repairOcrErrors } from '../locales/en/lexicon/ocr-repairs';
@@ -9,13 +9,15 @@ import { CLITIC_FORM, ORDINAL_FORM, WORD_ENDING_FORM } from '../locales/en/lexic
 interface Scanner {
   /** The unmodified text. */
   line: string;
+  /** `line` after normalization and repair, with the same offsets. */
+  text: string;
   isOcrText: boolean;
   hasLinkHint: boolean;
   tokens: Token[];
 }
 
 const MAX_CELL_LENGTH = 9;
-const NUMBER_FORM = combineForms([
+const COMPOUND_NUMBER_FORM = combineForms([
   /\d{4}[-/.]\d\d?[-/.]\d\d?(?![\d:])/,
   /\d{3}[-.]\d{3}[-.]\d{4}/,
   /\d\d?(?: ?\/ ?\d\d? ?\/ ?|\.\d\d?\.|-\d\d?-)(?:\d{4}|\d\d(?![\d:]| ?[ap]m))/,
@@ -23,7 +25,6 @@ const NUMBER_FORM = combineForms([
   /(?:(?:1[0-2]|0?\d)\/\d\d?|\d\d\/(?:1[0-2]|0?\d))(?!\d|:\d|st|nd|rd|th)/,
   /\d{1,3}\.\d\d?(?!\d|:\d)/,
   ORDINAL_FORM,
-  /\d+/,
 ]);
 const LINK_HINT = /@\w|www\.|:\/\/|\.(?:com|org|net|edu|gov|info|io|co|ly|me|us|uk|ca|au|gle|gg|app)\b/;
 const LINK_FORM = combineForms([
@@ -64,11 +65,18 @@ function findWordEnd(text: string, start: number): number {
   return text.length;
 }
 
+function findNumberEnd(text: string, start: number): number {
+  let end = start + 1;
+  while (end < text.length && getTokenKind(text.charCodeAt(end)) === 'number') end++;
+  const mayContinue = end < text.length && (text[end] !== ' ' || text.startsWith('/', end + 1));
+  return mayContinue ? Math.max(end, findFormEnd(COMPOUND_NUMBER_FORM, text, start)) : end;
+}
+
 function findTokenEnd(text: string, start: number, kind: Token['kind'], hasLinkHint: boolean): number {
   const linkEnd = hasLinkHint ? findFormEnd(LINK_FORM, text, start) : start;
   if (linkEnd > start) return linkEnd;
   if (kind === 'word') return findWordEnd(text, start);
-  if (kind === 'number') return findFormEnd(NUMBER_FORM, text, start);
+  if (kind === 'number') return findNumberEnd(text, start);
   return text[start] === "'" ? Math.max(start + 1, findFormEnd(CLITIC_FORM, text, start)) : start + 1;
 }
 
@@ -95,23 +103,25 @@ function findFirstTokenLength(
   return kind === 'number' && followsMonth ? findFirstNumberLength(text, line, start) : text.length;
 }
 
-function addToken(scanner: Scanner, text: string, kind: Token['kind'], start: number): void {
-  const hash = hashWord(text);
-  const entry = findLexiconEntry(text, hash);
-  const length =
-    entry === undefined && scanner.isOcrText ? findFirstTokenLength(scanner, text, kind, start) : text.length;
-  if (length < text.length) {
-    addToken(scanner, text.slice(0, length), kind, start);
-    addToken(scanner, text.slice(length), getTokenKind(text.charCodeAt(length)), start + length);
+function addToken(scanner: Scanner, kind: Token['kind'], start: number, end: number): void {
+  const { line, text: lineText, tokens } = scanner;
+  const hash = hashRange(lineText, start, end);
+  const entry = findLexiconEntry(lineText, start, end, hash);
+  const text = entry?.text ?? lineText.slice(start, end);
+  const firstEnd =
+    entry === undefined && scanner.isOcrText ? start + findFirstTokenLength(scanner, text, kind, start) : end;
+  if (firstEnd < end) {
+    addToken(scanner, kind, start, firstEnd);
+    addToken(scanner, getTokenKind(lineText.charCodeAt(firstEnd)), firstEnd, end);
     return;
   }
-  scanner.tokens.push({
+  tokens.push({
     kind,
-    text: entry?.text ?? text,
+    text,
     hash: entry?.hash ?? hash,
     start,
-    end: start + length,
-    isCapitalized: kind === 'word' && scanner.line.charCodeAt(start) !== text.charCodeAt(0),
+    end,
+    isCapitalized: kind === 'word' && line.charCodeAt(start) !== lineText.charCodeAt(start),
     senses: entry?.senses ?? getUnlistedSenses(text, kind, scanner.hasLinkHint),
   });
 }
@@ -122,13 +132,17 @@ function addToken(scanner: Scanner, text: string, kind: Token['kind'], start: nu
  */
 export function tokenizeLine(line: string, isOcrText = true): Token[] {
   let text = normalizeCharacters(line);
-  const scanner: Scanner = { line, isOcrText, hasLinkHint: false, tokens: [] };
+  const scanner: Scanner = { line, text, isOcrText, hasLinkHint: false, tokens: [] };
   // Most cells of a table or grid are one listed token.
-  if (text.length <= MAX_CELL_LENGTH && text !== '' && findLexiconEntry(text, hashWord(text))) {
-    addToken(scanner, text, getTokenKind(text.charCodeAt(0)), 0);
+  if (
+    text.length <= MAX_CELL_LENGTH &&
+    text !== '' &&
+    findLexiconEntry(text, 0, text.length, hashRange(text, 0, text.length))
+  ) {
+    addToken(scanner, getTokenKind(text.charCodeAt(0)), 0, text.length);
     return scanner.tokens;
   }
-  if (isOcrText) text = repairOcrErrors(text);
+  if (isOcrText) text = scanner.text = repairOcrErrors(text);
   scanner.hasLinkHint = LINK_HINT.test(text);
   for (let offset = 0; offset < text.length;) {
     const start = offset++;
@@ -145,7 +159,7 @@ export function tokenizeLine(line: string, isOcrText = true): Token[] {
     }
     const kind = getTokenKind(code);
     offset = findTokenEnd(text, start, kind, scanner.hasLinkHint);
-    addToken(scanner, text.slice(start, offset), kind, start);
+    addToken(scanner, kind, start, offset);
   }
   return scanner.tokens;
 }

@@ -48,9 +48,10 @@ function addSpan(parts: TimingParts, span: Span): void {
   if (span.dayPart !== undefined && isDaySpan(span)) parts.dayPart ??= span.dayPart;
   if (span.kind === 'date') {
     addDate(parts, span.value);
-  } else if (span.kind === 'time' && parts.time) {
+  } else if (span.kind === 'time') {
+    if (parts.time === undefined) parts.time = span.value;
     // A time after a zone restates the first one in another zone: "2pm ET / 11am PT".
-    if (parts.timeZone === undefined && parts.otherTimes.length < MAX_ALTERNATIVE_COUNT)
+    else if (parts.timeZone === undefined && parts.otherTimes.length < MAX_ALTERNATIVE_COUNT)
       parts.otherTimes.push(span.value);
   } else if (span.kind === 'recurrence' && parts.recurrence) {
     // "Biweekly, every Monday": the more specific rule supplies the days, and either supplies the interval.

@@ -30,7 +30,7 @@ export function createEvents(
     );
     const isSplitAmbiguous =
       (index > 0 && mayBeOneEvent(groups[index - 1], group)) || mayBeOneEvent(group, groups[index + 1]);
-    for (const timing of resolveTimings(timingSpans, context, { isRecurring, title: title?.text, ...options })) {
+    for (const timing of resolveTimings(timingSpans, context, { ...options, isRecurring, title: title?.text })) {
       const reminder = resolveReminder(group, timing, context);
       const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
       if (isSplitAmbiguous)

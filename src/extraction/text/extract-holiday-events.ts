@@ -2,7 +2,8 @@ import { createEvents } from './create-events';
 import type { Statement } from './read-line';
 import { flagField } from '../extracted-field';
 import { parseTokens } from '../grammar/parse-line';
-import { confirmSpan, isDaySpan } from '../grammar/span';
+import { confirmSpan, isDaySpan, isHolidaySpan } from '../grammar/span';
+import { CUES } from '../locales/en/sentence/line-cues';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
 /**
@@ -14,13 +15,11 @@ export function extractHolidayEvents(
   context: ExtractionContext,
 ): ExtractedEvent[] | null {
   const statement = statements[0];
-  if (statement === undefined || statements.length > 1) return null;
+  if (statement === undefined || statements.length > 1 || !(statement.clause.cues & CUES.holiday)) return null;
   const { timingSpans, titleTerms } = statement.clause;
   if (timingSpans.some((span) => isDaySpan(span) || span.kind === 'relativeTime')) return null;
   const tokens = titleTerms.title.map(({ token }) => token);
-  const holiday = parseTokens(tokens, statement.line.lineIndex).find(
-    (span) => span.kind === 'date' && span.value.type === 'holiday',
-  );
+  const holiday = parseTokens(tokens, statement.line.lineIndex).find(isHolidaySpan);
   if (holiday === undefined || (holiday.startIndex > 0 && (holiday.endIndex < tokens.length || timingSpans.length > 0)))
     return null;
   const events = createEvents(

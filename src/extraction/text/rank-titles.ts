@@ -6,6 +6,7 @@ import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/vocabulary/line-labels';
+import { addFeature, type Score } from '../scoring';
 
 const TITLE_WEIGHTS = {
   labelled: 12,
@@ -16,6 +17,7 @@ const TITLE_WEIGHTS = {
   /** A standalone line before the timing. */
   heading: 4,
   commanded: 2,
+  stated: 0,
   besideTiming: 2,
   eventNoun: 2,
   first: 1,
@@ -37,15 +39,8 @@ interface StatementPosition {
   precedesTiming: boolean;
 }
 
-export interface TitleCandidate {
+export interface TitleCandidate extends Score<TitleFeature> {
   statement: Statement;
-  score: number;
-  features: string[];
-}
-
-function addFeature(candidate: TitleCandidate, feature: TitleFeature): void {
-  candidate.features.push(feature);
-  candidate.score += TITLE_WEIGHTS[feature];
 }
 
 function scoreStatement(
@@ -57,7 +52,7 @@ function scoreStatement(
   const { title, feature } = clause.titleTerms;
   const hasEventNoun = title.some(({ text }) => isEventNoun(text));
   const lastTerm = title[title.length - 1];
-  const candidate: TitleCandidate = { statement, score: 0, features: [] };
+  const candidate: TitleCandidate = { statement, weights: TITLE_WEIGHTS, score: 0, features: [] };
   if (label === 'title') addFeature(candidate, 'labelled');
   if (feature === 'named') addFeature(candidate, 'named');
   if (isAnchor && hasOtherEvents) addFeature(candidate, 'listItem');
@@ -85,7 +80,14 @@ export function rankTitles({ statements, anchors }: StatementGroup, hasOtherEven
   const firstStatement = titledStatements[0];
   if (firstStatement === undefined) return [];
   if (titledStatements.length === 1)
-    return [{ statement: firstStatement, score: 0, features: [firstStatement.clause.titleTerms.feature] }];
+    return [
+      {
+        statement: firstStatement,
+        weights: TITLE_WEIGHTS,
+        score: 0,
+        features: [firstStatement.clause.titleTerms.feature],
+      },
+    ];
   const anchorSet = new Set(anchors);
   const timingLineIndex = anchors[0]?.line.lineIndex ?? 0;
   return titledStatements

@@ -18,6 +18,7 @@ interface LexiconEntry {
 /** A linked list of the spellings with one hash. */
 interface Bucket {
   spelling: string;
+  length: number;
   entry: LexiconEntry;
   next: Bucket | undefined;
 }
@@ -64,16 +65,20 @@ function createBuckets(): (Bucket | undefined)[] {
   const bucketsByHash = new Array<Bucket | undefined>(WORD_HASH_COUNT).fill(undefined);
   createEntries().forEach((entry, spelling) => {
     const hash = hashWord(spelling);
-    bucketsByHash[hash] = { spelling, entry, next: bucketsByHash[hash] };
+    bucketsByHash[hash] = { spelling, length: spelling.length, entry, next: bucketsByHash[hash] };
   });
   return bucketsByHash;
 }
 
 let buckets: (Bucket | undefined)[] | undefined;
 
-/** Returns the entry of `text`, whose `hashWord` is `hash`. An unlisted word is a `name`; a function word has no sense. */
-export function findLexiconEntry(text: string, hash: number): LexiconEntry | undefined {
-  let bucket = (buckets ??= createBuckets())[hash];
-  while (bucket !== undefined && bucket.spelling !== text) bucket = bucket.next;
-  return bucket?.entry;
+/**
+ * Returns the entry of `text` from `start` to `end`, whose `hashRange` is `hash`.
+ * An unlisted word is a `name`; a function word has no sense.
+ */
+export function findLexiconEntry(text: string, start: number, end: number, hash: number): LexiconEntry | undefined {
+  for (let bucket = (buckets ??= createBuckets())[hash]; bucket !== undefined; bucket = bucket.next) {
+    if (bucket.length === end - start && text.startsWith(bucket.spelling, start)) return bucket.entry;
+  }
+  return undefined;
 }

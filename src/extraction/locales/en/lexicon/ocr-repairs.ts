@@ -14,6 +14,7 @@ interface RepairGroup {
 }
 
 const DIGIT = /\d/;
+const COMMA_TIME_FORM = '\\b(?:[01]?\\d|2[0-3]),(?:00|15|30|45)';
 const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 
 function restoreDigits(text: string): string {
@@ -26,6 +27,10 @@ function restoreMixedDigits(text: string): string {
 
 function restoreLetters(text: string): string {
   return text.replace(/0/g, 'o').replace(/1/g, 'l');
+}
+
+function restorePeriod(text: string): string {
+  return text.replace(',', '.');
 }
 
 function removeSpaces(text: string): string {
@@ -81,6 +86,22 @@ function createRepairGroups(): RepairGroup[] {
           new RegExp(`(?<=${MONTH_FORM}\\.? ?)(?:[123][oil]|\\b[il](?:\\d|(?=st)))(?=(?:st|nd|rd|th|[hst])?\\b)`, 'g'),
           restoreDigits,
         ],
+      ],
+    },
+    {
+      hint: /\d,[0134][05]/,
+      requiresDigit: true,
+      repairs: [
+        // "7,30pm" and the start of "7,00-9,00"
+        [
+          new RegExp(
+            `(?<![$£€] ?|\\d[,.]|${MONTH_FORM}\\.? )${COMMA_TIME_FORM}(?= ?(?:[ap]\\.?m|h)\\b| ?- ?\\d\\d?(?:[,.:]\\d\\d(?!\\d| ?€)| ?[ap]\\.?m\\b))`,
+            'g',
+          ),
+          restorePeriod,
+        ],
+        // The end of that range.
+        [new RegExp(`(?<=\\d[.:]\\d\\d ?- ?)${COMMA_TIME_FORM}(?!\\d)`, 'g'), restorePeriod],
       ],
     },
     {

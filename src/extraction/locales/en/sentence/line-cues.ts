@@ -21,6 +21,8 @@ export const CUES = {
   calendarDestination: 1 << 6,
   reminderRefusal: 1 << 7,
   recurrenceAdjective: 1 << 8,
+  /** `parseTerms` sets this bit, because rules find holidays. */
+  holiday: 1 << 9,
 };
 
 /** Returns the union of the `CUES` that occur in a line's tokens or terms. */

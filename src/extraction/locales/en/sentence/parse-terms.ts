@@ -3,7 +3,7 @@ import { confirmSentenceSpans } from './confirm-sentence-spans';
 import { CUES, detectCues } from './line-cues';
 import { FILLERS } from './vocabulary/speech-phrases';
 import { parseTokens } from '../../../grammar/parse-line';
-import { isTemporalSpan, type Span } from '../../../grammar/span';
+import { isHolidaySpan, isTemporalSpan, type Span } from '../../../grammar/span';
 import { createTerms, type Term } from '../../../grammar/terms';
 import type { Token } from '../../../grammar/token';
 
@@ -81,5 +81,6 @@ export function parseTerms(lineTokens: readonly Token[], lineIndex: number): Par
     terms = applyCorrections(terms, spans);
     cues = detectCues(terms);
   }
+  if (spans.some(isHolidaySpan)) cues |= CUES.holiday;
   return { terms, cues };
 }
