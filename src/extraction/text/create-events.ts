@@ -1,6 +1,7 @@
-import { flagUnparsedTiming, mayBeOneEvent } from './ambiguity-checks';
+import { isRequest, mayBeOneEvent } from './ambiguous-splits';
 import { createPlaceTitle } from './create-title';
 import { describeGroups, type Description } from './describe-groups';
+import { flagUnparsedTiming } from './flag-unparsed-timing';
 import { groupStatements } from './group-statements';
 import type { Statement } from './read-line';
 import { resolveReminder } from './resolve-reminder';
@@ -28,9 +29,12 @@ export function createEvents(
     const isRecurring = group.statements.some(
       ({ clause }) => clause.cues & CUES.recurrenceAdjective && RECURRENCE_ADJECTIVES.occursIn(clause.terms),
     );
+    const timings = resolveTimings(timingSpans, context, { ...options, isRecurring, title: title?.text });
     const isSplitAmbiguous =
-      (index > 0 && mayBeOneEvent(groups[index - 1], group)) || mayBeOneEvent(group, groups[index + 1]);
-    for (const timing of resolveTimings(timingSpans, context, { ...options, isRecurring, title: title?.text })) {
+      (timings.length > 1 && isRequest(group)) ||
+      (index > 0 && mayBeOneEvent(groups[index - 1], group, options.isPhoto)) ||
+      mayBeOneEvent(group, groups[index + 1], options.isPhoto);
+    for (const timing of timings) {
       const reminder = resolveReminder(group, timing, context);
       const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
       if (isSplitAmbiguous)

@@ -1,11 +1,13 @@
 import { listAnchors } from './list-anchors';
 import type { Statement } from './read-line';
+import type { PhraseSet } from '../grammar/phrase-set';
 import { isDaySpan, type Span } from '../grammar/span';
 import { getTermText } from '../grammar/terms';
 import { areCompetingDays, getTimingSlot } from '../locales/en/sentence/timing-clusters';
 import { ANAPHORS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
 import { WEAK_CORRECTION_CUES } from '../locales/en/sentence/vocabulary/speech-phrases';
+import { CHECK_IN_TITLES, CHECK_OUT_TITLES, END_TITLES } from '../locales/en/sentence/vocabulary/timing-phrases';
 
 /** The statements about one event. */
 export interface StatementGroup {
@@ -17,6 +19,9 @@ export interface StatementGroup {
   day: Span | undefined;
   time: Span | undefined;
 }
+
+/** One statement each for the day and the time. */
+const MAX_START_ANCHOR_COUNT = 2;
 
 export function hasTitle({ clause }: Statement): boolean {
   return clause.titleTerms.title.length > 0;
@@ -70,6 +75,24 @@ function isCorrection(statement: Statement): boolean {
   return !hasTitle(statement) && WEAK_CORRECTION_CUES.occursIn(statement.clause.terms);
 }
 
+function hasOnlyTitle({ clause }: Statement, phrases: PhraseSet): boolean {
+  const { title } = clause.titleTerms;
+  return title.length > 0 && phrases.findEnd(title, 0) === title.length;
+}
+
+/** "... and coming home Sunday", or a check-out after a check-in. */
+function statesEnd({ anchors }: StatementGroup, anchor: Statement): boolean {
+  const firstAnchor = anchors[0];
+  if (firstAnchor === undefined || anchors.length > MAX_START_ANCHOR_COUNT) return false;
+  if (hasOnlyTitle(anchor, CHECK_OUT_TITLES)) return CHECK_IN_TITLES.occursIn(firstAnchor.clause.terms);
+  return anchor.line === firstAnchor.line && hasOnlyTitle(anchor, END_TITLES);
+}
+
+function convertToEnd(span: Span): Span {
+  if (span.kind === 'date') return { ...span, kind: 'endDate' };
+  return span.kind === 'time' ? { ...span, kind: 'endTime' } : span;
+}
+
 /** Returns how many of the `pending` statements between two events belong to the earlier one. */
 function countTrailingStatements(pending: readonly Statement[], anchor: Statement, isTitleFirst: boolean): number {
   const labelIndex = pending.findIndex(({ label }) => label === 'title');
@@ -91,6 +114,11 @@ function addAnchor(group: StatementGroup, anchor: Statement): void {
 
 /** Adds `anchor` to `group` and returns `true` when it is about the same event. */
 function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: Statement | undefined): boolean {
+  if (statesEnd(group, anchor)) {
+    group.anchors.push(anchor);
+    for (const span of anchor.clause.timingSpans) group.timingSpans.push(convertToEnd(span));
+    return true;
+  }
   if (!hasConflict(group, anchor)) {
     if (anchor.isListed || isSeparateItem(group, anchor, nextAnchor)) return false;
   } else if (asksForReminder(anchor) && (!hasTitle(anchor) || repeatsEventNoun(group, anchor))) {

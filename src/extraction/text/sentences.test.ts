@@ -151,15 +151,51 @@ test('source spans locate each field in the input', () => {
   expect(sourceTexts).toEqual([['lunch', 'with Ines'], ['Friday', 'at 1'], ['Rosa']]);
 });
 
-test('two events from one request are flagged, because it may describe only one', () => {
-  const events = extractAllEvents('The roofer comes on Tuesday, so remind me on Monday to move the car');
-  expect(events.map(({ fields }) => fields.start.reason?.code)).toEqual(['multiple-dates', 'multiple-dates']);
+test.each([
+  'The roofer comes on Tuesday, so remind me on Monday to move the car',
+  'The roofer comes on Tuesday so I need to move the car on Monday',
+  'Add a fitting on March 3 and March 10',
+])('both events of "%s" are flagged, because it may describe only one', (text) => {
+  expect(extractAllEvents(text).map(({ fields }) => fields.start.reason?.code)).toEqual([
+    'multiple-dates',
+    'multiple-dates',
+  ]);
+});
+
+test.each([
+  ['Review on Tuesday at 2pm, done at 4', '2027-01-12T14:00', '2027-01-12T16:00'],
+  ['Ski trip on Friday and coming home Sunday', '2027-01-08', '2027-01-10'],
+  ['Check-in: May 7 at 3pm\nCheck-out: May 9 at 11am', '2027-05-07T15:00', '2027-05-09T11:00'],
+])('the second clause of "%s" states the end', (text, start, end) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ start, end });
+});
+
+test.each([
+  ['Set a reminder for 20 minutes to drain the pasta', 'Drain the pasta', '2027-01-07T10:20'],
+  ['Lock the door at 11pm', 'Lock the door', '2027-01-07T23:00'],
+  ['Wake up at 4 tomorrow', 'Wake up', '2027-01-08T04:00'],
+])('the context in "%s" determines the meaning of its time', (text, title, start) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ title, start });
 });
 
 test.each([
   ['Review at 25:00 tomorrow', 'start', 'time-missing'],
   ['Review on Toosday at 2', 'start', 'date-approximate'],
   ['Review tomorrow at 2 for several hours', 'end', 'end-ambiguous'],
+  ['Review tomorrow after lunch', 'start', 'time-missing'],
+  ['Review tomorrow for 2 hours', 'start', 'time-missing'],
+  ['Review on 15 at 3pm', 'start', 'date-approximate'],
+  ['Review tmrrw at 3pm', 'start', 'date-approximate'],
+  ['Review in 3 business days at 3pm', 'start', 'date-approximate'],
+  ['Party on my birthday at 7pm', 'start', 'date-approximate'],
+  ['Review tomorrow after 5pm', 'start', 'time-approximate'],
+  ['Coffee before my 3pm class on Friday', 'start', 'time-approximate'],
+  ['Lunch at 5 Spice tomorrow', 'start', 'time-approximate'],
+  ['Set a reminder tomorrow at 9, my lesson is at 11', 'start', 'multiple-times'],
+  ['Review on Friday from 2pm until dinner', 'end', 'end-ambiguous'],
+  ['Review tomorrow at 2pm for 45', 'end', 'end-ambiguous'],
+  ['Overnight shift on Friday at 10pm', 'end', 'end-ambiguous'],
+  ['Two week trip starting June 1', 'end', 'end-ambiguous'],
   ['Piano every Monday until spring break', 'recurrence', 'recurrence-ambiguous'],
 ])('the unparsed words in "%s" flag the field %s', (text, fieldName, code) => {
   expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });

@@ -1,9 +1,11 @@
 import type { DayPart } from '../../../grammar/values';
 
+export const WAKING_ACTIVITY = /\b(?:wake|get) (?:me |us )?up\b/i;
+
 const ACTIVITIES: [pattern: RegExp, dayPart: DayPart][] = [
   [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|standup|school run)\b/i, 'morning'],
   [
-    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|pub|bedtime|fireworks|sunset|happy hour|comedy|pints?|bowling|poker|theat(?:re|er)|film)\b/i,
+    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|pub|bed|bedtime|sleep|fireworks|sunset|happy hour|comedy|pints?|bowling|poker|theat(?:re|er)|film)\b/i,
     'evening',
   ],
   [

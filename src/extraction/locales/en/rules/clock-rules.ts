@@ -58,7 +58,7 @@ export const createClockRules = (): Rule[] => [
     pattern: '<hour> ,|.|- <minute> <meridiem>',
     createValue: (hour, minute, meridiem) =>
       hour <= 12 && minute % 15 === 0 ? createClockTime(hour, minute, meridiem) : null,
-    examples: ['7,30 pm', '7-30pm'],
+    examples: ['7, 30 pm', '7-30pm'],
     counterexamples: ['May 7, 10 am'],
   }),
   defineRule({

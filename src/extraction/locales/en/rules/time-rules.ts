@@ -84,6 +84,8 @@ export const createTimeRules = (): Rule[] => [
     category: 'doorsTime',
     pattern: '(doors|door|gates|gate opens) open|opens|opening? at|@|:|from|-? <clock>',
     createValue: keepValue,
+    isApplicable: (tokens, startIndex) =>
+      getTokenText(tokens, startIndex - 1) !== 'the' || getTokenText(tokens, startIndex + 1) !== 'at',
     examples: ['Doors 7', 'doors open at 6:30pm'],
   }),
   defineRule({

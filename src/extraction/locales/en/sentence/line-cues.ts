@@ -7,6 +7,7 @@ import {
   RESCHEDULING_PHRASES,
   WEAK_CORRECTION_CUES,
 } from './vocabulary/speech-phrases';
+import { VAGUE_DAYS, VAGUE_ENDS, VAGUE_TIMES } from './vocabulary/timing-phrases';
 import { definePhraseDetector } from '../../../grammar/phrase-detector';
 import { definePhrases } from '../../../grammar/phrase-set';
 
@@ -21,8 +22,9 @@ export const CUES = {
   calendarDestination: 1 << 6,
   reminderRefusal: 1 << 7,
   recurrenceAdjective: 1 << 8,
+  vagueTiming: 1 << 9,
   /** `parseTerms` sets this bit, because rules find holidays. */
-  holiday: 1 << 9,
+  holiday: 1 << 10,
 };
 
 /** Returns the union of the `CUES` that occur in a line's tokens or terms. */
@@ -39,4 +41,7 @@ export const detectCues = definePhraseDetector([
   [CUES.calendarDestination, CALENDAR_DESTINATIONS],
   [CUES.reminderRefusal, REMINDER_REFUSALS],
   [CUES.recurrenceAdjective, RECURRENCE_ADJECTIVES],
+  [CUES.vagueTiming, VAGUE_DAYS],
+  [CUES.vagueTiming, VAGUE_ENDS],
+  [CUES.vagueTiming, VAGUE_TIMES],
 ]);

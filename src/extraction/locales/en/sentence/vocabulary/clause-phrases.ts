@@ -89,7 +89,4 @@ export const NON_TITLE_STARTERS = defineWords(
 );
 export const ANAPHORS = defineWords('it its that this the which');
 
-/** Words that limit a series. Outside a span, they show a limit that the grammar has not read. */
-export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during');
 export const DAY_OFF_MARKS = defineWords('off rest free');
-export const DAY_FRAGMENT = /^(?!birth|holi|pay)[a-z]*(?:day|morrow)$/;

@@ -8,7 +8,7 @@ const CALENDAR = 'calendar|calendars|schedule|diary|agenda|planner|reminders';
 export const PREAMBLES = definePhrases(
   '(hi|hello|hey|hi there|hey there|hello there|good morning|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thank you)',
   '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar|calendar ,)',
-  '(please|pls|plz|kindly|just|also|and|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|and to|as well as|as|since|because)',
+  '(please|pls|plz|kindly|just|also|again|again to|and|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|and to|as well as|as|since|because)',
   'no|nope|well|right|great|perfect|cool|awesome|good|sorry ,|.|!',
   "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|help me|help me to|try to|try and|how about|what about|how to)",
   '(can|could|would|will|shall) you|u|we|i possibly?',
@@ -117,6 +117,7 @@ export const DETERMINERS = defineWords('a an the my our your');
 export const REMINDER_WORDS = defineWords(
   'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',
 );
+export const TIMER_NOUNS = defineWords('reminder alarm alert timer');
 export const RECURRENCE_ADJECTIVES = definePhrases('recurring|reoccurring|recurrent|repeating');
 
 export const REMINDER_REFUSALS = definePhrases(

@@ -1,0 +1,35 @@
+import { definePhrases } from '../../../../grammar/phrase-set';
+
+/** Times that depend on the speaker's routine or on the sun. */
+export const VAGUE_TIMES = definePhrases(
+  'after|before breakfast|lunch|dinner|supper|work|school|class|church|bed|dark',
+  'at|around|by|before|after (sunrise|sunset|dawn|dusk|bedtime|dinnertime|bed time|lunch time|dinner time)',
+  '(first thing|same time|this time|in a bit|in a while|in a little while)',
+);
+
+export const VAGUE_DAYS = definePhrases(
+  'business|working days',
+  'first|second|third|fourth|last|1st|2nd|3rd|4th week|weekend of|in',
+  'on my|our|his|her|their (birthday|anniversary|day off)',
+  'on (payday|diwali|eid|hanukkah|passover|rosh hashanah|yom kippur|lunar new year|chinese new year)',
+);
+
+export const VAGUE_ENDS = definePhrases(
+  '(for a while|for a bit|half a day|half day|half - day|overnight|all night|all weekend|all week)',
+  'rest of the day|morning|afternoon|evening|night|week',
+);
+
+/** A clause with no other title states the end of the event before it: "..., done at 4". */
+export const END_TITLES = definePhrases(
+  '(end|ends|ending|done|over|finish|finished|back|returning)',
+  'come|coming|get|getting home|back',
+);
+
+export const CHECK_IN_TITLES = definePhrases('(check in|check - in|checkin)');
+export const CHECK_OUT_TITLES = definePhrases('(check out|check - out|checkout)');
+
+/** Words that limit a series. Outside a span, they show a limit that the grammar has not read. */
+export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during');
+
+/** A misspelled weekday or "tomorrow". */
+export const DAY_FRAGMENT = /^(?:(?!birth|holi|pay)[a-z]*(?:day|morrow)|to?m+o?r+o?w)$/;

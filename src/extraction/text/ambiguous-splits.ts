@@ -1,0 +1,31 @@
+import { hasTitle, type StatementGroup } from './group-statements';
+import type { Statement } from './read-line';
+
+const SENTENCE_END = /[.!?;]/;
+
+/** Returns whether the speaker asks for an event or a reminder, which is rarely more than one. */
+export function isRequest({ statements }: StatementGroup): boolean {
+  return statements.some(({ clause }) => clause.titleTerms.feature !== 'stated');
+}
+
+function areInOneSentence(first: Statement, second: Statement): boolean {
+  return !SENTENCE_END.test(second.line.text.slice(first.clause.timingSpans[0]?.end, second.clause.terms[0]?.start));
+}
+
+/**
+ * One request, a clause without its own title or day, or a dependent clause ("..., so I must pack on Monday") may
+ * describe a single event by two dates or times.
+ */
+export function mayBeOneEvent(
+  first: StatementGroup | undefined,
+  second: StatementGroup | undefined,
+  isPhoto = false,
+): boolean {
+  const firstAnchor = first?.anchors[0];
+  const anchor = second?.anchors[0];
+  if (!first || !second || !anchor || firstAnchor?.line !== anchor.line) return false;
+  if (isRequest(first) || isRequest(second)) return true;
+  const hasOwnDay = second.day !== undefined && second.day !== first.day;
+  if (anchor.isListed) return (!first.time && !hasOwnDay) || (!first.day && !second.time);
+  return !hasTitle(anchor) || !hasOwnDay || (!isPhoto && areInOneSentence(firstAnchor, anchor));
+}
