@@ -57,9 +57,9 @@ test('a chat screenshot that is shared twice is marked as a duplicate', async ({
 
 test('Save All skips a duplicate and saves an overlapping event', async ({ app, page }) => {
   await page.evaluate(() => {
-    const { addOutsideEntry } = window.device.calendar;
-    addOutsideEntry({ title: 'Swim lesson', start: '2027-09-14T20:00:00.000Z', end: '2027-09-14T21:00:00.000Z' });
-    addOutsideEntry({ title: 'Choir', start: '2027-09-15T22:30:00.000Z', end: '2027-09-15T23:30:00.000Z' });
+    const { addExternalEntry } = window.device.calendar;
+    addExternalEntry({ title: 'Swim lesson', start: '2027-09-14T20:00:00.000Z', end: '2027-09-14T21:00:00.000Z' });
+    addExternalEntry({ title: 'Choir', start: '2027-09-15T22:30:00.000Z', end: '2027-09-15T23:30:00.000Z' });
   });
   await app.setPermission('calendar', 'granted');
   await app.shareText(THREE_EVENTS);

@@ -6,7 +6,7 @@ import { THREE_EVENTS } from './support/test-inputs';
 const TAP_INTERVAL_MILLISECONDS = 200;
 
 /** The page times the second tap, so the latency of the test runner cannot lengthen the interval. */
-async function tapTwice(target: Locator): Promise<void> {
+async function performDoubleTap(target: Locator): Promise<void> {
   await target.hover();
   await target.evaluate(async (element: HTMLElement, interval) => {
     const { x, y, width, height } = element.getBoundingClientRect();
@@ -18,14 +18,14 @@ async function tapTwice(target: Locator): Promise<void> {
 }
 
 test('a double tap does not press the control that replaces its target', async ({ app, page }) => {
-  await tapTwice(app.getButton('Type or paste'));
+  await performDoubleTap(app.getButton('Type or paste'));
   await app.getField('Event text').fill(THREE_EVENTS);
-  await tapTwice(app.getButton('Continue'));
-  await tapTwice(app.getButton('Remove Swim lesson'));
-  await tapTwice(app.getButton('Save All'));
-  await tapTwice(page.getByRole('radio', { name: 'Personal' }));
+  await performDoubleTap(app.getButton('Continue'));
+  await performDoubleTap(app.getButton('Remove Swim lesson'));
+  await performDoubleTap(app.getButton('Save All'));
+  await performDoubleTap(page.getByRole('radio', { name: 'Personal' }));
   await expect(app.getEventRows()).toHaveCount(2);
-  await tapTwice(app.getButton('Done'));
+  await performDoubleTap(app.getButton('Done'));
   await expect(app.getScanRows()).toHaveCount(1);
   expect(await app.listEntryTitles()).toEqual(['Book club', 'Piano recital']);
 });

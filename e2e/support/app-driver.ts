@@ -58,7 +58,7 @@ export class AppDriver {
     await this.page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
   }
 
-  /** Presses a save button and answers the calendar question of the first save. */
+  /** Presses a save button and answers the calendar prompt of the first save. */
   async saveToCalendar(buttonName: string | RegExp = /^Save /): Promise<void> {
     await this.getButton(buttonName).click();
     await this.selectChoice('Personal');

@@ -3,8 +3,7 @@ import type * as ExpoNotifications from 'expo-notifications';
 import { getString } from '../i18n/get-string';
 import type { NotificationRequest, NotificationScheduler } from '../ports/notification-scheduler';
 import type { PermissionState } from '../ports/permission';
-import type { PhonePlatform } from '../ports/platform';
-import type { Clock } from '../ports/system';
+import type { Clock, PhonePlatform } from '../ports/system';
 
 export type NotificationLibrary = Pick<
   typeof ExpoNotifications,

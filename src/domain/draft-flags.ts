@@ -1,5 +1,5 @@
 import type { EventDraft } from './event-draft';
-import { convertToLocalDateTime, getDatePart } from './event-timing';
+import { convertToLocalDate } from './event-timing';
 import { LOW_CONFIDENCE_THRESHOLD, type DraftField } from './field-evidence';
 import type { EventSchedule } from './recurrence';
 import { getLastEndDate } from './recurrence-occurrences';
@@ -31,7 +31,7 @@ export function findFlaggedField(draft: EventDraft): DraftField | null {
 export function isEventPast(schedule: EventSchedule, currentTime: Instant, deviceTimeZone: string): boolean {
   if (!schedule.allDay && schedule.recurrence === null) return schedule.end < currentTime;
   const lastEndDate = getLastEndDate(schedule);
-  return lastEndDate !== null && lastEndDate < getDatePart(convertToLocalDateTime(currentTime, deviceTimeZone));
+  return lastEndDate !== null && lastEndDate < convertToLocalDate(currentTime, deviceTimeZone);
 }
 
 /** Returns `true` when a date of `draft` is past or flagged, so that a bulk save must not include it unasked. */

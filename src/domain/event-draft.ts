@@ -17,7 +17,7 @@ export interface EventContent extends EventTiming {
   calendarId: string | null;
 }
 
-export type DraftStatus = 'draft' | 'saved' | 'deleted';
+type DraftStatus = 'draft' | 'saved' | 'deleted';
 
 /** With status `saved`, the content fields hold the values last synchronized with the calendar. */
 export interface EventDraft extends EventContent {

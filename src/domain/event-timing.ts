@@ -1,10 +1,17 @@
 import { DateTime } from 'luxon';
 
-import type { EventTiming, Instant, LocalDate, LocalDateTime, LocalTiming, Weekday } from './time';
+import {
+  MILLISECONDS_PER_DAY,
+  type EventTiming,
+  type Instant,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTiming,
+  type Weekday,
+} from './time';
 
 const LOCAL_DATE_LENGTH = 'YYYY-MM-DD'.length;
 const LOCAL_DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** A `localDateTime` inside a daylight-saving gap moves forward by the length of the gap. */
 export function convertToInstant(localDateTime: LocalDateTime, timeZone: string): Instant {
@@ -17,6 +24,10 @@ export function convertToLocalDateTime(instant: Instant, timeZone: string): Loca
     .toJSDate()
     .toISOString()
     .slice(0, LOCAL_DATE_TIME_LENGTH);
+}
+
+export function convertToLocalDate(instant: Instant, timeZone: string): LocalDate {
+  return getDatePart(convertToLocalDateTime(instant, timeZone));
 }
 
 export function convertToEventTiming({ allDay, start, end }: LocalTiming, timeZone: string): EventTiming {
@@ -38,8 +49,17 @@ export function getWeekday(date: LocalDate): Weekday {
   return (new Date(date).getUTCDay() || 7) as Weekday;
 }
 
+export function getMonthDay(date: LocalDate): number {
+  return new Date(date).getUTCDate();
+}
+
+/** A `LocalDate` counts as its UTC midnight. */
+export function addMilliseconds(dateOrInstant: string, milliseconds: number): Instant {
+  return new Date(Date.parse(dateOrInstant) + milliseconds).toISOString();
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return getDatePart(new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString());
+  return getDatePart(addMilliseconds(date, dayCount * MILLISECONDS_PER_DAY));
 }
 
 export function getDurationMilliseconds({ start, end }: EventTiming): number {
@@ -47,7 +67,7 @@ export function getDurationMilliseconds({ start, end }: EventTiming): number {
 }
 
 export function getStartDate({ allDay, start }: EventTiming, timeZone: string): LocalDate {
-  return allDay ? start : getDatePart(convertToLocalDateTime(start, timeZone));
+  return allDay ? start : convertToLocalDate(start, timeZone);
 }
 
 /** Returns `timing` starting on `date`, with the same duration and the same wall-clock start in `timeZone`. */
@@ -59,5 +79,5 @@ export function moveTimingToDate({ allDay, start, end }: EventTiming, date: Loca
   // Converting back would select the first instance of a wall-clock time that daylight saving repeats.
   if (getDatePart(localStart) === date) return { allDay, start, end };
   const movedStart = convertToInstant(date + localStart.slice(LOCAL_DATE_LENGTH), timeZone);
-  return { allDay, start: movedStart, end: new Date(Date.parse(movedStart) + duration).toISOString() };
+  return { allDay, start: movedStart, end: addMilliseconds(movedStart, duration) };
 }

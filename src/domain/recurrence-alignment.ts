@@ -1,19 +1,14 @@
-import { addDays, getStartDate, getWeekday, moveTimingToDate } from './event-timing';
-import type { EventSchedule, Recurrence } from './recurrence';
+import { addDays, getMonthDay, getStartDate, getWeekday, moveTimingToDate } from './event-timing';
+import { LAST_ORDINAL, type EventSchedule, type Recurrence } from './recurrence';
 import { listOccurrenceDates } from './recurrence-occurrences';
 import type { LocalDate } from './time';
 
 const DAYS_PER_WEEK = 7;
 const MAX_WEEK_ORDINAL = 4;
-const LAST_ORDINAL = -1;
 
 /** The interval counts from the start of a series, so it is ignored here, as are the bounds. */
 function findMatchingDate(recurrence: Recurrence, earliestDate: LocalDate): LocalDate | undefined {
   return listOccurrenceDates(earliestDate, { ...recurrence, interval: 1, until: null, count: null }, 1)[0];
-}
-
-function getMonthDay(date: LocalDate): number {
-  return new Date(date).getUTCDate();
 }
 
 /** Returns the ordinal of `date` among the same weekdays of its month. A fifth weekday is the last (-1). */

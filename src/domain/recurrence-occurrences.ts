@@ -19,7 +19,7 @@ export function listOccurrences(schedule: EventSchedule, maxCount: number): Even
   return dates.map((date) => moveTimingToDate(schedule, date, timeZone));
 }
 
-/** Returns an upper bound of the UTC date on which the last occurrence ends, or `null` for an endless rule. */
+/** Returns an upper bound of the UTC date on which the last occurrence ends, or `null` for an unbounded rule. */
 export function getLastEndDate(schedule: EventSchedule): LocalDate | null {
   const { timeZone, recurrence } = schedule;
   if (recurrence === null) return getDatePart(schedule.end);

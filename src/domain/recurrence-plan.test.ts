@@ -14,7 +14,7 @@ function createSchedule(recurrence, { allDay = false, date = '2027-03-09', timeZ
 }
 
 describe('limitRecurrence', () => {
-  test('keeps an endless rule where the calendar supports day rules', () => {
+  test('keeps an unbounded rule where the calendar supports day rules', () => {
     expect(limitRecurrence(createSchedule(SECOND_TUESDAY), true)).toBe(SECOND_TUESDAY);
   });
 
@@ -54,14 +54,18 @@ describe('planEntrySchedules', () => {
   });
 
   test('produces exactly the occurrences of the limited rule, for generated rules', async () => {
-    const selectSome = (values) => fastCheck.subarray(values, { minLength: 1 });
+    const selectSubset = (values) => fastCheck.subarray(values, { minLength: 1 });
     const { constant, constantFrom, integer, oneof, record } = fastCheck;
     const input = record({
       days: oneof(
         record({ frequency: constantFrom('daily', 'weekly', 'monthly', 'yearly') }),
-        record({ frequency: constant('weekly'), weekdays: selectSome([1, 2, 3, 4, 5, 6, 7]) }),
-        record({ frequency: constant('monthly'), monthDays: selectSome([1, 15, 31, -1]) }),
-        record({ frequency: constant('monthly'), weekdays: selectSome([2, 7]), weekOrdinals: selectSome([1, 3, -1]) }),
+        record({ frequency: constant('weekly'), weekdays: selectSubset([1, 2, 3, 4, 5, 6, 7]) }),
+        record({ frequency: constant('monthly'), monthDays: selectSubset([1, 15, 31, -1]) }),
+        record({
+          frequency: constant('monthly'),
+          weekdays: selectSubset([2, 7]),
+          weekOrdinals: selectSubset([1, 3, -1]),
+        }),
       ),
       bound: constantFrom({}, { count: 1 }, { count: 11 }, { until: '2028-06-30' }, { until: '2200-01-01' }),
       interval: integer({ min: 1, max: 3 }),

@@ -32,7 +32,7 @@ function splitRuleByDay(recurrence: Recurrence): Recurrence[] {
   return [recurrence];
 }
 
-/** Returns the date of the last occurrence, or `null` for an endless rule or an `until` beyond the limit. */
+/** Returns the date of the last occurrence, or `null` for an unbounded rule or an `until` beyond the limit. */
 function findLastDate(startDate: LocalDate, recurrence: Recurrence): LocalDate | null {
   if (recurrence.until === null && recurrence.count === null) return null;
   const maxCount = recurrence.count ?? MAX_COUNTED_OCCURRENCES[recurrence.frequency];

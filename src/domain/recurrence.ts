@@ -23,6 +23,9 @@ export interface EventSchedule extends EventTiming {
   recurrence: Recurrence | null;
 }
 
+/** In `weekOrdinals` and `monthDays`, selects the last weekday or day of the month. */
+export const LAST_ORDINAL = -1;
+
 const WEEKDAY_CODES: Record<Weekday, string> = { 1: 'MO', 2: 'TU', 3: 'WE', 4: 'TH', 5: 'FR', 6: 'SA', 7: 'SU' };
 
 export function createRecurrence(frequency: RecurrenceFrequency, overrides: Partial<Recurrence> = {}): Recurrence {

@@ -1,7 +1,7 @@
 import { Duration } from 'luxon';
 
-import { convertToInstant } from './event-timing';
-import type { EventTiming, Instant } from './time';
+import { addMilliseconds, convertToInstant } from './event-timing';
+import { MILLISECONDS_PER_MINUTE, type EventTiming, type Instant } from './time';
 
 export const REMINDER_CHOICES = [0, 5, 15, 30, 60, 1440] as const;
 
@@ -11,7 +11,6 @@ export type ReminderMinutes = (typeof REMINDER_CHOICES)[number];
 export type ReminderChannel = 'notification' | 'calendar-alarm' | 'none';
 
 const ALL_DAY_ANCHOR_TIME = '09:00';
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** An all-day reminder counts back from 09:00 in `deviceTimeZone` on the first day. */
 export function getReminderTime(
@@ -20,7 +19,7 @@ export function getReminderTime(
   deviceTimeZone: string,
 ): Instant {
   const anchor = allDay ? convertToInstant(`${start}T${ALL_DAY_ANCHOR_TIME}`, deviceTimeZone) : start;
-  return new Date(Date.parse(anchor) - reminderMinutes * MILLISECONDS_PER_MINUTE).toISOString();
+  return addMilliseconds(anchor, -reminderMinutes * MILLISECONDS_PER_MINUTE);
 }
 
 /** Returns the offset of the equivalent calendar alarm, which counts back from midnight for an all-day event. */

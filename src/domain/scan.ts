@@ -10,6 +10,7 @@ export interface ImageSize {
   height: number;
 }
 
+/** One imported photo, dictation or text. Its events are the `EventDraft` records with its id. */
 export interface Scan {
   id: string;
   source: ScanSource;

@@ -1,3 +1,7 @@
+export const MILLISECONDS_PER_SECOND = 1000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
+
 /** Calendar date without a time zone: `2027-01-08`. */
 export type LocalDate = string;
 

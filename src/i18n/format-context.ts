@@ -1,4 +1,4 @@
-import { convertToLocalDateTime, getDatePart } from '../domain/event-timing';
+import { convertToLocalDate } from '../domain/event-timing';
 import type { LocalDate } from '../domain/time';
 import type { Adapters } from '../ports/adapters';
 import type { LocalePreferences } from '../ports/system';
@@ -11,6 +11,6 @@ export interface FormatContext extends LocalePreferences {
 
 export function getFormatContext({ clock, localization }: Pick<Adapters, 'clock' | 'localization'>): FormatContext {
   const timeZone = clock.getTimeZone();
-  const today = getDatePart(convertToLocalDateTime(clock.getCurrentTime(), timeZone));
+  const today = convertToLocalDate(clock.getCurrentTime(), timeZone);
   return { ...localization.getLocalePreferences(), timeZone, today };
 }

@@ -1,7 +1,7 @@
 import type { FormatContext } from './format-context';
 import { formatDate, formatWeekday } from './format-date';
 import { getString } from './get-string';
-import type { Recurrence } from '../domain/recurrence';
+import { LAST_ORDINAL, type Recurrence } from '../domain/recurrence';
 
 function formatList(items: string[]): string {
   const lastItem = items.at(-1) ?? '';
@@ -10,7 +10,7 @@ function formatList(items: string[]): string {
 }
 
 function formatOrdinal(position: number): string {
-  if (position === -1) return getString('recurrence.last');
+  if (position === LAST_ORDINAL) return getString('recurrence.last');
   return getString('recurrence.position', { count: position, ordinal: true });
 }
 

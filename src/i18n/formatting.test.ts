@@ -3,8 +3,7 @@ import { formatDate, formatRelativeDay, formatScanDate, formatTime } from './for
 import { formatEventCaption, formatStatedTime, formatTimeRange } from './format-event';
 import { formatRecurrence } from './format-recurrence';
 import { getString } from './get-string';
-import { createTestDraft } from '../../test/support/event-factories';
-import { convertToEventTiming } from '../domain/event-timing';
+import { createTestDraft, createTiming } from '../../test/support/event-factories';
 import { createRecurrence } from '../domain/recurrence';
 
 const CONTEXT: FormatContext = {
@@ -18,10 +17,6 @@ const CONTEXT: FormatContext = {
 /** The space before a day period depends on the ICU version. */
 function normalizeSpaces(text: string | null) {
   return text && text.replace(/\s/g, ' ');
-}
-
-function createTiming(start: string, end: string) {
-  return convertToEventTiming({ allDay: !start.includes('T'), start, end }, CONTEXT.timeZone);
 }
 
 test.each([

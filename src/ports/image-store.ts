@@ -7,7 +7,7 @@ export interface StoredImage {
   imageSize: ImageSize;
 }
 
-export type SaveImageResult = { status: 'saved'; image: StoredImage } | { status: 'undecodable' };
+type SaveImageResult = { status: 'saved'; image: StoredImage } | { status: 'undecodable' };
 
 export interface ImageStore {
   /** Stores an upright, downscaled copy of `sourceUri` without metadata, and a thumbnail. Rejects on a write failure. */

@@ -1,5 +1,5 @@
 import type { PermissionGate } from './permission';
-import type { Unsubscribe } from './subscription';
+import type { Unsubscribe } from './system';
 import type { Instant } from '../domain/time';
 
 export interface NotificationRequest {

@@ -1,5 +1,5 @@
 import type { IncomingImage } from './image-picker';
-import type { Unsubscribe } from './subscription';
+import type { Unsubscribe } from './system';
 
 export interface SharedContent {
   images: IncomingImage[];

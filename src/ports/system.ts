@@ -1,5 +1,8 @@
-import type { Unsubscribe } from './subscription';
 import type { Instant, Weekday } from '../domain/time';
+
+export type PhonePlatform = 'ios' | 'android';
+
+export type Unsubscribe = () => void;
 
 export interface Clock {
   getCurrentTime: () => Instant;

@@ -30,8 +30,7 @@ export interface SettingsService {
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
 }
 
-export type PreviewResult =
-  { status: 'extracted'; drafts: EventDraft[] } | { status: 'text-too-long'; textLength: number };
+type PreviewResult = { status: 'extracted'; drafts: EventDraft[] } | { status: 'text-too-long'; textLength: number };
 
 export interface PreviewService {
   /** Returns the drafts that `text` would produce, without storing them. Runs on every keystroke. */

@@ -33,6 +33,7 @@ function querySummaryRows(reader: SqlReader, request: ScanPageRequest, terms: Se
   );
 }
 
+/** Reads one page of the history, or of the scans that match `request.query`. */
 export async function listScans(reader: SqlReader, request: ScanPageRequest): Promise<ScanPage> {
   const terms = parseSearchQuery(request.query);
   const rows = await querySummaryRows(reader, request, terms);

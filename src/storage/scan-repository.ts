@@ -1,4 +1,4 @@
-import type { SqlReader, Transaction } from './sql';
+import { queryIds, type SqlReader, type Transaction } from './sql';
 import { defineTable } from './table';
 import type { Scan } from '../domain/scan';
 
@@ -35,12 +35,10 @@ export function listProcessingScans(reader: SqlReader): Promise<ProcessingScan[]
 }
 
 /** Returns the members of `scanIds` that have no row. */
-export async function listMissingScanIds(reader: SqlReader, scanIds: string[]): Promise<string[]> {
-  const rows = await reader.queryRows<{ value: string }>(
-    'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM scans)',
-    [JSON.stringify(scanIds)],
-  );
-  return rows.map((row) => row.value);
+export function listMissingScanIds(reader: SqlReader, scanIds: string[]): Promise<string[]> {
+  return queryIds(reader, 'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM scans)', [
+    JSON.stringify(scanIds),
+  ]);
 }
 
 export function insertScan(transaction: Transaction, scan: Scan): Promise<void> {

@@ -17,7 +17,7 @@ import { importScan } from '../support/create-test-services';
 import { advanceTimers, createTestDevice, renderApp } from '../support/render-app';
 
 // The fake clock reads Wednesday 3 March 2027, 10:00 in New York (UTC-5).
-const FLYER = createTextBlocks(['Harbor Lights Concert', 'Saturday, March 6', '8 PM', '42 Wharf Street']);
+const FLYER_BLOCKS = createTextBlocks(['Harbor Lights Concert', 'Saturday, March 6', '8 PM', '42 Wharf Street']);
 
 afterEach(() => onlineManager.setOnline(true));
 
@@ -42,7 +42,7 @@ test('2. a denied camera permission shows an explanation and Open Settings', asy
 });
 
 test('3. a flyer produces one card with its title, date, time, address and a one-hour duration', async () => {
-  await chooseImages(await renderApp(), [FLYER]);
+  await chooseImages(await renderApp(), [FLYER_BLOCKS]);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Harbor Lights Concert');
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('42 Wharf Street');
@@ -65,7 +65,7 @@ test('4. speaking "Dentist tomorrow at 3 pm" produces Dentist, tomorrow, 15:00 t
 });
 
 test('5. clearing the title disables Save and shows an inline error', async () => {
-  await chooseImages(await renderApp(), [FLYER]);
+  await chooseImages(await renderApp(), [FLYER_BLOCKS]);
 
   await changeText('Title', '');
 
@@ -174,7 +174,7 @@ test('12. the photo-to-save flow succeeds offline without a network call', async
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   const { adapters } = await renderApp();
   adapters.imagePicker.queueImages([createIncomingImage()]);
-  adapters.textRecognizer.state.results.push(FLYER);
+  adapters.textRecognizer.state.results.push(FLYER_BLOCKS);
 
   await pressButton('Snap');
   await pressButton('Take photo');

@@ -1,7 +1,6 @@
 import { createCalendarAdapter } from '../../src/adapters/calendar/calendar-adapter';
 import type { CalendarEntryContent } from '../../src/ports/calendar';
-import type { PhonePlatform } from '../../src/ports/platform';
-import type { Clock } from '../../src/ports/system';
+import type { Clock, PhonePlatform } from '../../src/ports/system';
 import { createCalendarState, createFakeCalendar } from '../fakes/fake-calendar';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createAndroidCalendarModel } from '../library-models/android-calendar-model';

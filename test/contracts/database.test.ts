@@ -1,5 +1,5 @@
 import { createDatabaseAdapter } from '../../src/adapters/database-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createNodeDatabase } from '../fakes/node-database';
 import { createFileSystemModel, DOCUMENT_URI } from '../library-models/file-system-model';
 import { createSqliteModel } from '../library-models/sqlite-model';

@@ -1,7 +1,7 @@
 import { createImagePickerAdapter } from '../../src/adapters/images/image-picker-adapter';
 import { MAX_IMAGES_PER_IMPORT } from '../../src/domain/limits';
 import type { PickResult } from '../../src/ports/image-picker';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeImagePicker, createIncomingImage } from '../fakes/fake-image-picker';
 import { createFileSystemModel } from '../library-models/file-system-model';

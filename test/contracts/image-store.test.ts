@@ -1,6 +1,6 @@
 import { deleteCachedFiles } from '../../src/adapters/file-system';
 import { createImageStoreAdapter } from '../../src/adapters/images/image-store-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createFakeImageStore, createImageStoreState } from '../fakes/fake-image-store';
 import { CACHE_URI, createFileSystemModel, DOCUMENT_URI } from '../library-models/file-system-model';
 import { createImageModel, readImageFile } from '../library-models/image-model';

@@ -1,7 +1,7 @@
 import { definePermissionGateTests } from './permission-gate-contract';
 import { createNotificationSchedulerAdapter } from '../../src/adapters/notification-scheduler-adapter';
 import type { NotificationRequest } from '../../src/ports/notification-scheduler';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createFakeClock } from '../fakes/fake-clock';
 import {
   createFakeNotificationScheduler,

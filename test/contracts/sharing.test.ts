@@ -1,7 +1,7 @@
 import { deleteCachedFiles } from '../../src/adapters/file-system';
 import { createShareInboxAdapter } from '../../src/adapters/sharing/share-inbox-adapter';
 import { createShareSheetAdapter } from '../../src/adapters/sharing/share-sheet-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createFakeAppLifecycle } from '../fakes/fake-app-lifecycle';
 import { createIncomingImage } from '../fakes/fake-image-picker';
 import { createFakeShareInbox } from '../fakes/fake-share-inbox';

@@ -1,6 +1,6 @@
 import { createSpeechRecognizerAdapter } from '../../src/adapters/speech/speech-recognizer-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
 import type { SpeechRecognizer } from '../../src/ports/speech-recognizer';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createFakeLocalization } from '../fakes/fake-localization';
 import { createFakeSpeechRecognizer } from '../fakes/fake-speech-recognizer';
 import { createSpeechModel } from '../library-models/speech-model';

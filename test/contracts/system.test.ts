@@ -8,7 +8,7 @@ import {
   createLocalizationAdapter,
   type LocalizationLibrary,
 } from '../../src/adapters/system/localization-adapters';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createAppLauncherState, createFakeAppLauncher } from '../fakes/fake-app-launcher';
 import { createFakeAppLifecycle } from '../fakes/fake-app-lifecycle';
 import { createFakeClock } from '../fakes/fake-clock';

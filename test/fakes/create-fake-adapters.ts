@@ -25,8 +25,7 @@ import { createFakeTextRecognizer, type FakeTextRecognizer } from './fake-text-r
 import { createNodeDatabase, type NodeDatabase } from './node-database';
 import type { Adapters } from '../../src/ports/adapters';
 import type { PermissionState } from '../../src/ports/permission';
-import type { PhonePlatform } from '../../src/ports/platform';
-import type { LocalePreferences } from '../../src/ports/system';
+import type { LocalePreferences, PhonePlatform } from '../../src/ports/system';
 
 export interface FakeAdapters extends Adapters {
   appLauncher: FakeAppLauncher;

@@ -1,7 +1,7 @@
 import { listEntryOccurrences } from './entry-occurrences';
 import { createFakePermissionGate, createPermissionGateState, type PermissionGateState } from './fake-permission-gate';
 import type { Calendar, CalendarEntry, CalendarEntryContent, DeviceCalendar } from '../../src/ports/calendar';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 
 export interface CalendarState extends PermissionGateState {
   /** Android drops day rules and reuses the highest entry id. iOS reads no time zone back. */
@@ -11,13 +11,13 @@ export interface CalendarState extends PermissionGateState {
   issuedIdCount: number;
 }
 
-export type OutsideEntry = Partial<CalendarEntry> & Pick<CalendarEntry, 'title' | 'start' | 'end'>;
+type ExternalEntry = Partial<CalendarEntry> & Pick<CalendarEntry, 'title' | 'start' | 'end'>;
 
 /** The functions beyond the port simulate other apps, so they need no permission. */
 export interface FakeCalendar extends Calendar {
   state: CalendarState;
   /** Adds an unmarked entry, by default to the first calendar. Returns its id. */
-  addOutsideEntry: (entry: OutsideEntry) => string;
+  addExternalEntry: (entry: ExternalEntry) => string;
   editEntry: (entryId: string, changes: Partial<CalendarEntry>) => void;
   removeEntry: (entryId: string) => void;
   /** Gives every entry a new id, as a full account synchronization does. */
@@ -149,7 +149,7 @@ export function createFakeCalendar(
           ),
         );
     },
-    addOutsideEntry: ({ calendarId = state.calendars[0]?.id ?? '', ...content }) =>
+    addExternalEntry: ({ calendarId = state.calendars[0]?.id ?? '', ...content }) =>
       insertEntry(calendarId, {
         allDay: false,
         timeZone: getTimeZone(),

@@ -1,6 +1,6 @@
 import type { Clipboard } from '../../src/ports/system';
 
-export interface ClipboardState {
+interface ClipboardState {
   text: string;
 }
 

@@ -1,7 +1,7 @@
 import { createFakePermissionGate, createPermissionGateState, type PermissionGateState } from './fake-permission-gate';
 import type { ImagePicker, IncomingImage, PickResult } from '../../src/ports/image-picker';
 
-export interface ImagePickerState {
+interface ImagePickerState {
   camera: PermissionGateState;
   library: PermissionGateState;
   /** Queue for `capturePhoto` and `pickImages`. When it is empty, the user cancels. */

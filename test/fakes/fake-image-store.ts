@@ -1,7 +1,7 @@
 import type { ImageSize } from '../../src/domain/scan';
 import type { ImageStore } from '../../src/ports/image-store';
 
-export interface ImageStoreState {
+interface ImageStoreState {
   /** Maps the id of each scan that has stored files to the URI that they were made from. */
   sourceUris: Record<string, string>;
   undecodableUris: string[];

@@ -2,7 +2,7 @@ import { createFakePermissionGate, createPermissionGateState, type PermissionGat
 import { createListenerSet } from './listener-set';
 import type { Instant } from '../../src/domain/time';
 import type { NotificationRequest, NotificationScheduler } from '../../src/ports/notification-scheduler';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 
 export const MAX_PENDING_NOTIFICATIONS: Record<PhonePlatform, number> = { ios: 64, android: 500 };
 

@@ -4,7 +4,7 @@ import type { TextRecognizer } from '../../src/ports/text-recognizer';
 /** `failure` rejects. `pending` stays unsettled until `resolvePending` is called. */
 export type RecognitionResult = TextBlock[] | 'failure' | 'pending';
 
-export interface TextRecognizerState {
+interface TextRecognizerState {
   /** Queue with one result for each call. When it is empty, `defaultResult` applies. */
   results: RecognitionResult[];
   defaultResult: RecognitionResult;

@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '../../src/ports/subscription';
+import type { Unsubscribe } from '../../src/ports/system';
 
-export interface ListenerSet<Value> {
+interface ListenerSet<Value> {
   addListener: (listener: (value: Value) => void) => Unsubscribe;
   callListeners: (value: Value) => void;
   hasListeners: () => boolean;

@@ -4,7 +4,7 @@ import type { SimulatedPhone } from './simulated-phone';
 import type { EventTiming } from '../../src/domain/time';
 
 /** The generated parameters of one action. Selectors are reduced modulo the number of choices. */
-export interface Step {
+interface Step {
   actionName: string;
   targetSelector: number;
   variantSelector: number;

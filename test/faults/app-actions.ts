@@ -61,7 +61,9 @@ function expectStatus({ model }: ActionContext, draftId: string, status: 'saved'
 }
 
 /** Returns an action that applies `action` to one draft, and does nothing when there is none. */
-function targetDraft(action: (context: ActionContext, draft: EventDraft, drafts: EventDraft[]) => unknown): Action {
+function createDraftAction(
+  action: (context: ActionContext, draft: EventDraft, drafts: EventDraft[]) => unknown,
+): Action {
   return async (context) => {
     const drafts = await queryDrafts(context.phone.device.database, "WHERE status != 'deleted' ORDER BY sequence");
     if (drafts.length > 0) await action(context, selectItem(drafts, context.targetSelector), drafts);
@@ -104,13 +106,13 @@ export const APP_ACTIONS: Record<string, Action> = {
     const recurrence = selectItem(RECURRENCES, variantSelector);
     await editDraft(context, draft, { title: createUniqueTitle(context), ...createUniqueTiming(context), recurrence });
   },
-  editDraft: targetDraft((context, draft) => editDraft(context, draft)),
-  saveEvent: targetDraft(saveEvent),
-  editAndSaveEvent: targetDraft(async (context, draft) => {
+  editDraft: createDraftAction((context, draft) => editDraft(context, draft)),
+  saveEvent: createDraftAction(saveEvent),
+  editAndSaveEvent: createDraftAction(async (context, draft) => {
     await editDraft({ ...context, fault: null }, draft);
     await saveEvent(context, draft);
   }),
-  saveAllEvents: targetDraft(async (context, { scanId }) => {
+  saveAllEvents: createDraftAction(async (context, { scanId }) => {
     const draftIds = (await listDrafts(context.phone.device.database, scanId)).map(({ id }) => id);
     const outcome = await runCommand(context, async (sync) => {
       const result = await sync.saveAllEvents(draftIds, () => undefined);
@@ -118,7 +120,7 @@ export const APP_ACTIONS: Record<string, Action> = {
     });
     for (const id of draftIds) expectStatus(context, id, 'saved', outcome === 'succeeded' ? outcome : 'unknown');
   }),
-  updateExistingEvent: targetDraft(async (context, draft, drafts) => {
+  updateExistingEvent: createDraftAction(async (context, draft, drafts) => {
     const existing = drafts.find(({ status }) => status === 'saved');
     if (draft.status !== 'draft' || existing === undefined) return;
     const { model } = context;
@@ -128,14 +130,14 @@ export const APP_ACTIONS: Record<string, Action> = {
     // The existing event remains when an interrupted save of the draft completes first.
     if (outcome !== 'rejected') model.deletableDraftIds.add(existing.id);
   }),
-  removeDraft: targetDraft(async ({ phone, model }, { id, status }) => {
+  removeDraft: createDraftAction(async ({ phone, model }, { id, status }) => {
     await phone.services.drafts.removeDrafts([id]);
     if (status === 'draft') model.requireValues(id, { status: 'deleted' });
   }),
-  deleteEvent: targetDraft(async (context, { id }) => {
+  deleteEvent: createDraftAction(async (context, { id }) => {
     expectStatus(context, id, 'deleted', await runCommand(context, (sync) => sync.deleteEvent(id)));
   }),
-  deleteScan: targetDraft(async (context, { scanId }) => {
+  deleteScan: createDraftAction(async (context, { scanId }) => {
     const drafts = await listDrafts(context.phone.device.database, scanId);
     const outcome = await runCommand(context, (sync) => sync.deleteScan(scanId));
     for (const { id } of drafts) expectStatus(context, id, 'deleted', outcome === 'succeeded' ? outcome : 'unknown');

@@ -2,7 +2,7 @@ import { checkInvariants } from './invariants';
 import { captureFlyer, createSimulatedPhone } from './simulated-phone';
 import { createRecurrence } from '../../src/domain/recurrence';
 import { queryDrafts } from '../../src/storage/draft-repository';
-import { shiftTiming } from '../support/create-sync-fixture';
+import { shiftDefaultTiming } from '../support/event-factories';
 
 const TWICE_WEEKLY = createRecurrence('weekly', { weekdays: [3, 5], count: 6 });
 
@@ -13,7 +13,7 @@ async function addScan(phone) {
   const draftIds = [];
   for (const changes of [{ title: 'Lecture' }, { title: 'Class', recurrence: TWICE_WEEKLY }, { title: 'Dinner' }]) {
     const { id } = await createBlankDraft(scanId);
-    await updateDrafts([id], { ...shiftTiming(draftIds.length), ...changes });
+    await updateDrafts([id], { ...shiftDefaultTiming(draftIds.length), ...changes });
     draftIds.push(id);
   }
   return { scanId, draftIds, eventId: draftIds[0], seriesId: draftIds[1], otherEventId: draftIds[2] };
@@ -22,38 +22,58 @@ async function addScan(phone) {
 const saveEvent = ({ services }, { eventId }) => services.sync.saveEvent(eventId);
 const saveSeries = ({ services }, { seriesId }) => services.sync.saveEvent(seriesId);
 const saveAllEvents = ({ services }, { draftIds }) => services.sync.saveAllEvents(draftIds, () => undefined);
-const saveAndEdit = (changes) => async (phone, scan) => {
+const createEditSetup = (changes) => async (phone, scan) => {
   await saveAllEvents(phone, scan);
   await phone.services.drafts.updateDrafts([scan.eventId, scan.seriesId], changes);
 };
 
 const SCENARIOS = [
-  { name: 'capture', run: (phone) => captureFlyer(phone, 'Festival') },
-  { name: 'save', run: saveEvent },
-  { name: 'save of a series', run: saveSeries },
+  { name: 'capture', runOperation: (phone) => captureFlyer(phone, 'Festival') },
+  { name: 'save', runOperation: saveEvent },
+  { name: 'save of a series', runOperation: saveSeries },
   {
     name: 'save without a calendar',
-    prepare: ({ device }) => device.calendar.state.calendars.splice(0),
-    run: saveEvent,
+    prepareState: ({ device }) => device.calendar.state.calendars.splice(0),
+    runOperation: saveEvent,
   },
-  { name: 'Save All', run: saveAllEvents, needsRetry: true },
-  { name: 'edit', prepare: saveAndEdit({ title: 'Edited', ...shiftTiming(3) }), run: saveEvent },
-  { name: 'edit of a series', prepare: saveAndEdit({ title: 'Edited', ...shiftTiming(3) }), run: saveSeries },
-  { name: 'edit that adds a rule', prepare: saveAndEdit({ recurrence: TWICE_WEEKLY }), run: saveEvent },
-  { name: 'edit that removes a rule', prepare: saveAndEdit({ recurrence: null }), run: saveSeries },
-  { name: 'move to another calendar', prepare: saveAndEdit({ calendarId: 'work' }), run: saveSeries },
+  { name: 'Save All', runOperation: saveAllEvents, needsRetry: true },
+  {
+    name: 'edit',
+    prepareState: createEditSetup({ title: 'Edited', ...shiftDefaultTiming(3) }),
+    runOperation: saveEvent,
+  },
+  {
+    name: 'edit of a series',
+    prepareState: createEditSetup({ title: 'Edited', ...shiftDefaultTiming(3) }),
+    runOperation: saveSeries,
+  },
+  {
+    name: 'edit that adds a rule',
+    prepareState: createEditSetup({ recurrence: TWICE_WEEKLY }),
+    runOperation: saveEvent,
+  },
+  { name: 'edit that removes a rule', prepareState: createEditSetup({ recurrence: null }), runOperation: saveSeries },
+  { name: 'move to another calendar', prepareState: createEditSetup({ calendarId: 'work' }), runOperation: saveSeries },
   {
     name: 'Update existing',
-    prepare: saveEvent,
-    run: ({ services }, { eventId, otherEventId }) => services.sync.updateExistingEvent(otherEventId, eventId),
+    prepareState: saveEvent,
+    runOperation: ({ services }, { eventId, otherEventId }) => services.sync.updateExistingEvent(otherEventId, eventId),
   },
-  { name: 'delete', prepare: saveEvent, run: ({ services }, { eventId }) => services.sync.deleteEvent(eventId) },
+  {
+    name: 'delete',
+    prepareState: saveEvent,
+    runOperation: ({ services }, { eventId }) => services.sync.deleteEvent(eventId),
+  },
   {
     name: 'delete of a series',
-    prepare: saveSeries,
-    run: ({ services }, { seriesId }) => services.sync.deleteEvent(seriesId),
+    prepareState: saveSeries,
+    runOperation: ({ services }, { seriesId }) => services.sync.deleteEvent(seriesId),
   },
-  { name: 'delete scan', prepare: saveAllEvents, run: ({ services }, { scanId }) => services.sync.deleteScan(scanId) },
+  {
+    name: 'delete scan',
+    prepareState: saveAllEvents,
+    runOperation: ({ services }, { scanId }) => services.sync.deleteScan(scanId),
+  },
 ];
 
 async function readState({ device: { database, calendar, notificationScheduler, imageStore } }) {
@@ -67,21 +87,21 @@ async function readState({ device: { database, calendar, notificationScheduler, 
   };
 }
 
-async function runScenario(platform, { prepare, run }, fault) {
+async function runScenario(platform, { prepareState, runOperation }, fault) {
   const phone = await createSimulatedPhone(platform);
   const scan = await addScan(phone);
-  await prepare?.(phone, scan);
+  await prepareState?.(phone, scan);
   const initialState = await readState(phone);
-  return { phone, scan, initialState, crashPoint: await phone.runWithFault(fault, () => run(phone, scan)) };
+  return { phone, scan, initialState, crashPoint: await phone.runWithFault(fault, () => runOperation(phone, scan)) };
 }
 
 /** Runs `scenario` on a new phone for each of its crash points. Each phone has restarted but not reconciled. */
 async function crashAtEachPoint(platform, scenario) {
   const runs = [];
   for (;;) {
-    const run = await runScenario(platform, scenario, { kind: 'crash', pointIndex: runs.length });
-    if (run.crashPoint === null) return runs;
-    runs.push(run);
+    const result = await runScenario(platform, scenario, { kind: 'crash', pointIndex: runs.length });
+    if (result.crashPoint === null) return runs;
+    runs.push(result);
   }
 }
 
@@ -99,7 +119,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
         expect(await readState(phone)).toEqual({ ...initialState, calendarCount: expect.any(Number) });
         continue;
       }
-      if (scenario.needsRetry) await scenario.run(phone, scan);
+      if (scenario.needsRetry) await scenario.runOperation(phone, scan);
       expect({ crashPoint, ...(await readState(phone)) }).toEqual({ crashPoint, ...finalState });
     }
   });
@@ -119,15 +139,15 @@ test.each([
 });
 
 describe('after a crash that follows createEvent', () => {
-  async function crashAfterCreation(run) {
-    const result = await runScenario('android', { run }, { kind: 'crash', pointIndex: 3 });
+  async function crashAfterCreation(runOperation) {
+    const result = await runScenario('android', { runOperation }, { kind: 'crash', pointIndex: 3 });
     expect(result.crashPoint).toBe('after createEvent');
     return { ...result, calendar: result.phone.device.calendar };
   }
 
   test('a delete supersedes the save and deletes its entry, even on another date', async () => {
     const { phone, scan, calendar } = await crashAfterCreation(saveSeries);
-    Object.assign(calendar.state.entries[0], shiftTiming(500));
+    Object.assign(calendar.state.entries[0], shiftDefaultTiming(500));
     expect(await phone.services.sync.deleteEvent(scan.seriesId)).toEqual({ status: 'deleted' });
     expect(calendar.state.entries).toEqual([]);
     await checkInvariants(phone);

@@ -41,7 +41,7 @@ export function createFaultInjector(device: FakeAdapters): FaultInjector {
   let pointCount = 0;
   let triggeredPoint: string | null = null;
 
-  function passPoint(phase: 'before' | 'after', callName: string): void {
+  function visitFaultPoint(phase: 'before' | 'after', callName: string): void {
     if (fault === null) return;
     const isEligible = canFaultOccur(fault, phase, callName);
     if (triggeredPoint === null && isEligible && pointCount++ === fault.pointIndex) {
@@ -58,9 +58,9 @@ export function createFaultInjector(device: FakeAdapters): FaultInjector {
     if (typeof member !== 'function' || SYNCHRONOUS_CALLS.includes(name)) return [name, member];
     async function callMember(...parameters: unknown[]): Promise<unknown> {
       const callName = parameters[0] === 'COMMIT' ? 'COMMIT' : name;
-      passPoint('before', callName);
+      visitFaultPoint('before', callName);
       const result = await (member as (...values: unknown[]) => unknown)(...parameters);
-      passPoint('after', callName);
+      visitFaultPoint('after', callName);
       return result;
     }
     return [name, callMember];

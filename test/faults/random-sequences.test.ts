@@ -2,9 +2,9 @@ import * as fastCheck from 'fast-check';
 
 import { APP_ACTIONS } from './app-actions';
 import { createExpectationModel } from './expectation-model';
+import { EXTERNAL_ACTIONS } from './external-actions';
 import { FAULT_KINDS } from './fault-injector';
 import { checkInvariants } from './invariants';
-import { OUTSIDE_ACTIONS } from './outside-actions';
 import { createSimulatedPhone } from './simulated-phone';
 import { listProcessingScans } from '../../src/storage/scan-repository';
 
@@ -15,7 +15,7 @@ const TIMEOUT_MILLISECONDS = SEQUENCE_COUNT * 1000;
 /** Roughly the number of points that one command has for each kind of fault. */
 const FAULT_POINT_COUNTS = { crash: 12, failure: 20, 'full-disk': 3, revocation: 16 };
 const ACTION_WEIGHTS = { saveEvent: 3, editAndSaveEvent: 5, editEntry: 3, addDraft: 2, enterForeground: 2 };
-const ACTIONS = { ...APP_ACTIONS, ...OUTSIDE_ACTIONS, recoverAndCheck };
+const ACTIONS = { ...APP_ACTIONS, ...EXTERNAL_ACTIONS, recoverAndCheck };
 
 /** Every sequence starts from a scan with an extracted draft, a saved event and an unsaved series. */
 const INITIAL_STEPS = [

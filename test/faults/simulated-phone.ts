@@ -1,5 +1,5 @@
 import { createFaultInjector, type Fault } from './fault-injector';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import type { Services } from '../../src/services/services';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/create-fake-adapters';
 import { createDeviceCalendar } from '../fakes/fake-calendar';

@@ -26,7 +26,7 @@ export interface EventRow extends Pick<EventDetails, 'allDay' | 'availability' |
   alarms: Alarm[];
 }
 
-export interface AndroidCalendarModel extends CalendarModel<EventRow> {
+interface AndroidCalendarModel extends CalendarModel<EventRow> {
   /** Rewrites every series with DURATION instead of DTEND, as an account's sync adapter does. */
   synchronizeAccount: () => void;
 }

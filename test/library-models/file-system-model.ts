@@ -1,7 +1,7 @@
 import type { FileSystemLibrary } from '../../src/adapters/file-system';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 
-export interface FileSystemModelState {
+interface FileSystemModelState {
   /** Maps the URI of each file to its content. */
   files: Map<string, string>;
   directoryUris: Set<string>;

@@ -1,14 +1,14 @@
 import { CACHE_URI, type FileSystemModel } from './file-system-model';
 import type { ImageLibrary } from '../../src/adapters/images/image-store-adapter';
 import type { ImageSize } from '../../src/domain/scan';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 
 /** The models store an image file as this object in JSON. */
 export interface ImageFile extends ImageSize {
   exif?: Record<string, string | number>;
 }
 
-export interface ImageModel {
+interface ImageModel {
   library: ImageLibrary;
   /** Every URI that was passed to an image loader. */
   loadedUris: string[];

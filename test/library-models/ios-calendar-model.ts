@@ -16,7 +16,7 @@ import type { Clock } from '../../src/ports/system';
 import { createPermissionGateState } from '../fakes/fake-permission-gate';
 
 /** An EKEvent. An all-day event is floating: it keeps its dates when the device changes zone. */
-export interface EventKitEvent extends EventTiming, Pick<EventDetails, 'alarms' | 'availability' | 'url'> {
+interface EventKitEvent extends EventTiming, Pick<EventDetails, 'alarms' | 'availability' | 'url'> {
   id: string;
   calendarId: string;
   title: string;

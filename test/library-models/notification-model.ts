@@ -8,8 +8,7 @@ import type {
 
 import { createCodedError, createPermissionResponse, serializeValue } from './native-responses';
 import type { NotificationLibrary } from '../../src/adapters/notification-scheduler-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
-import type { Clock } from '../../src/ports/system';
+import type { Clock, PhonePlatform } from '../../src/ports/system';
 import { MAX_PENDING_NOTIFICATIONS } from '../fakes/fake-notification-scheduler';
 import {
   createFakePermissionGate,
@@ -18,21 +17,21 @@ import {
 } from '../fakes/fake-permission-gate';
 import { createListenerSet } from '../fakes/listener-set';
 
-export interface ScheduledNotification {
+interface ScheduledNotification {
   request: NotificationRequest;
   /** In milliseconds since the epoch. */
   deliveryTime: number;
   channelId: string;
 }
 
-export interface NotificationModelState extends PermissionGateState {
+interface NotificationModelState extends PermissionGateState {
   canScheduleExactly: boolean;
   channels: Record<string, NotificationChannel>;
   pending: ScheduledNotification[];
   delivered: ScheduledNotification[];
 }
 
-export interface NotificationModel {
+interface NotificationModel {
   library: NotificationLibrary;
   state: NotificationModelState;
   deliverDueNotifications: () => void;

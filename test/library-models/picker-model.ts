@@ -6,14 +6,14 @@ import { createCodedError } from './native-responses';
 import type { PickerLibraries } from '../../src/adapters/images/image-picker-adapter';
 import type { ImageSize } from '../../src/domain/scan';
 import type { Instant } from '../../src/domain/time';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 
 export interface LibraryPhoto extends ImageFile {
   /** The date in the iOS photo library. */
   creationTime?: Instant;
 }
 
-export interface PickerModelState {
+interface PickerModelState {
   /** When set, every call that opens a screen rejects with this code. */
   errorCode: string | null;
   /** What the user selects. `null` is an item that cannot be read. */
@@ -22,7 +22,7 @@ export interface PickerModelState {
   cropSize: ImageSize;
 }
 
-export interface PickerModel {
+interface PickerModel {
   picker: PickerLibraries['picker'];
   state: PickerModelState;
 }

@@ -4,11 +4,11 @@ import type { FileSystemModel } from './file-system-model';
 import { createCodedError } from './native-responses';
 import type { ShareInboxLibraries } from '../../src/adapters/sharing/share-inbox-adapter';
 import type { ShareSheetLibrary } from '../../src/adapters/sharing/share-sheet-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import { createShareSheetState, type ShareSheetState } from '../fakes/fake-share-sheet';
 import { createListenerSet } from '../fakes/listener-set';
 
-export interface SharingModel extends Pick<ShareInboxLibraries, 'linking'> {
+interface SharingModel extends Pick<ShareInboxLibraries, 'linking'> {
   sharing: ShareInboxLibraries['sharing'] & ShareSheetLibrary;
   state: ShareSheetState;
   /** Replaces the payloads with `texts` and with one image file for each of `imageContents`, then opens the app. */

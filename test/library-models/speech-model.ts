@@ -4,14 +4,14 @@ import type { ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionOptions } fro
 
 import { createCodedError, createPermissionResponse } from './native-responses';
 import type { SpeechLibrary } from '../../src/adapters/speech/speech-recognizer-adapter';
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 import {
   createFakePermissionGate,
   createPermissionGateState,
   type PermissionGateState,
 } from '../fakes/fake-permission-gate';
 
-export interface SpeechModelState extends PermissionGateState {
+interface SpeechModelState extends PermissionGateState {
   hasOnDeviceRecognizer: boolean;
   installedLocales: string[];
   rejectsLocaleQuery: boolean;
@@ -24,7 +24,7 @@ export interface SpeechModelState extends PermissionGateState {
   hasUsedServer: boolean;
 }
 
-export interface SpeechModel {
+interface SpeechModel {
   library: SpeechLibrary;
   state: SpeechModelState;
   emitter: EventEmitter;

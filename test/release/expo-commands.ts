@@ -3,9 +3,9 @@ import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { PhonePlatform } from '../../src/ports/platform';
+import type { PhonePlatform } from '../../src/ports/system';
 
-export interface LinkedLibrary {
+interface LinkedLibrary {
   name: string;
   /** Empty on iOS. */
   androidDirectories: string[];

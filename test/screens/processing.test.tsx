@@ -5,10 +5,10 @@ import { createIncomingImage } from '../fakes/fake-image-picker';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import { chooseImages, listHistoryLabels, pressButton, submitText } from '../support/app-actions';
 import { emitDeviceEvent, renderApp } from '../support/render-app';
+import { CONCERT_BLOCKS } from '../support/scan-inputs';
 
-const CONCERT = createTextBlocks(['Harbor Concert', 'March 6 at 8 PM']);
-const MARKET = createTextBlocks(['Night Market', 'March 12 at 6 PM']);
-const ROSTER = [
+const MARKET_BLOCKS = createTextBlocks(['Night Market', 'March 12 at 6 PM']);
+const ROSTER_BLOCKS = [
   ['Name', 'Mon 3/8', 'Tue 3/9', 'Wed 3/10'],
   ['Amara', '9am-5pm', 'OFF', '9am-1pm'],
   ['Bruno', '1pm-9pm', '9am-5pm', '1pm-9pm'],
@@ -53,7 +53,7 @@ describe('one input', () => {
 
   test('a failed recognition can be retried', async () => {
     const device = await renderApp();
-    device.adapters.textRecognizer.state.defaultResult = CONCERT;
+    device.adapters.textRecognizer.state.defaultResult = CONCERT_BLOCKS;
     await chooseImages(device, ['failure']);
     expect(screen.getByText("Couldn't read the photo")).toBeVisible();
 
@@ -64,7 +64,7 @@ describe('one input', () => {
 
   test('a scan that was kept after a failed recognition resumes from Scan Detail', async () => {
     const device = await renderApp();
-    device.adapters.textRecognizer.state.defaultResult = CONCERT;
+    device.adapters.textRecognizer.state.defaultResult = CONCERT_BLOCKS;
     await chooseImages(device, ['failure']);
 
     await pressButton('Keep for later');
@@ -88,7 +88,7 @@ describe('one input', () => {
   test('an import that failed on a full disk can be retried', async () => {
     const device = await renderApp();
     device.adapters.imageStore.state.isDiskFull = true;
-    await chooseImages(device, [CONCERT]);
+    await chooseImages(device, [CONCERT_BLOCKS]);
     expect(screen.getByText("Couldn't store the scan")).toBeVisible();
 
     device.adapters.imageStore.state.isDiskFull = false;
@@ -126,7 +126,7 @@ describe('limits', () => {
   });
 
   test('too many images show the count and the limit', async () => {
-    await chooseImages(await renderApp(), Array(MAX_IMAGES_PER_IMPORT + 1).fill(CONCERT));
+    await chooseImages(await renderApp(), Array(MAX_IMAGES_PER_IMPORT + 1).fill(CONCERT_BLOCKS));
 
     expect(screen.getByText('You chose 21 photos. Up to 20 can be scanned at once.')).toBeVisible();
   });
@@ -143,7 +143,7 @@ describe('limits', () => {
 
 describe('several images', () => {
   test('scans are reviewed in sequence, and Back from the last one returns to Home', async () => {
-    await chooseImages(await renderApp(), [CONCERT, [], MARKET]);
+    await chooseImages(await renderApp(), [CONCERT_BLOCKS, [], MARKET_BLOCKS]);
 
     await pressButton('Save Harbor Concert');
     await pressButton('Discard');
@@ -157,7 +157,7 @@ describe('several images', () => {
   });
 
   test('a failed image is reported and does not stop the others', async () => {
-    await chooseImages(await renderApp(), ['failure', MARKET]);
+    await chooseImages(await renderApp(), ['failure', MARKET_BLOCKS]);
     expect(screen.getByText('1 of 2 imported')).toBeVisible();
     expect(screen.getByText("Photo 1: Couldn't read the photo")).toBeVisible();
 
@@ -167,7 +167,7 @@ describe('several images', () => {
   });
 
   test('progress is shown, and Cancel keeps the finished scans', async () => {
-    await chooseImages(await renderApp(), [CONCERT, 'pending', MARKET]);
+    await chooseImages(await renderApp(), [CONCERT_BLOCKS, 'pending', MARKET_BLOCKS]);
     expect(screen.getByText('Reading 2 of 3')).toBeVisible();
 
     await pressButton('Cancel');
@@ -180,23 +180,23 @@ describe('several images', () => {
 describe('rosters', () => {
   test('the selected person is remembered until Settings forgets the name', async () => {
     const device = await renderApp();
-    await chooseImages(device, [ROSTER]);
+    await chooseImages(device, [ROSTER_BLOCKS]);
     await pressButton('Amara');
     await pressButton('Back');
 
-    await chooseImages(device, [ROSTER]);
+    await chooseImages(device, [ROSTER_BLOCKS]);
     expect(screen.getByText('Review 2 events')).toBeVisible();
     await pressButton('Back');
 
     await pressButton('Settings');
     await pressButton('Forget Amara');
     await pressButton('Back');
-    await chooseImages(device, [ROSTER]);
+    await chooseImages(device, [ROSTER_BLOCKS]);
     expect(screen.getByText('Which one is you?')).toBeVisible();
   });
 
   test('the events of every person can be kept', async () => {
-    await chooseImages(await renderApp(), [ROSTER]);
+    await chooseImages(await renderApp(), [ROSTER_BLOCKS]);
 
     await pressButton("Keep everyone's events");
 

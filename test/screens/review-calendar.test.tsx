@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { addWorkCalendar, createGames, createTiming, openReview, selectDate, storeScan } from './review-fixture';
+import { addWorkCalendar, createGames, openReview, selectDate } from './review-fixture';
 import { getButton, pressButton, selectChoice } from '../support/app-actions';
+import { createTiming } from '../support/event-factories';
 import { advanceTimers, createTestDevice, emitDeviceEvent } from '../support/render-app';
+import { storeScan } from '../support/store-scan';
 
 const DRAFT_TIMING = createTiming('2027-03-10T15:00', '2027-03-10T16:00');
 
 async function createDeviceWithEntry(title: string) {
   const device = await createTestDevice({ permission: 'granted' });
-  device.adapters.calendar.addOutsideEntry({ title, ...DRAFT_TIMING });
+  device.adapters.calendar.addExternalEntry({ title, ...DRAFT_TIMING });
   return device;
 }
 
@@ -102,7 +104,7 @@ test('Save All skips and reports a duplicate, which can still be saved on its ow
 
 test('several duplicates are removed with one press, and their entries stay', async () => {
   const device = await createDeviceWithEntry('Dentist');
-  device.adapters.calendar.addOutsideEntry({ title: 'Call', ...DRAFT_TIMING });
+  device.adapters.calendar.addExternalEntry({ title: 'Call', ...DRAFT_TIMING });
   const { listDrafts, listEntryTitles } = await openReview([{}, { title: 'Call' }, ...createGames(1)], { device });
 
   await pressButton('Remove 2 duplicates');

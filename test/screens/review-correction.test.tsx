@@ -1,15 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 
-import {
-  createEvidence,
-  createPhotoScan,
-  createTiming,
-  openReview,
-  selectDate,
-  toggleCheckbox,
-} from './review-fixture';
+import { createEvidence, createPhotoScan, openReview, selectDate, toggleCheckbox } from './review-fixture';
 import { changeText, getButton, getHighlightedText, pressButton } from '../support/app-actions';
+import { createTiming } from '../support/event-factories';
 import { advanceTimers, emitDeviceEvent } from '../support/render-app';
 
 const POSTER = createPhotoScan([
@@ -71,7 +65,7 @@ test('an alternative replaces a flagged time, clears the flag and offers the pre
   expect(await listDrafts()).toMatchObject([{ ...timing, confidence: { start: 1 } }]);
 });
 
-test('a manually selected date withdraws alternatives that would restore the old date', async () => {
+test('a manually selected date removes alternatives that would restore the old date', async () => {
   await openReview([
     createEvidence({ start: { alternatives: [createTiming('2027-03-10T14:00', '2027-03-10T16:00')] } }),
   ]);

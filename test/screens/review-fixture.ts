@@ -1,26 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { EventDraft } from '../../src/domain/event-draft';
-import { convertToEventTiming } from '../../src/domain/event-timing';
 import type { DraftEvidence, DraftField } from '../../src/domain/field-evidence';
 import type { Scan } from '../../src/domain/scan';
-import { insertDraft } from '../../src/storage/draft-repository';
-import { insertScan } from '../../src/storage/scan-repository';
 import { createDeviceCalendar } from '../fakes/fake-calendar';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import { pressButton, pressElement } from '../support/app-actions';
 import type { TestServices } from '../support/create-test-services';
-import { openConnection } from '../support/database-files';
-import { createTestDraft, createTestScan } from '../support/event-factories';
+import { createTestDraft } from '../support/event-factories';
 import { advanceTimers, createTestDevice, renderApp } from '../support/render-app';
-
-/** Arguments are wall-clock values in the fake clock's zone. Dates without a time make an all-day timing. */
-export function createTiming(start: string, end: string) {
-  return convertToEventTiming({ allDay: !start.includes('T'), start, end }, 'America/New_York');
-}
-
-/** Wednesday, one week after the fake clock's date. */
-const DEFAULT_TIMING = createTiming('2027-03-10T15:00', '2027-03-10T16:00');
+import { storeScan } from '../support/store-scan';
 
 /** Returns draft overrides with the given evidence. A field with a reason gets a low confidence. */
 export function createEvidence(overrides: { [Field in DraftField]?: Partial<DraftEvidence[Field]> }) {
@@ -48,20 +37,6 @@ export function createGames(gameCount: number): Partial<EventDraft>[] {
 
 export function addWorkCalendar({ adapters }: TestServices) {
   adapters.calendar.state.calendars.push(createDeviceCalendar({ id: 'work', title: 'Work', accountName: 'Office' }));
-}
-
-/** Stores drafts directly, so the tests do not depend on extraction. */
-export async function storeScan({ adapters }: TestServices, drafts: Partial<EventDraft>[], scan: Partial<Scan> = {}) {
-  const scanId = adapters.idGenerator.createId();
-  const connection = await openConnection(adapters.database);
-  const storedDrafts = drafts.map((overrides) =>
-    createTestDraft({ id: adapters.idGenerator.createId(), scanId, ...DEFAULT_TIMING, ...overrides }),
-  );
-  await connection.runTransaction(async (transaction) => {
-    await insertScan(transaction, createTestScan({ id: scanId, ...scan }));
-    for (const draft of storedDrafts) await insertDraft(transaction, draft);
-  });
-  return { scanId, draftIds: storedDrafts.map(({ id }) => id) };
 }
 
 /** Launches the app and opens Review for a new scan, which must be the device's only one with unsaved drafts. */

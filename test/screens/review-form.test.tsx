@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
-import { createTiming, enterTime, openReview, selectDate } from './review-fixture';
+import { enterTime, openReview, selectDate } from './review-fixture';
 import { changeText, getButton, pressButton, selectChoice } from '../support/app-actions';
+import { createTiming } from '../support/event-factories';
 import { advanceTimers, createTestDevice, emitDeviceEvent } from '../support/render-app';
 
 async function setAllDay(allDay: boolean) {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createGames, getHeading, openReview, storeScan, toggleCheckbox } from './review-fixture';
+import { createGames, getHeading, openReview, toggleCheckbox } from './review-fixture';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import { changeText, chooseImages, getButton, openOnlyScan, pressButton } from '../support/app-actions';
 import { createTestDevice, emitDeviceEvent, renderApp } from '../support/render-app';
+import { storeScan } from '../support/store-scan';
 
 async function openSavedScan() {
   const device = await createTestDevice();
@@ -185,7 +186,7 @@ describe('a failed write', () => {
     expect(await listDrafts()).toMatchObject([{ title: 'Final', notes: 'Away kit' }]);
   });
 
-  test('makes Back ask while it persists', async () => {
+  test('makes Back require confirmation while the failure persists', async () => {
     await failTitleEdit();
 
     await pressButton('Back');

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createEvidence, createTiming, openReview, selectDate, toggleCheckbox } from './review-fixture';
+import { createEvidence, openReview, selectDate, toggleCheckbox } from './review-fixture';
 import { createRecurrence } from '../../src/domain/recurrence';
 import { getButton, pressButton } from '../support/app-actions';
+import { createTiming } from '../support/event-factories';
 
 const WEDNESDAYS = createRecurrence('weekly', { weekdays: [3] });
 const TIMETABLE = [
@@ -69,7 +70,7 @@ test('the card describes the rule that the calendar of the platform will hold', 
   expect(screen.getByText(`Every month on the 2nd Wednesday${expectedBound}`)).toBeVisible();
 });
 
-test('a timetable asks once for the last day of its endless series', async () => {
+test('a timetable asks once for the last day of its unbounded series', async () => {
   const { listDrafts } = await openReview(TIMETABLE);
 
   await pressButton('Set last day');

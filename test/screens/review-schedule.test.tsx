@@ -1,15 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  addWorkCalendar,
-  createEvidence,
-  createGames,
-  createTiming,
-  getHeading,
-  openReview,
-  toggleCheckbox,
-} from './review-fixture';
+import { addWorkCalendar, createEvidence, createGames, getHeading, openReview, toggleCheckbox } from './review-fixture';
 import { changeText, getButton, pressButton, selectChoice } from '../support/app-actions';
+import { createTiming } from '../support/event-factories';
 import { createTestDevice, emitDeviceEvent } from '../support/render-app';
 
 const UNCERTAIN_SCHEDULE = [
@@ -30,7 +23,7 @@ test('two cards are expanded, and Save All disappears with the second-to-last ca
   expect(screen.queryByRole('button', { name: 'Save All' })).toBeNull();
 });
 
-test('three cards are collapsed except the invalid one, and the source is one press away', async () => {
+test('three cards are collapsed except the invalid one, and one press opens the source', async () => {
   await openReview([...createGames(2), { title: '' }], { scan: { rawText: 'Spring season' } });
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 

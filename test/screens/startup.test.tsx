@@ -3,7 +3,6 @@ import { writeFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { createIncomingImage } from '../fakes/fake-image-picker';
-import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import {
   changeText,
   chooseImages,
@@ -16,10 +15,9 @@ import {
 import { importScan, launchServices } from '../support/create-test-services';
 import { createDatabaseFile } from '../support/database-files';
 import { advanceTimers, createFreshInstall, createTestDevice, emitDeviceEvent, renderApp } from '../support/render-app';
-import { createPhotoInput } from '../support/scan-inputs';
+import { CONCERT_BLOCKS, createPhotoInput } from '../support/scan-inputs';
 
 const SHARED_TEXT = { images: [], texts: ['Choir March 9 at 7 pm'] };
-const CONCERT = createTextBlocks(['Harbor Concert', 'March 6 at 8 PM']);
 
 describe('recovery', () => {
   test('a corrupt database is explained and left unchanged', async () => {
@@ -72,7 +70,7 @@ describe('recovery', () => {
 });
 
 describe('reconciliation', () => {
-  test('Home does not wait for it', async () => {
+  test('does not block the first render of Home', async () => {
     const device = createFreshInstall();
     const reconcileSpy = jest.spyOn(device.services.lifecycle, 'reconcileState').mockReturnValue(new Promise(() => {}));
 
@@ -140,7 +138,7 @@ describe.each([
     ['image', { images: [createIncomingImage()], texts: [] }, 'Harbor Concert'],
   ])('a shared %s opens Review and is imported once', async (_, content, expectedTitle) => {
     const device = createFreshInstall();
-    device.adapters.textRecognizer.state.defaultResult = CONCERT;
+    device.adapters.textRecognizer.state.defaultResult = CONCERT_BLOCKS;
 
     await launchWithEvent(device, () => device.adapters.shareInbox.receiveShare(content));
     await emitDeviceEvent(device.adapters.appLifecycle.enterForeground);
@@ -181,7 +179,7 @@ describe('a share that interrupts another screen', () => {
     await chooseImages(device, ['pending']);
 
     await emitDeviceEvent(() => device.adapters.shareInbox.receiveShare(SHARED_TEXT));
-    await emitDeviceEvent(() => device.adapters.textRecognizer.resolvePending(CONCERT));
+    await emitDeviceEvent(() => device.adapters.textRecognizer.resolvePending(CONCERT_BLOCKS));
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Choir');
 
     await pressButton('Back');

@@ -36,7 +36,7 @@ test('a long text is extracted once after a pause in typing', async () => {
   expect(previewSpy.mock.calls.map(([, previewedText]) => previewedText)).toEqual([`${text}Tea`]);
 });
 
-test('blank text disables Continue, and Back leaves without a question', async () => {
+test('blank text disables Continue, and Back leaves without a prompt', async () => {
   await enterText(' \n');
   expect(getButton('Continue')).toBeDisabled();
 

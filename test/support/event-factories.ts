@@ -1,4 +1,5 @@
 import type { EventDraft } from '../../src/domain/event-draft';
+import { convertToEventTiming } from '../../src/domain/event-timing';
 import type { Scan } from '../../src/domain/scan';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createBlankDraft } from '../../src/services/drafts/draft-factory';
@@ -28,4 +29,18 @@ export function createTestScan(overrides: Partial<Scan> = {}): Scan {
 export function createTestDraft(overrides: Partial<EventDraft> = {}): EventDraft {
   const origin = { id: 'draft', scanId: 'scan', timeZone: TIME_ZONE };
   return { ...createBlankDraft(origin, CURRENT_TIME, DEFAULT_SETTINGS), title: 'Dentist', ...overrides };
+}
+
+/** Arguments are wall-clock values in the fake clock's zone. Dates without a time make an all-day timing. */
+export function createTiming(start: string, end: string) {
+  return convertToEventTiming({ allDay: !start.includes('T'), start, end }, 'America/New_York');
+}
+
+/** Wednesday 10 March 2027, 15:00 to 16:00 in New York: one week after the fake clock's default time. */
+export const DEFAULT_TIMING = { allDay: false, start: '2027-03-10T20:00:00.000Z', end: '2027-03-10T21:00:00.000Z' };
+
+/** Returns `DEFAULT_TIMING`, `hourCount` hours later. */
+export function shiftDefaultTiming(hourCount: number) {
+  const shiftInstant = (instant: string) => new Date(Date.parse(instant) + hourCount * 3_600_000).toISOString();
+  return { allDay: false, start: shiftInstant(DEFAULT_TIMING.start), end: shiftInstant(DEFAULT_TIMING.end) };
 }

@@ -4,6 +4,7 @@ import { createIncomingImage } from '../fakes/fake-image-picker';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
 
 export const FLYER_BLOCKS = createTextBlocks(['Jazz Night', 'March 13 at 8 PM']);
+export const CONCERT_BLOCKS = createTextBlocks(['Harbor Concert', 'March 6 at 8 PM']);
 
 export function createPhotoInput(fileName: string): Extract<ScanInput, { source: 'photo' }> {
   return { source: 'photo', image: createIncomingImage({ uri: `file:///temporary/${fileName}.jpg` }) };

@@ -8,11 +8,11 @@ import type {
   NativeEvent,
 } from './calendar-library';
 import { addDays } from '../../domain/event-timing';
+import { MILLISECONDS_PER_DAY } from '../../domain/time';
 
 /** Part of the stored format, so it is not translated. */
 const MARKER_LABEL = 'Photo Calendar ID: ';
 const MARKER_PATTERN = new RegExp(`(?:\\r?\\n){0,2}${MARKER_LABEL}([\\w.-]+)`, 'g');
-const MILLISECONDS_PER_DAY = 86_400_000;
 const LISTING_PADDING = 7 * MILLISECONDS_PER_DAY;
 /** Lengths of the ranges in which an occurrence of a series is searched. Users can delete the first ones. */
 const OCCURRENCE_SEARCH_DAYS = [2, 70, 800];

@@ -4,11 +4,10 @@ import { createAndroidCalendarStrategy } from './android-calendar-strategy';
 import { WHOLE_SERIES, type CalendarLibrary, type NativeEvent } from './calendar-library';
 import { convertToEntry, convertToEventDetails } from './event-conversion';
 import { createIosCalendarStrategy } from './ios-calendar-strategy';
-import { convertToLocalDateTime, getDatePart } from '../../domain/event-timing';
+import { convertToLocalDate } from '../../domain/event-timing';
 import { getString } from '../../i18n/get-string';
 import type { Calendar } from '../../ports/calendar';
-import type { PhonePlatform } from '../../ports/platform';
-import type { Clock } from '../../ports/system';
+import type { Clock, PhonePlatform } from '../../ports/system';
 import { getErrorCode } from '../error-code';
 
 const NOT_FOUND_CODES = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
@@ -78,8 +77,8 @@ export function createCalendarAdapter(library: CalendarLibrary, platform: PhoneP
     listEvents: serializeCalls(async (calendarIds, rangeStart, rangeEnd) => {
       if (calendarIds.length === 0) return [];
       const events = await strategy.listOccurrences(calendarIds, new Date(rangeStart), new Date(rangeEnd));
-      const firstDate = getDatePart(convertToLocalDateTime(rangeStart, clock.getTimeZone()));
-      const lastDate = getDatePart(convertToLocalDateTime(rangeEnd, clock.getTimeZone()));
+      const firstDate = convertToLocalDate(rangeStart, clock.getTimeZone());
+      const lastDate = convertToLocalDate(rangeEnd, clock.getTimeZone());
       // When none of `calendarIds` exists, iOS searches every calendar.
       return events
         .filter(({ calendarId }) => calendarIds.includes(calendarId))

@@ -2,12 +2,12 @@ import type { Alarm } from 'expo-calendar/legacy';
 
 import type { BoundedEventDetails, CalendarLibrary, CalendarStrategy, NativeEvent } from './calendar-library';
 import { convertFromNativeRule, convertToNativeRule } from './recurrence-conversion';
-import { convertToLocalDateTime, getDatePart } from '../../domain/event-timing';
-import type { EventTiming, LocalDate } from '../../domain/time';
+import { convertToLocalDate } from '../../domain/event-timing';
+import type { EventTiming } from '../../domain/time';
 import type { CalendarEntry, CalendarEntryContent } from '../../ports/calendar';
 import type { Clock } from '../../ports/system';
 
-export interface ConversionContext {
+interface ConversionContext {
   library: CalendarLibrary;
   strategy: CalendarStrategy;
   clock: Clock;
@@ -19,19 +19,15 @@ function isRelativeAlert({ absoluteDate, structuredLocation, method }: Alarm, li
   return !absoluteDate && !structuredLocation && !isMessage;
 }
 
-function convertToLocalDate(timestamp: number, timeZone: string): LocalDate {
-  return getDatePart(convertToLocalDateTime(new Date(timestamp).toISOString(), timeZone));
-}
-
 function readTiming({ allDay, startDate, endDate }: NativeEvent, timeZone: string): EventTiming {
   const start = new Date(startDate);
   const end = new Date(endDate);
   if (!allDay) return { allDay, start: start.toISOString(), end: end.toISOString() };
   return {
     allDay,
-    start: convertToLocalDate(start.getTime(), timeZone),
+    start: convertToLocalDate(start.toISOString(), timeZone),
     // Accepts both an exclusive midnight and the last second of the last day.
-    end: convertToLocalDate(Math.max(start.getTime(), end.getTime() - 1), timeZone),
+    end: convertToLocalDate(new Date(Math.max(start.getTime(), end.getTime() - 1)).toISOString(), timeZone),
   };
 }
 

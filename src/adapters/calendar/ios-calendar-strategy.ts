@@ -1,9 +1,9 @@
 import { WHOLE_SERIES, type CalendarLibrary, type CalendarStrategy } from './calendar-library';
 import { addDays, convertToInstant } from '../../domain/event-timing';
+import { MILLISECONDS_PER_SECOND } from '../../domain/time';
 import type { Clock } from '../../ports/system';
 
 const MARKER_URL_PREFIX = 'photocalendar://event/';
-const MILLISECONDS_PER_SECOND = 1000;
 
 export function createIosCalendarStrategy(library: CalendarLibrary, clock: Clock): CalendarStrategy {
   return {

@@ -1,6 +1,6 @@
 import type { Frequency, RecurrenceRule } from 'expo-calendar/legacy';
 
-import { convertToInstant, convertToLocalDateTime, getDatePart } from '../../domain/event-timing';
+import { convertToInstant, convertToLocalDate } from '../../domain/event-timing';
 import type { Recurrence, RecurrenceFrequency } from '../../domain/recurrence';
 import type { Instant, LocalDate, Weekday } from '../../domain/time';
 
@@ -13,9 +13,9 @@ function getLastSecond(date: LocalDate, timeZone: string): Instant {
 
 /** `timeZone` can differ from the zone in which `endDate` was written, because iOS does not report an event's zone. */
 function readUntil(endDate: Instant, timeZone: string): LocalDate {
-  const localDate = getDatePart(convertToLocalDateTime(endDate, timeZone));
+  const localDate = convertToLocalDate(endDate, timeZone);
   const endsDayInOtherZone = endDate.endsWith(':59.000Z') && endDate !== getLastSecond(localDate, timeZone);
-  return endsDayInOtherZone ? getDatePart(convertToLocalDateTime(endDate, UNTIL_REFERENCE_ZONE)) : localDate;
+  return endsDayInOtherZone ? convertToLocalDate(endDate, UNTIL_REFERENCE_ZONE) : localDate;
 }
 
 function listUniqueValues<Value>(values: Value[]): Value[] {

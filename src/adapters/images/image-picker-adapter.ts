@@ -4,10 +4,10 @@ import { findCaptureTime } from './capture-time';
 import { getStoredImageSize } from './image-format';
 import type { ImageLibrary } from './image-store-adapter';
 import { convertToLocalDateTime } from '../../domain/event-timing';
+import { MILLISECONDS_PER_SECOND } from '../../domain/time';
 import { getString } from '../../i18n/get-string';
 import type { ImagePicker, IncomingImage, PickResult } from '../../ports/image-picker';
-import type { PhonePlatform } from '../../ports/platform';
-import type { Clock } from '../../ports/system';
+import type { Clock, PhonePlatform } from '../../ports/system';
 import { getErrorCode } from '../error-code';
 import { deleteIfExists, type FileSystemLibrary } from '../file-system';
 
@@ -22,7 +22,6 @@ type SelectionItem = Partial<PickedImage> | null;
 const PERMISSION_ERROR_CODES = ['E_NO_CAMERA_PERMISSION', 'E_NO_LIBRARY_PERMISSION'];
 /** With the library's patch, this cache directory holds every file that the picker creates on Android. */
 const ANDROID_DIRECTORY_NAME = 'react-native-image-crop-picker';
-const MILLISECONDS_PER_SECOND = 1000;
 
 /** `path` is unescaped on both platforms, and has a scheme only on Android. */
 function convertToFileUri(path: string): string {

@@ -2,9 +2,8 @@ import { Mutex } from 'async-mutex';
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 import { runSpeechSession, type SessionLibrary, type SessionResult } from './speech-session';
-import type { PhonePlatform } from '../../ports/platform';
 import type { SpeechRecognizer, TranscriptionOptions, TranscriptionResult } from '../../ports/speech-recognizer';
-import type { Localization } from '../../ports/system';
+import type { Localization, PhonePlatform } from '../../ports/system';
 
 export type SpeechLibrary = SessionLibrary &
   Pick<
@@ -16,7 +15,7 @@ export type SpeechLibrary = SessionLibrary &
     | 'supportsOnDeviceRecognition'
   >;
 
-export interface SpeechEnvironment {
+interface SpeechEnvironment {
   platform: PhonePlatform;
   /** The API level on Android. */
   platformVersion: number | string;

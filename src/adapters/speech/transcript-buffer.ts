@@ -1,4 +1,4 @@
-export interface TranscriptBuffer {
+interface TranscriptBuffer {
   addResult: (text: string, isFinal: boolean) => void;
   getText: () => string;
 }

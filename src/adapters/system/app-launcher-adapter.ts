@@ -1,8 +1,7 @@
 import type { Linking } from 'react-native';
 
 import { buildMapsUrl } from './maps-url';
-import type { PhonePlatform } from '../../ports/platform';
-import type { AppLauncher } from '../../ports/system';
+import type { AppLauncher, PhonePlatform } from '../../ports/system';
 
 export function createAppLauncherAdapter(
   linking: Pick<typeof Linking, 'openSettings' | 'openURL'>,

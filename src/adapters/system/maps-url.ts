@@ -1,4 +1,4 @@
-import type { PhonePlatform } from '../../ports/platform';
+import type { PhonePlatform } from '../../ports/system';
 
 const URL_PREFIXES: Record<PhonePlatform, string> = {
   ios: 'https://maps.apple.com/?daddr=',

@@ -4,4 +4,5 @@ export const device = {
   reminderChannelName: 'Event reminders',
   cropTitle: 'Crop to the event',
   cropConfirm: 'Use photo',
+  defaultExportFileName: 'Events',
 } as const;

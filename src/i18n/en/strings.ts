@@ -3,7 +3,6 @@ import { common } from './common';
 import { device } from './device';
 import { event, recurrence, reminder, time } from './event';
 import { eventDetail } from './event-detail';
-import { exportFile } from './export-file';
 import { home } from './home';
 import { imageViewer } from './image-viewer';
 import { processing } from './processing';
@@ -22,7 +21,6 @@ export const strings = {
   device,
   event,
   eventDetail,
-  exportFile,
   home,
   imageViewer,
   processing,

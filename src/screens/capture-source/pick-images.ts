@@ -16,6 +16,7 @@ async function cropImages(imagePicker: ImagePicker, images: IncomingImage[]): Pr
   return croppedImages;
 }
 
+/** Opens the camera or the photo library, then with `shouldCrop` the cropper for each image. */
 export async function pickImages(
   imagePicker: ImagePicker,
   origin: ImageOrigin,

@@ -1,15 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { VoiceSearchDialog } from './voice-search-dialog';
 import { getString } from '../../i18n/get-string';
 import type { RecordingResult } from '../../services/speech/speech-service';
 import { Icon } from '../../ui/components/icon';
 import { IconButton } from '../../ui/components/icon-button';
 import { Surface } from '../../ui/components/surface';
+import { Dialog } from '../../ui/dialogs/dialog';
 import { useRecorder } from '../../ui/speech/use-recorder';
+import { type SpeechProblemProps, useSpeechProblem } from '../../ui/speech/use-speech-problem';
 import { RADIUS, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
+
+interface VoiceSearchDialogProps extends SpeechProblemProps {
+  onDismiss: () => void;
+}
+
+function VoiceSearchDialog({ onDismiss, ...problemProps }: VoiceSearchDialogProps): ReactElement {
+  return <Dialog {...useSpeechProblem(problemProps)} onDismiss={onDismiss} />;
+}
 
 interface SearchFieldProps {
   query: string;

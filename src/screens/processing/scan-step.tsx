@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect } from 'react';
 
 import { ProgressScreen } from './progress-screen';
-import { RosterQuestion } from './roster-question';
+import { RosterPrompt } from './roster-prompt';
 import { UnresolvedScan } from './unresolved-scan';
 import type { ProcessScanResult } from '../../services/scans/scan-service';
 import { useServices } from '../../ui/state/services-context';
@@ -16,7 +16,7 @@ interface ScanStepProps extends Pick<ScreenProps<'Processing'>, 'navigation'> {
   initialResult?: ProcessScanResult;
 }
 
-/** Takes a stored scan to Review, through the roster question or a failure where there is one. */
+/** Takes a stored scan to Review, through the roster prompt or a failure where there is one. */
 export function ScanStep({ navigation, scanId, queuedScanIds, initialResult }: ScanStepProps): ReactElement {
   const { scans } = useServices();
   const processing = useServiceMutation((rosterAnswer?: { personName: string | null }) =>
@@ -38,9 +38,9 @@ export function ScanStep({ navigation, scanId, queuedScanIds, initialResult }: S
 
   if (result === undefined || hasDrafts) return <ProgressScreen onCancel={() => navigation.goBack()} />;
   if (result.status === 'person-required') {
-    return <RosterQuestion personNames={result.personNames} onSelect={(personName) => processScan({ personName })} />;
+    return <RosterPrompt personNames={result.personNames} onSelect={(personName) => processScan({ personName })} />;
   }
-  // Above the draft limit, keeping every person's events leaves the roster question open.
+  // Above the draft limit, keeping every person's events leaves the roster prompt open.
   const isRetryable =
     result.status === 'recognition-failed' ||
     result.status === 'storage-failed' ||

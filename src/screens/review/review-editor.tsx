@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { CardList } from './card-list';
+import { CardList } from './card/card-list';
 import { DefaultCalendarDialog } from './dialogs/default-calendar-dialog';
 import { PendingWriteGuard } from './pending-write-guard';
 import { ReviewFooter } from './review-footer';

@@ -4,7 +4,7 @@ import { ReviewEditor } from './review-editor';
 import { applyUnsavedEdits, type EventDraft } from '../../domain/event-draft';
 import { getString } from '../../i18n/get-string';
 import { QueryFallbackScreen } from '../../ui/components/query-fallback';
-import { StatusScreen } from '../../ui/components/status-screen';
+import { DeletedScanScreen } from '../../ui/scans/deleted-scan-screen';
 import { useScanDetailQuery } from '../../ui/state/queries';
 import type { ScreenProps } from '../routes';
 
@@ -14,6 +14,7 @@ function selectReviewedDrafts(drafts: EventDraft[], draftId: string | undefined)
     .map(applyUnsavedEdits);
 }
 
+/** Loads the scan and the drafts that `ReviewEditor` edits. */
 export function ReviewScreen(screenProps: ScreenProps<'Review'>): ReactElement {
   const { scanId, draftId } = screenProps.route.params;
   const detailQuery = useScanDetailQuery(scanId);
@@ -22,14 +23,6 @@ export function ReviewScreen(screenProps: ScreenProps<'Review'>): ReactElement {
   const storedDrafts = useMemo(() => selectReviewedDrafts(detail?.drafts ?? [], draftId), [detail, draftId]);
 
   if (detail === undefined) return <QueryFallbackScreen title={getString('review.title')} query={detailQuery} />;
-  if (detail === null) {
-    return (
-      <StatusScreen
-        icon="trash-can-outline"
-        title={getString('scanDetail.missing.title')}
-        message={getString('scanDetail.missing.message')}
-      />
-    );
-  }
+  if (detail === null) return <DeletedScanScreen />;
   return <ReviewEditor {...screenProps} scan={detail.scan} storedDrafts={storedDrafts} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScanSectionProps } from './section-props';
+import type { ScanSectionProps } from './scan-overview';
 import { getString } from '../../i18n/get-string';
 import { ExpandableText } from '../../ui/components/expandable-text';
 import { Row } from '../../ui/components/row';

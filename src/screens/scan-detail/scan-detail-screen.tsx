@@ -10,7 +10,7 @@ import { Button } from '../../ui/components/button';
 import { Header } from '../../ui/components/header';
 import { QueryFallbackScreen } from '../../ui/components/query-fallback';
 import { Screen } from '../../ui/components/screen';
-import { StatusScreen } from '../../ui/components/status-screen';
+import { DeletedScanScreen } from '../../ui/scans/deleted-scan-screen';
 import { useCalendarAccessQuery, useScanDetailQuery } from '../../ui/state/queries';
 import { SPACING } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
@@ -44,15 +44,7 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
   const detail = detailQuery.data;
   const title = getString('scanDetail.title');
   if (detail === undefined) return <QueryFallbackScreen title={title} query={detailQuery} />;
-  if (detail === null) {
-    return (
-      <StatusScreen
-        icon="trash-can-outline"
-        title={getString('scanDetail.missing.title')}
-        message={getString('scanDetail.missing.message')}
-      />
-    );
-  }
+  if (detail === null) return <DeletedScanScreen />;
   const isCalendarBlocked =
     calendarAccess?.permission === 'denied' && detail.drafts.some(({ status }) => status === 'saved');
   const sectionProps = { ...detail, navigation, isCalendarBlocked };

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScanSectionProps } from './section-props';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
 import { formatScanDate } from '../../i18n/format-date';
 import { joinCaptionParts } from '../../i18n/format-event';
 import { getString } from '../../i18n/get-string';
+import type { ScanDetail } from '../../services/scans/scan-service';
 import { Button } from '../../ui/components/button';
 import { SectionHeading } from '../../ui/components/section-heading';
 import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
@@ -15,6 +15,12 @@ import { useFormatContext } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';
 import { useServiceMutation } from '../../ui/state/use-service-mutation';
 import { SPACING } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
+
+export interface ScanSectionProps extends ScanDetail, Pick<ScreenProps<'ScanDetail'>, 'navigation'> {
+  /** The scan has saved events, and calendar permission is denied. */
+  isCalendarBlocked: boolean;
+}
 
 /** The part of Scan Detail above the events. */
 export function ScanOverview({ navigation, scan, drafts, isCalendarBlocked }: ScanSectionProps): ReactElement {

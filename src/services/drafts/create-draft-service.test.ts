@@ -4,7 +4,7 @@ import {
   launchServices,
   listAllScans,
 } from '../../../test/support/create-test-services';
-import { applyDraftChanges } from '../../domain/draft-changes';
+import { applyDraftChanges } from '../../domain/edits/draft-changes';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
 
 let adapters;

@@ -1,6 +1,6 @@
 import { createBlankDraft } from './draft-factory';
 import type { DraftService } from './draft-service';
-import { applyDraftChanges } from '../../domain/draft-changes';
+import { applyDraftChanges } from '../../domain/edits/draft-changes';
 import type { EventDraft } from '../../domain/event-draft';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
 import { countDrafts, getDraft, insertDraft, updateDraft } from '../../storage/draft-repository';

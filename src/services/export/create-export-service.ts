@@ -11,7 +11,7 @@ const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{Alphabetic}\p{Number}]+/gu;
 function getFileName(drafts: EventDraft[]): string {
   const safeTitle = drafts[0]?.title.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ') ?? '';
   const baseName = [...safeTitle].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
-  return `${baseName || getString('exportFile.defaultName')}.ics`;
+  return `${baseName || getString('device.defaultExportFileName')}.ics`;
 }
 
 export function createExportService({ adapters: { clock, shareSheet } }: ServiceContext): ExportService {

@@ -1,6 +1,7 @@
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { MILLISECONDS_PER_MINUTE } from '../../domain/time';
+
 /** Shorter than the shortest period between two transitions, which is Morocco's month of Ramadan. */
 const SEARCH_STEP_MILLISECONDS = 21 * 24 * 60 * MILLISECONDS_PER_MINUTE;
 

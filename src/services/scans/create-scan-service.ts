@@ -11,7 +11,7 @@ export function createScanService(context: ScanContext): ScanService {
   const { adapters, connection } = context;
   return {
     importScans: (inputs, options) => importScans(context, inputs, options),
-    processScan: context.processScan,
+    processScan: context.ensureScanProcessed,
     async selectRosterPerson(scanId, personName) {
       if (personName === null) return processScan(context, scanId, 'everyone');
       try {

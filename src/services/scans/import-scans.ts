@@ -25,7 +25,11 @@ function listImages(inputs: ScanInput[]): IncomingImage[] {
 }
 
 /** Deletes the temporary copies of `inputs`, except that a retry after `storage-failed` still needs them. */
-async function releaseInputs(context: ScanContext, inputs: ScanInput[], results: CreateScanResult[]): Promise<void> {
+async function releaseTemporaryCopies(
+  context: ScanContext,
+  inputs: ScanInput[],
+  results: CreateScanResult[],
+): Promise<void> {
   const failedInputs = inputs.filter((_input, index) => results[index]?.status === 'storage-failed');
   const consumedInputs = inputs.filter((input) => !failedInputs.includes(input));
   await context.sharedInputs.releaseInputs(consumedInputs, failedInputs);
@@ -36,7 +40,7 @@ async function releaseInputs(context: ScanContext, inputs: ScanInput[], results:
 
 async function processItem(context: ScanContext, result: CreateScanResult): Promise<ImportItemResult> {
   if (result.status !== 'created') return { scanId: null, result };
-  return { scanId: result.scanId, result: await context.processScan(result.scanId) };
+  return { scanId: result.scanId, result: await context.ensureScanProcessed(result.scanId) };
 }
 
 /** Stores every input before it processes the first, so a crash during recognition loses none of them. */
@@ -48,7 +52,7 @@ export async function importScans(
   const { adapters, importingScanIds, pickerFiles } = context;
   const imageCount = listImages(inputs).length;
   if (imageCount > MAX_IMAGES_PER_IMPORT) {
-    await releaseInputs(context, inputs, []);
+    await releaseTemporaryCopies(context, inputs, []);
     return { status: 'too-many-images', imageCount };
   }
 
@@ -59,7 +63,7 @@ export async function importScans(
     const storeResults = await pickerFiles.retainFiles(() =>
       mapUntilAborted(tasks, signal, ({ input, scanId }) => storeScan(context, scanId, input)),
     );
-    await releaseInputs(context, inputs, storeResults);
+    await releaseTemporaryCopies(context, inputs, storeResults);
     const items = await mapUntilAborted(storeResults, signal, (result, index) => {
       onProgress(index, inputs.length);
       return processItem(context, result);

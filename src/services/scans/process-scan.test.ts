@@ -96,7 +96,7 @@ test.each([
 );
 
 describe('rosters', () => {
-  test('the question precedes the draft limit, and stays open when everyone exceeds it', async () => {
+  test('the roster prompt precedes the draft limit, and stays open when everyone exceeds it', async () => {
     const { result, scan } = await importBlocks(createRosterBlocks(PERSON_NAMES));
     expect(result).toEqual({ status: 'person-required', personNames: PERSON_NAMES });
     expect(await services.scans.selectRosterPerson(scan.id, null)).toEqual({

@@ -22,7 +22,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 /** Runs `operation` until it waits for a fake that never settles, then replaces the services. */
-async function crashDuring(operation) {
+async function crashDuringOperation(operation) {
   void operation();
   await flushPromises();
   services = await launchServices(adapters);
@@ -38,7 +38,7 @@ function suspendImageWrite() {
 
 test('an interrupted scan is resumed with its own time and zone', async () => {
   adapters.textRecognizer.state.results = ['pending'];
-  await crashDuring(importPhoto);
+  await crashDuringOperation(importPhoto);
   Object.assign(adapters.clock.state, { currentTime: '2027-03-20T00:00:00.000Z', timeZone: 'Asia/Tokyo' });
   await services.lifecycle.reconcileState();
 
@@ -50,8 +50,8 @@ test('an interrupted scan is resumed with its own time and zone', async () => {
 
 test('a scan is resumed once, then left for Retry', async () => {
   adapters.textRecognizer.state.results = ['pending', 'pending'];
-  await crashDuring(importPhoto);
-  await crashDuring(services.lifecycle.reconcileState);
+  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(services.lifecycle.reconcileState);
   await services.lifecycle.reconcileState();
 
   const [{ id, status }] = await listAllScans(services);
@@ -61,7 +61,7 @@ test('a scan is resumed once, then left for Retry', async () => {
 
 test('an interrupted image write is repeated before the temporary files are deleted', async () => {
   suspendImageWrite();
-  await crashDuring(importPhoto);
+  await crashDuringOperation(importPhoto);
   const storedUrisAtDeletion = [];
   adapters.imagePicker.deleteTemporaryFiles = async () =>
     void storedUrisAtDeletion.push(Object.values(adapters.imageStore.state.sourceUris));
@@ -73,7 +73,7 @@ test('an interrupted image write is repeated before the temporary files are dele
 
 test('a scan whose source image is missing is deleted and counted', async () => {
   suspendImageWrite();
-  await crashDuring(importPhoto);
+  await crashDuringOperation(importPhoto);
   adapters.imageStore.state.undecodableUris = [INPUT.image.uri];
   expect(await services.lifecycle.reconcileState()).toEqual({ discardedScanCount: 1 });
   expect(await listAllScans(services)).toEqual([]);
@@ -81,9 +81,9 @@ test('a scan whose source image is missing is deleted and counted', async () => 
 
 test('a scan whose image write crashes twice is deleted and counted', async () => {
   suspendImageWrite();
-  await crashDuring(importPhoto);
+  await crashDuringOperation(importPhoto);
   suspendImageWrite();
-  await crashDuring(services.lifecycle.reconcileState);
+  await crashDuringOperation(services.lifecycle.reconcileState);
   expect(await services.lifecycle.reconcileState()).toEqual({ discardedScanCount: 1 });
   expect(await listAllScans(services)).toEqual([]);
 });
@@ -95,10 +95,10 @@ test.each([
   adapters.shareInbox.receiveShare({ images: [INPUT.image] });
   await services.scans.takeSharedInputs();
   suspendImageWrite();
-  await crashDuring(importPhoto);
+  await crashDuringOperation(importPhoto);
   for (let index = 0; index < crashCount; index += 1) {
     suspendImageWrite();
-    await crashDuring(services.lifecycle.reconcileState);
+    await crashDuringOperation(services.lifecycle.reconcileState);
   }
   expect(await services.scans.takeSharedInputs()).toEqual([]);
   await services.lifecycle.reconcileState();

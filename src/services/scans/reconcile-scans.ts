@@ -39,7 +39,7 @@ async function resumeScan(context: ScanContext, { id: scanId, sourceImageUri }: 
     clearResumableFlag(transaction, scanId),
   );
   if (sourceImageUri !== null && !(await recoverImage(context, scanId, sourceImageUri, isFirstAttempt))) return false;
-  if (isFirstAttempt) await context.processScan(scanId);
+  if (isFirstAttempt) await context.ensureScanProcessed(scanId);
   return true;
 }
 
@@ -58,6 +58,7 @@ export async function resumeInterruptedScans(context: ScanContext): Promise<numb
   return discardedScanCount;
 }
 
+/** Deletes each stored image whose scan has no row. */
 export async function deleteOrphanedImages({ adapters: { imageStore }, connection }: ScanContext): Promise<void> {
   const orphanedScanIds = await listMissingScanIds(connection, await imageStore.listScanIds());
   await Promise.allSettled(orphanedScanIds.map((scanId) => imageStore.deleteImage(scanId)));

@@ -10,8 +10,8 @@ export interface ScanContext extends ServiceContext {
   sharedInputs: SharedInputs;
   /** Scans that belong to a running import, and are therefore not interrupted. */
   importingScanIds: Set<string>;
-  /** Concurrent calls with the same `scanId` share one run. */
-  processScan: (scanId: string) => Promise<ProcessScanResult>;
+  /** Calls `processScan` for the remembered person. Concurrent calls with the same `scanId` share one run. */
+  ensureScanProcessed: (scanId: string) => Promise<ProcessScanResult>;
 }
 
 export function createScanContext(context: ServiceContext): ScanContext {
@@ -21,7 +21,7 @@ export function createScanContext(context: ServiceContext): ScanContext {
     pickerFiles: createPickerFiles(context.adapters.imagePicker),
     sharedInputs: createSharedInputs(context),
     importingScanIds: new Set(),
-    processScan(scanId) {
+    ensureScanProcessed(scanId) {
       const run =
         activeRuns.get(scanId) ??
         processScan(context, scanId, 'remembered-person').finally(() => activeRuns.delete(scanId));

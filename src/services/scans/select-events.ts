@@ -1,6 +1,6 @@
 import { filterEventsByPerson, isSamePerson, listPersonNames } from './roster';
 import type { ProcessScanResult } from './scan-service';
-import { convertToLocalDateTime, getDatePart } from '../../domain/event-timing';
+import { convertToLocalDate } from '../../domain/event-timing';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
 import { getSourceDocument, type Scan } from '../../domain/scan';
 import type { Settings } from '../../domain/settings';
@@ -46,13 +46,13 @@ export function selectEvents(scan: Scan, { locale, settings, rosterScope }: Sele
   const extraction = extractEvents(getSourceDocument(scan), { now, timeZone, locale, defaultDurationMinutes });
   if (extraction.status === 'text-too-long') return { result: extraction, events: [] };
 
-  const scanDate = getDatePart(convertToLocalDateTime(scan.createdAt, timeZone));
+  const scanDate = convertToLocalDate(scan.createdAt, timeZone);
   const events = extraction.events.map((event) => flagPastDate(event, scanDate));
   const personNames = listPersonNames(events);
   if (personNames.length < 2) return applyDraftLimit(events);
   if (rosterScope === 'everyone') {
     const selection = applyDraftLimit(events);
-    // Above the limit the question stays open, because one person's events may fit.
+    // Above the limit the roster prompt stays open, because one person's events may fit.
     return selection.result.status === 'processed' ? selection : { ...selection, events: null };
   }
   if (rosterName === null || !personNames.some((personName) => isSamePerson(personName, rosterName))) {

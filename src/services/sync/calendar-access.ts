@@ -38,9 +38,13 @@ function findDestinationId(access: CalendarAccess, calendarId: string | null): s
 export async function findSaveBlocker(context: ServiceContext, drafts: EventDraft[]): Promise<SaveBlocker | null> {
   if (!(await requestCalendarPermission(context))) return { status: 'permission-denied' };
   const access = await getCalendarAccess(context);
-  const isUndecided = drafts.some((draft) => findDestinationId(access, applyUnsavedEdits(draft).calendarId) === null);
+  const isDestinationMissing = drafts.some(
+    (draft) => findDestinationId(access, applyUnsavedEdits(draft).calendarId) === null,
+  );
   const { calendars } = access;
-  return isUndecided && listVisibleCalendars(calendars).length > 0 ? { status: 'calendar-required', calendars } : null;
+  return isDestinationMissing && listVisibleCalendars(calendars).length > 0
+    ? { status: 'calendar-required', calendars }
+    : null;
 }
 
 /** Resolves to `calendarId` if it is writable, else to the default. Creates a calendar when none is eligible. */

@@ -1,4 +1,5 @@
-import { createSyncFixture, DEFAULT_TIMING, shiftTiming } from '../../../test/support/create-sync-fixture';
+import { createSyncFixture } from '../../../test/support/create-sync-fixture';
+import { DEFAULT_TIMING, shiftDefaultTiming } from '../../../test/support/event-factories';
 import { createRecurrence } from '../../domain/recurrence';
 
 const ALL_DAY_TIMING = { allDay: true, start: '2027-03-10', end: '2027-03-10' };
@@ -10,44 +11,44 @@ async function findDraftConflict({ sync, addScan }, overrides = {}) {
 }
 
 test.each([
-  ['the same title and start', { title: 'Dentist', end: shiftTiming(1).end }, {}, DUPLICATE],
+  ['the same title and start', { title: 'Dentist', end: shiftDefaultTiming(1).end }, {}, DUPLICATE],
   ['another spelling of the title', { title: ' CAFE  night!' }, { title: 'Café Night' }, DUPLICATE],
   ['the same all-day date', { title: 'Dentist', ...ALL_DAY_TIMING }, ALL_DAY_TIMING, DUPLICATE],
   [
     'a later occurrence',
-    { title: 'Dentist', ...shiftTiming(-48), recurrence: createRecurrence('daily') },
+    { title: 'Dentist', ...shiftDefaultTiming(-48), recurrence: createRecurrence('daily') },
     {},
     DUPLICATE,
   ],
-  ['an overlapping time', { title: 'Lunch', ...shiftTiming(0.5) }, {}, { kind: 'overlap', entryTitle: 'Lunch' }],
-  ['an adjacent time', { title: 'Lunch', ...shiftTiming(1) }, {}, undefined],
+  ['an overlapping time', { title: 'Lunch', ...shiftDefaultTiming(0.5) }, {}, { kind: 'overlap', entryTitle: 'Lunch' }],
+  ['an adjacent time', { title: 'Lunch', ...shiftDefaultTiming(1) }, {}, undefined],
   ['the whole day', { title: 'Holiday', ...ALL_DAY_TIMING }, {}, undefined],
 ])('findConflicts classifies an entry with %s', async (_description, entry, overrides, expected) => {
   const fixture = await createSyncFixture();
-  fixture.calendar.addOutsideEntry({ ...DEFAULT_TIMING, ...entry });
+  fixture.calendar.addExternalEntry({ ...DEFAULT_TIMING, ...entry });
   expect(await findDraftConflict(fixture, overrides)).toEqual(expected);
 });
 
 test('findConflicts neither prompts nor reports without permission', async () => {
   const fixture = await createSyncFixture({ permission: 'undetermined' });
-  fixture.calendar.addOutsideEntry({ ...DEFAULT_TIMING, title: 'Dentist' });
+  fixture.calendar.addExternalEntry({ ...DEFAULT_TIMING, title: 'Dentist' });
   expect(await findDraftConflict(fixture)).toBeUndefined();
   expect(fixture.calendar.state.promptCount).toBe(0);
 });
 
 test('a saved duplicate never adopts the existing entry', async () => {
   const { sync, calendar, addSavedEvent } = await createSyncFixture();
-  const id = calendar.addOutsideEntry({ ...DEFAULT_TIMING, title: 'Dentist' });
+  const id = calendar.addExternalEntry({ ...DEFAULT_TIMING, title: 'Dentist' });
   await sync.deleteEvent(await addSavedEvent());
   expect(calendar.state.entries).toMatchObject([{ id, marker: null }]);
 });
 
 test.each([
-  ['the same local day, across UTC midnight', shiftTiming(7), 'rescheduled'],
+  ['the same local day, across UTC midnight', shiftDefaultTiming(7), 'rescheduled'],
   ['the same day without a time', ALL_DAY_TIMING, 'rescheduled'],
-  ['the next local day', shiftTiming(10), undefined],
-  ['another title', { ...shiftTiming(2), title: 'Lunch' }, undefined],
-  ['a rule', { ...shiftTiming(2), recurrence: createRecurrence('weekly') }, undefined],
+  ['the next local day', shiftDefaultTiming(10), undefined],
+  ['another title', { ...shiftDefaultTiming(2), title: 'Lunch' }, undefined],
+  ['a rule', { ...shiftDefaultTiming(2), recurrence: createRecurrence('weekly') }, undefined],
 ])('findConflicts classifies an earlier saved event with %s', async (_description, overrides, expectedKind) => {
   const fixture = await createSyncFixture();
   await fixture.addSavedEvent(overrides);
@@ -56,8 +57,8 @@ test.each([
 
 test('an event of the same or a later scan is not a rescheduling', async () => {
   const { sync, addScan, addSavedEvent } = await createSyncFixture();
-  const { scanId, draftIds } = await addScan([shiftTiming(2), {}]);
+  const { scanId, draftIds } = await addScan([shiftDefaultTiming(2), {}]);
   await sync.saveEvent(draftIds[0]);
-  await addSavedEvent(shiftTiming(4));
+  await addSavedEvent(shiftDefaultTiming(4));
   expect(await sync.findConflicts(scanId)).toEqual({});
 });

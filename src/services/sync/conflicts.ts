@@ -1,4 +1,4 @@
-import { listEntriesAround } from './entry-listing';
+import { listEntriesOnDates } from './entries/entry-listing';
 import type { DraftConflict } from './sync-service';
 import type { EventDraft } from '../../domain/event-draft';
 import { addDays, getDatePart, getStartDate } from '../../domain/event-timing';
@@ -55,7 +55,7 @@ export async function hasDuplicateEntry(
   { adapters: { calendar } }: ServiceContext,
   draft: EventDraft,
 ): Promise<boolean> {
-  const entries = await listEntriesAround(calendar, await calendar.listCalendars(), draft);
+  const entries = await listEntriesOnDates(calendar, await calendar.listCalendars(), draft);
   return entries.some((entry) => isDuplicate(draft, entry));
 }
 
@@ -69,7 +69,7 @@ export async function findConflicts(context: ServiceContext, scanId: string): Pr
   for (const draft of await listDrafts(context.connection, scanId)) {
     if (draft.status !== 'draft' || draft.end < draft.start) continue;
     const listingKey = getDatePart(draft.start) + getDatePart(draft.end);
-    const entries = listings.get(listingKey) ?? (await listEntriesAround(calendar, calendars, draft));
+    const entries = listings.get(listingKey) ?? (await listEntriesOnDates(calendar, calendars, draft));
     listings.set(listingKey, entries);
     const conflict = await findConflict(context, draft, entries);
     if (conflict !== null) conflicts[draft.id] = conflict;

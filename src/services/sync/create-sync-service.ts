@@ -1,15 +1,15 @@
 import { getCalendarAccess, requestCalendarPermission } from './calendar-access';
-import { findConflicts } from './conflicts';
-import { deleteEvent } from './delete-event';
-import { deleteScan } from './delete-scan';
-import { createOperationQueue, type SyncContext } from './operation-queue';
-import { reconcileEvents } from './reconcile-events';
-import { saveAllEvents } from './save-all-events';
-import { saveEvent } from './save-event';
-import type { SyncService } from './sync-service';
-import { updateExistingEvent } from './update-existing-event';
-import { limitRecurrence } from '../../domain/recurrence-plan';
 import type { ServiceContext } from '../service-context';
+import { deleteEvent } from './commands/delete-event';
+import { deleteScan } from './commands/delete-scan';
+import { saveAllEvents } from './commands/save-all-events';
+import { saveEvent } from './commands/save-event';
+import { updateExistingEvent } from './commands/update-existing-event';
+import { findConflicts } from './conflicts';
+import { createOperationQueue, type SyncContext } from './operations/operation-queue';
+import { reconcileEvents } from './reconciliation/reconcile-events';
+import type { SyncService } from './sync-service';
+import { limitRecurrence } from '../../domain/recurrence-plan';
 
 export function createSyncService({ adapters, connection }: ServiceContext): SyncService {
   const queue = createOperationQueue(connection);

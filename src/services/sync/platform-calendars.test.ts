@@ -1,7 +1,8 @@
 import { createAndroidCalendarModel } from '../../../test/library-models/android-calendar-model';
 import { createIosCalendarModel } from '../../../test/library-models/ios-calendar-model';
 import { createNotificationModel } from '../../../test/library-models/notification-model';
-import { createSyncFixture, shiftTiming } from '../../../test/support/create-sync-fixture';
+import { createSyncFixture } from '../../../test/support/create-sync-fixture';
+import { shiftDefaultTiming } from '../../../test/support/event-factories';
 import { createCalendarAdapter } from '../../adapters/calendar/calendar-adapter';
 import { createNotificationSchedulerAdapter } from '../../adapters/notification-scheduler-adapter';
 import { convertToEventTiming, convertToLocalDateTime } from '../../domain/event-timing';
@@ -63,23 +64,30 @@ describe.each(['ios', 'android'])('through the real adapters on the %s library m
     expect(listKeys(entries)).toEqual(listKeys(listOccurrences(schedule, 200)));
   }
 
-  test.each(ZONE_DATES)('all-day events keep their days in %s and after travel', async (timeZone, ...dates) => {
-    const [previousDate, date, nextDate] = dates;
-    const fixture = await createPlatformFixture(timeZone);
-    const draftId = await fixture.addSavedEvent({ allDay: true, start: date, end: date, timeZone });
-    expect(await readNativeDays(fixture)).toEqual([date, date]);
-    await fixture.saveEdits(draftId, { start: previousDate, end: nextDate });
+  test.each(ZONE_DATES)(
+    'all-day events keep their days in %s and after a time zone change',
+    async (timeZone, ...dates) => {
+      const [previousDate, date, nextDate] = dates;
+      const fixture = await createPlatformFixture(timeZone);
+      const draftId = await fixture.addSavedEvent({ allDay: true, start: date, end: date, timeZone });
+      expect(await readNativeDays(fixture)).toEqual([date, date]);
+      await fixture.saveEdits(draftId, { start: previousDate, end: nextDate });
 
-    for (const deviceTimeZone of [timeZone, 'Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
-      fixture.clock.state.timeZone = deviceTimeZone;
-      await fixture.sync.reconcileEvents();
-      const [{ triggerTime }] = await fixture.notificationScheduler.listPendingNotifications();
-      expect(convertToLocalDateTime(triggerTime, deviceTimeZone)).toBe(`${previousDate}T08:30`);
-      await fixture.saveEdits(draftId, { title: deviceTimeZone });
-      expect(await readNativeDays(fixture)).toEqual([previousDate, nextDate]);
-      expect(await fixture.getDraft(draftId)).toMatchObject({ start: previousDate, end: nextDate, unsavedEdits: null });
-    }
-  });
+      for (const deviceTimeZone of [timeZone, 'Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
+        fixture.clock.state.timeZone = deviceTimeZone;
+        await fixture.sync.reconcileEvents();
+        const [{ triggerTime }] = await fixture.notificationScheduler.listPendingNotifications();
+        expect(convertToLocalDateTime(triggerTime, deviceTimeZone)).toBe(`${previousDate}T08:30`);
+        await fixture.saveEdits(draftId, { title: deviceTimeZone });
+        expect(await readNativeDays(fixture)).toEqual([previousDate, nextDate]);
+        expect(await fixture.getDraft(draftId)).toMatchObject({
+          start: previousDate,
+          end: nextDate,
+          unsavedEdits: null,
+        });
+      }
+    },
+  );
 
   describe.each([
     ['timed', 'America/New_York', { allDay: false, start: '2027-03-09T22:30', end: '2027-03-10T00:30' }],
@@ -133,9 +141,12 @@ describe.each(['ios', 'android'])('through the real adapters on the %s library m
   ])('with notifications %s, each of 200 upcoming events has one channel', async (promptAnswer, notificationCount) => {
     const { sync, clock, calendarModel, notificationModel, addScan, saveAllEvents } = await createPlatformFixture();
     notificationModel.state.promptAnswer = promptAnswer;
-    const events = Array.from({ length: 200 }, (_value, index) => ({ title: `Game ${index}`, ...shiftTiming(index) }));
+    const events = Array.from({ length: 200 }, (_value, index) => ({
+      title: `Game ${index}`,
+      ...shiftDefaultTiming(index),
+    }));
 
-    function expectOneChannelEach(upcomingEvents) {
+    function expectOneChannelPerEvent(upcomingEvents) {
       const titles = upcomingEvents.map(({ title }) => title);
       const notifiedTitles = notificationModel.state.pending.map(({ request }) => request.content.title);
       const alarmTitles = calendarModel.state.events.flatMap(({ title, alarms }) => alarms.map(() => title));
@@ -144,11 +155,11 @@ describe.each(['ios', 'android'])('through the real adapters on the %s library m
     }
 
     expect(await saveAllEvents((await addScan(events)).draftIds)).toMatchObject({ savedCount: 200 });
-    expectOneChannelEach(events);
+    expectOneChannelPerEvent(events);
 
     clock.state.currentTime = events[9].start;
     notificationModel.deliverDueNotifications();
     await sync.reconcileEvents();
-    expectOneChannelEach(events.slice(10));
+    expectOneChannelPerEvent(events.slice(10));
   });
 });

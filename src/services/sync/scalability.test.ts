@@ -1,10 +1,11 @@
-import { createSyncFixture, shiftTiming } from '../../../test/support/create-sync-fixture';
+import { createSyncFixture } from '../../../test/support/create-sync-fixture';
+import { shiftDefaultTiming } from '../../../test/support/event-factories';
 import { createRecurrence } from '../../domain/recurrence';
 
 async function countReconciliationCalls(pastEventCount) {
   const { sync, calendar, notificationScheduler, addScan, addSavedEvent, saveAllEvents } = await createSyncFixture();
   const pastEvents = Array.from({ length: pastEventCount }, (_value, index) => ({
-    ...shiftTiming(-1000 - index),
+    ...shiftDefaultTiming(-1000 - index),
     recurrence: index % 2 === 0 ? null : createRecurrence('weekly', { count: 3 }),
   }));
   await saveAllEvents((await addScan(pastEvents)).draftIds);
@@ -24,7 +25,7 @@ test('the device calls of a reconciliation do not grow with past events', async 
 
 test('no statement of a synchronization operation scans a table that grows with the history', async () => {
   const { sync, database, addScan, saveEdits, saveAllEvents } = await createSyncFixture();
-  const { scanId, draftIds } = await addScan([{}, shiftTiming(1), shiftTiming(2)]);
+  const { scanId, draftIds } = await addScan([{}, shiftDefaultTiming(1), shiftDefaultTiming(2)]);
   const spies = [jest.spyOn(database, 'executeSql'), jest.spyOn(database, 'queryRows')];
 
   await saveAllEvents(draftIds.slice(0, 2));

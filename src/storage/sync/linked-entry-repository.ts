@@ -1,7 +1,7 @@
 import { getLastEndDate } from '../../domain/recurrence-occurrences';
 import type { LocalDate } from '../../domain/time';
 import type { CalendarEntryContent } from '../../ports/calendar';
-import type { SqlReader, Transaction } from '../sql';
+import { queryIds, type SqlReader, type Transaction } from '../sql';
 import { defineTable } from '../table';
 
 export interface EntryContent extends Omit<CalendarEntryContent, 'marker'> {
@@ -22,7 +22,7 @@ export interface LinkedEntry {
   content: EntryContent;
 }
 
-const ENDLESS_LAST_DATE: LocalDate = '9999-12-31';
+const UNBOUNDED_LAST_DATE: LocalDate = '9999-12-31';
 
 const entryTable = defineTable<LinkedEntry & { draftId: string; lastDate: LocalDate }>('calendar_entries', {
   draftId: { name: 'draft_id' },
@@ -46,17 +46,17 @@ export async function replaceLinkedEntries(
 ): Promise<void> {
   await transaction.executeSql('DELETE FROM calendar_entries WHERE draft_id = ?', [draftId]);
   for (const entry of entries) {
-    const lastDate = getLastEndDate(entry.content) ?? ENDLESS_LAST_DATE;
+    const lastDate = getLastEndDate(entry.content) ?? UNBOUNDED_LAST_DATE;
     await entryTable.insertRecord(transaction, { ...entry, draftId, lastDate });
   }
 }
 
 /** Lists the drafts with an entry that ends on or after `earliestDate`, soonest first. */
-export async function listUpcomingDraftIds(reader: SqlReader, earliestDate: LocalDate): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(
+export function listUpcomingDraftIds(reader: SqlReader, earliestDate: LocalDate): Promise<string[]> {
+  return queryIds(
+    reader,
     `SELECT id FROM drafts WHERE id IN (SELECT draft_id FROM calendar_entries WHERE last_date >= ?)
      ORDER BY start_time`,
     [earliestDate],
   );
-  return rows.map((row) => row.id);
 }

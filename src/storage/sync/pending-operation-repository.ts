@@ -2,7 +2,7 @@ import type { LinkedEntry } from './linked-entry-repository';
 import type { EventContent } from '../../domain/event-draft';
 import type { ReminderChannel } from '../../domain/reminder';
 import type { Instant } from '../../domain/time';
-import type { SqlReader, Transaction } from '../sql';
+import { queryIds, type SqlReader, type Transaction } from '../sql';
 
 /** A change of one draft's calendar entries, with everything that repeating or reversing it requires. */
 export interface EntryChange {
@@ -40,9 +40,8 @@ export async function findPendingOperation(reader: SqlReader, draftId: string): 
   return row ? (JSON.parse(row.operation) as PendingOperation) : null;
 }
 
-export async function listPendingDraftIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.queryRows<{ draft_id: string }>('SELECT draft_id FROM pending_operations');
-  return rows.map((row) => row.draft_id);
+export function listPendingDraftIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, 'SELECT draft_id AS id FROM pending_operations');
 }
 
 /** Replaces any operation of the same draft. */

@@ -1,13 +1,12 @@
 import type { EventDraft } from '../../domain/event-draft';
 import type { EventTiming, LocalDate } from '../../domain/time';
-import type { SqlReader } from '../sql';
+import { queryIds, type SqlReader } from '../sql';
 
 type SavedEventSummary = EventTiming & Pick<EventDraft, 'id' | 'title'>;
 
 /** Lists the drafts whose reminder channel is `notification`. */
-export async function listNotificationDraftIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>("SELECT id FROM drafts WHERE reminder_channel = 'notification'");
-  return rows.map((row) => row.id);
+export function listNotificationDraftIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, "SELECT id FROM drafts WHERE reminder_channel = 'notification'");
 }
 
 /** Lists the saved events of scans older than `scanId` whose UTC start date is in `[startDate, endDate)`. */
@@ -28,11 +27,11 @@ export async function listEarlierSavedEvents(
 }
 
 /** Lists the drafts of `scanId` that may own calendar entries: those that are saved or have a pending operation. */
-export async function listLinkedDraftIds(reader: SqlReader, scanId: string): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(
+export function listLinkedDraftIds(reader: SqlReader, scanId: string): Promise<string[]> {
+  return queryIds(
+    reader,
     `SELECT id FROM drafts
      WHERE scan_id = ? AND (status = 'saved' OR EXISTS (SELECT 1 FROM pending_operations WHERE draft_id = drafts.id))`,
     [scanId],
   );
-  return rows.map((row) => row.id);
 }

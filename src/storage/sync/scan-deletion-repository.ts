@@ -1,4 +1,4 @@
-import type { SqlReader, Transaction } from '../sql';
+import { queryIds, type SqlReader, type Transaction } from '../sql';
 
 /** Does nothing when `scanId` is missing. The row is deleted together with its scan. */
 export function storeScanDeletion(transaction: Transaction, scanId: string): Promise<void> {
@@ -9,7 +9,6 @@ export function cancelScanDeletion(transaction: Transaction, scanId: string): Pr
   return transaction.executeSql('DELETE FROM pending_scan_deletions WHERE scan_id = ?', [scanId]);
 }
 
-export async function listScanIdsPendingDeletion(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.queryRows<{ scan_id: string }>('SELECT scan_id FROM pending_scan_deletions');
-  return rows.map((row) => row.scan_id);
+export function listScanIdsPendingDeletion(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, 'SELECT scan_id AS id FROM pending_scan_deletions');
 }

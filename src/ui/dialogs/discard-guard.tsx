@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmationDialog } from './confirmation-dialog';
 import { getString } from '../../i18n/get-string';
 
-/** Asks before the screen is left with text. Submitting replaces the route and passes without a question. */
+/** Asks before the screen is left with text. Submitting replaces the route and passes without a prompt. */
 export function DiscardGuard({ hasText }: { hasText: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

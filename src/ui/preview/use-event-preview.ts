@@ -25,18 +25,21 @@ export function useEventPreview(source: 'voice' | 'text', text: string): EventPr
   const { preview } = useServices();
   const { data: settings } = useSettingsQuery();
   const [previewedText, setPreviewedText] = useState('');
-  const delay = text.length > MAX_IMMEDIATE_TEXT_LENGTH ? DEBOUNCE_MILLISECONDS : 0;
+  const delayMilliseconds = text.length > MAX_IMMEDIATE_TEXT_LENGTH ? DEBOUNCE_MILLISECONDS : 0;
   useEffect(() => {
-    const timer = setTimeout(() => setPreviewedText(text.length > MAX_PREVIEW_TEXT_LENGTH ? '' : text), delay);
+    const timer = setTimeout(
+      () => setPreviewedText(text.length > MAX_PREVIEW_TEXT_LENGTH ? '' : text),
+      delayMilliseconds,
+    );
     return () => clearTimeout(timer);
-  }, [text, delay]);
+  }, [text, delayMilliseconds]);
 
   const drafts = useMemo(() => {
     const result = settings && previewedText !== '' ? preview.previewEvents(source, previewedText, settings) : null;
     return result?.status === 'extracted' ? result.drafts : [];
   }, [preview, source, previewedText, settings]);
   // During the delay, the offsets of the spans do not match `text`.
-  if (delay > 0 && previewedText !== text) return { drafts, spans: [] };
+  if (delayMilliseconds > 0 && previewedText !== text) return { drafts, spans: [] };
   const spans = drafts.flatMap(({ evidence }) => HIGHLIGHTED_FIELDS.flatMap((field) => evidence[field].spans));
   return { drafts, spans };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { changeLastDay } from '../../../domain/edits/recurrence-edits';
 import type { EventDraft } from '../../../domain/event-draft';
 import type { Recurrence } from '../../../domain/recurrence';
-import { changeLastDay } from '../../../domain/recurrence-edits';
 import type { LocalDate } from '../../../domain/time';
 import { LastDayDialog } from '../dialogs/last-day-dialog';
 import { useReview } from '../state/review-context';

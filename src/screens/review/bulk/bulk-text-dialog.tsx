@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findSharedValue } from './shared-value';
 import { validateDraft } from '../../../domain/draft-validation';
+import { createTextChanges, type TextProperty } from '../../../domain/edits/text-edits';
 import type { EventContent, EventDraft } from '../../../domain/event-draft';
-import { createTextChanges, type TextProperty } from '../../../domain/text-edits';
 import { getString } from '../../../i18n/get-string';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { RADIUS, SPACING, useColors } from '../../../ui/theme';
+import { findSharedValue } from '../arrays';
+import { Notice } from '../components/notice';
 import { formatError } from '../form/format-error';
 import { PlainTextInput } from '../form/plain-text-input';
-import { Notice } from '../notice';
 import { useReview } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
-import { TimetableQuestion } from './timetable-question';
-import { isEndlessTimetable } from '../../../domain/recurrence-edits';
+import { TimetablePrompt } from './timetable-prompt';
+import { isUnboundedTimetable } from '../../../domain/edits/recurrence-edits';
 import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
-import { ChipGroup } from '../chip-group';
+import { ChipGroup } from '../components/chip-group';
 import { useConflicts } from '../state/conflict-queries';
 import { useDraftsValue, useReview, useReviewState } from '../state/review-context';
 
@@ -43,7 +43,7 @@ function RemoveDuplicatesChip(): ReactElement | null {
 export function BulkToolbar(): ReactElement {
   const { storedDrafts } = useReview();
   const isSelecting = useReviewState((state) => state.selectedIds !== null);
-  const isQuestionVisible = useDraftsValue(storedDrafts, isEndlessTimetable);
+  const isPromptVisible = useDraftsValue(storedDrafts, isUnboundedTimetable);
   if (isSelecting) return <SelectionToolbar />;
 
   const label = getString('review.bulk.forAll');
@@ -55,10 +55,10 @@ export function BulkToolbar(): ReactElement {
         </Text>
         <CalendarChip drafts={storedDrafts} scope="all" />
         <ReminderChip drafts={storedDrafts} scope="all" />
-        {!isQuestionVisible && <LastDayChip drafts={storedDrafts} scope="all" />}
+        {!isPromptVisible && <LastDayChip drafts={storedDrafts} scope="all" />}
         <RemoveDuplicatesChip />
       </ChipGroup>
-      {isQuestionVisible && <TimetableQuestion />}
+      {isPromptVisible && <TimetablePrompt />}
     </>
   );
 }

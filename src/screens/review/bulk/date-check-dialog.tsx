@@ -31,19 +31,19 @@ export function DateCheckDialog({
 }: DateCheckDialogProps): ReactElement {
   const { source } = useReview().scan;
   const conflicts = useConflicts();
-  const checkCount = uncertainDrafts.length;
-  const saveCount = savableCount - checkCount;
+  const uncertainCount = uncertainDrafts.length;
+  const saveCount = savableCount - uncertainCount;
   const checkAction: ButtonProps =
     saveCount === 0
       ? { label: getString('review.dateCheck.checkFirst'), onPress: onDismiss }
       : {
-          label: getString('review.dateCheck.saveSome', { saveCount, checkCount }),
+          label: getString('review.dateCheck.saveSome', { saveCount, uncertainCount }),
           onPress: () => onSave(uncertainDrafts),
         };
 
   return (
     <Dialog
-      title={getString('review.dateCheck.title', { count: checkCount })}
+      title={getString('review.dateCheck.title', { count: uncertainCount })}
       actions={[
         { label: getString('review.dateCheck.saveAll', { count: savableCount }), onPress: () => onSave([]) },
         { ...checkAction, variant: 'filled' },
@@ -56,9 +56,9 @@ export function DateCheckDialog({
             <DraftNotices draft={draft} source={source} conflict={conflicts[draft.id]} />
           </EventSummary>
         ))}
-        {checkCount > MAX_LISTED_DRAFTS && (
+        {uncertainCount > MAX_LISTED_DRAFTS && (
           <Text color="secondaryText">
-            {getString('review.dateCheck.moreEvents', { count: checkCount - MAX_LISTED_DRAFTS })}
+            {getString('review.dateCheck.moreEvents', { count: uncertainCount - MAX_LISTED_DRAFTS })}
           </Text>
         )}
       </View>

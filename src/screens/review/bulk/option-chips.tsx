@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { BulkLastDayDialog } from './bulk-last-day-dialog';
-import { findSharedValue } from './shared-value';
 import type { EventDraft } from '../../../domain/event-draft';
 import { formatDate } from '../../../i18n/format-date';
 import { formatReminder } from '../../../i18n/format-reminder';
@@ -9,6 +8,7 @@ import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { ReminderDialog } from '../../../ui/dialogs/reminder-dialog';
 import { useCalendarAccessQuery, useFormatContext } from '../../../ui/state/queries';
+import { findSharedValue } from '../arrays';
 import { useCalendarPicker, useDestinationCalendar } from '../dialogs/use-calendar-picker';
 import { useDraftsValue, useReview } from '../state/review-context';
 
@@ -89,7 +89,7 @@ export function LastDayChip({ drafts, scope }: BulkChipProps): ReactElement | nu
 
   function formatSharedEnd(): string | null {
     if (sharedEnd === undefined) return null;
-    if (sharedEnd === null) return getString('review.repeat.endModes.endless');
+    if (sharedEnd === null) return getString('review.repeat.endModes.unbounded');
     if (typeof sharedEnd === 'number') return getString('review.repeat.count', { count: sharedEnd });
     return getString('review.repeat.until', { date: formatDate(sharedEnd, context, 'short') });
   }

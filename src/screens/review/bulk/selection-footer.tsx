@@ -6,7 +6,7 @@ import { useBatchSave } from './use-batch-save';
 import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
 import { ButtonRow } from '../../../ui/components/button-row';
-import { ChipGroup } from '../chip-group';
+import { ChipGroup } from '../components/chip-group';
 import { useReview } from '../state/review-context';
 
 export function SelectionFooter({ selectedIds }: { selectedIds: string[] }): ReactElement {

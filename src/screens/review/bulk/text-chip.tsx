@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { BulkTextDialog } from './bulk-text-dialog';
+import type { TextProperty } from '../../../domain/edits/text-edits';
 import type { EventDraft } from '../../../domain/event-draft';
-import type { TextProperty } from '../../../domain/text-edits';
 import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { useReview } from '../state/review-context';

@@ -28,7 +28,7 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
   const { store, pendingSave, saveDrafts } = useReview();
   const progress = useReviewState((state) => state.saveProgress);
   const conflicts = useConflicts();
-  const [question, setQuestion] = useState<{ savableCount: number; uncertainDrafts: EventDraft[] } | null>(null);
+  const [datePrompt, setDatePrompt] = useState<{ savableCount: number; uncertainDrafts: EventDraft[] } | null>(null);
   const isSaving = pendingSave?.kind === 'batch';
 
   function saveBatch(excludedDrafts: EventDraft[]): void {
@@ -48,12 +48,12 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
       .filter((draft) => isDraftValid(draft) && conflicts[draft.id]?.kind !== 'duplicate');
     const uncertainDrafts = savableDrafts.filter(hasUncertainDate);
     if (uncertainDrafts.every(({ id }) => state.promptedIds.includes(id))) saveBatch([]);
-    else setQuestion({ savableCount: savableDrafts.length, uncertainDrafts });
+    else setDatePrompt({ savableCount: savableDrafts.length, uncertainDrafts });
   }
 
-  function answerQuestion(excludedDrafts: EventDraft[]): void {
-    setQuestion(null);
-    const uncertainIds = question?.uncertainDrafts.map(({ id }) => id) ?? [];
+  function answerDatePrompt(excludedDrafts: EventDraft[]): void {
+    setDatePrompt(null);
+    const uncertainIds = datePrompt?.uncertainDrafts.map(({ id }) => id) ?? [];
     store.setState(({ promptedIds }) => ({ promptedIds: [...promptedIds, ...uncertainIds] }));
     saveBatch(excludedDrafts);
   }
@@ -65,6 +65,8 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
       isDisabled: drafts.length === 0,
       onPress: requestSave,
     },
-    dialog: question && <DateCheckDialog {...question} onSave={answerQuestion} onDismiss={() => setQuestion(null)} />,
+    dialog: datePrompt && (
+      <DateCheckDialog {...datePrompt} onSave={answerDatePrompt} onDismiss={() => setDatePrompt(null)} />
+    ),
   };
 }

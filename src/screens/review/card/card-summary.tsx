@@ -9,8 +9,8 @@ import { Text } from '../../../ui/components/text';
 import { Touchable } from '../../../ui/components/touchable';
 import { EventSummary } from '../../../ui/events/event-summary';
 import { SPACING } from '../../../ui/theme';
+import { SelectionIcon } from '../components/selection-icon';
 import { useLimitedRecurrence } from '../recurrence/use-limited-recurrence';
-import { SelectionIcon } from '../selection-icon';
 import { useReview, useReviewState } from '../state/review-context';
 
 interface CardSummaryProps {

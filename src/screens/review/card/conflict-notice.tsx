@@ -8,7 +8,7 @@ import type { DraftConflict } from '../../../services/sync/sync-service';
 import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { Notice } from '../notice';
+import { Notice } from '../components/notice';
 
 export function formatConflict(conflict: DraftConflict, context: FormatContext): string {
   switch (conflict.kind) {

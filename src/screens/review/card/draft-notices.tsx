@@ -9,9 +9,9 @@ import { getString } from '../../../i18n/get-string';
 import type { DraftConflict } from '../../../services/sync/sync-service';
 import { useFormatContext } from '../../../ui/state/queries';
 import { useServices } from '../../../ui/state/services-context';
+import { Notice } from '../components/notice';
 import { formatError } from '../form/format-error';
 import { formatReason } from '../form/format-reason';
-import { Notice } from '../notice';
 
 interface DraftNoticesProps {
   draft: EventDraft;

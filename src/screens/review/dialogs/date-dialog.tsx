@@ -4,12 +4,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import type { PickerDialogProps } from './picker-dialog-props';
 import type { LocalDate } from '../../../domain/time';
 import { getString } from '../../../i18n/get-string';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
+
+export interface PickerDialogProps<Value> {
+  title: string;
+  message?: string;
+  initialValue: Value;
+  onSelect: (value: Value) => void;
+  /** Called whenever the dialog closes, before `onSelect` too. */
+  onDismiss: () => void;
+}
 
 interface DateDialogProps extends PickerDialogProps<LocalDate> {
   minimumDate?: LocalDate;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DateDialog } from './date-dialog';
-import type { PickerDialogProps } from './picker-dialog-props';
+import { DateDialog, type PickerDialogProps } from './date-dialog';
 import { getStartDate } from '../../../domain/event-timing';
 import type { EventSchedule } from '../../../domain/recurrence';
 import type { LocalDate } from '../../../domain/time';

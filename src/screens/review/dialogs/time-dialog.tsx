@@ -2,8 +2,8 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
-import type { PickerDialogProps } from './picker-dialog-props';
-import type { LocalTime } from '../../../domain/timing-edits';
+import type { PickerDialogProps } from './date-dialog';
+import type { LocalTime } from '../../../domain/edits/timing-edits';
 import { getString } from '../../../i18n/get-string';
 import { Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';

@@ -2,9 +2,9 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FieldProps } from './field-frame';
+import { convertToAllDayTiming, convertToTimedTiming, restoreTimedTiming } from '../../../domain/edits/timing-edits';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import type { EventTiming } from '../../../domain/time';
-import { convertToAllDayTiming, convertToTimedTiming, restoreTimedTiming } from '../../../domain/timing-edits';
 import { getString } from '../../../i18n/get-string';
 import { SwitchRow } from '../../../ui/components/switch-row';
 import { useFormatContext, useSettingsQuery } from '../../../ui/state/queries';

@@ -9,7 +9,7 @@ import { Chip } from '../../../ui/components/chip';
 import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { Notice } from '../notice';
+import { Notice } from '../components/notice';
 import { useFieldActions, useReview, useReviewState } from '../state/review-context';
 
 /** A one-tap correction. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
 import { PlainTextInput } from './plain-text-input';
 import { useAlternatives } from './use-alternatives';
-import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/text-edits';
+import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/edits/text-edits';
 import { getString } from '../../../i18n/get-string';
 import { Icon, type IconName } from '../../../ui/components/icon';
 import { IconButton } from '../../../ui/components/icon-button';

@@ -1,9 +1,9 @@
 import type { Suggestion } from './field-frame';
 import { useAlternatives } from './use-alternatives';
+import { getOvernightTiming, type TimingBound } from '../../../domain/edits/timing-edits';
 import type { EventDraft } from '../../../domain/event-draft';
 import { convertToLocalTiming, getDatePart } from '../../../domain/event-timing';
 import type { EventTiming } from '../../../domain/time';
-import { getOvernightTiming, type TimingBound } from '../../../domain/timing-edits';
 import type { FormatContext } from '../../../i18n/format-context';
 import { formatDate, formatDateTime, formatTime } from '../../../i18n/format-date';
 import { getString } from '../../../i18n/get-string';
@@ -25,6 +25,7 @@ function serializeTiming({ start, end }: EventTiming): string {
   return `${start}/${end}`;
 }
 
+/** Returns the one-tap corrections of `bound`: an overnight end, else the extracted alternatives. */
 export function useBoundSuggestions(draft: EventDraft, bound: TimingBound): Suggestion[] {
   const context = useFormatContext();
   const { allDay, start, end, evidence } = draft;

@@ -6,7 +6,7 @@ import { Divider, Surface } from '../../../ui/components/surface';
 import { Text } from '../../../ui/components/text';
 import { Touchable } from '../../../ui/components/touchable';
 import { SPACING } from '../../../ui/theme';
-import { SelectionIcon } from '../selection-icon';
+import { SelectionIcon } from '../components/selection-icon';
 
 export function LineList({ lines, selectedIndexes, toggleLine }: LineSelectionProps): ReactElement {
   return (

@@ -6,9 +6,8 @@ import { getString } from '../../../i18n/get-string';
 import { IconButton } from '../../../ui/components/icon-button';
 import { StoredImage } from '../../../ui/scans/stored-image';
 import { getColors, MIN_TOUCH_SIZE, SPACING, useColors } from '../../../ui/theme';
-import { getBoxStyle } from '../source/box-style';
 import type { PhotoProps } from '../source/photo-preview';
-import { getLineBox, scaleBox } from '../source/text-geometry';
+import { getBoxStyle, getLineBox, scaleBox } from '../source/text-geometry';
 
 const ZOOM_FACTOR = 2.5;
 const LINE_PADDING = 2;

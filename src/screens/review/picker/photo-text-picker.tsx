@@ -4,7 +4,7 @@ import { LineList } from './line-list';
 import { LineOverlay } from './line-overlay';
 import { PickedWords } from './picked-words';
 import { useLineSelection } from './use-line-selection';
-import { joinPickedLines, type TextProperty } from '../../../domain/text-edits';
+import { joinPickedLines, type TextProperty } from '../../../domain/edits/text-edits';
 import { getString } from '../../../i18n/get-string';
 import { Button } from '../../../ui/components/button';
 import { IconButton } from '../../../ui/components/icon-button';

@@ -6,7 +6,7 @@ import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
-import { ChipGroup } from '../chip-group';
+import { ChipGroup } from '../components/chip-group';
 
 interface PickedWordsProps {
   words: PickedWord[];

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { splitWords } from '../../../domain/edits/text-edits';
 import type { TextLine } from '../../../domain/source-document';
-import { splitWords } from '../../../domain/text-edits';
-import { toggleItem } from '../toggle-item';
+import { toggleItem } from '../arrays';
 
 export interface PickedWord {
   key: string;

@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MonthlyDaysEditor, WeekdaysEditor } from './rule-days-editor';
-import type { RuleEditorProps } from './rule-editor-props';
 import { RuleEndEditor } from './rule-end-editor';
-import { RuleOptions } from './rule-options';
+import { RuleOptions, type RuleEditorProps } from './rule-options';
 import { RuleSummary } from './rule-summary';
 import { Stepper } from './stepper';
+import { changeFrequency, changeLastDay, resolveImplicitDays } from '../../../domain/edits/recurrence-edits';
 import { getStartDate } from '../../../domain/event-timing';
 import type { EventSchedule, Recurrence } from '../../../domain/recurrence';
-import { changeFrequency, changeLastDay, resolveImplicitDays } from '../../../domain/recurrence-edits';
 import { getString } from '../../../i18n/get-string';
 import { Button } from '../../../ui/components/button';
 import { screenStyles } from '../../../ui/components/screen';
@@ -47,7 +46,7 @@ function RulePatternEditor(editorProps: RuleEditorProps): ReactElement {
 
 export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDialogProps): ReactElement {
   const [initialTiming] = useState({ start: schedule.start, end: schedule.end, allDay: schedule.allDay });
-  const [isLastDayOpen, setIsLastDayOpen] = useState(false);
+  const [isLastDayDialogOpen, setIsLastDayDialogOpen] = useState(false);
   const startDate = getStartDate(initialTiming, schedule.timeZone);
   const recurrence = schedule.recurrence && resolveImplicitDays(schedule.recurrence, startDate);
 
@@ -69,7 +68,7 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
         footer={<Button label={getString('common.done')} onPress={onDismiss} />}
         onDismiss={onDismiss}
       >
-        <View aria-hidden={isLastDayOpen} style={styles.content}>
+        <View aria-hidden={isLastDayDialogOpen} style={styles.content}>
           <ScrollView contentContainerStyle={screenStyles.content}>
             <Surface style={styles.editors}>
               <RuleOptions
@@ -80,17 +79,17 @@ export function RecurrenceDialog({ schedule, onChange, onDismiss }: RecurrenceDi
                 onPress={selectFrequency}
               />
               {editorProps && <RulePatternEditor {...editorProps} />}
-              {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayOpen(true)} />}
+              {editorProps && <RuleEndEditor {...editorProps} onOpenLastDay={() => setIsLastDayDialogOpen(true)} />}
             </Surface>
             <RuleSummary schedule={schedule} />
           </ScrollView>
         </View>
       </FullScreenDialog>
-      {recurrence && isLastDayOpen && (
+      {recurrence && isLastDayDialogOpen && (
         <LastDayDialog
           schedules={[schedule]}
           onSelect={(lastDay) => changeRule(changeLastDay(recurrence, lastDay))}
-          onDismiss={() => setIsLastDayOpen(false)}
+          onDismiss={() => setIsLastDayDialogOpen(false)}
         />
       )}
     </>

@@ -1,25 +1,29 @@
 import type { ReactElement } from 'react';
 
-import type { RuleEditorProps } from './rule-editor-props';
-import { RuleOptions } from './rule-options';
-import { changeMonthlyMode, getMonthlyMode, toggleRuleValue, type MonthlyMode } from '../../../domain/recurrence-edits';
+import { RuleOptions, type RuleEditorProps } from './rule-options';
+import {
+  changeMonthlyMode,
+  getMonthlyMode,
+  toggleRuleValue,
+  type MonthlyMode,
+} from '../../../domain/edits/recurrence-edits';
+import { LAST_ORDINAL } from '../../../domain/recurrence';
 import type { Weekday } from '../../../domain/time';
 import { formatWeekday } from '../../../i18n/format-date';
 import { getString } from '../../../i18n/get-string';
 import { useFormatContext } from '../../../ui/state/queries';
 
-const LAST_POSITION = -1;
 const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 7];
-const WEEK_ORDINALS = [1, 2, 3, 4, LAST_POSITION];
-const MONTH_DAYS = [...Array.from({ length: 31 }, (_value, index) => index + 1), LAST_POSITION];
+const WEEK_ORDINALS = [1, 2, 3, 4, LAST_ORDINAL];
+const MONTH_DAYS = [...Array.from({ length: 31 }, (_value, index) => index + 1), LAST_ORDINAL];
 const MONTHLY_MODES: MonthlyMode[] = ['month-days', 'week-ordinals'];
 
 function formatMonthDay(monthDay: number): string {
-  return monthDay === LAST_POSITION ? getString('review.repeat.last') : String(monthDay);
+  return monthDay === LAST_ORDINAL ? getString('review.repeat.last') : String(monthDay);
 }
 
 function formatWeekOrdinal(count: number): string {
-  return count === LAST_POSITION
+  return count === LAST_ORDINAL
     ? getString('review.repeat.last')
     : getString('recurrence.position', { count, ordinal: true });
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RuleEditorProps } from './rule-editor-props';
-import { RuleOptions } from './rule-options';
+import { RuleOptions, type RuleEditorProps } from './rule-options';
 import { Stepper } from './stepper';
 import type { Recurrence } from '../../../domain/recurrence';
 import { formatDate } from '../../../i18n/format-date';
@@ -12,7 +11,7 @@ interface RuleEndEditorProps extends RuleEditorProps {
   onOpenLastDay: () => void;
 }
 
-const END_MODES = ['endless', 'until', 'count'] as const;
+const END_MODES = ['unbounded', 'until', 'count'] as const;
 
 type EndMode = (typeof END_MODES)[number];
 
@@ -20,7 +19,7 @@ const DEFAULT_COUNT = 10;
 
 function getEndMode({ until, count }: Recurrence): EndMode {
   if (until !== null) return 'until';
-  return count === null ? 'endless' : 'count';
+  return count === null ? 'unbounded' : 'count';
 }
 
 export function RuleEndEditor({ recurrence, onChange, onOpenLastDay }: RuleEndEditorProps): ReactElement {

@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Recurrence } from '../../../domain/recurrence';
+import type { LocalDate } from '../../../domain/time';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
-import { ChipGroup } from '../chip-group';
+import { ChipGroup } from '../components/chip-group';
+
+export interface RuleEditorProps {
+  recurrence: Recurrence;
+  startDate: LocalDate;
+  onChange: (recurrence: Recurrence) => void;
+}
 
 interface RuleOptionsProps<Value> {
   label: string;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBoxStyle } from './box-style';
-import type { TextBox } from './text-geometry';
+import { getBoxStyle, type TextBox } from './text-geometry';
 import { getColors } from '../../../ui/theme';
 
 export function HighlightBox({ box }: { box: TextBox }): ReactElement {

@@ -1,4 +1,4 @@
-import { getImagePlacement } from './image-viewport';
+import { getImageTransform } from './image-viewport';
 
 const IMAGE = { width: 1000, height: 2000 };
 const VIEWPORT = { width: 400, height: 200 };
@@ -8,11 +8,11 @@ function createBox(left: number, top: number, width: number, height: number) {
 }
 
 test('without targets the whole image is centered', () => {
-  expect(getImagePlacement(IMAGE, VIEWPORT, [])).toEqual({ scale: 0.1, left: 150, top: 0 });
+  expect(getImageTransform(IMAGE, VIEWPORT, [])).toEqual({ scale: 0.1, left: 150, top: 0 });
 });
 
 test('a legible target is centered vertically in an image that covers the viewport', () => {
-  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(100, 950, 600, 100)])).toEqual({
+  expect(getImageTransform(IMAGE, VIEWPORT, [createBox(100, 950, 600, 100)])).toEqual({
     scale: 0.4,
     left: 0,
     top: -300,
@@ -20,7 +20,7 @@ test('a legible target is centered vertically in an image that covers the viewpo
 });
 
 test('small text is enlarged to a legible height', () => {
-  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(450, 992, 100, 16)])).toEqual({
+  expect(getImageTransform(IMAGE, VIEWPORT, [createBox(450, 992, 100, 16)])).toEqual({
     scale: 1,
     left: -300,
     top: -900,
@@ -28,11 +28,11 @@ test('small text is enlarged to a legible height', () => {
 });
 
 test('a target in a corner leaves no gap at the edges of the viewport', () => {
-  expect(getImagePlacement(IMAGE, VIEWPORT, [createBox(0, 1984, 100, 16)])).toEqual({ scale: 1, left: 0, top: -1800 });
+  expect(getImageTransform(IMAGE, VIEWPORT, [createBox(0, 1984, 100, 16)])).toEqual({ scale: 1, left: 0, top: -1800 });
 });
 
 test('distant targets are both inside the viewport', () => {
-  const { scale, top } = getImagePlacement(IMAGE, VIEWPORT, [createBox(0, 200, 100, 20), createBox(0, 1500, 100, 20)]);
+  const { scale, top } = getImageTransform(IMAGE, VIEWPORT, [createBox(0, 200, 100, 20), createBox(0, 1500, 100, 20)]);
   expect(top + 200 * scale).toBeGreaterThanOrEqual(0);
   expect(top + 1520 * scale).toBeLessThanOrEqual(VIEWPORT.height);
 });

@@ -2,7 +2,7 @@ import { getBoundingFrame, getCenter, type TextBox } from './text-geometry';
 import type { ImageSize } from '../../../domain/scan';
 
 /** The image is drawn at `scale` points per pixel, with its top-left corner at `left` and `top` in the viewport. */
-export interface ImagePlacement {
+export interface ImageTransform {
   scale: number;
   left: number;
   top: number;
@@ -19,10 +19,10 @@ function getAxisOffset(imageLength: number, viewportLength: number, targetPositi
 }
 
 /**
- * Returns the placement that shows all of `targetBoxes`. Within that constraint the image covers the viewport and
+ * Returns the transform that shows all of `targetBoxes`. Within that constraint the image covers the viewport and
  * small text is enlarged to a legible height. Without targets the viewport shows the whole image.
  */
-export function getImagePlacement(image: ImageSize, viewport: ImageSize, targetBoxes: TextBox[]): ImagePlacement {
+export function getImageTransform(image: ImageSize, viewport: ImageSize, targetBoxes: TextBox[]): ImageTransform {
   const hasTargets = targetBoxes.length > 0;
   const target = hasTargets ? getBoundingFrame(targetBoxes) : { left: 0, top: 0, ...image };
   const margins = hasTargets ? 2 * TARGET_MARGIN : 0;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { HighlightBox } from './highlight-box';
-import { getImagePlacement, type ImagePlacement } from './image-viewport';
-import type { PreviewProps } from './preview-props';
+import { getImageTransform, type ImageTransform } from './image-viewport';
 import { listSpanBoxes, scaleBox, type TextBox } from './text-geometry';
+import type { PreviewProps } from './text-preview';
 import { useOpenPhoto } from './use-open-photo';
 import type { ImageSize } from '../../../domain/scan';
 import { getString } from '../../../i18n/get-string';
@@ -24,16 +24,21 @@ interface PhotoPreviewProps extends PhotoProps, PreviewProps {
   thumbnailPath: string;
 }
 
-interface PlacedPhotoProps extends PhotoProps {
-  placement: ImagePlacement;
+interface TransformedPhotoProps extends PhotoProps {
+  imageTransform: ImageTransform;
   highlightedBoxes: TextBox[];
 }
 
 const HIGHLIGHT_PADDING = 3;
 const BACKDROP_BLUR_RADIUS = 24;
 
-function PlacedPhoto({ imagePath, imageSize, placement, highlightedBoxes }: PlacedPhotoProps): ReactElement {
-  const { scale, left, top } = placement;
+function TransformedPhoto({
+  imagePath,
+  imageSize,
+  imageTransform,
+  highlightedBoxes,
+}: TransformedPhotoProps): ReactElement {
+  const { scale, left, top } = imageTransform;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(left) }, { translateY: withTiming(top) }],
   }));
@@ -72,9 +77,9 @@ export function PhotoPreview({
         <StoredImage path={thumbnailPath} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.fill} />
       </View>
       {viewport !== null && viewport.width > 0 && (
-        <PlacedPhoto
+        <TransformedPhoto
           {...photoProps}
-          placement={getImagePlacement(photoProps.imageSize, viewport, targetBoxes)}
+          imageTransform={getImageTransform(photoProps.imageSize, viewport, targetBoxes)}
           highlightedBoxes={highlightedBoxes}
         />
       )}

@@ -1,3 +1,5 @@
+import type { ViewStyle } from 'react-native';
+
 import type { Frame, Point, SourceSpan, TextLine } from '../../../domain/source-document';
 
 /** A frame that is rotated clockwise around its center by `rotation` radians. */
@@ -64,4 +66,8 @@ export function getBoundingFrame(boxes: TextBox[]): Frame {
   const right = Math.max(...frames.map((frame) => frame.left + frame.width));
   const bottom = Math.max(...frames.map((frame) => frame.top + frame.height));
   return { left, top, width: right - left, height: bottom - top };
+}
+
+export function getBoxStyle({ rotation, ...frame }: TextBox): ViewStyle {
+  return { position: 'absolute', ...frame, transform: [{ rotate: `${rotation}rad` }] };
 }

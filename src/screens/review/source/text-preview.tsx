@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { PreviewProps } from './preview-props';
 import { createTextExcerpt } from './text-excerpt';
+import type { SourceSpan, TextLine } from '../../../domain/source-document';
 import { HighlightedText } from '../../../ui/components/highlighted-text';
 import { SPACING, TYPOGRAPHY } from '../../../ui/theme';
+
+export interface PreviewProps {
+  lines: TextLine[];
+  highlightedSpans: SourceSpan[];
+  /** The text to keep in view while nothing is highlighted. */
+  contextSpans: SourceSpan[];
+}
 
 interface TextPreviewProps extends PreviewProps {
   maxHeight: number;

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { TEXT_PROPERTIES } from '../../../domain/edits/text-edits';
 import type { EventContent } from '../../../domain/event-draft';
-import { TEXT_PROPERTIES } from '../../../domain/text-edits';
 import type { DraftService } from '../../../services/drafts/draft-service';
 
 interface DraftWrite {

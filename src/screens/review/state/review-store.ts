@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { createDraftWriter } from './draft-writer';
-import { applyDraftChanges } from '../../../domain/draft-changes';
 import { isDraftValid } from '../../../domain/draft-validation';
+import { applyDraftChanges } from '../../../domain/edits/draft-changes';
 import { applyUnsavedEdits, type EventContent, type EventDraft } from '../../../domain/event-draft';
 import type { DraftField } from '../../../domain/field-evidence';
 import type { DraftService } from '../../../services/drafts/draft-service';
-import { toggleItem } from '../toggle-item';
+import { toggleItem } from '../arrays';
 
 export interface ReviewFocus {
   draftId: string;
@@ -39,6 +39,7 @@ export interface ReviewState {
 
 export type ReviewStore = StoreApi<ReviewState>;
 
+/** Returns `draft` with the edits that were made on this screen. */
 export function getCurrentDraft({ editedDrafts }: ReviewState, draft: EventDraft): EventDraft {
   return editedDrafts[draft.id] ?? draft;
 }

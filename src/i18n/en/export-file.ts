@@ -1,1 +1,0 @@
-export const exportFile = { defaultName: 'Events' } as const;

@@ -1,4 +1,0 @@
-/** Returns `items` without `item` if it is present, else with `item` appended. */
-export function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}

@@ -1,0 +1,61 @@
+import { isDraftValid } from '../../../domain/draft-validation';
+import { applyUnsavedEdits } from '../../../domain/event-draft';
+import { findSaveBlocker } from '../calendar-access';
+import { hasDuplicateEntry } from '../conflicts';
+import { saveForm } from './save-event';
+import { getDraft } from '../../../storage/draft-repository';
+import { requireDraft } from '../entries/linked-event';
+import type { SyncContext } from '../operations/operation-queue';
+import { completePendingOperation } from '../operations/operation-runner';
+import type { SaveAllReport, SaveAllResult, SaveBlocker, SaveResult } from '../sync-service';
+
+type DraftResult = SaveResult | { status: 'duplicate' };
+
+async function findBatchBlocker(context: SyncContext, draftIds: string[]): Promise<SaveBlocker | null> {
+  const drafts = await Promise.all(draftIds.map((draftId) => getDraft(context.connection, draftId)));
+  const validDrafts = drafts
+    .filter((draft) => draft !== null)
+    .filter((draft) => isDraftValid(applyUnsavedEdits(draft)));
+  return validDrafts.length > 0 ? findSaveBlocker(context, validDrafts) : null;
+}
+
+async function saveUnlessDuplicate(context: SyncContext, draftId: string): Promise<DraftResult> {
+  await completePendingOperation(context, draftId);
+  const draft = await requireDraft(context.connection, draftId);
+  if (!isDraftValid(applyUnsavedEdits(draft))) return { status: 'invalid' };
+  if (draft.status === 'draft' && (await hasDuplicateEntry(context, draft))) return { status: 'duplicate' };
+  return saveForm(context, draftId);
+}
+
+function createReport(results: DraftResult[]): SaveAllReport {
+  const countStatus = (status: DraftResult['status']): number =>
+    results.filter((result) => result.status === status).length;
+  return {
+    status: 'completed',
+    savedCount: countStatus('saved'),
+    failedCount: countStatus('failed'),
+    invalidCount: countStatus('invalid'),
+    duplicateCount: countStatus('duplicate'),
+    pastReminderCount: results.filter((result) => result.status === 'saved' && result.isReminderPast).length,
+  };
+}
+
+/** Queues each draft as a task of its own, so a failure affects no other draft. */
+export async function saveAllEvents(
+  context: SyncContext,
+  draftIds: string[],
+  onProgress: (completedCount: number, totalCount: number) => void,
+): Promise<SaveAllResult> {
+  const { runExclusive } = context.queue;
+  // If the check fails, each draft reports its own result.
+  const blocker = await runExclusive(() => findBatchBlocker(context, draftIds)).catch(() => null);
+  if (blocker !== null) return blocker;
+
+  const results: DraftResult[] = [];
+  for (const draftId of draftIds) {
+    const result = await runExclusive(() => saveUnlessDuplicate(context, draftId)).catch(() => null);
+    results.push(result ?? { status: 'failed' });
+    onProgress(results.length, draftIds.length);
+  }
+  return createReport(results);
+}
