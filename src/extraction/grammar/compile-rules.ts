@@ -1,5 +1,6 @@
 import { getCategoryBit, getCategoryId } from './categories';
-import { hashWord } from './token';
+import { hashWord, WORD_HASH_COUNT } from './token';
+import { internWord } from './word-set';
 
 // Transitions form linked lists, which the matcher traverses faster than arrays.
 
@@ -19,9 +20,10 @@ interface WordTransition<Rule> {
 
 /** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
 export interface PatternNode<Rule> {
-  /** Indexed by `hashWord(word) & BUCKET_MASK`. */
+  /** Indexed by `(hashWord(word) >> WORD_BIT_WIDTH) & bucketMask`. */
   wordTransitions: (WordTransition<Rule> | undefined)[];
-  /** The union of the `getWordBit` of each word transition. */
+  bucketMask: number;
+  /** The union of `1 << hashWord(word)` over the word transitions. It can rule a word out but cannot confirm it. */
   wordBits: number;
   /** Indexed by category id. */
   categoryTransitions: (CategoryTransition<Rule> | undefined)[];
@@ -35,24 +37,30 @@ export interface PatternNode<Rule> {
 
 const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
 
-export const BUCKET_MASK = 0xff;
+/** The number of low bits of a word's hash that select its bit in `wordBits`. */
+export const WORD_BIT_WIDTH = 5;
+const BUCKET_COUNTS = { root: WORD_HASH_COUNT >> WORD_BIT_WIDTH, inner: 16 };
 
-/** Many words share a bit, so a set of bits can rule a word out but cannot confirm it. */
-export function getWordBit(wordHash: number): number {
-  return 1 << (wordHash >> 7);
-}
-
-function createNode<Rule>(): PatternNode<Rule> {
-  return { wordTransitions: [], wordBits: 0, categoryTransitions: [], categoryBits: 0, rules: null, children: null };
+function createNode<Rule>(bucketCount: number): PatternNode<Rule> {
+  return {
+    wordBits: 0,
+    categoryBits: 0,
+    rules: null,
+    wordTransitions: [],
+    bucketMask: bucketCount - 1,
+    categoryTransitions: [],
+    children: null,
+  };
 }
 
 function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
   const words = phrase.split(' ');
-  const word = words.pop() ?? '';
+  const word = internWord(words.pop() ?? '');
   const node = words.reduce((parent, innerWord) => addElement(parent, innerWord, 0), source);
   const hash = hashWord(word);
-  node.wordBits |= getWordBit(hash);
-  node.wordTransitions[hash & BUCKET_MASK] = { word, hash, target, next: node.wordTransitions[hash & BUCKET_MASK] };
+  const bucketIndex = (hash >> WORD_BIT_WIDTH) & node.bucketMask;
+  node.wordBits |= 1 << hash;
+  node.wordTransitions[bucketIndex] = { word, hash, target, next: node.wordTransitions[bucketIndex] };
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */
@@ -63,7 +71,7 @@ function addElement<Rule>(source: PatternNode<Rule>, element: string, captureInd
   const existingTarget = source.children.get(key);
   if (existingTarget) return existingTarget;
 
-  const target = createNode<Rule>();
+  const target = createNode<Rule>(BUCKET_COUNTS.inner);
   source.children.set(key, target);
   if (isCategory) {
     const categoryId = getCategoryId(element.slice(1, -1));
@@ -88,7 +96,7 @@ function addRule<Rule extends { pattern: string }>(root: PatternNode<Rule>, rule
 }
 
 export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternNode<Rule> {
-  const root = createNode<Rule>();
+  const root = createNode<Rule>(BUCKET_COUNTS.root);
   for (const rule of rules) addRule(root, rule);
   return root;
 }

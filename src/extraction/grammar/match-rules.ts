@@ -1,5 +1,5 @@
 import { getCategoryBit } from './categories';
-import { BUCKET_MASK, type CategoryTransition, getWordBit, type PatternNode } from './compile-rules';
+import { type CategoryTransition, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
 import type { Rule } from './rule';
 import type { Sense, Token } from './token';
 
@@ -68,13 +68,14 @@ function followTransitions(
 
 function followCategories(
   state: MatcherState,
-  { categoryTransitions }: PatternNode<Rule>,
+  { categoryTransitions, categoryBits }: PatternNode<Rule>,
   entry: ChartEntry,
   index: number,
 ): void {
   const { senses } = entry.token;
   for (let senseIndex = 0; senseIndex < senses.length; senseIndex++) {
     const sense = senses[senseIndex] as Sense;
+    if ((categoryBits & sense.categoryBit) === 0) continue;
     const transition = categoryTransitions[sense.categoryId];
     if (transition !== undefined) followTransitions(state, transition, sense.value, index + 1);
   }
@@ -87,7 +88,7 @@ function followCategories(
 
 function followWord(state: MatcherState, node: PatternNode<Rule>, { text, hash }: Token, index: number): void {
   for (
-    let transition = node.wordTransitions[hash & BUCKET_MASK];
+    let transition = node.wordTransitions[(hash >> WORD_BIT_WIDTH) & node.bucketMask];
     transition !== undefined;
     transition = transition.next
   ) {
@@ -108,9 +109,7 @@ function visitNode(state: MatcherState, node: PatternNode<Rule>, index: number):
 }
 
 function createChartEntry(token: Token): ChartEntry {
-  let categoryBits = 0;
-  for (const sense of token.senses) categoryBits |= sense.categoryBit;
-  return { token, firstMatch: null, categoryBits, wordBit: getWordBit(token.hash) };
+  return { token, firstMatch: null, categoryBits: token.categoryBits, wordBit: 1 << token.hash };
 }
 
 /** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */

@@ -47,6 +47,17 @@ function createFullDate(first: number, second: number, third: number): CalendarD
   return second >= 1 && second <= 12 && third >= 1 && third <= 31 ? createCalendarDate(second, third, first) : null;
 }
 
+/** Returns the integer at offset `start` of `text`, after any spaces. */
+function parseDigits(text: string, start: number): number {
+  let value = 0;
+  for (let offset = start; offset < text.length; offset++) {
+    const digit = text.charCodeAt(offset) - 0x30;
+    if (digit >= 0 && digit <= 9) value = value * 10 + digit;
+    else if (text[offset] !== ' ') break;
+  }
+  return value;
+}
+
 function findSeparator(text: string): number {
   for (let index = 1; index < text.length; index++) {
     const character = text[index];
@@ -58,15 +69,14 @@ function findSeparator(text: string): number {
 /** Returns the senses of a token that starts with a digit and is not in the lexicon. */
 export function getNumericSenses(text: string): Sense[] {
   if (text.length >= 10 && PHONE_NUMBER.test(text)) return [createSense('phoneNumber', true)];
-  const first = parseInt(text, 10);
+  const first = parseDigits(text, 0);
   const separatorIndex = findSeparator(text);
   if (separatorIndex < 0) return /\d$/.test(text) ? getIntegerSenses(text, first) : [createSense('ordinal', first)];
   const separator = text.charAt(separatorIndex);
-  const second = parseInt(text.slice(separatorIndex + 1), 10);
+  const second = parseDigits(text, separatorIndex + 1);
   if (separator === ':') return addClockSense([], text, first, second, false);
   const thirdIndex = text.indexOf(separator, separatorIndex + 1) + 1;
-  if (thirdIndex > 0)
-    return getDateSenses('numericDate', createFullDate(first, second, Number(text.slice(thirdIndex))));
+  if (thirdIndex > 0) return getDateSenses('numericDate', createFullDate(first, second, parseDigits(text, thirdIndex)));
   if (separator === '/') return getDateSenses('numericDate', createNumericDate(first, second, null));
   const senses = [
     createSense('decimal', Number(text)),

@@ -1,4 +1,4 @@
-import { BUCKET_MASK, compileRules, type PatternNode } from './compile-rules';
+import { compileRules, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
 import type { PhraseSet, Word } from './phrase-set';
 
 interface Phrase {
@@ -11,9 +11,9 @@ function collectBits(node: PatternNode<Phrase>, words: readonly Word[], index: n
   let bits = 0;
   if (node.rules !== null) for (const phrase of node.rules) bits |= phrase.bit;
   const word = words[index];
-  if (word === undefined) return bits;
+  if (word === undefined || (node.wordBits & (1 << word.hash)) === 0) return bits;
   for (
-    let transition = node.wordTransitions[word.hash & BUCKET_MASK];
+    let transition = node.wordTransitions[(word.hash >> WORD_BIT_WIDTH) & node.bucketMask];
     transition !== undefined;
     transition = transition.next
   ) {
@@ -32,7 +32,7 @@ export function definePhraseDetector(
     root ??= compileRules(phraseSets.flatMap(([bit, { patterns }]) => patterns.map((pattern) => ({ pattern, bit }))));
     let bits = 0;
     for (let index = 0; index < words.length; index++) {
-      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash & BUCKET_MASK] !== undefined;
+      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash >> WORD_BIT_WIDTH] !== undefined;
       if (mayStartPhrase) bits |= collectBits(root, words, index);
     }
     return bits;

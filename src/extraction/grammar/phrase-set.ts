@@ -1,4 +1,4 @@
-import { BUCKET_MASK, compileRules, type PatternNode } from './compile-rules';
+import { compileRules, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
 import type { Token } from './token';
 
 export type Word = Pick<Token, 'text' | 'hash'>;
@@ -11,9 +11,9 @@ interface Phrase {
 function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], index: number): number {
   let endIndex = node.rules === null ? -1 : index;
   const word = words[index];
-  if (word === undefined) return endIndex;
+  if (word === undefined || (node.wordBits & (1 << word.hash)) === 0) return endIndex;
   for (
-    let transition = node.wordTransitions[word.hash & BUCKET_MASK];
+    let transition = node.wordTransitions[(word.hash >> WORD_BIT_WIDTH) & node.bucketMask];
     transition !== undefined;
     transition = transition.next
   ) {
@@ -26,6 +26,8 @@ function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], ind
 export class PhraseSet {
   readonly patterns: readonly string[];
   private root: PatternNode<Phrase> | null = null;
+  /** `root.wordBits`, or every bit before compilation. */
+  private firstWordBits = -1;
 
   constructor(patterns: string[]) {
     this.patterns = patterns;
@@ -33,9 +35,10 @@ export class PhraseSet {
 
   /** Returns the index after the longest phrase that starts at `index`, or `index` when none does. */
   findEnd(words: readonly Word[], index: number): number {
-    const root = this.root ?? this.compilePatterns();
     const word = index < 0 ? undefined : words[index];
-    if (word === undefined || root.wordTransitions[word.hash & BUCKET_MASK] === undefined) return index;
+    if (word === undefined || (this.firstWordBits & (1 << word.hash)) === 0) return index;
+    const root = this.root ?? this.compilePatterns();
+    if (root.wordTransitions[word.hash >> WORD_BIT_WIDTH] === undefined) return index;
     return Math.max(index, findLongestMatch(root, words, index));
   }
 
@@ -46,7 +49,7 @@ export class PhraseSet {
   occursIn(words: readonly Word[]): boolean {
     const root = this.root ?? this.compilePatterns();
     for (let index = 0; index < words.length; index++) {
-      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash & BUCKET_MASK] !== undefined;
+      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash >> WORD_BIT_WIDTH] !== undefined;
       if (mayStartPhrase && findLongestMatch(root, words, index) > index) return true;
     }
     return false;
@@ -54,6 +57,7 @@ export class PhraseSet {
 
   private compilePatterns(): PatternNode<Phrase> {
     this.root = compileRules(this.patterns.map((pattern) => ({ pattern })));
+    this.firstWordBits = this.root.wordBits;
     return this.root;
   }
 }

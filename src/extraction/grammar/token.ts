@@ -22,9 +22,11 @@ export interface Token {
   end: number;
   isCapitalized: boolean;
   senses: readonly Sense[];
+  /** `combineCategoryBits(senses)`. */
+  categoryBits: number;
 }
 
-export const WORD_HASH_COUNT = 4096;
+export const WORD_HASH_COUNT = 8192;
 
 function combineCodes(firstCode: number, middleCode: number, lastCode: number, length: number): number {
   return (firstCode * 599 + middleCode * 163 + lastCode * 31 + length * 1061) & (WORD_HASH_COUNT - 1);
@@ -49,6 +51,12 @@ export function hashRange(text: string, start: number, end: number): number {
 export function createSense<Name extends Category>(category: Name, value: CategoryValues[Name]): Sense {
   const categoryId = getCategoryId(category);
   return { category, categoryId, categoryBit: getCategoryBit(categoryId), value };
+}
+
+export function combineCategoryBits(senses: readonly Sense[]): number {
+  let categoryBits = 0;
+  for (const sense of senses) categoryBits |= sense.categoryBit;
+  return categoryBits;
 }
 
 export function getTokenValue<Name extends Category>(

@@ -1,6 +1,6 @@
 import { normalizeCharacters } from './normalize-characters';
 import { getNumericSenses } from './numeric-senses';
-import { createSense, getToken, hasCategory, hashRange, type Sense, type Token } from './token';
+import { combineCategoryBits, createSense, getToken, hasCategory, hashRange, type Sense, type Token } from './token';
 import { findFirstNumberLength, findFirstWordLength } from '../locales/en/lexicon/joined-words';
 import { findLexiconEntry } from '../locales/en/lexicon/lexicon';
 import { REPAIR_PADDING, repairOcrErrors } from '../locales/en/lexicon/ocr-repairs';
@@ -115,6 +115,7 @@ function addToken(scanner: Scanner, kind: Token['kind'], start: number, end: num
     addToken(scanner, getTokenKind(lineText.charCodeAt(firstEnd)), firstEnd, end);
     return;
   }
+  const senses = entry?.senses ?? getUnlistedSenses(text, kind, scanner.hasLinkHint);
   tokens.push({
     kind,
     text,
@@ -122,7 +123,8 @@ function addToken(scanner: Scanner, kind: Token['kind'], start: number, end: num
     start,
     end,
     isCapitalized: kind === 'word' && line.charCodeAt(start) !== lineText.charCodeAt(start),
-    senses: entry?.senses ?? getUnlistedSenses(text, kind, scanner.hasLinkHint),
+    senses,
+    categoryBits: entry?.categoryBits ?? combineCategoryBits(senses),
   });
 }
 

@@ -2,8 +2,17 @@ export interface WordSet {
   has: (word: string) => boolean;
 }
 
+const internedWords = new Map<string, string>();
+
+/** Returns the one string that all vocabulary uses for `word`, which lets engines compare it by reference. */
+export function internWord(word: string): string {
+  const internedWord = internedWords.get(word);
+  if (internedWord === undefined) internedWords.set(word, word);
+  return internedWord ?? word;
+}
+
 export function splitWords(words: string): string[] {
-  return words.trim().split(/\s+/);
+  return words.trim().split(/\s+/).map(internWord);
 }
 
 /** Returns the set of the whitespace-separated `words`. It is built on first use, to keep app launch short. */

@@ -1,5 +1,6 @@
 import { getDateParts, MINUTES_PER_DAY, parseEpochMinute } from './calendar-math';
 import type { Meridiem } from '../grammar/values';
+import type { Title } from '../locales/en/lexicon/activity-words';
 import type { ExtractionContext } from '../types';
 
 export interface ResolutionOptions {
@@ -16,7 +17,7 @@ export interface ResolutionOptions {
   /** Applies to a start time that states neither AM nor PM. */
   meridiem?: Meridiem;
   /** The event's title. Its activity settles AM or PM: "dinner at 7". */
-  title?: string;
+  title?: Title;
 }
 
 /** The inputs of resolution other than the spans. */

@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY } from './calendar-math';
 import type { ResolutionOptions } from './reference';
 import type { ClockTime, DayPart, Meridiem } from '../grammar/values';
-import { findActivityDayPart, WAKING_ACTIVITY } from '../locales/en/lexicon/activity-words';
+import { findActivityDayPart, isWakingActivity } from '../locales/en/lexicon/activity-words';
 
 export const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 
@@ -71,7 +71,7 @@ function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, opti
   if (options.meridiem) return applyMeridiem(start, options.meridiem);
   if (dayPart) return applyDayPart(start, dayPart);
   if (start.hasLeadingZero) return start.hour * 60 + start.minute;
-  if (start.hour === 4 && WAKING_ACTIVITY.test(options.title ?? '')) return applyMeridiem(start, 'am');
+  if (start.hour === 4 && isWakingActivity(options.title ?? '')) return applyMeridiem(start, 'am');
   if (start.hour < 5 || start.hour === 12) return applyMeridiem(start, 'pm');
   const activityDayPart = findActivityDayPart(options.title ?? '');
   if (activityDayPart && isUsualHour(start.hour, activityDayPart, options)) return applyDayPart(start, activityDayPart);

@@ -1,11 +1,12 @@
 import { hasTitle, type StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
+import { INTENTIONS } from '../locales/en/sentence/vocabulary/timing-phrases';
 
 const SENTENCE_END = /[.!?;]/;
 
 /** Returns whether the speaker asks for an event or a reminder, which is rarely more than one. */
 export function isRequest({ statements }: StatementGroup): boolean {
-  return statements.some(({ clause }) => clause.titleTerms.feature !== 'stated');
+  return statements.some(({ clause }) => clause.titleTerms.feature !== 'stated' || INTENTIONS.occursIn(clause.terms));
 }
 
 function areInOneSentence(first: Statement, second: Statement): boolean {
@@ -25,6 +26,8 @@ export function mayBeOneEvent(
   const anchor = second?.anchors[0];
   if (!first || !second || !anchor || firstAnchor?.line !== anchor.line) return false;
   if (isRequest(first) || isRequest(second)) return true;
+  // "30 minutes later" may count from the first event rather than from now.
+  if (second.time?.kind === 'relativeTime') return true;
   const hasOwnDay = second.day !== undefined && second.day !== first.day;
   if (anchor.isListed) return (!first.time && !hasOwnDay) || (!first.day && !second.time);
   return !hasTitle(anchor) || !hasOwnDay || (!isPhoto && areInOneSentence(firstAnchor, anchor));

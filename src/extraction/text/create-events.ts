@@ -29,7 +29,11 @@ export function createEvents(
     const isRecurring = group.statements.some(
       ({ clause }) => clause.cues & CUES.recurrenceAdjective && RECURRENCE_ADJECTIVES.occursIn(clause.terms),
     );
-    const timings = resolveTimings(timingSpans, context, { ...options, isRecurring, title: title?.text });
+    const timings = resolveTimings(timingSpans, context, {
+      ...options,
+      isRecurring,
+      title: description.title?.terms ?? title?.text,
+    });
     const isSplitAmbiguous =
       (timings.length > 1 && isRequest(group)) ||
       (index > 0 && mayBeOneEvent(groups[index - 1], group, options.isPhoto)) ||

@@ -6,6 +6,10 @@ import { formatTerms, getTermText, listSourceSpans, type Term } from '../grammar
 import type { Clause } from '../locales/en/sentence/read-clause';
 import { NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 
+export interface TitleValue extends TextValue {
+  terms: readonly Term[];
+}
+
 /** With a smaller lead over the next candidate, the title is flagged. */
 const DECISIVE_MARGIN = 1;
 const MAX_CONFIDENT_TERM_COUNT = 16;
@@ -35,7 +39,7 @@ function formatTitle({ lineText }: Clause, terms: readonly Term[], suffix = ''):
 }
 
 /** Formats the best of `candidates`. A place in its clause stays in the title unless it is the event's `venue`. */
-export function createTitle(candidates: readonly TitleCandidate[], venue: TextValue | null): TextValue | null {
+export function createTitle(candidates: readonly TitleCandidate[], venue: TextValue | null): TitleValue | null {
   const best = candidates[0];
   if (best === undefined) return null;
   const { clause } = best.statement;
@@ -60,5 +64,6 @@ export function createTitle(candidates: readonly TitleCandidate[], venue: TextVa
     spans: listSourceSpans(title),
     alternatives,
     trace: best.features,
+    terms: title,
   };
 }

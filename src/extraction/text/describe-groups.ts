@@ -1,5 +1,5 @@
 import { collectNotes } from './collect-notes';
-import { createTitle } from './create-title';
+import { createTitle, type TitleValue } from './create-title';
 import type { StatementGroup } from './group-statements';
 import { rankTitles } from './rank-titles';
 import { selectAddress, selectVenue } from './select-location';
@@ -8,7 +8,7 @@ import { isDaySpan, type Span } from '../grammar/span';
 
 export interface Description {
   group: StatementGroup;
-  title: TextValue | null;
+  title: TitleValue | null;
   locationName: TextValue | null;
   address: TextValue | null;
   notes: TextValue | null;

@@ -6,7 +6,7 @@ import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/vocabulary/line-labels';
-import { addFeature, type Score } from '../scoring';
+import { addFeature, insertRanked, type Score } from '../scoring';
 
 const TITLE_WEIGHTS = {
   labelled: 12,
@@ -90,17 +90,17 @@ export function rankTitles({ statements, anchors }: StatementGroup, hasOtherEven
     ];
   const anchorSet = new Set(anchors);
   const timingLineIndex = anchors[0]?.line.lineIndex ?? 0;
-  return titledStatements
-    .map((statement, index) => {
-      const position = {
-        isAnchor: anchorSet.has(statement),
-        isFirst: index === 0,
-        precedesTiming: statement.line.lineIndex < timingLineIndex,
-      };
-      const candidate = scoreStatement(statement, position, hasOtherEvents);
-      // The index term keeps document order among equal weights.
-      candidate.score -= index / titledStatements.length;
-      return candidate;
-    })
-    .sort((first, second) => second.score - first.score);
+  const ranking: TitleCandidate[] = [];
+  titledStatements.forEach((statement, index) => {
+    const position = {
+      isAnchor: anchorSet.has(statement),
+      isFirst: index === 0,
+      precedesTiming: statement.line.lineIndex < timingLineIndex,
+    };
+    const candidate = scoreStatement(statement, position, hasOtherEvents);
+    // The index term keeps document order among equal weights.
+    candidate.score -= index / titledStatements.length;
+    insertRanked(ranking, candidate);
+  });
+  return ranking;
 }

@@ -155,6 +155,7 @@ test.each([
   'The roofer comes on Tuesday, so remind me on Monday to move the car',
   'The roofer comes on Tuesday so I need to move the car on Monday',
   'Add a fitting on March 3 and March 10',
+  'I need to buy a cake tomorrow. The party is on Saturday.',
 ])('both events of "%s" are flagged, because it may describe only one', (text) => {
   expect(extractAllEvents(text).map(({ fields }) => fields.start.reason?.code)).toEqual([
     'multiple-dates',

@@ -13,8 +13,11 @@ interface ParsedParagraph {
 
 const EMOJI_DIGITS = ['0', '8'];
 
-function shiftToken({ kind, text, hash, start, end, isCapitalized, senses }: Token, offset: number): Token {
-  return { kind, text, hash, start: start + offset, end: end + offset, isCapitalized, senses };
+function shiftToken(
+  { kind, text, hash, start, end, isCapitalized, senses, categoryBits }: Token,
+  offset: number,
+): Token {
+  return { kind, text, hash, start: start + offset, end: end + offset, isCapitalized, senses, categoryBits };
 }
 
 /** OCR reads a round emoji at the end of a message as a digit, which after a date would be an hour. */

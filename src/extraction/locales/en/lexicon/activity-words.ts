@@ -1,20 +1,38 @@
+import { definePhrases, type PhraseSet, type Word } from '../../../grammar/phrase-set';
+import { tokenizeLine } from '../../../grammar/tokenize-line';
 import type { DayPart } from '../../../grammar/values';
 
-export const WAKING_ACTIVITY = /\b(?:wake|get) (?:me |us )?up\b/i;
+/** A title's text, or its words when the caller already has them. */
+export type Title = string | readonly Word[];
 
-const ACTIVITIES: [pattern: RegExp, dayPart: DayPart][] = [
-  [/\b(?:breakfast|brunch|morning|sunrise|wake|get up|standup|school run)\b/i, 'morning'],
+const WAKING_PHRASES = definePhrases('wake|get me|us? up');
+
+const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
+  [definePhrases('(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)'), 'morning'],
   [
-    /\b(?:dinner|supper|drinks|cocktails?|beers?|party|concert|gig|movies?|cinema|night|evening|gala|karaoke|trivia|pub|bed|bedtime|sleep|fireworks|sunset|happy hour|comedy|pints?|bowling|poker|theat(?:re|er)|film)\b/i,
+    definePhrases(
+      '(dinner|supper|drinks|cocktail|cocktails|beer|beers|party|concert|gig|movie|movies|cinema|night|evening|gala|karaoke|trivia|pub|bed|bedtime|sleep|fireworks|sunset|happy hour|comedy|pint|pints|bowling|poker|theatre|theater|film)',
+    ),
     'evening',
   ],
   [
-    /\b(?:meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch|coffee)\b/i,
+    definePhrases(
+      '(meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch|coffee)',
+    ),
     'midday',
   ],
 ];
 
+function listWords(title: Title): readonly Word[] {
+  return typeof title === 'string' ? tokenizeLine(title, false) : title;
+}
+
+export function isWakingActivity(title: Title): boolean {
+  return WAKING_PHRASES.occursIn(listWords(title));
+}
+
 /** Returns the part of day in which the activity in `title` usually occurs. */
-export function findActivityDayPart(title: string): DayPart | undefined {
-  return ACTIVITIES.find(([pattern]) => pattern.test(title))?.[1];
+export function findActivityDayPart(title: Title): DayPart | undefined {
+  const words = listWords(title);
+  return ACTIVITIES.find(([phrases]) => phrases.occursIn(words))?.[1];
 }

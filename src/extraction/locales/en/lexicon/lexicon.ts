@@ -6,7 +6,14 @@ import { addTimeWords } from './time-words';
 import { addTimeZoneNames } from './time-zone-names';
 import { CANONICAL_SPELLINGS } from './token-forms';
 import type { Category } from '../../../grammar/categories';
-import { type AddSense, createSense, hashWord, type Sense, WORD_HASH_COUNT } from '../../../grammar/token';
+import {
+  type AddSense,
+  combineCategoryBits,
+  createSense,
+  hashWord,
+  type Sense,
+  WORD_HASH_COUNT,
+} from '../../../grammar/token';
 import { splitWords } from '../../../grammar/word-set';
 
 interface LexiconEntry {
@@ -15,12 +22,11 @@ interface LexiconEntry {
   senses: Sense[];
 }
 
-/** A linked list of the spellings with one hash. */
-interface Bucket {
+/** An entry under one of its spellings. The spellings with one hash form a linked list. */
+interface SpelledEntry extends LexiconEntry {
   spelling: string;
-  length: number;
-  entry: LexiconEntry;
-  next: Bucket | undefined;
+  categoryBits: number;
+  next: SpelledEntry | undefined;
 }
 
 /** A word with a sense in one of these categories is not a `name`. */
@@ -61,24 +67,31 @@ function createEntries(): Map<string, LexiconEntry> {
   return entries;
 }
 
-function createBuckets(): (Bucket | undefined)[] {
-  const bucketsByHash = new Array<Bucket | undefined>(WORD_HASH_COUNT).fill(undefined);
-  createEntries().forEach((entry, spelling) => {
-    const hash = hashWord(spelling);
-    bucketsByHash[hash] = { spelling, length: spelling.length, entry, next: bucketsByHash[hash] };
+function createBuckets(): (SpelledEntry | undefined)[] {
+  const bucketsByHash = new Array<SpelledEntry | undefined>(WORD_HASH_COUNT).fill(undefined);
+  createEntries().forEach(({ text, hash, senses }, spelling) => {
+    const spellingHash = hashWord(spelling);
+    bucketsByHash[spellingHash] = {
+      spelling,
+      text,
+      hash,
+      senses,
+      categoryBits: combineCategoryBits(senses),
+      next: bucketsByHash[spellingHash],
+    };
   });
   return bucketsByHash;
 }
 
-let buckets: (Bucket | undefined)[] | undefined;
+let buckets: (SpelledEntry | undefined)[] | undefined;
 
 /**
  * Returns the entry of `text` from `start` to `end`, whose `hashRange` is `hash`.
  * An unlisted word is a `name`; a function word has no sense.
  */
-export function findLexiconEntry(text: string, start: number, end: number, hash: number): LexiconEntry | undefined {
-  for (let bucket = (buckets ??= createBuckets())[hash]; bucket !== undefined; bucket = bucket.next) {
-    if (bucket.length === end - start && text.startsWith(bucket.spelling, start)) return bucket.entry;
+export function findLexiconEntry(text: string, start: number, end: number, hash: number): SpelledEntry | undefined {
+  for (let entry = (buckets ??= createBuckets())[hash]; entry !== undefined; entry = entry.next) {
+    if (entry.spelling.length === end - start && text.startsWith(entry.spelling, start)) return entry;
   }
   return undefined;
 }

@@ -21,9 +21,12 @@ export const VAGUE_ENDS = definePhrases(
 
 /** A clause with no other title states the end of the event before it: "..., done at 4". */
 export const END_TITLES = definePhrases(
-  '(end|ends|ending|done|over|finish|finished|back|returning)',
+  '(end|ends|ending|done|over|finish|finished|back|return|returning|get off)',
   'come|coming|get|getting home|back',
 );
+
+/** Phrases that ask for a reminder indirectly. */
+export const INTENTIONS = definePhrases('need|have|want|got to', 'forget|remember|must|gotta');
 
 export const CHECK_IN_TITLES = definePhrases('(check in|check - in|checkin)');
 export const CHECK_OUT_TITLES = definePhrases('(check out|check - out|checkout)');
