@@ -14,7 +14,9 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 
 /** Returns the fraction of `items` that satisfy `predicate`, or 0 for an empty list. */
 export function getRatio<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
-  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+  let matchCount = 0;
+  for (const item of items) if (predicate(item)) matchCount++;
+  return matchCount === 0 ? 0 : matchCount / items.length;
 }
 
 /** Returns the lower median of `values`, or 0 for an empty list. */

@@ -35,10 +35,10 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
   if (monthEvents.length >= MIN_EVENT_COUNT) return monthEvents;
 
   const rows = completeCells(page, lineRows);
-  const gridEvents = createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows));
+  const hasColumns = rows.some((row) => row.length > 1);
+  const gridEvents = hasColumns ? createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows)) : [];
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
-  const hasColumns = rows.some((row) => row.length > 1);
   const cells = hasColumns ? splitBridgingCells(page, applyTableHeaders(page, rows)) : flattenLists(rows);
   markProse(cells);
   const listedEvents = createEvents(

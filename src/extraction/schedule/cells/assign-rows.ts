@@ -25,6 +25,15 @@ function isBetterRow(row: Box, best: Box, cell: Cell): boolean {
   return isOnLeft === best.left < cell.left ? getHorizontalGap(row, cell) < getHorizontalGap(best, cell) : isOnLeft;
 }
 
+/** Returns whether one of `rows[firstIndex..lastIndex]` lies in a column between `left` and `right`. */
+function hasRowBetween(rows: readonly Box[], firstIndex: number, lastIndex: number, left: Box, right: Box): boolean {
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const row = rows[index];
+    if (row && row.left > left.right && row.right < right.left) return true;
+  }
+  return false;
+}
+
 function assignOverlappingCells<Row extends Box>(rows: readonly Row[], cells: readonly Cell[]): Map<Cell, Row> {
   const sortedRows = [...rows].sort((first, second) => first.top - second.top);
   const rowsByCell = new Map<Cell, Row>();
@@ -39,9 +48,7 @@ function assignOverlappingCells<Row extends Box>(rows: readonly Row[], cells: re
       const isOverlapping = -getVerticalGap(row, cell) >= MIN_ROW_OVERLAP * Math.min(getHeight(cell), getHeight(row));
       if (isOverlapping && (!best || isBetterRow(row, best, cell))) best = row;
     }
-    const row = best;
-    const isBetween = (other: Box): boolean => row !== undefined && other.left > row.right && other.right < cell.left;
-    if (row && !sortedRows.slice(startIndex, endIndex + 1).some(isBetween)) rowsByCell.set(cell, row);
+    if (best && !hasRowBetween(sortedRows, startIndex, endIndex, best, cell)) rowsByCell.set(cell, best);
   }
   return rowsByCell;
 }

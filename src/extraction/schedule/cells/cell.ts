@@ -86,19 +86,18 @@ export function hasDay(cell: Cell): boolean {
 }
 
 export function hasTime({ timeSpans }: { timeSpans: Span[] }): boolean {
-  return timeSpans.length > 0 && timeSpans.some(isClockSpan);
+  for (const span of timeSpans) if (isClockSpan(span)) return true;
+  return false;
 }
 
 export function hasText({ phrases }: Cell): boolean {
-  return phrases.length > 0 && phrases.some(hasWords);
-}
-
-function hasWords(phrase: Phrase): boolean {
-  return phrase.wordCount > 0;
+  for (const phrase of phrases) if (phrase.wordCount > 0) return true;
+  return false;
 }
 
 export function hasWord({ tokens }: Cell, words: WordSet): boolean {
-  return tokens.some((token) => words.has(token.text));
+  for (const token of tokens) if (token.kind === 'word' && words.has(token.text)) return true;
+  return false;
 }
 
 export function hasPhrase({ tokens }: Cell, phrases: PhraseSet): boolean {
@@ -112,6 +111,7 @@ export function matchesPhrase({ line, startIndex, endIndex }: Phrase, phrases: P
 
 /** Returns the members of `cells` that are not in `excludedCells`. */
 export function excludeCells(cells: readonly Cell[], excludedCells: readonly Cell[]): Cell[] {
+  if (excludedCells.length === 0) return cells.slice();
   const excluded = new Set(excludedCells);
   return cells.filter((cell) => !excluded.has(cell));
 }

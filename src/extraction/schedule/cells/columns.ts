@@ -8,10 +8,13 @@ export const MAX_COLUMN_COUNT = 40;
 
 function countAlignedCells(headers: readonly Cell[], cells: readonly Cell[], getX: (box: Box) => number): number {
   const positions = headers.map(getX);
-  return cells.filter((cell) => {
+  let alignedCount = 0;
+  for (const cell of cells) {
     const cellX = getX(cell);
-    return positions.some((headerX) => Math.abs(headerX - cellX) <= MAX_ALIGNMENT_OFFSET * cell.textHeight);
-  }).length;
+    const maxOffset = MAX_ALIGNMENT_OFFSET * cell.textHeight;
+    for (const headerX of positions) if (headerX - cellX <= maxOffset && cellX - headerX <= maxOffset) alignedCount++;
+  }
+  return alignedCount;
 }
 
 /**

@@ -16,6 +16,7 @@ function isHolidayHeading(cells: readonly Cell[], cell: Cell, index: number): bo
 /** Reads "Christmas Eve" as a day where it heads times. Next to a printed date, a holiday is a title. */
 export function applyHolidayHeadings(cells: Cell[]): Cell[] {
   const headings = cells.filter((cell, index) => isHolidayHeading(cells, cell, index));
+  if (headings.length === 0) return cells;
   return replaceCells(
     cells,
     new Map(headings.map((cell) => [cell, createCell({ ...cell, spans: cell.spans.map(confirmSpan) })])),

@@ -120,8 +120,9 @@ function collectStack(first: Cell, cellsBelow: Map<Cell, Cell>): Cell[] {
 /** Joins each date badge ("SAT", "MAR", "13") and each wrapped range ("9:00 -", "10:30") into one cell. */
 export function joinStackedCells(page: Page, cells: Cell[]): Cell[] {
   const cellsBelow = findLinesBelow(cells);
+  if (cellsBelow.size === 0) return cells;
   const replacements = new Map<Cell, Cell | null>();
-  for (const cell of cellsBelow.size > 0 ? cells.filter((upper) => cellsBelow.has(upper)) : []) {
+  for (const cell of cells.filter((upper) => cellsBelow.has(upper))) {
     const stack = collectStack(cell, cellsBelow);
     const joined = stack.length > 1 && !stack.some((part) => replacements.has(part)) && joinStack(page, cell, stack);
     if (joined) for (const part of stack) replacements.set(part, part === cell ? joined : null);

@@ -26,6 +26,7 @@ function listTimePairs(cells: readonly Cell[]): TimePair[] {
     const below = isLoneTime(cell) && findLineBelow(cells, index);
     if (below && isLoneTime(below) && getLineGap(cell, below) <= MAX_PAIR_GAP) endsByStart.set(cell, below);
   });
+  if (endsByStart.size === 0) return [];
   const ends = new Set(endsByStart.values());
   return [...endsByStart]
     .filter(([start, end]) => !ends.has(start) && !endsByStart.has(end))

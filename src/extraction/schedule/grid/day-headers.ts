@@ -17,7 +17,8 @@ function splitWeekdays(page: Page, cell: Cell): Cell[] {
 
 /** Returns the cells of `row` that each head a column with a day, or `null` when `row` is no such header. */
 export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null {
-  if (!row.some(hasDay) || row.some(hasTime)) return null;
+  const dayCount = row.filter(hasDay).length;
+  if (dayCount === 0 || (dayCount === 1 && row.length > 2) || row.some(hasTime)) return null;
   const cells = flattenLists(row.map((cell) => splitWeekdays(page, cell)));
   const headers = cells.filter((cell) => hasDay(cell) && !hasText(cell));
   const isHeaderRow = headers.length >= MIN_DAY_COLUMN_COUNT && headers.length * 2 > cells.length;

@@ -56,6 +56,7 @@ function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
 /** Divides the lines between each two anchors of a column at the widest gap, preferring what other entries do. */
 export function divideStacks(stacks: readonly Stack[]): void {
   const innerStacks = stacks.filter((stack) => stack.previous);
+  if (innerStacks.every((stack) => stack.above.length === 0)) return;
   const firstStacks = stacks.filter((stack) => stack.next && !stack.previous);
   if (getRatio(firstStacks, hasMatchingLineAbove) < 0.5) {
     const isCropped = firstStacks.length === 1 && innerStacks.length > 2;

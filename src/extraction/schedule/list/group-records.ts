@@ -32,6 +32,7 @@ function isOutsideList(cell: Cell, { anchor, cells, left }: CellRecord): boolean
 
 /** Removes the cells beside too few records, and those whose size differs from their peers'. */
 function selectRegularCells(cells: Cell[], recordsByCell: Map<Cell, CellRecord>, minRecordCount: number): Cell[] {
+  if (cells.length === 0) return cells;
   const maxHeight = MAX_COLUMN_HEIGHT_RATIO * getMedian(cells.map((cell) => cell.textHeight));
   const regularCells = cells.filter((cell) => cell.textHeight <= maxHeight || cell.role !== null);
   const recordCount = new Set(regularCells.map((cell) => recordsByCell.get(cell))).size;
@@ -57,6 +58,7 @@ export function groupRecords(
   });
   const remainingCells = excludeCells(cells, records.flatMap((record) => record.cells).concat(barriers));
   const recordsByCell = assignRows(records, remainingCells);
+  if (recordsByCell.size === 0) return records;
   const cellsBySide = groupBy(remainingCells, (cell) => {
     const record = recordsByCell.get(cell);
     if (!record || isOutsideList(cell, record)) return null;

@@ -1,6 +1,6 @@
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
-import { type Cell, excludeCells, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
 import { groupByDay } from './assign-days';
@@ -43,11 +43,13 @@ function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], recor
  * the days have one session each, or when the times have no text of their own and so are showings of one event.
  */
 export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cell[]): ScheduleEntry[] | null {
+  const timeCells = cells.filter(isSessionTime);
+  if (timeCells.length < 2 || timeCells.every(hasDay)) return null;
   const otherDayCells = excludeCells(
     cells.filter((cell) => cell.daySpans.some(hasCalendarDate)),
     dayAnchors,
   );
-  const timesByDay = groupByDay(excludeCells(cells.filter(isSessionTime), otherDayCells), dayAnchors);
+  const timesByDay = groupByDay(excludeCells(timeCells, otherDayCells), dayAnchors);
   const undatedTime = timesByDay.get(undefined)?.pop();
   timesByDay.delete(undefined);
   if (getRatio([...timesByDay.values()], (times) => times.length > 1) < MIN_MULTIPLE_SESSION_RATIO) return null;

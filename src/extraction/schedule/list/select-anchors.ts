@@ -39,16 +39,23 @@ export function isPeer(first: Cell, second: Cell): boolean {
   );
 }
 
+function hasPeer(cells: readonly Cell[], cell: Cell, cellIndex: number): boolean {
+  const lastIndex = Math.min(cells.length - 1, cellIndex + MAX_PEER_DISTANCE);
+  for (let index = Math.max(0, cellIndex - MAX_PEER_DISTANCE); index <= lastIndex; index++) {
+    if (isPeer(cell, cells[index] ?? cell)) return true;
+  }
+  return false;
+}
+
 /** Keeps the cells that are set like another one: in one column or row, and in the same size. */
 export function selectParallelCells(cells: readonly Cell[]): Cell[] {
-  const medianHeight = getMedian(cells.map((cell) => cell.textHeight));
+  let medianHeight: number | undefined;
   return cells.filter((cell, index) => {
     if (cell.role === 'timing' && cell.phrases.length === 0) return true;
-    const neighbors = cells.slice(Math.max(0, index - MAX_PEER_DISTANCE), index + MAX_PEER_DISTANCE + 1);
-    if (cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID || neighbors.some((neighbor) => isPeer(cell, neighbor)))
-      return true;
-    const hasTypicalSize = Math.abs(Math.log2(cell.textHeight / medianHeight)) <= MAX_PEER_SIZE_DIFFERENCE;
-    return cells.length >= MIN_SCATTERED_COUNT && hasTypicalSize && cell.fieldSpans[0]?.startIndex === 0;
+    if (hasPeer(cells, cell, index) || cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) return true;
+    if (cells.length < MIN_SCATTERED_COUNT || cell.fieldSpans[0]?.startIndex !== 0) return false;
+    medianHeight ??= getMedian(cells.map(({ textHeight }) => textHeight));
+    return Math.abs(Math.log2(cell.textHeight / medianHeight)) <= MAX_PEER_SIZE_DIFFERENCE;
   });
 }
 

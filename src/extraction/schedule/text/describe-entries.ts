@@ -1,12 +1,5 @@
 import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
-import {
-  describeSegment,
-  formatSegment,
-  getSegmentSpans,
-  getSegmentText,
-  listEntrySegments,
-  type Segment,
-} from './segments';
+import { describeSegment, isName, readSegment, listEntrySegments, type Segment } from './segments';
 import { formatName } from '../../annotation/format-name';
 import { hasRoom } from '../../annotation/rooms';
 import type { TextValue } from '../../assemble-event';
@@ -32,38 +25,47 @@ export interface EntryText {
 const MIN_CONFIDENT_TITLE_MARGIN = 0.4;
 const MIN_CONFIDENT_VENUE_SCORE = 2;
 
-function listSpanValues(cells: readonly Cell[], group: SpanGroup): TextValue[] {
-  const values: TextValue[] = [];
-  for (const { fieldSpans, text, isProse } of cells) {
-    for (const span of fieldSpans) {
-      if (isProse || SPAN_GROUPS[span.kind] !== group) continue;
-      values.push({ text: text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] });
+/** Joins the texts of the spans of `group` that `cells` display. */
+function joinSpanValues(cells: readonly Cell[], group: SpanGroup, separator: string): TextValue | null {
+  let joined: TextValue | null = null;
+  for (const cell of cells) {
+    if (cell.isProse || cell.fieldSpans.length === cell.daySpans.length + cell.timeSpans.length) continue;
+    for (const span of cell.fieldSpans) {
+      if (SPAN_GROUPS[span.kind] !== group) continue;
+      const value = { text: cell.text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] };
+      joined = joinValues([joined, value], separator);
     }
   }
-  return values;
+  return joined;
 }
 
 function describeCandidates(
   candidates: readonly SegmentCandidate<string>[],
   reason: TextValue['reason'],
 ): TextValue | null {
-  const [best] = candidates;
+  const best = candidates[0];
   if (!best) return null;
   const value = describeSegment(best.segment, best.features);
-  value.alternatives = candidates.slice(1, 3).map(({ segment }) => formatSegment(segment));
+  value.alternatives =
+    candidates.length > 1 ? candidates.slice(1, 3).map(({ segment }) => describeSegment(segment, []).text) : [];
   value.reason = reason;
   return value;
 }
 
 function describeNotes({ cells }: ScheduleEntry, unusedSegments: readonly Segment[]): TextValue | null {
   const trace = ['entryText'];
-  const remarks = unusedSegments
-    .filter(({ cell, opening }) => !cell.isProse && opening.wordCount > 0 && cell.role !== 'person')
-    .map((segment): TextValue => ({ text: getSegmentText(segment), spans: getSegmentSpans(segment), trace }));
-  const proseLines = cells
-    .filter((cell) => cell.isProse)
-    .map(({ text, lineIndex }) => ({ text, spans: [{ lineIndex, start: 0, end: text.length }], trace }));
-  return joinValues([...remarks, joinValues(proseLines, ' '), ...listSpanValues(cells, 'detail')], '\n');
+  let remarks: TextValue | null = null;
+  for (const segment of unusedSegments) {
+    const { cell, opening } = segment;
+    if (!cell.isProse && opening.wordCount > 0 && cell.role !== 'person')
+      remarks = joinValues([remarks, readSegment(segment, trace)], '\n');
+  }
+  let description: TextValue | null = null;
+  for (const { isProse, text, lineIndex } of cells) {
+    if (isProse)
+      description = joinValues([description, { text, spans: [{ lineIndex, start: 0, end: text.length }], trace }], ' ');
+  }
+  return joinValues([remarks, description, joinSpanValues(cells, 'detail', '\n')], '\n');
 }
 
 function areVenueParts(first: Segment, second: Segment): boolean {
@@ -82,8 +84,8 @@ function listVenueSegments(names: readonly Segment[], venues: readonly SegmentCa
 }
 
 function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: readonly number[]): EntryText {
-  const names = segments.filter((segment) => !segment.isDetail);
-  const address = joinValues(listSpanValues(entry.cells, 'place'), ', ');
+  const names = segments.filter(isName);
+  const address = joinSpanValues(entry.cells, 'place', ', ');
   const entryNames = { names, anchor: entry.anchor, hasAddress: address !== null, venueRatios };
   const titles = rankTitleSegments(entryNames);
   const titleSegment = titles[0]?.segment;
@@ -99,12 +101,13 @@ function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: r
           ', ',
         )
       : bestVenue;
+  if (venue) venue.text = venue.text.replace(VENUE_PREFIX, '');
   return {
     entry,
     names,
     titleSegment,
     title: describeCandidates(titles, isTitleAmbiguous ? { code: 'title-ambiguous' } : null),
-    locationName: venue && { ...venue, text: venue.text.replace(VENUE_PREFIX, '') },
+    locationName: venue,
     address: address && { ...address, text: formatName(address.text) },
     notes: describeNotes(
       entry,
@@ -124,9 +127,7 @@ function hasAddress({ cells }: ScheduleEntry): boolean {
 function getVenueRatios(entries: readonly ScheduleEntry[], segmentLists: readonly Segment[][]): number[] {
   const totals: { sum: number; count: number }[] = [];
   entries.forEach((entry, entryIndex) => {
-    const likelihoods = (segmentLists[entryIndex] ?? [])
-      .filter((segment) => !segment.isDetail)
-      .map((segment) => segment.venueLikelihood);
+    const likelihoods = (segmentLists[entryIndex] ?? []).filter(isName).map((segment) => segment.venueLikelihood);
     if (hasAddress(entry)) likelihoods.push(1);
     likelihoods.forEach((likelihood, index) => {
       const total = (totals[index] ??= { sum: 0, count: 0 });

@@ -12,7 +12,8 @@ import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 
 function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
-  return cells.some((cell) => cell.phrases.some((phrase) => matchesPhrase(phrase, phrases)));
+  for (const cell of cells) for (const phrase of cell.phrases) if (matchesPhrase(phrase, phrases)) return true;
+  return false;
 }
 
 export function isBreak(cell: Cell | undefined): boolean {

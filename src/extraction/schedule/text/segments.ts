@@ -29,6 +29,10 @@ const MIN_COMMON_SPLIT_RATIO = 0.4;
 /** A course or room code keeps its capitals: "BIO 210". */
 const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20[2-4]\d)(?:\d{3}|\d\.\d\d)/;
 
+export function isName(segment: Segment): boolean {
+  return !segment.isDetail;
+}
+
 function createSegment(cell: Cell, phrase: Phrase): Segment {
   const { tokens, spans } = cell;
   const { startIndex, endIndex } = phrase;
@@ -69,7 +73,7 @@ function listSegments(cells: readonly Cell[]): Segment[] {
 
 /** Returns where the first name among `segments` divides into a title and a venue, unless another names the venue. */
 function findVenueSplit(segments: readonly Segment[]): VenueSplit | null {
-  const name = segments.find((segment) => !segment.isDetail);
+  const name = segments.find(isName);
   if (!name || name.phrases.length > 1) return null;
   const hasVenue = segments.some(
     (segment) =>
@@ -83,7 +87,8 @@ function findVenueSplit(segments: readonly Segment[]): VenueSplit | null {
  * entry's only name, follows its time and is the same in several entries.
  */
 function markCourseCodes(entries: readonly ScheduleEntry[], segmentLists: readonly Segment[][]): void {
-  const nameLists = segmentLists.map((segments) => segments.filter((segment) => !segment.isDetail));
+  if (!segmentLists.some((segments) => segments.find(isName)?.venueLikelihood)) return;
+  const nameLists = segmentLists.map((segments) => segments.filter(isName));
   const codes = nameLists.flatMap(([name]) =>
     name && name.venueLikelihood > 0 && isBareCode(name.opening) ? name : [],
   );
@@ -92,7 +97,7 @@ function markCourseCodes(entries: readonly ScheduleEntry[], segmentLists: readon
     const timeCell = entries[index]?.cells.find((cell) => hasTime(cell) || cell === name?.cell);
     return !otherName && timeCell && hasTime(timeCell) && (timeCell !== name?.cell || name.opening.startIndex > 0);
   });
-  const texts = codes.map(getSegmentText);
+  const texts = codes.map((code) => readSegment(code, []).text);
   if (followsTime && (new Set(texts).size < entries.length || !texts.every((text) => CODE.test(text)))) return;
   for (const code of codes) code.venueLikelihood = 0;
 }
@@ -109,35 +114,33 @@ export function listEntrySegments(entries: readonly ScheduleEntry[]): Segment[][
   return segmentLists.map((segments, index) => {
     const split = splits[index];
     if (!split || !(split.isConfident || split.separator === commonSeparator)) return segments;
-    const name = segments.find((segment) => !segment.isDetail);
+    const name = segments.find(isName);
     return segments.flatMap((segment) =>
       segment === name ? [createSegment(name.cell, split.title), createSegment(name.cell, split.venue)] : segment,
     );
   });
 }
 
-/** Punctuation at a line break inside the segment belongs to it. */
-export function getSegmentSpans({ phrases }: Segment): SourceSpan[] {
-  return phrases.map((phrase, index) => {
+/** Returns the text of `segment` as printed. */
+export function readSegment({ phrases }: Segment, trace: string[]): TextValue {
+  const spans: SourceSpan[] = [];
+  let text = '';
+  for (const phrase of phrases) {
+    const lineText = phrase.line.text;
     const span = getPhraseSpan(phrase);
-    if (index > 0) span.start = 0;
-    if (index < phrases.length - 1) span.end = phrase.line.text.length;
-    else if (phrase.line.text[span.end] === '?') span.end++;
-    return span;
-  });
+    // Punctuation at a line break inside the segment belongs to it.
+    if (spans.length > 0) span.start = 0;
+    if (spans.push(span) < phrases.length) span.end = lineText.length;
+    else if (lineText.charAt(span.end) === '?') span.end++;
+    text += (spans.length > 1 ? ' ' : '') + lineText.slice(span.start, span.end);
+  }
+  return { text, spans, trace, alternatives: undefined, reason: null };
 }
 
-export function getSegmentText(segment: Segment): string {
-  return getSegmentSpans(segment)
-    .map(({ start, end }, index) => segment.phrases[index]?.line.text.slice(start, end))
-    .join(' ');
-}
-
-export function formatSegment(segment: Segment): string {
-  const text = getSegmentText(segment);
-  return CODE.test(text) && !hasCue(segment.opening, CUES.venueNoun) ? text : formatName(text);
-}
-
+/** Returns the text of `segment` as a title or a venue name. */
 export function describeSegment(segment: Segment, trace: string[]): TextValue {
-  return { text: formatSegment(segment), spans: getSegmentSpans(segment), trace };
+  const value = readSegment(segment, trace);
+  const name = formatName(value.text);
+  if (name !== value.text && (!CODE.test(value.text) || hasCue(segment.opening, CUES.venueNoun))) value.text = name;
+  return value;
 }

@@ -9,6 +9,7 @@ function listDates(span: Span): DateExpression[] {
 }
 
 export function listCalendarDates(span: Span): CalendarDate[] {
+  if (span.kind === 'date') return span.value.type === 'calendar' ? [span.value] : [];
   return listDates(span).filter((date) => date.type === 'calendar');
 }
 
