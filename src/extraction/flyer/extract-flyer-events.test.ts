@@ -19,6 +19,7 @@ describe('timing', () => {
     ['wrapped sentence', ['Dance with us on Saturday 20th', 'March from 7pm until', '9pm in good company.']],
     ['date below an unrelated preposition', ['Eat in at night or drive through', 'March 20, 7-9pm']],
     ['dotted date', ['[40] 03.20', '19.00-21.00']],
+    ['range with decimal commas', ['March 20', '7,00-9,00 pm']],
     ['bare range below the date', ['March 20', '7-9']],
     ['bare range below a label', ['Date || Time', '20 March || 7.00 - 9.00']],
     ['labelled start and end', ['March 20', 'Start: 7pm', 'End: 9pm']],
@@ -82,6 +83,11 @@ describe('title', () => {
       'Information limits of learning from time series with gaps',
       ['[42] Information limits of', '[40] learning from time series', '[43] with gaps'],
     ],
+    ['Pancakes with Santa', ['[100] Pancakes', '[50] with', '[140] Santa']],
+    ['The Future of IT & Farming', ['[70] The Future of IT &', '[70] Farming']],
+    ['Quiz Night', ['[70] Quiz Night at the Anchor Inn']],
+    ['Build Your Own Website', ['[90] Build Your', '[90] Own Website', '', '[34] A hands-on workshop']],
+    ['Copper Sky', ['[70] Fenwick Dance Society', '', '[80] Copper Sky']],
     ['Movie Night 2027', ['[90] M0VIE N1GHT 2O27']],
   ])('is %s', (title, rows) => {
     expect(extractRows([...rows, ...TIMING])).toMatchObject([{ title }]);
@@ -90,6 +96,8 @@ describe('title', () => {
   test.each([
     ['Night Skies', ['[70] Night Skies: A Family Guide']],
     ['Come to the Cabaret', ['[90] Come to the Cabaret']],
+    ['Moon Walk', ['[120] Xqzzle', '', '', '[34] Moon Walk: Two Miles along the Old Canal by Lantern']],
+    ['Velvet Moth Festival', ['[110] VELVET MOTH', '', '', '', '', '', '[110] FESTIVAL']],
     ['Winter Market', ['[90] 8 Winter Market']],
     ['Autumn Craft Fair', ['[120] Xqzzle', '', 'Come and see our Autumn Craft Fair with friends']],
   ])('has the alternative %s', (alternative, rows) => {
@@ -111,6 +119,12 @@ describe('location', () => {
     [['', 'Lecture Room 2,', 'Darwin Building'], 'Lecture Room 2, Darwin Building', null],
     [['', 'Moonrise', '48 TANNERY ROAD', 'DOVER, NH 03820'], 'Moonrise', '48 Tannery Road, Dover, NH 03820'],
     [['', 'Elm Hall, Mill Lane, Ripon HG4 1AB'], 'Elm Hall', 'Mill Lane, Ripon HG4 1AB'],
+    [['', 'Canal Street Plaza'], 'Canal Street Plaza', null],
+    [['', 'Mill Road Gardens'], 'Mill Road Gardens', null],
+    [['', 'Mill Lane Studios'], 'Mill Lane Studios', null],
+    [['', 'at the Oak Avenue Community Center'], 'Oak Avenue Community Center', null],
+    [['', 'Canal Street Plaza', '48 Canal Street'], 'Canal Street Plaza', '48 Canal Street'],
+    [['', 'Mill Road Library, Ripon HG4 1AB'], 'Mill Road Library', 'Ripon HG4 1AB'],
     [['', 'Elm Hall', 'Sector 12, Noida'], 'Elm Hall', 'Sector 12, Noida'],
     [['', 'Sponsored by Grand Plaza Hotel'], null, null],
     [['', 'Dr. Ada Brook', 'Northfield University'], null, null],

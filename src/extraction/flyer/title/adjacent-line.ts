@@ -1,5 +1,6 @@
 import { type AnnotatedLine, getFirstText } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isFunctionWord } from '../../annotation/phrase';
 import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { CONTINUATIONS } from '../../locales/en/annotation/connective-words';
 
@@ -30,8 +31,9 @@ function findPeer(lines: readonly AnnotatedLine[], line: AnnotatedLine, isBelow:
 
 /** Returns whether `smallLine` is read between `line` and `peer`, rather than being a sticker or a logo beside them. */
 function isReadBetween(smallLine: AnnotatedLine, line: AnnotatedLine, peer: AnnotatedLine): boolean {
-  if (CONTINUATIONS.has(getFirstText(smallLine)) || hasCue(smallLine, CUES.invitation | CUES.credit)) return true;
   const { tokens, textHeight } = smallLine;
+  if (CONTINUATIONS.has(getFirstText(smallLine)) || hasCue(smallLine, CUES.invitation | CUES.credit)) return true;
+  if (tokens.every(isFunctionWord) && getHorizontalGap(smallLine, peer) < 0) return true;
   return (
     tokens.length > 1 && getVerticalGap(line, peer) > textHeight && getAlignmentOffset(line, smallLine) < textHeight
   );

@@ -17,6 +17,7 @@ const MIN_CONFIDENT_MARGIN = 1;
 const MIN_CONFIDENT_LINK_SCORE = 0.4;
 /** Beside mixed-case lines, a line of capitals up to this length is kept as an acronym. */
 const MAX_ACRONYM_LENGTH = 4;
+const SEPARATORS = /[\s!-/:-@]/g;
 
 /** Punctuation between the lines of a heading belongs to it; around it, only a question mark does. */
 function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {
@@ -40,6 +41,10 @@ function formatHeading(phrases: readonly Phrase[]): string {
   return texts.map((part) => (part.length > MAX_ACRONYM_LENGTH ? formatName(part) : repairGlyphs(part))).join(' ');
 }
 
+function isSameTitle(first: string, second: string): boolean {
+  return first.replace(SEPARATORS, '').toLowerCase() === second.replace(SEPARATORS, '').toLowerCase();
+}
+
 /** A card's largest text names a provider or a couple, and its small print the occasion. */
 function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string {
   if (hasFeature(title, 'eventNoun')) return text;
@@ -60,10 +65,10 @@ export function describeTitle(
   const heading = formatHeading(title.phrases);
   const text = addOccasion(heading, title, flyer);
   const alternatives = text === heading ? [] : [heading];
-  for (const phrases of listAlternatives(title, candidates.slice(1), locationLines)) {
+  for (const phrases of listAlternatives(title, candidates, locationLines)) {
     if (alternatives.length === MAX_ALTERNATIVE_COUNT) break;
     const alternative = formatHeading(phrases);
-    if (!alternatives.includes(alternative)) alternatives.push(alternative);
+    if (![text, ...alternatives].some((other) => isSameTitle(other, alternative))) alternatives.push(alternative);
   }
   const isAmbiguous =
     title.score - (candidates[1]?.score ?? -Infinity) < MIN_CONFIDENT_MARGIN ||

@@ -8,7 +8,9 @@ import {
   isOrganization,
   isSentence,
   isVenue,
+  namesEvent,
   startsLowercase,
+  startsOpen,
 } from './title-phrases';
 import { type AnnotatedLine, endsWithCue, getLastText } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
@@ -22,11 +24,11 @@ import { addFeature, type Score } from '../../scoring';
 /** Sizes are counted in doublings, and distances as fractions of the page. */
 const PROMINENCE_WEIGHTS = {
   height: 1.5,
-  characterWidth: 1,
+  characterWidth: 1.4,
   width: 1.1,
   /** Up to `FULL_TITLE_LENGTH` characters. Logos and OCR noise are short. */
   length: 1.2,
-  distanceFromTop: -1.8,
+  distanceFromTop: -2.2,
   distanceFromCenter: -0.5,
 };
 
@@ -36,15 +38,16 @@ const TITLE_WEIGHTS = {
   /** "Free Webinar" says less than the topic does. */
   formatOnly: -1.8,
   organization: -2,
-  venue: -1.5,
+  venue: -2,
   person: -1.5,
   calendarWord: -1,
+  /** Per fraction of the heading's lines. */
   boilerplate: -5,
   sentence: -1,
   question: -2,
   list: -1.5,
   lowercaseStart: -1.2,
-  /** The heading ends with a preposition or an article. */
+  /** The heading starts or ends in the middle of a phrase. */
   incomplete: -2,
   excessWord: -0.3,
   tooShort: -4,
@@ -54,7 +57,7 @@ const TITLE_WEIGHTS = {
   /** The heading opens the page and the date follows it. */
   headsDate: 1.5,
   presenter: -3,
-  credited: -3,
+  credited: -2,
   aboveAddress: -1,
   /** Part of a line of running text. */
   embedded: -1.5,
@@ -111,7 +114,7 @@ function addWordingFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
     cues |= phrase.cues;
     wordCount += phrase.wordCount;
   }
-  if (cues & CUES.eventNoun) {
+  if (candidate.phrases.some(namesEvent)) {
     addFeature(candidate, 'eventNoun');
     if (wordCount <= 2 && last.lastWordCues & CUES.format) addFeature(candidate, 'formatOnly');
   } else {
@@ -122,12 +125,13 @@ function addWordingFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
   }
   if (cues & CUES.edition) addFeature(candidate, 'edition');
   if (cues & CUES.person) addFeature(candidate, 'person');
-  if (isBoilerplate(cues & CUES.eventNoun || last.cues === 0 ? seed : last)) addFeature(candidate, 'boilerplate');
+  const boilerplateRatio = candidate.phrases.filter(isBoilerplate).length / candidate.phrases.length;
+  if (boilerplateRatio > 0) addFeature(candidate, 'boilerplate', boilerplateRatio);
   if (isSentence(seed)) addFeature(candidate, 'sentence');
   if (getLastText(last.line) === '?') addFeature(candidate, 'question');
   if (isList(seed)) addFeature(candidate, 'list');
   if (startsLowercase(first)) addFeature(candidate, 'lowercaseStart');
-  if (endsOpen(last)) addFeature(candidate, 'incomplete');
+  if (startsOpen(first) || endsOpen(last)) addFeature(candidate, 'incomplete');
   if (wordCount > MAX_TYPICAL_WORD_COUNT) addFeature(candidate, 'excessWord', wordCount - MAX_TYPICAL_WORD_COUNT);
 }
 

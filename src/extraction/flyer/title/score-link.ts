@@ -18,9 +18,9 @@ import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/annotati
 
 /** Differences of size are counted in doublings, and gaps in text heights. */
 const STYLE_WEIGHTS = {
-  adjacent: 2.2,
-  heightDifference: -1.3,
-  characterWidthDifference: -0.9,
+  adjacent: 2.4,
+  heightDifference: -1.2,
+  characterWidthDifference: -1.2,
   /** From the added line to the heading's largest line. */
   seedDifference: -0.4,
   excessGap: -3,
@@ -40,12 +40,11 @@ const STYLE_WEIGHTS = {
 
 const WORDING_WEIGHTS = {
   openEnding: 3,
-  colon: 1,
   continuation: 1.5,
   /** The added line is only "of the" or "&", which designers set small. */
   connective: 2.5,
   /** "12th Annual" above the rest. */
-  edition: 3.7,
+  edition: 3,
   /** The lower line supplies the event noun that the upper one lacks. */
   completingNoun: 1.3,
   /** One word seldom stands alone. */
@@ -53,7 +52,7 @@ const WORDING_WEIGHTS = {
   afterEventNoun: -1.7,
   afterSentenceEnd: -1,
   beforeArticle: -1.5,
-  beforeParenthesis: -2.5,
+  beforeParenthesis: -3,
   /** A logo or a subtitle that repeats the heading. */
   repeatedWord: -3,
 };
@@ -61,8 +60,8 @@ const WORDING_WEIGHTS = {
 /** The added line has another role on the page. */
 const ROLE_WEIGHTS = {
   organization: -1.5,
-  venue: -2.5,
-  person: -2.5,
+  venue: -2,
+  person: -2,
   boilerplate: -4,
   list: -2.5,
   /** Other words precede the upper line's part of the heading, or follow it. */
@@ -75,6 +74,8 @@ const ROLE_WEIGHTS = {
   field: -5,
 };
 
+/** In one style, a word such as "club" or "registration" is more often part of a wrapped name. */
+const SAME_STYLE_ROLE_FACTOR = 0.5;
 const TYPICAL_WORD_COUNT = 7;
 const MAX_COMPLETING_WORD_COUNT = 3;
 const TYPICAL_LINE_GAP = 0.35;
@@ -125,7 +126,6 @@ function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: nu
   const firstText = getFirstText(lower.line);
   let score = 0;
   if (OPEN_ENDINGS.has(lastText)) score += weights.openEnding;
-  if (lastText === ':') score += weights.colon;
   if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
   if (CONTINUATIONS.has(firstText) || (wordCount === 1 && OPEN_ENDINGS.has(firstText))) score += weights.continuation;
   if (firstText === '[') score += weights.beforeParenthesis;
@@ -153,6 +153,7 @@ function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
     if (hasCue(added, CUES.person)) score += weights.person;
     const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;
     if (isCredit || isBoilerplate(upper) !== isBoilerplate(lower)) score += weights.boilerplate;
+    if (score < 0 && isSameStyle(upper.line, lower.line)) score *= SAME_STYLE_ROLE_FACTOR;
   }
   if ((added === upper && upper.startIndex > 2) || upper.endIndex < upper.line.tokens.length - 3)
     score += weights.partOfLine;

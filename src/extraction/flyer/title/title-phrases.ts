@@ -3,7 +3,12 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
-import { ARTICLES, OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
+import {
+  ARTICLES,
+  DEPENDENT_OPENINGS,
+  OPEN_ENDINGS,
+  VENUE_PREPOSITIONS,
+} from '../../locales/en/annotation/connective-words';
 
 const INTRODUCTIONS = CUES.invitation | CUES.titleLabel;
 const LABELS = CUES.venueLabel | CUES.timingLabel;
@@ -51,11 +56,20 @@ function findRemarkStart({ line: { tokens, tokenCues }, startIndex, endIndex, cu
   return endIndex;
 }
 
-/** Removes a remark, and the preposition of a date or time that follows. */
+/** Returns where a title ends in "Quiz Night at the Anchor Inn". "Night at the Museum" is one name. */
+function findVenueStart({ line, startIndex, endIndex, lastWordCues }: Phrase): number {
+  if ((lastWordCues & CUES.venueNoun) === 0) return endIndex;
+  for (let index = startIndex + 2; index < endIndex; index++) {
+    if (VENUE_PREPOSITIONS.has(getTokenText(line.tokens, index))) return index;
+  }
+  return endIndex;
+}
+
+/** Removes a remark, a venue, and the preposition of a date or time that follows. */
 function trimPhraseEnd(phrase: Phrase): Phrase | null {
   const { line, startIndex } = phrase;
-  let endIndex = findRemarkStart(phrase);
-  if (endIndex >= line.tokens.length) return phrase;
+  let endIndex = Math.min(findRemarkStart(phrase), findVenueStart(phrase));
+  if (endIndex === phrase.endIndex && !line.fieldSpans.some((span) => span.startIndex >= endIndex)) return phrase;
   while (endIndex > startIndex && isFunctionWord(line.tokens[endIndex - 1])) endIndex--;
   return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
 }
@@ -86,6 +100,10 @@ export function endsWithEventNoun(phrase: Phrase): boolean {
   return (phrase.lastWordCues & CUES.eventNoun) !== 0;
 }
 
+export function startsOpen({ line, startIndex }: Phrase): boolean {
+  return DEPENDENT_OPENINGS.has(getTokenText(line.tokens, startIndex));
+}
+
 export function endsOpen({ line, endIndex }: Phrase): boolean {
   const token = line.tokens[endIndex - 1];
   return token?.kind === 'word' && OPEN_ENDINGS.has(token.text);
@@ -108,16 +126,27 @@ export function isBoilerplate(phrase: Phrase): boolean {
   if (endsWithEventNoun(phrase) && (wordCount <= MAX_SLOGAN_WORD_COUNT || !(cues & CUES.detail))) return false;
   if (cues & CUES.eventNoun) return ((phrase.line.tokenCues[phrase.startIndex] ?? 0) & CUES.promotion) !== 0;
   if (cues & CUES.promotion) return wordCount <= MAX_SLOGAN_WORD_COUNT || (cues & CUES.topicWord) === 0;
-  return (cues & LABELS) !== 0 && wordCount <= MAX_LABEL_WORD_COUNT;
+  return ((cues & LABELS) !== 0 || (phrase.lastWordCues & CUES.credit) !== 0) && wordCount <= MAX_LABEL_WORD_COUNT;
+}
+
+/** In "Lecture Hall" and "Dance Society", the event noun only qualifies the noun after it. */
+export function namesEvent({ line: { tokenCues }, startIndex, endIndex, cues }: Phrase): boolean {
+  if ((cues & CUES.eventNoun) === 0) return false;
+  for (let index = startIndex; index < endIndex; index++) {
+    const nextCues = tokenCues[index + 1] ?? 0;
+    if ((tokenCues[index] ?? 0) & CUES.eventNoun && !(nextCues & (CUES.venueNoun | CUES.organization))) return true;
+  }
+  return false;
 }
 
 export function isOrganization(phrase: Phrase): boolean {
-  return (phrase.cues & (CUES.organization | CUES.eventNoun)) === CUES.organization;
+  return hasCue(phrase, CUES.organization) && !namesEvent(phrase);
 }
 
 export function isVenue(phrase: Phrase): boolean {
-  if (hasCue(phrase, CUES.eventNoun)) return false;
-  return (hasCue(phrase, CUES.venueNoun) && phrase.wordCount > 1) || getFirstText(phrase.line) === '@';
+  if (namesEvent(phrase)) return false;
+  if (VENUE_PREPOSITIONS.has(getFirstText(phrase.line))) return !isConnective(phrase);
+  return hasCue(phrase, CUES.venueNoun) && phrase.wordCount > 1;
 }
 
 export function isConnective(phrase: Phrase): boolean {

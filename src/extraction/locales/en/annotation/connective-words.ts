@@ -11,6 +11,9 @@ export const OPEN_ENDINGS = defineWords("a an the of and & + x for on in at to w
 /** A line that starts with one of these continues the previous line. */
 export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or through');
 
+/** A title seldom starts with one of these. */
+export const DEPENDENT_OPENINGS = defineWords('of and or x vs with by at for to');
+
 /** Inside a heading, these start a subtitle. */
 export const SUBTITLE_OPENINGS = defineWords(': ; • " [ @ with at by');
 

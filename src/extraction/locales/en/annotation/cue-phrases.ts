@@ -26,15 +26,16 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   },
   invitedAction: { phrases: 'celebrate, attend, participate in, take part in' },
   topicWord: {
-    words: 'information call contact attention entry ticket win visit questions details follow limited',
+    words:
+      'information call contact attention entry ticket win visit questions details follow limited registration website',
     phrases: 'present and, present &, the present, and present, & present',
   },
   format: { words: 'seminar webinar lecture colloquium talk presentation discussion' },
   presenting: { phrases: PRESENTING_PHRASES },
   credit: {
-    words: `featuring feat ft starring sponsor sponsors sponsored sponsoring speaker speakers benefiting benefitting
+    words: `featuring feat starring sponsor sponsors sponsored sponsoring speaker speakers benefiting benefitting
       proceeds panelists moderator performers supporters`,
-    phrases: `presented by, hosted by, organized by, organised by, sponsored by, supported by, powered by, funded by,
+    phrases: `ft., presented by, hosted by, organized by, organised by, sponsored by, supported by, powered by, funded by,
       brought to you by, directed by, conducted by, led by, music by, written by, provided by, performances by,
       in association with, in partnership with, in collaboration with, in aid of, in support of, to benefit,
       thanks to, special guest, special guests, guest speaker, keynote speaker, chief guest, resource person, courtesy of`,
