@@ -53,14 +53,28 @@ function createNode<Rule>(bucketCount: number): PatternNode<Rule> {
   };
 }
 
+function addWordTransition<Rule>(source: PatternNode<Rule>, word: string, target: PatternNode<Rule>): void {
+  const hash = hashWord(word);
+  const bucketIndex = (hash >> WORD_BIT_WIDTH) & source.bucketMask;
+  source.wordBits |= 1 << hash;
+  source.wordTransitions[bucketIndex] = { word, hash, target, next: source.wordTransitions[bucketIndex] };
+}
+
+function addCategoryTransition<Rule>(
+  source: PatternNode<Rule>,
+  categoryId: number,
+  captureIndex: number,
+  target: PatternNode<Rule>,
+): void {
+  source.categoryBits |= getCategoryBit(categoryId);
+  source.categoryTransitions[categoryId] = { target, captureIndex, next: source.categoryTransitions[categoryId] };
+}
+
 function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
   const words = phrase.split(' ');
   const word = internWord(words.pop() ?? '');
   const node = words.reduce((parent, innerWord) => addElement(parent, innerWord, 0), source);
-  const hash = hashWord(word);
-  const bucketIndex = (hash >> WORD_BIT_WIDTH) & node.bucketMask;
-  node.wordBits |= 1 << hash;
-  node.wordTransitions[bucketIndex] = { word, hash, target, next: node.wordTransitions[bucketIndex] };
+  addWordTransition(node, word, target);
 }
 
 /** Returns the node that `element` leads to from `source`, creating it if necessary. */
@@ -74,9 +88,7 @@ function addElement<Rule>(source: PatternNode<Rule>, element: string, captureInd
   const target = createNode<Rule>(BUCKET_COUNTS.inner);
   source.children.set(key, target);
   if (isCategory) {
-    const categoryId = getCategoryId(element.slice(1, -1));
-    source.categoryBits |= getCategoryBit(categoryId);
-    source.categoryTransitions[categoryId] = { target, captureIndex, next: source.categoryTransitions[categoryId] };
+    addCategoryTransition(source, getCategoryId(element.slice(1, -1)), captureIndex, target);
   } else {
     for (const phrase of element.replace(/[()]/g, '').split('|')) addPhrase(source, phrase, target);
   }
@@ -95,8 +107,31 @@ function addRule<Rule extends { pattern: string }>(root: PatternNode<Rule>, rule
   for (const node of nodes) (node.rules ??= []).push(rule);
 }
 
+/** Returns a node that accepts what any of `nodes` accepts, with one transition per word. */
+function mergeNodes<Rule>(nodes: readonly PatternNode<Rule>[], bucketCount: number): PatternNode<Rule> {
+  const mergedNode = createNode<Rule>(bucketCount);
+  const targetsByWord = new Map<string, PatternNode<Rule>[]>();
+  for (const { rules, wordTransitions, categoryTransitions } of nodes) {
+    if (rules !== null) (mergedNode.rules ??= []).push(...rules);
+    categoryTransitions.forEach((first, categoryId) => {
+      for (let transition = first; transition; transition = transition.next)
+        addCategoryTransition(mergedNode, categoryId, transition.captureIndex, transition.target);
+    });
+    wordTransitions.forEach((first) => {
+      for (let transition = first; transition; transition = transition.next)
+        targetsByWord.set(transition.word, [...(targetsByWord.get(transition.word) ?? []), transition.target]);
+    });
+  }
+  targetsByWord.forEach((targets, word) => {
+    const target = targets.length === 1 ? (targets[0] as PatternNode<Rule>) : mergeNodes(targets, BUCKET_COUNTS.inner);
+    addWordTransition(mergedNode, word, target);
+  });
+  return mergedNode;
+}
+
 export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternNode<Rule> {
   const root = createNode<Rule>(BUCKET_COUNTS.root);
   for (const rule of rules) addRule(root, rule);
-  return root;
+  // Many different first elements contain a word such as "the", and each would cost the matcher a visit.
+  return mergeNodes([root], BUCKET_COUNTS.root);
 }

@@ -32,7 +32,7 @@ export function createEvents(
     const timings = resolveTimings(timingSpans, context, {
       ...options,
       isRecurring,
-      title: description.title?.terms ?? title?.text,
+      title: description.title?.content ?? title?.text,
     });
     const isSplitAmbiguous =
       (timings.length > 1 && isRequest(group)) ||

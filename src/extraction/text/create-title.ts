@@ -3,11 +3,13 @@ import { convertCapitalsToTitleCase } from '../../domain/title-case';
 import type { TextValue } from '../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
 import { formatTerms, getTermText, listSourceSpans, type Term } from '../grammar/terms';
+import type { Title } from '../locales/en/lexicon/activity-words';
 import type { Clause } from '../locales/en/sentence/read-clause';
 import { NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 
 export interface TitleValue extends TextValue {
-  terms: readonly Term[];
+  /** The terms, or the text when a span hides some of its words. */
+  content: Title;
 }
 
 /** With a smaller lead over the next candidate, the title is flagged. */
@@ -64,6 +66,6 @@ export function createTitle(candidates: readonly TitleCandidate[], venue: TextVa
     spans: listSourceSpans(title),
     alternatives,
     trace: best.features,
-    terms: title,
+    content: title.some(({ span }) => span !== null) ? text : title,
   };
 }
