@@ -1,5 +1,5 @@
 /** Anything but printable ASCII, and the ASCII characters that have a canonical form. */
-const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5fa-z]/;
+const VARIANT_CHARACTER = /[^\x20-\x27\x2a-\x5f]/i;
 const VARIANT_CHARACTERS = new RegExp(VARIANT_CHARACTER, 'g');
 
 /** Each canonical character with its variants. Patterns reserve parentheses and `|`, so tokens never contain them. */

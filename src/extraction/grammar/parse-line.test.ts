@@ -27,6 +27,20 @@ test.each([
 });
 
 test.each([
+  ['TPM', '7 pm'],
+  ['T:30PM', '7:30 pm'],
+  ['7:30om', '7:30 pm'],
+  ['T4th March', '14th march'],
+  ['215t May', '21st may'],
+])('the OCR text "%s" is repaired to "%s"', (text, expected) => {
+  expect(
+    parseLine(text, 0)
+      .tokens.map((token) => token.text)
+      .join(' '),
+  ).toBe(expected);
+});
+
+test.each([
   '12 Oak St., Suite 4, Salem, OR 97301',
   '900 Mill Road NW',
   '14 Albert Road, Bristol BS2 0XJ',

@@ -17,6 +17,7 @@ const DECISIVE_MARGIN = 1;
 const MAX_CONFIDENT_TERM_COUNT = 16;
 const LOWERCASE_A = 0x61;
 const LOWERCASE_Z = 0x7a;
+const CASE_OFFSET = 0x20;
 
 function isLowercaseAt(text: string, offset: number): boolean {
   return offset < text.length && text.charCodeAt(offset) >= LOWERCASE_A && text.charCodeAt(offset) <= LOWERCASE_Z;
@@ -25,7 +26,9 @@ function isLowercaseAt(text: string, offset: number): boolean {
 export function capitalizeTitle(text: string): string {
   if (!isLowercaseAt(text, 1) && !(/^[^A-Z]{2}/.test(text) && /[a-z]/.test(text)))
     return convertCapitalsToTitleCase(text);
-  return text.charCodeAt(0) < LOWERCASE_A ? text : text.charAt(0).toUpperCase() + text.slice(1);
+  const code = text.charCodeAt(0);
+  if (code < LOWERCASE_A) return text;
+  return (code <= LOWERCASE_Z ? String.fromCharCode(code - CASE_OFFSET) : text.charAt(0).toUpperCase()) + text.slice(1);
 }
 
 /** Names an untitled event after its place: "I'll be in Denver on Friday". */

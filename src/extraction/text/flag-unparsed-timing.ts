@@ -1,5 +1,4 @@
 import type { StatementGroup } from './group-statements';
-
 import { findUnparsedTerms, type UnparsedTerms } from './unparsed-terms';
 import type { ReasonCode } from '../../domain/field-evidence';
 import { flagField } from '../extracted-field';

@@ -1,8 +1,8 @@
 import type { StatementGroup } from './group-statements';
+import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import { isTemporalSpan, type Span } from '../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../grammar/terms';
 import { getTokenValue, hasCategory, type Token } from '../grammar/token';
-import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import { isWeekdayInName } from '../locales/en/sentence/select-timing';
 import { COUNT_CUES } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { DETERMINERS } from '../locales/en/sentence/vocabulary/command-phrases';

@@ -14,7 +14,7 @@ interface RepairGroup {
 }
 
 const DIGIT = /\d/;
-const COMMA_TIME_FORM = '\\b(?:[01]?\\d|2[0-3]),(?:00|15|30|45)';
+const COMMA_TIME_FORM = '(?:[01]?\\d|2[0-3]),(?:00|15|30|45)';
 const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 
 function restoreDigits(text: string): string {
@@ -63,9 +63,17 @@ function createRepairGroups(): RepairGroup[] {
       ],
     },
     {
-      hint: /\d[oil]|[oil]:?\d|:[oil]|\b[ilsb][ilo]?(?:[ap]m|st|th)\b/,
+      hint: /\d[oil]|[oil]:?\d|:[oil]|\b(?:[ilsbt][ilo]?(?:[ap]m|st|th)\b|t:?\d|[23]?15t\b)/,
       requiresDigit: false,
       repairs: [
+        // "TPM", "T:30PM"
+        [/(?<![\w'])t(?=pm\b|:\d\d ?[ap]m\b)/g, () => '7'],
+        // "7:30om"
+        [/(?<=:\d\d|\b[1-9])om\b/g, () => 'pm'],
+        // "T4th March"
+        [new RegExp(`\\bt(?=\\dth ${MONTH_FORM}\\b)`, 'g'), () => '1'],
+        // "215t May"
+        [new RegExp(`(?<=\\b[23]?1)5(?=t ${MONTH_FORM}\\b)`, 'g'), () => 's'],
         // "1O:3O", "2O27", "2O-03-2027"
         [
           /\b[\dil]?[\doil]:[0-5oil][\doil](?=[ap]\.?m|\b)|\b2[o0][\dil][\doil]\b|\b[123]o\b(?!'| clock)/g,
@@ -95,7 +103,7 @@ function createRepairGroups(): RepairGroup[] {
         // "7,30pm" and the start of "7,00-9,00"
         [
           new RegExp(
-            `(?<![$£€] ?|\\d[,.]|${MONTH_FORM}\\.? )${COMMA_TIME_FORM}(?= ?(?:[ap]\\.?m|h)\\b| ?- ?\\d\\d?(?:[,.:]\\d\\d(?!\\d| ?€)| ?[ap]\\.?m\\b))`,
+            `(?<![$£€] ?|\\d[,.]|${MONTH_FORM}\\.? )\\b${COMMA_TIME_FORM}(?= ?(?:[ap]\\.?m|h)\\b| ?- ?\\d\\d?(?:[,.:]\\d\\d(?!\\d| ?€)| ?[ap]\\.?m\\b))`,
             'g',
           ),
           restorePeriod,

@@ -16,15 +16,17 @@ export const CUES = {
   filler: 1 << 0,
   quotationMark: 1 << 1,
   correction: 1 << 2,
-  clauseBoundary: 1 << 3,
+  clauseStarter: 1 << 3,
   rescheduling: 1 << 4,
   locationLabel: 1 << 5,
   calendarDestination: 1 << 6,
   reminderRefusal: 1 << 7,
   recurrenceAdjective: 1 << 8,
   vagueTiming: 1 << 9,
+  /** Other than a period, which is no token after an abbreviation. */
+  sentenceEnd: 1 << 10,
   /** `parseTerms` sets this bit, because rules find holidays. */
-  holiday: 1 << 10,
+  holiday: 1 << 11,
 };
 
 /** Returns the union of the `CUES` that occur in a line's tokens or terms. */
@@ -34,8 +36,9 @@ export const detectCues = definePhraseDetector([
   [CUES.correction, CORRECTION_CUES],
   [CUES.correction, WEAK_CORRECTION_CUES],
   [CUES.correction, NEGATIONS],
-  [CUES.clauseBoundary, CLAUSE_STARTERS],
-  [CUES.clauseBoundary, definePhrases(',|.|!|?|;')],
+  [CUES.clauseStarter, CLAUSE_STARTERS],
+  [CUES.clauseStarter, definePhrases(',')],
+  [CUES.sentenceEnd, definePhrases('!|?|;')],
   [CUES.rescheduling, RESCHEDULING_PHRASES],
   [CUES.locationLabel, LOCATION_LABELS],
   [CUES.calendarDestination, CALENDAR_DESTINATIONS],

@@ -31,8 +31,9 @@ function findClauseStart(terms: readonly Term[], index: number, { text, token }:
 
 /** Splits a line after each sentence, and before each phrase that starts a clause: "at 5 | can you remind me". */
 export function splitClauses(lineText: string, terms: Term[], cues: number): Term[][] {
-  // An abbreviation's period is no token, so it sets no cue.
-  if (!(cues & CUES.clauseBoundary) && !lineText.includes('.')) return [terms];
+  const periodOffset = lineText.indexOf('.');
+  const hasInnerPeriod = periodOffset >= 0 && periodOffset < lineText.length - 1;
+  if (!(cues & (CUES.clauseStarter | CUES.sentenceEnd)) && !hasInnerPeriod) return [terms];
   const clauses: Term[][] = [];
   let startIndex = 0;
   let starterEndIndex = 1;
@@ -40,7 +41,7 @@ export function splitClauses(lineText: string, terms: Term[], cues: number): Ter
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index] as Term;
     const next = terms[index + 1];
-    let boundary = index >= starterEndIndex ? findClauseStart(terms, index, term) : -1;
+    let boundary = cues & CUES.clauseStarter && index >= starterEndIndex ? findClauseStart(terms, index, term) : -1;
     if (next && endsSentence(lineText, previous, term, next)) boundary = index + 1;
     if (boundary > startIndex) {
       clauses.push(terms.slice(startIndex, boundary));
