@@ -4,7 +4,7 @@ import { getSamplePath } from './support/app-driver';
 import { test } from './support/fixtures';
 import { THREE_EVENTS } from './support/test-inputs';
 
-const DENTIST = 'Dentist tomorrow at 3 pm';
+const DENTIST_TEXT = 'Dentist tomorrow at 3 pm';
 
 test('1. a fresh install shows the empty history with Snap and Speak', async ({ app }) => {
   await expect(app.getText('No scans yet')).toBeVisible();
@@ -31,7 +31,7 @@ test('3. OCR of a flyer yields one card with its title, date, time and address',
 });
 
 test('4. a dictated sentence reaches Review after the silence timeout', async ({ app }) => {
-  await app.queueUtterance(DENTIST);
+  await app.queueUtterance(DENTIST_TEXT);
   await app.getButton('Speak').click();
   await expect(app.getField('Title')).toHaveValue('Dentist');
   await expect(app.getButton(/^Start date/)).toHaveText('Thu, Sep 2');
@@ -40,7 +40,7 @@ test('4. a dictated sentence reaches Review after the silence timeout', async ({
 });
 
 test('5. an empty title disables Save and shows an inline error', async ({ app }) => {
-  await app.shareText(DENTIST);
+  await app.shareText(DENTIST_TEXT);
   await app.getField('Title').clear();
   await expect(app.getText('Enter a title')).toBeVisible();
   await expect(app.getButton(/^Save /)).toBeDisabled();
@@ -55,7 +55,7 @@ test('6. Save All creates three entries and sets the scan status to saved', asyn
 });
 
 test('7. a 15-minute reminder schedules a notification 15 minutes before the start', async ({ app }) => {
-  await app.shareText(DENTIST);
+  await app.shareText(DENTIST_TEXT);
   await app.getButton(/^Reminder/).click();
   await app.selectChoice('15 minutes before');
   await app.saveToCalendar();
@@ -87,7 +87,7 @@ test('9. deleting a scan removes both entries and the history row', async ({ app
 });
 
 test('10. a typed query and a spoken query list only matching scans', async ({ app, page }) => {
-  for (const text of [DENTIST, 'Book club Sep 15 at 7 pm']) {
+  for (const text of [DENTIST_TEXT, 'Book club Sep 15 at 7 pm']) {
     await app.shareText(text);
     await app.getField('Title').waitFor();
     await app.getButton('Back').click();

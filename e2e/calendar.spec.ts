@@ -3,8 +3,16 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import ICAL from 'ical.js';
 
+import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
 import { THREE_EVENTS } from './support/test-inputs';
+
+/** Presses a share button and parses the file that the browser downloads. */
+async function downloadCalendar(app: AppDriver, buttonName: string) {
+  const download = app.page.waitForEvent('download');
+  await app.getButton(buttonName).click();
+  return ICAL.Component.fromString(await readFile(await (await download).path(), 'utf8'));
+}
 
 for (const platform of ['ios', 'android'] as const) {
   test(`a dictated weekly class is saved, edited and deleted as a series on ${platform}`, async ({ app, page }) => {
@@ -104,12 +112,10 @@ test('an edit and a removal in the calendar app appear in Event Detail', async (
   expect((await app.getDeviceState()).notifications.pending).toEqual([]);
 });
 
-test('a shared scan is an iCalendar file with each event', async ({ app, page }) => {
+test('a shared scan is an iCalendar file with each event', async ({ app }) => {
   await app.shareText(THREE_EVENTS);
   await app.saveToCalendar('Save All');
-  const download = page.waitForEvent('download');
-  await app.getButton('Share 3 events').click();
-  const calendar = ICAL.Component.fromString(await readFile(await (await download).path(), 'utf8'));
+  const calendar = await downloadCalendar(app, 'Share 3 events');
   const events = calendar.getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
   expect(events.map(({ summary, startDate }) => [summary, startDate.toJSDate().toISOString()])).toEqual([
     ['Swim lesson', '2027-09-14T20:00:00.000Z'],
@@ -118,15 +124,13 @@ test('a shared scan is an iCalendar file with each event', async ({ app, page })
   ]);
 });
 
-test('a shared series keeps its zone, its rule and its escaped text', async ({ app, page }) => {
+test('a shared series keeps its zone, its rule and its escaped text', async ({ app }) => {
   const title = 'Yoga; mats, blocks \\ straps 🧘';
   await app.shareText('Yoga every Tuesday at 6 pm');
   await app.getField('Title').fill(title);
   await app.saveToCalendar();
   await app.getEventRows().click();
-  const download = page.waitForEvent('download');
-  await app.getButton('Share event').click();
-  const calendar = ICAL.Component.fromString(await readFile(await (await download).path(), 'utf8'));
+  const calendar = await downloadCalendar(app, 'Share event');
   const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent')!);
   expect(event.summary).toBe(title);
   expect(event.startDate.zone.tzid).toBe('America/New_York');

@@ -51,7 +51,7 @@ test('the alternatives of a confident title share one line, and one tap applies 
   const chipTops = await app
     .getButton(/^Use “/)
     .evaluateAll((chips) => chips.map((chip) => chip.getBoundingClientRect().top));
-  expect(new Set(chipTops).size).toBe(1);
+  expect(chipTops).toEqual([chipTops[0], chipTops[0]]);
 });
 
 test('a start with a year and a time fits on the line of its label', async ({ app }) => {

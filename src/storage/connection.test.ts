@@ -3,11 +3,12 @@ import { getDraft, insertDraft, updateDraft } from './draft-repository';
 import { listScans } from './scan-history';
 import { getScan, insertScan } from './scan-repository';
 import { createNodeDatabase } from '../../test/fakes/node-database';
+import { createPageRequest } from '../../test/support/create-test-services';
 import { openConnection } from '../../test/support/database-files';
 import { createTestDraft, createTestScan } from '../../test/support/event-factories';
 
 async function listSummaries(connection, query = '') {
-  return (await listScans(connection, { query, isUnsavedOnly: false, cursor: null })).scans;
+  return (await listScans(connection, createPageRequest(query))).scans;
 }
 
 async function openPopulatedConnection(database = createNodeDatabase()) {

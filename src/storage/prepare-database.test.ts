@@ -7,6 +7,7 @@ import { PAGE_BYTE_COUNT } from './row-padding';
 import { listScans } from './scan-history';
 import { getScan, insertScan } from './scan-repository';
 import { updateSettings } from './settings-repository';
+import { createPageRequest } from '../../test/support/create-test-services';
 import { createDatabaseFile, openConnection } from '../../test/support/database-files';
 import { createTestScan } from '../../test/support/event-factories';
 
@@ -106,7 +107,7 @@ test('each migration commits or rolls back together with its user_version', asyn
 test('a migration that marks scans as stale rebuilds their search rows', async () => {
   const migration = 'DELETE FROM source_search; INSERT INTO stale_scans SELECT sequence FROM scans';
   expect(await prepareDatabase(file.database, [...MIGRATIONS, migration])).toBe('ready');
-  const { scans } = await listScans(file.database, { query: 'picnic', isUnsavedOnly: false, cursor: null });
+  const { scans } = await listScans(file.database, createPageRequest('picnic'));
   expect(scans).toHaveLength(1);
 });
 

@@ -4,7 +4,7 @@ import { insertDraft, updateDraft } from './draft-repository';
 import { PAGE_BYTE_COUNT } from './row-padding';
 import { listScans } from './scan-history';
 import { deleteScanRow, insertScan } from './scan-repository';
-import { createTestServices, importScan } from '../../test/support/create-test-services';
+import { createPageRequest, createTestServices, importScan } from '../../test/support/create-test-services';
 import { createDatabaseFile, openConnection } from '../../test/support/database-files';
 import { createTestDraft, createTestScan } from '../../test/support/event-factories';
 import { flushPromises } from '../../test/support/scan-inputs';
@@ -59,7 +59,7 @@ test('a deleted scan leaves no text in the file, the WAL or the search index', a
 
   expect(listRemainingLetters()).toEqual([]);
   expect(await connection.queryRows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
-  expect((await listScans(connection, { query: '7919', isUnsavedOnly: false, cursor: null })).scans).toHaveLength(4);
+  expect((await listScans(connection, createPageRequest('7919'))).scans).toHaveLength(4);
 });
 
 test('the next launch completes the erasure when the checkpoint did not run', async () => {

@@ -13,7 +13,7 @@ import {
   selectChoice,
   submitText,
 } from '../support/app-actions';
-import { importScan } from '../support/create-test-services';
+import { createPageRequest, importScan } from '../support/create-test-services';
 import { advanceTimers, createTestDevice, renderApp } from '../support/render-app';
 
 // The fake clock reads Wednesday 3 March 2027, 10:00 in New York (UTC-5).
@@ -80,7 +80,7 @@ test('6. Save All writes three calendar entries and sets the scan status to save
   await pressButton('Save All');
 
   expect(adapters.calendar.state.entries.map(({ title }) => title)).toEqual(['Pottery', 'Choir', 'Swimming']);
-  const { scans } = await services.scans.listScans({ query: '', isUnsavedOnly: false, cursor: null });
+  const { scans } = await services.scans.listScans(createPageRequest());
   expect(scans).toMatchObject([{ status: 'saved' }]);
   await pressButton('Back');
   expect(listHistoryLabels()).toEqual(['Pottery, 3 events · Today, Saved']);

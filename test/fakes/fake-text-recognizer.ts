@@ -32,6 +32,16 @@ export function createTextBlocks(lines: (string | { text: string; height: number
   });
 }
 
+/** Returns one block for each cell of a table. */
+export function createGridBlocks(rows: string[][]): TextBlock[] {
+  return rows.flatMap((cells, rowIndex) =>
+    cells.map((text, columnIndex) => {
+      const frame = { left: columnIndex * 250, top: rowIndex * 50, width: text.length * 12, height: 24 };
+      return { text, frame, lines: [{ text, frame }] };
+    }),
+  );
+}
+
 export function createTextRecognizerState(overrides: Partial<TextRecognizerState> = {}): TextRecognizerState {
   return { results: [], defaultResult: [], requestedUris: [], ...overrides };
 }

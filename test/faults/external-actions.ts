@@ -80,7 +80,7 @@ export const EXTERNAL_ACTIONS: Record<string, Action> = {
     const variants = [
       { title: createUniqueTitle(context) },
       createUniqueTiming(context),
-      { notes: `Outside ${context.stepIndex}` },
+      { notes: `External ${context.stepIndex}` },
     ];
     const changes = selectItem(variants, context.variantSelector);
     Object.assign(entry, changes);

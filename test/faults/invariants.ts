@@ -8,6 +8,7 @@ import { queryDrafts } from '../../src/storage/draft-repository';
 import { listLinkedEntries } from '../../src/storage/sync/linked-entry-repository';
 import { listPendingDraftIds } from '../../src/storage/sync/pending-operation-repository';
 import { listScanIdsPendingDeletion } from '../../src/storage/sync/scan-deletion-repository';
+import { createPageRequest } from '../support/create-test-services';
 
 /** The alarm that the simulated user adds in the calendar app. It equals no reminder choice. */
 export const USER_ALARM_MINUTES = 120;
@@ -80,8 +81,7 @@ async function checkEvents(phone: SimulatedPhone, drafts: EventDraft[], exceptio
 }
 
 async function checkScans({ device, services }: SimulatedPhone, allDrafts: EventDraft[]): Promise<void> {
-  const searchScans = async (query: string) =>
-    (await services.scans.listScans({ query, isUnsavedOnly: false, cursor: null })).scans;
+  const searchScans = async (query: string) => (await services.scans.listScans(createPageRequest(query))).scans;
   const scans = await searchScans('');
   const imageScanIds = await device.imageStore.listScanIds();
   assertEqual('no image is orphaned or missing', imageScanIds.sort(), scans.map(({ id }) => id).sort());

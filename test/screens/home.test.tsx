@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ScanPage } from '../../src/domain/scan-summary';
 import { changeText, importSavedScan, listHistoryLabels, pressButton, pressElement } from '../support/app-actions';
-import { importScan } from '../support/create-test-services';
+import { createPageRequest, importScan } from '../support/create-test-services';
 import { advanceTimers, createTestDevice, emitDeviceEvent, renderApp } from '../support/render-app';
 
 async function renderHistory(texts: string[]) {
@@ -112,7 +112,7 @@ describe('typed search', () => {
 
   test('a late result of an earlier query does not replace the current result', async () => {
     const { services } = await renderHistory(['Dentist tomorrow at 3 pm', 'Choir March 9 at 7 pm']);
-    const stalePage = await services.scans.listScans({ query: 'dentist', isUnsavedOnly: false, cursor: null });
+    const stalePage = await services.scans.listScans(createPageRequest('dentist'));
     const staleRequest = Promise.withResolvers<ScanPage>();
     jest.spyOn(services.scans, 'listScans').mockReturnValueOnce(staleRequest.promise);
 

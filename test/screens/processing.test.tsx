@@ -2,23 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_DRAFTS_PER_SCAN, MAX_IMAGE_BYTES, MAX_IMAGES_PER_IMPORT, MAX_TEXT_LENGTH } from '../../src/domain/limits';
 import { createIncomingImage } from '../fakes/fake-image-picker';
-import { createTextBlocks } from '../fakes/fake-text-recognizer';
+import { createGridBlocks, createTextBlocks } from '../fakes/fake-text-recognizer';
 import { chooseImages, listHistoryLabels, pressButton, submitText } from '../support/app-actions';
 import { emitDeviceEvent, renderApp } from '../support/render-app';
 import { CONCERT_BLOCKS } from '../support/scan-inputs';
 
 const MARKET_BLOCKS = createTextBlocks(['Night Market', 'March 12 at 6 PM']);
-const ROSTER_BLOCKS = [
+const ROSTER_BLOCKS = createGridBlocks([
   ['Name', 'Mon 3/8', 'Tue 3/9', 'Wed 3/10'],
   ['Amara', '9am-5pm', 'OFF', '9am-1pm'],
   ['Bruno', '1pm-9pm', '9am-5pm', '1pm-9pm'],
   ['Chidi', 'OFF', '1pm-9pm', '9am-5pm'],
-].flatMap((cells, rowIndex) =>
-  cells.map((text, columnIndex) => {
-    const frame = { left: 40 + 240 * columnIndex, top: 100 + 80 * rowIndex, width: 16 * text.length, height: 30 };
-    return { text, frame, lines: [{ text, frame }] };
-  }),
-);
+]);
 
 describe('one input', () => {
   test('Cancel during recognition returns to Home and stores nothing', async () => {
@@ -97,7 +92,7 @@ describe('one input', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Harbor Concert');
   });
 
-  test('text that could not be stored stays editable, and Back asks first', async () => {
+  test('text that could not be stored stays editable, and Back requires confirmation', async () => {
     const { services } = await renderApp();
     jest.spyOn(services.scans, 'importScans').mockRejectedValue(new Error('database or disk is full'));
     await submitText('Dentist tomorrow');
@@ -178,7 +173,7 @@ describe('several images', () => {
 });
 
 describe('rosters', () => {
-  test('the selected person is remembered until Settings forgets the name', async () => {
+  test('the selected person is stored until Settings clears the name', async () => {
     const device = await renderApp();
     await chooseImages(device, [ROSTER_BLOCKS]);
     await pressButton('Amara');

@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { addWorkCalendar, createGames, openReview, selectDate } from './review-fixture';
 import { getButton, pressButton, selectChoice } from '../support/app-actions';
-import { createTiming } from '../support/event-factories';
+import { createTiming, DEFAULT_TIMING } from '../support/event-factories';
 import { advanceTimers, createTestDevice, emitDeviceEvent } from '../support/render-app';
 import { storeScan } from '../support/store-scan';
 
-const DRAFT_TIMING = createTiming('2027-03-10T15:00', '2027-03-10T16:00');
-
 async function createDeviceWithEntry(title: string) {
   const device = await createTestDevice({ permission: 'granted' });
-  device.adapters.calendar.addExternalEntry({ title, ...DRAFT_TIMING });
+  device.adapters.calendar.addExternalEntry({ title, ...DEFAULT_TIMING });
   return device;
 }
 
@@ -104,7 +102,7 @@ test('Save All skips and reports a duplicate, which can still be saved on its ow
 
 test('several duplicates are removed with one press, and their entries stay', async () => {
   const device = await createDeviceWithEntry('Dentist');
-  device.adapters.calendar.addExternalEntry({ title: 'Call', ...DRAFT_TIMING });
+  device.adapters.calendar.addExternalEntry({ title: 'Call', ...DEFAULT_TIMING });
   const { listDrafts, listEntryTitles } = await openReview([{}, { title: 'Call' }, ...createGames(1)], { device });
 
   await pressButton('Remove 2 duplicates');
@@ -131,7 +129,7 @@ test('Update existing moves the event of an earlier scan', async () => {
 
   await pressButton('Update existing Dentist');
 
-  expect(adapters.calendar.state.entries).toMatchObject([{ title: 'Dentist', ...DRAFT_TIMING }]);
+  expect(adapters.calendar.state.entries).toMatchObject([{ title: 'Dentist', ...DEFAULT_TIMING }]);
 });
 
 test('Save All asks before it saves a rescheduled event a second time', async () => {

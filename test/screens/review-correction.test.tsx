@@ -6,7 +6,7 @@ import { changeText, getButton, getHighlightedText, pressButton } from '../suppo
 import { createTiming } from '../support/event-factories';
 import { advanceTimers, emitDeviceEvent } from '../support/render-app';
 
-const POSTER = createPhotoScan([
+const POSTER_SCAN = createPhotoScan([
   'LIVE MUSIC',
   'THE PAPER',
   'KITES',
@@ -40,7 +40,7 @@ test('the transcript highlights the flagged field, then the focused field', asyn
 
 test('the photo has one highlight for each line of the focused field', async () => {
   const spans = [1, 2].map((lineIndex) => ({ lineIndex, start: 0, end: 5 }));
-  await openReview([createEvidence({ title: { spans } })], { scan: POSTER });
+  await openReview([createEvidence({ title: { spans } })], { scan: POSTER_SCAN });
   expect(listHighlightTops()).toEqual([]);
 
   await focusField('Title');
@@ -87,7 +87,7 @@ test.each([
 ] as const)('a flagged date shows "%s" and "%s"', async (expectedReason, expectedChip, reason, date) => {
   const alternatives = [createTiming(`${date}T15:00`, `${date}T16:00`)];
 
-  await openReview([createEvidence({ start: { reason, alternatives } })], { scan: POSTER });
+  await openReview([createEvidence({ start: { reason, alternatives } })], { scan: POSTER_SCAN });
 
   expect(screen.getByText(expectedReason)).toBeVisible();
   expect(getButton(expectedChip)).toBeVisible();
@@ -139,7 +139,7 @@ test('the source panel renders only the part of a long text around the highlight
 
 describe('Pick from photo', () => {
   test('joins lines pressed on the photo into a title in title case', async () => {
-    const { listDrafts } = await openReview([{}], { scan: POSTER });
+    const { listDrafts } = await openReview([{}], { scan: POSTER_SCAN });
 
     await pressButton('Pick from photo: Title');
     expect(getButton('Use as title')).toBeDisabled();
@@ -151,7 +151,7 @@ describe('Pick from photo', () => {
   });
 
   test('composes an address from the list, without the excluded words', async () => {
-    await openReview([{}], { scan: POSTER });
+    await openReview([{}], { scan: POSTER_SCAN });
 
     await pressButton('Pick from photo: Address');
     await pressButton('Show as list');
@@ -162,7 +162,7 @@ describe('Pick from photo', () => {
   });
 
   test('appends to existing notes', async () => {
-    const { listDrafts } = await openReview([{ notes: 'With Sam' }], { scan: POSTER });
+    const { listDrafts } = await openReview([{ notes: 'With Sam' }], { scan: POSTER_SCAN });
 
     await pressButton('Pick from photo: Notes');
     await toggleCheckbox('$15 entry');
@@ -172,7 +172,7 @@ describe('Pick from photo', () => {
   });
 
   test('leaves the field unchanged when it is closed', async () => {
-    await openReview([{ locationName: 'Clinic' }], { scan: POSTER });
+    await openReview([{ locationName: 'Clinic' }], { scan: POSTER_SCAN });
 
     await pressButton('Pick from photo: Location name');
     await toggleCheckbox('LIVE MUSIC');
@@ -182,7 +182,7 @@ describe('Pick from photo', () => {
   });
 
   test('fills the height of the screen', async () => {
-    await openReview([{}], { scan: POSTER });
+    await openReview([{}], { scan: POSTER_SCAN });
 
     await pressButton('Pick from photo: Title');
 
@@ -190,7 +190,7 @@ describe('Pick from photo', () => {
   });
 
   test('closes when a share opens another screen', async () => {
-    const { adapters } = await openReview([{}], { scan: POSTER });
+    const { adapters } = await openReview([{}], { scan: POSTER_SCAN });
     await pressButton('Pick from photo: Title');
 
     await emitDeviceEvent(() => adapters.shareInbox.receiveShare({ texts: ['Lunch tomorrow at noon'] }));

@@ -6,11 +6,11 @@ import { createRecurrence } from '../../src/domain/recurrence';
 import { getButton, pressButton } from '../support/app-actions';
 import { createTiming } from '../support/event-factories';
 
-const WEDNESDAYS = createRecurrence('weekly', { weekdays: [3] });
+const WEDNESDAY_RULE = createRecurrence('weekly', { weekdays: [3] });
 const TIMETABLE = [
-  { title: 'Math', recurrence: WEDNESDAYS },
+  { title: 'Math', recurrence: WEDNESDAY_RULE },
   { title: 'Art', recurrence: createRecurrence('weekly', { weekdays: [3, 5] }) },
-  { title: 'Lab', recurrence: { ...WEDNESDAYS, count: 4 } },
+  { title: 'Lab', recurrence: { ...WEDNESDAY_RULE, count: 4 } },
   { title: 'Exam' },
 ].map((draft) => ({ ...draft, ...createEvidence({ recurrence: {} }) }));
 
@@ -31,7 +31,7 @@ test('a weekly rule gets an interval, weekdays and a last day', async () => {
 });
 
 test('the start follows the weekdays of the rule and returns when its own weekday is selected again', async () => {
-  const { listDrafts } = await openReview([{ recurrence: WEDNESDAYS }]);
+  const { listDrafts } = await openReview([{ recurrence: WEDNESDAY_RULE }]);
 
   await pressButton(/^Repeat/);
   await toggleCheckbox('Mon');
@@ -43,7 +43,7 @@ test('the start follows the weekdays of the rule and returns when its own weekda
 });
 
 test('a new start date moves the weekday of the rule', async () => {
-  await openReview([{ recurrence: WEDNESDAYS }]);
+  await openReview([{ recurrence: WEDNESDAY_RULE }]);
 
   await pressButton(/^Start date/);
   await selectDate('2027-03-11');

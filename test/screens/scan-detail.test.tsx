@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_DRAFTS_PER_SCAN } from '../../src/domain/limits';
-import { createIncomingImage } from '../fakes/fake-image-picker';
-import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import { changeText, getButton, importSavedScan, openOnlyScan, pressButton } from '../support/app-actions';
 import { importScan } from '../support/create-test-services';
 import { createTestDevice } from '../support/render-app';
+import { importPhoto } from '../support/scan-inputs';
 
 async function openTextScan(text: string) {
   const device = await createTestDevice();
@@ -15,8 +14,7 @@ async function openTextScan(text: string) {
 
 test('a photo scan shows its recognized text and opens a zoomable image', async () => {
   const device = await createTestDevice();
-  device.adapters.textRecognizer.state.results.push(createTextBlocks(['Harbor Concert', 'March 6 at 8 PM']));
-  await importScan(device.services, { source: 'photo', image: createIncomingImage() });
+  await importPhoto(device, ['Harbor Concert', 'March 6 at 8 PM']);
   await openOnlyScan(device);
   expect(screen.getByText('Harbor Concert March 6 at 8 PM')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import type { ScanSummary } from '../../src/domain/scan-summary';
+import type { ScanPageRequest, ScanSummary } from '../../src/domain/scan-summary';
 import type { Adapters } from '../../src/ports/adapters';
 import { createServices } from '../../src/services/create-services';
 import type { ImportOptions, ScanDetail, ScanInput } from '../../src/services/scans/scan-service';
@@ -36,6 +36,11 @@ export async function importScan(services: Services, input: ScanInput | string):
   const detail = scanId ? await services.scans.getScanDetail(scanId) : null;
   if (detail === null) throw new Error(`importScans stored no scan: ${JSON.stringify(result)}`);
   return detail;
+}
+
+/** Returns the request for the first page of `query`. */
+export function createPageRequest(query = ''): ScanPageRequest {
+  return { query, isUnsavedOnly: false, cursor: null };
 }
 
 /** Returns the rows of every page of `query`, newest first. */

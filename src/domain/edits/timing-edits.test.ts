@@ -9,17 +9,17 @@ import { createTiming } from '../../../test/support/event-factories';
 
 const TIME_ZONE = 'America/New_York';
 
-const EVENING = createTiming('2027-03-12T20:00', '2027-03-12T21:30');
+const EVENING_TIMING = createTiming('2027-03-12T20:00', '2027-03-12T21:30');
 
 describe('changeBound', () => {
   test('a new start time keeps the duration across midnight', () => {
-    expect(changeBound(EVENING, 'start', { time: '23:00' }, TIME_ZONE)).toEqual(
+    expect(changeBound(EVENING_TIMING, 'start', { time: '23:00' }, TIME_ZONE)).toEqual(
       createTiming('2027-03-12T23:00', '2027-03-13T00:30'),
     );
   });
 
   test('a new start date keeps the wall-clock time across a daylight-saving transition', () => {
-    expect(changeBound(EVENING, 'start', { date: '2027-03-19' }, TIME_ZONE)).toEqual(
+    expect(changeBound(EVENING_TIMING, 'start', { date: '2027-03-19' }, TIME_ZONE)).toEqual(
       createTiming('2027-03-19T20:00', '2027-03-19T21:30'),
     );
   });
@@ -31,7 +31,7 @@ describe('changeBound', () => {
   });
 
   test('a new end leaves the start unchanged, also when it precedes the start', () => {
-    expect(changeBound(EVENING, 'end', { time: '19:00' }, TIME_ZONE)).toEqual(
+    expect(changeBound(EVENING_TIMING, 'end', { time: '19:00' }, TIME_ZONE)).toEqual(
       createTiming('2027-03-12T20:00', '2027-03-12T19:00'),
     );
   });
@@ -62,13 +62,13 @@ test('convertToTimedTiming keeps the first and last day', () => {
 
 describe('restoreTimedTiming', () => {
   test('applies the previous times to the current date', () => {
-    expect(restoreTimedTiming(createTiming('2027-04-02', '2027-04-02'), EVENING, TIME_ZONE)).toEqual(
+    expect(restoreTimedTiming(createTiming('2027-04-02', '2027-04-02'), EVENING_TIMING, TIME_ZONE)).toEqual(
       createTiming('2027-04-02T20:00', '2027-04-02T21:30'),
     );
   });
 
   test('returns null after the day count changed', () => {
-    expect(restoreTimedTiming(createTiming('2027-03-12', '2027-03-14'), EVENING, TIME_ZONE)).toBeNull();
+    expect(restoreTimedTiming(createTiming('2027-03-12', '2027-03-14'), EVENING_TIMING, TIME_ZONE)).toBeNull();
   });
 });
 
@@ -79,10 +79,11 @@ describe('getOvernightTiming', () => {
     );
   });
 
-  test.each([EVENING, createTiming('2027-03-12T20:00', '2027-03-10T21:00'), createTiming('2027-03-12', '2027-03-11')])(
-    'returns null for $start to $end',
-    (timing) => {
-      expect(getOvernightTiming(timing, TIME_ZONE)).toBeNull();
-    },
-  );
+  test.each([
+    EVENING_TIMING,
+    createTiming('2027-03-12T20:00', '2027-03-10T21:00'),
+    createTiming('2027-03-12', '2027-03-11'),
+  ])('returns null for $start to $end', (timing) => {
+    expect(getOvernightTiming(timing, TIME_ZONE)).toBeNull();
+  });
 });

@@ -19,7 +19,7 @@ export function createScanService(context: ScanContext): ScanService {
       } catch {
         return { status: 'storage-failed' };
       }
-      return processScan(context, scanId, 'remembered-person');
+      return processScan(context, scanId, 'stored-person');
     },
     takeSharedInputs: context.sharedInputs.takeInputs,
     listScans: (request) => listScans(connection, request),

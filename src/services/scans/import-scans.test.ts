@@ -105,9 +105,9 @@ describe('cancellation', () => {
 
   test('during an image write resolves at once, and the late image is deleted', async () => {
     const controller = new AbortController();
-    const { promise: writePermission, resolve: permitWrite } = Promise.withResolvers();
+    const { promise: writeGate, resolve: permitWrite } = Promise.withResolvers();
     const { saveImage } = adapters.imageStore;
-    adapters.imageStore.saveImage = (scanId, uri) => writePermission.then(() => saveImage(scanId, uri));
+    adapters.imageStore.saveImage = (scanId, uri) => writeGate.then(() => saveImage(scanId, uri));
     const result = importInputs(['first', 'second'].map(createPhotoInput), { signal: controller.signal });
     await flushPromises();
     controller.abort();

@@ -62,9 +62,9 @@ test('files are kept after storage-failed and deleted after the retry', async ()
 });
 
 test('a pick waits for a running deletion', async () => {
-  const { promise: deletionPermission, resolve: permitDeletion } = Promise.withResolvers();
+  const { promise: deletionGate, resolve: permitDeletion } = Promise.withResolvers();
   const { deleteTemporaryFiles } = adapters.imagePicker;
-  adapters.imagePicker.deleteTemporaryFiles = () => deletionPermission.then(deleteTemporaryFiles);
+  adapters.imagePicker.deleteTemporaryFiles = () => deletionGate.then(deleteTemporaryFiles);
   const reconciliation = services.lifecycle.reconcileState();
   await flushPromises();
   const pick = services.device.imagePicker.capturePhoto();

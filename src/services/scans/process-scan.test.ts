@@ -1,4 +1,4 @@
-import { createTextBlocks } from '../../../test/fakes/fake-text-recognizer';
+import { createGridBlocks, createTextBlocks } from '../../../test/fakes/fake-text-recognizer';
 import {
   createImportOptions,
   createTestServices,
@@ -30,17 +30,11 @@ async function importBlocks(blocks, capturedAt = null) {
 
 /** Returns a grid with five shifts for each person. */
 function createRosterBlocks(personNames) {
-  const rows = [
+  return createGridBlocks([
     ['Staff Roster'],
     ['Name', 'Mon 3/15', 'Tue 3/16', 'Wed 3/17', 'Thu 3/18', 'Fri 3/19'],
     ...personNames.map((personName) => [personName, '9am-5pm', '8am-4pm', '1pm-9pm', '9am-5pm', '7am-3pm']),
-  ];
-  return rows.flatMap((cells, rowIndex) =>
-    cells.map((text, columnIndex) => {
-      const frame = { left: columnIndex * 250, top: rowIndex * 50, width: text.length * 12, height: 24 };
-      return { text, frame, lines: [{ text, frame }] };
-    }),
-  );
+  ]);
 }
 
 describe('defaults', () => {
@@ -113,18 +107,18 @@ describe('rosters', () => {
     expect(adapters.textRecognizer.state.requestedUris).toHaveLength(1);
   });
 
-  test('the answer is remembered in any spelling, and a roster without it asks again', async () => {
+  test('the stored name matches in any spelling, and a roster without it prompts again', async () => {
     const { scan } = await importBlocks(createRosterBlocks(['Ana Perez', 'Ben Novak', 'Greta Walsh']));
     await services.scans.selectRosterPerson(scan.id, 'Ana Perez');
     services = await launchServices(adapters);
 
-    const rememberedImport = await importBlocks(createRosterBlocks(['NOVAK BEN', 'PÉREZ ANA', 'WALSH GRETA']));
-    expect(rememberedImport.result).toEqual({ status: 'processed', draftCount: 5 });
+    const matchingImport = await importBlocks(createRosterBlocks(['NOVAK BEN', 'PÉREZ ANA', 'WALSH GRETA']));
+    expect(matchingImport.result).toEqual({ status: 'processed', draftCount: 5 });
     const otherImport = await importBlocks(createRosterBlocks(['Ana Walsh', 'Ben Novak', 'Greta Walsh']));
     expect(otherImport.result.status).toBe('person-required');
   });
 
-  test('selecting everyone keeps every event and the remembered name', async () => {
+  test('selecting everyone keeps every event and the stored name', async () => {
     await services.settings.updateSettings({ rosterName: 'Greta Walsh' });
     const { scan, result } = await importBlocks(createRosterBlocks(PERSON_NAMES.slice(0, 3)));
     expect(result.status).toBe('person-required');

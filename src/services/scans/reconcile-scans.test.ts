@@ -28,7 +28,7 @@ async function crashDuringOperation(operation) {
   services = await launchServices(adapters);
 }
 
-function importPhoto() {
+function importInput() {
   return services.scans.importScans([INPUT], createImportOptions());
 }
 
@@ -38,7 +38,7 @@ function suspendImageWrite() {
 
 test('an interrupted scan is resumed with its own time and zone', async () => {
   adapters.textRecognizer.state.results = ['pending'];
-  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(importInput);
   Object.assign(adapters.clock.state, { currentTime: '2027-03-20T00:00:00.000Z', timeZone: 'Asia/Tokyo' });
   await services.lifecycle.reconcileState();
 
@@ -50,7 +50,7 @@ test('an interrupted scan is resumed with its own time and zone', async () => {
 
 test('a scan is resumed once, then left for Retry', async () => {
   adapters.textRecognizer.state.results = ['pending', 'pending'];
-  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(importInput);
   await crashDuringOperation(services.lifecycle.reconcileState);
   await services.lifecycle.reconcileState();
 
@@ -61,7 +61,7 @@ test('a scan is resumed once, then left for Retry', async () => {
 
 test('an interrupted image write is repeated before the temporary files are deleted', async () => {
   suspendImageWrite();
-  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(importInput);
   const storedUrisAtDeletion = [];
   adapters.imagePicker.deleteTemporaryFiles = async () =>
     void storedUrisAtDeletion.push(Object.values(adapters.imageStore.state.sourceUris));
@@ -73,7 +73,7 @@ test('an interrupted image write is repeated before the temporary files are dele
 
 test('a scan whose source image is missing is deleted and counted', async () => {
   suspendImageWrite();
-  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(importInput);
   adapters.imageStore.state.undecodableUris = [INPUT.image.uri];
   expect(await services.lifecycle.reconcileState()).toEqual({ discardedScanCount: 1 });
   expect(await listAllScans(services)).toEqual([]);
@@ -81,7 +81,7 @@ test('a scan whose source image is missing is deleted and counted', async () => 
 
 test('a scan whose image write crashes twice is deleted and counted', async () => {
   suspendImageWrite();
-  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(importInput);
   suspendImageWrite();
   await crashDuringOperation(services.lifecycle.reconcileState);
   expect(await services.lifecycle.reconcileState()).toEqual({ discardedScanCount: 1 });
@@ -95,7 +95,7 @@ test.each([
   adapters.shareInbox.receiveShare({ images: [INPUT.image] });
   await services.scans.takeSharedInputs();
   suspendImageWrite();
-  await crashDuringOperation(importPhoto);
+  await crashDuringOperation(importInput);
   for (let index = 0; index < crashCount; index += 1) {
     suspendImageWrite();
     await crashDuringOperation(services.lifecycle.reconcileState);

@@ -10,7 +10,7 @@ export interface ScanContext extends ServiceContext {
   sharedInputs: SharedInputs;
   /** Scans that belong to a running import, and are therefore not interrupted. */
   importingScanIds: Set<string>;
-  /** Calls `processScan` for the remembered person. Concurrent calls with the same `scanId` share one run. */
+  /** Calls `processScan` for the stored person. Concurrent calls with the same `scanId` share one run. */
   ensureScanProcessed: (scanId: string) => Promise<ProcessScanResult>;
 }
 
@@ -24,7 +24,7 @@ export function createScanContext(context: ServiceContext): ScanContext {
     ensureScanProcessed(scanId) {
       const run =
         activeRuns.get(scanId) ??
-        processScan(context, scanId, 'remembered-person').finally(() => activeRuns.delete(scanId));
+        processScan(context, scanId, 'stored-person').finally(() => activeRuns.delete(scanId));
       activeRuns.set(scanId, run);
       return run;
     },

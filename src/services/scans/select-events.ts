@@ -10,8 +10,8 @@ import type { ExtractedEvent } from '../../extraction/types';
 
 const PAST_DATE_CONFIDENCE = 0.5;
 
-/** Whose events a roster of several people produces. `remembered-person` is `Settings.rosterName`. */
-export type RosterScope = 'remembered-person' | 'everyone';
+/** Whose events a roster of several people produces. `stored-person` is `Settings.rosterName`. */
+export type RosterScope = 'stored-person' | 'everyone';
 
 export interface EventSelection {
   result: ProcessScanResult;

@@ -52,8 +52,8 @@ describe.each(['ios', 'android'])('through the real adapters on the %s library m
   async function readNativeDays({ calendarModel, clock }) {
     const { startDate, endDate } = await calendarModel.library.getEventAsync(calendarModel.state.events[0].id);
     const timeZone = platform === 'android' ? 'UTC' : clock.getTimeZone();
-    const lastMoment = new Date(Date.parse(endDate) - 1).toISOString();
-    return [startDate, lastMoment].map((instant) => convertToLocalDateTime(instant, timeZone).slice(0, 10));
+    const inclusiveEnd = new Date(Date.parse(endDate) - 1).toISOString();
+    return [startDate, inclusiveEnd].map((instant) => convertToLocalDateTime(instant, timeZone).slice(0, 10));
   }
 
   /** Compares the calendar with `schedule` over a range that exceeds the limit for separate entries. */

@@ -1,5 +1,6 @@
 import { createDeviceCalendar } from '../../../../test/fakes/fake-calendar';
 import { createSyncFixture } from '../../../../test/support/create-sync-fixture';
+import { createPageRequest } from '../../../../test/support/create-test-services';
 import { DEFAULT_TIMING, shiftDefaultTiming } from '../../../../test/support/event-factories';
 import { createRecurrence } from '../../../domain/recurrence';
 
@@ -21,7 +22,7 @@ describe('external edit', () => {
     expect(notificationScheduler.state.pending).toMatchObject([
       { title: 'Orthodontist', triggerTime: shiftDefaultTiming(23.5).start },
     ]);
-    const page = await services.scans.listScans({ query: 'orthodontist', isUnsavedOnly: false, cursor: null });
+    const page = await services.scans.listScans(createPageRequest('orthodontist'));
     expect(page.scans).toHaveLength(1);
   });
 
@@ -39,25 +40,25 @@ describe('external edit', () => {
 
   test('never overwrites an edit in progress', async () => {
     const { services, calendar, draftId, entry, reconcileDraft } = await createSavedEventFixture();
-    await services.drafts.updateDrafts([draftId], { title: 'Inside' });
-    calendar.editEntry(entry.id, { title: 'Outside', notes: 'Outside' });
-    expect(await reconcileDraft()).toMatchObject({ notes: 'Outside', unsavedEdits: { title: 'Inside' } });
+    await services.drafts.updateDrafts([draftId], { title: 'Local' });
+    calendar.editEntry(entry.id, { title: 'External', notes: 'External' });
+    expect(await reconcileDraft()).toMatchObject({ notes: 'External', unsavedEdits: { title: 'Local' } });
   });
 
   test('survives a change of the reminder channel that follows a failed read', async () => {
     const { calendar, notificationScheduler, entry, reconcileDraft } = await createSavedEventFixture();
-    entry.title = 'Outside';
+    entry.title = 'External';
     notificationScheduler.state.permission = 'denied';
     jest.spyOn(calendar, 'getEvent').mockRejectedValueOnce(new Error('Injected failure'));
-    expect(await reconcileDraft()).toMatchObject({ title: 'Outside', reminderChannel: 'calendar-alarm' });
+    expect(await reconcileDraft()).toMatchObject({ title: 'External', reminderChannel: 'calendar-alarm' });
   });
 
   test('survives a save of another field that precedes reconciliation', async () => {
     const { calendar, draftId, entry, saveEdits } = await createSavedEventFixture();
-    const changes = { ...shiftDefaultTiming(3), notes: 'Outside', alarmMinutes: [120] };
+    const changes = { ...shiftDefaultTiming(3), notes: 'External', alarmMinutes: [120] };
     calendar.editEntry(entry.id, changes);
-    await saveEdits(draftId, { title: 'Inside' });
-    expect(calendar.state.entries).toMatchObject([{ ...changes, title: 'Inside' }]);
+    await saveEdits(draftId, { title: 'Local' });
+    expect(calendar.state.entries).toMatchObject([{ ...changes, title: 'Local' }]);
   });
 
   test.each([

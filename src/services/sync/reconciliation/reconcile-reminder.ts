@@ -20,7 +20,7 @@ interface ReminderEnvironment {
   pendingRequests: NotificationRequest[];
 }
 
-/** A correct request that is about to fire can no longer be scheduled again, so it must not be cancelled. */
+/** A correct request whose trigger is imminent can no longer be scheduled again, so it must not be cancelled. */
 function isTriggerImminent(clock: Clock, { triggerTime }: NotificationRequest, draft: EventDraft | null): boolean {
   if (draft === null || draft.calendarEventId === null || draft.reminderMinutes === null) return false;
   const reminderTime = getReminderTime(draft, draft.reminderMinutes, clock.getTimeZone());

@@ -97,7 +97,7 @@ describe('reconciliation', () => {
     expect(listAlerts(fixture)).toEqual(['2027-03-10T00:00:00.000Z']);
   });
 
-  test('neither cancels a notification that is about to fire nor dismisses it afterwards', async () => {
+  test('neither cancels a notification whose trigger is imminent nor dismisses it afterwards', async () => {
     const { sync, clock, notificationScheduler, addSavedEvent } = await createSyncFixture();
     await addSavedEvent();
     clock.state.currentTime = '2027-03-10T19:29:58.000Z';
