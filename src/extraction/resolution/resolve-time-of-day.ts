@@ -57,6 +57,13 @@ function resolveStartAfterDoors(start: ClockTime, doorsMinute: number): StartMin
   return { minute: resolveEndMinute(doorsMinute - 1, start) % MINUTES_PER_DAY, isAmbiguous: false };
 }
 
+/** "Tomorrow morning at 3 pm". On a photo, a part of day is often part of a name. */
+function contradictsDayPart(startMinute: number, { dayPart, options }: MeridiemHints): boolean {
+  if (dayPart === undefined || options.isPhoto || startMinute >= MINUTES_PER_DAY) return false;
+  if (dayPart === 'morning') return startMinute >= MINUTES_PER_HALF_DAY + 60;
+  return Math.abs(startMinute - DAY_PART_HOURS[dayPart] * 60) > MINUTES_PER_HALF_DAY / 2;
+}
+
 function resolveClockTimes(
   start: ClockTime,
   end: ClockTime | null,
@@ -73,7 +80,7 @@ function resolveClockTimes(
   const endMinute = resolveEnd(startMinute, end, parts, hints);
   const time: TimeOfDay = { startMinute, endMinute, reason: null, alternatives: [] };
 
-  if (isAmbiguous) {
+  if (isAmbiguous || contradictsDayPart(startMinute, hints)) {
     const shift = startMinute < MINUTES_PER_HALF_DAY ? MINUTES_PER_HALF_DAY : -MINUTES_PER_HALF_DAY;
     time.reason = { code: 'meridiem-ambiguous' };
     time.alternatives.push({

@@ -44,6 +44,7 @@ function findStartReason(
   unparsed: UnparsedTerms,
 ): ReasonCode | null {
   if (unparsed.hasRejectedTiming || mayHaveMisreadReminder(group)) return allDay ? 'multiple-dates' : 'multiple-times';
+  if (unparsed.hasTaskDay) return 'multiple-dates';
   if (hasVaguePhrase(group, VAGUE_DAYS) || unparsed.hasDay) return 'date-approximate';
   if (!allDay) return unparsed.hasBoundingTime || mayBeNumberedName(group) ? 'time-approximate' : null;
   const impliesTime =

@@ -106,9 +106,12 @@ function countTrailingStatements(pending: readonly Statement[], anchor: Statemen
 
 function addAnchor(group: StatementGroup, anchor: Statement): void {
   group.anchors.push(anchor);
-  for (const span of anchor.clause.timingSpans) group.timingSpans.push(span);
-  group.day ??= findSlotSpan(anchor, 'day');
-  group.time ??= findSlotSpan(anchor, 'time');
+  for (const span of anchor.clause.timingSpans) {
+    group.timingSpans.push(span);
+    const slot = getTimingSlot(span);
+    if (slot === 'day') group.day ??= span;
+    else if (slot === 'time') group.time ??= span;
+  }
   if (anchor.clause.reminderSpans.length > 0) group.reminderSpans = anchor.clause.reminderSpans;
 }
 

@@ -101,7 +101,6 @@ function readStatements(
 /** Returns the statements of `line`, each about at most one event. */
 export function readLine(line: TokenizedLine, startsBlock: boolean): Statement[] {
   const { tokens } = line;
-  if (!tokens.some(({ kind }) => kind === 'symbol')) return readStatements(line, tokens, null, startsBlock);
   const attributionEnd = findAttributionEnd(tokens);
   if (attributionEnd > 0) {
     return readStatements(line, tokens.slice(0, attributionEnd), 'sent', startsBlock).concat(

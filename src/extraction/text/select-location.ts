@@ -49,6 +49,11 @@ function readVenueLine(statement: Statement, next: Statement | undefined, follow
     : null;
 }
 
+/** The earlier venue wins unless only it is flagged. */
+function selectBetterVenue(earlier: TextValue | null, later: TextValue | null): TextValue | null {
+  return earlier === null || (earlier.reason && later && !later.reason) ? later : earlier;
+}
+
 /** Prefers a labelled venue, then one beside the timing, then a line of its own, then one in the title's clause. */
 export function selectVenue(
   { statements, anchors }: StatementGroup,
@@ -60,17 +65,19 @@ export function selectVenue(
   );
   if (labelled) return createTextValue(labelled.clause.lineText, listTermsBeforeAddress(labelled), 'venue-label');
   const lastAnchor = anchors[anchors.length - 1];
-  const venues = [
-    ...anchors.map(({ clause }) => clause.venue),
-    ...statements.map((statement, index) => {
-      if (statement === titleStatement || isIncidental(statement)) return null;
-      const { venue, titleTerms } = statement.clause;
-      if (venue && titleTerms.title.length <= (statement.isStandalone ? 0 : 1)) return venue;
-      return readVenueLine(statement, statements[index + 1], index > 0 && statements[index - 1] === lastAnchor);
-    }),
-    titleStatement?.clause.venue,
-  ];
-  return venues.find((venue) => venue && !venue.reason) ?? venues.find(Boolean) ?? null;
+  let best: TextValue | null = null;
+  for (const { clause } of anchors) best = selectBetterVenue(best, clause.venue);
+  for (let index = 0; index < statements.length && (best === null || best.reason); index++) {
+    const statement = statements[index] as Statement;
+    if (statement === titleStatement) continue;
+    const { venue, titleTerms } = statement.clause;
+    const candidate =
+      venue && titleTerms.title.length <= (statement.isStandalone ? 0 : 1)
+        ? venue
+        : readVenueLine(statement, statements[index + 1], index > 0 && statements[index - 1] === lastAnchor);
+    if (candidate && !isIncidental(statement)) best = selectBetterVenue(best, candidate);
+  }
+  return selectBetterVenue(best, titleStatement?.clause.venue ?? null);
 }
 
 /** Returns the first address, joined with a town and postcode on the next line. */

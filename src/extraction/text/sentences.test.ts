@@ -78,6 +78,7 @@ test.each([
   ['and remind me 30 minutes before', 30, null],
   ['remind me the day before', 1440, null],
   ['remind me at 2', 60, null],
+  ['and set a reminder for 15 minutes', 15, null],
   ['with a 10 minute reminder', 15, { code: 'reminder-rounded' }],
   ['alert me a week in advance', 1440, { code: 'reminder-rounded' }],
   ['no reminder', null, null],
@@ -197,6 +198,11 @@ test.each([
   ['Review tomorrow at 2pm for 45', 'end', 'end-ambiguous'],
   ['Overnight shift on Friday at 10pm', 'end', 'end-ambiguous'],
   ['Two week trip starting June 1', 'end', 'end-ambiguous'],
+  ['Remind me at 5pm to pack for tomorrow', 'start', 'multiple-dates'],
+  ['Remind me a week before June 5 to buy a gift', 'start', 'multiple-dates'],
+  ['Send notes 2 hours after the review at 3pm', 'start', 'time-approximate'],
+  ['Review tomorrow morning at 3pm', 'start', 'meridiem-ambiguous'],
+  ['Review on Friday AM', 'start', 'time-missing'],
   ['Piano every Monday until spring break', 'recurrence', 'recurrence-ambiguous'],
 ])('the unparsed words in "%s" flag the field %s', (text, fieldName, code) => {
   expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });

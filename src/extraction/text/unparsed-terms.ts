@@ -3,16 +3,18 @@ import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import { isTemporalSpan, type Span } from '../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../grammar/terms';
 import { getTokenValue, hasCategory, type Token } from '../grammar/token';
-import { isWeekdayInName } from '../locales/en/sentence/select-timing';
+import { followsReminderRequest, isWeekdayInName } from '../locales/en/sentence/select-timing';
 import { COUNT_CUES } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { DETERMINERS } from '../locales/en/sentence/vocabulary/command-phrases';
-import { DAY_FRAGMENT } from '../locales/en/sentence/vocabulary/timing-phrases';
+import { DAY_FRAGMENT, TASK_LINKS } from '../locales/en/sentence/vocabulary/timing-phrases';
 
 /** The kinds of temporal term in a group that its timing does not account for. */
 export interface UnparsedTerms {
   /** A day or time that lost to another one and stayed in the title: "remind me Monday to book for Friday". */
   hasRejectedTiming: boolean;
-  /** A time that only bounds the start: "after 5", "before my 3 pm class". */
+  /** A later day that may belong to the task: "remind me at 5 to pack for tomorrow". */
+  hasTaskDay: boolean;
+  /** A time that only bounds the start, or an offset from it: "before my 3 pm class", "2 hours after the call". */
   hasBoundingTime: boolean;
   /** An hour, AM or PM that counts nothing: "dinner for 6", "25:00". */
   hasTime: boolean;
@@ -24,17 +26,39 @@ export interface UnparsedTerms {
   hasDayCount: boolean;
 }
 
+const MAX_TASK_TERM_COUNT = 16;
 const TEMPORAL_CATEGORY_BITS = ['clock', 'day', 'meridiem', 'month', 'number', 'ordinal', 'unit'].reduce(
   (bits, category) => bits | getCategoryBit(getCategoryId(category)),
   0,
 );
 
+/** Returns whether a reminder's time, followed by "to" or "about", precedes the day at `dayIndex`. */
+function followsReminderTime(terms: readonly Term[], dayIndex: number): boolean {
+  for (let index = Math.max(1, dayIndex - MAX_TASK_TERM_COUNT); index < dayIndex - 1; index++) {
+    const kind = terms[index]?.span?.kind;
+    if ((kind === 'time' || kind === 'relativeTime') && TASK_LINKS.has(getTermText(terms, index + 1)))
+      return followsReminderRequest(terms, index);
+  }
+  return false;
+}
+
 function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: number, span: Span): void {
   const { token, isTiming } = terms[index] as Term;
   if (!isTiming) unparsed.hasRejectedTiming ||= isTemporalSpan(span) && !isWeekdayInName(terms, index);
-  if (span.kind !== 'time') return;
-  const preposition = DETERMINERS.has(getTermText(terms, index - 1)) ? getTermText(terms, index - 2) : token.text;
-  unparsed.hasBoundingTime ||= preposition === 'before' || preposition === 'after';
+  if (span.kind === 'date') {
+    unparsed.hasTaskDay ||= followsReminderTime(terms, index);
+  } else if (span.kind === 'time') {
+    const preposition = DETERMINERS.has(getTermText(terms, index - 1)) ? getTermText(terms, index - 2) : token.text;
+    unparsed.hasBoundingTime ||= preposition === 'before' || preposition === 'after';
+  } else if (span.kind === 'duration') {
+    const next = terms[index + 1];
+    unparsed.hasBoundingTime ||= next?.text === 'after';
+    // "With a 15 minute break".
+    unparsed.hasEnd ||= getTermText(terms, index - 2) === 'with' && DETERMINERS.has(getTermText(terms, index - 1));
+  } else if (span.kind === 'leadTime') {
+    // "A week before June 5 to buy a gift".
+    unparsed.hasTaskDay ||= terms[index + 1]?.span?.kind === 'date' && getTermText(terms, index + 2) === 'to';
+  }
 }
 
 function addTemporalWord(unparsed: UnparsedTerms, terms: readonly Term[], index: number, token: Token): void {
@@ -47,7 +71,10 @@ function addTemporalWord(unparsed: UnparsedTerms, terms: readonly Term[], index:
   if (isNameTerm(terms[index + 1])) return;
   unparsed.hasEnd ||= isNumber && previousWord === 'for' && !COUNT_CUES.has(getTermText(terms, index - 2));
   unparsed.hasTime ||=
-    hasCategory(token, 'clock') || token.text === 'pm' || (token.kind === 'number' && token.text.includes(':'));
+    hasCategory(token, 'clock') ||
+    token.text === 'pm' ||
+    (token.text === 'am' && index > 0 && terms[index - 1]?.isTiming === true) ||
+    (token.kind === 'number' && token.text.includes(':'));
   unparsed.hasDay ||=
     previousWord !== 'with' &&
     (hasCategory(token, 'month') ||
@@ -66,6 +93,7 @@ function isMisspelledDay(terms: readonly Term[], index: number): boolean {
 export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTerms {
   const unparsed = {
     hasRejectedTiming: false,
+    hasTaskDay: false,
     hasBoundingTime: false,
     hasTime: false,
     hasDay: false,

@@ -1,4 +1,4 @@
-import { hasNoSpaces, isNotBeforeName, keepValue } from './pattern-parts';
+import { endsWithOrdinalSuffix, hasNoSpaces, isNotBeforeName, keepValue } from './pattern-parts';
 import { expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
@@ -40,20 +40,21 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'day-month',
     category: 'date',
-    pattern: 'the? <day> (of|day of|-|/|.|,|th|st|nd|rd|"|t|h|tb|°)? <month>',
+    pattern: 'the? <day> (of|day of|-|/|.|,|th|st|nd|rd|th of|st of|nd of|rd of|"|t|h|tb|°)? <month>',
     createValue: (day, month) => createCalendarDate(month, day),
     isApplicable: (tokens, startIndex, endIndex) =>
       isMonthNoun(tokens, startIndex, endIndex) &&
       (getTokenText(tokens, endIndex - 2) !== ',' || !hasCategory(tokens[endIndex], 'day')),
-    examples: ['13 March', 'the third of may', '4-Nov'],
+    examples: ['the 3 rd of June', '13 March', 'the third of may', '4-Nov'],
     counterexamples: ['all 3 may come', 'the first may be late', 'week 2, June 5'],
   }),
   defineRule({
     id: 'month-day-detached-suffix',
     category: 'date',
-    pattern: '<month> <day> th|nd|"|t|h|s|tb|°',
+    pattern: '<month> <day> th|nd|st|rd|"|t|h|s|tb|°',
     createValue: (month, day) => createCalendarDate(month, day),
-    examples: ['April 5 th', 'April 5"'],
+    isApplicable: endsWithOrdinalSuffix,
+    examples: ['June 21 st', 'April 5 th', 'April 5"'],
   }),
   defineRule({
     id: 'year-month-day',

@@ -1,4 +1,4 @@
-import { keepValue } from './pattern-parts';
+import { endsWithOrdinalSuffix, keepValue } from './pattern-parts';
 import { expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type Rule } from '../../../grammar/rule';
 
@@ -51,9 +51,11 @@ export const createNumberRules = (): Rule[] => [
   defineRule({
     id: 'ordinal-with-detached-suffix',
     category: 'ordinal',
-    pattern: '<digits> th|nd',
+    pattern: '<digits> th|nd|st|rd',
     createValue: keepValue,
-    examples: ['5 th'],
+    isApplicable: endsWithOrdinalSuffix,
+    counterexamples: ['21 St Giles', '4 rd'],
+    examples: ['3 rd', '5 th'],
   }),
   defineRule({
     id: 'ordinal-in-words',

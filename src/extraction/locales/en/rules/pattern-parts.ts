@@ -19,6 +19,14 @@ export function returnTrue(): true {
 export const isNotBeforeName: MatchPredicate = (tokens, _startIndex, endIndex) =>
   !hasCategory(tokens[endIndex], 'name');
 
+/** A detached "st" or "rd" is an ordinal suffix, unless it may stand for "Saint", "Street" or "Road". */
+export const endsWithOrdinalSuffix: MatchPredicate = (tokens, startIndex, endIndex) => {
+  const suffix = tokens[endIndex - 1];
+  if (suffix?.text !== 'st' && suffix?.text !== 'rd') return true;
+  const agreesWithNumber = getTokenText(tokens, endIndex - 2).endsWith(suffix.text === 'st' ? '1' : '3');
+  return agreesWithNumber && !suffix.isCapitalized && isNotBeforeName(tokens, startIndex, endIndex);
+};
+
 export const hasNoSpaces: MatchPredicate = (tokens, startIndex, endIndex) => {
   for (let index = startIndex + 1; index < endIndex; index++) {
     if (!isAttached(tokens, index)) return false;

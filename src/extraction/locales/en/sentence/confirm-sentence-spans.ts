@@ -1,5 +1,5 @@
 import { isConfirmed, precedesEventNoun, type Surroundings } from './latent-span-checks';
-import { REMINDER_WORDS, TIMER_NOUNS } from './vocabulary/command-phrases';
+import { REMINDER_WORDS, TIMER_WORDS } from './vocabulary/command-phrases';
 import { isDaySpan, isTemporalSpan, type Span } from '../../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 
@@ -36,12 +36,20 @@ function describesTaskObject(tokens: readonly Token[], span: Span, { hasDate, ha
   return getTokenText(tokens, span.endIndex) === 'on' || hasCategory(tokens[span.endIndex], 'relativeDay');
 }
 
-/** As the only span, the length in "set a reminder for 20 minutes" counts from now. */
-function convertTimerLength(tokens: readonly Token[], spans: Span[]): void {
-  const span = spans[0];
-  if (span?.kind !== 'duration' || span.isLatent || span.value.unit !== 'minute') return;
-  if (TIMER_NOUNS.has(getTokenText(tokens, span.startIndex - 1)))
-    spans[0] = { ...span, kind: 'relativeTime', value: span.value.amount };
+/**
+ * The length in "set a reminder for 20 minutes" counts from now when it is the only span.
+ * When it ends a sentence with a time, it is a lead time.
+ */
+function convertReminderLength(tokens: readonly Token[], spans: Span[], hasTime: boolean): void {
+  const index = spans.length - 1;
+  const span = index < 0 ? undefined : spans[index];
+  if (span?.kind !== 'duration' || span.value.unit !== 'minute') return;
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  if (!TIMER_WORDS.has(previousWord === 'me' ? getTokenText(tokens, span.startIndex - 2) : previousWord)) return;
+  const value = span.value.amount;
+  if (index === 0 && !span.isLatent) spans[index] = { ...span, kind: 'relativeTime', value };
+  else if (hasTime && tokens[span.endIndex]?.kind !== 'word')
+    spans[index] = { ...span, kind: 'leadTime', value, isLatent: false };
 }
 
 /** Settles the latent `spans` in place, using what the whole sentence states. */
@@ -69,7 +77,7 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
       span.isLatent = !hasReminderWord;
     }
   }
-  if (spans.length === 1) convertTimerLength(tokens, spans);
+  convertReminderLength(tokens, spans, surroundings.hasTime);
   if (timeCount === 2) rejectNumberedName(tokens, spans);
   for (let index = 0; index < spans.length; index++) {
     const span = spans[index] as Span;

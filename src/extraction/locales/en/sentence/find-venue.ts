@@ -84,7 +84,12 @@ function findVenueAt(terms: readonly Term[], startIndex: number, cues: number): 
 
 /** A timing, a separator or a tab delimits a field of the line. */
 function endsField(lineText: string, term: Term | undefined): boolean {
-  return term === undefined || term.isTiming || isSeparator(term) || lineText[term.end] === '\t';
+  return (
+    term === undefined ||
+    term.isTiming ||
+    isSeparator(term) ||
+    (term.end < lineText.length && lineText[term.end] === '\t')
+  );
 }
 
 function isFieldSuffix(term: Term | undefined): boolean {

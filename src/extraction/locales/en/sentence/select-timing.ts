@@ -83,7 +83,7 @@ function skipTiming(terms: readonly Term[], index: number, step: 1 | -1): number
   return wordIndex;
 }
 
-function followsReminderRequest(terms: readonly Term[], index: number): boolean {
+export function followsReminderRequest(terms: readonly Term[], index: number): boolean {
   const wordIndex = skipTiming(terms, index, -1);
   return REMINDER_WORDS.has(getTermText(terms, wordIndex)) || REMINDER_WORDS.has(getTermText(terms, wordIndex - 1));
 }

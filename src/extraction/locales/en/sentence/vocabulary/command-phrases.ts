@@ -117,7 +117,7 @@ export const DETERMINERS = defineWords('a an the my our your');
 export const REMINDER_WORDS = defineWords(
   'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',
 );
-export const TIMER_NOUNS = defineWords('reminder alarm alert timer');
+export const TIMER_WORDS = defineWords('remind reminder alarm alert timer');
 export const RECURRENCE_ADJECTIVES = definePhrases('recurring|reoccurring|recurrent|repeating');
 
 export const REMINDER_REFUSALS = definePhrases(

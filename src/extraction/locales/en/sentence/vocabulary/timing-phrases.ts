@@ -1,4 +1,5 @@
 import { definePhrases } from '../../../../grammar/phrase-set';
+import { defineWords } from '../../../../grammar/word-set';
 
 /** Times that depend on the speaker's routine or on the sun. */
 export const VAGUE_TIMES = definePhrases(
@@ -27,6 +28,9 @@ export const END_TITLES = definePhrases(
 
 /** Phrases that ask for a reminder indirectly. */
 export const INTENTIONS = definePhrases('need|have|want|got to', 'forget|remember|must|gotta');
+
+/** Words that link a reminder's time to its task. */
+export const TASK_LINKS = defineWords('to about of that');
 
 export const CHECK_IN_TITLES = definePhrases('(check in|check - in|checkin)');
 export const CHECK_OUT_TITLES = definePhrases('(check out|check - out|checkout)');
