@@ -32,7 +32,13 @@ function convertWord(word: string, offset: number, text: string): string {
   return word.slice(0, capitalCount) + lowercaseWord.slice(capitalCount);
 }
 
+/** Like `convertCapitalsToTitleCase`, except that the words in `codes` keep their capitals too. */
+export function convertCapitalsExcept(text: string, codes: readonly string[]): string {
+  if (LOWERCASE_LETTER.test(text)) return text;
+  return text.replace(WORD, (word, offset: number) => (codes.includes(word) ? word : convertWord(word, offset, text)));
+}
+
 /** Converts `text` to title case when it has no lowercase letter. Acronyms and codes keep their capitals. */
 export function convertCapitalsToTitleCase(text: string): string {
-  return LOWERCASE_LETTER.test(text) ? text : text.replace(WORD, convertWord);
+  return convertCapitalsExcept(text, []);
 }

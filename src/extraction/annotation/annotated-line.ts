@@ -1,6 +1,7 @@
-import { combineCues, type CueMask } from './cues';
+import { combineCues, type CueMask, VENUE_NOUN_CUES } from './cues';
 import { listFieldSpans } from './field-spans';
 import { matchCues } from './match-cues';
+import { trimAddresses } from './trim-addresses';
 import type { Span } from '../grammar/span';
 import type { PageLine } from '../layout/page';
 
@@ -18,8 +19,10 @@ export interface AnnotatedLine extends PageLine {
 }
 
 export function annotateLine(line: PageLine): AnnotatedLine {
-  const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens, spans } = line;
+  const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens } = line;
   const tokenCues = matchCues(tokens);
+  const cues = combineCues(tokenCues, 0, tokenCues.length);
+  const spans = cues & VENUE_NOUN_CUES ? trimAddresses(line, tokenCues) : line.spans;
   return {
     left,
     top,
@@ -32,8 +35,8 @@ export function annotateLine(line: PageLine): AnnotatedLine {
     tokens,
     spans,
     tokenCues,
-    cues: combineCues(tokenCues, 0, tokenCues.length),
-    fieldSpans: listFieldSpans(line),
+    cues,
+    fieldSpans: listFieldSpans({ tokens, spans }),
     above: undefined,
     below: undefined,
     parts: undefined,
@@ -47,22 +50,10 @@ export function countTextTokens({ tokens, fieldSpans }: AnnotatedLine): number {
   return tokenCount;
 }
 
-export function getFirstText({ tokens }: AnnotatedLine): string {
-  return tokens[0]?.text ?? '';
-}
-
-export function getLastText({ tokens }: AnnotatedLine): string {
-  return tokens[tokens.length - 1]?.text ?? '';
-}
-
 /** Returns whether the last word of `line`, and so any label that the line consists of, has a cue in `mask`. */
 export function endsWithCue(line: AnnotatedLine | undefined, mask: CueMask): boolean {
   if (line === undefined || (line.cues & mask) === 0) return false;
   let index = line.tokens.length - 1;
   while (index > 0 && line.tokens[index]?.kind === 'symbol') index--;
   return ((line.tokenCues[index] ?? 0) & mask) !== 0;
-}
-
-export function isUppercase({ text }: PageLine): boolean {
-  return text === text.toUpperCase();
 }

@@ -46,6 +46,8 @@ export const CUES = {
   ending: 1 << 27,
 };
 
+export const VENUE_NOUN_CUES = CUES.venueNoun | CUES.weakVenueNoun;
+
 export type CueKind = keyof typeof CUES;
 
 /** A union of `CUES` flags. */

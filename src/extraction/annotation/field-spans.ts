@@ -1,6 +1,7 @@
 import type { ParsedLine } from '../grammar/parse-line';
 import type { Span } from '../grammar/span';
 import { hasCategory, type Token } from '../grammar/token';
+import type { ClockTime } from '../grammar/values';
 
 /** Returns whether `span` has a form that titles and venue names do not contain. */
 function isExplicit(span: Span): boolean {
@@ -36,6 +37,11 @@ export function isClockSpan({ kind }: Span): boolean {
   return kind === 'time' || kind === 'timeRange' || kind === 'doorsTime';
 }
 
+export function getStartClock(span: Span | undefined): ClockTime | undefined {
+  if (span?.kind === 'timeRange') return span.value.start;
+  return span?.kind === 'time' || span?.kind === 'doorsTime' || span?.kind === 'endTime' ? span.value : undefined;
+}
+
 /** "Noon Concert", or "MIDNIGHT" alone on a line. */
 function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean {
   const span = spans[0];
@@ -44,7 +50,7 @@ function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean
 }
 
 /** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
-export function listFieldSpans({ tokens, spans }: ParsedLine): Span[] {
+export function listFieldSpans({ tokens, spans }: Pick<ParsedLine, 'tokens' | 'spans'>): Span[] {
   if (spans.length === 0 || isTimeInName(tokens, spans)) return [];
   if (!spans.some(isDayName)) return spans.filter(isExplicit);
   const dayNameIndexes = new Set<number>();

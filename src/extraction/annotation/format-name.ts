@@ -1,4 +1,5 @@
-import { convertCapitalsToTitleCase } from '../../domain/title-case';
+import { convertCapitalsExcept } from '../../domain/title-case';
+import { restoreCapitals, restoreDigits, restoreLetters } from '../grammar/confusable-glyphs';
 
 const MIXED_GLYPHS = /\d[a-z]|[a-z]\d/i;
 const ALPHANUMERIC_WORD = /[\da-z]+/gi;
@@ -6,19 +7,13 @@ const ALPHANUMERIC_WORD = /[\da-z]+/gi;
 const MISREAD_NUMBER = /^([ilo](?=\d+$)|[a-hjkmnp-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;
 /** Digits inside a word: "R0AD", "N1GHT", "0ak". */
 const MISREAD_WORD = /^(?:[a-z]+[015][a-z]{2,}|[a-z]{2,}0[a-z]|[a-z]+00[a-z]+|0[a-z]{2,})$/i;
-const LETTERS_BY_DIGIT: Record<string, [uppercase: string, lowercase: string]> = {
-  0: ['O', 'o'],
-  1: ['I', 'l'],
-  5: ['S', 's'],
-};
 
 function repairWord(word: string): string {
   if (!MIXED_GLYPHS.test(word)) return word;
   const number = word.startsWith('0') ? null : MISREAD_NUMBER.exec(word);
-  if (number) return `${number[1]}${number[2]?.replace(/o/gi, '0').replace(/[il]/gi, '1')}${number[3] ?? ''}`;
+  if (number) return `${number[1]}${restoreDigits(number[2] ?? '')}${number[3] ?? ''}`;
   if (!MISREAD_WORD.test(word)) return word;
-  const isUppercase = word === word.toUpperCase() || word.startsWith('0');
-  return word.replace(/\d/g, (digit) => LETTERS_BY_DIGIT[digit]?.[isUppercase ? 0 : 1] ?? digit);
+  return word === word.toUpperCase() || word.startsWith('0') ? restoreCapitals(word) : restoreLetters(word);
 }
 
 /** Repairs confusable letters and digits where the rest of their word settles which is meant. */
@@ -26,7 +21,7 @@ export function repairGlyphs(text: string): string {
   return MIXED_GLYPHS.test(text) ? text.replace(ALPHANUMERIC_WORD, repairWord) : text;
 }
 
-/** Returns printed `text` as it is shown in a field. Every character keeps its offset. */
-export function formatName(text: string): string {
-  return convertCapitalsToTitleCase(repairGlyphs(text));
+/** Returns printed `text` as it is shown in a field. `codes` keep their capitals, and every character keeps its offset. */
+export function formatName(text: string, codes: readonly string[] = []): string {
+  return convertCapitalsExcept(repairGlyphs(text), codes);
 }

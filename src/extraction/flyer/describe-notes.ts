@@ -1,14 +1,14 @@
 import type { Flyer } from './flyer';
 import type { SourceSpan } from '../../domain/source-document';
-import { type AnnotatedLine, countTextTokens, getLastText } from '../annotation/annotated-line';
+import { type AnnotatedLine, countTextTokens } from '../annotation/annotated-line';
 import { CUES, hasCue } from '../annotation/cues';
 import { isClockSpan } from '../annotation/field-spans';
+import { getLastText, getLineSpan, hasOpenEnding, isLowercaseWord } from '../annotation/line-text';
 import type { TextValue } from '../assemble-event';
 import { SPAN_GROUPS } from '../grammar/categories';
 import type { Span } from '../grammar/span';
 import type { Token } from '../grammar/token';
 import { isSameBlock } from '../layout/line-metrics';
-import { OPEN_ENDINGS } from '../locales/en/annotation/connective-words';
 
 const MAX_NOTE_LINE_COUNT = 16;
 const MAX_WRAPPED_LINE_COUNT = 3;
@@ -32,10 +32,8 @@ function hasDetail(line: AnnotatedLine): boolean {
 /** Returns whether the sentence on `upper` continues on `lower`. */
 function isWrapped(upper: AnnotatedLine, lower: AnnotatedLine): boolean {
   const lastText = getLastText(upper);
-  const first = lower.tokens[0];
-  const startsLowercase = first?.kind === 'word' && !first.isCapitalized && lower.fieldSpans[0]?.startIndex !== 0;
-  const isOpen =
-    lastText === ':' || OPEN_ENDINGS.has(lastText) || (upper.tokens.length === 1 && hasCue(upper, CUES.detail));
+  const startsLowercase = isLowercaseWord(lower.tokens[0]) && lower.fieldSpans[0]?.startIndex !== 0;
+  const isOpen = lastText === ':' || hasOpenEnding(upper) || (upper.tokens.length === 1 && hasCue(upper, CUES.detail));
   return (isOpen || (startsLowercase && lastText !== '.' && lastText !== '!')) && isSameBlock(upper, lower);
 }
 
@@ -69,7 +67,7 @@ export function describeNotes({ lines }: Flyer, usedLines: readonly AnnotatedLin
       const sentence = collectSentence(line, excludedLines);
       for (const part of sentence) {
         excludedLines.push(part);
-        spans.push({ lineIndex: part.lineIndex, start: 0, end: part.text.length });
+        spans.push(getLineSpan(part));
       }
       notes.push(sentence.map((part) => part.text.trim()).join(' '));
     }

@@ -119,6 +119,7 @@ describe('location', () => {
     [['', 'Lecture Room 2,', 'Darwin Building'], 'Lecture Room 2, Darwin Building', null],
     [['', 'Moonrise', '48 TANNERY ROAD', 'DOVER, NH 03820'], 'Moonrise', '48 Tannery Road, Dover, NH 03820'],
     [['', 'Elm Hall, Mill Lane, Ripon HG4 1AB'], 'Elm Hall', 'Mill Lane, Ripon HG4 1AB'],
+    [['', 'Moonrise', '48 SE TANNERY ROAD', 'SALEM OR 97301'], 'Moonrise', '48 SE Tannery Road, Salem OR 97301'],
     [['', 'Canal Street Plaza'], 'Canal Street Plaza', null],
     [['', 'Mill Road Gardens'], 'Mill Road Gardens', null],
     [['', 'Mill Lane Studios'], 'Mill Lane Studios', null],

@@ -1,8 +1,8 @@
+import { isContinuation } from '../annotation/line-text';
 import { getVerticalGap } from '../layout/geometry';
 import { joinLines } from '../layout/join-lines';
 import { findLineRight } from '../layout/neighbors';
 import type { Page, PageLine } from '../layout/page';
-import { CONTINUATIONS } from '../locales/en/annotation/connective-words';
 
 /** Multiple of the text height of the larger word. */
 const MAX_WORD_GAP = 0.8;
@@ -15,8 +15,8 @@ function isWordBox({ tokens, spans, isRotated }: PageLine): boolean {
   return tokens.length <= MAX_TOKEN_COUNT && !isRotated && spans.every((span) => span.isLatent);
 }
 
-function isConnective({ tokens }: PageLine): boolean {
-  return tokens.length === 1 && CONTINUATIONS.has(tokens[0]?.text ?? '');
+function isConnective(line: PageLine): boolean {
+  return line.tokens.length === 1 && isContinuation(line);
 }
 
 function isNextWord(left: PageLine, right: PageLine): boolean {

@@ -50,25 +50,34 @@ export class PhraseTable<Kind extends string> {
     this.patternsByKind = patternsByKind;
   }
 
-  /** Returns the longest phrase that starts at `index`, with all of its kinds. */
-  findEntries(words: readonly Word[], index: number): LongestMatch<Kind> | null {
-    return extendMatch((this.root ??= this.compilePatterns()), words, index, null);
-  }
-
   /** Returns the longest phrase that starts at `index`, with the first of its kinds. */
   findMatch(words: readonly Word[], index: number): PhraseMatch<Kind> | null {
-    const match = this.findEntries(words, index);
+    const match = extendMatch((this.root ??= this.compilePatterns()), words, index, null);
     if (match === null) return null;
     const { kind } = match.entries.reduce((first, entry) => (entry.kindIndex < first.kindIndex ? entry : first));
     return { kind, endIndex: match.endIndex };
   }
 
   findFirstMatch(words: readonly Word[]): PhraseMatch<Kind> | null {
+    const root = (this.root ??= this.compilePatterns());
     for (let index = 0; index < words.length; index++) {
-      const match = this.findMatch(words, index);
-      if (match !== null) return match;
+      if (extendMatch(root, words, index, null) !== null) return this.findMatch(words, index);
     }
     return null;
+  }
+
+  /** Returns, for each word, the union of `bitsByKind` over the kinds of the longest phrase that covers it. */
+  listWordBits(words: readonly Word[], bitsByKind: Record<Kind, number>): number[] {
+    const root = (this.root ??= this.compilePatterns());
+    const wordBits: number[] = [];
+    for (let index = 0; index < words.length;) {
+      const match = extendMatch(root, words, index, null);
+      const endIndex = match === null ? index + 1 : match.endIndex;
+      let bits = 0;
+      if (match !== null) for (const { kind } of match.entries) bits |= bitsByKind[kind];
+      while (index < endIndex) wordBits[index++] = bits;
+    }
+    return wordBits;
   }
 
   private compilePatterns(): PatternNode<Entry<Kind>> {

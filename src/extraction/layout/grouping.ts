@@ -6,8 +6,8 @@ const MAX_ROW_CENTER_OFFSET = 0.55;
 const MAX_PARAGRAPH_GAP = 0.8;
 const MAX_PARAGRAPH_ALIGNMENT_OFFSET = 1.5;
 const MAX_PARAGRAPH_HEIGHT_RATIO = 1.45;
-/** Bounds the paragraphs that a line is compared with, which keeps grouping linear after the sort. */
-const MAX_OPEN_PARAGRAPH_COUNT = 16;
+/** Lines in reading order. The bound keeps grouping linear. */
+const MAX_CONTINUATION_DISTANCE = 18;
 
 /** Groups lines that share a baseline. Rows run top to bottom, and their lines left to right. */
 export function groupRows<Line extends LineBox>(lines: readonly Line[]): Line[][] {
@@ -46,15 +46,21 @@ export function groupParagraphs<Line extends LineBox>(
   isContinuation: (upper: Line, lower: Line) => boolean = isParagraphContinuation,
 ): Line[][] {
   const paragraphs: Line[][] = [];
-  const openParagraphs: { lines: Line[]; lastLine: Line }[] = [];
-  for (const line of lines) {
-    const openIndex = openParagraphs.findIndex(({ lastLine }) => isContinuation(lastLine, line));
-    const paragraph = openParagraphs[openIndex]?.lines ?? [];
-    if (openIndex < 0) paragraphs.push(paragraph);
-    else openParagraphs.splice(openIndex, 1);
-    paragraph.push(line);
-    if (openParagraphs.unshift({ lines: paragraph, lastLine: line }) > MAX_OPEN_PARAGRAPH_COUNT) openParagraphs.pop();
-  }
+  // The paragraph that each line ends, until a later line continues it.
+  const endedParagraphs: (Line[] | null)[] = [];
+  lines.forEach((line, index) => {
+    let paragraph: Line[] | null = null;
+    for (let upperIndex = index - 1; upperIndex >= 0 && index - upperIndex <= MAX_CONTINUATION_DISTANCE; upperIndex--) {
+      const candidate = endedParagraphs[upperIndex];
+      if (!candidate || !isContinuation(lines[upperIndex] as Line, line)) continue;
+      paragraph = candidate;
+      endedParagraphs[upperIndex] = null;
+      break;
+    }
+    if (paragraph) paragraph.push(line);
+    else paragraphs.push((paragraph = [line]));
+    endedParagraphs[index] = paragraph;
+  });
   return paragraphs;
 }
 

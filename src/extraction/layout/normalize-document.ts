@@ -1,9 +1,9 @@
+import { correctSkew } from './correct-skew';
 import { getBoundingBox, getMedian } from './geometry';
 import { groupRows } from './grouping';
 import { joinFragments } from './join-lines';
 import { listLineOutlines } from './line-outlines';
 import { type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
-import { correctSkew } from './skew';
 import type { TextBlock } from '../../domain/source-document';
 
 /** Limits for two boxes of one printed line. Distances are multiples of the text height of the smaller box. */

@@ -1,7 +1,8 @@
-import { findNamePhrase, NON_LOCATION_CUES } from './location-lines';
+import { findNamePhrase, NON_LOCATION_CUES } from './find-name-phrase';
 import type { AddressCandidate } from './rank-addresses';
-import { type AnnotatedLine, getLastText } from '../../annotation/annotated-line';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { getLastText } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
 import type { Span } from '../../grammar/span';
 import type { Token } from '../../grammar/token';

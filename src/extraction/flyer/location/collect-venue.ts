@@ -1,8 +1,9 @@
-import { findNamePhrase, VENUE_NOUN_CUES } from './location-lines';
+import { findNamePhrase } from './find-name-phrase';
+import { listVenuePhrases } from './list-venue-phrases';
 import type { VenueContext } from './score-venue';
-import { listVenuePhrases } from './venue-phrases';
-import { type AnnotatedLine, getFirstText, getLastText } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
+import { getFirstText, getLastText } from '../../annotation/line-text';
 import type { Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
 import { isSameBlock } from '../../layout/line-metrics';

@@ -1,10 +1,9 @@
 import { isWrappedName } from './collect-venue';
-import { VENUE_NOUN_CUES } from './location-lines';
-import { hasCue } from '../../annotation/cues';
+import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { formatName } from '../../annotation/format-name';
 import { getPhraseSpan, getPhraseText, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
-import { hasCategory } from '../../grammar/token';
+import { hasCategory, type Token } from '../../grammar/token';
 import { ADDRESS_CODES } from '../../locales/en/annotation/connective-words';
 
 const MAX_REGION_CODE_LENGTH = 3;
@@ -28,20 +27,15 @@ export function formatVenue(phrases: readonly Phrase[]): string {
   return names.join(', ');
 }
 
-/** A state, province or compass code keeps its capitals. */
+/** A state, province or compass code. */
+function isAddressCode(token: Token): boolean {
+  return token.text.length <= MAX_REGION_CODE_LENGTH && (hasCategory(token, 'region') || ADDRESS_CODES.has(token.text));
+}
+
 function formatAddressLine(phrase: Phrase): string {
-  const { line, startIndex, endIndex } = phrase;
-  const printedText = getPhraseText(phrase);
-  let text = formatName(printedText);
-  if (text === printedText) return text;
-  const offset = getPhraseSpan(phrase).start;
-  for (const token of line.tokens.slice(startIndex + 1, endIndex)) {
-    const isCode = hasCategory(token, 'region') || ADDRESS_CODES.has(token.text);
-    if (!isCode || token.text.length > MAX_REGION_CODE_LENGTH) continue;
-    text =
-      text.slice(0, token.start - offset) + line.text.slice(token.start, token.end) + text.slice(token.end - offset);
-  }
-  return text;
+  const codeTokens = phrase.line.tokens.slice(phrase.startIndex + 1, phrase.endIndex).filter(isAddressCode);
+  const codes = codeTokens.map(({ start }) => phrase.line.text.slice(start).replace(/\W.*/, ''));
+  return formatName(getPhraseText(phrase), codes);
 }
 
 export function formatAddress(phrases: readonly Phrase[]): string {

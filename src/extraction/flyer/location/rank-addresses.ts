@@ -1,9 +1,6 @@
-import { VENUE_NOUN_CUES } from './location-lines';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
-import { createPhrase, getPhraseSpan, isFunctionWord } from '../../annotation/phrase';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import type { SpanOf } from '../../grammar/span';
-import { hasCategory } from '../../grammar/token';
 import { getRelativeDistance, getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import { addFeature, insertRanked, type Score } from '../../scoring';
@@ -30,31 +27,6 @@ export interface AddressCandidate extends Score<keyof typeof ADDRESS_WEIGHTS> {
   span: SpanOf<'address'>;
 }
 
-/** Returns the index after a venue that is named after the street of `span`, as "Canal Street Plaza" is, or -1. */
-function findVenueNameEnd({ tokens, tokenCues }: AnnotatedLine, { startIndex }: SpanOf<'address'>): number {
-  let endIndex = -1;
-  let followsSuffix = false;
-  for (let index = startIndex; tokens[index]?.kind === 'word' && !isFunctionWord(tokens[index]); index++) {
-    if (followsSuffix && (tokenCues[index] ?? 0) & VENUE_NOUN_CUES) endIndex = index + 1;
-    followsSuffix ||= index > startIndex && hasCategory(tokens[index], 'streetSuffix');
-  }
-  return endIndex;
-}
-
-/** Returns the part of `span` after any venue name, or `null` when nothing remains. */
-function removeVenueName(line: AnnotatedLine, span: SpanOf<'address'>): SpanOf<'address'> | null {
-  const nameEndIndex = findVenueNameEnd(line, span);
-  if (nameEndIndex < 0) return span;
-  const locality = createPhrase(line, nameEndIndex, span.endIndex);
-  if (!locality) return null;
-  return {
-    ...span,
-    ...getPhraseSpan(locality),
-    startIndex: locality.startIndex,
-    value: { ...span.value, hasStreet: false },
-  };
-}
-
 function scoreAddress(line: AnnotatedLine, span: SpanOf<'address'>, page: Page): AddressCandidate {
   const candidate: AddressCandidate = { weights: ADDRESS_WEIGHTS, score: 0, features: [], line, span };
   const nearbyCues = line.cues | (line.above?.cues ?? 0);
@@ -79,9 +51,8 @@ export function rankAddresses(
   const candidates: AddressCandidate[] = [];
   for (const line of lines) {
     for (const span of line.spans) {
-      const address = span.kind === 'address' ? removeVenueName(line, span) : null;
-      if (!address) continue;
-      const candidate = scoreAddress(line, address, page);
+      if (span.kind !== 'address') continue;
+      const candidate = scoreAddress(line, span, page);
       if (timingLine) addFeature(candidate, 'distanceFromTiming', getRelativeDistance(page, line, timingLine));
       if (titleLines.includes(line)) addFeature(candidate, 'inTitle');
       if (candidate.score >= MIN_ADDRESS_SCORE) insertRanked(candidates, candidate);

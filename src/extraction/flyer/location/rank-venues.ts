@@ -1,8 +1,7 @@
-import { VENUE_NOUN_CUES } from './location-lines';
+import { listVenuePhrases } from './list-venue-phrases';
 import { MAX_ADJACENT_DISTANCE, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
-import { listVenuePhrases } from './venue-phrases';
 import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isRoomNumber } from '../../annotation/rooms';
 import type { Token } from '../../grammar/token';
 import { getRelativeDistance } from '../../layout/line-metrics';

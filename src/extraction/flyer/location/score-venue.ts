@@ -1,6 +1,6 @@
-import { NON_LOCATION_CUES, VENUE_NOUN_CUES } from './location-lines';
+import { NON_LOCATION_CUES } from './find-name-phrase';
 import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
-import { combineCues, CUES, hasCue } from '../../annotation/cues';
+import { combineCues, CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
 import { getTokenText } from '../../grammar/token';

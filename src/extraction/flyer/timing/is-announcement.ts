@@ -1,6 +1,6 @@
 import type { DateCandidate } from './rank-dates';
 import type { TimeCandidate } from './rank-times';
-import { CUES } from '../../annotation/cues';
+import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { hasFeature } from '../../scoring';
 import type { Flyer } from '../flyer';
 
@@ -34,7 +34,7 @@ export function isAnnouncement(
   if (date) score += hasCalendarDate ? weights.calendarDate : weights.partialDate;
   if (time && (date || hasFeature(time, 'meridiem') || hasFeature(time, 'range'))) score += weights.time;
   if (cues & (CUES.eventNoun | CUES.invitation | CUES.appointment)) score += weights.eventWord;
-  if (cues & (CUES.venueNoun | CUES.weakVenueNoun | CUES.venueLabel)) score += weights.venueWord;
+  if (cues & (VENUE_NOUN_CUES | CUES.venueLabel)) score += weights.venueWord;
   if (daysAhead < 0) score += weights.pastDate;
   if (!hasCalendarDate && date?.span.kind !== 'recurrence' && cues & CUES.openingHours) score += weights.openingHours;
   if (cues & CUES.notice) score += weights.notice;

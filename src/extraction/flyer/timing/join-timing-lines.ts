@@ -1,7 +1,8 @@
 import { getFirstDate } from './rank-dates';
 import { confirmDottedDate, findDateBadge } from './recover-date';
-import { type AnnotatedLine, annotateLine, getLastText } from '../../annotation/annotated-line';
+import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
 import { isDayName } from '../../annotation/field-spans';
+import { getLastText } from '../../annotation/line-text';
 import type { Category } from '../../grammar/categories';
 import { isTemporalSpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';

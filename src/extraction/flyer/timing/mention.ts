@@ -1,8 +1,8 @@
-import { type AnnotatedLine, countTextTokens, getLastText } from '../../annotation/annotated-line';
+import { type AnnotatedLine, countTextTokens } from '../../annotation/annotated-line';
 import { combineCues, type CueMask } from '../../annotation/cues';
+import { getLastText, hasOpenEnding } from '../../annotation/line-text';
 import type { Span } from '../../grammar/span';
 import { getLineGap } from '../../layout/line-metrics';
-import { OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 
 /** One date or time on the page. */
 export interface Mention {
@@ -21,8 +21,8 @@ const MIN_PROSE_TOKEN_COUNT = 8;
 function getHeadingCues(line: AnnotatedLine): CueMask {
   const { above } = line;
   if (!above || above.cues === 0 || above.fieldSpans.length > 0 || getLineGap(above, line) > MAX_HEADING_GAP) return 0;
-  const lastText = getLastText(above);
-  const isHeading = above.tokens.length <= MAX_HEADING_TOKEN_COUNT || lastText === ':' || OPEN_ENDINGS.has(lastText);
+  const isHeading =
+    above.tokens.length <= MAX_HEADING_TOKEN_COUNT || getLastText(above) === ':' || hasOpenEnding(above);
   return isHeading ? above.cues : 0;
 }
 

@@ -2,6 +2,7 @@ import { isInProse, listMentions, type Mention } from './mention';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isClockSpan, isDayName } from '../../annotation/field-spans';
+import { isLowercaseWord } from '../../annotation/line-text';
 import { isDaySpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
@@ -66,7 +67,7 @@ function addContextFeatures(candidate: DateCandidate, page: Page): void {
     addFeature(candidate, 'size', getRelativeSize(page, line));
   } else {
     const lastToken = line.tokens[span.endIndex - 1];
-    const isLowercase = lastToken?.kind === 'word' && !lastToken.isCapitalized;
+    const isLowercase = isLowercaseWord(lastToken);
     addFeature(candidate, 'partOfName');
     if (isLowercase || getFirstDate(span)?.type === 'offset') addFeature(candidate, 'commonWord');
   }

@@ -1,10 +1,9 @@
 import { isInProse, listMentions, type Mention } from './mention';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
-import { isClockSpan } from '../../annotation/field-spans';
+import { getStartClock, isClockSpan } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
-import type { ClockTime } from '../../grammar/values';
 import { getRelativeDistance, getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import { addFeature, insertRanked, type Score } from '../../scoring';
@@ -37,11 +36,6 @@ const MIN_TIME_SCORE = -5;
 const MAX_LATENT_DISTANCE = 0.06;
 
 export interface TimeCandidate extends Mention, Score<keyof typeof TIME_WEIGHTS> {}
-
-export function getStartClock(span: Span): ClockTime | undefined {
-  if (span.kind === 'timeRange') return span.value.start;
-  return span.kind === 'time' || span.kind === 'doorsTime' ? span.value : undefined;
-}
 
 function isPossibleTime(span: Span, { tokens }: AnnotatedLine): boolean {
   if (!isClockSpan(span)) return false;

@@ -1,6 +1,6 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import type { Span } from '../../grammar/span';
-import { getTokenValue, hasCategory } from '../../grammar/token';
+import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
+import { hasCategory } from '../../grammar/token';
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 
 /** Multiple of the text height of the larger line. */
@@ -36,28 +36,18 @@ export function findDateBadge(lines: readonly AnnotatedLine[]): AnnotatedLine[] 
   return badge;
 }
 
-/** Returns `line` with "5.12" read as a date, if that starts the line or follows its weekday. */
+/** Returns `line` with its dotted number read as a date, unless that is part of a longer span or precedes a name. */
 export function confirmDottedDate(line: AnnotatedLine): AnnotatedLine | null {
-  const { tokens, lineIndex } = line;
-  const startIndex = tokens.findIndex((token) => token.kind !== 'symbol' && !hasCategory(token, 'weekday'));
-  const token = startIndex < 0 ? undefined : tokens[startIndex];
-  const value = getTokenValue(token, 'dottedDate');
-  const isOutside = (span: Span): boolean => span.endIndex <= startIndex || span.startIndex > startIndex;
-  const isAlone = line.spans.every((span) => isOutside(span) || span.endIndex - span.startIndex === 1);
-  if (!token || !value || !isAlone || hasCategory(tokens[startIndex + 1], 'name')) return null;
-  const { start, end } = token;
-  const date: Span = {
-    kind: 'date',
-    value,
-    lineIndex,
-    start,
-    end,
-    startIndex,
-    endIndex: startIndex + 1,
-    isLatent: true,
-    ruleId: 'dotted-date',
+  const date = findDottedDate(line);
+  if (!date || hasCategory(line.tokens[date.endIndex], 'name')) return null;
+  if (
+    line.spans.some((span) => span.start <= date.start && span.end >= date.end && span.endIndex - span.startIndex > 1)
+  )
+    return null;
+  return {
+    ...line,
+    spans: replaceOverlaps(line.spans, date),
+    fieldSpans: replaceOverlaps(line.fieldSpans, date),
+    parts: [line],
   };
-  const insertDate = (spans: Span[]): Span[] =>
-    [...spans.filter(isOutside), date].sort((first, second) => first.start - second.start);
-  return { ...line, spans: insertDate(line.spans), fieldSpans: insertDate(line.fieldSpans), parts: [line] };
 }

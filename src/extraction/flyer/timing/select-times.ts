@@ -1,6 +1,7 @@
-import { getStartClock, type TimeCandidate } from './rank-times';
+import type { TimeCandidate } from './rank-times';
 import type { ReasonCode } from '../../../domain/field-evidence';
 import { CUES } from '../../annotation/cues';
+import { getStartClock } from '../../annotation/field-spans';
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
 import { isSameBlock } from '../../layout/line-metrics';
 import { hasFeature } from '../../scoring';

@@ -17,7 +17,7 @@ const MIN_CONFIDENT_MARGIN = 1;
 const MIN_CONFIDENT_LINK_SCORE = 0.4;
 /** Beside mixed-case lines, a line of capitals up to this length is kept as an acronym. */
 const MAX_ACRONYM_LENGTH = 4;
-const SEPARATORS = /[\s!-/:-@]/g;
+const SEPARATORS = /[\s!"'(),.:;?-]/g;
 
 /** Punctuation between the lines of a heading belongs to it; around it, only a question mark does. */
 function getHeadingSpans(phrases: readonly Phrase[]): SourceSpan[] {

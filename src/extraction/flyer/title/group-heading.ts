@@ -1,10 +1,10 @@
-import { findAdjacentLine } from './adjacent-line';
+import { findAdjacentLine } from './find-adjacent-line';
 import { scoreLink } from './score-link';
 import { findTitlePhrase, isConnective } from './title-phrases';
-import { type AnnotatedLine, getFirstText } from '../../annotation/annotated-line';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isContinuation } from '../../annotation/line-text';
 import type { Phrase } from '../../annotation/phrase';
-import { CONTINUATIONS } from '../../locales/en/annotation/connective-words';
 
 const MAX_HEADING_LINE_COUNT = 6;
 
@@ -24,7 +24,7 @@ export interface Link {
 
 /** A line that consists of "&" has no word, yet joins the lines around it. */
 function findLinkedPhrase(line: AnnotatedLine): Phrase | null {
-  if (line.tokens.length > 1 || !CONTINUATIONS.has(getFirstText(line))) return findTitlePhrase(line);
+  if (line.tokens.length > 1 || !isContinuation(line)) return findTitlePhrase(line);
   return {
     line,
     startIndex: 0,

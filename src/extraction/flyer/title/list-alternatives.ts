@@ -1,6 +1,6 @@
 import { listVariants, type TitleVariant } from './list-variants';
 import type { TitleCandidate } from './score-heading';
-import { endsOpen, isBoilerplate, isConnective, isSentence, namesEvent, startsOpen } from './title-phrases';
+import { endsOpen, isBoilerplate, isConnective, isSentence, hasEventHeadNoun, startsOpen } from './title-phrases';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import type { Phrase } from '../../annotation/phrase';
 import { insertRanked } from '../../scoring';
@@ -33,7 +33,7 @@ function scoreForm(phrases: readonly Phrase[]): number {
   if (wordCount <= 1) score += weights.oneWord;
   if (startsOpen(first) || isConnective(last) || endsOpen(last)) score += weights.incomplete;
   if (isBoilerplate(first) || isBoilerplate(last)) score += weights.boilerplate;
-  if (phrases.some(namesEvent)) score += weights.eventNoun;
+  if (phrases.some(hasEventHeadNoun)) score += weights.eventNoun;
   if (isSentence(first) || isSentence(last)) score += weights.sentence;
   return score;
 }
@@ -51,11 +51,13 @@ export function listAlternatives(
   for (const heading of candidates) {
     const isRival = heading !== title;
     const headingScore = isRival ? weights.rival + weights.rivalMargin * Math.log2(1 + title.score - heading.score) : 0;
+    if (headingScore + weights.eventNoun < MIN_ALTERNATIVE_SCORE) break;
     const variants = listVariants(heading, candidates);
     if (isRival) variants.push({ phrases: heading.phrases, score: 0 });
     const forms: TitleVariant[] = [];
     for (const { phrases, score } of variants) {
-      if (!phrases.some(isLocation)) insertRanked(forms, { phrases, score: headingScore + score + scoreForm(phrases) });
+      if (headingScore + score + weights.eventNoun < MIN_ALTERNATIVE_SCORE || phrases.some(isLocation)) continue;
+      insertRanked(forms, { phrases, score: headingScore + score + scoreForm(phrases) });
     }
     forms.forEach(({ phrases, score }, rank) => {
       if (score >= MIN_ALTERNATIVE_SCORE)

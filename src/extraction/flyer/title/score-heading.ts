@@ -8,12 +8,12 @@ import {
   isOrganization,
   isSentence,
   isVenue,
-  namesEvent,
-  startsLowercase,
+  hasEventHeadNoun,
   startsOpen,
 } from './title-phrases';
-import { type AnnotatedLine, endsWithCue, getLastText } from '../../annotation/annotated-line';
+import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { getLastText, isLowercaseWord } from '../../annotation/line-text';
 import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { isDaySpan } from '../../grammar/span';
 import { getCenterX, getWidth } from '../../layout/geometry';
@@ -114,7 +114,7 @@ function addWordingFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
     cues |= phrase.cues;
     wordCount += phrase.wordCount;
   }
-  if (candidate.phrases.some(namesEvent)) {
+  if (candidate.phrases.some(hasEventHeadNoun)) {
     addFeature(candidate, 'eventNoun');
     if (wordCount <= 2 && last.lastWordCues & CUES.format) addFeature(candidate, 'formatOnly');
   } else {
@@ -130,7 +130,7 @@ function addWordingFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
   if (isSentence(seed)) addFeature(candidate, 'sentence');
   if (getLastText(last.line) === '?') addFeature(candidate, 'question');
   if (isList(seed)) addFeature(candidate, 'list');
-  if (startsLowercase(first)) addFeature(candidate, 'lowercaseStart');
+  if (isLowercaseWord(first.line.tokens[first.startIndex])) addFeature(candidate, 'lowercaseStart');
   if (startsOpen(first) || endsOpen(last)) addFeature(candidate, 'incomplete');
   if (wordCount > MAX_TYPICAL_WORD_COUNT) addFeature(candidate, 'excessWord', wordCount - MAX_TYPICAL_WORD_COUNT);
 }

@@ -8,13 +8,14 @@ import {
   isSentence,
   isVenue,
 } from './title-phrases';
-import { type AnnotatedLine, getFirstText, getLastText, isUppercase } from '../../annotation/annotated-line';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
+import { getFirstText, getLastText, hasOpenEnding, isContinuation, isUppercase } from '../../annotation/line-text';
 import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { getAlignmentOffset, getHorizontalGap, getWidth } from '../../layout/geometry';
 import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
-import { ARTICLES, CONTINUATIONS, OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
+import { ARTICLES, OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 
 /** Differences of size are counted in doublings, and gaps in text heights. */
 const STYLE_WEIGHTS = {
@@ -125,9 +126,9 @@ function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: nu
   const lastText = getLastText(upper.line);
   const firstText = getFirstText(lower.line);
   let score = 0;
-  if (OPEN_ENDINGS.has(lastText)) score += weights.openEnding;
+  if (hasOpenEnding(upper.line)) score += weights.openEnding;
   if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
-  if (CONTINUATIONS.has(firstText) || (wordCount === 1 && OPEN_ENDINGS.has(firstText))) score += weights.continuation;
+  if (isContinuation(lower.line) || (wordCount === 1 && OPEN_ENDINGS.has(firstText))) score += weights.continuation;
   if (firstText === '[') score += weights.beforeParenthesis;
   if (added === lower && isConnective(lower)) score += weights.connective;
   else if (ARTICLES.has(firstText)) score += weights.beforeArticle;

@@ -1,6 +1,7 @@
-import { type AnnotatedLine, endsWithCue, getFirstText } from '../../annotation/annotated-line';
+import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
+import { getFirstText } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
 import {
@@ -109,11 +110,6 @@ export function endsOpen({ line, endIndex }: Phrase): boolean {
   return token?.kind === 'word' && OPEN_ENDINGS.has(token.text);
 }
 
-export function startsLowercase({ line, startIndex }: Phrase): boolean {
-  const token = line.tokens[startIndex];
-  return token?.kind === 'word' && !token.isCapitalized;
-}
-
 export function isSentence(phrase: Phrase): boolean {
   return (hasCue(phrase, CUES.sentenceWord) ? phrase.wordCount : phrase.lowercaseCount) >= MIN_SENTENCE_WORD_COUNT;
 }
@@ -130,7 +126,7 @@ export function isBoilerplate(phrase: Phrase): boolean {
 }
 
 /** In "Lecture Hall" and "Dance Society", the event noun only qualifies the noun after it. */
-export function namesEvent({ line: { tokenCues }, startIndex, endIndex, cues }: Phrase): boolean {
+export function hasEventHeadNoun({ line: { tokenCues }, startIndex, endIndex, cues }: Phrase): boolean {
   if ((cues & CUES.eventNoun) === 0) return false;
   for (let index = startIndex; index < endIndex; index++) {
     const nextCues = tokenCues[index + 1] ?? 0;
@@ -140,11 +136,11 @@ export function namesEvent({ line: { tokenCues }, startIndex, endIndex, cues }: 
 }
 
 export function isOrganization(phrase: Phrase): boolean {
-  return hasCue(phrase, CUES.organization) && !namesEvent(phrase);
+  return hasCue(phrase, CUES.organization) && !hasEventHeadNoun(phrase);
 }
 
 export function isVenue(phrase: Phrase): boolean {
-  if (namesEvent(phrase)) return false;
+  if (hasEventHeadNoun(phrase)) return false;
   if (VENUE_PREPOSITIONS.has(getFirstText(phrase.line))) return !isConnective(phrase);
   return hasCue(phrase, CUES.venueNoun) && phrase.wordCount > 1;
 }

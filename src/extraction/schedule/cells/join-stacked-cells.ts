@@ -1,5 +1,5 @@
 import { type Cell, createCell, hasDay, hasText, replaceCells } from './cell';
-import { getFirstText, getLastText } from '../../annotation/annotated-line';
+import { getFirstText, getLastText } from '../../annotation/line-text';
 import { hasCategory } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
 import { joinLines } from '../../layout/join-lines';

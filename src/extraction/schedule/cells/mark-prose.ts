@@ -1,6 +1,7 @@
 import { type Cell, hasText } from './cell';
-import { countTextTokens, getLastText } from '../../annotation/annotated-line';
+import { countTextTokens } from '../../annotation/annotated-line';
 import { combineCues, CUES, hasCue } from '../../annotation/cues';
+import { getLastText } from '../../annotation/line-text';
 import { isFunctionWord } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';

@@ -1,5 +1,5 @@
-import { getFirstText } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { getFirstText } from '../../annotation/line-text';
 import type { TextValues } from '../../flyer/describe-flyer';
 import { getTokenText } from '../../grammar/token';
 import { estimateFontSize, hasSmallerFont } from '../../layout/font-size';

@@ -1,6 +1,6 @@
 import { getVenueLikelihood } from './venue-likelihood';
-import { getFirstText, getLastText } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { getFirstText, getLastText } from '../../annotation/line-text';
 import type { Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
 import { estimateFontSize } from '../../layout/font-size';

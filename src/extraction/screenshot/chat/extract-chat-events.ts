@@ -2,6 +2,7 @@ import { hasUnroundedClock, isTimestampOf, removeTrailingClock } from './bubble-
 import { type ChatLayout, readChatLayout } from './chat-layout';
 import { isChat, isOutgoing } from './is-chat';
 import { isSenderHeader, isSenderLabel, readName } from './senders';
+import { getLineSpan } from '../../annotation/line-text';
 import { findSpan, isTemporalSpan } from '../../grammar/span';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
@@ -11,7 +12,6 @@ import { extractConversationEvents } from '../conversation/extract-conversation-
 import { isContentWord } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
 import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
-import { getLineSpan } from '../screen/text-values';
 import { resolveSentDay } from '../screen/timestamps';
 
 /** Multiple of the median text height, from the top of the status bar. */

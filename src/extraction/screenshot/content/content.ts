@@ -1,7 +1,6 @@
 import { listDocumentDates } from './document-dates';
 import { readEmail } from './read-email';
 import { isTemporalSpan } from '../../grammar/span';
-import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
 import { QUOTE_ATTRIBUTIONS } from '../../locales/en/sentence/vocabulary/line-labels';
 import type { Reference } from '../../resolution/reference';
@@ -9,15 +8,12 @@ import type { ExtractionContext } from '../../types';
 import { type LabelledField, readLabelledFields } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import { countRole, getRole, type Screen } from '../screen/screen';
-import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
 import { createSentContext, hasDay, resolveSentDay } from '../screen/timestamps';
 
 /** What a screen other than a chat says, without the text that its app adds. */
 export interface Content {
   screen: Screen;
   lines: PageLine[];
-  /** `lines`, grouped where their text wraps. */
-  paragraphs: PageLine[][];
   fields: LabelledField[];
   /** A heading or a badge says so. A tab or a table cell does not count. */
   isCancelled: boolean;
@@ -38,8 +34,6 @@ const CHROME_ROLES: (RoleKind | undefined)[] = [
   'smallPrint',
   'openingStatus',
 ];
-/** Multiple of the median text height that a line can fill before it wraps. */
-const MIN_TEXT_WIDTH = 16;
 const APP_PAGE_ROLES: RoleKind[] = [
   'confirmation',
   'confirmedTitle',
@@ -65,7 +59,8 @@ function listControls(screen: Screen, row: PageLine[]): PageLine[] {
 
 /** After the first day, a signature, a quoted message or a list of other events ends the content. */
 function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
-  const controls = new Set(screen.page.rows.flatMap((row) => listControls(screen, row)));
+  const controlRows = countRole(screen, 'control') > 0 ? screen.page.rows : [];
+  const controls = new Set(controlRows.flatMap((row) => listControls(screen, row)));
   const mainLines: PageLine[] = [];
   let followsDay = false;
   for (const line of lines) {
@@ -87,12 +82,9 @@ export function readContent(screen: Screen, reference: Reference): Content {
   const lines = mainLines.filter((line) => !excludedLines.has(line));
   if (email?.subject && hasDay(email.subject) && !lines.some(hasDay)) lines.unshift(email.subject);
   const sentDay = email?.sentDay ?? (documentDates[0] ? resolveSentDay(documentDates[0].spans, reference) : null);
-  const { bounds, medianTextHeight } = screen.page;
-  const maxWidth = Math.max(getMaxWidth(screen.lines), Math.min(getWidth(bounds), MIN_TEXT_WIDTH * medianTextHeight));
   return {
     screen,
     lines,
-    paragraphs: groupTextBlocks(screen.page, lines).flatMap((block) => splitParagraphs(block, maxWidth)),
     fields: readLabelledFields(screen, lines),
     isCancelled: screen.page.rows.some((row) => row.length === 1 && getRole(screen, row[0]) === 'cancellation'),
     isAppPage: email !== null || APP_PAGE_ROLES.some((kind) => countRole(screen, kind) > 0),

@@ -58,7 +58,7 @@ function isList(events: readonly ExtractedEvent[]): boolean {
 }
 
 /** A confirmation rarely lists events, and a few entries of mixed form can be the dates of one record. */
-function isDoubtfulList({ screen, isEmail }: Content, events: readonly ExtractedEvent[]): boolean {
+function isAmbiguousList({ screen, isEmail }: Content, events: readonly ExtractedEvent[]): boolean {
   if (isEmail || countRole(screen, 'confirmation') + countRole(screen, 'confirmedTitle') === 1) return true;
   return events.length <= MIN_DECISIVE_EVENT_COUNT && events.some(({ allDay }) => allDay !== events[0]?.allDay);
 }
@@ -73,7 +73,7 @@ export function extractListEvents(content: Content): ExtractedEvent[] | null {
   const page = { ...screen.page, lines, rows: groupRows(lines), bounds: getBoundingBox(lines) };
   const events = extractScheduleEvents(page, context);
   if (!events || !isList(events)) return null;
-  if (isDoubtfulList(content, events))
+  if (isAmbiguousList(content, events))
     for (const event of events) event.fields.start = flagField(event.fields.start, { code: 'layout-ambiguous' });
   return events;
 }

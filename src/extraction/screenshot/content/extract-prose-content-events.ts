@@ -1,21 +1,34 @@
 import type { Content } from './content';
-import { readEventName } from './event-names';
 import { extractListEvents } from './extract-list-events';
+import { readEventName } from './read-event-name';
+import { getWidth } from '../../layout/geometry';
+import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import type { ExtractedEvent } from '../../types';
 import { extractConversationEvents } from '../conversation/extract-conversation-events';
 import { findField } from '../screen/labelled-fields';
 import { countRole } from '../screen/screen';
-import { isHeading, isSentence } from '../screen/text-blocks';
+import { getMaxWidth, groupTextBlocks, isHeading, isSentence, splitParagraphs } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
+
+/** Multiple of the median text height that a line can fill before it wraps. */
+const MIN_TEXT_WIDTH = 16;
+
+/** Groups the lines of `content` where their text wraps. */
+function listParagraphs({ screen, lines }: Content): PageLine[][] {
+  const { bounds, medianTextHeight } = screen.page;
+  const maxWidth = Math.max(getMaxWidth(screen.lines), Math.min(getWidth(bounds), MIN_TEXT_WIDTH * medianTextHeight));
+  return groupTextBlocks(screen.page, lines).flatMap((block) => splitParagraphs(block, maxWidth));
+}
 
 /** Reads an email or a post that states its days in sentences. Returns `null` when a day has a line of its own. */
 export function extractProseContentEvents(content: Content, reference: Reference): ExtractedEvent[] | null {
-  const { screen, lines, paragraphs, fields, isEmail, subject, sentDay } = content;
+  const { screen, lines, fields, isEmail, subject, sentDay } = content;
   const { page, roles } = screen;
   const hasHeading = lines.some((line) => isHeading(line, page) && !roles.has(line));
   if ((hasHeading && !isEmail && sentDay === null && countRole(screen, 'courtesy') === 0) || findField(fields, 'start'))
     return null;
+  const paragraphs = listParagraphs(content);
   const datedParagraphs = paragraphs.filter((paragraph) => paragraph[0] !== subject && paragraph.some(hasDay));
   if (!datedParagraphs.every(isSentence)) return null;
   const isLetter = isEmail || countRole(screen, 'signOff') + countRole(screen, 'confirmation') > 0;

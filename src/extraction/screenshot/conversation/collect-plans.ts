@@ -1,4 +1,4 @@
-import { applyCancellation } from './cancellations';
+import { applyCancellation } from './apply-cancellation';
 import { type Activity, isDescriptiveTerm } from './find-activity';
 import {
   createPlan,
@@ -71,13 +71,13 @@ function settleConflict(plan: Plan, utterance: Utterance, changed: Proposal): bo
   if (hasOwnTopic(utterance) && !isSameActivity(plan.activity, utterance.activity)) {
     if (findSlotSpan(utterance, 'time') || !isComplete(plan.proposal)) {
       plan.alternative = changed;
-      plan.isContested = true;
+      plan.isAmbiguous = true;
     }
     return false;
   }
   plan.alternative = plan.proposal;
   plan.proposal = changed;
-  plan.isContested = false;
+  plan.isAmbiguous = false;
   plan.isCancelled = false;
   plan.shiftMinutes = 0;
   return true;
@@ -96,7 +96,7 @@ function updatePlan(plan: Plan, utterance: Utterance, reference: Reference): boo
   const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
   if (option === null && (isOtherDay || hasOtherTime(plan.proposal, proposal)))
     return settleConflict(plan, utterance, merged);
-  if (utterance.stance === 'proposal') plan.isContested = false;
+  if (utterance.stance === 'proposal') plan.isAmbiguous = false;
   plan.proposal = merged;
   return true;
 }

@@ -1,7 +1,7 @@
 import type { Plan } from './plan';
 import { isQuestion, type Utterance } from './read-utterances';
 import { CUES } from '../../annotation/cues';
-import { matchCues } from '../../annotation/match-cues';
+import { containsCue } from '../../annotation/match-cues';
 import type { TextValue } from '../../assemble-event';
 import type { Term } from '../../grammar/terms';
 import { joinValues } from '../../join-values';
@@ -14,7 +14,7 @@ function isDetail(utterance: Utterance): boolean {
   if (clause.details.length > 0) return true;
   if (stance === 'logistics' || stance === 'arrival') return clause.timingSpans.length > 0;
   if (stance !== 'neutral' || isQuestion(utterance)) return false;
-  return matchCues(clause.terms.map(({ token }) => token)).some((cues) => cues & CUES.detail);
+  return containsCue(clause.terms, CUES.detail);
 }
 
 function continuesSentence({ statement, clause }: Utterance, next: Utterance): boolean {

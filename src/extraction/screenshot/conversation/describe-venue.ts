@@ -1,5 +1,5 @@
 import type { Conversation } from './conversation';
-import { findProperNameEnd, isDescriptiveTerm, isProperTerm } from './find-activity';
+import { findProperNameEnd, isDescriptiveTerm, isProperNameTerm } from './find-activity';
 import type { Plan } from './plan';
 import type { Utterance } from './read-utterances';
 import { isAffirmative } from './select-proposed-spans';
@@ -19,7 +19,7 @@ const VENUE_WEIGHTS = {
   labelled: 5,
   answersQuestion: 3,
   suggested: 2,
-  placeNoun: 2.5,
+  venueNoun: 2.5,
   /** "Luca's", "The Anchor". */
   venueForm: 2,
   besideAddress: 3,
@@ -44,10 +44,10 @@ interface VenueCandidate extends Score<keyof typeof VENUE_WEIGHTS> {
 /** Returns the name in "Oak Dental: your visit is on Friday" or "this is Ana from Oak Dental". */
 export function findBusinessName({ clause: { terms, lineText } }: Utterance): TextValue | null {
   const employerIndex =
-    1 + terms.findIndex(({ text }, index) => text === 'from' && index > 0 && isProperTerm(terms[index - 1]));
+    1 + terms.findIndex(({ text }, index) => text === 'from' && index > 0 && isProperNameTerm(terms[index - 1]));
   const employer = employerIndex > 0 ? terms.slice(employerIndex, findProperNameEnd(terms, employerIndex)) : [];
   if (employer.length > 1) return createTextValue(lineText, employer, 'businessSender');
-  if (terms[0]?.start !== 0 || !isProperTerm(terms[0])) return null;
+  if (terms[0]?.start !== 0 || !isProperNameTerm(terms[0])) return null;
   const endIndex = terms.slice(0, MAX_BUSINESS_TERM_COUNT).findIndex(({ text }) => text === ':' || text === '-');
   if (endIndex < 2 || findProperNameEnd(terms, 0) < endIndex || terms[endIndex + 1]?.span) return null;
   return createTextValue(lineText, terms.slice(0, endIndex), 'businessSender');
@@ -58,7 +58,7 @@ function createCandidate(utterance: Utterance, value: TextValue): VenueCandidate
 }
 
 /** Includes a kind of place in lowercase: "Oak Hill car park". */
-function findPlaceNameEnd(terms: readonly Term[], startIndex: number): number {
+function findVenueNameEnd(terms: readonly Term[], startIndex: number): number {
   const nameEnd = findProperNameEnd(terms, startIndex);
   if (!isDescriptiveTerm(terms[nameEnd])) return nameEnd;
   return (
@@ -74,9 +74,9 @@ function findPlaceNameEnd(terms: readonly Term[], startIndex: number): number {
 /** Scores a proper name that no preposition introduces, as in the answer to "where?". */
 function scoreBareName(utterance: Utterance, previous: Utterance | undefined, next?: Utterance): VenueCandidate | null {
   const { terms, lineText, address } = utterance.clause;
-  let startIndex = terms.findIndex((term) => isProperTerm(term) && !utterance.activity?.terms.includes(term));
+  let startIndex = terms.findIndex((term) => isProperNameTerm(term) && !utterance.activity?.terms.includes(term));
   if (startIndex < 0) return null;
-  const endIndex = findPlaceNameEnd(terms, startIndex);
+  const endIndex = findVenueNameEnd(terms, startIndex);
   const hasArticle = getTermText(terms, startIndex - 1) === 'the';
   const lead = terms.slice(0, hasArticle ? startIndex - 1 : startIndex);
   const isSuggested = VENUE_SUGGESTIONS.occursIn(lead.slice(-2));
@@ -87,7 +87,7 @@ function scoreBareName(utterance: Utterance, previous: Utterance | undefined, ne
   const candidate = createCandidate(utterance, createTextValue(lineText, name, 'properName'));
   if (isSuggested) addFeature(candidate, 'suggested');
   if (previous && VENUE_QUESTIONS.occursIn(previous.clause.terms)) addFeature(candidate, 'answersQuestion');
-  if (name.slice(-2).some(isPlaceTerm)) addFeature(candidate, 'placeNoun');
+  if (name.slice(-2).some(isPlaceTerm)) addFeature(candidate, 'venueNoun');
   if (hasArticle || getTermText(terms, endIndex - 1) === "'s") addFeature(candidate, 'venueForm');
   else if (name.length > 1) addFeature(candidate, 'severalWords');
   if (address ?? next?.clause.terms[0]?.span?.kind === 'address') addFeature(candidate, 'besideAddress');

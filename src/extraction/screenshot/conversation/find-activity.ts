@@ -67,14 +67,18 @@ function findPhraseEnd(terms: readonly Term[], nounEnd: number): number {
   return getTermText(terms, endIndex) === "'s" && isDescriptiveTerm(terms[endIndex + 1]) ? endIndex + 2 : endIndex;
 }
 
-export function isProperTerm(term: Term | undefined): boolean {
+export function isProperNameTerm(term: Term | undefined): boolean {
   return term?.token.isCapitalized === true && isDescriptiveTerm(term);
 }
 
 export function findProperNameEnd(terms: readonly Term[], startIndex: number): number {
   let endIndex = startIndex;
-  for (let index = startIndex; isProperTerm(terms[index]) || NAME_CONNECTORS.has(getTermText(terms, index)); index++) {
-    if (isProperTerm(terms[index]) || getTermText(terms, index) === "'s") endIndex = index + 1;
+  for (
+    let index = startIndex;
+    isProperNameTerm(terms[index]) || NAME_CONNECTORS.has(getTermText(terms, index));
+    index++
+  ) {
+    if (isProperNameTerm(terms[index]) || getTermText(terms, index) === "'s") endIndex = index + 1;
   }
   return endIndex;
 }

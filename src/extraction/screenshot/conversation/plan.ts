@@ -1,6 +1,6 @@
 import type { Activity } from './find-activity';
 import type { Utterance } from './read-utterances';
-import { getStartClock } from '../../flyer/timing/rank-times';
+import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import { areCompetingDays, getTimingSlot, listTimingClusters } from '../../locales/en/sentence/timing-clusters';
 import { getWeekday } from '../../resolution/calendar-math';
@@ -24,7 +24,7 @@ export interface Plan {
   /** The proposal that `proposal` replaced, or one that failed to replace it. */
   alternative: Proposal | null;
   /** The conversation does not settle between `proposal` and `alternative`. */
-  isContested: boolean;
+  isAmbiguous: boolean;
   isCancelled: boolean;
   /** A change relative to `proposal`: "an hour later". */
   shiftMinutes: number;
@@ -45,7 +45,7 @@ export function createPlan(anchor: Utterance, activity: Activity | null): Plan {
     activity,
     proposal,
     alternative: null,
-    isContested: false,
+    isAmbiguous: false,
     isCancelled: false,
     shiftMinutes: 0,
   };
@@ -66,9 +66,9 @@ export function getLastAnchor({ anchors }: Plan): Utterance {
   return anchors[anchors.length - 1] ?? anchors[0];
 }
 
-function isSameTime(first: Span | null | undefined, second: Span | undefined): boolean {
-  const firstClock = first && getStartClock(first);
-  const secondClock = second && getStartClock(second);
+function isSameTime(first: Span | undefined, second: Span | undefined): boolean {
+  const firstClock = getStartClock(first);
+  const secondClock = getStartClock(second);
   if (!firstClock || !secondClock) return false;
   if (firstClock.meridiem && secondClock.meridiem && firstClock.meridiem !== secondClock.meridiem) return false;
   return firstClock.hour % 12 === secondClock.hour % 12 && firstClock.minute === secondClock.minute;

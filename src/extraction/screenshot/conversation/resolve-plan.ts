@@ -2,8 +2,8 @@ import type { Conversation } from './conversation';
 import { findSlotSpan, getLastAnchor, type Plan, type Proposal } from './plan';
 import { isQuestion } from './read-utterances';
 import type { ReasonCode } from '../../../domain/field-evidence';
+import { getStartClock } from '../../annotation/field-spans';
 import { flagField } from '../../extracted-field';
-import { getStartClock } from '../../flyer/timing/rank-times';
 import type { Meridiem } from '../../grammar/values';
 import { formatEpochMinute, MINUTES_PER_DAY, parseEpochDay, parseEpochMinute } from '../../resolution/calendar-math';
 import type { ResolvedTiming } from '../../resolution/describe-timing';
@@ -41,7 +41,7 @@ function findDoubt(
   other: ResolvedTiming | undefined,
   conversation: Conversation,
 ): ReasonCode | null {
-  if (plan.isContested || plan.shiftMinutes !== 0 || (other && isUnanswered(plan, conversation)))
+  if (plan.isAmbiguous || plan.shiftMinutes !== 0 || (other && isUnanswered(plan, conversation)))
     return other && parseEpochDay(other.start) !== parseEpochDay(timing.start) ? 'multiple-dates' : 'multiple-times';
   if (hasUnknownReference(plan, conversation)) return 'reference-date-ambiguous';
   return timing.allDay && timing.start === timing.end ? 'time-missing' : null;

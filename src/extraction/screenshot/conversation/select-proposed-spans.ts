@@ -1,9 +1,9 @@
+import type { KindOf } from '../../grammar/phrase-table';
 import { confirmSpan, isTemporalSpan, type Span } from '../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../grammar/terms';
 import { STANCE_CUES, TRAILING_STANCE_CUES } from '../../locales/en/screenshot/conversation-phrases';
 import type { Clause } from '../../locales/en/sentence/read-clause';
 import { getTimingSlot } from '../../locales/en/sentence/timing-clusters';
-import type { KindOf } from '../phrase-table';
 
 type Stance = KindOf<typeof STANCE_CUES>;
 

@@ -1,7 +1,7 @@
 import { rankHeadings } from './rank-headings';
 import { describeUnnamedBooking, findStatedTitle } from './stated-titles';
 import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
-import { CUES } from '../../annotation/cues';
+import { VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import type { TextValue } from '../../assemble-event';
 import type { TextValues } from '../../flyer/describe-flyer';
@@ -32,10 +32,10 @@ function findLabelledVenue({ fields }: Content): TextValue | null {
 }
 
 /** A flyer's "Oak Tennis Club" can be its sponsor. An app's page has none, so there it is the venue. */
-function findPlaceName({ lines }: Flyer, usedLines: readonly AnnotatedLine[]): TextValue | null {
+function findVenueName({ lines }: Flyer, usedLines: readonly AnnotatedLine[]): TextValue | null {
   const line = lines.find(
     (other) =>
-      endsWithCue(other, CUES.venueNoun | CUES.weakVenueNoun) &&
+      endsWithCue(other, VENUE_NOUN_CUES) &&
       other.tokens.length > 1 &&
       other.tokens.every(({ isCapitalized }) => isCapitalized) &&
       other.top > (usedLines[0]?.top ?? Infinity) &&
@@ -90,7 +90,7 @@ export function describeDetails(content: Content, flyer: Flyer, timingLines: rea
     findLabelledVenue(content),
     isZoneName(location.locationName, timingLines)
       ? null
-      : (location.locationName ?? findPlaceName(flyer, titleLines.concat(location.lines))),
+      : (location.locationName ?? findVenueName(flyer, titleLines.concat(location.lines))),
   );
   const isNamedAfterVenue =
     title !== null &&

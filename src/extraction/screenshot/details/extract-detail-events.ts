@@ -1,5 +1,5 @@
 import { describeDetails, isNoteLine } from './describe-details';
-import { findLabelledInterval, listLabelledQualifiers, listSpans } from './labelled-timing';
+import { findLabelledInterval, listLabelledQualifiers } from './labelled-timing';
 import { assembleEvent } from '../../assemble-event';
 import { extractFlyerEvents } from '../../flyer/extract-flyer-events';
 import { createFlyer } from '../../flyer/flyer';
@@ -12,7 +12,7 @@ import { resolveTimings } from '../../resolution/resolve-timings';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
 import { extractListEvents } from '../content/extract-list-events';
-import { isNoteField } from '../screen/labelled-fields';
+import { isNoteField, listSpans } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
 

@@ -1,10 +1,5 @@
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
-import type { PageLine } from '../../layout/page';
-import type { LabelledField } from '../screen/labelled-fields';
-
-export function listSpans(lines: readonly PageLine[] = []): Span[] {
-  return lines.flatMap(({ spans }) => spans);
-}
+import { type LabelledField, listLabelledSpans, listSpans } from '../screen/labelled-fields';
 
 /** Returns the first date and time among `spans` as the end of an event. */
 export function convertToEndSpans(spans: readonly Span[]): Span[] {
@@ -19,11 +14,9 @@ export function convertToEndSpans(spans: readonly Span[]): Span[] {
 
 /** Returns the spans of a page that labels both bounds, as a hotel's check-in and check-out do, or `null`. */
 export function findLabelledInterval(fields: readonly LabelledField[]): Span[] | null {
-  const listFieldSpans = (...kinds: LabelledField['kind'][]): Span[] =>
-    fields.flatMap(({ kind, values }) => (kinds.includes(kind) ? listSpans(values) : []));
-  const endSpans = convertToEndSpans(listFieldSpans('checkOut', 'end'));
+  const endSpans = convertToEndSpans(listLabelledSpans(fields, 'checkOut', 'end'));
   if (endSpans.length === 0) return null;
-  const startSpans = listFieldSpans('checkIn', 'start').map((span): Span =>
+  const startSpans = listLabelledSpans(fields, 'checkIn', 'start').map((span): Span =>
     span.kind === 'timeRange' ? { ...span, kind: 'time', value: span.value.start } : span,
   );
   return findSpan(startSpans, 'date') ? startSpans.concat(endSpans) : null;

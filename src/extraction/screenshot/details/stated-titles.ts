@@ -5,7 +5,7 @@ import { BOOKING_NOUNS, TITLE_PREFIXES, TITLE_SUFFIXES } from '../../locales/en/
 import { formatTitleWithPerson } from '../../locales/en/screenshot/title-templates';
 import { capitalizeTitle } from '../../text/create-title';
 import type { Content } from '../content/content';
-import { readEventName } from '../content/event-names';
+import { readEventName } from '../content/read-event-name';
 import { findField } from '../screen/labelled-fields';
 import { getRole } from '../screen/screen';
 import { isLargeType } from '../screen/text-blocks';

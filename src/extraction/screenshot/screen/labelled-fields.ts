@@ -1,10 +1,10 @@
 import type { LabelKind } from './line-roles';
 import type { Screen } from './screen';
 import { isNextLine } from './text-blocks';
-import { getLineSpan } from './text-values';
 import { listFieldSpans } from '../../annotation/field-spans';
+import { getLineSpan } from '../../annotation/line-text';
 import type { TextValue } from '../../assemble-event';
-import { isTemporalSpan } from '../../grammar/span';
+import { isTemporalSpan, type Span } from '../../grammar/span';
 import { joinValues } from '../../join-values';
 import { isSameRow } from '../../layout/grouping';
 import { sliceLine } from '../../layout/join-lines';
@@ -93,6 +93,15 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
 
 export function findField(fields: readonly LabelledField[], kind: LabelKind): LabelledField | undefined {
   return fields.find((field) => field.kind === kind);
+}
+
+export function listSpans(lines: readonly PageLine[] = []): Span[] {
+  return lines.flatMap(({ spans }) => spans);
+}
+
+/** Returns the spans in the values of the `fields` that have one of `kinds`. */
+export function listLabelledSpans(fields: readonly LabelledField[], ...kinds: LabelKind[]): Span[] {
+  return fields.flatMap(({ kind, values }) => (kinds.includes(kind) ? listSpans(values) : []));
 }
 
 export function isNoteField({ kind }: LabelledField): boolean {

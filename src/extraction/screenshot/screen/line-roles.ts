@@ -1,3 +1,6 @@
+import { isNextLine } from './text-blocks';
+import { hasOpenEnding, isLowercaseWord } from '../../annotation/line-text';
+import type { KindOf, PhraseMatch } from '../../grammar/phrase-table';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import type { Page, PageLine } from '../../layout/page';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
@@ -7,9 +10,6 @@ import {
   LINE_PREFIX_ROLES,
   WHOLE_LINE_ROLES,
 } from '../../locales/en/screenshot/line-roles';
-import type { KindOf, PhraseMatch } from '../phrase-table';
-import { isNextLine } from './text-blocks';
-import { OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
 import { SIGN_OFFS } from '../../locales/en/sentence/vocabulary/line-labels';
 
 export type LabelKind = KindOf<typeof FIELD_LABELS>;
@@ -95,7 +95,6 @@ export function findInheritedRole(
   page: Page,
 ): LineRole | null {
   if (!SENTENCE_ROLES.includes(kind) || !isNextLine(upper, line, page)) return null;
-  const isUnfinished =
-    endIndex > upper.tokens.length || OPEN_ENDINGS.has(getTokenText(upper.tokens, upper.tokens.length - 1));
-  return isUnfinished || /^[a-z]/.test(line.text) ? { kind, endIndex: 0, isLabel: false } : null;
+  const isUnfinished = endIndex > upper.tokens.length || hasOpenEnding(upper);
+  return isUnfinished || isLowercaseWord(line.tokens[0]) ? { kind, endIndex: 0, isLabel: false } : null;
 }

@@ -66,7 +66,7 @@ const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
 const MIN_EVIDENCE = 3;
 
 /** A title can consist of a label's or a control's words, and a flyer can say "Event cancelled if it rains". */
-function isHomonym({ kind, isLabel }: LineRole, line: PageLine, page: Page): boolean {
+function isFalseMatch({ kind, isLabel }: LineRole, line: PageLine, page: Page): boolean {
   if (kind === 'cancellation') return CONDITIONS.occursIn(line.tokens);
   return (isLabel || kind === 'control' || kind === 'smallPrint') && isHeading(line, page);
 }
@@ -81,7 +81,7 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
   page.lines.forEach((line, index, lines) => {
     const inheritedRole = upperRole && findInheritedRole(line, lines[index - 1] as PageLine, upperRole, page);
     const role = (upperRole = inheritedRole ?? findLineRole(line, lines[index + 1], page));
-    if (role === null || isHomonym(role, line, page)) return;
+    if (role === null || isFalseMatch(role, line, page)) return;
     roles.set(line, role);
     if (inheritedRole) return;
     roleCounts.set(role.kind, (roleCounts.get(role.kind) ?? 0) + 1);

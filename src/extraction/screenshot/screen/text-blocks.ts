@@ -1,3 +1,4 @@
+import { isLowercaseWord } from '../../annotation/line-text';
 import { estimateFontSize } from '../../layout/font-size';
 import { getAlignmentOffset, getCenterY, getWidth } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
@@ -53,8 +54,7 @@ export function getMaxWidth(lines: readonly PageLine[]): number {
 
 /** Returns whether `lower` continues the sentence on `upper`, in text that is `maxWidth` pixels wide. */
 function isWrapped(upper: PageLine, lower: PageLine, maxWidth: number): boolean {
-  const first = lower.tokens[0];
-  if (first?.kind === 'word' && !first.isCapitalized) return true;
+  if (isLowercaseWord(lower.tokens[0])) return true;
   const wordWidth = (getWidth(lower) * (`${lower.text} `.indexOf(' ') + 1)) / lower.text.length;
   return getWidth(upper) + wordWidth >= MIN_WRAPPED_WIDTH * maxWidth && !LABEL_PREFIX.test(lower.text);
 }
@@ -83,7 +83,7 @@ export function isLargeType({ textHeight }: PageLine, { medianTextHeight }: Page
 /** Counts the lowercase words outside dates, times and addresses. */
 function countSentenceWords({ tokens, spans }: PageLine): number {
   const countWords = (startIndex: number, endIndex: number): number =>
-    tokens.slice(startIndex, endIndex).filter(({ kind, isCapitalized }) => kind === 'word' && !isCapitalized).length;
+    tokens.slice(startIndex, endIndex).filter(isLowercaseWord).length;
   return spans.reduce(
     (count, { isLatent, startIndex, endIndex }) => (isLatent ? count : count - countWords(startIndex, endIndex)),
     countWords(0, tokens.length),

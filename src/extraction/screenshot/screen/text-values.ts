@@ -1,11 +1,6 @@
-import type { SourceSpan } from '../../../domain/source-document';
 import { formatName } from '../../annotation/format-name';
 import type { TextValue } from '../../assemble-event';
 import type { PageLine } from '../../layout/page';
-
-export function getLineSpan({ lineIndex, text }: PageLine): SourceSpan {
-  return { lineIndex, start: 0, end: text.length };
-}
 
 /** Returns the tokens `[startIndex, endIndex)` of `line` as the value of a field. `feature` becomes its trace. */
 export function createNameValue(

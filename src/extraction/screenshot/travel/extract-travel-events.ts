@@ -1,16 +1,22 @@
 import { findJourney } from './find-journey';
 import type { Route } from './find-routes';
+import { getLineSpan } from '../../annotation/line-text';
 import { assembleEvent, type TextValue } from '../../assemble-event';
 import { flagField } from '../../extracted-field';
-import { findSpan, type Span } from '../../grammar/span';
+import { findSpan } from '../../grammar/span';
 import type { PageLine } from '../../layout/page';
 import { formatTravelTitle, type TravelMode } from '../../locales/en/screenshot/title-templates';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
-import { convertToEndSpans, listSpans } from '../details/labelled-timing';
-import { describeNoteFields, findField, type LabelledField } from '../screen/labelled-fields';
-import { getLineSpan } from '../screen/text-values';
+import { convertToEndSpans } from '../details/labelled-timing';
+import {
+  describeNoteFields,
+  findField,
+  type LabelledField,
+  listLabelledSpans,
+  listSpans,
+} from '../screen/labelled-fields';
 
 /** One journey of an itinerary. */
 interface Leg {
@@ -53,13 +59,12 @@ function createLegEvents(leg: Leg, mode: TravelMode, { context }: Content): Extr
   const { route, lines, fields } = leg;
   const labelledLines = new Set(fields.flatMap((field) => (field.kind === 'start' ? [] : field.lines)));
   const unlabelledLines = lines.filter((line) => !labelledLines.has(line));
-  const listFieldSpans = (kind: LabelledField['kind']): Span[] => listSpans(findField(fields, kind)?.values);
-  const spans = listFieldSpans('departure').concat(listSpans(unlabelledLines));
+  const spans = listLabelledSpans(fields, 'departure').concat(listSpans(unlabelledLines));
   const [departure, nextTime] = spans.filter(
     ({ kind, isLatent }) => !isLatent && (kind === 'time' || kind === 'timeRange'),
   );
-  const boarding = findSpan(listFieldSpans('admission'), 'time');
-  const arrivalSpans = convertToEndSpans(listFieldSpans('arrival').concat(nextTime ?? []));
+  const boarding = findSpan(listLabelledSpans(fields, 'admission'), 'time');
+  const arrivalSpans = convertToEndSpans(listLabelledSpans(fields, 'arrival').concat(nextTime ?? []));
   const startSpans = [findSpan(spans, 'date'), departure ?? boarding].filter((span) => span !== undefined);
   const title = describeTitle(leg, unlabelledLines, mode);
   return resolveTimings([...startSpans, ...arrivalSpans], context, { isPhoto: true }).map((timing) => {

@@ -1,5 +1,12 @@
 import { EVENT_NOUNS, EVENT_PHRASES } from './event-nouns';
-import { ONLINE_VENUES, ORGANIZATION_NOUNS, VENUE_NOUNS, VENUE_PHRASES, WEAK_VENUE_NOUNS } from './venue-nouns';
+import {
+  CALL_SERVICE_NAMES,
+  ONLINE_VENUES,
+  ORGANIZATION_NOUNS,
+  VENUE_NOUNS,
+  VENUE_PHRASES,
+  WEAK_VENUE_NOUNS,
+} from './venue-nouns';
 import type { CueKind } from '../../../annotation/cues';
 
 const PRESENTING_PHRASES = `presents, present, proudly presents, proudly present, announces, organizes, organises,
@@ -12,7 +19,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   edition: { words: 'annual biannual biennial semiannual inaugural monthly weekly international national grand' },
   venueNoun: { words: VENUE_NOUNS, phrases: VENUE_PHRASES },
   weakVenueNoun: { words: WEAK_VENUE_NOUNS },
-  onlineVenue: { phrases: ONLINE_VENUES },
+  onlineVenue: { words: CALL_SERVICE_NAMES, phrases: ONLINE_VENUES },
   organization: { words: ORGANIZATION_NOUNS },
   person: {
     words: `dr prof professor mr mrs ms rev phd director founder ceo cto president manager engineer scientist lecturer

@@ -22,7 +22,10 @@ export const VENUE_PHRASES = `
   high school, middle school, primary school, elementary school, country club, golf club, golf course, parking lot,
   car park, student union, students union, village green, american legion`;
 
-export const ONLINE_VENUES = 'zoom, online, virtual, google meet, microsoft teams, ms teams, webex, discord, twitch';
+/** Names that identify a call or streaming service without context, unlike "teams" and "meet". */
+export const CALL_SERVICE_NAMES = 'zoom skype webex facetime discord twitch';
+
+export const ONLINE_VENUES = 'online, virtual, google meet, microsoft teams, ms teams';
 
 export const ORGANIZATION_NOUNS = `
   academy alliance association authority board borough branch bureau chamber chapter choir club coalition collective

@@ -1,5 +1,5 @@
 import { definePhrases } from '../../../grammar/phrase-set';
-import { definePhraseTable } from '../../../screenshot/phrase-table';
+import { definePhraseTable } from '../../../grammar/phrase-table';
 
 const CANNOT = "(can't|cant|cannot|can not|won't|wont|couldn't|unable to)";
 

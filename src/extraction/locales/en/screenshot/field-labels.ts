@@ -1,4 +1,4 @@
-import { definePhraseTable } from '../../../screenshot/phrase-table';
+import { definePhraseTable } from '../../../grammar/phrase-table';
 
 /** Labels that fill a line or precede a colon. */
 export const FIELD_LABELS = definePhraseTable({

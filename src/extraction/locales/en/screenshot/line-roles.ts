@@ -1,5 +1,5 @@
 import { definePhrases } from '../../../grammar/phrase-set';
-import { definePhraseTable } from '../../../screenshot/phrase-table';
+import { definePhraseTable } from '../../../grammar/phrase-table';
 
 const BOOKING = 'booking|reservation|appointment|order|registration|rsvp|purchase|visit|spot|table|ticket|tickets';
 const YOU_ARE = "(you 're|you are|youre|your)";

@@ -1,6 +1,6 @@
 import { definePhrases } from '../../../grammar/phrase-set';
+import { definePhraseTable } from '../../../grammar/phrase-table';
 import { defineWords } from '../../../grammar/word-set';
-import { definePhraseTable } from '../../../screenshot/phrase-table';
 
 export const TRAVEL_MODES = definePhraseTable({
   flight: ['(flight|flights|airlines|airline|airways|boarding pass|nonstop)'],

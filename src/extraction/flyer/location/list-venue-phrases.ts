@@ -1,5 +1,6 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
+import { isLowercaseWord } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
 import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
 import {
@@ -14,7 +15,7 @@ function isNameBoundary({ tokens, tokenCues }: AnnotatedLine, index: number): bo
   const { text } = token;
   if (token.kind === 'symbol') {
     if (text === '-' || text === '/') return !isAttached(tokens, index) && !isAttached(tokens, index + 1);
-    if (text === '[') return tokens[index + 1]?.kind === 'word' && !tokens[index + 1]?.isCapitalized;
+    if (text === '[') return isLowercaseWord(tokens[index + 1]);
     if (text === '.') return getTokenText(tokens, index - 1).length > 3;
     return '•@:;!?*'.includes(text);
   }

@@ -20,8 +20,8 @@ function findNameEnd({ tokens, spans }: PageLine, startIndex: number): number {
   const timing = spans.find((span) => span.startIndex > startIndex && isTemporalSpan(span) && span.kind !== 'dayPart');
   let endIndex = startIndex;
   while (endIndex < (timing?.startIndex ?? tokens.length) && !TITLE_SUFFIXES.startsAt(tokens, endIndex)) endIndex++;
-  const isDangling = (text: string): boolean => TIMING_PREPOSITIONS.has(text) || SENTENCE_ENDS.includes(text);
-  while (endIndex > startIndex && isDangling(getTokenText(tokens, endIndex - 1))) endIndex--;
+  const isTrailingWord = (text: string): boolean => TIMING_PREPOSITIONS.has(text) || SENTENCE_ENDS.includes(text);
+  while (endIndex > startIndex && isTrailingWord(getTokenText(tokens, endIndex - 1))) endIndex--;
   return endIndex;
 }
 

@@ -41,8 +41,8 @@ export function correctKeystone(boxes: readonly LineBox[], angles: readonly numb
   if (fit === null) return;
   const centerX = getCenterX(getBoundingBox(boxes));
   for (const box of boxes) {
-    const drop = (fit.intercept + fit.slope * getCenterY(box)) * (getCenterX(box) - centerX);
-    box.top -= drop;
-    box.bottom -= drop;
+    const verticalOffset = (fit.intercept + fit.slope * getCenterY(box)) * (getCenterX(box) - centerX);
+    box.top -= verticalOffset;
+    box.bottom -= verticalOffset;
   }
 }

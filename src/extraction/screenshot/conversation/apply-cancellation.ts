@@ -52,9 +52,9 @@ export function applyCancellation(
   reference: Reference,
 ): boolean {
   const isCancelling = isCancellation(utterance, isGroup);
-  if (plan && !plan.isContested && !isGroup && !isCancelling && isRejection(plan, utterance)) {
+  if (plan && !plan.isAmbiguous && !isGroup && !isCancelling && isRejection(plan, utterance)) {
     if (plan.alternative) [plan.proposal, plan.alternative] = [plan.alternative, plan.proposal];
-    plan.isContested = true;
+    plan.isAmbiguous = true;
   }
   if (!isCancelling) return false;
   if (plan === undefined || plan.anchors[0].message === utterance.message) return true;

@@ -1,9 +1,9 @@
-import { type AnnotatedLine, getLastText } from '../../annotation/annotated-line';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { getLastText } from '../../annotation/line-text';
 import { createPhrase, hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import type { Token } from '../../grammar/token';
 
-export const VENUE_NOUN_CUES = CUES.venueNoun | CUES.weakVenueNoun;
 export const NON_LOCATION_CUES =
   CUES.promotion |
   CUES.credit |

@@ -1,8 +1,8 @@
-import { type AnnotatedLine, getFirstText } from '../../annotation/annotated-line';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isContinuation } from '../../annotation/line-text';
 import { isFunctionWord } from '../../annotation/phrase';
 import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
-import { CONTINUATIONS } from '../../locales/en/annotation/connective-words';
 
 /** A line below this fraction of a heading's text height can be a sticker or a logo between its lines. */
 const MIN_PEER_SIZE = 0.6;
@@ -32,7 +32,7 @@ function findPeer(lines: readonly AnnotatedLine[], line: AnnotatedLine, isBelow:
 /** Returns whether `smallLine` is read between `line` and `peer`, rather than being a sticker or a logo beside them. */
 function isReadBetween(smallLine: AnnotatedLine, line: AnnotatedLine, peer: AnnotatedLine): boolean {
   const { tokens, textHeight } = smallLine;
-  if (CONTINUATIONS.has(getFirstText(smallLine)) || hasCue(smallLine, CUES.invitation | CUES.credit)) return true;
+  if (isContinuation(smallLine) || hasCue(smallLine, CUES.invitation | CUES.credit)) return true;
   if (tokens.every(isFunctionWord) && getHorizontalGap(smallLine, peer) < 0) return true;
   return (
     tokens.length > 1 && getVerticalGap(line, peer) > textHeight && getAlignmentOffset(line, smallLine) < textHeight

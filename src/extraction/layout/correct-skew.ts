@@ -1,5 +1,5 @@
+import { correctKeystone } from './correct-keystone';
 import { getCenterX, getCenterY } from './geometry';
-import { correctKeystone } from './keystone';
 import type { LineOutline } from './line-outlines';
 import type { LineBox, TextFragment } from './page';
 
