@@ -88,6 +88,9 @@ describe('title', () => {
     ['Quiz Night', ['[70] Quiz Night at the Anchor Inn']],
     ['Build Your Own Website', ['[90] Build Your', '[90] Own Website', '', '[34] A hands-on workshop']],
     ['Copper Sky', ['[70] Fenwick Dance Society', '', '[80] Copper Sky']],
+    ['Games Night', ['[60] Join PhySoc for a', '[90] Games Night']],
+    ['Annual Luncheon', ['Dover Chapter', 'presents its', '[50] Annual', '[90] Luncheon']],
+    ['Summer Camp 2027', ['[100] SUMMER CAMP', '[100] 2027', '[70] Ages 6-12']],
     ['Movie Night 2027', ['[90] M0VIE N1GHT 2O27']],
   ])('is %s', (title, rows) => {
     expect(extractRows([...rows, ...TIMING])).toMatchObject([{ title }]);
@@ -98,10 +101,17 @@ describe('title', () => {
     ['Come to the Cabaret', ['[90] Come to the Cabaret']],
     ['Moon Walk', ['[120] Xqzzle', '', '', '[34] Moon Walk: Two Miles along the Old Canal by Lantern']],
     ['Velvet Moth Festival', ['[110] VELVET MOTH', '', '', '', '', '', '[110] FESTIVAL']],
+    ['Spring Concert', ['[72] Ripon Players', '[70] Spring Concert']],
     ['Winter Market', ['[90] 8 Winter Market']],
     ['Autumn Craft Fair', ['[120] Xqzzle', '', 'Come and see our Autumn Craft Fair with friends']],
   ])('has the alternative %s', (alternative, rows) => {
     expect(extractRows([...rows, ...TIMING])[0].fields.title.alternatives).toContain(alternative);
+  });
+
+  test('has an alternative that only its position made the venue', () => {
+    const [event] = extractRows(['[120] Xqzzle', ...TIMING, '[60] Copper Sky']);
+    expect(event.locationName).toBe('Copper Sky');
+    expect(event.fields.title.alternatives).toContain('Copper Sky');
   });
 
   test('is flagged when two headings rank alike', () => {

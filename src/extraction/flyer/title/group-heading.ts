@@ -3,8 +3,9 @@ import { scoreLink } from './score-link';
 import { findTitlePhrase, isConnective } from './title-phrases';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
-import { isContinuation } from '../../annotation/line-text';
+import { getFirstText, isContinuation } from '../../annotation/line-text';
 import type { Phrase } from '../../annotation/phrase';
+import { INVITATION_ENDINGS, INVITATION_VERBS } from '../../locales/en/annotation/connective-words';
 
 const MAX_HEADING_LINE_COUNT = 6;
 
@@ -37,6 +38,11 @@ function findLinkedPhrase(line: AnnotatedLine): Phrase | null {
   };
 }
 
+/** "Join the Chess Club for a". */
+function isNamedInvitation(line: AnnotatedLine): boolean {
+  return INVITATION_VERBS.has(getFirstText(line)) && INVITATION_ENDINGS.startsAt(line.tokens, line.tokens.length - 2);
+}
+
 function extendHeading(
   heading: Heading,
   seed: Phrase,
@@ -50,7 +56,7 @@ function extendHeading(
     const line = findAdjacentLine(lines, edge.line, isBelow);
     if (!line || groupedLines.includes(line) || hasCue(isBelow ? line : edge.line, CUES.invitation | CUES.titleLabel))
       return;
-    const phrase = findLinkedPhrase(line);
+    const phrase = isNamedInvitation(line) ? null : findLinkedPhrase(line);
     if (!phrase) return;
     const wordCount = phrases.reduce((sum, part) => sum + part.wordCount, 0);
     const score = isBelow

@@ -2,6 +2,7 @@ import { listVariants, type TitleVariant } from './list-variants';
 import type { TitleCandidate } from './score-heading';
 import { endsOpen, isBoilerplate, isConnective, isSentence, hasEventHeadNoun, startsOpen } from './title-phrases';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import type { Phrase } from '../../annotation/phrase';
 import { insertRanked } from '../../scoring';
 
@@ -11,7 +12,7 @@ const ALTERNATIVE_WEIGHTS = {
   rivalMargin: -1.1,
   /** Per better form of the same heading: if one form is wrong, the others tend to be wrong too. */
   sameHeading: -0.5,
-  eventNoun: 1,
+  eventNoun: 0.8,
   oneWord: -0.6,
   excessWord: -0.3,
   sentence: -1.3,
@@ -33,7 +34,7 @@ function scoreForm(phrases: readonly Phrase[]): number {
   if (wordCount <= 1) score += weights.oneWord;
   if (startsOpen(first) || isConnective(last) || endsOpen(last)) score += weights.incomplete;
   if (isBoilerplate(first) || isBoilerplate(last)) score += weights.boilerplate;
-  if (phrases.some(hasEventHeadNoun)) score += weights.eventNoun;
+  if (wordCount > 1 && phrases.some(hasEventHeadNoun)) score += weights.eventNoun;
   if (isSentence(first) || isSentence(last)) score += weights.sentence;
   return score;
 }
@@ -45,8 +46,11 @@ export function listAlternatives(
   locationLines: readonly AnnotatedLine[],
 ): Phrase[][] {
   const weights = ALTERNATIVE_WEIGHTS;
+  // A name that is the venue by its position alone can be the title instead.
   const isLocation = ({ line }: Phrase): boolean =>
-    locationLines.includes(line) && !title.phrases.some((part) => part.line === line);
+    locationLines.includes(line) &&
+    (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0) &&
+    !title.phrases.some((part) => part.line === line);
   const alternatives: TitleVariant[] = [];
   for (const heading of candidates) {
     const isRival = heading !== title;

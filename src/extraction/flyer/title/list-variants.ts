@@ -8,11 +8,13 @@ const VARIANT_WEIGHTS = {
   /** Per doubling of the score by which a link was decided. */
   linkMargin: -0.9,
   reversedLink: -0.5,
+  /** The largest line of a heading can be an organizer's name or be misread. */
+  linkedLinesOnly: -1,
   /** A picture or other text can separate two parts of the title. */
   joinedRival: -2,
   /** "Welcome to" can be part of the title. */
   addedIntroduction: -1.5,
-  removedSubtitle: -1.7,
+  removedSubtitle: -1.2,
   removedNoise: -1.2,
   /** Only the words that end in an event noun. */
   eventName: -1.8,
@@ -35,6 +37,13 @@ function reverseLink(
   return isBelow ? phrases.concat(added) : added.concat(phrases);
 }
 
+/** Returns the lines that `link` has added to a heading. */
+function listLinkedPhrases({ phrases }: TitleCandidate, { phrase, isBelow }: Link): Phrase[] {
+  const index = phrases.indexOf(phrase);
+  if (index < 0) return [];
+  return isBelow ? phrases.slice(index) : phrases.slice(0, index + 1);
+}
+
 function joinHeadings(first: readonly Phrase[], second: readonly Phrase[]): Phrase[] {
   return (first[0]?.line.top ?? 0) < (second[0]?.line.top ?? 0) ? first.concat(second) : second.concat(first);
 }
@@ -55,6 +64,7 @@ export function listVariants(heading: TitleCandidate, candidates: readonly Title
   for (const link of heading.links) {
     const marginScore = weights.linkMargin * Math.log2(1 + Math.abs(link.score));
     addVariant(reverseLink(heading, link, candidates), weights.reversedLink + marginScore);
+    addVariant(listLinkedPhrases(heading, link), weights.linkedLinesOnly + marginScore);
   }
   for (const part of splitSubtitle(heading.phrases)) addVariant(part, weights.removedSubtitle);
   addVariant(removeOuterNoise(heading.phrases), weights.removedNoise);

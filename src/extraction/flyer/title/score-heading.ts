@@ -101,6 +101,11 @@ function isIntroduced({ line, startIndex }: Phrase): boolean {
   return findIntroductionEnd(above) >= Math.max(1, above.tokens.length - MAX_INTRODUCTION_TAIL_COUNT);
 }
 
+/** The couple that invites to a wedding also names it. */
+function isPresenter({ line: { below } }: Phrase): boolean {
+  return ((below?.tokenCues[0] ?? 0) & CUES.presenting) !== 0 && !hasCue(below, CUES.wedding);
+}
+
 function isCredited(phrase: Phrase): boolean {
   const { above } = phrase.line;
   if (hasCue(phrase, CUES.credit)) return true;
@@ -139,7 +144,7 @@ function addContextFeatures(candidate: TitleCandidate, seed: Phrase, first: Phra
   const hasIntroduction = hasCue(first.line, CUES.invitation | CUES.titleLabel);
   if (hasCue(first.line, CUES.titleLabel)) addFeature(candidate, 'labelled');
   if (isIntroduced(first)) addFeature(candidate, 'introduced');
-  if ((last.line.below?.tokenCues[0] ?? 0) & CUES.presenting) addFeature(candidate, 'presenter');
+  if (isPresenter(last)) addFeature(candidate, 'presenter');
   const isFirstHeading = first.line.lineIndex === page.lines[0]?.lineIndex;
   if (isFirstHeading && last.line.below?.fieldSpans.some(isDaySpan)) addFeature(candidate, 'headsDate');
   if (isCredited(first)) addFeature(candidate, 'credited');

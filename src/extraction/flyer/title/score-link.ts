@@ -63,6 +63,8 @@ const ROLE_WEIGHTS = {
   organization: -1.5,
   venue: -2,
   person: -2,
+  /** "Ages 6-12". */
+  detail: -2,
   boilerplate: -4,
   list: -2.5,
   /** Other words precede the upper line's part of the heading, or follow it. */
@@ -152,6 +154,7 @@ function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
     if (isOrganization(added) || upper.lastWordCues & CUES.organization) score += weights.organization;
     if (isVenue(added) || (!endsWithEventNoun(lower) && (isVenue(upper) || isVenue(lower)))) score += weights.venue;
     if (hasCue(added, CUES.person)) score += weights.person;
+    if (hasCue(added, CUES.detail) && !hasCue(added, CUES.eventNoun | CUES.promotion)) score += weights.detail;
     const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;
     if (isCredit || isBoilerplate(upper) !== isBoilerplate(lower)) score += weights.boilerplate;
     if (score < 0 && isSameStyle(upper.line, lower.line)) score *= SAME_STYLE_ROLE_FACTOR;

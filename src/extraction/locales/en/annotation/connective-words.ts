@@ -1,3 +1,4 @@
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineWords } from '../../../grammar/word-set';
 
 /** Function words that the lexicon also lists as a letter or a state code. */
@@ -13,6 +14,10 @@ export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or t
 
 /** A title seldom starts with one of these. */
 export const DEPENDENT_OPENINGS = defineWords('of and or x vs with by at for to');
+
+/** The start and the end of an invitation that names its host. */
+export const INVITATION_VERBS = defineWords('join come');
+export const INVITATION_ENDINGS = definePhrases('for|at a|an|the|our|their');
 
 /** Inside a heading, these start a subtitle. */
 export const SUBTITLE_OPENINGS = defineWords(': ; • " [ @ with at by');

@@ -9,7 +9,8 @@ import {
 } from './venue-nouns';
 import type { CueKind } from '../../../annotation/cues';
 
-const PRESENTING_PHRASES = `presents, present, proudly presents, proudly present, announces, organizes, organises,
+const PRESENTING_PHRASES = `presents, present, presents its, presents their, present their,
+  proudly presents, proudly present, announces, organizes, organises,
   invite you to, invites you to, cordially invite you to, cordially invites you to, invite you for, invites you for,
   welcomes you to, is hosting, is organizing, is organising, will host, brings you`;
 
