@@ -91,6 +91,7 @@ describe('title', () => {
     ['Games Night', ['[60] Join PhySoc for a', '[90] Games Night']],
     ['Annual Luncheon', ['Dover Chapter', 'presents its', '[50] Annual', '[90] Luncheon']],
     ['Summer Camp 2027', ['[100] SUMMER CAMP', '[100] 2027', '[70] Ages 6-12']],
+    ['Voter Registration Drive', ['[100] VOTER', '[80] REGISTRATION', '[100] DRIVE']],
     ['Movie Night 2027', ['[90] M0VIE N1GHT 2O27']],
   ])('is %s', (title, rows) => {
     expect(extractRows([...rows, ...TIMING])).toMatchObject([{ title }]);

@@ -3,7 +3,7 @@ import type { Statement } from './read-line';
 import type { PhraseSet } from '../grammar/phrase-set';
 import { isDaySpan, type Span } from '../grammar/span';
 import { getTermText } from '../grammar/terms';
-import { areCompetingDays, getTimingSlot } from '../locales/en/sentence/timing-clusters';
+import { areCompetingDays, findSlotSpan, getTimingSlot } from '../locales/en/sentence/timing-clusters';
 import { ANAPHORS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
 import { WEAK_CORRECTION_CUES } from '../locales/en/sentence/vocabulary/speech-phrases';
@@ -27,14 +27,11 @@ export function hasTitle({ clause }: Statement): boolean {
   return clause.titleTerms.title.length > 0;
 }
 
-function findSlotSpan(statement: Statement | undefined, slot: 'day' | 'time'): Span | undefined {
-  return statement?.clause.timingSpans.find((span) => getTimingSlot(span) === slot);
-}
-
 function hasConflict(group: StatementGroup, anchor: Statement): boolean {
-  const day = findSlotSpan(anchor, 'day');
+  const day = findSlotSpan(anchor.clause.timingSpans, 'day');
   return (
-    Boolean(group.time && findSlotSpan(anchor, 'time')) || Boolean(group.day && day && areCompetingDays(group.day, day))
+    Boolean(group.time && findSlotSpan(anchor.clause.timingSpans, 'time')) ||
+    Boolean(group.day && day && areCompetingDays(group.day, day))
   );
 }
 
@@ -44,8 +41,9 @@ function isSeparateItem(group: StatementGroup, anchor: Statement, nextAnchor: St
   if (!previousAnchor?.isStandalone || !anchor.isStandalone || !hasTitle(previousAnchor) || !hasTitle(anchor))
     return false;
   return (
-    findSlotSpan(anchor, 'day') !== undefined ||
-    (findSlotSpan(anchor, 'time') !== undefined && findSlotSpan(nextAnchor, 'time') !== undefined)
+    findSlotSpan(anchor.clause.timingSpans, 'day') !== undefined ||
+    (findSlotSpan(anchor.clause.timingSpans, 'time') !== undefined &&
+      findSlotSpan(nextAnchor?.clause.timingSpans ?? [], 'time') !== undefined)
   );
 }
 
@@ -129,7 +127,7 @@ function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: State
     return true;
   } else if (followsReminderRequest(group, anchor)) {
     group.reminderSpans = group.timingSpans;
-    group.timingSpans = findSlotSpan(anchor, 'day') ? [] : group.reminderSpans.filter(isDaySpan);
+    group.timingSpans = findSlotSpan(anchor.clause.timingSpans, 'day') ? [] : group.reminderSpans.filter(isDaySpan);
   } else if (isCorrection(anchor) || repeatsEventNoun(group, anchor)) {
     const slots = anchor.clause.timingSpans.map(getTimingSlot);
     group.timingSpans = group.timingSpans.filter((span) => !slots.includes(getTimingSlot(span)));
@@ -142,7 +140,8 @@ function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: State
 
 function createGroup(anchor: Statement, previous: StatementGroup | undefined): StatementGroup {
   // An agenda item is on the day of the item before it, so the next day heading starts another event.
-  const day = previous && hasTitle(anchor) && !findSlotSpan(anchor, 'day') ? previous.day : undefined;
+  const day =
+    previous && hasTitle(anchor) && !findSlotSpan(anchor.clause.timingSpans, 'day') ? previous.day : undefined;
   const group = { statements: [], anchors: [], timingSpans: [], reminderSpans: [], day, time: undefined };
   addAnchor(group, anchor);
   return group;

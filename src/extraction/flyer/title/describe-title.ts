@@ -41,8 +41,8 @@ function formatHeading(phrases: readonly Phrase[]): string {
   return texts.map((part) => (part.length > MAX_ACRONYM_LENGTH ? formatName(part) : repairGlyphs(part))).join(' ');
 }
 
-function isSameTitle(first: string, second: string): boolean {
-  return first.replace(SEPARATORS, '').toLowerCase() === second.replace(SEPARATORS, '').toLowerCase();
+function getComparisonKey(text: string): string {
+  return text.replace(SEPARATORS, '').toLowerCase();
 }
 
 /** A card's largest text names a provider or a couple, and its small print the occasion. */
@@ -65,10 +65,13 @@ export function describeTitle(
   const heading = formatHeading(title.phrases);
   const text = addOccasion(heading, title, flyer);
   const alternatives = text === heading ? [] : [heading];
+  const keys = [getComparisonKey(heading)];
   for (const phrases of listAlternatives(title, candidates, locationLines)) {
     if (alternatives.length === MAX_ALTERNATIVE_COUNT) break;
     const alternative = formatHeading(phrases);
-    if (![text, ...alternatives].some((other) => isSameTitle(other, alternative))) alternatives.push(alternative);
+    const key = getComparisonKey(alternative);
+    if (!keys.includes(key)) alternatives.push(alternative);
+    keys.push(key);
   }
   const isAmbiguous =
     title.score - (candidates[1]?.score ?? -Infinity) < MIN_CONFIDENT_MARGIN ||

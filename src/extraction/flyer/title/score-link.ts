@@ -147,6 +147,11 @@ function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: nu
   return score;
 }
 
+/** One word such as "Registration" can be a line of a stacked title. */
+function isBoilerplateLine(phrase: Phrase): boolean {
+  return isBoilerplate(phrase) && !(phrase.line.tokens.length === 1 && hasCue(phrase, CUES.topicWord));
+}
+
 function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
   const weights = ROLE_WEIGHTS;
   let score = 0;
@@ -156,7 +161,7 @@ function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
     if (hasCue(added, CUES.person)) score += weights.person;
     if (hasCue(added, CUES.detail) && !hasCue(added, CUES.eventNoun | CUES.promotion)) score += weights.detail;
     const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;
-    if (isCredit || isBoilerplate(upper) !== isBoilerplate(lower)) score += weights.boilerplate;
+    if (isCredit || isBoilerplateLine(upper) !== isBoilerplateLine(lower)) score += weights.boilerplate;
     if (score < 0 && isSameStyle(upper.line, lower.line)) score *= SAME_STYLE_ROLE_FACTOR;
   }
   if ((added === upper && upper.startIndex > 2) || upper.endIndex < upper.line.tokens.length - 3)

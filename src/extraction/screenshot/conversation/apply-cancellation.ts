@@ -1,8 +1,9 @@
 import { isActivityNoun, isDescriptiveTerm } from './find-activity';
-import { findSlotSpan, getLastAnchor, hasOtherDay, hasOtherTime, type Plan } from './plan';
+import { getLastAnchor, hasOtherDay, hasOtherTime, type Plan } from './plan';
 import type { Utterance } from './read-utterances';
 import { getTermText, type Term } from '../../grammar/terms';
 import { CANCELLATIONS, CONDITIONS, REJECTIONS, WITHDRAWALS } from '../../locales/en/screenshot/conversation-phrases';
+import { findSlotSpan } from '../../locales/en/sentence/timing-clusters';
 import type { Reference } from '../../resolution/reference';
 
 /** A rejection answers a proposal only when at most this many utterances separate them. */
@@ -27,7 +28,7 @@ function isOwnWithdrawal(terms: readonly Term[]): boolean {
 function isCancellation(utterance: Utterance, isGroup: boolean): boolean {
   const { activity, clause, stance, spans, message } = utterance;
   if (spans.length > 0 && stance !== 'neutral') return false;
-  const declinesDay = stance === 'refusal' && findSlotSpan({ spans: clause.timingSpans }, 'day') !== undefined;
+  const declinesDay = stance === 'refusal' && findSlotSpan(clause.timingSpans, 'day') !== undefined;
   const isWithdrawal = !isGroup && message.senderName === null && (declinesDay || isOwnWithdrawal(clause.terms));
   const isNegated =
     activity !== null && getTermText(clause.terms, clause.terms.indexOf(activity.terms[0] as Term) - 1) === 'no';

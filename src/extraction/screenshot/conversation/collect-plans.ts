@@ -4,7 +4,6 @@ import {
   createPlan,
   createProposal,
   findSelectedOption,
-  findSlotSpan,
   getLastAnchor,
   hasOtherDay,
   hasOtherTime,
@@ -18,6 +17,7 @@ import type { Utterance } from './read-utterances';
 import { isAffirmative, isProposing } from './select-proposed-spans';
 import { findSpan } from '../../grammar/span';
 import { EARLIER_WORDS, LATER_WORDS } from '../../locales/en/screenshot/conversation-phrases';
+import { findSlotSpan } from '../../locales/en/sentence/timing-clusters';
 import type { Reference } from '../../resolution/reference';
 
 /** Bounds the plans that an utterance is compared with, which keeps the pass linear. */
@@ -48,7 +48,7 @@ function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null,
   const lastMessage = getLastAnchor(plan).message;
   if (!isOtherDay) {
     if (plan.activity === null && lastMessage.sentDay !== proposal.sentDay) return !isComplete(plan.proposal);
-    const isSeparate = utterance.statement.isListed || findSlotSpan(proposal, 'day') !== undefined;
+    const isSeparate = utterance.statement.isListed || findSlotSpan(proposal.spans, 'day') !== undefined;
     return isOtherActivity && isSeparate && hasOtherTime(plan.proposal, proposal);
   }
   if (isOtherActivity && (utterance.activity !== null || utterance.stance === 'neutral')) return true;
@@ -69,7 +69,7 @@ function findShiftMinutes({ spans, stance, clause: { terms } }: Utterance): numb
 function settleConflict(plan: Plan, utterance: Utterance, changed: Proposal): boolean {
   if (utterance.stance === 'arrival') return false;
   if (hasOwnTopic(utterance) && !isSameActivity(plan.activity, utterance.activity)) {
-    if (findSlotSpan(utterance, 'time') || !isComplete(plan.proposal)) {
+    if (findSlotSpan(utterance.spans, 'time') || !isComplete(plan.proposal)) {
       plan.alternative = changed;
       plan.isAmbiguous = true;
     }
@@ -86,7 +86,7 @@ function settleConflict(plan: Plan, utterance: Utterance, changed: Proposal): bo
 /** Returns whether the day or time of `utterance` became part of `plan`. */
 function updatePlan(plan: Plan, utterance: Utterance, reference: Reference): boolean {
   const proposal = createProposal(utterance);
-  if (!findSlotSpan(proposal, 'day') && !findSlotSpan(proposal, 'time')) {
+  if (!findSlotSpan(proposal.spans, 'day') && !findSlotSpan(proposal.spans, 'time')) {
     const shiftMinutes = findShiftMinutes(utterance);
     plan.shiftMinutes ||= shiftMinutes;
     if (shiftMinutes !== 0 || hasOwnTopic(utterance)) return shiftMinutes !== 0;

@@ -1,7 +1,8 @@
-import { findSlotSpan, isComplete, type Plan } from './plan';
+import { isComplete, type Plan } from './plan';
 import { isProposing } from './select-proposed-spans';
 import { isClockSpan, isDayName } from '../../annotation/field-spans';
 import type { TextValue } from '../../assemble-event';
+import { findSlotSpan } from '../../locales/en/sentence/timing-clusters';
 
 /** Evidence that a day or time in a conversation is an event rather than small talk. */
 const PLAN_WEIGHTS = {
@@ -30,14 +31,14 @@ interface PlanEvidence {
 }
 
 export function isDefinite({ proposal }: Plan): boolean {
-  const day = findSlotSpan(proposal, 'day');
+  const day = findSlotSpan(proposal.spans, 'day');
   return isComplete(proposal) || (day !== undefined && !isDayName(day));
 }
 
 export function isEvent(plan: Plan, { title, hasLocation, hasDefinitePlan }: PlanEvidence): boolean {
   const { activity, proposal, anchors } = plan;
   const weights = PLAN_WEIGHTS;
-  const day = findSlotSpan(proposal, 'day');
+  const day = findSlotSpan(proposal.spans, 'day');
   const hasTime = proposal.spans.some(isClockSpan);
   if (!day && !hasTime) return false;
   let score = 0;

@@ -2,7 +2,12 @@ import type { Activity } from './find-activity';
 import type { Utterance } from './read-utterances';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
-import { areCompetingDays, getTimingSlot, listTimingClusters } from '../../locales/en/sentence/timing-clusters';
+import {
+  areCompetingDays,
+  findSlotSpan,
+  getTimingSlot,
+  listTimingClusters,
+} from '../../locales/en/sentence/timing-clusters';
 import { getWeekday } from '../../resolution/calendar-math';
 import { createReference, type Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
@@ -30,10 +35,6 @@ export interface Plan {
   shiftMinutes: number;
 }
 
-export function findSlotSpan({ spans }: { spans: readonly Span[] }, slot: 'day' | 'time'): Span | undefined {
-  return spans.find((span) => getTimingSlot(span) === slot);
-}
-
 export function createProposal({ spans, message }: Utterance): Proposal {
   return { spans, sentDay: message.sentDay };
 }
@@ -53,13 +54,13 @@ export function createPlan(anchor: Utterance, activity: Activity | null): Plan {
 
 /** Two events of one sentence have the same day when only one of them states it. */
 export function shareDay(first: Proposal, second: Proposal): void {
-  const day = findSlotSpan(first, 'day') ?? findSlotSpan(second, 'day');
+  const day = findSlotSpan(first.spans, 'day') ?? findSlotSpan(second.spans, 'day');
   for (const proposal of [first, second])
-    if (day && !findSlotSpan(proposal, 'day')) proposal.spans = [day, ...proposal.spans];
+    if (day && !findSlotSpan(proposal.spans, 'day')) proposal.spans = [day, ...proposal.spans];
 }
 
 export function isComplete(proposal: Proposal): boolean {
-  return findSlotSpan(proposal, 'day') !== undefined && findSlotSpan(proposal, 'time') !== undefined;
+  return findSlotSpan(proposal.spans, 'day') !== undefined && findSlotSpan(proposal.spans, 'time') !== undefined;
 }
 
 export function getLastAnchor({ anchors }: Plan): Utterance {
@@ -76,8 +77,8 @@ function isSameTime(first: Span | undefined, second: Span | undefined): boolean 
 
 /** A weekday restates any earlier date that falls on it. */
 function isSameDay(earlier: Proposal, later: Proposal, reference: Reference): boolean {
-  const earlierDay = findSlotSpan(earlier, 'day');
-  const laterDay = findSlotSpan(later, 'day');
+  const earlierDay = findSlotSpan(earlier.spans, 'day');
+  const laterDay = findSlotSpan(later.spans, 'day');
   if (earlierDay?.kind !== 'date' || laterDay?.kind !== 'date') return false;
   const createSentReference = ({ sentDay }: Proposal): Reference =>
     createReference(createSentContext(sentDay, reference));
@@ -88,14 +89,14 @@ function isSameDay(earlier: Proposal, later: Proposal, reference: Reference): bo
 }
 
 export function hasOtherDay(earlier: Proposal, later: Proposal, reference: Reference): boolean {
-  const earlierDay = findSlotSpan(earlier, 'day');
-  const laterDay = findSlotSpan(later, 'day');
+  const earlierDay = findSlotSpan(earlier.spans, 'day');
+  const laterDay = findSlotSpan(later.spans, 'day');
   return !!earlierDay && !!laterDay && areCompetingDays(earlierDay, laterDay) && !isSameDay(earlier, later, reference);
 }
 
 export function hasOtherTime(earlier: Proposal, later: Proposal): boolean {
-  const earlierTime = findSlotSpan(earlier, 'time');
-  const laterTime = findSlotSpan(later, 'time');
+  const earlierTime = findSlotSpan(earlier.spans, 'time');
+  const laterTime = findSlotSpan(later.spans, 'time');
   return !!earlierTime && !!laterTime && !isSameTime(earlierTime, laterTime);
 }
 
@@ -107,11 +108,11 @@ export function findSelectedOption(plan: Plan, reply: Proposal, reference: Refer
     sentDay: message.sentDay,
   }));
   if (options.length < 2) return null;
-  const replyTime = findSlotSpan(reply, 'time');
+  const replyTime = findSlotSpan(reply.spans, 'time');
   const option = options.find(
     (other) =>
       (isSameDay(other, reply, reference) && !hasOtherTime(other, reply)) ||
-      (isSameTime(findSlotSpan(other, 'time'), replyTime) && !hasOtherDay(other, reply, reference)),
+      (isSameTime(findSlotSpan(other.spans, 'time'), replyTime) && !hasOtherDay(other, reply, reference)),
   );
   return option ? mergeProposals(replaceSlots(plan.proposal, option), reply, reference) : null;
 }
@@ -124,12 +125,15 @@ function competesWith(earlier: Span, later: Span): boolean {
 
 function replaceSlots(earlier: Proposal, later: Proposal): Proposal {
   const keptSpans = earlier.spans.filter((span) => !later.spans.some((other) => competesWith(span, other)));
-  return { spans: keptSpans.concat(later.spans), sentDay: (findSlotSpan(later, 'day') ? later : earlier).sentDay };
+  return {
+    spans: keptSpans.concat(later.spans),
+    sentDay: (findSlotSpan(later.spans, 'day') ? later : earlier).sentDay,
+  };
 }
 
 /** Applies `later` to `earlier`. A restated day or time keeps its first, usually fuller, wording. */
 export function mergeProposals(earlier: Proposal, later: Proposal, reference: Reference): Proposal {
-  const earlierTime = findSlotSpan(earlier, 'time');
+  const earlierTime = findSlotSpan(earlier.spans, 'time');
   const spans = later.spans.filter((span) =>
     span.kind === 'date'
       ? !isSameDay(earlier, later, reference)

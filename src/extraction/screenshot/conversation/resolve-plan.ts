@@ -1,10 +1,11 @@
 import type { Conversation } from './conversation';
-import { findSlotSpan, getLastAnchor, type Plan, type Proposal } from './plan';
+import { getLastAnchor, type Plan, type Proposal } from './plan';
 import { isQuestion } from './read-utterances';
 import type { ReasonCode } from '../../../domain/field-evidence';
 import { getStartClock } from '../../annotation/field-spans';
 import { flagField } from '../../extracted-field';
 import type { Meridiem } from '../../grammar/values';
+import { findSlotSpan } from '../../locales/en/sentence/timing-clusters';
 import { formatEpochMinute, MINUTES_PER_DAY, parseEpochDay, parseEpochMinute } from '../../resolution/calendar-math';
 import type { ResolvedTiming } from '../../resolution/describe-timing';
 import type { Reference } from '../../resolution/reference';
@@ -13,7 +14,7 @@ import { createSentContext } from '../screen/timestamps';
 
 /** "10am", changed to "11:30", stays within six hours of the first time. */
 function inferMeridiem(proposal: Proposal, earlier: ResolvedTiming | undefined): Meridiem | undefined {
-  const time = findSlotSpan(proposal, 'time');
+  const time = findSlotSpan(proposal.spans, 'time');
   const clock = time && getStartClock(time);
   if (!clock || !earlier || earlier.allDay || earlier.fields.start.reason) return undefined;
   const earlierHour = (parseEpochMinute(earlier.start) % MINUTES_PER_DAY) / 60;
@@ -28,7 +29,7 @@ function isUnanswered(plan: Plan, { messages }: Conversation): boolean {
 
 /** Without a sent date "tomorrow" is uncertain. So is a weekday in a message that precedes a dated one. */
 function hasUnknownReference({ proposal }: Plan, { messages }: Conversation): boolean {
-  const day = findSlotSpan(proposal, 'day');
+  const day = findSlotSpan(proposal.spans, 'day');
   if (proposal.sentDay !== null || day?.kind !== 'date') return false;
   return (
     day.value.type === 'offset' || (day.value.type === 'weekday' && messages[messages.length - 1]?.sentDay !== null)

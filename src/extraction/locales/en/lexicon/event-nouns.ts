@@ -4,9 +4,9 @@ import { EVENT_NOUNS } from '../annotation/event-nouns';
 /** Events that people put in their own calendars and rarely advertise. */
 const PERSONAL_EVENT_NOUNS = `
   appointment appt assessment audit booking call catchup checkup choir cleaning clinic club coffee consult
-  consultation date deadline debrief delivery dentist doctor drinks election exam exercise flight gym haircut hangout
-  hearing holiday huddle inspection interview lesson mass massage meal mtg offsite outing physio pickup pilates
-  playdate practice reservation retro retrospective review shift shoot sleepover standup surgery sync test therapy
+  consultation date deadline debrief delivery dentist doctor drinks election exam exercise flight gym haircut
+  hearing holiday huddle inspection interview lesson mass massage meal mtg offsite physio pickup pilates
+  playdate practice reservation retro retrospective review shift shoot standup surgery sync test therapy
   tryout tutoring vacation vet viewing visit workout`;
 
 const ALL_EVENT_NOUNS = defineWords(EVENT_NOUNS + PERSONAL_EVENT_NOUNS);

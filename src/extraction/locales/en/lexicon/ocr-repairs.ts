@@ -1,4 +1,5 @@
 import { MONTH_FORM } from './token-forms';
+import { restoreDigits, restoreLetters } from '../../../grammar/confusable-glyphs';
 
 /** Fills the positions that a repair frees. `normalizeCharacters` never leaves this character in a line. */
 export const REPAIR_PADDING = '~';
@@ -15,18 +16,9 @@ interface RepairGroup {
 
 const DIGIT = /\d/;
 const COMMA_TIME_FORM = '(?:[01]?\\d|2[0-3]),(?:00|15|30|45)';
-const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
-
-function restoreDigits(text: string): string {
-  return text.replace(/[oilsb]/g, (letter) => DIGITS_BY_LETTER[letter] ?? letter);
-}
 
 function restoreMixedDigits(text: string): string {
   return DIGIT.test(text) ? restoreDigits(text) : text;
-}
-
-function restoreLetters(text: string): string {
-  return text.replace(/0/g, 'o').replace(/1/g, 'l');
 }
 
 function restorePeriod(text: string): string {

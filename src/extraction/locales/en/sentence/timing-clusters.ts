@@ -19,6 +19,10 @@ export function getTimingSlot({ kind }: Span): 'day' | 'time' | null {
     : null;
 }
 
+export function findSlotSpan(spans: readonly Span[], slot: 'day' | 'time'): Span | undefined {
+  return spans.find((span) => getTimingSlot(span) === slot);
+}
+
 /** "In two weeks" selects the week of "on Tuesday". */
 function isNarrowedBy(date: Span, offset: Span): boolean {
   return (

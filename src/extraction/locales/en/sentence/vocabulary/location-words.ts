@@ -1,15 +1,15 @@
 import { definePhrases } from '../../../../grammar/phrase-set';
 import { defineWords } from '../../../../grammar/word-set';
-import { VENUE_NOUNS, WEAK_VENUE_NOUNS } from '../../annotation/venue-nouns';
+import { CALL_SERVICE_NAMES, VENUE_NOUNS, WEAK_VENUE_NOUNS } from '../../annotation/venue-nouns';
 
 /** Places of errands and private events, which flyers rarely name. */
 const PERSONAL_PLACE_NOUNS = `
-  airport apartment aquarium backyard bakery bank basement branch canteen city courthouse dealership diner district
-  downtown headquarters home market place salon spa town valley`;
+  apartment aquarium backyard bank branch city dealership district downtown headquarters home market place salon spa
+  town valley`;
 
 export const PLACE_NOUNS = defineWords(VENUE_NOUNS + WEAK_VENUE_NOUNS + PERSONAL_PLACE_NOUNS);
 
-export const CALL_SERVICES = defineWords('zoom teams skype webex facetime discord slack whatsapp hangouts meet twitch');
+export const CALL_SERVICES = defineWords(`${CALL_SERVICE_NAMES} teams slack whatsapp hangouts meet`);
 
 /** Verbs whose "at" or "in" is a particle: "look at", "hand in". */
 export const PARTICLE_VERBS = {
