@@ -2,6 +2,7 @@ import { assembleEvent } from '../assemble-event';
 import type { Page } from '../layout/page';
 import type { Reference } from '../resolution/reference';
 import type { ExtractedEvent } from '../types';
+import { flagMisreadEntries } from './assessment/flag-misread-entries';
 import { hasText, hasTime } from './cells/cell';
 import type { Schedule, ScheduleEntry } from './schedule-entry';
 import { classifySubject } from './text/classify-subject';
@@ -40,20 +41,25 @@ export function createScheduleEvents(schedule: Schedule, page: Page, reference: 
       (entry) => !isNonEvent(entry, hasShifts ? 'roster' : layout) && !isHistorical(entry, reference),
     ),
   );
-  const texts = describeEntries(entries).map((text) => readDescription(page, text, reference.context));
+  const texts = describeEntries(entries, sharedCells).map((text) => readDescription(page, text, reference.context));
   const pageText = describeSharedText(page, schedule);
   const subject = hasShifts ? 'shifts' : classifySubject(texts, pageText, schedule);
   const sharedText = subject === 'showings' ? shareTrailingLocation(texts, pageText) : pageText;
   const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
   const meridiems = inferMeridiems(entries, layout);
-  const personNames = entries.map(getPersonName);
-  const hasSeveralPeople = hasShifts && new Set(personNames).size > 1;
+  const personNames = hasShifts ? entries.map(getPersonName) : [];
+  const hasSeveralPeople = new Set(personNames).size > 1;
 
-  return texts.flatMap((text, index) => {
-    const { title, locationName, address, notes } = inheritText(text, sharedText, subject);
+  const resolvedEntries = texts.map((text) => {
+    const values = inheritText(text, sharedText, subject);
+    const hints = { title: values.title?.text, meridiem: meridiems.get(text.entry) };
+    return { text, values, timings: resolveEntry(text.entry, sharedTiming, reference, hints) };
+  });
+  flagMisreadEntries(resolvedEntries, schedule, sharedTiming);
+
+  return resolvedEntries.flatMap(({ values: { title, locationName, address, notes }, timings }, index) => {
     const personName = hasSeveralPeople ? personNames[index] : null;
-    const hints = { title: title?.text, meridiem: meridiems.get(text.entry) };
-    return resolveEntry(text.entry, sharedTiming, reference, hints).map((timing) => {
+    return timings.map((timing) => {
       timing.fields.start.trace.push(layout);
       return assembleEvent({ timing, title, locationName, address, notes, personName });
     });

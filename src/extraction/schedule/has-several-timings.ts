@@ -1,5 +1,5 @@
 import { CUES } from '../annotation/cues';
-import { matchCues } from '../annotation/match-cues';
+import { containsCue } from '../annotation/match-cues';
 import { isDaySpan } from '../grammar/span';
 import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';
@@ -7,7 +7,15 @@ import { hasCalendarDate } from './timing/day-spans';
 import { CONJUNCTIONS } from '../locales/en/schedule/timing-words';
 
 /** Any of these counts lets a page be a schedule. */
-const MIN_COUNTS = { dates: 3, datesWithoutDeadline: 2, weekdays: 2, months: 2, times: 3, dayNumbers: 3 };
+const MIN_COUNTS = {
+  dates: 3,
+  datesWithoutDeadline: 2,
+  weekdays: 2,
+  months: 2,
+  times: 3,
+  dayNumbers: 3,
+  timedDayNumbers: 2,
+};
 
 /** A day under a month heading, or a dotted date. */
 function startsWithBareNumber({ tokens, spans }: PageLine): boolean {
@@ -17,7 +25,7 @@ function startsWithBareNumber({ tokens, spans }: PageLine): boolean {
 }
 
 function statesDeadline({ tokens }: PageLine): boolean {
-  return matchCues(tokens).some((cues) => (cues & CUES.deadline) !== 0);
+  return containsCue(tokens, CUES.deadline);
 }
 
 /** Most pages announce one event. Counting their spans rejects them before any layout analysis. */
@@ -43,5 +51,7 @@ export function hasSeveralTimings({ lines }: Page): boolean {
   }
   if (monthCount > 0 && monthCount + dateLines.length >= MIN_COUNTS.months) return true;
   if (dateLines.length >= MIN_COUNTS.datesWithoutDeadline && !dateLines.some(statesDeadline)) return true;
-  return lines.filter(startsWithBareNumber).length >= MIN_COUNTS.dayNumbers;
+  const dayNumberCount = lines.filter(startsWithBareNumber).length;
+  const hasTimedNumbers = dateLines.length === 0 && Math.min(dayNumberCount, timeCount) >= MIN_COUNTS.timedDayNumbers;
+  return hasTimedNumbers || dayNumberCount >= MIN_COUNTS.dayNumbers;
 }

@@ -20,7 +20,9 @@ import { resolveDate } from '../resolution/resolve-date';
 import { extractProseEvents } from '../text/extract-text-events';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { type Cell, hasText, hasWord } from './cells/cell';
-import { hasTextCue } from './text/has-text-cue';
+import { getLineSpan } from '../annotation/line-text';
+import { containsCue } from '../annotation/match-cues';
+import { tokenizeLine } from '../grammar/tokenize-line';
 import { hasCalendarDate } from './timing/day-spans';
 
 const MAX_HEADING_TOKEN_COUNT = 8;
@@ -67,7 +69,7 @@ function isHabit({ recurrence, allDay }: ExtractedEvent): boolean {
 }
 
 function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
-  const spans = [{ lineIndex: heading.lineIndex, start: 0, end: heading.text.length }];
+  const spans = [getLineSpan(heading)];
   const title = createField({ spans, alternatives: event.title ? [event.title] : [], trace: ['articleHeading'] });
   return { ...event, title: formatName(heading.text.replace(/[\s:]+$/, '')), fields: { ...event.fields, title } };
 }
@@ -132,7 +134,9 @@ export function readNewsletter(
         (end >= today || recurrence !== null) && !listedDays.has(start.slice(0, DATE_LENGTH)),
     );
   const eventDays = new Set(
-    events.filter((event) => !hasTextCue(event.title, CUES.deadline)).map((event) => event.start.slice(0, DATE_LENGTH)),
+    events
+      .filter((event) => !containsCue(tokenizeLine(event.title), CUES.deadline))
+      .map((event) => event.start.slice(0, DATE_LENGTH)),
   );
   return listedDays.size + eventDays.size > 1 ? events : [];
 }

@@ -1,15 +1,14 @@
 import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
-import { listCellFieldSpans } from './field-spans';
+import { listCellFieldSpans } from './list-cell-field-spans';
+import { listPhrases } from './list-phrases';
 import { type AnnotatedLine, annotateLine, countTextTokens } from '../../annotation/annotated-line';
 import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
-import { createPhrase, type Phrase, splitPhrases } from '../../annotation/phrase';
+import type { Phrase } from '../../annotation/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
-import { getTokenText, hasCategory } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
-import { DANGLING_WORDS, ENTRY_LABELS, FIELD_LABELS, NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
 import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 
 export type ColumnRole =
@@ -26,9 +25,6 @@ export interface Cell extends AnnotatedLine {
   isProse: boolean;
 }
 
-/** Every separator involves a character that is not in this class. Most lines have none. */
-const PHRASE_SEPARATOR_MARK = /[^\w ,'&/-]/;
-
 export function createCell(line: PageLine): Cell {
   const cell = annotateLine(line) as Cell;
   if (line.spans.length > 0) cell.spans = confirmCellSpans(line);
@@ -42,43 +38,6 @@ export function createCell(line: PageLine): Cell {
   cell.role = null;
   cell.isProse = false;
   return cell;
-}
-
-function isPhraseSeparator({ tokens }: AnnotatedLine, index: number): boolean {
-  const text = getTokenText(tokens, index);
-  const endsListNumber = index === 1 && tokens[0]?.kind === 'number' && (text === '.' || text === ']');
-  return endsListNumber || text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
-}
-
-/** "Week 2", "Matinee" and "or" order the entries of a schedule without naming them. */
-function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boolean {
-  const tokenCount = endIndex - startIndex;
-  const firstText = getTokenText(tokens, startIndex);
-  if (tokenCount === 1) return ENTRY_LABELS.has(firstText);
-  return tokenCount === 2 && NUMBERED_LABELS.has(firstText) && hasCategory(tokens[startIndex + 1], 'number');
-}
-
-function listPhrases(cell: Cell): Phrase[] {
-  const phrases: Phrase[] = [];
-  for (const phrase of splitPhrases(cell, PHRASE_SEPARATOR_MARK.test(cell.text) ? isPhraseSeparator : undefined)) {
-    const trimmedPhrase = cell.fieldSpans.length === 0 ? phrase : trimDanglingWords(phrase);
-    if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
-  }
-  return phrases;
-}
-
-/** Removes the words that introduce the following date or time: "Quiz on" becomes "Quiz". */
-function trimDanglingWords(phrase: Phrase): Phrase | null {
-  const { line, startIndex } = phrase;
-  let { endIndex } = phrase;
-  if (phrase.wordCount === 0) return null;
-  if (endIndex === line.tokens.length) return phrase;
-  const isLoneWord = phrase.wordCount === 1;
-  while (endIndex > startIndex && DANGLING_WORDS.has(getTokenText(line.tokens, endIndex - 1))) {
-    if (!isLoneWord && line.tokens[endIndex - 1]?.senses.length !== 0) break;
-    endIndex--;
-  }
-  return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
 }
 
 export function hasDay(cell: Cell): boolean {
@@ -127,8 +86,8 @@ export function listTimeSpans(cells: readonly Cell[]): Span[] {
 
 /** Reads `cell` again, given that its row or column holds days or times. */
 export function createTimingCell(cell: Cell): Cell {
-  const isSettled = cell.fieldSpans.length > 0 || cell.spans.length === 0;
-  return isSettled ? cell : createCell({ ...cell, spans: confirmTimingSpans(cell) });
+  const isUnambiguous = cell.fieldSpans.length > 0 || cell.spans.length === 0;
+  return isUnambiguous ? cell : createCell({ ...cell, spans: confirmTimingSpans(cell) });
 }
 
 /** Returns `cells` with each key of `replacements` replaced by its value, or removed where that is `null`. */

@@ -22,6 +22,8 @@ function countAlignedCells(headers: readonly Cell[], cells: readonly Cell[], get
  * edges follow from whether `cells` align with the left edges, the right edges or the centers of `headers`.
  */
 export function findColumnEdges(headers: readonly Cell[], cells: readonly Cell[]): number[] {
+  const only = headers.length === 1 ? headers[0] : undefined;
+  if (only) return [only.left - only.textHeight, Infinity];
   const leftCount = countAlignedCells(headers, cells, (box) => box.left);
   const rightCount = countAlignedCells(headers, cells, (box) => box.right);
   const minEdgeCount = Math.max(countAlignedCells(headers, cells, getCenterX), cells.length / 3);

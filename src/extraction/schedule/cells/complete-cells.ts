@@ -1,8 +1,8 @@
 import { groupRows } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { flattenLists } from '../collections';
+import { applyDottedDates } from './apply-dotted-dates';
 import type { Cell } from './cell';
-import { applyDottedDates } from './dotted-dates';
 import { applyHolidayHeadings } from './holiday-headings';
 import { joinStackedCells } from './join-stacked-cells';
 import { joinTimePairs } from './join-time-pairs';

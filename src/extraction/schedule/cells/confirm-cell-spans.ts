@@ -1,3 +1,4 @@
+import { excludeEntryNumber } from './exclude-entry-number';
 import type { ParsedLine } from '../../grammar/parse-line';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { getTokenText, getTokenValue } from '../../grammar/token';
@@ -6,7 +7,7 @@ import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 
 const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
 
-function isSettledByPosition(span: Span, { tokens, spans }: ParsedLine): boolean {
+function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boolean {
   const startsLine = span.startIndex === 0;
   const endsLine = span.endIndex === tokens.length;
   switch (span.kind) {
@@ -46,9 +47,10 @@ function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
  * Confirms the latent spans that the edge of a cell disambiguates: "TuTh", "0700-1500", "10.30 Baking", "Salem, OR".
  */
 export function confirmCellSpans(line: ParsedLine): Span[] {
-  if (!line.spans.some((span) => span.isLatent)) return line.spans;
+  const spans = excludeEntryNumber(line);
+  if (spans !== line.spans || !spans.some((span) => span.isLatent)) return spans;
   return mergeWeekdayAndDay(line).map((span) =>
-    span.isLatent && isSettledByPosition(span, line) ? confirmSpan(span) : span,
+    span.isLatent && isConfirmedByPosition(span, line) ? confirmSpan(span) : span,
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Cell, createCell, hasDay, hasText, replaceCells } from './cell';
+import { type Cell, createCell, hasText, replaceCells } from './cell';
 import { getFirstText, getLastText } from '../../annotation/line-text';
 import { hasCategory } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
@@ -46,11 +46,12 @@ function startsInsideRange(cell: Cell): boolean {
   );
 }
 
-/** "May 3, 10" continues with "and 17"; "May 3, 10," with "17, 24". */
+/** "May 3, 10" continues with "and 17"; "May 3, 10," with "17, 24". The items of a bulleted list are separate. */
 function continuesDateList(upper: Cell, lower: Cell): boolean {
   const dayIndex = LIST_SEPARATORS.has(getFirstText(lower)) ? 1 : 0;
   const hasSeparator = dayIndex === 1 || LIST_SEPARATORS.has(getLastText(upper));
-  return hasSeparator && hasDay(upper) && hasCategory(lower.tokens[dayIndex], 'day');
+  if (!hasSeparator || !hasCategory(lower.tokens[dayIndex], 'day') || getFirstText(upper) === '•') return false;
+  return upper.daySpans.some((span) => span.endIndex >= upper.tokens.length - 1);
 }
 
 function isBareDate(cell: Cell): boolean {

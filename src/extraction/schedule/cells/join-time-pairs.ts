@@ -4,6 +4,7 @@ import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import { getRatio } from '../collections';
+import { namesVenue } from '../text/venue-likelihood';
 
 /** Multiple of the text height. */
 const MAX_PAIR_GAP = 0.7;
@@ -40,7 +41,7 @@ function findTextBeside(cells: readonly Cell[], index: number): Cell | undefined
   );
 }
 
-function joinPair({ start, end }: TimePair): Cell {
+export function joinTimePair({ start, end }: TimePair): Cell {
   const startSpan = start.spans[0];
   const endSpan = end.spans[0];
   if (startSpan?.kind !== 'time' || endSpan?.kind !== 'time') return start;
@@ -54,7 +55,7 @@ function joinPair({ start, end }: TimePair): Cell {
 
 /**
  * Joins a start time to the end time printed under it, as in calendar apps and narrow column headers. The lower time
- * starts another event when the text beside it is as large as the text beside the upper one.
+ * starts another event when the text beside it is no venue and as large as the text beside the upper one.
  */
 export function joinTimePairs(cells: Cell[]): Cell[] {
   const pairs = listTimePairs(cells);
@@ -64,10 +65,10 @@ export function joinTimePairs(cells: Cell[]): Cell[] {
     const title = findTextBeside(cells, indexes.get(start) ?? -1);
     const subtitle = findTextBeside(cells, indexes.get(end) ?? -1);
     if (!title) return pairs.length > 3;
-    return !subtitle || hasSmallerFont(subtitle, title);
+    return !subtitle || hasSmallerFont(subtitle, title) || namesVenue(subtitle);
   };
   if (getRatio(pairs, isRange) < MIN_RANGE_RATIO) return cells;
   const replacements = new Map<Cell, Cell | null>();
-  for (const pair of pairs) replacements.set(pair.start, joinPair(pair)).set(pair.end, null);
+  for (const pair of pairs) replacements.set(pair.start, joinTimePair(pair)).set(pair.end, null);
   return replaceCells(cells, replacements);
 }

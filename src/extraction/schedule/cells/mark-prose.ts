@@ -1,7 +1,7 @@
 import { type Cell, hasText } from './cell';
 import { countTextTokens } from '../../annotation/annotated-line';
 import { combineCues, CUES, hasCue } from '../../annotation/cues';
-import { getLastText } from '../../annotation/line-text';
+import { getLastText, isLowercaseWord } from '../../annotation/line-text';
 import { isFunctionWord } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
@@ -28,7 +28,7 @@ function startsWithTiming({ daySpans, timeSpans, tokens }: Cell): boolean {
 
 function countLowercaseWords({ tokens }: Cell): number {
   let wordCount = 0;
-  for (const token of tokens) if (token.kind === 'word' && !token.isCapitalized) wordCount++;
+  for (const token of tokens) if (isLowercaseWord(token)) wordCount++;
   return wordCount;
 }
 
@@ -39,8 +39,7 @@ function continuesSentence(upper: Cell, lower: Cell): boolean {
   if (SENTENCE_ENDINGS.includes(getLastText(upper)) || !hasText(upper) || countLowercaseWords(upper) === 0)
     return false;
   const first = lower.tokens[0];
-  if (isFunctionWord(upper.tokens[upper.tokens.length - 1]) || (first?.kind === 'word' && !first.isCapitalized))
-    return true;
+  if (isFunctionWord(upper.tokens[upper.tokens.length - 1]) || isLowercaseWord(first)) return true;
   const nextWordWidth = (getWidth(lower) * ((first?.end ?? 0) + 3)) / lower.text.length;
   if (upper.right + nextWordWidth < lower.right || first?.kind === 'symbol' || countLowercaseWords(upper) < 2)
     return false;

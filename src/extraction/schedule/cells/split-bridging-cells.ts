@@ -6,27 +6,39 @@ import type { Page } from '../../layout/page';
 
 /** Multiples of the text height. */
 const MIN_BRIDGING_WIDTH = 10;
-const MAX_NEIGHBOR_GAP = 0.35;
+const MAX_NEIGHBOR_GAP = { plain: 0.35, repetitive: 1 };
 /** Bounds the cells, on each side in reading order, that a cell is compared with. */
 const MAX_NEIGHBOR_DISTANCE = 6;
 
 /** Returns the two lines of `cells` that touch `cell` side by side, from left to right. */
-function findNeighborPair(cells: readonly Cell[], cell: Cell): [Cell, Cell] | null {
+function findNeighborPair(cells: readonly Cell[], cell: Cell, maxGap: number): [Cell, Cell] | null {
   const [left, right, third] = cells
     .filter((other) => {
       const gap = getCenterY(other) < getCenterY(cell) ? getLineGap(other, cell) : getLineGap(cell, other);
-      return gap <= MAX_NEIGHBOR_GAP && getHorizontalGap(other, cell) < -cell.textHeight;
+      return gap <= maxGap && getHorizontalGap(other, cell) < -cell.textHeight;
     })
     .sort((first, second) => first.left - second.left);
   return left && right && !third && left.right < right.left ? [left, right] : null;
 }
 
-/** Splits each line that crosses the gutter between two cards, where the lines above and below it do not. */
+function repeatsField({ fieldSpans }: Cell): boolean {
+  return fieldSpans.length > 1 && fieldSpans.some((span, index) => index > 0 && span.kind === fieldSpans[0]?.kind);
+}
+
+/**
+ * Splits each line that crosses the gutter between two cards, where the lines above and below it do not. For a line
+ * with two times or two addresses, the lines on one side suffice.
+ */
 export function splitBridgingCells(page: Page, cells: readonly Cell[]): Cell[] {
   return cells.flatMap((cell, index) => {
     if (getWidth(cell) < MIN_BRIDGING_WIDTH * cell.textHeight) return cell;
-    const upper = findNeighborPair(cells.slice(Math.max(0, index - MAX_NEIGHBOR_DISTANCE), index), cell);
-    const lower = upper && findNeighborPair(cells.slice(index + 1, index + 1 + MAX_NEIGHBOR_DISTANCE), cell);
+    const isRepetitive = repeatsField(cell);
+    const maxGap = MAX_NEIGHBOR_GAP[isRepetitive ? 'repetitive' : 'plain'];
+    const above = findNeighborPair(cells.slice(Math.max(0, index - MAX_NEIGHBOR_DISTANCE), index), cell, maxGap);
+    if (!above && !isRepetitive) return cell;
+    const below = findNeighborPair(cells.slice(index + 1, index + 1 + MAX_NEIGHBOR_DISTANCE), cell, maxGap);
+    const upper = above ?? below;
+    const lower = isRepetitive ? (below ?? above) : below;
     if (!upper || !lower) return cell;
     const gutterLeft = Math.max(upper[0].right, lower[0].right);
     const gutterRight = Math.min(upper[1].left, lower[1].left);

@@ -5,11 +5,18 @@ import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
 import { hasCalendarDate } from '../timing/day-spans';
 
-/** Divides a line that starts with a date before each further date: "May 14 | June 11", or two columns read as one. */
+/**
+ * Divides a line that starts with a date before each further date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two
+ * columns read as one.
+ */
 function splitDateRun(page: Page, cell: Cell): Cell[] {
+  const hasHoursPerDay =
+    cell.timeSpans.length === cell.daySpans.length && cell.daySpans.every(({ kind }) => kind === 'date');
   const dateSpans = cell.daySpans.filter(
     (span) =>
-      span.kind !== 'endDate' && hasCalendarDate(span) && getTokenText(cell.tokens, span.startIndex - 1) !== '[',
+      span.kind !== 'endDate' &&
+      (hasHoursPerDay || hasCalendarDate(span)) &&
+      getTokenText(cell.tokens, span.startIndex - 1) !== '[',
   );
   const startsWithDate = (dateSpans[0]?.startIndex ?? 0) < (cell.phrases[0]?.startIndex ?? Infinity);
   // Two dates with nothing between them are more often a range whose dash OCR has dropped.

@@ -21,12 +21,16 @@ interface Matrix {
   slots: Slot[];
   /** The cells below the last row. */
   footerCells: Cell[];
+  /** Several slots have text that starts well to the right of their header. */
+  hasUnlabelledColumn: boolean;
 }
 
 /** A line alone in its row that crosses this many column edges is a note below the grid. */
 const MIN_FOOTER_EDGE_COUNT = 2;
 /** Fraction of the width of the text. */
 const MAX_MERGED_CENTER_OFFSET = 0.15;
+/** Multiple of the text height. */
+const MAX_HEADER_GAP = 1.5;
 
 function isFooterRow(row: readonly Cell[], edges: readonly number[]): boolean {
   const [first] = row;
@@ -72,6 +76,10 @@ function spansColumns(cell: Cell, headers: readonly Cell[], firstEdge: number): 
   return headerCount > (cell.left < firstEdge ? 0 : 1);
 }
 
+function hasOutlyingText({ cells, columnHeader, mergedLabel }: Slot): boolean {
+  return !mergedLabel && cells.some((cell) => cell.left - columnHeader.right > MAX_HEADER_GAP * cell.textHeight);
+}
+
 /**
  * Divides `rows` into slots under `headers`. `selectLabels` picks one label per row among the cells left of the first
  * column. Slots are ordered by row, then by column.
@@ -111,6 +119,7 @@ export function createMatrix(
   return {
     rowLabels,
     slots: rowLabels.flatMap((label) => slotsByLabel.get(label) ?? []),
+    hasUnlabelledColumn: slots.filter(hasOutlyingText).length > 1,
     footerCells: flattenLists(rows).filter((cell) => getCenterY(cell) > bottom),
   };
 }

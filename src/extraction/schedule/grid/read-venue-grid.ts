@@ -8,7 +8,7 @@ import { getHeaderRole } from '../cells/table-headers';
 import { flattenLists, getRatio } from '../collections';
 import { isAgendaDay } from '../list/read-agenda';
 import type { Schedule } from '../schedule-entry';
-import { getVenueLikelihood } from '../text/venue-likelihood';
+import { namesVenue } from '../text/venue-likelihood';
 
 const MIN_VENUE_COUNT = 2;
 
@@ -17,7 +17,7 @@ function parseVenueHeaders(row: Cell[]): Cell[] | null {
     return null;
   if (!row.some((cell) => hasCue(cell, CUES.venueNoun | CUES.weakVenueNoun))) return null;
   const headers = row.filter((cell) => getHeaderRole(cell) !== 'timing');
-  const venueRatio = getRatio(headers, (cell) => cell.phrases.some((phrase) => getVenueLikelihood(phrase) > 0));
+  const venueRatio = getRatio(headers, (cell) => namesVenue(cell));
   return headers.length >= MIN_VENUE_COUNT && venueRatio > 0.5
     ? headers.map((cell) => ({ ...cell, role: 'location' }))
     : null;

@@ -77,3 +77,28 @@ test('flags the days of a roster that names no week', () => {
       Amara   9am-5pm   OFF       9am-5pm`);
   expect(events?.map((event) => event.fields.start.reason?.code)).toEqual(['week-ambiguous', 'week-ambiguous']);
 });
+
+test('joins a start column and an end column', () => {
+  expect(
+    summarizeSchedule(`
+      Start    End      Monday     Tuesday    Wednesday
+      9:00     9:50     Maths
+      10:00    10:50               French`),
+  ).toEqual([
+    expect.stringContaining('Maths | 2027-01-11T09:00/09:50'),
+    expect.stringContaining('French | 2027-01-12T10:00/10:50'),
+  ]);
+});
+
+test('applies a second time column to the days on its right', () => {
+  expect(
+    summarizeSchedule(`
+             Monday    Tuesday           Saturday
+      6pm    Yoga                9am     Pilates
+      7pm              Barre     10am`),
+  ).toEqual([
+    expect.stringContaining('Yoga | 2027-01-11T18:00'),
+    expect.stringContaining('Barre | 2027-01-12T19:00'),
+    expect.stringContaining('Pilates | 2027-01-16T09:00'),
+  ]);
+});

@@ -1,6 +1,7 @@
 import { parseDayHeaders } from './day-headers';
 import { createMatrix } from './matrix';
 import { type DaySlot, isPersonHeader, readDaySlots } from './read-day-slots';
+import { joinTimeColumns, splitAtTimeColumn } from './time-columns';
 import { parseWeekdayInitials } from './weekday-initials';
 import { hasSmallerFont } from '../../layout/font-size';
 import { groupColumns, groupParagraphs } from '../../layout/grouping';
@@ -32,7 +33,7 @@ function continuesLabel(upper: Cell, lower: Cell): boolean {
 /** Rows are labelled by their times when they have any, else by the names in the first column. */
 function selectRowLabels(cells: Cell[]): Cell[] {
   const timeCells = cells.map(createTimingCell).filter(hasTime);
-  if (timeCells.length >= MIN_LABEL_COUNT) return timeCells;
+  if (timeCells.length >= MIN_LABEL_COUNT) return joinTimeColumns(timeCells);
   const names =
     groupColumns(
       cells.filter((cell) => hasText(cell) && !hasWord(cell, TOTAL_ROW_WORDS) && !isPersonHeader(cell)),
@@ -47,7 +48,13 @@ function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) 
   if (sections.length === 0) return null;
   const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
   if (followsTable) return null;
-  const matrices = sections.map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));
+  const matrices = sections
+    .flatMap(splitAtTimeColumn)
+    .map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));
+  const otherHeaders = sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell)));
+  const unreadHeaders = otherHeaders.filter(
+    (cell) => cell.left > (matrices[0]?.rowLabels[0]?.right ?? 0) && getHeaderRole(cell) === null,
+  );
   const slots = matrices
     .flatMap((matrix) => matrix.slots)
     .map(({ columnHeader, rowLabel, cells, mergedLabel }): DaySlot => ({
@@ -59,14 +66,12 @@ function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) 
   const isNarrow = sections.every((section) => section.header.length < MIN_DAY_COUNT);
   if (slots.length === 0 || (isNarrow && !slots.every((slot) => hasTime(slot.label) && !slot.cells.some(hasTime))))
     return null;
-  return readDaySlots(
-    page,
-    slots,
-    flattenLists(leadingRows).concat(
-      sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell))),
-      matrices.flatMap((matrix) => matrix.footerCells),
-    ),
-  );
+  const footerCells = matrices.flatMap((matrix) => matrix.footerCells);
+  const schedule = readDaySlots(page, slots, flattenLists(leadingRows).concat(otherHeaders, footerCells));
+  // The text under a day that OCR has missed or misread falls to the neighboring days.
+  if (unreadHeaders.length > 0 || matrices.some((matrix) => matrix.hasUnlabelledColumn))
+    for (const entry of schedule?.entries ?? []) entry.isAmbiguous = true;
+  return schedule;
 }
 
 function isDayRow(row: readonly Cell[]): boolean {

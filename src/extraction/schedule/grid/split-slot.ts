@@ -1,6 +1,6 @@
 import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, hasText, hasTime } from '../cells/cell';
-import { getVenueLikelihood } from '../text/venue-likelihood';
+import { namesVenue } from '../text/venue-likelihood';
 
 /** A blank line separates two events. Multiple of the text height. */
 const MIN_EVENT_GAP = 0.6;
@@ -23,8 +23,7 @@ export function splitSlot(cells: readonly Cell[]): Cell[][] {
   for (const cell of cells) {
     const previous = group[group.length - 1];
     const followsTime = isTimed && (isTimeFirst ? hasTime(cell) : remainingTimeCount > 0 && hasText(cell));
-    const isTitledTime =
-      startsWithTime(cell) && hasText(cell) && !cell.phrases.some((phrase) => getVenueLikelihood(phrase) > 0);
+    const isTitledTime = startsWithTime(cell) && hasText(cell) && !namesVenue(cell);
     if (!previous || followsTime || isTitledTime || (hasText(cell) && getLineGap(previous, cell) > MIN_EVENT_GAP)) {
       groups.push((group = []));
       isTimed = false;

@@ -2,7 +2,7 @@ import { getSizeDifference } from '../../layout/line-metrics';
 import { hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
-import { isWrappedLine } from '../text/wrapped-lines';
+import { isWrappedLine } from '../text/is-wrapped-line';
 
 /** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
 const BOUNDARY_WEIGHTS = {

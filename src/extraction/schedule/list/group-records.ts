@@ -3,7 +3,7 @@ import { createStacks } from './stacks';
 import { trimStacks } from './trim-stacks';
 import type { Span } from '../../grammar/span';
 import { type Box, getBoundingBox, getMedian } from '../../layout/geometry';
-import { groupColumns } from '../../layout/grouping';
+import { groupColumns, isSameRow } from '../../layout/grouping';
 import { assignRows } from '../cells/assign-rows';
 import { type Cell, excludeCells, hasDay, hasText } from '../cells/cell';
 import { flattenLists, groupBy } from '../collections';
@@ -25,9 +25,9 @@ const MIN_SIDE_SUPPORT = { left: 0.7, right: 0.4 };
 /** A heading, a logo or a sidebar menu can stand beside a list. A card of several lines needs no text from its left. */
 function isOutsideList(cell: Cell, { anchor, cells, left }: CellRecord): boolean {
   if (cell.textHeight > MAX_SIDE_HEIGHT_RATIO * anchor.textHeight) return true;
-  return (
-    cell.role === null && left - cell.right > MIN_SIDEBAR_GAP * anchor.textHeight && cells.filter(hasText).length > 1
-  );
+  if (cell.role !== null || left - cell.right <= MIN_SIDEBAR_GAP * anchor.textHeight) return false;
+  const firstLine = cells.find(hasText);
+  return firstLine !== undefined && cells.some((line) => hasText(line) && !isSameRow(line, firstLine));
 }
 
 /** Removes the cells beside too few records, and those whose size differs from their peers'. */
@@ -59,17 +59,12 @@ export function groupRecords(
   const remainingCells = excludeCells(cells, records.flatMap((record) => record.cells).concat(barriers));
   const recordsByCell = assignRows(records, remainingCells);
   if (recordsByCell.size === 0) return records;
-  const cellsBySide = groupBy(remainingCells, (cell) => {
-    const record = recordsByCell.get(cell);
-    if (!record || isOutsideList(cell, record)) return null;
-    return cell.left < record.anchor.left ? 'left' : 'right';
-  });
-  for (const side of ['left', 'right'] as const) {
-    const sideCells = selectRegularCells(
-      cellsBySide.get(side) ?? [],
-      recordsByCell,
-      MIN_SIDE_SUPPORT[side] * records.length,
-    );
+  for (const side of ['right', 'left'] as const) {
+    const candidates = remainingCells.filter((cell) => {
+      const record = recordsByCell.get(cell);
+      return record && cell.left < record.anchor.left === (side === 'left') && !isOutsideList(cell, record);
+    });
+    const sideCells = selectRegularCells(candidates, recordsByCell, MIN_SIDE_SUPPORT[side] * records.length);
     groupBy(sideCells, (cell) => recordsByCell.get(cell)).forEach((recordCells, record) => {
       if (!record) return;
       const orderedCells = recordCells.length > 1 ? flattenLists(groupColumns(recordCells)) : recordCells;

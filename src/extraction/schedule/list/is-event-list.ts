@@ -1,5 +1,6 @@
 import { isDocumentDate } from './select-anchors';
 import { CUES, hasCue } from '../../annotation/cues';
+import { getStartClock } from '../../annotation/field-spans';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
@@ -37,6 +38,12 @@ function listDisplayedDates(sharedCells: readonly Cell[]): Cell[] {
   );
 }
 
+/** A flyer can print its date twice, but not with two titles and two start times. */
+function areSeparateSessions(entries: readonly ScheduleEntry[]): boolean {
+  const startHours = new Set(entries.map(({ timeSpans }) => getStartClock(timeSpans[0])?.hour));
+  return startHours.size > 1 && !startHours.has(undefined) && entries.every(isTitled);
+}
+
 function isDateList(entries: readonly ScheduleEntry[], displayedDates: readonly Cell[]): boolean {
   const events = entries.filter((entry) => !isSecondaryDate(entry));
   if (events.length * 2 <= entries.length) {
@@ -46,7 +53,7 @@ function isDateList(entries: readonly ScheduleEntry[], displayedDates: readonly 
   if (dayCount >= MIN_DECISIVE_ENTRY_COUNT || events.filter(hasTime).length >= MIN_DECISIVE_ENTRY_COUNT) return true;
   const minHeadlineHeight = MIN_HEADLINE_HEIGHT_RATIO * (events[0]?.anchor.textHeight ?? 0);
   return (
-    dayCount > 1 &&
+    (dayCount > 1 || areSeparateSessions(events)) &&
     !displayedDates.some((cell) => cell.daySpans[0]?.kind === 'date' && cell.textHeight > minHeadlineHeight)
   );
 }
@@ -64,10 +71,16 @@ function isWeekdayList(
   return !listsOpeningHours && entries.filter((entry) => hasTime(entry) && !isSecondaryDate(entry)).length > 1;
 }
 
+/** The dates after "MWF" bound a term, which all courses can share. */
+function isDated({ daySpans }: ScheduleEntry): boolean {
+  const isTerm = daySpans[0]?.kind === 'weekdays' && daySpans[1]?.kind === 'dateRange';
+  return !isTerm && daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span));
+}
+
 /** Distinguishes several events from one event whose flyer mentions several days. */
 export function isEventList(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): boolean {
   const displayedDates = listDisplayedDates(sharedCells);
-  const isDated =
-    getRatio(entries, ({ daySpans }) => daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span))) > 0.5;
-  return isDated ? isDateList(entries, displayedDates) : isWeekdayList(entries, displayedDates, sharedCells);
+  return getRatio(entries, isDated) > 0.5
+    ? isDateList(entries, displayedDates)
+    : isWeekdayList(entries, displayedDates, sharedCells);
 }

@@ -3,7 +3,7 @@ import { findLineAbove } from '../../layout/neighbors';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { groupByDay } from './assign-days';
+import { groupByDay } from './group-by-day';
 import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isTitled } from './is-event-list';
 import { isPeer } from './select-anchors';
@@ -45,6 +45,8 @@ function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], recor
 export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cell[]): ScheduleEntry[] | null {
   const timeCells = cells.filter(isSessionTime);
   if (timeCells.length < 2 || timeCells.every(hasDay)) return null;
+  // A day with hours and no title is the timing line of a row or a card, not a heading.
+  if (getRatio(dayAnchors, (day) => hasTime(day) && day.daySpans[0]?.kind === 'weekdays') > 0.5) return null;
   const otherDayCells = excludeCells(
     cells.filter((cell) => cell.daySpans.some(hasCalendarDate)),
     dayAnchors,

@@ -1,13 +1,11 @@
+import { addUndatedRows } from './add-undated-rows';
 import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
 import { isSessionTime, readDaySections } from './read-day-sections';
 import { selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
 import { CUES, hasCue } from '../../annotation/cues';
-import { getFirstText } from '../../annotation/line-text';
 import type { Span } from '../../grammar/span';
-import { getHorizontalGap } from '../../layout/geometry';
-import { DATE_PLACEHOLDERS } from '../../locales/en/schedule/timing-words';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
@@ -44,20 +42,6 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
   ];
 }
 
-/** A row whose date is "TBA" yields no event, but its text must not join the row above. */
-function addUndatedRows(anchors: Cell[], cells: readonly Cell[]): Cell[] {
-  const firstAnchor = anchors[0];
-  const isUndated = (cell: Cell): boolean =>
-    cell.tokens.length === 1 &&
-    DATE_PLACEHOLDERS.has(getFirstText(cell)) &&
-    firstAnchor !== undefined &&
-    cell.role === 'timing' &&
-    getHorizontalGap(cell, firstAnchor) < 0;
-  if (!cells.some(isUndated)) return anchors;
-  const anchorSet = new Set(anchors);
-  return cells.filter((cell) => anchorSet.has(cell) || isUndated(cell));
-}
-
 /** A deadline is an event where it is set like titled events. Otherwise it is a note on the others. */
 function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
   const events = entries.filter((entry) => !isSecondaryDate(entry));
@@ -69,12 +53,16 @@ function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
 
 /** Reads lists, tables and cards: layouts in which each event, or each group of events, has a day of its own. */
 export function readList(cells: readonly Cell[]): Schedule | null {
-  const anchors = selectDayAnchors(cells);
-  const primaryAnchors = anchors.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
-  if (anchors.length < 2 || (primaryAnchors.length === 1 && anchors.length < 4)) return null;
+  const dayCells = selectDayAnchors(cells);
+  const primaryDays = dayCells.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
+  if (dayCells.length < 2 || (primaryDays.length === 1 && dayCells.length < 4)) return null;
+  // A deadline on one line is neither a card nor a heading, and must not influence how their lines are grouped.
+  const anchors = primaryDays.length > 1 && !primaryDays.some(hasText) ? primaryDays : dayCells;
+  const barriers = anchors.length < dayCells.length ? excludeCells(dayCells, anchors) : [];
   const sessions = readDaySections(cells, anchors);
   const rows =
-    sessions ?? removeSecondaryDates(groupRecords(cells, addUndatedRows(anchors, cells), []).flatMap(createEntries));
+    sessions ??
+    removeSecondaryDates(groupRecords(cells, addUndatedRows(anchors, cells), barriers).flatMap(createEntries));
   const otherCells = listSharedCells(sessions ? excludeCells(cells, anchors) : cells, rows);
   const entries = sessions ?? applySubheadings(rows, otherCells);
   const sharedCells = entries === rows ? otherCells : listSharedCells(otherCells, entries);

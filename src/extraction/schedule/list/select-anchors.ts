@@ -127,6 +127,10 @@ export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
   if (hasDatedRows) return dateAnchors;
   const timedWeekdays = weekdayCells.filter(hasTime);
   return selectParallelCells(
-    timedWeekdays.length > 2 ? weekdayCells.filter((cell) => hasTime(cell) || hasText(cell)) : weekdayCells,
+    timedWeekdays.length > 2
+      ? weekdayCells.filter(
+          (cell) => hasTime(cell) || hasText(cell) || (cell.role === 'timing' && cell.daySpans[0]?.kind === 'weekdays'),
+        )
+      : weekdayCells,
   );
 }

@@ -2,7 +2,7 @@ import { getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap, getWi
 import { groupParagraphs } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, hasText } from '../cells/cell';
-import { isWrappedLine } from '../text/wrapped-lines';
+import { isWrappedLine } from '../text/is-wrapped-line';
 
 /** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */
 export interface Stack {

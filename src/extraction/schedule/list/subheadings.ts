@@ -1,3 +1,4 @@
+import { isSecondaryDate } from './is-event-list';
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { getSizeDifference } from '../../layout/line-metrics';
@@ -6,7 +7,7 @@ import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { ScheduleEntry } from '../schedule-entry';
-import { getVenueLikelihood } from '../text/venue-likelihood';
+import { getVenueLikelihood, namesVenue } from '../text/venue-likelihood';
 
 const MAX_SUBHEADING_TOKEN_COUNT = 14;
 /** Multiple of the text height. A table header fits in it. */
@@ -19,6 +20,10 @@ const MAX_SIZE_DIFFERENCE = 0.55;
 const MAX_CANDIDATE_COUNT = 6;
 const MIN_VENUE_LIKELIHOOD = 0.7;
 const MAX_TITLED_RATIO = 0.4;
+
+function isVenue(cell: Cell): boolean {
+  return cell.role === null && namesVenue(cell);
+}
 
 function hasOwnTitle({ cells }: ScheduleEntry): boolean {
   return cells.some(
@@ -37,10 +42,10 @@ function hasOwnTitle({ cells }: ScheduleEntry): boolean {
 
 /**
  * Where untitled dates are grouped under several headings of one size, adds to each entry the heading above or beside
- * it.
+ * it. Titled entries take such headings only if they are venues.
  */
 export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly Cell[]): ScheduleEntry[] {
-  if (getRatio(entries, hasOwnTitle) > MAX_TITLED_RATIO) return entries;
+  const hasTitles = getRatio(entries, hasOwnTitle) > MAX_TITLED_RATIO;
   const candidates = sharedCells.filter(
     (cell) =>
       !cell.isProse &&
@@ -49,6 +54,7 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
       cell.tokens[0]?.kind !== 'symbol' &&
       hasText(cell),
   );
+  if (hasTitles && candidates.filter(isVenue).length < 2) return entries;
   const subheadings: Cell[] = [];
   let endIndex = 0;
   for (const entry of entries) {
@@ -68,13 +74,17 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
     if (isFirstUse && box.top - nearest.bottom > MAX_SUBHEADING_GAP * entry.anchor.textHeight) return entries;
     subheadings.push(nearest);
   }
-  if (new Set(subheadings).size < 2) return entries;
-  for (const subheading of subheadings) subheading.role = null;
+  if (new Set(subheadings).size < 2 || (hasTitles && !subheadings.every(isVenue))) return entries;
+  for (const subheading of subheadings) subheading.role = hasTitles ? 'location' : null;
   const linesBySubheading = new Map(subheadings.map((subheading) => [subheading, [subheading]]));
   sharedCells.forEach((cell, index) => {
     const above = cell.fieldSpans[0]?.kind === 'address' && findLineAbove(sharedCells, index);
     if (above) linesBySubheading.get(above)?.push(cell);
   });
   const headingLines = subheadings.map((subheading) => linesBySubheading.get(subheading));
-  return entries.map((entry, index) => ({ ...entry, cells: (headingLines[index] ?? []).concat(entry.cells) }));
+  return entries.map((entry, index) => {
+    const lines = headingLines[index];
+    if (!lines || isSecondaryDate(entry)) return entry;
+    return { ...entry, cells: hasTitles ? entry.cells.concat(lines) : lines.concat(entry.cells) };
+  });
 }

@@ -1,7 +1,8 @@
-import { hasTime } from '../cells/cell';
+import { isSameRow } from '../../layout/grouping';
+import { type Cell, hasTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
-import { isWrappedLine } from '../text/wrapped-lines';
+import { isWrappedLine } from '../text/is-wrapped-line';
 
 type Side = 'above' | 'below';
 
@@ -97,6 +98,12 @@ function countLinesBelow(stack: Stack, profile: RunProfile): number {
   return lineCount;
 }
 
+/** Cards side by side align their last lines, which leaves a gap below a short title. `lastLine` ends `neighbor`. */
+function countAlignedLines({ anchor, below }: Stack, neighbor: Stack | undefined, lastLine: Cell | undefined): number {
+  if (!neighbor || !lastLine || !isSameRow(anchor, neighbor.anchor)) return 0;
+  return below.findIndex((line) => isSameRow(line, lastLine)) + 1;
+}
+
 function getNearerSide({ anchor, above, below }: Stack): Side {
   return getRunGap(anchor, above, 0) < getRunGap(anchor, below, 0) ? 'above' : 'below';
 }
@@ -122,8 +129,18 @@ export function trimStacks(stacks: readonly Stack[]): void {
     stacks.forEach(keepNearerBlock);
     return;
   }
-  for (const stack of stacks) {
+  const lineCounts = stacks.map((stack) => countLinesBelow(stack, profileBelow));
+  const lastLines = stacks.map(({ anchor, below }, index) =>
+    lineCounts[index] ? below[lineCounts[index] - 1] : anchor,
+  );
+  stacks.forEach((stack, index) => {
     stack.above.length = countLinesAbove(stack, profileAbove);
-    stack.below.length = countLinesBelow(stack, profileBelow);
-  }
+    const lineCount = lineCounts[index] ?? 0;
+    if (lineCount === stack.below.length) return;
+    stack.below.length = Math.max(
+      lineCount,
+      countAlignedLines(stack, stacks[index - 1], lastLines[index - 1]),
+      countAlignedLines(stack, stacks[index + 1], lastLines[index + 1]),
+    );
+  });
 }

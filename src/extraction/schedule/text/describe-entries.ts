@@ -1,6 +1,8 @@
 import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
 import { describeSegment, isName, readSegment, listEntrySegments, type Segment } from './segments';
+import { getVenueRatios } from './venue-ratios';
 import { formatName } from '../../annotation/format-name';
+import { getLineSpan } from '../../annotation/line-text';
 import { hasRoom } from '../../annotation/rooms';
 import type { TextValue } from '../../assemble-event';
 import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
@@ -20,6 +22,10 @@ export interface EntryText {
   locationName: TextValue | null;
   address: TextValue | null;
   notes: TextValue | null;
+}
+
+interface SegmentedEntry extends Pick<EntryText, 'entry' | 'names' | 'address'> {
+  segments: Segment[];
 }
 
 const MIN_CONFIDENT_TITLE_MARGIN = 0.4;
@@ -61,9 +67,9 @@ function describeNotes({ cells }: ScheduleEntry, unusedSegments: readonly Segmen
       remarks = joinValues([remarks, readSegment(segment, trace)], '\n');
   }
   let description: TextValue | null = null;
-  for (const { isProse, text, lineIndex } of cells) {
-    if (isProse)
-      description = joinValues([description, { text, spans: [{ lineIndex, start: 0, end: text.length }], trace }], ' ');
+  for (const cell of cells) {
+    if (cell.isProse)
+      description = joinValues([description, { text: cell.text, spans: [getLineSpan(cell)], trace }], ' ');
   }
   return joinValues([remarks, description, joinSpanValues(cells, 'detail', '\n')], '\n');
 }
@@ -83,9 +89,7 @@ function listVenueSegments(names: readonly Segment[], venues: readonly SegmentCa
   return offset > 0 ? [best, second] : [second, best];
 }
 
-function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: readonly number[]): EntryText {
-  const names = segments.filter(isName);
-  const address = joinSpanValues(entry.cells, 'place', ', ');
+function describeEntry({ entry, segments, names, address }: SegmentedEntry, venueRatios: readonly number[]): EntryText {
   const entryNames = { names, anchor: entry.anchor, hasAddress: address !== null, venueRatios };
   const titles = rankTitleSegments(entryNames);
   const titleSegment = titles[0]?.segment;
@@ -116,31 +120,13 @@ function describeEntry(entry: ScheduleEntry, segments: Segment[], venueRatios: r
   };
 }
 
-function hasAddress({ cells }: ScheduleEntry): boolean {
-  return cells.some((cell) => cell.fieldSpans.some((span) => span.kind === 'address'));
-}
-
-/**
- * Returns, for each position among an entry's names, the mean venue likelihood over the entries that have it. An
- * address counts as a last name, which lets a town that the grammar does not recognize follow those that it does.
- */
-function getVenueRatios(entries: readonly ScheduleEntry[], segmentLists: readonly Segment[][]): number[] {
-  const totals: { sum: number; count: number }[] = [];
-  entries.forEach((entry, entryIndex) => {
-    const likelihoods = (segmentLists[entryIndex] ?? []).filter(isName).map((segment) => segment.venueLikelihood);
-    if (hasAddress(entry)) likelihoods.push(1);
-    likelihoods.forEach((likelihood, index) => {
-      const total = (totals[index] ??= { sum: 0, count: 0 });
-      total.sum += likelihood;
-      total.count++;
-    });
-  });
-  return totals.map(({ sum, count }) => sum / Math.max(count, entries.length / 2));
-}
-
 /** Selects the title, location and notes of each entry. Entries share a structure, so they inform each other. */
-export function describeEntries(entries: readonly ScheduleEntry[]): EntryText[] {
-  const segmentLists = listEntrySegments(entries);
-  const venueRatios = getVenueRatios(entries, segmentLists);
-  return entries.map((entry, index) => describeEntry(entry, segmentLists[index] ?? [], venueRatios));
+export function describeEntries(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): EntryText[] {
+  const segmentLists = listEntrySegments(entries, sharedCells);
+  const segmentedEntries = entries.map((entry, index): SegmentedEntry => {
+    const segments = segmentLists[index] ?? [];
+    return { entry, segments, names: segments.filter(isName), address: joinSpanValues(entry.cells, 'place', ', ') };
+  });
+  const venueRatios = getVenueRatios(segmentedEntries);
+  return segmentedEntries.map((entry) => describeEntry(entry, venueRatios));
 }

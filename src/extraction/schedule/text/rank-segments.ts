@@ -23,6 +23,8 @@ const TITLE_WEIGHTS = {
   eventNoun: 0.7,
   quoted: 5,
   person: -1.2,
+  speaker: -1.6,
+  afterSpeaker: 1.6,
   venueWords: -1.4,
   /** The mean of `venueWords` at this position over all entries. */
   venuePosition: -5,
@@ -103,7 +105,9 @@ function scoreTitle(segment: Segment, index: number, { names, anchor, venueRatio
   else addFeature(candidate, 'position', index);
   if (getTokenText(cell.tokens, segment.opening.startIndex - 1) === '"') addFeature(candidate, 'quoted');
   if (hasCue(segment, CUES.eventNoun)) addFeature(candidate, 'eventNoun');
-  if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
+  if (segment.isSpeaker) addFeature(candidate, 'speaker');
+  else if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
+  if (index === 1 && names[0]?.isSpeaker && venueLikelihood === 0) addFeature(candidate, 'afterSpeaker');
   const isHeadline = index === 0 && cell.bottom < anchor.top + anchor.textHeight / 2 && venueRatio < 0.5;
   if (!isHeadline && venueLikelihood > 0) addFeature(candidate, 'venueWords', venueLikelihood);
   if (!isHeadline && venueRatio > 0) addFeature(candidate, 'venuePosition', venueRatio);
@@ -127,7 +131,7 @@ function scoreVenue(segment: Segment, index: number, { names, hasAddress, venueR
   if (isTooShort(segment)) addFeature(candidate, 'tooShort');
   if (hasTime(cell) && names[0]?.cell !== cell) addFeature(candidate, 'besideTime');
   if (hasAddress && index === names.length - 1) addFeature(candidate, 'beforeAddress');
-  if (hasCue(segment, CUES.person)) addFeature(candidate, 'person');
+  if (segment.isSpeaker || hasCue(segment, CUES.person)) addFeature(candidate, 'person');
   if (opening.lastWordCues & CUES.eventNoun && venueLikelihood === 0) addFeature(candidate, 'eventNoun');
   if (opening.lowercaseCount > 0) addFeature(candidate, 'lowercase', opening.lowercaseCount / opening.wordCount);
   if (index > 0) addFeature(candidate, 'position', index);

@@ -1,6 +1,7 @@
 import type { EntryText } from './describe-entries';
-import { hasTextCue } from './has-text-cue';
 import { CUES } from '../../annotation/cues';
+import { containsCue } from '../../annotation/match-cues';
+import { tokenizeLine } from '../../grammar/tokenize-line';
 import { joinLines } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { extractProseEvents } from '../../text/extract-text-events';
@@ -11,7 +12,7 @@ export function readDescription(page: Page, text: EntryText, context: Extraction
   const { entry, names } = text;
   if (names.length > 0 || !entry.cells.some((cell) => cell.isProse)) return text;
   const event = extractProseEvents(joinLines(page, entry.cells), context, { isPhoto: true })[0];
-  if (!event || !hasTextCue(event.title, CUES.eventNoun)) return text;
+  if (!event || !containsCue(tokenizeLine(event.title), CUES.eventNoun)) return text;
   const { title, locationName, fields } = event;
   return {
     ...text,

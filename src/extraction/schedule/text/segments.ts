@@ -1,6 +1,7 @@
+import { isWrappedLine } from './is-wrapped-line';
+import { endsWithAffiliation, markSpeakers } from './mark-speakers';
 import { splitVenue, type VenueSplit } from './split-venue';
 import { getVenueLikelihood, isBareCode } from './venue-likelihood';
-import { isWrappedLine } from './wrapped-lines';
 import type { SourceSpan } from '../../../domain/source-document';
 import { type CueMask, CUES, hasCue } from '../../annotation/cues';
 import { formatName } from '../../annotation/format-name';
@@ -21,8 +22,10 @@ export interface Segment {
   /** Union of the cues of `phrases`. */
   cues: CueMask;
   venueLikelihood: number;
-  /** A remark, a speaker or a condition of entry. */
+  /** A remark, a credit, an affiliation or a condition of entry. */
   isDetail: boolean;
+  /** The speaker of a talk, who is its title only when the entry has no other. */
+  isSpeaker: boolean;
 }
 
 const MIN_COMMON_SPLIT_RATIO = 0.4;
@@ -48,7 +51,7 @@ function createSegment(cell: Cell, phrase: Phrase): Segment {
         span.startIndex === startIndex &&
         (span.endIndex >= endIndex || phrase.lowercaseCount > 1),
     );
-  return { cell, opening: phrase, phrases: [phrase], cues: phrase.cues, venueLikelihood, isDetail };
+  return { cell, opening: phrase, phrases: [phrase], cues: phrase.cues, venueLikelihood, isDetail, isSpeaker: false };
 }
 
 /** Divides the text of `cells` at separators and joins its wrapped lines. */
@@ -56,7 +59,8 @@ function listSegments(cells: readonly Cell[]): Segment[] {
   const segments: Segment[] = [];
   let previousCell: Cell | undefined;
   for (const cell of cells) {
-    const previous = previousCell && isWrappedLine(previousCell, cell) ? segments[segments.length - 1] : undefined;
+    const isWrapped = previousCell && isWrappedLine(previousCell, cell) && !endsWithAffiliation(segments, cell);
+    const previous = isWrapped ? segments[segments.length - 1] : undefined;
     cell.phrases.forEach((phrase, index) => {
       if (index > 0 || !previous) {
         segments.push(createSegment(cell, phrase));
@@ -74,7 +78,7 @@ function listSegments(cells: readonly Cell[]): Segment[] {
 /** Returns where the first name among `segments` divides into a title and a venue, unless another names the venue. */
 function findVenueSplit(segments: readonly Segment[]): VenueSplit | null {
   const name = segments.find(isName);
-  if (!name || name.phrases.length > 1) return null;
+  if (!name || name.isSpeaker || name.phrases.length > 1) return null;
   const hasVenue = segments.some(
     (segment) =>
       segment.cell.role === 'location' || (segment !== name && !segment.isDetail && segment.venueLikelihood > 0),
@@ -103,8 +107,9 @@ function markCourseCodes(entries: readonly ScheduleEntry[], segmentLists: readon
 }
 
 /** Returns the segments of each entry. A separator that precedes a venue in many entries does so in all. */
-export function listEntrySegments(entries: readonly ScheduleEntry[]): Segment[][] {
+export function listEntrySegments(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): Segment[][] {
   const segmentLists = entries.map((entry) => listSegments(entry.cells));
+  markSpeakers(segmentLists, sharedCells);
   markCourseCodes(entries, segmentLists);
   const splits = segmentLists.map(findVenueSplit);
   const likelySplits = splits.filter(

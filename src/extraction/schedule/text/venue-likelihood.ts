@@ -33,6 +33,10 @@ export function getVenueLikelihood(phrase: Phrase): number {
   return lastWordCues & CUES.weakVenueNoun ? VENUE_LIKELIHOODS.endsWithWeakVenueNoun : 0;
 }
 
+export function namesVenue({ phrases }: { phrases: readonly Phrase[] }): boolean {
+  return phrases.some((phrase) => getVenueLikelihood(phrase) > 0);
+}
+
 /** Returns whether `phrase` suggests a venue only by a number, as a course does too. */
 export function isBareCode(phrase: Phrase): boolean {
   return !hasCue(phrase, CUES.venueNoun) && !phrase.line.spans.some((span) => span.kind === 'room') && hasRoom(phrase);

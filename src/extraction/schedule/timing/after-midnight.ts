@@ -1,6 +1,6 @@
+import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import type { ScheduleEntry } from '../schedule-entry';
-import { getStartClock } from './shared-meridiem';
 
 const LAST_NIGHT_HOUR = 3;
 
@@ -13,9 +13,9 @@ export function markAfterMidnight(entries: readonly ScheduleEntry[]): ScheduleEn
     const dayLineIndex = entry.daySpans[0]?.lineIndex;
     if (!span || !clock || dayLineIndex === undefined) return entry;
     if (clock.meridiem === 'pm' || clock.hour > 12) eveningLineIndex = dayLineIndex;
-    const isSmallHour =
+    const isAfterMidnight =
       (clock.meridiem === 'am' || clock.hasLeadingZero) && clock.hour % 12 <= LAST_NIGHT_HOUR && clock.hour <= 12;
-    if (!isSmallHour || clock.meridiem === 'pm' || dayLineIndex !== eveningLineIndex) return entry;
+    if (!isAfterMidnight || clock.meridiem === 'pm' || dayLineIndex !== eveningLineIndex) return entry;
     const nightSpan: Span = { ...span, kind: 'dayPart', value: 'night' };
     return { ...entry, timeSpans: [...entry.timeSpans, nightSpan] };
   });

@@ -6,7 +6,7 @@ import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { getRatio } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
-import { listCalendarDates, mapCalendarDates, settleDateOrder } from './day-spans';
+import { listCalendarDates, mapCalendarDates, resolveDateOrder } from './day-spans';
 import { findSeason, getSeasonYear } from './shared-year';
 
 const HALF_YEAR_DAY_COUNT = 183;
@@ -26,8 +26,13 @@ function mapEntryDates(
 }
 
 /** All numeric dates of a page have one order: that of its unambiguous dates, else the one that most resolve to. */
-function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Reference): ScheduleEntry[] {
-  const ambiguousDates = listEntryDates(entries).filter((date) => date.isOrderAmbiguous);
+function applyDateOrder(
+  entries: ScheduleEntry[],
+  dates: CalendarDate[],
+  page: Page,
+  reference: Reference,
+): ScheduleEntry[] {
+  const ambiguousDates = dates.filter((date) => date.isOrderAmbiguous);
   if (ambiguousDates.length === 0) return entries;
   let isDayFirst = inferIsDayFirst(page.lines);
   if (isDayFirst === undefined) {
@@ -38,7 +43,7 @@ function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Referen
     if (readings.every(({ reason }) => reason?.code === 'date-order-ambiguous')) return entries;
     isDayFirst = getRatio(readings, ({ date, epochDay }) => getDateParts(epochDay).day !== date.day) > 0.5;
   }
-  return mapEntryDates(entries, (date) => settleDateOrder(date, isDayFirst));
+  return mapEntryDates(entries, (date) => resolveDateOrder(date, isDayFirst));
 }
 
 /**
@@ -46,8 +51,13 @@ function applyDateOrder(entries: ScheduleEntry[], page: Page, reference: Referen
  * unless the page confirms it, so that the resolver still flags a distant one.
  */
 export function completeDates({ entries, sharedCells }: Schedule, page: Page, reference: Reference): ScheduleEntry[] {
-  const orderedEntries = applyDateOrder(entries, page, reference);
-  const season = findSeason(listEntryDates(orderedEntries), sharedCells, reference);
+  const dates = listEntryDates(entries);
+  const orderedEntries = applyDateOrder(entries, dates, page, reference);
+  const season = findSeason(
+    orderedEntries === entries ? dates : listEntryDates(orderedEntries),
+    sharedCells,
+    reference,
+  );
   if (!season) return orderedEntries;
   return mapEntryDates(orderedEntries, (date) => {
     if (date.year !== null || date.month === null || date.isOrderAmbiguous) return date;

@@ -55,7 +55,7 @@ export function convertToWeekly(span: Span): Span {
   return { ...span, kind: 'weekdays', value: { weekdays: [span.value.weekday], isRange: false, isRecurring: true } };
 }
 
-export function settleDateOrder(date: CalendarDate, isDayFirst: boolean): CalendarDate {
+export function resolveDateOrder(date: CalendarDate, isDayFirst: boolean): CalendarDate {
   if (!date.isOrderAmbiguous) return date;
   const { month, day } = date;
   return isDayFirst

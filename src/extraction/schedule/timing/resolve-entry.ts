@@ -55,7 +55,7 @@ function isSingleWeekday(span: Span): boolean {
   return span.kind === 'date' && span.value.type === 'weekday';
 }
 
-/** Returns the doubt about `entry` that the resolver cannot see in its spans. */
+/** Returns a reason to flag `entry` that the resolver cannot derive from its spans. */
 function findEntryReason(
   entry: ScheduleEntry,
   { period, isRoster, isWeekly }: SharedTiming,

@@ -1,5 +1,6 @@
+import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
-import type { ClockTime, Meridiem } from '../../grammar/values';
+import type { Meridiem } from '../../grammar/values';
 import { groupBy } from '../collections';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 
@@ -11,11 +12,6 @@ interface EntryStart {
 /** On a daytime schedule, the hours between these two can lie on either side of noon. */
 const LAST_AFTERNOON_HOUR = 4;
 const FIRST_MORNING_HOUR = 8;
-
-export function getStartClock(span: Span | undefined): ClockTime | undefined {
-  if (span?.kind === 'timeRange') return span.value.start;
-  return span?.kind === 'time' || span?.kind === 'endTime' ? span.value : undefined;
-}
 
 function has24HourClock(span: Span): boolean {
   const hour = Math.max(getStartClock(span)?.hour ?? 0, span.kind === 'timeRange' ? (span.value.end?.hour ?? 0) : 0);

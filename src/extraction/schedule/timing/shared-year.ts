@@ -27,7 +27,7 @@ const YEAR_WEIGHTS = {
 };
 const KEYS_PER_YEAR = 12 * 31;
 /** In day keys. A school's summer break is longer; the interval between monthly meetings is shorter. */
-const MIN_SEASON_PAUSE = 42;
+const MIN_SEASON_GAP = 42;
 /** Fewer weekdays than this can match a past year through a misprint. */
 const MIN_WEEKDAY_COUNT = 2;
 
@@ -38,21 +38,21 @@ export function getSeasonYear(date: CalendarDate, { startYear, startKey }: Omit<
 }
 
 /**
- * A season starts after its longest pause. Dates that fill the whole year start with the first one printed if they are
+ * A season starts after its longest gap between dates. Dates that fill the whole year start with the first one printed if they are
  * in chronological order, and otherwise in January.
  */
 function findStartKey(keys: readonly number[]): number {
   const sortedKeys = [...keys].sort((first, second) => first - second);
   let previousKey = (sortedKeys[keys.length - 1] ?? 0) - KEYS_PER_YEAR;
-  let longestPause = { length: 0, endKey: 0 };
+  let longestGap = { length: 0, endKey: 0 };
   for (const key of sortedKeys) {
-    if (key - previousKey > longestPause.length) longestPause = { length: key - previousKey, endKey: key };
+    if (key - previousKey > longestGap.length) longestGap = { length: key - previousKey, endKey: key };
     previousKey = key;
   }
-  if (longestPause.length >= KEYS_PER_YEAR / 2) return longestPause.endKey;
+  if (longestGap.length >= KEYS_PER_YEAR / 2) return longestGap.endKey;
   const descentCount = keys.filter((key, index) => key > (keys[(index + 1) % keys.length] ?? key)).length;
   if (descentCount <= 1) return keys[0] ?? 0;
-  return longestPause.length >= MIN_SEASON_PAUSE ? longestPause.endKey : 0;
+  return longestGap.length >= MIN_SEASON_GAP ? longestGap.endKey : 0;
 }
 
 function findPrintedYear(sharedCells: readonly Cell[], reference: Reference): number | undefined {

@@ -17,7 +17,7 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
       provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits
       section sec seat seats code id no crn hours hrs total duration length age ages grade week wk round result
       score tv snack snacks mode break credit grading format component delivery registration nbr number campus level
-      capacity availability`),
+      capacity availability affiliation institution organization organisation company`),
   ],
   ['person', defineWords('employee staff who volunteer volunteers person nurse assigned')],
   ['opponent', defineWords('opponent opponents opposition versus vs against')],

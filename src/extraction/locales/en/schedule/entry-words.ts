@@ -32,7 +32,10 @@ export const FIELD_LABELS = defineWords(
 export const VENUE_SEPARATORS = defineWords('- , @ at in [');
 
 /** Left over at the edge of a phrase when its date or time is removed. */
-export const DANGLING_WORDS = defineWords('at on from and or to is are in by every starting starts');
+export const TRAILING_CONNECTIVES = defineWords('at on from and or to is are in by every starting starts');
+
+/** What OCR makes of a vertical bar. */
+export const MISREAD_BARS = defineWords('i l 1');
 
 /** Precede the opposing team in a season's list of games. */
 export const HOME_MATCH_WORDS = defineWords('vs v versus');
@@ -57,7 +60,8 @@ export const QUALIFIER_WORDS = defineWords(`
   boys girls men women ladies adults adult kids children teens youth juniors junior seniors senior jv varsity grade
   grades year years u under beginner beginners intermediate advanced north south east west central county district
   region morning afternoon evening daytime first second third final last opening closing early late session sessions
-  show night day performance in person english spanish group and only`);
+  show night day performance in person english spanish group and only northside southside eastside westside downtown
+  uptown midtown`);
 
 /** The guest of one night of a series is its speaker, not its title. */
 export const GUEST_TITLES = defineWords('rev reverend pastor bishop evangelist elder');

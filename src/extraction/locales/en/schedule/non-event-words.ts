@@ -15,8 +15,7 @@ export const DAY_OFF_PHRASES = definePhrases(
 export const EMPTY_ROW_PHRASES = definePhrases(
   'bye week?',
   'open date',
-
-  'no game|games|match|fixture|event|events scheduled?',
+  'no game|games|match|fixture|event|events|meeting|seminar|colloquium|talk|lecture|workshop scheduled?',
   'nothing planned|scheduled',
 );
 

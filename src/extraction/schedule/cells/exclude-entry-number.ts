@@ -1,0 +1,30 @@
+import { type ParsedLine, parseTokens } from '../../grammar/parse-line';
+import type { Span } from '../../grammar/span';
+import { getTokenText, hasCategory } from '../../grammar/token';
+import { NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
+
+/** Returns whether `span` pairs the number of an entry with a month that its own day follows. */
+function startsWithEntryNumber({ kind, startIndex, endIndex }: Span, { tokens, spans }: ParsedLine): boolean {
+  const day = tokens[endIndex];
+  if (kind !== 'date' || day?.kind !== 'number' || tokens[startIndex]?.kind !== 'number') return false;
+  if (!hasCategory(day, 'day') || !hasCategory(tokens[endIndex - 1], 'month')) return false;
+  if (spans.some((span) => span.startIndex === endIndex && !span.isLatent)) return false;
+  const label = getTokenText(tokens, startIndex - 1);
+  return label === '#' || NUMBERED_LABELS.has(label) || getTokenText(tokens, startIndex + 1) === '.';
+}
+
+/** Returns the spans of `line`, corrected so that "Week 1 Jan 19" and "1. May 4" are not on the first of a month. */
+export function excludeEntryNumber(line: ParsedLine): Span[] {
+  const { tokens, spans, lineIndex } = line;
+  for (const date of spans) {
+    if (!startsWithEntryNumber(date, line)) continue;
+    const monthIndex = date.endIndex - 1;
+    const laterSpans = parseTokens(tokens.slice(monthIndex), lineIndex).map((span) => ({
+      ...span,
+      startIndex: span.startIndex + monthIndex,
+      endIndex: span.endIndex + monthIndex,
+    }));
+    return spans.slice(0, spans.indexOf(date)).concat(laterSpans);
+  }
+  return spans;
+}

@@ -1,0 +1,62 @@
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { createPhrase, type Phrase, splitPhrases } from '../../annotation/phrase';
+import { getTokenText, hasCategory } from '../../grammar/token';
+import {
+  TRAILING_CONNECTIVES,
+  ENTRY_LABELS,
+  FIELD_LABELS,
+  MISREAD_BARS,
+  NUMBERED_LABELS,
+} from '../../locales/en/schedule/entry-words';
+
+/** Every separator involves a character that is not in this class. Most lines have none. */
+const PHRASE_SEPARATOR_MARK = /[^\w ,'&/-]/;
+
+function isPhraseSeparator({ tokens }: AnnotatedLine, index: number): boolean {
+  const text = getTokenText(tokens, index);
+  const endsListNumber = index === 1 && tokens[0]?.kind === 'number' && (text === '.' || text === ']');
+  return endsListNumber || text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
+}
+
+/** "Week 2", "Matinee" and "or" order the entries of a schedule without naming them. */
+function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boolean {
+  const tokenCount = endIndex - startIndex;
+  const firstText = getTokenText(tokens, startIndex);
+  if (tokenCount === 1) return ENTRY_LABELS.has(firstText);
+  return tokenCount === 2 && NUMBERED_LABELS.has(firstText) && hasCategory(tokens[startIndex + 1], 'number');
+}
+
+/** Returns the text of `cell` outside its field spans, divided at separators and without entry labels. */
+export function listPhrases(cell: AnnotatedLine): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const phrase of splitPhrases(cell, PHRASE_SEPARATOR_MARK.test(cell.text) ? isPhraseSeparator : undefined)) {
+    const trimmedPhrase = cell.fieldSpans.length === 0 ? phrase : trimTrailingConnectives(trimMisreadBars(phrase));
+    if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
+  }
+  return phrases;
+}
+
+/** OCR reads the bars of "Quiz | 7pm | Hall" as letters. "Physics I 9am" keeps its numeral, since no bar follows. */
+function trimMisreadBars(phrase: Phrase): Phrase {
+  const { line, startIndex, endIndex } = phrase;
+  const isBar = (index: number): boolean => MISREAD_BARS.has(getTokenText(line.tokens, index));
+  if (!line.fieldSpans.some((span) => isBar(span.endIndex) && line.tokens[span.endIndex + 1]?.isCapitalized))
+    return phrase;
+  const leadingCount = startIndex > 0 && isBar(startIndex) ? 1 : 0;
+  const trailingCount = endIndex < line.tokens.length && isBar(endIndex - 1) ? 1 : 0;
+  return createPhrase(line, startIndex + leadingCount, endIndex - trailingCount) ?? phrase;
+}
+
+/** Removes the words that introduce the following date or time: "Quiz on" becomes "Quiz". */
+function trimTrailingConnectives(phrase: Phrase): Phrase | null {
+  const { line, startIndex } = phrase;
+  let { endIndex } = phrase;
+  if (phrase.wordCount === 0) return null;
+  if (endIndex === line.tokens.length) return phrase;
+  const isLoneWord = phrase.wordCount === 1;
+  while (endIndex > startIndex && TRAILING_CONNECTIVES.has(getTokenText(line.tokens, endIndex - 1))) {
+    if (!isLoneWord && line.tokens[endIndex - 1]?.senses.length !== 0) break;
+    endIndex--;
+  }
+  return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
+}
