@@ -47,6 +47,14 @@ describe('timing', () => {
     ]);
   });
 
+  test.each([
+    [['Third Friday 7pm'], '2027-03-19T19:00'],
+    [['First Friday 7pm', '', 'April 2'], '2027-04-02T19:00'],
+    [['Saturday T3*" March', '7pm'], '2027-03-13T19:00'],
+  ])('resolves %j to %s', (rows, start) => {
+    expect(extractRows([...TITLE, ...rows])).toMatchObject([{ start }]);
+  });
+
   test('offers the time of doors whose label trails it', () => {
     const [event] = extractRows([...TITLE, 'March 20', '6pm doors | 7pm music']);
     expect(event.start).toBe('2027-03-20T19:00');

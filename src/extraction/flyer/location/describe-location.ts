@@ -26,7 +26,7 @@ export interface Location {
   lines: AnnotatedLine[];
 }
 
-/** Away from the venue, a bare street name or an address in a contact line is that of some other place. */
+/** Away from the venue, a bare street name or an address in a contact line is that of another location. */
 function isUnrelated(address: AddressCandidate, venue: readonly Phrase[], page: Page): boolean {
   if (venue.length === 0 || (hasFeature(address, 'confirmed') && !hasFeature(address, 'contactLine'))) return false;
   return venue.every((phrase) => getRelativeDistance(page, phrase.line, address.line) > MAX_ADDRESS_DISTANCE);

@@ -1,5 +1,5 @@
 import { getFirstDate } from './rank-dates';
-import { confirmDottedDate, findDateBadge } from './recover-date';
+import { confirmDottedDate, confirmOrdinalWeekday, findDateBadge } from './recover-date';
 import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
 import { isDayName } from '../../annotation/field-spans';
 import { getLastText } from '../../annotation/line-text';
@@ -126,7 +126,10 @@ export function joinTimingLines(flyer: Flyer): AnnotatedLine[] {
   const lines = replaceLines(spanLines, joinChains(flyer));
   if (lines.some((line) => line.fieldSpans.some(statesMonthAndDay))) return lines;
   const badge = findDateBadge(flyer.lines);
-  const dateLines = badge.length > 0 ? [joinChain(badge, flyer.page)] : flyer.lines.map(confirmDottedDate);
+  const dateLines =
+    badge.length > 0
+      ? [joinChain(badge, flyer.page)]
+      : flyer.lines.map((line) => confirmDottedDate(line) ?? confirmOrdinalWeekday(line));
   return replaceLines(
     lines,
     dateLines.filter((line) => line !== null),

@@ -1,6 +1,7 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
-import { hasCategory } from '../../grammar/token';
+import { findSpan, type Span } from '../../grammar/span';
+import { getToken, getTokenValue, hasCategory } from '../../grammar/token';
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 
 /** Multiple of the text height of the larger line. */
@@ -36,6 +37,11 @@ export function findDateBadge(lines: readonly AnnotatedLine[]): AnnotatedLine[] 
   return badge;
 }
 
+function replaceDate(line: AnnotatedLine, date: Span): AnnotatedLine {
+  const { spans, fieldSpans } = line;
+  return { ...line, spans: replaceOverlaps(spans, date), fieldSpans: replaceOverlaps(fieldSpans, date), parts: [line] };
+}
+
 /** Returns `line` with its dotted number read as a date, unless that is part of a longer span or precedes a name. */
 export function confirmDottedDate(line: AnnotatedLine): AnnotatedLine | null {
   const date = findDottedDate(line);
@@ -44,10 +50,17 @@ export function confirmDottedDate(line: AnnotatedLine): AnnotatedLine | null {
     line.spans.some((span) => span.start <= date.start && span.end >= date.end && span.endIndex - span.startIndex > 1)
   )
     return null;
-  return {
-    ...line,
-    spans: replaceOverlaps(line.spans, date),
-    fieldSpans: replaceOverlaps(line.fieldSpans, date),
-    parts: [line],
-  };
+  return replaceDate(line, date);
+}
+
+/** Returns `line` with "First Friday" read as that Friday of a month. */
+export function confirmOrdinalWeekday(line: AnnotatedLine): AnnotatedLine | null {
+  const date = findSpan(line.fieldSpans, 'date');
+  if (date?.value.type !== 'weekday') return null;
+  const previous = getToken(line.tokens, date.startIndex - 1);
+  // In "3rd Friday" the digits can be the day of the month.
+  const ordinal = previous?.kind === 'word' ? getTokenValue(previous, 'weekOrdinals')?.[0] : undefined;
+  if (ordinal === undefined) return null;
+  const { weekday } = date.value;
+  return replaceDate(line, { ...date, value: { type: 'ordinal-weekday', ordinal, weekday, month: null, year: null } });
 }

@@ -57,7 +57,7 @@ function createCandidate(utterance: Utterance, value: TextValue): VenueCandidate
   return { weights: VENUE_WEIGHTS, score: 0, features: [], value, utterance };
 }
 
-/** Includes a kind of place in lowercase: "Oak Hill car park". */
+/** Includes a venue noun in lowercase: "Oak Hill car park". */
 function findVenueNameEnd(terms: readonly Term[], startIndex: number): number {
   const nameEnd = findProperNameEnd(terms, startIndex);
   if (!isDescriptiveTerm(terms[nameEnd])) return nameEnd;

@@ -47,7 +47,7 @@ function createPlanEvents(
   const title = describeTitle(plan, utterances, locationName, conversation);
   if (!isEvent(plan, { title, hasLocation: locationName !== null || address !== null, hasDefinitePlan })) return [];
   const notes = describeNotes(plan, utterances);
-  // An event that took place before the conversation's last message is history.
+  // Excludes events that ended before the conversation's last message.
   const lastSentDay = conversation.messages[conversation.messages.length - 1]?.sentDay ?? -Infinity;
   return resolvePlan(plan, title?.text, conversation, reference)
     .filter(({ end, recurrence }) => recurrence !== null || parseEpochDay(end) >= lastSentDay)

@@ -27,7 +27,7 @@ export function isActivityNoun(word: string): boolean {
   return isEventNoun(word) || INFORMAL_ACTIVITIES.has(word);
 }
 
-/** Returns whether `term` can be part of the name of an event or a place. */
+/** Returns whether `term` can be part of the name of an event or a venue. */
 export function isDescriptiveTerm(term: Term | undefined): boolean {
   return term !== undefined && isNameTerm(term) && !CONVERSATION_WORDS.has(term.text);
 }

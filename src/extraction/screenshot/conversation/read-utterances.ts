@@ -43,7 +43,7 @@ function hasTiming({ paragraphs }: Message): boolean {
   );
 }
 
-/** Returns whether `line` can add to a plan, change it, or ask for its time or place. */
+/** Returns whether `line` can add to a plan, change it, or ask for its time or venue. */
 function isRelevant({ tokens, spans }: PageLine): boolean {
   return (
     spans.some(({ kind, isLatent }) => !isLatent || kind !== 'weekdays') ||

@@ -62,8 +62,8 @@ function createRepairGroups(): RepairGroup[] {
         [/(?<![\w'])t(?=pm\b|:\d\d ?[ap]m\b)/g, () => '7'],
         // "7:30om"
         [/(?<=:\d\d|\b[1-9])om\b/g, () => 'pm'],
-        // "T4th March"
-        [new RegExp(`\\bt(?=\\dth ${MONTH_FORM}\\b)`, 'g'), () => '1'],
+        // "T4th March", also with a superscript suffix read as symbols
+        [new RegExp(`\\bt(?=\\d(?:th|[*"'™]{1,2}) ${MONTH_FORM}\\b)`, 'g'), () => '1'],
         // "215t May"
         [new RegExp(`(?<=\\b[23]?1)5(?=t ${MONTH_FORM}\\b)`, 'g'), () => 's'],
         // "1O:3O", "2O27", "2O-03-2027"
