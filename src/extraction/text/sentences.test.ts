@@ -202,8 +202,22 @@ test.each([
   ['Remind me a week before June 5 to buy a gift', 'start', 'multiple-dates'],
   ['Send notes 2 hours after the review at 3pm', 'start', 'time-approximate'],
   ['Review tomorrow morning at 3pm', 'start', 'meridiem-ambiguous'],
+  ['Dinner the day after my exam on Friday', 'start', 'date-approximate'],
+  ['Cabin 2 nights from Friday', 'end', 'end-ambiguous'],
+  ['Review an hour from 3 pm', 'start', 'time-approximate'],
+  ['Anniversary on June 5 for the next 5 years', 'end', 'end-ambiguous'],
   ['Review on Friday AM', 'start', 'time-missing'],
   ['Piano every Monday until spring break', 'recurrence', 'recurrence-ambiguous'],
 ])('the unparsed words in "%s" flag the field %s', (text, fieldName, code) => {
   expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });
+});
+
+test('a length after a viewing verb stays in the title', () => {
+  const { title, start, end } = extractOnlyEvent('Watch 48 Hours on May 8 at 9 pm');
+  expect([title, start, end]).toEqual(['Watch 48 Hours', '2027-05-08T21:00', '2027-05-08T22:00']);
+});
+
+test('a return date in a second sentence ends the event', () => {
+  const { start, end } = extractOnlyEvent('Vacation starts May 3rd. I get back May 10th.');
+  expect([start, end]).toEqual(['2027-05-03', '2027-05-10']);
 });

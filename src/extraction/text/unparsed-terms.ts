@@ -52,7 +52,10 @@ function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: num
     unparsed.hasBoundingTime ||= preposition === 'before' || preposition === 'after';
   } else if (span.kind === 'duration') {
     const next = terms[index + 1];
-    unparsed.hasBoundingTime ||= next?.text === 'after';
+    unparsed.hasBoundingTime ||=
+      next?.text === 'after' || (next?.token.text === 'from' && token.text !== 'for' && next.span?.kind === 'time');
+    // "For the next 5 years" more often bounds a repetition than measures one event.
+    unparsed.hasDayCount ||= span.value.unit === 'year';
     // "With a 15 minute break".
     unparsed.hasEnd ||= getTermText(terms, index - 2) === 'with' && DETERMINERS.has(getTermText(terms, index - 1));
   } else if (span.kind === 'leadTime') {

@@ -77,7 +77,10 @@ export const createOffsetRules = (): Rule[] => [
     category: 'date',
     pattern: 'in? <length> from|after <date>',
     createValue: createOffsetDate,
+    // Nights measure a stay that starts on the date.
+    isApplicable: (tokens, startIndex) => getTokenText(tokens, startIndex + 1) !== 'nights',
     examples: ['a week from Thursday', '10 days after May 2'],
+    counterexamples: ['2 nights from Friday'],
   }),
   defineRule({
     id: 'weeks-on-date',

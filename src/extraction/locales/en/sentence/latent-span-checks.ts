@@ -1,4 +1,4 @@
-import { BLOCKING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from './vocabulary/clause-phrases';
+import { BLOCKING_VERBS, VIEWING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from './vocabulary/clause-phrases';
 import { DETERMINERS, ITEM_NOUNS } from './vocabulary/command-phrases';
 import { WEAK_CORRECTION_CUES } from './vocabulary/speech-phrases';
 import type { Span, SpanOf } from '../../../grammar/span';
@@ -59,7 +59,7 @@ function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surrou
 function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroundings): boolean {
   const previousWord = getTokenText(tokens, span.startIndex - 1);
   if (BLOCKING_VERBS.has(previousWord) || getTokenText(tokens, span.endIndex - 1) === 'long') return true;
-  if (span.value.unit !== 'minute' && span.value.amount === 1) return false;
+  if (VIEWING_VERBS.has(previousWord) || (span.value.unit !== 'minute' && span.value.amount === 1)) return false;
   if (span.value.unit === 'month' || span.value.unit === 'year' || previousWord === 'at') return false;
   if (hasCategory(tokens[span.endIndex], 'name'))
     return (

@@ -74,6 +74,9 @@ export const LOCATION_LABELS = definePhrases(
 
 /** A length after one of these is the event's duration: "block out two hours". */
 export const BLOCKING_VERBS = defineWords('block off out book reserve schedule aside add');
+
+/** A length after one of these is the name of a film or a program. */
+export const VIEWING_VERBS = defineWords('watch see record stream tape');
 /** With one of these, "for 4" is a number of people. */
 export const COUNT_CUES = defineWords(
   'table reservation reservations booking dinner lunch brunch breakfast tickets room party cook',

@@ -10,6 +10,7 @@ export const VAGUE_TIMES = definePhrases(
 
 export const VAGUE_DAYS = definePhrases(
   'business|working days',
+  'the day|night|morning|week before|after my|our|his|her|their|i|we',
   'first|second|third|fourth|last|1st|2nd|3rd|4th week|weekend of|in',
   'on my|our|his|her|their (birthday|anniversary|day off)',
   'on (payday|diwali|eid|hanukkah|passover|rosh hashanah|yom kippur|lunar new year|chinese new year)',
@@ -23,7 +24,7 @@ export const VAGUE_ENDS = definePhrases(
 /** A clause with no other title states the end of the event before it: "..., done at 4". */
 export const END_TITLES = definePhrases(
   '(end|ends|ending|done|over|finish|finished|back|return|returning|get off)',
-  'come|coming|get|getting home|back',
+  'i|we? come|coming|get|getting|fly home|back',
 );
 
 /** Phrases that ask for a reminder indirectly. */
