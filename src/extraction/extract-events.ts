@@ -1,4 +1,5 @@
 import { extractPhotoEvents } from './layout/extract-photo-events';
+import { extractTableEvents } from './table/extract-table-events';
 import { extractTextEvents } from './text/extract-text-events';
 import type { ExtractionContext, ExtractionResult } from './types';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
@@ -18,5 +19,6 @@ export function extractEvents(document: SourceDocument, context: ExtractionConte
   const textLength = getTextLength(document);
   if (textLength > MAX_TEXT_LENGTH) return { status: 'text-too-long', textLength };
   if (document.source === 'photo') return { status: 'extracted', events: extractPhotoEvents(document.blocks, context) };
-  return { status: 'extracted', events: extractTextEvents(listDocumentLines(document), context) };
+  const lines = listDocumentLines(document);
+  return { status: 'extracted', events: extractTableEvents(lines, context) ?? extractTextEvents(lines, context) };
 }
