@@ -18,6 +18,8 @@ interface Selection {
   startIndex: number;
   match: Match;
   next: Selection | undefined;
+  /** The best selection among the tokens after `startIndex`. */
+  laterBest: Selection | undefined;
 }
 
 function scoreMatch(tokens: readonly Token[], startIndex: number, match: Match): number {
@@ -54,17 +56,18 @@ function isBetterSelection(score: number, startIndex: number, match: Match, best
 
 /** Returns the non-overlapping matches that together explain the most text (weighted interval scheduling). */
 export function selectSpans(tokens: readonly Token[], chart: readonly ChartEntry[], lineIndex: number): Span[] {
-  // Element `index` is the best selection among the tokens from `index` on.
-  const selections = new Array<Selection | undefined>(tokens.length + 1);
   let best: Selection | undefined;
   for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
+    // Selections are linked, because Hermes takes quadratic time to fill an array in descending index order.
+    const laterBest = best;
     for (let match = chart[startIndex]?.firstMatch; match; match = match.next) {
       if (!match.rule.producesSpan) continue;
-      const next = selections[match.endIndex];
+      let next = laterBest;
+      while (next && next.startIndex < match.endIndex) next = next.laterBest;
       const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
-      if (!best || isBetterSelection(score, startIndex, match, best)) best = { score, startIndex, match, next };
+      if (!best || isBetterSelection(score, startIndex, match, best))
+        best = { score, startIndex, match, next, laterBest };
     }
-    selections[startIndex] = best;
   }
   const spans: Span[] = [];
   for (let selection = best; selection; selection = selection.next)
