@@ -1,4 +1,5 @@
 import { continuesWithDay, hasMonth, startsTimeRange } from './date-sequence-checks';
+import { isItemNumberBeforeDate } from './item-number-checks';
 import { isNotBeforeName, keepValue, RANGE_SEPARATOR } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type Rule } from '../../../grammar/rule';
@@ -80,9 +81,10 @@ export const createDateRangeRules = (): Rule[] => [
     category: 'dateRange',
     pattern: `from? <day> ${RANGE_SEPARATOR} <date>`,
     createValue: createRangeFromDay,
-    isApplicable: continuesWithDay,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      continuesWithDay(tokens, startIndex, endIndex) && !isItemNumberBeforeDate(tokens, startIndex, endIndex),
     examples: ['5-7 June', 'from 5th to 7th of June 2028'],
-    counterexamples: ['Round 2 - June 5'],
+    counterexamples: ['Round 2 - June 5', 'Day 1 - 5 March'],
   }),
   defineRule({
     id: 'weekday-day-to-date',

@@ -1,3 +1,4 @@
+import { isItemNumberBeforeMonth } from './item-number-checks';
 import { endsWithOrdinalSuffix, hasNoSpaces, isNotBeforeName, keepValue } from './pattern-parts';
 import { expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
@@ -44,9 +45,10 @@ export const createDateRules = (): Rule[] => [
     createValue: (day, month) => createCalendarDate(month, day),
     isApplicable: (tokens, startIndex, endIndex) =>
       isMonthNoun(tokens, startIndex, endIndex) &&
+      !isItemNumberBeforeMonth(tokens, startIndex, endIndex) &&
       (getTokenText(tokens, endIndex - 2) !== ',' || !hasCategory(tokens[endIndex], 'day')),
     examples: ['the 3 rd of June', '13 March', 'the third of may', '4-Nov'],
-    counterexamples: ['all 3 may come', 'the first may be late', 'week 2, June 5'],
+    counterexamples: ['all 3 may come', 'the first may be late', 'week 2, June 5', 'Day 1 - March 5'],
   }),
   defineRule({
     id: 'month-day-detached-suffix',
