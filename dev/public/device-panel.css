@@ -107,3 +107,6 @@
     max-height: 70vh;
   }
 }
+.framed #device-panel-toggle {
+  display: none;
+}

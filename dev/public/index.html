@@ -9,6 +9,7 @@
     <script>
       // A frame gives the app the viewport of a phone, which its dialogs and pickers measure.
       if (window === window.top && window.innerWidth >= 860) window.location.replace('/frame.html');
+      document.documentElement.classList.toggle('framed', window !== window.top);
     </script>
     <style>
       html,

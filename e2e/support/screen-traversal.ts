@@ -3,6 +3,22 @@ import { CORRUPT_IMAGE, renderRoster } from './test-inputs';
 
 type ScreenVisitor = (screenName: string) => Promise<void>;
 
+/** Makes the next recording report `transcript` and a speaking volume, so that silence does not stop it. */
+async function simulateContinuousSpeech(app: AppDriver, transcript: string): Promise<void> {
+  await app.page.evaluate((text) => {
+    window.device.speechRecognizer.transcribeSpeech = ({ onStart, onTranscript, onVolume, signal }) =>
+      new Promise((resolve) => {
+        onStart();
+        onTranscript(text);
+        const interval = setInterval(() => onVolume(0.6 + 0.4 * Math.random()), 100);
+        signal.addEventListener('abort', () => {
+          clearInterval(interval);
+          resolve({ status: 'transcribed', transcript: text });
+        });
+      });
+  }, transcript);
+}
+
 async function traverseInputScreens(app: AppDriver, visitScreen: ScreenVisitor): Promise<void> {
   await visitScreen('home-empty');
   await app.setPermission('camera', 'denied');
@@ -31,12 +47,12 @@ async function traverseInputScreens(app: AppDriver, visitScreen: ScreenVisitor):
 
   // An interrupted recording waits for the user, unlike one that ends in silence.
   await app.page.evaluate(() => (window.device.state.speech.utteranceEnding = 'failure'));
-  await app.queueUtterance('Lunch with Priya on Friday at noon at Saffron Kitchen');
+  await app.queueUtterance('Lunch with Priya on Friday at noon');
   await app.getButton('Speak').click();
   await app.getButton('Keep talking').waitFor();
   await visitScreen('voice-interrupted');
+  await simulateContinuousSpeech(app, 'at Saffron Kitchen');
   await app.getButton('Keep talking').click();
-  await app.getField('What you say').press('Escape');
   await visitScreen('voice');
   await app.getButton('Stop').click();
   await app.getButton(/^Save /).click();

@@ -9,7 +9,7 @@ export async function renderImage(page: Page, html: string) {
   const renderPage = await page.context().newPage();
   await renderPage.setViewportSize({ width: 1100, height: 600 });
   await renderPage.setContent(
-    `<style>body { margin: 40px; font: 28px sans-serif } td { padding: 16px 28px; border: 1px solid #bbb }</style>${html}`,
+    `<style>body { margin: 40px; font: 28px Arial, sans-serif } td { padding: 16px 28px; border: 1px solid #bbb }</style>${html}`,
   );
   const buffer = await renderPage.screenshot({ fullPage: true });
   await renderPage.close();
