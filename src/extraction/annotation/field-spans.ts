@@ -51,7 +51,10 @@ function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean
 
 /** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
 export function listFieldSpans({ tokens, spans }: Pick<ParsedLine, 'tokens' | 'spans'>): Span[] {
-  if (spans.length === 0 || isTimeInName(tokens, spans)) return [];
+  const first = spans[0];
+  if (!first || isTimeInName(tokens, spans)) return [];
+  const fillsLine = first.startIndex === 0 && first.endIndex === tokens.length;
+  if (fillsLine) return isExplicit(first) || isDayName(first) ? [first] : [];
   if (!spans.some(isDayName)) return spans.filter(isExplicit);
   const dayNameIndexes = new Set<number>();
   for (const span of spans.filter(isDayName)) {

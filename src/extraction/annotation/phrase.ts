@@ -52,6 +52,10 @@ export function splitPhrases(
   line: AnnotatedLine,
   isSeparator?: (line: AnnotatedLine, index: number) => boolean,
 ): Phrase[] {
+  if (line.fieldSpans.length === 0 && !isSeparator) {
+    const phrase = createPhrase(line, 0, line.tokens.length);
+    return phrase ? [phrase] : [];
+  }
   const phrases: Phrase[] = [];
   let startIndex = 0;
   let spanIndex = 0;

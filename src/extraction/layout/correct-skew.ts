@@ -33,16 +33,17 @@ export function correctSkew(outlines: readonly LineOutline[]): TextFragment[] {
 
 /** Returns the median baseline angle, weighted by line length because short lines have unreliable angles. */
 function estimatePageAngle(outlines: readonly LineOutline[]): number {
-  const rectangles = outlines.map((outline) => outline.rectangle);
   let remainingLength = 0;
   let risingLength = 0;
   let fallingLength = 0;
-  for (const { angle, length } of rectangles) {
+  for (const { rectangle } of outlines) {
+    const { angle, length } = rectangle;
     remainingLength += length / 2;
     if (angle < -MAX_LEVEL_ANGLE) risingLength += length;
     if (angle > MAX_LEVEL_ANGLE) fallingLength += length;
   }
   if (risingLength < remainingLength && fallingLength < remainingLength) return 0;
+  const rectangles = outlines.map((outline) => outline.rectangle);
   for (const { angle, length } of rectangles.sort((first, second) => first.angle - second.angle)) {
     remainingLength -= length;
     if (remainingLength <= 0) return angle;

@@ -28,7 +28,7 @@ function restoreSourceSpans(events: ExtractedEvent[], { sourceMap }: Page): Extr
   if (sourceMap.size === 0) return events;
   for (const event of events) {
     for (const field of Object.values(event.fields)) {
-      if (field.spans.some((span) => span.lineIndex < 0)) {
+      if (field.spans.length > 0 && field.spans.some((span) => span.lineIndex < 0)) {
         field.spans = field.spans.flatMap((span) => mapToSourceSpans(sourceMap, span));
       }
     }

@@ -41,15 +41,14 @@ export function getAlignmentOffset(first: Box, second: Box): number {
 
 /** Returns the smallest box that contains `boxes`, or an empty box at the origin for an empty list. */
 export function getBoundingBox(boxes: readonly Box[]): Box {
-  const { left, top, right, bottom } = boxes[0] ?? { left: 0, top: 0, right: 0, bottom: 0 };
-  const bounds = { left, top, right, bottom };
+  let { left, top, right, bottom } = boxes[0] ?? { left: 0, top: 0, right: 0, bottom: 0 };
   for (const box of boxes) {
-    if (box.left < bounds.left) bounds.left = box.left;
-    if (box.top < bounds.top) bounds.top = box.top;
-    if (box.right > bounds.right) bounds.right = box.right;
-    if (box.bottom > bounds.bottom) bounds.bottom = box.bottom;
+    if (box.left < left) left = box.left;
+    if (box.top < top) top = box.top;
+    if (box.right > right) right = box.right;
+    if (box.bottom > bottom) bottom = box.bottom;
   }
-  return bounds;
+  return { left, top, right, bottom };
 }
 
 /** Returns the upper median of `values`, or 0 for an empty list. */

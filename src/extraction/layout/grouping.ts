@@ -14,8 +14,8 @@ export function groupRows<Line extends LineBox>(lines: readonly Line[]): Line[][
   const rows: Line[][] = [];
   let row: Line[] = [];
   for (const line of [...lines].sort(compareCenterY)) {
-    if (!row[0] || !isSameRow(row[0], line)) rows.push((row = []));
-    row.push(line);
+    if (row[0] && isSameRow(row[0], line)) row.push(line);
+    else rows.push((row = [line]));
   }
   return rows.map((rowLines) => (rowLines.length > 1 ? rowLines.sort(compareLeft) : rowLines));
 }

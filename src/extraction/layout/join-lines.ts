@@ -42,13 +42,16 @@ export function joinFragments(sourceMap: SourceMap, fragments: readonly TextFrag
 export function mapToSourceSpans(sourceMap: SourceMap, span: SourceSpan): SourceSpan[] {
   const sources = sourceMap.get(span.lineIndex);
   if (sources === undefined) return [span];
+  const spans: SourceSpan[] = [];
   let offset = 0;
-  return sources.flatMap((source) => {
+  for (const source of sources) {
     const start = Math.max(source.start, source.start + span.start - offset);
     const end = Math.min(source.end, source.start + span.end - offset);
     offset += source.end - source.start + 1;
-    return start < end ? mapToSourceSpans(sourceMap, { lineIndex: source.lineIndex, start, end }) : [];
-  });
+    if (start >= end) continue;
+    for (const part of mapToSourceSpans(sourceMap, { lineIndex: source.lineIndex, start, end })) spans.push(part);
+  }
+  return spans;
 }
 
 /** Returns the `lineIndex` of a derived line that consists of `sources`. */

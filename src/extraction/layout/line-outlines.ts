@@ -28,15 +28,17 @@ export function listLineOutlines(blocks: readonly TextBlock[]): LineOutline[] {
   let rectangle: Rectangle | undefined;
   let firstLineIndex = 0;
   for (const block of blocks) {
-    block.lines.forEach(({ text, cornerPoints, frame }, index) => {
-      if (text.trim() === '') return;
+    for (let index = 0; index < block.lines.length; index++) {
+      const line = block.lines[index];
+      if (!line || line.text.trim() === '') continue;
+      const { text, cornerPoints, frame } = line;
       rectangle =
         convertCornerPoints(cornerPoints) ??
         convertFrame(frame) ??
         convertFrame(sliceBlockFrame(block, index)) ??
         createDefaultRectangle(text, rectangle);
       outlines.push({ text, lineIndex: firstLineIndex + index, rectangle });
-    });
+    }
     firstLineIndex += block.lines.length;
   }
   return outlines;

@@ -28,6 +28,7 @@ export function normalizeDocument(blocks: TextBlock[]): Page {
 
 /** Rejoins the lines that the engine split between words, then parses each line. */
 function parseRow(row: readonly TextFragment[], sourceMap: SourceMap): PageLine[] {
+  if (row.length === 1 && row[0]) return [parseFragment(row[0])];
   const lines: PageLine[] = [];
   let startIndex = 0;
   row.forEach((fragment, index) => {

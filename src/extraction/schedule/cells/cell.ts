@@ -60,7 +60,7 @@ export function hasWord({ tokens }: Cell, words: WordSet): boolean {
 }
 
 export function hasPhrase({ tokens }: Cell, phrases: PhraseSet): boolean {
-  return tokens.some((_token, index) => phrases.startsAt(tokens, index));
+  return phrases.occursIn(tokens);
 }
 
 /** Returns whether the whole of `phrase` is one of `phrases`. */

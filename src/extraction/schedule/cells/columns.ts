@@ -47,6 +47,7 @@ function extrapolateEnds(positions: readonly number[]): number[] {
 /** Returns the column that contains the center of `box`: -1 left of all columns, their count right of them. */
 export function findColumnIndex(edges: readonly number[], box: Box): number {
   const centerX = getCenterX(box);
-  const edgeIndex = edges.findIndex((edge) => edge > centerX);
-  return (edgeIndex < 0 ? edges.length : edgeIndex) - 1;
+  let edgeIndex = 0;
+  while (edgeIndex < edges.length && (edges[edgeIndex] ?? 0) <= centerX) edgeIndex++;
+  return edgeIndex - 1;
 }

@@ -13,18 +13,20 @@ function startsWithEntryNumber({ kind, startIndex, endIndex }: Span, { tokens, s
   return label === '#' || NUMBERED_LABELS.has(label) || getTokenText(tokens, startIndex + 1) === '.';
 }
 
+function parseTokensFrom({ tokens, lineIndex }: ParsedLine, startIndex: number): Span[] {
+  return parseTokens(tokens.slice(startIndex), lineIndex).map((span) => ({
+    ...span,
+    startIndex: span.startIndex + startIndex,
+    endIndex: span.endIndex + startIndex,
+  }));
+}
+
 /** Returns the spans of `line`, corrected so that "Week 1 Jan 19" and "1. May 4" are not on the first of a month. */
 export function excludeEntryNumber(line: ParsedLine): Span[] {
-  const { tokens, spans, lineIndex } = line;
+  const { spans } = line;
   for (const date of spans) {
-    if (!startsWithEntryNumber(date, line)) continue;
-    const monthIndex = date.endIndex - 1;
-    const laterSpans = parseTokens(tokens.slice(monthIndex), lineIndex).map((span) => ({
-      ...span,
-      startIndex: span.startIndex + monthIndex,
-      endIndex: span.endIndex + monthIndex,
-    }));
-    return spans.slice(0, spans.indexOf(date)).concat(laterSpans);
+    if (startsWithEntryNumber(date, line))
+      return spans.slice(0, spans.indexOf(date)).concat(parseTokensFrom(line, date.endIndex - 1));
   }
   return spans;
 }

@@ -9,8 +9,13 @@ import {
   NUMBERED_LABELS,
 } from '../../locales/en/schedule/entry-words';
 
-/** Every separator involves a character that is not in this class. Most lines have none. */
-const PHRASE_SEPARATOR_MARK = /[^\w ,'&/-]/;
+const SEPARATOR_MARKS = new Set(['.', ']', '•', ':']);
+
+/** Every separator involves one of these marks. Most lines have none. */
+function hasSeparatorMark({ tokens }: AnnotatedLine): boolean {
+  for (const token of tokens) if (token.kind === 'symbol' && SEPARATOR_MARKS.has(token.text)) return true;
+  return false;
+}
 
 function isPhraseSeparator({ tokens }: AnnotatedLine, index: number): boolean {
   const text = getTokenText(tokens, index);
@@ -29,7 +34,7 @@ function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boole
 /** Returns the text of `cell` outside its field spans, divided at separators and without entry labels. */
 export function listPhrases(cell: AnnotatedLine): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const phrase of splitPhrases(cell, PHRASE_SEPARATOR_MARK.test(cell.text) ? isPhraseSeparator : undefined)) {
+  for (const phrase of splitPhrases(cell, hasSeparatorMark(cell) ? isPhraseSeparator : undefined)) {
     const trimmedPhrase = cell.fieldSpans.length === 0 ? phrase : trimTrailingConnectives(trimMisreadBars(phrase));
     if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
   }

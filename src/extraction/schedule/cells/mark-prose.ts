@@ -86,7 +86,7 @@ function isProse(lines: readonly Cell[]): boolean {
   let wordCount = 0;
   let lowercaseCount = 0;
   for (const line of lines) {
-    wordCount += line.tokens.filter((token) => token.kind !== 'symbol').length;
+    for (const token of line.tokens) if (token.kind !== 'symbol') wordCount++;
     lowercaseCount += countLowercaseWords(line);
   }
   const hasVerb = lines.some((line) => hasCue(line, CUES.sentenceWord));

@@ -12,13 +12,13 @@ const MAX_NEIGHBOR_DISTANCE = 6;
 
 /** Returns the two lines of `cells` that touch `cell` side by side, from left to right. */
 function findNeighborPair(cells: readonly Cell[], cell: Cell, maxGap: number): [Cell, Cell] | null {
-  const [left, right, third] = cells
-    .filter((other) => {
-      const gap = getCenterY(other) < getCenterY(cell) ? getLineGap(other, cell) : getLineGap(cell, other);
-      return gap <= maxGap && getHorizontalGap(other, cell) < -cell.textHeight;
-    })
-    .sort((first, second) => first.left - second.left);
-  return left && right && !third && left.right < right.left ? [left, right] : null;
+  const neighbors = cells.filter((other) => {
+    const gap = getCenterY(other) < getCenterY(cell) ? getLineGap(other, cell) : getLineGap(cell, other);
+    return gap <= maxGap && getHorizontalGap(other, cell) < -cell.textHeight;
+  });
+  if (neighbors.length !== 2) return null;
+  const [left, right] = neighbors.sort((first, second) => first.left - second.left);
+  return left && right && left.right < right.left ? [left, right] : null;
 }
 
 function repeatsField({ fieldSpans }: Cell): boolean {

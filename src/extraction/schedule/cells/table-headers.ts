@@ -17,15 +17,29 @@ const MAX_HEADER_LINE_GAP = 0.3;
 /** A menu bar can read like a header, but no day or time follows it within this many rows. */
 const MAX_UNTIMED_ROW_COUNT = 4;
 
+function findRoleIndex(word: string): number {
+  for (let index = 0; index < COLUMN_HEADER_WORDS.length; index++) {
+    if (COLUMN_HEADER_WORDS[index]?.[1].has(word)) return index;
+  }
+  return -1;
+}
+
 /** Returns the role that `cell` names, provided that at least half of its words are header vocabulary. */
 export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
   if (tokens.length > MAX_HEADER_TOKEN_COUNT || fieldSpans.length > 0) return null;
-  const roleIndexes = tokens
-    .filter((token) => token.kind !== 'symbol' && token.text !== 's')
-    .map((token) => COLUMN_HEADER_WORDS.findIndex((entry) => entry[1].has(token.text)));
-  const knownIndexes = roleIndexes.filter((index) => index >= 0);
-  if (knownIndexes.length * 2 < roleIndexes.length || tokens.some((token) => token.kind === 'number')) return null;
-  return COLUMN_HEADER_WORDS[Math.min(...knownIndexes)]?.[0] ?? null;
+  let roleIndex = COLUMN_HEADER_WORDS.length;
+  let wordCount = 0;
+  let knownCount = 0;
+  for (const { kind, text } of tokens) {
+    if (kind === 'number') return null;
+    if (kind === 'symbol' || text === 's') continue;
+    wordCount++;
+    const wordRoleIndex = findRoleIndex(text);
+    if (wordRoleIndex < 0) continue;
+    knownCount++;
+    roleIndex = Math.min(roleIndex, wordRoleIndex);
+  }
+  return knownCount * 2 < wordCount ? null : (COLUMN_HEADER_WORDS[roleIndex]?.[0] ?? null);
 }
 
 function isHeaderRow(row: readonly Cell[]): boolean {
@@ -74,16 +88,20 @@ function isLabel({ tokens }: Cell): boolean {
   return tokens.length <= MAX_HEADER_TOKEN_COUNT && tokens.every((token) => token.kind !== 'number');
 }
 
+function continuesHeaderRow(upperRow: readonly Cell[], row: readonly Cell[]): boolean {
+  if (upperRow.length >= MAX_COLUMN_COUNT || (upperRow.length === 1 && row.length === 1)) return false;
+  const { bottom } = getBoundingBox(upperRow);
+  const isWrapped = row.every((cell) => cell.top - bottom <= MAX_HEADER_LINE_GAP * cell.textHeight);
+  return isWrapped && (isHeaderRow(upperRow) || isHeaderRow(row));
+}
+
 /** Merges the rows that the wrapped headers of one table occupy. */
 function mergeHeaderRows(rows: readonly Cell[][]): Cell[][] {
   const mergedRows: Cell[][] = [];
   let labelRow: Cell[] | undefined;
   for (const row of rows) {
     const isLabelRow = row.every(isLabel);
-    const bottom =
-      isLabelRow && labelRow && labelRow.length < MAX_COLUMN_COUNT ? getBoundingBox(labelRow).bottom : -Infinity;
-    const isWrapped = row.every((cell) => cell.top - bottom <= MAX_HEADER_LINE_GAP * cell.textHeight);
-    if (labelRow && isWrapped && (isHeaderRow(labelRow) || isHeaderRow(row))) {
+    if (isLabelRow && labelRow && continuesHeaderRow(labelRow, row)) {
       labelRow.push(...row);
     } else {
       labelRow = isLabelRow ? row.slice() : undefined;

@@ -54,9 +54,10 @@ function assignMergedCells(
   let nextIndex = 0;
   for (const cell of cells) {
     while ((labels[nextIndex]?.top ?? Infinity) < cell.top) nextIndex++;
+    if (labelsByCell.has(cell)) continue;
     const upperLabel = labels[nextIndex - 1];
     const lowerLabel = labels[nextIndex];
-    if (!upperLabel || !lowerLabel || labelsByCell.has(cell)) continue;
+    if (!upperLabel || !lowerLabel) continue;
     labelsByCell.set(cell, upperLabel);
     lowerLabels.set(cell, lowerLabel);
   }
@@ -66,7 +67,8 @@ function assignMergedCells(
 /** Returns the column of `cell`. Text centered on the edge between two columns is at the index halfway between them. */
 function findColumnPosition(edges: readonly number[], cell: Cell): number {
   const centerX = getCenterX(cell);
-  const edgeIndex = edges.findIndex((edge) => Math.abs(edge - centerX) <= MAX_MERGED_CENTER_OFFSET * getWidth(cell));
+  const maxOffset = MAX_MERGED_CENTER_OFFSET * getWidth(cell);
+  const edgeIndex = edges.findIndex((edge) => Math.abs(edge - centerX) <= maxOffset);
   return edgeIndex > 0 && edgeIndex < edges.length - 1 ? edgeIndex - 0.5 : findColumnIndex(edges, cell);
 }
 
@@ -90,7 +92,8 @@ export function createMatrix(
   rows: Cell[][],
   selectLabels: (cells: Cell[]) => Cell[],
 ): Matrix {
-  const edges = findColumnEdges(headers, flattenLists(rows));
+  const rowCells = flattenLists(rows);
+  const edges = findColumnEdges(headers, rowCells);
   const footerIndex = rows.findIndex((row) => isFooterRow(row, edges));
   const bodyRows = footerIndex < 0 ? rows : rows.slice(0, footerIndex);
   const cells = bodyRows.flatMap((row) =>
@@ -120,6 +123,6 @@ export function createMatrix(
     rowLabels,
     slots: rowLabels.flatMap((label) => slotsByLabel.get(label) ?? []),
     hasUnlabelledColumn: slots.filter(hasOutlyingText).length > 1,
-    footerCells: flattenLists(rows).filter((cell) => getCenterY(cell) > bottom),
+    footerCells: rowCells.filter((cell) => getCenterY(cell) > bottom),
   };
 }

@@ -76,8 +76,9 @@ export function groupRecords(
 
 /** A weekday or an end date in another cell completes the anchor's date. */
 export function listDaySpans(anchor: Cell, cells: readonly Cell[]): Span[] {
-  const otherSpans = cells
-    .filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell))
+  const otherDayCells = cells.filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell));
+  if (otherDayCells.length === 0) return anchor.daySpans;
+  const otherSpans = otherDayCells
     .flatMap((cell) => cell.daySpans)
     .filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== anchor.daySpans.some(hasCalendarDate));
   const isTerm = otherSpans.some((span) => span.kind === 'endDate' || span.kind === 'dateRange');

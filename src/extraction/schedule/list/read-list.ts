@@ -29,7 +29,8 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
     isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
   const sessionCells = isSession(anchor) ? record.cells.filter((cell) => cell !== anchor && isSession(cell)) : [];
   // The hours of a meal break lie inside the shift above them.
-  const otherCells = sessionCells.concat(record.cells.filter(hasTime).slice(1).filter(isBreak));
+  const timeCells = record.cells.filter(hasTime);
+  const otherCells = timeCells.length > 1 ? sessionCells.concat(timeCells.slice(1).filter(isBreak)) : sessionCells;
   const cells = otherCells.length > 0 ? excludeCells(record.cells, otherCells) : record.cells;
   return [
     { anchor, cells, daySpans, timeSpans: findEntryTimes(cells) },

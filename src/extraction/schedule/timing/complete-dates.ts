@@ -12,7 +12,11 @@ import { findSeason, getSeasonYear } from './shared-year';
 const HALF_YEAR_DAY_COUNT = 183;
 
 function listEntryDates(entries: readonly ScheduleEntry[]): CalendarDate[] {
-  return entries.flatMap((entry) => entry.daySpans.flatMap(listCalendarDates));
+  const dates: CalendarDate[] = [];
+  for (const { daySpans } of entries) {
+    for (const span of daySpans) for (const date of listCalendarDates(span)) dates.push(date);
+  }
+  return dates;
 }
 
 function mapEntryDates(

@@ -56,10 +56,14 @@ function findStartKey(keys: readonly number[]): number {
 }
 
 function findPrintedYear(sharedCells: readonly Cell[], reference: Reference): number | undefined {
-  return sharedCells
-    .filter((cell) => !cell.isProse && cell.fieldSpans.every((span) => span.kind === 'dateRange'))
-    .flatMap((cell) => cell.tokens.flatMap((token) => getTokenValue(token, 'year') ?? []))
-    .find((year) => Math.abs(year - reference.year) <= 1);
+  for (const { isProse, fieldSpans, tokens } of sharedCells) {
+    if (isProse || fieldSpans.some((span) => span.kind !== 'dateRange')) continue;
+    for (const token of tokens) {
+      const year = getTokenValue(token, 'year');
+      if (year !== undefined && Math.abs(year - reference.year) <= 1) return year;
+    }
+  }
+  return undefined;
 }
 
 /** Finds the year that `allDates` share, even when the first of them have passed. Returns `null` if none needs one. */

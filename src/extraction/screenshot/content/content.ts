@@ -27,13 +27,13 @@ export interface Content {
   context: ExtractionContext;
 }
 
-const CHROME_ROLES: (RoleKind | undefined)[] = [
+const CHROME_ROLES = new Set<RoleKind | undefined>([
   'mailControl',
   'appControl',
   'socialControl',
   'smallPrint',
   'openingStatus',
-];
+]);
 const APP_PAGE_ROLES: RoleKind[] = [
   'confirmation',
   'confirmedTitle',
@@ -67,7 +67,7 @@ function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
     const role = getRole(screen, line);
     if (followsDay && (role === 'relatedHeading' || role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens)))
       break;
-    if (CHROME_ROLES.includes(role) || controls.has(line)) continue;
+    if (CHROME_ROLES.has(role) || controls.has(line)) continue;
     followsDay ||= hasDay(line);
     mainLines.push(line);
   }

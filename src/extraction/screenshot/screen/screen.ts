@@ -88,11 +88,11 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
     evidence += EVIDENCE_WEIGHTS[role.kind] ?? 0;
     chatEvidence += CHAT_EVIDENCE_WEIGHTS[role.kind] ?? 0;
   });
-  const statusBarLines = listStatusBarLines(page, context);
-  const hasStatusBar = statusBarLines.length > 0;
+  const statusBarLines = new Set(listStatusBarLines(page, context));
+  const hasStatusBar = statusBarLines.size > 0;
   const isConfirmed = hasStatusBar || evidence >= MIN_EVIDENCE;
   if (!isConfirmed && chatEvidence < MIN_EVIDENCE) return null;
-  const lines = page.lines.filter((line) => !statusBarLines.includes(line));
+  const lines = page.lines.filter((line) => !statusBarLines.has(line));
   return { page, lines, hasStatusBar, isConfirmed, hasChatEvidence: chatEvidence > 0, roles, roleCounts };
 }
 

@@ -80,14 +80,19 @@ export function isLargeType({ textHeight }: PageLine, { medianTextHeight }: Page
   return textHeight >= MIN_LARGE_TYPE_HEIGHT * medianTextHeight;
 }
 
+function countLowercaseWords({ tokens }: PageLine, startIndex: number, endIndex: number): number {
+  let wordCount = 0;
+  for (let index = startIndex; index < endIndex; index++) if (isLowercaseWord(tokens[index])) wordCount++;
+  return wordCount;
+}
+
 /** Counts the lowercase words outside dates, times and addresses. */
-function countSentenceWords({ tokens, spans }: PageLine): number {
-  const countWords = (startIndex: number, endIndex: number): number =>
-    tokens.slice(startIndex, endIndex).filter(isLowercaseWord).length;
-  return spans.reduce(
-    (count, { isLatent, startIndex, endIndex }) => (isLatent ? count : count - countWords(startIndex, endIndex)),
-    countWords(0, tokens.length),
-  );
+function countSentenceWords(line: PageLine): number {
+  let wordCount = countLowercaseWords(line, 0, line.tokens.length);
+  for (const { isLatent, startIndex, endIndex } of line.spans) {
+    if (!isLatent) wordCount -= countLowercaseWords(line, startIndex, endIndex);
+  }
+  return wordCount;
 }
 
 export function isSentence(paragraph: readonly PageLine[]): boolean {
