@@ -35,6 +35,12 @@ export interface PatternNode<Rule> {
   children: Map<string, PatternNode<Rule>> | null;
 }
 
+export interface PatternTree<Rule> {
+  root: PatternNode<Rule>;
+  /** 1 at the `hashWord` of each pattern's first word. It can rule a word out but cannot confirm it. */
+  firstWordFlags: Uint8Array;
+}
+
 const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
 
 /** The number of low bits of a word's hash that select its bit in `wordBits`. */
@@ -129,9 +135,18 @@ function mergeNodes<Rule>(nodes: readonly PatternNode<Rule>[], bucketCount: numb
   return mergedNode;
 }
 
-export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternNode<Rule> {
-  const root = createNode<Rule>(BUCKET_COUNTS.root);
-  for (const rule of rules) addRule(root, rule);
+function createFirstWordFlags<Rule>({ wordTransitions }: PatternNode<Rule>): Uint8Array {
+  const flags = new Uint8Array(WORD_HASH_COUNT);
+  wordTransitions.forEach((first) => {
+    for (let transition = first; transition; transition = transition.next) flags[transition.hash] = 1;
+  });
+  return flags;
+}
+
+export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternTree<Rule> {
+  const unmergedRoot = createNode<Rule>(BUCKET_COUNTS.root);
+  for (const rule of rules) addRule(unmergedRoot, rule);
   // Many different first elements contain a word such as "the", and each would cost the matcher a visit.
-  return mergeNodes([root], BUCKET_COUNTS.root);
+  const root = mergeNodes([unmergedRoot], BUCKET_COUNTS.root);
+  return { root, firstWordFlags: createFirstWordFlags(root) };
 }

@@ -1,5 +1,5 @@
 import { getCategoryBit } from './categories';
-import { type CategoryTransition, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
+import { type CategoryTransition, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
 import type { Rule } from './rule';
 import type { Sense, Token } from './token';
 
@@ -113,12 +113,14 @@ function createChartEntry(token: Token): ChartEntry {
 }
 
 /** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */
-export function matchRules(tokens: readonly Token[], root: PatternNode<Rule>): ChartEntry[] {
+export function matchRules(tokens: readonly Token[], { root, firstWordFlags }: PatternTree<Rule>): ChartEntry[] {
   const chart = tokens.map(createChartEntry);
   const state: MatcherState = { tokens, chart, startIndex: 0, captures: [undefined, undefined, undefined, undefined] };
   for (let index = tokens.length - 1; index >= 0; index--) {
     state.startIndex = index;
-    visitNode(state, root, index);
+    const entry = chart[index] as ChartEntry;
+    if (firstWordFlags[entry.token.hash] === 1) followWord(state, root, entry.token, index);
+    if ((root.categoryBits & entry.categoryBits) !== 0) followCategories(state, root, entry, index);
   }
   return chart;
 }

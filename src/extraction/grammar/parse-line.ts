@@ -1,4 +1,4 @@
-import { compileRules, type PatternNode } from './compile-rules';
+import { compileRules, type PatternTree } from './compile-rules';
 import { matchRules } from './match-rules';
 import type { Rule } from './rule';
 import { selectSpans } from './select-spans';
@@ -18,12 +18,13 @@ export interface ParsedLine {
   spans: Span[];
 }
 
-let patternTree: PatternNode<Rule> | undefined;
+let patternTree: PatternTree<Rule> | undefined;
 
 /** Returns the spans of `tokens`. The result depends on neither the reference date nor the region. */
 export function parseTokens(tokens: readonly Token[], lineIndex: number): Span[] {
   patternTree ??= compileRules(listRules());
   const spans = selectSpans(tokens, matchRules(tokens, patternTree), lineIndex);
+  if (spans.length === 0) return spans;
   if (spans.length > 1) {
     confirmAdjacentSpans(tokens, spans);
     markRangeEnds(tokens, spans);

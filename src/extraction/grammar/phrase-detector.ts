@@ -1,4 +1,4 @@
-import { compileRules, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
+import { compileRules, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
 import type { PhraseSet, Word } from './phrase-set';
 
 interface Phrase {
@@ -27,13 +27,12 @@ function collectBits(node: PatternNode<Phrase>, words: readonly Word[], index: n
 export function definePhraseDetector(
   phraseSets: [bit: number, phrases: PhraseSet][],
 ): (words: readonly Word[]) => number {
-  let root: PatternNode<Phrase> | undefined;
+  let tree: PatternTree<Phrase> | undefined;
   return (words) => {
-    root ??= compileRules(phraseSets.flatMap(([bit, { patterns }]) => patterns.map((pattern) => ({ pattern, bit }))));
+    tree ??= compileRules(phraseSets.flatMap(([bit, { patterns }]) => patterns.map((pattern) => ({ pattern, bit }))));
     let bits = 0;
     for (let index = 0; index < words.length; index++) {
-      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash >> WORD_BIT_WIDTH] !== undefined;
-      if (mayStartPhrase) bits |= collectBits(root, words, index);
+      if (tree.firstWordFlags[(words[index] as Word).hash] === 1) bits |= collectBits(tree.root, words, index);
     }
     return bits;
   };

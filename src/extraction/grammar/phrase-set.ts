@@ -1,4 +1,4 @@
-import { compileRules, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
+import { compileRules, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
 import type { Token } from './token';
 
 export type Word = Pick<Token, 'text' | 'hash'>;
@@ -7,9 +7,14 @@ interface Phrase {
   pattern: string;
 }
 
-/** Returns the index after the longest match that continues from `node` at `index`, or -1. */
-function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], index: number): number {
-  let endIndex = node.rules === null ? -1 : index;
+/** Returns the index after the longest match that continues from `node` at `index`, and at least `minEndIndex`. */
+function findLongestMatch(
+  node: PatternNode<Phrase>,
+  words: readonly Word[],
+  index: number,
+  minEndIndex: number,
+): number {
+  let endIndex = node.rules !== null && index > minEndIndex ? index : minEndIndex;
   const word = words[index];
   if (word === undefined || (node.wordBits & (1 << word.hash)) === 0) return endIndex;
   for (
@@ -18,16 +23,14 @@ function findLongestMatch(node: PatternNode<Phrase>, words: readonly Word[], ind
     transition = transition.next
   ) {
     if (transition.hash === word.hash && transition.word === word.text)
-      endIndex = Math.max(endIndex, findLongestMatch(transition.target, words, index + 1));
+      endIndex = findLongestMatch(transition.target, words, index + 1, endIndex);
   }
   return endIndex;
 }
 
 export class PhraseSet {
   readonly patterns: readonly string[];
-  private root: PatternNode<Phrase> | null = null;
-  /** `root.wordBits`, or every bit before compilation. */
-  private firstWordBits = -1;
+  private tree: PatternTree<Phrase> | null = null;
 
   constructor(patterns: string[]) {
     this.patterns = patterns;
@@ -36,10 +39,9 @@ export class PhraseSet {
   /** Returns the index after the longest phrase that starts at `index`, or `index` when none does. */
   findEnd(words: readonly Word[], index: number): number {
     const word = index < 0 ? undefined : words[index];
-    if (word === undefined || (this.firstWordBits & (1 << word.hash)) === 0) return index;
-    const root = this.root ?? this.compilePatterns();
-    if (root.wordTransitions[word.hash >> WORD_BIT_WIDTH] === undefined) return index;
-    return Math.max(index, findLongestMatch(root, words, index));
+    if (word === undefined) return index;
+    const tree = this.tree ?? this.compilePatterns();
+    return tree.firstWordFlags[word.hash] === 1 ? findLongestMatch(tree.root, words, index, index) : index;
   }
 
   startsAt(words: readonly Word[], index: number): boolean {
@@ -47,18 +49,17 @@ export class PhraseSet {
   }
 
   occursIn(words: readonly Word[]): boolean {
-    const root = this.root ?? this.compilePatterns();
+    const { root, firstWordFlags } = this.tree ?? this.compilePatterns();
     for (let index = 0; index < words.length; index++) {
-      const mayStartPhrase = root.wordTransitions[(words[index] as Word).hash >> WORD_BIT_WIDTH] !== undefined;
-      if (mayStartPhrase && findLongestMatch(root, words, index) > index) return true;
+      const mayStartPhrase = firstWordFlags[(words[index] as Word).hash] === 1;
+      if (mayStartPhrase && findLongestMatch(root, words, index, index) > index) return true;
     }
     return false;
   }
 
-  private compilePatterns(): PatternNode<Phrase> {
-    this.root = compileRules(this.patterns.map((pattern) => ({ pattern })));
-    this.firstWordBits = this.root.wordBits;
-    return this.root;
+  private compilePatterns(): PatternTree<Phrase> {
+    this.tree = compileRules(this.patterns.map((pattern) => ({ pattern })));
+    return this.tree;
   }
 }
 

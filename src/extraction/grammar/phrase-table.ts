@@ -1,4 +1,4 @@
-import { compileRules, type PatternNode, WORD_BIT_WIDTH } from './compile-rules';
+import { compileRules, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
 import type { Word } from './phrase-set';
 
 interface Entry<Kind> {
@@ -44,7 +44,7 @@ function extendMatch<Kind>(
 /** A `PhraseSet` whose phrases have kinds. It is compiled on first use. */
 export class PhraseTable<Kind extends string> {
   private readonly patternsByKind: Record<Kind, string[]>;
-  private root: PatternNode<Entry<Kind>> | null = null;
+  private tree: PatternTree<Entry<Kind>> | null = null;
 
   constructor(patternsByKind: Record<Kind, string[]>) {
     this.patternsByKind = patternsByKind;
@@ -52,26 +52,28 @@ export class PhraseTable<Kind extends string> {
 
   /** Returns the longest phrase that starts at `index`, with the first of its kinds. */
   findMatch(words: readonly Word[], index: number): PhraseMatch<Kind> | null {
-    const match = extendMatch((this.root ??= this.compilePatterns()), words, index, null);
+    const { root } = (this.tree ??= this.compilePatterns());
+    const match = extendMatch(root, words, index, null);
     if (match === null) return null;
     const { kind } = match.entries.reduce((first, entry) => (entry.kindIndex < first.kindIndex ? entry : first));
     return { kind, endIndex: match.endIndex };
   }
 
   findFirstMatch(words: readonly Word[]): PhraseMatch<Kind> | null {
-    const root = (this.root ??= this.compilePatterns());
+    const { firstWordFlags } = (this.tree ??= this.compilePatterns());
     for (let index = 0; index < words.length; index++) {
-      if (extendMatch(root, words, index, null) !== null) return this.findMatch(words, index);
+      const match = firstWordFlags[(words[index] as Word).hash] === 1 ? this.findMatch(words, index) : null;
+      if (match !== null) return match;
     }
     return null;
   }
 
   /** Returns, for each word, the union of `bitsByKind` over the kinds of the longest phrase that covers it. */
   listWordBits(words: readonly Word[], bitsByKind: Record<Kind, number>): number[] {
-    const root = (this.root ??= this.compilePatterns());
+    const { root, firstWordFlags } = (this.tree ??= this.compilePatterns());
     const wordBits: number[] = [];
     for (let index = 0; index < words.length;) {
-      const match = extendMatch(root, words, index, null);
+      const match = firstWordFlags[(words[index] as Word).hash] === 1 ? extendMatch(root, words, index, null) : null;
       const endIndex = match === null ? index + 1 : match.endIndex;
       let bits = 0;
       if (match !== null) for (const { kind } of match.entries) bits |= bitsByKind[kind];
@@ -80,7 +82,7 @@ export class PhraseTable<Kind extends string> {
     return wordBits;
   }
 
-  private compilePatterns(): PatternNode<Entry<Kind>> {
+  private compilePatterns(): PatternTree<Entry<Kind>> {
     const kinds = Object.keys(this.patternsByKind) as Kind[];
     return compileRules(
       kinds.flatMap((kind, kindIndex) => this.patternsByKind[kind].map((pattern) => ({ pattern, kind, kindIndex }))),

@@ -28,24 +28,17 @@ export interface Token {
 
 export const WORD_HASH_COUNT = 8192;
 
-function combineCodes(firstCode: number, middleCode: number, lastCode: number, length: number): number {
-  return (firstCode * 599 + middleCode * 163 + lastCode * 31 + length * 1061) & (WORD_HASH_COUNT - 1);
+/** Returns `hashWord(text.slice(start, end))` without creating the substring. */
+export function hashRange(text: string, start: number, end: number): number {
+  const firstCode = text.charCodeAt(start);
+  const middleCode = text.charCodeAt((start + end) >> 1);
+  const lastCode = text.charCodeAt(end - 1);
+  return (firstCode * 599 + middleCode * 163 + lastCode * 31 + (end - start) * 1061) & (WORD_HASH_COUNT - 1);
 }
 
 /** Returns a constant-time hash, so that a lookup indexes an array instead of searching a map. */
 export function hashWord(word: string): number {
-  const { length } = word;
-  return combineCodes(word.charCodeAt(0), word.charCodeAt(length >> 1), word.charCodeAt(length - 1), length);
-}
-
-/** Returns `hashWord(text.slice(start, end))` without creating the substring. */
-export function hashRange(text: string, start: number, end: number): number {
-  return combineCodes(
-    text.charCodeAt(start),
-    text.charCodeAt((start + end) >> 1),
-    text.charCodeAt(end - 1),
-    end - start,
-  );
+  return hashRange(word, 0, word.length);
 }
 
 export function createSense<Name extends Category>(category: Name, value: CategoryValues[Name]): Sense {

@@ -35,15 +35,11 @@ function isDigitAt(line: string, offset: number): boolean {
  * `word`, which starts at offset `start` of the unmodified `line`.
  */
 export function findFirstWordLength(word: string, line: string, start: number): number {
+  if (word.length < 4 || word.length > MAX_JOINED_LENGTH) return word.length;
   const end = start + word.length;
   const followsDigit = isDigitAt(line, start - 1);
   const precedesDigit = isDigitAt(line, end) || isDigitAt(line, end + 1);
-  if (
-    word.length < 4 ||
-    word.length > MAX_JOINED_LENGTH ||
-    !(followsDigit || precedesDigit || (word.length > 7 && word.includes('day')))
-  )
-    return word.length;
+  if (!(followsDigit || precedesDigit || (word.length > 7 && word.includes('day')))) return word.length;
   return findSplitIndex(word, line.slice(start, end), followsDigit, precedesDigit);
 }
 
