@@ -24,7 +24,5 @@ export const OPENING_HOURS_WORDS = defineWords('hours open opening');
 
 export const LEGEND_LABELS = defineWords('key legend codes');
 
-export const TOUR_WORDS = defineWords('tour roadshow');
-
 export const SPORT_WORDS = defineWords(`
   baseball basketball cricket football hockey lacrosse netball rugby soccer softball volleyball wrestling fixtures`);
