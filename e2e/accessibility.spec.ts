@@ -12,11 +12,14 @@ import { traverseScreens } from './support/screen-traversal';
 test.slow();
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe reports no serious or critical violation in ${colorScheme} mode`, async ({ app, page }) => {
-    await page.emulateMedia({ colorScheme });
-    await traverseScreens(app, async (screenName) => {
-      await waitForTransitions(page);
-      expect.soft(await listAccessibilityViolations(page), screenName).toEqual([]);
+  test.describe(`${colorScheme} mode`, () => {
+    test.use({ colorScheme });
+
+    test('axe reports no serious or critical violation', async ({ app, page }) => {
+      await traverseScreens(app, async (screenName) => {
+        await waitForTransitions(page);
+        expect.soft(await listAccessibilityViolations(page), screenName).toEqual([]);
+      });
     });
   });
 }
