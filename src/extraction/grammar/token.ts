@@ -11,34 +11,32 @@ export interface Sense {
 /** Adds a sense to the lexicon entry of each of the whitespace-separated `words`. */
 export type AddSense = <Name extends Category>(words: string, category: Name, value: CategoryValues[Name]) => void;
 
-export interface Token {
-  kind: 'word' | 'number' | 'symbol';
+/** What all occurrences of a word, number or symbol share. */
+export interface Lexeme {
   /** Lowercase text after `normalizeCharacters` and OCR repair, without an abbreviation's period. */
   text: string;
   /** `hashWord(text)`. */
   hash: number;
+  senses: readonly Sense[];
+  /** The union of the `categoryBit` of `senses`. */
+  categoryBits: number;
+}
+
+export interface Token extends Lexeme {
+  kind: 'word' | 'number' | 'symbol';
   /** Character range `[start, end)` in the unmodified line. */
   start: number;
   end: number;
   isCapitalized: boolean;
-  senses: readonly Sense[];
-  /** `combineCategoryBits(senses)`. */
-  categoryBits: number;
 }
 
 export const WORD_HASH_COUNT = 8192;
 
-/** Returns `hashWord(text.slice(start, end))` without creating the substring. */
-export function hashRange(text: string, start: number, end: number): number {
-  const firstCode = text.charCodeAt(start);
-  const middleCode = text.charCodeAt((start + end) >> 1);
-  const lastCode = text.charCodeAt(end - 1);
-  return (firstCode * 599 + middleCode * 163 + lastCode * 31 + (end - start) * 1061) & (WORD_HASH_COUNT - 1);
-}
-
 /** Returns a constant-time hash, so that a lookup indexes an array instead of searching a map. */
 export function hashWord(word: string): number {
-  return hashRange(word, 0, word.length);
+  const { length } = word;
+  const sum = word.charCodeAt(0) * 599 + word.charCodeAt(length >> 1) * 163 + word.charCodeAt(length - 1) * 31;
+  return (sum + length * 1061) & (WORD_HASH_COUNT - 1);
 }
 
 export function createSense<Name extends Category>(category: Name, value: CategoryValues[Name]): Sense {
@@ -46,10 +44,10 @@ export function createSense<Name extends Category>(category: Name, value: Catego
   return { category, categoryId, categoryBit: getCategoryBit(categoryId), value };
 }
 
-export function combineCategoryBits(senses: readonly Sense[]): number {
+export function createLexeme(text: string, senses: readonly Sense[]): Lexeme {
   let categoryBits = 0;
   for (const sense of senses) categoryBits |= sense.categoryBit;
-  return categoryBits;
+  return { text, hash: hashWord(text), senses, categoryBits };
 }
 
 export function getTokenValue<Name extends Category>(

@@ -1,131 +1,80 @@
 import { normalizeCharacters } from './normalize-characters';
 import { getNumericSenses } from './numeric-senses';
-import { combineCategoryBits, createSense, getToken, hasCategory, hashRange, type Sense, type Token } from './token';
+import { createLexeme, createSense, getToken, hasCategory, type Lexeme, type Sense, type Token } from './token';
+import { findLinkEnd, findMinLinkStart, findTokenEnd, getTokenKind } from './token-bounds';
 import { findFirstNumberLength, findFirstWordLength } from '../locales/en/lexicon/joined-words';
-import { findLexiconEntry } from '../locales/en/lexicon/lexicon';
+import { getLexicon } from '../locales/en/lexicon/lexicon';
+import { mayContainOcrError } from '../locales/en/lexicon/ocr-error-hints';
 import { REPAIR_PADDING, repairOcrErrors } from '../locales/en/lexicon/ocr-repairs';
-import { CLITIC_FORM, ORDINAL_FORM, WORD_ENDING_FORM } from '../locales/en/lexicon/token-forms';
 
-interface Scanner {
-  /** The unmodified text. */
-  line: string;
-  /** `line` after normalization and repair, with the same offsets. */
-  text: string;
-  isOcrText: boolean;
-  hasLinkHint: boolean;
-  tokens: Token[];
-}
-
-const MAX_CELL_LENGTH = 9;
-const COMPOUND_NUMBER_FORM = combineForms([
-  /\d{4}[-/.]\d\d?[-/.]\d\d?(?![\d:])/,
-  /\d{3}[-.]\d{3}[-.]\d{4}/,
-  /\d\d?(?: ?\/ ?\d\d? ?\/ ?|\.\d\d?\.|-\d\d?-)(?:\d{4}|\d\d(?![\d:]| ?[ap]m))/,
-  /\d\d?:\d\d(?::00|:\d\d(?![\d:]))?/,
-  /(?:(?:1[0-2]|0?\d)\/\d\d?|\d\d\/(?:1[0-2]|0?\d))(?!\d|:\d|st|nd|rd|th)/,
-  /\d{1,3}\.\d\d?(?!\d|:\d)/,
-  ORDINAL_FORM,
-]);
-const LINK_HINT = /@\w|www\.|:\/\/|\.(?:com|org|net|edu|gov|info|io|co|ly|me|us|uk|ca|au|gle|gg|app)\b/;
-const LINK_FORM = combineForms([
-  /(?:https?:\/\/|www\.)[^\s\]>"]*[\w/=#]/,
-  /\w[\w.+-]{0,63}@[a-z][\w-]{0,63}(?:\.[a-z][\w-]{1,63}){1,4}/,
-  /(?:\w[\w-]{1,63}\.){1,4}(?:com|org|net|edu|gov|info|io|ly|uk|au|gle|gg|app|(?:co|me|us|ca)(?! ?\d))\b(?:\/[^\s\]>"]*\w)?/,
-]);
 const NAME_SENSES: Sense[] = [createSense('name', true)];
+const URL_SENSES: Sense[] = [createSense('url', true)];
+const EMAIL_ADDRESS_SENSES: Sense[] = [createSense('emailAddress', true)];
 const NO_SENSES: Sense[] = [];
-const LINK_TOKEN = /[\w-]{2}\.[a-z]{2}|:\/\/|^www\.|.@/;
 
 const SPACE = 0x20;
-const APOSTROPHE = 0x27;
 const PERIOD = 0x2e;
 const PADDING = REPAIR_PADDING.charCodeAt(0);
 
-function combineForms(forms: RegExp[]): RegExp {
-  return new RegExp(forms.map((form) => form.source).join('|'), 'y');
+function createToken(lexeme: Lexeme, kind: Token['kind'], start: number, end: number, isCapitalized: boolean): Token {
+  const { text, hash, senses, categoryBits } = lexeme;
+  return { kind, text, hash, start, end, isCapitalized, senses, categoryBits };
 }
 
-function getTokenKind(code: number): Token['kind'] {
-  if (code < 0x61) return code >= 0x30 && code <= 0x39 ? 'number' : 'symbol';
-  return code <= 0x7a || (code >= 0xc0 && code <= 0x1fff) || (code >= 0x3040 && code <= 0xd7ff) ? 'word' : 'symbol';
-}
-
-/** Returns the offset after the match of the sticky `form` at `start`, or `start` without one. */
-function findFormEnd(form: RegExp, text: string, start: number): number {
-  form.lastIndex = start;
-  return form.test(text) ? form.lastIndex : start;
-}
-
-function findWordEnd(text: string, start: number): number {
-  for (let end = start + 1; end < text.length; end++) {
-    const code = text.charCodeAt(end);
-    if (code >= 0x61 && (code <= 0x7a || getTokenKind(code) === 'word')) continue;
-    return code === APOSTROPHE || code === PERIOD ? findFormEnd(WORD_ENDING_FORM, text, end) : end;
-  }
-  return text.length;
-}
-
-function findNumberEnd(text: string, start: number): number {
-  let end = start + 1;
-  while (end < text.length && getTokenKind(text.charCodeAt(end)) === 'number') end++;
-  const mayContinue = end < text.length && (text[end] !== ' ' || text.startsWith('/', end + 1));
-  return mayContinue ? Math.max(end, findFormEnd(COMPOUND_NUMBER_FORM, text, start)) : end;
-}
-
-function findTokenEnd(text: string, start: number, kind: Token['kind'], hasLinkHint: boolean): number {
-  const linkEnd = hasLinkHint ? findFormEnd(LINK_FORM, text, start) : start;
-  if (linkEnd > start) return linkEnd;
-  if (kind === 'word') return findWordEnd(text, start);
-  if (kind === 'number') return findNumberEnd(text, start);
-  return text[start] === "'" ? Math.max(start + 1, findFormEnd(CLITIC_FORM, text, start)) : start + 1;
-}
-
-function getUnlistedSenses(text: string, kind: Token['kind'], hasLinkHint: boolean): readonly Sense[] {
-  if (hasLinkHint && LINK_TOKEN.test(text)) {
-    return [createSense(text.includes('@') && !text.includes('/') ? 'emailAddress' : 'url', true)];
-  }
+function getUnlistedSenses(text: string, kind: Token['kind'], isLink: boolean): readonly Sense[] {
+  if (isLink) return text.includes('@') && !text.includes('/') ? EMAIL_ADDRESS_SENSES : URL_SENSES;
   if (kind === 'number') return getNumericSenses(text);
   return kind === 'word' ? NAME_SENSES : NO_SENSES;
 }
 
-/** Returns the length of the first token in the unlisted `text`, from which OCR may have dropped a space. */
+/** Returns the length of the first token in the unlisted `text` after `tokens`, from which OCR may have dropped a space. */
 function findFirstTokenLength(
-  { line, tokens, hasLinkHint }: Scanner,
+  tokens: readonly Token[],
   text: string,
   kind: Token['kind'],
+  line: string,
   start: number,
 ): number {
-  if (kind === 'word')
-    return hasLinkHint && LINK_TOKEN.test(text) ? text.length : findFirstWordLength(text, line, start);
+  if (kind === 'word') return findFirstWordLength(text, line, start);
   const followsMonth =
+    kind === 'number' &&
     hasCategory(getToken(tokens, tokens.length - 1), 'month') &&
     !hasCategory(getToken(tokens, tokens.length - 2), 'day');
-  return kind === 'number' && followsMonth ? findFirstNumberLength(text, line, start) : text.length;
+  return followsMonth ? findFirstNumberLength(text, line, start) : text.length;
 }
 
-function addToken(scanner: Scanner, kind: Token['kind'], start: number, end: number): void {
-  const { line, text: lineText, tokens } = scanner;
-  const hash = hashRange(lineText, start, end);
-  const entry = findLexiconEntry(lineText, start, end, hash);
-  const text = entry?.text ?? lineText.slice(start, end);
-  const firstEnd =
-    entry === undefined && scanner.isOcrText ? start + findFirstTokenLength(scanner, text, kind, start) : end;
-  if (firstEnd < end) {
-    addToken(scanner, kind, start, firstEnd);
-    addToken(scanner, getTokenKind(lineText.charCodeAt(firstEnd)), firstEnd, end);
-    return;
+/** Extends the last of `tokens` over the padding or the abbreviation's period at `offset`, and returns whether it did. */
+function extendLastToken(tokens: readonly Token[], text: string, offset: number): boolean {
+  const token = getToken(tokens, tokens.length - 1);
+  if (token?.end !== offset) return false;
+  if (text[offset] === '.' && (text[offset - 1] === '.' || !hasCategory(token, 'abbreviation'))) return false;
+  token.end++;
+  return true;
+}
+
+/** `text` is `line` after normalization and repair, with the same offsets. */
+function scanTokens(line: string, text: string, isOcrText: boolean): Token[] {
+  const lexicon = getLexicon();
+  const minLinkStart = findMinLinkStart(text);
+  const tokens: Token[] = [];
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    const code = text.charCodeAt(start);
+    end = start + 1;
+    if (code === SPACE || ((code === PERIOD || code === PADDING) && extendLastToken(tokens, text, start))) continue;
+    const kind = getTokenKind(code);
+    const linkEnd = start < minLinkStart ? start : findLinkEnd(text, start);
+    const isLink = linkEnd > start;
+    let spelling = text.slice(start, isLink ? linkEnd : findTokenEnd(text, start, kind));
+    let lexeme = lexicon.get(spelling);
+    while (lexeme === undefined) {
+      const length = isOcrText && !isLink ? findFirstTokenLength(tokens, spelling, kind, line, start) : spelling.length;
+      if (length < spelling.length) lexeme = lexicon.get((spelling = spelling.slice(0, length)));
+      else lexeme = createLexeme(spelling, getUnlistedSenses(spelling, kind, isLink));
+    }
+    end = start + spelling.length;
+    tokens.push(createToken(lexeme, kind, start, end, kind === 'word' && line.charCodeAt(start) !== code));
   }
-  const senses = entry?.senses ?? getUnlistedSenses(text, kind, scanner.hasLinkHint);
-  tokens.push({
-    kind,
-    text,
-    hash: entry?.hash ?? hash,
-    start,
-    end,
-    isCapitalized: kind === 'word' && line.charCodeAt(start) !== lineText.charCodeAt(start),
-    senses,
-    categoryBits: entry?.categoryBits ?? combineCategoryBits(senses),
-  });
+  return tokens;
 }
 
 /**
@@ -133,35 +82,8 @@ function addToken(scanner: Scanner, kind: Token['kind'], start: number, end: num
  * With `isOcrText`, it also repairs misread glyphs and spaces.
  */
 export function tokenizeLine(line: string, isOcrText = true): Token[] {
-  let text = normalizeCharacters(line);
-  const scanner: Scanner = { line, text, isOcrText, hasLinkHint: false, tokens: [] };
-  // Most cells of a table or grid are one listed token.
-  if (
-    text.length <= MAX_CELL_LENGTH &&
-    text !== '' &&
-    findLexiconEntry(text, 0, text.length, hashRange(text, 0, text.length))
-  ) {
-    addToken(scanner, getTokenKind(text.charCodeAt(0)), 0, text.length);
-    return scanner.tokens;
-  }
-  if (isOcrText) text = scanner.text = repairOcrErrors(text);
-  scanner.hasLinkHint = LINK_HINT.test(text);
-  for (let offset = 0; offset < text.length;) {
-    const start = offset++;
-    const code = text.charCodeAt(start);
-    if (code === SPACE) continue;
-    const previous =
-      code === PERIOD || code === PADDING ? getToken(scanner.tokens, scanner.tokens.length - 1) : undefined;
-    if (
-      previous?.end === start &&
-      (code === PADDING || (hasCategory(previous, 'abbreviation') && text[start - 1] !== '.'))
-    ) {
-      previous.end = offset;
-      continue;
-    }
-    const kind = getTokenKind(code);
-    offset = findTokenEnd(text, start, kind, scanner.hasLinkHint);
-    addToken(scanner, kind, start, offset);
-  }
-  return scanner.tokens;
+  const text = normalizeCharacters(line);
+  const tokens = scanTokens(line, text, isOcrText);
+  const repairedText = isOcrText && mayContainOcrError(tokens) ? repairOcrErrors(text) : text;
+  return repairedText === text ? tokens : scanTokens(line, repairedText, true);
 }

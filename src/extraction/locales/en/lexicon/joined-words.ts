@@ -13,16 +13,20 @@ const TRAILING_WORD_BEFORE_DIGIT =
 const MAX_JOINED_LENGTH = 60;
 const CASE_CHANGE = /[a-z][A-Z]/;
 
-function findSplitIndex(word: string, sourceText: string, followsDigit: boolean, precedesDigit: boolean): number {
+function findSplitIndex(
+  word: string,
+  line: string,
+  start: number,
+  followsDigit: boolean,
+  precedesDigit: boolean,
+): number {
   const leadingWord = LEADING_WORD.exec(word) ?? (followsDigit ? LEADING_WORD_AFTER_DIGIT.exec(word) : null);
   if (leadingWord) return leadingWord[0].length;
-  const indexes = [
-    word.search(TRAILING_WORD),
-    followsDigit ? sourceText.search(CASE_CHANGE) + 1 : -1,
-    followsDigit ? word.search(TRAILING_WORD_AFTER_DIGIT) : -1,
-    precedesDigit ? word.search(TRAILING_WORD_BEFORE_DIGIT) : -1,
-  ];
-  return indexes.find((index) => index > 0) ?? word.length;
+  let index = word.includes('day') ? word.search(TRAILING_WORD) : -1;
+  if (index <= 0 && followsDigit) index = line.slice(start, start + word.length).search(CASE_CHANGE) + 1;
+  if (index <= 0 && followsDigit) index = word.search(TRAILING_WORD_AFTER_DIGIT);
+  if (index <= 0 && precedesDigit) index = word.search(TRAILING_WORD_BEFORE_DIGIT);
+  return index > 0 ? index : word.length;
 }
 
 function isDigitAt(line: string, offset: number): boolean {
@@ -40,7 +44,7 @@ export function findFirstWordLength(word: string, line: string, start: number): 
   const followsDigit = isDigitAt(line, start - 1);
   const precedesDigit = isDigitAt(line, end) || isDigitAt(line, end + 1);
   if (!(followsDigit || precedesDigit || (word.length > 7 && word.includes('day')))) return word.length;
-  return findSplitIndex(word, line.slice(start, end), followsDigit, precedesDigit);
+  return findSplitIndex(word, line, start, followsDigit, precedesDigit);
 }
 
 /** Returns the length of the first number in the `digits` after a month: "MARCH202027", "March 207PM". */

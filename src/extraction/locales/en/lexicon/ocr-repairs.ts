@@ -1,4 +1,4 @@
-import { MONTH_FORM } from './token-forms';
+import { LONG_NAME_FORM, MONTH_FORM } from './token-forms';
 import { restoreDigits, restoreLetters } from '../../../grammar/confusable-glyphs';
 
 /** Fills the positions that a repair frees. `normalizeCharacters` never leaves this character in a line. */
@@ -9,8 +9,6 @@ type Repair = [context: RegExp, repairText: (text: string) => string];
 interface RepairGroup {
   /** A cheap necessary condition for the contexts of `repairs`. */
   hint: RegExp;
-  /** `hint` only matches a line with a digit. */
-  requiresDigit: boolean;
   repairs: Repair[];
 }
 
@@ -31,16 +29,13 @@ function removeSpaces(text: string): string {
 
 /** Returns the contexts that settle a misread glyph or a spurious space. */
 function createRepairGroups(): RepairGroup[] {
-  const longNames =
-    'january|february|march|april|june|july|august|september|october|november|december|monday|tuesday|wednesday|thursday|friday|saturday|sunday';
   // The lookbehind rejects an unbroken name, and the lookahead spares most words the alternatives.
-  const spacedName = `\\b(?=[adfjmnostw] ?[acehopru] ?[bcdeginprtuvl])(?:${longNames.replace(/\B\B/g, ' ?')})\\b(?<!${longNames})`;
+  const spacedName = `\\b(?=[adfjmnostw] ?[acehopru] ?[bcdeginprtuvl])(?:${LONG_NAME_FORM.replace(/\B\B/g, ' ?')})\\b(?<!${LONG_NAME_FORM})`;
   return [
     // "MAR CH", "F R I D A Y"
-    { hint: new RegExp(spacedName), requiresDigit: false, repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
+    { hint: new RegExp(spacedName), repairs: [[new RegExp(spacedName, 'g'), removeSpaces]] },
     {
       hint: /\b[0-3] \d(?![\d/.])/,
-      requiresDigit: true,
       repairs: [
         // "2 0 2 7", "1 0pm", "9:0 0"
         [/\b2 0 \d \d\b|\b1 (?:0(?= ?[ap]m|:\d\d)|1(?=(?::\d\d)? ?am ?-))|: ?[03] 0\b/g, removeSpaces],
@@ -56,7 +51,6 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /\d[oil]|[oil]:?\d|:[oil]|\b(?:[ilsbt][ilo]?(?:[ap]m|st|th)\b|t:?\d|[23]?15t\b)/,
-      requiresDigit: false,
       repairs: [
         // "TPM", "T:30PM"
         [/(?<![\w'])t(?=pm\b|:\d\d ?[ap]m\b)/g, () => '7'],
@@ -90,7 +84,6 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /\d,[0134][05]/,
-      requiresDigit: true,
       repairs: [
         // "7,30pm" and the start of "7,00-9,00"
         [
@@ -106,7 +99,6 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /[a-z][01]|0ct/,
-      requiresDigit: true,
       repairs: [
         [
           /\b(?:0ct(?:[o0]ber)?|n0v(?:ember)?|m0n(?:day)?|n[o0]{2}n|r[o0]{2}m|d[o0]{2}rs|r0ad|ju1y|t0)\b|[a-z]{3}0[b-z]+\b/g,
@@ -116,7 +108,6 @@ function createRepairGroups(): RepairGroup[] {
     },
     {
       hint: /\d ?[ap](?:rn|n|im)\b|[ewc][il]\w? \d[a-z]{2}$/,
-      requiresDigit: true,
       repairs: [
         // "7 prn", "9:00 PN"
         [/(?<=\d ?)(?:[ap]rn|pn|pim)\b/g, (text) => `${text.charAt(0)}m`.padEnd(text.length, REPAIR_PADDING)],
@@ -132,9 +123,8 @@ let repairGroups: RepairGroup[] | undefined;
 /** Repairs OCR errors in the dates, times and addresses of the normalized `line`, without changing its length. */
 export function repairOcrErrors(line: string): string {
   let text = line;
-  const hasDigit = DIGIT.test(line);
-  for (const { hint, requiresDigit, repairs } of (repairGroups ??= createRepairGroups())) {
-    if ((requiresDigit && !hasDigit && text === line) || !hint.test(text)) continue;
+  for (const { hint, repairs } of (repairGroups ??= createRepairGroups())) {
+    if (!hint.test(text)) continue;
     for (const [context, repairText] of repairs) text = text.replace(context, repairText);
   }
   return text;

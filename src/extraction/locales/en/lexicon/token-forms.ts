@@ -29,3 +29,6 @@ export const CANONICAL_SPELLINGS: Record<string, string[]> = {
 export const MONTH_FORM =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?|september|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 export const WEEKDAY_FORM = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+/** The month and weekday names that are long enough to recognize when OCR splits them. */
+export const LONG_NAME_FORM =
+  'january|february|march|april|june|july|august|september|october|november|december|monday|tuesday|wednesday|thursday|friday|saturday|sunday';
