@@ -41,6 +41,14 @@ test.each([
   ['7:30om', '7:30 pm'],
   ['T4th March', '14th march'],
   ['215t May', '21st may'],
+  ['Ist June, Spm', '1st june , 5 pm'],
+  ['F R I D A Y, MAR CH 5', 'friday , march 5'],
+  ['Saturday, Aprll 19', 'saturday , april 19'],
+  ['Friay Septembcr 4', 'friday september 4'],
+  ['WEDNESDAV', 'wednesday'],
+  ['Frida and Marc', 'frida and marc'],
+  ['9.1510.30', '9.15 10.30'],
+  ['SEPT.5/7PM', 'sept 5 / 7 pm'],
 ])('the OCR text "%s" is repaired to "%s"', (text, expected) => {
   expect(
     parseLine(text, 0)

@@ -8,6 +8,8 @@ const COMPOUND_NUMBER_FORM = combineForms([
   /\d\d?:\d\d(?::00|:\d\d(?![\d:]))?/,
   /(?:(?:1[0-2]|0?\d)\/\d\d?|\d\d\/(?:1[0-2]|0?\d))(?!\d|:\d|st|nd|rd|th)/,
   /\d{1,3}\.\d\d?(?!\d|:\d)/,
+  // A range whose dash is lost: "10.4511.30".
+  /\d\d?\.[0-5][05](?=\d\d?\.[0-5][05](?![\d.]))/,
   ORDINAL_FORM,
 ]);
 /** A necessary condition for `LINK_HINT` that is several times faster to test. */

@@ -4,6 +4,7 @@ import { createLexeme, createSense, getToken, hasCategory, type Lexeme, type Sen
 import { findLinkEnd, findMinLinkStart, findTokenEnd, getTokenKind } from './token-bounds';
 import { findFirstNumberLength, findFirstWordLength } from '../locales/en/lexicon/joined-words';
 import { getLexicon } from '../locales/en/lexicon/lexicon';
+import { getOcrLexicon } from '../locales/en/lexicon/misread-names';
 import { mayContainOcrError } from '../locales/en/lexicon/ocr-error-hints';
 import { REPAIR_PADDING, repairOcrErrors } from '../locales/en/lexicon/ocr-repairs';
 
@@ -54,7 +55,7 @@ function extendLastToken(tokens: readonly Token[], text: string, offset: number)
 
 /** `text` is `line` after normalization and repair, with the same offsets. */
 function scanTokens(line: string, text: string, isOcrText: boolean): Token[] {
-  const lexicon = getLexicon();
+  const lexicon = isOcrText ? getOcrLexicon() : getLexicon();
   const minLinkStart = findMinLinkStart(text);
   const tokens: Token[] = [];
   for (let start = 0, end = 0; start < text.length; start = end) {
