@@ -50,7 +50,7 @@ function createOcrLexicon(): Map<string, Lexeme> {
 
 let ocrLexicon: Map<string, Lexeme> | undefined;
 
-/** Returns the lexicon plus the month and weekday names with one letter misread, lost or doubled: "Aprll", "Friay". */
+/** Returns the lexicon plus the month and weekday names with one letter misread, lost or doubled: "Aprll", "Augus". */
 export function getOcrLexicon(): ReadonlyMap<string, Lexeme> {
   return (ocrLexicon ??= createOcrLexicon());
 }
