@@ -14,6 +14,7 @@ export interface Term extends SourceSpan {
   isTiming: boolean;
 }
 
+const MAX_SPACE_LENGTH = 3;
 const CLOSING_PUNCTUATION = /^[,.;:!?\]]|^'./;
 
 function createTerm(token: Token, span: Span | null, lineIndex: number): Term {
@@ -92,4 +93,13 @@ export function listSourceSpans(terms: readonly Term[]): SourceSpan[] {
     else sourceSpans.push((run = { lineIndex, start, end }));
   }
   return sourceSpans;
+}
+
+/** Returns whether source text is left out between `terms[index]` and the term before it. */
+export function followsGap(terms: readonly Term[], index: number): boolean {
+  return (
+    index > 0 &&
+    index < terms.length &&
+    (terms[index] as Term).start > (terms[index - 1] as Term).end + MAX_SPACE_LENGTH
+  );
 }

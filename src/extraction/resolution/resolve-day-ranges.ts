@@ -1,7 +1,7 @@
 import { addMonths, getEpochDay, getWeekday, getWeekdayOnOrAfter, getWeekStart } from './calendar-math';
 import type { Reference } from './reference';
 import { createResolvedDay, type ResolvedDay } from './resolve-calendar-date';
-import { resolveDate } from './resolve-date';
+import { addDuration, resolveDate } from './resolve-date';
 import type { TimingParts } from './timing-parts';
 import type { DateExpression, Period, WeekdaySet } from '../grammar/values';
 
@@ -93,6 +93,8 @@ function resolveRange(
     period === undefined && lacksOnlyYear(firstDate)
       ? resolveRangeStart(firstDate, last, reference)
       : resolveDateInPeriod(firstDate, period, reference);
+  if (last.type === 'offset' && last.base === first)
+    return createDayRange(firstDay, addDuration(firstDay.epochDay, last.offset));
   const lastDay = resolveLastDay(last, firstDay.epochDay, reference);
   if (lastDay.epochDay < firstDay.epochDay)
     return createDayRange({ ...firstDay, reason: { code: 'multiple-dates' }, alternatives: [lastDay.epochDay] });

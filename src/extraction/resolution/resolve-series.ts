@@ -55,6 +55,12 @@ function findLastDay(
   return period && !period.isStart && !date ? resolvePeriod(period, reference).lastDay : null;
 }
 
+/** "Mondays for 6 weeks" has 6 occurrences. */
+function countWeeks({ frequency, interval, weekdays }: Recurrence, { duration, endDate }: TimingParts): number | null {
+  const isOncePerWeek = frequency === 'weekly' && interval === 1 && weekdays.length <= 1;
+  return isOncePerWeek && duration?.unit === 'week' && endDate === undefined ? duration.amount : null;
+}
+
 function resolveFirstOccurrence(
   rule: Recurrence,
   parts: TimingParts,
@@ -91,7 +97,7 @@ export function resolveSeries(
 ): Series {
   const days = resolveFirstOccurrence(rule, parts, startMinute, reference);
   const lastDay = days.lastDay ?? findLastDay(days.epochDay, parts, reference);
-  const count = parts.occurrenceCount ?? rule.count;
+  const count = parts.occurrenceCount ?? rule.count ?? (days.lastDay === null ? countWeeks(rule, parts) : null);
   const until = count === null && lastDay !== null ? formatEpochDay(Math.max(days.epochDay, lastDay)) : null;
   const addEnd = ({ frequency, interval, weekdays, weekOrdinals, monthDays }: Recurrence): Recurrence => ({
     frequency,

@@ -64,6 +64,11 @@ function contradictsDayPart(startMinute: number, { dayPart, options }: MeridiemH
   return Math.abs(startMinute - DAY_PART_HOURS[dayPart] * 60) > MINUTES_PER_HALF_DAY / 2;
 }
 
+/** Many people say "12 am" for noon. */
+function mayMeanNoon(start: ClockTime, end: ClockTime | null, { dayPart, options }: MeridiemHints): boolean {
+  return start.hour === 12 && start.meridiem === 'am' && end?.meridiem !== 'am' && !dayPart && !options.isPhoto;
+}
+
 function resolveClockTimes(
   start: ClockTime,
   end: ClockTime | null,
@@ -80,7 +85,7 @@ function resolveClockTimes(
   const endMinute = resolveEnd(startMinute, end, parts, hints);
   const time: TimeOfDay = { startMinute, endMinute, reason: null, alternatives: [] };
 
-  if (isAmbiguous || contradictsDayPart(startMinute, hints)) {
+  if (isAmbiguous || contradictsDayPart(startMinute, hints) || mayMeanNoon(start, end, hints)) {
     const shift = startMinute < MINUTES_PER_HALF_DAY ? MINUTES_PER_HALF_DAY : -MINUTES_PER_HALF_DAY;
     time.reason = { code: 'meridiem-ambiguous' };
     time.alternatives.push({

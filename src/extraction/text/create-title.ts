@@ -2,10 +2,11 @@ import type { TitleCandidate } from './rank-titles';
 import { convertCapitalsToTitleCase } from '../../domain/title-case';
 import type { TextValue } from '../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
-import { formatTerms, getTermText, listSourceSpans, type Term } from '../grammar/terms';
+import { formatTerms, getTermText, listSourceSpans } from '../grammar/terms';
 import type { Title } from '../locales/en/lexicon/activity-words';
 import type { Clause } from '../locales/en/sentence/read-clause';
 import { NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
+import { INVITEE_LINK } from '../locales/en/sentence/vocabulary/command-phrases';
 
 export interface TitleValue extends TextValue {
   /** The terms, or the text when a span hides some of its words. */
@@ -36,11 +37,11 @@ export function createPlaceTitle(venue: TextValue): TextValue {
   return { ...venue, text: capitalizeTitle(venue.text), reason: { code: 'title-ambiguous' } };
 }
 
-function formatTitle({ lineText }: Clause, terms: readonly Term[], suffix = ''): string {
-  const text = formatTerms(lineText, terms);
-  return capitalizeTitle(
-    (terms.length === 1 && terms[0]?.span?.kind === 'quotation' ? text.slice(1, -1).trim() : text) + suffix,
-  );
+function formatTitle({ lineText, titleTerms: { title, invitees } }: Clause, suffix = ''): string {
+  let text = formatTerms(lineText, title);
+  if (title.length === 1 && title[0]?.span?.kind === 'quotation') text = text.slice(1, -1).trim();
+  if (invitees.length > 0) text += ` ${INVITEE_LINK} ${formatTerms(lineText, invitees)}`;
+  return capitalizeTitle(text + suffix);
 }
 
 /** Formats the best of `candidates`. A place in its clause stays in the title unless it is the event's `venue`. */
@@ -49,17 +50,17 @@ export function createTitle(candidates: readonly TitleCandidate[], venue: TextVa
   if (best === undefined) return null;
   const { clause } = best.statement;
   const { title } = clause.titleTerms;
-  let text = formatTitle(clause, title);
+  let text = formatTitle(clause);
   let isAmbiguous = title.length > MAX_CONFIDENT_TERM_COUNT || NON_TITLE_STARTERS.has(getTermText(title, 0));
   const alternatives: string[] = [];
   for (const rival of candidates) {
     if (rival.score <= 0 || alternatives.length === MAX_ALTERNATIVE_COUNT) break;
     if (rival === best) continue;
     isAmbiguous ||= best.score - rival.score < DECISIVE_MARGIN;
-    alternatives.push(formatTitle(rival.statement.clause, rival.statement.clause.titleTerms.title));
+    alternatives.push(formatTitle(rival.statement.clause));
   }
   if (clause.venuePhrase !== '') {
-    const textWithVenue = formatTitle(clause, title, ` ${clause.venuePhrase}`);
+    const textWithVenue = formatTitle(clause, ` ${clause.venuePhrase}`);
     alternatives.push(clause.venue === venue ? textWithVenue : text);
     if (clause.venue !== venue) text = textWithVenue;
   }

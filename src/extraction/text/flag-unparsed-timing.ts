@@ -43,9 +43,10 @@ function findStartReason(
   group: StatementGroup,
   unparsed: UnparsedTerms,
 ): ReasonCode | null {
-  if (unparsed.hasRejectedTiming || mayHaveMisreadReminder(group)) return allDay ? 'multiple-dates' : 'multiple-times';
+  if (unparsed.hasRejectedTiming || group.hasOtherTime || mayHaveMisreadReminder(group))
+    return allDay ? 'multiple-dates' : 'multiple-times';
   if (unparsed.hasTaskDay) return 'multiple-dates';
-  if (hasVaguePhrase(group, VAGUE_DAYS) || unparsed.hasDay) return 'date-approximate';
+  if (hasVaguePhrase(group, VAGUE_DAYS) || unparsed.hasDay || unparsed.hasVagueDay) return 'date-approximate';
   if (!allDay) return unparsed.hasBoundingTime || mayBeNumberedName(group) ? 'time-approximate' : null;
   const impliesTime =
     unparsed.hasTime || hasVaguePhrase(group, VAGUE_TIMES) || group.timingSpans.some(isMinuteDuration);

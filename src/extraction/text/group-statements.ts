@@ -7,7 +7,7 @@ import { areCompetingDays, findSlotSpan, getTimingSlot } from '../locales/en/sen
 import { ANAPHORS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
 import { WEAK_CORRECTION_CUES } from '../locales/en/sentence/vocabulary/speech-phrases';
-import { CHECK_IN_TITLES, CHECK_OUT_TITLES, END_TITLES } from '../locales/en/sentence/vocabulary/timing-phrases';
+import { END_TITLES, PAIRED_VERBS, TRAVEL_TITLES } from '../locales/en/sentence/vocabulary/timing-phrases';
 
 /** The statements about one event. */
 export interface StatementGroup {
@@ -18,6 +18,8 @@ export interface StatementGroup {
   reminderSpans: Span[];
   day: Span | undefined;
   time: Span | undefined;
+  /** Another statement has a time that may be the start or the end. */
+  hasOtherTime: boolean;
 }
 
 /** One statement each for the day and the time. */
@@ -82,12 +84,17 @@ function hasOnlyTitle({ clause }: Statement, phrases: PhraseSet): boolean {
 function statesEnd({ anchors }: StatementGroup, anchor: Statement): boolean {
   const firstAnchor = anchors[0];
   if (firstAnchor === undefined || anchors.length > MAX_START_ANCHOR_COUNT) return false;
-  if (hasOnlyTitle(anchor, CHECK_OUT_TITLES)) return CHECK_IN_TITLES.occursIn(firstAnchor.clause.terms);
+  if (
+    PAIRED_VERBS.some(
+      ([start, end]) => hasOnlyTitle(anchor, end) && anchors.some(({ clause }) => start.occursIn(clause.terms)),
+    )
+  )
+    return true;
   return anchor.line === firstAnchor.line && hasOnlyTitle(anchor, END_TITLES);
 }
 
-function convertToEnd(span: Span): Span {
-  if (span.kind === 'date') return { ...span, kind: 'endDate' };
+function convertToEnd(span: Span, { day }: StatementGroup): Span {
+  if (span.kind === 'date' && day !== undefined) return { ...span, kind: 'endDate' };
   return span.kind === 'time' ? { ...span, kind: 'endTime' } : span;
 }
 
@@ -117,7 +124,10 @@ function addAnchor(group: StatementGroup, anchor: Statement): void {
 function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: Statement | undefined): boolean {
   if (statesEnd(group, anchor)) {
     group.anchors.push(anchor);
-    for (const span of anchor.clause.timingSpans) group.timingSpans.push(convertToEnd(span));
+    const { timingSpans } = anchor.clause;
+    // A return with its own day and time may be an event of its own.
+    group.hasOtherTime ||= timingSpans.length > 1 && hasOnlyTitle(anchor, END_TITLES);
+    for (const span of timingSpans) group.timingSpans.push(convertToEnd(span, group));
     return true;
   }
   if (!hasConflict(group, anchor)) {
@@ -128,6 +138,13 @@ function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: State
   } else if (followsReminderRequest(group, anchor)) {
     group.reminderSpans = group.timingSpans;
     group.timingSpans = findSlotSpan(anchor.clause.timingSpans, 'day') ? [] : group.reminderSpans.filter(isDaySpan);
+  } else if (
+    anchor.line === group.anchors[0]?.line &&
+    hasOnlyTitle(anchor, TRAVEL_TITLES) &&
+    !findSlotSpan(anchor.clause.timingSpans, 'day')
+  ) {
+    group.hasOtherTime = true;
+    return true;
   } else if (isCorrection(anchor) || repeatsEventNoun(group, anchor)) {
     const slots = anchor.clause.timingSpans.map(getTimingSlot);
     group.timingSpans = group.timingSpans.filter((span) => !slots.includes(getTimingSlot(span)));
@@ -142,7 +159,15 @@ function createGroup(anchor: Statement, previous: StatementGroup | undefined): S
   // An agenda item is on the day of the item before it, so the next day heading starts another event.
   const day =
     previous && hasTitle(anchor) && !findSlotSpan(anchor.clause.timingSpans, 'day') ? previous.day : undefined;
-  const group = { statements: [], anchors: [], timingSpans: [], reminderSpans: [], day, time: undefined };
+  const group = {
+    statements: [],
+    anchors: [],
+    timingSpans: [],
+    reminderSpans: [],
+    day,
+    time: undefined,
+    hasOtherTime: false,
+  };
   addAnchor(group, anchor);
   return group;
 }

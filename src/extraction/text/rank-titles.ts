@@ -6,6 +6,7 @@ import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/vocabulary/line-labels';
+import { END_TITLES } from '../locales/en/sentence/vocabulary/timing-phrases';
 import { addFeature, insertRanked, type Score } from '../scoring';
 
 const TITLE_WEIGHTS = {
@@ -26,6 +27,8 @@ const TITLE_WEIGHTS = {
   fragment: -3,
   placeName: -3,
   incidental: -6,
+  /** "..., come back on Friday". */
+  end: -6,
   boilerplate: -8,
   otherLabel: -8,
 };
@@ -68,6 +71,7 @@ function scoreStatement(
   if (!isAnchor && INCIDENTAL_PHRASES.occursIn(clause.terms)) addFeature(candidate, 'incidental');
   if (BOILERPLATE_HEADINGS.findEnd(title, 0) === title.length) addFeature(candidate, 'boilerplate');
   if (label === 'location' || label === 'notes' || label === 'timing') addFeature(candidate, 'otherLabel');
+  if (!isFirst && END_TITLES.findEnd(title, 0) === title.length) addFeature(candidate, 'end');
   if (isFirst) addFeature(candidate, 'first');
   return candidate;
 }

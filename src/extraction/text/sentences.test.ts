@@ -199,7 +199,7 @@ test.each([
   ['Overnight shift on Friday at 10pm', 'end', 'end-ambiguous'],
   ['Two week trip starting June 1', 'end', 'end-ambiguous'],
   ['Remind me at 5pm to pack for tomorrow', 'start', 'multiple-dates'],
-  ['Remind me a week before June 5 to buy a gift', 'start', 'multiple-dates'],
+  ['Remind me a week before the party on June 5 to buy a gift', 'start', 'multiple-dates'],
   ['Send notes 2 hours after the review at 3pm', 'start', 'time-approximate'],
   ['Review tomorrow morning at 3pm', 'start', 'meridiem-ambiguous'],
   ['Dinner the day after my exam on Friday', 'start', 'date-approximate'],

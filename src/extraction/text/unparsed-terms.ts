@@ -3,10 +3,15 @@ import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import { isTemporalSpan, type Span } from '../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../grammar/terms';
 import { getTokenValue, hasCategory, type Token } from '../grammar/token';
-import { followsReminderRequest, isWeekdayInName } from '../locales/en/sentence/select-timing';
+import {
+  datesTaskObject,
+  followsReminderRequest,
+  isWeekdayInName,
+  MAX_TASK_TERM_COUNT,
+} from '../locales/en/sentence/select-timing';
 import { COUNT_CUES } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { DETERMINERS } from '../locales/en/sentence/vocabulary/command-phrases';
-import { DAY_FRAGMENT, TASK_LINKS } from '../locales/en/sentence/vocabulary/timing-phrases';
+import { DAY_FRAGMENT, TASK_LINKS, TASK_REQUESTS } from '../locales/en/sentence/vocabulary/timing-phrases';
 
 /** The kinds of temporal term in a group that its timing does not account for. */
 export interface UnparsedTerms {
@@ -20,13 +25,14 @@ export interface UnparsedTerms {
   hasTime: boolean;
   /** In a group without a day, part of a date: a lone month, a misspelled weekday. */
   hasDay: boolean;
+  /** A range whose bounds are a convention: "the first week of March". */
+  hasVagueDay: boolean;
   /** A limit, a number or a unit of time: "until dinner", "for 45", "for hour". */
   hasEnd: boolean;
   /** "A two week trip" lasts that long, and "a six week checkup" does not. */
   hasDayCount: boolean;
 }
 
-const MAX_TASK_TERM_COUNT = 16;
 const TEMPORAL_CATEGORY_BITS = ['clock', 'day', 'meridiem', 'month', 'number', 'ordinal', 'unit'].reduce(
   (bits, category) => bits | getCategoryBit(getCategoryId(category)),
   0,
@@ -42,11 +48,20 @@ function followsReminderTime(terms: readonly Term[], dayIndex: number): boolean 
   return false;
 }
 
+/** The lead time at `index` may date a task: "a week before the party on June 5 to buy a gift". */
+function leadsTask(terms: readonly Term[], index: number): boolean {
+  const laterTerms = terms.slice(index + 1, index + MAX_TASK_TERM_COUNT);
+  const timingIndex = laterTerms.findIndex(({ isTiming }) => isTiming);
+  if (timingIndex < 0) return false;
+  const earlierTerms = terms.slice(Math.max(0, index - MAX_TASK_TERM_COUNT), index);
+  return laterTerms.slice(timingIndex).some(({ text }) => text === 'to') || TASK_REQUESTS.occursIn(earlierTerms);
+}
+
 function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: number, span: Span): void {
   const { token, isTiming } = terms[index] as Term;
   if (!isTiming) unparsed.hasRejectedTiming ||= isTemporalSpan(span) && !isWeekdayInName(terms, index);
   if (span.kind === 'date') {
-    unparsed.hasTaskDay ||= followsReminderTime(terms, index);
+    unparsed.hasTaskDay ||= followsReminderTime(terms, index) || datesTaskObject(terms, index);
   } else if (span.kind === 'time') {
     const preposition = DETERMINERS.has(getTermText(terms, index - 1)) ? getTermText(terms, index - 2) : token.text;
     unparsed.hasBoundingTime ||= preposition === 'before' || preposition === 'after';
@@ -58,9 +73,10 @@ function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: num
     unparsed.hasDayCount ||= span.value.unit === 'year';
     // "With a 15 minute break".
     unparsed.hasEnd ||= getTermText(terms, index - 2) === 'with' && DETERMINERS.has(getTermText(terms, index - 1));
+  } else if (span.kind === 'dateRange') {
+    unparsed.hasVagueDay ||= span.value.first.type === 'ordinal-weekday';
   } else if (span.kind === 'leadTime') {
-    // "A week before June 5 to buy a gift".
-    unparsed.hasTaskDay ||= terms[index + 1]?.span?.kind === 'date' && getTermText(terms, index + 2) === 'to';
+    unparsed.hasTaskDay ||= leadsTask(terms, index);
   }
 }
 
@@ -100,6 +116,7 @@ export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTer
     hasBoundingTime: false,
     hasTime: false,
     hasDay: false,
+    hasVagueDay: false,
     hasEnd: false,
     hasDayCount: false,
   };

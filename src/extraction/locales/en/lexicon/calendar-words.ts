@@ -1,3 +1,4 @@
+import { listTypingErrors } from './misspellings';
 import { createRecurrence } from '../../../../domain/recurrence';
 import type { Weekday } from '../../../../domain/time';
 import type { AddSense } from '../../../grammar/token';
@@ -39,31 +40,10 @@ const RELATIVE_DAYS: [words: string, dayOffset: number][] = [
   ['tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tomorro tomarrow tommarow tomarow', 1],
 ];
 const IRREGULAR_MISSPELLINGS: Record<string, string> = { wednesday: 'wensday wendsday wendsay', saturday: 'saterday' };
-const MISREADINGS: [letters: string, misreading: string][] = [
-  ['v', 'u'],
-  ['u', 'v'],
-  ['y', 'v'],
-  ['m', 'rn'],
-  ['i', 'l'],
-  ['e', 'c'],
-  ['b', 'h'],
-  ['g', 'q'],
-];
-const MIN_MISSPELLED_WORD_LENGTH = 6;
 
-/** Returns `word` and its variants with one inner letter dropped, doubled or swapped with the next, or misread by OCR. */
+/** Returns `word` and its variants with one typing error. */
 function listSpellings(word: string): string {
-  const spellings = new Set([word, IRREGULAR_MISSPELLINGS[word] ?? word]);
-  for (let index = 1; word.length >= MIN_MISSPELLED_WORD_LENGTH && index < word.length - 1; index++) {
-    const prefix = word.slice(0, index);
-    const letter = word.charAt(index);
-    spellings.add(prefix + word.slice(index + 1));
-    spellings.add(prefix + letter + word.slice(index));
-    spellings.add(prefix + word.charAt(index + 1) + letter + word.slice(index + 2));
-  }
-  for (const [letters, misreading] of word.length >= MIN_MISSPELLED_WORD_LENGTH ? MISREADINGS : [])
-    spellings.add(word.replace(letters, misreading));
-  return Array.from(spellings).join(' ');
+  return Array.from(new Set([word, IRREGULAR_MISSPELLINGS[word] ?? word, ...listTypingErrors(word)])).join(' ');
 }
 
 /** Registers the abbreviations in `names` and returns every accepted spelling. */

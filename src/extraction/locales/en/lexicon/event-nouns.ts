@@ -7,7 +7,9 @@ const PERSONAL_EVENT_NOUNS = `
   consultation date deadline debrief delivery dentist doctor drinks election exam exercise flight gym haircut
   hearing holiday huddle inspection interview lesson mass massage meal mtg offsite physio pickup pilates
   playdate practice reservation retro retrospective review shift shoot standup surgery sync test therapy
-  tryout tutoring vacation vet viewing visit workout`;
+  tryout tutoring vacation vet viewing visit workout
+  ballet baseball basketball bowling church football golf gymnastics hockey karate piano rugby soccer softball swim
+  swimming tennis volleyball`;
 
 const ALL_EVENT_NOUNS = defineWords(EVENT_NOUNS + PERSONAL_EVENT_NOUNS);
 

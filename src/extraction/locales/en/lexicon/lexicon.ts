@@ -1,12 +1,13 @@
 import { addAddressWords } from './address-words';
 import { addCalendarWords } from './calendar-words';
 import { FUNCTION_WORDS, NAME_ABBREVIATIONS } from './function-words';
+import { listKeywordMisspellings } from './misspellings';
 import { addNumberWords } from './number-words';
 import { addTimeWords } from './time-words';
 import { addTimeZoneNames } from './time-zone-names';
 import { CANONICAL_SPELLINGS } from './token-forms';
 import type { Category } from '../../../grammar/categories';
-import { type AddSense, createLexeme, createSense, type Lexeme } from '../../../grammar/token';
+import { createLexeme, createSense, type AddSense, type Lexeme } from '../../../grammar/token';
 import { splitWords } from '../../../grammar/word-set';
 
 /** A word with a sense in one of these categories is not a `name`. */
@@ -42,6 +43,10 @@ function createLexicon(): Map<string, Lexeme> {
   for (const text of functionWords) lexemes.set(text, getLexeme(text));
   for (const [text, spellings] of Object.entries(CANONICAL_SPELLINGS)) {
     for (const spelling of spellings) lexemes.set(spelling, getLexeme(text));
+  }
+  for (const [text, spellings] of listKeywordMisspellings()) {
+    const lexeme = lexemes.get(text) ?? createLexeme(text, [createSense('name', true)]);
+    for (const spelling of spellings) lexemes.set(spelling, lexeme);
   }
   return lexemes;
 }

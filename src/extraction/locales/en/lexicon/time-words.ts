@@ -6,7 +6,7 @@ const DAY_PARTS: [words: string, dayPart: DayPart][] = [
   ['lunchtime', 'midday'],
   ['afternoon afternoons arvo', 'afternoon'],
   ['evening evenings', 'evening'],
-  ['night nights nite tonight tonite', 'night'],
+  ['night nights nite tonight tonite nightly', 'night'],
 ];
 
 const UNITS: [words: string, length: Duration][] = [
@@ -26,7 +26,7 @@ export function addTimeWords(addSense: AddSense): void {
   addSense('am pm', 'abbreviation', true);
   addSense('a', 'meridiemLetter', 'am');
   addSense('p', 'meridiemLetter', 'pm');
-  addSense('noon midday noontime', 'clock', createClockTime(12, 0, 'pm'));
+  addSense('noon midday noontime noonish', 'clock', createClockTime(12, 0, 'pm'));
   // Hour 24 puts "Friday at midnight" at the end of Friday.
   addSense('midnight midnite', 'clock', createClockTime(24, 0));
   for (const [words, value] of DAY_PARTS) addSense(words, 'dayPartName', value);

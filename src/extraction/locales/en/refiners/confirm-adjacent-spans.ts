@@ -73,11 +73,20 @@ function isZoneAfterTime(tokens: readonly Token[], zone: Span): boolean {
   return lastWord === 'time' || ZONE_ABBREVIATION.test(lastWord);
 }
 
+/** "3/28 Sun", but not "3/28 Sun Valley" or "3/28 SAT prep". */
+function isWeekdayOfDate(tokens: readonly Token[], date: Span, weekday: Span): boolean {
+  if (date.isLatent || date.kind !== 'date' || date.value.type !== 'calendar' || weekday.ruleId !== 'weekday')
+    return false;
+  return hasCategory(tokens[weekday.startIndex], 'abbreviation') && !hasCategory(tokens[weekday.endIndex], 'name');
+}
+
 function confirmPair(tokens: readonly Token[], left: Span, right: Span, separator: string): void {
   if (right.kind === 'timeZone') {
     if (isClockSpan(left) && isZoneAfterTime(tokens, right)) right.isLatent = false;
   } else if (right.kind === 'dayPart') {
     if (separator === '') confirmDayPart(tokens, left, right);
+  } else if (isWeekdayOfDate(tokens, left, right)) {
+    right.isLatent = false;
   } else {
     confirmDayAndTime(tokens, left, right);
     const isNumberBeforeDay = left.kind === 'time' && left.isLatent && hasCategory(tokens[left.startIndex], 'digits');

@@ -14,7 +14,8 @@ const ARRIVAL_VERBS = defineWords('landing lands arriving arrives back');
 
 function isEndDate(separator: string, isLastToken: boolean, { hasDate, previous }: RangeStart): boolean {
   if (!hasDate) return false;
-  if (separator === '-' || separator === 'to') return previous.kind === 'time' || previous.kind === 'timeZone';
+  if (separator === '-' || separator === 'to')
+    return previous.kind === 'time' || previous.kind === 'timeZone' || previous.kind === 'dayPart';
   return (
     (separator === '' || separator === 'on') &&
     (previous.kind === 'endTime' || (previous.kind === 'timeRange' && isLastToken))

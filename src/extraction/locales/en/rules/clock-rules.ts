@@ -131,6 +131,15 @@ export const createClockRules = (): Rule[] => [
     counterexamples: ['May 5 noon'],
   }),
   defineRule({
+    id: 'spaced-midday',
+    category: 'clock',
+    pattern: '(mid day|mid - day|noon time|high noon)',
+    createValue: () => createClockTime(12, 0, 'pm'),
+    isApplicable: (tokens, startIndex) => tokens[startIndex]?.isCapitalized === false,
+    examples: ['mid-day'],
+    counterexamples: ['High Noon'],
+  }),
+  defineRule({
     id: 'twelve-midnight',
     category: 'clock',
     pattern: '<clock> midnight',

@@ -2,7 +2,7 @@ import { continuesWithDay, hasMonth, startsTimeRange } from './date-sequence-che
 import { isItemNumberBeforeDate } from './item-number-checks';
 import { isNotBeforeName, keepValue, RANGE_SEPARATOR } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
-import { defineRule, type Rule } from '../../../grammar/rule';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
 import { createCalendarDate, createDayOffset, type DateExpression, type DateRange } from '../../../grammar/values';
 
@@ -32,6 +32,15 @@ function createRangeToDay(first: DateExpression, day: number, year?: number): Da
 function createRangeFromDay(day: number, last: DateExpression): DateRange | null {
   return hasMonth(last) ? { first: createCalendarDate(null, day), last } : null;
 }
+
+function createRangeInMonth(firstDay: number, lastDay: number): DateRange | null {
+  return firstDay < lastDay
+    ? { first: createCalendarDate(null, firstDay), last: createCalendarDate(null, lastDay) }
+    : null;
+}
+
+const precedesRelativeMonth: MatchPredicate = (tokens, _startIndex, endIndex) =>
+  RELATIVE_MONTHS.startsAt(tokens, endIndex);
 
 export const createDateRangeRules = (): Rule[] => [
   defineRule({
@@ -112,11 +121,19 @@ export const createDateRangeRules = (): Rule[] => [
     id: 'day-to-day',
     category: 'dateRange',
     pattern: `from? <day> ${RANGE_SEPARATOR} <day>`,
-    createValue: (first, last) =>
-      first < last ? { first: createCalendarDate(null, first), last: createCalendarDate(null, last) } : null,
-    isApplicable: (tokens, _startIndex, endIndex) => RELATIVE_MONTHS.startsAt(tokens, endIndex),
+    createValue: createRangeInMonth,
+    isApplicable: precedesRelativeMonth,
     examples: ['{5th-9th} next month'],
     counterexamples: ['5th-9th grade', '5-9 every month'],
+  }),
+  defineRule({
+    id: 'between-days',
+    category: 'dateRange',
+    pattern: 'between <day> and <day>',
+    createValue: createRangeInMonth,
+    isApplicable: precedesRelativeMonth,
+    examples: ['{between 5 and 9} next month'],
+    counterexamples: ['between 5 and 9 tomorrow'],
   }),
   defineRule({
     id: 'month-to-month',
@@ -130,21 +147,6 @@ export const createDateRangeRules = (): Rule[] => [
       monthCount: ((lastMonth - month + 12) % 12) + 1,
     }),
     examples: ['from February to April'],
-  }),
-  defineRule({
-    id: 'week-of-date',
-    category: 'dateRange',
-    pattern: '(the week of|week of|week commencing|week beginning|w / c) :? <date>',
-    createValue: (first) => (first.type === 'calendar' ? { first, last: createDayOffset(6, first) } : null),
-    examples: ['week of March 15', 'w/c 15/3'],
-  }),
-  defineRule({
-    id: 'week-ending-date',
-    category: 'dateRange',
-    pattern: '(week ending|w / e) :? <date>',
-    createValue: (last) => ({ first: createDayOffset(-6, last), last }),
-    isApplicable: (tokens, startIndex) => getTokenText(tokens, startIndex - 1) !== 'every',
-    examples: ['week ending March 21'],
   }),
   defineRule({
     id: 'until-date',

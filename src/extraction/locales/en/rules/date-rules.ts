@@ -1,8 +1,9 @@
+import { startsTimeRange } from './date-sequence-checks';
 import { isItemNumberBeforeMonth } from './item-number-checks';
 import { endsWithOrdinalSuffix, hasNoSpaces, isNotBeforeName, keepValue } from './pattern-parts';
 import { expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
+import { getToken, getTokenText, hasCategory, type Token } from '../../../grammar/token';
 import { createCalendarDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
@@ -16,11 +17,19 @@ const isMonthNoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
   return !hasCategory(tokens[endIndex], 'name') || hasCategory(getToken(tokens, endIndex - 2), 'ordinal');
 };
 
+/** In "1 March 10-4" the numbers descend, and in "on 1 March 2-4" the first one numbers nothing. */
+function precedesHourRange(tokens: readonly Token[], monthIndex: number): boolean {
+  if (!startsTimeRange(tokens, monthIndex + 2)) return false;
+  const isDescending = Number(getTokenText(tokens, monthIndex + 3)) < Number(getTokenText(tokens, monthIndex + 1));
+  return isDescending || getTokenText(tokens, monthIndex - 2) === 'on';
+}
+
 /** Rejects a month whose day precedes it, so that a time can follow: "3rd of May 9 till 4". */
 const isMonthWithoutDay: MatchPredicate = (tokens, startIndex) => {
   if (getTokenText(tokens, startIndex - 1) === 'of') return !hasCategory(getToken(tokens, startIndex - 2), 'day');
   if (!hasCategory(getToken(tokens, startIndex - 1), 'day') || hasCategory(tokens[startIndex + 1], 'ordinal'))
     return true;
+  if (precedesHourRange(tokens, startIndex)) return false;
   return (
     !hasCategory(getToken(tokens, startIndex - 2), 'weekday') &&
     (!hasCategory(getToken(tokens, startIndex - 1), 'ordinal') ||
@@ -36,7 +45,14 @@ export const createDateRules = (): Rule[] => [
     createValue: (month, day) => createCalendarDate(month, day),
     isApplicable: isMonthWithoutDay,
     examples: ['March 13', 'Sept. 3rd', 'March13th', 'june the twenty first', 'Nov/4', '0ct 1Oth'],
-    counterexamples: ['March 32', 'we may go', '3rd of May 9 till 4', 'Sunday 8 June, 12 - 6'],
+    counterexamples: [
+      'March 32',
+      'we may go',
+      '3rd of May 9 till 4',
+      'Sunday 8 June, 12 - 6',
+      'Day 1 March 10-4',
+      'on 1 March 2-4',
+    ],
   }),
   defineRule({
     id: 'day-month',
@@ -127,6 +143,14 @@ export const createDateRules = (): Rule[] => [
     pattern: 'this|next? <weekday> (,|-|.|•|:|/|on)? <date>',
     createValue: (weekday, date) => (date.type === 'calendar' && date.weekday === null ? { ...date, weekday } : null),
     examples: ['Saturday, March 13', 'Sat. 3/13', 'this friday the 12th'],
+  }),
+  defineRule({
+    id: 'end-of-date',
+    category: 'date',
+    pattern: 'the? end of <date>',
+    createValue: (date) => (date.type === 'calendar' ? null : date),
+    examples: ['the end of tomorrow', 'end of Friday'],
+    counterexamples: ['end of March 5'],
   }),
   defineRule({
     id: 'date-weekday',

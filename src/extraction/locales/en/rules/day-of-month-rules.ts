@@ -101,10 +101,19 @@ export const createDayOfMonthRules = (): Rule[] => [
     counterexamples: ['last day of school'],
   }),
   defineRule({
+    id: 'end-of-year',
+    category: 'date',
+    pattern: '(at the|by the|by|before the) end of (the year|this year|year)',
+    createValue: () => createCalendarDate(12, 31),
+    isApplicable: isNotBeforeName,
+    examples: ['by the end of the year'],
+    counterexamples: ['at the end of year party'],
+  }),
+  defineRule({
     id: 'day-of-relative-month',
     category: 'date',
-    pattern: 'the? <ordinal> day? of (the month)?',
-    createValue: (day) => (day <= 31 ? createCalendarDate(null, day) : null),
+    pattern: 'the? <day> day? of (the month)?',
+    createValue: (day) => createCalendarDate(null, day),
     isApplicable: (tokens, _startIndex, endIndex) =>
       getTokenText(tokens, endIndex - 1) === 'month' || getTokenText(tokens, endIndex + 1) === 'month',
     examples: ['the first of the month', '{the 9th day of} next month'],

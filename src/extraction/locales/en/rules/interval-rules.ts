@@ -1,7 +1,7 @@
 import { EVERY_OTHER, keepValue, returnTrue } from './pattern-parts';
 import { createRecurrence, type Recurrence, type RecurrenceFrequency } from '../../../../domain/recurrence';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { hasCategory } from '../../../grammar/token';
+import { getTokenText, hasCategory } from '../../../grammar/token';
 import type { Duration } from '../../../grammar/values';
 
 const FREQUENCIES: Record<Duration['unit'], RecurrenceFrequency | null> = {
@@ -25,7 +25,7 @@ export const createIntervalRules = (): Rule[] => [
     pattern: '<frequency>',
     createValue: keepValue,
     isLatent: (_recurrence, tokens, _startIndex, endIndex) => hasCategory(tokens[endIndex], 'name'),
-    examples: ['daily', 'fortnightly'],
+    examples: ['daily', 'nightly', 'fortnightly'],
     counterexamples: ['the monthly report'],
   }),
   defineRule({
@@ -77,6 +77,42 @@ export const createIntervalRules = (): Rule[] => [
     pattern: '(twice|two times|three times|2 times|3 times|2 x|3 x) (a week|per week|weekly)',
     createValue: () => createRecurrence('weekly'),
     examples: ['twice a week'],
+  }),
+  defineRule({
+    id: 'twice-a-month',
+    category: 'recurrence',
+    pattern: '(twice a month|twice per month|twice monthly)',
+    createValue: () => createRecurrence('monthly'),
+    isApplicable: (tokens, _startIndex, endIndex) => getTokenText(tokens, endIndex) === 'on',
+    examples: ['{twice a month} on the 1st and 15th'],
+    counterexamples: ['we meet twice a month'],
+  }),
+  defineRule({
+    id: 'twice-a-year',
+    category: 'recurrence',
+    pattern: '(twice a year|semiannually|semi annually|semi - annually|biannually)',
+    createValue: () => createRecurrence('monthly', { interval: 6 }),
+    examples: ['semi-annually'],
+  }),
+  defineRule({
+    id: 'every-date',
+    category: 'recurrence',
+    pattern: 'every|each',
+    createValue: () => createRecurrence('yearly'),
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      hasCategory(tokens[endIndex], 'month') && hasCategory(tokens[endIndex + 1], 'day'),
+    examples: ['{every} March 3rd'],
+    counterexamples: ['every March'],
+  }),
+  defineRule({
+    id: 'annual-reminder',
+    category: 'recurrence',
+    pattern: 'annual',
+    createValue: () => createRecurrence('yearly'),
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      ['reminder', 'recurring', 'alert'].includes(getTokenText(tokens, endIndex)),
+    examples: ['an {annual} reminder'],
+    counterexamples: ['annual picnic'],
   }),
   defineRule({
     id: 'every-quarter',

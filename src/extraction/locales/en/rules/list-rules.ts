@@ -21,6 +21,7 @@ import { createStreetRules } from './street-rules';
 import { createTimeRangeRules } from './time-range-rules';
 import { createTimeRules } from './time-rules';
 import { createTimeZoneRules } from './time-zone-rules';
+import { createWeekRangeRules } from './week-range-rules';
 import { createWeekdayDateRules } from './weekday-date-rules';
 import { createWeekdaySetRules } from './weekday-set-rules';
 import { createWeeklyRules } from './weekly-rules';
@@ -55,5 +56,6 @@ export function listRules(): Rule[] {
     createWeekdayDateRules,
     createWeekdaySetRules,
     createWeeklyRules,
+    createWeekRangeRules,
   ].flatMap((createRules) => createRules());
 }

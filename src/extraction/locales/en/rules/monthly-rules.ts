@@ -82,6 +82,13 @@ export const createMonthlyRules = (): Rule[] => [
     examples: ['every 20th of the month'],
   }),
   defineRule({
+    id: 'first-day-every-month',
+    category: 'recurrence',
+    pattern: `the? start|beginning ${OF_EVERY_MONTH}`,
+    createValue: () => createMonthDayRecurrence(1),
+    examples: ['the beginning of each month'],
+  }),
+  defineRule({
     id: 'last-day-every-month',
     category: 'recurrence',
     pattern: `the? (last day|end) ${OF_EVERY_MONTH}`,

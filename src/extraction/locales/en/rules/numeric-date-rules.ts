@@ -1,4 +1,4 @@
-import { hasNoSpaces, keepValue } from './pattern-parts';
+import { hasNoSpaces, keepValue, returnTrue } from './pattern-parts';
 import { createNumericDate, expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
@@ -49,6 +49,14 @@ export const createNumericDateRules = (): Rule[] => [
       year >= 20 && year < 50 ? createNumericDate(first, second, expandYear(year)) : null,
     examples: ['03 · 14 · 27'],
     counterexamples: ['5 | 10 | 15'],
+  }),
+  defineRule({
+    id: 'spaced-month-day',
+    category: 'date',
+    pattern: '<digits> / <digits>',
+    createValue: (first, second) => createNumericDate(first, second, null),
+    isLatent: returnTrue,
+    examples: ['3 / 14'],
   }),
   defineRule({
     id: 'dotted-date',

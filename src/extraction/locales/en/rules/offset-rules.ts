@@ -1,10 +1,20 @@
 import { APPROXIMATELY, isNotBeforeName, returnTrue } from './pattern-parts';
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getTokenText } from '../../../grammar/token';
+import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 import { createDayOffset, type DateExpression, type Duration, type OffsetDate } from '../../../grammar/values';
 
-const isNotReminder: MatchPredicate = (tokens, startIndex) =>
-  getTokenText(tokens, startIndex - 1) !== 'me' && getTokenText(tokens, startIndex - 2) !== 'me';
+const STAYS = definePhrases('away|out|off|gone|leave|vacation|holiday|stay|staying|closed|town|office for');
+
+/** The length in "away for 3 days from Monday" measures a stay that starts on the date. */
+function isLengthOfStay(tokens: readonly Token[], lengthIndex: number): boolean {
+  return getTokenText(tokens, lengthIndex + 1) === 'nights' || STAYS.startsAt(tokens, lengthIndex - 2);
+}
+
+/** After "remind me", a length is a lead time unless a task follows the date. */
+const isNotReminder: MatchPredicate = (tokens, startIndex, endIndex) =>
+  getTokenText(tokens, endIndex) === 'to' ||
+  (getTokenText(tokens, startIndex - 1) !== 'me' && getTokenText(tokens, startIndex - 2) !== 'me');
 
 function createOffsetDate(offset: Duration, base: DateExpression | null = null): OffsetDate | null {
   return offset.unit === 'minute' ? null : { type: 'offset', base, offset };
@@ -16,7 +26,12 @@ export const createOffsetRules = (): Rule[] => [
     category: 'date',
     pattern: 'later? <relativeDay>',
     createValue: (dayCount) => createDayOffset(dayCount),
+    isLatent: (_date, tokens, startIndex, endIndex) =>
+      tokens[startIndex]?.isCapitalized === true &&
+      getTokenText(tokens, startIndex - 1) === 'the' &&
+      hasCategory(tokens[endIndex], 'name'),
     examples: ['today', 'later tonight', 'tmrw', 'tomorrrow'],
+    counterexamples: ['the Tonight Show'],
   }),
   defineRule({
     id: 'this-day-part',
@@ -77,10 +92,9 @@ export const createOffsetRules = (): Rule[] => [
     category: 'date',
     pattern: 'in? <length> from|after <date>',
     createValue: createOffsetDate,
-    // Nights measure a stay that starts on the date.
-    isApplicable: (tokens, startIndex) => getTokenText(tokens, startIndex + 1) !== 'nights',
+    isApplicable: (tokens, startIndex) => !isLengthOfStay(tokens, startIndex),
     examples: ['a week from Thursday', '10 days after May 2'],
-    counterexamples: ['2 nights from Friday'],
+    counterexamples: ['2 nights from Friday', 'away for 3 days from Monday'],
   }),
   defineRule({
     id: 'weeks-on-date',

@@ -1,8 +1,11 @@
 import { isNotBeforeName, returnTrue } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type Rule } from '../../../grammar/rule';
 import { getTokenText } from '../../../grammar/token';
 import type { Duration, Period, WeekdayDate } from '../../../grammar/values';
+
+const ORDINAL_WEEKS = definePhrases('the first|second|third|fourth|last|1st|2nd|3rd|4th week|weekend in');
 
 function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
   return { type: 'weekday', weekday, modifier };
@@ -69,9 +72,10 @@ export const createPeriodRules = (): Rule[] => [
     pattern:
       '(in|during|throughout|this|next|the month of|early|mid|mid -|late|in early|in mid|in mid -|in late|the beginning of|the middle of|the start of) <month> <year>?',
     createValue: createMonthPeriod,
-    isApplicable: isNotBeforeName,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      isNotBeforeName(tokens, startIndex, endIndex) && !ORDINAL_WEEKS.startsAt(tokens, startIndex - 3),
     examples: ['in April', 'during June 2028'],
-    counterexamples: ['this may help'],
+    counterexamples: ['this may help', 'the first week in May'],
   }),
   defineRule({
     id: 'starting-period',

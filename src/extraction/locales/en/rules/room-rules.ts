@@ -15,6 +15,16 @@ export const createRoomRules = (): Rule[] => [
     examples: ['Room 204', 'Suite #3B', 'Rm. B-12'],
   }),
   defineRule({
+    id: 'spoken-room-number',
+    category: 'room',
+    pattern: 'room|suite <digitWord> <minute>?',
+    createValue: returnTrue,
+    isApplicable: (tokens, startIndex) =>
+      ['in', 'at', 'conference', 'meeting'].includes(getTokenText(tokens, startIndex - 1)),
+    examples: ['in {room two oh four}'],
+    counterexamples: ['clean my room two thirty'],
+  }),
+  defineRule({
     id: 'dotted-room-number',
     category: 'room',
     pattern: 'room|rm <letter>? <decimal>',

@@ -121,7 +121,7 @@ export const createTimeRules = (): Rule[] => [
   defineRule({
     id: 'clock-day-part',
     category: 'clock',
-    pattern: '<clock> (in the|at) <dayPartName>',
+    pattern: '<clock> (in the|in|at) <dayPartName>',
     createValue: applyDayPart,
     isApplicable: (tokens, startIndex) =>
       !hasCategory(getToken(tokens, startIndex - 1), 'month') ||
@@ -131,9 +131,42 @@ export const createTimeRules = (): Rule[] => [
     counterexamples: ['June 6 in the morning'],
   }),
   defineRule({
+    id: 'clock-in-meridiem',
+    category: 'clock',
+    pattern: '<clock> in the <meridiem>',
+    createValue: (clock, meridiem) => applyDayPart(clock, meridiem === 'am' ? 'morning' : 'afternoon'),
+    examples: ['8 in the am'],
+  }),
+  defineRule({
+    id: 'meridiem-day-part',
+    category: 'dayPart',
+    pattern: '(in the)? <meridiem>',
+    createValue: (meridiem) => (meridiem === 'am' ? 'morning' : 'afternoon'),
+    isApplicable: (tokens, startIndex, endIndex) =>
+      endIndex - startIndex > 2 || hasCategory(getToken(tokens, startIndex - 1), 'relativeDay'),
+    examples: ['in the am', 'tomorrow {pm}'],
+    counterexamples: ['I am'],
+  }),
+  defineRule({
+    id: 'first-thing',
+    category: 'dayPart',
+    pattern: 'first thing',
+    createValue: () => 'morning',
+    isApplicable: (tokens, startIndex) => getTokenText(tokens, startIndex - 1) !== 'the',
+    examples: ['{first thing} tomorrow'],
+    counterexamples: ['the first thing to do'],
+  }),
+  defineRule({
+    id: 'spaced-lunchtime',
+    category: 'dayPartName',
+    pattern: 'lunch -? time',
+    createValue: () => 'midday',
+    examples: ['lunch time'],
+  }),
+  defineRule({
     id: 'in-day-part',
     category: 'dayPart',
-    pattern: '(in the|at|around|during the|for the|first thing in the) early|late? <dayPartName>',
+    pattern: '(in the|at|around|during the|for the|first thing in the|the whole|the entire) early|late? <dayPartName>',
     createValue: keepValue,
     isApplicable: (tokens, _startIndex, endIndex) =>
       !tokens[endIndex - 1]?.isCapitalized || !hasCategory(tokens[endIndex], 'name'),

@@ -11,7 +11,7 @@ export const createWeeklyRules = (): Rule[] => [
   defineRule({
     id: 'every-weekday',
     category: 'recurrence',
-    pattern: 'every|each <weekday>',
+    pattern: '(every|each|each and every|every single) <weekday>',
     createValue: (weekday) => createWeeklyRecurrence([weekday]),
     examples: ['every Friday'],
   }),

@@ -117,6 +117,8 @@ function replaceSpans(
       : -1;
     const retracted = retractedIndex < 0 ? undefined : kept[retractedIndex];
     if (!span || !retracted?.span) return index;
+    // "On June 2 and make it yearly" adds a rule to the date.
+    if (span.kind === 'recurrence' && retracted.span.kind === 'date' && span.value.weekdays.length === 0) return index;
     kept[retractedIndex] = {
       ...retracted,
       span: inheritOmittedParts(span, retracted.span),

@@ -1,5 +1,6 @@
 import { isConfirmed, precedesEventNoun, type Surroundings } from './latent-span-checks';
-import { REMINDER_WORDS, TIMER_WORDS } from './vocabulary/command-phrases';
+import { reinterpretLengths } from './reinterpret-lengths';
+import { REMINDER_WORDS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
 import { isDaySpan, isTemporalSpan, type Span } from '../../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 
@@ -21,10 +22,26 @@ function rejectNumberedName(tokens: readonly Token[], spans: Span[]): void {
 function endsPlaceName(tokens: readonly Token[], span: Span, next: Span | undefined): boolean {
   if (next?.kind !== 'date' || next.isLatent || (span.ruleId !== 'weekday' && span.ruleId !== 'plural-weekday'))
     return false;
+  const preposition = getTokenText(tokens, span.startIndex - 2);
   const isAdjacent = next.startIndex === span.endIndex || getTokenText(tokens, span.endIndex) === 'on';
   return (
-    isAdjacent && getTokenText(tokens, span.startIndex - 2) === 'at' && hasCategory(tokens[span.startIndex - 1], 'name')
+    isAdjacent &&
+    (preposition === 'at' || (preposition === 'to' && tokens[span.startIndex - 1]?.isCapitalized === true)) &&
+    hasCategory(tokens[span.startIndex - 1], 'name')
   );
+}
+
+/** The adjective in "named Quarterly Review" states no rule. */
+function startsLiteralTitle(tokens: readonly Token[], span: Span): boolean {
+  return span.ruleId === 'frequency' && TITLE_INTRODUCERS.findEnd(tokens, span.startIndex - 1) === span.startIndex;
+}
+
+/** Beside another day, "yesterday" and "last Friday" are background. */
+function isPastDay({ kind, value }: Span): boolean {
+  if (kind !== 'date') return false;
+  return value.type === 'weekday'
+    ? value.modifier === 'last'
+    : value.type === 'offset' && value.base === null && value.offset.amount < 0;
 }
 
 /** In "plan next week's meals on Sunday" and "renew for 2 years on May 1", the last date alone is the timing. */
@@ -34,22 +51,6 @@ function describesTaskObject(tokens: readonly Token[], span: Span, { hasDate, ha
     return getTokenText(tokens, span.endIndex) === "'s" && !precedesEventNoun(tokens, { endIndex: span.endIndex + 1 });
   if (span.kind !== 'duration' || (span.value.unit !== 'month' && span.value.unit !== 'year')) return false;
   return getTokenText(tokens, span.endIndex) === 'on' || hasCategory(tokens[span.endIndex], 'relativeDay');
-}
-
-/**
- * The length in "set a reminder for 20 minutes" counts from now when it is the only span.
- * When it ends a sentence with a time, it is a lead time.
- */
-function convertReminderLength(tokens: readonly Token[], spans: Span[], hasTime: boolean): void {
-  const index = spans.length - 1;
-  const span = index < 0 ? undefined : spans[index];
-  if (span?.kind !== 'duration' || span.value.unit !== 'minute') return;
-  const previousWord = getTokenText(tokens, span.startIndex - 1);
-  if (!TIMER_WORDS.has(previousWord === 'me' ? getTokenText(tokens, span.startIndex - 2) : previousWord)) return;
-  const value = span.value.amount;
-  if (index === 0 && !span.isLatent) spans[index] = { ...span, kind: 'relativeTime', value };
-  else if (hasTime && tokens[span.endIndex]?.kind !== 'word')
-    spans[index] = { ...span, kind: 'leadTime', value, isLatent: false };
 }
 
 /** Settles the latent `spans` in place, using what the whole sentence states. */
@@ -63,11 +64,14 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
     followsTiming: false,
     precedesTiming: false,
   };
+  let hasLength = false;
+  let dayCount = 0;
   let timeCount = 0;
   let hasReminderWord: boolean | undefined;
   for (const span of spans) {
+    hasLength ||= span.kind === 'duration' || span.kind === 'leadTime';
     if (span.isLatent) continue;
-    surroundings.hasDay ||= isDaySpan(span);
+    if (isDaySpan(span)) dayCount++;
     surroundings.hasDate ||= span.kind === 'date';
     if (span.kind === 'time') timeCount++;
     surroundings.hasTime ||= span.kind === 'time' || span.kind === 'timeRange';
@@ -77,12 +81,16 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
       span.isLatent = !hasReminderWord;
     }
   }
-  convertReminderLength(tokens, spans, surroundings.hasTime);
+  surroundings.hasDay = dayCount > 0;
+  if (hasLength) reinterpretLengths(tokens, spans, surroundings);
   if (timeCount === 2) rejectNumberedName(tokens, spans);
   for (let index = 0; index < spans.length; index++) {
     const span = spans[index] as Span;
     if (!span.isLatent) {
-      span.isLatent = endsPlaceName(tokens, span, spans[index + 1]) || describesTaskObject(tokens, span, surroundings);
+      span.isLatent =
+        endsPlaceName(tokens, span, spans[index + 1]) ||
+        (dayCount > 1 && isPastDay(span)) ||
+        describesTaskObject(tokens, span, surroundings);
       continue;
     }
     const previous = index > 0 ? spans[index - 1] : undefined;
@@ -90,6 +98,6 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
     const gapStart = span.startIndex - (span.startIndex > 0 && tokens[span.startIndex - 1]?.kind === 'symbol' ? 1 : 0);
     surroundings.followsTiming = previous !== undefined && isTemporalSpan(previous) && previous.endIndex >= gapStart;
     surroundings.precedesTiming = next !== undefined && isTemporalSpan(next) && next.startIndex === span.endIndex;
-    span.isLatent = !isConfirmed(span, surroundings);
+    span.isLatent = !isConfirmed(span, surroundings) || startsLiteralTitle(tokens, span);
   }
 }

@@ -1,8 +1,11 @@
 import {
   AMBIGUOUS_VERBS,
+  ATTENDANCE_VERBS,
   CALENDAR_VERBS,
+  COMMAND_LEADS,
   COMPOUND_NOUNS,
   DETERMINERS,
+  EXPLICIT_ITEM_NOUNS,
   ITEM_NOUNS,
   RECIPIENT_WORDS,
   REMINDER_REQUESTS,
@@ -12,10 +15,11 @@ import {
   TITLE_CONNECTORS,
   VAGUE_ITEM_NOUNS,
 } from './vocabulary/command-phrases';
-import { getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
+import { followsGap, getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 
 const MAX_OBJECT_LENGTH = 6;
+const MAX_RECIPIENT_LENGTH = 4;
 
 /** Returns whether the noun phrase at `startIndex` names an event: "a quick call", "tennis with Jo". */
 function hasEventObject(words: readonly Term[], startIndex: number): boolean {
@@ -32,7 +36,11 @@ function hasEventObject(words: readonly Term[], startIndex: number): boolean {
 function findItemEnd(words: readonly Term[], index: number, followsVerb: boolean): number {
   const itemEnd = ITEM_NOUNS.findEnd(words, index);
   if (itemEnd > index) {
-    const isComplete = followsVerb || !isNameTerm(words[itemEnd]) || getTermText(words, itemEnd - 1) === 'reminder';
+    const isComplete =
+      followsVerb ||
+      !isNameTerm(words[itemEnd]) ||
+      followsGap(words, itemEnd) ||
+      getTermText(words, itemEnd - 1) === 'reminder';
     return isComplete ? itemEnd : index;
   }
   const vagueEnd = followsVerb ? VAGUE_ITEM_NOUNS.findEnd(words, index) : index;
@@ -44,7 +52,8 @@ function findRecipientEnd(words: readonly Term[], index: number, links: string[]
   for (let endIndex = index + 1; endIndex <= index + MAX_OBJECT_LENGTH; endIndex++) {
     const word = getTermText(words, endIndex);
     if (links.includes(word)) return endIndex;
-    if (!RECIPIENT_WORDS.has(word) && (!isNameTerm(words[endIndex]) || isEventNoun(word))) break;
+    const isHeadNoun = isEventNoun(word) && !isNameTerm(words[endIndex + 1]);
+    if (!RECIPIENT_WORDS.has(word) && (!isNameTerm(words[endIndex]) || isHeadNoun)) break;
   }
   return index;
 }
@@ -52,9 +61,22 @@ function findRecipientEnd(words: readonly Term[], index: number, links: string[]
 /** Separates "book a lesson" and "put payday" from the tasks "book the hall" and "put the bins out". */
 function addressesCalendar(words: readonly Term[], verbIndex: number, verbEnd: number): boolean {
   const verb = getTermText(words, verbIndex);
-  if (verb.startsWith('set') && ['a', 'an'].includes(getTermText(words, verbEnd))) return true;
+  if (verb.startsWith('set') && ['a', 'an', 'to'].includes(getTermText(words, verbEnd))) return true;
+  // "Label Friday as moving day".
+  if (followsGap(words, verbEnd) && SCHEDULING_LINKS.has(getTermText(words, verbEnd))) return true;
+  if (verb === 'note') return !isNameTerm(words[verbEnd]) && getTermText(words, verbEnd) !== 'to';
+  if (verb === 'new') return ['meeting', 'appointment'].includes(getTermText(words, verbEnd));
   if (verb === 'put' && !words.slice(verbEnd).some(({ text }) => TASK_PARTICLES.has(text))) return true;
   return (SCHEDULING_VERBS.has(verb) || getTermText(words, verbEnd - 1) === 'me') && hasEventObject(words, verbEnd);
+}
+
+function isImperative(words: readonly Term[], index: number): boolean {
+  return (
+    isNameTerm(words[index]) &&
+    DETERMINERS.has(getTermText(words, index + 1)) &&
+    !followsGap(words, index + 1) &&
+    hasEventObject(words, index + 1)
+  );
 }
 
 /**
@@ -68,27 +90,53 @@ export function findCommandEnd(words: readonly Term[], index: number, hasDestina
   const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
   const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
   if (COMPOUND_NOUNS.startsAt(words, index) || getTermText(words, verbEnd) === "'s") return index;
+  // "List my lesson on the calendar".
+  if (verbEnd === index && hasDestination && isImperative(words, index)) return index + 1;
   const itemEnd = findItemEnd(words, verbEnd, verbEnd > index);
   if (itemEnd > verbEnd || calendarVerbEnd > index || verbEnd === index) return itemEnd;
   return hasDestination || addressesCalendar(words, index, verbEnd) ? verbEnd : index;
 }
 
-/** Finds a command behind words that are no task ("if I'm free, add lunch"), but not in "call Jo to schedule lunch". */
+/** Returns the index after "a reminder" in "email Jo a reminder", whose verb need not be listed. */
+function findIndefiniteItemEnd(words: readonly Term[], index: number): number {
+  const article = getTermText(words, index);
+  if ((article !== 'a' && article !== 'an') || ATTENDANCE_VERBS.has(getTermText(words, index - 1))) return index;
+  const itemEnd = ITEM_NOUNS.findEnd(words, index);
+  const isItem = EXPLICIT_ITEM_NOUNS.has(getTermText(words, itemEnd - 1));
+  return isItem && (!isNameTerm(words[itemEnd]) || followsGap(words, itemEnd)) ? itemEnd : index;
+}
+
+/** Returns the index after the command at `index`, which other words precede, or `index` without one. */
+function findInnerCommandEnd(words: readonly Term[], index: number, followsTask: boolean): number {
+  const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
+  const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
+  if (verbEnd === index) return index;
+  if (ITEM_NOUNS.startsAt(words, verbEnd)) return ITEM_NOUNS.findEnd(words, verbEnd);
+  const previousWord = getTermText(words, index - 1);
+  if (DETERMINERS.has(previousWord) || COMPOUND_NOUNS.startsAt(words, index)) return index;
+  if (calendarVerbEnd > index)
+    return hasEventObject(words, verbEnd) || (!followsTask && previousWord === ',') ? verbEnd : index;
+  return COMMAND_LEADS.has(previousWord) && addressesCalendar(words, index, verbEnd) && hasEventObject(words, verbEnd)
+    ? verbEnd
+    : index;
+}
+
+/**
+ * Finds a command behind a wake word or words that are no task ("if I'm free, add lunch"), but not in "call Jo to
+ * schedule lunch".
+ */
 export function findDelayedCommandEnd(words: readonly Term[], startIndex: number): number {
   const startsWithTask = isNameTerm(words[startIndex]);
-  for (let index = startIndex + 1; index < Math.min(words.length - 1, startIndex + 2 * MAX_OBJECT_LENGTH); index++) {
-    if (startsWithTask && getTermText(words, index - 1) !== ',') continue;
-    const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
-    const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
-    if (verbEnd === index) continue;
-    if (ITEM_NOUNS.startsAt(words, verbEnd)) return ITEM_NOUNS.findEnd(words, verbEnd);
+  const endIndex = Math.min(words.length - 1, startIndex + 2 * MAX_OBJECT_LENGTH);
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    let commandEnd = index <= startIndex + MAX_RECIPIENT_LENGTH ? findIndefiniteItemEnd(words, index) : index;
+    const previousWord = getTermText(words, index - 1);
     if (
-      calendarVerbEnd > index &&
-      !DETERMINERS.has(getTermText(words, index - 1)) &&
-      !COMPOUND_NOUNS.startsAt(words, index) &&
-      hasEventObject(words, verbEnd)
+      commandEnd === index &&
+      (!startsWithTask || previousWord === ',' || (index === 1 && COMMAND_LEADS.has(previousWord)))
     )
-      return verbEnd;
+      commandEnd = findInnerCommandEnd(words, index, startsWithTask);
+    if (commandEnd > index) return commandEnd;
   }
   return startIndex;
 }
@@ -113,4 +161,11 @@ export function skipConnectors(words: readonly Term[], commandEnd: number): numb
     if (connector === 'as') index = findItemEnd(words, index, false);
   }
   return index;
+}
+
+/** Returns the index of "to" in "invite Jo and Al to lunch", or -1 when no invitation to an event starts at `index`. */
+export function findInviteeEnd(words: readonly Term[], index: number): number {
+  if (getTermText(words, index) !== 'invite') return -1;
+  const linkIndex = findRecipientEnd(words, index, ['to', 'for']);
+  return linkIndex > index + 1 && linkIndex + 1 < words.length && hasEventObject(words, linkIndex + 1) ? linkIndex : -1;
 }

@@ -4,13 +4,14 @@ import {
   DETERMINERS,
   EVENT_INTRODUCERS,
   ITEM_MODIFIERS,
+  PLAN_VERBS,
   POSSESSIVE_PRONOUNS,
   PREAMBLES,
   RECURRENCE_ADJECTIVES,
 } from './vocabulary/command-phrases';
 import { SALUTATIONS } from './vocabulary/line-labels';
 import type { PhraseSet } from '../../../grammar/phrase-set';
-import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
+import { getTermText, isNameTerm, isProperName, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 
 interface TitleStart {
@@ -19,6 +20,7 @@ interface TitleStart {
   hasCommand: boolean;
 }
 
+const MAX_DESTINATION_LENGTH = 6;
 const OPENING_SYMBOLS = ['"', '[', '#', '$'];
 
 /** Skips every consecutive phrase of `phrases`, and the punctuation between them. */
@@ -38,10 +40,27 @@ function skipAddressee(words: readonly Term[]): number {
   return nameIndex > 0 && isNameTerm(words[nameIndex]) && getTermText(words, nameIndex + 1) === ',' ? nameIndex + 1 : 0;
 }
 
-function skipDeterminers(words: readonly Term[], startIndex: number): number {
+export function skipDeterminers(words: readonly Term[], startIndex: number): number {
   let index = startIndex;
   while (DETERMINERS.has(getTermText(words, index))) index++;
   return index > startIndex && getTermText(words, index) === 'next' ? index + 1 : index;
+}
+
+/** The place in "I'm going to the beach" names no event without its verb. */
+function isDestination(words: readonly Term[], index: number): boolean {
+  if (getTermText(words, index - 1) !== 'to' || getTermText(words, index - 2) !== 'going') return false;
+  const isNoun = DETERMINERS.has(getTermText(words, index)) || isProperName(words[index]) || index === words.length - 1;
+  return isNoun && !words.slice(index, index + MAX_DESTINATION_LENGTH).some(({ text }) => isEventNoun(text));
+}
+
+/** Skips the subject and verb that introduce an event: "I have", "there is", the "we" of "we leave". */
+function skipIntroduction(words: readonly Term[], startIndex: number): number {
+  const index = skipPhrases(words, startIndex, EVENT_INTRODUCERS);
+  const word = getTermText(words, index);
+  if (index === startIndex)
+    return (word === 'i' || word === 'we') && PLAN_VERBS.has(getTermText(words, index + 1)) ? index + 1 : index;
+  if (word === 'to') return index + 1;
+  return isDestination(words, index) ? index - 2 : index;
 }
 
 /** After a command, "recurring" and the "new" of "a new meeting" describe the calendar item. */
@@ -58,6 +77,6 @@ export function findTitleStart(words: readonly Term[], hasDestination: boolean):
   if (index === commandStart) index = findDelayedCommandEnd(words, commandStart);
   const hasCommand = hasDestination || index > commandStart;
   if (hasCommand) index = skipPhrases(words, skipConnectors(words, index), PREAMBLES);
-  index = skipDeterminers(words, skipPhrases(words, index, EVENT_INTRODUCERS));
+  index = skipDeterminers(words, skipIntroduction(words, index));
   return { index: hasCommand && isItemModifier(words, index) ? index + 1 : index, hasCommand };
 }

@@ -1,11 +1,12 @@
 import type { VenuePhrase } from './find-venue';
 import { CUES } from './line-cues';
-import { isWeekdayInName } from './select-timing';
+import { datesTaskObject, isWeekdayInName } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
-import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
+import { TIMING_PARTICIPLES, TIMING_PREPOSITIONS, TITLE_CONTINUATIONS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
 import { PARTICLE_VERBS } from './vocabulary/location-words';
 import { getPreviousWord, getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+import { isEventNoun } from '../lexicon/event-nouns';
 
 /** Returns whether the last of `words` introduces what follows, unlike the end of "check in" or "Plan A". */
 function endsWithPreposition(words: readonly Term[]): boolean {
@@ -13,12 +14,18 @@ function endsWithPreposition(words: readonly Term[]): boolean {
   const word = getTermText(words, index);
   if (word === 'in') return !PARTICLE_VERBS.in.has(getPreviousWord(words, index));
   if (word === 'a') return index === 0 || !isNameTerm(words[index - 1]) || words[index]?.token.isCapitalized === false;
-  return TIMING_PREPOSITIONS.has(word);
+  return (
+    TIMING_PREPOSITIONS.has(word) ||
+    (TIMING_PARTICIPLES.has(word) &&
+      index > 1 &&
+      isNameTerm(words[index - 1]) &&
+      words.some(({ text }) => isEventNoun(text)))
+  );
 }
 
 function belongsToOtherField(terms: readonly Term[], index: number, { isTiming, span }: Term): boolean {
   if (span === null) return false;
-  if (isTiming) return !isWeekdayInName(terms, index);
+  if (isTiming) return !isWeekdayInName(terms, index) && !datesTaskObject(terms, index);
   if (span.kind === 'contact') return ['at', 'on'].includes(getTermText(terms, index - 1));
   return span.kind === 'address' || span.kind === 'leadTime' || span.kind === 'link';
 }
@@ -28,6 +35,13 @@ function findModifierEnd(terms: readonly Term[], index: number): number {
   if (getTermText(terms, index + 1) === "'s")
     return CALENDAR_DESTINATIONS.startsAt(terms, index + 1) ? index : index + 2;
   return isNameTerm(terms[index + 1]) && DETERMINERS.has(getTermText(terms, index - 1)) ? index + 1 : index;
+}
+
+/** Skips the comma of "at 3, with Jo". */
+function skipSeparatingComma(terms: readonly Term[], index: number): number {
+  return getTermText(terms, index) === ',' && TITLE_CONTINUATIONS.has(getTermText(terms, index + 1))
+    ? index + 1
+    : index;
 }
 
 /** Returns the title in what remains of `terms` without the timing, the place and "on my calendar". */
@@ -60,7 +74,7 @@ export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cue
     } else {
       lastGapIndex = words.length;
       gapIndexes.push(lastGapIndex);
-      index = nextIndex;
+      index = skipSeparatingComma(terms, nextIndex);
     }
   }
   return selectTitleTerms(words, gapIndexes, hasDestination);

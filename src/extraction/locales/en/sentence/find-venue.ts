@@ -4,6 +4,7 @@ import { LOCATION_LABELS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS } from './vocabulary/command-phrases';
 import {
   CALL_SERVICES,
+  CONTAINER_NOUNS,
   NON_PLACE_WORDS,
   OUTDOOR_PLACE_WORDS,
   PARTICLE_VERBS,
@@ -48,7 +49,8 @@ function classifyObjectOfIn(
   const isParticle = PARTICLE_VERBS.in.has(previousWord);
   if (PLACEMENT_PHRASES.occursIn(terms.slice(Math.max(0, index - MAX_PLACEMENT_LENGTH), index))) return null;
   if (name.some(isPlaceTerm)) return isParticle && !isEventNoun(previousWord) ? null : 'venue-noun';
-  if (isParticle || isEventNoun(getTermText(name, name.length - 1))) return null;
+  const lastWord = getTermText(name, name.length - 1);
+  if (isParticle || isEventNoun(lastWord) || CONTAINER_NOUNS.has(lastWord)) return null;
   if (isProperName(head)) return 'proper-name';
   return name.length <= MAX_UNKNOWN_NAME_LENGTH && name.every(isNameTerm) ? 'unknown-name' : null;
 }

@@ -105,6 +105,8 @@ export function isConfirmed(span: Span, surroundings: Surroundings): boolean {
       return isDuration(span, surroundings);
     case 'date':
       return isDate(span, surroundings);
+    case 'dateRange':
+      return !surroundings.hasDay;
     case 'recurrence':
       return isRecurrence(span, surroundings);
     case 'occurrenceCount':

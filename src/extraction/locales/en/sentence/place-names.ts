@@ -1,5 +1,11 @@
 import { CALENDAR_DESTINATIONS } from './vocabulary/command-phrases';
-import { INSTITUTION_NOUNS, PLACE_CONNECTORS, PLACE_NOUNS, PLACE_TERMINATORS } from './vocabulary/location-words';
+import {
+  INSTITUTION_NOUNS,
+  PLACE_CONNECTORS,
+  PLACE_NOUNS,
+  PLACE_TERMINATORS,
+  ROUTE_PHRASES,
+} from './vocabulary/location-words';
 import { getTermText, isNameTerm, isProperName, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
 import { LARGE_CITIES } from '../lexicon/address-words';
@@ -45,6 +51,8 @@ function continuesName(terms: readonly Term[], index: number): boolean {
       return joinsNameParts(terms, index);
     case ',':
       return precedesLocality(terms, index);
+    case 'on':
+      return !ROUTE_PHRASES.startsAt(terms, index) && !CALENDAR_DESTINATIONS.startsAt(terms, index);
     case '-':
       return term.start === terms[index - 1]?.end;
     case 'for':

@@ -4,7 +4,7 @@ import { CUES } from './line-cues';
 import { isPlaceTerm } from './place-names';
 import { selectTiming } from './select-timing';
 import type { TitleTerms } from './select-title-terms';
-import { REMINDER_REFUSALS } from './vocabulary/command-phrases';
+import { LOCATIVE_VERBS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
 import type { TextValue } from '../../../assemble-event';
 import { SPAN_GROUPS } from '../../../grammar/categories';
 import type { Span, SpanOf } from '../../../grammar/span';
@@ -34,16 +34,17 @@ export function createTextValue(lineText: string, terms: readonly Term[], featur
   return { text: formatTerms(lineText, terms), spans: listSourceSpans(terms), trace: [feature] };
 }
 
+/** "I'll be at the conference" names the event, not its place. */
+function namesEvent(name: readonly Term[]): boolean {
+  return isEventNoun(getTermText(name, name.length - 1)) && !name.some(isPlaceTerm);
+}
+
 function addVenue(clause: Clause, { startIndex, nameIndex, endIndex, feature }: VenuePhrase): void {
   const { lineText, terms } = clause;
   const hasPlainArticle = getTermText(terms, nameIndex) === 'the' && terms[nameIndex]?.token.isCapitalized === false;
   const name = terms.slice(hasPlainArticle ? nameIndex + 1 : nameIndex, endIndex);
-  // "I'll be at the conference" names the event, not its place.
-  if (
-    clause.titleTerms.title.length === 0 &&
-    isEventNoun(getTermText(terms, endIndex - 1)) &&
-    !name.some(isPlaceTerm)
-  ) {
+
+  if (clause.titleTerms.title.length === 0 && namesEvent(name)) {
     clause.titleTerms = findTitle(name, null, clause.cues);
     return;
   }
@@ -58,10 +59,24 @@ function addSpan(clause: Clause, term: Term, span: Span): void {
   else if (SPAN_GROUPS[span.kind] === 'detail') clause.details.push(term);
 }
 
+/** Returns whether the title needs its place, as "stop at the bank" does and "be at the hall for rehearsal" does not. */
+function completesVerb(terms: readonly Term[], { startIndex, endIndex }: VenuePhrase, title: readonly Term[]): boolean {
+  const followsVerb =
+    LOCATIVE_VERBS.findEnd(terms, startIndex - 2) === startIndex ||
+    LOCATIVE_VERBS.findEnd(terms, startIndex - 3) === startIndex;
+  return (
+    followsVerb &&
+    (title[0]?.start ?? 0) < (terms[startIndex] as Term).start &&
+    !namesEvent(terms.slice(startIndex + 1, endIndex))
+  );
+}
+
 export function readClause(lineText: string, terms: readonly Term[], cues: number): Clause {
   const { spans: timingSpans, reminderSpans } = selectTiming(terms, cues);
   let venue = findVenue(lineText, terms, cues);
   let titleTerms = findTitle(terms, venue, cues);
+  const isVenueInTitle = venue !== null && completesVerb(terms, venue, titleTerms.title);
+  if (isVenueInTitle) titleTerms = findTitle(terms, null, cues);
   // An unintroduced place needs a title beside it. Otherwise it is the title: "Reminder: library books".
   if (titleTerms.title.length === 0 && venue?.feature === 'venue-noun' && venue.startIndex === venue.nameIndex) {
     venue = null;
@@ -81,6 +96,7 @@ export function readClause(lineText: string, terms: readonly Term[], cues: numbe
     details: [],
   };
   if (venue) addVenue(clause, venue);
+  if (isVenueInTitle) clause.venuePhrase = '';
   for (const term of terms) {
     if (term.span && !term.isTiming) addSpan(clause, term, term.span);
   }

@@ -1,7 +1,7 @@
 import { CUES } from './line-cues';
 import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from './vocabulary/clause-phrases';
-import { DETERMINERS, REMINDER_WORDS } from './vocabulary/command-phrases';
+import { CALENDAR_DESTINATIONS, DETERMINERS, ITEM_NOUNS, REMINDER_WORDS } from './vocabulary/command-phrases';
 import { RESCHEDULING_PHRASES } from './vocabulary/speech-phrases';
 import { isDaySpan, type Span } from '../../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
@@ -34,7 +34,9 @@ const WEIGHTS = {
 /** With a smaller margin, the other value becomes an alternative instead of title text. */
 const DECISIVE_MARGIN = 2;
 
-function modifiesNoun(terms: readonly Term[], index: number): boolean {
+export const MAX_TASK_TERM_COUNT = 16;
+
+export function modifiesNoun(terms: readonly Term[], index: number): boolean {
   if (getTermText(terms, index + 1) === "'s") return true;
   return isNameTerm(terms[index + 1]) && (index === 0 || DETERMINERS.has(getTermText(terms, index - 1)));
 }
@@ -171,4 +173,12 @@ export function selectTiming(terms: readonly Term[], cues: number): SelectedTimi
   if (selection.reminderSpans.length > 0 && !selection.spans.some(isDaySpan))
     selection.spans.push(...selection.reminderSpans.filter(isDaySpan));
   return selection;
+}
+
+/** The day in "to buy a gift for Friday's party" is the object's, and the task may be earlier. */
+export function datesTaskObject(terms: readonly Term[], index: number): boolean {
+  if (getTermText(terms, index + 1) !== "'s" || !['for', 'to'].includes(getTermText(terms, index - 1))) return false;
+  if (CALENDAR_DESTINATIONS.startsAt(terms, index + 1) || ITEM_NOUNS.startsAt(terms, index - 2)) return false;
+  const taskStart = Math.max(0, index - MAX_TASK_TERM_COUNT);
+  return terms.slice(taskStart, index - 2).some(({ text }) => text === 'to');
 }

@@ -1,5 +1,6 @@
-import { findTitleStart } from './find-title-start';
-import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
+import { findInviteeEnd } from './find-command-end';
+import { findTitleStart, skipDeterminers } from './find-title-start';
+import { followsGap, getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
 import { DETERMINERS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
@@ -10,16 +11,26 @@ export interface TitleTerms {
   remainder: Term[];
   /** How the clause presents the title: by "called", as a command's object, or plainly. */
   feature: 'named' | 'commanded' | 'stated';
+  /** The people in "invite Jo and Al to lunch". */
+  invitees: readonly Term[];
 }
 
 const CLOSING_SYMBOLS = ['"', ']', "'s", '%', '+'];
 const MAX_TRAILING_PHRASE_LENGTH = 4;
+const MAX_COMMAND_LENGTH = 8;
+const NO_TERMS: readonly Term[] = [];
 
 function findTrailingPhraseStart(words: readonly Term[], startIndex: number, endIndex: number): number {
   if (isSymbolTerm(words[endIndex - 1])) {
     const text = getTermText(words, endIndex - 1);
     return CLOSING_SYMBOLS.includes(text) ? endIndex : endIndex - 1;
   }
+  // "Tennis with will".
+  if (
+    getTermText(words, endIndex - 1) === 'will' &&
+    ['with', 'call', 'and', 'meet'].includes(getTermText(words, endIndex - 2))
+  )
+    return endIndex;
   for (let index = Math.max(startIndex, endIndex - MAX_TRAILING_PHRASE_LENGTH); index < endIndex; index++) {
     if (TRAILING_PHRASES.findEnd(words, index) === endIndex) return index;
   }
@@ -66,25 +77,36 @@ function findLiteralTitleStart(words: readonly Term[], titleStart: number): numb
   for (let index = 0; index < words.length; index++) {
     const endIndex = TITLE_INTRODUCERS.findEnd(words, index);
     if (endIndex === index || endIndex === words.length) continue;
-    const followsEvent = endIndex > index + 1 || index <= titleStart || isEventNoun(getTermText(words, index - 1));
+    const followsEvent =
+      endIndex > index + 1 ||
+      index <= titleStart ||
+      followsGap(words, index) ||
+      isEventNoun(getTermText(words, index - 1));
     if (followsEvent) return endIndex;
   }
   return -1;
 }
 
-/** The title stops at a gap unless what follows reads as its continuation. */
-function isRemainderStart(words: readonly Term[], gapIndex: number): boolean {
+/** The title stops at a gap unless what follows reads as its continuation. A task continues up to punctuation. */
+function isRemainderStart(words: readonly Term[], gapIndex: number, isTask: boolean): boolean {
   const wordIndex = getTermText(words, gapIndex) === ',' ? gapIndex + 1 : gapIndex;
   const word = getTermText(words, wordIndex);
   const previousWord = getTermText(words, gapIndex - 1);
   if (TITLE_CONTINUATIONS.has(word) || REDUNDANT_PHRASES.startsAt(words, wordIndex)) return false;
   if (!isNameTerm(words[gapIndex - 1]) && DETERMINERS.has(previousWord)) return false;
+  if (isTask && !isSymbolTerm(words[gapIndex]) && word !== 'instead')
+    return findTitleStart(words.slice(gapIndex, gapIndex + MAX_COMMAND_LENGTH), false).hasCommand;
   return wordIndex > gapIndex || !isEventNoun(word) || isEventNoun(previousWord) || isNameTerm(words[gapIndex + 1]);
 }
 
-function findTitleEnd(words: readonly Term[], gapIndexes: readonly number[], titleStart: number): number {
+function findTitleEnd(
+  words: readonly Term[],
+  gapIndexes: readonly number[],
+  titleStart: number,
+  isTask: boolean,
+): number {
   for (const gapIndex of gapIndexes) {
-    if (gapIndex > titleStart && gapIndex < words.length && isRemainderStart(words, gapIndex)) return gapIndex;
+    if (gapIndex > titleStart && gapIndex < words.length && isRemainderStart(words, gapIndex, isTask)) return gapIndex;
   }
   return words.length;
 }
@@ -105,12 +127,16 @@ export function selectTitleTerms(
 ): TitleTerms {
   const { index: leadEnd, hasCommand } = findTitleStart(words, hasDestination);
   const literalStart = findLiteralTitleStart(words, leadEnd);
-  const startIndex = literalStart < 0 ? leadEnd : literalStart;
-  const endIndex = findTitleEnd(words, gapIndexes, startIndex);
+  const inviteeEnd = hasCommand ? -1 : findInviteeEnd(words, leadEnd);
+  const objectStart = inviteeEnd < 0 ? leadEnd : skipDeterminers(words, inviteeEnd + 1);
+  const startIndex = literalStart < 0 ? objectStart : literalStart;
+  const isTask = hasCommand && getTermText(words, startIndex - 1) === 'to';
+  const isQuoted = literalStart >= 0 && words[startIndex]?.span?.kind === 'quotation';
+  const endIndex = isQuoted ? startIndex + 1 : findTitleEnd(words, gapIndexes, startIndex, isTask);
   const remainder = endIndex < words.length ? trimRemainder(words.slice(endIndex)) : [];
 
   const title = trimEnd(words, startIndex, endIndex);
-  if (literalStart >= 0) return { title, remainder, feature: 'named' };
+  if (literalStart >= 0) return { title, remainder, feature: 'named', invitees: NO_TERMS };
 
   const itemNounIndex = title.findIndex((_term, index) => isItemNoun(title, index, hasCommand));
   if (itemNounIndex >= 0) title.splice(itemNounIndex, 1);
@@ -118,6 +144,7 @@ export function selectTitleTerms(
   return {
     title: moveAttendeesLast(removeRedundantWords(title), startIndex > 0 ? words[startIndex - 1] : undefined),
     remainder,
-    feature: hasCommand ? 'commanded' : 'stated',
+    feature: hasCommand || inviteeEnd >= 0 ? 'commanded' : 'stated',
+    invitees: inviteeEnd < 0 ? NO_TERMS : words.slice(leadEnd + 1, inviteeEnd),
   };
 }

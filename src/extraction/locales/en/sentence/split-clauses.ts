@@ -11,7 +11,9 @@ function endsSentence(lineText: string, previous: Term | undefined, term: Term, 
   if (term.text !== '.') return term.text === '!' || term.text === '?' || (term.text === ';' && next.start > term.end);
   if (previous?.isTiming && lineText[previous.end - 1] === 'm' && !next.token.isCapitalized) return false;
   const followsInitial = previous?.span === null && hasCategory(previous.token, 'letter') && isNameTerm(next);
-  return next.start > term.end && !followsInitial && previous?.text !== '.';
+  // A space can detach the period of an abbreviation: "Dr . Lee".
+  const followsAbbreviation = previous?.span === null && hasCategory(previous.token, 'abbreviation');
+  return next.start > term.end && !followsInitial && !followsAbbreviation && previous?.text !== '.';
 }
 
 /** Returns the index of the clause that the words at `index` announce, or -1. A comma stays with the earlier clause. */

@@ -70,6 +70,8 @@ function findBoundary(
     return -1;
   if (!hasTitleText(terms, current.endIndex, next.startIndex))
     return repeatsTime && repeatsDay && next.startIndex === current.endIndex ? next.startIndex : -1;
+  // The time in "the 3 pm delivery" modifies the words after it.
+  if (DETERMINERS.has(getTermText(terms, current.startIndex - 1))) return -1;
   if (TITLE_CONTINUATIONS.has(getTermText(terms, current.endIndex)) || !isNameTerm(terms[current.endIndex])) return -1;
   return hasLeadingTitle ? current.endIndex : next.startIndex;
 }

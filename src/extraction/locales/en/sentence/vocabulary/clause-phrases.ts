@@ -6,6 +6,7 @@ export const CLAUSE_STARTERS = definePhrases(
   '(and|but|so|,|as|since|and then) i|we|it|its|he|she|they|there|you|that',
   "(it 's|it is|it 'll|it will|it starts|it ends|it should|it lasts|that 's|which is|which will|because|- -|please|thanks|thank you|hopefully|so that)",
   '(can|could|would|will) you',
+  "so|but|, (let 's|lets)",
   "(don't|do not) (forget|let me)",
   'remind|alert|notify|warn|ping me|us',
   '(and|,|then|and then|and also) (remind|alert|notify|invite|need it|make sure|remember|be sure|show me|mark me|make it|set my|let me know|give me|send me)',
@@ -26,8 +27,11 @@ export const WEAK_CONJUNCTIONS = definePhrases('(,|and|, and|&|but|, but|•)');
 /** Words that introduce a date or time and leave the title with it. */
 export const TIMING_PREPOSITIONS =
   defineWords(`on at @ for from by in to of the a an this around about between during until
-  before after starting starts start beginning begins commencing landing lands repeating repeats repeat recurring like say maybe
+  before after starting starts start beginning begins commencing lasting either under landing lands repeating repeats repeat recurring like say maybe
   approximately exactly - , : [ • /`);
+
+/** Participles that link a noun to its time: "a flight leaving at 6". */
+export const TIMING_PARTICIPLES = defineWords('leaving departing arriving occurring running');
 
 /** After a date, time or place, the title resumes only with one of these words. */
 export const TITLE_CONTINUATIONS = defineWords(
@@ -40,14 +44,15 @@ export const TRAILING_PHRASES = definePhrases(
   '(held|scheduled|planned|confirmed|booked|added|put|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   'as a|an? new|recurring|calendar? event|appointment|reminder',
-  '(starts|begins|runs|falls|meets|will start|will begin|will run|will meet)',
-  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|cheers|to go|to attend)',
+  '(starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
+  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on there|in there|cheers|to go|to attend|add that|add this|add the event)',
 );
 
 /** Words that add nothing inside a title. The last word of each phrase stays. */
 export const REDUNDANT_PHRASES = definePhrases(
   '(is|are|will be) due|closed|cancelled|canceled|open|off|out|away',
   "(that is|that 's)? (scheduled|booked|planned|arranged|set up) with|for",
+  '(needs to be|has to be|should be|to be) (added|set|set up|scheduled|booked|arranged|created|made) with|for',
   'for me with',
 );
 

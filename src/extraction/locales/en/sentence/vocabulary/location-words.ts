@@ -44,6 +44,12 @@ export const OUTDOOR_PLACE_WORDS = defineWords(
 /** Nouns whose name can continue with "for": "Center for Dance". */
 export const INSTITUTION_NOUNS = defineWords('center centre institute school');
 
+/** Nouns after "in" that hold entries or messages: "in my family group". */
+export const CONTAINER_NOUNS = defineWords('group chat list app folder account phone');
+
+/** Phrases that follow a place's name without being part of it. */
+export const ROUTE_PHRASES = definePhrases('on my|the|our|your way');
+
 export const PLACE_PREPOSITIONS = definePhrases('at|@|in|on|via|over');
 
 export const PLACEMENT_PHRASES = definePhrases('to put|place|leave|keep|throw|deposit|pack');

@@ -1,5 +1,10 @@
+import type { PhraseSet } from '../../../../grammar/phrase-set';
 import { definePhrases } from '../../../../grammar/phrase-set';
 import { defineWords } from '../../../../grammar/word-set';
+
+const SUBJECT = "i|we|he|she|they|it? should|will|'ll?";
+const ARRIVE = 'arrive|arrives|arriving';
+const LEAVE = 'leave|leaves|leaving|depart|departs|departing';
 
 /** Times that depend on the speaker's routine or on the sun. */
 export const VAGUE_TIMES = definePhrases(
@@ -23,18 +28,35 @@ export const VAGUE_ENDS = definePhrases(
 
 /** A clause with no other title states the end of the event before it: "..., done at 4". */
 export const END_TITLES = definePhrases(
-  '(end|ends|ending|done|over|finish|finished|back|return|returning|get off)',
-  'i|we? come|coming|get|getting|fly home|back',
+  `${SUBJECT} (end|ends|ending|done|over|be done|be over|finish|finishes|finishing|finished|wrap up|wraps up|wrapping up|last day)`,
+  `${SUBJECT} (back|be back|be home|return|returns|returning)`,
+  `${SUBJECT} get|gets|getting|lets off|out`,
+  `${SUBJECT} come|comes|coming|get|gets|getting|go|goes|going|fly|flies|flying|drive|driving|head|heading|return|returning home|back`,
+);
+
+/** Verbs that state the end of an event when their counterpart states its start. */
+export const PAIRED_VERBS: [start: PhraseSet, end: PhraseSet][] = [
+  [
+    definePhrases('(check in|check - in|checkin|checking in)'),
+    definePhrases(`${SUBJECT} (check out|check - out|checkout|checking out)`),
+  ],
+  [definePhrases('open|opens|opening'), definePhrases(`${SUBJECT} close|closes|closing`)],
+  [definePhrases(`${ARRIVE}|come|comes|coming`), definePhrases(`${SUBJECT} ${LEAVE}`)],
+  [definePhrases(`${LEAVE}|flight|train`), definePhrases(`${SUBJECT} ${ARRIVE}|land|lands|landing`)],
+];
+
+/** A clause with no other title says how to reach the event before it: "..., be there by 1:45". */
+export const TRAVEL_TITLES = definePhrases(
+  `${SUBJECT} (arrive|be there|get there|show up|leave|leave home|leave the house)`,
 );
 
 /** Phrases that ask for a reminder indirectly. */
 export const INTENTIONS = definePhrases('need|have|want|got to', 'forget|remember|must|gotta');
 
+export const TASK_REQUESTS = definePhrases('(remind me|reminder) to');
+
 /** Words that link a reminder's time to its task. */
 export const TASK_LINKS = defineWords('to about of that');
-
-export const CHECK_IN_TITLES = definePhrases('(check in|check - in|checkin)');
-export const CHECK_OUT_TITLES = definePhrases('(check out|check - out|checkout)');
 
 /** Words that limit a series. Outside a span, they show a limit that the grammar has not read. */
 export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during');

@@ -1,0 +1,49 @@
+import type { Surroundings } from './latent-span-checks';
+import { TIMER_WORDS } from './vocabulary/command-phrases';
+import type { Span, SpanOf } from '../../../grammar/span';
+import { getTokenText, type Token } from '../../../grammar/token';
+
+function reinterpretDuration(
+  tokens: readonly Token[],
+  span: SpanOf<'duration'>,
+  isOnlySpan: boolean,
+  { hasTime }: Surroundings,
+): Span {
+  const value = span.value.amount;
+  const previousWord = getTokenText(tokens, span.startIndex - 1);
+  const earlierWord = getTokenText(tokens, span.startIndex - 2);
+  if (previousWord === 'before' && earlierWord === 'me') {
+    const startIndex = span.startIndex - 1;
+    return {
+      ...span,
+      kind: 'leadTime',
+      value,
+      isLatent: false,
+      startIndex,
+      start: (tokens[startIndex] as Token).start,
+    };
+  }
+  if (!TIMER_WORDS.has(previousWord === 'me' ? earlierWord : previousWord)) return span;
+  if (isOnlySpan && !span.isLatent) return { ...span, kind: 'relativeTime', value };
+  return hasTime && tokens[span.endIndex]?.kind !== 'word'
+    ? { ...span, kind: 'leadTime', value, isLatent: false }
+    : span;
+}
+
+/**
+ * Settles what each length in a reminder request measures, in place. Without another timing, "a reminder for 20
+ * minutes" and "a 20 minute reminder" count from now. With a time, they and "before 20 minutes" are lead times.
+ */
+export function reinterpretLengths(tokens: readonly Token[], spans: Span[], surroundings: Surroundings): void {
+  spans.forEach((span, index) => {
+    if (span.kind === 'duration' && span.value.unit === 'minute') {
+      spans[index] = reinterpretDuration(tokens, span, spans.length === 1, surroundings);
+    } else if (
+      span.kind === 'leadTime' &&
+      spans.length === 1 &&
+      TIMER_WORDS.has(getTokenText(tokens, span.endIndex - 1))
+    ) {
+      spans[index] = { ...span, kind: 'relativeTime' };
+    }
+  });
+}

@@ -1,0 +1,67 @@
+import { extractAllEvents, extractOnlyEvent } from '../../../test/support/extract-text';
+
+test.each([
+  ['remimd me to buy twine on Friday', 'Buy twine'],
+  ['Shedule a fitting on Friday', 'Fitting'],
+  ['Text Ines a reminder about the recital on Friday', 'Recital'],
+  ['Is there a way you can put a call with Ines on Friday', 'Call with Ines'],
+  ['Computer add lunch with Ines on Friday', 'Lunch with Ines'],
+  ['Label Friday as packing day', 'Packing day'],
+  ['Show me as away for a hearing on Friday', 'Hearing'],
+  ['Invite Ines and Omar to a picnic on Friday', 'Picnic with Ines and Omar'],
+  ['Remind me on Friday to invite Ines to the picnic', 'Invite Ines to the picnic'],
+  ['Attend an event for new parents on Friday', 'Attend an event for new parents'],
+  ['Remind me to ask Omar on Friday if the van is ready', 'Ask Omar if the van is ready'],
+  ['Remind me to call Dr . Osei on Friday .', 'Call Dr. Osei'],
+  ["Remind me to iron a shirt for Friday's interview", "Iron a shirt for Friday's interview"],
+  ["I'm going to the coast on Friday", 'Going to the coast'],
+  ['We fly to Lisbon on Friday', 'Fly to Lisbon'],
+  ['Add a review on Friday, at 3, with Ines', 'Review with Ines'],
+  ['Create an event named Monthly Review on Friday', 'Monthly Review'],
+])('"%s" is one event with the title "%s"', (text, title) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ title, start: expect.stringMatching(/^2027-01-08/), rule: null });
+});
+
+test.each([
+  ['Open Day 1 March 10-4', '2027-03-01T10:00', '2027-03-01T16:00'],
+  ['Fitting 3 / 15 at 9 am', '2027-03-15T09:00', '2027-03-15T10:00'],
+  ['Set a 20 minute reminder to drain the pasta', '2027-01-07T10:20', '2027-01-07T11:20'],
+  ['Remind me before ten minutes of the call at 4 pm', '2027-01-07T16:00', '2027-01-07T17:00'],
+  ['Remind me a week before June 5 to buy a gift', '2027-05-29', '2027-05-29'],
+  ['Ask about the 3 pm delivery tomorrow at 9 am', '2027-01-08T09:00', '2027-01-08T10:00'],
+  ['I skipped choir yesterday so add it tomorrow', '2027-01-08', '2027-01-08'],
+  ['Away for 3 days from Monday', '2027-01-11', '2027-01-13'],
+  ['Regatta the first weekend in May', '2027-05-01', '2027-05-02'],
+  ['Regatta on the weekend of March 12', '2027-03-13', '2027-03-14'],
+  ['Omar arrives Friday and leaves Tuesday', '2027-01-08', '2027-01-12'],
+  ['The fair opens Friday at 5 and closes Sunday at 10 pm', '2027-01-08T17:00', '2027-01-10T22:00'],
+  ['Flight leaving at 6 am and arriving at 9 am on Monday', '2027-01-11T06:00', '2027-01-11T09:00'],
+  ['Party on Friday at 7 and should wrap up by 11', '2027-01-08T19:00', '2027-01-08T23:00'],
+  ['Vet on Monday at 2, arrive by 1:45', '2027-01-11T14:00', '2027-01-11T15:00'],
+])('"%s" is one event from %s to %s', (text, start, end) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ start, end });
+});
+
+test.each([
+  ['Lock up nightly at 10', '2027-01-07T22:00', 'FREQ=DAILY'],
+  ['Name day every March 3rd', '2027-03-03', 'FREQ=YEARLY'],
+  ['Add the audit on June 2 and make it repeat every year', '2027-06-02', 'FREQ=YEARLY'],
+  ['Read the meter at the start of every month', '2027-02-01', 'FREQ=MONTHLY;BYMONTHDAY=1'],
+  ['Pottery on Mondays for 6 weeks', '2027-01-11', 'FREQ=WEEKLY;BYDAY=MO;COUNT=6'],
+])('"%s" starts at %s with the rule %s', (text, start, rule) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ start, rule });
+});
+
+test('"12 am" is flagged with noon as its alternative', () => {
+  expect(extractOnlyEvent('Lunch tomorrow at 12 am').fields.start).toMatchObject({
+    reason: { code: 'meridiem-ambiguous' },
+    alternatives: [{ start: '2027-01-08T12:00' }],
+  });
+});
+
+test.each([
+  ['The painter starts on Monday and invoices on Wednesday', 'multiple-dates'],
+  ['Vet on Monday and choir on Wednesday', undefined],
+])('both events of "%s" have the reason %s', (text, code) => {
+  expect(extractAllEvents(text).map(({ fields }) => fields.start.reason?.code)).toEqual([code, code]);
+});
