@@ -19,11 +19,11 @@ const IS_UNSAVED = "status IN ('processing', 'review', 'partial')";
 
 /** Reads one row more than a page, which shows whether another page follows. */
 function querySummaryRows(reader: SqlReader, request: ScanPageRequest, terms: SearchTerm[]): Promise<SummaryRow[]> {
-  const condition = request.isUnsavedOnly ? IS_UNSAVED : 'TRUE';
+  const condition = request.isUnsavedOnly ? IS_UNSAVED : null;
   const cursor = request.cursor ?? Number.MAX_SAFE_INTEGER;
   const limit = `LIMIT ${SCAN_PAGE_SIZE + 1}`;
   if (terms.length === 0) {
-    const clauses = `FROM scans WHERE sequence < ? AND ${condition} ORDER BY sequence DESC`;
+    const clauses = `FROM scans WHERE sequence < ? AND ${condition ?? 'TRUE'} ORDER BY sequence DESC`;
     return reader.queryRows(`SELECT ${SUMMARY_COLUMNS} ${clauses} ${limit}`, [cursor]);
   }
   const { sql, parameters } = createSearchClauses(terms, cursor, condition);

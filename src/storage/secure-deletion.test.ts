@@ -4,6 +4,7 @@ import { insertDraft, updateDraft } from './draft-repository';
 import { PAGE_BYTE_COUNT } from './row-padding';
 import { listScans } from './scan-history';
 import { deleteScanRow, insertScan } from './scan-repository';
+import { PARTITION_SCAN_COUNT } from './search/trigram-hashes';
 import { createPageRequest, createTestServices, importScan } from '../../test/support/create-test-services';
 import { createDatabaseFile, openConnection } from '../../test/support/database-files';
 import { createTestDraft, createTestScan } from '../../test/support/event-factories';
@@ -52,9 +53,16 @@ async function insertSecretScan(connection) {
   expect(listRemainingLetters()).toEqual(SECRET_LETTERS);
 }
 
-test('a deleted scan leaves no text in the file, the WAL or the search index', async () => {
+test.each([
+  ['recent', 0],
+  ['archived', PARTITION_SCAN_COUNT],
+])('a deleted %s scan leaves no text in the file, the WAL or the search index', async (_age, newerScanCount) => {
   const connection = await openConnection(file.database);
   await insertSecretScan(connection);
+  await connection.runTransaction(async (transaction) => {
+    for (let index = 0; index < newerScanCount; index += 1)
+      await insertScan(transaction, createTestScan({ id: `newer-${index}`, rawText: 'Concert' }));
+  });
   await connection.runTransaction((transaction) => deleteScanRow(transaction, 'scan'));
 
   expect(listRemainingLetters()).toEqual([]);
@@ -98,10 +106,10 @@ test('every table keeps user text off its b-tree pages', async () => {
   );
   expect([...new Set(pagesWithText.map(({ name, pagetype }) => `${name} ${pagetype}`))]).toEqual([
     'calendar_entries overflow',
-    'draft_search_content overflow',
+    'draft_texts overflow',
     'drafts overflow',
     'pending_operations overflow',
     'scans overflow',
-    'source_search_content overflow',
+    'source_texts overflow',
   ]);
 });

@@ -1,9 +1,8 @@
 import { listIndexPhrases } from './search-text';
 import { hashTrigrams } from './trigram-hashes';
-import { PAGE_BYTE_COUNT } from '../row-padding';
 import type { Transaction } from '../sql';
 
-type SearchTable = 'source_search' | 'draft_search';
+type TextTable = 'source_texts' | 'draft_texts';
 
 /** SQL expression over `drafts`. */
 export const DRAFT_SEARCH_FIELDS = 'concat_ws(char(10), title, location_name, address, notes)';
@@ -13,27 +12,30 @@ async function queryText(transaction: Transaction, sql: string, scanSequence: nu
   return row?.text ?? '';
 }
 
-function getIndexText(transaction: Transaction, table: SearchTable, scanSequence: number): Promise<string> {
-  return queryText(transaction, `SELECT text FROM ${table} WHERE rowid = -CAST(? AS INTEGER)`, scanSequence);
+function getIndexText(transaction: Transaction, table: TextTable, scanSequence: number): Promise<string> {
+  return queryText(transaction, `SELECT text FROM ${table} WHERE scan_sequence = ?`, scanSequence);
 }
 
-function writeIndexText(
+async function writeIndexText(
   transaction: Transaction,
-  table: SearchTable,
+  table: TextTable,
   scanSequence: number,
   text: string,
 ): Promise<void> {
-  const sql = `REPLACE INTO ${table} (rowid, padding, text, hashes) VALUES (-CAST(? AS INTEGER), zeroblob(?), ?, ?)`;
-  return transaction.executeSql(sql, [scanSequence, PAGE_BYTE_COUNT, text, hashTrigrams(text)]);
+  // REPLACE would not fire the delete trigger, which erases the previous hashes.
+  await transaction.executeSql(`DELETE FROM ${table} WHERE scan_sequence = ?`, [scanSequence]);
+  if (text === '') return;
+  const sql = `INSERT INTO ${table} (scan_sequence, text, hashes) VALUES (?, ?, ?)`;
+  await transaction.executeSql(sql, [scanSequence, text, hashTrigrams(text).join(' ')]);
 }
 
 /** Resolves to the index text of the scan's raw text. A trigger deletes that row when the raw text changes. */
 async function refreshSourceRow(transaction: Transaction, scanSequence: number): Promise<string> {
-  const storedText = await getIndexText(transaction, 'source_search', scanSequence);
+  const storedText = await getIndexText(transaction, 'source_texts', scanSequence);
   if (storedText !== '') return storedText;
   const rawText = await queryText(transaction, 'SELECT raw_text AS text FROM scans WHERE sequence = ?', scanSequence);
   const text = listIndexPhrases(rawText).join('');
-  if (text !== '') await writeIndexText(transaction, 'source_search', scanSequence, text);
+  if (text !== '') await writeIndexText(transaction, 'source_texts', scanSequence, text);
   return text;
 }
 
@@ -49,8 +51,8 @@ async function refreshDraftRow(transaction: Transaction, scanSequence: number, s
     await transaction.executeSql('UPDATE drafts SET index_text = ? WHERE id = ?', [addedPhrases.join(''), draft.id]);
   }
   const text = await queryText(transaction, `SELECT group_concat(index_text, '') AS text ${fromDrafts}`, scanSequence);
-  const storedText = await getIndexText(transaction, 'draft_search', scanSequence);
-  if (text !== storedText) await writeIndexText(transaction, 'draft_search', scanSequence, text);
+  const storedText = await getIndexText(transaction, 'draft_texts', scanSequence);
+  if (text !== storedText) await writeIndexText(transaction, 'draft_texts', scanSequence, text);
 }
 
 export async function refreshSearchRows(transaction: Transaction, scanSequence: number): Promise<void> {

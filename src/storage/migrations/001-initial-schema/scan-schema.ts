@@ -1,7 +1,6 @@
-import { PADDING_COLUMN } from '../row-padding';
-import { SYNC_SCHEMA } from '../sync/sync-schema';
+import { PADDING_COLUMN } from '../../row-padding';
 
-export const INITIAL_SCHEMA = `
+export const SCAN_SCHEMA = `
 CREATE TABLE scans (
   sequence INTEGER PRIMARY KEY AUTOINCREMENT,
   id TEXT NOT NULL UNIQUE,
@@ -62,13 +61,6 @@ CREATE INDEX drafts_by_scan ON drafts (scan_id);
 
 CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
 
--- The rowid of a search row is the negated sequence of its scan: FTS5 reads and edits its lowest rowids fastest.
-CREATE VIRTUAL TABLE source_search USING fts5 (padding UNINDEXED, text UNINDEXED, hashes, detail = none, columnsize = 0);
-CREATE VIRTUAL TABLE draft_search USING fts5 (padding UNINDEXED, text UNINDEXED, hashes, detail = none, columnsize = 0);
--- Erasing a hash seeks in every segment and rewrites a page, so segments are merged early and pages are small.
-INSERT INTO source_search (source_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 2), ('pgsz', 250);
-INSERT INTO draft_search (draft_search, rank) VALUES ('secure-delete', 1), ('crisismerge', 2), ('pgsz', 250);
-
 -- Scans whose derived data must be recomputed before the open transaction commits. Empty between transactions.
 CREATE TABLE stale_scans (sequence INTEGER PRIMARY KEY) STRICT;
 
@@ -79,13 +71,11 @@ CREATE TRIGGER scan_updated AFTER UPDATE OF status, raw_text ON scans BEGIN
   INSERT INTO stale_scans VALUES (new.sequence) ON CONFLICT DO NOTHING;
 END;
 CREATE TRIGGER scan_text_changed AFTER UPDATE OF raw_text ON scans WHEN old.raw_text != new.raw_text BEGIN
-  DELETE FROM source_search WHERE rowid = -new.sequence;
+  DELETE FROM source_texts WHERE scan_sequence = new.sequence;
   UPDATE drafts SET index_text = NULL WHERE scan_id = new.id;
 END;
 CREATE TRIGGER scan_deleted AFTER DELETE ON scans BEGIN
   INSERT INTO stale_scans VALUES (old.sequence) ON CONFLICT DO NOTHING;
-  DELETE FROM source_search WHERE rowid = -old.sequence;
-  DELETE FROM draft_search WHERE rowid = -old.sequence;
 END;
 
 CREATE TRIGGER draft_inserted AFTER INSERT ON drafts BEGIN
@@ -100,4 +90,4 @@ END;
 CREATE TRIGGER draft_deleted AFTER DELETE ON drafts BEGIN
   INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = old.scan_id ON CONFLICT DO NOTHING;
 END;
-${SYNC_SCHEMA}`;
+`;

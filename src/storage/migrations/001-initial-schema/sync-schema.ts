@@ -1,4 +1,4 @@
-import { PADDING_COLUMN } from '../row-padding';
+import { PADDING_COLUMN } from '../../row-padding';
 
 export const SYNC_SCHEMA = `
 -- The calendar entries of each saved draft, with their last synchronized content.
