@@ -4,6 +4,8 @@ import { test } from './support/fixtures';
 import {
   listAccessibilityViolations,
   listClippedText,
+  listOverlappingText,
+  listSmallControls,
   setTextScale,
   waitForTransitions,
 } from './support/layout-checks';
@@ -24,13 +26,19 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-test('no text is clipped at a width of 320 points, at 100% and 200% text size', async ({ app, page }) => {
+test('at a width of 320 points and at 100% and 200% text size, text is legible and controls have 44 points', async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await traverseScreens(app, async (screenName) => {
     for (const scale of [2, 1]) {
       await setTextScale(page, scale);
       await waitForTransitions(page);
-      expect.soft(await listClippedText(page), `${screenName} at scale ${scale}`).toEqual([]);
+      const description = `on ${screenName} at scale ${scale}`;
+      expect.soft(await listClippedText(page), `Clipped text ${description}`).toEqual([]);
+      expect.soft(await listOverlappingText(page), `Overlapping text ${description}`).toEqual([]);
+      expect.soft(await listSmallControls(page, 44), `Small controls ${description}`).toEqual([]);
     }
   });
 });

@@ -53,7 +53,7 @@ test('one last day bounds every series of a timetable', async ({ app, page }) =>
     ]),
   );
   await app.getButton('Set last day').click();
-  await page.getByTestId('react-native-paper-dates-day-2027-8-30').click();
+  await app.selectChoice('Thursday, September 30');
   await expect(app.getText('When does this timetable end?')).toBeHidden();
   await app.saveToCalendar('Save All');
   const occurrenceDays = await app.listOccurrenceDays();

@@ -62,6 +62,52 @@ export function listClippedText(page: Page): Promise<string[]> {
   });
 }
 
+/** Lists the pairs of texts or icons that are drawn over each other, in the top dialog or else on the screen. */
+export function listOverlappingText(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const layer = [...document.querySelectorAll('main, [role=dialog]')].at(-1) as Element;
+    const boxes: { node: Node; left: number; right: number; top: number; bottom: number }[] = [];
+    const walker = document.createTreeWalker(layer, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      if (!node.parentElement?.checkVisibility({ opacityProperty: true })) continue;
+      // The snackbar covers the content by design.
+      if (node.parentElement.closest('[role=status]')) continue;
+      const range = document.createRange();
+      range.selectNode(node);
+      const inset = parseFloat(getComputedStyle(node.parentElement).fontSize) / 6;
+      for (let { left, right, top, bottom } of range.getClientRects()) {
+        for (let element: HTMLElement | null = node.parentElement; element; element = element.parentElement) {
+          if (getComputedStyle(element).overflow === 'visible') continue;
+          const clip = element.getBoundingClientRect();
+          [left, top] = [Math.max(left, clip.left), Math.max(top, clip.top)];
+          [right, bottom] = [Math.min(right, clip.right), Math.min(bottom, clip.bottom)];
+        }
+        boxes.push({ node, left: left + inset, right: right - inset, top: top + inset, bottom: bottom - inset });
+      }
+    }
+    return boxes.flatMap((box, index) =>
+      boxes
+        .slice(index + 1)
+        .filter(({ node, left, right }) => node !== box.node && Math.max(left, box.left) < Math.min(right, box.right))
+        .filter(({ top, bottom }) => Math.max(top, box.top) < Math.min(bottom, box.bottom))
+        .map(({ node }) => `${box.node.textContent} / ${node.textContent}`),
+    );
+  });
+}
+
+/** Lists the visible buttons and radio buttons that are narrower or lower than `minSize`. */
+export function listSmallControls(page: Page, minSize: number): Promise<string[]> {
+  const controls = page.locator('main').locator('button, [role=button], [role=radio]').filter({ visible: true });
+  return controls.evaluateAll(
+    (elements: HTMLElement[], size) =>
+      elements
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < size)
+        .map(({ ariaLabel, textContent }) => ariaLabel ?? textContent),
+    minSize,
+  );
+}
+
 const TRANSITION_MILLISECONDS = 500;
 
 /** The app animates from JavaScript, so the page reports no end of a transition. */

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 
 import { getString } from '../../i18n/get-string';
 import type { RecordingResult } from '../../services/speech/speech-service';
 import { Icon } from '../../ui/components/icon';
 import { IconButton } from '../../ui/components/icon-button';
 import { Surface } from '../../ui/components/surface';
+import { TextInput } from '../../ui/components/text-input';
 import { Dialog } from '../../ui/dialogs/dialog';
 import { useRecorder } from '../../ui/speech/use-recorder';
 import { type SpeechProblemProps, useSpeechProblem } from '../../ui/speech/use-speech-problem';
@@ -28,7 +29,7 @@ interface SearchFieldProps {
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
   const { status, startRecording, stopRecording } = useRecorder();
   const [problemStatus, setProblemStatus] = useState<RecordingResult['status'] | null>(null);
   const isRecording = status !== 'idle';
@@ -54,16 +55,14 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={getString('home.search')}
+        label={getString('home.search')}
         placeholder={getString(isRecording ? 'home.listening' : 'home.search')}
-        placeholderTextColor={colors.secondaryText}
-        cursorColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         value={query}
         onChangeText={onChangeQuery}
-        style={[styles.input, { color: colors.text }]}
+        style={styles.input}
       />
       {query !== '' && !isRecording && (
         <IconButton
@@ -105,7 +104,5 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: SPACING.small,
     fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, TextInput } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import type { SourceSpan } from '../../domain/source-document';
 import { getString } from '../../i18n/get-string';
 import { Surface } from '../../ui/components/surface';
+import { TextInput } from '../../ui/components/text-input';
 import { splitTextBySpans } from '../../ui/text-segments';
 import { SPACING, useColors } from '../../ui/theme';
 
@@ -37,17 +38,15 @@ export function HighlightedInput({ text, spans, onChangeText }: HighlightedInput
         </Text>
       )}
       <TextInput
-        aria-label={getString('textEntry.label')}
+        label={getString('textEntry.label')}
         placeholder={placeholder}
-        placeholderTextColor={colors.secondaryText}
-        cursorColor={colors.primary}
         autoFocus
         multiline
         scrollEnabled={spans === null}
         textBreakStrategy="simple"
         value={text}
         onChangeText={onChangeText}
-        style={[StyleSheet.absoluteFill, styles.text, styles.input, { color: colors.text }]}
+        style={[StyleSheet.absoluteFill, styles.text, styles.input]}
       />
     </Surface>
   );
@@ -59,5 +58,5 @@ const styles = StyleSheet.create({
   text: { padding: SPACING.large, paddingTop: SPACING.large, fontSize: 18, lineHeight: 26 },
   // Android reads the keyword `transparent`, the integer 0, as an unset color.
   transparent: { color: '#FFFFFF00' },
-  input: { verticalAlign: 'top', outlineStyle: 'solid', outlineWidth: 0 },
+  input: { verticalAlign: 'top' },
 });

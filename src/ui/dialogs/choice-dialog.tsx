@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Dialog } from './dialog';
-import { getString } from '../../i18n/get-string';
+import { createCancelAction, Dialog } from './dialog';
 import { Icon } from '../components/icon';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
@@ -44,12 +43,7 @@ export function ChoiceDialog<Value>({
   }
 
   return (
-    <Dialog
-      title={title}
-      message={message}
-      onDismiss={onDismiss}
-      actions={[{ label: getString('common.cancel'), variant: 'neutral', onPress: onDismiss }]}
-    >
+    <Dialog title={title} message={message} onDismiss={onDismiss} actions={[createCancelAction(onDismiss)]}>
       <View role="radiogroup" aria-label={title}>
         {choices.map(({ value, label, description, leading }, index) => (
           <Touchable

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from './dialog';
-import { getString } from '../../i18n/get-string';
+import { createCancelAction, Dialog } from './dialog';
 
 interface ConfirmationDialogProps {
   title: string;
@@ -18,7 +17,7 @@ export function ConfirmationDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = getString('common.cancel'),
+  cancelLabel,
   onConfirm,
   onDismiss,
 }: ConfirmationDialogProps): ReactElement {
@@ -33,7 +32,7 @@ export function ConfirmationDialog({
       message={message}
       onDismiss={onDismiss}
       actions={[
-        { label: cancelLabel, variant: 'neutral', onPress: onDismiss },
+        createCancelAction(onDismiss, cancelLabel),
         { label: confirmLabel, variant: 'destructive', onPress: confirmAction },
       ]}
     />

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { DialogModal } from './dialog-modal';
+import { getString } from '../../i18n/get-string';
 import { Button, type ButtonProps } from '../components/button';
 import { Text } from '../components/text';
 import { RADIUS, SPACING, useColors } from '../theme';
@@ -14,11 +15,17 @@ interface DialogProps {
   actions: ButtonProps[];
   /** Called for the backdrop and the system's back action. */
   onDismiss: () => void;
+  /** On a narrow window, it takes precedence over the margins. */
+  minWidth?: number;
   children?: ReactNode;
 }
 
+export function createCancelAction(onPress: () => void, label: string = getString('common.cancel')): ButtonProps {
+  return { label, variant: 'neutral', onPress };
+}
+
 /** Visible while mounted. `children` render in a portal, outside the contexts of the navigator and the screen. */
-export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ title, message, actions, onDismiss, minWidth, children }: DialogProps): ReactElement {
   const colors = useColors();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
@@ -27,7 +34,7 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
       onDismiss={onDismiss}
       dialogStyle={styles.dialog}
       style={[styles.modal, { paddingBottom: SPACING.large + keyboardHeight }]}
-      contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
+      contentContainerStyle={[styles.container, { minWidth, backgroundColor: colors.surface }]}
     >
       {/* On iOS, a bounce would cancel a drag inside the dialog. */}
       <ScrollView tabIndex={0} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">

@@ -5,12 +5,12 @@ import { validateDraft } from '../../../domain/draft-validation';
 import { createTextChanges, type TextProperty } from '../../../domain/edits/text-edits';
 import type { EventContent, EventDraft } from '../../../domain/event-draft';
 import { getString } from '../../../i18n/get-string';
-import { Dialog } from '../../../ui/dialogs/dialog';
+import { createCancelAction, Dialog } from '../../../ui/dialogs/dialog';
 import { RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { findSharedValue } from '../arrays';
 import { Notice } from '../components/notice';
+import { FieldInput } from '../form/field-input';
 import { formatError } from '../form/format-error';
-import { PlainTextInput } from '../form/plain-text-input';
 import { useReview } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 
@@ -43,7 +43,7 @@ export function BulkTextDialog({ title, drafts, fields, onDismiss }: BulkTextDia
       title={title}
       onDismiss={onDismiss}
       actions={[
-        { label: getString('common.cancel'), variant: 'neutral', onPress: onDismiss },
+        createCancelAction(onDismiss),
         {
           label: getString('review.bulk.apply', { count: drafts.length }),
           isDisabled: error !== undefined || Object.keys(changes).length === 0,
@@ -53,7 +53,7 @@ export function BulkTextDialog({ title, drafts, fields, onDismiss }: BulkTextDia
     >
       <View style={styles.fields}>
         {fields.map((field) => (
-          <PlainTextInput
+          <FieldInput
             key={field}
             autoFocus={field === fields[0]}
             label={getString(`review.fields.${field}`)}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
-import { PlainTextInput } from './plain-text-input';
+import { FieldInput } from './field-input';
 import { useAlternatives } from './use-alternatives';
 import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/edits/text-edits';
 import { getString } from '../../../i18n/get-string';
@@ -42,7 +42,7 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
     <FieldFrame draft={draft} field={field} error={error} suggestions={suggestions}>
       <View style={styles.row}>
         {!isTitle && <View style={styles.icon}>{icon && <Icon name={icon} />}</View>}
-        <PlainTextInput
+        <FieldInput
           multiline
           scrollEnabled={false}
           {...(field !== 'notes' && SINGLE_PARAGRAPH_PROPS)}
