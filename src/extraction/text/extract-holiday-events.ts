@@ -5,6 +5,7 @@ import { parseTokens } from '../grammar/parse-line';
 import { confirmSpan, isDaySpan, isHolidaySpan } from '../grammar/span';
 import { CUES } from '../locales/en/sentence/line-cues';
 import type { ExtractedEvent, ExtractionContext } from '../types';
+import { hasTitle } from './group-statements';
 
 /**
  * Dates a lone statement without a day by the holiday that starts or ends its title, or returns `null`.
@@ -14,16 +15,20 @@ export function extractHolidayEvents(
   statements: readonly Statement[],
   context: ExtractionContext,
 ): ExtractedEvent[] | null {
-  const statement = statements[0];
-  if (statement === undefined || statements.length > 1 || !(statement.clause.cues & CUES.holiday)) return null;
+  if (!((statements[0]?.clause.cues ?? 0) & CUES.holiday)) return null;
+  const [statement, otherStatement] = statements.filter(
+    (candidate) => hasTitle(candidate) || candidate.clause.timingSpans.length > 0,
+  );
+  if (statement === undefined || otherStatement !== undefined) return null;
   const { timingSpans, titleTerms } = statement.clause;
   if (timingSpans.some((span) => isDaySpan(span) || span.kind === 'relativeTime')) return null;
   const tokens = titleTerms.title.map(({ token }) => token);
   const holiday = parseTokens(tokens, statement.line.lineIndex).find(isHolidaySpan);
   if (holiday === undefined || (holiday.startIndex > 0 && (holiday.endIndex < tokens.length || timingSpans.length > 0)))
     return null;
+  const clause = { ...statement.clause, timingSpans: [confirmSpan(holiday), ...timingSpans] };
   const events = createEvents(
-    [{ ...statement, clause: { ...statement.clause, timingSpans: [confirmSpan(holiday), ...timingSpans] } }],
+    statements.map((other) => (other === statement ? { ...statement, clause } : other)),
     context,
     {},
   );

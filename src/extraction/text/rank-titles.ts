@@ -1,10 +1,11 @@
 import { hasTitle, type StatementGroup } from './group-statements';
 import { isDayOff } from './list-anchors';
 import type { Statement } from './read-line';
-import { getTermText } from '../grammar/terms';
+import { getTermText, type Term } from '../grammar/terms';
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { INCIDENTAL_PHRASES, NON_TITLE_STARTERS } from '../locales/en/sentence/vocabulary/clause-phrases';
+import { GENERIC_EVENT_NOUNS } from '../locales/en/sentence/vocabulary/command-phrases';
 import { BOILERPLATE_HEADINGS } from '../locales/en/sentence/vocabulary/line-labels';
 import { END_TITLES } from '../locales/en/sentence/vocabulary/timing-phrases';
 import { addFeature, insertRanked, type Score } from '../scoring';
@@ -21,6 +22,10 @@ const TITLE_WEIGHTS = {
   stated: 0,
   besideTiming: 2,
   eventNoun: 2,
+  /** A later sentence presents it: "It is a fitting". */
+  introduced: 2,
+  /** Only "meeting" or "appointment". */
+  generic: -2,
   first: 1,
   long: -2,
   /** Starts with a pronoun or a preposition. */
@@ -64,6 +69,9 @@ function scoreStatement(
   if (feature === 'commanded') addFeature(candidate, 'commanded');
   if (isAnchor) addFeature(candidate, 'besideTiming');
   if (hasEventNoun) addFeature(candidate, 'eventNoun');
+  const previousWord = getTermText(clause.terms, clause.terms.indexOf(title[0] as Term) - 1);
+  if (isAnchor && !isFirst && (previousWord === 'a' || previousWord === 'an')) addFeature(candidate, 'introduced');
+  if (title.length === 1 && GENERIC_EVENT_NOUNS.has(getTermText(title, 0))) addFeature(candidate, 'generic');
   if (title.length > MAX_SHORT_TITLE_TERM_COUNT) addFeature(candidate, 'long');
   if (NON_TITLE_STARTERS.has(getTermText(title, 0))) addFeature(candidate, 'fragment');
   if (!isAnchor && !hasEventNoun && (clause.address !== null || (lastTerm !== undefined && isPlaceTerm(lastTerm))))
@@ -79,7 +87,7 @@ function scoreStatement(
 /** Returns the statements that could name the event, best first. */
 export function rankTitles({ statements, anchors }: StatementGroup, hasOtherEvents: boolean): TitleCandidate[] {
   const titledStatements = statements.filter(
-    (statement) => hasTitle(statement) && !(statements.length > 1 && isDayOff(statement.clause.titleTerms.title)),
+    (statement) => hasTitle(statement) && (statement === anchors[0] || !isDayOff(statement.clause.titleTerms.title)),
   );
   const firstStatement = titledStatements[0];
   if (firstStatement === undefined) return [];

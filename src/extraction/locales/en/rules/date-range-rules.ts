@@ -8,6 +8,7 @@ import { createCalendarDate, createDayOffset, type DateExpression, type DateRang
 
 const RELATIVE_MONTHS = definePhrases('of|in? this|next month');
 
+const PHRASAL_NOUNS = definePhrases('walk|read|drive through');
 const MAX_RANGE_TOKEN_COUNT = 12;
 
 function startsDay(token: Token): boolean {
@@ -153,7 +154,9 @@ export const createDateRangeRules = (): Rule[] => [
     category: 'endDate',
     pattern: '(until|up until|through|end date|to :|arrive :|arrives :) on|:? <date>',
     createValue: keepValue,
+    isApplicable: (tokens, startIndex) => !PHRASAL_NOUNS.startsAt(tokens, startIndex - 1),
     examples: ['until June 5'],
+    counterexamples: ['a walk through tomorrow'],
   }),
   defineRule({
     id: 'ending-date',

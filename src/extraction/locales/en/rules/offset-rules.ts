@@ -27,7 +27,7 @@ export const createOffsetRules = (): Rule[] => [
     pattern: 'later? <relativeDay>',
     createValue: (dayCount) => createDayOffset(dayCount),
     isLatent: (_date, tokens, startIndex, endIndex) =>
-      tokens[startIndex]?.isCapitalized === true &&
+      (tokens[startIndex]?.isCapitalized === true || getTokenText(tokens, endIndex) === 'show') &&
       getTokenText(tokens, startIndex - 1) === 'the' &&
       hasCategory(tokens[endIndex], 'name'),
     examples: ['today', 'later tonight', 'tmrw', 'tomorrrow'],

@@ -1,11 +1,15 @@
 import {
+  AMBIGUOUS_ITEM_NOUNS,
   AMBIGUOUS_VERBS,
   ATTENDANCE_VERBS,
   CALENDAR_VERBS,
+  CANCELLING_VERBS,
   COMMAND_LEADS,
   COMPOUND_NOUNS,
   DETERMINERS,
   EXPLICIT_ITEM_NOUNS,
+  GENERIC_EVENT_NOUNS,
+  GENERIC_EVENTS,
   ITEM_NOUNS,
   RECIPIENT_WORDS,
   REMINDER_REQUESTS,
@@ -13,10 +17,12 @@ import {
   SCHEDULING_VERBS,
   TASK_PARTICLES,
   TITLE_CONNECTORS,
+  TRANSFER_VERBS,
   VAGUE_ITEM_NOUNS,
 } from './vocabulary/command-phrases';
 import { followsGap, getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
+import { TASK_LINKS } from './vocabulary/timing-phrases';
 
 const MAX_OBJECT_LENGTH = 6;
 const MAX_RECIPIENT_LENGTH = 4;
@@ -36,15 +42,16 @@ function hasEventObject(words: readonly Term[], startIndex: number): boolean {
 function findItemEnd(words: readonly Term[], index: number, followsVerb: boolean): number {
   const itemEnd = ITEM_NOUNS.findEnd(words, index);
   if (itemEnd > index) {
+    const noun = getTermText(words, itemEnd - 1);
+    const isAmbiguous = AMBIGUOUS_ITEM_NOUNS.has(noun);
+    if (isAmbiguous && TRANSFER_VERBS.has(getTermText(words, index - 1))) return index;
     const isComplete =
-      followsVerb ||
-      !isNameTerm(words[itemEnd]) ||
-      followsGap(words, itemEnd) ||
-      getTermText(words, itemEnd - 1) === 'reminder';
+      (followsVerb && !isAmbiguous) || !isNameTerm(words[itemEnd]) || followsGap(words, itemEnd) || noun === 'reminder';
     return isComplete ? itemEnd : index;
   }
   const vagueEnd = followsVerb ? VAGUE_ITEM_NOUNS.findEnd(words, index) : index;
-  return isNameTerm(words[vagueEnd]) || isEventNoun(getTermText(words, vagueEnd)) ? index : vagueEnd;
+  const modifiesNoun = isNameTerm(words[vagueEnd]) || isEventNoun(getTermText(words, vagueEnd));
+  return modifiesNoun && !followsGap(words, vagueEnd) ? index : vagueEnd;
 }
 
 /** Returns the index of the word in `links` that ends a short list of people after `index`, or `index` without one. */
@@ -65,18 +72,20 @@ function addressesCalendar(words: readonly Term[], verbIndex: number, verbEnd: n
   // "Label Friday as moving day".
   if (followsGap(words, verbEnd) && SCHEDULING_LINKS.has(getTermText(words, verbEnd))) return true;
   if (verb === 'note') return !isNameTerm(words[verbEnd]) && getTermText(words, verbEnd) !== 'to';
-  if (verb === 'new') return ['meeting', 'appointment'].includes(getTermText(words, verbEnd));
+  if (verb === 'new') return GENERIC_EVENT_NOUNS.has(getTermText(words, verbEnd));
   if (verb === 'put' && !words.slice(verbEnd).some(({ text }) => TASK_PARTICLES.has(text))) return true;
   return (SCHEDULING_VERBS.has(verb) || getTermText(words, verbEnd - 1) === 'me') && hasEventObject(words, verbEnd);
 }
 
-function isImperative(words: readonly Term[], index: number): boolean {
-  return (
-    isNameTerm(words[index]) &&
-    DETERMINERS.has(getTermText(words, index + 1)) &&
-    !followsGap(words, index + 1) &&
-    hasEventObject(words, index + 1)
-  );
+/** Recognizes a command by its object: "buzz me at 4 to ...", "line up a meeting", "list my lesson on the calendar". */
+function findUnlistedVerbEnd(words: readonly Term[], index: number, hasDestination: boolean): number {
+  if (!isNameTerm(words[index]) || followsGap(words, index + 1) || CANCELLING_VERBS.has(getTermText(words, index)))
+    return index;
+  if (getTermText(words, index + 1) === 'me')
+    return followsGap(words, index + 2) && TASK_LINKS.has(getTermText(words, index + 2)) ? index + 2 : index;
+  const hasDeterminer = DETERMINERS.has(getTermText(words, index + 1));
+  if (GENERIC_EVENTS.startsAt(words, index + 1)) return hasDeterminer ? index + 1 : index + 2;
+  return hasDestination && hasDeterminer && hasEventObject(words, index + 1) ? index + 1 : index;
 }
 
 /**
@@ -86,15 +95,16 @@ function isImperative(words: readonly Term[], index: number): boolean {
 export function findCommandEnd(words: readonly Term[], index: number, hasDestination: boolean): number {
   const requestEnd = REMINDER_REQUESTS.findEnd(words, index);
   if (requestEnd > index) return requestEnd;
-  if (getTermText(words, index) === 'remind') return findRecipientEnd(words, index, ['about', 'that', 'of']);
+  if (getTermText(words, index) === 'remind')
+    return followsGap(words, index + 1) ? index + 1 : findRecipientEnd(words, index, ['about', 'that', 'of']);
   const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
   const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
   if (COMPOUND_NOUNS.startsAt(words, index) || getTermText(words, verbEnd) === "'s") return index;
-  // "List my lesson on the calendar".
-  if (verbEnd === index && hasDestination && isImperative(words, index)) return index + 1;
+
   const itemEnd = findItemEnd(words, verbEnd, verbEnd > index);
-  if (itemEnd > verbEnd || calendarVerbEnd > index || verbEnd === index) return itemEnd;
-  return hasDestination || addressesCalendar(words, index, verbEnd) ? verbEnd : index;
+  if (itemEnd > verbEnd || calendarVerbEnd > index) return itemEnd;
+  if (verbEnd > index && (hasDestination || addressesCalendar(words, index, verbEnd))) return verbEnd;
+  return findUnlistedVerbEnd(words, index, hasDestination);
 }
 
 /** Returns the index after "a reminder" in "email Jo a reminder", whose verb need not be listed. */
@@ -131,10 +141,7 @@ export function findDelayedCommandEnd(words: readonly Term[], startIndex: number
   for (let index = startIndex + 1; index < endIndex; index++) {
     let commandEnd = index <= startIndex + MAX_RECIPIENT_LENGTH ? findIndefiniteItemEnd(words, index) : index;
     const previousWord = getTermText(words, index - 1);
-    if (
-      commandEnd === index &&
-      (!startsWithTask || previousWord === ',' || (index === 1 && COMMAND_LEADS.has(previousWord)))
-    )
+    if (commandEnd === index && (!startsWithTask || previousWord === ','))
       commandEnd = findInnerCommandEnd(words, index, startsWithTask);
     if (commandEnd > index) return commandEnd;
   }

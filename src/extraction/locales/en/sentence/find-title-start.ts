@@ -1,9 +1,11 @@
 import { findCommandEnd, findDelayedCommandEnd, skipConnectors } from './find-command-end';
 import {
+  AMBIGUOUS_PREAMBLES,
   COMPOUND_NOUNS,
   DETERMINERS,
   EVENT_INTRODUCERS,
   ITEM_MODIFIERS,
+  ITEM_NOUNS,
   PLAN_VERBS,
   POSSESSIVE_PRONOUNS,
   PREAMBLES,
@@ -40,6 +42,17 @@ function skipAddressee(words: readonly Term[]): number {
   return nameIndex > 0 && isNameTerm(words[nameIndex]) && getTermText(words, nameIndex + 1) === ',' ? nameIndex + 1 : 0;
 }
 
+function skipPreambles(words: readonly Term[]): number {
+  const index = skipPhrases(words, skipAddressee(words), PREAMBLES);
+  if (!AMBIGUOUS_PREAMBLES.has(getTermText(words, index))) return index;
+  const nextIndex = skipPhrases(words, index + 1, PREAMBLES);
+  const startsSentence =
+    nextIndex > index + 1 ||
+    getTermText(words, nextIndex) === 'i' ||
+    (!ITEM_NOUNS.startsAt(words, nextIndex) && findCommandEnd(words, nextIndex, false) > nextIndex);
+  return startsSentence && !isSymbolTerm(words[index + 1]) ? nextIndex : index;
+}
+
 export function skipDeterminers(words: readonly Term[], startIndex: number): number {
   let index = startIndex;
   while (DETERMINERS.has(getTermText(words, index))) index++;
@@ -49,7 +62,8 @@ export function skipDeterminers(words: readonly Term[], startIndex: number): num
 /** The place in "I'm going to the beach" names no event without its verb. */
 function isDestination(words: readonly Term[], index: number): boolean {
   if (getTermText(words, index - 1) !== 'to' || getTermText(words, index - 2) !== 'going') return false;
-  const isNoun = DETERMINERS.has(getTermText(words, index)) || isProperName(words[index]) || index === words.length - 1;
+  const isNoun =
+    DETERMINERS.has(getTermText(words, index)) || isProperName(words[index]) || words[index + 1]?.token.kind !== 'word';
   return isNoun && !words.slice(index, index + MAX_DESTINATION_LENGTH).some(({ text }) => isEventNoun(text));
 }
 
@@ -72,7 +86,7 @@ function isItemModifier(words: readonly Term[], index: number): boolean {
 
 /** Finds the end of "please add a reminder that I have a ...". `words` excludes the timing and "on my calendar". */
 export function findTitleStart(words: readonly Term[], hasDestination: boolean): TitleStart {
-  const commandStart = skipPhrases(words, skipAddressee(words), PREAMBLES);
+  const commandStart = skipPreambles(words);
   let index = findCommandEnd(words, commandStart, hasDestination);
   if (index === commandStart) index = findDelayedCommandEnd(words, commandStart);
   const hasCommand = hasDestination || index > commandStart;

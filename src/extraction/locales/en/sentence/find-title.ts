@@ -4,23 +4,46 @@ import { datesTaskObject, isWeekdayInName } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
 import { TIMING_PARTICIPLES, TIMING_PREPOSITIONS, TITLE_CONTINUATIONS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
-import { PARTICLE_VERBS } from './vocabulary/location-words';
-import { getPreviousWord, getTermText, isNameTerm, type Term } from '../../../grammar/terms';
+import { PARTICLE_VERBS, SEPARABLE_VERBS } from './vocabulary/location-words';
+import { getPreviousWord, getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
+import { hasCategory } from '../../../grammar/token';
 import { isEventNoun } from '../lexicon/event-nouns';
 
-/** Returns whether the last of `words` introduces what follows, unlike the end of "check in" or "Plan A". */
-function endsWithPreposition(words: readonly Term[]): boolean {
+const MAX_PHRASAL_VERB_LENGTH = 5;
+
+/** Returns whether the last of `words` completes a verb: "check in", "turn the oven on". */
+function endsWithParticle(words: readonly Term[], particle: 'in' | 'on'): boolean {
+  if (particle === 'in' && PARTICLE_VERBS.in.has(getPreviousWord(words, words.length - 1))) return true;
+  return words.slice(-MAX_PHRASAL_VERB_LENGTH).some(({ text }) => SEPARABLE_VERBS[particle].has(text));
+}
+
+/** "Tomorrow" and "at 3" take no preposition. */
+function takesPreposition({ token }: Term): boolean {
+  return token.text === 'the' || (token.senses.length > 0 && token.text !== 'in' && !hasCategory(token, 'relativeDay'));
+}
+
+/** Returns whether the last of `words` introduces `next`, unlike the end of "check in" or "Plan A". */
+function endsWithPreposition(words: readonly Term[], next: Term): boolean {
   const index = words.length - 1;
-  const word = getTermText(words, index);
-  if (word === 'in') return !PARTICLE_VERBS.in.has(getPreviousWord(words, index));
-  if (word === 'a') return index === 0 || !isNameTerm(words[index - 1]) || words[index]?.token.isCapitalized === false;
-  return (
-    TIMING_PREPOSITIONS.has(word) ||
-    (TIMING_PARTICIPLES.has(word) &&
-      index > 1 &&
-      isNameTerm(words[index - 1]) &&
-      words.some(({ text }) => isEventNoun(text)))
-  );
+  const { text, token } = words[index] as Term;
+  switch (text) {
+    case 'in':
+      return !endsWithParticle(words, text);
+    case 'on':
+      return takesPreposition(next) || !endsWithParticle(words, text);
+    case 'this':
+      return takesPreposition(next);
+    case 'a':
+      return index === 0 || !token.isCapitalized || isFunctionWord(words[index - 1] as Term);
+    default:
+      if (TIMING_PREPOSITIONS.has(text)) return true;
+      return (
+        TIMING_PARTICIPLES.has(text) &&
+        index > 1 &&
+        isNameTerm(words[index - 1]) &&
+        words.some((word) => isEventNoun(word.text))
+      );
+  }
 }
 
 function belongsToOtherField(terms: readonly Term[], index: number, { isTiming, span }: Term): boolean {
@@ -61,7 +84,8 @@ export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cue
         index = nextIndex;
         continue;
       }
-      while (words.length > lastGapIndex && endsWithPreposition(words)) words.pop();
+      for (let next = term; words.length > lastGapIndex && endsWithPreposition(words, next);)
+        next = words.pop() as Term;
       nextIndex = getTermText(terms, index + 1) === ']' ? index + 2 : index + 1;
     } else if (cues & (CUES.calendarDestination | CUES.reminderRefusal)) {
       nextIndex = CALENDAR_DESTINATIONS.findEnd(terms, index);

@@ -58,8 +58,12 @@ function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surrou
 
 function isDuration(span: SpanOf<'duration'>, { tokens, followsTiming }: Surroundings): boolean {
   const previousWord = getTokenText(tokens, span.startIndex - 1);
-  if (BLOCKING_VERBS.has(previousWord) || getTokenText(tokens, span.endIndex - 1) === 'long') return true;
-  if (VIEWING_VERBS.has(previousWord) || (span.value.unit !== 'minute' && span.value.amount === 1)) return false;
+  if (getTokenText(tokens, span.endIndex - 1) === 'long') return true;
+  // "Block off a week" has a duration, and "add a day trip" has none.
+  if (span.value.unit !== 'minute' && span.value.amount === 1)
+    return BLOCKING_VERBS.has(previousWord) && !hasCategory(tokens[span.endIndex], 'name');
+  if (BLOCKING_VERBS.has(previousWord)) return true;
+  if (VIEWING_VERBS.has(previousWord)) return false;
   if (span.value.unit === 'month' || span.value.unit === 'year' || previousWord === 'at') return false;
   if (hasCategory(tokens[span.endIndex], 'name'))
     return (

@@ -60,7 +60,8 @@ function removeRedundantWords(title: Term[]): Term[] {
 function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term[] {
   if (getTermText(words, 0) !== 'with') return words;
   const linkIndex = words.findIndex(({ text }) => text === 'for' || text === 'to');
-  if (linkIndex < 0) return precedingTerm?.text === 'event' ? [precedingTerm, ...words] : words;
+  if (linkIndex < 0)
+    return precedingTerm && ['event', 'time', 'plans'].includes(precedingTerm.text) ? [precedingTerm, ...words] : words;
   const purposeIndex = linkIndex + (DETERMINERS.has(getTermText(words, linkIndex + 1)) ? 2 : 1);
   return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
 }
@@ -81,6 +82,7 @@ function findLiteralTitleStart(words: readonly Term[], titleStart: number): numb
       endIndex > index + 1 ||
       index <= titleStart ||
       followsGap(words, index) ||
+      getTermText(words, titleStart) === 'with' ||
       isEventNoun(getTermText(words, index - 1));
     if (followsEvent) return endIndex;
   }

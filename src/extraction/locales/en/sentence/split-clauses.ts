@@ -16,18 +16,21 @@ function endsSentence(lineText: string, previous: Term | undefined, term: Term, 
   return next.start > term.end && !followsInitial && !followsAbbreviation && previous?.text !== '.';
 }
 
+/** Returns whether the "and" at `index` is that of "Jo and I", as a subject or before a word that is no verb of "I". */
+function joinsPeople(terms: readonly Term[], index: number): boolean {
+  if (getTermText(terms, index + 1) !== 'i' || !isNameTerm(terms[index - 1])) return false;
+  const nameIndex = index - (getTermText(terms, index - 2) === 'my' ? 2 : 1);
+  if (nameIndex === 0 || getTermText(terms, nameIndex - 1) === 'that') return true;
+  return ['are', 'on', 'for', 'to', 'at', 'in', ''].includes(getTermText(terms, index + 2));
+}
+
 /** Returns the index of the clause that the words at `index` announce, or -1. A comma stays with the earlier clause. */
 function findClauseStart(terms: readonly Term[], index: number, { text, token }: Term): number {
   const isComma = token.kind === 'symbol' && text === ',';
   const precedesSubject = isComma && isNameTerm(terms[index + 1]) && AUXILIARY_VERBS.has(getTermText(terms, index + 2));
   if (!precedesSubject && (!CLAUSE_STARTERS.startsAt(terms, index) || SUBORDINATORS.has(getTermText(terms, index - 1))))
     return -1;
-  const joinsPeople =
-    text === 'and' &&
-    getTermText(terms, index + 1) === 'i' &&
-    isNameTerm(terms[index - 1]) &&
-    ['are', 'on', 'for', ''].includes(getTermText(terms, index + 2));
-  if (joinsPeople) return -1;
+  if (text === 'and' && joinsPeople(terms, index)) return -1;
   return isComma ? index + 1 : index;
 }
 

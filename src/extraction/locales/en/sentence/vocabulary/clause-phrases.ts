@@ -9,7 +9,7 @@ export const CLAUSE_STARTERS = definePhrases(
   "so|but|, (let 's|lets)",
   "(don't|do not) (forget|let me)",
   'remind|alert|notify|warn|ping me|us',
-  '(and|,|then|and then|and also) (remind|alert|notify|invite|need it|make sure|remember|be sure|show me|mark me|make it|set my|let me know|give me|send me)',
+  '(and|,|then|and then|and also) (remind|alert|notify|invite|need it|make sure|remember|be sure|show me|mark me|make it|have it|set my|let me know|give me|send me)',
   'set|add|put|tag|mark|save|make|schedule|repeat it',
   'set|add|put|mark|save this|that to|on|in|as|into|event|date|down',
   'set|add|create|make|put up? a|an|the? reminder|alert|alarm|notification|event',
@@ -17,7 +17,7 @@ export const CLAUSE_STARTERS = definePhrases(
 );
 
 /** After these words a clause starter continues the clause: "tell Sam that it's ready". */
-export const SUBORDINATORS = defineWords('to that if when whether sure');
+export const SUBORDINATORS = defineWords('to that if when whether sure a the say send write');
 
 export const STRONG_CONJUNCTIONS = definePhrases(
   ',? (and then|and also|then|plus|also|followed by|as well as|and after that|after that|oh and)',
@@ -44,6 +44,7 @@ export const TRAILING_PHRASES = definePhrases(
   '(held|scheduled|planned|confirmed|booked|added|put|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   'as a|an? new|recurring|calendar? event|appointment|reminder',
+  'with a|an? alert|reminder|notification',
   '(starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
   '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on there|in there|cheers|to go|to attend|add that|add this|add the event)',
 );
@@ -52,7 +53,7 @@ export const TRAILING_PHRASES = definePhrases(
 export const REDUNDANT_PHRASES = definePhrases(
   '(is|are|will be) due|closed|cancelled|canceled|open|off|out|away',
   "(that is|that 's)? (scheduled|booked|planned|arranged|set up) with|for",
-  '(needs to be|has to be|should be|to be) (added|set|set up|scheduled|booked|arranged|created|made) with|for',
+  '(needs to be|has to be|should be|to be|be) (added|set|set up|scheduled|booked|arranged|created|made) with|for',
   'for me with',
 );
 

@@ -14,11 +14,15 @@ export const PREAMBLES = definePhrases(
   'no|nope|well|right|great|perfect|cool|awesome|good|sorry ,|.|!',
   "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|help me|help me to|try to|try and|how about|what about|how to)",
   '(can|could|would|will|shall) you|u|we|i possibly?',
+  'can|could a|an',
   '(see if you can|is it possible to|would it be possible to|would you mind|do you mind|i was wondering if you could|do you think you could|do you think you can|how do i|how can i|any chance you can|any chance you could)',
   '(be sure|make sure|make sure that) to|i|you',
   'remember|need|needs|want|have|got to|you',
   `i|we? ${DO_NOT} (let me|let us|want to|wanna)? forget (to|about|that)?`,
   `i|we? ${DO_NOT} (let me|let us|want to|wanna) miss`,
+  'i|we just|almost? (found out|forgot|remembered|realized|realised|heard|learned) that|about?',
+  "i|we (plan on|'m thinking of|'m thinking about|am thinking of) having?",
+  '(let my calendar know|tell my calendar) that|about?',
   '(i keep forgetting|i always forget|i promised|i agreed|i intend|i decided) to',
   "i|we (can't|can ' t|cannot|must not|mustn't) forget to|about?",
   '(that i need to|that i want to|i have plans to|i have plans for|we have plans to)',
@@ -29,22 +33,22 @@ export const PREAMBLES = definePhrases(
 
 /** Requests for a reminder. What follows is the event or the task. */
 export const REMINDER_REQUESTS = definePhrases(
-  'remind|reminds|reminder|reminding|remaind|notify|alert|warn|ping|nudge|tell|inform|remember|prompt me|us|myself again?',
-  '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding|i need reminding|wake me for|wake me up for)',
+  'remind|reminds|reminded|reminder|reminding|notify|alert|warn|ping|nudge|tell|inform|remember|prompt me|us|myself again?',
+  '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding|i need reminding|i need reminded|remind my to|wake me for|wake me up for)',
   '(this is)? (a|just a)? friendly|quick|gentle? reminder (that|of|about|:|,|-)',
 );
 
 /** Verbs that always address the calendar. */
 export const CALENDAR_VERBS = definePhrases(
-  '(add|adding|add in|create|creating|schedule|scheduling|schedule in|insert|pencil|pencil in|put down|jot down|note down|write down|mark down|slot in|block|block off|block out|set aside|carve out)',
-  '(schedule|pencil|put|mark|book|sign|set|show|add) me|us (in|down|up|off)? (as|for|to be)?',
+  '(add|adding|add in|create|creating|schedule|scheduling|schedule in|insert|pencil|pencil in|put down|jot down|note down|write down|mark down|slot in|squeeze in|fit in|block|block off|block out|set aside|carve out)',
+  '(schedule|pencil|put|mark|book|sign|set|show|add|create) me|us (in|down|up|up with|off)? (as|for|to be)?',
   'mark|show|make|put|set me|us (down as|as)? (busy|unavailable|out|away|out of office|out of the office) for',
   'find|book|reserve|get a conference|meeting? room (for|and schedule|and set up|and book|and create)',
 );
 
 /** Verbs that also start a task: "book a flight", "make dinner", "set the table". */
 export const AMBIGUOUS_VERBS = definePhrases(
-  '(set|set up|setup|setting up|make|put|put in|place|book|book in|reserve|mark|mark off|enter|arrange|plan|organize|organise|fix|save|log|record|note|include|open|activate|start|new|get|give|send|leave|write|feed|tag|label|update|keep|have|need|want|repeat|input|program|do|throw|stick|pop|find|hold|register|clear|generate|establish)',
+  '(set|set up|setup|setting up|make|put|put in|put together|place|book|book in|reserve|mark|mark off|enter|arrange|plan|organize|organise|fix|save|log|record|note|include|open|activate|start|new|get|give|send|leave|write|feed|tag|label|update|keep|have|need|want|repeat|input|program|do|throw|stick|pop|find|hold|register|clear|generate|establish)',
   'give|send|text|get|make|set me|us|myself',
   "i|we (need|want|would like|'d like|will need|'ll need)",
 );
@@ -56,7 +60,7 @@ export const SCHEDULING_VERBS = defineWords(
 
 /** Names of the calendar item itself, which say nothing about the event. */
 export const ITEM_NOUNS = definePhrases(
-  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal|one time|one - time|group|important|urgent|simple|separate|following|tentative|private|brief|short|small|little|new|second|additional|friendly|standing|regular|special|email|phone)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|heads up|note|placeholder|hold|memo|notice|slot|time slot|block|time block|things|something)',
+  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal|one time|one - time|group|important|urgent|simple|separate|following|tentative|upcoming|future|alarm|private|brief|short|small|little|new|second|additional|friendly|standing|regular|special|email|phone)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|heads up|note|task|to do|to - do|placeholder|hold|memo|notice|slot|time slot|block|time block|things|something)',
 );
 
 /** Names of the calendar item that only count after a verb. */
@@ -72,11 +76,14 @@ export const COMPOUND_NOUNS = definePhrases(
 
 /** Words that link an item noun or a reminder request to the title. */
 export const TITLE_CONNECTORS = definePhrases(
-  '(for me|for us|for myself|to me|to self|to myself|to remind me|reminding me|that reminds me)',
+  '(for me|for us|for myself|to me|to self|to myself|please)',
+  '(to remind|to alert|to notify|to tell|reminding|telling|that reminds|that tells) me|us',
+  '(to go off|that goes off|in the name of|where i|so i can|so we can|so that i can)',
+  '(by|via|with a|with an) email|text|notification|alert',
   '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked|free|open|clear) for|to|as|about|that',
   '(in advance|ahead of time|beforehand|on my phone|early about|early of|early to)',
   'before my|the|our',
-  '(to|for|of|about|abt|that|as|on|regarding|re|saying|that says|to say|when|so that|so|because|,|:|-|")',
+  '(to|for|of|about|abt|that|as|on|regarding|re|saying|that says|to say|when|so that|so|too|because|,|:|-|")',
 );
 
 /** Phrases after which the title is literal. */
@@ -86,7 +93,7 @@ export const TITLE_INTRODUCERS = definePhrases(
   'and? call|name|title|label (it|the event|this) as?',
   '(with the|with) title|name|subject (of|:)?',
   '(the title|the subject|the name|title|subject) (is|will be|should be)',
-  '(event title|event name|, title|, subject)',
+  '(event title|event name|, title|, subject) as|is?',
 );
 
 export const CALENDAR_DESTINATIONS = definePhrases(
@@ -95,19 +102,19 @@ export const CALENDAR_DESTINATIONS = definePhrases(
   'my calendar (needs to|should|must) show|have|say|include',
   '(update|open|open up|go to|go into|check|edit|change) my|the? calendar (and|with|to include|to show|to add|to say|to reflect)',
   `(mark|block|block off|block out|set|book|make sure|i need|i want) my|your|the ${CALENDAR} (to show|shows|has)?`,
-  "('s calendar|'s schedule|'s agenda|to my events)",
+  "('s calendar|'s schedule|'s agenda|to my events|on the books)",
 );
 
 /** Subjects and invitations that introduce the event: "I have", "join us for". */
 export const EVENT_INTRODUCERS = definePhrases(
   "i|we|you also|still|will|'ll? (have|'ve got|have got|got|'ve) (scheduled|booked|planned)?",
-  "i|we (am|'m|are|'re|will be|'ll be) (having|planning|hosting|throwing|holding|attending|going to|going to be|going to have|going for|going on|gonna be|doing|off to|on|scheduled for|booked for)?",
+  "i|we (am|'m|are|'re|will be|'ll be) (having|planning|hosting|throwing|holding|attending|going to|going to be|going to be having|going to have|going for|going on|gonna be|doing|off to|on|scheduled for|booked for)?",
   "i|we just? (will|'ll|scheduled|booked|made|signed up for|registered for|will have|will host|will hold)",
   "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|it should be|it should|it 's time for|it 's time to|it is time for|it is time to|is|are|will be)",
   "there (is|'s|are|will be|'ll be|is going to be|'s going to be)",
   "you (are|'re) cordially|all|warmly? (invited|booked|booked in|confirmed|registered|scheduled|signed up|all set) (to|for|to attend)?",
   "i|we ('ve been|have been|am|'m|was|were|got) invited to",
-  '(be|be there|be ready) for',
+  "(be|be there|be ready|it is|it 's|its) for",
   'i|we (have|got|bought) tickets to|for see?',
   '(come|come and)? join us|me (for|in|as we|to)?',
   "(we invite you to|invite you to|don't miss|save the date for|save the date|see you|are you free|are you available|are we still on|still on) for?",
@@ -133,11 +140,25 @@ export const ATTENDANCE_VERBS = defineWords('attend attending host hosting cater
 /** Verbs that say nothing without their place: "stop at the bank". */
 export const LOCATIVE_VERBS = definePhrases('to (be|stop|stop in|stop off|stay|arrive|show up|eat|shop)');
 
+/** Item nouns that have other meanings in a compound ("block party") and after a `TRANSFER_VERBS` word. */
+export const AMBIGUOUS_ITEM_NOUNS = defineWords('task do note memo notice invite hold block slot something things');
+export const TRANSFER_VERBS = defineWords('send write get give find');
+
 /** Item nouns that name the calendar item after any verb. */
 export const EXPLICIT_ITEM_NOUNS = defineWords('event reminder alert notification');
 
-/** Words after which a verb is imperative, among them the names that address an assistant. */
-export const COMMAND_LEADS = defineWords(', so please you can could google computer assistant calendar phone');
+/** Words after which a verb is imperative. */
+export const COMMAND_LEADS = defineWords(', so please you can could');
+
+/** Interjections and wake words that can also start a title. They are skipped only before a command or a subject. */
+export const AMBIGUOUS_PREAMBLES = defineWords(
+  'no nope well right great perfect cool awesome good fine sorry next first google computer assistant calendar phone',
+);
+
+/** After any other verb, these nouns are the object of a command: "line up a meeting". */
+export const GENERIC_EVENTS = definePhrases('up|in|down? a|an new? meeting|appointment');
+export const GENERIC_EVENT_NOUNS = defineWords('meeting appointment');
+export const CANCELLING_VERBS = defineWords('cancel delete remove skip miss reschedule');
 
 /** Joins an event to its invitees in a title. */
 export const INVITEE_LINK = 'with';

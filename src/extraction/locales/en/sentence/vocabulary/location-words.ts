@@ -19,17 +19,23 @@ export const PARTICLE_VERBS = {
   ),
 };
 
+/** Verbs whose object can precede their particle: "let the dog in". */
+export const SEPARABLE_VERBS = {
+  in: defineWords('let bring take turn hand send drop plug check fill flying coming checking'),
+  on: defineWords('turn switch log try sign'),
+};
+
 /** Objects of "at" or "in" that are no place. */
 export const NON_PLACE_WORDS =
   defineWords(`least all once which latest earliest some same any time times lunch dinner breakfast bedtime sunset sunrise dawn
   dusk end beginning start moment advance order case person regards regard honor honour memory support celebration
-  preparation total full general addition charge touch need mind future meantime my me it that this there half
+  preparation total full general bed laws law addition charge touch need mind future meantime my me it that this there half
   spring summer fall autumn winter english spanish french cash
   hr accounting marketing sales finance engineering legal`);
 
 /** Words that end the name of a place. */
 export const PLACE_TERMINATORS =
-  defineWords(`with w for to about regarding re from by until between around before after is are was will has have that which
+  defineWords(`with w against vs versus for to about regarding re from by until between around before after is are was will has have that which
   where when so but or then plus also starting starts beginning every called named i we if as via instead and
   yeah ok okay bring wear ask rsvp byob`);
 
