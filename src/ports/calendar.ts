@@ -41,6 +41,8 @@ export interface Calendar extends PermissionGate {
    * then needs `until` or `count`, and `updateEvent` can reject a change of its length in days.
    */
   supportsDayRules: boolean;
+  /** When `true`, the id of a deleted entry can be assigned to another entry. */
+  reusesEntryIds: boolean;
   listCalendars: () => Promise<DeviceCalendar[]>;
   /** Creates a calendar on the device, for a phone that has no writable one. Resolves to its id. */
   createLocalCalendar: () => Promise<string>;

@@ -107,6 +107,9 @@ export function createFakeCalendar(
     get supportsDayRules() {
       return state.platform === 'ios';
     },
+    get reusesEntryIds() {
+      return state.platform === 'android';
+    },
     async listCalendars() {
       assertPermission();
       return state.calendars.map((calendar) => ({ ...calendar }));

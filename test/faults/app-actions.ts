@@ -37,11 +37,8 @@ async function runCommand(
   { phone, fault, concurrency }: ActionContext,
   command: (sync: SyncService) => Promise<{ status: string }>,
 ): Promise<Outcome> {
-  let isSuccessful = false;
-  const callCommand = async () => {
-    const { status } = await command(phone.services.sync);
-    isSuccessful ||= status === 'saved' || status === 'deleted';
-  };
+  const statuses: string[] = [];
+  const callCommand = async () => statuses.push((await command(phone.services.sync)).status);
   const faultPoint = await phone.runWithFault(fault, () =>
     Promise.all([
       concurrency === 'reconciliation' && phone.services.lifecycle.reconcileState(),
@@ -49,9 +46,9 @@ async function runCommand(
       callCommand(),
     ]),
   );
-  if (isSuccessful) return 'succeeded';
-  // On a full disk the cancellation exists only in memory, so a restart can still replay the command.
-  return faultPoint !== null && (fault?.kind === 'crash' || fault?.kind === 'full-disk') ? 'unknown' : 'rejected';
+  if (statuses.includes('saved') || statuses.includes('deleted')) return 'succeeded';
+  const hasCrashed = faultPoint !== null && fault?.kind === 'crash';
+  return hasCrashed || statuses.includes('deferred') ? 'unknown' : 'rejected';
 }
 
 function expectStatus({ model }: ActionContext, draftId: string, status: 'saved' | 'deleted', outcome: Outcome): void {

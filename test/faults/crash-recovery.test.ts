@@ -92,27 +92,29 @@ async function runScenario(platform, { prepareState, runOperation }, fault) {
   const scan = await addScan(phone);
   await prepareState?.(phone, scan);
   const initialState = await readState(phone);
-  return { phone, scan, initialState, crashPoint: await phone.runWithFault(fault, () => runOperation(phone, scan)) };
+  let result;
+  const faultPoint = await phone.runWithFault(fault, async () => (result = await runOperation(phone, scan)));
+  return { phone, scan, initialState, faultPoint, result };
 }
 
-/** Runs `scenario` on a new phone for each of its crash points. Each phone has restarted but not reconciled. */
-async function crashAtEachPoint(platform, scenario) {
+/** Runs `scenario` on a new phone for each point at which a fault of `kind` can occur. No phone has reconciled. */
+async function injectAtEachPoint(kind, platform, scenario) {
   const runs = [];
   for (;;) {
-    const result = await runScenario(platform, scenario, { kind: 'crash', pointIndex: runs.length });
-    if (result.crashPoint === null) return runs;
-    runs.push(result);
+    const run = await runScenario(platform, scenario, { kind, pointIndex: runs.length });
+    if (run.faultPoint === null) return runs;
+    runs.push(run);
   }
 }
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   test.each(SCENARIOS)('$name completes after a crash at any point that follows its first commit', async (scenario) => {
     const finalState = await readState((await runScenario(platform, scenario, null)).phone);
-    const runs = await crashAtEachPoint(platform, scenario);
-    const firstCommittedIndex = runs.findIndex(({ crashPoint }) => crashPoint === 'after COMMIT');
+    const runs = await injectAtEachPoint('crash', platform, scenario);
+    const firstCommittedIndex = runs.findIndex(({ faultPoint }) => faultPoint === 'after COMMIT');
     expect(runs.length).toBeGreaterThanOrEqual(8);
 
-    for (const [index, { phone, scan, initialState, crashPoint }] of runs.entries()) {
+    for (const [index, { phone, scan, initialState, faultPoint }] of runs.entries()) {
       await phone.services.lifecycle.reconcileState();
       await checkInvariants(phone);
       if (index < firstCommittedIndex) {
@@ -120,9 +122,39 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
         continue;
       }
       if (scenario.needsRetry) await scenario.runOperation(phone, scan);
-      expect({ crashPoint, ...(await readState(phone)) }).toEqual({ crashPoint, ...finalState });
+      expect({ faultPoint, ...(await readState(phone)) }).toEqual({ faultPoint, ...finalState });
     }
   });
+});
+
+test.each(SCENARIOS.filter(({ name, needsRetry }) => name !== 'capture' && !needsRetry))(
+  'after a full disk and a restart, $name is undone if it reported failure and completes if it was deferred',
+  async (scenario) => {
+    const finalState = await readState((await runScenario('android', scenario, null)).phone);
+    const runs = await injectAtEachPoint('full-disk', 'android', scenario);
+    expect(new Set(runs.map(({ result }) => result.status))).toEqual(new Set(['failed', 'deferred']));
+
+    for (const { phone, initialState, result } of runs) {
+      await phone.restartApp();
+      await phone.services.lifecycle.reconcileState();
+      await checkInvariants(phone);
+      const expectedState = result.status === 'failed' ? initialState : finalState;
+      expect(await readState(phone)).toEqual({ ...expectedState, calendarCount: finalState.calendarCount });
+    }
+  },
+);
+
+test('Save All counts the draft during which the disk fills as deferred, and only that draft is replayed', async () => {
+  const { phone, result } = await runScenario(
+    'ios',
+    { runOperation: saveAllEvents },
+    { kind: 'full-disk', pointIndex: 3 },
+  );
+  expect(result).toMatchObject({ savedCount: 1, deferredCount: 1, failedCount: 1 });
+  await phone.restartApp();
+  await phone.services.lifecycle.reconcileState();
+  expect(phone.device.calendar.state.entries).toMatchObject([{ title: 'Lecture' }, { title: 'Class' }]);
+  await checkInvariants(phone);
 });
 
 test.each([
@@ -133,7 +165,7 @@ test.each([
   ['delete scan', 'no image is orphaned or missing'],
 ])('without recovery, a crash during %s violates "%s"', async (scenarioName, invariant) => {
   const scenario = SCENARIOS.find(({ name }) => name === scenarioName);
-  const runs = await crashAtEachPoint('android', scenario);
+  const runs = await injectAtEachPoint('crash', 'android', scenario);
   const messages = await Promise.all(runs.map(({ phone }) => checkInvariants(phone).catch(String)));
   expect(messages).toContainEqual(expect.stringContaining(invariant));
 });
@@ -141,14 +173,14 @@ test.each([
 describe('after a crash that follows createEvent', () => {
   async function crashAfterCreation(runOperation) {
     const result = await runScenario('android', { runOperation }, { kind: 'crash', pointIndex: 3 });
-    expect(result.crashPoint).toBe('after createEvent');
+    expect(result.faultPoint).toBe('after createEvent');
     return { ...result, calendar: result.phone.device.calendar };
   }
 
   test('a delete supersedes the save and deletes its entry, even on another date', async () => {
     const { phone, scan, calendar } = await crashAfterCreation(saveSeries);
     Object.assign(calendar.state.entries[0], shiftDefaultTiming(500));
-    expect(await phone.services.sync.deleteEvent(scan.seriesId)).toEqual({ status: 'deleted' });
+    expect(await phone.services.sync.deleteEvent(scan.seriesId)).toMatchObject({ status: 'deleted' });
     expect(calendar.state.entries).toEqual([]);
     await checkInvariants(phone);
   });

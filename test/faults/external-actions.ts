@@ -1,6 +1,8 @@
 import { createUniqueTiming, createUniqueTitle, selectItem, type Action, type ActionContext } from './action-context';
 import { USER_ALARM_MINUTES } from './invariants';
 import { applyUnsavedEdits, type EventDraft } from '../../src/domain/event-draft';
+import { addDays, addMilliseconds } from '../../src/domain/event-timing';
+import { MILLISECONDS_PER_MINUTE } from '../../src/domain/time';
 import type { CalendarEntry } from '../../src/ports/calendar';
 import { queryDrafts } from '../../src/storage/draft-repository';
 import { listLinkedEntries } from '../../src/storage/sync/linked-entry-repository';
@@ -66,10 +68,12 @@ function removeEntry(context: ActionContext, entry: CalendarEntry, owners: Entry
   for (const owner of owners) allowException(context, entry, owner);
 }
 
-/** Copies the title or the start of `original`. A copy of both under a reused id would count as this app's entry. */
+/** Copies all but one value of `original`. A full copy under its id would equal `original` with an erased marker. */
 function addForeignEntry(context: ActionContext, original: CalendarEntry): void {
   const { calendar } = context.phone.device;
-  const difference = selectItem([{ title: 'Lunch' }, createUniqueTiming(context)], context.variantSelector);
+  const end = original.allDay ? addDays(original.end, 5) : addMilliseconds(original.end, MILLISECONDS_PER_MINUTE);
+  const differences = [{ title: 'Lunch' }, createUniqueTiming(context), { end }, { location: 'Room 4' }];
+  const difference = selectItem(differences, context.variantSelector);
   calendar.addExternalEntry({ ...original, ...difference, marker: null });
   context.model.foreignEntries.push(JSON.parse(JSON.stringify(calendar.state.entries.at(-1))));
 }

@@ -58,6 +58,7 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
 
   return {
     supportsDayRules: false,
+    reusesEntryIds: true,
     getAllDayTimeZone: () => 'UTC',
     // Other apps can store identifiers such as "GMT+05:30".
     readTimeZone: ({ timeZone }) => (IANAZone.create(timeZone).isValid ? timeZone : null),

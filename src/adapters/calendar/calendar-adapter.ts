@@ -37,6 +37,7 @@ export function createCalendarAdapter(library: CalendarLibrary, platform: PhoneP
 
   return {
     supportsDayRules: strategy.supportsDayRules,
+    reusesEntryIds: strategy.reusesEntryIds,
     getPermission: async () => (await library.getCalendarPermissionsAsync()).status,
     requestPermission: async () => (await library.requestCalendarPermissionsAsync()).status,
     async listCalendars() {

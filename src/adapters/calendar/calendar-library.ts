@@ -39,6 +39,7 @@ export type MarkedNotes = Pick<CalendarEntryContent, 'marker' | 'notes'>;
 /** Everything in which EventKit and Android's calendar provider differ. */
 export interface CalendarStrategy {
   supportsDayRules: boolean;
+  reusesEntryIds: boolean;
   /** Returns the zone whose midnights bound an all-day event. */
   getAllDayTimeZone: () => string;
   /** Returns the IANA zone of a timed event, or `null` when the platform does not report it. */

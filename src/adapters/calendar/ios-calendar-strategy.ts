@@ -8,6 +8,7 @@ const MARKER_URL_PREFIX = 'photocalendar://event/';
 export function createIosCalendarStrategy(library: CalendarLibrary, clock: Clock): CalendarStrategy {
   return {
     supportsDayRules: true,
+    reusesEntryIds: false,
     getAllDayTimeZone: clock.getTimeZone,
     // The library reports a localized abbreviation.
     readTimeZone: () => null,

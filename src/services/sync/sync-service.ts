@@ -9,17 +9,20 @@ export type SaveBlocker =
   /** Several calendars are writable and `Settings.defaultCalendarId` names none. Store one, then save again. */
   | { status: 'calendar-required'; calendars: DeviceCalendar[] };
 
-export type SaveResult =
-  | { status: 'saved'; isReminderPast: boolean }
-  | { status: 'invalid' }
-  /** The operation was rolled back, and the draft keeps its values. */
+export type CommandFailure =
+  /** The operation is rolled back and never replayed. The draft keeps its values. */
   | { status: 'failed' }
-  | SaveBlocker;
+  /** The operation is stored, and a full disk allows neither its result nor a rollback. Reconciliation completes it. */
+  | { status: 'deferred' };
+
+export type SaveResult =
+  { status: 'saved'; isReminderPast: boolean } | { status: 'invalid' } | CommandFailure | SaveBlocker;
 
 export interface SaveAllReport {
   status: 'completed';
   savedCount: number;
   failedCount: number;
+  deferredCount: number;
   invalidCount: number;
   /** Drafts that were skipped because the calendar already holds them. */
   duplicateCount: number;
@@ -28,7 +31,9 @@ export interface SaveAllReport {
 
 export type SaveAllResult = SaveAllReport | SaveBlocker;
 
-export type DeleteResult = { status: 'deleted' } | { status: 'permission-denied' } | { status: 'failed' };
+export type DeleteResult =
+  /** With `hasReadOnlyEntry`, an entry remains in a calendar that has become read-only. */
+  { status: 'deleted'; hasReadOnlyEntry: boolean } | { status: 'permission-denied' } | CommandFailure;
 
 export interface CalendarAccess {
   permission: PermissionState;

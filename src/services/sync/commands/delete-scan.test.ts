@@ -1,6 +1,8 @@
 import { createSyncFixture } from '../../../../test/support/create-sync-fixture';
 import { createDatabaseFile } from '../../../../test/support/database-files';
 
+const DELETED = { status: 'deleted', hasReadOnlyEntry: false };
+
 test('deletes the entries, notifications, image and every stored byte of the text', async () => {
   const file = createDatabaseFile();
   const fixture = await createSyncFixture({ databasePath: file.path });
@@ -10,7 +12,7 @@ test('deletes the entries, notifications, image and every stored byte of the tex
   await saveAllEvents(draftIds);
   expect(file.readAllBytes().includes('Zymurgy')).toBe(true);
 
-  expect(await sync.deleteScan(scanId)).toEqual({ status: 'deleted' });
+  expect(await sync.deleteScan(scanId)).toEqual(DELETED);
   expect([...calendar.state.entries, ...notificationScheduler.state.pending]).toEqual([]);
   expect(await imageStore.listScanIds()).toEqual([]);
   expect(file.readAllBytes().includes('Zymurgy')).toBe(false);
@@ -24,7 +26,7 @@ test('requires calendar permission only for a scan with saved events', async () 
   await saveAllEvents(savedScan.draftIds);
   calendar.state.permission = 'denied';
   expect(await sync.deleteScan(savedScan.scanId)).toEqual({ status: 'permission-denied' });
-  expect(await sync.deleteScan(unsavedScan.scanId)).toEqual({ status: 'deleted' });
+  expect(await sync.deleteScan(unsavedScan.scanId)).toEqual(DELETED);
 });
 
 test('a failure keeps the scan with its remaining events, and is not replayed', async () => {
@@ -38,4 +40,13 @@ test('a failure keeps the scan with its remaining events, and is not replayed', 
   await sync.reconcileEvents();
   expect(calendar.state.entries).toMatchObject([{ title: 'Second' }]);
   expect((await services.scans.getScanDetail(scanId)).drafts).toMatchObject([{ title: 'Second', status: 'saved' }]);
+});
+
+test('reports an entry that remains in a calendar that has become read-only', async () => {
+  const { sync, calendar, addScan, saveAllEvents } = await createSyncFixture();
+  const { scanId, draftIds } = await addScan([{ title: 'Remaining' }, { title: 'Removed' }]);
+  await saveAllEvents(draftIds);
+  calendar.state.entries.pop();
+  calendar.state.calendars[0].isWritable = false;
+  expect(await sync.deleteScan(scanId)).toEqual({ status: 'deleted', hasReadOnlyEntry: true });
 });

@@ -3,30 +3,33 @@ import { deleteLinkedEvent } from './delete-event';
 import { deleteScanRow } from '../../../storage/scan-repository';
 import { listLinkedDraftIds } from '../../../storage/sync/saved-event-queries';
 import { cancelScanDeletion, storeScanDeletion } from '../../../storage/sync/scan-deletion-repository';
-import type { SyncContext } from '../operations/operation-queue';
+import type { ServiceContext } from '../../service-context';
+import type { WriteReport } from '../entries/entry-writer';
 import type { DeleteResult } from '../sync-service';
 
 /** Deletes the events, rows and image of `scanId`. Idempotent. */
-export async function completeScanDeletion(context: SyncContext, scanId: string): Promise<void> {
+export async function completeScanDeletion(context: ServiceContext, scanId: string): Promise<WriteReport> {
   const { adapters, connection } = context;
-  for (const draftId of await listLinkedDraftIds(connection, scanId)) await deleteLinkedEvent(context, draftId);
+  const reports: WriteReport[] = [];
+  for (const draftId of await listLinkedDraftIds(connection, scanId))
+    reports.push(await deleteLinkedEvent(context, draftId));
   await connection.runTransaction((transaction) => deleteScanRow(transaction, scanId));
   // The image goes last, so no scan ever lacks its image. Reconciliation deletes an image that has no scan.
   await adapters.imageStore.deleteImage(scanId).catch(() => undefined);
+  return { hasReadOnlyEntry: reports.some((report) => report.hasReadOnlyEntry) };
 }
 
 /** After a failure, the scan remains with the events that were not yet deleted. */
-export async function deleteScan(context: SyncContext, scanId: string): Promise<DeleteResult> {
-  const { connection, queue } = context;
+export async function deleteScan(context: ServiceContext, scanId: string): Promise<DeleteResult> {
+  const { connection } = context;
   const needsCalendar = (await listLinkedDraftIds(connection, scanId)).length > 0;
   if (needsCalendar && !(await requestCalendarPermission(context))) return { status: 'permission-denied' };
 
   await connection.runTransaction((transaction) => storeScanDeletion(transaction, scanId));
   try {
-    await completeScanDeletion(context, scanId);
-    return { status: 'deleted' };
+    return { status: 'deleted', ...(await completeScanDeletion(context, scanId)) };
   } catch (error) {
-    await queue.commitCancellation((transaction) => cancelScanDeletion(transaction, scanId));
+    await connection.runTransaction((transaction) => cancelScanDeletion(transaction, scanId));
     throw error;
   }
 }

@@ -19,6 +19,7 @@ test('reports each outcome and continues after a failure', async () => {
     status: 'completed',
     savedCount: 2,
     failedCount: 1,
+    deferredCount: 0,
     invalidCount: 1,
     duplicateCount: 1,
     pastReminderCount: 1,

@@ -2,11 +2,12 @@ import { isDraftValid } from '../../../domain/draft-validation';
 import { applyUnsavedEdits } from '../../../domain/event-draft';
 import { findSaveBlocker } from '../calendar-access';
 import { hasDuplicateEntry } from '../conflicts';
+import { runCommand } from './run-command';
 import { saveForm } from './save-event';
 import { getDraft } from '../../../storage/draft-repository';
 import { requireDraft } from '../entries/linked-event';
-import type { SyncContext } from '../operations/operation-queue';
 import { completePendingOperation } from '../operations/operation-runner';
+import type { SyncContext } from '../sync-context';
 import type { SaveAllReport, SaveAllResult, SaveBlocker, SaveResult } from '../sync-service';
 
 type DraftResult = SaveResult | { status: 'duplicate' };
@@ -34,6 +35,7 @@ function createReport(results: DraftResult[]): SaveAllReport {
     status: 'completed',
     savedCount: countStatus('saved'),
     failedCount: countStatus('failed'),
+    deferredCount: countStatus('deferred'),
     invalidCount: countStatus('invalid'),
     duplicateCount: countStatus('duplicate'),
     pastReminderCount: results.filter((result) => result.status === 'saved' && result.isReminderPast).length,
@@ -46,15 +48,13 @@ export async function saveAllEvents(
   draftIds: string[],
   onProgress: (completedCount: number, totalCount: number) => void,
 ): Promise<SaveAllResult> {
-  const { runExclusive } = context.queue;
   // If the check fails, each draft reports its own result.
-  const blocker = await runExclusive(() => findBatchBlocker(context, draftIds)).catch(() => null);
+  const blocker = await context.queue.runExclusive(() => findBatchBlocker(context, draftIds)).catch(() => null);
   if (blocker !== null) return blocker;
 
   const results: DraftResult[] = [];
   for (const draftId of draftIds) {
-    const result = await runExclusive(() => saveUnlessDuplicate(context, draftId)).catch(() => null);
-    results.push(result ?? { status: 'failed' });
+    results.push(await runCommand(context, { kind: 'save', draftId }, () => saveUnlessDuplicate(context, draftId)));
     onProgress(results.length, draftIds.length);
   }
   return createReport(results);

@@ -1,9 +1,9 @@
 import { isDraftValid } from '../../../domain/draft-validation';
 import { applyUnsavedEdits, type EventContent, type EventDraft } from '../../../domain/event-draft';
+import type { ServiceContext } from '../../service-context';
 import { findSaveBlocker } from '../calendar-access';
 import { requireDraft, type LinkedEvent } from '../entries/linked-event';
 import { readEventBack } from '../entries/read-back';
-import type { SyncContext } from '../operations/operation-queue';
 import { completePendingOperation, performOperation } from '../operations/operation-runner';
 import { prepareSaveOperation } from '../operations/save-operation';
 import { isReminderPast } from '../reminders/reminder-channel';
@@ -11,7 +11,7 @@ import type { SaveResult } from '../sync-service';
 
 /** Writes `values`, which derive from `form`, to the entries of `event`. The draft of `form` then owns the entries. */
 export async function saveValues(
-  context: SyncContext,
+  context: ServiceContext,
   event: LinkedEvent,
   form: EventDraft,
   values: EventContent = form,
@@ -23,13 +23,13 @@ export async function saveValues(
 }
 
 /** Saves the form of `draftId`, which must have no blocker and no pending operation. */
-export async function saveForm(context: SyncContext, draftId: string): Promise<SaveResult> {
+export async function saveForm(context: ServiceContext, draftId: string): Promise<SaveResult> {
   const event = await readEventBack(context, draftId);
   return saveValues(context, event, applyUnsavedEdits(event.draft));
 }
 
 /** Validates `draftId`, resolves its permission and destination, then writes its calendar entries and reminder. */
-export async function saveEvent(context: SyncContext, draftId: string): Promise<SaveResult> {
+export async function saveEvent(context: ServiceContext, draftId: string): Promise<SaveResult> {
   const draft = await requireDraft(context.connection, draftId);
   // An invalid draft must not cause a permission prompt.
   if (!isDraftValid(applyUnsavedEdits(draft))) return { status: 'invalid' };

@@ -2,9 +2,9 @@ import { findSaveBlocker, requestCalendarPermission } from '../calendar-access';
 import { saveEvent, saveValues } from './save-event';
 import type { EventDraft } from '../../../domain/event-draft';
 import { getDraft } from '../../../storage/draft-repository';
+import type { ServiceContext } from '../../service-context';
 import { requireDraft } from '../entries/linked-event';
 import { readEventBack } from '../entries/read-back';
-import type { SyncContext } from '../operations/operation-queue';
 import { completePendingOperation } from '../operations/operation-runner';
 import type { SaveResult } from '../sync-service';
 
@@ -17,7 +17,7 @@ function fillBlankFields(draft: EventDraft, existing: EventDraft): EventDraft {
 
 /** Transfers the entries of `existingDraftId` to `draftId`. Once the conflict is gone, this is an ordinary save. */
 export async function updateExistingEvent(
-  context: SyncContext,
+  context: ServiceContext,
   draftId: string,
   existingDraftId: string,
 ): Promise<SaveResult> {

@@ -1,4 +1,4 @@
-import { getEntryContent } from './entry-content';
+import { getEntryContent, isSameSchedule } from './entry-content';
 import { listEntriesOnDates } from './entry-listing';
 import { addDays, addMilliseconds, getDatePart, getDurationMilliseconds } from '../../../domain/event-timing';
 import type { Adapters } from '../../../ports/adapters';
@@ -23,10 +23,14 @@ export interface EntryLocator {
   findCalendar: (calendarId: string) => DeviceCalendar | undefined;
 }
 
-/** An id alone proves nothing, because Android reuses ids. A marker is absent after the user has erased it. */
-function isSameEntry({ marker, content }: LinkedEntry, candidate: CalendarEntry): boolean {
-  if (candidate.marker !== null) return candidate.marker === marker;
-  return candidate.title === content.title && candidate.start === content.start;
+/** Ignores the notes, because editing them is what erases a marker on Android. */
+function hasSameValues({ calendarId, content }: LinkedEntry, candidate: LinkedEntry): boolean {
+  return (
+    candidate.calendarId === calendarId &&
+    candidate.content.title === content.title &&
+    candidate.content.location === content.location &&
+    isSameSchedule(candidate.content, content)
+  );
 }
 
 /** Android reports no duration for a series in a hidden calendar, so the last known duration applies. */
@@ -53,24 +57,36 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
     return (listings[searchRange] ??= await listEntriesOnDates(calendar, calendars, dates));
   }
 
-  async function locateById(entry: LinkedEntry, entryId: string | null): Promise<LocatedEntry | null> {
-    const candidate = entryId === null ? null : await calendar.getEvent(entryId);
-    if (candidate === null || !isSameEntry(entry, candidate)) return null;
+  function linkEntry(entry: LinkedEntry, candidate: CalendarEntry): LocatedEntry {
     const isHidden = findCalendar(candidate.calendarId)?.isVisible === false;
     const content = getEntryContent(isHidden ? restoreSeriesEnd(candidate, entry) : candidate, entry.content.timeZone);
     return { ...entry, entryId: candidate.id, calendarId: candidate.calendarId, isRemoved: false, content };
   }
 
   /** A listed item is one occurrence, so its entry is read again by id. */
-  function locateInListing(entry: LinkedEntry, listing: CalendarEntry[]): Promise<LocatedEntry | null> {
-    return locateById(entry, listing.find(({ marker }) => marker === entry.marker)?.id ?? null);
+  async function locateInListing(entry: LinkedEntry, listing: CalendarEntry[]): Promise<LocatedEntry | null> {
+    const occurrence = listing.find(({ marker }) => marker === entry.marker);
+    const candidate = occurrence && (await calendar.getEvent(occurrence.id));
+    return candidate?.marker === entry.marker ? linkEntry(entry, candidate) : null;
   }
 
-  return {
-    locateEntry: async (entry, searchRange) =>
-      (await locateById(entry, entry.entryId)) ??
+  /** `candidate` has the stored id. Where ids are reused, it may be another app's entry, so its values must agree. */
+  function locateUnmarkedEntry(entry: LinkedEntry, candidate: CalendarEntry | null): LocatedEntry | null {
+    if (candidate?.marker !== null) return null;
+    const locatedEntry = linkEntry(entry, candidate);
+    const isForeign = calendar.reusesEntryIds && (entry.isRemoved || !hasSameValues(entry, locatedEntry));
+    return isForeign ? null : locatedEntry;
+  }
+
+  async function locateEntry(entry: LinkedEntry, searchRange: SearchRange): Promise<LocatedEntry | null> {
+    const candidate = entry.entryId === null ? null : await calendar.getEvent(entry.entryId);
+    if (candidate?.marker === entry.marker) return linkEntry(entry, candidate);
+    return (
       (await locateInListing(entry, await listEntriesOnDates(calendar, calendars, entry.content))) ??
-      (await locateInListing(entry, await listRangeEntries(searchRange))),
-    findCalendar,
-  };
+      locateUnmarkedEntry(entry, candidate) ??
+      (await locateInListing(entry, await listRangeEntries(searchRange)))
+    );
+  }
+
+  return { locateEntry, findCalendar };
 }

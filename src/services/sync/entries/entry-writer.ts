@@ -8,6 +8,11 @@ import type { PendingOperation } from '../../../storage/sync/pending-operation-r
 /** Before a `replay`, the operation may have been partly applied, and the user may have edited its entries. */
 export type Attempt = 'first' | 'replay';
 
+export interface WriteReport {
+  /** An obsolete entry remains, because its calendar is read-only. */
+  hasReadOnlyEntry: boolean;
+}
+
 function findByMarker(entries: LinkedEntry[], marker: string): LinkedEntry | undefined {
   return entries.find((entry) => entry.marker === marker);
 }
@@ -44,7 +49,11 @@ async function updateEntry(calendar: Calendar, current: LocatedEntry, content: E
  * Makes the calendar hold the entries that `operation` ends with, creating before deleting. Idempotent.
  * Records each id and each deletion in `operation` at once, because a rollback needs them after a partial failure.
  */
-export async function writeEntries(adapters: Adapters, operation: PendingOperation, attempt: Attempt): Promise<void> {
+export async function writeEntries(
+  adapters: Adapters,
+  operation: PendingOperation,
+  attempt: Attempt,
+): Promise<WriteReport> {
   const { calendar } = adapters;
   const { locateEntry, findCalendar } = await createEntryLocator(adapters);
   const isReplay = attempt === 'replay';
@@ -55,9 +64,11 @@ export async function writeEntries(adapters: Adapters, operation: PendingOperati
   for (const target of listTargetEntries(operation)) {
     const { marker, content } = target;
     if (operation.kind === 'rollback' && !isWritable(target)) continue;
-    const current = await locateEntry(target, searchRange);
+    const source = findByMarker(listSourceEntries(operation), marker);
+    // An entry without a marker is identified by its values, which are those of `source` until it is updated.
+    const current = (await locateEntry(target, searchRange)) ?? (source ? await locateEntry(source, 'none') : null);
     if (current !== null) {
-      const baseline = (findByMarker(listSourceEntries(operation), marker) ?? target).content;
+      const baseline = (source ?? target).content;
       target.entryId = current.entryId;
       await updateEntry(calendar, current, isReplay ? mergeExternalEdits(content, baseline, current.content) : content);
     } else if (target.entryId === null || operation.deletedMarkers.includes(marker)) {
@@ -67,10 +78,16 @@ export async function writeEntries(adapters: Adapters, operation: PendingOperati
     }
   }
 
+  let hasReadOnlyEntry = false;
   for (const obsoleteEntry of listObsoleteEntries(operation)) {
     const current = await locateEntry(obsoleteEntry, searchRange);
-    if (current === null || !isWritable(current)) continue;
-    await calendar.deleteEvent(current.entryId);
-    operation.deletedMarkers.push(current.marker);
+    if (current === null) continue;
+    if (isWritable(current)) {
+      await calendar.deleteEvent(current.entryId);
+      operation.deletedMarkers.push(current.marker);
+    } else {
+      hasReadOnlyEntry = true;
+    }
   }
+  return { hasReadOnlyEntry };
 }

@@ -1,5 +1,4 @@
 import { storeOperationResult } from './operation-commit';
-import type { SyncContext } from './operation-queue';
 import { getDraft } from '../../../storage/draft-repository';
 import {
   findPendingOperation,
@@ -8,17 +7,18 @@ import {
   type EntryChange,
   type PendingOperation,
 } from '../../../storage/sync/pending-operation-repository';
-import { listObsoleteEntries, writeEntries, type Attempt } from '../entries/entry-writer';
+import type { ServiceContext } from '../../service-context';
+import { listObsoleteEntries, writeEntries, type Attempt, type WriteReport } from '../entries/entry-writer';
 import { cancelNotification, writeNotification } from '../reminders/notifications';
 
-async function restoreNotifications({ adapters, connection }: SyncContext, change: EntryChange): Promise<void> {
+async function restoreNotifications({ adapters, connection }: ServiceContext, change: EntryChange): Promise<void> {
   for (const draftId of new Set([change.draftId, change.nextDraftId])) {
     const draft = await getDraft(connection, draftId);
     if (draft !== null) await writeNotification(adapters, draftId, draft, draft.reminderChannel);
   }
 }
 
-async function writeNotifications(context: SyncContext, operation: PendingOperation): Promise<void> {
+async function writeNotifications(context: ServiceContext, operation: PendingOperation): Promise<void> {
   const { kind, draftId, nextDraftId } = operation;
   if (kind === 'rollback') return restoreNotifications(context, operation);
   if (kind === 'save')
@@ -26,17 +26,25 @@ async function writeNotifications(context: SyncContext, operation: PendingOperat
   if (kind === 'delete' || draftId !== nextDraftId) await cancelNotification(context.adapters, draftId);
 }
 
-async function applyOperation(context: SyncContext, operation: PendingOperation, attempt: Attempt): Promise<void> {
-  await writeEntries(context.adapters, operation, attempt);
+async function applyOperation(
+  context: ServiceContext,
+  operation: PendingOperation,
+  attempt: Attempt,
+): Promise<WriteReport> {
+  const report = await writeEntries(context.adapters, operation, attempt);
   await writeNotifications(context, operation);
   await context.connection.runTransaction((transaction) => storeOperationResult(transaction, operation));
+  return report;
 }
 
-/** Never rejects. A rollback that fails stays pending, and reconciliation replays it. */
-async function rollBackChange(context: SyncContext, change: EntryChange, attempt: Attempt): Promise<void> {
+/**
+ * Reconciliation replays whatever a rejection leaves pending: the rollback, or `change` itself when the rollback
+ * cannot be stored, as on a full disk.
+ */
+async function rollBackChange(context: ServiceContext, change: EntryChange, attempt: Attempt): Promise<void> {
   const rollback: PendingOperation = { ...change, kind: 'rollback' };
-  await context.queue.commitCancellation((transaction) => updatePendingOperation(transaction, rollback));
-  await applyOperation(context, rollback, attempt).catch(() => undefined);
+  await context.connection.runTransaction((transaction) => updatePendingOperation(transaction, rollback));
+  await applyOperation(context, rollback, attempt);
 }
 
 /** A crash leaves no record of progress, so the stored operation counts every deletion as possibly done. */
@@ -47,14 +55,14 @@ function assumeDeletionsDone(operation: PendingOperation): PendingOperation {
 
 /** Commits `operation` as pending, applies it and commits its result. A failure rolls back and rejects. */
 export async function performOperation(
-  context: SyncContext,
+  context: ServiceContext,
   operation: PendingOperation,
   attempt: Attempt = 'first',
-): Promise<void> {
+): Promise<WriteReport> {
   const storedOperation = assumeDeletionsDone(operation);
   await context.connection.runTransaction((transaction) => storePendingOperation(transaction, storedOperation));
   try {
-    await applyOperation(context, operation, attempt);
+    return await applyOperation(context, operation, attempt);
   } catch (error) {
     await rollBackChange(context, operation, attempt);
     throw error;
@@ -62,7 +70,7 @@ export async function performOperation(
 }
 
 /** Replays the pending operation of `draftId`, if any. On a failure a save rolls back; other kinds stay pending. */
-export async function completePendingOperation(context: SyncContext, draftId: string): Promise<void> {
+export async function completePendingOperation(context: ServiceContext, draftId: string): Promise<void> {
   const operation = await findPendingOperation(context.connection, draftId);
   if (operation === null) return;
   try {

@@ -7,9 +7,9 @@ import { listScanIdsPendingDeletion } from '../../../storage/sync/scan-deletion-
 import { completeScanDeletion } from '../commands/delete-scan';
 import { createEntryLocator, type EntryLocator } from '../entries/entry-locator';
 import { readEventBack } from '../entries/read-back';
-import type { SyncContext } from '../operations/operation-queue';
 import { completePendingOperation } from '../operations/operation-runner';
 import { canNotifyOnTime } from '../reminders/reminder-channel';
+import type { SyncContext } from '../sync-context';
 
 type Task = (id: string) => Promise<unknown>;
 

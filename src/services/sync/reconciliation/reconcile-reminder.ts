@@ -4,10 +4,10 @@ import type { NotificationRequest } from '../../../ports/notification-scheduler'
 import type { Clock } from '../../../ports/system';
 import { getDraft, updateDraft } from '../../../storage/draft-repository';
 import { listLinkedEntries } from '../../../storage/sync/linked-entry-repository';
+import type { ServiceContext } from '../../service-context';
 import { getReminderAlarm } from '../entries/entry-content';
 import type { LinkedEvent } from '../entries/linked-event';
 import { readEventBack } from '../entries/read-back';
-import type { SyncContext } from '../operations/operation-queue';
 import { performOperation } from '../operations/operation-runner';
 import { createChannelOperation } from '../operations/save-operation';
 import { getReminderFields, writeNotification } from '../reminders/notifications';
@@ -29,7 +29,7 @@ function isTriggerImminent(clock: Clock, { triggerTime }: NotificationRequest, d
 
 /** Cancels only a pending `request`, because cancelling also dismisses a delivered notification. */
 async function clearReminder(
-  { adapters, connection }: SyncContext,
+  { adapters, connection }: ServiceContext,
   draft: EventDraft | null,
   request: NotificationRequest | undefined,
 ): Promise<void> {
@@ -51,7 +51,7 @@ function needsEntryUpdate({ draft, entries }: LinkedEvent, channel: ReminderChan
 
 /** Recomputes the time and channel of the reminder of `draftId`, which may be missing but has no pending operation. */
 export async function reconcileReminder(
-  context: SyncContext,
+  context: ServiceContext,
   draftId: string,
   { hasCalendarAccess, canNotify, pendingRequests }: ReminderEnvironment,
 ): Promise<void> {
