@@ -77,7 +77,8 @@ function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, opti
   if (activityDayPart && isUsualHour(start.hour, activityDayPart, options)) return applyDayPart(start, activityDayPart);
   const morningMinute = applyMeridiem(start, 'am');
   const length = end ? getForwardDistance(morningMinute, applyMeridiem(end, 'am'), MINUTES_PER_HALF_DAY) : 0;
-  return length >= MIN_DAYTIME_RANGE_MINUTES ? morningMinute : null;
+  // "6 to 11" fits an evening too.
+  return length >= MIN_DAYTIME_RANGE_MINUTES && morningMinute + length > MINUTES_PER_HALF_DAY ? morningMinute : null;
 }
 
 /** Settles AM or PM from the range's end, the part of day, the activity and waking hours, in that order. */

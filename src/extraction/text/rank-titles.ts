@@ -25,7 +25,7 @@ const TITLE_WEIGHTS = {
   /** A later sentence presents it: "It is a fitting". */
   introduced: 2,
   /** Only "meeting" or "appointment". */
-  generic: -2,
+  generic: -1.5,
   first: 1,
   long: -2,
   /** Starts with a pronoun or a preposition. */

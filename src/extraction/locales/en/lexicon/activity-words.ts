@@ -11,7 +11,7 @@ const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
   [definePhrases('(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)'), 'morning'],
   [
     definePhrases(
-      '(dinner|supper|drinks|cocktail|cocktails|beer|beers|party|concert|gig|movie|movies|cinema|night|evening|gala|karaoke|trivia|pub|bed|bedtime|sleep|fireworks|sunset|happy hour|comedy|pint|pints|bowling|poker|theatre|theater|film)',
+      '(dinner|supper|drinks|cocktail|cocktails|beer|beers|party|concert|gig|movie|movies|cinema|night|evening|gala|karaoke|trivia|pub|bed|bedtime|sleep|fireworks|sunset|happy hour|comedy|pint|pints|bowling|poker|theatre|theater|film|opera|symphony|banquet|prom|bingo|sleepover|babysit|babysitting)',
     ),
     'evening',
   ],

@@ -6,4 +6,5 @@ export const FUNCTION_WORDS = `
   is are was were be been will would can could should have has had do does don't not
   starting beginning ending`;
 
-export const NAME_ABBREVIATIONS = 'mr mrs ms dr prof rev sr jr st mt ft vs appt dept approx etc inc tel ext';
+export const NAME_ABBREVIATIONS =
+  'mr mrs ms dr prof rev sgt capt lt gov sr jr st mt ft vs appt dept approx etc inc tel ext';

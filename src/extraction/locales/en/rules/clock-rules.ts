@@ -187,12 +187,12 @@ export const createClockRules = (): Rule[] => [
   defineRule({
     id: 'minutes-to',
     category: 'clock',
-    pattern: '<number> minutes|mins? to <clock>',
+    pattern: '<number> minutes|mins? to|until|of <clock>',
     createValue: (minuteCount, clock) => (minuteCount % 5 === 0 ? addMinutes(clock, -minuteCount) : null),
     // "Ten to four" is a range unless it follows "at" and has no AM or PM.
     isApplicable: (tokens, startIndex, endIndex) =>
       getTokenText(tokens, startIndex) === 'twenty' ||
-      getTokenText(tokens, startIndex + 1) !== 'to' ||
+      (hasCategory(tokens[startIndex + 1], 'unit') && getTokenText(tokens, startIndex + 2) === 'to') ||
       (tokens[startIndex]?.kind === 'word' &&
         getTokenText(tokens, startIndex - 1) === 'at' &&
         !hasCategory(tokens[endIndex - 1], 'meridiem') &&

@@ -34,6 +34,13 @@ export const createOffsetRules = (): Rule[] => [
     counterexamples: ['the Tonight Show'],
   }),
   defineRule({
+    id: 'texted-tomorrow',
+    category: 'date',
+    pattern: '2 morrow|moro|mrw',
+    createValue: () => createDayOffset(1),
+    examples: ['2morrow'],
+  }),
+  defineRule({
     id: 'this-day-part',
     category: 'date',
     pattern: 'later? this <dayPartName>',

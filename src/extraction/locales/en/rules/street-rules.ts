@@ -49,6 +49,16 @@ export const createStreetRules = (): Rule[] => [
     counterexamples: ['a 10 minute drive', 'June 5 Main Street', 'at 3 see Dr Lee'],
   }),
   defineRule({
+    id: 'spoken-street-address',
+    category: 'address',
+    pattern: '<number> <name> <name>? street|road|avenue|lane',
+    createValue: () => STREET,
+    isApplicable: (tokens, startIndex) =>
+      tokens[startIndex]?.kind === 'word' && getTokenText(tokens, startIndex - 1) === 'at',
+    examples: ['at {twelve elm street}'],
+    counterexamples: ['one long road'],
+  }),
+  defineRule({
     id: 'numbered-street-address',
     category: 'address',
     pattern: '<digits> <name>? <ordinal> <streetSuffix>',

@@ -69,6 +69,7 @@ function findRecipientEnd(words: readonly Term[], index: number, links: string[]
 function addressesCalendar(words: readonly Term[], verbIndex: number, verbEnd: number): boolean {
   const verb = getTermText(words, verbIndex);
   if (verb.startsWith('set') && ['a', 'an', 'to'].includes(getTermText(words, verbEnd))) return true;
+  if (SCHEDULING_VERBS.has(verb) && ['please', 'you'].includes(getTermText(words, verbIndex - 1))) return true;
   // "Label Friday as moving day".
   if (followsGap(words, verbEnd) && SCHEDULING_LINKS.has(getTermText(words, verbEnd))) return true;
   if (verb === 'note') return !isNameTerm(words[verbEnd]) && getTermText(words, verbEnd) !== 'to';
@@ -170,9 +171,8 @@ export function skipConnectors(words: readonly Term[], commandEnd: number): numb
   return index;
 }
 
-/** Returns the index of "to" in "invite Jo and Al to lunch", or -1 when no invitation to an event starts at `index`. */
+/** Returns the index of "to" in "Jo and Al to lunch", which starts at `index`, or -1 when no event follows people. */
 export function findInviteeEnd(words: readonly Term[], index: number): number {
-  if (getTermText(words, index) !== 'invite') return -1;
-  const linkIndex = findRecipientEnd(words, index, ['to', 'for']);
-  return linkIndex > index + 1 && linkIndex + 1 < words.length && hasEventObject(words, linkIndex + 1) ? linkIndex : -1;
+  const linkIndex = findRecipientEnd(words, index - 1, ['to', 'for']);
+  return linkIndex > index && linkIndex + 1 < words.length && hasEventObject(words, linkIndex + 1) ? linkIndex : -1;
 }

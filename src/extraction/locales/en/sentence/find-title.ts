@@ -4,7 +4,7 @@ import { datesTaskObject, isWeekdayInName } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
 import { TIMING_PARTICIPLES, TIMING_PREPOSITIONS, TITLE_CONTINUATIONS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
-import { PARTICLE_VERBS, SEPARABLE_VERBS } from './vocabulary/location-words';
+import { PARTICLE_VERBS, PLACEMENT_PHRASES, SEPARABLE_VERBS } from './vocabulary/location-words';
 import { getPreviousWord, getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
 import { isEventNoun } from '../lexicon/event-nouns';
@@ -14,7 +14,11 @@ const MAX_PHRASAL_VERB_LENGTH = 5;
 /** Returns whether the last of `words` completes a verb: "check in", "turn the oven on". */
 function endsWithParticle(words: readonly Term[], particle: 'in' | 'on'): boolean {
   if (particle === 'in' && PARTICLE_VERBS.in.has(getPreviousWord(words, words.length - 1))) return true;
-  return words.slice(-MAX_PHRASAL_VERB_LENGTH).some(({ text }) => SEPARABLE_VERBS[particle].has(text));
+  const phrase = words.slice(-MAX_PHRASAL_VERB_LENGTH);
+  return (
+    phrase.some(({ text }) => SEPARABLE_VERBS[particle].has(text)) ||
+    (PLACEMENT_PHRASES.occursIn(phrase) && !phrase.some(({ text }) => isEventNoun(text)))
+  );
 }
 
 /** "Tomorrow" and "at 3" take no preposition. */
@@ -41,7 +45,7 @@ function endsWithPreposition(words: readonly Term[], next: Term): boolean {
         TIMING_PARTICIPLES.has(text) &&
         index > 1 &&
         isNameTerm(words[index - 1]) &&
-        words.some((word) => isEventNoun(word.text))
+        words.slice(-MAX_PHRASAL_VERB_LENGTH).some((word) => isEventNoun(word.text))
       );
   }
 }

@@ -10,6 +10,8 @@ import {
   PARTICLE_VERBS,
   PLACE_PREPOSITIONS,
   PLACEMENT_PHRASES,
+  ROOM_BOOKINGS,
+  ROOM_PURPOSES,
 } from './vocabulary/location-words';
 import {
   getPreviousWord,
@@ -59,9 +61,14 @@ function classifyObjectOfIn(
 function classifyObject(terms: readonly Term[], index: number, name: readonly Term[]): VenueFeature | null {
   const preposition = getTermText(terms, index);
   const head = name[DETERMINERS.has(getTermText(name, 0)) ? 1 : 0];
-  if (head === undefined || (NON_PLACE_WORDS.has(head.text) && !name.some(isPlaceTerm))) return null;
+  if (
+    head === undefined ||
+    (NON_PLACE_WORDS.has(head.text) && !name.some(isPlaceTerm) && !(isProperName(head) && isProperName(name[1])))
+  )
+    return null;
   if (preposition === 'at' || preposition === '@')
     return PARTICLE_VERBS.at.has(getPreviousWord(terms, index)) ? null : 'at';
+  if (preposition === 'outside') return name.some(isPlaceTerm) ? 'venue-noun' : null;
   if (preposition === 'in') return classifyObjectOfIn(terms, index, name, head);
   if (name.length <= MAX_UNKNOWN_NAME_LENGTH && CALL_SERVICES.has(getTermText(name, name.length - 1))) return 'online';
   const isOutdoors = name.some((term) => OUTDOOR_PLACE_WORDS.has(term.text) || term.span?.kind === 'room');
@@ -121,6 +128,14 @@ function findBareVenue(lineText: string, terms: readonly Term[]): VenuePhrase | 
   return isPlace ? { startIndex: nameIndex, nameIndex, endIndex, feature: 'venue-noun' } : null;
 }
 
+/** "Book the Maple room for a demo". */
+function findBookedRoom(terms: readonly Term[]): VenuePhrase | null {
+  const startIndex = terms.findIndex((_term, index) => ROOM_BOOKINGS.startsAt(terms, index)) + 1;
+  const endIndex = findNameEnd(terms, startIndex);
+  const isRoom = startIndex > 0 && ROOM_PURPOSES.startsAt(terms, endIndex - 1) && terms[endIndex + 1]?.span === null;
+  return isRoom ? { startIndex, nameIndex: startIndex, endIndex, feature: 'label' } : null;
+}
+
 /** Returns the first phrase that names a place. One without a known place word yields to a later one. */
 export function findVenue(lineText: string, terms: readonly Term[], cues: number): VenuePhrase | null {
   let uncertainVenue: VenuePhrase | null = null;
@@ -129,5 +144,5 @@ export function findVenue(lineText: string, terms: readonly Term[], cues: number
     if (venue && venue.feature !== 'unknown-name' && venue.feature !== 'proper-name') return venue;
     uncertainVenue = venue ?? uncertainVenue;
   }
-  return uncertainVenue ?? findBareVenue(lineText, terms);
+  return uncertainVenue ?? (cues & CUES.roomBooking ? findBookedRoom(terms) : null) ?? findBareVenue(lineText, terms);
 }

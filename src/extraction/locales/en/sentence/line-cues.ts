@@ -1,5 +1,6 @@
 import { CLAUSE_STARTERS, LOCATION_LABELS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, RECURRENCE_ADJECTIVES, REMINDER_REFUSALS } from './vocabulary/command-phrases';
+import { ROOM_PURPOSES } from './vocabulary/location-words';
 import {
   CORRECTION_CUES,
   FILLERS,
@@ -27,6 +28,7 @@ export const CUES = {
   sentenceEnd: 1 << 10,
   /** `parseTerms` sets this bit, because rules find holidays. */
   holiday: 1 << 11,
+  roomBooking: 1 << 12,
 };
 
 /** Returns the union of the `CUES` that occur in a line's tokens or terms. */
@@ -40,6 +42,7 @@ export const detectCues = definePhraseDetector([
   [CUES.clauseStarter, definePhrases(',')],
   [CUES.sentenceEnd, definePhrases('!|?|;')],
   [CUES.rescheduling, RESCHEDULING_PHRASES],
+  [CUES.roomBooking, ROOM_PURPOSES],
   [CUES.locationLabel, LOCATION_LABELS],
   [CUES.calendarDestination, CALENDAR_DESTINATIONS],
   [CUES.reminderRefusal, REMINDER_REFUSALS],

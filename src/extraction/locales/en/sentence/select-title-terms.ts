@@ -3,7 +3,7 @@ import { findTitleStart, skipDeterminers } from './find-title-start';
 import { followsGap, getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
-import { DETERMINERS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
+import { DETERMINERS, INVITATIONS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
 
 export interface TitleTerms {
   title: Term[];
@@ -113,6 +113,17 @@ function findTitleEnd(
   return words.length;
 }
 
+/** In "add an appointment at 3, hearing test", the words after the timing are the title. */
+function skipGenericEvent(words: readonly Term[], index: number, hasCommand: boolean): number {
+  if (!hasCommand || getTermText(words, index) !== 'appointment' || !followsGap(words, index + 1)) return index;
+  const nameIndex = index + (isSymbolTerm(words[index + 1]) ? 2 : 1);
+  return isNameTerm(words[nameIndex]) &&
+    !TITLE_CONTINUATIONS.has(getTermText(words, nameIndex)) &&
+    !TRAILING_PHRASES.startsAt(words, nameIndex)
+    ? nameIndex
+    : index;
+}
+
 /** Returns `remainder` without its leading connective, or nothing when it is only politeness or a command. */
 function trimRemainder(remainder: Term[]): Term[] {
   if (trimEnd(remainder, findTitleStart(remainder, false).index, remainder.length).length === 0) return [];
@@ -129,9 +140,12 @@ export function selectTitleTerms(
 ): TitleTerms {
   const { index: leadEnd, hasCommand } = findTitleStart(words, hasDestination);
   const literalStart = findLiteralTitleStart(words, leadEnd);
-  const inviteeEnd = hasCommand ? -1 : findInviteeEnd(words, leadEnd);
+  const inviteeStart = hasCommand ? leadEnd : INVITATIONS.findEnd(words, leadEnd);
+  const hasInvitees =
+    inviteeStart > leadEnd || (getTermText(words, leadEnd - 1) === 'and' && getTermText(words, leadEnd - 2) === 'me');
+  const inviteeEnd = hasInvitees ? findInviteeEnd(words, inviteeStart) : -1;
   const objectStart = inviteeEnd < 0 ? leadEnd : skipDeterminers(words, inviteeEnd + 1);
-  const startIndex = literalStart < 0 ? objectStart : literalStart;
+  const startIndex = literalStart < 0 ? skipGenericEvent(words, objectStart, hasCommand) : literalStart;
   const isTask = hasCommand && getTermText(words, startIndex - 1) === 'to';
   const isQuoted = literalStart >= 0 && words[startIndex]?.span?.kind === 'quotation';
   const endIndex = isQuoted ? startIndex + 1 : findTitleEnd(words, gapIndexes, startIndex, isTask);
@@ -140,6 +154,7 @@ export function selectTitleTerms(
   const title = trimEnd(words, startIndex, endIndex);
   if (literalStart >= 0) return { title, remainder, feature: 'named', invitees: NO_TERMS };
 
+  if (getTermText(title, title.length - 1) === 'down' && hasCommand && !isTask) title.pop();
   const itemNounIndex = title.findIndex((_term, index) => isItemNoun(title, index, hasCommand));
   if (itemNounIndex >= 0) title.splice(itemNounIndex, 1);
 
@@ -147,6 +162,6 @@ export function selectTitleTerms(
     title: moveAttendeesLast(removeRedundantWords(title), startIndex > 0 ? words[startIndex - 1] : undefined),
     remainder,
     feature: hasCommand || inviteeEnd >= 0 ? 'commanded' : 'stated',
-    invitees: inviteeEnd < 0 ? NO_TERMS : words.slice(leadEnd + 1, inviteeEnd),
+    invitees: inviteeEnd < 0 ? NO_TERMS : words.slice(inviteeStart, inviteeEnd),
   };
 }

@@ -1,5 +1,5 @@
 import { findTitleStart } from './find-title-start';
-import { areCompetingDays, listTimingClusters, type TimingCluster } from './timing-clusters';
+import { areCompetingDays, isAdjacent, listTimingClusters, type TimingCluster } from './timing-clusters';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from './vocabulary/clause-phrases';
@@ -47,6 +47,14 @@ function findBoundary(
   const conjunctionIndex = findConjunction(terms, current.endIndex, next.startIndex);
   if (conjunctionIndex >= 0) {
     if (repeatsTime) return conjunctionIndex;
+    // "... and repeat weekly".
+    if (
+      !repeatsDay &&
+      next.time === null &&
+      next.day?.kind === 'recurrence' &&
+      isAdjacent(terms, conjunctionIndex + 1, next.startIndex)
+    )
+      return -1;
     const hasOwnTitle = hasTitleText(terms, conjunctionIndex, next.startIndex);
     const isComma =
       getTermText(terms, WEAK_CONJUNCTIONS.findEnd(terms, conjunctionIndex) - 1) === ',' &&

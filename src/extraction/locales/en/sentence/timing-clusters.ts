@@ -45,7 +45,7 @@ export function areCompetingDays(first: Span, second: Span): boolean {
   return [first, second].every((span) => span.kind !== 'recurrence' || span.value.weekdays.length > 0);
 }
 
-function isAdjacent(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
+export function isAdjacent(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
   for (let index = startIndex; index < endIndex; index++) {
     if (!TIMING_PREPOSITIONS.has(getTermText(terms, index))) return false;
   }

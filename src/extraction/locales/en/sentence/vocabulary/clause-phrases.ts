@@ -41,18 +41,18 @@ export const TITLE_CONTINUATIONS = defineWords(
 /** Words that link the title to a date or place, or close the sentence. */
 export const TRAILING_PHRASES = definePhrases(
   "(is|are|am|was|will|be|'m|'re|has|have|been|being|got|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|so|should|needs|i need|i want|i have|we have)",
-  '(held|scheduled|planned|confirmed|booked|added|put|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
+  '(held|scheduled|planned|confirmed|booked|added|created|entered|placed|listed|noted|arranged|put|put in|put down|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   'as a|an? new|recurring|calendar? event|appointment|reminder',
   'with a|an? alert|reminder|notification',
   '(starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
-  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on there|in there|cheers|to go|to attend|add that|add this|add the event)',
+  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on it|on there|in there|cheers|to go|to attend|add that|add this|add the event)',
 );
 
 /** Words that add nothing inside a title. The last word of each phrase stays. */
 export const REDUNDANT_PHRASES = definePhrases(
   '(is|are|will be) due|closed|cancelled|canceled|open|off|out|away',
-  "(that is|that 's)? (scheduled|booked|planned|arranged|set up) with|for",
+  "(that is|that 's)? (scheduled|booked|planned|arranged|created|set up) with|for",
   '(needs to be|has to be|should be|to be|be) (added|set|set up|scheduled|booked|arranged|created|made) with|for',
   'for me with',
 );

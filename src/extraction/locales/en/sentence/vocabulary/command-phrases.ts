@@ -33,7 +33,7 @@ export const PREAMBLES = definePhrases(
 
 /** Requests for a reminder. What follows is the event or the task. */
 export const REMINDER_REQUESTS = definePhrases(
-  'remind|reminds|reminded|reminder|reminding|notify|alert|warn|ping|nudge|tell|inform|remember|prompt me|us|myself again?',
+  'remind|reminds|reminded|reminder|reminding|notify|alert|warn|ping|nudge|alarm|tell|inform|remember|prompt me|us|myself again?',
   '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding|i need reminding|i need reminded|remind my to|wake me for|wake me up for)',
   '(this is)? (a|just a)? friendly|quick|gentle? reminder (that|of|about|:|,|-)',
 );
@@ -43,6 +43,7 @@ export const CALENDAR_VERBS = definePhrases(
   '(add|adding|add in|create|creating|schedule|scheduling|schedule in|insert|pencil|pencil in|put down|jot down|note down|write down|mark down|slot in|squeeze in|fit in|block|block off|block out|set aside|carve out)',
   '(schedule|pencil|put|mark|book|sign|set|show|add|create) me|us (in|down|up|up with|off)? (as|for|to be)?',
   'mark|show|make|put|set me|us (down as|as)? (busy|unavailable|out|away|out of office|out of the office) for',
+  'set|change my status to|as (busy|away|out of office) for',
   'find|book|reserve|get a conference|meeting? room (for|and schedule|and set up|and book|and create)',
 );
 
@@ -55,12 +56,12 @@ export const AMBIGUOUS_VERBS = definePhrases(
 
 /** Among the ambiguous verbs, those that address the calendar when an event follows. */
 export const SCHEDULING_VERBS = defineWords(
-  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input do hold have throw',
+  'set setup setting make put place book reserve mark enter arrange plan organize organise fix save log include need want i we input do hold have throw repeat',
 );
 
 /** Names of the calendar item itself, which say nothing about the event. */
 export const ITEM_NOUNS = definePhrases(
-  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal|one time|one - time|group|important|urgent|simple|separate|following|tentative|upcoming|future|alarm|private|brief|short|small|little|new|second|additional|friendly|standing|regular|special|email|phone)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|heads up|note|task|to do|to - do|placeholder|hold|memo|notice|slot|time slot|block|time block|things|something)',
+  '(a|an|the|my|this|another|one|s|an a|some|a new|new)? (recurring|reoccurring|recurrent|repeating|repeated|repeat|quick|personal|one time|one - time|group|important|urgent|simple|separate|following|tentative|upcoming|future|alarm|private|brief|short|small|little|new|second|additional|friendly|standing|regular|special|email|phone)? calendar? (event|events|reminder|reminders|remainder|entry|item|notification|alert|invite|heads up|note|booking|reminder event|event reminder|task|to do|to - do|placeholder|hold|memo|notice|slot|time slot|block|time block|things|something)',
 );
 
 /** Names of the calendar item that only count after a verb. */
@@ -71,14 +72,15 @@ export const VAGUE_ITEM_NOUNS = definePhrases(
 /** Event names whose first word is otherwise a command or a preamble. */
 export const COMPOUND_NOUNS = definePhrases(
   'book club|fair|launch|signing|sale|group|reading|swap|drive|discussion|talk|festival|review|report',
-  '(block party|schedule review|plan review|new hire|new year|new years|new student|new member|new patient|new employee|thank you notes|thank you cards|add / drop)',
+  '(block party|plan review|new hire|new year|new years|new student|new member|new patient|new employee|thank you notes|thank you cards|add / drop)',
 );
 
 /** Words that link an item noun or a reminder request to the title. */
 export const TITLE_CONNECTORS = definePhrases(
   '(for me|for us|for myself|to me|to self|to myself|please)',
   '(to remind|to alert|to notify|to tell|reminding|telling|that reminds|that tells) me|us',
-  '(to go off|that goes off|in the name of|where i|so i can|so we can|so that i can)',
+  '(that morning|that day|the morning of|the day of)',
+  '(to go off|so i|that goes off|in the name of|where i|so i can|so we can|so that i can)',
   '(by|via|with a|with an) email|text|notification|alert',
   '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked|free|open|clear) for|to|as|about|that',
   '(in advance|ahead of time|beforehand|on my phone|early about|early of|early to)',
@@ -99,7 +101,7 @@ export const TITLE_INTRODUCERS = definePhrases(
 export const CALENDAR_DESTINATIONS = definePhrases(
   `(to|on|in|into|onto|in to|on to) my|the|our|your work|personal|family|google|shared? ${CALENDAR}`,
   'to|on|in|into calendar|reminders',
-  'my calendar (needs to|should|must) show|have|say|include',
+  'can|could? my calendar (needs to|should|must|to)? (show|have|say|include|reflect|be updated with|updated with)',
   '(update|open|open up|go to|go into|check|edit|change) my|the? calendar (and|with|to include|to show|to add|to say|to reflect)',
   `(mark|block|block off|block out|set|book|make sure|i need|i want) my|your|the ${CALENDAR} (to show|shows|has)?`,
   "('s calendar|'s schedule|'s agenda|to my events|on the books)",
@@ -159,6 +161,8 @@ export const AMBIGUOUS_PREAMBLES = defineWords(
 export const GENERIC_EVENTS = definePhrases('up|in|down? a|an new? meeting|appointment');
 export const GENERIC_EVENT_NOUNS = defineWords('meeting appointment');
 export const CANCELLING_VERBS = defineWords('cancel delete remove skip miss reschedule');
+
+export const INVITATIONS = definePhrases('invite', 'send a|an calendar|meeting? invite|invitation to');
 
 /** Joins an event to its invitees in a title. */
 export const INVITEE_LINK = 'with';

@@ -21,7 +21,7 @@ export const PARTICLE_VERBS = {
 
 /** Verbs whose object can precede their particle: "let the dog in". */
 export const SEPARABLE_VERBS = {
-  in: defineWords('let bring take turn hand send drop plug check fill flying coming checking'),
+  in: defineWords('let bring pull push move take turn hand send drop plug check fill flying coming checking'),
   on: defineWords('turn switch log try sign'),
 };
 
@@ -37,7 +37,7 @@ export const NON_PLACE_WORDS =
 export const PLACE_TERMINATORS =
   defineWords(`with w against vs versus for to about regarding re from by until between around before after is are was will has have that which
   where when so but or then plus also starting starts beginning every called named i we if as via instead and
-  yeah ok okay bring wear ask rsvp byob`);
+  yeah ok okay add bring wear ask rsvp byob`);
 
 /** Words that can join the parts of a place's name: "Museum of Art", "Cafe Rio on Main". */
 export const PLACE_CONNECTORS = defineWords('of the & on in at near off - / . de');
@@ -56,6 +56,9 @@ export const CONTAINER_NOUNS = defineWords('group chat list app folder account p
 /** Phrases that follow a place's name without being part of it. */
 export const ROUTE_PHRASES = definePhrases('on my|the|our|your way');
 
-export const PLACE_PREPOSITIONS = definePhrases('at|@|in|on|via|over');
+export const PLACE_PREPOSITIONS = definePhrases('at|@|in|on|via|over|outside');
+
+export const ROOM_BOOKINGS = definePhrases('book|reserve|schedule the');
+export const ROOM_PURPOSES = definePhrases('room|boardroom for');
 
 export const PLACEMENT_PHRASES = definePhrases('to put|place|leave|keep|throw|deposit|pack');
