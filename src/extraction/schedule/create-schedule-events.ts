@@ -1,10 +1,7 @@
-import { assembleEvent } from '../assemble-event';
-import type { Page } from '../layout/page';
-import type { Reference } from '../resolution/reference';
-import type { ExtractedEvent } from '../types';
 import { flagMisreadEntries } from './assessment/flag-misread-entries';
 import { hasText, hasTime } from './cells/cell';
 import type { Schedule, ScheduleEntry } from './schedule-entry';
+import { assembleEvent } from '../assemble-event';
 import { classifySubject } from './text/classify-subject';
 import { describeEntries } from './text/describe-entries';
 import { describeSharedText } from './text/describe-shared-text';
@@ -13,18 +10,32 @@ import { isHistorical, isNonEvent, isRoster } from './text/non-events';
 import { readDescription } from './text/read-description';
 import { markAfterMidnight } from './timing/after-midnight';
 import { completeDates } from './timing/complete-dates';
+import { listCalendarDates } from './timing/day-spans';
+import { estimateDays } from './timing/estimate-days';
 import { resolveEntry } from './timing/resolve-entry';
 import { inferMeridiems } from './timing/shared-meridiem';
 import { findSharedTiming } from './timing/shared-timing';
+import type { Page } from '../layout/page';
+import type { Reference } from '../resolution/reference';
+import type { ExtractedEvent } from '../types';
 
 function hasContent(entry: ScheduleEntry): boolean {
   return hasTime(entry) || entry.cells.some((cell) => hasText(cell) || cell.fieldSpans.length > cell.daySpans.length);
 }
 
+/** A planner lists every day, with or without an event. */
+function listsEveryDay(entries: readonly ScheduleEntry[]): boolean {
+  const days = entries.map(({ daySpans }) => daySpans.flatMap(listCalendarDates)[0]?.day ?? 0);
+  return days.filter((day, index) => Math.abs((days[index + 1] ?? day) - day) > 1).length * 4 <= days.length;
+}
+
 /** Among entries that mostly have content, a day with none is an empty row or the date of the document. */
 function removeEmptyEntries(entries: ScheduleEntry[]): ScheduleEntry[] {
   const filledEntries = entries.filter(hasContent);
-  return filledEntries.length > 1 && filledEntries.length * 2 >= entries.length ? filledEntries : entries;
+  if (filledEntries.length === entries.length || filledEntries.length < Math.max(2, entries.length / 2)) return entries;
+  if (listsEveryDay(entries)) return filledEntries;
+  const hasDocumentDate = filledEntries.length === entries.length - 1 && filledEntries[0] !== entries[0];
+  return hasDocumentDate ? filledEntries : entries.filter((entry) => entry.anchor.role === null || hasContent(entry));
 }
 
 function getPersonName({ personName, cells }: ScheduleEntry): string | undefined {
@@ -35,7 +46,7 @@ function getPersonName({ personName, cells }: ScheduleEntry): string | undefined
 export function createScheduleEvents(schedule: Schedule, page: Page, reference: Reference): ExtractedEvent[] {
   const { layout, sharedCells } = schedule;
   const hasShifts = layout === 'roster' || isRoster(schedule.entries, sharedCells);
-  const datedEntries = markAfterMidnight(completeDates(schedule, page, reference));
+  const datedEntries = markAfterMidnight(estimateDays(completeDates(schedule, page, reference), reference));
   const entries = removeEmptyEntries(
     datedEntries.filter(
       (entry) => !isNonEvent(entry, hasShifts ? 'roster' : layout) && !isHistorical(entry, reference),

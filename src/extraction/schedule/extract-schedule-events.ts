@@ -1,6 +1,3 @@
-import type { Page } from '../layout/page';
-import { createReference } from '../resolution/reference';
-import type { ExtractedEvent, ExtractionContext } from '../types';
 import { createCell, isContent } from './cells/cell';
 import { completeCells } from './cells/complete-cells';
 import { markProse } from './cells/mark-prose';
@@ -14,11 +11,13 @@ import { readVenueGrid } from './grid/read-venue-grid';
 import { readWeekGrid } from './grid/read-week-grid';
 import { hasSeveralTimings } from './has-several-timings';
 import { readAgenda } from './list/read-agenda';
-import { readBlocks } from './list/read-blocks';
-import { readInlineShowings } from './list/read-inline-showings';
 import { readList } from './list/read-list';
+import { readShowings } from './list/read-showings';
 import { readNewsletter } from './read-newsletter';
 import type { Schedule } from './schedule-entry';
+import type { Page } from '../layout/page';
+import { createReference } from '../resolution/reference';
+import type { ExtractedEvent, ExtractionContext } from '../types';
 
 const MIN_EVENT_COUNT = 2;
 
@@ -41,9 +40,7 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
 
   const cells = hasColumns ? splitBridgingCells(page, applyTableHeaders(page, rows)) : flattenLists(rows);
   markProse(cells);
-  const listedEvents = createEvents(
-    readList(cells) ?? readBlocks(cells) ?? readAgenda(cells) ?? readInlineShowings(page, cells),
-  );
+  const listedEvents = createEvents(readList(cells) ?? readAgenda(cells) ?? readShowings(page, cells));
   const events = listedEvents.concat(readNewsletter(page, cells, listedEvents, reference));
   return events.length >= MIN_EVENT_COUNT ? events : null;
 }

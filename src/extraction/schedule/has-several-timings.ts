@@ -1,10 +1,10 @@
+import { hasCalendarDate } from './timing/day-spans';
 import { CUES } from '../annotation/cues';
 import { containsCue } from '../annotation/match-cues';
-import { isDaySpan } from '../grammar/span';
+import { isDaySpan, type Span } from '../grammar/span';
 import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';
-import { hasCalendarDate } from './timing/day-spans';
-import { CONJUNCTIONS } from '../locales/en/schedule/timing-words';
+import { CONJUNCTIONS, SHOWING_LABELS } from '../locales/en/schedule/timing-words';
 
 /** Any of these counts lets a page be a schedule. */
 const MIN_COUNTS = {
@@ -18,14 +18,19 @@ const MIN_COUNTS = {
 };
 
 /** A day under a month heading, or a dotted date. */
-function startsWithBareNumber({ tokens, spans }: PageLine): boolean {
+function hasBareDayNumber({ tokens, spans }: PageLine): boolean {
   const token = tokens[0];
-  if (token?.kind !== 'number' || (spans[0]?.startIndex === 0 && !spans[0].isLatent)) return false;
-  return hasCategory(token, 'day') || hasCategory(token, 'dottedDate');
+  if (token?.kind === 'number' && hasCategory(token, 'day') && (spans[0]?.startIndex !== 0 || spans[0].isLatent))
+    return true;
+  return tokens.some((other) => other.kind === 'number' && hasCategory(other, 'dottedDate'));
 }
 
 function statesDeadline({ tokens }: PageLine): boolean {
   return containsCue(tokens, CUES.deadline);
+}
+
+function isFurtherShowing({ tokens }: PageLine, time: Span): boolean {
+  return CONJUNCTIONS.has(getTokenText(tokens, time.startIndex - 1)) || SHOWING_LABELS.occursIn(tokens);
 }
 
 /** Most pages announce one event. Counting their spans rejects them before any layout analysis. */
@@ -38,9 +43,10 @@ export function hasSeveralTimings({ lines }: Page): boolean {
     for (const span of line.spans) {
       if (span.isLatent) {
         if (span.kind === 'period' && span.value.month !== null) monthCount++;
-        if (span.kind === 'weekdays' && line.tokens.length === 1 && line.text.length > 1) weekdayCount++;
+        if (span.kind === 'weekdays' && line.tokens.length === 1 && (line.text.length > 1 || timeCount > 0))
+          weekdayCount++;
       } else if (span.kind === 'time' || span.kind === 'timeRange') {
-        if (timeCount++ > 0 && CONJUNCTIONS.has(getTokenText(line.tokens, span.startIndex - 1))) return true;
+        if (timeCount++ > 0 && isFurtherShowing(line, span)) return true;
       } else if (isDaySpan(span)) {
         if (hasCalendarDate(span)) dateLines.push(line);
         else weekdayCount++;
@@ -51,7 +57,7 @@ export function hasSeveralTimings({ lines }: Page): boolean {
   }
   if (monthCount > 0 && monthCount + dateLines.length >= MIN_COUNTS.months) return true;
   if (dateLines.length >= MIN_COUNTS.datesWithoutDeadline && !dateLines.some(statesDeadline)) return true;
-  const dayNumberCount = lines.filter(startsWithBareNumber).length;
+  const dayNumberCount = lines.filter(hasBareDayNumber).length;
   const hasTimedNumbers = dateLines.length === 0 && Math.min(dayNumberCount, timeCount) >= MIN_COUNTS.timedDayNumbers;
   return hasTimedNumbers || dayNumberCount >= MIN_COUNTS.dayNumbers;
 }

@@ -1,44 +1,69 @@
-import { type Cell, createCell } from './cell';
+import { type Cell, createCell, hasDay, replaceCells } from './cell';
+import { CUES, hasCue } from '../../annotation/cues';
 import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
 import { isClockSpan } from '../../annotation/field-spans';
-import { confirmSpan } from '../../grammar/span';
+import { confirmSpan, type Span } from '../../grammar/span';
+import { getTokenText, hasCategory } from '../../grammar/token';
 import { getRatio } from '../collections';
 import { hasCalendarDate, mapCalendarDates, resolveDateOrder } from '../timing/day-spans';
 
 const MIN_DOTTED_DATE_COUNT = { besideTimes: 2, alone: 3 };
 const MAX_ROUND_RATIO = 0.7;
 const ROUND_MINUTES = /\.\d[05]$/;
+const DOTTED_NUMBER = /\d\.\d/;
+
+interface DottedDate {
+  cell: Cell;
+  span: Span;
+  text: string;
+}
+
+/** Returns the first dotted number of `cell` that can be a date and that no longer span contains. */
+function findCandidate(cell: Cell): DottedDate | null {
+  const { tokens, spans } = cell;
+  const index = tokens.findIndex((token) => hasCategory(token, 'dottedDate'));
+  const span = index < 0 ? null : findDottedDate({ ...cell, tokens: tokens.slice(index) });
+  if (!span) return null;
+  const isLeading = tokens.slice(0, index).every((token) => token.kind === 'symbol' || hasCategory(token, 'weekday'));
+  const outerSpan = spans.find(({ start, end }) => start <= span.start && span.end <= end);
+  const isContained = outerSpan !== undefined && outerSpan.endIndex - outerSpan.startIndex > 1;
+  // In "3.14 - 7pm" the number starts a range only if it is round.
+  const canLeaveSpan = isLeading && outerSpan?.kind === 'timeRange' && !ROUND_MINUTES.test(getTokenText(tokens, index));
+  if (isContained && !canLeaveSpan) return null;
+  return { cell, span: { ...span, startIndex: index, endIndex: index + 1 }, text: getTokenText(tokens, index) };
+}
 
 /** "10.04" is a time or a price, unless the page prints its times otherwise or the numbers are not round. */
-function areDates(texts: readonly string[], cells: readonly Cell[]): boolean {
-  const dateCount = cells.filter((cell) => cell.daySpans.some(hasCalendarDate)).length;
-  if (dateCount * 2 > texts.length) return false;
-  const timeCount = cells.filter(({ timeSpans }) =>
-    timeSpans.some((span) => span.startIndex > 0 && isClockSpan(span)),
+function areDates(candidates: readonly DottedDate[], cells: readonly Cell[]): boolean {
+  const dateCount = cells.filter((cell) =>
+    cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span) && !hasCue(cell, CUES.deadline)),
   ).length;
-  if (dateCount === 0 && timeCount >= texts.length) return true;
-  const isOutlineNumbering = texts.every((text) => text.length === 3);
-  if (isOutlineNumbering || texts.length < MIN_DOTTED_DATE_COUNT.alone) return false;
-  const roundRatio = getRatio(texts, (text) => ROUND_MINUTES.test(text));
+  if (dateCount * 2 > candidates.length) return false;
+  const offsets = new Map(candidates.map(({ cell, span }) => [cell, span.start]));
+  const timeCount = cells.filter((cell) =>
+    cell.timeSpans.some((span) => isClockSpan(span) && span.start !== offsets.get(cell)),
+  ).length;
+  // The rooms of a timetable are numbered in the same way.
+  const hasOtherDays = cells.filter((cell) => hasDay(cell) && !offsets.has(cell)).length > 2;
+  if (hasOtherDays && candidates.some(({ span }) => span.startIndex > 0)) return false;
+  const roundRatio = getRatio(candidates, ({ text }) => ROUND_MINUTES.test(text));
+  if (dateCount === 0 && timeCount >= candidates.length) return true;
+  if (candidates.every(({ text }) => text.length === 3)) return false;
+  if (candidates.length < MIN_DOTTED_DATE_COUNT.alone) return dateCount === 0 && timeCount > 0 && roundRatio < 1;
   return dateCount === 0 ? roundRatio < 1 : roundRatio <= MAX_ROUND_RATIO;
 }
 
-/** Reads the dotted numbers that start several of `cells` as dates. */
+/** Reads the dotted numbers of `cells` as dates, where the page has several. */
 export function applyDottedDates(cells: Cell[]): Cell[] {
-  const texts = cells
-    .filter((cell) => cell.text.includes('.'))
-    .flatMap((cell) => {
-      const span = findDottedDate(cell);
-      return span ? cell.text.slice(span.start, span.end) : [];
-    });
-  if (texts.length < MIN_DOTTED_DATE_COUNT.besideTimes || !areDates(texts, cells)) return cells;
-  const unambiguousText = texts.find((text) => text.split('.').some((part) => Number(part) > 12));
-  return cells.map((cell) => {
-    const span = findDottedDate(cell);
-    if (!span) return cell;
-    const dateSpan = unambiguousText
-      ? mapCalendarDates(span, (date) => resolveDateOrder(date, parseInt(unambiguousText, 10) > 12))
+  const candidates = cells.filter((cell) => DOTTED_NUMBER.test(cell.text)).flatMap((cell) => findCandidate(cell) ?? []);
+  if (candidates.length < MIN_DOTTED_DATE_COUNT.besideTimes || !areDates(candidates, cells)) return cells;
+  const unambiguous = candidates.find(({ text }) => text.split('.').some((part) => Number(part) > 12));
+  const replacements = new Map<Cell, Cell>();
+  for (const { cell, span } of candidates) {
+    const dateSpan = unambiguous
+      ? mapCalendarDates(span, (date) => resolveDateOrder(date, parseInt(unambiguous.text, 10) > 12))
       : span;
-    return createCell({ ...cell, spans: replaceOverlaps(cell.spans, confirmSpan(dateSpan)) });
-  });
+    replacements.set(cell, createCell({ ...cell, spans: replaceOverlaps(cell.spans, confirmSpan(dateSpan)) }));
+  }
+  return replaceCells(cells, replacements);
 }

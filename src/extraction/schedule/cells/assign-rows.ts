@@ -1,13 +1,14 @@
 import type { Cell } from './cell';
-import { type Box, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { type Box, getCenterY, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
 import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
 import { getRatio } from '../collections';
 
 /** Fraction of the height of a cell, or of a lower row. */
 const MIN_ROW_OVERLAP = 0.3;
-/** Multiple of the text height. */
+/** Multiples of the text height. */
 const MAX_WRAPPED_GAP = 0.9;
+const MAX_CENTER_OFFSET = 0.4;
 /** A line between two rows joins the lower one only when it is this much nearer to it, in text heights. */
 const UPPER_ROW_PREFERENCE = 0.15;
 /** Bounds the rows that a cell is compared with. */
@@ -18,11 +19,14 @@ const MAX_TRAILING_LINE_COUNT = 4;
 const MAX_COLUMN_SIZE_DIFFERENCE = 0.4;
 const MIN_ARTICLE_PROSE_RATIO = 0.7;
 
-/** Prefers a row on the left to one on the right, then the nearer column, then the larger overlap. */
-function isBetterRow(row: Box, best: Box, cell: Cell): boolean {
+type RowSide = 'left' | 'right';
+
+/** Prefers a row on `rowSide` of `cell`, then the nearer column, then the larger overlap. */
+function isBetterRow(row: Box, best: Box, cell: Cell, rowSide: RowSide): boolean {
   if (getHorizontalGap(row, best) < 0) return getVerticalGap(row, cell) < getVerticalGap(best, cell);
   const isOnLeft = row.left < cell.left;
-  return isOnLeft === best.left < cell.left ? getHorizontalGap(row, cell) < getHorizontalGap(best, cell) : isOnLeft;
+  if (isOnLeft !== best.left < cell.left) return isOnLeft === (rowSide === 'left');
+  return getHorizontalGap(row, cell) < getHorizontalGap(best, cell);
 }
 
 /** Returns whether one of `rows[firstIndex..lastIndex]` lies in a column between `left` and `right`. */
@@ -34,7 +38,11 @@ function hasRowBetween(rows: readonly Box[], firstIndex: number, lastIndex: numb
   return false;
 }
 
-function assignOverlappingCells<Row extends Box>(rows: readonly Row[], cells: readonly Cell[]): Map<Cell, Row> {
+function assignOverlappingCells<Row extends Box>(
+  rows: readonly Row[],
+  cells: readonly Cell[],
+  rowSide: RowSide,
+): Map<Cell, Row> {
   const sortedRows = [...rows].sort((first, second) => first.top - second.top);
   const rowsByCell = new Map<Cell, Row>();
   let endIndex = 0;
@@ -46,7 +54,7 @@ function assignOverlappingCells<Row extends Box>(rows: readonly Row[], cells: re
       const row = sortedRows[index];
       if (!row || row.bottom <= cell.top) continue;
       const isOverlapping = -getVerticalGap(row, cell) >= MIN_ROW_OVERLAP * Math.min(getHeight(cell), getHeight(row));
-      if (isOverlapping && (!best || isBetterRow(row, best, cell))) best = row;
+      if (isOverlapping && (!best || isBetterRow(row, best, cell, rowSide))) best = row;
     }
     if (best && !hasRowBetween(sortedRows, startIndex, endIndex, best, cell)) rowsByCell.set(cell, best);
   }
@@ -57,12 +65,30 @@ function isAdjacentLine(upper: Cell, lower: Cell): boolean {
   return upper.left < lower.right && lower.left < upper.right && getLineGap(upper, lower) <= MAX_WRAPPED_GAP;
 }
 
-function isLeadingLine(upper: Cell, lower: Cell): boolean {
-  return isParagraphContinuation(upper, lower) && getLineGap(upper, lower) <= MAX_WRAPPED_GAP / 2;
+/**
+ * Returns the index of the first line of the text that reaches `row` at `column[index]`. The text starts higher where
+ * it wraps, or where the row's label is centered beside it.
+ */
+function findFirstLine<Row extends Box>(
+  column: readonly Cell[],
+  index: number,
+  row: Row,
+  rowsByCell: Map<Cell, Row>,
+): number {
+  const cell = column[index] as Cell;
+  let lastIndex = index;
+  while (lastIndex + 1 < column.length && (rowsByCell.get(column[lastIndex + 1] as Cell) ?? row) === row) lastIndex++;
+  const { bottom } = column[lastIndex] as Cell;
+  const maxOffset = MAX_CENTER_OFFSET * cell.textHeight;
+  for (let firstIndex = Math.max(0, index - MAX_LEADING_LINE_COUNT); firstIndex < index; firstIndex++) {
+    if (Math.abs(((column[firstIndex] as Cell).top + bottom) / 2 - getCenterY(row)) <= maxOffset) return firstIndex;
+  }
+  const upper = column[index - 1] as Cell;
+  return isParagraphContinuation(upper, cell) && getLineGap(upper, cell) <= MAX_WRAPPED_GAP / 2 ? index - 1 : index;
 }
 
 /** Returns the index in `(startIndex, endIndex]` of the line of `column` with the widest gap above it. */
-function findWidestGap(column: readonly Cell[], startIndex: number, endIndex: number): number {
+export function findWidestGap(column: readonly Cell[], startIndex: number, endIndex: number): number {
   let widestIndex = endIndex;
   let widestGap = -Infinity;
   for (let index = endIndex; index > startIndex; index--) {
@@ -91,8 +117,8 @@ function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell
       const boundaryIndex = findWidestGap(column, previousIndex, index);
       assignLines(previousIndex + 1, boundaryIndex, previousRow);
       assignLines(boundaryIndex, index, row);
-    } else if (!previousRow && index > 0 && isLeadingLine(column[index - 1] ?? cell, cell)) {
-      assignLines(index - 1, index, row);
+    } else if (!previousRow && index > 0) {
+      assignLines(findFirstLine(column, index, row, rowsByCell), index, row);
     }
     previousRow = row;
     previousIndex = index;
@@ -102,10 +128,15 @@ function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell
 
 /**
  * Maps each of `cells` to the row that it is printed beside. A cell beside no row is absent from the result, and so is
- * a column of text that starts well above the rows and merely runs past them.
+ * a column of text that starts well above the rows and merely runs past them. A cell between two rows belongs to the
+ * one on its `rowSide`.
  */
-export function assignRows<Row extends Box>(rows: readonly Row[], cells: readonly Cell[]): Map<Cell, Row> {
-  const rowsByCell = assignOverlappingCells(rows, cells);
+export function assignRows<Row extends Box>(
+  rows: readonly Row[],
+  cells: readonly Cell[],
+  rowSide: RowSide = 'left',
+): Map<Cell, Row> {
+  const rowsByCell = assignOverlappingCells(rows, cells, rowSide);
   if (rowsByCell.size === 0 || rowsByCell.size === cells.length) return rowsByCell;
   for (const column of groupParagraphs(cells, isAdjacentLine)) {
     const firstIndex = column.findIndex((cell) => rowsByCell.has(cell));

@@ -2,6 +2,7 @@ import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
 import { listCellFieldSpans } from './list-cell-field-spans';
 import { listPhrases } from './list-phrases';
 import { type AnnotatedLine, annotateLine, countTextTokens } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
 import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
 import type { Phrase } from '../../annotation/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
@@ -10,6 +11,7 @@ import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
 import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
+import { removeRestatedWeekdays } from '../timing/day-spans';
 
 export type ColumnRole =
   'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';
@@ -32,7 +34,7 @@ export function createCell(line: PageLine): Cell {
   const hasTextTokens = countTextTokens(cell) > 0;
   if (hasTextTokens && line.spans.length > 0) cell.fieldSpans = listCellFieldSpans(cell);
   const { fieldSpans } = cell;
-  cell.daySpans = fieldSpans.length > 0 ? fieldSpans.filter(isDaySpan) : fieldSpans;
+  cell.daySpans = fieldSpans.length > 0 ? removeRestatedWeekdays(fieldSpans.filter(isDaySpan)) : fieldSpans;
   cell.timeSpans = fieldSpans.length > 0 ? fieldSpans.filter(isTimeSpan) : fieldSpans;
   cell.phrases = hasTextTokens ? listPhrases(cell) : [];
   cell.role = null;
@@ -84,6 +86,24 @@ export function listTimeSpans(cells: readonly Cell[]): Span[] {
   return spans;
 }
 
+/** A description supplies the time only when no other line does. */
+export function findEntryTimes(cells: readonly Cell[]): Span[] {
+  const timeSpans = listTimeSpans(cells);
+  if (timeSpans.length > 0) return timeSpans;
+  return (
+    cells.find((cell) => cell.isProse && hasTime(cell) && !hasCue(cell, CUES.openingHours | CUES.deadline))
+      ?.timeSpans ?? []
+  );
+}
+
+/** Returns where the first day or time of `cell` stands relative to its text. The entries of a list agree on it. */
+export function getTimingPosition({ phrases, daySpans, timeSpans }: Cell): 'alone' | 'leading' | 'trailing' {
+  const phrase = phrases[0];
+  if (!phrase) return 'alone';
+  const startIndex = Math.min(daySpans[0]?.startIndex ?? Infinity, timeSpans[0]?.startIndex ?? Infinity);
+  return startIndex < phrase.startIndex ? 'leading' : 'trailing';
+}
+
 /** Reads `cell` again, given that its row or column holds days or times. */
 export function createTimingCell(cell: Cell): Cell {
   const isUnambiguous = cell.fieldSpans.length > 0 || cell.spans.length === 0;
@@ -115,4 +135,10 @@ export function createLineSpan({ lineIndex, text, tokens }: Cell, value: DateExp
     isLatent: false,
     ruleId,
   };
+}
+
+export function getMaxTextHeight(cells: readonly Cell[]): number {
+  let maxHeight = 0;
+  for (const { textHeight } of cells) if (textHeight > maxHeight) maxHeight = textHeight;
+  return maxHeight;
 }

@@ -1,15 +1,22 @@
 import { type Cell, createCell, hasDay, hasTime, replaceCells } from './cell';
 import { confirmSpan } from '../../grammar/span';
+import { getVerticalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
+
+/** Multiple of the text height. A date further from a holiday belongs to another entry. */
+const MAX_DATE_GAP = 1.2;
 
 function isHolidayHeading(cells: readonly Cell[], cell: Cell, index: number): boolean {
   const span = cell.spans[0];
   if (span?.kind !== 'date' || span.value.type !== 'holiday' || span.startIndex > 0) return false;
   if (span.endIndex < cell.tokens.length) return false;
   const rowNeighbors = [cells[index - 1], cells[index + 1]].filter((other) => other && isSameRow(other, cell));
+  if (rowNeighbors.some((other) => other && hasDay(other))) return false;
   const below = findLineBelow(cells, index);
-  const hasPrintedDay = [...rowNeighbors, findLineAbove(cells, index), below].some((other) => other && hasDay(other));
+  const hasPrintedDay = [findLineAbove(cells, index), below].some(
+    (other) => other && hasDay(other) && getVerticalGap(other, cell) <= MAX_DATE_GAP * cell.textHeight,
+  );
   return !hasPrintedDay && [...rowNeighbors, below].some((other) => other && hasTime(other));
 }
 

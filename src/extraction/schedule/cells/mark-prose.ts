@@ -40,6 +40,8 @@ function continuesSentence(upper: Cell, lower: Cell): boolean {
     return false;
   const first = lower.tokens[0];
   if (isFunctionWord(upper.tokens[upper.tokens.length - 1]) || isLowercaseWord(first)) return true;
+  if (!hasText(lower) ? getLastText(lower) !== '.' : countLowercaseWords(lower) === 0 && !lower.text.endsWith('.'))
+    return false;
   const nextWordWidth = (getWidth(lower) * ((first?.end ?? 0) + 3)) / lower.text.length;
   if (upper.right + nextWordWidth < lower.right || first?.kind === 'symbol' || countLowercaseWords(upper) < 2)
     return false;

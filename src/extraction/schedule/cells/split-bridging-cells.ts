@@ -1,7 +1,8 @@
-import type { Cell } from './cell';
+import { type Cell, hasText } from './cell';
 import { splitCell } from './split-cell';
 import { getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
-import { getLineGap } from '../../layout/line-metrics';
+import { isSameRow } from '../../layout/grouping';
+import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 
 /** Multiples of the text height. */
@@ -9,6 +10,8 @@ const MIN_BRIDGING_WIDTH = 10;
 const MAX_NEIGHBOR_GAP = { plain: 0.35, repetitive: 1 };
 /** Bounds the cells, on each side in reading order, that a cell is compared with. */
 const MAX_NEIGHBOR_DISTANCE = 6;
+/** In doublings of the text height. */
+const MAX_PEER_SIZE_DIFFERENCE = 0.4;
 
 /** Returns the two lines of `cells` that touch `cell` side by side, from left to right. */
 function findNeighborPair(cells: readonly Cell[], cell: Cell, maxGap: number): [Cell, Cell] | null {
@@ -25,6 +28,21 @@ function repeatsField({ fieldSpans }: Cell): boolean {
   return fieldSpans.length > 1 && fieldSpans.some((span, index) => index > 0 && span.kind === fieldSpans[0]?.kind);
 }
 
+/** A heading above two cards is alone in its row. The merged lines of two cards stand beside that of a third. */
+function hasRowPeer(cells: readonly Cell[], index: number): boolean {
+  const cell = cells[index] as Cell;
+  const isRowPeer = (other: Cell | undefined): boolean =>
+    other !== undefined &&
+    isSameRow(cell, other) &&
+    hasText(other) &&
+    getSizeDifference(cell, other) <= MAX_PEER_SIZE_DIFFERENCE;
+  return (
+    cell.role === null &&
+    cell.fieldSpans.length === 0 &&
+    (isRowPeer(cells[index + 1]) || (index > 0 && isRowPeer(cells[index - 1])))
+  );
+}
+
 /**
  * Splits each line that crosses the gutter between two cards, where the lines above and below it do not. For a line
  * with two times or two addresses, the lines on one side suffice.
@@ -32,7 +50,7 @@ function repeatsField({ fieldSpans }: Cell): boolean {
 export function splitBridgingCells(page: Page, cells: readonly Cell[]): Cell[] {
   return cells.flatMap((cell, index) => {
     if (getWidth(cell) < MIN_BRIDGING_WIDTH * cell.textHeight) return cell;
-    const isRepetitive = repeatsField(cell);
+    const isRepetitive = repeatsField(cell) || hasRowPeer(cells, index);
     const maxGap = MAX_NEIGHBOR_GAP[isRepetitive ? 'repetitive' : 'plain'];
     const above = findNeighborPair(cells.slice(Math.max(0, index - MAX_NEIGHBOR_DISTANCE), index), cell, maxGap);
     if (!above && !isRepetitive) return cell;

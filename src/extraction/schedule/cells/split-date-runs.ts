@@ -1,9 +1,18 @@
-import type { Cell } from './cell';
+import { type Cell, hasTime } from './cell';
 import { splitCellAtOffsets } from './split-cell';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
 import { hasCalendarDate } from '../timing/day-spans';
+import { pairDaysWithTimes } from '../timing/pair-days-with-times';
+
+/** Gives each of the dates in "May 3 & May 9, 7pm" or "7pm on May 3 and May 9" the time. */
+function shareTimes(parts: Cell[]): Cell[] {
+  const spans = parts.flatMap((part) => part.fieldSpans);
+  const timesByDay = new Map(pairDaysWithTimes(spans, isDaySpan, isTimeSpan).map(({ day, times }) => [day, times]));
+  return parts.map((part) => ({ ...part, timeSpans: timesByDay.get(part.daySpans[0] as Span) ?? part.timeSpans }));
+}
 
 /**
  * Divides a line that starts with a date before each further date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two
@@ -11,7 +20,10 @@ import { hasCalendarDate } from '../timing/day-spans';
  */
 function splitDateRun(page: Page, cell: Cell): Cell[] {
   const hasHoursPerDay =
-    cell.timeSpans.length === cell.daySpans.length && cell.daySpans.every(({ kind }) => kind === 'date');
+    cell.timeSpans.length === cell.daySpans.length &&
+    cell.daySpans.every(
+      ({ kind, start }, index) => kind === 'date' && start > (cell.timeSpans[index - 1]?.start ?? -1),
+    );
   const dateSpans = cell.daySpans.filter(
     (span) =>
       span.kind !== 'endDate' &&
@@ -20,13 +32,12 @@ function splitDateRun(page: Page, cell: Cell): Cell[] {
   );
   const startsWithDate = (dateSpans[0]?.startIndex ?? 0) < (cell.phrases[0]?.startIndex ?? Infinity);
   // Two dates with nothing between them are more often a range whose dash OCR has dropped.
-  const isUnmarkedRange = dateSpans.length === 2 && dateSpans[0]?.endIndex === dateSpans[1]?.startIndex;
+  const isUnmarkedRange =
+    dateSpans.length === 2 && dateSpans[0]?.kind === 'date' && dateSpans[0].endIndex === dateSpans[1]?.startIndex;
   if (!startsWithDate || isUnmarkedRange || hasCue(cell, CUES.deadline | CUES.sentenceWord)) return [cell];
-  return splitCellAtOffsets(
-    page,
-    cell,
-    dateSpans.slice(1).map((span) => span.start),
-  );
+  const offsets = dateSpans.slice(1).map((span) => span.start);
+  const parts = splitCellAtOffsets(page, cell, offsets);
+  return cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
 }
 
 export function splitDateRuns(page: Page, cells: Cell[]): Cell[] {

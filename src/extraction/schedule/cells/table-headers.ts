@@ -1,14 +1,14 @@
+import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from './cell';
+import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
+import { confirmTimingSpans } from './confirm-cell-spans';
+import { splitSections } from './sections';
+import { splitCell, splitCellAtOffsets } from './split-cell';
 import type { Span } from '../../grammar/span';
 import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
 import { flattenLists } from '../collections';
-import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from './cell';
-import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
-import { confirmTimingSpans } from './confirm-cell-spans';
-import { splitSections } from './sections';
-import { splitCell, splitCellAtOffsets } from './split-cell';
 
 const MAX_HEADER_TOKEN_COUNT = 6;
 const MIN_KNOWN_HEADER_RATIO = 0.5;
@@ -54,11 +54,12 @@ function convertToEndSpan(span: Span): Span {
   return span.kind === 'date' ? { ...span, kind: 'endDate' } : span;
 }
 
-function assignRole(cell: Cell, role: ColumnRole | null): Cell {
+/** In a row that `hasHours`, a further bare number is a count of credits or hours. */
+function assignRole(cell: Cell, role: ColumnRole | null, hasHours: boolean): Cell {
   let typedCell = cell;
   if (role === 'end') {
     typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell).map(convertToEndSpan) });
-  } else if (role === 'timing' && cell.fieldSpans.length === 0) {
+  } else if (role === 'timing' && cell.fieldSpans.length === 0 && !(hasHours && cell.tokens[0]?.kind === 'number')) {
     typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell) });
   }
   typedCell.role = role;
@@ -125,8 +126,9 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
       row.length < headers.length
         ? row.flatMap((cell) => (spansColumns(cell) ? splitCell(page, cell, innerEdges) : cell))
         : row;
+    const hasHours = cells.some((cell) => cell.timeSpans[0]?.kind === 'timeRange');
     return cells.map((cell) =>
-      assignRole(cell, roles[Math.min(findColumnIndex(edges, cell), roles.length - 1)] ?? null),
+      assignRole(cell, roles[Math.min(findColumnIndex(edges, cell), roles.length - 1)] ?? null, hasHours),
     );
   });
 }

@@ -1,7 +1,7 @@
 import { getBoundingBox, getCenterX, getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { assignRows } from '../cells/assign-rows';
-import { type Cell, hasText, hasTime } from '../cells/cell';
+import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { findColumnEdges, findColumnIndex } from '../cells/columns';
 import { isLegendLine } from '../cells/shift-legend';
 import { splitCell } from '../cells/split-cell';
@@ -16,11 +16,13 @@ interface Slot {
   mergedLabel: Cell | undefined;
 }
 
-interface Matrix {
+export interface Matrix {
   rowLabels: Cell[];
   slots: Slot[];
   /** The cells below the last row. */
   footerCells: Cell[];
+  /** The fraction of the times under the headers that lie beside a row label. */
+  labelledTimeRatio: number;
   /** Several slots have text that starts well to the right of their header. */
   hasUnlabelledColumn: boolean;
 }
@@ -105,9 +107,14 @@ export function createMatrix(
   const rowLabels = selectLabels(columns.get(-1) ?? []);
 
   const slots: Slot[] = [];
+  let timeCount = 0;
+  let labelledTimeCount = 0;
   headers.forEach((columnHeader, columnIndex) => {
     const columnCells = columns.get(columnIndex) ?? [];
     const labelsByCell = assignRows(rowLabels, columnCells);
+    const timeCells = columnCells.filter((cell) => hasTime(cell) && !hasDay(cell));
+    timeCount += timeCells.length;
+    labelledTimeCount += timeCells.filter((cell) => labelsByCell.has(cell)).length;
     const lowerLabels = assignMergedCells(rowLabels, columnCells, labelsByCell);
     groupBy(columnCells, (cell) => labelsByCell.get(cell)).forEach((slotCells, rowLabel) => {
       const firstCell = slotCells[0];
@@ -122,6 +129,7 @@ export function createMatrix(
   return {
     rowLabels,
     slots: rowLabels.flatMap((label) => slotsByLabel.get(label) ?? []),
+    labelledTimeRatio: timeCount === 0 ? 1 : labelledTimeCount / timeCount,
     hasUnlabelledColumn: slots.filter(hasOutlyingText).length > 1,
     footerCells: rowCells.filter((cell) => getCenterY(cell) > bottom),
   };

@@ -10,6 +10,7 @@ import { getRatio, groupBy } from '../collections';
 import { groupRecords } from '../list/group-records';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { isRoster } from '../text/non-events';
+import { hasCalendarDate } from '../timing/day-spans';
 
 /** A slot of a grid, whichever axis has the days. */
 export interface DaySlot {
@@ -24,6 +25,7 @@ export interface DaySlot {
 /** With this fraction of slots stating their own time, the time axis is only a scale, as in a calendar app. */
 const MIN_SELF_TIMED_RATIO = 0.5;
 const MIN_TIMED_SLOT_COUNT = 2;
+const MAX_DATED_RATIO = 0.2;
 
 /** A lesson in a merged cell lasts until the end of its second period. */
 function listLessonTimes({ label, cells, mergedLabel }: DaySlot): Span[] {
@@ -121,11 +123,16 @@ export function readDaySlots(page: Page, slots: DaySlot[], sharedCells: Cell[]):
       ? { layout: 'roster', entries: entries.flatMap(listStaffedShifts), sharedCells }
       : { layout: 'timetable', entries, sharedCells };
   }
+  // Cards that have dates of their own are no slots.
+  if (getRatio(slots, (slot) => slot.cells.some((cell) => cell.daySpans.some(hasCalendarDate))) > MAX_DATED_RATIO)
+    return null;
   const timedSlots = slots.map(confirmHours);
   const shifts: Schedule = { layout: 'roster', entries: timedSlots.map(readShift), sharedCells };
   const codedShifts = applyShiftLegend(page, shifts);
   if (codedShifts !== shifts || isRoster(shifts.entries, sharedCells)) return codedShifts;
   if (shifts.entries.filter(hasTime).length < MIN_TIMED_SLOT_COUNT) return null;
   if (sharedCells.some(isPersonHeader)) return shifts;
+  const hasOwnTitles = getRatio(slots, (slot) => slot.cells.some(hasText)) > MIN_SELF_TIMED_RATIO;
+  if (hasOwnTitles && new Set(slots.map((slot) => slot.label)).size === 1) return null;
   return { layout: 'timetable', entries: timedSlots.flatMap(readActivity).filter(hasTime), sharedCells };
 }

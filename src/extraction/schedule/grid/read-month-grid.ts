@@ -2,8 +2,6 @@ import { parseDayHeaders } from './day-headers';
 import { findSlotDay, fitMonthLattice, MIN_WEEK_COUNT } from './month-lattice';
 import { splitSlot } from './split-slot';
 import { parseWeekdayInitials } from './weekday-initials';
-import type { Span } from '../../grammar/span';
-import { createCalendarDate } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 import { getDateParts, getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
@@ -14,7 +12,7 @@ import { type Section, splitSections } from '../cells/sections';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists, groupBy } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
-import { listWeekdays } from '../timing/day-spans';
+import { convertToDate, listWeekdays } from '../timing/day-spans';
 
 /** The months that a grid without a heading can show, and the years that one without a year can, relative to now. */
 const MONTH_OFFSETS = [0, 1, 2, -1, 3];
@@ -28,11 +26,6 @@ function listMonthStarts(heading: MonthHeading | undefined, reference: Reference
   if (month === null) return MONTH_OFFSETS.map((offset) => getEpochDay(reference.year, reference.month + offset, 1));
   if (year !== null) return [getEpochDay(year, month, 1)];
   return YEAR_OFFSETS.map((offset) => getEpochDay(reference.year + offset, month, 1));
-}
-
-function createDaySpan(cell: Cell, epochDay: number): Span {
-  const { year, month, day } = getDateParts(epochDay);
-  return createLineSpan(cell, createCalendarDate(month, day, year), 'month-grid-slot');
 }
 
 function readSlot(page: Page, slotCells: Cell[], epochDay: number, isAmbiguous: boolean): ScheduleEntry[] {
@@ -49,7 +42,7 @@ function readSlot(page: Page, slotCells: Cell[], epochDay: number, isAmbiguous: 
     return {
       anchor,
       cells: eventCells,
-      daySpans: [createDaySpan(numberCell ?? anchor, epochDay)],
+      daySpans: [createLineSpan(numberCell ?? anchor, convertToDate(epochDay), 'month-grid-slot')],
       timeSpans: listTimeSpans(eventCells),
       isAmbiguous,
     };

@@ -102,3 +102,11 @@ test('applies a second time column to the days on its right', () => {
     expect.stringContaining('Pilates | 2027-01-16T09:00'),
   ]);
 });
+
+test('restores a day header that is missing between evenly spaced ones', () => {
+  const text = `
+           Mon     Tue             Thu     Fri
+    9am    Yoga            Judo
+    10am           Spin            Core    Dance`;
+  expect(summarizeSchedule(text)).toContainEqual(expect.stringContaining('Judo | 2027-01-13T09:00'));
+});

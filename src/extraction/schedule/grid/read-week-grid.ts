@@ -1,9 +1,10 @@
 import { parseDayHeaders } from './day-headers';
-import { createMatrix } from './matrix';
+import { createMatrix, type Matrix } from './matrix';
 import { type DaySlot, isPersonHeader, readDaySlots } from './read-day-slots';
 import { joinTimeColumns, splitAtTimeColumn } from './time-columns';
 import { parseWeekdayInitials } from './weekday-initials';
 import { hasSmallerFont } from '../../layout/font-size';
+import { getHorizontalGap } from '../../layout/geometry';
 import { groupColumns, groupParagraphs } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
@@ -43,6 +44,11 @@ function selectRowLabels(cells: Cell[]): Cell[] {
   return labels.flatMap(([first, second]) => (first ? { ...first, bottom: (second ?? first).bottom } : []));
 }
 
+/** Text beside a list of sessions can resemble the labels of a grid, but few of the times lie in its rows. */
+function hasTrueLabels({ rowLabels, labelledTimeRatio }: Matrix): boolean {
+  return rowLabels.some(hasTime) || labelledTimeRatio >= MIN_GRID_LABEL_RATIO;
+}
+
 function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) => Cell[] | null): Schedule | null {
   const { leadingRows, sections } = splitSections(rows, parseHeaders);
   if (sections.length === 0) return null;
@@ -51,9 +57,14 @@ function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) 
   const matrices = sections
     .flatMap(splitAtTimeColumn)
     .map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));
+  if (!matrices.every(hasTrueLabels)) return null;
+  const headers = sections.flatMap((section) => section.header);
   const otherHeaders = sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell)));
   const unreadHeaders = otherHeaders.filter(
-    (cell) => cell.left > (matrices[0]?.rowLabels[0]?.right ?? 0) && getHeaderRole(cell) === null,
+    (cell) =>
+      cell.left > (matrices[0]?.rowLabels[0]?.right ?? 0) &&
+      getHeaderRole(cell) === null &&
+      headers.every((header) => getHorizontalGap(header, cell) > 0),
   );
   const slots = matrices
     .flatMap((matrix) => matrix.slots)
@@ -74,9 +85,12 @@ function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) 
   return schedule;
 }
 
-function isDayRow(row: readonly Cell[]): boolean {
-  const first = row[0];
-  return first !== undefined && hasDay(first) && !hasText(first) && !hasTime(first);
+/** Returns the day that starts `row`. One logo or heading can stand further left. */
+function findDayLabel(row: readonly Cell[]): Cell | undefined {
+  const cell = row[0] && hasText(row[0]) && row[0].spans.length === 0 ? row[1] : row[0];
+  return cell && hasDay(cell) && !hasText(cell) && !hasTime(cell) && cell.daySpans[0]?.kind !== 'dateRange'
+    ? cell
+    : undefined;
 }
 
 /** Returns the times or names that head the columns right of `dayLabel`. "Time" and "Venue" head a plain table. */
@@ -92,15 +106,10 @@ function parseColumnLabels(page: Page, row: readonly Cell[], dayLabel: Cell): Ce
 }
 
 function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
-  const dayLabels = selectParallelCells(
-    rows
-      .filter(isDayRow)
-      .flatMap((row) => row.slice(0, 1))
-      .filter((cell) => cell.daySpans[0]?.kind !== 'dateRange'),
-  );
+  const dayLabels = selectParallelCells(rows.map(findDayLabel).filter((cell) => cell !== undefined));
   const [firstLabel] = dayLabels;
   if (!firstLabel || dayLabels.length < MIN_LABEL_COUNT) return null;
-  const firstIndex = rows.findIndex((row) => row[0] === firstLabel);
+  const firstIndex = rows.findIndex((row) => row.includes(firstLabel));
   const candidateRows = rows
     .slice(Math.max(0, firstIndex - 3), firstIndex)
     .filter((row) => row.every((cell) => cell.bottom < firstLabel.top + firstLabel.textHeight / 4))
@@ -119,6 +128,9 @@ function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
     cells,
     mergedLabel,
   }));
+  // With its times in one column, this is a list below an unrelated row.
+  const timedHeaders = new Set(slots.filter((slot) => slot.cells.some(hasTime)).map((slot) => slot.label));
+  if (timedHeaders.size === 1 && !headers.every(hasTime)) return null;
   return readDaySlots(page, slots, flattenLists(rows.slice(0, headerIndex)).concat(matrix.footerCells));
 }
 

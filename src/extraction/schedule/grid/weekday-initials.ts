@@ -1,16 +1,9 @@
-import type { Weekday } from '../../../domain/time';
-import type { Span } from '../../grammar/span';
+import { createDayHeader } from './day-headers';
 import { getCenterX } from '../../layout/geometry';
 import { WEEKDAY_INITIALS } from '../../locales/en/schedule/column-headers';
-import { type Cell, createLineSpan } from '../cells/cell';
+import type { Cell } from '../cells/cell';
 
 const MIN_INITIAL_COUNT = 4;
-
-function createHeader(cell: Cell, weekdayIndex: number, offsetX: number): Cell {
-  const weekday = ((weekdayIndex % WEEKDAY_INITIALS.length) + 1) as Weekday;
-  const daySpans: Span[] = [createLineSpan(cell, { type: 'weekday', weekday, modifier: null }, 'weekday-initial')];
-  return { ...cell, left: cell.left + offsetX, right: cell.right + offsetX, daySpans, phrases: [] };
-}
 
 /** Reads an evenly spaced "M T W T F" as column headers, restoring the initials that OCR has missed between others. */
 export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
@@ -37,6 +30,6 @@ export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
   if (firstWeekdayIndex < 0 || columnCount > WEEKDAY_INITIALS.length) return null;
   return Array.from({ length: columnCount }, (_, columnIndex) => {
     const cell = initials[columnIndexes.indexOf(columnIndex)];
-    return createHeader(cell ?? first, firstWeekdayIndex + columnIndex, cell ? 0 : columnIndex * columnWidth);
+    return createDayHeader(cell ?? first, firstWeekdayIndex + columnIndex, cell ? 0 : columnIndex * columnWidth);
   });
 }

@@ -1,10 +1,15 @@
 import { isPeer } from './select-anchors';
+import { hasCategory } from '../../grammar/token';
 import { getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { DATE_PLACEHOLDERS } from '../../locales/en/schedule/timing-words';
-import { type Cell, hasText, hasTime, hasWord } from '../cells/cell';
+import { hasUnparsedTiming } from '../assessment/unparsed-timing';
+import { type Cell, getTimingPosition, hasText, hasTime, hasWord } from '../cells/cell';
+import { hasCalendarDate } from '../timing/day-spans';
 
 const MAX_LABEL_TOKEN_COUNT = 3;
+/** Bounds the anchors that a cell is compared with. */
+const MAX_SAMPLE_COUNT = 7;
 
 /** "TBA", "Mid March", "Every Friday". */
 function isIndefiniteDay(cell: Cell): boolean {
@@ -19,16 +24,34 @@ function isIndefiniteDay(cell: Cell): boolean {
   );
 }
 
+/** Returns whether `cell` stands where `anchors` have their dates, and has the weekday that is left of one. */
+function isDamagedDate(cell: Cell, next: Cell | undefined, anchors: readonly Cell[]): boolean {
+  const span = cell.daySpans[0];
+  if (cell.isProse || span?.kind !== 'date' || span.value.type !== 'weekday' || cell.daySpans.length > 1) return false;
+  if (next && isSameRow(cell, next) && next.daySpans[0]?.startIndex === 0 && !hasCategory(next.tokens[0], 'weekday'))
+    return false;
+  const peer = anchors.find((anchor) => getHorizontalGap(anchor, cell) < 0 && isPeer(anchor, cell));
+  if (!peer || (getTimingPosition(peer) !== getTimingPosition(cell) && !hasUnparsedTiming(cell))) return false;
+  const printsWeekday = hasCategory(peer.tokens[peer.daySpans[0]?.startIndex ?? 0], 'weekday');
+  return printsWeekday && hasTime(peer) === hasTime(cell) && span.startIndex === peer.daySpans[0]?.startIndex;
+}
+
+function isUndatedLabel(cell: Cell, next: Cell | undefined, first: Cell): boolean {
+  if (getHorizontalGap(cell, first) >= 0 || !isIndefiniteDay(cell)) return false;
+  if (cell.role !== null) return cell.role === 'timing' && cell.daySpans.length === 0;
+  if (hasText(first) || cell.top <= first.top) return false;
+  return isPeer(cell, first) && next !== undefined && isSameRow(cell, next) && hasText(next);
+}
+
 /** Adds the rows that have no date in the column of `anchors`, so that their text does not join the row above. */
 export function addUndatedRows(anchors: Cell[], cells: readonly Cell[]): Cell[] {
   const first = anchors[0];
-  if (!first || (hasText(first) && first.role === null)) return anchors;
-  const labels = cells.filter((cell, index) => {
-    if (getHorizontalGap(cell, first) >= 0 || !isIndefiniteDay(cell)) return false;
-    if (cell.role !== null) return cell.role === 'timing' && cell.daySpans.length === 0;
-    const next = cells[index + 1];
-    return cell.top > first.top && isPeer(cell, first) && next !== undefined && isSameRow(cell, next) && hasText(next);
-  });
+  if (!first) return anchors;
+  const sampleDates = anchors.slice(0, MAX_SAMPLE_COUNT).filter((anchor) => anchor.daySpans.some(hasCalendarDate));
+  const labels = cells.filter(
+    (cell, index) =>
+      isUndatedLabel(cell, cells[index + 1], first) || isDamagedDate(cell, cells[index + 1], sampleDates),
+  );
   if (labels.length === 0) return anchors;
   const rowAnchors = new Set(anchors.concat(labels));
   return cells.filter((cell) => rowAnchors.has(cell));

@@ -1,7 +1,7 @@
+import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 import { getSizeDifference } from '../../layout/line-metrics';
 import { hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
-import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
 /** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
@@ -48,6 +48,7 @@ function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
   const line = above[0];
   const nextLine = next?.above[0];
   if (!line || !next || !nextLine || getSizeDifference(line, nextLine) > MAX_SIZE_DIFFERENCE) return false;
+  if (hasTime(nextLine) && !hasTime(line)) return false;
   return (
     getRunGap(anchor, above, 0) <= MAX_GAP_RATIO * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE
   );

@@ -2,12 +2,21 @@ import { getCenterY, getHorizontalGap } from '../../layout/geometry';
 import type { Cell } from '../cells/cell';
 import { groupUnderHeadings } from '../cells/group-under-headings';
 import { groupBy } from '../collections';
+import { estimateStartMinute } from '../timing/shared-meridiem';
 
-/** A label is lower than a time whose center lies within this top fraction of the label's text height. */
-const MAX_LOWERED_LABEL_OVERLAP = 0.2;
+type TimesByDay = Map<Cell | undefined, Cell[]>;
+
+/** Costs of a grouping. */
+const GROUPING_WEIGHTS = {
+  /** A time is earlier than the one before it on its day. */
+  descent: 1,
+  timeWithoutDay: 0.7,
+  dayWithoutTime: 0.6,
+};
+const MIN_BESIDE_RATIO = 0.7;
 
 /** A label centered on its rows is as far above the last of them as it is below the first. */
-function groupBesideCenteredLabels(timeCells: readonly Cell[], days: readonly Cell[]): Map<Cell | undefined, Cell[]> {
+function groupAroundLabels(timeCells: readonly Cell[], days: readonly Cell[]): TimesByDay {
   let dayIndex = -1;
   let lastCenterY = -Infinity;
   return groupBy(timeCells, (cell) => {
@@ -20,28 +29,48 @@ function groupBesideCenteredLabels(timeCells: readonly Cell[], days: readonly Ce
   });
 }
 
-/** Returns whether every day is printed `offset` lower than its first time. */
-function hasConstantOffset(groups: Map<Cell | undefined, Cell[]>, offset: number): boolean {
-  return [...groups].every(
-    ([day, [time]]) => !day || !time || Math.abs(getCenterY(day) - getCenterY(time) - offset) < time.textHeight / 2,
-  );
+function groupByNearestLabel(timeCells: readonly Cell[], days: readonly Cell[]): TimesByDay {
+  const centers = days.map(getCenterY);
+  let dayIndex = 0;
+  return groupBy(timeCells, (cell) => {
+    while ((centers[dayIndex] ?? 0) + (centers[dayIndex + 1] ?? Infinity) < 2 * getCenterY(cell)) dayIndex++;
+    return days[dayIndex];
+  });
 }
 
-/** Groups `timeCells` by the day that is printed above or beside them. Times above every day have no key. */
-export function groupByDay(timeCells: readonly Cell[], days: readonly Cell[]): Map<Cell | undefined, Cell[]> {
+function getGroupingCost(timesByDay: TimesByDay, days: readonly Cell[]): number {
+  let cost = GROUPING_WEIGHTS.timeWithoutDay * (timesByDay.get(undefined)?.length ?? 0);
+  for (const day of days) {
+    const minutes = (timesByDay.get(day) ?? []).map((cell) => estimateStartMinute(cell.timeSpans[0]));
+    if (minutes.length === 0) cost += GROUPING_WEIGHTS.dayWithoutTime;
+    cost +=
+      GROUPING_WEIGHTS.descent * minutes.filter((minute, index) => minute > (minutes[index + 1] ?? minute)).length;
+  }
+  return cost;
+}
+
+/**
+ * Groups `timeCells` by the day that is printed above or beside them. Times above every day have no key. A label
+ * beside its times can be level with any of them, so the grouping that keeps each day in order applies.
+ */
+export function groupByDay(timeCells: readonly Cell[], days: readonly Cell[]): TimesByDay {
+  let best = groupUnderHeadings(timeCells, days);
   const firstDay = days[0];
-  const firstTime = timeCells.find((cell) => firstDay && cell.left > firstDay.right);
-  const hasLoweredLabels =
-    firstDay &&
-    firstTime &&
-    getCenterY(firstTime) < firstDay.top + MAX_LOWERED_LABEL_OVERLAP * firstDay.textHeight &&
-    days.every((day) => day.right < firstTime.left);
-  if (!hasLoweredLabels) return groupUnderHeadings(timeCells, days);
-  const offset = getCenterY(firstDay) - getCenterY(firstTime);
-  const offsetGroups = groupUnderHeadings(timeCells, days, offset);
-  if (hasConstantOffset(offsetGroups, offset)) return offsetGroups;
-  const centeredGroups = groupBesideCenteredLabels(timeCells, days);
-  const isCentered =
-    centeredGroups.size === days.length && timeCells.every((cell) => getHorizontalGap(cell, firstTime) < 0);
-  return isCentered ? centeredGroups : groupUnderHeadings(timeCells, days);
+  const sideTimes = timeCells.filter((cell) => firstDay && cell.left > firstDay.right);
+  const firstTime = sideTimes[0];
+  if (!firstDay || !firstTime || sideTimes.length < MIN_BESIDE_RATIO * timeCells.length) return best;
+  if (days.some((day) => getHorizontalGap(day, firstDay) > 0)) return best;
+  let minCost = getGroupingCost(best, days);
+  if (minCost === 0) return best;
+  for (const timesByDay of [
+    groupUnderHeadings(timeCells, days, Math.max(0, getCenterY(firstDay) - getCenterY(firstTime))),
+    groupAroundLabels(timeCells, days),
+    groupByNearestLabel(timeCells, days),
+  ]) {
+    const cost = getGroupingCost(timesByDay, days);
+    if (cost >= minCost) continue;
+    minCost = cost;
+    best = timesByDay;
+  }
+  return best;
 }

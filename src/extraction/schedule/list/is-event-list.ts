@@ -5,14 +5,18 @@ import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
 import { BOUNDARY_LABELS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/timing-words';
-import { type Cell, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
+import { type Cell, excludeCells, getTimingPosition, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';
 
 /** Fewer entries than this do not outweigh a date that the page displays apart from them. */
 const MIN_DECISIVE_ENTRY_COUNT = 3;
 const MIN_HEADLINE_HEIGHT_RATIO = 1.2;
+
+function hasDeadlinePreposition({ tokens, daySpans }: Cell): boolean {
+  return DEADLINE_PREPOSITIONS.has(getTokenText(tokens, (daySpans[0]?.startIndex ?? 0) - 1));
+}
 
 /** Returns whether `anchor` dates something about another event: its deadline, its rain date, its first or last day. */
 export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' | 'cells'>): boolean {
@@ -22,8 +26,18 @@ export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' 
   return (
     (hasCue(label, CUES.deadline) && !namesEvent) ||
     hasWord(label, SECONDARY_DATE_WORDS) ||
-    DEADLINE_PREPOSITIONS.has(getTokenText(anchor.tokens, (anchor.daySpans[0]?.startIndex ?? 0) - 1)) ||
+    hasDeadlinePreposition(anchor) ||
     label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
+  );
+}
+
+/** Returns the secondary dates among `dayCells` that are not set like `primaryDays`, and so are notes on the list. */
+export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly Cell[]): Cell[] {
+  if (primaryDays.length === dayCells.length) return [];
+  const positions = new Set(primaryDays.map(getTimingPosition));
+  const lastTop = primaryDays[primaryDays.length - 1]?.top ?? 0;
+  return excludeCells(dayCells, primaryDays).filter(
+    (cell) => !positions.has(getTimingPosition(cell)) || (cell.top > lastTop && hasDeadlinePreposition(cell)),
   );
 }
 
@@ -51,6 +65,8 @@ function isDateList(entries: readonly ScheduleEntry[], displayedDates: readonly 
   }
   const dayCount = countDistinctDates(events);
   if (dayCount >= MIN_DECISIVE_ENTRY_COUNT || events.filter(hasTime).length >= MIN_DECISIVE_ENTRY_COUNT) return true;
+  const positions = new Set(events.filter(isDated).map(({ anchor }) => getTimingPosition(anchor)));
+  if (positions.size > 1 && positions.has('trailing') && !events.every(hasTime)) return false;
   const minHeadlineHeight = MIN_HEADLINE_HEIGHT_RATIO * (events[0]?.anchor.textHeight ?? 0);
   return (
     (dayCount > 1 || areSeparateSessions(events)) &&
@@ -78,7 +94,7 @@ function isDated({ daySpans }: ScheduleEntry): boolean {
 }
 
 /** Distinguishes several events from one event whose flyer mentions several days. */
-export function isEventList(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): boolean {
+export function isEventList({ entries, sharedCells }: Schedule): boolean {
   const displayedDates = listDisplayedDates(sharedCells);
   return getRatio(entries, isDated) > 0.5
     ? isDateList(entries, displayedDates)

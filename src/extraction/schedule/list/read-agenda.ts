@@ -1,19 +1,20 @@
+import { groupRecords } from './group-records';
+import { isSessionTime } from './read-day-sections';
+import { isDocumentDate, selectParallelCells } from './select-anchors';
+import { splitTracks } from './split-tracks';
 import { CUES, hasCue } from '../../annotation/cues';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { groupRecords } from './group-records';
-import { isSessionTime } from './read-day-sections';
-import { isDocumentDate, selectParallelCells } from './select-anchors';
-import { splitTracks } from './split-tracks';
 import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 
 /** The sessions that make a page an agenda, and the fraction of its lines that they must fill. */
 const AGENDA_THRESHOLDS = [
   { sessionCount: 3, lineRatio: 0.8 },
-  { sessionCount: 5, lineRatio: 0.7 },
-  { sessionCount: 8, lineRatio: 0.6 },
+  { sessionCount: 4, lineRatio: 0.7 },
+  { sessionCount: 5, lineRatio: 0.55 },
+  { sessionCount: 7, lineRatio: 0.4 },
 ];
 /** Added to that fraction when a heading calls the page a schedule. */
 const SCHEDULE_HEADING_BONUS = 0.1;
@@ -23,9 +24,11 @@ export function isAgendaDay(cell: Cell): boolean {
   return hasDay(cell) && !isDocumentDate(cell) && !hasCue(cell, CUES.deadline);
 }
 
-function isAgenda({ entries, sharedCells }: Schedule, cellCount: number): boolean {
+function isAgenda({ entries, sharedCells }: Schedule, cells: readonly Cell[]): boolean {
   const hasHeading = sharedCells.some((cell) => !cell.isProse && hasWord(cell, SCHEDULE_NOUNS));
-  const lineRatio = 1 - sharedCells.length / cellCount + (hasHeading ? SCHEDULE_HEADING_BONUS : 0);
+  const sessionLineCount = cells.length - sharedCells.length;
+  const otherLineCount = sharedCells.filter((cell) => !cell.isProse).length;
+  const lineRatio = sessionLineCount / (sessionLineCount + otherLineCount) + (hasHeading ? SCHEDULE_HEADING_BONUS : 0);
   return AGENDA_THRESHOLDS.some(
     (threshold) => entries.length >= threshold.sessionCount && lineRatio >= threshold.lineRatio,
   );
@@ -64,7 +67,7 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
     sharedCells: listSharedCells(cells, entries),
   };
   const isSchedule = hasTitles
-    ? isAgenda(schedule, cells.length)
+    ? isAgenda(schedule, cells)
     : day && anchors.length === timeCells.length && anchors.every(isShowing);
   return isSchedule ? schedule : null;
 }

@@ -1,41 +1,65 @@
-import { isSecondaryDate, isTitled } from './is-event-list';
-import { isDateAnchor } from './select-anchors';
-import { getHorizontalGap } from '../../layout/geometry';
-import { groupParagraphs } from '../../layout/grouping';
+import { isSecondaryDate } from './is-event-list';
+import { isDocumentDate } from './select-anchors';
 import { getLineGap } from '../../layout/line-metrics';
-import { type Cell, hasTime } from '../cells/cell';
-import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
+import { findWidestGap } from '../cells/assign-rows';
+import { type Cell, findEntryTimes, getMaxTextHeight, hasDay, hasText, hasTime } from '../cells/cell';
+import { linkColumns } from '../cells/link-columns';
+import type { ScheduleEntry } from '../schedule-entry';
+import { namesVenue } from '../text/venue-likelihood';
+import { hasCalendarDate } from '../timing/day-spans';
 
-/** Multiples of the text height. The loose gap applies when the tight one separates a date from its title. */
+/** Multiples of the text height. A block spans a wider gap only to reach the time or the title that it lacks. */
 const MAX_BLOCK_GAP = { tight: 0.7, loose: 2.4 };
+/** Relative to the dates. The largest line, if it is this large, titles the whole page. */
+const MIN_HEADLINE_HEIGHT_RATIO = 1.6;
 
-function isEventDate(cell: Cell): boolean {
+export function isEventDate(cell: Cell): boolean {
   return (
-    cell.daySpans.some((span) => span.kind !== 'dateRange' && hasCalendarDate(span)) &&
+    cell.daySpans.some((span) => span.kind !== 'dateRange' && span.kind !== 'endDate' && hasCalendarDate(span)) &&
+    !isDocumentDate(cell) &&
     !isSecondaryDate({ anchor: cell, cells: [] })
   );
 }
 
-function listBlockEntries(cells: readonly Cell[], maxGap: number): ScheduleEntry[] {
-  return groupParagraphs(
-    cells,
-    (upper, lower) => getHorizontalGap(upper, lower) < 0 && getLineGap(upper, lower) <= maxGap,
-  )
-    .flatMap((blockCells): ScheduleEntry[] => {
-      const anchor = blockCells.find(isEventDate);
-      const timeSpans = blockCells.flatMap((cell) => cell.timeSpans);
-      return anchor ? [{ anchor, cells: blockCells, daySpans: anchor.daySpans, timeSpans }] : [];
-    })
-    .filter((entry) => hasTime(entry) && !isSecondaryDate(entry) && entry.cells.length > 1);
+/** Grows a block from `column[anchorIndex]`, nearest line first, within the bounds of `column`. */
+function growBlock(column: readonly Cell[], anchorIndex: number): Cell[] {
+  const getGapAbove = (index: number): number =>
+    index > 0 && index < column.length ? getLineGap(column[index - 1] as Cell, column[index] as Cell) : Infinity;
+  let startIndex = anchorIndex;
+  let endIndex = anchorIndex + 1;
+  let isTimed = false;
+  let hasTitle = false;
+  for (let cell = column[anchorIndex]; cell;) {
+    isTimed ||= hasTime(cell);
+    hasTitle ||= hasText(cell) && !cell.isProse && !namesVenue(cell);
+    const gapAbove = getGapAbove(startIndex);
+    const gapBelow = getGapAbove(endIndex);
+    if (Math.min(gapAbove, gapBelow) > MAX_BLOCK_GAP[isTimed && hasTitle ? 'tight' : 'loose']) break;
+    cell = column[gapAbove < gapBelow ? --startIndex : endIndex++];
+  }
+  return column.slice(startIndex, endIndex);
 }
 
-/** Reads events that are each designed differently: separate blocks of text, each with a date and a time of its own. */
-export function readBlocks(cells: readonly Cell[]): Schedule | null {
-  if (cells.filter(isEventDate).length < 2) return null;
-  const tightEntries = listBlockEntries(cells, MAX_BLOCK_GAP.tight);
-  const looseEntries = tightEntries.filter(isTitled).length > 1 ? [] : listBlockEntries(cells, MAX_BLOCK_GAP.loose);
-  const entries = looseEntries.length >= tightEntries.length ? looseEntries : tightEntries;
-  if (countDistinctDates(entries) < 2 || !entries.some((entry) => isDateAnchor(entry.anchor))) return null;
-  return { layout: 'list', entries, sharedCells: listSharedCells(cells, entries) };
+/** Divides `column` at the widest gap between each two of its dates. */
+function readColumn(column: readonly Cell[]): ScheduleEntry[] {
+  const anchorIndexes = column.flatMap((cell, index) => (isEventDate(cell) ? index : []));
+  let endIndex = 0;
+  return anchorIndexes.map((anchorIndex, index) => {
+    const startIndex = endIndex;
+    const nextIndex = anchorIndexes[index + 1];
+    endIndex = nextIndex === undefined ? column.length : findWidestGap(column, anchorIndex, nextIndex);
+    const anchor = column[anchorIndex] as Cell;
+    const cells = growBlock(column.slice(startIndex, endIndex), anchorIndex - startIndex);
+    return { anchor, cells, daySpans: anchor.daySpans, timeSpans: findEntryTimes(cells) };
+  });
+}
+
+/** Reads events that are each designed differently: every date with the time and the text nearest to it. */
+export function readBlocks(cells: readonly Cell[]): ScheduleEntry[] {
+  if (!cells.some(isEventDate) || !cells.some(hasTime)) return [];
+  const maxHeight = getMaxTextHeight(cells);
+  const minHeadlineHeight = Math.max(maxHeight, MIN_HEADLINE_HEIGHT_RATIO * getMaxTextHeight(cells.filter(hasDay)));
+  return linkColumns(cells.filter((cell) => cell.textHeight < minHeadlineHeight))
+    .flatMap(readColumn)
+    .filter((entry) => hasTime(entry) && !isSecondaryDate(entry) && (entry.cells.length > 1 || !entry.anchor.isProse));
 }

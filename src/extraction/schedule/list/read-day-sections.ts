@@ -1,17 +1,16 @@
-import { getLineGap } from '../../layout/line-metrics';
-import { findLineAbove } from '../../layout/neighbors';
-import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
-import { getRatio, groupBy } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
 import { groupByDay } from './group-by-day';
 import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isTitled } from './is-event-list';
 import { isPeer } from './select-anchors';
 import { splitTracks } from './split-tracks';
+import { getLineGap } from '../../layout/line-metrics';
+import { findLineAbove } from '../../layout/neighbors';
+import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { getRatio, groupBy } from '../collections';
+import type { ScheduleEntry } from '../schedule-entry';
+import { isBreak } from '../text/non-events';
 import { hasCalendarDate } from '../timing/day-spans';
 
-/** The fraction of days that must have several sessions. */
-const MIN_MULTIPLE_SESSION_RATIO = 0.25;
 const MIN_TITLED_RATIO = 0.7;
 const MAX_RUNNING_ORDER_LENGTH = 3;
 /** Multiple of the text height. */
@@ -54,7 +53,7 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
   const timesByDay = groupByDay(excludeCells(timeCells, otherDayCells), dayAnchors);
   const undatedTime = timesByDay.get(undefined)?.pop();
   timesByDay.delete(undefined);
-  if (getRatio([...timesByDay.values()], (times) => times.length > 1) < MIN_MULTIPLE_SESSION_RATIO) return null;
+  if (![...timesByDay.values()].some((times) => times.filter((time) => !isBreak(time)).length > 1)) return null;
 
   const daysByAnchor = new Map<Cell, Cell>();
   for (const day of dayAnchors) for (const anchor of timesByDay.get(day) ?? [day]) daysByAnchor.set(anchor, day);

@@ -1,71 +1,61 @@
 import { addUndatedRows } from './add-undated-rows';
-import { type CellRecord, groupRecords, listDaySpans } from './group-records';
-import { isEventList, isSecondaryDate, isTitled } from './is-event-list';
-import { isSessionTime, readDaySections } from './read-day-sections';
-import { selectDayAnchors } from './select-anchors';
+import { addUnreadEntries } from './add-unread-entries';
+import { isEventList, isSecondaryDate, isTitled, listDateNotes } from './is-event-list';
+import { isEventDate, readBlocks } from './read-blocks';
+import { readDateGroups } from './read-date-groups';
+import { readDaySections } from './read-day-sections';
+import { readRows } from './read-rows';
+import { getReadingCost } from './reading-cost';
+import { isDateAnchor, isPeer, selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
-import { CUES, hasCue } from '../../annotation/cues';
-import type { Span } from '../../grammar/span';
-import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { type Cell, excludeCells } from '../cells/cell';
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { isBreak } from '../text/non-events';
+import { countDistinctDates } from '../timing/day-spans';
 
-/** A description supplies the time only when no other line does. */
-function findEntryTimes(cells: readonly Cell[]): Span[] {
-  const timeSpans = listTimeSpans(cells);
-  if (timeSpans.length > 0) return timeSpans;
-  return (
-    cells.find((cell) => cell.isProse && hasTime(cell) && !hasCue(cell, CUES.openingHours | CUES.deadline))
-      ?.timeSpans ?? []
-  );
+/** With one event among them, fewer days than this are the event and its deadlines. */
+const MIN_DEADLINE_LIST_LENGTH = 4;
+/** Blocks ignore what the entries have in common, so their reading must explain this much more. */
+const MIN_BLOCK_ADVANTAGE = { alignedDates: 1.4, scatteredDates: 0.7 };
+
+function createList(cells: readonly Cell[], entries: ScheduleEntry[]): Schedule {
+  return { layout: 'list', entries, sharedCells: listSharedCells(cells, entries) };
 }
 
-/** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */
-function createEntries(record: CellRecord): ScheduleEntry[] {
-  const { anchor } = record;
-  const daySpans = listDaySpans(anchor, record.cells);
-  const isSession = (cell: Cell): boolean =>
-    isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
-  const sessionCells = isSession(anchor) ? record.cells.filter((cell) => cell !== anchor && isSession(cell)) : [];
-  // The hours of a meal break lie inside the shift above them.
-  const timeCells = record.cells.filter(hasTime);
-  const otherCells = timeCells.length > 1 ? sessionCells.concat(timeCells.slice(1).filter(isBreak)) : sessionCells;
-  const cells = otherCells.length > 0 ? excludeCells(record.cells, otherCells) : record.cells;
-  return [
-    { anchor, cells, daySpans, timeSpans: findEntryTimes(cells) },
-    ...sessionCells.map((cell) => ({
-      anchor: cell,
-      cells: [cell],
-      daySpans: hasDay(cell) ? cell.daySpans : daySpans,
-      timeSpans: cell.timeSpans,
-    })),
-  ];
+/** Returns the best reading in which `dayCells` each start a row, a card or a section. */
+function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Schedule | null {
+  const primaryDays = dayCells.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
+  if (dayCells.length < 2 || (primaryDays.length === 1 && dayCells.length < MIN_DEADLINE_LIST_LENGTH)) return null;
+  const notes = primaryDays.length > 1 ? listDateNotes(dayCells, primaryDays) : [];
+  const anchors = addUndatedRows(excludeCells(dayCells, notes), cells);
+
+  const rows = readRows(cells, anchors, notes);
+  const groups = readDateGroups(cells, rows, notes);
+  const list = groups ? createList(cells, groups) : applySubheadings(createList(cells, rows));
+  const cost = getReadingCost(list);
+  const sessions = cost > 0 && readDaySections(cells, anchors);
+  const sections = sessions && createList(excludeCells(cells, anchors), sessions);
+  return sections && getReadingCost(sections) <= cost ? sections : list;
 }
 
-/** A deadline is an event where it is set like titled events. Otherwise it is a note on the others. */
-function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
-  const events = entries.filter((entry) => !isSecondaryDate(entry));
-  if (events.length === 0 || events.length === entries.length) return entries;
-  if (getRatio(events, isTitled) < 0.5) return events;
-  const hasInlineTitles = getRatio(events, (entry) => hasText(entry.anchor)) >= 0.5;
-  return entries.filter((entry) => hasText(entry.anchor) === hasInlineTitles || !isSecondaryDate(entry));
+function readBlockList(cells: readonly Cell[]): Schedule | null {
+  const entries = cells.filter(isEventDate).length > 1 ? readBlocks(cells) : [];
+  const isList = countDistinctDates(entries) > 1 && entries.some((entry) => isDateAnchor(entry.anchor));
+  return isList ? createList(cells, entries) : null;
 }
 
 /** Reads lists, tables and cards: layouts in which each event, or each group of events, has a day of its own. */
 export function readList(cells: readonly Cell[]): Schedule | null {
   const dayCells = selectDayAnchors(cells);
-  const primaryDays = dayCells.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
-  if (dayCells.length < 2 || (primaryDays.length === 1 && dayCells.length < 4)) return null;
-  // A deadline on one line is neither a card nor a heading, and must not influence how their lines are grouped.
-  const anchors = primaryDays.length > 1 && !primaryDays.some(hasText) ? primaryDays : dayCells;
-  const barriers = anchors.length < dayCells.length ? excludeCells(dayCells, anchors) : [];
-  const sessions = readDaySections(cells, anchors);
-  const rows =
-    sessions ??
-    removeSecondaryDates(groupRecords(cells, addUndatedRows(anchors, cells), barriers).flatMap(createEntries));
-  const otherCells = listSharedCells(sessions ? excludeCells(cells, anchors) : cells, rows);
-  const entries = sessions ?? applySubheadings(rows, otherCells);
-  const sharedCells = entries === rows ? otherCells : listSharedCells(otherCells, entries);
-  return isEventList(entries, sharedCells) ? { layout: 'list', entries, sharedCells } : null;
+  const regularList = readRegularList(cells, dayCells);
+  if (!regularList || !isEventList(regularList)) return readBlockList(cells);
+  const list = addUnreadEntries(regularList);
+  const isAligned = dayCells.every((cell, index) => index === 0 || isPeer(cell, dayCells[index - 1] as Cell));
+  const maxCost = getReadingCost(list) - MIN_BLOCK_ADVANTAGE[isAligned ? 'alignedDates' : 'scatteredDates'];
+  const blocks = maxCost >= 0 && readBlockList(cells);
+  const explainsMore =
+    blocks &&
+    getReadingCost(blocks) <= maxCost &&
+    getRatio(blocks.entries, isTitled) >= getRatio(list.entries, isTitled);
+  return explainsMore ? blocks : list;
 }

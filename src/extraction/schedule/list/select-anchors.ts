@@ -1,9 +1,9 @@
 import { CUES, hasCue } from '../../annotation/cues';
-import { getAlignmentOffset, getMedian, getVerticalGap } from '../../layout/geometry';
+import { getAlignmentOffset, getVerticalGap } from '../../layout/geometry';
 import { getSizeDifference } from '../../layout/line-metrics';
 import { DOCUMENT_DATE_WORDS } from '../../locales/en/schedule/timing-words';
-import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
-import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
+import { type Cell, getTimingPosition, hasDay, hasText, hasTime } from '../cells/cell';
+import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
 import { getRatio } from '../collections';
 import {
   countDistinctDates,
@@ -20,9 +20,11 @@ const MAX_PEER_SIZE_DIFFERENCE = 0.55;
 const MAX_PEER_ALIGNMENT_OFFSET = 1;
 /** Bounds the anchors, on each side in reading order, that an anchor is compared with. */
 const MAX_PEER_DISTANCE = 7;
-/** From this many dates of one size on, they need not be aligned: a timeline, or staggered cards. */
+/** From this many dates on, those that are not aligned can also differ in their format. */
 const MIN_SCATTERED_COUNT = 4;
 const MIN_CONTAINED_RATIO = 0.6;
+/** Counted from either end of the dates. A range among the others is an entry. */
+const MAX_PERIOD_INDEX = 1;
 
 /** Returns whether the date of `cell` describes the document: "Printed 3 May". */
 export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
@@ -39,35 +41,52 @@ export function isPeer(first: Cell, second: Cell): boolean {
   );
 }
 
+/** Staggered cards and timelines are not aligned, but they print their dates in one form and size. */
+function hasSameForm(first: Cell, second: Cell): boolean {
+  const position = getTimingPosition(first);
+  return (
+    first !== second &&
+    position !== 'trailing' &&
+    position === getTimingPosition(second) &&
+    getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE
+  );
+}
+
 function hasPeer(cells: readonly Cell[], cell: Cell, cellIndex: number): boolean {
   const lastIndex = Math.min(cells.length - 1, cellIndex + MAX_PEER_DISTANCE);
   for (let index = Math.max(0, cellIndex - MAX_PEER_DISTANCE); index <= lastIndex; index++) {
-    if (isPeer(cell, cells[index] ?? cell)) return true;
+    const other = cells[index] as Cell;
+    if (isPeer(cell, other)) return true;
+    const hasSameRule = cell.fieldSpans[0]?.ruleId === other.fieldSpans[0]?.ruleId;
+    if ((hasSameRule || cells.length >= MIN_SCATTERED_COUNT) && hasSameForm(cell, other)) return true;
   }
   return false;
 }
 
-/** Keeps the cells that are set like another one: in one column or row, and in the same size. */
+/** Keeps the cells that are set like another one. */
 export function selectParallelCells(cells: readonly Cell[]): Cell[] {
-  let medianHeight: number | undefined;
-  return cells.filter((cell, index) => {
-    if (cell.role === 'timing' && cell.phrases.length === 0) return true;
-    if (hasPeer(cells, cell, index) || cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) return true;
-    if (cells.length < MIN_SCATTERED_COUNT || cell.fieldSpans[0]?.startIndex !== 0) return false;
-    medianHeight ??= getMedian(cells.map(({ textHeight }) => textHeight));
-    return Math.abs(Math.log2(cell.textHeight / medianHeight)) <= MAX_PEER_SIZE_DIFFERENCE;
-  });
+  return cells.filter(
+    (cell, index) =>
+      (cell.role === 'timing' && cell.phrases.length === 0) ||
+      hasPeer(cells, cell, index) ||
+      cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID,
+  );
 }
 
-/** Returns whether `cell` states the period that most of `otherCells` lie in: "March 1 - 7" above its days. */
-function isPeriodHeading(cell: Cell, otherCells: readonly Cell[]): boolean {
-  const range = cell.daySpans.find((span) => span.kind === 'dateRange');
-  if (!range || cell.role !== null) return false;
-  const [first, last] = listCalendarDates(range);
+/** Returns whether `cell` states the period that most of `dateCells` lie in: "March 1 - 7" above its days. */
+function isPeriodHeading(cell: Cell, dateCells: readonly Cell[]): boolean {
+  const range = cell.daySpans.find((span) => span.kind === 'dateRange' || span.kind === 'dateList');
+  if (!range || cell.role !== null || (hasTime(cell) && (range.kind === 'dateList' || cell !== dateCells[0])))
+    return false;
+  const dates = listCalendarDates(range);
+  const first = dates[0];
+  const last = dates[dates.length - 1];
   if (!first || !last) return true;
   const firstKey = getDayKey({ ...first, month: first.month ?? last.month });
   const lastKey = getDayKey({ ...last, month: last.month ?? first.month });
-  const otherDates = otherCells.flatMap((other) => other.daySpans.flatMap(listCalendarDates));
+  const otherDates = dateCells
+    .filter((other) => other !== cell && !hasCue(other, CUES.deadline))
+    .flatMap((other) => other.daySpans.flatMap(listCalendarDates));
   const containedRatio = getRatio(otherDates, (date) => {
     const key = getDayKey(date);
     if (date.month === null || date.isOrderAmbiguous !== first.isOrderAmbiguous) return true;
@@ -116,9 +135,11 @@ export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
       ? cells.filter((cell) => isDateAnchor(cell) || isDatedSentence(cell))
       : displayedDates;
   const weekdayCells = cells.filter(isWeekdayAnchor);
-  const otherCells = dateCells.slice(1);
   const dateAnchors = selectParallelCells(
-    dateCells[0] && isPeriodHeading(dateCells[0], otherCells) ? otherCells : dateCells,
+    dateCells.filter(
+      (cell, index) =>
+        Math.min(index, dateCells.length - 1 - index) > MAX_PERIOD_INDEX || !isPeriodHeading(cell, dateCells),
+    ),
   );
   // The rows of a course list differ in their weekdays and repeat the dates of the term.
   const hasDatedRows =

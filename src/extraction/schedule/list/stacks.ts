@@ -1,7 +1,6 @@
-import { getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
-import { groupParagraphs } from '../../layout/grouping';
-import { getLineGap } from '../../layout/line-metrics';
+import { getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { type Cell, hasText } from '../cells/cell';
+import { linkColumns } from '../cells/link-columns';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
 /** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */
@@ -12,22 +11,6 @@ export interface Stack {
   /** The neighbors in the same column. */
   previous: Stack | undefined;
   next: Stack | undefined;
-}
-
-/** Distances are multiples of the text height. A picture fits in the largest gap. */
-const MAX_LINE_GAP = 12;
-const MAX_TEXT_GAP = 2.8;
-const MAX_ALIGNMENT_OFFSET = { afterText: 2.2, afterPicture: 0.5 };
-
-function isSameColumn(upper: Cell, lower: Cell): boolean {
-  if (upper.left >= lower.right || lower.left >= upper.right) return false;
-  const gap = getLineGap(upper, lower);
-  const maxOffset = gap <= MAX_TEXT_GAP ? MAX_ALIGNMENT_OFFSET.afterText : MAX_ALIGNMENT_OFFSET.afterPicture;
-  return (
-    gap <= MAX_LINE_GAP &&
-    getCenterY(lower) > upper.bottom - upper.textHeight / 4 &&
-    getAlignmentOffset(upper, lower) <= maxOffset * Math.max(upper.textHeight, lower.textHeight)
-  );
 }
 
 /** Ends a run at the first line that also spans the anchor of a card beside `stack`: a shared heading or footer. */
@@ -55,7 +38,7 @@ export function createStacks(cells: readonly Cell[], anchors: readonly Cell[], b
   const stacksByCell = new Map<Cell, Stack | null>();
   for (const stack of stacks) stacksByCell.set(stack.anchor, stack);
   for (const barrier of barriers) stacksByCell.set(barrier, null);
-  for (const column of groupParagraphs(cells, isSameColumn)) {
+  for (const column of linkColumns(cells)) {
     let previous: Stack | undefined;
     let run: Cell[] = [];
     for (const cell of column) {

@@ -6,7 +6,7 @@ import { findLineAbove } from '../../layout/neighbors';
 import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';
 import { getRatio } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
+import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { getVenueLikelihood, namesVenue } from '../text/venue-likelihood';
 
 const MAX_SUBHEADING_TOKEN_COUNT = 14;
@@ -44,7 +44,8 @@ function hasOwnTitle({ cells }: ScheduleEntry): boolean {
  * Where untitled dates are grouped under several headings of one size, adds to each entry the heading above or beside
  * it. Titled entries take such headings only if they are venues.
  */
-export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly Cell[]): ScheduleEntry[] {
+export function applySubheadings(schedule: Schedule): Schedule {
+  const { entries, sharedCells } = schedule;
   const hasTitles = getRatio(entries, hasOwnTitle) > MAX_TITLED_RATIO;
   const candidates = sharedCells.filter(
     (cell) =>
@@ -54,7 +55,7 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
       cell.tokens[0]?.kind !== 'symbol' &&
       hasText(cell),
   );
-  if (hasTitles && candidates.filter(isVenue).length < 2) return entries;
+  if (hasTitles && candidates.filter(isVenue).length < 2) return schedule;
   const subheadings: Cell[] = [];
   let endIndex = 0;
   for (const entry of entries) {
@@ -68,13 +69,13 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
           (cell.right < box.left && (cell === subheadings[subheadings.length - 1] || isSameRow(cell, entry.anchor))),
       )
       .pop();
-    if (!nearest || nearest.textHeight > MAX_HEIGHT_RATIO * entry.anchor.textHeight) return entries;
-    if (getSizeDifference(nearest, subheadings[0] ?? nearest) > MAX_SIZE_DIFFERENCE) return entries;
+    if (!nearest || nearest.textHeight > MAX_HEIGHT_RATIO * entry.anchor.textHeight) return schedule;
+    if (getSizeDifference(nearest, subheadings[0] ?? nearest) > MAX_SIZE_DIFFERENCE) return schedule;
     const isFirstUse = !subheadings.slice(-MAX_CANDIDATE_COUNT).includes(nearest);
-    if (isFirstUse && box.top - nearest.bottom > MAX_SUBHEADING_GAP * entry.anchor.textHeight) return entries;
+    if (isFirstUse && box.top - nearest.bottom > MAX_SUBHEADING_GAP * entry.anchor.textHeight) return schedule;
     subheadings.push(nearest);
   }
-  if (new Set(subheadings).size < 2 || (hasTitles && !subheadings.every(isVenue))) return entries;
+  if (new Set(subheadings).size < 2 || (hasTitles && !subheadings.every(isVenue))) return schedule;
   for (const subheading of subheadings) subheading.role = hasTitles ? 'location' : null;
   const linesBySubheading = new Map(subheadings.map((subheading) => [subheading, [subheading]]));
   sharedCells.forEach((cell, index) => {
@@ -82,9 +83,10 @@ export function applySubheadings(entries: ScheduleEntry[], sharedCells: readonly
     if (above) linesBySubheading.get(above)?.push(cell);
   });
   const headingLines = subheadings.map((subheading) => linesBySubheading.get(subheading));
-  return entries.map((entry, index) => {
+  const headedEntries = entries.map((entry, index) => {
     const lines = headingLines[index];
     if (!lines || isSecondaryDate(entry)) return entry;
     return { ...entry, cells: hasTitles ? entry.cells.concat(lines) : lines.concat(entry.cells) };
   });
+  return { ...schedule, entries: headedEntries, sharedCells: listSharedCells(sharedCells, headedEntries) };
 }

@@ -1,7 +1,7 @@
+import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 import { isSameRow } from '../../layout/grouping';
 import { type Cell, hasTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
-import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
 type Side = 'above' | 'below';
@@ -31,6 +31,8 @@ const FIRST_LINE_WEIGHTS = {
   /** Per doubling between its text height and the profile's. */
   sizeDifference: 1,
   prose: 1,
+  /** Per text height by which the gap above it exceeds the gaps inside the entry, up to one. */
+  separation: -0.8,
 };
 
 /** Returns the typical gap before line `index` of the runs and its typical height, or `null` unless most runs agree. */
@@ -65,8 +67,12 @@ function countLinesAbove(stack: Stack, profile: RunProfile): number {
   const nearLines = above.slice(0, countNearLines(anchor, above, profile.maxGap));
   let lineCount = 0;
   let minCost = Infinity;
+  let innerGap = 0;
   nearLines.forEach((line, index) => {
+    innerGap = Math.max(innerGap, getRunGap(anchor, above, index));
+    const separation = Math.max(0, Math.min(1, getRunGap(anchor, above, index + 1) - innerGap));
     const cost =
+      FIRST_LINE_WEIGHTS.separation * separation +
       FIRST_LINE_WEIGHTS.lineCountDifference * Math.abs(index + 1 - profile.lineCount) +
       FIRST_LINE_WEIGHTS.sizeDifference * Math.abs(Math.log2(line.textHeight / profile.outerTextHeight)) +
       (line.isProse ? FIRST_LINE_WEIGHTS.prose : 0);

@@ -1,6 +1,7 @@
 import type { Weekday } from '../../../domain/time';
-import type { Span } from '../../grammar/span';
-import type { CalendarDate, DateExpression } from '../../grammar/values';
+import { findSpan, type Span } from '../../grammar/span';
+import { type CalendarDate, createCalendarDate, type DateExpression } from '../../grammar/values';
+import { getDateParts } from '../../resolution/calendar-math';
 
 function listDates(span: Span): DateExpression[] {
   if (span.kind === 'date' || span.kind === 'endDate') return [span.value];
@@ -39,12 +40,21 @@ export function getDayKey({ month, day }: CalendarDate): number {
   return (month ?? 0) * 31 + day;
 }
 
+function restatesDate(date: CalendarDate, items: readonly { daySpans: Span[] }[]): boolean {
+  const dayFirstKey = getDayKey(resolveDateOrder(date, true));
+  return items.some(({ daySpans }) =>
+    daySpans.flatMap(listCalendarDates).some((other) => !other.isOrderAmbiguous && getDayKey(other) === dayFirstKey),
+  );
+}
+
 /** Returns the number of different days that the first dates of `items` name. */
 export function countDistinctDates(items: readonly { daySpans: Span[] }[]): number {
   const keys = items.flatMap<number | Span>(({ daySpans }) => {
     const span = daySpans.find(hasCalendarDate) ?? daySpans.find(isOffsetDate);
     const date = span && listCalendarDates(span)[0];
-    return date ? getDayKey(date) : (span ?? []);
+    if (!date) return span ?? [];
+    // "03/08" can restate "3 August".
+    return date.isOrderAmbiguous && items.length === 2 && restatesDate(date, items) ? [] : getDayKey(date);
   });
   return new Set<number | Span>(keys).size;
 }
@@ -65,4 +75,20 @@ export function resolveDateOrder(date: CalendarDate, isDayFirst: boolean): Calen
 
 export function isOffsetDate(span: Span): boolean {
   return span.kind === 'date' && span.value.type === 'offset';
+}
+
+export function convertToDate(epochDay: number): CalendarDate {
+  const { year, month, day } = getDateParts(epochDay);
+  return createCalendarDate(month, day, year);
+}
+
+/** In "Sat/Sun, May 1-2" the weekdays restate the dates and start no series. */
+export function removeRestatedWeekdays(daySpans: Span[]): Span[] {
+  const weekdays = daySpans.length > 1 ? findSpan(daySpans, 'weekdays') : undefined;
+  if (!weekdays) return daySpans;
+  const [first, last] = daySpans.flatMap(listCalendarDates);
+  const isShortRange = first && last && last.day - first.day === weekdays.value.weekdays.length - 1;
+  return isShortRange && (first.month ?? last.month) === (last.month ?? first.month)
+    ? daySpans.filter((span) => span !== weekdays)
+    : daySpans;
 }

@@ -1,23 +1,18 @@
+import { convertToDate, convertToWeekly, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
+import type { SchedulePeriod, SharedTiming } from './shared-timing';
+import { listShowings } from './showings';
 import type { Reason } from '../../../domain/field-evidence';
 import { flagField } from '../../extracted-field';
 import type { Span } from '../../grammar/span';
-import { createCalendarDate, type CalendarDate } from '../../grammar/values';
-import { getDateParts, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
+import { getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { ResolvedTiming } from '../../resolution/describe-timing';
 import type { Reference, ResolutionOptions } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import { hasTime } from '../cells/cell';
-import { EMPTY_BADGE_RULE_ID } from '../cells/join-stacked-cells';
+import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
 import type { ScheduleEntry } from '../schedule-entry';
-import { convertToWeekly, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
-import type { SchedulePeriod, SharedTiming } from './shared-timing';
-import { listShowings } from './showings';
-
-function convertToDate(epochDay: number): CalendarDate {
-  const { year, month, day } = getDateParts(epochDay);
-  return createCalendarDate(month, day, year);
-}
 
 /** Bounds a weekly entry by `period`, or moves a one-off entry's weekdays into it. */
 function applyPeriod(
@@ -62,7 +57,8 @@ function findEntryReason(
   isDated: boolean,
 ): Reason | null {
   if (entry.isAmbiguous) return { code: 'layout-ambiguous' };
-  if (entry.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID) return { code: 'date-approximate' };
+  const ruleId = entry.daySpans[0]?.ruleId;
+  if (ruleId === EMPTY_BADGE_RULE_ID || ruleId === ESTIMATED_DAY_RULE_ID) return { code: 'date-approximate' };
   if (!isWeekly && !isDated && !period && entry.daySpans.some(isSingleWeekday)) return { code: 'week-ambiguous' };
   if (isRoster && !hasTime(entry)) return { code: 'time-missing' };
   return isDated ? null : (period?.reason ?? null);
@@ -87,9 +83,7 @@ export function resolveEntry(
     isWeekly,
     earliestDay: lacksMonth ? period.firstDay : undefined,
   };
-  const showings = hasTime(entry)
-    ? listShowings(entry, shared.hasTimePairs)
-    : [findSharedTimeSpans(entry, shared, reference)];
+  const showings = hasTime(entry) ? listShowings(entry, shared) : [findSharedTimeSpans(entry, shared, reference)];
   const timings = showings.flatMap((timeSpans) =>
     resolveTimings(daySpans.concat(timeSpans), reference.context, options),
   );

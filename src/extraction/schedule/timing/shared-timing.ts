@@ -1,3 +1,4 @@
+import { hasCalendarDate, listWeekdays } from './day-spans';
 import type { Reason } from '../../../domain/field-evidence';
 import type { Weekday } from '../../../domain/time';
 import { CUES, hasCue } from '../../annotation/cues';
@@ -17,7 +18,6 @@ import { type Cell, hasPhrase, hasTime, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isDocumentDate } from '../list/select-anchors';
 import type { Schedule } from '../schedule-entry';
-import { hasCalendarDate, listWeekdays } from './day-spans';
 
 /** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */
 export interface SchedulePeriod {
@@ -43,6 +43,8 @@ export interface SharedTiming {
   isRoster: boolean;
   /** Every entry with a time has exactly two, which suggests a start and an end column. */
   hasTimePairs: boolean;
+  /** Most entries state a start and an end. */
+  hasRanges: boolean;
 }
 
 /** A period that began at most this long ago is current rather than next year's. */
@@ -107,6 +109,7 @@ export function findSharedTiming(schedule: Schedule, isRoster: boolean, referenc
     times: timeCells.map((cell) => ({ spans: cell.timeSpans, weekdays: cell.daySpans.flatMap(listWeekdays) })),
     isRoster,
     hasTimePairs: entries.every(({ timeSpans }) => timeSpans.length === 0 || timeSpans.length === 2),
+    hasRanges: getRatio(entries, ({ timeSpans }) => timeSpans[0]?.kind === 'timeRange') >= 0.5,
     isWeekly: !isRoster && isWeeklySchedule(schedule, period),
   };
 }

@@ -30,7 +30,7 @@ export const SECONDARY_DATE_WORDS = defineWords(
 /** Beside a date, these exempt it from a timetable: "No classes March 15-19". */
 export const EXCEPTION_WORDS = defineWords('no not except excluding closed break');
 
-export const LIST_SEPARATORS = defineWords(', & + / • and or');
+export const LIST_SEPARATORS = defineWords(', ; & + / • and or');
 
 export const CONJUNCTIONS = defineWords('& + and or');
 
@@ -38,3 +38,9 @@ export const DATE_PLACEHOLDERS = defineWords('tba tbc tbd');
 
 /** Separate a weekday at the start of a line from its event. */
 export const DAY_SEPARATORS = defineWords(': - • , @ /');
+
+/** Beside each of several times on one day, these make the times separate showings. */
+export const SHOWING_LABELS = definePhrases(
+  'session|show|showing|seating|sitting|screening|performance|slot|option 1|2|3|4|one|two|three|a|b|c',
+  'first|second|third|1st|2nd|3rd|early|late|morning|afternoon|evening session|show|showing|seating|sitting|screening|performance',
+);

@@ -1,0 +1,114 @@
+import { type Cell, createCell, replaceCells } from './cell';
+import { hasCategory, type Token } from '../../grammar/token';
+import { createCalendarDate } from '../../grammar/values';
+import { getVerticalGap } from '../../layout/geometry';
+import { joinLines } from '../../layout/join-lines';
+import { getLineGap } from '../../layout/line-metrics';
+import { findLineBelow } from '../../layout/neighbors';
+import type { Page } from '../../layout/page';
+import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+
+/** The components of a date, as bit flags. */
+const DATE_PARTS = { weekday: 1, month: 2, day: 4, year: 8 };
+const MONTH_AND_DAY = DATE_PARTS.month | DATE_PARTS.day;
+
+/** Multiple of the text height of the larger line. */
+const MAX_BADGE_GAP = 0.9;
+const MAX_BADGE_TOKEN_COUNT = 5;
+
+export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
+
+interface BadgeLine {
+  cell: Cell;
+  /** A union of `DATE_PARTS` flags. */
+  parts: number;
+  below: Cell | undefined;
+}
+
+function getTokenPart(token: Token): number {
+  if (token.kind === 'word') {
+    if (hasCategory(token, 'month')) return DATE_PARTS.month;
+    return token.text.length > 1 && hasCategory(token, 'weekday') ? DATE_PARTS.weekday : 0;
+  }
+  if (hasCategory(token, 'day')) return DATE_PARTS.day;
+  return hasCategory(token, 'year') ? DATE_PARTS.year : 0;
+}
+
+/** Returns the components that `cell` states, or 0 if it has any other text. */
+function getDateParts({ tokens, daySpans }: Cell): number {
+  const span = daySpans[0];
+  const date = span && span.endIndex - span.startIndex === tokens.length ? listCalendarDates(span)[0] : undefined;
+  if (date?.month) return MONTH_AND_DAY | (date.weekday === null ? 0 : DATE_PARTS.weekday);
+  if (tokens.length > MAX_BADGE_TOKEN_COUNT) return 0;
+  let parts = 0;
+  for (const token of tokens) {
+    if (token.kind === 'symbol') continue;
+    const part = getTokenPart(token);
+    if (part === 0) return 0;
+    parts |= part;
+  }
+  return parts & ~DATE_PARTS.year;
+}
+
+/** Returns the line that completes the `parts` stated down to `upper`, unless it is nearer to the next badge. */
+function findNextLine(upper: BadgeLine, parts: number, lines: Map<Cell, BadgeLine>): BadgeLine | undefined {
+  const lower = upper.below && lines.get(upper.below);
+  if (!lower || lower.parts & parts || getLineGap(upper.cell, lower.cell) > MAX_BADGE_GAP) return undefined;
+  const next = lower.below && lines.get(lower.below);
+  if (!next) return lower;
+  const headsDayList = parts === DATE_PARTS.month && (next.parts & MONTH_AND_DAY) === DATE_PARTS.day;
+  const startsNextBadge =
+    next.parts === upper.parts &&
+    getVerticalGap(lower.cell, next.cell) + next.cell.textHeight / 2 < getVerticalGap(upper.cell, lower.cell);
+  return headsDayList || startsNextBadge ? undefined : lower;
+}
+
+/** OCR often misses a lone digit. The badge's event is kept, on an estimated day and flagged. */
+function completeEmptyBadge(cell: Cell): Cell {
+  const span = cell.spans[0];
+  if (span?.kind !== 'period') return cell;
+  const value = createCalendarDate(span.value.month, 1);
+  return createCell({
+    ...cell,
+    bottom: cell.bottom + 2 * cell.textHeight,
+    spans: [{ ...span, kind: 'date', value, isLatent: false, ruleId: EMPTY_BADGE_RULE_ID }],
+  });
+}
+
+/** Joins the stacked components of each date ("SAT", "MAR", "13") into one cell. */
+export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
+  const lines = new Map<Cell, BadgeLine>();
+  cells.forEach((cell, index) => {
+    const parts = getDateParts(cell);
+    if (parts !== 0) lines.set(cell, { cell, parts, below: findLineBelow(cells, index) });
+  });
+  const replacements = new Map<Cell, Cell | null>();
+  const joinedMonths: Cell[] = [];
+  const loneLines: BadgeLine[] = [];
+  lines.forEach((first) => {
+    if (replacements.has(first.cell)) return;
+    const badge: BadgeLine[] = [];
+    let parts = 0;
+    for (let line: BadgeLine | undefined = first; line; line = findNextLine(line, parts, lines)) {
+      badge.push(line);
+      parts |= line.parts;
+    }
+    const badgeCells = badge.map((line) => line.cell);
+    const joined = badge.length > 1 && parts & DATE_PARTS.day ? createCell(joinLines(page, badgeCells)) : null;
+    if (!joined?.daySpans.some(hasCalendarDate)) {
+      loneLines.push(first);
+      return;
+    }
+    for (const line of badge) {
+      replacements.set(line.cell, line === first ? joined : null);
+      if (line.parts === DATE_PARTS.month) joinedMonths.push(line.cell);
+    }
+  });
+  if (joinedMonths.length > Math.max(1, loneLines.filter((line) => line.parts === DATE_PARTS.day).length)) {
+    for (const { cell, parts } of loneLines) {
+      if (parts === DATE_PARTS.month && cell.tokens.length === joinedMonths[0]?.tokens.length)
+        replacements.set(cell, completeEmptyBadge(cell));
+    }
+  }
+  return replaceCells(cells, replacements);
+}

@@ -1,0 +1,59 @@
+import type { Cell } from './cell';
+import { getAlignmentOffset } from '../../layout/geometry';
+
+/** Distances are multiples of the larger text height. A picture fits in the largest gap. */
+const MAX_GAP = { text: 2.8, picture: 12 };
+const MAX_ALIGNMENT_OFFSET = { afterText: 2.2, afterPicture: 0.5 };
+/** Cost of an alignment offset, relative to a gap of the same length. */
+const OFFSET_WEIGHT = 0.5;
+/** Lines in reading order. The bound keeps linking linear. */
+const MAX_LINK_DISTANCE = 18;
+
+interface Link {
+  cell: Cell;
+  lower: Link | undefined;
+  lowerCost: number;
+  startsColumn: boolean;
+}
+
+function getLinkCost(upper: Cell, lower: Cell): number {
+  if (lower.top + lower.bottom <= 2 * upper.bottom - upper.textHeight / 2) return Infinity;
+  const textHeight = upper.textHeight > lower.textHeight ? upper.textHeight : lower.textHeight;
+  const gap = (lower.top - upper.bottom) / textHeight;
+  const offset = getAlignmentOffset(upper, lower) / textHeight;
+  const maxOffset = gap <= MAX_GAP.text ? MAX_ALIGNMENT_OFFSET.afterText : MAX_ALIGNMENT_OFFSET.afterPicture;
+  return gap <= MAX_GAP.picture && offset <= maxOffset ? gap + OFFSET_WEIGHT * offset : Infinity;
+}
+
+function listColumnCells(first: Link): Cell[] {
+  const cells: Cell[] = [];
+  for (let link: Link | undefined = first; link; link = link.lower) cells.push(link.cell);
+  return cells;
+}
+
+/**
+ * Chains `cells`, which are in reading order, into columns. Each cell continues the nearest aligned cell above it, and
+ * displaces a last line that continues that cell less well, such as the text of a logo.
+ */
+export function linkColumns(cells: readonly Cell[]): Cell[][] {
+  const links: Link[] = [];
+  for (const cell of cells) {
+    let best: Link | undefined;
+    let minCost = Infinity;
+    for (let index = Math.max(0, links.length - MAX_LINK_DISTANCE); index < links.length; index++) {
+      const upper = links[index] as Link;
+      if (upper.lower?.lower || upper.cell.left >= cell.right || cell.left >= upper.cell.right) continue;
+      const cost = getLinkCost(upper.cell, cell);
+      if (cost >= minCost || cost >= upper.lowerCost) continue;
+      minCost = cost;
+      best = upper;
+    }
+    const link = { cell, lower: undefined, lowerCost: Infinity, startsColumn: !best };
+    links.push(link);
+    if (!best) continue;
+    if (best.lower) best.lower.startsColumn = true;
+    best.lower = link;
+    best.lowerCost = minCost;
+  }
+  return links.filter((link) => link.startsColumn).map(listColumnCells);
+}

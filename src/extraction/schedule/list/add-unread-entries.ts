@@ -1,0 +1,24 @@
+import { readBlocks } from './read-blocks';
+import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
+import { getDayKey, listCalendarDates } from '../timing/day-spans';
+
+function getFirstDayKey({ daySpans }: ScheduleEntry): number | undefined {
+  const date = daySpans.flatMap(listCalendarDates)[0];
+  return date && getDayKey(date);
+}
+
+/** Adds to `schedule` each displayed date that no entry has and that has a time beside it: a card set differently. */
+export function addUnreadEntries(schedule: Schedule): Schedule {
+  const blocks = readBlocks(schedule.sharedCells).filter(({ anchor }) => !anchor.isProse && anchor.role === null);
+  if (blocks.length === 0) return schedule;
+  const dayKeys = new Set(schedule.entries.map(getFirstDayKey));
+  const addedEntries = blocks.filter((block) => !dayKeys.has(getFirstDayKey(block)));
+  const isTable = dayKeys.has(undefined) || schedule.entries.some(({ anchor }) => anchor.role !== null);
+  if (isTable || addedEntries.length === 0) return schedule;
+  const entries = schedule.entries.slice();
+  for (const entry of addedEntries) {
+    const nextIndex = entries.findIndex(({ anchor }) => anchor.top > entry.anchor.top);
+    entries.splice(nextIndex < 0 ? entries.length : nextIndex, 0, entry);
+  }
+  return { ...schedule, entries, sharedCells: listSharedCells(schedule.sharedCells, addedEntries) };
+}

@@ -1,0 +1,99 @@
+import { extractSchedule, summarizeSchedule } from '../../../../test/support/typeset-schedule';
+
+function listStarts(text: string) {
+  return extractSchedule(text)?.map((event) => event.start.slice(5));
+}
+
+function listTitles(text: string) {
+  return extractSchedule(text)?.map((event) => event.title);
+}
+
+test.each([
+  ['two dates before one time', 'Auditions\nMar 3 (Wed) or Mar 9 (Tue) at 7pm', ['03-03T19:00', '03-09T19:00']],
+  [
+    'two runs of dates that each end with a time',
+    'Hamlet\n\nMarch 4\nMarch 5\n8pm\nMarch 6\nMarch 7\n2pm',
+    ['03-04T20:00', '03-05T20:00', '03-06T14:00', '03-07T14:00'],
+  ],
+  ['a list of times', 'Puppet Show\nMarch 6\n10am, 1pm, 4pm', ['03-06T10:00', '03-06T13:00', '03-06T16:00']],
+  [
+    'a list of times with one meridiem',
+    'Services\nMarch 28\n7:00, 9:00 & 10:45 am',
+    ['03-28T07:00', '03-28T09:00', '03-28T10:45'],
+  ],
+  ['numbered sessions', 'Open House\nMarch 6\nSession 1: 9am\nSession 2: 1pm', ['03-06T09:00', '03-06T13:00']],
+  ['dotted dates after the titles', 'Quiz | 3.14 | 7pm\nFilm | 3.21 | 8pm', ['03-14T19:00', '03-21T20:00']],
+  [
+    'badges with a year',
+    '17         Quiz\nMar 2027   7pm\n\n24         Film\nMar 2027   8pm',
+    ['03-17T19:00', '03-24T20:00'],
+  ],
+  [
+    'a date that wraps after its month',
+    'Quiz Night, Friday March\n12 at 7pm\nFilm, Friday March 19 at 8pm',
+    ['03-12T19:00', '03-19T20:00'],
+  ],
+])('reads %s', (_description, text, expectedStarts) => {
+  expect(listStarts(text)).toEqual(expectedStarts);
+});
+
+test('gives each date of a group the title and venue around it', () => {
+  const text = 'Quiz Night\nMarch 4, 7pm\nMarch 11, 7pm\nMain Hall\n\nFilm Club\nMarch 5, 8pm\nRoom 4';
+  expect(summarizeSchedule(text)).toEqual([
+    'Quiz Night | 2027-03-04T19:00/20:00 | Main Hall',
+    'Quiz Night | 2027-03-11T19:00/20:00 | Main Hall',
+    'Film Club | 2027-03-05T20:00/21:00 | Room 4',
+  ]);
+});
+
+test('reads a second session on one day of many', () => {
+  const days = ['9am Yoga', '9am Spin\n1pm Judo', '9am Core', '9am Barre', '9am Dance'];
+  const text = days.map((sessions, index) => `March ${index + 1}\n${sessions}`).join('\n\n');
+  expect(listTitles(text)).toEqual(['Yoga', 'Spin', 'Judo', 'Core', 'Barre', 'Dance']);
+});
+
+test('reads three cards that share neither a row nor a column', () => {
+  const text = `
+    Quiz
+    March 3     Film
+    7pm         March 9     Gala
+                8pm         March 20
+                            6pm`;
+  expect(listTitles(text)).toEqual(['Quiz', 'Film', 'Gala']);
+});
+
+test('reads two lists side by side whose dates follow their titles', () => {
+  const text = 'Quiz   March 3    Gala   April 7\nFilm   March 9    Fair   April 9';
+  expect(summarizeSchedule(text)).toEqual([
+    'Quiz | 2027-03-03',
+    'Gala | 2027-04-07',
+    'Film | 2027-03-09',
+    'Fair | 2027-04-09',
+  ]);
+});
+
+test.each([
+  ['a reply deadline', 'RSVP by February 20'],
+  ['the period of the list', 'March 3 - March 20'],
+])('yields no event for %s below the last row', (_description, note) => {
+  expect(listTitles(`March 3 Quiz\nMarch 9 Film\nMarch 20 Gala\n${note}`)).toEqual(['Quiz', 'Film', 'Gala']);
+});
+
+test('estimates and flags a day of which only the weekday is legible', () => {
+  const text = 'Monday March 1\nQuiz 7pm\n\nWednesday\nFilm 8pm\n\nFriday March 5\nGala 6pm';
+  expect(extractSchedule(text)?.[1]).toMatchObject({
+    title: 'Film',
+    start: '2027-03-03T20:00',
+    fields: { start: { reason: { code: 'date-approximate' } } },
+  });
+});
+
+test('reads a one-letter weekday before the hours of a course', () => {
+  const text = 'Biology   MWF   9:00-9:50am\nDrawing   R     1:00-3:45pm';
+  expect(extractSchedule(text)?.[1]).toMatchObject({ start: '2027-01-14T13:00', recurrence: { frequency: 'weekly' } });
+});
+
+test('starts no series from the weekdays of a short date range', () => {
+  const text = 'Quiz\nWed, March 3\n\nInterviews\nSat/Sun, March 6-7';
+  expect(summarizeSchedule(text)).toEqual(['Quiz | 2027-03-03', 'Interviews | 2027-03-06/2027-03-07']);
+});

@@ -1,0 +1,41 @@
+import { type CellRecord, groupRecords, listDaySpans } from './group-records';
+import { isSecondaryDate, isTitled } from './is-event-list';
+import { isSessionTime } from './read-day-sections';
+import { CUES, hasCue } from '../../annotation/cues';
+import { type Cell, excludeCells, findEntryTimes, hasDay, hasText, hasTime } from '../cells/cell';
+import { flattenLists, getRatio } from '../collections';
+import type { ScheduleEntry } from '../schedule-entry';
+import { isBreak } from '../text/non-events';
+
+/** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */
+function createEntries(record: CellRecord): ScheduleEntry[] {
+  const { anchor } = record;
+  const daySpans = listDaySpans(anchor, record.cells);
+  const timeCells = record.cells.filter(hasTime);
+  if (timeCells.length < 2) return [{ anchor, cells: record.cells, daySpans, timeSpans: findEntryTimes(record.cells) }];
+  const isSession = (cell: Cell): boolean =>
+    isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
+  const sessionCells = isSession(anchor) ? timeCells.filter((cell) => cell !== anchor && isSession(cell)) : [];
+  // The hours of a meal break lie inside the shift above them.
+  const cells = excludeCells(record.cells, sessionCells.concat(timeCells.slice(1).filter(isBreak)));
+  return [
+    { anchor, cells, daySpans, timeSpans: findEntryTimes(cells) },
+    ...sessionCells.map((cell) => ({
+      anchor: cell,
+      cells: [cell],
+      daySpans: hasDay(cell) ? cell.daySpans : daySpans,
+      timeSpans: cell.timeSpans,
+    })),
+  ];
+}
+
+/** A deadline is an event where it is set like titled events. Otherwise it is a note on the others. */
+function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
+  const events = entries.filter((entry) => !isSecondaryDate(entry));
+  return events.length > 0 && events.length < entries.length && getRatio(events, isTitled) < 0.5 ? events : entries;
+}
+
+/** Reads one row or card per anchor. No entry extends across one of `barriers`. */
+export function readRows(cells: readonly Cell[], anchors: Cell[], barriers: readonly Cell[]): ScheduleEntry[] {
+  return removeSecondaryDates(flattenLists(groupRecords(cells, anchors, barriers).map(createEntries)));
+}

@@ -1,0 +1,56 @@
+import { isTitled } from './is-event-list';
+import { isEventDate } from './read-blocks';
+import { isSessionTime } from './read-day-sections';
+import { CUES, hasCue } from '../../annotation/cues';
+import { type Cell, getTimingPosition, hasDay, hasTime } from '../cells/cell';
+import { getRatio } from '../collections';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { isBreak } from '../text/non-events';
+
+/** What a reading of a list fails to explain. Of several readings, the one with the lowest total applies. */
+const COST_WEIGHTS = {
+  /** Per line that is in no entry. */
+  unreadDate: 1.5,
+  unreadTime: 1,
+  /** Per time that is set like the first time of its entry, and so is probably another session. */
+  extraTime: 1,
+  /** Per entry. Multiplies the fraction of the entries that have the field. */
+  missingTime: 0.6,
+  missingTitle: 1.5,
+};
+
+function followsText(cell: Cell): boolean {
+  return getTimingPosition(cell) === 'trailing';
+}
+
+function countExtraTimes({ cells }: ScheduleEntry): number {
+  let first: Cell | undefined;
+  let extraCount = 0;
+  for (const cell of cells) {
+    if (!isSessionTime(cell) || hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity)) continue;
+    if (first && followsText(cell) === followsText(first) && !isBreak(cell)) extraCount++;
+    first ??= cell;
+  }
+  return extraCount;
+}
+
+/** Returns the number of `entries` without a field, weighted by the fraction that have it. */
+function measureIrregularity(entries: readonly ScheduleEntry[], hasField: (entry: ScheduleEntry) => boolean): number {
+  const ratio = getRatio(entries, hasField);
+  return entries.length * (1 - ratio) * ratio;
+}
+
+/** Returns 0 for a reading that uses every date and time, in entries that all have the same fields. */
+export function getReadingCost({ entries, sharedCells }: Schedule): number {
+  let cost =
+    COST_WEIGHTS.missingTime * measureIrregularity(entries, hasTime) +
+    COST_WEIGHTS.missingTitle * measureIrregularity(entries, isTitled);
+  for (const entry of entries) cost += COST_WEIGHTS.extraTime * countExtraTimes(entry);
+  // Entries without times can share one.
+  let timeCount = entries.some(hasTime) ? 0 : -1;
+  for (const cell of sharedCells) {
+    if (isSessionTime(cell) && !isBreak(cell)) timeCount++;
+    if (hasDay(cell) && !cell.isProse && isEventDate(cell)) cost += COST_WEIGHTS.unreadDate;
+  }
+  return cost + COST_WEIGHTS.unreadTime * Math.max(0, timeCount);
+}

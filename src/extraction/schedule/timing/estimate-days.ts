@@ -1,0 +1,56 @@
+import { convertToDate, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import type { Weekday } from '../../../domain/time';
+import { getEpochDay, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
+import type { Reference } from '../../resolution/reference';
+import { resolveDate } from '../../resolution/resolve-date';
+import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
+import type { ScheduleEntry } from '../schedule-entry';
+
+export const ESTIMATED_DAY_RULE_ID = 'estimated-day';
+
+const DAYS_PER_WEEK = 7;
+/** A schedule can have started this long ago. */
+const MAX_ELAPSED_DAY_COUNT = 90;
+
+/** Returns the weekday of an entry whose day of the month is missing or contradicts it. */
+function findUndatedWeekday({ daySpans, cells }: ScheduleEntry): Weekday | undefined {
+  const span = daySpans.find(hasCalendarDate);
+  if (span?.ruleId === EMPTY_BADGE_RULE_ID) return cells.flatMap((cell) => cell.daySpans).flatMap(listWeekdays)[0];
+  if (!span) return daySpans.length === 1 && daySpans[0]?.kind === 'date' ? listWeekdays(daySpans[0])[0] : undefined;
+  if (span.kind !== 'date' || span.value.type !== 'calendar') return undefined;
+  const { year, month, day, weekday, isOrderAmbiguous } = span.value;
+  if (year === null || month === null || weekday === null || isOrderAmbiguous) return undefined;
+  return getWeekday(getEpochDay(year, month, day)) === weekday ? undefined : weekday;
+}
+
+function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference): number | undefined {
+  const date = entry?.daySpans.flatMap(listCalendarDates)[0];
+  return date && resolveDate(date, reference, reference.today - MAX_ELAPSED_DAY_COUNT).epochDay;
+}
+
+/**
+ * Dates the entries whose day of the month OCR has missed or misread, from their weekday and the dates of their
+ * neighbors. A printed date that lies between those of its neighbors stays.
+ */
+export function estimateDays(entries: ScheduleEntry[], reference: Reference): ScheduleEntry[] {
+  const weekdays = entries.map(findUndatedWeekday);
+  if (weekdays.every((weekday) => weekday === undefined)) return entries;
+  const datedEntries = entries.filter((entry, index) => !weekdays[index] && entry.daySpans.some(hasCalendarDate));
+  if (datedEntries.length * 2 <= entries.length) return entries;
+  let nextIndex = 0;
+  return entries.map((entry, index) => {
+    if (entry === datedEntries[nextIndex]) nextIndex++;
+    const weekday = weekdays[index];
+    const span = entry.daySpans[0];
+    if (!weekday || !span) return entry;
+    const previousDay = nextIndex > 0 ? resolveEntryDay(datedEntries[nextIndex - 1], reference) : undefined;
+    const nextDay = resolveEntryDay(datedEntries[nextIndex], reference) ?? Infinity;
+    const printedDay = span.ruleId === EMPTY_BADGE_RULE_ID ? undefined : resolveEntryDay(entry, reference);
+    if (printedDay !== undefined && printedDay >= (previousDay ?? -Infinity) && printedDay <= nextDay) return entry;
+    const earliestDay = Math.min((previousDay ?? nextDay - DAYS_PER_WEEK - 1) + 1, nextDay - DAYS_PER_WEEK + 1);
+    const epochDay = getWeekdayOnOrAfter(earliestDay, weekday);
+    if (epochDay < (previousDay ?? -Infinity)) return entry;
+    const value = convertToDate(epochDay);
+    return { ...entry, daySpans: [{ ...span, kind: 'date', value, ruleId: ESTIMATED_DAY_RULE_ID }] };
+  });
+}
