@@ -12,25 +12,34 @@ import type { CueKind } from '../../../annotation/cues';
 const PRESENTING_PHRASES = `presents, present, presents its, presents their, present their,
   proudly presents, proudly present, announces, organizes, organises,
   invite you to, invites you to, cordially invite you to, cordially invites you to, invite you for, invites you for,
-  welcomes you to, is hosting, is organizing, is organising, will host, brings you`;
+  welcomes you to, is hosting, is organizing, is organising, will host, brings you, bring you, conducts,
+  jointly organize, jointly organise, is proud to present, is pleased to present`;
 
 /** `words` is separated by whitespace and `phrases` by commas. The longest match at a token wins. */
 export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string }> = {
   eventNoun: { words: EVENT_NOUNS, phrases: EVENT_PHRASES },
-  edition: { words: 'annual biannual biennial semiannual inaugural monthly weekly international national grand' },
+  edition: {
+    words: `annual biannual biennial semiannual inaugural monthly weekly international national grand yearly
+      quarterly centennial`,
+  },
   venueNoun: { words: VENUE_NOUNS, phrases: VENUE_PHRASES },
   weakVenueNoun: { words: WEAK_VENUE_NOUNS },
   onlineVenue: { words: CALL_SERVICE_NAMES, phrases: ONLINE_VENUES },
   organization: { words: ORGANIZATION_NOUNS },
   person: {
-    words: `dr prof professor mr mrs ms rev phd director founder ceo cto president manager engineer scientist lecturer
-      researcher candidate fellow chair dean coordinator convenor principal conductor soloist`,
+    words: `dr prof professor mr mrs ms rev phd director founder ceo cto president manager engineer scientist
+      lecturer researcher candidate fellow chair dean coordinator convenor principal conductor soloist cofounder cfo
+      coo vp svp architect analyst consultant specialist strategist developer advocate attorney postdoc postdoctoral
+      emeritus provost chancellor chairman chairperson chairwoman convener hod secretary treasurer senator
+      congressman congresswoman councillor councilmember hon pastor reverend rabbi imam smt shri adv`,
   },
   invitation: {
     words: 'announcing',
-    phrases: `${PRESENTING_PHRASES}, invited to, invited for, invite you to attend, invited to attend, join us for, join us at, join us in,
-      join us to celebrate, invite you to celebrate, invited to celebrate, welcome to, come to,
-      come out to, get ready for, it's time for, save the date for, save the date:, join us:, come celebrate`,
+    phrases: `${PRESENTING_PHRASES}, invited to, invited for, invite you to attend, invited to attend, join us for,
+      join us at, join us in, join us to celebrate, invite you to celebrate, invited to celebrate, welcome to,
+      come to, come out to, get ready for, it's time for, save the date for, save the date:, join us:,
+      come celebrate, come along to, join us for our, invited to join us for, be our guest at, pleased to announce,
+      proud to announce, excited to announce, speaking at, see you at`,
   },
   invitedAction: { phrases: 'celebrate, attend, participate in, take part in' },
   topicWord: {
@@ -42,20 +51,30 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   presenting: { phrases: PRESENTING_PHRASES },
   credit: {
     words: `featuring feat starring sponsor sponsors sponsored sponsoring speaker speakers benefiting benefitting
-      proceeds panelists moderator performers supporters`,
-    phrases: `ft., presented by, hosted by, organized by, organised by, sponsored by, supported by, powered by, funded by,
-      brought to you by, directed by, conducted by, led by, music by, written by, provided by, performances by,
-      in association with, in partnership with, in collaboration with, in aid of, in support of, to benefit,
-      thanks to, special guest, special guests, guest speaker, keynote speaker, chief guest, resource person, courtesy of`,
+      proceeds panelists moderator performers supporters instructor instructors presenter presenters facilitator
+      panelist panellists organizers organisers judges lineup`,
+    phrases: `ft., presented by, hosted by, organized by, organised by, sponsored by, supported by, powered by,
+      funded by, brought to you by, directed by, conducted by, led by, music by, written by, provided by,
+      performances by, in association with, in partnership with, in collaboration with, in aid of, in support of,
+      to benefit, thanks to, special guest, special guests, guest speaker, keynote speaker, chief guest,
+      resource person, courtesy of, moderated by, facilitated by, curated by, produced by, taught by, performed by,
+      delivered by, judged by, choreographed by, endorsed by, accredited by, approved by, affiliated to,
+      in conjunction with, in cooperation with, with support from, guest of honour, guest of honor,
+      resource persons, media partner, our partners`,
   },
   promotion: {
     words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
       information details contact call email visit website questions apply invited invitation swipe click follow donate
       donation donations limited refreshments provided required available deadline reminder attention needed wanted`,
-    phrases: `save the date, save the, sign up, join us, join now, join today, book now, shop now, buy now, open now,
-      now open, coming soon, stay tuned, don't miss, mark your calendar, mark your calendars, all welcome,
+    phrases: `save the date, save the, sign up, join us, join now, join today, book now, shop now, buy now,
+      open now, now open, coming soon, stay tuned, don't miss, mark your calendar, mark your calendars, all welcome,
       all are welcome, everyone welcome, everyone is welcome, open to, open for, all ages, free food, free pizza,
-      free event, free lunch, learn more, and more, & more, sold out, thank you, calling all, link in bio, no cover, volunteers needed, to follow`,
+      free event, free lunch, learn more, and more, & more, sold out, thank you, calling all, link in bio, no cover,
+      volunteers needed, to follow, free drinks, free snacks, free parking, free swag, free of charge,
+      no experience, first come, while supplies last, don't forget, act now, enroll now, enrol now, order now,
+      vote now, reserve your, grab your, get your, book your, spread the word, tell your friends, bring a friend,
+      bring your, see you there, find out more, hurry up, last chance, we want you, we need you, get involved,
+      it's back, prize pool, % off`,
   },
   sentenceWord: {
     words: `you your we our us is are will be please if can have has come bring learn enjoy get discover join

@@ -1,26 +1,35 @@
 /** Nouns that end the name of a venue. */
 export const VENUE_NOUNS = `
-  abbey airport amphitheater amphitheatre annex annexe arboretum arena armory arms atrium audi auditorium ballroom
-  bandshell bandstand barn basilica bhavan bhawan bistro bldg boardroom boathouse bookshop bookstore brewery brewing
-  building cafe cafeteria café campus canteen casino cathedral center centre chapel church cinema classroom clinic
-  clubhouse coffeehouse coliseum commons complex conservatory courthouse courtyard embankment fairground fairgrounds
-  field fieldhouse fields firehouse foyer gallery gardens glade grange greenhouse grill ground grounds gurdwara gym
-  gymnasium hall hangar hostel hotel inn lawn library lobby lodge lounge mall mandir manor mansion marina mosque
-  museum nightclub observatory orangery oval palace park pavilion playground playhouse plaza priory pub quad
-  racecourse ranch rectory refectory resort restaurant rink room rooms saloon sanctuary speedway sportsplex stadium
-  station synagogue taproom tavern temple theater theatre vestry vineyard vineyards winery zoo`;
+  abbey airport alehouse amphitheater amphitheatre annex annexe aquarium arboretum arena armory armoury arms atrium
+  audi auditorium aula ballpark ballroom bandshell bandstand barn basilica bhavan bhawan bistro bldg boardroom
+  boardwalk boathouse bookshop bookstore brewery brewhouse brewing brewpub building cafe cafeteria café campus canteen
+  cantina casino cathedral center centre chambers chapel church cidery cinema cinemas classroom clinic clubhouse
+  coffeehouse coffeeshop coliseum commons complex concourse conservatory convent courthouse courtyard distillery dojo
+  dorm embankment esplanade fairground fairgrounds field fieldhouse fields firehouse foyer galleries gallery gardens
+  glade grange greenhouse grill ground grounds guildhall gurdwara gurudwara gym gymnasium hackerspace hall halls
+  hangar hostel hotel inn lawn library lobby lodge lounge makerspace mall mandapam mandir manor mansion marina masjid
+  meetinghouse monastery mosque museum natatorium nightclub observatory orangery oval palace park parsonage pavilion
+  pizzeria planetarium playground playhouse plaza presbytery priory pub quad quadrangle racecourse racetrack raceway
+  ranch rectory refectory resort restaurant rink room rooms rotunda sabha sadan saloon sanctuary schoolhouse
+  showground showgrounds showroom skatepark speedway sportsground sportsplex stadium station steakhouse synagogue
+  tabernacle taphouse taproom tavern tearoom tearooms temple theater theatre theatres trattoria velodrome vestry
+  vineyard vineyards winery zoo`;
 
 /** Nouns of venues that as often name an organizer, a sponsor or an attraction. */
 export const WEAK_VENUE_NOUNS = `
-  academy bakery bar basement beach block books castle club college common court creek deck department dept diner
-  elementary estate factory farm farms floor garden green harbor harbour hospital house hq hub institute kitchen lab
-  lake lanes loft lot meadow meadows office patio pier pool preserve rec reserve residence rooftop school shop space
-  square stage store studio studios terrace tower trail trailhead union university village warehouse wing woods yard
-  ymca`;
+  academy alley arcade backyard bakery bar basement beach blacktop block books cabin castle cellar club college common
+  cottage court courts creek deck department dept diner dock dome elementary entrance estate factory farm farms floor
+  forest foundry garage garden gazebo green greenway harbor harbour headquarters hospital house hq hub institute
+  kitchen lab labs lake landing lanes loft lot meadow meadows mezzanine office offices orchard paddock patio pier
+  pitch pond pool porch preserve promenade quay rec reserve reservoir residence riverfront rooftop school shed shelter
+  shop space square stage steps store studio studios suites tent terrace tower towers trail trailhead union university
+  village warehouse waterfront wharf wing woods yard ymca ywca`;
 
 export const VENUE_PHRASES = `
-  high school, middle school, primary school, elementary school, country club, golf club, golf course, parking lot,
-  car park, student union, students union, village green, american legion`;
+  american legion, car park, country club, cricket club, elementary school, food court, golf club, golf course,
+  grammar school, high school, junior high, junior school, legion post, market square, middle school, opera house,
+  parking lot, primary school, rowing club, rugby club, sailing club, secondary school, social club, student union,
+  students union, tennis club, town square, vfw post, village green, yacht club`;
 
 /** Names that identify a call or streaming service without context, unlike "teams" and "meet". */
 export const CALL_SERVICE_NAMES = 'zoom skype webex facetime discord twitch';
@@ -28,7 +37,10 @@ export const CALL_SERVICE_NAMES = 'zoom skype webex facetime discord twitch';
 export const ONLINE_VENUES = 'online, virtual, google meet, microsoft teams, ms teams';
 
 export const ORGANIZATION_NOUNS = `
-  academy alliance association authority board borough branch bureau chamber chapter choir club coalition collective
-  college commission committee company corporation council county department dept district faculty federation
-  foundation government guild inc incorporated institute institution league limited llc llp ltd ministries ministry
-  organisation organization partners partnership productions pta pto pvt records society trust university`;
+  academy agency alliance assn assoc association authority auxiliary board borough branch bureau chamber chapter choir
+  club coalition collective college commission committee company congregation consortium consulate cooperative corp
+  corporation council county department dept diocese directorate district division embassy faculty federation
+  foundation fraternity gmbh government guild inc incorporated institute institution kiwanis laboratories league
+  limited llc llp ltd ministries ministry municipality organisation organization partners partnership polytechnic
+  productions pta pto pvt records rotaract rotary samaj sangam senate society sorority township trust univ
+  universities university vidyalaya`;
