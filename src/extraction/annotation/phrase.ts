@@ -91,7 +91,11 @@ export function isFunctionWord(token: Token | undefined): boolean {
 }
 
 /** The span includes the marks that close a bracket or quotation opened inside the phrase. */
-export function getPhraseSpan({ line, startIndex, endIndex }: Phrase): SourceSpan {
+export function getPhraseSpan({
+  line,
+  startIndex,
+  endIndex,
+}: Pick<Phrase, 'line' | 'startIndex' | 'endIndex'>): SourceSpan {
   const start = line.tokens[startIndex]?.start ?? 0;
   const end = line.tokens[endIndex - 1]?.end ?? 0;
   const isOpen = end < line.text.length && /[(["“][^()[\]"“”]*$/.test(line.text.slice(start, end));
@@ -102,4 +106,8 @@ export function getPhraseSpan({ line, startIndex, endIndex }: Phrase): SourceSpa
 export function getPhraseText(phrase: Phrase): string {
   const { start, end } = getPhraseSpan(phrase);
   return phrase.line.text.slice(start, end);
+}
+
+export function countCharacters({ line: { tokens }, startIndex, endIndex }: Phrase): number {
+  return (tokens[endIndex - 1] as Token).end - (tokens[startIndex] as Token).start;
 }

@@ -108,7 +108,7 @@ describe('title', () => {
   test.each([
     ['Night Skies', ['[70] Night Skies: A Family Guide']],
     ['Come to the Cabaret', ['[90] Come to the Cabaret']],
-    ['Moon Walk', ['[120] Xqzzle', '', '', '[34] Moon Walk: Two Miles along the Old Canal by Lantern']],
+    ['Moon Walk', ['[120] Xqzzle', '', '', '', '', '[34] Moon Walk: Two Miles along the Old Canal by Lantern']],
     ['Velvet Moth Festival', ['[110] VELVET MOTH', '', '', '', '', '', '[110] FESTIVAL']],
     ['Spring Concert', ['[72] Ripon Players', '[70] Spring Concert']],
     ['Winter Market', ['[90] 8 Winter Market']],

@@ -6,8 +6,10 @@ import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layo
 
 /** A line below this fraction of a heading's text height can be a sticker or a logo between its lines. */
 const MIN_PEER_SIZE = 0.6;
-/** Multiple of the text height. */
+/** Multiples of the text height. */
 const MAX_PEER_GAP = 0.6;
+const MAX_WORD_GAP = 2.5;
+const MAX_ROW_OFFSET = 0.4;
 /** Lines in reading order. */
 const MAX_PEER_DISTANCE = 5;
 const MAX_SIDE_BY_SIDE_TOKEN_COUNT = 4;
@@ -19,12 +21,34 @@ function isPeer(line: AnnotatedLine, other: AnnotatedLine): boolean {
   return getVerticalGap(line, other) <= maxGap && getHorizontalGap(line, other) <= (canBeSideBySide ? maxGap : 0);
 }
 
-function findPeer(lines: readonly AnnotatedLine[], line: AnnotatedLine, isBelow: boolean): AnnotatedLine | undefined {
-  const index = lines.indexOf(line);
+/** Display words of one row can be spaced too widely to be joined into a line. */
+function isWordBeside(line: AnnotatedLine, other: AnnotatedLine): boolean {
+  const { textHeight } = line;
+  return (
+    line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT &&
+    Math.abs(line.top - other.top) + Math.abs(line.bottom - other.bottom) <= MAX_ROW_OFFSET * textHeight &&
+    other.fieldSpans.length === 0 &&
+    getHorizontalGap(line, other) <= MAX_WORD_GAP * textHeight
+  );
+}
+
+/** A picture can separate two parts of a title. */
+function isDistantPeer(line: AnnotatedLine, other: AnnotatedLine): boolean {
+  return other.textHeight >= MIN_PEER_SIZE * line.textHeight && getHorizontalGap(line, other) < 0;
+}
+
+/** Returns the first line after or before `lines[index]` that `isMatch` accepts. */
+function findLine(
+  lines: readonly AnnotatedLine[],
+  index: number,
+  isBelow: boolean,
+  isMatch: (line: AnnotatedLine, other: AnnotatedLine) => boolean,
+): AnnotatedLine | undefined {
+  const line = lines[index] as AnnotatedLine;
   const maxDistance = Math.min(MAX_PEER_DISTANCE, isBelow ? lines.length - 1 - index : index);
   for (let distance = 1; distance <= maxDistance; distance++) {
     const other = lines[isBelow ? index + distance : index - distance];
-    if (other && isPeer(line, other)) return other;
+    if (other && isMatch(line, other)) return other;
   }
   return undefined;
 }
@@ -48,9 +72,14 @@ export function findAdjacentLine(
   line: AnnotatedLine,
   isBelow: boolean,
 ): AnnotatedLine | undefined {
-  if (line.isRotated) return findPeer(lines, line, isBelow);
+  const index = lines.indexOf(line);
+  if (index === (isBelow ? lines.length - 1 : 0)) return undefined;
+  if (line.isRotated) return findLine(lines, index, isBelow, isPeer);
+  const neighbor = lines[isBelow ? index + 1 : index - 1];
+  if (neighbor && isWordBeside(line, neighbor)) return neighbor;
   const nearest = isBelow ? line.below : line.above;
   if (nearest && isPeer(line, nearest)) return nearest;
-  const peer = findPeer(lines, line, isBelow);
-  return !peer || (nearest && isReadBetween(nearest, line, peer)) ? nearest : peer;
+  const peer = findLine(lines, index, isBelow, isPeer);
+  if (!nearest) return peer ?? findLine(lines, index, isBelow, isDistantPeer);
+  return !peer || isReadBetween(nearest, line, peer) ? nearest : peer;
 }

@@ -1,194 +1,199 @@
-import {
-  endsWithEventNoun,
-  getCharacterWidth,
-  isBoilerplate,
-  isConnective,
-  isList,
-  isOrganization,
-  isSentence,
-  isVenue,
-} from './title-phrases';
+import { isConnective } from './phrase-roles';
+import type { Segment } from './segment';
+import type { Boundary } from './split-title-text';
+import { FEATURES } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
-import { isDayName } from '../../annotation/field-spans';
-import { getFirstText, getLastText, hasOpenEnding, isContinuation, isUppercase } from '../../annotation/line-text';
-import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
+import { CUES } from '../../annotation/cues';
+import { getFirstText, getLastText, isContinuation } from '../../annotation/line-text';
 import { getAlignmentOffset, getHorizontalGap, getWidth } from '../../layout/geometry';
-import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
-import { ARTICLES, OPEN_ENDINGS } from '../../locales/en/annotation/connective-words';
+import { getLineGap, getRelativeSize } from '../../layout/line-metrics';
+import type { Page } from '../../layout/page';
+import { ARTICLES } from '../../locales/en/annotation/connective-words';
 
-/** Differences of size are counted in doublings, and gaps in text heights. */
+const BOUNDARY_WEIGHTS: Record<Boundary, number> = {
+  introduction: -1.5,
+  punctuation: 1.9,
+  preposition: 1.6,
+  topic: 2,
+  venue: -0.6,
+  remark: -0.9,
+  noise: 2.4,
+};
+
+/** Differences of size are counted in doublings. */
 const STYLE_WEIGHTS = {
-  adjacent: 2.4,
-  heightDifference: -1.2,
-  characterWidthDifference: -1.2,
-  /** From the added line to the heading's largest line. */
-  seedDifference: -0.4,
-  excessGap: -3,
-  misaligned: -1,
-  caseChange: -0.6,
+  adjacent: 1.7,
+  /** Size of the smaller line above the page's median. A title is the text that is most often stacked in large type. */
+  displayType: 1,
+  heightDifference: -0.9,
+  smallerUpperFont: -1.3,
+  smallerLowerFont: -1.3,
+  /** Per doubling of the distance between the lines, beyond that of a typical heading. */
+  excessGap: -2.9,
+  /** One of the lines is much closer to its other neighbor. */
+  widerGap: -0.6,
+  misaligned: -0.9,
+  caseChange: -1,
   /** Equal size and close spacing, as when one text wraps. The weights below apply only without it. */
-  sameStyle: 1.2,
+  sameStyle: 1.3,
   /** Lines of different sizes that are set to one width. */
-  justified: 0.8,
-  /** The added line has the style of the line beyond it. */
-  otherParagraph: -1,
+  justified: 0.5,
+  /** One of the lines has the style of its other neighbor. */
+  otherParagraph: -0.8,
   /** The lines barely overlap horizontally, as when one is a logo in a corner. */
-  offset: -1.5,
-  excessWord: -0.4,
-  sentenceBesideName: -1.5,
+  offset: -0.9,
 };
 
 const WORDING_WEIGHTS = {
-  openEnding: 3,
-  continuation: 1.5,
-  /** The added line is only "of the" or "&", which designers set small. */
-  connective: 2.5,
+  openEnding: 1,
+  continuation: 1.2,
+  /** One line is only "of the" or "&", which designers set small. */
+  connective: 1.7,
   /** "12th Annual" above the rest. */
-  edition: 3,
+  afterEdition: 3.2,
   /** The lower line supplies the event noun that the upper one lacks. */
-  completingNoun: 1.3,
+  completingNoun: 0.2,
   /** One word seldom stands alone. */
-  singleWord: 1.2,
-  afterEventNoun: -1.7,
+  singleUpperWord: 0.3,
+  singleLowerWord: 0.8,
+  afterEventNoun: -1.3,
   afterSentenceEnd: -1,
-  beforeArticle: -1.5,
-  beforeParenthesis: -3,
+  afterColon: 0.7,
+  beforeArticle: -0.9,
+  beforeParenthesis: -2.1,
+  beforeYear: 0.9,
   /** A logo or a subtitle that repeats the heading. */
-  repeatedWord: -3,
+  repeatedWord: -2.5,
 };
 
-/** The added line has another role on the page. */
+/** Only one of the two lines has the role. */
 const ROLE_WEIGHTS = {
-  organization: -1.5,
-  venue: -2,
-  person: -2,
-  /** "Ages 6-12". */
-  detail: -2,
-  boilerplate: -4,
-  list: -2.5,
-  /** Other words precede the upper line's part of the heading, or follow it. */
-  partOfLine: -3.5,
-  /** Digits without a word, other than a year or an ordinal. */
-  number: -3,
-  calendarWord: -1.5,
-  /** A weekday, or a field that follows the last words of the heading. */
-  titleBesideField: -1.5,
-  field: -5,
+  name: -0.7,
+  boilerplate: -0.8,
+  prose: -0.5,
+  noise: -1,
+  introduction: -2.9,
+  date: -0.8,
+  /** Other text of their lines stands between the two segments. */
+  interrupted: -3.5,
 };
 
-/** In one style, a word such as "club" or "registration" is more often part of a wrapped name. */
-const SAME_STYLE_ROLE_FACTOR = 0.5;
-const TYPICAL_WORD_COUNT = 7;
+const NAME_FEATURES = FEATURES.organization | FEATURES.venue | FEATURES.person;
 const MAX_COMPLETING_WORD_COUNT = 3;
-const TYPICAL_LINE_GAP = 0.35;
+const MIN_REPEATED_WORD_LENGTH = 4;
+/** Multiples of the text height. */
+const TYPICAL_LINE_GAP = 0.3;
 const MAX_SAME_STYLE_GAP = 0.7;
-const MAX_SAME_STYLE_DIFFERENCE = 0.5;
-const MAX_JUSTIFIED_DIFFERENCE = 0.12;
+const MIN_WIDER_GAP_EXCESS = 0.4;
+/** Doublings. */
+const MAX_DISPLAY_SIZE = 1.5;
+const MAX_SAME_STYLE_DIFFERENCE = 0.45;
+const MAX_JUSTIFIED_WIDTH_RATIO = 1.09;
+const MAX_CONTINUATION_HEIGHT_RATIO = 1.8;
+const MAX_PARAGRAPH_HEIGHT_RATIO = 1.2;
 /** Fraction of the narrower line. */
 const MIN_STACKED_OVERLAP = 0.7;
-const EDITION_NUMBER = /^(?:(?:19|20)\d\d|\d+[a-z]{2})$/;
 
-function countDoublings(first: number, second: number): number {
-  return Math.log2(first > second ? first / second : second / first);
+function isWithinRatio(first: number, second: number, maxRatio: number): boolean {
+  return first <= maxRatio * second && second <= maxRatio * first;
 }
 
-function isSameStyle(upper: AnnotatedLine | undefined, lower: AnnotatedLine | undefined): boolean {
-  if (!upper || !lower || getLineGap(upper, lower) > MAX_SAME_STYLE_GAP) return false;
-  const widthDifference = countDoublings(getCharacterWidth(upper), getCharacterWidth(lower));
-  return getSizeDifference(upper, lower) + widthDifference <= MAX_SAME_STYLE_DIFFERENCE;
+function isParagraph(upper: AnnotatedLine | undefined, lower: AnnotatedLine | undefined): boolean {
+  if (!upper || !lower || !isWithinRatio(upper.textHeight, lower.textHeight, MAX_PARAGRAPH_HEIGHT_RATIO)) return false;
+  return getLineGap(upper, lower) <= MAX_SAME_STYLE_GAP;
 }
 
-function scoreStyle(upper: Phrase, lower: Phrase, added: Phrase, seed: Phrase, wordCount: number): number {
+function isWiderGap(upper: AnnotatedLine, lower: AnnotatedLine): boolean {
+  const maxGap = lower.top - upper.bottom - MIN_WIDER_GAP_EXCESS * Math.min(upper.textHeight, lower.textHeight);
+  return (
+    upper.top - (upper.above?.bottom ?? -Infinity) < maxGap || (lower.below?.top ?? Infinity) - lower.bottom < maxGap
+  );
+}
+
+function scoreStyle(upperSegment: Segment, lowerSegment: Segment, page: Page): number {
   const weights = STYLE_WEIGHTS;
-  const kept = added === upper ? lower : upper;
-  const reference = isConnective(kept) ? seed.line : kept.line;
-  let score =
-    weights.adjacent +
-    weights.heightDifference * getSizeDifference(reference, added.line) +
-    weights.characterWidthDifference * countDoublings(getCharacterWidth(reference), getCharacterWidth(added.line)) +
-    weights.seedDifference * getSizeDifference(seed.line, added.line) +
-    weights.excessGap * Math.max(0, getLineGap(upper.line, lower.line) - TYPICAL_LINE_GAP);
-  if (getAlignmentOffset(upper.line, lower.line) > kept.line.textHeight) score += weights.misaligned;
-  if (added.wordCount > 0 && isUppercase(upper.line) !== isUppercase(lower.line)) score += weights.caseChange;
-  if (isSameStyle(upper.line, lower.line)) return score + weights.sameStyle;
-
-  if (countDoublings(getWidth(upper.line), getWidth(lower.line)) <= MAX_JUSTIFIED_DIFFERENCE)
-    score += weights.justified;
-  const { line } = added;
-  const overlap = -getHorizontalGap(upper.line, lower.line) / Math.min(getWidth(upper.line), getWidth(lower.line));
-  if (overlap < MIN_STACKED_OVERLAP && !endsWithEventNoun(added)) score += weights.offset;
-  if (added === upper ? isSameStyle(line.above, line) : isSameStyle(line, line.below)) score += weights.otherParagraph;
-  if (isSentence(upper) !== isSentence(lower)) score += weights.sentenceBesideName;
-  return score + weights.excessWord * Math.max(0, wordCount + added.wordCount - TYPICAL_WORD_COUNT);
+  const upper = upperSegment.phrase.line;
+  const lower = lowerSegment.phrase.line;
+  const heightDifference = Math.abs(Math.log2(upper.textHeight / lower.textHeight));
+  const fontDifference = Math.abs(Math.log2(upperSegment.fontSize / lowerSegment.fontSize));
+  const isUpperSmaller = upperSegment.fontSize < lowerSegment.fontSize;
+  const gap = getLineGap(upper, lower);
+  let score = 0;
+  score += weights.adjacent;
+  score +=
+    weights.displayType *
+    Math.min(MAX_DISPLAY_SIZE, getRelativeSize(page, upper.textHeight < lower.textHeight ? upper : lower));
+  score += weights.heightDifference * heightDifference;
+  if (isUpperSmaller) score += weights.smallerUpperFont * fontDifference;
+  else score += weights.smallerLowerFont * fontDifference;
+  if (gap > TYPICAL_LINE_GAP) score += weights.excessGap * Math.log2(1 + gap - TYPICAL_LINE_GAP);
+  if (isWiderGap(upper, lower)) score += weights.widerGap;
+  if (getAlignmentOffset(upper, lower) > Math.max(upper.textHeight, lower.textHeight)) score += weights.misaligned;
+  if (upperSegment.isUppercase !== lowerSegment.isUppercase && lowerSegment.phrase.wordCount > 0)
+    score += weights.caseChange;
+  if (gap <= MAX_SAME_STYLE_GAP && heightDifference + fontDifference <= MAX_SAME_STYLE_DIFFERENCE) {
+    score += weights.sameStyle;
+    return score;
+  }
+  const upperWidth = getWidth(upper);
+  const lowerWidth = getWidth(lower);
+  if (isWithinRatio(upperWidth, lowerWidth, MAX_JUSTIFIED_WIDTH_RATIO)) score += weights.justified;
+  if (isUpperSmaller ? isParagraph(upper.above, upper) : isParagraph(lower, lower.below))
+    score += weights.otherParagraph;
+  if (-getHorizontalGap(upper, lower) < MIN_STACKED_OVERLAP * Math.min(upperWidth, lowerWidth)) score += weights.offset;
+  return score;
 }
 
-function scoreWording(upper: Phrase, lower: Phrase, added: Phrase, wordCount: number): number {
+function scoreWording(
+  { phrase: upper, features }: Segment,
+  { phrase: lower, features: lowerFeatures }: Segment,
+): number {
   const weights = WORDING_WEIGHTS;
   const lastText = getLastText(upper.line);
   const firstText = getFirstText(lower.line);
   let score = 0;
-  if (hasOpenEnding(upper.line)) score += weights.openEnding;
+  if (features & FEATURES.openEnd && !(features & FEATURES.introduction)) score += weights.openEnding;
   if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
-  if (isContinuation(lower.line) || (wordCount === 1 && OPEN_ENDINGS.has(firstText))) score += weights.continuation;
+  if (lastText === ':' || lastText === '-') score += weights.afterColon;
+  if (isContinuation(lower.line) && lower.line.textHeight < MAX_CONTINUATION_HEIGHT_RATIO * upper.line.textHeight)
+    score += weights.continuation;
   if (firstText === '[') score += weights.beforeParenthesis;
-  if (added === lower && isConnective(lower)) score += weights.connective;
+  if (isConnective(upper) || isConnective(lower)) score += weights.connective;
   else if (ARTICLES.has(firstText)) score += weights.beforeArticle;
-  if (lastText.length > 3 && lower.line.tokens.some(({ text }) => text === lastText)) score += weights.repeatedWord;
-  if (upper.lastWordCues & CUES.edition) score += weights.edition;
-  const isLargeWord = added.wordCount === 1 && (added === lower || getSizeDifference(upper.line, lower.line) <= 1);
-  if (wordCount === 1 || isLargeWord || isConnective(added)) score += weights.singleWord;
-  if (endsWithEventNoun(upper)) {
-    if (lower.wordCount > 0 && !endsWithEventNoun(lower) && (wordCount > 1 || added === upper))
-      score += weights.afterEventNoun;
-  } else if (endsWithEventNoun(lower) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT && lower.lowercaseCount <= 1) {
+  if (lastText.length >= MIN_REPEATED_WORD_LENGTH && lower.line.tokens.some(({ text }) => text === lastText))
+    score += weights.repeatedWord;
+  if (upper.lastWordCues & CUES.edition) score += weights.afterEdition;
+  if (upper.line.tokens.length === 1) score += weights.singleUpperWord;
+  if (lower.wordCount === 1 && lower.endIndex >= lower.line.tokens.length - 1) score += weights.singleLowerWord;
+  if (lower.wordCount === 0) {
+    if (!(lowerFeatures & FEATURES.noise)) score += weights.beforeYear;
+  } else if (!(lowerFeatures & FEATURES.finalEventNoun)) {
+    if (features & FEATURES.finalEventNoun) score += weights.afterEventNoun;
+  } else if (!(features & FEATURES.finalEventNoun) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT) {
     score += weights.completingNoun;
   }
   return score;
 }
 
-/** One word such as "Registration" can be a line of a stacked title. */
-function isBoilerplateLine(phrase: Phrase): boolean {
-  return isBoilerplate(phrase) && !(phrase.line.tokens.length === 1 && hasCue(phrase, CUES.topicWord));
-}
-
-function scoreRole(upper: Phrase, lower: Phrase, added: Phrase): number {
+function scoreRoles(upper: Segment, lower: Segment): number {
   const weights = ROLE_WEIGHTS;
+  const difference = upper.features ^ lower.features;
   let score = 0;
-  if (upper.line.cues !== 0 || lower.line.cues !== 0) {
-    if (isOrganization(added) || upper.lastWordCues & CUES.organization) score += weights.organization;
-    if (isVenue(added) || (!endsWithEventNoun(lower) && (isVenue(upper) || isVenue(lower)))) score += weights.venue;
-    if (hasCue(added, CUES.person)) score += weights.person;
-    if (hasCue(added, CUES.detail) && !hasCue(added, CUES.eventNoun | CUES.promotion)) score += weights.detail;
-    const isCredit = ((added.cues | upper.line.cues) & CUES.credit) !== 0;
-    if (isCredit || isBoilerplateLine(upper) !== isBoilerplateLine(lower)) score += weights.boilerplate;
-    if (score < 0 && isSameStyle(upper.line, lower.line)) score *= SAME_STYLE_ROLE_FACTOR;
-  }
-  if ((added === upper && upper.startIndex > 2) || upper.endIndex < upper.line.tokens.length - 3)
-    score += weights.partOfLine;
-  if (isList(added)) score += weights.list;
-  const firstText = getFirstText(added.line);
-  if (added.wordCount === 0 && !EDITION_NUMBER.test(firstText)) score += weights.number;
-  if (added.line.spans.length > 0 && added.endIndex > 1 && hasCalendarWord(added)) score += weights.calendarWord;
-  if (added.line.text.includes('@')) return score + weights.field;
-  if (upper.line.fieldSpans.length === 0 && lower.line.fieldSpans.length === 0) return score;
-  const isFieldBetween = !upper.line.fieldSpans.every(isDayName) || lower.startIndex > 0;
-  return (
-    score +
-    (isFieldBetween || (added === lower && !lower.line.fieldSpans.every(isDayName) && !endsWithEventNoun(lower))
-      ? weights.field
-      : weights.titleBesideField)
-  );
+  if (difference & NAME_FEATURES) score += weights.name;
+  if (difference & (FEATURES.boilerplate | FEATURES.credit)) score += weights.boilerplate;
+  if (difference & (FEATURES.sentence | FEATURES.list)) score += weights.prose;
+  if (difference & FEATURES.noise) score += weights.noise;
+  if (difference & FEATURES.introduction) score += weights.introduction;
+  if (difference & (FEATURES.calendarWord | FEATURES.sharesLineWithField)) score += weights.date;
+  const { line, endIndex } = upper.phrase;
+  const hasTrailingText =
+    endIndex < line.tokens.length && line.tokens.some(({ kind }, index) => index >= endIndex && kind !== 'symbol');
+  if (hasTrailingText || lower.phrase.startIndex > 1) score += weights.interrupted;
+  return score;
 }
 
-/**
- * Returns a positive score when `added`, which is `upper` or `lower`, belongs to the heading that has the other line,
- * `wordCount` words and the largest line `seed`.
- */
-export function scoreLink(upper: Phrase, lower: Phrase, added: Phrase, seed: Phrase, wordCount: number): number {
-  return (
-    scoreStyle(upper, lower, added, seed, wordCount) +
-    scoreWording(upper, lower, added, wordCount) +
-    scoreRole(upper, lower, added)
-  );
+/** Returns the log odds that `lower` continues the text of `upper`, which is read directly before it. */
+export function scoreLink(upper: Segment, lower: Segment, page: Page): number {
+  if (lower.boundary) return BOUNDARY_WEIGHTS[lower.boundary];
+  return scoreStyle(upper, lower, page) + scoreWording(upper, lower) + scoreRoles(upper, lower);
 }

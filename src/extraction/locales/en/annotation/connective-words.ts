@@ -15,12 +15,14 @@ export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or t
 /** A title seldom starts with one of these. */
 export const DEPENDENT_OPENINGS = defineWords('of and or x vs with by at for to');
 
-/** The start and the end of an invitation that names its host. */
-export const INVITATION_VERBS = defineWords('join come');
-export const INVITATION_ENDINGS = definePhrases('for|at a|an|the|our|their');
+/** These end an invitation in free wording: "Join the Chess Club for a". */
+export const INVITATION_ENDINGS = definePhrases('for|at|to a|an|the|our|their');
 
 /** Inside a heading, these start a subtitle. */
-export const SUBTITLE_OPENINGS = defineWords(': ; • " [ @ with at by');
+export const SUBTITLE_PREPOSITIONS = defineWords('with at by');
+
+/** After an event noun, these precede a topic or a guest: "Workshop on", "An evening with". */
+export const TOPIC_PREPOSITIONS = defineWords('on about with');
 
 /** Words that join the parts of a date or time. */
 export const TIMING_CONNECTIVES = defineWords('- to until through from at @ of & and , th st nd rd');

@@ -1,0 +1,47 @@
+import { findAdjacentLine } from './find-adjacent-line';
+import { scoreLink } from './score-link';
+import { type Link, listSegments, type Segment } from './segment';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import type { Flyer } from '../flyer';
+
+/** The segments of a flyer and their links, which are created only as the search reaches them. */
+export interface SegmentGraph {
+  flyer: Flyer;
+  segmentsByLine: Map<AnnotatedLine, Segment[]>;
+}
+
+export function getSegments({ flyer, segmentsByLine }: SegmentGraph, line: AnnotatedLine): Segment[] {
+  let segments = segmentsByLine.get(line);
+  if (!segments) segmentsByLine.set(line, (segments = listSegments(line, flyer.page)));
+  return segments;
+}
+
+function findAdjacentSegment(graph: SegmentGraph, segment: Segment, isNext: boolean): Segment | undefined {
+  const { line } = segment.phrase;
+  const siblings = getSegments(graph, line);
+  const index = siblings.indexOf(segment) + (isNext ? 1 : -1);
+  if (index >= 0 && index < siblings.length) return siblings[index];
+  const adjacentLine = findAdjacentLine(graph.flyer.lines, line, isNext);
+  const segments = adjacentLine && getSegments(graph, adjacentLine);
+  return segments?.length ? segments[isNext ? 0 : segments.length - 1] : undefined;
+}
+
+function createLink(graph: SegmentGraph, source: Segment, isNext: boolean): Link | null {
+  const segment = findAdjacentSegment(graph, source, isNext);
+  if (!segment) return null;
+  const reverse = isNext ? segment.previous : segment.next;
+  if (reverse?.segment === source) return { segment, joinScore: reverse.joinScore, breakScore: reverse.breakScore };
+  const { page } = graph.flyer;
+  const logOdds = isNext ? scoreLink(source, segment, page) : scoreLink(segment, source, page);
+  const breakScore = -Math.log(1 + Math.exp(logOdds));
+  return { segment, joinScore: logOdds + breakScore, breakScore };
+}
+
+/** Returns the link to the segment that is read after or before `segment`. */
+export function getLink(graph: SegmentGraph, segment: Segment, isNext: boolean): Link | null {
+  const link = isNext ? segment.next : segment.previous;
+  if (link !== undefined) return link;
+  return isNext
+    ? (segment.next = createLink(graph, segment, true))
+    : (segment.previous = createLink(graph, segment, false));
+}

@@ -1,0 +1,84 @@
+import { detectFeatures } from './detect-features';
+import { scoreProminence } from './score-prominence';
+import { type Boundary, findBoundary, findEventName, findIntroductionEnd, findTitlePhrase } from './split-title-text';
+import type { FeatureMask } from './title-features';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { isContinuation, isUppercase } from '../../annotation/line-text';
+import { countCharacters, createPhrase, type Phrase } from '../../annotation/phrase';
+import { estimateFontSize } from '../../layout/font-size';
+import type { Page } from '../../layout/page';
+
+/** The smallest unit of a title: a line, or a part of one between two boundaries. */
+export interface Segment {
+  phrase: Phrase;
+  features: FeatureMask;
+  characterCount: number;
+  /** The style and the prominence of its line. */
+  fontSize: number;
+  isUppercase: boolean;
+  prominence: number;
+  /** What separates it from the previous segment of its line. */
+  boundary: Boundary | null;
+  /** `undefined` until the search needs the link, and `null` without an adjacent segment. */
+  previous: Link | null | undefined;
+  next: Link | null | undefined;
+  /** Every heading that contains it has been scored. */
+  isSearched: boolean;
+}
+
+export interface Link {
+  segment: Segment;
+  /** Log probabilities that the two segments are one text, and that they are not. */
+  joinScore: number;
+  breakScore: number;
+}
+
+/** A line that consists of "&" has no word, yet joins the lines around it. */
+function createConnectivePhrase(line: AnnotatedLine): Phrase {
+  return {
+    line,
+    startIndex: 0,
+    endIndex: 1,
+    cues: 0,
+    lastWordCues: 0,
+    wordCount: 1,
+    functionWordCount: 1,
+    lowercaseCount: 0,
+  };
+}
+
+/** Divides the text of `line` wherever a title can start or end. */
+export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
+  const segments: Segment[] = [];
+  const linePhrase =
+    line.tokens.length === 1 && isContinuation(line) ? createConnectivePhrase(line) : findTitlePhrase(line);
+  if (!linePhrase) return segments;
+  const text = findEventName(linePhrase) ?? linePhrase;
+  const introductionEnd = findIntroductionEnd(line);
+  const fontSize = line.isRotated ? line.textHeight : estimateFontSize(line);
+  const prominence = scoreProminence(line, fontSize, page);
+  let { startIndex } = text;
+  let boundary: Boundary | null = null;
+  for (let index = startIndex + 1; index <= text.endIndex; index++) {
+    const isEnd = index === text.endIndex;
+    const nextBoundary = isEnd ? null : findBoundary(text, index, introductionEnd);
+    if (!isEnd && !nextBoundary) continue;
+    const phrase = isEnd && startIndex === text.startIndex ? text : createPhrase(line, startIndex, index);
+    if (!phrase) continue;
+    segments.push({
+      phrase,
+      features: detectFeatures(phrase, introductionEnd),
+      characterCount: countCharacters(phrase),
+      fontSize,
+      isUppercase: isUppercase(line),
+      prominence,
+      boundary,
+      previous: undefined,
+      next: undefined,
+      isSearched: false,
+    });
+    startIndex = index;
+    boundary = nextBoundary;
+  }
+  return segments;
+}

@@ -1,0 +1,57 @@
+import { formatHeading } from './format-heading';
+import type { TitleCandidate } from './score-heading';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
+import { countCharacters, type Phrase } from '../../annotation/phrase';
+
+/** Two headings that share this fraction of the longer one's characters are one choice for the user. */
+const MIN_DUPLICATE_OVERLAP = 0.88;
+
+function hasNumber({ line, startIndex }: Phrase): boolean {
+  return line.tokens[startIndex]?.kind === 'number';
+}
+
+function isNearDuplicate(first: TitleCandidate, second: TitleCandidate): boolean {
+  let sharedCount = 0;
+  for (const phrase of first.phrases) if (second.phrases.includes(phrase)) sharedCount += countCharacters(phrase);
+  return (
+    sharedCount >= MIN_DUPLICATE_OVERLAP * Math.max(first.characterCount, second.characterCount) &&
+    first.phrases.some(hasNumber) === second.phrases.some(hasNumber)
+  );
+}
+
+/** A name that is the venue by its position alone can be the title instead. */
+function containsLocation(
+  { phrases }: TitleCandidate,
+  title: TitleCandidate,
+  locationLines: readonly AnnotatedLine[],
+): boolean {
+  for (const { line } of phrases) {
+    const isLocation = locationLines.includes(line) && (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0);
+    if (isLocation && !title.phrases.some((part) => part.line === line)) return true;
+  }
+  return false;
+}
+
+/** Returns the texts of the best `count` of `candidates` that differ from the first, whose text is `titleText`. */
+export function selectAlternatives(
+  candidates: readonly TitleCandidate[],
+  titleText: string,
+  locationLines: readonly AnnotatedLine[],
+  count: number,
+): string[] {
+  const selected = candidates.slice(0, 1);
+  const lowercaseTexts = [titleText.toLowerCase()];
+  const texts: string[] = [];
+  for (let index = 1; index < candidates.length && texts.length < count; index++) {
+    const candidate = candidates[index] as TitleCandidate;
+    if (containsLocation(candidate, candidates[0] as TitleCandidate, locationLines)) continue;
+    if (selected.some((other) => isNearDuplicate(candidate, other))) continue;
+    const { text } = formatHeading(candidate.phrases);
+    if (lowercaseTexts.includes(text.toLowerCase())) continue;
+    selected.push(candidate);
+    lowercaseTexts.push(text.toLowerCase());
+    texts.push(text);
+  }
+  return texts;
+}

@@ -1,0 +1,85 @@
+/** Any segment of a heading gives it these features. */
+const CONTENT_WEIGHTS = {
+  eventNoun: 1.5,
+  edition: 1,
+  organization: -1.9,
+  venue: -1.4,
+  /** An honorific or a job title. */
+  person: -1.7,
+  /** A segment with promotional words or a label, and one that consists of nothing else. */
+  boilerplate: -2,
+  callToAction: -2.5,
+  sentence: -1,
+  lowercaseWord: -1.2,
+  fullStop: -1.3,
+  question: -1.8,
+  list: -1.6,
+  calendarWord: -0.6,
+  /** Stray letters, or a number other than a year or an ordinal. */
+  noise: -0.6,
+  /** "Join us for", "X presents", "Topic:". */
+  introduction: -2,
+  credit: -1.9,
+  sharesLineWithField: -1.4,
+  rotated: -1.5,
+};
+
+/** Features of a heading's first segment. */
+const START_WEIGHTS = {
+  labelled: 4.1,
+  introduced: 1.5,
+  credited: -1.9,
+  lowercaseStart: -0.9,
+  openStart: -2.5,
+};
+
+/** Features of a heading's last segment. */
+const END_WEIGHTS = {
+  finalEventNoun: 0.4,
+  openEnd: -3,
+  exclamation: -0.9,
+  /** "Presents" follows. */
+  presenter: -3,
+  /** A job title or an affiliation follows, as it does a speaker's name. */
+  aboveAffiliation: -0.6,
+  aboveAddress: -1,
+  aboveDate: 0.6,
+};
+
+const FEATURE_WEIGHTS = { ...CONTENT_WEIGHTS, ...START_WEIGHTS, ...END_WEIGHTS };
+
+type FeatureName = keyof typeof FEATURE_WEIGHTS;
+
+/** A union of `FEATURES` flags. */
+export type FeatureMask = number;
+
+const FEATURE_NAMES = Object.keys(FEATURE_WEIGHTS) as FeatureName[];
+const WEIGHTS_BY_BIT_INDEX = Object.values(FEATURE_WEIGHTS);
+
+/** One bit flag per feature. */
+export const FEATURES = Object.fromEntries(FEATURE_NAMES.map((name, index) => [name, 1 << index])) as Record<
+  FeatureName,
+  FeatureMask
+>;
+
+function createMask(weights: object): FeatureMask {
+  return FEATURE_NAMES.reduce((mask, name) => (name in weights ? mask | FEATURES[name] : mask), 0);
+}
+
+export const CONTENT_FEATURES = createMask(CONTENT_WEIGHTS);
+export const START_FEATURES = createMask(START_WEIGHTS);
+export const END_FEATURES = createMask(END_WEIGHTS);
+
+export function scoreFeatures(features: FeatureMask): number {
+  let score = 0;
+  for (let remaining = features; remaining !== 0;) {
+    const bitIndex = 31 - Math.clz32(remaining);
+    score += WEIGHTS_BY_BIT_INDEX[bitIndex] ?? 0;
+    remaining ^= 1 << bitIndex;
+  }
+  return score;
+}
+
+export function listFeatureNames(features: FeatureMask): string[] {
+  return FEATURE_NAMES.filter((_, bitIndex) => features & (1 << bitIndex));
+}
