@@ -1,8 +1,8 @@
 import mlKit from '@react-native-ml-kit/text-recognition';
 import { requireNativeModule } from 'expo';
 import * as expoCalendar from 'expo-calendar/legacy';
-import { getStringAsync } from 'expo-clipboard';
-import { randomUUID } from 'expo-crypto';
+import * as expoClipboard from 'expo-clipboard';
+import * as expoCrypto from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import * as expoHaptics from 'expo-haptics';
@@ -26,7 +26,9 @@ import { createShareSheetAdapter } from './sharing/share-sheet-adapter';
 import { createSpeechRecognizerAdapter } from './speech/speech-recognizer-adapter';
 import { createAppLauncherAdapter } from './system/app-launcher-adapter';
 import { createAppLifecycleAdapter } from './system/app-lifecycle-adapter';
+import { createClipboardAdapter } from './system/clipboard-adapter';
 import { createHapticsAdapter } from './system/haptics-adapter';
+import { createIdGeneratorAdapter } from './system/id-generator-adapter';
 import { createClockAdapter, createLocalizationAdapter } from './system/localization-adapters';
 import { createMlKitAdapter } from './text-recognition/ml-kit-adapter';
 import { createVisionAdapter } from './text-recognition/vision-adapter';
@@ -48,11 +50,11 @@ export function createDeviceAdapters(): Adapters {
     appLauncher: createAppLauncherAdapter(Linking, platform),
     appLifecycle,
     calendar: createCalendarAdapter(expoCalendar, platform, clock),
-    clipboard: { readText: () => getStringAsync() },
+    clipboard: createClipboardAdapter(expoClipboard),
     clock,
     database: createDatabaseAdapter(expoSqlite, fileSystem),
     haptics: createHapticsAdapter(expoHaptics),
-    idGenerator: { createId: randomUUID },
+    idGenerator: createIdGeneratorAdapter(expoCrypto),
     imagePicker: createImagePickerAdapter({ picker, fileSystem, getImageSize }, platform, clock),
     imageStore: createImageStoreAdapter({ ImageManipulator, SaveFormat, getImageSize }, fileSystem),
     localization,

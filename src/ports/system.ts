@@ -18,6 +18,7 @@ export interface LocalePreferences {
 }
 
 export interface Localization {
+  /** Reads the device's current settings on each call. */
   getLocalePreferences: () => LocalePreferences;
 }
 
@@ -37,11 +38,13 @@ export interface AppLifecycle {
 }
 
 export interface Clipboard {
+  /** Resolves to plain text, which is empty when the clipboard has none. */
   readText: () => Promise<string>;
 }
 
 export type HapticEvent = 'saved' | 'recording-started' | 'recording-stopped';
 
 export interface Haptics {
+  /** Never throws, also on a device without a vibrator. */
   playFeedback: (event: HapticEvent) => void;
 }
