@@ -128,3 +128,16 @@ test('text at the bottom of a tall screenshot stays legible after downscaling', 
   await app.chooseImages(await renderImage(page, html));
   await expect(app.getField('Address')).toHaveValue('62 Orchard Lane');
 });
+
+for (const [titleColor, dateColor] of [
+  ['white', 'white'],
+  ['black', 'gray'],
+  ['white', 'black'],
+]) {
+  test(`a ${titleColor} title and a ${dateColor} date on a transparent image are recognized`, async ({ app, page }) => {
+    const html = `<h1 style="color: ${titleColor}">Harvest Dance</h1><p style="color: ${dateColor}">October 9 at 7 PM</p>`;
+    await app.chooseImages(await renderImage(page, html, { omitBackground: true }));
+    await expect(app.getField('Title')).toHaveValue('Harvest Dance');
+    await expect(app.getButton(/^Start date/)).toHaveText('Sat, Oct 9');
+  });
+}

@@ -1,6 +1,7 @@
 import { delMany, entries, setMany } from 'idb-keyval';
 
 import { decodeImage, drawImage } from './canvas';
+import { selectBackgroundLevel, type JpegOptions } from '../../src/adapters/images/background-level';
 import { getStoredImageSize, getThumbnailSize, JPEG_QUALITY } from '../../src/adapters/images/image-format';
 import type { ImageSize } from '../../src/domain/scan';
 import type { ImageStore } from '../../src/ports/image-store';
@@ -9,8 +10,8 @@ function getImagePaths(scanId: string): [imagePath: string, thumbnailPath: strin
   return [`${scanId}/image.jpg`, `${scanId}/thumbnail.jpg`];
 }
 
-function encodeJpeg(bitmap: ImageBitmap, size: ImageSize): Promise<Blob> {
-  return drawImage(bitmap, size).canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+function encodeJpeg(bitmap: ImageBitmap, size: ImageSize, { quality, backgroundLevel }: JpegOptions): Promise<Blob> {
+  return drawImage(bitmap, size, backgroundLevel).canvas.convertToBlob({ type: 'image/jpeg', quality });
 }
 
 /** Keeps images in IndexedDB, with an object URL for each. */
@@ -28,9 +29,15 @@ export async function createBrowserImageStore(): Promise<ImageStore> {
       if (bitmap === null) return { status: 'undecodable' };
       const imageSize = getStoredImageSize(bitmap);
       const [imagePath, thumbnailPath] = getImagePaths(scanId);
+      const thumbnailSize = getThumbnailSize(bitmap);
+      const thumbnail = drawImage(bitmap, thumbnailSize).canvas.transferToImageBitmap();
+      const backgroundLevel = await selectBackgroundLevel(
+        async (options) => (await encodeJpeg(thumbnail, thumbnailSize, options)).size,
+      );
+      const jpegOptions = { quality: JPEG_QUALITY, backgroundLevel };
       const files: [string, Blob][] = [
-        [imagePath, await encodeJpeg(bitmap, imageSize)],
-        [thumbnailPath, await encodeJpeg(bitmap, getThumbnailSize(bitmap))],
+        [imagePath, await encodeJpeg(bitmap, imageSize, jpegOptions)],
+        [thumbnailPath, await encodeJpeg(thumbnail, thumbnailSize, jpegOptions)],
       ];
       await setMany(files);
       registerFiles(files);

@@ -4,14 +4,14 @@ export const THREE_EVENTS = 'Swim lesson Sep 14 at 4 pm\nBook club Sep 15 at 7 p
 
 export const CORRUPT_IMAGE = { name: 'corrupt.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not an image') };
 
-/** Renders `html` to a file for the image picker. */
-export async function renderImage(page: Page, html: string) {
+/** Renders `html` to a file for the image picker. `omitBackground` makes the page transparent. */
+export async function renderImage(page: Page, html: string, { omitBackground = false } = {}) {
   const renderPage = await page.context().newPage();
   await renderPage.setViewportSize({ width: 1100, height: 600 });
   await renderPage.setContent(
     `<style>body { margin: 40px; font: 28px Arial, sans-serif } td { padding: 16px 28px; border: 1px solid #bbb }</style>${html}`,
   );
-  const buffer = await renderPage.screenshot({ fullPage: true });
+  const buffer = await renderPage.screenshot({ fullPage: true, omitBackground });
   await renderPage.close();
   return { name: 'image.png', mimeType: 'image/png', buffer };
 }

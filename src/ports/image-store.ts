@@ -10,7 +10,10 @@ export interface StoredImage {
 type SaveImageResult = { status: 'saved'; image: StoredImage } | { status: 'undecodable' };
 
 export interface ImageStore {
-  /** Stores an upright, downscaled copy of `sourceUri` without metadata, and a thumbnail. Rejects on a write failure. */
+  /**
+   * Stores an upright, downscaled copy of `sourceUri` without metadata, and a thumbnail. A background that contrasts
+   * with the content replaces transparency. Rejects on a write failure.
+   */
   saveImage: (scanId: string, sourceUri: string) => Promise<SaveImageResult>;
   resolveImageUri: (path: string) => string;
   /** Deletes the image and thumbnail of `scanId`. Resolves when they are already missing. */

@@ -78,6 +78,17 @@ describe.each(['ios', 'android'] as const)('image store adapter on %s', (platfor
     expect(fileSystem.listFileUris(CACHE_URI)).toEqual([]);
   });
 
+  test.each([[[0]], [[255]], [[0, 128]], [[0, 255]]])(
+    'text in the gray levels %j on transparency stays visible',
+    async (textLevels) => {
+      const { store, fileSystem } = createAdapterSubject(platform);
+      fileSystem.addFile(PHOTO_URI, JSON.stringify({ width: 800, height: 600, textLevels }));
+      await store.saveImage('scan-1', PHOTO_URI);
+      const storedFiles = fileSystem.listFileUris(DOCUMENT_URI).map((uri) => readImageFile(fileSystem, uri));
+      expect(storedFiles).toMatchObject(Array(2).fill({ visibleTextLevels: textLevels }));
+    },
+  );
+
   test.each([false, true])('every native object is released when isDiskFull is %s', async (isDiskFull) => {
     const { store, state, images } = createAdapterSubject(platform);
     state.isDiskFull = isDiskFull;

@@ -6,6 +6,10 @@ import type { PhonePlatform } from '../../src/ports/system';
 /** The models store an image file as this object in JSON. */
 export interface ImageFile extends ImageSize {
   exif?: Record<string, string | number>;
+  /** The gray level of each line of text on a transparent background. */
+  textLevels?: number[];
+  /** The gray level of each line of text that differs from the opaque background. */
+  visibleTextLevels?: number[];
 }
 
 interface ImageModel {
@@ -27,7 +31,7 @@ export function readImageFile(fileSystem: FileSystemModel, uri: string): ImageFi
   return JSON.parse(fileSystem.state.files.get(uri) ?? '') as ImageFile;
 }
 
-/** A model of expo-image-manipulator and of React Native's `Image.getSize`. */
+/** A model of expo-image-manipulator with its patch, and of React Native's `Image.getSize`. */
 export function createImageModel(platform: PhonePlatform, fileSystem: FileSystemModel): ImageModel {
   const loadedUris: string[] = [];
   const retainedObjects = new Set<object>();
@@ -44,15 +48,19 @@ export function createImageModel(platform: PhonePlatform, fileSystem: FileSystem
     return readImageFile(fileSystem, uri);
   }
 
-  function renderImage(source: string | ImageSize, { maxWidth = Infinity, maxHeight = Infinity }): object {
-    const { width, height } = typeof source === 'string' ? getUprightSize(loadImage(source)) : source;
+  function renderImage(source: string | ImageFile, { maxWidth = Infinity, maxHeight = Infinity }): object {
+    const image = typeof source === 'string' ? loadImage(source) : source;
+    const { textLevels } = image;
+    const { width, height } = getUprightSize(image);
     const scale = Math.min(maxWidth / width, maxHeight / height, 1);
     const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
     return createSharedObject({
       ...size,
-      async saveAsync() {
+      textLevels,
+      async saveAsync({ backgroundLevel = 255 }) {
+        const visibleTextLevels = textLevels?.filter((level) => level !== backgroundLevel);
         const uri = `${CACHE_URI}/ImageManipulator/${++savedFileCount}.jpg`;
-        fileSystem.addFile(uri, JSON.stringify(size));
+        fileSystem.addFile(uri, JSON.stringify({ ...size, visibleTextLevels }));
         return { uri, ...size };
       },
     });

@@ -6,6 +6,8 @@ import { test } from 'node:test';
 import { REPOSITORY_DIRECTORY } from './expo-commands';
 import packageManifest from '../../package.json';
 
+const BINARY_PATTERNS = { android: '**/*.aar', ios: '{prebuilds,spm.config.json}' };
+
 function findInstalledFiles(pattern: string) {
   return globSync(path.join(REPOSITORY_DIRECTORY, 'node_modules', pattern));
 }
@@ -20,13 +22,11 @@ test('no precompiled binary bypasses a patch', () => {
   for (const patchPath of globSync(path.join(REPOSITORY_DIRECTORY, 'patches/*.patch'))) {
     const [name = ''] = path.basename(patchPath).split('+');
     const patch = readFileSync(patchPath, 'utf8');
-    if (
-      patch.includes(`${name}/android/`) &&
-      !packageManifest.expo.autolinking.android.buildFromSource.includes(name)
-    ) {
-      assert.deepEqual(findInstalledFiles(`${name}/**/*.aar`), []);
+    for (const platform of ['android', 'ios'] as const) {
+      const isBuiltFromSource = packageManifest.expo.autolinking[platform].buildFromSource.includes(name);
+      if (!patch.includes(`${name}/${platform}/`) || isBuiltFromSource) continue;
+      assert.deepEqual(findInstalledFiles(`${name}/${BINARY_PATTERNS[platform]}`), []);
     }
-    if (patch.includes(`${name}/ios/`)) assert.deepEqual(findInstalledFiles(`${name}/{prebuilds,spm.config.json}`), []);
   }
 });
 
@@ -76,13 +76,22 @@ test('an unreadable image does not fail a whole selection', () => {
   );
 });
 
-test('on Android, transparency survives the picker and the cropper, and becomes white in a JPEG', () => {
+test('transparency survives the picker and the cropper', () => {
   const readPickerSource = (fileName: string) =>
     readInstalledSource(`react-native-image-crop-picker/android/**/${fileName}`);
   assert.match(readPickerSource('Compression.java'), /hasAlpha\(\) \? Bitmap\.CompressFormat\.PNG/);
   assert.match(readPickerSource('ImageCropPicker.java'), /isPng \? Bitmap\.CompressFormat\.PNG/);
   assert.match(
-    readInstalledSource('expo-image-manipulator/android/**/ImageManipulatorModule.kt'),
-    /hasAlpha\(\)\) compositeOverWhite/,
+    readInstalledSource('react-native-image-crop-picker/ios/**/ImageCropPicker.mm'),
+    /UIImagePNGRepresentation\(resizedImage\)/,
   );
+});
+
+test('the backgroundLevel option replaces transparency in a JPEG on both platforms', () => {
+  for (const extension of ['kt', 'swift']) {
+    const readSource = (name: string) =>
+      readInstalledSource(`expo-image-manipulator/{android,ios}/**/${name}.${extension}`);
+    assert.match(readSource('ImageManipulatorArguments'), /@Field\s+va[lr] backgroundLevel: Int/);
+    assert.match(readSource('ImageManipulatorModule'), /compositeOverGray\(image\.ref/);
+  }
 });

@@ -1,5 +1,7 @@
+import type { File as ExpoFile } from 'expo-file-system';
 import type * as ExpoImageManipulator from 'expo-image-manipulator';
 
+import { selectBackgroundLevel, type JpegOptions } from './background-level';
 import { getStoredImageSize, getThumbnailSize, JPEG_QUALITY } from './image-format';
 import type { ImageSize } from '../../domain/scan';
 import type { ImageStore, StoredImage } from '../../ports/image-store';
@@ -47,10 +49,37 @@ export function createImageStoreAdapter(library: ImageLibrary, fileSystem: FileS
     }
   }
 
-  /** Encodes pixels only, so the file has none of the source's metadata. */
-  async function writeImage(image: ImageRef, path: string): Promise<void> {
-    const { uri } = await image.saveAsync({ format: library.SaveFormat.JPEG, compress: JPEG_QUALITY });
-    await new File(uri).move(new File(Paths.document, path), { overwrite: true });
+  /** Encodes pixels only, so the file has none of the source's metadata. The file is in the cache directory. */
+  async function encodeJpeg(image: ImageRef, { quality, backgroundLevel }: JpegOptions): Promise<ExpoFile> {
+    // The library's patch adds `backgroundLevel`.
+    const saveOptions = { format: library.SaveFormat.JPEG, compress: quality, backgroundLevel };
+    return new File((await image.saveAsync(saveOptions)).uri);
+  }
+
+  async function countJpegBytes(image: ImageRef, options: JpegOptions): Promise<number> {
+    const file = await encodeJpeg(image, options);
+    const { size } = file;
+    file.delete();
+    return size;
+  }
+
+  async function writeImage(image: ImageRef, path: string, backgroundLevel: number): Promise<void> {
+    const file = await encodeJpeg(image, { quality: JPEG_QUALITY, backgroundLevel });
+    await file.move(new File(Paths.document, path), { overwrite: true });
+  }
+
+  async function writeImageFiles(scanId: string, image: ImageRef): Promise<StoredImage> {
+    const paths = getImagePaths(scanId);
+    const imageSize = { width: image.width, height: image.height };
+    const thumbnail = await renderImage(image, getThumbnailSize(imageSize));
+    try {
+      const backgroundLevel = await selectBackgroundLevel((options) => countJpegBytes(thumbnail, options));
+      await writeImage(image, paths.imagePath, backgroundLevel);
+      await writeImage(thumbnail, paths.thumbnailPath, backgroundLevel);
+      return { ...paths, imageSize };
+    } finally {
+      thumbnail.release();
+    }
   }
 
   return {
@@ -58,16 +87,7 @@ export function createImageStoreAdapter(library: ImageLibrary, fileSystem: FileS
       preparePrivateDirectory(fileSystem, IMAGE_DIRECTORY_NAME);
       const image = await decodeImage(sourceUri);
       if (image === null) return { status: 'undecodable' };
-      try {
-        const paths = getImagePaths(scanId);
-        const imageSize = { width: image.width, height: image.height };
-        await writeImage(image, paths.imagePath);
-        const thumbnail = await renderImage(image, getThumbnailSize(imageSize));
-        await writeImage(thumbnail, paths.thumbnailPath).finally(() => thumbnail.release());
-        return { status: 'saved', image: { ...paths, imageSize } };
-      } finally {
-        image.release();
-      }
+      return { status: 'saved', image: await writeImageFiles(scanId, image).finally(() => image.release()) };
     },
     // The path of the iOS document directory can change with an app update.
     resolveImageUri: (path) => Paths.join(Paths.document, path),
