@@ -47,6 +47,7 @@ export function createBrowserImagePicker(state: DeviceState): ImagePicker {
 
   return {
     capturePhoto: () => pickFiles(state.camera, { capture: 'environment' }),
+    recoverPhoto: () => Promise.resolve({ status: 'cancelled' }),
     pickImages: (maxImageCount) => pickFiles(state.photoLibrary, { multiple: maxImageCount > 1 }),
     cropImage: ({ uri }) =>
       openCropDialog(uri).then(

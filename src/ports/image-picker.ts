@@ -17,6 +17,11 @@ export type PickResult =
 /** No function rejects. */
 export interface ImagePicker {
   capturePhoto: () => Promise<PickResult>;
+  /**
+   * Resolves, at most once, to the photo of a `capturePhoto` call during which the system ended the app, else to
+   * `cancelled`. It must precede `deleteTemporaryFiles`.
+   */
+  recoverPhoto: () => Promise<PickResult>;
   /** Not every system picker enforces `maxImageCount`, so the result can exceed it. */
   pickImages: (maxImageCount: number) => Promise<PickResult>;
   /** The result is a new temporary file with the `capturedAt` of `image`. */

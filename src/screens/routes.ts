@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { IncomingImage } from '../ports/image-picker';
 import type { ScanInput } from '../services/scans/scan-service';
 
 // React Navigation requires an implicit index signature, which an interface lacks.
@@ -23,3 +24,7 @@ export type RouteParameters = {
 };
 
 export type ScreenProps<RouteName extends keyof RouteParameters> = NativeStackScreenProps<RouteParameters, RouteName>;
+
+export function createPhotoImport(images: IncomingImage[]): RouteParameters['Processing'] {
+  return { inputs: images.map((image) => ({ source: 'photo', image })) };
+}

@@ -4,11 +4,12 @@ import type { PickResult } from '../../src/ports/image-picker';
 import type { PhonePlatform } from '../../src/ports/system';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeImagePicker, createIncomingImage } from '../fakes/fake-image-picker';
-import { createFileSystemModel } from '../library-models/file-system-model';
+import { CACHE_URI, createFileSystemModel } from '../library-models/file-system-model';
 import { createImageModel, readImageFile } from '../library-models/image-model';
 import { createPickerModel, type LibraryPhoto } from '../library-models/picker-model';
 
 const CAPTURE_TIME = '2027-02-01T21:30';
+const INTERRUPTED_PHOTO_URI = `${CACHE_URI}/react-native-image-crop-picker/image-interrupted.jpg`;
 const PHOTO: LibraryPhoto = {
   width: 1170,
   height: 2532,
@@ -30,6 +31,10 @@ function createFakeSubject() {
     cancelPicker: () => picker.state.cropResults.push({ status: 'cancelled' }),
     denyPermissions: () => (picker.state.camera.permission = picker.state.library.permission = 'denied'),
     countTemporaryFiles: () => picker.state.temporaryUris.length,
+    async interruptCapture(hasPhoto: boolean) {
+      if (hasPhoto) picker.state.interruptedPhoto = createIncomingImage({ uri: INTERRUPTED_PHOTO_URI });
+      return picker;
+    },
   };
 }
 
@@ -38,14 +43,27 @@ function createAdapterSubject(platform: PhonePlatform) {
   const { getImageSize } = createImageModel(platform, fileSystem).library;
   const { picker, state } = createPickerModel(platform, fileSystem);
   const libraries = { picker, getImageSize, fileSystem: fileSystem.library };
+  const createAdapter = () => createImagePickerAdapter(libraries, platform, createFakeClock());
+  const adapter = createAdapter();
   return {
-    picker: createImagePickerAdapter(libraries, platform, createFakeClock()),
+    picker: adapter,
     state,
     fileSystem,
     selectPhotos: (length: number) => (state.selection = Array(length).fill(PHOTO)),
     cancelPicker: () => (state.errorCode = 'E_PICKER_CANCELLED'),
     denyPermissions: () => (state.errorCode = 'E_NO_LIBRARY_PERMISSION'),
     countTemporaryFiles: () => fileSystem.state.files.size,
+    /** Opens a camera whose result never arrives, and resolves to the picker of the next launch. */
+    async interruptCapture(hasPhoto: boolean) {
+      await new Promise<void>((resolve) => {
+        jest.spyOn(picker, 'openCamera').mockImplementationOnce(() => {
+          resolve(fileSystem.addFile(INTERRUPTED_PHOTO_URI, hasPhoto ? JSON.stringify(PHOTO) : ''));
+          return new Promise(() => undefined);
+        });
+        void adapter.capturePhoto();
+      });
+      return createAdapter();
+    },
   };
 }
 
@@ -100,6 +118,41 @@ describe.each([
     expect(countTemporaryFiles()).toBe(2);
     await picker.deleteTemporaryFiles();
     expect(countTemporaryFiles()).toBe(0);
+  });
+});
+
+describe.each([
+  { name: 'fake', createSubject: createFakeSubject },
+  { name: 'Android adapter', createSubject: () => createAdapterSubject('android') },
+])('ImagePicker contract after the system ended the app: $name', ({ createSubject }) => {
+  test('recoverPhoto returns the photo of the interrupted capture once, and not an earlier photo', async () => {
+    const subject = createSubject();
+    subject.selectPhotos(1);
+    await subject.picker.capturePhoto();
+    const picker = await subject.interruptCapture(true);
+    expect(await Promise.all([picker.recoverPhoto(), picker.recoverPhoto()])).toMatchObject([
+      { status: 'picked', images: [{ uri: INTERRUPTED_PHOTO_URI }] },
+      { status: 'cancelled' },
+    ]);
+  });
+
+  test('recoverPhoto resolves to cancelled when the camera wrote no photo', async () => {
+    const picker = await createSubject().interruptCapture(false);
+    expect(await picker.recoverPhoto()).toEqual({ status: 'cancelled' });
+  });
+});
+
+describe('image picker adapter with the Android camera', () => {
+  test('recoverPhoto ignores a capture that its own process still awaits', async () => {
+    const { picker, interruptCapture } = createAdapterSubject('android');
+    await interruptCapture(true);
+    expect(await picker.recoverPhoto()).toEqual({ status: 'cancelled' });
+  });
+
+  test('the camera opens when the capture cannot be recorded', async () => {
+    const { picker, fileSystem } = createAdapterSubject('android');
+    jest.spyOn(fileSystem.library.File.prototype, 'write').mockRejectedValue(new Error('ENOSPC'));
+    expect(getImages(await picker.capturePhoto())).toHaveLength(1);
   });
 });
 

@@ -8,6 +8,8 @@ interface ImagePickerState {
   pickResults: PickResult[];
   /** Queue for `cropImage`. When it is empty, the crop succeeds. */
   cropResults: PickResult[];
+  /** The photo that the camera wrote after the system had ended the app. */
+  interruptedPhoto: IncomingImage | null;
   /** URIs that the picker has returned and `deleteTemporaryFiles` has not deleted. */
   temporaryUris: string[];
 }
@@ -28,6 +30,7 @@ export function createImagePickerState(overrides: Partial<ImagePickerState> = {}
     library: createPermissionGateState(),
     pickResults: [],
     cropResults: [],
+    interruptedPhoto: null,
     temporaryUris: [],
     ...overrides,
   };
@@ -48,12 +51,18 @@ export function createFakeImagePicker(state = createImagePickerState()): FakeIma
   return {
     state,
     capturePhoto: () => takePickResult(state.camera),
+    async recoverPhoto() {
+      const image = state.interruptedPhoto;
+      state.interruptedPhoto = null;
+      return recordTemporaryFiles(image ? { status: 'picked', images: [image] } : { status: 'cancelled' });
+    },
     pickImages: () => takePickResult(state.library),
     cropImage: async (image) =>
       recordTemporaryFiles(
         state.cropResults.shift() ?? { status: 'picked', images: [{ ...image, uri: `${image.uri}.cropped.jpg` }] },
       ),
     async deleteTemporaryFiles() {
+      state.interruptedPhoto = null;
       state.temporaryUris = [];
     },
     queueImages: (images) => void state.pickResults.push({ status: 'picked', images }),

@@ -78,6 +78,11 @@ export function createFileSystemModel(platform: PhonePlatform): FileSystemModel 
       return files.get(this.uri)?.length ?? 0;
     }
 
+    textSync(): string {
+      assertExists(this.uri);
+      return files.get(this.uri) ?? '';
+    }
+
     async write(content: string): Promise<void> {
       writeFile(this.uri, content);
     }

@@ -20,6 +20,21 @@ import { CONCERT_BLOCKS, createPhotoInput } from '../support/scan-inputs';
 const SHARED_TEXT = { images: [], texts: ['Choir March 9 at 7 pm'] };
 
 describe('recovery', () => {
+  test('a photo that was taken while the system ended the app opens in Review, once', async () => {
+    const device = createFreshInstall();
+    const { appLifecycle, imagePicker, textRecognizer } = device.adapters;
+    imagePicker.state.interruptedPhoto = createIncomingImage();
+    textRecognizer.state.results.push(CONCERT_BLOCKS);
+
+    await renderApp(device);
+    expect(await screen.findByRole('button', { name: /^Save / })).toBeVisible();
+    await emitDeviceEvent(appLifecycle.enterForeground);
+    await pressButton('Back');
+
+    expect(listHistoryLabels()).toHaveLength(1);
+    expect(imagePicker.state.temporaryUris).toEqual([]);
+  });
+
   test('a corrupt database is explained and left unchanged', async () => {
     const file = createDatabaseFile();
     const content = 'not a database'.repeat(100);

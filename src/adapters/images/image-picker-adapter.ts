@@ -3,6 +3,7 @@ import type { Image as PickedImage, ImageCropPicker } from 'react-native-image-c
 import { findCaptureTime } from './capture-time';
 import { getStoredImageSize } from './image-format';
 import type { ImageLibrary } from './image-store-adapter';
+import { createPendingCapture } from './pending-capture';
 import { convertToLocalDateTime } from '../../domain/event-timing';
 import { MILLISECONDS_PER_SECOND } from '../../domain/time';
 import { getString } from '../../i18n/get-string';
@@ -31,7 +32,8 @@ function convertToFileUri(path: string): string {
 
 async function runPicker(pickImages: () => Promise<IncomingImage[]>): Promise<PickResult> {
   try {
-    return { status: 'picked', images: await pickImages() };
+    const images = await pickImages();
+    return images.length > 0 ? { status: 'picked', images } : { status: 'cancelled' };
   } catch (error) {
     const errorCode = getErrorCode(error);
     if (errorCode === 'E_PICKER_CANCELLED') return { status: 'cancelled' };
@@ -44,6 +46,9 @@ export function createImagePickerAdapter(
   platform: PhonePlatform,
   clock: Clock,
 ): ImagePicker {
+  const androidDirectory = new fileSystem.Directory(fileSystem.Paths.cache, ANDROID_DIRECTORY_NAME);
+  const pendingCapture = createPendingCapture(fileSystem, androidDirectory);
+
   function convertToIncomingImage(item: SelectionItem): IncomingImage {
     // The image store reports an empty URI as undecodable, which leaves the other items unaffected.
     if (!item?.path) return { uri: '', byteCount: null, capturedAt: null };
@@ -58,10 +63,19 @@ export function createImagePickerAdapter(
     };
   }
 
+  /** Cropping is a separate call: on iOS, cancelling the cropper of `openCamera` never settles its promise. */
+  async function openCamera(): Promise<IncomingImage[]> {
+    return [convertToIncomingImage(await picker.openCamera({ mediaType: 'photo' }))];
+  }
+
   return {
-    // Cropping is a separate call: on iOS, cancelling the cropper of `openCamera` never settles its promise.
-    capturePhoto: () =>
-      runPicker(async () => [convertToIncomingImage(await picker.openCamera({ mediaType: 'photo' }))]),
+    // On iOS, the camera runs in this app's process.
+    capturePhoto: () => runPicker(() => (platform === 'ios' ? openCamera() : pendingCapture.trackCapture(openCamera))),
+    recoverPhoto: () =>
+      runPicker(async () => {
+        const file = await pendingCapture.takeInterruptedPhoto();
+        return file === null ? [] : [{ uri: file.uri, byteCount: file.size, capturedAt: null }];
+      }),
     pickImages: (maxFiles) =>
       runPicker(async () => {
         const includeExif = platform === 'android';
@@ -85,7 +99,7 @@ export function createImagePickerAdapter(
     async deleteTemporaryFiles() {
       // Through Android 10, `clean` prompts for the storage permission.
       if (platform === 'ios') await picker.clean();
-      else deleteIfExists(new fileSystem.Directory(fileSystem.Paths.cache, ANDROID_DIRECTORY_NAME));
+      else deleteIfExists(androidDirectory);
     },
   };
 }

@@ -11,7 +11,7 @@ import { SwitchRow } from '../../ui/components/switch-row';
 import { Text } from '../../ui/components/text';
 import { useServices } from '../../ui/state/services-context';
 import { useOpenSettingsAction } from '../../ui/state/use-open-settings-action';
-import type { ScreenProps } from '../routes';
+import { createPhotoImport, type ScreenProps } from '../routes';
 
 export function CaptureSourceScreen({ navigation }: ScreenProps<'CaptureSource'>): ReactElement {
   const { device } = useServices();
@@ -19,8 +19,7 @@ export function CaptureSourceScreen({ navigation }: ScreenProps<'CaptureSource'>
   const picker = useMutation({
     mutationFn: (origin: ImageOrigin) => pickImages(device.imagePicker, origin, shouldCrop),
     onSuccess: (result) => {
-      if (result.status !== 'picked') return;
-      navigation.replace('Processing', { inputs: result.images.map((image) => ({ source: 'photo', image })) });
+      if (result.status === 'picked') navigation.replace('Processing', createPhotoImport(result.images));
     },
   });
   const settingsAction = useOpenSettingsAction(picker.reset);

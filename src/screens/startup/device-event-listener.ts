@@ -7,7 +7,7 @@ import { useShowSnackbar } from '../../ui/snackbar';
 import { useRefreshQueries } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';
 import { useServiceMutation } from '../../ui/state/use-service-mutation';
-import type { RouteParameters } from '../routes';
+import { createPhotoImport, type RouteParameters } from '../routes';
 
 type NavigationRef = NavigationContainerRef<RouteParameters>;
 
@@ -28,15 +28,21 @@ function openRoute<Name extends keyof RouteParameters>(
   navigationRef.dispatch(isTransient ? StackActions.replace(name, parameters) : StackActions.push(name, parameters));
 }
 
-/** Handles launch, foreground, incoming shares and notification taps. Mounts once the navigator is ready. */
+/** Handles launch, foreground, shares, notification taps and an interrupted camera. Mounts once the navigator is ready. */
 export function DeviceEventListener({ navigationRef }: { navigationRef: NavigationRef }): null {
   const { device, lifecycle, scans } = useServices();
   const refreshQueries = useRefreshQueries();
   const showSnackbar = useShowSnackbar();
 
+  async function openRecoveredPhoto(): Promise<void> {
+    const result = await device.imagePicker.recoverPhoto();
+    if (result.status === 'picked') openRoute(navigationRef, 'Processing', createPhotoImport(result.images));
+  }
+
+  // Reconciliation deletes the picker's files, so recovery precedes it.
   // The first refresh rechecks permissions and lets Home load first. A failed run repeats on the next foreground.
   const { mutate: reconcileState } = useMutation({
-    mutationFn: () => refreshQueries().then(lifecycle.reconcileState),
+    mutationFn: () => Promise.all([openRecoveredPhoto(), refreshQueries()]).then(lifecycle.reconcileState),
     onSuccess: ({ discardedScanCount: count }) => {
       if (count > 0) showSnackbar({ message: getString('processing.discarded', { count }) });
     },

@@ -40,6 +40,7 @@ export function createPickerFiles(imagePicker: ImagePicker): PickerFiles {
   return {
     imagePicker: {
       capturePhoto: () => trackPick(imagePicker.capturePhoto),
+      recoverPhoto: () => trackPick(imagePicker.recoverPhoto),
       pickImages: (maxImageCount) => trackPick(() => imagePicker.pickImages(maxImageCount)),
       cropImage: (image) => trackPick(() => imagePicker.cropImage(image), latestPickUris),
     },
