@@ -13,6 +13,7 @@ import { createShareInboxState } from '../test/fakes/fake-share-inbox';
 import { createSpeechRecognizerState, type SpeechRecognizerState } from '../test/fakes/fake-speech-recognizer';
 
 const STORAGE_KEY = 'device-state';
+const WRITE_INTERVAL_MILLISECONDS = 500;
 const WORD_INTERVAL_MILLISECONDS = 200;
 
 /** The state of every fake. */
@@ -45,10 +46,19 @@ function createInitialState(): DeviceState {
   };
 }
 
-/** Returns an observable state whose every mutation is written to `localStorage`. */
+/** Returns an observable state that is written to `localStorage` shortly after a mutation, or on unload. */
 export function loadDeviceState(): DeviceState {
   const storedState = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DeviceState>;
   const state = proxy({ ...createInitialState(), ...storedState });
-  subscribe(state, () => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
+  let writeTimer: number | null = null;
+
+  function flushState(): void {
+    if (writeTimer === null) return;
+    writeTimer = null;
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  }
+
+  subscribe(state, () => (writeTimer ??= window.setTimeout(flushState, WRITE_INTERVAL_MILLISECONDS)));
+  window.addEventListener('pagehide', flushState);
   return state;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { ListSection, type DeviceProps } from './panel-section';
@@ -25,30 +25,37 @@ function describeEntry({ allDay, start, end, location, recurrence, alarmMinutes,
 }
 
 /** Its buttons act as the calendar app does, then return to this app. */
-export function CalendarSection({ device: { calendar, appLifecycle } }: DeviceProps): ReactElement {
-  const entries = useSnapshot(calendar.state).entries as CalendarEntry[];
+const EntryItem = memo(function EntryItem({ device, entry }: DeviceProps & { entry: CalendarEntry }): ReactElement {
+  const { calendar, appLifecycle } = device;
 
-  function renameEntry({ id, title }: CalendarEntry): void {
-    calendar.editEntry(id, { title: window.prompt('Title', title) ?? title });
+  function renameEntry(): void {
+    calendar.editEntry(entry.id, { title: window.prompt('Title', entry.title) ?? entry.title });
     appLifecycle.enterForeground();
   }
 
-  function removeEntry({ id }: CalendarEntry): void {
-    calendar.removeEntry(id);
+  function removeEntry(): void {
+    calendar.removeEntry(entry.id);
     appLifecycle.enterForeground();
   }
 
   return (
+    <li>
+      <div>
+        {entry.title}
+        <small>{describeEntry(entry)}</small>
+      </div>
+      <button onClick={renameEntry}>Rename</button>
+      <button onClick={removeEntry}>Erase</button>
+    </li>
+  );
+});
+
+export function CalendarSection({ device }: DeviceProps): ReactElement {
+  const entries = useSnapshot(device.calendar.state).entries as CalendarEntry[];
+  return (
     <ListSection title="Calendar entries">
       {entries.map((entry) => (
-        <li key={entry.id}>
-          <div>
-            {entry.title}
-            <small>{describeEntry(entry)}</small>
-          </div>
-          <button onClick={() => renameEntry(entry)}>Rename</button>
-          <button onClick={() => removeEntry(entry)}>Erase</button>
-        </li>
+        <EntryItem key={entry.id} device={device} entry={entry} />
       ))}
     </ListSection>
   );

@@ -10,6 +10,15 @@ export function getPanelContainer(): HTMLElement {
   return container;
 }
 
+export function isPanelVisible(): boolean {
+  return getPanelContainer().matches(':not([popover]), :popover-open');
+}
+
+export function subscribeToPanelVisibility(listener: () => void): () => void {
+  getPanelContainer().addEventListener('toggle', listener);
+  return () => getPanelContainer().removeEventListener('toggle', listener);
+}
+
 function togglePanel(isVisible: boolean): void {
   const container = getPanelContainer();
   if (container.popover) container.togglePopover(isVisible);

@@ -1,5 +1,6 @@
+import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EventRow } from './event-row';
 import { ScanActions } from './scan-actions';
@@ -14,6 +15,8 @@ import { DeletedScanScreen } from '../../ui/scans/deleted-scan-screen';
 import { useCalendarAccessQuery, useScanDetailQuery } from '../../ui/state/queries';
 import { SPACING } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
+
+const ESTIMATED_ROW_HEIGHT = 84;
 
 function NextStepButton({
   navigation,
@@ -50,22 +53,24 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
   const sectionProps = { ...detail, navigation, isCalendarBlocked };
   return (
     <Screen header={<Header title={title} />} footer={<NextStepButton navigation={navigation} {...detail} />}>
-      <FlatList
+      <LegendList
         data={detail.drafts}
         keyExtractor={(draft) => draft.id}
         renderItem={({ item }) => (
           <EventRow draft={item} onPress={() => navigation.navigate('EventDetail', { draftId: item.id })} />
         )}
-        // On Android, clipping prevents text selection.
-        removeClippedSubviews={false}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ListHeaderComponent={<ScanOverview {...sectionProps} />}
         ListFooterComponent={<ScanActions {...sectionProps} />}
         contentContainerStyle={styles.content}
+        style={styles.list}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { paddingHorizontal: SPACING.large },
 });
