@@ -1,4 +1,12 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { getString } from '../i18n/get-string';
@@ -14,7 +22,7 @@ interface SnackbarContent {
 }
 
 /** Replaces the current snackbar and announces the message. `null` dismisses it. */
-type ShowSnackbar = (content: SnackbarContent | null) => void;
+type ShowSnackbar = (content: SetStateAction<SnackbarContent | null>) => void;
 
 const MESSAGE_TIMEOUT_MILLISECONDS = 6000;
 const ACTION_TIMEOUT_MILLISECONDS = 10_000;

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 
-import { createEvidence, createPhotoScan, openReview, selectDate, toggleCheckbox } from './review-fixture';
+import { createPhotoScan, openReview, selectDate, toggleCheckbox } from './review-fixture';
 import { changeText, getButton, getHighlightedText, pressButton } from '../support/app-actions';
-import { createTiming } from '../support/event-factories';
+import { createEvidence, createTiming } from '../support/event-factories';
 import { advanceTimers, emitDeviceEvent } from '../support/render-app';
 
 const POSTER_SCAN = createPhotoScan([

@@ -2,25 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
 
 import type { EventDraft } from '../../src/domain/event-draft';
-import type { DraftEvidence, DraftField } from '../../src/domain/field-evidence';
 import type { Scan } from '../../src/domain/scan';
 import { createDeviceCalendar } from '../fakes/fake-calendar';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
 import { changeText, pressButton, pressElement, selectChoice } from '../support/app-actions';
 import type { TestServices } from '../support/create-test-services';
-import { createTestDraft } from '../support/event-factories';
 import { createTestDevice, renderApp } from '../support/render-app';
 import { storeScan } from '../support/store-scan';
-
-/** Returns draft overrides with the given evidence. A field with a reason gets a low confidence. */
-export function createEvidence(overrides: { [Field in DraftField]?: Partial<DraftEvidence[Field]> }) {
-  const { evidence, confidence } = createTestDraft();
-  for (const field of Object.keys(overrides) as DraftField[]) {
-    Object.assign(evidence, { [field]: { ...evidence[field], ...overrides[field] } });
-    confidence[field] = overrides[field]?.reason ? 0.5 : 0.9;
-  }
-  return { evidence, confidence };
-}
 
 export function createPhotoScan(lines: string[]): Partial<Scan> {
   const image = { imagePath: 'photo.jpg', thumbnailPath: 'thumbnail.jpg', imageSize: { width: 1200, height: 1600 } };

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createEvidence, openReview, selectDate, toggleCheckbox } from './review-fixture';
+import { openReview, selectDate, toggleCheckbox } from './review-fixture';
 import { createRecurrence } from '../../src/domain/recurrence';
 import { getButton, pressButton } from '../support/app-actions';
-import { createTiming } from '../support/event-factories';
+import { createEvidence, createTiming } from '../support/event-factories';
 
 const WEDNESDAY_RULE = createRecurrence('weekly', { weekdays: [3] });
 const TIMETABLE = [

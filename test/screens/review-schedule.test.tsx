@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { addWorkCalendar, createEvidence, createGames, getHeading, openReview, toggleCheckbox } from './review-fixture';
+import { addWorkCalendar, createGames, getHeading, openReview, toggleCheckbox } from './review-fixture';
 import { changeText, getButton, pressButton, selectChoice } from '../support/app-actions';
-import { createTiming } from '../support/event-factories';
+import { createEvidence, createTiming } from '../support/event-factories';
 import { createTestDevice, emitDeviceEvent } from '../support/render-app';
 
 const UNCERTAIN_SCHEDULE = [

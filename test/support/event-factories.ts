@@ -1,5 +1,6 @@
 import type { EventDraft } from '../../src/domain/event-draft';
 import { convertToEventTiming } from '../../src/domain/event-timing';
+import type { DraftEvidence, DraftField } from '../../src/domain/field-evidence';
 import type { Scan } from '../../src/domain/scan';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createBlankDraft } from '../../src/services/drafts/draft-factory';
@@ -29,6 +30,16 @@ export function createTestScan(overrides: Partial<Scan> = {}): Scan {
 export function createTestDraft(overrides: Partial<EventDraft> = {}): EventDraft {
   const origin = { id: 'draft', scanId: 'scan', timeZone: TIME_ZONE };
   return { ...createBlankDraft(origin, CURRENT_TIME, DEFAULT_SETTINGS), title: 'Dentist', ...overrides };
+}
+
+/** Returns draft overrides with the given evidence. A field with a reason gets a low confidence. */
+export function createEvidence(overrides: { [Field in DraftField]?: Partial<DraftEvidence[Field]> }) {
+  const { evidence, confidence } = createTestDraft();
+  for (const field of Object.keys(overrides) as DraftField[]) {
+    Object.assign(evidence, { [field]: { ...evidence[field], ...overrides[field] } });
+    confidence[field] = overrides[field]?.reason ? 0.5 : 0.9;
+  }
+  return { evidence, confidence };
 }
 
 /** Arguments are wall-clock values in the fake clock's zone. Dates without a time make an all-day timing. */

@@ -12,6 +12,7 @@ export const event = {
   deleteFailed: "Couldn't finish deleting.",
   statedTime: 'Listed as {{time}}',
   calendar: 'Calendar',
+  noCalendars: 'This phone has no calendar yet. One is created when you first save an event.',
   calendarDenied: 'Calendar access is off. Turn it on in Settings to save, change or delete calendar events.',
 } as const;
 

@@ -23,7 +23,6 @@ export const review = {
   quotation: '“{{text}}”',
   endNextDay: 'End the next day',
   defaultCalendar: 'Default calendar',
-  noCalendars: 'This phone has no calendar yet. One will be created when you save.',
   recurrenceLimited: "This phone's calendar needs a last day for this repeat",
 
   datePicker: {
@@ -83,6 +82,17 @@ export const review = {
     text: 'The text says {{statedWeekday}}, but this date is a {{weekday}}',
   },
 
+  corrections: {
+    text_one: 'Do the same for {{count}} other event',
+    text_other: 'Do the same for {{count}} other events',
+    value_one: 'Use {{value}} for {{count}} other event',
+    value_other: 'Use {{value}} for {{count}} other events',
+    duration_one: 'Use this length for {{count}} other event',
+    duration_other: 'Use this length for {{count}} other events',
+    applied_one: '{{count}} event changed',
+    applied_other: '{{count}} events changed',
+  },
+
   conflicts: {
     duplicate: 'Already in your calendar',
     overlap: 'Overlaps “{{title}}”',
@@ -132,7 +142,6 @@ export const review = {
     saveAll_other: 'Save all {{count}}',
     saveSome: 'Save {{saveCount}}, check {{uncertainCount}}',
     checkFirst: 'Check first',
-    moreEvents: 'and {{count}} more',
   },
 
   bulk: {
@@ -166,7 +175,6 @@ export const review = {
   },
 
   source: {
-    enlargePhoto: 'Enlarge photo',
     viewPhoto: 'View photo',
     viewText: 'View original text',
     originalText: 'Original text',
@@ -185,8 +193,6 @@ export const review = {
     pickedWords: 'Picked words',
     showList: 'Show as list',
     showPhoto: 'Show photo',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
     confirm: {
       title: 'Use as title',
       locationName: 'Use as location name',

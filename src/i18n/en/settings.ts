@@ -3,7 +3,6 @@ export const settings = {
   newEvents: 'For new events',
   calendar: 'Default calendar',
   calendarUndecided: 'Chosen when you first save',
-  noCalendars: 'This phone has no calendar yet. One is created when you first save an event.',
   duration: 'Default duration',
   durationHint: 'Used when no end time is given.',
   minutes: '{{count}} minutes',

@@ -1,25 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useVoiceSearch } from './use-voice-search';
 import { getString } from '../../i18n/get-string';
-import type { RecordingResult } from '../../services/speech/speech-service';
 import { Icon } from '../../ui/components/icon';
 import { IconButton } from '../../ui/components/icon-button';
 import { Surface } from '../../ui/components/surface';
 import { TextInput } from '../../ui/components/text-input';
-import { Dialog } from '../../ui/dialogs/dialog';
-import { useRecorder } from '../../ui/speech/use-recorder';
-import { type SpeechProblemProps, useSpeechProblem } from '../../ui/speech/use-speech-problem';
 import { RADIUS, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
-
-interface VoiceSearchDialogProps extends SpeechProblemProps {
-  onDismiss: () => void;
-}
-
-function VoiceSearchDialog({ onDismiss, ...problemProps }: VoiceSearchDialogProps): ReactElement {
-  return <Dialog {...useSpeechProblem(problemProps)} onDismiss={onDismiss} />;
-}
 
 interface SearchFieldProps {
   query: string;
@@ -28,27 +16,8 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const colors = useColors();
-  const navigation = useNavigation();
-  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
-  const { status, startRecording, stopRecording } = useRecorder();
-  const [problemStatus, setProblemStatus] = useState<RecordingResult['status'] | null>(null);
-  const isRecording = status !== 'idle';
-
-  function applyRecordingResult(result: RecordingResult): void {
-    if ('transcript' in result && result.transcript.trim() !== '') onChangeQuery(result.transcript);
-    else if (navigation.isFocused()) setProblemStatus(result.status);
-  }
-
-  function startVoiceSearch(): void {
-    setProblemStatus(null);
-    startRecording({ onTranscript: onChangeQuery, onResult: applyRecordingResult });
-  }
-
-  function focusInput(): void {
-    setProblemStatus(null);
-    inputRef.current?.focus();
-  }
-
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const { isRecording, toggleRecording, dialog } = useVoiceSearch(onChangeQuery, () => inputRef.current?.focus());
   return (
     <Surface style={[styles.field, isRecording && { backgroundColor: colors.primaryContainer }]}>
       <Icon name="magnify" />
@@ -76,16 +45,9 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         icon={isRecording ? 'stop-circle' : 'microphone-outline'}
         color={isRecording ? 'primary' : 'secondaryText'}
         label={getString(isRecording ? 'home.stopListening' : 'home.voiceSearch')}
-        onPress={isRecording ? stopRecording : startVoiceSearch}
+        onPress={toggleRecording}
       />
-      {problemStatus && (
-        <VoiceSearchDialog
-          status={problemStatus}
-          onRetry={startVoiceSearch}
-          onType={focusInput}
-          onDismiss={() => setProblemStatus(null)}
-        />
-      )}
+      {dialog}
     </Surface>
   );
 }

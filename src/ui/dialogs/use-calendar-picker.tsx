@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { getString } from '../../../i18n/get-string';
-import type { DeviceCalendar } from '../../../ports/calendar';
-import { CalendarDialog } from '../../../ui/dialogs/calendar-dialog';
-import { useShowSnackbar } from '../../../ui/snackbar';
-import { useCalendarAccessQuery } from '../../../ui/state/queries';
-import { useServices } from '../../../ui/state/services-context';
-import { useServiceMutation } from '../../../ui/state/use-service-mutation';
+import { CalendarDialog } from './calendar-dialog';
+import { getString } from '../../i18n/get-string';
+import { useShowSnackbar } from '../snackbar';
+import { useServices } from '../state/services-context';
+import { useServiceMutation } from '../state/use-service-mutation';
 
 interface CalendarPicker {
   /** Asks for calendar access first where it is undetermined. */
@@ -14,15 +12,10 @@ interface CalendarPicker {
   dialog: ReactElement | null;
 }
 
-/** Returns the calendar that receives a draft with `calendarId`, or `undefined` while that is unknown. */
-export function useDestinationCalendar(calendarId: string | null): DeviceCalendar | undefined {
-  const access = useCalendarAccessQuery().data;
-  return access?.calendars.find(({ id }) => id === (calendarId ?? access.defaultCalendarId));
-}
-
 export function useCalendarPicker(
   selectedId: string | undefined,
   onSelect: (calendarId: string) => void,
+  title?: string,
 ): CalendarPicker {
   const { sync } = useServices();
   const showSnackbar = useShowSnackbar();
@@ -38,8 +31,9 @@ export function useCalendarPicker(
     dialog:
       access?.permission === 'granted' ? (
         <CalendarDialog
+          title={title}
           calendars={access.calendars}
-          message={access.calendars.length === 0 ? getString('review.noCalendars') : undefined}
+          message={access.calendars.length === 0 ? getString('event.noCalendars') : undefined}
           selectedValue={selectedId}
           onSelect={onSelect}
           onDismiss={reset}

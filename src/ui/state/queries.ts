@@ -5,6 +5,7 @@ import { useServices } from './services-context';
 import type { EventDraft } from '../../domain/event-draft';
 import type { Settings } from '../../domain/settings';
 import { type FormatContext, getFormatContext } from '../../i18n/format-context';
+import type { DeviceCalendar } from '../../ports/calendar';
 import type { ScanDetail } from '../../services/scans/scan-service';
 import type { CalendarAccess } from '../../services/sync/sync-service';
 
@@ -26,6 +27,12 @@ export function useSettingsQuery(): UseQueryResult<Settings> {
 export function useCalendarAccessQuery(): UseQueryResult<CalendarAccess> {
   const { sync } = useServices();
   return useQuery({ queryKey: ['calendarAccess'], queryFn: () => sync.getCalendarAccess() });
+}
+
+/** Returns the calendar that receives a draft with `calendarId`, or `undefined` while that is unknown. */
+export function useDestinationCalendar(calendarId: string | null): DeviceCalendar | undefined {
+  const access = useCalendarAccessQuery().data;
+  return access?.calendars.find(({ id }) => id === (calendarId ?? access.defaultCalendarId));
 }
 
 /** Returns the device's locale, zone and date. The reference is stable until a refresh finds a changed value. */

@@ -23,8 +23,12 @@ export function BulkLastDayDialog({ drafts, onDismiss }: BulkLastDayDialogProps)
   const seriesDrafts = drafts.map((draft) => getCurrentDraft(state, draft)).filter(isSeries);
 
   function applyLastDay(lastDay: LocalDate): void {
-    for (const draft of seriesDrafts)
-      state.changeDrafts([draft], { recurrence: changeLastDay(draft.recurrence, lastDay) });
+    state.applyEdits(
+      seriesDrafts.map((draft) => ({
+        drafts: [draft],
+        changes: { recurrence: changeLastDay(draft.recurrence, lastDay) },
+      })),
+    );
   }
 
   return <LastDayDialog schedules={seriesDrafts} onSelect={applyLastDay} onDismiss={onDismiss} />;

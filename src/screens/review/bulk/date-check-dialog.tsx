@@ -57,9 +57,7 @@ export function DateCheckDialog({
           </EventSummary>
         ))}
         {uncertainCount > MAX_LISTED_DRAFTS && (
-          <Text color="secondaryText">
-            {getString('review.dateCheck.moreEvents', { count: uncertainCount - MAX_LISTED_DRAFTS })}
-          </Text>
+          <Text color="secondaryText">{getString('event.more', { count: uncertainCount - MAX_LISTED_DRAFTS })}</Text>
         )}
       </View>
     </Dialog>

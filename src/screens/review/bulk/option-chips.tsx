@@ -7,9 +7,9 @@ import { formatReminder } from '../../../i18n/format-reminder';
 import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { ReminderDialog } from '../../../ui/dialogs/reminder-dialog';
-import { useCalendarAccessQuery, useFormatContext } from '../../../ui/state/queries';
+import { useCalendarPicker } from '../../../ui/dialogs/use-calendar-picker';
+import { useCalendarAccessQuery, useDestinationCalendar, useFormatContext } from '../../../ui/state/queries';
 import { findSharedValue } from '../arrays';
-import { useCalendarPicker, useDestinationCalendar } from '../dialogs/use-calendar-picker';
 import { useDraftsValue, useReview } from '../state/review-context';
 
 interface BulkChipProps {

@@ -24,7 +24,11 @@ export function TimetablePrompt(): ReactElement {
 
   /** Writing an unchanged rule stores it as confirmed. */
   function confirmRules(): void {
-    for (const draft of listUnboundedDrafts()) store.getState().changeDrafts([draft], { recurrence: draft.recurrence });
+    const edits = listUnboundedDrafts().map((draft) => ({
+      drafts: [draft],
+      changes: { recurrence: draft.recurrence },
+    }));
+    store.getState().applyEdits(edits);
   }
 
   return (

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { FieldProps } from './field-frame';
 import { OptionRow } from './option-row';
 import { getString } from '../../../i18n/get-string';
+import { useCalendarPicker } from '../../../ui/dialogs/use-calendar-picker';
 import { CalendarSwatch } from '../../../ui/events/calendar-swatch';
-import { useCalendarPicker, useDestinationCalendar } from '../dialogs/use-calendar-picker';
+import { useDestinationCalendar } from '../../../ui/state/queries';
 import { useReviewState } from '../state/review-context';
 
 export function CalendarField({ draft }: FieldProps): ReactElement {

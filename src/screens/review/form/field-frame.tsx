@@ -10,6 +10,7 @@ import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { Notice } from '../components/notice';
+import { CorrectionChips } from '../corrections/correction-chips';
 import { useFieldActions, useReview, useReviewState } from '../state/review-context';
 
 /** A one-tap correction. */
@@ -39,9 +40,10 @@ export const FIELD_TEXT_INSET = SPACING.large + 24 + SPACING.medium;
  */
 export function FieldFrame({ draft, field, error, suggestions, children }: FieldFrameProps): ReactElement {
   const colors = useColors();
+  const { scan, storedDrafts } = useReview();
   const { changeDraft, focusField } = useFieldActions(draft, field);
   const isFocused = useReviewState(({ focus }) => focus?.draftId === draft.id && focus.field === field);
-  const reason = formatReason(draft, field, useReview().scan.source, useFormatContext());
+  const reason = formatReason(draft, field, scan.source, useFormatContext());
   const errorMessage = error ? formatError(error) : null;
   const message = errorMessage ?? reason;
   const isConfident = message === null;
@@ -76,6 +78,7 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
           </View>
         </View>
       )}
+      {storedDrafts.length > 1 && <CorrectionChips draft={draft} field={field} isFocused={isFocused} />}
     </View>
   );
 }

@@ -59,7 +59,7 @@ export function LineOverlay({
       </ScrollView>
       <IconButton
         icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-        label={getString(isZoomed ? 'review.picker.zoomOut' : 'review.picker.zoomIn')}
+        label={getString(isZoomed ? 'imageViewer.zoomOut' : 'imageViewer.zoomIn')}
         onPress={() => setIsZoomed(!isZoomed)}
         style={[styles.zoomButton, { backgroundColor }]}
       />

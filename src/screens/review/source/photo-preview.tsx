@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { HighlightBox } from './highlight-box';
@@ -8,11 +8,8 @@ import { listSpanBoxes, scaleBox, type TextBox } from './text-geometry';
 import type { PreviewProps } from './text-preview';
 import { useOpenPhoto } from './use-open-photo';
 import type { ImageSize } from '../../../domain/scan';
-import { getString } from '../../../i18n/get-string';
-import { Icon } from '../../../ui/components/icon';
-import { Touchable } from '../../../ui/components/touchable';
+import { PhotoButton } from '../../../ui/scans/photo-button';
 import { StoredImage } from '../../../ui/scans/stored-image';
-import { RADIUS, SPACING, useColors } from '../../../ui/theme';
 
 export interface PhotoProps {
   imagePath: string;
@@ -20,7 +17,6 @@ export interface PhotoProps {
 }
 
 interface PhotoPreviewProps extends PhotoProps, PreviewProps {
-  /** Blurred, it fills the space around a photo that does not cover the preview. */
   thumbnailPath: string;
 }
 
@@ -30,7 +26,6 @@ interface TransformedPhotoProps extends PhotoProps {
 }
 
 const HIGHLIGHT_PADDING = 3;
-const BACKDROP_BLUR_RADIUS = 24;
 
 function TransformedPhoto({
   imagePath,
@@ -61,21 +56,16 @@ export function PhotoPreview({
   contextSpans,
   ...photoProps
 }: PhotoPreviewProps): ReactElement {
-  const backgroundColor = useColors().surface;
   const openPhoto = useOpenPhoto();
   const [viewport, setViewport] = useState<ImageSize | null>(null);
   const highlightedBoxes = listSpanBoxes(lines, highlightedSpans);
   const targetBoxes = highlightedBoxes.length > 0 ? highlightedBoxes : listSpanBoxes(lines, contextSpans);
   return (
-    <Touchable
-      aria-label={getString('review.source.enlargePhoto')}
+    <PhotoButton
+      thumbnailPath={thumbnailPath}
       onPress={openPhoto}
       onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
-      style={styles.fill}
     >
-      <View aria-hidden style={styles.backdrop}>
-        <StoredImage path={thumbnailPath} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.fill} />
-      </View>
       {viewport !== null && viewport.width > 0 && (
         <TransformedPhoto
           {...photoProps}
@@ -83,22 +73,10 @@ export function PhotoPreview({
           highlightedBoxes={highlightedBoxes}
         />
       )}
-      <View style={[styles.expandIcon, { backgroundColor }]}>
-        <Icon name="arrow-expand" color="text" size={16} />
-      </View>
-    </Touchable>
+    </PhotoButton>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  backdrop: { position: 'absolute', inset: -3 * BACKDROP_BLUR_RADIUS },
   photo: { position: 'absolute', left: 0, top: 0 },
-  expandIcon: {
-    position: 'absolute',
-    right: SPACING.small,
-    bottom: SPACING.small,
-    padding: 6,
-    borderRadius: RADIUS.pill,
-  },
 });

@@ -14,6 +14,11 @@ export interface ReviewFocus {
   field: DraftField | null;
 }
 
+export interface DraftEdit {
+  drafts: EventDraft[];
+  changes: Partial<EventContent>;
+}
+
 export interface ReviewState {
   /** Drafts that were edited on this screen, by id. They take precedence over the stored drafts, which lag behind. */
   editedDrafts: Record<string, EventDraft>;
@@ -26,7 +31,9 @@ export interface ReviewState {
   saveProgress: { completedCount: number; totalCount: number } | null;
   /** Drafts whose uncertain dates a batch save has already asked about. */
   promptedIds: string[];
-  /** Applies `changes` at once and persists them in the background. */
+  /** Applies `edits` at once and persists them in the background. */
+  applyEdits: (edits: DraftEdit[]) => void;
+  /** `applyEdits` for one edit. */
   changeDrafts: (drafts: EventDraft[], changes: Partial<EventContent>) => void;
   /** Retries failed writes. Resolves to `true` when every edit is persisted. */
   flushWrites: () => Promise<boolean>;
@@ -56,16 +63,19 @@ export function createReviewStore(draftService: DraftService, initialDrafts: Eve
     saveProgress: null,
     promptedIds: [],
 
-    changeDrafts(drafts, changes) {
-      const state = getState();
-      const editedDrafts = { ...state.editedDrafts };
-      for (const draft of drafts) {
-        editedDrafts[draft.id] = applyUnsavedEdits(applyDraftChanges(getCurrentDraft(state, draft), changes));
+    applyEdits(edits) {
+      const state = { ...getState(), editedDrafts: { ...getState().editedDrafts } };
+      for (const { drafts, changes } of edits) {
+        for (const draft of drafts) {
+          state.editedDrafts[draft.id] = applyUnsavedEdits(applyDraftChanges(getCurrentDraft(state, draft), changes));
+        }
+        writer.enqueueWrite({ draftIds: drafts.map((draft) => draft.id), changes });
       }
-      setState({ editedDrafts });
-      writer.enqueueWrite({ draftIds: drafts.map((draft) => draft.id), changes });
+      setState(state);
       void state.flushWrites();
     },
+
+    changeDrafts: (drafts, changes) => getState().applyEdits([{ drafts, changes }]),
 
     async flushWrites() {
       const isPersisted = await writer.flushWrites();

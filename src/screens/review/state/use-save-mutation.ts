@@ -44,6 +44,8 @@ export function useSaveMutation(store: ReviewStore): SaveMutation {
 
   async function saveDrafts(request: SaveRequest): Promise<SaveOutcome> {
     Keyboard.dismiss();
+    // An Undo action must not change a draft while it is being saved.
+    showSnackbar(null);
     store.setState({ saveProgress: null });
     if (!(await store.getState().flushWrites())) return { status: 'write-failed' };
     if (request.defaultCalendarId) await settings.updateSettings({ defaultCalendarId: request.defaultCalendarId });
