@@ -2,12 +2,8 @@ import { flagMisreadEntries } from './assessment/flag-misread-entries';
 import { hasText, hasTime } from './cells/cell';
 import type { Schedule, ScheduleEntry } from './schedule-entry';
 import { assembleEvent } from '../assemble-event';
-import { classifySubject } from './text/classify-subject';
 import { describeEntries } from './text/describe-entries';
-import { describeSharedText } from './text/describe-shared-text';
-import { inheritText, shareTrailingLocation } from './text/inherit-text';
 import { isHistorical, isNonEvent, isRoster } from './text/non-events';
-import { readDescription } from './text/read-description';
 import { markAfterMidnight } from './timing/after-midnight';
 import { completeDates } from './timing/complete-dates';
 import { listCalendarDates } from './timing/day-spans';
@@ -52,17 +48,18 @@ export function createScheduleEvents(schedule: Schedule, page: Page, reference: 
       (entry) => !isNonEvent(entry, hasShifts ? 'roster' : layout) && !isHistorical(entry, reference),
     ),
   );
-  const texts = describeEntries(entries, sharedCells).map((text) => readDescription(page, text, reference.context));
-  const pageText = describeSharedText(page, schedule);
-  const subject = hasShifts ? 'shifts' : classifySubject(texts, pageText, schedule);
-  const sharedText = subject === 'showings' ? shareTrailingLocation(texts, pageText) : pageText;
+  const texts = describeEntries(
+    { layout: hasShifts ? 'roster' : layout, entries, sharedCells },
+    page,
+    reference.context,
+  );
   const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
   const meridiems = inferMeridiems(entries, layout);
   const personNames = hasShifts ? entries.map(getPersonName) : [];
   const hasSeveralPeople = new Set(personNames).size > 1;
 
   const resolvedEntries = texts.map((text) => {
-    const values = inheritText(text, sharedText, subject);
+    const { values } = text;
     const hints = { title: values.title?.text, meridiem: meridiems.get(text.entry) };
     return { text, values, timings: resolveEntry(text.entry, sharedTiming, reference, hints) };
   });

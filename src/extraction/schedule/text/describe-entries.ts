@@ -1,132 +1,104 @@
-import { rankTitleSegments, rankVenueSegments, type SegmentCandidate } from './rank-segments';
-import { describeSegment, isName, readSegment, listEntrySegments, type Segment } from './segments';
-import { getVenueRatios } from './venue-ratios';
-import { formatName } from '../../annotation/format-name';
-import { getLineSpan } from '../../annotation/line-text';
-import { hasRoom } from '../../annotation/rooms';
+import { type RankedEntry, rankTitles, selectLocation } from './assign-roles';
+import { scoreSharedTitle } from './classify-subject';
+import { describeAddress, describeNotes, describeVenue } from './describe-details';
+import { describeMatch, findOpponent, isSeason } from './describe-matches';
+import { describeSharedText } from './describe-shared-text';
+import { describeOwnTitle, describeSharedTitle } from './describe-title';
+import { readDescription } from './read-description';
+import { scoreRoles } from './score-roles';
+import { describeFragments, type Segment } from './segments';
 import type { TextValue } from '../../assemble-event';
-import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
-import { getSourceSpan } from '../../grammar/span';
+import type { TextValues } from '../../flyer/describe-flyer';
 import { joinValues } from '../../join-values';
-import { VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
-import type { Cell } from '../cells/cell';
-import type { ScheduleEntry } from '../schedule-entry';
+import type { Page } from '../../layout/page';
+import { DEFAULT_SHIFT_TITLE, formatShiftTitle } from '../../locales/en/schedule/title-templates';
+import type { ExtractionContext } from '../../types';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
 
-/** The text fields that an entry states itself. */
 export interface EntryText {
   entry: ScheduleEntry;
   /** The segments that can name something, in reading order. */
   names: Segment[];
   titleSegment: Segment | undefined;
+  values: TextValues;
+}
+
+interface TitleSelection {
   title: TextValue | null;
-  locationName: TextValue | null;
-  address: TextValue | null;
-  notes: TextValue | null;
+  /** The segment that the title consumes. */
+  segment?: Segment;
 }
 
-interface SegmentedEntry extends Pick<EntryText, 'entry' | 'names' | 'address'> {
-  segments: Segment[];
+type TitleSelector = (entry: RankedEntry) => TitleSelection;
+
+/** Among entries with titles of their own, a text that scores lower leaves its entry with the heading. */
+const MIN_OWN_TITLE_SCORE = -3;
+
+function selectShiftTitle({ titles: [best] }: RankedEntry): TitleSelection {
+  if (!best || best.score < MIN_OWN_TITLE_SCORE) return { title: { text: DEFAULT_SHIFT_TITLE, trace: ['shift'] } };
+  const { segment } = best;
+  const name = describeFragments(segment.fragments, segment.features);
+  return { title: { ...name, text: formatShiftTitle(name.text), alternatives: [DEFAULT_SHIFT_TITLE] }, segment };
 }
 
-const MIN_CONFIDENT_TITLE_MARGIN = 0.4;
-const MIN_CONFIDENT_VENUE_SCORE = 2;
-
-/** Joins the texts of the spans of `group` that `cells` display. */
-function joinSpanValues(cells: readonly Cell[], group: SpanGroup, separator: string): TextValue | null {
-  let joined: TextValue | null = null;
-  for (const cell of cells) {
-    if (cell.isProse || cell.fieldSpans.length === cell.daySpans.length + cell.timeSpans.length) continue;
-    for (const span of cell.fieldSpans) {
-      if (SPAN_GROUPS[span.kind] !== group) continue;
-      const value = { text: cell.text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] };
-      joined = joinValues([joined, value], separator);
-    }
-  }
-  return joined;
+function selectMatchTitle(entry: RankedEntry, heading: TextValue | null): TitleSelection {
+  const segment = findOpponent(entry);
+  return { title: segment ? describeMatch(segment, entry.names, heading) : heading, segment };
 }
 
-function describeCandidates(
-  candidates: readonly SegmentCandidate<string>[],
-  reason: TextValue['reason'],
-): TextValue | null {
-  const best = candidates[0];
-  if (!best) return null;
-  const value = describeSegment(best.segment, best.features);
-  value.alternatives =
-    candidates.length > 1 ? candidates.slice(1, 3).map(({ segment }) => describeSegment(segment, []).text) : [];
-  value.reason = reason;
-  return value;
+function selectEventTitle(entry: RankedEntry, heading: TextValue | null, headingScore: number): TitleSelection {
+  const best = entry.titles[0];
+  if (!best) return { title: heading };
+  const margin = Math.max(headingScore, MIN_OWN_TITLE_SCORE - best.score);
+  if (heading && margin > 0) return { title: describeSharedTitle(heading, best, margin) };
+  return { title: describeOwnTitle(best, entry, heading, headingScore), segment: best.segment };
 }
 
-function describeNotes({ cells }: ScheduleEntry, unusedSegments: readonly Segment[]): TextValue | null {
-  const trace = ['entryText'];
-  let remarks: TextValue | null = null;
-  for (const segment of unusedSegments) {
-    const { cell, opening } = segment;
-    if (!cell.isProse && opening.wordCount > 0 && cell.role !== 'person')
-      remarks = joinValues([remarks, readSegment(segment, trace)], '\n');
-  }
-  let description: TextValue | null = null;
-  for (const cell of cells) {
-    if (cell.isProse)
-      description = joinValues([description, { text: cell.text, spans: [getLineSpan(cell)], trace }], ' ');
-  }
-  return joinValues([remarks, description, joinSpanValues(cells, 'detail', '\n')], '\n');
+function createTitleSelector(
+  entries: readonly RankedEntry[],
+  heading: TextValue | null,
+  schedule: Schedule,
+): TitleSelector {
+  if (schedule.layout === 'roster') return selectShiftTitle;
+  if (isSeason(entries, schedule.sharedCells)) return (entry) => selectMatchTitle(entry, heading);
+  const headingScore = heading ? scoreSharedTitle(entries, heading, schedule).score : -Infinity;
+  return (entry) => selectEventTitle(entry, heading, headingScore);
 }
 
-function areVenueParts(first: Segment, second: Segment): boolean {
-  if (first.cell.role === 'location') return second.cell.role === 'location';
-  return first.venueLikelihood > 0 && second.venueLikelihood > 0 && (hasRoom(first.opening) || hasRoom(second.opening));
-}
-
-/** A building and its room, on consecutive lines or in adjacent columns, are one venue. */
-function listVenueSegments(names: readonly Segment[], venues: readonly SegmentCandidate<string>[]): Segment[] {
-  const best = venues[0]?.segment;
-  const second = venues[1]?.segment;
-  if (!best) return [];
-  const offset = second ? names.indexOf(second) - names.indexOf(best) : 0;
-  if (!second || Math.abs(offset) > 1 || !areVenueParts(best, second)) return [best];
-  return offset > 0 ? [best, second] : [second, best];
-}
-
-function describeEntry({ entry, segments, names, address }: SegmentedEntry, venueRatios: readonly number[]): EntryText {
-  const entryNames = { names, anchor: entry.anchor, hasAddress: address !== null, venueRatios };
-  const titles = rankTitleSegments(entryNames);
-  const titleSegment = titles[0]?.segment;
-  const venues = rankVenueSegments(entryNames, titleSegment);
-  const isTitleAmbiguous = (titles[0]?.score ?? 0) - (titles[1]?.score ?? -Infinity) < MIN_CONFIDENT_TITLE_MARGIN;
-  const isVenueAmbiguous = (venues[0]?.score ?? 0) < MIN_CONFIDENT_VENUE_SCORE;
-  const venueSegments = listVenueSegments(names, venues);
-  const bestVenue = describeCandidates(venues, isVenueAmbiguous ? { code: 'location-ambiguous' } : null);
-  const venue =
-    venueSegments.length > 1
-      ? joinValues(
-          venueSegments.map((segment) => describeSegment(segment, ['adjacentVenues'])),
-          ', ',
-        )
-      : bestVenue;
-  if (venue) venue.text = venue.text.replace(VENUE_PREFIX, '');
-  return {
-    entry,
-    names,
-    titleSegment,
-    title: describeCandidates(titles, isTitleAmbiguous ? { code: 'title-ambiguous' } : null),
-    locationName: venue,
-    address: address && { ...address, text: formatName(address.text) },
-    notes: describeNotes(
-      entry,
-      segments.filter((segment) => segment !== titleSegment && !venueSegments.includes(segment)),
-    ),
+function describeEntry(rankedEntry: RankedEntry, { title, segment }: TitleSelection): EntryText {
+  const { entry, names } = rankedEntry;
+  const { venueParts, locality } = selectLocation(names, segment);
+  const values = {
+    title,
+    locationName: describeVenue(venueParts, rankedEntry, segment),
+    address: describeAddress(entry.cells) ?? (locality && describeFragments(locality.fragments, locality.features)),
+    notes: describeNotes(rankedEntry, [segment, locality, ...venueParts]),
   };
+  return { entry, names, titleSegment: segment, values };
 }
 
-/** Selects the title, location and notes of each entry. Entries share a structure, so they inform each other. */
-export function describeEntries(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): EntryText[] {
-  const segmentLists = listEntrySegments(entries, sharedCells);
-  const segmentedEntries = entries.map((entry, index): SegmentedEntry => {
-    const segments = segmentLists[index] ?? [];
-    return { entry, segments, names: segments.filter(isName), address: joinSpanValues(entry.cells, 'place', ', ') };
+/** A venue that follows only the last of several showings is the venue of all. */
+function findTrailingLocation(texts: readonly EntryText[]): TextValues | undefined {
+  const first = texts.find(({ titleSegment, values }) => titleSegment ?? values.locationName ?? values.address);
+  return first && first === texts[texts.length - 1] && !first.titleSegment ? first.values : undefined;
+}
+
+/** Selects the title, location and notes of each entry, from its own text or from what the page states once for all. */
+export function describeEntries(schedule: Schedule, page: Page, context: ExtractionContext): EntryText[] {
+  if (schedule.entries.length === 0) return [];
+  const entries = scoreRoles(schedule.entries, schedule.layout).map(rankTitles);
+  const shared = describeSharedText(page, schedule);
+  const selectTitle = createTitleSelector(entries, shared.title, schedule);
+  const texts = entries.map((entry) => {
+    const text = describeEntry(entry, selectTitle(entry));
+    Object.assign(text.values, readDescription(page, entry, context));
+    return text;
   });
-  const venueRatios = getVenueRatios(segmentedEntries);
-  return segmentedEntries.map((entry) => describeEntry(entry, venueRatios));
+  const location = shared.locationName ? shared : (findTrailingLocation(texts) ?? shared);
+  for (const { values } of texts) {
+    if (!values.locationName) values.address ??= location.address;
+    values.locationName ??= location.locationName;
+    values.notes = joinValues([values.notes, shared.notes], '\n');
+  }
+  return texts;
 }

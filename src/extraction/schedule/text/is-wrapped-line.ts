@@ -1,102 +1,190 @@
-import { isPersonName } from './is-person-name';
-import { getVenueLikelihood } from './venue-likelihood';
-import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
-import {
-  getFirstText,
-  getLastText,
-  hasOpenEnding,
-  isContinuation,
-  isLowercaseWord,
-  isUppercase,
-} from '../../annotation/line-text';
-import type { Phrase } from '../../annotation/phrase';
+import { createFragment, endsWithCode, type Fragment, isAffiliation } from './fragment';
+import { hasOpenMark } from './separators';
+import { WORD_CLASSES } from './word-classes';
+import { CUES } from '../../annotation/cues';
+import { getLastText, hasOpenEnding, isContinuation, isLowercaseWord, isUppercase } from '../../annotation/line-text';
 import { hasRoom } from '../../annotation/rooms';
 import { estimateFontSize } from '../../layout/font-size';
-import { getHorizontalGap } from '../../layout/geometry';
-import { getLineGap } from '../../layout/line-metrics';
-import { ARTICLES, PLACEHOLDERS } from '../../locales/en/annotation/connective-words';
-import { DETAIL_PHRASES, TEACHER_TITLES, VENUE_PREFIX } from '../../locales/en/schedule/entry-words';
-import { EMPTY_ROW_PHRASES } from '../../locales/en/schedule/non-event-words';
-import { HONORIFICS } from '../../locales/en/schedule/speaker-words';
+import { getAlignmentOffset, getCenterY, getHeight, getHorizontalGap, getWidth } from '../../layout/geometry';
+import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
+import { ARTICLES } from '../../locales/en/annotation/connective-words';
+import { addFeature, type Score } from '../../scoring';
 import type { Cell } from '../cells/cell';
 
+/** Log-odds that the text of one line continues on the next. */
+const WRAP_WEIGHTS = {
+  bias: 2.1,
+  /** Per multiple of the error of the estimated font sizes. */
+  smallerFont: -3,
+  largerFont: -1.6,
+  /** Per doubling of the text height. */
+  heightDifference: -0.6,
+  caseDifference: -2.7,
+  /** Per font size by which the distance of the lines exceeds `TYPICAL_LINE_PITCH`. */
+  linePitch: -3.8,
+  misaligned: -0.6,
+  inNamedColumn: 3.2,
+  belowTiming: 0,
+  aboveTiming: -1.8,
+
+  openEnding: 4.3,
+  afterPossessive: 2.1,
+  trailingSeparator: 0.1,
+  openMark: 4.8,
+  closedEnding: -2.3,
+  continuation: 3.6,
+  startsLowercase: 1.3,
+  startsWithArticle: -1.5,
+  startsWithMark: -2.2,
+  startsWithNumber: -2.1,
+  startsDetail: -2.8,
+  startsRemark: -2.1,
+  startsSentence: -2.2,
+  capitalAfterSentence: -2.2,
+  startsPerson: -4,
+  startsAffiliation: -0.4,
+  startsVenue: -2.7,
+  startsCode: -4.6,
+  loneWord: 2,
+  manyWords: -1.2,
+  loneNumber: 1.6,
+  loneHeadNoun: -0.3,
+  endsWithEventNoun: 0.9,
+  besideLocality: -2,
+  afterPerson: -2.9,
+  afterGivenName: 1.3,
+  afterVenue: -2.8,
+  afterCode: -1.8,
+  afterEventNoun: -1.2,
+  afterLoneWord: 0.7,
+
+  /** The first word of the lower line would have fitted on the upper line. */
+  unusedWidth: -1.7,
+  /** The lower line is much wider than the upper. */
+  widerLowerLine: -2.2,
+  /** The upper line ends with the affiliation of a person. */
+  afterCredentials: -2.5,
+  /** The entry has more lines than the shortest entry. */
+  excessLines: 1.3,
+  /** Per fraction of the other entries that have as many lines. */
+  typicalLineCount: -1.4,
+  /** Per mean score of the other entries' line breaks at the same index. */
+  peerScore: 0.4,
+};
+
+export type LineBreak = Score<keyof typeof WRAP_WEIGHTS>;
+
 /** Multiple of the text height. */
-const MAX_WRAPPED_GAP = 0.6;
+const MAX_WRAPPED_GAP = 0.9;
+/** Multiple of the font size. */
+const TYPICAL_LINE_PITCH = 1.3;
+/** The relative error of an estimated font size is `base`, plus `characterCount` over the length of the line. */
+const FONT_SIZE_ERROR = { base: 0.05, characterCount: 0.6 };
+const MAX_FONT_ERROR_COUNT = 3;
+const MAX_WIDTH_RATIO = 1.5;
+const MIN_LONG_LINE_WORD_COUNT = 3;
+/** Multiple of the text height. A taller cell was joined from several lines, and its width gives no font size. */
+const MAX_LINE_HEIGHT = 1.7;
+const TRAILING_SEPARATORS = [',', ':', '-'];
 
-/** A line of this many characters has probably reached the margin. */
-const MIN_FULL_LINE_LENGTH = 55;
-const VENUE_CUES = VENUE_NOUN_CUES | CUES.onlineVenue;
-const MAX_HEIGHT_RATIO = 1.35;
-const MAX_FONT_SIZE_RATIO = 1.06;
-/** The error of an estimated font size, which matters most on short lines. */
-const WIDTH_ERROR_CHARACTER_COUNT = 0.8;
-
-function getSizeRatio(first: number, second: number): number {
-  return Math.max(first / second, second / first);
-}
-
-function hasSameFont(upper: Cell, lower: Cell): boolean {
-  return (
-    getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO &&
-    isUppercase(upper) === isUppercase(lower) &&
-    getSizeRatio(estimateFontSize(upper), estimateFontSize(lower)) <=
-      MAX_FONT_SIZE_RATIO + WIDTH_ERROR_CHARACTER_COUNT / Math.min(upper.text.length, lower.text.length)
-  );
-}
-
-function hasConnective(upper: Cell, lower: Cell): boolean {
-  const lastText = getLastText(upper);
-  if (lastText === "'s") return lower.fieldSpans.length === 0;
-  return lastText === ',' || hasOpenEnding(upper) || isContinuation(lower);
-}
-
-/** Returns whether `opening`, the first phrase of `cell`, starts like a remark, a person, a quantity or a new name. */
-function startsNewSegment(cell: Cell, opening: Phrase): boolean {
-  const { tokens } = cell;
-  const first = tokens[0];
-  if (!first || opening.startIndex > 0) return true;
-  if (first.kind === 'number') return tokens.length > 1;
-  return (
-    (first.isCapitalized && ARTICLES.has(first.text) && !isUppercase(cell)) ||
-    DETAIL_PHRASES.startsAt(tokens, 0) ||
-    EMPTY_ROW_PHRASES.startsAt(tokens, 0) ||
-    TEACHER_TITLES.has(first.text) ||
-    (tokens.length === 1 && PLACEHOLDERS.has(first.text)) ||
-    hasCue(opening, CUES.person) ||
-    isPersonName(opening) ||
-    (VENUE_PREFIX.test(cell.text) && getVenueLikelihood(opening) > 0)
-  );
-}
-
-/** Returns whether `lower` starts after a complete name. One plain word completes "Dr. Ana". */
-function followsPersonName(ending: Phrase, lower: Cell): boolean {
-  if (ending.endIndex < ending.line.tokens.length || !lower.tokens[0]?.isCapitalized || !isPersonName(ending))
-    return false;
-  const lacksSurname = ending.wordCount === 2 && HONORIFICS.has(getFirstText(ending.line));
-  return !lacksSurname || lower.tokens.length > 1 || lower.cues !== 0;
-}
-
-/** Returns whether a venue ends with `ending` or starts with `opening`. */
-function hasVenueBoundary(ending: Phrase, opening: Phrase): boolean {
-  if (hasRoom(ending) || hasRoom(opening) || (opening.endIndex > 1 && opening.lastWordCues & VENUE_CUES)) return true;
-  return (ending.line.fieldSpans.length > 0 || opening.lowercaseCount > 0) && getVenueLikelihood(ending) === 1;
-}
-
-/** Returns whether the text that ends `upper` continues at the start of `lower`. */
-export function isWrappedLine(upper: Cell, lower: Cell): boolean {
-  const ending = upper.phrases[upper.phrases.length - 1];
+/** Returns whether text ends `upper` and starts `lower`, directly below. */
+export function canWrap(upper: Cell, lower: Cell): boolean {
   const opening = lower.phrases[0];
-  if (!ending || !opening || upper.isProse !== lower.isProse || upper.role !== lower.role) return false;
-  if (upper.fieldSpans.some((span) => span.startIndex >= ending.endIndex)) return false;
-  if ((lower.fieldSpans[0]?.startIndex ?? Infinity) < opening.startIndex) return false;
-  if (getHorizontalGap(upper, lower) >= 0 || getLineGap(upper, lower) > MAX_WRAPPED_GAP) return false;
-  const startsLowercase = isLowercaseWord(lower.tokens[0]);
-  if (followsPersonName(ending, lower)) return false;
-  if (hasConnective(upper, lower)) return true;
-  if (startsNewSegment(lower, opening)) return false;
-  if (startsLowercase) return getSizeRatio(upper.textHeight, lower.textHeight) <= MAX_HEIGHT_RATIO;
-  if (lower.fieldSpans.length > 0 || (upper.role === null && hasVenueBoundary(ending, opening))) return false;
-  const canWrap =
-    upper.fieldSpans.length === 0 || lower.tokens.length <= 2 || upper.text.length >= MIN_FULL_LINE_LENGTH;
-  return canWrap && hasSameFont(upper, lower);
+  if (!opening || upper.phrases.length === 0 || upper.isProse !== lower.isProse || upper.role !== lower.role)
+    return false;
+  const endIndex = upper.phrases[upper.phrases.length - 1]?.endIndex ?? 0;
+  return (
+    getHorizontalGap(upper, lower) < 0 &&
+    getLineGap(upper, lower) <= MAX_WRAPPED_GAP &&
+    (lower.fieldSpans[0]?.startIndex ?? Infinity) > opening.startIndex &&
+    !upper.fieldSpans.some((span) => span.startIndex >= endIndex)
+  );
+}
+
+function addFontFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
+  const fontSize = estimateFontSize(upper);
+  const error = FONT_SIZE_ERROR.base + FONT_SIZE_ERROR.characterCount / Math.min(upper.text.length, lower.text.length);
+  const growth = Math.log(estimateFontSize(lower) / fontSize) / error;
+  addFeature(lineBreak, growth < 0 ? 'smallerFont' : 'largerFont', Math.min(Math.abs(growth), MAX_FONT_ERROR_COUNT));
+  addFeature(lineBreak, 'heightDifference', getSizeDifference(upper, lower));
+  addFeature(
+    lineBreak,
+    'linePitch',
+    Math.max(0, (getCenterY(lower) - getCenterY(upper)) / fontSize - TYPICAL_LINE_PITCH),
+  );
+}
+
+function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
+  if (getHeight(upper) < MAX_LINE_HEIGHT * upper.textHeight) addFontFeatures(lineBreak, upper, lower);
+  if (isUppercase(upper) !== isUppercase(lower)) addFeature(lineBreak, 'caseDifference');
+  if (getWidth(lower) > MAX_WIDTH_RATIO * getWidth(upper)) addFeature(lineBreak, 'widerLowerLine');
+  if (upper.role !== null) addFeature(lineBreak, 'inNamedColumn');
+  if (lower.fieldSpans.length > 0) addFeature(lineBreak, 'aboveTiming');
+  if (upper.fieldSpans.length > 0) addFeature(lineBreak, 'belowTiming');
+  else if (getAlignmentOffset(upper, lower) > upper.textHeight) addFeature(lineBreak, 'misaligned');
+}
+
+function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
+  const { cell, phrase } = ending;
+  const lastText = getLastText(cell);
+  if (hasOpenMark(cell.tokens, cell.tokens.length)) return addFeature(lineBreak, 'openMark');
+  if (lastText === "'s") return addFeature(lineBreak, 'afterPossessive');
+  if (TRAILING_SEPARATORS.includes(lastText)) addFeature(lineBreak, 'trailingSeparator');
+  else if (hasOpenEnding(cell) && !hasRoom(phrase)) return addFeature(lineBreak, 'openEnding');
+  else if (phrase.endIndex < cell.tokens.length) addFeature(lineBreak, 'closedEnding');
+  if (ending.lastWordClasses & (WORD_CLASSES.givenName | WORD_CLASSES.honorific))
+    addFeature(lineBreak, 'afterGivenName');
+  else if (ending.isPerson) addFeature(lineBreak, 'afterPerson');
+  if (endsWithCode(ending) || phrase.wordCount === 0) addFeature(lineBreak, 'afterCode');
+  else if (ending.venueLikelihood > 0) addFeature(lineBreak, 'afterVenue', ending.venueLikelihood);
+  if (phrase.lastWordCues & CUES.eventNoun) addFeature(lineBreak, 'afterEventNoun');
+  if (phrase.wordCount - phrase.functionWordCount <= 1) addFeature(lineBreak, 'afterLoneWord');
+}
+
+function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSentence: boolean): void {
+  const { cell, phrase, venueLikelihood } = opening;
+  const first = cell.tokens[0];
+  const isSite = (opening.lastWordClasses & WORD_CLASSES.site) !== 0;
+  if (isContinuation(cell) && (!first?.isCapitalized || isUppercase(cell))) addFeature(lineBreak, 'continuation');
+  else if (phrase.startIndex > 0) addFeature(lineBreak, 'startsWithMark');
+  else if (isLowercaseWord(first)) addFeature(lineBreak, 'startsLowercase');
+  else if (first?.kind === 'number') addFeature(lineBreak, phrase.wordCount > 0 ? 'startsWithNumber' : 'loneNumber');
+  else if (phrase.lowercaseCount > 0) addFeature(lineBreak, 'startsSentence');
+  else if (followsSentence) addFeature(lineBreak, 'capitalAfterSentence');
+  else if (ARTICLES.has(first?.text ?? '')) addFeature(lineBreak, 'startsWithArticle');
+  if (opening.isDetail) addFeature(lineBreak, 'startsDetail');
+  if (opening.isPerson || opening.lastWordClasses & WORD_CLASSES.givenName) addFeature(lineBreak, 'startsPerson');
+  if (phrase.lastWordCues & CUES.eventNoun || opening.lastWordClasses & WORD_CLASSES.activity)
+    addFeature(lineBreak, 'endsWithEventNoun');
+  if (phrase.wordCount >= MIN_LONG_LINE_WORD_COUNT) addFeature(lineBreak, 'manyWords');
+  if (opening.classes & WORD_CLASSES.remark) addFeature(lineBreak, 'startsRemark');
+  else if (phrase.endIndex === 1) addFeature(lineBreak, venueLikelihood > 0 || isSite ? 'loneHeadNoun' : 'loneWord');
+  else if (endsWithCode(opening) || hasRoom(phrase)) addFeature(lineBreak, 'startsCode');
+  else if (isAffiliation(opening)) addFeature(lineBreak, 'startsAffiliation');
+  else if (venueLikelihood > 0 || isSite) addFeature(lineBreak, 'startsVenue');
+}
+
+/** Scores whether `ending`, the last fragment of a line, continues with `opening`, the first of the next line. */
+export function scoreLineBreak(ending: Fragment, opening: Fragment): LineBreak {
+  const lineBreak: LineBreak = { weights: WRAP_WEIGHTS, score: 0, features: [] };
+  addFeature(lineBreak, 'bias');
+  addStyleFeatures(lineBreak, ending.cell, opening.cell);
+  addEndingFeatures(lineBreak, ending);
+  addOpeningFeatures(lineBreak, opening, ending.phrase.lowercaseCount > 0);
+  if (ending.isLocality || opening.isLocality) addFeature(lineBreak, 'besideLocality');
+  return lineBreak;
+}
+
+/** Returns whether the first word of `lower` would have fitted after `upper` in a column of `columnWidth` pixels. */
+export function hasUnusedWidth(upper: Cell, lower: Cell, columnWidth: number): boolean {
+  const wordWidth = (getWidth(lower) * ((lower.tokens[0]?.end ?? 0) + 2)) / lower.text.length;
+  return getWidth(upper) + wordWidth < columnWidth;
+}
+
+/** Returns whether the text that ends `upper` continues at the start of `lower`, judging by these two lines alone. */
+export function isWrappedLine(upper: Cell, lower: Cell): boolean {
+  const ending = canWrap(upper, lower) && upper.phrases[upper.phrases.length - 1];
+  const opening = lower.phrases[0];
+  if (!ending || !opening) return false;
+  return scoreLineBreak(createFragment(upper, ending), createFragment(lower, opening)).score > 0;
 }

@@ -1,21 +1,24 @@
-import type { EntryText } from './describe-entries';
+import type { ScoredEntry } from './score-roles';
 import { CUES } from '../../annotation/cues';
 import { containsCue } from '../../annotation/match-cues';
+import type { TextValues } from '../../flyer/describe-flyer';
 import { tokenizeLine } from '../../grammar/tokenize-line';
 import { joinLines } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { extractProseEvents } from '../../text/extract-text-events';
 import type { ExtractionContext } from '../../types';
 
-/** Takes the title and venue of an entry that has only sentences from those sentences, if they name an event. */
-export function readDescription(page: Page, text: EntryText, context: ExtractionContext): EntryText {
-  const { entry, names } = text;
-  if (names.length > 0 || !entry.cells.some((cell) => cell.isProse)) return text;
+/** Returns the title and venue of an entry that has only sentences, if they name an event. */
+export function readDescription(
+  page: Page,
+  { entry, names }: ScoredEntry,
+  context: ExtractionContext,
+): TextValues | null {
+  if (!names.every(({ cell }) => cell.isProse) || !names.some(({ cues }) => cues & CUES.eventNoun)) return null;
   const event = extractProseEvents(joinLines(page, entry.cells), context, { isPhoto: true })[0];
-  if (!event || !containsCue(tokenizeLine(event.title), CUES.eventNoun)) return text;
+  if (!event || !containsCue(tokenizeLine(event.title), CUES.eventNoun)) return null;
   const { title, locationName, fields } = event;
   return {
-    ...text,
     title: { ...fields.title, text: title },
     locationName: locationName ? { ...fields.locationName, text: locationName } : null,
   };

@@ -26,3 +26,14 @@ export const LEGEND_LABELS = defineWords('key legend codes');
 
 export const SPORT_WORDS = defineWords(`
   baseball basketball cricket football hockey lacrosse netball rugby soccer softball volleyball wrestling fixtures`);
+
+/** In a heading, these imply that each entry has a title of its own. */
+export const SERIES_PHRASES = definePhrases(
+  'schedule|timetable|agenda|programme|program|itinerary|calendar|lineup|guide|diary|newsletter',
+  'series|season|term|semester|week|month|rush|recruitment|homecoming|freshers',
+  'events|activities|services|lectures|talks|seminars|workshops|concerts|gigs|movies|films|screenings|exams',
+  "what 's on|happening",
+  'upcoming',
+  'coming up|soon',
+  'important|key|the dates',
+);

@@ -1,0 +1,78 @@
+import type { ScoredEntry } from './score-roles';
+import type { Segment } from './segments';
+import { hasRoom } from '../../annotation/rooms';
+import { insertRanked } from '../../scoring';
+
+export interface TitleCandidate {
+  segment: Segment;
+  /** Log-odds against the entry having no title of its own. */
+  score: number;
+}
+
+export interface RankedEntry extends ScoredEntry {
+  titles: TitleCandidate[];
+}
+
+interface LocationSelection {
+  venueParts: Segment[];
+  locality?: Segment;
+}
+
+const MIN_LOCALITY_SCORE = -2;
+
+/** Returns the most likely venue among `names` other than `excludedNames`. */
+export function findBestVenue(
+  names: readonly Segment[],
+  ...excludedNames: (Segment | undefined)[]
+): Segment | undefined {
+  let best: Segment | undefined;
+  for (const name of names) {
+    if ((!best || name.venueScore > best.venueScore) && !excludedNames.includes(name)) best = name;
+  }
+  return best;
+}
+
+/** Ranks the names of an entry as its title. The best venue ranks lower by what the entry would lose without it. */
+export function rankTitles({ entry, segments, names }: ScoredEntry): RankedEntry {
+  const titles: TitleCandidate[] = [];
+  const venue = findBestVenue(names);
+  for (const segment of names) {
+    const venueLoss =
+      segment === venue && venue.venueScore > 0
+        ? venue.venueScore - Math.max(0, findBestVenue(names, venue)?.venueScore ?? 0)
+        : 0;
+    insertRanked(titles, { segment, score: segment.titleScore - venueLoss });
+  }
+  return { entry, segments, names, titles };
+}
+
+function areVenueParts(first: Segment, second: Segment): boolean {
+  if (first.cell.role === 'location') return second.cell.role === 'location' && !second.fragments[0].isDetail;
+  return (
+    (first.cell === second.cell || hasRoom(first.opening) !== hasRoom(second.opening)) &&
+    second.fragments[0].venueLikelihood > 0
+  );
+}
+
+/** Returns the segments of the venue. A building and its room, on consecutive lines or in adjacent columns, are one. */
+function selectVenueParts(names: readonly Segment[], title: Segment | undefined): Segment[] {
+  const best = findBestVenue(names, title);
+  if (!best || best.venueScore <= 0) return [];
+  const second = findBestVenue(names, title, best);
+  if (!second || second.venueScore <= 0 || !areVenueParts(best, second)) return [best];
+  const offset = names.indexOf(second) - names.indexOf(best);
+  if (Math.abs(offset) > 1) return [best];
+  return offset > 0 ? [best, second] : [second, best];
+}
+
+/** A street or a city is the address of the venue beside it. Alone, it is the venue. */
+export function selectLocation(names: readonly Segment[], title: Segment | undefined): LocationSelection {
+  const locality = names.find((name) => name.isLocality && name !== title && name.venueScore > MIN_LOCALITY_SCORE);
+  const venueParts = locality
+    ? selectVenueParts(
+        names.filter((name) => name !== locality),
+        title,
+      )
+    : [];
+  return venueParts.length > 0 ? { venueParts, locality } : { venueParts: selectVenueParts(names, title) };
+}

@@ -1,0 +1,77 @@
+import { findBestVenue } from './assign-roles';
+import { addBoundaryRivals, addRival, applyRivals, type Rival } from './describe-title';
+import type { ScoredEntry } from './score-roles';
+import { describeFragments, readFragments, type Segment } from './segments';
+import { formatName } from '../../annotation/format-name';
+import { getLineSpan } from '../../annotation/line-text';
+import type { TextValue } from '../../assemble-event';
+import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
+import { getSourceSpan } from '../../grammar/span';
+import { joinValues } from '../../join-values';
+import { VENUE_PREFIX } from '../../locales/en/schedule/segment-words';
+import type { Cell } from '../cells/cell';
+
+/** Joins the texts of the spans of `group` that `cells` display. */
+function joinSpanValues(cells: readonly Cell[], group: SpanGroup, separator: string): TextValue | null {
+  let joined: TextValue | null = null;
+  for (const cell of cells) {
+    if (cell.isProse || cell.fieldSpans.length === cell.daySpans.length + cell.timeSpans.length) continue;
+    for (const span of cell.fieldSpans) {
+      if (SPAN_GROUPS[span.kind] !== group) continue;
+      const value = { text: cell.text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] };
+      joined = joinValues([joined, value], separator);
+    }
+  }
+  return joined;
+}
+
+export function describeAddress(cells: readonly Cell[]): TextValue | null {
+  const address = joinSpanValues(cells, 'place', ', ');
+  return address && { ...address, text: formatName(address.text) };
+}
+
+/** Returns the venue whose segments are `parts`. */
+export function describeVenue(
+  parts: readonly Segment[],
+  { segments, names }: ScoredEntry,
+  title: Segment | undefined,
+): TextValue | null {
+  const best = findBestVenue(parts);
+  if (!best) return null;
+  const venue = joinValues(
+    parts.map((part) => describeFragments(part.fragments, part.features)),
+    ', ',
+  );
+  if (!venue) return null;
+  venue.text = venue.text.replace(VENUE_PREFIX, '');
+  const rivals: Rival[] = [];
+  const other = findBestVenue(names, title, ...parts);
+  addRival(rivals, '', -best.venueScore);
+  if (other) addRival(rivals, other.fragments, other.venueScore - best.venueScore);
+  if (parts.length === 1) addBoundaryRivals(rivals, best, segments);
+  return applyRivals(
+    venue,
+    rivals.filter((rival) => rival.score > -4),
+    'location-ambiguous',
+  );
+}
+
+/** Returns the text of an entry outside `usedSegments`, and its prices, links and contacts. */
+export function describeNotes(
+  { entry: { cells }, segments }: ScoredEntry,
+  usedSegments: readonly (Segment | undefined)[],
+): TextValue | null {
+  const trace = ['entryText'];
+  let remarks: TextValue | null = null;
+  for (const segment of segments) {
+    const { cell, opening, fragments } = segment;
+    if (!cell.isProse && opening.wordCount > 0 && cell.role !== 'person' && !usedSegments.includes(segment))
+      remarks = joinValues([remarks, readFragments(fragments, trace)], '\n');
+  }
+  let description: TextValue | null = null;
+  for (const cell of cells) {
+    if (cell.isProse)
+      description = joinValues([description, { text: cell.text, spans: [getLineSpan(cell)], trace }], ' ');
+  }
+  return joinValues([remarks, description, joinSpanValues(cells, 'detail', '\n')], '\n');
+}

@@ -1,0 +1,61 @@
+import type { RankedEntry } from './assign-roles';
+import { describeFragments, type Segment } from './segments';
+import { CUES, hasCue } from '../../annotation/cues';
+import type { TextValue } from '../../assemble-event';
+import { getTokenText } from '../../grammar/token';
+import { joinValues } from '../../join-values';
+import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/entry-words';
+import { SCHEDULE_NOUNS, SPORT_WORDS } from '../../locales/en/schedule/heading-words';
+import { formatMatchTitle, getTeamName } from '../../locales/en/schedule/title-templates';
+import { type Cell, hasWord } from '../cells/cell';
+import { getRatio } from '../collections';
+
+const MIN_HOME_MATCH_RATIO = 0.25;
+const MIN_OPPONENT_RATIO = 0.7;
+
+function isHomeOpponent({ cell: { role, tokens }, opening }: Segment): boolean {
+  return role === 'opponent' || role === 'awayTeam' || HOME_MATCH_WORDS.has(getTokenText(tokens, opening.startIndex));
+}
+
+function isAwayOpponent({ cell: { tokens }, opening: { startIndex } }: Segment): boolean {
+  return (
+    AWAY_MATCH_WORDS.has(getTokenText(tokens, startIndex)) || AWAY_MATCH_WORDS.has(getTokenText(tokens, startIndex - 1))
+  );
+}
+
+function namesEvent(segment: Segment): boolean {
+  return hasCue(segment, CUES.eventNoun) || hasWord(segment.cell, HOME_MATCH_WORDS);
+}
+
+/** Returns whether `entries` name the opponents of one team. */
+export function isSeason(entries: readonly RankedEntry[], sharedCells: readonly Cell[]): boolean {
+  if (getRatio(entries, ({ names }) => names.some(isHomeOpponent)) >= MIN_HOME_MATCH_RATIO) return true;
+  return (
+    sharedCells.some((cell) => hasWord(cell, SPORT_WORDS)) &&
+    sharedCells.some((cell) => hasWord(cell, SCHEDULE_NOUNS)) &&
+    getRatio(entries, ({ names }) => names.length > 0 && !names.some(namesEvent)) > MIN_OPPONENT_RATIO
+  );
+}
+
+/** Returns the segment that names the opposing team, or another event of the season. */
+export function findOpponent({ names, titles }: RankedEntry): Segment | undefined {
+  return names.find((name) => isHomeOpponent(name) || isAwayOpponent(name)) ?? titles[0]?.segment;
+}
+
+/** Returns the title of a match against `opponent`. The team is in `names` or in `heading`. */
+export function describeMatch(opponent: Segment, names: readonly Segment[], heading: TextValue | null): TextValue {
+  const value = describeFragments(opponent.fragments, ['opponent']);
+  if (!isHomeOpponent(opponent) && !isAwayOpponent(opponent) && namesEvent(opponent))
+    return joinValues([heading && { ...heading, text: getTeamName(heading.text) }, value], ': ') ?? value;
+  const homeTeam = names.find(({ cell }) => cell.role === 'homeTeam' && opponent.cell.role === 'awayTeam');
+  const team = homeTeam ? describeFragments(homeTeam.fragments, []) : heading;
+  const prefix = getTokenText(opponent.cell.tokens, opponent.opening.startIndex - 1) === '@' ? '@ ' : '';
+  const opponentName = prefix + value.text;
+  return {
+    text: formatMatchTitle(team?.text ?? '', opponentName),
+    spans: value.spans?.concat(team?.spans ?? []),
+    alternatives: ['', ...(team?.alternatives ?? [])].map((teamName) => formatMatchTitle(teamName, opponentName)),
+    reason: team?.reason,
+    trace: value.trace,
+  };
+}

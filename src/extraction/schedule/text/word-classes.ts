@@ -1,0 +1,42 @@
+import { splitWords } from '../../grammar/word-set';
+import { WORD_CLASS_VOCABULARY } from '../../locales/en/schedule/word-classes';
+
+/** What a word suggests about the text of a schedule's entry, as bit flags. These are weaker than `CUES`. */
+export const WORD_CLASSES = {
+  /** A condition of attendance: "required". */
+  remark: 1 << 0,
+  /** Distinguishes the showings of one event: "juniors", "matinee". */
+  qualifier: 1 << 1,
+  /** A pastime or a topic. */
+  activity: 1 << 2,
+  /** Ends the name of a location that is no building: "grove". */
+  site: 1 << 3,
+  placeName: 1 << 4,
+  honorific: 1 << 5,
+  /** The guest of one night of a series. */
+  clergy: 1 << 6,
+  givenName: 1 << 7,
+  occupation: 1 << 8,
+  /** Starts a course code. */
+  courseSubject: 1 << 9,
+};
+
+export type WordClass = keyof typeof WORD_CLASSES;
+
+/** A union of `WORD_CLASSES` flags. */
+export type WordClassMask = number;
+
+function createClassTable(): Map<string, WordClassMask> {
+  const table = new Map<string, WordClassMask>();
+  for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
+    for (const word of splitWords(WORD_CLASS_VOCABULARY[wordClass]))
+      table.set(word, (table.get(word) ?? 0) | WORD_CLASSES[wordClass]);
+  }
+  return table;
+}
+
+let classTable: Map<string, WordClassMask> | undefined;
+
+export function getWordClasses(word: string): WordClassMask {
+  return (classTable ??= createClassTable()).get(word) ?? 0;
+}
