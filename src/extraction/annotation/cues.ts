@@ -44,6 +44,8 @@ export const CUES = {
   format: 1 << 26,
   /** Its time is the event's end: "9pm close". */
   ending: 1 << 27,
+  /** Something that the event offers: "live music". */
+  attraction: 1 << 28,
 };
 
 export const VENUE_NOUN_CUES = CUES.venueNoun | CUES.weakVenueNoun;

@@ -1,5 +1,5 @@
 import type { Phrase } from './phrase';
-import { hasCategory, type Token } from '../grammar/token';
+import { hasCategory, isAttached, type Token } from '../grammar/token';
 
 const MAX_ROOM_CODE_WORD_COUNT = 4;
 const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
@@ -7,6 +7,14 @@ const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
 export function isRoomNumber(token: Token | undefined): boolean {
   return (
     token?.kind === 'number' && token.text.length > 2 && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')
+  );
+}
+
+/** The number in "G01". */
+function isLetteredRoomNumber(tokens: readonly Token[], index: number): boolean {
+  const letter = tokens[index - 1] as Token;
+  return (
+    tokens[index]?.kind === 'number' && letter.text.length === 1 && letter.isCapitalized && isAttached(tokens, index)
   );
 }
 
@@ -19,7 +27,8 @@ export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount 
   if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word')
     return false;
   for (let index = startIndex + 1; index < endIndex; index++) {
-    if (isRoomNumber(line.tokens[index])) return true;
+    if (isRoomNumber(line.tokens[index]) || (index > startIndex + 1 && isLetteredRoomNumber(line.tokens, index)))
+      return true;
   }
   return false;
 }

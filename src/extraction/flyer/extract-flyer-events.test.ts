@@ -30,6 +30,12 @@ describe('timing', () => {
     ['rain date', ['Rain date: March 21', 'March 20', '7-9pm']],
     ['check-in time', ['March 20', 'Check-in 6-6:45pm', 'Games 7-9pm']],
     ['office hours', ['Office hours: Mon-Fri 8am-5pm', 'March 20', '', '7-9pm']],
+    ['date below a numbered room', ['Studio 2', 'March 20, 7-9pm']],
+    ['bare range before a venue', ['March 20', '7-9 in the gym']],
+    ['ticket sale', ['Tickets available from March 5', '', 'March 20', '', '7-9pm']],
+    ['ticket price with a last day', ['Tickets $10 through March 5', '', 'March 20', '', '7-9pm']],
+    ['larger date of a past year', ['[50] First held May 2, 1998', '', 'March 20', '', '7-9pm']],
+    ['time of refreshments', ['March 20', 'Refreshments 6:30-7pm', 'Lecture 7-9pm']],
     ['agenda of ranges', ['March 20', 'Dinner 7-8pm', 'Dancing 8-9pm']],
     ['agenda with a closing time', ['March 20', '7pm Welcome', '8pm Dinner', '9pm Close']],
   ])('resolves a %s', (_name, rows) => {
@@ -48,11 +54,18 @@ describe('timing', () => {
   });
 
   test.each([
+    [['March 20', '', 'John 3:16', '', '7pm'], '2027-03-20T19:00'],
     [['Third Friday 7pm'], '2027-03-19T19:00'],
     [['First Friday 7pm', '', 'April 2'], '2027-04-02T19:00'],
     [['Saturday T3*" March', '7pm'], '2027-03-13T19:00'],
   ])('resolves %j to %s', (rows, start) => {
     expect(extractRows([...TITLE, ...rows])).toMatchObject([{ start }]);
+  });
+
+  test('joins a range of dated times over three lines', () => {
+    expect(extractRows([...TITLE, 'March 20, 6 PM', 'to', 'March 21, 12 PM'])).toMatchObject([
+      { start: '2027-03-20T18:00', end: '2027-03-21T12:00' },
+    ]);
   });
 
   test('offers the time of doors whose label trails it', () => {
@@ -100,6 +113,10 @@ describe('title', () => {
     ['Annual Luncheon', ['Dover Chapter', 'presents its', '[50] Annual', '[90] Luncheon']],
     ['Summer Camp 2027', ['[100] SUMMER CAMP', '[100] 2027', '[70] Ages 6-12']],
     ['Voter Registration Drive', ['[100] VOTER', '[80] REGISTRATION', '[100] DRIVE']],
+    ['Science at Noon', ['[80] Science at Noon']],
+    ['Tea Time', ['[90] Tea Time', '', 'Dover']],
+    ['Fall Kickoff', ['[40] Come and meet your officers at our', '[55] Fall Kickoff']],
+    ['Elm Road Picnic', ['Dear neighbors,', '', 'You are warmly invited to the Elm Road Picnic on']],
     ['Movie Night 2027', ['[90] M0VIE N1GHT 2O27']],
   ])('is %s', (title, rows) => {
     expect(extractRows([...rows, ...TIMING])).toMatchObject([{ title }]);
@@ -107,6 +124,7 @@ describe('title', () => {
 
   test.each([
     ['Night Skies', ['[70] Night Skies: A Family Guide']],
+    ['Tidal Power', ['[70] Workshop on Tidal Power']],
     ['Come to the Cabaret', ['[90] Come to the Cabaret']],
     ['Moon Walk', ['[120] Xqzzle', '', '', '', '', '[34] Moon Walk: Two Miles along the Old Canal by Lantern']],
     ['Velvet Moth Festival', ['[110] VELVET MOTH', '', '', '', '', '', '[110] FESTIVAL']],
@@ -146,6 +164,20 @@ describe('location', () => {
     [['', 'Canal Street Plaza', '48 Canal Street'], 'Canal Street Plaza', '48 Canal Street'],
     [['', 'Mill Road Library, Ripon HG4 1AB'], 'Mill Road Library', 'Ripon HG4 1AB'],
     [['', 'Elm Hall', 'Sector 12, Noida'], 'Elm Hall', 'Sector 12, Noida'],
+    [['Kemp G01'], 'Kemp G01', null],
+    [['Red Door Cafe'], 'Red Door Cafe', null],
+    [['', 'Dean Hall'], 'Dean Hall', null],
+    [['', 'Darwin Center | Room 802'], 'Darwin Center, Room 802', null],
+    [['', 'First Baptist Church', 'of Dover'], 'First Baptist Church of Dover', null],
+    [['', 'Ada Brook', 'Community Center'], 'Ada Brook Community Center', null],
+    [['', 'Moonrise', '2301 Tannery'], 'Moonrise', '2301 Tannery'],
+    [['', 'Where: Elm Hall', 'Level 3, 50 Bridge St'], 'Elm Hall', 'Level 3, 50 Bridge St'],
+    [['', 'Elm Hall', 'Mill Lane, London SWIA 2AA'], 'Elm Hall', 'Mill Lane, London SW1A 2AA'],
+    [['', 'Elm Hall', 'Cash Bar'], 'Elm Hall', null],
+    [['', 'Elm Hall', 'Tea, Coffee, Cake'], 'Elm Hall', null],
+    [['Live Music'], null, null],
+    [['With Ada Brook'], null, null],
+    [['Location TBA'], null, null],
     [['', 'Sponsored by Grand Plaza Hotel'], null, null],
     [['', 'Dr. Ada Brook', 'Northfield University'], null, null],
     [['Elm Hall', '', '', 'Tickets from Corner Bookshop, 3 Mill Lane'], 'Elm Hall', null],

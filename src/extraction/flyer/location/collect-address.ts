@@ -1,11 +1,11 @@
 import { findNamePhrase, NON_LOCATION_CUES } from './find-name-phrase';
 import type { AddressCandidate } from './rank-addresses';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
-import { getLastText } from '../../annotation/line-text';
+import { combineCues, CUES, hasCue } from '../../annotation/cues';
+import { getLastText, isLowercaseWord } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
 import type { Span } from '../../grammar/span';
-import type { Token } from '../../grammar/token';
+import { hasCategory, type Token } from '../../grammar/token';
 import { getLineGap, isSameBlock } from '../../layout/line-metrics';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 
@@ -14,6 +14,7 @@ const MAX_LOCALITY_WORD_COUNT = 5;
 const MAX_TOWN_WORD_COUNT = 3;
 /** Multiple of the text height. */
 const MAX_TOWN_GAP = 0.4;
+const NON_LOCALITY_CUES = CUES.organization | CUES.venueNoun | CUES.detail | CUES.person | CUES.attraction;
 const ADDRESS_PUNCTUATION = [',', '.', "'s"];
 
 function findAddressSpan(line: AnnotatedLine | undefined): Span | undefined {
@@ -46,7 +47,7 @@ export function findLocality(upper: AnnotatedLine): Phrase | null {
   if (span && span.startIndex <= 2 && (line.fieldSpans[0] ?? span).startIndex >= span.startIndex) {
     return extendOverLine(line, 0, span);
   }
-  const phrase = hasCue(line, CUES.organization | CUES.venueNoun | CUES.detail) ? null : findNamePhrase(line);
+  const phrase = hasCue(line, NON_LOCALITY_CUES) ? null : findNamePhrase(line);
   if (!phrase || phrase.wordCount > MAX_LOCALITY_WORD_COUNT) return null;
   const isTownOfStreet =
     upper.tokens[0]?.kind === 'number' &&
@@ -67,10 +68,11 @@ export function appendLocalities(first: Phrase | null): Phrase[] {
   return phrases;
 }
 
-function startsWithHouseNumber({ tokens, fieldSpans }: AnnotatedLine): boolean {
+export function startsWithHouseNumber({ tokens, fieldSpans }: AnnotatedLine): boolean {
   return (
     tokens[0]?.kind === 'number' &&
     tokens[1]?.isCapitalized === true &&
+    !hasCategory(tokens[0], 'ordinal') &&
     fieldSpans.every(({ kind }) => kind === 'address')
   );
 }
@@ -84,4 +86,16 @@ export function collectAddress({ line, span }: AddressCandidate): Phrase[] {
   if (above && street) return appendLocalities(extendOverLine(above, street.startIndex, street));
   const streetWithoutSuffix = above && startsWithHouseNumber(above) ? findNamePhrase(above) : null;
   return appendLocalities(streetWithoutSuffix ?? extendOverLine(line, span.startIndex, span));
+}
+
+/** Text between a venue's line and the address below it is part of the address: "Level 3, 50 Bridge St". */
+export function extendToVenue(address: readonly Phrase[], venueLine: AnnotatedLine | undefined): readonly Phrase[] {
+  const first = address[0];
+  if (!first || first.startIndex === 0 || !venueLine || first.line.above !== venueLine) return address;
+  const { line, startIndex, endIndex } = first;
+  const followsOtherText =
+    (line.fieldSpans[0]?.startIndex ?? startIndex) < startIndex ||
+    combineCues(line.tokenCues, 0, startIndex) & (NON_LOCATION_CUES | CUES.venueLabel) ||
+    line.tokens.slice(0, startIndex).some(isLowercaseWord);
+  return followsOtherText ? address : [createPhrase(line, 0, endIndex) ?? first, ...address.slice(1)];
 }

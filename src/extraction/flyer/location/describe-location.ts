@@ -1,4 +1,4 @@
-import { appendLocalities, collectAddress, findLocality } from './collect-address';
+import { appendLocalities, collectAddress, extendToVenue, findLocality } from './collect-address';
 import { collectVenue } from './collect-venue';
 import { formatAddress, formatVenue } from './format-location';
 import { type AddressCandidate, rankAddresses } from './rank-addresses';
@@ -78,7 +78,10 @@ export function describeLocation(
   const name = venues[0] ? collectVenue(venues[0].phrase, context) : [];
   const lastNameLine = name[name.length - 1]?.line;
   const hasAddress = bestAddress !== undefined && !isUnrelated(bestAddress, name, flyer.page);
-  const address = hasAddress || !lastNameLine ? context.address : appendLocalities(findLocality(lastNameLine));
+  const address =
+    hasAddress || !lastNameLine
+      ? extendToVenue(context.address, lastNameLine)
+      : appendLocalities(findLocality(lastNameLine));
   return {
     locationName: describeVenue(venues, name),
     address: describeAddress(hasAddress ? addresses : [], address),

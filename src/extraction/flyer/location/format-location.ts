@@ -7,6 +7,8 @@ import { hasCategory, type Token } from '../../grammar/token';
 import { ADDRESS_CODES } from '../../locales/en/annotation/connective-words';
 
 const MAX_REGION_CODE_LENGTH = 3;
+/** A British postcode whose district starts with a letter in place of 1: "SWIA 2AA". */
+const MISREAD_POSTCODE = /( [A-Z]{1,2})[Il](?=[\dA-Z]? \d[A-Z]{2}$)/;
 
 /** Joins wrapped lines with a space and separate names with a comma. A building code keeps its capitals. */
 export function formatVenue(phrases: readonly Phrase[]): string {
@@ -35,7 +37,7 @@ function isAddressCode(token: Token): boolean {
 function formatAddressLine(phrase: Phrase): string {
   const codeTokens = phrase.line.tokens.slice(phrase.startIndex + 1, phrase.endIndex).filter(isAddressCode);
   const codes = codeTokens.map(({ start }) => phrase.line.text.slice(start).replace(/\W.*/, ''));
-  return formatName(getPhraseText(phrase), codes);
+  return formatName(getPhraseText(phrase).replace(MISREAD_POSTCODE, '$11'), codes);
 }
 
 export function formatAddress(phrases: readonly Phrase[]): string {

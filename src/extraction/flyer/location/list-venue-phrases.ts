@@ -6,6 +6,7 @@ import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
 import {
   NAME_CONNECTIVES,
   NAME_TERMINATORS,
+  PLACEHOLDERS,
   VENUE_NOUN_CONNECTIVES,
 } from '../../locales/en/annotation/connective-words';
 
@@ -53,7 +54,7 @@ export function listVenuePhrases(line: AnnotatedLine, address: Phrase | undefine
     const overlapsAddress = address && phrase.endIndex > address.startIndex && phrase.startIndex < address.endIndex;
     const remainder = overlapsAddress ? createPhrase(line, phrase.startIndex, address.startIndex) : phrase;
     const name = remainder && trimConnectives(remainder);
-    if (name && name.wordCount > 0) phrases.push(name);
+    if (name && name.wordCount > 0 && !PLACEHOLDERS.has(getTokenText(line.tokens, name.startIndex))) phrases.push(name);
   }
   return phrases;
 }

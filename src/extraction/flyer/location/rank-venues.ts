@@ -12,6 +12,8 @@ const MIN_VENUE_SCORE = 1;
 const MAX_LABEL_TOKEN_COUNT = 3;
 /** Without a cue, only a line this short can be a venue. */
 const MAX_UNCUED_TOKEN_COUNT = 9;
+/** Fraction of the page. */
+const MAX_UNCUED_DISTANCE = 0.15;
 const VENUE_CUES = VENUE_NOUN_CUES | CUES.venueLabel | CUES.onlineVenue;
 
 function isLabel(line: AnnotatedLine | undefined): line is AnnotatedLine {
@@ -53,7 +55,7 @@ export function rankVenues(lines: readonly AnnotatedLine[], context: VenueContex
       line.tokens.some(isVenueMark);
     if (!isCued && tokenCount > MAX_UNCUED_TOKEN_COUNT) return;
     const distance = getTimingDistance(line, context);
-    if (!isCued && distance > MAX_ADJACENT_DISTANCE) return;
+    if (!isCued && distance > MAX_UNCUED_DISTANCE) return;
     const addressPart = context.address.find((part) => part.line === line);
     for (const phrase of listVenuePhrases(line, addressPart)) {
       const candidate = scoreVenue(phrase, context, distance, followsLabel);

@@ -1,14 +1,17 @@
-import { NON_LOCATION_CUES } from './find-name-phrase';
+import { startsWithHouseNumber } from './collect-address';
+import { findNamePhrase, NON_LOCATION_CUES } from './find-name-phrase';
 import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
 import { combineCues, CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
 import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
-import { getTokenText } from '../../grammar/token';
-import { getRelativeSize } from '../../layout/line-metrics';
+import { getTokenText, hasCategory } from '../../grammar/token';
+import { getLineGap, getRelativeSize, getRelativeTop } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import {
   ARTICLES,
-  PLACEHOLDERS,
+  NON_VENUE_PREPOSITIONS,
+  VENUE_NAME_OPENINGS,
   VENUE_PREPOSITIONS,
   WEAK_VENUE_PREPOSITIONS,
 } from '../../locales/en/annotation/connective-words';
@@ -16,22 +19,32 @@ import { addFeature, type Score } from '../../scoring';
 
 const VENUE_WEIGHTS = {
   venueNoun: 3.4,
-  weakVenueNoun: 2,
+  weakVenueNoun: 2.4,
   onlineVenue: 1,
-  room: 2.8,
+  room: 3,
+  /** "The Anchor", "St Mary's". */
+  typicalName: 1.2,
+  /** "Moonrise, Byron Bay". */
+  beforeTown: 0.7,
+  houseNumber: -1,
+  attraction: -2.4,
   /** A venue noun without a name: "the library". */
   nounOnly: -1.8,
   tooShort: -3,
-  lowercaseWord: -0.7,
+  lowercaseWord: -0.5,
   excessWord: -0.7,
   eventNoun: -2.5,
-  organization: -1.2,
+  organization: -1.5,
   calendarWord: -2,
   boilerplate: -5,
 
   labelled: 5,
   afterAt: 2.2,
   afterWeakPreposition: 0.5,
+  afterOtherPreposition: -1.4,
+  /** "Awards at 2:30". */
+  beforeTime: -1.5,
+  listItem: -1,
   partOfSentence: -1.7,
   /** An unknown word before a colon. */
   label: -2,
@@ -40,6 +53,12 @@ const VENUE_WEIGHTS = {
   credited: -3,
 
   beforeAddress: 4.3,
+  /** The address is in a separate block below. */
+  apartFromAddress: -1,
+  /** The host's name heads a page that states its address elsewhere. */
+  letterhead: 1.5,
+  aboveHouseNumber: 1.5,
+  belowTiming: 0.7,
   onTimingLine: 1.8,
   besideTiming: 1.5,
   distanceFromTiming: -2.8,
@@ -47,11 +66,16 @@ const VENUE_WEIGHTS = {
   inTitle: -4,
 };
 
+const NON_NAME_CUES = CUES.promotion | CUES.credit | CUES.invitation | CUES.deadline | CUES.openingHours;
+const BULLETS = ['•', '*', '-', '+'];
 const MAX_NAME_WORD_COUNT = 7;
 const MIN_NAME_LENGTH = 3;
 /** Tokens: "Where", ":", "the". */
 const MAX_LABEL_DISTANCE = 3;
-/** Fraction of the page. */
+/** Multiple of the text height. */
+const MAX_ADDRESS_GAP = 0.9;
+/** Fractions of the page. */
+const MAX_LETTERHEAD_TOP = 0.08;
 export const MAX_ADJACENT_DISTANCE = 0.05;
 
 export interface VenueCandidate extends Score<keyof typeof VENUE_WEIGHTS> {
@@ -66,35 +90,64 @@ export interface VenueContext {
   address: readonly Phrase[];
 }
 
+/** In "Gates Hall" and "Dean Library", the first word is only a name. */
+function isProperName({ lastWordCues, lowercaseCount }: Phrase): boolean {
+  return (lastWordCues & CUES.venueNoun) !== 0 && lowercaseCount === 0;
+}
+
+function hasTown({ line: { tokens }, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
+  if (endIndex - startIndex === wordCount || lowercaseCount > 0) return false;
+  return (
+    getTokenText(tokens, endIndex - 2) === ',' ||
+    (endIndex - 3 > startIndex && getTokenText(tokens, endIndex - 3) === ',')
+  );
+}
+
 function addNameFeatures(candidate: VenueCandidate): void {
   const { phrase } = candidate;
-  const { cues, wordCount, lowercaseCount } = phrase;
-  const firstText = getTokenText(phrase.line.tokens, phrase.startIndex);
+  const { startIndex, endIndex, cues, wordCount, lowercaseCount } = phrase;
+  const { tokens } = phrase.line;
+  const firstText = getTokenText(tokens, startIndex);
   if (cues & VENUE_NOUN_CUES) addFeature(candidate, cues & CUES.venueNoun ? 'venueNoun' : 'weakVenueNoun');
   if (cues & CUES.onlineVenue) addFeature(candidate, 'onlineVenue');
-  if (hasRoom(phrase)) addFeature(candidate, 'room');
-  if (phrase.endIndex - phrase.startIndex === 1) {
+  const isRoom = hasRoom(phrase);
+  if (isRoom) addFeature(candidate, 'room');
+  if (endIndex - startIndex === 1) {
     if (cues & VENUE_NOUN_CUES) addFeature(candidate, 'nounOnly');
     if (firstText.length < MIN_NAME_LENGTH) addFeature(candidate, 'tooShort');
   }
   if (lowercaseCount > 0) addFeature(candidate, 'lowercaseWord', lowercaseCount);
   if (wordCount > MAX_NAME_WORD_COUNT) addFeature(candidate, 'excessWord', wordCount - MAX_NAME_WORD_COUNT);
+  if (VENUE_NAME_OPENINGS.has(firstText) || getTokenText(tokens, endIndex - 1) === "'s")
+    addFeature(candidate, 'typicalName');
+  if (hasTown(phrase)) addFeature(candidate, 'beforeTown');
+  if (startIndex === 0 && startsWithHouseNumber(phrase.line)) addFeature(candidate, 'houseNumber');
+  if (phrase.lastWordCues & (CUES.attraction | CUES.detail)) addFeature(candidate, 'attraction');
   if (phrase.lastWordCues & CUES.eventNoun) addFeature(candidate, 'eventNoun');
   if (cues & CUES.organization && !(cues & CUES.venueNoun)) addFeature(candidate, 'organization');
-  if (hasCalendarWord(phrase)) addFeature(candidate, 'calendarWord');
-  if (cues & NON_LOCATION_CUES || PLACEHOLDERS.has(firstText)) addFeature(candidate, 'boilerplate');
+  if (hasCalendarWord(phrase) || (wordCount === 1 && hasCategory(tokens[startIndex], 'month')))
+    addFeature(candidate, 'calendarWord');
+  const excludedCues = isProperName(phrase) || isRoom ? NON_NAME_CUES : NON_LOCATION_CUES;
+  if (cues & excludedCues && !(cues & CUES.topicWord && isProperName(phrase))) addFeature(candidate, 'boilerplate');
+}
+
+/** Returns the word before `phrase` and its article, which can end the line above. */
+function findPreposition({ line, startIndex }: Phrase): string {
+  const tokens = startIndex > 0 ? line.tokens : line.above?.tokens;
+  if (!tokens) return '';
+  const index = (startIndex > 0 ? startIndex : tokens.length) - 1;
+  const text = getTokenText(tokens, index);
+  return ARTICLES.has(text) ? getTokenText(tokens, index - 1) : text;
 }
 
 function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, isOnTimingLine: boolean): void {
   const { line, startIndex, endIndex, cues } = candidate.phrase;
   const { tokens, tokenCues, fieldSpans, above } = line;
   const precedingCues = combineCues(tokenCues, 0, startIndex);
-  if (startIndex > 0) {
-    const previousText = getTokenText(tokens, startIndex - 1);
-    const preposition = ARTICLES.has(previousText) ? getTokenText(tokens, startIndex - 2) : previousText;
-    if (VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterAt');
-    if (WEAK_VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterWeakPreposition');
-  }
+  const preposition = findPreposition(candidate.phrase);
+  if (VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterAt');
+  else if (WEAK_VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterWeakPreposition');
+  else if (NON_VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterOtherPreposition');
   const isLabelled =
     startIndex === 0
       ? followsLabel
@@ -102,15 +155,27 @@ function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, i
   if (isLabelled) addFeature(candidate, 'labelled');
   else if (fieldSpans.length === 0 && tokens.length - (endIndex - startIndex) > 2)
     addFeature(candidate, 'partOfSentence');
+  if (
+    !(cues & VENUE_NOUN_CUES) &&
+    startIndex === 0 &&
+    fieldSpans[0] &&
+    isClockSpan(fieldSpans[0]) &&
+    tokens[endIndex]?.kind !== 'symbol'
+  )
+    addFeature(candidate, 'beforeTime');
+  if (BULLETS.includes(getTokenText(tokens, 0))) addFeature(candidate, 'listItem');
   if (getTokenText(tokens, endIndex) === ':') addFeature(candidate, 'label');
   const isContactLine = precedingCues & CUES.promotion || fieldSpans.some(({ kind }) => kind === 'contact');
   if (isContactLine && !isOnTimingLine) addFeature(candidate, 'contactLine');
   const isBelowCredit = !isOnTimingLine && (hasCue(above, CUES.person) || endsWithCue(above, CUES.credit));
-  if (isBelowCredit || (precedingCues | cues) & (CUES.credit | CUES.person)) addFeature(candidate, 'credited');
+  if (
+    isBelowCredit ||
+    (isProperName(candidate.phrase) ? precedingCues : precedingCues | cues) & (CUES.credit | CUES.person)
+  )
+    addFeature(candidate, 'credited');
 }
 
-function isBeforeAddress({ line, endIndex }: Phrase, address: Phrase | undefined): boolean {
-  if (address === undefined) return false;
+function isBeforeAddress({ line, endIndex }: Phrase, address: Phrase): boolean {
   if (address.line === line) return address.startIndex >= endIndex && address.startIndex - endIndex <= 2;
   return address.line.above === line && address.startIndex <= 1 && endIndex >= line.tokens.length - 1;
 }
@@ -128,7 +193,17 @@ export function scoreVenue(
   const isOnTimingLine = context.timingLines.includes(line);
   addNameFeatures(candidate);
   addSentenceFeatures(candidate, followsLabel, isOnTimingLine);
-  if (isBeforeAddress(phrase, context.address[0])) addFeature(candidate, 'beforeAddress');
+  const address = context.address[0];
+  if (address && isBeforeAddress(phrase, address)) {
+    addFeature(candidate, 'beforeAddress');
+    if (getLineGap(line, address.line) > MAX_ADDRESS_GAP) addFeature(candidate, 'apartFromAddress');
+  } else if (address && getRelativeTop(page, line) <= MAX_LETTERHEAD_TOP) {
+    if (phrase.cues & VENUE_NOUN_CUES) addFeature(candidate, 'letterhead');
+  } else if (line.below && startsWithHouseNumber(line.below) && findNamePhrase(line.below)) {
+    addFeature(candidate, 'aboveHouseNumber');
+  }
+  if (phrase.startIndex <= 1 && !isOnTimingLine && line.above && context.timingLines.includes(line.above))
+    addFeature(candidate, 'belowTiming');
   if (distance <= MAX_ADJACENT_DISTANCE) addFeature(candidate, isOnTimingLine ? 'onTimingLine' : 'besideTiming');
   if (distance > 0) addFeature(candidate, 'distanceFromTiming', distance);
   if (line.textHeight < page.medianTextHeight) addFeature(candidate, 'smallPrint', getRelativeSize(page, line));

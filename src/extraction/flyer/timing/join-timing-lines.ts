@@ -38,13 +38,20 @@ function endsWithTiming(line: AnnotatedLine): boolean {
   return isTimingToken(tokens[tokens.length - (hasTrailingMark ? 2 : 1)]);
 }
 
+/** "Studio 2", "LT-1". */
+function endsWithNumberedName({ tokens }: AnnotatedLine): boolean {
+  return hasCategory(tokens[tokens.length - 1], 'digits') && tokens.some((token) => hasCategory(token, 'name'));
+}
+
 /** Two complete values are not joined. A lone weekday is complete: the resolver merges it with any date. */
 function canContinue(line: AnnotatedLine, next: AnnotatedLine): boolean {
   const firstToken = next.tokens[0];
   const lastSpan = line.fieldSpans[line.fieldSpans.length - 1];
   if (!firstToken || !isTimingToken(firstToken)) return false;
-  if (lastSpan?.endIndex !== line.tokens.length) return true;
-  if (next.fieldSpans[0]?.startIndex === 0) return false;
+  const nextSpan = next.fieldSpans[0]?.startIndex === 0 ? next.fieldSpans[0] : undefined;
+  if (lastSpan?.endIndex !== line.tokens.length)
+    return !(nextSpan && statesMonthAndDay(nextSpan) && endsWithNumberedName(line));
+  if (nextSpan) return false;
   return firstToken.kind !== 'number' || isDayName(lastSpan) || hasCategory(firstToken, 'year');
 }
 
@@ -84,7 +91,9 @@ function collectChain(
 /** Returns `chain` as one line if a date or time then runs across its line breaks. */
 function joinChain(chain: AnnotatedLine[], page: Page): AnnotatedLine | null {
   const pageLine = joinLines(page, chain);
-  if (!pageLine.spans.some((span) => isTemporalSpan(span) && crossesLines(span, chain))) return null;
+  const isJoined = (span: Span): boolean =>
+    span.kind === 'endDate' || (isTemporalSpan(span) && crossesLines(span, chain));
+  if (!pageLine.spans.some(isJoined)) return null;
   const line = annotateLine(pageLine);
   line.above = chain[0]?.above;
   line.below = chain[chain.length - 1]?.below;

@@ -18,6 +18,8 @@ const DATE_WEIGHTS = {
   statedWeekday: 1,
   recurrence: 1,
   endOnly: -2,
+  /** The date of a founding, a birth or an earlier event. */
+  pastYear: -2.5,
 
   size: 1,
   labelled: 1,
@@ -29,8 +31,12 @@ const DATE_WEIGHTS = {
   /** "Join today", "you may". */
   commonWord: -2,
   deadline: -5,
+  /** "Tickets available from May 1". */
+  promotion: -2,
   openingHours: -8,
 };
+
+const PROMOTED_DETAIL_CUES = CUES.promotion | CUES.detail;
 
 export interface DateCandidate extends Mention, Score<keyof typeof DATE_WEIGHTS> {}
 
@@ -51,12 +57,13 @@ function hasTime(line: AnnotatedLine | undefined): boolean {
   return line !== undefined && line.fieldSpans.some(isClockSpan);
 }
 
-function addFormFeatures(candidate: DateCandidate): void {
+function addFormFeatures(candidate: DateCandidate, currentYear: number): void {
   const { span } = candidate;
   const date = getFirstDate(span);
   if (!span.isLatent && span.kind !== 'period' && !isDayName(span)) addFeature(candidate, 'calendarDate');
   if (date?.type === 'calendar' && span.isLatent) addFeature(candidate, 'dottedDate');
   if (date?.type === 'calendar' && date.weekday !== null) addFeature(candidate, 'statedWeekday');
+  if (date?.type === 'calendar' && date.year !== null && date.year < currentYear) addFeature(candidate, 'pastYear');
   if (span.kind === 'recurrence' || span.kind === 'weekdays') addFeature(candidate, 'recurrence');
   if (span.kind === 'endDate') addFeature(candidate, 'endOnly');
 }
@@ -77,15 +84,16 @@ function addContextFeatures(candidate: DateCandidate, page: Page): void {
   if (isInProse(candidate)) addFeature(candidate, 'prose');
   const previousText = getTokenText(line.tokens, span.startIndex - 1);
   if (hasCue(candidate, CUES.deadline) || DEADLINE_PREPOSITIONS.has(previousText)) addFeature(candidate, 'deadline');
+  else if ((candidate.cues & PROMOTED_DETAIL_CUES) === PROMOTED_DETAIL_CUES) addFeature(candidate, 'promotion');
   if (hasCue(candidate, CUES.openingHours) && isDayName(span)) addFeature(candidate, 'openingHours');
 }
 
 /** Returns the dates, weekdays and recurrences in `lines`, the most likely day of the event first. */
-export function rankDates(lines: readonly AnnotatedLine[], page: Page): DateCandidate[] {
+export function rankDates(lines: readonly AnnotatedLine[], page: Page, currentYear: number): DateCandidate[] {
   const candidates: DateCandidate[] = [];
   for (const { line, span, cues } of listMentions(lines, isDateSpan)) {
     const candidate: DateCandidate = { weights: DATE_WEIGHTS, score: 0, features: [], line, span, cues };
-    addFormFeatures(candidate);
+    addFormFeatures(candidate, currentYear);
     addContextFeatures(candidate, page);
     insertRanked(candidates, candidate);
   }

@@ -2,10 +2,12 @@ import { isInProse, listMentions, type Mention } from './mention';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock, isClockSpan } from '../../annotation/field-spans';
+import { isFunctionWord } from '../../annotation/phrase';
 import type { Span } from '../../grammar/span';
-import { hasCategory } from '../../grammar/token';
+import { getTokenText, hasCategory } from '../../grammar/token';
 import { getRelativeDistance, getRelativeSize } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
+import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { addFeature, insertRanked, type Score } from '../../scoring';
 
 const TIME_WEIGHTS = {
@@ -15,11 +17,17 @@ const TIME_WEIGHTS = {
   labelled: 1,
   prose: -0.5,
   /** A bare "7-9" or "7.30". */
-  latent: -3,
+  latent: -2,
   /** "Noon Concert". */
   partOfName: -4,
   preliminaryActivity: -4,
   laterActivity: -2.5,
+  /** "Refreshments at 3:30". */
+  attraction: -2,
+  /** "Free before 11pm". */
+  deadline: -2.5,
+  /** "John 3:16". */
+  irregularMinute: -1.5,
   openingHours: -8,
 
   onDateLine: 1.6,
@@ -32,6 +40,7 @@ const TIME_WEIGHTS = {
 
 /** A time below this score is not the event's, even when the page has no other. */
 const MIN_TIME_SCORE = -5;
+const MINUTE_STEP = 5;
 /** Fraction of the page. */
 const MAX_LATENT_DISTANCE = 0.06;
 
@@ -42,12 +51,14 @@ function isPossibleTime(span: Span, { tokens }: AnnotatedLine): boolean {
   return !span.isLatent || span.kind === 'timeRange' || hasCategory(tokens[span.startIndex], 'decimal');
 }
 
-/** Position confirms a latent time: it has a label, or a line of its own next to the date. */
+/** Position confirms a latent time: it has a label, or stands next to the date and counts nothing. */
 function isConfirmed(mention: Mention, distance: number | undefined): boolean {
   const { line, span } = mention;
   if (!span.isLatent || hasCue(mention, CUES.timingLabel)) return true;
+  if (distance === undefined || distance > MAX_LATENT_DISTANCE) return false;
   return (
-    span.endIndex - span.startIndex === line.tokens.length && distance !== undefined && distance <= MAX_LATENT_DISTANCE
+    span.startIndex === 0 &&
+    (span.endIndex === line.tokens.length || (span.kind === 'timeRange' && isFunctionWord(line.tokens[span.endIndex])))
   );
 }
 
@@ -55,7 +66,9 @@ function scoreTime({ line, span, cues }: Mention, page: Page): TimeCandidate {
   const candidate: TimeCandidate = { weights: TIME_WEIGHTS, score: 0, features: [], line, span, cues };
   const isRange = span.kind === 'timeRange';
   if (isRange) addFeature(candidate, 'range');
-  if (getStartClock(span)?.meridiem || (isRange && span.value.end?.meridiem)) addFeature(candidate, 'meridiem');
+  const clock = getStartClock(span);
+  if (clock?.meridiem || (isRange && span.value.end?.meridiem)) addFeature(candidate, 'meridiem');
+  else if ((clock?.minute ?? 0) % MINUTE_STEP !== 0) addFeature(candidate, 'irregularMinute');
   addFeature(candidate, 'size', getRelativeSize(page, line));
   if (cues & CUES.timingLabel) addFeature(candidate, 'labelled');
   if (isInProse(candidate)) addFeature(candidate, 'prose');
@@ -63,6 +76,8 @@ function scoreTime({ line, span, cues }: Mention, page: Page): TimeCandidate {
   else if (line.fieldSpans.length === 0) addFeature(candidate, 'partOfName');
   if (span.kind === 'doorsTime' || cues & CUES.preliminaryActivity) addFeature(candidate, 'preliminaryActivity');
   if (cues & (CUES.laterActivity | CUES.ending)) addFeature(candidate, 'laterActivity');
+  if (cues & CUES.attraction) addFeature(candidate, 'attraction');
+  if (DEADLINE_PREPOSITIONS.has(getTokenText(line.tokens, span.startIndex - 1))) addFeature(candidate, 'deadline');
   if (cues & CUES.openingHours) addFeature(candidate, 'openingHours');
   return candidate;
 }

@@ -98,6 +98,7 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
         (time) =>
           time.score > best.score - (time.line === start.line.below ? AGENDA_ITEM_MARGIN : COMPETING_TIME_MARGIN) &&
           time !== end &&
+          !(hasFeature(time, 'attraction') && hasFeature(time, 'range')) &&
           !hasOtherZone(time) &&
           !isSameStart(time.span, start.span),
       )

@@ -36,7 +36,8 @@ function resolveFirstDay({ span }: DateCandidate, reference: Reference): number 
 /** Returns whether `other` adds to `date`: its weekday, its month, its recurrence or its last day. */
 function isQualifier(other: DateCandidate, date: DateCandidate, page: Page): boolean {
   const { span, line } = other;
-  if (hasFeature(other, 'deadline') || hasFeature(other, 'openingHours')) return false;
+  if (hasFeature(other, 'deadline') || hasFeature(other, 'promotion') || hasFeature(other, 'openingHours'))
+    return false;
   if (getRelativeDistance(page, line, date.line) > MAX_QUALIFIER_DISTANCE) return false;
   switch (span.kind) {
     case 'recurrence':
@@ -56,7 +57,7 @@ function isQualifier(other: DateCandidate, date: DateCandidate, page: Page): boo
 export function selectTiming(flyer: Flyer, reference: Reference): TimingSelection | null {
   const { page } = flyer;
   const lines = joinTimingLines(flyer);
-  const dates = rankDates(lines, page);
+  const dates = rankDates(lines, page, reference.year);
   const date = dates.find(({ score }) => score >= MIN_DATE_SCORE);
   const day = date && resolveFirstDay(date, reference);
   const eventDates = date ? dates.filter((other) => other === date || isQualifier(other, date, page)) : [];

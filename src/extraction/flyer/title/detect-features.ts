@@ -74,7 +74,7 @@ function detectEndFeatures(phrase: Phrase): FeatureMask {
   if (lastWordCues & CUES.eventNoun) features |= FEATURES.finalEventNoun;
   if (OPEN_ENDINGS.has(token.text) || nextText === '&' || isConnective(phrase)) features |= FEATURES.openEnd;
   if (nextText === '.') features |= FEATURES.fullStop;
-  if (nextText === '?') features |= FEATURES.question;
+  if (nextText === '?' && endIndex === tokens.length - 1) features |= FEATURES.question;
   if (nextText === '!') features |= FEATURES.exclamation;
   if (!below || endIndex < tokens.length - 1) return features;
   // The couple that invites to a wedding also names it.

@@ -3,6 +3,7 @@ import type { TitleCandidate } from './score-heading';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { countCharacters, type Phrase } from '../../annotation/phrase';
+import { hasRoom } from '../../annotation/rooms';
 
 /** Two headings that share this fraction of the longer one's characters are one choice for the user. */
 const MIN_DUPLICATE_OVERLAP = 0.88;
@@ -26,8 +27,10 @@ function containsLocation(
   title: TitleCandidate,
   locationLines: readonly AnnotatedLine[],
 ): boolean {
-  for (const { line } of phrases) {
-    const isLocation = locationLines.includes(line) && (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0);
+  for (const phrase of phrases) {
+    const { line } = phrase;
+    const isLocation =
+      locationLines.includes(line) && (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0 || hasRoom(phrase));
     if (isLocation && !title.phrases.some((part) => part.line === line)) return true;
   }
   return false;

@@ -33,11 +33,20 @@ export const DEADLINE_PREPOSITIONS = defineWords('by until before after');
 export const VENUE_PREPOSITIONS = defineWords('at @');
 export const WEAK_VENUE_PREPOSITIONS = defineWords('in inside outside on via');
 
+/** Many names of pubs, clubs and churches start with one of these and have no venue noun. */
+export const VENUE_NAME_OPENINGS = defineWords('the st saint');
+
+/** The name after one of these is a person's, or continues a list. */
+export const NON_VENUE_PREPOSITIONS = defineWords('with by from or and for to');
+
 /** Words other than function words that end the name of a venue. */
 export const NAME_TERMINATORS = defineWords('inside outside via near opposite behind following followed');
 
 /** Function words inside the name of a venue: "Museum of the Sea". */
 export const NAME_CONNECTIVES = defineWords('of the and & our');
+
+/** A line that starts with one of these continues the name of a venue. */
+export const NAME_CONTINUATIONS = defineWords('of &');
 
 /** Function words that belong to the name only after a venue noun: "Center for the Arts". */
 export const VENUE_NOUN_CONNECTIVES = defineWords('for at');

@@ -31,7 +31,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       lecturer researcher candidate fellow chair dean coordinator convenor principal conductor soloist cofounder cfo
       coo vp svp architect analyst consultant specialist strategist developer advocate attorney postdoc postdoctoral
       emeritus provost chancellor chairman chairperson chairwoman convener hod secretary treasurer senator
-      congressman congresswoman councillor councilmember hon pastor reverend rabbi imam smt shri adv`,
+      congressman congresswoman councillor councilmember hon pastor reverend rabbi imam smt shri adv preacher`,
   },
   invitation: {
     words: 'announcing',
@@ -60,7 +60,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       resource person, courtesy of, moderated by, facilitated by, curated by, produced by, taught by, performed by,
       delivered by, judged by, choreographed by, endorsed by, accredited by, approved by, affiliated to,
       in conjunction with, in cooperation with, with support from, guest of honour, guest of honor,
-      resource persons, media partner, our partners`,
+      resource persons, media partner, our partners, with guests, plus guests, plus support`,
   },
   promotion: {
     words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
@@ -74,14 +74,14 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       no experience, first come, while supplies last, don't forget, act now, enroll now, enrol now, order now,
       vote now, reserve your, grab your, get your, book your, spread the word, tell your friends, bring a friend,
       bring your, see you there, find out more, hurry up, last chance, we want you, we need you, get involved,
-      it's back, prize pool, % off`,
+      it's back, prize pool, % off, have your say, make your voice heard, be there`,
   },
   sentenceWord: {
     words: `you your we our us is are will be please if can have has come bring learn enjoy get discover join
       'll 're 've this that their let`,
   },
   titleLabel: { phrases: 'what:, event:, topic:, title:, subject:, event name:' },
-  timingLabel: { words: 'when date dates time', phrases: 'start time' },
+  timingLabel: { words: 'when date dates time onwards', phrases: 'start time' },
   venueLabel: {
     words: 'where venue location',
     phrases:
@@ -96,7 +96,8 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   },
   preliminaryActivity: {
     words: `doors door gates registration register viewing preview arrive arrival arrivals seating setup`,
-    phrases: 'check in, check-in, sign in, sign-in, sign up, bar opens, set up, warm up, packet pickup, line up',
+    phrases: `check in, check-in, sign in, sign-in, sign up, bar opens, set up, warm up, packet pickup, line up,
+      reporting time, sound check`,
   },
   ending: { words: 'end ends close finish finishes concludes adjourn carriages curfew' },
   laterActivity: { words: 'afterparty', phrases: 'followed by, after party, last entry, last orders' },
@@ -111,6 +112,13 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       arrive provided served`,
     phrases: `rain date, rain or shine, sign up, early bird, all ages, meeting id, free event, free food, free pizza,
       open to, to follow, special guest, special guests, guest speaker, keynote speaker, black tie`,
+  },
+  attraction: {
+    words: `food drinks snacks pizza cake cakes cookies dessert desserts crafts vendors stalls raffles tombola trophies
+      giveaways entertainment inflatables swag goodies certificates adults concessions refreshments tea coffee`,
+    phrases: `live music, live band, live bands, beer garden, beer tent, bounce house, bouncy castle, petting zoo,
+      cash bar, pay bar, open bar, full bar, licensed bar, face painting, photo booth, ice cream, family friendly,
+      food truck, food trucks, happy hour, members only, pre-concert, pre-show`,
   },
   appointment: {
     phrases: `your appointment, next appointment, has an appointment, have an appointment, appointment reminder,

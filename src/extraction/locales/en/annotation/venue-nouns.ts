@@ -1,3 +1,5 @@
+import { defineWords } from '../../../grammar/word-set';
+
 /** Nouns that end the name of a venue. */
 export const VENUE_NOUNS = `
   abbey airport alehouse amphitheater amphitheatre annex annexe aquarium arboretum arena armory armoury arms atrium
@@ -26,15 +28,16 @@ export const WEAK_VENUE_NOUNS = `
   village warehouse waterfront wharf wing woods yard ymca ywca`;
 
 export const VENUE_PHRASES = `
-  american legion, car park, country club, cricket club, elementary school, food court, golf club, golf course,
-  grammar school, high school, junior high, junior school, legion post, market square, middle school, opera house,
-  parking lot, primary school, rowing club, rugby club, sailing club, secondary school, social club, student union,
-  students union, tennis club, town square, vfw post, village green, yacht club`;
+  american legion, car park, country club, cricket club, elementary school, food court, golf club,
+  golf course, grammar school, high school, junior high, junior school, legion post, market square, middle school,
+  opera house, parking lot, primary school, rowing club, rugby club, sailing club, secondary school, social club,
+  student union, students union, tennis club, town square, vfw post, village green, yacht club`;
 
 /** Names that identify a call or streaming service without context, unlike "teams" and "meet". */
 export const CALL_SERVICE_NAMES = 'zoom skype webex facetime discord twitch';
 
-export const ONLINE_VENUES = 'online, virtual, google meet, microsoft teams, ms teams';
+export const ONLINE_VENUES =
+  'online, virtual, google meet, microsoft teams, ms teams, jitsi, youtube live, facebook live';
 
 export const ORGANIZATION_NOUNS = `
   academy agency alliance assn assoc association authority auxiliary board borough branch bureau chamber chapter choir
@@ -44,3 +47,9 @@ export const ORGANIZATION_NOUNS = `
   limited llc llp ltd ministries ministry municipality organisation organization partners partnership polytechnic
   productions pta pto pvt records rotaract rotary samaj sangam senate society sorority township trust univ
   universities university vidyalaya`;
+
+/** Before a venue noun, these state its kind rather than its name: "Community Center". */
+export const VENUE_KINDS = defineWords(`
+  arts baptist catholic civic community conference convention cultural elementary episcopal grand high junior lutheran
+  memorial methodist middle parish presbyterian primary public recreation regional senior sports state united village
+  youth`);
