@@ -48,13 +48,18 @@ export class PhraseSet {
     return this.findEnd(words, index) > index;
   }
 
-  occursIn(words: readonly Word[]): boolean {
+  /** Returns the index of the first phrase at or after `fromIndex`, or -1. */
+  findStart(words: readonly Word[], fromIndex = 0): number {
     const { root, firstWordFlags } = this.tree ?? this.compilePatterns();
-    for (let index = 0; index < words.length; index++) {
+    for (let index = fromIndex; index < words.length; index++) {
       const mayStartPhrase = firstWordFlags[(words[index] as Word).hash] === 1;
-      if (mayStartPhrase && findLongestMatch(root, words, index, index) > index) return true;
+      if (mayStartPhrase && findLongestMatch(root, words, index, index) > index) return index;
     }
-    return false;
+    return -1;
+  }
+
+  occursIn(words: readonly Word[]): boolean {
+    return this.findStart(words) >= 0;
   }
 
   private compilePatterns(): PatternTree<Phrase> {

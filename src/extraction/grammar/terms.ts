@@ -1,4 +1,4 @@
-import { isTemporalSpan, type Span } from './span';
+import { getSourceSpan, isTemporalSpan, type Span } from './span';
 import { hasCategory, type Token } from './token';
 import type { SourceSpan } from '../../domain/source-document';
 
@@ -68,7 +68,7 @@ export function formatTerms(lineText: string, terms: readonly Term[]): string {
   let runStart = terms[0]?.start ?? 0;
   let runEnd = runStart;
   for (const term of terms) {
-    const isSymbol = isSymbolTerm(term);
+    const isSymbol = term.token.kind === 'symbol' && term.span === null;
     const needsSpace = term.start !== runEnd && !(isSymbol && CLOSING_PUNCTUATION.test(term.text));
     if (needsSpace ? term.start !== runEnd + 1 || lineText[runEnd] !== ' ' : term.start !== runEnd) {
       text += lineText.slice(runStart, runEnd) + (needsSpace ? ' ' : '');
@@ -86,10 +86,12 @@ export function formatTerms(lineText: string, terms: readonly Term[]): string {
 
 /** Returns one source span per run of adjacent `terms`. */
 export function listSourceSpans(terms: readonly Term[]): SourceSpan[] {
-  const sourceSpans: SourceSpan[] = [];
-  let run: SourceSpan | undefined;
-  for (const { lineIndex, start, end } of terms) {
-    if (run && start >= run.end && start <= run.end + 1) run.end = end;
+  if (terms.length === 0) return [];
+  let run = getSourceSpan(terms[0] as Term);
+  const sourceSpans = [run];
+  for (let index = 1; index < terms.length; index++) {
+    const { lineIndex, start, end } = terms[index] as Term;
+    if (start >= run.end && start <= run.end + 1) run.end = end;
     else sourceSpans.push((run = { lineIndex, start, end }));
   }
   return sourceSpans;

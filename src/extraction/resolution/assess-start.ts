@@ -1,15 +1,16 @@
 import { addMonths, MINUTES_PER_DAY, parseEpochDay } from './calendar-math';
-import { createInterval, type Interval } from './interval';
+import { createInterval, formatInterval, type Interval } from './interval';
 import type { Reference } from './reference';
 import type { Series } from './resolve-series';
 import type { TimeOfDay } from './resolve-time-of-day';
 import type { TimingParts } from './timing-parts';
 import type { Reason } from '../../domain/field-evidence';
 import type { Recurrence } from '../../domain/recurrence';
+import type { LocalTiming } from '../../domain/time';
 
 interface StartAssessment {
   reason: Reason | null;
-  alternatives: Interval[];
+  alternatives: LocalTiming[];
 }
 
 /** Nine months. A printed yearless date further ahead has more probably just passed. */
@@ -45,16 +46,18 @@ export function assessStart(
     otherDays = [addMonths(epochDay, -12), ...otherDays];
   }
   if (isPast(interval, recurrence, reference)) reason ??= { code: 'date-past' };
-  const alternatives: Interval[] = [];
+  const alternatives: LocalTiming[] = [];
   for (const otherDay of otherDays) {
     if (otherDay !== epochDay)
-      alternatives.push(createInterval(otherDay, lastDay && lastDay - epochDay + otherDay, time, parts, reference));
+      alternatives.push(
+        formatInterval(createInterval(otherDay, lastDay && lastDay - epochDay + otherDay, time, parts, reference)),
+      );
   }
   if (time === null) return { reason, alternatives };
 
   reason ??= time.reason;
   for (const otherTime of time.alternatives)
-    alternatives.push(createInterval(epochDay, lastDay, otherTime, parts, reference));
+    alternatives.push(formatInterval(createInterval(epochDay, lastDay, otherTime, parts, reference)));
   if (parts.timeZone === undefined) {
     if (interval.start !== epochDay * MINUTES_PER_DAY + time.startMinute) reason ??= { code: 'time-nonexistent' };
   } else if (!parts.timeZone.includes(reference.context.timeZone)) {
@@ -62,7 +65,7 @@ export function assessStart(
       const alternative = createInterval(epochDay, lastDay, time, { ...parts, timeZone: [zone] }, reference);
       if (alternative.start === interval.start) continue;
       reason ??= { code: 'time-zone-ambiguous' };
-      alternatives.push(alternative);
+      alternatives.push(formatInterval(alternative));
     }
   }
   return { reason, alternatives };

@@ -76,16 +76,23 @@ export function getEasterDay(year: number): number {
   return getWeekdayOnOrAfter(getEpochDay(year, 4, 20) - adjustedEpact, 7);
 }
 
-const TWO_DIGIT_NUMBERS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+// Filled on demand. They reduce a formatted time from seven concatenations to two.
+const dateSuffixes = new Array<string | undefined>(13 * 32).fill(undefined);
+const timeSuffixes = new Array<string | undefined>(MINUTES_PER_DAY).fill(undefined);
+
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
 
 export function formatEpochDay(epochDay: number): LocalDate {
   const { year, month, day } = getDateParts(epochDay);
-  return `${year}-${TWO_DIGIT_NUMBERS[month]}-${TWO_DIGIT_NUMBERS[day]}`;
+  return year + (dateSuffixes[month * 32 + day] ??= `-${formatTwoDigits(month)}-${formatTwoDigits(day)}`);
 }
 
 /** Returns the part of a `LocalDateTime` that follows its date. */
 export function formatTimeSuffix(minuteOfDay: number): string {
-  return `T${TWO_DIGIT_NUMBERS[Math.floor(minuteOfDay / 60)]}:${TWO_DIGIT_NUMBERS[minuteOfDay % 60]}`;
+  return (timeSuffixes[minuteOfDay] ??=
+    `T${formatTwoDigits(Math.floor(minuteOfDay / 60))}:${formatTwoDigits(minuteOfDay % 60)}`);
 }
 
 export function formatEpochMinute(epochMinute: number): LocalDateTime {

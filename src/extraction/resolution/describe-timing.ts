@@ -1,6 +1,6 @@
 import { assessStart } from './assess-start';
 import { formatEpochDay, MINUTES_PER_DAY, parseEpochDay } from './calendar-math';
-import { createInterval, formatInterval, type Interval, selectStatedZone } from './interval';
+import { createInterval, formatInterval, selectStatedZone, type Interval } from './interval';
 import type { Reference } from './reference';
 import { MINUTES_PER_HALF_DAY } from './resolve-meridiem';
 import type { Series } from './resolve-series';
@@ -42,35 +42,33 @@ function statesRecurrence({ kind }: Span): boolean {
   );
 }
 
+function getRuleId({ ruleId }: Span): string {
+  return ruleId;
+}
+
+/** Returns a field whose sources are the `spans` that `isSource` selects. */
 function createSpanField<Alternative>(
-  spans: Span[],
+  spans: readonly Span[],
+  isSource: (span: Span) => boolean,
   reason: Reason | null,
   alternatives: Alternative[],
 ): ExtractedField<Alternative> {
-  return createField({
-    reason,
-    spans: spans.map(getSourceSpan),
-    alternatives,
-    trace: spans.map((span) => span.ruleId),
-  });
+  const sources = spans.every(isSource) ? spans : spans.filter(isSource);
+  return createField({ reason, spans: sources.map(getSourceSpan), alternatives, trace: sources.map(getRuleId) });
 }
 
 function createEndField(
   interval: Interval,
   time: TimeOfDay | null,
-  spans: Span[],
-  { duration }: TimingParts,
+  spans: readonly Span[],
+  { dateRange, endDate, timeRange, endTime, duration }: TimingParts,
 ): ExtractedFields['end'] {
-  if (!spans.some(statesEnd)) return createField();
+  if (!(dateRange ?? endDate ?? timeRange ?? endTime ?? duration)) return createField();
   const length = interval.end - interval.start;
   const isSuspect = time !== null && (time.endMinute ?? 0) >= MINUTES_PER_DAY && length > MAX_OVERNIGHT_MINUTES;
   const isEstimated = time?.endMinute === null && length >= MINUTES_PER_DAY && duration?.unit !== 'minute';
   const alternatives = isSuspect ? [formatInterval({ ...interval, end: interval.end - MINUTES_PER_HALF_DAY })] : [];
-  return createSpanField(
-    spans.filter(statesEnd),
-    isSuspect || isEstimated ? { code: 'end-ambiguous' } : null,
-    alternatives,
-  );
+  return createSpanField(spans, statesEnd, isSuspect || isEstimated ? { code: 'end-ambiguous' } : null, alternatives);
 }
 
 /** Moves the days of `recurrence` with a start that a zone conversion or a midnight has put on another day. */
@@ -88,23 +86,19 @@ function shiftRecurrence(recurrence: Recurrence | null, dayCount: number): Recur
 function createRecurrenceField(
   { recurrence, otherRecurrences }: Series,
   dayShift: number,
-  spans: Span[],
+  spans: readonly Span[],
 ): ExtractedFields['recurrence'] {
   if (recurrence === null) return createField();
   const isAmbiguous = otherRecurrences.length > 0 || (dayShift !== 0 && recurrence.frequency === 'monthly');
   const alternatives = otherRecurrences.map((other) => shiftRecurrence(other, dayShift));
-  return createSpanField(
-    spans.filter(statesRecurrence),
-    isAmbiguous ? { code: 'recurrence-ambiguous' } : null,
-    alternatives,
-  );
+  return createSpanField(spans, statesRecurrence, isAmbiguous ? { code: 'recurrence-ambiguous' } : null, alternatives);
 }
 
 /** Formats one event's days and time, and attaches the confidence, reason and alternatives of each field. */
 export function describeTiming(
   series: Series,
   time: TimeOfDay | null,
-  spans: Span[],
+  spans: readonly Span[],
   parts: TimingParts,
   reference: Reference,
 ): ResolvedTiming {
@@ -120,7 +114,7 @@ export function describeTiming(
     recurrence: shiftRecurrence(series.recurrence, dayShift),
     statedTimeZone: allDay ? null : selectStatedZone(parts, reference),
     fields: {
-      start: createSpanField(spans.filter(statesStart), reason, alternatives.map(formatInterval)),
+      start: createSpanField(spans, statesStart, reason, alternatives),
       end: createEndField(interval, time, spans, parts),
       recurrence: createRecurrenceField(series, dayShift, spans),
     },

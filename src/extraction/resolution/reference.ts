@@ -32,12 +32,23 @@ export interface Reference {
   month: number;
 }
 
+type ReferenceTime = Omit<Reference, 'context' | 'options'> & { dateTime: string };
+
 const REGION_SUBTAG = /[-_]([a-z]{2})(?![a-z])/i;
 
-export function createReference(context: ExtractionContext, options: ResolutionOptions = {}): Reference {
-  const now = parseEpochMinute(context.now);
+function parseReferenceTime(dateTime: string): ReferenceTime {
+  const now = parseEpochMinute(dateTime);
   const today = Math.floor(now / MINUTES_PER_DAY);
   const { year, month } = getDateParts(today);
+  return { dateTime, now, today, year, month };
+}
+
+/** Every event of a document is resolved against the same time. */
+let lastReferenceTime: ReferenceTime | undefined;
+
+export function createReference(context: ExtractionContext, options: ResolutionOptions = {}): Reference {
+  if (lastReferenceTime?.dateTime !== context.now) lastReferenceTime = parseReferenceTime(context.now);
+  const { now, today, year, month } = lastReferenceTime;
   return { context, options, now, today, year, month };
 }
 

@@ -1,14 +1,14 @@
 import { MINUTES_PER_DAY } from './calendar-math';
 import type { ResolutionOptions } from './reference';
 import type { ClockTime, DayPart, Meridiem } from '../grammar/values';
-import { findActivityDayPart, isWakingActivity } from '../locales/en/lexicon/activity-words';
+import { findActivityDayPart, isOutdoorActivity, isWakingActivity } from '../locales/en/lexicon/activity-words';
 
 export const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 
 /** Hours at which events commonly start both before and after noon. */
 const AMBIGUOUS_HOURS = { first: 6, last: 9 };
 /** The earliest hour that defaults to AM. Printed events are more often in the evening. */
-const FIRST_MORNING_HOUR = { spoken: 8, printed: 9 };
+const FIRST_MORNING_HOUR = { outdoor: 7, spoken: 8, printed: 9 };
 /** A range this long that starts between 5 and 11 is a daytime one: "7-3". */
 const MIN_DAYTIME_RANGE_MINUTES = 300;
 
@@ -89,7 +89,9 @@ export function resolveStartMinute(start: ClockTime, end: ClockTime | null, hint
   if (minute !== null) return { minute, isAmbiguous: false };
 
   const { isPhoto, title = '' } = hints.options;
-  const isMorningHour = start.hour >= (isPhoto ? FIRST_MORNING_HOUR.printed : FIRST_MORNING_HOUR.spoken);
+  const isMorningHour =
+    start.hour >= (isPhoto ? FIRST_MORNING_HOUR.printed : FIRST_MORNING_HOUR.spoken) ||
+    (start.hour >= FIRST_MORNING_HOUR.outdoor && isOutdoorActivity(title));
   const hasMorningPassed = applyMeridiem(start, 'am') < hints.earliestMinute;
   const isLateEveningPlausible =
     start.hour > AMBIGUOUS_HOURS.last && (hasMorningPassed || findActivityDayPart(title) === 'evening');

@@ -47,3 +47,9 @@ export function collectNotes(
   }
   return text === '' ? null : { text, spans, trace: ['unassigned-text'] };
 }
+
+/** Returns `false` when the title, timing and location hold all the text of the group. */
+export function hasOtherText({ statements }: StatementGroup): boolean {
+  const { clause, label } = statements[0] as Statement;
+  return statements.length > 1 || label !== null || clause.titleTerms.remainder.length + clause.details.length > 0;
+}

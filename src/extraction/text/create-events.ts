@@ -2,7 +2,7 @@ import { isRequest, mayBeOneEvent } from './ambiguous-splits';
 import { createPlaceTitle } from './create-title';
 import { describeGroups, type Description } from './describe-groups';
 import { flagUnparsedTiming } from './flag-unparsed-timing';
-import { groupStatements } from './group-statements';
+import { groupStatements, type StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
 import { resolveReminder } from './resolve-reminder';
 import { assembleEvent } from '../assemble-event';
@@ -13,10 +13,18 @@ import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
+export type TextOptions = Pick<ResolutionOptions, 'isPhoto' | 'earliestDay' | 'isDayFirst'>;
+
+function isCalledRecurring({ statements }: StatementGroup): boolean {
+  return statements.some(
+    ({ clause }) => clause.cues & CUES.recurrenceAdjective && RECURRENCE_ADJECTIVES.occursIn(clause.terms),
+  );
+}
+
 export function createEvents(
   statements: readonly Statement[],
   context: ExtractionContext,
-  options: ResolutionOptions,
+  options: TextOptions,
 ): ExtractedEvent[] {
   const groups = groupStatements(statements);
   if (groups.length === 0) return [];
@@ -26,12 +34,12 @@ export function createEvents(
     const description = descriptions[index] as Description;
     const { group, locationName, address, notes, timingSpans } = description;
     const title = description.title ?? (locationName && createPlaceTitle(locationName));
-    const isRecurring = group.statements.some(
-      ({ clause }) => clause.cues & CUES.recurrenceAdjective && RECURRENCE_ADJECTIVES.occursIn(clause.terms),
-    );
+
     const timings = resolveTimings(timingSpans, context, {
-      ...options,
-      isRecurring,
+      isPhoto: options.isPhoto,
+      earliestDay: options.earliestDay,
+      isDayFirst: options.isDayFirst,
+      isRecurring: isCalledRecurring(group),
       title: description.title?.content ?? title?.text,
     });
     const isSplitAmbiguous =

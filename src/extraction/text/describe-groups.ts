@@ -1,4 +1,4 @@
-import { collectNotes } from './collect-notes';
+import { collectNotes, hasOtherText } from './collect-notes';
 import { createTitle, type TitleValue } from './create-title';
 import type { StatementGroup } from './group-statements';
 import { rankTitles } from './rank-titles';
@@ -21,7 +21,7 @@ function describeGroup(group: StatementGroup, hasOtherEvents: boolean): Descript
   const candidates = rankTitles(group, hasOtherEvents);
   const locationName = selectVenue(group, candidates[0]?.statement);
   const title = createTitle(candidates, locationName);
-  const notes = collectNotes(group, [title?.spans?.[0], locationName?.spans?.[0]]);
+  const notes = hasOtherText(group) ? collectNotes(group, [title?.spans?.[0], locationName?.spans?.[0]]) : null;
   return { group, title, locationName, address: selectAddress(group), notes, timingSpans: group.timingSpans };
 }
 
@@ -77,6 +77,7 @@ function precedesTiming({ locationName, address, timingSpans }: Description): bo
 
 /** Returns the text fields and timing spans of each group, with the values that neighboring groups share. */
 export function describeGroups(groups: StatementGroup[]): Description[] {
+  if (groups.length === 1) return [describeGroup(groups[0] as StatementGroup, false)];
   const descriptions: Description[] = [];
   let previous: Description | undefined;
   for (const group of groups) {

@@ -6,6 +6,7 @@ import { confirmSpan, isDaySpan, isHolidaySpan } from '../grammar/span';
 import { CUES } from '../locales/en/sentence/line-cues';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { hasTitle } from './group-statements';
+import { hasTiming } from './list-anchors';
 
 /**
  * Dates a lone statement without a day by the holiday that starts or ends its title, or returns `null`.
@@ -16,9 +17,7 @@ export function extractHolidayEvents(
   context: ExtractionContext,
 ): ExtractedEvent[] | null {
   if (!((statements[0]?.clause.cues ?? 0) & CUES.holiday)) return null;
-  const [statement, otherStatement] = statements.filter(
-    (candidate) => hasTitle(candidate) || candidate.clause.timingSpans.length > 0,
-  );
+  const [statement, otherStatement] = statements.filter((candidate) => hasTitle(candidate) || hasTiming(candidate));
   if (statement === undefined || otherStatement !== undefined) return null;
   const { timingSpans, titleTerms } = statement.clause;
   if (timingSpans.some((span) => isDaySpan(span) || span.kind === 'relativeTime')) return null;

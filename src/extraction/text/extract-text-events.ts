@@ -1,4 +1,4 @@
-import { createEvents } from './create-events';
+import { createEvents, type TextOptions } from './create-events';
 import { extractHolidayEvents } from './extract-holiday-events';
 import { readLine, type TokenizedLine } from './read-line';
 import { readMessage } from './read-message';
@@ -6,23 +6,27 @@ import { createSpanSplitter, joinWrappedLines } from './wrapped-lines';
 import type { TextLine } from '../../domain/source-document';
 import { tokenizeLine } from '../grammar/tokenize-line';
 import { inferIsDayFirst } from '../resolution/infer-date-order';
-import type { ResolutionOptions } from '../resolution/reference';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
 /** Returns the events in the sentences of one paragraph. A photo strategy joins a paragraph's lines first. */
 export function extractProseEvents(
   paragraph: TokenizedLine,
   context: ExtractionContext,
-  options: ResolutionOptions,
+  options: TextOptions,
 ): ExtractedEvent[] {
   return createEvents(readLine(paragraph, false), context, options);
 }
 
+function tokenizeParagraph(text: string, lineIndex: number): TokenizedLine {
+  return { text, lineIndex, tokens: tokenizeLine(text, false) };
+}
+
 /** Returns the events in dictated, typed or pasted text. */
 export function extractTextEvents(lines: readonly TextLine[], context: ExtractionContext): ExtractedEvent[] {
-  const paragraphs: TokenizedLine[] = [];
-  for (const { text, lineIndex } of joinWrappedLines(lines))
-    paragraphs.push({ text, lineIndex, tokens: tokenizeLine(text, false) });
+  const paragraphs =
+    lines.length === 1
+      ? [tokenizeParagraph((lines[0] as TextLine).text, 0)]
+      : joinWrappedLines(lines).map(({ text, lineIndex }) => tokenizeParagraph(text, lineIndex));
   const { statements, sentAt } = readMessage(paragraphs, context);
   const events =
     extractHolidayEvents(statements, context) ??

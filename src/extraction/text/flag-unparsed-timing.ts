@@ -2,16 +2,9 @@ import type { StatementGroup } from './group-statements';
 import { findUnparsedTerms, type UnparsedTerms } from './unparsed-terms';
 import type { ReasonCode } from '../../domain/field-evidence';
 import { flagField } from '../extracted-field';
-import type { PhraseSet } from '../grammar/phrase-set';
 import type { Span } from '../grammar/span';
 import { isNameTerm } from '../grammar/terms';
-import { CUES } from '../locales/en/sentence/line-cues';
-import {
-  SERIES_QUALIFIERS,
-  VAGUE_DAYS,
-  VAGUE_ENDS,
-  VAGUE_TIMES,
-} from '../locales/en/sentence/vocabulary/timing-phrases';
+import { SERIES_QUALIFIERS } from '../locales/en/sentence/vocabulary/timing-phrases';
 import type { ExtractedEvent } from '../types';
 
 function isMinuteDuration(span: Span): boolean {
@@ -23,10 +16,6 @@ function mayBeNumberedName({ anchors, time }: StatementGroup): boolean {
   if (time?.kind !== 'time' || !time.value.isBare) return false;
   const remainder = anchors[0]?.clause.titleTerms.remainder;
   return remainder?.length === 1 && remainder[0]?.start === time.end + 1 && isNameTerm(remainder[0]);
-}
-
-function hasVaguePhrase({ anchors }: StatementGroup, phrases: PhraseSet): boolean {
-  return anchors.some(({ clause }) => clause.cues & CUES.vagueTiming && phrases.occursIn(clause.terms));
 }
 
 /** A timing became the reminder's although no clause of its own follows the event to say so. */
@@ -46,15 +35,14 @@ function findStartReason(
   if (unparsed.hasRejectedTiming || group.hasOtherTime || mayHaveMisreadReminder(group))
     return allDay ? 'multiple-dates' : 'multiple-times';
   if (unparsed.hasTaskDay) return 'multiple-dates';
-  if (hasVaguePhrase(group, VAGUE_DAYS) || unparsed.hasDay || unparsed.hasVagueDay) return 'date-approximate';
+  if (unparsed.hasDay || unparsed.hasVagueDay) return 'date-approximate';
   if (!allDay) return unparsed.hasBoundingTime || mayBeNumberedName(group) ? 'time-approximate' : null;
-  const impliesTime =
-    unparsed.hasTime || hasVaguePhrase(group, VAGUE_TIMES) || group.timingSpans.some(isMinuteDuration);
+  const impliesTime = unparsed.hasTime || group.timingSpans.some(isMinuteDuration);
   return impliesTime ? 'time-missing' : null;
 }
 
-function isEndAmbiguous({ allDay }: ExtractedEvent, group: StatementGroup, unparsed: UnparsedTerms): boolean {
-  return hasVaguePhrase(group, VAGUE_ENDS) || (allDay ? unparsed.hasDayCount : unparsed.hasEnd);
+function isEndAmbiguous({ allDay }: ExtractedEvent, unparsed: UnparsedTerms): boolean {
+  return unparsed.hasVagueEnd || (allDay ? unparsed.hasDayCount : unparsed.hasEnd);
 }
 
 /** Flags the fields of `event` that other words of `group` may contradict: "at 25:00", "until spring break". */
@@ -65,7 +53,7 @@ export function flagUnparsedTiming(event: ExtractedEvent, group: StatementGroup)
   if (code) fields.start = flagField(fields.start, { code });
   if (recurrence && group.anchors.some(({ clause }) => SERIES_QUALIFIERS.occursIn(clause.terms))) {
     fields.recurrence = flagField(fields.recurrence, { code: 'recurrence-ambiguous' });
-  } else if (isEndAmbiguous(event, group, unparsed)) {
+  } else if (isEndAmbiguous(event, unparsed)) {
     fields.end = flagField(fields.end, { code: 'end-ambiguous' });
   }
 }

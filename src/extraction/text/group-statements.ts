@@ -110,14 +110,12 @@ function countTrailingStatements(pending: readonly Statement[], anchor: Statemen
 }
 
 function addAnchor(group: StatementGroup, anchor: Statement): void {
+  const { timingSpans, reminderSpans } = anchor.clause;
   group.anchors.push(anchor);
-  for (const span of anchor.clause.timingSpans) {
-    group.timingSpans.push(span);
-    const slot = getTimingSlot(span);
-    if (slot === 'day') group.day ??= span;
-    else if (slot === 'time') group.time ??= span;
-  }
-  if (anchor.clause.reminderSpans.length > 0) group.reminderSpans = anchor.clause.reminderSpans;
+  for (const span of timingSpans) group.timingSpans.push(span);
+  group.day ??= findSlotSpan(timingSpans, 'day');
+  group.time ??= findSlotSpan(timingSpans, 'time');
+  if (reminderSpans.length > 0) group.reminderSpans = reminderSpans;
 }
 
 /** Adds `anchor` to `group` and returns `true` when it is about the same event. */
@@ -156,20 +154,19 @@ function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: State
 }
 
 function createGroup(anchor: Statement, previous: StatementGroup | undefined): StatementGroup {
+  const { timingSpans, reminderSpans } = anchor.clause;
   // An agenda item is on the day of the item before it, so the next day heading starts another event.
-  const day =
-    previous && hasTitle(anchor) && !findSlotSpan(anchor.clause.timingSpans, 'day') ? previous.day : undefined;
-  const group = {
-    statements: [],
-    anchors: [],
-    timingSpans: [],
-    reminderSpans: [],
+  const day = findSlotSpan(timingSpans, 'day') ?? (previous && hasTitle(anchor) ? previous.day : undefined);
+  const time = findSlotSpan(timingSpans, 'time');
+  return {
+    statements: [anchor],
+    anchors: [anchor],
+    timingSpans: timingSpans.slice(),
+    reminderSpans,
     day,
-    time: undefined,
+    time,
     hasOtherTime: false,
   };
-  addAnchor(group, anchor);
-  return group;
 }
 
 /** Starts a group at each statement whose day or time cannot belong to the event before it. */
@@ -179,6 +176,7 @@ export function groupStatements(statements: readonly Statement[]): StatementGrou
   if (firstAnchor === undefined) return [];
   let group = createGroup(firstAnchor, undefined);
   const groups = [group];
+  if (statements.length === 1) return groups;
   let groupStart = 0;
   let pendingStart = statements.indexOf(firstAnchor) + 1;
   const isTitleFirst = pendingStart > 1 && statements.slice(0, pendingStart - 1).some(hasTitle);

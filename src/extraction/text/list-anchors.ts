@@ -17,9 +17,14 @@ export function isIncidental({ clause, label, isStandalone }: Statement): boolea
   return INCIDENTAL_PHRASES.occursIn(clause.terms) || (!isStandalone && RECOLLECTIONS.occursIn(clause.terms));
 }
 
+export function hasTiming({ clause }: Statement): boolean {
+  return clause.timingSpans.length > 0;
+}
+
 /** Returns the statements whose day or time belongs to an event. */
-export function listAnchors(statements: readonly Statement[]): Statement[] {
-  const candidates = statements.filter(({ clause }) => clause.timingSpans.length > 0);
+export function listAnchors(statements: readonly Statement[]): readonly Statement[] {
+  if (statements.length === 1 && hasTiming(statements[0] as Statement)) return statements;
+  const candidates = statements.filter(hasTiming);
   if (candidates.length < 2) return candidates;
   const anchors = candidates.filter((statement) => !isIncidental(statement));
   if (anchors.some((anchor) => anchor.clause.timingSpans.some(isDaySpan))) return anchors;

@@ -84,22 +84,20 @@ function scoreStatement(
   return candidate;
 }
 
+function createOnlyCandidate(statement: Statement): TitleCandidate {
+  return { statement, weights: TITLE_WEIGHTS, score: 0, features: [statement.clause.titleTerms.feature] };
+}
+
 /** Returns the statements that could name the event, best first. */
 export function rankTitles({ statements, anchors }: StatementGroup, hasOtherEvents: boolean): TitleCandidate[] {
+  if (statements.length === 1 && hasTitle(statements[0] as Statement))
+    return [createOnlyCandidate(statements[0] as Statement)];
   const titledStatements = statements.filter(
     (statement) => hasTitle(statement) && (statement === anchors[0] || !isDayOff(statement.clause.titleTerms.title)),
   );
   const firstStatement = titledStatements[0];
   if (firstStatement === undefined) return [];
-  if (titledStatements.length === 1)
-    return [
-      {
-        statement: firstStatement,
-        weights: TITLE_WEIGHTS,
-        score: 0,
-        features: [firstStatement.clause.titleTerms.feature],
-      },
-    ];
+  if (titledStatements.length === 1) return [createOnlyCandidate(firstStatement)];
   const anchorSet = new Set(anchors);
   const timingLineIndex = anchors[0]?.line.lineIndex ?? 0;
   const ranking: TitleCandidate[] = [];

@@ -82,7 +82,7 @@ function readStatements(
   const { terms, cues } = parseTerms(tokens, line.lineIndex);
   if (terms.length === 0 && label === null) return [];
   const statements: Statement[] = [];
-  for (const clauseTerms of label === null ? splitClauses(line.text, terms, cues) : [terms]) {
+  for (const clauseTerms of label === null ? splitClauses(line.text, terms) : [terms]) {
     const clauseStart = statements.length;
     for (const eventTerms of splitEvents(clauseTerms)) {
       statements.push({

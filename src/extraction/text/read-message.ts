@@ -1,9 +1,10 @@
 import { readLine, type Statement, type TokenizedLine } from './read-line';
 import type { LocalDateTime } from '../../domain/time';
-import { type LineLabel, SALUTATIONS, SIGN_OFFS } from '../locales/en/sentence/vocabulary/line-labels';
+import { SALUTATIONS, SIGN_OFFS, type LineLabel } from '../locales/en/sentence/vocabulary/line-labels';
 import { parseEpochDay } from '../resolution/calendar-math';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractionContext } from '../types';
+import { hasTiming } from './list-anchors';
 
 export interface Message {
   statements: Statement[];
@@ -30,10 +31,12 @@ export function readMessage(lines: readonly TokenizedLine[], context: Extraction
     const { tokens } = line;
     let statements = readLine(line, startsBlock);
     const label = statements[0]?.label ?? null;
-    const hasTiming = statements.some(({ clause }) => clause.timingSpans.length > 0);
+    if (lines.length === 1 && label === null) return { statements, sentAt: null };
+
+    const isDated = statements.some(hasTiming);
     startsBlock = statements.length === 0;
 
-    if (!hasTiming && (label === 'sender' || label === 'recipient')) {
+    if (!isDated && (label === 'sender' || label === 'recipient')) {
       section = 'header';
       continue;
     }
@@ -47,9 +50,9 @@ export function readMessage(lines: readonly TokenizedLine[], context: Extraction
       if (sentAt !== null || label === 'sent') statements = statements.filter((statement) => statement.label !== label);
     }
 
-    if (hasTiming && section === 'signature') section = 'body';
-    if (!hasTiming && tokens.length > 0 && SIGN_OFFS.findEnd(tokens, 0) === tokens.length) section = 'signature';
-    const isSalutation = !hasTiming && tokens.length <= MAX_SALUTATION_TOKEN_COUNT && SALUTATIONS.startsAt(tokens, 0);
+    if (isDated && section === 'signature') section = 'body';
+    if (!isDated && tokens.length > 0 && SIGN_OFFS.findEnd(tokens, 0) === tokens.length) section = 'signature';
+    const isSalutation = !isDated && tokens.length <= MAX_SALUTATION_TOKEN_COUNT && SALUTATIONS.startsAt(tokens, 0);
     if (section !== 'signature' && !isSalutation)
       for (const statement of statements) message.statements.push(statement);
   }

@@ -3,6 +3,7 @@ import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import { isTemporalSpan, type Span } from '../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../grammar/terms';
 import { getTokenValue, hasCategory, type Token } from '../grammar/token';
+import { CUES } from '../locales/en/sentence/line-cues';
 import {
   datesTaskObject,
   followsReminderRequest,
@@ -11,7 +12,14 @@ import {
 } from '../locales/en/sentence/select-timing';
 import { COUNT_CUES } from '../locales/en/sentence/vocabulary/clause-phrases';
 import { DETERMINERS } from '../locales/en/sentence/vocabulary/command-phrases';
-import { DAY_FRAGMENT, TASK_LINKS, TASK_REQUESTS } from '../locales/en/sentence/vocabulary/timing-phrases';
+import {
+  DAY_FRAGMENT,
+  TASK_LINKS,
+  TASK_REQUESTS,
+  VAGUE_DAYS,
+  VAGUE_ENDS,
+  VAGUE_TIMES,
+} from '../locales/en/sentence/vocabulary/timing-phrases';
 
 /** The kinds of temporal term in a group that its timing does not account for. */
 export interface UnparsedTerms {
@@ -25,8 +33,10 @@ export interface UnparsedTerms {
   hasTime: boolean;
   /** In a group without a day, part of a date: a lone month, a misspelled weekday. */
   hasDay: boolean;
-  /** A range whose bounds are a convention: "the first week of March". */
+  /** "On my birthday", "the first week of March". */
   hasVagueDay: boolean;
+  /** "For a while". */
+  hasVagueEnd: boolean;
   /** A limit, a number or a unit of time: "until dinner", "for 45", "for hour". */
   hasEnd: boolean;
   /** "A two week trip" lasts that long, and "a six week checkup" does not. */
@@ -109,6 +119,12 @@ function isMisspelledDay(terms: readonly Term[], index: number): boolean {
   );
 }
 
+function addVaguePhrases(unparsed: UnparsedTerms, terms: readonly Term[]): void {
+  unparsed.hasVagueDay ||= VAGUE_DAYS.occursIn(terms);
+  unparsed.hasTime ||= VAGUE_TIMES.occursIn(terms);
+  unparsed.hasVagueEnd ||= VAGUE_ENDS.occursIn(terms);
+}
+
 export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTerms {
   const unparsed = {
     hasRejectedTiming: false,
@@ -117,11 +133,13 @@ export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTer
     hasTime: false,
     hasDay: false,
     hasVagueDay: false,
+    hasVagueEnd: false,
     hasEnd: false,
     hasDayCount: false,
   };
   for (const { clause } of anchors) {
     const { terms } = clause;
+    if (clause.cues & CUES.vagueTiming) addVaguePhrases(unparsed, terms);
     for (let index = 0; index < terms.length; index++) {
       const { span, token } = terms[index] as Term;
       if (span !== null) {

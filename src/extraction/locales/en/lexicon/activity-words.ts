@@ -7,6 +7,10 @@ export type Title = string | readonly Word[];
 
 const WAKING_PHRASES = definePhrases('wake|get me|us? up');
 
+const OUTDOOR_ACTIVITIES = definePhrases(
+  '(walk|run|race|marathon|hike|cleanup|clean up|clean - up|litter pick|golf|5 k|10 k|yard sale|garage sale)',
+);
+
 const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
   [definePhrases('(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)'), 'morning'],
   [
@@ -35,4 +39,9 @@ export function isWakingActivity(title: Title): boolean {
 export function findActivityDayPart(title: Title): DayPart | undefined {
   const words = listWords(title);
   return ACTIVITIES.find(([phrases]) => phrases.occursIn(words))?.[1];
+}
+
+/** Returns whether the activity in `title` needs daylight. */
+export function isOutdoorActivity(title: Title): boolean {
+  return OUTDOOR_ACTIVITIES.occursIn(listWords(title));
 }

@@ -80,11 +80,18 @@ function isWeekdayOfDate(tokens: readonly Token[], date: Span, weekday: Span): b
   return hasCategory(tokens[weekday.startIndex], 'abbreviation') && !hasCategory(tokens[weekday.endIndex], 'name');
 }
 
+/** The 2 of "14 Feb, 2 till 5" is an hour, and that of "Studio 2 till 5" is not. */
+function startsHourRange(tokens: readonly Token[], { startIndex, endIndex }: Span): boolean {
+  return getTokenText(tokens, endIndex) === 'until' && !hasCategory(getToken(tokens, startIndex - 1), 'name');
+}
+
 function confirmPair(tokens: readonly Token[], left: Span, right: Span, separator: string): void {
   if (right.kind === 'timeZone') {
     if (isClockSpan(left) && isZoneAfterTime(tokens, right)) right.isLatent = false;
   } else if (right.kind === 'dayPart') {
     if (separator === '') confirmDayPart(tokens, left, right);
+  } else if (left.kind === 'time' && right.kind === 'endTime') {
+    if (separator === '' && startsHourRange(tokens, left)) left.isLatent = false;
   } else if (isWeekdayOfDate(tokens, left, right)) {
     right.isLatent = false;
   } else {

@@ -43,6 +43,8 @@ function isLocality(tokens: readonly Token[], startIndex: number, endIndex: numb
 
 /** Returns the index after the town that follows a street at `index`, or `index` when there is none. */
 function findTownEnd(tokens: readonly Token[], index: number, maxIndex: number): number {
+  if (getTokenText(tokens, index) === '-' && index + 1 < maxIndex && LARGE_CITIES.has(getTokenText(tokens, index + 1)))
+    return index + 2;
   const hasComma = getTokenText(tokens, index) === ',';
   const townStart = hasComma || getTokenText(tokens, index) === 'in' ? index + 1 : index;
   if (townStart < maxIndex && LARGE_CITIES.has(getTokenText(tokens, townStart))) return townStart + 1;

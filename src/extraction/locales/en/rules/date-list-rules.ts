@@ -17,6 +17,22 @@ function appendDay(dates: DateExpression[], day: number): DateExpression[] | nul
   return [...dates, createCalendarDate(last.month, day)];
 }
 
+const MAX_RUN_DAY_COUNT = 6;
+
+function listRun(month: number | null, firstDay: number, lastDay: number): CalendarDate[] {
+  return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => createCalendarDate(month, firstDay + index));
+}
+
+/** Appends a run of days that repeats part of `dates` a week later. Other numbers are hours. */
+function appendRun(dates: DateExpression[], firstDay: number, lastDay: number): DateExpression[] | null {
+  const last = dates[dates.length - 1];
+  if (!hasMonth(last) || last.year !== null || firstDay <= last.day || lastDay <= firstDay) return null;
+  const repeatsDay = (day: number): boolean => dates.some((date) => date.type === 'calendar' && date.day === day - 7);
+  const isRun =
+    lastDay > 12 ? repeatsDay(firstDay) || repeatsDay(lastDay) : repeatsDay(firstDay) && repeatsDay(lastDay);
+  return isRun && lastDay - firstDay < MAX_RUN_DAY_COUNT ? [...dates, ...listRun(last.month, firstDay, lastDay)] : null;
+}
+
 /** Rejects a final number that starts a time range or counts something: "May 5, 6-8", "May 5, 20 seats". */
 const endsWithDay: MatchPredicate = (tokens, startIndex, endIndex) => {
   if (getTokenText(tokens, endIndex - 2) !== ',') return true;
@@ -66,6 +82,34 @@ export const createDateListRules = (): Rule[] => [
     examples: ['5/6 March'],
   }),
   defineRule({
+    id: 'month-colon-days',
+    category: 'dateList',
+    pattern: `<month> : <day> ${LIST_SEPARATOR} <day>`,
+    createValue: (month, firstDay, day) => appendDay([createCalendarDate(month, firstDay)], day),
+    isApplicable: endsWithDay,
+    examples: ['March: 3, 17'],
+    counterexamples: ['March: 3, 6-8'],
+  }),
+  defineRule({
+    id: 'range-and-run',
+    category: 'dateList',
+    pattern: `<dateRange> ${LIST_SEPARATOR} <day> - <day>`,
+    createValue: ({ first, last }, firstDay, lastDay) =>
+      hasMonth(first) && last.type === 'calendar' && last.month === null && last.year === null
+        ? appendRun(listRun(first.month, first.day, last.day), firstDay, lastDay)
+        : null,
+    examples: ['March 5-7 & 12-14'],
+    counterexamples: ['March 5-7, 9-11'],
+  }),
+  defineRule({
+    id: 'list-and-run',
+    category: 'dateList',
+    pattern: `<dateList> ${LIST_SEPARATOR} <day> - <day>`,
+    createValue: appendRun,
+    examples: ['March 5-7, 12-14 and 19-20'],
+    counterexamples: ['March 2 & 9, 10-12'],
+  }),
+  defineRule({
     id: 'list-and-date',
     category: 'dateList',
     pattern: `<dateList> ${LIST_SEPARATOR} <date>`,
@@ -98,6 +142,17 @@ export const createDateListRules = (): Rule[] => [
     isApplicable: continuesWithDay,
     examples: ['2nd & 9th May'],
     counterexamples: ['Round 2, May 9'],
+  }),
+  defineRule({
+    id: 'weekday-day-and-date',
+    category: 'dateList',
+    pattern: '<weekday> <day> (,|and|&|+|/) <date>',
+    createValue: (weekday, day, date) =>
+      hasMonth(date) && date.weekday !== null && day < date.day && (date.day - day - date.weekday + weekday) % 7 === 0
+        ? [{ ...createCalendarDate(null, day), weekday }, date]
+        : null,
+    examples: ['Sat 6 & Sun 7 March'],
+    counterexamples: ['Sat 2, Sun 7 March'],
   }),
   defineRule({
     id: 'day-and-list',

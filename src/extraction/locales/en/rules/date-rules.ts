@@ -17,8 +17,9 @@ const isMonthNoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
   return !hasCategory(tokens[endIndex], 'name') || hasCategory(getToken(tokens, endIndex - 2), 'ordinal');
 };
 
-/** In "1 March 10-4" the numbers descend, and in "on 1 March 2-4" the first one numbers nothing. */
-function precedesHourRange(tokens: readonly Token[], monthIndex: number): boolean {
+/** Returns whether an hour rather than a day follows the month: "1 March, 2", "1 March 10-4", "on 1 March 2-4". */
+function precedesHour(tokens: readonly Token[], monthIndex: number): boolean {
+  if (getTokenText(tokens, monthIndex + 1) === ',') return true;
   if (!startsTimeRange(tokens, monthIndex + 2)) return false;
   const isDescending = Number(getTokenText(tokens, monthIndex + 3)) < Number(getTokenText(tokens, monthIndex + 1));
   return isDescending || getTokenText(tokens, monthIndex - 2) === 'on';
@@ -29,7 +30,7 @@ const isMonthWithoutDay: MatchPredicate = (tokens, startIndex) => {
   if (getTokenText(tokens, startIndex - 1) === 'of') return !hasCategory(getToken(tokens, startIndex - 2), 'day');
   if (!hasCategory(getToken(tokens, startIndex - 1), 'day') || hasCategory(tokens[startIndex + 1], 'ordinal'))
     return true;
-  if (precedesHourRange(tokens, startIndex)) return false;
+  if (precedesHour(tokens, startIndex)) return false;
   return (
     !hasCategory(getToken(tokens, startIndex - 2), 'weekday') &&
     (!hasCategory(getToken(tokens, startIndex - 1), 'ordinal') ||
@@ -52,6 +53,7 @@ export const createDateRules = (): Rule[] => [
       'Sunday 8 June, 12 - 6',
       'Day 1 March 10-4',
       'on 1 March 2-4',
+      '25 April, 10-12',
     ],
   }),
   defineRule({

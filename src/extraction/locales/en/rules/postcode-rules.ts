@@ -78,6 +78,18 @@ export const createPostcodeRules = (): Rule[] => [
     counterexamples: ['order 411001'],
   }),
   defineRule({
+    id: 'spaced-city-postcode',
+    category: 'address',
+    pattern: '-|,? <digits> <digits>',
+    createValue: () => POSTCODE,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      LARGE_CITIES.has(getTokenText(tokens, startIndex - 1)) &&
+      /^\d{3} \d{3}$/.test(joinTokens(tokens, endIndex - 2, endIndex)) &&
+      tokens[endIndex]?.kind !== 'number',
+    examples: ['Pune {- 411 001}'],
+    counterexamples: ['Denver 303 555 0100'],
+  }),
+  defineRule({
     id: 'town-region',
     category: 'address',
     pattern: ', <region>',

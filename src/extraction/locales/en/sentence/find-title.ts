@@ -5,6 +5,7 @@ import { selectTitleTerms, type TitleTerms } from './select-title-terms';
 import { TIMING_PARTICIPLES, TIMING_PREPOSITIONS, TITLE_CONTINUATIONS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
 import { PARTICLE_VERBS, PLACEMENT_PHRASES, SEPARABLE_VERBS } from './vocabulary/location-words';
+import type { Span } from '../../../grammar/span';
 import { getPreviousWord, getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
 import { isEventNoun } from '../lexicon/event-nouns';
@@ -50,9 +51,8 @@ function endsWithPreposition(words: readonly Term[], next: Term): boolean {
   }
 }
 
-function belongsToOtherField(terms: readonly Term[], index: number, { isTiming, span }: Term): boolean {
-  if (span === null) return false;
-  if (isTiming) return !isWeekdayInName(terms, index) && !datesTaskObject(terms, index);
+function belongsToOtherField(terms: readonly Term[], index: number, span: Span): boolean {
+  if ((terms[index] as Term).isTiming) return !isWeekdayInName(terms, index) && !datesTaskObject(terms, index);
   if (span.kind === 'contact') return ['at', 'on'].includes(getTermText(terms, index - 1));
   return span.kind === 'address' || span.kind === 'leadTime' || span.kind === 'link';
 }
@@ -82,7 +82,7 @@ export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cue
     let nextIndex = index;
     if (index === venue?.startIndex) {
       nextIndex = venue.endIndex;
-    } else if (belongsToOtherField(terms, index, term)) {
+    } else if (term.span !== null && belongsToOtherField(terms, index, term.span)) {
       nextIndex = findModifierEnd(terms, index);
       if (nextIndex > index) {
         index = nextIndex;
@@ -105,5 +105,5 @@ export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cue
       index = skipSeparatingComma(terms, nextIndex);
     }
   }
-  return selectTitleTerms(words, gapIndexes, hasDestination);
+  return selectTitleTerms(words, gapIndexes, hasDestination, cues);
 }

@@ -13,6 +13,8 @@ import {
   ROOM_BOOKINGS,
   ROOM_PURPOSES,
 } from './vocabulary/location-words';
+import type { SpanKind } from '../../../grammar/categories';
+import { definePhrases } from '../../../grammar/phrase-set';
 import {
   getPreviousWord,
   getTermText,
@@ -36,6 +38,8 @@ export interface VenuePhrase {
   feature: VenueFeature;
 }
 
+const PLACE_INTRODUCERS = definePhrases(...PLACE_PREPOSITIONS.patterns, ...LOCATION_LABELS.patterns);
+const TAB = 0x09;
 const MAX_PLACEMENT_LENGTH = 5;
 const MAX_UNKNOWN_NAME_LENGTH = 2;
 const MAX_LOWERCASE_NAME_LENGTH = 3;
@@ -75,30 +79,25 @@ function classifyObject(terms: readonly Term[], index: number, name: readonly Te
   return preposition === 'on' && isOutdoors ? 'venue-noun' : null;
 }
 
-function findVenueAt(terms: readonly Term[], startIndex: number, cues: number): VenuePhrase | null {
-  const span = terms[startIndex]?.span;
-  if (span)
-    return span.kind === 'room'
-      ? { startIndex, nameIndex: startIndex, endIndex: startIndex + 1, feature: 'room' }
-      : null;
-  const isPreposition = PLACE_PREPOSITIONS.startsAt(terms, startIndex);
-  if (!isPreposition && !(cues & CUES.locationLabel)) return null;
-  const nameIndex = isPreposition ? startIndex + 1 : LOCATION_LABELS.findEnd(terms, startIndex);
-  if (nameIndex === startIndex || PLACE_PREPOSITIONS.startsAt(terms, nameIndex)) return null;
+function findIntroducedVenue(terms: readonly Term[], startIndex: number): VenuePhrase | null {
+  const labelEnd = LOCATION_LABELS.findEnd(terms, startIndex);
+  const nameIndex = Math.max(labelEnd, startIndex + 1);
+  if (nameIndex === terms.length || (terms[nameIndex] as Term).isTiming) return null;
+  if (PLACE_PREPOSITIONS.startsAt(terms, nameIndex) || CALENDAR_DESTINATIONS.startsAt(terms, startIndex)) return null;
   const endIndex = findNameEnd(terms, nameIndex);
-  if (endIndex === nameIndex || CALENDAR_DESTINATIONS.startsAt(terms, startIndex)) return null;
-  const feature = isPreposition ? classifyObject(terms, startIndex, terms.slice(nameIndex, endIndex)) : 'label';
+  if (endIndex === nameIndex) return null;
+  const feature = labelEnd > startIndex ? 'label' : classifyObject(terms, startIndex, terms.slice(nameIndex, endIndex));
   return feature && { startIndex, nameIndex, endIndex, feature };
 }
 
-/** A timing, a separator or a tab delimits a field of the line. */
-function endsField(lineText: string, term: Term | undefined): boolean {
-  return (
-    term === undefined ||
-    term.isTiming ||
-    isSeparator(term) ||
-    (term.end < lineText.length && lineText[term.end] === '\t')
-  );
+/** Returns the index of the first term of the field that ends at `endIndex`. A timing, a separator or a tab precedes it. */
+function findFieldStart(lineText: string, terms: readonly Term[], endIndex: number): number {
+  for (let index = endIndex - 1; index > 0; index--) {
+    const term = terms[index - 1] as Term;
+    if (term.isTiming || (term.token.kind === 'symbol' && isSeparator(term)) || lineText.charCodeAt(term.end) === TAB)
+      return index;
+  }
+  return 0;
 }
 
 function isFieldSuffix(term: Term | undefined): boolean {
@@ -106,14 +105,11 @@ function isFieldSuffix(term: Term | undefined): boolean {
 }
 
 /** Returns the unintroduced place in the last field of the line, or in the one before the address: "7pm, Town Hall". */
-function findBareVenue(lineText: string, terms: readonly Term[]): VenuePhrase | null {
-  const addressIndex = terms.findIndex((term) => term.span?.kind === 'address');
+function findBareVenue(lineText: string, terms: readonly Term[], addressIndex: number): VenuePhrase | null {
   let endIndex = addressIndex < 0 ? terms.length : addressIndex;
   while (endIndex > 0 && isFieldSuffix(terms[endIndex - 1])) endIndex--;
-  let nameIndex = endIndex - 1;
-
-  while (nameIndex > 0 && !endsField(lineText, terms[nameIndex - 1])) nameIndex--;
-  if (nameIndex <= 0 || !terms.slice(0, nameIndex).some(isNameTerm) || findNameEnd(terms, nameIndex) < endIndex)
+  const nameIndex = findFieldStart(lineText, terms, endIndex);
+  if (nameIndex === 0 || findNameEnd(terms, nameIndex) < endIndex || !terms.slice(0, nameIndex).some(isNameTerm))
     return null;
   if (addressIndex >= 0) return { startIndex: nameIndex, nameIndex, endIndex, feature: 'before-address' };
 
@@ -136,13 +132,28 @@ function findBookedRoom(terms: readonly Term[]): VenuePhrase | null {
   return isRoom ? { startIndex, nameIndex: startIndex, endIndex, feature: 'label' } : null;
 }
 
+function findSpanIndex(terms: readonly Term[], kind: SpanKind, cues: number): number {
+  return cues & CUES.otherSpan ? terms.findIndex(({ span }) => span?.kind === kind) : -1;
+}
+
 /** Returns the first phrase that names a place. One without a known place word yields to a later one. */
 export function findVenue(lineText: string, terms: readonly Term[], cues: number): VenuePhrase | null {
+  const roomIndex = findSpanIndex(terms, 'room', cues);
   let uncertainVenue: VenuePhrase | null = null;
-  for (let index = 0; index < terms.length; index++) {
-    const venue = findVenueAt(terms, index, cues);
+  for (
+    let index = PLACE_INTRODUCERS.findStart(terms);
+    index >= 0;
+    index = PLACE_INTRODUCERS.findStart(terms, index + 1)
+  ) {
+    if (roomIndex >= 0 && index > roomIndex) break;
+    const venue = findIntroducedVenue(terms, index);
     if (venue && venue.feature !== 'unknown-name' && venue.feature !== 'proper-name') return venue;
     uncertainVenue = venue ?? uncertainVenue;
   }
-  return uncertainVenue ?? (cues & CUES.roomBooking ? findBookedRoom(terms) : null) ?? findBareVenue(lineText, terms);
+  if (roomIndex >= 0) return { startIndex: roomIndex, nameIndex: roomIndex, endIndex: roomIndex + 1, feature: 'room' };
+  return (
+    uncertainVenue ??
+    (cues & CUES.roomBooking ? findBookedRoom(terms) : null) ??
+    findBareVenue(lineText, terms, findSpanIndex(terms, 'address', cues))
+  );
 }

@@ -1,5 +1,9 @@
-import { CLAUSE_STARTERS, LOCATION_LABELS } from './vocabulary/clause-phrases';
-import { CALENDAR_DESTINATIONS, RECURRENCE_ADJECTIVES, REMINDER_REFUSALS } from './vocabulary/command-phrases';
+import {
+  CALENDAR_DESTINATIONS,
+  RECURRENCE_ADJECTIVES,
+  REMINDER_REFUSALS,
+  TITLE_INTRODUCERS,
+} from './vocabulary/command-phrases';
 import { ROOM_PURPOSES } from './vocabulary/location-words';
 import {
   CORRECTION_CUES,
@@ -17,18 +21,18 @@ export const CUES = {
   filler: 1 << 0,
   quotationMark: 1 << 1,
   correction: 1 << 2,
-  clauseStarter: 1 << 3,
-  rescheduling: 1 << 4,
-  locationLabel: 1 << 5,
-  calendarDestination: 1 << 6,
-  reminderRefusal: 1 << 7,
-  recurrenceAdjective: 1 << 8,
-  vagueTiming: 1 << 9,
-  /** Other than a period, which is no token after an abbreviation. */
-  sentenceEnd: 1 << 10,
-  /** `parseTerms` sets this bit, because rules find holidays. */
-  holiday: 1 << 11,
-  roomBooking: 1 << 12,
+  rescheduling: 1 << 3,
+  titleIntroducer: 1 << 4,
+  calendarDestination: 1 << 5,
+  reminderRefusal: 1 << 6,
+  recurrenceAdjective: 1 << 7,
+  vagueTiming: 1 << 8,
+  roomBooking: 1 << 9,
+
+  // `parseTerms` sets the remaining bits from the spans.
+  holiday: 1 << 10,
+  /** A span that is neither a day nor a time. */
+  otherSpan: 1 << 11,
 };
 
 /** Returns the union of the `CUES` that occur in a line's tokens or terms. */
@@ -38,12 +42,9 @@ export const detectCues = definePhraseDetector([
   [CUES.correction, CORRECTION_CUES],
   [CUES.correction, WEAK_CORRECTION_CUES],
   [CUES.correction, NEGATIONS],
-  [CUES.clauseStarter, CLAUSE_STARTERS],
-  [CUES.clauseStarter, definePhrases(',')],
-  [CUES.sentenceEnd, definePhrases('!|?|;')],
   [CUES.rescheduling, RESCHEDULING_PHRASES],
   [CUES.roomBooking, ROOM_PURPOSES],
-  [CUES.locationLabel, LOCATION_LABELS],
+  [CUES.titleIntroducer, TITLE_INTRODUCERS],
   [CUES.calendarDestination, CALENDAR_DESTINATIONS],
   [CUES.reminderRefusal, REMINDER_REFUSALS],
   [CUES.recurrenceAdjective, RECURRENCE_ADJECTIVES],

@@ -18,8 +18,7 @@ const MAX_QUOTATION_TOKEN_COUNT = 24;
 /** A repeated function word: "the the". "Check in in an hour" is correct as it is. */
 function isStutter(token: Token, next: Token | undefined): boolean {
   return (
-    token.hash === next?.hash &&
-    token.text === next.text &&
+    token.text === next?.text &&
     token.kind === 'word' &&
     token.senses.length === 0 &&
     token.text !== 'in' &&
@@ -29,7 +28,8 @@ function isStutter(token: Token, next: Token | undefined): boolean {
 
 function hasStutter(tokens: readonly Token[]): boolean {
   for (let index = 1; index < tokens.length; index++) {
-    if (isStutter(tokens[index - 1] as Token, tokens[index])) return true;
+    const previous = tokens[index - 1] as Token;
+    if (previous.hash === (tokens[index] as Token).hash && isStutter(previous, tokens[index])) return true;
   }
   return false;
 }
@@ -81,6 +81,9 @@ export function parseTerms(lineTokens: readonly Token[], lineIndex: number): Par
     terms = applyCorrections(terms, spans);
     cues = detectCues(terms);
   }
-  if (spans.some(isHolidaySpan)) cues |= CUES.holiday;
+  for (const span of spans) {
+    if (isHolidaySpan(span)) cues |= CUES.holiday;
+    else if (!span.isLatent && !isTemporalSpan(span)) cues |= CUES.otherSpan;
+  }
   return { terms, cues };
 }

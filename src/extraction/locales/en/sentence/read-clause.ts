@@ -97,8 +97,8 @@ export function readClause(lineText: string, terms: readonly Term[], cues: numbe
   };
   if (venue) addVenue(clause, venue);
   if (isVenueInTitle) clause.venuePhrase = '';
-  for (const term of terms) {
-    if (term.span && !term.isTiming) addSpan(clause, term, term.span);
+  if (cues & CUES.otherSpan) {
+    for (const term of terms) if (term.span && !term.isTiming) addSpan(clause, term, term.span);
   }
   return clause;
 }

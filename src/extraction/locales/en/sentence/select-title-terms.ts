@@ -1,5 +1,6 @@
 import { findInviteeEnd } from './find-command-end';
 import { findTitleStart, skipDeterminers } from './find-title-start';
+import { CUES } from './line-cues';
 import { followsGap, getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
@@ -66,12 +67,19 @@ function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term
   return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
 }
 
-/** The last noun of "a dentist reminder" or "a birthday event for Jo" names the calendar item. */
-function isItemNoun(title: readonly Term[], index: number, hasCommand: boolean): boolean {
-  const word = getTermText(title, index);
-  if (index === 0 || (word !== 'reminder' && word !== 'event') || isNameTerm(title[index + 1])) return false;
-  if (word === 'reminder') return isNameTerm(title[index - 1]);
-  return hasCommand && (isEventNoun(getTermText(title, index - 1)) || title[index - 1]?.span?.kind === 'quotation');
+/** The last noun of "a dentist reminder" or "a birthday event for Jo" names the calendar item. Returns its index or -1. */
+function findItemNoun(title: readonly Term[], hasCommand: boolean): number {
+  for (let index = 1; index < title.length; index++) {
+    const { text } = title[index] as Term;
+    if ((text !== 'reminder' && text !== 'event') || isNameTerm(title[index + 1])) continue;
+    const previous = title[index - 1] as Term;
+    const isModified =
+      text === 'reminder'
+        ? isNameTerm(previous)
+        : hasCommand && (isEventNoun(previous.text) || previous.span?.kind === 'quotation');
+    if (isModified) return index;
+  }
+  return -1;
 }
 
 function findLiteralTitleStart(words: readonly Term[], titleStart: number): number {
@@ -137,9 +145,10 @@ export function selectTitleTerms(
   words: readonly Term[],
   gapIndexes: readonly number[],
   hasDestination: boolean,
+  cues: number,
 ): TitleTerms {
   const { index: leadEnd, hasCommand } = findTitleStart(words, hasDestination);
-  const literalStart = findLiteralTitleStart(words, leadEnd);
+  const literalStart = cues & CUES.titleIntroducer ? findLiteralTitleStart(words, leadEnd) : -1;
   const inviteeStart = hasCommand ? leadEnd : INVITATIONS.findEnd(words, leadEnd);
   const hasInvitees =
     inviteeStart > leadEnd || (getTermText(words, leadEnd - 1) === 'and' && getTermText(words, leadEnd - 2) === 'me');
@@ -155,7 +164,7 @@ export function selectTitleTerms(
   if (literalStart >= 0) return { title, remainder, feature: 'named', invitees: NO_TERMS };
 
   if (getTermText(title, title.length - 1) === 'down' && hasCommand && !isTask) title.pop();
-  const itemNounIndex = title.findIndex((_term, index) => isItemNoun(title, index, hasCommand));
+  const itemNounIndex = findItemNoun(title, hasCommand);
   if (itemNounIndex >= 0) title.splice(itemNounIndex, 1);
 
   return {

@@ -1,9 +1,12 @@
-import { CUES } from './line-cues';
 import { AUXILIARY_VERBS, CLAUSE_STARTERS, SUBORDINATORS } from './vocabulary/clause-phrases';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
 
-function endsSentence(lineText: string, previous: Term | undefined, term: Term, next: Term): boolean {
+function endsSentence(lineText: string, terms: readonly Term[], index: number): boolean {
+  if (index + 1 === terms.length) return false;
+  const previous = index > 0 ? terms[index - 1] : undefined;
+  const term = terms[index] as Term;
+  const next = terms[index + 1] as Term;
   // The period of "p.m." or "St." can also end the sentence.
   if (term.span)
     return next.token.isCapitalized && next.span === null && previous !== undefined && lineText[term.end - 1] === '.';
@@ -24,36 +27,39 @@ function joinsPeople(terms: readonly Term[], index: number): boolean {
   return ['are', 'on', 'for', 'to', 'at', 'in', ''].includes(getTermText(terms, index + 2));
 }
 
-/** Returns the index of the clause that the words at `index` announce, or -1. A comma stays with the earlier clause. */
-function findClauseStart(terms: readonly Term[], index: number, { text, token }: Term): number {
-  const isComma = token.kind === 'symbol' && text === ',';
-  const precedesSubject = isComma && isNameTerm(terms[index + 1]) && AUXILIARY_VERBS.has(getTermText(terms, index + 2));
-  if (!precedesSubject && (!CLAUSE_STARTERS.startsAt(terms, index) || SUBORDINATORS.has(getTermText(terms, index - 1))))
-    return -1;
-  if (text === 'and' && joinsPeople(terms, index)) return -1;
-  return isComma ? index + 1 : index;
+/** Returns whether the clause starter at `index` continues its clause instead: "tell Jo that it's ready". */
+function continuesClause(terms: readonly Term[], index: number): boolean {
+  return (
+    SUBORDINATORS.has(getTermText(terms, index - 1)) ||
+    (getTermText(terms, index) === 'and' && joinsPeople(terms, index))
+  );
+}
+
+/** ", Jo will drive". */
+function precedesSubject(terms: readonly Term[], index: number): boolean {
+  return isNameTerm(terms[index + 1]) && AUXILIARY_VERBS.has(getTermText(terms, index + 2));
 }
 
 /** Splits a line after each sentence, and before each phrase that starts a clause: "at 5 | can you remind me". */
-export function splitClauses(lineText: string, terms: Term[], cues: number): Term[][] {
-  const periodOffset = lineText.indexOf('.');
-  const hasInnerPeriod = periodOffset >= 0 && periodOffset < lineText.length - 1;
-  if (!(cues & (CUES.clauseStarter | CUES.sentenceEnd)) && !hasInnerPeriod) return [terms];
+export function splitClauses(lineText: string, terms: Term[]): Term[][] {
   const clauses: Term[][] = [];
   let startIndex = 0;
-  let starterEndIndex = 1;
-  let previous: Term | undefined;
+  let starterIndex = CLAUSE_STARTERS.findStart(terms, 1);
   for (let index = 0; index < terms.length; index++) {
-    const term = terms[index] as Term;
-    const next = terms[index + 1];
-    let boundary = cues & CUES.clauseStarter && index >= starterEndIndex ? findClauseStart(terms, index, term) : -1;
-    if (next && endsSentence(lineText, previous, term, next)) boundary = index + 1;
-    if (boundary > startIndex) {
-      clauses.push(terms.slice(startIndex, boundary));
-      startIndex = boundary;
-      starterEndIndex = CLAUSE_STARTERS.findEnd(terms, index);
+    const { text, token, span } = terms[index] as Term;
+    if (token.kind !== 'symbol' && span === null && index !== starterIndex) continue;
+    // A comma stays with the earlier clause.
+    let boundary = -1;
+    if (index === starterIndex && !continuesClause(terms, index)) boundary = text === ',' ? index + 1 : index;
+    else if (text === ',' ? index > 0 && precedesSubject(terms, index) : endsSentence(lineText, terms, index))
+      boundary = index + 1;
+    if (index === starterIndex) {
+      const searchStart = boundary > startIndex ? CLAUSE_STARTERS.findEnd(terms, index) : index + 1;
+      starterIndex = CLAUSE_STARTERS.findStart(terms, searchStart);
     }
-    previous = term;
+    if (boundary <= startIndex) continue;
+    clauses.push(terms.slice(startIndex, boundary));
+    startIndex = boundary;
   }
   if (startIndex === 0) return [terms];
   clauses.push(terms.slice(startIndex));

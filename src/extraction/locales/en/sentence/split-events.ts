@@ -1,5 +1,5 @@
 import { findTitleStart } from './find-title-start';
-import { areCompetingDays, isAdjacent, listTimingClusters, type TimingCluster } from './timing-clusters';
+import { areCompetingDays, getTimingSlot, isAdjacent, listTimingClusters, type TimingCluster } from './timing-clusters';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from './vocabulary/clause-phrases';
@@ -84,8 +84,26 @@ function findBoundary(
   return hasLeadingTitle ? current.endIndex : next.startIndex;
 }
 
+/** A second event needs a second day, a second time, or a conjunction between two timings. */
+function mayHaveSeveralEvents(terms: readonly Term[]): boolean {
+  let dayCount = 0;
+  let timeCount = 0;
+  let timingEnd = 0;
+  for (let index = 0; index < terms.length; index++) {
+    const { span, isTiming } = terms[index] as Term;
+    if (span === null || !isTiming) continue;
+    if (timingEnd > 0 && timingEnd < index && findConjunction(terms, timingEnd, index) >= 0) return true;
+    timingEnd = index + 1;
+    const slot = getTimingSlot(span);
+    if (slot === 'day') dayCount++;
+    else if (slot === 'time') timeCount++;
+  }
+  return dayCount > 1 || timeCount > 1;
+}
+
 /** Splits a clause that lists several events: "haircut tomorrow at 10 | and dinner on Friday". */
 export function splitEvents(terms: Term[]): Term[][] {
+  if (!mayHaveSeveralEvents(terms)) return [terms];
   const clusters = listTimingClusters(terms);
   const firstCluster = clusters[0];
   if (firstCluster === undefined || clusters.length === 1) return [terms];

@@ -20,7 +20,8 @@ export function getTimingSlot({ kind }: Span): 'day' | 'time' | null {
 }
 
 export function findSlotSpan(spans: readonly Span[], slot: 'day' | 'time'): Span | undefined {
-  return spans.find((span) => getTimingSlot(span) === slot);
+  for (const span of spans) if (getTimingSlot(span) === slot) return span;
+  return undefined;
 }
 
 /** "In two weeks" selects the week of "on Tuesday". */
