@@ -1,4 +1,4 @@
-import { queryIds, type SqlReader, type Transaction } from './sql';
+import type { SqlReader, Transaction } from './sql';
 import { defineTable } from './table';
 import type { Scan } from '../domain/scan';
 
@@ -32,13 +32,6 @@ export function listProcessingScans(reader: SqlReader): Promise<ProcessingScan[]
   return reader.queryRows(
     "SELECT id, source_image_uri AS sourceImageUri FROM scans WHERE status = 'processing' ORDER BY sequence",
   );
-}
-
-/** Returns the members of `scanIds` that have no row. */
-export function listMissingScanIds(reader: SqlReader, scanIds: string[]): Promise<string[]> {
-  return queryIds(reader, 'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM scans)', [
-    JSON.stringify(scanIds),
-  ]);
 }
 
 export function insertScan(transaction: Transaction, scan: Scan): Promise<void> {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
-import { deleteOrphanedImages, resumeInterruptedScans } from '../scans/reconcile-scans';
+import { resumeInterruptedScans } from '../scans/resume-scans';
+import { deleteOrphanedImages } from '../scans/scan-images';
 import type { ScanContext } from '../scans/scan-context';
 import type { LifecycleService } from '../services';
 import type { SyncService } from '../sync/sync-service';

@@ -10,6 +10,8 @@ export interface ScanContext extends ServiceContext {
   sharedInputs: SharedInputs;
   /** Scans that belong to a running import, and are therefore not interrupted. */
   importingScanIds: Set<string>;
+  /** Scans whose image is being written. A write can outlast its cancelled import and its scan. */
+  imageWriteScanIds: Set<string>;
   /** Calls `processScan` for the stored person. Concurrent calls with the same `scanId` share one run. */
   ensureScanProcessed: (scanId: string) => Promise<ProcessScanResult>;
 }
@@ -21,6 +23,7 @@ export function createScanContext(context: ServiceContext): ScanContext {
     pickerFiles: createPickerFiles(context.adapters.imagePicker),
     sharedInputs: createSharedInputs(context),
     importingScanIds: new Set(),
+    imageWriteScanIds: new Set(),
     ensureScanProcessed(scanId) {
       const run =
         activeRuns.get(scanId) ??

@@ -59,6 +59,13 @@ CREATE TABLE drafts (
 
 CREATE INDEX drafts_by_scan ON drafts (scan_id);
 
+-- Deleted photo scans whose files may still exist. Reconciliation deletes the files, then the row.
+CREATE TABLE pending_image_deletions (scan_id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER photo_scan_deleted AFTER DELETE ON scans WHEN old.source = 'photo' BEGIN
+  REPLACE INTO pending_image_deletions VALUES (old.id);
+END;
+
 CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
 
 -- Scans whose derived data must be recomputed before the open transaction commits. Empty between transactions.

@@ -1,9 +1,9 @@
 import type { ScanContext } from './scan-context';
 import type { ScanInput } from './scan-service';
-import { discardUnprocessedScans, storeScanImage } from './store-scan';
+import { discardUnprocessedScans } from './discard-scans';
+import { storeScanImage } from './scan-images';
 import {
   clearResumableFlag,
-  listMissingScanIds,
   listProcessingScans,
   type ProcessingScan,
 } from '../../storage/scan-repository';
@@ -56,10 +56,4 @@ export async function resumeInterruptedScans(context: ScanContext): Promise<numb
   });
   await pickerFiles.deleteUnusedFiles();
   return discardedScanCount;
-}
-
-/** Deletes each stored image whose scan has no row. */
-export async function deleteOrphanedImages({ adapters: { imageStore }, connection }: ScanContext): Promise<void> {
-  const orphanedScanIds = await listMissingScanIds(connection, await imageStore.listScanIds());
-  await Promise.allSettled(orphanedScanIds.map((scanId) => imageStore.deleteImage(scanId)));
 }

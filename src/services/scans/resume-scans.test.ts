@@ -2,7 +2,6 @@ import { createTextBlocks } from '../../../test/fakes/fake-text-recognizer';
 import {
   createImportOptions,
   createTestServices,
-  importScan,
   launchServices,
   listAllScans,
 } from '../../../test/support/create-test-services';
@@ -104,13 +103,4 @@ test.each([
   await services.lifecycle.reconcileState();
   expect(adapters.shareInbox.state.images).toEqual([]);
   expect(await listAllScans(services)).toHaveLength(scanCount);
-});
-
-test('orphaned images are deleted, also after an attempt fails', async () => {
-  const { scan } = await importScan(services, INPUT);
-  await adapters.imageStore.saveImage('deleted-scan', INPUT.image.uri);
-  jest.spyOn(adapters.imageStore, 'listScanIds').mockRejectedValueOnce(new Error('Injected failure'));
-  await services.lifecycle.reconcileState();
-  await services.lifecycle.reconcileState();
-  expect(await adapters.imageStore.listScanIds()).toEqual([scan.id]);
 });
