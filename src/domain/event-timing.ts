@@ -1,7 +1,8 @@
-import { DateTime } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 import {
   MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
   type EventTiming,
   type Instant,
   type LocalDate,
@@ -19,11 +20,8 @@ export function convertToInstant(localDateTime: LocalDateTime, timeZone: string)
 }
 
 export function convertToLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
-  return DateTime.fromISO(instant, { zone: timeZone })
-    .setZone('utc', { keepLocalTime: true })
-    .toJSDate()
-    .toISOString()
-    .slice(0, LOCAL_DATE_TIME_LENGTH);
+  const offsetMinutes = Info.normalizeZone(timeZone).offset(Date.parse(instant));
+  return addMilliseconds(instant, Math.round(offsetMinutes * MILLISECONDS_PER_MINUTE)).slice(0, LOCAL_DATE_TIME_LENGTH);
 }
 
 export function convertToLocalDate(instant: Instant, timeZone: string): LocalDate {

@@ -1,5 +1,5 @@
 import { createConnection } from './connection';
-import { getDraft, insertDraft, updateDraft } from './draft-repository';
+import { getDraft, insertDrafts, updateDraft } from './draft-repository';
 import { listScans } from './scan-history';
 import { getScan, insertScan } from './scan-repository';
 import { createNodeDatabase } from '../../test/fakes/node-database';
@@ -15,8 +15,8 @@ async function openPopulatedConnection(database = createNodeDatabase()) {
   const connection = await openConnection(database);
   await connection.runTransaction(async (transaction) => {
     await insertScan(transaction, createTestScan({ status: 'processing' }));
-    await insertDraft(transaction, createTestDraft({ id: 'first', title: 'Soccer' }));
-    await insertDraft(transaction, createTestDraft({ id: 'second', title: 'Piano' }));
+    await insertDrafts(transaction, createTestDraft({ id: 'first', title: 'Soccer' }));
+    await insertDrafts(transaction, createTestDraft({ id: 'second', title: 'Piano' }));
   });
   return connection;
 }
@@ -65,7 +65,7 @@ test('a full disk rejects the transaction and leaves the connection usable', asy
 
 test('a draft without a scan violates its foreign key', async () => {
   const connection = await openConnection();
-  const result = connection.runTransaction((transaction) => insertDraft(transaction, createTestDraft()));
+  const result = connection.runTransaction((transaction) => insertDrafts(transaction, createTestDraft()));
   await expect(result).rejects.toMatchObject({ message: 'FOREIGN KEY constraint failed' });
 });
 

@@ -6,12 +6,13 @@ interface StaleScan {
   sequence: number;
   /** `null` when the scan has been deleted. */
   status: ScanStatus | null;
+  isTextChanged: 0 | 1;
   eventCount: number;
   savedCount: number;
 }
 
 const SELECT_STALE_SCANS = `
-  SELECT stale_scans.sequence, scans.status,
+  SELECT stale_scans.sequence, scans.status, is_text_changed AS isTextChanged,
     count(drafts.id) AS eventCount,
     count(drafts.id) FILTER (WHERE drafts.status = 'saved') AS savedCount
   FROM stale_scans
@@ -30,7 +31,7 @@ async function refreshScan(transaction: Transaction, scan: StaleScan): Promise<v
     savedCount,
     sequence,
   ]);
-  await refreshSearchRows(transaction, sequence);
+  if (scan.isTextChanged === 1) await refreshSearchRows(transaction, sequence);
 }
 
 /** Recomputes the status, counts and search rows of each scan that a trigger has marked as stale. */

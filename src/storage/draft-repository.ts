@@ -41,6 +41,11 @@ export async function getDraft(reader: SqlReader, draftId: string): Promise<Even
   return draft ?? null;
 }
 
+/** Omits missing drafts, and includes those with status `deleted`. */
+export function getDrafts(reader: SqlReader, draftIds: string[]): Promise<EventDraft[]> {
+  return queryDrafts(reader, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(draftIds)]);
+}
+
 /** Lists the drafts of `scanId` that are not deleted, in order of creation. */
 export function listDrafts(reader: SqlReader, scanId: string): Promise<EventDraft[]> {
   return queryDrafts(reader, "WHERE scan_id = ? AND status != 'deleted' ORDER BY sequence", [scanId]);
@@ -55,8 +60,8 @@ export async function countDrafts(reader: SqlReader, scanId: string): Promise<nu
   return row?.draftCount ?? 0;
 }
 
-export function insertDraft(transaction: Transaction, draft: EventDraft): Promise<void> {
-  return draftTable.insertRecord(transaction, draft);
+export function insertDrafts(transaction: Transaction, ...drafts: EventDraft[]): Promise<void> {
+  return draftTable.insertRecords(transaction, drafts);
 }
 
 /** Writes only the properties in `changes`. Does nothing when `draftId` is missing. */

@@ -105,7 +105,7 @@ test('each migration commits or rolls back together with its user_version', asyn
 });
 
 test('a migration that marks scans as stale rebuilds their search rows', async () => {
-  const migration = 'DELETE FROM source_texts; INSERT INTO stale_scans SELECT sequence FROM scans';
+  const migration = 'DELETE FROM source_texts; INSERT INTO stale_scans SELECT sequence, TRUE FROM scans';
   expect(await prepareDatabase(file.database, [...MIGRATIONS, migration])).toBe('ready');
   const { scans } = await listScans(file.database, createPageRequest('picnic'));
   expect(scans).toHaveLength(1);

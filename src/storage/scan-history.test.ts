@@ -1,6 +1,6 @@
 import * as fastCheck from 'fast-check';
 
-import { insertDraft, updateDraft } from './draft-repository';
+import { insertDrafts, updateDraft } from './draft-repository';
 import { hasUnsavedScans, listScans } from './scan-history';
 import { deleteScanRow, insertScan } from './scan-repository';
 import { openConnection } from '../../test/support/database-files';
@@ -17,7 +17,7 @@ function addScan(id, rawText, drafts = []) {
   return connection.runTransaction(async (transaction) => {
     await insertScan(transaction, createTestScan({ id, rawText }));
     for (const [index, draft] of drafts.entries()) {
-      await insertDraft(transaction, createTestDraft({ id: `${id}-${index}`, scanId: id, ...draft }));
+      await insertDrafts(transaction, createTestDraft({ id: `${id}-${index}`, scanId: id, ...draft }));
     }
   });
 }

@@ -35,7 +35,7 @@ export function listProcessingScans(reader: SqlReader): Promise<ProcessingScan[]
 }
 
 export function insertScan(transaction: Transaction, scan: Scan): Promise<void> {
-  return scanTable.insertRecord(transaction, scan);
+  return scanTable.insertRecords(transaction, [scan]);
 }
 
 /** On commit, any `changes.status` except `processing` is replaced by the status that the drafts determine. */

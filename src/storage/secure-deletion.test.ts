@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { insertDraft, updateDraft } from './draft-repository';
+import { insertDrafts, updateDraft } from './draft-repository';
 import { PAGE_BYTE_COUNT } from './row-padding';
 import { listScans } from './scan-history';
 import { deleteScanRow, insertScan } from './scan-repository';
@@ -44,7 +44,7 @@ async function insertSecretScan(connection) {
   await insertOtherScans(connection, 'earlier');
   await connection.runTransaction(async (transaction) => {
     await insertScan(transaction, createTestScan({ rawText, transcript: rawText }));
-    await insertDraft(transaction, createTestDraft({ title: getSecretWord(0), notes: getSecretWord(1) }));
+    await insertDrafts(transaction, createTestDraft({ title: getSecretWord(0), notes: getSecretWord(1) }));
   });
   await connection.runTransaction((transaction) =>
     updateDraft(transaction, 'draft', { title: getSecretWord(2), unsavedEdits: { address: getSecretWord(3) } }),

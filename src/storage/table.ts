@@ -11,7 +11,8 @@ type SqlRow = Record<string, SqlValue>;
 interface Table<Entity> {
   /** `clause` follows `SELECT … FROM table`, and may contain joins. */
   selectRecords: (reader: SqlReader, clause: string, parameters?: SqlValue[]) => Promise<Entity[]>;
-  insertRecord: (transaction: Transaction, record: Entity) => Promise<void>;
+  /** Uses one statement, which can bind 32,766 values. */
+  insertRecords: (transaction: Transaction, records: Entity[]) => Promise<void>;
   updateRecord: (transaction: Transaction, id: SqlValue, changes: Partial<Entity>) => Promise<void>;
 }
 
@@ -30,7 +31,8 @@ export function defineTable<Entity>(tableName: string, columns: ColumnMap<Entity
   const properties = Object.keys(columns) as (keyof Entity)[];
   const columnNames = properties.map((property) => columns[property].name);
   const selectSql = `SELECT ${columnNames.map((name) => `${tableName}.${name}`).join(', ')} FROM ${tableName}`;
-  const insertSql = `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES (${columnNames.map(() => '?').join(', ')})`;
+  const insertSql = `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES`;
+  const rowPlaceholders = `(${columnNames.map(() => '?').join(', ')})`;
 
   function encodeProperties(record: Partial<Entity>, selectedProperties: (keyof Entity)[]): SqlValue[] {
     return selectedProperties.map((property) => encodeValue(record[property], columns[property].encoding));
@@ -49,7 +51,13 @@ export function defineTable<Entity>(tableName: string, columns: ColumnMap<Entity
     async selectRecords(reader, clause, parameters) {
       return (await reader.queryRows<SqlRow>(`${selectSql} ${clause}`, parameters)).map(decodeRow);
     },
-    insertRecord: (transaction, record) => transaction.executeSql(insertSql, encodeProperties(record, properties)),
+    async insertRecords(transaction, records) {
+      if (records.length === 0) return;
+      await transaction.executeSql(
+        `${insertSql} ${records.map(() => rowPlaceholders).join(', ')}`,
+        records.flatMap((record) => encodeProperties(record, properties)),
+      );
+    },
     async updateRecord(transaction, id, changes) {
       const changedProperties = properties.filter((property) => changes[property] !== undefined);
       if (changedProperties.length === 0) return;

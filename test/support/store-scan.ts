@@ -3,7 +3,7 @@ import { openConnection } from './database-files';
 import { createTestDraft, createTestScan, DEFAULT_TIMING } from './event-factories';
 import type { EventDraft } from '../../src/domain/event-draft';
 import type { Scan } from '../../src/domain/scan';
-import { insertDraft } from '../../src/storage/draft-repository';
+import { insertDrafts } from '../../src/storage/draft-repository';
 import { insertScan } from '../../src/storage/scan-repository';
 
 /** Stores a scan with a draft for each item of `drafts` directly, so a test does not depend on extraction. */
@@ -15,7 +15,7 @@ export async function storeScan({ adapters }: TestServices, drafts: Partial<Even
   );
   await connection.runTransaction(async (transaction) => {
     await insertScan(transaction, createTestScan({ id: scanId, ...scan }));
-    for (const draft of storedDrafts) await insertDraft(transaction, draft);
+    for (const draft of storedDrafts) await insertDrafts(transaction, draft);
   });
   return { scanId, draftIds: storedDrafts.map(({ id }) => id) };
 }

@@ -3,7 +3,7 @@ import type { DraftService } from './draft-service';
 import { applyDraftChanges } from '../../domain/edits/draft-changes';
 import type { EventDraft } from '../../domain/event-draft';
 import { MAX_DRAFTS_PER_SCAN } from '../../domain/limits';
-import { countDrafts, getDraft, insertDraft, updateDraft } from '../../storage/draft-repository';
+import { countDrafts, getDraft, getDrafts, insertDrafts, updateDraft } from '../../storage/draft-repository';
 import { getSettings } from '../../storage/settings-repository';
 import type { ServiceContext } from '../service-context';
 
@@ -11,10 +11,8 @@ export function createDraftService({ adapters: { clock, idGenerator }, connectio
   /** Reads and writes each existing draft in one transaction, so no concurrent change is overwritten. */
   function modifyDrafts(draftIds: string[], getChanges: (draft: EventDraft) => Partial<EventDraft>): Promise<void> {
     return connection.runTransaction(async (transaction) => {
-      for (const draftId of draftIds) {
-        const draft = await getDraft(transaction, draftId);
-        if (draft !== null) await updateDraft(transaction, draftId, getChanges(draft));
-      }
+      for (const draft of await getDrafts(transaction, draftIds))
+        await updateDraft(transaction, draft.id, getChanges(draft));
     });
   }
 
@@ -30,7 +28,7 @@ export function createDraftService({ adapters: { clock, idGenerator }, connectio
         }
         const origin = { id: idGenerator.createId(), scanId, timeZone: clock.getTimeZone() };
         const draft = createBlankDraft(origin, clock.getCurrentTime(), await getSettings(transaction));
-        await insertDraft(transaction, draft);
+        await insertDrafts(transaction, draft);
         return draft;
       }),
     updateDrafts: (draftIds, changes) => modifyDrafts(draftIds, (draft) => applyDraftChanges(draft, changes)),

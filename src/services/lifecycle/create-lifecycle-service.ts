@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import { resumeInterruptedScans } from '../scans/resume-scans';
-import { deleteOrphanedImages } from '../scans/scan-images';
 import type { ScanContext } from '../scans/scan-context';
+import { deleteOrphanedImages } from '../scans/scan-images';
 import type { LifecycleService } from '../services';
 import type { SyncService } from '../sync/sync-service';
 

@@ -20,4 +20,3 @@ export async function discardUnprocessedScans(
     // Reconciliation resumes a remaining row and deletes a remaining image.
   }
 }
-

@@ -1,6 +1,6 @@
+import { discardUnprocessedScans } from './discard-scans';
 import type { ScanContext } from './scan-context';
 import type { CreateScanResult, ImportItemResult, ImportOptions, ImportResult, ScanInput } from './scan-service';
-import { discardUnprocessedScans } from './discard-scans';
 import { storeScan } from './store-scan';
 import { MAX_IMAGES_PER_IMPORT } from '../../domain/limits';
 import type { IncomingImage } from '../../ports/image-picker';

@@ -4,7 +4,7 @@ import type { Scan } from '../../domain/scan';
 import type { Settings } from '../../domain/settings';
 import { listDocumentLines } from '../../domain/source-document';
 import type { Adapters } from '../../ports/adapters';
-import { countDrafts, insertDraft } from '../../storage/draft-repository';
+import { countDrafts, insertDrafts } from '../../storage/draft-repository';
 import { getScan, updateScan } from '../../storage/scan-repository';
 import { getSettings } from '../../storage/settings-repository';
 import type { SqlReader } from '../../storage/sql';
@@ -44,10 +44,10 @@ function commitSelection(
     const currentScan = await getScan(transaction, scanId);
     if (currentScan?.status !== 'processing') return getExistingResult(transaction, currentScan);
     await updateScan(transaction, scanId, { blocks, rawText, status: events === null ? 'processing' : 'review' });
-    for (const event of events ?? []) {
-      const origin = { id: adapters.idGenerator.createId(), scanId, timeZone };
-      await insertDraft(transaction, createExtractedDraft(origin, event, settings));
-    }
+    const drafts = (events ?? []).map((event) =>
+      createExtractedDraft({ id: adapters.idGenerator.createId(), scanId, timeZone }, event, settings),
+    );
+    await insertDrafts(transaction, ...drafts);
     return result;
   });
 }

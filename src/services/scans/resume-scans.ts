@@ -1,12 +1,8 @@
-import type { ScanContext } from './scan-context';
-import type { ScanInput } from './scan-service';
 import { discardUnprocessedScans } from './discard-scans';
+import type { ScanContext } from './scan-context';
 import { storeScanImage } from './scan-images';
-import {
-  clearResumableFlag,
-  listProcessingScans,
-  type ProcessingScan,
-} from '../../storage/scan-repository';
+import type { ScanInput } from './scan-service';
+import { clearResumableFlag, listProcessingScans, type ProcessingScan } from '../../storage/scan-repository';
 
 /**
  * Repeats an interrupted image write. After a failure or a second interruption it deletes the scan, which Retry cannot

@@ -1,4 +1,9 @@
-import { createImportOptions, createTestServices, importScan, launchServices } from '../../../test/support/create-test-services';
+import {
+  createImportOptions,
+  createTestServices,
+  importScan,
+  launchServices,
+} from '../../../test/support/create-test-services';
 import { createPhotoInput, flushPromises } from '../../../test/support/scan-inputs';
 
 const INPUT = createPhotoInput('flyer');

@@ -1,3 +1,4 @@
+import type { ScanContext } from './scan-context';
 import { storeScanImage } from './scan-images';
 import type { CreateScanResult, ScanInput } from './scan-service';
 import { convertToLocalDateTime } from '../../domain/event-timing';
@@ -5,7 +6,6 @@ import { MAX_IMAGE_BYTES, MAX_TEXT_LENGTH } from '../../domain/limits';
 import { selectReferenceTime, type Scan } from '../../domain/scan';
 import type { Clock } from '../../ports/system';
 import { insertScan, setSourceImageUri } from '../../storage/scan-repository';
-import type { ScanContext } from './scan-context';
 import { setShareKey } from '../../storage/share-key-repository';
 
 function createProcessingScan(id: string, input: ScanInput, clock: Clock): Scan {

@@ -8,7 +8,7 @@ import { runCommand } from './commands/run-command';
 import { saveAllEvents } from './commands/save-all-events';
 import { saveEvent } from './commands/save-event';
 import { updateExistingEvent } from './commands/update-existing-event';
-import { findConflicts } from './conflicts';
+import { findConflicts } from './conflicts/find-conflicts';
 import { reconcileEvents } from './reconciliation/reconcile-events';
 import type { SyncContext } from './sync-context';
 import type { SyncService } from './sync-service';

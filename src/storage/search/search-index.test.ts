@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { PARTITION_SCAN_COUNT } from './trigram-hashes';
 import { createDatabaseFile, openConnection } from '../../../test/support/database-files';
 import { createTestDraft, createTestScan } from '../../../test/support/event-factories';
-import { insertDraft, updateDraft } from '../draft-repository';
+import { insertDrafts, updateDraft } from '../draft-repository';
 import { listScans } from '../scan-history';
 import { deleteScanRow, insertScan, updateScan } from '../scan-repository';
 
@@ -50,7 +50,7 @@ describe('a history with archived scans', () => {
   });
 
   test('follows changes to the drafts and the raw text of an archived scan', async () => {
-    await connection.runTransaction((transaction) => insertDraft(transaction, createTestDraft({ scanId: '3' })));
+    await connection.runTransaction((transaction) => insertDrafts(transaction, createTestDraft({ scanId: '3' })));
     await connection.runTransaction(async (transaction) => {
       await updateDraft(transaction, 'draft', { title: 'Reunion' });
       await updateScan(transaction, '6', { rawText: 'Class reunion' });
@@ -66,7 +66,7 @@ describe('a history with archived scans', () => {
 
   test('keeps no hash of a deleted scan in any index', async () => {
     await connection.runTransaction(async (transaction) => {
-      for (const scanId of ['3', '4']) await insertDraft(transaction, createTestDraft({ id: scanId, scanId }));
+      for (const scanId of ['3', '4']) await insertDrafts(transaction, createTestDraft({ id: scanId, scanId }));
     });
     for (const sequence of sequences.filter(isPicnic))
       await connection.runTransaction((transaction) => deleteScanRow(transaction, String(sequence)));

@@ -46,10 +46,13 @@ async function refreshDraftRow(transaction: Transaction, scanSequence: number, s
     `SELECT id, ${DRAFT_SEARCH_FIELDS} AS text ${fromDrafts} AND index_text IS NULL`,
     [scanSequence],
   );
-  for (const draft of staleDrafts) {
+  const indexTexts = staleDrafts.map((draft) => {
     const addedPhrases = listIndexPhrases(draft.text).filter((phrase) => !sourceText.includes(phrase));
-    await transaction.executeSql('UPDATE drafts SET index_text = ? WHERE id = ?', [addedPhrases.join(''), draft.id]);
-  }
+    return [draft.id, addedPhrases.join('')] as const;
+  });
+  await transaction.executeSql('UPDATE drafts SET index_text = value FROM json_each(?) WHERE drafts.id = key', [
+    JSON.stringify(Object.fromEntries(indexTexts)),
+  ]);
   const text = await queryText(transaction, `SELECT group_concat(index_text, '') AS text ${fromDrafts}`, scanSequence);
   const storedText = await getIndexText(transaction, 'draft_texts', scanSequence);
   if (text !== storedText) await writeIndexText(transaction, 'draft_texts', scanSequence, text);

@@ -45,10 +45,10 @@ export async function replaceLinkedEntries(
   entries: LinkedEntry[],
 ): Promise<void> {
   await transaction.executeSql('DELETE FROM calendar_entries WHERE draft_id = ?', [draftId]);
-  for (const entry of entries) {
-    const lastDate = getLastEndDate(entry.content) ?? UNBOUNDED_LAST_DATE;
-    await entryTable.insertRecord(transaction, { ...entry, draftId, lastDate });
-  }
+  await entryTable.insertRecords(
+    transaction,
+    entries.map((entry) => ({ ...entry, draftId, lastDate: getLastEndDate(entry.content) ?? UNBOUNDED_LAST_DATE })),
+  );
 }
 
 /** Lists the drafts with an entry that ends on or after `earliestDate`, soonest first. */

@@ -1,29 +1,30 @@
 import type { EventDraft } from '../../domain/event-draft';
-import type { EventTiming, LocalDate } from '../../domain/time';
+import type { LocalDate } from '../../domain/time';
+import { queryDrafts } from '../draft-repository';
 import { queryIds, type SqlReader } from '../sql';
-
-type SavedEventSummary = EventTiming & Pick<EventDraft, 'id' | 'title'>;
 
 /** Lists the drafts whose reminder channel is `notification`. */
 export function listNotificationDraftIds(reader: SqlReader): Promise<string[]> {
   return queryIds(reader, "SELECT id FROM drafts WHERE reminder_channel = 'notification'");
 }
 
-/** Lists the saved events of scans older than `scanId` whose UTC start date is in `[startDate, endDate)`. */
-export async function listEarlierSavedEvents(
+/** Lists the saved events of scans older than `scanId` that start on one of `utcDates`. */
+export function listEarlierSavedEvents(
   reader: SqlReader,
   scanId: string,
-  startDate: LocalDate,
-  endDate: LocalDate,
-): Promise<SavedEventSummary[]> {
-  const rows = await reader.queryRows<Omit<SavedEventSummary, 'allDay'> & { allDay: number }>(
-    `SELECT drafts.id, title, all_day AS allDay, start_time AS start, end_time AS end
-     FROM drafts CROSS JOIN scans ON scans.id = drafts.scan_id
-     WHERE drafts.status = 'saved' AND start_time >= ? AND start_time < ? AND NOT is_removed_from_calendar
-       AND scans.sequence < (SELECT sequence FROM scans WHERE id = ?)`,
-    [startDate, endDate, scanId],
+  utcDates: LocalDate[],
+): Promise<EventDraft[]> {
+  return queryDrafts(
+    reader,
+    `WHERE sequence IN (
+       SELECT sequence FROM json_each(?) CROSS JOIN drafts
+       WHERE status = 'saved' AND start_time >= value AND start_time < date(value, '+1 day')
+     )
+     AND NOT is_removed_from_calendar
+     AND (SELECT sequence FROM scans WHERE id = scan_id) < (SELECT sequence FROM scans WHERE id = ?)
+     ORDER BY start_time`,
+    [JSON.stringify(utcDates), scanId],
   );
-  return rows.map((row) => ({ ...row, allDay: row.allDay === 1 }));
 }
 
 /** Lists the drafts of `scanId` that may own calendar entries: those that are saved or have a pending operation. */

@@ -1,10 +1,10 @@
 import { isDraftValid } from '../../../domain/draft-validation';
 import { applyUnsavedEdits } from '../../../domain/event-draft';
 import { findSaveBlocker } from '../calendar-access';
-import { hasDuplicateEntry } from '../conflicts';
 import { runCommand } from './run-command';
-import { saveForm } from './save-event';
-import { getDraft } from '../../../storage/draft-repository';
+import { saveForm, saveValues } from './save-event';
+import { getDrafts } from '../../../storage/draft-repository';
+import { hasDuplicateEntry } from '../conflicts/find-conflicts';
 import { requireDraft } from '../entries/linked-event';
 import { completePendingOperation } from '../operations/operation-runner';
 import type { SyncContext } from '../sync-context';
@@ -13,10 +13,8 @@ import type { SaveAllReport, SaveAllResult, SaveBlocker, SaveResult } from '../s
 type DraftResult = SaveResult | { status: 'duplicate' };
 
 async function findBatchBlocker(context: SyncContext, draftIds: string[]): Promise<SaveBlocker | null> {
-  const drafts = await Promise.all(draftIds.map((draftId) => getDraft(context.connection, draftId)));
-  const validDrafts = drafts
-    .filter((draft) => draft !== null)
-    .filter((draft) => isDraftValid(applyUnsavedEdits(draft)));
+  const drafts = await getDrafts(context.connection, draftIds);
+  const validDrafts = drafts.filter((draft) => isDraftValid(applyUnsavedEdits(draft)));
   return validDrafts.length > 0 ? findSaveBlocker(context, validDrafts) : null;
 }
 
@@ -24,8 +22,9 @@ async function saveUnlessDuplicate(context: SyncContext, draftId: string): Promi
   await completePendingOperation(context, draftId);
   const draft = await requireDraft(context.connection, draftId);
   if (!isDraftValid(applyUnsavedEdits(draft))) return { status: 'invalid' };
-  if (draft.status === 'draft' && (await hasDuplicateEntry(context, draft))) return { status: 'duplicate' };
-  return saveForm(context, draftId);
+  if (draft.status === 'saved') return saveForm(context, draftId);
+  if (await hasDuplicateEntry(context, draft)) return { status: 'duplicate' };
+  return saveValues(context, { draft, entries: [] }, draft);
 }
 
 function createReport(results: DraftResult[]): SaveAllReport {

@@ -54,7 +54,7 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
     if (range === null) return [];
     const today = getDatePart(clock.getCurrentTime());
     const dates = { start: addDays(today, -range.pastDayCount), end: addDays(today, range.futureDayCount) };
-    return (listings[searchRange] ??= await listEntriesOnDates(calendar, calendars, dates));
+    return (listings[searchRange] ??= await listEntriesOnDates(calendar, calendars, [dates]));
   }
 
   function linkEntry(entry: LinkedEntry, candidate: CalendarEntry): LocatedEntry {
@@ -82,7 +82,7 @@ export async function createEntryLocator({ calendar, clock }: Adapters): Promise
     const candidate = entry.entryId === null ? null : await calendar.getEvent(entry.entryId);
     if (candidate?.marker === entry.marker) return linkEntry(entry, candidate);
     return (
-      (await locateInListing(entry, await listEntriesOnDates(calendar, calendars, entry.content))) ??
+      (await locateInListing(entry, await listEntriesOnDates(calendar, calendars, [entry.content]))) ??
       locateUnmarkedEntry(entry, candidate) ??
       (await locateInListing(entry, await listRangeEntries(searchRange)))
     );

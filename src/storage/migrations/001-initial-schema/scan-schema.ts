@@ -69,32 +69,36 @@ END;
 CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
 
 -- Scans whose derived data must be recomputed before the open transaction commits. Empty between transactions.
-CREATE TABLE stale_scans (sequence INTEGER PRIMARY KEY) STRICT;
+CREATE TABLE stale_scans (sequence INTEGER PRIMARY KEY, is_text_changed INTEGER NOT NULL) STRICT;
 
 CREATE TRIGGER scan_inserted AFTER INSERT ON scans BEGIN
-  INSERT INTO stale_scans VALUES (new.sequence) ON CONFLICT DO NOTHING;
+  REPLACE INTO stale_scans VALUES (new.sequence, new.raw_text != '');
 END;
-CREATE TRIGGER scan_updated AFTER UPDATE OF status, raw_text ON scans BEGIN
-  INSERT INTO stale_scans VALUES (new.sequence) ON CONFLICT DO NOTHING;
+CREATE TRIGGER scan_status_changed AFTER UPDATE OF status ON scans BEGIN
+  INSERT OR IGNORE INTO stale_scans VALUES (new.sequence, FALSE);
 END;
 CREATE TRIGGER scan_text_changed AFTER UPDATE OF raw_text ON scans WHEN old.raw_text != new.raw_text BEGIN
+  REPLACE INTO stale_scans VALUES (new.sequence, TRUE);
   DELETE FROM source_texts WHERE scan_sequence = new.sequence;
   UPDATE drafts SET index_text = NULL WHERE scan_id = new.id;
 END;
 CREATE TRIGGER scan_deleted AFTER DELETE ON scans BEGIN
-  INSERT INTO stale_scans VALUES (old.sequence) ON CONFLICT DO NOTHING;
+  REPLACE INTO stale_scans VALUES (old.sequence, FALSE);
 END;
 
 CREATE TRIGGER draft_inserted AFTER INSERT ON drafts BEGIN
-  INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = new.scan_id ON CONFLICT DO NOTHING;
+  REPLACE INTO stale_scans SELECT sequence, TRUE FROM scans WHERE id = new.scan_id;
 END;
-CREATE TRIGGER draft_changed AFTER UPDATE OF scan_id, status, title, location_name, address, notes ON drafts
-WHEN (old.scan_id, old.status, old.title, old.location_name, old.address, old.notes)
-  IS NOT (new.scan_id, new.status, new.title, new.location_name, new.address, new.notes) BEGIN
-  INSERT INTO stale_scans SELECT sequence FROM scans WHERE id IN (old.scan_id, new.scan_id) ON CONFLICT DO NOTHING;
+CREATE TRIGGER draft_status_changed AFTER UPDATE OF status ON drafts WHEN old.status != new.status BEGIN
+  INSERT OR IGNORE INTO stale_scans SELECT sequence, FALSE FROM scans WHERE id = new.scan_id;
+END;
+CREATE TRIGGER draft_text_changed AFTER UPDATE OF scan_id, status, title, location_name, address, notes ON drafts
+WHEN (old.scan_id, old.status = 'deleted', old.title, old.location_name, old.address, old.notes)
+  IS NOT (new.scan_id, new.status = 'deleted', new.title, new.location_name, new.address, new.notes) BEGIN
+  REPLACE INTO stale_scans SELECT sequence, TRUE FROM scans WHERE id IN (old.scan_id, new.scan_id);
   UPDATE drafts SET index_text = NULL WHERE sequence = new.sequence;
 END;
 CREATE TRIGGER draft_deleted AFTER DELETE ON drafts BEGIN
-  INSERT INTO stale_scans SELECT sequence FROM scans WHERE id = old.scan_id ON CONFLICT DO NOTHING;
+  REPLACE INTO stale_scans SELECT sequence, TRUE FROM scans WHERE id = old.scan_id;
 END;
 `;

@@ -1,6 +1,6 @@
-import { createSyncFixture } from '../../../test/support/create-sync-fixture';
-import { DEFAULT_TIMING, shiftDefaultTiming } from '../../../test/support/event-factories';
-import { createRecurrence } from '../../domain/recurrence';
+import { createSyncFixture } from '../../../../test/support/create-sync-fixture';
+import { DEFAULT_TIMING, shiftDefaultTiming } from '../../../../test/support/event-factories';
+import { createRecurrence } from '../../../domain/recurrence';
 
 const ALL_DAY_TIMING = { allDay: true, start: '2027-03-10', end: '2027-03-10' };
 const DUPLICATE = { kind: 'duplicate' };
@@ -61,4 +61,19 @@ test('an event of the same or a later scan is not a rescheduling', async () => {
   await sync.saveEvent(draftIds[0]);
   await addSavedEvent(shiftDefaultTiming(4));
   expect(await sync.findConflicts(scanId)).toEqual({});
+});
+
+test('finds the conflict of each draft, whether its dates contain, adjoin or are far from those of another', async () => {
+  const { sync, calendar, addScan } = await createSyncFixture();
+  const hourOffsets = [2000, 24, 400, 450];
+  for (const hours of hourOffsets) calendar.addExternalEntry({ title: `Entry ${hours}`, ...shiftDefaultTiming(hours) });
+  const timings = hourOffsets.map((hours) => shiftDefaultTiming(hours));
+  timings[2].start = shiftDefaultTiming(100).start;
+  const { scanId, draftIds } = await addScan([...timings, shiftDefaultTiming(200)]);
+
+  const conflicts = await sync.findConflicts(scanId);
+  expect(draftIds.map((id) => conflicts[id]?.entryTitle)).toEqual([
+    ...hourOffsets.map((hours) => `Entry ${hours}`),
+    undefined,
+  ]);
 });
