@@ -41,6 +41,10 @@ export interface EventDraft extends EventContent {
   savedAt: Instant | null;
 }
 
+type EventLocation = Pick<EventContent, 'locationName' | 'address'>;
+
+const LOCATION_SEPARATOR = ', ';
+
 /** Returns only the `EventContent` properties of `event`. */
 export function getEventContent(event: EventContent): EventContent {
   return {
@@ -73,5 +77,17 @@ export function formatLocation({ locationName, address }: EventContent): string 
   return [locationName, address]
     .map((value) => value?.trim())
     .filter(Boolean)
-    .join(', ');
+    .join(LOCATION_SEPARATOR);
+}
+
+/** Reverses `formatLocation`, dividing `location` at the part of `previous` that it still contains. */
+export function parseLocation(location: string, previous: EventLocation): EventLocation {
+  const { locationName, address } = previous;
+  if (address && (LOCATION_SEPARATOR + location).endsWith(LOCATION_SEPARATOR + address)) {
+    return { locationName: location.slice(0, -(LOCATION_SEPARATOR + address).length) || null, address };
+  }
+  if (locationName && location.startsWith(locationName + LOCATION_SEPARATOR)) {
+    return { locationName, address: location.slice((locationName + LOCATION_SEPARATOR).length) || null };
+  }
+  return { locationName: location || null, address: null };
 }

@@ -1,6 +1,5 @@
-import { refreshStaleScans } from './derived-data';
+import { applyMigrations } from './migrations/apply-migrations';
 import { PAGE_BYTE_COUNT } from './row-padding';
-import { executeAtomically } from './sql';
 import type { Database } from '../ports/database';
 
 /** `corrupt` and `newer-version` leave the database file unchanged. `failed` leaves its data unchanged. */
@@ -38,21 +37,6 @@ async function getSchemaVersion(database: Database): Promise<number> {
 async function passesIntegrityCheck(database: Database): Promise<boolean> {
   const [row] = await database.queryRows<{ quick_check: string }>('PRAGMA quick_check(1)');
   return row?.quick_check === 'ok';
-}
-
-async function applyMigrations(
-  database: Database,
-  migrations: readonly string[],
-  schemaVersion: number,
-): Promise<void> {
-  for (const [index, script] of migrations.entries()) {
-    if (index < schemaVersion) continue;
-    await executeAtomically(database, async () => {
-      await database.executeScript(`${script}; PRAGMA user_version = ${index + 1}`);
-      // Derived data can be computed only on the current schema.
-      if (index === migrations.length - 1) await refreshStaleScans(database);
-    });
-  }
 }
 
 /** Validates, configures and migrates `database`. Nothing is written before validation succeeds. */

@@ -1,9 +1,9 @@
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 
-import { MILLISECONDS_PER_MINUTE } from '../../domain/time';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from '../../domain/time';
 
 /** Shorter than the shortest period between two transitions, which is Morocco's month of Ramadan. */
-const SEARCH_STEP_MILLISECONDS = 21 * 24 * 60 * MILLISECONDS_PER_MINUTE;
+const SEARCH_STEP_MILLISECONDS = 21 * MILLISECONDS_PER_DAY;
 
 /** Bisects `(earlier, later]`, whose bounds are whole minutes, for the first minute with the offset of `later`. */
 function findTransition(zone: Zone, earlier: number, later: number): number {

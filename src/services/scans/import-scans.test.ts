@@ -1,4 +1,4 @@
-import { RECOGNITION_TIMEOUT_MILLISECONDS } from './process-scan';
+import { RECOGNITION_TIMEOUT_MILLISECONDS } from './recognize-scan';
 import { createIncomingImage } from '../../../test/fakes/fake-image-picker';
 import { createTextBlocks } from '../../../test/fakes/fake-text-recognizer';
 import {

@@ -1,32 +1,14 @@
+import { recognizeScan } from './recognize-scan';
 import type { ProcessScanResult } from './scan-service';
 import { selectEvents, type EventSelection, type RosterScope } from './select-events';
 import type { Scan } from '../../domain/scan';
 import type { Settings } from '../../domain/settings';
-import { listDocumentLines } from '../../domain/source-document';
-import type { Adapters } from '../../ports/adapters';
 import { countDrafts, insertDrafts } from '../../storage/draft-repository';
 import { getScan, updateScan } from '../../storage/scan-repository';
 import { getSettings } from '../../storage/settings-repository';
 import type { SqlReader } from '../../storage/sql';
 import { createExtractedDraft } from '../drafts/draft-factory';
 import type { ServiceContext } from '../service-context';
-
-export const RECOGNITION_TIMEOUT_MILLISECONDS = 60_000;
-
-/** Returns `scan` with the text of its image, recognizing it unless an earlier run stored it. */
-async function recognizeScan({ imageStore, textRecognizer }: Adapters, scan: Scan): Promise<Scan> {
-  if (scan.source !== 'photo' || scan.blocks.length > 0) return scan;
-  if (scan.imagePath === null) throw new Error(`Scan ${scan.id} has no stored image`);
-  const recognition = textRecognizer.recognizeText(imageStore.resolveImageUri(scan.imagePath));
-  let timer: ReturnType<typeof setTimeout>;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    const message = `Recognition of scan ${scan.id} exceeded ${RECOGNITION_TIMEOUT_MILLISECONDS} ms`;
-    timer = setTimeout(() => reject(new Error(message)), RECOGNITION_TIMEOUT_MILLISECONDS);
-  });
-  const { blocks } = await Promise.race([recognition, timeout]).finally(() => clearTimeout(timer));
-  const lines = listDocumentLines({ source: 'photo', blocks });
-  return { ...scan, blocks, rawText: lines.map((line) => line.text).join('\n') };
-}
 
 /** Returns the result for a scan that has already been processed or deleted. */
 async function getExistingResult(reader: SqlReader, scan: Scan | null): Promise<ProcessScanResult> {

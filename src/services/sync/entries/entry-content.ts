@@ -4,22 +4,7 @@ import { getAlarmMinutes } from '../../../domain/reminder';
 import type { CalendarEntry } from '../../../ports/calendar';
 import type { EntryContent } from '../../../storage/sync/linked-entry-repository';
 
-type EventLocation = Pick<EventContent, 'locationName' | 'address'>;
-
-const LOCATION_SEPARATOR = ', ';
 const TEXT_FIELDS = ['title', 'location', 'notes'] as const;
-
-/** Reverses `formatLocation`, dividing `location` at the part of `previous` that it still contains. */
-export function parseLocation(location: string, previous: EventLocation): EventLocation {
-  const { locationName, address } = previous;
-  if (address && (LOCATION_SEPARATOR + location).endsWith(LOCATION_SEPARATOR + address)) {
-    return { locationName: location.slice(0, -(LOCATION_SEPARATOR + address).length) || null, address };
-  }
-  if (locationName && location.startsWith(locationName + LOCATION_SEPARATOR)) {
-    return { locationName, address: location.slice((locationName + LOCATION_SEPARATOR).length) || null };
-  }
-  return { locationName: location || null, address: null };
-}
 
 export function getSchedule({ allDay, start, end, timeZone, recurrence }: EventSchedule): EventSchedule {
   return { allDay, start, end, timeZone, recurrence };

@@ -1,6 +1,6 @@
-import { diffEntryContent, getSchedule, parseLocation } from './entry-content';
+import { diffEntryContent, getSchedule } from './entry-content';
 import type { LinkedEvent } from './linked-event';
-import type { EventContent } from '../../../domain/event-draft';
+import { parseLocation, type EventContent } from '../../../domain/event-draft';
 import { getAlarmMinutes, REMINDER_CHOICES, type ReminderMinutes } from '../../../domain/reminder';
 import type { EventTiming } from '../../../domain/time';
 import type { LinkedEntry } from '../../../storage/sync/linked-entry-repository';
