@@ -1,11 +1,12 @@
+import { assembleEvent } from '../assemble-event';
 import { flagMisreadEntries } from './assessment/flag-misread-entries';
 import { hasText, hasTime } from './cells/cell';
 import type { Schedule, ScheduleEntry } from './schedule-entry';
-import { assembleEvent } from '../assemble-event';
 import { describeEntries } from './text/describe-entries';
 import { isHistorical, isNonEvent, isRoster } from './text/non-events';
 import { markAfterMidnight } from './timing/after-midnight';
 import { completeDates } from './timing/complete-dates';
+import { confirmBareTimes } from './timing/confirm-bare-times';
 import { listCalendarDates } from './timing/day-spans';
 import { estimateDays } from './timing/estimate-days';
 import { resolveEntry } from './timing/resolve-entry';
@@ -42,7 +43,9 @@ function getPersonName({ personName, cells }: ScheduleEntry): string | undefined
 export function createScheduleEvents(schedule: Schedule, page: Page, reference: Reference): ExtractedEvent[] {
   const { layout, sharedCells } = schedule;
   const hasShifts = layout === 'roster' || isRoster(schedule.entries, sharedCells);
-  const datedEntries = markAfterMidnight(estimateDays(completeDates(schedule, page, reference), reference));
+  const datedEntries = markAfterMidnight(
+    confirmBareTimes(estimateDays(completeDates(schedule, page, reference), reference)),
+  );
   const entries = removeEmptyEntries(
     datedEntries.filter(
       (entry) => !isNonEvent(entry, hasShifts ? 'roster' : layout) && !isHistorical(entry, reference),

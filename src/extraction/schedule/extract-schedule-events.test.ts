@@ -24,6 +24,10 @@ test.each([
   ],
   ['dates of a life', 'Ada Byrne\nBorn June 2, 1941\nMarried May 9, 1964\nService January 23, 2027'],
   ['one time in two zones', 'Product Webinar\nMarch 3\n1 pm ET / 10 am PT'],
+  ['a later price', 'Gala\nSaturday May 8, 7pm\nTickets $50 from April 2'],
+  ['a replaced date', 'Meeting\nMarch 10, 7pm\nOriginally March 3, 7pm'],
+  ['a departure and a return', 'Ski Trip\nDepart: March 6, 8am\nReturn: March 7, 6pm'],
+  ['two labelled times', 'Fundraiser\nMarch 5\nCocktail Hour\n6:00 PM\nDinner and Auction\n7:00 PM\nGrand Hotel'],
   ['prices that resemble dates', 'Menu\n4.25  Soup\n6.50  Salad\n8.75  Pasta\n9.95  Steak'],
 ])('returns null for a page with %s', (_description, text) => {
   expect(extractSchedule(text)).toBeNull();

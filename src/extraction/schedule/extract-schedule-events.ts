@@ -1,5 +1,6 @@
 import { createCell, isContent } from './cells/cell';
 import { completeCells } from './cells/complete-cells';
+import { joinTimeRuns } from './cells/join-time-runs';
 import { markProse } from './cells/mark-prose';
 import { applyShiftLegend } from './cells/shift-legend';
 import { splitBridgingCells } from './cells/split-bridging-cells';
@@ -11,6 +12,7 @@ import { readVenueGrid } from './grid/read-venue-grid';
 import { readWeekGrid } from './grid/read-week-grid';
 import { hasSeveralTimings } from './has-several-timings';
 import { readAgenda } from './list/read-agenda';
+import { readEventPair } from './list/read-event-pair';
 import { readList } from './list/read-list';
 import { readShowings } from './list/read-showings';
 import { readNewsletter } from './read-newsletter';
@@ -38,9 +40,13 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
   const gridEvents = hasColumns ? createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows)) : [];
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
-  const cells = hasColumns ? splitBridgingCells(page, applyTableHeaders(page, rows)) : flattenLists(rows);
+  const cells = hasColumns
+    ? joinTimeRuns(page, splitBridgingCells(page, applyTableHeaders(page, rows)))
+    : flattenLists(rows);
   markProse(cells);
-  const listedEvents = createEvents(readList(cells) ?? readAgenda(cells) ?? readShowings(page, cells));
+  const listedEvents = createEvents(
+    readList(cells) ?? readAgenda(cells) ?? readShowings(page, cells) ?? readEventPair(cells),
+  );
   const events = listedEvents.concat(readNewsletter(page, cells, listedEvents, reference));
   return events.length >= MIN_EVENT_COUNT ? events : null;
 }

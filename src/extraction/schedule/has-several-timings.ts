@@ -1,10 +1,11 @@
+import { hasShowingLabel } from './list/read-showings';
 import { hasCalendarDate } from './timing/day-spans';
 import { CUES } from '../annotation/cues';
 import { containsCue } from '../annotation/match-cues';
-import { isDaySpan, type Span } from '../grammar/span';
+import { isDaySpan, isHolidaySpan, type Span } from '../grammar/span';
 import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';
-import { CONJUNCTIONS, SHOWING_LABELS } from '../locales/en/schedule/timing-words';
+import { CONJUNCTIONS } from '../locales/en/schedule/timing-words';
 
 /** Any of these counts lets a page be a schedule. */
 const MIN_COUNTS = {
@@ -29,8 +30,10 @@ function statesDeadline({ tokens }: PageLine): boolean {
   return containsCue(tokens, CUES.deadline);
 }
 
-function isFurtherShowing({ tokens }: PageLine, time: Span): boolean {
-  return CONJUNCTIONS.has(getTokenText(tokens, time.startIndex - 1)) || SHOWING_LABELS.occursIn(tokens);
+/** Returns whether a page's second time can be that of a second event. */
+function isFurtherShowing(line: PageLine, time: Span): boolean {
+  const fillsLine = time.endIndex - time.startIndex === line.tokens.length;
+  return fillsLine || CONJUNCTIONS.has(getTokenText(line.tokens, time.startIndex - 1)) || hasShowingLabel(line);
 }
 
 /** Most pages announce one event. Counting their spans rejects them before any layout analysis. */
@@ -42,6 +45,7 @@ export function hasSeveralTimings({ lines }: Page): boolean {
   for (const line of lines) {
     for (const span of line.spans) {
       if (span.isLatent) {
+        if (span.startIndex === 0 && isHolidaySpan(span)) weekdayCount++;
         if (span.kind === 'period' && span.value.month !== null) monthCount++;
         if (span.kind === 'weekdays' && line.tokens.length === 1 && (line.text.length > 1 || timeCount > 0))
           weekdayCount++;

@@ -1,8 +1,13 @@
+import { type Cell, hasText, hasWord } from './cells/cell';
+import { hasCalendarDate } from './timing/day-spans';
 import type { Reason } from '../../domain/field-evidence';
 import { CUES } from '../annotation/cues';
 import { formatName } from '../annotation/format-name';
+import { getLineSpan } from '../annotation/line-text';
+import { containsCue, matchCues } from '../annotation/match-cues';
 import { createField } from '../extracted-field';
 import { isDaySpan } from '../grammar/span';
+import { tokenizeLine } from '../grammar/tokenize-line';
 import { getHorizontalGap } from '../layout/geometry';
 import { groupParagraphs } from '../layout/grouping';
 import { joinLines } from '../layout/join-lines';
@@ -19,11 +24,6 @@ import type { Reference } from '../resolution/reference';
 import { resolveDate } from '../resolution/resolve-date';
 import { extractProseEvents } from '../text/extract-text-events';
 import type { ExtractedEvent, ExtractionContext } from '../types';
-import { type Cell, hasText, hasWord } from './cells/cell';
-import { getLineSpan } from '../annotation/line-text';
-import { containsCue } from '../annotation/match-cues';
-import { tokenizeLine } from '../grammar/tokenize-line';
-import { hasCalendarDate } from './timing/day-spans';
 
 const MAX_HEADING_TOKEN_COUNT = 8;
 /** Multiple of the text height. */
@@ -66,6 +66,12 @@ function isReport({ tokens }: PageLine, event: ExtractedEvent): boolean {
 /** "Read every night" is advice rather than an event. */
 function isHabit({ recurrence, allDay }: ExtractedEvent): boolean {
   return recurrence?.until === null && (allDay || recurrence.frequency === 'daily' || recurrence.weekdays.length > 3);
+}
+
+/** "Sign up by May 3" is a note on the event of its article. */
+function isBareDeadline({ title }: ExtractedEvent): boolean {
+  const tokenCues = matchCues(tokenizeLine(title));
+  return tokenCues.length > 0 && tokenCues.every((cues) => cues & CUES.deadline);
 }
 
 function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
@@ -129,6 +135,7 @@ export function readNewsletter(
   const listedDays = new Set(listedEvents.map((event) => event.start.slice(0, DATE_LENGTH)));
   const events = groupParagraphs(cells, continuesArticle)
     .flatMap((article) => readArticle(page, article, context))
+    .filter((event) => !isBareDeadline(event))
     .filter(
       ({ start, end, recurrence }) =>
         (end >= today || recurrence !== null) && !listedDays.has(start.slice(0, DATE_LENGTH)),

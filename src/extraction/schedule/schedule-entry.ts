@@ -1,6 +1,6 @@
-import type { Span } from '../grammar/span';
-import { type Cell, excludeCells } from './cells/cell';
+import { type Cell, excludeCells, hasText } from './cells/cell';
 import { flattenLists } from './collections';
+import type { Span } from '../grammar/span';
 
 /** The text that a layout has grouped for one row, card or grid slot. */
 export interface ScheduleEntry {
@@ -28,4 +28,8 @@ export interface Schedule {
 /** Returns the members of `cells` that are in none of `entries`. */
 export function listSharedCells(cells: readonly Cell[], entries: readonly ScheduleEntry[]): Cell[] {
   return excludeCells(cells, flattenLists(entries.map((entry) => entry.cells)));
+}
+
+export function isTitled({ cells }: Pick<ScheduleEntry, 'cells'>): boolean {
+  return cells.some((cell) => !cell.isProse && hasText(cell));
 }

@@ -10,8 +10,8 @@ const DEFECT_WEIGHTS = {
   unparsedEntryTiming: 1,
   excessLines: 0.5,
   outOfOrder: 1,
-  /** The entry inherits a time from elsewhere on the page, while other entries state their own. */
-  inheritedTime: 0.6,
+  /** The entry inherits a time from elsewhere on the page, while others state their own. Multiplies their fraction. */
+  inheritedTime: 1.4,
   timeInProse: 0.4,
   sentenceTitle: 0.3,
   deadline: 0.4,

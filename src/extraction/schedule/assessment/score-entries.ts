@@ -52,8 +52,8 @@ function addTimeDefects(defects: Defects, { text: { entry }, timings }: Resolved
     const lineIndex = entry.timeSpans[0]?.lineIndex;
     if (entry.cells.some((cell) => cell.isProse && cell.lineIndex === lineIndex)) addFeature(defects, 'timeInProse');
   } else if (timings[0]?.allDay === false) {
-    if (profile.timedRatio > 0) addFeature(defects, 'inheritedTime');
-  } else if (profile.timedRatio >= MIN_TYPICAL_RATIO) {
+    if (profile.timedRatio > 0) addFeature(defects, 'inheritedTime', profile.timedRatio);
+  } else if (profile.timedRatio >= MIN_TYPICAL_RATIO && timings[0]?.start === timings[0]?.end) {
     addFeature(defects, 'missingTime', profile.timedRatio);
   }
 }
@@ -74,15 +74,21 @@ function isOutOfOrder(previous: ResolvedEntry, current: ResolvedEntry): boolean 
   return timing.recurrence === null && daySpans.some(hasCalendarDate) && getHorizontalGap(anchor, previousAnchor) < 0;
 }
 
+function sharesTitle({ text }: ResolvedEntry, other: ResolvedEntry | undefined): boolean {
+  return other !== undefined && text.entry.cells.some((cell) => other.text.entry.cells.includes(cell));
+}
+
 /** Returns the line index of each day with an entry out of order. Such a day has often absorbed one that OCR missed. */
 function findUnorderedDays(entries: readonly ResolvedEntry[]): Set<number | undefined> {
   const lineIndexes = new Set<number | undefined>();
-  let previous: ResolvedEntry | undefined;
-  for (const entry of entries) {
-    if (previous && isOutOfOrder(previous, entry))
-      lineIndexes.add(getDayLineIndex(previous)).add(getDayLineIndex(entry));
-    previous = entry;
-  }
+  entries.forEach((entry, index) => {
+    const previous = index > 0 ? entries[index - 1] : undefined;
+    if (!previous || !isOutOfOrder(previous, entry)) return;
+    // Dates start again under each subheading.
+    const isNewDay = getDayLineIndex(previous) !== getDayLineIndex(entry);
+    if (isNewDay && (sharesTitle(entry, entries[index + 1]) || sharesTitle(previous, entries[index - 2]))) return;
+    lineIndexes.add(getDayLineIndex(previous)).add(getDayLineIndex(entry));
+  });
   return lineIndexes;
 }
 

@@ -4,14 +4,17 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { type Box, getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { addFeature } from '../../scoring';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
-import { isDocumentDate } from '../list/select-anchors';
+import { isDocumentDate, isSecondaryDate } from '../list/classify-dates';
+import { isSessionTime } from '../list/read-day-sections';
 import type { Schedule } from '../schedule-entry';
+import { isBreak } from '../text/non-events';
+import { hasCalendarDate } from '../timing/day-spans';
 import type { SharedTiming } from '../timing/shared-timing';
 
 /** Returns the indexes of the lines that supply a day or a time to some entry. */
 function collectUsedLines({ entries }: Schedule, { period, times }: SharedTiming): Set<number | undefined> {
   const lineIndexes = new Set([period?.span.lineIndex]);
-  for (const { spans } of times) lineIndexes.add(spans[0]?.lineIndex);
+  for (const { cell } of times) lineIndexes.add(cell.lineIndex);
   for (const { daySpans, timeSpans } of entries) lineIndexes.add(daySpans[0]?.lineIndex).add(timeSpans[0]?.lineIndex);
   return lineIndexes;
 }
@@ -25,14 +28,20 @@ export function scorePage(schedule: Schedule, sharedTiming: SharedTiming): Defec
   const defects = createDefects();
   const amount = 1 / schedule.entries.length;
   const bounds = getBoundingBox(schedule.entries.map((entry) => entry.anchor));
+  const isDated = schedule.entries.some((entry) => entry.daySpans.some(hasCalendarDate));
   let usedLines: Set<number | undefined> | undefined;
   for (const cell of schedule.sharedCells) {
     if (cell.isProse || hasCue(cell, CUES.deadline) || isDocumentDate(cell)) continue;
     if (hasDay(cell) || hasTime(cell)) {
       if ((usedLines ??= collectUsedLines(schedule, sharedTiming)).has(cell.lineIndex)) continue;
       // A range or "Tuesdays" summarizes the entries.
-      if (cell.daySpans.some((span) => span.kind === 'date')) addFeature(defects, 'unusedDay', amount);
-      else if (hasTime(cell)) addFeature(defects, 'unusedTime', amount);
+      if (
+        cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span) === isDated) &&
+        !isSecondaryDate({ anchor: cell, cells: [] })
+      )
+        addFeature(defects, 'unusedDay', amount);
+      else if (isSessionTime(cell) && !isBreak(cell) && !hasCue(cell, CUES.preliminaryActivity))
+        addFeature(defects, 'unusedTime', amount);
     } else if (hasUnparsedTiming(cell)) {
       addFeature(defects, 'unparsedTiming', amount);
     } else if (isInside(cell, bounds) && hasText(cell)) {

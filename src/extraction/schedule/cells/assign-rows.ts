@@ -1,5 +1,12 @@
 import type { Cell } from './cell';
-import { type Box, getCenterY, getHeight, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import {
+  type Box,
+  getAlignmentOffset,
+  getCenterY,
+  getHeight,
+  getHorizontalGap,
+  getVerticalGap,
+} from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
 import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
 import { getRatio } from '../collections';
@@ -9,6 +16,7 @@ const MIN_ROW_OVERLAP = 0.3;
 /** Multiples of the text height. */
 const MAX_WRAPPED_GAP = 0.9;
 const MAX_CENTER_OFFSET = 0.4;
+const MAX_INDENT = 2;
 /** A line between two rows joins the lower one only when it is this much nearer to it, in text heights. */
 const UPPER_ROW_PREFERENCE = 0.15;
 /** Bounds the rows that a cell is compared with. */
@@ -123,7 +131,16 @@ function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell
     previousRow = row;
     previousIndex = index;
   });
-  assignLines(previousIndex + 1, previousIndex + 1 + MAX_TRAILING_LINE_COUNT, previousRow);
+  const lastLine = column[previousIndex] as Cell;
+  const trailingLines = column.slice(previousIndex + 1, previousIndex + 1 + MAX_TRAILING_LINE_COUNT);
+  const footerIndex = trailingLines.findIndex(
+    (line) => getAlignmentOffset(line, lastLine) > MAX_INDENT * line.textHeight,
+  );
+  assignLines(
+    previousIndex + 1,
+    previousIndex + 1 + (footerIndex < 0 ? trailingLines.length : footerIndex),
+    previousRow,
+  );
 }
 
 /**

@@ -3,6 +3,7 @@ import { listCellFieldSpans } from './list-cell-field-spans';
 import { listPhrases } from './list-phrases';
 import { type AnnotatedLine, annotateLine, countTextTokens } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
+import { replaceOverlaps } from '../../annotation/dotted-dates';
 import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
 import type { Phrase } from '../../annotation/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
@@ -141,4 +142,14 @@ export function getMaxTextHeight(cells: readonly Cell[]): number {
   let maxHeight = 0;
   for (const { textHeight } of cells) if (textHeight > maxHeight) maxHeight = textHeight;
   return maxHeight;
+}
+
+/** Returns `cell` with its first `tokenCount` tokens read as the date `value`. */
+export function replaceLeadingTokens(cell: Cell, tokenCount: number, value: DateExpression, ruleId: string): Cell {
+  const span = {
+    ...createLineSpan(cell, value, ruleId),
+    endIndex: tokenCount,
+    end: cell.tokens[tokenCount - 1]?.end ?? 0,
+  };
+  return createCell({ ...cell, spans: replaceOverlaps(cell.spans, span) });
 }

@@ -5,7 +5,7 @@ import { getTokenText, getTokenValue } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
 import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 
-const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
+export const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
 
 function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boolean {
   const startsLine = span.startIndex === 0;
@@ -54,10 +54,11 @@ export function confirmCellSpans(line: ParsedLine): Span[] {
   );
 }
 
-/** Returns the spans of a cell that its column or row declares to hold a day or a time: "W", "9-5", "10.30". */
+/** Returns the spans of a cell that its column or row declares to hold a day or a time: "W", "(9-5)", "10.30". */
 export function confirmTimingSpans({ spans, tokens }: ParsedLine): Span[] {
   return spans.map((span) => {
-    const fillsLine = span.startIndex === 0 && span.endIndex === tokens.length;
+    const isBracketed = getTokenText(tokens, span.startIndex - 1) === '[' && span.kind === 'timeRange';
+    const fillsLine = isBracketed || (span.startIndex === 0 && span.endIndex === tokens.length);
     const isTime = span.kind === 'timeRange' || (span.kind === 'time' && getTokenText(tokens, 0).length > 2);
     return fillsLine && (isTime || span.kind === 'weekdays') ? confirmSpan(span) : span;
   });

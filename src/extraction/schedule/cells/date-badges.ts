@@ -1,10 +1,10 @@
 import { type Cell, createCell, replaceCells } from './cell';
 import { hasCategory, type Token } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
-import { getVerticalGap } from '../../layout/geometry';
+import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { joinLines } from '../../layout/join-lines';
 import { getLineGap } from '../../layout/line-metrics';
-import { findLineBelow } from '../../layout/neighbors';
+import { findLineBelow, findLineRight } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 
@@ -12,14 +12,16 @@ import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 const DATE_PARTS = { weekday: 1, month: 2, day: 4, year: 8 };
 const MONTH_AND_DAY = DATE_PARTS.month | DATE_PARTS.day;
 
-/** Multiple of the text height of the larger line. */
+/** Multiples of the text height of the larger line. */
 const MAX_BADGE_GAP = 0.9;
+const MAX_SIDE_GAP = 3;
 const MAX_BADGE_TOKEN_COUNT = 5;
 
 export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
 
 interface BadgeLine {
   cell: Cell;
+  index: number;
   /** A union of `DATE_PARTS` flags. */
   parts: number;
   below: Cell | undefined;
@@ -63,6 +65,20 @@ function findNextLine(upper: BadgeLine, parts: number, lines: Map<Cell, BadgeLin
   return headsDayList || startsNextBadge ? undefined : lower;
 }
 
+/** Returns the month to the right of a day number, unless it has a day of its own below it. */
+function findMonthBeside(
+  badge: readonly BadgeLine[],
+  cells: readonly Cell[],
+  lines: Map<Cell, BadgeLine>,
+): BadgeLine | undefined {
+  const day = badge.find((line) => line.parts & DATE_PARTS.day) as BadgeLine;
+  const right = findLineRight(cells, day.index);
+  const month = right && lines.get(right);
+  if (month?.parts !== DATE_PARTS.month || getHorizontalGap(day.cell, month.cell) > MAX_SIDE_GAP * day.cell.textHeight)
+    return undefined;
+  return (findNextLine(month, month.parts, lines)?.parts ?? 0) & DATE_PARTS.day ? undefined : month;
+}
+
 /** OCR often misses a lone digit. The badge's event is kept, on an estimated day and flagged. */
 function completeEmptyBadge(cell: Cell): Cell {
   const span = cell.spans[0];
@@ -80,7 +96,7 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
   const lines = new Map<Cell, BadgeLine>();
   cells.forEach((cell, index) => {
     const parts = getDateParts(cell);
-    if (parts !== 0) lines.set(cell, { cell, parts, below: findLineBelow(cells, index) });
+    if (parts !== 0) lines.set(cell, { cell, index, parts, below: findLineBelow(cells, index) });
   });
   const replacements = new Map<Cell, Cell | null>();
   const joinedMonths: Cell[] = [];
@@ -93,6 +109,8 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
       badge.push(line);
       parts |= line.parts;
     }
+    const month = (parts & MONTH_AND_DAY) === DATE_PARTS.day && findMonthBeside(badge, cells, lines);
+    if (month && !replacements.has(month.cell)) badge.push(month);
     const badgeCells = badge.map((line) => line.cell);
     const joined = badge.length > 1 && parts & DATE_PARTS.day ? createCell(joinLines(page, badgeCells)) : null;
     if (!joined?.daySpans.some(hasCalendarDate)) {
@@ -106,7 +124,11 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
   });
   if (joinedMonths.length > Math.max(1, loneLines.filter((line) => line.parts === DATE_PARTS.day).length)) {
     for (const { cell, parts } of loneLines) {
-      if (parts === DATE_PARTS.month && cell.tokens.length === joinedMonths[0]?.tokens.length)
+      if (
+        parts === DATE_PARTS.month &&
+        !replacements.has(cell) &&
+        cell.tokens.length === joinedMonths[0]?.tokens.length
+      )
         replacements.set(cell, completeEmptyBadge(cell));
     }
   }

@@ -1,4 +1,4 @@
-import { type Cell, createCell, hasText, hasTime, replaceCells } from './cell';
+import { type Cell, createCell, hasDay, hasText, hasTime, replaceCells } from './cell';
 import { findMonthHeading } from './month-headings';
 import { getFirstText, getLastText } from '../../annotation/line-text';
 import type { Span } from '../../grammar/span';
@@ -68,12 +68,18 @@ function continuesBeside(left: Cell, right: Cell): boolean {
   if (right.left - left.right > MAX_GAP.beside * textHeight || right.left < left.left || !isSameRow(left, right))
     return false;
   if (textHeight > MAX_WORD_HEIGHT_RATIO * Math.min(left.textHeight, right.textHeight)) return false;
-  return endsInsideRange(left) || (startsInsideRange(right) && !startsInsideRange(left)) || breaksDate(left, right);
+  return (
+    endsInsideRange(left) ||
+    (startsInsideRange(right) && !startsInsideRange(left)) ||
+    (left.tokens.length + right.tokens.length > 2 && breaksDate(left, right))
+  );
 }
 
 function continuesBelow(upper: Cell, lower: Cell): boolean {
   if (getLineGap(upper, lower) > MAX_GAP.stacked) return false;
-  if (endsInsideRange(upper) || continuesDateList(upper, lower) || continuesWeekdayList(upper, lower)) return true;
+  // A date and a dash above a dated row have lost their own text.
+  if (endsInsideRange(upper)) return hasText(upper) || !hasText(lower) || !hasDay(lower);
+  if (continuesDateList(upper, lower) || continuesWeekdayList(upper, lower)) return true;
   if (hasCategory(lower.tokens[0], 'meridiem')) return true;
   if (startsInsideRange(lower))
     return !startsInsideRange(upper) && (lower.tokens.length === 1 || !hasText(lower) || lower.spans.length === 0);

@@ -14,6 +14,7 @@ function isDayInName(span: Span, fieldSpans: readonly Span[], { tokens }: Parsed
   if (!isCodeAfterTime && (span.kind !== 'date' || !isDayName(span))) return false;
   const isFreeWord = (index: number): boolean =>
     tokens[index]?.kind === 'word' &&
+    !hasCategory(tokens[index], 'month') &&
     (tokens[index].isCapitalized || !isFunctionWord(tokens[index])) &&
     !fieldSpans.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
   if (!isFreeWord(span.startIndex - 1) && !isFreeWord(span.endIndex)) return false;
@@ -46,9 +47,10 @@ function isLabelledDay(span: Span, { tokens }: ParsedLine): boolean {
   );
 }
 
-/** "Monday: Pajama Day". */
+/** "Monday: Pajama Day", or "Saturday May" where OCR has missed the day. */
 function isLeadingDay(span: Span, { tokens }: ParsedLine): boolean {
-  return span.startIndex === 0 && isDayName(span) && DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex));
+  if (span.startIndex > 0 || !isDayName(span)) return false;
+  return DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex)) || hasCategory(tokens[span.endIndex], 'month');
 }
 
 /** Adapts the field spans of `line` to schedules, where one line often holds both a title and its day. */

@@ -1,8 +1,9 @@
-import { type Cell, hasText } from './cell';
+import { type Cell, hasText, hasWord } from './cell';
 import { countTextTokens } from '../../annotation/annotated-line';
 import { combineCues, CUES, hasCue } from '../../annotation/cues';
 import { getLastText, isLowercaseWord } from '../../annotation/line-text';
 import { isFunctionWord } from '../../annotation/phrase';
+import { findSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
 import { isParagraphContinuation, isSameRow } from '../../layout/grouping';
@@ -108,7 +109,9 @@ function isProse(lines: readonly Cell[]): boolean {
 /** "Open Tue-Sun", "Museum hours: 9-5". */
 function statesOpeningHours(cell: Cell): boolean {
   const span = cell.daySpans[0] ?? cell.timeSpans[0];
-  if (!span || hasCalendarDate(span)) return false;
+  if (!span) return false;
+  if (hasCalendarDate(span))
+    return findSpan(cell.daySpans, 'weekdays')?.value.isRange === true && hasWord(cell, OPENING_HOURS_WORDS);
   const labelIndex = span.startIndex - (getTokenText(cell.tokens, span.startIndex - 1) === ':' ? 2 : 1);
   return (
     (combineCues(cell.tokenCues, 0, span.startIndex) & CUES.openingHours) !== 0 ||

@@ -1,4 +1,4 @@
-import { type Cell, createCell, hasWord, replaceCells } from './cell';
+import { type Cell, createCell, hasTime, hasWord, replaceCells } from './cell';
 import { groupUnderHeadings } from './group-under-headings';
 import type { SpanOf } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
@@ -15,16 +15,21 @@ export interface MonthHeading {
 
 const MAX_HEADING_TOKEN_COUNT = 9;
 /** A lone number below a month name is as often a count or a house number. */
-const MIN_DAY_COUNT = 3;
+const MIN_UNTIMED_DAY_COUNT = 3;
 
-/** Recognizes a short line that names a month and no day: "March 2027", "Events in June". */
+/** Recognizes a short line that names a month and no day: "March 2027", "Fridays in June". */
 export function findMonthHeading(cell: Cell): MonthHeading | null {
   const { tokens, spans } = cell;
-  if (cell.isProse || tokens.length > MAX_HEADING_TOKEN_COUNT || cell.fieldSpans.length > 0) return null;
+  if (
+    cell.isProse ||
+    tokens.length > MAX_HEADING_TOKEN_COUNT ||
+    (cell.fieldSpans.length > 0 && cell.daySpans[0]?.kind !== 'weekdays')
+  )
+    return null;
   for (const span of spans) {
     if (span.kind !== 'period' || span.value.month === null || startsWithDayNumber(cell)) continue;
     if (
-      span.startIndex === 0 ||
+      span.startIndex === (cell.daySpans[0]?.endIndex ?? 0) ||
       span.endIndex === tokens.length ||
       span.value.year !== null ||
       hasWord(cell, SCHEDULE_NOUNS)
@@ -80,7 +85,8 @@ export function applyMonthHeadings(page: Page, cells: Cell[]): Cell[] {
   if (headings.length === 0) return cells;
   const dayCells = cells.filter(lacksMonth);
   const completeDateCount = cells.filter((cell) => cell.daySpans.some(hasCalendarDate) && !lacksMonth(cell)).length;
-  if (dayCells.length < MIN_DAY_COUNT || dayCells.length <= completeDateCount) return cells;
+  const minDayCount = completeDateCount === 0 && cells.filter(hasTime).length > 1 ? 2 : MIN_UNTIMED_DAY_COUNT;
+  if (dayCells.length < minDayCount || dayCells.length <= completeDateCount) return cells;
 
   const daysByHeading = groupUnderHeadings(
     dayCells,

@@ -14,8 +14,21 @@ function shareTimes(parts: Cell[]): Cell[] {
   return parts.map((part) => ({ ...part, timeSpans: timesByDay.get(part.daySpans[0] as Span) ?? part.timeSpans }));
 }
 
+/** Returns where each title but the first starts in "Boston 3/5 | Albany 3/6", or nothing unless the two alternate. */
+function listTitleOffsets({ phrases, tokens }: Cell, dateSpans: readonly Span[]): number[] {
+  const isAlternating =
+    phrases.length === dateSpans.length &&
+    phrases.every(
+      (phrase, index) =>
+        phrase.lowercaseCount === 0 &&
+        phrase.endIndex <= (dateSpans[index]?.startIndex ?? 0) &&
+        phrase.startIndex >= (dateSpans[index - 1]?.endIndex ?? 0),
+    );
+  return isAlternating ? phrases.slice(1).map((phrase) => tokens[phrase.startIndex]?.start ?? 0) : [];
+}
+
 /**
- * Divides a line that starts with a date before each further date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two
+ * Divides a line into one part per date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two
  * columns read as one.
  */
 function splitDateRun(page: Page, cell: Cell): Cell[] {
@@ -34,10 +47,10 @@ function splitDateRun(page: Page, cell: Cell): Cell[] {
   // Two dates with nothing between them are more often a range whose dash OCR has dropped.
   const isUnmarkedRange =
     dateSpans.length === 2 && dateSpans[0]?.kind === 'date' && dateSpans[0].endIndex === dateSpans[1]?.startIndex;
-  if (!startsWithDate || isUnmarkedRange || hasCue(cell, CUES.deadline | CUES.sentenceWord)) return [cell];
-  const offsets = dateSpans.slice(1).map((span) => span.start);
+  if (dateSpans.length < 2 || isUnmarkedRange || hasCue(cell, CUES.deadline | CUES.sentenceWord)) return [cell];
+  const offsets = startsWithDate ? dateSpans.slice(1).map((span) => span.start) : listTitleOffsets(cell, dateSpans);
   const parts = splitCellAtOffsets(page, cell, offsets);
-  return cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
+  return parts.length > 1 && cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
 }
 
 export function splitDateRuns(page: Page, cells: Cell[]): Cell[] {

@@ -49,13 +49,18 @@ function isHeaderRow(row: readonly Cell[]): boolean {
   return roles.length >= MIN_KNOWN_HEADER_RATIO * row.length && new Set(roles).size > 1;
 }
 
+/** The titles of cards can be header words ("Workshop", "Kickoff"), but each has its date directly above it. */
+function isCardRow(row: readonly Cell[], previousRow: readonly Cell[]): boolean {
+  return previousRow.length === row.length && previousRow.every(hasDay);
+}
+
 function convertToEndSpan(span: Span): Span {
   if (span.kind === 'time') return { ...span, kind: 'endTime' };
   return span.kind === 'date' ? { ...span, kind: 'endDate' } : span;
 }
 
 /** In a row that `hasHours`, a further bare number is a count of credits or hours. */
-function assignRole(cell: Cell, role: ColumnRole | null, hasHours: boolean): Cell {
+export function assignRole(cell: Cell, role: ColumnRole | null, hasHours: boolean): Cell {
   let typedCell = cell;
   if (role === 'end') {
     typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell).map(convertToEndSpan) });
@@ -135,8 +140,10 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
 
 /** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */
 export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
-  const { leadingRows, sections } = splitSections(mergeHeaderRows(rows), (row) =>
-    isHeaderRow(row) ? createHeaders(row.flatMap((cell) => splitHeaders(page, cell))) : null,
+  const { leadingRows, sections } = splitSections(mergeHeaderRows(rows), (row, previousRow) =>
+    isHeaderRow(row) && !isCardRow(row, previousRow)
+      ? createHeaders(row.flatMap((cell) => splitHeaders(page, cell)))
+      : null,
   );
   const tableCells = sections.flatMap(({ header, headerRow, rows: bodyRows }) => {
     const hasTiming = bodyRows

@@ -29,7 +29,7 @@ export interface Matrix {
 
 /** A line alone in its row that crosses this many column edges is a note below the grid. */
 const MIN_FOOTER_EDGE_COUNT = 2;
-/** Fraction of the width of the text. */
+/** Fraction of the width of a column, or of wider text. */
 const MAX_MERGED_CENTER_OFFSET = 0.15;
 /** Multiple of the text height. */
 const MAX_HEADER_GAP = 1.5;
@@ -69,9 +69,12 @@ function assignMergedCells(
 /** Returns the column of `cell`. Text centered on the edge between two columns is at the index halfway between them. */
 function findColumnPosition(edges: readonly number[], cell: Cell): number {
   const centerX = getCenterX(cell);
-  const maxOffset = MAX_MERGED_CENTER_OFFSET * getWidth(cell);
-  const edgeIndex = edges.findIndex((edge) => Math.abs(edge - centerX) <= maxOffset);
-  return edgeIndex > 0 && edgeIndex < edges.length - 1 ? edgeIndex - 0.5 : findColumnIndex(edges, cell);
+  const margin = cell.textHeight / 4;
+  const edgeIndex = edges.findIndex((edge) => edge > cell.left + margin && edge < cell.right - margin);
+  if (edgeIndex <= 0 || edgeIndex === edges.length - 1) return findColumnIndex(edges, cell);
+  const edge = edges[edgeIndex] ?? 0;
+  const maxOffset = MAX_MERGED_CENTER_OFFSET * Math.max(getWidth(cell), edge - (edges[edgeIndex - 1] ?? 0));
+  return Math.abs(edge - centerX) <= maxOffset ? edgeIndex - 0.5 : findColumnIndex(edges, cell);
 }
 
 /** A line that reaches under two headers, or from the labels to the first header, is the text of two cells. */

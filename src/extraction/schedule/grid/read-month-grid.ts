@@ -2,6 +2,7 @@ import { parseDayHeaders } from './day-headers';
 import { findSlotDay, fitMonthLattice, MIN_WEEK_COUNT } from './month-lattice';
 import { splitSlot } from './split-slot';
 import { parseWeekdayInitials } from './weekday-initials';
+import { getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { getDateParts, getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
@@ -74,7 +75,16 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
       ).length > 2,
   );
   const monthStart = matchingStart ?? monthStarts[0] ?? reference.today;
-  const cells = lines.filter((cell) => cell.top < gridBottom).flatMap((cell) => splitCell(page, cell, innerEdges));
+  // Notes fill the unused slots before the first day and after the last.
+  const { year, month } = getDateParts(monthStart);
+  const dayCount = getEpochDay(year, month + 1, 1) - monthStart;
+  const isNote = (cell: Cell): boolean => {
+    const day = findSlotDay(lattice, cell) ?? 0;
+    return (day < 1 || day > dayCount) && getWidth(cell) > (edges[1] ?? 0) - (edges[0] ?? 0);
+  };
+  const cells = lines
+    .filter((cell) => cell.top < gridBottom && !isNote(cell))
+    .flatMap((cell) => splitCell(page, cell, innerEdges));
   groupBy(cells, (cell) => findSlotDay(lattice, cell)).forEach((slotCells, day) => {
     if (day === null) return;
     schedule.entries.push(...readSlot(page, slotCells, monthStart + day - 1, !heading || matchingStart === undefined));

@@ -15,7 +15,7 @@ import { splitSections } from '../cells/sections';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { getHeaderRole } from '../cells/table-headers';
 import { flattenLists, getRatio } from '../collections';
-import { selectParallelCells } from '../list/select-anchors';
+import { selectParallelCells } from '../list/peers';
 import type { Schedule } from '../schedule-entry';
 
 const MIN_LABEL_COUNT = 2;
@@ -53,7 +53,10 @@ function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) 
   const { leadingRows, sections } = splitSections(rows, parseHeaders);
   if (sections.length === 0) return null;
   const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
-  if (followsTable) return null;
+  // The weeks of a grid share their columns, unlike rows of staggered cards.
+  const firstHeaders = sections.map(({ header }) => header[0] as Cell);
+  const isStaggered = firstHeaders.some((header) => getHorizontalGap(header, firstHeaders[0] as Cell) > 0);
+  if (followsTable || isStaggered) return null;
   const matrices = sections
     .flatMap(splitAtTimeColumn)
     .map((section) => createMatrix(page, section.header, section.rows, selectRowLabels));

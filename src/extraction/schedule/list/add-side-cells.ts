@@ -1,10 +1,10 @@
 import type { CellRecord } from './group-records';
-import { isTitled } from './is-event-list';
 import { getBoundingBox, getMedian } from '../../layout/geometry';
 import { groupColumns, isSameRow } from '../../layout/grouping';
 import { assignRows } from '../cells/assign-rows';
 import { type Cell, getMaxTextHeight, hasText, hasTime } from '../cells/cell';
 import { flattenLists, getLowerMedian, getRatio, groupBy } from '../collections';
+import { isTitled } from '../schedule-entry';
 
 /** The cells on one side of a record. */
 interface SideBlock {

@@ -1,4 +1,4 @@
-import { isPeer } from './select-anchors';
+import { isPeer } from './peers';
 import { hasCategory } from '../../grammar/token';
 import { getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
@@ -31,7 +31,13 @@ function isDamagedDate(cell: Cell, next: Cell | undefined, anchors: readonly Cel
   if (next && isSameRow(cell, next) && next.daySpans[0]?.startIndex === 0 && !hasCategory(next.tokens[0], 'weekday'))
     return false;
   const peer = anchors.find((anchor) => getHorizontalGap(anchor, cell) < 0 && isPeer(anchor, cell));
-  if (!peer || (getTimingPosition(peer) !== getTimingPosition(cell) && !hasUnparsedTiming(cell))) return false;
+  if (
+    !peer ||
+    (getTimingPosition(peer) !== getTimingPosition(cell) &&
+      !hasUnparsedTiming(cell) &&
+      !cell.tokens.some((token) => hasCategory(token, 'month')))
+  )
+    return false;
   const printsWeekday = hasCategory(peer.tokens[peer.daySpans[0]?.startIndex ?? 0], 'weekday');
   return printsWeekday && hasTime(peer) === hasTime(cell) && span.startIndex === peer.daySpans[0]?.startIndex;
 }

@@ -1,49 +1,15 @@
-import { isDocumentDate } from './select-anchors';
+import { isDocumentDate, isEventDate, isSecondaryDate } from './classify-dates';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
-import { getTokenText } from '../../grammar/token';
-import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
-import { BOUNDARY_LABELS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/timing-words';
-import { type Cell, excludeCells, getTimingPosition, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
-import { getRatio } from '../collections';
-import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { type Cell, getTimingPosition, hasTime, hasWord } from '../cells/cell';
+import { flattenLists, getRatio } from '../collections';
+import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';
 
 /** Fewer entries than this do not outweigh a date that the page displays apart from them. */
 const MIN_DECISIVE_ENTRY_COUNT = 3;
 const MIN_HEADLINE_HEIGHT_RATIO = 1.2;
-
-function hasDeadlinePreposition({ tokens, daySpans }: Cell): boolean {
-  return DEADLINE_PREPOSITIONS.has(getTokenText(tokens, (daySpans[0]?.startIndex ?? 0) - 1));
-}
-
-/** Returns whether `anchor` dates something about another event: its deadline, its rain date, its first or last day. */
-export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' | 'cells'>): boolean {
-  const label = hasText(anchor) ? anchor : cells.find((cell) => hasText(cell) && !cell.isProse);
-  if (!label) return false;
-  const namesEvent = label.phrases.every(({ lastWordCues }) => lastWordCues === CUES.eventNoun);
-  return (
-    (hasCue(label, CUES.deadline) && !namesEvent) ||
-    hasWord(label, SECONDARY_DATE_WORDS) ||
-    hasDeadlinePreposition(anchor) ||
-    label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
-  );
-}
-
-/** Returns the secondary dates among `dayCells` that are not set like `primaryDays`, and so are notes on the list. */
-export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly Cell[]): Cell[] {
-  if (primaryDays.length === dayCells.length) return [];
-  const positions = new Set(primaryDays.map(getTimingPosition));
-  const lastTop = primaryDays[primaryDays.length - 1]?.top ?? 0;
-  return excludeCells(dayCells, primaryDays).filter(
-    (cell) => !positions.has(getTimingPosition(cell)) || (cell.top > lastTop && hasDeadlinePreposition(cell)),
-  );
-}
-
-export function isTitled({ cells }: Pick<ScheduleEntry, 'cells'>): boolean {
-  return cells.some((cell) => !cell.isProse && hasText(cell));
-}
 
 function listDisplayedDates(sharedCells: readonly Cell[]): Cell[] {
   return sharedCells.filter(
@@ -81,7 +47,7 @@ function isWeekdayList(
 ): boolean {
   const hasTitles = getRatio(entries, isTitled) > 0.5;
   if (hasTitles && entries.length >= MIN_DECISIVE_ENTRY_COUNT) return true;
-  if (displayedDates.some((cell) => cell.daySpans[0]?.kind === 'date')) return false;
+  if (displayedDates.some((cell) => cell.daySpans[0]?.kind === 'date') || entries.some(isDated)) return false;
   const listsOpeningHours =
     !hasTitles && displayedDates.length === 0 && sharedCells.some((cell) => hasWord(cell, OPENING_HOURS_WORDS));
   return !listsOpeningHours && entries.filter((entry) => hasTime(entry) && !isSecondaryDate(entry)).length > 1;
@@ -93,8 +59,18 @@ function isDated({ daySpans }: ScheduleEntry): boolean {
   return !isTerm && daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span));
 }
 
+/** The page's one date with a time is its event, and a few dates without one are minutes, deadlines or links. */
+function hasSeparateEvent({ entries, sharedCells }: Schedule): boolean {
+  if (entries.length > MIN_DECISIVE_ENTRY_COUNT || entries.some(({ anchor }) => hasTime(anchor))) return false;
+  const timeCells = flattenLists([sharedCells, ...entries.map((entry) => entry.cells)]).filter(hasTime);
+  const cell = timeCells[0];
+  return timeCells.length === 1 && cell !== undefined && isEventDate(cell);
+}
+
 /** Distinguishes several events from one event whose flyer mentions several days. */
-export function isEventList({ entries, sharedCells }: Schedule): boolean {
+export function isEventList(schedule: Schedule): boolean {
+  if (hasSeparateEvent(schedule)) return false;
+  const { entries, sharedCells } = schedule;
   const displayedDates = listDisplayedDates(sharedCells);
   return getRatio(entries, isDated) > 0.5
     ? isDateList(entries, displayedDates)

@@ -1,8 +1,10 @@
+import { isDocumentDate } from './classify-dates';
 import { groupRecords } from './group-records';
+import { selectParallelCells } from './peers';
 import { isSessionTime } from './read-day-sections';
-import { isDocumentDate, selectParallelCells } from './select-anchors';
 import { splitTracks } from './split-tracks';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
 import { getRatio } from '../collections';
@@ -29,8 +31,10 @@ function isAgenda({ entries, sharedCells }: Schedule, cells: readonly Cell[]): b
   const sessionLineCount = cells.length - sharedCells.length;
   const otherLineCount = sharedCells.filter((cell) => !cell.isProse).length;
   const lineRatio = sessionLineCount / (sessionLineCount + otherLineCount) + (hasHeading ? SCHEDULE_HEADING_BONUS : 0);
-  return AGENDA_THRESHOLDS.some(
-    (threshold) => entries.length >= threshold.sessionCount && lineRatio >= threshold.lineRatio,
+  const hasShowtimes = entries.some(({ anchor }) => anchor.timeSpans.filter(isClockSpan).length >= MIN_SHOWING_COUNT);
+  return (
+    (hasShowtimes && entries.length > 1) ||
+    AGENDA_THRESHOLDS.some((threshold) => entries.length >= threshold.sessionCount && lineRatio >= threshold.lineRatio)
   );
 }
 
@@ -45,7 +49,7 @@ function isShowing({ timeSpans, phrases, tokens }: Cell): boolean {
 /** Reads the sessions of one day. A flyer whose running order is a small part of it is not an agenda. */
 export function readAgenda(cells: readonly Cell[]): Schedule | null {
   const timeCells = cells.filter(isSessionTime);
-  if (timeCells.length < MIN_SHOWING_COUNT) return null;
+  if (timeCells.length < 2 || listTimeSpans(timeCells).filter(isClockSpan).length < MIN_SHOWING_COUNT) return null;
   const dayCells = cells.filter(isAgendaDay);
   const day = dayCells.find((cell) => cell.daySpans.some(hasCalendarDate)) ?? dayCells[0];
   const daySpans = day?.daySpans ?? [];
@@ -68,6 +72,6 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
   };
   const isSchedule = hasTitles
     ? isAgenda(schedule, cells)
-    : day && anchors.length === timeCells.length && anchors.every(isShowing);
+    : day && anchors.length >= Math.max(MIN_SHOWING_COUNT, timeCells.length) && anchors.every(isShowing);
   return isSchedule ? schedule : null;
 }

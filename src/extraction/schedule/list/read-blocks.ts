@@ -1,25 +1,17 @@
-import { isSecondaryDate } from './is-event-list';
-import { isDocumentDate } from './select-anchors';
+import { isEventDate, isSecondaryDate } from './classify-dates';
+import { isDateAnchor, isPeriodHeading } from './select-anchors';
+import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { findWidestGap } from '../cells/assign-rows';
 import { type Cell, findEntryTimes, getMaxTextHeight, hasDay, hasText, hasTime } from '../cells/cell';
 import { linkColumns } from '../cells/link-columns';
 import type { ScheduleEntry } from '../schedule-entry';
 import { namesVenue } from '../text/venue-likelihood';
-import { hasCalendarDate } from '../timing/day-spans';
 
 /** Multiples of the text height. A block spans a wider gap only to reach the time or the title that it lacks. */
 const MAX_BLOCK_GAP = { tight: 0.7, loose: 2.4 };
 /** Relative to the dates. The largest line, if it is this large, titles the whole page. */
 const MIN_HEADLINE_HEIGHT_RATIO = 1.6;
-
-export function isEventDate(cell: Cell): boolean {
-  return (
-    cell.daySpans.some((span) => span.kind !== 'dateRange' && span.kind !== 'endDate' && hasCalendarDate(span)) &&
-    !isDocumentDate(cell) &&
-    !isSecondaryDate({ anchor: cell, cells: [] })
-  );
-}
 
 /** Grows a block from `column[anchorIndex]`, nearest line first, within the bounds of `column`. */
 function growBlock(column: readonly Cell[], anchorIndex: number): Cell[] {
@@ -41,25 +33,53 @@ function growBlock(column: readonly Cell[], anchorIndex: number): Cell[] {
 }
 
 /** Divides `column` at the widest gap between each two of its dates. */
-function readColumn(column: readonly Cell[]): ScheduleEntry[] {
-  const anchorIndexes = column.flatMap((cell, index) => (isEventDate(cell) ? index : []));
+function readColumn(column: readonly Cell[], timesByAnchor: ReadonlyMap<Cell, Cell[]>): ScheduleEntry[] {
+  const anchorIndexes = column.flatMap((cell, index) => (timesByAnchor.has(cell) ? index : []));
   let endIndex = 0;
   return anchorIndexes.map((anchorIndex, index) => {
     const startIndex = endIndex;
     const nextIndex = anchorIndexes[index + 1];
     endIndex = nextIndex === undefined ? column.length : findWidestGap(column, anchorIndex, nextIndex);
     const anchor = column[anchorIndex] as Cell;
-    const cells = growBlock(column.slice(startIndex, endIndex), anchorIndex - startIndex);
+    const cells = growBlock(column.slice(startIndex, endIndex), anchorIndex - startIndex).concat(
+      timesByAnchor.get(anchor) ?? [],
+    );
     return { anchor, cells, daySpans: anchor.daySpans, timeSpans: findEntryTimes(cells) };
   });
+}
+
+function isSeparateRange(cell: Cell, dateCells: readonly Cell[]): boolean {
+  return (
+    isDateAnchor(cell) && !isSecondaryDate({ anchor: cell, cells: [] }) && !isPeriodHeading(cell, [cell, ...dateCells])
+  );
+}
+
+/** Returns each date that can be an event's, with the time that directly follows it in its row. */
+function findAnchors(cells: readonly Cell[]): Map<Cell, Cell[]> {
+  const dateCells = cells.filter(isEventDate);
+  const timesByAnchor = new Map<Cell, Cell[]>();
+  cells.forEach((cell, index) => {
+    if (!hasDay(cell)) return;
+    const next = cells[index + 1];
+    const hasTimeBeside =
+      next &&
+      hasTime(next) &&
+      !hasDay(next) &&
+      isSameRow(cell, next) &&
+      next.left - cell.right <= MAX_BLOCK_GAP.loose * cell.textHeight;
+    const isRun = (hasTime(cell) || hasTimeBeside) && dateCells.length === 1 && isSeparateRange(cell, dateCells);
+    if (isRun || isEventDate(cell)) timesByAnchor.set(cell, hasTimeBeside && isRun ? [next] : []);
+  });
+  return timesByAnchor;
 }
 
 /** Reads events that are each designed differently: every date with the time and the text nearest to it. */
 export function readBlocks(cells: readonly Cell[]): ScheduleEntry[] {
   if (!cells.some(isEventDate) || !cells.some(hasTime)) return [];
+  const timesByAnchor = findAnchors(cells);
   const maxHeight = getMaxTextHeight(cells);
   const minHeadlineHeight = Math.max(maxHeight, MIN_HEADLINE_HEIGHT_RATIO * getMaxTextHeight(cells.filter(hasDay)));
   return linkColumns(cells.filter((cell) => cell.textHeight < minHeadlineHeight))
-    .flatMap(readColumn)
+    .flatMap((column) => readColumn(column, timesByAnchor))
     .filter((entry) => hasTime(entry) && !isSecondaryDate(entry) && (entry.cells.length > 1 || !entry.anchor.isProse));
 }

@@ -1,11 +1,10 @@
 import { groupRecords } from './group-records';
-import { isTitled } from './is-event-list';
 import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans, replaceCells } from '../cells/cell';
 import { getRatio } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
+import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { pairDaysWithTimes } from '../timing/pair-days-with-times';
 
 /** Consecutive lines of one column that state only dates and times. */

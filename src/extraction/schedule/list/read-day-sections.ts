@@ -1,13 +1,12 @@
 import { groupByDay } from './group-by-day';
 import { type CellRecord, groupRecords, listDaySpans } from './group-records';
-import { isTitled } from './is-event-list';
-import { isPeer } from './select-anchors';
+import { isPeer, removeRemarks } from './peers';
 import { splitTracks } from './split-tracks';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
+import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
 import { hasCalendarDate } from '../timing/day-spans';
 
@@ -42,7 +41,7 @@ function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], recor
  * the days have one session each, or when the times have no text of their own and so are showings of one event.
  */
 export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cell[]): ScheduleEntry[] | null {
-  const timeCells = cells.filter(isSessionTime);
+  const timeCells = removeRemarks(cells.filter(isSessionTime));
   if (timeCells.length < 2 || timeCells.every(hasDay)) return null;
   // A day with hours and no title is the timing line of a row or a card, not a heading.
   if (getRatio(dayAnchors, (day) => hasTime(day) && day.daySpans[0]?.kind === 'weekdays') > 0.5) return null;

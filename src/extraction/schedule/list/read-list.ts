@@ -1,17 +1,21 @@
 import { addUndatedRows } from './add-undated-rows';
 import { addUnreadEntries } from './add-unread-entries';
-import { isEventList, isSecondaryDate, isTitled, listDateNotes } from './is-event-list';
-import { isEventDate, readBlocks } from './read-blocks';
+import { isSecondaryDate, listDateNotes } from './classify-dates';
+import { isEventList } from './is-event-list';
+import { listMissedAnchors } from './missed-anchors';
+import { isPeer } from './peers';
+import { readBlocks } from './read-blocks';
 import { readDateGroups } from './read-date-groups';
 import { readDaySections } from './read-day-sections';
 import { readRows } from './read-rows';
 import { getReadingCost } from './reading-cost';
-import { isDateAnchor, isPeer, selectDayAnchors } from './select-anchors';
+import { isDateAnchor, selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
+import { groupRows } from '../../layout/grouping';
 import { type Cell, excludeCells } from '../cells/cell';
-import { getRatio } from '../collections';
-import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { countDistinctDates } from '../timing/day-spans';
+import { flattenLists, getRatio } from '../collections';
+import { isTitled, listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
+import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 
 /** With one event among them, fewer days than this are the event and its deadlines. */
 const MIN_DEADLINE_LIST_LENGTH = 4;
@@ -35,11 +39,19 @@ function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Schedule | n
   const cost = getReadingCost(list);
   const sessions = cost > 0 && readDaySections(cells, anchors);
   const sections = sessions && createList(excludeCells(cells, anchors), sessions);
-  return sections && getReadingCost(sections) <= cost ? sections : list;
+  if (sections && getReadingCost(sections) <= cost) return sections;
+  const missedAnchors = cost > 0 ? listMissedAnchors(list) : [];
+  if (missedAnchors.length === 0) return list;
+  const allCells = flattenLists(groupRows(cells.concat(missedAnchors)));
+  const completed = createList(
+    cells,
+    readRows(allCells, flattenLists(groupRows(anchors.concat(missedAnchors))), notes),
+  );
+  return completed.entries.every(isTitled) && getReadingCost(completed) < cost ? completed : list;
 }
 
 function readBlockList(cells: readonly Cell[]): Schedule | null {
-  const entries = cells.filter(isEventDate).length > 1 ? readBlocks(cells) : [];
+  const entries = cells.filter((cell) => cell.daySpans.some(hasCalendarDate)).length > 1 ? readBlocks(cells) : [];
   const isList = countDistinctDates(entries) > 1 && entries.some((entry) => isDateAnchor(entry.anchor));
   return isList ? createList(cells, entries) : null;
 }

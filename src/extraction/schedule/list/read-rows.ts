@@ -1,10 +1,10 @@
+import { isSecondaryDate } from './classify-dates';
 import { type CellRecord, groupRecords, listDaySpans } from './group-records';
-import { isSecondaryDate, isTitled } from './is-event-list';
 import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
 import { type Cell, excludeCells, findEntryTimes, hasDay, hasText, hasTime } from '../cells/cell';
 import { flattenLists, getRatio } from '../collections';
-import type { ScheduleEntry } from '../schedule-entry';
+import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
 
 /** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */

@@ -1,12 +1,14 @@
-import { isEventDate } from './read-blocks';
-import { CUES, hasCue } from '../../annotation/cues';
-import { isTemporalSpan, isTimeSpan, type Span } from '../../grammar/span';
+import { isEventDate } from './classify-dates';
+import { combineCues, CUES, hasCue } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
+import { isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { WordSet } from '../../grammar/word-set';
 import { groupParagraphs } from '../../layout/grouping';
 import { joinLines } from '../../layout/join-lines';
-import type { Page } from '../../layout/page';
-import { CONJUNCTIONS, LIST_SEPARATORS, SHOWING_LABELS } from '../../locales/en/schedule/timing-words';
+import type { Page, PageLine } from '../../layout/page';
+import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { CONJUNCTIONS, GROUP_LABELS, LIST_SEPARATORS, SHOWING_LABELS } from '../../locales/en/schedule/timing-words';
 import { type Cell, createCell, hasTime } from '../cells/cell';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate } from '../timing/day-spans';
@@ -15,6 +17,8 @@ import { splitTimeList } from '../timing/showings';
 
 /** Two times with only a mark between them can also be a start and an end. */
 const MIN_UNCONJOINED_TIME_COUNT = 3;
+/** "(Monday) and", ", and again on". */
+const MAX_CONNECTIVE_TOKEN_COUNT = 4;
 
 /** Returns whether one of `separators` and at most one more token join `previous` to `next`. */
 function isJoinedBy({ tokens }: Cell, separators: WordSet, previous: Span | undefined, next: Span): boolean {
@@ -22,14 +26,28 @@ function isJoinedBy({ tokens }: Cell, separators: WordSet, previous: Span | unde
   return [previous.endIndex, next.startIndex - 1].some((index) => separators.has(getTokenText(tokens, index)));
 }
 
+/** Returns whether the date `spans[index]` is listed with the previous one, or has a time and is no deadline. */
+function isFurtherShowing({ tokens, tokenCues }: Cell, spans: readonly Span[], index: number): boolean {
+  const { startIndex, endIndex } = spans[index] as Span;
+  const previousEnd = spans[index - 1]?.endIndex ?? 0;
+  if (combineCues(tokenCues, previousEnd, startIndex) & CUES.deadline) return false;
+  if (DEADLINE_PREPOSITIONS.has(getTokenText(tokens, startIndex - 1))) return false;
+  const between = tokens.slice(previousEnd, startIndex);
+  const next = spans[index + 1];
+  return (
+    (between.length <= MAX_CONNECTIVE_TOKEN_COUNT && between.some((token) => LIST_SEPARATORS.has(token.text))) ||
+    (next !== undefined && isClockSpan(next) && next.startIndex - endIndex <= 1 && isTimeSpan(spans[index - 1] as Span))
+  );
+}
+
 /** Reads "May 3 from 1 to 3 pm or May 9 at 6 pm". */
 function listDatedShowings(cell: Cell): ScheduleEntry[] {
-  const spans: Span[] = [];
-  for (const span of cell.fieldSpans.filter(isTemporalSpan)) {
-    const isFurtherDate = hasCalendarDate(span) && spans.some(hasCalendarDate);
-    if (isFurtherDate && !isJoinedBy(cell, LIST_SEPARATORS, spans[spans.length - 1], span)) break;
-    spans.push(span);
-  }
+  const allSpans = cell.fieldSpans.filter((span) => hasCalendarDate(span) || isTimeSpan(span));
+  const firstIndex = allSpans.findIndex(hasCalendarDate);
+  const endIndex = allSpans.findIndex(
+    (span, index) => index > firstIndex && hasCalendarDate(span) && !isFurtherShowing(cell, allSpans, index),
+  );
+  const spans = endIndex < 0 ? allSpans : allSpans.slice(0, endIndex);
   const entries = pairDaysWithTimes(spans, hasCalendarDate, isTimeSpan).map(({ day, times }): ScheduleEntry => ({
     anchor: cell,
     cells: [],
@@ -56,12 +74,12 @@ function listShowingTimes(cells: readonly Cell[]): Span[][] {
   );
   const [first, second] = timeCells;
   if (first && !second) return isTimeList(first) ? splitTimeList(first.timeSpans) : [];
-  const isLabelled = timeCells.every((cell) => !cell.isProse && isShowingLabel(cell));
+  const isLabelled = timeCells.every((cell) => !cell.isProse && hasShowingLabel(cell));
   return isLabelled ? timeCells.map((cell) => cell.timeSpans) : [];
 }
 
-function isShowingLabel({ tokens }: Cell): boolean {
-  return SHOWING_LABELS.occursIn(tokens);
+export function hasShowingLabel({ tokens }: PageLine): boolean {
+  return SHOWING_LABELS.occursIn(tokens) || GROUP_LABELS.has(getTokenText(tokens, 0));
 }
 
 /** Reads one event whose showings share a date or a sentence. */

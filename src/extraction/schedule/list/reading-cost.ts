@@ -1,10 +1,9 @@
-import { isTitled } from './is-event-list';
-import { isEventDate } from './read-blocks';
+import { isEventDate } from './classify-dates';
 import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
 import { type Cell, getTimingPosition, hasDay, hasTime } from '../cells/cell';
 import { getRatio } from '../collections';
-import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
 
 /** What a reading of a list fails to explain. Of several readings, the one with the lowest total applies. */
@@ -12,7 +11,7 @@ const COST_WEIGHTS = {
   /** Per line that is in no entry. */
   unreadDate: 1.5,
   unreadTime: 1,
-  /** Per time that is set like the first time of its entry, and so is probably another session. */
+  /** Per further time of an entry that has its own title or is set like the previous time: another session. */
   extraTime: 1,
   /** Per entry. Multiplies the fraction of the entries that have the field. */
   missingTime: 0.6,
@@ -24,12 +23,17 @@ function followsText(cell: Cell): boolean {
 }
 
 function countExtraTimes({ cells }: ScheduleEntry): number {
-  let first: Cell | undefined;
+  let previous: Cell | undefined;
+  let hasTitleBetween = false;
   let extraCount = 0;
   for (const cell of cells) {
-    if (!isSessionTime(cell) || hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity)) continue;
-    if (first && followsText(cell) === followsText(first) && !isBreak(cell)) extraCount++;
-    first ??= cell;
+    if (!isSessionTime(cell)) {
+      hasTitleBetween ||= previous !== undefined && cell.textHeight > previous.textHeight && !cell.isProse;
+    } else if (!hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity)) {
+      if (previous && (hasTitleBetween || followsText(cell) === followsText(previous)) && !isBreak(cell)) extraCount++;
+      previous = cell;
+      hasTitleBetween = false;
+    }
   }
   return extraCount;
 }

@@ -1,4 +1,4 @@
-import { isSecondaryDate } from './is-event-list';
+import { isSecondaryDate } from './classify-dates';
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { getSizeDifference } from '../../layout/line-metrics';

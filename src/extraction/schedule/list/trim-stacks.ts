@@ -41,9 +41,15 @@ function measureLine(samples: readonly Stack[], side: Side, index: number): { ga
   if (stacks.length * 2 <= samples.length) return null;
   const gaps = stacks.map((stack) => getRunGap(stack.anchor, stack[side], index));
   const gap = getLowerMedian(gaps);
-  const regularCount = gaps.filter((other) => Math.abs(other - gap) <= gap / 2).length;
-  if (gap > MAX_IRREGULAR_GAP && regularCount < MIN_REGULAR_RATIO * samples.length) return null;
-  return { gap, textHeight: getLowerMedian(stacks.map((stack) => stack[side][index]?.textHeight ?? 0)) };
+  const heights = stacks.map((stack) => stack[side][index]?.textHeight ?? 0);
+  const textHeight = getLowerMedian(heights);
+  if (gap <= MAX_IRREGULAR_GAP) return { gap, textHeight };
+  const isTypical = (value: number | undefined, median: number): boolean =>
+    Math.abs((value ?? 0) - median) <= median / 2;
+  const regularCount = gaps.filter(
+    (other, gapIndex) => isTypical(other, gap) && isTypical(heights[gapIndex], textHeight),
+  ).length;
+  return regularCount < MIN_REGULAR_RATIO * samples.length ? null : { gap, textHeight };
 }
 
 function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {

@@ -1,3 +1,5 @@
+import { listCalendarDates, mapCalendarDates, resolveDateOrder } from './day-spans';
+import { findSeason, getSeasonYear } from './shared-year';
 import type { CalendarDate } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 import { getDateParts, getEpochDay } from '../../resolution/calendar-math';
@@ -6,8 +8,6 @@ import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { getRatio } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
-import { listCalendarDates, mapCalendarDates, resolveDateOrder } from './day-spans';
-import { findSeason, getSeasonYear } from './shared-year';
 
 const HALF_YEAR_DAY_COUNT = 183;
 
@@ -50,16 +50,41 @@ function applyDateOrder(
   return mapEntryDates(entries, (date) => resolveDateOrder(date, isDayFirst));
 }
 
+/** "Sat 6" before "Sun 7 March", or "Fri 12th" after it, is in the month that keeps the dates in order. */
+function applyNeighborMonths(entries: ScheduleEntry[]): ScheduleEntry[] {
+  const lacksMonth = ({ daySpans }: ScheduleEntry): boolean =>
+    daySpans.some((span) => span.kind === 'date' && span.value.type === 'calendar' && span.value.month === null);
+  let neighbor = entries.some(lacksMonth)
+    ? listEntryDates(entries).find((date) => date.month !== null && !date.isOrderAmbiguous)
+    : undefined;
+  if (!neighbor) return entries;
+  let isAfterNeighbor = false;
+  return mapEntryDates(entries, (date) => {
+    if (date.month !== null || !neighbor?.month) {
+      isAfterNeighbor = true;
+      return (neighbor = date);
+    }
+    const monthOffset = isAfterNeighbor ? Number(date.day < neighbor.day) : -Number(date.day > neighbor.day);
+    return {
+      ...date,
+      month: ((neighbor.month + monthOffset + 11) % 12) + 1,
+      year: monthOffset === 0 ? neighbor.year : null,
+    };
+  });
+}
+
 /**
- * Gives the dates of `entries` the day-month order and the year that they share. A future date keeps its missing year
+ * Gives the dates of `entries` the month, the day-month order and the year that they share. A future date keeps its missing year
  * unless the page confirms it, so that the resolver still flags a distant one.
  */
-export function completeDates({ entries, sharedCells }: Schedule, page: Page, reference: Reference): ScheduleEntry[] {
+export function completeDates(schedule: Schedule, page: Page, reference: Reference): ScheduleEntry[] {
+  const hasPeriod = schedule.sharedCells.some((cell) => cell.daySpans[0]?.kind === 'dateRange');
+  const entries = hasPeriod ? schedule.entries : applyNeighborMonths(schedule.entries);
   const dates = listEntryDates(entries);
   const orderedEntries = applyDateOrder(entries, dates, page, reference);
   const season = findSeason(
     orderedEntries === entries ? dates : listEntryDates(orderedEntries),
-    sharedCells,
+    schedule.sharedCells,
     reference,
   );
   if (!season) return orderedEntries;

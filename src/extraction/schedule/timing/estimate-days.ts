@@ -23,6 +23,10 @@ function findUndatedWeekday({ daySpans, cells }: ScheduleEntry): Weekday | undef
   return getWeekday(getEpochDay(year, month, day)) === weekday ? undefined : weekday;
 }
 
+function countDayLines(entries: readonly ScheduleEntry[]): number {
+  return new Set(entries.map(({ daySpans }) => daySpans[0]?.lineIndex)).size;
+}
+
 function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference): number | undefined {
   const date = entry?.daySpans.flatMap(listCalendarDates)[0];
   return date && resolveDate(date, reference, reference.today - MAX_ELAPSED_DAY_COUNT).epochDay;
@@ -36,7 +40,7 @@ export function estimateDays(entries: ScheduleEntry[], reference: Reference): Sc
   const weekdays = entries.map(findUndatedWeekday);
   if (weekdays.every((weekday) => weekday === undefined)) return entries;
   const datedEntries = entries.filter((entry, index) => !weekdays[index] && entry.daySpans.some(hasCalendarDate));
-  if (datedEntries.length * 2 <= entries.length) return entries;
+  if (countDayLines(datedEntries) * 2 <= countDayLines(entries)) return entries;
   let nextIndex = 0;
   return entries.map((entry, index) => {
     if (entry === datedEntries[nextIndex]) nextIndex++;

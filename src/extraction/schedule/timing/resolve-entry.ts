@@ -1,7 +1,7 @@
 import { convertToDate, convertToWeekly, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
 import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
 import type { SchedulePeriod, SharedTiming } from './shared-timing';
-import { listShowings } from './showings';
+import { hasTimeList, listShowings } from './showings';
 import type { Reason } from '../../../domain/field-evidence';
 import { flagField } from '../../extracted-field';
 import type { Span } from '../../grammar/span';
@@ -17,13 +17,17 @@ import type { ScheduleEntry } from '../schedule-entry';
 /** Bounds a weekly entry by `period`, or moves a one-off entry's weekdays into it. */
 function applyPeriod(
   daySpans: Span[],
-  { span, firstDay, lastDay }: SchedulePeriod,
+  { span, firstDay, lastDay, listedDays }: SchedulePeriod,
   isWeekly: boolean,
   today: number,
 ): Span[] {
   if (!isWeekly) {
     return daySpans.map((daySpan): Span => {
-      const value = listWeekdays(daySpan).map((weekday) => convertToDate(getWeekdayOnOrAfter(firstDay, weekday)));
+      const weekdays = listWeekdays(daySpan);
+      const days = listedDays?.filter((day) => weekdays.includes(getWeekday(day))) ?? [];
+      const value = (days.length > 0 ? days : weekdays.map((weekday) => getWeekdayOnOrAfter(firstDay, weekday))).map(
+        convertToDate,
+      );
       return value.length > 0 ? { ...daySpan, kind: 'dateList', value } : daySpan;
     });
   }
@@ -37,13 +41,18 @@ function applyPeriod(
   return firstDay > today ? [...weeklySpans, { ...span, kind: 'date', value: convertToDate(firstDay) }] : weeklySpans;
 }
 
-function findSharedTimeSpans({ daySpans }: ScheduleEntry, { times }: SharedTiming, reference: Reference): Span[] {
-  if (times.length === 0) return [];
+function listSharedShowings({ daySpans }: ScheduleEntry, shared: SharedTiming, reference: Reference): Span[][] {
+  if (shared.times.length === 0) return [[]];
   const [date] = daySpans.flatMap(listCalendarDates);
   const weekday = date ? getWeekday(resolveDate(date, reference).epochDay) : daySpans.flatMap(listWeekdays)[0];
-  return times
+  const cells = shared.times
     .filter(({ weekdays }) => weekdays.length === 0 || (weekday !== undefined && weekdays.includes(weekday)))
-    .flatMap(({ spans }) => spans);
+    .map(({ cell }) => cell);
+  const timeSpans = cells.flatMap((cell) => cell.timeSpans);
+  const cell = cells.length === 1 ? cells[0] : undefined;
+  const showings = cell && !cell.isProse ? listShowings({ timeSpans, cells }, shared) : [timeSpans];
+  // Times without separators are those of several columns, which OCR has read as one line.
+  return cell && showings.length > 1 && !hasTimeList(cell) ? [timeSpans] : showings;
 }
 
 function isSingleWeekday(span: Span): boolean {
@@ -83,7 +92,7 @@ export function resolveEntry(
     isWeekly,
     earliestDay: lacksMonth ? period.firstDay : undefined,
   };
-  const showings = hasTime(entry) ? listShowings(entry, shared) : [findSharedTimeSpans(entry, shared, reference)];
+  const showings = hasTime(entry) ? listShowings(entry, shared) : listSharedShowings(entry, shared, reference);
   const timings = showings.flatMap((timeSpans) =>
     resolveTimings(daySpans.concat(timeSpans), reference.context, options),
   );

@@ -48,7 +48,8 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
   }
   const days = [...groupBy(starts, ({ entry }) => entry.daySpans[0]?.lineIndex).values()];
   const hasLateMorning =
-    (layout === 'timetable' || layout === 'agenda') && starts.some(({ hour }) => hour === 10 || hour === 11);
+    (layout === 'timetable' || layout === 'agenda' || entries[0]?.daySpans[0]?.kind === 'weekdays') &&
+    starts.some(({ hour }) => hour === 10 || hour === 11);
   if (!hasLateMorning && !days.some((dayStarts) => findNoonIndex(dayStarts) > 0 || startsInAfternoon(dayStarts)))
     return meridiems;
   for (const dayStarts of days) {

@@ -2,6 +2,7 @@ import { hasCalendarDate, listWeekdays } from './day-spans';
 import type { Reason } from '../../../domain/field-evidence';
 import type { Weekday } from '../../../domain/time';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import {
   OCCASION_WORDS,
@@ -14,9 +15,9 @@ import { EFFECTIVE_DATE_WORDS, EXCEPTION_WORDS } from '../../locales/en/schedule
 import type { Reference } from '../../resolution/reference';
 import { resolveDayRanges } from '../../resolution/resolve-day-ranges';
 import { collectTimingParts } from '../../resolution/timing-parts';
-import { type Cell, hasPhrase, hasTime, hasWord } from '../cells/cell';
+import { type Cell, hasDay, hasPhrase, hasTime, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
-import { isDocumentDate } from '../list/select-anchors';
+import { isDocumentDate } from '../list/classify-dates';
 import type { Schedule } from '../schedule-entry';
 
 /** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */
@@ -24,11 +25,13 @@ export interface SchedulePeriod {
   span: Span;
   firstDay: number;
   lastDay: number | null;
+  /** The only days of the period, where the heading lists them. */
+  listedDays: number[] | null;
   reason: Reason | null;
 }
 
 interface SharedTime {
-  spans: Span[];
+  cell: Cell;
   /** The time applies only on these weekdays; an empty list means every day. */
   weekdays: Weekday[];
 }
@@ -45,6 +48,8 @@ export interface SharedTiming {
   hasTimePairs: boolean;
   /** Most entries state a start and an end. */
   hasRanges: boolean;
+  /** Some entry has three or more showtimes. */
+  hasTimeLists: boolean;
 }
 
 /** A period that began at most this long ago is current rather than next year's. */
@@ -71,7 +76,8 @@ function findPeriod(sharedCells: readonly Cell[], reference: Reference): Schedul
   const ranges = resolveDayRanges(collectTimingParts([span]), false, { ...reference, options });
   const first = ranges[0];
   const lastDay = ranges.length > 1 ? ranges[ranges.length - 1]?.epochDay : first?.lastDay;
-  return first ? { span, firstDay: first.epochDay, lastDay: lastDay ?? null, reason: first.reason } : null;
+  const listedDays = ranges.length > 1 ? ranges.map((range) => range.epochDay) : null;
+  return first ? { span, firstDay: first.epochDay, lastDay: lastDay ?? null, listedDays, reason: first.reason } : null;
 }
 
 /** A lone clock time at the very top of the page is a phone's status bar. */
@@ -86,7 +92,7 @@ function isSharedTime(cell: Cell, index: number): boolean {
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
-  if (period) return period.lastDay === null || period.lastDay - period.firstDay > 7;
+  if (period) return !period.listedDays && (period.lastDay === null || period.lastDay - period.firstDay > 7);
   if (entries.some((entry) => entry.daySpans.some((span) => span.kind === 'weekdays' && span.value.isRecurring)))
     return true;
   if (sharedCells.some((cell) => hasPhrase(cell, SINGLE_WEEK_PHRASES))) return false;
@@ -94,6 +100,7 @@ function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: Sc
   if (sharedCells.some((cell) => hasWord(cell, OCCASION_WORDS))) return false;
   return (
     layout === 'timetable' ||
+    entries.some((entry) => entry.daySpans[0]?.kind === 'weekdays' && hasTime(entry)) ||
     entries.length >= MIN_TIMETABLE_ENTRY_COUNT ||
     sharedCells.some((cell) => hasWord(cell, SCHEDULE_NOUNS))
   );
@@ -103,13 +110,19 @@ export function findSharedTiming(schedule: Schedule, isRoster: boolean, referenc
   const { entries, sharedCells, layout } = schedule;
   const period = findPeriod(sharedCells, reference);
   const inheritsTime = layout === 'list' && !isRoster && getRatio(entries, hasTime) <= MAX_TIMED_RATIO;
-  const timeCells = inheritsTime ? sharedCells.filter(isSharedTime).slice(0, MAX_SHARED_TIME_COUNT) : [];
+  // Beside entries with times of their own, a stray time applies to the others only if it says so.
+  const isGeneral = (cell: Cell): boolean =>
+    hasDay(cell) || hasWord(cell, SHARED_DETAIL_WORDS) || entries.filter(hasTime).length <= 1;
+  const timeCells = inheritsTime
+    ? sharedCells.filter(isSharedTime).slice(0, MAX_SHARED_TIME_COUNT).filter(isGeneral)
+    : [];
   return {
     period,
-    times: timeCells.map((cell) => ({ spans: cell.timeSpans, weekdays: cell.daySpans.flatMap(listWeekdays) })),
+    times: timeCells.map((cell) => ({ cell, weekdays: cell.daySpans.flatMap(listWeekdays) })),
     isRoster,
     hasTimePairs: entries.every(({ timeSpans }) => timeSpans.length === 0 || timeSpans.length === 2),
     hasRanges: getRatio(entries, ({ timeSpans }) => timeSpans[0]?.kind === 'timeRange') >= 0.5,
+    hasTimeLists: entries.some(({ timeSpans }) => timeSpans.length > 2 && timeSpans.every(isClockSpan)),
     isWeekly: !isRoster && isWeeklySchedule(schedule, period),
   };
 }

@@ -2,6 +2,7 @@ import type { SharedTiming } from './shared-timing';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
+import type { ClockTime } from '../../grammar/values';
 import { isSameRow } from '../../layout/grouping';
 import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasText } from '../cells/cell';
@@ -11,8 +12,16 @@ function isStartSpan({ kind }: Span): boolean {
   return kind === 'time' || kind === 'timeRange';
 }
 
+/** A time inside the hours of an event is an item of its program. */
+function isWithin(span: Span, range: Span): boolean {
+  if (range.kind !== 'timeRange' || !range.value.end) return false;
+  const getElapsedMinutes = ({ hour, minute }: ClockTime = range.value.start): number =>
+    ((hour - range.value.start.hour + 24) * 60 + minute - range.value.start.minute) % (12 * 60);
+  return getElapsedMinutes(getStartClock(span)) <= getElapsedMinutes(range.value.end);
+}
+
 /** Returns whether only a word such as "and" separates two times of `cell`. */
-function hasTimeList({ timeSpans, tokens }: Cell): boolean {
+export function hasTimeList({ timeSpans, tokens }: Cell): boolean {
   return timeSpans.some((span, index) => {
     const separator = tokens[span.startIndex - 1];
     return (
@@ -45,23 +54,34 @@ export function splitTimeList(timeSpans: readonly Span[]): Span[][] {
 }
 
 /** Two times side by side are a start and an end: OCR drops dashes, and tables print the two in columns. */
-function isUnmarkedRange([first, second]: readonly Cell[], { hasTimePairs, hasRanges }: SharedTiming): boolean {
+function isUnmarkedRange(
+  [first, second]: readonly Cell[],
+  { hasTimePairs, hasRanges, hasTimeLists }: SharedTiming,
+): boolean {
   if (!first) return false;
   if (hasRanges && !hasTimeList(first) && (!second || second.timeSpans[0]?.startIndex === 0)) return true;
   if (second) return hasTimePairs && isSameRow(first, second) && !hasText(first) && !hasText(second);
-  return first.timeSpans[0]?.endIndex === first.timeSpans[1]?.startIndex;
+  const [start, end] = first.timeSpans;
+  // OCR can also turn "to" into one stray character.
+  return (
+    start !== undefined && end?.kind === 'time' && !hasTimeLists && !hasTimeList(first) && end.start - start.end <= 3
+  );
 }
 
 /**
  * Returns the time spans of each event of `entry`. "2pm & 7pm" are two showings. "Arrive 8:30, kickoff 9:00" is one
  * event, whose competing times the resolver flags.
  */
-export function listShowings({ timeSpans, cells }: ScheduleEntry, shared: SharedTiming): Span[][] {
+export function listShowings(
+  { timeSpans, cells }: Pick<ScheduleEntry, 'timeSpans' | 'cells'>,
+  shared: SharedTiming,
+): Span[][] {
   const startSpans = timeSpans.length > 1 ? timeSpans.filter(isStartSpan) : timeSpans;
   const [first, second] = startSpans;
   if (!first || !second) return [timeSpans];
   const zoneSpans = timeSpans.filter((span) => span.kind === 'timeZone');
   const timeCells = cells.filter((cell) => cell.timeSpans.some(isStartSpan) && !cell.isProse);
+  if (zoneSpans.length > 1 && timeCells.length === 1) return [[first, ...zoneSpans]];
   if (
     startSpans.length === 2 &&
     first.kind === 'time' &&
@@ -70,8 +90,9 @@ export function listShowings({ timeSpans, cells }: ScheduleEntry, shared: Shared
   ) {
     return [[first, { ...second, kind: 'endTime' }, ...zoneSpans]];
   }
-  if (zoneSpans.length > 1 && timeCells.length === 1) return [[first, ...zoneSpans]];
   if (timeCells.some(hasTimeList) || !timeCells.some(hasText)) return splitTimeList(timeSpans);
+  if (!hasCue(timeCells[0], CUES.preliminaryActivity) && startSpans.every((span) => isWithin(span, first)))
+    return [[first, ...zoneSpans]];
   return [
     hasCue(timeCells[0], CUES.preliminaryActivity)
       ? [second, ...timeSpans.filter((span) => span !== second)]

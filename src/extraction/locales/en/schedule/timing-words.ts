@@ -13,7 +13,7 @@ export const EFFECTIVE_DATE_WORDS = defineWords(
 
 /** Labels of the two dates that bound one event. */
 export const BOUNDARY_LABELS = definePhrases(
-  'start|starts|begins|from|end|ends|to|until|opens|closes|arrival|arrive|arrives|departure date?',
+  'start|starts|begins|from|end|ends|to|until|opens|closes|arrival|arrive|arrives|depart|departs|departure|return|returns date?',
   'check -? in|out',
   'checkin|checkout',
   'pick -? up',
@@ -24,7 +24,7 @@ export const RANGE_WORDS = defineWords('- to until');
 
 /** In the label of a date, these tie it to another event, in addition to the flyer's deadline cues. */
 export const SECONDARY_DATE_WORDS = defineWords(
-  'notification acceptance announced winners alternate rescheduled donations setup',
+  'notification acceptance announced winners alternate rescheduled donations setup originally previously',
 );
 
 /** Beside a date, these exempt it from a timetable: "No classes March 15-19". */
@@ -44,3 +44,13 @@ export const SHOWING_LABELS = definePhrases(
   'session|show|showing|seating|sitting|screening|performance|slot|option 1|2|3|4|one|two|three|a|b|c',
   'first|second|third|1st|2nd|3rd|early|late|morning|afternoon|evening session|show|showing|seating|sitting|screening|performance',
 );
+
+/** Before each of several times on one day, these name the group that the showing is for. */
+export const GROUP_LABELS = defineWords(
+  'age ages grade grades year years u under boys girls juniors seniors beginners',
+);
+
+/** With a number, these count the days of a period. */
+export const DAY_LABELS = defineWords('day night');
+
+export const END_LABELS = defineWords('end ends to until finish finishes');

@@ -1,0 +1,54 @@
+import { extractSchedule } from '../../../../test/support/typeset-schedule';
+
+test.each([
+  [
+    'number pairs that ascend like dates',
+    '01 | 25   Quiz 7pm\n01 | 27   Film 8pm\n01 | 29   Gala 5pm',
+    ['01-25T19:00/20:00', '01-27T20:00/21:00', '01-29T17:00/18:00'],
+  ],
+  [
+    'numbered days of a period',
+    'Hack Week\nMarch 31 - April 1\n\nDay 1\nKickoff 6pm\nDay 2\nDemos 4pm\nAwards 6pm',
+    ['03-31T18:00/19:00', '04-01T16:00/17:00', '04-01T18:00/19:00'],
+  ],
+  [
+    'months beside their days',
+    '21   MARCH   Film 8pm\n4    APRIL   Gala 6pm',
+    ['03-21T20:00/21:00', '04-04T18:00/19:00'],
+  ],
+  [
+    'a month that only one date states',
+    'Saturday 6th 10am-5pm\nSunday 7th March 11am-4pm',
+    ['03-06T10:00/17:00', '03-07T11:00/16:00'],
+  ],
+  ['holidays before times', 'Christmas Eve: 7pm\nChristmas Day: 10am', ['12-24T19:00/20:00', '12-25T10:00/11:00']],
+  ['bare hours beside days', 'March 1   9-5\nMarch 3   12-8', ['03-01T09:00/17:00', '03-03T12:00/20:00']],
+  ['bare hours among clock times', 'Sale\nMarch 5   8-4\nMarch 6   8-noon', ['03-05T08:00/16:00', '03-06T08:00/12:00']],
+  [
+    'labelled ends',
+    'Retreat\nStart: March 5, 9am\nEnd: March 5, 5pm\n\nForum\nStart: April 8, 10am\nEnd: April 8, 4pm',
+    ['03-05T09:00/17:00', '04-08T10:00/16:00'],
+  ],
+  [
+    'titles before dates in one line',
+    'Prom May 8 at 7pm, Graduation June 5 at 10am',
+    ['05-08T19:00/20:00', '06-05T10:00/11:00'],
+  ],
+  [
+    'each time in two zones',
+    'March 3: 10am PT / 1pm ET\nMarch 9: 2pm PT / 5pm ET',
+    ['03-03T13:00/14:00', '03-09T17:00/18:00'],
+  ],
+  [
+    'showtimes side by side',
+    'March 5\nDune    1:00 pm  4:00 pm  7:30 pm\nWonka   2:15 pm  5:00 pm',
+    ['03-05T13:00/14:00', '03-05T16:00/17:00', '03-05T19:30/20:30', '03-05T14:15/15:15', '03-05T17:00/18:00'],
+  ],
+  [
+    'two titled times under one date',
+    'March 6\n\nPancake Breakfast\n8-10 am\nFire Hall\n\nEgg Hunt\n1-3 pm\nCity Park',
+    ['03-06T08:00/10:00', '03-06T13:00/15:00'],
+  ],
+])('reads %s', (_description, text, expectedBounds) => {
+  expect(extractSchedule(text)?.map(({ start, end }) => `${start.slice(5)}/${end.slice(-5)}`)).toEqual(expectedBounds);
+});

@@ -1,0 +1,34 @@
+import { type Cell, replaceCells, replaceLeadingTokens } from './cell';
+import { CUES, hasCue } from '../../annotation/cues';
+import { getTokenText, getTokenValue } from '../../grammar/token';
+import { DAY_LABELS } from '../../locales/en/schedule/timing-words';
+import { getEpochDay } from '../../resolution/calendar-math';
+import { convertToDate, hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+
+/** Any year that is no leap year, for a period without one. */
+const DEFAULT_YEAR = 2001;
+
+function getDayNumber({ tokens, daySpans }: Cell): number | undefined {
+  return daySpans.length === 0 && DAY_LABELS.has(getTokenText(tokens, 0))
+    ? getTokenValue(tokens[1], 'number')
+    : undefined;
+}
+
+/** Dates the headings "Day 1" and "Day 2" from the period of the page, where that is its only date. */
+export function applyNumberedDays(cells: Cell[]): Cell[] {
+  const headings = cells.filter((cell) => getDayNumber(cell) !== undefined);
+  if (headings.length < 2) return cells;
+  const [period, otherDate] = cells
+    .filter((cell) => !hasCue(cell, CUES.deadline))
+    .flatMap((cell) => cell.daySpans.filter(hasCalendarDate));
+  const [first, last] = period && !otherDate ? listCalendarDates(period) : [];
+  const month = first?.month ?? last?.month;
+  if (!first || !last || !month || first.isOrderAmbiguous) return cells;
+  const dayBefore = getEpochDay(last.year ?? DEFAULT_YEAR, month, first.day) - 1;
+  const replacements = new Map<Cell, Cell>();
+  for (const cell of headings) {
+    const date = { ...convertToDate(dayBefore + (getDayNumber(cell) ?? 1)), year: last.year };
+    replacements.set(cell, replaceLeadingTokens(cell, 2, date, 'numbered-day'));
+  }
+  return replaceCells(cells, replacements);
+}

@@ -1,0 +1,55 @@
+import { CUES, hasCue } from '../../annotation/cues';
+import { getTokenText } from '../../grammar/token';
+import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { BOUNDARY_LABELS, DOCUMENT_DATE_WORDS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/timing-words';
+import { type Cell, excludeCells, getTimingPosition, hasText, hasWord, matchesPhrase } from '../cells/cell';
+import type { ScheduleEntry } from '../schedule-entry';
+import { hasCalendarDate } from '../timing/day-spans';
+
+/** Returns whether the date of `cell` describes the document: "Printed 3 May". */
+export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
+  const startIndex = daySpans[0]?.startIndex ?? 0;
+  return startIndex > 0 && tokens.slice(0, startIndex).some((token) => DOCUMENT_DATE_WORDS.has(token.text));
+}
+
+function hasDeadlinePreposition({ tokens, daySpans }: Cell): boolean {
+  return DEADLINE_PREPOSITIONS.has(getTokenText(tokens, (daySpans[0]?.startIndex ?? 0) - 1));
+}
+
+/** Returns whether `anchor` dates something about another event: its deadline, its rain date, its first or last day. */
+export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' | 'cells'>): boolean {
+  const label = hasText(anchor) ? anchor : cells.find((cell) => hasText(cell) && !cell.isProse);
+  if (!label) return false;
+  const namesEvent = label.phrases.every(({ lastWordCues }) => lastWordCues === CUES.eventNoun);
+  return (
+    (hasCue(label, CUES.deadline) && !namesEvent) ||
+    hasWord(label, SECONDARY_DATE_WORDS) ||
+    hasDeadlinePreposition(anchor) ||
+    label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
+  );
+}
+
+/** Returns the secondary dates among `dayCells` that are not set like `primaryDays`, and so are notes on the list. */
+export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly Cell[]): Cell[] {
+  if (primaryDays.length === dayCells.length) return [];
+  const positions = new Set(primaryDays.map(getTimingPosition));
+  const lastTop = primaryDays[primaryDays.length - 1]?.top ?? 0;
+  return excludeCells(dayCells, primaryDays).filter(
+    (cell) => !positions.has(getTimingPosition(cell)) || (cell.top > lastTop && hasDeadlinePreposition(cell)),
+  );
+}
+
+/** Events start on a multiple of five minutes, and deadlines a minute before the hour. */
+function isTimestamp({ timeSpans, phrases }: Cell): boolean {
+  const time = timeSpans[0];
+  return time?.kind === 'time' && time.value.minute % 5 !== 0 && time.value.minute !== 59 && phrases.length === 0;
+}
+
+export function isEventDate(cell: Cell): boolean {
+  return (
+    cell.daySpans.some((span) => span.kind !== 'dateRange' && span.kind !== 'endDate' && hasCalendarDate(span)) &&
+    !isDocumentDate(cell) &&
+    !isTimestamp(cell) &&
+    !isSecondaryDate({ anchor: cell, cells: [] })
+  );
+}

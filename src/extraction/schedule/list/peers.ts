@@ -1,0 +1,82 @@
+import { getAlignmentOffset, getVerticalGap } from '../../layout/geometry';
+import { getSizeDifference } from '../../layout/line-metrics';
+import { type Cell, excludeCells, getTimingPosition, hasText, hasTime } from '../cells/cell';
+import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
+import { getRatio } from '../collections';
+
+/** In doublings of the text height. */
+const MAX_PEER_SIZE_DIFFERENCE = 0.55;
+/** Multiple of the text height. */
+const MAX_PEER_ALIGNMENT_OFFSET = 1;
+/** Bounds the anchors, on each side in reading order, that an anchor is compared with. */
+const MAX_PEER_DISTANCE = 7;
+/** From this many dates on, those that are not aligned can also differ in their format. */
+const MIN_SCATTERED_COUNT = 4;
+const MIN_REMARK_WORD_COUNT = 5;
+
+export function isPeer(first: Cell, second: Cell): boolean {
+  return (
+    first !== second &&
+    getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE &&
+    (getAlignmentOffset(first, second) <= MAX_PEER_ALIGNMENT_OFFSET * first.textHeight ||
+      getVerticalGap(first, second) < 0)
+  );
+}
+
+/** Staggered cards and timelines are not aligned, but they print their dates in one form and size. */
+function hasSameForm(first: Cell, second: Cell): boolean {
+  const position = getTimingPosition(first);
+  return (
+    first !== second &&
+    position !== 'trailing' &&
+    position === getTimingPosition(second) &&
+    getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE
+  );
+}
+
+function hasPeer(cells: readonly Cell[], cell: Cell, cellIndex: number): boolean {
+  const lastIndex = Math.min(cells.length - 1, cellIndex + MAX_PEER_DISTANCE);
+  for (let index = Math.max(0, cellIndex - MAX_PEER_DISTANCE); index <= lastIndex; index++) {
+    const other = cells[index] as Cell;
+    if (isPeer(cell, other)) return true;
+    const hasSameRule = cell.fieldSpans[0]?.ruleId === other.fieldSpans[0]?.ruleId;
+    if ((hasSameRule || cells.length >= MIN_SCATTERED_COUNT) && hasSameForm(cell, other)) return true;
+  }
+  return false;
+}
+
+/** Removes a first or last line of running text from `cells` that otherwise have little text. */
+export function removeRemarks(cells: readonly Cell[]): readonly Cell[] {
+  const countWords = ({ phrases }: Cell): number => phrases.reduce((count, phrase) => count + phrase.wordCount, 0);
+  const remarks = [cells[0], cells[cells.length - 1]].filter(
+    (cell): cell is Cell =>
+      cell !== undefined &&
+      countWords(cell) >= MIN_REMARK_WORD_COUNT &&
+      cell.tokens[0]?.kind !== 'number' &&
+      cell.daySpans[0]?.startIndex !== 0,
+  );
+  const hasBareCells = remarks.length > 0 && cells.length > 2 && getRatio(cells, hasText) < 0.5;
+  return hasBareCells ? excludeCells(cells, remarks) : cells;
+}
+
+/** Keeps the cells that are set like another one. */
+export function selectParallelCells(allCells: readonly Cell[]): Cell[] {
+  const cells = removeRemarks(allCells);
+  return cells.filter(
+    (cell, index) =>
+      (cell.role === 'timing' && cell.phrases.length === 0) ||
+      hasPeer(cells, cell, index) ||
+      cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID,
+  );
+}
+
+/** Returns whether `cell` and one of the first `anchors` each have a time in their line, and are set alike. */
+export function isTimedPeer(cell: Cell, anchors: readonly Cell[]): boolean {
+  const position = getTimingPosition(cell);
+  return (
+    hasTime(cell) &&
+    anchors
+      .slice(0, MAX_PEER_DISTANCE)
+      .some((anchor) => hasTime(anchor) && isPeer(cell, anchor) && getTimingPosition(anchor) === position)
+  );
+}
