@@ -1,17 +1,20 @@
 import { isRequest, mayBeOneEvent } from './ambiguous-splits';
 import { createPlaceTitle } from './create-title';
 import { describeGroups, type Description } from './describe-groups';
-import { flagUnparsedTiming } from './flag-unparsed-timing';
+import { findRivalSpans, flagUnparsedTiming } from './flag-unparsed-timing';
 import { groupStatements, type StatementGroup } from './group-statements';
 import type { Statement } from './read-line';
 import { resolveReminder } from './resolve-reminder';
 import { assembleEvent } from '../assemble-event';
 import { flagField } from '../extracted-field';
+import { resolveAlternatives } from './resolve-alternatives';
+import type { Span } from '../grammar/span';
 import { CUES } from '../locales/en/sentence/line-cues';
 import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
 import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';
+import { findUnparsedTerms } from './unparsed-terms';
 
 export type TextOptions = Pick<ResolutionOptions, 'isPhoto' | 'earliestDay' | 'isDayFirst'>;
 
@@ -21,41 +24,55 @@ function isCalledRecurring({ statements }: StatementGroup): boolean {
   );
 }
 
+/** Returns the timing of the neighbor with which `groups[index]` may form one event, or `null` without one. */
+function findNeighborSpans(groups: readonly StatementGroup[], index: number, isPhoto = false): readonly Span[] | null {
+  if (index > 0 && mayBeOneEvent(groups[index - 1], groups[index], isPhoto))
+    return (groups[index - 1] as StatementGroup).timingSpans;
+  const isNextRival = index + 1 < groups.length && mayBeOneEvent(groups[index], groups[index + 1], isPhoto);
+  return isNextRival ? (groups[index + 1] as StatementGroup).timingSpans : null;
+}
+
+function createGroupEvents(
+  description: Description,
+  neighborSpans: readonly Span[] | null,
+  context: ExtractionContext,
+  { isPhoto, earliestDay, isDayFirst }: TextOptions,
+): ExtractedEvent[] {
+  const { group, locationName, address, notes, timingSpans } = description;
+  const title = description.title ?? (locationName && createPlaceTitle(locationName));
+  const options: ResolutionOptions = {
+    isPhoto,
+    earliestDay,
+    isDayFirst,
+    isRecurring: isCalledRecurring(group),
+    title: description.title?.content ?? title?.text,
+  };
+  const timings = resolveTimings(timingSpans, context, options);
+  const unparsed = findUnparsedTerms(group);
+  const rivalSpans = findRivalSpans(group, unparsed) ?? neighborSpans;
+  const isAmbiguous = rivalSpans !== null || (timings.length > 1 && isRequest(group));
+  return timings.map((timing) => {
+    const reminder = resolveReminder(group, timing, context);
+    const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
+    if (isAmbiguous) {
+      const code = timing.allDay ? 'multiple-dates' : 'multiple-times';
+      const alternatives = resolveAlternatives(timing, timingSpans, rivalSpans ?? [], context, options);
+      event.fields.start = flagField(event.fields.start, { code }, alternatives);
+    }
+    flagUnparsedTiming(event, group, unparsed);
+    return event;
+  });
+}
+
 export function createEvents(
   statements: readonly Statement[],
   context: ExtractionContext,
   options: TextOptions,
 ): ExtractedEvent[] {
   const groups = groupStatements(statements);
-  if (groups.length === 0) return [];
-  const events: ExtractedEvent[] = [];
   const descriptions = describeGroups(groups);
-  for (let index = 0; index < descriptions.length; index++) {
-    const description = descriptions[index] as Description;
-    const { group, locationName, address, notes, timingSpans } = description;
-    const title = description.title ?? (locationName && createPlaceTitle(locationName));
-
-    const timings = resolveTimings(timingSpans, context, {
-      isPhoto: options.isPhoto,
-      earliestDay: options.earliestDay,
-      isDayFirst: options.isDayFirst,
-      isRecurring: isCalledRecurring(group),
-      title: description.title?.content ?? title?.text,
-    });
-    const isSplitAmbiguous =
-      (timings.length > 1 && isRequest(group)) ||
-      (index > 0 && mayBeOneEvent(groups[index - 1], group, options.isPhoto)) ||
-      mayBeOneEvent(group, groups[index + 1], options.isPhoto);
-    for (const timing of timings) {
-      const reminder = resolveReminder(group, timing, context);
-      const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
-      if (isSplitAmbiguous)
-        event.fields.start = flagField(event.fields.start, {
-          code: timing.allDay ? 'multiple-dates' : 'multiple-times',
-        });
-      flagUnparsedTiming(event, group);
-      events.push(event);
-    }
-  }
-  return events;
+  if (groups.length === 1) return createGroupEvents(descriptions[0] as Description, null, context, options);
+  return descriptions.flatMap((description, index) =>
+    createGroupEvents(description, findNeighborSpans(groups, index, options.isPhoto), context, options),
+  );
 }

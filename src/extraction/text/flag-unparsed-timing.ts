@@ -1,5 +1,5 @@
 import type { StatementGroup } from './group-statements';
-import { findUnparsedTerms, type UnparsedTerms } from './unparsed-terms';
+import type { UnparsedTerms } from './unparsed-terms';
 import type { ReasonCode } from '../../domain/field-evidence';
 import { flagField } from '../extracted-field';
 import type { Span } from '../grammar/span';
@@ -27,13 +27,17 @@ function mayHaveMisreadReminder({ anchors, reminderSpans }: StatementGroup): boo
   );
 }
 
+/** Returns the day or time in `group` that competes with the event's, or `null` without one. */
+export function findRivalSpans(group: StatementGroup, { rejectedSpans }: UnparsedTerms): readonly Span[] | null {
+  if (rejectedSpans.length > 0) return rejectedSpans;
+  return mayHaveMisreadReminder(group) ? group.reminderSpans : group.travelSpans;
+}
+
 function findStartReason(
   { allDay }: ExtractedEvent,
   group: StatementGroup,
   unparsed: UnparsedTerms,
 ): ReasonCode | null {
-  if (unparsed.hasRejectedTiming || group.hasOtherTime || mayHaveMisreadReminder(group))
-    return allDay ? 'multiple-dates' : 'multiple-times';
   if (unparsed.hasTaskDay) return 'multiple-dates';
   if (unparsed.hasDay || unparsed.hasVagueDay) return 'date-approximate';
   if (!allDay) return unparsed.hasBoundingTime || mayBeNumberedName(group) ? 'time-approximate' : null;
@@ -46,9 +50,8 @@ function isEndAmbiguous({ allDay }: ExtractedEvent, unparsed: UnparsedTerms): bo
 }
 
 /** Flags the fields of `event` that other words of `group` may contradict: "at 25:00", "until spring break". */
-export function flagUnparsedTiming(event: ExtractedEvent, group: StatementGroup): void {
+export function flagUnparsedTiming(event: ExtractedEvent, group: StatementGroup, unparsed: UnparsedTerms): void {
   const { recurrence, fields } = event;
-  const unparsed = findUnparsedTerms(group);
   const code = findStartReason(event, group, unparsed);
   if (code) fields.start = flagField(fields.start, { code });
   if (recurrence && group.anchors.some(({ clause }) => SERIES_QUALIFIERS.occursIn(clause.terms))) {

@@ -18,8 +18,8 @@ export interface StatementGroup {
   reminderSpans: Span[];
   day: Span | undefined;
   time: Span | undefined;
-  /** Another statement has a time that may be the start or the end. */
-  hasOtherTime: boolean;
+  /** The timing of an arrival or a return, which may be what the speaker wants in the calendar. */
+  travelSpans: readonly Span[] | null;
 }
 
 /** One statement each for the day and the time. */
@@ -124,7 +124,7 @@ function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: State
     group.anchors.push(anchor);
     const { timingSpans } = anchor.clause;
     // A return with its own day and time may be an event of its own.
-    group.hasOtherTime ||= timingSpans.length > 1 && hasOnlyTitle(anchor, END_TITLES);
+    if (timingSpans.length > 1 && hasOnlyTitle(anchor, END_TITLES)) group.travelSpans = timingSpans;
     for (const span of timingSpans) group.timingSpans.push(convertToEnd(span, group));
     return true;
   }
@@ -141,7 +141,7 @@ function extendGroup(group: StatementGroup, anchor: Statement, nextAnchor: State
     hasOnlyTitle(anchor, TRAVEL_TITLES) &&
     !findSlotSpan(anchor.clause.timingSpans, 'day')
   ) {
-    group.hasOtherTime = true;
+    group.travelSpans = anchor.clause.timingSpans;
     return true;
   } else if (isCorrection(anchor) || repeatsEventNoun(group, anchor)) {
     const slots = anchor.clause.timingSpans.map(getTimingSlot);
@@ -165,7 +165,7 @@ function createGroup(anchor: Statement, previous: StatementGroup | undefined): S
     reminderSpans,
     day,
     time,
-    hasOtherTime: false,
+    travelSpans: null,
   };
 }
 

@@ -25,6 +25,7 @@ test.each([
   ['Set a reminder to alert me on Friday to buy twine', 'Buy twine'],
   ['Book the Alder room for a demo on Friday', 'Demo'],
   ['Make an appointment on Friday, hearing test', 'Hearing test'],
+  ["The concert's on Friday", 'Concert'],
   ['We fly to Lisbon on Friday', 'Fly to Lisbon'],
   ['Add a review on Friday, at 3, with Ines', 'Review with Ines'],
   ['Create an event named Monthly Review on Friday', 'Monthly Review'],
@@ -77,4 +78,16 @@ test.each([
   ['Vet on Monday and choir on Wednesday', undefined],
 ])('both events of "%s" have the reason %s', (text, code) => {
   expect(extractAllEvents(text).map(({ fields }) => fields.start.reason?.code)).toEqual([code, code]);
+});
+
+test.each([
+  ['Remind me on Monday to book seats for Wednesday', '2027-01-11', '2027-01-13'],
+  ['Vet on Monday at 2, arrive by 1:45', '2027-01-11T14:00', '2027-01-11T13:45'],
+  ['Remind me tomorrow at 3 about the call at 4', '2027-01-08T16:00', '2027-01-08T15:00'],
+  ['The roofer comes on Tuesday so I need to move the car on Monday', '2027-01-12', '2027-01-11'],
+])('"%s" starts at %s and offers %s', (text, start, otherStart) => {
+  expect(extractAllEvents(text)[0]).toMatchObject({
+    start,
+    fields: { start: { alternatives: [{ start: otherStart }] } },
+  });
 });

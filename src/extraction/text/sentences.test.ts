@@ -102,6 +102,7 @@ test.each([
   ['Add a party on Friday. The party is on Friday at 8.', ['Party 2027-01-08T20:00']],
   ['Soccer at 10 and piano at 2 on Saturday', ['Soccer 2027-01-09T10:00', 'Piano 2027-01-09T14:00']],
   ['Review got moved from Monday at 2 to Tuesday at 4', ['Review 2027-01-12T16:00']],
+  ['Monday vet at 3 Tuesday choir at 5', ['Vet 2027-01-11T15:00', 'Choir 2027-01-12T17:00']],
   ['Monday vet, Tuesday choir', ['Vet 2027-01-11', 'Choir 2027-01-12']],
   ['Matinee at 2pm and at 5pm on Sunday', ['Matinee 2027-01-10T14:00', 'Matinee 2027-01-10T17:00']],
   [
@@ -196,6 +197,9 @@ test.each([
   ['Set a reminder tomorrow at 9, my lesson is at 11', 'start', 'multiple-times'],
   ['Review on Friday from 2pm until dinner', 'end', 'end-ambiguous'],
   ['Review tomorrow at 2pm for 45', 'end', 'end-ambiguous'],
+  ['Review tomorrow at 2pm for 30 mints', 'end', 'end-ambiguous'],
+  ['Review tomorrow from 2 too 4', 'end', 'end-ambiguous'],
+  ['Review March of 2028 on the 5th', 'start', 'date-approximate'],
   ['Overnight shift on Friday at 10pm', 'end', 'end-ambiguous'],
   ['Two week trip starting June 1', 'end', 'end-ambiguous'],
   ['Remind me at 5pm to pack for tomorrow', 'start', 'multiple-dates'],

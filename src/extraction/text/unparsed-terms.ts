@@ -16,6 +16,7 @@ import {
   DAY_FRAGMENT,
   TASK_LINKS,
   TASK_REQUESTS,
+  UNIT_FRAGMENT,
   VAGUE_DAYS,
   VAGUE_ENDS,
   VAGUE_TIMES,
@@ -23,8 +24,8 @@ import {
 
 /** The kinds of temporal term in a group that its timing does not account for. */
 export interface UnparsedTerms {
-  /** A day or time that lost to another one and stayed in the title: "remind me Monday to book for Friday". */
-  hasRejectedTiming: boolean;
+  /** The days and times that lost to others and stayed in the title: "remind me Monday to book for Friday". */
+  rejectedSpans: Span[];
   /** A later day that may belong to the task: "remind me at 5 to pack for tomorrow". */
   hasTaskDay: boolean;
   /** A time that only bounds the start, or an offset from it: "before my 3 pm class", "2 hours after the call". */
@@ -69,7 +70,7 @@ function leadsTask(terms: readonly Term[], index: number): boolean {
 
 function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: number, span: Span): void {
   const { token, isTiming } = terms[index] as Term;
-  if (!isTiming) unparsed.hasRejectedTiming ||= isTemporalSpan(span) && !isWeekdayInName(terms, index);
+  if (!isTiming && isTemporalSpan(span) && !isWeekdayInName(terms, index)) unparsed.rejectedSpans.push(span);
   if (span.kind === 'date') {
     unparsed.hasTaskDay ||= followsReminderTime(terms, index) || datesTaskObject(terms, index);
   } else if (span.kind === 'time') {
@@ -97,7 +98,18 @@ function addTemporalWord(unparsed: UnparsedTerms, terms: readonly Term[], index:
   const isMinuteUnit = getTokenValue(token, 'unit')?.unit === 'minute' && token.text.length > 'hr'.length;
   unparsed.hasDayCount ||= nextUnit === 'day' || nextUnit === 'night' || nextUnit === 'week';
   unparsed.hasEnd ||= isMinuteUnit && index > 0 && !isNameTerm(terms[index - 1]);
+  // A misspelled unit: "for 30 mints".
+  unparsed.hasEnd ||= isNumber && previousWord === 'for' && UNIT_FRAGMENT.test(getTermText(terms, index + 1));
   if (isNameTerm(terms[index + 1])) return;
+  // A misspelled separator: "from 2 too 4".
+  unparsed.hasEnd ||=
+    index > 1 &&
+    terms[index - 2]?.span?.kind === 'time' &&
+    terms[index - 2]?.token.text === 'from' &&
+    hasCategory(token, 'clock');
+  unparsed.hasVagueDay ||=
+    hasCategory(token, 'year') &&
+    (previousWord === 'in' || (index > 1 && hasCategory(terms[index - 2]?.token, 'month')));
   unparsed.hasEnd ||= isNumber && previousWord === 'for' && !COUNT_CUES.has(getTermText(terms, index - 2));
   unparsed.hasTime ||=
     hasCategory(token, 'clock') ||
@@ -126,8 +138,8 @@ function addVaguePhrases(unparsed: UnparsedTerms, terms: readonly Term[]): void 
 }
 
 export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTerms {
-  const unparsed = {
-    hasRejectedTiming: false,
+  const unparsed: UnparsedTerms = {
+    rejectedSpans: [],
     hasTaskDay: false,
     hasBoundingTime: false,
     hasTime: false,

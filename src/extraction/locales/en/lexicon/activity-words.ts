@@ -21,7 +21,7 @@ const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
   ],
   [
     definePhrases(
-      '(meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch|coffee)',
+      '(meeting|appointment|appt|dentist|doctor|dr|vet|interview|exam|school|checkup|office|conference|delivery|inspection|surgery|lunch|coffee|test|scan|physio|hearing)',
     ),
     'midday',
   ],

@@ -36,10 +36,21 @@ const NON_CODE_WORDS = 'mr mt mth mow mot moth mor wer tusa mosa tsa wsu fsu msu
 
 const RELATIVE_DAYS: [words: string, dayOffset: number][] = [
   ['yesterday', -1],
-  ['today tonight tonite tdy toady', 0],
-  ['tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tomorro tomarrow tommarow tomarow', 1],
+  ['today tonight tonite tdy toady todya tody', 0],
+  [
+    'tmrw tmr tmw tmrow tomo tomoz tomorow tommorow tommorrow tomoro tommoro tommorro tomorro tomorrows tomarrow tommarow tomarow',
+    1,
+  ],
 ];
-const IRREGULAR_MISSPELLINGS: Record<string, string> = { wednesday: 'wensday wendsday wendsay', saturday: 'saterday' };
+const IRREGULAR_MISSPELLINGS: Record<string, string> = {
+  wednesday: 'wensday wendsday wendsay',
+  saturday: 'saterday satarday',
+  january: 'janurary janruary',
+  february: 'feburay febraury',
+  march: 'marh mrach',
+  april: 'apirl aprill',
+  july: 'jully',
+};
 
 /** Returns `word` and its variants with one typing error. */
 function listSpellings(word: string): string {

@@ -13,6 +13,9 @@ const IRREGULAR_MISSPELLINGS: Record<string, string> = {
   schedule: 'schedual scedual schedul shcedual sechdule',
   create: 'creat craete cretae ceate',
   please: 'pleas plese plase pleae pelase plesae',
+  until: 'unitl untl untli',
+  hours: 'hous huors housr',
+  minutes: 'minits',
   every: 'evey evry eveyr',
   event: 'evnet evnt',
 };

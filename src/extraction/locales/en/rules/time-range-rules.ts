@@ -64,7 +64,7 @@ export const createTimeRangeRules = (): Rule[] => [
   defineRule({
     id: 'between-times',
     category: 'timeRange',
-    pattern: 'between <clock> and|& <clock>',
+    pattern: 'between|from <clock> and|& <clock>',
     createValue: createRange,
     isApplicable: isNotCount,
     examples: ['between 1 and 3'],

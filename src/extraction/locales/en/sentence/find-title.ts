@@ -4,7 +4,7 @@ import { datesTaskObject, isWeekdayInName } from './select-timing';
 import { selectTitleTerms, type TitleTerms } from './select-title-terms';
 import { TIMING_PARTICIPLES, TIMING_PREPOSITIONS, TITLE_CONTINUATIONS } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS, REMINDER_REFUSALS } from './vocabulary/command-phrases';
-import { PARTICLE_VERBS, PLACEMENT_PHRASES, SEPARABLE_VERBS } from './vocabulary/location-words';
+import { PARTICLE_VERBS, PLACEMENT_PHRASES, PRACTITIONERS, SEPARABLE_VERBS } from './vocabulary/location-words';
 import type { Span } from '../../../grammar/span';
 import { getPreviousWord, getTermText, isFunctionWord, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
@@ -36,6 +36,9 @@ function endsWithPreposition(words: readonly Term[], next: Term): boolean {
       return !endsWithParticle(words, text);
     case 'on':
       return takesPreposition(next) || !endsWithParticle(words, text);
+    case "'s":
+      // "The meeting's at 3".
+      return isEventNoun(getTermText(words, index - 1)) && !PRACTITIONERS.has(getTermText(words, index - 1));
     case 'this':
       return takesPreposition(next);
     case 'a':

@@ -52,6 +52,7 @@ function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surrou
   if (WEAK_CORRECTION_CUES.findEnd(tokens, startIndex - 2) === startIndex) return true;
   if (hasTimeForm(span, tokens)) return hasDay || previousWord === 'for' || endIndex - startIndex === tokens.length;
   if (span.kind === 'time' && span.value.hour > 12) return false;
+  if (previousWord === 'about' && hasDay && tokens[endIndex]?.kind !== 'word') return true;
   if (previousWord !== 'for') return followsTiming || precedesTiming;
   return !tokens.slice(Math.max(0, startIndex - MAX_CUE_DISTANCE), startIndex).some(({ text }) => COUNT_CUES.has(text));
 }
@@ -109,6 +110,13 @@ export function isConfirmed(span: Span, surroundings: Surroundings): boolean {
       return isDuration(span, surroundings);
     case 'date':
       return isDate(span, surroundings);
+    case 'period':
+      return (
+        span.value.unit === 'year' &&
+        surroundings.hasDate &&
+        getTokenText(surroundings.tokens, span.endIndex) === 'on' &&
+        getTokenText(surroundings.tokens, span.startIndex - 1) === 'in'
+      );
     case 'dateRange':
       return !surroundings.hasDay;
     case 'recurrence':

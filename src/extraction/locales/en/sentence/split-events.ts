@@ -42,6 +42,7 @@ function findBoundary(
   hasLeadingTitle: boolean,
 ): number {
   if (current.day === null && current.time === null) return -1;
+  if (next.opensItem && next.startIndex === current.endIndex) return next.startIndex;
   const repeatsTime = current.time !== null && next.time !== null;
   const repeatsDay = current.day !== null && next.day !== null && areCompetingDays(current.day, next.day);
   const conjunctionIndex = findConjunction(terms, current.endIndex, next.startIndex);

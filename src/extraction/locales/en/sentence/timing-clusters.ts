@@ -1,6 +1,6 @@
 import { TIMING_PREPOSITIONS } from './vocabulary/clause-phrases';
 import type { Span } from '../../../grammar/span';
-import { getTermText, type Term } from '../../../grammar/terms';
+import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { isPartialDate } from '../../../resolution/timing-parts';
 
 /** Adjacent day and time terms, from `startIndex` up to `endIndex`: "on Friday at 3". */
@@ -9,6 +9,8 @@ export interface TimingCluster {
   endIndex: number;
   day: Span | null;
   time: Span | null;
+  /** The day opens the next item of a list whose days come first: "Monday vet at 9 | Tuesday choir at 4". */
+  opensItem: boolean;
 }
 
 /** An event has one span per slot. A second one announces another event, or belongs to the title. */
@@ -53,6 +55,17 @@ export function isAdjacent(terms: readonly Term[], startIndex: number, endIndex:
   return true;
 }
 
+function opensListItem(terms: readonly Term[], index: number, clusters: readonly TimingCluster[]): boolean {
+  const [dayCluster, timeCluster] = clusters.slice(-2);
+  if (!dayCluster?.day || dayCluster.time || !timeCluster?.time || timeCluster.day || timeCluster.endIndex < index)
+    return false;
+  return (
+    (dayCluster.startIndex === 0 || dayCluster.opensItem) &&
+    dayCluster.day.ruleId === terms[index]?.span?.ruleId &&
+    isNameTerm(terms[index + 1])
+  );
+}
+
 export function listTimingClusters(terms: readonly Term[]): TimingCluster[] {
   const clusters: TimingCluster[] = [];
   let cluster: TimingCluster | undefined;
@@ -63,8 +76,9 @@ export function listTimingClusters(terms: readonly Term[]): TimingCluster[] {
     const isComplete =
       slot !== null &&
       Boolean(cluster?.day && cluster.time && (slot === 'time' || areCompetingDays(cluster.day, span)));
-    if (cluster === undefined || isComplete || !isAdjacent(terms, cluster.endIndex, index)) {
-      cluster = { startIndex: index, endIndex: index, day: null, time: null };
+    const opensItem = slot === 'day' && opensListItem(terms, index, clusters);
+    if (cluster === undefined || isComplete || opensItem || !isAdjacent(terms, cluster.endIndex, index)) {
+      cluster = { startIndex: index, endIndex: index, day: null, time: null, opensItem };
       clusters.push(cluster);
     }
     cluster.endIndex = index + 1;

@@ -25,6 +25,9 @@ export const SEPARABLE_VERBS = {
   on: defineWords('turn switch log try sign'),
 };
 
+/** Event nouns whose possessive names a place: "the dentist's". */
+export const PRACTITIONERS = defineWords('dentist doctor vet physio');
+
 /** Objects of "at" or "in" that are no place. */
 export const NON_PLACE_WORDS =
   defineWords(`least all once which latest earliest some same any time times lunch dinner breakfast bedtime sunset sunrise dawn

@@ -3,7 +3,7 @@ import { definePhrases } from '../../../../grammar/phrase-set';
 export const FILLERS = definePhrases(
   ',? um|umm|ummm|uh|uhh|uhm|erm|hmm|hm|hmmm|mmm|ah|ahh|eh ,? (right|well|like)? ,?',
   '(, like ,|, er ,|, well ,|, basically ,|basically)',
-  ',? (you know|i think|i guess|i believe|i suppose|or so|or something|if possible|probably|sometime) ,?',
+  ',? (you know|i think|i guess|i believe|i suppose|or so|or something|or whatever|if possible|probably|sometime) ,?',
 );
 
 /** Phrases that retract what precedes them, whatever follows. */

@@ -37,7 +37,7 @@ export const END_TITLES = definePhrases(
 /** Verbs that state the end of an event when their counterpart states its start. */
 export const PAIRED_VERBS: [start: PhraseSet, end: PhraseSet][] = [
   [
-    definePhrases('(check in|check - in|checkin|checking in)'),
+    definePhrases('(check in|check - in|checkin|checking in|check into|checking into)'),
     definePhrases(`${SUBJECT} (check out|check - out|checkout|checking out)`),
   ],
   [definePhrases('open|opens|opening'), definePhrases(`${SUBJECT} close|closes|closing`)],
@@ -63,3 +63,6 @@ export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|du
 
 /** A misspelled weekday or "tomorrow". */
 export const DAY_FRAGMENT = /^(?:(?!birth|holi|pay)[a-z]*(?:day|morrow)|to?m+o?r+o?w)$/;
+
+/** The start of a misspelled "minutes" or "hours". */
+export const UNIT_FRAGMENT = /^(?:min|mn|ho[ur]|hr)/;
