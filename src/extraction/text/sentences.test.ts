@@ -52,6 +52,7 @@ test.each([
   ['Practice Friday 5pm, Alder Field', 'Practice', 'Alder Field', null],
   ['Recital on Friday. It is at Alder Hall, 12 Oak Street.', 'Recital', 'Alder Hall', '12 Oak Street'],
   ['Viewing at 10 Oak Street at 10', 'Viewing', null, '10 Oak Street'],
+  ['Tour on Friday at 10 Oak St., Any City, ST 12345', 'Tour', null, '10 Oak St., Any City, ST 12345'],
   ['Women in Tech meetup on Friday', 'Women in Tech meetup', null, null],
   ["I'll be at the robotics conference on Friday", 'Robotics conference', null, null],
 ])('"%s" separates the title from the location', (text, title, locationName, address) => {

@@ -7,6 +7,7 @@ type AddressSpan = SpanOf<'address'>;
 
 const COMPASS_POINTS = defineWords('n s e w ne nw se sw north south east west');
 const MAX_TOWN_WORD_COUNT = 3;
+const MAX_REGION_CODE_TOKEN_COUNT = 5;
 /** Tokens allowed between a street and its postcode, for a unit, district and town. */
 const MAX_LOCALITY_TOKEN_COUNT = 9;
 
@@ -54,6 +55,17 @@ function findTownEnd(tokens: readonly Token[], index: number, maxIndex: number):
   return isTown && (townEnd === maxIndex || !hasCategory(tokens[townEnd], 'name')) ? townEnd : index;
 }
 
+/** Returns the index after a postcode at `index` or behind an unlisted region code ("D.C. 20500"), or `index`. */
+function findPostcodeEnd(tokens: readonly Token[], index: number, maxIndex: number): number {
+  const endIndex = Math.min(maxIndex, index + MAX_REGION_CODE_TOKEN_COUNT + 1);
+  for (let postcodeIndex = index; postcodeIndex < endIndex; postcodeIndex++) {
+    const { text, isCapitalized } = tokens[postcodeIndex] as Token;
+    if (/^\d{5,6}$/.test(text)) return postcodeIndex + 1;
+    if (text !== ',' && text !== '.' && !(isCapitalized && text.length <= 2)) break;
+  }
+  return index;
+}
+
 /** Extends `address` in place over the unit, town and postcode that follow it. `spanIndex` is the next span's index. */
 function extendStreet(tokens: readonly Token[], spans: readonly Span[], spanIndex: number, address: AddressSpan): void {
   const nextWord = getTokenText(tokens, address.endIndex);
@@ -84,8 +96,9 @@ function extendStreet(tokens: readonly Token[], spans: readonly Span[], spanInde
     }
   }
   address.endIndex = findTownEnd(tokens, address.endIndex, maxIndex);
-  if (address.endIndex < maxIndex && /^\d{5,6}$/.test(getTokenText(tokens, address.endIndex))) {
-    address.endIndex++;
+  const postcodeEnd = findPostcodeEnd(tokens, address.endIndex, maxIndex);
+  if (postcodeEnd > address.endIndex) {
+    address.endIndex = postcodeEnd;
     address.value = { hasStreet: true, hasPostcode: true };
   }
 }

@@ -159,7 +159,7 @@ export const createClockRules = (): Rule[] => [
   defineRule({
     id: 'half-past',
     category: 'clock',
-    pattern: 'half (past|- past)? <clock>',
+    pattern: 'half (past|- past|after)? <clock>',
     createValue: (clock) => addMinutes(clock, 30),
     examples: ['half past two', 'half seven'],
   }),

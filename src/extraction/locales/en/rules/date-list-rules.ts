@@ -2,7 +2,13 @@ import { continuesWithDay, hasMonth, startsTimeRange } from './date-sequence-che
 import { isNotBeforeName, LIST_SEPARATOR } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
-import { type CalendarDate, createCalendarDate, createDayOffset, type DateExpression } from '../../../grammar/values';
+import {
+  createCalendarDate,
+  createDayOffset,
+  type CalendarDate,
+  type DateExpression,
+  type DateRange,
+} from '../../../grammar/values';
 
 /** The tokenizer reads the "5/6" of "March 5/6" as a month and a day. */
 function listConsecutiveDays(month: number, { month: firstDay, day, year }: CalendarDate): DateExpression[] | null {
@@ -18,9 +24,16 @@ function appendDay(dates: DateExpression[], day: number): DateExpression[] | nul
 }
 
 const MAX_RUN_DAY_COUNT = 6;
+const MAX_WEEKEND_DAY_COUNT = 3;
 
 function listRun(month: number | null, firstDay: number, lastDay: number): CalendarDate[] {
   return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => createCalendarDate(month, firstDay + index));
+}
+
+/** Returns the days of a yearless range within one month, or none for any other range. */
+function listRangeDays({ first, last }: DateRange): CalendarDate[] {
+  const isInOneMonth = hasMonth(first) && last.type === 'calendar' && last.month === null && last.year === null;
+  return isInOneMonth ? listRun(first.month, first.day, last.day) : [];
 }
 
 /** Appends a run of days that repeats part of `dates` a week later. Other numbers are hours. */
@@ -94,12 +107,22 @@ export const createDateListRules = (): Rule[] => [
     id: 'range-and-run',
     category: 'dateList',
     pattern: `<dateRange> ${LIST_SEPARATOR} <day> - <day>`,
-    createValue: ({ first, last }, firstDay, lastDay) =>
-      hasMonth(first) && last.type === 'calendar' && last.month === null && last.year === null
-        ? appendRun(listRun(first.month, first.day, last.day), firstDay, lastDay)
-        : null,
+    createValue: (range, firstDay, lastDay) => appendRun(listRangeDays(range), firstDay, lastDay),
     examples: ['March 5-7 & 12-14'],
     counterexamples: ['March 5-7, 9-11'],
+  }),
+  defineRule({
+    id: 'two-runs',
+    category: 'dateList',
+    pattern: `<dateRange> ${LIST_SEPARATOR} <dateRange>`,
+    createValue: (first, second) => {
+      const [firstRun, secondRun] = [listRangeDays(first), listRangeDays(second)];
+      return [firstRun, secondRun].every(({ length }) => length > 0 && length <= MAX_WEEKEND_DAY_COUNT)
+        ? [...firstRun, ...secondRun]
+        : null;
+    },
+    examples: ['Feb 27-28 & March 6-7'],
+    counterexamples: ['June 7-11 and July 5-9'],
   }),
   defineRule({
     id: 'list-and-run',

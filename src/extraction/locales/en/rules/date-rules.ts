@@ -7,6 +7,7 @@ import { getToken, getTokenText, hasCategory, type Token } from '../../../gramma
 import { createCalendarDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
+const FIELD_SEPARATORS = [',', '•'];
 const AUXILIARY_FOLLOWERS = defineWords('be have not do');
 
 /** Rejects the verb in "all 3 may come". */
@@ -19,7 +20,7 @@ const isMonthNoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
 
 /** Returns whether an hour rather than a day follows the month: "1 March, 2", "1 March 10-4", "on 1 March 2-4". */
 function precedesHour(tokens: readonly Token[], monthIndex: number): boolean {
-  if (getTokenText(tokens, monthIndex + 1) === ',') return true;
+  if (FIELD_SEPARATORS.includes(getTokenText(tokens, monthIndex + 1))) return true;
   if (!startsTimeRange(tokens, monthIndex + 2)) return false;
   const isDescending = Number(getTokenText(tokens, monthIndex + 3)) < Number(getTokenText(tokens, monthIndex + 1));
   return isDescending || getTokenText(tokens, monthIndex - 2) === 'on';
@@ -42,10 +43,10 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'month-day',
     category: 'date',
-    pattern: '<month> (the|-|/|.|,)? <day>',
+    pattern: '<month> (the|-|/|.|,|•)? <day>',
     createValue: (month, day) => createCalendarDate(month, day),
     isApplicable: isMonthWithoutDay,
-    examples: ['March 13', 'Sept. 3rd', 'March13th', 'june the twenty first', 'Nov/4', '0ct 1Oth'],
+    examples: ['March 13', 'Sept. 3rd', 'March13th', 'june the twenty first', 'Nov/4', 'MAR | 13', '0ct 1Oth'],
     counterexamples: [
       'March 32',
       'we may go',
@@ -59,13 +60,13 @@ export const createDateRules = (): Rule[] => [
   defineRule({
     id: 'day-month',
     category: 'date',
-    pattern: 'the? <day> (of|day of|-|/|.|,|th|st|nd|rd|th of|st of|nd of|rd of|"|t|h|tb|°)? <month>',
+    pattern: 'the? <day> (of|day of|-|/|.|,|•|th|st|nd|rd|th of|st of|nd of|rd of|"|t|h|tb|°)? <month>',
     createValue: (day, month) => createCalendarDate(month, day),
     isApplicable: (tokens, startIndex, endIndex) =>
       isMonthNoun(tokens, startIndex, endIndex) &&
       !isItemNumberBeforeMonth(tokens, startIndex, endIndex) &&
-      (getTokenText(tokens, endIndex - 2) !== ',' || !hasCategory(tokens[endIndex], 'day')),
-    examples: ['the 3 rd of June', '13 March', 'the third of may', '4-Nov'],
+      (!FIELD_SEPARATORS.includes(getTokenText(tokens, endIndex - 2)) || !hasCategory(tokens[endIndex], 'day')),
+    examples: ['the 3 rd of June', '13 March', 'the third of may', '4-Nov', '13 • March'],
     counterexamples: ['all 3 may come', 'the first may be late', 'week 2, June 5', 'Day 1 - March 5'],
   }),
   defineRule({

@@ -23,6 +23,20 @@ const isNotFraction: MatchPredicate = (tokens, startIndex, endIndex) => {
   return !isBetweenWords && !FRACTION_FOLLOWERS.has(getTokenText(tokens, endIndex));
 };
 
+const FIRST_OPENING_HOUR = 5;
+
+/** A dotted number is a date when its minutes would not be round, or when a time with AM or PM follows it. */
+const isNotDottedTime: MatchPredicate = (tokens, _startIndex, endIndex) => {
+  const nextWord = getTokenText(tokens, endIndex);
+  if (hasCategory(tokens[endIndex], 'meridiem') || ['-', 'to', 'until'].includes(nextWord)) return false;
+  const clockIndex = ['•', 'at', '@', '/'].includes(nextWord) ? endIndex + 1 : endIndex;
+  const precedesTime = hasCategory(tokens[clockIndex], 'clock') && hasCategory(tokens[clockIndex + 1], 'meridiem');
+  return (
+    (precedesTime && !getTokenText(tokens, clockIndex).includes('.')) ||
+    !/\.\d[05]$/.test(getTokenText(tokens, endIndex - 1))
+  );
+};
+
 export const createNumericDateRules = (): Rule[] => [
   defineRule({
     id: 'numeric-date',
@@ -65,6 +79,27 @@ export const createNumericDateRules = (): Rule[] => [
     createValue: keepValue,
     examples: ['on 14.3'],
     counterexamples: ['version 14.3'],
+  }),
+  defineRule({
+    id: 'weekday-dotted-date',
+    category: 'date',
+    pattern: '<weekday> ,|•? <dottedDate>',
+    createValue: (weekday, date) => ({ ...date, weekday }),
+    isApplicable: isNotDottedTime,
+    examples: ['Sat 13.03', '{Fri 03.15} | 9pm'],
+    counterexamples: ['Sat 10.30', 'Sat 9.12 am', 'Mon 9.12 - 10.02'],
+  }),
+  defineRule({
+    id: 'weekday-dashed-date',
+    category: 'date',
+    pattern: '<weekday> ,? <digits> - <digits>',
+    createValue: (weekday, month, day) => {
+      const date = day > (month < FIRST_OPENING_HOUR ? 12 : 24) ? createNumericDate(month, day, null) : null;
+      return date && { ...date, weekday };
+    },
+    isApplicable: (tokens, _startIndex, endIndex) => !hasCategory(tokens[endIndex], 'meridiem'),
+    examples: ['Saturday 3-13'],
+    counterexamples: ['Saturday 9-17', 'Saturday 2-4'],
   }),
   defineRule({
     id: 'dashed-date',

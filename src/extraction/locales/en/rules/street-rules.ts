@@ -1,4 +1,4 @@
-import { returnTrue } from './pattern-parts';
+import { isNotBeforeName, returnTrue } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory, isAttached } from '../../../grammar/token';
 import type { Address } from '../../../grammar/values';
@@ -32,6 +32,9 @@ const isStreetAddress: MatchPredicate = (tokens, startIndex, endIndex) => {
   );
 };
 
+const startsField: MatchPredicate = (tokens, startIndex) =>
+  ['', ',', '•', 'at'].includes(getTokenText(tokens, startIndex - 1)) && !hasCategory(tokens[startIndex], 'year');
+
 const hasCompassAbbreviation: MatchPredicate = (tokens, startIndex) => {
   const compassPoint = tokens[startIndex + 1];
   return compassPoint?.isCapitalized === true && compassPoint.end - compassPoint.start === 'N.'.length;
@@ -64,6 +67,52 @@ export const createStreetRules = (): Rule[] => [
     pattern: '<digits> <name>? <ordinal> <streetSuffix>',
     createValue: () => STREET,
     examples: ['350 Fifth Avenue', '18 W. 103rd St'],
+  }),
+  defineRule({
+    id: 'possessive-street-address',
+    category: 'address',
+    pattern: "<digits> <name> <name>? 's <streetSuffix>",
+    createValue: () => STREET,
+    isApplicable: isStreetAddress,
+    examples: ["100 St. Mary's Road"],
+  }),
+  defineRule({
+    id: 'lettered-street-address',
+    category: 'address',
+    pattern: '<digits> a <name> <name>? <streetSuffix>',
+    createValue: () => STREET,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      isAttached(tokens, startIndex + 1) && isStreetAddress(tokens, startIndex, endIndex),
+    examples: ['12A High Street'],
+    counterexamples: ['at 12 a short walk'],
+  }),
+  defineRule({
+    id: 'month-street-address',
+    category: 'address',
+    pattern: '<digits> <month> street|avenue|ave|road|rd|lane',
+    createValue: () => STREET,
+    isApplicable: isNotBeforeName,
+    examples: ['20 May Street'],
+    counterexamples: ['20 May Street Fair'],
+  }),
+  defineRule({
+    id: 'definite-street-address',
+    category: 'address',
+    pattern: '<digits> the broadway|green|avenue|crescent|parade|square|esplanade|strand|close',
+    createValue: () => STREET,
+    isApplicable: startsField,
+    examples: ['14 The Green'],
+    counterexamples: ['May 14 The Green'],
+  }),
+  defineRule({
+    id: 'prefixed-street-address',
+    category: 'address',
+    pattern: '<digits> (avenue|avenue of the|rue|calle|camino|paseo|avenida) <name>',
+    createValue: () => STREET,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      tokens[endIndex - 1]?.isCapitalized === true && startsField(tokens, startIndex, endIndex),
+    examples: ['300 Avenue B', '7800 Camino Real'],
+    counterexamples: ['May 3 Avenue Q'],
   }),
   defineRule({
     id: 'street-address-with-comma',
@@ -110,7 +159,8 @@ export const createStreetRules = (): Rule[] => [
   defineRule({
     id: 'highway-address',
     category: 'address',
-    pattern: '<digits> (us|state|county|n|s|e|w)? highway|hwy|route|rte <digits>',
+    pattern:
+      '<digits> (us|state|county|n|s|e|w)? (highway|hwy|route|rte|county road|county rd|state road|us -) <digits>',
     createValue: () => STREET,
     examples: ['4800 State Route 9'],
   }),

@@ -89,6 +89,15 @@ export const createTimeRules = (): Rule[] => [
     examples: ['Doors 7', 'doors open at 6:30pm'],
   }),
   defineRule({
+    id: 'time-doors',
+    category: 'doorsTime',
+    pattern: '<clock> doors',
+    createValue: (clock) => (clock.isBare ? null : clock),
+    isApplicable: (tokens, _startIndex, endIndex) => [',', '•', '/'].includes(getTokenText(tokens, endIndex)),
+    examples: ['{7pm doors}, 8pm show'],
+    counterexamples: ['Show 8pm Doors 7pm'],
+  }),
+  defineRule({
     id: 'arrival-for-start',
     category: 'time',
     pattern: 'at? <clock> for <clock>',

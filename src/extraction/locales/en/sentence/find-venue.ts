@@ -114,11 +114,8 @@ function findBareVenue(lineText: string, terms: readonly Term[], addressIndex: n
   if (addressIndex >= 0) return { startIndex: nameIndex, nameIndex, endIndex, feature: 'before-address' };
 
   const name = terms.slice(nameIndex, endIndex);
-  const maxLowercaseLength = terms[nameIndex - 1]?.isTiming
-    ? isPlaceTerm(terms[endIndex - 1] as Term)
-      ? MAX_UNKNOWN_NAME_LENGTH
-      : 1
-    : MAX_LOWERCASE_NAME_LENGTH;
+  const maxUnseparatedLength = isPlaceTerm(terms[endIndex - 1] as Term) ? MAX_UNKNOWN_NAME_LENGTH : 1;
+  const maxLowercaseLength = terms[nameIndex - 1]?.isTiming ? maxUnseparatedLength : MAX_LOWERCASE_NAME_LENGTH;
   const isName =
     (name.length <= maxLowercaseLength && !name.slice(1).some(isFunctionWord)) || name[0]?.token.isCapitalized === true;
   const isPlace =
