@@ -47,6 +47,11 @@ test.each([
   ['Thursda Septembcr 4', 'thursday september 4'],
   ['WEONESDAY', 'wednesday'],
   ['Frida and Marc', 'frida and marc'],
+  ['s.30am - 4:Is pm', '5.30 am - 4:15 pm'],
+  ['10.4sam', '10.45 am'],
+  ['2s April, July 1g, SEPT ISTH', '25 april , july 19 , sept 15th'],
+  ['Under 5s March 1s', 'under 5 s march 1 s'],
+  ['11 AMYoga', '11 am yoga'],
   ['9.1510.30', '9.15 10.30'],
   ['SEPT.5/7PM', 'sept 5 / 7 pm'],
 ])('the OCR text "%s" is repaired to "%s"', (text, expected) => {

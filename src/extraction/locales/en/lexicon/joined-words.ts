@@ -10,6 +10,8 @@ const TRAILING_WORD = new RegExp(`${WEEKDAY_FORM}s?(?:${MONTH_FORM}|at|from|the)
 const TRAILING_WORD_AFTER_DIGIT = /(?:street|st|avenue|ave|road|rd|blvd|lane|drive)$/;
 const TRAILING_WORD_BEFORE_DIGIT =
   /(?:january|february|march|april|june|july|august|september|october|november|december|from|until)$/;
+/** Case separates "11 AMYoga" from "11 Amber Road". */
+const LEADING_MERIDIEM = /^(?:[AP]M[A-Z][a-z]|[ap]m[A-Z])/;
 const MAX_JOINED_LENGTH = 60;
 const CASE_CHANGE = /[a-z][A-Z]/;
 
@@ -41,6 +43,7 @@ function isDigitAt(line: string, offset: number): boolean {
 export function findFirstWordLength(word: string, line: string, start: number): number {
   if (word.length < 4 || word.length > MAX_JOINED_LENGTH) return word.length;
   const end = start + word.length;
+  if (word[1] === 'm' && isDigitAt(line, start - 2) && LEADING_MERIDIEM.test(line.slice(start, end))) return 2;
   const followsDigit = isDigitAt(line, start - 1);
   const precedesDigit = isDigitAt(line, end) || isDigitAt(line, end + 1);
   if (!(followsDigit || precedesDigit || (word.length > 7 && word.includes('day')))) return word.length;

@@ -83,6 +83,21 @@ function createRepairGroups(): RepairGroup[] {
       ],
     },
     {
+      hint: /\d[sg](?:[ap]m|th|\b)|[:.][il]s|\bs[:.]\d|\b[il]sth\b/,
+      repairs: [
+        // Old-style figures: "4:Is pm", "10.4sam", "s.30am"
+        [/(?<=\b\d\d?[:.])[0-5il]s(?= ?[ap]\.?m\b| ?-|$)|(?<![\w'])s(?=[:.][0-5][05] ?[ap]\.?m\b)/g, restoreDigits],
+        // "2s April", "July 1g", "SEPT ISTH"
+        [
+          new RegExp(
+            `\\b(?:2s|[12]g)(?= ${MONTH_FORM}\\b)|(?<=${MONTH_FORM}\\.? )(?:2s|[12]g)\\b|\\b[12il][sg](?=th\\b)`,
+            'g',
+          ),
+          restoreDigits,
+        ],
+      ],
+    },
+    {
       hint: /\d,[0134][05]/,
       repairs: [
         // "7,30pm" and the start of "7,00-9,00"
