@@ -16,6 +16,7 @@ export const eventDetail = {
   reminderCancelled: 'Cancelled with the calendar entry',
   viewScan: 'View original scan',
   share: 'Share event',
+  delete: 'Delete',
   deleteTitle: 'Delete this event?',
   deleteMessage: {
     unsaved: "It isn't in your calendar. This can't be undone.",
@@ -23,5 +24,6 @@ export const eventDetail = {
     series: "This also removes the whole series from your calendar, with its reminders. It can't be undone.",
   },
   deleted: 'Event deleted',
+  deletedExceptEntry: "Event deleted. It's still in a calendar that you can no longer edit.",
   missing: { title: 'This event was deleted', message: 'Go back to see your scans.' },
 } as const;

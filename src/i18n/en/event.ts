@@ -9,7 +9,10 @@ export const event = {
   more_one: 'and {{count}} more event',
   more_other: 'and {{count}} more events',
   shareFailed: "Couldn't share the calendar file.",
-  deleteFailed: "Couldn't finish deleting.",
+  deleteFailure: {
+    failed: "Couldn't finish deleting.",
+    deferred: "Your phone's storage is full. Deleting will finish when you free up space.",
+  },
   statedTime: 'Listed as {{time}}',
   calendar: 'Calendar',
   noCalendars: 'This phone has no calendar yet. One is created when you first save an event.',

@@ -1,6 +1,7 @@
 export const review = {
   title: 'Review',
   titleWithCount: 'Review {{count}} events',
+  cardPosition: 'Event {{position}} of {{count}}',
   editTitle: 'Edit event',
   queuedScans_one: '{{count}} more scan after this one',
   queuedScans_other: '{{count}} more scans after this one',
@@ -113,6 +114,7 @@ export const review = {
   results: {
     saved: 'Saved “{{title}}” to your calendar.',
     saveFailed: "Couldn't save to your calendar. Your event is still here.",
+    saveDeferred: "Your phone's storage is full. Saving will finish when you free up space.",
     report: '{{savedCount}} saved, {{failedCount}} failed',
     duplicates: '{{count}} skipped: already in your calendar',
     invalid_one: '{{count}} needs a fix first',

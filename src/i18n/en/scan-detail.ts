@@ -15,5 +15,6 @@ export const scanDetail = {
   deleteMessage_one: "This also removes {{count}} calendar entry and its reminder. It can't be undone.",
   deleteMessage_other: "This also removes {{count}} calendar entries and their reminders. It can't be undone.",
   deleted: 'Scan deleted',
+  deletedExceptEntry: 'Scan deleted. An event is still in a calendar that you can no longer edit.',
   missing: { title: 'This scan was deleted', message: 'Go back to see your other scans.' },
 } as const;

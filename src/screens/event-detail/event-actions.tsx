@@ -40,10 +40,8 @@ export function EventActions({ navigation, draft, isCalendarBlocked }: EventActi
         <Row icon="share-variant-outline" title={getString('eventDetail.share')} onPress={shareEvent} />
       </RowGroup>
       <DeleteRow
-        label={getString('common.delete')}
-        confirmationTitle={getString('eventDetail.deleteTitle')}
+        keyPrefix="eventDetail"
         confirmationMessage={getString(`eventDetail.deleteMessage.${getDeletionScope(draft)}`)}
-        successMessage={getString('eventDetail.deleted')}
         isDisabled={isCalendarBlocked}
         deleteItem={() => sync.deleteEvent(draft.id)}
         onDeleted={() => navigation.goBack()}

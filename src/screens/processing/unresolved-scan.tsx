@@ -5,9 +5,9 @@ import { getString } from '../../i18n/get-string';
 import type { ButtonProps } from '../../ui/components/button';
 import { StatusScreen } from '../../ui/components/status-screen';
 import { SourcePreview } from '../../ui/scans/source-preview';
-import { useShowSnackbar } from '../../ui/snackbar';
 import { useScanDetailQuery } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';
+import { useDeleteMutation } from '../../ui/state/use-delete-mutation';
 import { useServiceMutation } from '../../ui/state/use-service-mutation';
 import type { ScreenProps } from '../routes';
 import { openNextQueuedScan } from '../scan-queue';
@@ -30,7 +30,6 @@ export function UnresolvedScan({
   onRetry,
 }: UnresolvedScanProps): ReactElement {
   const { drafts, sync } = useServices();
-  const showSnackbar = useShowSnackbar();
   const scan = useScanDetailQuery(scanId).data?.scan;
 
   function leaveScan(): void {
@@ -41,10 +40,7 @@ export function UnresolvedScan({
     () => drafts.createBlankDraft(scanId),
     () => navigation.isFocused() && navigation.replace('Review', { scanId, isBlank: true, queuedScanIds }),
   );
-  const deletion = useServiceMutation(
-    () => sync.deleteScan(scanId),
-    ({ status }) => (status === 'deleted' ? leaveScan() : showSnackbar({ message: getString('event.deleteFailed') })),
-  );
+  const deletion = useDeleteMutation(() => sync.deleteScan(scanId), leaveScan);
 
   const isDisabled = creation.isPending || deletion.isPending;
   const actions: ButtonProps[] = onRetry

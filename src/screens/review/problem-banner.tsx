@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useReview, useReviewState } from './state/review-context';
-import { formatSaveReport, type SaveMutation, type SaveRequest } from './state/use-save-mutation';
+import { formatSaveFailure } from './state/save-outcome';
+import type { SaveMutation, SaveRequest } from './state/use-save-mutation';
 import { getString } from '../../i18n/get-string';
 import { Banner } from '../../ui/components/banner';
 import { CalendarAccessBanner } from '../../ui/events/calendar-access-banner';
@@ -13,11 +14,6 @@ interface ProblemBannerProps {
   saveMutation: SaveMutation;
   /** Called when the banner appears and after each save that it outlasts. */
   onShow: () => void;
-}
-
-function formatSaveFailure(outcome: SaveMutation['data']): string | null {
-  if (outcome?.status === 'failed' || outcome?.status === 'invalid') return getString('review.results.saveFailed');
-  return outcome?.status === 'completed' && outcome.failedCount > 0 ? formatSaveReport(outcome) : null;
 }
 
 /** Returns `request` without the drafts that were saved or removed since, or `null` when none is left. */

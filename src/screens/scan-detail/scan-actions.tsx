@@ -34,10 +34,8 @@ export function ScanActions({ navigation, scan, drafts, isCalendarBlocked }: Sca
           />
         )}
         <DeleteRow
-          label={getString('scanDetail.delete')}
-          confirmationTitle={getString('scanDetail.deleteTitle')}
+          keyPrefix="scanDetail"
           confirmationMessage={getString('scanDetail.deleteMessage', { count: entryCount })}
-          successMessage={getString('scanDetail.deleted')}
           isDisabled={isCalendarBlocked}
           deleteItem={() => sync.deleteScan(scan.id)}
           onDeleted={() => navigation.popToTop()}

@@ -7,14 +7,12 @@ import { Row } from '../components/row';
 import { Surface } from '../components/surface';
 import { ConfirmationDialog } from '../dialogs/confirmation-dialog';
 import { useShowSnackbar } from '../snackbar';
-import { useOpenSettingsAction } from '../state/use-open-settings-action';
-import { useServiceMutation } from '../state/use-service-mutation';
+import { useDeleteMutation } from '../state/use-delete-mutation';
 
 interface DeleteRowProps {
-  label: string;
-  confirmationTitle: string;
+  /** Selects the strings for an event or for a scan. */
+  keyPrefix: 'eventDetail' | 'scanDetail';
   confirmationMessage: string;
-  successMessage: string;
   isDisabled: boolean;
   deleteItem: () => Promise<DeleteResult>;
   /** Called after a successful deletion, if the screen is still focused. */
@@ -23,46 +21,32 @@ interface DeleteRowProps {
 
 /** Confirms, performs and reports the deletion of an event or a scan. */
 export function DeleteRow({
-  label,
-  confirmationTitle,
+  keyPrefix,
   confirmationMessage,
-  successMessage,
   isDisabled,
   deleteItem,
   onDeleted,
 }: DeleteRowProps): ReactElement {
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
-  const settingsAction = useOpenSettingsAction();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useServiceMutation(deleteItem, reportResult);
-
-  function reportResult({ status }: DeleteResult): void {
-    if (status === 'deleted') {
-      showSnackbar({ message: successMessage });
-      if (navigation.isFocused()) onDeleted();
-    } else if (status === 'permission-denied') {
-      showSnackbar({ message: getString('event.calendarDenied'), action: settingsAction });
-    } else {
-      showSnackbar({
-        message: getString('event.deleteFailed'),
-        action: { label: getString('common.retry'), onPress: () => deletion.mutate() },
-      });
-    }
-  }
+  const deletion = useDeleteMutation(deleteItem, ({ hasReadOnlyEntry }) => {
+    showSnackbar({ message: getString(`${keyPrefix}.${hasReadOnlyEntry ? 'deletedExceptEntry' : 'deleted'}`) });
+    if (navigation.isFocused()) onDeleted();
+  });
 
   return (
     <Surface>
       <Row
         icon="trash-can-outline"
         color="error"
-        title={label}
+        title={getString(`${keyPrefix}.delete`)}
         isDisabled={isDisabled || deletion.isPending}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmationDialog
-          title={confirmationTitle}
+          title={getString(`${keyPrefix}.deleteTitle`)}
           message={confirmationMessage}
           confirmLabel={getString('common.delete')}
           onConfirm={deletion.mutate}

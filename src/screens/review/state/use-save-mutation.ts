@@ -2,9 +2,9 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
 import type { ReviewStore } from './review-store';
+import { formatSaveFailure, formatSaveReport, type SaveOutcome } from './save-outcome';
 import { truncateText } from '../../../domain/truncate-text';
 import { getString } from '../../../i18n/get-string';
-import type { SaveAllReport, SaveAllResult, SaveResult } from '../../../services/sync/sync-service';
 import { useShowSnackbar } from '../../../ui/snackbar';
 import { useServices } from '../../../ui/state/services-context';
 import { useServiceMutation } from '../../../ui/state/use-service-mutation';
@@ -18,24 +18,9 @@ export type SaveRequest = (
   defaultCalendarId?: string;
 };
 
-/** `write-failed`: an edit is not persisted, so the calendar would have received outdated values. */
-type SaveOutcome = SaveResult | SaveAllResult | { status: 'write-failed' };
-
 export type SaveMutation = UseMutationResult<SaveOutcome, Error, SaveRequest>;
 
 const MAX_QUOTED_TITLE_LENGTH = 40;
-
-export function formatSaveReport(report: SaveAllReport): string {
-  const { savedCount, failedCount, duplicateCount, invalidCount, pastReminderCount } = report;
-  return [
-    getString('review.results.report', { savedCount, failedCount }),
-    duplicateCount > 0 && getString('review.results.duplicates', { count: duplicateCount }),
-    invalidCount > 0 && getString('review.results.invalid', { count: invalidCount }),
-    pastReminderCount > 0 && getString('review.results.pastReminders', { count: pastReminderCount }),
-  ]
-    .filter(Boolean)
-    .join('. ');
-}
 
 /** Reports a success in the snackbar. `ProblemBanner` and `DefaultCalendarDialog` render the other outcomes. */
 export function useSaveMutation(store: ReviewStore): SaveMutation {
@@ -70,7 +55,7 @@ export function useSaveMutation(store: ReviewStore): SaveMutation {
       device.haptics.playFeedback('saved');
     } else if (outcome.status === 'completed') {
       store.setState({ selectedIds: null });
-      if (outcome.failedCount === 0) showSnackbar({ message: formatSaveReport(outcome) });
+      if (formatSaveFailure(outcome) === null) showSnackbar({ message: formatSaveReport(outcome) });
       if (outcome.savedCount > 0) device.haptics.playFeedback('saved');
     }
   }
