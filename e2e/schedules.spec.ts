@@ -111,3 +111,29 @@ test('a collapsed card expands to its form and highlights its source line', asyn
   await expect(app.getField('Title')).toHaveValue('Book club');
   await expect(app.getHighlights().first()).toHaveText('Book club');
 });
+
+test('a wrong year and a missing venue are each corrected once for the whole schedule', async ({ app, page }) => {
+  await app.shareText(THREE_EVENTS);
+  await page.getByRole('button', { name: /Swim lesson/, expanded: false }).click();
+  await app.getButton(/^Start date/).click();
+  await app.getButton('September 2027').click();
+  await app.getButton('Next year').click();
+  await app.selectChoice('September 2028');
+  await app.selectChoice('Thursday, September 14');
+  await app.getButton('Use 2028 for 2 other events').click();
+  await app.getField('Location name').fill('Town Hall');
+  await app.getButton('Do the same for 2 other events').click();
+  await app.saveToCalendar('Save All');
+  expect((await app.getDeviceState()).calendar.entries).toMatchObject(
+    ['14T20', '15T23', '18T18'].map((start) => ({ start: `2028-09-${start}:00:00.000Z`, location: 'Town Hall' })),
+  );
+  expect(await app.getEventRows().first().boundingBox()).toMatchObject({ x: 16, width: 358 });
+});
+
+test('Select all stays in view in a scrolled list', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await app.shareText(THREE_EVENTS);
+  await app.getButton('Select').click();
+  await page.getByRole('checkbox', { name: 'Piano recital' }).click();
+  await expect(app.getButton('Select all')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { SelectAllChip } from './bulk/select-all-chip';
 import { CardList } from './card/card-list';
 import { DefaultCalendarDialog } from './dialogs/default-calendar-dialog';
 import { PendingWriteGuard } from './pending-write-guard';
@@ -55,6 +56,7 @@ export function ReviewEditor({ scan, storedDrafts, ...screenProps }: ReviewEdito
     <ReviewContext value={review}>
       <Screen header={<ReviewHeader />} footer={<ReviewFooter {...screenProps} />}>
         <SourcePanel />
+        <SelectAllChip />
         <CardList saveMutation={saveMutation} />
       </Screen>
       <DefaultCalendarDialog saveMutation={saveMutation} />

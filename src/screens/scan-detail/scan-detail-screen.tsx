@@ -72,5 +72,5 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: SPACING.large },
+  content: { paddingLeft: SPACING.large, paddingRight: SPACING.large },
 });

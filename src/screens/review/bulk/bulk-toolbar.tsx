@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
 import { TimetablePrompt } from './timetable-prompt';
@@ -6,22 +7,10 @@ import { isUnboundedTimetable } from '../../../domain/edits/recurrence-edits';
 import { getString } from '../../../i18n/get-string';
 import { Chip } from '../../../ui/components/chip';
 import { Text } from '../../../ui/components/text';
+import { SPACING } from '../../../ui/theme';
 import { ChipGroup } from '../components/chip-group';
 import { useConflicts } from '../state/conflict-queries';
 import { useDraftsValue, useReview, useReviewState } from '../state/review-context';
-
-function SelectionToolbar(): ReactElement {
-  const { storedDrafts, store } = useReview();
-  const isAllSelected = useReviewState((state) => state.selectedIds?.length === storedDrafts.length);
-  return (
-    <ChipGroup accessibilityLabel={getString('review.bulk.select')}>
-      <Chip
-        label={getString(isAllSelected ? 'review.bulk.selectNone' : 'review.bulk.selectAll')}
-        onPress={() => store.setState({ selectedIds: isAllSelected ? [] : storedDrafts.map(({ id }) => id) })}
-      />
-    </ChipGroup>
-  );
-}
 
 /** Save All skips duplicates, so a schedule that was scanned twice would have to be cleared card by card. */
 function RemoveDuplicatesChip(): ReactElement | null {
@@ -40,15 +29,15 @@ function RemoveDuplicatesChip(): ReactElement | null {
 }
 
 /** The controls above a list of several cards. */
-export function BulkToolbar(): ReactElement {
+export function BulkToolbar(): ReactElement | null {
   const { storedDrafts } = useReview();
   const isSelecting = useReviewState((state) => state.selectedIds !== null);
   const isPromptVisible = useDraftsValue(storedDrafts, isUnboundedTimetable);
-  if (isSelecting) return <SelectionToolbar />;
+  if (isSelecting || storedDrafts.length <= 1) return null;
 
   const label = getString('review.bulk.forAll');
   return (
-    <>
+    <View style={styles.toolbar}>
       <ChipGroup accessibilityLabel={label}>
         <Text variant="caption" color="secondaryText">
           {label}
@@ -59,6 +48,10 @@ export function BulkToolbar(): ReactElement {
         <RemoveDuplicatesChip />
       </ChipGroup>
       {isPromptVisible && <TimetablePrompt />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACING.small, paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
 import { TextChip } from './text-chip';
@@ -6,6 +7,7 @@ import { useBatchSave } from './use-batch-save';
 import { getString } from '../../../i18n/get-string';
 import type { ButtonProps } from '../../../ui/components/button';
 import { ButtonRow } from '../../../ui/components/button-row';
+import { SPACING } from '../../../ui/theme';
 import { ChipGroup } from '../components/chip-group';
 import { useReview } from '../state/review-context';
 
@@ -28,15 +30,22 @@ export function SelectionFooter({ selectedIds }: { selectedIds: string[] }): Rea
   };
   return (
     <>
-      <ChipGroup accessibilityLabel={getString('review.bulk.forSelected')}>
-        <TextChip drafts={drafts} property="title" />
-        <TextChip drafts={drafts} property="location" />
-        <ReminderChip drafts={drafts} scope="selection" />
-        <CalendarChip drafts={drafts} scope="selection" />
-        <LastDayChip drafts={drafts} scope="selection" />
-      </ChipGroup>
+      <ScrollView horizontal tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.chips}>
+        <ChipGroup accessibilityLabel={getString('review.bulk.forSelected')}>
+          <TextChip drafts={drafts} property="title" />
+          <TextChip drafts={drafts} property="location" />
+          <ReminderChip drafts={drafts} scope="selection" />
+          <CalendarChip drafts={drafts} scope="selection" />
+          <LastDayChip drafts={drafts} scope="selection" />
+        </ChipGroup>
+      </ScrollView>
       <ButtonRow buttons={[removeButton, batchSave.button]} />
       {batchSave.dialog}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.large },
+  chips: { paddingHorizontal: SPACING.large },
+});

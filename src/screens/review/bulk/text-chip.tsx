@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
+import { BulkChip } from './bulk-chip';
 import { BulkTextDialog } from './bulk-text-dialog';
 import type { TextProperty } from '../../../domain/edits/text-edits';
 import type { EventDraft } from '../../../domain/event-draft';
 import { getString } from '../../../i18n/get-string';
-import { Chip } from '../../../ui/components/chip';
-import { useReview } from '../state/review-context';
 
 interface TextChipProps {
   drafts: EventDraft[];
@@ -21,19 +20,12 @@ const PROPERTY_FIELDS: Record<TextChipProps['property'], TextProperty[]> = {
 export function TextChip({ drafts, property }: TextChipProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const label = getString(`review.bulk.properties.${property}`);
-  const description = getString('review.bulk.chipLabels.selection', { label });
-  const isDisabled = useReview().pendingSave !== null || drafts.length === 0;
   return (
     <>
-      <Chip
-        label={label}
-        accessibilityLabel={description}
-        isDisabled={isDisabled}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      <BulkChip drafts={drafts} scope="selection" property={property} onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <BulkTextDialog
-          title={description}
+          title={getString('review.bulk.chipLabels.selection', { label })}
           drafts={drafts}
           fields={PROPERTY_FIELDS[property]}
           onDismiss={() => setIsDialogOpen(false)}

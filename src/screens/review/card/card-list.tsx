@@ -57,11 +57,7 @@ export function CardList({ saveMutation }: { saveMutation: SaveMutation }): Reac
       ListHeaderComponent={
         <>
           <ProblemBanner saveMutation={saveMutation} onShow={scrollToTop} />
-          {storedDrafts.length > 1 && (
-            <View style={styles.item}>
-              <BulkToolbar />
-            </View>
-          )}
+          <BulkToolbar />
         </>
       }
       style={styles.list}
@@ -71,5 +67,5 @@ export function CardList({ saveMutation }: { saveMutation: SaveMutation }): Reac
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  item: { gap: SPACING.small, paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
+  item: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DraftNotices } from './draft-notices';
 import type { EventDraft } from '../../../domain/event-draft';
+import { getString } from '../../../i18n/get-string';
 import type { DraftConflict } from '../../../services/sync/sync-service';
 import { Icon } from '../../../ui/components/icon';
 import { Text } from '../../../ui/components/text';
@@ -21,11 +22,12 @@ interface CardSummaryProps {
 
 /** Expands or collapses its card. A long press starts the selection mode, in which it is a checkbox. */
 export function CardSummary({ draft, conflict, isExpanded }: CardSummaryProps): ReactElement {
-  const { scan, store } = useReview();
+  const { scan, storedDrafts, store } = useReview();
   const { toggleExpansion, toggleSelection } = store.getState();
   const isSelected = useReviewState((state) => state.selectedIds?.includes(draft.id));
   const isSelecting = isSelected !== undefined;
   const recurrence = useLimitedRecurrence(draft);
+  const position = storedDrafts.findIndex(({ id }) => id === draft.id) + 1;
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
@@ -36,14 +38,20 @@ export function CardSummary({ draft, conflict, isExpanded }: CardSummaryProps): 
       style={[styles.summary, !isSelecting && !isExpanded && styles.aboveActions]}
     >
       <View style={styles.content}>
-        <EventSummary event={{ ...draft, recurrence }}>
-          {draft.personName !== null && (
-            <Text variant="caption" color="secondaryText">
-              {draft.personName}
-            </Text>
-          )}
-          {!isExpanded && <DraftNotices draft={draft} source={scan.source} conflict={conflict} />}
-        </EventSummary>
+        {isExpanded ? (
+          <Text variant="captionStrong" color="secondaryText">
+            {getString('review.cardPosition', { position, count: storedDrafts.length })}
+          </Text>
+        ) : (
+          <EventSummary event={{ ...draft, recurrence }}>
+            {draft.personName !== null && (
+              <Text variant="caption" color="secondaryText">
+                {draft.personName}
+              </Text>
+            )}
+            <DraftNotices draft={draft} source={scan.source} conflict={conflict} />
+          </EventSummary>
+        )}
       </View>
       {isSelecting ? (
         <SelectionIcon isSelected={isSelected} />

@@ -27,6 +27,9 @@ interface PickerGridProps extends Pick<ViewProps, 'style'> {
   isRepeatable?: boolean;
 }
 
+/** Two digits fill a cell at this scale. iOS offers larger text sizes. */
+export const MAX_PICKER_FONT_SCALE = 2;
+
 const MARKER_SIZE = 40;
 
 /** A radio group in columns of equal width. */
@@ -65,7 +68,11 @@ export function PickerGrid({
             isSelected && { backgroundColor: primary },
           ]}
         >
-          <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'onPrimary' : 'text'}>
+          <Text
+            maxFontSizeMultiplier={MAX_PICKER_FONT_SCALE}
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            color={isSelected ? 'onPrimary' : 'text'}
+          >
             {label}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PickerGrid } from './picker-grid';
+import { MAX_PICKER_FONT_SCALE, PickerGrid } from './picker-grid';
 import { createTimeFields, listTimeChoices, parseTimeFields, type TimeFields } from './time-fields';
 import type { LocalTime } from '../../../domain/edits/timing-edits';
 import { getString } from '../../../i18n/get-string';
@@ -52,6 +52,7 @@ export function TimePicker({ initialTime, onChange }: TimePickerProps): ReactEle
                 selectTextOnFocus
                 inputMode="numeric"
                 maxLength={2}
+                maxFontSizeMultiplier={MAX_PICKER_FONT_SCALE}
                 label={getString(`review.timePicker.${field}`)}
                 placeholder=""
                 value={fields[field]}

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
+import { FieldFrame, type FieldProps } from './field-frame';
+import { useFieldInset } from './field-inset';
 import { useBoundSuggestions } from './use-bound-suggestions';
 import { isFieldFlagged } from '../../../domain/draft-flags';
 import { changeBound, getLocalBound, type TimingBound } from '../../../domain/edits/timing-edits';
@@ -23,9 +24,6 @@ interface BoundFieldProps extends FieldProps {
 
 type BoundPart = 'date' | 'time';
 
-/** Below this window width, at the default text size, the row fits on one line only without its indentation. */
-const MIN_INDENTED_WIDTH = 375;
-
 /** A picker covers the source panel, so it quotes the text that the panel highlights. */
 function quoteSpans(lines: TextLine[], spans: SourceSpan[]): string | undefined {
   const text = spans.map(({ lineIndex, start, end }) => lines[lineIndex]?.text.slice(start, end)).join(' ');
@@ -36,7 +34,7 @@ function quoteSpans(lines: TextLine[], spans: SourceSpan[]): string | undefined 
 export function BoundField({ draft, bound, error }: BoundFieldProps): ReactElement {
   const colors = useColors();
   const context = useFormatContext();
-  const { width, fontScale } = useWindowDimensions();
+  const paddingLeft = useFieldInset(bound);
   const { sourceLines } = useReview();
   const { changeDraft, focusField } = useFieldActions(draft, bound);
   const suggestions = useBoundSuggestions(draft, bound);
@@ -59,7 +57,7 @@ export function BoundField({ draft, bound, error }: BoundFieldProps): ReactEleme
 
   return (
     <FieldFrame draft={draft} field={bound} error={error} suggestions={suggestions}>
-      <View style={[styles.row, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>
+      <View style={[styles.row, { paddingLeft }]}>
         <Text style={styles.label}>{getString(`review.bounds.${bound}.label`)}</Text>
         <View style={styles.parts}>
           {parts.map((part) => (
@@ -107,7 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingVertical: 2,
   },
-  indented: { paddingLeft: FIELD_TEXT_INSET },
   label: { paddingVertical: SPACING.small },
   parts: {
     marginLeft: 'auto',

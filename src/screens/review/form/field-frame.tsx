@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isTimingField, useFieldInset } from './field-inset';
 import { formatError, type ValidationError } from './format-error';
 import { formatReason } from './format-reason';
 import type { EventContent, EventDraft } from '../../../domain/event-draft';
@@ -31,12 +32,9 @@ interface FieldFrameProps extends FieldProps {
   children: ReactNode;
 }
 
-/** Distance from the edge of the card to the text of a row that is led by an icon. */
-export const FIELD_TEXT_INSET = SPACING.large + 24 + SPACING.medium;
-
 /**
  * Wraps the control of a field with its low-confidence highlight, its reason or error, and its suggestions.
- * A confident field limits its suggestions to one line, which only an unsaved title shows without the focus.
+ * A confident field shows suggestions only with the focus, except for an unsaved title. Text is cut to one line.
  */
 export function FieldFrame({ draft, field, error, suggestions, children }: FieldFrameProps): ReactElement {
   const colors = useColors();
@@ -47,7 +45,9 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
   const errorMessage = error ? formatError(error) : null;
   const message = errorMessage ?? reason;
   const isConfident = message === null;
-  const isTiming = field === 'start' || field === 'end';
+  const isTiming = isTimingField(field);
+  const isSingleLine = isConfident && !isTiming;
+  const paddingLeft = useFieldInset(field);
   const isUnsavedTitle = field === 'title' && draft.status === 'draft';
   const hasHints = !isConfident || (suggestions.length > 0 && (isFocused || isUnsavedTitle));
   useAnnouncement(errorMessage);
@@ -61,10 +61,14 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
     <View style={reason !== null && { backgroundColor: colors.warningContainer }}>
       {children}
       {hasHints && (
-        <View style={[styles.hints, field !== 'title' && styles.indented]}>
+        <View style={[styles.hints, { paddingLeft }]}>
           {!isConfident && <Notice message={message} severity={error ? 'error' : 'warning'} style={styles.notice} />}
           <View
-            style={[styles.suggestions, isConfident ? styles.singleLine : styles.wrapping, isTiming && styles.trailing]}
+            style={[
+              styles.suggestions,
+              isSingleLine ? styles.singleLine : styles.wrapping,
+              isTiming && styles.trailing,
+            ]}
           >
             {suggestions.map(({ changes, ...labels }, index) => (
               <Chip
@@ -72,7 +76,7 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
                 {...labels}
                 isSubtle={isConfident}
                 onPress={() => applyChanges(changes)}
-                style={isConfident && { maxWidth: `${100 / suggestions.length}%` }}
+                style={isSingleLine && { maxWidth: `${100 / suggestions.length}%` }}
               />
             ))}
           </View>
@@ -94,7 +98,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingBottom: SPACING.extraSmall,
   },
-  indented: { paddingLeft: FIELD_TEXT_INSET },
   trailing: { justifyContent: 'flex-end', marginLeft: 'auto' },
   notice: { paddingVertical: SPACING.extraSmall },
   suggestions: { flexDirection: 'row', columnGap: SPACING.small, maxWidth: '100%' },

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FIELD_TEXT_INSET, FieldFrame, type FieldProps } from './field-frame';
+import { FieldFrame, type FieldProps } from './field-frame';
 import { FieldInput } from './field-input';
+import { FIELD_TEXT_INSET } from './field-inset';
 import { useAlternatives } from './use-alternatives';
 import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/edits/text-edits';
 import { getString } from '../../../i18n/get-string';
