@@ -22,7 +22,7 @@ export function annotateLine(line: PageLine): AnnotatedLine {
   const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens } = line;
   const tokenCues = matchCues(tokens);
   const cues = combineCues(tokenCues, 0, tokenCues.length);
-  const spans = cues & VENUE_NOUN_CUES ? trimAddresses(line, tokenCues) : line.spans;
+  const spans = cues & VENUE_NOUN_CUES && line.spans.length > 0 ? trimAddresses(line, tokenCues) : line.spans;
   return {
     left,
     top,
@@ -36,7 +36,7 @@ export function annotateLine(line: PageLine): AnnotatedLine {
     spans,
     tokenCues,
     cues,
-    fieldSpans: listFieldSpans({ tokens, spans }),
+    fieldSpans: spans.length === 0 ? spans : listFieldSpans({ tokens, spans }),
     above: undefined,
     below: undefined,
     parts: undefined,
@@ -56,4 +56,9 @@ export function endsWithCue(line: AnnotatedLine | undefined, mask: CueMask): boo
   let index = line.tokens.length - 1;
   while (index > 0 && line.tokens[index]?.kind === 'symbol') index--;
   return ((line.tokenCues[index] ?? 0) & mask) !== 0;
+}
+
+export function hasFieldSpan({ fieldSpans }: AnnotatedLine, kind: Span['kind']): boolean {
+  for (const span of fieldSpans) if (span.kind === kind) return true;
+  return false;
 }

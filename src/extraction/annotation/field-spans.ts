@@ -49,19 +49,30 @@ function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean
   return tokens.length === 1 || hasCategory(tokens[1], 'name');
 }
 
+/** A day's name states the day when it stands beside a date or time, or beside no other name. */
+function areDayNamesFields(tokens: readonly Token[], spans: readonly Span[]): boolean {
+  let hasName = false;
+  let index = 0;
+  for (const span of spans) {
+    if (isDayName(span)) {
+      while (index < span.startIndex) hasName = hasCategory(tokens[index++], 'name') || hasName;
+      index = span.endIndex;
+    } else if (isExplicit(span) && (isClockSpan(span) || span.kind.startsWith('date'))) {
+      return true;
+    }
+  }
+  while (!hasName && index < tokens.length) hasName = hasCategory(tokens[index++], 'name');
+  return !hasName;
+}
+
 /** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
 export function listFieldSpans({ tokens, spans }: Pick<ParsedLine, 'tokens' | 'spans'>): Span[] {
-  const first = spans[0];
-  if (!first || isTimeInName(tokens, spans)) return [];
-  const fillsLine = first.startIndex === 0 && first.endIndex === tokens.length;
-  if (fillsLine) return isExplicit(first) || isDayName(first) ? [first] : [];
-  if (!spans.some(isDayName)) return spans.filter(isExplicit);
-  const dayNameIndexes = new Set<number>();
-  for (const span of spans.filter(isDayName)) {
-    for (let index = span.startIndex; index < span.endIndex; index++) dayNameIndexes.add(index);
+  const fieldSpans: Span[] = [];
+  if (spans.length === 0 || isTimeInName(tokens, spans)) return fieldSpans;
+  let hasDayNameFields: boolean | undefined;
+  for (const span of spans) {
+    if (isExplicit(span) || (isDayName(span) && (hasDayNameFields ??= areDayNamesFields(tokens, spans))))
+      fieldSpans.push(span);
   }
-  const isDayNameField =
-    spans.some((span) => isExplicit(span) && (isClockSpan(span) || span.kind.startsWith('date'))) ||
-    tokens.every((token, index) => dayNameIndexes.has(index) || !hasCategory(token, 'name'));
-  return spans.filter((span) => isExplicit(span) || (isDayNameField && isDayName(span)));
+  return fieldSpans;
 }

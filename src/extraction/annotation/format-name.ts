@@ -1,7 +1,7 @@
 import { convertCapitalsExcept } from '../../domain/title-case';
 import { restoreCapitals, restoreDigits, restoreLetters } from '../grammar/confusable-glyphs';
 
-const MIXED_GLYPHS = /\d[a-z]|[a-z]\d/i;
+const MIXED_GLYPHS = /\d(?:[A-Z]|(?<=[A-Z].))/i;
 const ALPHANUMERIC_WORD = /[\da-z]+/gi;
 /** "2O27", "5Oth", "l0K", "U1O", but not the room code "L3". */
 const MISREAD_NUMBER = /^([ilo](?=\d+$)|[a-hjkmnp-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;

@@ -18,7 +18,8 @@ export interface Phrase {
   lowercaseCount: number;
 }
 
-const CLOSING_MARKS = /^[!?)\]"”]+/;
+const CLOSING_MARKS = '!?)]"”';
+const UNCLOSED_BRACKET = /[(["“][^()[\]"“”]*$/;
 
 /** Returns tokens `[startIndex, endIndex)` of `line` without outer punctuation, or `null` when nothing remains. */
 export function createPhrase(line: AnnotatedLine, startIndex: number, endIndex: number): Phrase | null {
@@ -60,7 +61,7 @@ export function splitPhrases(
   let startIndex = 0;
   let spanIndex = 0;
   for (let index = 0; index <= line.tokens.length; index++) {
-    const span = line.fieldSpans[spanIndex];
+    const span = spanIndex < line.fieldSpans.length ? line.fieldSpans[spanIndex] : undefined;
     const isSpanStart = span?.startIndex === index;
     if (!isSpanStart && index < line.tokens.length && !isSeparator?.(line, index)) continue;
     const phrase = index > startIndex && createPhrase(line, startIndex, index);
@@ -76,11 +77,11 @@ export function splitPhrases(
 
 /** A month or weekday outside the field spans is usually the remainder of a date that OCR has damaged. */
 export function hasCalendarWord({ line: { tokens, spans }, startIndex, endIndex }: Phrase): boolean {
-  if (spans.length === 0) return false;
-  return spans.some((span) => {
+  for (const span of spans) {
     const token = span.startIndex >= startIndex && span.startIndex < endIndex ? tokens[span.startIndex] : undefined;
-    return hasCategory(token, 'month') || hasCategory(token, 'weekday');
-  });
+    if (token && (hasCategory(token, 'month') || hasCategory(token, 'weekday'))) return true;
+  }
+  return false;
 }
 
 export function isFunctionWord(token: Token | undefined): boolean {
@@ -98,9 +99,10 @@ export function getPhraseSpan({
 }: Pick<Phrase, 'line' | 'startIndex' | 'endIndex'>): SourceSpan {
   const start = line.tokens[startIndex]?.start ?? 0;
   const end = line.tokens[endIndex - 1]?.end ?? 0;
-  const isOpen = end < line.text.length && /[(["“][^()[\]"“”]*$/.test(line.text.slice(start, end));
-  const closingLength = isOpen ? (CLOSING_MARKS.exec(line.text.slice(end))?.[0].length ?? 0) : 0;
-  return { lineIndex: line.lineIndex, start, end: end + closingLength };
+  let closedEnd = end;
+  while (closedEnd < line.text.length && CLOSING_MARKS.includes(line.text.charAt(closedEnd))) closedEnd++;
+  const isOpen = closedEnd > end && UNCLOSED_BRACKET.test(line.text.slice(start, end));
+  return { lineIndex: line.lineIndex, start, end: isOpen ? closedEnd : end };
 }
 
 export function getPhraseText(phrase: Phrase): string {

@@ -31,6 +31,7 @@ describe('timing', () => {
     ['check-in time', ['March 20', 'Check-in 6-6:45pm', 'Games 7-9pm']],
     ['office hours', ['Office hours: Mon-Fri 8am-5pm', 'March 20', '', '7-9pm']],
     ['date below a numbered room', ['Studio 2', 'March 20, 7-9pm']],
+    ['day above its time', ['MARCH', '[60] 20', '7pm-9pm']],
     ['bare range before a venue', ['March 20', '7-9 in the gym']],
     ['ticket sale', ['Tickets available from March 5', '', 'March 20', '', '7-9pm']],
     ['ticket price with a last day', ['Tickets $10 through March 5', '', 'March 20', '', '7-9pm']],
@@ -62,11 +63,12 @@ describe('timing', () => {
     expect(extractRows([...TITLE, ...rows])).toMatchObject([{ start }]);
   });
 
-  test('joins a range of dated times over three lines', () => {
-    expect(extractRows([...TITLE, 'March 20, 6 PM', 'to', 'March 21, 12 PM'])).toMatchObject([
-      { start: '2027-03-20T18:00', end: '2027-03-21T12:00' },
-    ]);
-  });
+  test.each([[['March 20, 6 PM', 'to', 'March 21, 12 PM']], [['STARTS || ENDS', 'March 20, 6 PM || March 21, 12 PM']]])(
+    'resolves %j to one event over two days',
+    (rows) => {
+      expect(extractRows([...TITLE, ...rows])).toMatchObject([{ start: '2027-03-20T18:00', end: '2027-03-21T12:00' }]);
+    },
+  );
 
   test('offers the time of doors whose label trails it', () => {
     const [event] = extractRows([...TITLE, 'March 20', '6pm doors | 7pm music']);
@@ -114,6 +116,7 @@ describe('title', () => {
     ['Summer Camp 2027', ['[100] SUMMER CAMP', '[100] 2027', '[70] Ages 6-12']],
     ['Voter Registration Drive', ['[100] VOTER', '[80] REGISTRATION', '[100] DRIVE']],
     ['Science at Noon', ['[80] Science at Noon']],
+    ['Readathon', ['[80] Larch Lane', '', '', '', '[80] Readathon']],
     ['Tea Time', ['[90] Tea Time', '', 'Dover']],
     ['Fall Kickoff', ['[40] Come and meet your officers at our', '[55] Fall Kickoff']],
     ['Elm Road Picnic', ['Dear neighbors,', '', 'You are warmly invited to the Elm Road Picnic on']],
@@ -184,6 +187,13 @@ describe('location', () => {
   ])('reads %j', (rows, locationName, address) => {
     expect(extractRows([...TITLE, ...TIMING, ...rows])).toMatchObject([{ locationName, address }]);
   });
+});
+
+test.each([
+  ['Anchor Inn', ['[70] Quiz Night at the Anchor Inn', ...TIMING]],
+  ['Dover Chapel', ['Dover Chapel', '', ...TITLE, ...TIMING, '', '48 Tannery Road']],
+])('the heading names the venue %s', (locationName, rows) => {
+  expect(extractRows(rows)).toMatchObject([{ locationName }]);
 });
 
 test('notes keep prices, links and wrapped instructions, and omit slogans', () => {

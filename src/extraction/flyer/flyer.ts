@@ -21,7 +21,7 @@ const MAX_NEIGHBOR_GAP = 1.6;
 function isText({ tokens }: PageLine): boolean {
   const token = tokens[0];
   if (!token) return false;
-  if (tokens.length > 1) return tokens.some(({ kind }) => kind !== 'symbol');
+  if (tokens.length > 1) return token.kind !== 'symbol' || tokens.some(({ kind }) => kind !== 'symbol');
   const { kind, text } = token;
   return (
     kind === 'number' ||
@@ -32,16 +32,24 @@ function isText({ tokens }: PageLine): boolean {
   );
 }
 
+/** Sets the neighbors of `lines`, which are in reading order, in place. */
+export function linkLines(page: Page, lines: AnnotatedLine[]): Flyer {
+  let cues = 0;
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as AnnotatedLine;
+    const previous = index > 0 ? lines[index - 1] : undefined;
+    const above = previous?.below === line && !previous.isRotated ? previous : findLineAbove(lines, index);
+    const below = findLineBelow(lines, index);
+    line.above = above && getLineGap(above, line) <= MAX_NEIGHBOR_GAP ? above : undefined;
+    line.below = below && getLineGap(line, below) <= MAX_NEIGHBOR_GAP ? below : undefined;
+    cues |= line.cues;
+  }
+  return { page, lines, cues };
+}
+
 /** `pageLines` is `page.lines` or a subsequence of it. */
 export function createFlyer(page: Page, pageLines: readonly PageLine[]): Flyer {
-  const lines = joinSpacedWords(page, pageLines.filter(isText)).map(annotateLine);
-  let cues = 0;
-  lines.forEach((line, index) => {
-    const above = findLineAbove(lines, index);
-    const below = findLineBelow(lines, index);
-    if (above && getLineGap(above, line) <= MAX_NEIGHBOR_GAP) line.above = above;
-    if (below && getLineGap(line, below) <= MAX_NEIGHBOR_GAP) line.below = below;
-    cues |= line.cues;
-  });
-  return { page, lines, cues };
+  const textLines: PageLine[] = [];
+  for (const line of pageLines) if (isText(line)) textLines.push(line);
+  return linkLines(page, joinSpacedWords(page, textLines).map(annotateLine));
 }

@@ -12,7 +12,7 @@ const MIN_VERTICAL_OVERLAP = 0.6;
 const MAX_TOKEN_COUNT = 3;
 
 function isWordBox({ tokens, spans, isRotated }: PageLine): boolean {
-  return tokens.length <= MAX_TOKEN_COUNT && !isRotated && spans.every((span) => span.isLatent);
+  return tokens.length <= MAX_TOKEN_COUNT && !isRotated && (spans.length === 0 || spans.every((span) => span.isLatent));
 }
 
 function isConnective(line: PageLine): boolean {
@@ -25,28 +25,33 @@ function isNextWord(left: PageLine, right: PageLine): boolean {
   return (
     right.left - left.right <= MAX_WORD_GAP * maxHeight &&
     -getVerticalGap(left, right) >= MIN_VERTICAL_OVERLAP * minHeight &&
-    (maxHeight <= MAX_HEIGHT_RATIO * minHeight || isConnective(left) || isConnective(right)) &&
-    isWordBox(right)
+    (maxHeight <= MAX_HEIGHT_RATIO * minHeight || isConnective(left) || isConnective(right))
   );
 }
 
 /** Display type is spaced so widely that engines report each word as a line. Returns `lines` with them rejoined. */
 export function joinSpacedWords(page: Page, lines: readonly PageLine[]): readonly PageLine[] {
+  const words: PageLine[] = [];
+  for (const line of lines) {
+    if (isWordBox(line) && (MAX_HEIGHT_RATIO * line.textHeight > page.medianTextHeight || isConnective(line)))
+      words.push(line);
+  }
   const nextWords = new Map<PageLine, PageLine>();
   const innerWords = new Set<PageLine>();
-  lines.forEach((line, index) => {
-    const isDisplayWord = (line.textHeight > page.medianTextHeight || isConnective(line)) && isWordBox(line);
-    const right = isDisplayWord ? findLineRight(lines, index) : undefined;
-    if (!right || innerWords.has(right) || !isNextWord(line, right)) return;
-    nextWords.set(line, right);
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index] as PageLine;
+    const isDisplayWord = word.textHeight > page.medianTextHeight || isConnective(word);
+    const right = isDisplayWord ? findLineRight(words, index) : undefined;
+    if (!right || innerWords.has(right) || !isNextWord(word, right)) continue;
+    nextWords.set(word, right);
     innerWords.add(right);
-  });
+  }
   if (nextWords.size === 0) return lines;
   return lines
     .filter((line) => !innerWords.has(line))
     .map((line) => {
-      const words = [line];
-      for (let word = nextWords.get(line); word; word = nextWords.get(word)) words.push(word);
-      return words.length > 1 ? joinLines(page, words) : line;
+      const row = [line];
+      for (let word = nextWords.get(line); word; word = nextWords.get(word)) row.push(word);
+      return row.length > 1 ? joinLines(page, row) : line;
     });
 }

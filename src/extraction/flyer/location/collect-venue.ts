@@ -37,7 +37,7 @@ function findVenuePart(
   if (!line || titleLines.includes(line) || address.some((part) => part.line === line)) return undefined;
   const followsTiming = hasCue(line, VENUE_NOUN_CUES) && timingLines.includes(line);
   if (hasCue(line, CUES.person | CUES.attraction) || !(followsTiming || findNamePhrase(line))) return undefined;
-  const phrases = listVenuePhrases(line, undefined);
+  const phrases = listVenuePhrases(line, address);
   return phrases.length === 1 || followsTiming ? phrases[phrases.length - 1] : undefined;
 }
 
@@ -58,10 +58,7 @@ function collectLineParts(venue: Phrase, { address }: VenueContext): Phrase[] {
   const { line, startIndex, endIndex } = venue;
   const hasSeparatorAt = (index: number): boolean => PART_SEPARATORS.includes(getTokenText(line.tokens, index));
   if (!hasSeparatorAt(startIndex - 1) && !hasSeparatorAt(endIndex)) return [venue];
-  for (const other of listVenuePhrases(
-    line,
-    address.find((part) => part.line === line),
-  )) {
+  for (const other of listVenuePhrases(line, address)) {
     if (other.cues & NON_LOCATION_CUES || !(other.lastWordCues & CUES.venueNoun || hasRoom(other))) continue;
     if (other.endIndex === startIndex - 1 && hasSeparatorAt(other.endIndex)) return [other, venue];
     if (other.startIndex === endIndex + 1 && hasSeparatorAt(endIndex)) return [venue, other];

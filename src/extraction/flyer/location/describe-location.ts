@@ -2,7 +2,7 @@ import { appendLocalities, collectAddress, extendToVenue, findLocality } from '.
 import { collectVenue } from './collect-venue';
 import { formatAddress, formatVenue } from './format-location';
 import { type AddressCandidate, rankAddresses } from './rank-addresses';
-import { rankVenues } from './rank-venues';
+import { MAX_RIVAL_MARGIN, rankVenues } from './rank-venues';
 import type { VenueCandidate } from './score-venue';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { getPhraseSpan, type Phrase } from '../../annotation/phrase';
@@ -15,7 +15,6 @@ import type { Flyer } from '../flyer';
 
 const MIN_CONFIDENT_SCORE = 2.5;
 const MIN_CONFIDENT_MARGIN = 0.7;
-const MAX_RIVAL_MARGIN = 3;
 /** Fraction of the page within which any address belongs to the venue. */
 const MAX_ADDRESS_DISTANCE = 0.08;
 
@@ -74,7 +73,7 @@ export function describeLocation(
     titleLines,
     address: bestAddress ? collectAddress(bestAddress) : [],
   };
-  const venues = rankVenues(flyer.lines, context);
+  const venues = rankVenues(flyer, context);
   const name = venues[0] ? collectVenue(venues[0].phrase, context) : [];
   const lastNameLine = name[name.length - 1]?.line;
   const hasAddress = bestAddress !== undefined && !isUnrelated(bestAddress, name, flyer.page);

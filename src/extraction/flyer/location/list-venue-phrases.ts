@@ -47,12 +47,16 @@ function trimConnectives(phrase: Phrase): Phrase | null {
   return isUnchanged ? phrase : createPhrase(phrase.line, startIndex, endIndex);
 }
 
-/** Returns the noun phrases of `line`, without any text of `address`. */
-export function listVenuePhrases(line: AnnotatedLine, address: Phrase | undefined): Phrase[] {
+/** Returns the noun phrases of `line`, without any text of `addressLines`. */
+export function listVenuePhrases(line: AnnotatedLine, addressLines: readonly Phrase[]): Phrase[] {
+  let address: Phrase | undefined;
+  for (const part of addressLines) if (part.line === line) address = part;
   const phrases: Phrase[] = [];
   for (const phrase of splitPhrases(line, isNameBoundary)) {
-    const overlapsAddress = address && phrase.endIndex > address.startIndex && phrase.startIndex < address.endIndex;
-    const remainder = overlapsAddress ? createPhrase(line, phrase.startIndex, address.startIndex) : phrase;
+    const remainder =
+      address && phrase.endIndex > address.startIndex && phrase.startIndex < address.endIndex
+        ? createPhrase(line, phrase.startIndex, address.startIndex)
+        : phrase;
     const name = remainder && trimConnectives(remainder);
     if (name && name.wordCount > 0 && !PLACEHOLDERS.has(getTokenText(line.tokens, name.startIndex))) phrases.push(name);
   }

@@ -1,4 +1,4 @@
-import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { type AnnotatedLine, hasFieldSpan } from '../../annotation/annotated-line';
 import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import type { SpanOf } from '../../grammar/span';
 import { getRelativeDistance, getRelativeSize } from '../../layout/line-metrics';
@@ -37,8 +37,7 @@ function scoreAddress(line: AnnotatedLine, span: SpanOf<'address'>, page: Page):
   if (nearbyCues & CUES.venueLabel) addFeature(candidate, 'labelled');
   if (span.endIndex - span.startIndex >= line.tokens.length - 1) addFeature(candidate, 'fillsLine');
   if (line.textHeight < page.medianTextHeight) addFeature(candidate, 'smallPrint', getRelativeSize(page, line));
-  const hasContact = line.fieldSpans.some(({ kind }) => kind === 'contact');
-  if (hasContact || hasCue(line, CUES.promotion | CUES.credit)) addFeature(candidate, 'contactLine');
+  if (hasFieldSpan(line, 'contact') || hasCue(line, CUES.promotion | CUES.credit)) addFeature(candidate, 'contactLine');
   return candidate;
 }
 

@@ -1,32 +1,41 @@
 import { listVenuePhrases } from './list-venue-phrases';
 import { MAX_ADJACENT_DISTANCE, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
 import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
-import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
+import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isRoomNumber } from '../../annotation/rooms';
-import type { Token } from '../../grammar/token';
 import { getRelativeDistance } from '../../layout/line-metrics';
 import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { insertRanked } from '../../scoring';
+import type { Flyer } from '../flyer';
 
 const MIN_VENUE_SCORE = 1;
+/** A venue that trails the best by more than this is no alternative. */
+export const MAX_RIVAL_MARGIN = 3;
 const MAX_LABEL_TOKEN_COUNT = 3;
-/** Without a cue, only a line this short can be a venue. */
+/** Without a cue, only a line this short and this near the date or time can be a venue. */
 const MAX_UNCUED_TOKEN_COUNT = 9;
-/** Fraction of the page. */
 const MAX_UNCUED_DISTANCE = 0.15;
+/** Lines without a cue are read only when no cued line has this score. */
+const MIN_DECISIVE_SCORE = 4.5;
 const VENUE_CUES = VENUE_NOUN_CUES | CUES.venueLabel | CUES.onlineVenue;
 
 function isLabel(line: AnnotatedLine | undefined): line is AnnotatedLine {
-  return (
-    line !== undefined &&
-    line.cues !== 0 &&
-    line.tokens.length <= MAX_LABEL_TOKEN_COUNT &&
-    endsWithCue(line, CUES.venueLabel)
-  );
+  return line !== undefined && line.tokens.length <= MAX_LABEL_TOKEN_COUNT && endsWithCue(line, CUES.venueLabel);
 }
 
-function isVenueMark(token: Token): boolean {
-  return token.senses.length === 0 ? VENUE_PREPOSITIONS.has(token.text) : isRoomNumber(token);
+function followsLabel(lines: readonly AnnotatedLine[], index: number): boolean {
+  const line = lines[index] as AnnotatedLine;
+  const previous = index > 0 ? lines[index - 1] : undefined;
+  return isLabel(line.above) || (isLabel(previous) && previous.bottom > line.top);
+}
+
+/** "At", or the number of a room. */
+function hasVenueMark({ tokens }: AnnotatedLine): boolean {
+  for (const token of tokens) {
+    if (token.kind === 'number' ? isRoomNumber(token) : token.senses.length === 0 && VENUE_PREPOSITIONS.has(token.text))
+      return true;
+  }
+  return false;
 }
 
 /** Without a date or time, every line is at one distance just beyond adjacency. */
@@ -38,29 +47,40 @@ function getTimingDistance(line: AnnotatedLine, { page, timingLines }: VenueCont
   return first === last ? distance : Math.min(distance, getRelativeDistance(page, line, last));
 }
 
-/** Returns the phrases of `lines` that can name the venue, most likely first. */
-export function rankVenues(lines: readonly AnnotatedLine[], context: VenueContext): VenueCandidate[] {
+function addVenues(
+  candidates: VenueCandidate[],
+  line: AnnotatedLine,
+  context: VenueContext,
+  isLabelled: boolean,
+): void {
+  for (const phrase of listVenuePhrases(line, context.address)) {
+    const candidate = scoreVenue(phrase, context, getTimingDistance(line, context), isLabelled);
+    if (candidate.score >= MIN_VENUE_SCORE) insertRanked(candidates, candidate);
+  }
+}
+
+/** Returns the phrases of `flyer` that can name the venue, most likely first. */
+export function rankVenues({ lines, cues }: Flyer, context: VenueContext): VenueCandidate[] {
   const candidates: VenueCandidate[] = [];
-  const addressLine = context.address[0]?.line;
-  lines.forEach((line, index) => {
+  const uncuedLines: AnnotatedLine[] = [];
+  const address = context.address[0];
+  const addressNameLine = address && address.startIndex > 0 ? address.line : undefined;
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as AnnotatedLine;
+    const isLabelled = (cues & CUES.venueLabel) !== 0 && followsLabel(lines, index);
+    const isCued = isLabelled || line.cues & VENUE_CUES || line === addressNameLine || line === address?.line.above;
+    if (isCued) addVenues(candidates, line, context, isLabelled);
+    else uncuedLines.push(line);
+  }
+  if (candidates[0] && candidates[0].score >= MIN_DECISIVE_SCORE) return candidates;
+  for (const line of uncuedLines) {
     const tokenCount = countTextTokens(line);
-    if (tokenCount === 0) return;
-    const previous = index > 0 ? lines[index - 1] : undefined;
-    const followsLabel = isLabel(line.above) || (isLabel(previous) && previous.bottom > line.top);
-    const isCued =
-      followsLabel ||
-      hasCue(line, VENUE_CUES) ||
-      line === addressLine ||
-      line === addressLine?.above ||
-      line.tokens.some(isVenueMark);
-    if (!isCued && tokenCount > MAX_UNCUED_TOKEN_COUNT) return;
-    const distance = getTimingDistance(line, context);
-    if (!isCued && distance > MAX_UNCUED_DISTANCE) return;
-    const addressPart = context.address.find((part) => part.line === line);
-    for (const phrase of listVenuePhrases(line, addressPart)) {
-      const candidate = scoreVenue(phrase, context, distance, followsLabel);
-      if (candidate.score >= MIN_VENUE_SCORE) insertRanked(candidates, candidate);
-    }
-  });
+    if (tokenCount === 0) continue;
+    const isNear =
+      tokenCount <= MAX_UNCUED_TOKEN_COUNT &&
+      getTimingDistance(line, context) <= MAX_UNCUED_DISTANCE &&
+      !context.titleLines.includes(line);
+    if (isNear || hasVenueMark(line)) addVenues(candidates, line, context, false);
+  }
   return candidates;
 }

@@ -1,6 +1,6 @@
 import { startsWithHouseNumber } from './collect-address';
 import { findNamePhrase, NON_LOCATION_CUES } from './find-name-phrase';
-import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
+import { type AnnotatedLine, endsWithCue, hasFieldSpan } from '../../annotation/annotated-line';
 import { combineCues, CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
@@ -15,7 +15,7 @@ import {
   VENUE_PREPOSITIONS,
   WEAK_VENUE_PREPOSITIONS,
 } from '../../locales/en/annotation/connective-words';
-import { addFeature, type Score } from '../../scoring';
+import { addFeature, hasFeature, type Score } from '../../scoring';
 
 const VENUE_WEIGHTS = {
   venueNoun: 3.4,
@@ -64,6 +64,8 @@ const VENUE_WEIGHTS = {
   distanceFromTiming: -2.8,
   smallPrint: 1.5,
   inTitle: -4,
+  /** "Quiz Night at the Anchor Inn". */
+  afterTitle: -1.5,
 };
 
 const NON_NAME_CUES = CUES.promotion | CUES.credit | CUES.invitation | CUES.deadline | CUES.openingHours;
@@ -163,9 +165,9 @@ function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, i
     tokens[endIndex]?.kind !== 'symbol'
   )
     addFeature(candidate, 'beforeTime');
-  if (BULLETS.includes(getTokenText(tokens, 0))) addFeature(candidate, 'listItem');
+  if (startIndex > 0 && BULLETS.includes(getTokenText(tokens, 0))) addFeature(candidate, 'listItem');
   if (getTokenText(tokens, endIndex) === ':') addFeature(candidate, 'label');
-  const isContactLine = precedingCues & CUES.promotion || fieldSpans.some(({ kind }) => kind === 'contact');
+  const isContactLine = precedingCues & CUES.promotion || hasFieldSpan(line, 'contact');
   if (isContactLine && !isOnTimingLine) addFeature(candidate, 'contactLine');
   const isBelowCredit = !isOnTimingLine && (hasCue(above, CUES.person) || endsWithCue(above, CUES.credit));
   if (
@@ -207,6 +209,7 @@ export function scoreVenue(
   if (distance <= MAX_ADJACENT_DISTANCE) addFeature(candidate, isOnTimingLine ? 'onTimingLine' : 'besideTiming');
   if (distance > 0) addFeature(candidate, 'distanceFromTiming', distance);
   if (line.textHeight < page.medianTextHeight) addFeature(candidate, 'smallPrint', getRelativeSize(page, line));
-  if (context.titleLines.includes(line)) addFeature(candidate, 'inTitle');
+  if (context.titleLines.includes(line))
+    addFeature(candidate, hasFeature(candidate, 'afterAt') ? 'afterTitle' : 'inTitle');
   return candidate;
 }

@@ -1,8 +1,7 @@
 import { getFirstDate } from './rank-dates';
 import { confirmDottedDate, confirmOrdinalWeekday, findDateBadge } from './recover-date';
 import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
-import { isDayName } from '../../annotation/field-spans';
-import { getLastText } from '../../annotation/line-text';
+import { isClockSpan, isDayName } from '../../annotation/field-spans';
 import type { Category } from '../../grammar/categories';
 import { isTemporalSpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';
@@ -21,36 +20,32 @@ const MAX_JOINED_LINE_COUNT = 7;
 /** Bounds the work on a page that is full of numbers. */
 const MAX_CHAINED_LINE_COUNT = 32;
 
-function isTimingToken(token: Token | undefined): boolean {
-  if (token === undefined) return false;
-  return (
-    token.kind === 'number' ||
-    TIMING_CONNECTIVES.has(token.text) ||
-    token.senses.some((sense) => TIMING_CATEGORIES.has(sense.category))
-  );
+function isTimingToken({ kind, text, senses }: Token): boolean {
+  if (kind === 'number') return true;
+  for (const { category } of senses) if (TIMING_CATEGORIES.has(category)) return true;
+  return TIMING_CONNECTIVES.has(text);
 }
 
 /** A final "through" or period belongs to a date or time only when one precedes it. */
-function endsWithTiming(line: AnnotatedLine): boolean {
-  const { tokens } = line;
-  const lastText = getLastText(line);
-  const hasTrailingMark = tokens.length > 1 && (lastText === '.' || TIMING_CONNECTIVES.has(lastText));
-  return isTimingToken(tokens[tokens.length - (hasTrailingMark ? 2 : 1)]);
-}
-
-/** "Studio 2", "LT-1". */
-function endsWithNumberedName({ tokens }: AnnotatedLine): boolean {
-  return hasCategory(tokens[tokens.length - 1], 'digits') && tokens.some((token) => hasCategory(token, 'name'));
+function endsWithTiming({ tokens }: AnnotatedLine): boolean {
+  const lastToken = tokens[tokens.length - 1] as Token;
+  if (lastToken.text !== '.' && !isTimingToken(lastToken)) return false;
+  const hasTrailingMark = tokens.length > 1 && (lastToken.text === '.' || TIMING_CONNECTIVES.has(lastToken.text));
+  return !hasTrailingMark || isTimingToken(tokens[tokens.length - 2] as Token);
 }
 
 /** Two complete values are not joined. A lone weekday is complete: the resolver merges it with any date. */
 function canContinue(line: AnnotatedLine, next: AnnotatedLine): boolean {
   const firstToken = next.tokens[0];
-  const lastSpan = line.fieldSpans[line.fieldSpans.length - 1];
+  const lastSpan = line.fieldSpans.length > 0 ? line.fieldSpans[line.fieldSpans.length - 1] : undefined;
   if (!firstToken || !isTimingToken(firstToken)) return false;
   const nextSpan = next.fieldSpans[0]?.startIndex === 0 ? next.fieldSpans[0] : undefined;
-  if (lastSpan?.endIndex !== line.tokens.length)
-    return !(nextSpan && statesMonthAndDay(nextSpan) && endsWithNumberedName(line));
+  if (lastSpan?.endIndex !== line.tokens.length) {
+    if (!nextSpan || !hasCategory(line.tokens[line.tokens.length - 1], 'digits')) return true;
+    // The number in "Studio 2" is no day, and a day above a complete time is no hour.
+    if (isClockSpan(nextSpan)) return false;
+    return !(statesMonthAndDay(nextSpan) && line.tokens.some((token) => hasCategory(token, 'name')));
+  }
   if (nextSpan) return false;
   return firstToken.kind !== 'number' || isDayName(lastSpan) || hasCategory(firstToken, 'year');
 }
@@ -104,21 +99,24 @@ function joinChain(chain: AnnotatedLine[], page: Page): AnnotatedLine | null {
 function joinChains({ page, lines }: Flyer): AnnotatedLine[] {
   const joinedLines: AnnotatedLine[] = [];
   const chainedLines: AnnotatedLine[] = [];
-  lines.forEach((line, index) => {
-    const continuation = chainedLines.length < MAX_CHAINED_LINE_COUNT && findContinuation(lines, line, index);
-    if (!continuation || chainedLines.includes(line)) return;
+  for (let index = 0; index < lines.length && chainedLines.length < MAX_CHAINED_LINE_COUNT; index++) {
+    const line = lines[index] as AnnotatedLine;
+    const continuation = findContinuation(lines, line, index);
+    if (!continuation || chainedLines.includes(line)) continue;
     const chain = collectChain(lines, line, continuation);
     chainedLines.push(...chain);
     const joinedLine = joinChain(chain, page);
     if (joinedLine) joinedLines.push(joinedLine);
-  });
+  }
   return joinedLines;
 }
 
 function replaceLines(lines: AnnotatedLine[], replacements: AnnotatedLine[]): AnnotatedLine[] {
   if (replacements.length === 0) return lines;
-  const replacedLines = new Set(replacements.flatMap((line) => line.parts));
-  return replacements.concat(lines.filter((line) => !(line.parts ?? [line]).some((part) => replacedLines.has(part))));
+  const replacedLines = new Set<AnnotatedLine>();
+  for (const { parts } of replacements) for (const part of parts ?? []) replacedLines.add(part);
+  const isReplaced = (line: AnnotatedLine): boolean => line.parts?.some(isReplaced) ?? replacedLines.has(line);
+  return replacements.concat(lines.filter((line) => !isReplaced(line)));
 }
 
 function statesMonthAndDay(span: Span): boolean {
@@ -131,9 +129,10 @@ function statesMonthAndDay(span: Span): boolean {
  * ("SAT", "MAR", "13") joined into one line. Looser forms are read only on a page that has no other date.
  */
 export function joinTimingLines(flyer: Flyer): AnnotatedLine[] {
-  const spanLines = flyer.lines.filter((line) => line.spans.length > 0);
+  const spanLines: AnnotatedLine[] = [];
+  for (const line of flyer.lines) if (line.spans.length > 0) spanLines.push(line);
   const lines = replaceLines(spanLines, joinChains(flyer));
-  if (lines.some((line) => line.fieldSpans.some(statesMonthAndDay))) return lines;
+  for (const { fieldSpans } of lines) for (const span of fieldSpans) if (statesMonthAndDay(span)) return lines;
   const badge = findDateBadge(flyer.lines);
   const dateLines =
     badge.length > 0

@@ -26,27 +26,37 @@ function getHeadingCues(line: AnnotatedLine): CueMask {
   return isHeading ? above.cues : 0;
 }
 
-/** Lists the spans that `isMentioned` accepts. A label precedes its span, except in the form "6pm doors". */
+/** Sets the cues of `mentions` from `firstIndex` on, which share a line. A label precedes its span, except in "6pm doors". */
+function assignLabels(mentions: readonly Mention[], firstIndex: number): void {
+  const { line, span: firstSpan } = mentions[firstIndex] as Mention;
+  const { tokens, tokenCues } = line;
+  const hasTrailingLabels =
+    firstSpan.startIndex === 0 &&
+    tokens[tokens.length - 1]?.kind === 'word' &&
+    mentions[mentions.length - 1]?.span.endIndex !== tokens.length;
+  let previousEnd = 0;
+  for (let index = firstIndex; index < mentions.length; index++) {
+    const mention = mentions[index] as Mention;
+    const { startIndex, endIndex } = mention.span;
+    const nextStart = index + 1 < mentions.length ? (mentions[index + 1] as Mention).span.startIndex : tokens.length;
+    mention.cues = hasTrailingLabels
+      ? combineCues(tokenCues, startIndex, Math.min(nextStart, endIndex + MAX_HEADING_TOKEN_COUNT))
+      : combineCues(tokenCues, Math.max(previousEnd, startIndex - MAX_LABEL_TOKEN_COUNT), endIndex);
+    if (startIndex <= 1) mention.cues |= getHeadingCues(line);
+    previousEnd = endIndex;
+  }
+}
+
+/** Lists the spans that `isMentioned` accepts. */
 export function listMentions(
   lines: readonly AnnotatedLine[],
   isMentioned: (span: Span, line: AnnotatedLine) => boolean,
 ): Mention[] {
   const mentions: Mention[] = [];
   for (const line of lines) {
-    const spans = line.spans.filter((span) => isMentioned(span, line));
-    if (spans.length === 0) continue;
-    const hasTrailingLabels =
-      spans[0]?.startIndex === 0 &&
-      line.tokens[line.tokens.length - 1]?.kind === 'word' &&
-      spans[spans.length - 1]?.endIndex !== line.tokens.length;
-    spans.forEach((span, index) => {
-      const previousEnd = index > 0 ? (spans[index - 1]?.endIndex ?? 0) : 0;
-      const nextStart = spans[index + 1]?.startIndex ?? line.tokens.length;
-      const cues = hasTrailingLabels
-        ? combineCues(line.tokenCues, span.startIndex, Math.min(nextStart, span.endIndex + MAX_HEADING_TOKEN_COUNT))
-        : combineCues(line.tokenCues, Math.max(previousEnd, span.startIndex - MAX_LABEL_TOKEN_COUNT), span.endIndex);
-      mentions.push({ line, span, cues: span.startIndex <= 1 ? cues | getHeadingCues(line) : cues });
-    });
+    const firstIndex = mentions.length;
+    for (const span of line.spans) if (isMentioned(span, line)) mentions.push({ line, span, cues: 0 });
+    if (mentions.length > firstIndex) assignLabels(mentions, firstIndex);
   }
   return mentions;
 }

@@ -36,6 +36,8 @@ const DATE_WEIGHTS = {
   openingHours: -8,
 };
 
+/** "Registration ends" names the end of something else. */
+const ENDING_CUES = CUES.ending | CUES.deadline | CUES.promotion;
 const PROMOTED_DETAIL_CUES = CUES.promotion | CUES.detail;
 
 export interface DateCandidate extends Mention, Score<keyof typeof DATE_WEIGHTS> {}
@@ -65,7 +67,8 @@ function addFormFeatures(candidate: DateCandidate, currentYear: number): void {
   if (date?.type === 'calendar' && date.weekday !== null) addFeature(candidate, 'statedWeekday');
   if (date?.type === 'calendar' && date.year !== null && date.year < currentYear) addFeature(candidate, 'pastYear');
   if (span.kind === 'recurrence' || span.kind === 'weekdays') addFeature(candidate, 'recurrence');
-  if (span.kind === 'endDate') addFeature(candidate, 'endOnly');
+  const isLabelledEnd = span.kind === 'date' && (candidate.cues & ENDING_CUES) === CUES.ending;
+  if (span.kind === 'endDate' || isLabelledEnd) addFeature(candidate, 'endOnly');
 }
 
 function addContextFeatures(candidate: DateCandidate, page: Page): void {

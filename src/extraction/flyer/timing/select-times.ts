@@ -2,7 +2,7 @@ import type { TimeCandidate } from './rank-times';
 import type { ReasonCode } from '../../../domain/field-evidence';
 import { CUES } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
-import { confirmSpan, findSpan, type Span } from '../../grammar/span';
+import { confirmSpan, type Span } from '../../grammar/span';
 import { isSameBlock } from '../../layout/line-metrics';
 import { hasFeature } from '../../scoring';
 
@@ -65,10 +65,31 @@ function interpretStart(time: TimeCandidate): { span: Span; reason: ReasonCode |
   return { span, reason: null };
 }
 
+/** Returns the span of `kind` on the line of `start`, or at the start of the line below it. */
+function findNearbySpan({ line }: TimeCandidate, kind: 'endTime' | 'timeZone'): Span | undefined {
+  for (const span of line.fieldSpans) if (span.kind === kind) return span;
+  const next = line.below?.fieldSpans[0];
+  return next?.kind === kind && next.startIndex === 0 ? next : undefined;
+}
+
+function describeStart(
+  start: TimeCandidate,
+  end: TimeCandidate | undefined,
+  doors: TimeCandidate | undefined,
+): TimeSelection {
+  const { span, reason } = interpretStart(start);
+  const timeSpans = [span];
+  const endTime = end ? convertSpan(end, 'endTime') : findNearbySpan(start, 'endTime');
+  for (const other of [endTime, findNearbySpan(start, 'timeZone'), doors && convertSpan(doors, 'doorsTime')])
+    if (other) timeSpans.push(other);
+  return { timeSpans, timeReason: reason, competingTimes: [] };
+}
+
 /** `times` is ranked, best first. */
 export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
   const best = times[0];
   if (!best) return { timeSpans: [], timeReason: null, competingTimes: [] };
+  if (times.length === 1) return describeStart(best, undefined, undefined);
   const isPair = times.length === 2;
   const start =
     times.find(
@@ -78,31 +99,18 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
   const doors = hasFeature(start, 'preliminaryActivity')
     ? undefined
     : times.find((time) => hasFeature(time, 'preliminaryActivity'));
-  const nearbySpans = start.line.fieldSpans.concat(
-    start.line.below?.fieldSpans.filter((span) => span.startIndex === 0) ?? [],
-  );
-  const zone = findSpan(nearbySpans, 'timeZone');
-  const { span, reason } = interpretStart(start);
-  const timeSpans = [
-    span,
-    end ? convertSpan(end, 'endTime') : findSpan(nearbySpans, 'endTime'),
-    zone,
-    doors && convertSpan(doors, 'doorsTime'),
-  ];
-  const hasOtherZone = (time: TimeCandidate): boolean => time.line === start.line && zone !== undefined;
-  return {
-    timeSpans: timeSpans.filter((timeSpan) => timeSpan !== undefined),
-    timeReason: reason,
-    competingTimes: times
-      .filter(
-        (time) =>
-          time.score > best.score - (time.line === start.line.below ? AGENDA_ITEM_MARGIN : COMPETING_TIME_MARGIN) &&
-          time !== end &&
-          !(hasFeature(time, 'attraction') && hasFeature(time, 'range')) &&
-          !hasOtherZone(time) &&
-          !isSameStart(time.span, start.span),
-      )
-      .slice(0, MAX_COMPETING_TIME_COUNT)
-      .map((time) => time.span),
-  };
+  const hasZone = findNearbySpan(start, 'timeZone') !== undefined;
+  const selection = describeStart(start, end, doors);
+  selection.competingTimes = times
+    .filter(
+      (time) =>
+        time.score > best.score - (time.line === start.line.below ? AGENDA_ITEM_MARGIN : COMPETING_TIME_MARGIN) &&
+        time !== end &&
+        !(hasFeature(time, 'attraction') && hasFeature(time, 'range')) &&
+        !(hasZone && time.line === start.line) &&
+        !isSameStart(time.span, start.span),
+    )
+    .slice(0, MAX_COMPETING_TIME_COUNT)
+    .map((time) => time.span);
+  return selection;
 }

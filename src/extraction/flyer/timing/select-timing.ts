@@ -4,7 +4,7 @@ import { type DateCandidate, getFirstDate, rankDates } from './rank-dates';
 import { rankTimes } from './rank-times';
 import { selectTimes, type TimeSelection } from './select-times';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import { confirmSpan, type Span } from '../../grammar/span';
+import { confirmSpan, findSpan, type Span } from '../../grammar/span';
 import { getRelativeDistance } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
@@ -53,39 +53,58 @@ function isQualifier(other: DateCandidate, date: DateCandidate, page: Page): boo
   }
 }
 
+/** A date under a label such as "Ends" can stand anywhere on the page. */
+function isLastDate(other: DateCandidate, firstDay: number, reference: Reference): boolean {
+  return (
+    other.span.kind === 'date' && hasFeature(other, 'endOnly') && (resolveFirstDay(other, reference) ?? 0) > firstDay
+  );
+}
+
+function addEnd(daySpans: Span[], timeSpans: Span[], { line, span }: DateCandidate): void {
+  const time = findSpan(line.fieldSpans, 'time');
+  if (span.kind === 'date') daySpans.push({ ...span, kind: 'endDate' });
+  if (time && timeSpans.length > 0 && timeSpans[0] !== time && !findSpan(timeSpans, 'endTime'))
+    timeSpans.push({ ...time, kind: 'endTime' });
+}
+
 /** Returns `null` when `flyer` announces no event. */
 export function selectTiming(flyer: Flyer, reference: Reference): TimingSelection | null {
   const { page } = flyer;
   const lines = joinTimingLines(flyer);
   const dates = rankDates(lines, page, reference.year);
-  const date = dates.find(({ score }) => score >= MIN_DATE_SCORE);
+  const date = dates[0] && dates[0].score >= MIN_DATE_SCORE ? dates[0] : undefined;
   const day = date && resolveFirstDay(date, reference);
-  const eventDates = date ? dates.filter((other) => other === date || isQualifier(other, date, page)) : [];
-  const otherDates = dates.filter(
-    (other) =>
-      !eventDates.includes(other) &&
-      (hasFeature(other, 'calendarDate')
-        ? resolveFirstDay(other, reference) !== day
-        : hasFeature(other, 'openingHours')),
-  );
-  const times = rankTimes(
-    lines,
-    page,
-    date?.line,
-    otherDates.map(({ line }) => line),
-  );
+  const daySpans: Span[] = [];
+  const otherDateLines: AnnotatedLine[] = [];
+  let rival: DateCandidate | undefined;
+  let lastDate: DateCandidate | undefined;
+  for (const other of dates) {
+    if (date && (other === date || isQualifier(other, date, page))) {
+      daySpans.push(other.span.isLatent ? confirmSpan(other.span) : other.span);
+    } else if (
+      hasFeature(other, 'calendarDate') ? resolveFirstDay(other, reference) !== day : hasFeature(other, 'openingHours')
+    ) {
+      otherDateLines.push(other.line);
+      if (day !== undefined && isLastDate(other, day, reference)) lastDate ??= other;
+      else if (!hasFeature(other, 'deadline')) rival ??= other;
+    }
+  }
+  const times = rankTimes(lines, page, date?.line, otherDateLines);
   if (!isAnnouncement(flyer, date, times[0], (day ?? Infinity) - reference.today)) return null;
 
-  const getParts = (line: AnnotatedLine | undefined): AnnotatedLine[] => (line ? (line.parts ?? [line]) : []);
-  const rival = otherDates.find((other) => !hasFeature(other, 'deadline'));
+  const timingLines: AnnotatedLine[] = [];
+  for (const mention of [date, times[0]]) {
+    if (mention) for (const part of mention.line.parts ?? [mention.line]) timingLines.push(part);
+  }
   const { timeSpans, timeReason, competingTimes } = selectTimes(times);
+  if (lastDate) addEnd(daySpans, timeSpans, lastDate);
   return {
-    daySpans: eventDates.map(({ span }) => (span.isLatent ? confirmSpan(span) : span)),
+    daySpans,
     timeSpans,
     timeReason,
     hasCalendarDate: hasFeature(date, 'calendarDate'),
     competingDay: date && rival && rival.score > date.score - COMPETING_DATE_MARGIN ? rival.span : undefined,
     competingTimes,
-    lines: getParts(date?.line).concat(getParts(times[0]?.line)),
+    lines: timingLines,
   };
 }

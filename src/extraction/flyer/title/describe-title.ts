@@ -5,13 +5,23 @@ import { FEATURES, listFeatureNames } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import type { TextValue } from '../../assemble-event';
-import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import { COUPLE_CONNECTIVES } from '../../locales/en/annotation/connective-words';
 import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
 import type { Flyer } from '../flyer';
 
-/** A title that leads the next candidate by less than this score is flagged. */
-const MIN_CONFIDENT_MARGIN = 0.7;
+/** The scores by which a title must lead another heading, and another form of its own, to go unflagged. */
+const MIN_RIVAL_MARGIN = 1.3;
+const MIN_VARIANT_MARGIN = 0.4;
+
+function isAmbiguous(title: TitleCandidate, candidates: readonly TitleCandidate[]): boolean {
+  for (let index = 1; index < candidates.length; index++) {
+    const { phrases, score } = candidates[index] as TitleCandidate;
+    if (title.score - score >= MIN_RIVAL_MARGIN) return false;
+    if (title.score - score < MIN_VARIANT_MARGIN || !phrases.some((phrase) => title.phrases.includes(phrase)))
+      return true;
+  }
+  return false;
+}
 
 /** A card's largest text names a provider or a couple, and its small print the occasion. */
 function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string {
@@ -32,15 +42,13 @@ export function describeTitle(
   if (!title) return null;
   const { text: heading, spans } = formatHeading(title.phrases);
   const text = addOccasion(heading, title, flyer);
-  const headings = text === heading ? [] : [heading];
-  const isAmbiguous = title.score - (candidates[1]?.score ?? -Infinity) < MIN_CONFIDENT_MARGIN;
+  const alternatives = selectAlternatives(candidates, heading, locationLines);
+  if (text !== heading) alternatives.unshift(heading);
   return {
     text,
     spans,
-    alternatives: headings.concat(
-      selectAlternatives(candidates, heading, locationLines, MAX_ALTERNATIVE_COUNT - headings.length),
-    ),
-    reason: isAmbiguous ? { code: 'title-ambiguous' } : null,
-    trace: ['prominence'].concat(listFeatureNames(title.features)),
+    alternatives,
+    reason: isAmbiguous(title, candidates) ? { code: 'title-ambiguous' } : null,
+    trace: listFeatureNames(title.features),
   };
 }

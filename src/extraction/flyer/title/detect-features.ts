@@ -1,4 +1,12 @@
-import { hasEventHeadNoun, isBoilerplate, isConnective, isList, isSentence, isVenue } from './phrase-roles';
+import {
+  hasEventHeadNoun,
+  hasEventSuffix,
+  isBoilerplate,
+  isConnective,
+  isList,
+  isSentence,
+  isVenue,
+} from './phrase-roles';
 import { findIntroductionEnd, isNoise } from './split-title-text';
 import { type FeatureMask, FEATURES } from './title-features';
 import { endsWithCue } from '../../annotation/annotated-line';
@@ -19,7 +27,7 @@ const MAX_NAME_WORD_COUNT = 4;
 function detectContentFeatures(phrase: Phrase): FeatureMask {
   const { line, cues } = phrase;
   let features = 0;
-  if (hasEventHeadNoun(phrase)) {
+  if (hasEventHeadNoun(phrase) || hasEventSuffix(phrase)) {
     features |= FEATURES.eventNoun;
   } else {
     if (cues & CUES.organization) features |= FEATURES.organization;
@@ -29,7 +37,7 @@ function detectContentFeatures(phrase: Phrase): FeatureMask {
     if (cues & CUES.credit) features |= FEATURES.credit;
     if (isNoise(line.tokens, phrase.startIndex, phrase.endIndex) && !isConnective(phrase)) features |= FEATURES.noise;
   }
-  if (cues & CUES.edition) features |= FEATURES.edition;
+  if (cues & CUES.edition && !(features & (FEATURES.organization | FEATURES.venue))) features |= FEATURES.edition;
   if (cues !== 0 && isBoilerplate(phrase)) {
     features |= FEATURES.boilerplate;
     if ((line.tokenCues[phrase.startIndex] ?? 0) & phrase.lastWordCues & CUES.promotion)

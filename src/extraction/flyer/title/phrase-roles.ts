@@ -2,12 +2,14 @@ import { CUES } from '../../annotation/cues';
 import type { Phrase } from '../../annotation/phrase';
 import { getTokenText } from '../../grammar/token';
 import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
+import { EVENT_SUFFIX } from '../../locales/en/annotation/event-nouns';
 
 const LABEL_CUES = CUES.venueLabel | CUES.timingLabel | CUES.credit;
 const LIST_SEPARATORS = '•,*.';
 const MAX_LABEL_WORD_COUNT = 2;
 const MAX_SLOGAN_WORD_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 3;
+const MIN_COINED_NAME_LENGTH = 7;
 const MIN_LIST_SEPARATOR_COUNT = 2;
 
 export function isSentence({ cues, wordCount, lowercaseCount }: Phrase): boolean {
@@ -32,6 +34,16 @@ export function hasEventHeadNoun({ line: { tokenCues }, startIndex, endIndex, cu
   for (let index = startIndex; index < endIndex; index++) {
     const nextCues = index + 1 < endIndex ? (tokenCues[index + 1] ?? 0) : 0;
     if ((tokenCues[index] ?? 0) & CUES.eventNoun && !(nextCues & (CUES.venueNoun | CUES.organization))) return true;
+  }
+  return false;
+}
+
+/** Organizers coin names such as "Porchfest" and "Readathon". */
+export function hasEventSuffix({ line: { tokens }, startIndex, endIndex, wordCount }: Phrase): boolean {
+  if (wordCount > MAX_SLOGAN_WORD_COUNT) return false;
+  for (let index = startIndex; index < endIndex; index++) {
+    const text = getTokenText(tokens, index);
+    if (text.length >= MIN_COINED_NAME_LENGTH && EVENT_SUFFIX.test(text)) return true;
   }
   return false;
 }

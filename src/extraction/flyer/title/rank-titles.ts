@@ -3,24 +3,32 @@ import { estimateProminence } from './score-prominence';
 import type { Segment } from './segment';
 import { getLink, getSegments, type SegmentGraph } from './segment-graph';
 import { type AnnotatedLine, countTextTokens } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
+import { CUES } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import type { Span } from '../../grammar/span';
 import { insertRanked } from '../../scoring';
 import type { Flyer } from '../flyer';
 
-/** The most that wording is expected to add to the prominence of a line. */
+/** What the cues of a line are expected to add to its prominence. */
 const SEED_WEIGHTS = {
-  titleLabel: 5,
-  titleCue: 1.5,
+  titleLabel: 4.5,
+  titleCue: 1,
+  noCue: -0.7,
+  otherRole: -2.5,
   field: -1.5,
 };
 
 /** Review shows every alternative, so one that trails the title by more than this is worse than none. */
-const MAX_RIVAL_MARGIN = 6.5;
-const MIN_JOIN_SCORE = -5;
-const MAX_EXTENSION_SEGMENT_COUNT = 6;
+const MAX_RIVAL_MARGIN = 6;
+const MAX_SEED_MARGIN = 8;
+/** The title, its alternatives, and a replacement for a duplicate. */
+const RETAINED_COUNT = MAX_ALTERNATIVE_COUNT + 2;
+const MIN_JOIN_SCORE = -4.5;
+const MAX_SEGMENT_COUNT = 8;
 const TITLE_CUES = CUES.eventNoun | CUES.invitation;
+const OTHER_ROLE_CUES =
+  CUES.organization | CUES.venueNoun | CUES.person | CUES.promotion | CUES.credit | CUES.sentenceWord;
 
 /** A line from which headings are grown. */
 interface Seed {
@@ -28,60 +36,81 @@ interface Seed {
   score: number;
 }
 
+interface Search {
+  graph: SegmentGraph;
+  candidates: TitleCandidate[];
+  /** The score below which a heading is neither the title nor an alternative. */
+  minScore: number;
+}
+
+function scoreSeedCues({ cues, above }: AnnotatedLine): number {
+  const aboveCues = above?.cues ?? 0;
+  if ((cues | aboveCues) & CUES.titleLabel) return SEED_WEIGHTS.titleLabel;
+  if (cues & TITLE_CUES || aboveCues & CUES.invitation) return SEED_WEIGHTS.titleCue;
+  return cues & OTHER_ROLE_CUES ? SEED_WEIGHTS.otherRole : SEED_WEIGHTS.noCue;
+}
+
 function rankSeeds({ page, lines }: Flyer): Seed[] {
   const seeds: Seed[] = [];
+  let minScore = -Infinity;
   for (const line of lines) {
-    const firstField = line.fieldSpans[0];
-    if (firstField && countTextTokens(line) === 0 && !isDayName(firstField)) continue;
-    let score = estimateProminence(line, page);
-    if (hasCue(line, CUES.titleLabel) || hasCue(line.above, CUES.titleLabel)) score += SEED_WEIGHTS.titleLabel;
-    else if (hasCue(line, TITLE_CUES) || hasCue(line.above, CUES.invitation)) score += SEED_WEIGHTS.titleCue;
-    if (firstField) score += SEED_WEIGHTS.field;
-    if (score >= (seeds[0]?.score ?? score) - 1.5 * MAX_RIVAL_MARGIN) insertRanked(seeds, { line, score });
+    let score = scoreSeedCues(line);
+    if (line.fieldSpans.length > 0) {
+      if (countTextTokens(line) === 0 && !isDayName(line.fieldSpans[0] as Span)) continue;
+      score += SEED_WEIGHTS.field;
+    }
+    score += estimateProminence(line, page);
+    if (score >= minScore) insertRanked(seeds, { line, score });
+    minScore = Math.max(minScore, score - MAX_SEED_MARGIN);
   }
   return seeds;
 }
 
-/** Returns the score below which a heading is neither the title nor an alternative. */
-function getMinScore(candidates: readonly TitleCandidate[]): number {
-  const bestScore = candidates[0]?.score ?? -Infinity;
-  return Math.max(bestScore - MAX_RIVAL_MARGIN, candidates[MAX_ALTERNATIVE_COUNT + 1]?.score ?? -Infinity);
+function addCandidate(search: Search, candidate: TitleCandidate): void {
+  const { candidates } = search;
+  insertRanked(candidates, candidate);
+  const lastScore =
+    candidates.length < RETAINED_COUNT ? -Infinity : (candidates[RETAINED_COUNT - 1] as TitleCandidate).score;
+  search.minScore = Math.max(search.minScore, candidate.score - MAX_RIVAL_MARGIN, lastScore);
 }
 
 /** Scores `segments` and each extension of them by the following segments. */
-function addHeadings(candidates: TitleCandidate[], graph: SegmentGraph, segments: Segment[], startScore: number): void {
+function searchEndings(search: Search, segments: Segment[], startScore: number): void {
+  const segmentCount = segments.length;
   let score = startScore;
-  for (let count = 0; count <= MAX_EXTENSION_SEGMENT_COUNT && (count === 0 || score >= MIN_JOIN_SCORE); count++) {
-    const link = getLink(graph, segments[segments.length - 1] as Segment, true);
-    const candidate = scoreHeading(segments, score + (link?.breakScore ?? 0), getMinScore(candidates));
-    if (candidate) insertRanked(candidates, candidate);
-    if (!link || link.segment.isSearched) return;
-    segments.push(link.segment);
+  for (;;) {
+    const link = getLink(search.graph, segments[segments.length - 1] as Segment, true);
+    const candidate = scoreHeading(segments, score + (link?.breakScore ?? 0), search.minScore);
+    if (candidate) addCandidate(search, candidate);
+    if (!link || link.segment.isSearched || segments.length >= MAX_SEGMENT_COUNT) break;
     score += link.joinScore;
+    if (score < MIN_JOIN_SCORE) break;
+    segments.push(link.segment);
   }
+  segments.length = segmentCount;
 }
 
 /** Scores the headings that contain `seed` and no earlier seed. */
-function searchHeadings(candidates: TitleCandidate[], graph: SegmentGraph, seed: Segment): void {
+function searchHeadings(search: Search, seed: Segment): void {
   const segments = [seed];
   let score = 0;
-  while (score >= MIN_JOIN_SCORE && segments.length <= MAX_EXTENSION_SEGMENT_COUNT) {
-    const link = getLink(graph, segments[0] as Segment, false);
-    addHeadings(candidates, graph, segments.slice(), score + (link?.breakScore ?? 0));
-    if (!link || link.segment.isSearched) break;
-    segments.unshift(link.segment);
+  for (;;) {
+    const link = getLink(search.graph, segments[0] as Segment, false);
+    searchEndings(search, segments, score + (link?.breakScore ?? 0));
+    if (!link || link.segment.isSearched || segments.length >= MAX_SEGMENT_COUNT) break;
     score += link.joinScore;
+    if (score < MIN_JOIN_SCORE) break;
+    segments.unshift(link.segment);
   }
   seed.isSearched = true;
 }
 
 /** Returns the most likely titles of `flyer`, best first. They can overlap. */
 export function rankTitles(flyer: Flyer): TitleCandidate[] {
-  const candidates: TitleCandidate[] = [];
-  const graph: SegmentGraph = { flyer, segmentsByLine: new Map() };
+  const search: Search = { graph: { flyer, segmentsByLine: new Map() }, candidates: [], minScore: -Infinity };
   for (const { line, score } of rankSeeds(flyer)) {
-    if (score < getMinScore(candidates)) break;
-    for (const segment of getSegments(graph, line)) searchHeadings(candidates, graph, segment);
+    if (score < search.minScore) break;
+    for (const segment of getSegments(search.graph, line)) searchHeadings(search, segment);
   }
-  return candidates;
+  return search.candidates;
 }

@@ -5,10 +5,10 @@ import type { Phrase } from '../../annotation/phrase';
 
 const LENGTH_WEIGHTS = {
   /** Per halving below `FULL_TITLE_LENGTH` characters. Logos and OCR noise are short. */
-  shortText: -1.6,
-  excessWord: -0.1,
+  shortText: -1.8,
+  excessWord: -0.2,
   /** "Free Webinar" says less than the topic does. */
-  formatOnly: -2.1,
+  formatOnly: -2.2,
 };
 
 const FULL_TITLE_LENGTH = 14;

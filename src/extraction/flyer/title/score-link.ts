@@ -11,57 +11,55 @@ import type { Page } from '../../layout/page';
 import { ARTICLES } from '../../locales/en/annotation/connective-words';
 
 const BOUNDARY_WEIGHTS: Record<Boundary, number> = {
-  introduction: -1.5,
-  punctuation: 1.9,
+  introduction: -1.6,
+  punctuation: 1.8,
   preposition: 1.6,
   topic: 2,
   venue: -0.6,
   remark: -0.9,
-  noise: 2.4,
+  noise: 2.3,
 };
 
 /** Differences of size are counted in doublings. */
 const STYLE_WEIGHTS = {
-  adjacent: 1.7,
+  adjacent: 1.6,
   /** Size of the smaller line above the page's median. A title is the text that is most often stacked in large type. */
   displayType: 1,
-  heightDifference: -0.9,
-  smallerUpperFont: -1.3,
+  heightDifference: -1,
+  smallerUpperFont: -1.2,
   smallerLowerFont: -1.3,
   /** Per doubling of the distance between the lines, beyond that of a typical heading. */
-  excessGap: -2.9,
+  excessGap: -2.6,
   /** One of the lines is much closer to its other neighbor. */
-  widerGap: -0.6,
-  misaligned: -0.9,
-  caseChange: -1,
+  widerGap: -0.7,
+  misaligned: -0.8,
+  caseChange: -0.8,
   /** Equal size and close spacing, as when one text wraps. The weights below apply only without it. */
-  sameStyle: 1.3,
+  sameStyle: 1.2,
   /** Lines of different sizes that are set to one width. */
-  justified: 0.5,
+  justified: 0.4,
   /** One of the lines has the style of its other neighbor. */
-  otherParagraph: -0.8,
+  otherParagraph: -0.6,
   /** The lines barely overlap horizontally, as when one is a logo in a corner. */
-  offset: -0.9,
+  offset: -0.8,
 };
 
 const WORDING_WEIGHTS = {
-  openEnding: 1,
+  openEnding: 1.1,
   continuation: 1.2,
   /** One line is only "of the" or "&", which designers set small. */
   connective: 1.7,
   /** "12th Annual" above the rest. */
-  afterEdition: 3.2,
-  /** The lower line supplies the event noun that the upper one lacks. */
-  completingNoun: 0.2,
+  afterEdition: 3,
   /** One word seldom stands alone. */
-  singleUpperWord: 0.3,
-  singleLowerWord: 0.8,
-  afterEventNoun: -1.3,
-  afterSentenceEnd: -1,
+  singleUpperWord: 0.4,
+  singleLowerWord: 0.7,
+  afterEventNoun: -1.1,
+  afterSentenceEnd: -1.1,
   afterColon: 0.7,
-  beforeArticle: -0.9,
-  beforeParenthesis: -2.1,
-  beforeYear: 0.9,
+  beforeArticle: -0.8,
+  beforeParenthesis: -2,
+  beforeYear: 0.8,
   /** A logo or a subtitle that repeats the heading. */
   repeatedWord: -2.5,
 };
@@ -69,17 +67,16 @@ const WORDING_WEIGHTS = {
 /** Only one of the two lines has the role. */
 const ROLE_WEIGHTS = {
   name: -0.7,
-  boilerplate: -0.8,
-  prose: -0.5,
+  boilerplate: -0.9,
+  prose: -0.4,
   noise: -1,
   introduction: -2.9,
   date: -0.8,
   /** Other text of their lines stands between the two segments. */
-  interrupted: -3.5,
+  interrupted: -3.4,
 };
 
 const NAME_FEATURES = FEATURES.organization | FEATURES.venue | FEATURES.person;
-const MAX_COMPLETING_WORD_COUNT = 3;
 const MIN_REPEATED_WORD_LENGTH = 4;
 /** Multiples of the text height. */
 const TYPICAL_LINE_GAP = 0.3;
@@ -115,11 +112,11 @@ function scoreStyle(upperSegment: Segment, lowerSegment: Segment, page: Page): n
   const upper = upperSegment.phrase.line;
   const lower = lowerSegment.phrase.line;
   const heightDifference = Math.abs(Math.log2(upper.textHeight / lower.textHeight));
-  const fontDifference = Math.abs(Math.log2(upperSegment.fontSize / lowerSegment.fontSize));
-  const isUpperSmaller = upperSegment.fontSize < lowerSegment.fontSize;
+  const fontRatio = upperSegment.fontSize / lowerSegment.fontSize;
+  const fontDifference = Math.abs(Math.log2(fontRatio));
+  const isUpperSmaller = fontRatio < 1;
   const gap = getLineGap(upper, lower);
-  let score = 0;
-  score += weights.adjacent;
+  let score = weights.adjacent;
   score +=
     weights.displayType *
     Math.min(MAX_DISPLAY_SIZE, getRelativeSize(page, upper.textHeight < lower.textHeight ? upper : lower));
@@ -129,12 +126,10 @@ function scoreStyle(upperSegment: Segment, lowerSegment: Segment, page: Page): n
   if (gap > TYPICAL_LINE_GAP) score += weights.excessGap * Math.log2(1 + gap - TYPICAL_LINE_GAP);
   if (isWiderGap(upper, lower)) score += weights.widerGap;
   if (getAlignmentOffset(upper, lower) > Math.max(upper.textHeight, lower.textHeight)) score += weights.misaligned;
-  if (upperSegment.isUppercase !== lowerSegment.isUppercase && lowerSegment.phrase.wordCount > 0)
+  if (lowerSegment.phrase.wordCount > 0 && upperSegment.isUppercase !== lowerSegment.isUppercase)
     score += weights.caseChange;
-  if (gap <= MAX_SAME_STYLE_GAP && heightDifference + fontDifference <= MAX_SAME_STYLE_DIFFERENCE) {
-    score += weights.sameStyle;
-    return score;
-  }
+  if (gap <= MAX_SAME_STYLE_GAP && heightDifference + fontDifference <= MAX_SAME_STYLE_DIFFERENCE)
+    return score + weights.sameStyle;
   const upperWidth = getWidth(upper);
   const lowerWidth = getWidth(lower);
   if (isWithinRatio(upperWidth, lowerWidth, MAX_JUSTIFIED_WIDTH_RATIO)) score += weights.justified;
@@ -142,6 +137,11 @@ function scoreStyle(upperSegment: Segment, lowerSegment: Segment, page: Page): n
     score += weights.otherParagraph;
   if (-getHorizontalGap(upper, lower) < MIN_STACKED_OVERLAP * Math.min(upperWidth, lowerWidth)) score += weights.offset;
   return score;
+}
+
+function hasWord({ tokens }: AnnotatedLine, word: string): boolean {
+  for (const token of tokens) if (token.text === word) return true;
+  return false;
 }
 
 function scoreWording(
@@ -160,17 +160,14 @@ function scoreWording(
   if (firstText === '[') score += weights.beforeParenthesis;
   if (isConnective(upper) || isConnective(lower)) score += weights.connective;
   else if (ARTICLES.has(firstText)) score += weights.beforeArticle;
-  if (lastText.length >= MIN_REPEATED_WORD_LENGTH && lower.line.tokens.some(({ text }) => text === lastText))
-    score += weights.repeatedWord;
+  if (lastText.length >= MIN_REPEATED_WORD_LENGTH && hasWord(lower.line, lastText)) score += weights.repeatedWord;
   if (upper.lastWordCues & CUES.edition) score += weights.afterEdition;
   if (upper.line.tokens.length === 1) score += weights.singleUpperWord;
   if (lower.wordCount === 1 && lower.endIndex >= lower.line.tokens.length - 1) score += weights.singleLowerWord;
   if (lower.wordCount === 0) {
     if (!(lowerFeatures & FEATURES.noise)) score += weights.beforeYear;
-  } else if (!(lowerFeatures & FEATURES.finalEventNoun)) {
-    if (features & FEATURES.finalEventNoun) score += weights.afterEventNoun;
-  } else if (!(features & FEATURES.finalEventNoun) && lower.wordCount <= MAX_COMPLETING_WORD_COUNT) {
-    score += weights.completingNoun;
+  } else if (features & ~lowerFeatures & FEATURES.finalEventNoun) {
+    score += weights.afterEventNoun;
   }
   return score;
 }

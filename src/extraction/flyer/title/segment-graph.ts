@@ -2,7 +2,12 @@ import { findAdjacentLine } from './find-adjacent-line';
 import { scoreLink } from './score-link';
 import { type Link, listSegments, type Segment } from './segment';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES } from '../../annotation/cues';
 import type { Flyer } from '../flyer';
+
+const MIN_SMALL_PRINT_TOKEN_COUNT = 7;
+/** Fraction of the text height of the heading. */
+const MAX_SMALL_PRINT_SIZE = 0.45;
 
 /** The segments of a flyer and their links, which are created only as the search reaches them. */
 export interface SegmentGraph {
@@ -16,14 +21,24 @@ export function getSegments({ flyer, segmentsByLine }: SegmentGraph, line: Annot
   return segments;
 }
 
+/** Running text beside display type is never part of its heading. */
+function isSmallPrint(line: AnnotatedLine, headingLine: AnnotatedLine): boolean {
+  return (
+    line.tokens.length >= MIN_SMALL_PRINT_TOKEN_COUNT &&
+    line.textHeight <= MAX_SMALL_PRINT_SIZE * headingLine.textHeight &&
+    !(line.cues & CUES.eventNoun)
+  );
+}
+
 function findAdjacentSegment(graph: SegmentGraph, segment: Segment, isNext: boolean): Segment | undefined {
   const { line } = segment.phrase;
   const siblings = getSegments(graph, line);
-  const index = siblings.indexOf(segment) + (isNext ? 1 : -1);
-  if (index >= 0 && index < siblings.length) return siblings[index];
+  if (segment !== siblings[isNext ? siblings.length - 1 : 0])
+    return siblings[siblings.indexOf(segment) + (isNext ? 1 : -1)];
   const adjacentLine = findAdjacentLine(graph.flyer.lines, line, isNext);
-  const segments = adjacentLine && getSegments(graph, adjacentLine);
-  return segments?.length ? segments[isNext ? 0 : segments.length - 1] : undefined;
+  if (!adjacentLine || isSmallPrint(adjacentLine, line)) return undefined;
+  const segments = getSegments(graph, adjacentLine);
+  return segments.length > 0 ? segments[isNext ? 0 : segments.length - 1] : undefined;
 }
 
 function createLink(graph: SegmentGraph, source: Segment, isNext: boolean): Link | null {

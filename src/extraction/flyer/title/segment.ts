@@ -55,6 +55,7 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
   if (!linePhrase) return segments;
   const text = findEventName(linePhrase) ?? linePhrase;
   const introductionEnd = findIntroductionEnd(line);
+  const isUppercaseLine = isUppercase(line);
   const fontSize = line.isRotated ? line.textHeight : estimateFontSize(line);
   const prominence = scoreProminence(line, fontSize, page);
   let { startIndex } = text;
@@ -70,7 +71,7 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
       features: detectFeatures(phrase, introductionEnd),
       characterCount: countCharacters(phrase),
       fontSize,
-      isUppercase: isUppercase(line),
+      isUppercase: isUppercaseLine,
       prominence,
       boundary,
       previous: undefined,

@@ -4,6 +4,7 @@ import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { countCharacters, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
+import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 
 /** Two headings that share this fraction of the longer one's characters are one choice for the user. */
 const MIN_DUPLICATE_OVERLAP = 0.88;
@@ -36,24 +37,25 @@ function containsLocation(
   return false;
 }
 
-/** Returns the texts of the best `count` of `candidates` that differ from the first, whose text is `titleText`. */
+/** Returns the texts of the best `candidates` that differ from the first, whose text is `titleText`. */
 export function selectAlternatives(
   candidates: readonly TitleCandidate[],
   titleText: string,
   locationLines: readonly AnnotatedLine[],
-  count: number,
 ): string[] {
-  const selected = candidates.slice(0, 1);
+  const title = candidates[0] as TitleCandidate;
+  const selected = [title];
   const lowercaseTexts = [titleText.toLowerCase()];
   const texts: string[] = [];
-  for (let index = 1; index < candidates.length && texts.length < count; index++) {
+  for (let index = 1; index < candidates.length && texts.length < MAX_ALTERNATIVE_COUNT; index++) {
     const candidate = candidates[index] as TitleCandidate;
-    if (containsLocation(candidate, candidates[0] as TitleCandidate, locationLines)) continue;
+    if (containsLocation(candidate, title, locationLines)) continue;
     if (selected.some((other) => isNearDuplicate(candidate, other))) continue;
     const { text } = formatHeading(candidate.phrases);
-    if (lowercaseTexts.includes(text.toLowerCase())) continue;
+    const lowercaseText = text.toLowerCase();
+    if (lowercaseTexts.includes(lowercaseText)) continue;
     selected.push(candidate);
-    lowercaseTexts.push(text.toLowerCase());
+    lowercaseTexts.push(lowercaseText);
     texts.push(text);
   }
   return texts;

@@ -1,5 +1,5 @@
 import { isSentence } from './phrase-roles';
-import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
+import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
@@ -51,6 +51,7 @@ function isNamedAfterTiming({ tokens, tokenCues, fieldSpans }: AnnotatedLine): b
 /** Returns the longest phrase between the field spans of `line`, without the preposition of a field that follows. */
 export function findTitlePhrase(line: AnnotatedLine): Phrase | null {
   if (line.fieldSpans.length === 0 || isNamedAfterTiming(line)) return createPhrase(line, 0, line.tokens.length);
+  if (countTextTokens(line) === 0) return null;
   let longest: Phrase | null = null;
   let maxWordCount = 0;
   for (const phrase of splitPhrases(line)) {
@@ -95,7 +96,7 @@ export function findEventName(phrase: Phrase): Phrase | null {
 export function isNoise(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
   const token = tokens[startIndex] as Token;
   if (token.kind !== 'number')
-    return endIndex - startIndex === 1 && token.text.length <= MAX_NOISE_LENGTH && !isFunctionWord(token);
+    return endIndex - startIndex === 1 && token.end - token.start <= MAX_NOISE_LENGTH && !isFunctionWord(token);
   for (let index = startIndex + 1; index < endIndex; index++) if (!isAttached(tokens, index)) return false;
   return !hasCategory(token, 'year') && !hasCategory(token, 'ordinal');
 }
@@ -125,7 +126,7 @@ export function findBoundary(
   }
   if (index > 1 && (tokenCues[index - 2] ?? 0) & CUES.eventNoun && TOPIC_PREPOSITIONS.has(previous.text))
     return 'topic';
-  if (previous.kind === 'symbol') return null;
+  if (previous.kind === 'symbol' || previousCues & CUES.person) return null;
   return (index === startIndex + 1 && isNoise(tokens, startIndex, index)) || isNoise(tokens, index, endIndex)
     ? 'noise'
     : null;

@@ -1,27 +1,27 @@
 /** Any segment of a heading gives it these features. */
 const CONTENT_WEIGHTS = {
-  eventNoun: 1.5,
-  edition: 1,
+  eventNoun: 1.6,
+  edition: 1.3,
   organization: -1.9,
   venue: -1.4,
   /** An honorific or a job title. */
-  person: -1.7,
+  person: -1.8,
   /** A segment with promotional words or a label, and one that consists of nothing else. */
-  boilerplate: -2,
+  boilerplate: -1.9,
   callToAction: -2.5,
   sentence: -1,
   lowercaseWord: -1.2,
   fullStop: -1.3,
-  question: -1.8,
+  question: -1.9,
   list: -1.6,
-  calendarWord: -0.6,
+  calendarWord: -0.5,
   /** Stray letters, or a number other than a year or an ordinal. */
-  noise: -0.6,
+  noise: -0.5,
   /** "Join us for", "X presents", "Topic:". */
   introduction: -2,
   credit: -1.9,
-  sharesLineWithField: -1.4,
-  rotated: -1.5,
+  sharesLineWithField: -1.5,
+  rotated: -1,
 };
 
 /** Features of a heading's first segment. */
@@ -29,20 +29,20 @@ const START_WEIGHTS = {
   labelled: 4.1,
   introduced: 1.5,
   credited: -1.9,
-  lowercaseStart: -0.9,
+  lowercaseStart: -0.7,
   openStart: -2.5,
 };
 
 /** Features of a heading's last segment. */
 const END_WEIGHTS = {
-  finalEventNoun: 0.4,
-  openEnd: -3,
-  exclamation: -0.9,
+  finalEventNoun: 0.3,
+  openEnd: -2.9,
+  exclamation: -1,
   /** "Presents" follows. */
   presenter: -3,
   /** A job title or an affiliation follows, as it does a speaker's name. */
   aboveAffiliation: -0.6,
-  aboveAddress: -1,
+  aboveAddress: -1.1,
   aboveDate: 0.6,
 };
 
@@ -50,7 +50,7 @@ const FEATURE_WEIGHTS = { ...CONTENT_WEIGHTS, ...START_WEIGHTS, ...END_WEIGHTS }
 
 type FeatureName = keyof typeof FEATURE_WEIGHTS;
 
-/** A union of `FEATURES` flags. */
+/** A union of `FEATURES` flags, of which there can be at most 32. */
 export type FeatureMask = number;
 
 const FEATURE_NAMES = Object.keys(FEATURE_WEIGHTS) as FeatureName[];
@@ -70,16 +70,27 @@ export const CONTENT_FEATURES = createMask(CONTENT_WEIGHTS);
 export const START_FEATURES = createMask(START_WEIGHTS);
 export const END_FEATURES = createMask(END_WEIGHTS);
 
+function getHighestBitIndex(features: FeatureMask): number {
+  return 31 - Math.clz32(features);
+}
+
 export function scoreFeatures(features: FeatureMask): number {
   let score = 0;
   for (let remaining = features; remaining !== 0;) {
-    const bitIndex = 31 - Math.clz32(remaining);
-    score += WEIGHTS_BY_BIT_INDEX[bitIndex] ?? 0;
+    const bitIndex = getHighestBitIndex(remaining);
+    score += WEIGHTS_BY_BIT_INDEX[bitIndex] as number;
     remaining ^= 1 << bitIndex;
   }
   return score;
 }
 
+/** Returns the trace of a heading that has `features`. */
 export function listFeatureNames(features: FeatureMask): string[] {
-  return FEATURE_NAMES.filter((_, bitIndex) => features & (1 << bitIndex));
+  const names = ['prominence'];
+  for (let remaining = features; remaining !== 0;) {
+    const bitIndex = getHighestBitIndex(remaining);
+    names.push(FEATURE_NAMES[bitIndex] as string);
+    remaining ^= 1 << bitIndex;
+  }
+  return names;
 }

@@ -7,7 +7,9 @@ export const AMBIGUOUS_FUNCTION_WORDS = defineWords('a in or');
 export const ARTICLES = defineWords('a an the our');
 
 /** A line that ends with one of these continues on the next line. */
-export const OPEN_ENDINGS = defineWords("a an the of and & + x for on in at to with from by vs or through before - 's");
+export const OPEN_ENDINGS = defineWords(
+  "a an the of and & + x for on in at to with from by vs or through before honoring honouring - 's",
+);
 
 /** A line that starts with one of these continues the previous line. */
 export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or through');
@@ -40,7 +42,7 @@ export const VENUE_NAME_OPENINGS = defineWords('the st saint');
 export const NON_VENUE_PREPOSITIONS = defineWords('with by from or and for to');
 
 /** Words other than function words that end the name of a venue. */
-export const NAME_TERMINATORS = defineWords('inside outside via near opposite behind following followed');
+export const NAME_TERMINATORS = defineWords('inside outside via near opposite behind following followed unless');
 
 /** Function words inside the name of a venue: "Museum of the Sea". */
 export const NAME_CONNECTIVES = defineWords('of the and & our');

@@ -60,7 +60,8 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       resource person, courtesy of, moderated by, facilitated by, curated by, produced by, taught by, performed by,
       delivered by, judged by, choreographed by, endorsed by, accredited by, approved by, affiliated to,
       in conjunction with, in cooperation with, with support from, guest of honour, guest of honor,
-      resource persons, media partner, our partners, with guests, plus guests, plus support`,
+      resource persons, media partner, our partners, with guests, plus guests, plus support, venue partner,
+      venue sponsor, ticketing partner, community partner, friends of`,
   },
   promotion: {
     words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
@@ -84,8 +85,8 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   timingLabel: { words: 'when date dates time onwards', phrases: 'start time' },
   venueLabel: {
     words: 'where venue location',
-    phrases:
-      'place:, room:, address:, held at, held in, located at, located in, meet at, takes place at, take place at',
+    phrases: `place:, room:, address:, held at, held in, located at, located in, meet at, takes place at,
+      take place at, meeting point, meeting place, meeting spot, start point, starting point, hosted at`,
   },
   deadline: {
     words: `deadline deadlines rsvp due register registration registrations apply applications submit submission
@@ -107,9 +108,9 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       hours: mon, hours: monday, no parking`,
   },
   detail: {
-    words: `rsvp register registration tickets admission entry bring dress attire wear ages parking refreshments byob
-      deadline donation donations accessible wheelchair childcare passcode featuring speaker cancel reschedule notice
-      arrive provided served`,
+    words: `rsvp register registration tickets admission entry bring dress attire wear ages parking refreshments
+      byob deadline donation donations accessible wheelchair childcare passcode featuring speaker cancel reschedule
+      notice arrive provided served fee fees`,
     phrases: `rain date, rain or shine, sign up, early bird, all ages, meeting id, free event, free food, free pizza,
       open to, to follow, special guest, special guests, guest speaker, keynote speaker, black tie`,
   },

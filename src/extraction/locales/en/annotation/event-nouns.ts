@@ -40,3 +40,6 @@ export const EVENT_PHRASES = `
   speaker session, spring school, story hour, story time, study break, study group, summer school, support group,
   teach-in, town hall meeting, tree lighting, trick or treat, trunk or treat, try-outs, try outs, vaccination clinic,
   vaccine clinic, vs, winter school, work party`;
+
+/** Ends a coined name, or a name from which OCR has dropped a space. */
+export const EVENT_SUFFIX = /(?:fest|festival|athon|palooza|conf|expo|camp|party|workshop|summit)$/;
