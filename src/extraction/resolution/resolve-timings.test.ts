@@ -182,11 +182,11 @@ describe('printed text', () => {
     expect(resolvePrintedLine('7 pm').fields.start.reason).toEqual({ code: 'date-missing' });
   });
 
-  test('hours over a date range repeat daily', () => {
-    expect(resolvePrintedLine('June 5-7, 10am-4pm')).toMatchObject({
+  test('hours over five days repeat daily', () => {
+    expect(resolvePrintedLine('June 5-9, 10am-4pm')).toMatchObject({
       start: '2027-06-05T10:00',
       end: '2027-06-05T16:00',
-      recurrence: { frequency: 'daily', until: '2027-06-07' },
+      recurrence: { frequency: 'daily', until: '2027-06-09' },
     });
   });
 
@@ -202,4 +202,14 @@ describe('printed text', () => {
   ])('the OCR output "%s" resolves like clean text', (text) => {
     expect(resolvePrintedLine(text).start).toBe('2027-03-20T10:00');
   });
+});
+
+test.each([
+  ['4/27-4/29 12-3pm', ['2027-04-27T12:00', '2027-04-28T12:00', '2027-04-29T12:00'], undefined],
+  ['4/26-4/30 12-3pm', ['2027-04-26T12:00'], 'daily'],
+  ['4/27-4/28 10pm-3am', ['2027-04-27T22:00'], undefined],
+])('the printed range "%s" starts at %j with the frequency %s', (text, starts, frequency) => {
+  const timings = resolveTimings(parseLine(text, 0).spans, EXTRACTION_CONTEXT, { isPhoto: true });
+  expect(timings.map(({ start }) => start)).toEqual(starts);
+  expect(timings[0].recurrence?.frequency).toBe(frequency);
 });

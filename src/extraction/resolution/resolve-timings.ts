@@ -13,6 +13,8 @@ import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
 import { isTemporalSpan, type Span } from '../grammar/span';
 import type { ExtractionContext } from '../types';
 
+const MAX_SPLIT_DAY_COUNT = 4;
+
 /** A time without a day is its next occurrence. */
 function inferDay(time: TimeOfDay, { now, today, options }: Reference): DayRange {
   const epochDay = today * MINUTES_PER_DAY + time.startMinute < now ? today + 1 : today;
@@ -29,16 +31,36 @@ function flagCompetingDates(days: DayRange, { otherDates }: TimingParts, referen
   return otherDays.length === 0 ? days : { ...days, reason: { code: 'multiple-dates' }, alternatives: otherDays };
 }
 
+function isOvernight({ epochDay, lastDay }: DayRange, { endMinute }: TimeOfDay): boolean {
+  return lastDay === epochDay + 1 && endMinute !== null && endMinute > MINUTES_PER_DAY;
+}
+
+/** Printed hours over a few days are one event per day, as in a list of dates. */
+function splitShortRange(days: DayRange, time: TimeOfDay): DayRange[] {
+  const { epochDay, lastDay, reason, alternatives } = days;
+  const length = (lastDay ?? epochDay) - epochDay + 1;
+  if (length === 1 || length > MAX_SPLIT_DAY_COUNT || isOvernight(days, time)) return [days];
+  return Array.from({ length }, (_, offset) =>
+    createDayRange(
+      createResolvedDay(
+        epochDay + offset,
+        reason,
+        alternatives.map((otherDay) => otherDay + offset),
+      ),
+    ),
+  );
+}
+
 /** Hours over a range of days repeat daily ("June 5-7, 10am-4pm"), unless they run overnight into the last day. */
 function createSeries(days: DayRange, time: TimeOfDay | null, parts: TimingParts): Series {
   const { epochDay, lastDay } = days;
   const isContinuous =
     time === null || lastDay === null || lastDay === epochDay || (parts.endDate !== undefined && !parts.timeRange);
   if (isContinuous) return { days, recurrence: null, otherRecurrences: [] };
-  const isOvernight = lastDay === epochDay + 1 && time.endMinute !== null && time.endMinute > MINUTES_PER_DAY;
+
   return {
     days: createDayRange(days, epochDay),
-    recurrence: isOvernight ? null : createRecurrence('daily', { until: formatEpochDay(lastDay) }),
+    recurrence: isOvernight(days, time) ? null : createRecurrence('daily', { until: formatEpochDay(lastDay) }),
     otherRecurrences: time.endMinute === null ? [null] : [],
   };
 }
@@ -76,7 +98,9 @@ export function resolveTimings(
     ? resolveTimeOfDay(parts, reference, isToday ? reference.now - reference.today * MINUTES_PER_DAY : 0)
     : null;
   if (dayRanges.length === 0 && time) dayRanges.push(inferDay(time, reference));
-  return dayRanges.map((days) =>
+  const eventDays =
+    reference.options.isPhoto && time && parts.dateRange ? splitShortRange(dayRanges[0] as DayRange, time) : dayRanges;
+  return eventDays.map((days) =>
     describeTiming(
       createSeries(flagCompetingDates(days, parts, reference), time, parts),
       time,

@@ -8,7 +8,7 @@ import { resolveReminder } from './resolve-reminder';
 import { assembleEvent } from '../assemble-event';
 import { flagField } from '../extracted-field';
 import { resolveAlternatives } from './resolve-alternatives';
-import type { Span } from '../grammar/span';
+import { isDaySpan, type Span } from '../grammar/span';
 import { CUES } from '../locales/en/sentence/line-cues';
 import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
 import type { ResolutionOptions } from '../resolution/reference';
@@ -55,7 +55,8 @@ function createGroupEvents(
     const reminder = resolveReminder(group, timing, context);
     const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
     if (isAmbiguous) {
-      const code = timing.allDay ? 'multiple-dates' : 'multiple-times';
+      const differsInDay = timing.allDay || (rivalSpans !== null && rivalSpans.every(isDaySpan));
+      const code = differsInDay ? 'multiple-dates' : 'multiple-times';
       const alternatives = resolveAlternatives(timing, timingSpans, rivalSpans ?? [], context, options);
       event.fields.start = flagField(event.fields.start, { code }, alternatives);
     }

@@ -6,6 +6,7 @@ import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../grammar/ter
 import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { isPlaceTerm } from '../locales/en/sentence/place-names';
 import { createTextValue } from '../locales/en/sentence/read-clause';
+import { PREAMBLES } from '../locales/en/sentence/vocabulary/command-phrases';
 import { CALL_SERVICES } from '../locales/en/sentence/vocabulary/location-words';
 
 const MAX_FRAGMENT_TERM_COUNT = 4;
@@ -33,7 +34,13 @@ function readVenueLine(statement: Statement, next: Statement | undefined, follow
   const terms = listTermsBeforeAddress(statement);
   const isProperName = terms.every((term) => !isNameTerm(term) || term.token.isCapitalized);
   const precedesAddress = clause.address !== null || next?.clause.terms[0]?.span?.kind === 'address';
-  if (terms.length === 0 || getTermText(clause.terms, clause.terms.length - 1) === '!') return null;
+  if (clause.titleTerms.feature === 'commanded' && clause.titleTerms.title.length === 0) return null;
+  if (
+    terms.length === 0 ||
+    PREAMBLES.findEnd(terms, 0) === terms.length ||
+    getTermText(clause.terms, clause.terms.length - 1) === '!'
+  )
+    return null;
   if (precedesAddress) return createTextValue(clause.lineText, terms, 'venue-before-address');
   const onlineVenue = terms.find(
     ({ text, token }) => CALL_SERVICES.has(text) && token.isCapitalized && !isEventNoun(text),

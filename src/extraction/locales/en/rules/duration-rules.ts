@@ -1,7 +1,11 @@
 import { APPROXIMATELY, isNotBeforeName, keepValue, returnTrue } from './pattern-parts';
 import { defineRule, type Rule } from '../../../grammar/rule';
+import { getTokenText } from '../../../grammar/token';
 import type { Duration } from '../../../grammar/values';
+import { defineWords } from '../../../grammar/word-set';
+import { isEventNoun } from '../lexicon/event-nouns';
 
+const COMPOUND_HEADS = defineWords('old olds of off out end');
 const MAX_UNIT_COUNT = 500;
 
 function multiplyUnit(count: number, { amount, unit }: Duration): Duration | null {
@@ -109,9 +113,10 @@ export const createDurationRules = (): Rule[] => [
     pattern: `(for|for the next|for next|over the next|lasting|lasts|last|lasting for|lasts for|takes|take|duration|duration :) ${APPROXIMATELY}? <length> long?`,
     createValue: keepValue,
     isApplicable: (tokens, _startIndex, endIndex) =>
-      !['old', 'olds', 'of', 'off', 'out'].includes(tokens[endIndex]?.text ?? ''),
+      !COMPOUND_HEADS.has(getTokenText(tokens, endIndex)) &&
+      !(getTokenText(tokens, endIndex - 2) === 'a' && isEventNoun(getTokenText(tokens, endIndex))),
     examples: ['for 2 hours', 'lasts about an hour', 'for the next six weeks'],
-    counterexamples: ['for 5 year olds', 'for a night of music'],
+    counterexamples: ['for 5 year olds', 'for a night of music', 'for a day trip'],
   }),
   defineRule({
     id: 'length',
@@ -131,10 +136,17 @@ export const createDurationRules = (): Rule[] => [
   defineRule({
     id: 'in-minutes',
     category: 'relativeTime',
-    pattern: `in|within|after ${APPROXIMATELY}? <length> (time|'s time|' time)?`,
+    pattern: `(in|within|after|in another|in the next|within the next) ${APPROXIMATELY}? <length> (time|'s time|' time)?`,
     createValue: getMinuteCount,
     examples: ['in 20 minutes', 'in half an hour'],
     counterexamples: ['in 2 days'],
+  }),
+  defineRule({
+    id: 'within-the-hour',
+    category: 'relativeTime',
+    pattern: '(in the next|within the next|within the) hour',
+    createValue: () => 60,
+    examples: ['within the hour'],
   }),
   defineRule({
     id: 'minutes-from-now',

@@ -5,7 +5,7 @@ import { defineWords } from '../../../grammar/word-set';
 export const RANGE_SEPARATOR = "(-|- -|_|>|=|- >|to|until|through|up to|up until|through to|' until)";
 export const LIST_SEPARATOR = '(,|and|&|+|, and|, &)';
 export const EVERY_OTHER = '(every other|every second|every alternate|alternate|alternating)';
-export const APPROXIMATELY = '(about|around|approximately|approx|roughly|like|maybe|say)';
+export const APPROXIMATELY = '(about|around|approximately|approx|roughly|like|maybe|say|exactly)';
 
 export function keepValue<Value>(value: Value): Value {
   return value;

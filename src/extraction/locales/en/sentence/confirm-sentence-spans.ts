@@ -1,6 +1,6 @@
 import { isConfirmed, precedesEventNoun, type Surroundings } from './latent-span-checks';
 import { reinterpretLengths } from './reinterpret-lengths';
-import { REMINDER_WORDS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
+import { NON_REMINDER_LEADS, REMINDER_WORDS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
 import { isDaySpan, isTemporalSpan, type Span } from '../../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 
@@ -78,7 +78,7 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
     surroundings.hasRecurrence ||= span.kind === 'recurrence' || span.kind === 'weekdays';
     if (span.kind === 'leadTime') {
       hasReminderWord ??= tokens.some(({ text }) => REMINDER_WORDS.has(text));
-      span.isLatent = !hasReminderWord;
+      span.isLatent = !hasReminderWord || NON_REMINDER_LEADS.has(getTokenText(tokens, span.startIndex - 1));
     }
   }
   surroundings.hasDay = dayCount > 0;

@@ -1,13 +1,10 @@
 import {
   AMBIGUOUS_ITEM_NOUNS,
   AMBIGUOUS_VERBS,
-  ATTENDANCE_VERBS,
   CALENDAR_VERBS,
   CANCELLING_VERBS,
-  COMMAND_LEADS,
   COMPOUND_NOUNS,
   DETERMINERS,
-  EXPLICIT_ITEM_NOUNS,
   GENERIC_EVENT_NOUNS,
   GENERIC_EVENTS,
   ITEM_NOUNS,
@@ -25,10 +22,9 @@ import { isEventNoun } from '../lexicon/event-nouns';
 import { TASK_LINKS } from './vocabulary/timing-phrases';
 
 const MAX_OBJECT_LENGTH = 6;
-const MAX_RECIPIENT_LENGTH = 4;
 
 /** Returns whether the noun phrase at `startIndex` names an event: "a quick call", "tennis with Jo". */
-function hasEventObject(words: readonly Term[], startIndex: number): boolean {
+export function hasEventObject(words: readonly Term[], startIndex: number): boolean {
   if (startIndex === words.length || SCHEDULING_LINKS.has(getTermText(words, startIndex))) return true;
   for (const word of words.slice(startIndex, startIndex + MAX_OBJECT_LENGTH)) {
     if (isEventNoun(word.text) || word.text === 'with' || word.text === 'as' || word.span?.kind === 'quantity')
@@ -66,7 +62,7 @@ function findRecipientEnd(words: readonly Term[], index: number, links: string[]
 }
 
 /** Separates "book a lesson" and "put payday" from the tasks "book the hall" and "put the bins out". */
-function addressesCalendar(words: readonly Term[], verbIndex: number, verbEnd: number): boolean {
+export function addressesCalendar(words: readonly Term[], verbIndex: number, verbEnd: number): boolean {
   const verb = getTermText(words, verbIndex);
   if (verb.startsWith('set') && ['a', 'an', 'to'].includes(getTermText(words, verbEnd))) return true;
   if (SCHEDULING_VERBS.has(verb) && ['please', 'you'].includes(getTermText(words, verbIndex - 1))) return true;
@@ -106,47 +102,6 @@ export function findCommandEnd(words: readonly Term[], index: number, hasDestina
   if (itemEnd > verbEnd || calendarVerbEnd > index) return itemEnd;
   if (verbEnd > index && (hasDestination || addressesCalendar(words, index, verbEnd))) return verbEnd;
   return findUnlistedVerbEnd(words, index, hasDestination);
-}
-
-/** Returns the index after "a reminder" in "email Jo a reminder", whose verb need not be listed. */
-function findIndefiniteItemEnd(words: readonly Term[], index: number): number {
-  const article = getTermText(words, index);
-  if ((article !== 'a' && article !== 'an') || ATTENDANCE_VERBS.has(getTermText(words, index - 1))) return index;
-  const itemEnd = ITEM_NOUNS.findEnd(words, index);
-  const isItem = EXPLICIT_ITEM_NOUNS.has(getTermText(words, itemEnd - 1));
-  return isItem && (!isNameTerm(words[itemEnd]) || followsGap(words, itemEnd)) ? itemEnd : index;
-}
-
-/** Returns the index after the command at `index`, which other words precede, or `index` without one. */
-function findInnerCommandEnd(words: readonly Term[], index: number, followsTask: boolean): number {
-  const calendarVerbEnd = CALENDAR_VERBS.findEnd(words, index);
-  const verbEnd = Math.max(calendarVerbEnd, AMBIGUOUS_VERBS.findEnd(words, index));
-  if (verbEnd === index) return index;
-  if (ITEM_NOUNS.startsAt(words, verbEnd)) return ITEM_NOUNS.findEnd(words, verbEnd);
-  const previousWord = getTermText(words, index - 1);
-  if (DETERMINERS.has(previousWord) || COMPOUND_NOUNS.startsAt(words, index)) return index;
-  if (calendarVerbEnd > index)
-    return hasEventObject(words, verbEnd) || (!followsTask && previousWord === ',') ? verbEnd : index;
-  return COMMAND_LEADS.has(previousWord) && addressesCalendar(words, index, verbEnd) && hasEventObject(words, verbEnd)
-    ? verbEnd
-    : index;
-}
-
-/**
- * Finds a command behind a wake word or words that are no task ("if I'm free, add lunch"), but not in "call Jo to
- * schedule lunch".
- */
-export function findDelayedCommandEnd(words: readonly Term[], startIndex: number): number {
-  const startsWithTask = isNameTerm(words[startIndex]);
-  const endIndex = Math.min(words.length - 1, startIndex + 2 * MAX_OBJECT_LENGTH);
-  for (let index = startIndex + 1; index < endIndex; index++) {
-    let commandEnd = index <= startIndex + MAX_RECIPIENT_LENGTH ? findIndefiniteItemEnd(words, index) : index;
-    const previousWord = getTermText(words, index - 1);
-    if (commandEnd === index && (!startsWithTask || previousWord === ','))
-      commandEnd = findInnerCommandEnd(words, index, startsWithTask);
-    if (commandEnd > index) return commandEnd;
-  }
-  return startIndex;
 }
 
 /** Skips the recipients in "a reminder to the choir about ..." and "remind me and Jo to ...". */

@@ -1,4 +1,5 @@
-import { findCommandEnd, findDelayedCommandEnd, skipConnectors } from './find-command-end';
+import { findCommandEnd, skipConnectors } from './find-command-end';
+import { findDelayedCommandEnd } from './find-delayed-command';
 import {
   AMBIGUOUS_PREAMBLES,
   COMPOUND_NOUNS,
@@ -88,7 +89,7 @@ function isItemModifier(words: readonly Term[], index: number): boolean {
 export function findTitleStart(words: readonly Term[], hasDestination: boolean): TitleStart {
   const commandStart = skipPreambles(words);
   let index = findCommandEnd(words, commandStart, hasDestination);
-  if (index === commandStart) index = findDelayedCommandEnd(words, commandStart);
+  if (index === commandStart) index = findDelayedCommandEnd(words, commandStart, hasDestination);
   const hasCommand = hasDestination || index > commandStart;
   if (hasCommand) index = skipPhrases(words, skipConnectors(words, index), PREAMBLES);
   index = skipDeterminers(words, skipIntroduction(words, index));

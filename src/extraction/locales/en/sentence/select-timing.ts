@@ -147,13 +147,30 @@ function applyRescheduling(selection: Selection, span: Span, previousWord: strin
   return isNewTime || isFirstRange ? getReschedulingTarget(span) : span;
 }
 
+/** In "remind me tonight to set the alarm for 5 am", the reminder's timing starts at `firstIndex`. */
+function isObjectOfTask(terms: readonly Term[], index: number, firstIndex: number): boolean {
+  const { token, span } = terms[index] as Term;
+  const previousWord = getTermText(terms, index - 1);
+  const isObject =
+    previousWord === 'for' || DETERMINERS.has(previousWord) || (token.text === 'for' && span?.kind === 'period');
+  if (!isObject || span?.kind === 'duration' || !followsReminderRequest(terms, firstIndex)) return false;
+  const linkIndex = skipTiming(terms, firstIndex, 1);
+  return linkIndex < index && getTermText(terms, linkIndex) === 'to' && terms[firstIndex]?.span?.kind !== 'recurrence';
+}
+
 /** Selects the timing of a clause with one event. It clears `isTiming` on each term that belongs to the title. */
 export function selectTiming(terms: readonly Term[], cues: number): SelectedTiming {
   const selection: Selection = { spans: [], reminderSpans: [], dayIndex: -1, timeIndex: -1 };
+  let firstIndex = 0;
   const isRescheduling = (cues & CUES.rescheduling) !== 0 && RESCHEDULING_PHRASES.occursIn(terms);
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index] as Term;
     if (term.span === null || !term.isTiming) continue;
+    if (selection.spans.length > 0 && isObjectOfTask(terms, index, firstIndex)) {
+      term.isTiming = false;
+      continue;
+    }
+    if (selection.spans.length === 0) firstIndex = index;
     if (isRescheduling) term.span = applyRescheduling(selection, term.span, getTermText(terms, index - 1));
     selection.spans.push(term.span);
     const slot = getTimingSlot(term.span);

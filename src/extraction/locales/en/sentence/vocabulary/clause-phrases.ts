@@ -1,3 +1,4 @@
+import { BACK_REFERRING_COMMANDS } from './command-phrases';
 import { definePhrases } from '../../../../grammar/phrase-set';
 import { defineWords } from '../../../../grammar/word-set';
 
@@ -14,6 +15,9 @@ export const CLAUSE_STARTERS = definePhrases(
   'set|add|put|mark|save this|that to|on|in|as|into|event|date|down',
   'set|add|create|make|put up? a|an|the? reminder|alert|alarm|notification|event',
   'the? location|venue|address (is|will be|:)',
+  ...BACK_REFERRING_COMMANDS,
+  "(send me|give me|i need|i want|i would like|i 'd like) a reminder",
+  "(make a note|help me remember|i need to be reminded|i can't forget|i don't want to forget)",
 );
 
 /** After these words a clause starter continues the clause: "tell Sam that it's ready". */
@@ -45,16 +49,19 @@ export const TRAILING_PHRASES = definePhrases(
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   'as a|an? new|recurring|calendar? event|appointment|reminder',
   'with a|an? alert|reminder|notification',
+  '(no later than|no earlier than|right|just|prior|later|on the date|on the day|at the time|my time|from now on|going forward)',
+  "i|we 'm|am|'re|are going|attending",
   '(starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
-  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on it|on there|in there|cheers|to go|to attend|add that|add this|add the event)',
+  '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on it|on there|in there|cheers|to go|to attend|add that|add this|add the event|add|let me know|olly|siri|if you can|if you could|is that possible)',
 );
 
 /** Words that add nothing inside a title. The last word of each phrase stays. */
 export const REDUNDANT_PHRASES = definePhrases(
   '(is|are|will be) due|closed|cancelled|canceled|open|off|out|away',
-  "(that is|that 's)? (scheduled|booked|planned|arranged|created|set up) with|for",
+  "(that is|that 's)? (scheduled|booked|planned|arranged|created|added|set up) with|for",
   '(needs to be|has to be|should be|to be|be) (added|set|set up|scheduled|booked|arranged|created|made) with|for',
   'for me with',
+  'that? i|we have with',
 );
 
 /** A weekday after one of these is part of a name: "Taco Tuesday". */

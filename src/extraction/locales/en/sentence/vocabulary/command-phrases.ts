@@ -7,16 +7,17 @@ const CALENDAR =
 
 /** Greetings, politeness and intentions that precede a command or a task. */
 export const PREAMBLES = definePhrases(
-  '(hi|hello|hey|hi there|hey there|hello there|good morning|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thank you)',
+  '(hi|hello|hey|hi there|hey there|hello there|good morning|good afternoon|good evening|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thanks a lot|thank you|thank you very much|thank you so much)',
   '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar|calendar ,)',
-  '(nevermind|never mind|change of plans|one more thing|like|oh shoot|next up|anyway|apparently|looks like|it looks like|heads up|quick question)',
+  '(nevermind|never mind|change of plans|one more thing|like|that works|sounds good|oh shoot|next up|anyway|apparently|looks like|it looks like|heads up|quick question)',
   '(please|pls|plz|kindly|just|also|again|again to|and|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|and to|as well as|as|since|because)',
   'no|nope|well|right|great|perfect|cool|awesome|good|sorry ,|.|!',
-  "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|help me|help me to|try to|try and|how about|what about|how to)",
+  "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|do me a favor|help me|help me to|try to|try and|how about|what about|how to)",
   '(can|could|would|will|shall) you|u|we|i possibly?',
   'can|could a|an',
   '(see if you can|is it possible to|would it be possible to|would you mind|do you mind|i was wondering if you could|do you think you could|do you think you can|how do i|how can i|any chance you can|any chance you could)',
   '(be sure|make sure|make sure that) to|i|you',
+  'check|see if i|we',
   'remember|need|needs|want|have|got to|you',
   `i|we? ${DO_NOT} (let me|let us|want to|wanna)? forget (to|about|that)?`,
   `i|we? ${DO_NOT} (let me|let us|want to|wanna) miss`,
@@ -31,10 +32,19 @@ export const PREAMBLES = definePhrases(
   "i|we (gotta|must|should|wanna|'ve gotta|'m supposed to|am supposed to|'m planning to|am planning to|'m planning on|am planning on|'m gonna|'re gonna|'m trying to|am trying to|'m looking to|am looking to|forgot to|need help)",
 );
 
+/** Commands whose object is an event that the speaker has already described. */
+export const BACK_REFERRING_COMMANDS = [
+  'note|write|jot|put|mark|pencil|pop|stick it|that|this down|in',
+  'schedule|book|enter|block it|that off|out|in|time?',
+  'mark|save the date',
+  '(keep that in mind|update my calendar|update the calendar)',
+];
+
 /** Requests for a reminder. What follows is the event or the task. */
 export const REMINDER_REQUESTS = definePhrases(
   'remind|reminds|reminded|reminder|reminding|notify|alert|warn|ping|nudge|alarm|tell|inform|remember|prompt me|us|myself again?',
   '(let me know|be reminded|be notified|be alerted|get reminded|get notified|remind to|remind about|remind of|reminding|i need reminding|i need reminded|remind my to|wake me for|wake me up for)',
+  ...BACK_REFERRING_COMMANDS,
   '(this is)? (a|just a)? friendly|quick|gentle? reminder (that|of|about|:|,|-)',
 );
 
@@ -66,7 +76,7 @@ export const ITEM_NOUNS = definePhrases(
 
 /** Names of the calendar item that only count after a verb. */
 export const VAGUE_ITEM_NOUNS = definePhrases(
-  '(a spot|space|some space|room|a window|an alarm|alarm|some time|time|a time|the date|the day|plans|it|this|that) (up|in|down)?',
+  '(a spot|space|some space|room|a window|an alarm|alarm|some time|time|a time|the date|the day|a plan|plans|it|this|that) (up|in|down)?',
 );
 
 /** Event names whose first word is otherwise a command or a preamble. */
@@ -84,8 +94,9 @@ export const TITLE_CONNECTORS = definePhrases(
   '(by|via|with a|with an) email|text|notification|alert',
   '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked|free|open|clear) for|to|as|about|that',
   '(in advance|ahead of time|beforehand|on my phone|early about|early of|early to)',
-  'before my|the|our',
-  '(to|for|of|about|abt|that|as|on|regarding|re|saying|that says|to say|when|so that|so|too|because|,|:|-|")',
+  '(just|right|a little|a bit|shortly)? before my|the|our',
+  '(ahead of|prior to|in time|with a note)',
+  '(to|for|of|about|abt|that|as|on|regarding|re|saying|that says|to say that|when|so that|so|too|because|,|:|-|")',
 );
 
 /** Phrases after which the title is literal. */
@@ -104,7 +115,7 @@ export const CALENDAR_DESTINATIONS = definePhrases(
   'can|could? my calendar (needs to|should|must|to)? (show|have|say|include|reflect|be updated with|updated with)',
   '(update|open|open up|go to|go into|check|edit|change) my|the? calendar (and|with|to include|to show|to add|to say|to reflect)',
   `(mark|block|block off|block out|set|book|make sure|i need|i want) my|your|the ${CALENDAR} (to show|shows|has)?`,
-  "('s calendar|'s schedule|'s agenda|to my events|on the books)",
+  "('s calendar|'s schedule|'s agenda|'s events|to my events|on the books)",
 );
 
 /** Subjects and invitations that introduce the event: "I have", "join us for". */
@@ -126,7 +137,7 @@ export const EVENT_INTRODUCERS = definePhrases(
 export const TASK_PARTICLES = defineWords('the out away in into on back up together to off');
 
 /** Words between a command and the event that describe the calendar item. */
-export const ITEM_MODIFIERS = defineWords('new another calendar one');
+export const ITEM_MODIFIERS = defineWords('new another calendar one upcoming');
 /** Words that follow a scheduling verb directly once the time is removed: "reserve Friday at 2 for a call". */
 export const SCHEDULING_LINKS = defineWords('for as free open clear scheduled marked blocked');
 /** Words other than names in a list of a reminder's recipients. */
@@ -148,6 +159,9 @@ export const TRANSFER_VERBS = defineWords('send write get give find');
 
 /** Item nouns that name the calendar item after any verb. */
 export const EXPLICIT_ITEM_NOUNS = defineWords('event reminder alert notification');
+
+/** Words whose "to" introduces a command rather than the purpose of a task. */
+export const INTENTION_WORDS = defineWords('like wanted wanting needing trying looking hoping time you');
 
 /** Words after which a verb is imperative. */
 export const COMMAND_LEADS = defineWords(', so please you can could');
@@ -172,6 +186,9 @@ export const DETERMINERS = defineWords('a an the my our your');
 export const REMINDER_WORDS = defineWords(
   'remind reminds reminded reminder reminders alert alarm notify notified notification warn warning ping nudge notice heads know tell',
 );
+/** A lead time after one of these is part of a task: "leave 15 minutes early". */
+export const NON_REMINDER_LEADS = defineWords('my leave arrive');
+
 export const TIMER_WORDS = defineWords('remind reminder alarm alert timer');
 export const RECURRENCE_ADJECTIVES = definePhrases('recurring|reoccurring|recurrent|repeating');
 

@@ -9,8 +9,9 @@ const LEAVE = 'leave|leaves|leaving|depart|departs|departing';
 /** Times that depend on the speaker's routine or on the sun. */
 export const VAGUE_TIMES = definePhrases(
   'after|before breakfast|lunch|dinner|supper|work|school|class|church|bed|dark',
-  'at|around|by|before|after (sunrise|sunset|dawn|dusk|bedtime|dinnertime|bed time|lunch time|dinner time)',
-  '(first thing|same time|this time|in a bit|in a while|in a little while)',
+  'at|around|by|before|after (sunrise|sunset|dawn|dusk|bedtime|dinnertime|bed time|lunch|dinner|breakfast)',
+  'on|during my lunch',
+  '(same time|this time|in a bit|in a while|in a little while)',
 );
 
 export const VAGUE_DAYS = definePhrases(
