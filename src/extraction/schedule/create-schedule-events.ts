@@ -7,7 +7,7 @@ import { isHistorical, isNonEvent, isRoster } from './text/non-events';
 import { markAfterMidnight } from './timing/after-midnight';
 import { completeDates } from './timing/complete-dates';
 import { confirmBareTimes } from './timing/confirm-bare-times';
-import { listCalendarDates } from './timing/day-spans';
+import { findFirstDate } from './timing/day-spans';
 import { estimateDays } from './timing/estimate-days';
 import { resolveEntry } from './timing/resolve-entry';
 import { inferMeridiems } from './timing/shared-meridiem';
@@ -22,7 +22,7 @@ function hasContent(entry: ScheduleEntry): boolean {
 
 /** A planner lists every day, with or without an event. */
 function listsEveryDay(entries: readonly ScheduleEntry[]): boolean {
-  const days = entries.map(({ daySpans }) => daySpans.flatMap(listCalendarDates)[0]?.day ?? 0);
+  const days = entries.map(({ daySpans }) => findFirstDate(daySpans)?.day ?? 0);
   return days.filter((day, index) => Math.abs((days[index + 1] ?? day) - day) > 1).length * 4 <= days.length;
 }
 

@@ -45,7 +45,7 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
     : flattenLists(rows);
   markProse(cells);
   const listedEvents = createEvents(
-    readList(cells) ?? readAgenda(cells) ?? readShowings(page, cells) ?? readEventPair(cells),
+    readList(cells) ?? readShowings(page, cells) ?? readAgenda(cells) ?? readEventPair(cells),
   );
   const events = listedEvents.concat(readNewsletter(page, cells, listedEvents, reference));
   return events.length >= MIN_EVENT_COUNT ? events : null;

@@ -33,7 +33,12 @@ function statesDeadline({ tokens }: PageLine): boolean {
 /** Returns whether a page's second time can be that of a second event. */
 function isFurtherShowing(line: PageLine, time: Span): boolean {
   const fillsLine = time.endIndex - time.startIndex === line.tokens.length;
-  return fillsLine || CONJUNCTIONS.has(getTokenText(line.tokens, time.startIndex - 1)) || hasShowingLabel(line);
+  return (
+    fillsLine ||
+    time.kind === 'timeRange' ||
+    CONJUNCTIONS.has(getTokenText(line.tokens, time.startIndex - 1)) ||
+    hasShowingLabel(line)
+  );
 }
 
 /** Most pages announce one event. Counting their spans rejects them before any layout analysis. */
@@ -60,7 +65,8 @@ export function hasSeveralTimings({ lines }: Page): boolean {
       return true;
   }
   if (monthCount > 0 && monthCount + dateLines.length >= MIN_COUNTS.months) return true;
-  if (dateLines.length >= MIN_COUNTS.datesWithoutDeadline && !dateLines.some(statesDeadline)) return true;
+  if (dateLines.length >= MIN_COUNTS.datesWithoutDeadline && (timeCount > 1 || !dateLines.some(statesDeadline)))
+    return true;
   const dayNumberCount = lines.filter(hasBareDayNumber).length;
   const hasTimedNumbers = dateLines.length === 0 && Math.min(dayNumberCount, timeCount) >= MIN_COUNTS.timedDayNumbers;
   return hasTimedNumbers || dayNumberCount >= MIN_COUNTS.dayNumbers;

@@ -1,7 +1,7 @@
 import { type Cell, hasText, hasWord } from './cells/cell';
 import { hasCalendarDate } from './timing/day-spans';
 import type { Reason } from '../../domain/field-evidence';
-import { CUES } from '../annotation/cues';
+import { CUES, hasCue } from '../annotation/cues';
 import { formatName } from '../annotation/format-name';
 import { getLineSpan } from '../annotation/line-text';
 import { containsCue, matchCues } from '../annotation/match-cues';
@@ -74,6 +74,10 @@ function isBareDeadline({ title }: ExtractedEvent): boolean {
   return tokenCues.length > 0 && tokenCues.every((cues) => cues & CUES.deadline);
 }
 
+function hasProseDay(cell: Cell): boolean {
+  return cell.isProse && !hasCue(cell, CUES.openingHours) && cell.spans.some(isDaySpan);
+}
+
 function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
   const spans = [getLineSpan(heading)];
   const title = createField({ spans, alternatives: event.title ? [event.title] : [], trace: ['articleHeading'] });
@@ -128,7 +132,7 @@ export function readNewsletter(
   const hasMasthead = cells.some((cell) => !cell.isProse && hasWord(cell, NEWSLETTER_WORDS));
   const hasDisplayedDate =
     listedEvents.length > 0 || cells.some((cell) => !cell.isProse && cell.daySpans.some(hasCalendarDate));
-  if (hasDisplayedDate && !hasMasthead) return [];
+  if (!hasMasthead && (hasDisplayedDate || cells.filter(hasProseDay).length < 2)) return [];
 
   const context = getIssueContext(cells, reference);
   const today = formatEpochDay(reference.today);

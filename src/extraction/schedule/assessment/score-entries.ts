@@ -44,7 +44,7 @@ function addTextDefects(defects: Defects, { entry, names, titleSegment }: EntryT
   if (entry.cells.some(hasUnparsedTiming)) addFeature(defects, 'unparsedEntryTiming');
   if (countLines(entry) > MAX_LINE_COUNT_RATIO * profile.lineCount + 1) addFeature(defects, 'excessLines');
   if ((titleSegment?.opening.lowercaseCount ?? 0) > MAX_TITLE_LOWERCASE_COUNT) addFeature(defects, 'sentenceTitle');
-  if (hasCue(titleSegment, CUES.deadline)) addFeature(defects, 'deadline');
+  if (hasCue(titleSegment, CUES.deadline) && !hasTime(entry)) addFeature(defects, 'deadline');
 }
 
 function addTimeDefects(defects: Defects, { text: { entry }, timings }: ResolvedEntry, profile: EntryProfile): void {

@@ -153,3 +153,8 @@ export function replaceLeadingTokens(cell: Cell, tokenCount: number, value: Date
   };
   return createCell({ ...cell, spans: replaceOverlaps(cell.spans, span) });
 }
+
+/** A lone time in the first line of a page is a phone's status bar. */
+export function isStatusBarClock({ phrases, daySpans, timeSpans }: Cell, index: number): boolean {
+  return index === 0 && phrases.length + daySpans.length === 0 && timeSpans[0]?.kind === 'time';
+}

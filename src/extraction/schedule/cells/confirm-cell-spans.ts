@@ -23,7 +23,10 @@ function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boole
     case 'timeRange':
       return (startsLine || endsLine) && getTokenText(tokens, span.startIndex).length > 3;
     case 'time':
-      return startsLine && !endsLine && DOTTED_TIME.test(getTokenText(tokens, 0));
+      return (
+        (startsLine ? !endsLine : span.startIndex === 1 && DOTTED_TIME.test(getTokenText(tokens, 1))) &&
+        DOTTED_TIME.test(getTokenText(tokens, 0))
+      );
     case 'address':
       return !span.value.hasStreet && (endsLine || span.ruleId === 'town-region');
     default:

@@ -58,7 +58,7 @@ function findNextLine(upper: BadgeLine, parts: number, lines: Map<Cell, BadgeLin
   if (!lower || lower.parts & parts || getLineGap(upper.cell, lower.cell) > MAX_BADGE_GAP) return undefined;
   const next = lower.below && lines.get(lower.below);
   if (!next) return lower;
-  const headsDayList = parts === DATE_PARTS.month && (next.parts & MONTH_AND_DAY) === DATE_PARTS.day;
+  const headsDayList = (parts & DATE_PARTS.month) !== 0 && (next.parts & MONTH_AND_DAY) === DATE_PARTS.day;
   const startsNextBadge =
     next.parts === upper.parts &&
     getVerticalGap(lower.cell, next.cell) + next.cell.textHeight / 2 < getVerticalGap(upper.cell, lower.cell);

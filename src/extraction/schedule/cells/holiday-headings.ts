@@ -6,7 +6,7 @@ import { findLineAbove, findLineBelow } from '../../layout/neighbors';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** Multiple of the text height. A date further from a holiday belongs to another entry. */
-const MAX_DATE_GAP = 1.2;
+const MAX_DATE_GAP = 1;
 
 function isHolidayHeading(cells: readonly Cell[], cell: Cell, index: number): boolean {
   const span = cell.spans[0];

@@ -4,6 +4,7 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
+import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 import { hasCalendarDate } from '../timing/day-spans';
 import { pairDaysWithTimes } from '../timing/pair-days-with-times';
 
@@ -27,6 +28,14 @@ function listTitleOffsets({ phrases, tokens }: Cell, dateSpans: readonly Span[])
   return isAlternating ? phrases.slice(1).map((phrase) => tokens[phrase.startIndex]?.start ?? 0) : [];
 }
 
+/** The last date of "Week of May 3 - May 9". */
+function endsRange({ tokens, daySpans }: Cell, { startIndex }: Span): boolean {
+  return (
+    RANGE_WORDS.has(getTokenText(tokens, startIndex - 1)) &&
+    daySpans.some((span) => span.kind === 'dateRange' && span.endIndex === startIndex - 1)
+  );
+}
+
 /**
  * Divides a line into one part per date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two
  * columns read as one.
@@ -40,6 +49,7 @@ function splitDateRun(page: Page, cell: Cell): Cell[] {
   const dateSpans = cell.daySpans.filter(
     (span) =>
       span.kind !== 'endDate' &&
+      !endsRange(cell, span) &&
       (hasHoursPerDay || hasCalendarDate(span)) &&
       getTokenText(cell.tokens, span.startIndex - 1) !== '[',
   );

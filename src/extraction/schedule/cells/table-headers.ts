@@ -12,6 +12,8 @@ import { flattenLists } from '../collections';
 
 const MAX_HEADER_TOKEN_COUNT = 6;
 const MIN_KNOWN_HEADER_RATIO = 0.5;
+/** Titles contain header words too, so a row without a one-word header needs this many others. */
+const MIN_COMPOUND_HEADER_COUNT = 3;
 /** Multiple of the text height. */
 const MAX_HEADER_LINE_GAP = 0.3;
 /** A menu bar can read like a header, but no day or time follows it within this many rows. */
@@ -44,8 +46,10 @@ export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
 
 function isHeaderRow(row: readonly Cell[]): boolean {
   if (row.length < 2 || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0)) return false;
-  if (!row.some((cell) => cell.tokens.length === 1 && getHeaderRole(cell) !== null)) return false;
+  const hasPlainHeader = row.some((cell) => cell.tokens.length === 1 && getHeaderRole(cell) !== null);
+  if (!hasPlainHeader && row.length < MIN_COMPOUND_HEADER_COUNT) return false;
   const roles = row.map(getHeaderRole).filter((role) => role !== null);
+  if (!hasPlainHeader && (roles.length < MIN_COMPOUND_HEADER_COUNT || !roles.includes('timing'))) return false;
   return roles.length >= MIN_KNOWN_HEADER_RATIO * row.length && new Set(roles).size > 1;
 }
 

@@ -50,12 +50,15 @@ function hasTrueLabels({ rowLabels, labelledTimeRatio }: Matrix): boolean {
 }
 
 function readDayColumns(page: Page, rows: Cell[][], parseHeaders: (row: Cell[]) => Cell[] | null): Schedule | null {
-  const { leadingRows, sections } = splitSections(rows, parseHeaders);
-  if (sections.length === 0) return null;
+  const { leadingRows, sections: allSections } = splitSections(rows, parseHeaders);
+  if (allSections.length === 0) return null;
   const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
+  const timedSections = allSections.filter((section) => section.rows.some((row) => row.some(hasTime)));
+  const sections = timedSections.length > 0 ? timedSections : allSections;
   // The weeks of a grid share their columns, unlike rows of staggered cards.
-  const firstHeaders = sections.map(({ header }) => header[0] as Cell);
-  const isStaggered = firstHeaders.some((header) => getHorizontalGap(header, firstHeaders[0] as Cell) > 0);
+  const isStaggered = sections.some(
+    ({ header }) => getHorizontalGap(header[0] as Cell, sections[0]?.header[0] as Cell) > 0,
+  );
   if (followsTable || isStaggered) return null;
   const matrices = sections
     .flatMap(splitAtTimeColumn)

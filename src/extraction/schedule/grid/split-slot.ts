@@ -1,3 +1,4 @@
+import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, hasText, hasTime } from '../cells/cell';
 import { namesVenue } from '../text/venue-likelihood';
@@ -22,7 +23,10 @@ export function splitSlot(cells: readonly Cell[]): Cell[][] {
   let isTimed = false;
   for (const cell of cells) {
     const previous = group[group.length - 1];
-    const followsTime = isTimed && (isTimeFirst ? hasTime(cell) : remainingTimeCount > 0 && hasText(cell));
+    const followsTime =
+      isTimed &&
+      !isSameRow(previous ?? cell, cell) &&
+      (isTimeFirst ? hasTime(cell) : remainingTimeCount > 0 && hasText(cell));
     const isTitledTime = startsWithTime(cell) && hasText(cell) && !namesVenue(cell);
     if (!previous || followsTime || isTitledTime || (hasText(cell) && getLineGap(previous, cell) > MIN_EVENT_GAP)) {
       groups.push((group = []));

@@ -1,11 +1,6 @@
 import { readBlocks } from './read-blocks';
-import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { getDayKey, listCalendarDates } from '../timing/day-spans';
-
-function getFirstDayKey({ daySpans }: ScheduleEntry): number | undefined {
-  const date = daySpans.flatMap(listCalendarDates)[0];
-  return date && getDayKey(date);
-}
+import { listSharedCells, type Schedule } from '../schedule-entry';
+import { getFirstDayKey } from '../timing/day-spans';
 
 /** Adds to `schedule` each displayed date that no entry has and that has a time beside it: a card set differently. */
 export function addUnreadEntries(schedule: Schedule): Schedule {

@@ -1,10 +1,15 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
-import { BOUNDARY_LABELS, DOCUMENT_DATE_WORDS, SECONDARY_DATE_WORDS } from '../../locales/en/schedule/timing-words';
-import { type Cell, excludeCells, getTimingPosition, hasText, hasWord, matchesPhrase } from '../cells/cell';
+import {
+  BOUNDARY_LABELS,
+  DEADLINE_WORDS,
+  DOCUMENT_DATE_WORDS,
+  SECONDARY_DATE_WORDS,
+} from '../../locales/en/schedule/timing-words';
+import { type Cell, excludeCells, getTimingPosition, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
-import { hasCalendarDate } from '../timing/day-spans';
+import { getFirstDayKey, hasCalendarDate } from '../timing/day-spans';
 
 /** Returns whether the date of `cell` describes the document: "Printed 3 May". */
 export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
@@ -20,9 +25,11 @@ function hasDeadlinePreposition({ tokens, daySpans }: Cell): boolean {
 export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' | 'cells'>): boolean {
   const label = hasText(anchor) ? anchor : cells.find((cell) => hasText(cell) && !cell.isProse);
   if (!label) return false;
+  // "How to Apply" and "Before Sunrise" are titles where they stand apart from a date with a time.
+  const isTimedTitle = getTimingPosition(anchor) !== 'trailing' && (hasTime(anchor) || cells.some(hasTime));
   const namesEvent = label.phrases.every(({ lastWordCues }) => lastWordCues === CUES.eventNoun);
   return (
-    (hasCue(label, CUES.deadline) && !namesEvent) ||
+    (hasCue(label, CUES.deadline) && !namesEvent && (!isTimedTitle || hasWord(label, DEADLINE_WORDS))) ||
     hasWord(label, SECONDARY_DATE_WORDS) ||
     hasDeadlinePreposition(anchor) ||
     label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
@@ -33,10 +40,13 @@ export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' 
 export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly Cell[]): Cell[] {
   if (primaryDays.length === dayCells.length) return [];
   const positions = new Set(primaryDays.map(getTimingPosition));
-  const lastTop = primaryDays[primaryDays.length - 1]?.top ?? 0;
-  return excludeCells(dayCells, primaryDays).filter(
-    (cell) => !positions.has(getTimingPosition(cell)) || (cell.top > lastTop && hasDeadlinePreposition(cell)),
-  );
+  const last = primaryDays[primaryDays.length - 1] as Cell;
+  const isFootnote = (cell: Cell): boolean =>
+    cell.top > last.top && (hasDeadlinePreposition(cell) || (getFirstDayKey(cell) ?? 0) < (getFirstDayKey(last) ?? 0));
+  return excludeCells(dayCells, primaryDays).filter((cell) => {
+    const position = getTimingPosition(cell);
+    return !positions.has(position) || (position === 'trailing' && isFootnote(cell));
+  });
 }
 
 /** Events start on a multiple of five minutes, and deadlines a minute before the hour. */

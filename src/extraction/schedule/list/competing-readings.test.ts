@@ -21,6 +21,22 @@ test.each([
     'Services\nMarch 28\n7:00, 9:00 & 10:45 am',
     ['03-28T07:00', '03-28T09:00', '03-28T10:45'],
   ],
+  [
+    'a time that only a sentence states',
+    'Join us at 4pm on these dates:\n\nMarch 3\nMarch 9',
+    ['03-03T16:00', '03-09T16:00'],
+  ],
+  ['two sessions with a pause', 'March 6\n10am-12pm   Algebra\n1pm-3pm     Biology', ['03-06T10:00', '03-06T13:00']],
+  [
+    'shifts that list their parts',
+    'March 1   5am-11am\n          5am-9am Coverage\n          9am-11am Training\n\nMarch 3   12pm-8pm',
+    ['03-01T05:00', '03-03T12:00'],
+  ],
+  [
+    'titles with words of deadlines',
+    'Grad School Applications\nMarch 3, 6pm\nHow to Apply for Funding\nMarch 10, 6pm',
+    ['03-03T18:00', '03-10T18:00'],
+  ],
   ['numbered sessions', 'Open House\nMarch 6\nSession 1: 9am\nSession 2: 1pm', ['03-06T09:00', '03-06T13:00']],
   ['dotted dates after the titles', 'Quiz | 3.14 | 7pm\nFilm | 3.21 | 8pm', ['03-14T19:00', '03-21T20:00']],
   [
@@ -96,4 +112,17 @@ test('reads a one-letter weekday before the hours of a course', () => {
 test('starts no series from the weekdays of a short date range', () => {
   const text = 'Quiz\nWed, March 3\n\nInterviews\nSat/Sun, March 6-7';
   expect(summarizeSchedule(text)).toEqual(['Quiz | 2027-03-03', 'Interviews | 2027-03-06/2027-03-07']);
+});
+
+test('keeps and flags a card whose date OCR has missed', () => {
+  const text = `
+    Quiz       Film       Gala       Fair
+    March 3               March 20   March 27
+    7pm        8pm        6pm        5pm`;
+  expect(extractSchedule(text)?.map((event) => [event.title, event.fields.start.reason?.code])).toEqual([
+    ['Quiz', undefined],
+    ['Film', 'date-approximate'],
+    ['Gala', undefined],
+    ['Fair', undefined],
+  ]);
 });

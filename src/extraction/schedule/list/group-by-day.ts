@@ -2,7 +2,7 @@ import { getCenterY, getHorizontalGap } from '../../layout/geometry';
 import type { Cell } from '../cells/cell';
 import { groupUnderHeadings } from '../cells/group-under-headings';
 import { groupBy } from '../collections';
-import { estimateStartMinute } from '../timing/shared-meridiem';
+import { estimateStartMinute } from '../timing/time-order';
 
 type TimesByDay = Map<Cell | undefined, Cell[]>;
 
@@ -12,6 +12,8 @@ const GROUPING_WEIGHTS = {
   descent: 1,
   timeWithoutDay: 0.7,
   dayWithoutTime: 0.6,
+  /** All times of a day are well above its label. */
+  timesAboveDay: 1,
 };
 const MIN_BESIDE_RATIO = 0.7;
 
@@ -41,8 +43,10 @@ function groupByNearestLabel(timeCells: readonly Cell[], days: readonly Cell[]):
 function getGroupingCost(timesByDay: TimesByDay, days: readonly Cell[]): number {
   let cost = GROUPING_WEIGHTS.timeWithoutDay * (timesByDay.get(undefined)?.length ?? 0);
   for (const day of days) {
-    const minutes = (timesByDay.get(day) ?? []).map((cell) => estimateStartMinute(cell.timeSpans[0]));
+    const times = timesByDay.get(day) ?? [];
+    const minutes = times.map((cell) => estimateStartMinute(cell.timeSpans[0]));
     if (minutes.length === 0) cost += GROUPING_WEIGHTS.dayWithoutTime;
+    else if (times.every((time) => time.bottom + time.textHeight < day.top)) cost += GROUPING_WEIGHTS.timesAboveDay;
     cost +=
       GROUPING_WEIGHTS.descent * minutes.filter((minute, index) => minute > (minutes[index + 1] ?? minute)).length;
   }

@@ -1,8 +1,9 @@
 import { isDocumentDate, isEventDate, isSecondaryDate } from './classify-dates';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
+import { isParagraphContinuation } from '../../layout/grouping';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
-import { type Cell, getTimingPosition, hasTime, hasWord } from '../cells/cell';
+import { type Cell, getTimingPosition, hasDay, hasTime, hasWord } from '../cells/cell';
 import { flattenLists, getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';
@@ -46,7 +47,7 @@ function isWeekdayList(
   sharedCells: readonly Cell[],
 ): boolean {
   const hasTitles = getRatio(entries, isTitled) > 0.5;
-  if (hasTitles && entries.length >= MIN_DECISIVE_ENTRY_COUNT) return true;
+  if (hasTitles && (entries.length >= MIN_DECISIVE_ENTRY_COUNT || entries.every(hasTerm))) return true;
   if (displayedDates.some((cell) => cell.daySpans[0]?.kind === 'date') || entries.some(isDated)) return false;
   const listsOpeningHours =
     !hasTitles && displayedDates.length === 0 && sharedCells.some((cell) => hasWord(cell, OPENING_HOURS_WORDS));
@@ -54,9 +55,12 @@ function isWeekdayList(
 }
 
 /** The dates after "MWF" bound a term, which all courses can share. */
-function isDated({ daySpans }: ScheduleEntry): boolean {
-  const isTerm = daySpans[0]?.kind === 'weekdays' && daySpans[1]?.kind === 'dateRange';
-  return !isTerm && daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span));
+function hasTerm({ daySpans }: ScheduleEntry): boolean {
+  return daySpans[0]?.kind === 'weekdays' && daySpans.some(({ kind }) => kind === 'dateRange' || kind === 'endDate');
+}
+
+function isDated(entry: ScheduleEntry): boolean {
+  return !hasTerm(entry) && entry.daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span));
 }
 
 /** The page's one date with a time is its event, and a few dates without one are minutes, deadlines or links. */
@@ -67,9 +71,28 @@ function hasSeparateEvent({ entries, sharedCells }: Schedule): boolean {
   return timeCells.length === 1 && cell !== undefined && isEventDate(cell);
 }
 
+/** Of two bare dates, one is directly below a line that makes it a deadline. */
+function hasDeadlineLabel({ entries, sharedCells }: Schedule): boolean {
+  const [first, second] = entries;
+  if (
+    !first ||
+    !second ||
+    entries.length > 2 ||
+    entries.some(hasTime) ||
+    isParagraphContinuation(first.anchor, second.anchor)
+  )
+    return false;
+  return sharedCells.some(
+    (cell) =>
+      hasCue(cell, CUES.deadline) &&
+      !hasDay(cell) &&
+      entries.some(({ anchor }) => isParagraphContinuation(cell, anchor)),
+  );
+}
+
 /** Distinguishes several events from one event whose flyer mentions several days. */
 export function isEventList(schedule: Schedule): boolean {
-  if (hasSeparateEvent(schedule)) return false;
+  if (hasSeparateEvent(schedule) || hasDeadlineLabel(schedule)) return false;
   const { entries, sharedCells } = schedule;
   const displayedDates = listDisplayedDates(sharedCells);
   return getRatio(entries, isDated) > 0.5

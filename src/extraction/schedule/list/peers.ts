@@ -1,6 +1,6 @@
-import { getAlignmentOffset, getVerticalGap } from '../../layout/geometry';
+import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { getSizeDifference } from '../../layout/line-metrics';
-import { type Cell, excludeCells, getTimingPosition, hasText, hasTime } from '../cells/cell';
+import { type Cell, excludeCells, getTimingPosition, hasText } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
 import { getRatio } from '../collections';
 
@@ -70,13 +70,12 @@ export function selectParallelCells(allCells: readonly Cell[]): Cell[] {
   );
 }
 
-/** Returns whether `cell` and one of the first `anchors` each have a time in their line, and are set alike. */
-export function isTimedPeer(cell: Cell, anchors: readonly Cell[]): boolean {
+/** Returns whether `cell` is set like one of the first `anchors`, in the same column. */
+export function hasColumnPeer(cell: Cell, anchors: readonly Cell[]): boolean {
   const position = getTimingPosition(cell);
-  return (
-    hasTime(cell) &&
-    anchors
-      .slice(0, MAX_PEER_DISTANCE)
-      .some((anchor) => hasTime(anchor) && isPeer(cell, anchor) && getTimingPosition(anchor) === position)
-  );
+  return anchors
+    .slice(0, MAX_PEER_DISTANCE)
+    .some(
+      (anchor) => isPeer(cell, anchor) && getHorizontalGap(cell, anchor) < 0 && getTimingPosition(anchor) === position,
+    );
 }

@@ -10,6 +10,7 @@ import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
+import { estimateStartMinute, getRangeMinutes } from '../timing/time-order';
 
 /** The sessions that make a page an agenda, and the fraction of its lines that they must fill. */
 const AGENDA_THRESHOLDS = [
@@ -21,6 +22,7 @@ const AGENDA_THRESHOLDS = [
 /** Added to that fraction when a heading calls the page a schedule. */
 const SCHEDULE_HEADING_BONUS = 0.1;
 const MIN_SHOWING_COUNT = 3;
+const MIN_PAUSE_MINUTES = 60;
 
 export function isAgendaDay(cell: Cell): boolean {
   return hasDay(cell) && !isDocumentDate(cell) && !hasCue(cell, CUES.deadline);
@@ -38,6 +40,21 @@ function isAgenda({ entries, sharedCells }: Schedule, cells: readonly Cell[]): b
   );
 }
 
+/** The two parts of one event follow each other directly. Two events leave time between them. */
+function areSeparateHours([first, second, third]: readonly Cell[]): boolean {
+  if (
+    !first ||
+    !second ||
+    third ||
+    [first, second].some((cell) => hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity))
+  )
+    return false;
+  const firstEnd = estimateStartMinute(first.timeSpans[0]) + getRangeMinutes(first.timeSpans[0]);
+  return (
+    getRangeMinutes(second.timeSpans[0]) > 0 && estimateStartMinute(second.timeSpans[0]) - firstEnd >= MIN_PAUSE_MINUTES
+  );
+}
+
 /** A showing is a range of hours with no title, at most a remark in parentheses. */
 function isShowing({ timeSpans, phrases, tokens }: Cell): boolean {
   const [span] = timeSpans;
@@ -49,7 +66,9 @@ function isShowing({ timeSpans, phrases, tokens }: Cell): boolean {
 /** Reads the sessions of one day. A flyer whose running order is a small part of it is not an agenda. */
 export function readAgenda(cells: readonly Cell[]): Schedule | null {
   const timeCells = cells.filter(isSessionTime);
-  if (timeCells.length < 2 || listTimeSpans(timeCells).filter(isClockSpan).length < MIN_SHOWING_COUNT) return null;
+  const hasSeveralTimes =
+    timeCells.length > 1 && listTimeSpans(timeCells).filter(isClockSpan).length >= MIN_SHOWING_COUNT;
+  if (!hasSeveralTimes && !areSeparateHours(timeCells)) return null;
   const dayCells = cells.filter(isAgendaDay);
   const day = dayCells.find((cell) => cell.daySpans.some(hasCalendarDate)) ?? dayCells[0];
   const daySpans = day?.daySpans ?? [];
@@ -71,7 +90,7 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
     sharedCells: listSharedCells(cells, entries),
   };
   const isSchedule = hasTitles
-    ? isAgenda(schedule, cells)
+    ? isAgenda(schedule, cells) || areSeparateHours(anchors)
     : day && anchors.length >= Math.max(MIN_SHOWING_COUNT, timeCells.length) && anchors.every(isShowing);
   return isSchedule ? schedule : null;
 }

@@ -4,7 +4,7 @@ import { isPeer, removeRemarks } from './peers';
 import { splitTracks } from './split-tracks';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
-import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { type Cell, excludeCells, hasDay, hasText, hasTime, isStatusBarClock, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
@@ -29,11 +29,13 @@ function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], recor
   if (records.length > MAX_RUNNING_ORDER_LENGTH * days.length) return false;
   const daySet = new Set(days);
   const sessionCells = new Set(records.flatMap((record) => record.cells));
-  return cells.every((cell, index) => {
-    if (!daySet.has(cell)) return true;
-    const above = findLineAbove(cells, index);
-    return above && hasText(above) && !sessionCells.has(above) && getLineGap(above, cell) <= MAX_TITLE_GAP;
+  const titles = new Set<Cell>();
+  cells.forEach((cell, index) => {
+    const above = daySet.has(cell) && findLineAbove(cells, index);
+    if (above && hasText(above) && !sessionCells.has(above) && getLineGap(above, cell) <= MAX_TITLE_GAP)
+      titles.add(above);
   });
+  return titles.size === days.length;
 }
 
 /**
@@ -41,7 +43,7 @@ function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], recor
  * the days have one session each, or when the times have no text of their own and so are showings of one event.
  */
 export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cell[]): ScheduleEntry[] | null {
-  const timeCells = removeRemarks(cells.filter(isSessionTime));
+  const timeCells = removeRemarks(cells.filter((cell, index) => isSessionTime(cell) && !isStatusBarClock(cell, index)));
   if (timeCells.length < 2 || timeCells.every(hasDay)) return null;
   // A day with hours and no title is the timing line of a row or a card, not a heading.
   if (getRatio(dayAnchors, (day) => hasTime(day) && day.daySpans[0]?.kind === 'weekdays') > 0.5) return null;

@@ -23,8 +23,8 @@ function findEventCells(column: readonly Cell[], timeIndex: number): Cell[] | nu
   const titleLines =
     groupParagraphs(column.slice(0, timeIndex).filter((cell) => cell.fieldSpans.length === 0)).pop() ?? [];
   const wordCount = titleLines.reduce((count, line) => count + line.tokens.length, 0);
-  if (wordCount < MIN_TITLE_WORD_COUNT || namesVenue(title) || titleLines.some((line) => hasCue(line, SECONDARY_CUES)))
-    return null;
+  const isLabel = wordCount < MIN_TITLE_WORD_COUNT && time.timeSpans[0]?.kind !== 'timeRange';
+  if (isLabel || namesVenue(title) || titleLines.some((line) => hasCue(line, SECONDARY_CUES))) return null;
   const below = column[timeIndex + 1];
   if (below && !below.isProse && namesVenue(below) && isSameBlock(time, below)) return [...titleLines, time, below];
   return title.textHeight >= MIN_TITLE_HEIGHT_RATIO * time.textHeight ? [...titleLines, time] : null;

@@ -6,6 +6,7 @@ import { type Cell, excludeCells, findEntryTimes, hasDay, hasText, hasTime } fro
 import { flattenLists, getRatio } from '../collections';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
+import { isWithinHours } from '../timing/time-order';
 
 /** Below an anchor with its own time and title, each further line with a time and a title is another event that day. */
 function createEntries(record: CellRecord): ScheduleEntry[] {
@@ -15,7 +16,14 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
   if (timeCells.length < 2) return [{ anchor, cells: record.cells, daySpans, timeSpans: findEntryTimes(record.cells) }];
   const isSession = (cell: Cell): boolean =>
     isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
-  const sessionCells = isSession(anchor) ? timeCells.filter((cell) => cell !== anchor && isSession(cell)) : [];
+  const sessionCells = isSession(anchor)
+    ? timeCells.filter(
+        (cell) =>
+          cell !== anchor &&
+          isSession(cell) &&
+          (hasDay(cell) || !isWithinHours(cell.timeSpans[0], anchor.timeSpans[0])),
+      )
+    : [];
   // The hours of a meal break lie inside the shift above them.
   const cells = excludeCells(record.cells, sessionCells.concat(timeCells.slice(1).filter(isBreak)));
   return [

@@ -5,18 +5,25 @@ import { type Cell, getTimingPosition, hasDay, hasTime } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
+import { isWithinHours } from '../timing/time-order';
 
 /** What a reading of a list fails to explain. Of several readings, the one with the lowest total applies. */
 const COST_WEIGHTS = {
-  /** Per line that is in no entry. */
+  /** Per line whose date or time no entry has. */
   unreadDate: 1.5,
   unreadTime: 1,
   /** Per further time of an entry that has its own title or is set like the previous time: another session. */
   extraTime: 1,
+  /** Per entry that lies within the hours of the first entry of its day, as a part of a shift does. */
+  nestedEntry: 0.3,
   /** Per entry. Multiplies the fraction of the entries that have the field. */
   missingTime: 0.6,
   missingTitle: 1.5,
 };
+
+function isUnreadDate(cell: Cell): boolean {
+  return hasDay(cell) && !cell.isProse && isEventDate(cell);
+}
 
 function followsText(cell: Cell): boolean {
   return getTimingPosition(cell) === 'trailing';
@@ -29,7 +36,10 @@ function countExtraTimes({ cells }: ScheduleEntry): number {
   for (const cell of cells) {
     if (!isSessionTime(cell)) {
       hasTitleBetween ||= previous !== undefined && cell.textHeight > previous.textHeight && !cell.isProse;
-    } else if (!hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity)) {
+    } else if (
+      !hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity) &&
+      !isWithinHours(cell.timeSpans[0], previous?.timeSpans[0])
+    ) {
       if (previous && (hasTitleBetween || followsText(cell) === followsText(previous)) && !isBreak(cell)) extraCount++;
       previous = cell;
       hasTitleBetween = false;
@@ -49,12 +59,19 @@ export function getReadingCost({ entries, sharedCells }: Schedule): number {
   let cost =
     COST_WEIGHTS.missingTime * measureIrregularity(entries, hasTime) +
     COST_WEIGHTS.missingTitle * measureIrregularity(entries, isTitled);
-  for (const entry of entries) cost += COST_WEIGHTS.extraTime * countExtraTimes(entry);
+  let firstOfDay: ScheduleEntry | undefined;
+  for (const entry of entries) {
+    cost += COST_WEIGHTS.extraTime * countExtraTimes(entry);
+    if (entry.cells.some((cell) => cell !== entry.anchor && isUnreadDate(cell) && hasTime(cell)))
+      cost += COST_WEIGHTS.unreadDate;
+    if (entry.daySpans !== firstOfDay?.daySpans) firstOfDay = entry;
+    else if (isWithinHours(entry.timeSpans[0], firstOfDay.timeSpans[0])) cost += COST_WEIGHTS.nestedEntry;
+  }
   // Entries without times can share one.
   let timeCount = entries.some(hasTime) ? 0 : -1;
   for (const cell of sharedCells) {
     if (isSessionTime(cell) && !isBreak(cell)) timeCount++;
-    if (hasDay(cell) && !cell.isProse && isEventDate(cell)) cost += COST_WEIGHTS.unreadDate;
+    if (isUnreadDate(cell)) cost += COST_WEIGHTS.unreadDate;
   }
   return cost + COST_WEIGHTS.unreadTime * Math.max(0, timeCount);
 }

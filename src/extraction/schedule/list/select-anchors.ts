@@ -1,7 +1,8 @@
 import { isDocumentDate } from './classify-dates';
-import { isPeer, isTimedPeer, selectParallelCells } from './peers';
+import { hasColumnPeer, isPeer, selectParallelCells } from './peers';
 import { CUES, hasCue } from '../../annotation/cues';
 import type { CalendarDate } from '../../grammar/values';
+import { isSameRow } from '../../layout/grouping';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { getRatio } from '../collections';
@@ -24,7 +25,10 @@ export function isPeriodHeading(cell: Cell, dateCells: readonly Cell[]): boolean
   const range = cell.daySpans.find((span) => span.kind === 'dateRange' || span.kind === 'dateList');
   if (!range || cell.role !== null) return false;
   // "March 4-6 at 7pm" above "March 6 at 2pm" is a run of showings.
-  if (hasTime(cell) && (range.kind === 'dateList' || cell !== dateCells[0] || isTimedPeer(cell, dateCells)))
+  if (
+    hasTime(cell) &&
+    (range.kind === 'dateList' || cell !== dateCells[0] || hasColumnPeer(cell, dateCells.filter(hasTime)))
+  )
     return false;
   const dates = listCalendarDates(range);
   const first = dates[0];
@@ -91,6 +95,27 @@ function isWeekdayAnchor(cell: Cell): boolean {
   );
 }
 
+/** Returns the days whose time is in the same line or next in the row. */
+function listTimedDays(cells: readonly Cell[]): Set<Cell> {
+  return new Set(
+    cells.filter((cell, index) => {
+      const next = cells[index + 1];
+      return (
+        hasDay(cell) &&
+        (hasTime(cell) || (next !== undefined && hasTime(next) && !hasDay(next) && isSameRow(cell, next)))
+      );
+    }),
+  );
+}
+
+function isCourseList(weekdayCells: readonly Cell[], timedDays: ReadonlySet<Cell>): boolean {
+  const meetings = weekdayCells.filter((cell) => timedDays.has(cell));
+  const patternCount = meetings.filter(
+    ({ daySpans: [span] }) => span?.kind === 'weekdays' && !span.value.isRange,
+  ).length;
+  return patternCount > 1 && meetings.length * 2 > timedDays.size;
+}
+
 function selectWeekdayAnchors(weekdayCells: readonly Cell[]): Cell[] {
   const isRow = (cell: Cell): boolean =>
     hasTime(cell) || hasText(cell) || (cell.role === 'timing' && cell.daySpans[0]?.kind === 'weekdays');
@@ -112,14 +137,19 @@ export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
       : displayedDates;
   const weekdayCells = cells.filter(isWeekdayAnchor);
   const dateAnchors = selectParallelCells(dateCells.filter((cell, index) => !isPeriod(cell, index, dateCells)));
+  if (weekdayCells.length === 0) return dateAnchors;
+
+  const timedDays = listTimedDays(pageCells);
   // The rows of a course list differ in their weekdays and repeat the dates of the term.
   const hasDatedRows =
+    !isCourseList(weekdayCells, timedDays) &&
     countDistinctDates(dateAnchors) * 2 > Math.min(weekdayCells.length, dateAnchors.length) &&
     dateAnchors.length * 2 >= weekdayCells.length;
   const anchors = hasDatedRows ? dateAnchors : selectWeekdayAnchors(weekdayCells);
   // One list can hold both weekly and dated events.
+  const timedAnchors = anchors.length > 1 ? anchors.filter((anchor) => timedDays.has(anchor)) : [];
   const otherAnchors = (hasDatedRows ? weekdayCells : dateCells).filter(
-    (cell) => anchors.length > 1 && isTimedPeer(cell, anchors) && !hasWord(cell, SHARED_DETAIL_WORDS),
+    (cell) => timedDays.has(cell) && hasColumnPeer(cell, timedAnchors) && !hasWord(cell, SHARED_DETAIL_WORDS),
   );
   if (otherAnchors.length === 0) return anchors;
   const allAnchors = new Set(anchors.concat(otherAnchors));

@@ -92,3 +92,16 @@ export function removeRestatedWeekdays(daySpans: Span[]): Span[] {
     ? daySpans.filter((span) => span !== weekdays)
     : daySpans;
 }
+
+export function findFirstDate(daySpans: readonly Span[]): CalendarDate | undefined {
+  for (const span of daySpans) {
+    const date = listCalendarDates(span)[0];
+    if (date) return date;
+  }
+  return undefined;
+}
+
+export function getFirstDayKey({ daySpans }: { daySpans: Span[] }): number | undefined {
+  const date = findFirstDate(daySpans);
+  return date && getDayKey(date);
+}

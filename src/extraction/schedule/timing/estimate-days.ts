@@ -1,4 +1,4 @@
-import { convertToDate, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import { convertToDate, findFirstDate, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
 import type { Weekday } from '../../../domain/time';
 import { getEpochDay, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
@@ -23,12 +23,27 @@ function findUndatedWeekday({ daySpans, cells }: ScheduleEntry): Weekday | undef
   return getWeekday(getEpochDay(year, month, day)) === weekday ? undefined : weekday;
 }
 
+function isEmptyBadge({ daySpans }: ScheduleEntry): boolean {
+  return daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID;
+}
+
+function needsDay(entry: ScheduleEntry): boolean {
+  return isEmptyBadge(entry) || findUndatedWeekday(entry) !== undefined;
+}
+
+/** Returns a day on `weekday` between two days, or the one halfway. Either bound can be infinite. */
+function interpolateDay(previousDay: number, nextDay: number, weekday: Weekday | undefined): number {
+  const firstDay = Number.isFinite(previousDay) ? previousDay + 1 : nextDay - (weekday ? DAYS_PER_WEEK : 1);
+  if (weekday) return getWeekdayOnOrAfter(Math.min(firstDay, nextDay - DAYS_PER_WEEK + 1), weekday);
+  return Number.isFinite(nextDay) ? Math.floor((firstDay + nextDay) / 2) : firstDay;
+}
+
 function countDayLines(entries: readonly ScheduleEntry[]): number {
   return new Set(entries.map(({ daySpans }) => daySpans[0]?.lineIndex)).size;
 }
 
 function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference): number | undefined {
-  const date = entry?.daySpans.flatMap(listCalendarDates)[0];
+  const date = entry && findFirstDate(entry.daySpans);
   return date && resolveDate(date, reference, reference.today - MAX_ELAPSED_DAY_COUNT).epochDay;
 }
 
@@ -37,24 +52,22 @@ function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference)
  * neighbors. A printed date that lies between those of its neighbors stays.
  */
 export function estimateDays(entries: ScheduleEntry[], reference: Reference): ScheduleEntry[] {
-  const weekdays = entries.map(findUndatedWeekday);
-  if (weekdays.every((weekday) => weekday === undefined)) return entries;
-  const datedEntries = entries.filter((entry, index) => !weekdays[index] && entry.daySpans.some(hasCalendarDate));
+  if (!entries.some(needsDay)) return entries;
+  const datedEntries = entries.filter((entry) => !needsDay(entry) && entry.daySpans.some(hasCalendarDate));
   if (countDayLines(datedEntries) * 2 <= countDayLines(entries)) return entries;
   let nextIndex = 0;
-  return entries.map((entry, index) => {
+  return entries.map((entry) => {
     if (entry === datedEntries[nextIndex]) nextIndex++;
-    const weekday = weekdays[index];
     const span = entry.daySpans[0];
-    if (!weekday || !span) return entry;
-    const previousDay = nextIndex > 0 ? resolveEntryDay(datedEntries[nextIndex - 1], reference) : undefined;
+    if (!span || !needsDay(entry)) return entry;
+    const previousDay = resolveEntryDay(datedEntries[nextIndex - 1], reference) ?? -Infinity;
     const nextDay = resolveEntryDay(datedEntries[nextIndex], reference) ?? Infinity;
-    const printedDay = span.ruleId === EMPTY_BADGE_RULE_ID ? undefined : resolveEntryDay(entry, reference);
-    if (printedDay !== undefined && printedDay >= (previousDay ?? -Infinity) && printedDay <= nextDay) return entry;
-    const earliestDay = Math.min((previousDay ?? nextDay - DAYS_PER_WEEK - 1) + 1, nextDay - DAYS_PER_WEEK + 1);
-    const epochDay = getWeekdayOnOrAfter(earliestDay, weekday);
-    if (epochDay < (previousDay ?? -Infinity)) return entry;
+    const printedDay = isEmptyBadge(entry) ? undefined : resolveEntryDay(entry, reference);
+    if (printedDay !== undefined && printedDay >= previousDay && printedDay <= nextDay) return entry;
+    const epochDay = interpolateDay(previousDay, nextDay, findUndatedWeekday(entry));
+    if (epochDay < previousDay || !Number.isFinite(epochDay)) return entry;
     const value = convertToDate(epochDay);
+    if (isEmptyBadge(entry) && value.month !== listCalendarDates(span)[0]?.month) return entry;
     return { ...entry, daySpans: [{ ...span, kind: 'date', value, ruleId: ESTIMATED_DAY_RULE_ID }] };
   });
 }

@@ -1,4 +1,11 @@
-import { convertToDate, convertToWeekly, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import {
+  convertToDate,
+  convertToWeekly,
+  findFirstDate,
+  hasCalendarDate,
+  listCalendarDates,
+  listWeekdays,
+} from './day-spans';
 import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
 import type { SchedulePeriod, SharedTiming } from './shared-timing';
 import { hasTimeList, listShowings } from './showings';
@@ -43,7 +50,7 @@ function applyPeriod(
 
 function listSharedShowings({ daySpans }: ScheduleEntry, shared: SharedTiming, reference: Reference): Span[][] {
   if (shared.times.length === 0) return [[]];
-  const [date] = daySpans.flatMap(listCalendarDates);
+  const date = findFirstDate(daySpans);
   const weekday = date ? getWeekday(resolveDate(date, reference).epochDay) : daySpans.flatMap(listWeekdays)[0];
   const cells = shared.times
     .filter(({ weekdays }) => weekdays.length === 0 || (weekday !== undefined && weekdays.includes(weekday)))

@@ -64,16 +64,3 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
   }
   return meridiems;
 }
-
-/** Returns the minute of the day at which `span` probably starts, which suffices to order the sessions of a day. */
-export function estimateStartMinute(span: Span | undefined): number {
-  const clock = getStartClock(span);
-  if (!clock) return NaN;
-  const { hour, minute } = clock;
-  const end = span?.kind === 'timeRange' ? span.value.end : null;
-  const meridiem = clock.meridiem ?? (end && hour % 12 <= end.hour % 12 ? end.meridiem : null);
-  const isAfternoon = meridiem
-    ? meridiem === 'pm'
-    : hour >= 12 || (hour < FIRST_MORNING_HOUR - 1 && !clock.hasLeadingZero);
-  return ((hour % 12) + (isAfternoon ? 12 : 0)) * 60 + minute;
-}

@@ -15,7 +15,7 @@ import { EFFECTIVE_DATE_WORDS, EXCEPTION_WORDS } from '../../locales/en/schedule
 import type { Reference } from '../../resolution/reference';
 import { resolveDayRanges } from '../../resolution/resolve-day-ranges';
 import { collectTimingParts } from '../../resolution/timing-parts';
-import { type Cell, hasDay, hasPhrase, hasTime, hasWord } from '../cells/cell';
+import { type Cell, hasDay, hasPhrase, hasTime, hasWord, isStatusBarClock } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isDocumentDate } from '../list/classify-dates';
 import type { Schedule } from '../schedule-entry';
@@ -80,15 +80,29 @@ function findPeriod(sharedCells: readonly Cell[], reference: Reference): Schedul
   return first ? { span, firstDay: first.epochDay, lastDay: lastDay ?? null, listedDays, reason: first.reason } : null;
 }
 
-/** A lone clock time at the very top of the page is a phone's status bar. */
-function isSharedTime(cell: Cell, index: number): boolean {
-  if (!hasTime(cell) || cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span))) return false;
-  if (
-    hasCue(cell, CUES.openingHours | CUES.deadline) ||
-    (index === 0 && cell.phrases.length + cell.daySpans.length === 0)
-  )
-    return false;
-  return !cell.isProse || hasWord(cell, SHARED_DETAIL_WORDS) || cell.daySpans.some((span) => span.kind === 'weekdays');
+function canBeShared(cell: Cell, index: number): boolean {
+  return (
+    hasTime(cell) &&
+    !cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span)) &&
+    !hasCue(cell, CUES.openingHours | CUES.deadline) &&
+    !isStatusBarClock(cell, index)
+  );
+}
+
+/** "All talks start at 6pm", "Tuesdays at 7". */
+function statesGeneralTime(cell: Cell): boolean {
+  return hasWord(cell, SHARED_DETAIL_WORDS) || cell.daySpans.some((span) => span.kind === 'weekdays' || !cell.isProse);
+}
+
+/** Returns the lines whose time applies to the entries that have none. */
+function listSharedTimeCells({ entries, sharedCells }: Schedule): Cell[] {
+  const timedCount = entries.filter(hasTime).length;
+  if (timedCount > MAX_TIMED_RATIO * entries.length) return [];
+  const cells = sharedCells.filter(canBeShared);
+  if (timedCount === 0 && cells.length === 1 && !cells.some(hasDay)) return cells;
+  return cells
+    .filter((cell) => statesGeneralTime(cell) || (timedCount <= 1 && !cell.isProse))
+    .slice(0, MAX_SHARED_TIME_COUNT);
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
@@ -109,13 +123,7 @@ function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: Sc
 export function findSharedTiming(schedule: Schedule, isRoster: boolean, reference: Reference): SharedTiming {
   const { entries, sharedCells, layout } = schedule;
   const period = findPeriod(sharedCells, reference);
-  const inheritsTime = layout === 'list' && !isRoster && getRatio(entries, hasTime) <= MAX_TIMED_RATIO;
-  // Beside entries with times of their own, a stray time applies to the others only if it says so.
-  const isGeneral = (cell: Cell): boolean =>
-    hasDay(cell) || hasWord(cell, SHARED_DETAIL_WORDS) || entries.filter(hasTime).length <= 1;
-  const timeCells = inheritsTime
-    ? sharedCells.filter(isSharedTime).slice(0, MAX_SHARED_TIME_COUNT).filter(isGeneral)
-    : [];
+  const timeCells = layout === 'list' && !isRoster ? listSharedTimeCells(schedule) : [];
   return {
     period,
     times: timeCells.map((cell) => ({ cell, weekdays: cell.daySpans.flatMap(listWeekdays) })),

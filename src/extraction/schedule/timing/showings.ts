@@ -1,8 +1,8 @@
 import type { SharedTiming } from './shared-timing';
+import { isWithinHours } from './time-order';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
-import type { ClockTime } from '../../grammar/values';
 import { isSameRow } from '../../layout/grouping';
 import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasText } from '../cells/cell';
@@ -10,14 +10,6 @@ import type { ScheduleEntry } from '../schedule-entry';
 
 function isStartSpan({ kind }: Span): boolean {
   return kind === 'time' || kind === 'timeRange';
-}
-
-/** A time inside the hours of an event is an item of its program. */
-function isWithin(span: Span, range: Span): boolean {
-  if (range.kind !== 'timeRange' || !range.value.end) return false;
-  const getElapsedMinutes = ({ hour, minute }: ClockTime = range.value.start): number =>
-    ((hour - range.value.start.hour + 24) * 60 + minute - range.value.start.minute) % (12 * 60);
-  return getElapsedMinutes(getStartClock(span)) <= getElapsedMinutes(range.value.end);
 }
 
 /** Returns whether only a word such as "and" separates two times of `cell`. */
@@ -90,9 +82,9 @@ export function listShowings(
   ) {
     return [[first, { ...second, kind: 'endTime' }, ...zoneSpans]];
   }
-  if (timeCells.some(hasTimeList) || !timeCells.some(hasText)) return splitTimeList(timeSpans);
-  if (!hasCue(timeCells[0], CUES.preliminaryActivity) && startSpans.every((span) => isWithin(span, first)))
+  if (!hasCue(timeCells[0], CUES.preliminaryActivity) && startSpans.every((span) => isWithinHours(span, first)))
     return [[first, ...zoneSpans]];
+  if (timeCells.some(hasTimeList) || !timeCells.some(hasText)) return splitTimeList(timeSpans);
   return [
     hasCue(timeCells[0], CUES.preliminaryActivity)
       ? [second, ...timeSpans.filter((span) => span !== second)]

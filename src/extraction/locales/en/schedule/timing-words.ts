@@ -24,7 +24,7 @@ export const RANGE_WORDS = defineWords('- to until');
 
 /** In the label of a date, these tie it to another event, in addition to the flyer's deadline cues. */
 export const SECONDARY_DATE_WORDS = defineWords(
-  'notification acceptance announced winners alternate rescheduled donations setup originally previously',
+  'notification acceptance announced winners alternate rescheduled donations setup originally previously pickup',
 );
 
 /** Beside a date, these exempt it from a timetable: "No classes March 15-19". */
@@ -54,3 +54,6 @@ export const GROUP_LABELS = defineWords(
 export const DAY_LABELS = defineWords('day night');
 
 export const END_LABELS = defineWords('end ends to until finish finishes');
+
+/** The deadline cues that titles of events do not use. */
+export const DEADLINE_WORDS = defineWords('deadline deadlines due close closes opens rsvp rain sale presale last');
