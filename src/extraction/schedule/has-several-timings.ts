@@ -7,23 +7,27 @@ import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';
 import { CONJUNCTIONS } from '../locales/en/schedule/timing-words';
 
-/** Any of these counts lets a page be a schedule. */
-const MIN_COUNTS = {
-  dates: 3,
-  datesWithoutDeadline: 2,
-  weekdays: 2,
-  months: 2,
-  times: 3,
-  dayNumbers: 3,
-  timedDayNumbers: 2,
-};
+interface TimingCounts {
+  dateLines: PageLine[];
+  /** Weekdays and holidays. */
+  dayNameCount: number;
+  monthCount: number;
+  timeCount: number;
+  /** Ranges that can also be ages or scores: "9-5". */
+  bareRangeCount: number;
+  hasFurtherShowing: boolean;
+}
+
+/** This many dates, day names, day numbers or times let a page be a schedule without further evidence. */
+const MIN_DECISIVE_COUNT = 3;
 
 /** A day under a month heading, or a dotted date. */
 function hasBareDayNumber({ tokens, spans }: PageLine): boolean {
   const token = tokens[0];
   if (token?.kind === 'number' && hasCategory(token, 'day') && (spans[0]?.startIndex !== 0 || spans[0].isLatent))
     return true;
-  return tokens.some((other) => other.kind === 'number' && hasCategory(other, 'dottedDate'));
+  for (const other of tokens) if (other.kind === 'number' && hasCategory(other, 'dottedDate')) return true;
+  return false;
 }
 
 function statesDeadline({ tokens }: PageLine): boolean {
@@ -41,33 +45,40 @@ function isFurtherShowing(line: PageLine, time: Span): boolean {
   );
 }
 
+function countSpan(counts: TimingCounts, span: Span, line: PageLine): void {
+  if (span.isLatent) {
+    if (span.kind === 'period' && span.value.month !== null) counts.monthCount++;
+    else if (span.kind === 'timeRange') counts.bareRangeCount++;
+    else if (span.kind === 'weekdays' ? line.tokens.length === 1 : span.startIndex === 0 && isHolidaySpan(span))
+      counts.dayNameCount++;
+  } else if (span.kind === 'time' || span.kind === 'timeRange') {
+    if (counts.timeCount++ > 0) counts.hasFurtherShowing ||= isFurtherShowing(line, span);
+  } else if (isDaySpan(span)) {
+    if (hasCalendarDate(span)) counts.dateLines.push(line);
+    else counts.dayNameCount += span.kind === 'weekdays' && !span.value.isRange ? span.value.weekdays.length : 1;
+  }
+}
+
 /** Most pages announce one event. Counting their spans rejects them before any layout analysis. */
 export function hasSeveralTimings({ lines }: Page): boolean {
   const dateLines: PageLine[] = [];
-  let weekdayCount = 0;
-  let monthCount = 0;
-  let timeCount = 0;
+  const counts = {
+    dateLines,
+    dayNameCount: 0,
+    monthCount: 0,
+    timeCount: 0,
+    bareRangeCount: 0,
+    hasFurtherShowing: false,
+  };
   for (const line of lines) {
-    for (const span of line.spans) {
-      if (span.isLatent) {
-        if (span.startIndex === 0 && isHolidaySpan(span)) weekdayCount++;
-        if (span.kind === 'period' && span.value.month !== null) monthCount++;
-        if (span.kind === 'weekdays' && line.tokens.length === 1 && (line.text.length > 1 || timeCount > 0))
-          weekdayCount++;
-      } else if (span.kind === 'time' || span.kind === 'timeRange') {
-        if (timeCount++ > 0 && isFurtherShowing(line, span)) return true;
-      } else if (isDaySpan(span)) {
-        if (hasCalendarDate(span)) dateLines.push(line);
-        else weekdayCount++;
-      }
-    }
-    if (dateLines.length >= MIN_COUNTS.dates || weekdayCount >= MIN_COUNTS.weekdays || timeCount >= MIN_COUNTS.times)
-      return true;
+    for (const span of line.spans) countSpan(counts, span, line);
+    if (counts.hasFurtherShowing || dateLines.length >= MIN_DECISIVE_COUNT) return true;
   }
-  if (monthCount > 0 && monthCount + dateLines.length >= MIN_COUNTS.months) return true;
-  if (dateLines.length >= MIN_COUNTS.datesWithoutDeadline && (timeCount > 1 || !dateLines.some(statesDeadline)))
-    return true;
+  const { dayNameCount, monthCount, timeCount, bareRangeCount } = counts;
+  if (Math.max(dayNameCount, timeCount) >= MIN_DECISIVE_COUNT) return true;
+  if (dayNameCount > 1 && timeCount + bareRangeCount > 1) return true;
+  if (dateLines.length > 1 && (timeCount > 1 || !dateLines.some(statesDeadline))) return true;
   const dayNumberCount = lines.filter(hasBareDayNumber).length;
-  const hasTimedNumbers = dateLines.length === 0 && Math.min(dayNumberCount, timeCount) >= MIN_COUNTS.timedDayNumbers;
-  return hasTimedNumbers || dayNumberCount >= MIN_COUNTS.dayNumbers;
+  if (Math.min(monthCount, dayNumberCount) > 0 && monthCount + dateLines.length > 1) return true;
+  return dayNumberCount >= MIN_DECISIVE_COUNT || (dateLines.length === 0 && Math.min(dayNumberCount, timeCount) > 1);
 }

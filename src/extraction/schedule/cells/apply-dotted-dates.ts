@@ -3,14 +3,13 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
 import { isClockSpan } from '../../annotation/field-spans';
 import { confirmSpan, type Span } from '../../grammar/span';
-import { getTokenText, hasCategory } from '../../grammar/token';
+import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import { getRatio } from '../collections';
 import { hasCalendarDate, mapCalendarDates, resolveDateOrder } from '../timing/day-spans';
 
 const MIN_DOTTED_DATE_COUNT = { besideTimes: 2, alone: 3 };
 const MAX_ROUND_RATIO = 0.7;
 const ROUND_MINUTES = /\.\d[05]$/;
-const DOTTED_NUMBER = /\d\.\d/;
 
 interface DottedDate {
   cell: Cell;
@@ -18,10 +17,20 @@ interface DottedDate {
   text: string;
 }
 
+function isDottedNumber(token: Token): boolean {
+  return token.kind === 'number' && hasCategory(token, 'dottedDate');
+}
+
+function listSettledTexts({ daySpans, tokens }: Cell): string[] {
+  return daySpans
+    .flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex, endIndex).filter(isDottedNumber))
+    .map(({ text }) => text);
+}
+
 /** Returns the first dotted number of `cell` that can be a date and that no longer span contains. */
 function findCandidate(cell: Cell): DottedDate | null {
   const { tokens, spans } = cell;
-  const index = tokens.findIndex((token) => hasCategory(token, 'dottedDate'));
+  const index = tokens.findIndex(isDottedNumber);
   const span = index < 0 ? null : findDottedDate({ ...cell, tokens: tokens.slice(index) });
   if (!span) return null;
   const isLeading = tokens.slice(0, index).every((token) => token.kind === 'symbol' || hasCategory(token, 'weekday'));
@@ -35,6 +44,7 @@ function findCandidate(cell: Cell): DottedDate | null {
 
 /** "10.04" is a time or a price, unless the page prints its times otherwise or the numbers are not round. */
 function areDates(candidates: readonly DottedDate[], cells: readonly Cell[]): boolean {
+  if (candidates.length < MIN_DOTTED_DATE_COUNT.besideTimes) return false;
   const dateCount = cells.filter((cell) =>
     cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span) && !hasCue(cell, CUES.deadline)),
   ).length;
@@ -55,13 +65,23 @@ function areDates(candidates: readonly DottedDate[], cells: readonly Cell[]): bo
 
 /** Reads the dotted numbers of `cells` as dates, where the page has several. */
 export function applyDottedDates(cells: Cell[]): Cell[] {
-  const candidates = cells.filter((cell) => DOTTED_NUMBER.test(cell.text)).flatMap((cell) => findCandidate(cell) ?? []);
-  if (candidates.length < MIN_DOTTED_DATE_COUNT.besideTimes || !areDates(candidates, cells)) return cells;
-  const unambiguous = candidates.find(({ text }) => text.split('.').some((part) => Number(part) > 12));
+  const dottedCells = cells.filter((cell) => cell.text.includes('.') && cell.tokens.some(isDottedNumber));
+  const allCandidates = dottedCells.flatMap((cell) => findCandidate(cell) ?? []);
+  if (allCandidates.length === 0) return cells;
+  // The grammar reads "Sun 6.27" as a date, which settles "Wed 6.30" on the same page.
+  const settledTexts = dottedCells.flatMap(listSettledTexts);
+  const candidates =
+    settledTexts.length > 0
+      ? allCandidates.filter(({ cell }) => hasDay(cell) && !cell.daySpans.some(hasCalendarDate))
+      : allCandidates;
+  if (settledTexts.length === 0 && !areDates(candidates, cells)) return cells;
+  const unambiguousText = settledTexts
+    .concat(candidates.map(({ text }) => text))
+    .find((text) => text.split('.').some((part) => Number(part) > 12));
   const replacements = new Map<Cell, Cell>();
   for (const { cell, span } of candidates) {
-    const dateSpan = unambiguous
-      ? mapCalendarDates(span, (date) => resolveDateOrder(date, parseInt(unambiguous.text, 10) > 12))
+    const dateSpan = unambiguousText
+      ? mapCalendarDates(span, (date) => resolveDateOrder(date, parseInt(unambiguousText, 10) > 12))
       : span;
     replacements.set(cell, createCell({ ...cell, spans: replaceOverlaps(cell.spans, confirmSpan(dateSpan)) }));
   }

@@ -155,6 +155,6 @@ export function replaceLeadingTokens(cell: Cell, tokenCount: number, value: Date
 }
 
 /** A lone time in the first line of a page is a phone's status bar. */
-export function isStatusBarClock({ phrases, daySpans, timeSpans }: Cell, index: number): boolean {
-  return index === 0 && phrases.length + daySpans.length === 0 && timeSpans[0]?.kind === 'time';
+export function isStatusBarClock({ phrases, daySpans, timeSpans, text }: Cell, index: number): boolean {
+  return index === 0 && phrases.length + daySpans.length === 0 && timeSpans[0]?.kind === 'time' && text.includes(':');
 }

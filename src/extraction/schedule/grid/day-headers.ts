@@ -60,6 +60,7 @@ function restoreMissingHeaders(headers: Cell[]): Cell[] {
 
 /** Returns the cells of `row` that each head a column with a day, or `null` when `row` is no such header. */
 export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null {
+  if (row.length === 1 && row[0]?.daySpans.length === 1 && row[0].daySpans[0]?.kind === 'date') return null;
   if (!row.some(isDayHeader) || row.some(hasTime)) return null;
   if (row.length > 2 && row.filter(hasDay).length === 1) return null;
   const cells = flattenLists(row.map((cell) => splitWeekdays(page, cell)));

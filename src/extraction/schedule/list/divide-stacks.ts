@@ -1,6 +1,6 @@
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 import { getSizeDifference } from '../../layout/line-metrics';
-import { hasTime } from '../cells/cell';
+import { type Cell, hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
@@ -15,26 +15,27 @@ const BOUNDARY_WEIGHTS = {
 const MAX_SIZE_DIFFERENCE = 0.6;
 const MAX_GAP_RATIO = 1.5;
 
-/** Returns how many of the lines between `stack` and the previous anchor belong to `stack`. */
-function findBoundary({ anchor, above, previous }: Stack, typicalCount: number): number {
-  let bestCount = 0;
-  let bestScore = -Infinity;
+/** Returns the score of each boundary above the anchor of `stack`. The index counts the lines that `stack` then has. */
+function scoreBoundaries({ anchor, above, previous }: Stack): number[] {
+  const scores: number[] = [];
   for (let count = 0; previous && above.length > 0 && count <= above.length; count++) {
-    const lower = above[count - 1] ?? anchor;
-
+    const lower = count > 0 ? (above[count - 1] as Cell) : anchor;
     // An anchor with a time of its own leaves the time above it to the previous anchor.
     if (count > 0 && hasTime(lower) && hasTime(anchor) && !lower.isProse) break;
     const upper = above[count] ?? previous.anchor;
-    const score =
+    scores.push(
       (lower.top - upper.bottom) / anchor.textHeight +
-      BOUNDARY_WEIGHTS.sizeIncrease * Math.log2(lower.textHeight / upper.textHeight) +
-      (count === typicalCount ? BOUNDARY_WEIGHTS.typicalLineCount : 0) +
-      (isWrappedLine(upper, lower) ? BOUNDARY_WEIGHTS.insideWrappedText : 0);
-    if (score <= bestScore) continue;
-    bestScore = score;
-    bestCount = count;
+        BOUNDARY_WEIGHTS.sizeIncrease * Math.log2(lower.textHeight / upper.textHeight) +
+        ((upper.isProse && lower.isProse) || isWrappedLine(upper, lower) ? BOUNDARY_WEIGHTS.insideWrappedText : 0),
+    );
   }
-  return bestCount;
+  return scores;
+}
+
+function selectBoundary(scores: readonly number[], typicalCount: number): number {
+  const maxScore = scores.reduce((max, score) => Math.max(max, score), -Infinity);
+  const typicalScore = (scores[typicalCount] ?? -Infinity) + BOUNDARY_WEIGHTS.typicalLineCount;
+  return typicalScore > maxScore ? typicalCount : Math.max(0, scores.indexOf(maxScore));
 }
 
 /** With even spacing, a line that the last entry of a column lacks below its anchor is one above each anchor. */
@@ -70,11 +71,11 @@ export function divideStacks(stacks: readonly Stack[]): void {
     ) >= 0.5
       ? 1
       : 0;
-  const typicalCount = getLowerMedian(innerStacks.map((stack) => findBoundary(stack, estimate)));
-  for (const stack of innerStacks) {
-    const { above, previous } = stack;
-    above.length = findBoundary(stack, typicalCount);
+  const scores = innerStacks.map(scoreBoundaries);
+  const typicalCount = getLowerMedian(scores.map((stackScores) => selectBoundary(stackScores, estimate)));
+  innerStacks.forEach(({ above, previous }, index) => {
+    above.length = selectBoundary(scores[index] ?? [], typicalCount);
     const firstLine = above[above.length - 1];
     if (previous && firstLine) previous.below = previous.below.filter((cell) => cell.top < firstLine.top);
-  }
+  });
 }

@@ -22,12 +22,24 @@ const MIN_DEADLINE_LIST_LENGTH = 4;
 /** Blocks ignore what the entries have in common, so their reading must explain this much more. */
 const MIN_BLOCK_ADVANTAGE = { alignedDates: 1.4, scatteredDates: 0.7 };
 
+interface Reading extends Schedule {
+  cost: number;
+}
+
 function createList(cells: readonly Cell[], entries: ScheduleEntry[]): Schedule {
   return { layout: 'list', entries, sharedCells: listSharedCells(cells, entries) };
 }
 
+function createReading(schedule: Schedule): Reading {
+  return { ...schedule, cost: getReadingCost(schedule) };
+}
+
+function mergeInReadingOrder(first: readonly Cell[], second: readonly Cell[]): Cell[] {
+  return flattenLists(groupRows(first.concat(second)));
+}
+
 /** Returns the best reading in which `dayCells` each start a row, a card or a section. */
-function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Schedule | null {
+function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Reading | null {
   const primaryDays = dayCells.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
   if (dayCells.length < 2 || (primaryDays.length === 1 && dayCells.length < MIN_DEADLINE_LIST_LENGTH)) return null;
   const notes = primaryDays.length > 1 ? listDateNotes(dayCells, primaryDays) : [];
@@ -35,25 +47,28 @@ function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Schedule | n
 
   const rows = readRows(cells, anchors, notes);
   const groups = readDateGroups(cells, rows, notes);
-  const list = groups ? createList(cells, groups) : applySubheadings(createList(cells, rows));
-  const cost = getReadingCost(list);
-  const sessions = cost > 0 && readDaySections(cells, anchors);
-  const sections = sessions && createList(excludeCells(cells, anchors), sessions);
-  if (sections && getReadingCost(sections) <= cost) return sections;
-  const missedAnchors = cost > 0 ? listMissedAnchors(list) : [];
+  const list = createReading(groups ? createList(cells, groups) : applySubheadings(createList(cells, rows)));
+  if (list.cost === 0) return list;
+
+  const sessions = readDaySections(cells, anchors);
+  const sections = sessions && createReading(createList(excludeCells(cells, anchors), sessions));
+  if (sections && sections.cost <= list.cost) return sections;
+
+  const missedAnchors = listMissedAnchors(list);
   if (missedAnchors.length === 0) return list;
-  const allCells = flattenLists(groupRows(cells.concat(missedAnchors)));
-  const completed = createList(
-    cells,
-    readRows(allCells, flattenLists(groupRows(anchors.concat(missedAnchors))), notes),
+  const allRows = readRows(
+    mergeInReadingOrder(cells, missedAnchors),
+    mergeInReadingOrder(anchors, missedAnchors),
+    notes,
   );
-  return completed.entries.every(isTitled) && getReadingCost(completed) < cost ? completed : list;
+  const completedList = createReading(createList(cells, allRows));
+  return allRows.every(isTitled) && completedList.cost < list.cost ? completedList : list;
 }
 
-function readBlockList(cells: readonly Cell[]): Schedule | null {
+function readBlockList(cells: readonly Cell[]): Reading | null {
   const entries = cells.filter((cell) => cell.daySpans.some(hasCalendarDate)).length > 1 ? readBlocks(cells) : [];
   const isList = countDistinctDates(entries) > 1 && entries.some((entry) => isDateAnchor(entry.anchor));
-  return isList ? createList(cells, entries) : null;
+  return isList ? createReading(createList(cells, entries)) : null;
 }
 
 /** Reads lists, tables and cards: layouts in which each event, or each group of events, has a day of its own. */
@@ -61,13 +76,13 @@ export function readList(cells: readonly Cell[]): Schedule | null {
   const dayCells = selectDayAnchors(cells);
   const regularList = readRegularList(cells, dayCells);
   if (!regularList || !isEventList(regularList)) return readBlockList(cells);
-  const list = addUnreadEntries(regularList);
+  if (regularList.cost < MIN_BLOCK_ADVANTAGE.scatteredDates) return regularList;
+
+  const list = createReading(addUnreadEntries(regularList));
   const isAligned = dayCells.every((cell, index) => index === 0 || isPeer(cell, dayCells[index - 1] as Cell));
-  const maxCost = getReadingCost(list) - MIN_BLOCK_ADVANTAGE[isAligned ? 'alignedDates' : 'scatteredDates'];
+  const maxCost = list.cost - MIN_BLOCK_ADVANTAGE[isAligned ? 'alignedDates' : 'scatteredDates'];
   const blocks = maxCost >= 0 && readBlockList(cells);
   const explainsMore =
-    blocks &&
-    getReadingCost(blocks) <= maxCost &&
-    getRatio(blocks.entries, isTitled) >= getRatio(list.entries, isTitled);
+    blocks && blocks.cost <= maxCost && getRatio(blocks.entries, isTitled) >= getRatio(list.entries, isTitled);
   return explainsMore ? blocks : list;
 }

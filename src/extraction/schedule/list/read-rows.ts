@@ -39,6 +39,7 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
 
 /** A deadline is an event where it is set like titled events. Otherwise it is a note on the others. */
 function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
+  if (entries.every(isTitled)) return entries;
   const events = entries.filter((entry) => !isSecondaryDate(entry));
   return events.length > 0 && events.length < entries.length && getRatio(events, isTitled) < 0.5 ? events : entries;
 }

@@ -3,6 +3,9 @@ interface TimedDay<Item> {
   times: Item[];
 }
 
+/** Each day yields one event per time, so the bound keeps the event count linear. */
+export const MAX_SHOWING_COUNT = 12;
+
 /**
  * Returns each day among `items` with its times. Consecutive days share the times that follow them ("May 3 and May 9,
  * 7pm"), or those that precede them if `items` starts with a time. An item can be both a day and a time.
@@ -20,7 +23,7 @@ export function pairDaysWithTimes<Item>(
   for (const item of timingItems) {
     if (isComplete && (isTimeFirst ? isTime(item) : isDay(item))) times = [];
     if (isDay(item)) timedDays.push({ day: item, times });
-    if (isTime(item)) times.push(item);
+    if (isTime(item) && times.length < MAX_SHOWING_COUNT) times.push(item);
     isComplete = isTimeFirst ? isDay(item) : isTime(item);
   }
   return timedDays;

@@ -1,4 +1,5 @@
 import { hasCalendarDate, listWeekdays } from './day-spans';
+import { MAX_SHOWING_COUNT } from './pair-days-with-times';
 import type { Reason } from '../../../domain/field-evidence';
 import type { Weekday } from '../../../domain/time';
 import { CUES, hasCue } from '../../annotation/cues';
@@ -83,6 +84,7 @@ function findPeriod(sharedCells: readonly Cell[], reference: Reference): Schedul
 function canBeShared(cell: Cell, index: number): boolean {
   return (
     hasTime(cell) &&
+    cell.timeSpans.length <= MAX_SHOWING_COUNT &&
     !cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span)) &&
     !hasCue(cell, CUES.openingHours | CUES.deadline) &&
     !isStatusBarClock(cell, index)
@@ -100,9 +102,9 @@ function listSharedTimeCells({ entries, sharedCells }: Schedule): Cell[] {
   if (timedCount > MAX_TIMED_RATIO * entries.length) return [];
   const cells = sharedCells.filter(canBeShared);
   if (timedCount === 0 && cells.length === 1 && !cells.some(hasDay)) return cells;
-  return cells
-    .filter((cell) => statesGeneralTime(cell) || (timedCount <= 1 && !cell.isProse))
-    .slice(0, MAX_SHARED_TIME_COUNT);
+  const generalCells = cells.filter(statesGeneralTime);
+  const displayedCells = timedCount <= 1 ? cells.filter((cell) => !cell.isProse) : [];
+  return (generalCells.length > 0 ? generalCells : displayedCells).slice(0, MAX_SHARED_TIME_COUNT);
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
@@ -131,6 +133,9 @@ export function findSharedTiming(schedule: Schedule, isRoster: boolean, referenc
     hasTimePairs: entries.every(({ timeSpans }) => timeSpans.length === 0 || timeSpans.length === 2),
     hasRanges: getRatio(entries, ({ timeSpans }) => timeSpans[0]?.kind === 'timeRange') >= 0.5,
     hasTimeLists: entries.some(({ timeSpans }) => timeSpans.length > 2 && timeSpans.every(isClockSpan)),
-    isWeekly: !isRoster && isWeeklySchedule(schedule, period),
+    isWeekly:
+      !isRoster &&
+      !entries.every(({ daySpans }) => daySpans.some(hasCalendarDate)) &&
+      isWeeklySchedule(schedule, period),
   };
 }
