@@ -79,6 +79,8 @@ interface ConstituentValues {
   numericDate: CalendarDate;
   /** "5.12", which is a date only after a cue word. */
   dottedDate: CalendarDate;
+  /** "12-13-14". */
+  dayRun: number[];
   relativeDay: number;
   holiday: HolidayDate;
   weekday: Weekday;

@@ -47,6 +47,13 @@ function createFullDate(first: number, second: number, third: number): CalendarD
   return second >= 1 && second <= 12 && third >= 1 && third <= 31 ? createCalendarDate(second, third, first) : null;
 }
 
+function getTripleSenses(first: number, second: number, third: number): Sense[] {
+  const senses = getDateSenses('numericDate', createFullDate(first, second, third));
+  if (first >= 1 && second === first + 1 && third === second + 1 && third <= 31)
+    senses.push(createSense('dayRun', [first, second, third]));
+  return senses;
+}
+
 /** Returns the integer at offset `start` of `text`, after any spaces. */
 function parseDigits(text: string, start: number): number {
   let value = 0;
@@ -76,7 +83,7 @@ export function getNumericSenses(text: string): Sense[] {
   const second = parseDigits(text, separatorIndex + 1);
   if (separator === ':') return addClockSense([], text, first, second, false);
   const thirdIndex = text.indexOf(separator, separatorIndex + 1) + 1;
-  if (thirdIndex > 0) return getDateSenses('numericDate', createFullDate(first, second, parseDigits(text, thirdIndex)));
+  if (thirdIndex > 0) return getTripleSenses(first, second, parseDigits(text, thirdIndex));
   if (separator === '/') return getDateSenses('numericDate', createNumericDate(first, second, null));
   const senses = [
     createSense('decimal', Number(text)),

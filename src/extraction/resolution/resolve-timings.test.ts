@@ -213,3 +213,11 @@ test.each([
   expect(timings.map(({ start }) => start)).toEqual(starts);
   expect(timings[0].recurrence?.frequency).toBe(frequency);
 });
+
+test.each([
+  ['M-W-F 9am', [1, 3, 5]],
+  ['T-Th 9am', [2, 4]],
+  ['M-Th 9am', [1, 2, 3, 4]],
+])('the weekday codes in "%s" denote %j', (text, weekdays) => {
+  expect(resolvePrintedLine(text).recurrence.weekdays).toEqual(weekdays);
+});

@@ -36,6 +36,7 @@ test.each([
   ['when you get a chance add lunch with ines on friday', 'Lunch with ines'],
   ['id like to put the fitting on my calendar for friday', 'Fitting'],
   ['Work schedule review on Friday', 'Work schedule review'],
+  ['Put a reminder in for me to get the tires changed on Friday', 'Get the tires changed'],
   ['We fly to Lisbon on Friday', 'Fly to Lisbon'],
   ['Add a review on Friday, at 3, with Ines', 'Review with Ines'],
   ['Create an event named Monthly Review on Friday', 'Monthly Review'],

@@ -95,6 +95,20 @@ export const createDateListRules = (): Rule[] => [
     examples: ['5/6 March'],
   }),
   defineRule({
+    id: 'day-run-month',
+    category: 'dateList',
+    pattern: '<dayRun> <month>',
+    createValue: (days, month) => days.map((day) => createCalendarDate(month, day)),
+    examples: ['12-13-14 March', '20/21/22 May'],
+  }),
+  defineRule({
+    id: 'month-day-run',
+    category: 'dateList',
+    pattern: '<month> <dayRun>',
+    createValue: (month, days) => days.map((day) => createCalendarDate(month, day)),
+    examples: ['March 13-14-15'],
+  }),
+  defineRule({
     id: 'month-colon-days',
     category: 'dateList',
     pattern: `<month> : <day> ${LIST_SEPARATOR} <day>`,

@@ -148,6 +148,15 @@ export const createDateRules = (): Rule[] => [
     examples: ['Saturday, March 13', 'Sat. 3/13', 'this friday the 12th'],
   }),
   defineRule({
+    id: 'weekday-code-date',
+    category: 'date',
+    pattern: '<weekdayCodes> ,? <numericDate>',
+    createValue: (weekdays, date) => (weekdays.length === 1 ? date : null),
+    isApplicable: (tokens, startIndex) => startIndex === 0 && tokens[0]?.isCapitalized === true,
+    examples: ['W 03/17/2027', 'Th 3/18'],
+    counterexamples: ['MW 3/17', 'Vitamin F 3/17'],
+  }),
+  defineRule({
     id: 'end-of-date',
     category: 'date',
     pattern: 'the? end of <date>',

@@ -10,6 +10,7 @@ const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
 const NAMES_WITH_WEEKDAY = definePhrases(
   '(sunday school|good friday|black friday|ash wednesday|shrove tuesday|cyber monday|easter monday)',
   'easter|palm|mothering sunday',
+  '(maundy thursday|holy thursday|holy saturday)',
 );
 
 const WEEKDAY_CUES = defineWords('on by for until through from due');

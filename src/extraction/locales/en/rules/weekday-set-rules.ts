@@ -1,6 +1,7 @@
 import { RANGE_SEPARATOR } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
 import { defineRule, type Rule } from '../../../grammar/rule';
+import { getTokenText } from '../../../grammar/token';
 import type { WeekdaySet } from '../../../grammar/values';
 
 const WEEKDAY_SEPARATOR = '(,|and|&|+|/|, and|, &|and on|and every)';
@@ -13,6 +14,14 @@ function createRange(first: Weekday, last: Weekday, isRecurring: boolean): Weekd
 
 function createList(weekdays: Weekday[], isRecurring: boolean): WeekdaySet | null {
   return new Set(weekdays).size === weekdays.length ? { weekdays, isRange: false, isRecurring } : null;
+}
+
+const TUESDAY = 2;
+const THURSDAY = 4;
+
+/** Course lists write the common pair of Tuesday and Thursday as "T-Th". */
+function createCodeRange(first: Weekday, last: Weekday): WeekdaySet | null {
+  return first === TUESDAY && last === THURSDAY ? createList([first, last], true) : createRange(first, last, true);
 }
 
 export const createWeekdaySetRules = (): Rule[] => [
@@ -107,8 +116,16 @@ export const createWeekdaySetRules = (): Rule[] => [
     id: 'weekday-code-range',
     category: 'weekdays',
     pattern: '<weekdayCodes> - <weekdayCodes>',
-    createValue: ([first], [last]) => (first && last && first < last ? createRange(first, last, true) : null),
-    examples: ['M-F', 'M-Th'],
+    createValue: ([first], [last]) => (first && last && first < last ? createCodeRange(first, last) : null),
+    examples: ['M-F', 'M-Th', 'T-Th'],
+  }),
+  defineRule({
+    id: 'dashed-weekday-codes',
+    category: 'weekdays',
+    pattern: '<weekdayCodes> - <weekdayCodes> - <weekdayCodes> -? <weekdayCodes>?',
+    createValue: (first, second, third, fourth = []) => createList([...first, ...second, ...third, ...fourth], true),
+    isApplicable: (tokens, _startIndex, endIndex) => getTokenText(tokens, endIndex - 1) !== '-',
+    examples: ['M-W-F', 'M-T-W-Th'],
   }),
   defineRule({
     id: 'weekday-code-pair',

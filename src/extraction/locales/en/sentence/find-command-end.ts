@@ -7,6 +7,7 @@ import {
   DETERMINERS,
   GENERIC_EVENT_NOUNS,
   GENERIC_EVENTS,
+  INVITATIONS,
   ITEM_NOUNS,
   RECIPIENT_WORDS,
   REMINDER_REQUESTS,
@@ -126,8 +127,16 @@ export function skipConnectors(words: readonly Term[], commandEnd: number): numb
   return index;
 }
 
-/** Returns the index of "to" in "Jo and Al to lunch", which starts at `index`, or -1 when no event follows people. */
-export function findInviteeEnd(words: readonly Term[], index: number): number {
-  const linkIndex = findRecipientEnd(words, index - 1, ['to', 'for']);
-  return linkIndex > index && linkIndex + 1 < words.length && hasEventObject(words, linkIndex + 1) ? linkIndex : -1;
+/** Returns the range of the people in "invite Jo and Al to lunch" or "book me and Jo for a massage". */
+export function findInvitees(
+  words: readonly Term[],
+  leadEnd: number,
+  hasCommand: boolean,
+): { startIndex: number; endIndex: number } | null {
+  const startIndex = hasCommand ? leadEnd : INVITATIONS.findEnd(words, leadEnd);
+  const followsSpeaker = getTermText(words, leadEnd - 1) === 'and' && getTermText(words, leadEnd - 2) === 'me';
+  if (startIndex === leadEnd && !followsSpeaker) return null;
+  const endIndex = findRecipientEnd(words, startIndex - 1, ['to', 'for']);
+  const precedesEvent = endIndex > startIndex && endIndex + 1 < words.length && hasEventObject(words, endIndex + 1);
+  return precedesEvent ? { startIndex, endIndex } : null;
 }

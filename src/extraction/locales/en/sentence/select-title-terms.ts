@@ -1,10 +1,11 @@
-import { findInviteeEnd } from './find-command-end';
+import { cleanTitle, trimEnd } from './clean-title';
+import { findInvitees } from './find-command-end';
 import { findTitleStart, skipDeterminers } from './find-title-start';
 import { CUES } from './line-cues';
 import { followsGap, getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
-import { DETERMINERS, INVITATIONS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
+import { DETERMINERS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
 
 export interface TitleTerms {
   title: Term[];
@@ -16,71 +17,8 @@ export interface TitleTerms {
   invitees: readonly Term[];
 }
 
-const CLOSING_SYMBOLS = ['"', ']', "'s", '%', '+'];
-const MAX_TRAILING_PHRASE_LENGTH = 4;
 const MAX_COMMAND_LENGTH = 8;
 const NO_TERMS: readonly Term[] = [];
-
-function findTrailingPhraseStart(words: readonly Term[], startIndex: number, endIndex: number): number {
-  if (isSymbolTerm(words[endIndex - 1])) {
-    const text = getTermText(words, endIndex - 1);
-    return CLOSING_SYMBOLS.includes(text) ? endIndex : endIndex - 1;
-  }
-  // "Tennis with will".
-  if (
-    getTermText(words, endIndex - 1) === 'will' &&
-    ['with', 'call', 'and', 'meet'].includes(getTermText(words, endIndex - 2))
-  )
-    return endIndex;
-  for (let index = Math.max(startIndex, endIndex - MAX_TRAILING_PHRASE_LENGTH); index < endIndex; index++) {
-    if (TRAILING_PHRASES.findEnd(words, index) === endIndex) return index;
-  }
-  return endIndex;
-}
-
-/** Removes the punctuation and linking words that a removed date or place leaves behind: "the fair will be held". */
-function trimEnd(words: readonly Term[], startIndex: number, endIndex: number): Term[] {
-  let trimmedEnd = endIndex;
-  for (let previousEnd = -1; trimmedEnd !== previousEnd && trimmedEnd > startIndex;) {
-    previousEnd = trimmedEnd;
-    trimmedEnd = findTrailingPhraseStart(words, startIndex, previousEnd);
-  }
-  return words.slice(startIndex, trimmedEnd);
-}
-
-function removeRedundantWords(title: Term[]): Term[] {
-  if (!REDUNDANT_PHRASES.occursIn(title) || title.some(({ text }) => text === 'if')) return title;
-  let keptIndex = 0;
-  return title.filter((_term, index) => {
-    keptIndex = Math.max(keptIndex, REDUNDANT_PHRASES.findEnd(title, index) - 1);
-    return index >= keptIndex;
-  });
-}
-
-/** "With Ana for a budget review" becomes "budget review with Ana". Without a purpose, "event" stays as the head. */
-function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term[] {
-  if (getTermText(words, 0) !== 'with') return words;
-  const linkIndex = words.findIndex(({ text }) => text === 'for' || text === 'to');
-  if (linkIndex < 0)
-    return precedingTerm && ['event', 'time', 'plans'].includes(precedingTerm.text) ? [precedingTerm, ...words] : words;
-  const purposeIndex = linkIndex + (DETERMINERS.has(getTermText(words, linkIndex + 1)) ? 2 : 1);
-  return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
-}
-
-/** The last noun of "a dentist reminder" or "a birthday event for Jo" names the calendar item. Returns its index or -1. */
-function findItemNoun(title: readonly Term[], hasCommand: boolean): number {
-  for (let index = 1; index < title.length; index++) {
-    const { text } = title[index] as Term;
-    if ((text !== 'reminder' && text !== 'event') || isNameTerm(title[index + 1])) continue;
-    const previous = title[index - 1] as Term;
-    const isModified =
-      text === 'reminder'
-        ? isNameTerm(previous)
-        : hasCommand && (isEventNoun(previous.text) || previous.span?.kind === 'quotation');
-    if (isModified) return index;
-  }
-  return -1;
-}
 
 function findLiteralTitleStart(words: readonly Term[], titleStart: number): number {
   for (let index = 0; index < words.length; index++) {
@@ -149,28 +87,22 @@ export function selectTitleTerms(
 ): TitleTerms {
   const { index: leadEnd, hasCommand } = findTitleStart(words, hasDestination);
   const literalStart = cues & CUES.titleIntroducer ? findLiteralTitleStart(words, leadEnd) : -1;
-  const inviteeStart = hasCommand ? leadEnd : INVITATIONS.findEnd(words, leadEnd);
-  const hasInvitees =
-    inviteeStart > leadEnd || (getTermText(words, leadEnd - 1) === 'and' && getTermText(words, leadEnd - 2) === 'me');
-  const inviteeEnd = hasInvitees ? findInviteeEnd(words, inviteeStart) : -1;
-  const objectStart = inviteeEnd < 0 ? leadEnd : skipDeterminers(words, inviteeEnd + 1);
+  const invitees = literalStart < 0 ? findInvitees(words, leadEnd, hasCommand) : null;
+  const objectStart = invitees ? skipDeterminers(words, invitees.endIndex + 1) : leadEnd;
   const startIndex = literalStart < 0 ? skipGenericEvent(words, objectStart, hasCommand) : literalStart;
-  const isTask = hasCommand && getTermText(words, startIndex - 1) === 'to';
+  const precedingTerm = startIndex > 0 ? words[startIndex - 1] : undefined;
+
+  const isTask = hasCommand && precedingTerm?.text === 'to';
   const isQuoted = literalStart >= 0 && words[startIndex]?.span?.kind === 'quotation';
   const endIndex = isQuoted ? startIndex + 1 : findTitleEnd(words, gapIndexes, startIndex, isTask);
   const remainder = endIndex < words.length ? trimRemainder(words.slice(endIndex)) : [];
 
   const title = trimEnd(words, startIndex, endIndex);
   if (literalStart >= 0) return { title, remainder, feature: 'named', invitees: NO_TERMS };
-
-  if (getTermText(title, title.length - 1) === 'down' && hasCommand && !isTask) title.pop();
-  const itemNounIndex = findItemNoun(title, hasCommand);
-  if (itemNounIndex >= 0) title.splice(itemNounIndex, 1);
-
   return {
-    title: moveAttendeesLast(removeRedundantWords(title), startIndex > 0 ? words[startIndex - 1] : undefined),
+    title: cleanTitle(title, precedingTerm, hasCommand),
     remainder,
-    feature: hasCommand || inviteeEnd >= 0 ? 'commanded' : 'stated',
-    invitees: inviteeEnd < 0 ? NO_TERMS : words.slice(inviteeStart, inviteeEnd),
+    feature: hasCommand || invitees ? 'commanded' : 'stated',
+    invitees: invitees ? words.slice(invitees.startIndex, invitees.endIndex) : NO_TERMS,
   };
 }

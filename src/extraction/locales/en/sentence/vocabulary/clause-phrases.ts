@@ -61,11 +61,12 @@ export const REDUNDANT_PHRASES = definePhrases(
   "(that is|that 's)? (scheduled|booked|planned|arranged|created|added|set up) with|for",
   '(needs to be|has to be|should be|to be|be) (added|set|set up|scheduled|booked|arranged|created|made) with|for',
   'for me with',
+  'with a? reminder for',
   'that? i|we have with',
 );
 
 /** A weekday after one of these is part of a name: "Taco Tuesday". */
-export const WEEKDAY_NAME_PREFIXES = defineWords('taco giving super fat throwback first casual meatless maundy');
+export const WEEKDAY_NAME_PREFIXES = defineWords('taco giving super fat throwback first casual meatless');
 export const AUXILIARY_VERBS = defineWords('is are will might may should can wants needs has');
 
 /** Clauses that mention a date without announcing an event, when the text has another event. */

@@ -92,7 +92,7 @@ export const TITLE_CONNECTORS = definePhrases(
   '(that morning|that day|the morning of|the day of)',
   '(to go off|so i|that goes off|in the name of|where i|so i can|so we can|so that i can)',
   '(by|via|with a|with an) email|text|notification|alert',
-  '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked|free|open|clear) for|to|as|about|that',
+  '(scheduled|blocked|blocked off|blocked out|booked|reserved|set|set up|made|created|added|marked|free|open|clear|in|up|down) (for me|for|to|as|about|that)',
   '(in advance|ahead of time|beforehand|on my phone|early about|early of|early to)',
   '(just|right|a little|a bit|shortly)? before my|the|our',
   '(ahead of|prior to|in time|with a note)',
