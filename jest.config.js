@@ -32,6 +32,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker that has rendered the app holds over 1 GB, and a busy machine needs more than the default 500 ms to free it.
+  workerGracefulExitTimeout: 5000,
   projects: [
     { ...sharedOptions, displayName: 'logic', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
     createPlatformProject('ios'),
