@@ -49,6 +49,5 @@ export async function createBrowserImageStore(): Promise<ImageStore> {
       await delMany(paths);
       for (const path of paths) urisByPath.delete(path);
     },
-    listScanIds: () => Promise.resolve([...new Set([...urisByPath.keys()].map((path) => path.replace(/\/.*/, '')))]),
   };
 }

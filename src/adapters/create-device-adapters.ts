@@ -4,7 +4,6 @@ import * as expoCalendar from 'expo-calendar/legacy';
 import * as expoClipboard from 'expo-clipboard';
 import * as expoCrypto from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
 import * as expoHaptics from 'expo-haptics';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as expoLocalization from 'expo-localization';
@@ -40,7 +39,7 @@ export function createDeviceAdapters(): Adapters {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const iosModule = platform === 'ios' ? requireNativeModule<PhotoCalendarNativeModule>('PhotoCalendarNative') : null;
   const excludeFromBackup = iosModule && ((uri: string): void => iosModule.excludeFromBackup(uri));
-  const fileSystem: FileSystemLibrary = { Directory, File, FileMode, Paths, readDirectoryAsync, excludeFromBackup };
+  const fileSystem: FileSystemLibrary = { Directory, File, FileMode, Paths, excludeFromBackup };
   const getImageSize: ImageLibrary['getImageSize'] = (uri) => Image.getSize(uri);
   const appLifecycle = createAppLifecycleAdapter(AppState);
   const clock = createClockAdapter(expoLocalization);

@@ -1,9 +1,6 @@
 import type * as ExpoFileSystem from 'expo-file-system';
-import type { readDirectoryAsync } from 'expo-file-system/legacy';
 
 export interface FileSystemLibrary extends Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'FileMode' | 'Paths'> {
-  /** `Directory.list` blocks the JavaScript thread while it constructs a native object for each file. */
-  readDirectoryAsync: typeof readDirectoryAsync;
   /** `null` on Android, where the manifest disables backups for the whole app. */
   excludeFromBackup: ((uri: string) => void) | null;
 }

@@ -18,6 +18,4 @@ export interface ImageStore {
   resolveImageUri: (path: string) => string;
   /** Deletes the image and thumbnail of `scanId`. Resolves when they are already missing. */
   deleteImage: (scanId: string) => Promise<void>;
-  /** Lists the id of each scan that has at least one stored file. */
-  listScanIds: () => Promise<string[]>;
 }

@@ -40,5 +40,5 @@ test('index.ts launches the app on the device adapters, and a typed event is sto
   expect(screen.getByText('Dentist')).toBeVisible();
   expect(WebSocket).not.toHaveBeenCalled();
   const directoryNames = new Set(excludeFromBackup.mock.calls.map(([uri]) => uri.match(/\w+/g).pop()));
-  expect([...directoryNames]).toEqual(Platform.OS === 'ios' ? ['SQLite', 'images'] : []);
+  expect([...directoryNames]).toEqual(Platform.OS === 'ios' ? ['SQLite'] : []);
 });

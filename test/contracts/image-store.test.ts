@@ -10,7 +10,7 @@ const CORRUPT_URI = 'file:///incoming/corrupt.jpg';
 
 function createFakeSubject() {
   const store = createFakeImageStore(createImageStoreState({ undecodableUris: [CORRUPT_URI] }));
-  return { store, state: store.state };
+  return { store, state: store.state, listScanIds: store.listScanIds };
 }
 
 function createAdapterSubject(platform: PhonePlatform) {
@@ -26,6 +26,7 @@ function createAdapterSubject(platform: PhonePlatform) {
     state: fileSystem.state,
     fileSystem,
     images,
+    listScanIds: async () => [...new Set(fileSystem.listFileUris(DOCUMENT_URI).map((uri) => /scan-\d+/.exec(uri)![0]))],
   };
 }
 
@@ -35,30 +36,30 @@ describe.each([
   { name: 'Android adapter', createSubject: () => createAdapterSubject('android') },
 ])('ImageStore contract: $name', ({ createSubject }) => {
   test('saveImage returns relative paths and can be repeated', async () => {
-    const { store } = createSubject();
+    const { store, listScanIds } = createSubject();
     await store.saveImage('scan-1', PHOTO_URI);
     expect(await store.saveImage('scan-1', PHOTO_URI)).toMatchObject({
       status: 'saved',
       image: { imagePath: 'images/scan-1.jpg', thumbnailPath: 'images/scan-1.thumbnail.jpg' },
     });
     expect(store.resolveImageUri('images/scan-1.jpg')).toMatch(/^file:.+\/images\/scan-1\.jpg$/);
-    expect(await store.listScanIds()).toEqual(['scan-1']);
+    expect(await listScanIds()).toEqual(['scan-1']);
   });
 
   test('deleteImage removes the files of one scan and ignores missing files', async () => {
-    const { store } = createSubject();
+    const { store, listScanIds } = createSubject();
     await store.deleteImage('scan-1');
-    expect(await store.listScanIds()).toEqual([]);
+    expect(await listScanIds()).toEqual([]);
     await store.saveImage('scan-1', PHOTO_URI);
     await store.saveImage('scan-2', PHOTO_URI);
     await store.deleteImage('scan-1');
-    expect(await store.listScanIds()).toEqual(['scan-2']);
+    expect(await listScanIds()).toEqual(['scan-2']);
   });
 
   test('an undecodable source stores no file', async () => {
-    const { store } = createSubject();
+    const { store, listScanIds } = createSubject();
     expect(await store.saveImage('scan-1', CORRUPT_URI)).toEqual({ status: 'undecodable' });
-    expect(await store.listScanIds()).toEqual([]);
+    expect(await listScanIds()).toEqual([]);
   });
 
   test('saveImage rejects when the disk is full', async () => {

@@ -13,6 +13,8 @@ interface ImageStoreState {
 
 export interface FakeImageStore extends ImageStore {
   state: ImageStoreState;
+  /** Lists the id of each scan that has a stored image. */
+  listScanIds: () => Promise<string[]>;
 }
 
 export function createImageStoreState(overrides: Partial<ImageStoreState> = {}): ImageStoreState {

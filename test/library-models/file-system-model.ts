@@ -71,6 +71,11 @@ export function createFileSystemModel(platform: PhonePlatform): FileSystemModel 
       if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
       directoryUris.add(this.uri);
     }
+
+    list(): File[] {
+      assertExists(this.uri);
+      return listFileUris(this.uri).map((uri) => new File(uri));
+    }
   }
 
   class File extends FileSystemEntry {
@@ -106,10 +111,6 @@ export function createFileSystemModel(platform: PhonePlatform): FileSystemModel 
     File,
     FileMode: { ReadOnly: 'r' },
     Paths: { document: new Directory(DOCUMENT_URI), cache: new Directory(CACHE_URI), join: joinUri },
-    async readDirectoryAsync(directoryUri: string) {
-      assertExists(directoryUri);
-      return listFileUris(directoryUri).map((uri) => uri.slice(directoryUri.length + 1));
-    },
     excludeFromBackup: platform === 'ios' ? excludeFromBackup : null,
   };
 

@@ -30,7 +30,7 @@ function convertToFileUri(path: string): string {
   return `file://${segments.map(encodeURIComponent).join('/')}`;
 }
 
-async function runPicker(pickImages: () => Promise<IncomingImage[]>): Promise<PickResult> {
+async function runPicker(pickImages: () => IncomingImage[] | Promise<IncomingImage[]>): Promise<PickResult> {
   try {
     const images = await pickImages();
     return images.length > 0 ? { status: 'picked', images } : { status: 'cancelled' };
@@ -72,8 +72,8 @@ export function createImagePickerAdapter(
     // On iOS, the camera runs in this app's process.
     capturePhoto: () => runPicker(() => (platform === 'ios' ? openCamera() : pendingCapture.trackCapture(openCamera))),
     recoverPhoto: () =>
-      runPicker(async () => {
-        const file = await pendingCapture.takeInterruptedPhoto();
+      runPicker(() => {
+        const file = pendingCapture.takeInterruptedPhoto();
         return file === null ? [] : [{ uri: file.uri, byteCount: file.size, capturedAt: null }];
       }),
     pickImages: (maxFiles) =>

@@ -95,11 +95,5 @@ export function createImageStoreAdapter(library: ImageLibrary, fileSystem: FileS
     async deleteImage(scanId) {
       for (const path of Object.values(getImagePaths(scanId))) deleteIfExists(new File(Paths.document, path));
     },
-    async listScanIds() {
-      const fileNames = await fileSystem.readDirectoryAsync(
-        preparePrivateDirectory(fileSystem, IMAGE_DIRECTORY_NAME).uri,
-      );
-      return [...new Set(fileNames.map((fileName) => fileName.slice(0, fileName.indexOf('.'))))];
-    },
   };
 }

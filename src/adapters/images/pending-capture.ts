@@ -9,11 +9,11 @@ import { deleteIfExists, type FileSystemLibrary } from '../file-system';
 export interface PendingCapture {
   /** Records on disk that `capturePhoto` is in progress. A failure to record it does not prevent the call. */
   trackCapture: <Result>(capturePhoto: () => Promise<Result>) => Promise<Result>;
-  /** Resolves, at most once, to the photo of a capture that an earlier process did not finish. */
-  takeInterruptedPhoto: () => Promise<File | null>;
+  /** Returns, at most once, the photo of a capture that an earlier process did not finish. */
+  takeInterruptedPhoto: () => File | null;
 }
 
-/** Holds the names of the files that preceded the capture. */
+/** Holds the URIs of the files that preceded the capture. */
 const MARKER_FILE_NAME = 'pending-capture.json';
 
 /** `directory` is where the picker library creates its files. */
@@ -23,7 +23,7 @@ export function createPendingCapture(fileSystem: FileSystemLibrary, directory: D
 
   async function writeMarker(): Promise<void> {
     directory.create({ idempotent: true });
-    await markerFile.write(JSON.stringify(await fileSystem.readDirectoryAsync(directory.uri)));
+    await markerFile.write(JSON.stringify(directory.list().map(({ uri }) => uri)));
   }
 
   return {
@@ -32,15 +32,13 @@ export function createPendingCapture(fileSystem: FileSystemLibrary, directory: D
       await writeMarker().catch(() => undefined);
       return capturePhoto().finally(() => deleteIfExists(markerFile));
     },
-    async takeInterruptedPhoto() {
+    takeInterruptedPhoto() {
       if (hasStartedCapture || !markerFile.exists) return null;
       const markerText = markerFile.textSync();
       markerFile.delete();
-      const earlierNames = JSON.parse(markerText) as string[];
-      const newFiles = (await fileSystem.readDirectoryAsync(directory.uri))
-        .filter((name) => !earlierNames.includes(name))
-        .map((name) => new fileSystem.File(directory, name));
-      return newFiles.find(({ size }) => size > 0) ?? null;
+      const earlierUris = JSON.parse(markerText) as string[];
+      const files = directory.list().filter((entry) => entry instanceof fileSystem.File);
+      return files.find(({ uri, size }) => size > 0 && !earlierUris.includes(uri)) ?? null;
     },
   };
 }
