@@ -53,7 +53,7 @@ test('one last day bounds every series of a timetable', async ({ app, page }) =>
     ]),
   );
   await app.getButton('Set last day').click();
-  await app.selectChoice('Thursday, September 30');
+  await app.getDayButton('2027-09-30').click();
   await expect(app.getText('When does this timetable end?')).toBeHidden();
   await app.saveToCalendar('Save All');
   const occurrenceDays = await app.listOccurrenceDays();
@@ -116,10 +116,9 @@ test('a wrong year and a missing venue are each corrected once for the whole sch
   await app.shareText(THREE_EVENTS);
   await page.getByRole('button', { name: /Swim lesson/, expanded: false }).click();
   await app.getButton(/^Start date/).click();
-  await app.getButton('September 2027').click();
-  await app.getButton('Next year').click();
-  await app.selectChoice('September 2028');
-  await app.selectChoice('Thursday, September 14');
+  await app.getButton('Sep 2027').click();
+  await app.getButton('2028').click();
+  await app.getDayButton('2028-09-14').click();
   await app.getButton('Use 2028 for 2 other events').click();
   await app.getField('Location name').fill('Town Hall');
   await app.getButton('Do the same for 2 other events').click();

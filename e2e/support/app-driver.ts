@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { DeviceState } from '../../dev/device-state';
 import type { Facility } from '../../dev/panel/permission-section';
+import type { LocalDate } from '../../src/domain/time';
 import type { PermissionState } from '../../src/ports/permission';
 
 export const PHONE_CONTEXT = {
@@ -31,6 +32,11 @@ export class AppDriver {
 
   getDialogButton(name: string | RegExp): Locator {
     return this.page.locator('[role$=dialog]').getByRole('button', { name, exact: true });
+  }
+
+  getDayButton(date: LocalDate): Locator {
+    const [year, month = 1, day] = date.split('-').map(Number);
+    return this.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
   }
 
   getField(name: string | RegExp): Locator {

@@ -17,23 +17,12 @@ const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
 } as const;
 
-const MONTH_STYLES = {
-  /** "Oct" */
-  short: { month: 'short' },
-  /** "October 2027" */
-  withYear: { month: 'long', year: 'numeric' },
-} as const;
-
 function parseLocalValue(value: LocalValue, { languageTag }: FormatContext): DateTime {
   return DateTime.fromISO(value, { zone: 'utc', locale: languageTag, outputCalendar: 'gregory' });
 }
 
-export function formatYear(date: LocalValue): string {
-  return date.slice(0, 'YYYY'.length);
-}
-
 export function isCurrentYear(date: LocalValue, context: FormatContext): boolean {
-  return formatYear(date) === formatYear(context.today);
+  return date.startsWith(context.today.slice(0, 'YYYY'.length));
 }
 
 /** Includes the year unless it is the current one. */
@@ -57,8 +46,9 @@ export function formatDateTime(dateTime: LocalDateTime, context: FormatContext):
   return getString('time.dateAndTime', { date: formatDate(dateTime, context), time: formatTime(dateTime, context) });
 }
 
-export function formatMonth(date: LocalValue, context: FormatContext, style: keyof typeof MONTH_STYLES): string {
-  return parseLocalValue(date, context).toLocaleString(MONTH_STYLES[style]);
+export function formatMonthAndDay(date: LocalValue, context: FormatContext): { month: string; day: string } {
+  const dateTime = parseLocalValue(date, context);
+  return { month: dateTime.toLocaleString({ month: 'short' }), day: String(dateTime.day) };
 }
 
 export function formatWeekday(weekday: Weekday, context: FormatContext, width: 'narrow' | 'short' | 'long'): string {

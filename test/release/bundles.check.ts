@@ -43,6 +43,13 @@ for (const platform of ['ios', 'android']) {
     );
   });
 
+  test(`the ${platform} bundle holds only the English strings of the date picker`, () => {
+    const translationNames = sourcePaths
+      .filter((sourcePath) => /\/react-native-paper-dates\/.*\/translations\//.test(sourcePath))
+      .map((sourcePath) => path.parse(sourcePath).name);
+    assert.deepEqual(translationNames.sort(), ['en', 'utils']);
+  });
+
   test(`the ${platform} bytecode is at most ${MAX_BYTECODE_BYTES} bytes`, (context) => {
     const { size } = statSync(path.join(outputDirectory, bundlePath));
     const byteCount = CAN_COMPILE_BYTECODE ? size : Math.round(size * BYTECODE_BYTES_PER_SOURCE_BYTE);

@@ -1,13 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { DateTime } from 'luxon';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { EventDraft } from '../../src/domain/event-draft';
 import type { Scan } from '../../src/domain/scan';
 import { createDeviceCalendar } from '../fakes/fake-calendar';
 import { createTextBlocks } from '../fakes/fake-text-recognizer';
-import { changeText, pressButton, pressElement, selectChoice } from '../support/app-actions';
+import { pressButton, pressElement } from '../support/app-actions';
 import type { TestServices } from '../support/create-test-services';
-import { createTestDevice, renderApp } from '../support/render-app';
+import { advanceTimers, createTestDevice, renderApp } from '../support/render-app';
 import { storeScan } from '../support/store-scan';
 
 export function createPhotoScan(lines: string[]): Partial<Scan> {
@@ -45,20 +44,20 @@ export async function openReview(
   };
 }
 
-/** Presses `date` in the open date dialog, after paging forward to its month. */
-export async function selectDate(date: string) {
-  const name = new RegExp(`^${DateTime.fromISO(date, { locale: 'en-US' }).toFormat('cccc, LLLL d')}\\b`);
-  for (let monthCount = 0; monthCount < 12 && !screen.queryByRole('radio', { name }); monthCount += 1) {
-    await pressButton('Next month');
-  }
-  await selectChoice(name);
+/** Presses `date` in the open date dialog. */
+export function selectDate(date: string) {
+  const [year, month, day] = date.split('-').map(Number);
+  return pressElement(screen.getByTestId(`react-native-paper-dates-day-${year}-${month! - 1}-${day}`));
 }
 
 /** Types a time into the open time dialog and confirms it. */
-export async function enterTime(hour: string, minute: string, meridiem?: 'AM' | 'PM') {
-  await changeText('Hour', hour);
-  await changeText('Minute', minute);
-  if (meridiem) await selectChoice(meridiem);
+export async function enterTime(hours: string, minutes: string, period?: 'AM' | 'PM') {
+  await pressButton('Type');
+  for (const [index, text] of [hours, minutes].entries()) {
+    await fireEvent.changeText(screen.getAllByPlaceholderText('00')[index]!, text);
+    await advanceTimers();
+  }
+  if (period) await pressButton(period);
   await pressButton('Done');
 }
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createGames, enterTime, openReview } from './review-fixture';
-import { changeText, getButton, pressButton, selectChoice } from '../support/app-actions';
-import { createTiming } from '../support/event-factories';
+import { changeText, getButton, pressButton } from '../support/app-actions';
+import { createEvidence, createTiming } from '../support/event-factories';
 
 async function openFirstGame(drafts = createGames(4)) {
   const review = await openReview(drafts);
@@ -29,13 +29,11 @@ test('an edited location is applied to the cards that shared it, again after a s
 });
 
 test('a corrected year reaches the calendar entry of every card', async () => {
-  const { adapters } = await openFirstGame();
+  const alternatives = [createTiming('2028-04-01T09:00', '2028-04-01T10:00')];
+  const evidence = createEvidence({ start: { reason: { code: 'weekday-mismatch', statedWeekday: 6 }, alternatives } });
+  const { adapters } = await openFirstGame(createGames(4).map((game) => ({ ...game, ...evidence })));
 
-  await pressButton(/^Start date/);
-  await pressButton(/^April 2027/);
-  await pressButton('Next year');
-  await selectChoice('April 2028');
-  await selectChoice('Saturday, April 1, 2028');
+  await pressButton('Use Sat, Apr 1, 2028');
   await pressButton('Use 2028 for 3 other events');
   await pressButton('Save All');
 

@@ -21,6 +21,8 @@ export const event = {
 
 export const time = {
   allDay: 'All day',
+  am: 'AM',
+  pm: 'PM',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

@@ -24,23 +24,9 @@ export const review = {
   quotation: '“{{text}}”',
   endNextDay: 'End the next day',
   defaultCalendar: 'Default calendar',
+  typeTime: 'Type',
+  useClock: 'Clock',
   recurrenceLimited: "This phone's calendar needs a last day for this repeat",
-
-  datePicker: {
-    previous: { month: 'Previous month', year: 'Previous year' },
-    next: { month: 'Next month', year: 'Next year' },
-  },
-
-  timePicker: {
-    hour: 'Hour',
-    minute: 'Minute',
-    choices: { hour: 'Hours', minute: 'Minutes' },
-    meridiem: 'AM or PM',
-    am: 'AM',
-    pm: 'PM',
-    invalid12HourTime: 'Enter a time from 1:00 to 12:59',
-    invalid24HourTime: 'Enter a time from 00:00 to 23:59',
-  },
 
   errors: {
     'title-required': 'Enter a title',

@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMonthDay } from '../../domain/event-timing';
 import type { LocalDate } from '../../domain/time';
-import { formatMonth } from '../../i18n/format-date';
+import { formatMonthAndDay } from '../../i18n/format-date';
 import { Text } from '../components/text';
 import { useFormatContext } from '../state/queries';
 import { RADIUS, SPACING, useColors } from '../theme';
 
 export function DateTile({ date }: { date: LocalDate }): ReactElement {
   const colors = useColors();
-  const month = formatMonth(date, useFormatContext(), 'short');
+  const { month, day } = formatMonthAndDay(date, useFormatContext());
   return (
     <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
       <Text variant="captionStrong" color="primary" style={styles.month}>
         {month}
       </Text>
       <Text variant="title" color="primary">
-        {getMonthDay(date)}
+        {day}
       </Text>
     </View>
   );

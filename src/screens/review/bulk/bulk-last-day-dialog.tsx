@@ -4,7 +4,7 @@ import { changeLastDay } from '../../../domain/edits/recurrence-edits';
 import type { EventDraft } from '../../../domain/event-draft';
 import type { Recurrence } from '../../../domain/recurrence';
 import type { LocalDate } from '../../../domain/time';
-import { LastDayDialog } from '../date-time/last-day-dialog';
+import { LastDayDialog } from '../dialogs/last-day-dialog';
 import { useReview } from '../state/review-context';
 import { getCurrentDraft } from '../state/review-store';
 

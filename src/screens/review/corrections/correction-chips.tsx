@@ -42,7 +42,7 @@ function formatCorrection(correction: Correction, count: number, context: Format
     case 'time':
       return formatValue(formatTime(`${context.today}T${correction.time}`, context));
     case 'meridiem':
-      return formatValue(getString(`review.timePicker.${correction.meridiem}`));
+      return formatValue(getString(`time.${correction.meridiem}`));
     default:
       return getString(`review.corrections.${correction.kind}`, { count });
   }

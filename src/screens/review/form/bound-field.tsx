@@ -14,8 +14,8 @@ import { Text } from '../../../ui/components/text';
 import { Touchable } from '../../../ui/components/touchable';
 import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
-import { DateDialog } from '../date-time/date-dialog';
-import { TimeDialog } from '../date-time/time-dialog';
+import { DateDialog } from '../dialogs/date-dialog';
+import { TimeDialog } from '../dialogs/time-dialog';
 import { useFieldActions, useReview } from '../state/review-context';
 
 interface BoundFieldProps extends FieldProps {

@@ -14,8 +14,8 @@ import { Button } from '../../../ui/components/button';
 import { screenStyles } from '../../../ui/components/screen';
 import { Surface } from '../../../ui/components/surface';
 import { SPACING } from '../../../ui/theme';
-import { LastDayDialog } from '../date-time/last-day-dialog';
 import { FullScreenDialog } from '../dialogs/full-screen-dialog';
+import { LastDayDialog } from '../dialogs/last-day-dialog';
 
 interface RecurrenceDialogProps {
   schedule: EventSchedule;

@@ -8,11 +8,12 @@ import {
   type MonthlyMode,
 } from '../../../domain/edits/recurrence-edits';
 import { LAST_ORDINAL } from '../../../domain/recurrence';
+import type { Weekday } from '../../../domain/time';
 import { formatWeekday } from '../../../i18n/format-date';
 import { getString } from '../../../i18n/get-string';
 import { useFormatContext } from '../../../ui/state/queries';
-import { listWeekdays } from '../date-time/month-layout';
 
+const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 const WEEK_ORDINALS = [1, 2, 3, 4, LAST_ORDINAL];
 const MONTH_DAYS = [...Array.from({ length: 31 }, (_value, index) => index + 1), LAST_ORDINAL];
 const MONTHLY_MODES: MonthlyMode[] = ['month-days', 'week-ordinals'];
@@ -29,10 +30,11 @@ function formatWeekOrdinal(count: number): string {
 
 export function WeekdaysEditor({ recurrence, onChange }: RuleEditorProps): ReactElement {
   const context = useFormatContext();
+  const firstIndex = WEEKDAYS.indexOf(context.firstWeekday);
   return (
     <RuleOptions
       label={getString('review.repeat.weekdays')}
-      values={listWeekdays(context.firstWeekday)}
+      values={[...WEEKDAYS.slice(firstIndex), ...WEEKDAYS.slice(0, firstIndex)]}
       selectedValues={recurrence.weekdays}
       formatValue={(weekday) => formatWeekday(weekday, context, 'short')}
       onPress={(weekday) => onChange({ ...recurrence, weekdays: toggleRuleValue(recurrence.weekdays, weekday) })}
