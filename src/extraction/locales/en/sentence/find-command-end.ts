@@ -47,6 +47,7 @@ function findItemEnd(words: readonly Term[], index: number, followsVerb: boolean
     return isComplete ? itemEnd : index;
   }
   const vagueEnd = followsVerb ? VAGUE_ITEM_NOUNS.findEnd(words, index) : index;
+  if (vagueEnd === index) return index;
   const modifiesNoun = isNameTerm(words[vagueEnd]) || isEventNoun(getTermText(words, vagueEnd));
   return modifiesNoun && !followsGap(words, vagueEnd) ? index : vagueEnd;
 }
@@ -118,8 +119,10 @@ function skipRecipients(words: readonly Term[], index: number): number {
 /** Skips the words that link a command to its object. After "to" a task follows, whose verb is part of the title. */
 export function skipConnectors(words: readonly Term[], commandEnd: number): number {
   let index = skipRecipients(words, commandEnd);
-  while (TITLE_CONNECTORS.startsAt(words, index)) {
-    index = TITLE_CONNECTORS.findEnd(words, index);
+  for (;;) {
+    const connectorEnd = TITLE_CONNECTORS.findEnd(words, index);
+    if (connectorEnd === index) break;
+    index = connectorEnd;
     const connector = getTermText(words, index - 1);
     if (connector === 'to') break;
     if (connector === 'as') index = findItemEnd(words, index, false);
