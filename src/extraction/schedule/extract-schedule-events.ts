@@ -1,4 +1,4 @@
-import { createCell, isContent } from './cells/cell';
+import { type Cell, createCell, isContent } from './cells/cell';
 import { completeCells } from './cells/complete-cells';
 import { joinTimeRuns } from './cells/join-time-runs';
 import { markProse } from './cells/mark-prose';
@@ -7,6 +7,7 @@ import { splitBridgingCells } from './cells/split-bridging-cells';
 import { applyTableHeaders } from './cells/table-headers';
 import { flattenLists } from './collections';
 import { createScheduleEvents } from './create-schedule-events';
+import { splitDayHeaders } from './grid/day-headers';
 import { readMonthGrid } from './grid/read-month-grid';
 import { readVenueGrid } from './grid/read-venue-grid';
 import { readWeekGrid } from './grid/read-week-grid';
@@ -22,6 +23,15 @@ import { createReference } from '../resolution/reference';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 
 const MIN_EVENT_COUNT = 2;
+
+/** Returns the cells of `rows` with one cell per column of a table or a row of cards. */
+function separateColumns(page: Page, rows: Cell[][]): Cell[] {
+  const cells = applyTableHeaders(
+    page,
+    rows.map((row) => splitDayHeaders(page, row)),
+  );
+  return joinTimeRuns(page, splitBridgingCells(page, cells));
+}
 
 /** Returns one event per row, card or slot of a schedule, or `null` when `page` does not list several events. */
 export function extractScheduleEvents(page: Page, context: ExtractionContext): ExtractedEvent[] | null {
@@ -40,9 +50,7 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
   const gridEvents = hasColumns ? createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows)) : [];
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
-  const cells = hasColumns
-    ? joinTimeRuns(page, splitBridgingCells(page, applyTableHeaders(page, rows)))
-    : flattenLists(rows);
+  const cells = hasColumns ? separateColumns(page, rows) : flattenLists(rows);
   markProse(cells);
   const listedEvents = createEvents(
     readList(cells) ?? readShowings(page, cells) ?? readAgenda(cells) ?? readEventPair(cells),

@@ -1,4 +1,4 @@
-import { hasShowingLabel } from './list/read-showings';
+import { hasShowingLabel } from './list/showing-times';
 import { hasCalendarDate } from './timing/day-spans';
 import { CUES } from '../annotation/cues';
 import { containsCue } from '../annotation/match-cues';
@@ -28,6 +28,10 @@ function hasBareDayNumber({ tokens, spans }: PageLine): boolean {
     return true;
   for (const other of tokens) if (other.kind === 'number' && hasCategory(other, 'dottedDate')) return true;
   return false;
+}
+
+function hasSeveralDays({ spans }: PageLine): boolean {
+  return spans.some(({ kind }) => kind === 'dateList' || kind === 'dateRange');
 }
 
 function statesDeadline({ tokens }: PageLine): boolean {
@@ -76,7 +80,7 @@ export function hasSeveralTimings({ lines }: Page): boolean {
   }
   const { dayNameCount, monthCount, timeCount, bareRangeCount } = counts;
   if (Math.max(dayNameCount, timeCount) >= MIN_DECISIVE_COUNT) return true;
-  if (dayNameCount > 1 && timeCount + bareRangeCount > 1) return true;
+  if (dayNameCount + dateLines.filter(hasSeveralDays).length > 1 && timeCount + bareRangeCount > 1) return true;
   if (dateLines.length > 1 && (timeCount > 1 || !dateLines.some(statesDeadline))) return true;
   const dayNumberCount = lines.filter(hasBareDayNumber).length;
   if (Math.min(monthCount, dayNumberCount) > 0 && monthCount + dateLines.length > 1) return true;

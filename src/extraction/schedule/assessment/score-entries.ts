@@ -100,7 +100,7 @@ export function scoreEntries(entries: readonly ResolvedEntry[], layout: LayoutNa
     titledRatio: getRatio(entries, ({ text }) => text.names.length > 0),
     lineCount: getLowerMedian(entries.map(({ text }) => countLines(text.entry))),
   };
-  const unorderedDays = findUnorderedDays(layout === 'list' || layout === 'agenda' ? entries : []);
+  const unorderedDays = findUnorderedDays(layout === 'month-grid' || layout === 'roster' ? [] : entries);
   return entries.map((entry) => {
     const defects = createDefects();
     addTextDefects(defects, entry.text, profile);

@@ -11,7 +11,7 @@ import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import type { PageLine } from '../../layout/page';
-import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
+import { CONJUNCTIONS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 import { removeRestatedWeekdays } from '../timing/day-spans';
 
 export type ColumnRole =
@@ -117,10 +117,13 @@ export function replaceCells(cells: Cell[], replacements: Map<Cell, Cell | null>
   return cells.filter((cell) => replacements.get(cell) !== null).map((cell) => replacements.get(cell) ?? cell);
 }
 
-/** OCR reads icons and logos as one or two characters. A code, a name, a number or a range word is content. */
+/** OCR reads icons and logos as one or two characters. A code, a name, a number or a connective is content. */
 export function isContent({ text, isRotated, spans }: PageLine): boolean {
   if (text.length > 2) return !isRotated;
-  return text !== '0' && (spans.length > 0 || /^[A-Z\d][A-Za-z\d]?$/.test(text) || RANGE_WORDS.has(text));
+  return (
+    text !== '0' &&
+    (spans.length > 0 || /^[A-Z\d][A-Za-z\d]?$/.test(text) || RANGE_WORDS.has(text) || CONJUNCTIONS.has(text))
+  );
 }
 
 /** Returns a span over the whole of `cell` for a day that follows from its position. */

@@ -21,6 +21,11 @@ test.each([
     'Saturday 6th 10am-5pm\nSunday 7th March 11am-4pm',
     ['03-06T10:00/17:00', '03-07T11:00/16:00'],
   ],
+  [
+    'two columns that OCR has read as one',
+    'Saturday, March 6 Saturday, March 20\n10:00am - 3:00pm 11:00am - 4:00pm',
+    ['03-06T10:00/15:00', '03-20T11:00/16:00'],
+  ],
   ['holidays before times', 'Christmas Eve: 7pm\nChristmas Day: 10am', ['12-24T19:00/20:00', '12-25T10:00/11:00']],
   ['bare hours beside days', 'March 1   9-5\nMarch 3   12-8', ['03-01T09:00/17:00', '03-03T12:00/20:00']],
   ['bare hours among clock times', 'Sale\nMarch 5   8-4\nMarch 6   8-noon', ['03-05T08:00/16:00', '03-06T08:00/12:00']],

@@ -1,5 +1,6 @@
 import type { Cell } from './cell';
 import { getCenterY, getHorizontalGap } from '../../layout/geometry';
+import { isSameRow } from '../../layout/grouping';
 import { groupBy } from '../collections';
 
 /** Bounds the columns of headings that a cell is compared with. */
@@ -30,7 +31,9 @@ export function groupUnderHeadings(
       next = headings[++nextIndex]
     ) {
       const heading = next;
-      const otherColumns = openHeadings.filter((other) => getHorizontalGap(other, heading) > 0);
+      const otherColumns = openHeadings.filter(
+        (other) => getHorizontalGap(other, heading) > 0 || isSameRow(other, heading),
+      );
       openHeadings = [heading].concat(otherColumns.slice(0, MAX_OPEN_HEADING_COUNT));
     }
     let nearest = openHeadings[0];

@@ -1,6 +1,7 @@
 import { type Cell, hasTime } from './cell';
 import { splitCellAtOffsets } from './split-cell';
 import { CUES, hasCue } from '../../annotation/cues';
+import { isClockSpan } from '../../annotation/field-spans';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
@@ -36,11 +37,8 @@ function endsRange({ tokens, daySpans }: Cell, { startIndex }: Span): boolean {
   );
 }
 
-/**
- * Divides a line into one part per date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two
- * columns read as one.
- */
-function splitDateRun(page: Page, cell: Cell): Cell[] {
+/** Divides a line into one part per date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two columns read as one. */
+function splitDateRun(page: Page, cell: Cell, hasTimeColumns: boolean): Cell[] {
   const hasHoursPerDay =
     cell.timeSpans.length === cell.daySpans.length &&
     cell.daySpans.every(
@@ -56,16 +54,23 @@ function splitDateRun(page: Page, cell: Cell): Cell[] {
   const startsWithDate = (dateSpans[0]?.startIndex ?? 0) < (cell.phrases[0]?.startIndex ?? Infinity);
   // Two dates with nothing between them are more often a range whose dash OCR has dropped.
   const isUnmarkedRange =
-    dateSpans.length === 2 && dateSpans[0]?.kind === 'date' && dateSpans[0].endIndex === dateSpans[1]?.startIndex;
+    !hasTimeColumns &&
+    dateSpans.length === 2 &&
+    dateSpans[0]?.kind === 'date' &&
+    dateSpans[0].endIndex === dateSpans[1]?.startIndex;
   if (dateSpans.length < 2 || isUnmarkedRange || hasCue(cell, CUES.deadline | CUES.sentenceWord)) return [cell];
   const offsets = startsWithDate ? dateSpans.slice(1).map((span) => span.start) : listTitleOffsets(cell, dateSpans);
   const parts = splitCellAtOffsets(page, cell, offsets);
   return parts.length > 1 && cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
 }
 
+/** Returns whether `cell` looks like the times of two columns that OCR has read as one line. */
+function repeatsTime({ timeSpans: [first, second], phrases }: Cell): boolean {
+  return second !== undefined && isClockSpan(second) && (first?.kind === 'timeRange' || phrases.length > 1);
+}
+
 export function splitDateRuns(page: Page, cells: Cell[]): Cell[] {
-  const hasSeveralDays = (cell: Cell): boolean => cell.daySpans.length > 1;
-  return cells.some(hasSeveralDays)
-    ? cells.flatMap((cell) => (hasSeveralDays(cell) ? splitDateRun(page, cell) : cell))
-    : cells;
+  if (!cells.some((cell) => cell.daySpans.length > 1)) return cells;
+  const hasTimeColumns = cells.some(repeatsTime);
+  return cells.flatMap((cell) => (cell.daySpans.length > 1 ? splitDateRun(page, cell, hasTimeColumns) : cell));
 }

@@ -68,3 +68,9 @@ export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null
   const isHeaderRow = headers.length >= MIN_DAY_COLUMN_COUNT && headers.length * 2 > cells.length;
   return isHeaderRow && headers.length <= MAX_COLUMN_COUNT ? restoreMissingHeaders(headers) : null;
 }
+
+/** Returns `row` with its merged day headers separated, for columns that form no grid. */
+export function splitDayHeaders(page: Page, row: Cell[]): Cell[] {
+  const isHeaderRow = row.length > 1 && row.every(isDayHeader) && !row.some(hasTime);
+  return isHeaderRow ? flattenLists(row.map((cell) => splitWeekdays(page, cell))) : row;
+}

@@ -1,4 +1,4 @@
-import { isPeer } from './peers';
+import { hasPeerSize, isPeer } from './peers';
 import { hasCategory } from '../../grammar/token';
 import { getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
@@ -30,16 +30,16 @@ function isDamagedDate(cell: Cell, next: Cell | undefined, anchors: readonly Cel
   if (cell.isProse || span?.kind !== 'date' || span.value.type !== 'weekday' || cell.daySpans.length > 1) return false;
   if (next && isSameRow(cell, next) && next.daySpans[0]?.startIndex === 0 && !hasCategory(next.tokens[0], 'weekday'))
     return false;
-  const peer = anchors.find((anchor) => getHorizontalGap(anchor, cell) < 0 && isPeer(anchor, cell));
-  if (
-    !peer ||
-    (getTimingPosition(peer) !== getTimingPosition(cell) &&
-      !hasUnparsedTiming(cell) &&
-      !cell.tokens.some((token) => hasCategory(token, 'month')))
-  )
-    return false;
-  const printsWeekday = hasCategory(peer.tokens[peer.daySpans[0]?.startIndex ?? 0], 'weekday');
-  return printsWeekday && hasTime(peer) === hasTime(cell) && span.startIndex === peer.daySpans[0]?.startIndex;
+  const hasMonth = cell.tokens.some((token) => hasCategory(token, 'month'));
+  const peer = anchors.find(
+    (anchor) =>
+      (getHorizontalGap(anchor, cell) < 0 && isPeer(anchor, cell)) ||
+      (hasMonth && cell.tokens.length <= MAX_LABEL_TOKEN_COUNT && hasPeerSize(anchor, cell)),
+  );
+  const peerIndex = peer?.daySpans[0]?.startIndex;
+  if (!peer || span.startIndex !== peerIndex || !hasCategory(peer.tokens[peerIndex], 'weekday')) return false;
+  const hasSameForm = hasMonth || hasUnparsedTiming(cell) || getTimingPosition(peer) === getTimingPosition(cell);
+  return hasSameForm && hasTime(peer) === hasTime(cell);
 }
 
 function isUndatedLabel(cell: Cell, next: Cell | undefined, first: Cell): boolean {

@@ -50,7 +50,7 @@ export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly C
 }
 
 /** Events start on a multiple of five minutes, and deadlines a minute before the hour. */
-function isTimestamp({ timeSpans, phrases }: Cell): boolean {
+export function isTimestamp({ timeSpans, phrases }: Cell): boolean {
   const time = timeSpans[0];
   return time?.kind === 'time' && time.value.minute % 5 !== 0 && time.value.minute !== 59 && phrases.length === 0;
 }

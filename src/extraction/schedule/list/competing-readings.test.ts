@@ -37,6 +37,12 @@ test.each([
     'Grad School Applications\nMarch 3, 6pm\nHow to Apply for Funding\nMarch 10, 6pm',
     ['03-03T18:00', '03-10T18:00'],
   ],
+  ['alternative times on two lines', 'Meeting\nMarch 3\n9:00 AM\nor\n6:00 PM', ['03-03T09:00', '03-03T18:00']],
+  [
+    'a matinee on one day of a run',
+    'Hamlet\nMarch 5 & 6\nEvenings 7.30pm, Saturday matinee 2.30pm',
+    ['03-05T19:30', '03-06T19:30', '03-06T14:30'],
+  ],
   ['numbered sessions', 'Open House\nMarch 6\nSession 1: 9am\nSession 2: 1pm', ['03-06T09:00', '03-06T13:00']],
   ['dotted dates after the titles', 'Quiz | 3.14 | 7pm\nFilm | 3.21 | 8pm', ['03-14T19:00', '03-21T20:00']],
   [

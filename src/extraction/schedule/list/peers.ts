@@ -14,10 +14,14 @@ const MAX_PEER_DISTANCE = 7;
 const MIN_SCATTERED_COUNT = 4;
 const MIN_REMARK_WORD_COUNT = 5;
 
+export function hasPeerSize(first: Cell, second: Cell): boolean {
+  return getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE;
+}
+
 export function isPeer(first: Cell, second: Cell): boolean {
   return (
     first !== second &&
-    getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE &&
+    hasPeerSize(first, second) &&
     (getAlignmentOffset(first, second) <= MAX_PEER_ALIGNMENT_OFFSET * first.textHeight ||
       getVerticalGap(first, second) < 0)
   );
@@ -27,10 +31,7 @@ export function isPeer(first: Cell, second: Cell): boolean {
 function hasSameForm(first: Cell, second: Cell): boolean {
   const position = getTimingPosition(first);
   return (
-    first !== second &&
-    position !== 'trailing' &&
-    position === getTimingPosition(second) &&
-    getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE
+    first !== second && position !== 'trailing' && position === getTimingPosition(second) && hasPeerSize(first, second)
   );
 }
 

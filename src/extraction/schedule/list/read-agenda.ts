@@ -41,7 +41,7 @@ function isAgenda({ entries, sharedCells }: Schedule, cells: readonly Cell[]): b
 }
 
 /** The two parts of one event follow each other directly. Two events leave time between them. */
-function areSeparateHours([first, second, third]: readonly Cell[]): boolean {
+export function areSeparateHours([first, second, third]: readonly Cell[]): boolean {
   if (
     !first ||
     !second ||

@@ -5,7 +5,7 @@ import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans, replaceCells } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
-import { pairDaysWithTimes } from '../timing/pair-days-with-times';
+import { MAX_SHOWING_COUNT, pairDaysWithTimes } from '../timing/pair-days-with-times';
 
 /** Consecutive lines of one column that state only dates and times. */
 interface DateGroup {
@@ -17,9 +17,13 @@ interface DateGroup {
 /** Multiple of the text height. */
 const MAX_GROUP_GAP = 1;
 
+function isTimeLine(cell: Cell): boolean {
+  return hasTime(cell) && !hasText(cell) && !hasDay(cell) && cell.timeSpans.length <= MAX_SHOWING_COUNT;
+}
+
 function listDateGroups(cells: readonly Cell[], anchors: ReadonlySet<Cell>): DateGroup[] {
   const runs = groupParagraphs(
-    cells.filter((cell) => anchors.has(cell) || (hasTime(cell) && !hasText(cell) && !hasDay(cell))),
+    cells.filter((cell) => anchors.has(cell) || isTimeLine(cell)),
     (upper, lower) => getHorizontalGap(upper, lower) < 0 && getLineGap(upper, lower) <= MAX_GROUP_GAP,
   );
   return runs

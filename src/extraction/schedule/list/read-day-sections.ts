@@ -59,7 +59,10 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
   const daysByAnchor = new Map<Cell, Cell>();
   for (const day of dayAnchors) for (const anchor of timesByDay.get(day) ?? [day]) daysByAnchor.set(anchor, day);
   const anchors = cells.filter((cell) => daysByAnchor.has(cell));
-  const records = groupRecords(cells, anchors, excludeCells(dayAnchors, anchors));
+  // A weekday with neither a time nor a title heads an empty column.
+  const records = groupRecords(cells, anchors, excludeCells(dayAnchors, anchors)).filter(
+    (record) => hasTime(record.anchor) || isTitled(record) || record.anchor.daySpans.some(hasCalendarDate),
+  );
   if (getRatio(records, isTitled) < MIN_TITLED_RATIO || hasTitlesAboveDays(cells, dayAnchors, records)) return null;
 
   // A session above the first day, in the column of the others, suggests that the days label other rows than assumed.

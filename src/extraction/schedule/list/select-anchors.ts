@@ -117,8 +117,7 @@ function isCourseList(weekdayCells: readonly Cell[], timedDays: ReadonlySet<Cell
 }
 
 function selectWeekdayAnchors(weekdayCells: readonly Cell[]): Cell[] {
-  const isRow = (cell: Cell): boolean =>
-    hasTime(cell) || hasText(cell) || (cell.role === 'timing' && cell.daySpans[0]?.kind === 'weekdays');
+  const isRow = (cell: Cell): boolean => hasTime(cell) || hasText(cell) || cell.daySpans[0]?.kind === 'weekdays';
   return selectParallelCells(weekdayCells.filter(hasTime).length > 2 ? weekdayCells.filter(isRow) : weekdayCells);
 }
 

@@ -103,8 +103,13 @@ function listSharedTimeCells({ entries, sharedCells }: Schedule): Cell[] {
   const cells = sharedCells.filter(canBeShared);
   if (timedCount === 0 && cells.length === 1 && !cells.some(hasDay)) return cells;
   const generalCells = cells.filter(statesGeneralTime);
-  const displayedCells = timedCount <= 1 ? cells.filter((cell) => !cell.isProse) : [];
-  return (generalCells.length > 0 ? generalCells : displayedCells).slice(0, MAX_SHARED_TIME_COUNT);
+  const displayedCells = cells.filter((cell) => !cell.isProse);
+  const preferredCells = [
+    displayedCells.filter(statesGeneralTime),
+    generalCells,
+    timedCount <= 1 ? displayedCells : [],
+  ];
+  return preferredCells.find(({ length }) => length > 0)?.slice(0, MAX_SHARED_TIME_COUNT) ?? [];
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
