@@ -62,7 +62,9 @@ function getDayLineIndex({ text }: ResolvedEntry): number | undefined {
   return text.entry.daySpans[0]?.lineIndex;
 }
 
-/** The times of one day ascend down the page, and dates down a column. The next occurrences of weekdays have no order. */
+/**
+ * The times of one day ascend down the page, and dates down a column. The next occurrences of weekdays have no order.
+ */
 function isOutOfOrder(previous: ResolvedEntry, current: ResolvedEntry): boolean {
   const previousStart = previous.timings[0]?.start;
   const timing = current.timings[0];

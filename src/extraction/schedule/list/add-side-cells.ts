@@ -54,7 +54,9 @@ function hasRegularPosition(blocks: readonly SideBlock[]): boolean {
   );
 }
 
-/** In lists side by side, the text is on the left of its date if the first list has some there and the last has none. */
+/**
+ * In lists side by side, the text is on the left of its date if the first list has some there and the last has none.
+ */
 function hasTextOnLeft(records: readonly CellRecord[], recordsByCell: Map<Cell, CellRecord>): boolean {
   const leftRecords = new Set<CellRecord>();
   const rightRecords = new Set<CellRecord>();

@@ -15,7 +15,9 @@ const MIN_TITLE_HEIGHT_RATIO = 1.3;
 const MIN_TITLE_WORD_COUNT = 2;
 const SECONDARY_CUES = CUES.preliminaryActivity | CUES.laterActivity | CUES.openingHours | CUES.timingLabel;
 
-/** Returns the title above `column[timeIndex]`, the time, and any venue below it; or `null` if it is no event's time. */
+/**
+ * Returns the title above `column[timeIndex]`, the time, and any venue below it; or `null` if it is no event's time.
+ */
 function findEventCells(column: readonly Cell[], timeIndex: number): Cell[] | null {
   const time = column[timeIndex] as Cell;
   const title = column[timeIndex - 1];

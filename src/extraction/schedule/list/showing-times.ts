@@ -16,7 +16,7 @@ import { splitTimeList } from '../timing/showings';
 /** Two times with only a mark between them can also be a start and an end. */
 const MIN_UNCONJOINED_TIME_COUNT = 3;
 
-export interface Showing {
+interface Showing {
   timeSpans: Span[];
   /** The showing is only on this day of the event's dates. */
   weekday?: Span;

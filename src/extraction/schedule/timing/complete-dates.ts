@@ -74,8 +74,8 @@ function applyNeighborMonths(entries: ScheduleEntry[]): ScheduleEntry[] {
 }
 
 /**
- * Gives the dates of `entries` the month, the day-month order and the year that they share. A future date keeps its missing year
- * unless the page confirms it, so that the resolver still flags a distant one.
+ * Gives the dates of `schedule` the month, the day-month order and the year that they share. A future date keeps its
+ * missing year unless the page confirms it, so that the resolver still flags a distant one.
  */
 export function completeDates(schedule: Schedule, page: Page, reference: Reference): ScheduleEntry[] {
   const hasPeriod = schedule.sharedCells.some((cell) => cell.daySpans[0]?.kind === 'dateRange');

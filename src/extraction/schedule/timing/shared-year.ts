@@ -38,8 +38,8 @@ export function getSeasonYear(date: CalendarDate, { startYear, startKey }: Omit<
 }
 
 /**
- * A season starts after its longest gap between dates. Dates that fill the whole year start with the first one printed if they are
- * in chronological order, and otherwise in January.
+ * A season starts after its longest gap between dates. Dates that fill the whole year start with the first one
+ * printed if they are in chronological order, and otherwise in January.
  */
 function findStartKey(keys: readonly number[]): number {
   const sortedKeys = [...keys].sort((first, second) => first - second);
