@@ -52,7 +52,8 @@ export class PhraseTable<Kind extends string> {
 
   /** Returns the longest phrase that starts at `index`, with the first of its kinds. */
   findMatch(words: readonly Word[], index: number): PhraseMatch<Kind> | null {
-    const { root } = (this.tree ??= this.compilePatterns());
+    const { root, firstWordFlags } = (this.tree ??= this.compilePatterns());
+    if (index < 0 || index >= words.length || firstWordFlags[(words[index] as Word).hash] !== 1) return null;
     const match = extendMatch(root, words, index, null);
     if (match === null) return null;
     const { kind } = match.entries.reduce((first, entry) => (entry.kindIndex < first.kindIndex ? entry : first));

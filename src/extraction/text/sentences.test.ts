@@ -104,6 +104,7 @@ test.each([
   ['Soccer at 10 and piano at 2 on Saturday', ['Soccer 2027-01-09T10:00', 'Piano 2027-01-09T14:00']],
   ['Review got moved from Monday at 2 to Tuesday at 4', ['Review 2027-01-12T16:00']],
   ['Monday vet at 3 Tuesday choir at 5', ['Vet 2027-01-11T15:00', 'Choir 2027-01-12T17:00']],
+  ['Fair 10am-5pm Saturday & 11am-4pm Sunday', ['Fair 2027-01-09T10:00', 'Fair 2027-01-10T11:00']],
   ['Monday vet, Tuesday choir', ['Vet 2027-01-11', 'Choir 2027-01-12']],
   ['Matinee at 2pm and at 5pm on Sunday', ['Matinee 2027-01-10T14:00', 'Matinee 2027-01-10T17:00']],
   [

@@ -6,19 +6,24 @@ import { defineWords } from '../../../grammar/word-set';
 interface RangeStart {
   hasDate: boolean;
   hasTime: boolean;
+  timeRangeCount: number;
   followsBetween: boolean;
   previous: Span;
 }
 
 const ARRIVAL_VERBS = defineWords('landing lands arriving arrives back');
 
-function isEndDate(separator: string, isLastToken: boolean, { hasDate, previous }: RangeStart): boolean {
+function isEndDate(
+  separator: string,
+  isLastToken: boolean,
+  { hasDate, timeRangeCount, previous }: RangeStart,
+): boolean {
   if (!hasDate) return false;
   if (separator === '-' || separator === 'to')
     return previous.kind === 'time' || previous.kind === 'timeZone' || previous.kind === 'dayPart';
   return (
     (separator === '' || separator === 'on') &&
-    (previous.kind === 'endTime' || (previous.kind === 'timeRange' && isLastToken))
+    (previous.kind === 'endTime' || (previous.kind === 'timeRange' && timeRangeCount === 1 && isLastToken))
   );
 }
 
@@ -52,11 +57,13 @@ export function markRangeEnds(tokens: readonly Token[], spans: Span[]): void {
     rangeStart ??= {
       hasDate: false,
       hasTime: false,
+      timeRangeCount: 0,
       followsBetween: getTokenText(tokens, span.startIndex - 1) === 'between',
       previous: span,
     };
     rangeStart.hasDate ||= span.kind === 'date';
     rangeStart.hasTime ||= span.kind === 'time';
+    if (span.kind === 'timeRange') rangeStart.timeRangeCount++;
     rangeStart.previous = spans[index] ?? span;
   }
 }
