@@ -1,12 +1,12 @@
 import { findTrailingClock, hasDetachedClock, isTimeAnswer, isTimestampOf, isWrappedTime } from './bubble-timestamps';
 import { countSenderHeaders, joinSenderHeaders } from './senders';
+import { isLowercaseWord } from '../../annotation/line-text';
 import { hasSmallerFont } from '../../layout/font-size';
 import { getCenterX, getHeight, getWidth } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import type { Page, PageLine } from '../../layout/page';
-import type { RoleKind } from '../screen/line-roles';
 import { getRole, type Screen } from '../screen/screen';
-import { getMaxWidth } from '../screen/text-blocks';
+import { findWidestLine, isNextLine } from '../screen/text-blocks';
 import { isTimestampLine } from '../screen/timestamps';
 
 /** The lines of a screen, classified as if it were a chat. */
@@ -24,7 +24,6 @@ export interface ChatLayout {
   hasComposer: boolean;
 }
 
-const CHROME_ROLES: (RoleKind | undefined)[] = ['composer', 'receipt', 'presence'];
 /** Fractions of the page's width and height. */
 const MAX_SEPARATOR_OFFSET = 0.13;
 const MIN_SEPARATOR_INDENT = 0.2;
@@ -62,6 +61,13 @@ function isIcon({ text, tokens }: PageLine): boolean {
   return text.length === 1 && tokens[0]?.kind !== 'number';
 }
 
+/** A message can wrap before a receipt's words: "will be" above "delivered today". */
+function isChrome(screen: Screen, line: PageLine, previous: PageLine | undefined): boolean {
+  const role = getRole(screen, line);
+  if (role !== 'receipt') return role === 'composer' || role === 'presence';
+  return !(previous && isLowercaseWord(line.tokens[0]) && isNextLine(previous, line, screen.page));
+}
+
 /** A time on its own line is a timestamp, unless it is a whole message or the wrapped end of one. */
 function splitTimestamps(
   lines: readonly PageLine[],
@@ -69,8 +75,7 @@ function splitTimestamps(
 ): Pick<ChatLayout, 'textLines' | 'timestamps'> {
   const textLines: PageLine[] = [];
   const timestamps = new Map<PageLine, PageLine>();
-  const maxWidth = getMaxWidth(lines);
-  const bodyLine = lines.find((line) => getWidth(line) === maxWidth);
+  const bodyLine = findWidestLine(lines);
   lines.forEach((line, index) => {
     const previous = index > 0 ? lines[index - 1] : undefined;
     const next = lines[index + 1];
@@ -93,7 +98,7 @@ export function readChatLayout(screen: Screen): ChatLayout {
   let previous: PageLine | undefined;
   // The keyboard and its suggestions are below the composer.
   for (const line of composerIndex < 0 ? screen.lines : screen.lines.slice(0, composerIndex)) {
-    if (isIcon(line) || CHROME_ROLES.includes(getRole(screen, line))) continue;
+    if (isIcon(line) || isChrome(screen, line, previous)) continue;
     (isSeparator(line, previous, page) ? separators : otherLines).push(line);
     previous = line;
   }

@@ -3,15 +3,14 @@ import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import { countRole, type Screen } from '../screen/screen';
+import { hasLockScreenClock } from '../screen/status-bar';
 import { isLargeType, isSentence } from '../screen/text-blocks';
-import { findSentDate, isClockToken, isTimestampLine, resolveSentDay } from '../screen/timestamps';
+import { findSentDate, isTimestampLine, resolveSentDay } from '../screen/timestamps';
 
 const MAX_DOCUMENT_AGE_DAYS = 60;
 /** A page with more dates is a list, whose first entries can be past. */
 const MAX_DATE_LINE_COUNT = 3;
-/** Multiple of the median text height. */
-const MIN_LOCK_SCREEN_CLOCK_HEIGHT = 2.5;
-const MAX_LOCK_SCREEN_CLOCK_INDEX = 5;
+const MAX_LOCK_SCREEN_DATE_INDEX = 5;
 
 function hasCalendarDate({ spans }: PageLine): boolean {
   return findSpan(spans, 'date')?.value.type === 'calendar';
@@ -37,11 +36,8 @@ function isRecentDate(line: PageLine, dateLines: readonly PageLine[], reference:
 
 /** Returns today's date, the large clock and the notifications' times on a lock screen, or no lines. */
 function listLockScreenLines({ lines, page }: Screen, reference: Reference): PageLine[] {
-  const topLines = lines.slice(0, MAX_LOCK_SCREEN_CLOCK_INDEX);
-  const minHeight = MIN_LOCK_SCREEN_CLOCK_HEIGHT * page.medianTextHeight;
-  const clock = topLines.find(({ tokens, textHeight }) => textHeight >= minHeight && tokens.every(isClockToken));
-  const date = clock && topLines.find(hasCalendarDate);
-  return clock && date && resolveSentDay(date.spans, reference) === reference.today
+  const date = hasLockScreenClock(page) && lines.slice(0, MAX_LOCK_SCREEN_DATE_INDEX).find(hasCalendarDate);
+  return date && resolveSentDay(date.spans, reference) === reference.today
     ? [date, ...lines.filter(isTimestampLine)]
     : [];
 }

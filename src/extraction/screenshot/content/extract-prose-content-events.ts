@@ -25,7 +25,7 @@ function listParagraphs({ screen, lines }: Content): PageLine[][] {
 export function extractProseContentEvents(content: Content, reference: Reference): ExtractedEvent[] | null {
   const { screen, lines, fields, isEmail, subject, sentDay } = content;
   const { page, roles } = screen;
-  const hasHeading = lines.some((line) => isHeading(line, page) && !roles.has(line));
+  const hasHeading = lines.some((line) => isHeading(line, page) && !roles.has(line.lineIndex));
   if ((hasHeading && !isEmail && sentDay === null && countRole(screen, 'courtesy') === 0) || findField(fields, 'start'))
     return null;
   const paragraphs = listParagraphs(content);

@@ -5,7 +5,7 @@ import { findLineAbove } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import { type RoleKind, isContentWord } from '../screen/line-roles';
-import { getRole, type Screen } from '../screen/screen';
+import { getRole, hasAnyRole, type Screen } from '../screen/screen';
 import { getMaxWidth, groupTextBlocks, isLargeType, splitParagraphs } from '../screen/text-blocks';
 import { findSentDate, hasClock, resolveSentDay } from '../screen/timestamps';
 
@@ -15,9 +15,10 @@ interface Email {
   bodyLines: PageLine[];
 }
 
-const ADDRESS_ROLES: (RoleKind | undefined)[] = ['mailRecipient', 'from', 'to'];
+const ADDRESS_ROLES: RoleKind[] = ['mailRecipient', 'from', 'to'];
 const MAX_SUBJECT_LINE_COUNT = 3;
-/** Multiple of the median text height. */
+/** Multiples of the median text height. */
+const MAX_HEADER_INDENT = 6;
 const MAX_HEADER_LINE_GAP = 1.2;
 
 /** "From: 9am" and "To: Boston" label other things, so a lone address label needs a colon and no time. */
@@ -25,7 +26,7 @@ function isAddressLine(screen: Screen, line: PageLine): boolean {
   const role = getRole(screen, line);
   return (
     role === 'mailRecipient' ||
-    (ADDRESS_ROLES.includes(role) && /[:：]/.test(line.text) && !line.spans.some(isTemporalSpan))
+    ((role === 'from' || role === 'to') && /[:：]/.test(line.text) && !line.spans.some(isTemporalSpan))
   );
 }
 
@@ -56,24 +57,37 @@ function findSubjectLines(screen: Screen, linesAbove: PageLine[], linesBelow: Pa
   const { page } = screen;
   const isLarge = (line: PageLine): boolean => isLargeType(line, page);
   const isText = (line: PageLine): boolean =>
-    line.tokens.some(isContentWord) && !['mailControl', 'control'].includes(getRole(screen, line) ?? '');
+    line.tokens.some(isContentWord) && !['mailControl', 'control', 'navigation'].includes(getRole(screen, line) ?? '');
   const blockAbove = groupTextBlocks(page, linesAbove.filter(isText)).pop();
   if (blockAbove) return blockAbove.slice(0, MAX_SUBJECT_LINE_COUNT);
   const [block = []] = groupTextBlocks(
     page,
     linesBelow.slice(0, MAX_SUBJECT_LINE_COUNT),
-    (line) => !isLarge(line) || screen.roles.has(line),
+    (line) => !isLarge(line) || screen.roles.has(line.lineIndex),
   );
   const [blockBelow = []] = splitParagraphs(block, getMaxWidth(linesBelow));
   return blockBelow.some(isLarge) && getRole(screen, blockBelow[0]) !== 'courtesy' ? blockBelow : [];
 }
 
-/** Returns `null` when `screen` has no email header. */
-export function readEmail(screen: Screen, reference: Reference): Email | null {
-  const { lines, page, roles } = screen;
-  const addressIndex = lines.findIndex((line) => isAddressLine(screen, line));
-  const addressLine = lines[addressIndex];
+/** A desktop client shows its folders and its list of messages to the left of the open message. */
+function cropToReadingPane(screen: Screen, addressLine: PageLine): Screen {
+  const { lines, page } = screen;
+  const minLeft = addressLine.left - MAX_HEADER_INDENT * page.medianTextHeight;
+  const isOutside = (line: PageLine): boolean => line.left < minLeft;
+  const hasGutter = lines.every((line) => !isOutside(line) || line.right < addressLine.left);
+  return hasGutter && lines.some(isOutside)
+    ? { ...screen, lines: lines.filter((line) => line.right >= addressLine.left) }
+    : screen;
+}
+
+/** Returns `null` when `fullScreen` has no email header. */
+export function readEmail(fullScreen: Screen, reference: Reference): Email | null {
+  const addressLine =
+    hasAnyRole(fullScreen, ADDRESS_ROLES) && fullScreen.lines.find((line) => isAddressLine(fullScreen, line));
   if (!addressLine) return null;
+  const screen = cropToReadingPane(fullScreen, addressLine);
+  const { lines, page, roles } = screen;
+  const addressIndex = lines.indexOf(addressLine);
   const startIndex = findHeaderStart(screen, addressIndex);
   const endIndex = findHeaderEnd(screen, addressIndex);
   const header = lines.slice(startIndex, endIndex);
@@ -83,7 +97,7 @@ export function readEmail(screen: Screen, reference: Reference): Email | null {
   if (sentDay !== null && sentDay > reference.today) return null;
 
   const subjectLines = subjectLabel ? [] : findSubjectLines(screen, lines.slice(0, startIndex), lines.slice(endIndex));
-  const subjectStart = subjectLabel?.tokens[roles.get(subjectLabel)?.endIndex ?? 0]?.start;
+  const subjectStart = subjectLabel?.tokens[roles.get(subjectLabel.lineIndex)?.endIndex ?? 0]?.start;
   const bodyLines = lines.slice(endIndex).filter((line) => !subjectLines.includes(line));
   let subject = subjectLines.length > 1 ? joinLines(page, subjectLines) : (subjectLines[0] ?? null);
   if (subjectLabel && subjectStart) subject = sliceLine(page, subjectLabel, subjectStart, subjectLabel.text.length);

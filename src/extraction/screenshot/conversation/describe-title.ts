@@ -25,6 +25,8 @@ const TITLE_WEIGHTS = {
   subject: 5.5,
   /** The subject contains the activity that the body names. */
   confirmedSubject: 4,
+  /** "The performance" refers back to the subject or an earlier name. */
+  backReference: -3,
   besideTiming: 2,
   sameMessage: 1,
   laterMessage: -1.5,
@@ -60,6 +62,8 @@ function scoreUtterance(utterance: Utterance, anchor: Utterance): TitleCandidate
   const candidate: TitleCandidate = { weights: TITLE_WEIGHTS, score: 0, features: [], value };
   if (activity === null) addFeature(candidate, 'nounPhrase');
   else addFeature(candidate, activity.isGeneric ? 'genericActivity' : 'activity');
+  if (terms.length === 1 && getTermText(clause.terms, clause.terms.indexOf(terms[0] as Term) - 1) === 'the')
+    addFeature(candidate, 'backReference');
   if (utterance === anchor) addFeature(candidate, 'besideTiming');
   if (utterance.message === anchor.message) addFeature(candidate, 'sameMessage');
   else if (utterance.index > anchor.index) addFeature(candidate, 'laterMessage');

@@ -6,7 +6,13 @@ import { isAffirmative } from './select-proposed-spans';
 import type { TextValue } from '../../assemble-event';
 import { getTermText, type Term } from '../../grammar/terms';
 import { tokenizeLine } from '../../grammar/tokenize-line';
-import { OWN_HOME, VENUE_QUESTIONS, VENUE_SUGGESTIONS } from '../../locales/en/screenshot/conversation-phrases';
+import { CONVERSATION_WORDS } from '../../locales/en/screenshot/activity-words';
+import {
+  OWN_HOME,
+  STANCE_CUES,
+  VENUE_QUESTIONS,
+  VENUE_SUGGESTIONS,
+} from '../../locales/en/screenshot/conversation-phrases';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 import { formatHomeName } from '../../locales/en/screenshot/title-templates';
 import { isPlaceTerm } from '../../locales/en/sentence/place-names';
@@ -25,6 +31,8 @@ const VENUE_WEIGHTS = {
   besideAddress: 3,
   besideTiming: 1,
   severalWords: 1,
+  /** A chat message's sentence is only the name. */
+  wholeSentence: 1,
   /** The business that signs an automated reminder. */
   businessSender: 2.5,
   replacement: 3,
@@ -75,13 +83,15 @@ function findVenueNameEnd(terms: readonly Term[], startIndex: number): number {
 function scoreBareName(utterance: Utterance, previous: Utterance | undefined, next?: Utterance): VenueCandidate | null {
   const { terms, lineText, address } = utterance.clause;
   let startIndex = terms.findIndex((term) => isProperNameTerm(term) && !utterance.activity?.terms.includes(term));
-  if (startIndex < 0) return null;
+  if (startIndex < 0 || STANCE_CUES.findMatch(terms, startIndex)) return null;
   const endIndex = findVenueNameEnd(terms, startIndex);
   const hasArticle = getTermText(terms, startIndex - 1) === 'the';
   const lead = terms.slice(0, hasArticle ? startIndex - 1 : startIndex);
   const isSuggested = VENUE_SUGGESTIONS.occursIn(lead.slice(-2));
   if ((!isSuggested && lead.some(isDescriptiveTerm)) || isDescriptiveTerm(terms[endIndex])) return null;
-  if (getTermText(terms, endIndex) === ':') return null;
+  // The first word of a sentence is capitalized anyway.
+  if (getTermText(terms, endIndex) === ':' || (endIndex === 1 && CONVERSATION_WORDS.has(getTermText(terms, 1))))
+    return null;
   if (hasArticle && terms[startIndex - 1]?.token.isCapitalized) startIndex--;
   const name = terms.slice(startIndex, endIndex);
   const candidate = createCandidate(utterance, createTextValue(lineText, name, 'properName'));
@@ -100,7 +110,9 @@ function findLabelledName({ clause: { terms, lineText }, statement }: Utterance)
   const hasLabel = label?.kind === 'venue' && getTermText(terms, label.endIndex) === ':';
   if (!hasLabel && statement.label !== 'location') return null;
   const startIndex = hasLabel ? label.endIndex + 1 : 0;
-  const name = terms.slice(startIndex, findProperNameEnd(terms, startIndex));
+  let endIndex = findProperNameEnd(terms, startIndex);
+  while (isDescriptiveTerm(terms[endIndex])) endIndex++;
+  const name = terms.slice(startIndex, endIndex);
   return name.length > 0 ? createTextValue(lineText, name, 'labelled') : null;
 }
 
@@ -134,6 +146,12 @@ export function describeVenue(
     const previous = index > 0 ? utterances[index - 1] : undefined;
     const candidate = isAffirmative(utterance.stance) ? scoreVenue(utterance, previous, utterances[index + 1]) : null;
     if (candidate === null) return;
+    if (
+      conversation.contact &&
+      candidate.features.includes('severalWords') &&
+      utterance.clause.terms.every(isProperNameTerm)
+    )
+      addFeature(candidate, 'wholeSentence');
     if (utterance.spans.length > 0) addFeature(candidate, 'besideTiming');
     if (utterance.index < plan.anchors[0].index && utterance.message !== plan.anchors[0].message)
       addFeature(candidate, 'beforePlan');

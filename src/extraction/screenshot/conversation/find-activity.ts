@@ -85,10 +85,12 @@ export function findProperNameEnd(terms: readonly Term[], startIndex: number): n
 
 /** Returns the proper name of a show in "tickets for NAME" or "going to see NAME". */
 export function findShowName(terms: readonly Term[]): Activity | null {
-  const cueIndex = terms.findIndex((_term, index) => SHOW_INTRODUCERS.startsAt(terms, index));
+  const cueIndex = SHOW_INTRODUCERS.findStart(terms);
   if (cueIndex < 0) return null;
   const startIndex = SHOW_INTRODUCERS.findEnd(terms, cueIndex);
-  const endIndex = findProperNameEnd(terms, startIndex);
+  let endIndex = findProperNameEnd(terms, startIndex);
+  if (endIndex > startIndex && getTermText(terms, endIndex) === 'to' && isProperNameTerm(terms[endIndex + 1]))
+    endIndex = findProperNameEnd(terms, endIndex + 1);
   if (endIndex === startIndex || isDescriptiveTerm(terms[endIndex])) return null;
   return { terms: terms.slice(startIndex, endIndex), noun: getTermText(terms, endIndex - 1), isGeneric: false };
 }

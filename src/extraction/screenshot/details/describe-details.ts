@@ -1,14 +1,13 @@
-import { rankHeadings } from './rank-headings';
+import { findHeading } from './find-heading';
 import { describeUnnamedBooking, findStatedTitle } from './stated-titles';
 import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
-import { VENUE_NOUN_CUES } from '../../annotation/cues';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import type { TextValue } from '../../assemble-event';
 import type { TextValues } from '../../flyer/describe-flyer';
 import { describeNotes } from '../../flyer/describe-notes';
 import type { Flyer } from '../../flyer/flyer';
-import { describeLocation } from '../../flyer/location/describe-location';
-import { describeTitle } from '../../flyer/title/describe-title';
+import { describeLocation, type Location } from '../../flyer/location/describe-location';
 import { findSpan, isDaySpan } from '../../grammar/span';
 import { joinValues } from '../../join-values';
 import type { PageLine } from '../../layout/page';
@@ -53,6 +52,15 @@ function isZoneName(venue: TextValue | null, timingLines: readonly AnnotatedLine
   });
 }
 
+/** Between the title and the date, a name with no sign of a venue is the host's. */
+function isByline({ locationName, address, lines }: Location, dateLine: PageLine | undefined): boolean {
+  return (
+    Boolean(locationName?.reason) &&
+    address.text === '' &&
+    lines.every((line) => line.top < (dateLine?.top ?? 0) && !hasCue(line, VENUE_NOUN_CUES | CUES.onlineVenue))
+  );
+}
+
 /** A video call has guests too, but no address. */
 function isHospitalityBooking({ lines }: Screen, hasAddress: boolean): boolean {
   return lines.some(
@@ -73,11 +81,18 @@ export function isNoteLine(screen: Screen, line: PageLine): boolean {
   );
 }
 
-/** Ranks the lines of `flyer` by their layout, and overrides the result with the values that `content` labels. */
-export function describeDetails(content: Content, flyer: Flyer, timingLines: readonly AnnotatedLine[]): TextValues {
+/**
+ * Ranks the lines of `flyer` by their layout, and overrides the result with the values that `content` labels.
+ * `pageFlyer` also has the lines that only contribute notes.
+ */
+export function describeDetails(
+  content: Content,
+  flyer: Flyer,
+  pageFlyer: Flyer,
+  timingLines: readonly AnnotatedLine[],
+): TextValues {
   const { screen, lines, fields } = content;
-  const titles = rankHeadings(content, flyer, timingLines[0]);
-  const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
+  const { title: heading, lines: titleLines } = findHeading(content, flyer, timingLines[0]);
   const statedTitle = findStatedTitle(content, titleLines[0]);
   const labelledIndexes = findField(fields, 'title')?.lines.map(({ lineIndex }) => lineIndex);
   const location = describeLocation(
@@ -85,10 +100,10 @@ export function describeDetails(content: Content, flyer: Flyer, timingLines: rea
     timingLines,
     labelledIndexes ? flyer.lines.filter(({ lineIndex }) => labelledIndexes.includes(lineIndex)) : titleLines,
   );
-  const title = overrideValue(statedTitle, describeTitle(titles, flyer, location.lines));
+  const title = overrideValue(statedTitle, heading);
   const venue = overrideValue(
     findLabelledVenue(content),
-    isZoneName(location.locationName, timingLines)
+    isZoneName(location.locationName, timingLines) || isByline(location, timingLines[0])
       ? null
       : (location.locationName ?? findVenueName(flyer, titleLines.concat(location.lines))),
   );
@@ -99,7 +114,7 @@ export function describeDetails(content: Content, flyer: Flyer, timingLines: rea
   const noteLines = lines
     .filter((line) => isNoteLine(screen, line))
     .map((line) => createNameValue(line, 'detailLines'));
-  const otherNotes = describeNotes(flyer, titleLines.concat(timingLines, location.lines));
+  const otherNotes = describeNotes(pageFlyer, titleLines.concat(timingLines, location.lines));
   return {
     title: title ?? describeUnnamedBooking(content, venue),
     locationName: isNamedAfterVenue ? { text: title.text, spans: title.spans, trace: ['bookedBusiness'] } : venue,

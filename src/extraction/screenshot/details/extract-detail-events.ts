@@ -1,8 +1,9 @@
 import { describeDetails, isNoteLine } from './describe-details';
-import { findLabelledInterval, listLabelledQualifiers } from './labelled-timing';
+import { findStatedInterval, listLabelledQualifiers } from './labelled-timing';
+import { findMainEvent } from './main-event';
 import { assembleEvent } from '../../assemble-event';
 import { extractFlyerEvents } from '../../flyer/extract-flyer-events';
-import { createFlyer } from '../../flyer/flyer';
+import { createFlyer, type Flyer } from '../../flyer/flyer';
 import { resolveSelection } from '../../flyer/timing/resolve-selection';
 import { selectTiming } from '../../flyer/timing/select-timing';
 import { isTemporalSpan } from '../../grammar/span';
@@ -16,11 +17,17 @@ import { isNoteField, listSpans } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
 
-const BOILERPLATE_ROLES: (RoleKind | undefined)[] = ['confirmation', 'courtesy', 'heading', 'ticketTerm'];
+const BOILERPLATE_ROLES: (RoleKind | undefined)[] = [
+  'confirmation',
+  'courtesy',
+  'heading',
+  'asideHeading',
+  'ticketTerm',
+];
 
 /** The flyer strategy would take a label for a name. It needs one only to read a bare "7.30" as a time. */
 function isBoilerplate({ roles }: Screen, line: PageLine, hasBareTime: boolean): boolean {
-  const role = roles.get(line);
+  const role = roles.get(line.lineIndex);
   if (role?.isLabel) return !(hasBareTime && role.kind === 'start') && role.endIndex === line.tokens.length;
   return BOILERPLATE_ROLES.includes(role?.kind) && !line.spans.some(isTemporalSpan);
 }
@@ -35,19 +42,28 @@ function listEventLines({ screen, lines, fields }: Content): PageLine[] {
   );
 }
 
+function removeLines(flyer: Flyer, otherLines: readonly PageLine[]): Flyer {
+  if (otherLines.length === 0) return flyer;
+  const otherIndexes = new Set(otherLines.map(({ lineIndex }) => lineIndex));
+  return { ...flyer, lines: flyer.lines.filter(({ lineIndex }) => !otherIndexes.has(lineIndex)) };
+}
+
 /** Reads an event page, a booking or a mobile ticket, and passes a list or a flyer to its own strategy. */
 export function extractDetailEvents(content: Content): ExtractedEvent[] {
   const { screen, fields, context } = content;
-  const listEvents = extractListEvents(content);
+  const reference = createReference(context);
+  const mainEvent = content.isAppPage ? findMainEvent(content, reference) : null;
+  const listEvents = mainEvent ? null : extractListEvents(content);
   if (listEvents) return listEvents;
   if (!content.isAppPage) return extractFlyerEvents({ ...screen.page, lines: content.lines }, context);
 
-  const flyer = createFlyer(screen.page, listEventLines(content));
-  const selection = selectTiming(flyer, createReference(context));
+  const pageFlyer = createFlyer(screen.page, listEventLines(content));
+  const flyer = removeLines(pageFlyer, mainEvent?.otherLines ?? []);
+  const selection = selectTiming(flyer, reference);
   if (selection === null) return [];
   selection.timeSpans.push(...listLabelledQualifiers(fields));
-  const { title, locationName, address, notes } = describeDetails(content, flyer, selection.lines);
-  const interval = findLabelledInterval(fields);
+  const { title, locationName, address, notes } = describeDetails(content, flyer, pageFlyer, selection.lines);
+  const interval = findStatedInterval(content);
   const timings = interval
     ? resolveTimings(interval, context, { isPhoto: true })
     : resolveSelection(selection, context, title?.text);

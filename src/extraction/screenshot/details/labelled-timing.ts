@@ -1,5 +1,31 @@
+import { getLastText } from '../../annotation/line-text';
 import { confirmSpan, findSpan, type Span } from '../../grammar/span';
+import { findLineBelow } from '../../layout/neighbors';
+import type { PageLine } from '../../layout/page';
+import { RANGE_CONNECTORS } from '../../locales/en/screenshot/booking-words';
+import type { Content } from '../content/content';
 import { type LabelledField, listLabelledSpans, listSpans } from '../screen/labelled-fields';
+import type { LabelKind } from '../screen/line-roles';
+import { hasDay } from '../screen/timestamps';
+
+const BOUND_LABELS: Record<'start' | 'end', LabelKind[]> = {
+  start: ['start', 'checkIn'],
+  end: ['end', 'checkOut'],
+};
+
+/** Returns the lines of the `fields` that state the event's `bound`. */
+export function listBoundLines(fields: readonly LabelledField[], bound: keyof typeof BOUND_LABELS): PageLine[] {
+  const lines: PageLine[] = [];
+  for (const field of fields) if (BOUND_LABELS[bound].includes(field.kind)) lines.push(...field.lines);
+  return lines;
+}
+
+/** "May 5 at 7 PM to" above "May 5 at 9 PM". */
+export function findWrappedRange(lines: readonly PageLine[]): { start: PageLine; end: PageLine } | null {
+  const index = lines.findIndex((line) => hasDay(line) && RANGE_CONNECTORS.has(getLastText(line)));
+  const end = index < 0 ? undefined : findLineBelow(lines, index);
+  return end && hasDay(end) ? { start: lines[index] as PageLine, end } : null;
+}
 
 /** Returns the first date and time among `spans` as the end of an event. */
 export function convertToEndSpans(spans: readonly Span[]): Span[] {
@@ -12,11 +38,12 @@ export function convertToEndSpans(spans: readonly Span[]): Span[] {
   return endSpans;
 }
 
-/** Returns the spans of a page that labels both bounds, as a hotel's check-in and check-out do, or `null`. */
-export function findLabelledInterval(fields: readonly LabelledField[]): Span[] | null {
-  const endSpans = convertToEndSpans(listLabelledSpans(fields, 'checkOut', 'end'));
+/** Returns the spans of a page that states its bounds apart, as a hotel's check-in and check-out do, or `null`. */
+export function findStatedInterval({ lines, fields }: Content): Span[] | null {
+  const range = findWrappedRange(lines);
+  const endSpans = convertToEndSpans(range?.end.spans ?? listLabelledSpans(fields, ...BOUND_LABELS.end));
   if (endSpans.length === 0) return null;
-  const startSpans = listLabelledSpans(fields, 'checkIn', 'start').map((span): Span =>
+  const startSpans = (range?.start.spans ?? listLabelledSpans(fields, ...BOUND_LABELS.start)).map((span): Span =>
     span.kind === 'timeRange' ? { ...span, kind: 'time', value: span.value.start } : span,
   );
   return findSpan(startSpans, 'date') ? startSpans.concat(endSpans) : null;

@@ -1,51 +1,136 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import type { Flyer } from '../../flyer/flyer';
-import { rankTitles } from '../../flyer/title/rank-titles';
-import type { TitleCandidate } from '../../flyer/title/score-heading';
-import { estimateFontSize } from '../../layout/font-size';
-import { getWidth } from '../../layout/geometry';
-import type { Page } from '../../layout/page';
-import type { Content } from '../content/content';
-import { isHeading, isLargeType } from '../screen/text-blocks';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
+import { getLastText, hasOpenEnding, isContinuation } from '../../annotation/line-text';
+import { hasCalendarWord, type Phrase, splitPhrases } from '../../annotation/phrase';
+import { getAlignmentOffset, getCenterY, getHorizontalGap, getMedian, getWidth } from '../../layout/geometry';
+import { getLineGap, getRelativeDistance } from '../../layout/line-metrics';
+import type { Page, PageLine } from '../../layout/page';
+import { addFeature, insertRanked, type Score } from '../../scoring';
+import type { RoleKind } from '../screen/line-roles';
+import { getRole, type Screen } from '../screen/screen';
+import { measureFont } from '../screen/text-blocks';
 
-/** Added to the flyer strategy's score. An app prints the title first, and the venue below the date. */
-const POSITION_WEIGHTS = {
-  largeTypeAboveDate: 1.5,
-  bodyTypeBelowDate: -1.5,
+/** An app prints the title in bold above the date, and the venue in body type below it. */
+const HEADING_WEIGHTS = {
+  /** Per doubling of the body's font size. */
+  size: 5,
+  aboveDate: 2,
+  otherColumn: -1,
+  /** Per page length. */
+  distanceFromDate: -4,
+  eventNoun: 1.5,
+  venueNoun: -1,
+  inHeader: -4.5,
+  singleWord: -1.5,
+  sentence: -2.5,
+  promotion: -2,
+  /** "212 going". */
+  count: -1.5,
+  sharesLine: -1.5,
+  /** Per line of a wrapped heading. */
+  extraLine: 0.3,
 };
 
-/** Fraction of the font size of the title's largest line. */
-const MAX_CAPTION_FONT_SIZE = 0.8;
-/** Multiple of the median text height. Only a picture of a poster has such large type. */
-const MIN_POSTER_TITLE_HEIGHT = 2.2;
-/** Fraction of the page's width. */
-const MIN_WRAPPED_TITLE_WIDTH = 0.55;
-
-/** An app prints a category or a subtitle on its own line at the title's left margin. A poster centers its title. */
-function isCaption(line: AnnotatedLine, largestLine: AnnotatedLine, page: Page): boolean {
-  if (line === largestLine || Math.abs(line.left - largestLine.left) > line.textHeight / 2) return false;
-  if (!isLargeType(line, page) && estimateFontSize(line) < MAX_CAPTION_FONT_SIZE * estimateFontSize(largestLine))
-    return true;
-  const upperLine = line.top < largestLine.top ? line : largestLine;
-  return !isHeading(line, page) && getWidth(upperLine) < MIN_WRAPPED_TITLE_WIDTH * getWidth(page.bounds);
+export interface Heading extends Score<keyof typeof HEADING_WEIGHTS> {
+  /** One per line, in reading order. */
+  phrases: Phrase[];
 }
 
-/** Returns the flyer strategy's title candidates, without captions and labelled fields, in an app's order of rank. */
-export function rankHeadings({ fields }: Content, flyer: Flyer, dateLine: AnnotatedLine | undefined): TitleCandidate[] {
-  const fieldLineIndexes = new Set(fields.flatMap(({ lines }) => lines.map(({ lineIndex }) => lineIndex)));
-  const candidates = rankTitles(flyer);
-  const minPosterHeight = MIN_POSTER_TITLE_HEIGHT * flyer.page.medianTextHeight;
-  if (candidates[0]?.phrases.some(({ line }) => line.textHeight >= minPosterHeight)) return candidates;
-  for (const candidate of candidates) {
-    const phrases = candidate.phrases.filter(({ line }) => !fieldLineIndexes.has(line.lineIndex));
-    const [largestLine] = phrases
-      .map(({ line }) => line)
-      .sort((first, second) => estimateFontSize(second) - estimateFontSize(first));
-    candidate.phrases = largestLine ? phrases.filter(({ line }) => !isCaption(line, largestLine, flyer.page)) : [];
-    if (!largestLine || !dateLine) continue;
-    const isLarge = isLargeType(largestLine, flyer.page);
-    if (isLarge && largestLine.top < dateLine.top) candidate.score += POSITION_WEIGHTS.largeTypeAboveDate;
-    if (!isLarge && largestLine.top > dateLine.top) candidate.score += POSITION_WEIGHTS.bodyTypeBelowDate;
+const HEADER_ROLES: (RoleKind | undefined)[] = ['confirmation', 'courtesy', 'navigation'];
+const MIN_HEADING_SCORE = -3;
+const MAX_HEADING_LINE_COUNT = 3;
+const MAX_SAME_SIZE_RATIO = 1.15;
+const MIN_SENTENCE_WORD_COUNT = 7;
+/** Multiples of the text height. */
+const MAX_WRAPPED_LINE_GAP = 0.45;
+const MAX_WRAPPED_LINE_OFFSET = 0.6;
+/** Fraction of the page's width. */
+const MIN_WRAPPED_WIDTH = 0.5;
+
+function isWrapped(upper: AnnotatedLine, lower: AnnotatedLine, { bounds }: Page): boolean {
+  if (
+    lower.fieldSpans.length + upper.fieldSpans.length > 0 ||
+    lower.tokens[0]?.text === '[' ||
+    getLineGap(upper, lower) > MAX_WRAPPED_LINE_GAP ||
+    getAlignmentOffset(upper, lower) > MAX_WRAPPED_LINE_OFFSET * upper.textHeight
+  )
+    return false;
+  if (hasOpenEnding(upper)) return true;
+  const sizeRatio = measureFont(upper) / measureFont(lower);
+  if (Math.max(sizeRatio, 1 / sizeRatio) > MAX_SAME_SIZE_RATIO) return false;
+  const wordWidth = (getWidth(lower) * (lower.tokens[0]?.end ?? 0)) / lower.text.length;
+  const isFull =
+    getWidth(upper) + wordWidth >= Math.max(getWidth(lower), MIN_WRAPPED_WIDTH * (bounds.right - upper.left));
+  return isFull || isContinuation(lower);
+}
+
+/** Returns the phrase of `line` with the most words, followed by those of the `lines` over which it wraps. */
+function collectPhrases(line: AnnotatedLine, lines: readonly AnnotatedLine[], page: Page): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (let part: AnnotatedLine | undefined = line; part && phrases.length < MAX_HEADING_LINE_COUNT;) {
+    let longest: Phrase | undefined;
+    for (const phrase of splitPhrases(part))
+      if (
+        phrase.wordCount > Math.max(phrase.functionWordCount + Number(hasCalendarWord(phrase)), longest?.wordCount ?? 0)
+      )
+        longest = phrase;
+    if (!longest) break;
+    phrases.push(longest);
+    const below: AnnotatedLine | undefined = part.below;
+    part = below && isWrapped(part, below, page) && lines.includes(below) ? below : undefined;
   }
-  return candidates.filter(({ phrases }) => phrases.length > 0).sort((first, second) => second.score - first.score);
+  return phrases;
+}
+
+function scoreWording(heading: Heading): void {
+  const { phrases } = heading;
+  const first = phrases[0] as Phrase;
+  const last = phrases[phrases.length - 1] as Phrase;
+  const cues = first.cues | last.cues;
+  const isProse =
+    first.lowercaseCount > 1 && (first.wordCount >= MIN_SENTENCE_WORD_COUNT || hasCue(first, CUES.sentenceWord));
+  if (isProse || (last.lowercaseCount > 0 && '.!?'.includes(getLastText(last.line)))) addFeature(heading, 'sentence');
+  else if (cues & CUES.eventNoun) addFeature(heading, 'eventNoun');
+  if (last.lastWordCues & VENUE_NOUN_CUES) addFeature(heading, 'venueNoun');
+  if (cues & CUES.promotion && !(cues & CUES.topicWord)) addFeature(heading, 'promotion');
+  if (first.line.tokens[first.startIndex]?.kind === 'number' && !(cues & CUES.eventNoun)) addFeature(heading, 'count');
+  if (first.line.fieldSpans.length > 0) addFeature(heading, 'sharesLine');
+  if (phrases.length > 1) addFeature(heading, 'extraLine', phrases.length - 1);
+  else if (first.wordCount === 1) addFeature(heading, 'singleWord');
+}
+
+/** A logo or a site's name is in the navigation bar, or above a breadcrumb, a greeting or a confirmation. */
+function findHeaderBottom(screen: Screen, dateLine: PageLine): number {
+  let bottom = -Infinity;
+  for (const line of screen.page.lines) {
+    if (line.bottom > dateLine.top) break;
+    const isInSidebar = line.right < dateLine.left && getRole(screen, line) === 'navigation';
+    if (HEADER_ROLES.includes(getRole(screen, line)) && !isInSidebar) bottom = getCenterY(line);
+  }
+  return bottom;
+}
+
+/** Returns the headings among `lines` that can be the title of the event on `dateLine`, best first. */
+export function rankHeadings(screen: Screen, lines: readonly AnnotatedLine[], dateLine: PageLine): Heading[] {
+  const { page } = screen;
+  const fontSizes = lines.map(measureFont);
+  const bodySize = getMedian(fontSizes);
+  const headerBottom = findHeaderBottom(screen, dateLine);
+  const headings: Heading[] = [];
+  let previousPhrases: Phrase[] = [];
+  lines.forEach((line, index) => {
+    const phrases = previousPhrases.some((phrase) => phrase.line === line) ? [] : collectPhrases(line, lines, page);
+    const lastLine = phrases[Math.max(0, phrases.length - 1)]?.line;
+    if (!lastLine) return;
+    if (phrases.length > 1) previousPhrases = phrases;
+    const heading: Heading = { weights: HEADING_WEIGHTS, score: 0, features: [], phrases };
+    addFeature(heading, 'size', Math.log2((fontSizes[index] ?? bodySize) / bodySize));
+    addFeature(heading, 'distanceFromDate', getRelativeDistance(page, lastLine, dateLine));
+    if (line.top <= dateLine.top) addFeature(heading, 'aboveDate');
+    if (getHorizontalGap(line, dateLine) > 0) addFeature(heading, 'otherColumn');
+    if (line.top < headerBottom) addFeature(heading, 'inHeader');
+    scoreWording(heading);
+    if (heading.score >= MIN_HEADING_SCORE) insertRanked(headings, heading);
+  });
+  return headings;
 }

@@ -1,7 +1,8 @@
 import type { LabelKind } from './line-roles';
 import type { Screen } from './screen';
 import { isNextLine } from './text-blocks';
-import { listFieldSpans } from '../../annotation/field-spans';
+import { hasDay } from './timestamps';
+import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
 import { getLineSpan } from '../../annotation/line-text';
 import type { TextValue } from '../../assemble-event';
 import { isTemporalSpan, type Span } from '../../grammar/span';
@@ -11,6 +12,7 @@ import { sliceLine } from '../../layout/join-lines';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
+import { BOOKING_DATE_LABELS } from '../../locales/en/screenshot/booking-words';
 
 export interface LabelledField {
   kind: LabelKind;
@@ -28,19 +30,18 @@ const MAX_VALUE_LINE_COUNT = 3;
 
 const TIMING_LABELS: LabelKind[] = ['start', 'end', 'checkIn', 'checkOut', 'departure', 'arrival'];
 const OTHER_TIMING_LABELS: LabelKind[] = ['admission', 'transactionDate', 'duration', 'timeZone', 'sent'];
-const NOTE_LABELS: LabelKind[] = ['admission', 'seat', 'reference', 'provider', 'detail'];
+/** Their value is a location or a timing. */
+const ENDPOINT_LABELS: LabelKind[] = ['departure', 'arrival', 'from', 'to'];
+const NOTE_LABELS: LabelKind[] = ['seat', 'reference', 'provider', 'detail'];
 
 /** Only a label that announces a date or time takes one, so "Guests" does not take the date line below it. */
 function acceptsValue({ roles }: Screen, kind: LabelKind, line: PageLine | undefined): line is PageLine {
-  const role = line && roles.get(line);
+  const role = line && roles.get(line.lineIndex);
   if (line === undefined || role?.isLabel || role?.kind === 'appControl') return false;
+  if (ENDPOINT_LABELS.includes(kind)) return true;
   if (!TIMING_LABELS.includes(kind) && !OTHER_TIMING_LABELS.includes(kind))
     return !listFieldSpans(line).some(isTemporalSpan);
-  return (
-    kind === 'departure' ||
-    kind === 'arrival' ||
-    line.spans.some((span) => isTemporalSpan(span) || (span.isLatent && span.startIndex === 0))
-  );
+  return line.spans.some((span) => isTemporalSpan(span) || (span.isLatent && span.startIndex === 0));
 }
 
 /** The value is beside its label in a table, and below it on a card. */
@@ -50,7 +51,11 @@ function findValueLine(screen: Screen, lines: readonly PageLine[], index: number
   if (acceptsValue(screen, kind, next) && isSameRow(label, next)) return next;
   const below = findLineBelow(lines, index);
   const maxGap = kind === 'detail' ? MAX_DETAIL_LABEL_GAP : MAX_LABEL_GAP;
-  return acceptsValue(screen, kind, below) && getLineGap(label, below) <= maxGap ? below : null;
+  if (!below || getLineGap(label, below) > maxGap) return null;
+  // A rental prints the location between "Pick-up" and its date.
+  const skipsLine = (kind === 'checkIn' || kind === 'checkOut') && below.spans.length === 0;
+  const value = skipsLine ? findLineBelow(lines, lines.indexOf(below, index)) : below;
+  return acceptsValue(screen, kind, value) ? value : null;
 }
 
 function listContinuations(screen: Screen, lines: readonly PageLine[], index: number, kind: LabelKind): PageLine[] {
@@ -59,17 +64,45 @@ function listContinuations(screen: Screen, lines: readonly PageLine[], index: nu
     const upper = lines[upperIndex] as PageLine;
     const lower = findLineBelow(lines, upperIndex);
     if (!acceptsValue(screen, kind, lower) || !isNextLine(upper, lower, screen.page)) break;
-    continuations.push(lower);
     upperIndex = lines.indexOf(lower, upperIndex);
+    const previous = lines[upperIndex - 1] as PageLine;
+    if (isSameRow(previous, lower) && screen.roles.get(previous.lineIndex)?.isLabel) break;
+    continuations.push(lower);
   }
   return continuations;
+}
+
+/** "From" and "To" with timings are an event's bounds. So are an arrival and a later departure. */
+function markEndpoints(fields: readonly LabelledField[]): void {
+  const [first, second] = fields.filter(
+    ({ kind, values }) => ENDPOINT_LABELS.includes(kind) && listSpans(values).some(isTemporalSpan),
+  );
+  if (!first || !second) return;
+  if ((first.kind === 'from' && second.kind === 'to') || (first.kind === 'arrival' && second.kind === 'departure')) {
+    first.kind = 'start';
+    second.kind = 'end';
+  }
+}
+
+/** "Booking date" is the event's, unless another field states its day. */
+function markBookingDate(fields: readonly LabelledField[]): void {
+  const dayFields = fields.filter(({ kind, values }) => TIMING_LABELS.includes(kind) && values.some(hasDay));
+  const field = dayFields.find(({ lines }) => BOOKING_DATE_LABELS.occursIn((lines[0] as PageLine).tokens));
+  if (field && dayFields.length > 1) field.kind = 'transactionDate';
+}
+
+/** A check-in time with no check-out precedes the start that another field states. */
+function markEarlyCheckIn(fields: readonly LabelledField[]): void {
+  const checkIn = findField(fields, 'checkIn');
+  if (!checkIn || checkIn.values.some(hasDay) || findField(fields, 'checkOut')) return;
+  if (listLabelledSpans(fields, 'start', 'departure').some(isClockSpan)) checkIn.kind = 'admission';
 }
 
 /** Pairs each label among `lines` with its value. */
 export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): LabelledField[] {
   const fields: LabelledField[] = [];
   lines.forEach((label, index) => {
-    const role = screen.roles.get(label);
+    const role = screen.roles.get(label.lineIndex);
     if (!role?.isLabel) return;
     const { kind } = role;
     const inlineStart = label.tokens[role.endIndex]?.start;
@@ -88,6 +121,9 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
       fields.push({ kind, values: [value, ...rest], lines: [label, ...rest] });
     }
   });
+  markEndpoints(fields);
+  markBookingDate(fields);
+  markEarlyCheckIn(fields);
   return fields;
 }
 
@@ -104,8 +140,9 @@ export function listLabelledSpans(fields: readonly LabelledField[], ...kinds: La
   return fields.flatMap(({ kind, values }) => (kinds.includes(kind) ? listSpans(values) : []));
 }
 
-export function isNoteField({ kind }: LabelledField): boolean {
-  return NOTE_LABELS.includes(kind);
+/** "Doors: 7 PM / Show: 8 PM" also states the start. */
+export function isNoteField({ kind, values }: LabelledField): boolean {
+  return kind === 'admission' ? listSpans(values).filter(isClockSpan).length < 2 : NOTE_LABELS.includes(kind);
 }
 
 /** Returns one line of notes per seat, reference or other detail: "Seat: 14C". */

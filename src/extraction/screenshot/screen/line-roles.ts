@@ -3,11 +3,13 @@ import { hasOpenEnding, isLowercaseWord } from '../../annotation/line-text';
 import type { KindOf, PhraseMatch } from '../../grammar/phrase-table';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import type { Page, PageLine } from '../../layout/page';
+import { TITLE_PREFIXES } from '../../locales/en/screenshot/booking-words';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 import {
   BOILERPLATE_OPENERS,
   CONFIRMATION_ENDINGS,
   LINE_PREFIX_ROLES,
+  ONE_LETTER_WORDS,
   WHOLE_LINE_ROLES,
 } from '../../locales/en/screenshot/line-roles';
 import { SIGN_OFFS } from '../../locales/en/sentence/vocabulary/line-labels';
@@ -31,6 +33,18 @@ const SENTENCE_ROLES: RoleKind[] = ['confirmation', 'cancellation', 'smallPrint'
 /** Returns whether `token` is a word other than a date, a time, a function word or a misread icon. */
 export function isContentWord(token: Token): boolean {
   return token.kind === 'word' && token.text.length > MAX_ICON_LENGTH && hasCategory(token, 'name');
+}
+
+/** OCR reads a check mark or a pin as symbols, or as a letter that is no word. */
+function countIconTokens({ tokens }: PageLine): number {
+  const token = tokens[0];
+  if (token?.kind === 'word')
+    return Number(
+      token.text.length <= MAX_ICON_LENGTH && tokens[1]?.isCapitalized === true && !ONE_LETTER_WORDS.has(token.text),
+    );
+  let tokenCount = 0;
+  while (tokens[tokenCount]?.kind === 'symbol') tokenCount++;
+  return tokenCount;
 }
 
 function findLabelRole({ tokens }: PageLine, startIndex: number): LineRole | null {
@@ -76,7 +90,7 @@ export function findLineRole(line: PageLine, next: PageLine | undefined, page: P
   const firstKind = line.tokens[0]?.kind;
   // Most cells of a table or grid are one number, date or time.
   if (firstKind === 'number' && (line.spans[0]?.endIndex ?? 1) === line.tokens.length) return null;
-  const startIndex = firstKind === 'symbol' ? 1 : 0;
+  const startIndex = countIconTokens(line);
   const label = findLabelRole(line, startIndex);
   if (label) return label;
   const ending = findEndingRole(line);
@@ -95,6 +109,7 @@ export function findInheritedRole(
   page: Page,
 ): LineRole | null {
   if (!SENTENCE_ROLES.includes(kind) || !isNextLine(upper, line, page)) return null;
+  if (TITLE_PREFIXES.findEnd(upper.tokens, 0) === upper.tokens.length) return null;
   const isUnfinished = endIndex > upper.tokens.length || hasOpenEnding(upper);
   return isUnfinished || isLowercaseWord(line.tokens[0]) ? { kind, endIndex: 0, isLabel: false } : null;
 }

@@ -1,4 +1,5 @@
 import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
+import { findNavigationBar } from './navigation-bar';
 import { listStatusBarLines } from './status-bar';
 import { isHeading } from './text-blocks';
 import type { Page, PageLine } from '../../layout/page';
@@ -13,7 +14,8 @@ export interface Screen {
   /** When `false`, the page is a screenshot only if it has the layout of a chat. */
   isConfirmed: boolean;
   hasChatEvidence: boolean;
-  roles: Map<PageLine, LineRole>;
+  /** Keyed by `lineIndex`. */
+  roles: Map<number, LineRole>;
   roleCounts: Map<RoleKind, number>;
 }
 
@@ -22,7 +24,9 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   confirmation: 3,
   cancellation: 3,
   mailRecipient: 3,
-  relatedHeading: 2,
+  asideHeading: 2,
+  navigation: 2,
+  composer: 2,
   ticketTerm: 2,
   end: 2,
   confirmedTitle: 1.5,
@@ -64,16 +68,33 @@ const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
 };
 
 const MIN_EVIDENCE = 3;
+const MAX_LABEL_TOKEN_COUNT = 2;
+const NAVIGATION_ROLE: LineRole = { kind: 'navigation', endIndex: 0, isLabel: false };
 
 /** A title can consist of a label's or a control's words, and a flyer can say "Event cancelled if it rains". */
 function isFalseMatch({ kind, isLabel }: LineRole, line: PageLine, page: Page): boolean {
   if (kind === 'cancellation') return CONDITIONS.occursIn(line.tokens);
-  return (isLabel || kind === 'control' || kind === 'smallPrint') && isHeading(line, page);
+  return (isLabel || kind === 'control' || kind === 'navigation' || kind === 'smallPrint') && isHeading(line, page);
+}
+
+/** Two adjacent labels have their values below them, so the other short lines of their row are labels too. */
+function markUnknownLabels({ rows }: Page, roles: Map<number, LineRole>): void {
+  const isLabel = (line: PageLine | undefined): boolean => {
+    const role = line && roles.get(line.lineIndex);
+    return role?.isLabel === true && role.endIndex === line?.tokens.length;
+  };
+  for (const row of rows) {
+    if (row.length <= 2 || !row.some((line, index) => isLabel(line) && isLabel(row[index + 1]))) continue;
+    for (const { lineIndex, tokens, spans } of row) {
+      if (!roles.has(lineIndex) && spans.length === 0 && tokens.length <= MAX_LABEL_TOKEN_COUNT)
+        roles.set(lineIndex, { kind: 'detail', endIndex: tokens.length, isLabel: true });
+    }
+  }
 }
 
 /** Returns `null` when `page` shows too little of a phone's, an app's or a ticket's fixed text. */
 export function readScreen(page: Page, context: ExtractionContext): Screen | null {
-  const roles = new Map<PageLine, LineRole>();
+  const roles = new Map<number, LineRole>();
   const roleCounts = new Map<RoleKind, number>();
   let evidence = 0;
   let chatEvidence = 0;
@@ -82,22 +103,31 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
     const inheritedRole = upperRole && findInheritedRole(line, lines[index - 1] as PageLine, upperRole, page);
     const role = (upperRole = inheritedRole ?? findLineRole(line, lines[index + 1], page));
     if (role === null || isFalseMatch(role, line, page)) return;
-    roles.set(line, role);
+    roles.set(line.lineIndex, role);
     if (inheritedRole) return;
     roleCounts.set(role.kind, (roleCounts.get(role.kind) ?? 0) + 1);
     evidence += EVIDENCE_WEIGHTS[role.kind] ?? 0;
     chatEvidence += CHAT_EVIDENCE_WEIGHTS[role.kind] ?? 0;
   });
-  const statusBarLines = new Set(listStatusBarLines(page, context));
-  const hasStatusBar = statusBarLines.size > 0;
-  const isConfirmed = hasStatusBar || evidence >= MIN_EVIDENCE;
+  const statusBarLines = listStatusBarLines(page, context);
+  const hasStatusBar = statusBarLines.length > 0;
+  const navigationBar = findNavigationBar(page);
+  const isConfirmed = hasStatusBar || navigationBar !== null || evidence >= MIN_EVIDENCE;
   if (!isConfirmed && chatEvidence < MIN_EVIDENCE) return null;
-  const lines = page.lines.filter((line) => !statusBarLines.has(line));
+  for (const { lineIndex } of navigationBar ?? []) roles.set(lineIndex, NAVIGATION_ROLE);
+  if (navigationBar) roleCounts.set('navigation', navigationBar.length);
+  markUnknownLabels(page, roles);
+  const lines = hasStatusBar ? page.lines.filter((line) => !statusBarLines.includes(line)) : page.lines;
   return { page, lines, hasStatusBar, isConfirmed, hasChatEvidence: chatEvidence > 0, roles, roleCounts };
 }
 
 export function getRole({ roles }: Screen, line: PageLine | undefined): RoleKind | undefined {
-  return line && roles.get(line)?.kind;
+  return line && roles.get(line.lineIndex)?.kind;
+}
+
+export function hasAnyRole({ roleCounts }: Screen, kinds: readonly RoleKind[]): boolean {
+  for (const kind of kinds) if (roleCounts.has(kind)) return true;
+  return false;
 }
 
 export function countRole({ roleCounts }: Screen, kind: RoleKind): number {

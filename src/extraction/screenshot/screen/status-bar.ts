@@ -10,11 +10,13 @@ const BATTERY = /\d ?%/;
 const MAX_STATUS_BAR_LINE_COUNT = 8;
 /** OCR reads the signal and battery icons as short strings. */
 const MAX_ICON_TEXT_LENGTH = 7;
-const MAX_CLOCK_LINE_LENGTH = 12;
+const MAX_ICON_TOKEN_LENGTH = 3;
 /** Fraction of the page's width. */
 const MAX_CLOCK_INDENT = 0.2;
 const MIN_DESKTOP_CLOCK_INDENT = 0.7;
+/** Multiples of the median text height. */
 const MAX_CLOCK_HEIGHT_RATIO = 1.6;
+const MIN_LOCK_SCREEN_CLOCK_HEIGHT = 2.5;
 const MAX_CLOCK_AGE_MINUTES = 120;
 
 /** A clock without AM or PM in the top left corner of a portrait page, with nothing but icons beside it. */
@@ -24,18 +26,29 @@ function isCornerClock(line: PageLine, row: readonly PageLine[], { bounds }: Pag
     isClockToken(line.tokens[0]) &&
     time?.kind === 'time' &&
     time.value.meridiem === null &&
-    line.text.length <= MAX_CLOCK_LINE_LENGTH &&
+    line.tokens.every(({ text }, index) => index === 0 || text.length <= MAX_ICON_TOKEN_LENGTH) &&
     line.left - bounds.left <= MAX_CLOCK_INDENT * getWidth(bounds) &&
     getHeight(bounds) > getWidth(bounds) / 2 &&
     row.every((other) => other === line || (other.text.length <= MAX_ICON_TEXT_LENGTH && !hasClock(other)))
   );
 }
 
+export function hasLockScreenClock({ lines, medianTextHeight }: Page): boolean {
+  const minHeight = MIN_LOCK_SCREEN_CLOCK_HEIGHT * medianTextHeight;
+  return lines
+    .slice(0, MAX_STATUS_BAR_LINE_COUNT)
+    .some(({ tokens, textHeight }) => textHeight >= minHeight && tokens.every(isClockToken));
+}
+
 /** A lock screen's status bar has no clock. */
 function isPhoneStatusBar(row: readonly PageLine[], page: Page): boolean {
   const clockLine = row.find(hasClock);
   if (!clockLine)
-    return row.length > 1 && row.some(({ text }) => NETWORK.test(text)) && row.some(({ text }) => BATTERY.test(text));
+    return (
+      row.length > 1 &&
+      row.some(({ text }) => BATTERY.test(text)) &&
+      (hasLockScreenClock(page) || row.some(({ text }) => NETWORK.test(text)))
+    );
   if (clockLine.textHeight > MAX_CLOCK_HEIGHT_RATIO * page.medianTextHeight) return false;
   return row.some(({ text }) => NETWORK.test(text) || BATTERY.test(text)) || isCornerClock(clockLine, row, page);
 }

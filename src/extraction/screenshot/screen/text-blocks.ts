@@ -10,6 +10,8 @@ const MAX_LINE_PITCH = 1.7;
 const MAX_INDENT = 1;
 const MIN_LARGE_TYPE_HEIGHT = 1.12;
 const MIN_HEADING_HEIGHT = 1.35;
+/** Multiple of the line's own height. */
+const MAX_FONT_SIZE = 1.2;
 /** Fraction of the widest line that a line and the next word must fill for the break to be automatic. */
 const MIN_WRAPPED_WIDTH = 0.85;
 const MIN_SENTENCE_WORD_COUNT = 3;
@@ -19,6 +21,11 @@ const LABEL_PREFIX = /^[A-Z][ A-Za-z]{1,14}[:：]/;
 /** A tight box understates the size of a line without descenders, which its width reveals. */
 function getTypeSize(line: PageLine): number {
   return Math.max(line.textHeight, estimateFontSize(line));
+}
+
+/** Averages two noisy estimates: the height varies with descenders, and the width of short text with its icons. */
+export function measureFont(line: PageLine): number {
+  return (line.textHeight + Math.min(estimateFontSize(line), MAX_FONT_SIZE * line.textHeight)) / 2;
 }
 
 /** Compares line centers, because engines differ in how tightly a box fits its letters. */
@@ -48,8 +55,15 @@ export function groupTextBlocks(
   );
 }
 
+export function findWidestLine(lines: readonly PageLine[]): PageLine | undefined {
+  let widest = lines[0];
+  for (const line of lines) if (widest && line.right - line.left > widest.right - widest.left) widest = line;
+  return widest;
+}
+
 export function getMaxWidth(lines: readonly PageLine[]): number {
-  return lines.reduce((maxWidth, line) => Math.max(maxWidth, getWidth(line)), 0);
+  const widest = findWidestLine(lines);
+  return widest ? getWidth(widest) : 0;
 }
 
 /** Returns whether `lower` continues the sentence on `upper`, in text that is `maxWidth` pixels wide. */

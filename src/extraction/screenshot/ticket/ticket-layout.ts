@@ -1,20 +1,32 @@
+import { isDaySpan } from '../../grammar/span';
 import { estimateFontSize } from '../../layout/font-size';
-import { getCenterX } from '../../layout/geometry';
-import { groupColumns } from '../../layout/grouping';
+import { getCenterX, getWidth } from '../../layout/geometry';
 import { joinLines } from '../../layout/join-lines';
 import type { Page, PageLine } from '../../layout/page';
+import { INCIDENTAL_DATE_CUES } from '../../locales/en/screenshot/line-roles';
 import { TICKET_CONDITIONS } from '../../locales/en/screenshot/ticket-words';
 import type { RoleKind } from '../screen/line-roles';
 import { countRole, type Screen } from '../screen/screen';
+import { findWidestLine } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
 
 const STUB_ROLES: RoleKind[] = ['ticketTerm', 'admissionTerm', 'seat'];
-const DOCUMENT_ROLES: RoleKind[] = ['title', 'venue', 'reference', 'confirmation', 'mailRecipient', 'appControl'];
+const DOCUMENT_ROLES: RoleKind[] = [
+  'title',
+  'venue',
+  'reference',
+  'confirmation',
+  'mailRecipient',
+  'appControl',
+  'navigation',
+];
 const TRAVEL_ROLES: RoleKind[] = ['departure', 'vehicle', 'from'];
 const MIN_STUB_LINE_COUNT = 2;
 const MAX_LINE_COUNT = 80;
 /** The event's date and the purchase date. */
 const MAX_DATE_LINE_COUNT = 2;
+/** Fraction of the page's width. */
+const MIN_DATE_WIDTH = 0.15;
 /** Multiple of the font size. */
 const MAX_SPACE_WIDTH = 0.8;
 
@@ -29,10 +41,9 @@ export function isTicketStub(screen: Screen): boolean {
 }
 
 /** The counterfoils beside the column hold codes and prices. */
-function isInColumn(line: PageLine, dateLine: PageLine): boolean {
-  const center = getCenterX(dateLine);
-  const isAligned =
-    (line.left < center && line.right > center) || Math.abs(line.left - dateLine.left) < line.textHeight;
+function isInColumn(line: PageLine, anchor: PageLine): boolean {
+  const center = getCenterX(anchor);
+  const isAligned = (line.left < center && line.right > center) || Math.abs(line.left - anchor.left) < line.textHeight;
   return isAligned && !line.isRotated;
 }
 
@@ -44,23 +55,35 @@ function isWordFragment({ tokens, isRotated }: PageLine): boolean {
   );
 }
 
-/** A ticket printer's spaces are so wide that OCR returns the words of a name as separate lines. */
-function joinWideWords(page: Page): PageLine[] {
-  return page.rows.flatMap((row) => {
-    const fragments = row.filter(isWordFragment);
-    const names = groupColumns(fragments, MAX_SPACE_WIDTH * Math.max(0, ...fragments.map(estimateFontSize))).map(
-      (words) =>
-        words.length > 1
-          ? joinLines(
-              page,
-              row.filter((line) => words.includes(line)),
-            )
-          : words,
-    );
-    return row.filter((line) => !fragments.includes(line)).concat(...names);
-  });
+function isWordSpace(line: PageLine, next: PageLine): boolean {
+  const fontSize = Math.max(estimateFontSize(line), estimateFontSize(next));
+  return next.left - line.right <= MAX_SPACE_WIDTH * fontSize && isWordFragment(line) && isWordFragment(next);
 }
 
-export function listColumnLines(page: Page, dateLine: PageLine): PageLine[] {
-  return joinWideWords(page).filter((line) => isInColumn(line, dateLine));
+/** A ticket printer's spaces are so wide that OCR returns the words of a name as separate lines. */
+function joinWideWords(page: Page): PageLine[] {
+  const lines: PageLine[] = [];
+  for (const row of page.rows) {
+    let startIndex = 0;
+    row.forEach((line, index) => {
+      const next = row[index + 1];
+      if (next && isWordSpace(line, next)) return;
+      lines.push(index > startIndex ? joinLines(page, row.slice(startIndex, index + 1)) : line);
+      startIndex = index + 1;
+    });
+  }
+  return lines;
+}
+
+function isSaleLine({ tokens, spans }: PageLine): boolean {
+  const day = spans.find(isDaySpan);
+  return day !== undefined && INCIDENTAL_DATE_CUES.occursIn(tokens.slice(0, day.startIndex));
+}
+
+/** The event's date is the widest, since a counterfoil abbreviates it. A date badge is beside the column instead. */
+export function listColumnLines({ page, lines }: Screen): PageLine[] {
+  const dateLine = findWidestLine(lines.filter((line) => hasDay(line) && !isSaleLine(line)));
+  const isBadge = !dateLine || getWidth(dateLine) < MIN_DATE_WIDTH * getWidth(page.bounds);
+  const anchor = isBadge ? findWidestLine(lines) : dateLine;
+  return anchor ? joinWideWords(page).filter((line) => isInColumn(line, anchor) && !isSaleLine(line)) : [];
 }

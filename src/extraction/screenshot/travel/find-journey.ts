@@ -34,8 +34,9 @@ export function findJourney(content: Content): { mode: TravelMode; routes: Route
   if (findField(fields, 'departure')) score += weights.departureLabel;
   if (findField(fields, 'seat') ?? findField(fields, 'reference')) score += weights.seatOrReference;
   if (score === 0) return null;
-  const routes = findRoutes(content);
-  const hasAirportCodes = routes[0]?.origin.trace?.includes('airport') === true;
+  const routes = findRoutes(content, mode !== 'unknown');
+  if (routes.length === 0 && mode === 'unknown') return null;
+  const hasAirportCodes = routes.some(({ origin }) => origin.trace?.includes('airport'));
   if (routes.length > 0) score += weights.route;
   if (hasAirportCodes) score += weights.airportCodes;
   if (lines.filter(hasClock).length > 1) score += weights.severalTimes;

@@ -1,5 +1,5 @@
 import type { TextValue } from '../../assemble-event';
-import { isTemporalSpan } from '../../grammar/span';
+import { findSpan, isTemporalSpan } from '../../grammar/span';
 import { getTokenText, type Token } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
@@ -15,6 +15,7 @@ import type { Content } from '../content/content';
 import { findField } from '../screen/labelled-fields';
 import { isContentWord } from '../screen/line-roles';
 import { createNameValue } from '../screen/text-values';
+import { hasDay } from '../screen/timestamps';
 
 export interface Route {
   origin: TextValue;
@@ -41,6 +42,7 @@ function isStationName(tokens: readonly Token[]): boolean {
 
 function isAirportCode({ text, tokens }: PageLine): boolean {
   return (
+    tokens.length === 1 &&
     AIRPORT_CODE.test(text.trim()) &&
     tokens.every((token) => isContentWord(token) && !NON_AIRPORT_CODES.has(token.text))
   );
@@ -52,7 +54,7 @@ function describeAirport({ lines, screen }: Content, index: number): TextValue {
   const city = [findLineAbove(lines, index), findLineBelow(lines, index)].find(
     (line) =>
       line &&
-      !screen.roles.has(line) &&
+      !screen.roles.has(line.lineIndex) &&
       isStationName(line.tokens) &&
       Math.max(getLineGap(line, code), getLineGap(code, line)) <= MAX_CITY_GAP,
   );
@@ -76,7 +78,7 @@ function readCodePair(content: Content, index: number): Route | null {
 /** "York to Leeds". */
 function readRouteLine(line: PageLine): Route | null {
   const { tokens } = line;
-  const index = tokens.findIndex((_token, tokenIndex) => ROUTE_SEPARATORS.startsAt(tokens, tokenIndex));
+  const index = ROUTE_SEPARATORS.findStart(tokens);
   if (index <= 0 || NON_ORIGIN_WORDS.has(getTokenText(tokens, index - 1)) || line.spans.some(isTemporalSpan))
     return null;
   const endIndex = ROUTE_SEPARATORS.findEnd(tokens, index);
@@ -101,8 +103,36 @@ function readLabelledRoute({ fields }: Content): Route[] {
   ];
 }
 
-/** Returns the origin and destination pairs of `content`, top to bottom. */
-export function findRoutes(content: Content): Route[] {
-  const routes = content.lines.flatMap((line, index) => readCodePair(content, index) ?? readRouteLine(line) ?? []);
-  return routes.length > 0 ? routes : readLabelledRoute(content);
+/** Returns the station that follows the time at the start of `line`, on that line or on the `next` one of its row. */
+function readStop(line: PageLine, next: PageLine | undefined): TextValue | null {
+  const time = findSpan(line.spans, 'time');
+  if (time?.startIndex !== 0) return null;
+  if (time.endIndex < line.tokens.length)
+    return isStationName(line.tokens.slice(time.endIndex)) ? createNameValue(line, 'stop', time.endIndex) : null;
+  return next && isSameRow(line, next) && isStationName(next.tokens) ? createNameValue(next, 'stop') : null;
+}
+
+/** "08:30 York" above "10:52 Leeds". */
+function readStopPairs(lines: readonly PageLine[]): Route[] {
+  const routes: Route[] = [];
+  let start: Omit<Route, 'destination'> | null = null;
+  for (const [index, line] of lines.entries()) {
+    const stop = readStop(line, lines[index + 1]);
+    if (!stop) continue;
+    if (start) routes.push({ ...start, destination: stop });
+    start = start ? null : { origin: stop, top: line.top };
+  }
+  // An agenda has more times than two per day.
+  return start === null && routes.length <= lines.filter(hasDay).length ? routes : [];
+}
+
+/** Returns the origin and destination pairs of `content`, top to bottom. With `hasMode`, the page names a vehicle. */
+export function findRoutes(content: Content, hasMode: boolean): Route[] {
+  const routes: Route[] = [];
+  content.lines.forEach((line, index) => {
+    const route = readCodePair(content, index) ?? readRouteLine(line);
+    if (route) routes.push(route);
+  });
+  if (routes.length === 0) routes.push(...readLabelledRoute(content));
+  return routes.length === 0 && hasMode && content.isAppPage ? readStopPairs(content.lines) : routes;
 }

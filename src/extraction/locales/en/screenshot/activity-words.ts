@@ -5,7 +5,7 @@ import { defineWords } from '../../../grammar/word-set';
 export const INFORMAL_ACTIVITIES = defineWords(`
   babysit babysitting badminton baseball basketball beer beers bouldering bowling camping climbing cocktails cricket curry
   cycling drink due electrician engineer facial film fishing fitting football footy frisbee golf grooming hiking hockey
-  installation jab kayaking manicure mot netball padel pedicure pickleball pint pints pizza plumber poker ramen repair
+  inspector installation jab kayaking manicure mot netball padel parcel pedicure pickleball pint pints pizza plumber poker ramen repair
   rugby sailing scan shopping skating skiing soccer softball squash surfing sushi swim swimming tacos technician tennis
   trim ultrasound vaccination volleyball walkthrough zumba`);
 
@@ -30,7 +30,7 @@ export const CONVERSATION_WORDS = defineWords(`
   originally officially planned happening finally definitely probably usual upcoming scheduled booked confirmed reminder remember forget free available
   want wanna need needs gonna gotta get gets getting got comes goes lands arrives grab grabbing go going come coming make making take taking bring
   fancy like see watch play playing join try say think thinking know book offer cover host hosting having doing
-  throwing planning attend confirm confirming cancel move moved moving change changed push pushed start starts starting works
+  throwing planning attend confirm confirming cancel move moved moving change changed push pushed start starts starting returns works
   did shall might must invite invited miss keep catch meet check help put set hope looking heads`);
 
 /** Words that attach a name or a topic to an activity: "dinner with Ana". */
@@ -38,5 +38,6 @@ export const ACTIVITY_LINKS = defineWords('with for vs v against');
 export const NAME_CONNECTORS = defineWords("the and of & 's . - '");
 export const SHOW_INTRODUCERS = definePhrases(
   'tickets|ticket|seats|tix for|to see?',
+  '(registering|registered|signing up|signed up) for',
   '(to see|go see|wanna see|seeing|watch|watching)',
 );

@@ -4,7 +4,7 @@ import { defineWords } from '../../../grammar/word-set';
 /** Boilerplate before an event's name in a heading or a subject line. */
 export const TITLE_PREFIXES = definePhrases(
   'your? (booking|reservation|appointment|order|registration|ticket|tickets|e - ticket|e - tickets|rsvp|spot|table|stay) (is confirmed|confirmed|confirmation|approved|reminder)? (for|at|to|:|-)',
-  "(you 're|you are|youre|you have|you have successfully) (going|invited|registered|booked|booked in|confirmed|signed up|all set) to|for|at",
+  "(you 're|you are|youre|you have|you have successfully) (going|invited|registered|booked|booked in|confirmed|signed up|all signed up|all set) to|for|at",
   '(thanks|thank you) for (registering|signing up|booking) for|with|at',
   '(re|fw|fwd|reminder|invitation|updated invitation|new event|accepted|confirmed|confirmation|save the date) :|-',
 );
@@ -13,6 +13,10 @@ export const TITLE_PREFIXES = definePhrases(
 export const HOSPITALITY_PHRASES = definePhrases(
   '(table for|party of|party size|diners|reservation|check - in|check in|nights)',
 );
+
+export const RANGE_CONNECTORS = defineWords('to - until through');
+
+export const BOOKING_DATE_LABELS = definePhrases('booking|reservation date');
 
 export const GUEST_WORDS = definePhrases('guests|people');
 

@@ -10,6 +10,7 @@ export const STANCE_CUES = definePhraseTable({
     'can|could|shall|should we|you|u|i (do|say|try|make it|make|meet|come)',
     '(i can do|i could do|can do|are you free|u free|you free)',
     '(meet|meet up|meet you|meet me|come over|come round|come by)',
+    "ok|i|we|'ve|just booked|reserved",
   ],
   /** A proposal unless the clause has a subject of its own: "starts at 8", but "my course starts on Monday". */
   suggestion: ['(say|maybe|actually|now|does|would|starts|start|starting|begins)'],
@@ -28,7 +29,8 @@ export const STANCE_CUES = definePhraseTable({
     `${CANNOT} wait|believe`,
     'did you|u still? want|wanna',
     '(had an idea|to confirm|rsvp for)',
-    '(thanks|thank you) for booking|choosing|scheduling|registering',
+    '(thanks|thank you) for (booking|choosing|scheduling|registering|signing up)',
+    'be delivered',
     'away game|match|day',
     'leaving drinks|do|party|lunch|dinner',
     '(why not|do not forget|not forget|was thinking|was wondering|was hoping|were thinking)',

@@ -1,7 +1,10 @@
 import { definePhrases } from '../../../grammar/phrase-set';
 import { definePhraseTable } from '../../../grammar/phrase-table';
+import { defineWords } from '../../../grammar/word-set';
 
-const BOOKING = 'booking|reservation|appointment|order|registration|rsvp|purchase|visit|spot|table|ticket|tickets';
+const BOOKING =
+  'booking|reservation|appointment|order|registration|rsvp|purchase|visit|spot|table|ticket|tickets|seat|seats|slot';
+const OTHER = 'similar|related|more|other|suggested|recommended|popular|trending|past|previous|nearby';
 const YOU_ARE = "(you 're|you are|youre|your)";
 
 /** Phrases that fill a line, apart from symbols, counts and a timestamp. */
@@ -12,32 +15,44 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
   ],
   receipt: ['(delivered|read|seen|edited|sms|mms|not delivered|sent as text message|seen just now|seen by everyone)'],
   presence: ['(online|typing|active now|active|last seen|last seen recently|business account|tap for more info)'],
-  mailControl: ['(inbox|all inboxes|reply|reply all|forward|unsubscribe|archive|view in browser|show quoted text)'],
+  mailControl: [
+    '(inbox|all inboxes|starred|snoozed|drafts|sent items|junk email|search mail|reply|reply all|forward|unsubscribe|archive|view in browser|view this email in your browser|show quoted text)',
+  ],
   /** Controls that only an app or a web page has. */
   appControl: [
     'add|save to my|your|apple|google? calendar|wallet',
-    `(manage|modify|amend|change|cancel|edit|view|delete|share|transfer|sell|reschedule) my|your? (${BOOKING}|event|trip|details|receipt|registry|map|pass|seats)`,
+    `(manage|modify|amend|change|cancel|edit|view|delete|share|transfer|sell|reschedule|download|print|confirm|report|open) my|your|this? (${BOOKING}|event|trip|details|receipt|registry|map|pass|invitation|pdf|sign up)`,
+    '(notify me|remind me|request to join|join waitlist|message host|contact the host|cookie settings)',
     "(get directions|directions|show map|open in maps|reschedule|modify|interested|going|not going|can't go|maybe|attend|accept|decline|tentative|book again|invite a friend|invite friends|reserve a spot|accept all|reject all|read more|see more|show more|see all|contact host|contact organizer)",
+  ],
+  /** Links of a web site's header or footer. */
+  navigation: [
+    '(sign in|sign out|log in|log out|login|logout|dashboard|search|profile|settings|notifications|cart|help center|privacy policy|terms|terms of use|terms of service|quick links|about us)',
+    'my account|bookings|trips|orders|events|network|profile',
+    'find|search|browse|explore|discover|create an? event|events',
+    '(back|go|return|go back|view) to|in? home|dashboard|events|search',
   ],
   socialControl: [
     '(like|likes|comment|comments|share|follow|following|repost|post|posts|post your reply|add a comment|write a comment|view insights)',
   ],
   control: [
-    '(done|back|close|cancel|edit|save|saved|next|ok|yes|no|more|menu|help|invite|settings|home|search|explore|discover|browse|profile|account|me|friends|notifications|favorites|favourites|bookings|book|trips|upcoming|past|events|sign in|sign out|log in|log out|login|logout|dashboard|about us|contact us|cart|register|rsvp|rsvp now|confirm|call|join|print|download)',
+    '(done|back|close|cancel|edit|save|saved|next|ok|yes|no|more|menu|help|invite|home|explore|discover|browse|account|me|friends|favorites|favourites|bookings|book|trips|upcoming|past|events|contact us|support|register|rsvp|rsvp now|confirm|call|join|print|download)',
     'get|buy|book|find tickets|now',
-    '(back|go|return|go back) to? home|dashboard|events|search',
     '(going fast|selling fast|almost full|sales end soon|few tickets left|just added|free|public|private)',
   ],
   heading: [
     `(my|your|upcoming)? (${BOOKING}|event|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder)?`,
     'my|your|upcoming trip|class|meeting details?',
-    'trip|class|meeting details|summary|info|information|reminder',
+    'trip|class|meeting|payment|clinic|venue|contact detail|details|summary|info|information|reminder',
     '(details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect)',
   ],
-  /** What follows is about other events, or by other people. */
-  relatedHeading: [
-    '(upcoming|similar|related|more|other|suggested|recommended|popular) events|shows|classes (nearby|near you|like this|you may like|you might like|from this organizer)?',
-    '(you may also like|you might also like|recommended for you|more like this|people also viewed|recent posts|reviews)',
+  /** Its section is about other events, by other people, or about the business. */
+  asideHeading: [
+    'upcoming events|shows|classes (nearby|near you)?',
+    '(trending|related|recommended|reviews|discussion|history|opening hours|business hours)',
+    '(recent|latest) posts|news|activity|registrations|bookings|orders',
+    'available times|slots|dates',
+    'important|key dates',
   ],
   cancellation: ['cancelled|canceled'],
   /** Marks a screen whose dates and times are never events. */
@@ -48,18 +63,25 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
 
 /** Phrases that start a line, whatever follows. */
 export const LINE_PREFIX_ROLES = definePhraseTable({
-  composer: ['message #|@', "(sender doesn't support replies|can't reply to this)"],
+  composer: ['message #|@', "(sender doesn't support replies|can't reply to this|you do not have permission to send)"],
   presence: ['(messages and calls are|tap here for)'],
+  asideHeading: [
+    `${OTHER} upcoming? events|shows|classes|concerts|webinars|results`,
+    '(you may also|you might also|you may like|you might like|people also|recommended for you|more like this|more from|also at|also on|up next)',
+    'book your next',
+  ],
+  navigation: ['home /|>', 'localhost'],
+  appControl: ['make|book|schedule|create (another|a new|your own)'],
   relativeDay: ['today|yesterday'],
   mailRecipient: ['(to me|tome)'],
   confirmation: [
-    `(your|this)? (${BOOKING}|meeting|event|class|stay|trip|flight|session) (is|are|has been|was)? (confirmed|booked|reserved|scheduled|complete|successful|received|confirmation|rescheduled|updated)`,
-    `${YOU_ARE} (all set|all booked|booked|confirmed|registered|scheduled|signed up|in !|going !|going to|on the list)`,
+    `(your|this|new|webinar|event)? (${BOOKING}|meeting|event|class|stay|trip|flight|session) (is|are|has been|have been|was)? successfully? (approved|request|sent|confirmed|booked|reserved|scheduled|complete|successful|received|confirmation|rescheduled|updated)`,
+    `${YOU_ARE} (all set|all booked|all signed up|booked|confirmed|registered|scheduled|signed up|in !|going !|going to|on the list)`,
     `(thanks|thank you) for (booking|registering|choosing|reserving|scheduling|signing up|your order|your booking|your purchase|your reservation|your registration)`,
     'join zoom|teams|webex|the meeting now?',
     'join with google meet',
     'you have successfully? registered|booked|scheduled',
-    '(confirmed|payment successful|payment received|enjoy the show|we sent|we have sent|a confirmation|a calendar invitation)',
+    "(confirmed|payment successful|payment received|enjoy the show|success !|all done|we sent|we have sent|we 've sent|we 've emailed|a confirmation|a calendar invitation)",
   ],
   cancellation: [
     `(your|this)? (${BOOKING}|meeting|event|class|flight) (is|has been|was)? cancelled|canceled`,
@@ -73,14 +95,15 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
     '(we use cookies|this site uses cookies|copyright|©|powered by|liked by)',
   ],
   openingStatus: ['open (today|daily|now|until|• closes)', 'closed (now|• opens)'],
-  courtesy: ["(hi|hello|dear|thanks|thank you|see you|we look forward|we can't wait|congratulations)"],
+  courtesy: ["(hi|hello|dear|thanks|thank you|see you|we 'll see you|we look forward|we can't wait|congratulations)"],
   ticketTerm: [
     'no (refund|refunds|exchange|exchanges|cameras|re - entry|reentry|readmission)',
-    '(admit one|admit 1|gen adm|gen . adm|gen admission|event code|tax included|for conditions|convenience charge|service charge|not for resale|non - transferable|retain this|this ticket|to be retained|section /|row /|sec row|section row|row seat)',
+    '(admit one|admit 1|gen adm|gen . adm|gen admission|event code|tax included|for conditions|convenience charge|service charge|not for resale|conditions see|non - transferable|retain this|this ticket|to be retained|section /|row /|sec row|section row|row seat|to be given up|latecomers|rain check -)',
+    'all ages /|*|• general|gen|no|doors',
   ],
   /** Common on tickets, but also printed on flyers. */
   admissionTerm: [
-    '(all ages|general admission|ga|adult|standing|stalls|reserved seating|ticketmaster|ticket no|ticket #)',
+    '(all ages|general admission|ga|adult|standing|stalls|reserved seating|ticketmaster|ticket no|ticket #|sec|row|seat|loge|orch|mezz|cn|full price|sold)',
   ],
   organizer: ['(by|with|hosted by|organized by|organised by|event by|public •|private •|public event)'],
   /** Words with which people start a reply. */
@@ -88,6 +111,23 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
     "(i|im|ok|okay|yes|yeah|yep|yup|ya|sure|hey|lol|haha|omg|sorry|perfect|cool|sounds good|works for me|how about|what time|wanna|can we|can you|are you|are we|let 's)",
   ],
 });
+
+/** A date after one of these is that of a sale, a transaction or a policy. */
+export const INCIDENTAL_DATE_CUES = definePhrases(
+  '(presale|onsale|on sale|sales|sold|available|deadline|due|expires|expiry|valid|refund|refunds|cancel|cancellation|change)',
+  '(placed|ordered|purchased|paid|issued|printed|posted|published|created|updated|modified|requested|submitted|was made)',
+  '(registration|registrations|booking|bookings|applications|entries|sale|offer) open|opens|close|closes|starts|ends',
+  '(register|rsvp|respond|reply|book|apply|pay) by|before',
+  'previous|old|original time|date|appointment|booking',
+  '(previously|originally|submit|last visit|last login|member since|early bird)',
+);
+
+/** Links that a navigation bar commonly has. */
+export const SITE_SECTIONS = definePhrases(
+  '(home|about|contact|news|blog|faq|help|support|pricing|features|services|shop|donate|give|visit|admissions|concerts|events)',
+);
+
+export const ONE_LETTER_WORDS = defineWords('a i');
 
 /** The first words of the prefixes that are long enough to wrap. */
 export const BOILERPLATE_OPENERS = definePhrases('your|thanks|thank|booking|reservation|appointment');

@@ -7,10 +7,12 @@ export const TICKET_CONDITIONS = definePhrases(
   '(surcharge|charge|fee|fees|tax|price|ticket|tickets|code|section|sec|aisle|row|seat|box|flr|floor|level|balcony|mezzanine|orch|stalls|door|doors|gate|gates|showtime|www|com)',
 );
 export const PRESENTER_WORDS = definePhrases(
-  '(presents|present|pres|welcomes|presented by|sponsored by|productions|fm)',
+  '(presents|presenting|present|pres|welcomes|presented by|sponsored by|productions|fm)',
 );
 export const SUPPORT_PREFIXES = definePhrases(
   '(with|w /|plus|and|&|+|featuring|feat|special guest|special guests|an evening with|in concert|live in)',
 );
+export const BILLING_ENDINGS = definePhrases('(presents|presenting|present|welcomes|with|w /|featuring|starring) :?');
+export const BAND_SUFFIXES = definePhrases('and|& the|his|her');
 export const SUBTITLE_WORDS = definePhrases('tour|vs');
 export const OPPONENT_LINKS = definePhrases('vs|v|versus');

@@ -3,7 +3,7 @@ import { definePhraseTable } from '../../../grammar/phrase-table';
 import { defineWords } from '../../../grammar/word-set';
 
 export const TRAVEL_MODES = definePhraseTable({
-  flight: ['(flight|flights|airlines|airline|airways|boarding pass|nonstop)'],
+  flight: ['(flight|flights|airlines|airline|airways|boarding pass|nonstop|non - stop|airbus|boeing)'],
   train: ['(train|trains|rail|railway|railways|railcard|carriage|coach a|coach b|coach c|coach d)'],
   bus: ['(bus|coach station)'],
   ferry: ['(ferry|ferries)'],

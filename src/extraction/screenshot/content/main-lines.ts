@@ -1,0 +1,90 @@
+import { isTemporalSpan, isTimeSpan } from '../../grammar/span';
+import { hasSmallerFont } from '../../layout/font-size';
+import { findLineRight } from '../../layout/neighbors';
+import type { PageLine } from '../../layout/page';
+import { QUOTE_ATTRIBUTIONS } from '../../locales/en/sentence/vocabulary/line-labels';
+import type { RoleKind } from '../screen/line-roles';
+import { MAX_LINK_TOKEN_COUNT } from '../screen/navigation-bar';
+import { countRole, getRole, hasAnyRole, type Screen } from '../screen/screen';
+import { isSentence } from '../screen/text-blocks';
+import { hasDay } from '../screen/timestamps';
+
+const CHROME_ROLES = new Set<RoleKind | undefined>([
+  'mailControl',
+  'appControl',
+  'socialControl',
+  'navigation',
+  'smallPrint',
+  'openingStatus',
+]);
+const BAR_ROLES: RoleKind[] = ['control', 'navigation'];
+const MIN_BAR_CONTROL_COUNT = 2;
+const MIN_BAR_ITEM_COUNT = 3;
+/** Multiple of the median text height by which a section's text can start left of its heading. */
+const MAX_SECTION_OUTDENT = 2;
+
+function isLogo(line: PageLine, row: readonly PageLine[]): boolean {
+  return line === row[0] && row.every((other) => other === line || hasSmallerFont(other, line));
+}
+
+/** A link or two controls make a row a navigation bar, whatever its other items are. In a table, "Home" is a cell. */
+function listControls(screen: Screen, row: PageLine[]): PageLine[] {
+  const controls = row.filter((line) => getRole(screen, line) === 'control');
+  const isBar =
+    controls.length >= MIN_BAR_CONTROL_COUNT ||
+    (row.length >= MIN_BAR_ITEM_COUNT && row.some((line) => getRole(screen, line) === 'navigation'));
+  if (!isBar && controls.length === 0) return controls;
+  if (row.some((line) => line.spans.some(isTemporalSpan) || getRole(screen, line) === 'start')) return [];
+  return isBar ? row.filter((line) => line.tokens.length <= MAX_LINK_TOKEN_COUNT && !isLogo(line, row)) : controls;
+}
+
+/** "Ana Ruiz | Partner" starts a signature that has no sign-off. */
+function isJobTitleLine({ tokens, spans }: PageLine): boolean {
+  return spans.length === 0 && tokens[2]?.text === '•' && tokens[1]?.isCapitalized === true;
+}
+
+/** A date without a time can be that of a newsletter. */
+function statesEvent(lines: readonly PageLine[]): boolean {
+  return (
+    lines.some(hasDay) && lines.some(({ spans }) => spans.some((span) => isTimeSpan(span) || span.kind === 'dateRange'))
+  );
+}
+
+/** Removes each aside's heading, and the lines below it up to the next column, if the rest of the page states an event. */
+function removeAsides(screen: Screen, lines: PageLine[]): PageLine[] {
+  let mainLines = lines;
+  for (const heading of lines) {
+    if (getRole(screen, heading) !== 'asideHeading') continue;
+    const minLeft = heading.left - MAX_SECTION_OUTDENT * screen.page.medianTextHeight;
+    const maxRight = findLineRight(lines, lines.indexOf(heading))?.left ?? Infinity;
+    const otherLines = mainLines.filter(
+      (line) => line.bottom <= heading.top || line.left < minLeft || line.right > maxRight,
+    );
+    if (statesEvent(otherLines)) mainLines = otherLines;
+  }
+  return mainLines;
+}
+
+/**
+ * Leaves out controls, small print and asides. After the first day, a signature or a quoted message ends the content,
+ * and after a post's text, so do the buttons above its comments.
+ */
+export function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
+  const controls: PageLine[] = [];
+  if (hasAnyRole(screen, BAR_ROLES)) for (const row of screen.page.rows) controls.push(...listControls(screen, row));
+  // Only comments have a "Reply" button. Without one, the buttons separate the posts of a feed.
+  const hasComments = countRole(screen, 'socialControl') > 0 && countRole(screen, 'mailControl') > 0;
+  const mainLines: PageLine[] = [];
+  let followsDay = false;
+  let followsPost = false;
+  for (const line of lines) {
+    const role = getRole(screen, line);
+    if (followsDay && (role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens))) break;
+    if (followsPost && (role === 'socialControl' ? hasComments : isJobTitleLine(line))) break;
+    if (CHROME_ROLES.has(role) || controls.includes(line)) continue;
+    followsDay ||= hasDay(line);
+    followsPost ||= hasDay(line) && isSentence([line]);
+    mainLines.push(line);
+  }
+  return countRole(screen, 'asideHeading') > 0 ? removeAsides(screen, mainLines) : mainLines;
+}

@@ -1,0 +1,156 @@
+import { findWrappedRange, listBoundLines } from './labelled-timing';
+import { getStartClock, isClockSpan, listFieldSpans } from '../../annotation/field-spans';
+import { findSpan, isDaySpan, type Span } from '../../grammar/span';
+import { getAlignmentOffset } from '../../layout/geometry';
+import { isSameRow } from '../../layout/grouping';
+import { getLineGap, getRelativeDistance, getSizeDifference } from '../../layout/line-metrics';
+import { findLineBelow } from '../../layout/neighbors';
+import type { PageLine } from '../../layout/page';
+import { INCIDENTAL_DATE_CUES } from '../../locales/en/screenshot/line-roles';
+import type { Reference } from '../../resolution/reference';
+import { resolveDate } from '../../resolution/resolve-date';
+import type { Content } from '../content/content';
+import type { RoleKind } from '../screen/line-roles';
+import { hasAnyRole } from '../screen/screen';
+import { isSentence, measureFont } from '../screen/text-blocks';
+import { hasDay } from '../screen/timestamps';
+
+/** The one event that a page is about. */
+export interface MainEvent {
+  /** The lines about other events, sales and transactions. */
+  otherLines: PageLine[];
+}
+
+/** With one of these, the times under a page's one date are a running order rather than a list of sessions. */
+const SINGLE_EVENT_ROLES: RoleKind[] = ['confirmation', 'appControl'];
+/** More lines that start with a number, beside one date, can be an agenda or a month grid. */
+const MAX_NUMERIC_LINE_COUNT = 2;
+/** A page with more is a list. The bound also keeps the comparisons linear. */
+const MAX_DAY_LINE_COUNT = 16;
+/** Multiples of the text height. */
+const MAX_PEER_OFFSET = 1;
+const MAX_TIME_GAP = 1.6;
+/** Doublings of the text height. */
+const MAX_PEER_SIZE_DIFFERENCE = 0.45;
+
+function findClockSpan({ spans }: PageLine): Span | undefined {
+  return spans.find((span) => !span.isLatent && isClockSpan(span));
+}
+
+/** The cue precedes the date on its line or in its row. */
+function hasIncidentalCue(line: PageLine, lines: readonly PageLine[]): boolean {
+  const day = line.spans.find(isDaySpan) as Span;
+  const cueIndex = INCIDENTAL_DATE_CUES.findStart(line.tokens);
+  if (cueIndex >= 0) return cueIndex < day.startIndex;
+  const label = lines[Math.max(0, lines.indexOf(line) - 1)] as PageLine;
+  return isSameRow(label, line) && label.spans.length === 0 && INCIDENTAL_DATE_CUES.occursIn(label.tokens);
+}
+
+/** A sentence only mentions a day, unless it starts with it. */
+function isIncidental(line: PageLine, lines: readonly PageLine[]): boolean {
+  const day = line.spans.find(isDaySpan) as Span;
+  return day.kind === 'endDate' || (day.startIndex > 1 && isSentence([line])) || hasIncidentalCue(line, lines);
+}
+
+/** The dates of a list have one size, and share a column or a row. */
+function isPeer(line: PageLine, other: PageLine): boolean {
+  return (
+    getSizeDifference(line, other) <= MAX_PEER_SIZE_DIFFERENCE &&
+    (getAlignmentOffset(line, other) <= MAX_PEER_OFFSET * line.textHeight || isSameRow(line, other))
+  );
+}
+
+/** Returns `dayLine` if it has a time, else a line beside or below it with a time and no day. */
+function findTimeLine(dayLine: PageLine, lines: readonly PageLine[]): PageLine | undefined {
+  if (findClockSpan(dayLine)) return dayLine;
+  const index = lines.indexOf(dayLine);
+  return [lines[index + 1], findLineBelow(lines, index)].find(
+    (line) => line && getLineGap(dayLine, line) <= MAX_TIME_GAP && findClockSpan(line) && !hasDay(line),
+  );
+}
+
+function resolveDay({ spans }: PageLine, reference: Reference): number {
+  const date = findSpan(spans, 'date');
+  return date ? resolveDate(date.value, reference).epochDay : NaN;
+}
+
+function hasOtherTime(line: PageLine, other: PageLine): boolean {
+  const clock = getStartClock(findClockSpan(line));
+  const otherClock = getStartClock(findClockSpan(other));
+  return !!clock && !!otherClock && (clock.hour % 12 !== otherClock.hour % 12 || clock.minute !== otherClock.minute);
+}
+
+/** Returns the one of `dayLines` that is nearest to the largest text. */
+function findHeadlineDay({ screen, lines }: Content, dayLines: readonly PageLine[]): PageLine {
+  const headline = lines.reduce((largest, line) => (measureFont(line) > measureFont(largest) ? line : largest));
+  const getDistance = (line: PageLine): number => getRelativeDistance(screen.page, headline, line);
+  return dayLines.reduce((nearest, line) => (getDistance(line) < getDistance(nearest) ? line : nearest));
+}
+
+/** A "Date" label with several dates below it is the header of a column. */
+function findLabelledDay({ lines, fields }: Content): PageLine | undefined {
+  const [dayLine, otherDayLine] = listBoundLines(fields, 'start').filter(hasDay);
+  if (!dayLine || otherDayLine) return undefined;
+  const below = findLineBelow(lines, lines.indexOf(dayLine));
+  const isColumn =
+    below && hasDay(below) && !isIncidental(below, lines) && !fields.some((field) => field.lines.includes(below));
+  return isColumn ? undefined : dayLine;
+}
+
+function mayBeAgenda({ screen, lines, isEmail }: Content): boolean {
+  if (isEmail || hasAnyRole(screen, SINGLE_EVENT_ROLES)) return false;
+  return lines.filter(({ tokens }) => tokens[0]?.kind === 'number').length > MAX_NUMERIC_LINE_COUNT;
+}
+
+/** A recurrence qualifies the main date. */
+function isSeparateTiming({ spans }: PageLine): boolean {
+  return findSpan(spans, 'recurrence') === undefined;
+}
+
+/** Adds to `dayLines` their times, and the other text of a sidebar that they are in. */
+function listOtherLines(lines: readonly PageLine[], dayLines: readonly PageLine[], mainLine: PageLine): PageLine[] {
+  if (dayLines.length === 0) return [];
+  const mainTimeLine = findTimeLine(mainLine, lines);
+  const timeLines = dayLines.map((line) => findTimeLine(line, lines));
+  const sidebarLines = dayLines.filter((line) => line.left > mainLine.right && !isSameRow(line, mainLine));
+  return lines.filter(
+    (line) =>
+      line !== mainTimeLine &&
+      (dayLines.includes(line) ||
+        timeLines.includes(line) ||
+        (sidebarLines.length > 1 && sidebarLines.every(({ left }) => Math.abs(left - line.left) <= line.textHeight))),
+  );
+}
+
+/** Returns `null` when `content` may list several events of equal rank. */
+export function findMainEvent(content: Content, reference: Reference): MainEvent | null {
+  const { lines, fields } = content;
+  const dayLines = lines.filter((line) => hasDay(line) && listFieldSpans(line).some(isDaySpan));
+  const labelledLine = findLabelledDay(content);
+  if (!labelledLine && (dayLines.length > MAX_DAY_LINE_COUNT || mayBeAgenda(content))) return null;
+  if (dayLines.length < 2) return { otherLines: [] };
+
+  const endLines = listBoundLines(fields, 'end').concat(findWrappedRange(lines)?.end ?? []);
+  const startLines = dayLines.filter((line) => !endLines.includes(line));
+  const eventLines = startLines.filter((line) => !isIncidental(line, lines));
+  const mainLine = labelledLine ?? (eventLines.length > 1 ? findHeadlineDay(content, eventLines) : eventLines[0]);
+  if (!mainLine) return null;
+  const mainDay = resolveDay(mainLine, reference);
+  // The one displayed date can be the document's own, with the event's in a sentence.
+  if (!labelledLine && (mainDay <= reference.today || !findTimeLine(mainLine, lines)) && eventLines.length === 1)
+    return { otherLines: startLines.filter((line) => hasIncidentalCue(line, lines)) };
+  const otherDayLines = startLines.filter(
+    (line) => line !== mainLine && (resolveDay(line, reference) !== mainDay || hasOtherTime(line, mainLine)),
+  );
+  // A schedule lists its past entries first.
+  const rivals = otherDayLines.filter(
+    (line) =>
+      eventLines.includes(line) &&
+      !(line.top > mainLine.top && resolveDay(line, reference) < Math.min(mainDay, reference.today)),
+  );
+  const isDominant =
+    rivals.length === 0 || (findTimeLine(mainLine, lines) && !rivals.some((line) => isPeer(mainLine, line)));
+  return labelledLine || isDominant
+    ? { otherLines: listOtherLines(lines, otherDayLines.filter(isSeparateTiming), mainLine) }
+    : null;
+}
