@@ -1,7 +1,13 @@
 import { MINUTES_PER_DAY } from './calendar-math';
 import type { ResolutionOptions } from './reference';
 import type { ClockTime, DayPart, Meridiem } from '../grammar/values';
-import { findActivityDayPart, isOutdoorActivity, isWakingActivity } from '../locales/en/lexicon/activity-words';
+import {
+  findActivityDayPart,
+  isDawnActivity,
+  isOutdoorActivity,
+  isSleepingActivity,
+  isWakingActivity,
+} from '../locales/en/lexicon/activity-words';
 
 export const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
 
@@ -81,12 +87,31 @@ function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, opti
   return length >= MIN_DAYTIME_RANGE_MINUTES && morningMinute + length > MINUTES_PER_HALF_DAY ? morningMinute : null;
 }
 
+/** Returns whether the afternoon reading `minute` is doubtful: "flight at 5", "go to sleep at 12". */
+function mayBeBeforeDawn(
+  { hour }: ClockTime,
+  minute: number,
+  { dayPart, options, earliestMinute }: MeridiemHints,
+): boolean {
+  const { title, meridiem } = options;
+  if (title === undefined || dayPart || meridiem || minute < MINUTES_PER_HALF_DAY) return false;
+  if (hour === 12) return isSleepingActivity(title);
+  return (
+    (hour === 4 || hour === 5) &&
+    minute - MINUTES_PER_HALF_DAY >= earliestMinute &&
+    !options.isPhoto &&
+    isDawnActivity(title)
+  );
+}
+
 /** Settles AM or PM from the range's end, the part of day, the activity and waking hours, in that order. */
 export function resolveStartMinute(start: ClockTime, end: ClockTime | null, hints: MeridiemHints): StartMinute {
   if (isAfterMidnight(start, hints.dayPart))
     return { minute: applyMeridiem(start, 'am') + MINUTES_PER_DAY, isAmbiguous: false };
-  const minute = getStatedMinute(start) ?? (end && inferFromEnd(start, end)) ?? inferFromHints(start, end, hints);
+  const minute = getStatedMinute(start) ?? (end && inferFromEnd(start, end));
   if (minute !== null) return { minute, isAmbiguous: false };
+  const hintedMinute = inferFromHints(start, end, hints);
+  if (hintedMinute !== null) return { minute: hintedMinute, isAmbiguous: mayBeBeforeDawn(start, hintedMinute, hints) };
 
   const { isPhoto, title = '' } = hints.options;
   const isMorningHour =
@@ -95,9 +120,13 @@ export function resolveStartMinute(start: ClockTime, end: ClockTime | null, hint
   const hasMorningPassed = applyMeridiem(start, 'am') < hints.earliestMinute;
   const isLateEveningPlausible =
     start.hour > AMBIGUOUS_HOURS.last && (hasMorningPassed || findActivityDayPart(title) === 'evening');
+  const defaultMinute = applyMeridiem(start, isMorningHour && !hasMorningPassed ? 'am' : 'pm');
   return {
-    minute: applyMeridiem(start, isMorningHour && !hasMorningPassed ? 'am' : 'pm'),
-    isAmbiguous: isLateEveningPlausible || (start.hour >= AMBIGUOUS_HOURS.first && start.hour <= AMBIGUOUS_HOURS.last),
+    minute: defaultMinute,
+    isAmbiguous:
+      isLateEveningPlausible ||
+      mayBeBeforeDawn(start, defaultMinute, hints) ||
+      (start.hour >= AMBIGUOUS_HOURS.first && start.hour <= AMBIGUOUS_HOURS.last),
   };
 }
 

@@ -129,7 +129,11 @@ export function resolveTimeOfDay(parts: TimingParts, reference: Reference, earli
     return { startMinute: DAY_PART_HOURS[parts.dayPart ?? 'morning'] * 60, endMinute: null, ...approximation };
   const endMinute = resolveStartMinute(end, null, hints).minute || MINUTES_PER_DAY;
   return {
-    startMinute: Math.max(0, endMinute - reference.context.defaultDurationMinutes),
+    startMinute: Math.max(
+      0,
+      endMinute -
+        (parts.duration?.unit === 'minute' ? parts.duration.amount : reference.context.defaultDurationMinutes),
+    ),
     endMinute,
     ...approximation,
   };

@@ -202,6 +202,8 @@ test.each([
   ['Review tomorrow at 2pm for 30 mints', 'end', 'end-ambiguous'],
   ['Review tomorrow from 2 too 4', 'end', 'end-ambiguous'],
   ['Review March of 2028 on the 5th', 'start', 'date-approximate'],
+  ['Flight tomorrow at 5:30', 'start', 'meridiem-ambiguous'],
+  ['Go to sleep at 12', 'start', 'meridiem-ambiguous'],
   ['Overnight shift on Friday at 10pm', 'end', 'end-ambiguous'],
   ['Two week trip starting June 1', 'end', 'end-ambiguous'],
   ['Remind me at 5pm to pack for tomorrow', 'start', 'multiple-dates'],

@@ -7,6 +7,8 @@ export type Title = string | readonly Word[];
 
 const WAKING_PHRASES = definePhrases('wake|get me|us? up');
 
+const SLEEPING_PHRASES = definePhrases('to bed|sleep', 'bedtime');
+const DAWN_ACTIVITIES = definePhrases('flight|airport|fishing|hunting|run|jog|hike');
 const OUTDOOR_ACTIVITIES = definePhrases(
   '(walk|run|race|marathon|hike|cleanup|clean up|clean - up|litter pick|golf|5 k|10 k|yard sale|garage sale)',
 );
@@ -44,4 +46,13 @@ export function findActivityDayPart(title: Title): DayPart | undefined {
 /** Returns whether the activity in `title` needs daylight. */
 export function isOutdoorActivity(title: Title): boolean {
   return OUTDOOR_ACTIVITIES.occursIn(listWords(title));
+}
+
+export function isSleepingActivity(title: Title): boolean {
+  return SLEEPING_PHRASES.occursIn(listWords(title));
+}
+
+/** Returns whether the activity in `title` often starts before 6 in the morning. */
+export function isDawnActivity(title: Title): boolean {
+  return DAWN_ACTIVITIES.occursIn(listWords(title));
 }

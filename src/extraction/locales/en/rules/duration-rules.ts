@@ -71,6 +71,13 @@ const createLengthRules = (): Rule[] => [
     examples: ['a quarter of an hour'],
   }),
   defineRule({
+    id: 'three-quarters-hour',
+    category: 'length',
+    pattern: '(three quarters|3 quarters|3/4) of an hour',
+    createValue: () => ({ amount: 45, unit: 'minute' }),
+    examples: ['three quarters of an hour'],
+  }),
+  defineRule({
     id: 'number-and-half-unit',
     category: 'length',
     pattern: '<number> (and a half|and half|and 1/2|1/2|½) <unit>',
@@ -110,7 +117,7 @@ export const createDurationRules = (): Rule[] => [
   defineRule({
     id: 'for-length',
     category: 'duration',
-    pattern: `(for|for the next|for next|over the next|lasting|lasts|last|lasting for|lasts for|takes|take|duration|duration :) ${APPROXIMATELY}? <length> long?`,
+    pattern: `(for|for at least|for up to|for no more than|for the next|for next|over the next|lasting|lasts|last|lasting for|lasts for|takes|take|duration|duration :) ${APPROXIMATELY}? <length> long?`,
     createValue: keepValue,
     isApplicable: (tokens, _startIndex, endIndex) =>
       !COMPOUND_HEADS.has(getTokenText(tokens, endIndex)) &&

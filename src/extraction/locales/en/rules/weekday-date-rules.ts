@@ -2,7 +2,7 @@ import type { Weekday } from '../../../../domain/time';
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type Rule } from '../../../grammar/rule';
 import { getTokenText, type Token } from '../../../grammar/token';
-import { createDayOffset, type WeekdayDate } from '../../../grammar/values';
+import { createDayOffset, type OffsetDate, type WeekdayDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
 const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
@@ -21,6 +21,10 @@ function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
 
 function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
   return { type: 'weekday', weekday, modifier };
+}
+
+function createCountedWeekday(count: number, weekday: Weekday): OffsetDate | null {
+  return count >= 1 && count <= 52 ? createDayOffset((count - 1) * 7, createWeekdayDate(weekday)) : null;
 }
 
 export const createWeekdayDateRules = (): Rule[] => [
@@ -79,9 +83,15 @@ export const createWeekdayDateRules = (): Rule[] => [
     id: 'weekdays-from-now',
     category: 'date',
     pattern: '<number> <pluralWeekday> from now|today',
-    createValue: (count, weekday) =>
-      count >= 1 && count <= 52 ? createDayOffset((count - 1) * 7, createWeekdayDate(weekday)) : null,
+    createValue: createCountedWeekday,
     examples: ['two Fridays from now'],
+  }),
+  defineRule({
+    id: 'ordinal-weekday-from-now',
+    category: 'date',
+    pattern: 'the? <ordinal> <weekday> from now|today',
+    createValue: createCountedWeekday,
+    examples: ['the second Friday from now'],
   }),
   defineRule({
     id: 'weekday-after-date',
@@ -89,6 +99,18 @@ export const createWeekdayDateRules = (): Rule[] => [
     pattern: '(the|the first)? <weekday> after|following <date>',
     createValue: (weekday, base) => ({ type: 'adjacent-weekday', weekday, direction: 'after', base }),
     examples: ['the Monday after June 3'],
+  }),
+  defineRule({
+    id: 'weekday-in-week-of-date',
+    category: 'date',
+    pattern: 'the? <weekday> of|in? the week of <date>',
+    createValue: (weekday, first) => ({
+      type: 'adjacent-weekday',
+      weekday,
+      direction: 'after',
+      base: createDayOffset(-1, first),
+    }),
+    examples: ['Friday of the week of March 8'],
   }),
   defineRule({
     id: 'weekday-before-date',

@@ -23,7 +23,7 @@ export const VAGUE_DAYS = definePhrases(
 );
 
 export const VAGUE_ENDS = definePhrases(
-  '(for a while|for a bit|half a day|half day|half - day|overnight|all night|all weekend|all week)',
+  '(for the week|for the month|for a while|for a bit|half a day|half day|half - day|overnight|all night|all weekend|all week)',
   'rest of the day|morning|afternoon|evening|night|week',
 );
 
