@@ -21,8 +21,8 @@ function isLetteredRoomNumber(tokens: readonly Token[], index: number): boolean 
 /** Returns whether `phrase` names a room: "Room 12", or a building with a number, as in "Baird 210". */
 export function hasRoom({ line, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
   if (endIndex - startIndex === wordCount && line.spans.length === 0) return false;
-  if (line.spans.some((span) => span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex)) {
-    return true;
+  for (const span of line.spans) {
+    if (span.kind === 'room' && span.startIndex >= startIndex && span.startIndex < endIndex) return true;
   }
   if (wordCount > MAX_ROOM_CODE_WORD_COUNT || lowercaseCount > 1 || line.tokens[startIndex]?.kind !== 'word')
     return false;

@@ -3,6 +3,7 @@ import type { Flyer } from './flyer';
 import type { AnnotatedLine } from '../annotation/annotated-line';
 import { CUES, hasCue } from '../annotation/cues';
 import type { EventValues } from '../assemble-event';
+import { MAX_ALTERNATIVE_COUNT } from '../extracted-field';
 import { describeLocation } from './location/describe-location';
 import { describeTitle } from './title/describe-title';
 import { rankTitles } from './title/rank-titles';
@@ -11,7 +12,7 @@ export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' 
 
 /** Selects the text fields of the event whose date and time are on `timingLines`. */
 export function describeFlyer(flyer: Flyer, timingLines: readonly AnnotatedLine[]): TextValues {
-  const titles = rankTitles(flyer);
+  const titles = rankTitles(flyer, 1 + MAX_ALTERNATIVE_COUNT);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
   // The provider that an appointment is named after is also its venue.
   const { locationName, address, lines } = describeLocation(

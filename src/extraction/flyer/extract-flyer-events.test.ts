@@ -73,7 +73,7 @@ describe('timing', () => {
   test('offers the time of doors whose label trails it', () => {
     const [event] = extractRows([...TITLE, 'March 20', '6pm doors | 7pm music']);
     expect(event.start).toBe('2027-03-20T19:00');
-    expect(event.fields.start.alternatives).toMatchObject([{ start: '2027-03-20T18:00' }]);
+    expect(event.fields.start).toMatchObject({ reason: null, alternatives: [{ start: '2027-03-20T18:00' }] });
   });
 
   test.each([
@@ -117,6 +117,9 @@ describe('title', () => {
     ['Voter Registration Drive', ['[100] VOTER', '[80] REGISTRATION', '[100] DRIVE']],
     ['Science at Noon', ['[80] Science at Noon']],
     ['Readathon', ['[80] Larch Lane', '', '', '', '[80] Readathon']],
+    ['Hack Night', ['[110] H A C K', '[110] N I G H T']],
+    ['Wedding of Ada & Tom', ['[90] Ada', '', '[90] Tom', '', 'invite you to celebrate their wedding']],
+    ['Wedding of Ada & Tom', ['[90] Ada', '[50] 8', '[90] Tom', '', 'are getting married']],
     ['Tea Time', ['[90] Tea Time', '', 'Dover']],
     ['Fall Kickoff', ['[40] Come and meet your officers at our', '[55] Fall Kickoff']],
     ['Elm Road Picnic', ['Dear neighbors,', '', 'You are warmly invited to the Elm Road Picnic on']],
@@ -142,6 +145,12 @@ describe('title', () => {
     const [event] = extractRows(['[120] Xqzzle', ...TIMING, '[60] Copper Sky']);
     expect(event.locationName).toBe('Copper Sky');
     expect(event.fields.title.alternatives).toContain('Copper Sky');
+  });
+
+  test('has no alternative that stops in the middle of it', () => {
+    const [event] = extractRows(['[100] BATTLE', '[36] OF THE', '[100] BOTS', ...TIMING]);
+    expect(event.title).toBe('Battle of the Bots');
+    expect(event.fields.title.alternatives.filter((text) => /the$/i.test(text))).toEqual([]);
   });
 
   test('is flagged when two headings rank alike', () => {
@@ -178,6 +187,7 @@ describe('location', () => {
     [['', 'Elm Hall', 'Mill Lane, London SWIA 2AA'], 'Elm Hall', 'Mill Lane, London SW1A 2AA'],
     [['', 'Elm Hall', 'Cash Bar'], 'Elm Hall', null],
     [['', 'Elm Hall', 'Tea, Coffee, Cake'], 'Elm Hall', null],
+    [['', '@chessclub'], null, null],
     [['Live Music'], null, null],
     [['With Ada Brook'], null, null],
     [['Location TBA'], null, null],

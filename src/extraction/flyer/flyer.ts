@@ -33,7 +33,7 @@ function isText({ tokens }: PageLine): boolean {
 }
 
 /** Sets the neighbors of `lines`, which are in reading order, in place. */
-export function linkLines(page: Page, lines: AnnotatedLine[]): Flyer {
+function linkLines(page: Page, lines: AnnotatedLine[]): Flyer {
   let cues = 0;
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index] as AnnotatedLine;

@@ -2,7 +2,7 @@ import { appendLocalities, collectAddress, extendToVenue, findLocality } from '.
 import { collectVenue } from './collect-venue';
 import { formatAddress, formatVenue } from './format-location';
 import { type AddressCandidate, rankAddresses } from './rank-addresses';
-import { MAX_RIVAL_MARGIN, rankVenues } from './rank-venues';
+import { rankVenues } from './rank-venues';
 import type { VenueCandidate } from './score-venue';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { getPhraseSpan, type Phrase } from '../../annotation/phrase';
@@ -15,6 +15,7 @@ import type { Flyer } from '../flyer';
 
 const MIN_CONFIDENT_SCORE = 2.5;
 const MIN_CONFIDENT_MARGIN = 0.7;
+const MAX_RIVAL_MARGIN = 3;
 /** Fraction of the page within which any address belongs to the venue. */
 const MAX_ADDRESS_DISTANCE = 0.08;
 
@@ -48,6 +49,7 @@ function describeVenue(candidates: readonly VenueCandidate[], name: readonly Phr
 }
 
 function describeAddress(candidates: readonly AddressCandidate[], address: readonly Phrase[]): TextValue {
+  if (address.length === 0) return { text: '' };
   const best = candidates[0];
   const rivals = candidates.filter(({ line, span }) => !span.isLatent && !address.some((part) => part.line === line));
   const isAmbiguous = best && rivals[0] && best.score - rivals[0].score < MIN_CONFIDENT_MARGIN;

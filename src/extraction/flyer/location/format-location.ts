@@ -35,9 +35,16 @@ function isAddressCode(token: Token): boolean {
 }
 
 function formatAddressLine(phrase: Phrase): string {
-  const codeTokens = phrase.line.tokens.slice(phrase.startIndex + 1, phrase.endIndex).filter(isAddressCode);
-  const codes = codeTokens.map(({ start }) => phrase.line.text.slice(start).replace(/\W.*/, ''));
-  return formatName(getPhraseText(phrase).replace(MISREAD_POSTCODE, '$11'), codes);
+  const { tokens, text: lineText } = phrase.line;
+  const codes: string[] = [];
+  for (let index = phrase.startIndex + 1; index < phrase.endIndex; index++) {
+    const token = tokens[index] as Token;
+    if (isAddressCode(token)) codes.push(lineText.slice(token.start, token.start + token.text.length));
+  }
+  return formatName(
+    getPhraseText(phrase).replace(MISREAD_POSTCODE, (_, area: string) => `${area}1`),
+    codes,
+  );
 }
 
 export function formatAddress(phrases: readonly Phrase[]): string {

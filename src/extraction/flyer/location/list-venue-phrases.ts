@@ -10,6 +10,9 @@ import {
   VENUE_NOUN_CONNECTIVES,
 } from '../../locales/en/annotation/connective-words';
 
+/** Keeps scoring linear in the length of a line. */
+const MAX_LINE_PHRASE_COUNT = 12;
+
 function isNameBoundary({ tokens, tokenCues }: AnnotatedLine, index: number): boolean {
   const token = tokens[index];
   if (token === undefined || token.kind === 'number') return false;
@@ -53,6 +56,7 @@ export function listVenuePhrases(line: AnnotatedLine, addressLines: readonly Phr
   for (const part of addressLines) if (part.line === line) address = part;
   const phrases: Phrase[] = [];
   for (const phrase of splitPhrases(line, isNameBoundary)) {
+    if (phrases.length === MAX_LINE_PHRASE_COUNT) break;
     const remainder =
       address && phrase.endIndex > address.startIndex && phrase.startIndex < address.endIndex
         ? createPhrase(line, phrase.startIndex, address.startIndex)

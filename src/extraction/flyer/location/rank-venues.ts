@@ -9,14 +9,12 @@ import { insertRanked } from '../../scoring';
 import type { Flyer } from '../flyer';
 
 const MIN_VENUE_SCORE = 1;
-/** A venue that trails the best by more than this is no alternative. */
-export const MAX_RIVAL_MARGIN = 3;
 const MAX_LABEL_TOKEN_COUNT = 3;
 /** Without a cue, only a line this short and this near the date or time can be a venue. */
 const MAX_UNCUED_TOKEN_COUNT = 9;
 const MAX_UNCUED_DISTANCE = 0.15;
-/** Lines without a cue are read only when no cued line has this score. */
-const MIN_DECISIVE_SCORE = 4.5;
+/** Lines without a strong cue are read only when no other line has this score. */
+const MIN_DECISIVE_SCORE = 5;
 const VENUE_CUES = VENUE_NOUN_CUES | CUES.venueLabel | CUES.onlineVenue;
 
 function isLabel(line: AnnotatedLine | undefined): line is AnnotatedLine {
@@ -27,6 +25,13 @@ function followsLabel(lines: readonly AnnotatedLine[], index: number): boolean {
   const line = lines[index] as AnnotatedLine;
   const previous = index > 0 ? lines[index - 1] : undefined;
   return isLabel(line.above) || (isLabel(previous) && previous.bottom > line.top);
+}
+
+/** A venue noun in a sentence or in the name of an organizer is weaker evidence. */
+function hasVenueName({ cues }: AnnotatedLine): boolean {
+  if (cues & CUES.venueLabel) return true;
+  if (cues & CUES.sentenceWord) return false;
+  return (cues & (cues & CUES.organization ? CUES.venueNoun : VENUE_CUES)) !== 0;
 }
 
 /** "At", or the number of a room. */
@@ -62,25 +67,25 @@ function addVenues(
 /** Returns the phrases of `flyer` that can name the venue, most likely first. */
 export function rankVenues({ lines, cues }: Flyer, context: VenueContext): VenueCandidate[] {
   const candidates: VenueCandidate[] = [];
-  const uncuedLines: AnnotatedLine[] = [];
+  const otherLines: AnnotatedLine[] = [];
   const address = context.address[0];
   const addressNameLine = address && address.startIndex > 0 ? address.line : undefined;
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index] as AnnotatedLine;
     const isLabelled = (cues & CUES.venueLabel) !== 0 && followsLabel(lines, index);
-    const isCued = isLabelled || line.cues & VENUE_CUES || line === addressNameLine || line === address?.line.above;
+    const isCued = isLabelled || hasVenueName(line) || line === addressNameLine || line === address?.line.above;
     if (isCued) addVenues(candidates, line, context, isLabelled);
-    else uncuedLines.push(line);
+    else otherLines.push(line);
   }
   if (candidates[0] && candidates[0].score >= MIN_DECISIVE_SCORE) return candidates;
-  for (const line of uncuedLines) {
+  for (const line of otherLines) {
     const tokenCount = countTextTokens(line);
     if (tokenCount === 0) continue;
     const isNear =
       tokenCount <= MAX_UNCUED_TOKEN_COUNT &&
       getTimingDistance(line, context) <= MAX_UNCUED_DISTANCE &&
       !context.titleLines.includes(line);
-    if (isNear || hasVenueMark(line)) addVenues(candidates, line, context, false);
+    if (isNear || line.cues & VENUE_CUES || hasVenueMark(line)) addVenues(candidates, line, context, false);
   }
   return candidates;
 }

@@ -5,7 +5,7 @@ import { combineCues, CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cue
 import { isClockSpan } from '../../annotation/field-spans';
 import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
-import { getTokenText, hasCategory } from '../../grammar/token';
+import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
 import { getLineGap, getRelativeSize, getRelativeTop } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import {
@@ -40,6 +40,8 @@ const VENUE_WEIGHTS = {
 
   labelled: 5,
   afterAt: 2.2,
+  /** "@chessclub". */
+  handle: -0.5,
   afterWeakPreposition: 0.5,
   afterOtherPreposition: -1.4,
   /** "Awards at 2:30". */
@@ -147,7 +149,10 @@ function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, i
   const { tokens, tokenCues, fieldSpans, above } = line;
   const precedingCues = combineCues(tokenCues, 0, startIndex);
   const preposition = findPreposition(candidate.phrase);
-  if (VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterAt');
+  const isHandle =
+    preposition === '@' && isAttached(tokens, startIndex) && endIndex === startIndex + 1 && !isOnTimingLine;
+  if (isHandle) addFeature(candidate, 'handle');
+  else if (VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterAt');
   else if (WEAK_VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterWeakPreposition');
   else if (NON_VENUE_PREPOSITIONS.has(preposition)) addFeature(candidate, 'afterOtherPreposition');
   const isLabelled =

@@ -40,7 +40,6 @@ export function resolveSelection(selection: TimingSelection, context: Extraction
   const timings = resolveSpans(daySpans.concat(timeSpans));
   const otherDays = competingDay ? resolveSpans([competingDay, ...timeSpans]) : [];
   const otherTimes = competingTimes.map((span) => resolveSpans([...daySpans, span]));
-  const hasDoorsTime = timeSpans.some((span, index) => index > 0 && span.kind === 'doorsTime');
   timings.forEach((timing, index) => {
     if (otherDays.length > 0) flagStart(timing, 'multiple-dates', otherDays);
     if (otherTimes.length > 0) {
@@ -48,7 +47,6 @@ export function resolveSelection(selection: TimingSelection, context: Extraction
       mergeAgenda(timing, alternatives);
       flagStart(timing, 'multiple-times', alternatives);
     }
-    if (hasDoorsTime && timing.fields.start.alternatives.length > 0) flagStart(timing, 'multiple-times');
     if (timeReason) flagStart(timing, timeReason);
     if (!hasCalendarDate && timing.recurrence === null) flagStart(timing, 'date-approximate');
     if (timing.allDay && timing.start === timing.end) flagStart(timing, 'time-missing');

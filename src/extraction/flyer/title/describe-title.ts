@@ -23,14 +23,19 @@ function isAmbiguous(title: TitleCandidate, candidates: readonly TitleCandidate[
   return false;
 }
 
+/** Returns `null` unless `title` is two names. OCR often misses the ornate ampersand between them. */
+function formatCouple(text: string, { phrases }: TitleCandidate): string | null {
+  if (text.split(/\b/).some((word) => COUPLE_CONNECTIVES.has(word.trim().toLowerCase()))) return text;
+  const isCouple = phrases.length === 2 && phrases.every(({ cues, wordCount }) => cues === 0 && wordCount === 1);
+  return isCouple ? phrases.map((name) => formatHeading([name]).text).join(' & ') : null;
+}
+
 /** A card's largest text names a provider or a couple, and its small print the occasion. */
 function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string {
   if (title.features & FEATURES.eventNoun) return text;
   if (hasCue(flyer, CUES.appointment)) return formatAppointmentTitle(title.features & FEATURES.boilerplate ? '' : text);
-  const isWedding =
-    hasCue(flyer, CUES.wedding) &&
-    title.phrases.some(({ line }) => line.tokens.some((token) => COUPLE_CONNECTIVES.has(token.text)));
-  return isWedding ? formatWeddingTitle(text) : text;
+  const couple = hasCue(flyer, CUES.wedding) ? formatCouple(text, title) : null;
+  return couple ? formatWeddingTitle(couple) : text;
 }
 
 export function describeTitle(

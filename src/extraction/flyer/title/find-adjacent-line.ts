@@ -18,7 +18,8 @@ function isPeer(line: AnnotatedLine, other: AnnotatedLine): boolean {
   if (other.textHeight < MIN_PEER_SIZE * line.textHeight || other.isRotated !== line.isRotated) return false;
   const maxGap = MAX_PEER_GAP * line.textHeight;
   const canBeSideBySide = line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT;
-  return getVerticalGap(line, other) <= maxGap && getHorizontalGap(line, other) <= (canBeSideBySide ? maxGap : 0);
+  if (other.top - line.bottom > maxGap || line.top - other.bottom > maxGap) return false;
+  return getHorizontalGap(line, other) <= (canBeSideBySide ? maxGap : 0);
 }
 
 /** Display words of one row can be spaced too widely to be joined into a line. */

@@ -1,6 +1,7 @@
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
 import type { Phrase } from '../../annotation/phrase';
-import { getTokenText } from '../../grammar/token';
+import { getTokenText, hasCategory } from '../../grammar/token';
 import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { EVENT_SUFFIX } from '../../locales/en/annotation/event-nouns';
 
@@ -9,6 +10,7 @@ const LIST_SEPARATORS = '•,*.';
 const MAX_LABEL_WORD_COUNT = 2;
 const MAX_SLOGAN_WORD_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 3;
+const MAX_COINED_NAME_WORD_COUNT = 2;
 const MIN_COINED_NAME_LENGTH = 7;
 const MIN_LIST_SEPARATOR_COUNT = 2;
 
@@ -39,8 +41,8 @@ export function hasEventHeadNoun({ line: { tokenCues }, startIndex, endIndex, cu
 }
 
 /** Organizers coin names such as "Porchfest" and "Readathon". */
-export function hasEventSuffix({ line: { tokens }, startIndex, endIndex, wordCount }: Phrase): boolean {
-  if (wordCount > MAX_SLOGAN_WORD_COUNT) return false;
+export function hasEventSuffix({ line: { tokens }, startIndex, endIndex, cues, wordCount }: Phrase): boolean {
+  if (wordCount > MAX_COINED_NAME_WORD_COUNT || cues !== 0) return false;
   for (let index = startIndex; index < endIndex; index++) {
     const text = getTokenText(tokens, index);
     if (text.length >= MIN_COINED_NAME_LENGTH && EVENT_SUFFIX.test(text)) return true;
@@ -63,4 +65,13 @@ export function isList({ line: { tokens }, startIndex, endIndex, wordCount }: Ph
   for (let index = startIndex; index < endIndex; index++)
     if (LIST_SEPARATORS.includes(getTokenText(tokens, index))) separatorCount++;
   return separatorCount >= MIN_LIST_SEPARATOR_COUNT;
+}
+
+function isName(line: AnnotatedLine | undefined): boolean {
+  return line !== undefined && line.spans.length === 0 && hasCategory(line.tokens[0], 'name');
+}
+
+/** OCR reads an ampersand on its own line between two names as "8". */
+export function isMisreadAmpersand(line: AnnotatedLine): boolean {
+  return line.text === '8' && isName(line.above) && isName(line.below);
 }

@@ -5,7 +5,6 @@ import { getLink, getSegments, type SegmentGraph } from './segment-graph';
 import { type AnnotatedLine, countTextTokens } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
-import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import type { Span } from '../../grammar/span';
 import { insertRanked } from '../../scoring';
 import type { Flyer } from '../flyer';
@@ -22,8 +21,8 @@ const SEED_WEIGHTS = {
 /** Review shows every alternative, so one that trails the title by more than this is worse than none. */
 const MAX_RIVAL_MARGIN = 6;
 const MAX_SEED_MARGIN = 8;
-/** The title, its alternatives, and a replacement for a duplicate. */
-const RETAINED_COUNT = MAX_ALTERNATIVE_COUNT + 2;
+/** Fraction of the text height of the best seed, below which a line needs a title cue. */
+const MIN_SEED_SIZE = 0.3;
 const MIN_JOIN_SCORE = -4.5;
 const MAX_SEGMENT_COUNT = 8;
 const TITLE_CUES = CUES.eventNoun | CUES.invitation;
@@ -39,6 +38,7 @@ interface Seed {
 interface Search {
   graph: SegmentGraph;
   candidates: TitleCandidate[];
+  minCount: number;
   /** The score below which a heading is neither the title nor an alternative. */
   minScore: number;
 }
@@ -55,6 +55,7 @@ function rankSeeds({ page, lines }: Flyer): Seed[] {
   let minScore = -Infinity;
   for (const line of lines) {
     let score = scoreSeedCues(line);
+    if (score < 0 && seeds.length > 0 && line.textHeight < MIN_SEED_SIZE * (seeds[0] as Seed).line.textHeight) continue;
     if (line.fieldSpans.length > 0) {
       if (countTextTokens(line) === 0 && !isDayName(line.fieldSpans[0] as Span)) continue;
       score += SEED_WEIGHTS.field;
@@ -67,10 +68,9 @@ function rankSeeds({ page, lines }: Flyer): Seed[] {
 }
 
 function addCandidate(search: Search, candidate: TitleCandidate): void {
-  const { candidates } = search;
+  const { candidates, minCount } = search;
   insertRanked(candidates, candidate);
-  const lastScore =
-    candidates.length < RETAINED_COUNT ? -Infinity : (candidates[RETAINED_COUNT - 1] as TitleCandidate).score;
+  const lastScore = candidates.length < minCount ? -Infinity : (candidates[minCount - 1] as TitleCandidate).score;
   search.minScore = Math.max(search.minScore, candidate.score - MAX_RIVAL_MARGIN, lastScore);
 }
 
@@ -105,9 +105,9 @@ function searchHeadings(search: Search, seed: Segment): void {
   seed.isSearched = true;
 }
 
-/** Returns the most likely titles of `flyer`, best first. They can overlap. */
-export function rankTitles(flyer: Flyer): TitleCandidate[] {
-  const search: Search = { graph: { flyer, segmentsByLine: new Map() }, candidates: [], minScore: -Infinity };
+/** Returns the most likely titles of `flyer`, best first. They can overlap, and past `minCount` some are missing. */
+export function rankTitles(flyer: Flyer, minCount = Infinity): TitleCandidate[] {
+  const search: Search = { graph: { flyer, segmentsByLine: new Map() }, candidates: [], minCount, minScore: -Infinity };
   for (const { line, score } of rankSeeds(flyer)) {
     if (score < search.minScore) break;
     for (const segment of getSegments(search.graph, line)) searchHeadings(search, segment);

@@ -1,4 +1,5 @@
 import { detectFeatures } from './detect-features';
+import { isMisreadAmpersand } from './phrase-roles';
 import { scoreProminence } from './score-prominence';
 import { type Boundary, findBoundary, findEventName, findIntroductionEnd, findTitlePhrase } from './split-title-text';
 import type { FeatureMask } from './title-features';
@@ -7,6 +8,9 @@ import { isContinuation, isUppercase } from '../../annotation/line-text';
 import { countCharacters, createPhrase, type Phrase } from '../../annotation/phrase';
 import { estimateFontSize } from '../../layout/font-size';
 import type { Page } from '../../layout/page';
+
+/** Keeps the search linear in the length of a line. */
+const MAX_LINE_SEGMENT_COUNT = 8;
 
 /** The smallest unit of a title: a line, or a part of one between two boundaries. */
 export interface Segment {
@@ -51,7 +55,9 @@ function createConnectivePhrase(line: AnnotatedLine): Phrase {
 export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
   const segments: Segment[] = [];
   const linePhrase =
-    line.tokens.length === 1 && isContinuation(line) ? createConnectivePhrase(line) : findTitlePhrase(line);
+    (line.tokens.length === 1 && isContinuation(line)) || isMisreadAmpersand(line)
+      ? createConnectivePhrase(line)
+      : findTitlePhrase(line);
   if (!linePhrase) return segments;
   const text = findEventName(linePhrase) ?? linePhrase;
   const introductionEnd = findIntroductionEnd(line);
@@ -60,7 +66,7 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
   const prominence = scoreProminence(line, fontSize, page);
   let { startIndex } = text;
   let boundary: Boundary | null = null;
-  for (let index = startIndex + 1; index <= text.endIndex; index++) {
+  for (let index = startIndex + 1; index <= text.endIndex && segments.length < MAX_LINE_SEGMENT_COUNT; index++) {
     const isEnd = index === text.endIndex;
     const nextBoundary = isEnd ? null : findBoundary(text, index, introductionEnd);
     if (!isEnd && !nextBoundary) continue;

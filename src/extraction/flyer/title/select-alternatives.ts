@@ -1,5 +1,6 @@
 import { formatHeading } from './format-heading';
 import type { TitleCandidate } from './score-heading';
+import { FEATURES } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { countCharacters, type Phrase } from '../../annotation/phrase';
@@ -49,7 +50,9 @@ export function selectAlternatives(
   const texts: string[] = [];
   for (let index = 1; index < candidates.length && texts.length < MAX_ALTERNATIVE_COUNT; index++) {
     const candidate = candidates[index] as TitleCandidate;
-    if (containsLocation(candidate, title, locationLines)) continue;
+    const isTruncatedTitle =
+      candidate.features & FEATURES.openEnd && candidate.phrases.every((phrase) => title.phrases.includes(phrase));
+    if (isTruncatedTitle || containsLocation(candidate, title, locationLines)) continue;
     if (selected.some((other) => isNearDuplicate(candidate, other))) continue;
     const { text } = formatHeading(candidate.phrases);
     const lowercaseText = text.toLowerCase();

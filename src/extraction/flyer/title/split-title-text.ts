@@ -126,7 +126,8 @@ export function findBoundary(
   }
   if (index > 1 && (tokenCues[index - 2] ?? 0) & CUES.eventNoun && TOPIC_PREPOSITIONS.has(previous.text))
     return 'topic';
-  if (previous.kind === 'symbol' || previousCues & CUES.person) return null;
+  const isSpacedWord = previous.text.length === 1 && token.text.length === 1;
+  if (previous.kind === 'symbol' || previousCues & CUES.person || isSpacedWord) return null;
   return (index === startIndex + 1 && isNoise(tokens, startIndex, index)) || isNoise(tokens, index, endIndex)
     ? 'noise'
     : null;

@@ -8,11 +8,11 @@ export const ARTICLES = defineWords('a an the our');
 
 /** A line that ends with one of these continues on the next line. */
 export const OPEN_ENDINGS = defineWords(
-  "a an the of and & + x for on in at to with from by vs or through before honoring honouring - 's",
+  "a an the of and & + x for on in at to with from by vs weds or through before honoring honouring - 's",
 );
 
 /** A line that starts with one of these continues the previous line. */
-export const CONTINUATIONS = defineWords('of and & + x for on in to from vs or through');
+export const CONTINUATIONS = defineWords('of and & + x for on in to from vs weds or through');
 
 /** A title seldom starts with one of these. */
 export const DEPENDENT_OPENINGS = defineWords('of and or x vs with by at for to');

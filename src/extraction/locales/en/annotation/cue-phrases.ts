@@ -81,7 +81,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
     words: `you your we our us is are will be please if can have has come bring learn enjoy get discover join
       'll 're 've this that their let`,
   },
-  titleLabel: { phrases: 'what:, event:, topic:, title:, subject:, event name:' },
+  titleLabel: { phrases: 'what:, event:, topic:, title:, subject:, event name:, topic -, title -, talk title:' },
   timingLabel: { words: 'when date dates time onwards', phrases: 'start time' },
   venueLabel: {
     words: 'where venue location',
