@@ -100,6 +100,20 @@ describe('travel', () => {
     ]);
   });
 
+  test('two stacked stops are a route', () => {
+    const rows = ['Your trip', 'Fri 19 Mar', '08:30 || York', '10:52 || Edinburgh', 'Coach C, Seat 41'];
+    expect(extractPhoneRows(rows)).toMatchObject([
+      { title: 'Train to Edinburgh', start: '2027-03-19T08:30', end: '2027-03-19T10:52', locationName: 'York' },
+    ]);
+  });
+
+  test("a tour's departure is its start", () => {
+    const rows = ['[44] Whale Cruise', 'Booking reference: G8', 'Date || April 3', 'Check-in time || 8:30 AM'];
+    expect(extractPhoneRows([...rows, 'Departure time || 9:00 AM'])).toMatchObject([
+      { title: 'Whale Cruise', start: '2027-04-03T09:00' },
+    ]);
+  });
+
   test('an event page with travel words is no journey', () => {
     const rows = ['[44] Wine Flight Night', 'Napa to Sonoma', 'Friday, March 19, 7 PM', 'Cork Wine Bar'];
     expect(extractPhoneRows(rows)).toMatchObject([{ title: 'Wine Flight Night', locationName: 'Cork Wine Bar' }]);

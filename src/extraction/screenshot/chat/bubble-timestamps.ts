@@ -1,4 +1,3 @@
-import { parseTokens } from '../../grammar/parse-line';
 import { isDaySpan } from '../../grammar/span';
 import { getToken, getTokenText, hasCategory } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
@@ -6,6 +5,7 @@ import type { PageLine } from '../../layout/page';
 import { TIME_QUESTIONS } from '../../locales/en/screenshot/conversation-phrases';
 import { TIMING_PREPOSITIONS } from '../../locales/en/sentence/vocabulary/clause-phrases';
 import { isContentWord } from '../screen/line-roles';
+import { sliceTokens } from '../screen/slice-tokens';
 import { isClockToken } from '../screen/timestamps';
 
 /** AM or PM, and the check marks that OCR reads as a letter or a symbol. */
@@ -66,13 +66,5 @@ export function isTimeAnswer(question: PageLine, clockLine: PageLine): boolean {
 
 export function removeTrailingClock(line: PageLine): PageLine {
   const clockIndex = findTrailingClock(line);
-  if (clockIndex <= 0) return line;
-  const tokens = line.tokens.slice(0, clockIndex);
-  const hasOtherSpans = line.spans.some(({ startIndex }) => startIndex < clockIndex);
-  return {
-    ...line,
-    text: line.text.slice(0, tokens[clockIndex - 1]?.end),
-    tokens,
-    spans: hasOtherSpans ? parseTokens(tokens, line.lineIndex) : [],
-  };
+  return clockIndex > 0 ? sliceTokens(line, 0, clockIndex) : line;
 }

@@ -34,8 +34,12 @@ function removeInlineTimestamp(bubble: PageLine[], { timestamps, hasBubbleTimest
   const lastLine = bubble[bubble.length - 1];
   if (!lastLine || !(hasBubbleTimestamps || hasUnroundedClock(lastLine))) return bubble;
   const timestamp = timestamps.get(lastLine);
-  if (timestamp && isTimestampOf(timestamp, lastLine)) return bubble;
-  return [...bubble.slice(0, -1), removeTrailingClock(lastLine)];
+  const isInline = !timestamp || !isTimestampOf(timestamp, lastLine);
+  // Closely stacked bubbles of one sender form one block.
+  return bubble.map((line) => {
+    const hasTimestamp = line === lastLine ? isInline : hasBubbleTimestamps && hasUnroundedClock(line);
+    return hasTimestamp ? removeTrailingClock(line) : line;
+  });
 }
 
 function readMessages(screen: Screen, layout: ChatLayout, lines: PageLine[], reference: Reference): Message[] {

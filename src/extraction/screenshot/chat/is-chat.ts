@@ -4,13 +4,15 @@ import { findSpan } from '../../grammar/span';
 import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
 import { countRole, getRole, type Screen } from '../screen/screen';
-import { isHeading } from '../screen/text-blocks';
+import { isHeading, isSentence } from '../screen/text-blocks';
 
 const CHAT_WEIGHTS = {
   composer: 3,
   receipt: 2,
   /** "Today" or "Yesterday", centered. */
   relativeSeparator: 2,
+  /** A centered timestamp above a sentence at the left margin. */
+  datedBubble: 3,
   /** A reply in the right half, and text at the left margin. */
   outgoingReply: 2,
   severalReplies: 1,
@@ -23,7 +25,9 @@ const CHAT_WEIGHTS = {
 };
 
 const MIN_CHAT_SCORE = 3;
+const MAX_OPENING_LINE_COUNT = 3;
 /** Fractions of the page's width. */
+const MAX_INCOMING_INDENT = 0.15;
 const MIN_OUTGOING_INDENT = 0.2;
 const MIN_OUTGOING_ASYMMETRY = 0.12;
 
@@ -38,6 +42,13 @@ export function isOutgoing(line: PageLine, { page: { bounds } }: Screen): boolea
   return indent >= MIN_OUTGOING_INDENT && indent - rightMargin >= MIN_OUTGOING_ASYMMETRY;
 }
 
+function isAboveBubble(separator: PageLine, textLines: readonly PageLine[], screen: Screen): boolean {
+  if (getRole(screen, separator) !== 'timestamp') return false;
+  const lines = textLines.filter(({ top }) => top > separator.top).slice(0, MAX_OPENING_LINE_COUNT);
+  const { bounds } = screen.page;
+  return isSentence(lines) && lines.some(({ left }) => left - bounds.left < MAX_INCOMING_INDENT * getWidth(bounds));
+}
+
 export function isChat(screen: Screen, layout: ChatLayout): boolean {
   const { textLines, separators, hasBubbleTimestamps, hasSenderHeaders, hasComposer } = layout;
   const weights = CHAT_WEIGHTS;
@@ -50,6 +61,7 @@ export function isChat(screen: Screen, layout: ChatLayout): boolean {
   if (countRole(screen, 'appControl') > 0) score += weights.appControl;
   if (textLines.some((line) => isHeading(line, screen.page))) score += weights.heading;
   if (separators.some(isRelativeSeparator)) score += weights.relativeSeparator;
+  if (separators.some((line) => isAboveBubble(line, textLines, screen))) score += weights.datedBubble;
   if (replies.some((line) => isOutgoing(line, screen))) score += weights.outgoingReply;
   if (replies.length > 1) score += weights.severalReplies;
   if (hasBubbleTimestamps && replies.length > 0) score += weights.bubbleTimestamps;

@@ -1,3 +1,4 @@
+import { hasOpenEnding } from '../../annotation/line-text';
 import { findSpan, isTemporalSpan } from '../../grammar/span';
 import type { Token } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
@@ -19,14 +20,18 @@ function isName(tokens: readonly Token[]): boolean {
   );
 }
 
-/** "Ana Ruiz 9:14 AM" above a message. Its day, if any, is today, yesterday or a calendar date. */
-export function isSenderHeader(line: PageLine): boolean {
-  if (!hasClock(line)) return false;
-  const startIndex = findTimestampStart(line);
-  if (startIndex <= 0 || !isName(line.tokens.slice(0, startIndex))) return false;
-  const date = findSpan(line.spans, 'date')?.value;
-  if (date === undefined) return isClockToken(line.tokens[startIndex]);
+/** The day of the timestamp at `startIndex`, if it has one, is today, yesterday or a calendar date. */
+function isSentTime({ tokens, spans }: PageLine, startIndex: number): boolean {
+  const date = findSpan(spans, 'date')?.value;
+  if (date === undefined) return isClockToken(tokens[startIndex]);
   return date.type === 'offset' ? date.offset.amount <= 0 : date.type === 'calendar' && date.weekday === null;
+}
+
+/** "Ana Ruiz 9:14 AM" above a message. */
+export function isSenderHeader(line: PageLine): boolean {
+  if (line.spans.length === 0 || !hasClock(line) || hasOpenEnding(line)) return false;
+  const startIndex = findTimestampStart(line);
+  return startIndex > 0 && isName(line.tokens.slice(0, startIndex)) && isSentTime(line, startIndex);
 }
 
 /** A name on the first line of a group chat's bubble. A name above an address is a venue. */
@@ -57,9 +62,9 @@ export function joinSenderHeaders(page: Page, lines: readonly PageLine[]): PageL
   for (let index = 0, line = lines[0]; line; line = lines[++index]) {
     const next = lines[index + 1];
     const isSplit = next && isSameRow(line, next) && isAboveText(line, lines[index + 2], page) && isTimestampLine(next);
-    const header = isSplit ? joinLines(page, [line, next]) : null;
-    if (header && isSenderHeader(header)) index++;
-    joinedLines.push(header && isSenderHeader(header) ? header : line);
+    const isHeader = isSplit && hasClock(next) && isName(line.tokens) && isSentTime(next, findTimestampStart(next));
+    joinedLines.push(isHeader ? joinLines(page, [line, next]) : line);
+    if (isHeader) index++;
   }
   return joinedLines;
 }

@@ -34,10 +34,14 @@ function isAmbiguousList({ screen, isEmail }: Content, events: readonly Extracte
 /** Passes `content` to the schedule strategy. Returns `null` unless it lists several events. */
 export function extractListEvents(content: Content): ExtractedEvent[] | null {
   const { screen, fields, context } = content;
-  const orderFields = fields.filter(({ kind }) => kind === 'transactionDate' || kind === 'reference');
-  const orderLines = new Set(orderFields.flatMap((field) => field.lines));
-  const lines = content.lines.filter((line) => !orderLines.has(line));
-  const page = { ...screen.page, lines, rows: groupRows(lines), bounds: getBoundingBox(lines) };
+  const lineSet = new Set(content.lines);
+  for (const { kind, lines } of fields)
+    if (kind === 'transactionDate' || kind === 'reference') for (const line of lines) lineSet.delete(line);
+  const lines = [...lineSet];
+  const isWholePage = lines.length === screen.page.lines.length;
+  const page = isWholePage
+    ? screen.page
+    : { ...screen.page, lines, rows: groupRows(lines), bounds: getBoundingBox(lines) };
   const events = extractScheduleEvents(page, context);
   if (!events || !isList(events)) return null;
   if (isAmbiguousList(content, events))

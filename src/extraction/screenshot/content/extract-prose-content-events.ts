@@ -1,6 +1,7 @@
 import type { Content } from './content';
 import { extractListEvents } from './extract-list-events';
 import { readEventName } from './read-event-name';
+import { isDaySpan } from '../../grammar/span';
 import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
@@ -21,10 +22,17 @@ function listParagraphs({ screen, lines }: Content): PageLine[][] {
   return groupTextBlocks(screen.page, lines).flatMap((block) => splitParagraphs(block, maxWidth));
 }
 
+/** A line that starts with its day and has no sentence before, on or after it. */
+function isDisplayedDay({ spans }: PageLine, index: number, lines: readonly PageLine[]): boolean {
+  const span = spans[0];
+  return span?.startIndex === 0 && isDaySpan(span) && index > 0 && !isSentence(lines.slice(index - 1, index + 2));
+}
+
 /** Reads an email or a post that states its days in sentences. Returns `null` when a day has a line of its own. */
 export function extractProseContentEvents(content: Content, reference: Reference): ExtractedEvent[] | null {
   const { screen, lines, fields, isEmail, subject, sentDay } = content;
   const { page, roles } = screen;
+  if (lines.some(isDisplayedDay)) return null;
   const hasHeading = lines.some((line) => isHeading(line, page) && !roles.has(line.lineIndex));
   if ((hasHeading && !isEmail && sentDay === null && countRole(screen, 'courtesy') === 0) || findField(fields, 'start'))
     return null;

@@ -1,11 +1,12 @@
 import { isTemporalSpan } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
-import { joinLines, sliceLine } from '../../layout/join-lines';
+import { joinLines } from '../../layout/join-lines';
 import { findLineAbove } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import { type RoleKind, isContentWord } from '../screen/line-roles';
 import { getRole, hasAnyRole, type Screen } from '../screen/screen';
+import { sliceTokens } from '../screen/slice-tokens';
 import { getMaxWidth, groupTextBlocks, isLargeType, splitParagraphs } from '../screen/text-blocks';
 import { findSentDate, hasClock, resolveSentDay } from '../screen/timestamps';
 
@@ -97,9 +98,9 @@ export function readEmail(fullScreen: Screen, reference: Reference): Email | nul
   if (sentDay !== null && sentDay > reference.today) return null;
 
   const subjectLines = subjectLabel ? [] : findSubjectLines(screen, lines.slice(0, startIndex), lines.slice(endIndex));
-  const subjectStart = subjectLabel?.tokens[roles.get(subjectLabel.lineIndex)?.endIndex ?? 0]?.start;
+  const subjectIndex = (subjectLabel && roles.get(subjectLabel.lineIndex)?.endIndex) ?? 0;
   const bodyLines = lines.slice(endIndex).filter((line) => !subjectLines.includes(line));
   let subject = subjectLines.length > 1 ? joinLines(page, subjectLines) : (subjectLines[0] ?? null);
-  if (subjectLabel && subjectStart) subject = sliceLine(page, subjectLabel, subjectStart, subjectLabel.text.length);
+  if (subjectLabel?.tokens[subjectIndex]) subject = sliceTokens(subjectLabel, subjectIndex);
   return { subject, sentDay, bodyLines };
 }

@@ -18,7 +18,7 @@ function isInstruction({ clause: { terms } }: Utterance): boolean {
 
 /** "Jo can't come" is about someone else. */
 function isOwnWithdrawal(terms: readonly Term[]): boolean {
-  const index = terms.findIndex((_term, termIndex) => WITHDRAWALS.startsAt(terms, termIndex));
+  const index = WITHDRAWALS.findStart(terms);
   return (
     index === 0 ||
     (index > 0 && (!isDescriptiveTerm(terms[index - 1]) || isActivityNoun(getTermText(terms, index - 1))))

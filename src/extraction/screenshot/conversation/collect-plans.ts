@@ -16,7 +16,7 @@ import {
 import type { Utterance } from './read-utterances';
 import { isAffirmative, isProposing } from './select-proposed-spans';
 import { findSpan } from '../../grammar/span';
-import { EARLIER_WORDS, LATER_WORDS } from '../../locales/en/screenshot/conversation-phrases';
+import { EARLIER_WORDS, LATER_WORDS, OPTION_LINKS } from '../../locales/en/screenshot/conversation-phrases';
 import { findSlotSpan } from '../../locales/en/sentence/timing-clusters';
 import type { Reference } from '../../resolution/reference';
 
@@ -51,6 +51,8 @@ function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null,
     const isSeparate = utterance.statement.isListed || findSlotSpan(proposal.spans, 'day') !== undefined;
     return isOtherActivity && isSeparate && hasOtherTime(plan.proposal, proposal);
   }
+  // The last two options of "Monday at 9, Tuesday at 11 or Friday at 3".
+  if (utterance.statement.isListed && !isOtherActivity && OPTION_LINKS.occursIn(utterance.clause.terms)) return false;
   if (isOtherActivity && (utterance.activity !== null || utterance.stance === 'neutral')) return true;
   if (utterance.stance !== 'neutral' || plan.isCancelled) return false;
   if (plan.activity === null && !isComplete(plan.proposal)) return true;

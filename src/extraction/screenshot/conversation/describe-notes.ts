@@ -3,7 +3,6 @@ import { isQuestion, type Utterance } from './read-utterances';
 import { CUES } from '../../annotation/cues';
 import { containsCue } from '../../annotation/match-cues';
 import type { TextValue } from '../../assemble-event';
-import type { Term } from '../../grammar/terms';
 import { joinValues } from '../../join-values';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
 
@@ -25,14 +24,22 @@ function continuesSentence({ statement, clause }: Utterance, next: Utterance): b
 /** Collects prices, contacts, deadlines and instructions, each with the clauses that lead up to it. */
 export function describeNotes({ anchors }: Plan, utterances: readonly Utterance[]): TextValue | null {
   const notes: TextValue[] = [];
-  let terms: Term[] = [];
-  let previous: Utterance | undefined;
+  let sentence: Utterance[] = [];
   for (const utterance of utterances) {
-    terms = (previous && continuesSentence(previous, utterance) ? terms : []).concat(utterance.clause.terms);
+    const previous = sentence.length > 0 ? sentence[sentence.length - 1] : undefined;
+    if (previous && !continuesSentence(previous, utterance)) sentence = [];
+    sentence.push(utterance);
     const isAnchor = anchors.includes(utterance);
     const isNote = !isAnchor && isDetail(utterance);
-    if (isNote) notes.push(createTextValue(utterance.clause.lineText, terms, 'detailClause'));
-    previous = isAnchor || isNote ? undefined : utterance;
+    if (isNote)
+      notes.push(
+        createTextValue(
+          utterance.clause.lineText,
+          sentence.flatMap(({ clause }) => clause.terms),
+          'detailClause',
+        ),
+      );
+    if (isAnchor || isNote) sentence = [];
   }
   return joinValues(notes, '\n');
 }

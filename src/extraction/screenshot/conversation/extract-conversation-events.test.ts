@@ -110,3 +110,23 @@ describe('text fields', () => {
     ]);
   });
 });
+
+test.each([
+  ['Tuesday please', '2027-03-09T10:00'],
+  ['Wednesday please', '2027-03-10T11:15'],
+])('"%s" selects one of three options', (reply, start) => {
+  const offer = '< We can do your haircut Tue at 10am, Wed at 11:15am or Thu at 3pm';
+  expect(extractChatMessages([offer, `> ${reply}`])).toMatchObject([{ start }]);
+});
+
+test('a capitalized service after "your" is the title', () => {
+  expect(extractChatMessages(['< Reminder: your Brake Check & Alignment is tomorrow at 7:30 AM.'])).toMatchObject([
+    { title: 'Brake Check & Alignment' },
+  ]);
+});
+
+test("a wrapped line that starts with a receipt's word stays in its message", () => {
+  expect(extractChatMessages(['< Your parcel will be\ndelivered today between 16:14 and\n17:14'])).toMatchObject([
+    { start: '2027-03-08T16:14', end: '2027-03-08T17:14' },
+  ]);
+});

@@ -2,11 +2,13 @@ import { getTermText, isNameTerm, type Term } from '../../grammar/terms';
 import { isEventNoun } from '../../locales/en/lexicon/event-nouns';
 import {
   ACTIVITY_LINKS,
+  COMPOUND_ACTIVITIES,
   CONVERSATION_WORDS,
   DEPENDENT_NOUNS,
   GENERIC_NOUNS,
   INFORMAL_ACTIVITIES,
   NAME_CONNECTORS,
+  SERVICE_INTRODUCERS,
   SHOW_INTRODUCERS,
 } from '../../locales/en/screenshot/activity-words';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
@@ -95,6 +97,29 @@ export function findShowName(terms: readonly Term[]): Activity | null {
   return { terms: terms.slice(startIndex, endIndex), noun: getTermText(terms, endIndex - 1), isGeneric: false };
 }
 
+/** Returns the capitalized service in "your Oil Change is tomorrow". */
+export function findServiceName(terms: readonly Term[]): Activity | null {
+  const startIndex = SERVICE_INTRODUCERS.findStart(terms) + 1;
+  if (startIndex === 0) return null;
+  let endIndex = startIndex;
+  while ((terms[endIndex]?.token.isCapitalized && !terms[endIndex]?.span) || getTermText(terms, endIndex) === '&')
+    endIndex++;
+  if (endIndex - startIndex < 2 || getTermText(terms, endIndex) !== 'is') return null;
+  return { terms: terms.slice(startIndex, endIndex), noun: getTermText(terms, endIndex - 1), isGeneric: false };
+}
+
+/** "Town hall" names an activity, although neither of its words does. */
+function findCompoundActivity(terms: readonly Term[]): Activity | null {
+  const index = COMPOUND_ACTIVITIES.findStart(terms);
+  if (index < 0) return null;
+  const endIndex = COMPOUND_ACTIVITIES.findEnd(terms, index);
+  return {
+    terms: terms.slice(findPhraseStart(terms, index), endIndex),
+    noun: getTermText(terms, endIndex - 1),
+    isGeneric: false,
+  };
+}
+
 /** Returns the first specific activity in `terms`, else the first generic one. */
 export function findActivity(terms: readonly Term[]): Activity | null {
   let genericActivity: Activity | null = null;
@@ -111,5 +136,5 @@ export function findActivity(terms: readonly Term[]): Activity | null {
     if (!isGeneric) return activity;
     genericActivity ??= activity;
   }
-  return genericActivity;
+  return findCompoundActivity(terms) ?? genericActivity;
 }

@@ -102,8 +102,11 @@ export function hasOtherTime(earlier: Proposal, later: Proposal): boolean {
 
 /** Returns the option that `reply` selects from "Monday at 4 or Friday at 5", with both its day and its time. */
 export function findSelectedOption(plan: Plan, reply: Proposal, reference: Reference): Proposal | null {
-  const { clause, message } = getLastAnchor(plan);
-  const options = listTimingClusters(clause.terms).map(({ day, time }) => ({
+  const { message } = getLastAnchor(plan);
+  const clusters = plan.anchors.flatMap((anchor) =>
+    anchor.message === message ? listTimingClusters(anchor.clause.terms) : [],
+  );
+  const options = clusters.map(({ day, time }) => ({
     spans: [day, time].filter((span) => span !== null),
     sentDay: message.sentDay,
   }));

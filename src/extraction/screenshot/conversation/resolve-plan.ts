@@ -63,7 +63,7 @@ export function resolvePlan(
   const resolveProposal = ({ spans, sentDay }: Proposal, meridiem?: Meridiem): ResolvedTiming[] =>
     resolveTimings(spans, createSentContext(sentDay, reference), { isPhoto: true, title, meridiem });
   const other = plan.alternative ? resolveProposal(plan.alternative)[0] : undefined;
-  const timings = resolveProposal(plan.proposal, inferMeridiem(plan.proposal, other));
+  const timings = resolveProposal(plan.proposal, plan.isAmbiguous ? undefined : inferMeridiem(plan.proposal, other));
   for (const timing of timings) {
     const isShifted = plan.shiftMinutes !== 0 && !timing.allDay;
     const alternative = isShifted ? { ...timing } : other;

@@ -9,6 +9,7 @@ import type { PageLine } from '../../layout/page';
 import { INCIDENTAL_DATE_CUES } from '../../locales/en/screenshot/line-roles';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
+import { isPartialDate } from '../../resolution/timing-parts';
 import type { Content } from '../content/content';
 import type { RoleKind } from '../screen/line-roles';
 import { hasAnyRole } from '../screen/screen';
@@ -23,8 +24,9 @@ export interface MainEvent {
 
 /** With one of these, the times under a page's one date are a running order rather than a list of sessions. */
 const SINGLE_EVENT_ROLES: RoleKind[] = ['confirmation', 'appControl'];
-/** More lines that start with a number, beside one date, can be an agenda or a month grid. */
-const MAX_NUMERIC_LINE_COUNT = 2;
+/** More times with no day beside them can be an agenda, and more numbers a month grid. */
+const MAX_TIME_LINE_COUNT = 1;
+const MAX_NUMERIC_LINE_COUNT = 12;
 /** A page with more is a list. The bound also keeps the comparisons linear. */
 const MAX_DAY_LINE_COUNT = 16;
 /** Multiples of the text height. */
@@ -49,12 +51,17 @@ function hasIncidentalCue(line: PageLine, lines: readonly PageLine[]): boolean {
 /** A sentence only mentions a day, unless it starts with it. */
 function isIncidental(line: PageLine, lines: readonly PageLine[]): boolean {
   const day = line.spans.find(isDaySpan) as Span;
-  return day.kind === 'endDate' || (day.startIndex > 1 && isSentence([line])) || hasIncidentalCue(line, lines);
+  return day.kind === 'endDate' || (!startsWithDay(line) && isSentence([line])) || hasIncidentalCue(line, lines);
 }
 
-/** The dates of a list have one size, and share a column or a row. */
+function startsWithDay({ spans }: PageLine): boolean {
+  return (spans.find(isDaySpan)?.startIndex ?? 0) <= 1;
+}
+
+/** The dates of a list have one size and a similar form, and share a column or a row. */
 function isPeer(line: PageLine, other: PageLine): boolean {
   return (
+    (startsWithDay(line) === startsWithDay(other) || !findClockSpan(line) === !findClockSpan(other)) &&
     getSizeDifference(line, other) <= MAX_PEER_SIZE_DIFFERENCE &&
     (getAlignmentOffset(line, other) <= MAX_PEER_OFFSET * line.textHeight || isSameRow(line, other))
   );
@@ -80,10 +87,13 @@ function hasOtherTime(line: PageLine, other: PageLine): boolean {
   return !!clock && !!otherClock && (clock.hour % 12 !== otherClock.hour % 12 || clock.minute !== otherClock.minute);
 }
 
-/** Returns the one of `dayLines` that is nearest to the largest text. */
+/** Returns the one of `dayLines` that is nearest to the largest text. A day without a month counts a page farther. */
 function findHeadlineDay({ screen, lines }: Content, dayLines: readonly PageLine[]): PageLine {
   const headline = lines.reduce((largest, line) => (measureFont(line) > measureFont(largest) ? line : largest));
-  const getDistance = (line: PageLine): number => getRelativeDistance(screen.page, headline, line);
+  const getDistance = (line: PageLine): number => {
+    const date = findSpan(line.spans, 'date');
+    return getRelativeDistance(screen.page, headline, line) + (date && isPartialDate(date.value) ? 1 : 0);
+  };
   return dayLines.reduce((nearest, line) => (getDistance(line) < getDistance(nearest) ? line : nearest));
 }
 
@@ -99,7 +109,15 @@ function findLabelledDay({ lines, fields }: Content): PageLine | undefined {
 
 function mayBeAgenda({ screen, lines, isEmail }: Content): boolean {
   if (isEmail || hasAnyRole(screen, SINGLE_EVENT_ROLES)) return false;
-  return lines.filter(({ tokens }) => tokens[0]?.kind === 'number').length > MAX_NUMERIC_LINE_COUNT;
+  let timeCount = 0;
+  let numberCount = 0;
+  lines.forEach((line, index) => {
+    if (line.tokens[0]?.kind !== 'number') return;
+    const previous = index > 0 ? lines[index - 1] : undefined;
+    numberCount++;
+    if (findClockSpan(line) && !hasDay(line) && !(previous && hasDay(previous))) timeCount++;
+  });
+  return timeCount > MAX_TIME_LINE_COUNT || numberCount > MAX_NUMERIC_LINE_COUNT;
 }
 
 /** A recurrence qualifies the main date. */

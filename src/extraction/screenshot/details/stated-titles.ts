@@ -23,8 +23,10 @@ function findIntroducedName({ lines, subject }: Content, heading: PageLine | und
 /** Returns the title that a label or a phrase marks. An email's subject is one unless `heading` is in large type. */
 export function findStatedTitle(content: Content, heading: PageLine | undefined): TextValue | null {
   const { screen, fields, subject } = content;
-  const labelledValues = findField(fields, 'title')?.values.map((line) => createNameValue(line, 'labelled')) ?? [];
-  const usesSubject = subject !== null && !(heading && isLargeType(heading, screen.page));
+  const hasHeading = heading !== undefined && isLargeType(heading, screen.page);
+  const field = findField(fields, 'title') ?? (hasHeading ? undefined : findField(fields, 'category'));
+  const labelledValues = field?.values.map((line) => createNameValue(line, 'labelled')) ?? [];
+  const usesSubject = subject !== null && !hasHeading;
   const title =
     joinValues(labelledValues, ' ') ??
     findIntroducedName(content, heading) ??
@@ -46,6 +48,6 @@ export function describeUnnamedBooking({ screen, fields }: Content, venue: TextV
   const noun = createNameValue(heading, 'bookingNoun', index, index + 1);
   const text = capitalizeTitle(noun.text);
   return provider
-    ? { ...noun, text: formatTitleWithPerson(text, provider.text) }
+    ? { ...noun, text: formatTitleWithPerson(text, createNameValue(provider, 'labelled').text) }
     : { ...noun, text, reason: { code: 'title-ambiguous' } };
 }

@@ -1,5 +1,6 @@
 import type { LabelKind } from './line-roles';
 import type { Screen } from './screen';
+import { sliceTokens } from './slice-tokens';
 import { isNextLine } from './text-blocks';
 import { hasDay } from './timestamps';
 import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
@@ -8,7 +9,6 @@ import type { TextValue } from '../../assemble-event';
 import { isTemporalSpan, type Span } from '../../grammar/span';
 import { joinValues } from '../../join-values';
 import { isSameRow } from '../../layout/grouping';
-import { sliceLine } from '../../layout/join-lines';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
@@ -105,8 +105,8 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
     const role = screen.roles.get(label.lineIndex);
     if (!role?.isLabel) return;
     const { kind } = role;
-    const inlineStart = label.tokens[role.endIndex]?.start;
-    const valueLine = inlineStart === undefined ? findValueLine(screen, lines, index, kind) : label;
+    const isInline = role.endIndex < label.tokens.length;
+    const valueLine = isInline ? label : findValueLine(screen, lines, index, kind);
     if (valueLine === null) return;
     const isMultiline = kind === 'title' || kind === 'venue' || TIMING_LABELS.includes(kind);
     const rest = isMultiline ? listContinuations(screen, lines, lines.indexOf(valueLine, index), kind) : [];
@@ -114,12 +114,8 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
     const hasTimeCell =
       valueLine === lines[index + 1] && TIMING_LABELS.includes(kind) && acceptsValue(screen, kind, thirdCell);
     if (hasTimeCell && isSameRow(label, thirdCell)) rest.unshift(thirdCell);
-    if (inlineStart === undefined) {
-      fields.push({ kind, values: [valueLine, ...rest], lines: [label, valueLine, ...rest] });
-    } else {
-      const value = sliceLine(screen.page, label, inlineStart, label.text.length);
-      fields.push({ kind, values: [value, ...rest], lines: [label, ...rest] });
-    }
+    if (isInline) fields.push({ kind, values: [sliceTokens(label, role.endIndex), ...rest], lines: [label, ...rest] });
+    else fields.push({ kind, values: [valueLine, ...rest], lines: [label, valueLine, ...rest] });
   });
   markEndpoints(fields);
   markBookingDate(fields);
@@ -132,12 +128,16 @@ export function findField(fields: readonly LabelledField[], kind: LabelKind): La
 }
 
 export function listSpans(lines: readonly PageLine[] = []): Span[] {
-  return lines.flatMap(({ spans }) => spans);
+  const spans: Span[] = [];
+  for (const line of lines) for (const span of line.spans) spans.push(span);
+  return spans;
 }
 
 /** Returns the spans in the values of the `fields` that have one of `kinds`. */
 export function listLabelledSpans(fields: readonly LabelledField[], ...kinds: LabelKind[]): Span[] {
-  return fields.flatMap(({ kind, values }) => (kinds.includes(kind) ? listSpans(values) : []));
+  const lines: PageLine[] = [];
+  for (const { kind, values } of fields) if (kinds.includes(kind)) lines.push(...values);
+  return listSpans(lines);
 }
 
 /** "Doors: 7 PM / Show: 8 PM" also states the start. */

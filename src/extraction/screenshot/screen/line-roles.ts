@@ -1,6 +1,7 @@
 import { isNextLine } from './text-blocks';
 import { hasOpenEnding, isLowercaseWord } from '../../annotation/line-text';
 import type { KindOf, PhraseMatch } from '../../grammar/phrase-table';
+import { findSpan } from '../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import type { Page, PageLine } from '../../layout/page';
 import { TITLE_PREFIXES } from '../../locales/en/screenshot/booking-words';
@@ -20,6 +21,7 @@ export type RoleKind =
   | 'signOff'
   | 'confirmedTitle'
   | 'question'
+  | 'timestamp'
   | KindOf<typeof WHOLE_LINE_ROLES>
   | KindOf<typeof LINE_PREFIX_ROLES>;
 
@@ -28,6 +30,7 @@ export type LineRole = (PhraseMatch<LabelKind> & { isLabel: true }) | (PhraseMat
 
 /** OCR reads an icon as a symbol or as a word of up to this length. */
 const MAX_ICON_LENGTH = 1;
+const MINUTE_STEP = 5;
 const SENTENCE_ROLES: RoleKind[] = ['confirmation', 'cancellation', 'smallPrint'];
 
 /** Returns whether `token` is a word other than a date, a time, a function word or a misread icon. */
@@ -81,15 +84,32 @@ function findPrefixRole(
 
 function findEndingRole({ text, tokens }: PageLine): PhraseMatch<RoleKind> | null {
   const endIndex = tokens.length;
-  if (text.endsWith(',')) return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex } : null;
+  if (getTokenText(tokens, endIndex - 1) === ',')
+    return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex } : null;
   if (CONFIRMATION_ENDINGS.startsAt(tokens, endIndex - 1)) return { kind: 'confirmedTitle', endIndex };
   return text.includes('?') ? { kind: 'question', endIndex } : null;
 }
 
+/** Apps print "Today 9:30" or "May 4, 9:32", whereas an event starts on a multiple of five minutes. */
+function isTimestamp({ tokens, spans }: PageLine): boolean {
+  const date = findSpan(spans, 'date');
+  const time = findSpan(spans, 'time');
+  if (!date || !time || Math.min(date.startIndex, time.startIndex) > 0) return false;
+  if (time.value.minute % MINUTE_STEP !== 0) return true;
+  return date.value.type === 'offset' && date.value.offset.amount <= 0 && time.endIndex === tokens.length;
+}
+
 export function findLineRole(line: PageLine, next: PageLine | undefined, page: Page): LineRole | null {
-  const firstKind = line.tokens[0]?.kind;
-  // Most cells of a table or grid are one number, date or time.
-  if (firstKind === 'number' && (line.spans[0]?.endIndex ?? 1) === line.tokens.length) return null;
+  if (line.spans.length > 1 && isTimestamp(line)) return { kind: 'timestamp', endIndex: 0, isLabel: false };
+  // Most cells of a table or grid are one number, date or time. "Today" can be a chat's separator.
+  const span = line.spans[0];
+  const isOneSpan = span?.startIndex === 0 && span.endIndex === line.tokens.length;
+  if (
+    line.tokens.length === 1
+      ? line.tokens[0]?.kind === 'number'
+      : isOneSpan && (line.tokens[0]?.kind === 'number' || span.kind === 'date')
+  )
+    return null;
   const startIndex = countIconTokens(line);
   const label = findLabelRole(line, startIndex);
   if (label) return label;

@@ -1,7 +1,7 @@
 import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
 import { findNavigationBar } from './navigation-bar';
 import { listStatusBarLines } from './status-bar';
-import { isHeading } from './text-blocks';
+import { isHeading, isLargeType } from './text-blocks';
 import type { Page, PageLine } from '../../layout/page';
 import { CONDITIONS } from '../../locales/en/screenshot/conversation-phrases';
 import type { ExtractionContext } from '../../types';
@@ -24,7 +24,7 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   confirmation: 3,
   cancellation: 3,
   mailRecipient: 3,
-  asideHeading: 2,
+  asideHeading: 2.5,
   navigation: 2,
   composer: 2,
   ticketTerm: 2,
@@ -39,6 +39,7 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   vehicle: 1.5,
   from: 1.5,
   subject: 1.5,
+  timestamp: 1.5,
   admissionTerm: 1,
   arrival: 1,
   reference: 1,
@@ -61,6 +62,7 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
 const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   composer: 3,
   receipt: 3,
+  timestamp: 3,
   relativeDay: 1.5,
   reply: 1.5,
   question: 1.5,
@@ -73,6 +75,8 @@ const NAVIGATION_ROLE: LineRole = { kind: 'navigation', endIndex: 0, isLabel: fa
 
 /** A title can consist of a label's or a control's words, and a flyer can say "Event cancelled if it rains". */
 function isFalseMatch({ kind, isLabel }: LineRole, line: PageLine, page: Page): boolean {
+  // "History" is also a cell of a timetable, and "Discussion" an item of an agenda.
+  if (kind === 'asideHeading') return line.tokens.length === 1 && !isLargeType(line, page);
   if (kind === 'cancellation') return CONDITIONS.occursIn(line.tokens);
   return (isLabel || kind === 'control' || kind === 'navigation' || kind === 'smallPrint') && isHeading(line, page);
 }
@@ -99,16 +103,17 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
   let evidence = 0;
   let chatEvidence = 0;
   let upperRole: LineRole | null = null;
-  page.lines.forEach((line, index, lines) => {
-    const inheritedRole = upperRole && findInheritedRole(line, lines[index - 1] as PageLine, upperRole, page);
-    const role = (upperRole = inheritedRole ?? findLineRole(line, lines[index + 1], page));
-    if (role === null || isFalseMatch(role, line, page)) return;
+  for (let index = 0, line = page.lines[0]; line; line = page.lines[++index]) {
+    const inheritedRole: LineRole | null =
+      upperRole && findInheritedRole(line, page.lines[index - 1] as PageLine, upperRole, page);
+    const role = (upperRole = inheritedRole ?? findLineRole(line, page.lines[index + 1], page));
+    if (role === null || isFalseMatch(role, line, page)) continue;
     roles.set(line.lineIndex, role);
-    if (inheritedRole) return;
+    if (inheritedRole) continue;
     roleCounts.set(role.kind, (roleCounts.get(role.kind) ?? 0) + 1);
     evidence += EVIDENCE_WEIGHTS[role.kind] ?? 0;
     chatEvidence += CHAT_EVIDENCE_WEIGHTS[role.kind] ?? 0;
-  });
+  }
   const statusBarLines = listStatusBarLines(page, context);
   const hasStatusBar = statusBarLines.length > 0;
   const navigationBar = findNavigationBar(page);

@@ -45,9 +45,8 @@ function isPhoneStatusBar(row: readonly PageLine[], page: Page): boolean {
   const clockLine = row.find(hasClock);
   if (!clockLine)
     return (
-      row.length > 1 &&
       row.some(({ text }) => BATTERY.test(text)) &&
-      (hasLockScreenClock(page) || row.some(({ text }) => NETWORK.test(text)))
+      (hasLockScreenClock(page) || (row.length > 1 && row.some(({ text }) => NETWORK.test(text))))
     );
   if (clockLine.textHeight > MAX_CLOCK_HEIGHT_RATIO * page.medianTextHeight) return false;
   return row.some(({ text }) => NETWORK.test(text) || BATTERY.test(text)) || isCornerClock(clockLine, row, page);

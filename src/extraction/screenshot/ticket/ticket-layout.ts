@@ -1,6 +1,6 @@
 import { isDaySpan } from '../../grammar/span';
 import { estimateFontSize } from '../../layout/font-size';
-import { getCenterX, getWidth } from '../../layout/geometry';
+import { type Box, getBoundingBox, getCenterX, getWidth } from '../../layout/geometry';
 import { joinLines } from '../../layout/join-lines';
 import type { Page, PageLine } from '../../layout/page';
 import { INCIDENTAL_DATE_CUES } from '../../locales/en/screenshot/line-roles';
@@ -41,10 +41,9 @@ export function isTicketStub(screen: Screen): boolean {
 }
 
 /** The counterfoils beside the column hold codes and prices. */
-function isInColumn(line: PageLine, anchor: PageLine): boolean {
+function isInColumn({ left, right }: Box, anchor: PageLine): boolean {
   const center = getCenterX(anchor);
-  const isAligned = (line.left < center && line.right > center) || Math.abs(line.left - anchor.left) < line.textHeight;
-  return isAligned && !line.isRotated;
+  return (left < center && right > center) || Math.abs(left - anchor.left) < anchor.textHeight;
 }
 
 function isWordFragment({ tokens, isRotated }: PageLine): boolean {
@@ -61,14 +60,16 @@ function isWordSpace(line: PageLine, next: PageLine): boolean {
 }
 
 /** A ticket printer's spaces are so wide that OCR returns the words of a name as separate lines. */
-function joinWideWords(page: Page): PageLine[] {
+function joinColumnWords(page: Page, anchor: PageLine): PageLine[] {
   const lines: PageLine[] = [];
   for (const row of page.rows) {
     let startIndex = 0;
     row.forEach((line, index) => {
       const next = row[index + 1];
       if (next && isWordSpace(line, next)) return;
-      lines.push(index > startIndex ? joinLines(page, row.slice(startIndex, index + 1)) : line);
+      const words = row.slice(startIndex, index + 1);
+      if (!line.isRotated && isInColumn(getBoundingBox(words), anchor))
+        lines.push(words.length > 1 ? joinLines(page, words) : line);
       startIndex = index + 1;
     });
   }
@@ -85,5 +86,5 @@ export function listColumnLines({ page, lines }: Screen): PageLine[] {
   const dateLine = findWidestLine(lines.filter((line) => hasDay(line) && !isSaleLine(line)));
   const isBadge = !dateLine || getWidth(dateLine) < MIN_DATE_WIDTH * getWidth(page.bounds);
   const anchor = isBadge ? findWidestLine(lines) : dateLine;
-  return anchor ? joinWideWords(page).filter((line) => isInColumn(line, anchor) && !isSaleLine(line)) : [];
+  return anchor ? joinColumnWords(page, anchor).filter((line) => !isSaleLine(line)) : [];
 }

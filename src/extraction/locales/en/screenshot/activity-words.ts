@@ -36,6 +36,10 @@ export const CONVERSATION_WORDS = defineWords(`
 /** Words that attach a name or a topic to an activity: "dinner with Ana". */
 export const ACTIVITY_LINKS = defineWords('with for vs v against');
 export const NAME_CONNECTORS = defineWords("the and of & 's . - '");
+export const COMPOUND_ACTIVITIES = definePhrases(
+  '(town hall|open house|open mic|happy hour|oil change|get together|all hands)',
+);
+export const SERVICE_INTRODUCERS = definePhrases('your');
 export const SHOW_INTRODUCERS = definePhrases(
   'tickets|ticket|seats|tix for|to see?',
   '(registering|registered|signing up|signed up) for',

@@ -29,7 +29,7 @@ export const PARTY_SIZE_PHRASES = definePhrases(
 export const TITLE_SUFFIXES = definePhrases(
   '(is|are|has been|have been) (confirmed|booked|scheduled|rescheduled|reserved|coming up)',
   '- booking|reservation|appointment|order|registration? confirmed|confirmation|reminder',
-  '(confirmation|confirmed|booked|reminder|moved|rescheduled|postponed)',
+  '(confirmation|confirmed|booked|reminder|moved|rescheduled|postponed|inbox)',
 );
 
 /** The nouns that title a confirmation which names no event. */

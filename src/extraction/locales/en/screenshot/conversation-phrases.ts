@@ -76,6 +76,7 @@ export const REJECTIONS = definePhrases(
   "(no ,|no sorry|nope|nah|afraid not|too late|too early|that 's too|that doesn't work|that won't work)",
 );
 
+export const OPTION_LINKS = definePhrases('or');
 export const TIME_QUESTIONS = definePhrases('(what time|when|time)');
 export const EARLIER_WORDS = definePhrases('earlier|forward|up|sooner');
 export const LATER_WORDS = definePhrases('later|back');

@@ -3,8 +3,10 @@ import { definePhraseTable } from '../../../grammar/phrase-table';
 /** Labels that fill a line or precede a colon. */
 export const FIELD_LABELS = definePhraseTable({
   title: [
-    '(what|title|event|event name|event title|event type|topic|occasion|service|services|treatment|class|course|activity|experience|tour|movie|film|exam|procedure|package|service type|service name|session type|test type|appointment type|visit type|meeting type|reason|reason for visit|purpose)',
+    '(what|title|event|event name|event title|topic|occasion|service|services|treatment|class|course|activity|experience|tour|movie|film|exam|procedure|package|service type|service name|session type|test type|appointment type|visit type|meeting type|reason|reason for visit|purpose)',
   ],
+  /** The title only on a page without a heading. */
+  category: ['event type'],
   venue: [
     '(where|location|venue|place|address|cinema|theater|theatre|restaurant|hotel|clinic|hospital|branch|store|salon|studio|test center|test centre|meeting point|pickup location|pick - up location)',
     'event|service|meeting|appointment|clinic|venue (location|address|venue)',

@@ -41,7 +41,7 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
     '(going fast|selling fast|almost full|sales end soon|few tickets left|just added|free|public|private)',
   ],
   heading: [
-    `(my|your|upcoming)? (${BOOKING}|event|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder)?`,
+    `(my|your|upcoming)? (${BOOKING}|event|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder|status)?`,
     'my|your|upcoming trip|class|meeting details?',
     'trip|class|meeting|payment|clinic|venue|contact detail|details|summary|info|information|reminder',
     '(details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect)',
@@ -49,7 +49,7 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
   /** Its section is about other events, by other people, or about the business. */
   asideHeading: [
     'upcoming events|shows|classes (nearby|near you)?',
-    '(trending|related|recommended|reviews|discussion|history|opening hours|business hours)',
+    '(trending|related|recommended|reviews|discussion|history|hours|opening hours|business hours)',
     '(recent|latest) posts|news|activity|registrations|bookings|orders',
     'available times|slots|dates',
     'important|key dates',
@@ -89,7 +89,7 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
   ],
   /** Its dates and times are those of a transaction, a policy or a business. */
   smallPrint: [
-    '(ordered|purchased|placed|issued|printed|posted|published|created|updated on|last updated|last synced|booked on|paid|sent on|order placed|order #|order no)',
+    '(ordered|purchased|placed|issued|printed|posted|published|created|updated on|last updated|last synced|booked on|registered on|paid|sent on|order placed|order #|order no)',
     '(free cancellation|late cancellation|late cancellations|cancellations|cancellation available|cancellation deadline|cancel before|cancel by|cancel up to|cancel for free|refunds|refundable|sales end|sales start|on sale|offer ends)',
     'online? (check - in|check in) opens|closes',
     '(we use cookies|this site uses cookies|copyright|©|powered by|liked by)',
