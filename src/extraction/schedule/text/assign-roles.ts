@@ -18,6 +18,8 @@ interface LocationSelection {
   locality?: Segment;
 }
 
+/** A venue that scores lower competes with the venue that the page states for all entries. */
+export const MIN_CERTAIN_VENUE_SCORE = 2;
 const MIN_LOCALITY_SCORE = -2;
 
 /** Returns the most likely venue among `names` other than `excludedNames`. */
@@ -32,6 +34,19 @@ export function findBestVenue(
   return best;
 }
 
+/** Rejoins "at the Museum" to the title "Night" when the venue is another segment. */
+function restoreTitleEnding({ segments, names, titles }: RankedEntry): void {
+  const title = titles[0]?.segment;
+  const ending = title && names[names.indexOf(title) + 1];
+  if (!ending || ending.cell !== title.cell || ending.fragments[0].joinScore === -Infinity) return;
+  if (!ending.features.includes('afterAt') && !ending.features.includes('afterIn')) return;
+  const { venueParts, locality } = selectLocation(names, title);
+  if (title.isLocality || ending === locality || venueParts.includes(ending)) return;
+  title.fragments.push(...ending.fragments);
+  names.splice(names.indexOf(ending), 1);
+  segments.splice(segments.indexOf(ending), 1);
+}
+
 /** Ranks the names of an entry as its title. The best venue ranks lower by what the entry would lose without it. */
 export function rankTitles({ entry, segments, names }: ScoredEntry): RankedEntry {
   const titles: TitleCandidate[] = [];
@@ -43,15 +58,18 @@ export function rankTitles({ entry, segments, names }: ScoredEntry): RankedEntry
         : 0;
     insertRanked(titles, { segment, score: segment.titleScore - venueLoss });
   }
-  return { entry, segments, names, titles };
+  const rankedEntry = { entry, segments, names, titles };
+  if (names.length > 1) restoreTitleEnding(rankedEntry);
+  return rankedEntry;
 }
 
 function areVenueParts(first: Segment, second: Segment): boolean {
   if (first.cell.role === 'location') return second.cell.role === 'location' && !second.fragments[0].isDetail;
-  return (
-    (first.cell === second.cell || hasRoom(first.opening) !== hasRoom(second.opening)) &&
-    second.fragments[0].venueLikelihood > 0
-  );
+  const isOneLine = first.cell === second.cell;
+  const hasOneRoom = hasRoom(first.opening) !== hasRoom(second.opening);
+  if (second.fragments[0].venueLikelihood === 0) return isOneLine && hasOneRoom;
+  const areStacked = first.opening.startIndex + second.opening.startIndex === 0;
+  return isOneLine || hasOneRoom || (areStacked && second.venueScore >= MIN_CERTAIN_VENUE_SCORE);
 }
 
 /** Returns the segments of the venue. A building and its room, on consecutive lines or in adjacent columns, are one. */

@@ -1,31 +1,45 @@
 import type { RankedEntry } from './assign-roles';
+import { clampScore } from './clamp-score';
+import { isSeason } from './describe-matches';
 import type { TextValue } from '../../assemble-event';
 import { estimateFontSize } from '../../layout/font-size';
 import { getMedian } from '../../layout/geometry';
-import { SERIES_PHRASES } from '../../locales/en/schedule/heading-words';
+import { REPEATED_EVENT_PHRASES, SERIES_PHRASES } from '../../locales/en/schedule/heading-words';
 import { addFeature, type Score } from '../../scoring';
 import { type Cell, hasPhrase, hasText, hasTime } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule } from '../schedule-entry';
 
+/**
+ * What the entries of a schedule name: shifts, opposing teams or their own events. If that is `undecided`, their texts
+ * compete with the heading.
+ */
+export type Subject = 'shifts' | 'matches' | 'events' | 'undecided';
+
 /** Log-odds that the entries are the showings or stops of one event, which the heading names. */
 const SUBJECT_WEIGHTS = {
-  bias: 2.8,
+  bias: 1.7,
   /** Per mean score of the entries' own titles. */
   ownTitles: -1.5,
   /** Per doubling of the heading's height over that of the dates. */
-  headingSize: -0.3,
-  seriesHeading: -3,
-  seriesWord: -1.1,
+  headingSize: 0.1,
+  seriesHeading: -2.9,
+  repeatedEventHeading: 1,
+  seriesWord: -0.7,
   /** Per doubling of the entry count. */
-  entryCount: -1,
-  grid: -1.9,
-  /** The following are per fraction of the entries. */
-  tourStops: 3.2,
-  lineups: 7.1,
+  entryCount: -1.1,
+  grid: -2,
+  /** Per fraction of the entries. */
+  tourStops: 3,
+  /** Each of a few days has a remark in sentence case. */
+  remarks: 1.6,
+  lineups: 8.1,
 };
 
 const MAX_TITLE_SCORE = 7;
+/** No heading outweighs this many titles with this mean score. */
+const MIN_CERTAIN_TITLE_COUNT = 5;
+const MIN_CERTAIN_TITLE_SCORE = 4;
 const MIN_LINEUP_LENGTH = 4;
 const MIN_TITLE_SIZE_RATIO = 1.1;
 const MAX_FESTIVAL_DAY_COUNT = 3;
@@ -48,13 +62,26 @@ function hasLineup({ entry }: RankedEntry): boolean {
 
 function getMeanTitleScore(entries: readonly RankedEntry[]): number {
   let sum = 0;
-  for (const { titles } of entries)
-    sum += Math.max(-MAX_TITLE_SCORE, Math.min(titles[0]?.score ?? -Infinity, MAX_TITLE_SCORE));
+  for (const { titles } of entries) sum += clampScore(titles[0]?.score ?? -Infinity, MAX_TITLE_SCORE);
   return sum / entries.length;
 }
 
 function namesSeries(cell: Cell): boolean {
   return !cell.isProse && hasPhrase(cell, SERIES_PHRASES);
+}
+
+function hasRemark({ titles }: RankedEntry): boolean {
+  return (titles[0]?.segment.opening.lowercaseCount ?? 1) > 0;
+}
+
+export function classifySubject(entries: readonly RankedEntry[], { layout, sharedCells }: Schedule): Subject {
+  if (layout === 'roster') return 'shifts';
+  if (isSeason(entries, sharedCells)) return 'matches';
+  const hasOwnTitles =
+    entries.length >= MIN_CERTAIN_TITLE_COUNT &&
+    entries.every(({ titles }) => (titles[0]?.score ?? -1) >= 0) &&
+    getMeanTitleScore(entries) >= MIN_CERTAIN_TITLE_SCORE;
+  return hasOwnTitles ? 'events' : 'undecided';
 }
 
 /** Scores whether `heading`, and not the text of each entry, is the title of the events. */
@@ -74,7 +101,9 @@ export function scoreSharedTitle(
   addFeature(subject, 'tourStops', getRatio(entries, isTourStop));
   if (headingCells.some(namesSeries)) addFeature(subject, 'seriesHeading');
   else if (sharedCells.some(namesSeries)) addFeature(subject, 'seriesWord');
+  if (headingCells.some((cell) => hasPhrase(cell, REPEATED_EVENT_PHRASES))) addFeature(subject, 'repeatedEventHeading');
   if (layout !== 'list') addFeature(subject, 'grid');
   else if (entries.length <= MAX_FESTIVAL_DAY_COUNT && entries.every(hasLineup)) addFeature(subject, 'lineups');
+  else if (entries.length <= MAX_FESTIVAL_DAY_COUNT && entries.every(hasRemark)) addFeature(subject, 'remarks');
   return subject;
 }

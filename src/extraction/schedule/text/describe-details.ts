@@ -1,5 +1,5 @@
-import { findBestVenue } from './assign-roles';
-import { addBoundaryRivals, addRival, applyRivals, type Rival } from './describe-title';
+import { findBestVenue, MIN_CERTAIN_VENUE_SCORE } from './assign-roles';
+import { addBoundaryRivals, addRival, applyRivals, type Rival } from './rivals';
 import type { ScoredEntry } from './score-roles';
 import { describeFragments, readFragments, type Segment } from './segments';
 import { formatName } from '../../annotation/format-name';
@@ -25,9 +25,20 @@ function joinSpanValues(cells: readonly Cell[], group: SpanGroup, separator: str
   return joined;
 }
 
-export function describeAddress(cells: readonly Cell[]): TextValue | null {
+export function describeAddress(cells: readonly Cell[], locality: Segment | undefined): TextValue | null {
   const address = joinSpanValues(cells, 'place', ', ');
-  return address && { ...address, text: formatName(address.text) };
+  if (address) address.text = formatName(address.text);
+  return locality ? joinValues([address, describeFragments(locality.fragments, locality.features)], ', ') : address;
+}
+
+function removeVenuePrefix(text: string): string {
+  return text.replace(VENUE_PREFIX, '');
+}
+
+/** Returns the segments on the side of `title` that holds `venue`. */
+function listSideSegments(segments: readonly Segment[], venue: Segment, title: Segment): Segment[] {
+  const titleIndex = segments.indexOf(title);
+  return segments.indexOf(venue) < titleIndex ? segments.slice(0, titleIndex) : segments.slice(titleIndex + 1);
 }
 
 /** Returns the venue whose segments are `parts`. */
@@ -43,17 +54,17 @@ export function describeVenue(
     ', ',
   );
   if (!venue) return null;
-  venue.text = venue.text.replace(VENUE_PREFIX, '');
+  venue.text = removeVenuePrefix(venue.text);
   const rivals: Rival[] = [];
-  const other = findBestVenue(names, title, ...parts);
-  addRival(rivals, '', -best.venueScore);
-  if (other) addRival(rivals, other.fragments, other.venueScore - best.venueScore);
-  if (parts.length === 1) addBoundaryRivals(rivals, best, segments);
-  return applyRivals(
-    venue,
-    rivals.filter((rival) => rival.score > -4),
-    'location-ambiguous',
-  );
+  if (best.venueScore < MIN_CERTAIN_VENUE_SCORE) addRival(rivals, '', -best.venueScore);
+  for (const name of names) {
+    if (name.venueScore > -MIN_CERTAIN_VENUE_SCORE && name !== title && !name.isLocality && !parts.includes(name))
+      addRival(rivals, name.fragments, name.venueScore - best.venueScore);
+  }
+  if (parts.length === 1) addBoundaryRivals(rivals, best, title ? listSideSegments(segments, best, title) : segments);
+  const value = applyRivals(venue, rivals, 'location-ambiguous');
+  value.alternatives = value.alternatives?.map(removeVenuePrefix);
+  return value;
 }
 
 /** Returns the text of an entry outside `usedSegments`, and its prices, links and contacts. */
@@ -70,7 +81,7 @@ export function describeNotes(
   }
   let description: TextValue | null = null;
   for (const cell of cells) {
-    if (cell.isProse)
+    if (cell.isProse && !usedSegments.some((segment) => segment?.fragments.some((part) => part.cell === cell)))
       description = joinValues([description, { text: cell.text, spans: [getLineSpan(cell)], trace }], ' ');
   }
   return joinValues([remarks, description, joinSpanValues(cells, 'detail', '\n')], '\n');

@@ -73,3 +73,79 @@ test('removes bars misread as letters and keeps a Roman numeral', () => {
     ['Physics I', 'Mill Library'],
   ]);
 });
+
+test('reads a name without venue words as the venue that its position holds in other entries', () => {
+  expect(
+    listTitlesAndVenues(`
+      Feb 3     Quiz Night       Baker Hall
+      Feb 10    Spring Social    Fat Olive
+      Feb 17    Open Mic         Mill Library`)?.[1],
+  ).toEqual(['Spring Social', 'Fat Olive']);
+});
+
+test('divides a line at a separator that divides the other entries', () => {
+  expect(
+    listTitlesAndVenues(
+      'Feb 3 Quiz Night - Baker Hall\nFeb 10 Spring Social - Fat Olive\nFeb 17 Open Mic - Mill Library',
+    )?.[1],
+  ).toEqual(['Spring Social', 'Fat Olive']);
+});
+
+test('keeps a preposition in the title when another text is the venue', () => {
+  expect(
+    listTitlesAndVenues(`
+      Feb 3     Night at the Opera    Baker Hall
+      Feb 10    Spring Social         Mill Library`)?.[0],
+  ).toEqual(['Night at the Opera', 'Baker Hall']);
+});
+
+test('reads a city beside a venue as its address', () => {
+  const events = extractSchedule('Paper Owls\n\nMay 3    Oslo      Blue Cellar\nMay 5    Berlin    Kantine');
+  expect(events).toMatchObject([
+    { title: 'Paper Owls', locationName: 'Blue Cellar', address: 'Oslo' },
+    { title: 'Paper Owls', locationName: 'Kantine', address: 'Berlin' },
+  ]);
+});
+
+test('titles entries that have only room codes with the heading', () => {
+  expect(listTitlesAndVenues('Choir Auditions\n\nFeb 3, 6pm | Trent B46\nFeb 4, 7pm | UCC 56')).toEqual([
+    ['Choir Auditions', 'Trent B46'],
+    ['Choir Auditions', 'UCC 56'],
+  ]);
+});
+
+test('offers the text of a showing as an alternative to the heading', () => {
+  const event = extractSchedule('Soccer Tryouts\n\nMay 3, 5pm    Juniors\nMay 4, 5pm    Seniors')?.[0];
+  expect(event).toMatchObject({ title: 'Soccer Tryouts', notes: 'Juniors' });
+  expect(event?.fields.title.alternatives).toContain('Soccer Tryouts: Juniors');
+});
+
+test('flags a title that may be a venue, and offers the other reading', () => {
+  const event = extractSchedule('Paper Owls\n\nMay 3, 8pm    The Fat Olive\nMay 5, 8pm    The Crown')?.[0];
+  expect(event?.fields.title.reason).toEqual({ code: 'title-ambiguous' });
+  expect([event?.title, event?.fields.title.alternatives[0]].sort()).toEqual(['Paper Owls', 'The Fat Olive']);
+});
+
+test('offers both readings of an uncertain line break', () => {
+  const event = extractSchedule('May 3, 8pm\nWinter Lantern\nGrand Caper\n\nMay 5, 8pm\nQuiz Night')?.[0];
+  expect([event?.title, ...(event?.fields.title.alternatives ?? [])]).toEqual(
+    expect.arrayContaining(['Winter Lantern', 'Winter Lantern Grand Caper']),
+  );
+});
+
+test('shares and flags a venue that stands beside one of several showings', () => {
+  const events = extractSchedule('Holiday Skates\n\nDec 23, 1pm, Allen Arena\nDec 27, 2pm\nDec 29, 2pm');
+  expect(events?.map((event) => event.locationName)).toEqual(Array(3).fill('Allen Arena'));
+  expect(events?.[1]?.fields.locationName.reason).toEqual({ code: 'location-ambiguous' });
+});
+
+test.each(['No seminar (Spring Break)', 'Closed'])('omits the row "%s"', (text) => {
+  expect(
+    extractSchedule(`Feb 3     Quiz Night\nFeb 10    ${text}\nFeb 17    Open Mic`)?.map(({ title }) => title),
+  ).toEqual(['Quiz Night', 'Open Mic']);
+});
+
+test('does not read the month of a list of matches as the team', () => {
+  const events = extractSchedule('September Fixtures\n\nSat 4 Sep     vs Harlow Town\nSat 11 Sep    vs Ely Rovers');
+  expect(events?.map(({ title }) => title)).toEqual(['vs Harlow Town', 'vs Ely Rovers']);
+});

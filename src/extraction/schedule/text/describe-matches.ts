@@ -1,9 +1,12 @@
 import type { RankedEntry } from './assign-roles';
 import { describeFragments, type Segment } from './segments';
 import { CUES, hasCue } from '../../annotation/cues';
+import { formatName } from '../../annotation/format-name';
+import { getLineSpan } from '../../annotation/line-text';
 import type { TextValue } from '../../assemble-event';
 import { getTokenText } from '../../grammar/token';
 import { joinValues } from '../../join-values';
+import { isSameRow } from '../../layout/grouping';
 import { AWAY_MATCH_WORDS, HOME_MATCH_WORDS } from '../../locales/en/schedule/entry-words';
 import { SCHEDULE_NOUNS, SPORT_WORDS } from '../../locales/en/schedule/heading-words';
 import { formatMatchTitle, getTeamName } from '../../locales/en/schedule/title-templates';
@@ -42,12 +45,28 @@ export function findOpponent({ names, titles }: RankedEntry): Segment | undefine
   return names.find((name) => isHomeOpponent(name) || isAwayOpponent(name)) ?? titles[0]?.segment;
 }
 
+/** Returns the text that names the team: `heading`, or a line with its sport if `heading` names only the season. */
+export function findTeam(heading: TextValue | null, sharedCells: readonly Cell[]): TextValue | null {
+  if (heading && getTeamName(heading.text) !== '') return heading;
+  const line = sharedCells.find((cell) => !cell.isProse && hasWord(cell, SPORT_WORDS) && getTeamName(cell.text) !== '');
+  return line ? { text: formatName(line.text), spans: [getLineSpan(line)], trace: ['sport'] } : heading;
+}
+
+/** The team can have a column of its own, or precede "vs" in its row. */
+function findHomeTeam(opponent: Segment, names: readonly Segment[]): Segment | undefined {
+  if (opponent.cell.role === 'awayTeam') return names.find(({ cell }) => cell.role === 'homeTeam');
+  const [first, second] = names;
+  const precedesOpponent =
+    first && second === opponent && opponent.cell.role === null && isSameRow(first.cell, opponent.cell);
+  return precedesOpponent && first.titleScore > 0 && first.opening.startIndex === 0 ? first : undefined;
+}
+
 /** Returns the title of a match against `opponent`. The team is in `names` or in `heading`. */
 export function describeMatch(opponent: Segment, names: readonly Segment[], heading: TextValue | null): TextValue {
   const value = describeFragments(opponent.fragments, ['opponent']);
   if (!isHomeOpponent(opponent) && !isAwayOpponent(opponent) && namesEvent(opponent))
     return joinValues([heading && { ...heading, text: getTeamName(heading.text) }, value], ': ') ?? value;
-  const homeTeam = names.find(({ cell }) => cell.role === 'homeTeam' && opponent.cell.role === 'awayTeam');
+  const homeTeam = findHomeTeam(opponent, names);
   const team = homeTeam ? describeFragments(homeTeam.fragments, []) : heading;
   const prefix = getTokenText(opponent.cell.tokens, opponent.opening.startIndex - 1) === '@' ? '@ ' : '';
   const opponentName = prefix + value.text;

@@ -1,22 +1,50 @@
+import { createFragment } from './fragment';
+import { scoreWording } from './score-wording';
+import { createSegment } from './segments';
+import type { SourceSpan } from '../../../domain/source-document';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
-import { hasRoom } from '../../annotation/rooms';
+import { createPhrase } from '../../annotation/phrase';
 import type { TextValue } from '../../assemble-event';
-import { describeFlyer, type TextValues } from '../../flyer/describe-flyer';
-import { createFlyer } from '../../flyer/flyer';
+import type { TextValues } from '../../flyer/describe-flyer';
+import { describeNotes } from '../../flyer/describe-notes';
+import { createFlyer, type Flyer } from '../../flyer/flyer';
+import { describeLocation } from '../../flyer/location/describe-location';
+import { describeTitle } from '../../flyer/title/describe-title';
+import { rankTitles } from '../../flyer/title/rank-titles';
 import type { Page } from '../../layout/page';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, hasWord } from '../cells/cell';
 import type { Schedule } from '../schedule-entry';
 
+/** The fields that some entry can inherit. The others are not ranked. */
+interface RequiredFields {
+  needsTitle: boolean;
+  needsLocation: boolean;
+}
+
 const MIN_LOWER_HEADING_HEIGHT_RATIO = 1.3;
-const VENUE_CUES = CUES.venueNoun | CUES.venueLabel | CUES.onlineVenue;
+/** The least `venueScore` of the wording of a shared venue, by whether its ranking flagged it. */
+const MIN_VENUE_SCORES = { flagged: 1.5, confident: -0.5 };
+
+function getVenueScore(cell: Cell, { start, end }: SourceSpan): number {
+  const startIndex = cell.tokens.findIndex((token) => token.end > start);
+  const endIndex = cell.tokens.findLastIndex((token) => token.start < end) + 1;
+  const phrase = createPhrase(cell, startIndex, endIndex);
+  if (!phrase) return -Infinity;
+  const segment = createSegment(createFragment(cell, phrase));
+  scoreWording(segment);
+  return segment.venueScore;
+}
 
 /** A wrong shared venue spoils every event, so nearness to the entries is not enough evidence for one. */
-function isSharedVenue({ spans, reason }: TextValue, sharedCells: readonly Cell[]): boolean {
-  const cells = sharedCells.filter((cell) => spans?.some((span) => span.lineIndex === cell.lineIndex));
-  if (cells.some((cell) => hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, SHARED_DETAIL_WORDS))))
-    return false;
-  return !reason || cells.some((cell) => hasCue(cell, VENUE_CUES) || cell.phrases.some(hasRoom));
+function isSharedVenue({ spans = [], reason }: TextValue, sharedCells: readonly Cell[]): boolean {
+  return spans.some((span) => {
+    const cell = sharedCells.find(({ lineIndex }) => lineIndex === span.lineIndex);
+    if (!cell) return !reason;
+    if (hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, SHARED_DETAIL_WORDS))) return false;
+    return getVenueScore(cell, span) >= MIN_VENUE_SCORES[reason ? 'flagged' : 'confident'];
+  });
 }
 
 /** Small print below the entries is a button or a footnote. */
@@ -27,14 +55,30 @@ function isHeading({ spans }: TextValue, sharedCells: readonly Cell[], anchor: C
   );
 }
 
-/** Reads the headings and footnotes as a flyer whose date stands where the first entry does. */
-export function describeSharedText(page: Page, { entries, sharedCells }: Schedule): TextValues {
-  const anchor = entries[0]?.anchor;
-  const { title, locationName, address, notes } = describeFlyer(createFlyer(page, sharedCells), anchor ? [anchor] : []);
+/** Stands in for a heading that is not ranked, so that "Movies in the Park" yields no venue. */
+function listTallestLine({ lines }: Flyer): AnnotatedLine[] {
+  return lines.length > 0
+    ? [lines.reduce((tallest, line) => (line.textHeight > tallest.textHeight ? line : tallest))]
+    : [];
+}
+
+/** Reads the headings and footnotes as a flyer whose dates stand where the first and last entries do. */
+export function describeSharedText(
+  page: Page,
+  { entries, sharedCells }: Schedule,
+  { needsTitle, needsLocation }: RequiredFields,
+): TextValues {
+  const anchors = entries.map((entry) => entry.anchor);
+  const flyer = createFlyer(page, sharedCells);
+  const titles = needsTitle ? rankTitles(flyer) : [];
+  const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? listTallestLine(flyer);
+  const location = needsLocation ? describeLocation(flyer, anchors, titleLines) : undefined;
+  const { locationName, address, lines = [] } = location ?? {};
+  const title = needsTitle ? describeTitle(titles, flyer, lines) : null;
   return {
-    title: title && isHeading(title, sharedCells, anchor) ? title : null,
+    title: title && isHeading(title, sharedCells, anchors[0]) ? title : null,
     locationName: locationName && (address?.text || isSharedVenue(locationName, sharedCells)) ? locationName : null,
-    address,
-    notes,
+    address: address?.text ? address : null,
+    notes: describeNotes(flyer, titleLines.concat(lines)),
   };
 }

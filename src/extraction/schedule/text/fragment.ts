@@ -1,10 +1,11 @@
 import { getVenueLikelihood } from './venue-likelihood';
 import { getWordClasses, WORD_CLASSES, type WordClassMask } from './word-classes';
 import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
-import { isFunctionWord, type Phrase } from '../../annotation/phrase';
+import { getPhraseText, type Phrase } from '../../annotation/phrase';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 import { NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
+import { PLACE_NAME_PREFIXES } from '../../locales/en/schedule/place-names';
 import { CREDIT_PREPOSITIONS, DETAIL_PHRASES } from '../../locales/en/schedule/segment-words';
 import type { Cell } from '../cells/cell';
 
@@ -31,6 +32,7 @@ const MAX_NAME_WORD_COUNT = 3;
 const NON_NAME_CUES = CUES.eventNoun | VENUE_NOUN_CUES | CUES.organization;
 const REMARK_CLASSES = WORD_CLASSES.remark | WORD_CLASSES.qualifier;
 const MAX_CODE_TOKEN_COUNT = 6;
+const COUNTRY_CODE = /^[A-Z]{2}$/;
 const MAX_LOCALITY_TOKEN_COUNT = 3;
 
 function isInitial(tokens: readonly Token[], index: number): boolean {
@@ -41,9 +43,10 @@ function isInitial(tokens: readonly Token[], index: number): boolean {
 /** Accepts "Ana Ruiz", "A. Ruiz" and "with Dr. Ruiz". */
 function isPersonName({ line: { tokens }, startIndex, endIndex, cues }: Phrase): boolean {
   const nameIndex = startIndex + (CREDIT_PREPOSITIONS.has(getTokenText(tokens, startIndex)) ? 1 : 0);
-  const firstClasses = getWordClasses(getTokenText(tokens, nameIndex));
+  const firstClasses = getWordClasses(tokens[nameIndex]);
   const hasHonorific = (firstClasses & WORD_CLASSES.honorific) !== 0;
-  if (cues & (hasHonorific ? CUES.eventNoun : NON_NAME_CUES) || endIndex - nameIndex < 2) return false;
+  if (cues & (hasHonorific || nameIndex > startIndex ? CUES.eventNoun : NON_NAME_CUES) || endIndex - nameIndex < 2)
+    return false;
   if (!hasHonorific && !(firstClasses & WORD_CLASSES.givenName) && !isInitial(tokens, nameIndex)) return false;
   let nameWordCount = hasHonorific ? -1 : 0;
   for (const { text, isCapitalized } of tokens.slice(nameIndex, endIndex)) {
@@ -51,6 +54,22 @@ function isPersonName({ line: { tokens }, startIndex, endIndex, cues }: Phrase):
     if (text.length > 1) nameWordCount++;
   }
   return nameWordCount > 0 && nameWordCount <= MAX_NAME_WORD_COUNT;
+}
+
+/** Returns a fragment whose words are not analyzed, for a secondary column or the rest of a paragraph. */
+export function createNoteFragment(cell: Cell, phrase: Phrase, joinScore: number): Fragment {
+  return {
+    cell,
+    phrase,
+    classes: 0,
+    lastWordClasses: 0,
+    remarkCount: 0,
+    venueLikelihood: 0,
+    isPerson: false,
+    isLocality: false,
+    isDetail: true,
+    joinScore,
+  };
 }
 
 export function createFragment(cell: Cell, phrase: Phrase): Fragment {
@@ -61,8 +80,8 @@ export function createFragment(cell: Cell, phrase: Phrase): Fragment {
   let remarkCount = 0;
   for (let index = startIndex; index < endIndex; index++) {
     const token = tokens[index];
-    if (token?.kind !== 'word' || isFunctionWord(token)) continue;
-    lastWordClasses = getWordClasses(token.text);
+    if (token?.kind !== 'word' || token.senses.length === 0) continue;
+    lastWordClasses = getWordClasses(token);
     classes |= lastWordClasses;
     if (lastWordClasses & REMARK_CLASSES) remarkCount++;
   }
@@ -102,10 +121,20 @@ function namesLocality(phrase: Phrase, lastWordClasses: WordClassMask): boolean 
   } = phrase;
   if (endIndex - startIndex > MAX_LOCALITY_TOKEN_COUNT || phrase.lastWordCues !== 0) return false;
   if (lastWordClasses & WORD_CLASSES.placeName || LARGE_CITIES.has(getTokenText(tokens, endIndex - 1)))
-    return phrase.cues === 0 && phrase.functionWordCount === 0;
+    return endIndex - startIndex === 1 || PLACE_NAME_PREFIXES.has(getTokenText(tokens, startIndex));
   if (endIndex - startIndex === 1 && getTokenText(tokens, startIndex - 1) === ',')
-    return hasCategory(tokens[startIndex], 'region');
-  return spans.some((span) => span.kind === 'address' && span.startIndex === startIndex && span.endIndex >= endIndex);
+    return hasCategory(tokens[startIndex], 'region') || COUNTRY_CODE.test(getPhraseText(phrase));
+  return (
+    spans.length > 0 &&
+    spans.some((span) => span.kind === 'address' && span.startIndex === startIndex && span.endIndex >= endIndex)
+  );
+}
+
+/** Returns whether `fragment` is two capitalized words that can be the name of a person who is in no lexicon. */
+export function hasNameShape({ phrase, classes }: Fragment): boolean {
+  if (phrase.wordCount !== 2 || phrase.endIndex - phrase.startIndex !== 2) return false;
+  if (phrase.lowercaseCount + phrase.functionWordCount > 0) return false;
+  return classes === WORD_CLASSES.givenName || (classes | phrase.cues) === 0;
 }
 
 /** Returns whether `fragment` names an employer or an occupation. */

@@ -13,63 +13,63 @@ import type { Cell } from '../cells/cell';
 
 /** Log-odds that the text of one line continues on the next. */
 const WRAP_WEIGHTS = {
-  bias: 2.1,
+  bias: 1.7,
   /** Per multiple of the error of the estimated font sizes. */
-  smallerFont: -3,
-  largerFont: -1.6,
+  smallerFont: -2.6,
+  largerFont: -1.7,
   /** Per doubling of the text height. */
-  heightDifference: -0.6,
-  caseDifference: -2.7,
+  heightDifference: 0,
+  caseDifference: -2.6,
   /** Per font size by which the distance of the lines exceeds `TYPICAL_LINE_PITCH`. */
-  linePitch: -3.8,
-  misaligned: -0.6,
-  inNamedColumn: 3.2,
-  belowTiming: 0,
-  aboveTiming: -1.8,
+  linePitch: -3.7,
+  misaligned: -0.8,
+  inNamedColumn: 1,
+  widerLowerLine: -1.8,
+  afterLongLine: 1.4,
+  belowTiming: 0.4,
+  aboveTiming: -1.2,
 
-  openEnding: 4.3,
-  afterPossessive: 2.1,
-  trailingSeparator: 0.1,
-  openMark: 4.8,
-  closedEnding: -2.3,
-  continuation: 3.6,
-  startsLowercase: 1.3,
-  startsWithArticle: -1.5,
-  startsWithMark: -2.2,
-  startsWithNumber: -2.1,
-  startsDetail: -2.8,
-  startsRemark: -2.1,
+  openEnding: 8,
+  afterPossessive: 1.7,
+  trailingSeparator: 0.7,
+  openMark: 5,
+  closedEnding: -2.5,
+  continuation: 3.7,
+  startsLowercase: 2.4,
+  startsWithArticle: -2.2,
+  startsWithMark: -3.4,
+  startsWithNumber: -1.9,
+  startsDetail: -3.1,
+  startsRemark: -1.7,
   startsSentence: -2.2,
-  capitalAfterSentence: -2.2,
-  startsPerson: -4,
-  startsAffiliation: -0.4,
-  startsVenue: -2.7,
-  startsCode: -4.6,
-  loneWord: 2,
-  manyWords: -1.2,
-  loneNumber: 1.6,
-  loneHeadNoun: -0.3,
-  endsWithEventNoun: 0.9,
-  besideLocality: -2,
-  afterPerson: -2.9,
-  afterGivenName: 1.3,
-  afterVenue: -2.8,
-  afterCode: -1.8,
-  afterEventNoun: -1.2,
-  afterLoneWord: 0.7,
+  capitalAfterSentence: -2.8,
+  startsPerson: -3.5,
+  startsAffiliation: -1.2,
+  startsVenue: -2.6,
+  startsCode: -3.5,
+  loneWord: 1.9,
+  manyWords: -1,
+  loneNumber: 1.5,
+  loneHeadNoun: 0.6,
+  endsWithEventNoun: 1.1,
+  besideLocality: -1.6,
+  afterPerson: -2.7,
+  afterGivenName: 1.9,
+  afterVenue: -1.8,
+  afterCode: -3.8,
+  afterEventNoun: -1.3,
+  afterLoneWord: 0.9,
 
   /** The first word of the lower line would have fitted on the upper line. */
-  unusedWidth: -1.7,
-  /** The lower line is much wider than the upper. */
-  widerLowerLine: -2.2,
+  unusedWidth: -2.7,
   /** The upper line ends with the affiliation of a person. */
-  afterCredentials: -2.5,
+  afterCredentials: -2.1,
   /** The entry has more lines than the shortest entry. */
   excessLines: 1.3,
   /** Per fraction of the other entries that have as many lines. */
-  typicalLineCount: -1.4,
+  typicalLineCount: -2,
   /** Per mean score of the other entries' line breaks at the same index. */
-  peerScore: 0.4,
+  peerScore: 0.5,
 };
 
 export type LineBreak = Score<keyof typeof WRAP_WEIGHTS>;
@@ -82,6 +82,7 @@ const TYPICAL_LINE_PITCH = 1.3;
 const FONT_SIZE_ERROR = { base: 0.05, characterCount: 0.6 };
 const MAX_FONT_ERROR_COUNT = 3;
 const MAX_WIDTH_RATIO = 1.5;
+const MIN_LONG_LINE_LENGTH = 50;
 const MIN_LONG_LINE_WORD_COUNT = 3;
 /** Multiple of the text height. A taller cell was joined from several lines, and its width gives no font size. */
 const MAX_LINE_HEIGHT = 1.7;
@@ -118,6 +119,7 @@ function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void 
   if (getHeight(upper) < MAX_LINE_HEIGHT * upper.textHeight) addFontFeatures(lineBreak, upper, lower);
   if (isUppercase(upper) !== isUppercase(lower)) addFeature(lineBreak, 'caseDifference');
   if (getWidth(lower) > MAX_WIDTH_RATIO * getWidth(upper)) addFeature(lineBreak, 'widerLowerLine');
+  if (upper.text.length >= MIN_LONG_LINE_LENGTH) addFeature(lineBreak, 'afterLongLine');
   if (upper.role !== null) addFeature(lineBreak, 'inNamedColumn');
   if (lower.fieldSpans.length > 0) addFeature(lineBreak, 'aboveTiming');
   if (upper.fieldSpans.length > 0) addFeature(lineBreak, 'belowTiming');
@@ -135,10 +137,10 @@ function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
   if (ending.lastWordClasses & (WORD_CLASSES.givenName | WORD_CLASSES.honorific))
     addFeature(lineBreak, 'afterGivenName');
   else if (ending.isPerson) addFeature(lineBreak, 'afterPerson');
-  if (endsWithCode(ending) || phrase.wordCount === 0) addFeature(lineBreak, 'afterCode');
+  if (endsWithCode(ending) || phrase.wordCount === 0 || hasRoom(phrase)) addFeature(lineBreak, 'afterCode');
   else if (ending.venueLikelihood > 0) addFeature(lineBreak, 'afterVenue', ending.venueLikelihood);
   if (phrase.lastWordCues & CUES.eventNoun) addFeature(lineBreak, 'afterEventNoun');
-  if (phrase.wordCount - phrase.functionWordCount <= 1) addFeature(lineBreak, 'afterLoneWord');
+  if (phrase.wordCount === 1 && phrase.endIndex - phrase.startIndex === 1) addFeature(lineBreak, 'afterLoneWord');
 }
 
 function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSentence: boolean): void {
@@ -151,7 +153,7 @@ function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSent
   else if (first?.kind === 'number') addFeature(lineBreak, phrase.wordCount > 0 ? 'startsWithNumber' : 'loneNumber');
   else if (phrase.lowercaseCount > 0) addFeature(lineBreak, 'startsSentence');
   else if (followsSentence) addFeature(lineBreak, 'capitalAfterSentence');
-  else if (ARTICLES.has(first?.text ?? '')) addFeature(lineBreak, 'startsWithArticle');
+  else if (ARTICLES.has(first?.text ?? '') && !isUppercase(cell)) addFeature(lineBreak, 'startsWithArticle');
   if (opening.isDetail) addFeature(lineBreak, 'startsDetail');
   if (opening.isPerson || opening.lastWordClasses & WORD_CLASSES.givenName) addFeature(lineBreak, 'startsPerson');
   if (phrase.lastWordCues & CUES.eventNoun || opening.lastWordClasses & WORD_CLASSES.activity)

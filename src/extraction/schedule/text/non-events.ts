@@ -25,6 +25,16 @@ function isDayOff(entry: ScheduleEntry): boolean {
   return !hasTime(entry) && hasWholePhrase(entry, DAY_OFF_PHRASES);
 }
 
+/** A reason can follow in brackets: "No seminar (Spring Break)". */
+function isEmptyRow({ cells }: ScheduleEntry): boolean {
+  const cell = cells.find(hasText);
+  const phrase = cell?.phrases[0];
+  if (!cell || !phrase) return false;
+  const endIndex = EMPTY_ROW_PHRASES.findEnd(cell.tokens, phrase.startIndex);
+  const isComplete = endIndex >= phrase.endIndex || cell.tokens[endIndex]?.text === '[';
+  return isComplete && cells.filter(hasText).length === 1;
+}
+
 /** Returns whether `entries` are work shifts, judging by the page's headings and by days off. */
 export function isRoster(entries: readonly ScheduleEntry[], sharedCells: readonly Cell[]): boolean {
   return sharedCells.some((cell) => !cell.isProse && hasPhrase(cell, ROSTER_PHRASES)) || entries.some(isDayOff);
@@ -38,7 +48,7 @@ export function isNonEvent(entry: ScheduleEntry, layout: LayoutName): boolean {
   return (
     isDayOff(entry) ||
     hasWholePhrase(entry, CANCELLATION_PHRASES) ||
-    (hasWholePhrase(entry, EMPTY_ROW_PHRASES) && entry.cells.filter(hasText).length === 1) ||
+    isEmptyRow(entry) ||
     (((layout !== 'list' && layout !== 'month-grid') || !entry.daySpans.some(hasCalendarDate)) &&
       isBreak(entry.cells.find(hasText)))
   );

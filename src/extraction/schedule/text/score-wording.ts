@@ -1,4 +1,4 @@
-import { endsWithCode, type Fragment, isAffiliation } from './fragment';
+import { endsWithCode, type Fragment, hasNameShape, isAffiliation } from './fragment';
 import { addRoleFeature } from './role-weights';
 import type { Segment } from './segments';
 import { WORD_CLASSES, type WordClassMask } from './word-classes';
@@ -14,6 +14,7 @@ import { isGerund, isPlural } from '../../locales/en/schedule/segment-words';
 const TYPICAL_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;
 const MIN_LIST_LENGTH = 3;
+const HANDLE_MARKS = ['@', '#'];
 
 /** Adds the features of the column header, label, preposition or mark that introduces `segment`. */
 function addIntroductionFeatures(segment: Segment): void {
@@ -26,11 +27,15 @@ function addIntroductionFeatures(segment: Segment): void {
   const first = tokens[startIndex];
   const firstText = first?.text ?? '';
   const previousText = getTokenText(tokens, startIndex - 1);
-  if (VENUE_PREPOSITIONS.has(firstText) || VENUE_PREPOSITIONS.has(previousText)) addRoleFeature(segment, 'afterAt');
+  if (startIndex === 1 && tokens.length === 2 && HANDLE_MARKS.includes(previousText) && isAttached(tokens, 1))
+    addRoleFeature(segment, 'handle');
+  else if (VENUE_PREPOSITIONS.has(firstText) || VENUE_PREPOSITIONS.has(previousText))
+    addRoleFeature(segment, 'afterAt');
   else if (WEAK_VENUE_PREPOSITIONS.has(firstText)) addRoleFeature(segment, 'afterIn');
   else if (isLowercaseWord(first)) addRoleFeature(segment, 'startsLowercase');
   else if (first?.kind === 'number') addRoleFeature(segment, 'startsWithNumber');
   else if (ARTICLES.has(firstText)) addRoleFeature(segment, 'startsWithArticle');
+  if (segment.cues & CUES.venueLabel && !segment.fragments[0].isDetail) addRoleFeature(segment, 'meetingPoint');
   if (startIndex === 0) return;
 
   const labelCues = combineCues(tokenCues, Math.max(0, startIndex - 2), startIndex);
@@ -64,6 +69,7 @@ function addNameFeatures(segment: Segment, last: Fragment, classes: WordClassMas
   }
   if (segment.isLocality) addRoleFeature(segment, 'locality');
   if (first.isPerson || first.lastWordClasses & WORD_CLASSES.givenName) addRoleFeature(segment, 'person');
+  else if (hasNameShape(first)) addRoleFeature(segment, first.classes === 0 ? 'nameShape' : 'givenName');
   if (first.isPerson && classes & WORD_CLASSES.honorific)
     addRoleFeature(segment, classes & WORD_CLASSES.clergy ? 'clergy' : 'honorific');
   if (isAffiliation(last)) addRoleFeature(segment, 'affiliation');
@@ -121,7 +127,7 @@ export function scoreWording(segment: Segment): void {
   addNameFeatures(segment, last, classes);
   addEndingFeatures(segment, last);
   if (cell.spans.length > 0) addSpanFeatures(segment);
-  if (cell.isProse) addRoleFeature(segment, 'prose');
+  if (cell.isProse && (lowercaseCount > 0 || wordCount > TYPICAL_WORD_COUNT)) addRoleFeature(segment, 'prose');
   if (remarkCount > 0) addRoleFeature(segment, 'remarkWords', remarkCount / contentWordCount);
   if (remarkCount === contentWordCount && wordCount > 0) addRoleFeature(segment, 'onlyRemarkWords');
   if (lowercaseCount > 0) addRoleFeature(segment, 'lowercaseWords', lowercaseCount / contentWordCount);

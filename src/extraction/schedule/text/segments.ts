@@ -23,31 +23,35 @@ export interface Segment {
 }
 
 /** A course or room code keeps its capitals: "BIO 210". */
-const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20[2-4]\d)(?:\d{3}|\d\.\d\d)/;
-const OPEN_MARK = /[(["“][^()[\]"“”]*$/;
-const CLOSING_MARKS = /^[!?)\]"”]+/;
+const CODE = /^[A-Z]{2,4} ?[A-Z]?(?!20[2-4]\d)(?:\d{3}|\d\.\d\d)|^[A-Z]{2,3} \d\d$/;
+const OPEN_MARK = /[(（["“][^()（）[\]"“”]*$/;
+const CLOSING_MARKS = /^[!?)）\]"”]+/;
+
+export function createSegment(fragment: Fragment): Segment {
+  const { cell, phrase, isLocality } = fragment;
+  return {
+    cell,
+    opening: phrase,
+    fragments: [fragment],
+    cues: phrase.cues,
+    isLocality,
+    titleScore: 0,
+    venueScore: 0,
+    features: [],
+  };
+}
 
 /** Joins each fragment with a positive `joinScore` to its predecessor. */
 export function groupSegments(fragments: readonly Fragment[]): Segment[] {
   const segments: Segment[] = [];
   let segment: Segment | undefined;
   for (const fragment of fragments) {
-    const { cell, phrase, isLocality } = fragment;
     if (segment && fragment.joinScore > 0) {
       segment.fragments.push(fragment);
-      segment.cues |= phrase.cues;
-      segment.isLocality = isLocality && segment.cues === 0;
+      segment.cues |= fragment.phrase.cues;
+      segment.isLocality = fragment.isLocality && segment.cues === 0;
     } else {
-      segment = {
-        cell,
-        opening: phrase,
-        fragments: [fragment],
-        cues: phrase.cues,
-        isLocality,
-        titleScore: 0,
-        venueScore: 0,
-        features: [],
-      };
+      segment = createSegment(fragment);
       segments.push(segment);
     }
   }

@@ -1,4 +1,4 @@
-import { createFragment, endsWithCode, type Fragment, isAffiliation } from './fragment';
+import { createFragment, endsWithCode, type Fragment, hasNameShape, isAffiliation } from './fragment';
 import { getWordClasses, WORD_CLASSES } from './word-classes';
 import { CUES } from '../../annotation/cues';
 import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
@@ -10,55 +10,65 @@ import { type Cell, hasWord } from '../cells/cell';
 
 /** Log-odds that a separator lies inside one field, before any other evidence. */
 const SEPARATOR_BIASES = {
-  dash: 1.7,
+  dash: 2,
   /** A dash or slash without spaces. */
-  hyphen: 4,
-  comma: 1.6,
-  period: 1.1,
-  colon: 3.3,
-  slash: 1.1,
-  bracket: 1.4,
-  quotationMark: -1.2,
-  misreadBar: 1.5,
-  atSign: -1.5,
-  at: 2.3,
-  in: 4,
-  credit: 2.8,
+  hyphen: 4.4,
+  comma: 2.5,
+  period: 0.9,
+  colon: 4.4,
+  slash: -1,
+  bracket: 1.6,
+  quotationMark: -0.9,
+  misreadBar: 1.7,
+  atSign: -1,
+  at: 2.5,
+  in: 4.5,
+  credit: 2.7,
 };
 
 const SEPARATOR_WEIGHTS = {
   ...SEPARATOR_BIASES,
   /** Per fraction of the other entries that have the same separator. */
-  inOtherEntries: -2.1,
-  inNamedColumn: 1.5,
-  inFirstPhrase: -1.2,
-  inList: 2.7,
-  beforeRoom: 2.5,
-  afterFunctionWord: 0.1,
-  prepositionAfterEventNoun: -1.8,
-  beforeDetail: -1.9,
-  insideMarks: 3.4,
-  beforeVenue: -2.2,
-  beforeSite: -2.4,
-  beforeCode: -1.7,
-  beforePerson: -0.9,
-  beforeRemark: -2.5,
-  beforeEventNoun: 1.9,
-  beforeNumber: 1.7,
-  insideSentence: 2.3,
-  afterLowercase: -0.1,
-  beforeLowercase: -0.8,
-  beforeFunctionWord: 1,
-  besideLocality: -2.1,
-  betweenVenues: 4.5,
-  afterPerson: -1.6,
-  personAndAffiliation: 4.2,
-  afterEventNoun: 0.6,
-  afterCourse: 1.1,
-  afterOneWord: 1.5,
+  inOtherEntries: -3.5,
+  inNamedColumn: 1.7,
+  inFirstPhrase: -0.6,
+  inList: 1.7,
+  beforeRoom: 2.4,
+  afterFunctionWord: 1.5,
+  prepositionAfterEventNoun: -1.7,
+  beforeDetail: -2.8,
+  onTimingLine: -1,
+  beforeLongText: 0.5,
+  beforeNameShape: 1,
+  beforePossessive: -1.7,
+  insideMarks: 4.2,
+  beforeVenue: -1.5,
+  prepositionBeforeVenueName: -3,
+  prepositionBeforeVenueNoun: 0.2,
+  afterVenue: -1,
+  betweenLocalities: 2.4,
+  beforeSite: -2.1,
+  beforeCode: -1.3,
+  beforePerson: -2.2,
+  beforeRemark: -2.4,
+  beforeEventNoun: 1.3,
+  beforeNumber: 1.9,
+  insideSentence: 2.2,
+  afterLowercase: -2.1,
+  beforeLowercase: -0.6,
+  beforeFunctionWord: 0.4,
+  besideLocality: -2.4,
+  betweenVenues: 4.7,
+  afterPerson: -1.7,
+  personAndAffiliation: 4.3,
+  afterEventNoun: 0.1,
+  afterCourse: 2,
+  afterOneWord: 1.4,
 };
 
 const MAX_ABBREVIATION_LENGTH = 3;
+const MIN_LONG_TEXT_WORD_COUNT = 4;
+const MAX_SEPARATOR_LENGTH = Math.max(...Array.from(SEPARATOR_WORDS.keys(), (word) => word.length));
 
 export type Separator = keyof typeof SEPARATOR_BIASES;
 
@@ -89,15 +99,16 @@ export interface Boundary {
   isInFirstPhrase: boolean;
 }
 
-function isAbbreviation(word: string): boolean {
-  return word.length <= MAX_ABBREVIATION_LENGTH || (getWordClasses(word) & WORD_CLASSES.honorific) !== 0;
+function isAbbreviation(token: Token): boolean {
+  return token.text.length <= MAX_ABBREVIATION_LENGTH || (getWordClasses(token) & WORD_CLASSES.honorific) !== 0;
 }
 
 function findSeparator(tokens: readonly Token[], index: number): Separator | undefined {
   const { kind, text } = tokens[index] as Token;
-  if (kind === 'word') return SEPARATOR_WORDS.get(text);
+  if (kind !== 'symbol') return text.length <= MAX_SEPARATOR_LENGTH ? SEPARATOR_WORDS.get(text) : undefined;
   const separator = SEPARATOR_MARKS.get(text);
-  if (text === '.' && isAbbreviation(getTokenText(tokens, index - 1))) return undefined;
+  if (text === '.' && isAbbreviation(tokens[index - 1] as Token)) return undefined;
+  if (text === '/' && SEPARATOR_WORDS.has(getTokenText(tokens, index - 1))) return undefined;
   const isInsideWord =
     (separator === 'dash' || separator === 'slash') &&
     isAttached(tokens, index) &&
@@ -118,9 +129,14 @@ export function splitPhrase(cell: Cell, phrase: Phrase, fragments: Fragment[], b
     const nextSeparator = index < endIndex - 1 ? findSeparator(tokens, index) : undefined;
     if (!nextSeparator && index < endIndex) continue;
     const part = !left && !nextSeparator ? phrase : createPhrase(cell, startIndex, index);
-    if (!part) continue;
+    if (!part) {
+      separator = nextSeparator;
+      continue;
+    }
     const right = createFragment(cell, part);
     fragments.push(right);
+    if (left && (separator === 'comma' || separator === 'bracket') && isAffiliation(right))
+      left.isPerson ||= hasNameShape(left);
     if (left && separator)
       boundaries.push({ left, right, separator, isEnclosed: isEnclosed(left.phrase, part), isInFirstPhrase });
     left = right;
@@ -153,6 +169,10 @@ export function scoreSeparator(boundary: Boundary, peerRatio: number): Score<key
   addFeature(link, separator);
   if (peerRatio > 0) addFeature(link, 'inOtherEntries', peerRatio);
   if (role !== null && role !== 'timing') addFeature(link, 'inNamedColumn');
+  if (left.cell.fieldSpans.length > 0) addFeature(link, 'onTimingLine');
+  if (wordCount >= MIN_LONG_TEXT_WORD_COUNT) addFeature(link, 'beforeLongText');
+  if (hasNameShape(right)) addFeature(link, 'beforeNameShape');
+  if (getTokenText(right.cell.tokens, right.phrase.endIndex - 1) === "'s") addFeature(link, 'beforePossessive');
   if (boundary.isEnclosed) addFeature(link, 'insideMarks');
   if (boundary.isInFirstPhrase) addFeature(link, 'inFirstPhrase');
   else if (separator === 'comma' && hasRoom(right.phrase)) addFeature(link, 'beforeRoom');
@@ -160,6 +180,8 @@ export function scoreSeparator(boundary: Boundary, peerRatio: number): Score<key
   if (right.venueLikelihood > 0) addFeature(link, 'beforeVenue', right.venueLikelihood);
   else if (right.lastWordClasses & WORD_CLASSES.site) addFeature(link, 'beforeSite');
   else if (endsWithCode(right)) addFeature(link, 'beforeCode');
+  if (right.venueLikelihood === 1 && (separator === 'at' || separator === 'in'))
+    addFeature(link, wordCount - functionWordCount > 1 ? 'prepositionBeforeVenueName' : 'prepositionBeforeVenueNoun');
   if (right.isPerson) addFeature(link, 'beforePerson');
   if (right.remarkCount > 0) addFeature(link, 'beforeRemark', right.remarkCount / wordCount);
   if (lastWordCues & CUES.eventNoun) addFeature(link, 'beforeEventNoun');
@@ -168,10 +190,12 @@ export function scoreSeparator(boundary: Boundary, peerRatio: number): Score<key
   else if (left.phrase.lowercaseCount > 0) addFeature(link, 'afterLowercase');
   if (functionWordCount > (right.phrase.startIndex === left.phrase.endIndex ? 1 : 0))
     addFeature(link, 'beforeFunctionWord');
-  if (left.isLocality || right.isLocality) addFeature(link, 'besideLocality');
+  if (left.isLocality || right.isLocality)
+    addFeature(link, left.isLocality === right.isLocality ? 'betweenLocalities' : 'besideLocality');
   if (left.classes & WORD_CLASSES.courseSubject && endsWithCode(left)) addFeature(link, 'afterCourse');
   else if (left.venueLikelihood > 0 && right.venueLikelihood > 0)
     addFeature(link, 'betweenVenues', left.venueLikelihood);
+  else if (left.venueLikelihood > 0 && separator === 'comma') addFeature(link, 'afterVenue', left.venueLikelihood);
   if (left.isPerson) {
     const isCredential = separator === 'comma' || separator === 'bracket' || isAffiliation(right);
     addFeature(link, isCredential ? 'personAndAffiliation' : 'afterPerson');

@@ -1,4 +1,4 @@
-import { CUES, hasCue } from '../../annotation/cues';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import type { Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
 import { getTokenText } from '../../grammar/token';
@@ -14,6 +14,8 @@ const VENUE_LIKELIHOODS = {
   endsWithWeakVenueNoun: 0.4,
 };
 
+const VENUE_CUES = VENUE_NOUN_CUES | CUES.onlineVenue;
+
 function hasStreetName({ line, startIndex, endIndex }: Phrase): boolean {
   return line.spans.some(
     (span) => span.kind === 'address' && span.startIndex >= startIndex && span.startIndex < endIndex,
@@ -23,6 +25,8 @@ function hasStreetName({ line, startIndex, endIndex }: Phrase): boolean {
 /** Returns how much the words of `phrase` suggest a venue, from 0 to 1. */
 export function getVenueLikelihood(phrase: Phrase): number {
   const { lastWordCues } = phrase;
+  const hasOnlyWords = phrase.endIndex - phrase.startIndex === phrase.wordCount && phrase.line.spans.length === 0;
+  if (hasOnlyWords && !(phrase.cues & VENUE_CUES)) return 0;
   if (EXCEPTION_WORDS.has(getTokenText(phrase.line.tokens, phrase.startIndex))) return 0;
   if (lastWordCues & CUES.venueNoun) return VENUE_LIKELIHOODS.endsWithVenueNoun;
   if (lastWordCues & CUES.onlineVenue) return VENUE_LIKELIHOODS.online;
@@ -35,9 +39,4 @@ export function getVenueLikelihood(phrase: Phrase): number {
 
 export function namesVenue({ phrases }: { phrases: readonly Phrase[] }): boolean {
   return phrases.some((phrase) => getVenueLikelihood(phrase) > 0);
-}
-
-/** Returns whether `phrase` suggests a venue only by a number, as a course does too. */
-export function isBareCode(phrase: Phrase): boolean {
-  return !hasCue(phrase, CUES.venueNoun) && !phrase.line.spans.some((span) => span.kind === 'room') && hasRoom(phrase);
 }

@@ -1,3 +1,4 @@
+import { hashWord, type Token, WORD_HASH_COUNT } from '../../grammar/token';
 import { splitWords } from '../../grammar/word-set';
 import { WORD_CLASS_VOCABULARY } from '../../locales/en/schedule/word-classes';
 
@@ -26,17 +27,27 @@ export type WordClass = keyof typeof WORD_CLASSES;
 /** A union of `WORD_CLASSES` flags. */
 export type WordClassMask = number;
 
-function createClassTable(): Map<string, WordClassMask> {
-  const table = new Map<string, WordClassMask>();
-  for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
-    for (const word of splitWords(WORD_CLASS_VOCABULARY[wordClass]))
-      table.set(word, (table.get(word) ?? 0) | WORD_CLASSES[wordClass]);
-  }
-  return table;
+interface ClassTable {
+  classesByWord: Map<string, WordClassMask>;
+  /** 1 at the hash of each listed word, which rules most words out without a map lookup. */
+  hashFlags: Uint8Array;
 }
 
-let classTable: Map<string, WordClassMask> | undefined;
+function createClassTable(): ClassTable {
+  const classesByWord = new Map<string, WordClassMask>();
+  const hashFlags = new Uint8Array(WORD_HASH_COUNT);
+  for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
+    for (const word of splitWords(WORD_CLASS_VOCABULARY[wordClass])) {
+      classesByWord.set(word, (classesByWord.get(word) ?? 0) | WORD_CLASSES[wordClass]);
+      hashFlags[hashWord(word)] = 1;
+    }
+  }
+  return { classesByWord, hashFlags };
+}
 
-export function getWordClasses(word: string): WordClassMask {
-  return (classTable ??= createClassTable()).get(word) ?? 0;
+let classTable: ClassTable | undefined;
+
+export function getWordClasses(token: Token | undefined): WordClassMask {
+  const table = (classTable ??= createClassTable());
+  return token && table.hashFlags[token.hash] === 1 ? (table.classesByWord.get(token.text) ?? 0) : 0;
 }

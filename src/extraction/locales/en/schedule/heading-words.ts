@@ -37,3 +37,13 @@ export const SERIES_PHRASES = definePhrases(
   'coming up|soon',
   'important|key|the dates',
 );
+
+/** In a heading, these name an event that is usually held several times or at several venues. */
+export const REPEATED_EVENT_PHRASES = definePhrases(
+  'auditions|tryouts|trials|clinic|clinics|drive|sale|market|markets|tour|tours|roadshow|registration|voting',
+  'meetings|hearings|forums|consultation|surgeries|mornings|collection|pantry|distribution|showtimes',
+  'town hall|halls',
+  'open day|days|house|houses|evenings',
+  'info|information|listening session|sessions',
+  'office hours',
+);

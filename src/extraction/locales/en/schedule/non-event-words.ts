@@ -15,7 +15,8 @@ export const DAY_OFF_PHRASES = definePhrases(
 export const EMPTY_ROW_PHRASES = definePhrases(
   'bye week?',
   'open date',
-  'no game|games|match|fixture|event|events|meeting|seminar|colloquium|talk|lecture|workshop scheduled?',
+  'closed',
+  'no game|games|match|fixture|event|events|meeting|seminar|colloquium|talk|lecture|workshop|session|practice|rehearsal|concert|market scheduled?',
   'nothing planned|scheduled',
 );
 

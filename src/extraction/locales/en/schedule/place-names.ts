@@ -1,3 +1,5 @@
+import { defineWords } from '../../../grammar/word-set';
+
 /** The last words of cities and countries that tours visit, in addition to `LARGE_CITIES`. */
 export const PLACE_NAMES = `
   aberdeen albany albuquerque amsterdam anaheim anchorage angeles antwerp argentina athens australia austria bangkok
@@ -10,3 +12,5 @@ export const PLACE_NAMES = `
   providence raleigh reno richmond rochester rome rotterdam savannah scotland seoul shanghai singapore southampton
   spain spokane stockholm swansea sweden switzerland syracuse tacoma tokyo tucson tulsa uk usa utrecht vienna wales
   warsaw wolverhampton york zealand zurich`;
+
+export const PLACE_NAME_PREFIXES = defineWords('las los new san st north south east west central');

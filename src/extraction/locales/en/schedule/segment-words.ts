@@ -19,6 +19,7 @@ export const DETAIL_PHRASES = definePhrases(
   'buy|get|find tickets',
   'sold out',
   'open to',
+  'in -? person',
   'learn|read|view more',
   'more info|details',
   'book|register now|here|online',
@@ -46,7 +47,7 @@ export const LIST_CONNECTIVES = defineWords('and &');
 export const CREDIT_PREPOSITIONS = defineWords('with by');
 
 /** Introduces a venue without being part of its name. */
-export const VENUE_PREFIX = /^(?:[Aa]t|[Ii]n|on|via) (?:the )?/;
+export const VENUE_PREFIX = /^(?:(?:[Mm]eet |[Hh]eld )?(?:[Aa]t|[Ii]n)|on|via) (?:the )?/;
 
 export function isGerund(word: string): boolean {
   return word.length > 5 && word.endsWith('ing');

@@ -1,6 +1,8 @@
 const SHIFT_PERIOD = /^(?:early|late|mid|(?:long )?day|morning|afternoon|evening|night|overnight|twilight|swing)$/i;
 const SEASON_WORDS =
-  /\b(?:(?:game|match|season) )?(?:schedule|fixtures|fixture list|calendar)\b|\b(?:spring|summer|fall|autumn|winter|season)\b|\b20\d\d(?:[-–/]\d{2,4})?\b/gi;
+  /\b(?:(?:game|match|season) )?(?:schedule|fixtures|fixture list|calendar)\b|\b(?:spring|summer|fall|autumn|winter|season|upcoming|(?:home )?(?:games|matches)|(?:match|game) ?(?:week|day)(?: \d+)?)\b|\b20\d\d(?:[-–/]\d{2,4})?\b/gi;
+
+const MONTH_NAMES = /\b(?:january|february|march|april|may|june|july|august|september|october|november|december)\b/gi;
 
 /** Starts a title that names only the other team. */
 const OPPONENT_PREFIX = /^(?:(?:vs?|versus|at)\b|@)/i;
@@ -16,6 +18,7 @@ export function formatShiftTitle(shiftName: string): string {
 export function getTeamName(heading: string): string {
   return heading
     .replace(SEASON_WORDS, '')
+    .replace(MONTH_NAMES, '')
     .split(' ')
     .filter((word) => !/^[-–:|]*$/.test(word))
     .join(' ');

@@ -15,7 +15,7 @@ export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {
     grades group intermediate junior juniors jv kids ladies last late level levels matinee members men midtown months
     morning new night north northside only open opening performance person preview public region relaxed returning
     second senior seniors session sessions show sophomores south southside students teens third u under uptown
-    varsity west westside women year years youth yrs
+    varsity ward west westside women year years youth yrs
     acoustic americana bluegrass blues country covers folk funk indie motown pop reggae soul tribute`,
   activity: `
     advice algebra analysis anatomy art arts ballet baking basics basketball biology bowling boxing calculus career
@@ -32,7 +32,7 @@ export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {
     fountain gate gazebo grove gymnasium heath heights hill hills island junction landing lane lutheran makerspace
     methodist baptist mezzanine mill mount orchard outdoors outside parish pitch place point pond porch precinct
     promenade quay reservoir ridge river riverfront riverside rm road rotunda salon shelter site springs st steps street
-    suite tent track upstairs valley waterfront wetlands wharf wood zone`,
+    suite tent township track upstairs valley waterfront wetlands wharf wood zone`,
   placeName: PLACE_NAMES,
   honorific: 'bishop coach dame dr elder evangelist fr miss mr mrs ms pastor prof professor rabbi rev reverend sir',
   clergy: 'bishop elder evangelist pastor rev reverend',
@@ -41,7 +41,7 @@ export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {
     advisor analyst architect artist assistant associate author consultant curator editor educator head historian
     instructor journalist librarian md moderator officer poet postdoc presenter specialist teacher writer`,
   courseSubject: `
-    acc acct anth astr bio biol bus chem cis cmpt comm comp cosc cpsc cs csc csci cse ece eco econ edu educ ee eecs
+    acc acct anth astr bio bioc biol bus busi chem cive elec engr phar soci sysc cis cmpt comm comp cosc cpsc cs csc csci cse ece eco econ edu educ ee eecs
     engl fin geog geol hist info ling mat math mech mgmt mkt mktg mus nurs phil phy phys pols psy psyc psych soc span sta
     stat stats`,
 };
