@@ -17,6 +17,7 @@ export interface EntryText {
   /** The segments that can name something, in reading order. */
   names: Segment[];
   titleSegment: Segment | undefined;
+  venueSegment: Segment | undefined;
   values: TextValues;
 }
 
@@ -33,7 +34,7 @@ function describeEntry(rankedEntry: RankedEntry, { title, segment }: TitleSelect
     address: describeAddress(entry.cells, locality),
     notes: describeNotes(rankedEntry, [segment, locality, venueParts[0], venueParts[1]]),
   };
-  return { entry, names, titleSegment: segment, values };
+  return { entry, names, titleSegment: segment, venueSegment: venueParts[0], values };
 }
 
 /** Selects the title, location and notes of each entry, from its own text or from what the page states once for all. */

@@ -23,10 +23,16 @@ function addAlternative(value: TextValue, { text }: TextValue): TextValue {
 }
 
 /** Where an entry and the page each suggest a venue, the reading that agrees with the other entries wins. */
-function selectVenue(own: TextValue | null, shared: TextValue | null, hasOwnVenues: boolean): TextValue | null {
+function selectVenue(
+  { values, venueSegment }: EntryText,
+  shared: TextValue | null,
+  hasOwnVenues: boolean,
+): TextValue | null {
+  const own = values.locationName;
   if (!own) return hasOwnVenues && shared?.reason ? null : shared;
   if (!shared || !own.reason) return own;
-  return hasOwnVenues ? addAlternative(own, shared) : addAlternative(shared, own);
+  const hasVenueWords = venueSegment?.fragments.some(({ venueLikelihood }) => venueLikelihood > 0);
+  return hasOwnVenues || (shared.reason && hasVenueWords) ? addAlternative(own, shared) : addAlternative(shared, own);
 }
 
 /** Completes the values of `texts`, in place, with what the page states once for all entries. */
@@ -36,8 +42,9 @@ export function inheritText(texts: readonly EntryText[], shared: TextValues): vo
   const hasOwnVenues =
     getRatio(texts, ({ values }) => values.locationName !== null) >= MIN_OWN_VENUE_RATIO &&
     texts.some(({ values }) => values.locationName && !values.locationName.reason);
-  for (const { values } of texts) {
-    values.locationName = selectVenue(values.locationName ?? null, sharedVenue, hasOwnVenues);
+  for (const text of texts) {
+    const { values } = text;
+    values.locationName = selectVenue(text, sharedVenue, hasOwnVenues);
     if (values.locationName?.text === sharedVenue?.text) values.address ??= sharedAddress;
     if (shared.notes?.text) values.notes = joinValues([values.notes, shared.notes], '\n');
   }
