@@ -37,6 +37,7 @@ describe('timing', () => {
     ['ticket price with a last day', ['Tickets $10 through March 5', '', 'March 20', '', '7-9pm']],
     ['larger date of a past year', ['[50] First held May 2, 1998', '', 'March 20', '', '7-9pm']],
     ['time of refreshments', ['March 20', 'Refreshments 6:30-7pm', 'Lecture 7-9pm']],
+    ['doors time with a curfew', ['March 20', 'Doors 7.00pm Curfew 9.00pm']],
     ['agenda of ranges', ['March 20', 'Dinner 7-8pm', 'Dancing 8-9pm']],
     ['agenda with a closing time', ['March 20', '7pm Welcome', '8pm Dinner', '9pm Close']],
   ])('resolves a %s', (_name, rows) => {
@@ -188,6 +189,8 @@ describe('location', () => {
     [['', 'Elm Hall', 'Cash Bar'], 'Elm Hall', null],
     [['', 'Elm Hall', 'Tea, Coffee, Cake'], 'Elm Hall', null],
     [['', '@chessclub'], null, null],
+    [['', 'Elm Hall', '48 N. IST ST'], 'Elm Hall', '48 N. 1st St'],
+    [['w/ Velvet Moth'], null, null],
     [['Live Music'], null, null],
     [['With Ada Brook'], null, null],
     [['Location TBA'], null, null],
@@ -201,6 +204,7 @@ describe('location', () => {
 
 test.each([
   ['Anchor Inn', ['[70] Quiz Night at the Anchor Inn', ...TIMING]],
+  ['St Agatha’s', ['St Agatha’s', '', ...TITLE, ...TIMING, '', '48 Tannery Road']],
   ['Dover Chapel', ['Dover Chapel', '', ...TITLE, ...TIMING, '', '48 Tannery Road']],
 ])('the heading names the venue %s', (locationName, rows) => {
   expect(extractRows(rows)).toMatchObject([{ locationName }]);

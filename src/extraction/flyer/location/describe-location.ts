@@ -78,7 +78,8 @@ export function describeLocation(
   const venues = rankVenues(flyer, context);
   const name = venues[0] ? collectVenue(venues[0].phrase, context) : [];
   const lastNameLine = name[name.length - 1]?.line;
-  const hasAddress = bestAddress !== undefined && !isUnrelated(bestAddress, name, flyer.page);
+  const hasAddress =
+    bestAddress !== undefined && (hasFeature(venues[0], 'letterhead') || !isUnrelated(bestAddress, name, flyer.page));
   const address =
     hasAddress || !lastNameLine
       ? extendToVenue(context.address, lastNameLine)

@@ -7,6 +7,8 @@ import { hasCategory, type Token } from '../../grammar/token';
 import { ADDRESS_CODES } from '../../locales/en/annotation/connective-words';
 
 const MAX_REGION_CODE_LENGTH = 3;
+/** "N. IST ST". */
+const MISREAD_FIRST = / [Il](?=(?:ST|st) )/;
 /** A British postcode whose district starts with a letter in place of 1: "SWIA 2AA". */
 const MISREAD_POSTCODE = /( [A-Z]{1,2})[Il](?=[\dA-Z]? \d[A-Z]{2}$)/;
 
@@ -42,7 +44,9 @@ function formatAddressLine(phrase: Phrase): string {
     if (isAddressCode(token)) codes.push(lineText.slice(token.start, token.start + token.text.length));
   }
   return formatName(
-    getPhraseText(phrase).replace(MISREAD_POSTCODE, (_, area: string) => `${area}1`),
+    getPhraseText(phrase)
+      .replace(MISREAD_FIRST, ' 1')
+      .replace(MISREAD_POSTCODE, (_, area: string) => `${area}1`),
     codes,
   );
 }

@@ -1,5 +1,5 @@
 import { listVenuePhrases } from './list-venue-phrases';
-import { MAX_ADJACENT_DISTANCE, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
+import { isLetterhead, MAX_ADJACENT_DISTANCE, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
 import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
 import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isRoomNumber } from '../../annotation/rooms';
@@ -85,7 +85,8 @@ export function rankVenues({ lines, cues }: Flyer, context: VenueContext): Venue
       tokenCount <= MAX_UNCUED_TOKEN_COUNT &&
       getTimingDistance(line, context) <= MAX_UNCUED_DISTANCE &&
       !context.titleLines.includes(line);
-    if (isNear || line.cues & VENUE_CUES || hasVenueMark(line)) addVenues(candidates, line, context, false);
+    if (isNear || (line === lines[0] && isLetterhead(line, context)) || line.cues & VENUE_CUES || hasVenueMark(line))
+      addVenues(candidates, line, context, false);
   }
   return candidates;
 }

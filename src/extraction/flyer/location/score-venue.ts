@@ -1,9 +1,9 @@
-import { startsWithHouseNumber } from './collect-address';
-import { findNamePhrase, NON_LOCATION_CUES } from './find-name-phrase';
+import { findLocality, startsWithHouseNumber } from './collect-address';
+import { NON_LOCATION_CUES } from './find-name-phrase';
 import { type AnnotatedLine, endsWithCue, hasFieldSpan } from '../../annotation/annotated-line';
 import { combineCues, CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
-import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
+import { countCharacters, hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
 import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
 import { getLineGap, getRelativeSize, getRelativeTop } from '../../layout/line-metrics';
@@ -57,9 +57,10 @@ const VENUE_WEIGHTS = {
   beforeAddress: 4.3,
   /** The address is in a separate block below. */
   apartFromAddress: -1,
-  /** The host's name heads a page that states its address elsewhere. */
-  letterhead: 1.5,
-  aboveHouseNumber: 1.5,
+  /** The host's name heads a page that states its address elsewhere. Its distance does not count. */
+  letterhead: 0.5,
+  /** A town, or a street that has no suffix. */
+  aboveLocality: 1.5,
   belowTiming: 0.7,
   onTimingLine: 1.8,
   besideTiming: 1.5,
@@ -99,6 +100,12 @@ function isProperName({ lastWordCues, lowercaseCount }: Phrase): boolean {
   return (lastWordCues & CUES.venueNoun) !== 0 && lowercaseCount === 0;
 }
 
+function isTypicalName({ line: { tokens }, startIndex, endIndex, lowercaseCount }: Phrase): boolean {
+  if (VENUE_NAME_OPENINGS.has(getTokenText(tokens, startIndex))) return true;
+  const isPossessiveAt = (index: number): boolean => index < endIndex && getTokenText(tokens, index) === "'s";
+  return lowercaseCount === 0 && (isPossessiveAt(startIndex + 1) || isPossessiveAt(endIndex - 1));
+}
+
 function hasTown({ line: { tokens }, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
   if (endIndex - startIndex === wordCount || lowercaseCount > 0) return false;
   return (
@@ -111,19 +118,16 @@ function addNameFeatures(candidate: VenueCandidate): void {
   const { phrase } = candidate;
   const { startIndex, endIndex, cues, wordCount, lowercaseCount } = phrase;
   const { tokens } = phrase.line;
-  const firstText = getTokenText(tokens, startIndex);
   if (cues & VENUE_NOUN_CUES) addFeature(candidate, cues & CUES.venueNoun ? 'venueNoun' : 'weakVenueNoun');
   if (cues & CUES.onlineVenue) addFeature(candidate, 'onlineVenue');
   const isRoom = hasRoom(phrase);
   if (isRoom) addFeature(candidate, 'room');
-  if (endIndex - startIndex === 1) {
-    if (cues & VENUE_NOUN_CUES) addFeature(candidate, 'nounOnly');
-    if (firstText.length < MIN_NAME_LENGTH) addFeature(candidate, 'tooShort');
-  }
+  if (endIndex - startIndex === 1 && cues & VENUE_NOUN_CUES) addFeature(candidate, 'nounOnly');
+  const isFragment = isAttached(tokens, startIndex) && tokens[startIndex]?.kind === 'number' && lowercaseCount > 0;
+  if (isFragment || countCharacters(phrase) < MIN_NAME_LENGTH) addFeature(candidate, 'tooShort');
   if (lowercaseCount > 0) addFeature(candidate, 'lowercaseWord', lowercaseCount);
   if (wordCount > MAX_NAME_WORD_COUNT) addFeature(candidate, 'excessWord', wordCount - MAX_NAME_WORD_COUNT);
-  if (VENUE_NAME_OPENINGS.has(firstText) || getTokenText(tokens, endIndex - 1) === "'s")
-    addFeature(candidate, 'typicalName');
+  if (isTypicalName(phrase)) addFeature(candidate, 'typicalName');
   if (hasTown(phrase)) addFeature(candidate, 'beforeTown');
   if (startIndex === 0 && startsWithHouseNumber(phrase.line)) addFeature(candidate, 'houseNumber');
   if (phrase.lastWordCues & (CUES.attraction | CUES.detail)) addFeature(candidate, 'attraction');
@@ -182,6 +186,16 @@ function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, i
     addFeature(candidate, 'credited');
 }
 
+export function isLetterhead(line: AnnotatedLine, { page, address }: VenueContext): boolean {
+  return address.length > 0 && getRelativeTop(page, line) <= MAX_LETTERHEAD_TOP;
+}
+
+function isAboveLocality({ line, endIndex }: Phrase): boolean {
+  const { below } = line;
+  if (!below || endIndex < line.tokens.length) return false;
+  return (startsWithHouseNumber(below) || below.text.includes(',')) && findLocality(line) !== null;
+}
+
 function isBeforeAddress({ line, endIndex }: Phrase, address: Phrase): boolean {
   if (address.line === line) return address.startIndex >= endIndex && address.startIndex - endIndex <= 2;
   return address.line.above === line && address.startIndex <= 1 && endIndex >= line.tokens.length - 1;
@@ -204,15 +218,16 @@ export function scoreVenue(
   if (address && isBeforeAddress(phrase, address)) {
     addFeature(candidate, 'beforeAddress');
     if (getLineGap(line, address.line) > MAX_ADDRESS_GAP) addFeature(candidate, 'apartFromAddress');
-  } else if (address && getRelativeTop(page, line) <= MAX_LETTERHEAD_TOP) {
-    if (phrase.cues & VENUE_NOUN_CUES) addFeature(candidate, 'letterhead');
-  } else if (line.below && startsWithHouseNumber(line.below) && findNamePhrase(line.below)) {
-    addFeature(candidate, 'aboveHouseNumber');
+  } else if (isLetterhead(line, context)) {
+    const isVenueName = phrase.cues & VENUE_NOUN_CUES || hasFeature(candidate, 'typicalName');
+    if (isVenueName && !hasFeature(candidate, 'organization')) addFeature(candidate, 'letterhead');
+  } else if (!address && isAboveLocality(phrase)) {
+    addFeature(candidate, 'aboveLocality');
   }
   if (phrase.startIndex <= 1 && !isOnTimingLine && line.above && context.timingLines.includes(line.above))
     addFeature(candidate, 'belowTiming');
   if (distance <= MAX_ADJACENT_DISTANCE) addFeature(candidate, isOnTimingLine ? 'onTimingLine' : 'besideTiming');
-  if (distance > 0) addFeature(candidate, 'distanceFromTiming', distance);
+  if (distance > 0 && !hasFeature(candidate, 'letterhead')) addFeature(candidate, 'distanceFromTiming', distance);
   if (line.textHeight < page.medianTextHeight) addFeature(candidate, 'smallPrint', getRelativeSize(page, line));
   if (context.titleLines.includes(line))
     addFeature(candidate, hasFeature(candidate, 'afterAt') ? 'afterTitle' : 'inTitle');

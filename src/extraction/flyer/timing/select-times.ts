@@ -87,7 +87,7 @@ function describeStart(
 
 /** `times` is ranked, best first. */
 export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
-  const best = times[0];
+  const best = times.find((time) => !isEnding(time)) ?? times[0];
   if (!best) return { timeSpans: [], timeReason: null, competingTimes: [] };
   if (times.length === 1) return describeStart(best, undefined, undefined);
   const isPair = times.length === 2;

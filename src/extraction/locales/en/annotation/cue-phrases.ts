@@ -61,7 +61,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       delivered by, judged by, choreographed by, endorsed by, accredited by, approved by, affiliated to,
       in conjunction with, in cooperation with, with support from, guest of honour, guest of honor,
       resource persons, media partner, our partners, with guests, plus guests, plus support, venue partner,
-      venue sponsor, ticketing partner, community partner, friends of`,
+      venue sponsor, ticketing partner, community partner, friends of, w/`,
   },
   promotion: {
     words: `register registration registrations rsvp tickets ticket admission entry scan qr prizes prize win info
