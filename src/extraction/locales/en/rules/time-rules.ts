@@ -82,11 +82,11 @@ export const createTimeRules = (): Rule[] => [
   defineRule({
     id: 'doors-time',
     category: 'doorsTime',
-    pattern: '(doors|door|gates|gate opens) open|opens|opening? at|@|:|from|-? <clock>',
+    pattern: '(doors|door|drs|gates|gate opens) open|opens|opening? at|@|:|from|-? <clock>',
     createValue: keepValue,
     isApplicable: (tokens, startIndex) =>
       getTokenText(tokens, startIndex - 1) !== 'the' || getTokenText(tokens, startIndex + 1) !== 'at',
-    examples: ['Doors 7', 'doors open at 6:30pm'],
+    examples: ['Doors 7', 'DRS 7:00PM', 'doors open at 6:30pm'],
   }),
   defineRule({
     id: 'time-doors',
