@@ -5,7 +5,6 @@ import type { Utterance } from './read-utterances';
 import { isAffirmative } from './select-proposed-spans';
 import type { TextValue } from '../../assemble-event';
 import { getTermText, type Term } from '../../grammar/terms';
-import { tokenizeLine } from '../../grammar/tokenize-line';
 import { CONVERSATION_WORDS } from '../../locales/en/screenshot/activity-words';
 import {
   OWN_HOME,
@@ -129,10 +128,12 @@ function scoreVenue(utterance: Utterance, previous: Utterance | undefined, next?
 }
 
 /** In the reader's calendar, the sender's "my place" needs the sender's name. */
-function formatVenue({ value, utterance: { message } }: VenueCandidate, { contact }: Conversation): string {
+function formatVenue({ value, utterance: { message, clause } }: VenueCandidate, { contact }: Conversation): string {
   const hostName = message.isOutgoing ? undefined : (message.senderName ?? contact?.text);
-  const tokens = hostName ? tokenizeLine(value.text) : [];
-  return hostName && OWN_HOME.findEnd(tokens, 0) === tokens.length ? formatHomeName(hostName) : value.text;
+  const span = value.spans?.[0];
+  if (!hostName || !span) return value.text;
+  const terms = clause.terms.filter(({ start }) => start >= span.start && start < span.end);
+  return OWN_HOME.findEnd(terms, 0) === terms.length ? formatHomeName(hostName) : value.text;
 }
 
 /** `utterances` are those about `plan`, in order. */
