@@ -107,6 +107,15 @@ describe('travel', () => {
     ]);
   });
 
+  test('the date under "Return" is that of the second leg', () => {
+    const outbound = ['Outbound', 'Fri 19 Mar', 'York to Leeds', '08:30 - 09:10'];
+    const inbound = ['Return', 'Sun 21 Mar', 'Leeds to York', '18:30 - 19:10'];
+    expect(extractPhoneRows(['[44] Train tickets', ...outbound, ...inbound]).map(({ start }) => start)).toEqual([
+      '2027-03-19T08:30',
+      '2027-03-21T18:30',
+    ]);
+  });
+
   test("a tour's departure is its start", () => {
     const rows = ['[44] Whale Cruise', 'Booking reference: G8', 'Date || April 3', 'Check-in time || 8:30 AM'];
     expect(extractPhoneRows([...rows, 'Departure time || 9:00 AM'])).toMatchObject([

@@ -2,6 +2,7 @@ import { isTemporalSpan, isTimeSpan } from '../../grammar/span';
 import { hasSmallerFont } from '../../layout/font-size';
 import { findLineRight } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
+import { COMMENT_WORDS } from '../../locales/en/screenshot/line-roles';
 import { QUOTE_ATTRIBUTIONS } from '../../locales/en/sentence/vocabulary/line-labels';
 import type { RoleKind } from '../screen/line-roles';
 import { MAX_LINK_TOKEN_COUNT } from '../screen/navigation-bar';
@@ -39,8 +40,8 @@ function listControls(screen: Screen, row: PageLine[]): PageLine[] {
 }
 
 /** "Ana Ruiz | Partner" starts a signature that has no sign-off. */
-function isJobTitleLine({ tokens, spans }: PageLine): boolean {
-  return spans.length === 0 && tokens[2]?.text === '•' && tokens[1]?.isCapitalized === true;
+function isJobTitleLine({ text, tokens, spans }: PageLine): boolean {
+  return spans.length === 0 && text.charAt(tokens[2]?.start ?? 0) === '|' && tokens[1]?.isCapitalized === true;
 }
 
 /** A date without a time can be that of a newsletter. */
@@ -72,15 +73,16 @@ function removeAsides(screen: Screen, lines: PageLine[]): PageLine[] {
 export function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
   const controls: PageLine[] = [];
   if (hasAnyRole(screen, BAR_ROLES)) for (const row of screen.page.rows) controls.push(...listControls(screen, row));
-  // Only comments have a "Reply" button. Without one, the buttons separate the posts of a feed.
-  const hasComments = countRole(screen, 'socialControl') > 0 && countRole(screen, 'mailControl') > 0;
+  // A feed repeats its buttons after each post. Comments have one heading, or "Reply" buttons.
+  const startsComments = ({ tokens }: PageLine): boolean =>
+    countRole(screen, 'socialControl') === 1 ? COMMENT_WORDS.occursIn(tokens) : countRole(screen, 'mailControl') > 0;
   const mainLines: PageLine[] = [];
   let followsDay = false;
   let followsPost = false;
   for (const line of lines) {
     const role = getRole(screen, line);
     if (followsDay && (role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens))) break;
-    if (followsPost && (role === 'socialControl' ? hasComments : isJobTitleLine(line))) break;
+    if (followsPost && (role === 'socialControl' ? startsComments(line) : isJobTitleLine(line))) break;
     if (CHROME_ROLES.has(role) || controls.includes(line)) continue;
     followsDay ||= hasDay(line);
     followsPost ||= hasDay(line) && isSentence([line]);

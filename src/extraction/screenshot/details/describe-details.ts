@@ -22,7 +22,9 @@ import { createNameValue } from '../screen/text-values';
 function findLabelledVenue({ fields }: Content): TextValue | null {
   for (const { kind, values } of fields) {
     const line = values[0];
-    if (kind !== 'venue' || !line) continue;
+    // A hotel's "Room" is a room type, which has no number.
+    const isVenue = kind === 'venue' || (kind === 'room' && line?.tokens.some((token) => token.kind === 'number'));
+    if (!isVenue || !line) continue;
     let endIndex = (findSpan(line.spans, 'address') ?? findSpan(line.spans, 'link'))?.startIndex ?? line.tokens.length;
     if (endIndex < line.tokens.length && line.tokens[endIndex - 1]?.kind === 'symbol') endIndex--;
     if (endIndex > 0) return createNameValue(line, 'labelled', 0, endIndex);

@@ -4,7 +4,7 @@ import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import { RANGE_CONNECTORS } from '../../locales/en/screenshot/booking-words';
 import type { Content } from '../content/content';
-import { type LabelledField, listLabelledSpans, listSpans } from '../screen/labelled-fields';
+import { findField, type LabelledField, listLabelledSpans, listSpans } from '../screen/labelled-fields';
 import type { LabelKind } from '../screen/line-roles';
 import { hasDay } from '../screen/timestamps';
 
@@ -46,7 +46,17 @@ export function findStatedInterval({ lines, fields }: Content): Span[] | null {
   const startSpans = (range?.start.spans ?? listLabelledSpans(fields, ...BOUND_LABELS.start)).map((span): Span =>
     span.kind === 'timeRange' ? { ...span, kind: 'time', value: span.value.start } : span,
   );
-  return findSpan(startSpans, 'date') ? startSpans.concat(endSpans) : null;
+  if (findSpan(startSpans, 'date')) return startSpans.concat(endSpans);
+  // A stay can label only its times, below one range of dates.
+  const stay = findField(fields, 'checkOut') && findSpan(listSpans(lines), 'dateRange');
+  if (!stay) return null;
+  const { first, last } = stay.value;
+  return [
+    { ...stay, kind: 'date', value: first },
+    ...startSpans,
+    { ...stay, kind: 'endDate', value: last },
+    ...endSpans,
+  ];
 }
 
 /** Returns the labelled duration and time zone, which can be far from the time that they qualify. */

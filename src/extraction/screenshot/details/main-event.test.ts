@@ -50,9 +50,20 @@ test.each([
   ['"From" and "To"', ['From || Mar 19, 2:00 PM', 'To || Mar 20, 4:00 PM']],
   ['an arrival and a departure', ['Arrival || Mar 19, 2:00 PM', 'Departure || Mar 20, 4:00 PM']],
   ['a booking date', ['Booking date || Mar 9', 'Check-in || Mar 19, 2:00 PM', 'Check-out || Mar 20, 4:00 PM']],
+  ['labelled times only', ['Mar 19 - Mar 20, 2027', 'Check-in: from 2:00 PM', 'Check-out: until 4:00 PM']],
   ['a wrapped range', ['March 19 2027 at 2:00 PM EDT to\nMarch 20 2027 at 4:00 PM EDT']],
 ])('a booking with %s is one interval', (_name, rows) => {
   expect(extractScreenshotRows([STATUS_BAR, 'Booking confirmed', '[48] Lakeside Cabin', ...rows])).toMatchObject([
     { title: 'Lakeside Cabin', start: '2027-03-19T14:00', end: '2027-03-20T16:00' },
+  ]);
+});
+
+test.each([
+  ['a weekday beside the time', ['Sat 7:00 PM - 9:00 PM', 'March 27']],
+  ['a weekday below the date', ['[44] March 27', '[26] Saturday', '[26] 7:00 PM - 9:00 PM']],
+  ['a time in a sentence', ['March 27', 'Join us for music on March 27, 7 to 9 PM']],
+])('a page with %s keeps both parts of its timing', (_name, rows) => {
+  expect(extractScreenshotRows([STATUS_BAR, '[50] Harbor Jazz Night', ...rows, 'Add to calendar'])).toMatchObject([
+    { start: '2027-03-27T19:00', end: '2027-03-27T21:00' },
   ]);
 });

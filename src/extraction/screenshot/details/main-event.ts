@@ -1,5 +1,6 @@
 import { findWrappedRange, listBoundLines } from './labelled-timing';
 import { getStartClock, isClockSpan, listFieldSpans } from '../../annotation/field-spans';
+import type { SpanKind } from '../../grammar/categories';
 import { findSpan, isDaySpan, type Span } from '../../grammar/span';
 import { getAlignmentOffset } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
@@ -7,6 +8,7 @@ import { getLineGap, getRelativeDistance, getSizeDifference } from '../../layout
 import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import { INCIDENTAL_DATE_CUES } from '../../locales/en/screenshot/line-roles';
+import { getDateParts, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { isPartialDate } from '../../resolution/timing-parts';
@@ -22,6 +24,7 @@ export interface MainEvent {
   otherLines: PageLine[];
 }
 
+const QUALIFIER_KINDS: SpanKind[] = ['recurrence', 'period', 'endDate'];
 /** With one of these, the times under a page's one date are a running order rather than a list of sessions. */
 const SINGLE_EVENT_ROLES: RoleKind[] = ['confirmation', 'appControl'];
 /** More times with no day beside them can be an agenda, and more numbers a month grid. */
@@ -77,8 +80,8 @@ function findTimeLine(dayLine: PageLine, lines: readonly PageLine[]): PageLine |
 }
 
 function resolveDay({ spans }: PageLine, reference: Reference): number {
-  const date = findSpan(spans, 'date');
-  return date ? resolveDate(date.value, reference).epochDay : NaN;
+  const date = findSpan(spans, 'date')?.value ?? findSpan(spans, 'dateRange')?.value.first;
+  return date ? resolveDate(date, reference).epochDay : NaN;
 }
 
 function hasOtherTime(line: PageLine, other: PageLine): boolean {
@@ -120,9 +123,13 @@ function mayBeAgenda({ screen, lines, isEmail }: Content): boolean {
   return timeCount > MAX_TIME_LINE_COUNT || numberCount > MAX_NUMERIC_LINE_COUNT;
 }
 
-/** A recurrence qualifies the main date. */
-function isSeparateTiming({ spans }: PageLine): boolean {
-  return findSpan(spans, 'recurrence') === undefined;
+/** Returns whether `line` restates `day` or qualifies it with a weekday, a month, a recurrence or an end. */
+function agreesWithDay(line: PageLine, day: number, reference: Reference): boolean {
+  const date = findSpan(line.spans, 'date')?.value;
+  if (date === undefined) return line.spans.some(({ kind }) => QUALIFIER_KINDS.includes(kind));
+  if (date.type === 'weekday') return Number.isNaN(day) || date.weekday === getWeekday(day);
+  if (date.type === 'calendar' && date.month === null) return date.day === getDateParts(day).day;
+  return resolveDay(line, reference) === day;
 }
 
 /** Adds to `dayLines` their times, and the other text of a sidebar that they are in. */
@@ -145,7 +152,8 @@ export function findMainEvent(content: Content, reference: Reference): MainEvent
   const { lines, fields } = content;
   const dayLines = lines.filter((line) => hasDay(line) && listFieldSpans(line).some(isDaySpan));
   const labelledLine = findLabelledDay(content);
-  if (!labelledLine && (dayLines.length > MAX_DAY_LINE_COUNT || mayBeAgenda(content))) return null;
+  if (dayLines.length > MAX_DAY_LINE_COUNT) return labelledLine ? { otherLines: [] } : null;
+  if (!labelledLine && mayBeAgenda(content)) return null;
   if (dayLines.length < 2) return { otherLines: [] };
 
   const endLines = listBoundLines(fields, 'end').concat(findWrappedRange(lines)?.end ?? []);
@@ -158,7 +166,9 @@ export function findMainEvent(content: Content, reference: Reference): MainEvent
   if (!labelledLine && (mainDay <= reference.today || !findTimeLine(mainLine, lines)) && eventLines.length === 1)
     return { otherLines: startLines.filter((line) => hasIncidentalCue(line, lines)) };
   const otherDayLines = startLines.filter(
-    (line) => line !== mainLine && (resolveDay(line, reference) !== mainDay || hasOtherTime(line, mainLine)),
+    (line) =>
+      line !== mainLine &&
+      (!agreesWithDay(line, mainDay, reference) || hasIncidentalCue(line, lines) || hasOtherTime(line, mainLine)),
   );
   // A schedule lists its past entries first.
   const rivals = otherDayLines.filter(
@@ -168,7 +178,5 @@ export function findMainEvent(content: Content, reference: Reference): MainEvent
   );
   const isDominant =
     rivals.length === 0 || (findTimeLine(mainLine, lines) && !rivals.some((line) => isPeer(mainLine, line)));
-  return labelledLine || isDominant
-    ? { otherLines: listOtherLines(lines, otherDayLines.filter(isSeparateTiming), mainLine) }
-    : null;
+  return labelledLine || isDominant ? { otherLines: listOtherLines(lines, otherDayLines, mainLine) } : null;
 }

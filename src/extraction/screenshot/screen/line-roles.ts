@@ -99,17 +99,18 @@ function isTimestamp({ tokens, spans }: PageLine): boolean {
   return date.value.type === 'offset' && date.value.offset.amount <= 0 && time.endIndex === tokens.length;
 }
 
+/** Most cells of a table or grid are one number, date or time. "Today" can be a chat's separator instead. */
+function isValueCell({ tokens, spans }: PageLine): boolean {
+  const isNumber = tokens[0]?.kind === 'number';
+  const span = spans.length > 0 ? spans[0] : undefined;
+  if (span === undefined) return isNumber && tokens.length === 1;
+  if (span.endIndex < tokens.length) return false;
+  return isNumber || (span.startIndex === 0 && span.kind === 'date' && span.value.type !== 'offset');
+}
+
 export function findLineRole(line: PageLine, next: PageLine | undefined, page: Page): LineRole | null {
   if (line.spans.length > 1 && isTimestamp(line)) return { kind: 'timestamp', endIndex: 0, isLabel: false };
-  // Most cells of a table or grid are one number, date or time. "Today" can be a chat's separator.
-  const span = line.spans[0];
-  const isOneSpan = span?.startIndex === 0 && span.endIndex === line.tokens.length;
-  if (
-    line.tokens.length === 1
-      ? line.tokens[0]?.kind === 'number'
-      : isOneSpan && (line.tokens[0]?.kind === 'number' || span.kind === 'date')
-  )
-    return null;
+  if (isValueCell(line)) return null;
   const startIndex = countIconTokens(line);
   const label = findLabelRole(line, startIndex);
   if (label) return label;

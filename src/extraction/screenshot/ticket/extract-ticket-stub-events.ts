@@ -12,7 +12,7 @@ import { selectTiming } from '../../flyer/timing/select-timing';
 import { findSpan } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
 import type { PageLine } from '../../layout/page';
-import { SUBTITLE_WORDS } from '../../locales/en/screenshot/ticket-words';
+import { SUBTITLE_WORDS, VENUE_PREFIXES } from '../../locales/en/screenshot/ticket-words';
 import type { Reference } from '../../resolution/reference';
 import type { ExtractedEvent } from '../../types';
 import type { Screen } from '../screen/screen';
@@ -35,6 +35,13 @@ function selectVenueLine(names: readonly AnnotatedLine[]): AnnotatedLine | undef
   );
 }
 
+function describeVenue(line: AnnotatedLine, names: readonly AnnotatedLine[]): TextValue {
+  const startIndex = VENUE_PREFIXES.findEnd(line.tokens, 0);
+  if (startIndex > 0) return createNameValue(line, 'introduced', startIndex, findNameEnd(line));
+  const reason = hasCue(line, CUES.venueNoun) ? null : ({ code: 'location-ambiguous' } as const);
+  return { ...describeName(line, names, 'ticketVenue'), reason };
+}
+
 /** A ticket abbreviates the street after the venue to a number and a name: "THE LOFT * 12 GRAND". */
 function findShortAddress(venueLine: AnnotatedLine | undefined): TextValue | null {
   if (!venueLine) return null;
@@ -48,16 +55,16 @@ export function extractTicketStubEvents(screen: Screen, reference: Reference): E
   if (!isTicketStub(screen)) return null;
   const column = createFlyer(screen.page, listColumnLines(screen));
   const columnSelection = selectTiming(column, reference);
-  const selection = columnSelection?.hasCalendarDate
-    ? columnSelection
-    : selectTiming(createFlyer(screen.page, screen.lines), reference);
+  const selection =
+    columnSelection?.hasCalendarDate && columnSelection.timeSpans.length > 0
+      ? columnSelection
+      : selectTiming(createFlyer(screen.page, screen.lines), reference);
   if (!selection) return null;
   const { address } = describeLocation(createFlyer(screen.page, column.lines.filter(isAddressLine)), [], []);
   const names = column.lines.filter(isNameLine);
   const venueLine = selectVenueLine(names);
   const title = describeTicketTitle(names.filter((line) => line !== venueLine));
-  const locationName = venueLine && describeName(venueLine, names, 'ticketVenue');
-  if (locationName && !hasCue(venueLine, CUES.venueNoun)) locationName.reason = { code: 'location-ambiguous' };
+  const locationName = venueLine && describeVenue(venueLine, names);
   const notes = describeNotes(column, names);
   return resolveSelection(selection, reference.context, title?.text).map((timing) =>
     assembleEvent({

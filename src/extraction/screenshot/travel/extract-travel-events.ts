@@ -17,6 +17,7 @@ import {
   listLabelledSpans,
   listSpans,
 } from '../screen/labelled-fields';
+import type { LabelKind } from '../screen/line-roles';
 
 /** One journey of an itinerary. */
 interface Leg {
@@ -25,6 +26,8 @@ interface Leg {
   fields: LabelledField[];
 }
 
+/** "Date" and "Return" head a leg. Other labels mark a time that is not its departure. */
+const LEG_LABELS: LabelKind[] = ['start', 'checkOut', 'from', 'to'];
 const MAX_LEG_COUNT = 12;
 const FLIGHT_NUMBER = /\b(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{2,4}\b(?![:.])/;
 
@@ -57,7 +60,7 @@ function describeTitle({ route, fields }: Leg, unlabelledLines: readonly PageLin
 
 function createLegEvents(leg: Leg, mode: TravelMode, { context }: Content): ExtractedEvent[] {
   const { route, lines, fields } = leg;
-  const labelledLines = new Set(fields.flatMap((field) => (field.kind === 'start' ? [] : field.lines)));
+  const labelledLines = new Set(fields.flatMap((field) => (LEG_LABELS.includes(field.kind) ? [] : field.lines)));
   const unlabelledLines = lines.filter((line) => !labelledLines.has(line));
   const spans = listLabelledSpans(fields, 'departure').concat(listSpans(unlabelledLines));
   const [departure, nextTime] = spans.filter(

@@ -35,7 +35,7 @@ export function findJourney(content: Content): { mode: TravelMode; routes: Route
   if (findField(fields, 'seat') ?? findField(fields, 'reference')) score += weights.seatOrReference;
   if (score === 0) return null;
   const routes = findRoutes(content, mode !== 'unknown');
-  if (routes.length === 0 && mode === 'unknown') return null;
+  if (routes.length === 0 && mode === 'unknown' && !findField(fields, 'arrival')) return null;
   const hasAirportCodes = routes.some(({ origin }) => origin.trace?.includes('airport'));
   if (routes.length > 0) score += weights.route;
   if (hasAirportCodes) score += weights.airportCodes;

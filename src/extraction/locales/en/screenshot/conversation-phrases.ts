@@ -10,7 +10,7 @@ export const STANCE_CUES = definePhraseTable({
     'can|could|shall|should we|you|u|i (do|say|try|make it|make|meet|come)',
     '(i can do|i could do|can do|are you free|u free|you free)',
     '(meet|meet up|meet you|meet me|come over|come round|come by)',
-    "ok|i|we|'ve|just booked|reserved",
+    'ok booked',
   ],
   /** A proposal unless the clause has a subject of its own: "starts at 8", but "my course starts on Monday". */
   suggestion: ['(say|maybe|actually|now|does|would|starts|start|starting|begins)'],

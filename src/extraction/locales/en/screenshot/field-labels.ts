@@ -3,14 +3,15 @@ import { definePhraseTable } from '../../../grammar/phrase-table';
 /** Labels that fill a line or precede a colon. */
 export const FIELD_LABELS = definePhraseTable({
   title: [
-    '(what|title|event|event name|event title|topic|occasion|service|services|treatment|class|course|activity|experience|tour|movie|film|exam|procedure|package|service type|service name|session type|test type|appointment type|visit type|meeting type|reason|reason for visit|purpose)',
+    '(what|title|event|event name|event title|topic|occasion|service|services|treatment|class|course|experience|tour|movie|film|exam|procedure|package|facility|position|service type|service name|session type|test type|appointment type|visit type|meeting type|reason|reason for visit|purpose)',
   ],
   /** The title only on a page without a heading. */
-  category: ['event type'],
+  category: ['(event type|activity)'],
   venue: [
     '(where|location|venue|place|address|cinema|theater|theatre|restaurant|hotel|clinic|hospital|branch|store|salon|studio|test center|test centre|meeting point|pickup location|pick - up location)',
-    'event|service|meeting|appointment|clinic|venue (location|address|venue)',
+    'event|service|meeting|appointment|clinic|property|venue (location|address|venue)',
   ],
+  room: ['room'],
   start: [
     '(when|date|dates|day|time|date and time|date & time|date / time|date + time|showtime|show time|showing|slot|time slot|kick - off|kick off|kickoff|start|starts|begins|hour|scheduled for|scheduled on|arrival window)',
     'start|event|booking|appointment|visit|show|reservation|travel|entry|interview|meeting|session|exam|scheduled (date|time|date / time|date & time|date and time)',

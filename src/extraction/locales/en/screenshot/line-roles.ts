@@ -21,7 +21,7 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
   /** Controls that only an app or a web page has. */
   appControl: [
     'add|save to my|your|apple|google? calendar|wallet',
-    `(manage|modify|amend|change|cancel|edit|view|delete|share|transfer|sell|reschedule|download|print|confirm|report|open) my|your|this? (${BOOKING}|event|trip|details|receipt|registry|map|pass|invitation|pdf|sign up)`,
+    `(manage|modify|amend|change|cancel|edit|view|delete|share|transfer|sell|reschedule|download|print|confirm|complete|review|report|open) my|your|this? (${BOOKING}|event|trip|details|receipt|registry|map|pass|invitation|pdf|sign up)`,
     '(notify me|remind me|request to join|join waitlist|message host|contact the host|cookie settings)',
     "(get directions|directions|show map|open in maps|reschedule|modify|interested|going|not going|can't go|maybe|attend|accept|decline|tentative|book again|invite a friend|invite friends|reserve a spot|accept all|reject all|read more|see more|show more|see all|contact host|contact organizer)",
   ],
@@ -43,7 +43,7 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
   heading: [
     `(my|your|upcoming)? (${BOOKING}|event|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder|status)?`,
     'my|your|upcoming trip|class|meeting details?',
-    'trip|class|meeting|payment|clinic|venue|contact detail|details|summary|info|information|reminder',
+    'trip|class|meeting|shift|tour|payment|clinic|venue|contact detail|details|summary|info|information|reminder',
     '(details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect)',
   ],
   /** Its section is about other events, by other people, or about the business. */
@@ -75,7 +75,7 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
   relativeDay: ['today|yesterday'],
   mailRecipient: ['(to me|tome)'],
   confirmation: [
-    `(your|this|new|webinar|event)? (${BOOKING}|meeting|event|class|stay|trip|flight|session) (is|are|has been|have been|was)? successfully? (approved|request|sent|confirmed|booked|reserved|scheduled|complete|successful|received|confirmation|rescheduled|updated)`,
+    `(your|this|new|webinar|event)? (${BOOKING}|meeting|event|class|stay|trip|flight|session|ride) (is|are|has been|have been|was)? successfully? (approved|request|sent|confirmed|booked|reserved|scheduled|complete|successful|received|confirmation|rescheduled|updated)`,
     `${YOU_ARE} (all set|all booked|all signed up|booked|confirmed|registered|scheduled|signed up|in !|going !|going to|on the list)`,
     `(thanks|thank you) for (booking|registering|choosing|reserving|scheduling|signing up|your order|your booking|your purchase|your reservation|your registration)`,
     'join zoom|teams|webex|the meeting now?',
@@ -127,6 +127,7 @@ export const SITE_SECTIONS = definePhrases(
   '(home|about|contact|news|blog|faq|help|support|pricing|features|services|shop|donate|give|visit|admissions|concerts|events)',
 );
 
+export const COMMENT_WORDS = definePhrases('comment|comments');
 export const ONE_LETTER_WORDS = defineWords('a i');
 
 /** The first words of the prefixes that are long enough to wrap. */
