@@ -46,7 +46,7 @@ test.each([
   ['Saturday, Aprll 19', 'saturday , april 19'],
   ['Thursda Septembcr 4', 'thursday september 4'],
   ['WEONESDAY', 'wednesday'],
-  ['Frida and Marc', 'frida and marc'],
+  ['Frida, Liam and Marc', 'frida , liam and marc'],
   ['s.30am - 4:Is pm', '5.30 am - 4:15 pm'],
   ['10.4sam', '10.45 am'],
   ['2s April, July 1g, SEPT ISTH', '25 april , july 19 , sept 15th'],

@@ -22,10 +22,9 @@ export function findLineRight<Line extends LineBox>(lines: readonly Line[], inde
   const line = lines[index];
   if (!line) return undefined;
   let nearest: Line | undefined;
-  for (const other of lines.slice(
-    Math.max(0, index - MAX_VISITED_LINE_COUNT / 2),
-    index + MAX_VISITED_LINE_COUNT / 2,
-  )) {
+  const endIndex = Math.min(lines.length, index + MAX_VISITED_LINE_COUNT / 2);
+  for (let otherIndex = Math.max(0, index - MAX_VISITED_LINE_COUNT / 2); otherIndex < endIndex; otherIndex++) {
+    const other = lines[otherIndex] as Line;
     if (other.right <= line.right || other.top >= line.bottom || other.bottom <= line.top) continue;
     const textHeight = Math.min(line.textHeight, other.textHeight);
     const overlap = Math.min(line.bottom, other.bottom) - Math.max(line.top, other.top);

@@ -67,10 +67,10 @@ function createRepairGroups(): RepairGroup[] {
         ],
         // "l0am", "7.OOpm", "2lst"
         [/\b[\dil][\doil]?(?:\.[0-5o][\do])?(?= ?[ap]\.?m\b|(?:st|th)\b)/g, restoreMixedDigits],
-        // "IOam", "llth", "Spm", "Ist June"
+        // "IOam", "llth", "Spm", "Ist June", but not the name "Liam"
         [
           new RegExp(
-            `\\b(?:[il][ilo](?=[ap]m\\b|th\\b)|(?<!\\d )[sb](?=pm\\b|th\\b)|(?:[il](?=st)|l\\d)(?=(?:st)? ${MONTH_FORM}\\b))`,
+            `\\b(?!liam)(?:[il][ilo](?=[ap]m\\b|th\\b)|(?<!\\d )[sb](?=pm\\b|th\\b)|(?:[il](?=st)|l\\d)(?=(?:st)? ${MONTH_FORM}\\b))`,
             'g',
           ),
           restoreDigits,
