@@ -25,7 +25,7 @@ export function hasUnparsedTiming({ tokens, spans, fieldSpans, phrases, isProse,
     if (wordCount === endIndex - startIndex) continue;
     for (let index = startIndex; index < endIndex; index++) if (isTimingNumber(tokens, index)) return true;
   }
-  const span = spans[spans.length - 1];
+  const span = spans.length > 0 ? spans[spans.length - 1] : undefined;
   if (span?.endIndex !== tokens.length) return false;
   if (span.kind === 'period') return span.startIndex <= 2 && hasCategory(tokens[0], 'weekday');
   return span.kind === 'timeRange' && span.startIndex === 0 && fieldSpans.length === 0;

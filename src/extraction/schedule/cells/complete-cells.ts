@@ -15,6 +15,22 @@ import { groupRows } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { flattenLists } from '../collections';
 
+/** The forms that mean something only where a page repeats them, in the order in which they apply. */
+const REPEATED_FORM_READERS = [
+  joinTimePairs,
+  applyNumberPairDates,
+  applyNumberedDays,
+  applyHolidayHeadings,
+  confirmWeekdayCodes,
+  confirmBareHours,
+  applyEndLabels,
+];
+
+function hasTimeOrNumber({ spans }: Cell): boolean {
+  for (const { kind } of spans) if (kind === 'time' || kind === 'timeRange' || kind === 'endTime') return true;
+  return false;
+}
+
 /** Completes the days and times that a line states only together with other lines. */
 export function completeCells(page: Page, rows: Cell[][]): Cell[][] {
   const lineCells = flattenLists(rows);
@@ -22,13 +38,7 @@ export function completeCells(page: Page, rows: Cell[][]): Cell[][] {
   cells = applyDottedDates(cells);
   cells = joinBrokenTimings(page, cells);
   cells = splitDateRuns(page, cells);
-  cells = joinTimePairs(cells);
   cells = applyMonthHeadings(page, cells);
-  cells = applyNumberPairDates(cells);
-  cells = applyNumberedDays(cells);
-  cells = applyHolidayHeadings(cells);
-  cells = confirmWeekdayCodes(cells);
-  cells = confirmBareHours(cells);
-  cells = applyEndLabels(cells);
+  if (cells.filter(hasTimeOrNumber).length > 1) for (const readForm of REPEATED_FORM_READERS) cells = readForm(cells);
   return cells === lineCells ? rows : groupRows(cells);
 }

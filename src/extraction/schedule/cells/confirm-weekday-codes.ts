@@ -6,7 +6,7 @@ import { findLineBelow } from '../../layout/neighbors';
 import { FIELD_LABELS } from '../../locales/en/schedule/entry-words';
 
 function isLatentCode({ spans, tokens }: Cell): boolean {
-  const span = spans[spans.length - 1];
+  const span = spans.length > 0 ? spans[spans.length - 1] : undefined;
   if (span?.kind !== 'weekdays' || !span.isLatent || span.endIndex < tokens.length) return false;
   return span.startIndex === 0 || (span.startIndex === 2 && FIELD_LABELS.has(getTokenText(tokens, 0)));
 }

@@ -88,17 +88,25 @@ function continuesBelow(upper: Cell, lower: Cell): boolean {
   return upper.spans.length > 1 || !findMonthHeading(upper);
 }
 
+/** Most lines end with a complete value, and the next starts with another or with a name. */
+function canContinue(first: Cell, second: Cell): boolean {
+  if (!endsWithField(first) || first.daySpans[0]?.kind === 'weekdays') return true;
+  const token = second.tokens[0];
+  return !startsWithField(second) && (second.spans[0]?.startIndex === 0 || !hasCategory(token, 'name'));
+}
+
 function findContinuation(cells: readonly Cell[], index: number): Cell | undefined {
   const cell = cells[index] as Cell;
   const right = cells[index + 1];
   if (
     right &&
+    canContinue(cell, right) &&
     (right.spans.length > 0 || (right.tokens.length === 1 && startsInsideRange(right))) &&
     continuesBeside(cell, right)
   )
     return right;
   const below = findLineBelow(cells, index);
-  return below && continuesBelow(cell, below) ? below : undefined;
+  return below && canContinue(cell, below) && continuesBelow(cell, below) ? below : undefined;
 }
 
 /** Joins the lines across which a date or a time continues: "9:00 -" and "10:30", "Quiz, Friday May" and "7, 8pm". */

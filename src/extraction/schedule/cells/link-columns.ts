@@ -6,6 +6,8 @@ const MAX_GAP = { text: 2.8, picture: 12 };
 const MAX_ALIGNMENT_OFFSET = { afterText: 2.2, afterPicture: 0.5 };
 /** Cost of an alignment offset, relative to a gap of the same length. */
 const OFFSET_WEIGHT = 0.5;
+/** No line further up can beat a link of this cost, since a line lies between. */
+const MAX_DECISIVE_COST = 0.4;
 /** Lines in reading order. The bound keeps linking linear. */
 const MAX_LINK_DISTANCE = 18;
 
@@ -16,13 +18,16 @@ interface Link {
   startsColumn: boolean;
 }
 
-function getLinkCost(upper: Cell, lower: Cell): number {
+/** Returns `Infinity` unless `lower` continues `upper` at less than `maxCost`. */
+function getLinkCost(upper: Cell, lower: Cell, maxCost: number): number {
   if (lower.top + lower.bottom <= 2 * upper.bottom - upper.textHeight / 2) return Infinity;
   const textHeight = upper.textHeight > lower.textHeight ? upper.textHeight : lower.textHeight;
   const gap = (lower.top - upper.bottom) / textHeight;
+  if (gap >= maxCost || gap > MAX_GAP.picture) return Infinity;
   const offset = getAlignmentOffset(upper, lower) / textHeight;
   const maxOffset = gap <= MAX_GAP.text ? MAX_ALIGNMENT_OFFSET.afterText : MAX_ALIGNMENT_OFFSET.afterPicture;
-  return gap <= MAX_GAP.picture && offset <= maxOffset ? gap + OFFSET_WEIGHT * offset : Infinity;
+  const cost = gap + OFFSET_WEIGHT * offset;
+  return offset <= maxOffset && cost < maxCost ? cost : Infinity;
 }
 
 function listColumnCells(first: Link): Cell[] {
@@ -38,13 +43,15 @@ function listColumnCells(first: Link): Cell[] {
 export function linkColumns(cells: readonly Cell[]): Cell[][] {
   const links: Link[] = [];
   for (const cell of cells) {
+    const { left, right } = cell;
     let best: Link | undefined;
     let minCost = Infinity;
-    for (let index = Math.max(0, links.length - MAX_LINK_DISTANCE); index < links.length; index++) {
+    const minIndex = Math.max(0, links.length - MAX_LINK_DISTANCE);
+    for (let index = links.length - 1; index >= minIndex && minCost > MAX_DECISIVE_COST; index--) {
       const upper = links[index] as Link;
-      if (upper.lower?.lower || upper.cell.left >= cell.right || cell.left >= upper.cell.right) continue;
-      const cost = getLinkCost(upper.cell, cell);
-      if (cost >= minCost || cost >= upper.lowerCost) continue;
+      if (upper.lower?.lower || upper.cell.left >= right || left >= upper.cell.right) continue;
+      const cost = getLinkCost(upper.cell, cell, upper.lowerCost < minCost ? upper.lowerCost : minCost);
+      if (cost === Infinity) continue;
       minCost = cost;
       best = upper;
     }

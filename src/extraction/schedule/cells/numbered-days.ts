@@ -8,8 +8,8 @@ import { convertToDate, hasCalendarDate, listCalendarDates } from '../timing/day
 /** Any year that is no leap year, for a period without one. */
 const DEFAULT_YEAR = 2001;
 
-function getDayNumber({ tokens, daySpans }: Cell): number | undefined {
-  return daySpans.length === 0 && DAY_LABELS.has(getTokenText(tokens, 0))
+function getDayNumber({ tokens, spans, daySpans }: Cell): number | undefined {
+  return tokens.length > 1 && spans.length > 0 && daySpans.length === 0 && DAY_LABELS.has(getTokenText(tokens, 0))
     ? getTokenValue(tokens[1], 'number')
     : undefined;
 }

@@ -19,12 +19,8 @@ const MAX_HEADER_LINE_GAP = 0.3;
 /** A menu bar can read like a header, but no day or time follows it within this many rows. */
 const MAX_UNTIMED_ROW_COUNT = 4;
 
-function findRoleIndex(word: string): number {
-  for (let index = 0; index < COLUMN_HEADER_WORDS.length; index++) {
-    if (COLUMN_HEADER_WORDS[index]?.[1].has(word)) return index;
-  }
-  return -1;
-}
+/** The index in `COLUMN_HEADER_WORDS` of each word's role. */
+const ROLE_INDEXES = new Map(COLUMN_HEADER_WORDS.flatMap(([, words], index) => words.map((word) => [word, index])));
 
 /** Returns the role that `cell` names, provided that at least half of its words are header vocabulary. */
 export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
@@ -36,8 +32,8 @@ export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
     if (kind === 'number') return null;
     if (kind === 'symbol' || text === 's') continue;
     wordCount++;
-    const wordRoleIndex = findRoleIndex(text);
-    if (wordRoleIndex < 0) continue;
+    const wordRoleIndex = ROLE_INDEXES.get(text);
+    if (wordRoleIndex === undefined) continue;
     knownCount++;
     roleIndex = Math.min(roleIndex, wordRoleIndex);
   }
@@ -45,12 +41,19 @@ export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
 }
 
 function isHeaderRow(row: readonly Cell[]): boolean {
-  if (row.length < 2 || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0)) return false;
-  const hasPlainHeader = row.some((cell) => cell.tokens.length === 1 && getHeaderRole(cell) !== null);
-  if (!hasPlainHeader && row.length < MIN_COMPOUND_HEADER_COUNT) return false;
-  const roles = row.map(getHeaderRole).filter((role) => role !== null);
-  if (!hasPlainHeader && (roles.length < MIN_COMPOUND_HEADER_COUNT || !roles.includes('timing'))) return false;
-  return roles.length >= MIN_KNOWN_HEADER_RATIO * row.length && new Set(roles).size > 1;
+  if (row.length < 2 || row.length > MAX_COLUMN_COUNT) return false;
+  for (const cell of row) if (cell.fieldSpans.length > 0) return false;
+  const roles: ColumnRole[] = [];
+  let unknownCount = 0;
+  let hasPlainHeader = false;
+  for (const cell of row) {
+    const role = getHeaderRole(cell);
+    if (role) roles.push(role);
+    else if (++unknownCount > (1 - MIN_KNOWN_HEADER_RATIO) * row.length) return false;
+    hasPlainHeader ||= role !== null && cell.tokens.length === 1;
+  }
+  const hasCompoundHeaders = roles.length >= MIN_COMPOUND_HEADER_COUNT && roles.includes('timing');
+  return (hasPlainHeader || hasCompoundHeaders) && roles.some((role) => role !== roles[0]);
 }
 
 /** The titles of cards can be header words ("Workshop", "Kickoff"), but each has its date directly above it. */

@@ -43,7 +43,7 @@ function isDamagedDate(cell: Cell, next: Cell | undefined, anchors: readonly Cel
 }
 
 function isUndatedLabel(cell: Cell, next: Cell | undefined, first: Cell): boolean {
-  if (getHorizontalGap(cell, first) >= 0 || !isIndefiniteDay(cell)) return false;
+  if (cell.left >= first.right || cell.right <= first.left || !isIndefiniteDay(cell)) return false;
   if (cell.role !== null) return cell.role === 'timing' && cell.daySpans.length === 0;
   if (hasText(first) || cell.top <= first.top) return false;
   return isPeer(cell, first) && next !== undefined && isSameRow(cell, next) && hasText(next);

@@ -6,19 +6,22 @@ import { listMissedAnchors } from './missed-anchors';
 import { isPeer } from './peers';
 import { readBlocks } from './read-blocks';
 import { readDateGroups } from './read-date-groups';
-import { readDaySections } from './read-day-sections';
+import { isSessionTime, readDaySections } from './read-day-sections';
 import { readRows } from './read-rows';
 import { getReadingCost } from './reading-cost';
 import { isDateAnchor, selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
 import { groupRows } from '../../layout/grouping';
-import { type Cell, excludeCells } from '../cells/cell';
+import { type Cell, excludeCells, hasDay } from '../cells/cell';
 import { flattenLists, getRatio } from '../collections';
 import { isTitled, listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
+import { isBreak } from '../text/non-events';
 import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 
 /** With one event among them, fewer days than this are the event and its deadlines. */
 const MIN_DEADLINE_LIST_LENGTH = 4;
+/** Times per day. */
+const MIN_SECTION_TIME_RATIO = 1.5;
 /** Blocks ignore what the entries have in common, so their reading must explain this much more. */
 const MIN_BLOCK_ADVANTAGE = { alignedDates: 1.4, scatteredDates: 0.7 };
 
@@ -34,6 +37,11 @@ function createReading(schedule: Schedule): Reading {
   return { ...schedule, cost: getReadingCost(schedule) };
 }
 
+function readSections(cells: readonly Cell[], anchors: readonly Cell[]): Reading | null {
+  const sessions = readDaySections(cells, anchors);
+  return sessions && createReading(createList(excludeCells(cells, anchors), sessions));
+}
+
 function mergeInReadingOrder(first: readonly Cell[], second: readonly Cell[]): Cell[] {
   return flattenLists(groupRows(first.concat(second)));
 }
@@ -45,13 +53,17 @@ function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Reading | nu
   const notes = primaryDays.length > 1 ? listDateNotes(dayCells, primaryDays) : [];
   const anchors = addUndatedRows(excludeCells(dayCells, notes), cells);
 
+  // The likelier reading comes first, because one that explains everything ends the search.
+  const hasManyTimes =
+    cells.filter((cell) => isSessionTime(cell) && !isBreak(cell)).length >= MIN_SECTION_TIME_RATIO * anchors.length;
+  let sections = hasManyTimes ? readSections(cells, anchors) : null;
+  if (sections?.cost === 0) return sections;
+
   const rows = readRows(cells, anchors, notes);
   const groups = readDateGroups(cells, rows, notes);
   const list = createReading(groups ? createList(cells, groups) : applySubheadings(createList(cells, rows)));
   if (list.cost === 0) return list;
-
-  const sessions = readDaySections(cells, anchors);
-  const sections = sessions && createReading(createList(excludeCells(cells, anchors), sessions));
+  if (!hasManyTimes) sections = readSections(cells, anchors);
   if (sections && sections.cost <= list.cost) return sections;
 
   const missedAnchors = listMissedAnchors(list);
@@ -73,6 +85,7 @@ function readBlockList(cells: readonly Cell[]): Reading | null {
 
 /** Reads lists, tables and cards: layouts in which each event, or each group of events, has a day of its own. */
 export function readList(cells: readonly Cell[]): Schedule | null {
+  if (cells.filter(hasDay).length < 2) return null;
   const dayCells = selectDayAnchors(cells);
   const regularList = readRegularList(cells, dayCells);
   if (!regularList || !isEventList(regularList)) return readBlockList(cells);

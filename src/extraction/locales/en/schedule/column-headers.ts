@@ -1,41 +1,41 @@
-import { defineWords, type WordSet } from '../../../grammar/word-set';
+import { defineWords, splitWords } from '../../../grammar/word-set';
 import type { ColumnRole } from '../../../schedule/cells/cell';
 
 /** A header has the first role that lists one of its words. */
-export const COLUMN_HEADER_WORDS: [ColumnRole, WordSet][] = [
-  ['end', defineWords('end ends finish finishes until out')],
+export const COLUMN_HEADER_WORDS: [ColumnRole, string[]][] = [
+  ['end', splitWords('end ends finish finishes until out')],
   [
     'timing',
-    defineWords(
+    splitWords(
       'date dates day days time times when schedule start starts begin begins from kickoff kick ko timing timings pattern patterns',
     ),
   ],
   [
     'other',
-    defineWords(`
+    splitWords(`
       instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter host
       provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits
       section sec seat seats code id no crn hours hrs total duration length age ages grade week wk round result
       score tv snack snacks mode break credit grading format component delivery registration nbr number campus level
       capacity availability affiliation institution organization organisation company`),
   ],
-  ['person', defineWords('employee staff who volunteer volunteers person nurse assigned')],
-  ['opponent', defineWords('opponent opponents opposition versus vs against')],
+  ['person', splitWords('employee staff who volunteer volunteers person nurse assigned')],
+  ['opponent', splitWords('opponent opponents opposition versus vs against')],
   [
     'location',
-    defineWords(`
+    splitWords(`
       location locations venue where room rooms place field court ground pitch rink site studio building bldg hall
       unit ward store facility address city stage`),
   ],
-  ['homeTeam', defineWords('home')],
-  ['awayTeam', defineWords('away visitor visitors visiting')],
+  ['homeTeam', splitWords('home')],
+  ['awayTeam', splitWords('away visitor visitors visiting')],
   [
     'title',
-    defineWords(`
+    splitWords(`
       title event events activity activities topic subject description what name program programme film movie show
       artist band performer game match matchup fixture shift assignment task workshop holiday occasion service`),
   ],
-  ['category', defineWords('class classes course module session paper exam type role position job department team')],
+  ['category', splitWords('class classes course module session paper exam type role position job department team')],
 ];
 
 /** In the corner of a grid, these declare its rows to be people. */
