@@ -18,22 +18,22 @@ export type Subject = 'shifts' | 'matches' | 'events' | 'undecided';
 
 /** Log-odds that the entries are the showings or stops of one event, which the heading names. */
 const SUBJECT_WEIGHTS = {
-  bias: 1.7,
+  bias: 1,
   /** Per mean score of the entries' own titles. */
-  ownTitles: -1.5,
+  ownTitles: -1.7,
   /** Per doubling of the heading's height over that of the dates. */
-  headingSize: 0.1,
+  headingSize: 0.5,
   seriesHeading: -2.9,
-  repeatedEventHeading: 1,
-  seriesWord: -0.7,
+  repeatedEventHeading: 1.7,
+  seriesWord: -1,
   /** Per doubling of the entry count. */
-  entryCount: -1.1,
+  entryCount: -0.7,
   grid: -2,
   /** Per fraction of the entries. */
-  tourStops: 3,
+  tourStops: 2.9,
   /** Each of a few days has a remark in sentence case. */
   remarks: 1.6,
-  lineups: 8.1,
+  lineups: 8.2,
 };
 
 const MAX_TITLE_SCORE = 7;

@@ -149,3 +149,19 @@ test('does not read the month of a list of matches as the team', () => {
   const events = extractSchedule('September Fixtures\n\nSat 4 Sep     vs Harlow Town\nSat 11 Sep    vs Ely Rovers');
   expect(events?.map(({ title }) => title)).toEqual(['vs Harlow Town', 'vs Ely Rovers']);
 });
+
+test('reads lowercase titles when every entry has one', () => {
+  const events = extractSchedule(
+    'still point\n\nmay 3, 6pm    slow flow\nmay 4, 6pm    gentle hatha\nmay 5, 6pm    yin',
+  );
+  expect(events?.map(({ title }) => title)).toEqual(['slow flow', 'gentle hatha', 'yin']);
+});
+
+test('reads an unlisted code that opens each entry as a course', () => {
+  expect(
+    listTitlesAndVenues('Review Sessions\n\nAERO 2006\nDec 7, 5pm\nKerr 182\n\nMTRL 2501\nDec 8, 5pm\nKerr 110'),
+  ).toEqual([
+    ['AERO 2006', 'Kerr 182'],
+    ['MTRL 2501', 'Kerr 110'],
+  ]);
+});

@@ -1,13 +1,14 @@
 import { createFragment, endsWithCode, type Fragment, isAffiliation } from './fragment';
-import { hasOpenMark } from './separators';
+import { hasOpenMark } from './has-open-mark';
 import { WORD_CLASSES } from './word-classes';
 import { CUES } from '../../annotation/cues';
 import { getLastText, hasOpenEnding, isContinuation, isLowercaseWord, isUppercase } from '../../annotation/line-text';
 import { hasRoom } from '../../annotation/rooms';
 import { estimateFontSize } from '../../layout/font-size';
 import { getAlignmentOffset, getCenterY, getHeight, getHorizontalGap, getWidth } from '../../layout/geometry';
-import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
+import { getLineGap } from '../../layout/line-metrics';
 import { ARTICLES } from '../../locales/en/annotation/connective-words';
+import { POSSESSIVE } from '../../locales/en/schedule/segment-words';
 import { addFeature, type Score } from '../../scoring';
 import type { Cell } from '../cells/cell';
 
@@ -17,17 +18,14 @@ const WRAP_WEIGHTS = {
   /** Per multiple of the error of the estimated font sizes. */
   smallerFont: -2.6,
   largerFont: -1.7,
-  /** Per doubling of the text height. */
-  heightDifference: 0,
   caseDifference: -2.6,
   /** Per font size by which the distance of the lines exceeds `TYPICAL_LINE_PITCH`. */
   linePitch: -3.7,
   misaligned: -0.8,
-  inNamedColumn: 1,
-  widerLowerLine: -1.8,
-  afterLongLine: 1.4,
-  belowTiming: 0.4,
-  aboveTiming: -1.2,
+  inNamedColumn: 1.1,
+  widerLowerLine: -1.9,
+  afterLongLine: 1.5,
+  aboveTiming: -1.1,
 
   openEnding: 8,
   afterPossessive: 1.7,
@@ -37,15 +35,15 @@ const WRAP_WEIGHTS = {
   continuation: 3.7,
   startsLowercase: 2.4,
   startsWithArticle: -2.2,
-  startsWithMark: -3.4,
+  startsWithMark: -3.5,
   startsWithNumber: -1.9,
   startsDetail: -3.1,
   startsRemark: -1.7,
-  startsSentence: -2.2,
+  startsSentence: -2.1,
   capitalAfterSentence: -2.8,
-  startsPerson: -3.5,
+  startsPerson: -3.6,
   startsAffiliation: -1.2,
-  startsVenue: -2.6,
+  startsVenue: -2.5,
   startsCode: -3.5,
   loneWord: 1.9,
   manyWords: -1,
@@ -55,8 +53,8 @@ const WRAP_WEIGHTS = {
   besideLocality: -1.6,
   afterPerson: -2.7,
   afterGivenName: 1.9,
-  afterVenue: -1.8,
-  afterCode: -3.8,
+  afterVenue: -1.7,
+  afterCode: -3.7,
   afterEventNoun: -1.3,
   afterLoneWord: 0.9,
 
@@ -107,7 +105,6 @@ function addFontFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
   const error = FONT_SIZE_ERROR.base + FONT_SIZE_ERROR.characterCount / Math.min(upper.text.length, lower.text.length);
   const growth = Math.log(estimateFontSize(lower) / fontSize) / error;
   addFeature(lineBreak, growth < 0 ? 'smallerFont' : 'largerFont', Math.min(Math.abs(growth), MAX_FONT_ERROR_COUNT));
-  addFeature(lineBreak, 'heightDifference', getSizeDifference(upper, lower));
   addFeature(
     lineBreak,
     'linePitch',
@@ -122,15 +119,15 @@ function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void 
   if (upper.text.length >= MIN_LONG_LINE_LENGTH) addFeature(lineBreak, 'afterLongLine');
   if (upper.role !== null) addFeature(lineBreak, 'inNamedColumn');
   if (lower.fieldSpans.length > 0) addFeature(lineBreak, 'aboveTiming');
-  if (upper.fieldSpans.length > 0) addFeature(lineBreak, 'belowTiming');
-  else if (getAlignmentOffset(upper, lower) > upper.textHeight) addFeature(lineBreak, 'misaligned');
+  if (upper.fieldSpans.length === 0 && getAlignmentOffset(upper, lower) > upper.textHeight)
+    addFeature(lineBreak, 'misaligned');
 }
 
 function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
   const { cell, phrase } = ending;
   const lastText = getLastText(cell);
   if (hasOpenMark(cell.tokens, cell.tokens.length)) return addFeature(lineBreak, 'openMark');
-  if (lastText === "'s") return addFeature(lineBreak, 'afterPossessive');
+  if (lastText === POSSESSIVE) return addFeature(lineBreak, 'afterPossessive');
   if (TRAILING_SEPARATORS.includes(lastText)) addFeature(lineBreak, 'trailingSeparator');
   else if (hasOpenEnding(cell) && !hasRoom(phrase)) return addFeature(lineBreak, 'openEnding');
   else if (phrase.endIndex < cell.tokens.length) addFeature(lineBreak, 'closedEnding');

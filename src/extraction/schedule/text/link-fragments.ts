@@ -1,7 +1,8 @@
 import { clampScore } from './clamp-score';
 import { createFragment, createNoteFragment, type Fragment, isAffiliation } from './fragment';
 import { canWrap, hasUnusedWidth, type LineBreak, scoreLineBreak } from './is-wrapped-line';
-import { type Boundary, scoreSeparator, type Separator, splitPhrase } from './separators';
+import { type Boundary, scoreSeparator, type Separator } from './score-separator';
+import { splitPhrase } from './split-phrase';
 import type { Phrase } from '../../annotation/phrase';
 import { getWidth } from '../../layout/geometry';
 import { addFeature } from '../../scoring';

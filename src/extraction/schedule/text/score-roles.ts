@@ -1,11 +1,10 @@
 import { clampScore } from './clamp-score';
-import { endsWithCode, isAffiliation } from './fragment';
+import { endsWithCode, type Fragment, isAffiliation } from './fragment';
 import { linkFragments } from './link-fragments';
 import { addRoleFeature } from './role-weights';
 import { scoreWording } from './score-wording';
 import { groupSegments, type Segment } from './segments';
 import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
-import { isUppercase } from '../../annotation/line-text';
 import { estimateFontSize } from '../../layout/font-size';
 import { type Cell, hasDay, hasTime } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
@@ -19,11 +18,16 @@ export interface ScoredEntry {
 
 const MAX_NOTE_SCORE = -4;
 const MAX_PEER_SCORE = 4;
+const MIN_STYLE_ENTRY_COUNT = 3;
 const TIME_LABEL_CUES = CUES.preliminaryActivity | CUES.laterActivity | CUES.ending | CUES.timingLabel;
 
 function canName({ cell: { role }, opening, fragments }: Segment): boolean {
   if (role === 'other' || role === 'person') return false;
   return opening.wordCount > 0 || role === 'location' || fragments.some(({ phrase }) => phrase.wordCount > 0);
+}
+
+function isLowercaseText(fragments: readonly Fragment[]): boolean {
+  return fragments.length > 0 && !fragments.some(({ cell, phrase }) => cell.tokens[phrase.startIndex]?.isCapitalized);
 }
 
 function hasAddress(cell: Cell | undefined): boolean {
@@ -34,13 +38,11 @@ function addStyleFeatures(names: readonly Segment[], anchor: Cell): void {
   const fontSizes = names.map(({ cell }) => estimateFontSize(cell));
   const maxFontSize = Math.max(...fontSizes);
   const anchorFontSize = estimateFontSize(anchor);
-  const hasMixedCase = names.length > 1 && names.some(({ cell }) => !isUppercase(cell));
   names.forEach((name, index) => {
     const fontSize = fontSizes[index] ?? maxFontSize;
     if (fontSize < maxFontSize) addRoleFeature(name, 'smallerFont', Math.min(1, Math.log2(maxFontSize / fontSize)));
     if (name.cell !== anchor)
       addRoleFeature(name, 'sizeOverAnchor', clampScore(Math.log2(fontSize / anchorFontSize), 1));
-    if (hasMixedCase && isUppercase(name.cell)) addRoleFeature(name, 'capitals');
   });
 }
 
@@ -48,10 +50,8 @@ function addNeighborFeatures(name: Segment, index: number, names: readonly Segme
   const previous = index > 0 ? names[index - 1] : undefined;
   const next = names[index + 1];
   if (previous) addRoleFeature(name, 'position', Math.log2(index + 1));
-  else addRoleFeature(name, 'firstName');
   if (previous?.fragments[0].isPerson && previous.fragments.length === 1)
     addRoleFeature(name, isAffiliation(name.fragments[0]) ? 'credentials' : 'afterPerson');
-  if (names.length > 2) addRoleFeature(name, 'nameCount', Math.log2(names.length / 2));
   if (next?.fragments[0].isPerson) addRoleFeature(name, 'beforePerson');
   if (previous?.isLocality || next?.isLocality) addRoleFeature(name, 'besideLocality');
 }
@@ -69,7 +69,6 @@ function addPositionFeatures(name: Segment, index: number, { entry: { cells, anc
     if ((cell.timeSpans[0]?.startIndex ?? 0) < opening.startIndex) addRoleFeature(name, 'afterTime');
     if (names[0]?.cell !== cell) addRoleFeature(name, hasCue(name, TIME_LABEL_CUES) ? 'timeLabel' : 'besideLaterTime');
   }
-  if (cell.bottom < anchor.top + anchor.textHeight / 2) addRoleFeature(name, 'beforeTiming');
   if (index === 0 && endsWithCode(name.fragments[0]) && !hasCue(name, VENUE_NOUN_CUES) && precedesTime(name, cells))
     addRoleFeature(name, 'leadingCode');
   if (cell.right < anchor.left && (anchor.phrases[0]?.wordCount ?? 0) > 1) addRoleFeature(name, 'besideAnchorText');
@@ -106,12 +105,14 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
   const fragmentLists = linkFragments(entries);
   const slots: Segment[][] = [];
   const isGrid = layout !== 'list' && layout !== 'agenda';
+  const isLowercaseStyle = entries.length >= MIN_STYLE_ENTRY_COUNT && fragmentLists.every(isLowercaseText);
   const scoredEntries = entries.map((entry, entryIndex) => {
     const segments = groupSegments(fragmentLists[entryIndex] ?? []);
     const names = segments.filter(canName);
     const scoredEntry = { entry, segments, names };
     names.forEach((name, index) => {
       scoreWording(name);
+      if (isLowercaseStyle) addRoleFeature(name, 'lowercaseStyle');
       if (isGrid) addRoleFeature(name, 'inGrid');
       if (names.length > 1) addNeighborFeatures(name, index, names);
       addPositionFeatures(name, index, scoredEntry);

@@ -9,7 +9,7 @@ import { hasRoom } from '../../annotation/rooms';
 import type { Span } from '../../grammar/span';
 import { getTokenText, isAttached } from '../../grammar/token';
 import { ARTICLES, VENUE_PREPOSITIONS, WEAK_VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
-import { isGerund, isPlural } from '../../locales/en/schedule/segment-words';
+import { isGerund, isPlural, POSSESSIVE } from '../../locales/en/schedule/segment-words';
 
 const TYPICAL_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;
@@ -69,7 +69,7 @@ function addNameFeatures(segment: Segment, last: Fragment, classes: WordClassMas
   }
   if (segment.isLocality) addRoleFeature(segment, 'locality');
   if (first.isPerson || first.lastWordClasses & WORD_CLASSES.givenName) addRoleFeature(segment, 'person');
-  else if (hasNameShape(first)) addRoleFeature(segment, first.classes === 0 ? 'nameShape' : 'givenName');
+  else if (first.classes & WORD_CLASSES.givenName && hasNameShape(first)) addRoleFeature(segment, 'givenName');
   if (first.isPerson && classes & WORD_CLASSES.honorific)
     addRoleFeature(segment, classes & WORD_CLASSES.clergy ? 'clergy' : 'honorific');
   if (isAffiliation(last)) addRoleFeature(segment, 'affiliation');
@@ -92,7 +92,7 @@ function addSpanFeatures(segment: Segment): void {
 function addEndingFeatures(segment: Segment, { cell: { tokens }, phrase: { endIndex } }: Fragment): void {
   const lastText = getTokenText(tokens, endIndex - 1);
   const nextText = endIndex < tokens.length ? getTokenText(tokens, endIndex) : '';
-  if (lastText === "'s") addRoleFeature(segment, 'endsWithPossessive');
+  if (lastText === POSSESSIVE) addRoleFeature(segment, 'endsWithPossessive');
   else if (isPlural(lastText)) addRoleFeature(segment, 'endsWithPlural');
   if (isGerund(lastText) || isGerund(getTokenText(segment.cell.tokens, segment.opening.startIndex)))
     addRoleFeature(segment, 'gerund');

@@ -33,6 +33,8 @@ export const SERIES_PHRASES = definePhrases(
   'series|season|term|semester|week|month|rush|recruitment|homecoming|freshers',
   'events|activities|services|lectures|talks|seminars|workshops|concerts|gigs|movies|films|screenings|exams',
   "what 's on|happening",
+  'review|revision|study sessions',
+  'exam|midterm|midterms|finals',
   'upcoming',
   'coming up|soon',
   'important|key|the dates',

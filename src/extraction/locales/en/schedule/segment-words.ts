@@ -1,6 +1,6 @@
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineWords } from '../../../grammar/word-set';
-import type { Separator } from '../../../schedule/text/separators';
+import type { Separator } from '../../../schedule/text/score-separator';
 
 /** Start a line that qualifies an event and names neither it nor its venue. */
 export const DETAIL_PHRASES = definePhrases(
@@ -41,6 +41,8 @@ export const SEPARATOR_WORDS = new Map<string, Separator>([
   ['i', 'misreadBar'],
   ['l', 'misreadBar'],
 ]);
+
+export const POSSESSIVE = "'s";
 
 export const LIST_CONNECTIVES = defineWords('and &');
 
