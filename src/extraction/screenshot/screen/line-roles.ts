@@ -1,3 +1,4 @@
+import { mayBeRoleWord } from './role-words';
 import { isNextLine } from './text-blocks';
 import { hasOpenEnding, isLowercaseWord } from '../../annotation/line-text';
 import type { KindOf, PhraseMatch } from '../../grammar/phrase-table';
@@ -82,12 +83,15 @@ function findPrefixRole(
   return LINE_PREFIX_ROLES.findMatch(isWrapped ? line.tokens.concat(next.tokens) : line.tokens, startIndex);
 }
 
-function findEndingRole({ text, tokens }: PageLine): PhraseMatch<RoleKind> | null {
+function findEndingRole({ tokens }: PageLine): LineRole | null {
   const endIndex = tokens.length;
-  if (getTokenText(tokens, endIndex - 1) === ',')
-    return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex } : null;
-  if (CONFIRMATION_ENDINGS.startsAt(tokens, endIndex - 1)) return { kind: 'confirmedTitle', endIndex };
-  return text.includes('?') ? { kind: 'question', endIndex } : null;
+  const lastToken = endIndex > 0 ? tokens[endIndex - 1] : undefined;
+  if (lastToken?.text === ',')
+    return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex, isLabel: false } : null;
+  if (mayBeRoleWord(lastToken) && CONFIRMATION_ENDINGS.startsAt(tokens, endIndex - 1))
+    return { kind: 'confirmedTitle', endIndex, isLabel: false };
+  for (const { text } of tokens) if (text === '?') return { kind: 'question', endIndex, isLabel: false };
+  return null;
 }
 
 /** Apps print "Today 9:30" or "May 4, 9:32", whereas an event starts on a multiple of five minutes. */
@@ -112,6 +116,7 @@ export function findLineRole(line: PageLine, next: PageLine | undefined, page: P
   if (line.spans.length > 1 && isTimestamp(line)) return { kind: 'timestamp', endIndex: 0, isLabel: false };
   if (isValueCell(line)) return null;
   const startIndex = countIconTokens(line);
+  if (line.tokens[0]?.kind !== 'number' && !mayBeRoleWord(line.tokens[startIndex])) return findEndingRole(line);
   const label = findLabelRole(line, startIndex);
   if (label) return label;
   const ending = findEndingRole(line);

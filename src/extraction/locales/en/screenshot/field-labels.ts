@@ -1,7 +1,7 @@
 import { definePhraseTable } from '../../../grammar/phrase-table';
 
 /** Labels that fill a line or precede a colon. */
-export const FIELD_LABELS = definePhraseTable({
+export const LABEL_PATTERNS = {
   title: [
     '(what|title|event|event name|event title|topic|occasion|service|services|treatment|class|course|experience|tour|movie|film|exam|procedure|package|facility|position|service type|service name|session type|test type|appointment type|visit type|meeting type|reason|reason for visit|purpose)',
   ],
@@ -55,4 +55,5 @@ export const FIELD_LABELS = definePhraseTable({
   to: ['(to|cc|bcc|reply - to|destination)'],
   subject: ['subject'],
   sent: ['sent|received'],
-});
+};
+export const FIELD_LABELS = definePhraseTable(LABEL_PATTERNS);

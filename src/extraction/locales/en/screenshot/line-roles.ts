@@ -8,7 +8,7 @@ const OTHER = 'similar|related|more|other|suggested|recommended|popular|trending
 const YOU_ARE = "(you 're|you are|youre|your)";
 
 /** Phrases that fill a line, apart from symbols, counts and a timestamp. */
-export const WHOLE_LINE_ROLES = definePhraseTable({
+export const WHOLE_LINE_PATTERNS = {
   composer: [
     '(imessage|i message|lmessage|text message|rcs message|sms message|chat message|signal message|message|aa|mute|unmute) (• sms|• rcs|sms|rcs)?',
     'type|write|send|start a|your? new? message here?',
@@ -59,10 +59,11 @@ export const WHOLE_LINE_ROLES = definePhraseTable({
   nonEventHeading: [
     '(recents|voicemail|keypad|compose|search in mail|recent transactions|transactions|transaction history|alarms|stopwatch|world clock|screen time|do not disturb|battery health|hourly forecast|feels like|now playing|lyrics)',
   ],
-});
+};
+export const WHOLE_LINE_ROLES = definePhraseTable(WHOLE_LINE_PATTERNS);
 
 /** Phrases that start a line, whatever follows. */
-export const LINE_PREFIX_ROLES = definePhraseTable({
+export const LINE_PREFIX_PATTERNS = {
   composer: ['message #|@', "(sender doesn't support replies|can't reply to this|you do not have permission to send)"],
   presence: ['(messages and calls are|tap here for)'],
   asideHeading: [
@@ -110,7 +111,8 @@ export const LINE_PREFIX_ROLES = definePhraseTable({
   reply: [
     "(i|im|ok|okay|yes|yeah|yep|yup|ya|sure|hey|lol|haha|omg|sorry|perfect|cool|sounds good|works for me|how about|what time|wanna|can we|can you|are you|are we|let 's)",
   ],
-});
+};
+export const LINE_PREFIX_ROLES = definePhraseTable(LINE_PREFIX_PATTERNS);
 
 /** A date after one of these is that of a sale, a transaction or a policy. */
 export const INCIDENTAL_DATE_CUES = definePhrases(
