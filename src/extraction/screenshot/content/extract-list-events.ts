@@ -8,15 +8,8 @@ import type { RoleKind } from '../screen/line-roles';
 import { countRole } from '../screen/screen';
 
 const MIN_DECISIVE_EVENT_COUNT = 4;
-/** A list has one of each per entry, or none. */
-const RECORD_ROLES: RoleKind[] = [
-  'confirmation',
-  'confirmedTitle',
-  'reference',
-  'ticketTerm',
-  'transactionDate',
-  'end',
-];
+/** A list has one of each per entry, or none. A long list's one is a column header or a footnote. */
+const RECORD_ROLES: RoleKind[] = ['reference', 'ticketTerm', 'transactionDate'];
 
 /** One event with a restated date, or with the past date of its booking, is no list. */
 function isList(events: readonly ExtractedEvent[]): boolean {
@@ -27,8 +20,12 @@ function isList(events: readonly ExtractedEvent[]): boolean {
 
 /** A confirmation rarely lists events, and a few entries of mixed form can be the dates of one record. */
 function isAmbiguousList({ screen, isEmail }: Content, events: readonly ExtractedEvent[]): boolean {
-  if (isEmail || RECORD_ROLES.some((kind) => countRole(screen, kind) === 1)) return true;
-  return events.length <= MIN_DECISIVE_EVENT_COUNT && events.some(({ allDay }) => allDay !== events[0]?.allDay);
+  if (isEmail || countRole(screen, 'confirmation') + countRole(screen, 'confirmedTitle') === 1) return true;
+  if (events.length > MIN_DECISIVE_EVENT_COUNT) return false;
+  return (
+    RECORD_ROLES.some((kind) => countRole(screen, kind) === 1) ||
+    events.some(({ allDay }) => allDay !== events[0]?.allDay)
+  );
 }
 
 /** Passes `content` to the schedule strategy. Returns `null` unless it lists several events. */

@@ -67,3 +67,12 @@ test.each([
     { start: '2027-03-27T19:00', end: '2027-03-27T21:00' },
   ]);
 });
+
+test('an "End" column does not flag the rows of a table', () => {
+  const rows = [
+    'Class || Date || Start || End',
+    'Judo || May 3 || 9:00 AM || 10:00 AM',
+    'Yoga || May 4 || 6:00 PM || 7:00 PM',
+  ];
+  expect(extractScreenshotRows([STATUS_BAR, ...rows]).map(({ fields }) => fields.start.reason)).toEqual([null, null]);
+});
