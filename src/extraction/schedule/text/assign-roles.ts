@@ -22,14 +22,11 @@ interface LocationSelection {
 export const MIN_CERTAIN_VENUE_SCORE = 2;
 const MIN_LOCALITY_SCORE = -2;
 
-/** Returns the most likely venue among `names` other than `excludedNames`. */
-export function findBestVenue(
-  names: readonly Segment[],
-  ...excludedNames: (Segment | undefined)[]
-): Segment | undefined {
+/** Returns the most likely venue among `names` other than `title` and `otherPart`. */
+export function findBestVenue(names: readonly Segment[], title?: Segment, otherPart?: Segment): Segment | undefined {
   let best: Segment | undefined;
   for (const name of names) {
-    if ((!best || name.venueScore > best.venueScore) && !excludedNames.includes(name)) best = name;
+    if ((!best || name.venueScore > best.venueScore) && name !== title && name !== otherPart) best = name;
   }
   return best;
 }
@@ -85,6 +82,7 @@ function selectVenueParts(names: readonly Segment[], title: Segment | undefined)
 
 /** A street or a city is the address of the venue beside it. Alone, it is the venue. */
 export function selectLocation(names: readonly Segment[], title: Segment | undefined): LocationSelection {
+  if (names.length === 1 && names[0] === title) return { venueParts: [] };
   const locality = names.find((name) => name.isLocality && name !== title && name.venueScore > MIN_LOCALITY_SCORE);
   const venueParts = locality
     ? selectVenueParts(

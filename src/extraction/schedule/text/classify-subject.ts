@@ -37,9 +37,9 @@ const SUBJECT_WEIGHTS = {
 };
 
 const MAX_TITLE_SCORE = 7;
-/** No heading outweighs this many titles with this mean score. */
-const MIN_CERTAIN_TITLE_COUNT = 5;
+/** No heading outweighs titles with this mean score and this total. */
 const MIN_CERTAIN_TITLE_SCORE = 4;
+const MIN_CERTAIN_TITLE_TOTAL = 18;
 const MIN_LINEUP_LENGTH = 4;
 const MIN_TITLE_SIZE_RATIO = 1.1;
 const MAX_FESTIVAL_DAY_COUNT = 3;
@@ -78,9 +78,8 @@ export function classifySubject(entries: readonly RankedEntry[], { layout, share
   if (layout === 'roster') return 'shifts';
   if (isSeason(entries, sharedCells)) return 'matches';
   const hasOwnTitles =
-    entries.length >= MIN_CERTAIN_TITLE_COUNT &&
-    entries.every(({ titles }) => (titles[0]?.score ?? -1) >= 0) &&
-    getMeanTitleScore(entries) >= MIN_CERTAIN_TITLE_SCORE;
+    getMeanTitleScore(entries) >= Math.max(MIN_CERTAIN_TITLE_SCORE, MIN_CERTAIN_TITLE_TOTAL / entries.length) &&
+    entries.every(({ titles }) => (titles[0]?.score ?? -1) >= 0);
   return hasOwnTitles ? 'events' : 'undecided';
 }
 

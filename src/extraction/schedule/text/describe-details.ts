@@ -35,12 +35,6 @@ function removeVenuePrefix(text: string): string {
   return text.replace(VENUE_PREFIX, '');
 }
 
-/** Returns the segments on the side of `title` that holds `venue`. */
-function listSideSegments(segments: readonly Segment[], venue: Segment, title: Segment): Segment[] {
-  const titleIndex = segments.indexOf(title);
-  return segments.indexOf(venue) < titleIndex ? segments.slice(0, titleIndex) : segments.slice(titleIndex + 1);
-}
-
 /** Returns the venue whose segments are `parts`. */
 export function describeVenue(
   parts: readonly Segment[],
@@ -61,7 +55,8 @@ export function describeVenue(
     if (name.venueScore > -MIN_CERTAIN_VENUE_SCORE && name !== title && !name.isLocality && !parts.includes(name))
       addRival(rivals, name.fragments, name.venueScore - best.venueScore);
   }
-  if (parts.length === 1) addBoundaryRivals(rivals, best, title ? listSideSegments(segments, best, title) : segments);
+  if (parts.length === 1) addBoundaryRivals(rivals, best, segments, title);
+  if (rivals.length === 0) return venue;
   const value = applyRivals(venue, rivals, 'location-ambiguous');
   value.alternatives = value.alternatives?.map(removeVenuePrefix);
   return value;

@@ -12,10 +12,12 @@ const RIVAL_SCORES = {
   headingAlternative: -2,
 };
 
+const MAX_ALTERNATIVE_MARGIN = 8;
+
 /** A text that scores lower is neither the title of its entry nor an alternative, if the page has a heading. */
 export const MIN_OWN_TITLE_SCORE = -3;
 
-/** Returns the title of an entry from its own text. `headingScore` is the log-odds that `heading` titles all entries. */
+/** Returns an entry's own title. `headingScore` is the log-odds that `heading` titles all entries. */
 export function describeOwnTitle(
   { segment, score }: TitleCandidate,
   { segments, titles }: RankedEntry,
@@ -25,7 +27,8 @@ export function describeOwnTitle(
   const title = describeFragments(segment.fragments, segment.features);
   const rivals: Rival[] = [];
   for (const other of titles) {
-    if (other.segment === segment || other.score < MIN_OWN_TITLE_SCORE) continue;
+    if (other.segment === segment || other.score < Math.max(MIN_OWN_TITLE_SCORE, score - MAX_ALTERNATIVE_MARGIN))
+      continue;
     const { text } = describeFragments(other.segment.fragments, []);
     addRival(rivals, text, other.score - score);
     if (other.score <= 0) continue;

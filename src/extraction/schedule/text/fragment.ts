@@ -3,6 +3,7 @@ import { getWordClasses, WORD_CLASSES, type WordClassMask } from './word-classes
 import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { getPhraseText, type Phrase } from '../../annotation/phrase';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
+import { estimateFontSize } from '../../layout/font-size';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 import { NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
 import { PLACE_NAME_PREFIXES } from '../../locales/en/schedule/place-names';
@@ -23,6 +24,8 @@ export interface Fragment {
   isLocality: boolean;
   /** Starts with a credit, a label or a condition of entry. */
   isDetail: boolean;
+  /** The font size of the line, or 0 until `getFontSize` estimates it. */
+  fontSize: number;
   /** Log-odds that the fragment continues the previous fragment of its entry. */
   joinScore: number;
 }
@@ -68,6 +71,7 @@ export function createNoteFragment(cell: Cell, phrase: Phrase, joinScore: number
     isPerson: false,
     isLocality: false,
     isDetail: true,
+    fontSize: 0,
     joinScore,
   };
 }
@@ -96,8 +100,13 @@ export function createFragment(cell: Cell, phrase: Phrase): Fragment {
     isPerson: mayBePerson ? isPersonName(phrase) : false,
     isLocality: namesLocality(phrase, lastWordClasses),
     isDetail: DETAIL_PHRASES.startsAt(tokens, startIndex),
+    fontSize: 0,
     joinScore: -Infinity,
   };
+}
+
+export function getFontSize(fragment: Fragment): number {
+  return (fragment.fontSize ||= estimateFontSize(fragment.cell));
 }
 
 /** Returns whether `fragment` is a short name that ends with a number, as rooms and courses do: "Trent B46". */

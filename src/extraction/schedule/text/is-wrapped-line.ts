@@ -1,10 +1,9 @@
-import { createFragment, endsWithCode, type Fragment, isAffiliation } from './fragment';
+import { createFragment, endsWithCode, type Fragment, getFontSize, isAffiliation } from './fragment';
 import { hasOpenMark } from './has-open-mark';
 import { WORD_CLASSES } from './word-classes';
 import { CUES } from '../../annotation/cues';
 import { getLastText, hasOpenEnding, isContinuation, isLowercaseWord, isUppercase } from '../../annotation/line-text';
 import { hasRoom } from '../../annotation/rooms';
-import { estimateFontSize } from '../../layout/font-size';
 import { getAlignmentOffset, getCenterY, getHeight, getHorizontalGap, getWidth } from '../../layout/geometry';
 import { getLineGap } from '../../layout/line-metrics';
 import { ARTICLES } from '../../locales/en/annotation/connective-words';
@@ -79,6 +78,8 @@ const TYPICAL_LINE_PITCH = 1.3;
 /** The relative error of an estimated font size is `base`, plus `characterCount` over the length of the line. */
 const FONT_SIZE_ERROR = { base: 0.05, characterCount: 0.6 };
 const MAX_FONT_ERROR_COUNT = 3;
+/** If the fonts alone score lower, only a connective can join the lines. */
+const MIN_FONT_SCORE = -6;
 const MAX_WIDTH_RATIO = 1.5;
 const MIN_LONG_LINE_LENGTH = 50;
 const MIN_LONG_LINE_WORD_COUNT = 3;
@@ -96,14 +97,16 @@ export function canWrap(upper: Cell, lower: Cell): boolean {
     getHorizontalGap(upper, lower) < 0 &&
     getLineGap(upper, lower) <= MAX_WRAPPED_GAP &&
     (lower.fieldSpans[0]?.startIndex ?? Infinity) > opening.startIndex &&
-    !upper.fieldSpans.some((span) => span.startIndex >= endIndex)
+    (endIndex === upper.tokens.length || !upper.fieldSpans.some((span) => span.startIndex >= endIndex))
   );
 }
 
-function addFontFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
-  const fontSize = estimateFontSize(upper);
+function addFontFeatures(lineBreak: LineBreak, ending: Fragment, opening: Fragment): void {
+  const upper = ending.cell;
+  const lower = opening.cell;
+  const fontSize = getFontSize(ending);
   const error = FONT_SIZE_ERROR.base + FONT_SIZE_ERROR.characterCount / Math.min(upper.text.length, lower.text.length);
-  const growth = Math.log(estimateFontSize(lower) / fontSize) / error;
+  const growth = Math.log(getFontSize(opening) / fontSize) / error;
   addFeature(lineBreak, growth < 0 ? 'smallerFont' : 'largerFont', Math.min(Math.abs(growth), MAX_FONT_ERROR_COUNT));
   addFeature(
     lineBreak,
@@ -112,8 +115,11 @@ function addFontFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
   );
 }
 
+function hasConnective(upper: Cell, lower: Cell): boolean {
+  return !lower.tokens[0]?.isCapitalized || isContinuation(lower) || hasOpenEnding(upper);
+}
+
 function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
-  if (getHeight(upper) < MAX_LINE_HEIGHT * upper.textHeight) addFontFeatures(lineBreak, upper, lower);
   if (isUppercase(upper) !== isUppercase(lower)) addFeature(lineBreak, 'caseDifference');
   if (getWidth(lower) > MAX_WIDTH_RATIO * getWidth(upper)) addFeature(lineBreak, 'widerLowerLine');
   if (upper.text.length >= MIN_LONG_LINE_LENGTH) addFeature(lineBreak, 'afterLongLine');
@@ -167,6 +173,8 @@ function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSent
 export function scoreLineBreak(ending: Fragment, opening: Fragment): LineBreak {
   const lineBreak: LineBreak = { weights: WRAP_WEIGHTS, score: 0, features: [] };
   addFeature(lineBreak, 'bias');
+  if (getHeight(ending.cell) < MAX_LINE_HEIGHT * ending.cell.textHeight) addFontFeatures(lineBreak, ending, opening);
+  if (lineBreak.score < MIN_FONT_SCORE && !hasConnective(ending.cell, opening.cell)) return lineBreak;
   addStyleFeatures(lineBreak, ending.cell, opening.cell);
   addEndingFeatures(lineBreak, ending);
   addOpeningFeatures(lineBreak, opening, ending.phrase.lowercaseCount > 0);

@@ -54,7 +54,9 @@ function divideLine(entry: DividedEntry, cell: Cell): void {
   const openingIndex = fragments.length;
   const previous = openingIndex > 0 ? fragments[openingIndex - 1] : undefined;
   const ending = previous && canWrap(previous.cell, cell) ? previous : undefined;
-  if (cell.role === 'other' || (ending && continuesProse(ending.phrase, cell))) {
+  const isSecondary =
+    cell.role === 'other' || (cell.role === 'category' && lines.some((line) => line.role === 'title'));
+  if (isSecondary || (ending && continuesProse(ending.phrase, cell))) {
     for (const phrase of cell.phrases) fragments.push(createNoteFragment(cell, phrase, ending ? Infinity : -Infinity));
     return;
   }

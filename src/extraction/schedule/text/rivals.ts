@@ -15,7 +15,7 @@ export interface Rival {
 /** A field is flagged when a rival scores higher. */
 const MAX_CONFIDENT_RIVAL_SCORE = -1.5;
 /** A join or a division with a larger margin is certain. */
-const MAX_UNCERTAIN_MARGINS = { join: 3.5, division: 6 };
+const MAX_UNCERTAIN_MARGINS = { join: 3.5, division: 4.5 };
 /** The second part of a divided segment is less often the field than the first. */
 const SECOND_PART_SCORE = -1.5;
 
@@ -34,25 +34,36 @@ function addDivisions(rivals: Rival[], fragments: readonly Fragment[]): void {
 }
 
 /** Adds the readings that extend `segments[index]` in the direction of `step`, over one uncertain division or more. */
-function addExtensions(rivals: Rival[], segments: readonly Segment[], index: number, step: 1 | -1): void {
+function addExtensions(
+  rivals: Rival[],
+  segments: readonly Segment[],
+  index: number,
+  step: 1 | -1,
+  barrier?: Segment,
+): void {
   let fragments: readonly Fragment[] = segments[index]?.fragments ?? [];
   let score = 0;
   for (let otherIndex = index + step; otherIndex >= 0 && otherIndex < segments.length; otherIndex += step) {
     const other = segments[otherIndex]?.fragments ?? [];
     score += (step > 0 ? other : fragments)[0]?.joinScore ?? -Infinity;
-    if (score < -MAX_UNCERTAIN_MARGINS.division) return;
+    if (score < -MAX_UNCERTAIN_MARGINS.division || segments[otherIndex] === barrier) return;
     fragments = step > 0 ? [...fragments, ...other] : [...other, ...fragments];
     addRival(rivals, fragments, score);
   }
 }
 
-/** Adds the readings in which `segment` is divided at its weakest join, or includes its neighbors in `segments`. */
-export function addBoundaryRivals(rivals: Rival[], segment: Segment, segments: readonly Segment[]): void {
+/** Adds the readings in which `segment` is divided at its weakest join, or includes its neighbors up to `barrier`. */
+export function addBoundaryRivals(
+  rivals: Rival[],
+  segment: Segment,
+  segments: readonly Segment[],
+  barrier?: Segment,
+): void {
   if (segment.fragments.length > 1) addDivisions(rivals, segment.fragments);
   if (segments.length === 1) return;
   const index = segments.indexOf(segment);
-  addExtensions(rivals, segments, index, 1);
-  addExtensions(rivals, segments, index, -1);
+  addExtensions(rivals, segments, index, 1, barrier);
+  addExtensions(rivals, segments, index, -1, barrier);
 }
 
 /** Returns `value` with the best of `rivals` as its alternatives, flagged with `code` if one of them is close. */

@@ -1,5 +1,5 @@
 import { clampScore } from './clamp-score';
-import { endsWithCode, type Fragment, isAffiliation } from './fragment';
+import { endsWithCode, type Fragment, getFontSize, isAffiliation } from './fragment';
 import { linkFragments } from './link-fragments';
 import { addRoleFeature } from './role-weights';
 import { scoreWording } from './score-wording';
@@ -18,12 +18,25 @@ export interface ScoredEntry {
 
 const MAX_NOTE_SCORE = -4;
 const MAX_PEER_SCORE = 4;
+const MAX_PROSE_TITLE_LINE_COUNT = 3;
 const MIN_STYLE_ENTRY_COUNT = 3;
 const TIME_LABEL_CUES = CUES.preliminaryActivity | CUES.laterActivity | CUES.ending | CUES.timingLabel;
 
 function canName({ cell: { role }, opening, fragments }: Segment): boolean {
   if (role === 'other' || role === 'person') return false;
   return opening.wordCount > 0 || role === 'location' || fragments.some(({ phrase }) => phrase.wordCount > 0);
+}
+
+/** Omits a paragraph below a name, and the category columns of a row with a title column. */
+function listNames(segments: readonly Segment[]): Segment[] {
+  const names: Segment[] = [];
+  for (const segment of segments) {
+    const { cell, fragments } = segment;
+    if (cell.isProse && names.length > 0 && fragments.length > MAX_PROSE_TITLE_LINE_COUNT) continue;
+    if (cell.role === 'category' && segments.some((other) => other.cell.role === 'title')) continue;
+    if (canName(segment)) names.push(segment);
+  }
+  return names;
 }
 
 function isLowercaseText(fragments: readonly Fragment[]): boolean {
@@ -35,15 +48,15 @@ function hasAddress(cell: Cell | undefined): boolean {
 }
 
 function addStyleFeatures(names: readonly Segment[], anchor: Cell): void {
-  const fontSizes = names.map(({ cell }) => estimateFontSize(cell));
-  const maxFontSize = Math.max(...fontSizes);
+  let maxFontSize = 0;
+  for (const name of names) maxFontSize = Math.max(maxFontSize, getFontSize(name.fragments[0]));
   const anchorFontSize = estimateFontSize(anchor);
-  names.forEach((name, index) => {
-    const fontSize = fontSizes[index] ?? maxFontSize;
+  for (const name of names) {
+    const fontSize = getFontSize(name.fragments[0]);
     if (fontSize < maxFontSize) addRoleFeature(name, 'smallerFont', Math.min(1, Math.log2(maxFontSize / fontSize)));
     if (name.cell !== anchor)
       addRoleFeature(name, 'sizeOverAnchor', clampScore(Math.log2(fontSize / anchorFontSize), 1));
-  });
+  }
 }
 
 function addNeighborFeatures(name: Segment, index: number, names: readonly Segment[]): void {
@@ -108,7 +121,7 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
   const isLowercaseStyle = entries.length >= MIN_STYLE_ENTRY_COUNT && fragmentLists.every(isLowercaseText);
   const scoredEntries = entries.map((entry, entryIndex) => {
     const segments = groupSegments(fragmentLists[entryIndex] ?? []);
-    const names = segments.filter(canName);
+    const names = listNames(segments);
     const scoredEntry = { entry, segments, names };
     names.forEach((name, index) => {
       scoreWording(name);
@@ -117,7 +130,7 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
       if (names.length > 1) addNeighborFeatures(name, index, names);
       addPositionFeatures(name, index, scoredEntry);
     });
-    if (names.length > (isGrid ? 1 : 0)) addStyleFeatures(names, entry.anchor);
+    if (names.length > (isGrid || names[0]?.cell === entry.anchor ? 1 : 0)) addStyleFeatures(names, entry.anchor);
     fillSlots(slots, names);
     return scoredEntry;
   });

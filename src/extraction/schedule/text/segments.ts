@@ -63,10 +63,11 @@ export function readFragments(fragments: readonly Fragment[], trace: string[]): 
   const spans: SourceSpan[] = [];
   let text = '';
   let start = -1;
-  fragments.forEach(({ cell, phrase }, index) => {
+  for (let index = 0; index < fragments.length; index++) {
+    const { cell, phrase } = fragments[index] as Fragment;
     if (start < 0) start = cell.tokens[phrase.startIndex]?.start ?? 0;
     const isLast = index === fragments.length - 1;
-    if (!isLast && fragments[index + 1]?.cell === cell) return;
+    if (!isLast && fragments[index + 1]?.cell === cell) continue;
     let end = isLast ? (cell.tokens[phrase.endIndex - 1]?.end ?? 0) : cell.text.length;
     text += (spans.length > 0 ? ' ' : '') + cell.text.slice(start, end);
     if (end < cell.text.length) {
@@ -76,7 +77,7 @@ export function readFragments(fragments: readonly Fragment[], trace: string[]): 
     }
     spans.push({ lineIndex: cell.lineIndex, start, end });
     start = 0;
-  });
+  }
   return { text, spans, trace, alternatives: undefined, reason: null };
 }
 
@@ -90,8 +91,6 @@ function findClosingMarks(text: string, remainder: string): string {
 /** Returns the text of `fragments` as a title or a venue name. */
 export function describeFragments(fragments: readonly Fragment[], trace: string[]): TextValue {
   const value = readFragments(fragments, trace);
-  const name = formatName(value.text);
-  if (name !== value.text && (!CODE.test(value.text) || hasCue(fragments[0]?.phrase, CUES.venueNoun)))
-    value.text = name;
+  if (!CODE.test(value.text) || hasCue(fragments[0]?.phrase, CUES.venueNoun)) value.text = formatName(value.text);
   return value;
 }

@@ -6,7 +6,7 @@ import { WORD_CLASS_VOCABULARY } from '../../locales/en/schedule/word-classes';
 export const WORD_CLASSES = {
   /** A condition of attendance: "required". */
   remark: 1 << 0,
-  /** Distinguishes the showings of one event: "juniors", "matinee". */
+  /** An audience, a session or a genre, which qualifies a title: "juniors", "matinee", "folk". */
   qualifier: 1 << 1,
   /** A pastime or a topic. */
   activity: 1 << 2,

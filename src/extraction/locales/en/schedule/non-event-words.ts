@@ -16,7 +16,8 @@ export const EMPTY_ROW_PHRASES = definePhrases(
   'bye week?',
   'open date',
   'closed',
-  'no game|games|match|fixture|event|events|meeting|seminar|colloquium|talk|lecture|workshop|session|practice|rehearsal|concert|market scheduled?',
+  'no game|games|match|fixture|event|events|meeting|seminar|colloquium|talk|lecture|workshop scheduled?',
+  'no session|practice|rehearsal|concert|market scheduled?',
   'nothing planned|scheduled',
 );
 
