@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useSnapshot } from 'valtio';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { subscribe } from 'valtio';
 
 import type { PermissionState } from '../../src/ports/permission';
 import type { BrowserDevice } from '../browser-device';
@@ -22,22 +22,33 @@ function setPermission(device: BrowserDevice, facility: Facility, permission: Pe
   device.appLifecycle.enterForeground();
 }
 
+function PermissionSelect({ device, facility }: DeviceProps & { facility: Facility }): ReactElement {
+  const state = device.state[facility];
+  // `useSnapshot` would copy the calendar's entries after each change.
+  const permission = useSyncExternalStore(
+    (listener) => subscribe(state, listener),
+    () => state.permission,
+  );
+  return (
+    <select
+      value={permission}
+      onChange={({ target }) => setPermission(device, facility, target.value as PermissionState)}
+    >
+      <option value="undetermined">Allow when asked</option>
+      <option value="granted">Allowed</option>
+      <option value="denied">Denied</option>
+    </select>
+  );
+}
+
 export function PermissionSection({ device }: DeviceProps): ReactElement {
-  const state = useSnapshot(device.state);
   return (
     <PanelSection title="Permissions">
       <div id={PERMISSIONS_ID} tabIndex={-1}>
         {FACILITIES.map(([facility, label]) => (
           <label key={facility}>
             {label}
-            <select
-              value={state[facility].permission}
-              onChange={({ target }) => setPermission(device, facility, target.value as PermissionState)}
-            >
-              <option value="undetermined">Allow when asked</option>
-              <option value="granted">Allowed</option>
-              <option value="denied">Denied</option>
-            </select>
+            <PermissionSelect device={device} facility={facility} />
           </label>
         ))}
       </div>

@@ -25,7 +25,7 @@ const MIN_LINE_CONFIDENCE = 0.5;
 const MIN_BLANK_PROBABILITY = 0.5;
 const MIN_SPACE_PROBABILITY = 0.015;
 
-export interface OcrEngine {
+interface OcrEngine {
   recognizePixels: (pixels: ImageData) => Promise<TextBlock[]>;
 }
 

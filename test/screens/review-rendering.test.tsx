@@ -33,6 +33,27 @@ test('with 200 drafts a keystroke renders one card, and at most twice as many vi
   expect(fullScanRenders.length).toBeLessThanOrEqual(2 * singleDraftRenders.length);
 });
 
+test('Save All of 200 drafts renders its progress in steps of eight', async () => {
+  const { services } = await openReview(createGames(MAX_DRAFTS_PER_SCAN));
+  jest.spyOn(services.sync, 'saveAllEvents').mockImplementation((draftIds, onProgress) => {
+    for (let count = 0; count <= 12; count += 1) onProgress(count, draftIds.length);
+    return new Promise(() => undefined);
+  });
+
+  await pressButton('Save All');
+
+  expect(screen.getByText('Saving 9 of 200…')).toBeOnTheScreen();
+});
+
+test('Scan Detail mounts a bounded number of 200 saved events', async () => {
+  await openReview(createGames(MAX_DRAFTS_PER_SCAN));
+
+  await pressButton('Save All');
+  await advanceTimers(SETTLE_MILLISECONDS);
+
+  expect(screen.getAllByTestId('event-row').length).toBeLessThanOrEqual(30);
+});
+
 test('a list of 200 drafts mounts a bounded number of cards', async () => {
   await openReview(createGames(MAX_DRAFTS_PER_SCAN));
   await advanceTimers(SETTLE_MILLISECONDS);

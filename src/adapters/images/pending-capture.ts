@@ -6,7 +6,7 @@ import { deleteIfExists, type FileSystemLibrary } from '../file-system';
  * Android can end this app while the camera app is open. The picker library then discards the result, but the camera
  * app still writes the photo to the empty file that the library created for it.
  */
-export interface PendingCapture {
+interface PendingCapture {
   /** Records on disk that `capturePhoto` is in progress. A failure to record it does not prevent the call. */
   trackCapture: <Result>(capturePhoto: () => Promise<Result>) => Promise<Result>;
   /** Returns, at most once, the photo of a capture that an earlier process did not finish. */

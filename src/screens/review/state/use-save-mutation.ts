@@ -21,11 +21,18 @@ export type SaveRequest = (
 export type SaveMutation = UseMutationResult<SaveOutcome, Error, SaveRequest>;
 
 const MAX_QUOTED_TITLE_LENGTH = 40;
+/** Rendering the progress shares the thread with the save. */
+const MAX_PROGRESS_STEP_COUNT = 25;
 
 /** Reports a success in the snackbar. `ProblemBanner` and `DefaultCalendarDialog` render the other outcomes. */
 export function useSaveMutation(store: ReviewStore): SaveMutation {
   const { device, settings, sync } = useServices();
   const showSnackbar = useShowSnackbar();
+
+  function reportProgress(completedCount: number, totalCount: number): void {
+    const stepSize = Math.ceil(totalCount / MAX_PROGRESS_STEP_COUNT);
+    if (completedCount % stepSize === 0) store.setState({ saveProgress: { completedCount, totalCount } });
+  }
 
   async function saveDrafts(request: SaveRequest): Promise<SaveOutcome> {
     Keyboard.dismiss();
@@ -40,9 +47,7 @@ export function useSaveMutation(store: ReviewStore): SaveMutation {
       case 'update-existing':
         return sync.updateExistingEvent(request.draftId, request.existingDraftId);
       case 'batch':
-        return sync.saveAllEvents(request.draftIds, (completedCount, totalCount) =>
-          store.setState({ saveProgress: { completedCount, totalCount } }),
-        );
+        return sync.saveAllEvents(request.draftIds, reportProgress);
     }
   }
 
