@@ -205,3 +205,13 @@ describe('Pick from photo', () => {
     expect(screen.queryByRole('button', { name: /^Pick from photo/ })).toBeNull();
   });
 });
+
+test('the alternative of a confident start is offered without the focus', async () => {
+  await openReview([
+    createEvidence({ start: { alternatives: [createTiming('2027-03-10T14:00', '2027-03-10T15:00')] } }),
+  ]);
+
+  await pressButton('Use 2:00 PM');
+
+  expect(getButton('Start time, 2:00 PM')).toBeVisible();
+});

@@ -34,7 +34,7 @@ interface FieldFrameProps extends FieldProps {
 
 /**
  * Wraps the control of a field with its low-confidence highlight, its reason or error, and its suggestions.
- * A confident field shows suggestions only with the focus, except for an unsaved title. Text is cut to one line.
+ * A confident field shows suggestions only with the focus, except for the title and the start of an unsaved draft.
  */
 export function FieldFrame({ draft, field, error, suggestions, children }: FieldFrameProps): ReactElement {
   const colors = useColors();
@@ -48,8 +48,8 @@ export function FieldFrame({ draft, field, error, suggestions, children }: Field
   const isTiming = isTimingField(field);
   const isSingleLine = isConfident && !isTiming;
   const paddingLeft = useFieldInset(field);
-  const isUnsavedTitle = field === 'title' && draft.status === 'draft';
-  const hasHints = !isConfident || (suggestions.length > 0 && (isFocused || isUnsavedTitle));
+  const isMainField = (field === 'title' || field === 'start') && draft.status === 'draft';
+  const hasHints = !isConfident || (suggestions.length > 0 && (isFocused || isMainField));
   useAnnouncement(errorMessage);
 
   function applyChanges(changes: Suggestion['changes']): void {
