@@ -1,26 +1,26 @@
+import type { ExtractedEvent, ExtractionContext } from '../types';
 import { type Cell, createCell, isContent } from './cells/cell';
-import { completeCells } from './cells/complete-cells';
-import { joinTimeRuns } from './cells/join-time-runs';
 import { markProse } from './cells/mark-prose';
 import { applyShiftLegend } from './cells/shift-legend';
-import { splitBridgingCells } from './cells/split-bridging-cells';
-import { applyTableHeaders } from './cells/table-headers';
 import { flattenLists } from './collections';
+import { joinTimeRuns } from './columns/join-time-runs';
+import { splitBridgingCells } from './columns/split-bridging-cells';
+import { applyTableHeaders } from './columns/table-headers';
+import { completeCells } from './completion/complete-cells';
 import { createScheduleEvents } from './create-schedule-events';
 import { splitDayHeaders } from './grid/day-headers';
 import { readMonthGrid } from './grid/read-month-grid';
 import { readVenueGrid } from './grid/read-venue-grid';
 import { readWeekGrid } from './grid/read-week-grid';
 import { hasSeveralTimings } from './has-several-timings';
-import { readAgenda } from './list/read-agenda';
-import { readEventPair } from './list/read-event-pair';
 import { readList } from './list/read-list';
-import { readShowings } from './list/read-showings';
 import { readNewsletter } from './read-newsletter';
 import type { Schedule } from './schedule-entry';
+import { readAgenda } from './single-date/read-agenda';
+import { readEventPair } from './single-date/read-event-pair';
+import { readShowings } from './single-date/read-showings';
 import type { Page } from '../layout/page';
 import { createReference } from '../resolution/reference';
-import type { ExtractedEvent, ExtractionContext } from '../types';
 
 const MIN_EVENT_COUNT = 2;
 

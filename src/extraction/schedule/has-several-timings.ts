@@ -1,4 +1,4 @@
-import { hasShowingLabel } from './list/showing-times';
+import { hasShowingLabel } from './single-date/showing-times';
 import { hasCalendarDate } from './timing/day-spans';
 import { CUES } from '../annotation/cues';
 import { containsCue } from '../annotation/match-cues';

@@ -4,7 +4,7 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { type Box, getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { addFeature } from '../../scoring';
 import { type Cell, hasDay, hasText, hasTime, isStatusBarClock } from '../cells/cell';
-import { isDocumentDate, isEventDate, isTimestamp } from '../list/classify-dates';
+import { isDocumentDate, isEventDate, isTimestamp } from '../cells/classify-dates';
 import { isSessionTime } from '../list/read-day-sections';
 import type { Schedule } from '../schedule-entry';
 import { isBreak } from '../text/non-events';

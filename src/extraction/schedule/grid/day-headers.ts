@@ -3,9 +3,9 @@ import { getTokenValue, hasCategory } from '../../grammar/token';
 import { getCenterX, getMedian } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { type Cell, createLineSpan, hasDay, hasText, hasTime } from '../cells/cell';
-import { MAX_COLUMN_COUNT } from '../cells/columns';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists } from '../collections';
+import { MAX_COLUMN_COUNT } from '../columns/column-edges';
 
 const MIN_DAY_COLUMN_COUNT = 2;
 const MIN_SPACED_HEADER_COUNT = 3;

@@ -1,11 +1,11 @@
 import { getBoundingBox, getCenterX, getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { assignRows } from '../cells/assign-rows';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
-import { findColumnEdges, findColumnIndex } from '../cells/columns';
 import { isLegendLine } from '../cells/shift-legend';
 import { splitCell } from '../cells/split-cell';
 import { flattenLists, groupBy } from '../collections';
+import { findColumnEdges, findColumnIndex } from '../columns/column-edges';
+import { assignRows } from '../records/assign-rows';
 
 /** The text at the crossing of a labelled row and a labelled column. */
 interface Slot {

@@ -1,9 +1,9 @@
 import { getTokenValue } from '../../grammar/token';
 import { getCenterY, getMedian } from '../../layout/geometry';
 import type { Cell } from '../cells/cell';
-import { findColumnIndex } from '../cells/columns';
-import { startsWithDayNumber } from '../cells/month-headings';
 import { groupBy } from '../collections';
+import { findColumnIndex } from '../columns/column-edges';
+import { startsWithDayNumber } from '../completion/month-headings';
 
 /** The positions of the days of a month. The slot in week `w` and column `c` is day `7 * w + c + firstSlotDay`. */
 interface MonthLattice {

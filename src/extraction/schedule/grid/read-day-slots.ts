@@ -7,7 +7,7 @@ import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, createTimingCell, hasText, hasTime, hasWord, listTimeSpans } from '../cells/cell';
 import { applyShiftLegend } from '../cells/shift-legend';
 import { getRatio, groupBy } from '../collections';
-import { groupRecords } from '../list/group-records';
+import { groupRecords } from '../records/group-records';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { isRoster } from '../text/non-events';
 import { hasCalendarDate } from '../timing/day-spans';

@@ -7,11 +7,11 @@ import type { Page } from '../../layout/page';
 import { getDateParts, getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { type Cell, createLineSpan, hasText, hasTime, listTimeSpans } from '../cells/cell';
-import { findColumnEdges } from '../cells/columns';
-import { findMonthHeading, type MonthHeading, startsWithDayNumber } from '../cells/month-headings';
-import { type Section, splitSections } from '../cells/sections';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists, groupBy } from '../collections';
+import { findColumnEdges } from '../columns/column-edges';
+import { type Section, splitSections } from '../columns/sections';
+import { findMonthHeading, type MonthHeading, startsWithDayNumber } from '../completion/month-headings';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { convertToDate, listWeekdays } from '../timing/day-spans';
 

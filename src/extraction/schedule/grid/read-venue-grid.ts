@@ -2,12 +2,12 @@ import { createMatrix } from './matrix';
 import { CUES, hasCue } from '../../annotation/cues';
 import type { Page } from '../../layout/page';
 import { type Cell, hasText, hasTime, listTimeSpans } from '../cells/cell';
-import { MAX_COLUMN_COUNT } from '../cells/columns';
-import { splitSections } from '../cells/sections';
-import { getHeaderRole } from '../cells/table-headers';
 import { flattenLists, getRatio } from '../collections';
-import { isAgendaDay } from '../list/read-agenda';
+import { MAX_COLUMN_COUNT } from '../columns/column-edges';
+import { splitSections } from '../columns/sections';
+import { getHeaderRole } from '../columns/table-headers';
 import type { Schedule } from '../schedule-entry';
+import { isAgendaDay } from '../single-date/read-agenda';
 import { namesVenue } from '../text/venue-likelihood';
 
 const MIN_VENUE_COUNT = 2;

@@ -10,12 +10,12 @@ import { getLineGap } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import { TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, createTimingCell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
-import { MAX_COLUMN_COUNT } from '../cells/columns';
-import { splitSections } from '../cells/sections';
 import { splitCellAtOffsets } from '../cells/split-cell';
-import { getHeaderRole } from '../cells/table-headers';
 import { flattenLists, getRatio } from '../collections';
-import { selectParallelCells } from '../list/peers';
+import { MAX_COLUMN_COUNT } from '../columns/column-edges';
+import { splitSections } from '../columns/sections';
+import { getHeaderRole } from '../columns/table-headers';
+import { selectParallelCells } from '../records/peers';
 import type { Schedule } from '../schedule-entry';
 
 const MIN_LABEL_COUNT = 2;

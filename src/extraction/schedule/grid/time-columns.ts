@@ -1,9 +1,9 @@
 import { getCenterX } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { type Cell, hasText, hasTime } from '../cells/cell';
-import { joinTimePair } from '../cells/join-time-pairs';
-import type { Section } from '../cells/sections';
 import { flattenLists } from '../collections';
+import type { Section } from '../columns/sections';
+import { joinTimePair } from '../completion/join-time-pairs';
 
 const MIN_LABEL_COUNT = 2;
 

@@ -1,10 +1,10 @@
-import { hasPeerSize, isPeer } from './peers';
 import { hasCategory } from '../../grammar/token';
 import { getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { DATE_PLACEHOLDERS } from '../../locales/en/schedule/timing-words';
 import { hasUnparsedTiming } from '../assessment/unparsed-timing';
 import { type Cell, getTimingPosition, hasText, hasTime, hasWord } from '../cells/cell';
+import { hasPeerSize, isPeer } from '../records/peers';
 import { hasCalendarDate } from '../timing/day-spans';
 
 const MAX_LABEL_TOKEN_COUNT = 3;

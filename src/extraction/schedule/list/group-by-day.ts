@@ -1,7 +1,7 @@
 import { getCenterY, getHorizontalGap } from '../../layout/geometry';
 import type { Cell } from '../cells/cell';
-import { groupUnderHeadings } from '../cells/group-under-headings';
 import { groupBy } from '../collections';
+import { groupUnderHeadings } from '../records/group-under-headings';
 import { estimateStartMinute } from '../timing/time-order';
 
 type TimesByDay = Map<Cell | undefined, Cell[]>;

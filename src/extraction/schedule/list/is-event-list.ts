@@ -1,9 +1,9 @@
-import { isDocumentDate, isEventDate, isSecondaryDate } from './classify-dates';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
 import { isParagraphContinuation } from '../../layout/grouping';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, getTimingPosition, hasDay, hasTime, hasWord } from '../cells/cell';
+import { isDocumentDate, isEventDate, isSecondaryDate } from '../cells/classify-dates';
 import { flattenLists, getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';

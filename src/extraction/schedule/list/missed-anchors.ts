@@ -1,8 +1,8 @@
-import { isPeer } from './peers';
 import { isSessionTime } from './read-day-sections';
 import { getCenterX, getCenterY } from '../../layout/geometry';
 import { type Cell, getTimingPosition, hasDay } from '../cells/cell';
 import { getRatio } from '../collections';
+import { isPeer } from '../records/peers';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { ESTIMATED_DAY_RULE_ID } from '../timing/estimate-days';
 

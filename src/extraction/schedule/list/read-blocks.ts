@@ -1,10 +1,10 @@
-import { isEventDate, isSecondaryDate } from './classify-dates';
 import { isDateAnchor, isPeriodHeading } from './select-anchors';
 import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
-import { findWidestGap } from '../cells/assign-rows';
 import { type Cell, findEntryTimes, getMaxTextHeight, hasDay, hasText, hasTime } from '../cells/cell';
-import { linkColumns } from '../cells/link-columns';
+import { isEventDate, isSecondaryDate } from '../cells/classify-dates';
+import { findWidestGap } from '../records/assign-rows';
+import { linkColumns } from '../records/link-columns';
 import type { ScheduleEntry } from '../schedule-entry';
 import { namesVenue } from '../text/venue-likelihood';
 

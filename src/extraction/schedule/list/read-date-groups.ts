@@ -1,9 +1,9 @@
-import { groupRecords } from './group-records';
 import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { groupParagraphs } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans, replaceCells } from '../cells/cell';
 import { getRatio } from '../collections';
+import { groupRecords } from '../records/group-records';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { MAX_SHOWING_COUNT, pairDaysWithTimes } from '../timing/pair-days-with-times';
 

@@ -1,11 +1,11 @@
 import { groupByDay } from './group-by-day';
-import { type CellRecord, groupRecords, listDaySpans } from './group-records';
-import { isPeer, removeRemarks } from './peers';
-import { splitTracks } from './split-tracks';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, isStatusBarClock, listTimeSpans } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
+import { type CellRecord, groupRecords, listDaySpans } from '../records/group-records';
+import { isPeer, removeRemarks } from '../records/peers';
+import { splitTracks } from '../records/split-tracks';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
 import { hasCalendarDate } from '../timing/day-spans';

@@ -1,9 +1,9 @@
-import { isSecondaryDate } from './classify-dates';
-import { type CellRecord, groupRecords, listDaySpans } from './group-records';
 import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
 import { type Cell, excludeCells, findEntryTimes, hasDay, hasText, hasTime } from '../cells/cell';
+import { isSecondaryDate } from '../cells/classify-dates';
 import { flattenLists, getRatio } from '../collections';
+import { type CellRecord, groupRecords, listDaySpans } from '../records/group-records';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
 import { isWithinHours } from '../timing/time-order';

@@ -1,7 +1,7 @@
-import { isEventDate } from './classify-dates';
 import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
 import { type Cell, getTimingPosition, hasDay, hasTime } from '../cells/cell';
+import { isEventDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';

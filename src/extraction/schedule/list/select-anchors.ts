@@ -1,11 +1,11 @@
-import { isDocumentDate } from './classify-dates';
-import { hasColumnPeer, isPeer, selectParallelCells } from './peers';
 import { CUES, hasCue } from '../../annotation/cues';
 import type { CalendarDate } from '../../grammar/values';
 import { isSameRow } from '../../layout/grouping';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
+import { isDocumentDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
+import { hasColumnPeer, isPeer, selectParallelCells } from '../records/peers';
 import {
   countDistinctDates,
   getDayKey,

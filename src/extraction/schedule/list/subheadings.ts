@@ -1,10 +1,10 @@
-import { isSecondaryDate } from './classify-dates';
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { getSizeDifference } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
 import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';
+import { isSecondaryDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { getVenueLikelihood, namesVenue } from '../text/venue-likelihood';

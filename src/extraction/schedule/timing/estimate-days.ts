@@ -3,7 +3,7 @@ import type { Weekday } from '../../../domain/time';
 import { getEpochDay, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
-import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
+import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 import type { ScheduleEntry } from '../schedule-entry';
 
 export const ESTIMATED_DAY_RULE_ID = 'estimated-day';

@@ -18,7 +18,7 @@ import type { Reference, ResolutionOptions } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import { hasTime } from '../cells/cell';
-import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
+import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 import type { ScheduleEntry } from '../schedule-entry';
 
 /** Bounds a weekly entry by `period`, or moves a one-off entry's weekdays into it. */

@@ -17,8 +17,8 @@ import type { Reference } from '../../resolution/reference';
 import { resolveDayRanges } from '../../resolution/resolve-day-ranges';
 import { collectTimingParts } from '../../resolution/timing-parts';
 import { type Cell, hasDay, hasPhrase, hasTime, hasWord, isStatusBarClock } from '../cells/cell';
+import { isDocumentDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
-import { isDocumentDate } from '../list/classify-dates';
 import type { Schedule } from '../schedule-entry';
 
 /** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */

@@ -1,8 +1,8 @@
-import { type Cell, matchesPhrase, replaceCells } from './cell';
-import { assignRole } from './table-headers';
 import { getTokenText } from '../../grammar/token';
 import { findLineAbove } from '../../layout/neighbors';
 import { BOUNDARY_LABELS, END_LABELS } from '../../locales/en/schedule/timing-words';
+import { type Cell, matchesPhrase, replaceCells } from '../cells/cell';
+import { assignRole } from '../columns/table-headers';
 
 function isLabelledEnd({ tokens, fieldSpans }: Cell): boolean {
   const span = fieldSpans[0];

@@ -1,5 +1,3 @@
-import { isEventDate } from './classify-dates';
-import { isDateAnchor } from './select-anchors';
 import { listShowingTimes } from './showing-times';
 import { combineCues, CUES } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
@@ -11,6 +9,8 @@ import type { Page } from '../../layout/page';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { type Cell, createCell, hasTime } from '../cells/cell';
+import { isEventDate } from '../cells/classify-dates';
+import { isDateAnchor } from '../list/select-anchors';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { hasCalendarDate } from '../timing/day-spans';
 import { pairDaysWithTimes } from '../timing/pair-days-with-times';

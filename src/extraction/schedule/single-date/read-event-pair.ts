@@ -1,10 +1,10 @@
-import { isEventDate } from './classify-dates';
-import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
 import { groupParagraphs } from '../../layout/grouping';
 import { getLineGap, isSameBlock } from '../../layout/line-metrics';
 import { type Cell, hasDay, hasText } from '../cells/cell';
-import { linkColumns } from '../cells/link-columns';
+import { isEventDate } from '../cells/classify-dates';
+import { isSessionTime } from '../list/read-day-sections';
+import { linkColumns } from '../records/link-columns';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { namesVenue } from '../text/venue-likelihood';
 

@@ -1,11 +1,11 @@
-import { type Cell, createCell, hasTime, hasWord, replaceCells } from './cell';
-import { groupUnderHeadings } from './group-under-headings';
 import type { SpanOf } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
+import { type Cell, createCell, hasTime, hasWord, replaceCells } from '../cells/cell';
+import { groupUnderHeadings } from '../records/group-under-headings';
 import { hasCalendarDate, listCalendarDates, mapCalendarDates } from '../timing/day-spans';
 
 export interface MonthHeading {

@@ -1,5 +1,5 @@
-import { type Cell, createTimingCell, hasDay, hasTime, replaceCells } from './cell';
 import { isSameRow } from '../../layout/grouping';
+import { type Cell, createTimingCell, hasDay, hasTime, replaceCells } from '../cells/cell';
 
 /** The first hour of a working day. */
 const START_HOURS = { min: 6, max: 12 };

@@ -1,8 +1,8 @@
-import { type Cell, createCell, hasText, replaceCells } from './cell';
 import { hasSmallerFont } from '../../layout/font-size';
 import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
+import { type Cell, createCell, hasText, replaceCells } from '../cells/cell';
 import { getRatio } from '../collections';
 import { namesVenue } from '../text/venue-likelihood';
 

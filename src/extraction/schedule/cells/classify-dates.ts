@@ -1,3 +1,4 @@
+import { type Cell, excludeCells, getTimingPosition, hasText, hasTime, hasWord, matchesPhrase } from './cell';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
@@ -7,7 +8,6 @@ import {
   DOCUMENT_DATE_WORDS,
   SECONDARY_DATE_WORDS,
 } from '../../locales/en/schedule/timing-words';
-import { type Cell, excludeCells, getTimingPosition, hasText, hasTime, hasWord, matchesPhrase } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 import { getFirstDayKey, hasCalendarDate } from '../timing/day-spans';
 

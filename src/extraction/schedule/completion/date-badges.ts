@@ -1,4 +1,3 @@
-import { type Cell, createCell, replaceCells } from './cell';
 import { hasCategory, type Token } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
@@ -6,6 +5,7 @@ import { joinLines } from '../../layout/join-lines';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow, findLineRight } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
+import { type Cell, createCell, replaceCells } from '../cells/cell';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 
 /** The components of a date, as bit flags. */

@@ -1,8 +1,8 @@
 import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { getSizeDifference } from '../../layout/line-metrics';
 import { type Cell, excludeCells, getTimingPosition, hasText } from '../cells/cell';
-import { EMPTY_BADGE_RULE_ID } from '../cells/date-badges';
 import { getRatio } from '../collections';
+import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 
 /** In doublings of the text height. */
 const MAX_PEER_SIZE_DIFFERENCE = 0.55;

@@ -1,9 +1,9 @@
-import { type Cell, createCell, hasDay, replaceCells } from './cell';
 import { confirmSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { isSameRow } from '../../layout/grouping';
 import { findLineBelow } from '../../layout/neighbors';
 import { FIELD_LABELS } from '../../locales/en/schedule/entry-words';
+import { type Cell, createCell, hasDay, replaceCells } from '../cells/cell';
 
 function isLatentCode({ spans, tokens }: Cell): boolean {
   const span = spans.length > 0 ? spans[spans.length - 1] : undefined;

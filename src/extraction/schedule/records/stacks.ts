@@ -1,6 +1,6 @@
+import { linkColumns } from './link-columns';
 import { getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { type Cell, hasText } from '../cells/cell';
-import { linkColumns } from '../cells/link-columns';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
 /** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */

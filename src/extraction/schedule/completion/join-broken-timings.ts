@@ -1,4 +1,3 @@
-import { type Cell, createCell, hasDay, hasText, hasTime, replaceCells } from './cell';
 import { findMonthHeading } from './month-headings';
 import { getFirstText, getLastText } from '../../annotation/line-text';
 import type { Span } from '../../grammar/span';
@@ -9,6 +8,7 @@ import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';
+import { type Cell, createCell, hasDay, hasText, hasTime, replaceCells } from '../cells/cell';
 import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 
 /** Multiples of the text height of the larger line. */

@@ -1,11 +1,11 @@
-import { type Cell, hasTime } from './cell';
-import { splitCellAtOffsets } from './split-cell';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
 import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
+import { type Cell, hasTime } from '../cells/cell';
+import { splitCellAtOffsets } from '../cells/split-cell';
 import { hasCalendarDate } from '../timing/day-spans';
 import { pairDaysWithTimes } from '../timing/pair-days-with-times';
 

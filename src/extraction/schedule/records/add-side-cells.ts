@@ -1,7 +1,7 @@
+import { assignRows } from './assign-rows';
 import type { CellRecord } from './group-records';
 import { getBoundingBox, getMedian } from '../../layout/geometry';
 import { groupColumns, isSameRow } from '../../layout/grouping';
-import { assignRows } from '../cells/assign-rows';
 import { type Cell, getMaxTextHeight, hasText, hasTime } from '../cells/cell';
 import { flattenLists, getLowerMedian, getRatio, groupBy } from '../collections';
 import { isTitled } from '../schedule-entry';

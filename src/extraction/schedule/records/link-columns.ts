@@ -1,5 +1,5 @@
-import type { Cell } from './cell';
 import { getAlignmentOffset } from '../../layout/geometry';
+import type { Cell } from '../cells/cell';
 
 /** Distances are multiples of the larger text height. A picture fits in the largest gap. */
 const MAX_GAP = { text: 2.8, picture: 12 };

@@ -1,8 +1,8 @@
-import { type Cell, createCell, hasDay, hasTime, replaceCells } from './cell';
 import { confirmSpan } from '../../grammar/span';
 import { getVerticalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
+import { type Cell, createCell, hasDay, hasTime, replaceCells } from '../cells/cell';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** Multiple of the text height. A date further from a holiday belongs to another entry. */

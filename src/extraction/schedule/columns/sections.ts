@@ -1,4 +1,4 @@
-import type { Cell } from './cell';
+import type { Cell } from '../cells/cell';
 
 export interface Section<Header> {
   header: Header;

@@ -1,9 +1,9 @@
-import { type Cell, hasText } from './cell';
-import { splitCell } from './split-cell';
 import { getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
+import { type Cell, hasText } from '../cells/cell';
+import { splitCell } from '../cells/split-cell';
 
 /** Multiples of the text height. */
 const MIN_BRIDGING_WIDTH = 10;

@@ -1,5 +1,5 @@
-import type { Cell } from './cell';
 import { type Box, getCenterX } from '../../layout/geometry';
+import type { Cell } from '../cells/cell';
 
 /** Multiple of the text height. */
 const MAX_ALIGNMENT_OFFSET = 0.4;

@@ -1,8 +1,8 @@
-import { type Cell, replaceCells, replaceLeadingTokens } from './cell';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getTokenText, getTokenValue } from '../../grammar/token';
 import { DAY_LABELS } from '../../locales/en/schedule/timing-words';
 import { getEpochDay } from '../../resolution/calendar-math';
+import { type Cell, replaceCells, replaceLeadingTokens } from '../cells/cell';
 import { convertToDate, hasCalendarDate, listCalendarDates } from '../timing/day-spans';
 
 /** Any year that is no leap year, for a period without one. */

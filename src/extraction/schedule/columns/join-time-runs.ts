@@ -1,7 +1,7 @@
-import { type Cell, createCell, hasDay, replaceCells } from './cell';
 import { groupRows, isSameRow } from '../../layout/grouping';
 import { joinLines } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
+import { type Cell, createCell, hasDay, replaceCells } from '../cells/cell';
 
 /** Two times side by side are more often a start and an end. */
 const MIN_RUN_LENGTH = 3;

@@ -1,6 +1,6 @@
-import type { Cell } from './cell';
 import { getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
+import type { Cell } from '../cells/cell';
 import { groupBy } from '../collections';
 
 /** Bounds the columns of headings that a cell is compared with. */

@@ -1,13 +1,13 @@
-import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from './cell';
-import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './columns';
-import { confirmTimingSpans } from './confirm-cell-spans';
+import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './column-edges';
 import { splitSections } from './sections';
-import { splitCell, splitCellAtOffsets } from './split-cell';
 import type { Span } from '../../grammar/span';
 import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
+import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from '../cells/cell';
+import { confirmTimingSpans } from '../cells/confirm-cell-spans';
+import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists } from '../collections';
 
 const MAX_HEADER_TOKEN_COUNT = 6;

@@ -1,9 +1,9 @@
-import { type Cell, createCell, hasDay, replaceCells } from './cell';
 import { CUES, hasCue } from '../../annotation/cues';
 import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
 import { isClockSpan } from '../../annotation/field-spans';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
+import { type Cell, createCell, hasDay, replaceCells } from '../cells/cell';
 import { getRatio } from '../collections';
 import { hasCalendarDate, mapCalendarDates, resolveDateOrder } from '../timing/day-spans';
 

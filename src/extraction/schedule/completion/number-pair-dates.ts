@@ -1,8 +1,8 @@
-import { type Cell, replaceCells, replaceLeadingTokens } from './cell';
 import { findSpan } from '../../grammar/span';
 import { getTokenValue } from '../../grammar/token';
 import { type CalendarDate, createCalendarDate } from '../../grammar/values';
 import { CONJUNCTIONS } from '../../locales/en/schedule/timing-words';
+import { type Cell, replaceCells, replaceLeadingTokens } from '../cells/cell';
 import { getDayKey } from '../timing/day-spans';
 
 const MIN_DATE_COUNT = 3;

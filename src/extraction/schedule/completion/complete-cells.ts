@@ -1,5 +1,4 @@
 import { applyDottedDates } from './apply-dotted-dates';
-import type { Cell } from './cell';
 import { confirmBareHours } from './confirm-bare-hours';
 import { confirmWeekdayCodes } from './confirm-weekday-codes';
 import { joinDateBadges } from './date-badges';
@@ -13,6 +12,7 @@ import { applyNumberedDays } from './numbered-days';
 import { splitDateRuns } from './split-date-runs';
 import { groupRows } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
+import type { Cell } from '../cells/cell';
 import { flattenLists } from '../collections';
 
 /** The forms that mean something only where a page repeats them, in the order in which they apply. */

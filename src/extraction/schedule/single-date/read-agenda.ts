@@ -1,13 +1,13 @@
-import { isDocumentDate } from './classify-dates';
-import { groupRecords } from './group-records';
-import { selectParallelCells } from './peers';
-import { isSessionTime } from './read-day-sections';
-import { splitTracks } from './split-tracks';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
+import { isDocumentDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
+import { isSessionTime } from '../list/read-day-sections';
+import { groupRecords } from '../records/group-records';
+import { selectParallelCells } from '../records/peers';
+import { splitTracks } from '../records/split-tracks';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
 import { estimateStartMinute, getRangeMinutes } from '../timing/time-order';

@@ -1,4 +1,3 @@
-import type { Cell } from './cell';
 import {
   type Box,
   getAlignmentOffset,
@@ -9,6 +8,7 @@ import {
 } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
 import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
+import type { Cell } from '../cells/cell';
 import { getRatio } from '../collections';
 
 /** Fraction of the height of a cell, or of a lower row. */
