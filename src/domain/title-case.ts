@@ -1,44 +1,61 @@
 const MINOR_WORDS = new Set('a an and as at but by de for from in of on or the to vs with'.split(' '));
 /** Acronyms that contain a vowel, which spelling alone does not reveal. */
 const KNOWN_ACRONYMS = new Set(
-  `AA AARP AGM AI AIDS AP API ASAP ASL AWS BYO BYOB CEO DEI DIY DNA EDM ESL EU FAFSA FAQ FFA GCSE GED HIV HOA ID IEEE IEP
-  II III IRS IV IX LGBTQI LGBTQIA MBA MIT MRI NASA NBA NCAA NYC NYE NYU PE PTA PTO PTSA ROTC STEM UCLA UFC UI UK USA USC
-  UX VI VII VIII VIP XI XII YMCA YWCA`.split(/\s+/),
+  `AA AARP AGM AI AIDS AP API ASAP ASL AWS BYO BYOB CEO DEI DIY DNA EDM ESL EU FAFSA FAQ FFA GCSE GED GIS HIV HOA IBM ID
+  IEEE IEP II III IRS IV IX LGBTQI LGBTQIA MBA MIT MRI NASA NBA NCAA NYC NYE NYU PE PTA PTO PTSA ROTC STEM UCLA UFC UI
+  UK USA USC UX VI VII VIII VIP XI XII YMCA YWCA`.split(/\s+/),
 );
 const VOWELLESS_ABBREVIATIONS = new Set('BLDG BLVD CTR DR FT JR LN LTD MR MRS MS MT PL RD RM SQ SR ST'.split(' '));
-const WORD = /[\dA-Z\u00c0-\u00de]+(?:['’][A-Z]+)?/g;
+/** Consonants only, or a short word that starts as no English word does: "CNI". */
+const UNPRONOUNCEABLE_WORD = /^(?:[B-DF-HJ-NP-TV-XZ]+|(?!S|[GK]N|.[HLRW])[B-DF-HJ-NP-TV-XZ]{2}[A-Z]{1,2})$/;
+const WORD = /[\dA-Za-z\u00c0-\u024f]+(?:['’] ?[Ss]\b|['’][A-Za-z]+)?/g;
 /** A lowercase letter outside an ordinal suffix. */
 const LOWERCASE_LETTER = /(?:^|[^\da-z])[a-z]/;
 
+/** Returns whether a word in capitals keeps them. */
+type CodePredicate = (word: string) => boolean;
+
 function isAcronym(word: string): boolean {
-  return KNOWN_ACRONYMS.has(word) || (/^[B-DF-HJ-NP-TV-XZ]+$/.test(word) && !VOWELLESS_ABBREVIATIONS.has(word));
+  return KNOWN_ACRONYMS.has(word) || (UNPRONOUNCEABLE_WORD.test(word) && !VOWELLESS_ABBREVIATIONS.has(word));
+}
+
+function isRegionCode({ length }: string, offset: number, text: string): boolean {
+  return (
+    length === 2 && text.startsWith(', ', offset - 2) && /^(?:$|[^ ]| \d)/.test(text.slice(offset + 2, offset + 4))
+  );
 }
 
 function isInnerWord(word: string, offset: number, text: string): boolean {
   return offset > 1 && text[offset + word.length] === ' ' && /[^:.!?–—-] $/.test(text.slice(offset - 2, offset));
 }
 
-function convertWord(word: string, offset: number, text: string): string {
+function convertWord(word: string, offset: number, text: string, isCode?: CodePredicate): string {
   const lowercaseWord = word.toLowerCase();
+  const isMinorWord = MINOR_WORDS.has(lowercaseWord);
+  if (word === lowercaseWord) {
+    const keepsCase = offset > 0 && (isMinorWord || word.length === 1 || text[offset - 1] !== ' ');
+    return keepsCase ? word : word.charAt(0).toUpperCase() + word.slice(1);
+  }
+  if (word !== word.toUpperCase()) return word;
   if (/\d/.test(word)) return /^\d+(?:ST|ND|RD|TH|['’]?S)$/.test(word) ? lowercaseWord : word;
   const stem = word.endsWith("'S") || word.endsWith('’S') ? word.slice(0, -2) : word;
-  const isRegionCode =
-    word.length === 2 &&
-    text.startsWith(', ', offset - 2) &&
-    /^(?:$|[^ ]| \d)/.test(text.slice(offset + 2, offset + 4));
-  if (isAcronym(stem) || isRegionCode) return stem + lowercaseWord.slice(stem.length);
-  if (MINOR_WORDS.has(lowercaseWord) && isInnerWord(word, offset, text)) return lowercaseWord;
-  const capitalCount = /^[DO]['’]../.test(word) ? 3 : 1;
+  if (isAcronym(stem) || isRegionCode(word, offset, text) || isCode?.(stem))
+    return stem + lowercaseWord.slice(stem.length);
+  if (isMinorWord && isInnerWord(word, offset, text)) return lowercaseWord;
+  const capitalCount = (word[1] === "'" || word[1] === '’') && /^[DO].../.test(word) ? 3 : 1;
   return word.slice(0, capitalCount) + lowercaseWord.slice(capitalCount);
 }
 
-/** Like `convertCapitalsToTitleCase`, except that the words in `codes` keep their capitals too. */
-export function convertCapitalsExcept(text: string, codes: readonly string[]): string {
-  if (LOWERCASE_LETTER.test(text)) return text;
-  return text.replace(WORD, (word, offset: number) => (codes.includes(word) ? word : convertWord(word, offset, text)));
+/** Converts the uppercase and lowercase words of `text`. Acronyms, codes and mixed-case words keep their case. */
+export function convertToTitleCase(text: string, isCode?: CodePredicate): string {
+  return text.replace(WORD, (word, offset: number) => convertWord(word, offset, text, isCode));
 }
 
-/** Converts `text` to title case when it has no lowercase letter. Acronyms and codes keep their capitals. */
+export function hasLowercase(text: string): boolean {
+  return LOWERCASE_LETTER.test(text);
+}
+
+/** Converts `text` to title case when it has no lowercase letter. */
 export function convertCapitalsToTitleCase(text: string): string {
-  return convertCapitalsExcept(text, []);
+  return hasLowercase(text) ? text : convertToTitleCase(text);
 }

@@ -18,9 +18,10 @@ export interface AnnotatedLine extends PageLine {
   parts: AnnotatedLine[] | undefined;
 }
 
-export function annotateLine(line: PageLine): AnnotatedLine {
+/** Reuses the `tokenCues` of a line that is already annotated. */
+export function annotateLine(line: PageLine & { tokenCues?: CueMask[] }): AnnotatedLine {
   const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens } = line;
-  const tokenCues = matchCues(tokens);
+  const tokenCues = line.tokenCues ?? matchCues(tokens);
   const cues = combineCues(tokenCues, 0, tokenCues.length);
   const spans = cues & VENUE_NOUN_CUES && line.spans.length > 0 ? trimAddresses(line, tokenCues) : line.spans;
   return {

@@ -1,4 +1,4 @@
-import { convertCapitalsExcept } from '../../domain/title-case';
+import { convertToTitleCase, hasLowercase } from '../../domain/title-case';
 import { restoreCapitals, restoreDigits, restoreLetters } from '../grammar/confusable-glyphs';
 
 const MIXED_GLYPHS = /\d(?:[A-Z]|(?<=[A-Z].))/i;
@@ -22,6 +22,7 @@ export function repairGlyphs(text: string): string {
 }
 
 /** Returns printed `text` as it is shown in a field. `codes` keep their capitals, and every character keeps its offset. */
-export function formatName(text: string, codes: readonly string[] = []): string {
-  return convertCapitalsExcept(repairGlyphs(text), codes);
+export function formatName(text: string, codes?: readonly string[]): string {
+  const name = repairGlyphs(text);
+  return hasLowercase(name) ? name : convertToTitleCase(name, codes && ((word) => codes.includes(word)));
 }

@@ -113,3 +113,9 @@ export function getPhraseText(phrase: Phrase): string {
 export function countCharacters({ line: { tokens }, startIndex, endIndex }: Phrase): number {
   return (tokens[endIndex - 1] as Token).end - (tokens[startIndex] as Token).start;
 }
+
+export function countWords(phrases: readonly Phrase[]): number {
+  let wordCount = 0;
+  for (const phrase of phrases) wordCount += phrase.wordCount;
+  return wordCount;
+}

@@ -10,6 +10,11 @@ import { rankTitles } from './title/rank-titles';
 
 export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' | 'notes'>;
 
+/** A part of a stacked date has no field span of its own. */
+function isFieldPart({ tokens, fieldSpans }: AnnotatedLine): boolean {
+  return fieldSpans.length === 0 && tokens[0]?.kind === 'number';
+}
+
 /** Selects the text fields of the event whose date and time are on `timingLines`. */
 export function describeFlyer(flyer: Flyer, timingLines: readonly AnnotatedLine[]): TextValues {
   const titles = rankTitles(flyer, 1 + MAX_ALTERNATIVE_COUNT);
@@ -21,5 +26,10 @@ export function describeFlyer(flyer: Flyer, timingLines: readonly AnnotatedLine[
     hasCue(flyer, CUES.appointment) ? [] : titleLines,
   );
   const usedLines = titleLines.concat(timingLines, lines);
-  return { title: describeTitle(titles, flyer, lines), locationName, address, notes: describeNotes(flyer, usedLines) };
+  return {
+    title: describeTitle(titles, flyer, lines.concat(timingLines.filter(isFieldPart))),
+    locationName,
+    address,
+    notes: describeNotes(flyer, usedLines),
+  };
 }

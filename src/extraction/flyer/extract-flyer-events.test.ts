@@ -27,6 +27,15 @@ describe('timing', () => {
     ['larger deadline', ['[50] Register by March 10', '', 'March 20, 7-9pm']],
     ['deadline with a time', ['Entries close March 10 at 5pm', '', 'March 20', '', '7-9pm']],
     ['deadline below its label', ['RSVP before', 'March 10', '', 'March 20', '', '7-9pm']],
+    ['stacked numeric date', ['[70] 20', '[70] 03', '[70] 27', '', '7-9pm']],
+    ['stacked numeric date with slashes', ['[70] 20 /', '[70] 03 /', '[70] 27', '', '7-9pm']],
+    ['row of dates above their labels', ['March 10 || March 20', 'RSVP deadline || Event day', '', '7-9pm']],
+    ['column of dates above their labels', ['March 10', 'Entries close', 'March 20', 'Gala night', '', '7-9pm']],
+    ['row of times above their labels', ['March 20', '', '6 PM || 7 PM || 9 PM', 'Doors || Show || Close']],
+    [
+      'date that ends something else',
+      ['The city says its long public consultation ends March 28', '', 'March 20, 7-9pm'],
+    ],
     ['rain date', ['Rain date: March 21', 'March 20', '7-9pm']],
     ['check-in time', ['March 20', 'Check-in 6-6:45pm', 'Games 7-9pm']],
     ['office hours', ['Office hours: Mon-Fri 8am-5pm', 'March 20', '', '7-9pm']],
@@ -124,6 +133,14 @@ describe('title', () => {
     ['Tea Time', ['[90] Tea Time', '', 'Dover']],
     ['Fall Kickoff', ['[40] Come and meet your officers at our', '[55] Fall Kickoff']],
     ['Elm Road Picnic', ['Dear neighbors,', '', 'You are warmly invited to the Elm Road Picnic on']],
+    ['Friendly Chess Tournament', ['[90] Friendly chess', '[90] Tournament']],
+    ['Movie in the Park', ['[90] MOVIE', '[50] in the', '[90] PARK']],
+    ['ABBA Forever', ['[90] ABBA', '[90] Forever']],
+    ['OCAD Open House', ['[90] OCAD OPEN HOUSE', '', 'Meet the OCAD faculty']],
+    ['Free Yoga', ['[90] FREE YOGA', '', 'Entry is FREE for members']],
+    ['Tech Talk: Rust in the Kernel', ['[70] Tech Talk', '[70] Rust in the Kernel']],
+    ['Community Potluck', ['[90] Dig In!', '', 'Neighbors are holding a community potluck to mark the spring']],
+    ['Baby Shower for Ada Brook', ['Please join us for a baby shower in honor of', '', '[80] Ada Brook']],
     ['Movie Night 2027', ['[90] M0VIE N1GHT 2O27']],
   ])('is %s', (title, rows) => {
     expect(extractRows([...rows, ...TIMING])).toMatchObject([{ title }]);
@@ -154,6 +171,18 @@ describe('title', () => {
     expect(event.fields.title.alternatives.filter((text) => /the$/i.test(text))).toEqual([]);
   });
 
+  test.each([
+    ['a short word of the title', ['[100] Working', '[100] Bee', ...TIMING]],
+    ['a stacked date', [...TITLE, '[70] 20', '[70] 03', '[70] 27']],
+  ])('has no alternative from %s', (_name, rows) => {
+    expect(extractRows(rows)[0].fields.title.alternatives).toEqual([]);
+  });
+
+  test('closes a parenthesis that an alternative opens', () => {
+    const [event] = extractRows(['[90] Griha Pravesh', '[70] (House Warming Ceremony)', ...TIMING]);
+    expect(event.fields.title.alternatives).toContain('Griha Pravesh (House Warming Ceremony)');
+  });
+
   test('is flagged when two headings rank alike', () => {
     const [event] = extractRows(['[80] Copper Sky', '', '', '[90] Velvet Moth', ...TIMING]);
     expect(event.fields.title.reason).toEqual({ code: 'title-ambiguous' });
@@ -177,6 +206,8 @@ describe('location', () => {
     [['', 'Canal Street Plaza', '48 Canal Street'], 'Canal Street Plaza', '48 Canal Street'],
     [['', 'Mill Road Library, Ripon HG4 1AB'], 'Mill Road Library', 'Ripon HG4 1AB'],
     [['', 'Elm Hall', 'Sector 12, Noida'], 'Elm Hall', 'Sector 12, Noida'],
+    [['Pike Place Market'], 'Pike Place Market', null],
+    [['Craft Market'], null, null],
     [['Kemp G01'], 'Kemp G01', null],
     [['Red Door Cafe'], 'Red Door Cafe', null],
     [['', 'Dean Hall'], 'Dean Hall', null],

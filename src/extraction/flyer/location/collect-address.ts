@@ -5,7 +5,7 @@ import { combineCues, CUES, hasCue } from '../../annotation/cues';
 import { getLastText, isLowercaseWord } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
 import type { Span } from '../../grammar/span';
-import { hasCategory, type Token } from '../../grammar/token';
+import { hasCategory, isAttached, type Token } from '../../grammar/token';
 import { getLineGap, isSameBlock } from '../../layout/line-metrics';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 
@@ -15,7 +15,7 @@ const MAX_TOWN_WORD_COUNT = 3;
 /** Multiple of the text height. */
 const MAX_TOWN_GAP = 0.4;
 const NON_LOCALITY_CUES = CUES.organization | CUES.venueNoun | CUES.detail | CUES.person | CUES.attraction;
-const ADDRESS_PUNCTUATION = [',', '.', "'s"];
+const ADDRESS_PUNCTUATION = [',', '.', '/', "'s"];
 
 function findAddressSpan(line: AnnotatedLine | undefined): Span | undefined {
   return line?.spans.find(({ kind }) => kind === 'address');
@@ -68,11 +68,13 @@ export function appendLocalities(first: Phrase | null): Phrase[] {
   return phrases;
 }
 
+/** Excludes "3rd Floor" and the count in "12K views". */
 export function startsWithHouseNumber({ tokens, fieldSpans }: AnnotatedLine): boolean {
   return (
     tokens[0]?.kind === 'number' &&
     tokens[1]?.isCapitalized === true &&
     !hasCategory(tokens[0], 'ordinal') &&
+    !(isAttached(tokens, 1) && isLowercaseWord(tokens[2])) &&
     fieldSpans.every(({ kind }) => kind === 'address')
   );
 }

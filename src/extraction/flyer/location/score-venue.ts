@@ -15,6 +15,7 @@ import {
   VENUE_PREPOSITIONS,
   WEAK_VENUE_PREPOSITIONS,
 } from '../../locales/en/annotation/connective-words';
+import { MARKET_KINDS, MARKET_NOUNS } from '../../locales/en/annotation/venue-nouns';
 import { addFeature, hasFeature, type Score } from '../../scoring';
 
 const VENUE_WEIGHTS = {
@@ -106,6 +107,12 @@ function isTypicalName({ line: { tokens }, startIndex, endIndex, lowercaseCount 
   return lowercaseCount === 0 && (isPossessiveAt(startIndex + 1) || isPossessiveAt(endIndex - 1));
 }
 
+/** "Borough Market" is a venue, and "Craft Market" an attraction. */
+function isNamedMarket({ line: { tokens }, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
+  const isName = wordCount > 2 || (wordCount === 2 && !MARKET_KINDS.has(getTokenText(tokens, endIndex - 2)));
+  return isName && lowercaseCount === 0 && MARKET_NOUNS.has(getTokenText(tokens, endIndex - 1));
+}
+
 function hasTown({ line: { tokens }, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
   if (endIndex - startIndex === wordCount || lowercaseCount > 0) return false;
   return (
@@ -131,7 +138,7 @@ function addNameFeatures(candidate: VenueCandidate): void {
   if (hasTown(phrase)) addFeature(candidate, 'beforeTown');
   if (startIndex === 0 && startsWithHouseNumber(phrase.line)) addFeature(candidate, 'houseNumber');
   if (phrase.lastWordCues & (CUES.attraction | CUES.detail)) addFeature(candidate, 'attraction');
-  if (phrase.lastWordCues & CUES.eventNoun) addFeature(candidate, 'eventNoun');
+  if (phrase.lastWordCues & CUES.eventNoun) addFeature(candidate, isNamedMarket(phrase) ? 'typicalName' : 'eventNoun');
   if (cues & CUES.organization && !(cues & CUES.venueNoun)) addFeature(candidate, 'organization');
   if (hasCalendarWord(phrase) || (wordCount === 1 && hasCategory(tokens[startIndex], 'month')))
     addFeature(candidate, 'calendarWord');

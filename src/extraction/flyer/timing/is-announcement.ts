@@ -14,7 +14,7 @@ const ANNOUNCEMENT_WEIGHTS = {
   pastDate: -0.5,
   /** A sign or a menu. */
   openingHours: -4,
-  notice: -3,
+  notice: -3.5,
   receipt: -6,
 };
 

@@ -1,5 +1,5 @@
 import { getFirstDate } from './rank-dates';
-import { confirmDottedDate, confirmOrdinalWeekday, findDateBadge } from './recover-date';
+import { confirmDottedDate, confirmOrdinalWeekday, findDateBadge, joinStackedNumbers } from './recover-date';
 import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
 import { isClockSpan, isDayName } from '../../annotation/field-spans';
 import type { Category } from '../../grammar/categories';
@@ -137,7 +137,9 @@ export function joinTimingLines(flyer: Flyer): AnnotatedLine[] {
   const dateLines =
     badge.length > 0
       ? [joinChain(badge, flyer.page)]
-      : flyer.lines.map((line) => confirmDottedDate(line) ?? confirmOrdinalWeekday(line));
+      : flyer.lines.map(
+          (line) => joinStackedNumbers(line, flyer.page) ?? confirmDottedDate(line) ?? confirmOrdinalWeekday(line),
+        );
   return replaceLines(
     lines,
     dateLines.filter((line) => line !== null),

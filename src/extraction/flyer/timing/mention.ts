@@ -17,13 +17,25 @@ const MAX_HEADING_TOKEN_COUNT = 3;
 const MAX_HEADING_GAP = 0.7;
 const MIN_PROSE_TOKEN_COUNT = 8;
 
-/** Returns the cues of the line above `line` if it is a label, or a sentence that continues on `line`. */
-function getHeadingCues(line: AnnotatedLine): CueMask {
+/** Returns whether the line above `line` is its label, or a sentence that continues on it. */
+function hasHeading(line: AnnotatedLine): boolean {
   const { above } = line;
-  if (!above || above.cues === 0 || above.fieldSpans.length > 0 || getLineGap(above, line) > MAX_HEADING_GAP) return 0;
-  const isHeading =
-    above.tokens.length <= MAX_HEADING_TOKEN_COUNT || getLastText(above) === ':' || hasOpenEnding(above);
-  return isHeading ? above.cues : 0;
+  if (!above || above.fieldSpans.length > 0 || getLineGap(above, line) > MAX_HEADING_GAP) return false;
+  return above.tokens.length <= MAX_HEADING_TOKEN_COUNT || getLastText(above) === ':' || hasOpenEnding(above);
+}
+
+/** Returns whether the line below `line` can be its label. */
+function hasCaption(line: AnnotatedLine): boolean {
+  const { below } = line;
+  if (!below || below.fieldSpans.length > 0 || getLineGap(line, below) > MAX_HEADING_GAP) return false;
+  return below.tokens.length <= MAX_HEADING_TOKEN_COUNT && countTextTokens(line) === 0;
+}
+
+/** A page prints its labels on one side. A single short line below a date is rather a venue or a call to action. */
+function hasLabelsBelow(mentions: readonly Mention[]): boolean {
+  if (mentions.length < 2) return false;
+  const captionCount = mentions.filter(({ line }) => hasCaption(line)).length;
+  return captionCount > 1 && captionCount > mentions.filter(({ line }) => hasHeading(line)).length;
 }
 
 /** Sets the cues of `mentions` from `firstIndex` on, which share a line. A label precedes its span, except in "6pm doors". */
@@ -42,7 +54,6 @@ function assignLabels(mentions: readonly Mention[], firstIndex: number): void {
     mention.cues = hasTrailingLabels
       ? combineCues(tokenCues, startIndex, Math.min(nextStart, endIndex + MAX_HEADING_TOKEN_COUNT))
       : combineCues(tokenCues, Math.max(previousEnd, startIndex - MAX_LABEL_TOKEN_COUNT), endIndex);
-    if (startIndex <= 1) mention.cues |= getHeadingCues(line);
     previousEnd = endIndex;
   }
 }
@@ -57,6 +68,14 @@ export function listMentions(
     const firstIndex = mentions.length;
     for (const span of line.spans) if (isMentioned(span, line)) mentions.push({ line, span, cues: 0 });
     if (mentions.length > firstIndex) assignLabels(mentions, firstIndex);
+  }
+  const usesCaptions = hasLabelsBelow(mentions);
+  for (const mention of mentions) {
+    const { line, span } = mention;
+    const label = usesCaptions
+      ? hasCaption(line) && line.below
+      : span.startIndex <= 1 && hasHeading(line) && line.above;
+    if (label) mention.cues |= label.cues;
   }
   return mentions;
 }

@@ -1,12 +1,15 @@
-import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
 import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
 import { findSpan, type Span } from '../../grammar/span';
 import { getToken, getTokenValue, hasCategory } from '../../grammar/token';
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { joinFragments } from '../../layout/join-lines';
+import { type Page, parseFragment } from '../../layout/page';
 
 /** Multiple of the text height of the larger line. */
 const MAX_BADGE_DISTANCE = 3;
 const MAX_BADGE_TOKEN_COUNT = 3;
+const DATE_COMPONENT = /^(?:20)?\d\d ?[./]?$/;
 
 function isMonthLine({ tokens }: AnnotatedLine): boolean {
   return (
@@ -35,6 +38,20 @@ export function findDateBadge(lines: readonly AnnotatedLine[]): AnnotatedLine[] 
     badge = [dayLine, monthLine];
   }
   return badge;
+}
+
+function isDateComponent(line: AnnotatedLine | undefined): line is AnnotatedLine {
+  return line?.tokens[0]?.kind === 'number' && DATE_COMPONENT.test(line.text);
+}
+
+/** Returns "16", "10" and "27", stacked from `line` down, as the line "16/10/27" if that is a date. */
+export function joinStackedNumbers(line: AnnotatedLine, { sourceMap }: Page): AnnotatedLine | null {
+  if (!isDateComponent(line) || isDateComponent(line.above)) return null;
+  const parts = [line, line.below, line.below?.below];
+  if (!parts.every(isDateComponent)) return null;
+  const fragment = joinFragments(sourceMap, parts);
+  const date = annotateLine(parseFragment({ ...fragment, text: fragment.text.replace(/\b \b/g, '/') }));
+  return findSpan(date.fieldSpans, 'date') ? { ...date, parts } : null;
 }
 
 function replaceDate(line: AnnotatedLine, date: Span): AnnotatedLine {

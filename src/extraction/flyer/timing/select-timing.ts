@@ -55,9 +55,8 @@ function isQualifier(other: DateCandidate, date: DateCandidate, page: Page): boo
 
 /** A date under a label such as "Ends" can stand anywhere on the page. */
 function isLastDate(other: DateCandidate, firstDay: number, reference: Reference): boolean {
-  return (
-    other.span.kind === 'date' && hasFeature(other, 'endOnly') && (resolveFirstDay(other, reference) ?? 0) > firstDay
-  );
+  const isLabelled = other.span.kind === 'date' && hasFeature(other, 'endOnly') && !hasFeature(other, 'prose');
+  return isLabelled && (resolveFirstDay(other, reference) ?? 0) > firstDay;
 }
 
 function addEnd(daySpans: Span[], timeSpans: Span[], { line, span }: DateCandidate): void {

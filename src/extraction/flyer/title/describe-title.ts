@@ -1,12 +1,10 @@
 import { formatHeading } from './format-heading';
+import { listOccasionTitles } from './occasion-titles';
 import type { TitleCandidate } from './score-heading';
 import { selectAlternatives } from './select-alternatives';
-import { FEATURES, listFeatureNames } from './title-features';
+import { listFeatureNames } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
 import type { TextValue } from '../../assemble-event';
-import { COUPLE_CONNECTIVES } from '../../locales/en/annotation/connective-words';
-import { formatAppointmentTitle, formatWeddingTitle } from '../../locales/en/flyer/title-templates';
 import type { Flyer } from '../flyer';
 
 /** The scores by which a title must lead another heading, and another form of its own, to go unflagged. */
@@ -23,36 +21,22 @@ function isAmbiguous(title: TitleCandidate, candidates: readonly TitleCandidate[
   return false;
 }
 
-/** Returns `null` unless `title` is two names. OCR often misses the ornate ampersand between them. */
-function formatCouple(text: string, { phrases }: TitleCandidate): string | null {
-  if (text.split(/\b/).some((word) => COUPLE_CONNECTIVES.has(word.trim().toLowerCase()))) return text;
-  const isCouple = phrases.length === 2 && phrases.every(({ cues, wordCount }) => cues === 0 && wordCount === 1);
-  return isCouple ? phrases.map((name) => formatHeading([name]).text).join(' & ') : null;
-}
-
-/** A card's largest text names a provider or a couple, and its small print the occasion. */
-function addOccasion(text: string, title: TitleCandidate, flyer: Flyer): string {
-  if (title.features & FEATURES.eventNoun) return text;
-  if (hasCue(flyer, CUES.appointment)) return formatAppointmentTitle(title.features & FEATURES.boilerplate ? '' : text);
-  const couple = hasCue(flyer, CUES.wedding) ? formatCouple(text, title) : null;
-  return couple ? formatWeddingTitle(couple) : text;
-}
-
 export function describeTitle(
   candidates: readonly TitleCandidate[],
   flyer: Flyer,
-  locationLines: readonly AnnotatedLine[],
+  usedLines: readonly AnnotatedLine[],
 ): TextValue | null {
   const title = candidates[0];
   if (!title) return null;
-  const { text: heading, spans } = formatHeading(title.phrases);
-  const text = addOccasion(heading, title, flyer);
-  const alternatives = selectAlternatives(candidates, heading, locationLines);
-  if (text !== heading) alternatives.unshift(heading);
+  const { text: heading, spans } = formatHeading(title.phrases, flyer.lines);
+  const texts = listOccasionTitles(heading, title, flyer).concat(
+    heading,
+    selectAlternatives(candidates, heading, flyer, usedLines),
+  );
   return {
-    text,
+    text: texts[0] as string,
     spans,
-    alternatives,
+    alternatives: texts.slice(1),
     reason: isAmbiguous(title, candidates) ? { code: 'title-ambiguous' } : null,
     trace: listFeatureNames(title.features),
   };

@@ -1,48 +1,67 @@
+import { capitalizeHeading } from './capitalize-heading';
 import { isMisreadAmpersand } from './phrase-roles';
 import type { SourceSpan } from '../../../domain/source-document';
-import { formatName, repairGlyphs } from '../../annotation/format-name';
-import { getPhraseSpan, type Phrase } from '../../annotation/phrase';
-
-/** Beside mixed-case lines, a line of capitals up to this length is kept as an acronym. */
-const MAX_ACRONYM_LENGTH = 4;
-const SPACED_LETTERS = /^(?:[A-Z] ){2,}[A-Z]$/i;
-
-export interface HeadingText {
-  text: string;
-  /** One per line. */
-  spans: SourceSpan[];
-}
+import { CUES } from '../../annotation/cues';
+import { getFirstText, hasOpenEnding } from '../../annotation/line-text';
+import { countWords, getPhraseSpan, isFunctionWord, type Phrase } from '../../annotation/phrase';
+import { getSizeDifference } from '../../layout/line-metrics';
+import type { PageLine } from '../../layout/page';
+import { ARTICLES } from '../../locales/en/annotation/connective-words';
 
 /** OCR reads a widely tracked word as "H A C K". */
-function joinSpacedLetters(text: string): string {
-  return text[1] === ' ' && SPACED_LETTERS.test(text) ? text.split(' ').join('') : text;
+const SPACED_LETTERS = /^(?:[A-Z] ){2,}[A-Z]$/i;
+const MIN_SUBTITLE_WORD_COUNT = 3;
+/** Doublings of the text height. */
+const MIN_SUBTITLE_SIZE_DIFFERENCE = 0.5;
+
+/** Returns whether `phrases[index]` starts a talk's title below its series, or a description below a name. */
+function startsSubtitle(phrases: readonly Phrase[], index: number): boolean {
+  const upper = phrases[index - 1] as Phrase;
+  const { line } = phrases[index] as Phrase;
+  const isSeparate = ARTICLES.has(getFirstText(line))
+    ? getSizeDifference(upper.line, line) >= MIN_SUBTITLE_SIZE_DIFFERENCE
+    : (upper.lastWordCues & ~(phrases[phrases.length - 1] as Phrase).cues & CUES.eventNoun) !== 0 &&
+      !isFunctionWord(line.tokens[0]);
+  return (
+    isSeparate &&
+    !hasOpenEnding(upper.line) &&
+    line.tokens[0]?.isCapitalized === true &&
+    countWords(phrases.slice(0, index)) > 1 &&
+    countWords(phrases.slice(index)) >= MIN_SUBTITLE_WORD_COUNT
+  );
 }
 
-function formatLines(texts: readonly string[]): string {
-  if (texts.length === 1) return formatName(texts[0] as string);
-  const text = texts.join(' ');
-  if (text === text.toUpperCase()) return formatName(text);
-  return texts.map((part) => (part.length > MAX_ACRONYM_LENGTH ? formatName(part) : repairGlyphs(part))).join(' ');
-}
-
-/** Punctuation between the lines of a heading belongs to it; around it, only a question mark does. */
-export function formatHeading(phrases: readonly Phrase[]): HeadingText {
+/** Returns one text and span per line. Punctuation between lines is kept; around them, only a question mark is. */
+export function readHeadingLines(phrases: readonly Phrase[]): { texts: string[]; spans: SourceSpan[] } {
   const spans: SourceSpan[] = [];
   const texts: string[] = [];
   for (let index = 0; index < phrases.length; index++) {
     const { line, startIndex } = phrases[index] as Phrase;
+    const { tokens } = line;
     while (index + 1 < phrases.length && phrases[index + 1]?.line === line) index++;
     const { endIndex } = phrases[index] as Phrase;
-    const span = getPhraseSpan({ line, startIndex, endIndex });
-    const { tokens, text } = line;
-    if (spans.length > 0 && startIndex === 1 && tokens[0]?.kind === 'symbol') span.start = 0;
+    const hasInnerMark = spans.length > 0 && startIndex === 1 && tokens[0]?.kind === 'symbol';
+    const span = getPhraseSpan({ line, startIndex: hasInnerMark ? 0 : startIndex, endIndex });
+    const isInnerLine = index < phrases.length - 1;
     if (endIndex < tokens.length) {
-      const isInnerLine = index < phrases.length - 1;
-      if (isInnerLine && tokens.slice(endIndex).every(({ kind }) => kind === 'symbol')) span.end = text.length;
-      else if (text.startsWith('?', span.end)) span.end++;
+      if (isInnerLine && tokens.slice(endIndex).every(({ kind }) => kind === 'symbol')) span.end = line.text.length;
+      else if (line.text.startsWith('?', span.end)) span.end++;
     }
+    let text = isMisreadAmpersand(line) ? '&' : line.text.slice(span.start, span.end);
+    if (text[1] === ' ' && SPACED_LETTERS.test(text)) text = text.split(' ').join('');
+    if (isInnerLine && endIndex === tokens.length && startsSubtitle(phrases, index + 1)) text += ':';
     spans.push(span);
-    texts.push(isMisreadAmpersand(line) ? '&' : joinSpacedLetters(text.slice(span.start, span.end)));
+    texts.push(text);
   }
-  return { text: formatLines(texts), spans };
+  return { texts, spans };
+}
+
+/** `pageLines` show which words are acronyms. */
+export function formatHeading(
+  phrases: readonly Phrase[],
+  pageLines: readonly PageLine[] = [],
+): { text: string; spans: SourceSpan[] } {
+  const { texts, spans } = readHeadingLines(phrases);
+  const text = capitalizeHeading(texts, phrases, pageLines);
+  return { text: text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text, spans };
 }

@@ -21,14 +21,13 @@ export interface TitleCandidate {
   phrases: Phrase[];
   features: FeatureMask;
   characterCount: number;
+  /** The log probability that the segments form one complete text. */
+  linkScore: number;
   /** A log probability, up to a constant of the page. */
   score: number;
 }
 
-/**
- * Scores `segments` as the whole title, or returns `null` below `minScore`. `linkScore` is the log probability that they
- * form one complete text.
- */
+/** Scores `segments` as the whole title, or returns `null` below `minScore`. */
 export function scoreHeading(segments: readonly Segment[], linkScore: number, minScore: number): TitleCandidate | null {
   const weights = LENGTH_WEIGHTS;
   const first = segments[0] as Segment;
@@ -48,5 +47,5 @@ export function scoreHeading(segments: readonly Segment[], linkScore: number, mi
   if (wordCount > TYPICAL_WORD_COUNT) score += weights.excessWord * (wordCount - TYPICAL_WORD_COUNT);
   if (wordCount <= MAX_FORMAT_WORD_COUNT && last.phrase.lastWordCues & CUES.format) score += weights.formatOnly;
   if (wordCount === 0 || score < minScore) return null;
-  return { phrases: segments.map(({ phrase }) => phrase), features, characterCount, score };
+  return { phrases: segments.map(({ phrase }) => phrase), features, characterCount, linkScore, score };
 }

@@ -1,9 +1,10 @@
 import { detectFeatures } from './detect-features';
-import { isMisreadAmpersand } from './phrase-roles';
+import { isMisreadAmpersand, isSentence } from './phrase-roles';
 import { scoreProminence } from './score-prominence';
 import { type Boundary, findBoundary, findEventName, findIntroductionEnd, findTitlePhrase } from './split-title-text';
 import type { FeatureMask } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { CUES, hasCue } from '../../annotation/cues';
 import { isContinuation, isUppercase } from '../../annotation/line-text';
 import { countCharacters, createPhrase, type Phrase } from '../../annotation/phrase';
 import { estimateFontSize } from '../../layout/font-size';
@@ -59,7 +60,8 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
       ? createConnectivePhrase(line)
       : findTitlePhrase(line);
   if (!linePhrase) return segments;
-  const text = findEventName(linePhrase) ?? linePhrase;
+  const isProse = hasCue(linePhrase, CUES.eventNoun) && linePhrase.lowercaseCount > 0 && isSentence(linePhrase);
+  const text = (isProse && findEventName(linePhrase)) || linePhrase;
   const introductionEnd = findIntroductionEnd(line);
   const isUppercaseLine = isUppercase(line);
   const fontSize = line.isRotated ? line.textHeight : estimateFontSize(line);

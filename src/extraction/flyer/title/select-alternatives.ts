@@ -6,9 +6,12 @@ import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { countCharacters, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
+import type { Flyer } from '../flyer';
 
 /** Two headings that share this fraction of the longer one's characters are one choice for the user. */
 const MIN_DUPLICATE_OVERLAP = 0.88;
+const MAX_FRAGMENT_LINK_SCORE = -1.5;
+const MAX_FRAGMENT_LENGTH = 8;
 
 function hasNumber({ line, startIndex }: Phrase): boolean {
   return line.tokens[startIndex]?.kind === 'number';
@@ -23,17 +26,28 @@ function isNearDuplicate(first: TitleCandidate, second: TitleCandidate): boolean
   );
 }
 
+/** A fragment starts or ends with a connective, or is a short part of `title` that breaks off inside its text. */
+function isFragment({ phrases, features, characterCount, linkScore }: TitleCandidate, title: TitleCandidate): boolean {
+  if (features & (FEATURES.openStart | FEATURES.openEnd)) return true;
+  return (
+    linkScore <= MAX_FRAGMENT_LINK_SCORE &&
+    characterCount <= MAX_FRAGMENT_LENGTH &&
+    title.phrases.includes(phrases[0] as Phrase)
+  );
+}
+
 /** A name that is the venue by its position alone can be the title instead. */
-function containsLocation(
+function containsOtherField(
   { phrases }: TitleCandidate,
   title: TitleCandidate,
-  locationLines: readonly AnnotatedLine[],
+  usedLines: readonly AnnotatedLine[],
 ): boolean {
   for (const phrase of phrases) {
     const { line } = phrase;
-    const isLocation =
-      locationLines.includes(line) && (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0 || hasRoom(phrase));
-    if (isLocation && !title.phrases.some((part) => part.line === line)) return true;
+    const isOtherField =
+      usedLines.includes(line) &&
+      (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0 || phrase.wordCount === 0 || hasRoom(phrase));
+    if (isOtherField && !title.phrases.some((part) => part.line === line)) return true;
   }
   return false;
 }
@@ -42,7 +56,8 @@ function containsLocation(
 export function selectAlternatives(
   candidates: readonly TitleCandidate[],
   titleText: string,
-  locationLines: readonly AnnotatedLine[],
+  { lines }: Flyer,
+  usedLines: readonly AnnotatedLine[],
 ): string[] {
   const title = candidates[0] as TitleCandidate;
   const selected = [title];
@@ -50,11 +65,9 @@ export function selectAlternatives(
   const texts: string[] = [];
   for (let index = 1; index < candidates.length && texts.length < MAX_ALTERNATIVE_COUNT; index++) {
     const candidate = candidates[index] as TitleCandidate;
-    const isTruncatedTitle =
-      candidate.features & FEATURES.openEnd && candidate.phrases.every((phrase) => title.phrases.includes(phrase));
-    if (isTruncatedTitle || containsLocation(candidate, title, locationLines)) continue;
+    if (isFragment(candidate, title) || containsOtherField(candidate, title, usedLines)) continue;
     if (selected.some((other) => isNearDuplicate(candidate, other))) continue;
-    const { text } = formatHeading(candidate.phrases);
+    const { text } = formatHeading(candidate.phrases, lines);
     const lowercaseText = text.toLowerCase();
     if (lowercaseTexts.includes(lowercaseText)) continue;
     selected.push(candidate);

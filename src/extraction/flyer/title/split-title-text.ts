@@ -1,4 +1,3 @@
-import { isSentence } from './phrase-roles';
 import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
@@ -66,27 +65,29 @@ export function findTitlePhrase(line: AnnotatedLine): Phrase | null {
   return endIndex === longest.endIndex ? longest : createPhrase(line, longest.startIndex, endIndex);
 }
 
-function isNameToken({ tokens, tokenCues }: AnnotatedLine, index: number): boolean {
+function isNameToken({ tokens, tokenCues }: AnnotatedLine, index: number, isCapitalized: boolean): boolean {
   const token = index < 0 ? undefined : tokens[index];
   if (!token || (tokenCues[index] ?? 0) & NON_NAME_CUES) return false;
   if (token.kind === 'symbol') return token.text === "'s" || (token.text === '-' && isAttached(tokens, index));
-  return token.kind === 'number' || (token.isCapitalized && !isFunctionWord(token));
+  return token.kind === 'number' || ((token.isCapitalized || !isCapitalized) && !isFunctionWord(token));
 }
 
-/** Returns the capitalized name that ends in an event noun inside running text: "at our Spring Book Fair". */
+/** Returns the name that ends in an event noun in running text: "at our Spring Book Fair", "for a baby shower". */
 export function findEventName(phrase: Phrase): Phrase | null {
-  if ((phrase.cues & CUES.eventNoun) === 0 || phrase.lowercaseCount === 0 || !isSentence(phrase)) return null;
   const { line } = phrase;
   const { tokens, tokenCues } = line;
   for (let { endIndex } = phrase; endIndex > phrase.startIndex + 1; endIndex--) {
-    if (((tokenCues[endIndex - 1] ?? 0) & CUES.eventNoun) === 0 || !tokens[endIndex - 1]?.isCapitalized) continue;
+    if (((tokenCues[endIndex - 1] ?? 0) & CUES.eventNoun) === 0) continue;
+    const { isCapitalized } = tokens[endIndex - 1] as Token;
     let startIndex = endIndex - 1;
     for (;;) {
-      const step = NAME_CONNECTIVES.has(getTokenText(tokens, startIndex - 1)) ? 2 : 1;
-      if (!isNameToken(line, startIndex - step)) break;
+      const step = isCapitalized && NAME_CONNECTIVES.has(getTokenText(tokens, startIndex - 1)) ? 2 : 1;
+      if (!isNameToken(line, startIndex - step, isCapitalized)) break;
       startIndex -= step;
     }
-    if (endIndex - startIndex > 1)
+    // A line that starts with the article can be a title as a whole.
+    const followsArticle = startIndex > 1 && ARTICLES.has(getTokenText(tokens, startIndex - 1));
+    if (endIndex - startIndex > 1 && (isCapitalized || followsArticle))
       return createPhrase(line, startIndex, hasCategory(tokens[endIndex], 'year') ? endIndex + 1 : endIndex);
   }
   return null;

@@ -1,6 +1,7 @@
 import { listDocumentDates } from './document-dates';
 import { listMainLines } from './main-lines';
 import { readEmail } from './read-email';
+import { removeSlotPicker } from './slot-picker';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import type { ExtractionContext } from '../../types';
@@ -44,7 +45,7 @@ const APP_PAGE_ROLES: RoleKind[] = [
 
 export function readContent(screen: Screen, reference: Reference): Content {
   const email = readEmail(screen, reference);
-  const mainLines = listMainLines(screen, email?.bodyLines ?? screen.lines);
+  const mainLines = listMainLines(screen, email?.bodyLines ?? removeSlotPicker(screen));
   const documentDates = listDocumentDates(screen, mainLines, reference);
   const lines = documentDates.length > 0 ? mainLines.filter((line) => !documentDates.includes(line)) : mainLines;
   if (email?.subject && hasDay(email.subject) && !lines.some(hasDay)) lines.unshift(email.subject);

@@ -30,7 +30,7 @@ const VENUE_WEIGHTS = {
   besideAddress: 3,
   besideTiming: 1,
   severalWords: 1,
-  /** A chat message's sentence is only the name. */
+  /** A sentence of a chat or a notification is only the name. */
   wholeSentence: 1,
   /** The business that signs an automated reminder. */
   businessSender: 2.5,
@@ -119,7 +119,10 @@ function scoreVenue(utterance: Utterance, previous: Utterance | undefined, next?
   const labelledName = findLabelledName(utterance);
   const { venue } = utterance.clause;
   const value = labelledName ?? venue ?? findBusinessName(utterance);
-  if (value === null) return scoreBareName(utterance, previous, next);
+  // In "booked Luca's on Mill Road", the preposition only introduces the venue's street.
+  const bareName = value === venue ? scoreBareName(utterance, previous, next) : null;
+  if (value === null || (bareName?.features.includes('suggested') && !value.text.includes(bareName.value.text)))
+    return bareName;
   const candidate = createCandidate(utterance, value);
   if (labelledName) addFeature(candidate, 'labelled');
   else addFeature(candidate, venue ? 'introduced' : 'businessSender');
@@ -136,6 +139,15 @@ function formatVenue({ value, utterance: { message, clause } }: VenueCandidate, 
   return OWN_HOME.findEnd(terms, 0) === terms.length ? formatHomeName(hostName) : value.text;
 }
 
+/** A notification prints the business above a reminder that states only its address. */
+function isNotificationSender(
+  { index, message }: Utterance,
+  { anchors: [anchor] }: Plan,
+  utterances: readonly Utterance[],
+): boolean {
+  return message === anchor.message && index < anchor.index && utterances.some(({ clause }) => clause.address);
+}
+
 /** `utterances` are those about `plan`, in order. */
 export function describeVenue(
   plan: Plan,
@@ -148,7 +160,7 @@ export function describeVenue(
     const candidate = isAffirmative(utterance.stance) ? scoreVenue(utterance, previous, utterances[index + 1]) : null;
     if (candidate === null) return;
     if (
-      conversation.contact &&
+      (conversation.contact ?? isNotificationSender(utterance, plan, utterances)) &&
       candidate.features.includes('severalWords') &&
       utterance.clause.terms.every(isProperNameTerm)
     )

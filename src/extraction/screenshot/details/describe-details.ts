@@ -102,7 +102,9 @@ export function describeDetails(
     timingLines,
     labelledIndexes ? flyer.lines.filter(({ lineIndex }) => labelledIndexes.includes(lineIndex)) : titleLines,
   );
-  const title = overrideValue(statedTitle, heading);
+  // "You're all set for Dover" names the town of the address.
+  const namesTown = heading && statedTitle && location.address.text.includes(`, ${statedTitle.text}`);
+  const title = overrideValue(namesTown ? null : statedTitle, heading);
   const venue = overrideValue(
     findLabelledVenue(content),
     isZoneName(location.locationName, timingLines) || isByline(location, timingLines[0])

@@ -1,10 +1,11 @@
 import { type Heading, rankHeadings } from './rank-headings';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
+import { formatName } from '../../annotation/format-name';
 import type { TextValue } from '../../assemble-event';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import type { Flyer } from '../../flyer/flyer';
 import { describeTitle } from '../../flyer/title/describe-title';
-import { formatHeading } from '../../flyer/title/format-heading';
+import { readHeadingLines } from '../../flyer/title/format-heading';
 import { rankTitles } from '../../flyer/title/rank-titles';
 import type { PageLine } from '../../layout/page';
 import type { Content } from '../content/content';
@@ -29,11 +30,11 @@ function findPosterTitle(flyer: Flyer): RankedTitle | null {
 
 function describeHeading(best: Heading, rivals: readonly Heading[]): TextValue {
   const isAmbiguous = best.score - Math.max(0, rivals[0]?.score ?? 0) < MIN_CONFIDENT_MARGIN;
-  const { text, spans } = formatHeading(best.phrases);
+  const { texts, spans } = readHeadingLines(best.phrases);
   return {
-    text,
+    text: formatName(texts.join(' ')),
     spans,
-    alternatives: rivals.map(({ phrases }) => formatHeading(phrases).text),
+    alternatives: rivals.map(({ phrases }) => formatName(readHeadingLines(phrases).texts.join(' '))),
     reason: isAmbiguous ? { code: 'title-ambiguous' } : null,
     trace: best.features,
   };

@@ -76,3 +76,18 @@ test('an "End" column does not flag the rows of a table', () => {
   ];
   expect(extractScreenshotRows([STATUS_BAR, ...rows]).map(({ fields }) => fields.start.reason)).toEqual([null, null]);
 });
+
+test.each([
+  ['three columns', ['9:00 AM || 9:30 AM || 10:00 AM']],
+  ['two columns', ['9:00 - 9:30 AM || 9:30 - 10:00 AM', '10:00 - 10:30 AM || 10:30 - 11:00 AM']],
+])('a slot picker with %s behind a confirmation is ignored', (_name, slotRows) => {
+  const dialog = ['= [44] Booking confirmed', '= [38] Beard Trim', '= March 19 at 11:15 AM'];
+  expect(
+    extractScreenshotRows([STATUS_BAR, 'Select a time', 'March 18', ...slotRows, ...dialog, '1:00 PM || 1:30 PM']),
+  ).toMatchObject([{ title: 'Beard Trim', start: '2027-03-19T11:15', fields: { start: { reason: null } } }]);
+});
+
+test('a poster title does not extend into the excluded line below it', () => {
+  const rows = [STATUS_BAR, '[80] Jazz Night', 'Presale: March 10, 10:00 AM', 'March 19, 7:30 PM', 'Add to calendar'];
+  expect(extractScreenshotRows(rows)).toMatchObject([{ title: 'Jazz Night', start: '2027-03-19T19:30' }]);
+});

@@ -48,7 +48,12 @@ function acceptsValue({ roles }: Screen, kind: LabelKind, line: PageLine | undef
 function findValueLine(screen: Screen, lines: readonly PageLine[], index: number, kind: LabelKind): PageLine | null {
   const label = lines[index] as PageLine;
   const next = lines[index + 1];
-  if (acceptsValue(screen, kind, next) && isSameRow(label, next)) return next;
+  if (acceptsValue(screen, kind, next) && isSameRow(label, next)) {
+    // A table centers its label beside a venue and its address.
+    const above = kind === 'venue' && index > 0 ? lines[index - 1] : undefined;
+    const isFirst = above && above.bottom > label.top && isNextLine(above, next, screen.page);
+    return isFirst && acceptsValue(screen, kind, above) ? above : next;
+  }
   const below = findLineBelow(lines, index);
   const maxGap = kind === 'detail' ? MAX_DETAIL_LABEL_GAP : MAX_LABEL_GAP;
   if (!below || getLineGap(label, below) > maxGap) return null;
@@ -109,7 +114,9 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
     const valueLine = isInline ? label : findValueLine(screen, lines, index, kind);
     if (valueLine === null) return;
     const isMultiline = kind === 'title' || kind === 'venue' || TIMING_LABELS.includes(kind);
-    const rest = isMultiline ? listContinuations(screen, lines, lines.indexOf(valueLine, index), kind) : [];
+    const rest = isMultiline
+      ? listContinuations(screen, lines, lines.indexOf(valueLine, Math.max(0, index - 1)), kind)
+      : [];
     const thirdCell = lines[index + 2];
     const hasTimeCell =
       valueLine === lines[index + 1] && TIMING_LABELS.includes(kind) && acceptsValue(screen, kind, thirdCell);

@@ -1,5 +1,5 @@
 import { findJourney } from './find-journey';
-import type { Route } from './find-routes';
+import { isAirportRoute, type Route } from './find-routes';
 import { getLineSpan } from '../../annotation/line-text';
 import { assembleEvent, type TextValue } from '../../assemble-event';
 import { flagField } from '../../extracted-field';
@@ -34,8 +34,11 @@ const FLIGHT_NUMBER = /\b(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{2,4}\b(?![:.])/;
 /** A leg starts at its date or at its route, whichever the page prints first. */
 function splitLegs({ lines, fields }: Content, routes: readonly Route[]): Leg[] {
   const dateLines = lines.filter(({ spans }) => findSpan(spans, 'date'));
-  if (routes.length < 2 || routes.length > MAX_LEG_COUNT || dateLines.length !== routes.length)
-    return [{ route: routes[0], lines, fields }];
+  if (routes.length < 2 || routes.length > MAX_LEG_COUNT || dateLines.length !== routes.length) {
+    // A heading names the cities, and a later line the airport to go to.
+    const route = routes[0] && { ...routes[0], origin: (routes.find(isAirportRoute) ?? routes[0]).origin };
+    return [{ route, lines, fields }];
+  }
   const tops = routes.map(({ top }, index) => Math.min(top, dateLines[index]?.top ?? top));
   return routes.map((route, index) => {
     const isInLeg = (line: PageLine | undefined): boolean =>

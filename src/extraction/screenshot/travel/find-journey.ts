@@ -1,4 +1,4 @@
-import { findRoutes, type Route } from './find-routes';
+import { findRoutes, isAirportRoute, type Route } from './find-routes';
 import type { TravelMode } from '../../locales/en/screenshot/title-templates';
 import { TRAVEL_MODES } from '../../locales/en/screenshot/travel-words';
 import type { Content } from '../content/content';
@@ -36,7 +36,7 @@ export function findJourney(content: Content): { mode: TravelMode; routes: Route
   if (score === 0) return null;
   const routes = findRoutes(content, mode !== 'unknown');
   if (routes.length === 0 && mode === 'unknown' && !findField(fields, 'arrival')) return null;
-  const hasAirportCodes = routes.some(({ origin }) => origin.trace?.includes('airport'));
+  const hasAirportCodes = routes.some(isAirportRoute);
   if (routes.length > 0) score += weights.route;
   if (hasAirportCodes) score += weights.airportCodes;
   if (lines.filter(hasClock).length > 1) score += weights.severalTimes;

@@ -61,6 +61,10 @@ function describeAirport({ lines, screen }: Content, index: number): TextValue {
   return createNameValue(city ?? code, 'airport');
 }
 
+export function isAirportRoute({ origin }: Route): boolean {
+  return origin.trace?.[0] === 'airport';
+}
+
 /** "BOS" and "CLT" side by side. An icon or a duration can stand between them. */
 function readCodePair(content: Content, index: number): Route | null {
   const { lines } = content;

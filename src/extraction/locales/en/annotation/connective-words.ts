@@ -60,3 +60,11 @@ export const COUPLE_CONNECTIVES = defineWords('and & + weds');
 
 /** Stated in place of a venue. */
 export const PLACEHOLDERS = defineWords('tba tbc tbd free');
+
+/** Short words whose capitals are emphasis rather than an acronym's. */
+export const EMPHASIZED_WORDS = defineWords(`
+  a all an and art at big day fair for free fun gala huge in kids live new no not now of on one only open or our sale the to
+  win with you your`);
+
+/** Between an occasion and the person whom it celebrates. */
+export const HONOREE_LINKS = definePhrases('(for|honoring|honouring|celebrating|in honor of|in honour of)');

@@ -82,7 +82,7 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
       'll 're 've this that their let`,
   },
   titleLabel: { phrases: 'what:, event:, topic:, title:, subject:, event name:, topic -, title -, talk title:' },
-  timingLabel: { words: 'when date dates time onwards', phrases: 'start time' },
+  timingLabel: { words: 'when date dates time onwards starts begins', phrases: 'start time' },
   venueLabel: {
     words: 'where venue location',
     phrases: `place:, room:, address:, held at, held in, located at, located in, meet at, takes place at,
@@ -129,6 +129,6 @@ export const CUE_VOCABULARY: Record<CueKind, { words?: string; phrases?: string 
   receipt: { words: 'total subtotal cashier', phrases: 'change due, sales tax, amount tendered' },
   notice: {
     phrases: `last seen, lost cat, lost dog, missing since, now hiring, we're hiring, we are hiring, help wanted,
-      for rent, for lease, best before, nutrition facts`,
+      for rent, for lease, best before, nutrition facts, participants needed`,
   },
 };

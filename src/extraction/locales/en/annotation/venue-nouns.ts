@@ -53,3 +53,11 @@ export const VENUE_KINDS = defineWords(`
   arts baptist catholic civic community conference convention cultural elementary episcopal grand high junior lutheran
   memorial methodist middle parish presbyterian primary public recreation regional senior sports state united village
   youth`);
+
+/** Event nouns that also end the name of a venue. */
+export const MARKET_NOUNS = defineWords('market bazaar forum circus');
+
+/** Before one of `MARKET_NOUNS`, these name a kind of event. */
+export const MARKET_KINDS = defineWords(`
+  art artisan candidate christmas community craft farmers flea food holiday makers night open public street vendor
+  vintage winter`);

@@ -5,3 +5,7 @@ export function formatAppointmentTitle(providerName: string): string {
 export function formatWeddingTitle(coupleNames: string): string {
   return `Wedding of ${coupleNames}`;
 }
+
+export function formatHonoreeTitle(occasion: string, personName: string): string {
+  return `${occasion} for ${personName}`;
+}
