@@ -25,6 +25,8 @@ export interface TimeOfDay extends MinuteRange {
   alternatives: (MinuteRange | null)[];
 }
 
+/** Earlier in the day, timetables mix both clocks: "13:30-02:30". */
+const FIRST_OVERNIGHT_START_HOUR = 17;
 const DAY_PART_HOURS: Record<DayPart, number> = { morning: 9, midday: 12, afternoon: 14, evening: 18, night: 19 };
 
 export function hasTimeOfDay(parts: TimingParts, { options }: Reference): boolean {
@@ -112,12 +114,19 @@ function resolveClockTimes(
   return time;
 }
 
+/** After an evening `start` on the 24-hour clock, the leading zero of `end` means the morning: "19:15-07:30". */
+function applyClockFormat(start: ClockTime, end: ClockTime): ClockTime {
+  return start.hour >= FIRST_OVERNIGHT_START_HOUR && end.hasLeadingZero && end.meridiem === null && end.hour < 10
+    ? { ...end, meridiem: 'am' }
+    : end;
+}
+
 /** Requires `hasTimeOfDay(parts)`. A morning reading before `earliestMinute` has passed. */
 export function resolveTimeOfDay(parts: TimingParts, reference: Reference, earliestMinute: number): TimeOfDay {
   const hints: MeridiemHints = { dayPart: parts.dayPart, options: reference.options, earliestMinute };
   const start = parts.timeRange?.start ?? parts.time ?? parts.doorsTime;
   const end = parts.timeRange?.end ?? parts.endTime ?? null;
-  if (start) return resolveClockTimes(start, end, parts, hints);
+  if (start) return resolveClockTimes(start, end && applyClockFormat(start, end), parts, hints);
   if (parts.relativeTime !== undefined) {
     const startMinute =
       addElapsedMinutes(reference.now, parts.relativeTime, reference.context.timeZone) -

@@ -221,3 +221,10 @@ test.each([
 ])('the weekday codes in "%s" denote %j', (text, weekdays) => {
   expect(resolvePrintedLine(text).recurrence.weekdays).toEqual(weekdays);
 });
+
+test.each([
+  ['May 5 19:15-07:30', '2027-05-06T07:30'],
+  ['May 5 13:30-02:30', '2027-05-05T14:30'],
+])('the printed range "%s" ends at %s', (text, end) => {
+  expect(resolvePrintedLine(text).end).toBe(end);
+});
