@@ -1,4 +1,4 @@
-import { type Cell, hasText, hasWord } from './cells/cell';
+import { type Cell, hasDate, hasText, hasWord } from './cells/cell';
 import { hasCalendarDate } from './timing/day-spans';
 import type { Reason } from '../../domain/field-evidence';
 import { CUES, hasCue } from '../annotation/cues';
@@ -130,8 +130,7 @@ export function readNewsletter(
 ): ExtractedEvent[] {
   if (!cells.some((cell) => cell.isProse && cell.spans.length > 0)) return [];
   const hasMasthead = cells.some((cell) => !cell.isProse && hasWord(cell, NEWSLETTER_WORDS));
-  const hasDisplayedDate =
-    listedEvents.length > 0 || cells.some((cell) => !cell.isProse && cell.daySpans.some(hasCalendarDate));
+  const hasDisplayedDate = listedEvents.length > 0 || cells.some((cell) => !cell.isProse && hasDate(cell));
   if (!hasMasthead && (hasDisplayedDate || cells.filter(hasProseDay).length < 2)) return [];
 
   const context = getIssueContext(cells, reference);

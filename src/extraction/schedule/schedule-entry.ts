@@ -1,4 +1,4 @@
-import { type Cell, excludeCells, hasText } from './cells/cell';
+import { type Cell, excludeCells, isTitleCell } from './cells/cell';
 import { flattenLists } from './collections';
 import type { Span } from '../grammar/span';
 
@@ -31,5 +31,5 @@ export function listSharedCells(cells: readonly Cell[], entries: readonly Schedu
 }
 
 export function isTitled({ cells }: Pick<ScheduleEntry, 'cells'>): boolean {
-  return cells.some((cell) => !cell.isProse && hasText(cell));
+  return cells.some(isTitleCell);
 }

@@ -10,9 +10,10 @@ import type { PhraseSet } from '../../grammar/phrase-set';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
+import { isSameRow } from '../../layout/grouping';
 import type { PageLine } from '../../layout/page';
 import { CONJUNCTIONS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';
-import { removeRestatedWeekdays } from '../timing/day-spans';
+import { hasCalendarDate, removeRestatedWeekdays } from '../timing/day-spans';
 
 export type ColumnRole =
   'timing' | 'end' | 'title' | 'category' | 'opponent' | 'homeTeam' | 'awayTeam' | 'location' | 'person' | 'other';
@@ -47,14 +48,30 @@ export function hasDay(cell: Cell): boolean {
   return cell.daySpans.length > 0;
 }
 
+/** Returns whether one of the days is a calendar date, rather than only a weekday. */
+export function hasDate({ daySpans }: { daySpans: Span[] }): boolean {
+  for (const span of daySpans) if (hasCalendarDate(span)) return true;
+  return false;
+}
+
 export function hasTime({ timeSpans }: { timeSpans: Span[] }): boolean {
   for (const span of timeSpans) if (isClockSpan(span)) return true;
+  return false;
+}
+
+/** Returns whether `cell` displays a time at which an event can start. */
+export function isSessionTime({ timeSpans, isProse, role }: Cell): boolean {
+  for (const { kind } of timeSpans) if (kind === 'time' || kind === 'timeRange') return !isProse && role !== 'other';
   return false;
 }
 
 export function hasText({ phrases }: Cell): boolean {
   for (const phrase of phrases) if (phrase.wordCount > 0) return true;
   return false;
+}
+
+export function isTitleCell(cell: Cell): boolean {
+  return !cell.isProse && hasText(cell);
 }
 
 export function hasWord({ tokens }: Cell, words: WordSet): boolean {
@@ -97,6 +114,12 @@ export function findEntryTimes(cells: readonly Cell[]): Span[] {
   );
 }
 
+/** Returns the cell that follows `cells[index]` in its row, if it has a time and no day. */
+export function findTimeBeside(cells: readonly Cell[], index: number): Cell | undefined {
+  const next = cells[index + 1];
+  return next && hasTime(next) && !hasDay(next) && isSameRow(cells[index] as Cell, next) ? next : undefined;
+}
+
 /** Returns where the first day or time of `cell` stands relative to its text. The entries of a list agree on it. */
 export function getTimingPosition({ phrases, daySpans, timeSpans }: Cell): 'alone' | 'leading' | 'trailing' {
   const phrase = phrases[0];
@@ -114,7 +137,12 @@ export function createTimingCell(cell: Cell): Cell {
 /** Returns `cells` with each key of `replacements` replaced by its value, or removed where that is `null`. */
 export function replaceCells(cells: Cell[], replacements: Map<Cell, Cell | null>): Cell[] {
   if (replacements.size === 0) return cells;
-  return cells.filter((cell) => replacements.get(cell) !== null).map((cell) => replacements.get(cell) ?? cell);
+  const newCells: Cell[] = [];
+  for (const cell of cells) {
+    const replacement = replacements.get(cell);
+    if (replacement !== null) newCells.push(replacement ?? cell);
+  }
+  return newCells;
 }
 
 /** OCR reads icons and logos as one or two characters. A code, a name, a number or a connective is content. */

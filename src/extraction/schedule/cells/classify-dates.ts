@@ -1,4 +1,14 @@
-import { type Cell, excludeCells, getTimingPosition, hasText, hasTime, hasWord, matchesPhrase } from './cell';
+import {
+  type Cell,
+  excludeCells,
+  getTimingPosition,
+  hasDate,
+  hasText,
+  hasTime,
+  hasWord,
+  isTitleCell,
+  matchesPhrase,
+} from './cell';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
@@ -8,8 +18,7 @@ import {
   DOCUMENT_DATE_WORDS,
   SECONDARY_DATE_WORDS,
 } from '../../locales/en/schedule/timing-words';
-import type { ScheduleEntry } from '../schedule-entry';
-import { getFirstDayKey, hasCalendarDate } from '../timing/day-spans';
+import { hasCalendarDate } from '../timing/day-spans';
 
 /** Returns whether the date of `cell` describes the document: "Printed 3 May". */
 export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
@@ -21,15 +30,23 @@ function hasDeadlinePreposition({ tokens, daySpans }: Cell): boolean {
   return DEADLINE_PREPOSITIONS.has(getTokenText(tokens, (daySpans[0]?.startIndex ?? 0) - 1));
 }
 
-/** Returns whether `anchor` dates something about another event: its deadline, its rain date, its first or last day. */
-export function isSecondaryDate({ anchor, cells }: Pick<ScheduleEntry, 'anchor' | 'cells'>): boolean {
-  const label = hasText(anchor) ? anchor : cells.find((cell) => hasText(cell) && !cell.isProse);
-  if (!label) return false;
+function statesDeadline(label: Cell, anchor: Cell, cells: readonly Cell[]): boolean {
+  if (!hasCue(label, CUES.deadline) || label.phrases.every(({ lastWordCues }) => lastWordCues === CUES.eventNoun))
+    return false;
   // "How to Apply" and "Before Sunrise" are titles where they stand apart from a date with a time.
   const isTimedTitle = getTimingPosition(anchor) !== 'trailing' && (hasTime(anchor) || cells.some(hasTime));
-  const namesEvent = label.phrases.every(({ lastWordCues }) => lastWordCues === CUES.eventNoun);
+  return !isTimedTitle || hasWord(label, DEADLINE_WORDS);
+}
+
+/**
+ * Returns whether `anchor` dates something about another event: its deadline, its rain date, its first or last day.
+ * `cells` are those of its entry.
+ */
+export function isSecondaryDate(anchor: Cell, cells: readonly Cell[] = []): boolean {
+  const label = hasText(anchor) ? anchor : cells.find(isTitleCell);
+  if (!label) return false;
   return (
-    (hasCue(label, CUES.deadline) && !namesEvent && (!isTimedTitle || hasWord(label, DEADLINE_WORDS))) ||
+    statesDeadline(label, anchor, cells) ||
     hasWord(label, SECONDARY_DATE_WORDS) ||
     hasDeadlinePreposition(anchor) ||
     label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
@@ -41,12 +58,9 @@ export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly C
   if (primaryDays.length === dayCells.length) return [];
   const positions = new Set(primaryDays.map(getTimingPosition));
   const last = primaryDays[primaryDays.length - 1] as Cell;
-  const isFootnote = (cell: Cell): boolean =>
-    cell.top > last.top && (hasDeadlinePreposition(cell) || (getFirstDayKey(cell) ?? 0) < (getFirstDayKey(last) ?? 0));
-  return excludeCells(dayCells, primaryDays).filter((cell) => {
-    const position = getTimingPosition(cell);
-    return !positions.has(position) || (position === 'trailing' && isFootnote(cell));
-  });
+  return excludeCells(dayCells, primaryDays).filter(
+    (cell) => !positions.has(getTimingPosition(cell)) || (cell.top > last.top && hasDeadlinePreposition(cell)),
+  );
 }
 
 /** Events start on a multiple of five minutes, and deadlines a minute before the hour. */
@@ -57,9 +71,21 @@ export function isTimestamp({ timeSpans, phrases }: Cell): boolean {
 
 export function isEventDate(cell: Cell): boolean {
   return (
+    hasDate(cell) &&
     cell.daySpans.some((span) => span.kind !== 'dateRange' && span.kind !== 'endDate' && hasCalendarDate(span)) &&
     !isDocumentDate(cell) &&
     !isTimestamp(cell) &&
-    !isSecondaryDate({ anchor: cell, cells: [] })
+    !isSecondaryDate(cell)
+  );
+}
+
+/** Returns whether the day of `cell` can start a row, a card or a section. */
+export function isDayAnchor(cell: Cell): boolean {
+  return !cell.isProse && cell.role !== 'other' && !isDocumentDate(cell);
+}
+
+export function isDateAnchor(cell: Cell): boolean {
+  return (
+    hasDate(cell) && isDayAnchor(cell) && cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span))
   );
 }

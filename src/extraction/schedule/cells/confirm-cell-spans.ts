@@ -3,6 +3,7 @@ import type { ParsedLine } from '../../grammar/parse-line';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { getTokenText, getTokenValue } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
+import { FIELD_LABELS } from '../../locales/en/schedule/entry-words';
 import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 
 export const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
@@ -12,12 +13,10 @@ function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boole
   const endsLine = span.endIndex === tokens.length;
   switch (span.kind) {
     case 'weekdays':
-      return (
-        startsLine &&
-        (endsLine
-          ? span.end - span.start > 1
-          : spans[1]?.kind === 'timeRange' && spans[1].startIndex === span.endIndex && !spans[1].isLatent)
-      );
+      if (!startsLine) return endsLine && span.startIndex === 2 && FIELD_LABELS.has(getTokenText(tokens, 0));
+      return endsLine
+        ? span.end - span.start > 1
+        : spans[1]?.kind === 'timeRange' && spans[1].startIndex === span.endIndex;
     case 'date':
       return startsLine && span.value.type === 'weekday' && DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex));
     case 'timeRange':
@@ -28,7 +27,7 @@ function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boole
         DOTTED_TIME.test(getTokenText(tokens, 0))
       );
     case 'address':
-      return !span.value.hasStreet && (endsLine || span.ruleId === 'town-region');
+      return !span.value.hasStreet;
     default:
       return false;
   }
@@ -37,7 +36,7 @@ function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boole
 /** In a sentence the number in "Tue 9" can be an hour. At the start of a cell it is the day of the month. */
 function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
   const [first, second] = spans;
-  if (first?.endIndex !== 1 || second?.endIndex !== 2 || !(first.isLatent || second.isLatent)) return spans;
+  if (first?.endIndex !== 1 || second?.endIndex !== 2) return spans;
   const weekdayIndex = tokens[0]?.kind === 'word' ? 0 : 1;
   const weekday = getTokenValue(tokens[weekdayIndex], 'weekday');
   const day = getTokenValue(tokens[1 - weekdayIndex], 'day');
@@ -47,7 +46,7 @@ function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
 }
 
 /**
- * Confirms the latent spans that the edge of a cell disambiguates: "TuTh", "0700-1500", "10.30 Baking", "Salem, OR".
+ * Confirms the latent spans that the edge of a cell disambiguates: "TuTh", "Days: F", "10.30 Baking", "Salem, OR".
  */
 export function confirmCellSpans(line: ParsedLine): Span[] {
   const spans = excludeEntryNumber(line);
@@ -57,11 +56,10 @@ export function confirmCellSpans(line: ParsedLine): Span[] {
   );
 }
 
-/** Returns the spans of a cell that its column or row declares to hold a day or a time: "W", "(9-5)", "10.30". */
+/** Returns the spans of a cell that its column or row declares to hold a day or a time: "W", "9-5", "10.30". */
 export function confirmTimingSpans({ spans, tokens }: ParsedLine): Span[] {
   return spans.map((span) => {
-    const isBracketed = getTokenText(tokens, span.startIndex - 1) === '[' && span.kind === 'timeRange';
-    const fillsLine = isBracketed || (span.startIndex === 0 && span.endIndex === tokens.length);
+    const fillsLine = span.endIndex - span.startIndex === tokens.length;
     const isTime = span.kind === 'timeRange' || (span.kind === 'time' && getTokenText(tokens, 0).length > 2);
     return fillsLine && (isTime || span.kind === 'weekdays') ? confirmSpan(span) : span;
   });

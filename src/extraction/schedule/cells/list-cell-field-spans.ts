@@ -8,20 +8,17 @@ import { FIELD_LABELS } from '../../locales/en/schedule/entry-words';
 import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { hasCalendarDate } from '../timing/day-spans';
 
-/** "Taco Tuesday" and "Friday Night Jazz" are titles, even on a line that also has a date or a time. */
+/** "Taco Tuesday" and "Friday Night Jazz" are titles, even on a line that also has a date. */
 function isDayInName(span: Span, fieldSpans: readonly Span[], { tokens }: ParsedLine): boolean {
-  const isCodeAfterTime = span.kind === 'weekdays' && span.end - span.start <= 2 && span !== fieldSpans[0];
-  if (!isCodeAfterTime && (span.kind !== 'date' || !isDayName(span))) return false;
+  if (span.kind !== 'date' || !isDayName(span)) return false;
   const isFreeWord = (index: number): boolean =>
     tokens[index]?.kind === 'word' &&
     !hasCategory(tokens[index], 'month') &&
     (tokens[index].isCapitalized || !isFunctionWord(tokens[index])) &&
     !fieldSpans.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex);
-  if (!isFreeWord(span.startIndex - 1) && !isFreeWord(span.endIndex)) return false;
   return (
-    isCodeAfterTime ||
-    fieldSpans.length === 1 ||
-    fieldSpans.some((other) => hasCalendarDate(other) || (other.start < span.start && isDayName(other)))
+    (isFreeWord(span.startIndex - 1) || isFreeWord(span.endIndex)) &&
+    (fieldSpans.length === 1 || fieldSpans.some(hasCalendarDate))
   );
 }
 
@@ -37,28 +34,20 @@ function isSpelledHour(span: Span, fieldSpans: readonly Span[], { tokens }: Pars
   );
 }
 
-/** "Days: Mon, Wed". */
-function isLabelledDay(span: Span, { tokens }: ParsedLine): boolean {
-  return (
-    span.startIndex === 2 &&
-    span.endIndex === tokens.length &&
-    isDayName(span) &&
-    FIELD_LABELS.has(getTokenText(tokens, 0))
-  );
-}
-
-/** "Monday: Pajama Day", or "Saturday May" where OCR has missed the day. */
-function isLeadingDay(span: Span, { tokens }: ParsedLine): boolean {
-  if (span.startIndex > 0 || !isDayName(span)) return false;
-  return DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex)) || hasCategory(tokens[span.endIndex], 'month');
+/** "Days: Mon, Wed", "Monday: Pajama Day". */
+function isSeparatedDay(span: Span, { tokens }: ParsedLine): boolean {
+  if (!isDayName(span)) return false;
+  return span.startIndex === 0
+    ? DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex))
+    : span.startIndex === 2 && span.endIndex === tokens.length && FIELD_LABELS.has(getTokenText(tokens, 0));
 }
 
 /** Adapts the field spans of `line` to schedules, where one line often holds both a title and its day. */
 export function listCellFieldSpans(line: AnnotatedLine): Span[] {
-  const labelledDay = line.spans.find((span) => isLabelledDay(span, line));
-  if (labelledDay) return [labelledDay];
   const first = line.spans[0];
   const fieldSpans =
-    first && first !== line.fieldSpans[0] && isLeadingDay(first, line) ? [first, ...line.fieldSpans] : line.fieldSpans;
+    first && first !== line.fieldSpans[0] && isSeparatedDay(first, line)
+      ? [first, ...line.fieldSpans]
+      : line.fieldSpans;
   return fieldSpans.filter((span) => !isDayInName(span, fieldSpans, line) && !isSpelledHour(span, fieldSpans, line));
 }

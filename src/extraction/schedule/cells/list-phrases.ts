@@ -34,21 +34,28 @@ function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boole
 /** Returns the text of `cell` outside its field spans, divided at separators and without entry labels. */
 export function listPhrases(cell: AnnotatedLine): Phrase[] {
   const phrases: Phrase[] = [];
+  const hasBars = hasMisreadBars(cell);
   for (const phrase of splitPhrases(cell, hasSeparatorMark(cell) ? isPhraseSeparator : undefined)) {
-    const trimmedPhrase = cell.fieldSpans.length === 0 ? phrase : trimTrailingConnectives(trimMisreadBars(phrase));
+    const trimmedPhrase =
+      cell.fieldSpans.length === 0 ? phrase : trimTrailingConnectives(hasBars ? trimMisreadBars(phrase) : phrase);
     if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
   }
   return phrases;
 }
 
 /** OCR reads the bars of "Quiz | 7pm | Hall" as letters. "Physics I 9am" keeps its numeral, since no bar follows. */
+function hasMisreadBars({ fieldSpans, tokens }: AnnotatedLine): boolean {
+  for (const { endIndex } of fieldSpans) {
+    if (tokens[endIndex + 1]?.isCapitalized && MISREAD_BARS.has(getTokenText(tokens, endIndex))) return true;
+  }
+  return false;
+}
+
 function trimMisreadBars(phrase: Phrase): Phrase {
   const { line, startIndex, endIndex } = phrase;
-  const isBar = (index: number): boolean => MISREAD_BARS.has(getTokenText(line.tokens, index));
-  if (!line.fieldSpans.some((span) => isBar(span.endIndex) && line.tokens[span.endIndex + 1]?.isCapitalized))
-    return phrase;
-  const leadingCount = startIndex > 0 && isBar(startIndex) ? 1 : 0;
-  const trailingCount = endIndex < line.tokens.length && isBar(endIndex - 1) ? 1 : 0;
+  const countBars = (index: number): number => (MISREAD_BARS.has(getTokenText(line.tokens, index)) ? 1 : 0);
+  const leadingCount = startIndex > 0 ? countBars(startIndex) : 0;
+  const trailingCount = endIndex < line.tokens.length ? countBars(endIndex - 1) : 0;
   return createPhrase(line, startIndex + leadingCount, endIndex - trailingCount) ?? phrase;
 }
 
@@ -58,10 +65,6 @@ function trimTrailingConnectives(phrase: Phrase): Phrase | null {
   let { endIndex } = phrase;
   if (phrase.wordCount === 0) return null;
   if (endIndex === line.tokens.length) return phrase;
-  const isLoneWord = phrase.wordCount === 1;
-  while (endIndex > startIndex && TRAILING_CONNECTIVES.has(getTokenText(line.tokens, endIndex - 1))) {
-    if (!isLoneWord && line.tokens[endIndex - 1]?.senses.length !== 0) break;
-    endIndex--;
-  }
+  while (endIndex > startIndex && TRAILING_CONNECTIVES.has(getTokenText(line.tokens, endIndex - 1))) endIndex--;
   return endIndex === phrase.endIndex ? phrase : createPhrase(line, startIndex, endIndex);
 }

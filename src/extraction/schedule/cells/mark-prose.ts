@@ -14,11 +14,8 @@ import { hasCalendarDate } from '../timing/day-spans';
 const MIN_SENTENCE_WORD_COUNT = 7;
 /** Capitals hide the difference between a sentence and a title, which leaves the length. */
 const MIN_CAPITALS_WORD_COUNT = 10;
-const MIN_LOWERCASE_RATIO = 0.3;
-const MIN_WRAPPED_TOKEN_COUNT = 3;
-const MAX_TITLE_LINE_COUNT = 2;
-/** Multiple of the text height. Text further from a date is in another column of the page. */
-const MAX_ROW_GAP = 5;
+const MIN_LOWERCASE_RATIO = { sentenceForm: 0.3, otherForm: 0.5 };
+const MIN_SENTENCE_TOKEN_COUNT = 3;
 const SENTENCE_ENDINGS = ['!', '?', ':'];
 
 /** A list item starts with its day or time, possibly after a bullet. */
@@ -34,38 +31,29 @@ function countLowercaseWords({ tokens }: Cell): number {
 }
 
 function continuesSentence(upper: Cell, lower: Cell): boolean {
-  if (upper.tokens.length < MIN_WRAPPED_TOKEN_COUNT || !isParagraphContinuation(upper, lower)) return false;
+  if (!isParagraphContinuation(upper, lower) || SENTENCE_ENDINGS.includes(getLastText(upper)) || !hasText(upper))
+    return false;
   if (getLastText(upper) === '.')
     return getLastText(lower) === '.' && !startsWithTiming(lower) && upper.fieldSpans.length === 0;
-  if (SENTENCE_ENDINGS.includes(getLastText(upper)) || !hasText(upper) || countLowercaseWords(upper) === 0)
-    return false;
-  const first = lower.tokens[0];
-  if (isFunctionWord(upper.tokens[upper.tokens.length - 1]) || isLowercaseWord(first)) return true;
-  if (!hasText(lower) ? getLastText(lower) !== '.' : countLowercaseWords(lower) === 0 && !lower.text.endsWith('.'))
-    return false;
-  const nextWordWidth = (getWidth(lower) * ((first?.end ?? 0) + 3)) / lower.text.length;
-  if (upper.right + nextWordWidth < lower.right || first?.kind === 'symbol' || countLowercaseWords(upper) < 2)
-    return false;
-  if (startsWithTiming(lower))
-    return hasCue(upper, CUES.sentenceWord) && lower.tokens.some((token) => token.text === '.');
-  return hasCue(upper, CUES.sentenceWord) || upper.fieldSpans.length === 0;
+  if (isFunctionWord(upper.tokens[upper.tokens.length - 1]) || isLowercaseWord(lower.tokens[0])) return true;
+  if (lower.tokens[0]?.kind === 'symbol' || countLowercaseWords(upper) < 2) return false;
+  // A line that had room for the next word has not wrapped.
+  const nextWordWidth = (getWidth(lower) * ((lower.tokens[0]?.end ?? 0) + 3)) / lower.text.length;
+  if (upper.right + nextWordWidth < lower.right) return false;
+  if (upper.fieldSpans.length > 0 && !hasCue(upper, CUES.sentenceWord)) return false;
+  if (startsWithTiming(lower)) return lower.tokens.some((token) => token.text === '.');
+  return countLowercaseWords(lower) > 0 || lower.text.endsWith('.');
 }
 
 /** A capitalized line beside a date or a time is the title of another row. */
-function startsRow(cell: Cell, neighbors: readonly (Cell | undefined)[]): boolean {
+function isRowTitle(cells: readonly Cell[], index: number): boolean {
+  const cell = cells[index] as Cell;
   return (
     cell.tokens[0]?.isCapitalized === true &&
-    neighbors.some((other) => other && isSameRow(cell, other) && startsWithTiming(other) && !hasText(other))
+    [cells[index - 1], cells[index + 1]].some(
+      (other) => other && isSameRow(cell, other) && startsWithTiming(other) && !hasText(other),
+    )
   );
-}
-
-/** A sentence that is the only text of a dated row is its title. */
-function isOnlyRowText(cells: readonly Cell[], index: number): boolean {
-  const cell = cells[index];
-  const timing = cells[index - 1];
-  if (!cell || !timing || !startsRow(cell, [timing]) || cell.left - timing.right > MAX_ROW_GAP * cell.textHeight)
-    return false;
-  return ![cells[index - 2], cells[index + 1]].some((other) => other && isSameRow(cell, other) && hasText(other));
 }
 
 /** Returns `cells[firstIndex]` with the lines over which its sentences continue. */
@@ -74,36 +62,33 @@ function collectPassage(cells: readonly Cell[], firstIndex: number): Cell[] {
   let index = firstIndex;
   for (let line = cells[index]; line; line = cells[index]) {
     passage.push(line);
-    const lower = findLineBelow(cells, index);
+    const lower = countLowercaseWords(line) > 0 && findLineBelow(cells, index);
     if (!lower || !continuesSentence(line, lower)) break;
     index = cells.indexOf(lower, index);
-    if (startsRow(lower, [cells[index - 1], cells[index + 1]])) break;
+    if (isRowTitle(cells, index)) break;
   }
   return passage;
 }
 
 function isProse(lines: readonly Cell[]): boolean {
-  const first = lines[0];
-  const last = lines[lines.length - 1];
-  if (!first || !last || first.tokens.length < MIN_WRAPPED_TOKEN_COUNT || startsWithTiming(first)) return false;
+  const first = lines[0] as Cell;
+  const last = lines[lines.length - 1] as Cell;
   let wordCount = 0;
   let lowercaseCount = 0;
+  let hasVerb = false;
   for (const line of lines) {
     for (const token of line.tokens) if (token.kind !== 'symbol') wordCount++;
     lowercaseCount += countLowercaseWords(line);
+    hasVerb ||= hasCue(line, CUES.sentenceWord);
   }
-  const hasVerb = lines.some((line) => hasCue(line, CUES.sentenceWord));
-  const hasPeriod = last.text.endsWith('.') && (getLastText(last) === '.' || hasVerb);
   if (lowercaseCount === 0)
     return wordCount >= MIN_CAPITALS_WORD_COUNT && first.fieldSpans.length === 0 && !/[a-z]/.test(first.text);
-  if (hasVerb && (hasPeriod || getLastText(last) === '!')) return true;
-  return (
-    wordCount >= MIN_SENTENCE_WORD_COUNT &&
-    lowercaseCount >= MIN_LOWERCASE_RATIO * wordCount &&
-    (hasPeriod ||
-      (hasVerb && lowercaseCount * 2 >= wordCount) ||
-      (lines.length > 2 && (hasVerb || lowercaseCount * 2 >= wordCount)))
-  );
+  if (hasVerb && /[.!]$/.test(last.text)) return true;
+  if (wordCount < MIN_SENTENCE_WORD_COUNT) return false;
+  const hasSentenceForm = getLastText(last) === '.' || (hasVerb && lines.length > 2);
+  return hasSentenceForm
+    ? lowercaseCount >= MIN_LOWERCASE_RATIO.sentenceForm * wordCount
+    : lowercaseCount >= MIN_LOWERCASE_RATIO.otherForm * wordCount && (hasVerb || lines.length > 2);
 }
 
 /** "Open Tue-Sun", "Museum hours: 9-5". */
@@ -126,16 +111,20 @@ function statesOpeningHours(cell: Cell): boolean {
 export function markProse(cells: readonly Cell[]): void {
   const visitedCells = new Set<Cell>();
   cells.forEach((cell, index) => {
-    if (cell.role !== null || countTextTokens(cell) < MIN_WRAPPED_TOKEN_COUNT || visitedCells.has(cell)) return;
-    const passage = collectPassage(cells, index);
-    const hasSentences = isProse(passage) && !(passage.length <= MAX_TITLE_LINE_COUNT && isOnlyRowText(cells, index));
-    for (const line of passage) {
-      visitedCells.add(line);
-      line.isProse ||= hasSentences;
+    if (cell.phrases.length === 0) return;
+    if (statesOpeningHours(cell)) {
+      cell.isProse = true;
+      cell.cues |= CUES.openingHours;
     }
+    if (
+      cell.role !== null ||
+      countTextTokens(cell) < MIN_SENTENCE_TOKEN_COUNT ||
+      startsWithTiming(cell) ||
+      visitedCells.has(cell)
+    )
+      return;
+    const passage = collectPassage(cells, index);
+    if (isProse(passage)) for (const line of passage) line.isProse = true;
+    if (passage.length > 1) for (const line of passage) visitedCells.add(line);
   });
-  for (const cell of cells.filter(statesOpeningHours)) {
-    cell.isProse = true;
-    cell.cues |= CUES.openingHours;
-  }
 }

@@ -102,7 +102,7 @@ function isLabel({ tokens }: Cell): boolean {
 }
 
 function continuesHeaderRow(upperRow: readonly Cell[], row: readonly Cell[]): boolean {
-  if (upperRow.length >= MAX_COLUMN_COUNT || (upperRow.length === 1 && row.length === 1)) return false;
+  if (upperRow.length >= MAX_COLUMN_COUNT) return false;
   const { bottom } = getBoundingBox(upperRow);
   const isWrapped = row.every((cell) => cell.top - bottom <= MAX_HEADER_LINE_GAP * cell.textHeight);
   return isWrapped && (isHeaderRow(upperRow) || isHeaderRow(row));
@@ -147,6 +147,7 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
 
 /** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */
 export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
+  if (!rows.some(isHeaderRow)) return flattenLists(rows);
   const { leadingRows, sections } = splitSections(mergeHeaderRows(rows), (row, previousRow) =>
     isHeaderRow(row) && !isCardRow(row, previousRow)
       ? createHeaders(row.flatMap((cell) => splitHeaders(page, cell)))

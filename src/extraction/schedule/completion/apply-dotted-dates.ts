@@ -1,14 +1,11 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
-import { isClockSpan } from '../../annotation/field-spans';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../grammar/token';
-import { type Cell, createCell, hasDay, replaceCells } from '../cells/cell';
-import { getRatio } from '../collections';
-import { hasCalendarDate, mapCalendarDates, resolveDateOrder } from '../timing/day-spans';
+import { type Cell, createCell, hasDate, hasDay, replaceCells } from '../cells/cell';
+import { mapCalendarDates, resolveDateOrder } from '../timing/day-spans';
 
-const MIN_DOTTED_DATE_COUNT = { besideTimes: 2, alone: 3 };
-const MAX_ROUND_RATIO = 0.7;
+const MIN_DOTTED_DATE_COUNT = 2;
 const ROUND_MINUTES = /\.\d[05]$/;
 
 interface DottedDate {
@@ -27,40 +24,47 @@ function listSettledTexts({ daySpans, tokens }: Cell): string[] {
     .map(({ text }) => text);
 }
 
-/** Returns the first dotted number of `cell` that can be a date and that no longer span contains. */
+function findDateAt(cell: Cell, index: number): Span | null {
+  const span = findDottedDate({ ...cell, tokens: cell.tokens.slice(index, index + 1) });
+  return span && { ...span, startIndex: index, endIndex: index + 1 };
+}
+
+/** Returns the first dotted number of `cell` that can be a date and that no longer span contains, or a range of two. */
 function findCandidate(cell: Cell): DottedDate | null {
   const { tokens, spans } = cell;
   const index = tokens.findIndex(isDottedNumber);
-  const span = index < 0 ? null : findDottedDate({ ...cell, tokens: tokens.slice(index) });
-  if (!span) return null;
-  const isLeading = tokens.slice(0, index).every((token) => token.kind === 'symbol' || hasCategory(token, 'weekday'));
-  const outerSpan = spans.find(({ start, end }) => start <= span.start && span.end <= end);
-  const isContained = outerSpan !== undefined && outerSpan.endIndex - outerSpan.startIndex > 1;
-  // In "3.14 - 7pm" the number starts a range only if it is round.
-  const canLeaveSpan = isLeading && outerSpan?.kind === 'timeRange' && !ROUND_MINUTES.test(getTokenText(tokens, index));
-  if (isContained && !canLeaveSpan) return null;
-  return { cell, span: { ...span, startIndex: index, endIndex: index + 1 }, text: getTokenText(tokens, index) };
+  const span = findDateAt(cell, index);
+  if (span?.kind !== 'date') return null;
+  const text = getTokenText(tokens, index);
+  const outerSpan = spans.find(
+    ({ startIndex, endIndex }) => startIndex <= index && index < endIndex && endIndex - startIndex > 1,
+  );
+  // In "3.14 - 7pm" the number starts a range of hours only if it is round.
+  if (outerSpan && (outerSpan.kind !== 'timeRange' || ROUND_MINUTES.test(text))) return null;
+  const last =
+    tokens.length === index + 3 && getTokenText(tokens, index + 1) === '-' ? findDateAt(cell, index + 2) : null;
+  if (last?.kind !== 'date') return { cell, span, text };
+  const value = { first: span.value, last: last.value };
+  return { cell, span: { ...span, kind: 'dateRange', value, end: last.end, endIndex: last.endIndex }, text };
 }
 
 /** "10.04" is a time or a price, unless the page prints its times otherwise or the numbers are not round. */
 function areDates(candidates: readonly DottedDate[], cells: readonly Cell[]): boolean {
-  if (candidates.length < MIN_DOTTED_DATE_COUNT.besideTimes) return false;
-  const dateCount = cells.filter((cell) =>
-    cell.daySpans.some((span) => span.kind === 'date' && hasCalendarDate(span) && !hasCue(cell, CUES.deadline)),
-  ).length;
-  if (dateCount * 2 > candidates.length) return false;
+  if (candidates.length < MIN_DOTTED_DATE_COUNT) return false;
   const offsets = new Map(candidates.map(({ cell, span }) => [cell, span.start]));
-  const timeCount = cells.filter((cell) =>
-    cell.timeSpans.some((span) => isClockSpan(span) && span.start !== offsets.get(cell)),
-  ).length;
+  const otherDays = cells.filter((cell) => hasDay(cell) && !offsets.has(cell) && !hasCue(cell, CUES.deadline));
+  const dateCount = otherDays.filter((cell) => cell.daySpans[0]?.kind === 'date' && hasDate(cell)).length;
   // The rooms of a timetable are numbered in the same way.
-  const hasOtherDays = cells.filter((cell) => hasDay(cell) && !offsets.has(cell)).length > 2;
-  if (hasOtherDays && candidates.some(({ span }) => span.startIndex > 0)) return false;
-  const roundRatio = getRatio(candidates, ({ text }) => ROUND_MINUTES.test(text));
+  const areRooms = otherDays.length > 2 && candidates.some(({ span }) => span.startIndex > 0);
+  if (areRooms || dateCount * 2 > candidates.length) return false;
+  const timeCount = cells.filter((cell) => cell.timeSpans.some((span) => span.start !== offsets.get(cell))).length;
   if (dateCount === 0 && timeCount >= candidates.length) return true;
-  if (candidates.every(({ text }) => text.length === 3)) return false;
-  if (candidates.length < MIN_DOTTED_DATE_COUNT.alone) return dateCount === 0 && timeCount > 0 && roundRatio < 1;
-  return dateCount === 0 ? roundRatio < 1 : roundRatio <= MAX_ROUND_RATIO;
+  // "1.1" and "1.2" number sections.
+  return (
+    candidates.length > MIN_DOTTED_DATE_COUNT &&
+    candidates.some(({ text }) => text.length > 3) &&
+    candidates.some(({ text }) => !ROUND_MINUTES.test(text))
+  );
 }
 
 /** Reads the dotted numbers of `cells` as dates, where the page has several. */
@@ -71,9 +75,7 @@ export function applyDottedDates(cells: Cell[]): Cell[] {
   // The grammar reads "Sun 6.27" as a date, which settles "Wed 6.30" on the same page.
   const settledTexts = dottedCells.flatMap(listSettledTexts);
   const candidates =
-    settledTexts.length > 0
-      ? allCandidates.filter(({ cell }) => hasDay(cell) && !cell.daySpans.some(hasCalendarDate))
-      : allCandidates;
+    settledTexts.length > 0 ? allCandidates.filter(({ cell }) => hasDay(cell) && !hasDate(cell)) : allCandidates;
   if (settledTexts.length === 0 && !areDates(candidates, cells)) return cells;
   const unambiguousText = settledTexts
     .concat(candidates.map(({ text }) => text))

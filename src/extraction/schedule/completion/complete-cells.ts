@@ -3,32 +3,32 @@ import { confirmBareHours } from './confirm-bare-hours';
 import { confirmWeekdayCodes } from './confirm-weekday-codes';
 import { joinDateBadges } from './date-badges';
 import { applyEndLabels } from './end-labels';
-import { applyHolidayHeadings } from './holiday-headings';
+import { confirmHolidayHeadings } from './holiday-headings';
 import { joinBrokenTimings } from './join-broken-timings';
 import { joinTimePairs } from './join-time-pairs';
+import { listLatentCells } from './latent-cell';
 import { applyMonthHeadings } from './month-headings';
-import { applyNumberPairDates } from './number-pair-dates';
-import { applyNumberedDays } from './numbered-days';
+import { readNumberPairDates } from './number-pair-dates';
+import { readNumberedDays } from './numbered-days';
 import { splitDateRuns } from './split-date-runs';
 import { groupRows } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
-import type { Cell } from '../cells/cell';
+import { type Cell, replaceCells } from '../cells/cell';
 import { flattenLists } from '../collections';
 
-/** The forms that mean something only where a page repeats them, in the order in which they apply. */
-const REPEATED_FORM_READERS = [
-  joinTimePairs,
-  applyNumberPairDates,
-  applyNumberedDays,
-  applyHolidayHeadings,
-  confirmWeekdayCodes,
+const LATENT_FORM_READERS = [
   confirmBareHours,
-  applyEndLabels,
+  confirmWeekdayCodes,
+  confirmHolidayHeadings,
+  readNumberedDays,
+  readNumberPairDates,
 ];
 
-function hasTimeOrNumber({ spans }: Cell): boolean {
-  for (const { kind } of spans) if (kind === 'time' || kind === 'timeRange' || kind === 'endTime') return true;
-  return false;
+/** Where two readers replace the same cell, the later one applies. */
+function readLatentForms(cells: Cell[]): Cell[] {
+  const latentCells = listLatentCells(cells);
+  if (latentCells.length === 0) return cells;
+  return replaceCells(cells, new Map(LATENT_FORM_READERS.flatMap((readForm) => readForm(latentCells, cells))));
 }
 
 /** Completes the days and times that a line states only together with other lines. */
@@ -39,6 +39,8 @@ export function completeCells(page: Page, rows: Cell[][]): Cell[][] {
   cells = joinBrokenTimings(page, cells);
   cells = splitDateRuns(page, cells);
   cells = applyMonthHeadings(page, cells);
-  if (cells.filter(hasTimeOrNumber).length > 1) for (const readForm of REPEATED_FORM_READERS) cells = readForm(cells);
+  cells = joinTimePairs(cells);
+  cells = readLatentForms(cells);
+  cells = applyEndLabels(cells);
   return cells === lineCells ? rows : groupRows(cells);
 }

@@ -5,8 +5,7 @@ import { joinLines } from '../../layout/join-lines';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow, findLineRight } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
-import { type Cell, createCell, replaceCells } from '../cells/cell';
-import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+import { type Cell, createCell, hasDate, replaceCells } from '../cells/cell';
 
 /** The components of a date, as bit flags. */
 const DATE_PARTS = { weekday: 1, month: 2, day: 4, year: 8 };
@@ -37,10 +36,7 @@ function getTokenPart(token: Token): number {
 }
 
 /** Returns the components that `cell` states, or 0 if it has any other text. */
-function getDateParts({ tokens, daySpans }: Cell): number {
-  const span = daySpans[0];
-  const date = span && span.endIndex - span.startIndex === tokens.length ? listCalendarDates(span)[0] : undefined;
-  if (date?.month) return MONTH_AND_DAY | (date.weekday === null ? 0 : DATE_PARTS.weekday);
+function getDateParts({ tokens }: Cell): number {
   if (tokens.length > MAX_BADGE_TOKEN_COUNT) return 0;
   let parts = 0;
   for (const token of tokens) {
@@ -50,6 +46,18 @@ function getDateParts({ tokens, daySpans }: Cell): number {
     parts |= part;
   }
   return parts & ~DATE_PARTS.year;
+}
+
+/** Returns the lines that consist of date components, provided that one of them lacks its month or its day. */
+function findBadgeLines(cells: readonly Cell[]): Map<Cell, BadgeLine> {
+  const lines = new Map<Cell, BadgeLine>();
+  const cellParts = cells.map(getDateParts);
+  if (cellParts.every((parts) => parts === 0 || (parts & MONTH_AND_DAY) === MONTH_AND_DAY)) return lines;
+  cells.forEach((cell, index) => {
+    const parts = cellParts[index];
+    if (parts) lines.set(cell, { cell, index, parts, below: findLineBelow(cells, index) });
+  });
+  return lines;
 }
 
 /** Returns the line that completes the `parts` stated down to `upper`, unless it is nearer to the next badge. */
@@ -93,11 +101,7 @@ function completeEmptyBadge(cell: Cell): Cell {
 
 /** Joins the stacked components of each date ("SAT", "MAR", "13") into one cell. */
 export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
-  const lines = new Map<Cell, BadgeLine>();
-  cells.forEach((cell, index) => {
-    const parts = getDateParts(cell);
-    if (parts !== 0) lines.set(cell, { cell, index, parts, below: findLineBelow(cells, index) });
-  });
+  const lines = findBadgeLines(cells);
   const replacements = new Map<Cell, Cell | null>();
   const joinedMonths: Cell[] = [];
   const loneLines: BadgeLine[] = [];
@@ -113,7 +117,7 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
     if (month && !replacements.has(month.cell)) badge.push(month);
     const badgeCells = badge.map((line) => line.cell);
     const joined = badge.length > 1 && parts & DATE_PARTS.day ? createCell(joinLines(page, badgeCells)) : null;
-    if (!joined?.daySpans.some(hasCalendarDate)) {
+    if (!joined || !hasDate(joined)) {
       loneLines.push(first);
       return;
     }

@@ -7,7 +7,10 @@ import { assignRole } from '../columns/table-headers';
 function isLabelledEnd({ tokens, fieldSpans }: Cell): boolean {
   const span = fieldSpans[0];
   return (
-    span !== undefined && END_LABELS.has(getTokenText(tokens, 0)) && getTokenText(tokens, span.startIndex - 1) === ':'
+    span !== undefined &&
+    span.startIndex > 1 &&
+    END_LABELS.has(getTokenText(tokens, 0)) &&
+    getTokenText(tokens, span.startIndex - 1) === ':'
   );
 }
 

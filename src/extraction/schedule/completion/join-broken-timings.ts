@@ -8,69 +8,49 @@ import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';
-import { type Cell, createCell, hasDay, hasText, hasTime, replaceCells } from '../cells/cell';
-import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+import { findFirstDate } from '../timing/day-spans';
+import { type Cell, createCell, hasDate, hasDay, hasText, replaceCells } from '../cells/cell';
 
 /** Multiples of the text height of the larger line. */
 const MAX_GAP = { stacked: 0.9, beside: 1 };
 const MAX_CHAIN_LENGTH = 3;
-const MAX_WORD_HEIGHT_RATIO = 1.5;
-
-function startsWithField({ fieldSpans }: Cell): boolean {
-  return fieldSpans[0]?.startIndex === 0;
-}
-
-function endsWithField({ fieldSpans, tokens }: Cell): boolean {
-  return fieldSpans.length > 0 && fieldSpans[fieldSpans.length - 1]?.endIndex === tokens.length;
-}
 
 function endsInsideRange(cell: Cell): boolean {
-  const { spans, tokens } = cell;
-  return (
-    RANGE_WORDS.has(getLastText(cell)) &&
-    (tokens.length === 1 || spans.some((span) => span.endIndex === tokens.length - 1))
-  );
+  return RANGE_WORDS.has(getLastText(cell));
 }
 
 function startsInsideRange(cell: Cell): boolean {
-  const first = cell.tokens[0];
-  return hasCategory(first, 'meridiem') || RANGE_WORDS.has(first?.text ?? '');
+  return hasCategory(cell.tokens[0], 'meridiem') || RANGE_WORDS.has(getFirstText(cell));
 }
 
-/** "May 3, 10" continues with "and 17"; "May 3, 10," with "17, 24". The items of a bulleted list are separate. */
-function continuesDateList(first: Cell, second: Cell): boolean {
-  if (!first.daySpans.some((span) => span.endIndex >= first.tokens.length - 1)) return false;
-  const dayIndex = LIST_SEPARATORS.has(getFirstText(second)) ? 1 : 0;
-  const hasSeparator = dayIndex === 1 || LIST_SEPARATORS.has(getLastText(first));
-  return hasSeparator && hasCategory(second.tokens[dayIndex], 'day') && getFirstText(first) !== '•';
-}
-
-/** "Monday, Wednesday," continues with "Friday 4pm". */
-function continuesWeekdayList(upper: Cell, lower: Cell): boolean {
-  const span = upper.daySpans[0];
-  if (!span || hasCalendarDate(span) || hasTime(upper) || !hasCategory(lower.tokens[0], 'weekday')) return false;
-  return LIST_SEPARATORS.has(getLastText(upper)) || (span.kind === 'weekdays' && hasTime(lower));
+/** "May 3, 10" continues with "and 17", and "Monday, Wednesday," with "Friday". Bulleted items are separate. */
+function continuesDayList(upper: Cell, lower: Cell): boolean {
+  const dayIndex = LIST_SEPARATORS.has(getFirstText(lower)) ? 1 : 0;
+  if (dayIndex === 0 && !LIST_SEPARATORS.has(getLastText(upper))) return false;
+  return (
+    hasDay(upper) &&
+    hasCategory(lower.tokens[dayIndex], hasDate(upper) ? 'day' : 'weekday') &&
+    getFirstText(upper) !== '•'
+  );
 }
 
 /** Returns whether the break between two lines separates a month from its day. */
 function breaksDate(first: Cell, second: Cell): boolean {
+  if (second.fieldSpans[0]?.startIndex === 0 || findFirstDate(first.daySpans)?.month) return false;
   const lastToken = first.tokens[first.tokens.length - 1];
   const nextToken = second.tokens[0];
-  if (endsWithField(first) && first.daySpans.some((span) => listCalendarDates(span)[0]?.month)) return false;
-  if (startsWithField(second)) return false;
-  if (lastToken?.kind === 'number')
-    return hasCategory(lastToken, 'day') && hasCategory(nextToken, 'month') && !hasTime(first);
-  return hasCategory(lastToken, 'month') && nextToken?.kind === 'number' && hasCategory(nextToken, 'day');
+  return lastToken?.kind === 'number'
+    ? hasCategory(nextToken, 'month') && hasCategory(lastToken, 'day')
+    : nextToken?.kind === 'number' && hasCategory(lastToken, 'month');
 }
 
 function continuesBeside(left: Cell, right: Cell): boolean {
   const textHeight = Math.max(left.textHeight, right.textHeight);
   if (right.left - left.right > MAX_GAP.beside * textHeight || right.left < left.left || !isSameRow(left, right))
     return false;
-  if (textHeight > MAX_WORD_HEIGHT_RATIO * Math.min(left.textHeight, right.textHeight)) return false;
   return (
-    endsInsideRange(left) ||
-    (startsInsideRange(right) && !startsInsideRange(left)) ||
+    (endsInsideRange(left) && right.spans.length > 0) ||
+    startsInsideRange(right) ||
     (left.tokens.length + right.tokens.length > 2 && breaksDate(left, right))
   );
 }
@@ -79,42 +59,35 @@ function continuesBelow(upper: Cell, lower: Cell): boolean {
   if (getLineGap(upper, lower) > MAX_GAP.stacked) return false;
   // A date and a dash above a dated row have lost their own text.
   if (endsInsideRange(upper)) return hasText(upper) || !hasText(lower) || !hasDay(lower);
-  if (continuesDateList(upper, lower) || continuesWeekdayList(upper, lower)) return true;
-  if (hasCategory(lower.tokens[0], 'meridiem')) return true;
-  if (startsInsideRange(lower))
-    return !startsInsideRange(upper) && (lower.tokens.length === 1 || !hasText(lower) || lower.spans.length === 0);
+  if (continuesDayList(upper, lower) || hasCategory(lower.tokens[0], 'meridiem')) return true;
+  if (startsInsideRange(lower)) return !startsInsideRange(upper) && (!hasText(lower) || lower.spans.length === 0);
   // A line that only names a month is a heading or part of a badge.
   if (upper.tokens.length === 1 || lower.tokens.length === 1 || !breaksDate(upper, lower)) return false;
   return upper.spans.length > 1 || !findMonthHeading(upper);
 }
 
-/** Most lines end with a complete value, and the next starts with another or with a name. */
-function canContinue(first: Cell, second: Cell): boolean {
-  if (!endsWithField(first) || first.daySpans[0]?.kind === 'weekdays') return true;
-  const token = second.tokens[0];
-  return !startsWithField(second) && (second.spans[0]?.startIndex === 0 || !hasCategory(token, 'name'));
-}
-
 function findContinuation(cells: readonly Cell[], index: number): Cell | undefined {
   const cell = cells[index] as Cell;
   const right = cells[index + 1];
-  if (
-    right &&
-    canContinue(cell, right) &&
-    (right.spans.length > 0 || (right.tokens.length === 1 && startsInsideRange(right))) &&
-    continuesBeside(cell, right)
-  )
-    return right;
+  if (right && continuesBeside(cell, right)) return right;
   const below = findLineBelow(cells, index);
-  return below && canContinue(cell, below) && continuesBelow(cell, below) ? below : undefined;
+  return below && continuesBelow(cell, below) ? below : undefined;
+}
+
+/** "- 10:30", "pm", "and 17". */
+function startsInsideTiming(cell: Cell): boolean {
+  return startsInsideRange(cell) || (cell.tokens[1]?.kind === 'number' && LIST_SEPARATORS.has(getFirstText(cell)));
 }
 
 /** Joins the lines across which a date or a time continues: "9:00 -" and "10:30", "Quiz, Friday May" and "7, 8pm". */
 export function joinBrokenTimings(page: Page, cells: Cell[]): Cell[] {
   const replacements = new Map<Cell, Cell | null>();
+  const hasTimingSuffix = cells.some(startsInsideTiming);
   cells.forEach((first, index) => {
-    const { spans, tokens, text } = first;
+    const { spans, fieldSpans, tokens, text } = first;
     if (spans.length === 0 || (spans[spans.length - 1] as Span).endIndex < tokens.length - 1) return;
+    const isComplete = fieldSpans.length > 0 && fieldSpans[fieldSpans.length - 1]?.endIndex === tokens.length;
+    if (isComplete && !hasTimingSuffix) return;
     let next = findContinuation(cells, index);
     if (!next || replacements.has(first)) return;
     const chain = [first];

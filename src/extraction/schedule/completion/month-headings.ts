@@ -4,9 +4,9 @@ import { isSameRow } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
 import type { Page } from '../../layout/page';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
-import { type Cell, createCell, hasTime, hasWord, replaceCells } from '../cells/cell';
+import { type Cell, createCell, excludeCells, hasDate, hasTime, hasWord, replaceCells } from '../cells/cell';
 import { groupUnderHeadings } from '../records/group-under-headings';
-import { hasCalendarDate, listCalendarDates, mapCalendarDates } from '../timing/day-spans';
+import { listCalendarDates, mapCalendarDates } from '../timing/day-spans';
 
 export interface MonthHeading {
   cell: Cell;
@@ -45,9 +45,9 @@ export function startsWithDayNumber({ tokens, fieldSpans }: Cell): boolean {
 }
 
 function lacksMonth(cell: Cell): boolean {
-  if (cell.isProse || (cell.role !== null && cell.role !== 'timing')) return false;
-  const dates = cell.daySpans.flatMap(listCalendarDates);
-  return dates.length === 0 ? startsWithDayNumber(cell) : dates.every((date) => date.month === null);
+  return hasDate(cell)
+    ? cell.daySpans.every((span) => listCalendarDates(span).every(({ month }) => month === null))
+    : startsWithDayNumber(cell);
 }
 
 function addMonth(page: Page, cell: Cell, { cell: heading, span }: MonthHeading): Cell {
@@ -70,7 +70,7 @@ function listMonthHeadings(cells: readonly Cell[]): MonthHeading[] {
   const headings: MonthHeading[] = [];
   let previous: Cell | undefined;
   for (const cell of cells) {
-    const heading = findMonthHeading(cell);
+    const heading = cell.spans.length > 0 && findMonthHeading(cell);
     const isRowTitle =
       heading && previous && cell.tokens.length > 1 && isSameRow(previous, cell) && lacksMonth(previous);
     if (heading && !isRowTitle) headings.push(heading);
@@ -84,9 +84,9 @@ export function applyMonthHeadings(page: Page, cells: Cell[]): Cell[] {
   const headings = listMonthHeadings(cells);
   if (headings.length === 0) return cells;
   const dayCells = cells.filter(lacksMonth);
-  const completeDateCount = cells.filter((cell) => cell.daySpans.some(hasCalendarDate) && !lacksMonth(cell)).length;
-  const minDayCount = completeDateCount === 0 && cells.filter(hasTime).length > 1 ? 2 : MIN_UNTIMED_DAY_COUNT;
-  if (dayCells.length < minDayCount || dayCells.length <= completeDateCount) return cells;
+  const minDayCount = cells.filter(hasTime).length > 1 ? 2 : MIN_UNTIMED_DAY_COUNT;
+  if (dayCells.length < minDayCount || dayCells.length <= excludeCells(cells, dayCells).filter(hasDate).length)
+    return cells;
 
   const daysByHeading = groupUnderHeadings(
     dayCells,

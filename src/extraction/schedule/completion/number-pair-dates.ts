@@ -1,8 +1,9 @@
+import type { LatentCell, Replacement } from './latent-cell';
 import { findSpan } from '../../grammar/span';
 import { getTokenValue } from '../../grammar/token';
 import { type CalendarDate, createCalendarDate } from '../../grammar/values';
 import { CONJUNCTIONS } from '../../locales/en/schedule/timing-words';
-import { type Cell, replaceCells, replaceLeadingTokens } from '../cells/cell';
+import { type Cell, replaceLeadingTokens } from '../cells/cell';
 import { getDayKey } from '../timing/day-spans';
 
 const MIN_DATE_COUNT = 3;
@@ -13,7 +14,7 @@ interface NumberPair {
   numbers: [first: number, second: number];
 }
 
-function findNumberPair(cell: Cell): NumberPair | null {
+function findNumberPair({ cell }: LatentCell): NumberPair | null {
   const { tokens, fieldSpans } = cell;
   if (tokens[0]?.kind !== 'number' || tokens[1]?.kind !== 'symbol' || tokens[2]?.kind !== 'number') return null;
   if (tokens[1].text === ',' || CONJUNCTIONS.has(tokens[1].text) || (fieldSpans[0]?.startIndex ?? Infinity) < 3)
@@ -36,18 +37,15 @@ function areDates(dates: readonly CalendarDate[]): boolean {
 }
 
 /** Reads the "03-14" or "03 | 14" that starts each of several lines as a date, on a page with no other dates. */
-export function applyNumberPairDates(cells: Cell[]): Cell[] {
-  const pairs = cells.map(findNumberPair).filter((pair) => pair !== null);
+export function readNumberPairDates(latentCells: readonly LatentCell[], cells: readonly Cell[]): Replacement[] {
+  const pairs = latentCells.map(findNumberPair).filter((pair) => pair !== null);
   if (pairs.length < MIN_DATE_COUNT || cells.some((cell) => findSpan(cell.daySpans, 'date')?.value.type === 'calendar'))
-    return cells;
+    return [];
   const dates = [
     pairs.map(({ numbers: [month, day] }) => createCalendarDate(month, day)),
     pairs.map(({ numbers: [day, month] }) => createCalendarDate(month, day)),
   ].find(areDates);
-  const replacements = new Map<Cell, Cell>();
-  dates?.forEach((date, index) => {
-    const { cell } = pairs[index] as NumberPair;
-    replacements.set(cell, replaceLeadingTokens(cell, 3, date, 'number-pair'));
-  });
-  return replaceCells(cells, replacements);
+  return dates
+    ? pairs.map(({ cell }, index) => [cell, replaceLeadingTokens(cell, 3, dates[index] as CalendarDate, 'number-pair')])
+    : [];
 }

@@ -1,9 +1,7 @@
 import { CUES, hasCue } from '../../annotation/cues';
-import { isClockSpan } from '../../annotation/field-spans';
 import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
-import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasTime } from '../cells/cell';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { hasCalendarDate } from '../timing/day-spans';
@@ -29,25 +27,14 @@ function listTitleOffsets({ phrases, tokens }: Cell, dateSpans: readonly Span[])
   return isAlternating ? phrases.slice(1).map((phrase) => tokens[phrase.startIndex]?.start ?? 0) : [];
 }
 
-/** The last date of "Week of May 3 - May 9". */
-function endsRange({ tokens, daySpans }: Cell, { startIndex }: Span): boolean {
-  return (
-    RANGE_WORDS.has(getTokenText(tokens, startIndex - 1)) &&
-    daySpans.some((span) => span.kind === 'dateRange' && span.endIndex === startIndex - 1)
-  );
-}
-
 /** Divides a line into one part per date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two columns read as one. */
 function splitDateRun(page: Page, cell: Cell, hasTimeColumns: boolean): Cell[] {
   const hasHoursPerDay =
     cell.timeSpans.length === cell.daySpans.length &&
-    cell.daySpans.every(
-      ({ kind, start }, index) => kind === 'date' && start > (cell.timeSpans[index - 1]?.start ?? -1),
-    );
+    cell.daySpans.every(({ start }, index) => start > (cell.timeSpans[index - 1]?.start ?? -1));
   const dateSpans = cell.daySpans.filter(
     (span) =>
       span.kind !== 'endDate' &&
-      !endsRange(cell, span) &&
       (hasHoursPerDay || hasCalendarDate(span)) &&
       getTokenText(cell.tokens, span.startIndex - 1) !== '[',
   );
@@ -64,13 +51,9 @@ function splitDateRun(page: Page, cell: Cell, hasTimeColumns: boolean): Cell[] {
   return parts.length > 1 && cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
 }
 
-/** Returns whether `cell` looks like the times of two columns that OCR has read as one line. */
-function repeatsTime({ timeSpans: [first, second], phrases }: Cell): boolean {
-  return second !== undefined && isClockSpan(second) && (first?.kind === 'timeRange' || phrases.length > 1);
-}
-
 export function splitDateRuns(page: Page, cells: Cell[]): Cell[] {
   if (!cells.some((cell) => cell.daySpans.length > 1)) return cells;
-  const hasTimeColumns = cells.some(repeatsTime);
+  // OCR that has read the dates of two columns as one line has also merged their times.
+  const hasTimeColumns = cells.some((cell) => cell.timeSpans.length > 1);
   return cells.flatMap((cell) => (cell.daySpans.length > 1 ? splitDateRun(page, cell, hasTimeColumns) : cell));
 }

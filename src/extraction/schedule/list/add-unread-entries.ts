@@ -1,15 +1,15 @@
 import { readBlocks } from './read-blocks';
+import { hasDate } from '../cells/cell';
 import { listSharedCells, type Schedule } from '../schedule-entry';
 import { getFirstDayKey } from '../timing/day-spans';
 
 /** Adds to `schedule` each displayed date that no entry has and that has a time beside it: a card set differently. */
 export function addUnreadEntries(schedule: Schedule): Schedule {
-  const blocks = readBlocks(schedule.sharedCells).filter(({ anchor }) => !anchor.isProse && anchor.role === null);
+  if (schedule.entries.some((entry) => entry.anchor.role !== null || !hasDate(entry))) return schedule;
+  const blocks = readBlocks(schedule.sharedCells).filter(({ anchor }) => !anchor.isProse);
   if (blocks.length === 0) return schedule;
   const dayKeys = new Set(schedule.entries.map(getFirstDayKey));
   const addedEntries = blocks.filter((block) => !dayKeys.has(getFirstDayKey(block)));
-  const isTable = dayKeys.has(undefined) || schedule.entries.some(({ anchor }) => anchor.role !== null);
-  if (isTable || addedEntries.length === 0) return schedule;
   const entries = schedule.entries.slice();
   for (const entry of addedEntries) {
     const nextIndex = entries.findIndex(({ anchor }) => anchor.top > entry.anchor.top);

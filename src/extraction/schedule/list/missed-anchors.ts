@@ -1,6 +1,5 @@
-import { isSessionTime } from './read-day-sections';
 import { getCenterX, getCenterY } from '../../layout/geometry';
-import { type Cell, getTimingPosition, hasDay } from '../cells/cell';
+import { type Cell, getTimingPosition, hasDay, isSessionTime } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isPeer } from '../records/peers';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';

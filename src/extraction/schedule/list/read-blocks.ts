@@ -1,12 +1,18 @@
-import { isDateAnchor, isPeriodHeading } from './select-anchors';
-import { isSameRow } from '../../layout/grouping';
+import { isPeriodHeading } from './period-headings';
 import { getLineGap } from '../../layout/line-metrics';
-import { type Cell, findEntryTimes, getMaxTextHeight, hasDay, hasText, hasTime } from '../cells/cell';
-import { isEventDate, isSecondaryDate } from '../cells/classify-dates';
+import {
+  type Cell,
+  findEntryTimes,
+  findTimeBeside,
+  getMaxTextHeight,
+  hasDay,
+  hasTime,
+  isTitleCell,
+} from '../cells/cell';
+import { isDateAnchor, isEventDate, isSecondaryDate } from '../cells/classify-dates';
 import { findWidestGap } from '../records/assign-rows';
 import { linkColumns } from '../records/link-columns';
 import type { ScheduleEntry } from '../schedule-entry';
-import { namesVenue } from '../text/venue-likelihood';
 
 /** Multiples of the text height. A block spans a wider gap only to reach the time or the title that it lacks. */
 const MAX_BLOCK_GAP = { tight: 0.7, loose: 2.4 };
@@ -23,7 +29,7 @@ function growBlock(column: readonly Cell[], anchorIndex: number): Cell[] {
   let hasTitle = false;
   for (let cell = column[anchorIndex]; cell;) {
     isTimed ||= hasTime(cell);
-    hasTitle ||= hasText(cell) && !cell.isProse && !namesVenue(cell);
+    hasTitle ||= isTitleCell(cell);
     const gapAbove = getGapAbove(startIndex);
     const gapBelow = getGapAbove(endIndex);
     if (Math.min(gapAbove, gapBelow) > MAX_BLOCK_GAP[isTimed && hasTitle ? 'tight' : 'loose']) break;
@@ -48,27 +54,21 @@ function readColumn(column: readonly Cell[], timesByAnchor: ReadonlyMap<Cell, Ce
   });
 }
 
-function isSeparateRange(cell: Cell, dateCells: readonly Cell[]): boolean {
-  return (
-    isDateAnchor(cell) && !isSecondaryDate({ anchor: cell, cells: [] }) && !isPeriodHeading(cell, [cell, ...dateCells])
-  );
-}
-
 /** Returns each date that can be an event's, with the time that directly follows it in its row. */
 function findAnchors(cells: readonly Cell[]): Map<Cell, Cell[]> {
   const dateCells = cells.filter(isEventDate);
   const timesByAnchor = new Map<Cell, Cell[]>();
   cells.forEach((cell, index) => {
     if (!hasDay(cell)) return;
-    const next = cells[index + 1];
-    const hasTimeBeside =
-      next &&
-      hasTime(next) &&
-      !hasDay(next) &&
-      isSameRow(cell, next) &&
-      next.left - cell.right <= MAX_BLOCK_GAP.loose * cell.textHeight;
-    const isRun = (hasTime(cell) || hasTimeBeside) && dateCells.length === 1 && isSeparateRange(cell, dateCells);
-    if (isRun || isEventDate(cell)) timesByAnchor.set(cell, hasTimeBeside && isRun ? [next] : []);
+    const time = findTimeBeside(cells, index);
+    const times = time && time.left - cell.right <= MAX_BLOCK_GAP.loose * cell.textHeight ? [time] : [];
+    // Beside one date, a range of other days with a time is a second event.
+    const isRun =
+      dateCells.length === 1 &&
+      (hasTime(cell) || times.length > 0) &&
+      isDateAnchor(cell) &&
+      !isPeriodHeading(cell, 0, [cell, ...dateCells]);
+    if (isRun || isEventDate(cell)) timesByAnchor.set(cell, times);
   });
   return timesByAnchor;
 }
@@ -81,5 +81,10 @@ export function readBlocks(cells: readonly Cell[]): ScheduleEntry[] {
   const minHeadlineHeight = Math.max(maxHeight, MIN_HEADLINE_HEIGHT_RATIO * getMaxTextHeight(cells.filter(hasDay)));
   return linkColumns(cells.filter((cell) => cell.textHeight < minHeadlineHeight))
     .flatMap((column) => readColumn(column, timesByAnchor))
-    .filter((entry) => hasTime(entry) && !isSecondaryDate(entry) && (entry.cells.length > 1 || !entry.anchor.isProse));
+    .filter(
+      (entry) =>
+        hasTime(entry) &&
+        !isSecondaryDate(entry.anchor, entry.cells) &&
+        (entry.cells.length > 1 || !entry.anchor.isProse),
+    );
 }

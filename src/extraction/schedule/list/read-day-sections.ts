@@ -1,28 +1,28 @@
 import { groupByDay } from './group-by-day';
 import { getLineGap } from '../../layout/line-metrics';
 import { findLineAbove } from '../../layout/neighbors';
-import { type Cell, excludeCells, hasDay, hasText, hasTime, isStatusBarClock, listTimeSpans } from '../cells/cell';
+import {
+  type Cell,
+  excludeCells,
+  hasDate,
+  hasDay,
+  hasText,
+  hasTime,
+  isSessionTime,
+  isStatusBarClock,
+  listTimeSpans,
+} from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
 import { type CellRecord, groupRecords, listDaySpans } from '../records/group-records';
 import { isPeer, removeRemarks } from '../records/peers';
 import { splitTracks } from '../records/split-tracks';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
-import { hasCalendarDate } from '../timing/day-spans';
 
 const MIN_TITLED_RATIO = 0.7;
 const MAX_RUNNING_ORDER_LENGTH = 3;
 /** Multiple of the text height. */
 const MAX_TITLE_GAP = 0.6;
-
-export function isSessionTime(cell: Cell): boolean {
-  return (
-    hasTime(cell) &&
-    !cell.isProse &&
-    cell.role !== 'other' &&
-    cell.timeSpans.some((span) => span.kind === 'time' || span.kind === 'timeRange')
-  );
-}
 
 /** A title directly above each day makes that day one event, and its times a running order. */
 function hasTitlesAboveDays(cells: readonly Cell[], days: readonly Cell[], records: readonly CellRecord[]): boolean {
@@ -47,10 +47,7 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
   if (timeCells.length < 2 || timeCells.every(hasDay)) return null;
   // A day with hours and no title is the timing line of a row or a card, not a heading.
   if (getRatio(dayAnchors, (day) => hasTime(day) && day.daySpans[0]?.kind === 'weekdays') > 0.5) return null;
-  const otherDayCells = excludeCells(
-    cells.filter((cell) => cell.daySpans.some(hasCalendarDate)),
-    dayAnchors,
-  );
+  const otherDayCells = excludeCells(cells.filter(hasDate), dayAnchors);
   const timesByDay = groupByDay(excludeCells(timeCells, otherDayCells), dayAnchors);
   const undatedTime = timesByDay.get(undefined)?.pop();
   timesByDay.delete(undefined);
@@ -61,7 +58,7 @@ export function readDaySections(cells: readonly Cell[], dayAnchors: readonly Cel
   const anchors = cells.filter((cell) => daysByAnchor.has(cell));
   // A weekday with neither a time nor a title heads an empty column.
   const records = groupRecords(cells, anchors, excludeCells(dayAnchors, anchors)).filter(
-    (record) => hasTime(record.anchor) || isTitled(record) || record.anchor.daySpans.some(hasCalendarDate),
+    (record) => hasTime(record.anchor) || isTitled(record),
   );
   if (getRatio(records, isTitled) < MIN_TITLED_RATIO || hasTitlesAboveDays(cells, dayAnchors, records)) return null;
 

@@ -4,19 +4,18 @@ import { isEventList } from './is-event-list';
 import { listMissedAnchors } from './missed-anchors';
 import { readBlocks } from './read-blocks';
 import { readDateGroups } from './read-date-groups';
-import { isSessionTime, readDaySections } from './read-day-sections';
+import { readDaySections } from './read-day-sections';
 import { readRows } from './read-rows';
 import { getReadingCost } from './reading-cost';
-import { isDateAnchor, selectDayAnchors } from './select-anchors';
+import { selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
 import { groupRows } from '../../layout/grouping';
-import { type Cell, excludeCells, hasDay } from '../cells/cell';
-import { isSecondaryDate, listDateNotes } from '../cells/classify-dates';
+import { type Cell, excludeCells, hasDate, hasDay, isSessionTime } from '../cells/cell';
+import { isDateAnchor, isSecondaryDate, listDateNotes } from '../cells/classify-dates';
 import { flattenLists, getRatio } from '../collections';
 import { isPeer } from '../records/peers';
 import { isTitled, listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { isBreak } from '../text/non-events';
-import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
+import { countDistinctDates } from '../timing/day-spans';
 
 /** With one event among them, fewer days than this are the event and its deadlines. */
 const MIN_DEADLINE_LIST_LENGTH = 4;
@@ -48,14 +47,13 @@ function mergeInReadingOrder(first: readonly Cell[], second: readonly Cell[]): C
 
 /** Returns the best reading in which `dayCells` each start a row, a card or a section. */
 function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Reading | null {
-  const primaryDays = dayCells.filter((anchor) => !isSecondaryDate({ anchor, cells: [] }));
+  const primaryDays = dayCells.filter((anchor) => !isSecondaryDate(anchor));
   if (dayCells.length < 2 || (primaryDays.length === 1 && dayCells.length < MIN_DEADLINE_LIST_LENGTH)) return null;
   const notes = primaryDays.length > 1 ? listDateNotes(dayCells, primaryDays) : [];
   const anchors = addUndatedRows(excludeCells(dayCells, notes), cells);
 
   // The likelier reading comes first, because one that explains everything ends the search.
-  const hasManyTimes =
-    cells.filter((cell) => isSessionTime(cell) && !isBreak(cell)).length >= MIN_SECTION_TIME_RATIO * anchors.length;
+  const hasManyTimes = cells.filter(isSessionTime).length >= MIN_SECTION_TIME_RATIO * anchors.length;
   let sections = hasManyTimes ? readSections(cells, anchors) : null;
   if (sections?.cost === 0) return sections;
 
@@ -78,7 +76,7 @@ function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Reading | nu
 }
 
 function readBlockList(cells: readonly Cell[]): Reading | null {
-  const entries = cells.filter((cell) => cell.daySpans.some(hasCalendarDate)).length > 1 ? readBlocks(cells) : [];
+  const entries = cells.filter(hasDate).length > 1 ? readBlocks(cells) : [];
   const isList = countDistinctDates(entries) > 1 && entries.some((entry) => isDateAnchor(entry.anchor));
   return isList ? createReading(createList(cells, entries)) : null;
 }
@@ -91,7 +89,8 @@ export function readList(cells: readonly Cell[]): Schedule | null {
   if (!regularList || !isEventList(regularList)) return readBlockList(cells);
   if (regularList.cost < MIN_BLOCK_ADVANTAGE.scatteredDates) return regularList;
 
-  const list = createReading(addUnreadEntries(regularList));
+  const extendedList = addUnreadEntries(regularList);
+  const list = extendedList === regularList ? regularList : createReading(extendedList);
   const isAligned = dayCells.every((cell, index) => index === 0 || isPeer(cell, dayCells[index - 1] as Cell));
   const maxCost = list.cost - MIN_BLOCK_ADVANTAGE[isAligned ? 'alignedDates' : 'scatteredDates'];
   const blocks = maxCost >= 0 && readBlockList(cells);

@@ -1,10 +1,8 @@
-import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
-import { type Cell, excludeCells, findEntryTimes, hasDay, hasText, hasTime } from '../cells/cell';
-import { isSecondaryDate } from '../cells/classify-dates';
-import { flattenLists, getRatio } from '../collections';
+import { type Cell, excludeCells, findEntryTimes, hasText, hasTime, isSessionTime } from '../cells/cell';
+import { flattenLists } from '../collections';
 import { type CellRecord, groupRecords, listDaySpans } from '../records/group-records';
-import { isTitled, type ScheduleEntry } from '../schedule-entry';
+import type { ScheduleEntry } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
 import { isWithinHours } from '../timing/time-order';
 
@@ -18,33 +16,18 @@ function createEntries(record: CellRecord): ScheduleEntry[] {
     isSessionTime(cell) && hasText(cell) && !hasCue(cell, CUES.preliminaryActivity);
   const sessionCells = isSession(anchor)
     ? timeCells.filter(
-        (cell) =>
-          cell !== anchor &&
-          isSession(cell) &&
-          (hasDay(cell) || !isWithinHours(cell.timeSpans[0], anchor.timeSpans[0])),
+        (cell) => cell !== anchor && isSession(cell) && !isWithinHours(cell.timeSpans[0], anchor.timeSpans[0]),
       )
     : [];
   // The hours of a meal break lie inside the shift above them.
   const cells = excludeCells(record.cells, sessionCells.concat(timeCells.slice(1).filter(isBreak)));
   return [
     { anchor, cells, daySpans, timeSpans: findEntryTimes(cells) },
-    ...sessionCells.map((cell) => ({
-      anchor: cell,
-      cells: [cell],
-      daySpans: hasDay(cell) ? cell.daySpans : daySpans,
-      timeSpans: cell.timeSpans,
-    })),
+    ...sessionCells.map((cell) => ({ anchor: cell, cells: [cell], daySpans, timeSpans: cell.timeSpans })),
   ];
-}
-
-/** A deadline is an event where it is set like titled events. Otherwise it is a note on the others. */
-function removeSecondaryDates(entries: ScheduleEntry[]): ScheduleEntry[] {
-  if (entries.every(isTitled)) return entries;
-  const events = entries.filter((entry) => !isSecondaryDate(entry));
-  return events.length > 0 && events.length < entries.length && getRatio(events, isTitled) < 0.5 ? events : entries;
 }
 
 /** Reads one row or card per anchor. No entry extends across one of `barriers`. */
 export function readRows(cells: readonly Cell[], anchors: Cell[], barriers: readonly Cell[]): ScheduleEntry[] {
-  return removeSecondaryDates(flattenLists(groupRecords(cells, anchors, barriers).map(createEntries)));
+  return flattenLists(groupRecords(cells, anchors, barriers).map(createEntries));
 }

@@ -1,6 +1,5 @@
-import { isSessionTime } from './read-day-sections';
 import { CUES, hasCue } from '../../annotation/cues';
-import { type Cell, getTimingPosition, hasDay, hasTime } from '../cells/cell';
+import { type Cell, hasTime, isSessionTime } from '../cells/cell';
 import { isEventDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
@@ -12,7 +11,7 @@ const COST_WEIGHTS = {
   /** Per line whose date or time no entry has. */
   unreadDate: 1.5,
   unreadTime: 1,
-  /** Per further time of an entry that has its own title or is set like the previous time: another session. */
+  /** Per further time of an entry that is neither a break nor a part of its hours: another session. */
   extraTime: 1,
   /** Per entry that lies within the hours of the first entry of its day, as a part of a shift does. */
   nestedEntry: 0.3,
@@ -22,28 +21,17 @@ const COST_WEIGHTS = {
 };
 
 function isUnreadDate(cell: Cell): boolean {
-  return hasDay(cell) && !cell.isProse && isEventDate(cell);
-}
-
-function followsText(cell: Cell): boolean {
-  return getTimingPosition(cell) === 'trailing';
+  return !cell.isProse && isEventDate(cell);
 }
 
 function countExtraTimes({ cells }: ScheduleEntry): number {
   let previous: Cell | undefined;
-  let hasTitleBetween = false;
   let extraCount = 0;
   for (const cell of cells) {
-    if (!isSessionTime(cell)) {
-      hasTitleBetween ||= previous !== undefined && cell.textHeight > previous.textHeight && !cell.isProse;
-    } else if (
-      !hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity) &&
-      !isWithinHours(cell.timeSpans[0], previous?.timeSpans[0])
-    ) {
-      if (previous && (hasTitleBetween || followsText(cell) === followsText(previous)) && !isBreak(cell)) extraCount++;
-      previous = cell;
-      hasTitleBetween = false;
-    }
+    if (!isSessionTime(cell) || hasCue(cell, CUES.preliminaryActivity | CUES.laterActivity)) continue;
+    if (previous && (isBreak(cell) || isWithinHours(cell.timeSpans[0], previous.timeSpans[0]))) continue;
+    if (previous) extraCount++;
+    previous = cell;
   }
   return extraCount;
 }
@@ -62,8 +50,6 @@ export function getReadingCost({ entries, sharedCells }: Schedule): number {
   let firstOfDay: ScheduleEntry | undefined;
   for (const entry of entries) {
     cost += COST_WEIGHTS.extraTime * countExtraTimes(entry);
-    if (entry.cells.some((cell) => cell !== entry.anchor && isUnreadDate(cell) && hasTime(cell)))
-      cost += COST_WEIGHTS.unreadDate;
     if (entry.daySpans !== firstOfDay?.daySpans) firstOfDay = entry;
     else if (isWithinHours(entry.timeSpans[0], firstOfDay.timeSpans[0])) cost += COST_WEIGHTS.nestedEntry;
   }

@@ -1,86 +1,9 @@
-import { CUES, hasCue } from '../../annotation/cues';
-import type { CalendarDate } from '../../grammar/values';
-import { isSameRow } from '../../layout/grouping';
+import { isPeriodHeading } from './period-headings';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
-import { type Cell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
-import { isDocumentDate } from '../cells/classify-dates';
-import { getRatio } from '../collections';
-import { hasColumnPeer, isPeer, selectParallelCells } from '../records/peers';
-import {
-  countDistinctDates,
-  getDayKey,
-  hasCalendarDate,
-  isOffsetDate,
-  listCalendarDates,
-  listWeekdays,
-  resolveDateOrder,
-} from '../timing/day-spans';
-
-const MIN_CONTAINED_RATIO = 0.6;
-/** Counted from either end of the dates. A range among the others is an entry. */
-const MAX_PERIOD_INDEX = 1;
-
-/** Returns whether `cell` states the period that most of `dateCells` lie in: "March 1 - 7" above its days. */
-export function isPeriodHeading(cell: Cell, dateCells: readonly Cell[]): boolean {
-  const range = cell.daySpans.find((span) => span.kind === 'dateRange' || span.kind === 'dateList');
-  if (!range || cell.role !== null) return false;
-  // "March 4-6 at 7pm" above "March 6 at 2pm" is a run of showings.
-  if (
-    hasTime(cell) &&
-    (range.kind === 'dateList' || cell !== dateCells[0] || hasColumnPeer(cell, dateCells.filter(hasTime)))
-  )
-    return false;
-  const dates = listCalendarDates(range);
-  const first = dates[0];
-  const last = dates[dates.length - 1];
-  if (!first || !last) return true;
-  const firstKey = getDayKey({ ...first, month: first.month ?? last.month });
-  const lastKey = getDayKey({ ...last, month: last.month ?? first.month });
-  const otherDates = dateCells
-    .filter((other) => other !== cell && !hasCue(other, CUES.deadline))
-    .flatMap((other) => other.daySpans.flatMap(listCalendarDates));
-  const isContained = (date: CalendarDate): boolean => {
-    const key = getDayKey(date);
-    return firstKey <= lastKey ? key >= firstKey && key <= lastKey : key >= firstKey || key <= lastKey;
-  };
-  const containedRatio = getRatio(
-    otherDates,
-    (date) =>
-      date.month === null ||
-      (first.isOrderAmbiguous && !date.isOrderAmbiguous && !hasText(cell)) ||
-      isContained(date) ||
-      (!first.isOrderAmbiguous && isContained(resolveDateOrder(date, true))),
-  );
-  return containedRatio > MIN_CONTAINED_RATIO;
-}
-
-/** A range summarizes the list at either end of it, or heads a week of it from another column. */
-function isPeriod(cell: Cell, index: number, dateCells: readonly Cell[]): boolean {
-  if (cell.daySpans.every((span) => span.kind === 'date')) return false;
-  if (Math.min(index, dateCells.length - 1 - index) <= MAX_PERIOD_INDEX && isPeriodHeading(cell, dateCells))
-    return true;
-  const [next, afterNext] = dateCells.slice(index + 1, index + 3);
-  return (
-    next !== undefined &&
-    afterNext !== undefined &&
-    isPeer(next, afterNext) &&
-    !isPeer(cell, next) &&
-    isPeriodHeading(cell, [next])
-  );
-}
-
-function isDayAnchor(cell: Cell): boolean {
-  return hasDay(cell) && !cell.isProse && cell.role !== 'end' && cell.role !== 'other' && !isDocumentDate(cell);
-}
-
-export function isDateAnchor(cell: Cell): boolean {
-  return isDayAnchor(cell) && cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span));
-}
-
-/** Among cards that display their dates, one can state its date and time in a sentence. */
-function isDatedSentence(cell: Cell): boolean {
-  return cell.isProse && hasTime(cell) && cell.daySpans.some(hasCalendarDate) && !hasCue(cell, CUES.deadline);
-}
+import { type Cell, findTimeBeside, hasDate, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
+import { isDateAnchor, isDayAnchor } from '../cells/classify-dates';
+import { hasColumnPeer, selectParallelCells } from '../records/peers';
+import { countDistinctDates, isOffsetDate, listWeekdays } from '../timing/day-spans';
 
 /** Apps label the first days of a list "Today" and "Tomorrow". */
 function isRelativeDay(cell: Cell): boolean {
@@ -88,24 +11,7 @@ function isRelativeDay(cell: Cell): boolean {
 }
 
 function isWeekdayAnchor(cell: Cell): boolean {
-  return (
-    isDayAnchor(cell) &&
-    !cell.daySpans.some(hasCalendarDate) &&
-    cell.daySpans.some((span) => listWeekdays(span).length > 0)
-  );
-}
-
-/** Returns the days whose time is in the same line or next in the row. */
-function listTimedDays(cells: readonly Cell[]): Set<Cell> {
-  return new Set(
-    cells.filter((cell, index) => {
-      const next = cells[index + 1];
-      return (
-        hasDay(cell) &&
-        (hasTime(cell) || (next !== undefined && hasTime(next) && !hasDay(next) && isSameRow(cell, next)))
-      );
-    }),
-  );
+  return !hasDate(cell) && isDayAnchor(cell) && cell.daySpans.some((span) => listWeekdays(span).length > 0);
 }
 
 function isCourseList(weekdayCells: readonly Cell[], timedDays: ReadonlySet<Cell>): boolean {
@@ -127,18 +33,14 @@ export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
   const tableIndex = pageCells.findIndex((cell) => cell.role !== null);
   const isDatedTable = pageCells.some((cell) => cell.role === 'timing' && hasDay(cell));
   const cells = pageCells.slice(isDatedTable ? tableIndex : 0).filter(hasDay);
-  const hasSeveralTimes = pageCells.filter(hasTime).length > 1;
-  const displayedDates = cells.filter((cell) => isDateAnchor(cell) || (hasSeveralTimes && isRelativeDay(cell)));
-  const hasCards = displayedDates.length > 1 && !displayedDates.some(hasText);
-  const dateCells =
-    hasCards && cells.some(isDatedSentence)
-      ? cells.filter((cell) => isDateAnchor(cell) || isDatedSentence(cell))
-      : displayedDates;
+  const dateCells = cells.filter((cell) => isDateAnchor(cell) || isRelativeDay(cell));
   const weekdayCells = cells.filter(isWeekdayAnchor);
-  const dateAnchors = selectParallelCells(dateCells.filter((cell, index) => !isPeriod(cell, index, dateCells)));
+  const dateAnchors = selectParallelCells(dateCells.filter((cell, index) => !isPeriodHeading(cell, index, dateCells)));
   if (weekdayCells.length === 0) return dateAnchors;
 
-  const timedDays = listTimedDays(pageCells);
+  const timedDays = new Set(
+    pageCells.filter((cell, index) => hasDay(cell) && (hasTime(cell) || findTimeBeside(pageCells, index))),
+  );
   // The rows of a course list differ in their weekdays and repeat the dates of the term.
   const hasDatedRows =
     !isCourseList(weekdayCells, timedDays) &&

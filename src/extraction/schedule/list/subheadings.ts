@@ -85,7 +85,7 @@ export function applySubheadings(schedule: Schedule): Schedule {
   const headingLines = subheadings.map((subheading) => linesBySubheading.get(subheading));
   const headedEntries = entries.map((entry, index) => {
     const lines = headingLines[index];
-    if (!lines || isSecondaryDate(entry)) return entry;
+    if (!lines || isSecondaryDate(entry.anchor, entry.cells)) return entry;
     return { ...entry, cells: hasTitles ? entry.cells.concat(lines) : lines.concat(entry.cells) };
   });
   return { ...schedule, entries: headedEntries, sharedCells: listSharedCells(sharedCells, headedEntries) };

@@ -1,10 +1,8 @@
 import { assignRows } from './assign-rows';
 import type { CellRecord } from './group-records';
-import { getBoundingBox, getMedian } from '../../layout/geometry';
 import { groupColumns, isSameRow } from '../../layout/grouping';
 import { type Cell, getMaxTextHeight, hasText, hasTime } from '../cells/cell';
-import { flattenLists, getLowerMedian, getRatio, groupBy } from '../collections';
-import { isTitled } from '../schedule-entry';
+import { flattenLists, getLowerMedian, groupBy } from '../collections';
 
 /** The cells on one side of a record. */
 interface SideBlock {
@@ -12,14 +10,12 @@ interface SideBlock {
   cells: Cell[];
 }
 
-/** Multiples of the text height. */
+/** Multiple of the text height. */
 const MIN_SIDEBAR_GAP = 6;
-const MAX_POSITION_DEVIATION = 0.7;
 /** Relative to the anchor, and to the largest text beside a typical record. */
 const MAX_HEIGHT_RATIO = { anchor: 2.6, peers: 1.6 };
 /** The fraction of records that must have text on a side for that side to be part of the layout. */
 const MIN_SIDE_SUPPORT = { left: 0.7, right: 0.4 };
-const MIN_REGULAR_RATIO = 0.6;
 
 /** A heading, a logo or a sidebar menu can stand beside a list. A card of several lines needs no text from its left. */
 function isOutsideList(cell: Cell, { anchor, cells, left }: CellRecord): boolean {
@@ -34,24 +30,6 @@ function removeOversizedCells(blocks: SideBlock[]): SideBlock[] {
   for (const block of blocks)
     block.cells = block.cells.filter((cell) => cell.textHeight <= maxHeight || cell.role !== null);
   return blocks.filter(({ cells }) => cells.length > 0);
-}
-
-/** Text that belongs to the records keeps one position relative to them. A heading or an article merely runs past. */
-function hasRegularPosition(blocks: readonly SideBlock[]): boolean {
-  const maxDeviation = MAX_POSITION_DEVIATION * (blocks[0]?.record.anchor.textHeight ?? 0);
-  const offsets = blocks.map(({ record, cells }) => {
-    const { top, bottom } = getBoundingBox(cells);
-    return { top: top - record.top, bottom: bottom - record.bottom };
-  });
-  const isConstant = (values: number[]): boolean => {
-    const median = getMedian(values);
-    return getRatio(values, (value) => Math.abs(value - median) <= maxDeviation) >= MIN_REGULAR_RATIO;
-  };
-  return (
-    isConstant(offsets.map(({ top }) => top)) ||
-    isConstant(offsets.map(({ top, bottom }) => (top + bottom) / 2)) ||
-    isConstant(offsets.map(({ bottom }) => bottom))
-  );
 }
 
 /**
@@ -82,15 +60,9 @@ export function addSideCells(records: readonly CellRecord[], cells: readonly Cel
     if (left.length > 0) blocksBySide.left.push({ record, cells: left });
     if (right.length > 0) blocksBySide.right.push({ record, cells: right });
   });
-  const hasOwnText = getRatio(records, isTitled) > 0.5;
   for (const side of ['right', 'left'] as const) {
-    const minBlockCount = Math.max(2, MIN_SIDE_SUPPORT[side] * records.length);
-    if (blocksBySide[side].length < minBlockCount) continue;
     const blocks = removeOversizedCells(blocksBySide[side]);
-    const isExpected =
-      (side === 'right' && !hasOwnText) ||
-      getRatio(blocks, (block) => block.cells.some((cell) => cell.role !== null || hasTime(cell))) >= 0.5;
-    if (blocks.length < minBlockCount || !(isExpected || hasRegularPosition(blocks))) continue;
+    if (blocks.length < Math.max(2, MIN_SIDE_SUPPORT[side] * records.length)) continue;
     for (const { record, cells: sideCells } of blocks) {
       const orderedCells = sideCells.length > 1 ? flattenLists(groupColumns(sideCells)) : sideCells;
       record.cells = side === 'left' ? orderedCells.concat(record.cells) : record.cells.concat(orderedCells);

@@ -37,12 +37,9 @@ function isBetterRow(row: Box, best: Box, cell: Cell, rowSide: RowSide): boolean
   return getHorizontalGap(row, cell) < getHorizontalGap(best, cell);
 }
 
-/** Returns whether one of `rows[firstIndex..lastIndex]` lies in a column between `left` and `right`. */
-function hasRowBetween(rows: readonly Box[], firstIndex: number, lastIndex: number, left: Box, right: Box): boolean {
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    const row = rows[index];
-    if (row && row.left > left.right && row.right < right.left) return true;
-  }
+/** Returns whether one of `rows` lies in a column between `left` and `right`. */
+function hasRowBetween(rows: readonly Box[], left: Box, right: Box): boolean {
+  for (const row of rows) if (row.left > left.right && row.right < right.left) return true;
   return false;
 }
 
@@ -54,17 +51,19 @@ function assignOverlappingCells<Row extends Box>(
   const sortedRows = [...rows].sort((first, second) => first.top - second.top);
   const rowsByCell = new Map<Cell, Row>();
   let endIndex = 0;
+  let nearRows: Row[] = [];
   for (const cell of cells) {
-    while ((sortedRows[endIndex]?.top ?? Infinity) < cell.bottom) endIndex++;
+    while ((sortedRows[endIndex]?.top ?? Infinity) < cell.bottom) {
+      endIndex++;
+      nearRows = sortedRows.slice(Math.max(0, endIndex - MAX_VISITED_ROW_COUNT), endIndex + 1);
+    }
     let best: Row | undefined;
-    const startIndex = Math.max(0, endIndex - MAX_VISITED_ROW_COUNT);
-    for (let index = startIndex; index < endIndex; index++) {
-      const row = sortedRows[index];
-      if (!row || row.bottom <= cell.top) continue;
+    for (const row of nearRows) {
+      if (row.bottom <= cell.top || row.top >= cell.bottom) continue;
       const isOverlapping = -getVerticalGap(row, cell) >= MIN_ROW_OVERLAP * Math.min(getHeight(cell), getHeight(row));
       if (isOverlapping && (!best || isBetterRow(row, best, cell, rowSide))) best = row;
     }
-    if (best && !hasRowBetween(sortedRows, startIndex, endIndex, best, cell)) rowsByCell.set(cell, best);
+    if (best && !hasRowBetween(nearRows, best, cell)) rowsByCell.set(cell, best);
   }
   return rowsByCell;
 }
@@ -100,9 +99,8 @@ export function findWidestGap(column: readonly Cell[], startIndex: number, endIn
   let widestIndex = endIndex;
   let widestGap = -Infinity;
   for (let index = endIndex; index > startIndex; index--) {
-    const upper = column[index - 1];
-    const lower = column[index];
-    const gap = upper && lower ? getLineGap(upper, lower) + (index === endIndex ? UPPER_ROW_PREFERENCE : 0) : 0;
+    const gap =
+      getLineGap(column[index - 1] as Cell, column[index] as Cell) + (index === endIndex ? UPPER_ROW_PREFERENCE : 0);
     if (gap <= widestGap) continue;
     widestGap = gap;
     widestIndex = index;
@@ -158,14 +156,11 @@ export function assignRows<Row extends Box>(
   for (const column of groupParagraphs(cells, isAdjacentLine)) {
     const firstIndex = column.findIndex((cell) => rowsByCell.has(cell));
     const firstCell = column[firstIndex];
-    const firstRow = firstCell && rowsByCell.get(firstCell);
-    if (!firstRow) continue;
+    if (!firstCell) continue;
+    const firstRow = rowsByCell.get(firstCell);
     const leadingLines = column
       .slice(0, firstIndex)
-      .filter(
-        (cell) =>
-          getHorizontalGap(cell, firstRow) > 0 && getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE,
-      );
+      .filter((cell) => getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE);
     const isArticle =
       getRatio(column, (cell) => cell.isProse) > MIN_ARTICLE_PROSE_RATIO &&
       column.some((cell) => (rowsByCell.get(cell) ?? firstRow) !== firstRow);

@@ -1,6 +1,6 @@
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
 import { getSizeDifference } from '../../layout/line-metrics';
-import { type Cell, hasTime } from '../cells/cell';
+import type { Cell } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
@@ -20,8 +20,6 @@ function scoreBoundaries({ anchor, above, previous }: Stack): number[] {
   const scores: number[] = [];
   for (let count = 0; previous && above.length > 0 && count <= above.length; count++) {
     const lower = count > 0 ? (above[count - 1] as Cell) : anchor;
-    // An anchor with a time of its own leaves the time above it to the previous anchor.
-    if (count > 0 && hasTime(lower) && hasTime(anchor) && !lower.isProse) break;
     const upper = above[count] ?? previous.anchor;
     scores.push(
       (lower.top - upper.bottom) / anchor.textHeight +
@@ -49,7 +47,6 @@ function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
   const line = above[0];
   const nextLine = next?.above[0];
   if (!line || !next || !nextLine || getSizeDifference(line, nextLine) > MAX_SIZE_DIFFERENCE) return false;
-  if (hasTime(nextLine) && !hasTime(line)) return false;
   return (
     getRunGap(anchor, above, 0) <= MAX_GAP_RATIO * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE
   );

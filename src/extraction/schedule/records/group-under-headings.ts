@@ -6,11 +6,10 @@ import { groupBy } from '../collections';
 /** Bounds the columns of headings that a cell is compared with. */
 const MAX_OPEN_HEADING_COUNT = 8;
 /** Cost of a pixel of horizontal distance from a heading, relative to one of vertical distance. */
-const DISTANCE_WEIGHTS = { rightOfHeading: 2, leftOfHeading: 3 };
+const HORIZONTAL_WEIGHT = 2;
 
 function getHeadingDistance(heading: Cell, cell: Cell): number {
-  const weight = cell.left < heading.left ? DISTANCE_WEIGHTS.leftOfHeading : DISTANCE_WEIGHTS.rightOfHeading;
-  return cell.top - heading.top + weight * Math.max(0, getHorizontalGap(heading, cell));
+  return cell.top - heading.top + HORIZONTAL_WEIGHT * Math.max(0, getHorizontalGap(heading, cell));
 }
 
 /**

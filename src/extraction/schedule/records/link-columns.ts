@@ -1,9 +1,8 @@
 import { getAlignmentOffset } from '../../layout/geometry';
 import type { Cell } from '../cells/cell';
 
-/** Distances are multiples of the larger text height. A picture fits in the largest gap. */
-const MAX_GAP = { text: 2.8, picture: 12 };
-const MAX_ALIGNMENT_OFFSET = { afterText: 2.2, afterPicture: 0.5 };
+/** Multiple of the larger text height. A picture fits in it. */
+const MAX_GAP = 12;
 /** Cost of an alignment offset, relative to a gap of the same length. */
 const OFFSET_WEIGHT = 0.5;
 /** No line further up can beat a link of this cost, since a line lies between. */
@@ -23,11 +22,9 @@ function getLinkCost(upper: Cell, lower: Cell, maxCost: number): number {
   if (lower.top + lower.bottom <= 2 * upper.bottom - upper.textHeight / 2) return Infinity;
   const textHeight = upper.textHeight > lower.textHeight ? upper.textHeight : lower.textHeight;
   const gap = (lower.top - upper.bottom) / textHeight;
-  if (gap >= maxCost || gap > MAX_GAP.picture) return Infinity;
-  const offset = getAlignmentOffset(upper, lower) / textHeight;
-  const maxOffset = gap <= MAX_GAP.text ? MAX_ALIGNMENT_OFFSET.afterText : MAX_ALIGNMENT_OFFSET.afterPicture;
-  const cost = gap + OFFSET_WEIGHT * offset;
-  return offset <= maxOffset && cost < maxCost ? cost : Infinity;
+  if (gap >= maxCost || gap > MAX_GAP) return Infinity;
+  const cost = gap + (OFFSET_WEIGHT * getAlignmentOffset(upper, lower)) / textHeight;
+  return cost < maxCost ? cost : Infinity;
 }
 
 function listColumnCells(first: Link): Cell[] {

@@ -2,7 +2,6 @@ import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layo
 import { getSizeDifference } from '../../layout/line-metrics';
 import { type Cell, excludeCells, getTimingPosition, hasText } from '../cells/cell';
 import { getRatio } from '../collections';
-import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 
 /** In doublings of the text height. */
 const MAX_PEER_SIZE_DIFFERENCE = 0.55;
@@ -14,7 +13,7 @@ const MAX_PEER_DISTANCE = 7;
 const MIN_SCATTERED_COUNT = 4;
 const MIN_REMARK_WORD_COUNT = 5;
 
-export function hasPeerSize(first: Cell, second: Cell): boolean {
+function hasPeerSize(first: Cell, second: Cell): boolean {
   return getSizeDifference(first, second) <= MAX_PEER_SIZE_DIFFERENCE;
 }
 
@@ -64,10 +63,7 @@ export function removeRemarks(cells: readonly Cell[]): readonly Cell[] {
 export function selectParallelCells(allCells: readonly Cell[]): Cell[] {
   const cells = removeRemarks(allCells);
   return cells.filter(
-    (cell, index) =>
-      (cell.role === 'timing' && cell.phrases.length === 0) ||
-      hasPeer(cells, cell, index) ||
-      cell.daySpans[0]?.ruleId === EMPTY_BADGE_RULE_ID,
+    (cell, index) => (cell.role === 'timing' && cell.phrases.length === 0) || hasPeer(cells, cell, index),
   );
 }
 

@@ -1,15 +1,23 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
-import { type Cell, excludeCells, hasDay, hasText, hasWord, listTimeSpans } from '../cells/cell';
+import {
+  type Cell,
+  excludeCells,
+  hasDate,
+  hasDay,
+  hasText,
+  hasWord,
+  isSessionTime,
+  listTimeSpans,
+} from '../cells/cell';
 import { isDocumentDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
-import { isSessionTime } from '../list/read-day-sections';
 import { groupRecords } from '../records/group-records';
 import { selectParallelCells } from '../records/peers';
 import { splitTracks } from '../records/split-tracks';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { countDistinctDates, hasCalendarDate } from '../timing/day-spans';
+import { countDistinctDates } from '../timing/day-spans';
 import { estimateStartMinute, getRangeMinutes } from '../timing/time-order';
 
 /** The sessions that make a page an agenda, and the fraction of its lines that they must fill. */
@@ -70,7 +78,7 @@ export function readAgenda(cells: readonly Cell[]): Schedule | null {
     timeCells.length > 1 && listTimeSpans(timeCells).filter(isClockSpan).length >= MIN_SHOWING_COUNT;
   if (!hasSeveralTimes && !areSeparateHours(timeCells)) return null;
   const dayCells = cells.filter(isAgendaDay);
-  const day = dayCells.find((cell) => cell.daySpans.some(hasCalendarDate)) ?? dayCells[0];
+  const day = dayCells.find(hasDate) ?? dayCells[0];
   const daySpans = day?.daySpans ?? [];
   const barriers = day ? [day] : [];
   const anchors = selectParallelCells(excludeCells(timeCells, barriers));

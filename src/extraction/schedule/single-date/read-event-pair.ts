@@ -1,9 +1,8 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import { groupParagraphs } from '../../layout/grouping';
 import { getLineGap, isSameBlock } from '../../layout/line-metrics';
-import { type Cell, hasDay, hasText } from '../cells/cell';
+import { type Cell, hasDay, hasText, isSessionTime } from '../cells/cell';
 import { isEventDate } from '../cells/classify-dates';
-import { isSessionTime } from '../list/read-day-sections';
 import { linkColumns } from '../records/link-columns';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { namesVenue } from '../text/venue-likelihood';
