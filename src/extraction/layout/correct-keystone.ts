@@ -1,34 +1,25 @@
-import { getBoundingBox, getCenterX, getCenterY } from './geometry';
+import { getCenterY, getWidth } from './geometry';
 import type { LineBox } from './page';
+import { fitSlant, getResidual, removeSlant, type Slant, type SlopeSample } from './slant';
 
 const MIN_LINE_COUNT = 8;
-/** Fraction of the variance of the baseline angles that height on the page must explain. */
-const MIN_EXPLAINED_VARIANCE = 0.4;
+/** Fraction of the variance of the baseline angles that height on the page may leave unexplained. */
+const MAX_UNEXPLAINED_VARIANCE = 0.6;
 
-interface LinearFit {
-  intercept: number;
-  slope: number;
+function sumSquaredResiduals(samples: readonly SlopeSample[], slant: Slant): number {
+  let sum = 0;
+  for (const sample of samples) sum += getResidual(sample, slant) ** 2;
+  return sum;
 }
 
-/** Fits the angles to the height on the page by least squares. The longer a line, the more exact is its angle. */
-function fitAngles(boxes: readonly LineBox[], angles: readonly number[]): LinearFit | null {
-  const sums = { weight: 0, height: 0, angle: 0, squaredHeight: 0, squaredAngle: 0, product: 0 };
-  boxes.forEach((box, index) => {
-    const weight = box.isRotated ? 0 : box.right - box.left;
-    const height = getCenterY(box);
-    const angle = angles[index] ?? 0;
-    sums.weight += weight;
-    sums.height += weight * height;
-    sums.angle += weight * angle;
-    sums.squaredHeight += weight * height * height;
-    sums.squaredAngle += weight * angle * angle;
-    sums.product += weight * height * angle;
-  });
-  const covariance = sums.product - (sums.height * sums.angle) / sums.weight;
-  const slope = covariance / (sums.squaredHeight - sums.height ** 2 / sums.weight);
-  const explainedVariance = (slope * covariance) / (sums.squaredAngle - sums.angle ** 2 / sums.weight);
-  const isReliable = Number.isFinite(explainedVariance) && explainedVariance >= MIN_EXPLAINED_VARIANCE;
-  return isReliable ? { intercept: (sums.angle - slope * sums.height) / sums.weight, slope } : null;
+function getMeanSlope(samples: readonly SlopeSample[]): number {
+  let slopeSum = 0;
+  let weightSum = 0;
+  for (const { offsetX, offsetY } of samples) {
+    slopeSum += offsetX * offsetY;
+    weightSum += offsetX * offsetX;
+  }
+  return slopeSum / weightSum;
 }
 
 /**
@@ -36,13 +27,15 @@ function fitAngles(boxes: readonly LineBox[], angles: readonly number[]): Linear
  * baseline relative to the page.
  */
 export function correctKeystone(boxes: readonly LineBox[], angles: readonly number[]): void {
-  const slopedCount = angles.reduce((count, angle) => (angle === 0 ? count : count + 1), 0);
-  const fit = slopedCount >= MIN_LINE_COUNT ? fitAngles(boxes, angles) : null;
-  if (fit === null) return;
-  const centerX = getCenterX(getBoundingBox(boxes));
-  for (const box of boxes) {
-    const verticalOffset = (fit.intercept + fit.slope * getCenterY(box)) * (getCenterX(box) - centerX);
-    box.top -= verticalOffset;
-    box.bottom -= verticalOffset;
-  }
+  let slopedCount = 0;
+  for (const angle of angles) if (angle !== 0) slopedCount++;
+  if (slopedCount < MIN_LINE_COUNT) return;
+  const samples = boxes.map((box, index) => {
+    // The fit then weights each line by its length: the longer a line, the more exact is its angle.
+    const offsetX = box.isRotated ? 0 : Math.sqrt(getWidth(box));
+    return { centerY: getCenterY(box), offsetX, offsetY: offsetX * (angles[index] ?? 0) };
+  });
+  const slant = fitSlant(samples);
+  const variance = sumSquaredResiduals(samples, { intercept: getMeanSlope(samples), gradient: 0 });
+  if (sumSquaredResiduals(samples, slant) < MAX_UNEXPLAINED_VARIANCE * variance) removeSlant(boxes, slant);
 }

@@ -110,3 +110,13 @@ test('converging rows are leveled', () => {
   );
   expect(normalizeLines(lines).rows.map((row) => row.length)).toEqual([3, 3, 3, 3, 3]);
 });
+
+test.each([
+  ['slanted', 0.025, 0],
+  ['converging', 0, 0.012],
+])('%s rows are leveled although each of their lines is reported as level', (_name, slope, slopeStep) => {
+  const lines = [-2, -1, 0, 1, 2].flatMap((row) =>
+    [0, 250, 500, 750].map((left) => createLine(`r${row}`, left, row * 60 + (slope + slopeStep * row) * left, 60)),
+  );
+  expect(listTexts(normalizeLines(lines).rows)).toEqual([-2, -1, 0, 1, 2].map((row) => Array(4).fill(`r${row}`)));
+});

@@ -1,7 +1,7 @@
 import { correctSkew } from './correct-skew';
 import { getBoundingBox, getMedian } from './geometry';
-import { groupRows } from './grouping';
 import { joinFragments } from './join-lines';
+import { levelRows } from './level-rows';
 import { listLineOutlines } from './line-outlines';
 import { type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
 import type { TextBlock } from '../../domain/source-document';
@@ -14,7 +14,7 @@ const MAX_WORD_HEIGHT_RATIO = 1.5;
 /** Converts OCR output to a deskewed, parsed page. Block boundaries are ignored, because engines disagree on them. */
 export function normalizeDocument(blocks: TextBlock[]): Page {
   const sourceMap: SourceMap = new Map();
-  const rows = groupRows(correctSkew(listLineOutlines(blocks))).map((row) => parseRow(row, sourceMap));
+  const rows = levelRows(correctSkew(listLineOutlines(blocks))).map((row) => parseRow(row, sourceMap));
   const lines: PageLine[] = [];
   for (const row of rows) for (const line of row) lines.push(line);
   return {

@@ -6,7 +6,7 @@ import { defineWords } from '../../../grammar/word-set';
 /** The letters that OCR reads for each letter, in either case. */
 const MISREAD_LETTERS: Record<string, string[]> = {
   a: ['o', 'q', 'd', 'g'],
-  b: ['h', 'r', 'd', 'e'],
+  b: ['h', 'l', 'r', 'd', 'e'],
   c: ['e', 'g', 'o'],
   d: ['o', 'b', 'a', 'cl'],
   e: ['c', 'f', 'o'],
