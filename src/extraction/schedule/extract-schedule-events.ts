@@ -9,9 +9,8 @@ import { applyTableHeaders } from './columns/table-headers';
 import { completeCells } from './completion/complete-cells';
 import { createScheduleEvents } from './create-schedule-events';
 import { splitDayHeaders } from './grid/day-headers';
+import { readGrid } from './grid/read-grid';
 import { readMonthGrid } from './grid/read-month-grid';
-import { readVenueGrid } from './grid/read-venue-grid';
-import { readWeekGrid } from './grid/read-week-grid';
 import { hasSeveralTimings } from './has-several-timings';
 import { readList } from './list/read-list';
 import { readNewsletter } from './read-newsletter';
@@ -47,7 +46,7 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
 
   const rows = completeCells(page, lineRows);
   const hasColumns = rows.some((row) => row.length > 1);
-  const gridEvents = hasColumns ? createEvents(readWeekGrid(page, rows) ?? readVenueGrid(page, rows)) : [];
+  const gridEvents = hasColumns ? createEvents(readGrid(page, rows)) : [];
   if (gridEvents.length >= MIN_EVENT_COUNT) return gridEvents;
 
   const cells = hasColumns ? separateColumns(page, rows) : flattenLists(rows);

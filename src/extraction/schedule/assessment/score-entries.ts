@@ -65,33 +65,41 @@ function getDayLineIndex({ text }: ResolvedEntry): number | undefined {
 /**
  * The times of one day ascend down the page, and dates down a column. The next occurrences of weekdays have no order.
  */
-function isOutOfOrder(previous: ResolvedEntry, current: ResolvedEntry): boolean {
+function isOutOfOrder(previous: ResolvedEntry, current: ResolvedEntry, layout: LayoutName): boolean {
   const previousStart = previous.timings[0]?.start;
   const timing = current.timings[0];
   if (!previousStart || !timing || timing.start > previousStart || previousStart.startsWith(timing.start)) return false;
   const { anchor, daySpans } = current.text.entry;
   const previousAnchor = previous.text.entry.anchor;
   if (getCenterY(anchor) < previousAnchor.bottom) return false;
-  if (getDayLineIndex(previous) === getDayLineIndex(current)) return true;
-  return timing.recurrence === null && daySpans.some(hasCalendarDate) && getHorizontalGap(anchor, previousAnchor) < 0;
+  const isSameColumn = getHorizontalGap(anchor, previousAnchor) < 0;
+  if (getDayLineIndex(previous) === getDayLineIndex(current)) return isSameColumn || layout !== 'agenda';
+  return isSameColumn && timing.recurrence === null && daySpans.some(hasCalendarDate);
 }
 
 function sharesTitle({ text }: ResolvedEntry, other: ResolvedEntry | undefined): boolean {
   return other !== undefined && text.entry.cells.some((cell) => other.text.entry.cells.includes(cell));
 }
 
+/** A lineup or a feed can list its latest event first. */
+function isDescending(entries: readonly ResolvedEntry[]): boolean {
+  const starts = entries.map(({ timings }) => timings[0]?.start ?? '');
+  const descentCount = starts.filter((start, index) => start > (starts[index + 1] ?? start)).length;
+  return descentCount >= MIN_TYPICAL_RATIO * starts.length;
+}
+
 /** Returns the line index of each day with an entry out of order. Such a day has often absorbed one that OCR missed. */
-function findUnorderedDays(entries: readonly ResolvedEntry[]): Set<number | undefined> {
+function findUnorderedDays(entries: readonly ResolvedEntry[], layout: LayoutName): Set<number | undefined> {
   const lineIndexes = new Set<number | undefined>();
   entries.forEach((entry, index) => {
     const previous = index > 0 ? entries[index - 1] : undefined;
-    if (!previous || !isOutOfOrder(previous, entry)) return;
+    if (!previous || !isOutOfOrder(previous, entry, layout)) return;
     // Dates start again under each subheading.
     const isNewDay = getDayLineIndex(previous) !== getDayLineIndex(entry);
     if (isNewDay && (sharesTitle(entry, entries[index + 1]) || sharesTitle(previous, entries[index - 2]))) return;
     lineIndexes.add(getDayLineIndex(previous)).add(getDayLineIndex(entry));
   });
-  return lineIndexes;
+  return lineIndexes.size > 0 && isDescending(entries) ? new Set() : lineIndexes;
 }
 
 /** Returns the defects of each of `entries`: the ways in which it differs from the others or leaves text unread. */
@@ -102,7 +110,7 @@ export function scoreEntries(entries: readonly ResolvedEntry[], layout: LayoutNa
     titledRatio: getRatio(entries, ({ text }) => text.names.length > 0),
     lineCount: getLowerMedian(entries.map(({ text }) => countLines(text.entry))),
   };
-  const unorderedDays = findUnorderedDays(layout === 'month-grid' || layout === 'roster' ? [] : entries);
+  const unorderedDays = findUnorderedDays(layout === 'month-grid' || layout === 'roster' ? [] : entries, layout);
   return entries.map((entry) => {
     const defects = createDefects();
     addTextDefects(defects, entry.text, profile);

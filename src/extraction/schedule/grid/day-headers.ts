@@ -1,6 +1,6 @@
 import type { Weekday } from '../../../domain/time';
 import { getTokenValue, hasCategory } from '../../grammar/token';
-import { getCenterX, getMedian } from '../../layout/geometry';
+import { getBoundingBox, getCenterX, getHorizontalGap, getMedian, getVerticalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { type Cell, createLineSpan, hasDay, hasText, hasTime } from '../cells/cell';
 import { splitCellAtOffsets } from '../cells/split-cell';
@@ -15,6 +15,10 @@ const MAX_SPACING_ERROR = 0.25;
 
 function isDayHeader(cell: Cell): boolean {
   return hasDay(cell) && !hasText(cell);
+}
+
+export function hasDayColumns(rows: readonly Cell[][]): boolean {
+  return rows.some((row) => row.filter(isDayHeader).length >= MIN_DAY_COLUMN_COUNT);
 }
 
 /** Separates the headers of narrow columns that the OCR engine read as one line: "Wednesday Thursday". */
@@ -73,4 +77,27 @@ export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null
 export function splitDayHeaders(page: Page, row: Cell[]): Cell[] {
   const isHeaderRow = row.length > 1 && row.every(isDayHeader) && !row.some(hasTime);
   return isHeaderRow ? flattenLists(row.map((cell) => splitWeekdays(page, cell))) : row;
+}
+
+function continuesHeaderRow(upper: readonly Cell[], lower: readonly Cell[]): boolean {
+  if (upper.length + lower.length < MIN_SPACED_HEADER_COUNT) return false;
+  const upperEnd = upper[upper.length - 1];
+  const lowerEnd = lower[lower.length - 1];
+  if (!upperEnd || !lowerEnd || !isDayHeader(upperEnd) || !isDayHeader(lowerEnd)) return false;
+  return (
+    getVerticalGap(getBoundingBox(upper), getBoundingBox(lower)) < 0 &&
+    upper.every((cell) => lower.every((other) => getHorizontalGap(cell, other) > 0))
+  );
+}
+
+/** Joins the two rows into which a slanted row of day headers has fallen. */
+export function joinHeaderRows(rows: readonly Cell[][]): Cell[][] {
+  const joinedRows: Cell[][] = [];
+  let previous: Cell[] = [];
+  for (const row of rows) {
+    const isContinuation = continuesHeaderRow(previous, row);
+    previous = isContinuation ? previous.concat(row).sort((first, second) => first.left - second.left) : row;
+    joinedRows[joinedRows.length - Number(isContinuation)] = previous;
+  }
+  return joinedRows;
 }

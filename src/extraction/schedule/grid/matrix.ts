@@ -1,139 +1,116 @@
-import { getBoundingBox, getCenterX, getCenterY, getHorizontalGap, getWidth } from '../../layout/geometry';
-import type { Page } from '../../layout/page';
-import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
-import { isLegendLine } from '../cells/shift-legend';
-import { splitCell } from '../cells/split-cell';
+import type { GridBody } from './grid-body';
+import { type Box, getBoundingBox, getCenterX, getCenterY, getWidth } from '../../layout/geometry';
+import { groupParagraphs } from '../../layout/grouping';
+import { type Cell, hasTime } from '../cells/cell';
 import { flattenLists, groupBy } from '../collections';
-import { findColumnEdges, findColumnIndex } from '../columns/column-edges';
 import { assignRows } from '../records/assign-rows';
 
-/** The text at the crossing of a labelled row and a labelled column. */
-interface Slot {
-  rowLabel: Cell;
-  columnHeader: Cell;
+/** The text at the crossing of a row and a column. */
+export interface Slot {
+  /** A day or a venue. */
+  header: Cell;
+  /** A time, a person or an activity. */
+  label: Cell;
   cells: Cell[];
-  /** The next row label or column header, when the text lies between it and the slot's own, as in a merged cell. */
-  mergedLabel: Cell | undefined;
+  /** The text is centered between its own header, or label, and the next or previous one. */
+  isBetweenHeaders: boolean;
+  isBetweenLabels: boolean;
 }
 
 export interface Matrix {
-  rowLabels: Cell[];
+  headers: Cell[];
+  labels: Cell[];
+  /** Ordered by row, then by column. */
   slots: Slot[];
-  /** The cells below the last row. */
-  footerCells: Cell[];
-  /** The fraction of the times under the headers that lie beside a row label. */
-  labelledTimeRatio: number;
-  /** Several slots have text that starts well to the right of their header. */
-  hasUnlabelledColumn: boolean;
+  /** The cells of each header, including those beyond the first and last label. */
+  tracks: Cell[][];
+  /** The headers start the rows, and the labels head the columns. */
+  isTransposed: boolean;
+  isLeftAligned: boolean;
+  /** The fraction of the times in the columns that lie beside the start of a row. */
+  alignedTimeRatio: number;
 }
 
-/** A line alone in its row that crosses this many column edges is a note below the grid. */
-const MIN_FOOTER_EDGE_COUNT = 2;
 /** Fraction of the width of a column, or of wider text. */
-const MAX_MERGED_CENTER_OFFSET = 0.15;
-/** Multiple of the text height. */
-const MAX_HEADER_GAP = 1.5;
+const MAX_EDGE_OFFSET = 0.15;
+/** Fraction of the height of a row. */
+const MAX_OUTER_OFFSET = 0.4;
 
-function isFooterRow(row: readonly Cell[], edges: readonly number[]): boolean {
-  const [first] = row;
-  if (!first) return false;
-  const margin = first.textHeight;
-  const crossedCount = edges.filter((edge) => edge > first.left + margin && edge < first.right - margin).length;
+function isBetweenColumns(cell: Cell, { edges, headers }: GridBody, columnIndex: number): boolean {
+  const left = edges[columnIndex] ?? 0;
+  const right = edges[columnIndex + 1] ?? 0;
+  const maxOffset = Math.min(MAX_EDGE_OFFSET * Math.max(getWidth(cell), right - left), getWidth(cell) / 3);
   return (
-    (row.length === 1 && crossedCount >= MIN_FOOTER_EDGE_COUNT) ||
-    isLegendLine(first) ||
-    (first.text.length <= 2 && hasText(first) && row.length <= 3 && row.some(hasTime))
+    (columnIndex > 0 && getCenterX(cell) - left <= maxOffset) ||
+    (columnIndex < headers.length - 1 && right - getCenterX(cell) <= maxOffset)
   );
 }
 
-/** Assigns each cell between two labels to the upper one. Returns the lower label of each such cell. */
-function assignMergedCells(
-  labels: readonly Cell[],
-  cells: readonly Cell[],
-  labelsByCell: Map<Cell, Cell>,
-): Map<Cell, Cell> {
-  const lowerLabels = new Map<Cell, Cell>();
-  let nextIndex = 0;
-  for (const cell of cells) {
-    while ((labels[nextIndex]?.top ?? Infinity) < cell.top) nextIndex++;
-    if (labelsByCell.has(cell)) continue;
-    const upperLabel = labels[nextIndex - 1];
-    const lowerLabel = labels[nextIndex];
-    if (!upperLabel || !lowerLabel) continue;
-    labelsByCell.set(cell, upperLabel);
-    lowerLabels.set(cell, lowerLabel);
-  }
-  return lowerLabels;
+/** Returns the label nearest to `box`, unless `box` lies beyond the first or last row. */
+function findNearestLabel(labels: readonly Cell[], box: Box): Cell | undefined {
+  const centerY = getCenterY(box);
+  const nextIndex = labels.findIndex((label) => getCenterY(label) >= centerY);
+  const lowerIndex = Math.max(1, nextIndex < 0 ? labels.length - 1 : nextIndex);
+  const upper = labels[lowerIndex - 1];
+  const lower = labels[lowerIndex];
+  if (!upper || !lower) return undefined;
+  const position = (centerY - getCenterY(upper)) / (getCenterY(lower) - getCenterY(upper));
+  if (position < -MAX_OUTER_OFFSET || position > 1 + MAX_OUTER_OFFSET) return undefined;
+  return position <= 0.5 ? upper : lower;
 }
 
-/** Returns the column of `cell`. Text centered on the edge between two columns is at the index halfway between them. */
-function findColumnPosition(edges: readonly number[], cell: Cell): number {
-  const centerX = getCenterX(cell);
-  const margin = cell.textHeight / 4;
-  const edgeIndex = edges.findIndex((edge) => edge > cell.left + margin && edge < cell.right - margin);
-  if (edgeIndex <= 0 || edgeIndex === edges.length - 1) return findColumnIndex(edges, cell);
-  const edge = edges[edgeIndex] ?? 0;
-  const maxOffset = MAX_MERGED_CENTER_OFFSET * Math.max(getWidth(cell), edge - (edges[edgeIndex - 1] ?? 0));
-  return Math.abs(edge - centerX) <= maxOffset ? edgeIndex - 0.5 : findColumnIndex(edges, cell);
-}
-
-/** A line that reaches under two headers, or from the labels to the first header, is the text of two cells. */
-function spansColumns(cell: Cell, headers: readonly Cell[], firstEdge: number): boolean {
-  const headerCount = headers.filter((header) => getHorizontalGap(header, cell) < -getWidth(header) / 2).length;
-  return headerCount > (cell.left < firstEdge ? 0 : 1);
-}
-
-function hasOutlyingText({ cells, columnHeader, mergedLabel }: Slot): boolean {
-  return !mergedLabel && cells.some((cell) => cell.left - columnHeader.right > MAX_HEADER_GAP * cell.textHeight);
-}
-
-/**
- * Divides `rows` into slots under `headers`. `selectLabels` picks one label per row among the cells left of the first
- * column. Slots are ordered by row, then by column.
- */
-export function createMatrix(
-  page: Page,
-  headers: Cell[],
-  rows: Cell[][],
-  selectLabels: (cells: Cell[]) => Cell[],
-): Matrix {
-  const rowCells = flattenLists(rows);
-  const edges = findColumnEdges(headers, rowCells);
-  const footerIndex = rows.findIndex((row) => isFooterRow(row, edges));
-  const bodyRows = footerIndex < 0 ? rows : rows.slice(0, footerIndex);
-  const cells = bodyRows.flatMap((row) =>
-    row.length > headers.length
-      ? row
-      : row.flatMap((cell) => (spansColumns(cell, headers, edges[0] ?? 0) ? splitCell(page, cell, edges) : cell)),
-  );
-  const columns = groupBy(cells, (cell) => Math.floor(findColumnPosition(edges, cell)));
-  const rowLabels = selectLabels(columns.get(-1) ?? []);
-
-  const slots: Slot[] = [];
+/** Divides the columns of `body` into one slot per label. */
+export function createMatrix(body: GridBody, labels: Cell[]): Matrix {
+  const { headers, columns, isLeftAligned } = body;
+  const slotsByLabel = new Map<Cell, Slot[]>(labels.map((label) => [label, []]));
   let timeCount = 0;
-  let labelledTimeCount = 0;
-  headers.forEach((columnHeader, columnIndex) => {
-    const columnCells = columns.get(columnIndex) ?? [];
-    const labelsByCell = assignRows(rowLabels, columnCells);
-    const timeCells = columnCells.filter((cell) => hasTime(cell) && !hasDay(cell));
+  let alignedTimeCount = 0;
+  headers.forEach((header, columnIndex) => {
+    const column = columns[columnIndex] ?? [];
+    const labelsByCell = assignRows(labels, column);
+    const timeCells = column.filter(hasTime);
     timeCount += timeCells.length;
-    labelledTimeCount += timeCells.filter((cell) => labelsByCell.has(cell)).length;
-    const lowerLabels = assignMergedCells(rowLabels, columnCells, labelsByCell);
-    groupBy(columnCells, (cell) => labelsByCell.get(cell)).forEach((slotCells, rowLabel) => {
-      const firstCell = slotCells[0];
-      if (!rowLabel || !firstCell) return;
-      const mergedLabel =
-        findColumnPosition(edges, firstCell) > columnIndex ? headers[columnIndex + 1] : lowerLabels.get(firstCell);
-      slots.push({ rowLabel, columnHeader, cells: slotCells, mergedLabel });
+    alignedTimeCount += timeCells.filter((cell) => labelsByCell.has(cell)).length;
+    const unalignedCells = column.filter((cell) => !labelsByCell.has(cell));
+    for (const lines of groupParagraphs(unalignedCells)) {
+      const label = findNearestLabel(labels, getBoundingBox(lines));
+      if (label) for (const line of lines) labelsByCell.set(line, label);
+    }
+    groupBy(column, (cell) => labelsByCell.get(cell)).forEach((cells, label) => {
+      const firstCell = cells[0];
+      if (!label || !firstCell) return;
+      const isBetweenHeaders = isBetweenColumns(firstCell, body, columnIndex);
+      const isBetweenLabels = unalignedCells.includes(firstCell);
+      slotsByLabel.get(label)?.push({ header, label, cells, isBetweenHeaders, isBetweenLabels });
     });
   });
-  const slotsByLabel = groupBy(slots, (slot) => slot.rowLabel);
-  const { bottom } = getBoundingBox(slots.flatMap((slot) => slot.cells).concat(rowLabels));
+  const alignedTimeRatio = timeCount === 0 ? 1 : alignedTimeCount / timeCount;
   return {
-    rowLabels,
-    slots: rowLabels.flatMap((label) => slotsByLabel.get(label) ?? []),
-    labelledTimeRatio: timeCount === 0 ? 1 : labelledTimeCount / timeCount,
-    hasUnlabelledColumn: slots.filter(hasOutlyingText).length > 1,
-    footerCells: rowCells.filter((cell) => getCenterY(cell) > bottom),
+    headers,
+    labels,
+    slots: [...slotsByLabel.values()].flat(),
+    tracks: columns,
+    isTransposed: false,
+    isLeftAligned,
+    alignedTimeRatio,
   };
+}
+
+export function transposeMatrix(matrix: Matrix): Matrix {
+  const slots = matrix.slots.map((slot): Slot => ({
+    header: slot.label,
+    label: slot.header,
+    cells: slot.cells,
+    isBetweenHeaders: slot.isBetweenLabels,
+    isBetweenLabels: slot.isBetweenHeaders,
+  }));
+  const slotsByHeader = groupBy(slots, (slot) => slot.header);
+  const tracks = matrix.labels.map((header) => slotsByHeader.get(header)?.flatMap((slot) => slot.cells) ?? []);
+  return { ...matrix, headers: matrix.labels, labels: matrix.headers, slots, tracks, isTransposed: true };
+}
+
+/** Returns the cells of `rows` below the last slot of `matrix`. */
+export function listFooterCells({ slots, headers, labels }: Matrix, rows: readonly Cell[][]): Cell[] {
+  const { bottom } = getBoundingBox(flattenLists(slots.map((slot) => slot.cells)).concat(headers, labels));
+  return flattenLists(rows).filter((cell) => getCenterY(cell) > bottom);
 }

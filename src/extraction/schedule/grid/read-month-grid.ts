@@ -1,9 +1,10 @@
-import { parseDayHeaders } from './day-headers';
-import { findSlotDay, fitMonthLattice, MIN_WEEK_COUNT } from './month-lattice';
-import { splitSlot } from './split-slot';
+import { joinHeaderRows, parseDayHeaders } from './day-headers';
+import { findSlotDay, fitMonthLattice, MIN_WEEK_COUNT, type MonthLattice } from './month-lattice';
+import { confirmHours, splitSlot } from './split-slot';
 import { parseWeekdayInitials } from './weekday-initials';
+import { getTokenValue } from '../../grammar/token';
 import { getWidth } from '../../layout/geometry';
-import type { Page } from '../../layout/page';
+import { getTextBox, type Page } from '../../layout/page';
 import { getDateParts, getEpochDay, getWeekday } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { type Cell, createLineSpan, hasText, hasTime, listTimeSpans } from '../cells/cell';
@@ -29,13 +30,27 @@ function listMonthStarts(heading: MonthHeading | undefined, reference: Reference
   return YEAR_OFFSETS.map((offset) => getEpochDay(reference.year + offset, month, 1));
 }
 
-function readSlot(page: Page, slotCells: Cell[], epochDay: number, isAmbiguous: boolean): ScheduleEntry[] {
+/** Separates a day number from the text that OCR has joined to it, in its own slot or the adjacent one. */
+function splitDayNumbers(page: Page, cell: Cell, lattice: MonthLattice): Cell[] {
+  const { tokens } = cell;
+  if (tokens.length === 1) return [cell];
+  const offsets = tokens.flatMap((token, index) => {
+    const day = token.kind === 'number' ? getTokenValue(token, 'day') : undefined;
+    if (day === undefined || cell.timeSpans.some((span) => span.startIndex <= index && index < span.endIndex))
+      return [];
+    const box = getTextBox(cell, token.start, token.end);
+    const isDayNumber =
+      (cell.text[token.end] ?? ' ') === ' ' &&
+      (cell.text[token.start - 1] ?? ' ') === ' ' &&
+      findSlotDay(lattice, box) === day;
+    return isDayNumber ? [token.start, tokens[index + 1]?.start ?? 0] : [];
+  });
+  return splitCellAtOffsets(page, cell, offsets);
+}
+
+function readSlot(slotCells: readonly Cell[], epochDay: number, isAmbiguous: boolean): ScheduleEntry[] {
   const dayText = String(getDateParts(epochDay).day);
-  const cells = slotCells.flatMap((cell) =>
-    startsWithDayNumber(cell) && cell.tokens[0]?.text === dayText
-      ? splitCellAtOffsets(page, cell, [cell.tokens[1]?.start ?? 0])
-      : cell,
-  );
+  const cells = slotCells.map(confirmHours);
   const numberCell = cells.find((cell) => cell.text === dayText);
   return splitSlot(cells.filter((cell) => hasTime(cell) || hasText(cell))).flatMap((eventCells) => {
     const [anchor] = eventCells;
@@ -56,7 +71,7 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
   const edges = findColumnEdges(header, lines);
   const innerEdges = edges.slice(1, -1);
   const lattice = fitMonthLattice(lines, edges);
-  const gridBottom = lattice?.weekEdges[lattice.weekEdges.length - 1] ?? -Infinity;
+  const gridBottom = Math.max(...flattenLists(lattice?.weekEdges ?? []));
   const heading = schedule.sharedCells
     .flatMap((cell) => findMonthHeading(cell) ?? [])
     .reduce<MonthHeading | undefined>(
@@ -83,11 +98,12 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
     return (day < 1 || day > dayCount) && getWidth(cell) > (edges[1] ?? 0) - (edges[0] ?? 0);
   };
   const cells = lines
-    .filter((cell) => cell.top < gridBottom && !isNote(cell))
+    .filter((cell) => !isNote(cell))
+    .flatMap((cell) => splitDayNumbers(page, cell, lattice))
     .flatMap((cell) => splitCell(page, cell, innerEdges));
   groupBy(cells, (cell) => findSlotDay(lattice, cell)).forEach((slotCells, day) => {
     if (day === null) return;
-    schedule.entries.push(...readSlot(page, slotCells, monthStart + day - 1, !heading || matchingStart === undefined));
+    schedule.entries.push(...readSlot(slotCells, monthStart + day - 1, !heading || matchingStart === undefined));
   });
 }
 
@@ -95,7 +111,7 @@ function readMonth(page: Page, { header, rows }: Section<Cell[]>, schedule: Sche
 export function readMonthGrid(page: Page, rows: Cell[][], reference: Reference): Schedule | null {
   if (rows.filter((row) => row.length > 1 && row.some(startsWithDayNumber)).length < MIN_WEEK_COUNT) return null;
   const { leadingRows, sections } = splitSections(
-    rows,
+    joinHeaderRows(rows),
     (row) => parseDayHeaders(page, row) ?? parseWeekdayInitials(row),
   );
   if (sections.length === 0) return null;

@@ -7,7 +7,7 @@ import {
   listWeekdays,
 } from './day-spans';
 import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
-import type { SchedulePeriod, SharedTiming } from './shared-timing';
+import type { SharedTiming } from './shared-timing';
 import { hasTimeList, listShowings } from './showings';
 import type { Reason } from '../../../domain/field-evidence';
 import { flagField } from '../../extracted-field';
@@ -21,13 +21,18 @@ import { hasTime } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 import type { ScheduleEntry } from '../schedule-entry';
 
-/** Bounds a weekly entry by `period`, or moves a one-off entry's weekdays into it. */
-function applyPeriod(
-  daySpans: Span[],
-  { span, firstDay, lastDay, listedDays }: SchedulePeriod,
-  isWeekly: boolean,
-  today: number,
-): Span[] {
+/** Marks a start that follows from the position of an event, which leaves its end unknown. */
+export const TIME_SCALE_RULE_ID = 'time-scale-position';
+
+/** Beside a date, "tonight" is part of a remark. */
+function isRelativeDay(span: Span): boolean {
+  return (span.kind === 'date' || span.kind === 'endDate') && span.value.type === 'offset';
+}
+
+/** Returns the days of an entry without a date. The page's period bounds a weekly one, and dates a one-off one. */
+function listUndatedSpans({ daySpans }: ScheduleEntry, { period, isWeekly }: SharedTiming, today: number): Span[] {
+  if (!period) return isWeekly ? daySpans.map(convertToWeekly) : daySpans;
+  const { span, firstDay, lastDay, listedDays } = period;
   if (!isWeekly) {
     return daySpans.map((daySpan): Span => {
       const weekdays = listWeekdays(daySpan);
@@ -90,7 +95,9 @@ export function resolveEntry(
   const { period } = shared;
   const isDated = entry.daySpans.some(hasCalendarDate);
   const isWeekly = shared.isWeekly && !isDated;
-  const daySpans = period && !isDated ? applyPeriod(entry.daySpans, period, isWeekly, reference.today) : entry.daySpans;
+  const daySpans = isDated
+    ? entry.daySpans.filter((span) => !isRelativeDay(span))
+    : listUndatedSpans(entry, shared, reference.today);
   const lacksMonth = period !== null && daySpans.flatMap(listCalendarDates).every((date) => date.month === null);
   const options = {
     title: hints.title,
@@ -106,5 +113,7 @@ export function resolveEntry(
 
   const reason = findEntryReason(entry, shared, isDated);
   if (reason) for (const { fields } of timings) fields.start = flagField(fields.start, reason);
+  if (entry.timeSpans[0]?.ruleId === TIME_SCALE_RULE_ID)
+    for (const { fields } of timings) fields.end = flagField(fields.end, { code: 'end-ambiguous' });
   return timings;
 }

@@ -12,6 +12,7 @@ interface EntryStart {
 /** On a daytime schedule, the hours between these two can lie on either side of noon. */
 const LAST_AFTERNOON_HOUR = 4;
 const FIRST_MORNING_HOUR = 8;
+const MIN_DESCENT_COUNT = 3;
 
 function has24HourClock(span: Span): boolean {
   const hour = Math.max(getStartClock(span)?.hour ?? 0, span.kind === 'timeRange' ? (span.value.end?.hour ?? 0) : 0);
@@ -24,6 +25,13 @@ function findNoonIndex(starts: readonly EntryStart[]): number {
     const previousHour = index > 0 ? (starts[index - 1]?.hour ?? 0) : 0;
     return previousHour > LAST_AFTERNOON_HOUR && previousHour < 12 && hour % 12 < previousHour;
   });
+}
+
+/** A festival prints its headliner, and so its latest hour, first. */
+function sortChronologically(starts: EntryStart[]): EntryStart[] {
+  let trend = 0;
+  starts.forEach(({ hour }, index) => (trend += Math.sign(hour - (starts[Math.max(0, index - 1)]?.hour ?? hour))));
+  return trend <= -MIN_DESCENT_COUNT ? starts.reverse() : starts;
 }
 
 function startsInAfternoon(starts: readonly EntryStart[]): boolean {
@@ -46,7 +54,7 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
     for (const { entry, hour } of starts) meridiems.set(entry, hour < 12 ? 'am' : 'pm');
     return meridiems;
   }
-  const days = [...groupBy(starts, ({ entry }) => entry.daySpans[0]?.lineIndex).values()];
+  const days = [...groupBy(starts, ({ entry }) => entry.daySpans[0]?.lineIndex).values()].map(sortChronologically);
   const hasLateMorning =
     (layout === 'timetable' || layout === 'agenda' || entries[0]?.daySpans[0]?.kind === 'weekdays') &&
     starts.some(({ hour }) => hour === 10 || hour === 11);

@@ -22,7 +22,7 @@ import { getRatio } from '../collections';
 import type { Schedule } from '../schedule-entry';
 
 /** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */
-export interface SchedulePeriod {
+interface SchedulePeriod {
   span: Span;
   firstDay: number;
   lastDay: number | null;

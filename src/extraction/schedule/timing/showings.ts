@@ -8,7 +8,7 @@ import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasText } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 
-function isStartSpan({ kind }: Span): boolean {
+export function isStartSpan({ kind }: Span): boolean {
   return kind === 'time' || kind === 'timeRange';
 }
 

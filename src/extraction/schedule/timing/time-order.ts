@@ -1,5 +1,6 @@
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
+import type { ClockTime } from '../../grammar/values';
 import { MINUTES_PER_DAY } from '../../resolution/calendar-math';
 
 /** An earlier hour without AM or PM is taken to be in the afternoon. */
@@ -16,11 +17,20 @@ export function estimateStartMinute(span: Span | undefined): number {
   return ((hour % 12) + (isAfternoon ? 12 : 0)) * 60 + minute;
 }
 
+function subtractClocks(end: ClockTime, start: ClockTime): number {
+  return ((end.hour - start.hour + 24) * 60 + end.minute - start.minute) % (MINUTES_PER_DAY / 2);
+}
+
 /** Returns the length of a range of under twelve hours, or `NaN` for any other span. */
 export function getRangeMinutes(span: Span | undefined): number {
-  if (span?.kind !== 'timeRange' || !span.value.end) return NaN;
-  const { start, end } = span.value;
-  return ((end.hour - start.hour + 24) * 60 + end.minute - start.minute) % (MINUTES_PER_DAY / 2);
+  return span?.kind === 'timeRange' && span.value.end ? subtractClocks(span.value.end, span.value.start) : NaN;
+}
+
+/** Returns the minutes, modulo twelve hours, from the start of `earlier` to that of `later`, or `NaN` without both. */
+export function getMinutesBetween(earlier: Span | undefined, later: Span | undefined): number {
+  const start = getStartClock(earlier);
+  const end = getStartClock(later);
+  return start && end ? subtractClocks(end, start) : NaN;
 }
 
 /** A time inside the hours of an event is an item of its program. */

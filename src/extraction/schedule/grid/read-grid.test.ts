@@ -23,7 +23,7 @@ test.each([
   expect(summarizeSchedule(`${heading}\n${TIMETABLE}`)?.[0]).toBe(expected);
 });
 
-test('extends a lesson between two rows over both and flags it', () => {
+test('extends a lesson between two rows over both', () => {
   const events = extractSchedule(`
                   Monday    Tuesday   Wednesday
     1pm-2pm       Maths
@@ -33,7 +33,7 @@ test('extends a lesson between two rows over both and flags it', () => {
     title: 'Pottery',
     start: '2027-01-12T13:00',
     end: '2027-01-12T15:00',
-    fields: { start: { reason: { code: 'layout-ambiguous' } } },
+    fields: { start: { reason: null } },
   });
 });
 

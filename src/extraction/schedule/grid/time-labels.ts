@@ -1,20 +1,35 @@
 import { getCenterX } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
-import { type Cell, hasText, hasTime } from '../cells/cell';
-import { flattenLists } from '../collections';
+import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
+import { flattenLists, getRatio } from '../collections';
 import type { Section } from '../columns/sections';
 import { joinTimePair } from '../completion/join-time-pairs';
+import { getMinutesBetween } from '../timing/time-order';
 
 const MIN_LABEL_COUNT = 2;
+/** A period ends at most this long before the next one starts. */
+const MAX_CHANGEOVER_MINUTES = 10;
 
-/** Joins the row labels that a start column and an end column print side by side. */
-export function joinTimeColumns(timeCells: readonly Cell[]): Cell[] {
+/** Starts and ends alternate if every second time is nearly the same as the next: "9:00", "9:50", "9:55", "10:45". */
+function hasAlternatingEnds(times: readonly Cell[]): boolean {
+  const changeovers = times
+    .map((cell, index) => getMinutesBetween(times[index - 1]?.timeSpans[0], cell.timeSpans[0]))
+    .filter((_minutes, index) => index > 0 && index % 2 === 0);
+  return getRatio(changeovers, (minutes) => minutes <= MAX_CHANGEOVER_MINUTES) > 0.5;
+}
+
+/** Returns the time of each row, with its end where that stands beside or under it, or `null` if `cells` has none. */
+export function selectTimeLabels(cells: readonly Cell[]): Cell[] | null {
+  const times = cells.map(createTimingCell).filter((cell) => hasTime(cell) && !hasDay(cell));
+  if (times.length < MIN_LABEL_COUNT) return null;
+  const isPaired = hasAlternatingEnds(times);
   const labels: Cell[] = [];
-  for (const end of timeCells) {
+  times.forEach((end, index) => {
     const start = labels[labels.length - 1];
-    if (start && isSameRow(start, end)) labels[labels.length - 1] = joinTimePair({ start, end });
+    const isEnd = start && (isPaired ? index % 2 === 1 : isSameRow(start, end));
+    if (isEnd) labels[labels.length - 1] = joinTimePair({ start, end });
     else labels.push(end);
-  }
+  });
   return labels;
 }
 

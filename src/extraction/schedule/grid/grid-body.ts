@@ -1,0 +1,114 @@
+import { hasCategory } from '../../grammar/token';
+import { getCenterX, getHorizontalGap, getMedian, getWidth } from '../../layout/geometry';
+import type { Page } from '../../layout/page';
+import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
+import { isLegendLine } from '../cells/shift-legend';
+import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
+import { flattenLists } from '../collections';
+import { findColumnEdges } from '../columns/column-edges';
+
+/** The text under a row of headers. */
+export interface GridBody {
+  headers: Cell[];
+  /** The x coordinates of the `headers.length + 1` edges of the columns. */
+  edges: number[];
+  isLeftAligned: boolean;
+  /** The cells under each header, from top to bottom. */
+  columns: Cell[][];
+  /** The cells left of the first column. */
+  labelCells: Cell[];
+}
+
+/** Multiples of the text height. */
+const MAX_ALIGNMENT_OFFSET = 0.4;
+const MAX_CELL_PADDING = 1.2;
+/** A line that is alone in its row is a note if it is wider than this many columns or has its own day and time. */
+const MIN_NOTE_COLUMN_COUNT = { lastRow: 1, otherRow: 2 };
+
+/** Returns the cells left of `edges`, then those of each column. */
+function groupByColumn(cells: readonly Cell[], edges: readonly number[], getX: (cell: Cell) => number): Cell[][] {
+  const groups = edges.map((): Cell[] => []);
+  for (const cell of cells) {
+    const x = getX(cell);
+    let index = 0;
+    while (index < edges.length && (edges[index] as number) <= x) index++;
+    groups[index]?.push(cell);
+  }
+  return groups;
+}
+
+/** Columns meet halfway between their headers, unless left-aligned text shows where they start. */
+function measureColumns(headers: readonly Cell[], cells: readonly Cell[]): Pick<GridBody, 'edges' | 'isLeftAligned'> {
+  const edges = findColumnEdges(headers, []);
+  const textCells = cells.filter((cell) => cell.right > (headers[0]?.left ?? 0) || hasText(cell));
+  const columns = groupByColumn(textCells, edges, (cell) =>
+    Math.min(cell.left + 2 * cell.textHeight, getCenterX(cell)),
+  );
+  let leftAlignedSurplus = 0;
+  const shifts = headers.map((header, index) => {
+    const column = columns[index + 1] ?? [];
+    const left = column.length > 1 ? getMedian(column.map((cell) => cell.left)) : header.left;
+    const maxOffset = MAX_ALIGNMENT_OFFSET * header.textHeight;
+    for (const cell of column) {
+      const isLeftAligned = Math.abs(cell.left - left) <= maxOffset;
+      if (Math.abs(getCenterX(cell) - getCenterX(header)) > maxOffset) leftAlignedSurplus += isLeftAligned ? 1 : -1;
+      else if (Math.abs(cell.left - header.left) > maxOffset) leftAlignedSurplus--;
+    }
+    return column.length > 1 ? Math.min(left, header.left) - maxOffset - (edges[index] ?? 0) : undefined;
+  });
+  if (leftAlignedSurplus <= 0) return { edges, isLeftAligned: false };
+  const usualShift = getMedian(shifts.filter((shift) => shift !== undefined));
+  return { edges: edges.map((edge, index) => edge + (shifts[index] ?? usualShift)), isLeftAligned: true };
+}
+
+/** Separates the day or time that labels a row from the text of its first slot: "Wednesday Biology". */
+function splitLabel(page: Page, cell: Cell): Cell[] {
+  const { fieldSpans, tokens } = cell;
+  const tokenCount =
+    fieldSpans[0]?.startIndex === 0 ? fieldSpans[0].endIndex : Number(hasCategory(tokens[0], 'weekday'));
+  return splitCellAtOffsets(page, cell, [tokens[tokenCount]?.start ?? 0]);
+}
+
+/**
+ * Divides a line that OCR has read across slots. Such slots are full, whereas the text of a merged slot leaves room at
+ * its start.
+ */
+function splitAcrossSlots(page: Page, cell: Cell, headers: readonly Cell[], edges: readonly number[]): Cell[] {
+  const padding = MAX_CELL_PADDING * cell.textHeight;
+  const edgeIndex = edges.findIndex((edge) => edge > cell.left + padding);
+  if (!((edges[edgeIndex] ?? NaN) < cell.right - padding)) return [cell];
+  const headerCount = headers.filter((header) => getHorizontalGap(header, cell) < -getWidth(header) / 2).length;
+  if (edgeIndex === 0) {
+    const [label, text] = splitLabel(page, cell);
+    if (label && text) return [label, ...splitCell(page, text, edges.slice(1))];
+    return headerCount > 0 ? splitCell(page, cell, edges) : [cell];
+  }
+  const isMerged = headers.every(hasTime) && cell.left - (edges[edgeIndex - 1] ?? 0) > padding;
+  return headerCount > 1 && !isMerged ? splitCell(page, cell, edges) : [cell];
+}
+
+function isLegendRow(row: readonly Cell[]): boolean {
+  const [first] = row;
+  if (!first) return false;
+  return isLegendLine(first) || (first.text.length <= 2 && hasText(first) && row.length <= 3 && row.some(hasTime));
+}
+
+/** Divides `rows` among `headers`, down to the grid's legend. */
+export function readGridBody(page: Page, headers: Cell[], rows: readonly Cell[][]): GridBody {
+  const { edges, isLeftAligned } = measureColumns(headers, flattenLists(rows));
+  // Periods can merge into a slot of any width.
+  const maxSlotWidth = headers.some(hasTime)
+    ? Infinity
+    : ((edges[headers.length] ?? 0) - (edges[0] ?? 0)) / headers.length;
+  const cells: Cell[] = [];
+  for (const row of rows) {
+    if (isLegendRow(row)) break;
+    const minNoteWidth = MIN_NOTE_COLUMN_COUNT[row === rows[rows.length - 1] ? 'lastRow' : 'otherRow'] * maxSlotWidth;
+    const loneCell = row.length === 1 ? row[0] : undefined;
+    if (loneCell && (getWidth(loneCell) > minNoteWidth || (hasDay(loneCell) && hasTime(loneCell) && hasText(loneCell))))
+      continue;
+    for (const cell of row) cells.push(...splitAcrossSlots(page, cell, headers, edges));
+  }
+  const [labelCells = [], ...columns] = groupByColumn(cells, edges, getCenterX);
+  return { headers, edges, isLeftAligned, columns, labelCells };
+}

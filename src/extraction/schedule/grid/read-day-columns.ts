@@ -1,0 +1,84 @@
+import { readGridBody } from './grid-body';
+import { createMatrix, listFooterCells, type Matrix, type Slot } from './matrix';
+import { selectNameLabels } from './name-labels';
+import { readDayMatrices } from './read-day-matrices';
+import { selectTimeLabels, splitAtTimeColumn } from './time-labels';
+import { applyVenueSubheaders } from './venue-headers';
+import { getHorizontalGap } from '../../layout/geometry';
+import type { Page } from '../../layout/page';
+import { type Cell, hasDay, hasTime } from '../cells/cell';
+import { flattenLists } from '../collections';
+import { splitSections } from '../columns/sections';
+import { getHeaderRole } from '../columns/table-headers';
+import type { Schedule } from '../schedule-entry';
+
+const MIN_DAY_COUNT = 3;
+const MIN_ALIGNED_TIME_RATIO = 0.7;
+/** Multiple of the text height. */
+const MAX_HEADER_GAP = 1.5;
+
+/** Text beside a list of sessions can resemble the labels of a grid, but few of the times lie in its rows. */
+function hasGridLabels({ labels, alignedTimeRatio }: Matrix): boolean {
+  return labels.some(hasTime) || alignedTimeRatio >= MIN_ALIGNED_TIME_RATIO;
+}
+
+function isTimedByLabel({ label, cells }: Slot): boolean {
+  return hasTime(label) && !cells.some(hasTime);
+}
+
+/** Text that starts well to the right of its header belongs to a header that OCR has missed. */
+function hasOutlyingText({ cells, header, isBetweenHeaders }: Slot): boolean {
+  return !isBetweenHeaders && cells.some((cell) => cell.left - header.right > MAX_HEADER_GAP * cell.textHeight);
+}
+
+/** Reads a grid with a column per day. Each row for which `parseHeaders` returns days starts a week. */
+export function readDayColumns(
+  page: Page,
+  rows: Cell[][],
+  parseHeaders: (row: Cell[]) => Cell[] | null,
+): Schedule | null {
+  let gridLeft: number | undefined;
+  const { leadingRows, sections: allSections } = splitSections(rows, (row) => {
+    const headers = parseHeaders(row);
+    gridLeft ??= headers?.[0]?.left;
+    // A calendar app has a small month in its sidebar.
+    return headers && (headers[1] as Cell).right > (gridLeft ?? 0) ? headers : null;
+  });
+  if (allSections.length === 0) return null;
+  const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
+  const timedSections = allSections.filter((section) => section.rows.some((row) => row.some(hasTime)));
+  const sections = timedSections.length > 0 ? timedSections : allSections;
+  // The weeks of a grid share their columns, unlike rows of staggered cards.
+  const isStaggered = sections.some(
+    ({ header }) => getHorizontalGap(header[0] as Cell, sections[0]?.header[0] as Cell) > 0,
+  );
+  if (followsTable || isStaggered) return null;
+
+  const footerCells: Cell[] = [];
+  const matrices = sections
+    .map(applyVenueSubheaders)
+    .flatMap(splitAtTimeColumn)
+    .map((section) => {
+      const body = readGridBody(page, section.header, section.rows);
+      const matrix = createMatrix(body, selectTimeLabels(body.labelCells) ?? selectNameLabels(body.labelCells));
+      footerCells.push(...listFooterCells(matrix, section.rows));
+      return matrix;
+    });
+  const slots = matrices.flatMap((matrix) => matrix.slots);
+  const isNarrow = sections.every((section) => section.header.length < MIN_DAY_COUNT);
+  if (slots.length === 0 || !matrices.every(hasGridLabels) || (isNarrow && !slots.every(isTimedByLabel))) return null;
+
+  const headers = sections.flatMap((section) => section.header);
+  const otherHeaders = sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell)));
+  const schedule = readDayMatrices(page, matrices, flattenLists(leadingRows).concat(otherHeaders, footerCells));
+  const hasUnreadHeader = otherHeaders.some(
+    (cell) =>
+      cell.left > (matrices[0]?.labels[0]?.right ?? 0) &&
+      getHeaderRole(cell) === null &&
+      headers.every((header) => getHorizontalGap(header, cell) > 0),
+  );
+  // The text under a day that OCR has missed or misread falls to the neighboring days.
+  if (hasUnreadHeader || slots.filter(hasOutlyingText).length > 1)
+    for (const entry of schedule?.entries ?? []) entry.isAmbiguous = true;
+  return schedule;
+}

@@ -1,0 +1,83 @@
+import { hasDayColumns } from './day-headers';
+import { readGridBody } from './grid-body';
+import { createMatrix } from './matrix';
+import { readSessions } from './read-sessions';
+import { convertToEntry, readSelfTimedSessions, type Session } from './session';
+import { selectTimeLabels } from './time-labels';
+import { namesVenues, parseVenueHeaders } from './venue-headers';
+import { isSameRow } from '../../layout/grouping';
+import type { Page } from '../../layout/page';
+import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
+import { flattenLists, getRatio } from '../collections';
+import { type Section, splitSections } from '../columns/sections';
+import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
+import { isAgendaDay } from '../single-date/read-agenda';
+import { hasCalendarDate } from '../timing/day-spans';
+import { estimateStartMinute } from '../timing/time-order';
+
+const MIN_SESSIONS_PER_VENUE = 2;
+
+/** Returns the bottom of the last of `labels` that belongs to the same day as the text at `top`. */
+function findDayBottom(labels: readonly Cell[], top: number): number {
+  const lastLabel = labels.find((label, index) => {
+    const next = labels[index + 1];
+    if (!next) return true;
+    const startsDay = estimateStartMinute(next.timeSpans[0]) <= estimateStartMinute(label.timeSpans[0]);
+    return startsDay && top < label.bottom;
+  });
+  return lastLabel?.bottom ?? top;
+}
+
+/** Columns without a time axis, or under unfamiliar names, are stages only if each lists several timed acts. */
+function isLineup(headers: readonly Cell[], sessions: readonly Session[]): boolean {
+  const acts = sessions.filter(({ cells }) => isTitled({ cells }) && cells.some(hasTime));
+  return (
+    headers.every((header) => acts.filter((act) => act.header === header).length >= MIN_SESSIONS_PER_VENUE) &&
+    getRatio(acts, ({ cells }) => cells.some(hasDay)) < 0.5
+  );
+}
+
+/** The days of a section stand above it, in `dayCells`, or between or beside its rows. Those are added to `dayCells`. */
+function readSection(page: Page, { header, rows }: Section<Cell[]>, dayCells: Cell[]): ScheduleEntry[] | null {
+  const gridRows = rows.map((row) => {
+    const [first] = row;
+    if (!first || !isAgendaDay(first) || hasTime(first) || (hasText(first) && !first.daySpans.some(hasCalendarDate)))
+      return row;
+    dayCells.push(first);
+    return row.slice(1);
+  });
+  const body = readGridBody(page, header, gridRows);
+  const labels = selectTimeLabels(body.labelCells);
+  const sessions = labels ? readSessions(createMatrix(body, labels)) : readSelfTimedSessions(header, body.columns);
+  if (!(labels && namesVenues(header)) && !isLineup(header, sessions)) return null;
+  return sessions
+    .map((session): ScheduleEntry => {
+      const entry = convertToEntry(session);
+      const dayBottom = findDayBottom(labels ?? [], entry.anchor.top);
+      const daySpans = dayCells.filter((cell) => cell.top < dayBottom).pop()?.daySpans ?? [];
+      return { ...entry, daySpans };
+    })
+    .sort(({ anchor: first }, { anchor: second }) =>
+      isSameRow(first, second) ? first.left - second.left : first.top - second.top,
+    );
+}
+
+/** Reads the program of a festival or conference: a column per stage or room, under a day. */
+export function readVenueColumns(page: Page, rows: Cell[][]): Schedule | null {
+  let isFirst = true;
+  const { leadingRows, sections } = splitSections(rows, (row) => {
+    const headers = parseVenueHeaders(row, isFirst);
+    isFirst &&= headers === null;
+    return headers;
+  });
+  // Columns under days have rooms side by side too.
+  if (sections.length === 0 || hasDayColumns(rows)) return null;
+  const schedule: Schedule = { layout: 'agenda', entries: [], sharedCells: flattenLists(leadingRows) };
+  const dayCells = schedule.sharedCells.filter(isAgendaDay);
+  for (const section of sections) {
+    const entries = readSection(page, section, dayCells);
+    if (!entries) return null;
+    schedule.entries.push(...entries);
+  }
+  return schedule;
+}
