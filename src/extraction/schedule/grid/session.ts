@@ -1,6 +1,6 @@
 import type { Span } from '../../grammar/span';
 import { type Cell, hasText, hasTime } from '../cells/cell';
-import { isSessionTime } from '../list/read-day-sections';
+import { isSessionTime } from '../cells/cell';
 import { groupRecords } from '../records/group-records';
 import type { ScheduleEntry } from '../schedule-entry';
 
