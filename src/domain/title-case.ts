@@ -8,6 +8,8 @@ const KNOWN_ACRONYMS = new Set(
 const VOWELLESS_ABBREVIATIONS = new Set('BLDG BLVD CTR DR FT JR LN LTD MR MRS MS MT PL RD RM SQ SR ST'.split(' '));
 /** Consonants only, or a short word that starts as no English word does: "CNI". */
 const UNPRONOUNCEABLE_WORD = /^(?:[B-DF-HJ-NP-TV-XZ]+|(?!S|[GK]N|.[HLRW])[B-DF-HJ-NP-TV-XZ]{2}[A-Z]{1,2})$/;
+/** Most words: five or more letters with an early vowel, which no rule for short words or digits concerns. */
+const PLAIN_WORD = /^(?=.{1,3}[AEIOUY])[A-Z]{5,}$/;
 const WORD = /[\dA-Za-z\u00c0-\u024f]+(?:['’] ?[Ss]\b|['’][A-Za-z]+)?/g;
 /** A lowercase letter outside an ordinal suffix. */
 const LOWERCASE_LETTER = /(?:^|[^\da-z])[a-z]/;
@@ -37,6 +39,8 @@ function convertWord(word: string, offset: number, text: string, isCode?: CodePr
     return keepsCase ? word : word.charAt(0).toUpperCase() + word.slice(1);
   }
   if (word !== word.toUpperCase()) return word;
+  if (PLAIN_WORD.test(word))
+    return KNOWN_ACRONYMS.has(word) || isCode?.(word) ? word : word.charAt(0) + lowercaseWord.slice(1);
   if (/\d/.test(word)) return /^\d+(?:ST|ND|RD|TH|['’]?S)$/.test(word) ? lowercaseWord : word;
   const stem = word.endsWith("'S") || word.endsWith('’S') ? word.slice(0, -2) : word;
   if (isAcronym(stem) || isRegionCode(word, offset, text) || isCode?.(stem))

@@ -42,6 +42,15 @@ export function getStartClock(span: Span | undefined): ClockTime | undefined {
   return span?.kind === 'time' || span?.kind === 'doorsTime' || span?.kind === 'endTime' ? span.value : undefined;
 }
 
+/** Returns whether two spans start at one clock time. A missing AM or PM matches both. */
+export function isSameTime(first: Span | undefined, second: Span | undefined): boolean {
+  const firstClock = getStartClock(first);
+  const secondClock = getStartClock(second);
+  if (!firstClock || !secondClock) return false;
+  if (firstClock.meridiem && secondClock.meridiem && firstClock.meridiem !== secondClock.meridiem) return false;
+  return firstClock.hour % 12 === secondClock.hour % 12 && firstClock.minute === secondClock.minute;
+}
+
 /** "Noon Concert", or "MIDNIGHT" alone on a line. */
 function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean {
   const span = spans[0];

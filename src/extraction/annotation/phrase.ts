@@ -92,11 +92,8 @@ export function isFunctionWord(token: Token | undefined): boolean {
 }
 
 /** The span includes the marks that close a bracket or quotation opened inside the phrase. */
-export function getPhraseSpan({
-  line,
-  startIndex,
-  endIndex,
-}: Pick<Phrase, 'line' | 'startIndex' | 'endIndex'>): SourceSpan {
+export function getPhraseSpan(phrase: Pick<Phrase, 'line' | 'startIndex' | 'endIndex'>): SourceSpan {
+  const { line, startIndex, endIndex } = phrase;
   const start = line.tokens[startIndex]?.start ?? 0;
   const end = line.tokens[endIndex - 1]?.end ?? 0;
   let closedEnd = end;

@@ -10,24 +10,16 @@ import { rankTitles } from './title/rank-titles';
 
 export type TextValues = Pick<EventValues, 'title' | 'locationName' | 'address' | 'notes'>;
 
-/** A part of a stacked date has no field span of its own. */
-function isFieldPart({ tokens, fieldSpans }: AnnotatedLine): boolean {
-  return fieldSpans.length === 0 && tokens[0]?.kind === 'number';
-}
-
 /** Selects the text fields of the event whose date and time are on `timingLines`. */
 export function describeFlyer(flyer: Flyer, timingLines: readonly AnnotatedLine[]): TextValues {
   const titles = rankTitles(flyer, 1 + MAX_ALTERNATIVE_COUNT);
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? [];
   // The provider that an appointment is named after is also its venue.
-  const { locationName, address, lines } = describeLocation(
-    flyer,
-    timingLines,
-    hasCue(flyer, CUES.appointment) ? [] : titleLines,
-  );
+  const nonVenueLines = hasCue(flyer, CUES.appointment) ? [] : titleLines;
+  const { locationName, address, lines } = describeLocation(flyer, timingLines, nonVenueLines);
   const usedLines = titleLines.concat(timingLines, lines);
   return {
-    title: describeTitle(titles, flyer, lines.concat(timingLines.filter(isFieldPart))),
+    title: describeTitle(titles, flyer, lines),
     locationName,
     address,
     notes: describeNotes(flyer, usedLines),

@@ -21,9 +21,10 @@ function isDetailSpan(span: Span): boolean {
 function hasDetail(line: AnnotatedLine): boolean {
   const { fieldSpans, tokens, tokenCues } = line;
   if (fieldSpans.length === 0) {
+    if (!hasCue(line, CUES.detail)) return false;
     const isCallToAction = (token: Token, index: number): boolean =>
       token.kind === 'symbol' || ((tokenCues[index] ?? 0) & CUES.deadline) !== 0;
-    return hasCue(line, CUES.detail) && tokens.length > 1 && !tokens.every(isCallToAction);
+    return tokens.length > 1 && !tokens.every(isCallToAction);
   }
   if (hasCue(line, CUES.detail | CUES.deadline) || fieldSpans.some(isDetailSpan)) return true;
   return fieldSpans.some(isClockSpan) && countTextTokens(line) > 0;

@@ -16,6 +16,7 @@ export interface Flyer {
 
 /** Multiple of the text height of the larger line. */
 const MAX_NEIGHBOR_GAP = 1.6;
+const CONNECTIVES = [ARTICLES, CONTINUATIONS, TIMING_CONNECTIVES];
 
 /** OCR reads an ornament or an icon as a lone letter or a few symbols, which would separate related lines. */
 function isText({ tokens }: PageLine): boolean {
@@ -23,13 +24,7 @@ function isText({ tokens }: PageLine): boolean {
   if (!token) return false;
   if (tokens.length > 1) return token.kind !== 'symbol' || tokens.some(({ kind }) => kind !== 'symbol');
   const { kind, text } = token;
-  return (
-    kind === 'number' ||
-    text.length > 1 ||
-    ARTICLES.has(text) ||
-    CONTINUATIONS.has(text) ||
-    TIMING_CONNECTIVES.has(text)
-  );
+  return kind === 'number' || text.length > 1 || CONNECTIVES.some((words) => words.has(text));
 }
 
 /** Sets the neighbors of `lines`, which are in reading order, in place. */

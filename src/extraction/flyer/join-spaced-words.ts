@@ -36,6 +36,7 @@ export function joinSpacedWords(page: Page, lines: readonly PageLine[]): readonl
     if (isWordBox(line) && (MAX_HEIGHT_RATIO * line.textHeight > page.medianTextHeight || isConnective(line)))
       words.push(line);
   }
+  if (words.length < 2) return lines;
   const nextWords = new Map<PageLine, PageLine>();
   const innerWords = new Set<PageLine>();
   for (let index = 0; index < words.length; index++) {

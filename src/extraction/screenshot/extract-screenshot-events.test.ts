@@ -42,6 +42,11 @@ test.each([
   expect(extractPhoneRows(rows)).toMatchObject(expected);
 });
 
+test("a desktop's menu bar and clock are ignored", () => {
+  const rows = ['Safari File Edit || Mon Mar 8 2:45 PM', '= [50] Jazz Night', '= March 19', '= Oak Hall', '= 7:30 PM'];
+  expect(extractScreenshotRows(rows)).toMatchObject([{ title: 'Jazz Night', start: '2027-03-19T19:30' }]);
+});
+
 describe('emails', () => {
   test('the sent date anchors a weekday', () => {
     const rows = [...MAIL_HEADER, 'Subject: Re: Budget review', 'We will meet on Monday at 4pm.'];
@@ -74,6 +79,22 @@ describe('bookings', () => {
     ]);
   });
 
+  test.each([
+    [{ title: 'Eye Exam' }, ['[48] Eye Exam is confirmed', 'March 19, 11:00 AM']],
+    [{ locationName: 'Cedar 4' }, ['Booking confirmed', '[44] Design Review', 'Date || March 19', 'Room || Cedar 4']],
+    [
+      { title: 'Lakeside Cabin' },
+      [
+        "[44] You're all set for Dover",
+        '[36] Lakeside Cabin',
+        'Check-in || Mar 19, 2:00 PM',
+        '48 Tannery Road, Dover, NH 03820',
+      ],
+    ],
+  ])('a confirmation yields %j', (expected, rows) => {
+    expect(extractPhoneRows(rows)).toMatchObject([expected]);
+  });
+
   test('the events of a confirmation with several dates are flagged', () => {
     const rows = ['[44] Booking confirmed', 'Mar 16, 9:30 AM || Eye exam', 'Apr 2, 2:00 PM || Lens fitting'];
     const reasons = extractPhoneRows(rows).map(({ fields }) => fields.start.reason?.code);
@@ -98,6 +119,22 @@ describe('travel', () => {
         fields: { end: { reason: { code: 'time-zone-ambiguous' } } },
       },
     ]);
+  });
+
+  test('a boarding time replaces a missing departure and is flagged', () => {
+    const rows = ['[50] BOS || [50] CLT', 'March 19, 2027', 'Boarding || 6:10 AM', 'Seat || 14C'];
+    expect(extractPhoneRows(rows)).toMatchObject([
+      {
+        title: 'Flight to CLT',
+        start: '2027-03-19T06:10',
+        fields: { start: { reason: { code: 'time-approximate' } } },
+      },
+    ]);
+  });
+
+  test('the title names the city, and the location the airport', () => {
+    const rows = ['Boston to Denver', 'March 19, 2027', '[50] BOS || [50] DEN', 'Departs || 6:40 AM'];
+    expect(extractPhoneRows(rows)).toMatchObject([{ title: 'Flight to Denver', locationName: 'BOS' }]);
   });
 
   test('two stacked stops are a route', () => {

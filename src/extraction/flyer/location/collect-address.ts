@@ -5,7 +5,7 @@ import { combineCues, CUES, hasCue } from '../../annotation/cues';
 import { getLastText, isLowercaseWord } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase } from '../../annotation/phrase';
 import type { Span } from '../../grammar/span';
-import { hasCategory, isAttached, type Token } from '../../grammar/token';
+import { hasCategory, type Token } from '../../grammar/token';
 import { getLineGap, isSameBlock } from '../../layout/line-metrics';
 import { LARGE_CITIES } from '../../locales/en/lexicon/address-words';
 
@@ -49,6 +49,8 @@ export function findLocality(upper: AnnotatedLine): Phrase | null {
   }
   const phrase = hasCue(line, NON_LOCALITY_CUES) ? null : findNamePhrase(line);
   if (!phrase || phrase.wordCount > MAX_LOCALITY_WORD_COUNT) return null;
+  // "12K followers".
+  if (line.tokens[0]?.kind === 'number' && isLowercaseWord(line.tokens[line.tokens.length - 1])) return null;
   const isTownOfStreet =
     upper.tokens[0]?.kind === 'number' &&
     !upper.text.includes(',') &&
@@ -68,13 +70,11 @@ export function appendLocalities(first: Phrase | null): Phrase[] {
   return phrases;
 }
 
-/** Excludes "3rd Floor" and the count in "12K views". */
 export function startsWithHouseNumber({ tokens, fieldSpans }: AnnotatedLine): boolean {
   return (
     tokens[0]?.kind === 'number' &&
     tokens[1]?.isCapitalized === true &&
     !hasCategory(tokens[0], 'ordinal') &&
-    !(isAttached(tokens, 1) && isLowercaseWord(tokens[2])) &&
     fieldSpans.every(({ kind }) => kind === 'address')
   );
 }

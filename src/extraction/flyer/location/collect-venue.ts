@@ -1,4 +1,3 @@
-import { startsWithHouseNumber } from './collect-address';
 import { findNamePhrase, NON_LOCATION_CUES } from './find-name-phrase';
 import { listVenuePhrases } from './list-venue-phrases';
 import type { VenueContext } from './score-venue';
@@ -34,7 +33,7 @@ function findVenuePart(
   line: AnnotatedLine | undefined,
   { timingLines, titleLines, address }: VenueContext,
 ): Phrase | undefined {
-  if (!line || titleLines.includes(line) || address.some((part) => part.line === line)) return undefined;
+  if (!line || titleLines.includes(line)) return undefined;
   const followsTiming = hasCue(line, VENUE_NOUN_CUES) && timingLines.includes(line);
   if (hasCue(line, CUES.person | CUES.attraction) || !(followsTiming || findNamePhrase(line))) return undefined;
   const phrases = listVenuePhrases(line, address);
@@ -46,10 +45,7 @@ function isLinked(upper: Phrase, lower: Phrase, added: Phrase): boolean {
   return (
     isAdjacent &&
     isSameBlock(upper.line, lower.line) &&
-    (hasCue(added, VENUE_NOUN_CUES) ||
-      hasRoom(added) ||
-      isWrappedName(upper, lower) ||
-      (added === upper && startsWithHouseNumber(lower.line)))
+    (hasCue(added, VENUE_NOUN_CUES) || hasRoom(added) || isWrappedName(upper, lower))
   );
 }
 

@@ -69,12 +69,8 @@ export function describeLocation(
 ): Location {
   const addresses = rankAddresses(flyer, timingLines[0], titleLines);
   const bestAddress = addresses[0];
-  const context = {
-    page: flyer.page,
-    timingLines,
-    titleLines,
-    address: bestAddress ? collectAddress(bestAddress) : [],
-  };
+  const addressPhrases = bestAddress ? collectAddress(bestAddress) : [];
+  const context = { page: flyer.page, timingLines, titleLines, address: addressPhrases };
   const venues = rankVenues(flyer, context);
   const name = venues[0] ? collectVenue(venues[0].phrase, context) : [];
   const lastNameLine = name[name.length - 1]?.line;

@@ -4,15 +4,9 @@ import { getLastText } from '../../annotation/line-text';
 import { createPhrase, hasCalendarWord, type Phrase } from '../../annotation/phrase';
 import type { Token } from '../../grammar/token';
 
+export const NON_NAME_CUES = CUES.promotion | CUES.credit | CUES.invitation | CUES.deadline | CUES.openingHours;
 export const NON_LOCATION_CUES =
-  CUES.promotion |
-  CUES.credit |
-  CUES.invitation |
-  CUES.sentenceWord |
-  CUES.timingLabel |
-  CUES.deadline |
-  CUES.preliminaryActivity |
-  CUES.openingHours;
+  NON_NAME_CUES | CUES.sentenceWord | CUES.timingLabel | CUES.preliminaryActivity | CUES.laterActivity;
 
 const MAX_LOWERCASE_COUNT = 2;
 

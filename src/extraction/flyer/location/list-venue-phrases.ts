@@ -2,7 +2,7 @@ import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
 import { isLowercaseWord } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
-import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
+import { getTokenText, isAttached } from '../../grammar/token';
 import {
   NAME_CONNECTIVES,
   NAME_TERMINATORS,
@@ -26,12 +26,7 @@ function isNameBoundary({ tokens, tokenCues }: AnnotatedLine, index: number): bo
   if ((tokenCues[index] ?? 0) & CUES.venueLabel) return true;
   if (!isFunctionWord(token)) return NAME_TERMINATORS.has(text);
   if ((tokenCues[index + 1] ?? 0) & CUES.onlineVenue) return true;
-  if (text === 'and')
-    return (
-      tokens[index - 1]?.isCapitalized === true &&
-      hasCategory(tokens[index + 1], 'name') &&
-      !tokens[index + 1]?.isCapitalized
-    );
+  if (text === 'and') return isLowercaseWord(tokens[index + 1]) && !isFunctionWord(tokens[index + 1]);
   if (NAME_CONNECTIVES.has(text) || (text.length === 1 && (isAttached(tokens, index) || isAttached(tokens, index + 1))))
     return false;
   const followsVenueNoun = index > 0 && ((tokenCues[index - 1] ?? 0) & CUES.venueNoun) !== 0;

@@ -1,9 +1,8 @@
 import { listVenuePhrases } from './list-venue-phrases';
-import { isLetterhead, MAX_ADJACENT_DISTANCE, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
+import { getTimingDistance, isLetterhead, scoreVenue, type VenueCandidate, type VenueContext } from './score-venue';
 import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
 import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { isRoomNumber } from '../../annotation/rooms';
-import { getRelativeDistance } from '../../layout/line-metrics';
 import { VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { insertRanked } from '../../scoring';
 import type { Flyer } from '../flyer';
@@ -43,30 +42,15 @@ function hasVenueMark({ tokens }: AnnotatedLine): boolean {
   return false;
 }
 
-/** Without a date or time, every line is at one distance just beyond adjacency. */
-function getTimingDistance(line: AnnotatedLine, { page, timingLines }: VenueContext): number {
-  const first = timingLines[0];
-  const last = first && timingLines[timingLines.length - 1];
-  if (!first || !last) return 2 * MAX_ADJACENT_DISTANCE;
-  const distance = getRelativeDistance(page, line, first);
-  return first === last ? distance : Math.min(distance, getRelativeDistance(page, line, last));
-}
-
-function addVenues(
-  candidates: VenueCandidate[],
-  line: AnnotatedLine,
-  context: VenueContext,
-  isLabelled: boolean,
-): void {
-  for (const phrase of listVenuePhrases(line, context.address)) {
-    const candidate = scoreVenue(phrase, context, getTimingDistance(line, context), isLabelled);
-    if (candidate.score >= MIN_VENUE_SCORE) insertRanked(candidates, candidate);
-  }
-}
-
 /** Returns the phrases of `flyer` that can name the venue, most likely first. */
 export function rankVenues({ lines, cues }: Flyer, context: VenueContext): VenueCandidate[] {
   const candidates: VenueCandidate[] = [];
+  const addVenues = (line: AnnotatedLine, isLabelled: boolean): void => {
+    for (const phrase of listVenuePhrases(line, context.address)) {
+      const candidate = scoreVenue(phrase, context, isLabelled);
+      if (candidate.score >= MIN_VENUE_SCORE) insertRanked(candidates, candidate);
+    }
+  };
   const otherLines: AnnotatedLine[] = [];
   const address = context.address[0];
   const addressNameLine = address && address.startIndex > 0 ? address.line : undefined;
@@ -74,7 +58,7 @@ export function rankVenues({ lines, cues }: Flyer, context: VenueContext): Venue
     const line = lines[index] as AnnotatedLine;
     const isLabelled = (cues & CUES.venueLabel) !== 0 && followsLabel(lines, index);
     const isCued = isLabelled || hasVenueName(line) || line === addressNameLine || line === address?.line.above;
-    if (isCued) addVenues(candidates, line, context, isLabelled);
+    if (isCued) addVenues(line, isLabelled);
     else otherLines.push(line);
   }
   if (candidates[0] && candidates[0].score >= MIN_DECISIVE_SCORE) return candidates;
@@ -86,7 +70,7 @@ export function rankVenues({ lines, cues }: Flyer, context: VenueContext): Venue
       getTimingDistance(line, context) <= MAX_UNCUED_DISTANCE &&
       !context.titleLines.includes(line);
     if (isNear || (line === lines[0] && isLetterhead(line, context)) || line.cues & VENUE_CUES || hasVenueMark(line))
-      addVenues(candidates, line, context, false);
+      addVenues(line, false);
   }
   return candidates;
 }

@@ -11,7 +11,6 @@ const ANNOUNCEMENT_WEIGHTS = {
   time: 2,
   eventWord: 2,
   venueWord: 1,
-  pastDate: -0.5,
   /** A sign or a menu. */
   openingHours: -4,
   notice: -3.5,
@@ -35,7 +34,6 @@ export function isAnnouncement(
   if (time && (date || hasFeature(time, 'meridiem') || hasFeature(time, 'range'))) score += weights.time;
   if (cues & (CUES.eventNoun | CUES.invitation | CUES.appointment)) score += weights.eventWord;
   if (cues & (VENUE_NOUN_CUES | CUES.venueLabel)) score += weights.venueWord;
-  if (daysAhead < 0) score += weights.pastDate;
   if (!hasCalendarDate && date?.span.kind !== 'recurrence' && cues & CUES.openingHours) score += weights.openingHours;
   if (cues & CUES.notice) score += weights.notice;
   if (daysAhead <= 0 && cues & CUES.receipt) score += weights.receipt;

@@ -1,7 +1,7 @@
 import { getFirstDate } from './rank-dates';
 import { confirmDottedDate, confirmOrdinalWeekday, findDateBadge, joinStackedNumbers } from './recover-date';
 import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
-import { isClockSpan, isDayName } from '../../annotation/field-spans';
+import { isDayName } from '../../annotation/field-spans';
 import type { Category } from '../../grammar/categories';
 import { isTemporalSpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';
@@ -40,12 +40,9 @@ function canContinue(line: AnnotatedLine, next: AnnotatedLine): boolean {
   const lastSpan = line.fieldSpans.length > 0 ? line.fieldSpans[line.fieldSpans.length - 1] : undefined;
   if (!firstToken || !isTimingToken(firstToken)) return false;
   const nextSpan = next.fieldSpans[0]?.startIndex === 0 ? next.fieldSpans[0] : undefined;
-  if (lastSpan?.endIndex !== line.tokens.length) {
-    if (!nextSpan || !hasCategory(line.tokens[line.tokens.length - 1], 'digits')) return true;
-    // The number in "Studio 2" is no day, and a day above a complete time is no hour.
-    if (isClockSpan(nextSpan)) return false;
-    return !(statesMonthAndDay(nextSpan) && line.tokens.some((token) => hasCategory(token, 'name')));
-  }
+  // The number in "Studio 2" is no day, and a day above a complete time is no hour.
+  if (lastSpan?.endIndex !== line.tokens.length)
+    return !nextSpan || !hasCategory(line.tokens[line.tokens.length - 1], 'digits');
   if (nextSpan) return false;
   return firstToken.kind !== 'number' || isDayName(lastSpan) || hasCategory(firstToken, 'year');
 }
@@ -134,14 +131,9 @@ export function joinTimingLines(flyer: Flyer): AnnotatedLine[] {
   const lines = replaceLines(spanLines, joinChains(flyer));
   for (const { fieldSpans } of lines) for (const span of fieldSpans) if (statesMonthAndDay(span)) return lines;
   const badge = findDateBadge(flyer.lines);
-  const dateLines =
-    badge.length > 0
-      ? [joinChain(badge, flyer.page)]
-      : flyer.lines.map(
-          (line) => joinStackedNumbers(line, flyer.page) ?? confirmDottedDate(line) ?? confirmOrdinalWeekday(line),
-        );
-  return replaceLines(
-    lines,
-    dateLines.filter((line) => line !== null),
-  );
+  const recoverDate = (line: AnnotatedLine): AnnotatedLine | null =>
+    joinStackedNumbers(line, flyer.page) ?? confirmDottedDate(line) ?? confirmOrdinalWeekday(line);
+  const candidates = badge.length > 0 ? [joinChain(badge, flyer.page)] : flyer.lines.map(recoverDate);
+  const dateLines = candidates.filter((line) => line !== null);
+  return replaceLines(lines, dateLines);
 }

@@ -13,8 +13,6 @@ import { addFeature, insertRanked, type Score } from '../../scoring';
 
 const DATE_WEIGHTS = {
   calendarDate: 4,
-  /** "5.12", which can also be a time. */
-  dottedDate: 2,
   statedWeekday: 1,
   recurrence: 1,
   endOnly: -2,
@@ -63,7 +61,6 @@ function addFormFeatures(candidate: DateCandidate, currentYear: number): void {
   const { span } = candidate;
   const date = getFirstDate(span);
   if (!span.isLatent && span.kind !== 'period' && !isDayName(span)) addFeature(candidate, 'calendarDate');
-  if (date?.type === 'calendar' && span.isLatent) addFeature(candidate, 'dottedDate');
   if (date?.type === 'calendar' && date.weekday !== null) addFeature(candidate, 'statedWeekday');
   if (date?.type === 'calendar' && date.year !== null && date.year < currentYear) addFeature(candidate, 'pastYear');
   if (span.kind === 'recurrence' || span.kind === 'weekdays') addFeature(candidate, 'recurrence');

@@ -31,7 +31,6 @@ const TIME_WEIGHTS = {
   openingHours: -8,
 
   onDateLine: 1.6,
-  besideDateLine: 0.8,
   onOtherDateLine: -6,
   distanceFromDate: -4,
   /** Per doubling of the times before it: an agenda lists the start first. */
@@ -97,7 +96,6 @@ export function rankTimes(
     const candidate = scoreTime(mention, page);
     if (line === dateLine) addFeature(candidate, 'onDateLine');
     else if (otherDateLines.includes(line)) addFeature(candidate, 'onOtherDateLine');
-    else if (dateLine && (dateLine.below === line || dateLine.above === line)) addFeature(candidate, 'besideDateLine');
     if (distance) addFeature(candidate, 'distanceFromDate', distance);
     if (candidates.length > 0) addFeature(candidate, 'afterOtherTimes', Math.log2(1 + candidates.length));
     if (candidate.score >= MIN_TIME_SCORE) insertRanked(candidates, candidate);

@@ -1,7 +1,7 @@
 import type { TimeCandidate } from './rank-times';
 import type { ReasonCode } from '../../../domain/field-evidence';
 import { CUES } from '../../annotation/cues';
-import { getStartClock } from '../../annotation/field-spans';
+import { getStartClock, isSameTime } from '../../annotation/field-spans';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { isSameBlock } from '../../layout/line-metrics';
 import { hasFeature } from '../../scoring';
@@ -18,12 +18,6 @@ export interface TimeSelection {
   timeReason: ReasonCode | null;
   /** Other times that rank almost as high. */
   competingTimes: Span[];
-}
-
-function isSameStart(first: Span, second: Span): boolean {
-  const firstClock = getStartClock(first);
-  const secondClock = getStartClock(second);
-  return firstClock?.hour === secondClock?.hour && firstClock?.minute === secondClock?.minute;
 }
 
 /** Two times with nothing between them are a range whose dash is drawn, or lost to OCR. */
@@ -93,7 +87,7 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
   const isPair = times.length === 2;
   const start =
     times.find(
-      (time) => (hasFeature(time, 'range') && isSameStart(time.span, best.span)) || (isPair && isRangeEnd(time, best)),
+      (time) => (hasFeature(time, 'range') && isSameTime(time.span, best.span)) || (isPair && isRangeEnd(time, best)),
     ) ?? best;
   const end = times.find((time) => time !== start && (isEnding(time) || (isPair && isRangeEnd(start, time))));
   const doors = hasFeature(start, 'preliminaryActivity')
@@ -108,7 +102,7 @@ export function selectTimes(times: readonly TimeCandidate[]): TimeSelection {
         time !== end &&
         !(hasFeature(time, 'attraction') && hasFeature(time, 'range')) &&
         !(hasZone && time.line === start.line) &&
-        !isSameStart(time.span, start.span),
+        !isSameTime(time.span, start.span),
     )
     .slice(0, MAX_COMPETING_TIME_COUNT)
     .map((time) => time.span);

@@ -26,14 +26,14 @@ export function capitalizeHeading(
   phrases: readonly Phrase[],
   pageLines: readonly PageLine[],
 ): string {
-  const text = repairGlyphs(texts.join(' ')).replace(MISREAD_INITIAL, 'I');
+  const text = repairGlyphs(texts.join(' '));
   const mixedTexts = texts.filter((part) => MIXED_CASE.test(part));
   const capitalsLineCount = texts.length - mixedTexts.length;
   if (capitalsLineCount === 0) {
     const isLongSentence = countWords(phrases) > MAX_NAME_WORD_COUNT && !/^[a-z]/.test(text);
     if (isLongSentence || phrases.every(({ lowercaseCount }) => lowercaseCount === 0)) return text;
   }
-  return convertToTitleCase(text, (word) => {
+  return convertToTitleCase(text[0] === 'l' ? text.replace(MISREAD_INITIAL, 'I') : text, (word) => {
     for (const part of mixedTexts) if (part.includes(word)) return true;
     if (word.length > MAX_ACRONYM_LENGTH || EMPHASIZED_WORDS.has(word.toLowerCase())) return false;
     // "ABBA" above "Forever".

@@ -12,26 +12,23 @@ const MIN_RIVAL_MARGIN = 1.3;
 const MIN_VARIANT_MARGIN = 0.4;
 
 function isAmbiguous(title: TitleCandidate, candidates: readonly TitleCandidate[]): boolean {
-  for (let index = 1; index < candidates.length; index++) {
-    const { phrases, score } = candidates[index] as TitleCandidate;
-    if (title.score - score >= MIN_RIVAL_MARGIN) return false;
-    if (title.score - score < MIN_VARIANT_MARGIN || !phrases.some((phrase) => title.phrases.includes(phrase)))
-      return true;
-  }
-  return false;
+  return candidates.some(({ phrases, score }, index) => {
+    if (index === 0 || title.score - score >= MIN_RIVAL_MARGIN) return false;
+    return title.score - score < MIN_VARIANT_MARGIN || !phrases.some((phrase) => title.phrases.includes(phrase));
+  });
 }
 
 export function describeTitle(
   candidates: readonly TitleCandidate[],
   flyer: Flyer,
-  usedLines: readonly AnnotatedLine[],
+  locationLines: readonly AnnotatedLine[],
 ): TextValue | null {
   const title = candidates[0];
   if (!title) return null;
   const { text: heading, spans } = formatHeading(title.phrases, flyer.lines);
   const texts = listOccasionTitles(heading, title, flyer).concat(
     heading,
-    selectAlternatives(candidates, heading, flyer, usedLines),
+    selectAlternatives(candidates, flyer, locationLines),
   );
   return {
     text: texts[0] as string,

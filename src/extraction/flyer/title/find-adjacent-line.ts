@@ -76,7 +76,6 @@ export function findAdjacentLine(
   const index = lines.indexOf(line);
   // A neighbor can be missing from `lines` when a caller has removed it.
   if (index < 0 || index === (isBelow ? lines.length - 1 : 0)) return undefined;
-  if (line.isRotated) return findLine(lines, index, isBelow, isPeer);
   const neighbor = lines[isBelow ? index + 1 : index - 1];
   if (neighbor && isWordBeside(line, neighbor)) return neighbor;
   const nearest = isBelow ? line.below : line.above;

@@ -21,7 +21,7 @@ export function isSentence({ cues, wordCount, lowercaseCount }: Phrase): boolean
 /** In a longer phrase, a word such as "information" or "time" may be part of a title. */
 export function isBoilerplate({ line, startIndex, endIndex, cues, lastWordCues, wordCount }: Phrase): boolean {
   if (cues & CUES.appointment) return true;
-  if (lastWordCues & CUES.eventNoun && (wordCount <= MAX_SLOGAN_WORD_COUNT || !(cues & CUES.detail))) return false;
+  if (lastWordCues & CUES.eventNoun) return false;
   if (cues & CUES.eventNoun) return ((line.tokenCues[startIndex] ?? 0) & CUES.promotion) !== 0;
   // One word such as "Registration" can be a line of a stacked title.
   if (cues & CUES.topicWord && (line.tokens.length === 1 || wordCount > MAX_SLOGAN_WORD_COUNT)) return false;

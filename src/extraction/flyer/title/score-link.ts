@@ -5,8 +5,7 @@ import { FEATURES } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
 import { getFirstText, getLastText, isContinuation } from '../../annotation/line-text';
-import { getAlignmentOffset, getHorizontalGap, getWidth } from '../../layout/geometry';
-import { getLineGap, getRelativeSize } from '../../layout/line-metrics';
+import { getLineGap, getRelativeSize, getSizeDifference } from '../../layout/line-metrics';
 import type { Page } from '../../layout/page';
 import { ARTICLES } from '../../locales/en/annotation/connective-words';
 
@@ -26,22 +25,16 @@ const STYLE_WEIGHTS = {
   /** Size of the smaller line above the page's median. A title is the text that is most often stacked in large type. */
   displayType: 1,
   heightDifference: -1,
-  smallerUpperFont: -1.2,
-  smallerLowerFont: -1.3,
+  fontDifference: -1.25,
   /** Per doubling of the distance between the lines, beyond that of a typical heading. */
   excessGap: -2.6,
   /** One of the lines is much closer to its other neighbor. */
   widerGap: -0.7,
-  misaligned: -0.8,
   caseChange: -0.8,
-  /** Equal size and close spacing, as when one text wraps. The weights below apply only without it. */
+  /** Equal size and close spacing, as when one text wraps. */
   sameStyle: 1.2,
-  /** Lines of different sizes that are set to one width. */
-  justified: 0.4,
-  /** One of the lines has the style of its other neighbor. */
+  /** The smaller line has the style of its other neighbor instead. */
   otherParagraph: -0.6,
-  /** The lines barely overlap horizontally, as when one is a logo in a corner. */
-  offset: -0.8,
 };
 
 const WORDING_WEIGHTS = {
@@ -68,10 +61,8 @@ const WORDING_WEIGHTS = {
 const ROLE_WEIGHTS = {
   name: -0.7,
   boilerplate: -0.9,
-  prose: -0.4,
   noise: -1,
   introduction: -2.9,
-  date: -0.8,
   /** Other text of their lines stands between the two segments. */
   interrupted: -3.4,
 };
@@ -83,65 +74,41 @@ const TYPICAL_LINE_GAP = 0.3;
 const MAX_SAME_STYLE_GAP = 0.7;
 const MIN_WIDER_GAP_EXCESS = 0.4;
 /** Doublings. */
+const MAX_PARAGRAPH_DIFFERENCE = 0.26;
 const MAX_DISPLAY_SIZE = 1.5;
 const MAX_SAME_STYLE_DIFFERENCE = 0.45;
-const MAX_JUSTIFIED_WIDTH_RATIO = 1.09;
-const MAX_CONTINUATION_HEIGHT_RATIO = 1.8;
-const MAX_PARAGRAPH_HEIGHT_RATIO = 1.2;
-/** Fraction of the narrower line. */
-const MIN_STACKED_OVERLAP = 0.7;
-
-function isWithinRatio(first: number, second: number, maxRatio: number): boolean {
-  return first <= maxRatio * second && second <= maxRatio * first;
-}
 
 function isParagraph(upper: AnnotatedLine | undefined, lower: AnnotatedLine | undefined): boolean {
-  if (!upper || !lower || !isWithinRatio(upper.textHeight, lower.textHeight, MAX_PARAGRAPH_HEIGHT_RATIO)) return false;
+  if (!upper || !lower || getSizeDifference(upper, lower) > MAX_PARAGRAPH_DIFFERENCE) return false;
   return getLineGap(upper, lower) <= MAX_SAME_STYLE_GAP;
 }
 
 function isWiderGap(upper: AnnotatedLine, lower: AnnotatedLine): boolean {
   const maxGap = lower.top - upper.bottom - MIN_WIDER_GAP_EXCESS * Math.min(upper.textHeight, lower.textHeight);
-  return (
-    upper.top - (upper.above?.bottom ?? -Infinity) < maxGap || (lower.below?.top ?? Infinity) - lower.bottom < maxGap
-  );
+  const gapAbove = upper.top - (upper.above?.bottom ?? -Infinity);
+  return Math.min(gapAbove, (lower.below?.top ?? Infinity) - lower.bottom) < maxGap;
 }
 
 function scoreStyle(upperSegment: Segment, lowerSegment: Segment, page: Page): number {
   const weights = STYLE_WEIGHTS;
   const upper = upperSegment.phrase.line;
   const lower = lowerSegment.phrase.line;
-  const heightDifference = Math.abs(Math.log2(upper.textHeight / lower.textHeight));
+  const heightDifference = getSizeDifference(upper, lower);
   const fontRatio = upperSegment.fontSize / lowerSegment.fontSize;
   const fontDifference = Math.abs(Math.log2(fontRatio));
-  const isUpperSmaller = fontRatio < 1;
   const gap = getLineGap(upper, lower);
-  let score = weights.adjacent;
-  score +=
-    weights.displayType *
-    Math.min(MAX_DISPLAY_SIZE, getRelativeSize(page, upper.textHeight < lower.textHeight ? upper : lower));
-  score += weights.heightDifference * heightDifference;
-  if (isUpperSmaller) score += weights.smallerUpperFont * fontDifference;
-  else score += weights.smallerLowerFont * fontDifference;
+  const smallerSize = getRelativeSize(page, upper.textHeight < lower.textHeight ? upper : lower);
+  let score = weights.adjacent + weights.displayType * Math.min(MAX_DISPLAY_SIZE, smallerSize);
+  score += weights.heightDifference * heightDifference + weights.fontDifference * fontDifference;
   if (gap > TYPICAL_LINE_GAP) score += weights.excessGap * Math.log2(1 + gap - TYPICAL_LINE_GAP);
   if (isWiderGap(upper, lower)) score += weights.widerGap;
-  if (getAlignmentOffset(upper, lower) > Math.max(upper.textHeight, lower.textHeight)) score += weights.misaligned;
   if (lowerSegment.phrase.wordCount > 0 && upperSegment.isUppercase !== lowerSegment.isUppercase)
     score += weights.caseChange;
   if (gap <= MAX_SAME_STYLE_GAP && heightDifference + fontDifference <= MAX_SAME_STYLE_DIFFERENCE)
-    return score + weights.sameStyle;
-  const upperWidth = getWidth(upper);
-  const lowerWidth = getWidth(lower);
-  if (isWithinRatio(upperWidth, lowerWidth, MAX_JUSTIFIED_WIDTH_RATIO)) score += weights.justified;
-  if (isUpperSmaller ? isParagraph(upper.above, upper) : isParagraph(lower, lower.below))
+    score += weights.sameStyle;
+  else if (fontRatio < 1 ? isParagraph(upper.above, upper) : isParagraph(lower, lower.below))
     score += weights.otherParagraph;
-  if (-getHorizontalGap(upper, lower) < MIN_STACKED_OVERLAP * Math.min(upperWidth, lowerWidth)) score += weights.offset;
   return score;
-}
-
-function hasWord({ tokens }: AnnotatedLine, word: string): boolean {
-  for (const token of tokens) if (token.text === word) return true;
-  return false;
 }
 
 function scoreWording(
@@ -155,12 +122,12 @@ function scoreWording(
   if (features & FEATURES.openEnd && !(features & FEATURES.introduction)) score += weights.openEnding;
   if (lastText === '!' || lastText === '?' || lastText === '.') score += weights.afterSentenceEnd;
   if (lastText === ':' || lastText === '-') score += weights.afterColon;
-  if (isContinuation(lower.line) && lower.line.textHeight < MAX_CONTINUATION_HEIGHT_RATIO * upper.line.textHeight)
-    score += weights.continuation;
+  if (isContinuation(lower.line)) score += weights.continuation;
   if (firstText === '[') score += weights.beforeParenthesis;
   if (isConnective(upper) || isConnective(lower)) score += weights.connective;
   else if (ARTICLES.has(firstText)) score += weights.beforeArticle;
-  if (lastText.length >= MIN_REPEATED_WORD_LENGTH && hasWord(lower.line, lastText)) score += weights.repeatedWord;
+  if (lastText.length >= MIN_REPEATED_WORD_LENGTH && lower.line.tokens.some(({ text }) => text === lastText))
+    score += weights.repeatedWord;
   if (upper.lastWordCues & CUES.edition) score += weights.afterEdition;
   if (upper.line.tokens.length === 1) score += weights.singleUpperWord;
   if (lower.wordCount === 1 && lower.endIndex >= lower.line.tokens.length - 1) score += weights.singleLowerWord;
@@ -178,10 +145,8 @@ function scoreRoles(upper: Segment, lower: Segment): number {
   let score = 0;
   if (difference & NAME_FEATURES) score += weights.name;
   if (difference & (FEATURES.boilerplate | FEATURES.credit)) score += weights.boilerplate;
-  if (difference & (FEATURES.sentence | FEATURES.list)) score += weights.prose;
   if (difference & FEATURES.noise) score += weights.noise;
   if (difference & FEATURES.introduction) score += weights.introduction;
-  if (difference & (FEATURES.calendarWord | FEATURES.sharesLineWithField)) score += weights.date;
   const { line, endIndex } = upper.phrase;
   const hasTrailingText =
     endIndex < line.tokens.length && line.tokens.some(({ kind }, index) => index >= endIndex && kind !== 'symbol');

@@ -1,3 +1,4 @@
+import { getWidth } from '../../layout/geometry';
 import { getRelativeSize, getRelativeTop } from '../../layout/line-metrics';
 import type { Page, TextFragment } from '../../layout/page';
 
@@ -15,10 +16,6 @@ const FOOTER_TOP = 0.85;
 /** In ems. */
 const MEAN_CHARACTER_WIDTH = 0.6;
 
-function getLength({ left, top, right, bottom, isRotated }: TextFragment): number {
-  return isRotated ? Math.max(right - left, bottom - top) : right - left;
-}
-
 /** Scores the size and position of `line`. */
 export function scoreProminence(line: TextFragment, fontSize: number, page: Page): number {
   const weights = PROMINENCE_WEIGHTS;
@@ -26,7 +23,7 @@ export function scoreProminence(line: TextFragment, fontSize: number, page: Page
   const top = getRelativeTop(page, line);
   let score = weights.height * getRelativeSize(page, line);
   score += weights.fontSize * Math.log2(fontSize / page.medianTextHeight);
-  score += weights.width * Math.log2(getLength(line) / (right - left));
+  score += weights.width * Math.log2(getWidth(line) / (right - left));
   score += weights.distanceFromTop * top;
   score += weights.distanceFromCenter * Math.abs((line.left + line.right - left - right) / 2 / (right - left));
   if (top > FOOTER_TOP) score += weights.footer;
@@ -35,5 +32,5 @@ export function scoreProminence(line: TextFragment, fontSize: number, page: Page
 
 /** Approximates `scoreProminence` without measuring each character. */
 export function estimateProminence(line: TextFragment, page: Page): number {
-  return scoreProminence(line, getLength(line) / line.text.length / MEAN_CHARACTER_WIDTH, page);
+  return scoreProminence(line, getWidth(line) / line.text.length / MEAN_CHARACTER_WIDTH, page);
 }

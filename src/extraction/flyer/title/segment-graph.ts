@@ -56,7 +56,5 @@ function createLink(graph: SegmentGraph, source: Segment, isNext: boolean): Link
 export function getLink(graph: SegmentGraph, segment: Segment, isNext: boolean): Link | null {
   const link = isNext ? segment.next : segment.previous;
   if (link !== undefined) return link;
-  return isNext
-    ? (segment.next = createLink(graph, segment, true))
-    : (segment.previous = createLink(graph, segment, false));
+  return (segment[isNext ? 'next' : 'previous'] = createLink(graph, segment, isNext));
 }

@@ -40,16 +40,8 @@ export interface Link {
 
 /** A line that consists of "&" has no word, yet joins the lines around it. */
 function createConnectivePhrase(line: AnnotatedLine): Phrase {
-  return {
-    line,
-    startIndex: 0,
-    endIndex: 1,
-    cues: 0,
-    lastWordCues: 0,
-    wordCount: 1,
-    functionWordCount: 1,
-    lowercaseCount: 0,
-  };
+  const counts = { wordCount: 1, functionWordCount: 1, lowercaseCount: 0 };
+  return { line, startIndex: 0, endIndex: 1, cues: 0, lastWordCues: 0, ...counts };
 }
 
 /** Divides the text of `line` wherever a title can start or end. */

@@ -4,7 +4,6 @@ import { FEATURES } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { countCharacters, type Phrase } from '../../annotation/phrase';
-import { hasRoom } from '../../annotation/rooms';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import type { Flyer } from '../flyer';
 
@@ -26,9 +25,11 @@ function isNearDuplicate(first: TitleCandidate, second: TitleCandidate): boolean
   );
 }
 
-/** A fragment starts or ends with a connective, or is a short part of `title` that breaks off inside its text. */
+/** A fragment has an open start or end, ends with a line of stray digits, or is a short part of `title`. */
 function isFragment({ phrases, features, characterCount, linkScore }: TitleCandidate, title: TitleCandidate): boolean {
   if (features & (FEATURES.openStart | FEATURES.openEnd)) return true;
+  const last = phrases[phrases.length - 1] as Phrase;
+  if (features & FEATURES.noise && last.wordCount === 0 && last.startIndex === 0) return true;
   return (
     linkScore <= MAX_FRAGMENT_LINK_SCORE &&
     characterCount <= MAX_FRAGMENT_LENGTH &&
@@ -37,42 +38,27 @@ function isFragment({ phrases, features, characterCount, linkScore }: TitleCandi
 }
 
 /** A name that is the venue by its position alone can be the title instead. */
-function containsOtherField(
-  { phrases }: TitleCandidate,
-  title: TitleCandidate,
-  usedLines: readonly AnnotatedLine[],
-): boolean {
-  for (const phrase of phrases) {
-    const { line } = phrase;
-    const isOtherField =
-      usedLines.includes(line) &&
-      (hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0 || phrase.wordCount === 0 || hasRoom(phrase));
-    if (isOtherField && !title.phrases.some((part) => part.line === line)) return true;
-  }
-  return false;
+function isLocation({ line }: Phrase, title: TitleCandidate, locationLines: readonly AnnotatedLine[]): boolean {
+  const isCued = hasCue(line, VENUE_NOUN_CUES) || line.spans.length > 0;
+  return isCued && locationLines.includes(line) && !title.phrases.some((part) => part.line === line);
 }
 
-/** Returns the texts of the best `candidates` that differ from the first, whose text is `titleText`. */
+/** Returns the texts of the best `candidates` that differ from the first. */
 export function selectAlternatives(
   candidates: readonly TitleCandidate[],
-  titleText: string,
   { lines }: Flyer,
-  usedLines: readonly AnnotatedLine[],
+  locationLines: readonly AnnotatedLine[],
 ): string[] {
   const title = candidates[0] as TitleCandidate;
   const selected = [title];
-  const lowercaseTexts = [titleText.toLowerCase()];
   const texts: string[] = [];
   for (let index = 1; index < candidates.length && texts.length < MAX_ALTERNATIVE_COUNT; index++) {
     const candidate = candidates[index] as TitleCandidate;
-    if (isFragment(candidate, title) || containsOtherField(candidate, title, usedLines)) continue;
+    if (isFragment(candidate, title) || candidate.phrases.some((phrase) => isLocation(phrase, title, locationLines)))
+      continue;
     if (selected.some((other) => isNearDuplicate(candidate, other))) continue;
-    const { text } = formatHeading(candidate.phrases, lines);
-    const lowercaseText = text.toLowerCase();
-    if (lowercaseTexts.includes(lowercaseText)) continue;
     selected.push(candidate);
-    lowercaseTexts.push(lowercaseText);
-    texts.push(text);
+    texts.push(formatHeading(candidate.phrases, lines).text);
   }
   return texts;
 }

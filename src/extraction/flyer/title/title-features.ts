@@ -70,14 +70,10 @@ export const CONTENT_FEATURES = createMask(CONTENT_WEIGHTS);
 export const START_FEATURES = createMask(START_WEIGHTS);
 export const END_FEATURES = createMask(END_WEIGHTS);
 
-function getHighestBitIndex(features: FeatureMask): number {
-  return 31 - Math.clz32(features);
-}
-
 export function scoreFeatures(features: FeatureMask): number {
   let score = 0;
   for (let remaining = features; remaining !== 0;) {
-    const bitIndex = getHighestBitIndex(remaining);
+    const bitIndex = 31 - Math.clz32(remaining);
     score += WEIGHTS_BY_BIT_INDEX[bitIndex] as number;
     remaining ^= 1 << bitIndex;
   }
@@ -86,11 +82,5 @@ export function scoreFeatures(features: FeatureMask): number {
 
 /** Returns the trace of a heading that has `features`. */
 export function listFeatureNames(features: FeatureMask): string[] {
-  const names = ['prominence'];
-  for (let remaining = features; remaining !== 0;) {
-    const bitIndex = getHighestBitIndex(remaining);
-    names.push(FEATURE_NAMES[bitIndex] as string);
-    remaining ^= 1 << bitIndex;
-  }
-  return names;
+  return ['prominence'].concat(FEATURE_NAMES.filter((_name, index) => features & (1 << index)));
 }

@@ -4,7 +4,8 @@ import { findSpan } from '../../grammar/span';
 import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
 import { countRole, getRole, type Screen } from '../screen/screen';
-import { isHeading, isSentence } from '../screen/text-blocks';
+import { isSentence } from '../screen/text-blocks';
+import { isHeading } from '../screen/type-size';
 
 const CHAT_WEIGHTS = {
   composer: 3,

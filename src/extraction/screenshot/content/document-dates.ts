@@ -4,8 +4,9 @@ import type { Reference } from '../../resolution/reference';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import { countRole, type Screen } from '../screen/screen';
 import { hasLockScreenClock } from '../screen/status-bar';
-import { isLargeType, isSentence } from '../screen/text-blocks';
+import { isSentence } from '../screen/text-blocks';
 import { findSentDate, isTimestampLine, resolveSentDay } from '../screen/timestamps';
+import { isLargeType } from '../screen/type-size';
 
 const MAX_DOCUMENT_AGE_DAYS = 60;
 /** A page with more dates is a list, whose first entries can be past. */

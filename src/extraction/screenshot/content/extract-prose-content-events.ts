@@ -9,8 +9,9 @@ import type { ExtractedEvent } from '../../types';
 import { extractConversationEvents } from '../conversation/extract-conversation-events';
 import { findField } from '../screen/labelled-fields';
 import { countRole } from '../screen/screen';
-import { getMaxWidth, groupTextBlocks, isHeading, isSentence, splitParagraphs } from '../screen/text-blocks';
+import { getMaxWidth, groupTextBlocks, isSentence, splitParagraphs } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
+import { isHeading } from '../screen/type-size';
 
 /** Multiple of the median text height that a line can fill before it wraps. */
 const MIN_TEXT_WIDTH = 16;
@@ -42,13 +43,7 @@ export function extractProseContentEvents(content: Content, reference: Reference
   const isLetter = isEmail || countRole(screen, 'signOff') + countRole(screen, 'confirmation') > 0;
   const listEvents = isLetter ? null : extractListEvents(content);
   if (listEvents) return listEvents;
-  return extractConversationEvents(
-    {
-      page,
-      messages: [{ paragraphs, sentDay, senderName: null, isOutgoing: false }],
-      contact: null,
-      subject: subject && readEventName(subject, 'subject'),
-    },
-    reference,
-  );
+  const messages = [{ paragraphs, sentDay, senderName: null, isOutgoing: false }];
+  const subjectName = subject && readEventName(subject, 'subject');
+  return extractConversationEvents({ page, messages, contact: null, subject: subjectName }, reference);
 }

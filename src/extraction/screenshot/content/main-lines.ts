@@ -1,12 +1,10 @@
 import { isTemporalSpan, isTimeSpan } from '../../grammar/span';
-import { hasSmallerFont } from '../../layout/font-size';
 import { findLineRight } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import { COMMENT_WORDS } from '../../locales/en/screenshot/line-roles';
 import { QUOTE_ATTRIBUTIONS } from '../../locales/en/sentence/vocabulary/line-labels';
 import type { RoleKind } from '../screen/line-roles';
-import { MAX_LINK_TOKEN_COUNT } from '../screen/navigation-bar';
-import { countRole, getRole, hasAnyRole, type Screen } from '../screen/screen';
+import { countRole, getRole, type Screen } from '../screen/screen';
 import { isSentence } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
 
@@ -18,25 +16,13 @@ const CHROME_ROLES = new Set<RoleKind | undefined>([
   'smallPrint',
   'openingStatus',
 ]);
-const BAR_ROLES: RoleKind[] = ['control', 'navigation'];
-const MIN_BAR_CONTROL_COUNT = 2;
-const MIN_BAR_ITEM_COUNT = 3;
 /** Multiple of the median text height by which a section's text can start left of its heading. */
 const MAX_SECTION_OUTDENT = 2;
 
-function isLogo(line: PageLine, row: readonly PageLine[]): boolean {
-  return line === row[0] && row.every((other) => other === line || hasSmallerFont(other, line));
-}
-
-/** A link or two controls make a row a navigation bar, whatever its other items are. In a table, "Home" is a cell. */
+/** In a table, "Home" is a cell rather than a control. */
 function listControls(screen: Screen, row: PageLine[]): PageLine[] {
-  const controls = row.filter((line) => getRole(screen, line) === 'control');
-  const isBar =
-    controls.length >= MIN_BAR_CONTROL_COUNT ||
-    (row.length >= MIN_BAR_ITEM_COUNT && row.some((line) => getRole(screen, line) === 'navigation'));
-  if (!isBar && controls.length === 0) return controls;
-  if (row.some((line) => line.spans.some(isTemporalSpan) || getRole(screen, line) === 'start')) return [];
-  return isBar ? row.filter((line) => line.tokens.length <= MAX_LINK_TOKEN_COUNT && !isLogo(line, row)) : controls;
+  const isTableRow = row.some((line) => line.spans.some(isTemporalSpan) || getRole(screen, line) === 'start');
+  return isTableRow ? [] : row.filter((line) => getRole(screen, line) === 'control');
 }
 
 /** "Ana Ruiz | Partner" starts a signature that has no sign-off. */
@@ -71,8 +57,7 @@ function removeAsides(screen: Screen, lines: PageLine[]): PageLine[] {
  * and after a post's text, so do the buttons above its comments.
  */
 export function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
-  const controls: PageLine[] = [];
-  if (hasAnyRole(screen, BAR_ROLES)) for (const row of screen.page.rows) controls.push(...listControls(screen, row));
+  const controls = countRole(screen, 'control') > 0 ? screen.page.rows.flatMap((row) => listControls(screen, row)) : [];
   // A feed repeats its buttons after each post. Comments have one heading, or "Reply" buttons.
   const startsComments = ({ tokens }: PageLine): boolean =>
     countRole(screen, 'socialControl') === 1 ? COMMENT_WORDS.occursIn(tokens) : countRole(screen, 'mailControl') > 0;

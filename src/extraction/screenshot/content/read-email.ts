@@ -7,8 +7,9 @@ import type { Reference } from '../../resolution/reference';
 import { type RoleKind, isContentWord } from '../screen/line-roles';
 import { getRole, hasAnyRole, type Screen } from '../screen/screen';
 import { sliceTokens } from '../screen/slice-tokens';
-import { getMaxWidth, groupTextBlocks, isLargeType, splitParagraphs } from '../screen/text-blocks';
+import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
 import { findSentDate, hasClock, resolveSentDay } from '../screen/timestamps';
+import { isLargeType } from '../screen/type-size';
 
 interface Email {
   subject: PageLine | null;

@@ -17,7 +17,7 @@ import type { Utterance } from './read-utterances';
 import { isAffirmative, isProposing } from './select-proposed-spans';
 import { findSpan } from '../../grammar/span';
 import { EARLIER_WORDS, LATER_WORDS, OPTION_LINKS } from '../../locales/en/screenshot/conversation-phrases';
-import { findSlotSpan } from '../../locales/en/sentence/timing-clusters';
+import { findSlotSpan, getTimingSlot } from '../../locales/en/sentence/timing-clusters';
 import type { Reference } from '../../resolution/reference';
 
 /** Bounds the plans that an utterance is compared with, which keeps the pass linear. */
@@ -60,15 +60,16 @@ function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null,
 }
 
 /** Returns the signed minutes in "push it back an hour" or "can we do 30 minutes earlier", or 0. */
-function findShiftMinutes({ spans, stance, clause: { terms } }: Utterance): number {
-  const duration = spans.length === 1 ? findSpan(spans, 'duration')?.value : undefined;
-  if (duration?.unit !== 'minute' || !isProposing(stance)) return 0;
-  if (EARLIER_WORDS.occursIn(terms)) return -duration.amount;
-  return stance === 'change' || LATER_WORDS.occursIn(terms) ? duration.amount : 0;
+function findShiftMinutes({ spans, stance, statement: { line } }: Utterance): number {
+  if (spans.length > 1 || !isProposing(stance)) return 0;
+  const duration = findSpan(spans, 'duration')?.value;
+  const minuteCount = duration?.unit === 'minute' ? duration.amount : (findSpan(spans, 'relativeTime')?.value ?? 0);
+  if (EARLIER_WORDS.occursIn(line.tokens)) return -minuteCount;
+  return (duration && stance === 'change') || LATER_WORDS.occursIn(line.tokens) ? minuteCount : 0;
 }
 
 /** Returns whether `changed` replaces the proposal. A time with a topic of its own only becomes an alternative. */
-function settleConflict(plan: Plan, utterance: Utterance, changed: Proposal): boolean {
+function resolveConflict(plan: Plan, utterance: Utterance, changed: Proposal): boolean {
   if (utterance.stance === 'arrival') return false;
   if (hasOwnTopic(utterance) && !isSameActivity(plan.activity, utterance.activity)) {
     if (findSlotSpan(utterance.spans, 'time') || !isComplete(plan.proposal)) {
@@ -88,16 +89,15 @@ function settleConflict(plan: Plan, utterance: Utterance, changed: Proposal): bo
 /** Returns whether the day or time of `utterance` became part of `plan`. */
 function updatePlan(plan: Plan, utterance: Utterance, reference: Reference): boolean {
   const proposal = createProposal(utterance);
-  if (!findSlotSpan(proposal.spans, 'day') && !findSlotSpan(proposal.spans, 'time')) {
-    const shiftMinutes = findShiftMinutes(utterance);
-    plan.shiftMinutes ||= shiftMinutes;
-    if (shiftMinutes !== 0 || hasOwnTopic(utterance)) return shiftMinutes !== 0;
-  }
+  const shiftMinutes = findShiftMinutes(utterance);
+  plan.shiftMinutes ||= shiftMinutes;
+  if (shiftMinutes !== 0) return true;
+  if (!proposal.spans.some(getTimingSlot) && hasOwnTopic(utterance)) return false;
   const option = findSelectedOption(plan, proposal, reference);
   const merged = option ?? mergeProposals(plan.proposal, proposal, reference);
   const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
   if (option === null && (isOtherDay || hasOtherTime(plan.proposal, proposal)))
-    return settleConflict(plan, utterance, merged);
+    return resolveConflict(plan, utterance, merged);
   if (utterance.stance === 'proposal') plan.isAmbiguous = false;
   plan.proposal = merged;
   return true;

@@ -3,6 +3,7 @@ import { isQuestion, type Utterance } from './read-utterances';
 import { CUES } from '../../annotation/cues';
 import { containsCue } from '../../annotation/match-cues';
 import type { TextValue } from '../../assemble-event';
+import type { Term } from '../../grammar/terms';
 import { joinValues } from '../../join-values';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
 
@@ -24,22 +25,15 @@ function continuesSentence({ statement, clause }: Utterance, next: Utterance): b
 /** Collects prices, contacts, deadlines and instructions, each with the clauses that lead up to it. */
 export function describeNotes({ anchors }: Plan, utterances: readonly Utterance[]): TextValue | null {
   const notes: TextValue[] = [];
-  let sentence: Utterance[] = [];
-  for (const utterance of utterances) {
-    const previous = sentence.length > 0 ? sentence[sentence.length - 1] : undefined;
-    if (previous && !continuesSentence(previous, utterance)) sentence = [];
-    sentence.push(utterance);
+  let sentence: Term[] = [];
+  utterances.forEach((utterance, index) => {
+    const { lineText, terms } = utterance.clause;
+    const isContinued = index > 0 && continuesSentence(utterances[index - 1] as Utterance, utterance);
+    sentence = isContinued ? sentence.concat(terms) : [...terms];
     const isAnchor = anchors.includes(utterance);
     const isNote = !isAnchor && isDetail(utterance);
-    if (isNote)
-      notes.push(
-        createTextValue(
-          utterance.clause.lineText,
-          sentence.flatMap(({ clause }) => clause.terms),
-          'detailClause',
-        ),
-      );
+    if (isNote) notes.push(createTextValue(lineText, sentence, 'detailClause'));
     if (isAnchor || isNote) sentence = [];
-  }
+  });
   return joinValues(notes, '\n');
 }

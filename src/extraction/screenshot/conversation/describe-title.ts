@@ -1,5 +1,4 @@
 import type { Conversation } from './conversation';
-import { findBusinessName } from './describe-venue';
 import { isDescriptiveTerm } from './find-activity';
 import type { Plan } from './plan';
 import type { Utterance } from './read-utterances';
@@ -97,17 +96,15 @@ export function describeTitle(
   const candidates: TitleCandidate[] = [];
   for (const utterance of utterances) {
     const candidate = scoreUtterance(utterance, plan.anchors[0]);
-    const isVenue =
-      hasFeature(candidate ?? undefined, 'nounPhrase') && venue?.text.includes(candidate?.value.text ?? '');
-    if (candidate && candidate.score >= MIN_TITLE_SCORE && !isVenue) insertRanked(candidates, candidate);
+    if (!candidate || (hasFeature(candidate, 'nounPhrase') && venue?.text.includes(candidate.value.text))) continue;
+    if (candidate.score >= MIN_TITLE_SCORE) insertRanked(candidates, candidate);
   }
   if (subject) insertRanked(candidates, scoreSubject(subject, candidates[0]));
   const [best, ...rivals] = candidates;
   if (!best) return describeUntitledPlan(venue, contact);
 
   const isBare = hasFeature(best, 'genericActivity') && !best.value.text.includes(' ');
-  const business = isBare ? utterances.map(findBusinessName).find(Boolean) : null;
-  const name = capitalizeTitle(repairGlyphs(business ? `${business.text} ${best.value.text}` : best.value.text));
+  const name = capitalizeTitle(repairGlyphs(best.value.text));
   const rival = rivals.find(({ score }) => score >= MIN_CONFIDENT_SCORE);
   const titles = rival ? [name, capitalizeTitle(rival.value.text)] : [name];
   if (venue && !name.includes(venue.text))

@@ -16,7 +16,7 @@ import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
 import { formatHomeName } from '../../locales/en/screenshot/title-templates';
 import { isPlaceTerm } from '../../locales/en/sentence/place-names';
 import { createTextValue } from '../../locales/en/sentence/read-clause';
-import { addFeature, insertRanked, type Score } from '../../scoring';
+import { addFeature, hasFeature, insertRanked, type Score } from '../../scoring';
 
 const VENUE_WEIGHTS = {
   /** The sentence grammar found it after "at" or "in". */
@@ -49,7 +49,7 @@ interface VenueCandidate extends Score<keyof typeof VENUE_WEIGHTS> {
 }
 
 /** Returns the name in "Oak Dental: your visit is on Friday" or "this is Ana from Oak Dental". */
-export function findBusinessName({ clause: { terms, lineText } }: Utterance): TextValue | null {
+function findBusinessName({ clause: { terms, lineText } }: Utterance): TextValue | null {
   const employerIndex =
     1 + terms.findIndex(({ text }, index) => text === 'from' && index > 0 && isProperNameTerm(terms[index - 1]));
   const employer = employerIndex > 0 ? terms.slice(employerIndex, findProperNameEnd(terms, employerIndex)) : [];
@@ -68,14 +68,8 @@ function createCandidate(utterance: Utterance, value: TextValue): VenueCandidate
 function findVenueNameEnd(terms: readonly Term[], startIndex: number): number {
   const nameEnd = findProperNameEnd(terms, startIndex);
   if (!isDescriptiveTerm(terms[nameEnd])) return nameEnd;
-  return (
-    nameEnd +
-    1 +
-    terms
-      .slice(nameEnd, nameEnd + 2)
-      .map(isPlaceTerm)
-      .lastIndexOf(true)
-  );
+  const nextTerms = terms.slice(nameEnd, nameEnd + 2);
+  return nameEnd + 1 + nextTerms.map(isPlaceTerm).lastIndexOf(true);
 }
 
 /** Scores a proper name that no preposition introduces, as in the answer to "where?". */
@@ -139,35 +133,26 @@ function formatVenue({ value, utterance: { message, clause } }: VenueCandidate, 
   return OWN_HOME.findEnd(terms, 0) === terms.length ? formatHomeName(hostName) : value.text;
 }
 
-/** A notification prints the business above a reminder that states only its address. */
-function isNotificationSender(
-  { index, message }: Utterance,
-  { anchors: [anchor] }: Plan,
-  utterances: readonly Utterance[],
-): boolean {
-  return message === anchor.message && index < anchor.index && utterances.some(({ clause }) => clause.address);
-}
-
 /** `utterances` are those about `plan`, in order. */
 export function describeVenue(
-  plan: Plan,
+  { anchors: [anchor] }: Plan,
   utterances: readonly Utterance[],
   conversation: Conversation,
 ): TextValue | null {
   const candidates: VenueCandidate[] = [];
+  const hasAddress = utterances.some(({ clause }) => clause.address);
   utterances.forEach((utterance, index) => {
     const previous = index > 0 ? utterances[index - 1] : undefined;
     const candidate = isAffirmative(utterance.stance) ? scoreVenue(utterance, previous, utterances[index + 1]) : null;
     if (candidate === null) return;
-    if (
-      (conversation.contact ?? isNotificationSender(utterance, plan, utterances)) &&
-      candidate.features.includes('severalWords') &&
-      utterance.clause.terms.every(isProperNameTerm)
-    )
-      addFeature(candidate, 'wholeSentence');
+    const isBeforePlan = utterance.index < anchor.index;
+    if (hasFeature(candidate, 'severalWords') && utterance.clause.terms.every(isProperNameTerm)) {
+      // A notification prints the business above a reminder that states only its address.
+      const isSender = isBeforePlan && utterance.message === anchor.message;
+      if (conversation.contact ?? (isSender && hasAddress)) addFeature(candidate, 'wholeSentence');
+    }
     if (utterance.spans.length > 0) addFeature(candidate, 'besideTiming');
-    if (utterance.index < plan.anchors[0].index && utterance.message !== plan.anchors[0].message)
-      addFeature(candidate, 'beforePlan');
+    if (isBeforePlan && utterance.message !== anchor.message) addFeature(candidate, 'beforePlan');
     if (candidate.score < MIN_VENUE_SCORE) return;
     if (candidates.length > 0 && utterance.stance !== 'neutral') addFeature(candidate, 'replacement');
     insertRanked(candidates, candidate);

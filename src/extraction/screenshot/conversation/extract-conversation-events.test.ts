@@ -13,6 +13,8 @@ describe('changes', () => {
     ['refusal with a counteroffer', ["> Friday doesn't work. Thursday?", '< ok'], '2027-03-11T19:00'],
     ['apology before a counteroffer', ["> Can't do Friday, sorry. Sunday instead?", '< ok'], '2027-03-14T19:00'],
     ['new day after a cancellation', ['> can we reschedule?', '< how about Sunday', '> ok'], '2027-03-14T19:00'],
+    ['later time', ['> can we do an hour later', '< ok'], '2027-03-12T20:00'],
+    ['negative shift', ['> can we do 30 minutes earlier', '< ok'], '2027-03-12T18:30'],
     ['relative shift', ['> can we push it back an hour', '< np'], '2027-03-12T20:00'],
   ])('a %s replaces the start and offers the earlier one', (_name, replies, start) => {
     expect(extractChatMessages([DINNER, ...replies])).toMatchObject([
@@ -129,4 +131,30 @@ test("a wrapped line that starts with a receipt's word stays in its message", ()
   expect(extractChatMessages(['< Your parcel will be\ndelivered today between 16:14 and\n17:14'])).toMatchObject([
     { start: '2027-03-08T16:14', end: '2027-03-08T17:14' },
   ]);
+});
+
+test.each([
+  [['< Dinner Thursday at 6pm or Friday at 7pm?', '> 7pm works'], ['Dinner 2027-03-12T19:00']],
+  [['< Dinner Friday?', '> 7?', '< ok'], ['Dinner 2027-03-12T19:00']],
+  [['< U12 soccer is Friday at 5pm'], ['U12 soccer 2027-03-12T17:00']],
+  [['< Got tickets for Road to Nowhere Friday at 8pm'], ['Road to Nowhere 2027-03-12T20:00']],
+  [['< Game is Friday at 5pm, arrive at 4:30pm'], ['Game 2027-03-12T17:00']],
+  [
+    ['< Oak Dental: your appointment is on Friday at 9am. Need to cancel? Call us'],
+    ['Appointment at Oak Dental 2027-03-12T09:00'],
+  ],
+  [
+    [DINNER, '< And tennis Sunday at 9am', '> Can we move dinner to 8pm'],
+    ['Dinner 2027-03-12T20:00', 'Tennis 2027-03-14T09:00'],
+  ],
+  [[DINNER, '> Sure', '< Dinner is off'], []],
+])('%j yields %j', (messages, expected) => {
+  expect(listTitlesAndStarts(messages)).toEqual(expected);
+});
+
+test.each([
+  ["Akbar's", [DINNER, "< Ok booked Akbar's on Mill Road"]],
+  ['Elm Bistro', ['< Dinner Friday at 7pm at Oak Grill?', '> How about at Elm Bistro']],
+])('a reply sets the venue to %s', (locationName, messages) => {
+  expect(extractChatMessages(messages)).toMatchObject([{ locationName }]);
 });

@@ -41,6 +41,8 @@ function isModifier(terms: readonly Term[], index: number): boolean {
   if (term.text === '-') return previous?.end === term.start && terms[index + 1]?.start === term.end;
   if (term.span === null && term.token.kind === 'number')
     return previous?.end === term.start || previous?.text === "'s" || previous?.token.isCapitalized === true;
+  // The letter of "U12".
+  if (term.token.kind === 'word' && terms[index + 1]?.token.kind === 'number') return term.token.isCapitalized;
   return isDescriptiveTerm(term) || COMPOUND_NOUNS.startsAt(terms, index);
 }
 
@@ -85,6 +87,10 @@ export function findProperNameEnd(terms: readonly Term[], startIndex: number): n
   return endIndex;
 }
 
+function createActivity(terms: readonly Term[], startIndex: number, endIndex: number): Activity {
+  return { terms: terms.slice(startIndex, endIndex), noun: getTermText(terms, endIndex - 1), isGeneric: false };
+}
+
 /** Returns the proper name of a show in "tickets for NAME" or "going to see NAME". */
 export function findShowName(terms: readonly Term[]): Activity | null {
   const cueIndex = SHOW_INTRODUCERS.findStart(terms);
@@ -94,7 +100,7 @@ export function findShowName(terms: readonly Term[]): Activity | null {
   if (endIndex > startIndex && getTermText(terms, endIndex) === 'to' && isProperNameTerm(terms[endIndex + 1]))
     endIndex = findProperNameEnd(terms, endIndex + 1);
   if (endIndex === startIndex || isDescriptiveTerm(terms[endIndex])) return null;
-  return { terms: terms.slice(startIndex, endIndex), noun: getTermText(terms, endIndex - 1), isGeneric: false };
+  return createActivity(terms, startIndex, endIndex);
 }
 
 /** Returns the capitalized service in "your Oil Change is tomorrow". */
@@ -105,19 +111,14 @@ export function findServiceName(terms: readonly Term[]): Activity | null {
   while ((terms[endIndex]?.token.isCapitalized && !terms[endIndex]?.span) || getTermText(terms, endIndex) === '&')
     endIndex++;
   if (endIndex - startIndex < 2 || getTermText(terms, endIndex) !== 'is') return null;
-  return { terms: terms.slice(startIndex, endIndex), noun: getTermText(terms, endIndex - 1), isGeneric: false };
+  return createActivity(terms, startIndex, endIndex);
 }
 
 /** "Town hall" names an activity, although neither of its words does. */
 function findCompoundActivity(terms: readonly Term[]): Activity | null {
   const index = COMPOUND_ACTIVITIES.findStart(terms);
   if (index < 0) return null;
-  const endIndex = COMPOUND_ACTIVITIES.findEnd(terms, index);
-  return {
-    terms: terms.slice(findPhraseStart(terms, index), endIndex),
-    noun: getTermText(terms, endIndex - 1),
-    isGeneric: false,
-  };
+  return createActivity(terms, findPhraseStart(terms, index), COMPOUND_ACTIVITIES.findEnd(terms, index));
 }
 
 /** Returns the first specific activity in `terms`, else the first generic one. */

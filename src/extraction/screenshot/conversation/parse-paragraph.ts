@@ -35,6 +35,12 @@ function removeApologies(tokens: Token[]): Token[] {
   return hasRefusal ? tokens.filter((_token, index) => !APOLOGIES.startsAt(tokens, index)) : tokens;
 }
 
+/** In a chat, "30 minutes earlier" can move a plan and never sets a reminder. */
+function convertLeadTime(span: Span): Span {
+  if (span.kind !== 'leadTime') return span;
+  return { ...span, kind: 'duration', value: { amount: span.value, unit: 'minute' }, isLatent: true };
+}
+
 /** Passes wrapped `lines` to the sentence grammar as one line, without tokenizing them again. */
 export function parseParagraph({ sourceMap }: Page, lines: readonly PageLine[]): ParsedParagraph {
   const { text, lineIndex } = lines.length === 1 ? (lines[0] as PageLine) : joinFragments(sourceMap, lines);
@@ -43,7 +49,8 @@ export function parseParagraph({ sourceMap }: Page, lines: readonly PageLine[]):
   let offset = 0;
   for (const line of lines) {
     for (const token of line.tokens) tokens.push(offset === 0 ? token : shiftToken(token, offset));
-    for (const span of line.spans) {
+    for (const lineSpan of line.spans) {
+      const span = convertLeadTime(lineSpan);
       if (!span.isLatent) continue;
       const start = span.start + offset;
       latentSpans.set(start, lines.length === 1 ? span : { ...span, lineIndex, start, end: span.end + offset });

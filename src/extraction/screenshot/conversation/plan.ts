@@ -1,6 +1,6 @@
 import type { Activity } from './find-activity';
 import type { Utterance } from './read-utterances';
-import { getStartClock } from '../../annotation/field-spans';
+import { isSameTime } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import {
   areCompetingDays,
@@ -65,14 +65,6 @@ export function isComplete(proposal: Proposal): boolean {
 
 export function getLastAnchor({ anchors }: Plan): Utterance {
   return anchors[anchors.length - 1] ?? anchors[0];
-}
-
-function isSameTime(first: Span | undefined, second: Span | undefined): boolean {
-  const firstClock = getStartClock(first);
-  const secondClock = getStartClock(second);
-  if (!firstClock || !secondClock) return false;
-  if (firstClock.meridiem && secondClock.meridiem && firstClock.meridiem !== secondClock.meridiem) return false;
-  return firstClock.hour % 12 === secondClock.hour % 12 && firstClock.minute === secondClock.minute;
 }
 
 /** A weekday restates any earlier date that falls on it. */

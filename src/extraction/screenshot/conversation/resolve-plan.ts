@@ -36,7 +36,7 @@ function hasUnknownReference({ proposal }: Plan, { messages }: Conversation): bo
   );
 }
 
-function findDoubt(
+function findReasonCode(
   plan: Plan,
   timing: ResolvedTiming,
   other: ResolvedTiming | undefined,
@@ -74,7 +74,7 @@ export function resolvePlan(
         ...start.alternatives.slice(0, 1),
         { allDay: alternative.allDay, start: alternative.start, end: alternative.end },
       ];
-    const code = findDoubt(plan, timing, other, conversation);
+    const code = findReasonCode(plan, timing, other, conversation);
     if (code) timing.fields.start = flagField(start, { code });
   }
   return timings;

@@ -63,11 +63,8 @@ export function selectProposedSpans(
   let proposedStance: Stance = 'neutral';
   let cueEndIndex = 0;
   let hasExcludedSpan = false;
-  for (
-    let index = 0, term = terms[0];
-    term && spans.length < MAX_SPAN_COUNT;
-    term = terms[(index = Math.max(index + 1, cueEndIndex))]
-  ) {
+  for (let index = 0; index < terms.length && spans.length < MAX_SPAN_COUNT; index = Math.max(index + 1, cueEndIndex)) {
+    const term = terms[index] as Term;
     const cue = STANCE_CUES.findMatch(terms, index);
     if (cue) ({ kind: stance, endIndex: cueEndIndex } = cue);
     else if (stance === 'negation' ? index > cueEndIndex : stance !== 'change' && endsScope(terms, index))

@@ -15,8 +15,8 @@ import { GUEST_WORDS, HOSPITALITY_PHRASES, PARTY_SIZE_PHRASES } from '../../loca
 import type { Content } from '../content/content';
 import { describeNoteFields, findField } from '../screen/labelled-fields';
 import { getRole, type Screen } from '../screen/screen';
-import { isLargeType } from '../screen/text-blocks';
 import { createNameValue } from '../screen/text-values';
+import { isLargeType } from '../screen/type-size';
 
 /** Returns the part of a labelled location that precedes its address. */
 function findLabelledVenue({ fields }: Content): TextValue | null {
@@ -43,15 +43,6 @@ function findVenueName({ lines }: Flyer, usedLines: readonly AnnotatedLine[]): T
       !usedLines.includes(other),
   );
   return line ? { ...createNameValue(line, 'weakVenueNoun'), reason: { code: 'location-ambiguous' } } : null;
-}
-
-/** "Pacific Time (US and Canada)". */
-function isZoneName(venue: TextValue | null, timingLines: readonly AnnotatedLine[]): boolean {
-  const source = venue?.spans?.[0];
-  return timingLines.some(({ lineIndex, spans, tokens }) => {
-    const zone = findSpan(spans, 'timeZone');
-    return zone !== undefined && lineIndex === source?.lineIndex && tokens[zone.endIndex]?.text === '[';
-  });
 }
 
 /** Between the title and the date, a name with no sign of a venue is the host's. */
@@ -107,7 +98,7 @@ export function describeDetails(
   const title = overrideValue(namesTown ? null : statedTitle, heading);
   const venue = overrideValue(
     findLabelledVenue(content),
-    isZoneName(location.locationName, timingLines) || isByline(location, timingLines[0])
+    isByline(location, timingLines[0])
       ? null
       : (location.locationName ?? findVenueName(flyer, titleLines.concat(location.lines))),
   );

@@ -1,6 +1,6 @@
 import { describeDetails, isNoteLine } from './describe-details';
 import { findStatedInterval, listLabelledQualifiers } from './labelled-timing';
-import { findMainEvent } from './main-event';
+import { listSecondaryLines } from './main-event';
 import { assembleEvent } from '../../assemble-event';
 import { extractFlyerEvents } from '../../flyer/extract-flyer-events';
 import { createFlyer, type Flyer } from '../../flyer/flyer';
@@ -52,13 +52,13 @@ function removeLines(flyer: Flyer, otherLines: readonly PageLine[]): Flyer {
 export function extractDetailEvents(content: Content): ExtractedEvent[] {
   const { screen, fields, context } = content;
   const reference = createReference(context);
-  const mainEvent = content.isAppPage ? findMainEvent(content, reference) : null;
-  const listEvents = mainEvent ? null : extractListEvents(content);
+  const secondaryLines = content.isAppPage ? listSecondaryLines(content, reference) : null;
+  const listEvents = secondaryLines ? null : extractListEvents(content);
   if (listEvents) return listEvents;
   if (!content.isAppPage) return extractFlyerEvents({ ...screen.page, lines: content.lines }, context);
 
   const pageFlyer = createFlyer(screen.page, listEventLines(content));
-  const flyer = removeLines(pageFlyer, mainEvent?.otherLines ?? []);
+  const flyer = removeLines(pageFlyer, secondaryLines ?? []);
   const selection = selectTiming(flyer, reference);
   if (selection === null) return [];
   selection.timeSpans.push(...listLabelledQualifiers(fields));

@@ -51,12 +51,11 @@ export function findStatedInterval({ lines, fields }: Content): Span[] | null {
   const stay = findField(fields, 'checkOut') && findSpan(listSpans(lines), 'dateRange');
   if (!stay) return null;
   const { first, last } = stay.value;
-  return [
+  return startSpans.concat(
     { ...stay, kind: 'date', value: first },
-    ...startSpans,
     { ...stay, kind: 'endDate', value: last },
-    ...endSpans,
-  ];
+    endSpans,
+  );
 }
 
 /** Returns the labelled duration and time zone, which can be far from the time that they qualify. */

@@ -51,6 +51,11 @@ test.each([
   ['an arrival and a departure', ['Arrival || Mar 19, 2:00 PM', 'Departure || Mar 20, 4:00 PM']],
   ['a booking date', ['Booking date || Mar 9', 'Check-in || Mar 19, 2:00 PM', 'Check-out || Mar 20, 4:00 PM']],
   ['labelled times only', ['Mar 19 - Mar 20, 2027', 'Check-in: from 2:00 PM', 'Check-out: until 4:00 PM']],
+  ['time windows', ['Check-in || Mar 19, 2:00 PM - 8:00 PM', 'Check-out || Mar 20, 1:00 PM - 4:00 PM']],
+  [
+    'a location under each label',
+    ['Pick-up', 'Dover Airport', 'Mar 19, 2:00 PM', 'Drop-off', 'Dover Airport', 'Mar 20, 4:00 PM'],
+  ],
   ['a wrapped range', ['March 19 2027 at 2:00 PM EDT to\nMarch 20 2027 at 4:00 PM EDT']],
 ])('a booking with %s is one interval', (_name, rows) => {
   expect(extractScreenshotRows([STATUS_BAR, 'Booking confirmed', '[48] Lakeside Cabin', ...rows])).toMatchObject([

@@ -1,5 +1,5 @@
 import { findWrappedRange, listBoundLines } from './labelled-timing';
-import { getStartClock, isClockSpan, listFieldSpans } from '../../annotation/field-spans';
+import { isClockSpan, isSameTime, listFieldSpans } from '../../annotation/field-spans';
 import type { SpanKind } from '../../grammar/categories';
 import { findSpan, isDaySpan, type Span } from '../../grammar/span';
 import { getAlignmentOffset } from '../../layout/geometry';
@@ -15,14 +15,9 @@ import { isPartialDate } from '../../resolution/timing-parts';
 import type { Content } from '../content/content';
 import type { RoleKind } from '../screen/line-roles';
 import { hasAnyRole } from '../screen/screen';
-import { isSentence, measureFont } from '../screen/text-blocks';
+import { isSentence } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
-
-/** The one event that a page is about. */
-export interface MainEvent {
-  /** The lines about other events, sales and transactions. */
-  otherLines: PageLine[];
-}
+import { measureFont } from '../screen/type-size';
 
 const QUALIFIER_KINDS: SpanKind[] = ['recurrence', 'period', 'endDate'];
 /** With one of these, the times under a page's one date are a running order rather than a list of sessions. */
@@ -85,9 +80,9 @@ function resolveDay({ spans }: PageLine, reference: Reference): number {
 }
 
 function hasOtherTime(line: PageLine, other: PageLine): boolean {
-  const clock = getStartClock(findClockSpan(line));
-  const otherClock = getStartClock(findClockSpan(other));
-  return !!clock && !!otherClock && (clock.hour % 12 !== otherClock.hour % 12 || clock.minute !== otherClock.minute);
+  const time = findClockSpan(line);
+  const otherTime = findClockSpan(other);
+  return !!time && !!otherTime && !isSameTime(time, otherTime);
 }
 
 /** Returns the one of `dayLines` that is nearest to the largest text. A day without a month counts a page farther. */
@@ -132,29 +127,20 @@ function agreesWithDay(line: PageLine, day: number, reference: Reference): boole
   return resolveDay(line, reference) === day;
 }
 
-/** Adds to `dayLines` their times, and the other text of a sidebar that they are in. */
+/** Adds to `dayLines` their times, unless `mainLine` shares one. */
 function listOtherLines(lines: readonly PageLine[], dayLines: readonly PageLine[], mainLine: PageLine): PageLine[] {
-  if (dayLines.length === 0) return [];
   const mainTimeLine = findTimeLine(mainLine, lines);
-  const timeLines = dayLines.map((line) => findTimeLine(line, lines));
-  const sidebarLines = dayLines.filter((line) => line.left > mainLine.right && !isSameRow(line, mainLine));
-  return lines.filter(
-    (line) =>
-      line !== mainTimeLine &&
-      (dayLines.includes(line) ||
-        timeLines.includes(line) ||
-        (sidebarLines.length > 1 && sidebarLines.every(({ left }) => Math.abs(left - line.left) <= line.textHeight))),
-  );
+  return dayLines.flatMap((line) => [line, findTimeLine(line, lines) ?? line]).filter((line) => line !== mainTimeLine);
 }
 
-/** Returns `null` when `content` may list several events of equal rank. */
-export function findMainEvent(content: Content, reference: Reference): MainEvent | null {
+/** Returns the lines about other events and transactions, or `null` when `content` may have no one main event. */
+export function listSecondaryLines(content: Content, reference: Reference): PageLine[] | null {
   const { lines, fields } = content;
   const dayLines = lines.filter((line) => hasDay(line) && listFieldSpans(line).some(isDaySpan));
   const labelledLine = findLabelledDay(content);
-  if (dayLines.length > MAX_DAY_LINE_COUNT) return labelledLine ? { otherLines: [] } : null;
+  if (dayLines.length > MAX_DAY_LINE_COUNT) return labelledLine ? [] : null;
   if (!labelledLine && mayBeAgenda(content)) return null;
-  if (dayLines.length < 2) return { otherLines: [] };
+  if (dayLines.length < 2) return [];
 
   const endLines = listBoundLines(fields, 'end').concat(findWrappedRange(lines)?.end ?? []);
   const startLines = dayLines.filter((line) => !endLines.includes(line));
@@ -164,7 +150,7 @@ export function findMainEvent(content: Content, reference: Reference): MainEvent
   const mainDay = resolveDay(mainLine, reference);
   // The one displayed date can be the document's own, with the event's in a sentence.
   if (!labelledLine && (mainDay <= reference.today || !findTimeLine(mainLine, lines)) && eventLines.length === 1)
-    return { otherLines: startLines.filter((line) => hasIncidentalCue(line, lines)) };
+    return startLines.filter((line) => hasIncidentalCue(line, lines));
   const otherDayLines = startLines.filter(
     (line) =>
       line !== mainLine &&
@@ -178,5 +164,5 @@ export function findMainEvent(content: Content, reference: Reference): MainEvent
   );
   const isDominant =
     rivals.length === 0 || (findTimeLine(mainLine, lines) && !rivals.some((line) => isPeer(mainLine, line)));
-  return labelledLine || isDominant ? { otherLines: listOtherLines(lines, otherDayLines, mainLine) } : null;
+  return labelledLine || isDominant ? listOtherLines(lines, otherDayLines, mainLine) : null;
 }

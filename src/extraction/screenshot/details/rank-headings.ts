@@ -1,14 +1,15 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { getLastText, hasOpenEnding, isContinuation } from '../../annotation/line-text';
-import { hasCalendarWord, type Phrase, splitPhrases } from '../../annotation/phrase';
+import { hasCalendarWord, type Phrase } from '../../annotation/phrase';
+import { findTitlePhrase } from '../../flyer/title/split-title-text';
 import { getAlignmentOffset, getCenterY, getHorizontalGap, getMedian, getWidth } from '../../layout/geometry';
 import { getLineGap, getRelativeDistance } from '../../layout/line-metrics';
 import type { Page, PageLine } from '../../layout/page';
 import { addFeature, insertRanked, type Score } from '../../scoring';
 import type { RoleKind } from '../screen/line-roles';
 import { getRole, type Screen } from '../screen/screen';
-import { measureFont } from '../screen/text-blocks';
+import { measureFont } from '../screen/type-size';
 
 /** An app prints the title in bold above the date, and the venue in body type below it. */
 const HEADING_WEIGHTS = {
@@ -64,18 +65,13 @@ function isWrapped(upper: AnnotatedLine, lower: AnnotatedLine, { bounds }: Page)
   return isFull || isContinuation(lower);
 }
 
-/** Returns the phrase of `line` with the most words, followed by those of the `lines` over which it wraps. */
+/** Returns the title phrase of `line`, followed by those of the `lines` over which it wraps. */
 function collectPhrases(line: AnnotatedLine, lines: readonly AnnotatedLine[], page: Page): Phrase[] {
   const phrases: Phrase[] = [];
   for (let part: AnnotatedLine | undefined = line; part && phrases.length < MAX_HEADING_LINE_COUNT;) {
-    let longest: Phrase | undefined;
-    for (const phrase of splitPhrases(part))
-      if (
-        phrase.wordCount > Math.max(phrase.functionWordCount + Number(hasCalendarWord(phrase)), longest?.wordCount ?? 0)
-      )
-        longest = phrase;
-    if (!longest) break;
-    phrases.push(longest);
+    const phrase = findTitlePhrase(part);
+    if (!phrase || phrase.wordCount <= phrase.functionWordCount + Number(hasCalendarWord(phrase))) break;
+    phrases.push(phrase);
     const below: AnnotatedLine | undefined = part.below;
     part = below && isWrapped(part, below, page) && lines.includes(below) ? below : undefined;
   }

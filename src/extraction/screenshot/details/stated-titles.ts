@@ -8,8 +8,8 @@ import type { Content } from '../content/content';
 import { readEventName } from '../content/read-event-name';
 import { findField } from '../screen/labelled-fields';
 import { getRole } from '../screen/screen';
-import { isLargeType } from '../screen/text-blocks';
 import { createNameValue } from '../screen/text-values';
+import { isLargeType } from '../screen/type-size';
 
 /** "Your tickets for NAME" on any line, or "NAME is confirmed" in the heading. */
 function findIntroducedName({ lines, subject }: Content, heading: PageLine | undefined): TextValue | null {

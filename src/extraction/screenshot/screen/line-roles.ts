@@ -83,15 +83,14 @@ function findPrefixRole(
   return LINE_PREFIX_ROLES.findMatch(isWrapped ? line.tokens.concat(next.tokens) : line.tokens, startIndex);
 }
 
-function findEndingRole({ tokens }: PageLine): LineRole | null {
+function findEndingRole({ tokens, text }: PageLine): LineRole | null {
   const endIndex = tokens.length;
   const lastToken = endIndex > 0 ? tokens[endIndex - 1] : undefined;
   if (lastToken?.text === ',')
     return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex, isLabel: false } : null;
   if (mayBeRoleWord(lastToken) && CONFIRMATION_ENDINGS.startsAt(tokens, endIndex - 1))
     return { kind: 'confirmedTitle', endIndex, isLabel: false };
-  for (const { text } of tokens) if (text === '?') return { kind: 'question', endIndex, isLabel: false };
-  return null;
+  return text.includes('?') ? { kind: 'question', endIndex, isLabel: false } : null;
 }
 
 /** Apps print "Today 9:30" or "May 4, 9:32", whereas an event starts on a multiple of five minutes. */

@@ -1,7 +1,7 @@
 import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
 import { findNavigationBar } from './navigation-bar';
 import { listStatusBarLines } from './status-bar';
-import { isHeading, isLargeType } from './text-blocks';
+import { isHeading, isLargeType } from './type-size';
 import type { Page, PageLine } from '../../layout/page';
 import { CONDITIONS } from '../../locales/en/screenshot/conversation-phrases';
 import type { ExtractionContext } from '../../types';
@@ -70,7 +70,6 @@ const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
 };
 
 const MIN_EVIDENCE = 3;
-const MAX_LABEL_TOKEN_COUNT = 2;
 const NAVIGATION_ROLE: LineRole = { kind: 'navigation', endIndex: 0, isLabel: false };
 
 /** A title can consist of a label's or a control's words, and a flyer can say "Event cancelled if it rains". */
@@ -79,21 +78,6 @@ function isFalseMatch({ kind, isLabel }: LineRole, line: PageLine, page: Page): 
   if (kind === 'asideHeading') return line.tokens.length === 1 && !isLargeType(line, page);
   if (kind === 'cancellation') return CONDITIONS.occursIn(line.tokens);
   return (isLabel || kind === 'control' || kind === 'navigation' || kind === 'smallPrint') && isHeading(line, page);
-}
-
-/** Two adjacent labels have their values below them, so the other short lines of their row are labels too. */
-function markUnknownLabels({ rows }: Page, roles: Map<number, LineRole>): void {
-  const isLabel = (line: PageLine | undefined): boolean => {
-    const role = line && roles.get(line.lineIndex);
-    return role?.isLabel === true && role.endIndex === line?.tokens.length;
-  };
-  for (const row of rows) {
-    if (row.length <= 2 || !row.some((line, index) => isLabel(line) && isLabel(row[index + 1]))) continue;
-    for (const { lineIndex, tokens, spans } of row) {
-      if (!roles.has(lineIndex) && spans.length === 0 && tokens.length <= MAX_LABEL_TOKEN_COUNT)
-        roles.set(lineIndex, { kind: 'detail', endIndex: tokens.length, isLabel: true });
-    }
-  }
 }
 
 /** Returns `null` when `page` shows too little of a phone's, an app's or a ticket's fixed text. */
@@ -121,7 +105,6 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
   if (!isConfirmed && chatEvidence < MIN_EVIDENCE) return null;
   for (const { lineIndex } of navigationBar ?? []) roles.set(lineIndex, NAVIGATION_ROLE);
   if (navigationBar) roleCounts.set('navigation', navigationBar.length);
-  markUnknownLabels(page, roles);
   const lines = hasStatusBar ? page.lines.filter((line) => !statusBarLines.includes(line)) : page.lines;
   return { page, lines, hasStatusBar, isConfirmed, hasChatEvidence: chatEvidence > 0, roles, roleCounts };
 }

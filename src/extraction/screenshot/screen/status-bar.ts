@@ -13,7 +13,7 @@ const MAX_ICON_TEXT_LENGTH = 7;
 const MAX_ICON_TOKEN_LENGTH = 3;
 /** Fraction of the page's width. */
 const MAX_CLOCK_INDENT = 0.2;
-const MIN_DESKTOP_CLOCK_INDENT = 0.7;
+const MIN_DESKTOP_CLOCK_INDENT = 0.5;
 /** Multiples of the median text height. */
 const MAX_CLOCK_HEIGHT_RATIO = 1.6;
 const MIN_LOCK_SCREEN_CLOCK_HEIGHT = 2.5;
@@ -57,10 +57,8 @@ function listDesktopClockLines(rows: readonly PageLine[][], { bounds }: Page, co
   const minLeft = bounds.left + MIN_DESKTOP_CLOCK_INDENT * getWidth(bounds);
   const lines = rows.map((row) => row[row.length - 1] as PageLine).filter(({ left }) => left >= minLeft);
   if (!lines.some(hasClock) || !lines.some(hasDay)) return [];
-  const [timing] = resolveTimings(
-    lines.flatMap(({ spans }) => spans),
-    context,
-  );
+  const clockSpans = lines.flatMap(({ spans }) => spans);
+  const [timing] = resolveTimings(clockSpans, context);
   if (!timing || timing.allDay) return [];
   const ageMinutes = parseEpochMinute(context.now) - parseEpochMinute(timing.start);
   return ageMinutes >= 0 && ageMinutes <= MAX_CLOCK_AGE_MINUTES ? lines : [];
@@ -72,7 +70,6 @@ export function listStatusBarLines(page: Page, context: ExtractionContext): Page
   if (!firstRow) return [];
   if (firstRow.length <= MAX_STATUS_BAR_LINE_COUNT && isPhoneStatusBar(firstRow, page)) return firstRow;
   if (getWidth(page.bounds) < getHeight(page.bounds)) return [];
-  return listDesktopClockLines([firstRow], page, context).concat(
-    listDesktopClockLines(page.rows.slice(-2), page, context),
-  );
+  const isMenuBar = listDesktopClockLines([firstRow], page, context).length > 0;
+  return isMenuBar ? firstRow : listDesktopClockLines(page.rows.slice(-2), page, context);
 }

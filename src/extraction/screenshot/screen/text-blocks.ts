@@ -8,24 +8,14 @@ import type { Page, PageLine } from '../../layout/page';
 const MIN_LINE_PITCH = 0.5;
 const MAX_LINE_PITCH = 1.7;
 const MAX_INDENT = 1;
-const MIN_LARGE_TYPE_HEIGHT = 1.12;
-const MIN_HEADING_HEIGHT = 1.35;
-/** Multiple of the line's own height. */
-const MAX_FONT_SIZE = 1.2;
 /** Fraction of the widest line that a line and the next word must fill for the break to be automatic. */
 const MIN_WRAPPED_WIDTH = 0.85;
 const MIN_SENTENCE_WORD_COUNT = 3;
-const MIN_HEADING_LENGTH = 4;
 const LABEL_PREFIX = /^[A-Z][ A-Za-z]{1,14}[:：]/;
 
 /** A tight box understates the size of a line without descenders, which its width reveals. */
 function getTypeSize(line: PageLine): number {
   return Math.max(line.textHeight, estimateFontSize(line));
-}
-
-/** Averages two noisy estimates: the height varies with descenders, and the width of short text with its icons. */
-export function measureFont(line: PageLine): number {
-  return (line.textHeight + Math.min(estimateFontSize(line), MAX_FONT_SIZE * line.textHeight)) / 2;
 }
 
 /** Compares line centers, because engines differ in how tightly a box fits its letters. */
@@ -84,14 +74,6 @@ export function splitParagraphs(block: readonly PageLine[], maxWidth: number): P
     upper = line;
   }
   return paragraphs;
-}
-
-export function isHeading({ textHeight, text }: PageLine, { medianTextHeight }: Page): boolean {
-  return textHeight >= MIN_HEADING_HEIGHT * medianTextHeight && text.length >= MIN_HEADING_LENGTH;
-}
-
-export function isLargeType({ textHeight }: PageLine, { medianTextHeight }: Page): boolean {
-  return textHeight >= MIN_LARGE_TYPE_HEIGHT * medianTextHeight;
 }
 
 function countLowercaseWords({ tokens }: PageLine, startIndex: number, endIndex: number): number {

@@ -9,8 +9,8 @@ import {
   SUBTITLE_WORDS,
 } from '../../locales/en/screenshot/ticket-words';
 import { addFeature, insertRanked, type Score } from '../../scoring';
-import { measureFont } from '../screen/text-blocks';
 import { createNameValue } from '../screen/text-values';
+import { measureFont } from '../screen/type-size';
 
 const BILLING_WEIGHTS = {
   /** Per name above it. */
@@ -19,7 +19,6 @@ const BILLING_WEIGHTS = {
   size: 3,
   /** The line above ends with "presents" or "with". */
   introduced: 2,
-  introduces: -2,
   /** "Game 41". */
   numbered: -2,
   subtitle: -1,
@@ -43,7 +42,6 @@ function rankNames(names: readonly AnnotatedLine[]): Billing[] {
     addFeature(billing, 'position', index);
     addFeature(billing, 'size', Math.log2(measureFont(line)));
     if (line.above && introducesName(line.above)) addFeature(billing, 'introduced');
-    if (introducesName(line)) addFeature(billing, 'introduces');
     if (line.tokens[line.tokens.length - 1]?.kind === 'number') addFeature(billing, 'numbered');
     if (SUBTITLE_WORDS.occursIn(line.tokens)) addFeature(billing, 'subtitle');
     insertRanked(billings, billing);
@@ -51,27 +49,23 @@ function rankNames(names: readonly AnnotatedLine[]): Billing[] {
   return billings;
 }
 
-/** Adds to `line` the opponent after "vs", or the band after "and the". */
-function listTitleLines(line: AnnotatedLine): AnnotatedLine[] {
+/** Returns `line` with the opponent after "vs" or the band after "and the", or no lines without one. */
+function listLinkedLines(line: AnnotatedLine): AnnotatedLine[] {
   const { below, tokens } = line;
-  if (!below) return [line];
+  if (!below) return [];
   const isLinked = OPPONENT_LINKS.startsAt(below.tokens, 0);
   if (isLinked && below.tokens.length === 1 && below.below) return [line, below, below.below];
   const continues =
     isLinked || OPPONENT_LINKS.startsAt(tokens, tokens.length - 1) || BAND_SUFFIXES.startsAt(below.tokens, 0);
-  return continues ? [line, below] : [line];
+  return continues ? [line, below] : [];
 }
 
 /** `names` are a ticket's lines that name something other than its venue, top to bottom. */
 export function describeTicketTitle(names: readonly AnnotatedLine[]): TextValue | null {
   const [best, rival] = rankNames(names);
   if (!best) return null;
-  const lines = listTitleLines(best.line);
-  if (lines.length > 1)
-    return joinValues(
-      lines.map((line) => createNameValue(line, 'linkedNames')),
-      ' ',
-    );
+  const linkedNames = listLinkedLines(best.line).map((line) => createNameValue(line, 'linkedNames'));
+  if (linkedNames.length > 0) return joinValues(linkedNames, ' ');
   const title = describeName(best.line, names, 'ticketBilling');
   if (rival && best.score - rival.score < MIN_CONFIDENT_MARGIN) title.reason = { code: 'title-ambiguous' };
   return title;

@@ -1,7 +1,7 @@
 import { describeTicketTitle } from './describe-ticket-title';
 import { isTicketStub, listColumnLines } from './ticket-layout';
 import { describeName, findNameEnd, isNameLine, isShortAddress } from './ticket-names';
-import { type AnnotatedLine, endsWithCue } from '../../annotation/annotated-line';
+import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { assembleEvent, type TextValue } from '../../assemble-event';
 import { describeNotes } from '../../flyer/describe-notes';
@@ -10,7 +10,6 @@ import { describeLocation } from '../../flyer/location/describe-location';
 import { resolveSelection } from '../../flyer/timing/resolve-selection';
 import { selectTiming } from '../../flyer/timing/select-timing';
 import { findSpan } from '../../grammar/span';
-import { hasCategory } from '../../grammar/token';
 import type { PageLine } from '../../layout/page';
 import { SUBTITLE_WORDS, VENUE_PREFIXES } from '../../locales/en/screenshot/ticket-words';
 import type { Reference } from '../../resolution/reference';
@@ -18,8 +17,8 @@ import type { ExtractedEvent } from '../../types';
 import type { Screen } from '../screen/screen';
 import { createNameValue } from '../screen/text-values';
 
-function isAddressLine({ tokens, spans }: PageLine): boolean {
-  return hasCategory(tokens[0], 'digits') || spans.some(({ kind }) => kind === 'address');
+function hasAddress({ spans }: PageLine): boolean {
+  return spans.some(({ kind }) => kind === 'address');
 }
 
 /** The performer comes first and the venue last, unless an address or a venue noun shows otherwise. */
@@ -28,7 +27,6 @@ function selectVenueLine(names: readonly AnnotatedLine[]): AnnotatedLine | undef
   const reversedNames = [...names].reverse();
   return (
     names.find(({ spans, below }) => findSpan(spans, 'address') ?? below?.fieldSpans[0]?.kind === 'address') ??
-    reversedNames.find((line) => endsWithCue(line, CUES.venueNoun)) ??
     reversedNames.find((line) => hasCue(line, CUES.venueNoun)) ??
     names.find(({ below }) => isShortAddress(below)) ??
     reversedNames.find((line) => line !== names[0] && !SUBTITLE_WORDS.occursIn(line.tokens))
@@ -60,19 +58,14 @@ export function extractTicketStubEvents(screen: Screen, reference: Reference): E
       ? columnSelection
       : selectTiming(createFlyer(screen.page, screen.lines), reference);
   if (!selection) return null;
-  const { address } = describeLocation(createFlyer(screen.page, column.lines.filter(isAddressLine)), [], []);
   const names = column.lines.filter(isNameLine);
   const venueLine = selectVenueLine(names);
   const title = describeTicketTitle(names.filter((line) => line !== venueLine));
   const locationName = venueLine && describeVenue(venueLine, names);
+  const fullAddress = describeLocation(createFlyer(screen.page, column.lines.filter(hasAddress)), [], []).address;
+  const address = fullAddress.text ? fullAddress : findShortAddress(venueLine);
   const notes = describeNotes(column, names);
   return resolveSelection(selection, reference.context, title?.text).map((timing) =>
-    assembleEvent({
-      timing,
-      title,
-      locationName,
-      address: address.text ? address : findShortAddress(venueLine),
-      notes,
-    }),
+    assembleEvent({ timing, title, locationName, address, notes }),
   );
 }

@@ -56,13 +56,10 @@ export function isNameLine(line: AnnotatedLine): boolean {
 
 /** The other `names` become the alternatives. */
 export function describeName(line: AnnotatedLine, names: readonly AnnotatedLine[], feature: string): TextValue {
-  const createValue = (name: AnnotatedLine): TextValue =>
-    createNameValue(
-      name,
-      feature,
-      name.tokens.findIndex(({ kind }) => kind !== 'symbol'),
-      findNameEnd(name),
-    );
+  const createValue = (name: AnnotatedLine): TextValue => {
+    const startIndex = name.tokens.findIndex(({ kind }) => kind !== 'symbol');
+    return createNameValue(name, feature, startIndex, findNameEnd(name));
+  };
   const alternatives = names.filter((other) => other !== line).map((other) => createValue(other).text);
   return { ...createValue(line), alternatives };
 }

@@ -58,7 +58,7 @@ function describeAirport({ lines, screen }: Content, index: number): TextValue {
       isStationName(line.tokens) &&
       Math.max(getLineGap(line, code), getLineGap(code, line)) <= MAX_CITY_GAP,
   );
-  return createNameValue(city ?? code, 'airport');
+  return city ? createNameValue(city, 'airport') : { ...createNameValue(code, 'airport'), text: code.text.trim() };
 }
 
 export function isAirportRoute({ origin }: Route): boolean {
@@ -98,13 +98,8 @@ function readLabelledRoute({ fields }: Content): Route[] {
   const origin = findField(fields, 'from')?.values[0];
   const destination = findField(fields, 'to')?.values[0];
   if (!origin || !destination) return [];
-  return [
-    {
-      origin: createNameValue(origin, 'labelled'),
-      destination: createNameValue(destination, 'labelled'),
-      top: origin.top,
-    },
-  ];
+  const { top } = origin;
+  return [{ origin: createNameValue(origin, 'labelled'), destination: createNameValue(destination, 'labelled'), top }];
 }
 
 /** Returns the station that follows the time at the start of `line`, on that line or on the `next` one of its row. */
