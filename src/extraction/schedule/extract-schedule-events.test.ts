@@ -25,6 +25,7 @@ test.each([
   ['dates of a life', 'Ada Byrne\nBorn June 2, 1941\nMarried May 9, 1964\nService January 23, 2027'],
   ['one time in two zones', 'Product Webinar\nMarch 3\n1 pm ET / 10 am PT'],
   ['a long deadline label', 'Gala\n\nLast date to submit your abstract\n10 September\n\n\n16 October'],
+  ['a start and an end with a bar between them', 'Craft Fair\nMarch 6\n10AM | 4PM'],
   ['a later price', 'Gala\nSaturday May 8, 7pm\nTickets $50 from April 2'],
   ['a replaced date', 'Meeting\nMarch 10, 7pm\nOriginally March 3, 7pm'],
   ['a departure and a return', 'Ski Trip\nDepart: March 6, 8am\nReturn: March 7, 6pm'],

@@ -45,6 +45,10 @@ function isFurtherShowing(line: PageLine, time: Span): boolean {
     fillsLine ||
     time.kind === 'timeRange' ||
     CONJUNCTIONS.has(getTokenText(line.tokens, time.startIndex - 1)) ||
+    line.spans.some(
+      ({ kind, endIndex }) =>
+        kind === 'time' && endIndex === time.startIndex - 1 && line.tokens[endIndex]?.kind === 'symbol',
+    ) ||
     hasShowingLabel(line)
   );
 }

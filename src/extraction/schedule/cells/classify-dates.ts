@@ -64,9 +64,8 @@ export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly C
 }
 
 /** Events start on a multiple of five minutes, and deadlines a minute before the hour. */
-export function isTimestamp({ timeSpans, phrases }: Cell): boolean {
-  const time = timeSpans[0];
-  return time?.kind === 'time' && time.value.minute % 5 !== 0 && time.value.minute !== 59 && phrases.length === 0;
+export function isTimestamp({ timeSpans: [time] }: Cell): boolean {
+  return time?.kind === 'time' && time.value.minute % 5 !== 0 && time.value.minute !== 59;
 }
 
 export function isEventDate(cell: Cell): boolean {

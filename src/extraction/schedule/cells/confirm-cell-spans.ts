@@ -51,9 +51,11 @@ function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
 export function confirmCellSpans(line: ParsedLine): Span[] {
   const spans = excludeEntryNumber(line);
   if (spans !== line.spans || !spans.some((span) => span.isLatent)) return spans;
-  return mergeWeekdayAndDay(line).map((span) =>
-    span.isLatent && isConfirmedByPosition(span, line) ? confirmSpan(span) : span,
-  );
+  const isConfirmed = (span: Span): boolean => span.isLatent && isConfirmedByPosition(span, line);
+  const mergedSpans = mergeWeekdayAndDay(line);
+  return mergedSpans.some(isConfirmed)
+    ? mergedSpans.map((span) => (isConfirmed(span) ? confirmSpan(span) : span))
+    : mergedSpans;
 }
 
 /** Returns the spans of a cell that its column or row declares to hold a day or a time: "W", "9-5", "10.30". */

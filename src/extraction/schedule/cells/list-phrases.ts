@@ -9,11 +9,11 @@ import {
   NUMBERED_LABELS,
 } from '../../locales/en/schedule/entry-words';
 
-const SEPARATOR_MARKS = new Set(['.', ']', '•', ':']);
-
 /** Every separator involves one of these marks. Most lines have none. */
 function hasSeparatorMark({ tokens }: AnnotatedLine): boolean {
-  for (const token of tokens) if (token.kind === 'symbol' && SEPARATOR_MARKS.has(token.text)) return true;
+  for (const { kind, text } of tokens) {
+    if (kind === 'symbol' && (text === '.' || text === ']' || text === '•' || text === ':')) return true;
+  }
   return false;
 }
 
@@ -26,21 +26,19 @@ function isPhraseSeparator({ tokens }: AnnotatedLine, index: number): boolean {
 /** "Week 2", "Matinee" and "or" order the entries of a schedule without naming them. */
 function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boolean {
   const tokenCount = endIndex - startIndex;
+  if (tokenCount > 2) return false;
   const firstText = getTokenText(tokens, startIndex);
   if (tokenCount === 1) return ENTRY_LABELS.has(firstText);
-  return tokenCount === 2 && NUMBERED_LABELS.has(firstText) && hasCategory(tokens[startIndex + 1], 'number');
+  return NUMBERED_LABELS.has(firstText) && hasCategory(tokens[startIndex + 1], 'number');
 }
 
 /** Returns the text of `cell` outside its field spans, divided at separators and without entry labels. */
 export function listPhrases(cell: AnnotatedLine): Phrase[] {
-  const phrases: Phrase[] = [];
-  const hasBars = hasMisreadBars(cell);
-  for (const phrase of splitPhrases(cell, hasSeparatorMark(cell) ? isPhraseSeparator : undefined)) {
-    const trimmedPhrase =
-      cell.fieldSpans.length === 0 ? phrase : trimTrailingConnectives(hasBars ? trimMisreadBars(phrase) : phrase);
-    if (trimmedPhrase && !isEntryLabel(trimmedPhrase)) phrases.push(trimmedPhrase);
-  }
-  return phrases;
+  const phrases = splitPhrases(cell, hasSeparatorMark(cell) ? isPhraseSeparator : undefined);
+  if (cell.fieldSpans.length === 0 && !phrases.some(isEntryLabel)) return phrases;
+  return (hasMisreadBars(cell) ? phrases.map(trimMisreadBars) : phrases)
+    .map(trimTrailingConnectives)
+    .filter((phrase): phrase is Phrase => phrase !== null && !isEntryLabel(phrase));
 }
 
 /** OCR reads the bars of "Quiz | 7pm | Hall" as letters. "Physics I 9am" keeps its numeral, since no bar follows. */

@@ -30,6 +30,10 @@ function countLowercaseWords({ tokens }: Cell): number {
   return wordCount;
 }
 
+function hasLowercaseWord({ tokens }: Cell): boolean {
+  return tokens.some(isLowercaseWord);
+}
+
 function continuesSentence(upper: Cell, lower: Cell): boolean {
   if (!isParagraphContinuation(upper, lower) || SENTENCE_ENDINGS.includes(getLastText(upper)) || !hasText(upper))
     return false;
@@ -42,7 +46,7 @@ function continuesSentence(upper: Cell, lower: Cell): boolean {
   if (upper.right + nextWordWidth < lower.right) return false;
   if (upper.fieldSpans.length > 0 && !hasCue(upper, CUES.sentenceWord)) return false;
   if (startsWithTiming(lower)) return lower.tokens.some((token) => token.text === '.');
-  return countLowercaseWords(lower) > 0 || lower.text.endsWith('.');
+  return hasLowercaseWord(lower) || lower.text.endsWith('.');
 }
 
 /** A capitalized line beside a date or a time is the title of another row. */
@@ -62,7 +66,7 @@ function collectPassage(cells: readonly Cell[], firstIndex: number): Cell[] {
   let index = firstIndex;
   for (let line = cells[index]; line; line = cells[index]) {
     passage.push(line);
-    const lower = countLowercaseWords(line) > 0 && findLineBelow(cells, index);
+    const lower = hasLowercaseWord(line) && findLineBelow(cells, index);
     if (!lower || !continuesSentence(line, lower)) break;
     index = cells.indexOf(lower, index);
     if (isRowTitle(cells, index)) break;
@@ -71,7 +75,6 @@ function collectPassage(cells: readonly Cell[], firstIndex: number): Cell[] {
 }
 
 function isProse(lines: readonly Cell[]): boolean {
-  const first = lines[0] as Cell;
   const last = lines[lines.length - 1] as Cell;
   let wordCount = 0;
   let lowercaseCount = 0;
@@ -81,14 +84,17 @@ function isProse(lines: readonly Cell[]): boolean {
     lowercaseCount += countLowercaseWords(line);
     hasVerb ||= hasCue(line, CUES.sentenceWord);
   }
-  if (lowercaseCount === 0)
-    return wordCount >= MIN_CAPITALS_WORD_COUNT && first.fieldSpans.length === 0 && !/[a-z]/.test(first.text);
   if (hasVerb && /[.!]$/.test(last.text)) return true;
   if (wordCount < MIN_SENTENCE_WORD_COUNT) return false;
   const hasSentenceForm = getLastText(last) === '.' || (hasVerb && lines.length > 2);
   return hasSentenceForm
     ? lowercaseCount >= MIN_LOWERCASE_RATIO.sentenceForm * wordCount
     : lowercaseCount >= MIN_LOWERCASE_RATIO.otherForm * wordCount && (hasVerb || lines.length > 2);
+}
+
+function isProseInCapitals({ tokens, fieldSpans, text }: Cell): boolean {
+  if (tokens.length < MIN_CAPITALS_WORD_COUNT || fieldSpans.length > 0 || /[a-z]/.test(text)) return false;
+  return tokens.filter(({ kind }) => kind !== 'symbol').length >= MIN_CAPITALS_WORD_COUNT;
 }
 
 /** "Open Tue-Sun", "Museum hours: 9-5". */
@@ -123,6 +129,10 @@ export function markProse(cells: readonly Cell[]): void {
       visitedCells.has(cell)
     )
       return;
+    if (!hasLowercaseWord(cell)) {
+      cell.isProse ||= isProseInCapitals(cell);
+      return;
+    }
     const passage = collectPassage(cells, index);
     if (isProse(passage)) for (const line of passage) line.isProse = true;
     if (passage.length > 1) for (const line of passage) visitedCells.add(line);

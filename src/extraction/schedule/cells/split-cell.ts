@@ -1,4 +1,5 @@
 import { type Cell, createCell } from './cell';
+import type { Span } from '../../grammar/span';
 import { sliceLine } from '../../layout/join-lines';
 import { getTextBox, type Page } from '../../layout/page';
 
@@ -47,4 +48,17 @@ export function splitCellAtOffsets(page: Page, cell: Cell, offsets: readonly num
     start = end;
   }
   return parts;
+}
+
+/** Returns where each item but the first starts, if titles and `spans` alternate: "Boston 3/5 | Albany 3/6". */
+export function listItemOffsets({ phrases, tokens }: Cell, spans: readonly Span[]): number[] {
+  if (phrases.length !== spans.length) return [];
+  const titleStarts = phrases.map(({ startIndex }) => tokens[startIndex]?.start ?? 0);
+  const spanStarts = spans.map(({ start }) => start);
+  const [firstStarts, secondStarts] =
+    (titleStarts[0] ?? 0) < (spanStarts[0] ?? 0) ? [titleStarts, spanStarts] : [spanStarts, titleStarts];
+  const isAlternating = secondStarts.every(
+    (start, index) => (firstStarts[index] ?? 0) < start && start < (firstStarts[index + 1] ?? Infinity),
+  );
+  return isAlternating ? firstStarts.slice(1) : [];
 }

@@ -54,6 +54,51 @@ test.each([
     'March 6\n\nPancake Breakfast\n8-10 am\nFire Hall\n\nEgg Hunt\n1-3 pm\nCity Park',
     ['03-06T08:00/10:00', '03-06T13:00/15:00'],
   ],
+  [
+    'titled times in one line',
+    'July 4: Parade 10am, Concert 7pm\nJuly 5: Fair 9am',
+    ['07-04T10:00/11:00', '07-04T19:00/20:00', '07-05T09:00/10:00'],
+  ],
+  [
+    'the parts of one event in one line',
+    'July 4: Dinner 6pm, Dance 8pm\nJuly 5: Fair 9am',
+    ['07-04T18:00/19:00', '07-05T09:00/10:00'],
+  ],
+  [
+    'bare hours that are set like other hours',
+    'March 1\nYoga 9-10am\nChess 11-12\nMarch 2\nJudo 1-2pm\nChoir 6-7pm',
+    ['03-01T09:00/10:00', '03-01T11:00/12:00', '03-02T13:00/14:00', '03-02T18:00/19:00'],
+  ],
+  [
+    'a range whose dash starts the next line',
+    'March 1   9:00am\n          - 10:30am\nMarch 2   1:00pm\n          - 2:30pm',
+    ['03-01T09:00/10:30', '03-02T13:00/14:30'],
+  ],
+  [
+    'labelled one-letter weekdays',
+    'Biology\nDays: M\n9:00-9:50am\n\nDrawing\nDays: F\n1:00-3:45pm',
+    ['01-11T09:00/09:50', '01-15T13:00/15:45'],
+  ],
 ])('reads %s', (_description, text, expectedBounds) => {
   expect(extractSchedule(text)?.map(({ start, end }) => `${start.slice(5)}/${end.slice(-5)}`)).toEqual(expectedBounds);
+});
+
+test.each([
+  [
+    'a range of dotted dates',
+    '02.01   Mixer\n02.03 - 02.04   Interviews\n02.16   Dinner',
+    ['02-01/02-01', '02-03/02-04', '02-16/02-16'],
+  ],
+  [
+    'a month heading directly below a day',
+    'March\n2nd   Hike\n9th   Quiz\n26th  Film\nApril\n3rd   Camp\n8th   Fair',
+    ['03-02/03-02', '03-09/03-09', '03-26/03-26', '04-03/04-03', '04-08/04-08'],
+  ],
+  [
+    'weekdays before their titles',
+    'Monday: Pajama Day\nTuesday: Hat Day\nWednesday: Twin Day',
+    ['01-11/01-11', '01-12/01-12', '01-13/01-13'],
+  ],
+])('dates %s', (_description, text, expectedBounds) => {
+  expect(extractSchedule(text)?.map(({ start, end }) => `${start.slice(5)}/${end.slice(5)}`)).toEqual(expectedBounds);
 });

@@ -11,6 +11,7 @@ import { applyMonthHeadings } from './month-headings';
 import { readNumberPairDates } from './number-pair-dates';
 import { readNumberedDays } from './numbered-days';
 import { splitDateRuns } from './split-date-runs';
+import { splitSessionRuns } from './split-session-runs';
 import { groupRows } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { type Cell, replaceCells } from '../cells/cell';
@@ -38,6 +39,7 @@ export function completeCells(page: Page, rows: Cell[][]): Cell[][] {
   cells = applyDottedDates(cells);
   cells = joinBrokenTimings(page, cells);
   cells = splitDateRuns(page, cells);
+  cells = splitSessionRuns(page, cells);
   cells = applyMonthHeadings(page, cells);
   cells = joinTimePairs(cells);
   cells = readLatentForms(cells);

@@ -15,6 +15,7 @@ const MONTH_AND_DAY = DATE_PARTS.month | DATE_PARTS.day;
 const MAX_BADGE_GAP = 0.9;
 const MAX_SIDE_GAP = 3;
 const MAX_BADGE_TOKEN_COUNT = 5;
+const MAX_LONE_DAY_RATIO = 2;
 
 export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
 
@@ -126,7 +127,10 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
       if (line.parts === DATE_PARTS.month) joinedMonths.push(line.cell);
     }
   });
-  if (joinedMonths.length > Math.max(1, loneLines.filter((line) => line.parts === DATE_PARTS.day).length)) {
+  const loneDayCount = loneLines.filter(({ parts }) => (parts & MONTH_AND_DAY) === DATE_PARTS.day).length;
+  // Months that complete few of the days are headings.
+  if (joinedMonths.length > 0 && loneDayCount > MAX_LONE_DAY_RATIO * joinedMonths.length) return cells;
+  if (joinedMonths.length > Math.max(1, loneDayCount)) {
     for (const { cell, parts } of loneLines) {
       if (
         parts === DATE_PARTS.month &&

@@ -3,7 +3,7 @@ import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import type { Page } from '../../layout/page';
 import { type Cell, hasTime } from '../cells/cell';
-import { splitCellAtOffsets } from '../cells/split-cell';
+import { listItemOffsets, splitCellAtOffsets } from '../cells/split-cell';
 import { hasCalendarDate } from '../timing/day-spans';
 import { pairDaysWithTimes } from '../timing/pair-days-with-times';
 
@@ -12,19 +12,6 @@ function shareTimes(parts: Cell[]): Cell[] {
   const spans = parts.flatMap((part) => part.fieldSpans);
   const timesByDay = new Map(pairDaysWithTimes(spans, isDaySpan, isTimeSpan).map(({ day, times }) => [day, times]));
   return parts.map((part) => ({ ...part, timeSpans: timesByDay.get(part.daySpans[0] as Span) ?? part.timeSpans }));
-}
-
-/** Returns where each title but the first starts in "Boston 3/5 | Albany 3/6", or nothing unless the two alternate. */
-function listTitleOffsets({ phrases, tokens }: Cell, dateSpans: readonly Span[]): number[] {
-  const isAlternating =
-    phrases.length === dateSpans.length &&
-    phrases.every(
-      (phrase, index) =>
-        phrase.lowercaseCount === 0 &&
-        phrase.endIndex <= (dateSpans[index]?.startIndex ?? 0) &&
-        phrase.startIndex >= (dateSpans[index - 1]?.endIndex ?? 0),
-    );
-  return isAlternating ? phrases.slice(1).map((phrase) => tokens[phrase.startIndex]?.start ?? 0) : [];
 }
 
 /** Divides a line into one part per date: "May 14 | June 11", "Sat 10-5, Sun 11-4", or two columns read as one. */
@@ -46,7 +33,8 @@ function splitDateRun(page: Page, cell: Cell, hasTimeColumns: boolean): Cell[] {
     dateSpans[0]?.kind === 'date' &&
     dateSpans[0].endIndex === dateSpans[1]?.startIndex;
   if (dateSpans.length < 2 || isUnmarkedRange || hasCue(cell, CUES.deadline | CUES.sentenceWord)) return [cell];
-  const offsets = startsWithDate ? dateSpans.slice(1).map((span) => span.start) : listTitleOffsets(cell, dateSpans);
+  if (!startsWithDate && cell.phrases.some((phrase) => phrase.lowercaseCount > 0)) return [cell];
+  const offsets = startsWithDate ? dateSpans.slice(1).map((span) => span.start) : listItemOffsets(cell, dateSpans);
   const parts = splitCellAtOffsets(page, cell, offsets);
   return parts.length > 1 && cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
 }

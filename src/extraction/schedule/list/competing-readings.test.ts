@@ -43,6 +43,17 @@ test.each([
     'Hamlet\nMarch 5 & 6\nEvenings 7.30pm, Saturday matinee 2.30pm',
     ['03-05T19:30', '03-06T19:30', '03-06T14:30'],
   ],
+  ['a matinee and an evening time', 'Hamlet\nMarch 6\n2PM | 7PM', ['03-06T14:00', '03-06T19:00']],
+  [
+    'a list below the sent date of its message',
+    'Ann Lee Feb 26, 3:12 PM\nQuiz March 3, 7pm\nFilm March 9, 8pm',
+    ['03-03T19:00', '03-09T20:00'],
+  ],
+  [
+    'a day that continues in the next column',
+    'March 1     4pm Chess\n9am Yoga    6pm Choir\n1pm Judo\nMarch 2     March 3\n9am Spin    7pm Quiz',
+    ['03-01T09:00', '03-01T13:00', '03-02T16:00', '03-02T18:00', '03-02T09:00', '03-03T19:00'],
+  ],
   ['numbered sessions', 'Open House\nMarch 6\nSession 1: 9am\nSession 2: 1pm', ['03-06T09:00', '03-06T13:00']],
   ['dotted dates after the titles', 'Quiz | 3.14 | 7pm\nFilm | 3.21 | 8pm', ['03-14T19:00', '03-21T20:00']],
   [
@@ -131,4 +142,9 @@ test('keeps and flags a card whose date OCR has missed', () => {
     ['Gala', undefined],
     ['Fair', undefined],
   ]);
+});
+
+test('yields no event for a remark below dates that have no text in their lines', () => {
+  const rows = ['Quiz', 'Film', 'Gala', 'Fair'].map((title, index) => `March ${index + 1}   ${title}`);
+  expect(listTitles([...rows, 'Lineup revealed March 9'].join('\n'))).toEqual(['Quiz', 'Film', 'Gala', 'Fair']);
 });

@@ -12,6 +12,10 @@ test.each([
     'columns with a header',
     'Venue       Event        Date       Time\nMain Hall   Quiz Night   March 12   7pm\nRoom 4      Film Club    April 16   8pm',
   ],
+  [
+    'columns with two-word headers',
+    'Event Location   Event Name   Event Date   Start Time\nMain Hall        Quiz Night   March 12     7pm\nRoom 4           Film Club    April 16     8pm',
+  ],
   ['cards side by side', 'Quiz Night    Film Club\nMarch 12      April 16\n7pm           8pm\nMain Hall     Room 4'],
   ['titles above dates', 'Quiz Night\nMarch 12, 7pm\nMain Hall\n\nFilm Club\nApril 16, 8pm\nRoom 4'],
   ['titles above dates without gaps', 'Quiz Night\nMarch 12, 7pm\nMain Hall\nFilm Club\nApril 16, 8pm\nRoom 4'],

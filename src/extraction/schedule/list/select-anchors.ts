@@ -1,7 +1,7 @@
 import { isPeriodHeading } from './period-headings';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
 import { type Cell, findTimeBeside, hasDate, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
-import { isDateAnchor, isDayAnchor } from '../cells/classify-dates';
+import { isDateAnchor, isDayAnchor, isTimestamp } from '../cells/classify-dates';
 import { hasColumnPeer, selectParallelCells } from '../records/peers';
 import { countDistinctDates, isOffsetDate, listWeekdays } from '../timing/day-spans';
 
@@ -34,6 +34,9 @@ export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
   const isDatedTable = pageCells.some((cell) => cell.role === 'timing' && hasDay(cell));
   const cells = pageCells.slice(isDatedTable ? tableIndex : 0).filter(hasDay);
   const dateCells = cells.filter((cell) => isDateAnchor(cell) || isRelativeDay(cell));
+  // The sent date of a message precedes the events that it lists.
+  if (dateCells.length > 2 && isTimestamp(dateCells[0] as Cell) && !dateCells.slice(1).some(isTimestamp))
+    dateCells.shift();
   const weekdayCells = cells.filter(isWeekdayAnchor);
   const dateAnchors = selectParallelCells(dateCells.filter((cell, index) => !isPeriodHeading(cell, index, dateCells)));
   if (weekdayCells.length === 0) return dateAnchors;

@@ -47,6 +47,7 @@ function hasTextOnLeft(records: readonly CellRecord[], recordsByCell: Map<Cell, 
 
 /** Adds to each of `records` the members of `cells` that are printed beside it. */
 export function addSideCells(records: readonly CellRecord[], cells: readonly Cell[]): void {
+  if (cells.length < 2) return;
   let recordsByCell = assignRows(records, cells);
   if (recordsByCell.size === 0) return;
   if (hasTextOnLeft(records, recordsByCell)) recordsByCell = assignRows(records, cells, 'right');

@@ -1,6 +1,7 @@
 import {
   type Box,
   getAlignmentOffset,
+  getBoundingBox,
   getCenterY,
   getHeight,
   getHorizontalGap,
@@ -141,6 +142,14 @@ function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell
   );
 }
 
+/** Returns whether one of `cells` has no row and is near those that have one. */
+function hasAdjacentLine(cells: readonly Cell[], rowsByCell: ReadonlyMap<Cell, Box>): boolean {
+  const bounds = getBoundingBox([...rowsByCell.keys()]);
+  return cells.some(
+    (cell) => !rowsByCell.has(cell) && getVerticalGap(cell, bounds) <= MAX_WRAPPED_GAP * cell.textHeight,
+  );
+}
+
 /**
  * Maps each of `cells` to the row that it is printed beside. A cell beside no row is absent from the result, and so is
  * a column of text that starts well above the rows and merely runs past them. A cell between two rows belongs to the
@@ -152,7 +161,7 @@ export function assignRows<Row extends Box>(
   rowSide: RowSide = 'left',
 ): Map<Cell, Row> {
   const rowsByCell = assignOverlappingCells(rows, cells, rowSide);
-  if (rowsByCell.size === 0 || rowsByCell.size === cells.length) return rowsByCell;
+  if (rowsByCell.size === 0 || !hasAdjacentLine(cells, rowsByCell)) return rowsByCell;
   for (const column of groupParagraphs(cells, isAdjacentLine)) {
     const firstIndex = column.findIndex((cell) => rowsByCell.has(cell));
     const firstCell = column[firstIndex];

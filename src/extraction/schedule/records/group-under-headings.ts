@@ -1,5 +1,5 @@
 import { getCenterY, getHorizontalGap } from '../../layout/geometry';
-import { isSameRow } from '../../layout/grouping';
+import { groupColumns, isSameRow } from '../../layout/grouping';
 import type { Cell } from '../cells/cell';
 import { groupBy } from '../collections';
 
@@ -12,6 +12,16 @@ function getHeadingDistance(heading: Cell, cell: Cell): number {
   return cell.top - heading.top + HORIZONTAL_WEIGHT * Math.max(0, getHorizontalGap(heading, cell));
 }
 
+/** A cell above the first heading of its column continues the last section of the previous column. */
+function findContinuedHeading(columns: readonly Cell[][], cell: Cell): Cell | undefined {
+  for (let index = 1; index < columns.length; index++) {
+    const { top, left, textHeight } = columns[index]?.[0] as Cell;
+    if (cell.bottom < top - textHeight && Math.abs(cell.left - left) < textHeight)
+      return columns[index - 1]?.slice(-1)[0];
+  }
+  return undefined;
+}
+
 /**
  * Groups `cells` by the nearest of `headings` above or beside them. Both lists are in reading order.
  * `headingOffset` is the distance by which each heading is printed lower than its first cell.
@@ -21,6 +31,7 @@ export function groupUnderHeadings(
   headings: readonly Cell[],
   headingOffset = 0,
 ): Map<Cell | undefined, Cell[]> {
+  const columns = groupColumns(headings);
   let openHeadings: Cell[] = [];
   let nextIndex = 0;
   return groupBy(cells, (cell) => {
@@ -39,6 +50,6 @@ export function groupUnderHeadings(
     for (const heading of openHeadings) {
       if (nearest && getHeadingDistance(heading, cell) < getHeadingDistance(nearest, cell)) nearest = heading;
     }
-    return nearest;
+    return nearest && (findContinuedHeading(columns, cell) ?? nearest);
   });
 }

@@ -1,6 +1,6 @@
 import { getAlignmentOffset, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { getSizeDifference } from '../../layout/line-metrics';
-import { type Cell, excludeCells, getTimingPosition, hasText } from '../cells/cell';
+import { type Cell, excludeCells, getTimingPosition, hasText, hasTime } from '../cells/cell';
 import { getRatio } from '../collections';
 
 /** In doublings of the text height. */
@@ -11,6 +11,8 @@ const MAX_PEER_ALIGNMENT_OFFSET = 1;
 const MAX_PEER_DISTANCE = 7;
 /** From this many dates on, those that are not aligned can also differ in their format. */
 const MIN_SCATTERED_COUNT = 4;
+/** Among this many cells, two words before a date make a remark. Among fewer, only long text does. */
+const MIN_UNIFORM_COUNT = 5;
 const MIN_REMARK_WORD_COUNT = 5;
 
 function hasPeerSize(first: Cell, second: Cell): boolean {
@@ -45,18 +47,21 @@ function hasPeer(cells: readonly Cell[], cell: Cell, cellIndex: number): boolean
   return false;
 }
 
+function countWords({ phrases }: Cell): number {
+  return phrases.reduce((count, phrase) => count + phrase.wordCount, 0);
+}
+
 /** Removes a first or last line of running text from `cells` that otherwise have little text. */
 export function removeRemarks(cells: readonly Cell[]): readonly Cell[] {
-  const countWords = ({ phrases }: Cell): number => phrases.reduce((count, phrase) => count + phrase.wordCount, 0);
-  const remarks = [cells[0], cells[cells.length - 1]].filter(
+  const outerCells = [cells[0], cells[cells.length - 1]].filter(
     (cell): cell is Cell =>
-      cell !== undefined &&
-      countWords(cell) >= MIN_REMARK_WORD_COUNT &&
-      cell.tokens[0]?.kind !== 'number' &&
-      cell.daySpans[0]?.startIndex !== 0,
+      cell !== undefined && hasText(cell) && cell.tokens[0]?.kind !== 'number' && cell.daySpans[0]?.startIndex !== 0,
   );
-  const hasBareCells = remarks.length > 0 && cells.length > 2 && getRatio(cells, hasText) < 0.5;
-  return hasBareCells ? excludeCells(cells, remarks) : cells;
+  if (outerCells.length === 0 || cells.length <= 2 || getRatio(cells, hasText) >= 0.5) return cells;
+  const isUniform = cells.length >= MIN_UNIFORM_COUNT && !cells.slice(1, -1).some(hasText);
+  const isRemark = (cell: Cell): boolean =>
+    (isUniform && !hasTime(cell) && countWords(cell) > 1) || countWords(cell) >= MIN_REMARK_WORD_COUNT;
+  return excludeCells(cells, outerCells.filter(isRemark));
 }
 
 /** Keeps the cells that are set like another one. */

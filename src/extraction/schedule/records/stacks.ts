@@ -1,5 +1,5 @@
 import { linkColumns } from './link-columns';
-import { getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
+import { getBoundingBox, getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { type Cell, hasText } from '../cells/cell';
 import { isWrappedLine } from '../text/is-wrapped-line';
 
@@ -38,7 +38,8 @@ export function createStacks(cells: readonly Cell[], anchors: readonly Cell[], b
   const stacksByCell = new Map<Cell, Stack | null>();
   for (const stack of stacks) stacksByCell.set(stack.anchor, stack);
   for (const barrier of barriers) stacksByCell.set(barrier, null);
-  for (const column of linkColumns(cells)) {
+  const { left, right } = getBoundingBox(anchors);
+  for (const column of linkColumns(cells.filter((cell) => cell.left < right && cell.right > left))) {
     let previous: Stack | undefined;
     let run: Cell[] = [];
     for (const cell of column) {

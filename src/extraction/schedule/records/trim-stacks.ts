@@ -58,7 +58,7 @@ function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
   const profile = { lineCount: 0, maxGap: GAP_TOLERANCE, outerTextHeight: 1 };
   while (profile.lineCount < MAX_PROFILE_LINE_COUNT) {
     const line = measureLine(samples, side, profile.lineCount);
-    if (!line || (profile.lineCount > 1 && line.gap > MAX_IRREGULAR_GAP)) break;
+    if (!line) break;
     profile.lineCount++;
     profile.maxGap = Math.max(profile.maxGap, 1.35 * line.gap + GAP_TOLERANCE);
     profile.outerTextHeight = line.textHeight;
@@ -102,7 +102,7 @@ function continuesAnchor({ anchor, below, previous }: Stack): boolean {
 /** The last entry of a column has lines below its anchor only if the others do, or if its anchor line wraps. */
 function countLinesBelow(stack: Stack, profile: RunProfile): number {
   const { anchor, below, next } = stack;
-  if (next && profile.lineCount > 0) return below.length;
+  if (below.length === 0 || (next && profile.lineCount > 0)) return below.length;
   const hasLines = next !== undefined || profile.lineCount > 0 || continuesAnchor(stack);
   const nearCount = hasLines ? countNearLines(anchor, below, profile.maxGap) : 0;
   let lineCount = Math.min(nearCount, profile.lineCount);

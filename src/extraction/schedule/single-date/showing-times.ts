@@ -12,9 +12,12 @@ import { type Cell, hasText, hasTime } from '../cells/cell';
 import { listWeekdays } from '../timing/day-spans';
 import { MAX_SHOWING_COUNT } from '../timing/pair-days-with-times';
 import { splitTimeList } from '../timing/showings';
+import { estimateStartMinute } from '../timing/time-order';
 
 /** Two times with only a mark between them can also be a start and an end. */
 const MIN_UNCONJOINED_TIME_COUNT = 3;
+const MATINEE_HOURS = { min: 13, max: 16 };
+const EVENING_HOURS = { min: 18.5, max: 20.5 };
 
 interface Showing {
   timeSpans: Span[];
@@ -26,10 +29,18 @@ export function hasShowingLabel({ tokens }: PageLine): boolean {
   return SHOWING_LABELS.occursIn(tokens) || GROUP_LABELS.has(getTokenText(tokens, 0));
 }
 
-function isTimeList(cell: Cell): boolean {
-  const { timeSpans, tokens } = cell;
-  const separators = timeSpans.length < MIN_UNCONJOINED_TIME_COUNT ? CONJUNCTIONS : LIST_SEPARATORS;
-  if (separators === LIST_SEPARATORS && cell.phrases.length > 1 && !cell.isProse) return false;
+/** "2pm | 7pm". */
+function areMatineeAndEvening([first, second]: readonly Span[]): boolean {
+  const isInHours = (span: Span | undefined, { min, max }: { min: number; max: number }): boolean =>
+    estimateStartMinute(span) >= min * 60 && estimateStartMinute(span) <= max * 60;
+  return isInHours(first, MATINEE_HOURS) && isInHours(second, EVENING_HOURS);
+}
+
+function isTimeList({ timeSpans, tokens, phrases, isProse }: Cell): boolean {
+  const isRunningOrder = phrases.length > 1 && !isProse;
+  const isUnambiguous =
+    !isRunningOrder && (timeSpans.length >= MIN_UNCONJOINED_TIME_COUNT || areMatineeAndEvening(timeSpans));
+  const separators = isUnambiguous ? LIST_SEPARATORS : CONJUNCTIONS;
   return timeSpans.slice(1).some((span, index) => {
     const between = tokens.slice(timeSpans[index]?.endIndex, span.startIndex);
     return span.kind === timeSpans[0]?.kind && between.length <= 2 && between.some(({ text }) => separators.has(text));

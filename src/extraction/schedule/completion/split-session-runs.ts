@@ -1,0 +1,34 @@
+import { CUES, hasCue } from '../../annotation/cues';
+import type { Page } from '../../layout/page';
+import { BOUNDARY_LABELS } from '../../locales/en/schedule/timing-words';
+import { type Cell, matchesPhrase } from '../cells/cell';
+import { listItemOffsets, splitCellAtOffsets } from '../cells/split-cell';
+import { estimateStartMinute, isWithinHours } from '../timing/time-order';
+
+/** Times that follow each other sooner are the parts of one event: "Dinner 6pm, Dance 8pm". */
+const MIN_INTERVAL_MINUTES = 150;
+const SINGLE_EVENT_CUES =
+  CUES.preliminaryActivity | CUES.laterActivity | CUES.openingHours | CUES.deadline | CUES.sentenceWord;
+
+function hasSeveralSessions(cell: Cell): boolean {
+  const { timeSpans, phrases } = cell;
+  if (timeSpans.length < 2 || phrases.length < 2 || hasCue(cell, SINGLE_EVENT_CUES)) return false;
+  const areApart = timeSpans.slice(1).every((time, index) => {
+    const previous = timeSpans[index];
+    return (
+      time.kind !== 'endTime' &&
+      previous?.kind !== 'doorsTime' &&
+      estimateStartMinute(time) - estimateStartMinute(previous) >= MIN_INTERVAL_MINUTES &&
+      !isWithinHours(time, previous)
+    );
+  });
+  return areApart && !phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS));
+}
+
+/** Divides a line into one cell per titled time: "Parade 10am, Concert 7pm". */
+export function splitSessionRuns(page: Page, cells: Cell[]): Cell[] {
+  if (!cells.some(hasSeveralSessions)) return cells;
+  return cells.flatMap((cell) =>
+    hasSeveralSessions(cell) ? splitCellAtOffsets(page, cell, listItemOffsets(cell, cell.timeSpans)) : cell,
+  );
+}
