@@ -52,6 +52,10 @@ test.each([
   ['2s April, July 1g, SEPT ISTH', '25 april , july 19 , sept 15th'],
   ['Under 5s March 1s', 'under 5 s march 1 s'],
   ['11 AMYoga', '11 am yoga'],
+  ['9:30 - II am, S:4s pm', '9:30 - 11 am , 5:45 pm'],
+  ['Part II PM', 'part ii pm'],
+  ['Oet 6, Dec gth', 'oct 6 , dec 9th'],
+  ['April 14.4-5 p.m.', 'april 14 . 4 - 5 pm'],
   ['9.1510.30', '9.15 10.30'],
   ['SEPT.5/7PM', 'sept 5 / 7 pm'],
 ])('the OCR text "%s" is repaired to "%s"', (text, expected) => {

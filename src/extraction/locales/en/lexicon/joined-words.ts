@@ -50,11 +50,12 @@ export function findFirstWordLength(word: string, line: string, start: number): 
   return findSplitIndex(word, line, start, followsDigit, precedesDigit);
 }
 
+const DAY_BEFORE_YEAR = /^[0-3]?\d(?=20\d\d(?!\d))/;
+const NUMBER_BEFORE_HOUR = /^(?:20\d\d|[0-3]?\d)(?=[/.]?(?:1[0-2]|[1-9])(?::| ?[ap]\.?m)|\.[1-9]-\d\d? ?[ap]\.?m)/i;
+const MAX_LOOKAHEAD_LENGTH = 8;
+
 /** Returns the length of the first number in the `digits` after a month: "MARCH202027", "March 207PM", "May 5/7PM". */
 export function findFirstNumberLength(digits: string, line: string, start: number): number {
-  const text = line.slice(start, start + digits.length + 4);
-  return (
-    /^(?:[0-3]?\d(?=20\d\d(?!\d))|(?:20\d\d|[0-3]?\d)(?=\/?(?:1[0-2]|[1-9])(?::| ?[ap]m)))/i.exec(text)?.[0].length ??
-    digits.length
-  );
+  const text = line.slice(start, start + digits.length + MAX_LOOKAHEAD_LENGTH);
+  return (DAY_BEFORE_YEAR.exec(text) ?? NUMBER_BEFORE_HOUR.exec(text))?.[0].length ?? digits.length;
 }

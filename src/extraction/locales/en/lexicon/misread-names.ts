@@ -26,6 +26,8 @@ const MISREAD_LETTERS: Record<string, string[]> = {
   v: ['y', 'u'],
   y: ['v', 'u', 'g', 't'],
 };
+/** Most misreadings of an abbreviation are other words or acronyms, so these are listed. */
+const MISREAD_ABBREVIATIONS = { oet: 'oct', ocl: 'oct', qct: 'oct', nou: 'nov', noy: 'nov', auq: 'aug' };
 /** A shorter name is not recognizable without one of its letters. */
 const MIN_SHORTENED_NAME_LENGTH = 5;
 const OTHER_WORDS = defineWords('marc mach manch frida sunda junc juno jure joly jone');
@@ -45,6 +47,8 @@ function createOcrLexicon(): Map<string, Lexeme> {
       if (!lexicon.has(spelling) && !OTHER_WORDS.has(spelling)) lexicon.set(spelling, lexicon.get(name) as Lexeme);
     }
   }
+  for (const [spelling, name] of Object.entries(MISREAD_ABBREVIATIONS))
+    lexicon.set(spelling, lexicon.get(name) as Lexeme);
   return lexicon;
 }
 

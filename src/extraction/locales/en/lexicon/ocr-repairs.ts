@@ -83,14 +83,16 @@ function createRepairGroups(): RepairGroup[] {
       ],
     },
     {
-      hint: /\d[sg](?:[ap]m|th|\b)|[:.][il]s|\bs[:.]\d|\b[il]sth\b/,
+      hint: /\d[sg](?:[ap]m|th|\b)|[:.][il]s|\bs[:.][\dilo]|\b(?:[il]s|g)th\b|[il][ilo] [ap]m/,
       repairs: [
         // Old-style figures: "4:Is pm", "10.4sam", "s.30am"
-        [/(?<=\b\d\d?[:.])[0-5il]s(?= ?[ap]\.?m\b| ?-|$)|(?<![\w'])s(?=[:.][0-5][05] ?[ap]\.?m\b)/g, restoreDigits],
+        [/(?<![\w'])(?:s|\d\d?)[:.][0-5ilo][05os](?= ?[ap]\.?m\b)|(?<=\b\d\d?[:.])[0-5il]s(?= ?-|$)/g, restoreDigits],
+        // "9:30 - II am"
+        [/(?<=^|\d ?- ?)[il][ilo](?= [ap]m\b)/g, restoreDigits],
         // "2s April", "July 1g", "SEPT ISTH"
         [
           new RegExp(
-            `\\b(?:2s|[12]g)(?= ${MONTH_FORM}\\b)|(?<=${MONTH_FORM}\\.? )(?:2s|[12]g)\\b|\\b[12il][sg](?=th\\b)`,
+            `\\b(?:2s|[12]g)(?= ${MONTH_FORM}\\b)|(?<=${MONTH_FORM}\\.? )(?:2s|[12]g)\\b|\\b[12il]?[sg](?=th\\b)`,
             'g',
           ),
           restoreDigits,
