@@ -116,6 +116,10 @@ export function createCalendarDate(month: number | null, day: number, year: numb
   return { type: 'calendar', year, month, day, weekday: null, isOrderAmbiguous: false };
 }
 
+export function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
+  return { type: 'weekday', weekday, modifier };
+}
+
 export function createDayOffset(dayCount: number, base: DateExpression | null = null): OffsetDate {
   return { type: 'offset', base, offset: { amount: dayCount, unit: 'day' } };
 }

@@ -61,6 +61,9 @@ test.each([
 
 test.each([
   ['Vet on Monday, sorry, Tuesday at 3', { start: '2027-01-12T15:00' }],
+  ['Vet not this Friday but next at 3', { title: 'Vet', start: '2027-01-15T15:00' }],
+  ['Vet on Friday, not this week but next, at 3', { title: 'Vet', start: '2027-01-15T15:00' }],
+  ['Vet not tomorrow but the day after at 3', { title: 'Vet', start: '2027-01-09T15:00' }],
   ['Vet on Tuesday, not Monday, at 3', { start: '2027-01-12T15:00' }],
   ['Vet tomorrow at 7 pm. Actually make it 8.', { start: '2027-01-08T20:00' }],
   ['Vet tomorrow at 3\nActually make it 4', { start: '2027-01-08T16:00' }],

@@ -22,6 +22,13 @@ function createOffsetDate(offset: Duration, base: DateExpression | null = null):
 
 export const createOffsetRules = (): Rule[] => [
   defineRule({
+    id: 'not-day-but-day-after',
+    category: 'date',
+    pattern: 'not <date> (, but|but|,) (the day after|the day after that|the next day)',
+    createValue: (date) => createDayOffset(1, date),
+    examples: ['not tomorrow but the day after'],
+  }),
+  defineRule({
     id: 'relative-day',
     category: 'date',
     pattern: 'later? <relativeDay>',

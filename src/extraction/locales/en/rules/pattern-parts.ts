@@ -42,3 +42,7 @@ const COUNTED_NOUNS =
 export const isNotCount: MatchPredicate = (tokens, _startIndex, endIndex) =>
   !hasCategory(tokens[endIndex - 1], 'number') ||
   !(COUNTED_NOUNS.has(getTokenText(tokens, endIndex)) || hasCategory(tokens[endIndex], 'unit'));
+
+/** Completes "not this Friday" or "not this week". */
+export const BUT_THE_NEXT =
+  '(, but|but|,) (next|the next|the next one|the following|the following one|the one after|the one after that|the week after)';

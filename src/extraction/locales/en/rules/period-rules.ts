@@ -1,15 +1,10 @@
-import { isNotBeforeName, returnTrue } from './pattern-parts';
-import type { Weekday } from '../../../../domain/time';
+import { BUT_THE_NEXT, isNotBeforeName, returnTrue } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type Rule } from '../../../grammar/rule';
 import { getTokenText } from '../../../grammar/token';
-import type { Duration, Period, WeekdayDate } from '../../../grammar/values';
+import { createWeekdayDate, type Duration, type Period } from '../../../grammar/values';
 
 const ORDINAL_WEEKS = definePhrases('the first|second|third|fourth|last|1st|2nd|3rd|4th week|weekend in');
-
-function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
-  return { type: 'weekday', weekday, modifier };
-}
 
 function createPeriod(unit: Duration['unit'] | 'weekend', offset: number): Period | null {
   return unit === 'minute' || unit === 'day' || unit === 'night' ? null : { unit, offset, month: null, year: null };
@@ -41,6 +36,20 @@ export const createPeriodRules = (): Rule[] => [
     pattern: 'the? <unit> after next',
     createValue: ({ unit }) => createPeriod(unit, 2),
     examples: ['the week after next'],
+  }),
+  defineRule({
+    id: 'not-this-period',
+    category: 'period',
+    pattern: `not this <unit> ${BUT_THE_NEXT} <unit>?`,
+    createValue: ({ unit }) => createPeriod(unit, 1),
+    examples: ['not this week but next', 'not this month but next month'],
+  }),
+  defineRule({
+    id: 'not-this-weekend',
+    category: 'period',
+    pattern: `not this weekend ${BUT_THE_NEXT} weekend?`,
+    createValue: () => createPeriod('weekend', 1),
+    examples: ['not this weekend but the one after'],
   }),
   defineRule({
     id: 'this-weekend',

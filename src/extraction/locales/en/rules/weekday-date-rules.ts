@@ -1,8 +1,9 @@
+import { BUT_THE_NEXT } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { getTokenText, type Token } from '../../../grammar/token';
-import { createDayOffset, type OffsetDate, type WeekdayDate } from '../../../grammar/values';
+import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
+import { createDayOffset, createWeekdayDate, type OffsetDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
 const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
@@ -17,10 +18,6 @@ const WEEKDAY_CUES = defineWords('on by for until through from due');
 
 function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
   return NAMES_WITH_WEEKDAY.startsAt(tokens, index) || NAMES_WITH_WEEKDAY.startsAt(tokens, index - 1);
-}
-
-function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modifier'] = null): WeekdayDate {
-  return { type: 'weekday', weekday, modifier };
 }
 
 function createCountedWeekday(count: number, weekday: Weekday): OffsetDate | null {
@@ -78,6 +75,16 @@ export const createWeekdayDateRules = (): Rule[] => [
       getTokenText(tokens, endIndex - 1) !== 'week' || tokens[endIndex]?.kind !== 'number',
     examples: ['the Friday after next', 'Tuesday week'],
     counterexamples: ['Tuesday week 3'],
+  }),
+  defineRule({
+    id: 'not-this-weekday',
+    category: 'date',
+    pattern: `not this <weekday> ${BUT_THE_NEXT} <weekday>?`,
+    createValue: (weekday, nextWeekday = weekday) =>
+      nextWeekday === weekday ? createDayOffset(7, createWeekdayDate(weekday)) : null,
+    isApplicable: (tokens, _startIndex, endIndex) => !hasCategory(tokens[endIndex], 'weekday'),
+    examples: ['not this Friday but next', 'not this Friday, the following Friday'],
+    counterexamples: ['not this Friday but next Monday'],
   }),
   defineRule({
     id: 'weekdays-from-now',
