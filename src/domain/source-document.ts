@@ -34,9 +34,13 @@ export interface SourceSpan {
 }
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 
 /** Returns the lines of `document` in input order. */
 export function listDocumentLines(document: SourceDocument): TextLine[] {
   if (document.source === 'photo') return document.blocks.flatMap((block) => block.lines);
-  return document.text.split(LINE_BREAK).map((text) => ({ text }));
+  return document.text
+    .replace(NO_BREAK_SPACES, ' ')
+    .split(LINE_BREAK)
+    .map((text) => ({ text }));
 }

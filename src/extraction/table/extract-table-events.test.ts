@@ -35,6 +35,18 @@ test('a quoted delimiter stays in its cell, and spans refer to the pasted lines'
   expect(event.fields.title.spans).toEqual([{ lineIndex: 2, start: 15, end: 24 }]);
 });
 
+test('a quoted line break stays in its cell', () => {
+  const text = 'Event,Notes,Date\nSwim meet,"Bring a ""big"" towel\nand goggles",May 14\nRelay day,,May 21';
+  expect(extractAllEvents(text)).toMatchObject([
+    { title: 'Swim meet', start: '2027-05-14', notes: expect.stringMatching(/towel\sand goggles/) },
+    { title: 'Relay day', start: '2027-05-21' },
+  ]);
+});
+
+test('no-break spaces become spaces', () => {
+  expect(extractAllEvents(ROWS.join('\n').replaceAll(' ', '\u00a0'))).toMatchObject(EXPECTED_EVENTS);
+});
+
 test('label and value pairs are not a table', () => {
   expect(extractAllEvents('Swim meet\nDate\tMay 14\nTime\t9:00 AM')).toMatchObject([{ start: '2027-05-14T09:00' }]);
 });
