@@ -232,3 +232,10 @@ test('a return date in a second sentence ends the event', () => {
   const { start, end } = extractOnlyEvent('Vacation starts May 3rd. I get back May 10th.');
   expect([start, end]).toEqual(['2027-05-03', '2027-05-10']);
 });
+
+test.each([
+  ["Tell Jo we can't make it tomorrow at 3", "Tell Jo we can't make it"],
+  ['Call the 24/7 helpline tomorrow at 3', 'Call the 24/7 helpline'],
+])('the idiom in "%s" stays in the title', (text, title) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ title, start: '2027-01-08T15:00' });
+});

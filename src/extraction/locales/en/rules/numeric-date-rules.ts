@@ -23,6 +23,14 @@ const isNotFraction: MatchPredicate = (tokens, startIndex, endIndex) => {
   return !isBetweenWords && !FRACTION_FOLLOWERS.has(getTokenText(tokens, endIndex));
 };
 
+/** "24/7" is the 24th of July only on its own, after "on" or a weekday, or before a time. */
+const meansAlways: MatchPredicate = (tokens, startIndex, endIndex) =>
+  getTokenText(tokens, startIndex) === '24/7' &&
+  getTokenText(tokens, startIndex - 1) !== 'on' &&
+  !hasCategory(getToken(tokens, startIndex - 1), 'weekday') &&
+  !tokens.slice(endIndex, endIndex + 2).some((token) => hasCategory(token, 'clock')) &&
+  tokens.length > 1;
+
 const FIRST_OPENING_HOUR = 5;
 
 /** A dotted number is a date when its minutes would not be round, or when a time with AM or PM follows it. */
@@ -44,9 +52,11 @@ export const createNumericDateRules = (): Rule[] => [
     pattern: '<numericDate>',
     createValue: keepValue,
     isApplicable: (tokens, startIndex, endIndex) =>
-      isNotFraction(tokens, startIndex, endIndex) && !startsIdentifier(tokens, startIndex, endIndex),
-    examples: ['3/14', '14/3/27', '3 / 14 / 2027', '2027-03-14', '14.03.2027', '3-14-2027'],
-    counterexamples: ['1/2 price', '1-15-2027-33', 'take 1/2 tablet', '13/13', '555-010-2027'],
+      isNotFraction(tokens, startIndex, endIndex) &&
+      !startsIdentifier(tokens, startIndex, endIndex) &&
+      !meansAlways(tokens, startIndex, endIndex),
+    examples: ['3/14', '14/3/27', '3 / 14 / 2027', '2027-03-14', '14.03.2027', '3-14-2027', 'Party {24/7} at 7pm'],
+    counterexamples: ['1/2 price', 'Open 24/7', '1-15-2027-33', 'take 1/2 tablet', '13/13', '555-010-2027'],
   }),
   defineRule({
     id: 'spaced-numeric-date',

@@ -21,7 +21,8 @@ export const CLAUSE_STARTERS = definePhrases(
 );
 
 /** After these words a clause starter continues the clause: "tell Sam that it's ready". */
-export const SUBORDINATORS = defineWords('to that if when whether sure a the say send write');
+export const SUBORDINATORS = defineWords(`
+  to that if when whether sure a the say send write i we can can't cant cannot could couldn't won't might not`);
 
 export const STRONG_CONJUNCTIONS = definePhrases(
   ',? (and then|and also|then|plus|also|followed by|as well as|and after that|after that|oh and)',
