@@ -13,7 +13,7 @@ const MAX_LABEL_TOKEN_COUNT = 3;
 const MAX_UNCUED_TOKEN_COUNT = 9;
 const MAX_UNCUED_DISTANCE = 0.15;
 /** Lines without a strong cue are read only when no other line has this score. */
-const MIN_DECISIVE_SCORE = 5;
+const MIN_DECISIVE_SCORE = 4;
 const VENUE_CUES = VENUE_NOUN_CUES | CUES.venueLabel | CUES.onlineVenue;
 
 function isLabel(line: AnnotatedLine | undefined): line is AnnotatedLine {

@@ -2,6 +2,7 @@ import { scoreHeading, type TitleCandidate } from './score-heading';
 import { estimateProminence } from './score-prominence';
 import type { Segment } from './segment';
 import { getLink, getSegments, type SegmentGraph } from './segment-graph';
+import { FEATURES, scoreFeatures } from './title-features';
 import { type AnnotatedLine, countTextTokens } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
@@ -110,7 +111,11 @@ export function rankTitles(flyer: Flyer, minCount = Infinity): TitleCandidate[] 
   const search: Search = { graph: { flyer, segmentsByLine: new Map() }, candidates: [], minCount, minScore: -Infinity };
   for (const { line, score } of rankSeeds(flyer)) {
     if (score < search.minScore) break;
-    for (const segment of getSegments(search.graph, line)) searchHeadings(search, segment);
+    for (const segment of getSegments(search.graph, line)) {
+      // A heading that scores higher than its seed has another seed, from which the search reaches it.
+      const seedScore = segment.prominence + scoreFeatures(segment.features & ~FEATURES.openEnd);
+      if (seedScore >= search.minScore) searchHeadings(search, segment);
+    }
   }
   return search.candidates;
 }
