@@ -139,6 +139,7 @@ describe('title', () => {
     ['Fall Kickoff', ['[40] Come and meet your officers at our', '[55] Fall Kickoff']],
     ['Elm Road Picnic', ['Dear neighbors,', '', 'You are warmly invited to the Elm Road Picnic on']],
     ['Friendly Chess Tournament', ['[90] Friendly chess', '[90] Tournament']],
+    ['Swim meet', ['[90] Swim meet']],
     ['Movie in the Park', ['[90] MOVIE', '[50] in the', '[90] PARK']],
     ['ABBA Forever', ['[90] ABBA', '[90] Forever']],
     ['OCAD Open House', ['[90] OCAD OPEN HOUSE', '', 'Meet the OCAD faculty']],

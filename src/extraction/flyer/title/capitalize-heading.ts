@@ -5,7 +5,7 @@ import type { PageLine } from '../../layout/page';
 import { EMPHASIZED_WORDS } from '../../locales/en/annotation/connective-words';
 
 const MAX_ACRONYM_LENGTH = 4;
-/** A longer heading in sentence case stays as printed. */
+/** In a longer heading, a capital among lowercase words marks a proper name. */
 const MAX_NAME_WORD_COUNT = 4;
 /** Excludes "MOVIE in the PARK" and "3rd". */
 const MIXED_CASE = /[a-z]{4}|[A-Z][a-z]| x /;
@@ -20,6 +20,12 @@ function isPrintedAcronym(word: string, lines: readonly PageLine[]): boolean {
   return false;
 }
 
+/** Returns whether `text` is in title case or sentence case throughout, unlike "Friendly chess Tournament". */
+function hasUniformCase(text: string, phrases: readonly Phrase[]): boolean {
+  if (phrases.every(({ lowercaseCount }) => lowercaseCount === 0)) return true;
+  return !/^[a-z]/.test(text) && (countWords(phrases) > MAX_NAME_WORD_COUNT || !/ [A-Z][a-z]/.test(text));
+}
+
 /** Joins `texts`, which are the lines of `phrases`, in one letter case. */
 export function capitalizeHeading(
   texts: readonly string[],
@@ -29,10 +35,7 @@ export function capitalizeHeading(
   const text = repairGlyphs(texts.join(' '));
   const mixedTexts = texts.filter((part) => MIXED_CASE.test(part));
   const capitalsLineCount = texts.length - mixedTexts.length;
-  if (capitalsLineCount === 0) {
-    const isLongSentence = countWords(phrases) > MAX_NAME_WORD_COUNT && !/^[a-z]/.test(text);
-    if (isLongSentence || phrases.every(({ lowercaseCount }) => lowercaseCount === 0)) return text;
-  }
+  if (capitalsLineCount === 0 && hasUniformCase(text, phrases)) return text;
   return convertToTitleCase(text[0] === 'l' ? text.replace(MISREAD_INITIAL, 'I') : text, (word) => {
     for (const part of mixedTexts) if (part.includes(word)) return true;
     if (word.length > MAX_ACRONYM_LENGTH || EMPHASIZED_WORDS.has(word.toLowerCase())) return false;
