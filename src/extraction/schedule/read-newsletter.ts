@@ -1,4 +1,5 @@
-import { type Cell, hasDate, hasText, hasWord } from './cells/cell';
+import { type Cell, hasDate, hasText, hasTime, hasWord } from './cells/cell';
+import { isEventDate } from './cells/classify-dates';
 import { hasCalendarDate } from './timing/day-spans';
 import type { Reason } from '../../domain/field-evidence';
 import { CUES, hasCue } from '../annotation/cues';
@@ -32,6 +33,7 @@ const MAX_ARTICLE_GAP = 1.6;
 const MAX_ISSUE_AGE_DAY_COUNT = 45;
 /** A longer paragraph is divided at a sentence end, because each event costs time in proportion to its paragraph. */
 const MAX_PARAGRAPH_LINE_COUNT = 20;
+const MIN_LISTED_EVENT_COUNT = 3;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 /** Prose also mentions opening hours and last month's events. A yearless past date resolves to a distant one. */
 const NON_EVENT_REASONS: (Reason['code'] | undefined)[] = ['date-missing', 'date-approximate', 'date-distant'];
@@ -75,7 +77,7 @@ function isBareDeadline({ title }: ExtractedEvent): boolean {
 }
 
 function hasProseDay(cell: Cell): boolean {
-  return cell.isProse && !hasCue(cell, CUES.openingHours) && cell.spans.some(isDaySpan);
+  return !hasCue(cell, CUES.openingHours) && cell.spans.some(isDaySpan);
 }
 
 function applyHeading(event: ExtractedEvent, heading: Cell): ExtractedEvent {
@@ -118,20 +120,26 @@ function readArticle(page: Page, article: Cell[], context: ExtractionContext): E
 }
 
 /**
- * Returns the events that the sentences among `cells` announce, other than on the days of `listedEvents`. The
- * sentences of a flyer describe its one event, so a page that is not titled as a newsletter must have no date outside
- * its sentences.
+ * The sentences of a flyer describe its one event. They announce events of their own in a newsletter, beside a list, or
+ * on a page with no other date.
  */
+function hasAnnouncements(cells: readonly Cell[], listedEventCount: number): boolean {
+  const sentences = cells.filter((cell) => cell.isProse && cell.spans.length > 0);
+  if (sentences.length === 0) return false;
+  if (cells.some((cell) => !cell.isProse && hasWord(cell, NEWSLETTER_WORDS))) return true;
+  if (listedEventCount > 0)
+    return listedEventCount >= MIN_LISTED_EVENT_COUNT && sentences.some((cell) => hasTime(cell) && isEventDate(cell));
+  return sentences.filter(hasProseDay).length > 1 && !cells.some((cell) => !cell.isProse && hasDate(cell));
+}
+
+/** Returns the events that the sentences among `cells` announce, other than on the days of `listedEvents`. */
 export function readNewsletter(
   page: Page,
   cells: readonly Cell[],
   listedEvents: readonly ExtractedEvent[],
   reference: Reference,
 ): ExtractedEvent[] {
-  if (!cells.some((cell) => cell.isProse && cell.spans.length > 0)) return [];
-  const hasMasthead = cells.some((cell) => !cell.isProse && hasWord(cell, NEWSLETTER_WORDS));
-  const hasDisplayedDate = listedEvents.length > 0 || cells.some((cell) => !cell.isProse && hasDate(cell));
-  if (!hasMasthead && (hasDisplayedDate || cells.filter(hasProseDay).length < 2)) return [];
+  if (!hasAnnouncements(cells, listedEvents.length)) return [];
 
   const context = getIssueContext(cells, reference);
   const today = formatEpochDay(reference.today);

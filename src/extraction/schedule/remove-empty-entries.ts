@@ -16,7 +16,7 @@ function listsEveryDay(entries: readonly ScheduleEntry[]): boolean {
 export function removeEmptyEntries(entries: ScheduleEntry[]): ScheduleEntry[] {
   const filledEntries = entries.filter(hasContent);
   if (filledEntries.length === entries.length || filledEntries.length < Math.max(2, entries.length / 2)) return entries;
-  if (listsEveryDay(entries)) return filledEntries;
   const hasDocumentDate = filledEntries.length === entries.length - 1 && filledEntries[0] !== entries[0];
-  return hasDocumentDate ? filledEntries : entries.filter((entry) => entry.anchor.role === null || hasContent(entry));
+  const isTable = entries.some(({ anchor }) => anchor.role !== null);
+  return hasDocumentDate || isTable || listsEveryDay(entries) ? filledEntries : entries;
 }

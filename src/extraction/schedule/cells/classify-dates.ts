@@ -53,9 +53,10 @@ export function isSecondaryDate(anchor: Cell, cells: readonly Cell[] = []): bool
   );
 }
 
-/** Returns the secondary dates among `dayCells` that are not set like `primaryDays`, and so are notes on the list. */
-export function listDateNotes(dayCells: readonly Cell[], primaryDays: readonly Cell[]): Cell[] {
-  if (primaryDays.length === dayCells.length) return [];
+/** Returns the secondary dates among `dayCells` that are not set like the others, and so are notes on the list. */
+export function listDateNotes(dayCells: readonly Cell[]): Cell[] {
+  const primaryDays = dayCells.filter((cell) => !isSecondaryDate(cell));
+  if (primaryDays.length < 2 || primaryDays.length === dayCells.length) return [];
   const positions = new Set(primaryDays.map(getTimingPosition));
   const last = primaryDays[primaryDays.length - 1] as Cell;
   return excludeCells(dayCells, primaryDays).filter(

@@ -25,12 +25,11 @@ function isDayInName(span: Span, fieldSpans: readonly Span[], { tokens }: Parsed
 /** Schedules print hours in digits, so "From One World" has no time and "12:00 Noon Prayer" has one. */
 function isSpelledHour(span: Span, fieldSpans: readonly Span[], { tokens }: ParsedLine): boolean {
   const last = tokens[span.endIndex - 1];
+  if (!isClockSpan(span) || last?.kind !== 'word') return false;
+  const isOneWord = span.endIndex - span.startIndex === 1;
   return (
-    isClockSpan(span) &&
-    last?.kind === 'word' &&
-    (hasCategory(last, 'number') ||
-      (span.endIndex - span.startIndex === 1 &&
-        fieldSpans.some((other) => other.endIndex === span.startIndex && isClockSpan(other))))
+    hasCategory(last, 'number') ||
+    (isOneWord && fieldSpans.some((other) => other.endIndex === span.startIndex && isClockSpan(other)))
   );
 }
 

@@ -124,6 +124,16 @@ function mergeHeaderRows(rows: readonly Cell[][]): Cell[][] {
   return mergedRows;
 }
 
+/** A column of times overrides a number that resembles a time in another column: "@ 14 Ohio". */
+function assignRoles(row: readonly Cell[], getRole: (cell: Cell) => ColumnRole | null): Cell[] {
+  const hasHours = row.some((cell) => cell.timeSpans[0]?.kind === 'timeRange');
+  const cells = row.map((cell) => assignRole(cell, getRole(cell), hasHours));
+  if (!cells.some((cell) => cell.role === 'timing' && hasTime(cell))) return cells;
+  for (const cell of cells)
+    if (cell.role !== null && cell.role !== 'timing' && cell.role !== 'end') cell.timeSpans = [];
+  return cells;
+}
+
 function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
   const roles = headers.map((header) => header.role);
   const edges = findColumnEdges(headers, flattenLists(rows));
@@ -138,10 +148,7 @@ function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
       row.length < headers.length
         ? row.flatMap((cell) => (spansColumns(cell) ? splitCell(page, cell, innerEdges) : cell))
         : row;
-    const hasHours = cells.some((cell) => cell.timeSpans[0]?.kind === 'timeRange');
-    return cells.map((cell) =>
-      assignRole(cell, roles[Math.min(findColumnIndex(edges, cell), roles.length - 1)] ?? null, hasHours),
-    );
+    return assignRoles(cells, (cell) => roles[Math.min(findColumnIndex(edges, cell), roles.length - 1)] ?? null);
   });
 }
 

@@ -1,9 +1,9 @@
 import { hasCategory, type Token } from '../../grammar/token';
 import { createCalendarDate } from '../../grammar/values';
-import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { getVerticalGap } from '../../layout/geometry';
 import { joinLines } from '../../layout/join-lines';
 import { getLineGap } from '../../layout/line-metrics';
-import { findLineBelow, findLineRight } from '../../layout/neighbors';
+import { findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { type Cell, createCell, hasDate, replaceCells } from '../cells/cell';
 
@@ -11,9 +11,8 @@ import { type Cell, createCell, hasDate, replaceCells } from '../cells/cell';
 const DATE_PARTS = { weekday: 1, month: 2, day: 4, year: 8 };
 const MONTH_AND_DAY = DATE_PARTS.month | DATE_PARTS.day;
 
-/** Multiples of the text height of the larger line. */
+/** Multiple of the text height of the larger line. */
 const MAX_BADGE_GAP = 0.9;
-const MAX_SIDE_GAP = 3;
 const MAX_BADGE_TOKEN_COUNT = 5;
 const MAX_LONE_DAY_RATIO = 2;
 
@@ -21,7 +20,6 @@ export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
 
 interface BadgeLine {
   cell: Cell;
-  index: number;
   /** A union of `DATE_PARTS` flags. */
   parts: number;
   below: Cell | undefined;
@@ -56,7 +54,7 @@ function findBadgeLines(cells: readonly Cell[]): Map<Cell, BadgeLine> {
   if (cellParts.every((parts) => parts === 0 || (parts & MONTH_AND_DAY) === MONTH_AND_DAY)) return lines;
   cells.forEach((cell, index) => {
     const parts = cellParts[index];
-    if (parts) lines.set(cell, { cell, index, parts, below: findLineBelow(cells, index) });
+    if (parts) lines.set(cell, { cell, parts, below: findLineBelow(cells, index) });
   });
   return lines;
 }
@@ -72,20 +70,6 @@ function findNextLine(upper: BadgeLine, parts: number, lines: Map<Cell, BadgeLin
     next.parts === upper.parts &&
     getVerticalGap(lower.cell, next.cell) + next.cell.textHeight / 2 < getVerticalGap(upper.cell, lower.cell);
   return headsDayList || startsNextBadge ? undefined : lower;
-}
-
-/** Returns the month to the right of a day number, unless it has a day of its own below it. */
-function findMonthBeside(
-  badge: readonly BadgeLine[],
-  cells: readonly Cell[],
-  lines: Map<Cell, BadgeLine>,
-): BadgeLine | undefined {
-  const day = badge.find((line) => line.parts & DATE_PARTS.day) as BadgeLine;
-  const right = findLineRight(cells, day.index);
-  const month = right && lines.get(right);
-  if (month?.parts !== DATE_PARTS.month || getHorizontalGap(day.cell, month.cell) > MAX_SIDE_GAP * day.cell.textHeight)
-    return undefined;
-  return (findNextLine(month, month.parts, lines)?.parts ?? 0) & DATE_PARTS.day ? undefined : month;
 }
 
 /** OCR often misses a lone digit. The badge's event is kept, on an estimated day and flagged. */
@@ -114,8 +98,6 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
       badge.push(line);
       parts |= line.parts;
     }
-    const month = (parts & MONTH_AND_DAY) === DATE_PARTS.day && findMonthBeside(badge, cells, lines);
-    if (month && !replacements.has(month.cell)) badge.push(month);
     const badgeCells = badge.map((line) => line.cell);
     const joined = badge.length > 1 && parts & DATE_PARTS.day ? createCell(joinLines(page, badgeCells)) : null;
     if (!joined || !hasDate(joined)) {
@@ -131,14 +113,10 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
   // Months that complete few of the days are headings.
   if (joinedMonths.length > 0 && loneDayCount > MAX_LONE_DAY_RATIO * joinedMonths.length) return cells;
   if (joinedMonths.length > Math.max(1, loneDayCount)) {
-    for (const { cell, parts } of loneLines) {
-      if (
-        parts === DATE_PARTS.month &&
-        !replacements.has(cell) &&
-        cell.tokens.length === joinedMonths[0]?.tokens.length
-      )
-        replacements.set(cell, completeEmptyBadge(cell));
-    }
+    const loneMonths = loneLines.filter(
+      ({ cell, parts }) => parts === DATE_PARTS.month && cell.tokens.length === joinedMonths[0]?.tokens.length,
+    );
+    for (const { cell } of loneMonths) replacements.set(cell, completeEmptyBadge(cell));
   }
   return replaceCells(cells, replacements);
 }

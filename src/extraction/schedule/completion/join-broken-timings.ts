@@ -79,15 +79,20 @@ function startsInsideTiming(cell: Cell): boolean {
   return startsInsideRange(cell) || (cell.tokens[1]?.kind === 'number' && LIST_SEPARATORS.has(getFirstText(cell)));
 }
 
+function endsWithCompleteField({ fieldSpans, tokens }: Cell): boolean {
+  const span = fieldSpans.length > 0 ? fieldSpans[fieldSpans.length - 1] : undefined;
+  const lacksMonth = span?.kind === 'date' && span.value.type === 'calendar' && span.value.month === null;
+  return span?.endIndex === tokens.length && !lacksMonth;
+}
+
 /** Joins the lines across which a date or a time continues: "9:00 -" and "10:30", "Quiz, Friday May" and "7, 8pm". */
 export function joinBrokenTimings(page: Page, cells: Cell[]): Cell[] {
   const replacements = new Map<Cell, Cell | null>();
   const hasTimingSuffix = cells.some(startsInsideTiming);
   cells.forEach((first, index) => {
-    const { spans, fieldSpans, tokens, text } = first;
+    const { spans, tokens, text } = first;
     if (spans.length === 0 || (spans[spans.length - 1] as Span).endIndex < tokens.length - 1) return;
-    const isComplete = fieldSpans.length > 0 && fieldSpans[fieldSpans.length - 1]?.endIndex === tokens.length;
-    if (isComplete && !hasTimingSuffix) return;
+    if (!hasTimingSuffix && endsWithCompleteField(first)) return;
     let next = findContinuation(cells, index);
     if (!next || replacements.has(first)) return;
     const chain = [first];

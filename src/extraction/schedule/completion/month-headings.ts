@@ -27,7 +27,7 @@ export function findMonthHeading(cell: Cell): MonthHeading | null {
   )
     return null;
   for (const span of spans) {
-    if (span.kind !== 'period' || span.value.month === null || startsWithDayNumber(cell)) continue;
+    if (span.kind !== 'period' || span.value.month === null) continue;
     if (
       span.startIndex === (cell.daySpans[0]?.endIndex ?? 0) ||
       span.endIndex === tokens.length ||

@@ -54,6 +54,36 @@ test.each([
     'March 1     4pm Chess\n9am Yoga    6pm Choir\n1pm Judo\nMarch 2     March 3\n9am Spin    7pm Quiz',
     ['03-01T09:00', '03-01T13:00', '03-02T16:00', '03-02T18:00', '03-02T09:00', '03-03T19:00'],
   ],
+  [
+    'a date that wraps before its month',
+    'Quiz Night, Friday 12th\nMarch at 7pm\nFilm, Friday 19th March at 8pm',
+    ['03-12T19:00', '03-19T20:00'],
+  ],
+  [
+    'a table below the date of its season',
+    'March 1\nDate       Event\nMarch 3    Quiz\nMarch 9    Film',
+    ['03-03', '03-09'],
+  ],
+  [
+    'a ranked opponent beside a column of times',
+    'Date      Opponent     Time\nMarch 3   @ 14 Ohio    7pm\nMarch 9   vs Utah      8pm',
+    ['03-03T19:00', '03-09T20:00'],
+  ],
+  [
+    'a title that starts with a time word',
+    'March 3  12:00 Noon Prayer\nMarch 9  7pm Choir',
+    ['03-03T12:00', '03-09T19:00'],
+  ],
+  [
+    'a sentence that announces another event',
+    'March 3  Quiz\nMarch 9  Film\nMarch 12  Gala 6pm\n\nOur spring concert will be on March 20 at 7pm.',
+    ['03-03', '03-09', '03-12T18:00', '03-20T19:00'],
+  ],
+  [
+    'a page of deadlines',
+    'March 1  Abstracts due\nApril 5  Papers due\nMay 3    Registration closes',
+    ['03-01', '04-05', '05-03'],
+  ],
   ['numbered sessions', 'Open House\nMarch 6\nSession 1: 9am\nSession 2: 1pm', ['03-06T09:00', '03-06T13:00']],
   ['dotted dates after the titles', 'Quiz | 3.14 | 7pm\nFilm | 3.21 | 8pm', ['03-14T19:00', '03-21T20:00']],
   [

@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY } from '../../layout/geometry';
+import { getCenterY } from '../../layout/geometry';
 import { type Cell, getTimingPosition, hasDay, isSessionTime } from '../cells/cell';
 import { getRatio } from '../collections';
 import { isPeer } from '../records/peers';
@@ -29,8 +29,7 @@ function createMissedAnchor(time: Cell, entries: readonly ScheduleEntry[]): Cell
   const peerTime = peer && findSeparateTime(peer);
   if (!peerTime) return null;
   const { anchor } = peer;
-  const isCentered = Math.abs(getCenterX(anchor) - getCenterX(peerTime)) < Math.abs(anchor.left - peerTime.left);
-  const offsetX = isCentered ? getCenterX(time) - getCenterX(peerTime) : time.left - peerTime.left;
+  const offsetX = time.left - peerTime.left;
   const offsetY = getCenterY(time) - getCenterY(peerTime);
   return {
     ...anchor,

@@ -11,14 +11,12 @@ import { selectDayAnchors } from './select-anchors';
 import { applySubheadings } from './subheadings';
 import { groupRows } from '../../layout/grouping';
 import { type Cell, excludeCells, hasDate, hasDay, isSessionTime } from '../cells/cell';
-import { isDateAnchor, isSecondaryDate, listDateNotes } from '../cells/classify-dates';
+import { isDateAnchor, listDateNotes } from '../cells/classify-dates';
 import { flattenLists, getRatio } from '../collections';
 import { isPeer } from '../records/peers';
 import { isTitled, listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { countDistinctDates } from '../timing/day-spans';
 
-/** With one event among them, fewer days than this are the event and its deadlines. */
-const MIN_DEADLINE_LIST_LENGTH = 4;
 /** Times per day. */
 const MIN_SECTION_TIME_RATIO = 1.5;
 /** Blocks ignore what the entries have in common, so their reading must explain this much more. */
@@ -47,9 +45,8 @@ function mergeInReadingOrder(first: readonly Cell[], second: readonly Cell[]): C
 
 /** Returns the best reading in which `dayCells` each start a row, a card or a section. */
 function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Reading | null {
-  const primaryDays = dayCells.filter((anchor) => !isSecondaryDate(anchor));
-  if (dayCells.length < 2 || (primaryDays.length === 1 && dayCells.length < MIN_DEADLINE_LIST_LENGTH)) return null;
-  const notes = primaryDays.length > 1 ? listDateNotes(dayCells, primaryDays) : [];
+  if (dayCells.length < 2) return null;
+  const notes = listDateNotes(dayCells);
   const anchors = addUndatedRows(excludeCells(dayCells, notes), cells);
 
   // The likelier reading comes first, because one that explains everything ends the search.

@@ -1,10 +1,8 @@
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { getSizeDifference } from '../../layout/line-metrics';
-import { findLineAbove } from '../../layout/neighbors';
 import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';
-import { isSecondaryDate } from '../cells/classify-dates';
 import { getRatio } from '../collections';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { getVenueLikelihood, namesVenue } from '../text/venue-likelihood';
@@ -77,16 +75,9 @@ export function applySubheadings(schedule: Schedule): Schedule {
   }
   if (new Set(subheadings).size < 2 || (hasTitles && !subheadings.every(isVenue))) return schedule;
   for (const subheading of subheadings) subheading.role = hasTitles ? 'location' : null;
-  const linesBySubheading = new Map(subheadings.map((subheading) => [subheading, [subheading]]));
-  sharedCells.forEach((cell, index) => {
-    const above = cell.fieldSpans[0]?.kind === 'address' && findLineAbove(sharedCells, index);
-    if (above) linesBySubheading.get(above)?.push(cell);
-  });
-  const headingLines = subheadings.map((subheading) => linesBySubheading.get(subheading));
   const headedEntries = entries.map((entry, index) => {
-    const lines = headingLines[index];
-    if (!lines || isSecondaryDate(entry.anchor, entry.cells)) return entry;
-    return { ...entry, cells: hasTitles ? entry.cells.concat(lines) : lines.concat(entry.cells) };
+    const subheading = subheadings[index] as Cell;
+    return { ...entry, cells: hasTitles ? [...entry.cells, subheading] : [subheading, ...entry.cells] };
   });
   return { ...schedule, entries: headedEntries, sharedCells: listSharedCells(sharedCells, headedEntries) };
 }

@@ -2,12 +2,11 @@ import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack }
 import { getSizeDifference } from '../../layout/line-metrics';
 import type { Cell } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
-import { isWrappedLine } from '../text/is-wrapped-line';
 
 /** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
 const BOUNDARY_WEIGHTS = {
   typicalLineCount: 0.35,
-  insideWrappedText: -0.3,
+  insideProse: -0.3,
   /** Per doubling of the text height from the line above the boundary to the line below it. */
   sizeIncrease: 0.5,
 };
@@ -24,7 +23,7 @@ function scoreBoundaries({ anchor, above, previous }: Stack): number[] {
     scores.push(
       (lower.top - upper.bottom) / anchor.textHeight +
         BOUNDARY_WEIGHTS.sizeIncrease * Math.log2(lower.textHeight / upper.textHeight) +
-        ((upper.isProse && lower.isProse) || isWrappedLine(upper, lower) ? BOUNDARY_WEIGHTS.insideWrappedText : 0),
+        (upper.isProse && lower.isProse ? BOUNDARY_WEIGHTS.insideProse : 0),
     );
   }
   return scores;

@@ -19,6 +19,8 @@ const MIN_BOUNDED_RATIO = 0.3;
 /** A gap of more text heights than this is part of a profile only when the entries agree on it. */
 const MAX_IRREGULAR_GAP = 1.5;
 const MIN_REGULAR_RATIO = 0.8;
+/** Relative to the typical gap. */
+const MAX_GAP_RATIO = 1.35;
 const MIN_TIMELINE_LENGTH = 3;
 const MAX_PROFILE_LINE_COUNT = 12;
 /** A line beyond the profile's last belongs to the entry only within this many text heights. */
@@ -30,7 +32,6 @@ const FIRST_LINE_WEIGHTS = {
   lineCountDifference: 0.25,
   /** Per doubling between its text height and the profile's. */
   sizeDifference: 1,
-  prose: 1,
   /** Per text height by which the gap above it exceeds the gaps inside the entry, up to one. */
   separation: -0.8,
 };
@@ -60,7 +61,7 @@ function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
     const line = measureLine(samples, side, profile.lineCount);
     if (!line) break;
     profile.lineCount++;
-    profile.maxGap = Math.max(profile.maxGap, 1.35 * line.gap + GAP_TOLERANCE);
+    profile.maxGap = Math.max(profile.maxGap, MAX_GAP_RATIO * line.gap + GAP_TOLERANCE);
     profile.outerTextHeight = line.textHeight;
   }
   return profile;
@@ -80,8 +81,7 @@ function countLinesAbove(stack: Stack, profile: RunProfile): number {
     const cost =
       FIRST_LINE_WEIGHTS.separation * separation +
       FIRST_LINE_WEIGHTS.lineCountDifference * Math.abs(index + 1 - profile.lineCount) +
-      FIRST_LINE_WEIGHTS.sizeDifference * Math.abs(Math.log2(line.textHeight / profile.outerTextHeight)) +
-      (line.isProse ? FIRST_LINE_WEIGHTS.prose : 0);
+      FIRST_LINE_WEIGHTS.sizeDifference * Math.abs(Math.log2(line.textHeight / profile.outerTextHeight));
     const isWrapped = index === lineCount && index > 0 && isWrappedLine(line, nearLines[index - 1] ?? anchor);
     if (cost < minCost || isWrapped) lineCount = index + 1;
     minCost = Math.min(minCost, cost);
