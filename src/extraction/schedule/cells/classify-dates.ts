@@ -69,6 +69,7 @@ export function isTimestamp({ timeSpans: [time] }: Cell): boolean {
   return time?.kind === 'time' && time.value.minute % 5 !== 0 && time.value.minute !== 59;
 }
 
+/** Returns whether `cell` has a single date that is neither the document's nor secondary. */
 export function isEventDate(cell: Cell): boolean {
   return (
     hasDate(cell) &&

@@ -35,8 +35,9 @@ function getTokenPart(token: Token): number {
 }
 
 /** Returns the components that `cell` states, or 0 if it has any other text. */
-function getDateParts({ tokens }: Cell): number {
-  if (tokens.length > MAX_BADGE_TOKEN_COUNT) return 0;
+function getDateParts({ tokens, spans, timeSpans }: Cell): number {
+  if (tokens.length > MAX_BADGE_TOKEN_COUNT || timeSpans.length > 0) return 0;
+  if (spans.length === 0 && tokens[0]?.kind === 'word') return 0;
   let parts = 0;
   for (const token of tokens) {
     if (token.kind === 'symbol') continue;

@@ -45,7 +45,7 @@ function isDateList({ entries, sharedCells }: Schedule): boolean {
   if (timedCount >= MIN_DECISIVE_ENTRY_COUNT) return true;
   const dayCount = countDistinctDates(events);
   if (dayCount >= MIN_DECISIVE_ENTRY_COUNT) return true;
-  if (timedCount === 0 && hasDeadlineLabel(events, sharedCells)) return false;
+  if (timedCount === 0 && events.length === 2 && hasDeadlineLabel(events, sharedCells)) return false;
   const positions = new Set(events.filter(isDated).map(({ anchor }) => getTimingPosition(anchor)));
   if (positions.size > 1 && positions.has('trailing') && timedCount < events.length) return false;
   const minHeadlineHeight = MIN_HEADLINE_HEIGHT_RATIO * (events[0]?.anchor.textHeight ?? 0);

@@ -49,10 +49,11 @@ function readRegularList(cells: readonly Cell[], dayCells: Cell[]): Reading | nu
   const notes = listDateNotes(dayCells);
   const anchors = addUndatedRows(excludeCells(dayCells, notes), cells);
 
-  // The likelier reading comes first, because one that explains everything ends the search.
+  // The likelier reading comes first, because a good one ends the search.
   const hasManyTimes = cells.filter(isSessionTime).length >= MIN_SECTION_TIME_RATIO * anchors.length;
   let sections = hasManyTimes ? readSections(cells, anchors) : null;
-  if (sections?.cost === 0) return sections;
+  // Reading the days as rows leaves each further session of a day unexplained.
+  if (sections && sections.cost <= (sections.entries.length - anchors.length) / 2) return sections;
 
   const rows = readRows(cells, anchors, notes);
   const groups = readDateGroups(cells, rows, notes);

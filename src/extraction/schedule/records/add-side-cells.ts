@@ -36,6 +36,7 @@ function removeOversizedCells(blocks: SideBlock[]): SideBlock[] {
  * In lists side by side, the text is on the left of its date if the first list has some there and the last has none.
  */
 function hasTextOnLeft(records: readonly CellRecord[], recordsByCell: Map<Cell, CellRecord>): boolean {
+  if (records.every(({ left }) => left < (records[0]?.right ?? 0))) return false;
   const leftRecords = new Set<CellRecord>();
   const rightRecords = new Set<CellRecord>();
   recordsByCell.forEach((record, cell) => (cell.left < record.left ? leftRecords : rightRecords).add(record));
@@ -62,9 +63,8 @@ export function addSideCells(records: readonly CellRecord[], cells: readonly Cel
     if (right.length > 0) blocksBySide.right.push({ record, cells: right });
   });
   for (const side of ['right', 'left'] as const) {
-    const blocks = removeOversizedCells(blocksBySide[side]);
-    if (blocks.length < Math.max(2, MIN_SIDE_SUPPORT[side] * records.length)) continue;
-    for (const { record, cells: sideCells } of blocks) {
+    if (blocksBySide[side].length < Math.max(2, MIN_SIDE_SUPPORT[side] * records.length)) continue;
+    for (const { record, cells: sideCells } of removeOversizedCells(blocksBySide[side])) {
       const orderedCells = sideCells.length > 1 ? flattenLists(groupColumns(sideCells)) : sideCells;
       record.cells = side === 'left' ? orderedCells.concat(record.cells) : record.cells.concat(orderedCells);
     }

@@ -31,7 +31,7 @@ export function groupUnderHeadings(
   headings: readonly Cell[],
   headingOffset = 0,
 ): Map<Cell | undefined, Cell[]> {
-  const columns = groupColumns(headings);
+  const columns = groupColumns(headings).slice(0, MAX_OPEN_HEADING_COUNT);
   let openHeadings: Cell[] = [];
   let nextIndex = 0;
   return groupBy(cells, (cell) => {

@@ -46,6 +46,8 @@ export function linkColumns(cells: readonly Cell[]): Cell[][] {
     const minIndex = Math.max(0, links.length - MAX_LINK_DISTANCE);
     for (let index = links.length - 1; index >= minIndex && minCost > MAX_DECISIVE_COST; index--) {
       const upper = links[index] as Link;
+      // The remaining lines are at least two lines further up than the best one.
+      if (best && upper.lower?.lower === best) break;
       if (upper.lower?.lower || upper.cell.left >= right || left >= upper.cell.right) continue;
       const cost = getLinkCost(upper.cell, cell, upper.lowerCost < minCost ? upper.lowerCost : minCost);
       if (cost === Infinity) continue;

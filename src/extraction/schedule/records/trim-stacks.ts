@@ -69,6 +69,7 @@ function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
 
 /** An entry starts at the line most like the first lines of the others. */
 function countLinesAbove(stack: Stack, profile: RunProfile): number {
+  if (stack.above.length === 0) return 0;
   if (profile.lineCount === 0) return hasWrappedTitle(stack) ? 1 : 0;
   const { anchor, above } = stack;
   const nearLines = above.slice(0, countNearLines(anchor, above, profile.maxGap));
@@ -82,8 +83,8 @@ function countLinesAbove(stack: Stack, profile: RunProfile): number {
       FIRST_LINE_WEIGHTS.separation * separation +
       FIRST_LINE_WEIGHTS.lineCountDifference * Math.abs(index + 1 - profile.lineCount) +
       FIRST_LINE_WEIGHTS.sizeDifference * Math.abs(Math.log2(line.textHeight / profile.outerTextHeight));
-    const isWrapped = index === lineCount && index > 0 && isWrappedLine(line, nearLines[index - 1] ?? anchor);
-    if (cost < minCost || isWrapped) lineCount = index + 1;
+    const firstLine = index > 0 && index === lineCount ? nearLines[index - 1] : undefined;
+    if (cost < minCost || (firstLine && isWrappedLine(line, firstLine))) lineCount = index + 1;
     minCost = Math.min(minCost, cost);
   });
   return lineCount;
