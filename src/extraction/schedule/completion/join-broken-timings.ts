@@ -8,8 +8,8 @@ import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { LIST_SEPARATORS, RANGE_WORDS } from '../../locales/en/schedule/timing-words';
-import { findFirstDate } from '../timing/day-spans';
 import { type Cell, createCell, hasDate, hasDay, hasText, replaceCells } from '../cells/cell';
+import { findFirstDate } from '../timing/day-spans';
 
 /** Multiples of the text height of the larger line. */
 const MAX_GAP = { stacked: 0.9, beside: 1 };

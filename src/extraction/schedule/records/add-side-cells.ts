@@ -1,7 +1,7 @@
 import { assignRows } from './assign-rows';
 import type { CellRecord } from './group-records';
 import { groupColumns, isSameRow } from '../../layout/grouping';
-import { type Cell, getMaxTextHeight, hasText, hasTime } from '../cells/cell';
+import { type Cell, getMaxTextHeight, hasText } from '../cells/cell';
 import { flattenLists, getLowerMedian, groupBy } from '../collections';
 
 /** The cells on one side of a record. */
