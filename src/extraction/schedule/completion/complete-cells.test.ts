@@ -102,3 +102,8 @@ test.each([
 ])('dates %s', (_description, text, expectedBounds) => {
   expect(extractSchedule(text)?.map(({ start, end }) => `${start.slice(5)}/${end.slice(5)}`)).toEqual(expectedBounds);
 });
+
+test('gives each time in the line of a day the title that follows it', () => {
+  const events = extractSchedule('May 7: 6pm Welcome, 8pm Concert\nMay 8: 9am Hike, 11am Brunch');
+  expect(events?.map(({ title }) => title)).toEqual(['Welcome', 'Concert', 'Hike', 'Brunch']);
+});

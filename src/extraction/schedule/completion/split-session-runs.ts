@@ -1,7 +1,7 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import type { Page } from '../../layout/page';
 import { BOUNDARY_LABELS } from '../../locales/en/schedule/timing-words';
-import { type Cell, matchesPhrase } from '../cells/cell';
+import { type Cell, hasDay, matchesPhrase } from '../cells/cell';
 import { listItemOffsets, splitCellAtOffsets } from '../cells/split-cell';
 import { estimateStartMinute, isWithinHours } from '../timing/time-order';
 
@@ -13,12 +13,15 @@ const SINGLE_EVENT_CUES =
 function hasSeveralSessions(cell: Cell): boolean {
   const { timeSpans, phrases } = cell;
   if (timeSpans.length < 2 || phrases.length < 2 || hasCue(cell, SINGLE_EVENT_CUES)) return false;
+  // "May 8: 9am Hike, 11am Brunch" is the program of a day, whatever its intervals.
+  const isProgram = hasDay(cell) && (timeSpans[0]?.startIndex ?? 0) < (phrases[0]?.startIndex ?? 0);
+  const minInterval = isProgram ? 0 : MIN_INTERVAL_MINUTES;
   const areApart = timeSpans.slice(1).every((time, index) => {
     const previous = timeSpans[index];
     return (
       time.kind !== 'endTime' &&
       previous?.kind !== 'doorsTime' &&
-      estimateStartMinute(time) - estimateStartMinute(previous) >= MIN_INTERVAL_MINUTES &&
+      estimateStartMinute(time) - estimateStartMinute(previous) >= minInterval &&
       !isWithinHours(time, previous)
     );
   });
