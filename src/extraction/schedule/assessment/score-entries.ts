@@ -8,7 +8,7 @@ import { type Cell, hasTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 import type { EntryText } from '../text/describe-entries';
-import { hasCalendarDate } from '../timing/day-spans';
+import { getDayHeadingKey, hasCalendarDate } from '../timing/day-spans';
 
 export interface ResolvedEntry {
   text: EntryText;
@@ -58,8 +58,8 @@ function addTimeDefects(defects: Defects, { text: { entry }, timings }: Resolved
   }
 }
 
-function getDayLineIndex({ text }: ResolvedEntry): number | undefined {
-  return text.entry.daySpans[0]?.lineIndex;
+function getHeadingKey({ text }: ResolvedEntry): number | undefined {
+  return getDayHeadingKey(text.entry);
 }
 
 /**
@@ -73,7 +73,7 @@ function isOutOfOrder(previous: ResolvedEntry, current: ResolvedEntry, layout: L
   const previousAnchor = previous.text.entry.anchor;
   if (getCenterY(anchor) < previousAnchor.bottom) return false;
   const isSameColumn = getHorizontalGap(anchor, previousAnchor) < 0;
-  if (getDayLineIndex(previous) === getDayLineIndex(current)) return isSameColumn || layout !== 'agenda';
+  if (getHeadingKey(previous) === getHeadingKey(current)) return isSameColumn || layout !== 'agenda';
   return isSameColumn && timing.recurrence === null && daySpans.some(hasCalendarDate);
 }
 
@@ -88,18 +88,18 @@ function isDescending(entries: readonly ResolvedEntry[]): boolean {
   return descentCount >= MIN_TYPICAL_RATIO * starts.length;
 }
 
-/** Returns the line index of each day with an entry out of order. Such a day has often absorbed one that OCR missed. */
+/** Returns the heading key of each day with an entry out of order. Such a day has often absorbed one that OCR missed. */
 function findUnorderedDays(entries: readonly ResolvedEntry[], layout: LayoutName): Set<number | undefined> {
-  const lineIndexes = new Set<number | undefined>();
+  const headingKeys = new Set<number | undefined>();
   entries.forEach((entry, index) => {
     const previous = index > 0 ? entries[index - 1] : undefined;
     if (!previous || !isOutOfOrder(previous, entry, layout)) return;
     // Dates start again under each subheading.
-    const isNewDay = getDayLineIndex(previous) !== getDayLineIndex(entry);
+    const isNewDay = getHeadingKey(previous) !== getHeadingKey(entry);
     if (isNewDay && (sharesTitle(entry, entries[index + 1]) || sharesTitle(previous, entries[index - 2]))) return;
-    lineIndexes.add(getDayLineIndex(previous)).add(getDayLineIndex(entry));
+    headingKeys.add(getHeadingKey(previous)).add(getHeadingKey(entry));
   });
-  return lineIndexes.size > 0 && isDescending(entries) ? new Set() : lineIndexes;
+  return headingKeys.size > 0 && isDescending(entries) ? new Set() : headingKeys;
 }
 
 /** Returns the defects of each of `entries`: the ways in which it differs from the others or leaves text unread. */
@@ -115,7 +115,7 @@ export function scoreEntries(entries: readonly ResolvedEntry[], layout: LayoutNa
     const defects = createDefects();
     addTextDefects(defects, entry.text, profile);
     addTimeDefects(defects, entry, profile);
-    if (unorderedDays.has(getDayLineIndex(entry))) addFeature(defects, 'outOfOrder');
+    if (unorderedDays.has(getHeadingKey(entry))) addFeature(defects, 'outOfOrder');
     return defects;
   });
 }

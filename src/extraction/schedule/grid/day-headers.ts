@@ -1,17 +1,15 @@
-import type { Weekday } from '../../../domain/time';
-import { getTokenValue, hasCategory } from '../../grammar/token';
-import { getBoundingBox, getCenterX, getHorizontalGap, getMedian, getVerticalGap } from '../../layout/geometry';
+import { HORIZONTAL_AXIS } from './axis';
+import { restoreDays } from './restore-days';
+import { hasCategory } from '../../grammar/token';
+import { getBoundingBox, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { type Cell, createLineSpan, hasDay, hasText, hasTime } from '../cells/cell';
+import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists } from '../collections';
 import { MAX_COLUMN_COUNT } from '../columns/column-edges';
 
 const MIN_DAY_COLUMN_COUNT = 2;
-const MIN_SPACED_HEADER_COUNT = 3;
-const DAYS_PER_WEEK = 7;
-/** Fraction of the width of a column. */
-const MAX_SPACING_ERROR = 0.25;
+const MIN_SLANTED_HEADER_COUNT = 3;
 
 function isDayHeader(cell: Cell): boolean {
   return hasDay(cell) && !hasText(cell);
@@ -29,39 +27,6 @@ function splitWeekdays(page: Page, cell: Cell): Cell[] {
   return splitCellAtOffsets(page, cell, starts.length > 1 ? starts.map((token) => token.start) : []);
 }
 
-/** Returns a header `offsetX` to the right of `cell`. `weekdayIndex` counts from Monday and can exceed one week. */
-export function createDayHeader(cell: Cell, weekdayIndex: number, offsetX: number): Cell {
-  const weekday = ((weekdayIndex % DAYS_PER_WEEK) + 1) as Weekday;
-  const daySpans = [createLineSpan(cell, { type: 'weekday', weekday, modifier: null }, 'column-position')];
-  return { ...cell, left: cell.left + offsetX, right: cell.right + offsetX, daySpans, phrases: [] };
-}
-
-function getHeaderWeekday({ tokens }: Cell): number {
-  for (const token of tokens) {
-    const weekday = getTokenValue(token, 'weekday');
-    if (weekday !== undefined) return weekday;
-  }
-  return NaN;
-}
-
-/** Adds the weekdays that OCR has missed or misread, where the spacing of `headers` leaves a column for each. */
-function restoreMissingHeaders(headers: Cell[]): Cell[] {
-  const steps = headers.slice(1).map((header, index) => {
-    const previous = headers[index] as Cell;
-    const dayCount = (getHeaderWeekday(header) - getHeaderWeekday(previous) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-    return { dayCount, width: (getCenterX(header) - getCenterX(previous)) / dayCount };
-  });
-  if (headers.length < MIN_SPACED_HEADER_COUNT || !steps.some(({ dayCount }) => dayCount > 1)) return headers;
-  const columnWidth = getMedian(steps.filter(({ dayCount }) => dayCount === 1).map(({ width }) => width));
-  return headers.flatMap((header, index) => {
-    const step = steps[index];
-    if (!step || !(Math.abs(step.width - columnWidth) <= MAX_SPACING_ERROR * columnWidth)) return header;
-    return Array.from({ length: step.dayCount }, (_, offset) =>
-      offset === 0 ? header : createDayHeader(header, getHeaderWeekday(header) - 1 + offset, offset * step.width),
-    );
-  });
-}
-
 /** Returns the cells of `row` that each head a column with a day, or `null` when `row` is no such header. */
 export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null {
   if (row.length === 1 && row[0]?.daySpans.length === 1 && row[0].daySpans[0]?.kind === 'date') return null;
@@ -70,7 +35,7 @@ export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null
   const cells = flattenLists(row.map((cell) => splitWeekdays(page, cell)));
   const headers = cells.filter(isDayHeader);
   const isHeaderRow = headers.length >= MIN_DAY_COLUMN_COUNT && headers.length * 2 > cells.length;
-  return isHeaderRow && headers.length <= MAX_COLUMN_COUNT ? restoreMissingHeaders(headers) : null;
+  return isHeaderRow && headers.length <= MAX_COLUMN_COUNT ? restoreDays(headers, cells, HORIZONTAL_AXIS) : null;
 }
 
 /** Returns `row` with its merged day headers separated, for columns that form no grid. */
@@ -80,7 +45,7 @@ export function splitDayHeaders(page: Page, row: Cell[]): Cell[] {
 }
 
 function continuesHeaderRow(upper: readonly Cell[], lower: readonly Cell[]): boolean {
-  if (upper.length + lower.length < MIN_SPACED_HEADER_COUNT) return false;
+  if (upper.length + lower.length < MIN_SLANTED_HEADER_COUNT) return false;
   const upperEnd = upper[upper.length - 1];
   const lowerEnd = lower[lower.length - 1];
   if (!upperEnd || !lowerEnd || !isDayHeader(upperEnd) || !isDayHeader(lowerEnd)) return false;

@@ -1,13 +1,7 @@
+import { type Axis, HORIZONTAL_AXIS, VERTICAL_AXIS } from './axis';
 import type { Matrix, Slot } from './matrix';
 import { findSpan } from '../../grammar/span';
-import {
-  getBoundingBox,
-  getCenterX,
-  getCenterY,
-  getHorizontalGap,
-  getMedian,
-  getVerticalGap,
-} from '../../layout/geometry';
+import { getBoundingBox, getMedian } from '../../layout/geometry';
 import { LONG_LESSON_WORDS } from '../../locales/en/schedule/grid-words';
 import { type Cell, hasWord } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
@@ -19,13 +13,6 @@ export interface MergedSlot {
   firstIndex: number;
   lastIndex: number;
   isAmbiguous: boolean;
-}
-
-/** Where the text of the slots stands along the time axis. */
-interface TimeAxis {
-  isHorizontal: boolean;
-  /** The center of the text of an unmerged slot, per label. Empty unless the text is centered in its slot. */
-  centers: number[];
 }
 
 /** Multiples of the text height. */
@@ -42,33 +29,30 @@ function isDouble({ firstIndex, lastIndex }: MergedSlot): boolean {
   return firstIndex !== lastIndex;
 }
 
-function getCenter(cells: readonly Cell[], isHorizontal: boolean): number {
-  return (isHorizontal ? getCenterX : getCenterY)(getBoundingBox(cells));
-}
-
-/** A label is off center where its slot also holds the number of its period, so the median offset is removed. */
-function measureTimeAxis({ slots, labels, isTransposed, isLeftAligned }: Matrix): TimeAxis {
-  const offsets = slots.map(({ cells, label }) => getCenter(cells, isTransposed) - getCenter([label], isTransposed));
+/**
+ * Returns the center of the text of an unmerged slot for each label, or an empty list if text is not centered. A label
+ * is itself off center under the number of its period, so the median offset is added.
+ */
+function listSlotCenters({ slots, labels, isTransposed, isLeftAligned }: Matrix, { getCenter }: Axis): number[] {
+  const offsets = slots.map(({ cells, label }) => getCenter(getBoundingBox(cells)) - getCenter(label));
   const medianOffset = isTransposed ? 0 : getMedian(offsets);
   const maxOffset = MAX_CENTER_OFFSET[isTransposed ? 'horizontal' : 'vertical'] * (labels[0]?.textHeight ?? 0);
   const centeredRatio = getRatio(offsets, (offset) => Math.abs(offset - medianOffset) <= maxOffset);
   const isCentered = centeredRatio >= MIN_CENTERED_RATIO && !(isTransposed && isLeftAligned);
-  const centers = isCentered ? labels.map((label) => getCenter([label], isTransposed) + medianOffset) : [];
-  return { isHorizontal: isTransposed, centers };
+  return isCentered ? labels.map((label) => getCenter(label) + medianOffset) : [];
 }
 
 /** Extends each slot whose text is centered between two labels over both. `slots` is indexed like the labels. */
-function mergeDoubleSlots(slots: (MergedSlot | undefined)[], { isHorizontal, centers }: TimeAxis): void {
+function mergeDoubleSlots(slots: (MergedSlot | undefined)[], centers: readonly number[], { getCenter, getGap }: Axis): void {
   centers.forEach((center, index) => {
     const slot = slots[index];
     if (!slot || isDouble(slot)) return;
-    const offset = getCenter(slot.cells, isHorizontal) - center;
+    const offset = getCenter(getBoundingBox(slot.cells)) - center;
     const otherIndex = index + Math.sign(offset);
     const shift = offset / ((centers[otherIndex] ?? NaN) - center);
     if (!(shift >= MIN_MERGED_SHIFT.possible)) return;
     const other = slots[otherIndex];
     if (other) {
-      const getGap = isHorizontal ? getHorizontalGap : getVerticalGap;
       const gap = getGap(getBoundingBox(slot.cells), getBoundingBox(other.cells));
       if (isDouble(other) || gap > MAX_LINE_GAP * slot.header.textHeight) return;
       slot.cells = slot.cells.concat(other.cells).sort((first, second) => first.top - second.top);
@@ -99,7 +83,8 @@ function extendSlot(slot: MergedSlot, isFree: (index: number) => boolean, isCent
 /** Returns the slots of `matrix` with the periods that each covers. No slot extends into one of `breakLabels`. */
 export function mergeSlots(matrix: Matrix, breakLabels: ReadonlySet<Cell>): MergedSlot[] {
   const { headers, labels, slots } = matrix;
-  const axis = measureTimeAxis(matrix);
+  const axis = matrix.isTransposed ? HORIZONTAL_AXIS : VERTICAL_AXIS;
+  const centers = listSlotCenters(matrix, axis);
   const labelIndexes = new Map(labels.map((label, index) => [label, index]));
   const createTrack = (headerSlots: Slot[]): (MergedSlot | undefined)[] => {
     const track: (MergedSlot | undefined)[] = labels.map(() => undefined);
@@ -107,7 +92,7 @@ export function mergeSlots(matrix: Matrix, breakLabels: ReadonlySet<Cell>): Merg
       const index = labelIndexes.get(label) ?? 0;
       track[index] = { header, cells, firstIndex: index, lastIndex: index, isAmbiguous: isBetweenHeaders };
     }
-    mergeDoubleSlots(track, axis);
+    mergeDoubleSlots(track, centers, axis);
     return track;
   };
   const tracks = [...groupBy(slots, (slot) => slot.header).values()].map(createTrack);
@@ -117,7 +102,7 @@ export function mergeSlots(matrix: Matrix, breakLabels: ReadonlySet<Cell>): Merg
     const isFree = (index: number): boolean =>
       index in track && !track[index] && !breakLabels.has(labels[index] as Cell);
     const trackSlots = track.filter((slot, index): slot is MergedSlot => slot?.firstIndex === index);
-    for (const slot of trackSlots) if (!isDouble(slot)) extendSlot(slot, isFree, axis.centers.length > 0, isFull);
+    for (const slot of trackSlots) if (!isDouble(slot)) extendSlot(slot, isFree, centers.length > 0, isFull);
     return trackSlots;
   });
 }

@@ -5,6 +5,7 @@ import type { Cell } from '../cells/cell';
 import { groupBy } from '../collections';
 import { findColumnIndex } from '../columns/column-edges';
 import { startsWithDayNumber } from '../completion/month-headings';
+import { DAYS_PER_WEEK } from '../timing/day-spans';
 
 /** The positions of the days of a month. The slot in week `w` and column `c` is day `7 * w + c + firstSlotDay`. */
 export interface MonthLattice {
@@ -15,7 +16,6 @@ export interface MonthLattice {
   firstSlotDay: number;
 }
 
-const DAYS_PER_WEEK = 7;
 const MIN_DAY_NUMBER_COUNT = 8;
 export const MIN_WEEK_COUNT = 3;
 

@@ -1,6 +1,6 @@
 import { readGridBody } from './grid-body';
 import { createMatrix, listFooterCells, type Matrix, type Slot } from './matrix';
-import { selectNameLabels } from './name-labels';
+import { isPersonHeader, selectNameLabels } from './name-labels';
 import { readDayMatrices } from './read-day-matrices';
 import { selectTimeLabels, splitAtTimeColumn } from './time-labels';
 import { applyVenueSubheaders } from './venue-headers';
@@ -20,6 +20,11 @@ const MAX_HEADER_GAP = 1.5;
 /** Text beside a list of sessions can resemble the labels of a grid, but few of the times lie in its rows. */
 function hasGridLabels({ labels, alignedTimeRatio }: Matrix): boolean {
   return labels.some(hasTime) || alignedTimeRatio >= MIN_ALIGNED_TIME_RATIO;
+}
+
+/** "Name", then "In" and "Out" under each day. */
+function isSubheaderRow(row: readonly Cell[]): boolean {
+  return row.length > MIN_DAY_COUNT && row[0]?.tokens.length === 1 && isPersonHeader(row[0]) && !row.some(hasTime);
 }
 
 function isTimedByLabel({ label, cells }: Slot): boolean {
@@ -59,7 +64,7 @@ export function readDayColumns(
     .map(applyVenueSubheaders)
     .flatMap(splitAtTimeColumn)
     .map((section) => {
-      const body = readGridBody(page, section.header, section.rows);
+      const body = readGridBody(page, section.header, section.rows.filter((row) => !isSubheaderRow(row)));
       const matrix = createMatrix(body, selectTimeLabels(body.labelCells) ?? selectNameLabels(body.labelCells));
       footerCells.push(...listFooterCells(matrix, section.rows));
       return matrix;

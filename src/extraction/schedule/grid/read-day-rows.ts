@@ -1,3 +1,6 @@
+import { HORIZONTAL_AXIS, VERTICAL_AXIS } from './axis';
+import { restoreDays } from './restore-days';
+import { restoreTimes } from './restore-times';
 import { readGridBody } from './grid-body';
 import { createMatrix, listFooterCells, transposeMatrix } from './matrix';
 import { readDayMatrices } from './read-day-matrices';
@@ -61,7 +64,7 @@ function parseLabels(page: Page, rows: readonly Cell[][], rowIndex: number, firs
     )
     .map(createTimingCell);
   const isGrid = getRatio(labels, (cell) => getHeaderRole(cell) === null) > MIN_GRID_LABEL_RATIO;
-  return isGrid && labels.length <= MAX_COLUMN_COUNT ? labels : [];
+  return isGrid && labels.length <= MAX_COLUMN_COUNT ? restoreTimes(labels, HORIZONTAL_AXIS) : [];
 }
 
 /** Reads a grid with a row per day. */
@@ -77,7 +80,8 @@ export function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
   const body = readGridBody(page, labels, bodyRows);
   // OCR joins a long weekday to the text of its first slot, from which `readGridBody` separates it.
   const bodyDays = body.labelCells.filter((cell) => isDayLabel(cell) && getHorizontalGap(cell, firstDay) < 0);
-  const matrix = transposeMatrix(createMatrix(body, bodyDays.length > days.length ? bodyDays : days));
+  const allDays = restoreDays(bodyDays.length > days.length ? bodyDays : days, body.labelCells, VERTICAL_AXIS);
+  const matrix = transposeMatrix(createMatrix(body, allDays));
   // With its times in one column, this is a list below an unrelated row.
   const timedLabels = new Set(matrix.slots.filter((slot) => slot.cells.some(hasTime)).map((slot) => slot.label));
   if (timedLabels.size === 1 && !isTimed) return null;

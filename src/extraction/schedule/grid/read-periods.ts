@@ -1,5 +1,6 @@
 import type { Matrix, Slot } from './matrix';
 import { type MergedSlot, mergeSlots } from './merged-slots';
+import { RESTORED_TIME_RULE_ID } from './restore-times';
 import type { Session } from './session';
 import { splitSlot } from './split-slot';
 import type { Span } from '../../grammar/span';
@@ -47,9 +48,12 @@ export function readPeriods(matrix: Matrix): Session[] {
   const breakLabels = new Set(matrix.slots.map((slot) => slot.label));
   for (const { label } of slots) breakLabels.delete(label);
   return mergeSlots({ ...matrix, slots }, breakLabels).flatMap((slot): Session | Session[] => {
-    const { header, cells, isAmbiguous } = slot;
+    const { header, cells } = slot;
     const timeCount = cells.filter((cell) => cell.timeSpans.some(isStartSpan)).length;
-    if (timeCount === 0) return { header, cells, timeSpans: listSlotTimes(slot, matrix.labels), isAmbiguous };
+    if (timeCount === 0) {
+const timeSpans = listSlotTimes(slot, matrix.labels);
+return { header, cells, timeSpans, isAmbiguous: slot.isAmbiguous || timeSpans[0]?.ruleId === RESTORED_TIME_RULE_ID };
+}
     return (timeCount > 1 ? splitSlot(cells) : [cells]).map((sessionCells) => ({
       header,
       cells: sessionCells,

@@ -2,13 +2,11 @@ import type { Matrix } from './matrix';
 import type { Session } from './session';
 import { splitSlot } from './split-slot';
 import type { Span } from '../../grammar/span';
-import type { ClockTime } from '../../grammar/values';
 import { getCenterY, getMedian } from '../../layout/geometry';
-import { MINUTES_PER_DAY } from '../../resolution/calendar-math';
 import { type Cell, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { flattenLists, getRatio } from '../collections';
 import { TIME_SCALE_RULE_ID } from '../timing/resolve-entry';
-import { estimateStartMinute, getMinutesBetween } from '../timing/time-order';
+import { convertToClock, estimateStartMinute, getMinutesBetween } from '../timing/time-order';
 
 /** Maps y coordinates linearly to minutes of the day. */
 interface TimeScale {
@@ -54,12 +52,6 @@ function getStartMinute({ firstMinute, firstY, minutesPerPixel }: TimeScale, blo
   const roundTo = (step: number): number => Math.round(minute / step) * step;
   const usualMinute = roundTo(STEP_MINUTES.usual);
   return Math.abs(usualMinute - minute) <= MAX_ROUNDING_MINUTES ? usualMinute : roundTo(STEP_MINUTES.finest);
-}
-
-function convertToClock(minuteOfDay: number): ClockTime {
-  const hour = Math.floor((minuteOfDay % MINUTES_PER_DAY) / 60);
-  const meridiem = hour < 12 ? 'am' : 'pm';
-  return { hour: hour % 12 || 12, minute: minuteOfDay % 60, meridiem, hasLeadingZero: false, isBare: false };
 }
 
 /** OCR does not report the height of a block, so an event has an end only where the next one starts within the hour. */

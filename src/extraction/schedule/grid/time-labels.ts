@@ -1,3 +1,5 @@
+import { VERTICAL_AXIS } from './axis';
+import { restoreTimes } from './restore-times';
 import { getCenterX } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
@@ -30,7 +32,7 @@ export function selectTimeLabels(cells: readonly Cell[]): Cell[] | null {
     if (isEnd) labels[labels.length - 1] = joinTimePair({ start, end });
     else labels.push(end);
   });
-  return labels;
+  return restoreTimes(labels, VERTICAL_AXIS);
 }
 
 /** Divides a grid at a second column of times, which stands between two days and labels the days on its right. */

@@ -1,4 +1,5 @@
-import { createDayHeader } from './day-headers';
+import { HORIZONTAL_AXIS } from './axis';
+import { createDayHeader } from './restore-days';
 import { getCenterX } from '../../layout/geometry';
 import { WEEKDAY_INITIALS } from '../../locales/en/schedule/column-headers';
 import type { Cell } from '../cells/cell';
@@ -30,6 +31,6 @@ export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
   if (firstWeekdayIndex < 0 || columnCount > WEEKDAY_INITIALS.length) return null;
   return Array.from({ length: columnCount }, (_, columnIndex) => {
     const cell = initials[columnIndexes.indexOf(columnIndex)];
-    return createDayHeader(cell ?? first, firstWeekdayIndex + columnIndex, cell ? 0 : columnIndex * columnWidth);
+    return createDayHeader(cell ?? HORIZONTAL_AXIS.moveCell(first, columnIndex * columnWidth), firstWeekdayIndex, columnIndex);
   });
 }

@@ -3,6 +3,8 @@ import { findSpan, type Span } from '../../grammar/span';
 import { type CalendarDate, createCalendarDate, type DateExpression } from '../../grammar/values';
 import { getDateParts } from '../../resolution/calendar-math';
 
+export const DAYS_PER_WEEK = 7;
+
 function listDates(span: Span): DateExpression[] {
   if (span.kind === 'date' || span.kind === 'endDate') return [span.value];
   if (span.kind === 'dateRange') return [span.value.first, span.value.last];
@@ -104,4 +106,11 @@ export function findFirstDate(daySpans: readonly Span[]): CalendarDate | undefin
 export function getFirstDayKey({ daySpans }: { daySpans: Span[] }): number | undefined {
   const date = findFirstDate(daySpans);
   return date && getDayKey(date);
+}
+
+/** Returns a key that the entries under one day heading share. A restored heading has the line of its neighbor. */
+export function getDayHeadingKey({ daySpans }: { daySpans: Span[] }): number | undefined {
+  const span = daySpans[0];
+  const weekday = span?.kind === 'date' && 'weekday' in span.value ? (span.value.weekday ?? 0) : 0;
+  return span && span.lineIndex * (DAYS_PER_WEEK + 1) + weekday;
 }

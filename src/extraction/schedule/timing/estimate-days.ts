@@ -1,4 +1,4 @@
-import { convertToDate, findFirstDate, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import { convertToDate, DAYS_PER_WEEK, findFirstDate, getDayHeadingKey, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
 import type { Weekday } from '../../../domain/time';
 import { getEpochDay, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
@@ -8,7 +8,6 @@ import type { ScheduleEntry } from '../schedule-entry';
 
 export const ESTIMATED_DAY_RULE_ID = 'estimated-day';
 
-const DAYS_PER_WEEK = 7;
 /** A schedule can have started this long ago. */
 const MAX_ELAPSED_DAY_COUNT = 90;
 
@@ -38,8 +37,8 @@ function interpolateDay(previousDay: number, nextDay: number, weekday: Weekday |
   return Number.isFinite(nextDay) ? Math.floor((firstDay + nextDay) / 2) : firstDay;
 }
 
-function countDayLines(entries: readonly ScheduleEntry[]): number {
-  return new Set(entries.map(({ daySpans }) => daySpans[0]?.lineIndex)).size;
+function countDayHeadings(entries: readonly ScheduleEntry[]): number {
+  return new Set(entries.map(getDayHeadingKey)).size;
 }
 
 function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference): number | undefined {
@@ -54,7 +53,7 @@ function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference)
 export function estimateDays(entries: ScheduleEntry[], reference: Reference): ScheduleEntry[] {
   if (!entries.some(needsDay)) return entries;
   const datedEntries = entries.filter((entry) => !needsDay(entry) && entry.daySpans.some(hasCalendarDate));
-  if (countDayLines(datedEntries) * 2 <= countDayLines(entries)) return entries;
+  if (countDayHeadings(datedEntries) * 2 <= countDayHeadings(entries)) return entries;
   let nextIndex = 0;
   return entries.map((entry) => {
     if (entry === datedEntries[nextIndex]) nextIndex++;

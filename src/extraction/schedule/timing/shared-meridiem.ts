@@ -1,3 +1,4 @@
+import { getDayHeadingKey } from './day-spans';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import type { Meridiem } from '../../grammar/values';
@@ -54,7 +55,7 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
     for (const { entry, hour } of starts) meridiems.set(entry, hour < 12 ? 'am' : 'pm');
     return meridiems;
   }
-  const days = [...groupBy(starts, ({ entry }) => entry.daySpans[0]?.lineIndex).values()].map(sortChronologically);
+  const days = [...groupBy(starts, ({ entry }) => getDayHeadingKey(entry)).values()].map(sortChronologically);
   const hasLateMorning =
     (layout === 'timetable' || layout === 'agenda' || entries[0]?.daySpans[0]?.kind === 'weekdays') &&
     starts.some(({ hour }) => hour === 10 || hour === 11);

@@ -1,4 +1,4 @@
-import { hasCalendarDate, listWeekdays } from './day-spans';
+import { DAYS_PER_WEEK, hasCalendarDate, listWeekdays } from './day-spans';
 import { MAX_SHOWING_COUNT } from './pair-days-with-times';
 import type { Reason } from '../../../domain/field-evidence';
 import type { Weekday } from '../../../domain/time';
@@ -113,7 +113,7 @@ function listSharedTimeCells({ entries, sharedCells }: Schedule): Cell[] {
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
-  if (period) return !period.listedDays && (period.lastDay === null || period.lastDay - period.firstDay > 7);
+  if (period) return !period.listedDays && (period.lastDay === null || period.lastDay - period.firstDay > DAYS_PER_WEEK);
   if (entries.some((entry) => entry.daySpans.some((span) => span.kind === 'weekdays' && span.value.isRecurring)))
     return true;
   if (sharedCells.some((cell) => hasPhrase(cell, SINGLE_WEEK_PHRASES))) return false;

@@ -41,3 +41,10 @@ export function isWithinHours(span: Span | undefined, range: Span | undefined): 
     (estimateStartMinute(span) - estimateStartMinute(range) + MINUTES_PER_DAY) % MINUTES_PER_DAY < duration
   );
 }
+
+export function convertToClock(minuteOfDay: number): ClockTime {
+  const hour = Math.floor((minuteOfDay % MINUTES_PER_DAY) / 60);
+  const meridiem = hour < 12 ? 'am' : 'pm';
+  return { hour: hour % 12 || 12, minute: minuteOfDay % 60, meridiem, hasLeadingZero: false, isBare: false };
+}
+
