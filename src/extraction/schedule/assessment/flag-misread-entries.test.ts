@@ -37,7 +37,7 @@ test.each([
 
 test('flags a timetable whose last day header is misread', () => {
   const text = `
-           Monday   Tuesday   Wednesday   Txxrsdxy
+           Monday   Tuesday   Wednesday   Xxxrsdxy
     9am    Yoga     Spin      Judo        Core
     10am   Barre    Dance                 Tennis`;
   expect(listFlaggedEvents(text)?.map((event) => event.title)).toEqual(expect.arrayContaining(['Dance', 'Judo']));

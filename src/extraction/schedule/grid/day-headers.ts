@@ -19,19 +19,28 @@ export function hasDayColumns(rows: readonly Cell[][]): boolean {
   return rows.some((row) => row.filter(isDayHeader).length >= MIN_DAY_COLUMN_COUNT);
 }
 
+function listWeekdayStarts({ tokens }: Cell): number[] {
+  return tokens
+    .filter((token, index) => hasCategory(token, 'weekday') && tokens[index - 1]?.kind !== 'symbol')
+    .map((token) => token.start);
+}
+
+/** The corner of the grid can be joined to its headers: "Time Monday Tuesday Wednesday". */
+function canHoldHeaders(cell: Cell): boolean {
+  const { tokens } = cell;
+  if (cell.spans.length === 0) return false;
+  return isDayHeader(cell) || (hasCategory(tokens[2], 'weekday') && listWeekdayStarts(cell).length === tokens.length - 1);
+}
+
 /** Separates the headers of narrow columns that the OCR engine read as one line: "Wednesday Thursday". */
 function splitWeekdays(page: Page, cell: Cell): Cell[] {
-  const { tokens } = cell;
-  if (tokens.length === 1 || !isDayHeader(cell)) return [cell];
-  const starts = tokens.filter((token, index) => hasCategory(token, 'weekday') && tokens[index - 1]?.kind !== 'symbol');
-  return splitCellAtOffsets(page, cell, starts.length > 1 ? starts.map((token) => token.start) : []);
+  const starts = cell.tokens.length > 1 ? listWeekdayStarts(cell) : [];
+  return starts.length > 1 && canHoldHeaders(cell) ? splitCellAtOffsets(page, cell, starts) : [cell];
 }
 
 /** Returns the cells of `row` that each head a column with a day, or `null` when `row` is no such header. */
 export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null {
-  if (row.length === 1 && row[0]?.daySpans.length === 1 && row[0].daySpans[0]?.kind === 'date') return null;
-  if (!row.some(isDayHeader) || row.some(hasTime)) return null;
-  if (row.length > 2 && row.filter(hasDay).length === 1) return null;
+  if (!row.some(canHoldHeaders) || row.some(hasTime)) return null;
   const cells = flattenLists(row.map((cell) => splitWeekdays(page, cell)));
   const headers = cells.filter(isDayHeader);
   const isHeaderRow = headers.length >= MIN_DAY_COLUMN_COUNT && headers.length * 2 > cells.length;
@@ -40,7 +49,7 @@ export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null
 
 /** Returns `row` with its merged day headers separated, for columns that form no grid. */
 export function splitDayHeaders(page: Page, row: Cell[]): Cell[] {
-  const isHeaderRow = row.length > 1 && row.every(isDayHeader) && !row.some(hasTime);
+  const isHeaderRow = row.length > 1 && row.every(isDayHeader);
   return isHeaderRow ? flattenLists(row.map((cell) => splitWeekdays(page, cell))) : row;
 }
 

@@ -1,6 +1,7 @@
-import { hasCategory } from '../../grammar/token';
+import { getTokenText, hasCategory } from '../../grammar/token';
 import { getCenterX, getHorizontalGap, getMedian, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
+import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
 import { isLegendLine } from '../cells/shift-legend';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
@@ -66,7 +67,8 @@ function splitLabel(page: Page, cell: Cell): Cell[] {
   const { fieldSpans, tokens } = cell;
   const tokenCount =
     fieldSpans[0]?.startIndex === 0 ? fieldSpans[0].endIndex : Number(hasCategory(tokens[0], 'weekday'));
-  return splitCellAtOffsets(page, cell, [tokens[tokenCount]?.start ?? 0]);
+  const textIndex = RANGE_WORDS.has(getTokenText(tokens, tokenCount)) ? tokenCount + 1 : tokenCount;
+  return splitCellAtOffsets(page, cell, [tokens[textIndex]?.start ?? 0]);
 }
 
 /**

@@ -43,7 +43,11 @@ function listSlotCenters({ slots, labels, isTransposed, isLeftAligned }: Matrix,
 }
 
 /** Extends each slot whose text is centered between two labels over both. `slots` is indexed like the labels. */
-function mergeDoubleSlots(slots: (MergedSlot | undefined)[], centers: readonly number[], { getCenter, getGap }: Axis): void {
+function mergeDoubleSlots(
+  slots: (MergedSlot | undefined)[],
+  centers: readonly number[],
+  { getCenter, getGap }: Axis,
+): void {
   centers.forEach((center, index) => {
     const slot = slots[index];
     if (!slot || isDouble(slot)) return;

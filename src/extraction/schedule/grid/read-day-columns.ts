@@ -64,7 +64,11 @@ export function readDayColumns(
     .map(applyVenueSubheaders)
     .flatMap(splitAtTimeColumn)
     .map((section) => {
-      const body = readGridBody(page, section.header, section.rows.filter((row) => !isSubheaderRow(row)));
+      const body = readGridBody(
+        page,
+        section.header,
+        section.rows.filter((row) => !isSubheaderRow(row)),
+      );
       const matrix = createMatrix(body, selectTimeLabels(body.labelCells) ?? selectNameLabels(body.labelCells));
       footerCells.push(...listFooterCells(matrix, section.rows));
       return matrix;

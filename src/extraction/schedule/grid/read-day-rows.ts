@@ -1,20 +1,23 @@
 import { HORIZONTAL_AXIS, VERTICAL_AXIS } from './axis';
-import { restoreDays } from './restore-days';
-import { restoreTimes } from './restore-times';
 import { readGridBody } from './grid-body';
 import { createMatrix, listFooterCells, transposeMatrix } from './matrix';
 import { readDayMatrices } from './read-day-matrices';
-import { getHorizontalGap, getVerticalGap } from '../../layout/geometry';
+import { restoreDays } from './restore-days';
+import { restoreTimes } from './restore-times';
+import { getCenterX, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
+import { type Cell, createTimingCell, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists, getRatio } from '../collections';
 import { MAX_COLUMN_COUNT } from '../columns/column-edges';
 import { getHeaderRole } from '../columns/table-headers';
 import { selectParallelCells } from '../records/peers';
 import type { Schedule } from '../schedule-entry';
+import { isStartSpan } from '../timing/showings';
 
 const MIN_LABEL_COUNT = 2;
+/** OCR can read all labels as one line. */
+const MIN_JOINED_LABEL_COUNT = 4;
 const MIN_DAY_COUNT = { timed: 2, untimed: 3 };
 const MIN_GRID_LABEL_RATIO = 0.7;
 /** The lines of the first day's slots, and the numbers of the periods, can stand between the labels and that day. */
@@ -41,7 +44,8 @@ function findLabelRowIndex(rows: readonly Cell[][], firstDay: Cell): number {
   for (let index = dayIndex - 1; index >= Math.max(0, dayIndex - MAX_LABEL_ROW_DISTANCE); index--) {
     const row = rows[index] ?? [];
     if (row.some((cell) => cell.bottom >= firstDay.top + firstDay.textHeight / 4)) continue;
-    if (row.length > 1 && row.map(createTimingCell).filter(hasTime).length >= MIN_LABEL_COUNT) return index;
+    const timeCount = listTimeSpans(row.map(createTimingCell)).filter(isStartSpan).length;
+    if (timeCount >= (row.length > 1 ? MIN_LABEL_COUNT : MIN_JOINED_LABEL_COUNT)) return index;
     nearestIndex = Math.max(nearestIndex, index);
   }
   return nearestIndex;
@@ -57,11 +61,11 @@ function parseLabels(page: Page, rows: readonly Cell[][], rowIndex: number, firs
     .filter((cell) => hasTime(cell) && row.some((other) => getVerticalGap(cell, other) < -cell.textHeight / 3));
   const labels = row
     .concat(wrappedTimes)
-    .filter((cell) => cell.left > firstDay.right)
     .sort((first, second) => first.left - second.left)
     .flatMap((cell) =>
       splitCellAtOffsets(page, cell, cell.timeSpans.length > 1 ? cell.timeSpans.map((span) => span.start) : []),
     )
+    .filter((cell) => getCenterX(cell) > firstDay.right + firstDay.textHeight && cell.left > getCenterX(firstDay))
     .map(createTimingCell);
   const isGrid = getRatio(labels, (cell) => getHeaderRole(cell) === null) > MIN_GRID_LABEL_RATIO;
   return isGrid && labels.length <= MAX_COLUMN_COUNT ? restoreTimes(labels, HORIZONTAL_AXIS) : [];

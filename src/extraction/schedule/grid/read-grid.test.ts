@@ -110,3 +110,127 @@ test('restores a day header that is missing between evenly spaced ones', () => {
     10am           Spin            Core    Dance`;
   expect(summarizeSchedule(text)).toContainEqual(expect.stringContaining('Judo | 2027-01-13T09:00'));
 });
+
+test('restores the misread first and last day', () => {
+  const text = `
+                Mondqy    Tuesday   Wednesday   Thursday   Fridxx
+    9:00-10:00  Maths     Art       French      Drama      Music
+
+    10:00-11:00           Latin`;
+  expect(summarizeSchedule(text)).toEqual(
+    expect.arrayContaining([
+      'Maths | 2027-01-11T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO',
+      'Music | 2027-01-15T09:00/10:00 | FREQ=WEEKLY;BYDAY=FR',
+    ]),
+  );
+});
+
+test('restores a misread day row, and restores and flags a misread period', () => {
+  const events = extractSchedule(`
+              9:00-10:00   1x:0-1x:0    11:00-12:00
+    Monday    Maths        Art          French
+
+    Tuesday   Music        Drama        Biology
+
+    Wxdnsdy   Chess        Judo         Drama
+
+    Thursday  Latin        Maths        Art`);
+  expect(events?.slice(6, 8)).toMatchObject([
+    { title: 'Chess', start: '2027-01-13T09:00', fields: { start: { reason: null } } },
+    { title: 'Judo', start: '2027-01-13T10:00', fields: { start: { reason: { code: 'layout-ambiguous' } } } },
+  ]);
+});
+
+test('restores a period whose label is missing', () => {
+  const text = `
+           Mon      Tue      Wed
+    9am    Yoga     Spin
+
+           Judo              Core
+
+    11am   Barre    Dance
+
+    12pm            Tennis   Golf`;
+  expect(summarizeSchedule(text)?.[1]).toContain('Judo | 2027-01-11T10:00');
+});
+
+test.each([
+  [
+    'the corner and the days',
+    `Time Monday Tuesday Wednesday
+     9am   Art    Judo    Golf
+
+     10am  Yoga   Spin    Core`,
+    ['Art', 'Yoga', 'Judo', 'Spin', 'Golf', 'Core'],
+  ],
+  [
+    'the corner and the times',
+    `Day 9:00-9:50 10:00-10:50 11:00-11:50 12:00-12:50
+     Mon    Art       Judo        Golf        Yoga
+
+     Tue   Spin                   Core`,
+    ['Art', 'Judo', 'Golf', 'Yoga', 'Spin', 'Core'],
+  ],
+  [
+    'a day and its first slot',
+    `Day       9:00-10:00    10:00-11:00
+     Monday    Art           Judo
+
+     Tuesday   Golf          Yoga
+
+     Wednesday Biology       Core`,
+    ['Art', 'Judo', 'Golf', 'Yoga', 'Biology', 'Core'],
+  ],
+])('separates %s, which OCR has read as one line', (_description, text, expectedTitles) => {
+  expect(extractSchedule(`     ${text}`)?.map((event) => event.title)).toEqual(expectedTitles);
+});
+
+test('takes AM or PM, and no title, from the bands of a day', () => {
+  const text = `
+              Monday    Tuesday   Wednesday
+    Morning   6:30      7:00
+              Spin      Yoga
+
+    Evening   6:30                7:00
+              Judo                Barre`;
+  expect(extractSchedule(text)?.map(({ title, start }) => `${title} ${start.slice(-5)}`)).toEqual([
+    'Spin 06:30',
+    'Yoga 07:00',
+    'Judo 18:30',
+    'Barre 19:00',
+  ]);
+});
+
+test('divides a day among the rooms under its header', () => {
+  const text = `
+                     Monday                 Tuesday
+               Studio A    Studio B    Studio A    Studio B
+    4pm-5pm     Ballet       Tap                     Jazz
+
+    5pm-6pm                  Acro       Pointe`;
+  expect(summarizeSchedule(text)).toEqual(
+    expect.arrayContaining([
+      'Tap | 2027-01-11T16:00/17:00 | Studio B | FREQ=WEEKLY;BYDAY=MO',
+      'Pointe | 2027-01-12T17:00/18:00 | Studio A | FREQ=WEEKLY;BYDAY=TU',
+    ]),
+  );
+});
+
+test("does not flag a weekly lesson on today's weekday", () => {
+  const events = extractSchedule(
+    TIMETABLE.replace('Monday ', 'Sunday ').replace('Tuesday', 'Monday ').replace('Wednesday', 'Tuesday'),
+  );
+  expect(events?.[0]).toMatchObject({ recurrence: { frequency: 'weekly' }, fields: { start: { reason: null } } });
+});
+
+test('reads the In and Out columns of a roster as one shift', () => {
+  const text = `
+    Staff Schedule
+                Mon 3/8           Tue 3/9           Wed 3/10
+    Name      In      Out       In      Out       In      Out
+    Amara     9:00    5:00      OFF               10:00   6:00`;
+  expect(summarizeSchedule(text)).toEqual([
+    'Work shift | 2027-03-08T09:00/17:00',
+    'Work shift | 2027-03-10T10:00/18:00',
+  ]);
+});

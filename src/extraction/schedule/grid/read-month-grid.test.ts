@@ -35,3 +35,28 @@ test.each([
     fields: { start: { reason: { code: 'layout-ambiguous' } } },
   });
 });
+
+test.each([
+  ['a bare range under a title', 'Quiz', '6-9', ['Quiz | 2027-02-22T18:00/21:00']],
+  ['a time with a venue under a title', 'Skating', '6pm @ Oz', ['Skating | 2027-02-22T18:00/19:00 | Oz']],
+  [
+    'a timed event under an all-day one',
+    'Payday',
+    '2pm Quiz',
+    ['Payday | 2027-02-22', 'Quiz | 2027-02-22T14:00/15:00'],
+  ],
+  [
+    'an all-day event under a timed one',
+    'Quiz 2pm',
+    'Book Fair',
+    ['Quiz | 2027-02-22T14:00/15:00', 'Book Fair | 2027-02-22'],
+  ],
+])('reads %s', (_description, firstLine, secondLine, expected) => {
+  const grid = GRID.replace('Bake', firstLine).replace('Sale', secondLine);
+  expect(summarizeSchedule(`February 2027${grid}`)?.slice(3)).toEqual(expected);
+});
+
+test('separates a day number from the text of the slot before it', () => {
+  const grid = GRID.replace('15        16', '15 Tennis 16');
+  expect(summarizeSchedule(`February 2027${grid}`)).toContain('Tennis | 2027-02-15');
+});

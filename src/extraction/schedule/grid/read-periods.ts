@@ -51,9 +51,14 @@ export function readPeriods(matrix: Matrix): Session[] {
     const { header, cells } = slot;
     const timeCount = cells.filter((cell) => cell.timeSpans.some(isStartSpan)).length;
     if (timeCount === 0) {
-const timeSpans = listSlotTimes(slot, matrix.labels);
-return { header, cells, timeSpans, isAmbiguous: slot.isAmbiguous || timeSpans[0]?.ruleId === RESTORED_TIME_RULE_ID };
-}
+      const timeSpans = listSlotTimes(slot, matrix.labels);
+      return {
+        header,
+        cells,
+        timeSpans,
+        isAmbiguous: slot.isAmbiguous || timeSpans[0]?.ruleId === RESTORED_TIME_RULE_ID,
+      };
+    }
     return (timeCount > 1 ? splitSlot(cells) : [cells]).map((sessionCells) => ({
       header,
       cells: sessionCells,

@@ -32,7 +32,9 @@ export function createDayHeader(cell: Cell, weekdayIndex: number, dayOffset: num
   const date = findFirstDate(cell.daySpans);
   const day = date && !date.isOrderAmbiguous ? date.day + dayOffset : 0;
   const value: DateExpression =
-    date && day >= 1 && day <= MIN_MONTH_LENGTH ? { ...date, day, weekday } : { type: 'weekday', weekday, modifier: null };
+    date && day >= 1 && day <= MIN_MONTH_LENGTH
+      ? { ...date, day, weekday }
+      : { type: 'weekday', weekday, modifier: null };
   return { ...cell, daySpans: [createLineSpan(cell, value, 'column-position')], phrases: [] };
 }
 

@@ -1,7 +1,7 @@
 import { VERTICAL_AXIS } from './axis';
 import { restoreTimes } from './restore-times';
 import { getCenterX } from '../../layout/geometry';
-import { isSameRow } from '../../layout/grouping';
+import { isParagraphContinuation, isSameRow } from '../../layout/grouping';
 import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
 import { flattenLists, getRatio } from '../collections';
 import type { Section } from '../columns/sections';
@@ -20,15 +20,23 @@ function hasAlternatingEnds(times: readonly Cell[]): boolean {
   return getRatio(changeovers, (minutes) => minutes <= MAX_CHANGEOVER_MINUTES) > 0.5;
 }
 
+function isWrappedRange(start: Cell, end: Cell): boolean {
+  return (
+    start.timeSpans[0]?.kind === 'time' && end.timeSpans[0]?.kind === 'time' && isParagraphContinuation(start, end)
+  );
+}
+
 /** Returns the time of each row, with its end where that stands beside or under it, or `null` if `cells` has none. */
 export function selectTimeLabels(cells: readonly Cell[]): Cell[] | null {
   const times = cells.map(createTimingCell).filter((cell) => hasTime(cell) && !hasDay(cell));
   if (times.length < MIN_LABEL_COUNT) return null;
   const isPaired = hasAlternatingEnds(times);
+  const hasRanges = times.some((cell) => cell.timeSpans[0]?.kind === 'timeRange');
   const labels: Cell[] = [];
   times.forEach((end, index) => {
     const start = labels[labels.length - 1];
-    const isEnd = start && (isPaired ? index % 2 === 1 : isSameRow(start, end));
+    const isEnd =
+      start && (isPaired ? index % 2 === 1 : isSameRow(start, end) || (hasRanges && isWrappedRange(start, end)));
     if (isEnd) labels[labels.length - 1] = joinTimePair({ start, end });
     else labels.push(end);
   });

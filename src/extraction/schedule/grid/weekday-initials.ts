@@ -31,6 +31,10 @@ export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
   if (firstWeekdayIndex < 0 || columnCount > WEEKDAY_INITIALS.length) return null;
   return Array.from({ length: columnCount }, (_, columnIndex) => {
     const cell = initials[columnIndexes.indexOf(columnIndex)];
-    return createDayHeader(cell ?? HORIZONTAL_AXIS.moveCell(first, columnIndex * columnWidth), firstWeekdayIndex, columnIndex);
+    return createDayHeader(
+      cell ?? HORIZONTAL_AXIS.moveCell(first, columnIndex * columnWidth),
+      firstWeekdayIndex,
+      columnIndex,
+    );
   });
 }

@@ -1,4 +1,12 @@
-import { convertToDate, DAYS_PER_WEEK, findFirstDate, getDayHeadingKey, hasCalendarDate, listCalendarDates, listWeekdays } from './day-spans';
+import {
+  convertToDate,
+  DAYS_PER_WEEK,
+  findFirstDate,
+  getDayHeadingKey,
+  hasCalendarDate,
+  listCalendarDates,
+  listWeekdays,
+} from './day-spans';
 import type { Weekday } from '../../../domain/time';
 import { getEpochDay, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';

@@ -113,7 +113,8 @@ function listSharedTimeCells({ entries, sharedCells }: Schedule): Cell[] {
 }
 
 function isWeeklySchedule({ layout, entries, sharedCells }: Schedule, period: SchedulePeriod | null): boolean {
-  if (period) return !period.listedDays && (period.lastDay === null || period.lastDay - period.firstDay > DAYS_PER_WEEK);
+  if (period)
+    return !period.listedDays && (period.lastDay === null || period.lastDay - period.firstDay > DAYS_PER_WEEK);
   if (entries.some((entry) => entry.daySpans.some((span) => span.kind === 'weekdays' && span.value.isRecurring)))
     return true;
   if (sharedCells.some((cell) => hasPhrase(cell, SINGLE_WEEK_PHRASES))) return false;

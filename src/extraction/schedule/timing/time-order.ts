@@ -47,4 +47,3 @@ export function convertToClock(minuteOfDay: number): ClockTime {
   const meridiem = hour < 12 ? 'am' : 'pm';
   return { hour: hour % 12 || 12, minute: minuteOfDay % 60, meridiem, hasLeadingZero: false, isBare: false };
 }
-
