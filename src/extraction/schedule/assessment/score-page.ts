@@ -1,17 +1,12 @@
 import { createDefects, type Defects } from './defects';
 import { hasUnparsedTiming } from './unparsed-timing';
 import { CUES, hasCue } from '../../annotation/cues';
-import { type Box, getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { addFeature } from '../../scoring';
-import { type Cell, hasDay, hasText, hasTime, isSessionTime, isStatusBarClock } from '../cells/cell';
+import { type Cell, hasDay, hasTime, isSessionTime, isStatusBarClock } from '../cells/cell';
 import { isDocumentDate, isEventDate, isTimestamp } from '../cells/classify-dates';
 import type { Schedule } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
-import { hasCalendarDate } from '../timing/day-spans';
 import type { SharedTiming } from '../timing/shared-timing';
-
-/** Lines per entry. Logos and descriptions alone flag no schedule. */
-const MAX_UNUSED_TEXT_AMOUNT = 1.5;
 
 /** Returns the indexes of the lines that supply a day or a time to some entry. */
 function collectUsedLines({ entries }: Schedule, { period, times }: SharedTiming): Set<number | undefined> {
@@ -21,40 +16,29 @@ function collectUsedLines({ entries }: Schedule, { period, times }: SharedTiming
   return lineIndexes;
 }
 
-function isInside(cell: Cell, bounds: Box): boolean {
-  return cell.top > bounds.top && cell.bottom < bounds.bottom && getHorizontalGap(cell, bounds) < 0;
-}
-
-/** A range or "Tuesdays" summarizes the entries, and a weekday without hours heads an empty column. */
-function hasEntryDay(cell: Cell, isDated: boolean): boolean {
-  if (!cell.daySpans.some((span) => span.kind === 'date')) return false;
-  return isDated ? isEventDate(cell) : hasTime(cell) || isEventDate(cell);
+/** A range or "Tuesdays" summarizes the entries. */
+function hasEntryDay(cell: Cell): boolean {
+  return cell.daySpans.some((span) => span.kind === 'date') && isEventDate(cell);
 }
 
 function hasEntryTime(cell: Cell): boolean {
   return isSessionTime(cell) && !isBreak(cell) && !hasCue(cell, CUES.preliminaryActivity) && !isTimestamp(cell);
 }
 
-/** Returns the defects that concern every entry: the days, times and text that the reading leaves unexplained. */
+/** Returns the defects that concern every entry: the days and times that the reading leaves unexplained. */
 export function scorePage(schedule: Schedule, sharedTiming: SharedTiming): Defects {
   const defects = createDefects();
   const amount = 1 / schedule.entries.length;
-  const bounds = getBoundingBox(schedule.entries.map((entry) => entry.anchor));
-  const isDated = schedule.entries.some((entry) => entry.daySpans.some(hasCalendarDate));
   let usedLines: Set<number | undefined> | undefined;
-  let textLineCount = 0;
   schedule.sharedCells.forEach((cell, index) => {
     if (cell.isProse || hasCue(cell, CUES.deadline) || isDocumentDate(cell) || isStatusBarClock(cell, index)) return;
     if (hasDay(cell) || hasTime(cell)) {
       if ((usedLines ??= collectUsedLines(schedule, sharedTiming)).has(cell.lineIndex)) return;
-      if (hasEntryDay(cell, isDated)) addFeature(defects, 'unusedDay', amount);
+      if (hasEntryDay(cell)) addFeature(defects, 'unusedDay', amount);
       else if (hasEntryTime(cell)) addFeature(defects, 'unusedTime', amount);
     } else if (hasUnparsedTiming(cell)) {
       addFeature(defects, 'unparsedTiming', amount);
-    } else if (isInside(cell, bounds) && hasText(cell)) {
-      textLineCount++;
     }
   });
-  if (textLineCount > 0) addFeature(defects, 'unusedText', Math.min(MAX_UNUSED_TEXT_AMOUNT, textLineCount * amount));
   return defects;
 }

@@ -9,7 +9,7 @@ function isTimingNumber(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   if (token?.kind !== 'number') return false;
   const next = tokens[index + 1];
-  if (token.text.includes(':') || hasCategory(next, 'meridiem')) return true;
+  if (hasCategory(next, 'meridiem')) return true;
   // In "Monday Aprl 5" the word between the weekday and the number is a misread month.
   const followsWeekday = index === 2 && hasCategory(tokens[0], 'weekday');
   return (
@@ -18,7 +18,7 @@ function isTimingNumber(tokens: readonly Token[], index: number): boolean {
   );
 }
 
-/** Returns whether `cell` has the remainder of a date or a time outside its spans: "FRI SEPT", "7:3", "10-2". */
+/** Returns whether `cell` has the remainder of a date or a time outside its spans: "FRI SEPT", "7:3pm", "10-2". */
 export function hasUnparsedTiming({ tokens, spans, fieldSpans, phrases, isProse, role }: Cell): boolean {
   if (isProse || role === 'other' || phrases.length === 0) return false;
   for (const { startIndex, endIndex, wordCount } of phrases) {

@@ -29,7 +29,9 @@ function listWeekdayStarts({ tokens }: Cell): number[] {
 function canHoldHeaders(cell: Cell): boolean {
   const { tokens } = cell;
   if (cell.spans.length === 0) return false;
-  return isDayHeader(cell) || (hasCategory(tokens[2], 'weekday') && listWeekdayStarts(cell).length === tokens.length - 1);
+  return (
+    isDayHeader(cell) || (hasCategory(tokens[2], 'weekday') && listWeekdayStarts(cell).length === tokens.length - 1)
+  );
 }
 
 /** Separates the headers of narrow columns that the OCR engine read as one line: "Wednesday Thursday". */

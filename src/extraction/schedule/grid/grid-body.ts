@@ -1,8 +1,9 @@
 import { getTokenText, hasCategory } from '../../grammar/token';
 import { getCenterX, getHorizontalGap, getMedian, getWidth } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
+import { TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
 import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
-import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
+import { type Cell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { isLegendLine } from '../cells/shift-legend';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists } from '../collections';
@@ -23,18 +24,19 @@ export interface GridBody {
 /** Multiples of the text height. */
 const MAX_ALIGNMENT_OFFSET = 0.4;
 const MAX_CELL_PADDING = 1.2;
-/** A line that is alone in its row is a note if it is wider than this many columns or has its own day and time. */
+/** The width from which a line that is alone in its row is a note. */
 const MIN_NOTE_COLUMN_COUNT = { lastRow: 1, otherRow: 2 };
+
+function countEdgesBefore(edges: readonly number[], x: number): number {
+  let count = 0;
+  while ((edges[count] ?? Infinity) <= x) count++;
+  return count;
+}
 
 /** Returns the cells left of `edges`, then those of each column. */
 function groupByColumn(cells: readonly Cell[], edges: readonly number[], getX: (cell: Cell) => number): Cell[][] {
   const groups = edges.map((): Cell[] => []);
-  for (const cell of cells) {
-    const x = getX(cell);
-    let index = 0;
-    while (index < edges.length && (edges[index] as number) <= x) index++;
-    groups[index]?.push(cell);
-  }
+  for (const cell of cells) groups[countEdgesBefore(edges, getX(cell))]?.push(cell);
   return groups;
 }
 
@@ -77,7 +79,7 @@ function splitLabel(page: Page, cell: Cell): Cell[] {
  */
 function splitAcrossSlots(page: Page, cell: Cell, headers: readonly Cell[], edges: readonly number[]): Cell[] {
   const padding = MAX_CELL_PADDING * cell.textHeight;
-  const edgeIndex = edges.findIndex((edge) => edge > cell.left + padding);
+  const edgeIndex = countEdgesBefore(edges, cell.left + padding);
   if (!((edges[edgeIndex] ?? NaN) < cell.right - padding)) return [cell];
   const headerCount = headers.filter((header) => getHorizontalGap(header, cell) < -getWidth(header) / 2).length;
   if (edgeIndex === 0) {
@@ -95,6 +97,14 @@ function isLegendRow(row: readonly Cell[]): boolean {
   return isLegendLine(first) || (first.text.length <= 2 && hasText(first) && row.length <= 3 && row.some(hasTime));
 }
 
+/** Recognizes a row of totals, and a lone line that is wider than `minWidth` or has its own day and time. */
+function isNoteRow(row: readonly Cell[], minWidth: number): boolean {
+  const first = row[0];
+  if (!first) return false;
+  if (row.length > 1) return hasWord(first, TOTAL_ROW_WORDS) && !hasText(row[1] as Cell);
+  return getWidth(first) > minWidth || (hasDay(first) && hasTime(first));
+}
+
 /** Divides `rows` among `headers`, down to the grid's legend. */
 export function readGridBody(page: Page, headers: Cell[], rows: readonly Cell[][]): GridBody {
   const { edges, isLeftAligned } = measureColumns(headers, flattenLists(rows));
@@ -106,9 +116,7 @@ export function readGridBody(page: Page, headers: Cell[], rows: readonly Cell[][
   for (const row of rows) {
     if (isLegendRow(row)) break;
     const minNoteWidth = MIN_NOTE_COLUMN_COUNT[row === rows[rows.length - 1] ? 'lastRow' : 'otherRow'] * maxSlotWidth;
-    const loneCell = row.length === 1 ? row[0] : undefined;
-    if (loneCell && (getWidth(loneCell) > minNoteWidth || (hasDay(loneCell) && hasTime(loneCell) && hasText(loneCell))))
-      continue;
+    if (isNoteRow(row, minNoteWidth)) continue;
     for (const cell of row) cells.push(...splitAcrossSlots(page, cell, headers, edges));
   }
   const [labelCells = [], ...columns] = groupByColumn(cells, edges, getCenterX);

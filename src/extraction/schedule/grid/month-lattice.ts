@@ -50,7 +50,7 @@ function fitWeekTop(numbers: readonly { top: number; columnIndex: number }[]): {
  * adjacent months, so the majority of the numbers determines all slots.
  */
 export function fitMonthLattice(cells: readonly Cell[], columnEdges: number[]): MonthLattice | null {
-  const numberCells = cells.filter((cell) => startsWithDayNumber(cell) && cell.tokens[1]?.text !== '-');
+  const numberCells = cells.filter(startsWithDayNumber);
   const columnIndexes = findNumberColumns(numberCells, columnEdges);
   const dayNumbers = numberCells.map((cell, index) => {
     const columnIndex = columnIndexes[index] ?? 0;

@@ -1,7 +1,7 @@
 import { hasSmallerFont } from '../../layout/font-size';
 import { groupColumns, groupParagraphs } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
-import { PERSON_COLUMN_WORDS, TOTAL_ROW_WORDS } from '../../locales/en/schedule/column-headers';
+import { PERSON_COLUMN_WORDS } from '../../locales/en/schedule/column-headers';
 import { type Cell, hasText, hasWord } from '../cells/cell';
 
 /** A line this near to a name, in text heights, is the person's role rather than another person. */
@@ -20,7 +20,7 @@ function continuesLabel(upper: Cell, lower: Cell): boolean {
 
 /** Returns the people or activities in the first column of `cells`. */
 export function selectNameLabels(cells: readonly Cell[]): Cell[] {
-  const nameCells = cells.filter((cell) => hasText(cell) && !hasWord(cell, TOTAL_ROW_WORDS) && !isPersonHeader(cell));
+  const nameCells = cells.filter((cell) => hasText(cell) && !isPersonHeader(cell));
   const names = groupColumns(nameCells)[0] ?? [];
   const labels = groupParagraphs(names, continuesLabel);
   if (labels.some((lines) => lines.length > 2)) return names;

@@ -8,7 +8,8 @@ import { getHorizontalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
 import { type Cell, hasDay, hasTime } from '../cells/cell';
 import { flattenLists } from '../collections';
-import { splitSections } from '../columns/sections';
+import { findColumnEdges } from '../columns/column-edges';
+import { type Section, splitSections } from '../columns/sections';
 import { getHeaderRole } from '../columns/table-headers';
 import type { Schedule } from '../schedule-entry';
 
@@ -24,7 +25,14 @@ function hasGridLabels({ labels, alignedTimeRatio }: Matrix): boolean {
 
 /** "Name", then "In" and "Out" under each day. */
 function isSubheaderRow(row: readonly Cell[]): boolean {
-  return row.length > MIN_DAY_COUNT && row[0]?.tokens.length === 1 && isPersonHeader(row[0]) && !row.some(hasTime);
+  return row.length > MIN_DAY_COUNT && row[0]?.tokens.length === 1 && isPersonHeader(row[0]);
+}
+
+/** Days without labels on their left head plain lists. A label can also be joined to the text of its first slot. */
+function hasLabelColumn({ header, rows }: Section<Cell[]>): boolean {
+  const [firstEdge = 0] = findColumnEdges(header, []);
+  const headerLeft = header[0]?.left ?? 0;
+  return rows.some(([cell]) => cell !== undefined && (cell.left < firstEdge || cell.right < headerLeft));
 }
 
 function isTimedByLabel({ label, cells }: Slot): boolean {
@@ -53,11 +61,7 @@ export function readDayColumns(
   const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
   const timedSections = allSections.filter((section) => section.rows.some((row) => row.some(hasTime)));
   const sections = timedSections.length > 0 ? timedSections : allSections;
-  // The weeks of a grid share their columns, unlike rows of staggered cards.
-  const isStaggered = sections.some(
-    ({ header }) => getHorizontalGap(header[0] as Cell, sections[0]?.header[0] as Cell) > 0,
-  );
-  if (followsTable || isStaggered) return null;
+  if (followsTable || !sections.some(hasLabelColumn)) return null;
 
   const footerCells: Cell[] = [];
   const matrices = sections

@@ -65,7 +65,7 @@ function parseLabels(page: Page, rows: readonly Cell[][], rowIndex: number, firs
     .flatMap((cell) =>
       splitCellAtOffsets(page, cell, cell.timeSpans.length > 1 ? cell.timeSpans.map((span) => span.start) : []),
     )
-    .filter((cell) => getCenterX(cell) > firstDay.right + firstDay.textHeight && cell.left > getCenterX(firstDay))
+    .filter((cell) => cell.left > getCenterX(firstDay))
     .map(createTimingCell);
   const isGrid = getRatio(labels, (cell) => getHeaderRole(cell) === null) > MIN_GRID_LABEL_RATIO;
   return isGrid && labels.length <= MAX_COLUMN_COUNT ? restoreTimes(labels, HORIZONTAL_AXIS) : [];

@@ -18,6 +18,9 @@ test.each([
   ['Week of March 8', 'Maths | 2027-03-08T09:00/10:00'],
   ['February 1 - May 28', 'Maths | 2027-02-01T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO;UNTIL=20270528'],
   ['Effective February 3', 'Maths | 2027-02-08T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO'],
+  ['Apply by March 8-12', 'Maths | 2027-01-11T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO'],
+  ['This Week', 'Maths | 2027-01-11T09:00/10:00'],
+  ['Science Festival', 'Maths | 2027-01-11T09:00/10:00'],
   ['No classes March 8-12', 'Maths | 2027-01-11T09:00/10:00 | FREQ=WEEKLY;BYDAY=MO'],
 ])('bounds a timetable under the heading "%s"', (heading, expected) => {
   expect(summarizeSchedule(`${heading}\n${TIMETABLE}`)?.[0]).toBe(expected);
@@ -42,7 +45,8 @@ test('records the person of each shift and skips days off', () => {
     summarizeSchedule(`
       Name    Mon 3/8   Tue 3/9   Wed 3/10
       Amara   9-5       OFF       10pm-6am
-      Bruno   OFF       1pm-9pm   PTO`),
+      Bruno   OFF       1pm-9pm   PTO
+      Total   8:00      8:00      8:00`),
   ).toEqual([
     'Work shift | 2027-03-08T09:00/17:00 | Amara',
     'Work shift | 2027-03-10T22:00/06:00 | Amara',

@@ -13,7 +13,7 @@ export function readGrid(page: Page, rows: Cell[][]): Schedule | null {
   return (
     readDayColumns(page, joinHeaderRows(rows), (row) => parseDayHeaders(page, row)) ??
     readDayRows(page, rows) ??
-    readDayColumns(page, rows, parseWeekdayInitials) ??
+    (rows.some(parseWeekdayInitials) ? readDayColumns(page, rows, parseWeekdayInitials) : null) ??
     readVenueColumns(page, rows) ??
     readVenueRows(page, rows)
   );

@@ -113,13 +113,38 @@ describe('a grid of venues', () => {
     const text = `
       Saturday, June 19
                   10 AM     11 AM     12 PM     1 PM
-      Atrium      Intro       Costumes          Quiz
+      Atrium      Intro        Costumes         Quiz
 
       Tabletop   Mahjong  Wargaming   Darts`;
     expect(summarizeSessions(text)?.slice(1, 4)).toEqual([
       'Costumes 19T11:00/13:00 Atrium',
       'Quiz 19T13:00/14:00 Atrium',
-      'Chess 19T10:00/11:00 Tabletop',
+      'Mahjong 19T10:00/11:00 Tabletop',
     ]);
   });
+});
+
+test('keeps the printed time of a block, and flags text above the scale as an all-day event', () => {
+  const text = `
+            Mon 3/8     Tue 3/9     Wed 3/10
+                                    Payday
+
+    9 AM
+            Dentist
+            9:15-9:45
+
+    10 AM
+
+                        Review
+
+    11 AM
+
+
+
+    12 PM`;
+  expect(summarizeSessions(text)).toEqual([
+    'Dentist 08T09:15/09:45',
+    'Review 09T10:30/11:30 end-ambiguous',
+    'Payday 10/ layout-ambiguous',
+  ]);
 });

@@ -29,7 +29,7 @@ export function convertToEntry({ header, cells, timeSpans, isAmbiguous }: Sessio
   const anchor = cells.find(hasTime) ?? cells.find(hasText) ?? header;
   return {
     anchor,
-    cells: header.role === 'location' ? [...cells, header] : cells,
+    cells: header.role === 'location' ? [...cells, { ...header, daySpans: [] }] : cells,
     daySpans: header.daySpans,
     timeSpans,
     isAmbiguous,

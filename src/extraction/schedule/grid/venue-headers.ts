@@ -22,9 +22,7 @@ export function parseVenueHeaders(row: Cell[], isFirst: boolean): Cell[] | null 
   const headers = row.filter((cell) => getHeaderRole(cell) !== 'timing');
   const isHeaderRow = namesVenues(headers)
     ? headers.length >= MIN_VENUE_COUNT
-    : isFirst &&
-      headers.length >= MIN_UNFAMILIAR_VENUE_COUNT &&
-      headers.every((cell) => getHeaderRole(cell) !== 'title');
+    : isFirst && headers.length >= MIN_UNFAMILIAR_VENUE_COUNT;
   return isHeaderRow ? headers.map((cell) => ({ ...cell, role: 'location' })) : null;
 }
 

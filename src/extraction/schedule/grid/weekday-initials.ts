@@ -11,12 +11,7 @@ export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
   if (row.length < MIN_INITIAL_COUNT) return null;
   const initials = row.filter((cell) => cell.text.length <= 2 && cell.tokens[0]?.kind === 'word');
   const first = initials[0];
-  if (
-    !first ||
-    initials.length < Math.max(MIN_INITIAL_COUNT, row.length - 1) ||
-    initials.length > WEEKDAY_INITIALS.length
-  )
-    return null;
+  if (!first || initials.length < Math.max(MIN_INITIAL_COUNT, row.length - 1)) return null;
   const offsets = initials.map((cell) => getCenterX(cell) - getCenterX(first));
   const columnWidth = Math.min(...offsets.slice(1).map((offset, index) => offset - (offsets[index] ?? 0)));
   const columnIndexes = offsets.map((offset) => Math.round(offset / columnWidth));

@@ -55,3 +55,10 @@ test.each([
     times.map((time) => `2027-05-03T${time}`),
   );
 });
+
+test.each([
+  ['22:00 Kova\n01:00 Fennec', '2027-05-04T01:00'],
+  ['10pm Kova\n12:30am Fennec', '2027-05-04T00:30'],
+])('moves the session after midnight in %j to the next day', (rows, expected) => {
+  expect(listStarts(`May 3\n${rows}\n\nMay 8\n${rows}`)?.[1]).toContain(expected);
+});

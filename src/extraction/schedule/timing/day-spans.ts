@@ -6,7 +6,7 @@ import { getDateParts } from '../../resolution/calendar-math';
 export const DAYS_PER_WEEK = 7;
 
 function listDates(span: Span): DateExpression[] {
-  if (span.kind === 'date' || span.kind === 'endDate') return [span.value];
+  if (span.kind === 'endDate') return [span.value];
   if (span.kind === 'dateRange') return [span.value.first, span.value.last];
   return span.kind === 'dateList' ? span.value : [];
 }
@@ -59,6 +59,10 @@ export function countDistinctDates(items: readonly { daySpans: Span[] }[]): numb
     return date.isOrderAmbiguous && items.length === 2 && restatesDate(date, items) ? [] : getDayKey(date);
   });
   return new Set<number | Span>(keys).size;
+}
+
+export function isLoneWeekday(span: Span): boolean {
+  return span.kind === 'date' && span.value.type === 'weekday';
 }
 
 /** Reads a lone weekday as that weekday of every week. */

@@ -3,7 +3,7 @@ import {
   convertToWeekly,
   findFirstDate,
   hasCalendarDate,
-  listCalendarDates,
+  isLoneWeekday,
   listWeekdays,
 } from './day-spans';
 import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
@@ -67,10 +67,6 @@ function listSharedShowings({ daySpans }: ScheduleEntry, shared: SharedTiming, r
   return cell && showings.length > 1 && !hasTimeList(cell) ? [timeSpans] : showings;
 }
 
-function isSingleWeekday(span: Span): boolean {
-  return span.kind === 'date' && span.value.type === 'weekday';
-}
-
 /** Returns a reason to flag `entry` that the resolver cannot derive from its spans. */
 function findEntryReason(
   entry: ScheduleEntry,
@@ -80,7 +76,7 @@ function findEntryReason(
   if (entry.isAmbiguous) return { code: 'layout-ambiguous' };
   const ruleId = entry.daySpans[0]?.ruleId;
   if (ruleId === EMPTY_BADGE_RULE_ID || ruleId === ESTIMATED_DAY_RULE_ID) return { code: 'date-approximate' };
-  if (!isWeekly && !isDated && !period && entry.daySpans.some(isSingleWeekday)) return { code: 'week-ambiguous' };
+  if (!isWeekly && !isDated && !period && entry.daySpans.some(isLoneWeekday)) return { code: 'week-ambiguous' };
   if (isRoster && !hasTime(entry)) return { code: 'time-missing' };
   return isDated ? null : (period?.reason ?? null);
 }
@@ -98,7 +94,7 @@ export function resolveEntry(
   const daySpans = isDated
     ? entry.daySpans.filter((span) => !isRelativeDay(span))
     : listUndatedSpans(entry, shared, reference.today);
-  const lacksMonth = period !== null && daySpans.flatMap(listCalendarDates).every((date) => date.month === null);
+  const lacksMonth = period !== null && !findFirstDate(daySpans)?.month;
   const options = {
     title: hints.title,
     meridiem: hints.meridiem,

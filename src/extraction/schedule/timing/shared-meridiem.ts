@@ -35,8 +35,9 @@ function sortChronologically(starts: EntryStart[]): EntryStart[] {
   return trend <= -MIN_DESCENT_COUNT ? starts.reverse() : starts;
 }
 
-function startsInAfternoon(starts: readonly EntryStart[]): boolean {
-  return starts.length > 1 && (starts[0]?.hour ?? 0) % 12 <= LAST_AFTERNOON_HOUR;
+/** Ten o'clock is a morning in a grid, but as often a late show in a list of dates. */
+function isDaytimeHour(hour: number, layout: LayoutName): boolean {
+  return hour % 12 <= LAST_AFTERNOON_HOUR || hour >= (layout === 'list' ? 11 : 10);
 }
 
 /**
@@ -56,10 +57,10 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
     return meridiems;
   }
   const days = [...groupBy(starts, ({ entry }) => getDayHeadingKey(entry)).values()].map(sortChronologically);
-  const hasLateMorning =
-    (layout === 'timetable' || layout === 'agenda' || entries[0]?.daySpans[0]?.kind === 'weekdays') &&
-    starts.some(({ hour }) => hour === 10 || hour === 11);
-  if (!hasLateMorning && !days.some((dayStarts) => findNoonIndex(dayStarts) > 0 || startsInAfternoon(dayStarts)))
+  if (
+    !starts.some(({ hour }) => isDaytimeHour(hour, layout)) &&
+    !days.some((dayStarts) => findNoonIndex(dayStarts) > 0)
+  )
     return meridiems;
   for (const dayStarts of days) {
     const noonIndex = findNoonIndex(dayStarts);

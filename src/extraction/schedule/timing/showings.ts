@@ -73,7 +73,6 @@ export function listShowings(
   if (!first || !second) return [timeSpans];
   const zoneSpans = timeSpans.filter((span) => span.kind === 'timeZone');
   const timeCells = cells.filter((cell) => cell.timeSpans.some(isStartSpan) && !cell.isProse);
-  if (zoneSpans.length > 1 && timeCells.length === 1) return [[first, ...zoneSpans]];
   if (
     startSpans.length === 2 &&
     first.kind === 'time' &&
