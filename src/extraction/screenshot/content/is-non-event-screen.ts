@@ -2,7 +2,7 @@ import { isDayName } from '../../annotation/field-spans';
 import { isDaySpan } from '../../grammar/span';
 import type { Reference } from '../../resolution/reference';
 import { countRole, type Screen } from '../screen/screen';
-import { findSentDate, isTimestampLine, resolveSentDay } from '../screen/timestamps';
+import { findSentDate, hasDateBadges, isTimestampLine, resolveSentDay } from '../screen/timestamps';
 
 const MIN_HISTORY_ENTRY_COUNT = 3;
 const MAX_HISTORY_AGE_DAYS = 180;
@@ -24,6 +24,7 @@ function isHistoryList({ lines }: Screen, reference: Reference): boolean {
 function isBusinessListing(screen: Screen): boolean {
   return (
     countRole(screen, 'openingStatus') > 0 &&
+    !hasDateBadges(screen.lines) &&
     screen.lines.every(({ spans }) =>
       spans.every((span) => !isDaySpan(span) || (isDayName(span) && span.kind !== 'recurrence')),
     )

@@ -36,6 +36,22 @@ test("a newsletter's date does not make its upcoming events an aside", () => {
   expect(extractScreenshotRows(rows).map(({ title }) => title)).toEqual(['Book Fair', 'Concert']);
 });
 
+test('a poster headed "Upcoming Events" keeps every labelled entry', () => {
+  const rows = ['[50] Upcoming Events', '[38] Book Fair', 'When: Mar 16, 6 PM', '[38] Concert', 'When: Apr 2, 7 PM'];
+  const events = extractScreenshotRows(rows.map((row) => `= ${row}`));
+  expect(events.map(({ start }) => start)).toEqual(['2027-03-16T18:00', '2027-04-02T19:00']);
+});
+
+test('date badges are a list although one other line states a day', () => {
+  const badges = ['MAR\n16 || Seed Swap\n1:00 PM', 'APR\n2 || Tax Clinic\n5:30 PM', 'APR\n9 || Story Hour\n10:00 AM'];
+  const rows = [STATUS_BAR, '[50] My Bookings', 'Open today 9:30 am - 8 pm', ...badges];
+  expect(extractScreenshotRows(rows).map(({ start }) => start)).toEqual([
+    '2027-03-16T13:00',
+    '2027-04-02T17:30',
+    '2027-04-09T10:00',
+  ]);
+});
+
 test('"History" in a timetable is a subject', () => {
   const rows = [STATUS_BAR, '[50] Exams', 'Maths || May 3, 9 AM', 'History || May 4, 9 AM', 'Physics || May 5, 9 AM'];
   expect(extractScreenshotRows(rows).map(({ title }) => title)).toEqual(['Maths', 'History', 'Physics']);

@@ -16,7 +16,7 @@ import type { Content } from '../content/content';
 import type { RoleKind } from '../screen/line-roles';
 import { hasAnyRole } from '../screen/screen';
 import { isSentence } from '../screen/text-blocks';
-import { hasDay } from '../screen/timestamps';
+import { hasDateBadges, hasDay } from '../screen/timestamps';
 import { measureFont } from '../screen/type-size';
 
 const QUALIFIER_KINDS: SpanKind[] = ['recurrence', 'period', 'endDate'];
@@ -105,8 +105,11 @@ function findLabelledDay({ lines, fields }: Content): PageLine | undefined {
   return isColumn ? undefined : dayLine;
 }
 
-function mayBeAgenda({ screen, lines, isEmail }: Content): boolean {
-  if (isEmail || hasAnyRole(screen, SINGLE_EVENT_ROLES)) return false;
+function isSingleEventPage({ screen, isEmail }: Content): boolean {
+  return isEmail || hasAnyRole(screen, SINGLE_EVENT_ROLES);
+}
+
+function mayBeAgenda({ lines }: Content): boolean {
   let timeCount = 0;
   let numberCount = 0;
   lines.forEach((line, index) => {
@@ -138,8 +141,9 @@ export function listSecondaryLines(content: Content, reference: Reference): Page
   const { lines, fields } = content;
   const dayLines = lines.filter((line) => hasDay(line) && listFieldSpans(line).some(isDaySpan));
   const labelledLine = findLabelledDay(content);
-  if (dayLines.length > MAX_DAY_LINE_COUNT) return labelledLine ? [] : null;
-  if (!labelledLine && mayBeAgenda(content)) return null;
+  if (dayLines.length > MAX_DAY_LINE_COUNT) return labelledLine && isSingleEventPage(content) ? [] : null;
+  const mayBeList = !labelledLine && !isSingleEventPage(content);
+  if (mayBeList && (dayLines.length < 2 || hasDateBadges(lines) || mayBeAgenda(content))) return null;
   if (dayLines.length < 2) return [];
 
   const endLines = listBoundLines(fields, 'end').concat(findWrappedRange(lines)?.end ?? []);
@@ -162,7 +166,9 @@ export function listSecondaryLines(content: Content, reference: Reference): Page
       eventLines.includes(line) &&
       !(line.top > mainLine.top && resolveDay(line, reference) < Math.min(mainDay, reference.today)),
   );
-  const isDominant =
-    rivals.length === 0 || (findTimeLine(mainLine, lines) && !rivals.some((line) => isPeer(mainLine, line)));
+  // Nothing else on a website tells one event's page from a poster whose dates are scattered.
+  const isListEntry = (line: PageLine): boolean =>
+    isPeer(mainLine, line) || (!isSingleEventPage(content) && rivals.length > 1 && !!findTimeLine(line, lines));
+  const isDominant = rivals.length === 0 || (findTimeLine(mainLine, lines) && !rivals.some(isListEntry));
   return labelledLine || isDominant ? listOtherLines(lines, otherDayLines, mainLine) : null;
 }

@@ -1,7 +1,9 @@
 import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
 import { findNavigationBar } from './navigation-bar';
 import { listStatusBarLines } from './status-bar';
+import { hasDay } from './timestamps';
 import { isHeading, isLargeType } from './type-size';
+import { getCenterX } from '../../layout/geometry';
 import type { Page, PageLine } from '../../layout/page';
 import { CONDITIONS } from '../../locales/en/screenshot/conversation-phrases';
 import type { ExtractionContext } from '../../types';
@@ -72,10 +74,15 @@ const CHAT_EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
 const MIN_EVIDENCE = 3;
 const NAVIGATION_ROLE: LineRole = { kind: 'navigation', endIndex: 0, isLabel: false };
 
+/** "Upcoming Events" above every date, and not over a right sidebar, heads the page's own list. */
+function headsPage(line: PageLine, { lines, bounds }: Page): boolean {
+  return line.left < getCenterX(bounds) && lines.indexOf(line) < lines.findIndex(hasDay);
+}
+
 /** A title can consist of a label's or a control's words, and a flyer can say "Event cancelled if it rains". */
 function isFalseMatch({ kind, isLabel }: LineRole, line: PageLine, page: Page): boolean {
   // "History" is also a cell of a timetable, and "Discussion" an item of an agenda.
-  if (kind === 'asideHeading') return line.tokens.length === 1 && !isLargeType(line, page);
+  if (kind === 'asideHeading') return (line.tokens.length === 1 && !isLargeType(line, page)) || headsPage(line, page);
   if (kind === 'cancellation') return CONDITIONS.occursIn(line.tokens);
   return (isLabel || kind === 'control' || kind === 'navigation' || kind === 'smallPrint') && isHeading(line, page);
 }

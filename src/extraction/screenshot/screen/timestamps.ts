@@ -1,6 +1,6 @@
 import { isContentWord } from './line-roles';
 import { isDaySpan, type Span } from '../../grammar/span';
-import type { Token } from '../../grammar/token';
+import { hasCategory, type Token } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
 import type { PageLine } from '../../layout/page';
 import { formatEpochDay, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
@@ -13,6 +13,11 @@ const MAX_SENT_AGE_DAYS = 364;
 /** Apps print every time of day with a colon, so "7pm" and "7.30" are never timestamps. */
 export function isClockToken(token: Token | undefined): boolean {
   return token?.kind === 'number' && token.text.includes(':');
+}
+
+/** Returns whether several of `lines` are the month of a date badge, whose day is a line of its own. */
+export function hasDateBadges(lines: readonly PageLine[]): boolean {
+  return lines.filter(({ tokens }) => tokens.length === 1 && hasCategory(tokens[0], 'month')).length > 1;
 }
 
 export function hasDay({ spans }: PageLine): boolean {
