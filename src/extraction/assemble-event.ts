@@ -1,15 +1,12 @@
 import { createField, type FieldOptions } from './extracted-field';
 import type { ResolvedTiming } from './resolution/describe-timing';
 import type { ExtractedEvent, ExtractedField } from './types';
-import { LOW_CONFIDENCE_THRESHOLD } from '../domain/field-evidence';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../domain/limits';
 import type { ReminderMinutes } from '../domain/reminder';
 import { truncateText } from '../domain/truncate-text';
 
 export interface TextValue extends FieldOptions<string> {
   text: string;
-  /** A strategy's own estimate. It applies when it lies on the side of the threshold that `reason` implies. */
-  confidence?: number;
 }
 
 export interface ReminderValue extends FieldOptions<ReminderMinutes> {
@@ -28,32 +25,21 @@ export interface EventValues {
 
 function listDistinctAlternatives(alternatives: string[], text: string, maxLength: number): string[] {
   return alternatives
-    .filter(
-      (alternative, index) => alternative !== '' && alternative !== text && alternatives.indexOf(alternative) === index,
-    )
-    .map((alternative) => truncateText(alternative, maxLength));
+    .filter((other, index) => other !== '' && other !== text && alternatives.indexOf(other) === index)
+    .map((other) => truncateText(other, maxLength));
 }
 
+/** An empty value keeps its evidence only if it has alternatives, which Review offers. */
 function createTextField(value: TextValue | null | undefined, maxLength: number): ExtractedField<string> {
-  if (!value?.text) return createField();
-  const { text, reason, spans, trace, confidence } = value;
+  if (!value || (value.text === '' && !value.alternatives?.length)) return createField();
+  const { text, reason, spans, trace } = value;
   const alternatives = value.alternatives?.length ? listDistinctAlternatives(value.alternatives, text, maxLength) : [];
-  const field = createField({ reason, spans, alternatives, trace });
-  if (confidence !== undefined && confidence < LOW_CONFIDENCE_THRESHOLD === (field.reason !== null))
-    field.confidence = confidence;
-  return field;
+  return createField({ reason, spans, alternatives, trace });
 }
 
 /** Builds an event from a strategy's values. It enforces the length limits and flags a missing title. */
-export function assembleEvent({
-  timing,
-  title,
-  locationName,
-  address,
-  notes,
-  reminder,
-  personName,
-}: EventValues): ExtractedEvent {
+export function assembleEvent(values: EventValues): ExtractedEvent {
+  const { timing, title, locationName, address, notes, reminder, personName } = values;
   return {
     title: truncateText(title?.text ?? '', MAX_TITLE_LENGTH),
     allDay: timing.allDay,

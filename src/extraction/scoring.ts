@@ -29,3 +29,9 @@ export function insertRanked<Candidate extends { score: number }>(ranking: Candi
   ranking[index] = candidate;
   if (ranking.length > MAX_RANKED_COUNT) ranking.pop();
 }
+
+/** Limits `score` to `[-limit, limit]`, so that one extreme value does not decide a mean. */
+export function clampScore(score: number, limit: number): number {
+  if (score > limit) return limit;
+  return score < -limit ? -limit : score;
+}

@@ -115,6 +115,15 @@ test('a confident title offers its alternatives', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('The Paper Kites');
 });
 
+test('a flagged empty location offers the rejected venue', async () => {
+  const locationName = { reason: { code: 'location-ambiguous' as const }, alternatives: ['Elm Hall'] };
+  const { listDrafts } = await openReview([{ locationName: null, ...createEvidence({ locationName }) }]);
+
+  await pressButton('Use “Elm Hall”');
+
+  expect(await listDrafts()).toMatchObject([{ locationName: 'Elm Hall' }]);
+});
+
 test('a confident location offers its alternatives only while it has the focus', async () => {
   await openReview([{ locationName: 'Clinic', ...createEvidence({ locationName: { alternatives: ['Elm Hall'] } }) }]);
   expect(screen.queryByText('Elm Hall')).toBeNull();

@@ -76,19 +76,15 @@ function selectVenueParts(names: readonly Segment[], title: Segment | undefined)
   const second = findBestVenue(names, title, best);
   if (!second || second.venueScore <= 0 || !areVenueParts(best, second)) return [best];
   const offset = names.indexOf(second) - names.indexOf(best);
-  if (Math.abs(offset) > 1) return [best];
-  return offset > 0 ? [best, second] : [second, best];
+  if (offset === 1) return [best, second];
+  return offset === -1 ? [second, best] : [best];
 }
 
 /** A street or a city is the address of the venue beside it. Alone, it is the venue. */
 export function selectLocation(names: readonly Segment[], title: Segment | undefined): LocationSelection {
   if (names.length === 1 && names[0] === title) return { venueParts: [] };
   const locality = names.find((name) => name.isLocality && name !== title && name.venueScore > MIN_LOCALITY_SCORE);
-  const venueParts = locality
-    ? selectVenueParts(
-        names.filter((name) => name !== locality),
-        title,
-      )
-    : [];
-  return venueParts.length > 0 ? { venueParts, locality } : { venueParts: selectVenueParts(names, title) };
+  const otherNames = locality ? names.filter((name) => name !== locality) : names;
+  const venueParts = selectVenueParts(otherNames, title);
+  return venueParts.length > 0 || !locality ? { venueParts, locality } : { venueParts: selectVenueParts(names, title) };
 }

@@ -1,12 +1,13 @@
 import type { RankedEntry } from './assign-roles';
-import { clampScore } from './clamp-score';
 import { isSeason } from './describe-matches';
+import { MIN_OWN_TITLE_SCORE } from './describe-title';
+import { hasAddress } from './score-roles';
 import type { TextValue } from '../../assemble-event';
 import { estimateFontSize } from '../../layout/font-size';
 import { getMedian } from '../../layout/geometry';
 import { REPEATED_EVENT_PHRASES, SERIES_PHRASES } from '../../locales/en/schedule/heading-words';
-import { addFeature, type Score } from '../../scoring';
-import { type Cell, hasPhrase, hasText, hasTime } from '../cells/cell';
+import { addFeature, clampScore, type Score } from '../../scoring';
+import { hasPhrase, hasText, hasTime } from '../cells/cell';
 import { getRatio } from '../collections';
 import type { Schedule } from '../schedule-entry';
 
@@ -18,38 +19,33 @@ export type Subject = 'shifts' | 'matches' | 'events' | 'undecided';
 
 /** Log-odds that the entries are the showings or stops of one event, which the heading names. */
 const SUBJECT_WEIGHTS = {
-  bias: 1,
+  bias: 1.6,
   /** Per mean score of the entries' own titles. */
-  ownTitles: -1.7,
+  ownTitles: -1.5,
   /** Per doubling of the heading's height over that of the dates. */
-  headingSize: 0.5,
-  seriesHeading: -2.9,
-  repeatedEventHeading: 1.7,
-  seriesWord: -1,
+  headingSize: 1.1,
+  seriesHeading: -3.1,
+  repeatedEventHeading: 2.7,
   /** Per doubling of the entry count. */
-  entryCount: -0.7,
+  entryCount: -1.1,
   grid: -2,
   /** Per fraction of the entries. */
-  tourStops: 2.9,
+  tourStops: 2.7,
   /** Each of a few days has a remark in sentence case. */
   remarks: 1.6,
-  lineups: 8.2,
+  lineups: 8,
 };
 
 const MAX_TITLE_SCORE = 7;
-/** No heading outweighs titles with this mean score and this total. */
-const MIN_CERTAIN_TITLE_SCORE = 4;
-const MIN_CERTAIN_TITLE_TOTAL = 18;
+/** The heading is not ranked against titles with this mean score and this total. */
+const MIN_CERTAIN_TITLE_SCORE = 3;
+const MIN_CERTAIN_TITLE_TOTAL = 16;
 const MIN_LINEUP_LENGTH = 4;
 const MIN_TITLE_SIZE_RATIO = 1.1;
 const MAX_FESTIVAL_DAY_COUNT = 3;
 
 function isTourStop({ entry, names }: RankedEntry): boolean {
-  if (hasTime(entry) || names.some(({ cell }) => cell.role === 'title')) return false;
-  return (
-    names.some((name) => name.isLocality) ||
-    entry.cells.some((cell) => cell.fieldSpans.some((span) => span.kind === 'address'))
-  );
+  return !hasTime(entry) && (names.some((name) => name.isLocality) || entry.cells.some(hasAddress));
 }
 
 /** The day of a festival lists acts or attractions in one size, none of which is its title. */
@@ -66,10 +62,6 @@ function getMeanTitleScore(entries: readonly RankedEntry[]): number {
   return sum / entries.length;
 }
 
-function namesSeries(cell: Cell): boolean {
-  return !cell.isProse && hasPhrase(cell, SERIES_PHRASES);
-}
-
 function hasRemark({ titles }: RankedEntry): boolean {
   return (titles[0]?.segment.opening.lowercaseCount ?? 1) > 0;
 }
@@ -79,7 +71,7 @@ export function classifySubject(entries: readonly RankedEntry[], { layout, share
   if (isSeason(entries, sharedCells)) return 'matches';
   const hasOwnTitles =
     getMeanTitleScore(entries) >= Math.max(MIN_CERTAIN_TITLE_SCORE, MIN_CERTAIN_TITLE_TOTAL / entries.length) &&
-    entries.every(({ titles }) => (titles[0]?.score ?? -1) >= 0);
+    entries.every(({ titles }) => (titles[0]?.score ?? -Infinity) >= MIN_OWN_TITLE_SCORE);
   return hasOwnTitles ? 'events' : 'undecided';
 }
 
@@ -98,8 +90,7 @@ export function scoreSharedTitle(
   addFeature(subject, 'headingSize', Math.log2(headingHeight / anchorHeight));
   addFeature(subject, 'entryCount', Math.log2(entries.length));
   addFeature(subject, 'tourStops', getRatio(entries, isTourStop));
-  if (headingCells.some(namesSeries)) addFeature(subject, 'seriesHeading');
-  else if (sharedCells.some(namesSeries)) addFeature(subject, 'seriesWord');
+  if (headingCells.some((cell) => hasPhrase(cell, SERIES_PHRASES))) addFeature(subject, 'seriesHeading');
   if (headingCells.some((cell) => hasPhrase(cell, REPEATED_EVENT_PHRASES))) addFeature(subject, 'repeatedEventHeading');
   if (layout !== 'list') addFeature(subject, 'grid');
   else if (entries.length <= MAX_FESTIVAL_DAY_COUNT && entries.every(hasLineup)) addFeature(subject, 'lineups');

@@ -165,3 +165,42 @@ test('reads an unlisted code that opens each entry as a course', () => {
     ['MTRL 2501', 'Kerr 110'],
   ]);
 });
+
+test.each([
+  ['Info Night Baker Hall', 'Info Night', 'Baker Hall'],
+  ['Chair Yoga Room 12', 'Chair Yoga', 'Room 12'],
+  ['English    Mrs Oake E4', 'English', 'E4'],
+  ['Linear Algebra    MATH2055-Boole 3', 'Linear Algebra', 'Boole 3'],
+  ['Adult Comedy (18+), Star Lounge', 'Adult Comedy (18+)', 'Star Lounge'],
+  ['Piano Recital    Mill Concert Hall', 'Piano Recital', 'Mill Concert Hall'],
+])('divides "%s" into a title and a venue', (text, title, venue) => {
+  expect(listTitlesAndVenues(`Feb 3     ${text}\nFeb 10    Quiz Night Mill Library`)?.[0]).toEqual([title, venue]);
+});
+
+test('separates the venue of a tour date from its city and its ticket status', () => {
+  expect(
+    listTitlesAndVenues('Paper Owls\n\nMay 3    OSLO    BLUE CELLAR SOLD OUT\nMay 5    BERLIN    KANTINE LOW TIX'),
+  ).toEqual([
+    ['Paper Owls', 'Blue Cellar'],
+    ['Paper Owls', 'Kantine'],
+  ]);
+});
+
+test('does not continue a line that ends with a hyphenated preposition', () => {
+  expect(listTitlesAndVenues('May 3, 5pm\nLock-in\nAtrium\n\nMay 4, 6pm\nSponsor Fair\nMain Hall')?.[0]).toEqual([
+    'Lock-in',
+    'Atrium',
+  ]);
+});
+
+test('offers a rejected venue as an alternative to the empty location', () => {
+  const event = extractSchedule('Feb 3     Quiz Night    Mudworks\nFeb 10    Spring Social')?.[0];
+  expect(event).toMatchObject({ locationName: null, fields: { locationName: { alternatives: ['Mudworks'] } } });
+});
+
+test('does not read a legend as the shared venue', () => {
+  expect(listTitlesAndVenues('Feb 3     Quiz Night\nFeb 10    Spring Social\n\n\nDR = Dining Room')?.[0]).toEqual([
+    'Quiz Night',
+    null,
+  ]);
+});

@@ -30,11 +30,15 @@ function namesEvent(segment: Segment): boolean {
   return hasCue(segment, CUES.eventNoun) || hasWord(segment.cell, HOME_MATCH_WORDS);
 }
 
+function namesSport(cell: Cell): boolean {
+  return !cell.isProse && hasWord(cell, SPORT_WORDS);
+}
+
 /** Returns whether `entries` name the opponents of one team. */
 export function isSeason(entries: readonly RankedEntry[], sharedCells: readonly Cell[]): boolean {
   if (getRatio(entries, ({ names }) => names.some(isHomeOpponent)) >= MIN_HOME_MATCH_RATIO) return true;
   return (
-    sharedCells.some((cell) => hasWord(cell, SPORT_WORDS)) &&
+    sharedCells.some(namesSport) &&
     sharedCells.some((cell) => hasWord(cell, SCHEDULE_NOUNS)) &&
     getRatio(entries, ({ names }) => names.length > 0 && !names.some(namesEvent)) > MIN_OPPONENT_RATIO
   );
@@ -48,7 +52,7 @@ export function findOpponent({ names, titles }: RankedEntry): Segment | undefine
 /** Returns the text that names the team: `heading`, or a line with its sport if `heading` names only the season. */
 export function findTeam(heading: TextValue | null, sharedCells: readonly Cell[]): TextValue | null {
   if (heading && getTeamName(heading.text) !== '') return heading;
-  const line = sharedCells.find((cell) => !cell.isProse && hasWord(cell, SPORT_WORDS) && getTeamName(cell.text) !== '');
+  const line = sharedCells.find((cell) => namesSport(cell) && getTeamName(cell.text) !== '');
   return line ? { text: formatName(line.text), spans: [getLineSpan(line)], trace: ['sport'] } : heading;
 }
 

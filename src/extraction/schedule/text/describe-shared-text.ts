@@ -28,6 +28,9 @@ const MIN_LOWER_HEADING_HEIGHT_RATIO = 1.3;
 const MIN_VENUE_SCORES = { flagged: 1.5, confident: -0.5 };
 
 function getVenueScore(cell: Cell, { start, end }: SourceSpan): number {
+  const isLegend = cell.text.includes('=');
+  if (isLegend || hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, SHARED_DETAIL_WORDS)))
+    return -Infinity;
   const startIndex = cell.tokens.findIndex((token) => token.end > start);
   const endIndex = cell.tokens.findLastIndex((token) => token.start < end) + 1;
   const phrase = createPhrase(cell, startIndex, endIndex);
@@ -37,14 +40,19 @@ function getVenueScore(cell: Cell, { start, end }: SourceSpan): number {
   return segment.venueScore;
 }
 
-/** A wrong shared venue spoils every event, so nearness to the entries is not enough evidence for one. */
-function isSharedVenue({ spans = [], reason }: TextValue, sharedCells: readonly Cell[]): boolean {
-  return spans.some((span) => {
+function scoreSharedVenue({ spans = [] }: TextValue, sharedCells: readonly Cell[]): number {
+  const scores = spans.map((span) => {
     const cell = sharedCells.find(({ lineIndex }) => lineIndex === span.lineIndex);
-    if (!cell) return !reason;
-    if (hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, SHARED_DETAIL_WORDS))) return false;
-    return getVenueScore(cell, span) >= MIN_VENUE_SCORES[reason ? 'flagged' : 'confident'];
+    return cell ? getVenueScore(cell, span) : 0;
   });
+  return Math.max(...scores);
+}
+
+/** A wrong shared venue affects every event, so its wording must confirm it. Otherwise it is only an alternative. */
+function confirmVenue(venue: TextValue, sharedCells: readonly Cell[]): TextValue {
+  const score = scoreSharedVenue(venue, sharedCells);
+  if (score >= MIN_VENUE_SCORES[venue.reason ? 'flagged' : 'confident']) return venue;
+  return { text: '', alternatives: [venue.text], reason: score >= 0 ? venue.reason : null };
 }
 
 /** Small print below the entries is a button or a footnote. */
@@ -55,11 +63,10 @@ function isHeading({ spans }: TextValue, sharedCells: readonly Cell[], anchor: C
   );
 }
 
-/** Stands in for a heading that is not ranked, so that "Movies in the Park" yields no venue. */
+/** Replaces a heading that is not ranked, so that "Movies in the Park" yields no venue. */
 function listTallestLine({ lines }: Flyer): AnnotatedLine[] {
-  return lines.length > 0
-    ? [lines.reduce((tallest, line) => (line.textHeight > tallest.textHeight ? line : tallest))]
-    : [];
+  if (lines.length === 0) return [];
+  return [lines.reduce((tallest, line) => (line.textHeight > tallest.textHeight ? line : tallest))];
 }
 
 /** Reads the headings and footnotes as a flyer whose dates stand where the first and last entries do. */
@@ -77,7 +84,7 @@ export function describeSharedText(
   const title = needsTitle ? describeTitle(titles, flyer, lines) : null;
   return {
     title: title && isHeading(title, sharedCells, anchors[0]) ? title : null,
-    locationName: locationName && (address?.text || isSharedVenue(locationName, sharedCells)) ? locationName : null,
+    locationName: locationName && !address?.text ? confirmVenue(locationName, sharedCells) : locationName,
     address: address?.text ? address : null,
     notes: describeNotes(flyer, titleLines.concat(lines)),
   };

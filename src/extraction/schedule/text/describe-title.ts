@@ -44,8 +44,7 @@ export function describeOwnTitle(
 }
 
 /** Returns `heading` as the title of an entry, whose own `title` it leads by `margin`. */
-export function describeSharedTitle(heading: TextValue, title: TitleCandidate | undefined, margin: number): TextValue {
-  if (!title) return heading;
+export function describeSharedTitle(heading: TextValue, title: TitleCandidate, margin: number): TextValue {
   const { text } = describeFragments(title.segment.fragments, []);
   const rivals: Rival[] = [];
   heading.alternatives?.forEach((alternative, index) => {

@@ -4,7 +4,8 @@ import { WORD_CLASSES } from './word-classes';
 import { CUES } from '../../annotation/cues';
 import { getLastText, hasOpenEnding, isContinuation, isLowercaseWord, isUppercase } from '../../annotation/line-text';
 import { hasRoom } from '../../annotation/rooms';
-import { getAlignmentOffset, getCenterY, getHeight, getHorizontalGap, getWidth } from '../../layout/geometry';
+import { getTokenText } from '../../grammar/token';
+import { getCenterY, getHeight, getHorizontalGap, getWidth } from '../../layout/geometry';
 import { getLineGap } from '../../layout/line-metrics';
 import { ARTICLES } from '../../locales/en/annotation/connective-words';
 import { POSSESSIVE } from '../../locales/en/schedule/segment-words';
@@ -20,11 +21,9 @@ const WRAP_WEIGHTS = {
   caseDifference: -2.6,
   /** Per font size by which the distance of the lines exceeds `TYPICAL_LINE_PITCH`. */
   linePitch: -3.7,
-  misaligned: -0.8,
   inNamedColumn: 1.1,
   widerLowerLine: -1.9,
   afterLongLine: 1.5,
-  aboveTiming: -1.1,
 
   openEnding: 8,
   afterPossessive: 1.7,
@@ -41,9 +40,9 @@ const WRAP_WEIGHTS = {
   startsSentence: -2.1,
   capitalAfterSentence: -2.8,
   startsPerson: -3.6,
-  startsAffiliation: -1.2,
   startsVenue: -2.5,
-  startsCode: -3.5,
+  /** A room, a code or an online venue. */
+  startsRoom: -3.5,
   loneWord: 1.9,
   manyWords: -1,
   loneNumber: 1.5,
@@ -51,7 +50,7 @@ const WRAP_WEIGHTS = {
   endsWithEventNoun: 1.1,
   besideLocality: -1.6,
   afterPerson: -2.7,
-  afterGivenName: 1.9,
+  afterAffiliation: -2.1,
   afterVenue: -1.7,
   afterCode: -3.7,
   afterEventNoun: -1.3,
@@ -59,8 +58,6 @@ const WRAP_WEIGHTS = {
 
   /** The first word of the lower line would have fitted on the upper line. */
   unusedWidth: -2.7,
-  /** The upper line ends with the affiliation of a person. */
-  afterCredentials: -2.1,
   /** The entry has more lines than the shortest entry. */
   excessLines: 1.3,
   /** Per fraction of the other entries that have as many lines. */
@@ -79,7 +76,7 @@ const TYPICAL_LINE_PITCH = 1.3;
 const FONT_SIZE_ERROR = { base: 0.05, characterCount: 0.6 };
 const MAX_FONT_ERROR_COUNT = 3;
 /** If the fonts alone score lower, only a connective can join the lines. */
-const MIN_FONT_SCORE = -6;
+const MIN_FONT_SCORE = -5;
 const MAX_WIDTH_RATIO = 1.5;
 const MIN_LONG_LINE_LENGTH = 50;
 const MIN_LONG_LINE_WORD_COUNT = 3;
@@ -90,8 +87,7 @@ const TRAILING_SEPARATORS = [',', ':', '-'];
 /** Returns whether text ends `upper` and starts `lower`, directly below. */
 export function canWrap(upper: Cell, lower: Cell): boolean {
   const opening = lower.phrases[0];
-  if (!opening || upper.phrases.length === 0 || upper.isProse !== lower.isProse || upper.role !== lower.role)
-    return false;
+  if (!opening || upper.isProse !== lower.isProse || upper.role !== lower.role) return false;
   const endIndex = upper.phrases[upper.phrases.length - 1]?.endIndex ?? 0;
   return (
     getHorizontalGap(upper, lower) < 0 &&
@@ -108,15 +104,8 @@ function addFontFeatures(lineBreak: LineBreak, ending: Fragment, opening: Fragme
   const error = FONT_SIZE_ERROR.base + FONT_SIZE_ERROR.characterCount / Math.min(upper.text.length, lower.text.length);
   const growth = Math.log(getFontSize(opening) / fontSize) / error;
   addFeature(lineBreak, growth < 0 ? 'smallerFont' : 'largerFont', Math.min(Math.abs(growth), MAX_FONT_ERROR_COUNT));
-  addFeature(
-    lineBreak,
-    'linePitch',
-    Math.max(0, (getCenterY(lower) - getCenterY(upper)) / fontSize - TYPICAL_LINE_PITCH),
-  );
-}
-
-function hasConnective(upper: Cell, lower: Cell): boolean {
-  return !lower.tokens[0]?.isCapitalized || isContinuation(lower) || hasOpenEnding(upper);
+  const pitch = (getCenterY(lower) - getCenterY(upper)) / fontSize;
+  if (pitch > TYPICAL_LINE_PITCH) addFeature(lineBreak, 'linePitch', pitch - TYPICAL_LINE_PITCH);
 }
 
 function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
@@ -124,9 +113,6 @@ function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void 
   if (getWidth(lower) > MAX_WIDTH_RATIO * getWidth(upper)) addFeature(lineBreak, 'widerLowerLine');
   if (upper.text.length >= MIN_LONG_LINE_LENGTH) addFeature(lineBreak, 'afterLongLine');
   if (upper.role !== null) addFeature(lineBreak, 'inNamedColumn');
-  if (lower.fieldSpans.length > 0) addFeature(lineBreak, 'aboveTiming');
-  if (upper.fieldSpans.length === 0 && getAlignmentOffset(upper, lower) > upper.textHeight)
-    addFeature(lineBreak, 'misaligned');
 }
 
 function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
@@ -135,15 +121,15 @@ function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
   if (hasOpenMark(cell.tokens, cell.tokens.length)) return addFeature(lineBreak, 'openMark');
   if (lastText === POSSESSIVE) return addFeature(lineBreak, 'afterPossessive');
   if (TRAILING_SEPARATORS.includes(lastText)) addFeature(lineBreak, 'trailingSeparator');
-  else if (hasOpenEnding(cell) && !hasRoom(phrase)) return addFeature(lineBreak, 'openEnding');
+  else if (hasOpenEnding(cell) && !hasRoom(phrase) && getTokenText(cell.tokens, cell.tokens.length - 2) !== '-')
+    return addFeature(lineBreak, 'openEnding');
   else if (phrase.endIndex < cell.tokens.length) addFeature(lineBreak, 'closedEnding');
-  if (ending.lastWordClasses & (WORD_CLASSES.givenName | WORD_CLASSES.honorific))
-    addFeature(lineBreak, 'afterGivenName');
-  else if (ending.isPerson) addFeature(lineBreak, 'afterPerson');
-  if (endsWithCode(ending) || phrase.wordCount === 0 || hasRoom(phrase)) addFeature(lineBreak, 'afterCode');
+  if (ending.isPerson) addFeature(lineBreak, 'afterPerson');
+  else if (isAffiliation(ending)) addFeature(lineBreak, 'afterAffiliation');
+  if (endsWithCode(ending) || phrase.wordCount === 0) addFeature(lineBreak, 'afterCode');
   else if (ending.venueLikelihood > 0) addFeature(lineBreak, 'afterVenue', ending.venueLikelihood);
   if (phrase.lastWordCues & CUES.eventNoun) addFeature(lineBreak, 'afterEventNoun');
-  if (phrase.wordCount === 1 && phrase.endIndex - phrase.startIndex === 1) addFeature(lineBreak, 'afterLoneWord');
+  if (phrase.endIndex - phrase.startIndex === 1) addFeature(lineBreak, 'afterLoneWord');
 }
 
 function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSentence: boolean): void {
@@ -163,18 +149,18 @@ function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSent
     addFeature(lineBreak, 'endsWithEventNoun');
   if (phrase.wordCount >= MIN_LONG_LINE_WORD_COUNT) addFeature(lineBreak, 'manyWords');
   if (opening.classes & WORD_CLASSES.remark) addFeature(lineBreak, 'startsRemark');
+  else if (phrase.lastWordCues & CUES.onlineVenue || endsWithCode(opening) || hasRoom(phrase))
+    addFeature(lineBreak, 'startsRoom');
   else if (phrase.endIndex === 1) addFeature(lineBreak, venueLikelihood > 0 || isSite ? 'loneHeadNoun' : 'loneWord');
-  else if (endsWithCode(opening) || hasRoom(phrase)) addFeature(lineBreak, 'startsCode');
-  else if (isAffiliation(opening)) addFeature(lineBreak, 'startsAffiliation');
   else if (venueLikelihood > 0 || isSite) addFeature(lineBreak, 'startsVenue');
 }
 
 /** Scores whether `ending`, the last fragment of a line, continues with `opening`, the first of the next line. */
 export function scoreLineBreak(ending: Fragment, opening: Fragment): LineBreak {
-  const lineBreak: LineBreak = { weights: WRAP_WEIGHTS, score: 0, features: [] };
-  addFeature(lineBreak, 'bias');
+  const lineBreak: LineBreak = { weights: WRAP_WEIGHTS, score: WRAP_WEIGHTS.bias, features: [] };
   if (getHeight(ending.cell) < MAX_LINE_HEIGHT * ending.cell.textHeight) addFontFeatures(lineBreak, ending, opening);
-  if (lineBreak.score < MIN_FONT_SCORE && !hasConnective(ending.cell, opening.cell)) return lineBreak;
+  if (lineBreak.score < MIN_FONT_SCORE && !hasOpenEnding(ending.cell) && !isContinuation(opening.cell))
+    return lineBreak;
   addStyleFeatures(lineBreak, ending.cell, opening.cell);
   addEndingFeatures(lineBreak, ending);
   addOpeningFeatures(lineBreak, opening, ending.phrase.lowercaseCount > 0);

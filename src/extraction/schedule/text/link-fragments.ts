@@ -1,11 +1,10 @@
-import { clampScore } from './clamp-score';
-import { createFragment, createNoteFragment, type Fragment, isAffiliation } from './fragment';
+import { createFragment, createNoteFragment, type Fragment } from './fragment';
 import { canWrap, hasUnusedWidth, type LineBreak, scoreLineBreak } from './is-wrapped-line';
-import { type Boundary, scoreSeparator, type Separator } from './score-separator';
-import { splitPhrase } from './split-phrase';
+import { scoreSeparator, type Separator } from './score-separator';
+import { type DividedText, splitPhrase } from './split-phrase';
 import type { Phrase } from '../../annotation/phrase';
 import { getWidth } from '../../layout/geometry';
-import { addFeature } from '../../scoring';
+import { addFeature, clampScore } from '../../scoring';
 import type { Cell } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 
@@ -17,9 +16,7 @@ interface Wrap {
   lineIndex: number;
 }
 
-interface DividedEntry {
-  fragments: Fragment[];
-  boundaries: Boundary[];
+interface DividedEntry extends DividedText {
   wraps: Wrap[];
   /** The lines whose words were analyzed. */
   lines: Cell[];
@@ -40,6 +37,10 @@ interface Template {
 /** Added to the number of peers, so that few peers are weak evidence. */
 const PEER_PRIOR_COUNT = 0.5;
 const MAX_PEER_SCORE = 4;
+/** After the first line of an entry, a phrase with this many lowercase words is not divided. */
+const MIN_SENTENCE_LOWERCASE_COUNT = 3;
+/** Per fraction of the entries. */
+const SEPARATED_VENUES_WEIGHT = -4;
 
 /** A title above a paragraph, or a venue below it, can be marked as prose with it. */
 function continuesProse(ending: Phrase, lower: Cell): boolean {
@@ -48,35 +49,34 @@ function continuesProse(ending: Phrase, lower: Cell): boolean {
   return !lower.tokens[0]?.isCapitalized || ending.lowercaseCount > 0 === opening.lowercaseCount > 0;
 }
 
+function isSecondaryColumn({ role }: Cell, cells: readonly Cell[]): boolean {
+  return role === 'other' || role === 'person' || (role === 'category' && cells.some((cell) => cell.role === 'title'));
+}
+
 /** Appends the fragments of `cell`, which has text, to `entry`. */
-function divideLine(entry: DividedEntry, cell: Cell): void {
-  const { fragments, boundaries, wraps, lines } = entry;
+function divideLine(entry: DividedEntry, cell: Cell, isSecondary: boolean): void {
+  const { fragments, wraps, lines } = entry;
   const openingIndex = fragments.length;
   const previous = openingIndex > 0 ? fragments[openingIndex - 1] : undefined;
   const ending = previous && canWrap(previous.cell, cell) ? previous : undefined;
-  const isSecondary =
-    cell.role === 'other' || (cell.role === 'category' && lines.some((line) => line.role === 'title'));
   if (isSecondary || (ending && continuesProse(ending.phrase, cell))) {
     for (const phrase of cell.phrases) fragments.push(createNoteFragment(cell, phrase, ending ? Infinity : -Infinity));
     return;
   }
   for (const phrase of cell.phrases) {
-    if (cell.isProse) fragments.push(createFragment(cell, phrase));
-    else splitPhrase(cell, phrase, fragments, boundaries);
+    if (cell.isProse || (previous && phrase.lowercaseCount >= MIN_SENTENCE_LOWERCASE_COUNT))
+      fragments.push(createFragment(cell, phrase));
+    else splitPhrase(cell, phrase, entry);
   }
   const opening = fragments[openingIndex];
-  if (ending && opening) {
-    const lineBreak = scoreLineBreak(ending, opening);
-    if (openingIndex > 1 && fragments[openingIndex - 2]?.isPerson && isAffiliation(ending))
-      addFeature(lineBreak, 'afterCredentials');
-    wraps.push({ ending, opening, lineBreak, lineIndex: lines.length - 1 });
-  }
+  if (ending && opening)
+    wraps.push({ ending, opening, lineBreak: scoreLineBreak(ending, opening), lineIndex: lines.length - 1 });
   lines.push(cell);
 }
 
 function divideEntry({ cells }: ScheduleEntry): DividedEntry {
   const entry: DividedEntry = { fragments: [], boundaries: [], wraps: [], lines: [] };
-  for (const cell of cells) if (cell.phrases.length > 0) divideLine(entry, cell);
+  for (const cell of cells) if (cell.phrases.length > 0) divideLine(entry, cell, isSecondaryColumn(cell, cells));
   return entry;
 }
 
@@ -110,11 +110,8 @@ function createTemplate(entries: readonly DividedEntry[]): Template {
 
 function scoreWrap({ ending, opening, lineBreak, lineIndex }: Wrap, lineCount: number, template: Template): number {
   const { peerCount, maxWidths, wrapScoreSums, entryCountsByLineCount } = template;
-  addFeature(
-    lineBreak,
-    'peerScore',
-    ((wrapScoreSums[lineIndex] ?? 0) - clampScore(lineBreak.score, MAX_PEER_SCORE)) / peerCount,
-  );
+  const peerScoreSum = (wrapScoreSums[lineIndex] ?? 0) - clampScore(lineBreak.score, MAX_PEER_SCORE);
+  addFeature(lineBreak, 'peerScore', peerScoreSum / peerCount);
   addFeature(lineBreak, 'typicalLineCount', ((entryCountsByLineCount[lineCount] ?? 1) - 1) / peerCount);
   if (lineCount > template.minLineCount) addFeature(lineBreak, 'excessLines');
   if (hasUnusedWidth(ending.cell, opening.cell, Math.max(maxWidths[lineIndex] ?? 0, getWidth(opening.cell))))
@@ -130,13 +127,31 @@ function scoreJoins({ boundaries, wraps, lines }: DividedEntry, template: Templa
   }
 }
 
+function findLaterVenue(fragments: readonly Fragment[]): Fragment | undefined {
+  return fragments.find(({ venueLikelihood }, index) => venueLikelihood > 0 && index > 0);
+}
+
+/** Where the other entries have a title and a venue, an entry whose text is all joined probably has both too. */
+function separateVenues(fragmentLists: readonly Fragment[][]): void {
+  const joinedVenues: Fragment[] = [];
+  let separatedCount = 0;
+  for (const fragments of fragmentLists) {
+    const venue = findLaterVenue(fragments);
+    if (!venue) continue;
+    if (fragments.every(({ joinScore }, index) => joinScore > 0 || index === 0)) joinedVenues.push(venue);
+    else separatedCount++;
+  }
+  for (const venue of joinedVenues)
+    venue.joinScore += (SEPARATED_VENUES_WEIGHT * separatedCount) / fragmentLists.length;
+}
+
 /** Returns the fragments of each entry, each with its `joinScore`. */
 export function linkFragments(entries: readonly ScheduleEntry[]): Fragment[][] {
   const dividedEntries = entries.map(divideEntry);
-  let template: Template | undefined;
-  return dividedEntries.map((entry) => {
-    if (entry.wraps.length + entry.boundaries.length > 0)
-      scoreJoins(entry, (template ??= createTemplate(dividedEntries)));
-    return entry.fragments;
-  });
+  const fragmentLists = dividedEntries.map((entry) => entry.fragments);
+  if (dividedEntries.every(({ wraps, boundaries }) => wraps.length + boundaries.length === 0)) return fragmentLists;
+  const template = createTemplate(dividedEntries);
+  for (const entry of dividedEntries) scoreJoins(entry, template);
+  separateVenues(fragmentLists);
+  return fragmentLists;
 }

@@ -33,37 +33,25 @@ function addDivisions(rivals: Rival[], fragments: readonly Fragment[]): void {
     addRival(rivals, fragments.slice(index), SECOND_PART_SCORE - margin);
 }
 
-/** Adds the readings that extend `segments[index]` in the direction of `step`, over one uncertain division or more. */
-function addExtensions(
-  rivals: Rival[],
-  segments: readonly Segment[],
-  index: number,
-  step: 1 | -1,
-  barrier?: Segment,
-): void {
-  let fragments: readonly Fragment[] = segments[index]?.fragments ?? [];
-  let score = 0;
-  for (let otherIndex = index + step; otherIndex >= 0 && otherIndex < segments.length; otherIndex += step) {
-    const other = segments[otherIndex]?.fragments ?? [];
-    score += (step > 0 ? other : fragments)[0]?.joinScore ?? -Infinity;
-    if (score < -MAX_UNCERTAIN_MARGINS.division || segments[otherIndex] === barrier) return;
-    fragments = step > 0 ? [...fragments, ...other] : [...other, ...fragments];
-    addRival(rivals, fragments, score);
-  }
+function addConcatenation(rivals: Rival[], first: Segment, second: Segment): void {
+  const { joinScore } = second.fragments[0];
+  if (joinScore >= -MAX_UNCERTAIN_MARGINS.division)
+    addRival(rivals, first.fragments.concat(second.fragments), joinScore);
 }
 
-/** Adds the readings in which `segment` is divided at its weakest join, or includes its neighbors up to `barrier`. */
+/** Adds the readings in which `segment` is divided at its least likely join, or includes a neighbor other than `title`. */
 export function addBoundaryRivals(
   rivals: Rival[],
   segment: Segment,
   segments: readonly Segment[],
-  barrier?: Segment,
+  title?: Segment,
 ): void {
   if (segment.fragments.length > 1) addDivisions(rivals, segment.fragments);
-  if (segments.length === 1) return;
   const index = segments.indexOf(segment);
-  addExtensions(rivals, segments, index, 1, barrier);
-  addExtensions(rivals, segments, index, -1, barrier);
+  const previous = index > 0 ? segments[index - 1] : undefined;
+  const next = segments[index + 1];
+  if (next && next !== title) addConcatenation(rivals, segment, next);
+  if (previous && previous !== title) addConcatenation(rivals, previous, segment);
 }
 
 /** Returns `value` with the best of `rivals` as its alternatives, flagged with `code` if one of them is close. */

@@ -1,11 +1,12 @@
-import { clampScore } from './clamp-score';
 import { endsWithCode, type Fragment, getFontSize, isAffiliation } from './fragment';
 import { linkFragments } from './link-fragments';
 import { addRoleFeature } from './role-weights';
 import { scoreWording } from './score-wording';
 import { groupSegments, type Segment } from './segments';
+import { hasFieldSpan } from '../../annotation/annotated-line';
 import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { estimateFontSize } from '../../layout/font-size';
+import { clampScore } from '../../scoring';
 import { type Cell, hasDay, hasTime } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 
@@ -22,29 +23,18 @@ const MAX_PROSE_TITLE_LINE_COUNT = 3;
 const MIN_STYLE_ENTRY_COUNT = 3;
 const TIME_LABEL_CUES = CUES.preliminaryActivity | CUES.laterActivity | CUES.ending | CUES.timingLabel;
 
-function canName({ cell: { role }, opening, fragments }: Segment): boolean {
-  if (role === 'other' || role === 'person') return false;
-  return opening.wordCount > 0 || role === 'location' || fragments.some(({ phrase }) => phrase.wordCount > 0);
-}
-
-/** Omits a paragraph below a name, and the category columns of a row with a title column. */
-function listNames(segments: readonly Segment[]): Segment[] {
-  const names: Segment[] = [];
-  for (const segment of segments) {
-    const { cell, fragments } = segment;
-    if (cell.isProse && names.length > 0 && fragments.length > MAX_PROSE_TITLE_LINE_COUNT) continue;
-    if (cell.role === 'category' && segments.some((other) => other.cell.role === 'title')) continue;
-    if (canName(segment)) names.push(segment);
-  }
-  return names;
+/** A paragraph can name only an entry that it opens. */
+function canName({ cell, opening, fragments }: Segment, index: number): boolean {
+  if (fragments[0].isNote || (cell.isProse && index > 0 && fragments.length > MAX_PROSE_TITLE_LINE_COUNT)) return false;
+  return opening.wordCount > 0 || cell.role === 'location' || fragments.some(({ phrase }) => phrase.wordCount > 0);
 }
 
 function isLowercaseText(fragments: readonly Fragment[]): boolean {
   return fragments.length > 0 && !fragments.some(({ cell, phrase }) => cell.tokens[phrase.startIndex]?.isCapitalized);
 }
 
-function hasAddress(cell: Cell | undefined): boolean {
-  return cell !== undefined && cell.fieldSpans.length > 0 && cell.fieldSpans.some((span) => span.kind === 'address');
+export function hasAddress(cell: Cell | undefined): boolean {
+  return cell !== undefined && cell.fieldSpans.length > 0 && hasFieldSpan(cell, 'address');
 }
 
 function addStyleFeatures(names: readonly Segment[], anchor: Cell): void {
@@ -70,16 +60,15 @@ function addNeighborFeatures(name: Segment, index: number, names: readonly Segme
 }
 
 function precedesTime({ cell, opening }: Segment, cells: readonly Cell[]): boolean {
-  const timeIndex = cells.findIndex(hasTime);
-  if (cells[timeIndex] === cell) return opening.startIndex < (cell.timeSpans[0]?.startIndex ?? 0);
-  return cells.indexOf(cell) < timeIndex;
+  if (hasTime(cell)) return opening.startIndex < (cell.timeSpans[0]?.startIndex ?? 0);
+  return cells.indexOf(cell) < cells.findIndex(hasTime);
 }
 
 function addPositionFeatures(name: Segment, index: number, { entry: { cells, anchor }, names }: ScoredEntry): void {
-  const { cell, opening } = name;
+  const { cell } = name;
   if (hasDay(cell)) addRoleFeature(name, 'onDayLine');
   if (hasTime(cell)) {
-    if ((cell.timeSpans[0]?.startIndex ?? 0) < opening.startIndex) addRoleFeature(name, 'afterTime');
+    if (!precedesTime(name, cells)) addRoleFeature(name, 'afterTime');
     if (names[0]?.cell !== cell) addRoleFeature(name, hasCue(name, TIME_LABEL_CUES) ? 'timeLabel' : 'besideLaterTime');
   }
   if (index === 0 && endsWithCode(name.fragments[0]) && !hasCue(name, VENUE_NOUN_CUES) && precedesTime(name, cells))
@@ -107,9 +96,8 @@ function addPeerFeatures(slot: readonly Segment[]): void {
     venueSum += clampScore(venueScore, MAX_PEER_SCORE);
   }
   for (const name of slot) {
-    const { titleScore, venueScore } = name;
-    addRoleFeature(name, 'peerTitleScore', (titleSum - clampScore(titleScore, MAX_PEER_SCORE)) / slot.length);
-    addRoleFeature(name, 'peerVenueScore', (venueSum - clampScore(venueScore, MAX_PEER_SCORE)) / slot.length);
+    name.titleScore += (titleSum - clampScore(name.titleScore, MAX_PEER_SCORE)) / slot.length;
+    name.venueScore += (venueSum - clampScore(name.venueScore, MAX_PEER_SCORE)) / slot.length;
   }
 }
 
@@ -121,7 +109,7 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
   const isLowercaseStyle = entries.length >= MIN_STYLE_ENTRY_COUNT && fragmentLists.every(isLowercaseText);
   const scoredEntries = entries.map((entry, entryIndex) => {
     const segments = groupSegments(fragmentLists[entryIndex] ?? []);
-    const names = listNames(segments);
+    const names = segments.filter(canName);
     const scoredEntry = { entry, segments, names };
     names.forEach((name, index) => {
       scoreWording(name);
@@ -130,7 +118,7 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
       if (names.length > 1) addNeighborFeatures(name, index, names);
       addPositionFeatures(name, index, scoredEntry);
     });
-    if (names.length > (isGrid || names[0]?.cell === entry.anchor ? 1 : 0)) addStyleFeatures(names, entry.anchor);
+    if (!isGrid && names.length > (names[0]?.cell === entry.anchor ? 1 : 0)) addStyleFeatures(names, entry.anchor);
     fillSlots(slots, names);
     return scoredEntry;
   });

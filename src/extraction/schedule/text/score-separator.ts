@@ -3,11 +3,7 @@ import { hasOpenMark } from './has-open-mark';
 import { WORD_CLASSES } from './word-classes';
 import { CUES } from '../../annotation/cues';
 import { isFunctionWord } from '../../annotation/phrase';
-import { hasRoom } from '../../annotation/rooms';
-import { getTokenText } from '../../grammar/token';
-import { LIST_CONNECTIVES, POSSESSIVE } from '../../locales/en/schedule/segment-words';
 import { addFeature, type Score } from '../../scoring';
-import { hasWord } from '../cells/cell';
 
 /** Log-odds that a separator lies inside one field, before any other evidence. */
 const SEPARATOR_BIASES = {
@@ -25,6 +21,8 @@ const SEPARATOR_BIASES = {
   at: 2.5,
   in: 4.6,
   credit: 2.8,
+  /** Only the words suggest a boundary. */
+  space: 1.5,
 };
 
 const SEPARATOR_WEIGHTS = {
@@ -35,28 +33,24 @@ const SEPARATOR_WEIGHTS = {
   onTimingLine: -0.9,
   insideMarks: 4.3,
   inFirstPhrase: -0.5,
-  inList: 1.9,
 
   beforeVenue: -1.5,
   prepositionBeforeVenueName: -2.9,
   beforeSite: -2.2,
   beforeCode: -1.3,
-  beforeRoom: 2.4,
-  beforePossessive: -1.7,
   beforePerson: -2,
   beforeDetail: -2.7,
   beforeRemark: -2.4,
-  beforeEventNoun: 1.3,
   beforeNumber: 1.7,
 
   insideSentence: 2.3,
   beforeLowercase: -0.6,
-  afterLowercase: -2.1,
   betweenLocalities: 2.3,
   besideLocality: -2.4,
-  afterCourse: 2,
   betweenVenues: 4.6,
   personAndAffiliation: 4.4,
+  /** A course and its room. */
+  betweenCodes: -5.5,
   afterPerson: -1.6,
   prepositionAfterEventNoun: -1.6,
   afterFunctionWord: 1.5,
@@ -87,40 +81,36 @@ function addLineFeatures(join: Join, { left, right, separator, isInFirstPhrase }
   if (hasOpenMark(tokens, left.phrase.endIndex) && hasOpenMark(tokens, right.phrase.startIndex))
     addFeature(join, 'insideMarks');
   if (isInFirstPhrase) addFeature(join, 'inFirstPhrase');
-  if (separator === 'comma' && hasWord(left.cell, LIST_CONNECTIVES)) addFeature(join, 'inList');
 }
 
-function addRightFeatures(join: Join, { right, separator, isInFirstPhrase }: Boundary): void {
-  const { cell, phrase, venueLikelihood, remarkCount } = right;
+function addRightFeatures(join: Join, { right, separator }: Boundary): void {
+  const { phrase, venueLikelihood, remarkCount } = right;
   if (venueLikelihood > 0) addFeature(join, 'beforeVenue', venueLikelihood);
   else if (right.lastWordClasses & WORD_CLASSES.site) addFeature(join, 'beforeSite');
   else if (endsWithCode(right)) addFeature(join, 'beforeCode');
   if (venueLikelihood === 1 && isPreposition(separator) && phrase.wordCount - phrase.functionWordCount > 1)
     addFeature(join, 'prepositionBeforeVenueName');
-  if (!isInFirstPhrase && separator === 'comma' && hasRoom(phrase)) addFeature(join, 'beforeRoom');
-  if (getTokenText(cell.tokens, phrase.endIndex - 1) === POSSESSIVE) addFeature(join, 'beforePossessive');
   if (right.isPerson) addFeature(join, 'beforePerson');
   if (right.isDetail && separator !== 'credit') addFeature(join, 'beforeDetail');
   if (remarkCount > 0) addFeature(join, 'beforeRemark', remarkCount / phrase.wordCount);
-  if (phrase.lastWordCues & CUES.eventNoun) addFeature(join, 'beforeEventNoun');
   if (phrase.wordCount === 0) addFeature(join, 'beforeNumber');
 }
 
 function addPairFeatures(join: Join, { left, right, separator }: Boundary): void {
-  const { cell, phrase, venueLikelihood } = left;
+  const { phrase, venueLikelihood } = left;
   if (right.phrase.lowercaseCount > 0)
     addFeature(join, phrase.lowercaseCount > 0 ? 'insideSentence' : 'beforeLowercase');
-  else if (phrase.lowercaseCount > 0) addFeature(join, 'afterLowercase');
   if (left.isLocality || right.isLocality)
     addFeature(join, left.isLocality === right.isLocality ? 'betweenLocalities' : 'besideLocality');
-  if (left.classes & WORD_CLASSES.courseSubject && endsWithCode(left)) addFeature(join, 'afterCourse');
-  else if (venueLikelihood > 0 && right.venueLikelihood > 0) addFeature(join, 'betweenVenues', venueLikelihood);
+  if (venueLikelihood > 0 && (right.venueLikelihood > 0 || right.phrase.wordCount === 0))
+    addFeature(join, 'betweenVenues', venueLikelihood);
+  else if (right.phrase.wordCount > 0 && endsWithCode(left) && endsWithCode(right)) addFeature(join, 'betweenCodes');
   if (left.isPerson) {
     const isCredential = separator === 'comma' || separator === 'bracket' || isAffiliation(right);
     addFeature(join, isCredential ? 'personAndAffiliation' : 'afterPerson');
   }
   if (phrase.lastWordCues & CUES.eventNoun && isPreposition(separator)) addFeature(join, 'prepositionAfterEventNoun');
-  if (isFunctionWord(cell.tokens[phrase.endIndex - 1])) addFeature(join, 'afterFunctionWord');
+  if (isFunctionWord(left.cell.tokens[phrase.endIndex - 1])) addFeature(join, 'afterFunctionWord');
   if (phrase.wordCount <= 1) addFeature(join, 'afterOneWord');
 }
 

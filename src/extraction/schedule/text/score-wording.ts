@@ -1,4 +1,4 @@
-import { endsWithCode, type Fragment, hasNameShape, isAffiliation } from './fragment';
+import { endsWithCode, type Fragment, isAffiliation } from './fragment';
 import { addRoleFeature } from './role-weights';
 import type { Segment } from './segments';
 import { WORD_CLASSES, type WordClassMask } from './word-classes';
@@ -6,7 +6,6 @@ import { combineCues, CUES } from '../../annotation/cues';
 import { isLowercaseWord } from '../../annotation/line-text';
 import { hasCalendarWord, isFunctionWord } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';
-import type { Span } from '../../grammar/span';
 import { getTokenText, isAttached } from '../../grammar/token';
 import { ARTICLES, VENUE_PREPOSITIONS, WEAK_VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import { isGerund, isPlural, POSSESSIVE } from '../../locales/en/schedule/segment-words';
@@ -14,26 +13,24 @@ import { isGerund, isPlural, POSSESSIVE } from '../../locales/en/schedule/segmen
 const TYPICAL_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;
 const MIN_LIST_LENGTH = 3;
-const HANDLE_MARKS = ['@', '#'];
+const SENTENCE_MARKS = ['.', '!'];
+const HANDLE = /^[@#]\w+$/;
 
 /** Adds the features of the column header, label, preposition or mark that introduces `segment`. */
 function addIntroductionFeatures(segment: Segment): void {
-  const { role, tokens, tokenCues } = segment.cell;
+  const { role, text, tokens, tokenCues } = segment.cell;
   const { startIndex } = segment.opening;
   if (role === 'title' || role === 'opponent') addRoleFeature(segment, 'titleColumn');
   else if (role === 'location') addRoleFeature(segment, 'locationColumn');
   else if (role !== null && role !== 'timing' && role !== 'end') addRoleFeature(segment, 'categoryColumn');
 
-  const first = tokens[startIndex];
-  const firstText = first?.text ?? '';
+  const firstText = getTokenText(tokens, startIndex);
   const previousText = getTokenText(tokens, startIndex - 1);
-  if (startIndex === 1 && tokens.length === 2 && HANDLE_MARKS.includes(previousText) && isAttached(tokens, 1))
-    addRoleFeature(segment, 'handle');
+  if (startIndex === 1 && HANDLE.test(text)) addRoleFeature(segment, 'handle');
   else if (VENUE_PREPOSITIONS.has(firstText) || VENUE_PREPOSITIONS.has(previousText))
     addRoleFeature(segment, 'afterAt');
   else if (WEAK_VENUE_PREPOSITIONS.has(firstText)) addRoleFeature(segment, 'afterIn');
-  else if (isLowercaseWord(first)) addRoleFeature(segment, 'startsLowercase');
-  else if (first?.kind === 'number') addRoleFeature(segment, 'startsWithNumber');
+  else if (isLowercaseWord(tokens[startIndex])) addRoleFeature(segment, 'startsLowercase');
   else if (ARTICLES.has(firstText)) addRoleFeature(segment, 'startsWithArticle');
   if (segment.cues & CUES.venueLabel && !segment.fragments[0].isDetail) addRoleFeature(segment, 'meetingPoint');
   if (startIndex === 0) return;
@@ -51,8 +48,7 @@ function addCueFeatures(segment: Segment, { phrase: { lastWordCues } }: Fragment
   if (cues & CUES.venueNoun) addRoleFeature(segment, lastWordCues & CUES.venueNoun ? 'endsWithVenueNoun' : 'venueNoun');
   else if (lastWordCues & CUES.weakVenueNoun) addRoleFeature(segment, 'weakVenueNoun');
   if (lastWordCues & CUES.onlineVenue) addRoleFeature(segment, 'online');
-  if (cues & (CUES.promotion | CUES.detail | CUES.credit)) addRoleFeature(segment, 'promotion');
-  if (cues & CUES.sentenceWord) addRoleFeature(segment, 'sentenceWord');
+  if (cues & (CUES.promotion | CUES.detail | CUES.credit | CUES.sentenceWord)) addRoleFeature(segment, 'promotion');
 }
 
 function addNameFeatures(segment: Segment, last: Fragment, classes: WordClassMask): void {
@@ -69,34 +65,34 @@ function addNameFeatures(segment: Segment, last: Fragment, classes: WordClassMas
   }
   if (segment.isLocality) addRoleFeature(segment, 'locality');
   if (first.isPerson || first.lastWordClasses & WORD_CLASSES.givenName) addRoleFeature(segment, 'person');
-  else if (first.classes & WORD_CLASSES.givenName && hasNameShape(first)) addRoleFeature(segment, 'givenName');
+  else if (first.classes & WORD_CLASSES.givenName) addRoleFeature(segment, 'givenName');
   if (first.isPerson && classes & WORD_CLASSES.honorific)
     addRoleFeature(segment, classes & WORD_CLASSES.clergy ? 'clergy' : 'honorific');
-  if (isAffiliation(last)) addRoleFeature(segment, 'affiliation');
+  if (first.isPerson && segment.fragments.some(isAffiliation)) addRoleFeature(segment, 'speaker');
+  else if (isAffiliation(last)) addRoleFeature(segment, 'affiliation');
   if (first.isDetail) addRoleFeature(segment, 'detailPhrase');
 }
 
 function addSpanFeatures(segment: Segment): void {
   const { cell, opening } = segment;
-  const { tokens, fieldSpans } = cell;
-  const { startIndex, endIndex } = opening;
-  const touchesField = (span: Span): boolean =>
-    (span.endIndex === startIndex && isAttached(tokens, startIndex)) ||
-    (span.startIndex === endIndex && isAttached(tokens, endIndex));
-  if (opening.wordCount === 1 && fieldSpans.some(touchesField)) addRoleFeature(segment, 'fieldRemainder');
-  if (opening.wordCount === 1 && hasCalendarWord(opening)) addRoleFeature(segment, 'calendarWord');
-  if (cell.spans.some((span) => span.kind === 'duration' && span.startIndex === opening.startIndex))
+  const { startIndex, endIndex, wordCount } = opening;
+  if (cell.spans.some((span) => span.kind === 'duration' && span.startIndex === startIndex))
     addRoleFeature(segment, 'duration');
+  if (wordCount !== 1) return;
+  if (hasCalendarWord(opening)) addRoleFeature(segment, 'calendarWord');
+  const field = cell.fieldSpans.find((span) => span.endIndex === startIndex || span.startIndex === endIndex);
+  if (field && isAttached(cell.tokens, Math.max(startIndex, field.startIndex)))
+    addRoleFeature(segment, 'fieldRemainder');
 }
 
 function addEndingFeatures(segment: Segment, { cell: { tokens }, phrase: { endIndex } }: Fragment): void {
   const lastText = getTokenText(tokens, endIndex - 1);
-  const nextText = endIndex < tokens.length ? getTokenText(tokens, endIndex) : '';
   if (lastText === POSSESSIVE) addRoleFeature(segment, 'endsWithPossessive');
   else if (isPlural(lastText)) addRoleFeature(segment, 'endsWithPlural');
   if (isGerund(lastText) || isGerund(getTokenText(segment.cell.tokens, segment.opening.startIndex)))
     addRoleFeature(segment, 'gerund');
-  if (nextText === '.' || nextText === '!') addRoleFeature(segment, 'endsSentence');
+  if (endIndex < tokens.length && SENTENCE_MARKS.includes(getTokenText(tokens, endIndex)))
+    addRoleFeature(segment, 'endsSentence');
 }
 
 /** Adds the features that `segment` has by its own words. */
@@ -127,7 +123,7 @@ export function scoreWording(segment: Segment): void {
   addNameFeatures(segment, last, classes);
   addEndingFeatures(segment, last);
   if (cell.spans.length > 0) addSpanFeatures(segment);
-  if (cell.isProse && (lowercaseCount > 0 || wordCount > TYPICAL_WORD_COUNT)) addRoleFeature(segment, 'prose');
+  if (cell.isProse && lowercaseCount > 0) addRoleFeature(segment, 'prose');
   if (remarkCount > 0) addRoleFeature(segment, 'remarkWords', remarkCount / contentWordCount);
   if (remarkCount === contentWordCount && wordCount > 0) addRoleFeature(segment, 'onlyRemarkWords');
   if (lowercaseCount > 0) addRoleFeature(segment, 'lowercaseWords', lowercaseCount / contentWordCount);

@@ -1,3 +1,4 @@
+import { findUnmarkedBoundary } from './find-unmarked-boundary';
 import { createFragment, type Fragment, hasNameShape, isAffiliation } from './fragment';
 import type { Boundary, Separator } from './score-separator';
 import { getWordClasses, WORD_CLASSES } from './word-classes';
@@ -5,6 +6,11 @@ import { createPhrase, type Phrase } from '../../annotation/phrase';
 import { getTokenText, isAttached, type Token } from '../../grammar/token';
 import { SEPARATOR_WORDS } from '../../locales/en/schedule/segment-words';
 import type { Cell } from '../cells/cell';
+
+export interface DividedText {
+  fragments: Fragment[];
+  boundaries: Boundary[];
+}
 
 /** A line with more tokens is not divided, since scoring its separators takes quadratic time. */
 const MAX_DIVIDED_TOKEN_COUNT = 80;
@@ -45,30 +51,43 @@ function findSeparator(tokens: readonly Token[], index: number): Separator | und
   return isInsideWord ? 'hyphen' : separator;
 }
 
-/** Divides `phrase` at every possible separator, and appends the results to `fragments` and `boundaries`. */
-export function splitPhrase(cell: Cell, phrase: Phrase, fragments: Fragment[], boundaries: Boundary[]): void {
+function appendFragment(
+  { fragments, boundaries }: DividedText,
+  right: Fragment,
+  separator: Separator | undefined,
+  isInFirstPhrase: boolean,
+): void {
+  const left = separator && fragments[fragments.length - 1];
+  fragments.push(right);
+  if (!left) return;
+  if (
+    separator === 'bracket' ? right.isLocality || isAffiliation(right) : separator === 'comma' && isAffiliation(right)
+  )
+    left.isPerson ||= hasNameShape(left);
+  boundaries.push({ left, right, separator, isInFirstPhrase });
+}
+
+/** Divides `phrase` at every possible separator, and appends the results to `text`. */
+export function splitPhrase(cell: Cell, phrase: Phrase, text: DividedText): void {
   const { tokens } = cell;
   const { endIndex } = phrase;
+  const isInFirstPhrase = text.fragments.length === 0;
+  const separatorEndIndex = tokens.length <= MAX_DIVIDED_TOKEN_COUNT ? endIndex - 1 : 0;
   let { startIndex } = phrase;
-  const isInFirstPhrase = fragments.length === 0;
-  let left: Fragment | undefined;
   let separator: Separator | undefined;
   for (let index = startIndex + 1; index <= endIndex; index++) {
-    const canDivide = index < endIndex - 1 && tokens.length <= MAX_DIVIDED_TOKEN_COUNT;
-    const nextSeparator = canDivide ? findSeparator(tokens, index) : undefined;
+    const nextSeparator = index < separatorEndIndex ? findSeparator(tokens, index) : undefined;
     if (!nextSeparator && index < endIndex) continue;
-    const part = !left && !nextSeparator ? phrase : createPhrase(cell, startIndex, index);
-    if (!part) {
-      separator = nextSeparator;
-      continue;
+    const part = separator || nextSeparator ? createPhrase(cell, startIndex, index) : phrase;
+    if (part) {
+      const fragment = createFragment(cell, part);
+      const boundaryIndex = findUnmarkedBoundary(fragment);
+      const left = boundaryIndex > 0 && createPhrase(cell, startIndex, boundaryIndex);
+      const right = left && createPhrase(cell, boundaryIndex, index);
+      appendFragment(text, left ? createFragment(cell, left) : fragment, separator, isInFirstPhrase);
+      if (right) appendFragment(text, createFragment(cell, right), 'space', isInFirstPhrase);
+      startIndex = nextSeparator === 'misreadBar' ? index + 1 : index;
     }
-    const right = createFragment(cell, part);
-    fragments.push(right);
-    if (left && (separator === 'comma' || separator === 'bracket') && isAffiliation(right))
-      left.isPerson ||= hasNameShape(left);
-    if (left && separator) boundaries.push({ left, right, separator, isInFirstPhrase });
-    left = right;
-    separator = nextSeparator;
-    startIndex = separator === 'misreadBar' ? index + 1 : index;
+    if (part || separator !== 'bracket') separator = nextSeparator;
   }
 }

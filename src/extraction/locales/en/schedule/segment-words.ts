@@ -16,7 +16,7 @@ export const DETAIL_PHRASES = definePhrases(
   'w /',
   'location|venue|time|title|topic tba|tbc|tbd',
   'enrolled|registered',
-  'buy|get|find tickets',
+  'buy|get|find|low|last|few tickets|tix',
   'sold out',
   'open to',
   'in -? person',
@@ -27,6 +27,9 @@ export const DETAIL_PHRASES = definePhrases(
   'formal|casual|cocktail attire',
   'registration|booking required|essential',
 );
+
+/** Follow the venue of a tour date. */
+export const TICKET_STATUS_PHRASES = definePhrases('sold out', 'buy|get|find|low|last|few? tickets|tix', 'rsvp');
 
 /** Words that can separate two fields in one line. OCR reads a vertical bar as a letter. */
 export const SEPARATOR_WORDS = new Map<string, Separator>([
@@ -43,8 +46,6 @@ export const SEPARATOR_WORDS = new Map<string, Separator>([
 ]);
 
 export const POSSESSIVE = "'s";
-
-export const LIST_CONNECTIVES = defineWords('and &');
 
 export const CREDIT_PREPOSITIONS = defineWords('with by');
 

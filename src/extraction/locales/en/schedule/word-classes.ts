@@ -5,10 +5,10 @@ import type { WordClass } from '../../../schedule/text/word-classes';
 /** The whitespace-separated words of each class. */
 export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {
   remark: `
-    added admission allowed appointment attire available bring byob casual cost dress entry essential fee free incl
+    added admission allowed appointment attire available bring byob casual cost dress entry essential fee free hrs incl
     included including interpreted invitation invite left limited mandatory max min mins minutes necessary needed only
     onwards optional pending per permitting pg please prize prizes provided rated recommended refreshments required
-    rsvp served sharp snacks sold subtitled tba tbc tbd tickets welcome`,
+    rsvp served sharp snacks sold subtitled tba tbc tbd tickets tix waitlist welcome wks`,
   qualifier: `
     acoustic adult adults advanced afternoon age aged ages all americana beginner beginners bluegrass blues boys
     callbacks central children closing country county covers day daytime district downtown early east eastside evening
@@ -34,7 +34,8 @@ export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {
     precinct promenade quay reservoir ridge river riverfront riverside rm road rotunda salon shelter site springs st
     steps street suite tent township track upstairs valley waterfront wetlands wharf wood zone`,
   placeName: PLACE_NAMES,
-  honorific: 'bishop coach dame dr elder evangelist fr miss mr mrs ms pastor prof professor rabbi rev reverend sir',
+  honorific: `
+    bishop coach dame dr elder evangelist fr frau herr miss mme mr mrs ms pastor prof professor rabbi rev reverend sir`,
   clergy: 'bishop elder evangelist pastor rev reverend',
   givenName: GIVEN_NAMES,
   occupation: `
