@@ -1,7 +1,7 @@
 import { linkColumns } from './link-columns';
 import { getBoundingBox, getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { type Cell, hasText } from '../cells/cell';
-import { isWrappedLine } from '../text/is-wrapped-line';
+import { isWrappedLine } from '../text/segments/score-line-break';
 
 /** An anchor with the lines of its column that can belong to it. `above` and `below` run away from the anchor. */
 export interface Stack {

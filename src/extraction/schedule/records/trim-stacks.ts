@@ -2,7 +2,7 @@ import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack }
 import { isSameRow } from '../../layout/grouping';
 import { type Cell, hasTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
-import { isWrappedLine } from '../text/is-wrapped-line';
+import { isWrappedLine } from '../text/segments/score-line-break';
 
 type Side = 'above' | 'below';
 

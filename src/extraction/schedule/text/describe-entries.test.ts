@@ -204,3 +204,16 @@ test('does not read a legend as the shared venue', () => {
     null,
   ]);
 });
+
+test('reads the title and venue of an entry that has only sentences', () => {
+  expect(
+    listTitlesAndVenues(`
+      March 3, 7pm
+      Join us for our annual quiz night at the Crown Inn, where
+      teams of up to six compete for the cup and other prizes.
+
+      March 10, 2pm
+      There will be a bake sale in the village hall to raise funds
+      for the new roof, so please bring along some spare change.`)?.[0],
+  ).toEqual(['Annual quiz night', 'Crown Inn']);
+});

@@ -1,16 +1,17 @@
-import { MIN_CERTAIN_VENUE_SCORE, type RankedEntry, rankTitles, selectLocation } from './assign-roles';
-import { classifySubject } from './classify-subject';
-import { describeAddress, describeNotes, describeVenue } from './describe-details';
-import { describeSharedText } from './describe-shared-text';
-import { inheritText } from './inherit-text';
-import { readDescription } from './read-description';
-import { scoreRoles } from './score-roles';
-import type { Segment } from './segments';
-import { createTitleSelector, type TitleSelection } from './select-title';
+import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { classifySubject } from './fields/classify-subject';
+import { describeAddress, describeNotes } from './fields/describe-details';
+import { describeSharedText } from './fields/describe-shared-text';
+import { describeVenue } from './fields/describe-venue';
+import { inheritText } from './fields/inherit-text';
+import { readDescription } from './fields/read-description';
+import { createTitleSelector, type TitleSelection } from './fields/select-title';
+import { MIN_CERTAIN_VENUE_SCORE, type RankedEntry, rankTitles, selectLocation } from './roles/assign-roles';
+import { scoreRoles } from './roles/score-roles';
+import type { Segment } from './segments/segment';
 import type { TextValues } from '../../flyer/describe-flyer';
 import type { Page } from '../../layout/page';
 import type { ExtractionContext } from '../../types';
-import type { Schedule, ScheduleEntry } from '../schedule-entry';
 
 export interface EntryText {
   entry: ScheduleEntry;

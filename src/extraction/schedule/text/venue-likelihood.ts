@@ -1,4 +1,4 @@
-import { WORD_CLASSES, type WordClassMask } from './word-classes';
+import { WORD_CLASSES, type WordClassMask } from './segments/word-classes';
 import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { getPhraseText, type Phrase } from '../../annotation/phrase';
 import { hasRoom } from '../../annotation/rooms';

@@ -1,6 +1,6 @@
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineWords } from '../../../grammar/word-set';
-import type { Separator } from '../../../schedule/text/score-separator';
+import type { Separator } from '../../../schedule/text/segments/score-separator';
 
 /** Start a line that qualifies an event and names neither it nor its venue. */
 export const DETAIL_PHRASES = definePhrases(

@@ -1,6 +1,6 @@
 import { GIVEN_NAMES } from './given-names';
 import { PLACE_NAMES } from './place-names';
-import type { WordClass } from '../../../schedule/text/word-classes';
+import type { WordClass } from '../../../schedule/text/segments/word-classes';
 
 /** The whitespace-separated words of each class. */
 export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {

@@ -1,21 +1,21 @@
-import { createFragment } from './fragment';
-import { scoreWording } from './score-wording';
-import { createSegment } from './segments';
-import type { SourceSpan } from '../../../domain/source-document';
-import type { AnnotatedLine } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
-import { createPhrase } from '../../annotation/phrase';
-import type { TextValue } from '../../assemble-event';
-import type { TextValues } from '../../flyer/describe-flyer';
-import { describeNotes } from '../../flyer/describe-notes';
-import { createFlyer, type Flyer } from '../../flyer/flyer';
-import { describeLocation } from '../../flyer/location/describe-location';
-import { describeTitle } from '../../flyer/title/describe-title';
-import { rankTitles } from '../../flyer/title/rank-titles';
-import type { Page } from '../../layout/page';
-import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
-import { type Cell, hasWord } from '../cells/cell';
-import type { Schedule } from '../schedule-entry';
+import type { SourceSpan } from '../../../../domain/source-document';
+import type { AnnotatedLine } from '../../../annotation/annotated-line';
+import { CUES, hasCue } from '../../../annotation/cues';
+import { createPhrase } from '../../../annotation/phrase';
+import type { TextValue } from '../../../assemble-event';
+import type { TextValues } from '../../../flyer/describe-flyer';
+import { describeNotes } from '../../../flyer/describe-notes';
+import { createFlyer, type Flyer } from '../../../flyer/flyer';
+import { describeLocation } from '../../../flyer/location/describe-location';
+import { describeTitle } from '../../../flyer/title/describe-title';
+import { rankTitles } from '../../../flyer/title/rank-titles';
+import type { Page } from '../../../layout/page';
+import { SHARED_DETAIL_WORDS } from '../../../locales/en/schedule/heading-words';
+import { type Cell, hasWord } from '../../cells/cell';
+import type { Schedule } from '../../schedule-entry';
+import { scoreWording } from '../roles/score-wording';
+import { createFragment } from '../segments/fragment';
+import { createSegment } from '../segments/segment';
 
 /** The fields that some entry can inherit. The others are not ranked. */
 interface RequiredFields {

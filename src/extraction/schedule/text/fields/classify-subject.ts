@@ -1,15 +1,15 @@
-import type { RankedEntry } from './assign-roles';
 import { isSeason } from './describe-matches';
 import { MIN_OWN_TITLE_SCORE } from './describe-title';
-import { hasAddress } from './score-roles';
-import type { TextValue } from '../../assemble-event';
-import { estimateFontSize } from '../../layout/font-size';
-import { getMedian } from '../../layout/geometry';
-import { REPEATED_EVENT_PHRASES, SERIES_PHRASES } from '../../locales/en/schedule/heading-words';
-import { addFeature, clampScore, type Score } from '../../scoring';
-import { hasPhrase, hasText, hasTime } from '../cells/cell';
-import { getRatio } from '../collections';
-import type { Schedule } from '../schedule-entry';
+import type { TextValue } from '../../../assemble-event';
+import { estimateFontSize } from '../../../layout/font-size';
+import { getMedian } from '../../../layout/geometry';
+import { REPEATED_EVENT_PHRASES, SERIES_PHRASES } from '../../../locales/en/schedule/heading-words';
+import { addFeature, clampScore, type Score } from '../../../scoring';
+import { hasPhrase, hasText, hasTime } from '../../cells/cell';
+import { getRatio } from '../../collections';
+import type { Schedule } from '../../schedule-entry';
+import type { RankedEntry } from '../roles/assign-roles';
+import { hasAddress } from '../roles/score-roles';
 
 /**
  * What the entries of a schedule name: shifts, opposing teams or their own events. If that is `undecided`, their texts

@@ -1,17 +1,13 @@
-import { findBestVenue, MIN_CERTAIN_VENUE_SCORE } from './assign-roles';
-import { addBoundaryRivals, addRival, applyRivals, type Rival } from './rivals';
-import type { ScoredEntry } from './score-roles';
-import { describeFragments, readFragments, type Segment } from './segments';
-import { formatName } from '../../annotation/format-name';
-import { getLineSpan } from '../../annotation/line-text';
-import type { TextValue } from '../../assemble-event';
-import { SPAN_GROUPS, type SpanGroup } from '../../grammar/categories';
-import { getSourceSpan } from '../../grammar/span';
-import { appendValue } from '../../join-values';
-import { VENUE_PREFIX } from '../../locales/en/schedule/segment-words';
-import type { Cell } from '../cells/cell';
-
-const MIN_ALTERNATIVE_VENUE_SCORE = -2;
+import { describeFragments, readFragments } from './read-fragments';
+import { formatName } from '../../../annotation/format-name';
+import { getLineSpan } from '../../../annotation/line-text';
+import type { TextValue } from '../../../assemble-event';
+import { SPAN_GROUPS, type SpanGroup } from '../../../grammar/categories';
+import { getSourceSpan } from '../../../grammar/span';
+import { appendValue } from '../../../join-values';
+import type { Cell } from '../../cells/cell';
+import type { ScoredEntry } from '../roles/score-roles';
+import type { Segment } from '../segments/segment';
 
 /** Appends the texts of the spans of `group` in `cells` to `prefix`. */
 function appendSpans(
@@ -36,35 +32,6 @@ export function describeAddress(cells: readonly Cell[], locality: Segment | unde
   const address = appendSpans(null, cells, 'place', ', ');
   if (address) address.text = formatName(address.text);
   return locality ? appendValue(address, describeFragments(locality.fragments, locality.features), ', ') : address;
-}
-
-function removeVenuePrefix(text: string): string {
-  return text.replace(VENUE_PREFIX, '');
-}
-
-/** Returns the venue whose segments are `parts`. Without `parts`, it is an empty value with the rejected venues. */
-export function describeVenue(
-  parts: readonly Segment[],
-  { segments, names }: ScoredEntry,
-  title: Segment | undefined,
-): TextValue | null {
-  if (names.length === 1 && title) return null;
-  const best = findBestVenue(parts);
-  const bestScore = best?.venueScore ?? 0;
-  const rivals: Rival[] = [];
-  if (best && bestScore < MIN_CERTAIN_VENUE_SCORE) addRival(rivals, '', -bestScore);
-  for (const name of names) {
-    if (name.venueScore > MIN_ALTERNATIVE_VENUE_SCORE && name !== title && !name.isLocality && !parts.includes(name))
-      addRival(rivals, name.fragments, name.venueScore - bestScore);
-  }
-  if (best && parts.length === 1) addBoundaryRivals(rivals, best, segments, title);
-  let venue: TextValue | null = null;
-  for (const part of parts) venue = appendValue(venue, describeFragments(part.fragments, part.features), ', ');
-  if (venue) venue.text = removeVenuePrefix(venue.text);
-  if (rivals.length === 0) return venue;
-  venue = applyRivals(venue ?? { text: '' }, rivals, 'location-ambiguous');
-  venue.alternatives = venue.alternatives?.map(removeVenuePrefix);
-  return venue;
 }
 
 function includesCell(segments: readonly (Segment | undefined)[], cell: Cell): boolean {

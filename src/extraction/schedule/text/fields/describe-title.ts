@@ -1,10 +1,10 @@
-import type { RankedEntry, TitleCandidate } from './assign-roles';
-import { addBoundaryRivals, addRival, applyRivals, type Rival } from './rivals';
-import { describeFragments } from './segments';
-import type { TextValue } from '../../assemble-event';
+import { addBoundaryCandidates, addCandidate, applyAlternatives, type Candidate } from './alternatives';
+import { describeFragments } from './read-fragments';
+import type { TextValue } from '../../../assemble-event';
+import type { RankedEntry, TitleCandidate } from '../roles/assign-roles';
 
-/** The scores of the rivals that no weight table scores. */
-const RIVAL_SCORES = {
+/** The scores of the candidates that no weight table scores. */
+const CANDIDATE_SCORES = {
   /** Added to the score of the second title: "Ana Ruiz: Why Ice Is Slippery". */
   bothTitles: -2,
   headingWithTitle: -5,
@@ -25,32 +25,33 @@ export function describeOwnTitle(
   headingScore: number,
 ): TextValue {
   const title = describeFragments(segment.fragments, segment.features);
-  const rivals: Rival[] = [];
+  const candidates: Candidate[] = [];
   for (const other of titles) {
     if (other.segment === segment || other.score < Math.max(MIN_OWN_TITLE_SCORE, score - MAX_ALTERNATIVE_MARGIN))
       continue;
     const { text } = describeFragments(other.segment.fragments, []);
-    addRival(rivals, text, other.score - score);
+    addCandidate(candidates, text, other.score - score);
     if (other.score <= 0) continue;
     const parts = segments.indexOf(other.segment) < segments.indexOf(segment) ? [text, title.text] : [title.text, text];
-    addRival(rivals, parts.join(': '), other.score - score + RIVAL_SCORES.bothTitles);
+    addCandidate(candidates, parts.join(': '), other.score - score + CANDIDATE_SCORES.bothTitles);
   }
-  addBoundaryRivals(rivals, segment, segments);
+  addBoundaryCandidates(candidates, segment, segments);
   if (heading) {
-    addRival(rivals, heading.text, Math.max(headingScore, -score));
-    addRival(rivals, `${heading.text}: ${title.text}`, RIVAL_SCORES.headingWithTitle);
+    addCandidate(candidates, heading.text, Math.max(headingScore, -score));
+    addCandidate(candidates, `${heading.text}: ${title.text}`, CANDIDATE_SCORES.headingWithTitle);
   }
-  return applyRivals(title, rivals, 'title-ambiguous');
+  return applyAlternatives(title, candidates, 'title-ambiguous');
 }
 
 /** Returns `heading` as the title of an entry, whose own `title` it leads by `margin`. */
 export function describeSharedTitle(heading: TextValue, title: TitleCandidate, margin: number): TextValue {
   const { text } = describeFragments(title.segment.fragments, []);
-  const rivals: Rival[] = [];
+  const candidates: Candidate[] = [];
   heading.alternatives?.forEach((alternative, index) => {
-    addRival(rivals, alternative, RIVAL_SCORES.headingAlternative * (index + 1));
+    addCandidate(candidates, alternative, CANDIDATE_SCORES.headingAlternative * (index + 1));
   });
-  addRival(rivals, text, -margin);
-  if (!title.segment.cell.isProse) addRival(rivals, `${heading.text}: ${text}`, RIVAL_SCORES.headingWithTitle);
-  return applyRivals(heading, rivals, 'title-ambiguous');
+  addCandidate(candidates, text, -margin);
+  if (!title.segment.cell.isProse)
+    addCandidate(candidates, `${heading.text}: ${text}`, CANDIDATE_SCORES.headingWithTitle);
+  return applyAlternatives(heading, candidates, 'title-ambiguous');
 }

@@ -1,8 +1,8 @@
 import { getWordClasses, WORD_CLASSES, type WordClassMask } from './word-classes';
-import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
-import type { Phrase } from '../../annotation/phrase';
-import { getTokenText, type Token } from '../../grammar/token';
-import { CREDIT_PREPOSITIONS } from '../../locales/en/schedule/segment-words';
+import { CUES, VENUE_NOUN_CUES } from '../../../annotation/cues';
+import type { Phrase } from '../../../annotation/phrase';
+import { getTokenText, type Token } from '../../../grammar/token';
+import { CREDIT_PREPOSITIONS } from '../../../locales/en/schedule/segment-words';
 
 const MAX_NAME_WORD_COUNT = 4;
 const NAME_CLASSES = WORD_CLASSES.honorific | WORD_CLASSES.givenName;

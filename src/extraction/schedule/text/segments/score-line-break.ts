@@ -1,16 +1,21 @@
-import { createFragment, endsWithCode, type Fragment, getFontSize, isAffiliation } from './fragment';
-import { hasOpenMark } from './has-open-mark';
+import { createFragment, endsWithCode, type Fragment, getFontSize, hasOpenMark, isAffiliation } from './fragment';
 import { WORD_CLASSES } from './word-classes';
-import { CUES } from '../../annotation/cues';
-import { getLastText, hasOpenEnding, isContinuation, isLowercaseWord, isUppercase } from '../../annotation/line-text';
-import { hasRoom } from '../../annotation/rooms';
-import { getTokenText } from '../../grammar/token';
-import { getCenterY, getHeight, getHorizontalGap, getWidth } from '../../layout/geometry';
-import { getLineGap } from '../../layout/line-metrics';
-import { ARTICLES } from '../../locales/en/annotation/connective-words';
-import { POSSESSIVE } from '../../locales/en/schedule/segment-words';
-import { addFeature, type Score } from '../../scoring';
-import type { Cell } from '../cells/cell';
+import { CUES } from '../../../annotation/cues';
+import {
+  getLastText,
+  hasOpenEnding,
+  isContinuation,
+  isLowercaseWord,
+  isUppercase,
+} from '../../../annotation/line-text';
+import { hasRoom } from '../../../annotation/rooms';
+import { getTokenText } from '../../../grammar/token';
+import { getCenterY, getHeight, getHorizontalGap, getWidth } from '../../../layout/geometry';
+import { getLineGap } from '../../../layout/line-metrics';
+import { ARTICLES } from '../../../locales/en/annotation/connective-words';
+import { POSSESSIVE } from '../../../locales/en/schedule/segment-words';
+import { addFeature, type Score } from '../../../scoring';
+import type { Cell } from '../../cells/cell';
 
 /** Log-odds that the text of one line continues on the next. */
 const WRAP_WEIGHTS = {
@@ -43,10 +48,10 @@ const WRAP_WEIGHTS = {
   startsVenue: -2.5,
   /** A room, a code or an online venue. */
   startsRoom: -3.5,
-  loneWord: 1.9,
+  singleWord: 1.9,
   manyWords: -1,
-  loneNumber: 1.5,
-  loneHeadNoun: 0.6,
+  singleNumber: 1.5,
+  singleVenueNoun: 0.6,
   endsWithEventNoun: 1.1,
   besideLocality: -1.6,
   afterPerson: -2.7,
@@ -54,7 +59,7 @@ const WRAP_WEIGHTS = {
   afterVenue: -1.7,
   afterCode: -3.7,
   afterEventNoun: -1.3,
-  afterLoneWord: 0.9,
+  afterSingleWord: 0.9,
 
   /** The first word of the lower line would have fitted on the upper line. */
   unusedWidth: -2.7,
@@ -129,7 +134,7 @@ function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
   if (endsWithCode(ending) || phrase.wordCount === 0) addFeature(lineBreak, 'afterCode');
   else if (ending.venueLikelihood > 0) addFeature(lineBreak, 'afterVenue', ending.venueLikelihood);
   if (phrase.lastWordCues & CUES.eventNoun) addFeature(lineBreak, 'afterEventNoun');
-  if (phrase.endIndex - phrase.startIndex === 1) addFeature(lineBreak, 'afterLoneWord');
+  if (phrase.endIndex - phrase.startIndex === 1) addFeature(lineBreak, 'afterSingleWord');
 }
 
 function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSentence: boolean): void {
@@ -139,7 +144,7 @@ function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSent
   if (isContinuation(cell) && (!first?.isCapitalized || isUppercase(cell))) addFeature(lineBreak, 'continuation');
   else if (phrase.startIndex > 0) addFeature(lineBreak, 'startsWithMark');
   else if (isLowercaseWord(first)) addFeature(lineBreak, 'startsLowercase');
-  else if (first?.kind === 'number') addFeature(lineBreak, phrase.wordCount > 0 ? 'startsWithNumber' : 'loneNumber');
+  else if (first?.kind === 'number') addFeature(lineBreak, phrase.wordCount > 0 ? 'startsWithNumber' : 'singleNumber');
   else if (phrase.lowercaseCount > 0) addFeature(lineBreak, 'startsSentence');
   else if (followsSentence) addFeature(lineBreak, 'capitalAfterSentence');
   else if (ARTICLES.has(first?.text ?? '') && !isUppercase(cell)) addFeature(lineBreak, 'startsWithArticle');
@@ -151,7 +156,8 @@ function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSent
   if (opening.classes & WORD_CLASSES.remark) addFeature(lineBreak, 'startsRemark');
   else if (phrase.lastWordCues & CUES.onlineVenue || endsWithCode(opening) || hasRoom(phrase))
     addFeature(lineBreak, 'startsRoom');
-  else if (phrase.endIndex === 1) addFeature(lineBreak, venueLikelihood > 0 || isSite ? 'loneHeadNoun' : 'loneWord');
+  else if (phrase.endIndex === 1)
+    addFeature(lineBreak, venueLikelihood > 0 || isSite ? 'singleVenueNoun' : 'singleWord');
   else if (venueLikelihood > 0 || isSite) addFeature(lineBreak, 'startsVenue');
 }
 

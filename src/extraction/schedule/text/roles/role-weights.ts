@@ -1,4 +1,4 @@
-import type { Segment } from './segments';
+import type { Segment } from '../segments/segment';
 
 /** The log-odds that each feature of a segment adds to its being the title and to its being the venue. */
 const ROLE_WEIGHTS = {

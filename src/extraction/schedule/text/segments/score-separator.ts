@@ -1,9 +1,8 @@
-import { endsWithCode, type Fragment, isAffiliation } from './fragment';
-import { hasOpenMark } from './has-open-mark';
+import { endsWithCode, type Fragment, hasOpenMark, isAffiliation } from './fragment';
 import { WORD_CLASSES } from './word-classes';
-import { CUES } from '../../annotation/cues';
-import { isFunctionWord } from '../../annotation/phrase';
-import { addFeature, type Score } from '../../scoring';
+import { CUES } from '../../../annotation/cues';
+import { isFunctionWord } from '../../../annotation/phrase';
+import { addFeature, type Score } from '../../../scoring';
 
 /** Log-odds that a separator lies inside one field, before any other evidence. */
 const SEPARATOR_BIASES = {

@@ -1,14 +1,14 @@
-import { endsWithCode, type Fragment, getFontSize, isAffiliation } from './fragment';
-import { linkFragments } from './link-fragments';
 import { addRoleFeature } from './role-weights';
 import { scoreWording } from './score-wording';
-import { groupSegments, type Segment } from './segments';
-import { hasFieldSpan } from '../../annotation/annotated-line';
-import { CUES, hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
-import { estimateFontSize } from '../../layout/font-size';
-import { clampScore } from '../../scoring';
-import { type Cell, hasDay, hasTime } from '../cells/cell';
-import type { LayoutName, ScheduleEntry } from '../schedule-entry';
+import { hasFieldSpan } from '../../../annotation/annotated-line';
+import { CUES, hasCue, VENUE_NOUN_CUES } from '../../../annotation/cues';
+import { estimateFontSize } from '../../../layout/font-size';
+import { clampScore } from '../../../scoring';
+import { type Cell, hasDay, hasTime } from '../../cells/cell';
+import type { LayoutName, ScheduleEntry } from '../../schedule-entry';
+import { endsWithCode, type Fragment, getFontSize, isAffiliation } from '../segments/fragment';
+import { linkFragments } from '../segments/link-fragments';
+import { groupSegments, type Segment } from '../segments/segment';
 
 export interface ScoredEntry {
   entry: ScheduleEntry;
@@ -80,31 +80,31 @@ function addPositionFeatures(name: Segment, index: number, { entry: { cells, anc
     addRoleFeature(name, 'besideAddress');
 }
 
-/** Appends each of `names` to the slot of its position. Plain notes, which only some entries have, take no position. */
-function fillSlots(slots: Segment[][], names: readonly Segment[]): void {
-  let slotIndex = 0;
+/** Appends each of `names` to the group of its position. Plain notes, which only some entries have, take no position. */
+function addToPeerGroups(peerGroups: Segment[][], names: readonly Segment[]): void {
+  let groupIndex = 0;
   for (const name of names)
-    if (Math.max(name.titleScore, name.venueScore) > MAX_NOTE_SCORE) (slots[slotIndex++] ??= []).push(name);
+    if (Math.max(name.titleScore, name.venueScore) > MAX_NOTE_SCORE) (peerGroups[groupIndex++] ??= []).push(name);
 }
 
-/** The names of one slot have the same position in their entries, and so tend to have the same role. */
-function addPeerFeatures(slot: readonly Segment[]): void {
+/** `peers` have the same position in their entries, and so tend to have the same role. */
+function addPeerScores(peers: readonly Segment[]): void {
   let titleSum = 0;
   let venueSum = 0;
-  for (const { titleScore, venueScore } of slot) {
+  for (const { titleScore, venueScore } of peers) {
     titleSum += clampScore(titleScore, MAX_PEER_SCORE);
     venueSum += clampScore(venueScore, MAX_PEER_SCORE);
   }
-  for (const name of slot) {
-    name.titleScore += (titleSum - clampScore(name.titleScore, MAX_PEER_SCORE)) / slot.length;
-    name.venueScore += (venueSum - clampScore(name.venueScore, MAX_PEER_SCORE)) / slot.length;
+  for (const name of peers) {
+    name.titleScore += (titleSum - clampScore(name.titleScore, MAX_PEER_SCORE)) / peers.length;
+    name.venueScore += (venueSum - clampScore(name.venueScore, MAX_PEER_SCORE)) / peers.length;
   }
 }
 
 /** Divides the text of each entry into segments, and scores each segment as the title and as the venue. */
 export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName): ScoredEntry[] {
   const fragmentLists = linkFragments(entries);
-  const slots: Segment[][] = [];
+  const peerGroups: Segment[][] = [];
   const isGrid = layout !== 'list' && layout !== 'agenda';
   const isLowercaseStyle = entries.length >= MIN_STYLE_ENTRY_COUNT && fragmentLists.every(isLowercaseText);
   const scoredEntries = entries.map((entry, entryIndex) => {
@@ -119,9 +119,9 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
       addPositionFeatures(name, index, scoredEntry);
     });
     if (!isGrid && names.length > (names[0]?.cell === entry.anchor ? 1 : 0)) addStyleFeatures(names, entry.anchor);
-    fillSlots(slots, names);
+    addToPeerGroups(peerGroups, names);
     return scoredEntry;
   });
-  for (const slot of slots) if (slot.length > 1) addPeerFeatures(slot);
+  for (const peers of peerGroups) if (peers.length > 1) addPeerScores(peers);
   return scoredEntries;
 }

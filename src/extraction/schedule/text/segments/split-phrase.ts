@@ -2,10 +2,10 @@ import { findUnmarkedBoundary } from './find-unmarked-boundary';
 import { createFragment, type Fragment, hasNameShape, isAffiliation } from './fragment';
 import type { Boundary, Separator } from './score-separator';
 import { getWordClasses, WORD_CLASSES } from './word-classes';
-import { createPhrase, type Phrase } from '../../annotation/phrase';
-import { getTokenText, isAttached, type Token } from '../../grammar/token';
-import { SEPARATOR_WORDS } from '../../locales/en/schedule/segment-words';
-import type { Cell } from '../cells/cell';
+import { createPhrase, type Phrase } from '../../../annotation/phrase';
+import { getTokenText, isAttached, type Token } from '../../../grammar/token';
+import { SEPARATOR_WORDS } from '../../../locales/en/schedule/segment-words';
+import type { Cell } from '../../cells/cell';
 
 export interface DividedText {
   fragments: Fragment[];

@@ -1,7 +1,7 @@
 import type { ScoredEntry } from './score-roles';
-import type { Segment } from './segments';
-import { hasRoom } from '../../annotation/rooms';
-import { insertRanked } from '../../scoring';
+import { hasRoom } from '../../../annotation/rooms';
+import { insertRanked } from '../../../scoring';
+import type { Segment } from '../segments/segment';
 
 export interface TitleCandidate {
   segment: Segment;

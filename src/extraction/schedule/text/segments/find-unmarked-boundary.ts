@@ -1,9 +1,9 @@
 import { endsWithCode, type Fragment } from './fragment';
 import { getWordClasses, WORD_CLASSES } from './word-classes';
-import { CUES, VENUE_NOUN_CUES } from '../../annotation/cues';
-import { isFunctionWord } from '../../annotation/phrase';
-import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
-import { TICKET_STATUS_PHRASES } from '../../locales/en/schedule/segment-words';
+import { CUES, VENUE_NOUN_CUES } from '../../../annotation/cues';
+import { isFunctionWord } from '../../../annotation/phrase';
+import { getTokenText, hasCategory, isAttached } from '../../../grammar/token';
+import { TICKET_STATUS_PHRASES } from '../../../locales/en/schedule/segment-words';
 
 /** Returns the index of "Room 12" or "E4" at the end of `fragment`, or -1. */
 function findRoomStart(fragment: Fragment): number {

@@ -1,14 +1,14 @@
-import { endsWithCode, type Fragment, isAffiliation } from './fragment';
 import { addRoleFeature } from './role-weights';
-import type { Segment } from './segments';
-import { WORD_CLASSES, type WordClassMask } from './word-classes';
-import { combineCues, CUES } from '../../annotation/cues';
-import { isLowercaseWord } from '../../annotation/line-text';
-import { hasCalendarWord, isFunctionWord } from '../../annotation/phrase';
-import { hasRoom } from '../../annotation/rooms';
-import { getTokenText, isAttached } from '../../grammar/token';
-import { ARTICLES, VENUE_PREPOSITIONS, WEAK_VENUE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
-import { isGerund, isPlural, POSSESSIVE } from '../../locales/en/schedule/segment-words';
+import { combineCues, CUES } from '../../../annotation/cues';
+import { isLowercaseWord } from '../../../annotation/line-text';
+import { hasCalendarWord, isFunctionWord } from '../../../annotation/phrase';
+import { hasRoom } from '../../../annotation/rooms';
+import { getTokenText, isAttached } from '../../../grammar/token';
+import { ARTICLES, VENUE_PREPOSITIONS, WEAK_VENUE_PREPOSITIONS } from '../../../locales/en/annotation/connective-words';
+import { isGerund, isPlural, POSSESSIVE } from '../../../locales/en/schedule/segment-words';
+import { endsWithCode, type Fragment, isAffiliation } from '../segments/fragment';
+import type { Segment } from '../segments/segment';
+import { WORD_CLASSES, type WordClassMask } from '../segments/word-classes';
 
 const TYPICAL_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;

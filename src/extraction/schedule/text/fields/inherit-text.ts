@@ -1,29 +1,29 @@
-import type { EntryText } from './describe-entries';
-import type { TextValue } from '../../assemble-event';
-import type { TextValues } from '../../flyer/describe-flyer';
-import { appendValue } from '../../join-values';
-import { getRatio } from '../collections';
+import type { TextValue } from '../../../assemble-event';
+import type { TextValues } from '../../../flyer/describe-flyer';
+import { appendValue } from '../../../join-values';
+import { getRatio } from '../../collections';
+import type { EntryText } from '../describe-entries';
 
 /** With a venue in this fraction of the entries, the schedule states its venues per entry. */
 const MIN_OWN_VENUE_RATIO = 0.6;
 const MIN_LIKELY_VENUE_SCORE = 0.5;
 
 /** Returns the value that only one of several showings states. It usually stands beside or below all of them. */
-function findSoleValue(texts: readonly EntryText[], field: 'locationName' | 'address'): TextValue | null {
-  let soleValue: TextValue | null = null;
+function findUniqueValue(texts: readonly EntryText[], field: 'locationName' | 'address'): TextValue | null {
+  let uniqueValue: TextValue | null = null;
   for (const { titleSegment, values } of texts) {
     const value = values[field];
-    if (titleSegment || (value?.text && soleValue)) return null;
-    if (value?.text) soleValue = value;
+    if (titleSegment || (value?.text && uniqueValue)) return null;
+    if (value?.text) uniqueValue = value;
   }
-  return soleValue && { ...soleValue, reason: { code: 'location-ambiguous' } };
+  return uniqueValue && { ...uniqueValue, reason: { code: 'location-ambiguous' } };
 }
 
 function addAlternative(value: TextValue, { text }: TextValue): TextValue {
   return { ...value, alternatives: [text, ...(value.alternatives ?? [])], reason: { code: 'location-ambiguous' } };
 }
 
-/** Where an entry and the page each suggest a venue, the reading that agrees with the other entries wins. */
+/** Where an entry and the page each suggest a venue, returns the one that agrees with the other entries. */
 function selectVenue(
   { values, venueSegment }: EntryText,
   shared: TextValue,
@@ -39,9 +39,9 @@ function selectVenue(
 /** Completes the values of `texts`, in place, with what the page states once for all entries. */
 export function inheritText(texts: readonly EntryText[], shared: TextValues): void {
   const hasLikelyVenue = texts.some(({ venueSegment }) => (venueSegment?.venueScore ?? 0) >= MIN_LIKELY_VENUE_SCORE);
-  const soleVenue = hasLikelyVenue && !shared.locationName?.text ? findSoleValue(texts, 'locationName') : null;
-  const sharedVenue = soleVenue ?? shared.locationName;
-  const sharedAddress = shared.address ?? findSoleValue(texts, 'address');
+  const uniqueVenue = hasLikelyVenue && !shared.locationName?.text ? findUniqueValue(texts, 'locationName') : null;
+  const sharedVenue = uniqueVenue ?? shared.locationName;
+  const sharedAddress = shared.address ?? findUniqueValue(texts, 'address');
   const hasOwnVenues =
     hasLikelyVenue && getRatio(texts, ({ venueSegment }) => venueSegment !== undefined) >= MIN_OWN_VENUE_RATIO;
   for (const text of texts) {

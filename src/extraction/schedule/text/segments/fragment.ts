@@ -1,13 +1,13 @@
 import { isPersonName } from './is-person-name';
-import { getVenueLikelihood, namesLocality } from './venue-likelihood';
+import { getVenueLikelihood, namesLocality } from '../venue-likelihood';
 import { getWordClasses, WORD_CLASSES, type WordClassMask } from './word-classes';
-import { CUES } from '../../annotation/cues';
-import type { Phrase } from '../../annotation/phrase';
-import { getTokenText, hasCategory, isAttached } from '../../grammar/token';
-import { estimateFontSize } from '../../layout/font-size';
-import { NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
-import { DETAIL_PHRASES } from '../../locales/en/schedule/segment-words';
-import type { Cell } from '../cells/cell';
+import { CUES } from '../../../annotation/cues';
+import type { Phrase } from '../../../annotation/phrase';
+import { getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
+import { estimateFontSize } from '../../../layout/font-size';
+import { NUMBERED_LABELS } from '../../../locales/en/schedule/entry-words';
+import { DETAIL_PHRASES } from '../../../locales/en/schedule/segment-words';
+import type { Cell } from '../../cells/cell';
 
 /** The text of one line between two possible separators, with what its words suggest. */
 export interface Fragment {
@@ -96,4 +96,15 @@ export function hasNameShape({ phrase, classes }: Fragment): boolean {
 /** Returns whether `fragment` names an employer or an occupation. */
 export function isAffiliation({ phrase, classes, isPerson }: Fragment): boolean {
   return !isPerson && ((phrase.cues & (CUES.organization | CUES.person)) | (classes & WORD_CLASSES.occupation)) !== 0;
+}
+
+/** Returns whether a bracket or a quotation that opens before `endIndex` is still open there. */
+export function hasOpenMark(tokens: readonly Token[], endIndex: number): boolean {
+  let isOpen = false;
+  for (let index = 0; index < endIndex; index++) {
+    const { text } = tokens[index] as Token;
+    if (text === '[' || text === ']') isOpen = text === '[';
+    else if (text === '"') isOpen = !isOpen && isAttached(tokens, index + 1);
+  }
+  return isOpen;
 }

@@ -1,6 +1,6 @@
-import { hashWord, type Token, WORD_HASH_COUNT } from '../../grammar/token';
-import { splitWords } from '../../grammar/word-set';
-import { WORD_CLASS_VOCABULARY } from '../../locales/en/schedule/word-classes';
+import { hashWord, type Token, WORD_HASH_COUNT } from '../../../grammar/token';
+import { splitWords } from '../../../grammar/word-set';
+import { WORD_CLASS_VOCABULARY } from '../../../locales/en/schedule/word-classes';
 
 /** What a word suggests about the text of a schedule's entry, as bit flags. These are weaker than `CUES`. */
 export const WORD_CLASSES = {

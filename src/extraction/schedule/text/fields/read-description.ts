@@ -1,12 +1,12 @@
-import type { ScoredEntry } from './score-roles';
-import { CUES } from '../../annotation/cues';
-import { containsCue } from '../../annotation/match-cues';
-import type { TextValues } from '../../flyer/describe-flyer';
-import { tokenizeLine } from '../../grammar/tokenize-line';
-import { joinLines } from '../../layout/join-lines';
-import type { Page } from '../../layout/page';
-import { extractProseEvents } from '../../text/extract-text-events';
-import type { ExtractionContext } from '../../types';
+import { CUES } from '../../../annotation/cues';
+import { containsCue } from '../../../annotation/match-cues';
+import type { TextValues } from '../../../flyer/describe-flyer';
+import { tokenizeLine } from '../../../grammar/tokenize-line';
+import { joinLines } from '../../../layout/join-lines';
+import type { Page } from '../../../layout/page';
+import { extractProseEvents } from '../../../text/extract-text-events';
+import type { ExtractionContext } from '../../../types';
+import type { ScoredEntry } from '../roles/score-roles';
 
 /** Returns the title and venue of an entry that has only sentences, if they name an event. */
 export function readDescription(

@@ -1,12 +1,12 @@
 import { createFragment, createNoteFragment, type Fragment } from './fragment';
-import { canWrap, hasUnusedWidth, type LineBreak, scoreLineBreak } from './is-wrapped-line';
+import { canWrap, hasUnusedWidth, type LineBreak, scoreLineBreak } from './score-line-break';
 import { scoreSeparator, type Separator } from './score-separator';
 import { type DividedText, splitPhrase } from './split-phrase';
-import type { Phrase } from '../../annotation/phrase';
-import { getWidth } from '../../layout/geometry';
-import { addFeature, clampScore } from '../../scoring';
-import type { Cell } from '../cells/cell';
-import type { ScheduleEntry } from '../schedule-entry';
+import type { Phrase } from '../../../annotation/phrase';
+import { getWidth } from '../../../layout/geometry';
+import { addFeature, clampScore } from '../../../scoring';
+import type { Cell } from '../../cells/cell';
+import type { ScheduleEntry } from '../../schedule-entry';
 
 interface Wrap {
   ending: Fragment;
@@ -23,10 +23,9 @@ interface DividedEntry extends DividedText {
 }
 
 /** Totals over all entries of a schedule, which share one template. */
-interface Template {
+interface ScheduleTotals {
   /** The number of other entries, plus `PEER_PRIOR_COUNT`. */
   peerCount: number;
-  minLineCount: number;
   entryCountsByLineCount: number[];
   entryCountsBySeparator: Map<Separator, number>;
   /** By line index. */
@@ -80,10 +79,9 @@ function divideEntry({ cells }: ScheduleEntry): DividedEntry {
   return entry;
 }
 
-function addToTemplate(template: Template, { boundaries, wraps, lines }: DividedEntry): void {
-  const { maxWidths, wrapScoreSums, entryCountsByLineCount, entryCountsBySeparator } = template;
+function addToTotals(totals: ScheduleTotals, { boundaries, wraps, lines }: DividedEntry): void {
+  const { maxWidths, wrapScoreSums, entryCountsByLineCount, entryCountsBySeparator } = totals;
   if (lines.length === 0) return;
-  template.minLineCount = Math.min(template.minLineCount, lines.length);
   entryCountsByLineCount[lines.length] = (entryCountsByLineCount[lines.length] ?? 0) + 1;
   lines.forEach((line, index) => {
     maxWidths[index] = Math.max(maxWidths[index] ?? 0, getWidth(line));
@@ -95,34 +93,22 @@ function addToTemplate(template: Template, { boundaries, wraps, lines }: Divided
     entryCountsBySeparator.set(separator, (entryCountsBySeparator.get(separator) ?? 0) + 1);
 }
 
-function createTemplate(entries: readonly DividedEntry[]): Template {
-  const template: Template = {
-    peerCount: entries.length - 1 + PEER_PRIOR_COUNT,
-    minLineCount: Infinity,
-    entryCountsByLineCount: [],
-    entryCountsBySeparator: new Map(),
-    maxWidths: [],
-    wrapScoreSums: [],
-  };
-  for (const entry of entries) addToTemplate(template, entry);
-  return template;
-}
-
-function scoreWrap({ ending, opening, lineBreak, lineIndex }: Wrap, lineCount: number, template: Template): number {
-  const { peerCount, maxWidths, wrapScoreSums, entryCountsByLineCount } = template;
+function scoreWrap({ ending, opening, lineBreak, lineIndex }: Wrap, lineCount: number, totals: ScheduleTotals): number {
+  const { peerCount, maxWidths, wrapScoreSums, entryCountsByLineCount } = totals;
   const peerScoreSum = (wrapScoreSums[lineIndex] ?? 0) - clampScore(lineBreak.score, MAX_PEER_SCORE);
   addFeature(lineBreak, 'peerScore', peerScoreSum / peerCount);
   addFeature(lineBreak, 'typicalLineCount', ((entryCountsByLineCount[lineCount] ?? 1) - 1) / peerCount);
-  if (lineCount > template.minLineCount) addFeature(lineBreak, 'excessLines');
+  if (lineCount > entryCountsByLineCount.findIndex((entryCount) => entryCount > 0))
+    addFeature(lineBreak, 'excessLines');
   if (hasUnusedWidth(ending.cell, opening.cell, Math.max(maxWidths[lineIndex] ?? 0, getWidth(opening.cell))))
     addFeature(lineBreak, 'unusedWidth');
   return lineBreak.score;
 }
 
-function scoreJoins({ boundaries, wraps, lines }: DividedEntry, template: Template): void {
-  for (const wrap of wraps) wrap.opening.joinScore = scoreWrap(wrap, lines.length, template);
+function scoreJoins({ boundaries, wraps, lines }: DividedEntry, totals: ScheduleTotals): void {
+  for (const wrap of wraps) wrap.opening.joinScore = scoreWrap(wrap, lines.length, totals);
   for (const boundary of boundaries) {
-    const peerRatio = ((template.entryCountsBySeparator.get(boundary.separator) ?? 1) - 1) / template.peerCount;
+    const peerRatio = ((totals.entryCountsBySeparator.get(boundary.separator) ?? 1) - 1) / totals.peerCount;
     boundary.right.joinScore = scoreSeparator(boundary, peerRatio).score;
   }
 }
@@ -150,8 +136,15 @@ export function linkFragments(entries: readonly ScheduleEntry[]): Fragment[][] {
   const dividedEntries = entries.map(divideEntry);
   const fragmentLists = dividedEntries.map((entry) => entry.fragments);
   if (dividedEntries.every(({ wraps, boundaries }) => wraps.length + boundaries.length === 0)) return fragmentLists;
-  const template = createTemplate(dividedEntries);
-  for (const entry of dividedEntries) scoreJoins(entry, template);
+  const totals: ScheduleTotals = {
+    peerCount: entries.length - 1 + PEER_PRIOR_COUNT,
+    entryCountsByLineCount: [],
+    entryCountsBySeparator: new Map(),
+    maxWidths: [],
+    wrapScoreSums: [],
+  };
+  for (const entry of dividedEntries) addToTotals(totals, entry);
+  for (const entry of dividedEntries) scoreJoins(entry, totals);
   separateVenues(fragmentLists);
   return fragmentLists;
 }

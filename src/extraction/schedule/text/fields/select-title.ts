@@ -1,11 +1,12 @@
-import { type RankedEntry, selectLocation } from './assign-roles';
 import { scoreSharedTitle, type Subject } from './classify-subject';
 import { describeMatch, findOpponent, findTeam } from './describe-matches';
 import { describeOwnTitle, describeSharedTitle, MIN_OWN_TITLE_SCORE } from './describe-title';
-import { describeFragments, type Segment } from './segments';
-import type { TextValue } from '../../assemble-event';
-import { DEFAULT_SHIFT_TITLE, formatShiftTitle } from '../../locales/en/schedule/title-templates';
-import type { Schedule } from '../schedule-entry';
+import { describeFragments } from './read-fragments';
+import type { TextValue } from '../../../assemble-event';
+import { DEFAULT_SHIFT_TITLE, formatShiftTitle } from '../../../locales/en/schedule/title-templates';
+import type { Schedule } from '../../schedule-entry';
+import { type RankedEntry, selectLocation } from '../roles/assign-roles';
+import type { Segment } from '../segments/segment';
 
 export interface TitleSelection {
   title: TextValue | null;
