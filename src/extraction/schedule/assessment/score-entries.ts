@@ -82,7 +82,7 @@ function isDescending(entries: readonly ResolvedEntry[]): boolean {
   return descentCount >= MIN_TYPICAL_RATIO * starts.length;
 }
 
-/** Returns the heading key of each day with an entry out of order. Such a day has often absorbed one that OCR missed. */
+/** Returns the heading key of each day with an entry out of order. Such a day has often absorbed an unread one. */
 function findUnorderedDays(entries: readonly ResolvedEntry[], layout: LayoutName): Set<number | undefined> {
   const headingKeys = new Set<number | undefined>();
   entries.forEach((entry, index) => {

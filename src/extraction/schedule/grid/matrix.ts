@@ -46,11 +46,22 @@ function isBetweenColumns(cell: Cell, { edges, headers }: GridBody, columnIndex:
   );
 }
 
+/** Returns the number of `labels`, which run from top to bottom, whose center is above `y`. */
+export function countLabelsAbove(labels: readonly Cell[], y: number): number {
+  let low = 0;
+  let high = labels.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getCenterY(labels[middle] as Cell) < y) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Returns the label nearest to `box`, unless `box` lies beyond the first or last row. */
 function findNearestLabel(labels: readonly Cell[], box: Box): Cell | undefined {
   const centerY = getCenterY(box);
-  const nextIndex = labels.findIndex((label) => getCenterY(label) >= centerY);
-  const lowerIndex = Math.max(1, nextIndex < 0 ? labels.length - 1 : nextIndex);
+  const lowerIndex = Math.max(1, Math.min(labels.length - 1, countLabelsAbove(labels, centerY)));
   const upper = labels[lowerIndex - 1];
   const lower = labels[lowerIndex];
   if (!upper || !lower) return undefined;
@@ -71,8 +82,8 @@ export function createMatrix(body: GridBody, labels: Cell[]): Matrix {
     const timeCells = column.filter(hasTime);
     timeCount += timeCells.length;
     alignedTimeCount += timeCells.filter((cell) => labelsByCell.has(cell)).length;
-    const unalignedCells = column.filter((cell) => !labelsByCell.has(cell));
-    for (const lines of groupParagraphs(unalignedCells)) {
+    const unalignedCells = new Set(column.filter((cell) => !labelsByCell.has(cell)));
+    for (const lines of groupParagraphs([...unalignedCells])) {
       const label = findNearestLabel(labels, getBoundingBox(lines));
       if (label) for (const line of lines) labelsByCell.set(line, label);
     }
@@ -80,7 +91,7 @@ export function createMatrix(body: GridBody, labels: Cell[]): Matrix {
       const firstCell = cells[0];
       if (!label || !firstCell) return;
       const isBetweenHeaders = isBetweenColumns(firstCell, body, columnIndex);
-      const isBetweenLabels = unalignedCells.includes(firstCell);
+      const isBetweenLabels = unalignedCells.has(firstCell);
       slotsByLabel.get(label)?.push({ header, label, cells, isBetweenHeaders, isBetweenLabels });
     });
   });

@@ -44,6 +44,12 @@ function hasOutlyingText({ cells, header, isBetweenHeaders }: Slot): boolean {
   return !isBetweenHeaders && cells.some((cell) => cell.left - header.right > MAX_HEADER_GAP * cell.textHeight);
 }
 
+function readMatrix(page: Page, { header, rows }: Section<Cell[]>): Matrix {
+  const bodyRows = rows.filter((row) => !isSubheaderRow(row));
+  const body = readGridBody(page, header, bodyRows);
+  return createMatrix(body, selectTimeLabels(body.labelCells) ?? selectNameLabels(body.labelCells));
+}
+
 /** Reads a grid with a column per day. Each row for which `parseHeaders` returns days starts a week. */
 export function readDayColumns(
   page: Page,
@@ -63,26 +69,15 @@ export function readDayColumns(
   const sections = timedSections.length > 0 ? timedSections : allSections;
   if (followsTable || !sections.some(hasLabelColumn)) return null;
 
-  const footerCells: Cell[] = [];
-  const matrices = sections
-    .map(applyVenueSubheaders)
-    .flatMap(splitAtTimeColumn)
-    .map((section) => {
-      const body = readGridBody(
-        page,
-        section.header,
-        section.rows.filter((row) => !isSubheaderRow(row)),
-      );
-      const matrix = createMatrix(body, selectTimeLabels(body.labelCells) ?? selectNameLabels(body.labelCells));
-      footerCells.push(...listFooterCells(matrix, section.rows));
-      return matrix;
-    });
+  const parts = sections.map(applyVenueSubheaders).flatMap(splitAtTimeColumn);
+  const matrices = parts.map((part) => readMatrix(page, part));
   const slots = matrices.flatMap((matrix) => matrix.slots);
   const isNarrow = sections.every((section) => section.header.length < MIN_DAY_COUNT);
   if (slots.length === 0 || !matrices.every(hasGridLabels) || (isNarrow && !slots.every(isTimedByLabel))) return null;
 
   const headers = sections.flatMap((section) => section.header);
   const otherHeaders = sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell)));
+  const footerCells = matrices.flatMap((matrix, index) => listFooterCells(matrix, parts[index]?.rows ?? []));
   const schedule = readDayMatrices(page, matrices, flattenLists(leadingRows).concat(otherHeaders, footerCells));
   const hasUnreadHeader = otherHeaders.some(
     (cell) =>

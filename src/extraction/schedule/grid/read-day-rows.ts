@@ -21,7 +21,7 @@ const MIN_JOINED_LABEL_COUNT = 4;
 const MIN_DAY_COUNT = { timed: 2, untimed: 3 };
 const MIN_GRID_LABEL_RATIO = 0.7;
 /** The lines of the first day's slots, and the numbers of the periods, can stand between the labels and that day. */
-const MAX_LABEL_ROW_DISTANCE = 4;
+const MAX_LABEL_ROW_DISTANCE = 8;
 
 function isDayLabel(cell: Cell): boolean {
   return hasDay(cell) && !hasText(cell) && !hasTime(cell) && cell.daySpans[0]?.kind !== 'dateRange';

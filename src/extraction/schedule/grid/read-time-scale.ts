@@ -1,4 +1,4 @@
-import type { Matrix } from './matrix';
+import { countLabelsAbove, type Matrix } from './matrix';
 import type { Session } from './session';
 import { splitSlot } from './split-slot';
 import type { Span } from '../../grammar/span';
@@ -42,7 +42,7 @@ function fitTimeScale(labels: readonly Cell[]): TimeScale | null {
     points,
     ({ minutes, offsetY }) => Math.abs(minutes / minutesPerPixel - offsetY) <= maxOffset,
   );
-  if (fitRatio < MIN_FITTING_LABEL_RATIO) return null;
+  if (fitRatio < MIN_FITTING_LABEL_RATIO || !Number.isFinite(minutesPerPixel)) return null;
   const firstY = first.top + TEXT_OFFSET * first.textHeight;
   return { firstMinute: estimateStartMinute(first.timeSpans[0]), firstY, minutesPerPixel };
 }
@@ -87,7 +87,7 @@ export function readTimeScale(
       if (!title || isSelfTimed || startMinute >= lastMinute) return [];
       // All-day events stand above the first hour.
       if (startMinute < scale.firstMinute) return { header, cells, timeSpans: [], isAmbiguous: true };
-      const label = labels.findLast(({ top }) => top < title.bottom) ?? labels[0];
+      const label = labels[Math.max(0, countLabelsAbove(labels, title.bottom) - 1)];
       const timeSpans = [
         createTimeSpan(label?.timeSpans[0] as Span, startMinute, getStartMinute(scale, blocks[index + 1])),
       ];

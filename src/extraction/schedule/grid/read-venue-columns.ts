@@ -17,15 +17,12 @@ import { estimateStartMinute } from '../timing/time-order';
 
 const MIN_SESSIONS_PER_VENUE = 2;
 
-/** Returns the bottom of the last of `labels` that belongs to the same day as the text at `top`. */
-function findDayBottom(labels: readonly Cell[], top: number): number {
-  const lastLabel = labels.find((label, index) => {
-    const next = labels[index + 1];
-    if (!next) return true;
-    const startsDay = estimateStartMinute(next.timeSpans[0]) <= estimateStartMinute(label.timeSpans[0]);
-    return startsDay && top < label.bottom;
-  });
-  return lastLabel?.bottom ?? top;
+/** Returns the bottom of each day's last label, after which the times start again. */
+function listDayBottoms(labels: readonly Cell[]): number[] {
+  const minutes = labels.map((label) => estimateStartMinute(label.timeSpans[0]));
+  return labels
+    .filter((_label, index) => (minutes[index + 1] ?? 0) <= (minutes[index] ?? 0))
+    .map((label) => label.bottom);
 }
 
 /** Columns without a time axis, or under unfamiliar names, are stages only if each lists several timed acts. */
@@ -37,7 +34,7 @@ function isLineup(headers: readonly Cell[], sessions: readonly Session[]): boole
   );
 }
 
-/** The days of a section stand above it, in `dayCells`, or between or beside its rows. Those are added to `dayCells`. */
+/** `dayCells` holds the days above the section, and receives those between or beside its rows. */
 function readSection(page: Page, { header, rows }: Section<Cell[]>, dayCells: Cell[]): ScheduleEntry[] | null {
   const gridRows = rows.map((row) => {
     const [first] = row;
@@ -50,11 +47,16 @@ function readSection(page: Page, { header, rows }: Section<Cell[]>, dayCells: Ce
   const labels = selectTimeLabels(body.labelCells);
   const sessions = labels ? readSessions(createMatrix(body, labels)) : readSelfTimedSessions(header, body.columns);
   if (!(labels && namesVenues(header)) && !isLineup(header, sessions)) return null;
+  // A day heads its rows if the first one does. Otherwise it stands anywhere beside them.
+  const hasDayHeadings = dayCells.some(
+    (cell) => cell.daySpans[0]?.kind === 'date' && cell.top < (labels?.[0]?.bottom ?? 0),
+  );
+  const dayBottoms = labels && !hasDayHeadings ? listDayBottoms(labels) : [];
   return sessions
     .map((session): ScheduleEntry => {
       const entry = convertToEntry(session);
-      const dayBottom = findDayBottom(labels ?? [], entry.anchor.top);
-      const daySpans = dayCells.filter((cell) => cell.top < dayBottom).pop()?.daySpans ?? [];
+      const dayBottom = dayBottoms.find((bottom) => bottom > entry.anchor.top) ?? entry.anchor.bottom;
+      const daySpans = dayCells.findLast((cell) => cell.top < dayBottom)?.daySpans ?? [];
       return { ...entry, daySpans };
     })
     .sort(({ anchor: first }, { anchor: second }) =>

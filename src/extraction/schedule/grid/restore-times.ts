@@ -24,7 +24,7 @@ function interpolatePeriod(previous: Span, next: Span | undefined): Span | undef
     : { ...span, kind: 'timeRange', value: { start, end: convertToClock(startMinute + minutes) } };
 }
 
-/** Adds each period whose label OCR has missed or misread. A label without a digit, such as "Lunch", is no such label. */
+/** Adds each period whose label OCR has missed or misread. A misread time still has a digit, unlike "Lunch". */
 export function restoreTimes(labels: Cell[], { getCenter, moveCell }: Axis): Cell[] {
   if (labels.filter(hasTime).length * 2 <= labels.length) return labels;
   const spacings = labels.slice(1).map((label, index) => getCenter(label) - getCenter(labels[index] as Cell));

@@ -14,7 +14,7 @@ export function namesVenues(headers: readonly Cell[]): boolean {
   return getRatio(headers, namesVenue) > 0.5;
 }
 
-/** Returns the cells of `row` that each head a column with a venue. Only the first such row can have unfamiliar names. */
+/** Returns the cells of `row` that each head a venue's column. Unfamiliar names count only if `isFirst`. */
 export function parseVenueHeaders(row: Cell[], isFirst: boolean): Cell[] | null {
   if (row.length < MIN_VENUE_COUNT || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0))
     return null;

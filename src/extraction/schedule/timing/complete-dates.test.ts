@@ -62,3 +62,8 @@ test.each([
 ])('moves the session after midnight in %j to the next day', (rows, expected) => {
   expect(listStarts(`May 3\n${rows}\n\nMay 8\n${rows}`)?.[1]).toContain(expected);
 });
+
+test('takes the half of the day from the start where the end column comes first', () => {
+  const text = 'End     Start   Date     Event\n20:00   18:30   Mar 14   Concert\n12:00   09:00   Apr 22   Fair';
+  expect(listStarts(text)).toEqual(['2027-03-14T18:30', '2027-04-22T09:00']);
+});

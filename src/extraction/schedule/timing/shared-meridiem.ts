@@ -1,4 +1,5 @@
 import { getDayHeadingKey } from './day-spans';
+import { isStartSpan } from './showings';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import type { Meridiem } from '../../grammar/values';
@@ -48,7 +49,7 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
   const meridiems = new Map<ScheduleEntry, Meridiem>();
   const starts: EntryStart[] = [];
   for (const entry of entries) {
-    const clock = getStartClock(entry.timeSpans[0]);
+    const clock = getStartClock(entry.timeSpans.find(isStartSpan));
     if (clock?.meridiem === null) starts.push({ entry, hour: clock.hour });
   }
   if (starts.length === 0) return meridiems;
