@@ -172,6 +172,9 @@ test.each([
   ['English    Mrs Oake E4', 'English', 'E4'],
   ['Linear Algebra    MATH2055-Boole 3', 'Linear Algebra', 'Boole 3'],
   ['Adult Comedy (18+), Star Lounge', 'Adult Comedy (18+)', 'Star Lounge'],
+  ['Games    Miss Lowe Sports Hall', 'Games', 'Sports Hall'],
+  ['Design Review    Conference Room B', 'Design Review', 'Conference Room B'],
+  ['Poster Session (East Atrium)', 'Poster Session', 'East Atrium'],
   ['Piano Recital    Mill Concert Hall', 'Piano Recital', 'Mill Concert Hall'],
 ])('divides "%s" into a title and a venue', (text, title, venue) => {
   expect(listTitlesAndVenues(`Feb 3     ${text}\nFeb 10    Quiz Night Mill Library`)?.[0]).toEqual([title, venue]);
@@ -216,4 +219,9 @@ test('reads the title and venue of an entry that has only sentences', () => {
       There will be a bake sale in the village hall to raise funds
       for the new roof, so please bring along some spare change.`)?.[0],
   ).toEqual(['Annual quiz night', 'Crown Inn']);
+});
+
+test('prefers the text of an entry to a generic heading directly above it', () => {
+  const events = extractSchedule('Upcoming Events\nBook Fair\nMar 16, 6 PM\nConcert\nApr 2, 7 PM');
+  expect(events?.map(({ title }) => title)).toEqual(['Book Fair', 'Concert']);
 });

@@ -10,6 +10,9 @@ export const TIMETABLE_WORDS = defineWords('timetable weekly class classes semes
 /** In a heading, these imply that an event on a weekday happens once. */
 export const OCCASION_WORDS = defineWords('week weekend festival conference retreat orientation hackathon trip');
 
+/** The whole text of a heading that names no event. */
+export const LIST_HEADING_PHRASES = definePhrases('upcoming|important|key? events|dates', "what 's on", 'coming up');
+
 export const ROSTER_PHRASES = definePhrases('roster|rota|shift|shifts', 'staff|employee|crew|work|duty schedule');
 
 /** In a heading, these restrict weekdays to one week. */

@@ -26,7 +26,9 @@ export const BREAK_PHRASES = definePhrases(
   'lunch|meal|morning|short|tea|coffee? break',
   'lunch|meal|recess|interval|closed',
   'free period?',
-  'no class|classes',
+  'no|normal class|classes|lessons',
+  'room|studio|gym|pool closed|closes',
+  'private hire',
 );
 
 export const CANCELLATION_PHRASES = definePhrases('cancelled|canceled|postponed');

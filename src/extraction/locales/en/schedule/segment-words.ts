@@ -4,7 +4,7 @@ import type { Separator } from '../../../schedule/text/segments/score-separator'
 
 /** Start a line that qualifies an event and names neither it nor its venue. */
 export const DETAIL_PHRASES = definePhrases(
-  'by invitation|appointment|invite',
+  'by invitation|appointment|invite|approval',
   'invitation|invite|members|adults only',
   'business|smart|campus casual|professional|formal',
   'sponsored|presented|hosted|led|taught|directed|facilitated|followed|supported by',
@@ -12,10 +12,9 @@ export const DETAIL_PHRASES = definePhrases(
   'in partnership|association|collaboration with',
   'presenter|presenters|speaker|speakers|instructor|teacher|moderator|chair|host|facilitator|opener|support :',
   'cost|price|fee|note|notes|credits|units|section|dress|attire :',
-  'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd',
+  'with|featuring|feat|ft|tickets|rsvp|ages|tba|tbc|tbd|enrolled|registered',
   'w /',
   'location|venue|time|title|topic tba|tbc|tbd',
-  'enrolled|registered',
   'buy|get|find|low|last|few tickets|tix',
   'sold out',
   'open to',
@@ -44,6 +43,8 @@ export const SEPARATOR_WORDS = new Map<string, Separator>([
   ['i', 'misreadBar'],
   ['l', 'misreadBar'],
 ]);
+
+export const ROOM_PURPOSES = defineWords('art conference dance lecture meeting music reading science seminar training');
 
 export const POSSESSIVE = "'s";
 

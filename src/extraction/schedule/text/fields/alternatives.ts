@@ -25,14 +25,14 @@ export function addCandidate(candidates: Candidate[], reading: Candidate['readin
 }
 
 function addDivisions(candidates: Candidate[], fragments: readonly Fragment[]): void {
-  const leastJoined = fragments
-    .slice(1)
-    .reduce((first, second) => (second.joinScore < first.joinScore ? second : first));
-  const margin = Math.abs(leastJoined.joinScore);
+  const joinScores = fragments.slice(1).map(({ joinScore }) => joinScore);
+  const minScore = Math.min(...joinScores);
+  const margin = Math.abs(minScore);
   if (margin > MAX_UNCERTAIN_MARGINS.join) return;
-  const index = fragments.indexOf(leastJoined);
+  const index = joinScores.indexOf(minScore) + 1;
+  const { cell, phrase } = fragments[index] as Fragment;
   addCandidate(candidates, fragments.slice(0, index), -margin);
-  if (getTokenText(leastJoined.cell.tokens, leastJoined.phrase.startIndex - 1) !== '[')
+  if (getTokenText(cell.tokens, phrase.startIndex - 1) !== '[')
     addCandidate(candidates, fragments.slice(index), SECOND_PART_SCORE - margin);
 }
 

@@ -10,26 +10,21 @@ import type { ScoredEntry } from '../roles/score-roles';
 import type { Segment } from '../segments/segment';
 
 /** Appends the texts of the spans of `group` in `cells` to `prefix`. */
-function appendSpans(
-  prefix: TextValue | null,
-  cells: readonly Cell[],
-  group: SpanGroup,
-  separator: string,
-): TextValue | null {
+function appendSpans(prefix: TextValue | null, cells: readonly Cell[], group: SpanGroup): TextValue | null {
   let joined = prefix;
   for (const cell of cells) {
     if (cell.isProse || cell.fieldSpans.length === cell.daySpans.length + cell.timeSpans.length) continue;
     for (const span of cell.fieldSpans) {
       if (SPAN_GROUPS[span.kind] !== group) continue;
       const value = { text: cell.text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] };
-      joined = appendValue(joined, value, separator);
+      joined = appendValue(joined, value, group === 'place' ? ', ' : '\n');
     }
   }
   return joined;
 }
 
 export function describeAddress(cells: readonly Cell[], locality: Segment | undefined): TextValue | null {
-  const address = appendSpans(null, cells, 'place', ', ');
+  const address = appendSpans(null, cells, 'place');
   if (address) address.text = formatName(address.text);
   return locality ? appendValue(address, describeFragments(locality.fragments, locality.features), ', ') : address;
 }
@@ -56,5 +51,5 @@ export function describeNotes(
     notes = appendValue(notes, { text: cell.text, spans: [getLineSpan(cell)], trace }, separator);
     separator = ' ';
   }
-  return appendSpans(notes, cells, 'detail', '\n');
+  return appendSpans(notes, cells, 'detail');
 }

@@ -13,6 +13,7 @@ import type { Page } from '../../../layout/page';
 import { SHARED_DETAIL_WORDS } from '../../../locales/en/schedule/heading-words';
 import { type Cell, hasWord } from '../../cells/cell';
 import type { Schedule } from '../../schedule-entry';
+import { hasAddress } from '../roles/score-roles';
 import { scoreWording } from '../roles/score-wording';
 import { createFragment } from '../segments/fragment';
 import { createSegment } from '../segments/segment';
@@ -27,7 +28,9 @@ const MIN_LOWER_HEADING_HEIGHT_RATIO = 1.3;
 /** The least `venueScore` of the wording of a shared venue, by whether its ranking flagged it. */
 const MIN_VENUE_SCORES = { flagged: 1.5, confident: -0.5 };
 
-function getVenueScore(cell: Cell, { start, end }: SourceSpan): number {
+function scoreVenueSpan({ lineIndex, start, end }: SourceSpan, sharedCells: readonly Cell[]): number {
+  const cell = sharedCells.find((sharedCell) => sharedCell.lineIndex === lineIndex);
+  if (!cell) return 0;
   const isLegend = cell.text.includes('=');
   if (isLegend || hasCue(cell, CUES.openingHours) || (cell.isProse && !hasWord(cell, SHARED_DETAIL_WORDS)))
     return -Infinity;
@@ -40,17 +43,9 @@ function getVenueScore(cell: Cell, { start, end }: SourceSpan): number {
   return segment.venueScore;
 }
 
-function scoreSharedVenue({ spans = [] }: TextValue, sharedCells: readonly Cell[]): number {
-  const scores = spans.map((span) => {
-    const cell = sharedCells.find(({ lineIndex }) => lineIndex === span.lineIndex);
-    return cell ? getVenueScore(cell, span) : 0;
-  });
-  return Math.max(...scores);
-}
-
 /** A wrong shared venue affects every event, so its wording must confirm it. Otherwise it is only an alternative. */
 function confirmVenue(venue: TextValue, sharedCells: readonly Cell[]): TextValue {
-  const score = scoreSharedVenue(venue, sharedCells);
+  const score = Math.max(...(venue.spans ?? []).map((span) => scoreVenueSpan(span, sharedCells)));
   if (score >= MIN_VENUE_SCORES[venue.reason ? 'flagged' : 'confident']) return venue;
   return { text: '', alternatives: [venue.text], reason: score >= 0 ? venue.reason : null };
 }
@@ -58,9 +53,8 @@ function confirmVenue(venue: TextValue, sharedCells: readonly Cell[]): TextValue
 /** Small print below the entries is a button or a footnote. */
 function isHeading({ spans }: TextValue, sharedCells: readonly Cell[], anchor: Cell | undefined): boolean {
   const cell = sharedCells.find(({ lineIndex }) => lineIndex === spans?.[0]?.lineIndex);
-  return (
-    !cell || !anchor || cell.top < anchor.bottom || cell.textHeight > MIN_LOWER_HEADING_HEIGHT_RATIO * anchor.textHeight
-  );
+  if (!cell || !anchor) return true;
+  return cell.top < anchor.bottom || cell.textHeight > MIN_LOWER_HEADING_HEIGHT_RATIO * anchor.textHeight;
 }
 
 /** Replaces a heading that is not ranked, so that "Movies in the Park" yields no venue. */
@@ -82,10 +76,11 @@ export function describeSharedText(
   const location = needsLocation ? describeLocation(flyer, anchors, titleLines) : undefined;
   const { locationName, address, lines = [] } = location ?? {};
   const title = needsTitle ? describeTitle(titles, flyer, lines) : null;
+  const venue = locationName && !sharedCells.some(hasAddress) ? confirmVenue(locationName, sharedCells) : locationName;
   return {
     title: title && isHeading(title, sharedCells, anchors[0]) ? title : null,
-    locationName: locationName && !address?.text ? confirmVenue(locationName, sharedCells) : locationName,
-    address: address?.text ? address : null,
+    locationName: venue,
+    address: address?.text && venue?.text !== '' ? address : null,
     notes: describeNotes(flyer, titleLines.concat(lines)),
   };
 }

@@ -24,12 +24,8 @@ function addAlternative(value: TextValue, { text }: TextValue): TextValue {
 }
 
 /** Where an entry and the page each suggest a venue, returns the one that agrees with the other entries. */
-function selectVenue(
-  { values, venueSegment }: EntryText,
-  shared: TextValue,
-  hasOwnVenues: boolean,
-): TextValue | null | undefined {
-  const own = values.locationName;
+function selectVenue({ values, venueSegment }: EntryText, shared: TextValue, hasOwnVenues: boolean): TextValue | null {
+  const own = values.locationName ?? null;
   if (!own?.text) return (hasOwnVenues && shared.reason) || (own && !shared.text) ? own : shared;
   if (!shared.text || shared.text === own.text || !own.reason) return own;
   const hasVenueWords = venueSegment?.fragments.some(({ venueLikelihood }) => venueLikelihood > 0);

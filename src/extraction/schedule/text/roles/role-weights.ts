@@ -16,7 +16,8 @@ const ROLE_WEIGHTS = {
   handle: { title: -4, venue: -1 },
   afterIn: { title: -1.9, venue: 1.2 },
   quoted: { title: 4.2, venue: -2.2 },
-  bracketed: { title: -4.7, venue: -2.2 },
+  bracketedVenue: { title: -4, venue: -0.5 },
+  bracketed: { title: -4.5, venue: -2.4 },
 
   endsWithEventNoun: { title: 2, venue: -1.4 },
   eventNoun: { title: 0.4, venue: -1.2 },
@@ -59,7 +60,7 @@ const ROLE_WEIGHTS = {
   endsWithPlural: { title: 1.4, venue: -0.3 },
   gerund: { title: 2, venue: -1.1 },
   endsSentence: { title: -0.9, venue: -0.7 },
-  list: { title: -0.8, venue: -1.9 },
+  list: { title: -0.9, venue: -2.5 },
   oneWord: { title: -1.3, venue: -0.9 },
   /** Per doubling of the word count over `TYPICAL_WORD_COUNT`. */
   excessWords: { title: 0.4, venue: -2.5 },

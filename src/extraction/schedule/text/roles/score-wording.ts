@@ -39,7 +39,7 @@ function addIntroductionFeatures(segment: Segment): void {
   if (labelCues & CUES.titleLabel) addRoleFeature(segment, 'titleLabel');
   if (labelCues & CUES.venueLabel) addRoleFeature(segment, 'venueLabel');
   if (previousText === '"') addRoleFeature(segment, 'quoted');
-  if (previousText === '[') addRoleFeature(segment, 'bracketed');
+  if (previousText === '[') addRoleFeature(segment, segment.cues & CUES.venueNoun ? 'bracketedVenue' : 'bracketed');
 }
 
 function addCueFeatures(segment: Segment, { phrase: { lastWordCues } }: Fragment): void {

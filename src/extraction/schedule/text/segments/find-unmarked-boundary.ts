@@ -1,9 +1,9 @@
 import { endsWithCode, type Fragment } from './fragment';
-import { getWordClasses, WORD_CLASSES } from './word-classes';
+import { WORD_CLASSES } from './word-classes';
 import { CUES, VENUE_NOUN_CUES } from '../../../annotation/cues';
 import { isFunctionWord } from '../../../annotation/phrase';
 import { getTokenText, hasCategory, isAttached } from '../../../grammar/token';
-import { TICKET_STATUS_PHRASES } from '../../../locales/en/schedule/segment-words';
+import { ROOM_PURPOSES, TICKET_STATUS_PHRASES } from '../../../locales/en/schedule/segment-words';
 
 /** Returns the index of "Room 12" or "E4" at the end of `fragment`, or -1. */
 function findRoomStart(fragment: Fragment): number {
@@ -13,31 +13,28 @@ function findRoomStart(fragment: Fragment): number {
   return endsWithCode(fragment) && isAttached(tokens, endIndex - 1) ? endIndex - 2 : -1;
 }
 
-/** "Info Night Baker Hall". An event noun directly before a venue noun is part of the venue: "Concert Hall". */
-function findVenueStart({ cell: { tokenCues }, phrase }: Fragment): number {
-  for (let index = phrase.endIndex - 2; index > phrase.startIndex; index--)
-    if ((tokenCues[index - 1] ?? 0) & CUES.eventNoun) return (tokenCues[index] ?? 0) & VENUE_NOUN_CUES ? -1 : index;
-  return -1;
-}
-
-/** "Keynote Dr Ruiz". */
-function findSpeakerStart({ cell: { tokens }, phrase }: Fragment): number {
-  for (let index = phrase.startIndex; index < phrase.endIndex - 1; index++)
-    if (getWordClasses(tokens[index]) & WORD_CLASSES.honorific) return index;
-  return -1;
+/** "Info Night Baker Hall" and "Chair Yoga Room 12", but not "Concert Hall" or "Conference Room B". */
+function findVenueStart(fragment: Fragment): number {
+  const { tokens, tokenCues } = fragment.cell;
+  for (let index = fragment.phrase.endIndex - 2; index > fragment.phrase.startIndex; index--) {
+    if (!((tokenCues[index - 1] ?? 0) & CUES.eventNoun)) continue;
+    if ((tokenCues[index] ?? 0) & VENUE_NOUN_CUES) break;
+    return index;
+  }
+  const roomIndex = findRoomStart(fragment);
+  return ROOM_PURPOSES.has(getTokenText(tokens, roomIndex - 1)) ? -1 : roomIndex;
 }
 
 function findFieldStart(fragment: Fragment): number {
-  const { cell, phrase, classes } = fragment;
+  const { cell, phrase, classes, venueLikelihood } = fragment;
   const { startIndex } = phrase;
   if (classes & WORD_CLASSES.remark) return TICKET_STATUS_PHRASES.findStart(cell.tokens, startIndex);
-  if (fragment.isPerson) return findRoomStart(fragment);
-  if (classes & WORD_CLASSES.honorific && fragment.venueLikelihood === 0) return findSpeakerStart(fragment);
+  if (fragment.isPerson)
+    return venueLikelihood === 1 && phrase.wordCount > 3 ? startIndex + 2 : findRoomStart(fragment);
   if (getTokenText(cell.tokens, startIndex - 1) === ',' && getTokenText(cell.tokens, startIndex).length === 2)
     return hasCategory(cell.tokens[startIndex], 'region') ? startIndex + 1 : -1;
-  if (fragment.venueLikelihood === 0 || !(phrase.cues & CUES.eventNoun || classes & WORD_CLASSES.activity)) return -1;
-  const venueIndex = findVenueStart(fragment);
-  return venueIndex < 0 ? findRoomStart(fragment) : venueIndex;
+  const namesEvent = phrase.cues & CUES.eventNoun || classes & WORD_CLASSES.activity;
+  return namesEvent && venueLikelihood > 0 ? findVenueStart(fragment) : -1;
 }
 
 /** OCR drops bullets and joins close columns. Returns the token index at which a second field may start, or -1. */

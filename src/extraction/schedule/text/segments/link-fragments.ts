@@ -4,8 +4,9 @@ import { scoreSeparator, type Separator } from './score-separator';
 import { type DividedText, splitPhrase } from './split-phrase';
 import type { Phrase } from '../../../annotation/phrase';
 import { getWidth } from '../../../layout/geometry';
+import { LIST_HEADING_PHRASES } from '../../../locales/en/schedule/heading-words';
 import { addFeature, clampScore } from '../../../scoring';
-import type { Cell } from '../../cells/cell';
+import { type Cell, matchesPhrase } from '../../cells/cell';
 import type { ScheduleEntry } from '../../schedule-entry';
 
 interface Wrap {
@@ -73,9 +74,12 @@ function divideLine(entry: DividedEntry, cell: Cell, isSecondary: boolean): void
   lines.push(cell);
 }
 
-function divideEntry({ cells }: ScheduleEntry): DividedEntry {
+function divideEntry({ cells }: ScheduleEntry, entryIndex: number): DividedEntry {
   const entry: DividedEntry = { fragments: [], boundaries: [], wraps: [], lines: [] };
-  for (const cell of cells) if (cell.phrases.length > 0) divideLine(entry, cell, isSecondaryColumn(cell, cells));
+  const firstPhrase = cells[0]?.phrases[0];
+  const heading = entryIndex === 0 && firstPhrase && matchesPhrase(firstPhrase, LIST_HEADING_PHRASES) && cells[0];
+  for (const cell of cells)
+    if (cell.phrases.length > 0 && cell !== heading) divideLine(entry, cell, isSecondaryColumn(cell, cells));
   return entry;
 }
 
@@ -113,16 +117,12 @@ function scoreJoins({ boundaries, wraps, lines }: DividedEntry, totals: Schedule
   }
 }
 
-function findLaterVenue(fragments: readonly Fragment[]): Fragment | undefined {
-  return fragments.find(({ venueLikelihood }, index) => venueLikelihood > 0 && index > 0);
-}
-
 /** Where the other entries have a title and a venue, an entry whose text is all joined probably has both too. */
 function separateVenues(fragmentLists: readonly Fragment[][]): void {
   const joinedVenues: Fragment[] = [];
   let separatedCount = 0;
   for (const fragments of fragmentLists) {
-    const venue = findLaterVenue(fragments);
+    const venue = fragments.find(({ venueLikelihood }, index) => venueLikelihood > 0 && index > 0);
     if (!venue) continue;
     if (fragments.every(({ joinScore }, index) => joinScore > 0 || index === 0)) joinedVenues.push(venue);
     else separatedCount++;

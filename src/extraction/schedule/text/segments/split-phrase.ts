@@ -51,27 +51,20 @@ function findSeparator(tokens: readonly Token[], index: number): Separator | und
   return isInsideWord ? 'hyphen' : separator;
 }
 
-function appendFragment(
-  { fragments, boundaries }: DividedText,
-  right: Fragment,
-  separator: Separator | undefined,
-  isInFirstPhrase: boolean,
-): void {
+function appendFragment({ fragments, boundaries }: DividedText, right: Fragment, separator?: Separator): void {
   const left = separator && fragments[fragments.length - 1];
+  const isInFirstPhrase = boundaries.length === fragments.length - 1;
   fragments.push(right);
   if (!left) return;
-  if (
-    separator === 'bracket' ? right.isLocality || isAffiliation(right) : separator === 'comma' && isAffiliation(right)
-  )
-    left.isPerson ||= hasNameShape(left);
   boundaries.push({ left, right, separator, isInFirstPhrase });
+  if (separator !== 'comma' && separator !== 'bracket') return;
+  if (isAffiliation(right) || (right.isLocality && separator === 'bracket')) left.isPerson ||= hasNameShape(left);
 }
 
 /** Divides `phrase` at every possible separator, and appends the results to `text`. */
 export function splitPhrase(cell: Cell, phrase: Phrase, text: DividedText): void {
   const { tokens } = cell;
   const { endIndex } = phrase;
-  const isInFirstPhrase = text.fragments.length === 0;
   const separatorEndIndex = tokens.length <= MAX_DIVIDED_TOKEN_COUNT ? endIndex - 1 : 0;
   let { startIndex } = phrase;
   let separator: Separator | undefined;
@@ -84,8 +77,8 @@ export function splitPhrase(cell: Cell, phrase: Phrase, text: DividedText): void
       const boundaryIndex = findUnmarkedBoundary(fragment);
       const left = boundaryIndex > 0 && createPhrase(cell, startIndex, boundaryIndex);
       const right = left && createPhrase(cell, boundaryIndex, index);
-      appendFragment(text, left ? createFragment(cell, left) : fragment, separator, isInFirstPhrase);
-      if (right) appendFragment(text, createFragment(cell, right), 'space', isInFirstPhrase);
+      appendFragment(text, left ? createFragment(cell, left) : fragment, separator);
+      if (right) appendFragment(text, createFragment(cell, right), 'space');
       startIndex = nextSeparator === 'misreadBar' ? index + 1 : index;
     }
     if (part || separator !== 'bracket') separator = nextSeparator;
