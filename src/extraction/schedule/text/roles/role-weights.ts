@@ -17,7 +17,7 @@ const ROLE_WEIGHTS = {
   afterIn: { title: -1.9, venue: 1.2 },
   quoted: { title: 4.2, venue: -2.2 },
   bracketedVenue: { title: -4, venue: -0.5 },
-  bracketed: { title: -4.5, venue: -2.4 },
+  bracketed: { title: -5.5, venue: -2.4 },
 
   endsWithEventNoun: { title: 2, venue: -1.4 },
   eventNoun: { title: 0.4, venue: -1.2 },

@@ -44,6 +44,7 @@ const SEPARATOR_WEIGHTS = {
 
   insideSentence: 2.3,
   beforeLowercase: -0.6,
+  afterLowercase: -2.1,
   betweenLocalities: 2.3,
   besideLocality: -2.4,
   betweenVenues: 4.6,
@@ -99,6 +100,7 @@ function addPairFeatures(join: Join, { left, right, separator }: Boundary): void
   const { phrase, venueLikelihood } = left;
   if (right.phrase.lowercaseCount > 0)
     addFeature(join, phrase.lowercaseCount > 0 ? 'insideSentence' : 'beforeLowercase');
+  else if (phrase.lowercaseCount > 0) addFeature(join, 'afterLowercase');
   if (left.isLocality || right.isLocality)
     addFeature(join, left.isLocality === right.isLocality ? 'betweenLocalities' : 'besideLocality');
   if (venueLikelihood > 0 && (right.venueLikelihood > 0 || right.phrase.wordCount === 0))
