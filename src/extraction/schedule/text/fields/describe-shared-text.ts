@@ -3,6 +3,7 @@ import type { AnnotatedLine } from '../../../annotation/annotated-line';
 import { CUES, hasCue } from '../../../annotation/cues';
 import { createPhrase } from '../../../annotation/phrase';
 import type { TextValue } from '../../../assemble-event';
+import { MAX_ALTERNATIVE_COUNT } from '../../../extracted-field';
 import type { TextValues } from '../../../flyer/describe-flyer';
 import { describeNotes } from '../../../flyer/describe-notes';
 import { createFlyer, type Flyer } from '../../../flyer/flyer';
@@ -71,7 +72,7 @@ export function describeSharedText(
 ): TextValues {
   const anchors = entries.map((entry) => entry.anchor);
   const flyer = createFlyer(page, sharedCells);
-  const titles = needsTitle ? rankTitles(flyer) : [];
+  const titles = needsTitle ? rankTitles(flyer, 1 + MAX_ALTERNATIVE_COUNT) : [];
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? listTallestLine(flyer);
   const location = needsLocation ? describeLocation(flyer, anchors, titleLines) : undefined;
   const { locationName, address, lines = [] } = location ?? {};
