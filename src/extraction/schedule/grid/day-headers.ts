@@ -34,6 +34,17 @@ function canHoldHeaders(cell: Cell): boolean {
   );
 }
 
+/** Rejects most rows cheaply, as those of a list have one date each. */
+function canHoldSeveralHeaders(row: readonly Cell[]): boolean {
+  let dateCount = 0;
+  for (const cell of row) {
+    if (!canHoldHeaders(cell)) continue;
+    const isOneDate = cell.daySpans.length === 1 && cell.daySpans[0]?.kind === 'date';
+    if (!isOneDate || ++dateCount >= MIN_DAY_COLUMN_COUNT) return true;
+  }
+  return false;
+}
+
 /** Separates the headers of narrow columns that the OCR engine read as one line: "Wednesday Thursday". */
 function splitWeekdays(page: Page, cell: Cell): Cell[] {
   const starts = cell.tokens.length > 1 ? listWeekdayStarts(cell) : [];
@@ -42,17 +53,17 @@ function splitWeekdays(page: Page, cell: Cell): Cell[] {
 
 /** Returns the cells of `row` that each head a column with a day, or `null` when `row` is no such header. */
 export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null {
-  if (!row.some(canHoldHeaders) || row.some(hasTime)) return null;
+  if (!canHoldSeveralHeaders(row) || row.some(hasTime)) return null;
   const cells = flattenLists(row.map((cell) => splitWeekdays(page, cell)));
   const headers = cells.filter(isDayHeader);
   const isHeaderRow = headers.length >= MIN_DAY_COLUMN_COUNT && headers.length * 2 > cells.length;
   return isHeaderRow && headers.length <= MAX_COLUMN_COUNT ? restoreDays(headers, cells, HORIZONTAL_AXIS) : null;
 }
 
-/** Returns `row` with its merged day headers separated, for columns that form no grid. */
+/** Returns `row` with its day headers separated and restored, for columns that form no grid. */
 export function splitDayHeaders(page: Page, row: Cell[]): Cell[] {
   const isHeaderRow = row.length > 1 && row.every(isDayHeader);
-  return isHeaderRow ? flattenLists(row.map((cell) => splitWeekdays(page, cell))) : row;
+  return isHeaderRow ? (parseDayHeaders(page, row) ?? row) : row;
 }
 
 function continuesHeaderRow(upper: readonly Cell[], lower: readonly Cell[]): boolean {

@@ -6,7 +6,7 @@ import { restoreDays } from './restore-days';
 import { restoreTimes } from './restore-times';
 import { getCenterX, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { type Cell, createTimingCell, hasDay, hasText, hasTime, listTimeSpans } from '../cells/cell';
+import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists, getRatio } from '../collections';
 import { MAX_COLUMN_COUNT } from '../columns/column-edges';
@@ -44,7 +44,8 @@ function findLabelRowIndex(rows: readonly Cell[][], firstDay: Cell): number {
   for (let index = dayIndex - 1; index >= Math.max(0, dayIndex - MAX_LABEL_ROW_DISTANCE); index--) {
     const row = rows[index] ?? [];
     if (row.some((cell) => cell.bottom >= firstDay.top + firstDay.textHeight / 4)) continue;
-    const timeCount = listTimeSpans(row.map(createTimingCell)).filter(isStartSpan).length;
+    let timeCount = 0;
+    for (const cell of row) for (const span of createTimingCell(cell).timeSpans) if (isStartSpan(span)) timeCount++;
     if (timeCount >= (row.length > 1 ? MIN_LABEL_COUNT : MIN_JOINED_LABEL_COUNT)) return index;
     nearestIndex = Math.max(nearestIndex, index);
   }

@@ -238,3 +238,11 @@ test('reads the In and Out columns of a roster as one shift', () => {
     'Work shift | 2027-03-10T10:00/18:00',
   ]);
 });
+
+test('restores a missing day above columns that have no labels', () => {
+  const text = `
+    Mon       Tue                 Thu       Fri
+    9am       8am       7pm       9am       6pm
+    Yoga      Spin      Judo      Core      Dance`;
+  expect(summarizeSchedule(text)).toContainEqual(expect.stringContaining('Judo | 2027-01-13T19:00'));
+});

@@ -16,8 +16,8 @@ export function namesVenues(headers: readonly Cell[]): boolean {
 
 /** Returns the cells of `row` that each head a venue's column. Unfamiliar names count only if `isFirst`. */
 export function parseVenueHeaders(row: Cell[], isFirst: boolean): Cell[] | null {
-  if (row.length < MIN_VENUE_COUNT || row.length > MAX_COLUMN_COUNT || row.some((cell) => cell.fieldSpans.length > 0))
-    return null;
+  if (row.length < MIN_VENUE_COUNT || row.length > MAX_COLUMN_COUNT) return null;
+  for (const cell of row) if (cell.fieldSpans.length > 0) return null;
   if (!row.some((cell) => hasCue(cell, VENUE_NOUN_CUES))) return null;
   const headers = row.filter((cell) => getHeaderRole(cell) !== 'timing');
   const isHeaderRow = namesVenues(headers)
