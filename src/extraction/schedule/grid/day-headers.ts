@@ -1,5 +1,6 @@
 import { HORIZONTAL_AXIS } from './axis';
-import { restoreDays } from './restore-days';
+import { RESTORED_DAY_RULE_ID, restoreDays } from './restore-days';
+import { isDaySpan } from '../../grammar/span';
 import { hasCategory } from '../../grammar/token';
 import { getBoundingBox, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
@@ -63,7 +64,13 @@ export function parseDayHeaders(page: Page, row: readonly Cell[]): Cell[] | null
 /** Returns `row` with its day headers separated and restored, for columns that form no grid. */
 export function splitDayHeaders(page: Page, row: Cell[]): Cell[] {
   const isHeaderRow = row.length > 1 && row.every(isDayHeader);
-  return isHeaderRow ? (parseDayHeaders(page, row) ?? row) : row;
+  const headers = isHeaderRow ? parseDayHeaders(page, row) : null;
+  if (!headers || headers.length <= row.length) return row;
+  // A header that has fallen into an adjacent row is not missing.
+  const dayLines = page.lines.filter(({ spans }) => spans.some(isDaySpan));
+  const isPrinted = (header: Cell): boolean =>
+    dayLines.some((line) => getHorizontalGap(line, header) < 0 && getVerticalGap(line, header) < header.textHeight);
+  return headers.filter((header) => header.daySpans[0]?.ruleId !== RESTORED_DAY_RULE_ID || !isPrinted(header));
 }
 
 function continuesHeaderRow(upper: readonly Cell[], lower: readonly Cell[]): boolean {

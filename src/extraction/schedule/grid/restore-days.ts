@@ -8,6 +8,8 @@ import { type Cell, createLineSpan } from '../cells/cell';
 import { getHeaderRole } from '../columns/table-headers';
 import { DAYS_PER_WEEK, findFirstDate } from '../timing/day-spans';
 
+export const RESTORED_DAY_RULE_ID = 'column-position';
+
 const MIN_DAY_COUNT = 3;
 const MIN_MONTH_LENGTH = 28;
 /** Fraction of the distance between two days. */
@@ -35,7 +37,7 @@ export function createDayHeader(cell: Cell, weekdayIndex: number, dayOffset: num
     date && day >= 1 && day <= MIN_MONTH_LENGTH
       ? { ...date, day, weekday }
       : { type: 'weekday', weekday, modifier: null };
-  return { ...cell, daySpans: [createLineSpan(cell, value, 'column-position')], phrases: [] };
+  return { ...cell, daySpans: [createLineSpan(cell, value, RESTORED_DAY_RULE_ID)], phrases: [] };
 }
 
 /**
