@@ -36,7 +36,7 @@ const DECISIVE_MARGIN = 2;
 
 export const MAX_TASK_TERM_COUNT = 16;
 
-export function modifiesNoun(terms: readonly Term[], index: number): boolean {
+function modifiesNoun(terms: readonly Term[], index: number): boolean {
   if (getTermText(terms, index + 1) === "'s") return true;
   return isNameTerm(terms[index + 1]) && (index === 0 || DETERMINERS.has(getTermText(terms, index - 1)));
 }
