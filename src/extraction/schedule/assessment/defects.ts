@@ -12,11 +12,15 @@ const DEFECT_WEIGHTS = {
   outOfOrder: 1,
   /** The entry inherits a time from elsewhere on the page, while others state their own. Multiplies their fraction. */
   inheritedTime: 1.4,
+  timeInProse: 0.4,
+  sentenceTitle: 0.3,
+  deadline: 0.4,
 
   /** The defects of the page: per line that no entry uses, divided by the entry count. */
   unusedDay: 3,
   unusedTime: 3,
   unparsedTiming: 5,
+  unusedText: 0.4,
   /** Multiplies the mean score of the entries. */
   irregularEntries: 1.5,
 };

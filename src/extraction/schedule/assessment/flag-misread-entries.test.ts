@@ -28,6 +28,7 @@ test.each([
     ['Yoga', 'Spin', 'Judo'],
   ],
   ['unparsedEntryTiming', 'Mar 6    Food Drive    10-2\nMar 13   Cleanup       3-5', ['Food Drive', 'Cleanup']],
+  ['deadline', 'Mar 6 Quiz 7pm\nMar 13 Entry Deadline\nMar 20 Talk 7pm\nMar 27 Gala 6pm', ['Entry Deadline']],
   ['unusedTime', 'Gala 6pm\n\n\nMar 6 Quiz 7pm\nMar 13 Film 8pm', ['Quiz', 'Film']],
 ])('flags the events with the defect %s', (defect, text, expectedTitles) => {
   const events = listFlaggedEvents(text);

@@ -1,5 +1,6 @@
 import { createDefects, type Defects } from './defects';
 import { hasUnparsedTiming } from './unparsed-timing';
+import { CUES, hasCue } from '../../annotation/cues';
 import { getCenterY, getHorizontalGap } from '../../layout/geometry';
 import type { ResolvedTiming } from '../../resolution/describe-timing';
 import { addFeature } from '../../scoring';
@@ -23,6 +24,7 @@ interface EntryProfile {
 
 const MIN_TYPICAL_RATIO = 0.65;
 const MAX_LINE_COUNT_RATIO = 1.7;
+const MAX_TITLE_LOWERCASE_COUNT = 4;
 
 function countLines({ cells }: ScheduleEntry): number {
   let lineCount = 0;
@@ -35,17 +37,21 @@ function hasUnusedDate(cell: Cell, { anchor, daySpans }: ScheduleEntry): boolean
   return cell.daySpans.some(hasCalendarDate) && !daySpans.some((span) => span.lineIndex === cell.lineIndex);
 }
 
-function addTextDefects(defects: Defects, { entry, names }: EntryText, profile: EntryProfile): void {
+function addTextDefects(defects: Defects, { entry, names, titleSegment }: EntryText, profile: EntryProfile): void {
   if (names.length === 0 && profile.titledRatio >= MIN_TYPICAL_RATIO)
     addFeature(defects, 'missingTitle', profile.titledRatio);
   if (entry.cells.some((cell) => hasUnusedDate(cell, entry))) addFeature(defects, 'secondDate');
   if (entry.cells.some(hasUnparsedTiming)) addFeature(defects, 'unparsedEntryTiming');
   if (countLines(entry) > MAX_LINE_COUNT_RATIO * profile.lineCount + 1) addFeature(defects, 'excessLines');
+  if ((titleSegment?.opening.lowercaseCount ?? 0) > MAX_TITLE_LOWERCASE_COUNT) addFeature(defects, 'sentenceTitle');
+  if (hasCue(titleSegment, CUES.deadline)) addFeature(defects, 'deadline');
 }
 
 function addTimeDefects(defects: Defects, { text: { entry }, timings }: ResolvedEntry, profile: EntryProfile): void {
-  if (hasTime(entry)) return;
-  if (timings[0]?.allDay === false) {
+  if (hasTime(entry)) {
+    const lineIndex = entry.timeSpans[0]?.lineIndex;
+    if (entry.cells.some((cell) => cell.isProse && cell.lineIndex === lineIndex)) addFeature(defects, 'timeInProse');
+  } else if (timings[0]?.allDay === false) {
     if (profile.timedRatio > 0) addFeature(defects, 'inheritedTime', profile.timedRatio);
   } else if (profile.timedRatio >= MIN_TYPICAL_RATIO && timings[0]?.start === timings[0]?.end) {
     addFeature(defects, 'missingTime', profile.timedRatio);

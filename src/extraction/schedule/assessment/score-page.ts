@@ -1,8 +1,9 @@
 import { createDefects, type Defects } from './defects';
 import { hasUnparsedTiming } from './unparsed-timing';
 import { CUES, hasCue } from '../../annotation/cues';
+import { type Box, getBoundingBox, getHorizontalGap } from '../../layout/geometry';
 import { addFeature } from '../../scoring';
-import { type Cell, hasDay, hasTime, isSessionTime, isStatusBarClock } from '../cells/cell';
+import { type Cell, hasDay, hasText, hasTime, isSessionTime, isStatusBarClock } from '../cells/cell';
 import { isDocumentDate, isEventDate, isTimestamp } from '../cells/classify-dates';
 import type { Schedule } from '../schedule-entry';
 import { isBreak } from '../text/non-events';
@@ -25,10 +26,15 @@ function hasEntryTime(cell: Cell): boolean {
   return isSessionTime(cell) && !isBreak(cell) && !hasCue(cell, CUES.preliminaryActivity) && !isTimestamp(cell);
 }
 
-/** Returns the defects that concern every entry: the days and times that the reading leaves unexplained. */
+function isInside(cell: Cell, bounds: Box): boolean {
+  return cell.top > bounds.top && cell.bottom < bounds.bottom && getHorizontalGap(cell, bounds) < 0;
+}
+
+/** Returns the defects that concern every entry: the days, times and text that the reading leaves unexplained. */
 export function scorePage(schedule: Schedule, sharedTiming: SharedTiming): Defects {
   const defects = createDefects();
   const amount = 1 / schedule.entries.length;
+  const bounds = getBoundingBox(schedule.entries.map((entry) => entry.anchor));
   let usedLines: Set<number | undefined> | undefined;
   schedule.sharedCells.forEach((cell, index) => {
     if (cell.isProse || hasCue(cell, CUES.deadline) || isDocumentDate(cell) || isStatusBarClock(cell, index)) return;
@@ -38,6 +44,8 @@ export function scorePage(schedule: Schedule, sharedTiming: SharedTiming): Defec
       else if (hasEntryTime(cell)) addFeature(defects, 'unusedTime', amount);
     } else if (hasUnparsedTiming(cell)) {
       addFeature(defects, 'unparsedTiming', amount);
+    } else if (isInside(cell, bounds) && hasText(cell)) {
+      addFeature(defects, 'unusedText', amount);
     }
   });
   return defects;
