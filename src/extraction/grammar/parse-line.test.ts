@@ -48,7 +48,7 @@ test.each([
   ['WEONESDAY', 'wednesday'],
   ['Frida, Liam and Marc', 'frida , liam and marc'],
   ['s.30am - 4:Is pm', '5.30 am - 4:15 pm'],
-  ['10.4sam', '10.45 am'],
+  ['10.4sam - 1.sopm', '10.45 am - 1.50 pm'],
   ['2s April, July 1g, SEPT ISTH', '25 april , july 19 , sept 15th'],
   ['Under 5s March 1s', 'under 5 s march 1 s'],
   ['11 AMYoga', '11 am yoga'],

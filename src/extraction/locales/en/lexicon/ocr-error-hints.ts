@@ -3,7 +3,7 @@ import { hashWord, type Token, WORD_HASH_COUNT } from '../../../grammar/token';
 
 /** Times, ordinals and meridiems that OCR reads without any digit. */
 const MISREAD_WORDS =
-  'tpm spm bpm sth bth gth isth lsth ii io ll lo ist lst arn prn pn pim ioam iiam ilam loam llam iopm iipm ilpm lopm lipm llpm ioth iith ilth loth lith llth';
+  'soam sopm tpm spm bpm sth bth gth isth lsth ii io ll lo ist lst arn prn pn pim ioam iiam ilam loam llam iopm iipm ilpm lopm lipm llpm ioth iith ilth loth lith llth';
 
 const MISREAD_WORD_BIT = 1;
 const NAME_PREFIX_BIT = 2;

@@ -83,10 +83,10 @@ function createRepairGroups(): RepairGroup[] {
       ],
     },
     {
-      hint: /\d[sg](?:[ap]m|th|\b)|[:.][il]s|\bs[:.][\dilo]|\b(?:[il]s|g)th\b|[il][ilo] [ap]m/,
+      hint: /\d[sg](?:[ap]m|th|\b)|[:.](?:[il]s|so)|\bs[:.][\dilo]|\b(?:[il]s|g)th\b|[il][ilo] [ap]m/,
       repairs: [
         // Old-style figures: "4:Is pm", "10.4sam", "s.30am"
-        [/(?<![\w'])(?:s|\d\d?)[:.][0-5ilo][05os](?= ?[ap]\.?m\b)|(?<=\b\d\d?[:.])[0-5il]s(?= ?-|$)/g, restoreDigits],
+        [/(?<![\w'])(?:s|\d\d?)[:.][0-5ilos][05os](?= ?[ap]\.?m\b)|(?<=\b\d\d?[:.])[0-5il]s(?= ?-|$)/g, restoreDigits],
         // "9:30 - II am"
         [/(?<=^|\d ?- ?)[il][ilo](?= [ap]m\b)/g, restoreDigits],
         // "2s April", "July 1g", "SEPT ISTH"
