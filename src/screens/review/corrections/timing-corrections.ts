@@ -21,6 +21,10 @@ function hasOtherReason({ evidence }: EventDraft, kind: keyof typeof ANSWERED_RE
   return [evidence.start, evidence.end].some(({ reason }) => reason && !ANSWERED_REASONS[kind].includes(reason.code));
 }
 
+function getMeridiem(time: LocalTime): 'am' | 'pm' {
+  return time < NOON ? 'am' : 'pm';
+}
+
 function invertMeridiem(time: LocalTime): LocalTime {
   return time.replace(/^\d+/, (hour) => String((Number(hour) + 12) % 24).padStart(2, '0'));
 }
@@ -58,13 +62,13 @@ function listTimeCorrections(original: EventTiming, edited: EventTiming, timeZon
       return draft.start === draft.end ? moveTimingToDate(edited, draft.start, timeZone) : null;
     },
   };
-  const isMorning = time < NOON;
+  const meridiem = getMeridiem(time);
   const meridiemCorrection: Correction = {
     kind: 'meridiem',
-    meridiem: isMorning ? 'am' : 'pm',
+    meridiem,
     getChanges(draft) {
       const draftTime = getStartTime(draft);
-      if (draftTime === null || draftTime < NOON === isMorning || hasOtherReason(draft, 'meridiem')) return null;
+      if (draftTime === null || getMeridiem(draftTime) === meridiem || hasOtherReason(draft, 'meridiem')) return null;
       return changeBound(draft, 'start', { time: invertMeridiem(draftTime) }, timeZone);
     },
   };
