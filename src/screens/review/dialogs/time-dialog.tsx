@@ -16,6 +16,8 @@ type PickerState = Required<PickerChange>;
 const HOURS_PER_HALF_DAY = 12;
 const HOURS_PER_DAY = 24;
 const INPUT_FONT_SIZE = 40;
+/** The library's row of inputs has a fixed width of about 280 points. */
+const MIN_DIALOG_WIDTH = 308;
 
 function parseTime(time: LocalTime): PickerState {
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
@@ -54,6 +56,7 @@ export function TimeDialog({ initialValue, onSelect, ...dialogProps }: PickerDia
   return (
     <Dialog
       {...dialogProps}
+      minWidth={MIN_DIALOG_WIDTH}
       actions={[
         {
           icon: isTyping ? 'clock-outline' : 'keyboard-outline',
