@@ -67,9 +67,18 @@ export function applyUnsavedEdits(draft: EventDraft): EventDraft {
   return draft.unsavedEdits === null ? draft : { ...draft, ...draft.unsavedEdits };
 }
 
+export function isInCalendar({ status, isRemovedFromCalendar }: EventDraft): boolean {
+  return status === 'saved' && !isRemovedFromCalendar;
+}
+
 /** Returns the address, else the location name, else `null` when both are blank. */
 export function getNavigationDestination({ address, locationName }: EventContent): string | null {
   return [address, locationName].map((value) => value?.trim()).find(Boolean) ?? null;
+}
+
+/** Returns the location name, else the address, for a caption that has room for one. */
+export function getLocationLabel({ locationName, address }: EventContent): string | null {
+  return locationName || address;
 }
 
 /** Joins the location name and the address for a calendar's single location field. */

@@ -1,9 +1,8 @@
 import { addDays, getMonthDay, getStartDate, getWeekday, moveTimingToDate } from './event-timing';
 import { LAST_ORDINAL, type EventSchedule, type Recurrence } from './recurrence';
 import { listOccurrenceDates } from './recurrence-occurrences';
-import type { LocalDate } from './time';
+import { DAYS_PER_WEEK, type LocalDate } from './time';
 
-const DAYS_PER_WEEK = 7;
 const MAX_WEEK_ORDINAL = 4;
 
 /** The interval counts from the start of a series, so it is ignored here, as are the bounds. */

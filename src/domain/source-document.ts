@@ -35,10 +35,12 @@ export interface SourceSpan {
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
+const SPECIAL_WHITESPACE = /[\n\r\u00a0\u2028\u2029\u202f]/;
 
 /** Returns the lines of `document` in input order. */
 export function listDocumentLines(document: SourceDocument): TextLine[] {
   if (document.source === 'photo') return document.blocks.flatMap((block) => block.lines);
+  if (!SPECIAL_WHITESPACE.test(document.text)) return [{ text: document.text }];
   return document.text
     .replace(NO_BREAK_SPACES, ' ')
     .split(LINE_BREAK)

@@ -1,9 +1,13 @@
 export const MILLISECONDS_PER_SECOND = 1000;
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 /** Calendar date without a time zone: `2027-01-08`. */
 export type LocalDate = string;
+
+/** Time of day on a 24-hour clock: `15:00`. */
+export type LocalTime = string;
 
 /** Wall-clock time without a time zone: `2027-01-08T15:00`. */
 export type LocalDateTime = string;

@@ -1,4 +1,4 @@
-import { createField, type FieldOptions } from './extracted-field';
+import { createField, type FieldOptions, INFERRED_FIELD, MAX_ALTERNATIVE_COUNT } from './extracted-field';
 import type { ResolvedTiming } from './resolution/describe-timing';
 import type { ExtractedEvent, ExtractedField } from './types';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../domain/limits';
@@ -24,14 +24,18 @@ export interface EventValues {
 }
 
 function listDistinctAlternatives(alternatives: string[], text: string, maxLength: number): string[] {
-  return alternatives
-    .filter((other, index) => other !== '' && other !== text && alternatives.indexOf(other) === index)
-    .map((other) => truncateText(other, maxLength));
+  const distinctTexts: string[] = [];
+  for (const other of alternatives) {
+    if (other === '' || other === text || distinctTexts.length === MAX_ALTERNATIVE_COUNT) continue;
+    const truncatedText = truncateText(other, maxLength);
+    if (!distinctTexts.includes(truncatedText)) distinctTexts.push(truncatedText);
+  }
+  return distinctTexts;
 }
 
 /** An empty value keeps its evidence only if it has alternatives, which Review offers. */
 function createTextField(value: TextValue | null | undefined, maxLength: number): ExtractedField<string> {
-  if (!value || (value.text === '' && !value.alternatives?.length)) return createField();
+  if (!value || (value.text === '' && !value.alternatives?.length)) return INFERRED_FIELD;
   const { text, reason, spans, trace } = value;
   const alternatives = value.alternatives?.length ? listDistinctAlternatives(value.alternatives, text, maxLength) : [];
   return createField({ reason, spans, alternatives, trace });
@@ -62,7 +66,7 @@ export function assembleEvent(values: EventValues): ExtractedEvent {
       address: createTextField(address, MAX_TITLE_LENGTH),
       notes: createTextField(notes, MAX_NOTES_LENGTH),
       recurrence: timing.fields.recurrence,
-      reminderMinutes: createField(reminder),
+      reminderMinutes: reminder ? createField(reminder) : INFERRED_FIELD,
     },
   };
 }

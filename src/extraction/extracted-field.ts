@@ -28,9 +28,10 @@ function getConfidence(reason: Reason | null, isStated: boolean): number {
   return reason.code === 'title-missing' || reason.code === 'date-missing' ? CONFIDENCE.missing : CONFIDENCE.flagged;
 }
 
-export function createField<Alternative = never>(options?: FieldOptions<Alternative>): ExtractedField<Alternative> {
-  if (options === undefined)
-    return { confidence: CONFIDENCE.inferred, reason: null, spans: [], alternatives: [], trace: [] };
+/** The evidence of a value that the source does not state. Events share it, so it must stay empty. */
+export const INFERRED_FIELD = createField<never>({});
+
+export function createField<Alternative = never>(options: FieldOptions<Alternative>): ExtractedField<Alternative> {
   const { reason = null, spans = [], alternatives = [], trace = [] } = options;
   return {
     confidence: getConfidence(reason, spans.length > 0),

@@ -10,8 +10,10 @@ const MAX_RANKED_COUNT = 12;
 
 /** Adds `amount` times the weight of the feature `name` to `candidate`. */
 export function addFeature<Name extends string>(candidate: Score<Name>, name: NoInfer<Name>, amount = 1): void {
-  candidate.score += candidate.weights[name] * amount;
-  candidate.features.push(name);
+  const { weights, features } = candidate;
+  candidate.score += weights[name] * amount;
+  // Hermes appends by index faster than it calls `push`.
+  features[features.length] = name;
 }
 
 export function hasFeature<Name extends string>(candidate: Score<Name> | undefined, name: NoInfer<Name>): boolean {
@@ -20,10 +22,11 @@ export function hasFeature<Name extends string>(candidate: Score<Name> | undefin
 
 /** Inserts `candidate` into `ranking`, which is sorted best first. Of equal scores, the earlier one ranks higher. */
 export function insertRanked<Candidate extends { score: number }>(ranking: Candidate[], candidate: Candidate): void {
-  let index = ranking.push(candidate) - 1;
+  const { score } = candidate;
+  let index = ranking.length;
   for (; index > 0; index--) {
-    const previous = ranking[index - 1];
-    if (!previous || previous.score >= candidate.score) break;
+    const previous = ranking[index - 1] as Candidate;
+    if (previous.score >= score) break;
     ranking[index] = previous;
   }
   ranking[index] = candidate;

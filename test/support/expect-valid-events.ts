@@ -6,6 +6,7 @@ import { convertToEventTiming } from '../../src/domain/event-timing';
 import { LOW_CONFIDENCE_THRESHOLD } from '../../src/domain/field-evidence';
 import { listDocumentLines } from '../../src/domain/source-document';
 import { extractEvents } from '../../src/extraction/extract-events';
+import { createField, INFERRED_FIELD } from '../../src/extraction/extracted-field';
 
 const MAX_CHECKED_EVENT_COUNT = 20;
 
@@ -40,4 +41,5 @@ export function expectValidEvents(document, contextValues) {
     if (event.recurrence?.weekdays.length > 0)
       expect(event.recurrence.weekdays).toContain(DateTime.fromISO(event.start.slice(0, 10)).weekday);
   }
+  expect(INFERRED_FIELD).toEqual(createField({}));
 }

@@ -1,4 +1,4 @@
-import { combineCues, type CueMask, VENUE_NOUN_CUES } from './cues';
+import { type CueMask, VENUE_NOUN_CUES } from './cues';
 import { listFieldSpans } from './field-spans';
 import { matchCues } from './match-cues';
 import { trimAddresses } from './trim-addresses';
@@ -22,7 +22,8 @@ export interface AnnotatedLine extends PageLine {
 export function annotateLine(line: PageLine & { tokenCues?: CueMask[] }): AnnotatedLine {
   const { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens } = line;
   const tokenCues = line.tokenCues ?? matchCues(tokens);
-  const cues = combineCues(tokenCues, 0, tokenCues.length);
+  let cues = 0;
+  for (const mask of tokenCues) cues |= mask;
   const spans = cues & VENUE_NOUN_CUES && line.spans.length > 0 ? trimAddresses(line, tokenCues) : line.spans;
   return {
     left,
@@ -37,7 +38,7 @@ export function annotateLine(line: PageLine & { tokenCues?: CueMask[] }): Annota
     spans,
     tokenCues,
     cues,
-    fieldSpans: spans.length === 0 ? spans : listFieldSpans({ tokens, spans }),
+    fieldSpans: spans.length === 0 ? spans : listFieldSpans(spans === line.spans ? line : { tokens, spans }),
     above: undefined,
     below: undefined,
     parts: undefined,
@@ -47,6 +48,7 @@ export function annotateLine(line: PageLine & { tokenCues?: CueMask[] }): Annota
 /** Returns the number of tokens of `line` outside its field spans. */
 export function countTextTokens({ tokens, fieldSpans }: AnnotatedLine): number {
   let tokenCount = tokens.length;
+  if (fieldSpans.length === 0) return tokenCount;
   for (const span of fieldSpans) tokenCount -= span.endIndex - span.startIndex;
   return tokenCount;
 }

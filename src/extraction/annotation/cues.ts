@@ -63,6 +63,6 @@ export function hasCue(text: { cues: CueMask } | undefined, mask: CueMask): bool
 /** Returns the union of `tokenCues` in `[startIndex, endIndex)`. */
 export function combineCues(tokenCues: readonly CueMask[], startIndex: number, endIndex: number): CueMask {
   let cues = 0;
-  for (let index = startIndex; index < endIndex; index++) cues |= tokenCues[index] ?? 0;
+  for (let index = startIndex; index < endIndex; index++) cues |= tokenCues[index] as CueMask;
   return cues;
 }

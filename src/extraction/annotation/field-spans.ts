@@ -38,8 +38,9 @@ export function isClockSpan({ kind }: Span): boolean {
 }
 
 export function getStartClock(span: Span | undefined): ClockTime | undefined {
-  if (span?.kind === 'timeRange') return span.value.start;
-  return span?.kind === 'time' || span?.kind === 'doorsTime' || span?.kind === 'endTime' ? span.value : undefined;
+  if (!span) return undefined;
+  if (span.kind === 'timeRange') return span.value.start;
+  return span.kind === 'time' || span.kind === 'doorsTime' || span.kind === 'endTime' ? span.value : undefined;
 }
 
 /** Returns whether two spans start at one clock time. A missing AM or PM matches both. */
@@ -52,9 +53,8 @@ export function isSameTime(first: Span | undefined, second: Span | undefined): b
 }
 
 /** "Noon Concert", or "MIDNIGHT" alone on a line. */
-function isTimeInName(tokens: readonly Token[], spans: readonly Span[]): boolean {
-  const span = spans[0];
-  if (spans.length > 1 || span?.kind !== 'time' || span.endIndex !== 1 || tokens[0]?.kind !== 'word') return false;
+function isTimeInName(tokens: readonly Token[], span: Span): boolean {
+  if (span.endIndex !== 1 || span.kind !== 'time' || tokens[0]?.kind !== 'word') return false;
   return tokens.length === 1 || hasCategory(tokens[1], 'name');
 }
 
@@ -76,12 +76,10 @@ function areDayNamesFields(tokens: readonly Token[], spans: readonly Span[]): bo
 
 /** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
 export function listFieldSpans({ tokens, spans }: Pick<ParsedLine, 'tokens' | 'spans'>): Span[] {
-  const fieldSpans: Span[] = [];
-  if (spans.length === 0 || isTimeInName(tokens, spans)) return fieldSpans;
+  const onlySpan = spans.length === 1 ? spans[0] : undefined;
+  if (onlySpan && isExplicit(onlySpan)) return isTimeInName(tokens, onlySpan) ? [] : spans;
   let hasDayNameFields: boolean | undefined;
-  for (const span of spans) {
-    if (isExplicit(span) || (isDayName(span) && (hasDayNameFields ??= areDayNamesFields(tokens, spans))))
-      fieldSpans.push(span);
-  }
-  return fieldSpans;
+  return spans.filter(
+    (span) => isExplicit(span) || (isDayName(span) && (hasDayNameFields ??= areDayNamesFields(tokens, spans))),
+  );
 }

@@ -2,7 +2,7 @@ import { convertToTitleCase, hasLowercase } from '../../domain/title-case';
 import { restoreCapitals, restoreDigits, restoreLetters } from '../grammar/confusable-glyphs';
 
 const MIXED_GLYPHS = /\d(?:[A-Z]|(?<=[A-Z].))/i;
-const ALPHANUMERIC_WORD = /[\da-z]+/gi;
+const WORD_WITH_DIGIT = /\b[a-z]*\d[\da-z]*/gi;
 /** "2O27", "5Oth", "l0K", "U1O", but not the room code "L3". */
 const MISREAD_NUMBER = /^([ilo](?=\d+$)|[a-hjkmnp-z]?)([\dilo]+)(st|nd|rd|th|k|s)?$/i;
 /** Digits inside a word: "R0AD", "N1GHT", "0ak". */
@@ -18,7 +18,7 @@ function repairWord(word: string): string {
 
 /** Repairs confusable letters and digits where the rest of their word settles which is meant. */
 export function repairGlyphs(text: string): string {
-  return MIXED_GLYPHS.test(text) ? text.replace(ALPHANUMERIC_WORD, repairWord) : text;
+  return MIXED_GLYPHS.test(text) ? text.replace(WORD_WITH_DIGIT, repairWord) : text;
 }
 
 /** Returns printed `text` as it is shown in a field. `codes` keep their capitals, and every character keeps its offset. */

@@ -1,7 +1,11 @@
 import type { SourceSpan } from '../../domain/source-document';
+import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import type { Token } from '../grammar/token';
 import type { PageLine } from '../layout/page';
 import { CONTINUATIONS, OPEN_ENDINGS } from '../locales/en/annotation/connective-words';
+
+/** The `categoryBits` of most words: those that can be part of a name and have no other sense. */
+export const PLAIN_WORD_BITS = getCategoryBit(getCategoryId('name'));
 
 export function getLineSpan({ lineIndex, text }: PageLine): SourceSpan {
   return { lineIndex, start: 0, end: text.length };
@@ -20,7 +24,7 @@ export function isUppercase({ text }: PageLine): boolean {
 }
 
 export function isLowercaseWord(token: Token | undefined): boolean {
-  return token?.kind === 'word' && !token.isCapitalized;
+  return token !== undefined && !token.isCapitalized && token.kind === 'word';
 }
 
 /** Returns whether the last word of `line` requires a next line. */

@@ -1,7 +1,7 @@
 import { type CueKind, type CueMask, CUES } from './cues';
-import type { Word } from '../grammar/phrase-set';
 import { definePhraseTable, type PhraseTable } from '../grammar/phrase-table';
 import { splitWords } from '../grammar/word-set';
+import type { Word } from '../grammar/word-table';
 import { CUE_VOCABULARY } from '../locales/en/annotation/cue-phrases';
 
 const PHRASE_TOKEN = /don't|'?[a-z]+|\d+|\S/g;

@@ -1,5 +1,6 @@
 import type { AnnotatedLine } from './annotated-line';
 import type { CueMask } from './cues';
+import { PLAIN_WORD_BITS } from './line-text';
 import type { SourceSpan } from '../../domain/source-document';
 import { hasCategory, type Token } from '../grammar/token';
 import { AMBIGUOUS_FUNCTION_WORDS } from '../locales/en/annotation/connective-words';
@@ -23,29 +24,40 @@ const UNCLOSED_BRACKET = /[(["“][^()[\]"“”]*$/;
 
 /** Returns tokens `[startIndex, endIndex)` of `line` without outer punctuation, or `null` when nothing remains. */
 export function createPhrase(line: AnnotatedLine, startIndex: number, endIndex: number): Phrase | null {
-  const phrase = {
-    line,
-    startIndex: -1,
-    endIndex,
-    cues: 0,
-    lastWordCues: 0,
-    wordCount: 0,
-    functionWordCount: 0,
-    lowercaseCount: 0,
-  };
+  const { tokens, tokenCues } = line;
+  let firstIndex = -1;
+  let lastIndex = -1;
+  let cues = 0;
+  let lastWordCues = 0;
+  let wordCount = 0;
+  let functionWordCount = 0;
+  let lowercaseCount = 0;
   for (let index = startIndex; index < endIndex; index++) {
-    const token = line.tokens[index];
-    if (token === undefined || (token.kind === 'symbol' && token.text !== "'s")) continue;
-    if (phrase.startIndex < 0) phrase.startIndex = index;
-    phrase.endIndex = index + 1;
-    if (token.kind !== 'word') continue;
-    phrase.lastWordCues = line.tokenCues[index] ?? 0;
-    phrase.cues |= phrase.lastWordCues;
-    phrase.wordCount++;
-    if (isFunctionWord(token)) phrase.functionWordCount++;
-    else if (!token.isCapitalized) phrase.lowercaseCount++;
+    const token = tokens[index];
+    if (!token) break;
+    if (token.kind === 'word') {
+      lastWordCues = tokenCues[index] as CueMask;
+      cues |= lastWordCues;
+      wordCount++;
+      if (token.categoryBits !== PLAIN_WORD_BITS && isFunctionWord(token)) functionWordCount++;
+      else if (!token.isCapitalized) lowercaseCount++;
+    } else if (token.kind === 'symbol' && token.text !== "'s") {
+      continue;
+    }
+    if (firstIndex < 0) firstIndex = index;
+    lastIndex = index;
   }
-  return phrase.startIndex < 0 ? null : phrase;
+  if (firstIndex < 0) return null;
+  return {
+    line,
+    startIndex: firstIndex,
+    endIndex: lastIndex + 1,
+    cues,
+    lastWordCues,
+    wordCount,
+    functionWordCount,
+    lowercaseCount,
+  };
 }
 
 /** Returns the phrases between the field spans of `line`, further divided at each token that `isSeparator` accepts. */
@@ -53,24 +65,21 @@ export function splitPhrases(
   line: AnnotatedLine,
   isSeparator?: (line: AnnotatedLine, index: number) => boolean,
 ): Phrase[] {
-  if (line.fieldSpans.length === 0 && !isSeparator) {
-    const phrase = createPhrase(line, 0, line.tokens.length);
-    return phrase ? [phrase] : [];
-  }
+  const { tokens, fieldSpans } = line;
   const phrases: Phrase[] = [];
-  let startIndex = 0;
-  let spanIndex = 0;
-  for (let index = 0; index <= line.tokens.length; index++) {
-    const span = spanIndex < line.fieldSpans.length ? line.fieldSpans[spanIndex] : undefined;
-    const isSpanStart = span?.startIndex === index;
-    if (!isSpanStart && index < line.tokens.length && !isSeparator?.(line, index)) continue;
-    const phrase = index > startIndex && createPhrase(line, startIndex, index);
-    if (phrase) phrases.push(phrase);
-    if (isSpanStart) {
-      index = span.endIndex - 1;
+  for (let startIndex = 0, spanIndex = 0; startIndex < tokens.length;) {
+    const span = spanIndex < fieldSpans.length ? fieldSpans[spanIndex] : undefined;
+    const textEnd = span ? span.startIndex : tokens.length;
+    let endIndex = isSeparator ? startIndex : textEnd;
+    while (isSeparator && endIndex < textEnd && !isSeparator(line, endIndex)) endIndex++;
+    const phrase = endIndex > startIndex && createPhrase(line, startIndex, endIndex);
+    if (phrase) phrases[phrases.length] = phrase;
+    if (span && endIndex >= textEnd) {
+      startIndex = span.endIndex;
       spanIndex++;
+    } else {
+      startIndex = endIndex + 1;
     }
-    startIndex = index + 1;
   }
   return phrases;
 }
@@ -85,21 +94,19 @@ export function hasCalendarWord({ line: { tokens, spans }, startIndex, endIndex 
 }
 
 export function isFunctionWord(token: Token | undefined): boolean {
-  return (
-    token?.kind === 'word' &&
-    (token.senses.length === 0 || (token.text.length <= 2 && AMBIGUOUS_FUNCTION_WORDS.has(token.text)))
-  );
+  if (!token || token.kind !== 'word') return false;
+  return token.categoryBits === 0 || (token.text.length <= 2 && AMBIGUOUS_FUNCTION_WORDS.has(token.text));
 }
 
 /** The span includes the marks that close a bracket or quotation opened inside the phrase. */
 export function getPhraseSpan(phrase: Pick<Phrase, 'line' | 'startIndex' | 'endIndex'>): SourceSpan {
-  const { line, startIndex, endIndex } = phrase;
-  const start = line.tokens[startIndex]?.start ?? 0;
-  const end = line.tokens[endIndex - 1]?.end ?? 0;
+  const { tokens, text, lineIndex } = phrase.line;
+  const start = tokens[phrase.startIndex]?.start ?? 0;
+  const end = tokens[phrase.endIndex - 1]?.end ?? 0;
   let closedEnd = end;
-  while (closedEnd < line.text.length && CLOSING_MARKS.includes(line.text.charAt(closedEnd))) closedEnd++;
-  const isOpen = closedEnd > end && UNCLOSED_BRACKET.test(line.text.slice(start, end));
-  return { lineIndex: line.lineIndex, start, end: isOpen ? closedEnd : end };
+  while (closedEnd < text.length && CLOSING_MARKS.includes(text[closedEnd] as string)) closedEnd++;
+  const isOpen = closedEnd > end && UNCLOSED_BRACKET.test(text.slice(start, end));
+  return { lineIndex, start, end: isOpen ? closedEnd : end };
 }
 
 export function getPhraseText(phrase: Phrase): string {

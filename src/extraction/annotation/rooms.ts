@@ -5,9 +5,8 @@ const MAX_ROOM_CODE_WORD_COUNT = 4;
 const ROOM_NUMBER = /^(?:\d{3,4}|\d\.\d\d)$/;
 
 export function isRoomNumber(token: Token | undefined): boolean {
-  return (
-    token?.kind === 'number' && token.text.length > 2 && ROOM_NUMBER.test(token.text) && !hasCategory(token, 'year')
-  );
+  if (token?.kind !== 'number' || token.text.length <= 2) return false;
+  return !hasCategory(token, 'year') && ROOM_NUMBER.test(token.text);
 }
 
 /** The number in "G01". */

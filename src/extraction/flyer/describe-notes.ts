@@ -19,15 +19,16 @@ function isDetailSpan(span: Span): boolean {
 
 /** A bare "Sign up!" or an unlabelled time says nothing. */
 function hasDetail(line: AnnotatedLine): boolean {
-  const { fieldSpans, tokens, tokenCues } = line;
+  const { fieldSpans, tokens, tokenCues, cues } = line;
   if (fieldSpans.length === 0) {
-    if (!hasCue(line, CUES.detail)) return false;
+    if (!(cues & CUES.detail)) return false;
     const isCallToAction = (token: Token, index: number): boolean =>
       token.kind === 'symbol' || ((tokenCues[index] ?? 0) & CUES.deadline) !== 0;
     return tokens.length > 1 && !tokens.every(isCallToAction);
   }
-  if (hasCue(line, CUES.detail | CUES.deadline) || fieldSpans.some(isDetailSpan)) return true;
-  return fieldSpans.some(isClockSpan) && countTextTokens(line) > 0;
+  if (cues & (CUES.detail | CUES.deadline)) return true;
+  for (const span of fieldSpans) if (isClockSpan(span) ? countTextTokens(line) > 0 : isDetailSpan(span)) return true;
+  return false;
 }
 
 /** Returns whether the sentence on `upper` continues on `lower`. */
@@ -55,22 +56,23 @@ function collectSentence(line: AnnotatedLine, excludedLines: readonly AnnotatedL
 export function describeNotes({ lines }: Flyer, usedLines: readonly AnnotatedLine[]): TextValue {
   const notes: string[] = [];
   const spans: SourceSpan[] = [];
-  const excludedLines = usedLines.slice();
+  const excludedLines = usedLines.concat();
   for (const line of lines) {
-    if (spans.length >= MAX_NOTE_LINE_COUNT) break;
     if (!hasDetail(line)) continue;
+    if (spans.length >= MAX_NOTE_LINE_COUNT) break;
     if (usedLines.includes(line)) {
       for (const { lineIndex, start, end } of line.fieldSpans.filter(isDetailSpan)) {
         notes.push(line.text.slice(start, end));
         spans.push({ lineIndex, start, end });
       }
     } else if (!excludedLines.includes(line)) {
-      const sentence = collectSentence(line, excludedLines);
-      for (const part of sentence) {
+      let sentence = '';
+      for (const part of collectSentence(line, excludedLines)) {
+        sentence += (sentence === '' ? '' : ' ') + part.text.trim();
         excludedLines.push(part);
         spans.push(getLineSpan(part));
       }
-      notes.push(sentence.map((part) => part.text.trim()).join(' '));
+      notes.push(sentence);
     }
   }
   return { text: notes.join('\n'), spans, trace: ['detailLines'] };

@@ -1,4 +1,5 @@
 import { describeFlyer } from './describe-flyer';
+import { extractUndatedEvents } from './extract-undated-events';
 import { createFlyer } from './flyer';
 import { assembleEvent } from '../assemble-event';
 import { resolveSelection } from './timing/resolve-selection';
@@ -10,8 +11,9 @@ import type { ExtractedEvent, ExtractionContext } from '../types';
 /** Reads `page` as the announcement of one event: a flyer, poster, invitation or appointment card. */
 export function extractFlyerEvents(page: Page, context: ExtractionContext): ExtractedEvent[] {
   const flyer = createFlyer(page, page.lines);
-  const selection = selectTiming(flyer, createReference(context));
-  if (selection === null) return [];
+  const reference = createReference(context);
+  const selection = selectTiming(flyer, reference);
+  if (selection === null) return extractUndatedEvents(flyer, reference.today);
   const { title, locationName, address, notes } = describeFlyer(flyer, selection.lines);
   return resolveSelection(selection, context, title?.text).map((timing) =>
     assembleEvent({ timing, title, locationName, address, notes }),

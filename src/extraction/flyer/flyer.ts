@@ -30,21 +30,24 @@ function isText({ tokens }: PageLine): boolean {
 /** Sets the neighbors of `lines`, which are in reading order, in place. */
 function linkLines(page: Page, lines: AnnotatedLine[]): Flyer {
   let cues = 0;
-  for (let index = 0; index < lines.length; index++) {
-    const line = lines[index] as AnnotatedLine;
-    const previous = index > 0 ? lines[index - 1] : undefined;
-    const above = previous?.below === line && !previous.isRotated ? previous : findLineAbove(lines, index);
-    const below = findLineBelow(lines, index);
-    line.above = above && getLineGap(above, line) <= MAX_NEIGHBOR_GAP ? above : undefined;
-    line.below = below && getLineGap(line, below) <= MAX_NEIGHBOR_GAP ? below : undefined;
+  let index = 0;
+  let previous: AnnotatedLine | undefined;
+  for (const line of lines) {
+    if (previous && previous.below === line && !previous.isRotated) {
+      line.above = previous;
+    } else {
+      const above = findLineAbove(lines, index);
+      if (above && getLineGap(above, line) <= MAX_NEIGHBOR_GAP) line.above = above;
+    }
+    const below = findLineBelow(lines, index++);
+    if (below && getLineGap(line, below) <= MAX_NEIGHBOR_GAP) line.below = below;
     cues |= line.cues;
+    previous = line;
   }
   return { page, lines, cues };
 }
 
 /** `pageLines` is `page.lines` or a subsequence of it. */
 export function createFlyer(page: Page, pageLines: readonly PageLine[]): Flyer {
-  const textLines: PageLine[] = [];
-  for (const line of pageLines) if (isText(line)) textLines.push(line);
-  return linkLines(page, joinSpacedWords(page, textLines).map(annotateLine));
+  return linkLines(page, joinSpacedWords(page, pageLines.filter(isText)).map(annotateLine));
 }

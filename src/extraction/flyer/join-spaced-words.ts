@@ -1,5 +1,5 @@
 import { isContinuation } from '../annotation/line-text';
-import { getVerticalGap } from '../layout/geometry';
+import { getHorizontalGap, getVerticalGap } from '../layout/geometry';
 import { joinLines } from '../layout/join-lines';
 import { findLineRight } from '../layout/neighbors';
 import type { Page, PageLine } from '../layout/page';
@@ -29,13 +29,28 @@ function isNextWord(left: PageLine, right: PageLine): boolean {
   );
 }
 
+function isBeside(line: PageLine, next: PageLine): boolean {
+  return next.top < line.bottom && getHorizontalGap(line, next) > -line.textHeight;
+}
+
+/** Returns the short, large lines that stand beside the previous or the next such line in reading order. */
+function listWords({ medianTextHeight }: Page, lines: readonly PageLine[]): PageLine[] {
+  const words: PageLine[] = [];
+  let previous: PageLine | undefined;
+  for (const line of lines) {
+    if (!isWordBox(line) || (MAX_HEIGHT_RATIO * line.textHeight <= medianTextHeight && !isConnective(line))) continue;
+    if (previous && isBeside(previous, line)) {
+      if (words.length === 0 || words[words.length - 1] !== previous) words.push(previous);
+      words.push(line);
+    }
+    previous = line;
+  }
+  return words;
+}
+
 /** Display type is spaced so widely that engines report each word as a line. Returns `lines` with them rejoined. */
 export function joinSpacedWords(page: Page, lines: readonly PageLine[]): readonly PageLine[] {
-  const words: PageLine[] = [];
-  for (const line of lines) {
-    if (isWordBox(line) && (MAX_HEIGHT_RATIO * line.textHeight > page.medianTextHeight || isConnective(line)))
-      words.push(line);
-  }
+  const words = listWords(page, lines);
   if (words.length < 2) return lines;
   const nextWords = new Map<PageLine, PageLine>();
   const innerWords = new Set<PageLine>();

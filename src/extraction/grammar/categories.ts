@@ -67,6 +67,8 @@ interface ConstituentValues {
   number: number;
   /** An integer written in digits. */
   digits: number;
+  /** An integer of five or six digits. */
+  postcodeDigits: true;
   decimal: number;
   tensWord: number;
   digitWord: number;
@@ -145,7 +147,10 @@ export const SPAN_GROUPS: Record<SpanKind, SpanGroup> = {
   quotation: 'text',
 };
 
-const categoryIds = new Map<string, number>([['name', 0]]);
+export const NAME_CATEGORY_ID = 0;
+export const NAME_CATEGORY_BIT = 1;
+
+const categoryIds = new Map<string, number>([['name', NAME_CATEGORY_ID]]);
 
 /** Returns a small integer for `category`, so that the matcher indexes an array instead of hashing a string. */
 export function getCategoryId(category: string): number {
@@ -159,5 +164,5 @@ export function getCategoryId(category: string): number {
  * `name`, the most frequent category, has its own.
  */
 export function getCategoryBit(categoryId: number): number {
-  return categoryId === 0 ? 1 : 2 << (categoryId % 29);
+  return categoryId === NAME_CATEGORY_ID ? NAME_CATEGORY_BIT : 2 << (categoryId % 29);
 }

@@ -1,152 +1,87 @@
-import { getCategoryBit, getCategoryId } from './categories';
-import { hashWord, WORD_HASH_COUNT } from './token';
-import { internWord } from './word-set';
-
-// Transitions form linked lists, which the matcher traverses faster than arrays.
+import { getCategoryBit } from './categories';
+import { createPatternTrie, type TrieNode } from './pattern-trie';
+import { createStartFilter, type StartFilter } from './start-filter';
+import { createWordTable, findWordValue, hashWord, type Word, type WordTable } from './word-table';
 
 export interface CategoryTransition<Rule> {
-  target: PatternNode<Rule>;
-  /** Position of a `<category>` element's value among the arguments of `createValue`. */
+  target: PatternState<Rule>;
   captureIndex: number;
+  /** A pattern ends at `target`, or at the target of a later transition of the list. */
+  canEndPattern: boolean;
   next: CategoryTransition<Rule> | undefined;
 }
 
-interface WordTransition<Rule> {
-  word: string;
-  hash: number;
-  target: PatternNode<Rule>;
-  next: WordTransition<Rule> | undefined;
-}
-
-/** A node of the prefix tree of all patterns. The root indexes the rules by their first token. */
-export interface PatternNode<Rule> {
-  /** Indexed by `(hashWord(word) >> WORD_BIT_WIDTH) & bucketMask`. */
-  wordTransitions: (WordTransition<Rule> | undefined)[];
-  bucketMask: number;
-  /** The union of `1 << hashWord(word)` over the word transitions. It can rule a word out but cannot confirm it. */
-  wordBits: number;
-  /** Indexed by category id. */
-  categoryTransitions: (CategoryTransition<Rule> | undefined)[];
-  /** The union of the `getCategoryBit` of each category transition. */
-  categoryBits: number;
+/** A set of trie nodes, merged so that each word has one transition. */
+export interface PatternState<Rule> {
   /** The rules whose pattern ends here. */
   rules: Rule[] | null;
-  /** Keyed by pattern element, so that patterns share the nodes of a common prefix. */
-  children: Map<string, PatternNode<Rule>> | null;
+  /** Built when the input first reaches the state. */
+  wordTargets: WordTable<PatternState<Rule>> | null;
+  /** Includes `1 << hash` for each word of `wordTargets`. It can rule a word out but cannot confirm it. */
+  wordBits: number;
+  /** The union of the `getCategoryBit` of each category transition. */
+  transitionBits: number;
+  /** Indexed by category id. */
+  categoryTransitions: (CategoryTransition<Rule> | undefined)[];
+  nodes: TrieNode<Rule>[];
+  /** Every state of the automaton, keyed by its only node or by the ids of its nodes. */
+  states: Map<unknown, PatternState<Rule>>;
 }
 
-export interface PatternTree<Rule> {
-  root: PatternNode<Rule>;
-  /** 1 at the `hashWord` of each pattern's first word. It can rule a word out but cannot confirm it. */
-  firstWordFlags: Uint8Array;
+export interface Automaton<Rule> extends StartFilter {
+  initialState: PatternState<Rule>;
 }
 
-const PATTERN_ELEMENT = /\([^()]+\)\??|\S+/g;
-
-/** The number of low bits of a word's hash that select its bit in `wordBits`. */
-export const WORD_BIT_WIDTH = 5;
-const BUCKET_COUNTS = { root: WORD_HASH_COUNT >> WORD_BIT_WIDTH, inner: 16 };
-
-function createNode<Rule>(bucketCount: number): PatternNode<Rule> {
-  return {
-    wordBits: 0,
-    categoryBits: 0,
-    rules: null,
-    wordTransitions: [],
-    bucketMask: bucketCount - 1,
-    categoryTransitions: [],
-    children: null,
-  };
-}
-
-function addWordTransition<Rule>(source: PatternNode<Rule>, word: string, target: PatternNode<Rule>): void {
-  const hash = hashWord(word);
-  const bucketIndex = (hash >> WORD_BIT_WIDTH) & source.bucketMask;
-  source.wordBits |= 1 << hash;
-  source.wordTransitions[bucketIndex] = { word, hash, target, next: source.wordTransitions[bucketIndex] };
-}
-
-function addCategoryTransition<Rule>(
-  source: PatternNode<Rule>,
-  categoryId: number,
-  captureIndex: number,
-  target: PatternNode<Rule>,
-): void {
-  source.categoryBits |= getCategoryBit(categoryId);
-  source.categoryTransitions[categoryId] = { target, captureIndex, next: source.categoryTransitions[categoryId] };
-}
-
-function addPhrase<Rule>(source: PatternNode<Rule>, phrase: string, target: PatternNode<Rule>): void {
-  const words = phrase.split(' ');
-  const word = internWord(words.pop() ?? '');
-  const node = words.reduce((parent, innerWord) => addElement(parent, innerWord, 0), source);
-  addWordTransition(node, word, target);
-}
-
-/** Returns the node that `element` leads to from `source`, creating it if necessary. */
-function addElement<Rule>(source: PatternNode<Rule>, element: string, captureIndex: number): PatternNode<Rule> {
-  const isCategory = element.startsWith('<');
-  const key = isCategory ? element + captureIndex : element;
-  source.children ??= new Map();
-  const existingTarget = source.children.get(key);
-  if (existingTarget) return existingTarget;
-
-  const target = createNode<Rule>(BUCKET_COUNTS.inner);
-  source.children.set(key, target);
-  if (isCategory) {
-    addCategoryTransition(source, getCategoryId(element.slice(1, -1)), captureIndex, target);
-  } else {
-    for (const phrase of element.replace(/[()]/g, '').split('|')) addPhrase(source, phrase, target);
+function createState<Rule>(states: PatternState<Rule>['states'], nodes: TrieNode<Rule>[]): PatternState<Rule> {
+  const categoryTransitions: PatternState<Rule>['categoryTransitions'] = [];
+  let transitionBits = 0;
+  let rules: Rule[] | null = null;
+  for (const node of nodes) {
+    if (node.rules.length > 0) rules = rules === null ? node.rules : rules.concat(node.rules);
+    for (const { categoryId, captureIndex, target } of node.categoryEdges) {
+      const next = categoryTransitions[categoryId];
+      const targetState = getState(states, [target]);
+      const canEndPattern = targetState.rules !== null || next?.canEndPattern === true;
+      categoryTransitions[categoryId] = { target: targetState, captureIndex, canEndPattern, next };
+      transitionBits |= getCategoryBit(categoryId);
+    }
   }
-  return target;
+  return { rules, wordBits: -1, wordTargets: null, transitionBits, categoryTransitions, nodes, states };
 }
 
-function addRule<Rule extends { pattern: string }>(root: PatternNode<Rule>, rule: Rule): void {
-  let nodes = [root];
-  let captureIndex = 0;
-  for (const element of rule.pattern.match(PATTERN_ELEMENT) ?? []) {
-    const isOptional = element.endsWith('?');
-    const targets = nodes.map((node) => addElement(node, isOptional ? element.slice(0, -1) : element, captureIndex));
-    nodes = isOptional ? Array.from(new Set([...nodes, ...targets])) : targets;
-    if (element.startsWith('<')) captureIndex++;
-  }
-  for (const node of nodes) (node.rules ??= []).push(rule);
+function getState<Rule>(states: PatternState<Rule>['states'], nodes: TrieNode<Rule>[]): PatternState<Rule> {
+  const key = nodes.length === 1 ? nodes[0] : nodes.map(({ id }) => id).join();
+  let state = states.get(key);
+  if (state === undefined) states.set(key, (state = createState(states, nodes)));
+  return state;
 }
 
-/** Returns a node that accepts what any of `nodes` accepts, with one transition per word. */
-function mergeNodes<Rule>(nodes: readonly PatternNode<Rule>[], bucketCount: number): PatternNode<Rule> {
-  const mergedNode = createNode<Rule>(bucketCount);
-  const targetsByWord = new Map<string, PatternNode<Rule>[]>();
-  for (const { rules, wordTransitions, categoryTransitions } of nodes) {
-    if (rules !== null) (mergedNode.rules ??= []).push(...rules);
-    categoryTransitions.forEach((first, categoryId) => {
-      for (let transition = first; transition; transition = transition.next)
-        addCategoryTransition(mergedNode, categoryId, transition.captureIndex, transition.target);
-    });
-    wordTransitions.forEach((first) => {
-      for (let transition = first; transition; transition = transition.next)
-        targetsByWord.set(transition.word, [...(targetsByWord.get(transition.word) ?? []), transition.target]);
-    });
+function addWordTargets<Rule>(state: PatternState<Rule>): WordTable<PatternState<Rule>> {
+  const nodesByWord = new Map<string, TrieNode<Rule>[]>();
+  for (const { wordEdges } of state.nodes) {
+    for (const { words, target } of wordEdges) {
+      for (const word of words) nodesByWord.set(word, nodesByWord.get(word)?.concat(target) ?? [target]);
+    }
   }
-  targetsByWord.forEach((targets, word) => {
-    const target = targets.length === 1 ? (targets[0] as PatternNode<Rule>) : mergeNodes(targets, BUCKET_COUNTS.inner);
-    addWordTransition(mergedNode, word, target);
+  const targets = new Map<string, PatternState<Rule>>();
+  state.wordBits = 0;
+  nodesByWord.forEach((nodes, word) => {
+    targets.set(word, getState(state.states, nodes));
+    state.wordBits |= 1 << hashWord(word);
   });
-  return mergedNode;
+  state.wordTargets = createWordTable(targets);
+  return state.wordTargets;
 }
 
-function createFirstWordFlags<Rule>({ wordTransitions }: PatternNode<Rule>): Uint8Array {
-  const flags = new Uint8Array(WORD_HASH_COUNT);
-  wordTransitions.forEach((first) => {
-    for (let transition = first; transition; transition = transition.next) flags[transition.hash] = 1;
-  });
-  return flags;
+/** Returns the state after `word`, or `null` when no pattern continues with it. */
+export function followWord<Rule>(state: PatternState<Rule>, word: Word): PatternState<Rule> | null {
+  const { hash } = word;
+  if ((state.wordBits & (1 << hash)) === 0) return null;
+  return findWordValue(state.wordTargets ?? addWordTargets(state), word.text, hash);
 }
 
-export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): PatternTree<Rule> {
-  const unmergedRoot = createNode<Rule>(BUCKET_COUNTS.root);
-  for (const rule of rules) addRule(unmergedRoot, rule);
-  // Many different first elements contain a word such as "the", and each would cost the matcher a visit.
-  const root = mergeNodes([unmergedRoot], BUCKET_COUNTS.root);
-  return { root, firstWordFlags: createFirstWordFlags(root) };
+export function compileRules<Rule extends { pattern: string }>(rules: readonly Rule[]): Automaton<Rule> {
+  const root = createPatternTrie(rules);
+  const { followerBits, hashMask } = createStartFilter(root);
+  return { initialState: getState<Rule>(new Map(), [root]), followerBits, hashMask };
 }

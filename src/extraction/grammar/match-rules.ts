@@ -1,11 +1,12 @@
-import { getCategoryBit } from './categories';
-import { type CategoryTransition, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
+import { NAME_CATEGORY_BIT } from './categories';
+import { type Automaton, type CategoryTransition, followWord, type PatternState } from './compile-rules';
 import type { Rule } from './rule';
+import { ANY_FOLLOWER_BITS, CATEGORY_FOLLOWER_BIT } from './start-filter';
 import type { Sense, Token } from './token';
 
 export interface Match {
   rule: Rule;
-  value: unknown;
+  result: unknown;
   /** Index of the token after the match. */
   endIndex: number;
   isLatent: boolean;
@@ -13,114 +14,121 @@ export interface Match {
   next: Match | null;
 }
 
-/** A token and the matches that start at it. */
+/** The matches that start at one token. The entries of a line form a doubly linked list in text order. */
 export interface ChartEntry {
-  token: Token;
-  firstMatch: Match | null;
-  /** The bits of the categories of the token's senses and matches. */
-  categoryBits: number;
-  wordBit: number;
+  tokenIndex: number;
+  firstMatch: Match;
+  left: ChartEntry | null;
+  right: ChartEntry | null;
 }
 
-interface MatcherState {
+interface Matcher {
   tokens: readonly Token[];
-  chart: ChartEntry[];
   startIndex: number;
   captures: unknown[];
+  firstEntry: ChartEntry | null;
+  /** The union of the category bits of the matches that are not latent. */
+  matchBits: number;
 }
 
-/** Bounds the work per token, which makes matching linear although rules are recursive. */
+/** No rule builds on a longer match, which makes matching linear although rules are recursive. */
 const MAX_MATCH_TOKEN_COUNT = 48;
 
-function addMatch({ tokens, chart, startIndex, captures }: MatcherState, rule: Rule, endIndex: number): void {
-  const value = rule.createValue(captures[0], captures[1], captures[2], captures[3]);
-  const entry = chart[startIndex];
-  if (value === null || entry === undefined || rule.isApplicable?.(tokens, startIndex, endIndex) === false) return;
-  const isLatent = rule.isLatent?.(value, tokens, startIndex, endIndex) ?? false;
-  let lastMatch: Match | null = null;
-  for (let match = entry.firstMatch; match !== null; match = match.next) {
-    if (match.endIndex === endIndex && match.rule.categoryId === rule.categoryId && match.isLatent === isLatent) return;
-    lastMatch = match;
+function addMatch(matcher: Matcher, rule: Rule, endIndex: number): void {
+  const { tokens, startIndex, captures, firstEntry } = matcher;
+  const { isApplicable, isLatent: isLatentMatch } = rule;
+  const result = rule.createValue(captures[0], captures[1], captures[2], captures[3]);
+  if (result === null || (isApplicable !== undefined && !isApplicable(tokens, startIndex, endIndex))) return;
+  const isLatent = isLatentMatch === undefined ? false : isLatentMatch(result, tokens, startIndex, endIndex);
+  const match: Match = { rule, result, endIndex, isLatent, next: null };
+  if (!isLatent) matcher.matchBits |= rule.categoryBit;
+  if (firstEntry === null || firstEntry.tokenIndex > startIndex) {
+    matcher.firstEntry = { tokenIndex: startIndex, firstMatch: match, left: null, right: firstEntry };
+    if (firstEntry !== null) firstEntry.left = matcher.firstEntry;
+    return;
   }
-  const match = { rule, value, endIndex, isLatent, next: null };
-  if (lastMatch === null) entry.firstMatch = match;
-  else lastMatch.next = match;
-  entry.categoryBits |= getCategoryBit(rule.categoryId);
-}
-
-function canContinue(node: PatternNode<Rule>, entry: ChartEntry | undefined): boolean {
-  return entry !== undefined && ((node.wordBits & entry.wordBit) | (node.categoryBits & entry.categoryBits)) !== 0;
-}
-
-function followTransitions(
-  state: MatcherState,
-  first: CategoryTransition<Rule> | undefined,
-  value: unknown,
-  nextIndex: number,
-): void {
-  for (let transition = first; transition !== undefined; transition = transition.next) {
-    if (transition.target.rules === null && !canContinue(transition.target, state.chart[nextIndex])) continue;
-    state.captures[transition.captureIndex] = value;
-    visitNode(state, transition.target, nextIndex);
-    state.captures[transition.captureIndex] = undefined;
+  for (let other = firstEntry.firstMatch; other !== match; other = other.next ??= match) {
+    if (other.endIndex === endIndex && other.rule.categoryId === rule.categoryId && other.isLatent === isLatent) return;
   }
 }
 
-function followCategories(
-  state: MatcherState,
-  { categoryTransitions, categoryBits }: PatternNode<Rule>,
-  entry: ChartEntry,
-  index: number,
-): void {
-  const { senses } = entry.token;
+function followTransitions(matcher: Matcher, first: CategoryTransition<Rule>, value: unknown, nextIndex: number): void {
+  const { captures } = matcher;
+  for (let transition: typeof first.next = first; transition !== undefined; transition = transition.next) {
+    const { target, captureIndex } = transition;
+    captures[captureIndex] = value;
+    visitState(matcher, target, nextIndex);
+    captures[captureIndex] = undefined;
+  }
+}
+
+function followSenses(matcher: Matcher, state: PatternState<Rule>, { senses }: Token, index: number): void {
+  const { categoryTransitions, transitionBits } = state;
+  const isLastToken = index + 1 === matcher.tokens.length;
   for (let senseIndex = 0; senseIndex < senses.length; senseIndex++) {
     const sense = senses[senseIndex] as Sense;
-    if ((categoryBits & sense.categoryBit) === 0) continue;
+    if ((transitionBits & sense.categoryBit) === 0) continue;
     const transition = categoryTransitions[sense.categoryId];
-    if (transition !== undefined) followTransitions(state, transition, sense.value, index + 1);
+    if (transition === undefined || (isLastToken && !transition.canEndPattern)) continue;
+    followTransitions(matcher, transition, sense.value, index + 1);
   }
-  // At the root, the list grows during iteration, so a rule can extend a match that starts at the same token.
-  for (let match = entry.firstMatch; match !== null; match = match.next) {
+}
+
+function followMatches(matcher: Matcher, { categoryTransitions }: PatternState<Rule>, index: number): void {
+  let entry = matcher.firstEntry;
+  while (entry !== null && entry.tokenIndex < index) entry = entry.right;
+  if (entry === null || entry.tokenIndex > index) return;
+  // From the initial state, the list grows during iteration, so a rule can extend a match that starts at its own token.
+  for (let match: Match | null = entry.firstMatch; match !== null; match = match.next) {
     const transition = match.isLatent ? undefined : categoryTransitions[match.rule.categoryId];
-    if (transition !== undefined) followTransitions(state, transition, match.value, match.endIndex);
+    if (transition !== undefined && match.endIndex - matcher.startIndex <= MAX_MATCH_TOKEN_COUNT)
+      followTransitions(matcher, transition, match.result, match.endIndex);
   }
 }
 
-function followWord(state: MatcherState, node: PatternNode<Rule>, { text, hash }: Token, index: number): void {
-  for (
-    let transition = node.wordTransitions[(hash >> WORD_BIT_WIDTH) & node.bucketMask];
-    transition !== undefined;
-    transition = transition.next
-  ) {
-    if (transition.hash === hash && transition.word === text) visitNode(state, transition.target, index + 1);
-  }
-}
-
-/** Records the rules that end at `node`, then follows each transition that the input at `index` allows. */
-function visitNode(state: MatcherState, node: PatternNode<Rule>, index: number): void {
-  if (index - state.startIndex > MAX_MATCH_TOKEN_COUNT) return;
-  const { rules } = node;
+/** Records the rules that end at `state`, then follows each transition that the input at `index` allows. */
+function visitState(matcher: Matcher, state: PatternState<Rule>, index: number): void {
+  const { tokens } = matcher;
+  const { rules, transitionBits } = state;
   if (rules !== null)
-    for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex++) addMatch(state, rules[ruleIndex] as Rule, index);
-  const entry = state.chart[index];
-  if (entry === undefined) return;
-  if ((node.wordBits & entry.wordBit) !== 0) followWord(state, node, entry.token, index);
-  if ((node.categoryBits & entry.categoryBits) !== 0) followCategories(state, node, entry, index);
+    for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex++) addMatch(matcher, rules[ruleIndex] as Rule, index);
+  if (index === tokens.length) return;
+  const token = tokens[index] as Token;
+  const target = followWord(state, token);
+  if (target !== null) visitState(matcher, target, index + 1);
+  if ((transitionBits & token.categoryBits) !== 0) followSenses(matcher, state, token, index);
+  if ((transitionBits & matcher.matchBits) !== 0) followMatches(matcher, state, index);
 }
 
-function createChartEntry(token: Token): ChartEntry {
-  return { token, firstMatch: null, categoryBits: token.categoryBits, wordBit: 1 << token.hash };
+function createMatcher(tokens: readonly Token[]): Matcher {
+  const captures = [undefined, undefined, undefined, undefined];
+  return { tokens, startIndex: 0, captures, firstEntry: null, matchBits: 0 };
 }
 
-/** Returns every match in `tokens`. It works right to left, so the matches that a pattern continues with exist. */
-export function matchRules(tokens: readonly Token[], { root, firstWordFlags }: PatternTree<Rule>): ChartEntry[] {
-  const chart = tokens.map(createChartEntry);
-  const state: MatcherState = { tokens, chart, startIndex: 0, captures: [undefined, undefined, undefined, undefined] };
+/**
+ * Returns the last entry of the chart of every match in `tokens`, or `null` without a match. It works right to left, so
+ * the matches that a pattern continues with exist.
+ */
+export function matchRules(tokens: readonly Token[], automaton: Automaton<Rule>): ChartEntry | null {
+  const { initialState, followerBits, hashMask } = automaton;
+  const { transitionBits } = initialState;
+  let matcher: Matcher | undefined;
+  let lastEntry: ChartEntry | null = null;
+  let nextTokenBits = 0;
   for (let index = tokens.length - 1; index >= 0; index--) {
-    state.startIndex = index;
-    const entry = chart[index] as ChartEntry;
-    if (firstWordFlags[entry.token.hash] === 1) followWord(state, root, entry.token, index);
-    if ((root.categoryBits & entry.categoryBits) !== 0) followCategories(state, root, entry, index);
+    const { hash, categoryBits } = tokens[index] as Token;
+    const bits = followerBits[hash & hashMask] as number;
+    const mayStartMatch =
+      (transitionBits & categoryBits) !== 0 || (bits & nextTokenBits) !== 0 || bits === ANY_FOLLOWER_BITS;
+    nextTokenBits = categoryBits > NAME_CATEGORY_BIT ? (1 << hash) | CATEGORY_FOLLOWER_BIT : 1 << hash;
+    if (!mayStartMatch) continue;
+    matcher ??= createMatcher(tokens);
+    matcher.startIndex = index;
+    visitState(matcher, initialState, index);
+    const { firstEntry } = matcher;
+    if (firstEntry?.tokenIndex !== index) continue;
+    nextTokenBits |= CATEGORY_FOLLOWER_BIT;
+    lastEntry ??= firstEntry;
   }
-  return chart;
+  return lastEntry;
 }

@@ -1,4 +1,5 @@
 import { createSense, type Sense } from './token';
+import { isDigitAt } from './token-bounds';
 import { type CalendarDate, createCalendarDate } from './values';
 
 const MIN_YEAR = 1970;
@@ -23,10 +24,9 @@ export function createNumericDate(first: number, second: number, year: number | 
   return { ...createCalendarDate(first, second, year), isOrderAmbiguous: true };
 }
 
-function addClockSense(senses: Sense[], text: string, hour: number, minute: number, isBare: boolean): Sense[] {
-  if (hour <= 24 && minute <= 59)
-    senses.push(createSense('clock', { hour, minute, meridiem: null, hasLeadingZero: text.startsWith('0'), isBare }));
-  return senses;
+function getClockSenses(text: string, hour: number, minute: number, isBare: boolean): Sense[] {
+  if (hour > 24 || minute > 59) return [];
+  return [createSense('clock', { hour, minute, meridiem: null, hasLeadingZero: text.startsWith('0'), isBare })];
 }
 
 function getDateSenses(category: 'numericDate' | 'dottedDate', value: CalendarDate | null): Sense[] {
@@ -37,9 +37,10 @@ function getDateSenses(category: 'numericDate' | 'dottedDate', value: CalendarDa
 function getIntegerSenses(text: string, value: number): Sense[] {
   const senses = [createSense('number', value), createSense('digits', value)];
   if (isYear(value)) senses.push(createSense('year', value));
+  if (value >= 10_000 && value < 1_000_000) senses.push(createSense('postcodeDigits', true));
   return text.length > 4 || value % 5 !== 0
     ? senses
-    : addClockSense(senses, text, Math.floor(value / 100), value % 100, true);
+    : senses.concat(getClockSenses(text, Math.floor(value / 100), value % 100, true));
 }
 
 function createFullDate(first: number, second: number, third: number): CalendarDate | null {
@@ -78,10 +79,11 @@ export function getNumericSenses(text: string): Sense[] {
   if (text.length >= 10 && PHONE_NUMBER.test(text)) return [createSense('phoneNumber', true)];
   const first = parseDigits(text, 0);
   const separatorIndex = findSeparator(text);
-  if (separatorIndex < 0) return /\d$/.test(text) ? getIntegerSenses(text, first) : [createSense('ordinal', first)];
+  if (separatorIndex < 0)
+    return isDigitAt(text, text.length - 1) ? getIntegerSenses(text, first) : [createSense('ordinal', first)];
   const separator = text.charAt(separatorIndex);
   const second = parseDigits(text, separatorIndex + 1);
-  if (separator === ':') return addClockSense([], text, first, second, false);
+  if (separator === ':') return getClockSenses(text, first, second, false);
   const thirdIndex = text.indexOf(separator, separatorIndex + 1) + 1;
   if (thirdIndex > 0) return getTripleSenses(first, second, parseDigits(text, thirdIndex));
   if (separator === '/') return getDateSenses('numericDate', createNumericDate(first, second, null));
@@ -89,5 +91,5 @@ export function getNumericSenses(text: string): Sense[] {
     createSense('decimal', Number(text)),
     ...getDateSenses('dottedDate', createNumericDate(first, second, null)),
   ];
-  return text.length - separatorIndex === 3 ? addClockSense(senses, text, first, second, true) : senses;
+  return text.length - separatorIndex === 3 ? senses.concat(getClockSenses(text, first, second, true)) : senses;
 }

@@ -1,8 +1,9 @@
-import { parseLine } from './parse-line';
+import { parseTokens } from './parse-line';
+import { tokenizeLine } from './tokenize-line';
 
 function listConfirmedSpans(text) {
-  return parseLine(text, 0)
-    .spans.filter((span) => !span.isLatent)
+  return parseTokens(tokenizeLine(text), 0)
+    .filter((span) => !span.isLatent)
     .map((span) => `${span.kind}: ${text.slice(span.start, span.end)}`);
 }
 
@@ -27,6 +28,11 @@ test.each([
   ['7,30-9pm', ['timeRange: 7,30-9pm']],
   ['$7,30', ['price: $7,30']],
   ['7pm ET', ['time: 7pm', 'timeZone: ET']],
+  ['18.00 EST', ['time: 18.00', 'timeZone: EST']],
+  ['10.50 pt', []],
+  ['Week 1: 17 May', ['date: 17 May']],
+  ['13 Apr 27 at 8:00am', ['date: 13 Apr 27', 'time: at 8:00am']],
+  ['Sunday, October 8 - One tour only', ['date: Sunday, October 8']],
   ['7pm Central Library', ['time: 7pm']],
   ['İzmir 🎉 ｜ May 5', ['date: May 5']],
   ['Ages 5-12, $7.30, 555-010-1230', ['quantity: Ages 5-12', 'price: $7.30', 'contact: 555-010-1230']],
@@ -51,6 +57,7 @@ test.each([
   ['10.4sam - 1.sopm', '10.45 am - 1.50 pm'],
   ['2s April, July 1g, SEPT ISTH', '25 april , july 19 , sept 15th'],
   ['Under 5s March 1s', 'under 5 s march 1 s'],
+  ['6.ispm', '6.15 pm'],
   ['11 AMYoga', '11 am yoga'],
   ['9:30 - II am, S:4s pm', '9:30 - 11 am , 5:45 pm'],
   ['Part II PM', 'part ii pm'],
@@ -60,8 +67,8 @@ test.each([
   ['SEPT.5/7PM', 'sept 5 / 7 pm'],
 ])('the OCR text "%s" is repaired to "%s"', (text, expected) => {
   expect(
-    parseLine(text, 0)
-      .tokens.map((token) => token.text)
+    tokenizeLine(text)
+      .map((token) => token.text)
       .join(' '),
   ).toBe(expected);
 });
@@ -69,6 +76,7 @@ test.each([
 test.each([
   '12 Oak St., Suite 4, Salem, OR 97301',
   '900 Mill Road NW',
+  '18 alder street new york',
   '14 Albert Road, Bristol BS2 0XJ',
   '55 King St W, Toronto, ON M5K 1A1',
   '8 Crown Street, Surry Hills NSW 2010',

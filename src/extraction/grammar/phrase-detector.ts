@@ -1,24 +1,23 @@
-import { compileRules, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
-import type { PhraseSet, Word } from './phrase-set';
+import { type Automaton, compileRules, followWord, type PatternState } from './compile-rules';
+import type { PhraseSet } from './phrase-set';
+import { findPossibleStart } from './start-filter';
+import type { Word } from './word-table';
 
 interface Phrase {
   pattern: string;
   bit: number;
 }
 
-/** Returns the union of the bits of the phrases that continue from `node` at `index`. */
-function collectBits(node: PatternNode<Phrase>, words: readonly Word[], index: number): number {
+function collectBits(automaton: Automaton<Phrase>, words: readonly Word[]): number {
   let bits = 0;
-  if (node.rules !== null) for (const phrase of node.rules) bits |= phrase.bit;
-  const word = words[index];
-  if (word === undefined || (node.wordBits & (1 << word.hash)) === 0) return bits;
-  for (
-    let transition = node.wordTransitions[(word.hash >> WORD_BIT_WIDTH) & node.bucketMask];
-    transition !== undefined;
-    transition = transition.next
-  ) {
-    if (transition.hash === word.hash && transition.word === word.text)
-      bits |= collectBits(transition.target, words, index + 1);
+  let startIndex = findPossibleStart(automaton, words, 0);
+  for (; startIndex >= 0; startIndex = findPossibleStart(automaton, words, startIndex + 1)) {
+    let state: PatternState<Phrase> | null = automaton.initialState;
+    for (let index = startIndex; index < words.length; index++) {
+      state = followWord(state, words[index] as Word);
+      if (state === null) break;
+      if (state.rules !== null) for (const { bit } of state.rules) bits |= bit;
+    }
   }
   return bits;
 }
@@ -27,13 +26,8 @@ function collectBits(node: PatternNode<Phrase>, words: readonly Word[], index: n
 export function definePhraseDetector(
   phraseSets: [bit: number, phrases: PhraseSet][],
 ): (words: readonly Word[]) => number {
-  let tree: PatternTree<Phrase> | undefined;
-  return (words) => {
-    tree ??= compileRules(phraseSets.flatMap(([bit, { patterns }]) => patterns.map((pattern) => ({ pattern, bit }))));
-    let bits = 0;
-    for (let index = 0; index < words.length; index++) {
-      if (tree.firstWordFlags[(words[index] as Word).hash] === 1) bits |= collectBits(tree.root, words, index);
-    }
-    return bits;
-  };
+  const listPhrases = (): Phrase[] =>
+    phraseSets.flatMap(([bit, { patterns }]) => patterns.map((pattern) => ({ pattern, bit })));
+  let automaton: Automaton<Phrase> | undefined;
+  return (words) => collectBits((automaton ??= compileRules(listPhrases())), words);
 }

@@ -1,36 +1,26 @@
-import { compileRules, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
-import type { Token } from './token';
-
-export type Word = Pick<Token, 'text' | 'hash'>;
+import { type Automaton, compileRules, followWord, type PatternState } from './compile-rules';
+import { findPossibleStart } from './start-filter';
+import type { Word } from './word-table';
 
 interface Phrase {
   pattern: string;
 }
 
-/** Returns the index after the longest match that continues from `node` at `index`, and at least `minEndIndex`. */
-function findLongestMatch(
-  node: PatternNode<Phrase>,
-  words: readonly Word[],
-  index: number,
-  minEndIndex: number,
-): number {
-  let endIndex = node.rules !== null && index > minEndIndex ? index : minEndIndex;
-  const word = words[index];
-  if (word === undefined || (node.wordBits & (1 << word.hash)) === 0) return endIndex;
-  for (
-    let transition = node.wordTransitions[(word.hash >> WORD_BIT_WIDTH) & node.bucketMask];
-    transition !== undefined;
-    transition = transition.next
-  ) {
-    if (transition.hash === word.hash && transition.word === word.text)
-      endIndex = findLongestMatch(transition.target, words, index + 1, endIndex);
+/** Returns the index after the longest phrase that starts at `startIndex`, or `startIndex` when none does. */
+function findLongestEnd(initialState: PatternState<Phrase>, words: readonly Word[], startIndex: number): number {
+  let endIndex = startIndex;
+  let state: PatternState<Phrase> | null = initialState;
+  for (let index = startIndex; index < words.length;) {
+    state = followWord(state, words[index++] as Word);
+    if (state === null) break;
+    if (state.rules !== null) endIndex = index;
   }
   return endIndex;
 }
 
 export class PhraseSet {
   readonly patterns: readonly string[];
-  private tree: PatternTree<Phrase> | null = null;
+  private automaton: Automaton<Phrase> | null = null;
 
   constructor(patterns: string[]) {
     this.patterns = patterns;
@@ -38,10 +28,10 @@ export class PhraseSet {
 
   /** Returns the index after the longest phrase that starts at `index`, or `index` when none does. */
   findEnd(words: readonly Word[], index: number): number {
-    const word = index < 0 ? undefined : words[index];
-    if (word === undefined) return index;
-    const tree = this.tree ?? this.compilePatterns();
-    return tree.firstWordFlags[word.hash] === 1 ? findLongestMatch(tree.root, words, index, index) : index;
+    if (index < 0 || index >= words.length) return index;
+    const automaton = this.automaton ?? this.compilePatterns();
+    const mayStartPhrase = automaton.followerBits[(words[index] as Word).hash & automaton.hashMask] !== 0;
+    return mayStartPhrase ? findLongestEnd(automaton.initialState, words, index) : index;
   }
 
   startsAt(words: readonly Word[], index: number): boolean {
@@ -50,21 +40,20 @@ export class PhraseSet {
 
   /** Returns the index of the first phrase at or after `fromIndex`, or -1. */
   findStart(words: readonly Word[], fromIndex = 0): number {
-    const { root, firstWordFlags } = this.tree ?? this.compilePatterns();
-    for (let index = fromIndex; index < words.length; index++) {
-      const mayStartPhrase = firstWordFlags[(words[index] as Word).hash] === 1;
-      if (mayStartPhrase && findLongestMatch(root, words, index, index) > index) return index;
-    }
-    return -1;
+    const automaton = this.automaton ?? this.compilePatterns();
+    let index = findPossibleStart(automaton, words, fromIndex);
+    while (index >= 0 && findLongestEnd(automaton.initialState, words, index) === index)
+      index = findPossibleStart(automaton, words, index + 1);
+    return index;
   }
 
   occursIn(words: readonly Word[]): boolean {
     return this.findStart(words) >= 0;
   }
 
-  private compilePatterns(): PatternTree<Phrase> {
-    this.tree = compileRules(this.patterns.map((pattern) => ({ pattern })));
-    return this.tree;
+  private compilePatterns(): Automaton<Phrase> {
+    this.automaton = compileRules(this.patterns.map((pattern) => ({ pattern })));
+    return this.automaton;
   }
 }
 

@@ -1,5 +1,6 @@
-import { compileRules, type PatternNode, type PatternTree, WORD_BIT_WIDTH } from './compile-rules';
-import type { Word } from './phrase-set';
+import { type Automaton, compileRules, followWord, type PatternState } from './compile-rules';
+import { findPossibleStart } from './start-filter';
+import type { Word } from './word-table';
 
 interface Entry<Kind> {
   pattern: string;
@@ -21,22 +22,17 @@ export interface PhraseMatch<Kind extends string> {
 
 export type KindOf<Table> = Table extends PhraseTable<infer Kind> ? Kind : never;
 
-/** Returns the longer of `best` and the longest match that continues from `node` at `index`. */
-function extendMatch<Kind>(
-  node: PatternNode<Entry<Kind>>,
+function findLongestMatch<Kind>(
+  initialState: PatternState<Entry<Kind>>,
   words: readonly Word[],
-  index: number,
-  best: LongestMatch<Kind> | null,
+  startIndex: number,
 ): LongestMatch<Kind> | null {
-  let match = best;
-  if (node.rules !== null && (best === null || index >= best.endIndex))
-    match = { entries: best?.endIndex === index ? best.entries.concat(node.rules) : node.rules, endIndex: index };
-  const word = words[index];
-  if (word === undefined || (node.wordBits & (1 << word.hash)) === 0) return match;
-  let transition = node.wordTransitions[(word.hash >> WORD_BIT_WIDTH) & node.bucketMask];
-  for (; transition !== undefined; transition = transition.next) {
-    if (transition.hash === word.hash && transition.word === word.text)
-      match = extendMatch(transition.target, words, index + 1, match);
+  let match: LongestMatch<Kind> | null = null;
+  let state: PatternState<Entry<Kind>> | null = initialState;
+  for (let index = startIndex; index < words.length;) {
+    state = followWord(state, words[index++] as Word);
+    if (state === null) break;
+    if (state.rules !== null) match = { entries: state.rules, endIndex: index };
   }
   return match;
 }
@@ -44,7 +40,7 @@ function extendMatch<Kind>(
 /** A `PhraseSet` whose phrases have kinds. It is compiled on first use. */
 export class PhraseTable<Kind extends string> {
   private readonly patternsByKind: Record<Kind, string[]>;
-  private tree: PatternTree<Entry<Kind>> | null = null;
+  private automaton: Automaton<Entry<Kind>> | null = null;
 
   constructor(patternsByKind: Record<Kind, string[]>) {
     this.patternsByKind = patternsByKind;
@@ -52,18 +48,20 @@ export class PhraseTable<Kind extends string> {
 
   /** Returns the longest phrase that starts at `index`, with the first of its kinds. */
   findMatch(words: readonly Word[], index: number): PhraseMatch<Kind> | null {
-    const { root, firstWordFlags } = (this.tree ??= this.compilePatterns());
-    if (index < 0 || index >= words.length || firstWordFlags[(words[index] as Word).hash] !== 1) return null;
-    const match = extendMatch(root, words, index, null);
+    const { initialState, followerBits, hashMask } = (this.automaton ??= this.compilePatterns());
+    if (index < 0 || index >= words.length || followerBits[(words[index] as Word).hash & hashMask] === 0) return null;
+    const match = findLongestMatch(initialState, words, index);
     if (match === null) return null;
-    const { kind } = match.entries.reduce((first, entry) => (entry.kindIndex < first.kindIndex ? entry : first));
-    return { kind, endIndex: match.endIndex };
+    let first = match.entries[0] as Entry<Kind>;
+    for (const entry of match.entries) if (entry.kindIndex < first.kindIndex) first = entry;
+    return { kind: first.kind, endIndex: match.endIndex };
   }
 
   findFirstMatch(words: readonly Word[]): PhraseMatch<Kind> | null {
-    const { firstWordFlags } = (this.tree ??= this.compilePatterns());
-    for (let index = 0; index < words.length; index++) {
-      const match = firstWordFlags[(words[index] as Word).hash] === 1 ? this.findMatch(words, index) : null;
+    const automaton = (this.automaton ??= this.compilePatterns());
+    let index = findPossibleStart(automaton, words, 0);
+    for (; index >= 0; index = findPossibleStart(automaton, words, index + 1)) {
+      const match = this.findMatch(words, index);
       if (match !== null) return match;
     }
     return null;
@@ -71,10 +69,11 @@ export class PhraseTable<Kind extends string> {
 
   /** Returns, for each word, the union of `bitsByKind` over the kinds of the longest phrase that covers it. */
   listWordBits(words: readonly Word[], bitsByKind: Record<Kind, number>): number[] {
-    const { root, firstWordFlags } = (this.tree ??= this.compilePatterns());
+    const { initialState, followerBits, hashMask } = (this.automaton ??= this.compilePatterns());
     const wordBits: number[] = [];
     for (let index = 0; index < words.length;) {
-      const match = firstWordFlags[(words[index] as Word).hash] === 1 ? extendMatch(root, words, index, null) : null;
+      const mayStartPhrase = followerBits[(words[index] as Word).hash & hashMask] !== 0;
+      const match = mayStartPhrase ? findLongestMatch(initialState, words, index) : null;
       const endIndex = match === null ? index + 1 : match.endIndex;
       let bits = 0;
       if (match !== null) for (const { kind } of match.entries) bits |= bitsByKind[kind];
@@ -83,7 +82,7 @@ export class PhraseTable<Kind extends string> {
     return wordBits;
   }
 
-  private compilePatterns(): PatternTree<Entry<Kind>> {
+  private compilePatterns(): Automaton<Entry<Kind>> {
     const kinds = Object.keys(this.patternsByKind) as Kind[];
     return compileRules(
       kinds.flatMap((kind, kindIndex) => this.patternsByKind[kind].map((pattern) => ({ pattern, kind, kindIndex }))),

@@ -1,4 +1,4 @@
-import { type Category, type CategoryValues, getCategoryId, SPAN_GROUPS } from './categories';
+import { type Category, type CategoryValues, getCategoryBit, getCategoryId, SPAN_GROUPS } from './categories';
 import type { Token } from './token';
 
 /** The value types of the `<category>` elements of `Pattern`, in order. */
@@ -31,6 +31,7 @@ interface RuleDefinition<Name extends Category, Pattern extends string, Values e
 
 export interface Rule extends RuleDefinition<Category, string, unknown[]> {
   categoryId: number;
+  categoryBit: number;
   producesSpan: boolean;
 }
 
@@ -45,6 +46,7 @@ export function defineRule<Name extends Category, const Pattern extends string>(
     id,
     category,
     categoryId: getCategoryId(category),
+    categoryBit: getCategoryBit(getCategoryId(category)),
     producesSpan: category in SPAN_GROUPS,
     pattern,
     createValue,

@@ -17,60 +17,67 @@ interface Selection {
   score: number;
   startIndex: number;
   match: Match;
-  next: Selection | undefined;
+  rest: Selection | null;
   /** The best selection among the tokens after `startIndex`. */
-  laterBest: Selection | undefined;
+  laterBest: Selection | null;
 }
 
-function scoreMatch(tokens: readonly Token[], startIndex: number, match: Match): number {
+function scoreMatch(tokens: readonly Token[], startIndex: number, { endIndex, isLatent }: Match): number {
   let score = -WEIGHTS.spanPenalty;
-  for (let index = startIndex; index < match.endIndex; index++) {
-    score += tokens[index]?.senses.length === 0 ? WEIGHTS.connectiveToken : WEIGHTS.contentToken;
+  for (let index = startIndex; index < endIndex; index++) {
+    score += (tokens[index] as Token).categoryBits === 0 ? WEIGHTS.connectiveToken : WEIGHTS.contentToken;
   }
-  return match.isLatent ? score : score * WEIGHTS.confirmedFactor;
+  return isLatent ? score : score * WEIGHTS.confirmedFactor;
 }
 
 function createSpan(tokens: readonly Token[], lineIndex: number, { startIndex, match }: Selection): Span {
+  const { rule, endIndex } = match;
+  const lastToken = tokens[endIndex - 1] as Token;
   return {
-    kind: match.rule.category,
-    value: match.value,
+    kind: rule.category,
+    value: match.result,
     lineIndex,
-    start: tokens[startIndex]?.start,
-    end: tokens[match.endIndex - 1]?.end,
+    start: (tokens[startIndex] as Token).start,
+    end: lastToken.end,
     startIndex,
-    endIndex: match.endIndex,
+    endIndex,
     isLatent: match.isLatent,
-    ruleId: match.rule.id,
-    dayPart: getTokenValue(tokens[match.endIndex - 1], 'dayPartName'),
+    ruleId: rule.id,
+    dayPart: getTokenValue(lastToken, 'dayPartName'),
   } as Span;
 }
 
-/** On equal scores the leftmost match wins, then the longest, then the rule with the lowest id. */
-function isBetterSelection(score: number, startIndex: number, match: Match, best: Selection): boolean {
-  if (score !== best.score) return score > best.score;
-  if (startIndex !== best.startIndex) return true;
-  return match.endIndex === best.match.endIndex
-    ? match.rule.id < best.match.rule.id
-    : match.endIndex > best.match.endIndex;
+/** On equal scores the longest match wins, then the rule with the lowest id. */
+function winsTie(match: Match, rival: Match): boolean {
+  return match.endIndex === rival.endIndex ? match.rule.id < rival.rule.id : match.endIndex > rival.endIndex;
+}
+
+/** Returns the best selection among the tokens from `entry` on. On equal scores the leftmost match wins. */
+function extendSelection(tokens: readonly Token[], entry: ChartEntry, laterBest: Selection | null): Selection | null {
+  const startIndex = entry.tokenIndex;
+  let bestScore = laterBest === null ? 0 : laterBest.score;
+  let bestMatch: Match | null = null;
+  let bestRest: Selection | null = null;
+  for (let match: Match | null = entry.firstMatch; match !== null; match = match.next) {
+    if (!match.rule.producesSpan) continue;
+    let rest = laterBest;
+    while (rest !== null && rest.startIndex < match.endIndex) rest = rest.laterBest;
+    const score = scoreMatch(tokens, startIndex, match) + (rest === null ? 0 : rest.score);
+    if (score < bestScore || (score === bestScore && bestMatch !== null && !winsTie(match, bestMatch))) continue;
+    bestScore = score;
+    bestMatch = match;
+    bestRest = rest;
+  }
+  return bestMatch === null ? laterBest : { score: bestScore, startIndex, match: bestMatch, rest: bestRest, laterBest };
 }
 
 /** Returns the non-overlapping matches that together explain the most text (weighted interval scheduling). */
-export function selectSpans(tokens: readonly Token[], chart: readonly ChartEntry[], lineIndex: number): Span[] {
-  let best: Selection | undefined;
-  for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
-    // Selections are linked, because Hermes takes quadratic time to fill an array in descending index order.
-    const laterBest = best;
-    for (let match = chart[startIndex]?.firstMatch; match; match = match.next) {
-      if (!match.rule.producesSpan) continue;
-      let next = laterBest;
-      while (next && next.startIndex < match.endIndex) next = next.laterBest;
-      const score = scoreMatch(tokens, startIndex, match) + (next?.score ?? 0);
-      if (!best || isBetterSelection(score, startIndex, match, best))
-        best = { score, startIndex, match, next, laterBest };
-    }
-  }
-  const spans: Span[] = [];
-  for (let selection = best; selection; selection = selection.next)
+export function selectSpans(tokens: readonly Token[], lastEntry: ChartEntry | null, lineIndex: number): Span[] {
+  let best: Selection | null = null;
+  for (let entry = lastEntry; entry !== null; entry = entry.left) best = extendSelection(tokens, entry, best);
+  if (best === null) return [];
+  const spans = [createSpan(tokens, lineIndex, best)];
+  for (let selection = best.rest; selection !== null; selection = selection.rest)
     spans.push(createSpan(tokens, lineIndex, selection));
   return spans;
 }

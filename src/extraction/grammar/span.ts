@@ -1,4 +1,4 @@
-import { SPAN_GROUPS, type SpanKind, type SpanValues } from './categories';
+import { SPAN_GROUPS, type SpanGroup, type SpanKind, type SpanValues } from './categories';
 import type { DayPart } from './values';
 import type { SourceSpan } from '../../domain/source-document';
 
@@ -22,17 +22,23 @@ export function findSpan<Kind extends SpanKind>(spans: readonly Span[], kind: Ki
   return spans.find((span) => span.kind === kind && !span.isLatent) as SpanOf<Kind> | undefined;
 }
 
+/** Most spans are dates and times, and a comparison is much faster than a lookup by name. */
+function getSpanGroup({ kind }: Span): SpanGroup {
+  if (kind === 'date') return SPAN_GROUPS.date;
+  return kind === 'time' ? SPAN_GROUPS.time : SPAN_GROUPS[kind];
+}
+
 export function isDaySpan(span: Span): boolean {
-  return !span.isLatent && SPAN_GROUPS[span.kind] === 'day';
+  return !span.isLatent && getSpanGroup(span) === 'day';
 }
 
 export function isTimeSpan(span: Span): boolean {
-  return !span.isLatent && SPAN_GROUPS[span.kind] === 'time';
+  return !span.isLatent && getSpanGroup(span) === 'time';
 }
 
 export function isTemporalSpan(span: Span): boolean {
   if (span.isLatent) return false;
-  const group = SPAN_GROUPS[span.kind];
+  const group = getSpanGroup(span);
   return group === 'day' || group === 'time';
 }
 

@@ -17,27 +17,33 @@ export interface Term extends SourceSpan {
 const MAX_SPACE_LENGTH = 3;
 const CLOSING_PUNCTUATION = /^[,.;:!?\]]|^'./;
 
-function createTerm(token: Token, span: Span | null, lineIndex: number): Term {
-  const { start, end } = span ?? token;
-  const isTiming = span !== null && isTemporalSpan(span);
-  return { text: span ? '' : token.text, hash: span ? 0 : token.hash, token, span, isTiming, lineIndex, start, end };
+function createTokenTerm(token: Token, lineIndex: number): Term {
+  const { text, hash, start, end } = token;
+  return { text, hash, token, span: null, isTiming: false, lineIndex, start, end };
+}
+
+function createSpanTerm(token: Token, span: Span): Term {
+  const { lineIndex, start, end } = span;
+  return { text: '', hash: 0, token, span, isTiming: isTemporalSpan(span), lineIndex, start, end };
 }
 
 export function createTerms(tokens: readonly Token[], spans: readonly Span[], lineIndex: number): Term[] {
   const terms: Term[] = [];
-  let spanIndex = 0;
-  for (let index = 0; index < tokens.length;) {
-    const span = spans[spanIndex]?.startIndex === index ? spans[spanIndex++] : undefined;
-    const confirmedSpan = span === undefined || span.isLatent ? null : span;
-    terms.push(createTerm(tokens[index] as Token, confirmedSpan, lineIndex));
-    index = confirmedSpan?.endIndex ?? index + 1;
+  let termCount = 0;
+  let index = 0;
+  for (const span of spans) {
+    if (span.isLatent) continue;
+    while (index < span.startIndex) terms[termCount++] = createTokenTerm(tokens[index++] as Token, lineIndex);
+    terms[termCount++] = createSpanTerm(tokens[index] as Token, span);
+    index = span.endIndex;
   }
+  while (index < tokens.length) terms[termCount++] = createTokenTerm(tokens[index++] as Token, lineIndex);
   return terms;
 }
 
 /** Returns the text of `terms[index]`, or the empty string when `index` is out of range. */
 export function getTermText(terms: readonly Term[], index: number): string {
-  return index < 0 ? '' : (terms[index]?.text ?? '');
+  return index >= 0 && index < terms.length ? (terms[index] as Term).text : '';
 }
 
 export function isNameTerm(term: Term | undefined): boolean {

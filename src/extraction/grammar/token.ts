@@ -1,4 +1,5 @@
 import { type Category, type CategoryValues, getCategoryBit, getCategoryId } from './categories';
+import { hashWord, type Word } from './word-table';
 
 /** One meaning of a token: "second" is both the ordinal 2 and day 2. */
 export interface Sense {
@@ -11,18 +12,19 @@ export interface Sense {
 /** Adds a sense to the lexicon entry of each of the whitespace-separated `words`. */
 export type AddSense = <Name extends Category>(words: string, category: Name, value: CategoryValues[Name]) => void;
 
-/** What all occurrences of a word, number or symbol share. */
-export interface Lexeme {
-  /** Lowercase text after `normalizeCharacters` and OCR repair, without an abbreviation's period. */
-  text: string;
-  /** `hashWord(text)`. */
-  hash: number;
+export interface Meaning {
   senses: readonly Sense[];
   /** The union of the `categoryBit` of `senses`. */
   categoryBits: number;
 }
 
-export interface Token extends Lexeme {
+/** The canonical text and the meaning of a listed spelling. */
+export interface Lexeme extends Word {
+  meaning: Meaning;
+}
+
+/** Its `text` is lowercase, after `normalizeCharacters` and OCR repair, without an abbreviation's period. */
+export interface Token extends Word, Meaning {
   kind: 'word' | 'number' | 'symbol';
   /** Character range `[start, end)` in the unmodified line. */
   start: number;
@@ -30,24 +32,19 @@ export interface Token extends Lexeme {
   isCapitalized: boolean;
 }
 
-export const WORD_HASH_COUNT = 8192;
-
-/** Returns a constant-time hash, so that a lookup indexes an array instead of searching a map. */
-export function hashWord(word: string): number {
-  const { length } = word;
-  const sum = word.charCodeAt(0) * 599 + word.charCodeAt(length >> 1) * 163 + word.charCodeAt(length - 1) * 31;
-  return (sum + length * 1061) & (WORD_HASH_COUNT - 1);
-}
-
 export function createSense<Name extends Category>(category: Name, value: CategoryValues[Name]): Sense {
   const categoryId = getCategoryId(category);
   return { category, categoryId, categoryBit: getCategoryBit(categoryId), value };
 }
 
-export function createLexeme(text: string, senses: readonly Sense[]): Lexeme {
+export function createMeaning(senses: readonly Sense[]): Meaning {
   let categoryBits = 0;
   for (const sense of senses) categoryBits |= sense.categoryBit;
-  return { text, hash: hashWord(text), senses, categoryBits };
+  return { senses, categoryBits };
+}
+
+export function createLexeme(text: string, senses: readonly Sense[]): Lexeme {
+  return { text, hash: hashWord(text), meaning: createMeaning(senses) };
 }
 
 export function getTokenValue<Name extends Category>(
@@ -67,14 +64,14 @@ export function hasCategory(token: Token | undefined, category: Category): boole
   return getTokenValue(token, category) !== undefined;
 }
 
-/** Avoids reading a negative `index`, which engines treat as a slow property lookup. */
+/** Avoids reading an `index` out of range, which engines treat as a slow property lookup. */
 export function getToken(tokens: readonly Token[], index: number): Token | undefined {
-  return index < 0 ? undefined : tokens[index];
+  return index >= 0 && index < tokens.length ? tokens[index] : undefined;
 }
 
 /** Returns the text of `tokens[index]`, or the empty string when `index` is out of range. */
 export function getTokenText(tokens: readonly Token[], index: number): string {
-  return index < 0 ? '' : (tokens[index]?.text ?? '');
+  return index >= 0 && index < tokens.length ? (tokens[index] as Token).text : '';
 }
 
 /** Returns whether no whitespace separates `tokens[index]` from the previous token. */

@@ -1,14 +1,7 @@
+import { internWord } from './word-table';
+
 export interface WordSet {
   has: (word: string) => boolean;
-}
-
-const internedWords = new Map<string, string>();
-
-/** Returns the one string that all vocabulary uses for `word`, which lets engines compare it by reference. */
-export function internWord(word: string): string {
-  const internedWord = internedWords.get(word);
-  if (internedWord === undefined) internedWords.set(word, word);
-  return internedWord ?? word;
 }
 
 export function splitWords(words: string): string[] {

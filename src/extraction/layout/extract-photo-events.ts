@@ -1,3 +1,4 @@
+import type { DraftField } from '../../domain/field-evidence';
 import type { TextBlock } from '../../domain/source-document';
 import { extractFlyerEvents } from '../flyer/extract-flyer-events';
 import { extractScheduleEvents } from '../schedule/extract-schedule-events';
@@ -26,11 +27,10 @@ export function extractPhotoEvents(blocks: TextBlock[], context: ExtractionConte
 /** Replaces, in place, each span of a joined line with the spans of the lines that it was joined from. */
 function restoreSourceSpans(events: ExtractedEvent[], { sourceMap }: Page): ExtractedEvent[] {
   if (sourceMap.size === 0) return events;
-  for (const event of events) {
-    for (const field of Object.values(event.fields)) {
-      if (field.spans.length > 0 && field.spans.some((span) => span.lineIndex < 0)) {
-        field.spans = field.spans.flatMap((span) => mapToSourceSpans(sourceMap, span));
-      }
+  for (const { fields } of events) {
+    for (const name in fields) {
+      const field = fields[name as DraftField];
+      field.spans = mapToSourceSpans(sourceMap, field.spans);
     }
   }
   return events;

@@ -1,11 +1,11 @@
-import { getWidth } from './geometry';
 import type { TextFragment } from './page';
 
-/** Typical advance widths of a proportional font, in ems. */
-const CHARACTER_WIDTHS = { narrow: 0.28, regular: 0.55, capital: 0.68, wide: 0.86 };
-/** The margin that an OCR box adds at both ends together, in ems. */
-const BOX_MARGIN = 0.2;
+/** Typical advance widths of a proportional font, in hundredths of an em. */
+const CHARACTER_WIDTHS = { narrow: 28, regular: 55, capital: 68, wide: 86 };
+/** The margin that an OCR box adds at both ends together, in the same unit. */
+const BOX_MARGIN = 20;
 const ASCII_CODE_COUNT = 128;
+const CHARACTER_CODE_COUNT = 0x10000;
 const MAX_SMALLER_SIZE_RATIO = 0.92;
 
 function getCharacterWidth(character: string): number {
@@ -14,17 +14,14 @@ function getCharacterWidth(character: string): number {
   return character >= 'A' && character <= 'Z' ? CHARACTER_WIDTHS.capital : CHARACTER_WIDTHS.regular;
 }
 
-const WIDTHS_BY_CODE = Array.from({ length: ASCII_CODE_COUNT }, (_, code) =>
-  getCharacterWidth(String.fromCharCode(code)),
-);
+const WIDTHS_BY_CODE = new Uint8Array(CHARACTER_CODE_COUNT).fill(CHARACTER_WIDTHS.regular);
+for (let code = 0; code < ASCII_CODE_COUNT; code++) WIDTHS_BY_CODE[code] = getCharacterWidth(String.fromCharCode(code));
 
-/** Estimates the font size of `line` from its width. Unlike its height, that does not depend on descenders. */
-export function estimateFontSize(line: TextFragment): number {
-  const { text } = line;
-  let emCount = BOX_MARGIN;
-  for (let index = 0; index < text.length; index++)
-    emCount += WIDTHS_BY_CODE[text.charCodeAt(index)] ?? CHARACTER_WIDTHS.regular;
-  return getWidth(line) / emCount;
+/** Estimates the font size of a line from its width. Unlike its height, that does not depend on descenders. */
+export function estimateFontSize({ text, left, right }: TextFragment): number {
+  let width = BOX_MARGIN;
+  for (let index = text.length; index-- > 0;) width += WIDTHS_BY_CODE[text.charCodeAt(index)] as number;
+  return (100 * (right - left)) / width;
 }
 
 export function hasSmallerFont(line: TextFragment, otherLine: TextFragment): boolean {

@@ -1,5 +1,7 @@
 import { type Box, getAlignmentOffset, getCenterY, getHorizontalGap } from './geometry';
+import { getMinTextHeight } from './line-metrics';
 import type { LineBox } from './page';
+import { sortByKey } from './sort-by-key';
 
 /** Distances are multiples of the text height of the smaller line. */
 const MAX_ROW_CENTER_OFFSET = 0.55;
@@ -11,23 +13,33 @@ const MAX_CONTINUATION_DISTANCE = 18;
 
 /** Groups lines that share a baseline. Rows run top to bottom, and their lines left to right. */
 export function groupRows<Line extends LineBox>(lines: readonly Line[]): Line[][] {
+  return sortIntoRows([...lines]);
+}
+
+/** Sorts `lines` into reading order, in place, and returns their rows. */
+export function sortIntoRows<Line extends LineBox>(lines: Line[]): Line[][] {
+  const { length } = sortByKey(lines, getCenterY);
   const rows: Line[][] = [];
-  let row: Line[] = [];
-  for (const line of [...lines].sort(compareCenterY)) {
-    if (row[0] && isSameRow(row[0], line)) row.push(line);
-    else rows.push((row = [line]));
+  for (let startIndex = 0, endIndex = 1; startIndex < length; startIndex = endIndex++) {
+    const first = lines[startIndex] as Line;
+    while (endIndex < length && isSameRow(first, lines[endIndex] as Line)) endIndex++;
+    rows.push(
+      endIndex - startIndex > 1 ? sortByKey(lines, getLeft, startIndex, endIndex).slice(startIndex, endIndex) : [first],
+    );
   }
-  return rows.map((rowLines) => (rowLines.length > 1 ? rowLines.sort(compareLeft) : rowLines));
+  return rows;
 }
 
 export function isSameRow(first: LineBox, second: LineBox): boolean {
-  const centerOffset = Math.abs(getCenterY(first) - getCenterY(second));
-  return centerOffset <= MAX_ROW_CENTER_OFFSET * Math.min(first.textHeight, second.textHeight);
+  if (second.top > first.bottom) return false;
+  const centerOffset = (first.top + first.bottom - (second.top + second.bottom)) / 2;
+  const maxOffset = MAX_ROW_CENTER_OFFSET * getMinTextHeight(first, second);
+  return centerOffset >= -maxOffset && centerOffset <= maxOffset;
 }
 
 /** Tells whether `lower` is directly below `upper`, aligned with it and of a similar size. */
 export function isParagraphContinuation(upper: LineBox, lower: LineBox): boolean {
-  const textHeight = Math.min(upper.textHeight, lower.textHeight);
+  const textHeight = getMinTextHeight(upper, lower);
   return (
     lower.top - upper.bottom <= MAX_PARAGRAPH_GAP * textHeight &&
     getHorizontalGap(upper, lower) < 0 &&
@@ -72,18 +84,15 @@ export function groupColumns<Item extends Box>(boxes: readonly Item[], minGutter
   const columns: Item[][] = [];
   let column: Item[] = [];
   let columnRight = -Infinity;
-  for (const box of [...boxes].sort(compareLeft)) {
-    if (box.left - columnRight > minGutterWidth) columns.push((column = []));
-    column.push(box);
-    columnRight = Math.max(columnRight, box.right);
+  for (const box of sortByKey([...boxes], getLeft)) {
+    if (box.left - columnRight > minGutterWidth) columns.push((column = [box]));
+    else column.push(box);
+    if (box.right > columnRight) columnRight = box.right;
   }
-  return columns.map((columnBoxes) => columnBoxes.sort(compareCenterY));
+  for (const columnBoxes of columns) sortByKey(columnBoxes, getCenterY);
+  return columns;
 }
 
-function compareCenterY(first: Box, second: Box): number {
-  return first.top + first.bottom - second.top - second.bottom;
-}
-
-function compareLeft(first: Box, second: Box): number {
-  return first.left - second.left;
+function getLeft(box: Box): number {
+  return box.left;
 }

@@ -1,6 +1,8 @@
 import { getBoundingBox } from './geometry';
 import { getTextBox, type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
 import type { SourceSpan } from '../../domain/source-document';
+import type { ParsedLine } from '../grammar/parse-line';
+import { tokenizeLine } from '../grammar/tokenize-line';
 
 /** Horizontal overlap, as a multiple of the text height, from which two boxes can contain the same character. */
 const MIN_SHARED_CHARACTER_OVERLAP = 0.1;
@@ -11,6 +13,12 @@ const MIN_SHARED_CHARACTER_OVERLAP = 0.1;
  */
 export function joinLines(page: Page, lines: readonly TextFragment[]): PageLine {
   return parseFragment(joinFragments(page.sourceMap, lines));
+}
+
+/** Joins `lines` for the sentence reader, which matches the rules itself. */
+export function joinProseLines(page: Page, lines: readonly TextFragment[]): Omit<ParsedLine, 'spans'> {
+  const { text, lineIndex } = joinFragments(page.sourceMap, lines);
+  return { text, lineIndex, tokens: tokenizeLine(text) };
 }
 
 /** Parses the characters `[start, end)` of `line` as a line of their own, whose spans map back like a joined line's. */
@@ -38,20 +46,32 @@ export function joinFragments(sourceMap: SourceMap, fragments: readonly TextFrag
   return { left, top, right, bottom, textHeight, isRotated: false, lineIndex, text: texts.join(' ') };
 }
 
-/** Returns the ranges of the document's own lines that `span` covers. */
-export function mapToSourceSpans(sourceMap: SourceMap, span: SourceSpan): SourceSpan[] {
-  const sources = sourceMap.get(span.lineIndex);
-  if (sources === undefined) return [span];
-  const spans: SourceSpan[] = [];
+/** Returns the ranges of the document's own lines that `spans` cover: `spans` itself, unless one is of a derived line. */
+export function mapToSourceSpans(sourceMap: SourceMap, spans: SourceSpan[]): SourceSpan[] {
+  if (!hasDerivedSpan(spans)) return spans;
+  const sourceSpans: SourceSpan[] = [];
+  for (const span of spans) addSourceSpans(sourceSpans, sourceMap, span);
+  return sourceSpans;
+}
+
+function hasDerivedSpan(spans: readonly SourceSpan[]): boolean {
+  for (const span of spans) if (span.lineIndex < 0) return true;
+  return false;
+}
+
+function addSourceSpans(sourceSpans: SourceSpan[], sourceMap: SourceMap, span: SourceSpan): void {
+  const sources = span.lineIndex < 0 && sourceMap.get(span.lineIndex);
+  if (!sources) {
+    sourceSpans.push(span);
+    return;
+  }
   let offset = 0;
   for (const source of sources) {
     const start = Math.max(source.start, source.start + span.start - offset);
     const end = Math.min(source.end, source.start + span.end - offset);
     offset += source.end - source.start + 1;
-    if (start >= end) continue;
-    for (const part of mapToSourceSpans(sourceMap, { lineIndex: source.lineIndex, start, end })) spans.push(part);
+    if (start < end) addSourceSpans(sourceSpans, sourceMap, { lineIndex: source.lineIndex, start, end });
   }
-  return spans;
 }
 
 /** Returns the `lineIndex` of a derived line that consists of `sources`. */

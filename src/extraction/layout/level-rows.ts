@@ -1,5 +1,6 @@
-import { getCenterX, getCenterY } from './geometry';
-import { groupRows } from './grouping';
+import { getCenterX, getCenterY, getMedian } from './geometry';
+import { sortIntoRows } from './grouping';
+import { getMinTextHeight } from './line-metrics';
 import type { LineBox } from './page';
 import { fitSlant, getResidual, removeSlant, type Slant, type SlopeSample } from './slant';
 
@@ -13,34 +14,32 @@ const MAX_PASS_COUNT = 3;
 
 /** The offset between the centers of two neighbors in a row. */
 interface Pair extends SlopeSample {
-  maxError: number;
+  textHeight: number;
 }
-
-const NO_SLANT: Slant = { intercept: 0, gradient: 0 };
 
 function listPairs(rows: readonly LineBox[][]): Pair[] {
   const pairs: Pair[] = [];
-  for (const row of rows) {
-    for (let index = 1; index < row.length; index++) {
-      const left = row[index - 1] as LineBox;
-      const right = row[index] as LineBox;
-      const centerY = getCenterY(left);
-      const maxError = MAX_CENTER_ERROR * Math.min(left.textHeight, right.textHeight);
-      pairs.push({
-        centerY,
-        offsetX: getCenterX(right) - getCenterX(left),
-        offsetY: getCenterY(right) - centerY,
-        maxError,
-      });
-    }
-  }
+  forEachPair(rows, (left, right) => {
+    const centerY = getCenterY(left);
+    const offsetX = getCenterX(right) - getCenterX(left);
+    pairs.push({ centerY, offsetX, offsetY: getCenterY(right) - centerY, textHeight: getMinTextHeight(left, right) });
+  });
   return pairs;
 }
 
-/** Returns the squared error of `pair` under `slant`, from 0 to 1. */
+function forEachPair(rows: readonly LineBox[][], visit: (left: LineBox, right: LineBox) => void): void {
+  for (const row of rows)
+    for (let index = 1; index < row.length; index++) visit(row[index - 1] as LineBox, row[index] as LineBox);
+}
+
+/** Returns the squared error of the vertical offset between two neighbors, from 0 to 1. */
+function scoreOffset(offsetY: number, textHeight: number): number {
+  const error = offsetY / (MAX_CENTER_ERROR * textHeight);
+  return error > -1 && error < 1 ? error * error : 1;
+}
+
 function getMisalignment(pair: Pair, slant: Slant): number {
-  const error = getResidual(pair, slant) / pair.maxError;
-  return Math.min(1, error * error);
+  return scoreOffset(getResidual(pair, slant), pair.textHeight);
 }
 
 function sumMisalignment(pairs: readonly Pair[], slant: Slant): number {
@@ -49,27 +48,35 @@ function sumMisalignment(pairs: readonly Pair[], slant: Slant): number {
   return sum;
 }
 
-function estimateSlant(rows: readonly LineBox[][]): Slant | null {
+function estimateSlant(rows: readonly LineBox[][], pairCount: number): Slant | null {
+  if (pairCount < MIN_PAIR_COUNT) return null;
+  let misalignment = 0;
+  forEachPair(rows, (left, right) => {
+    misalignment += scoreOffset(getCenterY(right) - getCenterY(left), getMinTextHeight(left, right));
+  });
+  if (misalignment < MIN_MEAN_MISALIGNMENT * pairCount) return null;
   const pairs = listPairs(rows);
-  const misalignment = sumMisalignment(pairs, NO_SLANT);
-  if (misalignment < MIN_MEAN_MISALIGNMENT * pairs.length) return null;
+  // The median slope ignores the pairs that tight rows form across two rows.
+  const fittedSlant = fitSlant(pairs);
+  const medianSlant = { intercept: getMedian(pairs.map(({ offsetX, offsetY }) => offsetY / offsetX)), gradient: 0 };
+  const roughSlant =
+    sumMisalignment(pairs, medianSlant) < sumMisalignment(pairs, fittedSlant) ? medianSlant : fittedSlant;
   // The second fit leaves out the lines of wrapped cells, which lie between two rows.
-  const roughSlant = fitSlant(pairs);
   const slant = fitSlant(pairs.filter((pair) => getMisalignment(pair, roughSlant) < 1));
   return sumMisalignment(pairs, slant) <= MAX_RESIDUAL_FRACTION * misalignment ? slant : null;
 }
 
 /**
- * Groups `boxes` into rows, moving them where the rows slant. Engines report short lines as level, so the slant of a
+ * Applies `sortIntoRows`, moving `boxes` where the rows slant. Engines report short lines as level, so the slant of a
  * photographed table shows only in the offsets between its cells.
  */
-export function levelRows<Line extends LineBox>(boxes: readonly Line[]): Line[][] {
-  let rows = groupRows(boxes);
-  for (let passIndex = 0; passIndex < MAX_PASS_COUNT && boxes.length - rows.length >= MIN_PAIR_COUNT; passIndex++) {
-    const slant = estimateSlant(rows);
+export function levelRows<Line extends LineBox>(boxes: Line[]): Line[][] {
+  let rows = sortIntoRows(boxes);
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
+    const slant = estimateSlant(rows, boxes.length - rows.length);
     if (slant === null) break;
     removeSlant(boxes, slant);
-    rows = groupRows(boxes);
+    rows = sortIntoRows(boxes);
   }
   return rows;
 }

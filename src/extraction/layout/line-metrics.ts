@@ -1,9 +1,14 @@
+import { getLongerSide } from './geometry';
 import type { LineBox, Page } from './page';
 
 /** Multiple of the text height of the larger line. */
 const MAX_BLOCK_GAP = 0.9;
 /** Doublings of the text height. */
 const MAX_BLOCK_SIZE_DIFFERENCE = 0.7;
+
+export function getMinTextHeight(first: LineBox, second: LineBox): number {
+  return first.textHeight < second.textHeight ? first.textHeight : second.textHeight;
+}
 
 /** Returns the vertical gap between two stacked lines, as a multiple of the larger text height. */
 export function getLineGap(upper: LineBox, lower: LineBox): number {
@@ -24,7 +29,7 @@ export function isSameBlock(upper: LineBox, lower: LineBox): boolean {
 export function getRelativeDistance({ bounds }: Page, first: LineBox, second: LineBox): number {
   const horizontalGap = Math.max(0, first.left - second.right, second.left - first.right);
   const verticalGap = Math.max(0, first.top - second.bottom, second.top - first.bottom);
-  return (horizontalGap / 2 + verticalGap) / Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top);
+  return (horizontalGap / 2 + verticalGap) / getLongerSide(bounds);
 }
 
 /** Returns 0 for a line at the top of the page's text and nearly 1 for a line at the bottom. */

@@ -37,15 +37,16 @@ export function findLineRight<Line extends LineBox>(lines: readonly Line[], inde
 function findStackedLine<Line extends LineBox>(lines: readonly Line[], index: number, step: 1 | -1): Line | undefined {
   const line = lines[index];
   if (!line) return undefined;
-  const visitCount = Math.min(MAX_VISITED_LINE_COUNT, step === 1 ? lines.length - 1 - index : index);
-  for (let distance = 1; distance <= visitCount; distance++) {
-    const other = lines[index + step * distance];
-    if (!other || other.isRotated) continue;
-    const textHeight = line.textHeight < other.textHeight ? line.textHeight : other.textHeight;
+  const { left, top, right, bottom, textHeight: lineHeight } = line;
+  const endIndex = index + step * (MAX_VISITED_LINE_COUNT + 1);
+  for (let otherIndex = index + step; otherIndex >= 0 && otherIndex !== endIndex; otherIndex += step) {
+    const other = lines[otherIndex];
+    if (!other) break;
+    if (other.left >= right || other.right <= left || other.isRotated) continue;
+    const textHeight = lineHeight < other.textHeight ? lineHeight : other.textHeight;
     const minOverlap = MIN_COLUMN_OVERLAP * textHeight;
-    if (line.right - other.left < minOverlap || other.right - line.left < minOverlap) continue;
-    if ((step === 1 ? line.bottom - other.top : other.bottom - line.top) <= MAX_STACKED_OVERLAP * textHeight)
-      return other;
+    if (right - other.left < minOverlap || other.right - left < minOverlap) continue;
+    if ((step === 1 ? bottom - other.top : other.bottom - top) <= MAX_STACKED_OVERLAP * textHeight) return other;
   }
   return undefined;
 }

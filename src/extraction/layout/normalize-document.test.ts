@@ -89,7 +89,7 @@ test.each([
 test('a span of a slice of joined lines maps back to the original lines', () => {
   const page = normalizeLines([createLine('due March', 0, 0), createLine('20 or later', 0, 30)]);
   const slice = sliceLine(page, joinLines(page, page.lines), 4, 12);
-  expect(mapToSourceSpans(page.sourceMap, slice.spans[0])).toEqual([
+  expect(mapToSourceSpans(page.sourceMap, slice.spans)).toEqual([
     { lineIndex: 0, start: 4, end: 9 },
     { lineIndex: 1, start: 0, end: 2 },
   ]);
@@ -119,4 +119,12 @@ test.each([
     [0, 250, 500, 750].map((left) => createLine(`r${row}`, left, row * 60 + (slope + slopeStep * row) * left, 60)),
   );
   expect(listTexts(normalizeLines(lines).rows)).toEqual([-2, -1, 0, 1, 2].map((row) => Array(4).fill(`r${row}`)));
+});
+
+test('tight slanted rows are leveled although their ends overlap the next row', () => {
+  const rowIndexes = [0, 1, 2, 3, 4, 5];
+  const lines = rowIndexes.flatMap((row) =>
+    [0, 80, 200, 560, 680, 760].map((left) => createLine(`r${row}`, left, row * 20 - 0.021 * left, 50)),
+  );
+  expect(listTexts(normalizeLines(lines).rows)).toEqual(rowIndexes.map((row) => Array(6).fill(`r${row}`)));
 });

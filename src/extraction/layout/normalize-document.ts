@@ -2,8 +2,9 @@ import { correctSkew } from './correct-skew';
 import { getBoundingBox, getMedian } from './geometry';
 import { joinFragments } from './join-lines';
 import { levelRows } from './level-rows';
+import { getMinTextHeight } from './line-metrics';
 import { listLineOutlines } from './line-outlines';
-import { type Page, type PageLine, parseFragment, type SourceMap, type TextFragment } from './page';
+import { convertFragment, type LineOutline, type Page, parseOutline, type SourceMap, type TextFragment } from './page';
 import type { TextBlock } from '../../domain/source-document';
 
 /** Limits for two boxes of one printed line. Distances are multiples of the text height of the smaller box. */
@@ -14,9 +15,12 @@ const MAX_WORD_HEIGHT_RATIO = 1.5;
 /** Converts OCR output to a deskewed, parsed page. Block boundaries are ignored, because engines disagree on them. */
 export function normalizeDocument(blocks: TextBlock[]): Page {
   const sourceMap: SourceMap = new Map();
-  const rows = levelRows(correctSkew(listLineOutlines(blocks))).map((row) => parseRow(row, sourceMap));
-  const lines: PageLine[] = [];
-  for (const row of rows) for (const line of row) lines.push(line);
+  const outlines = listLineOutlines(blocks);
+  correctSkew(outlines);
+  const rows = levelRows(outlines);
+  for (const row of rows) if (row.length > 1) joinSplitLines(row, sourceMap);
+  const lines = sourceMap.size > 0 ? rows.flat() : outlines;
+  for (const line of lines) parseOutline(line);
   return {
     lines,
     rows,
@@ -26,24 +30,23 @@ export function normalizeDocument(blocks: TextBlock[]): Page {
   };
 }
 
-/** Rejoins the lines that the engine split between words, then parses each line. */
-function parseRow(row: readonly TextFragment[], sourceMap: SourceMap): PageLine[] {
-  if (row.length === 1 && row[0]) return [parseFragment(row[0])];
-  const lines: PageLine[] = [];
+/** Rejoins, in place, the lines of `row` that the engine split between words. */
+function joinSplitLines(row: LineOutline[], sourceMap: SourceMap): void {
   let startIndex = 0;
-  row.forEach((fragment, index) => {
-    const next = row[index + 1];
-    if (next && isSameLine(fragment, next)) return;
-    lines.push(
-      parseFragment(index > startIndex ? joinFragments(sourceMap, row.slice(startIndex, index + 1)) : fragment),
-    );
-    startIndex = index + 1;
-  });
-  return lines;
+  for (let endIndex = 1; endIndex <= row.length; endIndex++) {
+    if (endIndex < row.length && isSameLine(row[endIndex - 1] as LineOutline, row[endIndex] as LineOutline)) continue;
+    if (endIndex - startIndex > 1)
+      row.splice(
+        startIndex,
+        endIndex - startIndex,
+        convertFragment(joinFragments(sourceMap, row.slice(startIndex, endIndex))),
+      );
+    endIndex = ++startIndex;
+  }
 }
 
 function isSameLine(left: TextFragment, right: TextFragment): boolean {
-  const textHeight = Math.min(left.textHeight, right.textHeight);
+  const textHeight = getMinTextHeight(left, right);
   const gap = (right.left - left.right) / textHeight;
   return (
     gap <= MAX_WORD_GAP &&

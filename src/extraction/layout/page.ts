@@ -1,6 +1,7 @@
 import type { Box } from './geometry';
 import type { SourceSpan } from '../../domain/source-document';
-import { type ParsedLine, parseLine } from '../grammar/parse-line';
+import { type ParsedLine, parseTokens } from '../grammar/parse-line';
+import { tokenizeLine } from '../grammar/tokenize-line';
 
 /** The position of one line of text after skew correction. */
 export interface LineBox extends Box {
@@ -18,6 +19,12 @@ export interface TextFragment extends LineBox {
 
 export interface PageLine extends TextFragment, ParsedLine {}
 
+/** A line during normalization, which moves and then parses it in place. */
+export interface LineOutline extends PageLine {
+  /** Direction of the baseline in the image, in radians clockwise from the x axis. */
+  angle: number;
+}
+
 /** For each derived line, the source ranges that its text consists of. One space separates consecutive ranges. */
 export type SourceMap = Map<number, SourceSpan[]>;
 
@@ -32,10 +39,53 @@ export interface Page {
   sourceMap: SourceMap;
 }
 
-export function parseFragment(fragment: TextFragment): PageLine {
+const UNPARSED: never[] = [];
+
+/** The frame is that of the line turned level about its center. `tokens` and `spans` are empty until `parseOutline`. */
+export function createOutline(
+  text: string,
+  lineIndex: number,
+  left: number,
+  top: number,
+  width: number,
+  textHeight: number,
+  angle: number,
+): LineOutline {
+  const right = left + width;
+  const bottom = top + textHeight;
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    textHeight,
+    isRotated: false,
+    lineIndex,
+    text,
+    tokens: UNPARSED,
+    spans: UNPARSED,
+    angle,
+  };
+}
+
+/** Sets the `tokens` and `spans` of `outline`. */
+export function parseOutline(outline: LineOutline): PageLine {
+  const tokens = tokenizeLine(outline.text);
+  outline.tokens = tokens;
+  outline.spans = parseTokens(tokens, outline.lineIndex);
+  return outline;
+}
+
+export function convertFragment(fragment: TextFragment): LineOutline {
   const { left, top, right, bottom, textHeight, isRotated, lineIndex, text } = fragment;
-  const { tokens, spans } = parseLine(text, lineIndex);
-  return { left, top, right, bottom, textHeight, isRotated, lineIndex, text, tokens, spans };
+  const outline = createOutline(text, lineIndex, left, top, right - left, textHeight, 0);
+  outline.bottom = bottom;
+  outline.isRotated = isRotated;
+  return outline;
+}
+
+export function parseFragment(fragment: TextFragment): PageLine {
+  return parseOutline(convertFragment(fragment));
 }
 
 /** Estimates the box of the characters `[start, end)` of `line`, assuming that all are equally wide. */

@@ -18,20 +18,32 @@ export function getResidual({ centerY, offsetX, offsetY }: SlopeSample, { interc
   return offsetY - (intercept + gradient * centerY) * offsetX;
 }
 
+interface FittedSlant extends Slant {
+  /** The fraction of the variance of the slopes that `gradient` explains. */
+  explainedVariance: number;
+}
+
 /** Returns the slant with the least squared residuals. Its values are not finite when `samples` do not determine one. */
-export function fitSlant(samples: readonly SlopeSample[]): Slant {
-  const sums = { weight: 0, height: 0, squaredHeight: 0, slope: 0, product: 0 };
+export function fitSlant(samples: readonly SlopeSample[]): FittedSlant {
+  let weightSum = 0;
+  let heightSum = 0;
+  let squaredHeightSum = 0;
+  let slopeSum = 0;
+  let squaredSlopeSum = 0;
+  let productSum = 0;
   for (const { centerY, offsetX, offsetY } of samples) {
     const weight = offsetX * offsetX;
-    sums.weight += weight;
-    sums.height += weight * centerY;
-    sums.squaredHeight += weight * centerY * centerY;
-    sums.slope += offsetX * offsetY;
-    sums.product += offsetX * offsetY * centerY;
+    weightSum += weight;
+    heightSum += weight * centerY;
+    squaredHeightSum += weight * centerY * centerY;
+    slopeSum += offsetX * offsetY;
+    squaredSlopeSum += offsetY * offsetY;
+    productSum += offsetX * offsetY * centerY;
   }
-  const covariance = sums.product - (sums.height * sums.slope) / sums.weight;
-  const gradient = covariance / (sums.squaredHeight - sums.height ** 2 / sums.weight);
-  return { intercept: (sums.slope - gradient * sums.height) / sums.weight, gradient };
+  const covariance = productSum - (heightSum * slopeSum) / weightSum;
+  const gradient = covariance / (squaredHeightSum - heightSum ** 2 / weightSum);
+  const explainedVariance = (gradient * covariance) / (squaredSlopeSum - slopeSum ** 2 / weightSum);
+  return { intercept: (slopeSum - gradient * heightSum) / weightSum, gradient, explainedVariance };
 }
 
 /** Moves `boxes` vertically, in place, so that rows with `slant` become level. */

@@ -13,24 +13,33 @@ interface DateParts {
   day: number;
 }
 
+/** Years start in March here, so the leap day comes last. No year is negative, so `| 0` rounds down. */
+function getMarchFirst(year: number): number {
+  const centuryCount = (year / 100) | 0;
+  return year * 365 + (year >> 2) - centuryCount + (centuryCount >> 2) - EPOCH_OFFSET;
+}
+
+/** Returns the length of the first `monthCount` months from March on, which follows one linear formula. */
+function countDaysFromMarch(monthCount: number): number {
+  return ((153 * monthCount + 2) / 5) | 0;
+}
+
 /** `month` and `day` may overflow: month 13 is January of the next year. */
 export function getEpochDay(year: number, month: number, day: number): number {
-  // Years start in March here, so the leap day comes last and month lengths follow one linear formula.
   const monthCount = year * 12 + month - 3;
-  const yearCount = Math.floor(monthCount / 12);
-  const leapDayCount = Math.floor(yearCount / 4) - Math.floor(yearCount / 100) + Math.floor(yearCount / 400);
-  return yearCount * 365 + leapDayCount + Math.floor((153 * (monthCount % 12) + 2) / 5) + day - 1 - EPOCH_OFFSET;
+  const yearCount = (monthCount / 12) | 0;
+  return getMarchFirst(yearCount) + countDaysFromMarch(monthCount - yearCount * 12) + day - 1;
 }
 
 export function getDateParts(epochDay: number): DateParts {
-  const estimatedYear = Math.floor((epochDay + EPOCH_OFFSET + 2) / DAYS_PER_YEAR);
-  const marchYear = getEpochDay(estimatedYear, 3, 1) > epochDay ? estimatedYear - 1 : estimatedYear;
-  const dayOfYear = epochDay - getEpochDay(marchYear, 3, 1);
-  const monthIndex = Math.floor((5 * dayOfYear + 2) / 153);
+  let marchYear = ((epochDay + EPOCH_OFFSET + 2) / DAYS_PER_YEAR) | 0;
+  let dayOfYear = epochDay - getMarchFirst(marchYear);
+  if (dayOfYear < 0) dayOfYear = epochDay - getMarchFirst(--marchYear);
+  const monthIndex = ((5 * dayOfYear + 2) / 153) | 0;
   return {
     year: monthIndex < 10 ? marchYear : marchYear + 1,
-    month: ((monthIndex + 2) % 12) + 1,
-    day: dayOfYear - Math.floor((153 * monthIndex + 2) / 5) + 1,
+    month: monthIndex < 10 ? monthIndex + 3 : monthIndex - 9,
+    day: dayOfYear - countDaysFromMarch(monthIndex) + 1,
   };
 }
 

@@ -8,8 +8,9 @@ import type { TimeOfDay } from './resolve-time-of-day';
 import type { TimingParts } from './timing-parts';
 import type { Reason } from '../../domain/field-evidence';
 import type { Recurrence } from '../../domain/recurrence';
+import type { SourceSpan } from '../../domain/source-document';
 import type { LocalTiming, Weekday } from '../../domain/time';
-import { createField } from '../extracted-field';
+import { createField, INFERRED_FIELD } from '../extracted-field';
 import { getSourceSpan, type Span } from '../grammar/span';
 import type { ExtractedField, ExtractedFields } from '../types';
 
@@ -42,10 +43,6 @@ function statesRecurrence({ kind }: Span): boolean {
   );
 }
 
-function getRuleId({ ruleId }: Span): string {
-  return ruleId;
-}
-
 /** Returns a field whose sources are the `spans` that `isSource` selects. */
 function createSpanField<Alternative>(
   spans: readonly Span[],
@@ -53,8 +50,14 @@ function createSpanField<Alternative>(
   reason: Reason | null,
   alternatives: Alternative[],
 ): ExtractedField<Alternative> {
-  const sources = spans.every(isSource) ? spans : spans.filter(isSource);
-  return createField({ reason, spans: sources.map(getSourceSpan), alternatives, trace: sources.map(getRuleId) });
+  const sources: SourceSpan[] = [];
+  const trace: string[] = [];
+  for (const span of spans) {
+    if (!isSource(span)) continue;
+    sources[sources.length] = getSourceSpan(span);
+    trace[trace.length] = span.ruleId;
+  }
+  return createField({ reason, spans: sources, alternatives, trace });
 }
 
 function createEndField(
@@ -63,7 +66,7 @@ function createEndField(
   spans: readonly Span[],
   { dateRange, endDate, timeRange, endTime, duration }: TimingParts,
 ): ExtractedFields['end'] {
-  if (!(dateRange ?? endDate ?? timeRange ?? endTime ?? duration)) return createField();
+  if (!(dateRange ?? endDate ?? timeRange ?? endTime ?? duration)) return INFERRED_FIELD;
   const length = interval.end - interval.start;
   const isSuspect = time !== null && (time.endMinute ?? 0) >= MINUTES_PER_DAY && length > MAX_OVERNIGHT_MINUTES;
   const isEstimated = time?.endMinute === null && length >= MINUTES_PER_DAY && duration?.unit !== 'minute';
@@ -88,7 +91,7 @@ function createRecurrenceField(
   dayShift: number,
   spans: readonly Span[],
 ): ExtractedFields['recurrence'] {
-  if (recurrence === null) return createField();
+  if (recurrence === null) return INFERRED_FIELD;
   const isAmbiguous = otherRecurrences.length > 0 || (dayShift !== 0 && recurrence.frequency === 'monthly');
   const alternatives = otherRecurrences.map((other) => shiftRecurrence(other, dayShift));
   return createSpanField(spans, statesRecurrence, isAmbiguous ? { code: 'recurrence-ambiguous' } : null, alternatives);

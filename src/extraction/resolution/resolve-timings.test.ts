@@ -1,9 +1,10 @@
 import { resolveTimings } from './resolve-timings';
 import { EXTRACTION_CONTEXT, extractAllEvents, extractOnlyEvent } from '../../../test/support/extract-text';
-import { parseLine } from '../grammar/parse-line';
+import { parseTokens } from '../grammar/parse-line';
+import { tokenizeLine } from '../grammar/tokenize-line';
 
 function resolvePrintedLine(text, options = {}) {
-  return resolveTimings(parseLine(text, 0).spans, EXTRACTION_CONTEXT, { isPhoto: true, ...options })[0];
+  return resolveTimings(parseTokens(tokenizeLine(text), 0), EXTRACTION_CONTEXT, { isPhoto: true, ...options })[0];
 }
 
 test.each([
@@ -209,7 +210,7 @@ test.each([
   ['4/26-4/30 12-3pm', ['2027-04-26T12:00'], 'daily'],
   ['4/27-4/28 10pm-3am', ['2027-04-27T22:00'], undefined],
 ])('the printed range "%s" starts at %j with the frequency %s', (text, starts, frequency) => {
-  const timings = resolveTimings(parseLine(text, 0).spans, EXTRACTION_CONTEXT, { isPhoto: true });
+  const timings = resolveTimings(parseTokens(tokenizeLine(text), 0), EXTRACTION_CONTEXT, { isPhoto: true });
   expect(timings.map(({ start }) => start)).toEqual(starts);
   expect(timings[0].recurrence?.frequency).toBe(frequency);
 });

@@ -1,5 +1,3 @@
-import { getMedian } from '../layout/geometry';
-
 /** Groups `items` by key, keeping the order of first occurrence. */
 export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
@@ -12,21 +10,24 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
   return groups;
 }
 
+/** Returns the number of `items` that satisfy `predicate`. */
+export function countMatches<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+  let matchCount = 0;
+  for (let index = 0; index < items.length; index++) if (predicate(items[index] as Item)) matchCount++;
+  return matchCount;
+}
+
 /** Returns the fraction of `items` that satisfy `predicate`, or 0 for an empty list. */
 export function getRatio<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
-  let matchCount = 0;
-  for (const item of items) if (predicate(item)) matchCount++;
-  return matchCount === 0 ? 0 : matchCount / items.length;
+  return items.length === 0 ? 0 : countMatches(items, predicate) / items.length;
 }
 
 /** Returns the lower median of `values`, or 0 for an empty list. */
 export function getLowerMedian(values: readonly number[]): number {
-  return 0 - getMedian(values.map((value) => -value));
+  return (values.length > 1 ? new Float64Array(values).sort()[(values.length - 1) >> 1] : values[0]) ?? 0;
 }
 
-/** Equals `lists.flat()`, which is several times slower on V8. */
+/** Equals `lists.flat()`, which is several times slower. `MAX_TEXT_LENGTH` bounds the argument count. */
 export function flattenLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
-  const items: Item[] = [];
-  for (const list of lists) for (const item of list) items.push(item);
-  return items;
+  return ([] as Item[]).concat(...lists);
 }

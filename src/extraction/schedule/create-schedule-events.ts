@@ -39,7 +39,7 @@ export function createScheduleEvents(schedule: Schedule, page: Page, reference: 
   const sharedTiming = findSharedTiming(schedule, hasShifts, reference);
   const meridiems = inferMeridiems(entries, layout);
   const personNames = hasShifts ? entries.map(getPersonName) : [];
-  const hasSeveralPeople = new Set(personNames).size > 1;
+  const hasSeveralPeople = personNames.some((name) => name !== personNames[0]);
 
   const resolvedEntries = texts.map((text) => {
     const { values } = text;

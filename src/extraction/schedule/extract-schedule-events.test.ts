@@ -26,10 +26,19 @@ test.each([
   ['one time in two zones', 'Product Webinar\nMarch 3\n1 pm ET / 10 am PT'],
   ['a long deadline label', 'Gala\n\nLast date to submit your abstract\n10 September\n\n\n16 October'],
   ['a start and an end with a bar between them', 'Craft Fair\nMarch 6\n10AM | 4PM'],
+  [
+    'two dates in sentences and a deadline',
+    'Spring Gala\n\nWe will meet for dinner on May 8 at 7pm.\n\nYou can also visit the gardens on May 9.\n\nRSVP by April 30',
+  ],
   ['a later price', 'Gala\nSaturday May 8, 7pm\nTickets $50 from April 2'],
   ['a replaced date', 'Meeting\nMarch 10, 7pm\nOriginally March 3, 7pm'],
   ['a departure and a return', 'Ski Trip\nDepart: March 6, 8am\nReturn: March 7, 6pm'],
   ['two labelled times', 'Fundraiser\nMarch 5\nCocktail Hour\n6:00 PM\nDinner and Auction\n7:00 PM\nGrand Hotel'],
+  [
+    'prices that resemble times',
+    'Supper Menu\n6 March\n\nSteak    19.50\nTrout    15.00\nLamb     18.50\nRisotto  12.00',
+  ],
+  ['a date that is printed twice', 'Fun Run\nOctober 17, 8am\n\nHarriers Fun Run, 17 October'],
   ['prices that resemble dates', 'Menu\n4.25  Soup\n6.50  Salad\n8.75  Pasta\n9.95  Steak'],
 ])('returns null for a page with %s', (_description, text) => {
   expect(extractSchedule(text)).toBeNull();

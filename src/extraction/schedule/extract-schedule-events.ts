@@ -18,10 +18,15 @@ import type { Schedule } from './schedule-entry';
 import { readAgenda } from './single-date/read-agenda';
 import { readEventPair } from './single-date/read-event-pair';
 import { readShowings } from './single-date/read-showings';
-import type { Page } from '../layout/page';
+import type { Page, PageLine } from '../layout/page';
 import { createReference } from '../resolution/reference';
+import { markSecondaryTimings } from './cells/mark-secondary-timings';
 
 const MIN_EVENT_COUNT = 2;
+
+function createRow(lines: PageLine[]): Cell[] {
+  return lines.filter(isContent).map(createCell);
+}
 
 /** Returns the cells of `rows` with one cell per column of a table or a row of cards. */
 function separateColumns(page: Page, rows: Cell[][]): Cell[] {
@@ -40,7 +45,7 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
     schedule ? createScheduleEvents(applyShiftLegend(page, schedule), page, reference) : [];
 
   // The day numbers of a month grid must not be joined to the weekdays above them, so it reads the lines as printed.
-  const lineRows = page.rows.map((row) => row.filter(isContent).map(createCell));
+  const lineRows = page.rows.map(createRow);
   const monthEvents = createEvents(readMonthGrid(page, lineRows, reference));
   if (monthEvents.length >= MIN_EVENT_COUNT) return monthEvents;
 
@@ -51,6 +56,7 @@ export function extractScheduleEvents(page: Page, context: ExtractionContext): E
 
   const cells = hasColumns ? separateColumns(page, rows) : flattenLists(rows);
   markProse(cells);
+  markSecondaryTimings(cells);
   const listedEvents = createEvents(
     readList(cells) ?? readShowings(page, cells) ?? readAgenda(cells) ?? readEventPair(cells),
   );

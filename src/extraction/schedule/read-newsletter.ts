@@ -11,7 +11,7 @@ import { isDaySpan } from '../grammar/span';
 import { tokenizeLine } from '../grammar/tokenize-line';
 import { getHorizontalGap } from '../layout/geometry';
 import { groupParagraphs } from '../layout/grouping';
-import { joinLines } from '../layout/join-lines';
+import { joinProseLines } from '../layout/join-lines';
 import { getLineGap } from '../layout/line-metrics';
 import type { Page, PageLine } from '../layout/page';
 import {
@@ -58,7 +58,7 @@ function getIssueContext(cells: readonly Cell[], reference: Reference): Extracti
 }
 
 /** Returns whether the sentence of `line` that dates `event` reports something that has happened. */
-function isReport({ tokens }: PageLine, event: ExtractedEvent): boolean {
+function isReport({ tokens }: Pick<PageLine, 'tokens'>, event: ExtractedEvent): boolean {
   const timingStart = event.fields.start.spans[0]?.start ?? 0;
   const words = tokens.filter((token) => token.start < timingStart).map((token) => token.text);
   const sentence = words.slice(Math.max(words.lastIndexOf('.'), words.lastIndexOf('!'), words.lastIndexOf('?')) + 1);
@@ -74,6 +74,10 @@ function isHabit({ recurrence, allDay }: ExtractedEvent): boolean {
 function isBareDeadline({ title }: ExtractedEvent): boolean {
   const tokenCues = matchCues(tokenizeLine(title));
   return tokenCues.length > 0 && tokenCues.every((cues) => cues & CUES.deadline);
+}
+
+function mentionsDay({ spans }: Cell): boolean {
+  return spans.some((span) => isDaySpan(span) || span.kind === 'period');
 }
 
 function hasProseDay(cell: Cell): boolean {
@@ -102,8 +106,8 @@ function splitLongParagraph(lines: readonly Cell[]): Cell[][] {
 }
 
 function readParagraph(page: Page, lines: Cell[], context: ExtractionContext): ExtractedEvent[] {
-  if (!lines.some((line) => line.spans.some((span) => isDaySpan(span) || span.kind === 'period'))) return [];
-  const text = joinLines(page, lines);
+  if (!lines.some(mentionsDay)) return [];
+  const text = joinProseLines(page, lines);
   return extractProseEvents(text, context, { isPhoto: true }).filter(
     (event) =>
       !NON_EVENT_REASONS.includes(event.fields.start.reason?.code) && !isHabit(event) && !isReport(text, event),
@@ -124,7 +128,7 @@ function readArticle(page: Page, article: Cell[], context: ExtractionContext): E
  * on a page with no other date.
  */
 function hasAnnouncements(cells: readonly Cell[], listedEventCount: number): boolean {
-  const sentences = cells.filter((cell) => cell.isProse && cell.spans.length > 0);
+  const sentences = cells.filter((cell) => cell.isProse && mentionsDay(cell));
   if (sentences.length === 0) return false;
   if (cells.some((cell) => !cell.isProse && hasWord(cell, NEWSLETTER_WORDS))) return true;
   if (listedEventCount > 0)

@@ -26,7 +26,7 @@ export interface Schedule {
 }
 
 /** Returns the members of `cells` that are in none of `entries`. */
-export function listSharedCells(cells: readonly Cell[], entries: readonly ScheduleEntry[]): Cell[] {
+export function listSharedCells(cells: readonly Cell[], entries: readonly Pick<ScheduleEntry, 'cells'>[]): Cell[] {
   return excludeCells(cells, flattenLists(entries.map((entry) => entry.cells)));
 }
 

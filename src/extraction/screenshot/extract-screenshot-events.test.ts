@@ -165,3 +165,11 @@ describe('travel', () => {
     expect(extractPhoneRows(rows)).toMatchObject([{ title: 'Wine Flight Night', locationName: 'Cork Wine Bar' }]);
   });
 });
+
+test('a schedule with a "Departs" column is no journey', () => {
+  const games = ['Otters', 'Herons', 'Foxes', 'Badgers', 'Wrens'].map(
+    (name, index) => `4/${index + 5} || ${name} || 4:30 PM || 2:45 PM`,
+  );
+  const events = extractScreenshotRows([STATUS_BAR, 'Team bus', 'Date || Opponent || Time || Departs', ...games]);
+  expect(events.map(({ start }) => start.slice(0, 10))).toEqual([5, 6, 7, 8, 9].map((day) => `2027-04-0${day}`));
+});

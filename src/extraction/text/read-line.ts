@@ -84,7 +84,7 @@ function readStatements(
   const statements: Statement[] = [];
   for (const clauseTerms of label === null ? splitClauses(line.text, terms) : [terms]) {
     const clauseStart = statements.length;
-    for (const eventTerms of splitEvents(clauseTerms)) {
+    for (const eventTerms of splitEvents(clauseTerms, cues)) {
       statements.push({
         clause: readClause(line.text, eventTerms, cues),
         line,

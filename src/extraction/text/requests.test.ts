@@ -17,6 +17,12 @@ test.each([
   ["I'm going to the coast on Friday", 'Going to the coast'],
   ['Remind me to switch the heater on tomorrow', 'Switch the heater on'],
   ['Remind me to switch the heater off on Friday', 'Switch the heater off'],
+  ['Stick the boiler inspection in for Friday', 'Boiler inspection'],
+  ["Pop my sister's graduation in for Friday", "Sister's graduation"],
+  ['Stick the labels on the jars on Friday', 'Stick the labels on the jars'],
+  ['Book a slot with the tutor on Friday', 'Slot with the tutor'],
+  ['Pop quiz on Friday', 'Pop quiz'],
+  ['Pop up market on Friday', 'Pop up market'],
   ['Add a block party on Friday', 'Block party'],
   ['Add a day trip on Friday', 'Day trip'],
   ['Add a Q&A on Friday', 'Q&A'],
@@ -103,5 +109,31 @@ test.each([
   expect(extractAllEvents(text)[0]).toMatchObject({
     start,
     fields: { start: { alternatives: [{ start: otherStart }] } },
+  });
+});
+
+test.each([
+  ['Palm Sunday 21st March 10am', 'Palm Sunday', '2027-03-21T10:00'],
+  ['Ash Wednesday, February 10 at 7pm', 'Ash Wednesday', '2027-02-10T19:00'],
+  ['taco tuesday 3/2 at 6pm', 'Taco tuesday', '2027-03-02T18:00'],
+  ['Vigil on Good Friday 26 March at 7pm', 'Vigil', '2027-03-26T19:00'],
+])('the named day in "%s" gives the title "%s"', (text, title, start) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ title, start });
+});
+
+test.each([
+  ['Remembrance Sunday', '2027-11-14'],
+  ['Pentecost Sunday', '2027-05-16'],
+  ['Advent Sunday', '2027-11-28'],
+  ['Pancake Tuesday', '2027-02-09'],
+])('"%s" is on %s, not on the next such weekday', (name, date) => {
+  expect(extractOnlyEvent(`${name} at 11am`)).toMatchObject({ title: name, start: `${date}T11:00` });
+  expect(extractOnlyEvent(`Parade on ${name} at 11am`)).toMatchObject({ title: 'Parade', start: `${date}T11:00` });
+});
+
+test('a given name before a weekday is no holiday', () => {
+  expect(extractOnlyEvent('Lunch with Trinity Sunday at 1pm')).toMatchObject({
+    title: 'Lunch with Trinity',
+    start: '2027-01-10T13:00',
   });
 });

@@ -72,7 +72,7 @@ function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: num
   const { token, isTiming } = terms[index] as Term;
   if (!isTiming && isTemporalSpan(span) && !isWeekdayInName(terms, index)) unparsed.rejectedSpans.push(span);
   if (span.kind === 'date') {
-    unparsed.hasTaskDay ||= followsReminderTime(terms, index) || datesTaskObject(terms, index);
+    unparsed.hasTaskDay ||= datesTaskObject(terms, index);
   } else if (span.kind === 'time') {
     const preposition = DETERMINERS.has(getTermText(terms, index - 1)) ? getTermText(terms, index - 2) : token.text;
     unparsed.hasBoundingTime ||= preposition === 'before' || preposition === 'after';
@@ -152,10 +152,13 @@ export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTer
   for (const { clause } of anchors) {
     const { terms } = clause;
     if (clause.cues & CUES.vagueTiming) addVaguePhrases(unparsed, terms);
+    let followsSpan = false;
     for (let index = 0; index < terms.length; index++) {
       const { span, token } = terms[index] as Term;
       if (span !== null) {
         addSpanTerm(unparsed, terms, index, span);
+        unparsed.hasTaskDay ||= followsSpan && span.kind === 'date' && followsReminderTime(terms, index);
+        followsSpan = true;
         continue;
       }
       if (token.kind === 'number' || token.categoryBits & TEMPORAL_CATEGORY_BITS)

@@ -14,9 +14,10 @@ const MISREAD_POSTCODE = /( [A-Z]{1,2})[Il](?=[\dA-Z]? \d[A-Z]{2}$)/;
 
 /** Joins wrapped lines with a space and separate names with a comma. A building code keeps its capitals. */
 export function formatVenue(phrases: readonly Phrase[]): string {
-  const names: string[] = [];
+  let venue = '';
   let name = '';
-  phrases.forEach((phrase, index) => {
+  for (let index = 0; index < phrases.length; index++) {
+    const phrase = phrases[index] as Phrase;
     const next = phrases[index + 1];
     const isWrapped = next !== undefined && isWrappedName(phrase, next);
     const { start, end } = getPhraseSpan(phrase);
@@ -24,11 +25,11 @@ export function formatVenue(phrases: readonly Phrase[]): string {
     if (isWrapped) {
       name += ' ';
     } else {
-      names.push(!hasCue(phrase, VENUE_NOUN_CUES) && hasRoom(phrase) ? name : formatName(name));
+      venue += (!hasCue(phrase, VENUE_NOUN_CUES) && hasRoom(phrase) ? name : formatName(name)) + (next ? ', ' : '');
       name = '';
     }
-  });
-  return names.join(', ');
+  }
+  return venue;
 }
 
 /** A state, province or compass code. */

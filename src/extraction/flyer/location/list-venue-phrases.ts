@@ -1,6 +1,6 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
-import { isLowercaseWord } from '../../annotation/line-text';
+import { isLowercaseWord, PLAIN_WORD_BITS } from '../../annotation/line-text';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
 import { getTokenText, isAttached } from '../../grammar/token';
 import {
@@ -24,7 +24,7 @@ function isNameBoundary({ tokens, tokenCues }: AnnotatedLine, index: number): bo
     return '•@:;!?*'.includes(text);
   }
   if ((tokenCues[index] ?? 0) & CUES.venueLabel) return true;
-  if (!isFunctionWord(token)) return NAME_TERMINATORS.has(text);
+  if (token.categoryBits === PLAIN_WORD_BITS || !isFunctionWord(token)) return NAME_TERMINATORS.has(text);
   if ((tokenCues[index + 1] ?? 0) & CUES.onlineVenue) return true;
   if (text === 'and') return isLowercaseWord(tokens[index + 1]) && !isFunctionWord(tokens[index + 1]);
   if (NAME_CONNECTIVES.has(text) || (text.length === 1 && (isAttached(tokens, index) || isAttached(tokens, index + 1))))
@@ -57,7 +57,8 @@ export function listVenuePhrases(line: AnnotatedLine, addressLines: readonly Phr
         ? createPhrase(line, phrase.startIndex, address.startIndex)
         : phrase;
     const name = remainder && trimConnectives(remainder);
-    if (name && name.wordCount > 0 && !PLACEHOLDERS.has(getTokenText(line.tokens, name.startIndex))) phrases.push(name);
+    if (name && name.wordCount > 0 && !PLACEHOLDERS.has(getTokenText(line.tokens, name.startIndex)))
+      phrases[phrases.length] = name;
   }
   return phrases;
 }

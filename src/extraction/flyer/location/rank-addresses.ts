@@ -49,6 +49,7 @@ export function rankAddresses(
 ): AddressCandidate[] {
   const candidates: AddressCandidate[] = [];
   for (const line of lines) {
+    if (line.spans.length === 0) continue;
     for (const span of line.spans) {
       if (span.kind !== 'address') continue;
       const candidate = scoreAddress(line, span, page);

@@ -87,10 +87,10 @@ function isProperName({ lastWordCues, lowercaseCount }: Phrase): boolean {
   return (lastWordCues & CUES.venueNoun) !== 0 && lowercaseCount === 0;
 }
 
-function isTypicalName({ line: { tokens }, startIndex, endIndex, lowercaseCount }: Phrase): boolean {
+function isTypicalName({ line: { tokens }, startIndex, endIndex, wordCount, lowercaseCount }: Phrase): boolean {
   if (VENUE_NAME_OPENINGS.has(getTokenText(tokens, startIndex))) return true;
-  const isPossessiveAt = (index: number): boolean => index < endIndex && getTokenText(tokens, index) === "'s";
-  return lowercaseCount === 0 && (isPossessiveAt(startIndex + 1) || isPossessiveAt(endIndex - 1));
+  if (lowercaseCount > 0 || wordCount === endIndex - startIndex) return false;
+  return getTokenText(tokens, startIndex + 1) === "'s" || getTokenText(tokens, endIndex - 1) === "'s";
 }
 
 /** "Borough Market" is a venue, and "Craft Market" an attraction. */
@@ -127,9 +127,21 @@ function findPreposition({ line, startIndex }: Phrase): string {
   return ARTICLES.has(text) ? getTokenText(tokens, index - 1) : text;
 }
 
+function isInSentence({ line, startIndex, endIndex }: Phrase): boolean {
+  return line.fieldSpans.length === 0 && line.tokens.length - (endIndex - startIndex) > 2;
+}
+
+/** Inside a sentence, a venue needs a cue, a number, "at" before it or the address after it. */
+export function isSentencePart(phrase: Phrase, { address }: VenueContext): boolean {
+  const { line, startIndex, endIndex, cues, wordCount } = phrase;
+  if (cues & (VENUE_NOUN_CUES | CUES.onlineVenue) || line.cues & CUES.venueLabel || !isInSentence(phrase)) return false;
+  if (wordCount < endIndex - startIndex || VENUE_PREPOSITIONS.has(findPreposition(phrase))) return false;
+  return address.length === 0 || !isBeforeAddress(phrase, address[0] as Phrase);
+}
+
 function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, isOnTimingLine: boolean): void {
   const { line, startIndex, endIndex, cues } = candidate.phrase;
-  const { tokens, tokenCues, fieldSpans, above } = line;
+  const { tokens, tokenCues, above } = line;
   const precedingCues = combineCues(tokenCues, 0, startIndex);
   const preposition = findPreposition(candidate.phrase);
   const isHandle =
@@ -143,8 +155,7 @@ function addSentenceFeatures(candidate: VenueCandidate, followsLabel: boolean, i
       ? followsLabel
       : combineCues(tokenCues, Math.max(0, startIndex - MAX_LABEL_DISTANCE), startIndex) & CUES.venueLabel;
   if (isLabelled) addFeature(candidate, 'labelled');
-  else if (fieldSpans.length === 0 && tokens.length - (endIndex - startIndex) > 2)
-    addFeature(candidate, 'partOfSentence');
+  else if (isInSentence(candidate.phrase)) addFeature(candidate, 'partOfSentence');
   if (startIndex > 0 && '•*-+'.includes(getTokenText(tokens, 0))) addFeature(candidate, 'listItem');
   if (getTokenText(tokens, endIndex) === ':') addFeature(candidate, 'label');
   const isContactLine = precedingCues & CUES.promotion || hasFieldSpan(line, 'contact');

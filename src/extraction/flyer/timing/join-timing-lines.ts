@@ -2,7 +2,7 @@ import { getFirstDate } from './rank-dates';
 import { confirmDottedDate, confirmOrdinalWeekday, findDateBadge, joinStackedNumbers } from './recover-date';
 import { type AnnotatedLine, annotateLine } from '../../annotation/annotated-line';
 import { isDayName } from '../../annotation/field-spans';
-import type { Category } from '../../grammar/categories';
+import { PLAIN_WORD_BITS } from '../../annotation/line-text';
 import { isTemporalSpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';
 import { joinLines } from '../../layout/join-lines';
@@ -12,23 +12,25 @@ import type { Page } from '../../layout/page';
 import { TIMING_CONNECTIVES } from '../../locales/en/annotation/connective-words';
 import type { Flyer } from '../flyer';
 
-const TIMING_CATEGORIES = new Set<Category>(['month', 'weekday', 'meridiem', 'clock']);
 /** Multiples of the text height of the larger line. */
 const MAX_STACKED_GAP = 1;
 const MAX_SIDE_GAP = 1.5;
+const ORDINAL_SUFFIX_LENGTH = 2;
 const MAX_JOINED_LINE_COUNT = 7;
 /** Bounds the work on a page that is full of numbers. */
 const MAX_CHAINED_LINE_COUNT = 32;
 
 function isTimingToken({ kind, text, senses }: Token): boolean {
   if (kind === 'number') return true;
-  for (const { category } of senses) if (TIMING_CATEGORIES.has(category)) return true;
+  for (const { category } of senses)
+    if (category === 'month' || category === 'weekday' || category === 'meridiem' || category === 'clock') return true;
   return TIMING_CONNECTIVES.has(text);
 }
 
 /** A final "through" or period belongs to a date or time only when one precedes it. */
 function endsWithTiming({ tokens }: AnnotatedLine): boolean {
   const lastToken = tokens[tokens.length - 1] as Token;
+  if (lastToken.categoryBits === PLAIN_WORD_BITS && lastToken.text.length > ORDINAL_SUFFIX_LENGTH) return false;
   if (lastToken.text !== '.' && !isTimingToken(lastToken)) return false;
   const hasTrailingMark = tokens.length > 1 && (lastToken.text === '.' || TIMING_CONNECTIVES.has(lastToken.text));
   return !hasTrailingMark || isTimingToken(tokens[tokens.length - 2] as Token);
@@ -52,7 +54,6 @@ function findContinuation(
   line: AnnotatedLine,
   index: number,
 ): AnnotatedLine | undefined {
-  if (!endsWithTiming(line)) return undefined;
   const right = findLineRight(lines, index);
   const isRightNear = right && right.left - line.right <= MAX_SIDE_GAP * Math.max(line.textHeight, right.textHeight);
   if (isRightNear && right.fieldSpans[0]?.startIndex !== 0 && canContinue(line, right)) return right;
@@ -76,7 +77,8 @@ function collectChain(
 ): AnnotatedLine[] {
   const chain = [line];
   let next: AnnotatedLine | undefined = continuation;
-  while (next && chain.push(next) < MAX_JOINED_LINE_COUNT) next = findContinuation(lines, next, lines.indexOf(next));
+  while (next && chain.push(next) < MAX_JOINED_LINE_COUNT && endsWithTiming(next))
+    next = findContinuation(lines, next, lines.indexOf(next));
   return chain;
 }
 
@@ -98,7 +100,7 @@ function joinChains({ page, lines }: Flyer): AnnotatedLine[] {
   const chainedLines: AnnotatedLine[] = [];
   for (let index = 0; index < lines.length && chainedLines.length < MAX_CHAINED_LINE_COUNT; index++) {
     const line = lines[index] as AnnotatedLine;
-    const continuation = findContinuation(lines, line, index);
+    const continuation = endsWithTiming(line) && findContinuation(lines, line, index);
     if (!continuation || chainedLines.includes(line)) continue;
     const chain = collectChain(lines, line, continuation);
     chainedLines.push(...chain);
@@ -126,8 +128,7 @@ function statesMonthAndDay(span: Span): boolean {
  * ("SAT", "MAR", "13") joined into one line. Looser forms are read only on a page that has no other date.
  */
 export function joinTimingLines(flyer: Flyer): AnnotatedLine[] {
-  const spanLines: AnnotatedLine[] = [];
-  for (const line of flyer.lines) if (line.spans.length > 0) spanLines.push(line);
+  const spanLines = flyer.lines.filter(({ spans }) => spans.length > 0);
   const lines = replaceLines(spanLines, joinChains(flyer));
   for (const { fieldSpans } of lines) for (const span of fieldSpans) if (statesMonthAndDay(span)) return lines;
   const badge = findDateBadge(flyer.lines);

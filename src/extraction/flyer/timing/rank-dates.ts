@@ -54,7 +54,7 @@ export function getFirstDate(span: Span): DateExpression | undefined {
 }
 
 function hasTime(line: AnnotatedLine | undefined): boolean {
-  return line !== undefined && line.fieldSpans.some(isClockSpan);
+  return line !== undefined && line.fieldSpans.length > 0 && line.fieldSpans.some(isClockSpan);
 }
 
 function addFormFeatures(candidate: DateCandidate, currentYear: number): void {

@@ -1,5 +1,6 @@
 import { isAnnouncement } from './is-announcement';
 import { joinTimingLines } from './join-timing-lines';
+import type { Mention } from './mention';
 import { type DateCandidate, getFirstDate, rankDates } from './rank-dates';
 import { rankTimes } from './rank-times';
 import { selectTimes, type TimeSelection } from './select-times';
@@ -66,6 +67,10 @@ function addEnd(daySpans: Span[], timeSpans: Span[], { line, span }: DateCandida
     timeSpans.push({ ...time, kind: 'endTime' });
 }
 
+function listPageLines(mention: Mention | undefined): AnnotatedLine[] {
+  return mention ? (mention.line.parts ?? [mention.line]) : [];
+}
+
 /** Returns `null` when `flyer` announces no event. */
 export function selectTiming(flyer: Flyer, reference: Reference): TimingSelection | null {
   const { page } = flyer;
@@ -91,10 +96,6 @@ export function selectTiming(flyer: Flyer, reference: Reference): TimingSelectio
   const times = rankTimes(lines, page, date?.line, otherDateLines);
   if (!isAnnouncement(flyer, date, times[0], (day ?? Infinity) - reference.today)) return null;
 
-  const timingLines: AnnotatedLine[] = [];
-  for (const mention of [date, times[0]]) {
-    if (mention) for (const part of mention.line.parts ?? [mention.line]) timingLines.push(part);
-  }
   const { timeSpans, timeReason, competingTimes } = selectTimes(times);
   if (lastDate) addEnd(daySpans, timeSpans, lastDate);
   return {
@@ -104,6 +105,6 @@ export function selectTiming(flyer: Flyer, reference: Reference): TimingSelectio
     hasCalendarDate: hasFeature(date, 'calendarDate'),
     competingDay: date && rival && rival.score > date.score - COMPETING_DATE_MARGIN ? rival.span : undefined,
     competingTimes,
-    lines: timingLines,
+    lines: listPageLines(date).concat(listPageLines(times[0])),
   };
 }

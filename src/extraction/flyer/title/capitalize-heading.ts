@@ -15,8 +15,9 @@ const CAPITALS_RUN = /\b[A-Z]{2,}(?: [A-Z]{2,})*\b/g;
 
 /** Mixed-case text prints `word` in capitals, and not its neighbors. */
 function isPrintedAcronym(word: string, lines: readonly PageLine[]): boolean {
-  for (const { text } of lines)
-    if (text.includes(word) && MIXED_CASE.test(text) && text.match(CAPITALS_RUN)?.includes(word)) return true;
+  for (const { text, tokens } of lines)
+    if (tokens.length > 1 && text.includes(word) && MIXED_CASE.test(text) && text.match(CAPITALS_RUN)?.includes(word))
+      return true;
   return false;
 }
 

@@ -28,7 +28,7 @@ export function describeTitle(
   const { text: heading, spans } = formatHeading(title.phrases, flyer.lines);
   const texts = listOccasionTitles(heading, title, flyer).concat(
     heading,
-    selectAlternatives(candidates, flyer, locationLines),
+    selectAlternatives(heading, candidates, flyer, locationLines),
   );
   return {
     text: texts[0] as string,

@@ -13,20 +13,26 @@ const MAX_ROW_OFFSET = 0.4;
 /** Lines in reading order. */
 const MAX_PEER_DISTANCE = 5;
 const MAX_SIDE_BY_SIDE_TOKEN_COUNT = 4;
+const MAX_SIDE_BY_SIDE_LENGTH = 20;
+
+/** OCR divides a widely tracked word into many tokens. */
+function canBeSideBySide(line: AnnotatedLine, other: AnnotatedLine): boolean {
+  const tokenCount = line.tokens.length + other.tokens.length;
+  return tokenCount <= MAX_SIDE_BY_SIDE_TOKEN_COUNT || line.text.length + other.text.length <= MAX_SIDE_BY_SIDE_LENGTH;
+}
 
 function isPeer(line: AnnotatedLine, other: AnnotatedLine): boolean {
   if (other.textHeight < MIN_PEER_SIZE * line.textHeight || other.isRotated !== line.isRotated) return false;
   const maxGap = MAX_PEER_GAP * line.textHeight;
-  const canBeSideBySide = line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT;
   if (other.top - line.bottom > maxGap || line.top - other.bottom > maxGap) return false;
-  return getHorizontalGap(line, other) <= (canBeSideBySide ? maxGap : 0);
+  return getHorizontalGap(line, other) <= (canBeSideBySide(line, other) ? maxGap : 0);
 }
 
 /** Display words of one row can be spaced too widely to be joined into a line. */
 function isWordBeside(line: AnnotatedLine, other: AnnotatedLine): boolean {
   const { textHeight } = line;
   return (
-    line.tokens.length + other.tokens.length <= MAX_SIDE_BY_SIDE_TOKEN_COUNT &&
+    canBeSideBySide(line, other) &&
     Math.abs(line.top - other.top) + Math.abs(line.bottom - other.bottom) <= MAX_ROW_OFFSET * textHeight &&
     other.fieldSpans.length === 0 &&
     getHorizontalGap(line, other) <= MAX_WORD_GAP * textHeight

@@ -1,5 +1,6 @@
+import { findPlainHeading } from './plain-headings';
 import { scoreHeading, type TitleCandidate } from './score-heading';
-import { estimateProminence } from './score-prominence';
+import { measurePage, scoreProminence } from './score-prominence';
 import type { Segment } from './segment';
 import { getLink, getSegments, type SegmentGraph } from './segment-graph';
 import { FEATURES, scoreFeatures } from './title-features';
@@ -21,6 +22,8 @@ const SEED_WEIGHTS = {
 
 /** Review shows every alternative, so one that trails the title by more than this is worse than none. */
 const MAX_RIVAL_MARGIN = 6;
+/** A heading that position alone suggests is a better alternative than one that trails the title by more than this. */
+const PLAIN_HEADING_MARGIN = 2.5;
 const MAX_SEED_MARGIN = 8;
 /** Fraction of the text height of the best seed, below which a line needs a title cue. */
 const MIN_SEED_SIZE = 0.3;
@@ -45,25 +48,29 @@ interface Search {
 }
 
 function scoreSeedCues({ cues, above }: AnnotatedLine): number {
-  const aboveCues = above?.cues ?? 0;
+  const aboveCues = above ? above.cues : 0;
   if ((cues | aboveCues) & CUES.titleLabel) return SEED_WEIGHTS.titleLabel;
   if (cues & TITLE_CUES || aboveCues & CUES.invitation) return SEED_WEIGHTS.titleCue;
   return cues & OTHER_ROLE_CUES ? SEED_WEIGHTS.otherRole : SEED_WEIGHTS.noCue;
 }
 
-function rankSeeds({ page, lines }: Flyer): Seed[] {
+function rankSeeds({ flyer, scale }: SegmentGraph): Seed[] {
   const seeds: Seed[] = [];
-  let minScore = -Infinity;
-  for (const line of lines) {
+  let maxScore = -Infinity;
+  let minHeight = 0;
+  for (const line of flyer.lines) {
     let score = scoreSeedCues(line);
-    if (score < 0 && seeds.length > 0 && line.textHeight < MIN_SEED_SIZE * (seeds[0] as Seed).line.textHeight) continue;
+    if (score < 0 && line.textHeight < minHeight) continue;
     if (line.fieldSpans.length > 0) {
       if (countTextTokens(line) === 0 && !isDayName(line.fieldSpans[0] as Span)) continue;
       score += SEED_WEIGHTS.field;
     }
-    score += estimateProminence(line, page);
-    if (score >= minScore) insertRanked(seeds, { line, score });
-    minScore = Math.max(minScore, score - MAX_SEED_MARGIN);
+    score += scoreProminence(line, scale);
+    if (score >= maxScore - MAX_SEED_MARGIN) insertRanked(seeds, { line, score });
+    if (score > maxScore) {
+      maxScore = score;
+      minHeight = MIN_SEED_SIZE * line.textHeight;
+    }
   }
   return seeds;
 }
@@ -106,16 +113,29 @@ function searchHeadings(search: Search, seed: Segment): void {
   seed.isSearched = true;
 }
 
+function addPlainHeading({ graph, candidates }: Search): void {
+  const best = candidates[0];
+  if (!best) return;
+  const score = best.score - PLAIN_HEADING_MARGIN;
+  const heading = findPlainHeading(
+    graph,
+    candidates.filter((candidate) => candidate.score >= score),
+  );
+  if (heading) insertRanked(candidates, { ...heading, score });
+}
+
 /** Returns the most likely titles of `flyer`, best first. They can overlap, and past `minCount` some are missing. */
 export function rankTitles(flyer: Flyer, minCount = Infinity): TitleCandidate[] {
-  const search: Search = { graph: { flyer, segmentsByLine: new Map() }, candidates: [], minCount, minScore: -Infinity };
-  for (const { line, score } of rankSeeds(flyer)) {
+  const graph: SegmentGraph = { flyer, scale: measurePage(flyer.page), segmentsByLine: new Map() };
+  const search: Search = { graph, candidates: [], minCount, minScore: -Infinity };
+  for (const { line, score } of rankSeeds(graph)) {
     if (score < search.minScore) break;
-    for (const segment of getSegments(search.graph, line)) {
+    for (const segment of getSegments(graph, line)) {
       // A heading that scores higher than its seed has another seed, from which the search reaches it.
       const seedScore = segment.prominence + scoreFeatures(segment.features & ~FEATURES.openEnd);
       if (seedScore >= search.minScore) searchHeadings(search, segment);
     }
   }
+  addPlainHeading(search);
   return search.candidates;
 }

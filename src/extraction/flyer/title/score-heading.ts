@@ -1,7 +1,7 @@
 import type { Segment } from './segment';
 import { CONTENT_FEATURES, END_FEATURES, type FeatureMask, scoreFeatures, START_FEATURES } from './title-features';
 import { CUES } from '../../annotation/cues';
-import type { Phrase } from '../../annotation/phrase';
+import { countCharacters, type Phrase } from '../../annotation/phrase';
 
 const LENGTH_WEIGHTS = {
   /** Per halving below `FULL_TITLE_LENGTH` characters. Logos and OCR noise are short. */
@@ -14,6 +14,8 @@ const LENGTH_WEIGHTS = {
 const FULL_TITLE_LENGTH = 14;
 const TYPICAL_WORD_COUNT = 7;
 const MAX_FORMAT_WORD_COUNT = 2;
+/** Two headings that share this fraction of the longer one's characters are one choice for the user. */
+const MIN_DUPLICATE_OVERLAP = 0.93;
 
 /** Consecutive segments, as a candidate for the title. */
 export interface TitleCandidate {
@@ -48,4 +50,17 @@ export function scoreHeading(segments: readonly Segment[], linkScore: number, mi
   if (wordCount <= MAX_FORMAT_WORD_COUNT && last.phrase.lastWordCues & CUES.format) score += weights.formatOnly;
   if (wordCount === 0 || score < minScore) return null;
   return { phrases: segments.map(({ phrase }) => phrase), features, characterCount, linkScore, score };
+}
+
+function hasNumber({ line, startIndex }: Phrase): boolean {
+  return line.tokens[startIndex]?.kind === 'number';
+}
+
+export function isNearDuplicate(first: TitleCandidate, second: TitleCandidate): boolean {
+  let sharedCount = 0;
+  for (const phrase of first.phrases) if (second.phrases.includes(phrase)) sharedCount += countCharacters(phrase);
+  return (
+    sharedCount >= MIN_DUPLICATE_OVERLAP * Math.max(first.characterCount, second.characterCount) &&
+    first.phrases.some(hasNumber) === second.phrases.some(hasNumber)
+  );
 }

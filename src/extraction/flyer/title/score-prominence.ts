@@ -1,5 +1,4 @@
-import { getWidth } from '../../layout/geometry';
-import { getRelativeSize, getRelativeTop } from '../../layout/line-metrics';
+import { getCenterX, getHeight, getWidth } from '../../layout/geometry';
 import type { Page, TextFragment } from '../../layout/page';
 
 /** Sizes are counted in doublings, and distances as fractions of the page. */
@@ -16,21 +15,38 @@ const FOOTER_TOP = 0.85;
 /** In ems. */
 const MEAN_CHARACTER_WIDTH = 0.6;
 
-/** Scores the size and position of `line`. */
-export function scoreProminence(line: TextFragment, fontSize: number, page: Page): number {
-  const weights = PROMINENCE_WEIGHTS;
-  const { left, right } = page.bounds;
-  const top = getRelativeTop(page, line);
-  let score = weights.height * getRelativeSize(page, line);
-  score += weights.fontSize * Math.log2(fontSize / page.medianTextHeight);
-  score += weights.width * Math.log2(getWidth(line) / (right - left));
-  score += weights.distanceFromTop * top;
-  score += weights.distanceFromCenter * Math.abs((line.left + line.right - left - right) / 2 / (right - left));
-  if (top > FOOTER_TOP) score += weights.footer;
-  return score;
+/** The measures of a page that prominence is relative to. */
+export interface PageScale {
+  medianTextHeight: number;
+  pageTop: number;
+  pageCenter: number;
+  pageWidth: number;
+  pageHeight: number;
 }
 
-/** Approximates `scoreProminence` without measuring each character. */
-export function estimateProminence(line: TextFragment, page: Page): number {
-  return scoreProminence(line, getWidth(line) / line.text.length / MEAN_CHARACTER_WIDTH, page);
+export function measurePage({ bounds, medianTextHeight }: Page): PageScale {
+  return {
+    medianTextHeight,
+    pageTop: bounds.top,
+    pageCenter: getCenterX(bounds),
+    pageWidth: getWidth(bounds),
+    pageHeight: getHeight(bounds),
+  };
+}
+
+/** Scores the size and position of `line`. Without `fontSize`, every character is taken to have the mean width. */
+export function scoreProminence(line: TextFragment, scale: PageScale, fontSize?: number): number {
+  const weights = PROMINENCE_WEIGHTS;
+  const { left, right } = line;
+  const { medianTextHeight, pageWidth } = scale;
+  const size = fontSize ?? (right - left) / line.text.length / MEAN_CHARACTER_WIDTH;
+  const top = (line.top - scale.pageTop) / scale.pageHeight;
+  return (
+    weights.height * Math.log2(line.textHeight / medianTextHeight) +
+    weights.fontSize * Math.log2(size / medianTextHeight) +
+    weights.width * Math.log2((right - left) / pageWidth) +
+    weights.distanceFromTop * top +
+    weights.distanceFromCenter * Math.abs(((left + right) / 2 - scale.pageCenter) / pageWidth) +
+    (top > FOOTER_TOP ? weights.footer : 0)
+  );
 }

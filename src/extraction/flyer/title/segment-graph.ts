@@ -1,5 +1,6 @@
 import { findAdjacentLine } from './find-adjacent-line';
 import { scoreLink } from './score-link';
+import type { PageScale } from './score-prominence';
 import { type Link, listSegments, type Segment } from './segment';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { CUES } from '../../annotation/cues';
@@ -12,12 +13,13 @@ const MAX_SMALL_PRINT_SIZE = 0.45;
 /** The segments of a flyer and their links, which are created only as the search reaches them. */
 export interface SegmentGraph {
   flyer: Flyer;
+  scale: PageScale;
   segmentsByLine: Map<AnnotatedLine, Segment[]>;
 }
 
-export function getSegments({ flyer, segmentsByLine }: SegmentGraph, line: AnnotatedLine): Segment[] {
+export function getSegments({ scale, segmentsByLine }: SegmentGraph, line: AnnotatedLine): Segment[] {
   let segments = segmentsByLine.get(line);
-  if (!segments) segmentsByLine.set(line, (segments = listSegments(line, flyer.page)));
+  if (!segments) segmentsByLine.set(line, (segments = listSegments(line, scale)));
   return segments;
 }
 
@@ -56,5 +58,6 @@ function createLink(graph: SegmentGraph, source: Segment, isNext: boolean): Link
 export function getLink(graph: SegmentGraph, segment: Segment, isNext: boolean): Link | null {
   const link = isNext ? segment.next : segment.previous;
   if (link !== undefined) return link;
-  return (segment[isNext ? 'next' : 'previous'] = createLink(graph, segment, isNext));
+  const newLink = createLink(graph, segment, isNext);
+  return isNext ? (segment.next = newLink) : (segment.previous = newLink);
 }

@@ -1,6 +1,6 @@
 import { detectFeatures } from './detect-features';
 import { isMisreadAmpersand, isSentence } from './phrase-roles';
-import { scoreProminence } from './score-prominence';
+import { type PageScale, scoreProminence } from './score-prominence';
 import { type Boundary, findBoundary, findEventName, findIntroductionEnd, findTitlePhrase } from './split-title-text';
 import type { FeatureMask } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
@@ -8,7 +8,6 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { isContinuation, isUppercase } from '../../annotation/line-text';
 import { countCharacters, createPhrase, type Phrase } from '../../annotation/phrase';
 import { estimateFontSize } from '../../layout/font-size';
-import type { Page } from '../../layout/page';
 
 /** Keeps the search linear in the length of a line. */
 const MAX_LINE_SEGMENT_COUNT = 8;
@@ -45,7 +44,7 @@ function createConnectivePhrase(line: AnnotatedLine): Phrase {
 }
 
 /** Divides the text of `line` wherever a title can start or end. */
-export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
+export function listSegments(line: AnnotatedLine, scale: PageScale): Segment[] {
   const segments: Segment[] = [];
   const linePhrase =
     (line.tokens.length === 1 && isContinuation(line)) || isMisreadAmpersand(line)
@@ -57,7 +56,7 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
   const introductionEnd = findIntroductionEnd(line);
   const isUppercaseLine = isUppercase(line);
   const fontSize = line.isRotated ? line.textHeight : estimateFontSize(line);
-  const prominence = scoreProminence(line, fontSize, page);
+  const prominence = scoreProminence(line, scale, fontSize);
   let { startIndex } = text;
   let boundary: Boundary | null = null;
   for (let index = startIndex + 1; index <= text.endIndex && segments.length < MAX_LINE_SEGMENT_COUNT; index++) {
@@ -66,7 +65,7 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
     if (!isEnd && !nextBoundary) continue;
     const phrase = isEnd && startIndex === text.startIndex ? text : createPhrase(line, startIndex, index);
     if (!phrase) continue;
-    segments.push({
+    segments[segments.length] = {
       phrase,
       features: detectFeatures(phrase, introductionEnd),
       characterCount: countCharacters(phrase),
@@ -77,7 +76,7 @@ export function listSegments(line: AnnotatedLine, page: Page): Segment[] {
       previous: undefined,
       next: undefined,
       isSearched: false,
-    });
+    };
     startIndex = index;
     boundary = nextBoundary;
   }

@@ -1,29 +1,14 @@
 import { formatHeading } from './format-heading';
-import type { TitleCandidate } from './score-heading';
+import { isNearDuplicate, type TitleCandidate } from './score-heading';
 import { FEATURES } from './title-features';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
-import { countCharacters, type Phrase } from '../../annotation/phrase';
+import type { Phrase } from '../../annotation/phrase';
 import { MAX_ALTERNATIVE_COUNT } from '../../extracted-field';
 import type { Flyer } from '../flyer';
 
-/** Two headings that share this fraction of the longer one's characters are one choice for the user. */
-const MIN_DUPLICATE_OVERLAP = 0.88;
 const MAX_FRAGMENT_LINK_SCORE = -1.5;
 const MAX_FRAGMENT_LENGTH = 8;
-
-function hasNumber({ line, startIndex }: Phrase): boolean {
-  return line.tokens[startIndex]?.kind === 'number';
-}
-
-function isNearDuplicate(first: TitleCandidate, second: TitleCandidate): boolean {
-  let sharedCount = 0;
-  for (const phrase of first.phrases) if (second.phrases.includes(phrase)) sharedCount += countCharacters(phrase);
-  return (
-    sharedCount >= MIN_DUPLICATE_OVERLAP * Math.max(first.characterCount, second.characterCount) &&
-    first.phrases.some(hasNumber) === second.phrases.some(hasNumber)
-  );
-}
 
 /** A fragment has an open start or end, ends with a line of stray digits, or is a short part of `title`. */
 function isFragment({ phrases, features, characterCount, linkScore }: TitleCandidate, title: TitleCandidate): boolean {
@@ -43,8 +28,9 @@ function isLocation({ line }: Phrase, title: TitleCandidate, locationLines: read
   return isCued && locationLines.includes(line) && !title.phrases.some((part) => part.line === line);
 }
 
-/** Returns the texts of the best `candidates` that differ from the first. */
+/** Returns the texts of the best `candidates` that differ from the first, whose text is `titleText`. */
 export function selectAlternatives(
+  titleText: string,
   candidates: readonly TitleCandidate[],
   { lines }: Flyer,
   locationLines: readonly AnnotatedLine[],
@@ -58,7 +44,8 @@ export function selectAlternatives(
       continue;
     if (selected.some((other) => isNearDuplicate(candidate, other))) continue;
     selected.push(candidate);
-    texts.push(formatHeading(candidate.phrases, lines).text);
+    const { text } = formatHeading(candidate.phrases, lines);
+    if (text !== titleText && !texts.includes(text)) texts.push(text);
   }
   return texts;
 }

@@ -1,5 +1,5 @@
 import { type AnnotatedLine, countTextTokens, endsWithCue } from '../../annotation/annotated-line';
-import { CUES, hasCue } from '../../annotation/cues';
+import { type CueMask, CUES, hasCue } from '../../annotation/cues';
 import { isDayName } from '../../annotation/field-spans';
 import { createPhrase, isFunctionWord, type Phrase, splitPhrases } from '../../annotation/phrase';
 import { getTokenText, hasCategory, isAttached, type Token } from '../../grammar/token';
@@ -116,11 +116,11 @@ export function findBoundary(
   if (token.kind === 'symbol')
     return SUBTITLE_MARKS.includes(token.text) || (token.text === '-' && isSpaced) ? 'punctuation' : null;
   if (!isSpaced) return null;
-  const previousCues = tokenCues[index - 1] ?? 0;
-  const newCues = (tokenCues[index] ?? 0) & ~previousCues;
+  const previousCues = tokenCues[index - 1] as CueMask;
+  const newCues = (tokenCues[index] as CueMask) & ~previousCues;
   if (newCues & CUES.credit) return 'remark';
   if (newCues & CUES.sentenceWord && previousCues & CUES.eventNoun) return 'remark';
-  if (token.senses.length === 0 && SUBTITLE_PREPOSITIONS.has(token.text)) {
+  if (token.categoryBits === 0 && SUBTITLE_PREPOSITIONS.has(token.text)) {
     // "Night at the Museum" is one name.
     const isVenue = lastWordCues & CUES.venueNoun && index > startIndex + 1 && VENUE_PREPOSITIONS.has(token.text);
     return isVenue ? 'venue' : 'preposition';

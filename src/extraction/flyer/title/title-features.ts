@@ -82,5 +82,8 @@ export function scoreFeatures(features: FeatureMask): number {
 
 /** Returns the trace of a heading that has `features`. */
 export function listFeatureNames(features: FeatureMask): string[] {
-  return ['prominence'].concat(FEATURE_NAMES.filter((_name, index) => features & (1 << index)));
+  const names = ['prominence'];
+  for (let remaining = features; remaining !== 0; remaining &= remaining - 1)
+    names.push(FEATURE_NAMES[31 - Math.clz32(remaining & -remaining)] as string);
+  return names;
 }

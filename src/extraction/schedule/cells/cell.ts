@@ -1,13 +1,15 @@
 import { confirmCellSpans, confirmTimingSpans } from './confirm-cell-spans';
 import { listCellFieldSpans } from './list-cell-field-spans';
 import { listPhrases } from './list-phrases';
+import { getTokenForms } from './token-forms';
 import { type AnnotatedLine, annotateLine, countTextTokens } from '../../annotation/annotated-line';
 import { CUES, hasCue } from '../../annotation/cues';
 import { replaceOverlaps } from '../../annotation/dotted-dates';
 import { isClockSpan, listFieldSpans } from '../../annotation/field-spans';
 import type { Phrase } from '../../annotation/phrase';
 import type { PhraseSet } from '../../grammar/phrase-set';
-import { isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
+import { confirmSpan, isDaySpan, isTimeSpan, type Span } from '../../grammar/span';
+import type { Token } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
 import type { WordSet } from '../../grammar/word-set';
 import { isSameRow } from '../../layout/grouping';
@@ -23,6 +25,8 @@ export interface Cell extends AnnotatedLine {
   daySpans: Span[];
   timeSpans: Span[];
   phrases: Phrase[];
+  /** A union of `TOKEN_FORMS` flags. */
+  tokenForms: number;
   /** What the table header above the cell calls its column. */
   role: ColumnRole | null;
   /** The cell is a line of running text. */
@@ -31,10 +35,17 @@ export interface Cell extends AnnotatedLine {
 
 export function createCell(line: PageLine): Cell {
   const cell = annotateLine(line) as Cell;
-  if (line.spans.length > 0) cell.spans = confirmCellSpans(line);
-  if (cell.spans !== line.spans) cell.fieldSpans = listFieldSpans(cell);
-  const hasTextTokens = countTextTokens(cell) > 0;
-  if (hasTextTokens && line.spans.length > 0) cell.fieldSpans = listCellFieldSpans(cell);
+  cell.tokenForms = getTokenForms(cell.tokens);
+  const { spans } = line;
+  let hasTextTokens = spans.length === 0 || countTextTokens(cell) > 0;
+  if (hasTextTokens && spans.length > 0) {
+    cell.spans = confirmCellSpans(line);
+    if (cell.spans !== spans) {
+      cell.fieldSpans = listFieldSpans(cell);
+      hasTextTokens = countTextTokens(cell) > 0;
+    }
+    if (hasTextTokens) cell.fieldSpans = listCellFieldSpans(cell);
+  }
   const { fieldSpans } = cell;
   cell.daySpans = fieldSpans.length > 0 ? removeRestatedWeekdays(fieldSpans.filter(isDaySpan)) : fieldSpans;
   cell.timeSpans = fieldSpans.length > 0 ? fieldSpans.filter(isTimeSpan) : fieldSpans;
@@ -50,23 +61,26 @@ export function hasDay(cell: Cell): boolean {
 
 /** Returns whether one of the days is a calendar date, rather than only a weekday. */
 export function hasDate({ daySpans }: { daySpans: Span[] }): boolean {
-  for (const span of daySpans) if (hasCalendarDate(span)) return true;
+  for (let index = 0; index < daySpans.length; index++) if (hasCalendarDate(daySpans[index] as Span)) return true;
   return false;
 }
 
 export function hasTime({ timeSpans }: { timeSpans: Span[] }): boolean {
-  for (const span of timeSpans) if (isClockSpan(span)) return true;
+  for (let index = 0; index < timeSpans.length; index++) if (isClockSpan(timeSpans[index] as Span)) return true;
   return false;
 }
 
 /** Returns whether `cell` displays a time at which an event can start. */
 export function isSessionTime({ timeSpans, isProse, role }: Cell): boolean {
-  for (const { kind } of timeSpans) if (kind === 'time' || kind === 'timeRange') return !isProse && role !== 'other';
-  return false;
+  return timeSpans.length > 0 && !isProse && role !== 'other' && timeSpans.some(isStartSpan);
+}
+
+export function isStartSpan({ kind }: Span): boolean {
+  return kind === 'time' || kind === 'timeRange';
 }
 
 export function hasText({ phrases }: Cell): boolean {
-  for (const phrase of phrases) if (phrase.wordCount > 0) return true;
+  for (let index = 0; index < phrases.length; index++) if ((phrases[index] as Phrase).wordCount > 0) return true;
   return false;
 }
 
@@ -74,8 +88,9 @@ export function isTitleCell(cell: Cell): boolean {
   return !cell.isProse && hasText(cell);
 }
 
-export function hasWord({ tokens }: Cell, words: WordSet): boolean {
-  for (const token of tokens) if (token.kind === 'word' && words.has(token.text)) return true;
+/** Returns whether one of `words` precedes the token at `endIndex`. */
+export function hasWord({ tokens }: Cell, words: WordSet, endIndex = tokens.length): boolean {
+  for (let index = 0; index < endIndex; index++) if (words.has((tokens[index] as Token).text)) return true;
   return false;
 }
 
@@ -90,8 +105,9 @@ export function matchesPhrase({ line, startIndex, endIndex }: Phrase, phrases: P
 
 /** Returns the members of `cells` that are not in `excludedCells`. */
 export function excludeCells(cells: readonly Cell[], excludedCells: readonly Cell[]): Cell[] {
-  if (excludedCells.length === 0) return cells.slice();
-  const excluded = new Set(excludedCells);
+  if (excludedCells.length === 0) return cells.concat();
+  const excluded = new Set<Cell>();
+  for (const cell of excludedCells) excluded.add(cell);
   return cells.filter((cell) => !excluded.has(cell));
 }
 
@@ -99,7 +115,7 @@ export function excludeCells(cells: readonly Cell[], excludedCells: readonly Cel
 export function listTimeSpans(cells: readonly Cell[]): Span[] {
   const spans: Span[] = [];
   for (const { timeSpans, isProse, role } of cells) {
-    if (!isProse && role !== 'other') for (const span of timeSpans) spans.push(span);
+    if (timeSpans.length > 0 && !isProse && role !== 'other') for (const span of timeSpans) spans.push(span);
   }
   return spans;
 }
@@ -175,6 +191,11 @@ export function getMaxTextHeight(cells: readonly Cell[]): number {
   return maxHeight;
 }
 
+/** Returns `cell` with `span`, no longer latent, in place of the spans that it overlaps. */
+export function confirmCellSpan(cell: Cell, span: Span): Cell {
+  return createCell({ ...cell, spans: replaceOverlaps(cell.spans, confirmSpan(span)) });
+}
+
 /** Returns `cell` with its first `tokenCount` tokens read as the date `value`. */
 export function replaceLeadingTokens(cell: Cell, tokenCount: number, value: DateExpression, ruleId: string): Cell {
   const span = {
@@ -182,7 +203,7 @@ export function replaceLeadingTokens(cell: Cell, tokenCount: number, value: Date
     endIndex: tokenCount,
     end: cell.tokens[tokenCount - 1]?.end ?? 0,
   };
-  return createCell({ ...cell, spans: replaceOverlaps(cell.spans, span) });
+  return confirmCellSpan(cell, span);
 }
 
 /** A lone time in the first line of a page is a phone's status bar. */

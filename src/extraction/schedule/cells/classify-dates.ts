@@ -2,7 +2,7 @@ import {
   type Cell,
   excludeCells,
   getTimingPosition,
-  hasDate,
+  hasDay,
   hasText,
   hasTime,
   hasWord,
@@ -10,20 +10,35 @@ import {
   matchesPhrase,
 } from './cell';
 import { CUES, hasCue } from '../../annotation/cues';
+import type { Phrase } from '../../annotation/phrase';
+import type { Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { DEADLINE_PREPOSITIONS } from '../../locales/en/annotation/connective-words';
 import {
   BOUNDARY_LABELS,
   DEADLINE_WORDS,
+  DOCUMENT_DATE_LABELS,
   DOCUMENT_DATE_WORDS,
   SECONDARY_DATE_WORDS,
 } from '../../locales/en/schedule/timing-words';
 import { hasCalendarDate } from '../timing/day-spans';
 
 /** Returns whether the date of `cell` describes the document: "Printed 3 May". */
-export function isDocumentDate({ tokens, daySpans }: Cell): boolean {
-  const startIndex = daySpans[0]?.startIndex ?? 0;
-  return startIndex > 0 && tokens.slice(0, startIndex).some((token) => DOCUMENT_DATE_WORDS.has(token.text));
+export function isDocumentDate(cell: Cell): boolean {
+  const dateIndex = hasDay(cell) && cell.phrases.length > 0 ? (cell.daySpans[0] as Span).startIndex : 0;
+  return (
+    dateIndex > 0 &&
+    (hasWord(cell, DOCUMENT_DATE_WORDS, dateIndex) || matchesPhrase(cell.phrases[0] as Phrase, DOCUMENT_DATE_LABELS))
+  );
+}
+
+/** "Start", "Check-out". */
+export function isBoundaryLabel(phrase: Phrase): boolean {
+  return matchesPhrase(phrase, BOUNDARY_LABELS);
+}
+
+function isStartDate(span: Span): boolean {
+  return span.kind !== 'endDate' && hasCalendarDate(span);
 }
 
 function hasDeadlinePreposition({ tokens, daySpans }: Cell): boolean {
@@ -49,7 +64,7 @@ export function isSecondaryDate(anchor: Cell, cells: readonly Cell[] = []): bool
     statesDeadline(label, anchor, cells) ||
     hasWord(label, SECONDARY_DATE_WORDS) ||
     hasDeadlinePreposition(anchor) ||
-    label.phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS))
+    label.phrases.some(isBoundaryLabel)
   );
 }
 
@@ -65,15 +80,19 @@ export function listDateNotes(dayCells: readonly Cell[]): Cell[] {
 }
 
 /** Events start on a multiple of five minutes, and deadlines a minute before the hour. */
-export function isTimestamp({ timeSpans: [time] }: Cell): boolean {
-  return time?.kind === 'time' && time.value.minute % 5 !== 0 && time.value.minute !== 59;
+export function isTimestampSpan(span: Span | undefined): boolean {
+  return span?.kind === 'time' && span.value.minute % 5 !== 0 && span.value.minute !== 59;
+}
+
+export function isTimestamp({ timeSpans }: Cell): boolean {
+  return isTimestampSpan(timeSpans[0]);
 }
 
 /** Returns whether `cell` has a single date that is neither the document's nor secondary. */
 export function isEventDate(cell: Cell): boolean {
   return (
-    hasDate(cell) &&
-    cell.daySpans.some((span) => span.kind !== 'dateRange' && span.kind !== 'endDate' && hasCalendarDate(span)) &&
+    hasDay(cell) &&
+    cell.daySpans.some((span) => span.kind !== 'dateRange' && isStartDate(span)) &&
     !isDocumentDate(cell) &&
     !isTimestamp(cell) &&
     !isSecondaryDate(cell)
@@ -86,7 +105,5 @@ export function isDayAnchor(cell: Cell): boolean {
 }
 
 export function isDateAnchor(cell: Cell): boolean {
-  return (
-    hasDate(cell) && isDayAnchor(cell) && cell.daySpans.some((span) => span.kind !== 'endDate' && hasCalendarDate(span))
-  );
+  return cell.daySpans.some(isStartDate) && isDayAnchor(cell);
 }

@@ -8,17 +8,30 @@ import { DAY_SEPARATORS } from '../../locales/en/schedule/timing-words';
 
 export const DOTTED_TIME = /^\d\d?\.[0-5][05]$/;
 
+function isLatentSpan(span: Span): boolean {
+  return span.isLatent;
+}
+
+/** One token can intervene: a separator, or an icon that OCR has read as a letter. */
+function precedesTime(span: Span, next: Span | undefined): boolean {
+  const isTime = next?.kind === 'timeRange' || (next?.kind === 'time' && !next.isLatent);
+  return isTime && next.startIndex <= span.endIndex + (next.isLatent ? 0 : 1);
+}
+
 function isConfirmedByPosition(span: Span, { tokens, spans }: ParsedLine): boolean {
   const startsLine = span.startIndex === 0;
   const endsLine = span.endIndex === tokens.length;
   switch (span.kind) {
     case 'weekdays':
       if (!startsLine) return endsLine && span.startIndex === 2 && FIELD_LABELS.has(getTokenText(tokens, 0));
-      return endsLine
-        ? span.end - span.start > 1
-        : spans[1]?.kind === 'timeRange' && spans[1].startIndex === span.endIndex;
+      if (span.end - span.start > 1) return endsLine || precedesTime(span, spans[1]);
+      return spans[1]?.kind === 'timeRange' && spans[1].startIndex === span.endIndex;
     case 'date':
-      return startsLine && span.value.type === 'weekday' && DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex));
+      return (
+        startsLine &&
+        span.value.type === 'weekday' &&
+        (DAY_SEPARATORS.has(getTokenText(tokens, span.endIndex)) || precedesTime(span, spans[1]))
+      );
     case 'timeRange':
       return (startsLine || endsLine) && getTokenText(tokens, span.startIndex).length > 3;
     case 'time':
@@ -50,9 +63,9 @@ function mergeWeekdayAndDay({ tokens, spans }: ParsedLine): Span[] {
  */
 export function confirmCellSpans(line: ParsedLine): Span[] {
   const spans = excludeEntryNumber(line);
-  if (spans !== line.spans || !spans.some((span) => span.isLatent)) return spans;
+  if (spans !== line.spans || !spans.some(isLatentSpan)) return spans;
   const isConfirmed = (span: Span): boolean => span.isLatent && isConfirmedByPosition(span, line);
-  const mergedSpans = mergeWeekdayAndDay(line);
+  const mergedSpans = spans.length > 1 ? mergeWeekdayAndDay(line) : spans;
   return mergedSpans.some(isConfirmed)
     ? mergedSpans.map((span) => (isConfirmed(span) ? confirmSpan(span) : span))
     : mergedSpans;

@@ -4,16 +4,17 @@ import { getTokenText, hasCategory } from '../../grammar/token';
 import { NUMBERED_LABELS } from '../../locales/en/schedule/entry-words';
 
 /** Returns whether `span` pairs the number of an entry with a month that its own day follows. */
-function startsWithEntryNumber({ kind, startIndex, endIndex }: Span, { tokens, spans }: ParsedLine): boolean {
+function startsWithEntryNumber({ startIndex, endIndex }: Span, { tokens, spans }: ParsedLine): boolean {
   const day = tokens[endIndex];
-  if (kind !== 'date' || day?.kind !== 'number' || tokens[startIndex]?.kind !== 'number') return false;
+  if (day?.kind !== 'number' || tokens[startIndex]?.kind !== 'number') return false;
   if (!hasCategory(day, 'day') || !hasCategory(tokens[endIndex - 1], 'month')) return false;
   if (spans.some((span) => span.startIndex === endIndex && !span.isLatent)) return false;
   const label = getTokenText(tokens, startIndex - 1);
   return label === '#' || NUMBERED_LABELS.has(label) || getTokenText(tokens, startIndex + 1) === '.';
 }
 
-function parseTokensFrom({ tokens, lineIndex }: ParsedLine, startIndex: number): Span[] {
+/** Returns the spans that `line` has without its tokens before `startIndex`. */
+export function parseTokensFrom({ tokens, lineIndex }: ParsedLine, startIndex: number): Span[] {
   return parseTokens(tokens.slice(startIndex), lineIndex).map((span) => ({
     ...span,
     startIndex: span.startIndex + startIndex,
@@ -25,7 +26,7 @@ function parseTokensFrom({ tokens, lineIndex }: ParsedLine, startIndex: number):
 export function excludeEntryNumber(line: ParsedLine): Span[] {
   const { spans } = line;
   for (const date of spans) {
-    if (startsWithEntryNumber(date, line))
+    if (date.kind === 'date' && date.endIndex < line.tokens.length && startsWithEntryNumber(date, line))
       return spans.slice(0, spans.indexOf(date)).concat(parseTokensFrom(line, date.endIndex - 1));
   }
   return spans;

@@ -1,26 +1,20 @@
+import type { Cell } from './cell';
+import { TOKEN_FORMS } from './token-forms';
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import { createPhrase, type Phrase, splitPhrases } from '../../annotation/phrase';
-import { getTokenText, hasCategory } from '../../grammar/token';
+import { getTokenText, hasCategory, type Token } from '../../grammar/token';
 import {
-  TRAILING_CONNECTIVES,
   ENTRY_LABELS,
   FIELD_LABELS,
   MISREAD_BARS,
   NUMBERED_LABELS,
+  TRAILING_CONNECTIVES,
 } from '../../locales/en/schedule/entry-words';
 
-/** Every separator involves one of these marks. Most lines have none. */
-function hasSeparatorMark({ tokens }: AnnotatedLine): boolean {
-  for (const { kind, text } of tokens) {
-    if (kind === 'symbol' && (text === '.' || text === ']' || text === '•' || text === ':')) return true;
-  }
-  return false;
-}
-
 function isPhraseSeparator({ tokens }: AnnotatedLine, index: number): boolean {
-  const text = getTokenText(tokens, index);
-  const endsListNumber = index === 1 && tokens[0]?.kind === 'number' && (text === '.' || text === ']');
-  return endsListNumber || text === '•' || (getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text));
+  const { kind, text } = tokens[index] as Token;
+  if (kind === 'word') return getTokenText(tokens, index + 1) === ':' && FIELD_LABELS.has(text);
+  return text === '•' || (index === 1 && tokens[0]?.kind === 'number' && (text === '.' || text === ']'));
 }
 
 /** "Week 2", "Matinee" and "or" order the entries of a schedule without naming them. */
@@ -33,8 +27,8 @@ function isEntryLabel({ line: { tokens }, startIndex, endIndex }: Phrase): boole
 }
 
 /** Returns the text of `cell` outside its field spans, divided at separators and without entry labels. */
-export function listPhrases(cell: AnnotatedLine): Phrase[] {
-  const phrases = splitPhrases(cell, hasSeparatorMark(cell) ? isPhraseSeparator : undefined);
+export function listPhrases(cell: Cell): Phrase[] {
+  const phrases = splitPhrases(cell, cell.tokenForms & TOKEN_FORMS.separatorMark ? isPhraseSeparator : undefined);
   if (cell.fieldSpans.length === 0 && !phrases.some(isEntryLabel)) return phrases;
   return (hasMisreadBars(cell) ? phrases.map(trimMisreadBars) : phrases)
     .map(trimTrailingConnectives)

@@ -1,5 +1,5 @@
 import { getPhraseText } from '../../annotation/phrase';
-import { confirmSpan } from '../../grammar/span';
+import { confirmSpan, findSpan } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
 import { groupRows } from '../../layout/grouping';
 import { joinLines, sliceLine } from '../../layout/join-lines';
@@ -66,12 +66,11 @@ function expandShiftCodes(cells: readonly Cell[], legend: ShiftLegend): Cell[] {
 
 /** Gives the entries of `schedule` that have a code in place of hours the name and hours that the page defines. */
 export function applyShiftLegend(page: Page, schedule: Schedule): Schedule {
+  if (schedule.entries.every(hasTime)) return schedule;
   const legendCells = schedule.sharedCells.filter((cell) => !cell.isProse && !hasDay(cell));
-  const legend =
-    schedule.entries.every(hasTime) || !legendCells.some((cell) => cell.spans.some((span) => span.kind === 'timeRange'))
-      ? null
-      : readShiftLegend(page, legendCells);
-  if (!legend?.size) return schedule;
+  if (!legendCells.some((cell) => findSpan(cell.spans, 'timeRange'))) return schedule;
+  const legend = readShiftLegend(page, legendCells);
+  if (legend.size === 0) return schedule;
   const entries = schedule.entries.map((entry) => {
     if (hasTime(entry)) return entry;
     const cells = expandShiftCodes(entry.cells, legend);

@@ -31,9 +31,10 @@ function findSplitOffset(cell: Cell, boundaryX: number): number {
 /** Divides a line that the OCR engine read across columns. `boundaries` are x coordinates in ascending order. */
 export function splitCell(page: Page, cell: Cell, boundaries: readonly number[]): Cell[] {
   const margin = MIN_PART_WIDTH * cell.textHeight;
-  const offsets = boundaries
-    .filter((boundaryX) => boundaryX > cell.left + margin && boundaryX < cell.right - margin)
-    .map((boundaryX) => findSplitOffset(cell, boundaryX));
+  const offsets: number[] = [];
+  for (const boundaryX of boundaries)
+    if (boundaryX > cell.left + margin && boundaryX < cell.right - margin)
+      offsets.push(findSplitOffset(cell, boundaryX));
   return splitCellAtOffsets(page, cell, offsets);
 }
 

@@ -6,15 +6,21 @@ const MAX_ALIGNMENT_OFFSET = 0.4;
 /** Bounds the cost of finding a cell's column. A month of days with labels and totals fits. */
 export const MAX_COLUMN_COUNT = 40;
 
-function countAlignedCells(headers: readonly Cell[], cells: readonly Cell[], getX: (box: Box) => number): number {
-  const positions = headers.map(getX);
-  let alignedCount = 0;
-  for (const cell of cells) {
-    const cellX = getX(cell);
-    const maxOffset = MAX_ALIGNMENT_OFFSET * cell.textHeight;
-    for (const headerX of positions) if (headerX - cellX <= maxOffset && cellX - headerX <= maxOffset) alignedCount++;
+/** Returns the edge of `headers` with which most of `cells` align. */
+function findAlignment(headers: readonly Cell[], cells: readonly Cell[]): 'left' | 'right' | 'center' {
+  const counts = { left: 0, right: 0, center: 0 };
+  for (const { left, right, textHeight } of cells) {
+    const maxOffset = MAX_ALIGNMENT_OFFSET * textHeight;
+    for (const header of headers) {
+      if (header.right < left) continue;
+      if (header.left > right) break;
+      if (Math.abs(header.left - left) <= maxOffset) counts.left++;
+      if (Math.abs(header.right - right) <= maxOffset) counts.right++;
+      if (Math.abs(header.left - left + header.right - right) <= 2 * maxOffset) counts.center++;
+    }
   }
-  return alignedCount;
+  if (Math.max(counts.left, counts.right) <= Math.max(counts.center, cells.length / 3)) return 'center';
+  return counts.left >= counts.right ? 'left' : 'right';
 }
 
 /**
@@ -24,15 +30,11 @@ function countAlignedCells(headers: readonly Cell[], cells: readonly Cell[], get
 export function findColumnEdges(headers: readonly Cell[], cells: readonly Cell[]): number[] {
   const only = headers.length === 1 ? headers[0] : undefined;
   if (only) return [only.left - only.textHeight, Infinity];
-  const leftCount = countAlignedCells(headers, cells, (box) => box.left);
-  const rightCount = countAlignedCells(headers, cells, (box) => box.right);
-  const minEdgeCount = Math.max(countAlignedCells(headers, cells, getCenterX), cells.length / 3);
-  if (leftCount > minEdgeCount && leftCount >= rightCount) {
-    return extrapolateEnds(headers.map((header) => header.left - header.textHeight / 4)).slice(1);
-  }
-  if (rightCount > minEdgeCount) {
-    return extrapolateEnds(headers.map((header) => header.right + header.textHeight / 4)).slice(0, -1);
-  }
+  const alignment = findAlignment(headers, cells);
+  if (alignment === 'left')
+    return extrapolateEnds(headers.map(({ left, textHeight }) => left - textHeight / 4)).slice(1);
+  if (alignment === 'right')
+    return extrapolateEnds(headers.map(({ right, textHeight }) => right + textHeight / 4)).slice(0, -1);
   const centers = extrapolateEnds(headers.map(getCenterX));
   return centers.slice(1).map((center, index) => (center + (centers[index] ?? center)) / 2);
 }

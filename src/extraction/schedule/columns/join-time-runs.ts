@@ -13,7 +13,7 @@ export function joinTimeRuns(page: Page, cells: Cell[]): Cell[] {
   const runs: Cell[][] = [];
   let run: Cell[] = [];
   for (const cell of cells) {
-    if (cell.timeSpans[0]?.kind !== 'time' || cell.phrases.length > 0 || hasDay(cell) || cell.role !== null) continue;
+    if (cell.phrases.length > 0 || hasDay(cell) || cell.role !== null || cell.timeSpans[0]?.kind !== 'time') continue;
     const last = run[run.length - 1];
     if (last && isSameRow(last, cell) && cell.left - last.right <= MAX_RUN_GAP * cell.textHeight) run.push(cell);
     else runs.push((run = [cell]));

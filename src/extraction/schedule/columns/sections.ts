@@ -11,16 +11,20 @@ export interface Section<Header> {
 export function splitSections<Header>(
   rows: readonly Cell[][],
   parseHeader: (row: Cell[], previousRow: Cell[]) => Header | null,
-): { leadingRows: Cell[][]; sections: Section<Header>[] } {
-  const leadingRows: Cell[][] = [];
+): { leadingRows: readonly Cell[][]; sections: Section<Header>[] } {
+  let leadingRows = rows;
   const sections: Section<Header>[] = [];
-  let currentRows = leadingRows;
+  let sectionRows: Cell[][] | null = null;
   let previousRow: Cell[] = [];
   for (const row of rows) {
     const header = parseHeader(row, previousRow);
     previousRow = row;
-    if (header === null) currentRows.push(row);
-    else sections.push({ header, headerRow: row, rows: (currentRows = []) });
+    if (header !== null) {
+      if (!sectionRows) leadingRows = rows.slice(0, rows.indexOf(row));
+      sections.push({ header, headerRow: row, rows: (sectionRows = []) });
+    } else if (sectionRows) {
+      sectionRows.push(row);
+    }
   }
   return { leadingRows, sections };
 }

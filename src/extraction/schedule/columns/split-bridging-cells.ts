@@ -29,24 +29,33 @@ function repeatsField({ fieldSpans }: Cell): boolean {
 }
 
 /**
- * Splits each line that crosses the gutter between two cards, where the lines above and below it do not. For a line
- * with two times or two addresses, the lines on one side suffice.
+ * Returns the x coordinate of the gutter that `cells[index]` crosses and the lines above and below it do not. For a
+ * line with two times or two addresses, the lines on one side suffice.
  */
-export function splitBridgingCells(page: Page, cells: readonly Cell[]): Cell[] {
-  return cells.flatMap((cell, index) => {
-    if (cell.role !== null || getWidth(cell) < MIN_BRIDGING_WIDTH * cell.textHeight) return cell;
-    const isRepetitive = repeatsField(cell);
-    const above = findNeighborPair(cells, index, -1);
-    if (!above && !isRepetitive) return cell;
-    const below = findNeighborPair(cells, index, 1);
-    const upper = above ?? below;
-    const lower = isRepetitive ? (below ?? above) : below;
-    if (!upper || !lower) return cell;
-    const gutterLeft = Math.max(upper[0].right, lower[0].right);
-    const gutterRight = Math.min(upper[1].left, lower[1].left);
-    const isLeftAligned = Math.abs(upper[0].left - cell.left) < cell.textHeight / 2;
-    return gutterLeft < gutterRight
-      ? splitCell(page, cell, [isLeftAligned ? gutterRight : (gutterLeft + gutterRight) / 2])
-      : cell;
-  });
+function findCrossedGutter(cells: readonly Cell[], index: number): number | null {
+  const cell = cells[index] as Cell;
+  const isRepetitive = repeatsField(cell);
+  const above = findNeighborPair(cells, index, -1);
+  if (!above && !isRepetitive) return null;
+  const below = findNeighborPair(cells, index, 1);
+  const upper = above ?? below;
+  const lower = isRepetitive ? (below ?? above) : below;
+  if (!upper || !lower) return null;
+  const gutterLeft = Math.max(upper[0].right, lower[0].right);
+  const gutterRight = Math.min(upper[1].left, lower[1].left);
+  if (gutterLeft >= gutterRight) return null;
+  const isLeftAligned = Math.abs(upper[0].left - cell.left) < cell.textHeight / 2;
+  return isLeftAligned ? gutterRight : (gutterLeft + gutterRight) / 2;
+}
+
+/** Splits each line that crosses the gutter between two cards. */
+export function splitBridgingCells(page: Page, cells: Cell[]): Cell[] {
+  const partsByCell = new Map<Cell, Cell[]>();
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as Cell;
+    if (cell.tokens.length < 2 || cell.role !== null || getWidth(cell) < MIN_BRIDGING_WIDTH * cell.textHeight) continue;
+    const gutterX = findCrossedGutter(cells, index);
+    if (gutterX !== null) partsByCell.set(cell, splitCell(page, cell, [gutterX]));
+  }
+  return partsByCell.size === 0 ? cells : cells.flatMap((cell) => partsByCell.get(cell) ?? cell);
 }

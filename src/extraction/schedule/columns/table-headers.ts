@@ -1,13 +1,22 @@
 import { findColumnEdges, findColumnIndex, MAX_COLUMN_COUNT } from './column-edges';
 import { splitSections } from './sections';
 import type { Span } from '../../grammar/span';
-import { getBoundingBox, getHorizontalGap } from '../../layout/geometry';
+import { getBoundingBox } from '../../layout/geometry';
 import { groupColumns } from '../../layout/grouping';
 import type { Page } from '../../layout/page';
 import { COLUMN_HEADER_WORDS } from '../../locales/en/schedule/column-headers';
-import { type Cell, type ColumnRole, createCell, hasDay, hasTime } from '../cells/cell';
+import {
+  type Cell,
+  type ColumnRole,
+  createCell,
+  createTimingCell,
+  getTimingPosition,
+  hasDay,
+  hasTime,
+} from '../cells/cell';
 import { confirmTimingSpans } from '../cells/confirm-cell-spans';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
+import { TOKEN_FORMS } from '../cells/token-forms';
 import { flattenLists } from '../collections';
 
 const MAX_HEADER_TOKEN_COUNT = 6;
@@ -23,13 +32,12 @@ const MAX_UNTIMED_ROW_COUNT = 4;
 const ROLE_INDEXES = new Map(COLUMN_HEADER_WORDS.flatMap(([, words], index) => words.map((word) => [word, index])));
 
 /** Returns the role that `cell` names, provided that at least half of its words are header vocabulary. */
-export function getHeaderRole({ tokens, fieldSpans }: Cell): ColumnRole | null {
-  if (tokens.length > MAX_HEADER_TOKEN_COUNT || fieldSpans.length > 0) return null;
+export function getHeaderRole(cell: Cell): ColumnRole | null {
+  if (cell.fieldSpans.length > 0 || !isLabel(cell)) return null;
   let roleIndex = COLUMN_HEADER_WORDS.length;
   let wordCount = 0;
   let knownCount = 0;
-  for (const { kind, text } of tokens) {
-    if (kind === 'number') return null;
+  for (const { kind, text } of cell.tokens) {
     if (kind === 'symbol' || text === 's') continue;
     wordCount++;
     const wordRoleIndex = ROLE_INDEXES.get(text);
@@ -71,8 +79,8 @@ export function assignRole(cell: Cell, role: ColumnRole | null, hasHours: boolea
   let typedCell = cell;
   if (role === 'end') {
     typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell).map(convertToEndSpan) });
-  } else if (role === 'timing' && cell.fieldSpans.length === 0 && !(hasHours && cell.tokens[0]?.kind === 'number')) {
-    typedCell = createCell({ ...cell, spans: confirmTimingSpans(cell) });
+  } else if (role === 'timing' && !(hasHours && cell.tokens[0]?.kind === 'number')) {
+    typedCell = createTimingCell(cell);
   }
   typedCell.role = role;
   return typedCell;
@@ -97,8 +105,8 @@ function createHeaders(headerCells: readonly Cell[]): Cell[] {
   });
 }
 
-function isLabel({ tokens }: Cell): boolean {
-  return tokens.length <= MAX_HEADER_TOKEN_COUNT && tokens.every((token) => token.kind !== 'number');
+function isLabel({ tokens, tokenForms }: Cell): boolean {
+  return tokens.length <= MAX_HEADER_TOKEN_COUNT && (tokenForms & TOKEN_FORMS.number) === 0;
 }
 
 function continuesHeaderRow(upperRow: readonly Cell[], row: readonly Cell[]): boolean {
@@ -126,7 +134,7 @@ function mergeHeaderRows(rows: readonly Cell[][]): Cell[][] {
 
 /** A column of times overrides a number that resembles a time in another column: "@ 14 Ohio". */
 function assignRoles(row: readonly Cell[], getRole: (cell: Cell) => ColumnRole | null): Cell[] {
-  const hasHours = row.some((cell) => cell.timeSpans[0]?.kind === 'timeRange');
+  const hasHours = row.some((cell) => hasTime(cell) && cell.timeSpans[0]?.kind === 'timeRange');
   const cells = row.map((cell) => assignRole(cell, getRole(cell), hasHours));
   if (!cells.some((cell) => cell.role === 'timing' && hasTime(cell))) return cells;
   for (const cell of cells)
@@ -134,22 +142,39 @@ function assignRoles(row: readonly Cell[], getRole: (cell: Cell) => ColumnRole |
   return cells;
 }
 
+/** `headers` run from left to right without overlaps. */
+function spansColumns({ left, right }: Cell, headers: readonly Cell[]): boolean {
+  for (let index = 1; index < headers.length; index++) {
+    if ((headers[index - 1] as Cell).right > left) return (headers[index] as Cell).left < right;
+  }
+  return false;
+}
+
+/** A column such as "Week" or "Hours" holds the days or the times of a table in which no main column has any. */
+function promoteTimingColumns(cells: readonly Cell[]): void {
+  for (const hasTiming of [hasDay, hasTime]) {
+    const timingCells = cells.filter((cell) => cell.role !== null && hasTiming(cell));
+    if (timingCells.length < 2 || timingCells.some((cell) => cell.role !== 'other')) continue;
+    for (const cell of timingCells) if (getTimingPosition(cell) !== 'trailing') cell.role = 'timing';
+  }
+}
+
 function readTable(page: Page, headers: Cell[], rows: Cell[][]): Cell[] {
   const roles = headers.map((header) => header.role);
   const edges = findColumnEdges(headers, flattenLists(rows));
   const innerEdges = edges.slice(1, -1);
-  const spansColumns = (cell: Cell): boolean =>
-    headers.filter((header) => getHorizontalGap(header, cell) < 0).length > 1;
-  return rows.flatMap((row) => {
+  const tableCells = rows.flatMap((row) => {
     const isHeadingOrFootnote =
-      row.length === 1 && row.every((cell) => spansColumns(cell) || (hasDay(cell) && !hasTime(cell)));
+      row.length === 1 && row.every((cell) => spansColumns(cell, headers) || (hasDay(cell) && !hasTime(cell)));
     if (isHeadingOrFootnote) return row;
     const cells =
       row.length < headers.length
-        ? row.flatMap((cell) => (spansColumns(cell) ? splitCell(page, cell, innerEdges) : cell))
+        ? row.flatMap((cell) => (spansColumns(cell, headers) ? splitCell(page, cell, innerEdges) : cell))
         : row;
     return assignRoles(cells, (cell) => roles[Math.min(findColumnIndex(edges, cell), roles.length - 1)] ?? null);
   });
+  if (roles.includes('other')) promoteTimingColumns(tableCells);
+  return tableCells;
 }
 
 /** Returns the cells of `rows` without header rows ("Date", "Time", "Venue"), each with the role of its column. */

@@ -1,8 +1,10 @@
 import { CUES, hasCue } from '../../annotation/cues';
-import { findDottedDate, replaceOverlaps } from '../../annotation/dotted-dates';
-import { confirmSpan, type Span } from '../../grammar/span';
-import { getTokenText, hasCategory, type Token } from '../../grammar/token';
-import { type Cell, createCell, hasDate, hasDay, replaceCells } from '../cells/cell';
+import { findDottedDate } from '../../annotation/dotted-dates';
+import type { Span } from '../../grammar/span';
+import { getTokenText } from '../../grammar/token';
+import { type Cell, confirmCellSpan, hasDate, hasDay, replaceCells } from '../cells/cell';
+import { parseTokensFrom } from '../cells/exclude-entry-number';
+import { isDottedNumber, TOKEN_FORMS } from '../cells/token-forms';
 import { mapCalendarDates, resolveDateOrder } from '../timing/day-spans';
 
 const MIN_DOTTED_DATE_COUNT = 2;
@@ -12,10 +14,12 @@ interface DottedDate {
   cell: Cell;
   span: Span;
   text: string;
+  /** The grammar has read the number as the start of a range: "3.14 - 7pm". */
+  startsRange: boolean;
 }
 
-function isDottedNumber(token: Token): boolean {
-  return token.kind === 'number' && hasCategory(token, 'dottedDate');
+export function hasDottedNumber({ tokenForms }: Cell): boolean {
+  return (tokenForms & TOKEN_FORMS.dottedNumber) !== 0;
 }
 
 function listSettledTexts({ daySpans, tokens }: Cell): string[] {
@@ -39,13 +43,18 @@ function findCandidate(cell: Cell): DottedDate | null {
   const outerSpan = spans.find(
     ({ startIndex, endIndex }) => startIndex <= index && index < endIndex && endIndex - startIndex > 1,
   );
-  // In "3.14 - 7pm" the number starts a range of hours only if it is round.
-  if (outerSpan && (outerSpan.kind !== 'timeRange' || ROUND_MINUTES.test(text))) return null;
+  const startsRange = outerSpan?.kind === 'timeRange' && outerSpan.startIndex === index;
+  if (outerSpan && !startsRange) return null;
   const last =
     tokens.length === index + 3 && getTokenText(tokens, index + 1) === '-' ? findDateAt(cell, index + 2) : null;
-  if (last?.kind !== 'date') return { cell, span, text };
+  if (last?.kind !== 'date') return { cell, span, text, startsRange };
   const value = { first: span.value, last: last.value };
-  return { cell, span: { ...span, kind: 'dateRange', value, end: last.end, endIndex: last.endIndex }, text };
+  return {
+    cell,
+    span: { ...span, kind: 'dateRange', value, end: last.end, endIndex: last.endIndex },
+    text,
+    startsRange,
+  };
 }
 
 /** "10.04" is a time or a price, unless the page prints its times otherwise or the numbers are not round. */
@@ -69,8 +78,10 @@ function areDates(candidates: readonly DottedDate[], cells: readonly Cell[]): bo
 
 /** Reads the dotted numbers of `cells` as dates, where the page has several. */
 export function applyDottedDates(cells: Cell[]): Cell[] {
-  const dottedCells = cells.filter((cell) => cell.text.includes('.') && cell.tokens.some(isDottedNumber));
-  const allCandidates = dottedCells.flatMap((cell) => findCandidate(cell) ?? []);
+  const dottedCells = cells.filter(hasDottedNumber);
+  const numbers = dottedCells.flatMap((cell) => findCandidate(cell) ?? []);
+  const areRangesHours = numbers.every(({ startsRange, text }) => !startsRange || ROUND_MINUTES.test(text));
+  const allCandidates = areRangesHours ? numbers.filter(({ startsRange }) => !startsRange) : numbers;
   if (allCandidates.length === 0) return cells;
   // The grammar reads "Sun 6.27" as a date, which settles "Wed 6.30" on the same page.
   const settledTexts = dottedCells.flatMap(listSettledTexts);
@@ -81,11 +92,12 @@ export function applyDottedDates(cells: Cell[]): Cell[] {
     .concat(candidates.map(({ text }) => text))
     .find((text) => text.split('.').some((part) => Number(part) > 12));
   const replacements = new Map<Cell, Cell>();
-  for (const { cell, span } of candidates) {
+  for (const { cell, span, startsRange } of candidates) {
     const dateSpan = unambiguousText
       ? mapCalendarDates(span, (date) => resolveDateOrder(date, parseInt(unambiguousText, 10) > 12))
       : span;
-    replacements.set(cell, createCell({ ...cell, spans: replaceOverlaps(cell.spans, confirmSpan(dateSpan)) }));
+    const line = startsRange ? { ...cell, spans: parseTokensFrom(cell, span.endIndex + 1) } : cell;
+    replacements.set(cell, confirmCellSpan(line, dateSpan));
   }
   return replaceCells(cells, replacements);
 }

@@ -2,6 +2,61 @@ import { extractSchedule } from '../../../../test/support/typeset-schedule';
 
 test.each([
   [
+    'holidays that start titles on a page without dates',
+    'Christmas Eve Candlelight Service at 5pm\nChristmas Day Worship at 10am',
+    ['12-24T17:00/18:00', '12-25T10:00/11:00'],
+  ],
+  [
+    'dotted dates before a dash and a time',
+    'Quiz\n1.25 - 7PM\n\nFilm\n1.27 - 8PM\n\nGala\n1.29 - 6PM',
+    ['01-25T19:00/20:00', '01-27T20:00/21:00', '01-29T18:00/19:00'],
+  ],
+  [
+    'one month over a row of days',
+    'Jazz\n\n         MARCH\n05        12        19\n\n         7 PM',
+    ['03-05T19:00/20:00', '03-12T19:00/20:00', '03-19T19:00/20:00'],
+  ],
+  [
+    'a month inside a short heading',
+    'Our February Lineup\n3    Trivia 6pm\n10   Karaoke 6pm',
+    ['02-03T18:00/19:00', '02-10T18:00/19:00'],
+  ],
+  [
+    'small number pairs beside times',
+    '02-05   Quiz 8pm\n02-06   Film 9pm\n02-12   Gala 8pm',
+    ['02-05T20:00/21:00', '02-06T21:00/22:00', '02-12T20:00/21:00'],
+  ],
+  [
+    'dotted times after titles',
+    '6 March     Bach Choir 19.30\n13 March    City Strings 15.00',
+    ['03-06T19:30/20:30', '03-13T15:00/16:00'],
+  ],
+  [
+    'the dotted times of one day',
+    'Programme\n6 March\n\nWelcome   10.00\nTour      11.30\nLecture   14.00\nPanel     15.30',
+    ['03-06T10:00/11:00', '03-06T11:30/12:30', '03-06T14:00/15:00', '03-06T15:30/16:30'],
+  ],
+  [
+    'bare hours under days',
+    'Blood Drive\n\nFeb. 1      Feb. 2      Feb. 3\n9-3         9-3         1-7',
+    ['02-01T09:00/15:00', '02-02T09:00/15:00', '02-03T13:00/19:00'],
+  ],
+  [
+    'weekdays in titles',
+    'Spirit Week\nMarch 1 - 3\n\nMovie Monday     Taco Tuesday     Wellness Wednesday\n5pm              5pm              6pm',
+    ['03-01T17:00/18:00', '03-02T17:00/18:00', '03-03T18:00/19:00'],
+  ],
+  [
+    'dates that each end with a dash',
+    'January 12 -    Quiz 7pm\nJanuary 19 -    Film 8pm',
+    ['01-12T19:00/20:00', '01-19T20:00/21:00'],
+  ],
+  [
+    'row numbers under a month heading',
+    'May 2027\n\n1\n2    May 8     Quiz 7pm\n3    May 15    Film 8pm\n4    May 22    Gala 6pm',
+    ['05-08T19:00/20:00', '05-15T20:00/21:00', '05-22T18:00/19:00'],
+  ],
+  [
     'number pairs that ascend like dates',
     '01 | 25   Quiz 7pm\n01 | 27   Film 8pm\n01 | 29   Gala 5pm',
     ['01-25T19:00/20:00', '01-27T20:00/21:00', '01-29T17:00/18:00'],
@@ -106,4 +161,16 @@ test.each([
 test('gives each time in the line of a day the title that follows it', () => {
   const events = extractSchedule('May 7: 6pm Welcome, 8pm Concert\nMay 8: 9am Hike, 11am Brunch');
   expect(events?.map(({ title }) => title)).toEqual(['Welcome', 'Concert', 'Hike', 'Brunch']);
+});
+
+test.each([
+  ['month', 'MAR Book Sale\n19    10:00 AM'],
+  ['day', 'MAR\n19 Book Sale\n      10:00 AM'],
+])('separates the %s of a badge from the title that OCR merged with it', (_description, card) => {
+  const events = extractSchedule(`MAR   Concert\n12    7:00 PM\n\n${card}\n\nAPR   Poetry Night\n2     6:00 PM`);
+  expect(events?.map(({ title, start }) => `${title} ${start}`)).toEqual([
+    'Concert 2027-03-12T19:00',
+    'Book Sale 2027-03-19T10:00',
+    'Poetry Night 2027-04-02T18:00',
+  ]);
 });

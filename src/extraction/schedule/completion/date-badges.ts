@@ -6,6 +6,7 @@ import { getLineGap } from '../../layout/line-metrics';
 import { findLineBelow } from '../../layout/neighbors';
 import type { Page } from '../../layout/page';
 import { type Cell, createCell, hasDate, replaceCells } from '../cells/cell';
+import { splitCellAtOffsets } from '../cells/split-cell';
 
 /** The components of a date, as bit flags. */
 const DATE_PARTS = { weekday: 1, month: 2, day: 4, year: 8 };
@@ -14,7 +15,9 @@ const MONTH_AND_DAY = DATE_PARTS.month | DATE_PARTS.day;
 /** Multiple of the text height of the larger line. */
 const MAX_BADGE_GAP = 0.9;
 const MAX_BADGE_TOKEN_COUNT = 5;
-const MAX_LONE_DAY_RATIO = 2;
+const MIN_LONE_DAY_RATIO = 2;
+/** Bounds the incomplete badges that each line is compared with. */
+const MAX_LONE_LINE_COUNT = 4;
 
 export const EMPTY_BADGE_RULE_ID = 'badge-without-day';
 
@@ -31,6 +34,7 @@ function getTokenPart(token: Token): number {
     return token.text.length > 1 && hasCategory(token, 'weekday') ? DATE_PARTS.weekday : 0;
   }
   if (hasCategory(token, 'day')) return DATE_PARTS.day;
+  if (hasCategory(token, 'numericDate')) return MONTH_AND_DAY;
   return hasCategory(token, 'year') ? DATE_PARTS.year : 0;
 }
 
@@ -48,15 +52,20 @@ function getDateParts({ tokens, spans, timeSpans }: Cell): number {
   return parts & ~DATE_PARTS.year;
 }
 
-/** Returns the lines that consist of date components, provided that one of them lacks its month or its day. */
+/** Every badge has a line that states its month or weekday and not its day. */
+export function isDaylessBadgeLine(cell: Cell): boolean {
+  const parts = hasDate(cell) ? 0 : getDateParts(cell);
+  return parts !== 0 && (parts & DATE_PARTS.day) === 0;
+}
+
+/** Returns the lines that consist of date components. */
 function findBadgeLines(cells: readonly Cell[]): Map<Cell, BadgeLine> {
   const lines = new Map<Cell, BadgeLine>();
-  const cellParts = cells.map(getDateParts);
-  if (cellParts.every((parts) => parts === 0 || (parts & MONTH_AND_DAY) === MONTH_AND_DAY)) return lines;
-  cells.forEach((cell, index) => {
-    const parts = cellParts[index];
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as Cell;
+    const parts = getDateParts(cell);
     if (parts) lines.set(cell, { cell, parts, below: findLineBelow(cells, index) });
-  });
+  }
   return lines;
 }
 
@@ -85,8 +94,22 @@ function completeEmptyBadge(cell: Cell): Cell {
   });
 }
 
+/** Divides each line that OCR has read across a title and the month or day that one of `loneLines` lacks. */
+function splitMergedLines(cells: Cell[], loneLines: readonly BadgeLine[], page: Page): Cell[] {
+  if (loneLines.length === 0 || loneLines.length > MAX_LONE_LINE_COUNT) return cells;
+  return cells.flatMap((line) => {
+    const [first, second] = line.tokens;
+    if (!first || !second || line.fieldSpans[0]?.startIndex === 0) return line;
+    const completesBadge = ({ cell, parts }: BadgeLine): boolean =>
+      (parts & MONTH_AND_DAY) === MONTH_AND_DAY - getTokenPart(first) &&
+      Math.abs(cell.left - line.left) < cell.textHeight &&
+      getVerticalGap(cell, line) <= MAX_BADGE_GAP * cell.textHeight;
+    return loneLines.some(completesBadge) ? splitCellAtOffsets(page, line, [second.start]) : line;
+  });
+}
+
 /** Joins the stacked components of each date ("SAT", "MAR", "13") into one cell. */
-export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
+export function joinDateBadges(cells: Cell[], page: Page, canSplit = true): Cell[] {
   const lines = findBadgeLines(cells);
   const replacements = new Map<Cell, Cell | null>();
   const joinedMonths: Cell[] = [];
@@ -112,8 +135,11 @@ export function joinDateBadges(page: Page, cells: Cell[]): Cell[] {
   });
   const loneDayCount = loneLines.filter(({ parts }) => (parts & MONTH_AND_DAY) === DATE_PARTS.day).length;
   // Months that complete few of the days are headings.
-  if (joinedMonths.length > 0 && loneDayCount > MAX_LONE_DAY_RATIO * joinedMonths.length) return cells;
+  if (joinedMonths.length > 0 && loneDayCount >= MIN_LONE_DAY_RATIO * joinedMonths.length) return cells;
   if (joinedMonths.length > Math.max(1, loneDayCount)) {
+    const partialLines = loneLines.filter(({ cell, parts }) => canSplit && parts & MONTH_AND_DAY && !hasDate(cell));
+    const splitCells = splitMergedLines(cells, partialLines, page);
+    if (splitCells.length > cells.length) return joinDateBadges(splitCells, page, false);
     const loneMonths = loneLines.filter(
       ({ cell, parts }) => parts === DATE_PARTS.month && cell.tokens.length === joinedMonths[0]?.tokens.length,
     );

@@ -1,9 +1,9 @@
-import type { LatentCell, Replacement } from './latent-cell';
-import { confirmSpan, isHolidaySpan } from '../../grammar/span';
+import { confirmLatentCell, type LatentCell, type Replacement } from './latent-cell';
+import { isHolidaySpan } from '../../grammar/span';
 import { getVerticalGap } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import { findLineAbove, findLineBelow } from '../../layout/neighbors';
-import { type Cell, createCell, hasDate, hasDay, hasTime } from '../cells/cell';
+import { type Cell, hasDate, hasDay, hasTime } from '../cells/cell';
 
 /** Multiple of the text height. A date further from a holiday belongs to another entry. */
 const MAX_DATE_GAP = 1;
@@ -23,7 +23,5 @@ function isHolidayHeading({ cell, index, span }: LatentCell, cells: readonly Cel
 
 /** Reads "Christmas Eve" as a day where it heads times. Next to a printed date, a holiday is a title. */
 export function confirmHolidayHeadings(latentCells: readonly LatentCell[], cells: readonly Cell[]): Replacement[] {
-  return latentCells
-    .filter((latentCell) => isHolidayHeading(latentCell, cells))
-    .map(({ cell, span }) => [cell, createCell({ ...cell, spans: [confirmSpan(span), ...cell.spans.slice(1)] })]);
+  return latentCells.filter((latentCell) => isHolidayHeading(latentCell, cells)).map(confirmLatentCell);
 }

@@ -12,15 +12,17 @@ import { type Cell, createCell, hasDate, hasDay, hasText, replaceCells } from '.
 import { findFirstDate } from '../timing/day-spans';
 
 /** Multiples of the text height of the larger line. */
-const MAX_GAP = { stacked: 0.9, beside: 1 };
+const MAX_GAP = { stacked: 0.9, beside: 1, word: 0.6 };
 const MAX_CHAIN_LENGTH = 3;
+/** In characters. A capitalized word that is longer than "AND" or "PM" continues no timing. */
+const MAX_CONNECTIVE_LENGTH = 3;
 
 function endsInsideRange(cell: Cell): boolean {
   return RANGE_WORDS.has(getLastText(cell));
 }
 
 function startsInsideRange(cell: Cell): boolean {
-  return hasCategory(cell.tokens[0], 'meridiem') || RANGE_WORDS.has(getFirstText(cell));
+  return RANGE_WORDS.has(getFirstText(cell)) || hasCategory(cell.tokens[0], 'meridiem');
 }
 
 /** "May 3, 10" continues with "and 17", and "Monday, Wednesday," with "Friday". Bulleted items are separate. */
@@ -45,20 +47,20 @@ function breaksDate(first: Cell, second: Cell): boolean {
 }
 
 function continuesBeside(left: Cell, right: Cell): boolean {
-  const textHeight = Math.max(left.textHeight, right.textHeight);
-  if (right.left - left.right > MAX_GAP.beside * textHeight || right.left < left.left || !isSameRow(left, right))
-    return false;
+  const gap = (right.left - left.right) / Math.max(left.textHeight, right.textHeight);
+  if (gap > MAX_GAP.beside || right.left < left.left || !isSameRow(left, right)) return false;
   return (
     (endsInsideRange(left) && right.spans.length > 0) ||
     startsInsideRange(right) ||
+    (gap <= MAX_GAP.word && left.tokens.length === 1 && hasCategory(left.tokens[0], 'weekday') && hasDate(right)) ||
     (left.tokens.length + right.tokens.length > 2 && breaksDate(left, right))
   );
 }
 
 function continuesBelow(upper: Cell, lower: Cell): boolean {
   if (getLineGap(upper, lower) > MAX_GAP.stacked) return false;
-  // A date and a dash above a dated row have lost their own text.
-  if (endsInsideRange(upper)) return hasText(upper) || !hasText(lower) || !hasDay(lower);
+  // A date or a time with a dash, above another row, has lost its own text.
+  if (endsInsideRange(upper)) return hasText(upper) || !(endsInsideRange(lower) || (hasDay(lower) && hasText(lower)));
   if (continuesDayList(upper, lower) || hasCategory(lower.tokens[0], 'meridiem')) return true;
   if (startsInsideRange(lower)) return !startsInsideRange(upper) && (!hasText(lower) || lower.spans.length === 0);
   // A line that only names a month is a heading or part of a badge.
@@ -76,31 +78,44 @@ function findContinuation(cells: readonly Cell[], index: number): Cell | undefin
 
 /** "- 10:30", "pm", "and 17". */
 function startsInsideTiming(cell: Cell): boolean {
-  return startsInsideRange(cell) || (cell.tokens[1]?.kind === 'number' && LIST_SEPARATORS.has(getFirstText(cell)));
+  const token = cell.tokens[0];
+  if (
+    token === undefined ||
+    token.kind === 'number' ||
+    (token.isCapitalized && token.text.length > MAX_CONNECTIVE_LENGTH)
+  )
+    return false;
+  return startsInsideRange(cell) || (LIST_SEPARATORS.has(token.text) && cell.tokens[1]?.kind === 'number');
 }
 
 function endsWithCompleteField({ fieldSpans, tokens }: Cell): boolean {
   const span = fieldSpans.length > 0 ? fieldSpans[fieldSpans.length - 1] : undefined;
-  const lacksMonth = span?.kind === 'date' && span.value.type === 'calendar' && span.value.month === null;
+  const lacksMonth = span?.kind === 'date' && (span.value.type !== 'calendar' || span.value.month === null);
   return span?.endIndex === tokens.length && !lacksMonth;
 }
 
+/** Returns whether the last span of `cell` is followed by at most one token. */
+function endsWithSpan({ spans, tokens }: Cell): boolean {
+  return (spans[spans.length - 1] as Span).endIndex >= tokens.length - 1;
+}
+
 /** Joins the lines across which a date or a time continues: "9:00 -" and "10:30", "Quiz, Friday May" and "7, 8pm". */
-export function joinBrokenTimings(page: Page, cells: Cell[]): Cell[] {
+export function joinBrokenTimings(cells: Cell[], page: Page): Cell[] {
   const replacements = new Map<Cell, Cell | null>();
   const hasTimingSuffix = cells.some(startsInsideTiming);
-  cells.forEach((first, index) => {
-    const { spans, tokens, text } = first;
-    if (spans.length === 0 || (spans[spans.length - 1] as Span).endIndex < tokens.length - 1) return;
-    if (!hasTimingSuffix && endsWithCompleteField(first)) return;
+  for (let index = 0; index < cells.length; index++) {
+    const first = cells[index] as Cell;
+    if (first.spans.length === 0 || !endsWithSpan(first) || (!hasTimingSuffix && endsWithCompleteField(first)))
+      continue;
     let next = findContinuation(cells, index);
-    if (!next || replacements.has(first)) return;
+    if (!next || replacements.has(first)) continue;
+    const { text } = first;
     const chain = [first];
     while (next && !replacements.has(next) && chain.push(next) < MAX_CHAIN_LENGTH)
       next = findContinuation(cells, cells.indexOf(next, index));
     const joined = createCell(joinLines(page, chain));
-    if (!joined.fieldSpans.some(({ start, end }) => start < text.length && end > text.length)) return;
+    if (!joined.fieldSpans.some(({ start, end }) => start < text.length && end > text.length)) continue;
     for (const cell of chain) replacements.set(cell, cell === first ? joined : null);
-  });
+  }
   return replaceCells(cells, replacements);
 }

@@ -15,18 +15,19 @@ interface TimePair {
   end: Cell;
 }
 
-function isLoneTime({ spans, tokens }: Cell): boolean {
-  const span = spans[0];
+export function isLoneTime({ spans, tokens }: Cell): boolean {
+  const span = spans.length === 1 ? spans[0] : undefined;
   return span?.kind === 'time' && span.startIndex === 0 && span.endIndex === tokens.length && span.end - span.start > 2;
 }
 
 /** Returns the lone times that are stacked in twos. */
 function listTimePairs(cells: readonly Cell[]): TimePair[] {
   const endsByStart = new Map<Cell, Cell>();
-  cells.forEach((cell, index) => {
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as Cell;
     const below = isLoneTime(cell) && findLineBelow(cells, index);
     if (below && isLoneTime(below) && getLineGap(cell, below) <= MAX_PAIR_GAP) endsByStart.set(cell, below);
-  });
+  }
   if (endsByStart.size === 0) return [];
   const ends = new Set(endsByStart.values());
   return [...endsByStart]
@@ -60,7 +61,8 @@ export function joinTimePair({ start, end }: TimePair): Cell {
 export function joinTimePairs(cells: Cell[]): Cell[] {
   const pairs = listTimePairs(cells);
   if (pairs.length < 2) return cells;
-  const indexes = new Map(cells.map((cell, index) => [cell, index]));
+  const indexes = new Map<Cell, number>();
+  cells.forEach((cell, index) => indexes.set(cell, index));
   const isRange = ({ start, end }: TimePair): boolean => {
     const title = findTextBeside(cells, indexes.get(start) ?? -1);
     const subtitle = findTextBeside(cells, indexes.get(end) ?? -1);

@@ -1,5 +1,5 @@
 import type { Span } from '../../grammar/span';
-import type { Cell } from '../cells/cell';
+import { type Cell, confirmCellSpan } from '../cells/cell';
 
 /** A cell whose first span is a day or a time only in context: "9-5", "R", "Day 2", "Easter". */
 export interface LatentCell {
@@ -11,11 +11,22 @@ export interface LatentCell {
 
 export type Replacement = [oldCell: Cell, newCell: Cell];
 
+/** A lone number after the third token is part of a name. */
+export function isLatentCell({ spans, fieldSpans }: Cell): boolean {
+  if (spans.length === fieldSpans.length) return false;
+  const span = spans[0] as Span;
+  return (span.startIndex <= 2 || span.kind === 'timeRange' || !span.isLatent) && !fieldSpans.includes(span);
+}
+
 export function listLatentCells(cells: readonly Cell[]): LatentCell[] {
   const latentCells: LatentCell[] = [];
-  cells.forEach((cell, index) => {
-    const span = cell.spans[0];
-    if (span && span !== cell.fieldSpans[0]) latentCells.push({ cell, index, span });
-  });
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as Cell;
+    if (isLatentCell(cell)) latentCells.push({ cell, index, span: cell.spans[0] as Span });
+  }
   return latentCells;
+}
+
+export function confirmLatentCell({ cell, span }: LatentCell): Replacement {
+  return [cell, confirmCellSpan(cell, span)];
 }

@@ -3,7 +3,8 @@ import { findSpan } from '../../grammar/span';
 import { getTokenValue } from '../../grammar/token';
 import { type CalendarDate, createCalendarDate } from '../../grammar/values';
 import { CONJUNCTIONS } from '../../locales/en/schedule/timing-words';
-import { type Cell, replaceLeadingTokens } from '../cells/cell';
+import { type Cell, hasTime, replaceLeadingTokens } from '../cells/cell';
+import { countMatches } from '../collections';
 import { getDayKey } from '../timing/day-spans';
 
 const MIN_DATE_COUNT = 3;
@@ -30,17 +31,19 @@ function areDates(dates: readonly CalendarDate[]): boolean {
   return (
     dates.every(
       ({ month }, index) => (month ?? 0) <= MONTH_COUNT && (keys[index] ?? 0) < (keys[index + 1] ?? Infinity),
-    ) &&
-    dates.some(({ day }) => day > MONTH_COUNT) &&
-    new Set(dates.map(({ month }) => month)).size < dates.length
+    ) && new Set(dates.map(({ month }) => month)).size < dates.length
   );
 }
 
 /** Reads the "03-14" or "03 | 14" that starts each of several lines as a date, on a page with no other dates. */
 export function readNumberPairDates(latentCells: readonly LatentCell[], cells: readonly Cell[]): Replacement[] {
+  if (latentCells.length < MIN_DATE_COUNT) return [];
   const pairs = latentCells.map(findNumberPair).filter((pair) => pair !== null);
   if (pairs.length < MIN_DATE_COUNT || cells.some((cell) => findSpan(cell.daySpans, 'date')?.value.type === 'calendar'))
     return [];
+  // Small pairs are hours, unless the page prints its times otherwise.
+  const hasLargeNumber = pairs.some(({ numbers }) => Math.max(...numbers) > MONTH_COUNT);
+  if (!hasLargeNumber && countMatches(cells, hasTime) < pairs.length) return [];
   const dates = [
     pairs.map(({ numbers: [month, day] }) => createCalendarDate(month, day)),
     pairs.map(({ numbers: [day, month] }) => createCalendarDate(month, day)),

@@ -39,8 +39,7 @@ function splitDateRun(page: Page, cell: Cell, hasTimeColumns: boolean): Cell[] {
   return parts.length > 1 && cell.phrases.length <= 1 && hasTime(cell) ? shareTimes(parts) : parts;
 }
 
-export function splitDateRuns(page: Page, cells: Cell[]): Cell[] {
-  if (!cells.some((cell) => cell.daySpans.length > 1)) return cells;
+export function splitDateRuns(cells: Cell[], page: Page): Cell[] {
   // OCR that has read the dates of two columns as one line has also merged their times.
   const hasTimeColumns = cells.some((cell) => cell.timeSpans.length > 1);
   return cells.flatMap((cell) => (cell.daySpans.length > 1 ? splitDateRun(page, cell, hasTimeColumns) : cell));

@@ -1,7 +1,7 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import type { Page } from '../../layout/page';
-import { BOUNDARY_LABELS } from '../../locales/en/schedule/timing-words';
-import { type Cell, hasDay, matchesPhrase } from '../cells/cell';
+import { type Cell, hasDay } from '../cells/cell';
+import { isBoundaryLabel } from '../cells/classify-dates';
 import { listItemOffsets, splitCellAtOffsets } from '../cells/split-cell';
 import { estimateStartMinute, isWithinHours } from '../timing/time-order';
 
@@ -10,7 +10,7 @@ const MIN_INTERVAL_MINUTES = 150;
 const SINGLE_EVENT_CUES =
   CUES.preliminaryActivity | CUES.laterActivity | CUES.openingHours | CUES.deadline | CUES.sentenceWord;
 
-function hasSeveralSessions(cell: Cell): boolean {
+export function hasSeveralSessions(cell: Cell): boolean {
   const { timeSpans, phrases } = cell;
   if (timeSpans.length < 2 || phrases.length < 2 || hasCue(cell, SINGLE_EVENT_CUES)) return false;
   // "May 8: 9am Hike, 11am Brunch" is the program of a day, whatever its intervals.
@@ -25,12 +25,11 @@ function hasSeveralSessions(cell: Cell): boolean {
       !isWithinHours(time, previous)
     );
   });
-  return areApart && !phrases.some((phrase) => matchesPhrase(phrase, BOUNDARY_LABELS));
+  return areApart && !phrases.some(isBoundaryLabel);
 }
 
 /** Divides a line into one cell per titled time: "Parade 10am, Concert 7pm". */
-export function splitSessionRuns(page: Page, cells: Cell[]): Cell[] {
-  if (!cells.some(hasSeveralSessions)) return cells;
+export function splitSessionRuns(cells: Cell[], page: Page): Cell[] {
   return cells.flatMap((cell) =>
     hasSeveralSessions(cell) ? splitCellAtOffsets(page, cell, listItemOffsets(cell, cell.timeSpans)) : cell,
   );

@@ -6,7 +6,7 @@ import { RANGE_WORDS } from '../../locales/en/schedule/timing-words';
 import { type Cell, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { isLegendLine } from '../cells/shift-legend';
 import { splitCell, splitCellAtOffsets } from '../cells/split-cell';
-import { flattenLists } from '../collections';
+import { flattenLists, getRatio } from '../collections';
 import { findColumnEdges } from '../columns/column-edges';
 
 /** The text under a row of headers. */
@@ -29,7 +29,7 @@ const MIN_NOTE_COLUMN_COUNT = { lastRow: 1, otherRow: 2 };
 
 function countEdgesBefore(edges: readonly number[], x: number): number {
   let count = 0;
-  while ((edges[count] ?? Infinity) <= x) count++;
+  while (count < edges.length && (edges[count] as number) <= x) count++;
   return count;
 }
 
@@ -74,8 +74,8 @@ function splitLabel(page: Page, cell: Cell): Cell[] {
 }
 
 /**
- * Divides a line that OCR has read across slots. Such slots are full, whereas the text of a merged slot leaves room at
- * its start.
+ * Divides a line that OCR has read across slots. Such slots are full, so each part starts at an edge, unlike the words
+ * of a merged slot.
  */
 function splitAcrossSlots(page: Page, cell: Cell, headers: readonly Cell[], edges: readonly number[]): Cell[] {
   const padding = MAX_CELL_PADDING * cell.textHeight;
@@ -87,8 +87,9 @@ function splitAcrossSlots(page: Page, cell: Cell, headers: readonly Cell[], edge
     if (label && text) return [label, ...splitCell(page, text, edges.slice(1))];
     return headerCount > 0 ? splitCell(page, cell, edges) : [cell];
   }
-  const isMerged = headers.every(hasTime) && cell.left - (edges[edgeIndex - 1] ?? 0) > padding;
-  return headerCount > 1 && !isMerged ? splitCell(page, cell, edges) : [cell];
+  const parts = headerCount > 1 ? splitCell(page, cell, edges) : [cell];
+  const startsSlot = ({ left }: Cell): boolean => edges.some((edge) => Math.abs(left - edge) <= padding);
+  return headers.every(hasTime) && !parts.every(startsSlot) ? [cell] : parts;
 }
 
 function isLegendRow(row: readonly Cell[]): boolean {
@@ -103,6 +104,16 @@ function isNoteRow(row: readonly Cell[], minWidth: number): boolean {
   if (!first) return false;
   if (row.length > 1) return hasWord(first, TOTAL_ROW_WORDS) && !hasText(row[1] as Cell);
   return getWidth(first) > minWidth || (hasDay(first) && hasTime(first));
+}
+
+export function startsInLowercase({ tokens }: Cell): boolean {
+  return tokens[0]?.kind === 'word' && !tokens[0].isCapitalized;
+}
+
+/** Returns the cells of `rows` that can fill a slot: text in a grid of mostly text, and times in a grid of times. */
+export function listSlotCells(rows: readonly Cell[][]): Cell[] {
+  const cells = flattenLists(rows);
+  return cells.filter(getRatio(cells, hasText) > 0.5 ? (cell) => hasText(cell) && !startsInLowercase(cell) : hasTime);
 }
 
 /** Divides `rows` among `headers`, down to the grid's legend. */

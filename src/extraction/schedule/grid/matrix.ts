@@ -73,33 +73,34 @@ function findNearestLabel(labels: readonly Cell[], box: Box): Cell | undefined {
 /** Divides the columns of `body` into one slot per label. */
 export function createMatrix(body: GridBody, labels: Cell[]): Matrix {
   const { headers, columns, isLeftAligned } = body;
-  const slotsByLabel = new Map<Cell, Slot[]>(labels.map((label) => [label, []]));
+  const slotsByLabel = new Map<Cell, Slot[]>();
+  for (const label of labels) slotsByLabel.set(label, []);
   let timeCount = 0;
-  let alignedTimeCount = 0;
+  let unalignedTimeCount = 0;
   headers.forEach((header, columnIndex) => {
     const column = columns[columnIndex] ?? [];
     const labelsByCell = assignRows(labels, column);
-    const timeCells = column.filter(hasTime);
-    timeCount += timeCells.length;
-    alignedTimeCount += timeCells.filter((cell) => labelsByCell.has(cell)).length;
-    const unalignedCells = new Set(column.filter((cell) => !labelsByCell.has(cell)));
-    for (const lines of groupParagraphs([...unalignedCells])) {
+    const unalignedCells = labelsByCell.size < column.length ? column.filter((cell) => !labelsByCell.has(cell)) : [];
+    for (const cell of column) if (hasTime(cell)) timeCount++;
+    for (const cell of unalignedCells) if (hasTime(cell)) unalignedTimeCount++;
+    const nearestLabels = new Map<Cell, Cell>();
+    for (const lines of groupParagraphs(unalignedCells)) {
       const label = findNearestLabel(labels, getBoundingBox(lines));
-      if (label) for (const line of lines) labelsByCell.set(line, label);
+      if (label) for (const line of lines) nearestLabels.set(line, label);
     }
-    groupBy(column, (cell) => labelsByCell.get(cell)).forEach((cells, label) => {
+    groupBy(column, (cell) => labelsByCell.get(cell) ?? nearestLabels.get(cell)).forEach((cells, label) => {
       const firstCell = cells[0];
       if (!label || !firstCell) return;
       const isBetweenHeaders = isBetweenColumns(firstCell, body, columnIndex);
-      const isBetweenLabels = unalignedCells.has(firstCell);
+      const isBetweenLabels = nearestLabels.has(firstCell);
       slotsByLabel.get(label)?.push({ header, label, cells, isBetweenHeaders, isBetweenLabels });
     });
   });
-  const alignedTimeRatio = timeCount === 0 ? 1 : alignedTimeCount / timeCount;
+  const alignedTimeRatio = timeCount === 0 ? 1 : (timeCount - unalignedTimeCount) / timeCount;
   return {
     headers,
     labels,
-    slots: [...slotsByLabel.values()].flat(),
+    slots: flattenLists(labels.map((label) => slotsByLabel.get(label) ?? [])),
     tracks: columns,
     isTransposed: false,
     isLeftAligned,

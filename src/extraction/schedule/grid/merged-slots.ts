@@ -1,7 +1,9 @@
 import { type Axis, HORIZONTAL_AXIS, VERTICAL_AXIS } from './axis';
+import { startsInLowercase } from './grid-body';
 import type { Matrix, Slot } from './matrix';
 import { findSpan } from '../../grammar/span';
 import { getBoundingBox, getMedian } from '../../layout/geometry';
+import { isParagraphContinuation } from '../../layout/grouping';
 import { LONG_LESSON_WORDS } from '../../locales/en/schedule/grid-words';
 import { type Cell, hasWord } from '../cells/cell';
 import { getRatio, groupBy } from '../collections';
@@ -42,6 +44,36 @@ function listSlotCenters({ slots, labels, isTransposed, isLeftAligned }: Matrix,
   return isCentered ? labels.map((label) => getCenter(label) + medianOffset) : [];
 }
 
+/** Extends `slot` over `slots[index]`, whose text it takes. */
+function coverSlot(slots: (MergedSlot | undefined)[], slot: MergedSlot, index: number): void {
+  const other = slots[index];
+  if (other) slot.cells = slot.cells.concat(other.cells).sort((first, second) => first.top - second.top);
+  slot.firstIndex = Math.min(slot.firstIndex, index);
+  slot.lastIndex = Math.max(slot.lastIndex, index);
+  slots[index] = slot;
+}
+
+function continuesPhrase(lines: readonly Cell[], line: Cell): boolean {
+  if (!startsInLowercase(line) || startsInLowercase(lines[0] as Cell)) return false;
+  return isParagraphContinuation(lines[lines.length - 1] as Cell, line);
+}
+
+/** Extends each slot whose text reaches an adjacent empty slot's label, or wraps into the next row in mid-phrase. */
+function mergeOverflowingSlots(slots: (MergedSlot | undefined)[], labels: readonly Cell[], { getGap }: Axis): void {
+  const reachesLabel = (slot: MergedSlot | undefined, label: Cell): slot is MergedSlot =>
+    slot !== undefined && slot.cells.some((cell) => getGap(cell, label) < -label.textHeight);
+  labels.forEach((label, index) => {
+    const previous = index > 0 ? slots[index - 1] : undefined;
+    const next = slots[index + 1];
+    const slot = slots[index];
+    if (slot) {
+      if (previous && !isDouble(slot) && continuesPhrase(previous.cells, slot.cells[0] as Cell))
+        coverSlot(slots, previous, index);
+    } else if (reachesLabel(previous, label)) coverSlot(slots, previous, index);
+    else if (reachesLabel(next, label)) coverSlot(slots, next, index);
+  });
+}
+
 /** Extends each slot whose text is centered between two labels over both. `slots` is indexed like the labels. */
 function mergeDoubleSlots(
   slots: (MergedSlot | undefined)[],
@@ -51,20 +83,16 @@ function mergeDoubleSlots(
   centers.forEach((center, index) => {
     const slot = slots[index];
     if (!slot || isDouble(slot)) return;
-    const offset = getCenter(getBoundingBox(slot.cells)) - center;
+    const box = getBoundingBox(slot.cells);
+    const offset = getCenter(box) - center;
     const otherIndex = index + Math.sign(offset);
     const shift = offset / ((centers[otherIndex] ?? NaN) - center);
     if (!(shift >= MIN_MERGED_SHIFT.possible)) return;
     const other = slots[otherIndex];
-    if (other) {
-      const gap = getGap(getBoundingBox(slot.cells), getBoundingBox(other.cells));
-      if (isDouble(other) || gap > MAX_LINE_GAP * slot.header.textHeight) return;
-      slot.cells = slot.cells.concat(other.cells).sort((first, second) => first.top - second.top);
-    }
+    const maxGap = MAX_LINE_GAP * slot.header.textHeight;
+    if (other && (isDouble(other) || getGap(box, getBoundingBox(other.cells)) > maxGap)) return;
     slot.isAmbiguous ||= shift < MIN_MERGED_SHIFT.certain;
-    slot.firstIndex = Math.min(index, otherIndex);
-    slot.lastIndex = Math.max(index, otherIndex);
-    slots[otherIndex] = slot;
+    coverSlot(slots, slot, otherIndex);
   });
 }
 
@@ -97,6 +125,7 @@ export function mergeSlots(matrix: Matrix, breakLabels: ReadonlySet<Cell>): Merg
       track[index] = { header, cells, firstIndex: index, lastIndex: index, isAmbiguous: isBetweenHeaders };
     }
     mergeDoubleSlots(track, centers, axis);
+    mergeOverflowingSlots(track, labels, axis);
     return track;
   };
   const tracks = [...groupBy(slots, (slot) => slot.header).values()].map(createTrack);

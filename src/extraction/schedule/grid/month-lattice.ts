@@ -34,13 +34,11 @@ function findNumberColumns(cells: readonly Cell[], edges: readonly number[]): nu
 
 /** Returns the top of a week in its first column, and its change per column, which perspective causes. */
 function fitWeekTop(numbers: readonly { top: number; columnIndex: number }[]): { top: number; slope: number } {
-  const slopes = numbers
-    .slice(0, DAYS_PER_WEEK)
-    .flatMap((left) =>
-      numbers
-        .filter((right) => right.columnIndex > left.columnIndex)
-        .map((right) => (right.top - left.top) / (right.columnIndex - left.columnIndex)),
-    );
+  const slopes: number[] = [];
+  for (const left of numbers.slice(0, DAYS_PER_WEEK)) {
+    for (const { top, columnIndex } of numbers)
+      if (columnIndex > left.columnIndex) slopes.push((top - left.top) / (columnIndex - left.columnIndex));
+  }
   const slope = numbers.length > 2 ? getMedian(slopes) : 0;
   return { top: getMedian(numbers.map(({ top, columnIndex }) => top - columnIndex * slope)), slope };
 }
@@ -75,18 +73,18 @@ export function fitMonthLattice(cells: readonly Cell[], columnEdges: number[]): 
   if (inliers.length < Math.max(MIN_DAY_NUMBER_COUNT, dayNumbers.length / 2)) return null;
 
   const weekHeight = (lastWeek.top - firstWeek.top) / (lastWeek.weekIndex - firstWeek.weekIndex);
-  const weekEdges = columnEdges.slice(1).map((_edge, columnIndex) =>
-    Array.from({ length: lastWeek.weekIndex + 2 }, (_, weekIndex) => {
-      const nearestWeek = weeks.find((week) => week.weekIndex >= weekIndex) ?? lastWeek;
-      return nearestWeek.top + columnIndex * nearestWeek.slope + (weekIndex - nearestWeek.weekIndex) * weekHeight;
-    }),
-  );
+  const weekTops = Array.from({ length: lastWeek.weekIndex + 2 }, (_, weekIndex) => {
+    const nearestWeek = weeks.find((week) => week.weekIndex >= weekIndex) ?? lastWeek;
+    return { top: nearestWeek.top + (weekIndex - nearestWeek.weekIndex) * weekHeight, slope: nearestWeek.slope };
+  });
+  const weekEdges = columnEdges.slice(1).map((_edge, index) => weekTops.map(({ top, slope }) => top + index * slope));
   return { columnEdges, weekEdges, firstSlotDay };
 }
 
 /** Returns the day whose slot contains `box`, or `null` outside the grid. Days of adjacent months are out of range. */
 export function findSlotDay({ columnEdges, weekEdges, firstSlotDay }: MonthLattice, box: Box): number | null {
   const columnIndex = findColumnIndex(columnEdges, box);
-  const weekIndex = (weekEdges[columnIndex] ?? []).findIndex((edge) => edge > getCenterY(box)) - 1;
+  const centerY = getCenterY(box);
+  const weekIndex = (weekEdges[columnIndex] ?? []).findIndex((edge) => edge > centerY) - 1;
   return weekIndex >= 0 ? DAYS_PER_WEEK * weekIndex + columnIndex + firstSlotDay : null;
 }

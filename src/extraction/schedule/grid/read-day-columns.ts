@@ -1,4 +1,5 @@
-import { readGridBody } from './grid-body';
+import { HORIZONTAL_AXIS } from './axis';
+import { listSlotCells, readGridBody } from './grid-body';
 import { createMatrix, listFooterCells, type Matrix, type Slot } from './matrix';
 import { isPersonHeader, selectNameLabels } from './name-labels';
 import { readDayMatrices } from './read-day-matrices';
@@ -6,17 +7,17 @@ import { selectTimeLabels, splitAtTimeColumn } from './time-labels';
 import { applyVenueSubheaders } from './venue-headers';
 import { getHorizontalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { type Cell, hasDay, hasTime } from '../cells/cell';
-import { flattenLists } from '../collections';
+import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
+import { countMatches, flattenLists } from '../collections';
 import { findColumnEdges } from '../columns/column-edges';
 import { type Section, splitSections } from '../columns/sections';
 import { getHeaderRole } from '../columns/table-headers';
 import type { Schedule } from '../schedule-entry';
+import { restoreDays } from './restore-days';
+import { isSameRow } from '../../layout/grouping';
 
 const MIN_DAY_COUNT = 3;
 const MIN_ALIGNED_TIME_RATIO = 0.7;
-/** Multiple of the text height. */
-const MAX_HEADER_GAP = 1.5;
 
 /** Text beside a list of sessions can resemble the labels of a grid, but few of the times lie in its rows. */
 function hasGridLabels({ labels, alignedTimeRatio }: Matrix): boolean {
@@ -35,13 +36,11 @@ function hasLabelColumn({ header, rows }: Section<Cell[]>): boolean {
   return rows.some(([cell]) => cell !== undefined && (cell.left < firstEdge || cell.right < headerLeft));
 }
 
-function isTimedByLabel({ label, cells }: Slot): boolean {
-  return hasTime(label) && !cells.some(hasTime);
-}
-
-/** Text that starts well to the right of its header belongs to a header that OCR has missed. */
-function hasOutlyingText({ cells, header, isBetweenHeaders }: Slot): boolean {
-  return !isBetweenHeaders && cells.some((cell) => cell.left - header.right > MAX_HEADER_GAP * cell.textHeight);
+/** Returns whether the label has the time and the slot the title, or the reverse. */
+function complementsLabel({ label, cells }: Slot): boolean {
+  return hasTime(label)
+    ? !cells.some(hasTime)
+    : cells.every((cell) => hasTime(cell) && isSameRow(cell, label) && !hasText(cell));
 }
 
 function readMatrix(page: Page, { header, rows }: Section<Cell[]>): Matrix {
@@ -64,16 +63,22 @@ export function readDayColumns(
     return headers && (headers[1] as Cell).right > (gridLeft ?? 0) ? headers : null;
   });
   if (allSections.length === 0) return null;
-  const followsTable = leadingRows.filter((row) => row.some(hasDay) && row.some(hasTime)).length >= MIN_DAY_COUNT;
+  const followsTable = countMatches(leadingRows, (row) => row.some(hasDay) && row.some(hasTime)) >= MIN_DAY_COUNT;
   const timedSections = allSections.filter((section) => section.rows.some((row) => row.some(hasTime)));
   const sections = timedSections.length > 0 ? timedSections : allSections;
   if (followsTable || !sections.some(hasLabelColumn)) return null;
 
+  for (const section of sections) {
+    const labelRight = Math.min(...section.rows.map((row) => row[0]?.right ?? Infinity));
+    const slotCells = listSlotCells(section.rows).filter((cell) => cell.left > labelRight);
+    section.header = restoreDays(section.header, section.headerRow, HORIZONTAL_AXIS, slotCells);
+  }
   const parts = sections.map(applyVenueSubheaders).flatMap(splitAtTimeColumn);
   const matrices = parts.map((part) => readMatrix(page, part));
   const slots = matrices.flatMap((matrix) => matrix.slots);
   const isNarrow = sections.every((section) => section.header.length < MIN_DAY_COUNT);
-  if (slots.length === 0 || !matrices.every(hasGridLabels) || (isNarrow && !slots.every(isTimedByLabel))) return null;
+  if (slots.length === 0 || !matrices.every(hasGridLabels)) return null;
+  if (isNarrow && !(slots.every(complementsLabel) && slots.some((slot) => slot.label !== slots[0]?.label))) return null;
 
   const headers = sections.flatMap((section) => section.header);
   const otherHeaders = sections.flatMap((section) => section.headerRow.filter((cell) => !hasDay(cell)));
@@ -85,8 +90,7 @@ export function readDayColumns(
       getHeaderRole(cell) === null &&
       headers.every((header) => getHorizontalGap(header, cell) > 0),
   );
-  // The text under a day that OCR has missed or misread falls to the neighboring days.
-  if (hasUnreadHeader || slots.filter(hasOutlyingText).length > 1)
-    for (const entry of schedule?.entries ?? []) entry.isAmbiguous = true;
+  // The text under a day that OCR has misread falls to the neighboring days.
+  if (hasUnreadHeader) for (const entry of schedule?.entries ?? []) entry.isAmbiguous = true;
   return schedule;
 }

@@ -10,7 +10,7 @@ import type { DayPart } from '../../grammar/values';
 import type { Page } from '../../layout/page';
 import { type Cell, hasText, hasTime, listTimeSpans } from '../cells/cell';
 import { applyShiftLegend } from '../cells/shift-legend';
-import { getRatio, groupBy } from '../collections';
+import { flattenLists, getRatio, groupBy } from '../collections';
 import type { Schedule, ScheduleEntry } from '../schedule-entry';
 import { isRoster } from '../text/non-events';
 import { hasCalendarDate } from '../timing/day-spans';
@@ -70,7 +70,7 @@ function readActivities(slot: Slot, isBand: boolean): ScheduleEntry[] {
 
 /** Converts grids whose headers are days to entries. Returns `null` when they are no roster and state no times. */
 export function readDayMatrices(page: Page, matrices: readonly Matrix[], sharedCells: Cell[]): Schedule | null {
-  const slots = matrices.flatMap((matrix) => matrix.slots);
+  const slots = flattenLists(matrices.map((matrix) => matrix.slots));
   if (getRatio(slots, (slot) => hasTime(slot.label)) > 0.5) {
     const entries = matrices.flatMap(readLessons).filter((entry) => entry.isAmbiguous || hasTime(entry));
     const hasPeople = isRoster([], sharedCells) && !entries.some((entry) => entry.cells.some(hasTime));
@@ -81,8 +81,8 @@ export function readDayMatrices(page: Page, matrices: readonly Matrix[], sharedC
   // Cards that have dates of their own are no slots.
   if (getRatio(slots, (slot) => slot.cells.some((cell) => cell.daySpans.some(hasCalendarDate))) > MAX_DATED_RATIO)
     return null;
-  const timedSlots = slots.map((slot) => ({ ...slot, cells: slot.cells.map(confirmHours) }));
-  const shifts: Schedule = { layout: 'roster', entries: timedSlots.map(readShift), sharedCells };
+  for (const slot of slots) slot.cells = slot.cells.map(confirmHours);
+  const shifts: Schedule = { layout: 'roster', entries: slots.map(readShift), sharedCells };
   const codedShifts = applyShiftLegend(page, shifts);
   if (codedShifts !== shifts || isRoster(shifts.entries, sharedCells)) return codedShifts;
   if (shifts.entries.filter(hasTime).length < MIN_TIMED_SLOT_COUNT) return null;
@@ -90,6 +90,6 @@ export function readDayMatrices(page: Page, matrices: readonly Matrix[], sharedC
   const hasOwnTitles = getRatio(slots, (slot) => slot.cells.some(hasText)) > 0.5;
   if (hasOwnTitles && new Set(slots.map((slot) => slot.label)).size === 1) return null;
   const hasBands = slots.some((slot) => parseDayPart(slot.label));
-  const entries = timedSlots.flatMap((slot) => readActivities(slot, hasBands)).filter(hasTime);
+  const entries = slots.flatMap((slot) => readActivities(slot, hasBands)).filter(hasTime);
   return { layout: 'timetable', entries, sharedCells };
 }

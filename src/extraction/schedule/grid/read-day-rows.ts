@@ -1,19 +1,19 @@
 import { HORIZONTAL_AXIS, VERTICAL_AXIS } from './axis';
-import { readGridBody } from './grid-body';
+import { listSlotCells, readGridBody } from './grid-body';
 import { createMatrix, listFooterCells, transposeMatrix } from './matrix';
+import { completeNumberAxis } from './number-axis';
 import { readDayMatrices } from './read-day-matrices';
 import { restoreDays } from './restore-days';
 import { restoreTimes } from './restore-times';
 import { getCenterX, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import type { Page } from '../../layout/page';
-import { type Cell, createTimingCell, hasDay, hasText, hasTime } from '../cells/cell';
+import { type Cell, createTimingCell, hasDay, hasText, hasTime, isStartSpan } from '../cells/cell';
 import { splitCellAtOffsets } from '../cells/split-cell';
 import { flattenLists, getRatio } from '../collections';
 import { MAX_COLUMN_COUNT } from '../columns/column-edges';
 import { getHeaderRole } from '../columns/table-headers';
 import { selectParallelCells } from '../records/peers';
 import type { Schedule } from '../schedule-entry';
-import { isStartSpan } from '../timing/showings';
 
 const MIN_LABEL_COUNT = 2;
 /** OCR can read all labels as one line. */
@@ -73,10 +73,11 @@ function parseLabels(page: Page, rows: readonly Cell[][], rowIndex: number, firs
 }
 
 /** Reads a grid with a row per day. */
-export function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
-  const days = selectDays(rows);
-  const [firstDay] = days;
+export function readDayRows(page: Page, printedRows: Cell[][]): Schedule | null {
+  const days = selectDays(printedRows);
+  const firstDay = days[0];
   if (!firstDay) return null;
+  const rows = completeNumberAxis(printedRows);
   const labelRowIndex = findLabelRowIndex(rows, firstDay);
   const labels = parseLabels(page, rows, labelRowIndex, firstDay);
   const isTimed = labels.every(hasTime);
@@ -85,7 +86,12 @@ export function readDayRows(page: Page, rows: Cell[][]): Schedule | null {
   const body = readGridBody(page, labels, bodyRows);
   // OCR joins a long weekday to the text of its first slot, from which `readGridBody` separates it.
   const bodyDays = body.labelCells.filter((cell) => isDayLabel(cell) && getHorizontalGap(cell, firstDay) < 0);
-  const allDays = restoreDays(bodyDays.length > days.length ? bodyDays : days, body.labelCells, VERTICAL_AXIS);
+  const allDays = restoreDays(
+    bodyDays.length > days.length ? bodyDays : days,
+    body.labelCells,
+    VERTICAL_AXIS,
+    listSlotCells(body.columns),
+  );
   const matrix = transposeMatrix(createMatrix(body, allDays));
   // With its times in one column, this is a list below an unrelated row.
   const timedLabels = new Set(matrix.slots.filter((slot) => slot.cells.some(hasTime)).map((slot) => slot.label));

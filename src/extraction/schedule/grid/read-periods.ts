@@ -5,9 +5,9 @@ import type { Session } from './session';
 import { splitSlot } from './split-slot';
 import type { Span } from '../../grammar/span';
 import { parseFragment } from '../../layout/page';
-import { type Cell, createCell, hasText, listTimeSpans } from '../cells/cell';
+import { type Cell, createCell, hasText, listTimeSpans, isStartSpan } from '../cells/cell';
+import { countMatches } from '../collections';
 import { isBreak } from '../text/non-events';
-import { isStartSpan } from '../timing/showings';
 import { getMinutesBetween } from '../timing/time-order';
 
 const SPACED_LETTERS = /^\S(?: \S\S?)*$/;
@@ -49,7 +49,7 @@ export function readPeriods(matrix: Matrix): Session[] {
   for (const { label } of slots) breakLabels.delete(label);
   return mergeSlots({ ...matrix, slots }, breakLabels).flatMap((slot): Session | Session[] => {
     const { header, cells } = slot;
-    const timeCount = cells.filter((cell) => cell.timeSpans.some(isStartSpan)).length;
+    const timeCount = countMatches(cells, (cell) => cell.timeSpans.some(isStartSpan));
     if (timeCount === 0) {
       const timeSpans = listSlotTimes(slot, matrix.labels);
       return {

@@ -66,6 +66,7 @@ function readSection(page: Page, { header, rows }: Section<Cell[]>, dayCells: Ce
 
 /** Reads the program of a festival or conference: a column per stage or room, under a day. */
 export function readVenueColumns(page: Page, rows: Cell[][]): Schedule | null {
+  if (!rows.some((row) => row.length > 1 && parseVenueHeaders(row, true))) return null;
   let isFirst = true;
   const { leadingRows, sections } = splitSections(rows, (row) => {
     const headers = parseVenueHeaders(row, isFirst);

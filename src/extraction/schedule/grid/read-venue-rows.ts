@@ -6,7 +6,7 @@ import { readPeriods } from './read-periods';
 import { convertToEntry } from './session';
 import type { Page } from '../../layout/page';
 import { type Cell, hasDay, hasText, hasTime } from '../cells/cell';
-import { flattenLists, getRatio } from '../collections';
+import { countMatches, flattenLists, getRatio } from '../collections';
 import { MAX_COLUMN_COUNT } from '../columns/column-edges';
 import type { Schedule } from '../schedule-entry';
 import { isAgendaDay } from '../single-date/read-agenda';
@@ -20,7 +20,7 @@ function isTimeLabel(cell: Cell): boolean {
 
 function isTimeRow(row: readonly Cell[]): boolean {
   if (row.length < MIN_TIME_COUNT || row.length > MAX_COLUMN_COUNT) return false;
-  return row.filter(isTimeLabel).length >= Math.max(MIN_TIME_COUNT, row.length - 1);
+  return countMatches(row, isTimeLabel) >= Math.max(MIN_TIME_COUNT, row.length - 1);
 }
 
 /** Reads the program of one day with a row per room and a column per hour. */

@@ -6,10 +6,14 @@ import type { Cell } from '../cells/cell';
 
 const MIN_INITIAL_COUNT = 4;
 
+function isInitial({ text, tokens }: Cell): boolean {
+  return text.length <= 2 && tokens[0]?.kind === 'word';
+}
+
 /** Reads an evenly spaced "M T W T F" as column headers, restoring the initials that OCR has missed between others. */
 export function parseWeekdayInitials(row: readonly Cell[]): Cell[] | null {
-  if (row.length < MIN_INITIAL_COUNT) return null;
-  const initials = row.filter((cell) => cell.text.length <= 2 && cell.tokens[0]?.kind === 'word');
+  if (row.length < MIN_INITIAL_COUNT || !(isInitial(row[1] as Cell) || isInitial(row[2] as Cell))) return null;
+  const initials = row.filter(isInitial);
   const first = initials[0];
   if (!first || initials.length < Math.max(MIN_INITIAL_COUNT, row.length - 1)) return null;
   const offsets = initials.map((cell) => getCenterX(cell) - getCenterX(first));

@@ -1,4 +1,4 @@
-import { summarizeSchedule } from '../../../../test/support/typeset-schedule';
+import { extractSchedule, summarizeSchedule } from '../../../../test/support/typeset-schedule';
 
 const QUIZ_AND_FILM = ['Quiz | 2027-02-03T19:00/20:00', 'Film | 2027-03-06T20:00/21:00'];
 
@@ -54,4 +54,86 @@ test('extends a card with a short title to the last line of its neighbor', () =>
       Basics      Review
       7PM         6PM         8PM`)?.[2],
   ).toBe('Mixer | 2027-02-03T20:00/21:00');
+});
+
+test("ignores an app's date picker above the list", () => {
+  const text = `
+    My Shifts
+
+    Sun    Mon    Tue    Wed    Thu    Fri    Sat
+    10     11     12     13     14     15     16
+
+    Mon, Jan 11
+    9:00 AM - 5:00 PM
+
+    Thu, Jan 14
+    1:00 PM - 9:00 PM`;
+  expect(summarizeSchedule(text)).toEqual([
+    'Work shift | 2027-01-11T09:00/17:00',
+    'Work shift | 2027-01-14T13:00/21:00',
+  ]);
+});
+
+test('titles the rows of each table with the heading above its form', () => {
+  const text = `
+    Organic Chemistry
+    Status      Units    Grading
+    Enrolled    0.50     Numeric
+
+    Section   Component   Days & Times             Room
+    001       LEC         TTh 10:00AM - 11:20AM    MC 4020
+    101       TUT         F 9:30AM - 10:20AM       MC 4042
+
+    Linear Algebra
+    Status      Units    Grading
+    Enrolled    0.50     Numeric
+
+    Section   Component   Days & Times             Room
+    004       LEC         MWF 1:30PM - 2:20PM      RCH 101`;
+  const titles = summarizeSchedule(text)?.map((event) => event.split(' | ')[0]);
+  expect(titles).toEqual(['Organic Chemistry', 'Organic Chemistry', 'Linear Algebra']);
+});
+
+test.each([
+  ['lines', 'Monday 6pm Yoga\nThursday 7pm Pilates'],
+  ['rows', 'Monday     6pm   Yoga\nThursday   7pm   Pilates'],
+  ['stacks', 'Monday\n6pm\nYoga\n\nThursday\n7pm\nPilates'],
+])('reads two weekday entries as %s', (_description, text) => {
+  expect(summarizeSchedule(text)).toEqual(['Yoga | 2027-01-11T18:00/19:00', 'Pilates | 2027-01-14T19:00/20:00']);
+});
+
+test.each([
+  ['abbreviations', 'BIO 101    Mon   9:00-9:50\nMATH 220   Thu   11:00-12:15'],
+  ['one-letter codes', 'BIO 101    M   9:00-9:50\nMATH 220   R   11:00-12:15'],
+])('repeats a course table with weekday %s and no heading weekly', (_description, text) => {
+  expect(summarizeSchedule(text)).toEqual([
+    'BIO 101 | 2027-01-11T09:00/09:50 | FREQ=WEEKLY;BYDAY=MO',
+    'MATH 220 | 2027-01-14T11:00/12:15 | FREQ=WEEKLY;BYDAY=TH',
+  ]);
+});
+
+test('does not repeat the exams of courses', () => {
+  const events = extractSchedule('Final Exams\n\nBIO 101    Mon   9:00-9:50\nMATH 220   Thu   11:00-12:15');
+  expect(events?.map(({ recurrence }) => recurrence)).toEqual([null, null]);
+});
+
+test('keeps a weekday that is part of both a title and its date', () => {
+  expect(summarizeSchedule('Palm Sunday 21st March 10am\nMaundy Thursday 25th March 7pm')).toEqual([
+    'Palm Sunday | 2027-03-21T10:00/11:00',
+    'Maundy Thursday | 2027-03-25T19:00/20:00',
+  ]);
+});
+
+test.each([
+  ['after', 'Friday, March 12', 'Saturday'],
+  ['before', 'Friday', 'Saturday, March 13'],
+])('dates a weekday heading directly %s a dated heading', (_description, firstDay, secondDay) => {
+  expect(
+    summarizeSchedule(`${firstDay}\n9am    Hike\n2pm    Quiz\n\n${secondDay}\n9am    Yoga\n11am   Parade`),
+  ).toEqual([
+    'Hike | 2027-03-12T09:00/10:00',
+    'Quiz | 2027-03-12T14:00/15:00',
+    'Yoga | 2027-03-13T09:00/10:00',
+    'Parade | 2027-03-13T11:00/12:00',
+  ]);
 });

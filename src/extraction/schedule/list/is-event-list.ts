@@ -1,12 +1,13 @@
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
+import { findSpan } from '../../grammar/span';
 import { isParagraphContinuation } from '../../layout/grouping';
 import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
-import { type Cell, getTimingPosition, hasDay, hasTime, hasWord } from '../cells/cell';
+import { type Cell, getTimingPosition, hasDate, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { isDateAnchor, isEventDate, isSecondaryDate } from '../cells/classify-dates';
-import { getRatio } from '../collections';
+import { countMatches, getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
-import { countDistinctDates, hasCalendarDate, isOffsetDate } from '../timing/day-spans';
+import { countDistinctDates, isOffsetDate } from '../timing/day-spans';
 
 /** Fewer entries than this can be the dates of one event. */
 const MIN_DECISIVE_ENTRY_COUNT = 3;
@@ -32,13 +33,15 @@ function isDateList({ entries, sharedCells }: Schedule): boolean {
   const events = entries.filter(({ anchor, cells }) => !isSecondaryDate(anchor, cells));
   if (events.length * 2 <= entries.length) {
     // Deadlines are events only on a page that announces nothing else.
-    return events.length !== 1 && entries.length >= MIN_DECISIVE_ENTRY_COUNT && !sharedCells.some(isDateAnchor);
+    const hasOneEvent = events.length === 1 && events.every((event) => hasTime(event) || !hasText(event.anchor));
+    return !hasOneEvent && entries.length >= MIN_DECISIVE_ENTRY_COUNT && !sharedCells.some(isDateAnchor);
   }
-  const timedCount = events.filter(hasTime).length;
+  const timedCount = countMatches(events, hasTime);
   // The page's one date with a time is its event, and a few dates without one are minutes, deadlines or links.
   if (
     timedCount === 0 &&
     entries.length <= MIN_DECISIVE_ENTRY_COUNT &&
+    !entries.every(({ anchor }) => getTimingPosition(anchor) === 'leading') &&
     sharedCells.some((cell) => hasTime(cell) && isEventDate(cell))
   )
     return false;
@@ -59,8 +62,11 @@ function isWeekdayList({ entries, sharedCells }: Schedule): boolean {
   const hasTitles = getRatio(entries, isTitled) > 0.5;
   if (hasTitles && entries.length >= MIN_DECISIVE_ENTRY_COUNT) return true;
   const displayedDates = sharedCells.filter(isDateAnchor);
-  if (displayedDates.some((cell) => cell.daySpans[0]?.kind === 'date' && isEventDate(cell)) || entries.some(isDated))
-    return false;
+  // Beside weekly classes, a date without a time is when they start.
+  const areWeekly = entries.every((entry) => hasTime(entry) && findSpan(entry.daySpans, 'weekdays')?.value.isRecurring);
+  const datesEvent = (cell: Cell): boolean =>
+    cell.daySpans[0]?.kind === 'date' && isEventDate(cell) && (!areWeekly || hasTime(cell));
+  if (displayedDates.some(datesEvent) || entries.some(isDated)) return false;
   const listsOpeningHours =
     !hasTitles && displayedDates.length === 0 && sharedCells.some((cell) => hasWord(cell, OPENING_HOURS_WORDS));
   return !listsOpeningHours && entries.filter(hasTime).length > 1;
@@ -72,7 +78,7 @@ function hasTerm({ daySpans }: ScheduleEntry): boolean {
 }
 
 function isDated(entry: ScheduleEntry): boolean {
-  return !hasTerm(entry) && entry.daySpans.some((span) => hasCalendarDate(span) || isOffsetDate(span));
+  return !hasTerm(entry) && (hasDate(entry) || entry.daySpans.some(isOffsetDate));
 }
 
 /** Distinguishes several events from one event whose flyer mentions several days. */

@@ -42,7 +42,7 @@ function containsDates(cell: Cell, dateCells: readonly Cell[]): boolean {
 
 /** A range summarizes the list at either end of it, or heads a week of it from another column. */
 export function isPeriodHeading(cell: Cell, index: number, dateCells: readonly Cell[]): boolean {
-  if (cell.daySpans.every((span) => span.kind === 'date')) return false;
+  if (cell.daySpans.length === 1 && cell.daySpans[0]?.kind === 'date') return false;
   if (Math.min(index, dateCells.length - 1 - index) <= MAX_PERIOD_INDEX && containsDates(cell, dateCells)) return true;
   const [next, afterNext] = dateCells.slice(index + 1, index + 3);
   return (

@@ -3,7 +3,7 @@ import { groupParagraphs } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
 import { type Cell, excludeCells, hasDay, hasText, hasTime, listTimeSpans, replaceCells } from '../cells/cell';
 import { getRatio } from '../collections';
-import { groupRecords } from '../records/group-records';
+import { type CellRecord, groupRecords } from '../records/group-records';
 import { isTitled, type ScheduleEntry } from '../schedule-entry';
 import { MAX_SHOWING_COUNT, pairDaysWithTimes } from '../timing/pair-days-with-times';
 
@@ -21,14 +21,28 @@ function isTimeLine(cell: Cell): boolean {
   return hasTime(cell) && !hasText(cell) && !hasDay(cell) && cell.timeSpans.length <= MAX_SHOWING_COUNT;
 }
 
-function listDateGroups(cells: readonly Cell[], anchors: ReadonlySet<Cell>): DateGroup[] {
+function listDateRuns(cells: readonly Cell[], anchors: ReadonlySet<Cell>): Cell[][] {
   const runs = groupParagraphs(
     cells.filter((cell) => anchors.has(cell) || isTimeLine(cell)),
     (upper, lower) => getHorizontalGap(upper, lower) < 0 && getLineGap(upper, lower) <= MAX_GROUP_GAP,
   );
-  return runs
-    .filter((lines) => lines.some(hasDay))
-    .map((lines) => ({ label: { ...(lines[0] as Cell), bottom: getBoundingBox(lines).bottom }, lines }));
+  return runs.filter((lines) => lines.some(hasDay));
+}
+
+function createDateGroup(lines: Cell[]): DateGroup {
+  return { label: { ...(lines[0] as Cell), bottom: getBoundingBox(lines).bottom }, lines };
+}
+
+function groupDateRecords(
+  cells: readonly Cell[],
+  groups: readonly DateGroup[],
+  barriers: readonly Cell[],
+): CellRecord[] {
+  const replacements = new Map<Cell, Cell | null>();
+  for (const { label, lines } of groups)
+    for (const line of lines) replacements.set(line, line === lines[0] ? label : null);
+  const labels = groups.map((group) => group.label);
+  return groupRecords(replaceCells(cells.concat(), replacements), labels, barriers);
 }
 
 /**
@@ -43,19 +57,13 @@ export function readDateGroups(
   const hasRowText = ({ anchor, cells: rowCells }: ScheduleEntry): boolean =>
     hasText(anchor) || rowCells.some((cell) => getHorizontalGap(cell, anchor) > 0);
   if (rows.length < 3 || rows.every(isTitled) || getRatio(rows, hasRowText) > 0.3) return null;
-  const groups = listDateGroups(cells, new Set(rows.map((row) => row.anchor)));
-  if (groups.length === rows.length) return null;
+  const runs = listDateRuns(cells, new Set(rows.map((row) => row.anchor)));
+  if (runs.length === rows.length) return null;
+  const groups = runs.map(createDateGroup);
 
-  const replacements = new Map<Cell, Cell | null>();
-  for (const { label, lines } of groups)
-    for (const line of lines) replacements.set(line, line === lines[0] ? label : null);
-  const records = groupRecords(
-    replaceCells(cells.slice(), replacements),
-    groups.map((group) => group.label),
-    barriers,
-  );
+  const records = groups.length > 1 ? groupDateRecords(cells, groups, barriers) : [];
   const hasTitles =
-    groups.length > 1 && records.every((record) => isTitled(record) && record.cells[0] !== record.anchor);
+    records.length > 0 && records.every((record) => isTitled(record) && record.cells[0] !== record.anchor);
   const hasGroupTimes =
     groups.every(({ lines }) => lines.some(hasTime)) &&
     !rows.every(hasTime) &&

@@ -25,6 +25,7 @@ function isUnreadDate(cell: Cell): boolean {
 }
 
 function countExtraTimes({ cells }: ScheduleEntry): number {
+  if (cells.length < 2) return 0;
   let previous: Cell | undefined;
   let extraCount = 0;
   for (const cell of cells) {

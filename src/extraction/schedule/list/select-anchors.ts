@@ -1,9 +1,9 @@
 import { isPeriodHeading } from './period-headings';
 import { SHARED_DETAIL_WORDS } from '../../locales/en/schedule/heading-words';
-import { type Cell, findTimeBeside, hasDate, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
+import { type Cell, excludeCells, findTimeBeside, hasDate, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
 import { isDateAnchor, isDayAnchor, isTimestamp } from '../cells/classify-dates';
 import { hasColumnPeer, selectParallelCells } from '../records/peers';
-import { countDistinctDates, isOffsetDate, listWeekdays } from '../timing/day-spans';
+import { areConsecutiveDays, countDistinctDates, isOffsetDate, listWeekdays } from '../timing/day-spans';
 
 /** Apps label the first days of a list "Today" and "Tomorrow". */
 function isRelativeDay(cell: Cell): boolean {
@@ -27,19 +27,26 @@ function selectWeekdayAnchors(weekdayCells: readonly Cell[]): Cell[] {
   return selectParallelCells(weekdayCells.filter(hasTime).length > 2 ? weekdayCells.filter(isRow) : weekdayCells);
 }
 
-/** Returns the cells whose days start the rows, cards or sections of a list, in reading order. */
-export function selectDayAnchors(pageCells: readonly Cell[]): Cell[] {
-  // Days above a table describe the whole table.
+/** Days above a table with a column of days describe the whole table. */
+function excludeDaysAboveTable(pageCells: readonly Cell[], dayCells: Cell[]): Cell[] {
+  if (!dayCells.some((cell) => cell.role === 'timing')) return dayCells;
   const tableIndex = pageCells.findIndex((cell) => cell.role !== null);
-  const isDatedTable = pageCells.some((cell) => cell.role === 'timing' && hasDay(cell));
-  const cells = pageCells.slice(isDatedTable ? tableIndex : 0).filter(hasDay);
-  const dateCells = cells.filter((cell) => isDateAnchor(cell) || isRelativeDay(cell));
+  return excludeCells(dayCells, pageCells.slice(0, tableIndex));
+}
+
+/** Returns the members of `dayCells` that start the rows, cards or sections of a list, in reading order. */
+export function selectDayAnchors(pageCells: readonly Cell[], dayCells: Cell[]): Cell[] {
+  const cells = excludeDaysAboveTable(pageCells, dayCells);
+  let dateCells = cells.filter((cell) => isDateAnchor(cell) || isRelativeDay(cell));
   // The sent date of a message precedes the events that it lists.
   if (dateCells.length > 2 && isTimestamp(dateCells[0] as Cell) && !dateCells.slice(1).some(isTimestamp))
-    dateCells.shift();
-  const weekdayCells = cells.filter(isWeekdayAnchor);
+    dateCells = dateCells.slice(1);
+  const weekdayCells = dateCells.length < cells.length ? cells.filter(isWeekdayAnchor) : [];
   const dateAnchors = selectParallelCells(dateCells.filter((cell, index) => !isPeriodHeading(cell, index, dateCells)));
   if (weekdayCells.length === 0) return dateAnchors;
+  if (dateCells.length === 0) return selectWeekdayAnchors(weekdayCells);
+  // "Saturday" after "Friday, March 12".
+  if (areConsecutiveDays(cells) && cells.every((cell) => !hasText(cell) && hasColumnPeer(cell, cells))) return cells;
 
   const timedDays = new Set(
     pageCells.filter((cell, index) => hasDay(cell) && (hasTime(cell) || findTimeBeside(pageCells, index))),

@@ -1,14 +1,15 @@
 import { getBoundingBox, getCenterY, getHorizontalGap } from '../../layout/geometry';
-import { isSameRow } from '../../layout/grouping';
+import { groupRows, isSameRow } from '../../layout/grouping';
 import { getSizeDifference } from '../../layout/line-metrics';
 import { SESSION_KINDS } from '../../locales/en/schedule/entry-words';
 import { type Cell, hasText, matchesPhrase } from '../cells/cell';
-import { getRatio } from '../collections';
+import { flattenLists, getRatio, groupBy } from '../collections';
+import { isOneColumn } from '../records/assign-rows';
 import { listSharedCells, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { getVenueLikelihood, namesVenue } from '../text/venue-likelihood';
 
 const MAX_SUBHEADING_TOKEN_COUNT = 14;
-/** Multiple of the text height. A table header fits in it. */
+/** Multiple of the text height. */
 const MAX_SUBHEADING_GAP = 4;
 /** Relative to the dates. Larger text is the headline of the page. */
 const MAX_HEIGHT_RATIO = 1.9;
@@ -29,6 +30,7 @@ function hasOwnTitle({ cells }: ScheduleEntry): boolean {
       !isProse &&
       role !== 'other' &&
       role !== 'location' &&
+      role !== 'category' &&
       phrases.some(
         (phrase) =>
           phrase.wordCount > 0 &&
@@ -38,14 +40,32 @@ function hasOwnTitle({ cells }: ScheduleEntry): boolean {
   );
 }
 
+/** A form can lie between a table and its heading. Its labels and values share a row, or recur above each table. */
+function excludeFormFields(cells: readonly Cell[]): Cell[] {
+  const loneCells = flattenLists(groupRows(cells).filter((row) => row.length === 1));
+  const cellsByText = groupBy(loneCells, (cell) => cell.text);
+  return loneCells.filter((cell) => cellsByText.get(cell.text)?.length === 1);
+}
+
+/** Returns whether the entries stand in several columns, or have other text between them. */
+function hasSeveralGroups({ entries, sharedCells }: Schedule): boolean {
+  const first = entries[0]?.anchor;
+  const last = entries[entries.length - 1]?.anchor;
+  if (!first || !last || sharedCells.length < 2) return false;
+  for (const { top } of sharedCells) if (top > first.top && top < last.bottom) return true;
+  return !isOneColumn(entries.map((entry) => entry.anchor));
+}
+
 /**
  * Where untitled dates are grouped under several headings of one size, adds to each entry the heading above or beside
  * it. Titled entries take such headings only if they are venues.
  */
 export function applySubheadings(schedule: Schedule): Schedule {
   const { entries, sharedCells } = schedule;
+  if (!hasSeveralGroups(schedule)) return schedule;
   const hasTitles = getRatio(entries, hasOwnTitle) > MAX_TITLED_RATIO;
-  const candidates = sharedCells.filter(
+  const isTable = entries[0]?.anchor.role !== null;
+  const candidates = (isTable ? excludeFormFields(sharedCells) : sharedCells).filter(
     (cell) =>
       !cell.isProse &&
       cell.fieldSpans.length === 0 &&
@@ -70,7 +90,8 @@ export function applySubheadings(schedule: Schedule): Schedule {
     if (!nearest || nearest.textHeight > MAX_HEIGHT_RATIO * entry.anchor.textHeight) return schedule;
     if (getSizeDifference(nearest, subheadings[0] ?? nearest) > MAX_SIZE_DIFFERENCE) return schedule;
     const isFirstUse = !subheadings.slice(-MAX_CANDIDATE_COUNT).includes(nearest);
-    if (isFirstUse && box.top - nearest.bottom > MAX_SUBHEADING_GAP * entry.anchor.textHeight) return schedule;
+    if (!isTable && isFirstUse && box.top - nearest.bottom > MAX_SUBHEADING_GAP * entry.anchor.textHeight)
+      return schedule;
     subheadings.push(nearest);
   }
   if (new Set(subheadings).size < 2 || (hasTitles && !subheadings.every(isVenue))) return schedule;

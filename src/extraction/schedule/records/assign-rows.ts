@@ -1,12 +1,4 @@
-import {
-  type Box,
-  getAlignmentOffset,
-  getBoundingBox,
-  getCenterY,
-  getHeight,
-  getHorizontalGap,
-  getVerticalGap,
-} from '../../layout/geometry';
+import { type Box, getAlignmentOffset, getCenterY, getHorizontalGap, getVerticalGap } from '../../layout/geometry';
 import { groupParagraphs, isParagraphContinuation } from '../../layout/grouping';
 import { getLineGap, getSizeDifference } from '../../layout/line-metrics';
 import type { Cell } from '../cells/cell';
@@ -28,7 +20,7 @@ const MAX_TRAILING_LINE_COUNT = 4;
 const MAX_COLUMN_SIZE_DIFFERENCE = 0.4;
 const MIN_ARTICLE_PROSE_RATIO = 0.7;
 
-type RowSide = 'left' | 'right';
+export type RowSide = 'left' | 'right';
 
 /** Prefers a row on `rowSide` of `cell`, then the nearer column, then the larger overlap. */
 function isBetterRow(row: Box, best: Box, cell: Cell, rowSide: RowSide): boolean {
@@ -38,10 +30,24 @@ function isBetterRow(row: Box, best: Box, cell: Cell, rowSide: RowSide): boolean
   return getHorizontalGap(row, cell) < getHorizontalGap(best, cell);
 }
 
-/** Returns whether one of `rows` lies in a column between `left` and `right`. */
-function hasRowBetween(rows: readonly Box[], left: Box, right: Box): boolean {
-  for (const row of rows) if (row.left > left.right && row.right < right.left) return true;
-  return false;
+/** Returns whether none of `boxes` lies wholly to the right of another. */
+export function isOneColumn(boxes: readonly Box[]): boolean {
+  let maxLeft = -Infinity;
+  let minRight = Infinity;
+  for (const { left, right } of boxes) {
+    if (left > maxLeft) maxLeft = left;
+    if (right < minRight) minRight = right;
+  }
+  return maxLeft <= minRight;
+}
+
+function sortByTop<Row extends Box>(rows: readonly Row[]): readonly Row[] {
+  let previousTop = -Infinity;
+  for (const { top } of rows) {
+    if (top < previousTop) return rows.slice().sort((first, second) => first.top - second.top);
+    previousTop = top;
+  }
+  return rows;
 }
 
 function assignOverlappingCells<Row extends Box>(
@@ -49,22 +55,31 @@ function assignOverlappingCells<Row extends Box>(
   cells: readonly Cell[],
   rowSide: RowSide,
 ): Map<Cell, Row> {
-  const sortedRows = [...rows].sort((first, second) => first.top - second.top);
+  const sortedRows = sortByTop(rows);
+  const hasColumns = !isOneColumn(rows);
   const rowsByCell = new Map<Cell, Row>();
+  let startIndex = 0;
   let endIndex = 0;
-  let nearRows: Row[] = [];
   for (const cell of cells) {
-    while ((sortedRows[endIndex]?.top ?? Infinity) < cell.bottom) {
-      endIndex++;
-      nearRows = sortedRows.slice(Math.max(0, endIndex - MAX_VISITED_ROW_COUNT), endIndex + 1);
+    while (endIndex < rows.length && (sortedRows[endIndex] as Row).top < cell.bottom) {
+      if (++endIndex - startIndex > MAX_VISITED_ROW_COUNT) startIndex++;
     }
+    const { top, bottom, textHeight } = cell;
+    while (startIndex < endIndex && (sortedRows[startIndex] as Row).bottom < top - textHeight) startIndex++;
     let best: Row | undefined;
-    for (const row of nearRows) {
-      if (row.bottom <= cell.top || row.top >= cell.bottom) continue;
-      const isOverlapping = -getVerticalGap(row, cell) >= MIN_ROW_OVERLAP * Math.min(getHeight(cell), getHeight(row));
+    for (let index = startIndex; index < endIndex; index++) {
+      const row = sortedRows[index] as Row;
+      if (row.bottom <= top) continue;
+      const minOverlap = MIN_ROW_OVERLAP * Math.min(bottom - top, row.bottom - row.top);
+      const isOverlapping = row.bottom - top >= minOverlap && bottom - row.top >= minOverlap;
       if (isOverlapping && (!best || isBetterRow(row, best, cell, rowSide))) best = row;
     }
-    if (best && !hasRowBetween(nearRows, best, cell)) rowsByCell.set(cell, best);
+    // A cell does not reach across the column of another row.
+    for (let index = startIndex; hasColumns && best && index <= endIndex; index++) {
+      const row = sortedRows[index];
+      if (row && row.left > best.right && row.right < cell.left) best = undefined;
+    }
+    if (best) rowsByCell.set(cell, best);
   }
   return rowsByCell;
 }
@@ -112,14 +127,16 @@ export function findWidestGap(column: readonly Cell[], startIndex: number, endIn
 /** Adds the lines of `column` that overlap no row to the row of the line that they continue or precede. */
 function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell: Map<Cell, Row>): void {
   const assignLines = (startIndex: number, endIndex: number, row: Row | undefined): void => {
-    for (const line of column.slice(startIndex, endIndex))
-      if (row && getHorizontalGap(row, line) > 0) rowsByCell.set(line, row);
+    for (let index = startIndex; row && index < endIndex; index++) {
+      const line = column[index] as Cell;
+      if (getHorizontalGap(row, line) > 0) rowsByCell.set(line, row);
+    }
   };
   let previousRow: Row | undefined;
   let previousIndex = -1;
-  column.forEach((cell, index) => {
-    const row = rowsByCell.get(cell);
-    if (!row) return;
+  for (let index = 0; index < column.length; index++) {
+    const row = rowsByCell.get(column[index] as Cell);
+    if (!row) continue;
     if (previousRow && index > previousIndex + 1) {
       const boundaryIndex = findWidestGap(column, previousIndex, index);
       assignLines(previousIndex + 1, boundaryIndex, previousRow);
@@ -129,24 +146,38 @@ function assignWrappedLines<Row extends Box>(column: readonly Cell[], rowsByCell
     }
     previousRow = row;
     previousIndex = index;
-  });
+  }
   const lastLine = column[previousIndex] as Cell;
-  const trailingLines = column.slice(previousIndex + 1, previousIndex + 1 + MAX_TRAILING_LINE_COUNT);
-  const footerIndex = trailingLines.findIndex(
-    (line) => getAlignmentOffset(line, lastLine) > MAX_INDENT * line.textHeight,
-  );
-  assignLines(
-    previousIndex + 1,
-    previousIndex + 1 + (footerIndex < 0 ? trailingLines.length : footerIndex),
-    previousRow,
-  );
+  for (
+    let index = previousIndex + 1;
+    index < column.length && index <= previousIndex + MAX_TRAILING_LINE_COUNT;
+    index++
+  ) {
+    const line = column[index] as Cell;
+    if (getAlignmentOffset(line, lastLine) > MAX_INDENT * line.textHeight) break;
+    assignLines(index, index + 1, previousRow);
+  }
 }
 
-/** Returns whether one of `cells` has no row and is near those that have one. */
+/** Returns whether one of `cells` has no row and is among or near those that have one. */
 function hasAdjacentLine(cells: readonly Cell[], rowsByCell: ReadonlyMap<Cell, Box>): boolean {
-  const bounds = getBoundingBox([...rowsByCell.keys()]);
-  return cells.some(
-    (cell) => !rowsByCell.has(cell) && getVerticalGap(cell, bounds) <= MAX_WRAPPED_GAP * cell.textHeight,
+  const firstIndex = cells.findIndex((cell) => rowsByCell.has(cell));
+  const lastIndex = cells.findLastIndex((cell) => rowsByCell.has(cell));
+  if (lastIndex - firstIndex >= rowsByCell.size) return true;
+  const isNear = (cell: Cell | undefined, index: number): boolean =>
+    cell !== undefined && getVerticalGap(cell, cells[index] as Cell) <= MAX_WRAPPED_GAP * cell.textHeight;
+  return (firstIndex > 0 && isNear(cells[firstIndex - 1], firstIndex)) || isNear(cells[lastIndex + 1], lastIndex);
+}
+
+/** Returns whether `column`, whose first line beside a row is at `firstIndex`, merely runs past the rows. */
+function isUnrelatedColumn(column: readonly Cell[], firstIndex: number, rowsByCell: ReadonlyMap<Cell, Box>): boolean {
+  const firstCell = column[firstIndex] as Cell;
+  const isLeadingLine = (cell: Cell, index: number): boolean =>
+    index < firstIndex && getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE;
+  if (firstIndex > 0 && column.filter(isLeadingLine).length > MAX_LEADING_LINE_COUNT) return true;
+  return (
+    getRatio(column, (cell) => cell.isProse) > MIN_ARTICLE_PROSE_RATIO &&
+    column.some((cell) => rowsByCell.has(cell) && rowsByCell.get(cell) !== rowsByCell.get(firstCell))
   );
 }
 
@@ -163,18 +194,10 @@ export function assignRows<Row extends Box>(
   const rowsByCell = assignOverlappingCells(rows, cells, rowSide);
   if (rowsByCell.size === 0 || !hasAdjacentLine(cells, rowsByCell)) return rowsByCell;
   for (const column of groupParagraphs(cells, isAdjacentLine)) {
-    const firstIndex = column.findIndex((cell) => rowsByCell.has(cell));
-    const firstCell = column[firstIndex];
-    if (!firstCell) continue;
-    const firstRow = rowsByCell.get(firstCell);
-    const leadingLines = column
-      .slice(0, firstIndex)
-      .filter((cell) => getSizeDifference(cell, firstCell) < MAX_COLUMN_SIZE_DIFFERENCE);
-    const isArticle =
-      getRatio(column, (cell) => cell.isProse) > MIN_ARTICLE_PROSE_RATIO &&
-      column.some((cell) => (rowsByCell.get(cell) ?? firstRow) !== firstRow);
-    if (leadingLines.length <= MAX_LEADING_LINE_COUNT && !isArticle) assignWrappedLines(column, rowsByCell);
-    else for (const cell of column) rowsByCell.delete(cell);
+    const firstIndex = column.length > 1 ? column.findIndex((cell) => rowsByCell.has(cell)) : -1;
+    if (firstIndex < 0) continue;
+    if (isUnrelatedColumn(column, firstIndex, rowsByCell)) for (const cell of column) rowsByCell.delete(cell);
+    else assignWrappedLines(column, rowsByCell);
   }
   return rowsByCell;
 }

@@ -1,6 +1,7 @@
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
+import { hasCue, VENUE_NOUN_CUES } from '../../annotation/cues';
 import { getSizeDifference } from '../../layout/line-metrics';
-import type { Cell } from '../cells/cell';
+import { type Cell, isSessionTime } from '../cells/cell';
 import { getLowerMedian, getRatio } from '../collections';
 
 /** Scores of a boundary between two entries, in text heights of the gap at that boundary. */
@@ -9,19 +10,50 @@ const BOUNDARY_WEIGHTS = {
   insideProse: -0.3,
   /** Per doubling of the text height from the line above the boundary to the line below it. */
   sizeIncrease: 0.5,
+  /** Per line that falls on the side of its anchor where the first or last entry of the column has such a line. */
+  matchingLine: { time: 1, venue: 0.4 },
 };
 /** In doublings of the text height. */
 const MAX_SIZE_DIFFERENCE = 0.6;
 const MAX_GAP_RATIO = 1.5;
 
-/** Returns the score of each boundary above the anchor of `stack`. The index counts the lines that `stack` then has. */
-function scoreBoundaries({ anchor, above, previous }: Stack): number[] {
+/** Returns the weight of `line` and `other` both stating a time, or both naming a venue. */
+function scoreLineMatch(line: Cell, other: Cell | undefined): number {
+  if (!other || line.isProse) return 0;
+  const { time, venue } = BOUNDARY_WEIGHTS.matchingLine;
+  const score =
+    isSessionTime(line) && isSessionTime(other)
+      ? time
+      : Number(hasCue(line, VENUE_NOUN_CUES) && hasCue(other, VENUE_NOUN_CUES)) * venue;
+  return score > 0 && getSizeDifference(line, other) <= MAX_SIZE_DIFFERENCE ? score : 0;
+}
+
+/** Returns whether the line above the first anchor of a column is set like the line above the second. */
+function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
+  const line = above[0];
+  const nextLine = next?.above[0];
+  if (!line || !next || !nextLine || getSizeDifference(line, nextLine) > MAX_SIZE_DIFFERENCE) return false;
+  return (
+    getRunGap(anchor, above, 0) <= MAX_GAP_RATIO * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE
+  );
+}
+
+/**
+ * Returns the score of each boundary above the anchor of `stack`. The index counts the lines that `stack` then has.
+ * The lines above `first` and below `last` are shared with no other entry.
+ */
+function scoreBoundaries({ anchor, above, previous }: Stack, first: Stack, last: Stack): number[] {
   const scores: number[] = [];
+  let matchScore = 0;
   for (let count = 0; previous && above.length > 0 && count <= above.length; count++) {
     const lower = count > 0 ? (above[count - 1] as Cell) : anchor;
     const upper = above[count] ?? previous.anchor;
+    if (count > 0)
+      matchScore +=
+        scoreLineMatch(lower, first.above[count - 1]) - scoreLineMatch(lower, last.below[above.length - count]);
     scores.push(
-      (lower.top - upper.bottom) / anchor.textHeight +
+      matchScore +
+        (lower.top - upper.bottom) / anchor.textHeight +
         BOUNDARY_WEIGHTS.sizeIncrease * Math.log2(lower.textHeight / upper.textHeight) +
         (upper.isProse && lower.isProse ? BOUNDARY_WEIGHTS.insideProse : 0),
     );
@@ -41,33 +73,18 @@ function lacksLineBelow({ anchor, above, below }: Stack): boolean {
   return countNearLines(anchor, below, maxGap + GAP_TOLERANCE) < above.length;
 }
 
-/** Returns whether the line above the first anchor of a column is set like the line above the second. */
-function hasMatchingLineAbove({ anchor, above, next }: Stack): boolean {
-  const line = above[0];
-  const nextLine = next?.above[0];
-  if (!line || !next || !nextLine || getSizeDifference(line, nextLine) > MAX_SIZE_DIFFERENCE) return false;
-  return (
-    getRunGap(anchor, above, 0) <= MAX_GAP_RATIO * Math.abs(getRunGap(next.anchor, next.above, 0)) + 2 * GAP_TOLERANCE
-  );
-}
-
 /** Divides the lines between each two anchors of a column at the widest gap, preferring what other entries do. */
 export function divideStacks(stacks: readonly Stack[]): void {
+  if (!stacks.some((stack) => stack.above.length > 0 && stack.previous !== undefined)) return;
   const innerStacks = stacks.filter((stack) => stack.previous);
-  if (innerStacks.every((stack) => stack.above.length === 0)) return;
   const firstStacks = stacks.filter((stack) => stack.next && !stack.previous);
   if (getRatio(firstStacks, hasMatchingLineAbove) < 0.5) {
     const isCropped = firstStacks.length === 1 && innerStacks.length > 2;
     if (!isCropped) for (const stack of innerStacks) if (!hasWrappedTitle(stack)) stack.above = [];
   }
-  const estimate =
-    getRatio(
-      innerStacks.filter((stack) => !stack.next),
-      lacksLineBelow,
-    ) >= 0.5
-      ? 1
-      : 0;
-  const scores = innerStacks.map(scoreBoundaries);
+  const lastStacks = innerStacks.filter((stack) => !stack.next);
+  const estimate = getRatio(lastStacks, lacksLineBelow) >= 0.5 ? 1 : 0;
+  const scores = innerStacks.map((stack) => scoreBoundaries(stack, firstStacks[0] ?? stack, lastStacks[0] ?? stack));
   const typicalCount = getLowerMedian(scores.map((stackScores) => selectBoundary(stackScores, estimate)));
   innerStacks.forEach(({ above, previous }, index) => {
     above.length = selectBoundary(scores[index] ?? [], typicalCount);

@@ -1,17 +1,21 @@
 import { addSideCells } from './add-side-cells';
 import { divideStacks } from './divide-stacks';
-import { createStacks } from './stacks';
+import { createStacks, type Stack } from './stacks';
 import { trimStacks } from './trim-stacks';
 import type { Span } from '../../grammar/span';
-import { type Box, getBoundingBox } from '../../layout/geometry';
-import { type Cell, excludeCells, hasDay } from '../cells/cell';
-import { flattenLists } from '../collections';
+import { type Cell, excludeCells, hasDate, hasDay } from '../cells/cell';
+import { listSharedCells } from '../schedule-entry';
 import { convertToWeekly, hasCalendarDate, removeRestatedWeekdays } from '../timing/day-spans';
 
-/** The cells of one row or card. The box is that of the anchor's own column. */
-export interface CellRecord extends Box {
+/** The cells of one row or card. */
+export interface CellRecord {
   anchor: Cell;
   cells: Cell[];
+}
+
+function createRecord({ anchor, above, below }: Stack): CellRecord {
+  const cells = above.length > 0 ? above.reverse().concat(anchor) : [anchor];
+  return { anchor, cells: below.length > 0 ? cells.concat(below) : cells };
 }
 
 /**
@@ -26,22 +30,27 @@ export function groupRecords(
   const stacks = createStacks(cells, anchors, barriers);
   divideStacks(stacks);
   trimStacks(stacks);
-  const records = stacks.map(({ anchor, above, below }): CellRecord => {
-    const stackCells = above.reverse().concat(anchor, below);
-    const { left, top, right, bottom } = getBoundingBox(stackCells);
-    return { left, top, right, bottom, anchor, cells: stackCells };
-  });
-  addSideCells(records, excludeCells(cells, flattenLists(records.map((record) => record.cells)).concat(barriers)));
+  return completeRecords(stacks.map(createRecord), cells, barriers);
+}
+
+/** Adds to `records` the members of `cells` that are beside them and not among `barriers`. */
+export function completeRecords(
+  records: CellRecord[],
+  cells: readonly Cell[],
+  barriers: readonly Cell[],
+): CellRecord[] {
+  const otherCells = listSharedCells(cells, records);
+  addSideCells(records, barriers.length > 0 ? excludeCells(otherCells, barriers) : otherCells);
   return records;
 }
 
 /** A weekday or an end date in another cell completes the anchor's date. */
 export function listDaySpans(anchor: Cell, cells: readonly Cell[]): Span[] {
-  const otherDayCells = cells.filter((cell) => cell !== anchor && !cell.isProse && hasDay(cell));
-  if (otherDayCells.length === 0) return anchor.daySpans;
-  const otherSpans = otherDayCells
-    .flatMap((cell) => cell.daySpans)
-    .filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== anchor.daySpans.some(hasCalendarDate));
+  let spans: Span[] | undefined;
+  for (const cell of cells)
+    if (cell !== anchor && hasDay(cell) && !cell.isProse) spans = spans?.concat(cell.daySpans) ?? cell.daySpans;
+  if (!spans) return anchor.daySpans;
+  const otherSpans = spans.filter((span) => span.kind === 'endDate' || hasCalendarDate(span) !== hasDate(anchor));
   const isTerm = otherSpans.some((span) => span.kind === 'endDate' || span.kind === 'dateRange');
   return removeRestatedWeekdays((isTerm ? anchor.daySpans.map(convertToWeekly) : anchor.daySpans).concat(otherSpans));
 }

@@ -2,6 +2,7 @@ import { getCenterY, getHorizontalGap } from '../../layout/geometry';
 import { groupColumns, isSameRow } from '../../layout/grouping';
 import type { Cell } from '../cells/cell';
 import { groupBy } from '../collections';
+import { isOneColumn } from './assign-rows';
 
 /** Bounds the columns of headings that a cell is compared with. */
 const MAX_OPEN_HEADING_COUNT = 8;
@@ -31,7 +32,7 @@ export function groupUnderHeadings(
   headings: readonly Cell[],
   headingOffset = 0,
 ): Map<Cell | undefined, Cell[]> {
-  const columns = groupColumns(headings).slice(0, MAX_OPEN_HEADING_COUNT);
+  const columns = isOneColumn(headings) ? [] : groupColumns(headings).slice(0, MAX_OPEN_HEADING_COUNT);
   let openHeadings: Cell[] = [];
   let nextIndex = 0;
   return groupBy(cells, (cell) => {
@@ -44,11 +45,16 @@ export function groupUnderHeadings(
       const otherColumns = openHeadings.filter(
         (other) => getHorizontalGap(other, heading) > 0 || isSameRow(other, heading),
       );
-      openHeadings = [heading].concat(otherColumns.slice(0, MAX_OPEN_HEADING_COUNT));
+      openHeadings = [heading].concat(otherColumns);
+      if (otherColumns.length > MAX_OPEN_HEADING_COUNT) openHeadings.pop();
     }
-    let nearest = openHeadings[0];
+    let nearest: Cell | undefined;
+    let minDistance = Infinity;
     for (const heading of openHeadings) {
-      if (nearest && getHeadingDistance(heading, cell) < getHeadingDistance(nearest, cell)) nearest = heading;
+      const distance = getHeadingDistance(heading, cell);
+      if (distance >= minDistance) continue;
+      minDistance = distance;
+      nearest = heading;
     }
     return nearest && (findContinuedHeading(columns, cell) ?? nearest);
   });

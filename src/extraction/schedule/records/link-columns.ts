@@ -10,11 +10,12 @@ const MAX_DECISIVE_COST = 0.4;
 /** Lines in reading order. The bound keeps linking linear. */
 const MAX_LINK_DISTANCE = 18;
 
-interface Link {
+/** A cell with its neighbors in its column. */
+export interface Link {
   cell: Cell;
+  upper: Link | undefined;
   lower: Link | undefined;
   lowerCost: number;
-  startsColumn: boolean;
 }
 
 /** Returns `Infinity` unless `lower` continues `upper` at less than `maxCost`. */
@@ -27,39 +28,50 @@ function getLinkCost(upper: Cell, lower: Cell, maxCost: number): number {
   return cost < maxCost ? cost : Infinity;
 }
 
+/** Links `links[linkIndex]` to the nearest aligned cell above it, displacing a worse last line such as a logo's. */
+function linkToUpperCell(links: readonly Link[], linkIndex: number): void {
+  const link = links[linkIndex] as Link;
+  const { left, right } = link.cell;
+  let best: Link | undefined;
+  let minCost = Infinity;
+  const minIndex = linkIndex - MAX_LINK_DISTANCE;
+  for (let index = linkIndex - 1; index >= 0 && index >= minIndex; index--) {
+    const upper = links[index] as Link;
+    const { cell, lower } = upper;
+    if (lower?.lower) {
+      // The remaining lines are at least two lines further up than the best one.
+      if (lower.lower === best) break;
+    } else if (cell.left < right && left < cell.right) {
+      const cost = getLinkCost(cell, link.cell, upper.lowerCost < minCost ? upper.lowerCost : minCost);
+      if (cost >= minCost) continue;
+      minCost = cost;
+      best = upper;
+      if (cost <= MAX_DECISIVE_COST) break;
+    }
+  }
+  if (!best) return;
+  if (best.lower) best.lower.upper = undefined;
+  link.upper = best;
+  best.lower = link;
+  best.lowerCost = minCost;
+}
+
+/** Returns one link for each of `cells`, which are in reading order. */
+export function linkCells(cells: readonly Cell[]): Link[] {
+  const links = cells.map((cell): Link => ({ cell, upper: undefined, lower: undefined, lowerCost: Infinity }));
+  for (let index = 1; index < links.length; index++) linkToUpperCell(links, index);
+  return links;
+}
+
 function listColumnCells(first: Link): Cell[] {
-  const cells: Cell[] = [];
-  for (let link: Link | undefined = first; link; link = link.lower) cells.push(link.cell);
+  const cells = [first.cell];
+  for (let link = first.lower; link; link = link.lower) cells.push(link.cell);
   return cells;
 }
 
-/**
- * Chains `cells`, which are in reading order, into columns. Each cell continues the nearest aligned cell above it, and
- * displaces a last line that continues that cell less well, such as the text of a logo.
- */
+/** Chains `cells`, which are in reading order, into columns. */
 export function linkColumns(cells: readonly Cell[]): Cell[][] {
-  const links: Link[] = [];
-  for (const cell of cells) {
-    const { left, right } = cell;
-    let best: Link | undefined;
-    let minCost = Infinity;
-    const minIndex = Math.max(0, links.length - MAX_LINK_DISTANCE);
-    for (let index = links.length - 1; index >= minIndex && minCost > MAX_DECISIVE_COST; index--) {
-      const upper = links[index] as Link;
-      // The remaining lines are at least two lines further up than the best one.
-      if (best && upper.lower?.lower === best) break;
-      if (upper.lower?.lower || upper.cell.left >= right || left >= upper.cell.right) continue;
-      const cost = getLinkCost(upper.cell, cell, upper.lowerCost < minCost ? upper.lowerCost : minCost);
-      if (cost === Infinity) continue;
-      minCost = cost;
-      best = upper;
-    }
-    const link = { cell, lower: undefined, lowerCost: Infinity, startsColumn: !best };
-    links.push(link);
-    if (!best) continue;
-    if (best.lower) best.lower.startsColumn = true;
-    best.lower = link;
-    best.lowerCost = minCost;
-  }
-  return links.filter((link) => link.startsColumn).map(listColumnCells);
+  return linkCells(cells)
+    .filter((link) => !link.upper)
+    .map(listColumnCells);
 }

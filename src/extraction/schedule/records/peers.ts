@@ -31,15 +31,14 @@ export function isPeer(first: Cell, second: Cell): boolean {
 /** Staggered cards and timelines are not aligned, but they print their dates in one form and size. */
 function hasSameForm(first: Cell, second: Cell): boolean {
   const position = getTimingPosition(first);
-  return (
-    first !== second && position !== 'trailing' && position === getTimingPosition(second) && hasPeerSize(first, second)
-  );
+  return position !== 'trailing' && position === getTimingPosition(second) && hasPeerSize(first, second);
 }
 
 function hasPeer(cells: readonly Cell[], cell: Cell, cellIndex: number): boolean {
   const lastIndex = Math.min(cells.length - 1, cellIndex + MAX_PEER_DISTANCE);
   for (let index = Math.max(0, cellIndex - MAX_PEER_DISTANCE); index <= lastIndex; index++) {
     const other = cells[index] as Cell;
+    if (other === cell) continue;
     if (isPeer(cell, other)) return true;
     const hasSameRule = cell.fieldSpans[0]?.ruleId === other.fieldSpans[0]?.ruleId;
     if ((hasSameRule || cells.length >= MIN_SCATTERED_COUNT) && hasSameForm(cell, other)) return true;
@@ -51,17 +50,23 @@ function countWords({ phrases }: Cell): number {
   return phrases.reduce((count, phrase) => count + phrase.wordCount, 0);
 }
 
+function startsWithText(cell: Cell): boolean {
+  return hasText(cell) && cell.tokens[0]?.kind !== 'number' && cell.daySpans[0]?.startIndex !== 0;
+}
+
 /** Removes a first or last line of running text from `cells` that otherwise have little text. */
 export function removeRemarks(cells: readonly Cell[]): readonly Cell[] {
-  const outerCells = [cells[0], cells[cells.length - 1]].filter(
-    (cell): cell is Cell =>
-      cell !== undefined && hasText(cell) && cell.tokens[0]?.kind !== 'number' && cell.daySpans[0]?.startIndex !== 0,
-  );
-  if (outerCells.length === 0 || cells.length <= 2 || getRatio(cells, hasText) >= 0.5) return cells;
+  if (cells.length <= 2) return cells;
+  const first = cells[0] as Cell;
+  const last = cells[cells.length - 1] as Cell;
+  if ((!startsWithText(first) && !startsWithText(last)) || getRatio(cells, hasText) >= 0.5) return cells;
   const isUniform = cells.length >= MIN_UNIFORM_COUNT && !cells.slice(1, -1).some(hasText);
   const isRemark = (cell: Cell): boolean =>
     (isUniform && !hasTime(cell) && countWords(cell) > 1) || countWords(cell) >= MIN_REMARK_WORD_COUNT;
-  return excludeCells(cells, outerCells.filter(isRemark));
+  return excludeCells(
+    cells,
+    [first, last].filter((cell) => startsWithText(cell) && isRemark(cell)),
+  );
 }
 
 /** Keeps the cells that are set like another one. */

@@ -1,4 +1,4 @@
-import { linkColumns } from './link-columns';
+import { type Link, linkCells } from './link-columns';
 import { getBoundingBox, getHorizontalGap, getVerticalGap, getWidth } from '../../layout/geometry';
 import { type Cell, hasText } from '../cells/cell';
 import { isWrappedLine } from '../text/segments/score-line-break';
@@ -13,13 +13,31 @@ export interface Stack {
   next: Stack | undefined;
 }
 
-/** Ends a run at the first line that also spans the anchor of a card beside `stack`: a shared heading or footer. */
-function removeSharedLines(stack: Stack, neighbor: Stack | undefined): void {
-  if (!neighbor || getVerticalGap(stack.anchor, neighbor.anchor) > 0) return;
-  if (getHorizontalGap(stack.anchor, neighbor.anchor) < 0) return;
-  for (const run of [stack.above, stack.below]) {
-    const sharedIndex = run.findIndex((cell) => getHorizontalGap(cell, neighbor.anchor) < -cell.textHeight);
+/** Ends each run at the first line that also spans `otherAnchor`, that of a card beside `stack`: a shared heading. */
+function removeSharedLines({ above, below }: Stack, otherAnchor: Cell): void {
+  for (const run of [above, below]) {
+    const sharedIndex = run.findIndex((cell) => getHorizontalGap(cell, otherAnchor) < -cell.textHeight);
     if (sharedIndex >= 0) run.length = sharedIndex;
+  }
+}
+
+/** Adds the lines of the column that starts at `first` to its stacks. `stacksByCell` maps a barrier to `null`. */
+function fillStacks(first: Link, stacksByCell: ReadonlyMap<Cell, Stack | null>): void {
+  let previous: Stack | undefined;
+  let lastBoundary: Link | undefined;
+  for (let link: Link | undefined = first; link; link = link.lower) {
+    const stack = stacksByCell.get(link.cell);
+    if (stack === undefined) {
+      if (previous) previous.below.push(link.cell);
+      continue;
+    }
+    if (stack) {
+      for (let upper = link.upper; upper && upper !== lastBoundary; upper = upper.upper) stack.above.push(upper.cell);
+      stack.previous = previous;
+      if (previous) previous.next = stack;
+    }
+    previous = stack ?? undefined;
+    lastBoundary = link;
   }
 }
 
@@ -39,28 +57,16 @@ export function createStacks(cells: readonly Cell[], anchors: readonly Cell[], b
   for (const stack of stacks) stacksByCell.set(stack.anchor, stack);
   for (const barrier of barriers) stacksByCell.set(barrier, null);
   const { left, right } = getBoundingBox(anchors);
-  for (const column of linkColumns(cells.filter((cell) => cell.left < right && cell.right > left))) {
-    let previous: Stack | undefined;
-    let run: Cell[] = [];
-    for (const cell of column) {
-      const stack = stacksByCell.get(cell);
-      if (stack === undefined) {
-        run.push(cell);
-        continue;
-      }
-      if (stack) {
-        stack.above = run.slice().reverse();
-        stack.previous = previous;
-        if (previous) previous.next = stack;
-      }
-      previous = stack ?? undefined;
-      run = stack?.below ?? [];
-    }
+  for (const link of linkCells(cells.filter((cell) => cell.left < right && cell.right > left))) {
+    if (!link.upper) fillStacks(link, stacksByCell);
   }
-  stacks.forEach((stack, index) => {
-    if (index > 0) removeSharedLines(stack, stacks[index - 1]);
-    removeSharedLines(stack, stacks[index + 1]);
-  });
+  for (let index = 1; index < stacks.length; index++) {
+    const first = stacks[index - 1] as Stack;
+    const second = stacks[index] as Stack;
+    if (getVerticalGap(first.anchor, second.anchor) > 0 || getHorizontalGap(first.anchor, second.anchor) < 0) continue;
+    removeSharedLines(first, second.anchor);
+    removeSharedLines(second, first.anchor);
+  }
   return stacks;
 }
 

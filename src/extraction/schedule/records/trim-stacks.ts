@@ -1,6 +1,7 @@
 import { countNearLines, GAP_TOLERANCE, getRunGap, hasWrappedTitle, type Stack } from './stacks';
+import { getCenterY } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
-import { type Cell, hasTime } from '../cells/cell';
+import { type Cell, hasTime, isSessionTime } from '../cells/cell';
 import { getLowerMedian } from '../collections';
 import { isWrappedLine } from '../text/segments/score-line-break';
 
@@ -34,6 +35,8 @@ const FIRST_LINE_WEIGHTS = {
   sizeDifference: 1,
   /** Per text height by which the gap above it exceeds the gaps inside the entry, up to one. */
   separation: -0.8,
+  /** It is running text, whose length varies between the entries. */
+  prose: 0.7,
 };
 
 /** Returns the typical gap before line `index` of the runs and its typical height, or `null` unless most runs agree. */
@@ -50,7 +53,7 @@ function measureLine(samples: readonly Stack[], side: Side, index: number): { ga
   const regularCount = gaps.filter(
     (other, gapIndex) => isTypical(other, gap) && isTypical(heights[gapIndex], textHeight),
   ).length;
-  return regularCount < MIN_REGULAR_RATIO * samples.length ? null : { gap, textHeight };
+  return regularCount < Math.max(2, MIN_REGULAR_RATIO * samples.length) ? null : { gap, textHeight };
 }
 
 function measureRuns(stacks: readonly Stack[], side: Side): RunProfile {
@@ -72,21 +75,24 @@ function countLinesAbove(stack: Stack, profile: RunProfile): number {
   if (stack.above.length === 0) return 0;
   if (profile.lineCount === 0) return hasWrappedTitle(stack) ? 1 : 0;
   const { anchor, above } = stack;
-  const nearLines = above.slice(0, countNearLines(anchor, above, profile.maxGap));
+  const nearCount = countNearLines(anchor, above, profile.maxGap);
+  if (nearCount < 2) return nearCount;
   let lineCount = 0;
   let minCost = Infinity;
   let innerGap = 0;
-  nearLines.forEach((line, index) => {
+  for (let index = 0; index < nearCount; index++) {
+    const line = above[index] as Cell;
     innerGap = Math.max(innerGap, getRunGap(anchor, above, index));
     const separation = Math.max(0, Math.min(1, getRunGap(anchor, above, index + 1) - innerGap));
     const cost =
       FIRST_LINE_WEIGHTS.separation * separation +
+      (line.isProse && stack.previous ? FIRST_LINE_WEIGHTS.prose : 0) +
       FIRST_LINE_WEIGHTS.lineCountDifference * Math.abs(index + 1 - profile.lineCount) +
       FIRST_LINE_WEIGHTS.sizeDifference * Math.abs(Math.log2(line.textHeight / profile.outerTextHeight));
-    const firstLine = index > 0 && index === lineCount ? nearLines[index - 1] : undefined;
+    const firstLine = index > 0 && index === lineCount ? above[index - 1] : undefined;
     if (cost < minCost || (firstLine && isWrappedLine(line, firstLine))) lineCount = index + 1;
     minCost = Math.min(minCost, cost);
-  });
+  }
   return lineCount;
 }
 
@@ -111,10 +117,18 @@ function countLinesBelow(stack: Stack, profile: RunProfile): number {
   return lineCount;
 }
 
-/** Cards side by side align their last lines, which leaves a gap below a short title. `lastLine` ends `neighbor`. */
-function countAlignedLines({ anchor, below }: Stack, neighbor: Stack | undefined, lastLine: Cell | undefined): number {
-  if (!neighbor || !lastLine || !isSameRow(anchor, neighbor.anchor)) return 0;
-  return below.findIndex((line) => isSameRow(line, lastLine)) + 1;
+/**
+ * A gap can precede a last line that `neighbor`, which keeps `lineCount` lines, has at the same distance from its
+ * anchor: that of cards side by side, or a time.
+ */
+function countAlignedLines({ anchor, below }: Stack, neighbor: Stack | undefined, lineCount = 0): number {
+  const lastLine = lineCount > 0 ? neighbor?.below[lineCount - 1] : undefined;
+  if (!neighbor || !lastLine) return 0;
+  const centerY = getCenterY(lastLine) + getCenterY(anchor) - getCenterY(neighbor.anchor);
+  const isAligned = (line: Cell): boolean =>
+    Math.abs(getCenterY(line) - centerY) <= line.textHeight / 2 &&
+    (isSameRow(anchor, neighbor.anchor) || (isSessionTime(line) && isSessionTime(lastLine)));
+  return below.findIndex(isAligned) + 1;
 }
 
 function getNearerSide({ anchor, above, below }: Stack): Side {
@@ -143,17 +157,15 @@ export function trimStacks(stacks: readonly Stack[]): void {
     return;
   }
   const lineCounts = stacks.map((stack) => countLinesBelow(stack, profileBelow));
-  const lastLines = stacks.map(({ anchor, below }, index) =>
-    lineCounts[index] ? below[lineCounts[index] - 1] : anchor,
-  );
-  stacks.forEach((stack, index) => {
+  for (let index = 0; index < stacks.length; index++) {
+    const stack = stacks[index] as Stack;
     stack.above.length = countLinesAbove(stack, profileAbove);
     const lineCount = lineCounts[index] ?? 0;
-    if (lineCount === stack.below.length) return;
+    if (lineCount === stack.below.length) continue;
     stack.below.length = Math.max(
       lineCount,
-      countAlignedLines(stack, stacks[index - 1], lastLines[index - 1]),
-      countAlignedLines(stack, stacks[index + 1], lastLines[index + 1]),
+      countAlignedLines(stack, stacks[index - 1], lineCounts[index - 1]),
+      countAlignedLines(stack, stacks[index + 1], lineCounts[index + 1]),
     );
-  });
+  }
 }

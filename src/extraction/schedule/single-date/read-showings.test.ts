@@ -26,3 +26,17 @@ test.each([
 ])('returns null for %s', (_description, text) => {
   expect(extractSchedule(text)).toBeNull();
 });
+
+test.each([
+  ['6:00 / 7:00 / 9:00', ['18:00', '19:00', '21:00']],
+  ['10:30 / 1:00 / 9:00', ['10:30', '13:00', '21:00']],
+  ['6:00 / 9:00 / 18:00', ['06:00', '09:00', '18:00']],
+])('keeps the showtimes %s in ascending order', (times, expectedStarts) => {
+  const events = extractSchedule(`Blue Harbor\nSaturday, March 13\n${times}`);
+  expect(events?.map(({ start }) => start.slice(-5))).toEqual(expectedStarts);
+});
+
+test('flags showtimes that can all be in the morning', () => {
+  const events = extractSchedule('Blue Harbor\nSaturday, March 13\n6:00 / 7:00 / 9:00');
+  expect(events?.map(({ fields }) => fields.start.reason?.code)).toEqual(Array(3).fill('meridiem-ambiguous'));
+});

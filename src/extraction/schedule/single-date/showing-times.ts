@@ -1,10 +1,8 @@
-import { areSeparateHours } from './read-agenda';
 import { CUES, hasCue } from '../../annotation/cues';
 import { isClockSpan } from '../../annotation/field-spans';
 import { getFirstText, getLastText } from '../../annotation/line-text';
 import { isDaySpan, type Span } from '../../grammar/span';
 import { getTokenText } from '../../grammar/token';
-import { isSameRow } from '../../layout/grouping';
 import { findLineBelow } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import { CONJUNCTIONS, GROUP_LABELS, LIST_SEPARATORS, SHOWING_LABELS } from '../../locales/en/schedule/timing-words';
@@ -47,16 +45,13 @@ function isTimeList({ timeSpans, tokens, phrases, isProse }: Cell): boolean {
   });
 }
 
-/** Returns whether two lines with no title are alternatives: "2pm" above "or 7pm", or two ranges with a pause. */
+/** Returns whether two lines with no title are alternatives: "2pm" above "or 7pm". */
 function areStackedShowings(timeCells: readonly Cell[], cells: readonly Cell[]): boolean {
   const [first, second, third] = timeCells;
   if (!first || !second || third || hasText(first) || hasText(second)) return false;
   const below = findLineBelow(cells, cells.indexOf(first));
   const words = [getLastText(first), getFirstText(second), below ? getFirstText(below) : ''];
-  return (
-    words.some((word) => CONJUNCTIONS.has(word)) ||
-    (below === second && areSeparateHours(timeCells) && !cells.some((cell) => hasText(cell) && isSameRow(cell, first)))
-  );
+  return words.some((word) => CONJUNCTIONS.has(word));
 }
 
 /** Gives each weekday of `cell` to the time nearest to it: "Evenings 7.30, Saturday matinee 2.30". */

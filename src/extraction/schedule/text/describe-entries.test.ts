@@ -1,4 +1,6 @@
-import { extractSchedule } from '../../../../test/support/typeset-schedule';
+import { typesetFlyer } from '../../../../test/support/typeset-flyer';
+import { extractSchedule, SCHEDULE_CONTEXT } from '../../../../test/support/typeset-schedule';
+import { extractPhotoEvents } from '../../layout/extract-photo-events';
 
 function listTitlesAndVenues(text: string) {
   return extractSchedule(text)?.map(({ title, locationName }) => [title, locationName]);
@@ -224,4 +226,47 @@ test('reads the title and venue of an entry that has only sentences', () => {
 test('prefers the text of an entry to a generic heading directly above it', () => {
   const events = extractSchedule('Upcoming Events\nBook Fair\nMar 16, 6 PM\nConcert\nApr 2, 7 PM');
   expect(events?.map(({ title }) => title)).toEqual(['Book Fair', 'Concert']);
+});
+
+function listPosterFields(rows: string[]) {
+  return extractPhotoEvents(typesetFlyer(rows), SCHEDULE_CONTEXT).map(({ title, locationName }) => [
+    title,
+    locationName,
+  ]);
+}
+
+test('joins the lines of a large title that differ in size', () => {
+  const rows = ['[90] Mapping', '[55] Rivers', 'March 6, 7pm', '', '', '[90] Winter', '[55] Stars', 'March 13, 8pm'];
+  expect(listPosterFields(rows)).toEqual([
+    ['Mapping Rivers', null],
+    ['Winter Stars', null],
+  ]);
+});
+
+test.each([
+  [
+    'a venue without a known word below the dates',
+    ['[90] Summer Fair', 'July 9, 2pm', 'July 16, 2pm', 'Elmmead'],
+    'Elmmead',
+  ],
+  ['a title below the dates', ['July 9, 2pm', 'July 16, 2pm', '', '[36] Summer Fair'], null],
+  ['a misread label beside every date', ['[90] Summer Fair', '', 'Dale: July 9, 2pm', 'Dale: July 16, 2pm'], null],
+])('reads the dates of one event with %s', (_description, rows, expectedVenue) => {
+  expect(listPosterFields(rows)).toEqual([
+    ['Summer Fair', expectedVenue],
+    ['Summer Fair', expectedVenue],
+  ]);
+});
+
+test('offers the heading for entries that state only an amount, and keeps a decimal comma', () => {
+  const events = extractSchedule(`
+      Alder Valley Marathon
+
+      May 8     7:00am    42,2 km
+      May 8     7:30am    21,1 km
+      May 9     8:00am    10 km
+      May 9     9:00am    5 km`);
+  expect([events[0].title, ...events[0].fields.title.alternatives]).toEqual(
+    expect.arrayContaining(['Alder Valley Marathon', '42,2 km']),
+  );
 });

@@ -1,4 +1,5 @@
-import type { Schedule, ScheduleEntry } from '../schedule-entry';
+import { type Cell, excludeCells, hasDay, hasTime } from '../cells/cell';
+import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
 import { classifySubject } from './fields/classify-subject';
 import { describeAddress, describeNotes } from './fields/describe-details';
 import { describeSharedText } from './fields/describe-shared-text';
@@ -22,30 +23,53 @@ export interface EntryText {
   values: TextValues;
 }
 
-function lacksVenue({ names, titles }: RankedEntry): boolean {
-  return !names.some((name) => name.venueScore >= MIN_CERTAIN_VENUE_SCORE && name !== titles[0]?.segment);
+function hasCertainVenue({ names, titles }: RankedEntry): boolean {
+  for (const name of names) if (name.venueScore >= MIN_CERTAIN_VENUE_SCORE && name !== titles[0]?.segment) return true;
+  return false;
 }
 
 function describeEntry(rankedEntry: RankedEntry, { title, segment }: TitleSelection): EntryText {
   const { entry, names } = rankedEntry;
   const { venueParts, locality } = selectLocation(names, segment);
+  if (segment) segment.isUsed = true;
+  if (locality) locality.isUsed = true;
+  for (const part of venueParts) part.isUsed = true;
   const values = {
     title,
     locationName: describeVenue(venueParts, rankedEntry, segment),
-    address: describeAddress(entry.cells, locality),
-    notes: describeNotes(rankedEntry, [segment, locality, venueParts[0], venueParts[1]]),
+    address: describeAddress(rankedEntry.fieldCells, locality),
+    notes: describeNotes(rankedEntry),
   };
   return { entry, names, titleSegment: segment, venueSegment: venueParts[0], values };
 }
 
+function isUntimed(cell: Cell): boolean {
+  return !hasDay(cell) && !hasTime(cell);
+}
+
+/** Where only the first or last entry has text, its other lines stand before or after the dates of one event. */
+function shareLoneText(schedule: Schedule): Schedule {
+  const { layout, entries, sharedCells } = schedule;
+  const owner = layout === 'list' && entries.find(isTitled);
+  const isOutermost = owner === entries[0] || owner === entries[entries.length - 1];
+  if (!owner || !isOutermost || owner !== entries.findLast(isTitled)) return schedule;
+  const lines = owner.cells.filter(isUntimed);
+  return {
+    layout,
+    entries: entries.map((entry) => (entry === owner ? { ...entry, cells: excludeCells(entry.cells, lines) } : entry)),
+    sharedCells: sharedCells.concat(lines).sort((first, second) => first.top - second.top),
+  };
+}
+
 /** Selects the title, location and notes of each entry, from its own text or from what the page states once for all. */
-export function describeEntries(schedule: Schedule, page: Page, context: ExtractionContext): EntryText[] {
-  if (schedule.entries.length === 0) return [];
+export function describeEntries(reading: Schedule, page: Page, context: ExtractionContext): EntryText[] {
+  if (reading.entries.length === 0) return [];
+  const schedule = shareLoneText(reading);
   const entries = scoreRoles(schedule.entries, schedule.layout).map(rankTitles);
   const subject = classifySubject(entries, schedule);
   const shared = describeSharedText(page, schedule, {
     needsTitle: subject === 'matches' || subject === 'undecided',
-    needsLocation: entries.some(lacksVenue),
+    needsLocation: !entries.every(hasCertainVenue),
   });
   const selectTitle = createTitleSelector(subject, entries, shared.title, schedule);
   const texts = entries.map((entry) => {

@@ -1,4 +1,4 @@
-import type { PhraseSet } from '../../grammar/phrase-set';
+import type { Phrase } from '../../annotation/phrase';
 import { ROSTER_PHRASES } from '../../locales/en/schedule/heading-words';
 import {
   BREAK_PHRASES,
@@ -7,12 +7,14 @@ import {
   EMPTY_ROW_PHRASES,
 } from '../../locales/en/schedule/non-event-words';
 import type { Reference } from '../../resolution/reference';
-import { type Cell, hasPhrase, hasText, hasTime, matchesPhrase } from '../cells/cell';
+import { type Cell, hasDate, hasPhrase, hasText, hasTime, matchesPhrase } from '../cells/cell';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
-import { hasCalendarDate, listCalendarDates } from '../timing/day-spans';
+import { findFirstDate } from '../timing/day-spans';
 
-function hasWholePhrase({ cells }: ScheduleEntry, phrases: PhraseSet): boolean {
-  for (const cell of cells) for (const phrase of cell.phrases) if (matchesPhrase(phrase, phrases)) return true;
+function isCancelled({ cells }: ScheduleEntry): boolean {
+  for (const { phrases } of cells)
+    for (const phrase of phrases)
+      if (phrase.wordCount === 1 && matchesPhrase(phrase, CANCELLATION_PHRASES)) return true;
   return false;
 }
 
@@ -22,17 +24,17 @@ export function isBreak(cell: Cell | undefined): boolean {
 }
 
 function isDayOff(entry: ScheduleEntry): boolean {
-  return !hasTime(entry) && hasWholePhrase(entry, DAY_OFF_PHRASES);
+  return (
+    !hasTime(entry) &&
+    entry.cells.some(({ phrases }) => phrases.some((phrase) => matchesPhrase(phrase, DAY_OFF_PHRASES)))
+  );
 }
 
 /** A reason can follow in brackets: "No seminar (Spring Break)". */
-function isEmptyRow({ cells }: ScheduleEntry): boolean {
-  const cell = cells.find(hasText);
-  const phrase = cell?.phrases[0];
-  if (!cell || !phrase) return false;
-  const endIndex = EMPTY_ROW_PHRASES.findEnd(cell.tokens, phrase.startIndex);
-  const isComplete = endIndex >= phrase.endIndex || cell.tokens[endIndex]?.text === '[';
-  return isComplete && cells.filter(hasText).length === 1;
+function isEmptyRow({ phrases, tokens }: Cell): boolean {
+  const { startIndex, endIndex } = phrases[0] as Phrase;
+  const matchEndIndex = EMPTY_ROW_PHRASES.findEnd(tokens, startIndex);
+  return matchEndIndex >= endIndex || tokens[matchEndIndex]?.text === '[';
 }
 
 /** Returns whether `entries` are work shifts, judging by the page's headings and by days off. */
@@ -45,18 +47,14 @@ export function isRoster(entries: readonly ScheduleEntry[], sharedCells: readonl
  * lessons.
  */
 export function isNonEvent(entry: ScheduleEntry, layout: LayoutName): boolean {
-  return (
-    isDayOff(entry) ||
-    hasWholePhrase(entry, CANCELLATION_PHRASES) ||
-    isEmptyRow(entry) ||
-    (((layout !== 'list' && layout !== 'month-grid') || !entry.daySpans.some(hasCalendarDate)) &&
-      isBreak(entry.cells.find(hasText)))
-  );
+  if ((layout === 'roster' && isDayOff(entry)) || isCancelled(entry)) return true;
+  const cell = entry.cells.find(hasText);
+  if (!cell) return false;
+  if (isEmptyRow(cell) && entry.cells.findLast(hasText) === cell) return true;
+  return ((layout !== 'list' && layout !== 'month-grid') || !hasDate(entry)) && isBreak(cell);
 }
 
 /** Returns whether `entry` states a year before last year, as a biography or a history does. */
-export function isHistorical({ anchor, daySpans }: ScheduleEntry, reference: Reference): boolean {
-  return daySpans.some((span) =>
-    listCalendarDates(span).some(({ year }) => year !== null && year < reference.year - 1),
-  );
+export function isHistorical({ daySpans }: ScheduleEntry, reference: Reference): boolean {
+  return (findFirstDate(daySpans)?.year ?? Infinity) < reference.year - 1;
 }

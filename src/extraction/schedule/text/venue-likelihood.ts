@@ -22,11 +22,11 @@ const COUNTRY_CODE = /^[A-Z]{2}$/;
 /** Returns how much the words of `phrase` suggest a venue, from 0 to 1. */
 export function getVenueLikelihood(phrase: Phrase): number {
   const { lastWordCues } = phrase;
-  const hasOnlyWords = phrase.endIndex - phrase.startIndex === phrase.wordCount && phrase.line.spans.length === 0;
-  if (hasOnlyWords && !(phrase.cues & VENUE_CUES)) return 0;
+  const namesRoom = hasRoom(phrase);
+  if (!namesRoom && !(phrase.cues & VENUE_CUES)) return 0;
   if (EXCEPTION_WORDS.has(getTokenText(phrase.line.tokens, phrase.startIndex))) return 0;
   if (lastWordCues & (CUES.venueNoun | CUES.onlineVenue)) return VENUE_LIKELIHOODS.endsWithVenueNoun;
-  if (hasRoom(phrase)) return VENUE_LIKELIHOODS.roomCode;
+  if (namesRoom) return VENUE_LIKELIHOODS.roomCode;
   if (lastWordCues & CUES.eventNoun) return 0;
   if (hasCue(phrase, CUES.venueNoun)) return VENUE_LIKELIHOODS.containsVenueNoun;
   return lastWordCues & CUES.weakVenueNoun ? VENUE_LIKELIHOODS.endsWithWeakVenueNoun : 0;

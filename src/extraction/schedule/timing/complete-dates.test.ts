@@ -49,7 +49,7 @@ test('flags the day-month order where the region uses both', () => {
 test.each([
   ['afternoon after a morning', '09:00 Maths\n11:00 Art\n02:00 Music', ['09:00', '11:00', '14:00']],
   ['morning before later mornings', '6:30 Spin\n9:30 Yoga\n6:00 Boxing', ['06:30', '09:30', '18:00']],
-  ['morning on a 24-hour page', '2:00 Feed\n7:00 Walk\n15:00 Feed', ['02:00', '07:00', '15:00']],
+  ['morning on a 24-hour page', '2:00 Feed\n7:00 Walk\n15:00 Feed', ['02:00 layout-ambiguous', '07:00', '15:00']],
 ])('reads a small hour as %s', (_description, rows, times) => {
   expect(listStarts(`May 3\n${rows}\n\nMay 4\n10:00 Exam`)?.slice(0, 3)).toEqual(
     times.map((time) => `2027-05-03T${time}`),
@@ -66,4 +66,24 @@ test.each([
 test('takes the half of the day from the start where the end column comes first', () => {
   const text = 'End     Start   Date     Event\n20:00   18:30   Mar 14   Concert\n12:00   09:00   Apr 22   Fair';
   expect(listStarts(text)).toEqual(['2027-03-14T18:30', '2027-04-22T09:00']);
+});
+
+test('keeps the month of a range beside a date without a month', () => {
+  expect(listStarts('Sat 6 February Quiz\nSun 7 Film\n15 - 19 March Fair\nSat 3 April Talk')?.[2]).toBe('2027-03-15');
+});
+
+test.each([
+  ['a number pair that is no date', '9/3 Quiz\n9/5 Film\n9/8 Talk\n\n\nOpen 24/7', '2027-09-03'],
+  [
+    'a period that ended months ago',
+    'Summer Yoga\nMay 4 - August 28\n\n\nTuesdays 6:30 PM\nSaturdays 9:00 AM',
+    '2027-05-04T18:30',
+  ],
+  [
+    'a preliminary time',
+    'Mar 6 Quiz 7pm (bar opens at 6pm)\nMar 13 Film 7pm (bar opens at 6pm)',
+    '2027-03-06T19:00 multiple-times',
+  ],
+])('does not derive the start from %s', (_description, text, expectedStart) => {
+  expect(listStarts(text)?.[0]).toBe(expectedStart);
 });

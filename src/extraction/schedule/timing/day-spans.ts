@@ -1,25 +1,32 @@
 import type { Weekday } from '../../../domain/time';
+import type { SpanKind, SpanValues } from '../../grammar/categories';
 import { findSpan, type Span } from '../../grammar/span';
 import { type CalendarDate, createCalendarDate, type DateExpression } from '../../grammar/values';
 import { getDateParts } from '../../resolution/calendar-math';
 
 export const DAYS_PER_WEEK = 7;
 
-function listDates(span: Span): DateExpression[] {
-  if (span.kind === 'endDate') return [span.value];
-  if (span.kind === 'dateRange') return [span.value.first, span.value.last];
-  return span.kind === 'dateList' ? span.value : [];
+function isCalendarDate(date: DateExpression): date is CalendarDate {
+  return date.type === 'calendar';
 }
 
 export function listCalendarDates(span: Span): CalendarDate[] {
-  if (span.kind === 'date') return span.value.type === 'calendar' ? [span.value] : [];
-  return listDates(span).filter((date) => date.type === 'calendar');
+  if (span.kind === 'date' || span.kind === 'endDate') return isCalendarDate(span.value) ? [span.value] : [];
+  if (span.kind === 'dateRange') return [span.value.first, span.value.last].filter(isCalendarDate);
+  return span.kind === 'dateList' ? span.value.filter(isCalendarDate) : [];
+}
+
+/** Returns the first calendar date of `span`. */
+export function findCalendarDate(span: Span): CalendarDate | undefined {
+  if (span.kind === 'date') return span.value.type === 'calendar' ? span.value : undefined;
+  if (span.kind === 'dateRange' && isCalendarDate(span.value.first)) return span.value.first;
+  return listCalendarDates(span)[0];
 }
 
 /** Returns whether `span` names a date or a holiday, rather than only a weekday. */
 export function hasCalendarDate(span: Span): boolean {
   if (span.kind === 'date') return span.value.type === 'calendar' || span.value.type === 'holiday';
-  return listCalendarDates(span).length > 0;
+  return findCalendarDate(span) !== undefined;
 }
 
 /** Returns the weekdays of a span that names no date. */
@@ -28,17 +35,31 @@ export function listWeekdays(span: Span): Weekday[] {
   return span.kind === 'date' && span.value.type === 'weekday' ? [span.value.weekday] : [];
 }
 
-/** Returns a copy of `span` with `transform` applied to each of its calendar dates. */
-export function mapCalendarDates(span: Span, transform: (date: CalendarDate) => CalendarDate): Span {
-  const mapDate = (date: DateExpression): DateExpression => (date.type === 'calendar' ? transform(date) : date);
-  if (span.kind === 'date' || span.kind === 'endDate') return { ...span, value: mapDate(span.value) };
-  if (span.kind === 'dateList') return { ...span, value: span.value.map(mapDate) };
-  if (span.kind !== 'dateRange') return span;
-  return { ...span, value: { ...span.value, first: mapDate(span.value.first), last: mapDate(span.value.last) } };
+/** Returns a span with another meaning for the text of `span`. */
+export function deriveSpan<Kind extends SpanKind>(span: Span, kind: Kind, value: SpanValues[Kind]): Span {
+  const { lineIndex, start, end, startIndex, endIndex, isLatent, ruleId, dayPart } = span;
+  const derivedSpan = { kind, value, lineIndex, start, end, startIndex, endIndex, isLatent, ruleId } as Span;
+  if (dayPart) derivedSpan.dayPart = dayPart;
+  return derivedSpan;
+}
+
+/** Returns `span` with `transform` applied to each of its calendar dates. */
+export function mapCalendarDates(span: Span, transform: (date: CalendarDate, span: Span) => CalendarDate): Span {
+  const mapDate = (date: DateExpression): DateExpression => (isCalendarDate(date) ? transform(date, span) : date);
+  if (span.kind === 'dateList') return deriveSpan(span, span.kind, span.value.map(mapDate));
+  if (span.kind === 'dateRange')
+    return deriveSpan(span, span.kind, {
+      ...span.value,
+      first: mapDate(span.value.first),
+      last: mapDate(span.value.last),
+    });
+  if (span.kind !== 'date' && span.kind !== 'endDate') return span;
+  const date = mapDate(span.value);
+  return date === span.value ? span : deriveSpan(span, span.kind, date);
 }
 
 /** Returns a number that orders dates within a year. */
-export function getDayKey({ month, day }: CalendarDate): number {
+export function getDayKey({ month, day }: Pick<CalendarDate, 'month' | 'day'>): number {
   return (month ?? 0) * 31 + day;
 }
 
@@ -51,14 +72,15 @@ function restatesDate(date: CalendarDate, items: readonly { daySpans: Span[] }[]
 
 /** Returns the number of different days that the first dates of `items` name. */
 export function countDistinctDates(items: readonly { daySpans: Span[] }[]): number {
-  const keys = items.flatMap<number | Span>(({ daySpans }) => {
+  const keys = new Set<number | Span>();
+  for (const { daySpans } of items) {
     const span = daySpans.find(hasCalendarDate) ?? daySpans.find(isOffsetDate);
-    const date = span && listCalendarDates(span)[0];
-    if (!date) return span ?? [];
+    const date = span && findCalendarDate(span);
     // "03/08" can restate "3 August".
-    return date.isOrderAmbiguous && items.length === 2 && restatesDate(date, items) ? [] : getDayKey(date);
-  });
-  return new Set<number | Span>(keys).size;
+    if (span && !(date?.isOrderAmbiguous && items.length === 2 && restatesDate(date, items)))
+      keys.add(date ? getDayKey(date) : span);
+  }
+  return keys.size;
 }
 
 export function isLoneWeekday(span: Span): boolean {
@@ -68,7 +90,7 @@ export function isLoneWeekday(span: Span): boolean {
 /** Reads a lone weekday as that weekday of every week. */
 export function convertToWeekly(span: Span): Span {
   if (span.kind !== 'date' || span.value.type !== 'weekday') return span;
-  return { ...span, kind: 'weekdays', value: { weekdays: [span.value.weekday], isRange: false, isRecurring: true } };
+  return deriveSpan(span, 'weekdays', { weekdays: [span.value.weekday], isRange: false, isRecurring: true });
 }
 
 export function resolveDateOrder(date: CalendarDate, isDayFirst: boolean): CalendarDate {
@@ -101,7 +123,7 @@ export function removeRestatedWeekdays(daySpans: Span[]): Span[] {
 
 export function findFirstDate(daySpans: readonly Span[]): CalendarDate | undefined {
   for (const span of daySpans) {
-    const date = listCalendarDates(span)[0];
+    const date = findCalendarDate(span);
     if (date) return date;
   }
   return undefined;
@@ -115,6 +137,20 @@ export function getFirstDayKey({ daySpans }: { daySpans: Span[] }): number | und
 /** Returns a key that the entries under one day heading share. A restored heading has the line of its neighbor. */
 export function getDayHeadingKey({ daySpans }: { daySpans: Span[] }): number | undefined {
   const span = daySpans[0];
-  const weekday = span?.kind === 'date' && 'weekday' in span.value ? (span.value.weekday ?? 0) : 0;
-  return span && span.lineIndex * (DAYS_PER_WEEK + 1) + weekday;
+  return span && span.lineIndex * (DAYS_PER_WEEK + 1) + getPrintedWeekday(span);
+}
+
+/** Returns 0 unless `span` is one day with a weekday. */
+function getPrintedWeekday(span: Span | undefined): number {
+  return span?.kind === 'date' && 'weekday' in span.value ? (span.value.weekday ?? 0) : 0;
+}
+
+/** Returns whether each of `items` shares the day heading of the previous one or prints the next weekday. */
+export function areConsecutiveDays(items: readonly { daySpans: Span[] }[]): boolean {
+  return items.slice(1).every(({ daySpans: [span] }, index) => {
+    const previous = items[index]?.daySpans[0];
+    const weekday = getPrintedWeekday(previous);
+    const isNextDay = getPrintedWeekday(span) === (weekday % DAYS_PER_WEEK) + 1;
+    return weekday > 0 && (isNextDay || span?.lineIndex === previous?.lineIndex);
+  });
 }

@@ -1,16 +1,18 @@
 import {
+  areConsecutiveDays,
   convertToDate,
   DAYS_PER_WEEK,
+  findCalendarDate,
   findFirstDate,
   getDayHeadingKey,
   hasCalendarDate,
-  listCalendarDates,
   listWeekdays,
 } from './day-spans';
 import type { Weekday } from '../../../domain/time';
 import { getEpochDay, getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
 import type { Reference } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
+import { hasDate } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 import type { ScheduleEntry } from '../schedule-entry';
 
@@ -21,10 +23,10 @@ const MAX_ELAPSED_DAY_COUNT = 90;
 
 /** Returns the weekday of an entry whose day of the month is missing or contradicts it. */
 function findUndatedWeekday({ daySpans, cells }: ScheduleEntry): Weekday | undefined {
-  const span = daySpans.find(hasCalendarDate);
-  if (span?.ruleId === EMPTY_BADGE_RULE_ID) return cells.flatMap((cell) => cell.daySpans).flatMap(listWeekdays)[0];
-  if (!span) return daySpans.length === 1 && daySpans[0]?.kind === 'date' ? listWeekdays(daySpans[0])[0] : undefined;
-  if (span.kind !== 'date' || span.value.type !== 'calendar') return undefined;
+  const span = daySpans.length === 1 ? daySpans[0] : daySpans.find(hasCalendarDate);
+  if (span?.kind !== 'date') return undefined;
+  if (span.ruleId === EMPTY_BADGE_RULE_ID) return cells.flatMap((cell) => cell.daySpans).flatMap(listWeekdays)[0];
+  if (span.value.type !== 'calendar') return span.value.type === 'weekday' ? span.value.weekday : undefined;
   const { year, month, day, weekday, isOrderAmbiguous } = span.value;
   if (year === null || month === null || weekday === null || isOrderAmbiguous) return undefined;
   return getWeekday(getEpochDay(year, month, day)) === weekday ? undefined : weekday;
@@ -59,9 +61,9 @@ function resolveEntryDay(entry: ScheduleEntry | undefined, reference: Reference)
  * neighbors. A printed date that lies between those of its neighbors stays.
  */
 export function estimateDays(entries: ScheduleEntry[], reference: Reference): ScheduleEntry[] {
-  if (!entries.some(needsDay)) return entries;
-  const datedEntries = entries.filter((entry) => !needsDay(entry) && entry.daySpans.some(hasCalendarDate));
-  if (countDayHeadings(datedEntries) * 2 <= countDayHeadings(entries)) return entries;
+  if (!entries.some(needsDay) || !entries.some(hasDate)) return entries;
+  const datedEntries = entries.filter((entry) => !needsDay(entry) && hasDate(entry));
+  if (countDayHeadings(datedEntries) * 2 <= countDayHeadings(entries) && !areConsecutiveDays(entries)) return entries;
   let nextIndex = 0;
   return entries.map((entry) => {
     if (entry === datedEntries[nextIndex]) nextIndex++;
@@ -74,7 +76,7 @@ export function estimateDays(entries: ScheduleEntry[], reference: Reference): Sc
     const epochDay = interpolateDay(previousDay, nextDay, findUndatedWeekday(entry));
     if (epochDay < previousDay || !Number.isFinite(epochDay)) return entry;
     const value = convertToDate(epochDay);
-    if (isEmptyBadge(entry) && value.month !== listCalendarDates(span)[0]?.month) return entry;
+    if (isEmptyBadge(entry) && value.month !== findCalendarDate(span)?.month) return entry;
     return { ...entry, daySpans: [{ ...span, kind: 'date', value, ruleId: ESTIMATED_DAY_RULE_ID }] };
   });
 }

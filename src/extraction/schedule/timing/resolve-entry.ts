@@ -1,14 +1,7 @@
-import {
-  convertToDate,
-  convertToWeekly,
-  findFirstDate,
-  hasCalendarDate,
-  isLoneWeekday,
-  listWeekdays,
-} from './day-spans';
+import { convertToDate, convertToWeekly, deriveSpan, findFirstDate, isLoneWeekday, listWeekdays } from './day-spans';
 import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
 import type { SharedTiming } from './shared-timing';
-import { hasTimeList, listShowings } from './showings';
+import { hasTimeList, listShowings, TIME_ORDER_RULE_ID } from './showings';
 import type { Reason } from '../../../domain/field-evidence';
 import { flagField } from '../../extracted-field';
 import type { Span } from '../../grammar/span';
@@ -17,7 +10,7 @@ import type { ResolvedTiming } from '../../resolution/describe-timing';
 import type { Reference, ResolutionOptions } from '../../resolution/reference';
 import { resolveDate } from '../../resolution/resolve-date';
 import { resolveTimings } from '../../resolution/resolve-timings';
-import { hasTime } from '../cells/cell';
+import { hasDate, hasTime } from '../cells/cell';
 import { EMPTY_BADGE_RULE_ID } from '../completion/date-badges';
 import type { ScheduleEntry } from '../schedule-entry';
 
@@ -25,8 +18,9 @@ import type { ScheduleEntry } from '../schedule-entry';
 export const TIME_SCALE_RULE_ID = 'time-scale-position';
 
 /** Beside a date, "tonight" is part of a remark. */
-function isRelativeDay(span: Span): boolean {
-  return (span.kind === 'date' || span.kind === 'endDate') && span.value.type === 'offset';
+function removeRelativeDays(daySpans: Span[]): Span[] {
+  if (daySpans.length === 1) return daySpans;
+  return daySpans.filter((span) => (span.kind !== 'date' && span.kind !== 'endDate') || span.value.type !== 'offset');
 }
 
 /** Returns the days of an entry without a date. The page's period bounds a weekly one, and dates a one-off one. */
@@ -40,17 +34,15 @@ function listUndatedSpans({ daySpans }: ScheduleEntry, { period, isWeekly }: Sha
       const value = (days.length > 0 ? days : weekdays.map((weekday) => getWeekdayOnOrAfter(firstDay, weekday))).map(
         convertToDate,
       );
-      return value.length > 0 ? { ...daySpan, kind: 'dateList', value } : daySpan;
+      return value.length > 0 ? deriveSpan(daySpan, 'dateList', value) : daySpan;
     });
   }
   const weeklySpans = daySpans.map(convertToWeekly);
   if (lastDay !== null) {
-    return [
-      ...weeklySpans,
-      { ...span, kind: 'dateRange', value: { first: convertToDate(firstDay), last: convertToDate(lastDay) } },
-    ];
+    const range = { first: convertToDate(firstDay), last: convertToDate(lastDay) };
+    return [...weeklySpans, deriveSpan(span, 'dateRange', range)];
   }
-  return firstDay > today ? [...weeklySpans, { ...span, kind: 'date', value: convertToDate(firstDay) }] : weeklySpans;
+  return firstDay > today ? [...weeklySpans, deriveSpan(span, 'date', convertToDate(firstDay))] : weeklySpans;
 }
 
 function listSharedShowings({ daySpans }: ScheduleEntry, shared: SharedTiming, reference: Reference): Span[][] {
@@ -89,11 +81,9 @@ export function resolveEntry(
   hints: ResolutionOptions,
 ): ResolvedTiming[] {
   const { period } = shared;
-  const isDated = entry.daySpans.some(hasCalendarDate);
+  const isDated = hasDate(entry);
   const isWeekly = shared.isWeekly && !isDated;
-  const daySpans = isDated
-    ? entry.daySpans.filter((span) => !isRelativeDay(span))
-    : listUndatedSpans(entry, shared, reference.today);
+  const daySpans = isDated ? removeRelativeDays(entry.daySpans) : listUndatedSpans(entry, shared, reference.today);
   const lacksMonth = period !== null && !findFirstDate(daySpans)?.month;
   const options = {
     title: hints.title,
@@ -103,9 +93,13 @@ export function resolveEntry(
     earliestDay: lacksMonth ? period.firstDay : undefined,
   };
   const showings = hasTime(entry) ? listShowings(entry, shared) : listSharedShowings(entry, shared, reference);
-  const timings = showings.flatMap((timeSpans) =>
-    resolveTimings(daySpans.concat(timeSpans), reference.context, options),
-  );
+  let timings: ResolvedTiming[] = [];
+  for (const timeSpans of showings) {
+    const showingTimings = resolveTimings(daySpans.concat(timeSpans), reference.context, options);
+    if (!hints.meridiem && timeSpans[0]?.ruleId === TIME_ORDER_RULE_ID)
+      for (const { fields } of showingTimings) fields.start = flagField(fields.start, { code: 'meridiem-ambiguous' });
+    timings = timings.length > 0 ? timings.concat(showingTimings) : showingTimings;
+  }
 
   const reason = findEntryReason(entry, shared, isDated);
   if (reason) for (const { fields } of timings) fields.start = flagField(fields.start, reason);

@@ -6,7 +6,7 @@ import { EFFECTIVE_DATE_WORDS, EXCEPTION_WORDS } from '../../locales/en/schedule
 import type { Reference } from '../../resolution/reference';
 import { resolveDayRanges } from '../../resolution/resolve-day-ranges';
 import { collectTimingParts } from '../../resolution/timing-parts';
-import { type Cell, hasWord } from '../cells/cell';
+import { type Cell, hasDate, hasWord } from '../cells/cell';
 import { isDocumentDate } from '../cells/classify-dates';
 
 /** The days that a heading says the schedule covers: "Week of May 3", "January 11 - March 27", "From 6 September". */
@@ -19,22 +19,21 @@ export interface SchedulePeriod {
   reason: Reason | null;
 }
 
-/** A period that began at most this long ago is current rather than next year's. */
-const MAX_ELAPSED_DAY_COUNT = 150;
+/** A period that began, or a range that ended, at most this many days ago is not next year's. */
+const MAX_ELAPSED_DAY_COUNTS = { start: 150, end: 30 };
 
-export function findPeriod(sharedCells: readonly Cell[], reference: Reference): SchedulePeriod | null {
+export function findPeriod(sharedCells: Cell[], reference: Reference): SchedulePeriod | null {
   const cells = sharedCells.filter(
-    (cell) =>
-      cell.daySpans.some(hasCalendarDate) &&
-      !isDocumentDate(cell) &&
-      !hasCue(cell, CUES.deadline) &&
-      !hasWord(cell, EXCEPTION_WORDS),
+    (cell) => hasDate(cell) && !isDocumentDate(cell) && !hasCue(cell, CUES.deadline) && !hasWord(cell, EXCEPTION_WORDS),
   );
+  if (cells.length === 0) return null;
   const span =
     cells.flatMap((cell) => cell.daySpans).find(({ kind }) => kind === 'dateRange' || kind === 'dateList') ??
     cells.find((cell) => hasWord(cell, EFFECTIVE_DATE_WORDS))?.daySpans.find(hasCalendarDate);
   if (!span) return null;
-  const options = { earliestDay: reference.today - MAX_ELAPSED_DAY_COUNT };
+  const options = {
+    earliestDay: reference.today - MAX_ELAPSED_DAY_COUNTS[span.kind === 'dateRange' ? 'end' : 'start'],
+  };
   const ranges = resolveDayRanges(collectTimingParts([span]), false, { ...reference, options });
   const first = ranges[0];
   const lastDay = ranges.length > 1 ? ranges[ranges.length - 1]?.epochDay : first?.lastDay;

@@ -1,8 +1,9 @@
 import { getDayHeadingKey } from './day-spans';
-import { isStartSpan } from './showings';
+import { hasTimeList } from './showings';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
-import type { Meridiem } from '../../grammar/values';
+import type { ClockTime, Meridiem } from '../../grammar/values';
+import { isStartSpan } from '../cells/cell';
 import { groupBy } from '../collections';
 import type { LayoutName, ScheduleEntry } from '../schedule-entry';
 
@@ -15,6 +16,11 @@ interface EntryStart {
 const LAST_AFTERNOON_HOUR = 4;
 const FIRST_MORNING_HOUR = 8;
 const MIN_DESCENT_COUNT = 3;
+
+function findStartClock({ timeSpans }: ScheduleEntry): ClockTime | undefined {
+  for (const span of timeSpans) if (isStartSpan(span)) return getStartClock(span);
+  return undefined;
+}
 
 function has24HourClock(span: Span): boolean {
   const hour = Math.max(getStartClock(span)?.hour ?? 0, span.kind === 'timeRange' ? (span.value.end?.hour ?? 0) : 0);
@@ -32,7 +38,11 @@ function findNoonIndex(starts: readonly EntryStart[]): number {
 /** A festival prints its headliner, and so its latest hour, first. */
 function sortChronologically(starts: EntryStart[]): EntryStart[] {
   let trend = 0;
-  starts.forEach(({ hour }, index) => (trend += Math.sign(hour - (starts[Math.max(0, index - 1)]?.hour ?? hour))));
+  let previousHour = starts[0]?.hour ?? 0;
+  for (const { hour } of starts) {
+    trend += Math.sign(hour - previousHour);
+    previousHour = hour;
+  }
   return trend <= -MIN_DESCENT_COUNT ? starts.reverse() : starts;
 }
 
@@ -49,7 +59,7 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
   const meridiems = new Map<ScheduleEntry, Meridiem>();
   const starts: EntryStart[] = [];
   for (const entry of entries) {
-    const clock = getStartClock(entry.timeSpans.find(isStartSpan));
+    const clock = findStartClock(entry);
     if (clock?.meridiem === null) starts.push({ entry, hour: clock.hour });
   }
   if (starts.length === 0) return meridiems;
@@ -57,7 +67,9 @@ export function inferMeridiems(entries: readonly ScheduleEntry[], layout: Layout
     for (const { entry, hour } of starts) meridiems.set(entry, hour < 12 ? 'am' : 'pm');
     return meridiems;
   }
-  const days = [...groupBy(starts, ({ entry }) => getDayHeadingKey(entry)).values()].map(sortChronologically);
+  // Each list of showtimes runs through the day on its own.
+  const groups = groupBy(starts, ({ entry }) => (hasTimeList(entry.anchor) ? entry : getDayHeadingKey(entry)));
+  const days = [...groups.values()].map(sortChronologically);
   if (
     !starts.some(({ hour }) => isDaytimeHour(hour, layout)) &&
     !days.some((dayStarts) => findNoonIndex(dayStarts) > 0)

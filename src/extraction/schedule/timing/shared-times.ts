@@ -33,10 +33,11 @@ function statesGeneralTime(cell: Cell): boolean {
 
 /** Returns the lines whose time applies to the entries that have none. */
 function listSharedTimeCells({ entries, sharedCells }: Schedule): Cell[] {
-  const timedCount = entries.filter(hasTime).length;
+  let timedCount = 0;
+  for (const entry of entries) if (hasTime(entry)) timedCount++;
   if (timedCount > MAX_TIMED_RATIO * entries.length) return [];
   const cells = sharedCells.filter(canBeShared);
-  if (timedCount === 0 && cells.length === 1 && !cells.some(hasDay)) return cells;
+  if (cells.length === 0 || (timedCount === 0 && cells.length === 1 && !cells.some(hasDay))) return cells;
   const generalCells = cells.filter(statesGeneralTime);
   const displayedCells = cells.filter((cell) => !cell.isProse);
   const preferredCells = [

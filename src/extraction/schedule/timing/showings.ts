@@ -1,16 +1,15 @@
 import type { SharedTiming } from './shared-timing';
-import { isWithinHours } from './time-order';
+import { estimateStartMinute, isWithinHours } from './time-order';
 import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
 import type { Span } from '../../grammar/span';
 import { isSameRow } from '../../layout/grouping';
 import { LIST_SEPARATORS } from '../../locales/en/schedule/timing-words';
-import { type Cell, hasText } from '../cells/cell';
+import { type Cell, hasText, isStartSpan } from '../cells/cell';
 import type { ScheduleEntry } from '../schedule-entry';
 
-export function isStartSpan({ kind }: Span): boolean {
-  return kind === 'time' || kind === 'timeRange';
-}
+/** Marks a time whose PM follows only from its position in a list. */
+export const TIME_ORDER_RULE_ID = 'time-list-order';
 
 /** Returns whether only a word such as "and" separates two times of `cell`. */
 export function hasTimeList({ timeSpans, tokens }: Cell): boolean {
@@ -24,15 +23,16 @@ export function hasTimeList({ timeSpans, tokens }: Cell): boolean {
   });
 }
 
-/** "7:00, 9:00 & 10:45 am" are all in the morning. */
+/** "7:00, 9:00 & 10:45 am" are all in the morning. A list without AM or PM ascends: "6:00 / 9:00" ends at 9 pm. */
 function shareMeridiem(spans: readonly Span[]): Span[] {
   const last = getStartClock(spans[spans.length - 1]);
-  return spans.map((span) => {
-    if (span.kind !== 'time' || span.value.meridiem !== null || span.value.hour > 12 || !last?.meridiem) return span;
-    return {
-      ...span,
-      value: { ...span.value, meridiem: span.value.hour % 12 <= last.hour % 12 ? last.meridiem : 'am' },
-    };
+  const noonIndex = spans.findIndex((span) => estimateStartMinute(span) >= 12 * 60);
+  return spans.map((span, index) => {
+    if (span.kind !== 'time' || span.value.meridiem !== null || span.value.hour > 12 || !last) return span;
+    const meridiem = last.meridiem && (span.value.hour % 12 <= last.hour % 12 ? last.meridiem : 'am');
+    if (meridiem) return { ...span, value: { ...span.value, meridiem } };
+    const isAfternoon = last.hour <= 12 && noonIndex >= 0 && index >= Math.max(1, noonIndex);
+    return isAfternoon ? { ...span, value: { ...span.value, meridiem: 'pm' }, ruleId: TIME_ORDER_RULE_ID } : span;
   });
 }
 
@@ -68,7 +68,8 @@ export function listShowings(
   { timeSpans, cells }: Pick<ScheduleEntry, 'timeSpans' | 'cells'>,
   shared: SharedTiming,
 ): Span[][] {
-  const startSpans = timeSpans.length > 1 ? timeSpans.filter(isStartSpan) : timeSpans;
+  if (timeSpans.length === 1) return [timeSpans];
+  const startSpans = timeSpans.filter(isStartSpan);
   const [first, second] = startSpans;
   if (!first || !second) return [timeSpans];
   const zoneSpans = timeSpans.filter((span) => span.kind === 'timeZone');
@@ -81,12 +82,9 @@ export function listShowings(
   ) {
     return [[first, { ...second, kind: 'endTime' }, ...zoneSpans]];
   }
-  if (!hasCue(timeCells[0], CUES.preliminaryActivity) && startSpans.every((span) => isWithinHours(span, first)))
-    return [[first, ...zoneSpans]];
+  const hasPreliminary = hasCue(timeCells[0], CUES.preliminaryActivity);
+  if (!hasPreliminary && startSpans.every((span) => isWithinHours(span, first))) return [[first, ...zoneSpans]];
   if (timeCells.some(hasTimeList) || !timeCells.some(hasText)) return splitTimeList(timeSpans);
-  return [
-    hasCue(timeCells[0], CUES.preliminaryActivity)
-      ? [second, ...timeSpans.filter((span) => span !== second)]
-      : timeSpans,
-  ];
+  const startsAtSecond = hasPreliminary && estimateStartMinute(second) > estimateStartMinute(first);
+  return [startsAtSecond ? [second, ...timeSpans.filter((span) => span !== second)] : timeSpans];
 }

@@ -4,9 +4,8 @@ import { isSameRow } from '../../layout/grouping';
 import type { PageLine } from '../../layout/page';
 import { TIME_QUESTIONS } from '../../locales/en/screenshot/conversation-phrases';
 import { TIMING_PREPOSITIONS } from '../../locales/en/sentence/vocabulary/clause-phrases';
-import { isContentWord } from '../screen/line-roles';
 import { sliceTokens } from '../screen/slice-tokens';
-import { isClockToken } from '../screen/timestamps';
+import { isClockToken, isContentWord } from '../screen/token-kinds';
 
 /** AM or PM, and the check marks that OCR reads as a letter or a symbol. */
 const MAX_SUFFIX_TOKEN_COUNT = 3;
@@ -16,13 +15,17 @@ const MAX_WRAPPED_INDENT = 0.25;
 const MAX_TIMESTAMP_GAP = 0.6;
 
 /** Returns the index of the clock token that ends `line`, or -1. */
-export function findTrailingClock({ tokens }: PageLine): number {
+function findTrailingClock({ tokens }: PageLine): number {
   for (let index = tokens.length - 1; index >= 0 && index >= tokens.length - 1 - MAX_SUFFIX_TOKEN_COUNT; index--) {
     const token = tokens[index];
     if (isClockToken(token)) return index;
     if (!token || token.text.length > MAX_SUFFIX_TOKEN_LENGTH || '?!.'.includes(token.text)) break;
   }
   return -1;
+}
+
+export function isClockLine(line: PageLine): boolean {
+  return isClockToken(line.tokens[0]) && findTrailingClock(line) === 0;
 }
 
 /** Returns whether `line` ends with a clock time that no preposition or day connects to its sentence. */

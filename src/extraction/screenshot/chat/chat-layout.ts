@@ -1,11 +1,11 @@
-import { findTrailingClock, hasDetachedClock, isTimeAnswer, isTimestampOf, isWrappedTime } from './bubble-timestamps';
-import { countSenderHeaders, joinSenderHeaders } from './senders';
+import { hasDetachedClock, isClockLine, isTimeAnswer, isTimestampOf, isWrappedTime } from './bubble-timestamps';
+import { joinSenderHeaders } from './senders';
 import { isLowercaseWord } from '../../annotation/line-text';
 import { hasSmallerFont } from '../../layout/font-size';
 import { getCenterX, getHeight, getWidth } from '../../layout/geometry';
 import { isSameRow } from '../../layout/grouping';
 import type { Page, PageLine } from '../../layout/page';
-import { getRole, type Screen } from '../screen/screen';
+import { countRole, getRole, type Screen } from '../screen/screen';
 import { findWidestLine, isNextLine } from '../screen/text-blocks';
 import { isTimestampLine } from '../screen/timestamps';
 
@@ -35,17 +35,18 @@ const MIN_BUBBLE_TIMESTAMPS_PER_LINE = 0.18;
 
 /** A time alone is a separator only away from the text above it. Otherwise it is that text's timestamp. */
 function isSeparator(line: PageLine, previous: PageLine | undefined, { bounds }: Page): boolean {
+  if (!isTimestampLine(line)) return false;
   const pageWidth = getWidth(bounds);
   return (
     Math.abs(getCenterX(line) - getCenterX(bounds)) <= MAX_SEPARATOR_OFFSET * pageWidth &&
     line.left - bounds.left >= MIN_SEPARATOR_INDENT * pageWidth &&
-    isTimestampLine(line) &&
-    !(findTrailingClock(line) === 0 && previous && isTimestampOf(line, previous))
+    !(isClockLine(line) && previous && isTimestampOf(line, previous))
   );
 }
 
 /** A "Message" button or tab has neighbors. The composer's placeholder is alone in its row. */
 function findComposerIndex(screen: Screen): number {
+  if (countRole(screen, 'composer') === 0) return -1;
   const { lines, page } = screen;
   const minTop = page.bounds.top + MIN_COMPOSER_TOP * getHeight(page.bounds);
   const maxLeft = page.bounds.left + MAX_COMPOSER_INDENT * getWidth(page.bounds);
@@ -73,19 +74,19 @@ function splitTimestamps(
   lines: readonly PageLine[],
   hasBubbleTimestamps: boolean,
 ): Pick<ChatLayout, 'textLines' | 'timestamps'> {
-  const textLines: PageLine[] = [];
   const timestamps = new Map<PageLine, PageLine>();
-  const bodyLine = findWidestLine(lines);
-  lines.forEach((line, index) => {
+  let bodyLine: PageLine | undefined;
+  const textLines = lines.filter((line, index) => {
+    if (!isClockLine(line)) return true;
+    bodyLine ??= findWidestLine(lines) ?? line;
     const previous = index > 0 ? lines[index - 1] : undefined;
     const next = lines[index + 1];
     const isTimestamp =
-      findTrailingClock(line) === 0 &&
       !(next && isSameRow(line, next)) &&
       !(previous && isWrappedTime(previous, line)) &&
-      (hasBubbleTimestamps || (hasSmallerFont(line, bodyLine ?? line) && !(previous && isTimeAnswer(previous, line))));
-    if (!isTimestamp) textLines.push(line);
-    else if (previous) timestamps.set(previous, line);
+      (hasBubbleTimestamps || (hasSmallerFont(line, bodyLine) && !(previous && isTimeAnswer(previous, line))));
+    if (isTimestamp && previous) timestamps.set(previous, line);
+    return !isTimestamp;
   });
   return { textLines, timestamps };
 }
@@ -93,18 +94,17 @@ function splitTimestamps(
 export function readChatLayout(screen: Screen): ChatLayout {
   const { page } = screen;
   const separators: PageLine[] = [];
-  const otherLines: PageLine[] = [];
+  const lines: PageLine[] = [];
   const composerIndex = findComposerIndex(screen);
   let previous: PageLine | undefined;
   // The keyboard and its suggestions are below the composer.
   for (const line of composerIndex < 0 ? screen.lines : screen.lines.slice(0, composerIndex)) {
     if (isIcon(line) || isChrome(screen, line, previous)) continue;
-    (isSeparator(line, previous, page) ? separators : otherLines).push(line);
+    (isSeparator(line, previous, page) ? separators : lines).push(line);
     previous = line;
   }
-  const lines = joinSenderHeaders(page, otherLines);
+  const headerCount = joinSenderHeaders(page, lines);
   const clockCount = lines.filter(hasDetachedClock).length;
-  const headerCount = countSenderHeaders(page, lines);
   const hasSenderHeaders = headerCount > 0 && 2 * headerCount >= clockCount;
   const minClockCount = Math.max(MIN_BUBBLE_TIMESTAMP_COUNT, MIN_BUBBLE_TIMESTAMPS_PER_LINE * lines.length);
   const hasBubbleTimestamps = !hasSenderHeaders && clockCount >= minClockCount;

@@ -1,6 +1,6 @@
 import { hasUnroundedClock, isTimestampOf, removeTrailingClock } from './bubble-timestamps';
-import { type ChatLayout, readChatLayout } from './chat-layout';
-import { isChat, isOutgoing } from './is-chat';
+import type { ChatLayout } from './chat-layout';
+import { findChatLayout, isOutgoing } from './is-chat';
 import { isSenderHeader, isSenderLabel, readName } from './senders';
 import { getLineSpan } from '../../annotation/line-text';
 import { findSpan, isTemporalSpan } from '../../grammar/span';
@@ -9,10 +9,10 @@ import type { Reference } from '../../resolution/reference';
 import type { ExtractedEvent } from '../../types';
 import type { Message } from '../conversation/conversation';
 import { extractConversationEvents } from '../conversation/extract-conversation-events';
-import { isContentWord } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
 import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
 import { resolveSentDay } from '../screen/timestamps';
+import { isContentWord } from '../screen/token-kinds';
 
 /** Multiple of the median text height, from the top of the status bar. */
 const MAX_TITLE_BAR_DEPTH = 6;
@@ -67,9 +67,8 @@ function readMessages(screen: Screen, layout: ChatLayout, lines: PageLine[], ref
 
 /** Returns the plans that a chat agrees on, or `null` when `screen` is no chat. */
 export function extractChatEvents(screen: Screen, reference: Reference): ExtractedEvent[] | null {
-  if (!screen.hasChatEvidence) return null;
-  const layout = readChatLayout(screen);
-  if (!isChat(screen, layout)) return null;
+  const layout = findChatLayout(screen);
+  if (layout === null) return null;
   const titleBarLines = listTitleBarLines(screen, layout);
   const contactLine = titleBarLines[titleBarLines.length - 1];
   const contactName = contactLine && readName(contactLine);

@@ -1,9 +1,10 @@
-import type { ChatLayout } from './chat-layout';
+import { type ChatLayout, readChatLayout } from './chat-layout';
 import { isSenderHeader } from './senders';
 import { findSpan } from '../../grammar/span';
 import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
-import { countRole, getRole, type Screen } from '../screen/screen';
+import type { RoleKind } from '../screen/line-roles';
+import { countRole, getRole, hasAnyRole, type Screen } from '../screen/screen';
 import { isSentence } from '../screen/text-blocks';
 import { isHeading } from '../screen/type-size';
 
@@ -25,6 +26,7 @@ const CHAT_WEIGHTS = {
   heading: -2,
 };
 
+const CHAT_INTERFACE_ROLES: RoleKind[] = ['composer', 'timestamp', 'receipt', 'relativeDay', 'presence'];
 const MIN_CHAT_SCORE = 3;
 const MAX_OPENING_LINE_COUNT = 3;
 /** Fractions of the page's width. */
@@ -50,22 +52,46 @@ function isAboveBubble(separator: PageLine, textLines: readonly PageLine[], scre
   return isSentence(lines) && lines.some(({ left }) => left - bounds.left < MAX_INCOMING_INDENT * getWidth(bounds));
 }
 
-export function isChat(screen: Screen, layout: ChatLayout): boolean {
-  const { textLines, separators, hasBubbleTimestamps, hasSenderHeaders, hasComposer } = layout;
+/** Returns the part of the chat score that does not depend on the layout. */
+function scoreRoles(screen: Screen): number {
   const weights = CHAT_WEIGHTS;
-  const replies = textLines.filter((line) => getRole(screen, line) === 'reply' || getRole(screen, line) === 'question');
   let score = 0;
-  if (hasComposer) score += weights.composer;
   if (countRole(screen, 'receipt') > 0) score += weights.receipt;
   if (countRole(screen, 'presence') > 0) score += weights.presence;
   if (countRole(screen, 'mailRecipient') + countRole(screen, 'subject') > 0) score += weights.mailHeader;
   if (countRole(screen, 'appControl') > 0) score += weights.appControl;
-  if (textLines.some((line) => isHeading(line, screen.page))) score += weights.heading;
+  return score;
+}
+
+function hasHeading(lines: readonly PageLine[], { page }: Screen): boolean {
+  for (const line of lines) if (isHeading(line, page)) return true;
+  return false;
+}
+
+function isChat(screen: Screen, layout: ChatLayout, roleScore: number): boolean {
+  const { textLines, separators, hasBubbleTimestamps, hasSenderHeaders, hasComposer } = layout;
+  const weights = CHAT_WEIGHTS;
+  let score = roleScore;
+  if (hasHeading(textLines, screen)) score += weights.heading;
+  if (hasComposer) score += weights.composer;
   if (separators.some(isRelativeSeparator)) score += weights.relativeSeparator;
+  // The remaining weights are positive.
+  if (score >= MIN_CHAT_SCORE) return true;
+  const replies = textLines.filter((line) => getRole(screen, line) === 'reply' || getRole(screen, line) === 'question');
   if (separators.some((line) => isAboveBubble(line, textLines, screen))) score += weights.datedBubble;
   if (replies.some((line) => isOutgoing(line, screen))) score += weights.outgoingReply;
   if (replies.length > 1) score += weights.severalReplies;
   if (hasBubbleTimestamps && replies.length > 0) score += weights.bubbleTimestamps;
   if (hasSenderHeaders && textLines.filter(isSenderHeader).length > 1) score += weights.senderHeaders;
   return score >= MIN_CHAT_SCORE;
+}
+
+/** Returns `null` when `screen` is no chat. Replies and questions alone do not outweigh a heading or a mail header. */
+export function findChatLayout(screen: Screen): ChatLayout | null {
+  if (!screen.hasChatEvidence) return null;
+  const roleScore = scoreRoles(screen);
+  const isOutweighed = roleScore <= CHAT_WEIGHTS.mailHeader;
+  if (!hasAnyRole(screen, CHAT_INTERFACE_ROLES) && (isOutweighed || hasHeading(screen.lines, screen))) return null;
+  const layout = readChatLayout(screen);
+  return isChat(screen, layout, roleScore) ? layout : null;
 }

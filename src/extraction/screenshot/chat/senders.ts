@@ -5,10 +5,11 @@ import { isSameRow } from '../../layout/grouping';
 import { joinLines } from '../../layout/join-lines';
 import type { Page, PageLine } from '../../layout/page';
 import { CONVERSATION_WORDS } from '../../locales/en/screenshot/activity-words';
+import { TIMING_PREPOSITIONS } from '../../locales/en/sentence/vocabulary/clause-phrases';
 import { isActivityNoun } from '../conversation/find-activity';
-import { isContentWord } from '../screen/line-roles';
 import { isNextLine } from '../screen/text-blocks';
-import { findTimestampStart, hasClock, isClockToken, isTimestampLine } from '../screen/timestamps';
+import { findTimestampStart, hasClock, isTimestampLine } from '../screen/timestamps';
+import { isClockToken, isContentWord } from '../screen/token-kinds';
 
 const MAX_NAME_TOKEN_COUNT = 4;
 
@@ -24,14 +25,16 @@ function isName(tokens: readonly Token[]): boolean {
 function isSentTime({ tokens, spans }: PageLine, startIndex: number): boolean {
   const date = findSpan(spans, 'date')?.value;
   if (date === undefined) return isClockToken(tokens[startIndex]);
+  // "Dr. Rao on 5/4 at 2:20 PM" is part of a message.
+  if (tokens.slice(0, startIndex + 1).some(({ text }) => TIMING_PREPOSITIONS.has(text))) return false;
   return date.type === 'offset' ? date.offset.amount <= 0 : date.type === 'calendar' && date.weekday === null;
 }
 
 /** "Ana Ruiz 9:14 AM" above a message. */
 export function isSenderHeader(line: PageLine): boolean {
-  if (line.spans.length === 0 || !hasClock(line) || hasOpenEnding(line)) return false;
   const startIndex = findTimestampStart(line);
-  return startIndex > 0 && isName(line.tokens.slice(0, startIndex)) && isSentTime(line, startIndex);
+  if (startIndex <= 0 || startIndex > MAX_NAME_TOKEN_COUNT || !hasClock(line) || hasOpenEnding(line)) return false;
+  return isName(line.tokens.slice(0, startIndex)) && isSentTime(line, startIndex);
 }
 
 /** A name on the first line of a group chat's bubble. A name above an address is a venue. */
@@ -56,19 +59,17 @@ function isAboveText(line: PageLine, next: PageLine | undefined, page: Page): bo
   return next !== undefined && isNextLine(line, next, page);
 }
 
-/** OCR can return a sender's name and the time beside it as two lines. */
-export function joinSenderHeaders(page: Page, lines: readonly PageLine[]): PageLine[] {
-  const joinedLines: PageLine[] = [];
-  for (let index = 0, line = lines[0]; line; line = lines[++index]) {
-    const next = lines[index + 1];
-    const isSplit = next && isSameRow(line, next) && isAboveText(line, lines[index + 2], page) && isTimestampLine(next);
-    const isHeader = isSplit && hasClock(next) && isName(line.tokens) && isSentTime(next, findTimestampStart(next));
-    joinedLines.push(isHeader ? joinLines(page, [line, next]) : line);
-    if (isHeader) index++;
+/** OCR can return a sender's name and the time beside it as two lines. Joins them in place, and counts all headers. */
+export function joinSenderHeaders(page: Page, lines: PageLine[]): number {
+  let headerCount = 0;
+  for (let index = 0; index < lines.length; index++) {
+    let line = lines[index] as PageLine;
+    if (findTimestampStart(line) < 0 || !hasClock(line)) continue;
+    const name = index > 0 ? lines[index - 1] : undefined;
+    const isSplit = name && isSameRow(name, line) && isAboveText(name, lines[index + 1], page) && isTimestampLine(line);
+    if (isSplit && isName(name.tokens) && isSentTime(line, findTimestampStart(line)))
+      lines.splice(--index, 2, (line = joinLines(page, [name, line])));
+    if (isSenderHeader(line) && isAboveText(line, lines[index + 1], page)) headerCount++;
   }
-  return joinedLines;
-}
-
-export function countSenderHeaders(page: Page, lines: readonly PageLine[]): number {
-  return lines.filter((line, index) => isSenderHeader(line) && isAboveText(line, lines[index + 1], page)).length;
+  return headerCount;
 }

@@ -1,11 +1,11 @@
-import { findSpan, isDaySpan, isTimeSpan } from '../../grammar/span';
+import { findSpan, isTimeSpan } from '../../grammar/span';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
 import { resolveTimings } from '../../resolution/resolve-timings';
 import { countRole, type Screen } from '../screen/screen';
 import { hasLockScreenClock } from '../screen/status-bar';
 import { isSentence } from '../screen/text-blocks';
-import { findSentDate, isTimestampLine, resolveSentDay } from '../screen/timestamps';
+import { findSentDate, hasDay, isTimestampLine, resolveSentDay } from '../screen/timestamps';
 import { isLargeType } from '../screen/type-size';
 
 const MAX_DOCUMENT_AGE_DAYS = 60;
@@ -17,18 +17,16 @@ function hasCalendarDate({ spans }: PageLine): boolean {
   return findSpan(spans, 'date')?.value.type === 'calendar';
 }
 
-/** Today's date is a document's only when the page has another calendar date, and its time has passed. */
+/** Today's date is a document's only when the page has another date, and its time has passed. */
 function isRecentDate(line: PageLine, dateLines: readonly PageLine[], reference: Reference): boolean {
   const { spans } = line;
   const date = findSentDate(spans);
   if (!date || date.type === 'weekday') return false;
   const age = reference.today - resolveSentDay(spans, reference);
   if (age !== 0) return age > 0 && age <= MAX_DOCUMENT_AGE_DAYS;
-  if (
-    !hasCalendarDate(line) ||
-    !dateLines.some((other) => hasCalendarDate(other) && resolveSentDay(other.spans, reference) !== reference.today)
-  )
-    return false;
+  const isOtherDay = (other: PageLine): boolean =>
+    findSentDate(other.spans)?.type !== 'weekday' && resolveSentDay(other.spans, reference) !== reference.today;
+  if (!hasCalendarDate(line) || !dateLines.some(isOtherDay)) return false;
   return (
     !spans.some(isTimeSpan) ||
     resolveTimings(spans, reference.context).some(({ start }) => start <= reference.context.now)
@@ -47,7 +45,7 @@ function listLockScreenLines({ lines, page }: Screen, reference: Reference): Pag
 export function listDocumentDates(screen: Screen, lines: readonly PageLine[], reference: Reference): PageLine[] {
   const lockScreenLines = listLockScreenLines(screen, reference);
   if (lockScreenLines.length > 0) return lockScreenLines;
-  const dateLines = lines.filter(({ spans }) => spans.some(isDaySpan) || findSentDate(spans));
+  const dateLines = lines.filter((line) => hasDay(line) || findSentDate(line.spans));
   const isFeed = countRole(screen, 'socialControl') > 0;
   if (dateLines.length < 2 && !isFeed) return [];
   const displayedDates = dateLines.filter((line) => !isSentence([line]));

@@ -4,6 +4,7 @@ import { getBoundingBox } from '../../layout/geometry';
 import { groupRows } from '../../layout/grouping';
 import { extractScheduleEvents } from '../../schedule/extract-schedule-events';
 import type { ExtractedEvent } from '../../types';
+import { removeFields } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import { countRole } from '../screen/screen';
 
@@ -31,10 +32,7 @@ function isAmbiguousList({ screen, isEmail }: Content, events: readonly Extracte
 /** Passes `content` to the schedule strategy. Returns `null` unless it lists several events. */
 export function extractListEvents(content: Content): ExtractedEvent[] | null {
   const { screen, fields, context } = content;
-  const lineSet = new Set(content.lines);
-  for (const { kind, lines } of fields)
-    if (kind === 'transactionDate' || kind === 'reference') for (const line of lines) lineSet.delete(line);
-  const lines = [...lineSet];
+  const lines = removeFields(content.lines, fields, ({ kind }) => kind === 'transactionDate' || kind === 'reference');
   const isWholePage = lines.length === screen.page.lines.length;
   const page = isWholePage
     ? screen.page

@@ -1,7 +1,8 @@
 import type { Content } from './content';
 import { extractListEvents } from './extract-list-events';
 import { readEventName } from './read-event-name';
-import { isDaySpan } from '../../grammar/span';
+import { isLowercaseWord } from '../../annotation/line-text';
+import { isDaySpan, isTimeSpan } from '../../grammar/span';
 import { getWidth } from '../../layout/geometry';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
@@ -29,17 +30,30 @@ function isDisplayedDay({ spans }: PageLine, index: number, lines: readonly Page
   return span?.startIndex === 0 && isDaySpan(span) && index > 0 && !isSentence(lines.slice(index - 1, index + 2));
 }
 
+/** "Projects are due Monday at 9." */
+function isShortSentence(paragraph: readonly PageLine[]): boolean {
+  return isLowercaseWord(paragraph[0]?.tokens[1]) && (paragraph[paragraph.length - 1] as PageLine).text.endsWith('.');
+}
+
+/** An event page can add a remark to its date and time: "(your local time)". */
+function isTimingLine({ spans: [day, time] }: PageLine, index: number, lines: readonly PageLine[]): boolean {
+  if (day?.startIndex !== 0 || !time || !isDaySpan(day) || !isTimeSpan(time)) return false;
+  return index === 0 || !isSentence([lines[index - 1] as PageLine]);
+}
+
 /** Reads an email or a post that states its days in sentences. Returns `null` when a day has a line of its own. */
 export function extractProseContentEvents(content: Content, reference: Reference): ExtractedEvent[] | null {
   const { screen, lines, fields, isEmail, subject, sentDay } = content;
   const { page, roles } = screen;
   if (lines.some(isDisplayedDay)) return null;
+  if (!isEmail && countRole(screen, 'appControl') > 0 && lines.some(isTimingLine)) return null;
   const hasHeading = lines.some((line) => isHeading(line, page) && !roles.has(line.lineIndex));
   if ((hasHeading && !isEmail && sentDay === null && countRole(screen, 'courtesy') === 0) || findField(fields, 'start'))
     return null;
   const paragraphs = listParagraphs(content);
   const datedParagraphs = paragraphs.filter((paragraph) => paragraph[0] !== subject && paragraph.some(hasDay));
-  if (!datedParagraphs.every(isSentence)) return null;
+  if (!datedParagraphs.every((paragraph) => isSentence(paragraph) || (isEmail && isShortSentence(paragraph))))
+    return null;
   const isLetter = isEmail || countRole(screen, 'signOff') + countRole(screen, 'confirmation') > 0;
   const listEvents = isLetter ? null : extractListEvents(content);
   if (listEvents) return listEvents;

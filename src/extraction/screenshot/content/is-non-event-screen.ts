@@ -6,6 +6,8 @@ import { findSentDate, hasDateBadges, isTimestampLine, resolveSentDay } from '..
 
 const MIN_HISTORY_ENTRY_COUNT = 3;
 const MAX_HISTORY_AGE_DAYS = 180;
+/** "H:72° L:55°". */
+const MAX_TEMPERATURE_LENGTH = 12;
 const MIN_TEMPERATURE_COUNT = 3;
 
 /** An inbox, a call log or a bank statement lists the newest entry first. A schedule never does. */
@@ -32,7 +34,9 @@ function isBusinessListing(screen: Screen): boolean {
 }
 
 function isForecast({ lines }: Screen): boolean {
-  return lines.filter(({ text }) => text.includes('°')).length >= MIN_TEMPERATURE_COUNT;
+  let temperatureCount = 0;
+  for (const { text } of lines) if (text.length <= MAX_TEMPERATURE_LENGTH && text.includes('°')) temperatureCount++;
+  return temperatureCount >= MIN_TEMPERATURE_COUNT;
 }
 
 /** Returns whether no date or time on `screen` can be that of an upcoming event. */

@@ -1,4 +1,6 @@
 import { isTemporalSpan, isTimeSpan } from '../../grammar/span';
+import { getBoundingBox, getHeight, getWidth } from '../../layout/geometry';
+import { groupColumns, isSameRow } from '../../layout/grouping';
 import { findLineRight } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import { COMMENT_WORDS } from '../../locales/en/screenshot/line-roles';
@@ -8,7 +10,7 @@ import { countRole, getRole, type Screen } from '../screen/screen';
 import { isSentence } from '../screen/text-blocks';
 import { hasDay } from '../screen/timestamps';
 
-const CHROME_ROLES = new Set<RoleKind | undefined>([
+const CHROME_ROLES = new Set<RoleKind>([
   'mailControl',
   'appControl',
   'socialControl',
@@ -18,11 +20,22 @@ const CHROME_ROLES = new Set<RoleKind | undefined>([
 ]);
 /** Multiple of the median text height by which a section's text can start left of its heading. */
 const MAX_SECTION_OUTDENT = 2;
+const MAX_COLUMN_COUNT = 8;
+const LINK_ROLES: (RoleKind | undefined)[] = ['navigation', 'control', 'mailControl'];
+const MIN_SIDEBAR_LINK_COUNT = 3;
+/** Fraction of the page's width. */
+const MAX_SIDEBAR_WIDTH = 0.26;
 
 /** In a table, "Home" is a cell rather than a control. */
-function listControls(screen: Screen, row: PageLine[]): PageLine[] {
-  const isTableRow = row.some((line) => line.spans.some(isTemporalSpan) || getRole(screen, line) === 'start');
-  return isTableRow ? [] : row.filter((line) => getRole(screen, line) === 'control');
+function isTableCell(screen: Screen, lines: readonly PageLine[], index: number): boolean {
+  const cell = lines[index] as PageLine;
+  const endIndex = Math.min(lines.length, index + MAX_COLUMN_COUNT);
+  for (let otherIndex = Math.max(0, index - MAX_COLUMN_COUNT); otherIndex < endIndex; otherIndex++) {
+    const other = lines[otherIndex] as PageLine;
+    if (other.bottom <= cell.top || other.top >= cell.bottom || !isSameRow(cell, other)) continue;
+    if (other.spans.some(isTemporalSpan) || getRole(screen, other) === 'start') return true;
+  }
+  return false;
 }
 
 /** "Ana Ruiz | Partner" starts a signature that has no sign-off. */
@@ -52,25 +65,43 @@ function removeAsides(screen: Screen, lines: PageLine[]): PageLine[] {
   return mainLines;
 }
 
+/** Removes a narrow left column with several links, if the rest of the page states an event. */
+function removeSidebar(screen: Screen, lines: readonly PageLine[]): readonly PageLine[] {
+  const { bounds, medianTextHeight } = screen.page;
+  if (getWidth(bounds) < getHeight(bounds) || countRole(screen, 'navigation') === 0) return lines;
+  const [column = []] = groupColumns(
+    lines.filter(({ top }) => top > bounds.top + medianTextHeight),
+    medianTextHeight,
+  );
+  const { right } = getBoundingBox(column);
+  if (right - bounds.left > MAX_SIDEBAR_WIDTH * getWidth(bounds)) return lines;
+  if (column.filter((line) => LINK_ROLES.includes(getRole(screen, line))).length < MIN_SIDEBAR_LINK_COUNT) return lines;
+  const otherLines = lines.filter(({ left }) => left > right);
+  return statesEvent(otherLines) ? otherLines : lines;
+}
+
 /**
  * Leaves out controls, small print and asides. After the first day, a signature or a quoted message ends the content,
  * and after a post's text, so do the buttons above its comments.
  */
-export function listMainLines(screen: Screen, lines: readonly PageLine[]): PageLine[] {
-  const controls = countRole(screen, 'control') > 0 ? screen.page.rows.flatMap((row) => listControls(screen, row)) : [];
+export function listMainLines(screen: Screen, screenLines: readonly PageLine[]): PageLine[] {
+  const lines = removeSidebar(screen, screenLines);
   // A feed repeats its buttons after each post. Comments have one heading, or "Reply" buttons.
   const startsComments = ({ tokens }: PageLine): boolean =>
     countRole(screen, 'socialControl') === 1 ? COMMENT_WORDS.occursIn(tokens) : countRole(screen, 'mailControl') > 0;
   const mainLines: PageLine[] = [];
   let followsDay = false;
   let followsPost = false;
-  for (const line of lines) {
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as PageLine;
     const role = getRole(screen, line);
-    if (followsDay && (role === 'signOff' || QUOTE_ATTRIBUTIONS.occursIn(line.tokens))) break;
+    if (followsDay && (role === 'signOff' || QUOTE_ATTRIBUTIONS.startsAt(line.tokens, line.tokens.length - 2))) break;
     if (followsPost && (role === 'socialControl' ? startsComments(line) : isJobTitleLine(line))) break;
-    if (CHROME_ROLES.has(role) || controls.includes(line)) continue;
-    followsDay ||= hasDay(line);
-    followsPost ||= hasDay(line) && isSentence([line]);
+    if (role && (role === 'control' ? !isTableCell(screen, lines, index) : CHROME_ROLES.has(role))) continue;
+    if (!followsPost && hasDay(line)) {
+      followsDay = true;
+      followsPost = isSentence([line]);
+    }
     mainLines.push(line);
   }
   return countRole(screen, 'asideHeading') > 0 ? removeAsides(screen, mainLines) : mainLines;

@@ -1,14 +1,16 @@
 import { isTemporalSpan } from '../../grammar/span';
+import { estimateFontSize } from '../../layout/font-size';
 import { isSameRow } from '../../layout/grouping';
 import { joinLines } from '../../layout/join-lines';
 import { findLineAbove } from '../../layout/neighbors';
 import type { PageLine } from '../../layout/page';
 import type { Reference } from '../../resolution/reference';
-import { type RoleKind, isContentWord } from '../screen/line-roles';
+import { type RoleKind } from '../screen/line-roles';
 import { getRole, hasAnyRole, type Screen } from '../screen/screen';
 import { sliceTokens } from '../screen/slice-tokens';
-import { getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
+import { findWidestLine, getMaxWidth, groupTextBlocks, splitParagraphs } from '../screen/text-blocks';
 import { findSentDate, hasClock, resolveSentDay } from '../screen/timestamps';
+import { isContentWord } from '../screen/token-kinds';
 import { isLargeType } from '../screen/type-size';
 
 interface Email {
@@ -19,6 +21,7 @@ interface Email {
 
 const ADDRESS_ROLES: RoleKind[] = ['mailRecipient', 'from', 'to'];
 const MAX_SUBJECT_LINE_COUNT = 3;
+const MIN_SUBJECT_SIZE_RATIO = 1.22;
 /** Multiples of the median text height. */
 const MAX_HEADER_INDENT = 6;
 const MAX_HEADER_LINE_GAP = 1.2;
@@ -57,11 +60,13 @@ function findHeaderEnd(screen: Screen, startIndex: number): number {
 /** Phones print the subject in larger type, either above the sender or below the recipient. */
 function findSubjectLines(screen: Screen, linesAbove: PageLine[], linesBelow: PageLine[]): PageLine[] {
   const { page } = screen;
-  const isLarge = (line: PageLine): boolean => isLargeType(line, page);
   const isText = (line: PageLine): boolean =>
     line.tokens.some(isContentWord) && !['mailControl', 'control', 'navigation'].includes(getRole(screen, line) ?? '');
   const blockAbove = groupTextBlocks(page, linesAbove.filter(isText)).pop();
   if (blockAbove) return blockAbove.slice(0, MAX_SUBJECT_LINE_COUNT);
+  const bodyLine = findWidestLine(linesBelow.slice(1));
+  const minFontSize = bodyLine ? MIN_SUBJECT_SIZE_RATIO * estimateFontSize(bodyLine) : Infinity;
+  const isLarge = (line: PageLine): boolean => isLargeType(line, page) || estimateFontSize(line) >= minFontSize;
   const [block = []] = groupTextBlocks(
     page,
     linesBelow.slice(0, MAX_SUBJECT_LINE_COUNT),

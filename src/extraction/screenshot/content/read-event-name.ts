@@ -5,8 +5,8 @@ import type { PageLine } from '../../layout/page';
 import { TITLE_PREFIXES, TITLE_SUFFIXES } from '../../locales/en/screenshot/booking-words';
 import { LINE_PREFIX_ROLES, WHOLE_LINE_ROLES } from '../../locales/en/screenshot/line-roles';
 import { TIMING_PREPOSITIONS } from '../../locales/en/sentence/vocabulary/clause-phrases';
-import { isContentWord } from '../screen/line-roles';
 import { createNameValue } from '../screen/text-values';
+import { isContentWord } from '../screen/token-kinds';
 
 const SENTENCE_ENDS = ['.', '!', '?', 'is'];
 

@@ -18,6 +18,7 @@ import { isAffirmative, isProposing } from './select-proposed-spans';
 import { findSpan } from '../../grammar/span';
 import { EARLIER_WORDS, LATER_WORDS, OPTION_LINKS } from '../../locales/en/screenshot/conversation-phrases';
 import { findSlotSpan, getTimingSlot } from '../../locales/en/sentence/timing-clusters';
+import { END_TITLES } from '../../locales/en/sentence/vocabulary/timing-phrases';
 import type { Reference } from '../../resolution/reference';
 
 /** Bounds the plans that an utterance is compared with, which keeps the pass linear. */
@@ -36,6 +37,7 @@ function isSameActivity(first: Activity | null, second: Activity | null): boolea
 
 /** Returns the plan that `activity` names, else the latest one. */
 function findAddressedPlan(plans: readonly Plan[], activity: Activity | null): Plan | undefined {
+  if (plans.length < 2) return plans[0];
   const openPlans = plans.slice(-MAX_OPEN_PLAN_COUNT).reverse();
   return openPlans.find((plan) => isSameActivity(plan.activity, activity)) ?? openPlans[0];
 }
@@ -92,13 +94,17 @@ function updatePlan(plan: Plan, utterance: Utterance, reference: Reference): boo
   const shiftMinutes = findShiftMinutes(utterance);
   plan.shiftMinutes ||= shiftMinutes;
   if (shiftMinutes !== 0) return true;
-  if (!proposal.spans.some(getTimingSlot) && hasOwnTopic(utterance)) return false;
+  const statesEnd =
+    END_TITLES.startsAt(utterance.clause.titleTerms.title, 0) || isSameActivity(plan.activity, utterance.activity);
+  if (!proposal.spans.some(getTimingSlot) && hasOwnTopic(utterance) && !statesEnd) return false;
   const option = findSelectedOption(plan, proposal, reference);
   const merged = option ?? mergeProposals(plan.proposal, proposal, reference);
   const isOtherDay = hasOtherDay(plan.proposal, proposal, reference);
   if (option === null && (isOtherDay || hasOtherTime(plan.proposal, proposal)))
     return resolveConflict(plan, utterance, merged);
   if (utterance.stance === 'proposal') plan.isAmbiguous = false;
+  // One person's arrival or departure only hints at the start.
+  if (utterance.stance === 'arrival' && isComplete(merged) && !isComplete(plan.proposal)) plan.isAmbiguous = true;
   plan.proposal = merged;
   return true;
 }

@@ -158,3 +158,37 @@ test.each([
 ])('a reply sets the venue to %s', (locationName, messages) => {
   expect(extractChatMessages(messages)).toMatchObject([{ locationName }]);
 });
+
+test("the end of the writer's own work is not the plan's", () => {
+  expect(extractChatMessages([DINNER, '> I finish at 6 so might be late'])).toMatchObject([
+    { end: '2027-03-12T20:00' },
+  ]);
+});
+
+test('a bare hour before a venue is the start', () => {
+  const messages = ['< brunch sunday?', "> ok 11 at Mabel's then", '< perfect, I need to leave by 1'];
+  expect(listTitlesAndStarts(messages)).toEqual(['Brunch 2027-03-14T11:00']);
+});
+
+test("a start that only one person's arrival states is flagged", () => {
+  expect(extractChatMessages(['< Dinner Friday?', "> I'll be there at 7pm"])).toMatchObject([
+    { start: '2027-03-12T19:00', fields: { start: { reason: { code: 'multiple-times' } } } },
+  ]);
+});
+
+test('a line of a message that ends with a name, a date and a time is no sender header', () => {
+  const message = '< Sam has an appt with\nDr. Patel on 3/12 at 2:20 PM.\nPlease arrive early.';
+  expect(extractChatMessages([message])).toMatchObject([{ start: '2027-03-12T14:20' }]);
+});
+
+test('reads the time after "wrap up by" as the end', () => {
+  expect(extractChatMessages(['< Dinner Friday at 6pm', "< We'll wrap up by 7:30"])).toMatchObject([
+    { title: 'Dinner', start: '2027-03-12T18:00', end: '2027-03-12T19:30' },
+  ]);
+});
+
+test('reads the end from a later message that names the event again', () => {
+  expect(extractChatMessages(['< Party Friday at 6pm', '< The party ends at 9pm'])).toMatchObject([
+    { title: 'Party', start: '2027-03-12T18:00', end: '2027-03-12T21:00' },
+  ]);
+});

@@ -13,11 +13,10 @@ interface ParsedParagraph {
 
 const EMOJI_DIGITS = ['0', '8'];
 
-function shiftToken(
-  { kind, text, hash, start, end, isCapitalized, senses, categoryBits }: Token,
-  offset: number,
-): Token {
-  return { kind, text, hash, start: start + offset, end: end + offset, isCapitalized, senses, categoryBits };
+function shiftTokens(tokens: readonly Token[], offset: number): Token[] {
+  return tokens.map(({ kind, text, hash, start, end, isCapitalized, senses, categoryBits }) => {
+    return { kind, text, hash, start: start + offset, end: end + offset, isCapitalized, senses, categoryBits };
+  });
 }
 
 /** OCR reads a round emoji at the end of a message as a digit, which after a date would be an hour. */
@@ -44,11 +43,11 @@ function convertLeadTime(span: Span): Span {
 /** Passes wrapped `lines` to the sentence grammar as one line, without tokenizing them again. */
 export function parseParagraph({ sourceMap }: Page, lines: readonly PageLine[]): ParsedParagraph {
   const { text, lineIndex } = lines.length === 1 ? (lines[0] as PageLine) : joinFragments(sourceMap, lines);
-  const tokens: Token[] = [];
+  let { tokens } = lines[0] as PageLine;
   const latentSpans = new Map<number, Span>();
   let offset = 0;
   for (const line of lines) {
-    for (const token of line.tokens) tokens.push(offset === 0 ? token : shiftToken(token, offset));
+    if (offset > 0) tokens = tokens.concat(shiftTokens(line.tokens, offset));
     for (const lineSpan of line.spans) {
       const span = convertLeadTime(lineSpan);
       if (!span.isLatent) continue;
@@ -57,6 +56,6 @@ export function parseParagraph({ sourceMap }: Page, lines: readonly PageLine[]):
     }
     offset += line.text.length + 1;
   }
-  if (endsWithEmoji(tokens)) tokens.pop();
+  if (endsWithEmoji(tokens)) tokens = tokens.slice(0, -1);
   return { statements: readLine({ text, lineIndex, tokens: removeApologies(tokens) }, false), latentSpans };
 }

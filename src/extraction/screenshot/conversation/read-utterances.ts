@@ -20,7 +20,7 @@ import {
 } from '../../locales/en/screenshot/conversation-phrases';
 import type { Clause } from '../../locales/en/sentence/read-clause';
 import type { Statement } from '../../text/read-line';
-import { isContentWord } from '../screen/line-roles';
+import { isContentWord } from '../screen/token-kinds';
 
 /** One clause of a message. */
 export interface Utterance extends ProposedSpans {

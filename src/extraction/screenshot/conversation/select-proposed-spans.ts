@@ -1,7 +1,13 @@
 import type { KindOf } from '../../grammar/phrase-table';
 import { confirmSpan, isTemporalSpan, type Span } from '../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../grammar/terms';
-import { STANCE_CUES, TRAILING_STANCE_CUES } from '../../locales/en/screenshot/conversation-phrases';
+import {
+  END_CUES,
+  STANCE_CUES,
+  TRAILING_STANCE_CUES,
+  VENUE_PREPOSITIONS,
+  WRITER_PRONOUNS,
+} from '../../locales/en/screenshot/conversation-phrases';
 import type { Clause } from '../../locales/en/sentence/read-clause';
 import { getTimingSlot } from '../../locales/en/sentence/timing-clusters';
 
@@ -37,6 +43,12 @@ function findTrailingStance(terms: readonly Term[], index: number): Stance | und
   return TRAILING_STANCE_CUES.findMatch(terms, nextIndex)?.kind;
 }
 
+/** Returns the stance that the neighbors of the span at `index` give it. */
+function findSpanStance(terms: readonly Term[], index: number): Stance | undefined {
+  const isOwnEnd = terms[index]?.span?.kind === 'endTime' && WRITER_PRONOUNS.startsAt(terms, index - 1);
+  return isOwnEnd ? 'refusal' : findTrailingStance(terms, index);
+}
+
 /** A bare number or an abbreviated weekday is a day or time in "how about 8", "7 works" and "sat?". */
 function isConfirmedByDialogue(terms: readonly Term[], index: number, span: Span, isExpected: boolean): boolean {
   if (span.kind === 'duration') return isExpected;
@@ -46,7 +58,8 @@ function isConfirmedByDialogue(terms: readonly Term[], index: number, span: Span
   if (span.kind === 'date') return span.value.type === 'weekday' && (isAccepted || isAsked);
   if (span.kind !== 'time' && span.kind !== 'timeRange') return false;
   if (terms[index]?.token.kind !== 'number' || (!isAccepted && isNameTerm(terms[nextIndex]))) return false;
-  return isExpected || isAccepted || (index === 0 && isAsked);
+  const precedesVenue = index <= 1 && VENUE_PREPOSITIONS.startsAt(terms, nextIndex);
+  return isExpected || isAccepted || precedesVenue || (index === 0 && isAsked);
 }
 
 /**
@@ -67,19 +80,25 @@ export function selectProposedSpans(
     const term = terms[index] as Term;
     const cue = STANCE_CUES.findMatch(terms, index);
     if (cue) ({ kind: stance, endIndex: cueEndIndex } = cue);
-    else if (stance === 'negation' ? index > cueEndIndex : stance !== 'change' && endsScope(terms, index))
+    else if (
+      stance === 'negation'
+        ? index > cueEndIndex
+        : stance !== 'neutral' && stance !== 'change' && endsScope(terms, index)
+    )
       stance = 'neutral';
 
-    const latentSpan = term.span ? undefined : latentSpans.get(term.start);
+    const latentSpan = term.span || latentSpans.size === 0 ? undefined : latentSpans.get(term.start);
     const isChangeTarget = stance === 'change' && getTermText(terms, index - 1) === 'to';
     const isExpected = isChangeTarget || (index === cueEndIndex && (isTimeExpected || isProposing(stance)));
     const isConfirmed = latentSpan && isConfirmedByDialogue(terms, index, latentSpan, isExpected);
     const span = isConfirmed ? confirmSpan(latentSpan) : term.span;
     if (!span || !isTemporalSpan(span)) continue;
-    const spanStance: Stance = findTrailingStance(terms, index) ?? stance;
+    const spanStance: Stance = findSpanStance(terms, index) ?? stance;
     if (!isAffirmative(spanStance) && spanStance !== 'arrival') {
       hasExcludedSpan = true;
       stance = spanStance;
+    } else if (span.kind === 'time' && END_CUES.findEnd(terms, END_CUES.findStart(terms)) === index) {
+      spans.push({ ...span, kind: 'endTime' });
     } else if (isConfirmed || hasExcludedSpan || (term.isTiming && timingSpans.includes(span))) {
       const rivalIndex = spans.findIndex(
         (other) => getTimingSlot(span) !== null && getTimingSlot(other) === getTimingSlot(span),

@@ -24,7 +24,7 @@ function findLabelledVenue({ fields }: Content): TextValue | null {
     const line = values[0];
     // A hotel's "Room" is a room type, which has no number.
     const isVenue = kind === 'venue' || (kind === 'room' && line?.tokens.some((token) => token.kind === 'number'));
-    if (!isVenue || !line) continue;
+    if (!isVenue || !line || (line.tokens[0]?.kind === 'number' && findSpan(line.spans, 'address'))) continue;
     let endIndex = (findSpan(line.spans, 'address') ?? findSpan(line.spans, 'link'))?.startIndex ?? line.tokens.length;
     if (endIndex < line.tokens.length && line.tokens[endIndex - 1]?.kind === 'symbol') endIndex--;
     if (endIndex > 0) return createNameValue(line, 'labelled', 0, endIndex);

@@ -1,5 +1,5 @@
 import { describeDetails, isNoteLine } from './describe-details';
-import { findStatedInterval, listLabelledQualifiers } from './labelled-timing';
+import { findStatedInterval, isAllDayLabel, listTimeQualifiers } from './labelled-timing';
 import { listSecondaryLines } from './main-event';
 import { assembleEvent } from '../../assemble-event';
 import { extractFlyerEvents } from '../../flyer/extract-flyer-events';
@@ -13,32 +13,26 @@ import { resolveTimings } from '../../resolution/resolve-timings';
 import type { ExtractedEvent } from '../../types';
 import type { Content } from '../content/content';
 import { extractListEvents } from '../content/extract-list-events';
-import { isNoteField, listSpans } from '../screen/labelled-fields';
+import { isNoteField, listSpans, removeFields } from '../screen/labelled-fields';
 import type { RoleKind } from '../screen/line-roles';
 import type { Screen } from '../screen/screen';
+import { hasClock } from '../screen/timestamps';
 
-const BOILERPLATE_ROLES: (RoleKind | undefined)[] = [
-  'confirmation',
-  'courtesy',
-  'heading',
-  'asideHeading',
-  'ticketTerm',
-];
+const BOILERPLATE_ROLES: RoleKind[] = ['confirmation', 'courtesy', 'heading', 'asideHeading', 'ticketTerm'];
 
 /** The flyer strategy would take a label for a name. It needs one only to read a bare "7.30" as a time. */
-function isBoilerplate({ roles }: Screen, line: PageLine, hasBareTime: boolean): boolean {
+function isBoilerplate({ roles, page }: Screen, line: PageLine, hasBareTime: boolean): boolean {
   const role = roles.get(line.lineIndex);
-  if (role?.isLabel) return !(hasBareTime && role.kind === 'start') && role.endIndex === line.tokens.length;
-  return BOILERPLATE_ROLES.includes(role?.kind) && !line.spans.some(isTemporalSpan);
+  if (role === undefined) return isAllDayLabel(line) && page.lines.filter(hasClock).length > 1;
+  if (role.isLabel) return !(hasBareTime && role.kind === 'start') && role.endIndex === line.tokens.length;
+  return BOILERPLATE_ROLES.includes(role.kind) && !line.spans.some(isTemporalSpan);
 }
 
 /** Leaves out boilerplate, and the labelled fields that are neither the event's name, timing nor location. */
 function listEventLines({ screen, lines, fields }: Content): PageLine[] {
-  const otherFields = fields.filter((field) => isNoteField(field) || field.kind === 'transactionDate');
-  const otherLines = new Set(otherFields.flatMap((field) => field.lines));
   const hasBareTime = fields.some(({ kind, values }) => kind === 'start' && !listSpans(values).some(isTemporalSpan));
-  return lines.filter(
-    (line) => !otherLines.has(line) && !isNoteLine(screen, line) && !isBoilerplate(screen, line, hasBareTime),
+  return removeFields(lines, fields, (field) => isNoteField(field) || field.kind === 'transactionDate').filter(
+    (line) => !isNoteLine(screen, line) && !isBoilerplate(screen, line, hasBareTime),
   );
 }
 
@@ -61,7 +55,7 @@ export function extractDetailEvents(content: Content): ExtractedEvent[] {
   const flyer = removeLines(pageFlyer, secondaryLines ?? []);
   const selection = selectTiming(flyer, reference);
   if (selection === null) return [];
-  selection.timeSpans.push(...listLabelledQualifiers(fields));
+  if (selection.timeSpans.length > 0) selection.timeSpans.push(...listTimeQualifiers(fields, flyer.lines));
   const { title, locationName, address, notes } = describeDetails(content, flyer, pageFlyer, selection.lines);
   const interval = findStatedInterval(content);
   const timings = interval

@@ -9,6 +9,7 @@ import { readHeadingLines } from '../../flyer/title/format-heading';
 import { rankTitles } from '../../flyer/title/rank-titles';
 import type { PageLine } from '../../layout/page';
 import type { Content } from '../content/content';
+import { removeFields } from '../screen/labelled-fields';
 
 interface RankedTitle {
   title: TextValue | null;
@@ -44,9 +45,7 @@ function describeHeading(best: Heading, rivals: readonly Heading[]): TextValue {
 export function findHeading({ screen, fields }: Content, flyer: Flyer, dateLine: PageLine | undefined): RankedTitle {
   const posterTitle = findPosterTitle(flyer);
   if (posterTitle) return posterTitle;
-  const fieldIndexes = new Set<number>();
-  for (const field of fields) for (const { lineIndex } of field.lines) fieldIndexes.add(lineIndex);
-  const lines = flyer.lines.filter(({ lineIndex }) => !fieldIndexes.has(lineIndex));
+  const lines = removeFields(flyer.lines, fields, () => true);
   const headings = dateLine ? rankHeadings(screen, lines, dateLine) : [];
   const best = headings[0];
   if (!best) return { title: null, lines: [] };

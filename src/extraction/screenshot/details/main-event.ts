@@ -1,4 +1,4 @@
-import { findWrappedRange, listBoundLines } from './labelled-timing';
+import { findStackedRange, listBoundLines } from './labelled-timing';
 import { isClockSpan, isSameTime, listFieldSpans } from '../../annotation/field-spans';
 import type { SpanKind } from '../../grammar/categories';
 import { findSpan, isDaySpan, type Span } from '../../grammar/span';
@@ -27,8 +27,10 @@ const MAX_TIME_LINE_COUNT = 1;
 const MAX_NUMERIC_LINE_COUNT = 12;
 /** A page with more is a list. The bound also keeps the comparisons linear. */
 const MAX_DAY_LINE_COUNT = 16;
+const MIN_CALENDAR_DAY_COUNT = 6;
 /** Multiples of the text height. */
 const MAX_PEER_OFFSET = 1;
+const MAX_LABEL_GAP = 0.7;
 const MAX_TIME_GAP = 1.6;
 /** Doublings of the text height. */
 const MAX_PEER_SIZE_DIFFERENCE = 0.45;
@@ -37,13 +39,15 @@ function findClockSpan({ spans }: PageLine): Span | undefined {
   return spans.find((span) => !span.isLatent && isClockSpan(span));
 }
 
-/** The cue precedes the date on its line or in its row. */
+/** The cue precedes the date on its line or in its row, or ends a label above it. */
 function hasIncidentalCue(line: PageLine, lines: readonly PageLine[]): boolean {
   const day = line.spans.find(isDaySpan) as Span;
   const cueIndex = INCIDENTAL_DATE_CUES.findStart(line.tokens);
   if (cueIndex >= 0) return cueIndex < day.startIndex;
   const label = lines[Math.max(0, lines.indexOf(line) - 1)] as PageLine;
-  return isSameRow(label, line) && label.spans.length === 0 && INCIDENTAL_DATE_CUES.occursIn(label.tokens);
+  const labelCueIndex = label.spans.length === 0 ? INCIDENTAL_DATE_CUES.findStart(label.tokens) : -1;
+  if (labelCueIndex < 0 || getLineGap(label, line) > MAX_LABEL_GAP) return false;
+  return isSameRow(label, line) || INCIDENTAL_DATE_CUES.findEnd(label.tokens, labelCueIndex) === label.tokens.length;
 }
 
 /** A sentence only mentions a day, unless it starts with it. */
@@ -136,17 +140,26 @@ function listOtherLines(lines: readonly PageLine[], dayLines: readonly PageLine[
   return dayLines.flatMap((line) => [line, findTimeLine(line, lines) ?? line]).filter((line) => line !== mainTimeLine);
 }
 
+/** Leaves out the weekdays and the "Today" button of a calendar or a date picker beside one event. */
+function listDayLines(content: Content): PageLine[] {
+  const dayLines = content.lines.filter((line) => hasDay(line) && listFieldSpans(line).some(isDaySpan));
+  if (dayLines.length < MIN_CALENDAR_DAY_COUNT || !isSingleEventPage(content)) return dayLines;
+  const dateLines = dayLines.filter(({ tokens }) => tokens.length > 1);
+  const statesEvent = dateLines.some((line) => findSpan(line.spans, 'date') && findTimeLine(line, content.lines));
+  return statesEvent ? dateLines : dayLines;
+}
+
 /** Returns the lines about other events and transactions, or `null` when `content` may have no one main event. */
 export function listSecondaryLines(content: Content, reference: Reference): PageLine[] | null {
   const { lines, fields } = content;
-  const dayLines = lines.filter((line) => hasDay(line) && listFieldSpans(line).some(isDaySpan));
+  const dayLines = listDayLines(content);
   const labelledLine = findLabelledDay(content);
   if (dayLines.length > MAX_DAY_LINE_COUNT) return labelledLine && isSingleEventPage(content) ? [] : null;
   const mayBeList = !labelledLine && !isSingleEventPage(content);
   if (mayBeList && (dayLines.length < 2 || hasDateBadges(lines) || mayBeAgenda(content))) return null;
   if (dayLines.length < 2) return [];
 
-  const endLines = listBoundLines(fields, 'end').concat(findWrappedRange(lines)?.end ?? []);
+  const endLines = listBoundLines(fields, 'end').concat(findStackedRange(lines)?.end ?? []);
   const startLines = dayLines.filter((line) => !endLines.includes(line));
   const eventLines = startLines.filter((line) => !isIncidental(line, lines));
   const mainLine = labelledLine ?? (eventLines.length > 1 ? findHeadlineDay(content, eventLines) : eventLines[0]);

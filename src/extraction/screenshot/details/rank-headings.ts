@@ -7,9 +7,9 @@ import { getAlignmentOffset, getCenterY, getHorizontalGap, getMedian, getWidth }
 import { getLineGap, getRelativeDistance } from '../../layout/line-metrics';
 import type { Page, PageLine } from '../../layout/page';
 import { addFeature, insertRanked, type Score } from '../../scoring';
-import type { RoleKind } from '../screen/line-roles';
+import { isTitlePrefix, type RoleKind } from '../screen/line-roles';
 import { getRole, type Screen } from '../screen/screen';
-import { measureFont } from '../screen/type-size';
+import { isHeading, measureFont } from '../screen/type-size';
 
 /** An app prints the title in bold above the date, and the venue in body type below it. */
 const HEADING_WEIGHTS = {
@@ -19,6 +19,8 @@ const HEADING_WEIGHTS = {
   otherColumn: -1,
   /** Per page length. */
   distanceFromDate: -4,
+  /** The line above is "You're invited to". */
+  introduced: 3,
   eventNoun: 1.5,
   venueNoun: -1,
   inHeader: -4.5,
@@ -41,28 +43,31 @@ const HEADER_ROLES: (RoleKind | undefined)[] = ['confirmation', 'courtesy', 'nav
 const MIN_HEADING_SCORE = -3;
 const MAX_HEADING_LINE_COUNT = 3;
 const MAX_SAME_SIZE_RATIO = 1.15;
+const MAX_DISPLAY_SIZE_RATIO = 1.2;
 const MIN_SENTENCE_WORD_COUNT = 7;
 /** Multiples of the text height. */
 const MAX_WRAPPED_LINE_GAP = 0.45;
+const MAX_DISPLAY_LINE_GAP = 0.7;
 const MAX_WRAPPED_LINE_OFFSET = 0.6;
 /** Fraction of the page's width. */
 const MIN_WRAPPED_WIDTH = 0.5;
 
-function isWrapped(upper: AnnotatedLine, lower: AnnotatedLine, { bounds }: Page): boolean {
+function isWrapped(upper: AnnotatedLine, lower: AnnotatedLine, page: Page): boolean {
+  const isDisplayType = isHeading(upper, page) && isHeading(lower, page);
   if (
     lower.fieldSpans.length + upper.fieldSpans.length > 0 ||
     lower.tokens[0]?.text === '[' ||
-    getLineGap(upper, lower) > MAX_WRAPPED_LINE_GAP ||
+    getLineGap(upper, lower) > (isDisplayType ? MAX_DISPLAY_LINE_GAP : MAX_WRAPPED_LINE_GAP) ||
     getAlignmentOffset(upper, lower) > MAX_WRAPPED_LINE_OFFSET * upper.textHeight
   )
     return false;
   if (hasOpenEnding(upper)) return true;
   const sizeRatio = measureFont(upper) / measureFont(lower);
-  if (Math.max(sizeRatio, 1 / sizeRatio) > MAX_SAME_SIZE_RATIO) return false;
+  if (Math.max(sizeRatio, 1 / sizeRatio) > (isDisplayType ? MAX_DISPLAY_SIZE_RATIO : MAX_SAME_SIZE_RATIO)) return false;
   const wordWidth = (getWidth(lower) * (lower.tokens[0]?.end ?? 0)) / lower.text.length;
   const isFull =
-    getWidth(upper) + wordWidth >= Math.max(getWidth(lower), MIN_WRAPPED_WIDTH * (bounds.right - upper.left));
-  return isFull || isContinuation(lower);
+    getWidth(upper) + wordWidth >= Math.max(getWidth(lower), MIN_WRAPPED_WIDTH * (page.bounds.right - upper.left));
+  return isFull || isDisplayType || isContinuation(lower);
 }
 
 /** Returns the title phrase of `line`, followed by those of the `lines` over which it wraps. */
@@ -89,7 +94,11 @@ function scoreWording(heading: Heading): void {
   else if (cues & CUES.eventNoun) addFeature(heading, 'eventNoun');
   if (last.lastWordCues & VENUE_NOUN_CUES) addFeature(heading, 'venueNoun');
   if (cues & CUES.promotion && !(cues & CUES.topicWord)) addFeature(heading, 'promotion');
-  if (first.line.tokens[first.startIndex]?.kind === 'number' && !(cues & CUES.eventNoun)) addFeature(heading, 'count');
+  const { tokens, spans, above } = first.line;
+  const startsWithLength = spans.length > 0 && spans[0]?.kind === 'duration';
+  if (tokens[first.startIndex]?.kind === 'number' && !startsWithLength && !(cues & CUES.eventNoun))
+    addFeature(heading, 'count');
+  if (above && isTitlePrefix(above)) addFeature(heading, 'introduced');
   if (first.line.fieldSpans.length > 0) addFeature(heading, 'sharesLine');
   if (phrases.length > 1) addFeature(heading, 'extraLine', phrases.length - 1);
   else if (first.wordCount === 1) addFeature(heading, 'singleWord');
@@ -115,7 +124,10 @@ export function rankHeadings(screen: Screen, lines: readonly AnnotatedLine[], da
   const headings: Heading[] = [];
   let previousPhrases: Phrase[] = [];
   lines.forEach((line, index) => {
-    const phrases = previousPhrases.some((phrase) => phrase.line === line) ? [] : collectPhrases(line, lines, page);
+    const phrases =
+      isTitlePrefix(line) || previousPhrases.some((phrase) => phrase.line === line)
+        ? []
+        : collectPhrases(line, lines, page);
     const lastLine = phrases[Math.max(0, phrases.length - 1)]?.line;
     if (!lastLine) return;
     if (phrases.length > 1) previousPhrases = phrases;

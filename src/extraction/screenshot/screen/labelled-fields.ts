@@ -1,5 +1,5 @@
 import type { LabelKind } from './line-roles';
-import type { Screen } from './screen';
+import { countRole, type Screen } from './screen';
 import { sliceTokens } from './slice-tokens';
 import { isNextLine } from './text-blocks';
 import { hasDay } from './timestamps';
@@ -44,11 +44,27 @@ function acceptsValue({ roles }: Screen, kind: LabelKind, line: PageLine | undef
   return line.spans.some((span) => isTemporalSpan(span) || (span.isLatent && span.startIndex === 0));
 }
 
+/** A card or a table's header puts each label above its value, which shows in a label directly before "Time". */
+function hasStackedFields({ roles }: Screen, lines: readonly PageLine[]): boolean {
+  return lines.some((line, index) => {
+    if (index === 0 || line.spans.length > 0 || roles.get(line.lineIndex)?.kind !== 'start') return false;
+    const previous = lines[index - 1] as PageLine;
+    const role = roles.get(previous.lineIndex);
+    return role?.isLabel && role.endIndex === previous.tokens.length && isSameRow(previous, line);
+  });
+}
+
 /** The value is beside its label in a table, and below it on a card. */
-function findValueLine(screen: Screen, lines: readonly PageLine[], index: number, kind: LabelKind): PageLine | null {
+function findValueLine(
+  screen: Screen,
+  lines: readonly PageLine[],
+  index: number,
+  kind: LabelKind,
+  isStacked: boolean,
+): PageLine | null {
   const label = lines[index] as PageLine;
   const next = lines[index + 1];
-  if (acceptsValue(screen, kind, next) && isSameRow(label, next)) {
+  if (!isStacked && acceptsValue(screen, kind, next) && isSameRow(label, next)) {
     // A table centers its label beside a venue and its address.
     const above = kind === 'venue' && index > 0 ? lines[index - 1] : undefined;
     const isFirst = above && above.bottom > label.top && isNextLine(above, next, screen.page);
@@ -96,22 +112,27 @@ function markBookingDate(fields: readonly LabelledField[]): void {
   if (field && dayFields.length > 1) field.kind = 'transactionDate';
 }
 
-/** A check-in time with no check-out precedes the start that another field states. */
-function markEarlyCheckIn(fields: readonly LabelledField[]): void {
+/** A garage lists the drop-off first. A check-in time with no check-out precedes the start that another field states. */
+function markCheckIn(fields: readonly LabelledField[]): void {
   const checkIn = findField(fields, 'checkIn');
-  if (!checkIn || checkIn.values.some(hasDay) || findField(fields, 'checkOut')) return;
+  const checkOut = checkIn && findField(fields, 'checkOut');
+  if (checkOut && fields.indexOf(checkOut) < fields.indexOf(checkIn)) [checkOut.kind, checkIn.kind] = ['start', 'end'];
+  if (!checkIn || checkOut || checkIn.values.some(hasDay)) return;
   if (listLabelledSpans(fields, 'start', 'departure').some(isClockSpan)) checkIn.kind = 'admission';
 }
 
 /** Pairs each label among `lines` with its value. */
 export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): LabelledField[] {
   const fields: LabelledField[] = [];
+  const isStacked = countRole(screen, 'start') > 0 && hasStackedFields(screen, lines);
   lines.forEach((label, index) => {
     const role = screen.roles.get(label.lineIndex);
     if (!role?.isLabel) return;
     const { kind } = role;
     const isInline = role.endIndex < label.tokens.length;
-    const valueLine = isInline ? label : findValueLine(screen, lines, index, kind);
+    const valueLine = isInline
+      ? label
+      : findValueLine(screen, lines, index, kind, isStacked && (kind === 'title' || kind === 'venue'));
     if (valueLine === null) return;
     const isMultiline = kind === 'title' || kind === 'venue' || TIMING_LABELS.includes(kind);
     const rest = isMultiline
@@ -124,14 +145,27 @@ export function readLabelledFields(screen: Screen, lines: readonly PageLine[]): 
     if (isInline) fields.push({ kind, values: [sliceTokens(label, role.endIndex), ...rest], lines: [label, ...rest] });
     else fields.push({ kind, values: [valueLine, ...rest], lines: [label, valueLine, ...rest] });
   });
+  if (fields.length < 2) return fields;
   markEndpoints(fields);
   markBookingDate(fields);
-  markEarlyCheckIn(fields);
+  markCheckIn(fields);
   return fields;
 }
 
 export function findField(fields: readonly LabelledField[], kind: LabelKind): LabelledField | undefined {
-  return fields.find((field) => field.kind === kind);
+  for (const field of fields) if (field.kind === kind) return field;
+  return undefined;
+}
+
+/** Returns `lines` without the labels and values of the `fields` that satisfy `isRemoved`. */
+export function removeFields<Line extends PageLine>(
+  lines: Line[],
+  fields: readonly LabelledField[],
+  isRemoved: (field: LabelledField) => boolean,
+): Line[] {
+  const lineIndexes = new Set<number>();
+  for (const field of fields) if (isRemoved(field)) for (const { lineIndex } of field.lines) lineIndexes.add(lineIndex);
+  return lineIndexes.size > 0 ? lines.filter(({ lineIndex }) => !lineIndexes.has(lineIndex)) : lines;
 }
 
 export function listSpans(lines: readonly PageLine[] = []): Span[] {
@@ -152,10 +186,14 @@ export function isNoteField({ kind, values }: LabelledField): boolean {
   return kind === 'admission' ? listSpans(values).filter(isClockSpan).length < 2 : NOTE_LABELS.includes(kind);
 }
 
+function removeTrailingColon(text: string): string {
+  return text.endsWith(':') ? text.slice(0, -1) : text;
+}
+
 /** Returns one line of notes per seat, reference or other detail: "Seat: 14C". */
 export function describeNoteFields(fields: readonly LabelledField[]): TextValue | null {
   const notes = fields.filter(isNoteField).map(({ lines }) => ({
-    text: lines.map(({ text }) => text.trim().replace(/:$/, '')).join(': '),
+    text: lines.map(({ text }) => removeTrailingColon(text.trim())).join(': '),
     spans: lines.map(getLineSpan),
     trace: ['labelledDetail'],
   }));

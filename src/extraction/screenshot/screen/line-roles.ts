@@ -1,9 +1,10 @@
 import { mayBeRoleWord } from './role-words';
 import { isNextLine } from './text-blocks';
+import { isContentWord, MAX_ICON_LENGTH } from './token-kinds';
 import { hasOpenEnding, isLowercaseWord } from '../../annotation/line-text';
 import type { KindOf, PhraseMatch } from '../../grammar/phrase-table';
 import { findSpan } from '../../grammar/span';
-import { getTokenText, hasCategory, type Token } from '../../grammar/token';
+import { getTokenText, type Token } from '../../grammar/token';
 import type { Page, PageLine } from '../../layout/page';
 import { TITLE_PREFIXES } from '../../locales/en/screenshot/booking-words';
 import { FIELD_LABELS } from '../../locales/en/screenshot/field-labels';
@@ -29,23 +30,13 @@ export type RoleKind =
 /** The function of a line in an app's interface. For a label, `endIndex` is the first token of its value. */
 export type LineRole = (PhraseMatch<LabelKind> & { isLabel: true }) | (PhraseMatch<RoleKind> & { isLabel: false });
 
-/** OCR reads an icon as a symbol or as a word of up to this length. */
-const MAX_ICON_LENGTH = 1;
 const MINUTE_STEP = 5;
 const SENTENCE_ROLES: RoleKind[] = ['confirmation', 'cancellation', 'smallPrint'];
 
-/** Returns whether `token` is a word other than a date, a time, a function word or a misread icon. */
-export function isContentWord(token: Token): boolean {
-  return token.kind === 'word' && token.text.length > MAX_ICON_LENGTH && hasCategory(token, 'name');
-}
-
 /** OCR reads a check mark or a pin as symbols, or as a letter that is no word. */
-function countIconTokens({ tokens }: PageLine): number {
-  const token = tokens[0];
-  if (token?.kind === 'word')
-    return Number(
-      token.text.length <= MAX_ICON_LENGTH && tokens[1]?.isCapitalized === true && !ONE_LETTER_WORDS.has(token.text),
-    );
+function countIconTokens(tokens: readonly Token[]): number {
+  const { kind, text } = tokens[0] as Token;
+  if (kind === 'word') return tokens[1]?.isCapitalized && !ONE_LETTER_WORDS.has(text) ? 1 : 0;
   let tokenCount = 0;
   while (tokens[tokenCount]?.kind === 'symbol') tokenCount++;
   return tokenCount;
@@ -66,10 +57,12 @@ function findWholeLineRole({ tokens, spans }: PageLine, startIndex: number): Phr
   if (tokens[index]?.kind === 'symbol') index++;
   const match = WHOLE_LINE_ROLES.findMatch(tokens, index);
   if (match === null) return null;
-  const remainder = tokens.slice(match.endIndex);
-  if (match.kind === 'receipt' || match.kind === 'presence') return remainder.some(isContentWord) ? null : match;
-  const isAlone = remainder.every(({ text }) => text.length <= MAX_ICON_LENGTH) && spans.every((span) => span.isLatent);
-  return isAlone ? match : null;
+  const allowsTimestamp = match.kind === 'receipt' || match.kind === 'presence';
+  for (index = match.endIndex; index < tokens.length; index++) {
+    const token = tokens[index] as Token;
+    if (allowsTimestamp ? isContentWord(token) : token.text.length > MAX_ICON_LENGTH) return null;
+  }
+  return allowsTimestamp || spans.every((span) => span.isLatent) ? match : null;
 }
 
 /** A heading can wrap inside its phrase: "Your booking has been" above "cancelled". */
@@ -85,12 +78,12 @@ function findPrefixRole(
 
 function findEndingRole({ tokens, text }: PageLine): LineRole | null {
   const endIndex = tokens.length;
-  const lastToken = endIndex > 0 ? tokens[endIndex - 1] : undefined;
-  if (lastToken?.text === ',')
+  const lastToken = tokens[endIndex - 1] as Token;
+  if (lastToken.text === ',')
     return SIGN_OFFS.findEnd(tokens, 0) === endIndex ? { kind: 'signOff', endIndex, isLabel: false } : null;
   if (mayBeRoleWord(lastToken) && CONFIRMATION_ENDINGS.startsAt(tokens, endIndex - 1))
     return { kind: 'confirmedTitle', endIndex, isLabel: false };
-  return text.includes('?') ? { kind: 'question', endIndex, isLabel: false } : null;
+  return endIndex > 1 && text.includes('?') ? { kind: 'question', endIndex, isLabel: false } : null;
 }
 
 /** Apps print "Today 9:30" or "May 4, 9:32", whereas an event starts on a multiple of five minutes. */
@@ -103,8 +96,7 @@ function isTimestamp({ tokens, spans }: PageLine): boolean {
 }
 
 /** Most cells of a table or grid are one number, date or time. "Today" can be a chat's separator instead. */
-function isValueCell({ tokens, spans }: PageLine): boolean {
-  const isNumber = tokens[0]?.kind === 'number';
+function isValueCell({ tokens, spans }: PageLine, isNumber: boolean): boolean {
   const span = spans.length > 0 ? spans[0] : undefined;
   if (span === undefined) return isNumber && tokens.length === 1;
   if (span.endIndex < tokens.length) return false;
@@ -112,10 +104,15 @@ function isValueCell({ tokens, spans }: PageLine): boolean {
 }
 
 export function findLineRole(line: PageLine, next: PageLine | undefined, page: Page): LineRole | null {
+  const { tokens } = line;
+  if (tokens.length === 0) return null;
   if (line.spans.length > 1 && isTimestamp(line)) return { kind: 'timestamp', endIndex: 0, isLabel: false };
-  if (isValueCell(line)) return null;
-  const startIndex = countIconTokens(line);
-  if (line.tokens[0]?.kind !== 'number' && !mayBeRoleWord(line.tokens[startIndex])) return findEndingRole(line);
+  const first = tokens[0] as Token;
+  const isNumber = first.kind === 'number';
+  const startIndex =
+    isNumber || (first.kind === 'word' && first.text.length > MAX_ICON_LENGTH) ? 0 : countIconTokens(tokens);
+  if (!isNumber && !mayBeRoleWord(tokens[startIndex])) return tokens.length > 1 ? findEndingRole(line) : null;
+  if (isValueCell(line, isNumber)) return null;
   const label = findLabelRole(line, startIndex);
   if (label) return label;
   const ending = findEndingRole(line);
@@ -126,6 +123,11 @@ export function findLineRole(line: PageLine, next: PageLine | undefined, page: P
   return match && { kind: match.kind, endIndex: match.endIndex, isLabel: false };
 }
 
+/** Returns whether `line` only introduces the name on the next line. */
+export function isTitlePrefix({ tokens }: PageLine): boolean {
+  return TITLE_PREFIXES.findEnd(tokens, 0) === tokens.length;
+}
+
 /** Returns the role of `line` when it continues the boilerplate on `upper`. */
 export function findInheritedRole(
   line: PageLine,
@@ -133,8 +135,7 @@ export function findInheritedRole(
   { kind, endIndex }: LineRole,
   page: Page,
 ): LineRole | null {
-  if (!SENTENCE_ROLES.includes(kind) || !isNextLine(upper, line, page)) return null;
-  if (TITLE_PREFIXES.findEnd(upper.tokens, 0) === upper.tokens.length) return null;
+  if (!SENTENCE_ROLES.includes(kind) || !isNextLine(upper, line, page) || isTitlePrefix(upper)) return null;
   const isUnfinished = endIndex > upper.tokens.length || hasOpenEnding(upper);
   return isUnfinished || isLowercaseWord(line.tokens[0]) ? { kind, endIndex: 0, isLabel: false } : null;
 }

@@ -6,7 +6,7 @@ import { SITE_SECTIONS } from '../../locales/en/screenshot/line-roles';
 /** A browser's tabs and address bar can precede the page. */
 const MAX_ROW_INDEX = 2;
 const MIN_LINK_COUNT = 3;
-const MAX_LINK_TOKEN_COUNT = 3;
+const MAX_LINK_TOKEN_COUNT = 4;
 
 function isLink(line: PageLine, page: Page): boolean {
   return line.tokens.length <= MAX_LINK_TOKEN_COUNT && line.spans.length === 0 && !isHeading(line, page);

@@ -1,4 +1,5 @@
-import { hashWord, type Token, WORD_HASH_COUNT } from '../../grammar/token';
+import type { Token } from '../../grammar/token';
+import { hashWord, WORD_HASH_COUNT } from '../../grammar/word-table';
 import { LABEL_PATTERNS } from '../../locales/en/screenshot/field-labels';
 import {
   CONFIRMATION_ENDINGS,

@@ -1,6 +1,6 @@
 import { findInheritedRole, findLineRole, type LineRole, type RoleKind } from './line-roles';
 import { findNavigationBar } from './navigation-bar';
-import { listStatusBarLines } from './status-bar';
+import { removeStatusBar } from './status-bar';
 import { hasDay } from './timestamps';
 import { isHeading, isLargeType } from './type-size';
 import { getCenterX } from '../../layout/geometry';
@@ -38,7 +38,6 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   checkIn: 1.5,
   checkOut: 1.5,
   departure: 1.5,
-  vehicle: 1.5,
   from: 1.5,
   subject: 1.5,
   timestamp: 1.5,
@@ -54,6 +53,7 @@ const EVIDENCE_WEIGHTS: Partial<Record<RoleKind, number>> = {
   heading: 1,
   courtesy: 1,
   smallPrint: 1,
+  vehicle: 0.5,
   control: 0.5,
   start: 0.5,
   organizer: 0.5,
@@ -93,6 +93,7 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
   const roleCounts = new Map<RoleKind, number>();
   let evidence = 0;
   let chatEvidence = 0;
+  let controlText = '';
   let upperRole: LineRole | null = null;
   for (let index = 0, line = page.lines[0]; line; line = page.lines[++index]) {
     const inheritedRole: LineRole | null =
@@ -102,17 +103,19 @@ export function readScreen(page: Page, context: ExtractionContext): Screen | nul
     roles.set(line.lineIndex, role);
     if (inheritedRole) continue;
     roleCounts.set(role.kind, (roleCounts.get(role.kind) ?? 0) + 1);
+    // A table repeats "Home" or "Register" down a column.
+    if (role.kind === 'control' && line.text === controlText) continue;
+    if (role.kind === 'control') controlText = line.text;
     evidence += EVIDENCE_WEIGHTS[role.kind] ?? 0;
     chatEvidence += CHAT_EVIDENCE_WEIGHTS[role.kind] ?? 0;
   }
-  const statusBarLines = listStatusBarLines(page, context);
-  const hasStatusBar = statusBarLines.length > 0;
+  const lines = removeStatusBar(page, context);
+  const hasStatusBar = lines.length < page.lines.length;
   const navigationBar = findNavigationBar(page);
   const isConfirmed = hasStatusBar || navigationBar !== null || evidence >= MIN_EVIDENCE;
   if (!isConfirmed && chatEvidence < MIN_EVIDENCE) return null;
   for (const { lineIndex } of navigationBar ?? []) roles.set(lineIndex, NAVIGATION_ROLE);
   if (navigationBar) roleCounts.set('navigation', navigationBar.length);
-  const lines = hasStatusBar ? page.lines.filter((line) => !statusBarLines.includes(line)) : page.lines;
   return { page, lines, hasStatusBar, isConfirmed, hasChatEvidence: chatEvidence > 0, roles, roleCounts };
 }
 

@@ -1,4 +1,5 @@
-import { hasClock, hasDay, isClockToken } from './timestamps';
+import { hasClock, hasDay } from './timestamps';
+import { isClockToken } from './token-kinds';
 import { getHeight, getWidth } from '../../layout/geometry';
 import type { Page, PageLine } from '../../layout/page';
 import { parseEpochMinute } from '../../resolution/calendar-math';
@@ -18,6 +19,14 @@ const MIN_DESKTOP_CLOCK_INDENT = 0.5;
 const MAX_CLOCK_HEIGHT_RATIO = 1.6;
 const MIN_LOCK_SCREEN_CLOCK_HEIGHT = 2.5;
 const MAX_CLOCK_AGE_MINUTES = 120;
+
+function hasBatteryLevel({ text }: PageLine): boolean {
+  return text.includes('%') && BATTERY.test(text);
+}
+
+function hasNetworkName({ text }: PageLine): boolean {
+  return NETWORK.test(text);
+}
 
 /** A clock without AM or PM in the top left corner of a portrait page, with nothing but icons beside it. */
 function isCornerClock(line: PageLine, row: readonly PageLine[], { bounds }: Page): boolean {
@@ -44,32 +53,36 @@ export function hasLockScreenClock({ lines, medianTextHeight }: Page): boolean {
 function isPhoneStatusBar(row: readonly PageLine[], page: Page): boolean {
   const clockLine = row.find(hasClock);
   if (!clockLine)
-    return (
-      row.some(({ text }) => BATTERY.test(text)) &&
-      (hasLockScreenClock(page) || (row.length > 1 && row.some(({ text }) => NETWORK.test(text))))
-    );
+    return row.some(hasBatteryLevel) && (hasLockScreenClock(page) || (row.length > 1 && row.some(hasNetworkName)));
   if (clockLine.textHeight > MAX_CLOCK_HEIGHT_RATIO * page.medianTextHeight) return false;
-  return row.some(({ text }) => NETWORK.test(text) || BATTERY.test(text)) || isCornerClock(clockLine, row, page);
+  return isCornerClock(clockLine, row, page) || row.some(hasBatteryLevel) || row.some(hasNetworkName);
 }
 
 /** A desktop's menu bar or taskbar ends with the date and time of the capture. `rows` are at an edge of the page. */
-function listDesktopClockLines(rows: readonly PageLine[][], { bounds }: Page, context: ExtractionContext): PageLine[] {
+function findDesktopClock(
+  rows: readonly PageLine[][],
+  { bounds }: Page,
+  context: ExtractionContext,
+): PageLine[] | null {
   const minLeft = bounds.left + MIN_DESKTOP_CLOCK_INDENT * getWidth(bounds);
   const lines = rows.map((row) => row[row.length - 1] as PageLine).filter(({ left }) => left >= minLeft);
-  if (!lines.some(hasClock) || !lines.some(hasDay)) return [];
+  if (!lines.some(hasClock) || !lines.some(hasDay)) return null;
   const clockSpans = lines.flatMap(({ spans }) => spans);
   const [timing] = resolveTimings(clockSpans, context);
-  if (!timing || timing.allDay) return [];
+  if (!timing || timing.allDay) return null;
   const ageMinutes = parseEpochMinute(context.now) - parseEpochMinute(timing.start);
-  return ageMinutes >= 0 && ageMinutes <= MAX_CLOCK_AGE_MINUTES ? lines : [];
+  return ageMinutes >= 0 && ageMinutes <= MAX_CLOCK_AGE_MINUTES ? lines : null;
 }
 
-/** Returns the lines with which the operating system shows the current time, or none. */
-export function listStatusBarLines(page: Page, context: ExtractionContext): PageLine[] {
-  const firstRow = page.rows[0];
-  if (!firstRow) return [];
-  if (firstRow.length <= MAX_STATUS_BAR_LINE_COUNT && isPhoneStatusBar(firstRow, page)) return firstRow;
-  if (getWidth(page.bounds) < getHeight(page.bounds)) return [];
-  const isMenuBar = listDesktopClockLines([firstRow], page, context).length > 0;
-  return isMenuBar ? firstRow : listDesktopClockLines(page.rows.slice(-2), page, context);
+/** Returns the lines of `page` except those with which the operating system shows the current time. */
+export function removeStatusBar(page: Page, context: ExtractionContext): PageLine[] {
+  const { lines, rows, bounds } = page;
+  const firstRow = rows[0];
+  if (!firstRow) return lines;
+  if (firstRow.length <= MAX_STATUS_BAR_LINE_COUNT && isPhoneStatusBar(firstRow, page))
+    return lines.slice(firstRow.length);
+  if (getWidth(bounds) < getHeight(bounds)) return lines;
+  if (findDesktopClock([firstRow], page, context)) return lines.slice(firstRow.length);
+  const clockLines = findDesktopClock(rows.slice(-2), page, context);
+  return clockLines ? lines.filter((line) => !clockLines.includes(line)) : lines;
 }

@@ -69,8 +69,8 @@ export function splitParagraphs(block: readonly PageLine[], maxWidth: number): P
   let paragraph: PageLine[] = [];
   let upper: PageLine | undefined;
   for (const line of block) {
-    if (!upper || !isWrapped(upper, line, maxWidth)) paragraphs.push((paragraph = []));
-    paragraph.push(line);
+    if (upper && isWrapped(upper, line, maxWidth)) paragraph.push(line);
+    else paragraphs.push((paragraph = [line]));
     upper = line;
   }
   return paragraphs;
@@ -92,5 +92,7 @@ function countSentenceWords(line: PageLine): number {
 }
 
 export function isSentence(paragraph: readonly PageLine[]): boolean {
-  return paragraph.reduce((count, line) => count + countSentenceWords(line), 0) >= MIN_SENTENCE_WORD_COUNT;
+  let wordCount = 0;
+  for (const line of paragraph) if ((wordCount += countSentenceWords(line)) >= MIN_SENTENCE_WORD_COUNT) return true;
+  return false;
 }

@@ -1,4 +1,4 @@
-import { isContentWord } from './line-roles';
+import { isClockToken, isContentWord } from './token-kinds';
 import { isDaySpan, type Span } from '../../grammar/span';
 import { hasCategory, type Token } from '../../grammar/token';
 import type { DateExpression } from '../../grammar/values';
@@ -10,36 +10,37 @@ import type { ExtractionContext } from '../../types';
 
 const MAX_SENT_AGE_DAYS = 364;
 
-/** Apps print every time of day with a colon, so "7pm" and "7.30" are never timestamps. */
-export function isClockToken(token: Token | undefined): boolean {
-  return token?.kind === 'number' && token.text.includes(':');
-}
-
 /** Returns whether several of `lines` are the month of a date badge, whose day is a line of its own. */
 export function hasDateBadges(lines: readonly PageLine[]): boolean {
   return lines.filter(({ tokens }) => tokens.length === 1 && hasCategory(tokens[0], 'month')).length > 1;
 }
 
 export function hasDay({ spans }: PageLine): boolean {
-  return spans.some(isDaySpan);
+  for (const span of spans) if (isDaySpan(span)) return true;
+  return false;
 }
 
-export function hasClock({ tokens }: PageLine): boolean {
-  return tokens.some(isClockToken);
+function containsClockToken(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
+  for (let index = startIndex; index < endIndex; index++) if (isClockToken(tokens[index])) return true;
+  return false;
 }
 
-function isTimestampSpan({ kind, isLatent, startIndex, endIndex }: Span, tokens: readonly Token[]): boolean {
-  return !isLatent && (kind === 'date' || (kind === 'time' && tokens.slice(startIndex, endIndex).some(isClockToken)));
+export function hasClock({ text, tokens }: PageLine): boolean {
+  return text.includes(':') && containsClockToken(tokens, 0, tokens.length);
 }
 
 /** Returns the index of the first token of the date and clock time that end `line`, or -1. */
 export function findTimestampStart({ tokens, spans }: PageLine): number {
   let startIndex = -1;
-  for (let index = spans.length - 1; index >= 0; index--) {
-    const span = spans[index];
-    if (!span || span.isLatent) continue;
-    const gap = tokens.slice(span.endIndex, startIndex < 0 ? tokens.length : startIndex);
-    if (!isTimestampSpan(span, tokens) || gap.some((token) => token.text === '?' || isContentWord(token))) break;
+  for (let spanIndex = spans.length - 1; spanIndex >= 0; spanIndex--) {
+    const span = spans[spanIndex] as Span;
+    if (span.isLatent) continue;
+    if (span.kind !== 'date' && !(span.kind === 'time' && containsClockToken(tokens, span.startIndex, span.endIndex)))
+      break;
+    for (let index = span.endIndex; index < (startIndex < 0 ? tokens.length : startIndex); index++) {
+      const token = tokens[index] as Token;
+      if (token.text === '?' || isContentWord(token)) return startIndex;
+    }
     startIndex = span.startIndex;
   }
   return startIndex;
@@ -53,8 +54,9 @@ export function isTimestampLine(line: PageLine): boolean {
 
 /** The grammar keeps "3 days ago" latent, because no event is dated that way. A timestamp is. */
 export function findSentDate(spans: readonly Span[]): DateExpression | undefined {
-  const span = spans.find(({ kind, isLatent, ruleId }) => kind === 'date' && (!isLatent || ruleId === 'days-ago'));
-  return span?.kind === 'date' ? span.value : undefined;
+  for (const span of spans)
+    if (span.kind === 'date' && (!span.isLatent || span.ruleId === 'days-ago')) return span.value;
+  return undefined;
 }
 
 /** Returns the epoch day of a timestamp: the latest matching day up to today. A time alone means today. */

@@ -19,3 +19,8 @@ test('a street without a suffix marks the name above it as the venue', () => {
     { title: 'Pale Foxes', locationName: 'The Lantern', address: '1805 Cedar' },
   ]);
 });
+
+test('a title that may wrap is offered with its next line', () => {
+  const [event] = extractTicket(['A WINTER', 'CROSSING', 'OAK THEATRE']);
+  expect(event?.fields.title.alternatives).toContain('A Winter Crossing');
+});

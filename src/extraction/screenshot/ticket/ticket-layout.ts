@@ -55,8 +55,9 @@ function isWordFragment({ tokens, isRotated }: PageLine): boolean {
 }
 
 function isWordSpace(line: PageLine, next: PageLine): boolean {
-  const fontSize = Math.max(estimateFontSize(line), estimateFontSize(next));
-  return next.left - line.right <= MAX_SPACE_WIDTH * fontSize && isWordFragment(line) && isWordFragment(next);
+  const gap = next.left - line.right;
+  if (gap > line.textHeight + next.textHeight || !isWordFragment(line) || !isWordFragment(next)) return false;
+  return gap <= MAX_SPACE_WIDTH * Math.max(estimateFontSize(line), estimateFontSize(next));
 }
 
 /** A ticket printer's spaces are so wide that OCR returns the words of a name as separate lines. */
@@ -67,9 +68,9 @@ function joinColumnWords(page: Page, anchor: PageLine): PageLine[] {
     row.forEach((line, index) => {
       const next = row[index + 1];
       if (next && isWordSpace(line, next)) return;
-      const words = row.slice(startIndex, index + 1);
-      if (!line.isRotated && isInColumn(getBoundingBox(words), anchor))
-        lines.push(words.length > 1 ? joinLines(page, words) : line);
+      const words = index > startIndex ? row.slice(startIndex, index + 1) : null;
+      if (!line.isRotated && isInColumn(words ? getBoundingBox(words) : line, anchor))
+        lines.push(words ? joinLines(page, words) : line);
       startIndex = index + 1;
     });
   }

@@ -4,27 +4,31 @@ import { isAttached } from '../../grammar/token';
 import type { PageLine } from '../../layout/page';
 import { LINE_PREFIX_ROLES } from '../../locales/en/screenshot/line-roles';
 import { PRESENTER_WORDS, SUPPORT_PREFIXES, TICKET_CONDITIONS } from '../../locales/en/screenshot/ticket-words';
-import { isContentWord } from '../screen/line-roles';
 import { createNameValue } from '../screen/text-values';
+import { isContentWord } from '../screen/token-kinds';
 
 const MIN_NAME_LENGTH = 3;
+/** A price, a radio station or a serial number. */
+const CODE_NUMBER = /\.|\d{6}/;
 const HOUSE_NUMBER = /^[1-9]\d{2,3}$/;
 const SEGMENT_SEPARATORS = ['*', '•'];
 
 /** Returns the index at which a separator, an address, a time or a price ends the name on `line`. */
 export function findNameEnd({ tokens, fieldSpans }: AnnotatedLine): number {
-  const separatorIndex = tokens.findIndex(({ text }, index) => index > 0 && SEGMENT_SEPARATORS.includes(text));
+  const separatorIndex = tokens.findIndex(
+    ({ kind, text }, index) => kind === 'symbol' && index > 0 && SEGMENT_SEPARATORS.includes(text),
+  );
   let endIndex = Math.min(separatorIndex < 0 ? tokens.length : separatorIndex, fieldSpans[0]?.startIndex ?? Infinity);
   while (endIndex > 0 && tokens[endIndex - 1]?.kind === 'symbol' && tokens[endIndex - 1]?.text !== "'s") endIndex--;
   return endIndex;
 }
 
-/** An event code mixes letters and digits; a price or a radio station starts with a decimal. */
+/** An event code mixes letters and digits. */
 function isCode({ tokens }: PageLine): boolean {
   return tokens.some(
     ({ kind, text }, index) =>
       kind === 'number' &&
-      (text.includes('.') || (text.length > 1 && isAttached(tokens, index) && tokens[index - 1]?.kind === 'word')),
+      (CODE_NUMBER.test(text) || (text.length > 1 && isAttached(tokens, index) && tokens[index - 1]?.kind === 'word')),
   );
 }
 
@@ -61,5 +65,9 @@ export function describeName(line: AnnotatedLine, names: readonly AnnotatedLine[
     return createNameValue(name, feature, startIndex, findNameEnd(name));
   };
   const alternatives = names.filter((other) => other !== line).map((other) => createValue(other).text);
-  return { ...createValue(line), alternatives };
+  const value = createValue(line);
+  // A name can wrap.
+  if (line.below && names.includes(line.below))
+    alternatives.splice(1, 0, `${value.text} ${createValue(line.below).text}`);
+  return { ...value, alternatives };
 }

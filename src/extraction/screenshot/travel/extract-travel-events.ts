@@ -16,6 +16,7 @@ import {
   type LabelledField,
   listLabelledSpans,
   listSpans,
+  removeFields,
 } from '../screen/labelled-fields';
 import type { LabelKind } from '../screen/line-roles';
 
@@ -63,8 +64,7 @@ function describeTitle({ route, fields }: Leg, unlabelledLines: readonly PageLin
 
 function createLegEvents(leg: Leg, mode: TravelMode, { context }: Content): ExtractedEvent[] {
   const { route, lines, fields } = leg;
-  const labelledLines = new Set(fields.flatMap((field) => (LEG_LABELS.includes(field.kind) ? [] : field.lines)));
-  const unlabelledLines = lines.filter((line) => !labelledLines.has(line));
+  const unlabelledLines = removeFields(lines, fields, ({ kind }) => !LEG_LABELS.includes(kind));
   const spans = listLabelledSpans(fields, 'departure').concat(listSpans(unlabelledLines));
   const [departure, nextTime] = spans.filter(
     ({ kind, isLatent }) => !isLatent && (kind === 'time' || kind === 'timeRange'),

@@ -3,7 +3,7 @@ import type { TravelMode } from '../../locales/en/screenshot/title-templates';
 import { TRAVEL_MODES } from '../../locales/en/screenshot/travel-words';
 import type { Content } from '../content/content';
 import { findField } from '../screen/labelled-fields';
-import { hasClock } from '../screen/timestamps';
+import { hasClock, hasDay } from '../screen/timestamps';
 
 const JOURNEY_WEIGHTS = {
   departureLabel: 1.5,
@@ -16,6 +16,8 @@ const JOURNEY_WEIGHTS = {
 };
 
 const MIN_JOURNEY_SCORE = 2.5;
+/** The departure and arrival in both directions. */
+const MAX_DAY_LINES_PER_ROUTE = 4;
 
 function findTravelMode({ screen }: Content): TravelMode {
   for (const { tokens } of screen.lines) {
@@ -36,6 +38,8 @@ export function findJourney(content: Content): { mode: TravelMode; routes: Route
   if (score === 0) return null;
   const routes = findRoutes(content, mode !== 'unknown');
   if (routes.length === 0 && mode === 'unknown' && !findField(fields, 'arrival')) return null;
+  // A team's schedule can have a "Bus" or a "Departs" column.
+  if (lines.filter(hasDay).length > MAX_DAY_LINES_PER_ROUTE * Math.max(1, routes.length)) return null;
   const hasAirportCodes = routes.some(isAirportRoute);
   if (routes.length > 0) score += weights.route;
   if (hasAirportCodes) score += weights.airportCodes;

@@ -13,9 +13,9 @@ import {
 } from '../../locales/en/screenshot/travel-words';
 import type { Content } from '../content/content';
 import { findField } from '../screen/labelled-fields';
-import { isContentWord } from '../screen/line-roles';
 import { createNameValue } from '../screen/text-values';
 import { hasDay } from '../screen/timestamps';
+import { isContentWord } from '../screen/token-kinds';
 
 export interface Route {
   origin: TextValue;
@@ -40,11 +40,12 @@ function isStationName(tokens: readonly Token[]): boolean {
   );
 }
 
-function isAirportCode({ text, tokens }: PageLine): boolean {
+function isAirportCode({ text, tokens, spans }: PageLine): boolean {
   return (
     tokens.length === 1 &&
+    !spans.some(isTemporalSpan) &&
     AIRPORT_CODE.test(text.trim()) &&
-    tokens.every((token) => isContentWord(token) && !NON_AIRPORT_CODES.has(token.text))
+    tokens.every((token) => (isContentWord(token) || token.senses.length === 0) && !NON_AIRPORT_CODES.has(token.text))
   );
 }
 

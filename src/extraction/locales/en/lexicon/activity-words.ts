@@ -1,6 +1,8 @@
-import { definePhrases, type PhraseSet, type Word } from '../../../grammar/phrase-set';
+import { definePhraseDetector } from '../../../grammar/phrase-detector';
+import { definePhrases, type PhraseSet } from '../../../grammar/phrase-set';
 import { tokenizeLine } from '../../../grammar/tokenize-line';
 import type { DayPart } from '../../../grammar/values';
+import type { Word } from '../../../grammar/word-table';
 
 /** A title's text, or its words when the caller already has them. */
 export type Title = string | readonly Word[];
@@ -29,6 +31,8 @@ const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
   ],
 ];
 
+const detectActivities = definePhraseDetector(ACTIVITIES.map(([phrases], index) => [1 << index, phrases]));
+
 function listWords(title: Title): readonly Word[] {
   return typeof title === 'string' ? tokenizeLine(title, false) : title;
 }
@@ -39,8 +43,8 @@ export function isWakingActivity(title: Title): boolean {
 
 /** Returns the part of day in which the activity in `title` usually occurs. */
 export function findActivityDayPart(title: Title): DayPart | undefined {
-  const words = listWords(title);
-  return ACTIVITIES.find(([phrases]) => phrases.occursIn(words))?.[1];
+  const bits = detectActivities(listWords(title));
+  return bits === 0 ? undefined : ACTIVITIES.find((_activity, index) => bits & (1 << index))?.[1];
 }
 
 /** Returns whether the activity in `title` needs daylight. */

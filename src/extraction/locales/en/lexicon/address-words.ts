@@ -1,3 +1,4 @@
+import { definePhrases } from '../../../grammar/phrase-set';
 import type { AddSense } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
 
@@ -35,3 +36,12 @@ export function addAddressWords(addSense: AddSense): void {
   addSense(`${US_STATES} ${CANADIAN_PROVINCES} ${AUSTRALIAN_STATES} sa nt act`, 'region', true);
   addSense('a b c d e f g h j k l m n p q r s t u v w x y z', 'letter', true);
 }
+
+export const COMPOUND_CITY_NAMES = definePhrases(
+  'new (york|york city|orleans|delhi|haven)',
+  'san francisco|diego|jose|antonio',
+  'santa monica|barbara|fe|cruz|clara',
+  'st|saint louis|paul',
+  '(kansas|oklahoma|jersey|salt lake|quebec) city',
+  '(los angeles|las vegas|el paso|fort worth|long beach|palo alto|ann arbor|baton rouge|des moines|milton keynes|gold coast|cape town|hong kong)',
+);

@@ -1,4 +1,5 @@
 import { MONTH_FORM, WEEKDAY_FORM } from './token-forms';
+import { isDigitAt } from '../../../grammar/token-bounds';
 
 const LEADING_WORD = new RegExp(
   `^(?:${WEEKDAY_FORM}(?:s(?!ep|at|un))?|(?:mon|tues?|wed|thu|thurs|fri|sat|sun|of|on)(?=${MONTH_FORM}$))`,
@@ -31,11 +32,6 @@ function findSplitIndex(
   return index > 0 ? index : word.length;
 }
 
-function isDigitAt(line: string, offset: number): boolean {
-  const code = offset >= 0 && offset < line.length ? line.charCodeAt(offset) : 0;
-  return code >= 0x30 && code <= 0x39;
-}
-
 /**
  * OCR drops spaces: "SATURDAYMARCH13", "6PMTO9PM", "12MainSt". Returns the length of the first word in the unlisted
  * `word`, which starts at offset `start` of the unmodified `line`.
@@ -44,8 +40,8 @@ export function findFirstWordLength(word: string, line: string, start: number): 
   if (word.length < 4 || word.length > MAX_JOINED_LENGTH) return word.length;
   const end = start + word.length;
   if (word[1] === 'm' && isDigitAt(line, start - 2) && LEADING_MERIDIEM.test(line.slice(start, end))) return 2;
-  const followsDigit = isDigitAt(line, start - 1);
-  const precedesDigit = isDigitAt(line, end) || isDigitAt(line, end + 1);
+  const followsDigit = start > 0 && isDigitAt(line, start - 1);
+  const precedesDigit = end < line.length && (isDigitAt(line, end) || isDigitAt(line, end + 1));
   if (!(followsDigit || precedesDigit || (word.length > 7 && word.includes('day')))) return word.length;
   return findSplitIndex(word, line, start, followsDigit, precedesDigit);
 }

@@ -23,12 +23,14 @@ const RESERVED_CATEGORIES: Category[] = [
   'dayPartName',
 ];
 
-function createLexicon(): Map<string, Lexeme> {
+/** Returns the lexeme of each listed spelling. An unlisted word is a `name`; a function word has no sense. */
+export function createLexicon(): Map<string, Lexeme> {
   const lexemes = new Map<string, Lexeme>();
   const getLexeme = (text: string): Lexeme => lexemes.get(text) ?? createLexeme(text, []);
   const addSense: AddSense = (words, category, value) => {
     const sense = createSense(category, value);
-    for (const text of splitWords(words)) lexemes.set(text, createLexeme(text, [...getLexeme(text).senses, sense]));
+    for (const text of splitWords(words))
+      lexemes.set(text, createLexeme(text, [...getLexeme(text).meaning.senses, sense]));
   };
   for (const addWords of [addNumberWords, addCalendarWords, addTimeWords, addTimeZoneNames, addAddressWords]) {
     addWords(addSense);
@@ -36,8 +38,9 @@ function createLexicon(): Map<string, Lexeme> {
   addSense(NAME_ABBREVIATIONS, 'abbreviation', true);
 
   const functionWords = new Set(splitWords(FUNCTION_WORDS));
-  for (const { text, senses } of lexemes.values()) {
-    const isReserved = functionWords.has(text) || senses.some((sense) => RESERVED_CATEGORIES.includes(sense.category));
+  for (const { text, meaning } of lexemes.values()) {
+    const isReserved =
+      functionWords.has(text) || meaning.senses.some((sense) => RESERVED_CATEGORIES.includes(sense.category));
     if (!isReserved) addSense(text, 'name', true);
   }
   for (const text of functionWords) lexemes.set(text, getLexeme(text));
@@ -49,11 +52,4 @@ function createLexicon(): Map<string, Lexeme> {
     for (const spelling of spellings) lexemes.set(spelling, lexeme);
   }
   return lexemes;
-}
-
-let lexicon: Map<string, Lexeme> | undefined;
-
-/** Returns the lexeme of each listed spelling. An unlisted word is a `name`; a function word has no sense. */
-export function getLexicon(): ReadonlyMap<string, Lexeme> {
-  return (lexicon ??= createLexicon());
 }

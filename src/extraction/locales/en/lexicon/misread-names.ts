@@ -1,4 +1,4 @@
-import { getLexicon } from './lexicon';
+import { createLexicon } from './lexicon';
 import { LONG_NAME_FORM } from './token-forms';
 import type { Lexeme } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
@@ -40,8 +40,9 @@ function listMisreadings(name: string): string[] {
   });
 }
 
-function createOcrLexicon(): Map<string, Lexeme> {
-  const lexicon = new Map(getLexicon());
+/** Returns the lexicon plus the month and weekday names with one letter misread, lost or doubled: "Aprll", "Augus". */
+export function createOcrLexicon(): Map<string, Lexeme> {
+  const lexicon = createLexicon();
   for (const name of LONG_NAME_FORM.split('|')) {
     for (const spelling of listMisreadings(name)) {
       if (!lexicon.has(spelling) && !OTHER_WORDS.has(spelling)) lexicon.set(spelling, lexicon.get(name) as Lexeme);
@@ -50,11 +51,4 @@ function createOcrLexicon(): Map<string, Lexeme> {
   for (const [spelling, name] of Object.entries(MISREAD_ABBREVIATIONS))
     lexicon.set(spelling, lexicon.get(name) as Lexeme);
   return lexicon;
-}
-
-let ocrLexicon: Map<string, Lexeme> | undefined;
-
-/** Returns the lexicon plus the month and weekday names with one letter misread, lost or doubled: "Aprll", "Augus". */
-export function getOcrLexicon(): ReadonlyMap<string, Lexeme> {
-  return (ocrLexicon ??= createOcrLexicon());
 }

@@ -1,5 +1,5 @@
 /** The lookaheads keep "21Street" and "3Thursday" from reading as ordinals. */
-export const ORDINAL_FORM = /\d{1,3}(?:st(?!reet|art|ud|at[ei])|nd|rd|th(?!u|e\b|r))/;
+export const ORDINAL_FORM = /\d{1,3}(?:st(?!reet|art|ud|at[ei])|nd|rd|th(?!u|e\b|r))/y;
 
 /** What a word can contain after its first letters: the rest of "a.m", or an apostrophe that starts no clitic ("don't"). */
 export const WORD_ENDING_FORM =

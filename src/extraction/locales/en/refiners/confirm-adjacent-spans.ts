@@ -65,6 +65,11 @@ function confirmDayPart(tokens: readonly Token[], previous: Span, dayPart: Span)
   dayPart.isLatent = false;
 }
 
+/** The shorter codes are also units: "10.50 pt", "100 ct". */
+function isZoneCode(tokens: readonly Token[], { startIndex }: Span): boolean {
+  return getTokenText(tokens, startIndex).length > 2 && tokens[startIndex]?.isCapitalized === true;
+}
+
 /** "7pm Central Library" and "7pm, London" name places, and "9am CT scan" an examination. */
 function isZoneAfterTime(tokens: readonly Token[], zone: Span): boolean {
   const lastWord = getTokenText(tokens, zone.endIndex - 1);
@@ -87,7 +92,8 @@ function startsHourRange(tokens: readonly Token[], { startIndex, endIndex }: Spa
 
 function confirmPair(tokens: readonly Token[], left: Span, right: Span, separator: string): void {
   if (right.kind === 'timeZone') {
-    if (isClockSpan(left) && isZoneAfterTime(tokens, right)) right.isLatent = false;
+    const isTime = isClockSpan(left) || (separator === '' && isProbableTime(tokens, left) && isZoneCode(tokens, right));
+    if (isTime && isZoneAfterTime(tokens, right)) left.isLatent = right.isLatent = false;
   } else if (right.kind === 'dayPart') {
     if (separator === '') confirmDayPart(tokens, left, right);
   } else if (left.kind === 'time' && right.kind === 'endTime') {

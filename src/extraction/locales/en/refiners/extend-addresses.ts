@@ -1,7 +1,7 @@
 import type { Span, SpanOf } from '../../../grammar/span';
 import { getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
-import { COUNTRY_NAMES, LARGE_CITIES } from '../lexicon/address-words';
+import { COMPOUND_CITY_NAMES, COUNTRY_NAMES, LARGE_CITIES } from '../lexicon/address-words';
 
 type AddressSpan = SpanOf<'address'>;
 
@@ -48,6 +48,8 @@ function findTownEnd(tokens: readonly Token[], index: number, maxIndex: number):
     return index + 2;
   const hasComma = getTokenText(tokens, index) === ',';
   const townStart = hasComma || getTokenText(tokens, index) === 'in' ? index + 1 : index;
+  const cityEnd = COMPOUND_CITY_NAMES.findEnd(tokens, townStart);
+  if (cityEnd > townStart && cityEnd <= maxIndex) return cityEnd;
   if (townStart < maxIndex && LARGE_CITIES.has(getTokenText(tokens, townStart))) return townStart + 1;
   let townEnd = townStart;
   while (townEnd < maxIndex && townEnd - townStart <= MAX_TOWN_WORD_COUNT && isProperName(tokens[townEnd])) townEnd++;
@@ -121,7 +123,6 @@ function extendAddress(
 
 /** Returns `spans` with each address grown over its street name, unit, town and postcode, which replace other spans. */
 export function extendAddresses(tokens: readonly Token[], spans: Span[]): Span[] {
-  if (!spans.some((span) => span.kind === 'address')) return spans;
   const result: Span[] = [];
   let confirmedEndIndex = 0;
   const getCoveredEndIndex = (): number => (result.length === 0 ? 0 : (result[result.length - 1] as Span).endIndex);

@@ -1,6 +1,6 @@
 import { hasNoSpaces } from './pattern-parts';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory, isAttached } from '../../../grammar/token';
+import { getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
 import { type ClockTime, createBareClockTime, createClockTime, type Meridiem } from '../../../grammar/values';
 
 function addMeridiem({ hour, minute, meridiem: statedMeridiem }: ClockTime, meridiem: Meridiem): ClockTime | null {
@@ -14,6 +14,13 @@ function addMinutes({ hour, minute, meridiem }: ClockTime, minuteCount: number):
   if (minuteCount >= 0) return createClockTime(hour, minuteCount, meridiem);
   if (hour === 12 && meridiem !== null) return createClockTime(11, 60 + minuteCount, meridiem === 'pm' ? 'am' : 'pm');
   return createClockTime(hour === 1 ? 12 : hour - 1, 60 + minuteCount, meridiem);
+}
+
+/** Returns whether the number at `index` is the day of a month after it that has no other day. */
+function precedesItsMonth(tokens: readonly Token[], index: number): boolean {
+  const monthIndex = index + (getTokenText(tokens, index + 1) === '-' ? 2 : 1);
+  if (!hasCategory(tokens[index], 'day') || !hasCategory(tokens[monthIndex], 'month')) return false;
+  return !hasCategory(tokens[monthIndex + 1], 'day') || hasCategory(tokens[monthIndex + 2], 'meridiem');
 }
 
 export const createClockRules = (): Rule[] => [
@@ -49,8 +56,10 @@ export const createClockRules = (): Rule[] => [
     category: 'clock',
     pattern: '<hour> :|; <minute>',
     createValue: (hour, minute) => createClockTime(hour, minute),
-    isApplicable: (tokens, startIndex) => tokens[startIndex]?.kind === 'number',
-    examples: ['7 : 30', '7;30'],
+    isApplicable: (tokens, startIndex, endIndex) =>
+      tokens[startIndex]?.kind === 'number' && !precedesItsMonth(tokens, endIndex - 1),
+    examples: ['7 : 30', '7;30', '{7: 30} May 5'],
+    counterexamples: ['Week 1: 17 May', 'Week 3: 17-May', 'Session 2: 21 June 7pm'],
   }),
   defineRule({
     id: 'clock-with-other-separator',

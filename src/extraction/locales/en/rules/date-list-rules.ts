@@ -73,6 +73,15 @@ export const createDateListRules = (): Rule[] => [
     counterexamples: ['May 5, 6-8', 'May 5, 20 seats', 'May 9, 2'],
   }),
   defineRule({
+    id: 'date-list-without-comma',
+    category: 'dateList',
+    pattern: '<date> <day> and|& <day>',
+    createValue: (date, secondDay, thirdDay) => appendDay(appendDay([date], secondDay) ?? [], thirdDay),
+    isApplicable: (tokens, _startIndex, endIndex) => !hasCategory(tokens[endIndex], 'meridiem'),
+    examples: ['March 14 15 & 16'],
+    counterexamples: ['March 14 2 & 7', 'March 1 2 and 7 pm'],
+  }),
+  defineRule({
     id: 'date-and-next-day',
     category: 'dateList',
     pattern: '<date> and the (day after|next day|following day)',

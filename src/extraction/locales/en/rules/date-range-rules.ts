@@ -71,13 +71,18 @@ export const createDateRangeRules = (): Rule[] => [
       getTokenText(tokens, endIndex - 1) !== ',' &&
       !startsTimeRange(tokens, endIndex) &&
       !hasCategory(tokens[endIndex - 3], 'month') &&
+      !(
+        tokens[endIndex - 1]?.kind === 'word' &&
+        tokens[endIndex - 3]?.kind === 'number' &&
+        hasCategory(tokens[endIndex], 'name')
+      ) &&
       (getTokenText(tokens, endIndex - 2) !== '-' ||
         isAttached(tokens, endIndex - 1) ||
         isNotBeforeName(tokens, startIndex, endIndex) ||
         !hasCategory(tokens[endIndex - 1], 'ordinal') ||
         hasCategory(getToken(tokens, endIndex - 3), 'ordinal')),
     examples: ['June 5-7', 'June 5 to 7, 2028'],
-    counterexamples: ['June 5 - 8th grade dance', 'June 5 - 1 to 4 pm', '05-Jun-27'],
+    counterexamples: ['June 5 - 8th grade dance', 'June 5 - One show only', 'June 5 - 1 to 4 pm', '05-Jun-27'],
   }),
   defineRule({
     id: 'between-date-and-day',

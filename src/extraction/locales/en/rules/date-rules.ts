@@ -1,5 +1,6 @@
 import { startsTimeRange } from './date-sequence-checks';
 import { isItemNumberBeforeMonth } from './item-number-checks';
+import { endsDatedName } from './named-day-checks';
 import { endsWithOrdinalSuffix, hasNoSpaces, isNotBeforeName, keepValue } from './pattern-parts';
 import { expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
@@ -8,6 +9,8 @@ import { createCalendarDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
 const FIELD_SEPARATORS = [',', '•'];
+const DATE_CUES = [':', 'on'];
+const NEAR_SHORT_YEAR = /^(?:2[5-9]|3\d)$/;
 const AUXILIARY_FOLLOWERS = defineWords('be have not do');
 
 /** Rejects the verb in "all 3 may come". */
@@ -37,6 +40,14 @@ const isMonthWithoutDay: MatchPredicate = (tokens, startIndex) => {
     (!hasCategory(getToken(tokens, startIndex - 1), 'ordinal') ||
       hasCategory(getToken(tokens, startIndex - 2), 'month'))
   );
+};
+
+/** Accepts a spaced day, month and near two-digit year that no other word or number claims: "Date: 4 Mar 27, 8am". */
+const isDateField: MatchPredicate = (tokens, startIndex, endIndex) => {
+  const followsCue = DATE_CUES.includes(getTokenText(tokens, startIndex - 1));
+  if (!followsCue && (startIndex > 2 || hasCategory(tokens[0], 'name'))) return false;
+  const next = getToken(tokens, endIndex);
+  return NEAR_SHORT_YEAR.test(getTokenText(tokens, endIndex - 1)) && !hasCategory(next, 'name');
 };
 
 export const createDateRules = (): Rule[] => [
@@ -96,13 +107,9 @@ export const createDateRules = (): Rule[] => [
     createValue: (day, month, year) =>
       year >= 10 && year < 100 ? createCalendarDate(month, day, expandYear(year)) : null,
     isApplicable: (tokens, startIndex, endIndex) =>
-      hasNoSpaces(tokens, startIndex, endIndex) ||
-      (endIndex === tokens.length &&
-        startIndex <= 2 &&
-        /^(?:2[5-9]|3\d)$/.test(getTokenText(tokens, endIndex - 1)) &&
-        !hasCategory(tokens[0], 'name')),
-    examples: ['04-Mar-27', '04MAR27', '4 March 27'],
-    counterexamples: ['4 March 12', 'Round 4 March 27'],
+      hasNoSpaces(tokens, startIndex, endIndex) || isDateField(tokens, startIndex, endIndex),
+    examples: ['04-Mar-27', '04MAR27', '4 March 27', 'Date: {4 Mar 27}', 'Fair on {4 Mar 27} at 8am'],
+    counterexamples: ['4 March 12', 'Round 4 March 27', '4 March 27 seats'],
   }),
   defineRule({
     id: 'day-part-of-date',
@@ -145,7 +152,9 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: 'this|next? <weekday> (,|-|.|•|:|/|on)? <date>',
     createValue: (weekday, date) => (date.type === 'calendar' && date.weekday === null ? { ...date, weekday } : null),
+    isApplicable: (tokens, startIndex) => !endsDatedName(tokens, startIndex),
     examples: ['Saturday, March 13', 'Sat. 3/13', 'this friday the 12th'],
+    counterexamples: ['Palm Sunday 21 March'],
   }),
   defineRule({
     id: 'weekday-code-date',

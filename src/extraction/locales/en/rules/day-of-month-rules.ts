@@ -1,3 +1,4 @@
+import { endsDatedName } from './named-day-checks';
 import { isNotBeforeName, returnTrue } from './pattern-parts';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
@@ -26,11 +27,12 @@ export const createDayOfMonthRules = (): Rule[] => [
     pattern: '<weekday> ,|the? <day>',
     createValue: (weekday, day) => ({ ...createCalendarDate(null, day), weekday }),
     isApplicable: (tokens, startIndex, endIndex) =>
-      hasCategory(tokens[endIndex - 1], 'ordinal')
+      !endsDatedName(tokens, startIndex) &&
+      (hasCategory(tokens[endIndex - 1], 'ordinal')
         ? isOrdinalPronoun(tokens, startIndex, endIndex)
         : (Number(getTokenText(tokens, endIndex - 1)) > 12 || endIndex - startIndex === tokens.length) &&
           getTokenText(tokens, endIndex) !== '-' &&
-          isNotBeforeName(tokens, startIndex, endIndex),
+          isNotBeforeName(tokens, startIndex, endIndex)),
     examples: ['Tue 9th', 'Tuesday 23'],
     counterexamples: ['Gym Tuesday 9', 'Friday 5th grade', 'Friday 20 people'],
   }),

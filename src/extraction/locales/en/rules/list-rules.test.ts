@@ -5,7 +5,7 @@ import { selectSpans } from '../../../grammar/select-spans';
 import { tokenizeLine } from '../../../grammar/tokenize-line';
 
 const rules = listRules();
-const patternTree = compileRules(rules);
+const automaton = compileRules(rules);
 
 function removeBraces(example) {
   return example.replace(/[{}]/g, '');
@@ -14,9 +14,9 @@ function removeBraces(example) {
 function listMatches(text) {
   const tokens = tokenizeLine(text);
   const matches = [];
-  for (const { token, firstMatch } of matchRules(tokens, patternTree)) {
-    for (let match = firstMatch; match; match = match.next) {
-      matches.push({ ...match, text: text.slice(token.start, tokens[match.endIndex - 1].end) });
+  for (let entry = matchRules(tokens, automaton); entry; entry = entry.left) {
+    for (let match = entry.firstMatch; match; match = match.next) {
+      matches.push({ ...match, text: text.slice(tokens[entry.tokenIndex].start, tokens[match.endIndex - 1].end) });
     }
   }
   return matches;
@@ -42,11 +42,11 @@ describe.each(rules)('$id', (rule) => {
 });
 
 test('selected spans are independent of rule order', () => {
-  const reversedTree = compileRules([...rules].reverse());
+  const reversedAutomaton = compileRules([...rules].reverse());
   for (const text of rules.flatMap((rule) => [...rule.examples, ...(rule.counterexamples ?? [])])) {
     const tokens = tokenizeLine(removeBraces(text));
-    const getSpans = (tree) =>
-      selectSpans(tokens, matchRules(tokens, tree), 0).map((span) => ({ ...span, text, ruleId: '' }));
-    expect(getSpans(reversedTree)).toEqual(getSpans(patternTree));
+    const getSpans = (compiledRules) =>
+      selectSpans(tokens, matchRules(tokens, compiledRules), 0).map((span) => ({ ...span, text, ruleId: '' }));
+    expect(getSpans(reversedAutomaton)).toEqual(getSpans(automaton));
   }
 });

@@ -71,8 +71,8 @@ export const createPostcodeRules = (): Rule[] => [
   defineRule({
     id: 'city-postcode',
     category: 'address',
-    pattern: '-|,? <digits>',
-    createValue: (postcode) => (postcode >= 10_000 && postcode < 1_000_000 ? POSTCODE : null),
+    pattern: '-|,? <postcodeDigits>',
+    createValue: () => POSTCODE,
     isApplicable: (tokens, startIndex) => LARGE_CITIES.has(getTokenText(tokens, startIndex - 1)),
     examples: ['Pune {- 411001}', 'Denver {80202}'],
     counterexamples: ['order 411001'],

@@ -1,24 +1,14 @@
+import { endsDatedName, isWeekdayInName } from './named-day-checks';
 import { BUT_THE_NEXT } from './pattern-parts';
 import type { Weekday } from '../../../../domain/time';
-import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
+import { getTokenText, hasCategory } from '../../../grammar/token';
 import { createDayOffset, createWeekdayDate, type OffsetDate } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 
 const AMBIGUOUS_WEEKDAYS = defineWords('sat sun wed weds mon');
 
-const NAMES_WITH_WEEKDAY = definePhrases(
-  '(sunday school|good friday|black friday|ash wednesday|shrove tuesday|cyber monday|easter monday)',
-  'easter|palm|mothering sunday',
-  '(maundy thursday|holy thursday|holy saturday)',
-);
-
 const WEEKDAY_CUES = defineWords('on by for until through from due');
-
-function isWeekdayInName(tokens: readonly Token[], index: number): boolean {
-  return NAMES_WITH_WEEKDAY.startsAt(tokens, index) || NAMES_WITH_WEEKDAY.startsAt(tokens, index - 1);
-}
 
 function createCountedWeekday(count: number, weekday: Weekday): OffsetDate | null {
   return count >= 1 && count <= 52 ? createDayOffset((count - 1) * 7, createWeekdayDate(weekday)) : null;
@@ -30,6 +20,7 @@ export const createWeekdayDateRules = (): Rule[] => [
     category: 'date',
     pattern: '<weekday>',
     createValue: (weekday) => createWeekdayDate(weekday),
+    isApplicable: (tokens, startIndex) => !endsDatedName(tokens, startIndex),
     isLatent: (_date, tokens, startIndex) =>
       isWeekdayInName(tokens, startIndex) ||
       (tokens.length > 1 &&

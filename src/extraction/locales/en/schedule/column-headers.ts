@@ -3,11 +3,13 @@ import type { ColumnRole } from '../../../schedule/cells/cell';
 
 /** A header has the first role that lists one of its words. */
 export const COLUMN_HEADER_WORDS: [ColumnRole, string[]][] = [
+  // These qualify a day or a time that is not the event's: "Arrival Time".
+  ['other', splitWords('arrival arrive bus doors break registration deadline released')],
   ['end', splitWords('end ends finish finishes until out')],
   [
     'timing',
     splitWords(
-      'date dates day days time times when schedule start starts begin begins from kickoff kick ko timing timings pattern patterns',
+      'date dates day days time times when schedule start starts begin begins from due kickoff kick ko timing timings pattern patterns',
     ),
   ],
   [
@@ -16,7 +18,7 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, string[]][] = [
       instructor instructors teacher faculty tutor lecturer professor coach leader speaker speakers presenter host
       provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits
       section sec seat seats code id no crn hours hrs total duration length age ages grade week wk round result
-      score tv snack snacks mode break credit grading format component delivery registration nbr number campus level
+      score tv snack snacks mode credit grading format component delivery nbr number campus level
       capacity availability affiliation institution organization organisation company`),
   ],
   ['person', splitWords('employee staff who volunteer volunteers person nurse assigned')],
@@ -36,6 +38,7 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, string[]][] = [
       artist band performer game match matchup fixture shift assignment task workshop holiday occasion service`),
   ],
   ['category', splitWords('class classes course module session paper exam type role position job department team')],
+  ['end', splitWords('to')],
 ];
 
 /** In the corner of a grid, these declare its rows to be people. */

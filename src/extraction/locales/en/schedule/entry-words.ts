@@ -31,3 +31,6 @@ export const NUMBERED_LABELS = defineWords(
 export const SESSION_KINDS = definePhrases(
   'lecture|lec|lab|laboratory|discussion|dis|recitation|tutorial|tut|seminar|practical',
 );
+
+/** These start the title of a talk, which otherwise reads like a sentence. */
+export const TALK_TITLE_OPENINGS = defineWords('what how why');

@@ -10,6 +10,8 @@ export const TIMETABLE_WORDS = defineWords('timetable weekly class classes semes
 /** In a heading, these imply that an event on a weekday happens once. */
 export const OCCASION_WORDS = defineWords('week weekend festival conference retreat orientation hackathon trip');
 
+export const EXAM_WORDS = defineWords('exam exams examinations finals midterm midterms review revision');
+
 /** The whole text of a heading that names no event. */
 export const LIST_HEADING_PHRASES = definePhrases('upcoming|important|key? events|dates', "what 's on", 'coming up');
 

@@ -6,6 +6,12 @@ export const DOCUMENT_DATE_WORDS = defineWords(`
   printed updated revised issued issue published posted generated synced created vol volume edition dated sent
   approved adopted dob`);
 
+/** These do the same as the whole label of a date: "Page 1/2", but not "Rev. Ann Page, 1/2". */
+export const DOCUMENT_DATE_LABELS = definePhrases('page|rev|version', 'as of', 'last? modified');
+
+/** Above weekdays and ranges of hours, these make them opening hours. */
+export const HOURS_LABELS = defineWords('hours');
+
 /** Before a date, these make it the first day of a weekly timetable. */
 export const EFFECTIVE_DATE_WORDS = defineWords(
   'effective valid commencing starting beginning from starts begins begin wef effect',
@@ -57,3 +63,6 @@ export const END_LABELS = defineWords('end ends to until finish finishes');
 
 /** The deadline cues that titles of events do not use. */
 export const DEADLINE_WORDS = defineWords('deadline deadlines due close closes opens rsvp rain sale presale last');
+
+/** These replace the time of a session. */
+export const TIME_PLACEHOLDERS = definePhrases('all -? day', 'tba|tbc|tbd|morning|afternoon|evening');

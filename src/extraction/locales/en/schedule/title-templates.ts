@@ -4,6 +4,8 @@ const SEASON_WORDS =
 
 const MONTH_NAMES = /\b(?:january|february|march|april|may|june|july|august|september|october|november|december)\b/gi;
 
+const SEPARATOR = /^[-–:|]*$/;
+
 /** Starts a title that names only the other team. */
 const OPPONENT_PREFIX = /^(?:(?:vs?|versus|at)\b|@)/i;
 
@@ -20,10 +22,10 @@ export function getTeamName(heading: string): string {
     .replace(SEASON_WORDS, '')
     .replace(MONTH_NAMES, '')
     .split(' ')
-    .filter((word) => !/^[-–:|]*$/.test(word))
+    .filter((word) => !SEPARATOR.test(word))
     .join(' ');
 }
 
-export function formatMatchTitle(heading: string, opponent: string): string {
-  return `${getTeamName(heading)} ${OPPONENT_PREFIX.test(opponent) ? '' : 'vs '}${opponent}`.trim();
+export function formatMatchTitle(teamName: string, opponent: string): string {
+  return `${teamName} ${OPPONENT_PREFIX.test(opponent) ? '' : 'vs '}${opponent}`.trim();
 }

@@ -14,7 +14,14 @@ export const HOSPITALITY_PHRASES = definePhrases(
   '(table for|party of|party size|diners|reservation|check - in|check in|nights)',
 );
 
+export const ALL_DAY_LABELS = definePhrases('all -? day');
+
 export const RANGE_CONNECTORS = defineWords('to - until through');
+
+/** Beside one of these, a duration is an age, a distance or a countdown rather than the event's length. */
+export const OTHER_DURATION_CUES = definePhrases(
+  '(ago|away|walk|drive|read|left|remaining|early|late|before|after|prior|in|within|every|from|delay|wait|layover)',
+);
 
 export const BOOKING_DATE_LABELS = definePhrases('booking|reservation date');
 

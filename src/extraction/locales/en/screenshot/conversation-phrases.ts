@@ -36,17 +36,27 @@ export const STANCE_CUES = definePhraseTable({
     '(why not|do not forget|not forget|was thinking|was wondering|was hoping|were thinking)',
   ],
   recollection: [
-    '(was|were|had|went|did|saw|came|got home|got back|enjoyed|loved|missed|spoke|talked|met|sent|received|placed|ordered|posted|paid|charged|delivered|since|thanks for|thank you for)',
+    '(was|were|had|went|did|saw|came|got home|got back|enjoyed|loved|missed|spoke|talked|met|sent|received|placed|ordered|posted|paid|charged|delivered|since|following our|further to our|thanks for|thank you for)',
   ],
   /** Deadlines, opening hours and promises to write again. */
   logistics: [
     '(respond|register|sign up|confirm|cancel|call|let me know|let us know|pay|order|book) (by|before|no later)',
     '(expires|expire|valid until|offer ends|sale ends|closes|close|deadline|rain date|on sale|we are open|our hours|office hours|unsubscribe|to change|to cancel|to reschedule|to amend|to rebook|call us|contact us|is open|reply slip)',
+    'need|have|got to leave|go by',
     '(reply|rsvp|be home|on my way|running late|eta|let you know|text you|talk soon|talk to you|ttyl)',
   ],
   /** Its time is the event's only when the conversation has no other. */
   arrival: ['(arrive|arriving|check in|pick you up|pick u up|leave|leaving|get there|be there|warm up|warmup)'],
 });
+
+/** The time that follows is the end of the event. */
+export const END_CUES = definePhrases('(wrap up|wraps up|wrapping up|be over) by|at|around?');
+
+/** The subject before an end that is the writer's own: "I finish at 7". */
+export const WRITER_PRONOUNS = definePhrases('i');
+
+/** Precedes the venue in "11 at Mabel's". */
+export const VENUE_PREPOSITIONS = definePhrases('at|@');
 
 /** The same, for the day or time that precedes the phrase. */
 export const TRAILING_STANCE_CUES = definePhraseTable({

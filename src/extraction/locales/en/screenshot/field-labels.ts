@@ -14,9 +14,11 @@ export const LABEL_PATTERNS = {
   room: ['room'],
   start: [
     '(when|date|dates|day|time|date and time|date & time|date / time|date + time|showtime|show time|showing|slot|time slot|kick - off|kick off|kickoff|start|starts|begins|hour|scheduled for|scheduled on|arrival window)',
+    '(start at|start on|starts at|starts on|enter after|valid from|timing|timings)',
+    'date|time|timing of visit|event|exam|examination|test|appointment|interview|journey|travel',
     'start|event|booking|appointment|visit|show|reservation|travel|entry|interview|meeting|session|exam|scheduled (date|time|date / time|date & time|date and time)',
   ],
-  end: ['(end|ends|finish|finishes) date|time?'],
+  end: ['(end|ends|finish|finishes) (date|time|at|on|date & time|date and time)?', '(until|exit before|exit by)'],
   checkIn: ['(check - in|check in|checkin|pick - up|pick up|pickup) date|time?'],
   checkOut: ['(check - out|check out|checkout|drop - off|drop off|dropoff|return) date|time?'],
   duration: ['(duration|length)'],
@@ -26,10 +28,11 @@ export const LABEL_PATTERNS = {
   /** A time before the start. */
   admission: [
     '(boarding|boards|board|boarding time|doors|doors open|gates open|gate opens|gate closes|bag drop closes)',
+    '(reporting|report|gate closing) time',
   ],
   vehicle: ['flight|train|bus (no|no .|number|#)?'],
   transactionDate: [
-    '(booked|ordered|purchased|issued|paid|registered|created|placed|submitted) on|at',
+    '(booked|ordered|purchased|issued|paid|registered|created|placed|submitted|updated|modified) on|at',
     '(created|registration deadline|order info|order date|purchase date|issue date|payment date|transaction date|invoice date|date of issue|date of purchase|date of birth|dob|expires|valid until)',
     'registration|sales opens|closes|starts|ends',
   ],
@@ -48,7 +51,7 @@ export const LABEL_PATTERNS = {
     '(name|patient|customer|client|attendee|attendees|invitee|invitees|applicant|student|pet|capacity|audience|who|host|organizer|organiser|phone|email|contact|calendar|alert|repeat)',
     'refund|cancellation policy',
     'payment|booking|total|consultation|admin|service (status|method|amount|fee)',
-    'patient|customer|guest|full name',
+    'patient|customer|guest|candidate|attendee|full name',
     'event|host organizer|organiser|organization',
   ],
   from: ['from|origin'],

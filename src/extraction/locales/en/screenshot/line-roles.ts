@@ -22,36 +22,38 @@ export const WHOLE_LINE_PATTERNS = {
   appControl: [
     'add|save to my|your|apple|google? calendar|wallet',
     `(manage|modify|amend|change|cancel|edit|view|delete|share|transfer|sell|reschedule|download|print|confirm|complete|review|report|open) my|your|this? (${BOOKING}|event|trip|details|receipt|registry|map|pass|invitation|pdf|sign up)`,
+    "(does not repeat|don't repeat|add notification|add people|add guests)",
     '(notify me|remind me|request to join|join waitlist|message host|contact the host|cookie settings)',
-    "(get directions|directions|show map|open in maps|reschedule|modify|interested|going|not going|can't go|maybe|attend|accept|decline|tentative|book again|invite a friend|invite friends|reserve a spot|accept all|reject all|read more|see more|show more|see all|contact host|contact organizer)",
+    "(get directions|directions|show map|open in maps|reschedule|modify|interested|going|not going|can't go|maybe|attend|accept|decline|tentative|book again|invite a friend|invite friends|reserve a spot|accept all|reject all|read more|see more|show more|see all|contact host|contact organizer|pay online|pay now|get the app|open in app|change dates|show directions)",
   ],
   /** Links of a web site's header or footer. */
   navigation: [
     '(sign in|sign out|log in|log out|login|logout|dashboard|search|profile|settings|notifications|cart|help center|privacy policy|terms|terms of use|terms of service|quick links|about us)',
     'my account|bookings|trips|orders|events|network|profile',
     'find|search|browse|explore|discover|create an? event|events',
-    '(back|go|return|go back|view) to|in? home|dashboard|events|search',
+    '(back|go|return|go back|view) to|in? all? home|dashboard|events|search|list|bookings|calendar',
   ],
   socialControl: [
     '(like|likes|comment|comments|share|follow|following|repost|post|posts|post your reply|add a comment|write a comment|view insights)',
   ],
   control: [
     '(done|back|close|cancel|edit|save|saved|next|ok|yes|no|more|menu|help|invite|home|explore|discover|browse|account|me|friends|favorites|favourites|bookings|book|trips|upcoming|past|events|contact us|support|register|rsvp|rsvp now|confirm|call|join|print|download)',
-    'get|buy|book|find tickets|now',
+    'get|buy|book|find|register ticket|tickets|now',
     '(going fast|selling fast|almost full|sales end soon|few tickets left|just added|free|public|private)',
   ],
   heading: [
     `(my|your|upcoming)? (${BOOKING}|event|bookings|reservations|appointments|invitation|e - ticket|mobile ticket) (details|summary|info|information|reminder|status)?`,
     'my|your|upcoming trip|class|meeting details?',
     'trip|class|meeting|shift|tour|payment|clinic|venue|contact detail|details|summary|info|information|reminder',
-    '(details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect)',
+    '(new event|details|about|about this event|about the event|about event|overview|description|summary|reminder|good to know|what to expect)',
+    "(getting there|things to know|know before you go|how to prepare|what to bring|when to arrive|who 's going|plan your visit|almost there)",
   ],
   /** Its section is about other events, by other people, or about the business. */
   asideHeading: [
     'upcoming events|shows|classes (nearby|near you)?',
-    '(trending|related|recommended|reviews|discussion|history|hours|opening hours|business hours)',
+    '(trending|related|recommended|reviews|discussion|history|hours|opening hours|opening times|business hours|office hours)',
     '(recent|latest) posts|news|activity|registrations|bookings|orders',
-    'available times|slots|dates',
+    'available|other|more times|slots|dates',
     'important|key dates',
   ],
   cancellation: ['cancelled|canceled'],
@@ -67,11 +69,11 @@ export const LINE_PREFIX_PATTERNS = {
   composer: ['message #|@', "(sender doesn't support replies|can't reply to this|you do not have permission to send)"],
   presence: ['(messages and calls are|tap here for)'],
   asideHeading: [
-    `${OTHER} upcoming? events|shows|classes|concerts|webinars|results`,
+    `${OTHER} upcoming? events|shows|classes|concerts|webinars|results|appointments|bookings|visits`,
     '(you may also|you might also|you may like|you might like|people also|recommended for you|more like this|more from|also at|also on|up next)',
     'book your next',
   ],
-  navigation: ['home /|>', 'localhost'],
+  navigation: ['home /|>', 'google calendar • ics', 'localhost'],
   appControl: ['make|book|schedule|create (another|a new|your own)'],
   relativeDay: ['today|yesterday'],
   mailRecipient: ['(to me|tome)'],
@@ -90,21 +92,22 @@ export const LINE_PREFIX_PATTERNS = {
   ],
   /** Its dates and times are those of a transaction, a policy or a business. */
   smallPrint: [
-    '(ordered|purchased|placed|issued|printed|posted|published|created|updated on|last updated|last synced|booked on|registered on|paid|sent on|order placed|order #|order no)',
+    '(ordered|purchased|placed|issued|printed|posted|published|created|updated on|last updated|last synced|generated|downloaded|booked on|registered on|paid|sent on|order placed|order #|order no)',
     '(free cancellation|late cancellation|late cancellations|cancellations|cancellation available|cancellation deadline|cancel before|cancel by|cancel up to|cancel for free|refunds|refundable|sales end|sales start|on sale|offer ends)',
     'online? (check - in|check in) opens|closes',
+    'earlier|later|previous event :',
     '(we use cookies|this site uses cookies|copyright|©|powered by|liked by)',
   ],
   openingStatus: ['open (today|daily|now|until|• closes)', 'closed (now|• opens)'],
   courtesy: ["(hi|hello|dear|thanks|thank you|see you|we 'll see you|we look forward|we can't wait|congratulations)"],
   ticketTerm: [
-    'no (refund|refunds|exchange|exchanges|cameras|re - entry|reentry|readmission)',
-    '(admit one|admit 1|gen adm|gen . adm|gen admission|event code|tax included|for conditions|convenience charge|service charge|not for resale|conditions see|non - transferable|retain this|this ticket|to be retained|section /|row /|sec row|section row|row seat|to be given up|latecomers|rain check -)',
+    'no (refund|refunds|exchange|exchanges|cameras|re - entry|reentry|readmission|lawn chairs|ticket exchanged|tickets exchanged|money refunded)',
+    '(admit one|admit 1|gen adm|gen . adm|gen admission|event code|tax included|for conditions|convenience charge|service charge|not for resale|conditions see|non - transferable|retain this|this ticket|this portion|to be retained|section /|row /|sec row|section row|row seat|to be given up|latecomers|rain check -)',
     'all ages /|*|• general|gen|no|doors',
   ],
   /** Common on tickets, but also printed on flyers. */
   admissionTerm: [
-    '(all ages|general admission|ga|adult|standing|stalls|reserved seating|ticketmaster|ticket no|ticket #|sec|row|seat|loge|orch|mezz|cn|full price|sold)',
+    '(all ages|general admission|ga|adult|standing|stalls|reserved seating|ticketmaster|ticket no|ticket #|sec|row|seat|loge|lawn|balcony|balc|orch|mezz|cn|full price|sold)',
   ],
   organizer: ['(by|with|hosted by|organized by|organised by|event by|public •|private •|public event)'],
   /** Words with which people start a reply. */
@@ -116,17 +119,18 @@ export const LINE_PREFIX_ROLES = definePhraseTable(LINE_PREFIX_PATTERNS);
 
 /** A date after one of these is that of a sale, a transaction or a policy. */
 export const INCIDENTAL_DATE_CUES = definePhrases(
-  '(presale|onsale|on sale|sales|sold|available|deadline|due|expires|expiry|valid|refund|refunds|cancel|cancellation|change)',
-  '(placed|ordered|purchased|paid|issued|printed|posted|published|created|updated|modified|requested|submitted|was made)',
+  '(presale|onsale|on sale|general sale|public sale|sales|sold|available|deadline|due|expires|expiry|valid|refund|refunds|cancel|cancellation|change)',
+  '(placed|ordered|purchased|paid|issued|printed|posted|published|created|updated|modified|generated|requested|submitted|was made)',
   '(registration|registrations|booking|bookings|applications|entries|sale|offer) open|opens|close|closes|starts|ends',
   '(register|rsvp|respond|reply|book|apply|pay) by|before',
+  'price|prices (goes up|go up|increases|increase|rises|rise)',
   'previous|old|original time|date|appointment|booking',
-  '(previously|originally|submit|last visit|last login|member since|early bird)',
+  '(previously|originally|submit|last date|last date to register|last visit|last login|member since|early bird)',
 );
 
 /** Links that a navigation bar commonly has. */
 export const SITE_SECTIONS = definePhrases(
-  '(home|about|contact|news|blog|faq|help|support|pricing|features|services|shop|donate|give|visit|admissions|concerts|events)',
+  '(home|about|contact|news|blog|faq|help|support|pricing|features|services|shop|donate|give|visit|admissions|concerts|events|log in|login|sign in|cart)',
 );
 
 export const COMMENT_WORDS = definePhrases('comment|comments');

@@ -14,7 +14,7 @@ export const ROUTE_SEPARATORS = definePhrases('(to|- >|>|-|✈)');
 
 /** Three capitals that are no airport code. */
 export const NON_AIRPORT_CODES = defineWords(
-  'air lte sms row seq pnr ref dep arr eta usd gbp eur the and for tsa pre gen adm',
+  'air lte sms row seq pnr ref dep arr eta usd gbp eur the and for tsa pre gen adm tba tbd tbc',
 );
 
 /** Words that precede "to" in a title or a button rather than in a route. */

@@ -50,7 +50,9 @@ function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term
   if (getTermText(words, 0) !== 'with') return words;
   const linkIndex = words.findIndex(({ text }) => text === 'for' || text === 'to');
   if (linkIndex < 0)
-    return precedingTerm && ['event', 'time', 'plans'].includes(precedingTerm.text) ? [precedingTerm, ...words] : words;
+    return precedingTerm && ['event', 'time', 'slot', 'plans'].includes(precedingTerm.text)
+      ? [precedingTerm, ...words]
+      : words;
   const purposeIndex = linkIndex + (DETERMINERS.has(getTermText(words, linkIndex + 1)) ? 2 : 1);
   return [...words.slice(purposeIndex), ...words.slice(0, linkIndex)];
 }

@@ -71,6 +71,9 @@ export function addressesCalendar(words: readonly Term[], verbIndex: number, ver
   // "Label Friday as moving day".
   if (followsGap(words, verbEnd) && SCHEDULING_LINKS.has(getTermText(words, verbEnd))) return true;
   if (verb === 'note') return !isNameTerm(words[verbEnd]) && getTermText(words, verbEnd) !== 'to';
+  // Without a determiner, these start a name: "pop quiz".
+  if (verb === 'pop' || verb === 'stick')
+    return DETERMINERS.has(getTermText(words, verbEnd)) && hasEventObject(words, verbEnd);
   if (verb === 'new') return GENERIC_EVENT_NOUNS.has(getTermText(words, verbEnd));
   if (verb === 'put' && !words.slice(verbEnd).some(({ text }) => TASK_PARTICLES.has(text))) return true;
   return (SCHEDULING_VERBS.has(verb) || getTermText(words, verbEnd - 1) === 'me') && hasEventObject(words, verbEnd);

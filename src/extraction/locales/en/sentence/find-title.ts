@@ -80,11 +80,13 @@ export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cue
   const gapIndexes: number[] = [];
   let lastGapIndex = 0;
   let hasDestination = false;
+  const venueStart = venue?.startIndex ?? -1;
+  const venueEnd = venue?.endIndex ?? -1;
   for (let index = 0; index < terms.length;) {
     const term = terms[index] as Term;
     let nextIndex = index;
-    if (index === venue?.startIndex) {
-      nextIndex = venue.endIndex;
+    if (index === venueStart) {
+      nextIndex = venueEnd;
     } else if (term.span !== null && belongsToOtherField(terms, index, term.span)) {
       nextIndex = findModifierEnd(terms, index);
       if (nextIndex > index) {
@@ -97,7 +99,7 @@ export function findTitle(terms: readonly Term[], venue: VenuePhrase | null, cue
     } else if (cues & (CUES.calendarDestination | CUES.reminderRefusal)) {
       nextIndex = CALENDAR_DESTINATIONS.findEnd(terms, index);
       hasDestination ||= nextIndex > index;
-      nextIndex = REMINDER_REFUSALS.findEnd(terms, nextIndex);
+      if (cues & CUES.reminderRefusal) nextIndex = REMINDER_REFUSALS.findEnd(terms, nextIndex);
     }
     if (nextIndex === index) {
       words.push(term);

@@ -33,6 +33,7 @@ export const CUES = {
   holiday: 1 << 10,
   /** A span that is neither a day nor a time. */
   otherSpan: 1 << 11,
+  severalSpans: 1 << 12,
 };
 
 /** Returns the union of the `CUES` that occur in a line's tokens or terms. */

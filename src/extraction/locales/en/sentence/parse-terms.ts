@@ -81,6 +81,7 @@ export function parseTerms(lineTokens: readonly Token[], lineIndex: number): Par
     terms = applyCorrections(terms, spans);
     cues = detectCues(terms);
   }
+  if (spans.length > 1) cues |= CUES.severalSpans;
   for (const span of spans) {
     if (isHolidaySpan(span)) cues |= CUES.holiday;
     else if (!span.isLatent && !isTemporalSpan(span)) cues |= CUES.otherSpan;

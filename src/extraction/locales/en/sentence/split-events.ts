@@ -1,9 +1,10 @@
 import { findTitleStart } from './find-title-start';
+import { CUES } from './line-cues';
 import { areCompetingDays, getTimingSlot, isAdjacent, listTimingClusters, type TimingCluster } from './timing-clusters';
+import { DETERMINERS } from './vocabulary/command-phrases';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from './vocabulary/clause-phrases';
-import { DETERMINERS } from './vocabulary/command-phrases';
 
 function hasTitleText(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
   const words = terms.slice(startIndex, endIndex).filter((term) => !term.isTiming);
@@ -103,8 +104,8 @@ function mayHaveSeveralEvents(terms: readonly Term[]): boolean {
 }
 
 /** Splits a clause that lists several events: "haircut tomorrow at 10 | and dinner on Friday". */
-export function splitEvents(terms: Term[]): Term[][] {
-  if (!mayHaveSeveralEvents(terms)) return [terms];
+export function splitEvents(terms: Term[], cues: number): Term[][] {
+  if (!(cues & CUES.severalSpans) || !mayHaveSeveralEvents(terms)) return [terms];
   const clusters = listTimingClusters(terms);
   const firstCluster = clusters[0];
   if (firstCluster === undefined || clusters.length === 1) return [terms];

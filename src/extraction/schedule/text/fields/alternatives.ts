@@ -25,12 +25,13 @@ export function addCandidate(candidates: Candidate[], reading: Candidate['readin
 }
 
 function addDivisions(candidates: Candidate[], fragments: readonly Fragment[]): void {
-  const joinScores = fragments.slice(1).map(({ joinScore }) => joinScore);
-  const minScore = Math.min(...joinScores);
-  const margin = Math.abs(minScore);
+  let weakest = fragments[1] as Fragment;
+  for (const fragment of fragments)
+    if (fragment.joinScore < weakest.joinScore && fragment !== fragments[0]) weakest = fragment;
+  const { cell, phrase, joinScore } = weakest;
+  const margin = Math.abs(joinScore);
   if (margin > MAX_UNCERTAIN_MARGINS.join) return;
-  const index = joinScores.indexOf(minScore) + 1;
-  const { cell, phrase } = fragments[index] as Fragment;
+  const index = fragments.indexOf(weakest);
   addCandidate(candidates, fragments.slice(0, index), -margin);
   if (getTokenText(cell.tokens, phrase.startIndex - 1) !== '[')
     addCandidate(candidates, fragments.slice(index), SECOND_PART_SCORE - margin);
@@ -50,6 +51,7 @@ export function addBoundaryCandidates(
   title?: Segment,
 ): void {
   if (segment.fragments.length > 1) addDivisions(candidates, segment.fragments);
+  if (segments.length === 1) return;
   const index = segments.indexOf(segment);
   const previous = index > 0 ? segments[index - 1] : undefined;
   const next = segments[index + 1];

@@ -1,5 +1,6 @@
 import { isSeason } from './describe-matches';
 import { MIN_OWN_TITLE_SCORE } from './describe-title';
+import { readFragments } from './read-fragments';
 import type { TextValue } from '../../../assemble-event';
 import { estimateFontSize } from '../../../layout/font-size';
 import { getMedian } from '../../../layout/geometry';
@@ -34,6 +35,8 @@ const SUBJECT_WEIGHTS = {
   /** Each of a few days has a remark in sentence case. */
   remarks: 1.6,
   lineups: 8,
+  /** Every entry has the same text beside its date or time. */
+  repeatedLabel: 4,
 };
 
 const MAX_TITLE_SCORE = 7;
@@ -44,8 +47,8 @@ const MIN_LINEUP_LENGTH = 4;
 const MIN_TITLE_SIZE_RATIO = 1.1;
 const MAX_FESTIVAL_DAY_COUNT = 3;
 
-function isTourStop({ entry, names }: RankedEntry): boolean {
-  return !hasTime(entry) && (names.some((name) => name.isLocality) || entry.cells.some(hasAddress));
+function isTourStop({ entry, names, fieldCells }: RankedEntry): boolean {
+  return !hasTime(entry) && (names.some((name) => name.isLocality) || fieldCells.some(hasAddress));
 }
 
 /** The day of a festival lists acts or attractions in one size, none of which is its title. */
@@ -64,6 +67,12 @@ function getMeanTitleScore(entries: readonly RankedEntry[]): number {
 
 function hasRemark({ titles }: RankedEntry): boolean {
   return (titles[0]?.segment.opening.lowercaseCount ?? 1) > 0;
+}
+
+function getLabel({ titles: [title] }: RankedEntry): string | undefined {
+  return title && title.segment.cell.fieldSpans.length > 0
+    ? readFragments(title.segment.fragments, []).text
+    : undefined;
 }
 
 export function classifySubject(entries: readonly RankedEntry[], { layout, sharedCells }: Schedule): Subject {
@@ -92,6 +101,8 @@ export function scoreSharedTitle(
   addFeature(subject, 'tourStops', getRatio(entries, isTourStop));
   if (headingCells.some((cell) => hasPhrase(cell, SERIES_PHRASES))) addFeature(subject, 'seriesHeading');
   if (headingCells.some((cell) => hasPhrase(cell, REPEATED_EVENT_PHRASES))) addFeature(subject, 'repeatedEventHeading');
+  const label = entries[0] && getLabel(entries[0]);
+  if (label && entries.every((entry) => getLabel(entry) === label)) addFeature(subject, 'repeatedLabel');
   if (layout !== 'list') addFeature(subject, 'grid');
   else if (entries.length <= MAX_FESTIVAL_DAY_COUNT && entries.every(hasLineup)) addFeature(subject, 'lineups');
   else if (entries.length <= MAX_FESTIVAL_DAY_COUNT && entries.every(hasRemark)) addFeature(subject, 'remarks');

@@ -13,7 +13,7 @@ import type { Segment } from '../segments/segment';
 function appendSpans(prefix: TextValue | null, cells: readonly Cell[], group: SpanGroup): TextValue | null {
   let joined = prefix;
   for (const cell of cells) {
-    if (cell.isProse || cell.fieldSpans.length === cell.daySpans.length + cell.timeSpans.length) continue;
+    if (cell.isProse) continue;
     for (const span of cell.fieldSpans) {
       if (SPAN_GROUPS[span.kind] !== group) continue;
       const value = { text: cell.text.slice(span.start, span.end), spans: [getSourceSpan(span)], trace: [span.ruleId] };
@@ -29,27 +29,23 @@ export function describeAddress(cells: readonly Cell[], locality: Segment | unde
   return locality ? appendValue(address, describeFragments(locality.fragments, locality.features), ', ') : address;
 }
 
-function includesCell(segments: readonly (Segment | undefined)[], cell: Cell): boolean {
-  return segments.some((segment) => segment?.fragments.some((fragment) => fragment.cell === cell));
+function isUsedCell(cell: Cell, segments: readonly Segment[]): boolean {
+  return segments.some(({ isUsed, fragments }) => isUsed && fragments.some((fragment) => fragment.cell === cell));
 }
 
-/** Returns the segments of an entry other than `usedSegments`, then its paragraphs, prices, links and contacts. */
-export function describeNotes(
-  { entry: { cells }, segments }: ScoredEntry,
-  usedSegments: readonly (Segment | undefined)[],
-): TextValue | null {
+/** Returns the unused segments of an entry, then its paragraphs, prices, links and contacts. */
+export function describeNotes({ entry: { cells }, segments, fieldCells }: ScoredEntry): TextValue | null {
   const trace = ['entryText'];
   let notes: TextValue | null = null;
-  for (const segment of segments) {
-    const { cell, opening, fragments } = segment;
-    if (!cell.isProse && opening.wordCount > 0 && cell.role !== 'person' && !usedSegments.includes(segment))
+  for (const { cell, opening, fragments, isUsed } of segments) {
+    if (!isUsed && !cell.isProse && opening.wordCount > 0 && cell.role !== 'person')
       notes = appendValue(notes, readFragments(fragments, trace), '\n');
   }
   let separator = '\n';
   for (const cell of cells) {
-    if (!cell.isProse || includesCell(usedSegments, cell)) continue;
+    if (!cell.isProse || isUsedCell(cell, segments)) continue;
     notes = appendValue(notes, { text: cell.text, spans: [getLineSpan(cell)], trace }, separator);
     separator = ' ';
   }
-  return appendSpans(notes, cells, 'detail');
+  return appendSpans(notes, fieldCells, 'detail');
 }

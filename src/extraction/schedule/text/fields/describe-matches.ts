@@ -50,11 +50,15 @@ export function findOpponent({ names, titles }: RankedEntry): Segment | undefine
   return names.find((name) => isHomeOpponent(name) || isAwayOpponent(name)) ?? titles[0]?.segment;
 }
 
-/** Returns the text that names the team: `heading`, or a line with its sport if `heading` names only the season. */
+function describeTeam(value: TextValue): TextValue {
+  return { ...value, text: getTeamName(value.text), alternatives: value.alternatives?.map(getTeamName) };
+}
+
+/** Returns the name of the team in `heading`, or in a line with its sport if `heading` names only the season. */
 export function findTeam(heading: TextValue | null, sharedCells: readonly Cell[]): TextValue | null {
-  if (heading && getTeamName(heading.text) !== '') return heading;
-  const line = sharedCells.find((cell) => namesSport(cell) && getTeamName(cell.text) !== '');
-  return line ? { text: formatName(line.text), spans: [getLineSpan(line)], trace: ['sport'] } : heading;
+  const team = heading && describeTeam(heading);
+  const line = !team?.text && sharedCells.find((cell) => namesSport(cell) && getTeamName(cell.text) !== '');
+  return line ? describeTeam({ text: formatName(line.text), spans: [getLineSpan(line)], trace: ['sport'] }) : team;
 }
 
 /** The team can have a column of its own, or precede "vs" in its row. */
@@ -70,7 +74,7 @@ function findHomeTeam(opponent: Segment, names: readonly Segment[]): Segment | u
 export function describeMatch(opponent: Segment, names: readonly Segment[], heading: TextValue | null): TextValue {
   const value = describeFragments(opponent.fragments, ['opponent']);
   if (!isHomeOpponent(opponent) && !isAwayOpponent(opponent) && namesEvent(opponent))
-    return joinValues([heading && { ...heading, text: getTeamName(heading.text) }, value], ': ') ?? value;
+    return joinValues([heading, value], ': ') ?? value;
   const homeTeam = findHomeTeam(opponent, names);
   const team = homeTeam ? describeFragments(homeTeam.fragments, []) : heading;
   const prefix = getTokenText(opponent.cell.tokens, opponent.opening.startIndex - 1) === '@' ? '@ ' : '';

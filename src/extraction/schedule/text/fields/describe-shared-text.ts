@@ -13,7 +13,7 @@ import { rankTitles } from '../../../flyer/title/rank-titles';
 import type { Page } from '../../../layout/page';
 import { SHARED_DETAIL_WORDS } from '../../../locales/en/schedule/heading-words';
 import { type Cell, hasWord } from '../../cells/cell';
-import type { Schedule } from '../../schedule-entry';
+import { isTitled, type Schedule } from '../../schedule-entry';
 import { hasAddress } from '../roles/score-roles';
 import { scoreWording } from '../roles/score-wording';
 import { createFragment } from '../segments/fragment';
@@ -51,11 +51,19 @@ function confirmVenue(venue: TextValue, sharedCells: readonly Cell[]): TextValue
   return { text: '', alternatives: [venue.text], reason: score >= 0 ? venue.reason : null };
 }
 
+/** Returns the first line of `value` if it stands below `anchor`. */
+function findLowerCell(
+  value: TextValue | null | undefined,
+  sharedCells: readonly Cell[],
+  anchor: Cell,
+): Cell | undefined {
+  return sharedCells.find(({ lineIndex, top }) => top >= anchor.bottom && lineIndex === value?.spans?.[0]?.lineIndex);
+}
+
 /** Small print below the entries is a button or a footnote. */
-function isHeading({ spans }: TextValue, sharedCells: readonly Cell[], anchor: Cell | undefined): boolean {
-  const cell = sharedCells.find(({ lineIndex }) => lineIndex === spans?.[0]?.lineIndex);
-  if (!cell || !anchor) return true;
-  return cell.top < anchor.bottom || cell.textHeight > MIN_LOWER_HEADING_HEIGHT_RATIO * anchor.textHeight;
+function isHeading(title: TextValue, sharedCells: readonly Cell[], anchor: Cell): boolean {
+  const cell = findLowerCell(title, sharedCells, anchor);
+  return !cell || cell.textHeight > MIN_LOWER_HEADING_HEIGHT_RATIO * anchor.textHeight;
 }
 
 /** Replaces a heading that is not ranked, so that "Movies in the Park" yields no venue. */
@@ -64,22 +72,33 @@ function listTallestLine({ lines }: Flyer): AnnotatedLine[] {
   return [lines.reduce((tallest, line) => (line.textHeight > tallest.textHeight ? line : tallest))];
 }
 
+function canHaveDetail(cell: Cell): boolean {
+  return cell.spans.length > 0 || hasCue(cell, CUES.detail);
+}
+
 /** Reads the headings and footnotes as a flyer whose dates stand where the first and last entries do. */
 export function describeSharedText(
   page: Page,
   { entries, sharedCells }: Schedule,
   { needsTitle, needsLocation }: RequiredFields,
 ): TextValues {
+  if (sharedCells.length === 0 || !(needsTitle || needsLocation || sharedCells.some(canHaveDetail)))
+    return { title: null };
   const anchors = entries.map((entry) => entry.anchor);
+  const firstAnchor = anchors[0] as Cell;
   const flyer = createFlyer(page, sharedCells);
   const titles = needsTitle ? rankTitles(flyer, 1 + MAX_ALTERNATIVE_COUNT) : [];
   const titleLines = titles[0]?.phrases.map(({ line }) => line) ?? listTallestLine(flyer);
   const location = needsLocation ? describeLocation(flyer, anchors, titleLines) : undefined;
   const { locationName, address, lines = [] } = location ?? {};
   const title = needsTitle ? describeTitle(titles, flyer, lines) : null;
-  const venue = locationName && !sharedCells.some(hasAddress) ? confirmVenue(locationName, sharedCells) : locationName;
+  // Entries without text are the dates of a flyer, whose title and venue can follow them.
+  const isFlyer = !entries.some(isTitled);
+  const isVenueConfirmed =
+    !locationName || (isFlyer && findLowerCell(locationName, sharedCells, firstAnchor)) || sharedCells.some(hasAddress);
+  const venue = isVenueConfirmed ? locationName : confirmVenue(locationName, sharedCells);
   return {
-    title: title && isHeading(title, sharedCells, anchors[0]) ? title : null,
+    title: title && (isFlyer || isHeading(title, sharedCells, firstAnchor)) ? title : null,
     locationName: venue,
     address: address?.text && venue?.text !== '' ? address : null,
     notes: describeNotes(flyer, titleLines.concat(lines)),

@@ -31,7 +31,7 @@ export function describeVenue(
   if (best && parts.length === 1) addBoundaryCandidates(candidates, best, segments, title);
   let venue: TextValue | null = null;
   for (const part of parts) venue = appendValue(venue, describeFragments(part.fragments, part.features), ', ');
-  if (venue) venue.text = removeVenuePrefix(venue.text);
+  if (venue && parts[0]?.opening.functionWordCount) venue.text = removeVenuePrefix(venue.text);
   if (candidates.length === 0) return venue;
   venue = applyAlternatives(venue ?? { text: '' }, candidates, 'location-ambiguous');
   venue.alternatives = venue.alternatives?.map(removeVenuePrefix);

@@ -2,7 +2,7 @@ import { CUES } from '../../../annotation/cues';
 import { containsCue } from '../../../annotation/match-cues';
 import type { TextValues } from '../../../flyer/describe-flyer';
 import { tokenizeLine } from '../../../grammar/tokenize-line';
-import { joinLines } from '../../../layout/join-lines';
+import { joinProseLines } from '../../../layout/join-lines';
 import type { Page } from '../../../layout/page';
 import { extractProseEvents } from '../../../text/extract-text-events';
 import type { ExtractionContext } from '../../../types';
@@ -14,8 +14,9 @@ export function readDescription(
   { entry, names }: ScoredEntry,
   context: ExtractionContext,
 ): TextValues | null {
-  if (!names.every(({ cell }) => cell.isProse) || !names.some(({ cues }) => cues & CUES.eventNoun)) return null;
-  const event = extractProseEvents(joinLines(page, entry.cells), context, { isPhoto: true })[0];
+  for (const { cell } of names) if (!cell.isProse) return null;
+  if (!names.some(({ cues }) => cues & CUES.eventNoun)) return null;
+  const event = extractProseEvents(joinProseLines(page, entry.cells), context, { isPhoto: true })[0];
   if (!event || !containsCue(tokenizeLine(event.title), CUES.eventNoun)) return null;
   const { title, locationName, fields } = event;
   return {

@@ -2,6 +2,8 @@ import type { SourceSpan } from '../../../../domain/source-document';
 import { CUES, hasCue } from '../../../annotation/cues';
 import { formatName } from '../../../annotation/format-name';
 import type { TextValue } from '../../../assemble-event';
+import type { Token } from '../../../grammar/token';
+import type { Cell } from '../../cells/cell';
 import type { Fragment } from '../segments/fragment';
 
 /** A course or room code keeps its capitals: "BIO 210". */
@@ -17,18 +19,20 @@ function countClosingMarks(text: string, remainder: string): number {
 
 /** Returns the text of consecutive `fragments` as printed, with the punctuation between them. */
 export function readFragments(fragments: readonly Fragment[], trace: string[]): TextValue {
-  const spans: SourceSpan[] = [];
+  const last = fragments[fragments.length - 1] as Fragment;
+  let spans: SourceSpan[] | undefined;
+  let previousCell: Cell | undefined;
   let text = '';
-  for (let index = 0; index < fragments.length; index++) {
-    const { cell, phrase } = fragments[index] as Fragment;
-    const isLast = index === fragments.length - 1;
-    if (!isLast && fragments[index + 1]?.cell === cell) continue;
-    const startIndex = spans.length === 0 ? (fragments[0] as Fragment).phrase.startIndex : 0;
-    const start = cell.tokens[startIndex]?.start ?? 0;
-    let end = isLast ? (cell.tokens[phrase.endIndex - 1]?.end ?? 0) : cell.text.length;
+  for (const { cell, phrase } of fragments) {
+    if (cell === previousCell) continue;
+    previousCell = cell;
+    const { start } = cell.tokens[spans ? 0 : phrase.startIndex] as Token;
+    let end = cell === last.cell ? (cell.tokens[last.phrase.endIndex - 1] as Token).end : cell.text.length;
     if (end < cell.text.length) end += countClosingMarks(text + cell.text.slice(start, end), cell.text.slice(end));
-    text += (spans.length > 0 ? ' ' : '') + cell.text.slice(start, end);
-    spans.push({ lineIndex: cell.lineIndex, start, end });
+    text += (spans ? ' ' : '') + cell.text.slice(start, end);
+    const span = { lineIndex: cell.lineIndex, start, end };
+    if (spans) spans.push(span);
+    else spans = [span];
   }
   return { text, spans, trace, alternatives: undefined, reason: null };
 }
@@ -36,6 +40,8 @@ export function readFragments(fragments: readonly Fragment[], trace: string[]): 
 /** Returns the text of `fragments` as a title or a venue name. */
 export function describeFragments(fragments: readonly Fragment[], trace: string[]): TextValue {
   const value = readFragments(fragments, trace);
-  if (!CODE.test(value.text) || hasCue(fragments[0]?.phrase, CUES.venueNoun)) value.text = formatName(value.text);
+  const name = formatName(value.text);
+  if (name !== value.text && (!CODE.test(value.text) || hasCue(fragments[0]?.phrase, CUES.venueNoun)))
+    value.text = name;
   return value;
 }

@@ -26,9 +26,9 @@ function selectShiftTitle({ titles: [best] }: RankedEntry): TitleSelection {
   return { title: { ...name, text: formatShiftTitle(name.text), alternatives: [DEFAULT_SHIFT_TITLE] }, segment };
 }
 
-function selectMatchTitle(entry: RankedEntry, team: TextValue | null): TitleSelection {
+function selectMatchTitle(entry: RankedEntry, team: TextValue | null, heading: TextValue | null): TitleSelection {
   const segment = findOpponent(entry);
-  return { title: segment ? describeMatch(segment, entry.names, team) : team, segment };
+  return { title: segment ? describeMatch(segment, entry.names, team) : (heading ?? team), segment };
 }
 
 /** On a page of venues without a heading, each venue is also the title. */
@@ -57,7 +57,7 @@ export function createTitleSelector(
   if (subject === 'shifts') return selectShiftTitle;
   if (subject === 'matches') {
     const team = findTeam(heading, schedule.sharedCells);
-    return (entry) => selectMatchTitle(entry, team);
+    return (entry) => selectMatchTitle(entry, team, heading);
   }
   if (!heading && subject === 'undecided') return selectVenueTitle;
   const headingScore = heading ? scoreSharedTitle(entries, heading, schedule).score / SUBJECT_TEMPERATURE : -Infinity;

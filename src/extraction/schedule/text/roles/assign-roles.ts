@@ -32,7 +32,8 @@ export function findBestVenue(names: readonly Segment[], title?: Segment, otherP
 }
 
 /** Rejoins "at the Museum" to the title "Night" when the venue is another segment. */
-function restoreTitleEnding({ segments, names, titles }: RankedEntry): void {
+function restoreTitleEnding(entry: RankedEntry): void {
+  const { segments, names, titles } = entry;
   const title = titles[0]?.segment;
   const ending = title && names[names.indexOf(title) + 1];
   if (!ending || ending.cell !== title.cell || ending.fragments[0].joinScore === -Infinity) return;
@@ -40,12 +41,12 @@ function restoreTitleEnding({ segments, names, titles }: RankedEntry): void {
   const { venueParts, locality } = selectLocation(names, title);
   if (title.isLocality || ending === locality || venueParts.includes(ending)) return;
   title.fragments.push(...ending.fragments);
-  names.splice(names.indexOf(ending), 1);
-  segments.splice(segments.indexOf(ending), 1);
+  entry.names = names.filter((name) => name !== ending);
+  entry.segments = segments.filter((segment) => segment !== ending);
 }
 
 /** Ranks the names of an entry as its title. The best venue ranks lower by what the entry would lose without it. */
-export function rankTitles({ entry, segments, names }: ScoredEntry): RankedEntry {
+export function rankTitles({ entry, segments, names, fieldCells }: ScoredEntry): RankedEntry {
   const titles: TitleCandidate[] = [];
   const venue = findBestVenue(names);
   for (const segment of names) {
@@ -55,7 +56,7 @@ export function rankTitles({ entry, segments, names }: ScoredEntry): RankedEntry
         : 0;
     insertRanked(titles, { segment, score: segment.titleScore - venueLoss });
   }
-  const rankedEntry = { entry, segments, names, titles };
+  const rankedEntry = { entry, segments, names, fieldCells, titles };
   if (names.length > 1) restoreTitleEnding(rankedEntry);
   return rankedEntry;
 }

@@ -2,8 +2,6 @@ import type { Segment } from '../segments/segment';
 
 /** The log-odds that each feature of a segment adds to its being the title and to its being the venue. */
 const ROLE_WEIGHTS = {
-  bias: { title: 1.9, venue: 0.5 },
-
   titleColumn: { title: 8.4, venue: -4.7 },
   categoryColumn: { title: 3.5, venue: -5 },
   locationColumn: { title: -6, venue: 7 },
@@ -43,6 +41,7 @@ const ROLE_WEIGHTS = {
   remarkWords: { title: -1.6, venue: -2.5 },
   onlyRemarkWords: { title: -2.2, venue: -0.4 },
   promotion: { title: -0.9, venue: -2.3 },
+  namedWeekday: { title: 0, venue: -5 },
   calendarWord: { title: -3.4, venue: -2.5 },
   /** One word without a space to a date, time or address, of which OCR has damaged a part. */
   fieldRemainder: { title: -3, venue: -3.1 },
@@ -53,6 +52,8 @@ const ROLE_WEIGHTS = {
   prose: { title: -3.6, venue: -6 },
   /** Per fraction of the words. */
   lowercaseWords: { title: -3.5, venue: -3 },
+  /** "10 km", "45 mins". */
+  amount: { title: -4, venue: -2 },
   startsLowercase: { title: -0.2, venue: -0.9 },
   startsWithArticle: { title: 0.3, venue: 1.1 },
   innerFunctionWord: { title: 0.8, venue: -1.7 },

@@ -15,6 +15,8 @@ export interface ScoredEntry {
   segments: Segment[];
   /** The segments that can name something, which are the ones with role scores. */
   names: Segment[];
+  /** The cells with an address, a price or another span that is no day or time. */
+  fieldCells: Cell[];
 }
 
 const MAX_NOTE_SCORE = -4;
@@ -24,8 +26,8 @@ const MIN_STYLE_ENTRY_COUNT = 3;
 const TIME_LABEL_CUES = CUES.preliminaryActivity | CUES.laterActivity | CUES.ending | CUES.timingLabel;
 
 /** A paragraph can name only an entry that it opens. */
-function canName({ cell, opening, fragments }: Segment, index: number): boolean {
-  if (fragments[0].isNote || (cell.isProse && index > 0 && fragments.length > MAX_PROSE_TITLE_LINE_COUNT)) return false;
+function canName({ cell, opening, fragments }: Segment, isFirst: boolean): boolean {
+  if (fragments[0].isNote || (cell.isProse && !isFirst && fragments.length > MAX_PROSE_TITLE_LINE_COUNT)) return false;
   return opening.wordCount > 0 || cell.role === 'location' || fragments.some(({ phrase }) => phrase.wordCount > 0);
 }
 
@@ -33,17 +35,22 @@ function isLowercaseText(fragments: readonly Fragment[]): boolean {
   return fragments.length > 0 && !fragments.some(({ cell, phrase }) => cell.tokens[phrase.startIndex]?.isCapitalized);
 }
 
+function hasOtherField({ fieldSpans, daySpans, timeSpans }: Cell): boolean {
+  return fieldSpans.length > 0 && fieldSpans.length > daySpans.length + timeSpans.length;
+}
+
 export function hasAddress(cell: Cell | undefined): boolean {
-  return cell !== undefined && cell.fieldSpans.length > 0 && hasFieldSpan(cell, 'address');
+  return cell !== undefined && hasFieldSpan(cell, 'address');
 }
 
 function addStyleFeatures(names: readonly Segment[], anchor: Cell): void {
   let maxFontSize = 0;
   for (const name of names) maxFontSize = Math.max(maxFontSize, getFontSize(name.fragments[0]));
-  const anchorFontSize = estimateFontSize(anchor);
+  let anchorFontSize: number | undefined;
   for (const name of names) {
     const fontSize = getFontSize(name.fragments[0]);
     if (fontSize < maxFontSize) addRoleFeature(name, 'smallerFont', Math.min(1, Math.log2(maxFontSize / fontSize)));
+    anchorFontSize ??= name.cell === anchor ? fontSize : estimateFontSize(anchor);
     if (name.cell !== anchor)
       addRoleFeature(name, 'sizeOverAnchor', clampScore(Math.log2(fontSize / anchorFontSize), 1));
   }
@@ -64,16 +71,25 @@ function precedesTime({ cell, opening }: Segment, cells: readonly Cell[]): boole
   return cells.indexOf(cell) < cells.findIndex(hasTime);
 }
 
-function addPositionFeatures(name: Segment, index: number, { entry: { cells, anchor }, names }: ScoredEntry): void {
+function addPositionFeatures(name: Segment, names: readonly Segment[], { cells, anchor }: ScheduleEntry): void {
   const { cell } = name;
   if (hasDay(cell)) addRoleFeature(name, 'onDayLine');
   if (hasTime(cell)) {
     if (!precedesTime(name, cells)) addRoleFeature(name, 'afterTime');
     if (names[0]?.cell !== cell) addRoleFeature(name, hasCue(name, TIME_LABEL_CUES) ? 'timeLabel' : 'besideLaterTime');
   }
-  if (index === 0 && endsWithCode(name.fragments[0]) && !hasCue(name, VENUE_NOUN_CUES) && precedesTime(name, cells))
+  if (
+    name === names[0] &&
+    endsWithCode(name.fragments[0]) &&
+    !hasCue(name, VENUE_NOUN_CUES) &&
+    precedesTime(name, cells)
+  )
     addRoleFeature(name, 'leadingCode');
   if (cell.right < anchor.left && (anchor.phrases[0]?.wordCount ?? 0) > 1) addRoleFeature(name, 'besideAnchorText');
+}
+
+function addAddressFeatures(name: Segment, index: number, { entry: { cells }, names }: ScoredEntry): void {
+  const { cell } = name;
   const cellIndex = cells.indexOf(cell);
   const isBeforeAddress = names[index + 1]?.cell !== cell && hasAddress(cells[cellIndex + name.fragments.length]);
   if (isBeforeAddress || hasAddress(cell) || (index === 0 && cellIndex > 0 && hasAddress(cells[cellIndex - 1])))
@@ -109,15 +125,19 @@ export function scoreRoles(entries: readonly ScheduleEntry[], layout: LayoutName
   const isLowercaseStyle = entries.length >= MIN_STYLE_ENTRY_COUNT && fragmentLists.every(isLowercaseText);
   const scoredEntries = entries.map((entry, entryIndex) => {
     const segments = groupSegments(fragmentLists[entryIndex] ?? []);
-    const names = segments.filter(canName);
-    const scoredEntry = { entry, segments, names };
-    names.forEach((name, index) => {
+    const names = segments.filter((segment) => canName(segment, segment === segments[0]));
+    const fieldCells = entry.cells.filter(hasOtherField);
+    const scoredEntry = { entry, segments, names, fieldCells };
+    const statesAddress = fieldCells.length > 0 && fieldCells.some(hasAddress);
+    for (let index = 0; index < names.length; index++) {
+      const name = names[index] as Segment;
       scoreWording(name);
       if (isLowercaseStyle) addRoleFeature(name, 'lowercaseStyle');
       if (isGrid) addRoleFeature(name, 'inGrid');
       if (names.length > 1) addNeighborFeatures(name, index, names);
-      addPositionFeatures(name, index, scoredEntry);
-    });
+      addPositionFeatures(name, names, entry);
+      if (statesAddress) addAddressFeatures(name, index, scoredEntry);
+    }
     if (!isGrid && names.length > (names[0]?.cell === entry.anchor ? 1 : 0)) addStyleFeatures(names, entry.anchor);
     addToPeerGroups(peerGroups, names);
     return scoredEntry;

@@ -5,10 +5,11 @@ import { hasCalendarWord, isFunctionWord } from '../../../annotation/phrase';
 import { hasRoom } from '../../../annotation/rooms';
 import { getTokenText, isAttached } from '../../../grammar/token';
 import { ARTICLES, VENUE_PREPOSITIONS, WEAK_VENUE_PREPOSITIONS } from '../../../locales/en/annotation/connective-words';
+import { NAMED_WEEKDAYS } from '../../../locales/en/rules/named-day-checks';
 import { isGerund, isPlural, POSSESSIVE } from '../../../locales/en/schedule/segment-words';
 import { endsWithCode, type Fragment, isAffiliation } from '../segments/fragment';
 import type { Segment } from '../segments/segment';
-import { WORD_CLASSES, type WordClassMask } from '../segments/word-classes';
+import { isCourseCode, WORD_CLASSES, type WordClassMask } from '../segments/word-classes';
 
 const TYPICAL_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;
@@ -27,7 +28,7 @@ function addIntroductionFeatures(segment: Segment): void {
   const firstText = getTokenText(tokens, startIndex);
   const previousText = getTokenText(tokens, startIndex - 1);
   if (startIndex === 1 && HANDLE.test(text)) addRoleFeature(segment, 'handle');
-  else if (VENUE_PREPOSITIONS.has(firstText) || VENUE_PREPOSITIONS.has(previousText))
+  else if (VENUE_PREPOSITIONS.has(firstText) || (startIndex > 0 && VENUE_PREPOSITIONS.has(previousText)))
     addRoleFeature(segment, 'afterAt');
   else if (WEAK_VENUE_PREPOSITIONS.has(firstText)) addRoleFeature(segment, 'afterIn');
   else if (isLowercaseWord(tokens[startIndex])) addRoleFeature(segment, 'startsLowercase');
@@ -51,16 +52,20 @@ function addCueFeatures(segment: Segment, { phrase: { lastWordCues } }: Fragment
   if (cues & (CUES.promotion | CUES.detail | CUES.credit | CUES.sentenceWord)) addRoleFeature(segment, 'promotion');
 }
 
+function namesRoom({ fragments }: Segment): boolean {
+  for (const { venueLikelihood, phrase } of fragments) if (venueLikelihood > 0 && hasRoom(phrase)) return true;
+  return false;
+}
+
 function addNameFeatures(segment: Segment, last: Fragment, classes: WordClassMask): void {
   const { cell, opening } = segment;
   const first = segment.fragments[0];
   if (classes & WORD_CLASSES.activity) addRoleFeature(segment, 'activityWord');
   if (classes & WORD_CLASSES.site) addRoleFeature(segment, 'siteWord');
-  if (first.classes & WORD_CLASSES.courseSubject && cell.tokens[opening.startIndex + 1]?.kind === 'number') {
+  if (isCourseCode(cell.tokens, opening.startIndex)) {
     addRoleFeature(segment, 'courseCode');
   } else {
-    if (segment.fragments.some(({ venueLikelihood, phrase }) => venueLikelihood > 0 && hasRoom(phrase)))
-      addRoleFeature(segment, 'room');
+    if (namesRoom(segment)) addRoleFeature(segment, 'room');
     if (endsWithCode(last)) addRoleFeature(segment, 'code');
   }
   if (segment.isLocality) addRoleFeature(segment, 'locality');
@@ -76,8 +81,9 @@ function addNameFeatures(segment: Segment, last: Fragment, classes: WordClassMas
 function addSpanFeatures(segment: Segment): void {
   const { cell, opening } = segment;
   const { startIndex, endIndex, wordCount } = opening;
-  if (cell.spans.some((span) => span.kind === 'duration' && span.startIndex === startIndex))
-    addRoleFeature(segment, 'duration');
+  for (const span of cell.spans)
+    if (span.startIndex === startIndex && span.kind === 'duration') addRoleFeature(segment, 'duration');
+  if (wordCount === 2 && NAMED_WEEKDAYS.startsAt(cell.tokens, startIndex)) addRoleFeature(segment, 'namedWeekday');
   if (wordCount !== 1) return;
   if (hasCalendarWord(opening)) addRoleFeature(segment, 'calendarWord');
   const field = cell.fieldSpans.find((span) => span.endIndex === startIndex || span.startIndex === endIndex);
@@ -117,7 +123,6 @@ export function scoreWording(segment: Segment): void {
   }
   const contentWordCount = wordCount - functionWordCount;
   const first = cell.tokens[opening.startIndex];
-  addRoleFeature(segment, 'bias');
   addIntroductionFeatures(segment);
   if (segment.cues !== 0) addCueFeatures(segment, last);
   addNameFeatures(segment, last, classes);
@@ -127,7 +132,9 @@ export function scoreWording(segment: Segment): void {
   if (remarkCount > 0) addRoleFeature(segment, 'remarkWords', remarkCount / contentWordCount);
   if (remarkCount === contentWordCount && wordCount > 0) addRoleFeature(segment, 'onlyRemarkWords');
   if (lowercaseCount > 0) addRoleFeature(segment, 'lowercaseWords', lowercaseCount / contentWordCount);
-  if (functionWordCount > (isFunctionWord(first) ? 1 : 0)) addRoleFeature(segment, 'innerFunctionWord');
+  if (lowercaseCount === 1 && wordCount === 1 && first?.kind === 'number') addRoleFeature(segment, 'amount');
+  if (functionWordCount > 1 || (functionWordCount === 1 && !isFunctionWord(first)))
+    addRoleFeature(segment, 'innerFunctionWord');
   if (itemCount >= MIN_LIST_LENGTH) addRoleFeature(segment, 'list');
   if (wordCount > TYPICAL_WORD_COUNT) addRoleFeature(segment, 'excessWords', Math.log2(wordCount / TYPICAL_WORD_COUNT));
   if (fragments.length === 1 && opening.endIndex - opening.startIndex === 1)

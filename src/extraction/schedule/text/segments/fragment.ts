@@ -54,20 +54,30 @@ export function createFragment(cell: Cell, phrase: Phrase): Fragment {
   const { startIndex, endIndex } = phrase;
   // "East" and "youth" are part of the name of a venue.
   const remarkClasses = WORD_CLASSES.remark | (phrase.lastWordCues & CUES.venueNoun ? 0 : WORD_CLASSES.qualifier);
-  const fragment = createNoteFragment(cell, phrase, -Infinity);
+  let classes = 0;
+  let lastWordClasses = 0;
+  let remarkCount = 0;
   for (let index = startIndex; index < endIndex; index++) {
-    const token = tokens[index];
-    if (token?.kind !== 'word' || token.senses.length === 0) continue;
-    fragment.lastWordClasses = getWordClasses(token);
-    fragment.classes |= fragment.lastWordClasses;
-    if (fragment.lastWordClasses & remarkClasses) fragment.remarkCount++;
+    const token = tokens[index] as Token;
+    if (token.kind !== 'word' || token.senses.length === 0) continue;
+    lastWordClasses = getWordClasses(token);
+    classes |= lastWordClasses;
+    if (lastWordClasses & remarkClasses) remarkCount++;
   }
-  fragment.isNote = false;
-  fragment.venueLikelihood = getVenueLikelihood(phrase);
-  fragment.isPerson = isPersonName(phrase, fragment.classes);
-  fragment.isLocality = namesLocality(phrase, fragment.lastWordClasses);
-  fragment.isDetail = DETAIL_PHRASES.startsAt(tokens, startIndex);
-  return fragment;
+  return {
+    cell,
+    phrase,
+    classes,
+    lastWordClasses,
+    remarkCount,
+    venueLikelihood: getVenueLikelihood(phrase),
+    isPerson: phrase.wordCount > 1 && isPersonName(phrase, classes),
+    isLocality: namesLocality(phrase, lastWordClasses),
+    isDetail: DETAIL_PHRASES.startsAt(tokens, startIndex),
+    isNote: false,
+    fontSize: 0,
+    joinScore: -Infinity,
+  };
 }
 
 export function getFontSize(fragment: Fragment): number {

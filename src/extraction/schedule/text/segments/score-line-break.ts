@@ -14,15 +14,16 @@ import { getCenterY, getHeight, getHorizontalGap, getWidth } from '../../../layo
 import { getLineGap } from '../../../layout/line-metrics';
 import { ARTICLES } from '../../../locales/en/annotation/connective-words';
 import { POSSESSIVE } from '../../../locales/en/schedule/segment-words';
-import { addFeature, type Score } from '../../../scoring';
 import type { Cell } from '../../cells/cell';
 
 /** Log-odds that the text of one line continues on the next. */
-const WRAP_WEIGHTS = {
+const WEIGHTS = {
   bias: 1.7,
   /** Per multiple of the error of the estimated font sizes. */
   smallerFont: -2.6,
   largerFont: -1.7,
+  /** Per doubling of the smaller line's height over that of the entry's date. Large titles are stacked in mixed sizes. */
+  displayType: 8,
   caseDifference: -2.6,
   /** Per font size by which the distance of the lines exceeds `TYPICAL_LINE_PITCH`. */
   linePitch: -3.7,
@@ -53,6 +54,7 @@ const WRAP_WEIGHTS = {
   singleNumber: 1.5,
   singleVenueNoun: 0.6,
   endsWithEventNoun: 1.1,
+  singleEventNoun: 2,
   besideLocality: -1.6,
   afterPerson: -2.7,
   afterAffiliation: -2.1,
@@ -60,18 +62,9 @@ const WRAP_WEIGHTS = {
   afterCode: -3.7,
   afterEventNoun: -1.3,
   afterSingleWord: 0.9,
-
-  /** The first word of the lower line would have fitted on the upper line. */
-  unusedWidth: -2.7,
-  /** The entry has more lines than the shortest entry. */
-  excessLines: 1.3,
-  /** Per fraction of the other entries that have as many lines. */
-  typicalLineCount: -2,
-  /** Per mean score of the other entries' line breaks at the same index. */
-  peerScore: 0.5,
+  /** "Annual". */
+  afterEdition: 4,
 };
-
-export type LineBreak = Score<keyof typeof WRAP_WEIGHTS>;
 
 /** Multiple of the text height. */
 const MAX_WRAPPED_GAP = 0.9;
@@ -82,6 +75,7 @@ const FONT_SIZE_ERROR = { base: 0.05, characterCount: 0.6 };
 const MAX_FONT_ERROR_COUNT = 3;
 /** If the fonts alone score lower, only a connective can join the lines. */
 const MIN_FONT_SCORE = -5;
+const MIN_DISPLAY_SIZE_RATIO = 1.1;
 const MAX_WIDTH_RATIO = 1.5;
 const MIN_LONG_LINE_LENGTH = 50;
 const MIN_LONG_LINE_WORD_COUNT = 3;
@@ -102,76 +96,83 @@ export function canWrap(upper: Cell, lower: Cell): boolean {
   );
 }
 
-function addFontFeatures(lineBreak: LineBreak, ending: Fragment, opening: Fragment): void {
+function scoreFont(ending: Fragment, opening: Fragment): number {
   const upper = ending.cell;
   const lower = opening.cell;
   const fontSize = getFontSize(ending);
   const error = FONT_SIZE_ERROR.base + FONT_SIZE_ERROR.characterCount / Math.min(upper.text.length, lower.text.length);
   const growth = Math.log(getFontSize(opening) / fontSize) / error;
-  addFeature(lineBreak, growth < 0 ? 'smallerFont' : 'largerFont', Math.min(Math.abs(growth), MAX_FONT_ERROR_COUNT));
+  let score =
+    (growth < 0 ? WEIGHTS.smallerFont : WEIGHTS.largerFont) * Math.min(Math.abs(growth), MAX_FONT_ERROR_COUNT);
   const pitch = (getCenterY(lower) - getCenterY(upper)) / fontSize;
-  if (pitch > TYPICAL_LINE_PITCH) addFeature(lineBreak, 'linePitch', pitch - TYPICAL_LINE_PITCH);
+  if (pitch > TYPICAL_LINE_PITCH) score += WEIGHTS.linePitch * (pitch - TYPICAL_LINE_PITCH);
+  return score;
 }
 
-function addStyleFeatures(lineBreak: LineBreak, upper: Cell, lower: Cell): void {
-  if (isUppercase(upper) !== isUppercase(lower)) addFeature(lineBreak, 'caseDifference');
-  if (getWidth(lower) > MAX_WIDTH_RATIO * getWidth(upper)) addFeature(lineBreak, 'widerLowerLine');
-  if (upper.text.length >= MIN_LONG_LINE_LENGTH) addFeature(lineBreak, 'afterLongLine');
-  if (upper.role !== null) addFeature(lineBreak, 'inNamedColumn');
+function scoreStyle(upper: Cell, lower: Cell): number {
+  let score = 0;
+  if (isUppercase(upper) !== isUppercase(lower)) score += WEIGHTS.caseDifference;
+  if (getWidth(lower) > MAX_WIDTH_RATIO * getWidth(upper)) score += WEIGHTS.widerLowerLine;
+  if (upper.text.length >= MIN_LONG_LINE_LENGTH) score += WEIGHTS.afterLongLine;
+  if (upper.role !== null) score += WEIGHTS.inNamedColumn;
+  return score;
 }
 
-function addEndingFeatures(lineBreak: LineBreak, ending: Fragment): void {
+function scoreEnding(ending: Fragment): number {
   const { cell, phrase } = ending;
   const lastText = getLastText(cell);
-  if (hasOpenMark(cell.tokens, cell.tokens.length)) return addFeature(lineBreak, 'openMark');
-  if (lastText === POSSESSIVE) return addFeature(lineBreak, 'afterPossessive');
-  if (TRAILING_SEPARATORS.includes(lastText)) addFeature(lineBreak, 'trailingSeparator');
+  let score = 0;
+  if (hasOpenMark(cell.tokens, cell.tokens.length)) return WEIGHTS.openMark;
+  if (lastText === POSSESSIVE) return WEIGHTS.afterPossessive;
+  if (TRAILING_SEPARATORS.includes(lastText)) score += WEIGHTS.trailingSeparator;
   else if (hasOpenEnding(cell) && !hasRoom(phrase) && getTokenText(cell.tokens, cell.tokens.length - 2) !== '-')
-    return addFeature(lineBreak, 'openEnding');
-  else if (phrase.endIndex < cell.tokens.length) addFeature(lineBreak, 'closedEnding');
-  if (ending.isPerson) addFeature(lineBreak, 'afterPerson');
-  else if (isAffiliation(ending)) addFeature(lineBreak, 'afterAffiliation');
-  if (endsWithCode(ending) || phrase.wordCount === 0) addFeature(lineBreak, 'afterCode');
-  else if (ending.venueLikelihood > 0) addFeature(lineBreak, 'afterVenue', ending.venueLikelihood);
-  if (phrase.lastWordCues & CUES.eventNoun) addFeature(lineBreak, 'afterEventNoun');
-  if (phrase.endIndex - phrase.startIndex === 1) addFeature(lineBreak, 'afterSingleWord');
+    return WEIGHTS.openEnding;
+  else if (phrase.endIndex < cell.tokens.length) score += WEIGHTS.closedEnding;
+  if (ending.isPerson) score += WEIGHTS.afterPerson;
+  else if (isAffiliation(ending)) score += WEIGHTS.afterAffiliation;
+  if (endsWithCode(ending) || phrase.wordCount === 0) score += WEIGHTS.afterCode;
+  else if (ending.venueLikelihood > 0) score += WEIGHTS.afterVenue * ending.venueLikelihood;
+  if (phrase.lastWordCues & CUES.eventNoun) score += WEIGHTS.afterEventNoun;
+  else if (phrase.lastWordCues & CUES.edition) score += WEIGHTS.afterEdition;
+  if (phrase.endIndex - phrase.startIndex === 1) score += WEIGHTS.afterSingleWord;
+  return score;
 }
 
-function addOpeningFeatures(lineBreak: LineBreak, opening: Fragment, followsSentence: boolean): void {
+function scoreOpening(opening: Fragment, followsSentence: boolean): number {
   const { cell, phrase, venueLikelihood } = opening;
   const first = cell.tokens[0];
   const isSite = (opening.lastWordClasses & WORD_CLASSES.site) !== 0;
-  if (isContinuation(cell) && (!first?.isCapitalized || isUppercase(cell))) addFeature(lineBreak, 'continuation');
-  else if (phrase.startIndex > 0) addFeature(lineBreak, 'startsWithMark');
-  else if (isLowercaseWord(first)) addFeature(lineBreak, 'startsLowercase');
-  else if (first?.kind === 'number') addFeature(lineBreak, phrase.wordCount > 0 ? 'startsWithNumber' : 'singleNumber');
-  else if (phrase.lowercaseCount > 0) addFeature(lineBreak, 'startsSentence');
-  else if (followsSentence) addFeature(lineBreak, 'capitalAfterSentence');
-  else if (ARTICLES.has(first?.text ?? '') && !isUppercase(cell)) addFeature(lineBreak, 'startsWithArticle');
-  if (opening.isDetail) addFeature(lineBreak, 'startsDetail');
-  if (opening.isPerson || opening.lastWordClasses & WORD_CLASSES.givenName) addFeature(lineBreak, 'startsPerson');
+  let score = 0;
+  if (isContinuation(cell) && (!first?.isCapitalized || isUppercase(cell))) score += WEIGHTS.continuation;
+  else if (phrase.startIndex > 0) score += WEIGHTS.startsWithMark;
+  else if (isLowercaseWord(first)) score += WEIGHTS.startsLowercase;
+  else if (first?.kind === 'number') score += phrase.wordCount > 0 ? WEIGHTS.startsWithNumber : WEIGHTS.singleNumber;
+  else if (phrase.lowercaseCount > 0) score += WEIGHTS.startsSentence;
+  else if (followsSentence) score += WEIGHTS.capitalAfterSentence;
+  else if (ARTICLES.has(first?.text ?? '') && !isUppercase(cell)) score += WEIGHTS.startsWithArticle;
+  if (opening.isDetail) score += WEIGHTS.startsDetail;
+  if (opening.isPerson || opening.lastWordClasses & WORD_CLASSES.givenName) score += WEIGHTS.startsPerson;
   if (phrase.lastWordCues & CUES.eventNoun || opening.lastWordClasses & WORD_CLASSES.activity)
-    addFeature(lineBreak, 'endsWithEventNoun');
-  if (phrase.wordCount >= MIN_LONG_LINE_WORD_COUNT) addFeature(lineBreak, 'manyWords');
-  if (opening.classes & WORD_CLASSES.remark) addFeature(lineBreak, 'startsRemark');
+    score += phrase.wordCount === 1 ? WEIGHTS.singleEventNoun : WEIGHTS.endsWithEventNoun;
+  if (phrase.wordCount >= MIN_LONG_LINE_WORD_COUNT) score += WEIGHTS.manyWords;
+  if (opening.classes & WORD_CLASSES.remark) score += WEIGHTS.startsRemark;
   else if (phrase.lastWordCues & CUES.onlineVenue || endsWithCode(opening) || hasRoom(phrase))
-    addFeature(lineBreak, 'startsRoom');
-  else if (phrase.endIndex === 1)
-    addFeature(lineBreak, venueLikelihood > 0 || isSite ? 'singleVenueNoun' : 'singleWord');
-  else if (venueLikelihood > 0 || isSite) addFeature(lineBreak, 'startsVenue');
+    score += WEIGHTS.startsRoom;
+  else if (phrase.endIndex === 1) score += venueLikelihood > 0 || isSite ? WEIGHTS.singleVenueNoun : WEIGHTS.singleWord;
+  else if (venueLikelihood > 0 || isSite) score += WEIGHTS.startsVenue;
+  return score;
 }
 
 /** Scores whether `ending`, the last fragment of a line, continues with `opening`, the first of the next line. */
-export function scoreLineBreak(ending: Fragment, opening: Fragment): LineBreak {
-  const lineBreak: LineBreak = { weights: WRAP_WEIGHTS, score: WRAP_WEIGHTS.bias, features: [] };
-  if (getHeight(ending.cell) < MAX_LINE_HEIGHT * ending.cell.textHeight) addFontFeatures(lineBreak, ending, opening);
-  if (lineBreak.score < MIN_FONT_SCORE && !hasOpenEnding(ending.cell) && !isContinuation(opening.cell))
-    return lineBreak;
-  addStyleFeatures(lineBreak, ending.cell, opening.cell);
-  addEndingFeatures(lineBreak, ending);
-  addOpeningFeatures(lineBreak, opening, ending.phrase.lowercaseCount > 0);
-  if (ending.isLocality || opening.isLocality) addFeature(lineBreak, 'besideLocality');
-  return lineBreak;
+export function scoreLineBreak(ending: Fragment, opening: Fragment, anchorHeight = Infinity): number {
+  const upper = ending.cell;
+  const sizeRatio = Math.min(upper.textHeight, opening.cell.textHeight) / (MIN_DISPLAY_SIZE_RATIO * anchorHeight);
+  let score = WEIGHTS.bias + (sizeRatio > 1 ? WEIGHTS.displayType * Math.log2(sizeRatio) : 0);
+  if (getHeight(upper) < MAX_LINE_HEIGHT * upper.textHeight) score += scoreFont(ending, opening);
+  if (score < MIN_FONT_SCORE && !hasOpenEnding(upper) && !isContinuation(opening.cell)) return score;
+  score +=
+    scoreStyle(upper, opening.cell) + scoreEnding(ending) + scoreOpening(opening, ending.phrase.lowercaseCount > 0);
+  return ending.isLocality || opening.isLocality ? score + WEIGHTS.besideLocality : score;
 }
 
 /** Returns whether the first word of `lower` would have fitted after `upper` in a column of `columnWidth` pixels. */
@@ -185,5 +186,5 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   const ending = canWrap(upper, lower) && upper.phrases[upper.phrases.length - 1];
   const opening = lower.phrases[0];
   if (!ending || !opening) return false;
-  return scoreLineBreak(createFragment(upper, ending), createFragment(lower, opening)).score > 0;
+  return scoreLineBreak(createFragment(upper, ending), createFragment(lower, opening)) > 0;
 }

@@ -2,7 +2,6 @@ import { endsWithCode, type Fragment, hasOpenMark, isAffiliation } from './fragm
 import { WORD_CLASSES } from './word-classes';
 import { CUES } from '../../../annotation/cues';
 import { isFunctionWord } from '../../../annotation/phrase';
-import { addFeature, type Score } from '../../../scoring';
 
 /** Log-odds that a separator lies inside one field, before any other evidence. */
 const SEPARATOR_BIASES = {
@@ -24,8 +23,7 @@ const SEPARATOR_BIASES = {
   space: 1.5,
 };
 
-const SEPARATOR_WEIGHTS = {
-  ...SEPARATOR_BIASES,
+const WEIGHTS = {
   /** Per fraction of the other entries that have the same separator. */
   inOtherEntries: -3.5,
   inNamedColumn: 1.7,
@@ -59,8 +57,6 @@ const SEPARATOR_WEIGHTS = {
 
 export type Separator = keyof typeof SEPARATOR_BIASES;
 
-type Join = Score<keyof typeof SEPARATOR_WEIGHTS>;
-
 /** A separator between two fragments of one line. */
 export interface Boundary {
   left: Fragment;
@@ -74,54 +70,55 @@ function isPreposition(separator: Separator): boolean {
   return separator === 'at' || separator === 'in';
 }
 
-function addLineFeatures(join: Join, { left, right, separator, isInFirstPhrase }: Boundary): void {
+function scoreLine({ left, right, isInFirstPhrase }: Boundary): number {
   const { role, tokens, fieldSpans } = left.cell;
-  if (role !== null && role !== 'timing') addFeature(join, 'inNamedColumn');
-  if (fieldSpans.length > 0) addFeature(join, 'onTimingLine');
+  let score = 0;
+  if (role !== null && role !== 'timing') score += WEIGHTS.inNamedColumn;
+  if (fieldSpans.length > 0) score += WEIGHTS.onTimingLine;
   if (hasOpenMark(tokens, left.phrase.endIndex) && hasOpenMark(tokens, right.phrase.startIndex))
-    addFeature(join, 'insideMarks');
-  if (isInFirstPhrase) addFeature(join, 'inFirstPhrase');
+    score += WEIGHTS.insideMarks;
+  if (isInFirstPhrase) score += WEIGHTS.inFirstPhrase;
+  return score;
 }
 
-function addRightFeatures(join: Join, { right, separator }: Boundary): void {
+function scoreRight({ right, separator }: Boundary): number {
   const { phrase, venueLikelihood, remarkCount } = right;
-  if (venueLikelihood > 0) addFeature(join, 'beforeVenue', venueLikelihood);
-  else if (right.lastWordClasses & WORD_CLASSES.site) addFeature(join, 'beforeSite');
-  else if (endsWithCode(right)) addFeature(join, 'beforeCode');
+  let score = 0;
+  if (venueLikelihood > 0) score += WEIGHTS.beforeVenue * venueLikelihood;
+  else if (right.lastWordClasses & WORD_CLASSES.site) score += WEIGHTS.beforeSite;
+  else if (endsWithCode(right)) score += WEIGHTS.beforeCode;
   if (venueLikelihood === 1 && isPreposition(separator) && phrase.wordCount - phrase.functionWordCount > 1)
-    addFeature(join, 'prepositionBeforeVenueName');
-  if (right.isPerson) addFeature(join, 'beforePerson');
-  if (right.isDetail && separator !== 'credit') addFeature(join, 'beforeDetail');
-  if (remarkCount > 0) addFeature(join, 'beforeRemark', remarkCount / phrase.wordCount);
-  if (phrase.wordCount === 0) addFeature(join, 'beforeNumber');
+    score += WEIGHTS.prepositionBeforeVenueName;
+  if (right.isPerson) score += WEIGHTS.beforePerson;
+  if (right.isDetail && separator !== 'credit') score += WEIGHTS.beforeDetail;
+  if (remarkCount > 0) score += (WEIGHTS.beforeRemark * remarkCount) / phrase.wordCount;
+  if (phrase.wordCount === 0) score += WEIGHTS.beforeNumber;
+  return score;
 }
 
-function addPairFeatures(join: Join, { left, right, separator }: Boundary): void {
+function scorePair({ left, right, separator }: Boundary): number {
   const { phrase, venueLikelihood } = left;
+  let score = 0;
   if (right.phrase.lowercaseCount > 0)
-    addFeature(join, phrase.lowercaseCount > 0 ? 'insideSentence' : 'beforeLowercase');
-  else if (phrase.lowercaseCount > 0) addFeature(join, 'afterLowercase');
+    score += phrase.lowercaseCount > 0 ? WEIGHTS.insideSentence : WEIGHTS.beforeLowercase;
+  else if (phrase.lowercaseCount > 0) score += WEIGHTS.afterLowercase;
   if (left.isLocality || right.isLocality)
-    addFeature(join, left.isLocality === right.isLocality ? 'betweenLocalities' : 'besideLocality');
+    score += left.isLocality === right.isLocality ? WEIGHTS.betweenLocalities : WEIGHTS.besideLocality;
   if (venueLikelihood > 0 && (right.venueLikelihood > 0 || right.phrase.wordCount === 0))
-    addFeature(join, 'betweenVenues', venueLikelihood);
-  else if (right.phrase.wordCount > 0 && endsWithCode(left) && endsWithCode(right)) addFeature(join, 'betweenCodes');
+    score += WEIGHTS.betweenVenues * venueLikelihood;
+  else if (right.phrase.wordCount > 0 && endsWithCode(left) && endsWithCode(right)) score += WEIGHTS.betweenCodes;
   if (left.isPerson) {
     const isCredential = separator === 'comma' || separator === 'bracket' || isAffiliation(right);
-    addFeature(join, isCredential ? 'personAndAffiliation' : 'afterPerson');
+    score += isCredential ? WEIGHTS.personAndAffiliation : WEIGHTS.afterPerson;
   }
-  if (phrase.lastWordCues & CUES.eventNoun && isPreposition(separator)) addFeature(join, 'prepositionAfterEventNoun');
-  if (isFunctionWord(left.cell.tokens[phrase.endIndex - 1])) addFeature(join, 'afterFunctionWord');
-  if (phrase.wordCount <= 1) addFeature(join, 'afterOneWord');
+  if (phrase.lastWordCues & CUES.eventNoun && isPreposition(separator)) score += WEIGHTS.prepositionAfterEventNoun;
+  if (isFunctionWord(left.cell.tokens[phrase.endIndex - 1])) score += WEIGHTS.afterFunctionWord;
+  if (phrase.wordCount <= 1) score += WEIGHTS.afterOneWord;
+  return score;
 }
 
 /** Scores whether one field spans `boundary`. `peerRatio` is the fraction of the other entries with its separator. */
-export function scoreSeparator(boundary: Boundary, peerRatio: number): Join {
-  const join: Join = { weights: SEPARATOR_WEIGHTS, score: 0, features: [] };
-  addFeature(join, boundary.separator);
-  if (peerRatio > 0) addFeature(join, 'inOtherEntries', peerRatio);
-  addLineFeatures(join, boundary);
-  addRightFeatures(join, boundary);
-  addPairFeatures(join, boundary);
-  return join;
+export function scoreSeparator(boundary: Boundary, peerRatio: number): number {
+  const priorScore = SEPARATOR_BIASES[boundary.separator] + WEIGHTS.inOtherEntries * peerRatio;
+  return priorScore + scoreLine(boundary) + scoreRight(boundary) + scorePair(boundary);
 }

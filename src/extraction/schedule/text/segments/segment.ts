@@ -17,7 +17,12 @@ export interface Segment {
   titleScore: number;
   venueScore: number;
   features: string[];
+  /** It is the title, the venue or the address of its entry. */
+  isUsed: boolean;
 }
+
+/** The scores of a segment before any feature. */
+const ROLE_BIAS = { title: 1.9, venue: 0.5 };
 
 export function createSegment(fragment: Fragment): Segment {
   const { cell, phrase, isLocality } = fragment;
@@ -27,9 +32,10 @@ export function createSegment(fragment: Fragment): Segment {
     fragments: [fragment],
     cues: phrase.cues,
     isLocality,
-    titleScore: 0,
-    venueScore: 0,
-    features: [],
+    titleScore: ROLE_BIAS.title,
+    venueScore: ROLE_BIAS.venue,
+    features: ['bias'],
+    isUsed: false,
   };
 }
 

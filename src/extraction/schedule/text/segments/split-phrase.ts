@@ -37,12 +37,18 @@ function isAbbreviation(token: Token): boolean {
   return token.text.length <= MAX_ABBREVIATION_LENGTH || (getWordClasses(token) & WORD_CLASSES.honorific) !== 0;
 }
 
+/** The comma of "42,2" or "1,500". */
+function isInsideNumber(tokens: readonly Token[], index: number): boolean {
+  return tokens[index - 1]?.kind === 'number' && tokens[index + 1]?.kind === 'number' && isAttached(tokens, index + 1);
+}
+
 function findSeparator(tokens: readonly Token[], index: number): Separator | undefined {
   const { kind, text } = tokens[index] as Token;
   if (kind !== 'symbol') return text.length <= MAX_SEPARATOR_LENGTH ? SEPARATOR_WORDS.get(text) : undefined;
   const separator = SEPARATOR_MARKS.get(text);
   if (text === '.' && isAbbreviation(tokens[index - 1] as Token)) return undefined;
   if (text === '/' && SEPARATOR_WORDS.has(getTokenText(tokens, index - 1))) return undefined;
+  if (text === ',' && isInsideNumber(tokens, index)) return undefined;
   const isInsideWord =
     (separator === 'dash' || separator === 'slash') &&
     isAttached(tokens, index) &&

@@ -1,5 +1,6 @@
-import { hashWord, type Token, WORD_HASH_COUNT } from '../../../grammar/token';
+import type { Token } from '../../../grammar/token';
 import { splitWords } from '../../../grammar/word-set';
+import { createWordTable, findWordValue, type WordTable } from '../../../grammar/word-table';
 import { WORD_CLASS_VOCABULARY } from '../../../locales/en/schedule/word-classes';
 
 /** What a word suggests about the text of a schedule's entry, as bit flags. These are weaker than `CUES`. */
@@ -27,27 +28,24 @@ export type WordClass = keyof typeof WORD_CLASSES;
 /** A union of `WORD_CLASSES` flags. */
 export type WordClassMask = number;
 
-interface ClassTable {
-  classesByWord: Map<string, WordClassMask>;
-  /** 1 at the hash of each listed word, which rules most words out without a map lookup. */
-  hashFlags: Uint8Array;
-}
-
-function createClassTable(): ClassTable {
+function createClassTable(): WordTable<WordClassMask> {
   const classesByWord = new Map<string, WordClassMask>();
-  const hashFlags = new Uint8Array(WORD_HASH_COUNT);
   for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
     for (const word of splitWords(WORD_CLASS_VOCABULARY[wordClass])) {
       classesByWord.set(word, (classesByWord.get(word) ?? 0) | WORD_CLASSES[wordClass]);
-      hashFlags[hashWord(word)] = 1;
     }
   }
-  return { classesByWord, hashFlags };
+  return createWordTable(classesByWord);
 }
 
-let classTable: ClassTable | undefined;
+let classTable: WordTable<WordClassMask> | undefined;
 
 export function getWordClasses(token: Token | undefined): WordClassMask {
   const table = (classTable ??= createClassTable());
-  return token && table.hashFlags[token.hash] === 1 ? (table.classesByWord.get(token.text) ?? 0) : 0;
+  return token ? (findWordValue(table, token.text, token.hash) ?? 0) : 0;
+}
+
+/** Returns whether a course code starts at `index`: "BIO 210". */
+export function isCourseCode(tokens: readonly Token[], index = 0): boolean {
+  return tokens[index + 1]?.kind === 'number' && (getWordClasses(tokens[index]) & WORD_CLASSES.courseSubject) !== 0;
 }
