@@ -38,8 +38,6 @@ test('at a width of 320 points and at 100% and 200% text size, text is legible a
       const description = `on ${screenName} at scale ${scale}`;
       expect.soft(await listClippedText(page), `Clipped text ${description}`).toEqual([]);
       expect.soft(await listOverlappingText(page), `Overlapping text ${description}`).toEqual([]);
-      // The picker library fixes its month buttons and its AM/PM switch at about 40 points.
-      if (screenName.endsWith('-picker')) continue;
       expect.soft(await listSmallControls(page, 44), `Small controls ${description}`).toEqual([]);
     }
   });
