@@ -42,3 +42,16 @@ test('a wide window shows the app in a frame beside the device panel', async ({ 
   await page.getByRole('region', { name: 'Pending notifications' }).getByRole('button').click();
   await expect(frame.getByRole('heading', { name: 'Dentist' })).toBeVisible();
 });
+
+test('deleting the last event of a scan leaves no gap where its row was', async ({ app }) => {
+  await app.shareText('Dentist tomorrow at 3 pm');
+  await app.saveToCalendar();
+  const rowBox = (await app.getEventRows().boundingBox())!;
+
+  await app.getEventRows().click();
+  await app.getButton('Delete').click();
+  await app.getDialogButton('Delete').click();
+
+  await app.getText('No events').waitFor();
+  expect((await app.getButton('Delete scan').boundingBox())!.y).toBeLessThan(rowBox.y + rowBox.height / 2);
+});

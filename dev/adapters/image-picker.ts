@@ -1,11 +1,8 @@
-import { findCaptureTime } from '../../src/adapters/images/capture-time';
+import { findCaptureTime, METADATA_BYTE_COUNT } from '../../src/adapters/images/capture-time';
 import type { ImagePicker, IncomingImage, PickResult } from '../../src/ports/image-picker';
 import { createFakePermissionGate, type PermissionGateState } from '../../test/fakes/fake-permission-gate';
 import type { DeviceState } from '../device-state';
 import { openCropDialog } from './crop-dialog';
-
-/** A JPEG's EXIF segment precedes its pixels and is at most this long. */
-const METADATA_BYTE_COUNT = 65_536;
 
 type FileInputOptions = Partial<Pick<HTMLInputElement, 'capture' | 'multiple'>>;
 

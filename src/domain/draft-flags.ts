@@ -5,11 +5,13 @@ import type { EventSchedule } from './recurrence';
 import { getLastEndDate } from './recurrence-occurrences';
 import type { Instant } from './time';
 
-const DATE_FIELDS: DraftField[] = ['start', 'end'];
+export type DraftFlags = Pick<EventDraft, 'confidence' | 'evidence'>;
+
+const TIMING_FIELDS: DraftField[] = ['start', 'end'];
 
 /** Ordered by the cost of a wrong value. */
 const FIELDS_BY_PRIORITY: DraftField[] = [
-  ...DATE_FIELDS,
+  ...TIMING_FIELDS,
   'recurrence',
   'title',
   'locationName',
@@ -36,5 +38,9 @@ export function isEventPast(schedule: EventSchedule, currentTime: Instant, devic
 
 /** Returns `true` when a date of `draft` is past or flagged, so that a bulk save must not include it unasked. */
 export function needsDateCheck(draft: EventDraft, currentTime: Instant, deviceTimeZone: string): boolean {
-  return DATE_FIELDS.some((field) => isFieldFlagged(draft, field)) || isEventPast(draft, currentTime, deviceTimeZone);
+  return TIMING_FIELDS.some((field) => isFieldFlagged(draft, field)) || isEventPast(draft, currentTime, deviceTimeZone);
+}
+
+export function isTimingField(field: DraftField): boolean {
+  return TIMING_FIELDS.includes(field);
 }

@@ -51,7 +51,7 @@ export function formatMonthAndDay(date: LocalValue, context: FormatContext): { m
   return { month: dateTime.toLocaleString({ month: 'short' }), day: String(dateTime.day) };
 }
 
-export function formatWeekday(weekday: Weekday, context: FormatContext, width: 'narrow' | 'short' | 'long'): string {
+export function formatWeekday(weekday: Weekday, context: FormatContext, width: 'short' | 'long'): string {
   return parseLocalValue(context.today, context).set({ weekday }).toLocaleString({ weekday: width });
 }
 

@@ -3,11 +3,14 @@ import { DateTime } from 'luxon';
 import type { FormatContext } from './format-context';
 import { formatDate, formatDateTime, formatTime, formatWeekdayOfDate, isCurrentYear } from './format-date';
 import { getString } from './get-string';
-import type { EventContent, EventDraft } from '../domain/event-draft';
+import { getLocationLabel, type EventContent, type EventDraft } from '../domain/event-draft';
 import { convertToLocalDateTime, convertToLocalTiming, getDatePart } from '../domain/event-timing';
 import type { EventTiming, Instant, LocalDateTime } from '../domain/time';
 
 const DAY_PERIOD_SUFFIX = /\s\D+$/;
+/** In a location such as "Field 2", the last word must not wrap alone. */
+const SPACE_BEFORE_SHORT_LAST_WORD = / (?=\S{1,3}$)/;
+const NO_BREAK_SPACE = '\u00a0';
 
 function isSameDate(first: LocalDateTime, second: LocalDateTime): boolean {
   return getDatePart(first) === getDatePart(second);
@@ -53,7 +56,8 @@ function formatTimingCaption(timing: EventTiming, context: FormatContext): strin
 
 /** The line beside a date tile: "Sat · 9:00 – 10:00 AM · Field 2". It has full dates where the tile is ambiguous. */
 export function formatEventCaption(event: EventContent, context: FormatContext): string {
-  return joinCaptionParts([formatTimingCaption(event, context), event.locationName || event.address]);
+  const location = getLocationLabel(event)?.replace(SPACE_BEFORE_SHORT_LAST_WORD, NO_BREAK_SPACE);
+  return joinCaptionParts([formatTimingCaption(event, context), location]);
 }
 
 /** The start in the zone that the source names: "3:00 PM PDT". `null` when it equals the device's wall-clock time. */

@@ -100,3 +100,9 @@ test('getString interpolates user text literally', () => {
   const name = "<b>O'Neil & $t(common.back) {{name}} $&";
   expect(getString('settings.forgetName', { name })).toBe(`Forget ${name}`);
 });
+
+test('formatEventCaption keeps the number of a location on the line of its name', () => {
+  expect(formatEventCaption(createTestDraft({ locationName: 'North Field 2' }), CONTEXT)).toMatch(
+    /North Field\u00a02$/,
+  );
+});

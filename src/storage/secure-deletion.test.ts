@@ -4,6 +4,7 @@ import { insertDrafts, updateDraft } from './draft-repository';
 import { PAGE_BYTE_COUNT } from './row-padding';
 import { listScans } from './scan-history';
 import { deleteScanRow, insertScan } from './scan-repository';
+import { compactSearchIndex } from './search/search-archive';
 import { PARTITION_SCAN_COUNT } from './search/trigram-hashes';
 import { createPageRequest, createTestServices, importScan } from '../../test/support/create-test-services';
 import { createDatabaseFile, openConnection } from '../../test/support/database-files';
@@ -63,6 +64,7 @@ test.each([
     for (let index = 0; index < newerScanCount; index += 1)
       await insertScan(transaction, createTestScan({ id: `newer-${index}`, rawText: 'Concert' }));
   });
+  await compactSearchIndex(connection);
   await connection.runTransaction((transaction) => deleteScanRow(transaction, 'scan'));
 
   expect(listRemainingLetters()).toEqual([]);

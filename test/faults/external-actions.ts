@@ -14,6 +14,7 @@ interface EntryOwner {
   hasPendingOperation: boolean;
 }
 
+const FOREIGN_ALARM_MINUTES = 10;
 const TIME_ZONES = ['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Europe/London', 'America/New_York'];
 const PERMISSIONS = ['denied', 'granted', 'granted', 'undetermined'] as const;
 
@@ -68,11 +69,18 @@ function removeEntry(context: ActionContext, entry: CalendarEntry, owners: Entry
   for (const owner of owners) allowException(context, entry, owner);
 }
 
-/** Copies all but one value of `original`. A full copy under its id would equal `original` with an erased marker. */
+/** Copies all but one value of `original`. Under its id, a copy with only other notes is `original` after an edit. */
 function addForeignEntry(context: ActionContext, original: CalendarEntry): void {
   const { calendar } = context.phone.device;
   const end = original.allDay ? addDays(original.end, 5) : addMilliseconds(original.end, MILLISECONDS_PER_MINUTE);
-  const differences = [{ title: 'Lunch' }, createUniqueTiming(context), { end }, { location: 'Room 4' }];
+  const alarmMinutes = [FOREIGN_ALARM_MINUTES];
+  const differences = [
+    { title: 'Lunch' },
+    createUniqueTiming(context),
+    { end },
+    { location: 'Room 4' },
+    { alarmMinutes },
+  ];
   const difference = selectItem(differences, context.variantSelector);
   calendar.addExternalEntry({ ...original, ...difference, marker: null });
   context.model.foreignEntries.push(JSON.parse(JSON.stringify(calendar.state.entries.at(-1))));

@@ -142,6 +142,7 @@ describe('voice search', () => {
     await changeText('Search scans', 'choir');
 
     await pressButton('Search by voice');
+    expect(screen.getByPlaceholderText('Listening…')).toHaveDisplayValue('');
     expect(await screen.findByText("Didn't catch that")).toBeVisible();
     expect(screen.getByDisplayValue('choir', { includeHiddenElements: true })).toBeOnTheScreen();
 

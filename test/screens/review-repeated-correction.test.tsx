@@ -57,6 +57,23 @@ test('a change to PM is offered for the same time and for every morning', async 
   ]);
 });
 
+test('Undo restores the flags that a correction cleared, on the cards and in storage', async () => {
+  const evidence = createEvidence({ start: { reason: { code: 'meridiem-ambiguous' } } });
+  const { listDrafts } = await openFirstGame(createGames(4).map((game) => ({ ...game, ...evidence })));
+  const otherDrafts = (await listDrafts()).slice(1);
+  await pressButton(/^Start time/);
+  await enterTime('9', '00', 'PM');
+  await pressButton(/for 3 other events$/);
+  expect(screen.queryByText('Check AM or PM')).toBeNull();
+
+  await pressButton('Undo');
+
+  expect(screen.getAllByText('Check AM or PM')).toHaveLength(3);
+  expect((await listDrafts()).slice(1)).toEqual(otherDrafts);
+  await pressButton('Save All');
+  expect(getButton('Save 1, check 3')).toBeOnTheScreen();
+});
+
 test('an invalid value is not offered to other cards', async () => {
   await openFirstGame();
 

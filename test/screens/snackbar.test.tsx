@@ -20,12 +20,20 @@ test('a message is announced and can be dismissed', async () => {
   expect(screen.queryByText(MESSAGE)).toBeNull();
 });
 
-test('navigation keeps a message and does not restart its timeout', async () => {
+test('going back keeps a message and does not restart its timeout', async () => {
   await advanceTimers(4000);
   await pressButton('Back');
   expect(screen.getByText(MESSAGE)).toBeVisible();
 
   await advanceTimers(2000);
+
+  expect(screen.queryByText(MESSAGE)).toBeNull();
+});
+
+test('opening another screen dismisses a message, which would seem to describe that screen', async () => {
+  await pressButton('Back');
+
+  await pressButton('Settings');
 
   expect(screen.queryByText(MESSAGE)).toBeNull();
 });

@@ -95,6 +95,17 @@ describe('reconciliation', () => {
     expect(screen.getByText('No scans yet')).toBeVisible();
   });
 
+  test('is followed by a compaction, which blocks neither Home nor the next foreground', async () => {
+    const device = createFreshInstall();
+    const compactSpy = jest.spyOn(device.services.lifecycle, 'compactStorage').mockReturnValue(new Promise(() => {}));
+
+    await renderApp(device);
+    await emitDeviceEvent(device.adapters.appLifecycle.enterForeground);
+
+    expect(compactSpy).toHaveBeenCalledTimes(2);
+    expect(screen.getByText('No scans yet')).toBeVisible();
+  });
+
   test('a photo whose interrupted write cannot be repeated is reported', async () => {
     const { adapters, services } = await createTestDevice();
     const input = createPhotoInput('flyer');

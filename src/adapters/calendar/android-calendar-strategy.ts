@@ -13,7 +13,7 @@ import { MILLISECONDS_PER_DAY } from '../../domain/time';
 /** Part of the stored format, so it is not translated. */
 const MARKER_LABEL = 'Photo Calendar ID: ';
 const MARKER_PATTERN = new RegExp(`(?:\\r?\\n){0,2}${MARKER_LABEL}([\\w.-]+)`, 'g');
-const LISTING_PADDING = 7 * MILLISECONDS_PER_DAY;
+const LISTING_PADDING_MILLISECONDS = 7 * MILLISECONDS_PER_DAY;
 /** Lengths of the ranges in which an occurrence of a series is searched. Users can delete the first ones. */
 const OCCURRENCE_SEARCH_DAYS = [2, 70, 800];
 
@@ -24,7 +24,7 @@ function parseMarkedNotes(text: string): MarkedNotes {
   return { notes: text.slice(0, match.index) + text.slice(match.index + match[0].length), marker: match[1] ?? null };
 }
 
-function getDuration({ startDate, endDate }: Pick<NativeEvent, 'startDate' | 'endDate'>): number {
+function getDurationMilliseconds({ startDate, endDate }: Pick<NativeEvent, 'startDate' | 'endDate'>): number {
   return new Date(endDate).getTime() - new Date(startDate).getTime();
 }
 
@@ -41,7 +41,7 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
       const rangeEnd = new Date(rangeStart.getTime() + dayCount * MILLISECONDS_PER_DAY);
       const events = await library.getEventsAsync([calendarId], rangeStart, rangeEnd);
       const occurrence = events.find((event) => event.id === id);
-      if (occurrence) return getDuration(occurrence);
+      if (occurrence) return getDurationMilliseconds(occurrence);
     }
     return 0;
   }
@@ -49,7 +49,7 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
   /** The provider rejects DTEND beside DURATION, and the library writes DURATION only for an unbounded rule. */
   async function updateSeriesWithDuration(storedEvent: NativeEvent, details: BoundedEventDetails): Promise<void> {
     const rule = details.recurrenceRule;
-    if (rule && getDuration(details) !== (await findSeriesDuration(storedEvent))) {
+    if (rule && getDurationMilliseconds(details) !== (await findSeriesDuration(storedEvent))) {
       const unboundedRule = { frequency: rule.frequency, interval: rule.interval };
       await library.updateEventAsync(storedEvent.id, { ...details, recurrenceRule: unboundedRule });
     }
@@ -92,8 +92,8 @@ export function createAndroidCalendarStrategy(library: CalendarLibrary): Calenda
       // The library returns only the occurrences that lie wholly inside its range.
       const events = await library.getEventsAsync(
         calendarIds,
-        new Date(rangeStart.getTime() - LISTING_PADDING),
-        new Date(rangeEnd.getTime() + LISTING_PADDING),
+        new Date(rangeStart.getTime() - LISTING_PADDING_MILLISECONDS),
+        new Date(rangeEnd.getTime() + LISTING_PADDING_MILLISECONDS),
       );
       // A separately edited occurrence is a row of its own.
       return events.map((event) => ({ ...event, id: event.originalId ?? event.id }));

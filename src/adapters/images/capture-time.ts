@@ -2,6 +2,9 @@ import { DateTime } from 'luxon';
 
 import type { LocalDateTime } from '../../domain/time';
 
+/** EXIF data precedes the pixels, and a JPEG segment holds at most 64 KiB. */
+export const METADATA_BYTE_COUNT = 65_536;
+
 const EXIF_TIMESTAMP = /(20\d\d):(\d\d):(\d\d) (\d\d:\d\d):\d\d/g;
 
 /**

@@ -4,7 +4,7 @@ import type { IncomingImage } from '../../ports/image-picker';
 import type { ShareInbox } from '../../ports/sharing';
 import type { AppLifecycle } from '../../ports/system';
 import type { FileSystemLibrary } from '../file-system';
-import { findCaptureTime } from '../images/capture-time';
+import { findCaptureTime, METADATA_BYTE_COUNT } from '../images/capture-time';
 
 export interface ShareInboxLibraries {
   /** Excludes the library's functions that resolve payloads, because they fetch shared URLs. */
@@ -14,8 +14,6 @@ export interface ShareInboxLibraries {
 }
 
 const SHARE_URL_SUFFIX = '://expo-sharing';
-/** EXIF data precedes the pixels, and a JPEG segment holds at most 64 KiB. */
-const METADATA_BYTE_COUNT = 65_536;
 
 /** The library reports neither a size nor a date, so both come from the file. */
 async function readIncomingImage(uri: string, { File, FileMode }: FileSystemLibrary): Promise<IncomingImage> {

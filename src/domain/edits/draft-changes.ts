@@ -1,3 +1,4 @@
+import type { DraftFlags } from '../draft-flags';
 import { applyUnsavedEdits, getEventContent, type EventContent, type EventDraft } from '../event-draft';
 import { getStartDate } from '../event-timing';
 import type { DraftField } from '../field-evidence';
@@ -37,24 +38,32 @@ function applyContentChanges(content: EventContent, changes: Partial<EventConten
   };
 }
 
-function confirmField(draft: EventDraft, field: DraftField): EventDraft {
-  if (draft.confidence[field] === 1) return draft;
+/** Sets the confidence and the reason of `field` to those in `flags`. Without `flags`, the field becomes certain. */
+function setFieldFlag(draft: EventDraft, field: DraftField, flags?: DraftFlags): EventDraft {
+  const confidence = flags?.confidence[field] ?? 1;
+  if (draft.confidence[field] === confidence) return draft;
+  const reason = flags?.evidence[field].reason ?? null;
   return {
     ...draft,
-    confidence: { ...draft.confidence, [field]: 1 },
-    evidence: { ...draft.evidence, [field]: { ...draft.evidence[field], reason: null } },
+    confidence: { ...draft.confidence, [field]: confidence },
+    evidence: { ...draft.evidence, [field]: { ...draft.evidence[field], reason } },
   };
 }
 
 /**
  * Returns `draft` after a user's edit. A saved event keeps its synchronized values and collects `unsavedEdits`.
- * Each field in `changes` loses its low-confidence flag, even when its value is unchanged.
+ * Each field in `changes` loses its low-confidence flag, even when its value is unchanged. An undo passes
+ * `restoredFlags`, from which each such field takes its flag instead.
  */
-export function applyDraftChanges(draft: EventDraft, changes: Partial<EventContent>): EventDraft {
+export function applyDraftChanges(
+  draft: EventDraft,
+  changes: Partial<EventContent>,
+  restoredFlags?: DraftFlags,
+): EventDraft {
   const editedFields = (Object.keys(draft.confidence) as DraftField[]).filter((field) => field in changes);
-  const confirmedDraft = editedFields.reduce(confirmField, draft);
+  const flaggedDraft = editedFields.reduce((result, field) => setFieldFlag(result, field, restoredFlags), draft);
   const editedContent = applyContentChanges(applyUnsavedEdits(draft), changes);
   return draft.status === 'saved'
-    ? { ...confirmedDraft, unsavedEdits: diffEventContent(draft, editedContent) }
-    : { ...confirmedDraft, ...editedContent };
+    ? { ...flaggedDraft, unsavedEdits: diffEventContent(draft, editedContent) }
+    : { ...flaggedDraft, ...editedContent };
 }

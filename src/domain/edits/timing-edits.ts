@@ -9,12 +9,15 @@ import {
   getStartDate,
   moveTimingToDate,
 } from '../event-timing';
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE, type EventTiming, type LocalDate } from '../time';
+import {
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
+  type EventTiming,
+  type LocalDate,
+  type LocalTime,
+} from '../time';
 
 export type TimingBound = 'start' | 'end';
-
-/** Time of day on a 24-hour clock: `15:00`. */
-export type LocalTime = string;
 
 interface LocalBound {
   date: LocalDate;

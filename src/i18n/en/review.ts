@@ -56,7 +56,7 @@ export const review = {
     'time-zone-ambiguous': 'Check the time zone',
     'end-ambiguous': 'Check when it ends',
     'text-repaired': 'This was hard to read',
-    'layout-ambiguous': 'This may belong to another event',
+    'layout-ambiguous': 'Check the day and time against the original',
     'location-ambiguous': 'Check the location',
     'recurrence-ambiguous': 'Check how it repeats',
     'reminder-rounded': 'Changed to a reminder the app offers',
@@ -100,7 +100,9 @@ export const review = {
   results: {
     saved: 'Saved “{{title}}” to your calendar.',
     saveFailed: "Couldn't save to your calendar. Your event is still here.",
+    readOnly: "This event is in a calendar that you can no longer edit. Ask the calendar's owner for access.",
     saveDeferred: "Your phone's storage is full. Saving will finish when you free up space.",
+    deferred: "Your phone's storage is full. {{count}} more will be saved when you free up space.",
     report: '{{savedCount}} saved, {{failedCount}} failed',
     duplicates: '{{count}} skipped: already in your calendar',
     invalid_one: '{{count}} needs a fix first',

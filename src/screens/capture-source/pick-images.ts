@@ -2,12 +2,12 @@ import { MAX_IMAGES_PER_IMPORT } from '../../domain/limits';
 import type { IncomingImage, PickResult } from '../../ports/image-picker';
 import type { DeviceFacilities } from '../../services/services';
 
-type ImagePicker = DeviceFacilities['imagePicker'];
+type DeviceImagePicker = DeviceFacilities['imagePicker'];
 
 export type ImageOrigin = 'camera' | 'library';
 
 /** A cancelled or failed crop keeps the whole image, so a photo is never lost. */
-async function cropImages(imagePicker: ImagePicker, images: IncomingImage[]): Promise<IncomingImage[]> {
+async function cropImages(imagePicker: DeviceImagePicker, images: IncomingImage[]): Promise<IncomingImage[]> {
   const croppedImages: IncomingImage[] = [];
   for (const image of images) {
     const result = await imagePicker.cropImage(image);
@@ -18,7 +18,7 @@ async function cropImages(imagePicker: ImagePicker, images: IncomingImage[]): Pr
 
 /** Opens the camera or the photo library, then with `shouldCrop` the cropper for each image. */
 export async function pickImages(
-  imagePicker: ImagePicker,
+  imagePicker: DeviceImagePicker,
   origin: ImageOrigin,
   shouldCrop: boolean,
 ): Promise<PickResult> {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { EventDraft } from '../../domain/event-draft';
+import { isInCalendar, type EventDraft } from '../../domain/event-draft';
 import { getString } from '../../i18n/get-string';
 import { Icon } from '../../ui/components/icon';
 import { Row } from '../../ui/components/row';
-import { RowGroup } from '../../ui/components/surface';
+import { RowGroup } from '../../ui/components/row-group';
 import { DeleteRow } from '../../ui/events/delete-row';
 import { ScanThumbnail } from '../../ui/scans/scan-thumbnail';
 import { useScanDetailQuery } from '../../ui/state/queries';
@@ -17,9 +17,9 @@ interface EventActionsProps extends Pick<ScreenProps<'EventDetail'>, 'navigation
   isCalendarBlocked: boolean;
 }
 
-function getDeletionScope({ status, isRemovedFromCalendar, recurrence }: EventDraft): 'unsaved' | 'single' | 'series' {
-  if (status !== 'saved' || isRemovedFromCalendar) return 'unsaved';
-  return recurrence === null ? 'single' : 'series';
+function getDeletionScope(draft: EventDraft): 'unsaved' | 'single' | 'series' {
+  if (!isInCalendar(draft)) return 'unsaved';
+  return draft.recurrence === null ? 'single' : 'series';
 }
 
 export function EventActions({ navigation, draft, isCalendarBlocked }: EventActionsProps): ReactElement {

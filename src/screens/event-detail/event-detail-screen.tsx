@@ -5,6 +5,7 @@ import { EventActions } from './event-actions';
 import { EventFields } from './event-fields';
 import { EventHeading } from './event-heading';
 import { LocationCard } from './location-card';
+import { isInCalendar } from '../../domain/event-draft';
 import { getString } from '../../i18n/get-string';
 import { Banner } from '../../ui/components/banner';
 import { Button } from '../../ui/components/button';
@@ -37,7 +38,6 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
     isDisabled: isCalendarBlocked,
     onPress: () => navigation.navigate('Review', { scanId: draft.scanId, draftId: draft.id }),
   };
-  const isInCalendar = draft.status === 'saved' && !draft.isRemovedFromCalendar;
   const saveLabel = getString(draft.isRemovedFromCalendar ? 'eventDetail.addAgain' : 'eventDetail.reviewAndSave');
   return (
     <Screen
@@ -47,7 +47,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
           trailing={<Button variant="text" label={getString('eventDetail.edit')} {...editProps} />}
         />
       }
-      footer={!isInCalendar && <Button label={saveLabel} {...editProps} />}
+      footer={!isInCalendar(draft) && <Button label={saveLabel} {...editProps} />}
     >
       <ScrollView contentContainerStyle={screenStyles.content}>
         {isCalendarBlocked && <CalendarAccessBanner />}

@@ -8,7 +8,7 @@ import { formatReminder, formatReminderTime } from '../../i18n/format-reminder';
 import { getString } from '../../i18n/get-string';
 import { Badge } from '../../ui/components/badge';
 import { Row } from '../../ui/components/row';
-import { RowGroup } from '../../ui/components/surface';
+import { RowGroup } from '../../ui/components/row-group';
 import { getEventBadge } from '../../ui/events/event-badge';
 import { useCalendarAccessQuery, useFormatContext } from '../../ui/state/queries';
 import { useServices } from '../../ui/state/services-context';

@@ -17,7 +17,9 @@ interface SearchFieldProps {
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const colors = useColors();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { isRecording, toggleRecording, dialog } = useVoiceSearch(onChangeQuery, () => inputRef.current?.focus());
+  const { isRecording, transcript, toggleRecording, dialog } = useVoiceSearch(onChangeQuery, () =>
+    inputRef.current?.focus(),
+  );
   return (
     <Surface style={[styles.field, isRecording && { backgroundColor: colors.primaryContainer }]}>
       <Icon name="magnify" />
@@ -29,7 +31,8 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        value={query}
+        readOnly={isRecording}
+        value={isRecording ? transcript : query}
         onChangeText={onChangeQuery}
         style={styles.input}
       />

@@ -8,6 +8,8 @@ import { type SpeechProblemProps, useSpeechProblem } from '../../ui/speech/use-s
 
 interface VoiceSearch {
   isRecording: boolean;
+  /** The text of the current recording so far. */
+  transcript: string;
   toggleRecording: () => void;
   /** Explains a recording that produced no text. */
   dialog: ReactElement | null;
@@ -24,6 +26,7 @@ function SpeechProblemDialog({
 export function useVoiceSearch(onChangeQuery: (query: string) => void, onType: () => void): VoiceSearch {
   const navigation = useNavigation();
   const { status, startRecording, stopRecording } = useRecorder();
+  const [transcript, setTranscript] = useState('');
   const [problemStatus, setProblemStatus] = useState<RecordingResult['status'] | null>(null);
   const closeDialog = (): void => setProblemStatus(null);
   const isRecording = status !== 'idle';
@@ -33,9 +36,15 @@ export function useVoiceSearch(onChangeQuery: (query: string) => void, onType: (
     else if (navigation.isFocused()) setProblemStatus(result.status);
   }
 
+  function applyTranscript(text: string): void {
+    setTranscript(text);
+    onChangeQuery(text);
+  }
+
   function startVoiceSearch(): void {
     closeDialog();
-    startRecording({ onTranscript: onChangeQuery, onResult: applyRecordingResult });
+    setTranscript('');
+    startRecording({ onTranscript: applyTranscript, onResult: applyRecordingResult });
   }
 
   function startTyping(): void {
@@ -45,6 +54,7 @@ export function useVoiceSearch(onChangeQuery: (query: string) => void, onType: (
 
   return {
     isRecording,
+    transcript,
     toggleRecording: isRecording ? stopRecording : startVoiceSearch,
     dialog: problemStatus && (
       <SpeechProblemDialog

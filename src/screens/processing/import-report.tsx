@@ -4,8 +4,8 @@ import { describeProblem, isScanProblem } from './scan-problem';
 import { getString } from '../../i18n/get-string';
 import type { ImportItemResult, ScanInput } from '../../services/scans/scan-service';
 import { Row } from '../../ui/components/row';
+import { RowGroup } from '../../ui/components/row-group';
 import { StatusScreen } from '../../ui/components/status-screen';
-import { RowGroup } from '../../ui/components/surface';
 
 interface ImportReportProps {
   inputs: ScanInput[];

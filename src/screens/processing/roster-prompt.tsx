@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { getString } from '../../i18n/get-string';
 import { Row } from '../../ui/components/row';
+import { RowGroup } from '../../ui/components/row-group';
 import { StatusScreen } from '../../ui/components/status-screen';
-import { RowGroup } from '../../ui/components/surface';
 
 interface RosterPromptProps {
   personNames: string[];

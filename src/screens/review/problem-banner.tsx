@@ -45,6 +45,7 @@ function useBanner({ data: outcome, variables: request }: SaveMutation): ReactEl
       storedDrafts.map(({ id }) => id),
     );
   if (message === null || !retryRequest) return null;
+  if (outcome?.status === 'read-only') return <Banner message={message} />;
   return <Banner message={message} actions={[{ label, onPress: () => saveDrafts(retryRequest) }]} />;
 }
 

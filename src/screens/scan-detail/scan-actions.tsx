@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScanSectionProps } from './scan-overview';
+import { isInCalendar } from '../../domain/event-draft';
 import { getString } from '../../i18n/get-string';
 import { ExpandableText } from '../../ui/components/expandable-text';
 import { Row } from '../../ui/components/row';
+import { RowGroup } from '../../ui/components/row-group';
 import { SectionHeading } from '../../ui/components/section-heading';
-import { RowGroup } from '../../ui/components/surface';
 import { DeleteRow } from '../../ui/events/delete-row';
 import { useServices } from '../../ui/state/services-context';
 import { useShareEvents } from '../../ui/state/use-share-events';
@@ -16,7 +17,7 @@ import { SPACING } from '../../ui/theme';
 export function ScanActions({ navigation, scan, drafts, isCalendarBlocked }: ScanSectionProps): ReactElement {
   const { sync } = useServices();
   const shareEvents = useShareEvents(drafts);
-  const entryCount = drafts.filter((draft) => draft.status === 'saved' && !draft.isRemovedFromCalendar).length;
+  const entryCount = drafts.filter(isInCalendar).length;
   return (
     <View style={styles.actions}>
       {scan.source === 'photo' && scan.status !== 'processing' && (

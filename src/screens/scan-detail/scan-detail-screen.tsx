@@ -54,6 +54,8 @@ export function ScanDetailScreen({ navigation, route }: ScreenProps<'ScanDetail'
   return (
     <Screen header={<Header title={title} />} footer={<NextStepButton navigation={navigation} {...detail} />}>
       <LegendList
+        // The list keeps the height of its last row after that row is deleted.
+        key={detail.drafts.length === 0 ? 'empty' : 'populated'}
         data={detail.drafts}
         keyExtractor={(draft) => draft.id}
         renderItem={({ item }) => (

@@ -46,7 +46,7 @@ export function DeviceEventListener({ navigationRef }: { navigationRef: Navigati
     onSuccess: ({ discardedScanCount: count }) => {
       if (count > 0) showSnackbar({ message: getString('processing.discarded', { count }) });
     },
-    onSettled: refreshQueries,
+    onSettled: () => refreshQueries().then(lifecycle.compactStorage),
   });
   const { mutate: openSharedInputs } = useServiceMutation(scans.takeSharedInputs, (inputs) => {
     if (inputs.length > 0) openRoute(navigationRef, 'Processing', { inputs });

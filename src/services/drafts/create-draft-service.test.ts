@@ -20,7 +20,9 @@ test('concurrent edits persist in call order', async () => {
   const edits = [{ title: 'D' }, { notes: 'Bring the card' }, { title: 'Doctor' }, { reminderMinutes: null }];
   await Promise.all(edits.map((changes) => services.drafts.updateDrafts([draft.id, 'missing'], changes)));
   const restartedServices = await launchServices(adapters);
-  expect(await restartedServices.drafts.getDraft(draft.id)).toEqual(edits.reduce(applyDraftChanges, draft));
+  expect(await restartedServices.drafts.getDraft(draft.id)).toEqual(
+    edits.reduce((result, changes) => applyDraftChanges(result, changes), draft),
+  );
   expect(await listAllScans(restartedServices, 'doctor card')).toMatchObject([{ firstEventTitle: 'Doctor' }]);
 });
 

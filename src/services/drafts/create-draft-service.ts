@@ -31,7 +31,8 @@ export function createDraftService({ adapters: { clock, idGenerator }, connectio
         await insertDrafts(transaction, draft);
         return draft;
       }),
-    updateDrafts: (draftIds, changes) => modifyDrafts(draftIds, (draft) => applyDraftChanges(draft, changes)),
+    updateDrafts: (draftIds, changes, restoredFlags) =>
+      modifyDrafts(draftIds, (draft) => applyDraftChanges(draft, changes, restoredFlags)),
     discardUnsavedEdits: (draftId) => modifyDrafts([draftId], () => ({ unsavedEdits: null })),
     removeDrafts: (draftIds) =>
       modifyDrafts(draftIds, ({ status }) => (status === 'draft' ? { status: 'deleted' } : {})),

@@ -2,7 +2,7 @@ import { formatICalendar } from './icalendar';
 import type { EventDraft } from '../../domain/event-draft';
 import { getString } from '../../i18n/get-string';
 import type { ServiceContext } from '../service-context';
-import type { ExportService } from '../services';
+import type { ExportService } from './export-service';
 
 /** In code points. Four UTF-8 bytes for each stay below the file systems' limit of 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 50;

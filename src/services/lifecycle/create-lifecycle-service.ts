@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 
+import type { LifecycleService } from './lifecycle-service';
+import { compactSearchIndex } from '../../storage/search/search-archive';
 import { resumeInterruptedScans } from '../scans/resume-scans';
 import type { ScanContext } from '../scans/scan-context';
 import { deleteOrphanedImages } from '../scans/scan-images';
-import type { LifecycleService } from '../services';
 import type { SyncService } from '../sync/sync-service';
 
 export function createLifecycleService(context: ScanContext, sync: SyncService): LifecycleService {
@@ -17,5 +18,6 @@ export function createLifecycleService(context: ScanContext, sync: SyncService):
       ]);
       return { discardedScanCount: resumption.status === 'fulfilled' ? resumption.value : 0 };
     },
+    compactStorage: () => compactSearchIndex(context.connection).catch(() => undefined),
   };
 }

@@ -2,7 +2,7 @@ import { convertToLocalDateTime } from '../../domain/event-timing';
 import { extractEvents } from '../../extraction/extract-events';
 import { createExtractedDraft } from '../drafts/draft-factory';
 import type { ServiceContext } from '../service-context';
-import type { PreviewService } from '../services';
+import type { PreviewService } from './preview-service';
 
 const PREVIEW_SCAN_ID = 'preview';
 

@@ -1,6 +1,6 @@
 import { getSettings, updateSettings } from '../../storage/settings-repository';
 import type { ServiceContext } from '../service-context';
-import type { SettingsService } from '../services';
+import type { SettingsService } from './settings-service';
 
 export function createSettingsService({ connection }: ServiceContext): SettingsService {
   return {

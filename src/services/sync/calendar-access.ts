@@ -2,6 +2,7 @@ import type { CalendarAccess, SaveBlocker } from './sync-service';
 import { applyUnsavedEdits, type EventDraft } from '../../domain/event-draft';
 import type { DeviceCalendar } from '../../ports/calendar';
 import { getSettings } from '../../storage/settings-repository';
+import type { LinkedEntry } from '../../storage/sync/linked-entry-repository';
 import type { ServiceContext } from '../service-context';
 
 function compareCalendars(left: DeviceCalendar, right: DeviceCalendar): number {
@@ -54,4 +55,11 @@ export async function resolveDestinationId(context: ServiceContext, calendarId: 
   if (destinationId !== null) return destinationId;
   if (listVisibleCalendars(access.calendars).length === 0) return context.adapters.calendar.createLocalCalendar();
   throw new Error(`calendarId ${calendarId} is not writable and no default calendar is set`);
+}
+
+/** Resolves to whether one of `entries` is in a calendar that has become read-only. */
+export async function hasReadOnlyEntry({ adapters }: ServiceContext, entries: LinkedEntry[]): Promise<boolean> {
+  const calendarIds = entries.filter(({ isRemoved }) => !isRemoved).map(({ calendarId }) => calendarId);
+  const calendars = calendarIds.length > 0 ? await adapters.calendar.listCalendars() : [];
+  return calendars.some(({ id, isWritable }) => !isWritable && calendarIds.includes(id));
 }

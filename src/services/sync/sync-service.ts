@@ -16,7 +16,12 @@ export type CommandFailure =
   | { status: 'deferred' };
 
 export type SaveResult =
-  { status: 'saved'; isReminderPast: boolean } | { status: 'invalid' } | CommandFailure | SaveBlocker;
+  | { status: 'saved'; isReminderPast: boolean }
+  | { status: 'invalid' }
+  /** An entry of the event is in a calendar that has become read-only. */
+  | { status: 'read-only' }
+  | CommandFailure
+  | SaveBlocker;
 
 export interface SaveAllReport {
   status: 'completed';

@@ -1,11 +1,13 @@
 import { statSync } from 'node:fs';
 
+import { compactSearchIndex } from './search-archive';
 import { PARTITION_SCAN_COUNT } from './trigram-hashes';
 import { createDatabaseFile, openConnection } from '../../../test/support/database-files';
 import { createTestDraft, createTestScan } from '../../../test/support/event-factories';
 import { insertDrafts, updateDraft } from '../draft-repository';
 import { listScans } from '../scan-history';
 import { deleteScanRow, insertScan, updateScan } from '../scan-repository';
+import { executeAtomically } from '../sql';
 
 const ACTIVITIES = ['picnic', 'concert', 'auction'];
 const createRawText = (sequence) => `${ACTIVITIES[sequence % ACTIVITIES.length]} x${sequence}x`;
@@ -32,6 +34,10 @@ async function listIndexedSequences(connection, tableName) {
   return rows.map(({ sequence }) => sequence);
 }
 
+async function countArchiveSegments(connection) {
+  return (await connection.queryRows('SELECT DISTINCT segid FROM archive_search_idx')).length;
+}
+
 describe('a history with archived scans', () => {
   const archivedCount = PARTITION_SCAN_COUNT * 2;
   const sequences = listSequences(archivedCount + 30);
@@ -41,6 +47,7 @@ describe('a history with archived scans', () => {
   beforeEach(async () => {
     connection = await openConnection();
     await insertScans(connection, sequences);
+    await compactSearchIndex(connection);
   });
 
   test('lists each match once, newest first, across partitions', async () => {
@@ -60,6 +67,7 @@ describe('a history with archived scans', () => {
     expect(await findSequences(connection, 'x6x')).toEqual([]);
 
     await insertScans(connection, listSequences(sequences.length + PARTITION_SCAN_COUNT).slice(sequences.length));
+    await compactSearchIndex(connection);
     expect(await listIndexedSequences(connection, 'archive_search')).toContain(6);
     expect(await findSequences(connection, 'reunion')).toEqual([6, 3]);
   });
@@ -83,6 +91,26 @@ describe('a history with archived scans', () => {
   });
 });
 
+test('edits after a compaction do not merge the draft text of older scans again', async () => {
+  const connection = await openConnection();
+  const listSegmentIds = () => connection.queryRows('SELECT DISTINCT segid FROM draft_search_idx');
+  const insertDraft = (sequence) =>
+    connection.runTransaction((transaction) =>
+      insertDrafts(transaction, createTestDraft({ id: String(sequence), scanId: String(sequence) })),
+    );
+  const sequences = listSequences(PARTITION_SCAN_COUNT);
+  await insertScans(connection, sequences);
+  for (const sequence of sequences.slice(0, 200)) await insertDraft(sequence);
+  await compactSearchIndex(connection);
+  const compactedSegmentIds = await listSegmentIds();
+  expect(compactedSegmentIds).toHaveLength(1);
+
+  for (const sequence of sequences.slice(200)) {
+    await insertDraft(sequence);
+    expect(await listSegmentIds()).toContainEqual(compactedSegmentIds[0]);
+  }
+});
+
 test('the terms and trigrams that the index lookup omits must match too', async () => {
   const connection = await openConnection();
   await insertScans(connection, [1], () => 'annual neighborhood picnic with music');
@@ -91,20 +119,72 @@ test('the terms and trigrams that the index lookup omits must match too', async 
   expect(await findSequences(connection, 'zzneighborhood')).toEqual([]);
 });
 
-test('erasing an archived scan writes no more pages when other partitions exist', async () => {
+describe('a history whose archive takes several steps to merge', () => {
   const getRawText = (sequence) =>
     listSequences(40)
       .map((index) => (Math.imul(sequence * 40 + index, 0x9e3779b1) >>> 8).toString(12))
       .join(' ');
-  async function measureWrittenBytes(partitionCount) {
+
+  /** The archive holds `partitionCount` batches, and one more batch is due. */
+  async function createHistory(partitionCount) {
     const file = createDatabaseFile();
     const connection = await openConnection(file.database);
-    await insertScans(connection, listSequences(PARTITION_SCAN_COUNT * partitionCount + 1), getRawText);
-    await file.database.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
-    await deleteScanRow(file.database, '100');
-    const byteCount = statSync(`${file.path}-wal`).size;
-    file.deleteFiles();
-    return byteCount;
+    const sequences = listSequences(PARTITION_SCAN_COUNT * (partitionCount + 1));
+    await insertScans(connection, sequences.slice(0, -PARTITION_SCAN_COUNT), getRawText);
+    await compactSearchIndex(connection);
+    await insertScans(connection, sequences.slice(-PARTITION_SCAN_COUNT), getRawText);
+    return { file, connection, sequences };
   }
-  expect(await measureWrittenBytes(4)).toBeLessThan((await measureWrittenBytes(1)) * 1.2);
+
+  /** Resolves to the number of bytes that the largest transaction of `runOperation` writes. */
+  async function measureLargestTransaction(partitionCount, runOperation) {
+    const { file, connection } = await createHistory(partitionCount);
+    const byteCounts = [];
+    await runOperation({
+      async runTransaction(operation) {
+        await file.database.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
+        const result = await executeAtomically(file.database, () => operation(file.database));
+        byteCounts.push(statSync(`${file.path}-wal`).size);
+        return result;
+      },
+    });
+    expect(await countArchiveSegments(connection)).toBe(1);
+    file.deleteFiles();
+    return Math.max(...byteCounts);
+  }
+
+  test.each([
+    ['erasing an archived scan', ({ runTransaction }) => runTransaction((writer) => deleteScanRow(writer, '100'))],
+    ['compaction', compactSearchIndex],
+  ])('no transaction of %s grows with the number of partitions', async (_name, runOperation) => {
+    const baselineByteCount = await measureLargestTransaction(1, runOperation);
+    expect(await measureLargestTransaction(6, runOperation)).toBeLessThan(baselineByteCount * 1.2);
+  });
+
+  test('scans are found and erased between the steps of a merge, which resumes after an interruption', async () => {
+    const { file, connection, sequences } = await createHistory(3);
+    const remainingSequences = new Set(sequences);
+    let stepCount = 0;
+    async function runTransaction(operation) {
+      stepCount += 1;
+      if (stepCount === 4) throw new Error('Injected failure');
+      // The second step needs a full batch, so no deletion precedes it.
+      for (const sequence of sequences.filter((value) => value % PARTITION_SCAN_COUNT === stepCount - 3)) {
+        const query = getRawText(sequence).slice(0, 30);
+        expect(await findSequences(connection, query)).toEqual([sequence]);
+        await connection.runTransaction((transaction) => deleteScanRow(transaction, String(sequence)));
+        remainingSequences.delete(sequence);
+      }
+      return connection.runTransaction(operation);
+    }
+
+    await expect(compactSearchIndex({ runTransaction })).rejects.toThrow('Injected failure');
+    expect(await countArchiveSegments(connection)).toBe(3);
+    await compactSearchIndex({ runTransaction });
+
+    expect(await countArchiveSegments(connection)).toBe(1);
+    expect(await listIndexedSequences(connection, 'archive_search')).toEqual([...remainingSequences]);
+    expect(await connection.queryRows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+    file.deleteFiles();
+  });
 });

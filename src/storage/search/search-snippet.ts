@@ -1,10 +1,10 @@
 import { findMatchRange } from './match-range';
 import type { SearchTerm } from './search-text';
 import type { SearchSnippet } from '../../domain/scan-summary';
+import { ELLIPSIS } from '../../domain/truncate-text';
 
 const MAX_BEFORE_LENGTH = 24;
 const MAX_AFTER_LENGTH = 80;
-const ELLIPSIS = '…';
 
 function truncateStart(text: string): string {
   const characters = [...text];

@@ -9,7 +9,7 @@ const PUNCTUATION = /[\p{Punctuation}\p{Symbol}]/gu;
 /** The tokens of one whitespace-delimited word: `['hip', 'hop']` for `Hip-Hop`. */
 export type SearchTerm = string[];
 
-function splitWords(foldedText: string): SearchTerm[] {
+function splitTerms(foldedText: string): SearchTerm[] {
   return foldedText
     .split(/\s+/)
     .map(splitTokens)
@@ -26,7 +26,7 @@ function listPunctuation(foldedText: string): string[][] {
  */
 export function listIndexPhrases(text: string): string[] {
   const foldedText = foldText(text);
-  const lines = foldedText.split('\n').map(splitWords);
+  const lines = foldedText.split('\n').map(splitTerms);
   // The empty token keeps a joined word from being adjacent to the phrase before it.
   const joinedWords = lines.flat().flatMap((tokens) => (tokens.length > 1 ? [['', tokens.join('')]] : []));
   return [...lines.map((words) => words.flat()), ...joinedWords, ...listPunctuation(foldedText)].map((tokens) =>
@@ -37,7 +37,7 @@ export function listIndexPhrases(text: string): string[] {
 /** Punctuation is a search term only in a `query` that holds nothing else. */
 export function parseSearchQuery(query: string): SearchTerm[] {
   const foldedQuery = foldText(query).trim().slice(0, MAX_QUERY_LENGTH);
-  const words = splitWords(foldedQuery);
+  const words = splitTerms(foldedQuery);
   return words.length > 0 ? words : listPunctuation(foldedQuery);
 }
 

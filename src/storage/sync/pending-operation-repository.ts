@@ -44,6 +44,11 @@ export function listPendingDraftIds(reader: SqlReader): Promise<string[]> {
   return queryIds(reader, 'SELECT draft_id AS id FROM pending_operations');
 }
 
+/** Lists the `nextDraftId` of each pending operation. */
+export function listPendingTargetIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, "SELECT operation ->> 'nextDraftId' AS id FROM pending_operations");
+}
+
 /** Replaces any operation of the same draft. */
 export function storePendingOperation(transaction: Transaction, operation: PendingOperation): Promise<void> {
   return transaction.executeSql('REPLACE INTO pending_operations (operation, draft_id) VALUES (?, ?)', [

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SnackbarOutlet } from '../snackbar';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../theme';
 
-interface ScreenProps {
+interface ScreenFrameProps {
   header?: ReactNode;
   /** Stays at the bottom, below the content and the snackbar. */
   footer?: ReactNode;
@@ -14,7 +14,7 @@ interface ScreenProps {
 }
 
 /** The background, safe areas, header and footer. It does not require a navigator. */
-export function ScreenFrame({ header, footer, children }: ScreenProps): ReactElement {
+export function ScreenFrame({ header, footer, children }: ScreenFrameProps): ReactElement {
   const colors = useColors();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const safeAreaStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
@@ -30,7 +30,7 @@ export function ScreenFrame({ header, footer, children }: ScreenProps): ReactEle
 }
 
 /** The frame of a route. The focused route shows the snackbar. */
-export function Screen({ children, ...frameProps }: ScreenProps): ReactElement {
+export function Screen({ children, ...frameProps }: ScreenFrameProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     <ScreenFrame {...frameProps}>

@@ -6,7 +6,7 @@ import type { Recurrence } from '../../../domain/recurrence';
 import type { LocalDate } from '../../../domain/time';
 import { LastDayDialog } from '../dialogs/last-day-dialog';
 import { useReview } from '../state/review-context';
-import { getCurrentDraft } from '../state/review-store';
+import { listCurrentDrafts } from '../state/review-store';
 
 interface BulkLastDayDialogProps {
   /** Must include a series. Drafts that do not repeat stay unchanged. */
@@ -20,7 +20,7 @@ function isSeries(draft: EventDraft): draft is EventDraft & { recurrence: Recurr
 
 export function BulkLastDayDialog({ drafts, onDismiss }: BulkLastDayDialogProps): ReactElement {
   const state = useReview().store.getState();
-  const seriesDrafts = drafts.map((draft) => getCurrentDraft(state, draft)).filter(isSeries);
+  const seriesDrafts = listCurrentDrafts(state, drafts).filter(isSeries);
 
   function applyLastDay(lastDay: LocalDate): void {
     state.applyEdits(

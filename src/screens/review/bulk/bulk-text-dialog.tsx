@@ -10,9 +10,9 @@ import { RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { findSharedValue } from '../arrays';
 import { Notice } from '../components/notice';
 import { FieldInput } from '../form/field-input';
-import { formatError } from '../form/format-error';
+import { formatError } from '../messages/format-error';
 import { useReview } from '../state/review-context';
-import { getCurrentDraft } from '../state/review-store';
+import { listCurrentDrafts } from '../state/review-store';
 
 interface BulkTextDialogProps {
   title: string;
@@ -29,7 +29,7 @@ export function BulkTextDialog({ title, drafts, fields, onDismiss }: BulkTextDia
   const backgroundColor = useColors().background;
   const state = useReview().store.getState();
   const [changes, setChanges] = useState<Partial<EventContent>>({});
-  const currentDrafts = drafts.map((draft) => getCurrentDraft(state, draft));
+  const currentDrafts = listCurrentDrafts(state, drafts);
   const [firstDraft] = currentDrafts;
   const error = firstDraft && 'title' in changes ? validateDraft({ ...firstDraft, ...changes }).title : undefined;
 

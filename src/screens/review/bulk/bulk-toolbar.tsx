@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
+import { CalendarChip } from './calendar-chip';
+import { LastDayChip } from './last-day-chip';
+import { ReminderChip } from './reminder-chip';
 import { TimetablePrompt } from './timetable-prompt';
 import { isUnboundedTimetable } from '../../../domain/edits/recurrence-edits';
 import { getString } from '../../../i18n/get-string';

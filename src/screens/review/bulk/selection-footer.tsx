@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CalendarChip, LastDayChip, ReminderChip } from './option-chips';
+import { CalendarChip } from './calendar-chip';
+import { LastDayChip } from './last-day-chip';
+import { ReminderChip } from './reminder-chip';
 import { TextChip } from './text-chip';
 import { useBatchSave } from './use-batch-save';
 import { getString } from '../../../i18n/get-string';

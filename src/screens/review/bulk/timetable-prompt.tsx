@@ -10,7 +10,7 @@ import { Surface } from '../../../ui/components/surface';
 import { Text } from '../../../ui/components/text';
 import { SPACING, useColors } from '../../../ui/theme';
 import { useReview } from '../state/review-context';
-import { getCurrentDraft } from '../state/review-store';
+import { listCurrentDrafts } from '../state/review-store';
 
 /** Asks for one last day for all weekly series that have none. */
 export function TimetablePrompt(): ReactElement {
@@ -19,7 +19,7 @@ export function TimetablePrompt(): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function listUnboundedDrafts(): EventDraft[] {
-    return storedDrafts.map((draft) => getCurrentDraft(store.getState(), draft)).filter(needsLastDay);
+    return listCurrentDrafts(store.getState(), storedDrafts).filter(needsLastDay);
   }
 
   /** Writing an unchanged rule stores it as confirmed. */

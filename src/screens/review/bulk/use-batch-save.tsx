@@ -9,7 +9,7 @@ import type { ButtonProps } from '../../../ui/components/button';
 import { useServices } from '../../../ui/state/services-context';
 import { useConflicts } from '../state/conflict-queries';
 import { useReview, useReviewState } from '../state/review-context';
-import { getCurrentDraft, type ReviewState } from '../state/review-store';
+import { listCurrentDrafts, type ReviewState } from '../state/review-store';
 
 interface BatchSave {
   /** Shows the progress while the save runs. */
@@ -43,9 +43,9 @@ export function useBatchSave(drafts: EventDraft[], label: string): BatchSave {
 
   function requestSave(): void {
     const state = store.getState();
-    const savableDrafts = drafts
-      .map((draft) => getCurrentDraft(state, draft))
-      .filter((draft) => isDraftValid(draft) && conflicts[draft.id]?.kind !== 'duplicate');
+    const savableDrafts = listCurrentDrafts(state, drafts).filter(
+      (draft) => isDraftValid(draft) && conflicts[draft.id]?.kind !== 'duplicate',
+    );
     const uncertainDrafts = savableDrafts.filter(hasUncertainDate);
     if (uncertainDrafts.every(({ id }) => state.promptedIds.includes(id))) saveBatch([]);
     else setDatePrompt({ savableCount: savableDrafts.length, uncertainDrafts });

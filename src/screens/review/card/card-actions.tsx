@@ -1,18 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DraftButtonRow } from './draft-button-row';
 import { useDraftButtons } from './use-draft-buttons';
 import type { EventDraft } from '../../../domain/event-draft';
-import { Button, type ButtonProps } from '../../../ui/components/button';
-import { ButtonRow } from '../../../ui/components/button-row';
+import { Button } from '../../../ui/components/button';
 import { SPACING } from '../../../ui/theme';
-
-/** A row in which the recommended button is the widest. */
-export function DraftButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement {
-  return (
-    <ButtonRow buttons={buttons.map((button) => ({ ...button, style: button.variant === 'filled' && styles.wide }))} />
-  );
-}
 
 interface CardActionsProps {
   draft: EventDraft;
@@ -38,7 +31,6 @@ export function CardActions({ draft, isCollapsed }: CardActionsProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  wide: { flexGrow: 4 },
   actions: { padding: SPACING.large, paddingTop: SPACING.small },
   collapsedActions: {
     flexDirection: 'row',

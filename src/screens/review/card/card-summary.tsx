@@ -35,7 +35,7 @@ export function CardSummary({ draft, conflict, isExpanded }: CardSummaryProps): 
       aria-expanded={isSelecting ? undefined : isExpanded}
       onPress={() => (isSelecting ? toggleSelection(draft.id) : toggleExpansion(draft.id))}
       onLongPress={() => toggleSelection(draft.id)}
-      style={[styles.summary, !isSelecting && !isExpanded && styles.aboveActions]}
+      style={[styles.summary, isExpanded ? styles.aboveForm : !isSelecting && styles.aboveActions]}
     >
       <View style={styles.content}>
         {isExpanded ? (
@@ -64,6 +64,7 @@ export function CardSummary({ draft, conflict, isExpanded }: CardSummaryProps): 
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, padding: SPACING.medium },
+  aboveForm: { paddingStart: SPACING.large },
   aboveActions: { paddingBottom: 0 },
   content: { flex: 1 },
 });

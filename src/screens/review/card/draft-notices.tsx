@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { formatConflict } from './conflict-notice';
 import { findFlaggedField, isEventPast } from '../../../domain/draft-flags';
 import { validateDraft } from '../../../domain/draft-validation';
 import type { EventDraft } from '../../../domain/event-draft';
@@ -10,8 +9,9 @@ import type { DraftConflict } from '../../../services/sync/sync-service';
 import { useFormatContext } from '../../../ui/state/queries';
 import { useServices } from '../../../ui/state/services-context';
 import { Notice } from '../components/notice';
-import { formatError } from '../form/format-error';
-import { formatReason } from '../form/format-reason';
+import { formatConflict } from '../messages/format-conflict';
+import { formatError } from '../messages/format-error';
+import { formatReason } from '../messages/format-reason';
 
 interface DraftNoticesProps {
   draft: EventDraft;

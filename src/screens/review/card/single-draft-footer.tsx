@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DraftButtonRow } from './card-actions';
+import { DraftButtonRow } from './draft-button-row';
 import { useDraftButtons } from './use-draft-buttons';
 import type { EventDraft } from '../../../domain/event-draft';
 import { getString } from '../../../i18n/get-string';

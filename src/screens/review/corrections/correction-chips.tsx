@@ -48,7 +48,7 @@ function formatCorrection(correction: Correction, count: number, context: Format
   }
 }
 
-/** After an edit of `field`, offers to repeat it on the other cards that have the same mistake. */
+/** After an edit of `field`, offers to repeat it on the other cards that have the same extraction error. */
 export function CorrectionChips(fieldProps: CorrectionChipsProps): ReactElement | null {
   const { draft } = fieldProps;
   const { storedDrafts, pendingSave } = useReview();

@@ -1,7 +1,7 @@
-import type { LocalTime } from '../../../domain/edits/timing-edits';
 import type { EventContent, EventDraft } from '../../../domain/event-draft';
+import type { LocalTime } from '../../../domain/time';
 
-/** An edit of one draft, generalized to the drafts that have the same mistake. */
+/** An edit of one draft, generalized to the drafts that have the same extraction error. */
 export type Correction = (
   | { kind: 'text' | 'duration' }
   | { kind: 'year'; year: string }

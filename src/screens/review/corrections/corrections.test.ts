@@ -29,7 +29,7 @@ test('a text edit applies to the same text and to a matching alternative', () =>
   ).toEqual([{ title: 'League: Otters' }, { title: 'League: Ca$&h' }, { title: 'League: Otters' }, null]);
 });
 
-test('a year applies to the same year, keeps wall-clock times, and skips a leap day and another doubt', () => {
+test('a year applies to the same year, keeps wall-clock times, and skips a leap day and another reason code', () => {
   const corrections = listStartCorrections(
     createHourTiming('2028-04-13', 8),
     createHourTiming('2027-04-13', 8),

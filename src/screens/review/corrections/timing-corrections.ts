@@ -1,24 +1,26 @@
 import type { Correction } from './correction';
-import { changeBound, getLocalBound, type LocalTime } from '../../../domain/edits/timing-edits';
+import { changeBound, getLocalBound } from '../../../domain/edits/timing-edits';
 import type { EventDraft } from '../../../domain/event-draft';
 import { addMilliseconds, getDurationMilliseconds, getStartDate, moveTimingToDate } from '../../../domain/event-timing';
 import type { Reason } from '../../../domain/field-evidence';
-import type { EventTiming } from '../../../domain/time';
+import type { EventTiming, LocalTime } from '../../../domain/time';
 
 const YEAR_LENGTH = 'YYYY'.length;
 const LEAP_DAY = '-02-29';
 const NOON: LocalTime = '12:00';
 
-/** The doubts about a start or an end that each kind of correction answers. */
-const ANSWERED_REASONS: Record<'year' | 'time' | 'meridiem', Reason['code'][]> = {
+/** The reason codes of a start or an end that each kind of correction resolves. */
+const RESOLVED_REASON_CODES: Record<'year' | 'time' | 'meridiem', Reason['code'][]> = {
   year: ['weekday-mismatch', 'date-past', 'date-distant', 'multiple-dates'],
   time: ['meridiem-ambiguous', 'multiple-times', 'time-approximate', 'time-missing'],
   meridiem: ['meridiem-ambiguous'],
 };
 
-/** A change clears the flags of both bounds, so a draft with another doubt is left for the user to check. */
-function hasOtherReason({ evidence }: EventDraft, kind: keyof typeof ANSWERED_REASONS): boolean {
-  return [evidence.start, evidence.end].some(({ reason }) => reason && !ANSWERED_REASONS[kind].includes(reason.code));
+/** A change clears the flags of both bounds, so a draft with another reason code is excluded. */
+function hasOtherReason({ evidence }: EventDraft, kind: keyof typeof RESOLVED_REASON_CODES): boolean {
+  return [evidence.start, evidence.end].some(
+    ({ reason }) => reason && !RESOLVED_REASON_CODES[kind].includes(reason.code),
+  );
 }
 
 function getMeridiem(time: LocalTime): 'am' | 'pm' {

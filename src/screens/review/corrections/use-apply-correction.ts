@@ -5,7 +5,7 @@ import type { EventContent, EventDraft } from '../../../domain/event-draft';
 import { getString } from '../../../i18n/get-string';
 import { useShowSnackbar } from '../../../ui/snackbar';
 import { useReview } from '../state/review-context';
-import { getCurrentDraft, type DraftEdit } from '../state/review-store';
+import { listCurrentDrafts, type DraftEdit } from '../state/review-store';
 
 type ApplyCorrection = (correction: Correction, drafts: EventDraft[], onUndo: () => void) => void;
 
@@ -14,6 +14,7 @@ function listInverseEdits({ drafts, changes }: DraftEdit): DraftEdit[] {
   return drafts.map((draft) => ({
     drafts: [draft],
     changes: Object.fromEntries(properties.map((property) => [property, draft[property]])),
+    restoredFlags: draft,
   }));
 }
 
@@ -25,8 +26,7 @@ export function useApplyCorrection(): ApplyCorrection {
 
   return ({ getChanges }, drafts, onUndo) => {
     const state = store.getState();
-    const edits = drafts.flatMap((storedDraft) => {
-      const draft = getCurrentDraft(state, storedDraft);
+    const edits = listCurrentDrafts(state, drafts).flatMap((draft) => {
       const changes = getChanges(draft);
       return changes ? [{ drafts: [draft], changes }] : [];
     });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import type { LocalDate } from '../../../domain/time';
+import { DAYS_PER_WEEK, type LocalDate } from '../../../domain/time';
 import { createCancelAction, Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';
 import { MIN_TOUCH_SIZE, useColors } from '../../../ui/theme';
@@ -22,7 +22,6 @@ interface DateDialogProps extends PickerDialogProps<LocalDate> {
   minimumDate?: LocalDate;
 }
 
-const DAYS_PER_WEEK = 7;
 const FONT_SIZE = 14;
 const SELECTABLE_YEAR_RADIUS = 15;
 /** The library's calendar fills its parent. This is its height for a month of six weeks. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import type { PickerDialogProps } from './date-dialog';
-import type { LocalTime } from '../../../domain/edits/timing-edits';
+import type { LocalTime } from '../../../domain/time';
 import { getString } from '../../../i18n/get-string';
 import { createCancelAction, Dialog } from '../../../ui/dialogs/dialog';
 import { useFormatContext } from '../../../ui/state/queries';

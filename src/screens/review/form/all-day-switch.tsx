@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FieldProps } from './field-frame';
+import { useFieldActions } from './use-field-actions';
 import { convertToAllDayTiming, convertToTimedTiming, restoreTimedTiming } from '../../../domain/edits/timing-edits';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import type { EventTiming } from '../../../domain/time';
@@ -9,7 +10,6 @@ import { getString } from '../../../i18n/get-string';
 import { SwitchRow } from '../../../ui/components/switch-row';
 import { useFormatContext, useSettingsQuery } from '../../../ui/state/queries';
 import { SPACING } from '../../../ui/theme';
-import { useFieldActions } from '../state/review-context';
 
 /** Turning the switch off again restores the previous times. */
 export function AllDaySwitch({ draft }: FieldProps): ReactElement {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldFrame, type FieldProps } from './field-frame';
 import { useFieldInset } from './field-inset';
 import { useBoundSuggestions } from './use-bound-suggestions';
+import { useFieldActions } from './use-field-actions';
 import { isFieldFlagged } from '../../../domain/draft-flags';
 import { changeBound, getLocalBound, type TimingBound } from '../../../domain/edits/timing-edits';
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
@@ -16,7 +17,7 @@ import { useFormatContext } from '../../../ui/state/queries';
 import { SPACING, useColors } from '../../../ui/theme';
 import { DateDialog } from '../dialogs/date-dialog';
 import { TimeDialog } from '../dialogs/time-dialog';
-import { useFieldActions, useReview } from '../state/review-context';
+import { useReview } from '../state/review-context';
 
 interface BoundFieldProps extends FieldProps {
   bound: TimingBound;

@@ -8,7 +8,7 @@ import { ReminderField } from './reminder-field';
 import { TextField } from './text-field';
 import { validateDraft } from '../../../domain/draft-validation';
 import type { EventDraft } from '../../../domain/event-draft';
-import { Divider } from '../../../ui/components/surface';
+import { Divider } from '../../../ui/components/divider';
 
 export function EventForm({ draft }: { draft: EventDraft }): ReactElement {
   const errors = validateDraft(draft);

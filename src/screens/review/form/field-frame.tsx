@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isTimingField, useFieldInset } from './field-inset';
-import { formatError, type ValidationError } from './format-error';
-import { formatReason } from './format-reason';
+import { useFieldInset } from './field-inset';
+import { useFieldActions } from './use-field-actions';
+import { isTimingField } from '../../../domain/draft-flags';
 import type { EventContent, EventDraft } from '../../../domain/event-draft';
 import type { DraftField } from '../../../domain/field-evidence';
 import { Chip } from '../../../ui/components/chip';
@@ -12,7 +12,9 @@ import { SPACING, useColors } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { Notice } from '../components/notice';
 import { CorrectionChips } from '../corrections/correction-chips';
-import { useFieldActions, useReview, useReviewState } from '../state/review-context';
+import { formatError, type ValidationError } from '../messages/format-error';
+import { formatReason } from '../messages/format-reason';
+import { useReview, useReviewState } from '../state/review-context';
 
 /** A one-tap correction. */
 export interface Suggestion {

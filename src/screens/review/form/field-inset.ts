@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { isTimingField } from '../../../domain/draft-flags';
 import type { DraftField } from '../../../domain/field-evidence';
 import { SPACING } from '../../../ui/theme';
 
@@ -8,10 +9,6 @@ export const FIELD_TEXT_INSET = SPACING.large + 24 + SPACING.medium;
 
 /** Below this window width, at the default text size, a date and time fit on one line only without that inset. */
 const MIN_INDENTED_WIDTH = 375;
-
-export function isTimingField(field: DraftField): boolean {
-  return field === 'start' || field === 'end';
-}
 
 /** Returns the distance from the edge of the card to the text of `field`. */
 export function useFieldInset(field: DraftField): number {

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { FieldFrame, type FieldProps } from './field-frame';
 import { OptionRow } from './option-row';
 import { useAlternatives } from './use-alternatives';
+import { useFieldActions } from './use-field-actions';
+import { useFieldDialog } from './use-field-dialog';
 import type { EventContent } from '../../../domain/event-draft';
 import type { Instant } from '../../../domain/time';
 import type { FormatContext } from '../../../i18n/format-context';
@@ -11,7 +13,6 @@ import { getString } from '../../../i18n/get-string';
 import { ReminderDialog } from '../../../ui/dialogs/reminder-dialog';
 import { useFormatContext } from '../../../ui/state/queries';
 import { useServices } from '../../../ui/state/services-context';
-import { useFieldActions } from '../state/review-context';
 
 /** A past first reminder of a series gets no note, because its later reminders still fire. */
 function formatReminderNote(event: EventContent, currentTime: Instant, context: FormatContext): string | null {
@@ -24,8 +25,8 @@ function formatReminderNote(event: EventContent, currentTime: Instant, context: 
 export function ReminderField({ draft }: FieldProps): ReactElement {
   const context = useFormatContext();
   const { clock } = useServices().device;
-  const { changeDraft, focusField } = useFieldActions(draft, 'reminderMinutes');
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { changeDraft } = useFieldActions(draft, 'reminderMinutes');
+  const { isDialogOpen, openDialog, closeDialog } = useFieldDialog(draft, 'reminderMinutes');
   const alternatives = useAlternatives(
     draft.reminderMinutes,
     draft.evidence.reminderMinutes.alternatives,
@@ -35,11 +36,6 @@ export function ReminderField({ draft }: FieldProps): ReactElement {
     label: getString('review.useAlternative', { value: formatReminder(reminderMinutes) }),
     changes: { reminderMinutes },
   }));
-
-  function openDialog(): void {
-    focusField();
-    setIsDialogOpen(true);
-  }
 
   return (
     <FieldFrame draft={draft} field="reminderMinutes" suggestions={suggestions}>
@@ -54,7 +50,7 @@ export function ReminderField({ draft }: FieldProps): ReactElement {
         <ReminderDialog
           selectedValue={draft.reminderMinutes}
           onSelect={(reminderMinutes) => changeDraft({ reminderMinutes })}
-          onDismiss={() => setIsDialogOpen(false)}
+          onDismiss={closeDialog}
         />
       )}
     </FieldFrame>

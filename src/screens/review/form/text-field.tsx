@@ -1,17 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldFrame, type FieldProps } from './field-frame';
 import { FieldInput } from './field-input';
 import { FIELD_TEXT_INSET } from './field-inset';
 import { useAlternatives } from './use-alternatives';
+import { useFieldActions } from './use-field-actions';
+import { useFieldDialog } from './use-field-dialog';
 import { createTextChanges, mergePickedText, type TextProperty } from '../../../domain/edits/text-edits';
 import { getString } from '../../../i18n/get-string';
 import { Icon, type IconName } from '../../../ui/components/icon';
 import { IconButton } from '../../../ui/components/icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { PhotoTextPicker } from '../picker/photo-text-picker';
-import { useFieldActions, useReview } from '../state/review-context';
+import { useReview } from '../state/review-context';
 
 interface TextFieldProps extends FieldProps {
   field: TextProperty;
@@ -24,7 +26,7 @@ const SINGLE_PARAGRAPH_PROPS = { submitBehavior: 'blurAndSubmit', enterKeyHint: 
 export function TextField({ draft, field, icon, error }: TextFieldProps): ReactElement {
   const { scan, sourceLines } = useReview();
   const { changeDraft, focusField } = useFieldActions(draft, field);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { isDialogOpen, openDialog, closeDialog } = useFieldDialog(draft, field);
   const label = getString(`review.fields.${field}`);
   const value = draft[field] ?? '';
   const isTitle = field === 'title';
@@ -33,11 +35,6 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
     accessibilityLabel: getString('review.useText', { text }),
     changes: createTextChanges(field, text),
   }));
-
-  function openPicker(): void {
-    focusField();
-    setIsPickerOpen(true);
-  }
 
   return (
     <FieldFrame draft={draft} field={field} error={error} suggestions={suggestions}>
@@ -59,15 +56,16 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
             icon="text-recognition"
             color="primary"
             label={getString('review.picker.openLabel', { label })}
-            onPress={openPicker}
+            onPress={openDialog}
+            style={styles.pickerButton}
           />
         )}
       </View>
-      {isPickerOpen && (
+      {isDialogOpen && (
         <PhotoTextPicker
           field={field}
           onPick={(text) => changeDraft(createTextChanges(field, mergePickedText(field, value, text)))}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={closeDialog}
         />
       )}
     </FieldFrame>
@@ -75,7 +73,8 @@ export function TextField({ draft, field, icon, error }: TextFieldProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingLeft: SPACING.large, paddingRight: 6, paddingVertical: 2 },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.large, paddingVertical: 2 },
   icon: { justifyContent: 'center', width: FIELD_TEXT_INSET - SPACING.large, height: MIN_TOUCH_SIZE },
   input: { flex: 1, minWidth: 0 },
+  pickerButton: { marginEnd: -10 },
 });

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { LineSelectionProps } from './use-line-selection';
-import { Divider, Surface } from '../../../ui/components/surface';
+import { Divider } from '../../../ui/components/divider';
+import { Surface } from '../../../ui/components/surface';
 import { Text } from '../../../ui/components/text';
 import { Touchable } from '../../../ui/components/touchable';
 import { SPACING } from '../../../ui/theme';

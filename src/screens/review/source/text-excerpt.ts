@@ -1,5 +1,5 @@
 import type { SourceSpan, TextLine } from '../../../domain/source-document';
-import { truncateText } from '../../../domain/truncate-text';
+import { ELLIPSIS, truncateText } from '../../../domain/truncate-text';
 
 interface TextExcerpt {
   text: string;
@@ -13,7 +13,6 @@ interface TextCapacity {
   columnCount: number;
 }
 
-const ELLIPSIS = '…';
 /** Bounds the cost of laying out the excerpt, which recurs with each change of focus. */
 const MAX_EXCERPT_LENGTH = 1500;
 

@@ -30,7 +30,7 @@ test('writes of another draft, another property or a timing are all persisted', 
 
   await writer.flushWrites();
 
-  expect(updateDrafts.mock.calls).toEqual(writes.map(({ draftIds, changes }) => [draftIds, changes]));
+  expect(updateDrafts.mock.calls).toEqual(writes.map(({ draftIds, changes }) => [draftIds, changes, undefined]));
 });
 
 test('a failed write is repeated before later writes', async () => {

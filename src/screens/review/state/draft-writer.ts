@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { DraftFlags } from '../../../domain/draft-flags';
 import { TEXT_PROPERTIES } from '../../../domain/edits/text-edits';
 import type { EventContent } from '../../../domain/event-draft';
 import type { DraftService } from '../../../services/drafts/draft-service';
@@ -7,6 +8,7 @@ import type { DraftService } from '../../../services/drafts/draft-service';
 interface DraftWrite {
   draftIds: string[];
   changes: Partial<EventContent>;
+  restoredFlags?: DraftFlags;
 }
 
 interface DraftWriter {
@@ -41,7 +43,7 @@ export function createDraftWriter(
 
   async function drainQueue(): Promise<boolean> {
     for (const write of queue) {
-      await draftService.updateDrafts(write.draftIds, write.changes);
+      await draftService.updateDrafts(write.draftIds, write.changes, write.restoredFlags);
       queue.delete(write);
     }
     return true;

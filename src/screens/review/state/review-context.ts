@@ -1,10 +1,9 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { getCurrentDraft, type ReviewState, type ReviewStore } from './review-store';
+import { listCurrentDrafts, type ReviewState, type ReviewStore } from './review-store';
 import type { SaveRequest } from './use-save-mutation';
-import type { EventContent, EventDraft } from '../../../domain/event-draft';
-import type { DraftField } from '../../../domain/field-evidence';
+import type { EventDraft } from '../../../domain/event-draft';
 import type { Scan } from '../../../domain/scan';
 import type { TextLine } from '../../../domain/source-document';
 
@@ -19,11 +18,6 @@ interface ReviewContextValue {
   pendingSave: SaveRequest | null;
   saveDrafts: (request: SaveRequest) => void;
   removeDrafts: (draftIds: string[]) => void;
-}
-
-interface FieldActions {
-  changeDraft: (changes: Partial<EventContent>) => void;
-  focusField: () => void;
 }
 
 export const ReviewContext = createContext<ReviewContextValue | null>(null);
@@ -41,13 +35,5 @@ export function useReviewState<Value>(selector: (state: ReviewState) => Value): 
 
 /** Derives a primitive from the current values of `drafts`. */
 export function useDraftsValue<Value>(drafts: EventDraft[], selector: (currentDrafts: EventDraft[]) => Value): Value {
-  return useReviewState((state) => selector(drafts.map((draft) => getCurrentDraft(state, draft))));
-}
-
-export function useFieldActions(draft: EventDraft, field: DraftField): FieldActions {
-  const { store } = useReview();
-  return {
-    changeDraft: (changes) => store.getState().changeDrafts([draft], changes),
-    focusField: () => store.getState().focusField(draft.id, field),
-  };
+  return useReviewState((state) => selector(listCurrentDrafts(state, drafts)));
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { createDraftWriter } from './draft-writer';
+import type { DraftFlags } from '../../../domain/draft-flags';
 import { isDraftValid } from '../../../domain/draft-validation';
 import { applyDraftChanges } from '../../../domain/edits/draft-changes';
 import { applyUnsavedEdits, type EventContent, type EventDraft } from '../../../domain/event-draft';
@@ -17,6 +18,8 @@ export interface ReviewFocus {
 export interface DraftEdit {
   drafts: EventDraft[];
   changes: Partial<EventContent>;
+  /** Set by an undo: the flags that the changed fields had before the edit that it reverses. */
+  restoredFlags?: DraftFlags;
 }
 
 export interface ReviewState {
@@ -51,6 +54,10 @@ export function getCurrentDraft({ editedDrafts }: ReviewState, draft: EventDraft
   return editedDrafts[draft.id] ?? draft;
 }
 
+export function listCurrentDrafts(state: ReviewState, drafts: EventDraft[]): EventDraft[] {
+  return drafts.map((draft) => getCurrentDraft(state, draft));
+}
+
 export function createReviewStore(draftService: DraftService, initialDrafts: EventDraft[]): ReviewStore {
   const writer = createDraftWriter(draftService);
 
@@ -65,11 +72,12 @@ export function createReviewStore(draftService: DraftService, initialDrafts: Eve
 
     applyEdits(edits) {
       const state = { ...getState(), editedDrafts: { ...getState().editedDrafts } };
-      for (const { drafts, changes } of edits) {
+      for (const { drafts, changes, restoredFlags } of edits) {
         for (const draft of drafts) {
-          state.editedDrafts[draft.id] = applyUnsavedEdits(applyDraftChanges(getCurrentDraft(state, draft), changes));
+          const editedDraft = applyDraftChanges(getCurrentDraft(state, draft), changes, restoredFlags);
+          state.editedDrafts[draft.id] = applyUnsavedEdits(editedDraft);
         }
-        writer.enqueueWrite({ draftIds: drafts.map((draft) => draft.id), changes });
+        writer.enqueueWrite({ draftIds: drafts.map((draft) => draft.id), changes, restoredFlags });
       }
       setState(state);
       void state.flushWrites();

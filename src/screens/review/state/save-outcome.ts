@@ -5,12 +5,13 @@ import type { SaveAllReport, SaveAllResult, SaveResult } from '../../../services
 export type SaveOutcome = SaveResult | SaveAllResult | { status: 'write-failed' };
 
 export function formatSaveReport(report: SaveAllReport): string {
-  const { savedCount, failedCount, duplicateCount, invalidCount, pastReminderCount } = report;
+  const { savedCount, failedCount, duplicateCount, invalidCount, pastReminderCount, deferredCount } = report;
   return [
     getString('review.results.report', { savedCount, failedCount }),
     duplicateCount > 0 && getString('review.results.duplicates', { count: duplicateCount }),
     invalidCount > 0 && getString('review.results.invalid', { count: invalidCount }),
     pastReminderCount > 0 && getString('review.results.pastReminders', { count: pastReminderCount }),
+    deferredCount > 0 && getString('review.results.deferred', { count: deferredCount }),
   ]
     .filter(Boolean)
     .join('. ');
@@ -22,11 +23,12 @@ export function formatSaveFailure(outcome: SaveOutcome | undefined): string | nu
     case 'failed':
     case 'invalid':
       return getString('review.results.saveFailed');
+    case 'read-only':
+      return getString('review.results.readOnly');
     case 'deferred':
       return getString('review.results.saveDeferred');
     case 'completed':
-      if (outcome.deferredCount > 0) return `${formatSaveReport(outcome)}. ${getString('review.results.saveDeferred')}`;
-      return outcome.failedCount > 0 ? formatSaveReport(outcome) : null;
+      return outcome.failedCount + outcome.deferredCount > 0 ? formatSaveReport(outcome) : null;
     default:
       return null;
   }

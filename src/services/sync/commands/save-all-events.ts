@@ -33,7 +33,7 @@ function createReport(results: DraftResult[]): SaveAllReport {
   return {
     status: 'completed',
     savedCount: countStatus('saved'),
-    failedCount: countStatus('failed'),
+    failedCount: countStatus('failed') + countStatus('read-only'),
     deferredCount: countStatus('deferred'),
     invalidCount: countStatus('invalid'),
     duplicateCount: countStatus('duplicate'),

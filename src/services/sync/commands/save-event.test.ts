@@ -155,11 +155,11 @@ describe('destination calendar', () => {
     });
   });
 
-  test('an edit of an event in a read-only calendar fails instead of creating a copy', async () => {
+  test('an edit of an event in a read-only calendar is refused instead of creating a copy', async () => {
     const { calendar, addSavedEvent, saveEdits } = await createTwoCalendarFixture();
     const draftId = await addSavedEvent({ calendarId: 'work' });
     calendar.state.calendars[1].isWritable = false;
-    expect(await saveEdits(draftId, { title: 'Edited' })).toEqual({ status: 'failed' });
+    expect(await saveEdits(draftId, { title: 'Edited' })).toEqual({ status: 'read-only' });
     expect(calendar.state.entries).toMatchObject([{ calendarId: 'work', title: 'Dentist' }]);
   });
 

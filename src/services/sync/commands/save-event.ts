@@ -1,7 +1,7 @@
 import { isDraftValid } from '../../../domain/draft-validation';
 import { applyUnsavedEdits, type EventContent, type EventDraft } from '../../../domain/event-draft';
 import type { ServiceContext } from '../../service-context';
-import { findSaveBlocker } from '../calendar-access';
+import { findSaveBlocker, hasReadOnlyEntry } from '../calendar-access';
 import { requireDraft, type LinkedEvent } from '../entries/linked-event';
 import { readEventBack } from '../entries/read-back';
 import { completePendingOperation, performOperation } from '../operations/operation-runner';
@@ -17,6 +17,8 @@ export async function saveValues(
   values: EventContent = form,
 ): Promise<SaveResult> {
   if (!isDraftValid(values)) return { status: 'invalid' };
+  // An entry in a read-only calendar can be neither updated nor deleted, so a replacement would duplicate it.
+  if (await hasReadOnlyEntry(context, event.entries)) return { status: 'read-only' };
   const operation = await prepareSaveOperation(context, event, form, values);
   await performOperation(context, operation);
   return { status: 'saved', isReminderPast: isReminderPast(context.adapters, operation.content) };

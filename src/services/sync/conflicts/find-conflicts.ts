@@ -3,6 +3,7 @@ import { isSameTitle } from './title-comparison';
 import type { EventDraft } from '../../../domain/event-draft';
 import type { CalendarEntry } from '../../../ports/calendar';
 import { listDrafts } from '../../../storage/draft-repository';
+import { listPendingTargetIds } from '../../../storage/sync/pending-operation-repository';
 import type { ServiceContext } from '../../service-context';
 import { listEntriesOnDates } from '../entries/entry-listing';
 import type { DraftConflict } from '../sync-service';
@@ -35,8 +36,10 @@ export async function hasDuplicateEntry(
 export async function findConflicts(context: ServiceContext, scanId: string): Promise<Record<string, DraftConflict>> {
   const { calendar } = context.adapters;
   if ((await calendar.getPermission()) !== 'granted') return {};
+  // A draft with an unfinished save may already have its entry, and would be reported as a duplicate of it.
+  const savingIds = await listPendingTargetIds(context.connection);
   const drafts = (await listDrafts(context.connection, scanId)).filter(
-    ({ status, start, end }) => status === 'draft' && start <= end,
+    ({ id, status, start, end }) => status === 'draft' && start <= end && !savingIds.includes(id),
   );
   const entries = await listEntriesOnDates(calendar, await calendar.listCalendars(), drafts);
   const rescheduledEvents = await findRescheduledEvents(context, scanId, drafts);

@@ -17,6 +17,7 @@ describe('a foreign entry that reuses an id', () => {
     ['end', { end: shiftDefaultTiming(1).end }],
     ['rule', { recurrence: createRecurrence('weekly') }],
     ['location', { location: 'Room 4' }],
+    ['alarm', { alarmMinutes: [10] }],
     ['calendar', { calendarId: 'shared' }],
     ['marker', { marker: 'other.1' }],
   ])('is neither linked nor deleted when it has another %s', async (_field, difference) => {

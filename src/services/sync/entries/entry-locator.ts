@@ -1,4 +1,4 @@
-import { getEntryContent, isSameSchedule } from './entry-content';
+import { diffEntryContent, getEntryContent } from './entry-content';
 import { listEntriesOnDates } from './entry-listing';
 import { addDays, addMilliseconds, getDatePart, getDurationMilliseconds } from '../../../domain/event-timing';
 import type { Adapters } from '../../../ports/adapters';
@@ -25,12 +25,8 @@ export interface EntryLocator {
 
 /** Ignores the notes, because editing them is what erases a marker on Android. */
 function hasSameValues({ calendarId, content }: LinkedEntry, candidate: LinkedEntry): boolean {
-  return (
-    candidate.calendarId === calendarId &&
-    candidate.content.title === content.title &&
-    candidate.content.location === content.location &&
-    isSameSchedule(candidate.content, content)
-  );
+  const changes = diffEntryContent(content, { ...candidate.content, notes: content.notes });
+  return candidate.calendarId === calendarId && changes === null;
 }
 
 /** Android reports no duration for a series in a hidden calendar, so the last known duration applies. */

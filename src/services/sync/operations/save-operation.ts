@@ -18,14 +18,6 @@ interface SavePlan {
   entries: LinkedEntry[];
 }
 
-/** An entry in a read-only calendar can be neither updated nor deleted, so a replacement would duplicate it. */
-async function assertEntriesWritable({ adapters }: ServiceContext, { entries }: LinkedEvent): Promise<void> {
-  const calendarIds = entries.filter(({ isRemoved }) => !isRemoved).map(({ calendarId }) => calendarId);
-  const calendars = calendarIds.length > 0 ? await adapters.calendar.listCalendars() : [];
-  const readOnlyCalendar = calendars.find(({ id, isWritable }) => !isWritable && calendarIds.includes(id));
-  if (readOnlyCalendar) throw new Error(`Calendar ${readOnlyCalendar.id} is read-only`);
-}
-
 function planSave(
   event: LinkedEvent,
   values: EventContent & { calendarId: string },
@@ -76,7 +68,6 @@ export async function prepareSaveOperation(
   values: EventContent,
 ): Promise<SaveOperation> {
   const { adapters } = context;
-  await assertEntriesWritable(context, event);
   const calendarId = await resolveDestinationId(context, values.calendarId);
   const plan = planSave(event, { ...values, calendarId }, adapters.calendar.supportsDayRules);
   await requestNotificationPermission(adapters, plan.content);

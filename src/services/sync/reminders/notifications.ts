@@ -1,4 +1,4 @@
-import type { EventContent, EventDraft } from '../../../domain/event-draft';
+import { getLocationLabel, type EventContent, type EventDraft } from '../../../domain/event-draft';
 import { getReminderTime, type ReminderChannel } from '../../../domain/reminder';
 import type { Instant } from '../../../domain/time';
 import { getFormatContext } from '../../../i18n/format-context';
@@ -14,8 +14,7 @@ function getNotificationId(draftId: string): string {
 
 function formatNotificationBody(adapters: Adapters, event: EventContent): string {
   const context = getFormatContext(adapters);
-  const location = event.locationName || event.address;
-  return joinCaptionParts([formatDateRange(event, context), formatTimeRange(event, context), location]);
+  return joinCaptionParts([formatDateRange(event, context), formatTimeRange(event, context), getLocationLabel(event)]);
 }
 
 /** Returns the reminder time of the first occurrence, or `null` when there is none or it can no longer be scheduled. */

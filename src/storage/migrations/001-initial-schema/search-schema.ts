@@ -1,5 +1,5 @@
 import { PADDING_COLUMN } from '../../row-padding';
-import { addPartitionPrefix, PARTITION_SCAN_COUNT } from '../../search/trigram-hashes';
+import { addPartitionPrefix } from '../../search/trigram-hashes';
 
 /**
  * The rowid of an index row is the negated sequence of its scan: FTS5 reads and edits its lowest rowids fastest.
@@ -27,15 +27,6 @@ ${defineSearchIndex('archive_search')}
 
 CREATE TRIGGER source_text_inserted AFTER INSERT ON source_texts BEGIN
   INSERT INTO recent_search (rowid, hashes) VALUES (-new.scan_sequence, new.hashes);
-END;
--- The archive is one segment, ordered by partition, so the cost of erasing a scan does not depend on its size.
-CREATE TRIGGER recent_search_filled BEFORE INSERT ON source_texts
-WHEN (SELECT count(*) FROM source_texts WHERE NOT is_archived) >= ${PARTITION_SCAN_COUNT} BEGIN
-  INSERT INTO archive_search (rowid, hashes)
-    SELECT -scan_sequence, partitioned_hashes FROM source_texts WHERE NOT is_archived ORDER BY scan_sequence DESC;
-  INSERT INTO archive_search (archive_search) VALUES ('optimize');
-  INSERT INTO recent_search (recent_search) VALUES ('delete-all');
-  UPDATE source_texts SET is_archived = 1 WHERE NOT is_archived;
 END;
 CREATE TRIGGER source_text_deleted AFTER DELETE ON source_texts BEGIN
   INSERT INTO recent_search (recent_search, rowid, hashes)
