@@ -46,6 +46,12 @@ export function isHolidaySpan(span: Span): boolean {
   return span.kind === 'date' && span.value.type === 'holiday';
 }
 
+/** Returns whether `span` counts from the event before it. */
+export function isAnaphoricSpan(span: Span): boolean {
+  if (span.kind === 'relativeTime') return span.ruleId === 'minutes-later';
+  return (span.kind === 'date' || span.kind === 'period') && 'isAnaphoric' in span.value;
+}
+
 /** Returns a copy of `span` that is not latent, for a caller whose context settles its meaning. */
 export function confirmSpan(span: Span): Span {
   return { ...span, isLatent: false };

@@ -13,13 +13,18 @@ export interface CalendarDate {
   isOrderAmbiguous: boolean;
 }
 
-export interface WeekdayDate {
+interface Anaphor {
+  /** The value counts from the day that the text stated before it, if any: "the next day", "a week later". */
+  isAnaphoric?: true;
+}
+
+export interface WeekdayDate extends Anaphor {
   type: 'weekday';
   weekday: Weekday;
   modifier: 'this' | 'next' | 'last' | null;
 }
 
-export interface OffsetDate {
+export interface OffsetDate extends Anaphor {
   type: 'offset';
   /** `null` is the reference date. */
   base: DateExpression | null;
@@ -57,7 +62,7 @@ export interface DateRange {
 }
 
 /** A week, weekend, month or year. It narrows a partial date, or stands for an approximate one. */
-export interface Period {
+export interface Period extends Anaphor {
   unit: 'week' | 'weekend' | 'month' | 'year';
   /** Distance in units from the reference date. Unused when `month` or `year` is set. */
   offset: number;
@@ -105,6 +110,8 @@ export type DayPart = 'morning' | 'midday' | 'afternoon' | 'evening' | 'night';
 export interface Duration {
   amount: number;
   unit: 'minute' | 'day' | 'night' | 'week' | 'month' | 'year';
+  /** "The next two hours". */
+  startsNow?: boolean;
 }
 
 export interface Address {
@@ -122,6 +129,10 @@ export function createWeekdayDate(weekday: Weekday, modifier: WeekdayDate['modif
 
 export function createDayOffset(dayCount: number, base: DateExpression | null = null): OffsetDate {
   return { type: 'offset', base, offset: { amount: dayCount, unit: 'day' } };
+}
+
+export function createAnaphoricDate(offset: Duration): OffsetDate {
+  return { type: 'offset', base: null, offset, isAnaphoric: true };
 }
 
 export function createClockTime(hour: number, minute: number, meridiem: Meridiem | null = null): ClockTime {

@@ -1,6 +1,6 @@
 import { addMonths, MINUTES_PER_DAY, parseEpochDay } from './calendar-math';
 import { createInterval, formatInterval, type Interval } from './interval';
-import type { Reference } from './reference';
+import { createReference, type Reference } from './reference';
 import type { Series } from './resolve-series';
 import type { TimeOfDay } from './resolve-time-of-day';
 import type { TimingParts } from './timing-parts';
@@ -26,7 +26,8 @@ function isDistant(
   return dates.every((statedDate) => statedDate?.type === 'calendar' && statedDate.year === null);
 }
 
-function isPast({ allDay, end }: Interval, recurrence: Recurrence | null, { now, today }: Reference): boolean {
+function isPast({ allDay, end }: Interval, recurrence: Recurrence | null, reference: Reference): boolean {
+  const { now, today } = reference.options.antecedent ? createReference(reference.context) : reference;
   if (recurrence) return recurrence.until !== null && parseEpochDay(recurrence.until) < today;
   return end < (allDay ? today : now);
 }

@@ -1,4 +1,5 @@
 import { getDateParts, MINUTES_PER_DAY, parseEpochMinute } from './calendar-math';
+import { type LocalDateTime } from '../../domain/time';
 import type { Meridiem } from '../grammar/values';
 import type { Title } from '../locales/en/lexicon/activity-words';
 import type { ExtractionContext } from '../types';
@@ -6,6 +7,8 @@ import type { ExtractionContext } from '../types';
 export interface ResolutionOptions {
   /** Printed text: a distant yearless date is flagged, and so is a time without a date. */
   isPhoto?: boolean;
+  /** Replaces `context.now` as the time from which relative dates count: the start of the event before "a week later". */
+  antecedent?: LocalDateTime;
   /** A yearless date takes its first occurrence from this epoch day on. The default is today. */
   earliestDay?: number;
   /** Overrides the region's order of day and month, when the document's other dates show it. */
@@ -24,9 +27,9 @@ export interface ResolutionOptions {
 export interface Reference {
   context: ExtractionContext;
   options: ResolutionOptions;
-  /** `context.now` as an epoch minute. */
+  /** `options.antecedent`, or else `context.now`, as an epoch minute. */
   now: number;
-  /** `context.now` as an epoch day. */
+  /** `now` as an epoch day. */
   today: number;
   year: number;
   month: number;
@@ -47,7 +50,8 @@ function parseReferenceTime(dateTime: string): ReferenceTime {
 let lastReferenceTime: ReferenceTime | undefined;
 
 export function createReference(context: ExtractionContext, options: ResolutionOptions = {}): Reference {
-  if (lastReferenceTime?.dateTime !== context.now) lastReferenceTime = parseReferenceTime(context.now);
+  const dateTime = options.antecedent ?? context.now;
+  if (lastReferenceTime?.dateTime !== dateTime) lastReferenceTime = parseReferenceTime(dateTime);
   const { now, today, year, month } = lastReferenceTime;
   return { context, options, now, today, year, month };
 }

@@ -63,6 +63,7 @@ function inheritComponents(date: DateExpression, later: DateExpression | undefin
 
 /** Returns the first day on or after `firstDay` that `date` can denote. */
 function resolveLastDay(date: DateExpression, firstDay: number, reference: Reference): ResolvedDay {
+  if (date.type === 'offset' && date.isAnaphoric) return createResolvedDay(addDuration(firstDay, date.offset));
   return resolveDate(date, reference, date.type === 'weekday' ? firstDay + 1 : firstDay);
 }
 

@@ -4,6 +4,7 @@ import type { ClockTime, DayPart, Meridiem } from '../grammar/values';
 import {
   findActivityDayPart,
   isDawnActivity,
+  isDeadline,
   isOutdoorActivity,
   isSleepingActivity,
   isWakingActivity,
@@ -70,7 +71,7 @@ function inferFromEnd(start: ClockTime, end: ClockTime): number | null {
 function isUsualHour(hour: number, activityDayPart: DayPart, { isPhoto }: ResolutionOptions): boolean {
   if (activityDayPart === 'midday')
     return hour < AMBIGUOUS_HOURS.first || hour >= (isPhoto ? FIRST_MORNING_HOUR.printed : FIRST_MORNING_HOUR.spoken);
-  return activityDayPart === 'morning' || hour <= AMBIGUOUS_HOURS.last;
+  return activityDayPart !== 'evening' || hour <= AMBIGUOUS_HOURS.last;
 }
 
 function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, options }: MeridiemHints): number | null {
@@ -78,6 +79,7 @@ function inferFromHints(start: ClockTime, end: ClockTime | null, { dayPart, opti
   if (dayPart) return applyDayPart(start, dayPart);
   if (start.hasLeadingZero) return start.hour * 60 + start.minute;
   if (start.hour === 4 && isWakingActivity(options.title ?? '')) return applyMeridiem(start, 'am');
+  if (start.hour === 11 && start.minute === 59 && isDeadline(options.title ?? '')) return applyMeridiem(start, 'pm');
   if (start.hour < 5 || start.hour === 12) return applyMeridiem(start, 'pm');
   const activityDayPart = findActivityDayPart(options.title ?? '');
   if (activityDayPart && isUsualHour(start.hour, activityDayPart, options)) return applyDayPart(start, activityDayPart);

@@ -17,6 +17,7 @@ export interface Series {
 
 /** The longest gap between occurrences of a supported rule, that of a fifth weekday, is shorter. */
 const MAX_OCCURRENCE_GAP_DAYS = 124;
+const WORKDAY_COUNT = 5;
 
 function isOccurrence({ weekdays, weekOrdinals, monthDays }: Recurrence, epochDay: number): boolean {
   if (weekdays.length > 0 && !weekdays.includes(getWeekday(epochDay))) return false;
@@ -110,7 +111,11 @@ export function resolveSeries(
   });
 
   const { isWeekly, isRecurring } = reference.options;
-  const isStated = parts.recurrence !== undefined || parts.weekdays?.isRecurring || isWeekly || isRecurring;
+  // "Friday to Sunday, at 9 each day" may describe one weekend.
+  const isShortRun =
+    parts.recurrence?.frequency === 'daily' && parts.weekdays?.isRange && rule.weekdays.length < WORKDAY_COUNT;
+  const isStated =
+    (parts.recurrence !== undefined && !isShortRun) || parts.weekdays?.isRecurring || isWeekly || isRecurring;
   const otherRecurrences = isStated || lastDay !== null ? [] : [null];
   return {
     days: createDayRange(days, days.epochDay),

@@ -89,6 +89,7 @@ export function collectTimingParts(spans: readonly Span[]): TimingParts {
     otherTimes: [],
   };
   for (const span of spans) addSpan(parts, span);
+  if (parts.duration?.startsNow && !parts.recurrence) parts.relativeTime ??= 0;
   if (parts.date && (parts.dateList ?? parts.dateRange ?? parts.weekdays) && convertOffsetToPeriod(parts, parts.date))
     parts.date = undefined;
   return parts;

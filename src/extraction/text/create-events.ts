@@ -8,13 +8,15 @@ import { resolveReminder } from './resolve-reminder';
 import { assembleEvent } from '../assemble-event';
 import { flagField } from '../extracted-field';
 import { resolveAlternatives } from './resolve-alternatives';
-import { isDaySpan, type Span } from '../grammar/span';
+import { getDatePart } from '../../domain/event-timing';
+import { isAnaphoricSpan, isDaySpan, type Span } from '../grammar/span';
 import { CUES } from '../locales/en/sentence/line-cues';
 import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
 import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { findUnparsedTerms } from './unparsed-terms';
+import { type LocalDateTime } from '../../domain/time';
 
 export type TextOptions = Pick<ResolutionOptions, 'isPhoto' | 'earliestDay' | 'isDayFirst'>;
 
@@ -32,16 +34,25 @@ function findNeighborSpans(groups: readonly StatementGroup[], index: number, isP
   return isNextRival ? (groups[index + 1] as StatementGroup).timingSpans : null;
 }
 
+/** Returns the time from which the day or time of `description` counts, when it refers to the `previous` event. */
+function findAntecedent({ group }: Description, previous: ExtractedEvent | undefined): LocalDateTime | undefined {
+  const span = group.timingSpans.find(isAnaphoricSpan);
+  if (span === undefined || previous === undefined) return undefined;
+  return span.kind === 'relativeTime' && !previous.allDay ? previous.start : `${getDatePart(previous.start)}T00:00`;
+}
+
 function createGroupEvents(
   description: Description,
   neighborSpans: readonly Span[] | null,
   context: ExtractionContext,
   { isPhoto, earliestDay, isDayFirst }: TextOptions,
+  antecedent?: LocalDateTime,
 ): ExtractedEvent[] {
   const { group, locationName, address, notes, timingSpans } = description;
   const title = description.title ?? (locationName && createPlaceTitle(locationName));
   const options: ResolutionOptions = {
     isPhoto,
+    antecedent,
     earliestDay,
     isDayFirst,
     isRecurring: isCalledRecurring(group),
@@ -73,7 +84,14 @@ export function createEvents(
   const groups = groupStatements(statements);
   const descriptions = describeGroups(groups);
   if (groups.length === 1) return createGroupEvents(descriptions[0] as Description, null, context, options);
-  return descriptions.flatMap((description, index) =>
-    createGroupEvents(description, findNeighborSpans(groups, index, options.isPhoto), context, options),
-  );
+  const events: ExtractedEvent[] = [];
+  let antecedent: LocalDateTime | undefined;
+  descriptions.forEach((description, index) => {
+    // A description without a day of its own shares the previous one's, and with it its antecedent.
+    if (description.group.timingSpans.some((span) => isDaySpan(span) || isAnaphoricSpan(span)))
+      antecedent = findAntecedent(description, events[events.length - 1]);
+    const neighborSpans = findNeighborSpans(groups, index, options.isPhoto);
+    events.push(...createGroupEvents(description, neighborSpans, context, options, antecedent));
+  });
+  return events;
 }

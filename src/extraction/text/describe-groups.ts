@@ -1,10 +1,11 @@
 import { collectNotes, hasOtherText } from './collect-notes';
 import { createTitle, type TitleValue } from './create-title';
 import type { StatementGroup } from './group-statements';
+import { inheritPeriod } from './inherit-period';
 import { rankTitles } from './rank-titles';
 import { selectAddress, selectVenue } from './select-location';
 import type { TextValue } from '../assemble-event';
-import { isDaySpan, type Span } from '../grammar/span';
+import { isAnaphoricSpan, isDaySpan, isTimeSpan, type Span } from '../grammar/span';
 
 export interface Description {
   group: StatementGroup;
@@ -52,14 +53,18 @@ function copyWeeklyRule({ group: { day }, timingSpans }: Description, previousDa
  * "at 2 and at 7 on Friday" it also supplies what the previous one lacks.
  */
 function shareValues(description: Description, previous: Description, isListed: boolean): void {
+  description.timingSpans = inheritPeriod(description.timingSpans, previous.timingSpans);
   copySpans(description, previous, isDaySpan);
   if (isListed) previous.title ??= description.title;
   // "Soccer at 9 and piano at 2 on Saturday".
   const { day, time } = description.group;
-  if (isListed && day && time && day.start > time.start) copySpans(previous, description, isDaySpan);
+  if (isListed && day && time && day.start > time.start && !isAnaphoricSpan(day))
+    copySpans(previous, description, isDaySpan);
   if (description.title !== null) return;
   description.title = previous.title;
   copyLocation(description, previous);
+  // "... and again on Thursday".
+  if (isListed || description.timingSpans.some(isAnaphoricSpan)) copySpans(description, previous, isTimeSpan);
   if (!isListed) return;
   copyWeeklyRule(description, previous.group.day);
   copyLocation(previous, description);

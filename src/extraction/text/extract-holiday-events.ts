@@ -7,6 +7,7 @@ import { CUES } from '../locales/en/sentence/line-cues';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { hasTitle } from './group-statements';
 import { hasTiming } from './list-anchors';
+import { isNameTerm } from '../grammar/terms';
 
 /**
  * Dates a lone statement without a day by the holiday that starts or ends its title, or returns `null`.
@@ -23,8 +24,12 @@ export function extractHolidayEvents(
   if (timingSpans.some((span) => isDaySpan(span) || span.kind === 'relativeTime')) return null;
   const tokens = titleTerms.title.map(({ token }) => token);
   const holiday = parseTokens(tokens, statement.line.lineIndex).find(isHolidaySpan);
-  if (holiday === undefined || (holiday.startIndex > 0 && (holiday.endIndex < tokens.length || timingSpans.length > 0)))
-    return null;
+  if (holiday === undefined) return null;
+  // With a time, "buy candy for Halloween at 5" is a task of today, and "sing Palm Sunday at 9" is not.
+  const namesOneDay = holiday.endIndex - holiday.startIndex > 1 && isNameTerm(titleTerms.title[holiday.startIndex - 1]);
+  const endsTitle =
+    holiday.endIndex === tokens.length && timingSpans.every(({ start }) => namesOneDay && start > holiday.start);
+  if (holiday.startIndex > 0 && !endsTitle) return null;
   const clause = { ...statement.clause, timingSpans: [confirmSpan(holiday), ...timingSpans] };
   const events = createEvents(
     statements.map((other) => (other === statement ? { ...statement, clause } : other)),

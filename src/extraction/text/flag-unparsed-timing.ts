@@ -40,6 +40,7 @@ function findStartReason(
 ): ReasonCode | null {
   if (unparsed.hasTaskDay) return 'multiple-dates';
   if (unparsed.hasDay || unparsed.hasVagueDay) return 'date-approximate';
+  if (!allDay && unparsed.hasUnknownZone) return 'time-zone-ambiguous';
   if (!allDay) return unparsed.hasBoundingTime || mayBeNumberedName(group) ? 'time-approximate' : null;
   const impliesTime = unparsed.hasTime || group.timingSpans.some(isMinuteDuration);
   return impliesTime ? 'time-missing' : null;

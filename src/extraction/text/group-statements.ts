@@ -1,11 +1,12 @@
 import { listAnchors } from './list-anchors';
 import type { Statement } from './read-line';
 import type { PhraseSet } from '../grammar/phrase-set';
-import { isDaySpan, type Span } from '../grammar/span';
-import { getTermText } from '../grammar/terms';
+import { isAnaphoricSpan, isDaySpan, type Span } from '../grammar/span';
+import { getTermText, type Term } from '../grammar/terms';
+import { isEventNoun } from '../locales/en/lexicon/event-nouns';
 import { areCompetingDays, findSlotSpan, getTimingSlot } from '../locales/en/sentence/timing-clusters';
 import { ANAPHORS } from '../locales/en/sentence/vocabulary/clause-phrases';
-import { REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
+import { GENERIC_EVENT_NOUNS, REMINDER_WORDS } from '../locales/en/sentence/vocabulary/command-phrases';
 import { WEAK_CORRECTION_CUES } from '../locales/en/sentence/vocabulary/speech-phrases';
 import { END_TITLES, PAIRED_VERBS, TRAVEL_TITLES } from '../locales/en/sentence/vocabulary/timing-phrases';
 
@@ -53,12 +54,20 @@ function asksForReminder({ clause }: Statement): boolean {
   return clause.terms.some(({ text }) => REMINDER_WORDS.has(text));
 }
 
+/** "Party" is the head of "birthday party", and "dentist" of "dentist appointment". */
+function hasHeadNoun(title: readonly Term[], noun: string): boolean {
+  const index = title.findIndex(({ text }) => text === noun);
+  const nextWord = getTermText(title, index + 1);
+  return index >= 0 && (!isEventNoun(nextWord) || GENERIC_EVENT_NOUNS.has(nextWord));
+}
+
 /** Returns whether `anchor` refers back to the group's event by its noun: "... the party is at 8". */
 function repeatsEventNoun({ anchors }: StatementGroup, { clause, isStandalone }: Statement): boolean {
   const [noun, ...otherTerms] = clause.titleTerms.title;
-  if (noun === undefined || otherTerms.length > 0 || isStandalone) return false;
+  if (noun === undefined || otherTerms.length > 0 || isStandalone || clause.timingSpans.some(isAnaphoricSpan))
+    return false;
   const isDefinite = ANAPHORS.has(getTermText(clause.terms, clause.terms.indexOf(noun) - 1));
-  return isDefinite && anchors[0]?.clause.titleTerms.title.some(({ text }) => text === noun.text) === true;
+  return isDefinite && hasHeadNoun(anchors[0]?.clause.titleTerms.title ?? [], noun.text);
 }
 
 /** "Remind me at 2 about the lesson, which is at 4", "remind me at 2, my lesson is at 4". */
@@ -86,7 +95,9 @@ function statesEnd({ anchors }: StatementGroup, anchor: Statement): boolean {
   if (firstAnchor === undefined || anchors.length > MAX_START_ANCHOR_COUNT) return false;
   if (
     PAIRED_VERBS.some(
-      ([start, end]) => hasOnlyTitle(anchor, end) && anchors.some(({ clause }) => start.occursIn(clause.terms)),
+      ([start, end]) =>
+        (hasTitle(anchor) ? hasOnlyTitle(anchor, end) : end.occursIn(anchor.clause.terms)) &&
+        anchors.some(({ clause }) => start.occursIn(clause.terms)),
     )
   )
     return true;

@@ -17,6 +17,7 @@ import {
   TASK_LINKS,
   TASK_REQUESTS,
   UNIT_FRAGMENT,
+  UNKNOWN_ZONES,
   VAGUE_DAYS,
   VAGUE_ENDS,
   VAGUE_TIMES,
@@ -30,6 +31,8 @@ export interface UnparsedTerms {
   hasTaskDay: boolean;
   /** A time that only bounds the start, or an offset from it: "before my 3 pm class", "2 hours after the call". */
   hasBoundingTime: boolean;
+  /** "At 9 their time". */
+  hasUnknownZone: boolean;
   /** An hour, AM or PM that counts nothing: "dinner for 6", "25:00". */
   hasTime: boolean;
   /** In a group without a day, part of a date: a lone month, a misspelled weekday. */
@@ -48,6 +51,15 @@ const TEMPORAL_CATEGORY_BITS = ['clock', 'day', 'meridiem', 'month', 'number', '
   (bits, category) => bits | getCategoryBit(getCategoryId(category)),
   0,
 );
+
+/** People disagree about the first or last day of these ranges. */
+const APPROXIMATE_RANGE_RULE_IDS = [
+  'holiday-weekend',
+  'ordinal-week-of-month',
+  'ordinal-weekend-of-month',
+  'week-after-date',
+  'week-before-date',
+];
 
 /** Returns whether a reminder's time, followed by "to" or "about", precedes the day at `dayIndex`. */
 function followsReminderTime(terms: readonly Term[], dayIndex: number): boolean {
@@ -85,7 +97,7 @@ function addSpanTerm(unparsed: UnparsedTerms, terms: readonly Term[], index: num
     // "With a 15 minute break".
     unparsed.hasEnd ||= getTermText(terms, index - 2) === 'with' && DETERMINERS.has(getTermText(terms, index - 1));
   } else if (span.kind === 'dateRange') {
-    unparsed.hasVagueDay ||= span.value.first.type === 'ordinal-weekday';
+    unparsed.hasVagueDay ||= APPROXIMATE_RANGE_RULE_IDS.includes(span.ruleId);
   } else if (span.kind === 'leadTime') {
     unparsed.hasTaskDay ||= leadsTask(terms, index);
   }
@@ -134,6 +146,7 @@ function isMisspelledDay(terms: readonly Term[], index: number): boolean {
 function addVaguePhrases(unparsed: UnparsedTerms, terms: readonly Term[]): void {
   unparsed.hasVagueDay ||= VAGUE_DAYS.occursIn(terms);
   unparsed.hasTime ||= VAGUE_TIMES.occursIn(terms);
+  unparsed.hasUnknownZone ||= UNKNOWN_ZONES.occursIn(terms);
   unparsed.hasVagueEnd ||= VAGUE_ENDS.occursIn(terms);
 }
 
@@ -142,6 +155,7 @@ export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTer
     rejectedSpans: [],
     hasTaskDay: false,
     hasBoundingTime: false,
+    hasUnknownZone: false,
     hasTime: false,
     hasDay: false,
     hasVagueDay: false,

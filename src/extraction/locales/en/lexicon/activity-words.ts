@@ -10,16 +10,30 @@ export type Title = string | readonly Word[];
 const WAKING_PHRASES = definePhrases('wake|get me|us? up');
 
 const SLEEPING_PHRASES = definePhrases('to bed|sleep', 'bedtime');
+const DEADLINE_PHRASES = definePhrases('due|deadline|submit|submission|closes|ends|expires');
 const DAWN_ACTIVITIES = definePhrases('flight|airport|fishing|hunting|run|jog|hike');
 const OUTDOOR_ACTIVITIES = definePhrases(
   '(walk|run|race|marathon|hike|cleanup|clean up|clean - up|litter pick|golf|5 k|10 k|yard sale|garage sale)',
 );
 
 const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
-  [definePhrases('(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)'), 'morning'],
   [
     definePhrases(
-      '(dinner|supper|drinks|cocktail|cocktails|beer|beers|party|concert|gig|movie|movies|cinema|night|evening|gala|karaoke|trivia|pub|bed|bedtime|sleep|fireworks|sunset|happy hour|comedy|pint|pints|bowling|poker|theatre|theater|film|opera|symphony|banquet|prom|bingo|sleepover|babysit|babysitting)',
+      '(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)',
+      'early start|shift|flight|train|meeting|call|class|run|swim',
+    ),
+    'morning',
+  ],
+  [
+    definePhrases(
+      'night|overnight|graveyard shift',
+      '(work nights|working nights|late dinner|late night|red eye|bedtime)',
+    ),
+    'night',
+  ],
+  [
+    definePhrases(
+      '(dinner|supper|drinks|cocktail|cocktails|beer|beers|party|concert|gig|movie|movies|cinema|night|evening|gala|karaoke|trivia|pub|bed|sleep|fireworks|sunset|happy hour|comedy|pint|pints|bowling|poker|theatre|theater|film|opera|symphony|banquet|prom|bingo|sleepover|babysit|babysitting)',
     ),
     'evening',
   ],
@@ -59,4 +73,8 @@ export function isSleepingActivity(title: Title): boolean {
 /** Returns whether the activity in `title` often starts before 6 in the morning. */
 export function isDawnActivity(title: Title): boolean {
   return DAWN_ACTIVITIES.occursIn(listWords(title));
+}
+
+export function isDeadline(title: Title): boolean {
+  return DEADLINE_PHRASES.occursIn(listWords(title));
 }

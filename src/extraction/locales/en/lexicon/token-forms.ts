@@ -23,6 +23,7 @@ export const CANONICAL_SPELLINGS: Record<string, string[]> = {
   until: ['till', 'til', 'untill'],
   through: ['thru'],
   next: ['nxt'],
+  weekend: ['wknd', 'wkend'],
   calendar: ['calender', 'calander', 'calandar'],
 };
 

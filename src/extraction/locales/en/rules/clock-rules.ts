@@ -87,8 +87,8 @@ export const createClockRules = (): Rule[] => [
     category: 'clock',
     pattern: '<hour> <minute>',
     createValue: (hour, minute) => createBareClockTime(hour, minute),
-    isApplicable: (tokens, startIndex) => tokens[startIndex]?.kind === tokens[startIndex + 1]?.kind,
-    examples: ['nine forty five', 'six oh five', '9 30'],
+    isApplicable: (tokens, startIndex, endIndex) => tokens[startIndex]?.kind === tokens[endIndex - 1]?.kind,
+    examples: ['nine forty five', 'six oh five', '9 30', '6 oh 5'],
     counterexamples: ['9 thirty'],
   }),
   defineRule({

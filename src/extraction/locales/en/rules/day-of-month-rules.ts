@@ -107,7 +107,8 @@ export const createDayOfMonthRules = (): Rule[] => [
     category: 'date',
     pattern: '(at the|by the|by|before the) end of (the year|this year|year)',
     createValue: () => createCalendarDate(12, 31),
-    isApplicable: isNotBeforeName,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      getTokenText(tokens, startIndex) === 'by' || isNotBeforeName(tokens, startIndex, endIndex),
     examples: ['by the end of the year'],
     counterexamples: ['at the end of year party'],
   }),

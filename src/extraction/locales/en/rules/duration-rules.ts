@@ -1,6 +1,6 @@
 import { APPROXIMATELY, isNotBeforeName, keepValue, returnTrue } from './pattern-parts';
 import { defineRule, type Rule } from '../../../grammar/rule';
-import { getTokenText } from '../../../grammar/token';
+import { getTokenText, hasCategory } from '../../../grammar/token';
 import type { Duration } from '../../../grammar/values';
 import { defineWords } from '../../../grammar/word-set';
 import { isEventNoun } from '../lexicon/event-nouns';
@@ -126,6 +126,14 @@ export const createDurationRules = (): Rule[] => [
     counterexamples: ['for 5 year olds', 'for a night of music', 'for a day trip'],
   }),
   defineRule({
+    id: 'coming-minutes',
+    category: 'duration',
+    pattern: 'for? the next <length>',
+    createValue: (length) => (length.unit === 'minute' ? { ...length, startsNow: true } : null),
+    examples: ['the next two hours'],
+    counterexamples: ['the next two days'],
+  }),
+  defineRule({
     id: 'length',
     category: 'duration',
     pattern: '<length> (long|- long)?',
@@ -158,9 +166,19 @@ export const createDurationRules = (): Rule[] => [
   defineRule({
     id: 'minutes-from-now',
     category: 'relativeTime',
-    pattern: 'in|for? <length> (from now|later)',
+    pattern: 'in|for? <length> from now',
     createValue: getMinuteCount,
     examples: ['two hours from now'],
+  }),
+  defineRule({
+    id: 'this-time',
+    category: 'relativeTime',
+    pattern: 'at|by|around? this time',
+    createValue: () => 0,
+    isApplicable: (tokens, _startIndex, endIndex) =>
+      hasCategory(tokens[endIndex], 'relativeDay') || hasCategory(tokens[endIndex], 'weekday'),
+    examples: ['{this time} tomorrow'],
+    counterexamples: ['this time it is at 5'],
   }),
   defineRule({
     id: 'starting-now',

@@ -1,3 +1,4 @@
+import { createAnaphoricRules } from './anaphoric-rules';
 import { createClockRules } from './clock-rules';
 import { createContactRules } from './contact-rules';
 import { createDateListRules } from './date-list-rules';
@@ -30,6 +31,7 @@ import type { Rule } from '../../../grammar/rule';
 /** Returns the rules that speech, text and photos share. Their order has no effect on the result. */
 export function listRules(): Rule[] {
   return [
+    createAnaphoricRules,
     createClockRules,
     createContactRules,
     createDateListRules,

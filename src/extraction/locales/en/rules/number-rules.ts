@@ -41,6 +41,14 @@ export const createNumberRules = (): Rule[] => [
     examples: ['oh five'],
   }),
   defineRule({
+    id: 'minute-digit-with-zero',
+    category: 'minute',
+    pattern: 'oh|o <digits>',
+    createValue: (minute) => (minute < 10 ? minute : null),
+    examples: ['oh 5'],
+    counterexamples: ['oh 15'],
+  }),
+  defineRule({
     id: 'compound-ordinal',
     category: 'compoundOrdinal',
     pattern: '<tensWord> -? <ordinal>',

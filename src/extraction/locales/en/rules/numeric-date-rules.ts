@@ -1,7 +1,7 @@
 import { hasNoSpaces, keepValue, returnTrue } from './pattern-parts';
 import { createNumericDate, expandYear } from '../../../grammar/numeric-senses';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
-import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
+import { getToken, getTokenText, hasCategory, isAttached } from '../../../grammar/token';
 import { defineWords } from '../../../grammar/word-set';
 
 const COMMON_FRACTIONS = defineWords('1/2 1/3 2/3 1/4 3/4 1/8');
@@ -89,6 +89,19 @@ export const createNumericDateRules = (): Rule[] => [
     createValue: keepValue,
     examples: ['on 14.3'],
     counterexamples: ['version 14.3'],
+  }),
+  defineRule({
+    id: 'dotted-date-with-period',
+    category: 'date',
+    pattern: '<dottedDate> .',
+    createValue: keepValue,
+    isApplicable: (tokens, startIndex, endIndex) =>
+      hasNoSpaces(tokens, startIndex, endIndex) &&
+      !isAttached(tokens, endIndex) &&
+      getTokenText(tokens, endIndex).includes(':') &&
+      hasCategory(tokens[endIndex], 'clock'),
+    examples: ['{14.3.} 15:00'],
+    counterexamples: ['It costs 14.3. 15 left'],
   }),
   defineRule({
     id: 'weekday-dotted-date',

@@ -1,4 +1,4 @@
-import { APPROXIMATELY, isNotBeforeName, returnTrue } from './pattern-parts';
+import { APPROXIMATELY, returnTrue } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
@@ -55,22 +55,6 @@ export const createOffsetRules = (): Rule[] => [
     examples: ['this evening'],
   }),
   defineRule({
-    id: 'next-day-part',
-    category: 'date',
-    pattern: 'the? next|following <dayPartName>',
-    createValue: () => createDayOffset(1),
-    examples: ['the next morning'],
-  }),
-  defineRule({
-    id: 'next-day',
-    category: 'date',
-    pattern: 'the? next|following day',
-    createValue: () => createDayOffset(1),
-    isApplicable: isNotBeforeName,
-    examples: ['the next day'],
-    counterexamples: ['next day delivery'],
-  }),
-  defineRule({
     id: 'in-days',
     category: 'date',
     pattern: `in|within|after ${APPROXIMATELY}? <length> (time|'s time|' time)?`,
@@ -89,7 +73,7 @@ export const createOffsetRules = (): Rule[] => [
   defineRule({
     id: 'days-from-now',
     category: 'date',
-    pattern: 'in? <length> (from now|later|hence)',
+    pattern: 'in? <length> (from now|hence)',
     createValue: (length) => createOffsetDate(length),
     examples: ['six weeks from now'],
   }),
@@ -122,6 +106,13 @@ export const createOffsetRules = (): Rule[] => [
       !['for', 'in', 'every', 'once', 'twice', 'times', 'next'].includes(getTokenText(tokens, startIndex - 1)),
     examples: ['a week on Friday', 'two weeks tomorrow'],
     counterexamples: ['once a week on Friday'],
+  }),
+  defineRule({
+    id: 'day-and-week',
+    category: 'date',
+    pattern: '<relativeDay> week',
+    createValue: (dayCount) => createDayOffset(dayCount + 7),
+    examples: ['tomorrow week'],
   }),
   defineRule({
     id: 'compound-offset',

@@ -1,12 +1,21 @@
 import { BUT_THE_NEXT, isNotBeforeName, returnTrue } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
-import { defineRule, type Rule } from '../../../grammar/rule';
-import { getTokenText } from '../../../grammar/token';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
+import { getTokenText, hasCategory } from '../../../grammar/token';
 import { createWeekdayDate, type Duration, type Period } from '../../../grammar/values';
+import { defineWords } from '../../../grammar/word-set';
 
 const ORDINAL_WEEKS = definePhrases('the first|second|third|fourth|last|1st|2nd|3rd|4th week|weekend in');
 
-function createPeriod(unit: Duration['unit'] | 'weekend', offset: number): Period | null {
+const MONTH_PARTS = defineWords('early mid late beginning middle start');
+
+const namesWholeMonth: MatchPredicate = (tokens, startIndex, endIndex) => {
+  const precedesDay = hasCategory(tokens[endIndex - 1], 'month') && hasCategory(tokens[endIndex], 'day');
+  if (precedesDay || ORDINAL_WEEKS.startsAt(tokens, startIndex - 3)) return false;
+  return MONTH_PARTS.has(getTokenText(tokens, startIndex + 1)) || isNotBeforeName(tokens, startIndex, endIndex);
+};
+
+export function createPeriod(unit: Duration['unit'] | 'weekend', offset: number): Period | null {
   return unit === 'minute' || unit === 'day' || unit === 'night' ? null : { unit, offset, month: null, year: null };
 }
 
@@ -26,9 +35,9 @@ export const createPeriodRules = (): Rule[] => [
   defineRule({
     id: 'next-period',
     category: 'period',
-    pattern: '(next|early next|late next|the following|this coming|the coming) <unit>',
+    pattern: '(next|early next|late next|mid next|middle of next|the middle of next|this coming|the coming) <unit>',
     createValue: ({ unit }) => createPeriod(unit, 1),
-    examples: ['next month', 'the following week'],
+    examples: ['next month'],
   }),
   defineRule({
     id: 'period-after-next',
@@ -66,6 +75,13 @@ export const createPeriodRules = (): Rule[] => [
     examples: ['next weekend'],
   }),
   defineRule({
+    id: 'weekend-after-next',
+    category: 'period',
+    pattern: 'the? weekend after next',
+    createValue: () => createPeriod('weekend', 2),
+    examples: ['the weekend after next'],
+  }),
+  defineRule({
     id: 'end-of-week',
     category: 'date',
     pattern: 'the? end of (the week|week)?',
@@ -81,10 +97,9 @@ export const createPeriodRules = (): Rule[] => [
     pattern:
       '(in|during|throughout|this|next|the month of|early|mid|mid -|late|in early|in mid|in mid -|in late|the beginning of|the middle of|the start of) <month> <year>?',
     createValue: createMonthPeriod,
-    isApplicable: (tokens, startIndex, endIndex) =>
-      isNotBeforeName(tokens, startIndex, endIndex) && !ORDINAL_WEEKS.startsAt(tokens, startIndex - 3),
+    isApplicable: namesWholeMonth,
     examples: ['in April', 'during June 2028'],
-    counterexamples: ['this may help', 'the first week in May'],
+    counterexamples: ['this may help', 'the first week in May', 'check in March 3'],
   }),
   defineRule({
     id: 'starting-period',

@@ -31,8 +31,22 @@ export const createTimeRangeRules = (): Rule[] => [
   defineRule({
     id: 'open-clock-range',
     category: 'clockRange',
-    pattern: `<clock> ${RANGE_SEPARATOR} late|close|closing|whenever|dusk|dark`,
+    pattern: `<clock> ${RANGE_SEPARATOR} close|closing|whenever|dusk|dark`,
     createValue: (start) => ({ start: { ...start, isBare: false }, end: null }),
+    examples: ['9 till close'],
+  }),
+  defineRule({
+    id: 'clock-until-late',
+    category: 'clockRange',
+    pattern: `<clock> ${RANGE_SEPARATOR} late`,
+    createValue: (start) => ({
+      start: {
+        ...start,
+        meridiem: start.meridiem ?? (start.hour < 11 && !start.hasLeadingZero ? 'pm' : null),
+        isBare: false,
+      },
+      end: null,
+    }),
     examples: ['9 till late'],
   }),
   defineRule({

@@ -183,6 +183,14 @@ export const createTimeRules = (): Rule[] => [
     counterexamples: ['at Night Owl'],
   }),
   defineRule({
+    id: 'whole-day-part',
+    category: 'dayPart',
+    pattern: 'all <dayPartName>',
+    createValue: (dayPart) => (dayPart === 'night' ? null : dayPart),
+    examples: ['all morning'],
+    counterexamples: ['all night'],
+  }),
+  defineRule({
     id: 'day-part',
     category: 'dayPart',
     pattern: 'early|late? <dayPartName>',

@@ -1,13 +1,35 @@
-import { returnTrue } from './pattern-parts';
-import { defineRule, type Rule } from '../../../grammar/rule';
+import { isNotBeforeName, returnTrue } from './pattern-parts';
+import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getTokenText, hasCategory } from '../../../grammar/token';
-import { createDayOffset, type DateExpression, type DateRange } from '../../../grammar/values';
+import {
+  type AdjacentWeekdayDate,
+  createDayOffset,
+  type DateExpression,
+  type DateRange,
+} from '../../../grammar/values';
 
 const MONDAY = 1;
 const SATURDAY = 6;
 
+const startsWithPreposition: MatchPredicate = (tokens, startIndex) =>
+  ['on', 'over', 'during'].includes(getTokenText(tokens, startIndex));
+
 function createRange(first: DateExpression, dayCount: number): DateRange {
   return { first, last: createDayOffset(dayCount - 1, first) };
+}
+
+function createWeekend(base: DateExpression, direction: AdjacentWeekdayDate['direction']): DateRange {
+  // The weekend before a Sunday does not include that Sunday.
+  const day = direction === 'before' ? createDayOffset(-1, base) : base;
+  return createRange({ type: 'adjacent-weekday', weekday: SATURDAY, direction, base: day }, 2);
+}
+
+/** Returns the week from Monday to Sunday that includes `base`. */
+function createWeek(base: DateExpression): DateRange {
+  return createRange(
+    { type: 'adjacent-weekday', weekday: MONDAY, direction: 'before', base: createDayOffset(1, base) },
+    7,
+  );
 }
 
 export const createWeekRangeRules = (): Rule[] => [
@@ -15,8 +37,11 @@ export const createWeekRangeRules = (): Rule[] => [
     id: 'week-of-date',
     category: 'dateRange',
     pattern: '(the week of|week of|week commencing|week beginning|w / c) :? <date>',
-    createValue: (first) => (first.type === 'calendar' ? createRange(first, 7) : null),
-    examples: ['week of March 15', 'w/c 15/3'],
+    createValue: (first) => {
+      if (first.type === 'holiday') return createWeek(first);
+      return first.type === 'calendar' ? createRange(first, 7) : null;
+    },
+    examples: ['week of March 15', 'w/c 15/3', 'the week of Thanksgiving'],
   }),
   defineRule({
     id: 'week-ending-date',
@@ -30,11 +55,66 @@ export const createWeekRangeRules = (): Rule[] => [
     id: 'weekend-of-date',
     category: 'dateRange',
     pattern: 'the weekend of <date>',
-    createValue: (base) => createRange({ type: 'adjacent-weekday', weekday: SATURDAY, direction: 'nearest', base }, 2),
+    createValue: (base) => createWeekend(base, 'nearest'),
     isApplicable: (tokens, _startIndex, endIndex) =>
       !hasCategory(tokens[endIndex + 1], 'day') && !hasCategory(tokens[endIndex + 1], 'month'),
     examples: ['the weekend of March 13'],
     counterexamples: ['the weekend of March 12-14'],
+  }),
+  defineRule({
+    id: 'week-before-date',
+    category: 'dateRange',
+    pattern: 'the week before <date>',
+    createValue: (date) => createRange(createDayOffset(-7, date), 7),
+    examples: ['the week before Easter'],
+  }),
+  defineRule({
+    id: 'week-after-date',
+    category: 'dateRange',
+    pattern: 'the week after <date>',
+    createValue: (date) => createRange(createDayOffset(1, date), 7),
+    examples: ['the week after May 5'],
+  }),
+  defineRule({
+    id: 'weekend-before-date',
+    category: 'dateRange',
+    pattern: 'the weekend before <date>',
+    createValue: (base) => createWeekend(base, 'before'),
+    examples: ['the weekend before Christmas'],
+  }),
+  defineRule({
+    id: 'weekend-after-date',
+    category: 'dateRange',
+    pattern: 'the weekend after <date>',
+    createValue: (base) => createWeekend(base, 'after'),
+    examples: ['the weekend after May 5'],
+  }),
+  defineRule({
+    id: 'holiday-weekend',
+    category: 'dateRange',
+    pattern: 'on|over|during? <holiday> weekend',
+    createValue: (holiday) => createWeekend(holiday, 'nearest'),
+    // Without a preposition, it is a title at the start of a line or before a name.
+    isApplicable: (tokens, startIndex, endIndex) =>
+      startsWithPreposition(tokens, startIndex, endIndex) ||
+      (startIndex > 0 && isNotBeforeName(tokens, startIndex, endIndex)),
+    isLatent: (_range, ...match) => !startsWithPreposition(...match),
+    examples: ['over Labor Day weekend'],
+    counterexamples: ['Easter Weekend', 'our Easter weekend sale'],
+  }),
+  defineRule({
+    id: 'whole-next-week',
+    category: 'dateRange',
+    pattern: 'for? (all|all of|the whole of) next week',
+    createValue: () => createWeek(createDayOffset(7)),
+    examples: ['all of next week'],
+  }),
+  defineRule({
+    id: 'rest-of-week',
+    category: 'dateRange',
+    pattern: 'for? (all this|all of this|the rest of the|the rest of this) week',
+    createValue: () => ({ first: createDayOffset(0), last: createWeek(createDayOffset(0)).last }),
+    examples: ['for the rest of the week'],
   }),
   defineRule({
     id: 'ordinal-week-of-month',

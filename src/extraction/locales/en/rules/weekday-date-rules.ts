@@ -39,7 +39,7 @@ export const createWeekdayDateRules = (): Rule[] => [
   defineRule({
     id: 'next-weekday',
     category: 'date',
-    pattern: 'the|this? next|following <weekday>',
+    pattern: 'this? next <weekday>',
     createValue: (weekday) => createWeekdayDate(weekday, 'next'),
     examples: ['next Friday'],
   }),
@@ -66,6 +66,13 @@ export const createWeekdayDateRules = (): Rule[] => [
       getTokenText(tokens, endIndex - 1) !== 'week' || tokens[endIndex]?.kind !== 'number',
     examples: ['the Friday after next', 'Tuesday week'],
     counterexamples: ['Tuesday week 3'],
+  }),
+  defineRule({
+    id: 'weekday-and-fortnight',
+    category: 'date',
+    pattern: '<weekday> fortnight',
+    createValue: (weekday) => createCountedWeekday(3, weekday),
+    examples: ['Monday fortnight'],
   }),
   defineRule({
     id: 'not-this-weekday',

@@ -1,6 +1,7 @@
 import { isConfirmed, precedesEventNoun, type Surroundings } from './latent-span-checks';
 import { reinterpretLengths } from './reinterpret-lengths';
 import { NON_REMINDER_LEADS, REMINDER_WORDS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
+import { EXCEPTION_CUES } from './vocabulary/timing-phrases';
 import { isDaySpan, isTemporalSpan, type Span } from '../../../grammar/span';
 import { getTokenText, hasCategory, type Token } from '../../../grammar/token';
 
@@ -41,7 +42,7 @@ function isPastDay({ kind, value }: Span): boolean {
   if (kind !== 'date') return false;
   return value.type === 'weekday'
     ? value.modifier === 'last'
-    : value.type === 'offset' && value.base === null && value.offset.amount < 0;
+    : value.type === 'offset' && value.base === null && value.offset.amount < 0 && !value.isAnaphoric;
 }
 
 /** In "plan next week's meals on Sunday" and "renew for 2 years on May 1", the last date alone is the timing. */
@@ -51,6 +52,17 @@ function describesTaskObject(tokens: readonly Token[], span: Span, { hasDate, ha
     return getTokenText(tokens, span.endIndex) === "'s" && !precedesEventNoun(tokens, { endIndex: span.endIndex + 1 });
   if (span.kind !== 'duration' || (span.value.unit !== 'month' && span.value.unit !== 'year')) return false;
   return getTokenText(tokens, span.endIndex) === 'on' || hasCategory(tokens[span.endIndex], 'relativeDay');
+}
+
+/** The days in "every Monday except next week" neither start nor end the series. */
+function isException(tokens: readonly Token[], span: Span): boolean {
+  const { startIndex } = span;
+  return (
+    isDaySpan(span) &&
+    [1, 2].some(
+      (distance) => startIndex >= distance && EXCEPTION_CUES.findEnd(tokens, startIndex - distance) === startIndex,
+    )
+  );
 }
 
 /** Settles the latent `spans` in place, using what the whole sentence states. */
@@ -90,7 +102,8 @@ export function confirmSentenceSpans(tokens: readonly Token[], spans: Span[]): v
       span.isLatent =
         endsPlaceName(tokens, span, spans[index + 1]) ||
         (dayCount > 1 && isPastDay(span)) ||
-        describesTaskObject(tokens, span, surroundings);
+        describesTaskObject(tokens, span, surroundings) ||
+        (surroundings.hasRecurrence && isException(tokens, span));
       continue;
     }
     const previous = index > 0 ? spans[index - 1] : undefined;

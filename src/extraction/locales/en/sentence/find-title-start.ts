@@ -75,6 +75,7 @@ function skipIntroduction(words: readonly Term[], startIndex: number): number {
   if (index === startIndex)
     return (word === 'i' || word === 'we') && PLAN_VERBS.has(getTermText(words, index + 1)) ? index + 1 : index;
   if (word === 'to') return index + 1;
+  if (COMPOUND_NOUNS.startsAt(words, index - 1)) return index - 1;
   return isDestination(words, index) ? index - 2 : index;
 }
 

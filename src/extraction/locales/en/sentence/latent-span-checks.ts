@@ -1,4 +1,11 @@
-import { BLOCKING_VERBS, VIEWING_VERBS, COUNT_CUES, DEADLINE_CUES, NUMBERED_NOUNS } from './vocabulary/clause-phrases';
+import {
+  APPROXIMATION_WORDS,
+  BLOCKING_VERBS,
+  COUNT_CUES,
+  DEADLINE_CUES,
+  NUMBERED_NOUNS,
+  VIEWING_VERBS,
+} from './vocabulary/clause-phrases';
 import { DETERMINERS, ITEM_NOUNS } from './vocabulary/command-phrases';
 import { WEAK_CORRECTION_CUES } from './vocabulary/speech-phrases';
 import type { Span, SpanOf } from '../../../grammar/span';
@@ -52,7 +59,7 @@ function isTime(span: SpanOf<'time'> | SpanOf<'timeRange'>, surroundings: Surrou
   if (WEAK_CORRECTION_CUES.findEnd(tokens, startIndex - 2) === startIndex) return true;
   if (hasTimeForm(span, tokens)) return hasDay || previousWord === 'for' || endIndex - startIndex === tokens.length;
   if (span.kind === 'time' && span.value.hour > 12) return false;
-  if (previousWord === 'about' && hasDay && tokens[endIndex]?.kind !== 'word') return true;
+  if (APPROXIMATION_WORDS.has(previousWord) && hasDay && tokens[endIndex]?.kind !== 'word') return true;
   if (previousWord !== 'for') return followsTiming || precedesTiming;
   return !tokens.slice(Math.max(0, startIndex - MAX_CUE_DISTANCE), startIndex).some(({ text }) => COUNT_CUES.has(text));
 }
@@ -79,6 +86,8 @@ function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surrou
   if (hasDay) return false;
   if (span.value.type === 'weekday' && !hasCategory(tokens[span.startIndex], 'abbreviation')) return true;
   if (DETERMINERS.has(previousWord) || hasCategory(tokens[span.endIndex], 'name')) return false;
+  // "Dinner Christmas Eve at 6".
+  if (span.value.type === 'holiday') return precedesTiming && isEventNoun(previousWord);
   if (span.value.type === 'weekday')
     return span.endIndex === tokens.length || tokens[span.startIndex]?.isCapitalized === true;
   return (

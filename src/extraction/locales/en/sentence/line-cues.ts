@@ -8,11 +8,12 @@ import { ROOM_PURPOSES } from './vocabulary/location-words';
 import {
   CORRECTION_CUES,
   FILLERS,
+  MOVING_VERBS,
   NEGATIONS,
   RESCHEDULING_PHRASES,
   WEAK_CORRECTION_CUES,
 } from './vocabulary/speech-phrases';
-import { VAGUE_DAYS, VAGUE_ENDS, VAGUE_TIMES } from './vocabulary/timing-phrases';
+import { UNKNOWN_ZONES, VAGUE_DAYS, VAGUE_ENDS, VAGUE_TIMES } from './vocabulary/timing-phrases';
 import { definePhraseDetector } from '../../../grammar/phrase-detector';
 import { definePhrases } from '../../../grammar/phrase-set';
 
@@ -44,11 +45,13 @@ export const detectCues = definePhraseDetector([
   [CUES.correction, WEAK_CORRECTION_CUES],
   [CUES.correction, NEGATIONS],
   [CUES.rescheduling, RESCHEDULING_PHRASES],
+  [CUES.rescheduling, MOVING_VERBS],
   [CUES.roomBooking, ROOM_PURPOSES],
   [CUES.titleIntroducer, TITLE_INTRODUCERS],
   [CUES.calendarDestination, CALENDAR_DESTINATIONS],
   [CUES.reminderRefusal, REMINDER_REFUSALS],
   [CUES.recurrenceAdjective, RECURRENCE_ADJECTIVES],
+  [CUES.vagueTiming, UNKNOWN_ZONES],
   [CUES.vagueTiming, VAGUE_DAYS],
   [CUES.vagueTiming, VAGUE_ENDS],
   [CUES.vagueTiming, VAGUE_TIMES],

@@ -1,7 +1,9 @@
 import type { Surroundings } from './latent-span-checks';
 import { TIMER_WORDS } from './vocabulary/command-phrases';
-import type { Span, SpanOf } from '../../../grammar/span';
+import { isDaySpan, isTimeSpan, type Span, type SpanOf } from '../../../grammar/span';
 import { getTokenText, type Token } from '../../../grammar/token';
+import { createAnaphoricDate } from '../../../grammar/values';
+import { MINUTES_PER_DAY } from '../../../resolution/calendar-math';
 
 function reinterpretDuration(
   tokens: readonly Token[],
@@ -30,6 +32,14 @@ function reinterpretDuration(
     : span;
 }
 
+/** Without a reminder request, the lead time in "wedding on June 12, rehearsal the day before" dates another event. */
+function datesEarlierEvent(tokens: readonly Token[], spans: readonly Span[], index: number): boolean {
+  const { isLatent, endIndex } = spans[index] as Span;
+  const nextSpan = spans[index + 1];
+  const hasObject = tokens[endIndex]?.kind === 'word' && !(nextSpan?.startIndex === endIndex && isTimeSpan(nextSpan));
+  return isLatent && !hasObject && spans.some((span) => isDaySpan(span) && span.endIndex < endIndex);
+}
+
 /**
  * Settles what each length in a reminder request measures, in place. Without another timing, "a reminder for 20
  * minutes" and "a 20 minute reminder" count from now. With a time, they and "before 20 minutes" are lead times.
@@ -44,6 +54,13 @@ export function reinterpretLengths(tokens: readonly Token[], spans: Span[], surr
       TIMER_WORDS.has(getTokenText(tokens, span.endIndex - 1))
     ) {
       spans[index] = { ...span, kind: 'relativeTime' };
+    } else if (
+      span.kind === 'leadTime' &&
+      span.value % MINUTES_PER_DAY === 0 &&
+      datesEarlierEvent(tokens, spans, index)
+    ) {
+      const value = createAnaphoricDate({ amount: -span.value / MINUTES_PER_DAY, unit: 'day' });
+      spans[index] = { ...span, kind: 'date', value, isLatent: false };
     }
   });
 }

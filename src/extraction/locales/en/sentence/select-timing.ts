@@ -2,10 +2,11 @@ import { CUES } from './line-cues';
 import { areCompetingDays, getTimingSlot } from './timing-clusters';
 import { TIMING_PREPOSITIONS, WEEKDAY_NAME_PREFIXES } from './vocabulary/clause-phrases';
 import { CALENDAR_DESTINATIONS, DETERMINERS, ITEM_NOUNS, REMINDER_WORDS } from './vocabulary/command-phrases';
-import { RESCHEDULING_PHRASES } from './vocabulary/speech-phrases';
+import { MOVING_VERBS, RESCHEDULING_PHRASES } from './vocabulary/speech-phrases';
 import { isDaySpan, type Span } from '../../../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../../../grammar/terms';
 import { hasCategory } from '../../../grammar/token';
+import { isEventNoun } from '../lexicon/event-nouns';
 
 interface SelectedTiming {
   /** The event's day and time spans, the preferred ones first. */
@@ -90,6 +91,14 @@ export function followsReminderRequest(terms: readonly Term[], index: number): b
   return REMINDER_WORDS.has(getTermText(terms, wordIndex)) || REMINDER_WORDS.has(getTermText(terms, wordIndex - 1));
 }
 
+function statesRescheduling(terms: readonly Term[]): boolean {
+  if (RESCHEDULING_PHRASES.occursIn(terms)) return true;
+  const verbIndex = MOVING_VERBS.findStart(terms, 0);
+  if (verbIndex < 0) return false;
+  const objectIndex = MOVING_VERBS.findEnd(terms, verbIndex);
+  return isEventNoun(getTermText(terms, objectIndex)) || isEventNoun(getTermText(terms, objectIndex + 1));
+}
+
 /** "Moved from Monday to Friday" states a new day, not a range. */
 function getReschedulingTarget(span: Span): Span {
   if (span.kind === 'dateRange') return { ...span, kind: 'date', value: span.value.last };
@@ -162,7 +171,7 @@ function isObjectOfTask(terms: readonly Term[], index: number, firstIndex: numbe
 export function selectTiming(terms: readonly Term[], cues: number): SelectedTiming {
   const selection: Selection = { spans: [], reminderSpans: [], dayIndex: -1, timeIndex: -1 };
   let firstIndex = 0;
-  const isRescheduling = (cues & CUES.rescheduling) !== 0 && RESCHEDULING_PHRASES.occursIn(terms);
+  const isRescheduling = (cues & CUES.rescheduling) !== 0 && statesRescheduling(terms);
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index] as Term;
     if (term.span === null || !term.isTiming) continue;

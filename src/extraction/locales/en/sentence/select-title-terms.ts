@@ -4,7 +4,7 @@ import { findTitleStart, skipDeterminers } from './find-title-start';
 import { CUES } from './line-cues';
 import { followsGap, getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
-import { REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
+import { ANAPHORS, REDUNDANT_PHRASES, TITLE_CONTINUATIONS, TRAILING_PHRASES } from './vocabulary/clause-phrases';
 import { DETERMINERS, TITLE_INTRODUCERS } from './vocabulary/command-phrases';
 
 export interface TitleTerms {
@@ -72,7 +72,8 @@ function skipGenericEvent(words: readonly Term[], index: number, hasCommand: boo
 
 /** Returns `remainder` without its leading connective, or nothing when it is only politeness or a command. */
 function trimRemainder(remainder: Term[]): Term[] {
-  if (trimEnd(remainder, findTitleStart(remainder, false).index, remainder.length).length === 0) return [];
+  const content = trimEnd(remainder, findTitleStart(remainder, false).index, remainder.length);
+  if (content.every(({ text }) => ANAPHORS.has(text))) return [];
   return remainder.slice(
     remainder.findIndex((term) => term.text === '[' || (!isSymbolTerm(term) && term.text !== 'and')),
   );
@@ -98,6 +99,8 @@ export function selectTitleTerms(
   const remainder = endIndex < words.length ? trimRemainder(words.slice(endIndex)) : [];
 
   const title = trimEnd(words, startIndex, endIndex);
+  // "No later than Friday | submit the form".
+  if (title.length === 0 && remainder.length > 0) return selectTitleTerms(remainder, [], hasDestination, cues);
   if (literalStart >= 0) return { title, remainder, feature: 'named', invitees: NO_TERMS };
   return {
     title: cleanTitle(title, precedingTerm, hasCommand),

@@ -1,3 +1,4 @@
+import { trimEnd } from './clean-title';
 import { findTitleStart } from './find-title-start';
 import { CUES } from './line-cues';
 import { areCompetingDays, getTimingSlot, isAdjacent, listTimingClusters, type TimingCluster } from './timing-clusters';
@@ -8,9 +9,9 @@ import { STRONG_CONJUNCTIONS, TITLE_CONTINUATIONS, WEAK_CONJUNCTIONS } from './v
 
 function hasTitleText(terms: readonly Term[], startIndex: number, endIndex: number): boolean {
   const words = terms.slice(startIndex, endIndex).filter((term) => !term.isTiming);
-  return words
-    .slice(findTitleStart(words, false).index)
-    .some((term) => isNameTerm(term) || term.span?.kind === 'quantity');
+  return trimEnd(words, findTitleStart(words, false).index, words.length).some(
+    (term) => isNameTerm(term) || term.span?.kind === 'quantity',
+  );
 }
 
 function startsEventPhrase(terms: readonly Term[], index: number): boolean {
@@ -35,6 +36,10 @@ function haveSameDateType({ day: first }: TimingCluster, { day: second }: Timing
   return first?.kind === 'date' && second?.kind === 'date' && first.value.type === second.value.type;
 }
 
+function statesStart({ day, time, period }: TimingCluster): boolean {
+  return (day ?? time ?? period) !== null;
+}
+
 /** Returns the index at which the event of `next` starts, or -1 when `next` belongs to the `current` event. */
 function findBoundary(
   terms: readonly Term[],
@@ -42,7 +47,7 @@ function findBoundary(
   next: TimingCluster,
   hasLeadingTitle: boolean,
 ): number {
-  if (current.day === null && current.time === null) return -1;
+  if (!statesStart(current)) return -1;
   if (next.opensItem && next.startIndex === current.endIndex) return next.startIndex;
   const repeatsTime = current.time !== null && next.time !== null;
   const repeatsDay = current.day !== null && next.day !== null && areCompetingDays(current.day, next.day);
@@ -66,7 +71,7 @@ function findBoundary(
       conjunctionIndex > current.endIndex &&
       !startsEventPhrase(terms, WEAK_CONJUNCTIONS.findEnd(terms, conjunctionIndex)) &&
       !STRONG_CONJUNCTIONS.startsAt(terms, conjunctionIndex);
-    return hasOwnTitle && hasLeadingTitle && !isComma && !joinsNames && (next.day ?? next.time) ? conjunctionIndex : -1;
+    return hasOwnTitle && hasLeadingTitle && !isComma && !joinsNames && statesStart(next) ? conjunctionIndex : -1;
   }
   if (
     !repeatsTime &&

@@ -9,6 +9,8 @@ export interface TimingCluster {
   endIndex: number;
   day: Span | null;
   time: Span | null;
+  /** A week or month, which narrows `day` or stands for one. */
+  period: Span | null;
   /** The day opens the next item of a list whose days come first: "Monday vet at 9 | Tuesday choir at 4". */
   opensItem: boolean;
 }
@@ -26,14 +28,15 @@ export function findSlotSpan(spans: readonly Span[], slot: 'day' | 'time'): Span
   return undefined;
 }
 
-/** "In two weeks" selects the week of "on Tuesday". */
+/** "In two weeks" selects the week of "on Tuesday". "Two weeks later" does so only beside it. */
 function isNarrowedBy(date: Span, offset: Span): boolean {
   return (
     date.kind === 'date' &&
     isPartialDate(date.value) &&
     offset.kind === 'date' &&
     offset.value.type === 'offset' &&
-    offset.value.offset.unit !== 'day'
+    offset.value.offset.unit !== 'day' &&
+    !(offset.value.isAnaphoric && offset.startIndex > date.endIndex + 1)
   );
 }
 
@@ -78,12 +81,13 @@ export function listTimingClusters(terms: readonly Term[]): TimingCluster[] {
       Boolean(cluster?.day && cluster.time && (slot === 'time' || areCompetingDays(cluster.day, span)));
     const opensItem = slot === 'day' && opensListItem(terms, index, clusters);
     if (cluster === undefined || isComplete || opensItem || !isAdjacent(terms, cluster.endIndex, index)) {
-      cluster = { startIndex: index, endIndex: index, day: null, time: null, opensItem };
+      cluster = { startIndex: index, endIndex: index, day: null, time: null, period: null, opensItem };
       clusters.push(cluster);
     }
     cluster.endIndex = index + 1;
     if (slot === 'day') cluster.day ??= span;
     else if (slot === 'time') cluster.time ??= span;
+    else if (span.kind === 'period') cluster.period ??= span;
   }
   return clusters;
 }

@@ -47,10 +47,11 @@ export const TITLE_CONTINUATIONS = defineWords(
 export const TRAILING_PHRASES = definePhrases(
   "(is|are|am|was|will|be|'m|'re|has|have|been|being|got|and|or|but|that|which|to|for|at|of|the|an|with|from|by|as|about|not|so|should|needs|i need|i want|i have|we have)",
   '(held|scheduled|planned|confirmed|booked|added|created|entered|placed|listed|noted|arranged|put|put in|put down|marked|happening|moved|rescheduled|postponed|pushed|changed|now|still|instead)',
+  'the date|time is',
   '(is set|are set|is on|is coming up|coming up|is going|takes place|take place|taking place|kicks off)',
   'as a|an? new|recurring|calendar? event|appointment|reminder',
   'with a|an? alert|reminder|notification',
-  '(no later than|no earlier than|right|just|prior|later|on the date|on the day|at the time|my time|from now on|going forward)',
+  '(no later than|no earlier than|right|just|prior|later|on the date|on the day|that day|the same day|that same day|at the time|my time|from now on|going forward)',
   "i|we 'm|am|'re|are going|attending",
   '(starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
   '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on it|on there|in there|cheers|to go|to attend|add that|add this|add the event|add|let me know|olly|siri|if you can|if you could|is that possible)',
@@ -96,6 +97,8 @@ export const VIEWING_VERBS = defineWords('watch see record stream tape');
 export const COUNT_CUES = defineWords(
   'table reservation reservations booking dinner lunch brunch breakfast tickets room party cook',
 );
+/** Beside a day, a number after one of these is an hour: "Friday afternoon, say 2". */
+export const APPROXIMATION_WORDS = defineWords('about say maybe like');
 export const DEADLINE_CUES = defineWords('due by for from is');
 /** A number after one of these identifies an item: "table 4". */
 export const NUMBERED_NOUNS = defineWords(

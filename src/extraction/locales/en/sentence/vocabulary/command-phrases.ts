@@ -82,7 +82,7 @@ export const VAGUE_ITEM_NOUNS = definePhrases(
 /** Event names whose first word is otherwise a command or a preamble. */
 export const COMPOUND_NOUNS = definePhrases(
   'book club|fair|launch|signing|sale|group|reading|swap|drive|discussion|talk|festival|review|report',
-  '(block party|plan review|new hire|new year|new years|new student|new member|new patient|new employee|thank you notes|thank you cards|add / drop)',
+  '(on call|block party|plan review|new hire|new year|new years|new student|new member|new patient|new employee|thank you notes|thank you cards|add / drop)',
 );
 
 /** Words that link an item noun or a reminder request to the title. */
@@ -126,7 +126,7 @@ export const EVENT_INTRODUCERS = definePhrases(
   "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|it should be|it should|it 's time for|it 's time to|it is time for|it is time to|is|are|will be)",
   "there (is|'s|are|will be|'ll be|is going to be|'s going to be)",
   "you (are|'re) cordially|all|warmly? (invited|booked|booked in|confirmed|registered|scheduled|signed up|all set) (to|for|to attend)?",
-  "i|we ('ve been|have been|am|'m|was|were|got) invited to",
+  "i|we? just? ('ve been|have been|am|'m|was|were|got|been) invited to",
   "(be|be there|be ready|it is|it 's|its) for",
   'i|we (have|got|bought) tickets to|for see?',
   '(come|come and)? join us|me (for|in|as we|to)?',

@@ -24,5 +24,8 @@ export const NEGATIONS = definePhrases('(,|and|but)? (not|instead of|rather than
 
 export const RESCHEDULING_PHRASES = definePhrases(
   'moved|reschedule|rescheduled|postpone|postponed|pushed|changed|switched',
-  'move|change|push|switch my|the|our? meeting|appointment|call|lunch|dinner|event|it',
+  'move|change|push|switch|bump it',
 );
+
+/** These reschedule only when their object is an event: "move the standup", not "move the sofa". */
+export const MOVING_VERBS = definePhrases('move|change|push|switch|bump my|the|our?');

@@ -62,6 +62,11 @@ export const TASK_LINKS = defineWords('to about of that');
 /** Words that limit a series. Outside a span, they show a limit that the grammar has not read. */
 export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during');
 
+export const EXCEPTION_CUES = definePhrases('except|excluding for|on|in?');
+
+/** After a time, these name a zone that only the speaker knows. */
+export const UNKNOWN_ZONES = definePhrases('his|her|their time');
+
 /** A misspelled weekday or "tomorrow". */
 export const DAY_FRAGMENT = /^(?:(?!birth|holi|pay)[a-z]*(?:day|morrow)|to?m+o?r+o?w)$/;
 
