@@ -59,6 +59,13 @@ test.each([
   expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });
 });
 
+test('a field trip is no venue', () => {
+  expect(extractOnlyEvent('Take the class on a field trip tomorrow')).toMatchObject({
+    title: 'Take the class on a field trip',
+    locationName: null,
+  });
+});
+
 test.each(['except next week', 'except for January 18', 'except on the 25th'])(
   '"%s" neither starts nor ends a series, and flags it',
   (exception) => {

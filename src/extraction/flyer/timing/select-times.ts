@@ -2,6 +2,7 @@ import type { TimeCandidate } from './rank-times';
 import type { ReasonCode } from '../../../domain/field-evidence';
 import { CUES } from '../../annotation/cues';
 import { getStartClock, isSameTime } from '../../annotation/field-spans';
+import { findStatedDuration } from '../../annotation/stated-duration';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { isSameBlock } from '../../layout/line-metrics';
 import { hasFeature } from '../../scoring';
@@ -74,7 +75,14 @@ function describeStart(
   const { span, reason } = interpretStart(start);
   const timeSpans = [span];
   const endTime = end ? convertSpan(end, 'endTime') : findNearbySpan(start, 'endTime');
-  for (const other of [endTime, findNearbySpan(start, 'timeZone'), doors && convertSpan(doors, 'doorsTime')])
+  const { line } = start;
+  const duration =
+    span.kind === 'time' ? (findStatedDuration(line) ?? (line.below && findStatedDuration(line.below))) : undefined;
+  for (const other of [
+    endTime ?? duration,
+    findNearbySpan(start, 'timeZone'),
+    doors && convertSpan(doors, 'doorsTime'),
+  ])
     if (other) timeSpans.push(other);
   return { timeSpans, timeReason: reason, competingTimes: [] };
 }

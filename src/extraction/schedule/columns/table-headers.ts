@@ -28,6 +28,8 @@ const MAX_HEADER_LINE_GAP = 0.3;
 /** A menu bar can read like a header, but no day or time follows it within this many rows. */
 const MAX_UNTIMED_ROW_COUNT = 4;
 
+const NAME_ROLES: ColumnRole[] = ['title', 'category', 'location'];
+
 /** The index in `COLUMN_HEADER_WORDS` of each word's role. */
 const ROLE_INDEXES = new Map(COLUMN_HEADER_WORDS.flatMap(([, words], index) => words.map((word) => [word, index])));
 
@@ -65,8 +67,13 @@ function isHeaderRow(row: readonly Cell[]): boolean {
 }
 
 /** The titles of cards can be header words ("Workshop", "Kickoff"), but each has its date directly above it. */
-function isCardRow(row: readonly Cell[], previousRow: readonly Cell[]): boolean {
-  return previousRow.length === row.length && previousRow.every(hasDay);
+function isCardRow(row: readonly Cell[], adjacentRow: readonly Cell[]): boolean {
+  return adjacentRow.length === row.length && adjacentRow.every(hasDay);
+}
+
+/** A row of card titles can also have its dates directly below it. A title or a venue heads no column of dates. */
+function titlesDates(headers: readonly Cell[], nextRow: readonly Cell[] = []): boolean {
+  return isCardRow(headers, nextRow) && headers.some(({ role }) => role !== null && NAME_ROLES.includes(role));
 }
 
 function convertToEndSpan(span: Span): Span {
@@ -189,7 +196,9 @@ export function applyTableHeaders(page: Page, rows: Cell[][]): Cell[] {
     const hasTiming = bodyRows
       .slice(0, MAX_UNTIMED_ROW_COUNT)
       .some((row) => row.some((cell) => hasDay(cell) || hasTime(cell)));
-    return hasTiming ? readTable(page, header, bodyRows) : headerRow.concat(flattenLists(bodyRows));
+    return hasTiming && !titlesDates(header, bodyRows[0])
+      ? readTable(page, header, bodyRows)
+      : headerRow.concat(flattenLists(bodyRows));
   });
   return flattenLists(leadingRows).concat(tableCells);
 }

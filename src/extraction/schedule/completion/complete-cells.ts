@@ -18,6 +18,7 @@ import type { Page } from '../../layout/page';
 import { type Cell, replaceCells } from '../cells/cell';
 import { flattenLists } from '../collections';
 import { readDayTitles } from './day-titles';
+import { mayHaveRunInDays, splitRunInDays } from './run-in-days';
 
 /** What a cell can contain that a pass completes, as bit flags. */
 const TIMING_FORMS = {
@@ -31,6 +32,7 @@ const TIMING_FORMS = {
   loneTime: 1 << 7,
   latentSpan: 1 << 8,
   labelledEnd: 1 << 9,
+  runInDay: 1 << 10,
 };
 
 const LATENT_FORM_READERS = [
@@ -53,6 +55,7 @@ const COMPLETION_PASSES: { form: number; apply: (cells: Cell[], page: Page) => C
   { form: TIMING_FORMS.badgeLine, apply: joinDateBadges },
   { form: TIMING_FORMS.dottedNumber, apply: applyDottedDates },
   { form: TIMING_FORMS.span, apply: joinBrokenTimings },
+  { form: TIMING_FORMS.runInDay, apply: splitRunInDays },
   { form: TIMING_FORMS.dayRun, apply: splitDateRuns },
   { form: TIMING_FORMS.sessionRun, apply: splitSessionRuns },
   { form: TIMING_FORMS.monthHeading, apply: applyMonthHeadings },
@@ -78,6 +81,7 @@ function findTimingForms(cells: readonly Cell[]): number {
     if (fieldCount > 0 && cell.phrases.length > 0 && isLabelledEnd(cell)) forms |= TIMING_FORMS.labelledEnd;
     if (cell.spans.length === fieldCount) continue;
     if (isLatentCell(cell)) forms |= TIMING_FORMS.latentSpan;
+    if (mayHaveRunInDays(cell)) forms |= TIMING_FORMS.runInDay;
     if (findMonthHeading(cell)) forms |= TIMING_FORMS.monthHeading;
     if (endsWithDottedTime(cell)) forms |= TIMING_FORMS.dottedTime;
   }

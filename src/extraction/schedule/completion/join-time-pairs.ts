@@ -1,3 +1,4 @@
+import { CUES, hasCue } from '../../annotation/cues';
 import { hasSmallerFont } from '../../layout/font-size';
 import { isSameRow } from '../../layout/grouping';
 import { getLineGap } from '../../layout/line-metrics';
@@ -56,7 +57,8 @@ export function joinTimePair({ start, end }: TimePair): Cell {
 
 /**
  * Joins a start time to the end time printed under it, as in calendar apps and narrow column headers. The lower time
- * starts another event when the text beside it is no venue and as large as the text beside the upper one.
+ * starts another event when the text beside it is no venue, and names an event or is as large as the text beside the
+ * upper one.
  */
 export function joinTimePairs(cells: Cell[]): Cell[] {
   const pairs = listTimePairs(cells);
@@ -67,7 +69,7 @@ export function joinTimePairs(cells: Cell[]): Cell[] {
     const title = findTextBeside(cells, indexes.get(start) ?? -1);
     const subtitle = findTextBeside(cells, indexes.get(end) ?? -1);
     if (!title) return pairs.length > 3;
-    return !subtitle || hasSmallerFont(subtitle, title) || namesVenue(subtitle);
+    return !subtitle || namesVenue(subtitle) || (hasSmallerFont(subtitle, title) && !hasCue(subtitle, CUES.eventNoun));
   };
   if (getRatio(pairs, isRange) < MIN_RANGE_RATIO) return cells;
   const replacements = new Map<Cell, Cell | null>();

@@ -65,7 +65,7 @@ function sliceMonthName(page: Page, { cell, span }: MonthHeading): PageLine | un
   return monthToken && sliceLine(page, cell, monthToken.start, monthToken.end);
 }
 
-function prependMonthName(page: Page, monthName: PageLine, cell: Cell): Cell {
+export function prependMonthName(page: Page, monthName: PageLine, cell: Cell): Cell {
   const { left, top, right, bottom, textHeight, isRotated } = cell;
   const { lineIndex, text } = joinFragments(page.sourceMap, [monthName, cell]);
   return createCell(parseFragment({ left, top, right, bottom, textHeight, isRotated, lineIndex, text }));

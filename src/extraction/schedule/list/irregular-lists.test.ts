@@ -137,3 +137,77 @@ test.each([
     'Parade | 2027-03-13T11:00/12:00',
   ]);
 });
+
+test('dates the later items of a line that states its month once', () => {
+  const events = extractSchedule(`
+    Lantern Tour
+
+    March 12 Leeds • 13 York • 15 Hull
+    April 2 Bath • 3 Exeter`);
+
+  expect(events.map(({ start }) => start.slice(5))).toEqual(['03-12', '03-13', '03-15', '04-02', '04-03']);
+});
+
+test('reads one count after a date as no day', () => {
+  expect(extractSchedule('May 3 Fair • 20 Stalls\nJune 7 Parade\nJuly 5 Picnic')).toHaveLength(3);
+});
+
+test('reads each day and time after one name as an event', () => {
+  const events = extractSchedule(`
+    Office Hours
+    Priya: Mon 2-4pm, Wed 10-11am
+    Tom: Tue 1-3pm`);
+
+  expect(events.map(({ start, recurrence }) => [start, recurrence.weekdays])).toEqual([
+    ['2027-01-11T14:00', [1]],
+    ['2027-01-13T10:00', [3]],
+    ['2027-01-12T13:00', [2]],
+  ]);
+});
+
+test('reads every deadline under a timeline heading as an event', () => {
+  expect(
+    summarizeSchedule(`
+      Important Dates
+
+
+      Paper Submission
+      February 28, 2027
+
+      Notification of Acceptance
+      March 20, 2027
+
+      Camera Ready
+      April 5, 2027`),
+  ).toEqual(['Paper Submission | 2027-02-28', 'Notification of Acceptance | 2027-03-20', 'Camera Ready | 2027-04-05']);
+});
+
+test('keeps card titles that are also header words above their dates', () => {
+  expect(
+    summarizeSchedule(`
+      Kickoff          Mentor Night      Final Pitch
+      Feb 1, 2027      Feb 15, 2027      Mar 6, 2027`),
+  ).toEqual(['Kickoff | 2027-02-01', 'Mentor Night | 2027-02-15', 'Final Pitch | 2027-03-06']);
+});
+
+test('does not read the chapters of a syllabus as venues', () => {
+  expect(
+    summarizeSchedule(`
+      Date    Topic           Reading    Due
+      1/19    Introduction    Ch. 1
+      1/21    The Republic    Ch. 2      Essay 1`),
+  ).toEqual(['Introduction | 2027-01-19', 'The Republic | 2027-01-21']);
+});
+
+test('does not join the times of an agenda in pairs around a wrapped row', () => {
+  const events = extractSchedule(`
+    April 9, 2027
+
+    9:00 AM     Registration
+    9:30 AM     Opening Keynote
+                Dr. Ana Ruiz
+    11:00 AM    Housing
+    12:30 PM    Closing Party`);
+
+  expect(events.map(({ title }) => title)).toEqual(['Registration', 'Opening Keynote', 'Housing', 'Closing Party']);
+});

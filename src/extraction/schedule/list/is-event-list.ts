@@ -2,8 +2,18 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { getStartClock } from '../../annotation/field-spans';
 import { findSpan } from '../../grammar/span';
 import { isParagraphContinuation } from '../../layout/grouping';
-import { OPENING_HOURS_WORDS } from '../../locales/en/schedule/heading-words';
-import { type Cell, getTimingPosition, hasDate, hasDay, hasText, hasTime, hasWord } from '../cells/cell';
+import { OPENING_HOURS_WORDS, TIMELINE_PHRASES } from '../../locales/en/schedule/heading-words';
+import {
+  type Cell,
+  getMaxTextHeight,
+  getTimingPosition,
+  hasDate,
+  hasDay,
+  hasPhrase,
+  hasText,
+  hasTime,
+  hasWord,
+} from '../cells/cell';
 import { isDateAnchor, isEventDate, isSecondaryDate } from '../cells/classify-dates';
 import { countMatches, getRatio } from '../collections';
 import { isTitled, type Schedule, type ScheduleEntry } from '../schedule-entry';
@@ -29,10 +39,16 @@ function hasDeadlineLabel(entries: readonly ScheduleEntry[], sharedCells: readon
   );
 }
 
+function hasTimelineHeadline(sharedCells: readonly Cell[]): boolean {
+  const headlineHeight = getMaxTextHeight(sharedCells);
+  return sharedCells.some((cell) => cell.textHeight === headlineHeight && hasPhrase(cell, TIMELINE_PHRASES));
+}
+
 function isDateList({ entries, sharedCells }: Schedule): boolean {
   const events = entries.filter(({ anchor, cells }) => !isSecondaryDate(anchor, cells));
   if (events.length * 2 <= entries.length) {
     // Deadlines are events only on a page that announces nothing else.
+    if (hasTimelineHeadline(sharedCells)) return true;
     const hasOneEvent = events.length === 1 && events.every((event) => hasTime(event) || !hasText(event.anchor));
     return !hasOneEvent && entries.length >= MIN_DECISIVE_ENTRY_COUNT && !sharedCells.some(isDateAnchor);
   }

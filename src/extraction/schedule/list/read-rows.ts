@@ -2,6 +2,7 @@ import { CUES, hasCue } from '../../annotation/cues';
 import { type Cell, excludeCells, findEntryTimes, hasText, hasTime, isSessionTime } from '../cells/cell';
 import { type CellRecord, completeRecords, groupRecords, listDaySpans } from '../records/group-records';
 import type { ScheduleEntry } from '../schedule-entry';
+import { splitMeetings } from './split-meetings';
 import { isBreak } from '../text/non-events';
 import { isWithinHours } from '../timing/time-order';
 
@@ -41,5 +42,7 @@ export function readTimeline(cells: readonly Cell[], anchors: readonly Cell[]): 
 /** Reads one row or card per anchor. No entry extends across one of `barriers`. */
 export function readRows(cells: readonly Cell[], anchors: Cell[], barriers: readonly Cell[]): ScheduleEntry[] {
   const entries = groupRecords(cells, anchors, barriers).map(createEntry);
-  return entries.some((entry) => entry.timeSpans.length > 1) ? entries.flatMap(splitSessions) : entries;
+  return entries.some((entry) => entry.timeSpans.length > 1)
+    ? entries.flatMap(splitSessions).flatMap(splitMeetings)
+    : entries;
 }

@@ -3,6 +3,7 @@ import { ESTIMATED_DAY_RULE_ID } from './estimate-days';
 import type { SharedTiming } from './shared-timing';
 import { hasTimeList, listShowings, TIME_ORDER_RULE_ID } from './showings';
 import type { Reason } from '../../../domain/field-evidence';
+import { findStatedDuration } from '../../annotation/stated-duration';
 import { flagField } from '../../extracted-field';
 import type { Span } from '../../grammar/span';
 import { getWeekday, getWeekdayOnOrAfter } from '../../resolution/calendar-math';
@@ -59,6 +60,14 @@ function listSharedShowings({ daySpans }: ScheduleEntry, shared: SharedTiming, r
   return cell && showings.length > 1 && !hasTimeList(cell) ? [timeSpans] : showings;
 }
 
+function findEntryDuration({ cells }: ScheduleEntry): Span | undefined {
+  for (const cell of cells) {
+    const duration = cell.isProse || cell.role === 'title' ? undefined : findStatedDuration(cell);
+    if (duration) return duration;
+  }
+  return undefined;
+}
+
 /** Returns a reason to flag `entry` that the resolver cannot derive from its spans. */
 function findEntryReason(
   entry: ScheduleEntry,
@@ -93,9 +102,10 @@ export function resolveEntry(
     earliestDay: lacksMonth ? period.firstDay : undefined,
   };
   const showings = hasTime(entry) ? listShowings(entry, shared) : listSharedShowings(entry, shared, reference);
+  const duration = entry.timeSpans[0]?.kind === 'time' ? findEntryDuration(entry) : undefined;
   let timings: ResolvedTiming[] = [];
   for (const timeSpans of showings) {
-    const showingTimings = resolveTimings(daySpans.concat(timeSpans), reference.context, options);
+    const showingTimings = resolveTimings(daySpans.concat(timeSpans, duration ?? []), reference.context, options);
     if (!hints.meridiem && timeSpans[0]?.ruleId === TIME_ORDER_RULE_ID)
       for (const { fields } of showingTimings) fields.start = flagField(fields.start, { code: 'meridiem-ambiguous' });
     timings = timings.length > 0 ? timings.concat(showingTimings) : showingTimings;
@@ -103,7 +113,7 @@ export function resolveEntry(
 
   const reason = findEntryReason(entry, shared, isDated);
   if (reason) for (const { fields } of timings) fields.start = flagField(fields.start, reason);
-  if (entry.timeSpans[0]?.ruleId === TIME_SCALE_RULE_ID)
+  if (entry.timeSpans[0]?.ruleId === TIME_SCALE_RULE_ID && !duration)
     for (const { fields } of timings) fields.end = flagField(fields.end, { code: 'end-ambiguous' });
   return timings;
 }

@@ -4,7 +4,7 @@ import { defineWords } from '../../../grammar/word-set';
 /** Function words that the lexicon also lists as a letter or a state code. */
 export const AMBIGUOUS_FUNCTION_WORDS = defineWords('a in or');
 
-export const ARTICLES = defineWords('a an the our');
+export const ARTICLES = defineWords('a an the our its');
 
 /** A line that ends with one of these continues on the next line. */
 export const OPEN_ENDINGS = defineWords(

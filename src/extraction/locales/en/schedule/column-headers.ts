@@ -19,6 +19,7 @@ export const COLUMN_HEADER_WORDS: [ColumnRole, string[]][] = [
       provider doctor weight points contact notes note comments remarks price cost fee tickets status units credits
       section sec seat seats code id no crn hours hrs total duration length age ages grade week wk round result
       score tv snack snacks mode credit grading format component delivery nbr number campus level
+      reading readings chapter chapters homework hw slides materials
       capacity availability affiliation institution organization organisation company`),
   ],
   ['person', splitWords('employee staff who volunteer volunteers person nurse assigned')],

@@ -5,7 +5,7 @@ import { defineWords } from '../../../grammar/word-set';
 export const SCHEDULE_NOUNS = defineWords('schedule timetable agenda programme program itinerary fixtures calendar');
 
 /** In a heading, these imply that an event on a weekday repeats every week. */
-export const TIMETABLE_WORDS = defineWords('timetable weekly class classes semester term regular every');
+export const TIMETABLE_WORDS = defineWords('timetable weekly class classes semester term regular every fitness hours');
 
 /** In a heading, these imply that an event on a weekday happens once. */
 export const OCCASION_WORDS = defineWords('week weekend festival conference retreat orientation hackathon trip');
@@ -14,6 +14,9 @@ export const EXAM_WORDS = defineWords('exam exams examinations finals midterm mi
 
 /** The whole text of a heading that names no event. */
 export const LIST_HEADING_PHRASES = definePhrases('upcoming|important|key? events|dates', "what 's on", 'coming up');
+
+/** In a headline, these make every date an event, deadlines included. */
+export const TIMELINE_PHRASES = definePhrases('important|key dates', '(timeline|deadlines|dates to remember)');
 
 export const ROSTER_PHRASES = definePhrases('roster|rota|shift|shifts', 'staff|employee|crew|work|duty schedule');
 

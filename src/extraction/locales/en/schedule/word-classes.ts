@@ -18,10 +18,10 @@ export const WORD_CLASS_VOCABULARY: Record<WordClass, string> = {
     sessions show sophomores soul south southside students teens third tribute u under uptown varsity ward west
     westside women year years youth yrs`,
   activity: `
-    advice algebra analysis anatomy art arts baking ballet basics basketball biology bowling boxing calculus career
+    advice algebra analysis anatomy art arts assignment baking ballet basics basketball biology bowling boxing calculus career
     careers ceremonies chemistry chess circuits coding coffee communion cooking craft crafts dancing design drawing
-    drinks due economics elections essentials eucharist evensong finance fitness football fun fundamentals gaming
-    gardening geography golf health history how interview interviews intro introduction jazz lessons making management
+    drinks due economics elections essay essentials eucharist evensong finance fitness football fun fundamentals gaming
+    gardening geography golf health history homework how interview interviews intro introduction jazz lessons making management
     marketing mass math maths meditation music networking painting photography physics pilates pizza planning poetry
     practice prayer programming psychology remarks research resume review rock safety science skating skills soccer
     spin statistics stories story study swim swimming tea tennis time vespers volleyball volunteering what why worship

@@ -76,7 +76,8 @@ function classifyObject(terms: readonly Term[], index: number, name: readonly Te
   if (preposition === 'in') return classifyObjectOfIn(terms, index, name, head);
   if (name.length <= MAX_UNKNOWN_NAME_LENGTH && CALL_SERVICES.has(getTermText(name, name.length - 1))) return 'online';
   const isOutdoors = name.some((term) => OUTDOOR_PLACE_WORDS.has(term.text) || term.span?.kind === 'room');
-  return preposition === 'on' && isOutdoors ? 'venue-noun' : null;
+  // "On a field trip".
+  return preposition === 'on' && isOutdoors && getTermText(name, 0) !== 'a' ? 'venue-noun' : null;
 }
 
 function findIntroducedVenue(terms: readonly Term[], startIndex: number): VenuePhrase | null {
