@@ -4,6 +4,7 @@ import { extractTextEvents } from './text/extract-text-events';
 import type { ExtractionContext, ExtractionResult } from './types';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
 import { listDocumentLines, type SourceDocument } from '../domain/source-document';
+import { extractHeadedListEvents } from './table/extract-headed-list-events';
 
 function getTextLength(document: SourceDocument): number {
   if (document.source !== 'photo') return document.text.length;
@@ -20,5 +21,7 @@ export function extractEvents(document: SourceDocument, context: ExtractionConte
   if (textLength > MAX_TEXT_LENGTH) return { status: 'text-too-long', textLength };
   if (document.source === 'photo') return { status: 'extracted', events: extractPhotoEvents(document.blocks, context) };
   const lines = listDocumentLines(document);
-  return { status: 'extracted', events: extractTableEvents(lines, context) ?? extractTextEvents(lines, context) };
+  const events =
+    extractTableEvents(lines, context) ?? extractHeadedListEvents(lines, context) ?? extractTextEvents(lines, context);
+  return { status: 'extracted', events };
 }

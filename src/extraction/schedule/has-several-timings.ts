@@ -7,7 +7,7 @@ import { isDaySpan, isHolidaySpan, type Span } from '../grammar/span';
 import { getTokenText, hasCategory } from '../grammar/token';
 import type { Page, PageLine } from '../layout/page';
 import { isTimestampSpan } from './cells/classify-dates';
-import { isDottedNumber } from './cells/token-forms';
+import { isDottedNumber, skipBullet } from './cells/token-forms';
 import { isLatentDottedTime } from './completion/confirm-dotted-times';
 import { CONJUNCTIONS } from '../locales/en/schedule/timing-words';
 
@@ -28,10 +28,11 @@ const MIN_DECISIVE_COUNT = 3;
 
 /** A day under a month heading, or a dotted date. */
 function hasBareDayNumber({ tokens, spans }: PageLine): boolean {
-  const token = tokens[0];
+  const index = skipBullet(tokens);
+  const token = tokens[index];
   if (token?.kind !== 'number') return spans.length > 0 && tokens.some(isDottedNumber);
   return (
-    (hasCategory(token, 'day') && (spans[0]?.startIndex !== 0 || spans[0].isLatent)) || tokens.some(isDottedNumber)
+    (hasCategory(token, 'day') && (spans[0]?.startIndex !== index || spans[0].isLatent)) || tokens.some(isDottedNumber)
   );
 }
 

@@ -7,8 +7,8 @@ import type { Statement } from './read-line';
 import { resolveReminder } from './resolve-reminder';
 import { assembleEvent } from '../assemble-event';
 import { flagField } from '../extracted-field';
+import { type Antecedents, findAntecedents, isWeekList } from './antecedents';
 import { resolveAlternatives } from './resolve-alternatives';
-import { getDatePart } from '../../domain/event-timing';
 import { isAnaphoricSpan, isDaySpan, type Span } from '../grammar/span';
 import { CUES } from '../locales/en/sentence/line-cues';
 import { RECURRENCE_ADJECTIVES } from '../locales/en/sentence/vocabulary/command-phrases';
@@ -16,7 +16,6 @@ import type { ResolutionOptions } from '../resolution/reference';
 import { resolveTimings } from '../resolution/resolve-timings';
 import type { ExtractedEvent, ExtractionContext } from '../types';
 import { findUnparsedTerms } from './unparsed-terms';
-import { type LocalDateTime } from '../../domain/time';
 
 export type TextOptions = Pick<ResolutionOptions, 'isPhoto' | 'earliestDay' | 'isDayFirst'>;
 
@@ -34,19 +33,12 @@ function findNeighborSpans(groups: readonly StatementGroup[], index: number, isP
   return isNextRival ? (groups[index + 1] as StatementGroup).timingSpans : null;
 }
 
-/** Returns the time from which the day or time of `description` counts, when it refers to the `previous` event. */
-function findAntecedent({ group }: Description, previous: ExtractedEvent | undefined): LocalDateTime | undefined {
-  const span = group.timingSpans.find(isAnaphoricSpan);
-  if (span === undefined || previous === undefined) return undefined;
-  return span.kind === 'relativeTime' && !previous.allDay ? previous.start : `${getDatePart(previous.start)}T00:00`;
-}
-
 function createGroupEvents(
   description: Description,
   neighborSpans: readonly Span[] | null,
   context: ExtractionContext,
   { isPhoto, earliestDay, isDayFirst }: TextOptions,
-  antecedent?: LocalDateTime,
+  { antecedent, rival }: Antecedents = {},
 ): ExtractedEvent[] {
   const { group, locationName, address, notes, timingSpans } = description;
   const title = description.title ?? (locationName && createPlaceTitle(locationName));
@@ -59,12 +51,17 @@ function createGroupEvents(
     title: description.title?.content ?? title?.text,
   };
   const timings = resolveTimings(timingSpans, context, options);
+  const [otherWeek] = rival ? resolveTimings(timingSpans, context, { ...options, antecedent: rival.antecedent }) : [];
   const unparsed = findUnparsedTerms(group);
   const rivalSpans = findRivalSpans(group, unparsed) ?? neighborSpans;
   const isAmbiguous = rivalSpans !== null || (timings.length > 1 && isRequest(group));
   return timings.map((timing) => {
     const reminder = resolveReminder(group, timing, context);
     const event = assembleEvent({ timing, title, locationName, address, notes, reminder });
+    if (otherWeek && otherWeek.start !== timing.start) {
+      const { allDay, start, end } = otherWeek;
+      event.fields.start = flagField(event.fields.start, { code: 'week-ambiguous' }, [{ allDay, start, end }]);
+    }
     if (isAmbiguous) {
       const differsInDay = timing.allDay || (rivalSpans !== null && rivalSpans.every(isDaySpan));
       const code = differsInDay ? 'multiple-dates' : 'multiple-times';
@@ -85,13 +82,17 @@ export function createEvents(
   const descriptions = describeGroups(groups);
   if (groups.length === 1) return createGroupEvents(descriptions[0] as Description, null, context, options);
   const events: ExtractedEvent[] = [];
-  let antecedent: LocalDateTime | undefined;
+  const isInWeekList = isWeekList(groups);
+  let antecedents: Antecedents = {};
   descriptions.forEach((description, index) => {
-    // A description without a day of its own shares the previous one's, and with it its antecedent.
-    if (description.group.timingSpans.some((span) => isDaySpan(span) || isAnaphoricSpan(span)))
-      antecedent = findAntecedent(description, events[events.length - 1]);
+    const { group } = description;
+    const previousGroup = groups[index - 1];
+    const previous = events[events.length - 1];
+    // A group without a day of its own shares the previous one's, and with it its antecedents.
+    if (previousGroup && previous && group.timingSpans.some((span) => isDaySpan(span) || isAnaphoricSpan(span)))
+      antecedents = findAntecedents(group, previousGroup, previous, isInWeekList);
     const neighborSpans = findNeighborSpans(groups, index, options.isPhoto);
-    events.push(...createGroupEvents(description, neighborSpans, context, options, antecedent));
+    events.push(...createGroupEvents(description, neighborSpans, context, options, antecedents));
   });
   return events;
 }

@@ -117,3 +117,73 @@ test.each([
 test('one unambiguous numeric date settles the day-month order of the others', () => {
   expect(extractAllEvents('Vet 03/02\nChoir 14/02').map(({ start }) => start)).toEqual(['2027-02-03', '2027-02-14']);
 });
+
+function listStarts(text) {
+  return extractAllEvents(text).map(({ title, start }) => `${title} ${start.slice(5)}`.trim());
+}
+
+test.each([
+  [
+    'January\n12 - PTA meeting 6pm\n20 - Half day\n29 - Fair',
+    ['PTA meeting 01-12T18:00', 'Half day 01-20', 'Fair 01-29'],
+  ],
+  [
+    'February 2027\n- 3rd Bingo 6pm\n- 10th Karaoke 8pm\n\nMarch\n- 2nd Quiz 7pm',
+    ['Bingo 02-03T18:00', 'Karaoke 02-10T20:00', 'Quiz 03-02T19:00'],
+  ],
+  ['Week of Jan 18:\nMon - Dentist 3pm\nFri - Choir 7pm', ['Dentist 01-18T15:00', 'Choir 01-22T19:00']],
+  ['Mon 9-5\nTue 9-5\nWed off\nFri 12-8', ['01-11T09:00', '01-12T09:00', '01-15T12:00']],
+  [
+    '- [ ] Send report Friday 5pm\n- [x] Call vendor Monday 10am',
+    ['Send report 01-08T17:00', 'Call vendor 01-11T10:00'],
+  ],
+  ['On call this weekend and next weekend', ['On call 01-09', 'On call 01-16']],
+])('the list %j yields %j', (text, starts) => {
+  expect(listStarts(text)).toEqual(starts);
+});
+
+test('the source spans of a list under a month locate its text', () => {
+  const lines = ['January', '', '12 - PTA meeting 6pm', '20 - Half day', '29 - Fair'];
+  const [{ fields }] = extractAllEvents(lines.join('\n'));
+
+  expect(fields.title.spans.map(({ lineIndex, start, end }) => lines[lineIndex].slice(start, end))).toEqual([
+    'PTA meeting',
+  ]);
+});
+
+test('a weekday after a dated event is flagged, and offers the day after that event', () => {
+  const [, { start, fields }] = extractAllEvents('No school on March 8. Classes resume Tuesday.');
+
+  expect(start).toBe('2027-01-12');
+  expect(fields.start).toMatchObject({ reason: { code: 'week-ambiguous' }, alternatives: [{ start: '2027-03-09' }] });
+});
+
+test.each([
+  ['The tour takes two hours.', '16:00'],
+  ["We'll be there for 3 hours.", '17:00'],
+  ['We hold places for 15 minutes.', '15:00'],
+  ['Parking is free for 30 minutes.', '15:00'],
+])('a tour at 2 followed by "%s" ends at %s', (sentence, endTime) => {
+  expect(extractOnlyEvent(`Tour on Friday at 2. ${sentence}`).end).toBe(`2027-01-08T${endTime}`);
+});
+
+test.each(['May-October', 'May through October', 'from May to October'])('"%s" bounds a series', (months) => {
+  expect(extractOnlyEvent(`Market Saturdays 8am-1pm, ${months}`)).toMatchObject({
+    title: 'Market',
+    start: '2027-05-01T08:00',
+    recurrence: { until: '2027-10-31' },
+  });
+});
+
+test('a skipped class flags the series and stays in the notes', () => {
+  const { notes, fields } = extractOnlyEvent('Pottery Tuesdays 6-8pm, Jan 19-Mar 9 (no class Feb 16)');
+
+  expect(notes).toContain('no class Feb 16');
+  expect(fields.recurrence.reason).toEqual({ code: 'recurrence-ambiguous' });
+});
+
+test('a time without a day is flagged under a heading that names a month', () => {
+  const { fields } = extractOnlyEvent('February\n12 - PTA meeting 6pm');
+
+  expect(fields.start.reason).toEqual({ code: 'date-approximate' });
+});

@@ -32,13 +32,15 @@ export interface Statement {
 }
 
 const ANY_LINE_LABEL = definePhrases(...LINE_LABELS.flatMap(([, phrases]) => phrases.patterns));
+const CHECKBOXES = definePhrases('[ x? ]');
 const MAX_STANDALONE_TERM_COUNT = 12;
 const MAX_ATTRIBUTION_TOKEN_COUNT = 12;
 
-/** Skips quotation marks, bullets and list numbers: "> ", "• ", "2) ". */
+/** Skips quotation marks, bullets, checkboxes and list numbers: "> ", "• ", "[ ] ", "2) ". */
 function findContentStart(tokens: readonly Token[]): number {
   let index = 0;
   while (tokens[index]?.kind === 'symbol' && !'"$£€#@[+'.includes(getTokenText(tokens, index))) index++;
+  index = CHECKBOXES.findEnd(tokens, index);
   const marker = getTokenText(tokens, index + 1);
   const isListNumber =
     tokens[index]?.kind === 'number' && (marker === '.' || marker === ']') && getTokenText(tokens, index).length <= 2;

@@ -1,4 +1,5 @@
 import type { StatementGroup } from './group-statements';
+import { type Statement } from './read-line';
 import { getCategoryBit, getCategoryId } from '../grammar/categories';
 import { isTemporalSpan, type Span } from '../grammar/span';
 import { getTermText, isNameTerm, type Term } from '../grammar/terms';
@@ -143,6 +144,10 @@ function isMisspelledDay(terms: readonly Term[], index: number): boolean {
   );
 }
 
+function isMonthHeading({ isStandalone, clause }: Statement): boolean {
+  return isStandalone && hasCategory(clause.terms[0]?.token, 'month') && !isNameTerm(clause.terms[1]);
+}
+
 function addVaguePhrases(unparsed: UnparsedTerms, terms: readonly Term[]): void {
   unparsed.hasVagueDay ||= VAGUE_DAYS.occursIn(terms);
   unparsed.hasTime ||= VAGUE_TIMES.occursIn(terms);
@@ -150,7 +155,7 @@ function addVaguePhrases(unparsed: UnparsedTerms, terms: readonly Term[]): void 
   unparsed.hasVagueEnd ||= VAGUE_ENDS.occursIn(terms);
 }
 
-export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTerms {
+export function findUnparsedTerms({ statements, anchors, day }: StatementGroup): UnparsedTerms {
   const unparsed: UnparsedTerms = {
     rejectedSpans: [],
     hasTaskDay: false,
@@ -181,6 +186,6 @@ export function findUnparsedTerms({ anchors, day }: StatementGroup): UnparsedTer
       else if (day === undefined) unparsed.hasDay ||= isMisspelledDay(terms, index);
     }
   }
-  unparsed.hasDay &&= day === undefined;
+  unparsed.hasDay = day === undefined && (unparsed.hasDay || statements.some(isMonthHeading));
   return unparsed;
 }

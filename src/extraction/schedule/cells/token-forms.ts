@@ -27,3 +27,9 @@ export function getTokenForms(tokens: readonly Token[]): number {
   }
   return forms;
 }
+
+/** Returns the index of the first token after a leading bullet. */
+export function skipBullet(tokens: readonly Token[]): number {
+  const text = tokens[0]?.text;
+  return text === '•' || text === '-' ? 1 : 0;
+}

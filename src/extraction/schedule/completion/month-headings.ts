@@ -5,6 +5,7 @@ import { joinFragments, sliceLine } from '../../layout/join-lines';
 import { type Page, type PageLine, parseFragment } from '../../layout/page';
 import { SCHEDULE_NOUNS } from '../../locales/en/schedule/heading-words';
 import { type Cell, createCell, hasDate, hasText, hasTime, hasWord, replaceCells } from '../cells/cell';
+import { skipBullet } from '../cells/token-forms';
 import { countMatches } from '../collections';
 import { groupUnderHeadings } from '../records/group-under-headings';
 import { selectParallelCells } from '../records/peers';
@@ -45,9 +46,10 @@ export function findMonthHeading(cell: Cell): MonthHeading | null {
   return null;
 }
 
-/** Returns whether the first token of `cell` can be a day of the month and belongs to no date, time or address. */
+/** Returns whether `cell` starts, after any bullet, with a day of the month that belongs to no date, time or address. */
 export function startsWithDayNumber({ tokens, fieldSpans }: Cell): boolean {
-  return tokens[0]?.kind === 'number' && hasCategory(tokens[0], 'day') && fieldSpans[0]?.startIndex !== 0;
+  const index = skipBullet(tokens);
+  return tokens[index]?.kind === 'number' && hasCategory(tokens[index], 'day') && fieldSpans[0]?.startIndex !== index;
 }
 
 function lacksMonth(cell: Cell): boolean {

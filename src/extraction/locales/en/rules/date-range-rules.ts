@@ -4,7 +4,13 @@ import { isNotBeforeName, keepValue, RANGE_SEPARATOR } from './pattern-parts';
 import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory, isAttached, type Token } from '../../../grammar/token';
-import { createCalendarDate, createDayOffset, type DateExpression, type DateRange } from '../../../grammar/values';
+import {
+  createCalendarDate,
+  createDayOffset,
+  type DateExpression,
+  type DateRange,
+  type Period,
+} from '../../../grammar/values';
 
 const RELATIVE_MONTHS = definePhrases('of|in? this|next month');
 
@@ -38,6 +44,10 @@ function createRangeInMonth(firstDay: number, lastDay: number): DateRange | null
   return firstDay < lastDay
     ? { first: createCalendarDate(null, firstDay), last: createCalendarDate(null, lastDay) }
     : null;
+}
+
+function createMonthRange(month: number, lastMonth: number): Period {
+  return { unit: 'month', offset: 0, month, year: null, monthCount: ((lastMonth - month + 12) % 12) + 1 };
 }
 
 const precedesRelativeMonth: MatchPredicate = (tokens, _startIndex, endIndex) =>
@@ -145,14 +155,16 @@ export const createDateRangeRules = (): Rule[] => [
     id: 'month-to-month',
     category: 'period',
     pattern: 'from|in|during <month> -|to|through|until|and <month>',
-    createValue: (month, lastMonth) => ({
-      unit: 'month',
-      offset: 0,
-      month,
-      year: null,
-      monthCount: ((lastMonth - month + 12) % 12) + 1,
-    }),
+    createValue: createMonthRange,
     examples: ['from February to April'],
+  }),
+  defineRule({
+    id: 'bare-month-range',
+    category: 'period',
+    pattern: '<month> -|to|through <month>',
+    createValue: createMonthRange,
+    isLatent: (_period, tokens, startIndex) => getTokenText(tokens, startIndex + 1) !== 'through',
+    examples: ['May - October', 'May through October'],
   }),
   defineRule({
     id: 'until-date',

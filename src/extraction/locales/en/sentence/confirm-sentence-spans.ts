@@ -59,7 +59,7 @@ function isException(tokens: readonly Token[], span: Span): boolean {
   const { startIndex } = span;
   return (
     isDaySpan(span) &&
-    [1, 2].some(
+    [1, 2, 3].some(
       (distance) => startIndex >= distance && EXCEPTION_CUES.findEnd(tokens, startIndex - distance) === startIndex,
     )
   );

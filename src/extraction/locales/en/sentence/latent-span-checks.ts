@@ -2,6 +2,7 @@ import {
   APPROXIMATION_WORDS,
   BLOCKING_VERBS,
   COUNT_CUES,
+  DAY_OFF_MARKS,
   DEADLINE_CUES,
   NUMBERED_NOUNS,
   VIEWING_VERBS,
@@ -85,6 +86,7 @@ function isDate(span: SpanOf<'date'>, { tokens, hasDay, precedesTiming }: Surrou
   const previousWord = getTokenText(tokens, span.startIndex - 1);
   if (hasDay) return false;
   if (span.value.type === 'weekday' && !hasCategory(tokens[span.startIndex], 'abbreviation')) return true;
+  if (span.value.type === 'weekday' && tokens.length === 2 && DAY_OFF_MARKS.has(getTokenText(tokens, 1))) return true;
   if (DETERMINERS.has(previousWord) || hasCategory(tokens[span.endIndex], 'name')) return false;
   // "Dinner Christmas Eve at 6".
   if (span.value.type === 'holiday') return precedesTiming && isEventNoun(previousWord);
@@ -120,6 +122,8 @@ export function isConfirmed(span: Span, surroundings: Surroundings): boolean {
     case 'date':
       return isDate(span, surroundings);
     case 'period':
+      // "Saturdays, May - October".
+      if (span.value.monthCount !== undefined) return surroundings.hasRecurrence;
       return (
         span.value.unit === 'year' &&
         surroundings.hasDate &&

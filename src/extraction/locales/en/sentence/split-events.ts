@@ -50,7 +50,10 @@ function findBoundary(
   if (!statesStart(current)) return -1;
   if (next.opensItem && next.startIndex === current.endIndex) return next.startIndex;
   const repeatsTime = current.time !== null && next.time !== null;
-  const repeatsDay = current.day !== null && next.day !== null && areCompetingDays(current.day, next.day);
+  const repeatsDay =
+    current.day === null || next.day === null
+      ? (current.day ?? next.day) === null && current.period !== null && next.period !== null
+      : areCompetingDays(current.day, next.day);
   const conjunctionIndex = findConjunction(terms, current.endIndex, next.startIndex);
   if (conjunctionIndex >= 0) {
     if (repeatsTime) return conjunctionIndex;

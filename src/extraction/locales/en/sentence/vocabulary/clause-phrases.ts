@@ -53,7 +53,7 @@ export const TRAILING_PHRASES = definePhrases(
   'with a|an? alert|reminder|notification',
   '(no later than|no earlier than|right|just|prior|later|on the date|on the day|that day|the same day|that same day|at the time|my time|from now on|going forward)',
   "i|we 'm|am|'re|are going|attending",
-  '(starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
+  '(follows|to follow|will follow|starts|begins|runs|lasts|goes|falls|meets|will start|will begin|will run|will meet)',
   '(yeah|ok|okay|then|also|too|as well|please|thanks|for me|on it|on there|in there|cheers|to go|to attend|add that|add this|add the event|add|let me know|olly|siri|if you can|if you could|is that possible)',
 );
 

@@ -4,6 +4,7 @@ import { defineWords } from '../../../../grammar/word-set';
 
 const SUBJECT = "i|we|he|she|they|it? should|will|'ll?";
 const ARRIVE = 'arrive|arrives|arriving';
+const SKIPPED_SESSION = 'no class|classes|session|lesson|meeting|practice|rehearsal';
 const LEAVE = 'leave|leaves|leaving|depart|departs|departing';
 
 /** Times that depend on the speaker's routine or on the sun. */
@@ -60,9 +61,9 @@ export const TASK_REQUESTS = definePhrases('(remind me|reminder) to');
 export const TASK_LINKS = defineWords('to about of that');
 
 /** Words that limit a series. Outside a span, they show a limit that the grammar has not read. */
-export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during');
+export const SERIES_QUALIFIERS = definePhrases('until|except|excluding|unless|during', SKIPPED_SESSION);
 
-export const EXCEPTION_CUES = definePhrases('except|excluding for|on|in?');
+export const EXCEPTION_CUES = definePhrases('except|excluding for|on|in?', `${SKIPPED_SESSION} on?`);
 
 /** After a time, these name a zone that only the speaker knows. */
 export const UNKNOWN_ZONES = definePhrases('his|her|their time');
