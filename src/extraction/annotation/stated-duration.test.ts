@@ -5,6 +5,7 @@ test.each([
   [['March 20, 4pm (90 mins)'], '17:30'],
   [['March 20 at 4pm', 'Duration: 45 minutes'], '16:45'],
   [['March 20, 4-6pm (45 min)'], '18:00'],
+  [['March 20 at 4pm', '3h'], '17:00'],
   [['March 20 at 4pm', '10 min walk from the station'], '17:00'],
   [['March 20 at 4pm', 'Doors close after 10 minutes'], '17:00'],
 ])('a flyer with the lines %j ends at %s', (rows, endTime) => {

@@ -175,6 +175,13 @@ test.each(['May-October', 'May through October', 'from May to October'])('"%s" b
   });
 });
 
+test.each(['every Thursday, Mar 18 - Apr 22', 'each Thursday March 18 to April 22'])('"%s" repeats weekly', (days) => {
+  expect(extractOnlyEvent(`Pottery ${days}, 6:30-8:30pm`)).toMatchObject({
+    start: '2027-03-18T18:30',
+    rule: 'FREQ=WEEKLY;BYDAY=TH;UNTIL=20270422',
+  });
+});
+
 test('a skipped class flags the series and stays in the notes', () => {
   const { notes, fields } = extractOnlyEvent('Pottery Tuesdays 6-8pm, Jan 19-Mar 9 (no class Feb 16)');
 

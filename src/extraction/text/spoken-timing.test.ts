@@ -13,6 +13,12 @@ test.each([
   ['this wknd', '01-09', '01-10'],
   ['all of next week', '01-11', '01-17'],
   ['for the rest of the week', '01-07', '01-10'],
+  ['the first two weeks of July', '07-01', '07-14'],
+  ['the last three days of May', '05-29', '05-31'],
+  ['3rd through the 5th of next month', '02-03', '02-05'],
+  ['tomorrow at 0930', '01-08T09:30', '01-08T10:30'],
+  ['tomorrow from 2 to 3, no, to 4', '01-08T14:00', '01-08T16:00'],
+  ['from May 3 to May 5, sorry, to May 7', '05-03', '05-07'],
   ['tomorrow week', '01-15', '01-15'],
   ['Monday fortnight', '01-25', '01-25'],
   ['by the end of the year', '12-31', '12-31'],
@@ -53,10 +59,19 @@ test.each([
 
 test.each([
   ['Call Ines tomorrow at 3 her time', 'start', 'time-zone-ambiguous'],
+  ['Change the batteries every March and September on the 1st', 'start', 'date-approximate'],
   ['Trip over Memorial Day weekend', 'start', 'date-approximate'],
   ['Tournament Friday to Sunday at 9 am each day', 'recurrence', 'recurrence-ambiguous'],
 ])('"%s" flags its %s as %s', (text, fieldName, code) => {
   expect(extractOnlyEvent(text).fields[fieldName].reason).toEqual({ code });
+});
+
+test.each([
+  ['Read weeknights at 9', '01-07T21:00', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR'],
+  ['Paint the next 4 weekends', '01-09', 'FREQ=WEEKLY;BYDAY=SA,SU;COUNT=8'],
+  ['Eye drops twice a day', '01-07', 'FREQ=DAILY'],
+])('"%s" starts at %s with the rule %s', (text, start, rule) => {
+  expect(extractOnlyEvent(text)).toMatchObject({ start: `2027-${start}`, rule });
 });
 
 test('a field trip is no venue', () => {

@@ -53,6 +53,8 @@ const TEMPORAL_CATEGORY_BITS = ['clock', 'day', 'meridiem', 'month', 'number', '
   0,
 );
 
+/** After these, a month that no rule has read is no person. */
+const MONTH_LEADS = ['every', 'each'];
 /** People disagree about the first or last day of these ranges. */
 const APPROXIMATE_RANGE_RULE_IDS = [
   'holiday-weekend',
@@ -129,6 +131,7 @@ function addTemporalWord(unparsed: UnparsedTerms, terms: readonly Term[], index:
     token.text === 'pm' ||
     (token.text === 'am' && index > 0 && terms[index - 1]?.isTiming === true) ||
     (token.kind === 'number' && token.text.includes(':'));
+  unparsed.hasVagueDay ||= MONTH_LEADS.includes(previousWord) && hasCategory(token, 'month');
   unparsed.hasDay ||=
     previousWord !== 'with' &&
     (hasCategory(token, 'month') ||

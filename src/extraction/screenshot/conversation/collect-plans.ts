@@ -14,9 +14,16 @@ import {
   shareDay,
 } from './plan';
 import type { Utterance } from './read-utterances';
+import { resolveAnaphors } from './resolve-anaphors';
 import { isAffirmative, isProposing } from './select-proposed-spans';
 import { findSpan } from '../../grammar/span';
-import { EARLIER_WORDS, LATER_WORDS, OPTION_LINKS } from '../../locales/en/screenshot/conversation-phrases';
+import { type Term } from '../../grammar/terms';
+import {
+  EARLIER_WORDS,
+  LATER_WORDS,
+  OPTION_LINKS,
+  SEQUENCE_WORDS,
+} from '../../locales/en/screenshot/conversation-phrases';
 import { findSlotSpan, getTimingSlot } from '../../locales/en/sentence/timing-clusters';
 import { END_TITLES } from '../../locales/en/sentence/vocabulary/timing-phrases';
 import type { Reference } from '../../resolution/reference';
@@ -59,6 +66,17 @@ function startsPlan(plan: Plan, utterance: Utterance, activity: Activity | null,
   if (utterance.stance !== 'neutral' || plan.isCancelled) return false;
   if (plan.activity === null && !isComplete(plan.proposal)) return true;
   return isComplete(proposal) && (lastMessage === utterance.message || hasOwnTopic(utterance));
+}
+
+/** After "dinner before?", the time in `utterance` is that of the dinner and not of `plan`. */
+function proposesSideEvent(plan: Plan, topic: Utterance, utterance: Utterance): boolean {
+  const { terms } = topic.clause;
+  const nextIndex = terms.indexOf(topic.activity?.terms[topic.activity.terms.length - 1] as Term) + 1;
+  return (
+    SEQUENCE_WORDS.startsAt(terms, nextIndex) &&
+    !isSameActivity(plan.activity, topic.activity) &&
+    hasOtherTime(plan.proposal, createProposal(utterance))
+  );
 }
 
 /** Returns the signed minutes in "push it back an hour" or "can we do 30 minutes earlier", or 0. */
@@ -120,10 +138,12 @@ export function collectPlans(utterances: readonly Utterance[], isGroup: boolean,
     const activity = topic?.activity ?? null;
     const plan = findAddressedPlan(plans, utterance.activity ?? activity);
     if (applyCancellation(plan, utterance, isGroup, reference) || utterance.spans.length === 0) continue;
+    if (plan) utterance.spans = resolveAnaphors(utterance.spans, plan.proposal, reference);
+    const isSideEvent = plan !== undefined && topic !== undefined && proposesSideEvent(plan, topic, utterance);
     topic = undefined;
-    if (!plan || startsPlan(plan, utterance, activity, reference)) {
+    if (!plan || isSideEvent || startsPlan(plan, utterance, activity, reference)) {
       const newPlan = createPlan(utterance, activity);
-      if (plan && utterance.statement.isListed) shareDay(plan.proposal, newPlan.proposal);
+      if (plan && (isSideEvent || utterance.statement.isListed)) shareDay(plan.proposal, newPlan.proposal);
       plans.push(newPlan);
     } else if (updatePlan(plan, utterance, reference)) {
       plan.anchors.push(utterance);

@@ -192,3 +192,25 @@ test('reads the end from a later message that names the event again', () => {
     { title: 'Party', start: '2027-03-12T18:00', end: '2027-03-12T21:00' },
   ]);
 });
+
+describe('days relative to a plan', () => {
+  test.each([
+    ['> how about the next day', '2027-03-13'],
+    ['> can we do the week after?', '2027-03-19'],
+    ['> can we do the following Friday?', '2027-03-19'],
+    ['> can we do the following week?', '2027-03-19'],
+    ['< sorry meant Saturday', '2027-03-13'],
+  ])('the reply "%s" moves a dinner on March 12 to %s', (reply, date) => {
+    expect(listTitlesAndStarts([DINNER, reply, '< ok'])).toEqual([`Dinner ${date}T19:00`]);
+  });
+
+  test.each([
+    [['< and brunch the next day at 11'], 'Brunch 2027-05-06T11:00'],
+    [['> dinner before?', '< sure, 6pm'], 'Dinner 2027-05-05T18:00'],
+  ])('the replies %j add an event beside a concert', (replies, event) => {
+    expect(listTitlesAndStarts(['< Concert is on May 5 at 8pm', ...replies])).toEqual([
+      'Concert 2027-05-05T20:00',
+      event,
+    ]);
+  });
+});

@@ -67,17 +67,23 @@ export function getLastAnchor({ anchors }: Plan): Utterance {
   return anchors[anchors.length - 1] ?? anchors[0];
 }
 
+/** Returns the epoch day of `proposal`, or `null` when it states no single date. */
+export function resolveProposedDay({ spans, sentDay }: Proposal, reference: Reference): number | null {
+  const day = findSlotSpan(spans, 'day');
+  return day?.kind === 'date'
+    ? resolveDate(day.value, createReference(createSentContext(sentDay, reference))).epochDay
+    : null;
+}
+
 /** A weekday restates any earlier date that falls on it. */
 function isSameDay(earlier: Proposal, later: Proposal, reference: Reference): boolean {
-  const earlierDay = findSlotSpan(earlier.spans, 'day');
   const laterDay = findSlotSpan(later.spans, 'day');
-  if (earlierDay?.kind !== 'date' || laterDay?.kind !== 'date') return false;
-  const createSentReference = ({ sentDay }: Proposal): Reference =>
-    createReference(createSentContext(sentDay, reference));
-  const { epochDay } = resolveDate(earlierDay.value, createSentReference(earlier));
+  if (laterDay?.kind !== 'date') return false;
+  const epochDay = resolveProposedDay(earlier, reference);
+  if (epochDay === null) return false;
   if (laterDay.value.type === 'weekday' && laterDay.value.modifier !== 'next')
     return laterDay.value.weekday === getWeekday(epochDay) && epochDay >= (later.sentDay ?? epochDay);
-  return resolveDate(laterDay.value, createSentReference(later)).epochDay === epochDay;
+  return resolveProposedDay(later, reference) === epochDay;
 }
 
 export function hasOtherDay(earlier: Proposal, later: Proposal, reference: Reference): boolean {

@@ -5,7 +5,7 @@ const DAY_PARTS: [words: string, dayPart: DayPart][] = [
   ['morning mornings morn', 'morning'],
   ['lunchtime', 'midday'],
   ['afternoon afternoons arvo', 'afternoon'],
-  ['evening evenings', 'evening'],
+  ['evening evenings weeknight weeknights', 'evening'],
   ['night nights nite tonight tonite nightly', 'night'],
 ];
 

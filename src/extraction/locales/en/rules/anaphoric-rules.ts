@@ -7,10 +7,10 @@ import { defineWords } from '../../../grammar/word-set';
 
 const LATER = '(later|after that|afterwards)';
 /** Words that can follow "the day after" without being its object. */
-const NON_OBJECTS = defineWords('at from around by for and i we , . !');
+const NON_OBJECTS = defineWords('at from around by for and i we instead then');
 
 const hasNoObject: MatchPredicate = (tokens, _startIndex, endIndex) =>
-  endIndex === tokens.length ||
+  (tokens[endIndex]?.kind !== 'word' && tokens[endIndex]?.kind !== 'number') ||
   getTokenText(tokens, endIndex - 1) === 'that' ||
   NON_OBJECTS.has(getTokenText(tokens, endIndex));
 

@@ -136,10 +136,10 @@ export const createDateRangeRules = (): Rule[] => [
   defineRule({
     id: 'day-to-day',
     category: 'dateRange',
-    pattern: `from? <day> ${RANGE_SEPARATOR} <day>`,
+    pattern: `from? the? <day> ${RANGE_SEPARATOR} the? <day> of?`,
     createValue: createRangeInMonth,
     isApplicable: precedesRelativeMonth,
-    examples: ['{5th-9th} next month'],
+    examples: ['{5th-9th} next month', '{3rd through the 5th of} next month'],
     counterexamples: ['5th-9th grade', '5-9 every month'],
   }),
   defineRule({

@@ -11,6 +11,7 @@ import { defineWords } from '../../../grammar/word-set';
 const FIELD_SEPARATORS = [',', '•'];
 const DATE_CUES = [':', 'on'];
 const NEAR_SHORT_YEAR = /^(?:2[5-9]|3\d)$/;
+const SERIES_CUES = defineWords('every each other');
 const AUXILIARY_FOLLOWERS = defineWords('be have not do');
 
 /** Rejects the verb in "all 3 may come". */
@@ -152,9 +153,10 @@ export const createDateRules = (): Rule[] => [
     category: 'date',
     pattern: 'this|next? <weekday> (,|-|.|•|:|/|on)? <date>',
     createValue: (weekday, date) => (date.type === 'calendar' && date.weekday === null ? { ...date, weekday } : null),
-    isApplicable: (tokens, startIndex) => !endsDatedName(tokens, startIndex),
+    isApplicable: (tokens, startIndex) =>
+      !endsDatedName(tokens, startIndex) && !SERIES_CUES.has(getTokenText(tokens, startIndex - 1)),
     examples: ['Saturday, March 13', 'Sat. 3/13', 'this friday the 12th'],
-    counterexamples: ['Palm Sunday 21 March'],
+    counterexamples: ['Palm Sunday 21 March', 'every Thursday, March 18 - April 22'],
   }),
   defineRule({
     id: 'weekday-code-date',

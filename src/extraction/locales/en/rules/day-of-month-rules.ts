@@ -1,5 +1,6 @@
 import { endsDatedName } from './named-day-checks';
 import { isNotBeforeName, returnTrue } from './pattern-parts';
+import { definePhrases } from '../../../grammar/phrase-set';
 import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rule';
 import { getToken, getTokenText, hasCategory } from '../../../grammar/token';
 import { createCalendarDate } from '../../../grammar/values';
@@ -7,10 +8,11 @@ import { defineWords } from '../../../grammar/word-set';
 
 const ORDINAL_NOUNS = defineWords(`floor grade annual anniversary birthday time day week month year half quarter round
   edition century place session semester term period street st avenue ave hole inning class graders`);
+const ORDINAL_FOLLOWERS = definePhrases('to last', 'two|three|four|few|2|3|4 days|weeks|months');
 
 /** Rejects "the 3rd floor" and "the second interview". */
 const isOrdinalPronoun: MatchPredicate = (tokens, _startIndex, endIndex) => {
-  if (ORDINAL_NOUNS.has(getTokenText(tokens, endIndex))) return false;
+  if (ORDINAL_NOUNS.has(getTokenText(tokens, endIndex)) || ORDINAL_FOLLOWERS.startsAt(tokens, endIndex)) return false;
   if (hasCategory(tokens[endIndex - 1], 'weekOrdinals') && hasCategory(tokens[endIndex], 'weekday')) return false;
   return (
     tokens[endIndex - 1]?.kind === 'number' ||
@@ -43,7 +45,13 @@ export const createDayOfMonthRules = (): Rule[] => [
     createValue: (day) => (day <= 31 ? createCalendarDate(null, day) : null),
     isApplicable: isOrdinalPronoun,
     examples: ['the 12th', 'the twenty third', 'on 5th'],
-    counterexamples: ['the 3rd floor', 'the second interview', 'the 50th'],
+    counterexamples: [
+      'the 3rd floor',
+      'the second interview',
+      'the 50th',
+      'the first two weeks',
+      'the second to last day',
+    ],
   }),
   defineRule({
     id: 'cardinal-day-of-month',

@@ -72,6 +72,13 @@ export const createIntervalRules = (): Rule[] => [
     examples: ['every third day'],
   }),
   defineRule({
+    id: 'times-a-day',
+    category: 'recurrence',
+    pattern: '(twice|two times|three times|2 times|3 times|2 x|3 x) (a day|per day|daily)',
+    createValue: () => createRecurrence('daily'),
+    examples: ['twice a day'],
+  }),
+  defineRule({
     id: 'times-a-week',
     category: 'recurrence',
     pattern: '(twice|two times|three times|2 times|3 times|2 x|3 x) (a week|per week|weekly)',

@@ -7,7 +7,8 @@ import { isEventNoun } from '../lexicon/event-nouns';
 /** Rejects a count, house number, year or name: "at 500 Oak", "by 2030", "at Seven Sisters". */
 const isPlausibleTime: MatchPredicate = (tokens, startIndex, endIndex) => {
   const lastToken = tokens[endIndex - 1];
-  const isLongInteger = hasCategory(lastToken, 'digits') && getTokenText(tokens, endIndex - 1).length > 2;
+  const lastText = getTokenText(tokens, endIndex - 1);
+  const isLongInteger = hasCategory(lastToken, 'digits') && lastText.length > 2 && !lastText.startsWith('0');
   if (
     isLongInteger &&
     (hasCategory(tokens[endIndex], 'name') ||

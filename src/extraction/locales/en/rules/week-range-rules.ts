@@ -3,9 +3,11 @@ import { defineRule, type MatchPredicate, type Rule } from '../../../grammar/rul
 import { getTokenText, hasCategory } from '../../../grammar/token';
 import {
   type AdjacentWeekdayDate,
+  createCalendarDate,
   createDayOffset,
   type DateExpression,
   type DateRange,
+  type Duration,
 } from '../../../grammar/values';
 
 const MONDAY = 1;
@@ -16,6 +18,11 @@ const startsWithPreposition: MatchPredicate = (tokens, startIndex) =>
 
 function createRange(first: DateExpression, dayCount: number): DateRange {
   return { first, last: createDayOffset(dayCount - 1, first) };
+}
+
+function countDays({ amount, unit }: Duration): number | null {
+  if (unit === 'week') return amount * 7;
+  return unit === 'day' ? amount : null;
 }
 
 function createWeekend(base: DateExpression, direction: AdjacentWeekdayDate['direction']): DateRange {
@@ -124,6 +131,28 @@ export const createWeekRangeRules = (): Rule[] => [
       createRange({ type: 'ordinal-weekday', ordinal, weekday: MONDAY, month, year: null }, 7),
     isLatent: returnTrue,
     examples: ['the first week of March'],
+  }),
+  defineRule({
+    id: 'start-of-month-range',
+    category: 'dateRange',
+    pattern: 'for? the first <length> of|in <month>',
+    createValue: (length, month) => {
+      const dayCount = countDays(length);
+      return dayCount === null ? null : createRange(createCalendarDate(month, 1), dayCount);
+    },
+    examples: ['the first two weeks of July'],
+  }),
+  defineRule({
+    id: 'end-of-month-range',
+    category: 'dateRange',
+    pattern: 'for? the last <length> of|in <month>',
+    createValue: (length, month) => {
+      const dayCount = countDays(length);
+      return dayCount === null
+        ? null
+        : createRange(createDayOffset(1 - dayCount, createCalendarDate(month, -1)), dayCount);
+    },
+    examples: ['the last three days of May'],
   }),
   defineRule({
     id: 'ordinal-weekend-of-month',

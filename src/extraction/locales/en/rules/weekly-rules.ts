@@ -68,6 +68,14 @@ export const createWeeklyRules = (): Rule[] => [
     counterexamples: ['at 6 Mondays'],
   }),
   defineRule({
+    id: 'counted-weekends',
+    category: 'recurrence',
+    pattern: 'for? the? next <number> weekends',
+    createValue: (count) =>
+      count >= 2 && count <= 52 ? createRecurrence('weekly', { weekdays: [6, 7], count: 2 * count }) : null,
+    examples: ['the next three weekends'],
+  }),
+  defineRule({
     id: 'except-weekday',
     category: 'excludedWeekdays',
     pattern: 'except|excluding on|for? <weekday>',

@@ -16,7 +16,7 @@ export const STANCE_CUES = definePhraseTable({
   suggestion: ['(say|maybe|actually|now|does|would|starts|start|starting|begins)'],
   change: [
     '(move|moved|moving|push|pushed|pushing|change|changed|switch|switched|reschedule|rescheduled|postponed|bumped|brought forward) (it|you|this|that)? back? (to|until|for)?',
-    '(update|new time|new date|change of plan|change of plans|is now|correction)',
+    '(update|new time|new date|change of plan|change of plans|is now|correction|meant)',
   ],
   refusal: [
     `${CANNOT} (do|make|come|be|go|manage|attend|on)?`,
@@ -85,6 +85,9 @@ export const CONDITIONS = definePhrases(
 export const REJECTIONS = definePhrases(
   "(no ,|no sorry|nope|nah|afraid not|too late|too early|that 's too|that doesn't work|that won't work)",
 );
+
+/** After an activity, these place it beside another plan: "drinks after?". */
+export const SEQUENCE_WORDS = definePhrases('before|beforehand|first|after|afterwards');
 
 export const OPTION_LINKS = definePhrases('or');
 export const TIME_QUESTIONS = definePhrases('(what time|when|time)');

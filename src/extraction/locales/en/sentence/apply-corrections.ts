@@ -66,6 +66,15 @@ function inheritOmittedParts(span: Span, retracted: Span): Span {
   return { ...span, value: { ...span.value, month: span.value.month ?? retracted.value.month } };
 }
 
+/** "From 2 to 3, no, to 4" keeps the start. Returns `null` unless `retracted` is a range. */
+function replaceRangeEnd(span: Span, retracted: Span): Span | null {
+  if (span.kind === 'time' && retracted.kind === 'timeRange')
+    return { ...retracted, value: { start: retracted.value.start, end: span.value } };
+  if (span.kind === 'date' && retracted.kind === 'dateRange')
+    return { ...retracted, value: { first: retracted.value.first, last: span.value } };
+  return null;
+}
+
 /** Reads a bare "4", "15" or "pm" as the new value of the date or time that directly precedes the cue. */
 function completeFragment(
   fragment: Term,
@@ -119,9 +128,10 @@ function replaceSpans(
     if (!span || !retracted?.span) return index;
     // "On June 2 and make it yearly" adds a rule to the date.
     if (span.kind === 'recurrence' && retracted.span.kind === 'date' && span.value.weekdays.length === 0) return index;
+    const replacesEnd = getTermText(terms, termIndex - 1) === 'to' && termIndex > startIndex;
     kept[retractedIndex] = {
       ...retracted,
-      span: inheritOmittedParts(span, retracted.span),
+      span: (replacesEnd && replaceRangeEnd(span, retracted.span)) || inheritOmittedParts(span, retracted.span),
       start: span.start,
       end: span.end,
     };

@@ -10,7 +10,7 @@ export const PREAMBLES = definePhrases(
   '(hi|hello|hey|hi there|hey there|hello there|good morning|good afternoon|good evening|ok|okay|alright|all right|so|yes|yeah|yep|yup|oh|sure|thanks|thanks a lot|thank you|thank you very much|thank you so much)',
   '(siri|alexa|cortana|olly|hey google|ok google|okay google|hey assistant|hey calendar|calendar ,)',
   '(nevermind|never mind|change of plans|one more thing|like|that works|sounds good|oh shoot|next up|anyway|apparently|looks like|it looks like|heads up|quick question)',
-  '(please|pls|plz|kindly|just|also|again|again to|and|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|and to|as well as|as|since|because)',
+  '(please|pls|plz|kindly|just|also|again|again to|and|or|then|plus|but|now|actually|maybe|fyi|btw|by the way|followed by|after that|afterwards|and to|as well as|as|since|because)',
   'no|nope|well|right|great|perfect|cool|awesome|good|sorry ,|.|!',
   "(let 's see|let me see|let me think|let 's|lets|let us|go ahead and|do me a favor|help me|help me to|try to|try and|how about|what about|how to)",
   '(can|could|would|will|shall) you|u|we|i possibly?',
