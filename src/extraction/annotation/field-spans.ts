@@ -5,6 +5,7 @@ import type { ClockTime } from '../grammar/values';
 
 /** Returns whether `span` has a form that titles and venue names do not contain. */
 function isExplicit(span: Span): boolean {
+  if (span.kind === 'period') return span.value.monthCount !== undefined;
   if (span.isLatent) return false;
   switch (span.kind) {
     case 'date':
@@ -63,7 +64,7 @@ function areDayNamesFields(tokens: readonly Token[], spans: readonly Span[]): bo
   let hasName = false;
   let index = 0;
   for (const span of spans) {
-    if (isDayName(span)) {
+    if (isDayName(span) || (span.kind === 'period' && !span.isLatent && span.startIndex === index && index > 0)) {
       while (index < span.startIndex) hasName = hasCategory(tokens[index++], 'name') || hasName;
       index = span.endIndex;
     } else if (isExplicit(span) && (isClockSpan(span) || span.kind.startsWith('date'))) {
@@ -74,12 +75,20 @@ function areDayNamesFields(tokens: readonly Token[], spans: readonly Span[]): bo
   return !hasName;
 }
 
+/** The month in "Wednesdays in March". */
+function boundsWeekdays(span: Span, previous: Span | undefined): boolean {
+  return span.kind === 'period' && !span.isLatent && previous?.endIndex === span.startIndex && isDayName(previous);
+}
+
 /** Returns the spans of `line` that state a date, time, address or detail, and so belong to no title or venue. */
 export function listFieldSpans({ tokens, spans }: Pick<ParsedLine, 'tokens' | 'spans'>): Span[] {
   const onlySpan = spans.length === 1 ? spans[0] : undefined;
   if (onlySpan && isExplicit(onlySpan)) return isTimeInName(tokens, onlySpan) ? [] : spans;
   let hasDayNameFields: boolean | undefined;
   return spans.filter(
-    (span) => isExplicit(span) || (isDayName(span) && (hasDayNameFields ??= areDayNamesFields(tokens, spans))),
+    (span, index) =>
+      isExplicit(span) ||
+      ((isDayName(span) || boundsWeekdays(span, spans[index - 1])) &&
+        (hasDayNameFields ??= areDayNamesFields(tokens, spans))),
   );
 }

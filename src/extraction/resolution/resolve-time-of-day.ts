@@ -11,6 +11,7 @@ import { addElapsedMinutes } from './time-zones';
 import type { TimingParts } from './timing-parts';
 import type { Reason } from '../../domain/field-evidence';
 import type { ClockTime, DayPart } from '../grammar/values';
+import { isMorningActivity } from '../locales/en/lexicon/activity-words';
 
 /** Minutes since the start of the event's first day. */
 export interface MinuteRange {
@@ -46,11 +47,12 @@ function resolveEnd(
   return resolveStartMinute(end, null, { ...hints, dayPart: undefined, earliestMinute: 0 }).minute;
 }
 
-/** Doors open in the evening unless the text or a late-morning hour says otherwise. */
+/** Doors open in the evening unless the text, the activity or a late-morning hour says otherwise. */
 function resolveDoorsMinute(doors: ClockTime, laterTime: ClockTime | null, hints: MeridiemHints): number {
+  const isEvening = doors.hour < 10 && !doors.hasLeadingZero && !isMorningActivity(hints.options.title ?? '');
   return resolveStartMinute(doors, laterTime, {
     ...hints,
-    dayPart: hints.dayPart ?? (doors.hour < 10 && !doors.hasLeadingZero ? 'evening' : undefined),
+    dayPart: hints.dayPart ?? (isEvening ? 'evening' : undefined),
   }).minute;
 }
 

@@ -5,6 +5,7 @@ import { getStartClock, isSameTime } from '../../annotation/field-spans';
 import { findStatedDuration } from '../../annotation/stated-duration';
 import { confirmSpan, type Span } from '../../grammar/span';
 import { isSameBlock } from '../../layout/line-metrics';
+import { DOOR_WORDS } from '../../locales/en/lexicon/activity-words';
 import { hasFeature } from '../../scoring';
 
 const COMPETING_TIME_MARGIN = 1;
@@ -38,6 +39,15 @@ function isEnding({ span, cues }: TimeCandidate): boolean {
 function convertSpan({ span }: TimeCandidate, kind: 'endTime' | 'doorsTime'): Span | undefined {
   const value = getStartClock(span);
   return value && { ...span, kind, value, isLatent: false };
+}
+
+/** Doors imply an evening, and a registration or a check-in does not: "Registration 8:00, talks 9:00". */
+function convertToDoors(time: TimeCandidate, start: Span): Span | undefined {
+  const lacksMeridiem = !getStartClock(time.span)?.meridiem && !getStartClock(start)?.meridiem;
+  const isDoors =
+    time.span.kind === 'doorsTime' ||
+    [time.line, time.line.above].some((line) => line && DOOR_WORDS.occursIn(line.tokens));
+  return lacksMeridiem && !isDoors ? undefined : convertSpan(time, 'doorsTime');
 }
 
 /** "Registration: 9-11am". Doors, in contrast, can be open for the whole event. */
@@ -78,11 +88,7 @@ function describeStart(
   const { line } = start;
   const duration =
     span.kind === 'time' ? (findStatedDuration(line) ?? (line.below && findStatedDuration(line.below))) : undefined;
-  for (const other of [
-    endTime ?? duration,
-    findNearbySpan(start, 'timeZone'),
-    doors && convertSpan(doors, 'doorsTime'),
-  ])
+  for (const other of [endTime ?? duration, findNearbySpan(start, 'timeZone'), doors && convertToDoors(doors, span)])
     if (other) timeSpans.push(other);
   return { timeSpans, timeReason: reason, competingTimes: [] };
 }

@@ -44,7 +44,11 @@ function isQualifier(other: DateCandidate, date: DateCandidate, page: Page): boo
     case 'recurrence':
       return !hasFeature(other, 'partOfName') || span.value.weekdays.length > 0;
     case 'weekdays':
-      return date.span.kind === 'dateRange' || (span.value.isRecurring && !hasFeature(other, 'partOfName'));
+      return (
+        date.span.kind === 'dateRange' ||
+        date.span.kind === 'endDate' ||
+        (span.value.isRecurring && !hasFeature(other, 'partOfName'))
+      );
     case 'date':
       return span.value.type === 'weekday' && !hasFeature(other, 'partOfName') && !hasFeature(date, 'statedWeekday');
     case 'period':

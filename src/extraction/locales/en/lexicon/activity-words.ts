@@ -7,6 +7,8 @@ import type { Word } from '../../../grammar/word-table';
 /** A title's text, or its words when the caller already has them. */
 export type Title = string | readonly Word[];
 
+export const DOOR_WORDS = definePhrases('door|doors');
+
 const WAKING_PHRASES = definePhrases('wake|get me|us? up');
 
 const SLEEPING_PHRASES = definePhrases('to bed|sleep', 'bedtime');
@@ -19,17 +21,17 @@ const OUTDOOR_ACTIVITIES = definePhrases(
 const ACTIVITIES: [phrases: PhraseSet, dayPart: DayPart][] = [
   [
     definePhrases(
-      '(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)',
-      'early start|shift|flight|train|meeting|call|class|run|swim',
-    ),
-    'morning',
-  ],
-  [
-    definePhrases(
       'night|overnight|graveyard shift',
       '(work nights|working nights|late dinner|late night|red eye|bedtime)',
     ),
     'night',
+  ],
+  [
+    definePhrases(
+      '(breakfast|brunch|morning|sunrise|wake|get up|standup|school run)',
+      'early start|shift|flight|train|meeting|call|class|run|swim',
+    ),
+    'morning',
   ],
   [
     definePhrases(
@@ -64,6 +66,10 @@ export function findActivityDayPart(title: Title): DayPart | undefined {
 /** Returns whether the activity in `title` needs daylight. */
 export function isOutdoorActivity(title: Title): boolean {
   return OUTDOOR_ACTIVITIES.occursIn(listWords(title));
+}
+
+export function isMorningActivity(title: Title): boolean {
+  return findActivityDayPart(title) === 'morning' || isOutdoorActivity(title);
 }
 
 export function isSleepingActivity(title: Title): boolean {

@@ -2,6 +2,7 @@ import { EVERY_OTHER } from './pattern-parts';
 import { createRecurrence, type Recurrence } from '../../../../domain/recurrence';
 import type { Weekday } from '../../../../domain/time';
 import { defineRule, type Rule } from '../../../grammar/rule';
+import { getTokenText } from '../../../grammar/token';
 
 function createWeeklyRecurrence(weekdays: Weekday[], interval = 1): Recurrence {
   return createRecurrence('weekly', { weekdays, interval });
@@ -63,8 +64,10 @@ export const createWeeklyRules = (): Rule[] => [
     pattern: 'for? (the next|next)? <number> consecutive? <pluralWeekday>',
     createValue: (count, weekday) =>
       count >= 2 && count <= 52 ? createRecurrence('weekly', { weekdays: [weekday], count }) : null,
-    isApplicable: (_tokens, startIndex, endIndex) => endIndex - startIndex > 2,
-    examples: ['for the next four Mondays'],
+    isApplicable: (tokens, startIndex, endIndex) =>
+      endIndex - startIndex > 2 ||
+      (startIndex === 0 && ['from', 'starting', 'beginning'].includes(getTokenText(tokens, endIndex))),
+    examples: ['for the next four Mondays', '{8 Tuesdays} from May 4'],
     counterexamples: ['at 6 Mondays'],
   }),
   defineRule({

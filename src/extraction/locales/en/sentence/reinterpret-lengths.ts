@@ -33,11 +33,13 @@ function reinterpretDuration(
 }
 
 /** Without a reminder request, the lead time in "wedding on June 12, rehearsal the day before" dates another event. */
-function datesEarlierEvent(tokens: readonly Token[], spans: readonly Span[], index: number): boolean {
-  const { isLatent, endIndex } = spans[index] as Span;
-  const nextSpan = spans[index + 1];
+function datesEarlierEvent(
+  tokens: readonly Token[],
+  { isLatent, endIndex }: Span,
+  nextSpan: Span | undefined,
+): boolean {
   const hasObject = tokens[endIndex]?.kind === 'word' && !(nextSpan?.startIndex === endIndex && isTimeSpan(nextSpan));
-  return isLatent && !hasObject && spans.some((span) => isDaySpan(span) && span.endIndex < endIndex);
+  return isLatent && !hasObject;
 }
 
 /**
@@ -45,7 +47,9 @@ function datesEarlierEvent(tokens: readonly Token[], spans: readonly Span[], ind
  * minutes" and "a 20 minute reminder" count from now. With a time, they and "before 20 minutes" are lead times.
  */
 export function reinterpretLengths(tokens: readonly Token[], spans: Span[], surroundings: Surroundings): void {
+  let followsDay = false;
   spans.forEach((span, index) => {
+    followsDay ||= isDaySpan(span);
     if (span.kind === 'duration' && span.value.unit === 'minute') {
       spans[index] = reinterpretDuration(tokens, span, spans.length === 1, surroundings);
     } else if (
@@ -57,7 +61,8 @@ export function reinterpretLengths(tokens: readonly Token[], spans: Span[], surr
     } else if (
       span.kind === 'leadTime' &&
       span.value % MINUTES_PER_DAY === 0 &&
-      datesEarlierEvent(tokens, spans, index)
+      followsDay &&
+      datesEarlierEvent(tokens, span, spans[index + 1])
     ) {
       const value = createAnaphoricDate({ amount: -span.value / MINUTES_PER_DAY, unit: 'day' });
       spans[index] = { ...span, kind: 'date', value, isLatent: false };
