@@ -64,3 +64,7 @@ test.each([
   const events = listFlaggedEvents(`Mar 6 Quiz 7pm\nMar 13 ${row}\nMar 20 Talk 7pm`);
   expect(events?.map((event) => event.fields.start.reason?.code)).toEqual([expectedCode]);
 });
+
+test('a numbered label before a weekday is no damaged date', () => {
+  expect(listFlaggedEvents('Year 7 - Tuesday 19th January, 4-7pm\nYear 8 - Thursday 4th February, 4-7pm')).toEqual([]);
+});

@@ -38,7 +38,8 @@ function continuesSpan({ line: { tokens, fieldSpans }, startIndex, endIndex }: P
     const isLinked =
       span.startIndex < startIndex
         ? isLink(tokens, span.endIndex, startIndex, tokens[startIndex])
-        : isLink(tokens, endIndex, span.startIndex, tokens[endIndex - 1]);
+        : isLink(tokens, endIndex, span.startIndex, tokens[endIndex - 1]) &&
+          (endIndex === span.startIndex || !hasCategory(tokens[span.startIndex], 'weekday'));
     if (isLinked && isTemporalSpan(span)) return true;
   }
   return false;

@@ -87,3 +87,9 @@ test.each([
 ])('does not derive the start from %s', (_description, text, expectedStart) => {
   expect(listStarts(text)?.[0]).toBe(expectedStart);
 });
+
+test('keeps dates in calendar order within one year, whatever the gap between them', () => {
+  const events = extractSchedule('Feb 1   Quiz\nMar 26   Film\nDec 25   Dinner');
+
+  expect(events.map(({ start }) => start)).toEqual(['2027-02-01', '2027-03-26', '2027-12-25']);
+});

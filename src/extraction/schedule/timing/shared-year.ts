@@ -21,6 +21,8 @@ const LAST_KEY_OF_YEAR = KEYS_PER_YEAR + 31;
 const MIN_SEASON_GAP = 42;
 /** Fewer weekdays than this can match a past year through a misprint. */
 const MIN_WEEKDAY_COUNT = 2;
+/** Fewer dates are in calendar order by chance. */
+const MIN_ORDERED_DATE_COUNT = 3;
 
 export function getSeasonYear(date: CalendarDate, { startYear, startKey }: Season): number {
   return getDayKey(date) < startKey ? startYear + 1 : startYear;
@@ -31,8 +33,8 @@ export function getSeasonDay(date: CalendarDate, season: Season): number {
 }
 
 /**
- * A season starts after its longest gap between dates. Dates that fill the whole year start with the first one
- * printed if they are in chronological order, and otherwise in January.
+ * A season starts after its longest gap between dates, unless they are printed in calendar order. Dates that fill the
+ * whole year start with the first one printed if they are in chronological order, and otherwise in January.
  */
 function findStartKey(keys: readonly number[]): number {
   const sortedKeys = keys.slice().sort((first, second) => first - second);
@@ -42,7 +44,9 @@ function findStartKey(keys: readonly number[]): number {
     if (key - previousKey > longestGap.length) longestGap = { length: key - previousKey, endKey: key };
     previousKey = key;
   }
-  if (longestGap.length >= KEYS_PER_YEAR / 2) return longestGap.endKey;
+  const isCalendarOrder =
+    keys.length >= MIN_ORDERED_DATE_COUNT && keys.every((key, index) => key === sortedKeys[index]);
+  if (longestGap.length >= KEYS_PER_YEAR / 2 && !isCalendarOrder) return longestGap.endKey;
   const descentCount = keys.filter((key, index) => key > (keys[(index + 1) % keys.length] ?? key)).length;
   if (descentCount <= 1) return keys[0] ?? 0;
   return longestGap.length >= MIN_SEASON_GAP ? longestGap.endKey : 0;

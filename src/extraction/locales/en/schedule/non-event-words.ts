@@ -15,7 +15,7 @@ export const DAY_OFF_PHRASES = definePhrases(
 export const EMPTY_ROW_PHRASES = definePhrases(
   'bye week?',
   'open date',
-  'closed',
+  'closed|offline',
   'no game|games|match|fixture|event|events|meeting|seminar|colloquium|talk|lecture|workshop scheduled?',
   'no session|practice|rehearsal|concert|market scheduled?',
   'nothing planned|scheduled',
