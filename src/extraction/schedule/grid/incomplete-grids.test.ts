@@ -150,3 +150,13 @@ test('reads a grid of two days whose slots are the hours of each activity', () =
   expect(slots).toHaveLength(4);
   expect(slots).toContain('Water Polo 01-14T18:00/19:00');
 });
+
+test('reads a narrow row label among evenly spaced ones as a row of its own', () => {
+  const events = extractSchedule(`
+                Mon        Tue        Wed
+    Math        2-4pm                 2-4pm
+    Writing                1-2pm      1-3pm
+    Physics     3-5pm      3-5pm`);
+
+  expect(events.map(({ title }) => title)).toEqual(['Math', 'Math', 'Writing', 'Writing', 'Physics', 'Physics']);
+});

@@ -18,11 +18,18 @@ function continuesLabel(upper: Cell, lower: Cell): boolean {
   );
 }
 
+function areEvenlySpaced(names: readonly Cell[]): boolean {
+  const gaps = names.slice(1).map((name, index) => getLineGap(names[index] as Cell, name));
+  return Math.max(...gaps) - Math.min(...gaps) <= MAX_LABEL_LINE_GAP.sameStyle;
+}
+
 /** Returns the people or activities in the first column of `cells`. */
 export function selectNameLabels(cells: readonly Cell[]): Cell[] {
   const nameCells = cells.filter((cell) => hasText(cell) && !isPersonHeader(cell));
   const names = groupColumns(nameCells)[0] ?? [];
   const labels = groupParagraphs(names, continuesLabel);
   if (labels.some((lines) => lines.length > 2)) return names;
+  // Among evenly spaced names, a narrow one only resembles a subtitle.
+  if (labels.length < names.length && labels.length * 2 > names.length && areEvenlySpaced(names)) return names;
   return labels.flatMap(([first, second]) => (first ? { ...first, bottom: (second ?? first).bottom } : []));
 }

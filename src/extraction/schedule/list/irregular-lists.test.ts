@@ -211,3 +211,13 @@ test('does not join the times of an agenda in pairs around a wrapped row', () =>
 
   expect(events.map(({ title }) => title)).toEqual(['Registration', 'Opening Keynote', 'Housing', 'Closing Party']);
 });
+
+test('bounds every weekly row with the date range below the list', () => {
+  const events = extractSchedule(`
+    Babies       Mondays 10:00am
+    Toddlers     Tuesdays 11:00am
+    Preschool    Thursdays 10:30am
+    January 11 - March 25`);
+
+  expect(events.map(({ recurrence }) => recurrence.until)).toEqual(['2027-03-25', '2027-03-25', '2027-03-25']);
+});

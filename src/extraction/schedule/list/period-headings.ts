@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../grammar/values';
-import { type Cell, hasTime } from '../cells/cell';
+import { isSameRow } from '../../layout/grouping';
+import { type Cell, hasDate, hasTime } from '../cells/cell';
 import { getRatio } from '../collections';
 import { hasColumnPeer, isPeer } from '../records/peers';
 import { getDayKey, listCalendarDates, resolveDateOrder } from '../timing/day-spans';
@@ -52,4 +53,12 @@ export function isPeriodHeading(cell: Cell, index: number, dateCells: readonly C
     !isPeer(cell, next) &&
     containsDates(cell, [next])
   );
+}
+
+/** Returns the only date range of a list of weekdays if it stands alone below `anchors`, and so bounds them all. */
+export function listTermFooters(anchors: readonly Cell[], dayCells: readonly Cell[]): Cell[] {
+  const footer = dayCells[dayCells.length - 1];
+  const lastAnchor = anchors[anchors.length - 1];
+  if (!footer || !lastAnchor || footer.daySpans[0]?.kind !== 'dateRange' || hasTime(footer)) return [];
+  return !isSameRow(lastAnchor, footer) && dayCells.every((cell) => cell === footer || !hasDate(cell)) ? [footer] : [];
 }

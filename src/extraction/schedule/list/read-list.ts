@@ -2,6 +2,7 @@ import { addUndatedRows } from './add-undated-rows';
 import { addUnreadEntries } from './add-unread-entries';
 import { isEventList } from './is-event-list';
 import { listMissedAnchors } from './missed-anchors';
+import { listTermFooters } from './period-headings';
 import { readBlocks } from './read-blocks';
 import { readDateGroups } from './read-date-groups';
 import { readDaySections } from './read-day-sections';
@@ -55,7 +56,7 @@ function isZigzag(anchors: readonly Cell[]): boolean {
 /** Returns the best reading in which `dayAnchors` each start a row, a card or a section. */
 function readRegularList(cells: Cell[], dayCells: readonly Cell[], dayAnchors: Cell[]): Reading | null {
   if (dayAnchors.length < 2) return null;
-  const notes = listDateNotes(dayAnchors);
+  const notes = listDateNotes(dayAnchors).concat(listTermFooters(dayAnchors, dayCells));
   const anchors = addUndatedRows(notes.length > 0 ? excludeCells(dayAnchors, notes) : dayAnchors, cells, dayCells);
   const timeCells = cells.filter(isSessionTime);
 
