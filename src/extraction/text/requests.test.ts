@@ -2,6 +2,8 @@ import { extractAllEvents, extractOnlyEvent } from '../../../test/support/extrac
 
 test.each([
   ['remimd me to buy twine on Friday', 'Buy twine'],
+  ['Make a meeting alert for Friday', 'Meeting'],
+  ['There needs to be a staff meeting on Friday', 'Staff meeting'],
   ['Shedule a fitting on Friday', 'Fitting'],
   ['Text Ines a reminder about the recital on Friday', 'Recital'],
   ['Is there a way you can put a call with Ines on Friday', 'Call with Ines'],

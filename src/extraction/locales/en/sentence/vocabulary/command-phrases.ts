@@ -124,7 +124,7 @@ export const EVENT_INTRODUCERS = definePhrases(
   "i|we (am|'m|are|'re|will be|'ll be) (having|planning|hosting|throwing|holding|attending|going to|going to be|going to be having|going to have|going for|going on|gonna be|doing|off to|on|scheduled for|booked for)?",
   "i|we just? (will|'ll|scheduled|booked|made|signed up for|registered for|will have|will host|will hold)",
   "(im|ive|ive got|have a|have an|got a|got an|have my|it is|it 's|its|that is|that 's|this is|it will be|it 'll be|it should be|it should|it 's time for|it 's time to|it is time for|it is time to|is|are|will be)",
-  "there (is|'s|are|will be|'ll be|is going to be|'s going to be)",
+  "there (is|'s|are|will be|'ll be|is going to be|'s going to be|needs to be|should be)",
   "you (are|'re) cordially|all|warmly? (invited|booked|booked in|confirmed|registered|scheduled|signed up|all set) (to|for|to attend)?",
   "i|we? just? ('ve been|have been|am|'m|was|were|got|been) invited to",
   "(be|be there|be ready|it is|it 's|its) for",
