@@ -1,6 +1,6 @@
 import type { AnnotatedLine } from '../../annotation/annotated-line';
 import type { TextValue } from '../../assemble-event';
-import { getTokenText } from '../../grammar/token';
+import { getToken, getTokenText } from '../../grammar/token';
 import { tokenizeLine } from '../../grammar/tokenize-line';
 import { groupParagraphs } from '../../layout/grouping';
 import { joinProseLines } from '../../layout/join-lines';
@@ -10,9 +10,12 @@ import { extractProseEvents } from '../../text/extract-text-events';
 import type { ExtractionContext } from '../../types';
 import type { Flyer } from '../flyer';
 
-function isNoticeHeading(text: string): boolean {
-  const tokens = tokenizeLine(text, false);
-  return READER_ADDRESSES.startsAt(tokens, 0) || NOTICE_HEADINGS.findEnd(tokens, 0) === tokens.length;
+function isNoticeHeading({ spans = [] }: TextValue, lines: readonly AnnotatedLine[]): boolean {
+  const [span] = spans;
+  const tokens = lines.find(({ lineIndex }) => lineIndex === span?.lineIndex)?.tokens;
+  if (!span || !tokens) return false;
+  if (READER_ADDRESSES.startsAt(tokens, 0)) return true;
+  return spans.length === 1 && getToken(tokens, NOTICE_HEADINGS.findEnd(tokens, 0) - 1)?.end === span.end;
 }
 
 function endsWithEventNoun(text: string): boolean {
@@ -27,7 +30,7 @@ export function applyNoticeTitle(
   dateLine: AnnotatedLine | undefined,
   context: ExtractionContext,
 ): TextValue {
-  if (!dateLine || !isNoticeHeading(title.text)) return title;
+  if (!dateLine || !isNoticeHeading(title, lines)) return title;
   const bodyLines = lines.filter((line) => !title.spans?.some(({ lineIndex }) => lineIndex === line.lineIndex));
   const paragraph = groupParagraphs(bodyLines).find((group) => group.includes(dateLine));
   const [event] = paragraph ? extractProseEvents(joinProseLines(page, paragraph), context, { isPhoto: true }) : [];
