@@ -38,7 +38,7 @@ function createGroupEvents(
   neighborSpans: readonly Span[] | null,
   context: ExtractionContext,
   { isPhoto, earliestDay, isDayFirst }: TextOptions,
-  { antecedent, rival }: Antecedents = {},
+  { antecedent, rival }: Antecedents,
 ): ExtractedEvent[] {
   const { group, locationName, address, notes, timingSpans } = description;
   const title = description.title ?? (locationName && createPlaceTitle(locationName));
@@ -51,7 +51,7 @@ function createGroupEvents(
     title: description.title?.content ?? title?.text,
   };
   const timings = resolveTimings(timingSpans, context, options);
-  const [otherWeek] = rival ? resolveTimings(timingSpans, context, { ...options, antecedent: rival.antecedent }) : [];
+  const otherWeek = rival && resolveTimings(timingSpans, context, { ...options, antecedent: rival.antecedent })[0];
   const unparsed = findUnparsedTerms(group);
   const rivalSpans = findRivalSpans(group, unparsed) ?? neighborSpans;
   const isAmbiguous = rivalSpans !== null || (timings.length > 1 && isRequest(group));
@@ -80,7 +80,7 @@ export function createEvents(
 ): ExtractedEvent[] {
   const groups = groupStatements(statements);
   const descriptions = describeGroups(groups);
-  if (groups.length === 1) return createGroupEvents(descriptions[0] as Description, null, context, options);
+  if (groups.length === 1) return createGroupEvents(descriptions[0] as Description, null, context, options, {});
   const events: ExtractedEvent[] = [];
   const isInWeekList = isWeekList(groups);
   let antecedents: Antecedents = {};

@@ -1,5 +1,5 @@
 import { REDUNDANT_PHRASES, TRAILING_PHRASES } from './vocabulary/clause-phrases';
-import { DETERMINERS, EXPLICIT_ITEM_NOUNS } from './vocabulary/command-phrases';
+import { DETERMINERS } from './vocabulary/command-phrases';
 import { getTermText, isNameTerm, isSymbolTerm, type Term } from '../../../grammar/terms';
 import { isEventNoun } from '../lexicon/event-nouns';
 
@@ -61,7 +61,7 @@ function moveAttendeesLast(words: Term[], precedingTerm: Term | undefined): Term
 function findItemNoun(title: readonly Term[], hasCommand: boolean): number {
   for (let index = 1; index < title.length; index++) {
     const { text } = title[index] as Term;
-    if (!EXPLICIT_ITEM_NOUNS.has(text) || isNameTerm(title[index + 1])) continue;
+    if ((text !== 'reminder' && text !== 'event' && text !== 'alert') || isNameTerm(title[index + 1])) continue;
     const previous = title[index - 1] as Term;
     const isModified =
       text === 'reminder'
